@@ -1,0 +1,144 @@
+"""Settings shared by every environment. Secrets and addresses are in production.py."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+from corsheaders.defaults import default_headers
+
+from config.settings.schedule import PERIODIC_TASKS
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+INSTALLED_APPS = [
+    "curlew.account_closure",
+    "curlew.account_security",
+    "curlew.back_office",
+    "curlew.cards",
+    "curlew.cashback",
+    "curlew.core",
+    "curlew.disputes",
+    "curlew.idempotency",
+    "curlew.ledger",
+    "curlew.loads",
+    "curlew.notifications",
+    "curlew.offers",
+    "curlew.onboarding",
+    "curlew.outbox",
+    "curlew.payment_approvals",
+    "curlew.pricing",
+    "curlew.purchases",
+    "curlew.rate_targets",
+    "curlew.rates",
+    "curlew.sends",
+    "curlew.splits",
+    "curlew.statements",
+    "curlew.students",
+    "curlew.swaps",
+    "curlew.transaction_history",
+    "curlew.trips",
+    "curlew.users",
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.messages",
+    "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "corsheaders",
+    "django_otp",
+    "django_otp.plugins.otp_totp",
+    "drf_spectacular",
+    "rest_framework",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "corsheaders.middleware.CorsMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django_otp.middleware.OTPMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+STATIC_URL = "static/"
+CORS_ALLOW_HEADERS = [*default_headers, "idempotency-key"]
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ],
+        },
+    },
+]
+
+# Caps, months and expiry dates follow this time zone.
+TIME_ZONE = "Australia/Sydney"
+LANGUAGE_CODE = "en-au"
+USE_I18N = False
+
+AUTH_USER_MODEL = "users.User"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 10},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=90),
+}
+
+# The hourly limit on sign-up, sign-in and recovery requests from one IP address.
+ANONYMOUS_REQUESTS_PER_HOUR = 120
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["curlew.users.authentication.DeviceLoginAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "curlew.core.openapi.ApiSchema",
+    "EXCEPTION_HANDLER": "curlew.core.error_responses.handle_api_exception",
+    "NUM_PROXIES": 0,
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Curlew API",
+    "VERSION": "1",
+    "SERVERS": [{"url": "/api/v1"}],
+    "SCHEMA_PATH_PREFIX": "/api/v1",
+    "SCHEMA_PATH_PREFIX_TRIM": True,
+    "COMPONENT_SPLIT_REQUEST": True,
+    # The docstrings of shared base classes do not describe their subclasses.
+    "GET_LIB_DOC_EXCLUDES": "curlew.core.openapi.list_undocumented_base_classes",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    # Enums stay inline, because many models have a field named `state` or `kind`.
+    "POSTPROCESSING_HOOKS": ["drf_spectacular.hooks.postprocess_schema_enum_id_removal"],
+}
+
+CELERY_TIMEZONE = TIME_ZONE
+CELERY_TASK_IGNORE_RESULT = True
+# The outbox redelivers a task that was not published, so a request never waits for Redis.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": schedule}
+    for task_name, schedule in PERIODIC_TASKS.items()
+}

@@ -1,0 +1,37 @@
+from django.contrib import admin
+from django.urls import URLPattern, URLResolver, include, path
+
+API_APPS = [
+    "account_closure",
+    "account_security",
+    "cards",
+    "cashback",
+    "disputes",
+    "idempotency",
+    "ledger",
+    "loads",
+    "notifications",
+    "offers",
+    "onboarding",
+    "payment_approvals",
+    "pricing",
+    "purchases",
+    "rate_targets",
+    "rates",
+    "sends",
+    "splits",
+    "statements",
+    "students",
+    "swaps",
+    "transaction_history",
+    "trips",
+    "users",
+]
+
+urlpatterns: list[URLPattern | URLResolver] = [
+    *(path("api/v1/", include(f"curlew.{app_name}.urls")) for app_name in API_APPS),
+    path("admin/", admin.site.urls),
+]
+
+handler404 = "curlew.core.error_responses.respond_not_found"
+handler500 = "curlew.core.error_responses.respond_server_error"

@@ -1,0 +1,54 @@
+import pytest
+from django.db import connection
+from django.utils import timezone
+from rest_framework.test import APIClient
+
+from dev.testing.api import create_api_client
+from dev.testing.factories import create_traveller, set_rates
+
+
+@pytest.fixture(autouse=True)
+def _use_temporary_media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+
+
+@pytest.fixture
+def clock(time_machine):
+    """A running clock that a test moves with `shift` or `move_to`."""
+    time_machine.move_to(timezone.now())
+    return time_machine
+
+
+@pytest.fixture
+def rates(db):
+    """Fresh rates for every currency, with round ones for EUR, JPY and USD."""
+    set_rates(EUR="0.6", JPY="100", USD="0.7")
+
+
+@pytest.fixture
+def user(rates):
+    """A verified traveller with 21 empty wallets."""
+    yield create_traveller()
+    # A test's transaction never commits, so the deferred ledger trigger is run here.
+    if connection.in_atomic_block and not connection.needs_rollback:
+        connection.check_constraints()
+
+
+@pytest.fixture
+def api(user):
+    return create_api_client(user)
+
+
+@pytest.fixture
+def other_user(rates):
+    return create_traveller(legal_name="Jack O'Brien-Smith")
+
+
+@pytest.fixture
+def other_api(other_user):
+    return create_api_client(other_user)
+
+
+@pytest.fixture
+def anonymous_api(db):
+    return APIClient()

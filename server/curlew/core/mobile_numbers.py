@@ -1,0 +1,17 @@
+import phonenumbers
+from phonenumbers import PhoneNumberFormat, PhoneNumberType
+
+from curlew.core.currencies import HOME_COUNTRY
+
+MOBILE_NUMBER_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
+
+
+def normalize_mobile(text: str) -> str | None:
+    """Return `text` in E.164, with Australia as the default region, or None if not a mobile."""
+    try:
+        number = phonenumbers.parse(text, HOME_COUNTRY)
+    except phonenumbers.NumberParseException:
+        return None
+    if phonenumbers.number_type(number) not in MOBILE_NUMBER_TYPES:
+        return None
+    return phonenumbers.format_number(number, PhoneNumberFormat.E164)

@@ -1,0 +1,45 @@
+"""Rounding and formatting of wallet amounts. Every amount is a Decimal."""
+
+from decimal import ROUND_DOWN, ROUND_HALF_UP, ROUND_UP, Decimal
+
+from curlew.core.currencies import ISO_DECIMAL_PLACES, WALLET_DECIMAL_PLACES
+
+ZERO = Decimal(0)
+
+
+def get_minor_unit(currency: str) -> Decimal:
+    """Return the smallest amount that a wallet in `currency` holds, such as 0.01."""
+    return Decimal(1).scaleb(-WALLET_DECIMAL_PLACES[currency])
+
+
+def round_down(amount: Decimal, currency: str) -> Decimal:
+    return amount.quantize(get_minor_unit(currency), ROUND_DOWN)
+
+
+def round_up(amount: Decimal, currency: str) -> Decimal:
+    return amount.quantize(get_minor_unit(currency), ROUND_UP)
+
+
+def round_half_up(amount: Decimal, currency: str) -> Decimal:
+    return amount.quantize(get_minor_unit(currency), ROUND_HALF_UP)
+
+
+def has_wallet_precision(amount: Decimal, currency: str) -> bool:
+    """Return whether a wallet in `currency` exists and holds `amount` without rounding."""
+    return currency in WALLET_DECIMAL_PLACES and amount == round_down(amount, currency)
+
+
+def _get_display_decimal_places(amount: Decimal, currency: str) -> int:
+    if has_wallet_precision(amount, currency):
+        return WALLET_DECIMAL_PLACES[currency]
+    return ISO_DECIMAL_PLACES[currency]
+
+
+def serialize_amount(amount: Decimal, currency: str) -> str:
+    """Return `amount` as the API sends it, such as "1250.00"."""
+    return f"{amount:z.{_get_display_decimal_places(amount, currency)}f}"
+
+
+def format_money(amount: Decimal, currency: str) -> str:
+    """Return `amount` as messages show it, such as "AUD 1,250.00"."""
+    return f"{currency} {amount:z,.{_get_display_decimal_places(amount, currency)}f}"

@@ -1,0 +1,25 @@
+from typing import Any
+
+from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.plumbing import get_lib_doc_excludes
+
+from curlew.core.serializers import ErrorSerializer, OutputSerializer
+from curlew.core.views import PublicView
+
+
+def list_undocumented_base_classes() -> list[type]:
+    return [*get_lib_doc_excludes(), OutputSerializer, PublicView]  # type: ignore[no-untyped-call]
+
+
+class ApiSchema(AutoSchema):
+    """Adds the shared error body to every operation as its default response."""
+
+    def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
+        operation = super().get_operation(*args, **kwargs)
+        if operation is not None:
+            error_component = self.resolve_serializer(ErrorSerializer, "response")
+            operation["responses"]["default"] = {
+                "description": "The request was refused.",
+                "content": {"application/json": {"schema": error_component.ref}},
+            }
+        return operation

@@ -1,0 +1,56 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+from urllib.parse import parse_qs, urlsplit
+
+from django.core.exceptions import ValidationError
+from django.db.models import Model, QuerySet
+from rest_framework import serializers
+from rest_framework.exceptions import NotFound
+from rest_framework.pagination import CursorPagination
+from rest_framework.request import Request
+
+from curlew.core.errors import InvalidFieldError
+from curlew.core.serializers import CamelCaseSerializer, parse_input
+
+DEFAULT_PAGE_SIZE = 30
+MAX_PAGE_SIZE = 100
+
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+@dataclass(frozen=True)
+class Page(Generic[ModelT]):
+    results: list[ModelT]
+    next_cursor: str | None
+
+
+class PageQuerySerializer(CamelCaseSerializer):
+    """Query parameters of a growing list. A subclass adds the list's filters."""
+
+    cursor = serializers.CharField(required=False, max_length=500)
+    limit = serializers.IntegerField(required=False, min_value=1, max_value=MAX_PAGE_SIZE)
+
+
+class PageSerializer(CamelCaseSerializer):
+    """One page of a growing list."""
+
+    next_cursor = serializers.CharField(allow_null=True)
+
+
+def paginate_queryset(
+    request: Request, queryset: QuerySet[ModelT], ordering: Sequence[str] = ("-created_at", "-id")
+) -> Page[ModelT]:
+    """Return the page that `request` asks for. `ordering` needs an index."""
+    query = parse_input(PageQuerySerializer, request.query_params)
+    paginator = CursorPagination()
+    paginator.ordering = tuple(ordering)
+    paginator.page_size = query.get("limit", DEFAULT_PAGE_SIZE)
+    try:
+        results = paginator.paginate_queryset(queryset, request) or []
+    except (NotFound, ValidationError, ValueError) as error:
+        raise InvalidFieldError("cursor", "This list has changed. Refresh it.") from error
+
+    next_url = paginator.get_next_link()
+    next_cursor = parse_qs(urlsplit(next_url).query)["cursor"][0] if next_url else None
+    return Page(results=results, next_cursor=next_cursor)

@@ -1,0 +1,59 @@
+"""Fixed-window rate limits, counted in PostgreSQL so that they hold while Redis is down."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+
+from django.conf import settings
+from django.db import transaction
+from django.utils import timezone
+from django.utils.crypto import salted_hmac
+from django.utils.timesince import timeuntil
+from rest_framework.request import Request
+from rest_framework.throttling import BaseThrottle
+from rest_framework.views import APIView
+
+from curlew.core.errors import ThrottledError
+from curlew.core.models import RateLimitCounter
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_attempts: int
+    window: timedelta
+
+    def record_attempt(self, subject: object) -> None:
+        """Count one attempt by `subject`, or raise ThrottledError if none is left.
+
+        A rollback of the caller's transaction undoes the count, so call this before it opens.
+        """
+        now = timezone.now()
+        with transaction.atomic():
+            counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
+                key=self._build_key(subject), defaults={"expires_at": now + self.window}
+            )
+            if counter.expires_at <= now:
+                counter.attempt_count = 0
+                counter.expires_at = now + self.window
+            if counter.attempt_count >= self.max_attempts:
+                # timeuntil truncates to whole minutes; the offset makes it round up.
+                delay_text = timeuntil(counter.expires_at + timedelta(seconds=59), now)
+                raise ThrottledError(f"Too many attempts. Try again in {delay_text}.")
+            counter.attempt_count += 1
+            counter.save()
+
+    def reset_attempts(self, subject: object) -> None:
+        RateLimitCounter.objects.filter(key=self._build_key(subject)).delete()
+
+    def _build_key(self, subject: object) -> str:
+        # Hashed, because a subject can be an e-mail address or an IP address.
+        return salted_hmac(self.name, str(subject), algorithm="sha256").hexdigest()
+
+
+class IpAddressThrottle(BaseThrottle):
+    """Limits the requests that one IP address makes to endpoints that take no token."""
+
+    def allow_request(self, request: Request, view: APIView) -> bool:
+        limit = RateLimit("ip_address", settings.ANONYMOUS_REQUESTS_PER_HOUR, timedelta(hours=1))
+        limit.record_attempt(self.get_ident(request))
+        return True

@@ -1,0 +1,100 @@
+import re
+from decimal import Decimal
+from operator import attrgetter
+from typing import Any
+
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES, WALLET_DECIMAL_PLACES
+from curlew.core.errors import InvalidFieldError
+from curlew.core.mobile_numbers import normalize_mobile
+from curlew.core.money import has_wallet_precision, serialize_amount
+
+AMOUNT_PATTERN = r"^[0-9]{1,12}(\.[0-9]{1,6})?$"
+
+
+@extend_schema_field({"type": "string", "pattern": AMOUNT_PATTERN})
+class AmountField(serializers.Field):
+    """A request amount: a decimal string above zero, or at least zero with `allow_zero`."""
+
+    default_error_messages = {
+        "invalid": "Enter an amount like 12.50.",
+        "zero": "Enter an amount above zero.",
+    }
+
+    def __init__(self, *, allow_zero: bool = False, **kwargs: Any) -> None:
+        self.allow_zero = allow_zero
+        super().__init__(**kwargs)
+
+    def to_internal_value(self, data: Any) -> Decimal:
+        if not isinstance(data, str) or not re.fullmatch(AMOUNT_PATTERN, data.strip()):
+            self.fail("invalid")
+        amount = Decimal(data)
+        if amount == 0 and not self.allow_zero:
+            self.fail("zero")
+        return amount
+
+
+def validate_wallet_precision(field_name: str, amount: Decimal, currency: str) -> None:
+    """Refuse an `amount` that has more decimals than a wallet in `currency`."""
+    if has_wallet_precision(amount, currency):
+        return
+    decimal_places = WALLET_DECIMAL_PLACES[currency]
+    limit_text = f"at most {decimal_places}" if decimal_places else "no"
+    raise InvalidFieldError(field_name, f"{currency} amounts have {limit_text} decimal places.")
+
+
+@extend_schema_field(OpenApiTypes.STR)
+class MoneyField(serializers.Field):
+    """A response amount, in the currency at the attribute path `currency_source`, else AUD."""
+
+    def __init__(self, currency_source: str | None = None, **kwargs: Any) -> None:
+        self.currency_source = currency_source
+        super().__init__(read_only=True, **kwargs)
+
+    def get_attribute(self, instance: Any) -> tuple[Decimal, str] | None:
+        amount = super().get_attribute(instance)
+        if amount is None:
+            return None
+        if self.currency_source is None:
+            return amount, HOME_CURRENCY
+        return amount, attrgetter(self.currency_source)(instance)
+
+    def to_representation(self, value: tuple[Decimal, str]) -> str:
+        return serialize_amount(*value)
+
+
+@extend_schema_field(OpenApiTypes.STR)
+class RateField(serializers.ReadOnlyField):
+    """A response exchange rate, as a decimal string with no trailing zeros."""
+
+    def to_representation(self, value: Decimal) -> str:
+        return f"{value.normalize():f}"
+
+
+class WalletCurrencyField(serializers.ChoiceField):
+    default_error_messages = {"invalid_choice": "Choose one of your wallet currencies."}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(choices=WALLET_CURRENCIES, **kwargs)
+
+
+class MobileField(serializers.CharField):
+    """A mobile number in any common notation, normalized to E.164."""
+
+    default_error_messages = {"invalid": "Enter a valid mobile number."}
+
+    def to_internal_value(self, data: Any) -> str:
+        mobile = normalize_mobile(super().to_internal_value(data))
+        if mobile is None:
+            self.fail("invalid")
+        return mobile
+
+
+class SingleLineField(serializers.CharField):
+    """User text in which each run of whitespace, line breaks included, becomes one space."""
+
+    def to_internal_value(self, data: Any) -> str:
+        return " ".join(super().to_internal_value(data).split())

@@ -1,0 +1,25 @@
+def test_missing_token_has_the_shared_error_body(anonymous_api):
+    response = anonymous_api.get("/api/v1/me")
+
+    assert response.status_code == 401
+    assert set(response.json()) == {"code", "message"}
+
+
+def test_unknown_path_has_the_shared_error_body(api):
+    assert api.get("/api/v1/unknown").json()["code"] == "not_found"
+
+
+def test_malformed_json_has_the_shared_error_body(api):
+    response = api.post("/api/v1/quotes", "{", content_type="application/json")
+
+    assert (response.status_code, response.json()["code"]) == (400, "parse_error")
+
+
+def test_body_that_is_not_an_object_is_refused(api):
+    assert api.post("/api/v1/quotes", [1]).json()["code"] == "validation_failed"
+
+
+def test_field_errors_use_camel_case_names(api):
+    response = api.post("/api/v1/quotes", {})
+
+    assert set(response.json()["fieldErrors"]) == {"fromCurrency", "toCurrency"}

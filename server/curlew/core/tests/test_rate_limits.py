@@ -1,0 +1,43 @@
+from datetime import timedelta
+
+import pytest
+
+from curlew.core.errors import ThrottledError
+from curlew.core.rate_limits import RateLimit
+from dev.testing.concurrency import run_concurrently
+
+pytestmark = pytest.mark.django_db
+
+LIMIT = RateLimit("example", max_attempts=2, window=timedelta(minutes=10))
+
+
+def is_attempt_allowed(subject="mia"):
+    try:
+        LIMIT.record_attempt(subject)
+    except ThrottledError:
+        return False
+    return True
+
+
+def test_attempt_past_the_limit_is_refused():
+    assert [is_attempt_allowed() for _ in range(3)] == [True, True, False]
+
+
+def test_subjects_are_counted_separately():
+    is_attempt_allowed("mia")
+    is_attempt_allowed("mia")
+
+    assert is_attempt_allowed("jack")
+
+
+def test_count_resets_after_the_window(clock):
+    is_attempt_allowed()
+    is_attempt_allowed()
+    clock.shift(LIMIT.window)
+
+    assert is_attempt_allowed()
+
+
+@pytest.mark.django_db(transaction=True)
+def test_limit_holds_under_concurrent_attempts():
+    assert run_concurrently([is_attempt_allowed] * 10).count(True) == 2

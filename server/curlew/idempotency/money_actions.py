@@ -1,0 +1,104 @@
+"""Runs a money action at most once per Idempotency-Key, and replays its response."""
+
+import hashlib
+import json
+import re
+from collections.abc import Callable
+from dataclasses import dataclass
+from http import HTTPStatus
+from typing import Any
+
+from django.db import transaction
+from drf_spectacular.utils import OpenApiParameter
+from rest_framework.response import Response
+
+from curlew.idempotency.errors import (
+    ActionInProgressError,
+    IdempotencyKeyReusedError,
+    InvalidIdempotencyKeyError,
+)
+from curlew.idempotency.models import IdempotencyRecord
+from curlew.users.authentication import AuthenticatedRequest
+from curlew.users.step_up import require_step_up
+
+KEY_PATTERN = r"^[A-Za-z0-9_.:-]{1,255}$"
+IDEMPOTENCY_KEY_PARAMETER = OpenApiParameter(
+    "Idempotency-Key", str, OpenApiParameter.HEADER, required=True, pattern=KEY_PATTERN
+)
+
+
+@dataclass(frozen=True)
+class MoneyAction:
+    record: IdempotencyRecord
+    # Whether the request carried valid step-up proof.
+    is_stepped_up: bool
+
+
+def _read_key(request: AuthenticatedRequest) -> str:
+    key = request.headers.get(IDEMPOTENCY_KEY_PARAMETER.name, "")
+    if not re.fullmatch(KEY_PATTERN, key):
+        raise InvalidIdempotencyKeyError
+    return key
+
+
+def _compute_fingerprint(path: str, body: dict[str, Any]) -> str:
+    fields = {name: value for name, value in body.items() if name != "step_up_proof"}
+    canonical_request = json.dumps([path, fields], sort_keys=True, default=str)
+    return hashlib.sha256(canonical_request.encode()).hexdigest()
+
+
+def store_response(*, record: IdempotencyRecord, status_code: int, body: dict[str, Any]) -> None:
+    record.status_code = status_code
+    record.body = body
+    record.save(update_fields=["status_code", "body"])
+
+
+def build_stored_response(record: IdempotencyRecord) -> Response:
+    if record.status_code is None:
+        raise ActionInProgressError
+    return Response(record.body, status=record.status_code)
+
+
+def perform_once(
+    request: AuthenticatedRequest, body: dict[str, Any], perform: Callable[[MoneyAction], object]
+) -> tuple[IdempotencyRecord, bool]:
+    """Call `perform` in the transaction that records the request's key, unless the key is known.
+
+    `body` is the validated request. If `perform` raises, the key rolls back with it. Returns the
+    key's record and whether this call created it.
+    """
+    key = _read_key(request)
+    fingerprint = _compute_fingerprint(request.path, body)
+
+    # A replay skips verification, because the first request consumed the proof's challenge.
+    proof = body.get("step_up_proof")
+    is_stepped_up = False
+    if proof and not IdempotencyRecord.objects.filter(user=request.user, key=key).exists():
+        require_step_up(login=request.auth, proof=proof)
+        is_stepped_up = True
+
+    with transaction.atomic():
+        # The unique constraint makes a concurrent request with this key wait here.
+        record, is_created = IdempotencyRecord.objects.get_or_create(
+            user=request.user, key=key, defaults={"request_fingerprint": fingerprint}
+        )
+        if is_created:
+            perform(MoneyAction(record=record, is_stepped_up=is_stepped_up))
+
+    if record.request_fingerprint != fingerprint:
+        raise IdempotencyKeyReusedError
+    return record, is_created
+
+
+def respond_idempotently(
+    request: AuthenticatedRequest,
+    body: dict[str, Any],
+    perform: Callable[[MoneyAction], dict[str, Any]],
+) -> Response:
+    """Run a money action that finishes in one transaction. `perform` returns its 201 body."""
+
+    def perform_and_store(action: MoneyAction) -> None:
+        store_response(record=action.record, status_code=HTTPStatus.CREATED, body=perform(action))
+
+    record, _ = perform_once(request, body, perform_and_store)
+    return build_stored_response(record)

@@ -1,0 +1,5 @@
+from django.urls import path
+
+from curlew.idempotency import views
+
+urlpatterns = [path("idempotency-keys/<str:key>", views.MoneyActionOutcomeView.as_view())]

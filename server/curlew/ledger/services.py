@@ -1,0 +1,32 @@
+from decimal import Decimal
+from typing import Any
+
+from curlew.core.currencies import WALLET_CURRENCIES
+from curlew.ledger.models import Transaction, TransactionKind, TransactionState, Wallet
+from curlew.users.models import User
+
+
+def create_wallets(*, user: User) -> None:
+    """Give `user` each wallet that they do not yet have."""
+    wallets = [Wallet(user=user, currency=currency) for currency in WALLET_CURRENCIES]
+    Wallet.objects.bulk_create(wallets, ignore_conflicts=True)
+
+
+def create_transaction(
+    *,
+    wallet: Wallet,
+    kind: TransactionKind,
+    amount: Decimal,
+    state: TransactionState = TransactionState.SETTLED,
+    **details: Any,
+) -> Transaction:
+    """Add a row to the history of `wallet`. `details` are optional Transaction fields."""
+    return Transaction.objects.create(
+        user_id=wallet.user_id,
+        wallet=wallet,
+        currency=wallet.currency,
+        kind=kind,
+        amount=amount,
+        state=state,
+        **details,
+    )

@@ -1,0 +1,36 @@
+from datetime import timedelta
+
+from curlew.core.currencies import WALLET_CURRENCIES
+from dev.testing.factories import fund_wallet
+
+
+def fetch_wallets_by_currency(api):
+    return {wallet["currency"]: wallet for wallet in api.get("/api/v1/wallets").json()}
+
+
+def test_user_has_21_wallets_in_the_configured_order(api):
+    currencies = list(fetch_wallets_by_currency(api))
+
+    assert currencies == list(WALLET_CURRENCIES)
+    assert len(currencies) == 21
+
+
+def test_balance_has_the_decimals_of_its_currency(api):
+    wallets = fetch_wallets_by_currency(api)
+
+    assert [wallets[code]["balance"] for code in ("AUD", "JPY", "IDR")] == ["0.00", "0", "0"]
+
+
+def test_total_adds_every_wallet_in_aud(api, user):
+    fund_wallet(user, "10.50")
+    fund_wallet(user, "60", "EUR")
+    fund_wallet(user, "1000", "JPY")
+
+    assert api.get("/api/v1/wallets/total").json() == {"totalAUD": "120.50"}
+
+
+def test_stale_rates_still_value_a_wallet(api, user, clock):
+    fund_wallet(user, "60", "EUR")
+    clock.shift(timedelta(days=2))
+
+    assert fetch_wallets_by_currency(api)["EUR"]["balanceAUD"] == "100.00"

@@ -1,0 +1,71 @@
+from contextlib import suppress
+from smtplib import SMTPException
+
+import pytest
+from django.db import connection, transaction
+
+from curlew.gateways.mail import send_email
+from curlew.outbox.models import OutboxMessage
+from curlew.outbox.services import enqueue_call
+from curlew.outbox.tasks import RETRY_DELAYS, deliver_message, deliver_overdue_messages
+
+pytestmark = pytest.mark.django_db
+
+
+def enqueue_email():
+    enqueue_call(send_email, email="mia@example.com", subject="Code", text="Your code is 123456")
+
+
+def raise_smtp_error(*args, **kwargs):
+    raise SMTPException
+
+
+def test_message_is_delivered_once(mailoutbox):
+    enqueue_email()
+
+    deliver_overdue_messages()
+    deliver_overdue_messages()
+
+    assert len(mailoutbox) == 1
+
+
+def test_rolled_back_message_is_not_delivered(mailoutbox):
+    with suppress(RuntimeError), transaction.atomic():
+        enqueue_email()
+        raise RuntimeError
+
+    deliver_overdue_messages()
+
+    assert mailoutbox == []
+
+
+def test_failed_message_is_retried_after_its_delay(mailoutbox, monkeypatch, clock):
+    enqueue_email()
+    with monkeypatch.context() as patch:
+        patch.setattr("curlew.gateways.mail.send_mail", raise_smtp_error)
+        deliver_overdue_messages()
+    clock.shift(RETRY_DELAYS[0])
+
+    deliver_overdue_messages()
+
+    assert len(mailoutbox) == 1
+
+
+def test_message_is_kept_when_the_broker_is_down(monkeypatch, django_capture_on_commit_callbacks):
+    def raise_connection_error(message_id):
+        raise ConnectionError
+
+    monkeypatch.setattr(deliver_message, "delay", raise_connection_error)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        enqueue_email()
+
+    assert OutboxMessage.objects.count() == 1
+
+
+def test_arguments_are_encrypted_at_rest():
+    enqueue_email()
+
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT arguments_json FROM outbox_outboxmessage")
+        assert "123456" not in cursor.fetchone()[0]

@@ -1,0 +1,7 @@
+def create_quote(api, sell_amount, from_currency="AUD", to_currency="EUR"):
+    body = {"fromCurrency": from_currency, "toCurrency": to_currency, "sellAmount": sell_amount}
+    return api.post("/api/v1/quotes", body).json()
+
+
+def confirm_swap(api, quote, key=None):
+    return api.post_money_action("/api/v1/swaps", {"quoteId": quote["id"]}, key)

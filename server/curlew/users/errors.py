@@ -1,0 +1,46 @@
+from http import HTTPStatus
+
+from rest_framework.exceptions import AuthenticationFailed
+
+from curlew.core.errors import ApiError
+
+
+class LoginEndedError(AuthenticationFailed):
+    default_code = "not_authenticated"
+    default_detail = "You've been signed out. Sign in again."
+
+
+class KycPendingError(ApiError):
+    code = "kyc_pending"
+    message = "We're still checking your identity."
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class KycRejectedError(ApiError):
+    code = "kyc_rejected"
+    message = "We couldn't verify your identity. Contact support."
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class AccountClosedError(ApiError):
+    code = "account_closed"
+    message = "This account is closed."
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class RecentPasswordResetError(ApiError):
+    code = "recent_password_reset"
+    message = "For your safety, this is paused for 24 hours after a password reset."
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class StepUpRequiredError(ApiError):
+    code = "step_up_required"
+    message = "Confirm it's you to continue."
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class StepUpFailedError(ApiError):
+    code = "step_up_failed"
+    message = "We couldn't confirm it's you. Use your password."
+    status_code = HTTPStatus.FORBIDDEN

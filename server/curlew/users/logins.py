@@ -1,0 +1,30 @@
+"""Ends logins. Every sign-out path goes through `end_logins`."""
+
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import get_channel_layer
+from django.db import transaction
+from django.db.models import QuerySet
+
+from curlew.outbox.services import enqueue_call
+from curlew.users.models import DeviceLogin
+
+
+def get_login_group_name(login_id: UUID | str) -> str:
+    """Return the channel layer group that a login's WebSockets join."""
+    return f"login.{login_id}"
+
+
+def close_login_sockets(*, login_id: str) -> None:
+    group_name = get_login_group_name(login_id)
+    async_to_sync(get_channel_layer().group_send)(group_name, {"type": "login.ended"})
+
+
+@transaction.atomic
+def end_logins(logins: QuerySet[DeviceLogin]) -> None:
+    """Revoke the tokens, WebSockets and push tokens of `logins`."""
+    login_ids = list(logins.values_list("id", flat=True))
+    DeviceLogin.objects.filter(id__in=login_ids).delete()
+    for login_id in login_ids:
+        enqueue_call(close_login_sockets, login_id=str(login_id))

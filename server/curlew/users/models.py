@@ -1,0 +1,142 @@
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.models import PermissionsMixin
+from django.db import models
+from django.db.models import Q
+from django.db.models.functions import Lower
+from django.utils import timezone
+
+from curlew.core.model_fields import EncryptedTextField
+from curlew.core.models import BaseModel
+
+
+class KycState(models.TextChoices):
+    PENDING = "pending"
+    VERIFIED = "verified"
+    REJECTED = "rejected"
+
+
+class CardProgram(models.TextChoices):
+    STANDARD = "standard"
+    STUDENT = "student"
+    YOUTH = "youth"
+
+
+class SignUpStep(models.TextChoices):
+    """The next step of sign-up. A user row exists once the e-mail code is verified."""
+
+    PERSONAL_DETAILS = "personal_details"
+    IDENTITY_DOCUMENT = "identity_document"
+    COMPLETE = "complete"
+
+
+class DocumentType(models.TextChoices):
+    PASSPORT = "passport"
+    DRIVER_LICENCE = "driver_licence"
+
+
+class AustralianState(models.TextChoices):
+    ACT = "ACT", "ACT"
+    NSW = "NSW", "NSW"
+    NT = "NT", "NT"
+    QLD = "QLD", "QLD"
+    SA = "SA", "SA"
+    TAS = "TAS", "TAS"
+    VIC = "VIC", "VIC"
+    WA = "WA", "WA"
+
+
+class UserManager(BaseUserManager["User"]):
+    def get_by_natural_key(self, username: str | None) -> "User":
+        return self.get(email=(username or "").lower())
+
+
+class User(BaseModel, AbstractBaseUser, PermissionsMixin):
+    """A customer, or an operator if `is_staff`."""
+
+    email = models.EmailField(unique=True)
+    mobile = models.CharField(max_length=16)
+    mobile_confirmed_at = models.DateTimeField(null=True)
+
+    legal_name = models.CharField(max_length=120, blank=True)
+    dob = models.DateField("date of birth", null=True)
+    # {"street", "suburb", "state", "postcode"}, as AddressSerializer validates it.
+    address = models.JSONField(null=True)
+    document_type = models.CharField(max_length=16, choices=DocumentType, blank=True)
+    document_number = EncryptedTextField(blank=True)
+    licence_state = models.CharField(max_length=3, choices=AustralianState, blank=True)
+    licence_card_number = EncryptedTextField(blank=True)
+
+    sign_up_step = models.CharField(
+        max_length=20, choices=SignUpStep, default=SignUpStep.PERSONAL_DETAILS
+    )
+    kyc_state = models.CharField(max_length=10, choices=KycState, default=KycState.PENDING)
+    card_program = models.CharField(
+        max_length=10, choices=CardProgram, default=CardProgram.STANDARD
+    )
+    password_reset_at = models.DateTimeField(null=True)
+    closed_at = models.DateTimeField(null=True)
+    is_staff = models.BooleanField(default=False)
+
+    objects = UserManager()
+
+    USERNAME_FIELD = "email"
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(condition=Q(email=Lower("email")), name="user_email_lowercase"),
+            models.UniqueConstraint(
+                fields=["mobile"],
+                condition=Q(mobile_confirmed_at__isnull=False),
+                name="user_unique_confirmed_mobile",
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return self.email
+
+    @property
+    def is_active(self) -> bool:  # type: ignore[override]
+        return self.closed_at is None
+
+    @property
+    def is_mobile_confirmed(self) -> bool:
+        return self.mobile_confirmed_at is not None
+
+    @property
+    def public_name(self) -> str:
+        """The name that other users see: first name and last initial, such as "Mia T."."""
+        first_name, *other_names = self.legal_name.split() or [""]
+        return f"{first_name} {other_names[-1][0]}." if other_names else first_name
+
+
+class Device(BaseModel):
+    """A phone on which the user has entered a one-time code."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="devices")
+    hardware_id = models.CharField(max_length=100)
+    name = models.CharField(max_length=100)
+    secret_hash = models.CharField(max_length=64)
+    # Base64 DER SubjectPublicKeyInfo of the RSA key that the phone's biometrics unlock.
+    biometric_public_key = models.TextField(blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "hardware_id"], name="device_unique_per_user")
+        ]
+
+
+class DeviceLogin(BaseModel):
+    """One sign-in on a device. Its tokens are valid only while this row exists."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="logins")
+    device = models.ForeignKey(Device, on_delete=models.CASCADE, related_name="logins")
+    refresh_generation = models.PositiveIntegerField(default=0)
+    last_refreshed_at = models.DateTimeField(default=timezone.now)
+
+
+class StepUpChallenge(BaseModel):
+    """A single-use value for a device's biometric key to sign."""
+
+    device = models.ForeignKey(Device, on_delete=models.CASCADE, related_name="+")
+    payload = models.CharField(max_length=64)
+    expires_at = models.DateTimeField(db_index=True)

@@ -1,0 +1,64 @@
+"""Bearer tokens. Each names a DeviceLogin, so deleting that row revokes it at once."""
+
+from dataclasses import dataclass
+
+from django.db import transaction
+from django.utils import timezone
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
+
+from curlew.users.errors import LoginEndedError
+from curlew.users.logins import end_logins
+from curlew.users.models import DeviceLogin
+
+LOGIN_ID_CLAIM = "login_id"
+GENERATION_CLAIM = "generation"
+
+
+@dataclass(frozen=True)
+class TokenPair:
+    access_token: str
+    refresh_token: str
+
+
+def issue_tokens(login: DeviceLogin) -> TokenPair:
+    refresh_token = RefreshToken()
+    refresh_token[LOGIN_ID_CLAIM] = str(login.id)
+    refresh_token[GENERATION_CLAIM] = login.refresh_generation
+    return TokenPair(access_token=str(refresh_token.access_token), refresh_token=str(refresh_token))
+
+
+def _decode_token(token_class: type[Token], encoded_token: str) -> Token:
+    try:
+        return token_class(encoded_token)  # type: ignore[arg-type]
+    except TokenError as error:
+        raise LoginEndedError from error
+
+
+def authenticate_access_token(access_token: str) -> DeviceLogin:
+    login_id = _decode_token(AccessToken, access_token)[LOGIN_ID_CLAIM]
+    try:
+        return DeviceLogin.objects.select_related("user").get(id=login_id, user__closed_at=None)
+    except DeviceLogin.DoesNotExist as error:
+        raise LoginEndedError from error
+
+
+def rotate_tokens(*, refresh_token: str) -> TokenPair:
+    """Exchange `refresh_token` for the next generation of tokens.
+
+    A token stays valid until its successor is used, so a lost response can be retried. Use of
+    an older token shows that two parties hold this login, and ends it.
+    """
+    claims = _decode_token(RefreshToken, refresh_token)
+    with transaction.atomic():
+        login = DeviceLogin.objects.select_for_update().filter(id=claims[LOGIN_ID_CLAIM]).first()
+        if login is None:
+            raise LoginEndedError
+        next_generation = claims[GENERATION_CLAIM] + 1
+        if next_generation >= login.refresh_generation:
+            login.refresh_generation = next_generation
+            login.last_refreshed_at = timezone.now()
+            login.save(update_fields=["refresh_generation", "last_refreshed_at"])
+            return issue_tokens(login)
+        end_logins(DeviceLogin.objects.filter(id=login.id))
+    raise LoginEndedError

@@ -1,0 +1,16 @@
+from collections.abc import Callable
+from ipaddress import ip_address
+
+from django.http import HttpRequest, HttpResponse, HttpResponseForbidden
+
+RequestHandler = Callable[[HttpRequest], HttpResponse]
+
+
+def restrict_dev_urls_to_loopback(get_response: RequestHandler) -> RequestHandler:
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        is_dev_url = request.path.startswith("/dev/")
+        if is_dev_url and not ip_address(request.META["REMOTE_ADDR"]).is_loopback:
+            return HttpResponseForbidden("/dev/ is served on loopback only.")
+        return get_response(request)
+
+    return handle_request

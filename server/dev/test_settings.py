@@ -1,0 +1,11 @@
+"""Settings for pytest, which creates its own `test_` database beside the dev database."""
+
+from dev.settings import *  # noqa: F403
+from dev.settings import DATABASES
+
+DATABASES["default"]["OPTIONS"] = {}
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+
+# No worker reads this broker. Tests call `deliver_overdue_messages` to run the outbox.
+CELERY_BROKER_URL = "memory://"
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
