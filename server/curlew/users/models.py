@@ -73,6 +73,8 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     card_program = models.CharField(
         max_length=10, choices=CardProgram, default=CardProgram.STANDARD
     )
+    # The last valid day of the approved student ID.
+    student_until = models.DateField(null=True)
     password_reset_at = models.DateTimeField(null=True)
     closed_at = models.DateTimeField(null=True)
     is_staff = models.BooleanField(default=False)
