@@ -5,6 +5,7 @@ from rest_framework.test import APIClient
 
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_traveller, set_rates
+from dev.testing.partner_server import run_partner_server
 
 
 @pytest.fixture(autouse=True)
@@ -52,3 +53,12 @@ def other_api(other_user):
 @pytest.fixture
 def anonymous_api(db):
     return APIClient()
+
+
+@pytest.fixture
+def partner_server(settings):
+    """A mock server that every HTTP partner adapter calls, with the secret "partner-secret"."""
+    with run_partner_server() as server:
+        endpoint = {"url": server.url, "secret": "partner-secret"}
+        settings.PARTNER_ENDPOINTS = dict.fromkeys(settings.PARTNER_BACKENDS, endpoint)
+        yield server
