@@ -1,0 +1,43 @@
+"""Operator accounts. They are managed from the command line, never in the back office."""
+
+from django.apps import apps
+from django.contrib import admin
+from django.contrib.auth.hashers import make_password
+from django.contrib.auth.models import Group, Permission
+from django.contrib.contenttypes.models import ContentType
+from django.db.transaction import atomic
+from django.utils import timezone
+from django.views.decorators.debug import sensitive_variables
+from django_otp.plugins.otp_totp.models import TOTPDevice
+
+from curlew.users.models import User
+
+OPERATOR_GROUP_NAME = "Operators"
+
+
+def sync_operator_group() -> Group:
+    """Grant the group every registered model. Each model's admin limits what that allows."""
+    models = [model for model in apps.get_models() if admin.site.is_registered(model)]
+    content_types = ContentType.objects.get_for_models(*models, for_concrete_models=False)
+    group, _ = Group.objects.get_or_create(name=OPERATOR_GROUP_NAME)
+    group.permissions.set(Permission.objects.filter(content_type__in=content_types.values()))
+    return group
+
+
+@sensitive_variables()
+@atomic
+def create_operator(*, email: str, password: str) -> TOTPDevice:
+    """Create a member of the Operators group, and return their authenticator."""
+    operator = User.objects.create(
+        email=email.lower(), password=make_password(password), is_staff=True
+    )
+    operator.groups.add(sync_operator_group())
+    return TOTPDevice.objects.create(user=operator, name="Authenticator")
+
+
+@atomic
+def disable_operator(*, operator: User) -> None:
+    """End the operator's access. The row stays, because the audit log refers to it."""
+    operator.closed_at = timezone.now()
+    operator.save(update_fields=["closed_at"])
+    TOTPDevice.objects.filter(user=operator).delete()

@@ -1,0 +1,27 @@
+"""The back-office login for development."""
+
+import base64
+
+import pyotp
+
+from curlew.back_office.operators import create_operator, sync_operator_group
+from curlew.users.models import User
+
+OPERATOR_EMAIL = "operator@curlew.example"
+OPERATOR_PASSWORD = "banksia-lookout-17"
+# Base 32, as authenticator apps take it.
+OPERATOR_TOTP_KEY = "MN2XE3DFO4WWIZLWFVXXAZLSMF2G64RB"
+
+
+def generate_operator_code() -> str:
+    """Return the authenticator code that is valid now."""
+    return pyotp.TOTP(OPERATOR_TOTP_KEY).now()
+
+
+def seed_operator() -> None:
+    sync_operator_group()
+    if User.objects.filter(email=OPERATOR_EMAIL).exists():
+        return
+    authenticator = create_operator(email=OPERATOR_EMAIL, password=OPERATOR_PASSWORD)
+    authenticator.key = base64.b32decode(OPERATOR_TOTP_KEY).hex()
+    authenticator.save(update_fields=["key"])
