@@ -1,5 +1,7 @@
 from django.db import models
+from django.db.models import Q
 
+from curlew.core.model_fields import WALLET_AMOUNT
 from curlew.core.models import BaseModel
 from curlew.users.models import User
 
@@ -14,14 +16,78 @@ class CardState(models.TextChoices):
     FROZEN = "frozen"
     ORDERED = "ordered"
     SHIPPED = "shipped"
+    # Delivered, and not yet activated.
     INACTIVE = "inactive"
     CANCELLED = "cancelled"
 
 
+class CancellationReason(models.TextChoices):
+    LOST = "lost"
+    STOLEN = "stolen"
+    DAMAGED = "damaged"
+    NOT_RECEIVED = "not_received"
+    RETURNED_TO_SENDER = "returned_to_sender"
+    ACCOUNT_CLOSED = "account_closed"
+
+
+CONTROL_FIELD_NAMES = (
+    "is_online_enabled",
+    "is_in_store_enabled",
+    "is_atm_enabled",
+    "daily_limit_aud",
+    "is_dcc_blocked",
+    "uses_other_wallets",
+)
+
+
 class Card(BaseModel):
+    """A prepaid card. Authorization reads this row, so a change applies with no issuer call."""
+
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="cards")
     type = models.CharField(max_length=10, choices=CardType)
     state = models.CharField(max_length=10, choices=CardState)
-    issuer_ref = models.CharField(max_length=100, unique=True)
-    last4 = models.CharField(max_length=4)
-    expiry = models.CharField(max_length=5)
+
+    # Blank until the issuer has created an ordered card.
+    issuer_ref = models.CharField(max_length=100, blank=True, db_index=True)
+    last4 = models.CharField(max_length=4, blank=True)
+    expiry = models.CharField(max_length=5, blank=True)
+
+    is_online_enabled = models.BooleanField(default=True)
+    is_in_store_enabled = models.BooleanField(default=True)
+    is_atm_enabled = models.BooleanField(default=True)
+    daily_limit_aud = models.DecimalField(**WALLET_AMOUNT, null=True)
+    # Dynamic currency conversion (DCC): a terminal abroad that charges in AUD.
+    is_dcc_blocked = models.BooleanField(default=False)
+    # Until then one DCC authorization passes the block, and clears this field.
+    dcc_allowed_until = models.DateTimeField(null=True)
+    # Whether a purchase that would be declined swaps its shortfall from other wallets.
+    uses_other_wallets = models.BooleanField(default=False)
+
+    # Physical cards only. The address is as AddressSerializer validates it.
+    delivery_address = models.JSONField(null=True)
+    tracking_number = models.CharField(max_length=100, blank=True)
+    shipped_at = models.DateTimeField(null=True)
+    delivered_at = models.DateTimeField(null=True)
+    activated_at = models.DateTimeField(null=True)
+
+    cancelled_at = models.DateTimeField(null=True)
+    cancellation_reason = models.CharField(max_length=20, choices=CancellationReason, blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["issuer_ref"], condition=~Q(issuer_ref=""), name="card_unique_issuer_ref"
+            ),
+            models.UniqueConstraint(
+                fields=["user", "type"],
+                condition=~Q(state=CardState.CANCELLED),
+                name="card_one_live_per_type",
+            ),
+        ]
+
+    @property
+    def visible_last4(self) -> str | None:
+        """`last4` for responses and messages. None while it is the card's activation secret."""
+        if self.type == CardType.PHYSICAL and self.activated_at is None:
+            return None
+        return self.last4 or None

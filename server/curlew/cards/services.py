@@ -1,5 +1,11 @@
-from curlew.cards.models import Card, CardState, CardType
+from django.db.transaction import atomic
+from django.utils import timezone
+
+from curlew.cards.models import CancellationReason, Card, CardState, CardType
 from curlew.gateways.card_issuer import get_card_issuer
+from curlew.notifications.services import publish_account_change
+from curlew.outbox.services import enqueue_call
+from curlew.users.guards import lock_user
 from curlew.users.models import User
 
 
@@ -19,3 +25,32 @@ def issue_first_virtual_card(*, user: User) -> Card:
         },
     )
     return card
+
+
+@atomic
+def freeze_all_cards(*, user: User) -> None:
+    lock_user(user.id)
+    user.cards.filter(state=CardState.ACTIVE).update(state=CardState.FROZEN)
+    publish_account_change(user_id=user.id)
+
+
+def send_cancellation(*, issuer_ref: str, reason: str) -> None:
+    get_card_issuer().cancel_card(issuer_ref=issuer_ref, reason=reason)
+
+
+def mark_card_cancelled(*, card: Card, reason: str) -> None:
+    """Cancel `card` now and tell the issuer after commit. The caller holds the user's lock."""
+    card.state = CardState.CANCELLED
+    card.cancelled_at = timezone.now()
+    card.cancellation_reason = reason
+    card.save(update_fields=["state", "cancelled_at", "cancellation_reason"])
+    if card.issuer_ref:
+        enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=reason)
+
+
+@atomic
+def cancel_all_cards(*, user: User) -> None:
+    """Cancel every card of a closing account, with no replacement."""
+    lock_user(user.id)
+    for card in user.cards.exclude(state=CardState.CANCELLED):
+        mark_card_cancelled(card=card, reason=CancellationReason.ACCOUNT_CLOSED)

@@ -1,23 +1,83 @@
-import secrets
+import hashlib
 import uuid
 
 from django.utils import timezone
 
-from curlew.gateways.card_issuer import IssuedCard
+from curlew.gateways.card_issuer import CardSecrets, IssuedCard
 from dev.models import PartnerRecord
 
 CARD_VALIDITY_YEARS = 4
+CARD_NUMBER_PREFIX = "400000"
+
+ISSUED_CARDS = "issued_cards"
+# Keyed by card reference.
+CANCELLED_CARDS = "cancelled_cards"
+# Keyed by challenge reference.
+CHALLENGE_DECISIONS = "challenge_decisions"
+
+
+def _derive_digits(seed: str, digit_count: int) -> str:
+    digest = int(hashlib.sha256(seed.encode()).hexdigest(), 16)
+    return str(digest)[-digit_count:]
+
+
+def _compute_luhn_check_digit(digits: str) -> int:
+    checksum = 0
+    for index, digit in enumerate(reversed(digits)):
+        weighted_digit = int(digit) * (2 if index % 2 == 0 else 1)
+        checksum += weighted_digit // 10 + weighted_digit % 10
+    return -checksum % 10
+
+
+def derive_card_secrets(issuer_ref: str) -> CardSecrets:
+    """Compute the number and CVV from `issuer_ref`, so that the fake stores neither."""
+    digits = CARD_NUMBER_PREFIX + _derive_digits(f"number:{issuer_ref}", 9)
+    return CardSecrets(
+        number=f"{digits}{_compute_luhn_check_digit(digits)}",
+        cvv=_derive_digits(f"cvv:{issuer_ref}", 3),
+    )
+
+
+def _create_card(idempotency_key: str) -> IssuedCard:
+    today = timezone.localdate()
+    issuer_ref = f"card_{uuid.uuid4().hex}"
+    new_card_fields = {
+        "issuer_ref": issuer_ref,
+        "last4": derive_card_secrets(issuer_ref).number[-4:],
+        "expiry": f"{today.month:02}/{(today.year + CARD_VALIDITY_YEARS) % 100:02}",
+    }
+    record, _ = PartnerRecord.objects.get_or_create(
+        collection=ISSUED_CARDS, key=idempotency_key, defaults={"fields": new_card_fields}
+    )
+    return IssuedCard(**record.fields)
 
 
 class FakeCardIssuer:
     def create_virtual_card(self, *, idempotency_key: str, cardholder_name: str) -> IssuedCard:
-        today = timezone.localdate()
-        new_card_fields = {
-            "issuer_ref": f"card_{uuid.uuid4().hex}",
-            "last4": f"{secrets.randbelow(10_000):04}",
-            "expiry": f"{today.month:02}/{(today.year + CARD_VALIDITY_YEARS) % 100:02}",
-        }
-        record, _ = PartnerRecord.objects.get_or_create(
-            collection="issued_cards", key=idempotency_key, defaults={"fields": new_card_fields}
+        return _create_card(idempotency_key)
+
+    def create_physical_card(
+        self, *, idempotency_key: str, cardholder_name: str, address: dict[str, str]
+    ) -> IssuedCard:
+        return _create_card(idempotency_key)
+
+    def fetch_card_secrets(self, *, issuer_ref: str) -> CardSecrets:
+        return derive_card_secrets(issuer_ref)
+
+    def activate_card(self, *, issuer_ref: str, pin: str) -> None:
+        """Accept and discard `pin`."""
+
+    def set_pin(self, *, issuer_ref: str, pin: str) -> None:
+        """Accept and discard `pin`."""
+
+    def cancel_card(self, *, issuer_ref: str, reason: str) -> None:
+        PartnerRecord.objects.get_or_create(
+            collection=CANCELLED_CARDS, key=issuer_ref, defaults={"fields": {"reason": reason}}
         )
-        return IssuedCard(**record.fields)
+
+    def answer_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
+        PartnerRecord.objects.get_or_create(
+            collection=CHALLENGE_DECISIONS,
+            key=challenge_ref,
+            defaults={"fields": {"is_approved": is_approved}},
+        )
