@@ -1,0 +1,130 @@
+from datetime import timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from django.db.transaction import atomic
+from django.utils import timezone
+
+from curlew.cashback.models import CashbackEntry, CashbackState, MonthlyCashbackTotal
+from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
+from curlew.core.money import ZERO, format_money, round_down
+from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
+from curlew.ledger.models import Account, MerchantCategory, Transaction, TransactionKind
+from curlew.ledger.selectors import get_wallet
+from curlew.ledger.services import create_transaction
+from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.services import notify_user
+from curlew.users.guards import lock_user
+
+CASHBACK_RATE = Decimal("0.02")
+CASHBACK_PENDING_DAYS = 30
+CASHBACK_CATEGORIES = (
+    MerchantCategory.FOOD,
+    MerchantCategory.DRINKS,
+    MerchantCategory.TRANSPORT,
+    MerchantCategory.ACCOMMODATION,
+)
+
+
+def is_cashback_eligible(merchant_country: str, merchant_category: str) -> bool:
+    is_abroad = merchant_country not in ("", HOME_COUNTRY)
+    return is_abroad and merchant_category in CASHBACK_CATEGORIES
+
+
+def compute_cashback(billing_amount_aud: Decimal) -> Decimal:
+    return round_down(billing_amount_aud * CASHBACK_RATE, HOME_CURRENCY)
+
+
+def _add_to_monthly_total(
+    entry: CashbackEntry, *, earned_aud: Decimal = ZERO, paid_aud: Decimal = ZERO
+) -> None:
+    month = timezone.localdate(entry.created_at).replace(day=1)
+    total, _ = MonthlyCashbackTotal.objects.get_or_create(user_id=entry.user_id, month=month)
+    total.earned_aud += earned_aud
+    total.paid_aud += paid_aud
+    total.save(update_fields=["earned_aud", "paid_aud"])
+
+
+def _post_cashback(entry: CashbackEntry, amount_aud: Decimal) -> None:
+    """Add the signed `amount_aud` to the AUD wallet, as a transaction that names the merchant."""
+    wallet = get_wallet(user_id=entry.user_id, currency=HOME_CURRENCY)
+    transaction = create_transaction(
+        wallet=wallet,
+        kind=TransactionKind.CASHBACK,
+        amount=amount_aud,
+        merchant_name=entry.transaction.merchant_name,
+    )
+    post_entry(
+        [
+            build_wallet_posting(wallet, amount_aud, transaction),
+            build_system_posting(Account.CASHBACK, -amount_aud, HOME_CURRENCY),
+        ],
+        allow_overdraft=True,
+    )
+    _add_to_monthly_total(entry, paid_aud=amount_aud)
+
+
+def _get_or_build_entry(transaction: Transaction) -> CashbackEntry:
+    """Return the entry of `transaction`, or an unsaved one for zero."""
+    return CashbackEntry.objects.filter(transaction=transaction).first() or CashbackEntry(
+        user_id=transaction.user_id,
+        # Assigning the instance would cache the unsaved entry as its `cashback_entry`.
+        transaction_id=transaction.id,
+        amount_aud=ZERO,
+        payable_on=timezone.localdate() + timedelta(days=CASHBACK_PENDING_DAYS),
+    )
+
+
+def _derive_state(entry: CashbackEntry) -> CashbackState:
+    if entry.amount_aud == 0:
+        return CashbackState.REVERSED
+    return CashbackState.PENDING if entry.paid_at is None else CashbackState.PAID
+
+
+@atomic(savepoint=False)
+def set_purchase_cashback(*, transaction: Transaction, eligible_amount_aud: Decimal) -> None:
+    """Make the cash back of the purchase `transaction` match `eligible_amount_aud`.
+
+    `eligible_amount_aud` is the captured billing amount, net of refunds and upheld disputes. A
+    repeated call, or an ineligible merchant, changes nothing. The caller holds the locks of the
+    user and the AUD wallet.
+    """
+    if not is_cashback_eligible(transaction.merchant_country, transaction.merchant_category):
+        return
+    entry = _get_or_build_entry(transaction)
+    difference_aud = compute_cashback(max(eligible_amount_aud, ZERO)) - entry.amount_aud
+    if difference_aud == 0:
+        return
+
+    entry.amount_aud += difference_aud
+    entry.state = _derive_state(entry)
+    entry.save()
+    _add_to_monthly_total(entry, earned_aud=difference_aud)
+    if entry.paid_at is not None:
+        _post_cashback(entry, difference_aud)
+
+
+@atomic
+def pay_user_cashback(*, user_id: UUID) -> None:
+    """Pay each of the user's due entries to the AUD wallet, also if the account is closed."""
+    lock_user(user_id)
+    entries = list(
+        CashbackEntry.objects.filter_due().filter(user_id=user_id).select_related("transaction")
+    )
+    if not entries:
+        return
+
+    for entry in entries:
+        entry.state = CashbackState.PAID
+        entry.paid_at = timezone.now()
+        entry.save(update_fields=["state", "paid_at"])
+        _post_cashback(entry, entry.amount_aud)
+
+    total_aud = sum((entry.amount_aud for entry in entries), ZERO)
+    notify_user(
+        user_id=user_id,
+        category=NotificationCategory.CASHBACK,
+        title="Cash back paid",
+        body=f"We've added {format_money(total_aud, HOME_CURRENCY)} to your AUD wallet.",
+        subject_type=SubjectType.CASHBACK,
+    )
