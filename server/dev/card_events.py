@@ -1,0 +1,70 @@
+"""Builds and delivers the webhooks that the card issuer would send."""
+
+import json
+import uuid
+from typing import Any
+
+from django.conf import settings
+from django.test import RequestFactory
+from django.urls import resolve
+from django.utils import timezone
+from rest_framework.response import Response
+from standardwebhooks.webhooks import Webhook
+
+CARD_EVENTS_PATH = "/api/v1/webhooks/issuer"
+DEFAULT_MERCHANT = {"name": "Brunswick Books", "city": "Melbourne", "country": "AU", "mcc": "5942"}
+
+
+def build_card_event(
+    *,
+    card_ref: str,
+    local_amount: str,
+    event_type: str = "authorization",
+    local_currency: str = "AUD",
+    billing_amount: str | None = None,
+    authorization_ref: str | None = None,
+    payment_channel: str = "in_store",
+    is_final: bool = True,
+    merchant: dict[str, str] | None = None,
+) -> dict[str, Any]:
+    """Return a body for CARD_EVENTS_PATH. `billing_amount` defaults to `local_amount`."""
+    event: dict[str, Any] = {
+        "id": f"evt_{uuid.uuid4().hex}",
+        "type": event_type,
+        "cardRef": card_ref,
+        "authorizationRef": authorization_ref or f"auth_{uuid.uuid4().hex}",
+        "localAmount": local_amount,
+        "localCurrency": local_currency,
+        "billingAmount": billing_amount or local_amount,
+        "paymentChannel": payment_channel,
+        "merchant": merchant or DEFAULT_MERCHANT,
+    }
+    if event_type == "capture":
+        event["isFinal"] = is_final
+    return event
+
+
+def build_signature_headers(payload: str) -> dict[str, str]:
+    message_id = f"msg_{uuid.uuid4().hex}"
+    signed_at = timezone.now()
+    webhook = Webhook(settings.ISSUER_WEBHOOK_SECRET)
+    return {
+        "webhook-id": message_id,
+        "webhook-timestamp": str(int(signed_at.timestamp())),
+        "webhook-signature": webhook.sign(message_id, signed_at, payload),
+    }
+
+
+def deliver_issuer_webhook(path: str, body: dict[str, Any]) -> Response:
+    """Sign `body` and call the view at `path`. The reply's body is in `response.data`.
+
+    The view is called directly, so this also works inside another request.
+    """
+    payload = json.dumps(body)
+    request = RequestFactory().post(
+        path, payload, content_type="application/json", headers=build_signature_headers(payload)
+    )
+    match = resolve(path)
+    response: Response = match.func(request, *match.args, **match.kwargs)
+    response.render()
+    return response
