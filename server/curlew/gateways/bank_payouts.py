@@ -1,0 +1,75 @@
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from typing import Any, Literal, Protocol
+from urllib.parse import urlencode
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import serialize_amount
+from curlew.gateways.backends import load_partner_backend
+from curlew.gateways.http_client import call_partner
+
+PARTNER_NAME = "bank_payouts"
+
+
+@dataclass(frozen=True)
+class BankDetails:
+    account_name: str
+    bsb: str
+    account_number: str
+
+
+@dataclass(frozen=True)
+class PayoutStatus:
+    payout_id: str
+    state: Literal["pending", "settled", "returned"]
+    return_reason: str = ""
+
+
+class BankPayouts(Protocol):
+    def submit_payout(
+        self, *, payout_id: str, amount: Decimal, bank_details: BankDetails, reference: str
+    ) -> PayoutStatus:
+        """Pay `amount` in AUD. `payout_id` is the idempotency key: a repeat pays nothing."""
+
+    def fetch_payout_status(self, *, payout_id: str) -> PayoutStatus: ...
+
+    def fetch_returned_payouts(self, *, returned_since: datetime) -> list[PayoutStatus]:
+        """Return the payouts that came back after `returned_since`, settled ones included."""
+
+
+def _parse_status(reply: dict[str, Any]) -> PayoutStatus:
+    return PayoutStatus(
+        payout_id=reply["payoutId"],
+        state=reply["state"],
+        return_reason=reply.get("returnReason") or "",
+    )
+
+
+class HttpBankPayouts:
+    def submit_payout(
+        self, *, payout_id: str, amount: Decimal, bank_details: BankDetails, reference: str
+    ) -> PayoutStatus:
+        body = {
+            "payoutId": payout_id,
+            "amount": serialize_amount(amount, HOME_CURRENCY),
+            "accountName": bank_details.account_name,
+            "bsb": bank_details.bsb,
+            "accountNumber": bank_details.account_number,
+            "reference": reference,
+        }
+        reply = call_partner(PARTNER_NAME, "POST", "/payouts", body=body, idempotency_key=payout_id)
+        return _parse_status(reply)
+
+    def fetch_payout_status(self, *, payout_id: str) -> PayoutStatus:
+        return _parse_status(call_partner(PARTNER_NAME, "GET", f"/payouts/{payout_id}"))
+
+    def fetch_returned_payouts(self, *, returned_since: datetime) -> list[PayoutStatus]:
+        query = urlencode({"since": returned_since.isoformat()})
+        replies = call_partner(PARTNER_NAME, "GET", f"/returns?{query}")
+        return [_parse_status(reply) for reply in replies]
+
+
+def get_bank_payouts() -> BankPayouts:
+    bank_payouts: BankPayouts = load_partner_backend(PARTNER_NAME)
+    return bank_payouts
