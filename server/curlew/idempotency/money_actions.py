@@ -59,6 +59,19 @@ def build_stored_response(record: IdempotencyRecord) -> Response:
     return Response(record.body, status=record.status_code)
 
 
+def find_stored_response(request: AuthenticatedRequest, body: dict[str, Any]) -> Response | None:
+    """Return the response to replay, or None if the request's key is new.
+
+    A view calls this first if it has work to do outside the transaction that a replay must skip.
+    """
+    record = IdempotencyRecord.objects.filter(user=request.user, key=_read_key(request)).first()
+    if record is None:
+        return None
+    if record.request_fingerprint != _compute_fingerprint(request.path, body):
+        raise IdempotencyKeyReusedError
+    return build_stored_response(record)
+
+
 def perform_once(
     request: AuthenticatedRequest, body: dict[str, Any], perform: Callable[[MoneyAction], object]
 ) -> tuple[IdempotencyRecord, bool]:
