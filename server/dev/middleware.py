@@ -1,9 +1,8 @@
-from collections.abc import Callable
 from ipaddress import ip_address
 
 from django.http import HttpRequest, HttpResponse, HttpResponseForbidden
 
-RequestHandler = Callable[[HttpRequest], HttpResponse]
+from curlew.core.middleware import RequestHandler
 
 
 def restrict_dev_urls_to_loopback(get_response: RequestHandler) -> RequestHandler:

@@ -3,7 +3,13 @@
 import environ
 
 from config.settings.base import *  # noqa: F403
-from config.settings.base import BASE_DIR, INSTALLED_APPS, MIDDLEWARE
+from config.settings.base import (
+    BASE_DIR,
+    CELERY_BROKER_TRANSPORT_OPTIONS,
+    DATABASE_OPTIONS,
+    INSTALLED_APPS,
+    MIDDLEWARE,
+)
 
 env = environ.Env()
 env.read_env(BASE_DIR.parent / ".env.local")
@@ -27,13 +33,16 @@ SUPPORT_PHONE = "+61255501234"
 
 DATABASES = {"default": env.db_url("DATABASE_URL", default="postgres://localhost:5432/curlew")}
 # The dev server runs under ASGI, where persistent connections exhaust PostgreSQL.
-DATABASES["default"]["OPTIONS"] = {"pool": {"min_size": 1, "max_size": 25, "max_idle": 30}}
+DATABASES["default"]["OPTIONS"] = {
+    **DATABASE_OPTIONS,
+    "pool": {"min_size": 1, "max_size": 25, "max_idle": 30},
+}
 DATABASE_NAME = DATABASES["default"]["NAME"]
 
 # Redis keys and uploads are namespaced by database, so test runs leave the dev server alone.
 REDIS_URL = env.str("REDIS_URL", default="redis://localhost:6379/0")
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{DATABASE_NAME}:"}
+CELERY_BROKER_TRANSPORT_OPTIONS["global_keyprefix"] = f"{DATABASE_NAME}:"
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",

@@ -3,7 +3,7 @@
 from dev.settings import *  # noqa: F403
 from dev.settings import DATABASES
 
-DATABASES["default"]["OPTIONS"] = {}
+del DATABASES["default"]["OPTIONS"]["pool"]
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 
 # No worker reads this broker. Tests call `deliver_overdue_messages` to run the outbox.

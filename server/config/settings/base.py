@@ -53,9 +53,13 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "curlew.core.middleware.disable_caching_by_default",
+    "curlew.core.health_checks.answer_health_checks",
+    "curlew.core.middleware.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "corsheaders.middleware.CorsMiddleware",
+    "curlew.core.middleware.refuse_oversized_bodies",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -69,6 +73,14 @@ ROOT_URLCONF = "config.urls"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 STATIC_URL = "static/"
 CORS_ALLOW_HEADERS = [*default_headers, "idempotency-key"]
+
+MAX_BODY_BYTES = 256 * 1024
+# Two files of 10 MiB, and the form around them.
+MAX_UPLOAD_BODY_BYTES = 21 * 1024 * 1024
+
+# psycopg prepares a statement after this many runs, which needs server-side binding.
+DATABASE_OPTIONS = {"server_side_binding": True, "prepare_threshold": 2, "connect_timeout": 3}
+REDIS_TIMEOUT_SECONDS = 0.5
 
 TEMPLATES = [
     {
@@ -100,7 +112,7 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
 
-SIMPLE_JWT = {
+SIMPLE_JWT: dict[str, Any] = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=90),
 }
@@ -138,6 +150,13 @@ CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_IGNORE_RESULT = True
 # The outbox redelivers a task that was not published, so a request never waits for Redis.
 CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
+    "max_retries": 0,
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
+# A worker reconnects for as long as Redis is down.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": schedule}
     for task_name, schedule in PERIODIC_TASKS.items()

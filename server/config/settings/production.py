@@ -1,41 +1,87 @@
 """Production settings. A missing secret or address raises ImproperlyConfigured at start-up."""
 
+import os
+
 import environ
+from django.conf import global_settings
+from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *  # noqa: F403
-from config.settings.base import BASE_DIR, REST_FRAMEWORK
+from config.settings.base import (
+    BASE_DIR,
+    DATABASE_OPTIONS,
+    REDIS_TIMEOUT_SECONDS,
+    REST_FRAMEWORK,
+    SIMPLE_JWT,
+)
+from config.settings.logs import JSON_LOGGING
 
 env = environ.Env()
 
-SECRET_KEY = env.str("SECRET_KEY")
-FIELD_ENCRYPTION_KEYS = env.list("FIELD_ENCRYPTION_KEYS")
-ISSUER_WEBHOOK_SECRET = env.str("ISSUER_WEBHOOK_SECRET")
 
-PUBLIC_URL = env.str("PUBLIC_URL")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+def require_variable(name: str) -> str:
+    value = os.environ.get(name)
+    if not value:
+        raise ImproperlyConfigured(f"The environment variable {name} is missing or empty.")
+    return value
+
+
+SECRET_KEY = require_variable("SECRET_KEY")
+SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
+# Tokens have their own key, so that a rotation of SECRET_KEY signs no traveller out.
+SIMPLE_JWT = {**SIMPLE_JWT, "SIGNING_KEY": require_variable("TOKEN_SIGNING_KEY")}
+FIELD_ENCRYPTION_KEYS = require_variable("FIELD_ENCRYPTION_KEYS").split(",")
+ISSUER_WEBHOOK_SECRET = require_variable("ISSUER_WEBHOOK_SECRET")
+
+PUBLIC_URL = require_variable("PUBLIC_URL")
+ALLOWED_HOSTS = require_variable("ALLOWED_HOSTS").split(",")
 CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])
-REST_FRAMEWORK["NUM_PROXIES"] = env.int("PROXY_COUNT", default=1)
+REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": env.int("PROXY_COUNT", default=1)}
 
-SUPPORT_EMAIL = env.str("SUPPORT_EMAIL")
-SUPPORT_PHONE = env.str("SUPPORT_PHONE")
+SUPPORT_EMAIL = require_variable("SUPPORT_EMAIL")
+SUPPORT_PHONE = require_variable("SUPPORT_PHONE")
 
-DATABASES = {"default": env.db_url("DATABASE_URL")}
+database = env.db_url_config(require_variable("DATABASE_URL"))
+database["OPTIONS"] = {**DATABASE_OPTIONS, **database.get("OPTIONS", {})}
+database["CONN_HEALTH_CHECKS"] = True
+# config/asgi.py sets a pool size: under ASGI, persistent connections exhaust PostgreSQL.
+if pool_size := env.int("DATABASE_POOL_SIZE", default=0):
+    database["OPTIONS"]["pool"] = {"min_size": 1, "max_size": pool_size, "timeout": 10}
+else:
+    database["CONN_MAX_AGE"] = 60 * 60
+DATABASES = {"default": database}
 
-REDIS_URL = env.str("REDIS_URL")
+REDIS_URL = require_variable("REDIS_URL")
 CELERY_BROKER_URL = REDIS_URL
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        "CONFIG": {
+            "hosts": [
+                {
+                    "address": REDIS_URL,
+                    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+                    # A read timeout would end the subscription of an idle WebSocket.
+                    "socket_timeout": None,
+                }
+            ]
+        },
     },
 }
 
-vars().update(env.email_url("EMAIL_URL"))
+vars().update(env.email_url_config(require_variable("EMAIL_URL")))
 EMAIL_TIMEOUT = 10
-DEFAULT_FROM_EMAIL = env.str("FROM_EMAIL")
+DEFAULT_FROM_EMAIL = require_variable("FROM_EMAIL")
 
-MEDIA_ROOT = env.str("MEDIA_ROOT")
+MEDIA_ROOT = require_variable("MEDIA_ROOT")
 STATIC_ROOT = BASE_DIR / "staticfiles"
+STORAGES = {
+    **global_settings.STORAGES,
+    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
+}
+
+LOGGING = JSON_LOGGING
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 PARTNER_BACKENDS = {
     "bank_payouts": "curlew.gateways.bank_payouts.HttpBankPayouts",
@@ -47,8 +93,8 @@ PARTNER_BACKENDS = {
 }
 PARTNER_ENDPOINTS = {
     partner_name: {
-        "url": env.str(f"{partner_name.upper()}_URL"),
-        "secret": env.str(f"{partner_name.upper()}_SECRET"),
+        "url": require_variable(f"{partner_name.upper()}_URL"),
+        "secret": require_variable(f"{partner_name.upper()}_SECRET"),
     }
     for partner_name in PARTNER_BACKENDS
 }

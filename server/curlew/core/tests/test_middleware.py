@@ -1,0 +1,42 @@
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+MEBIBYTE = 1024 * 1024
+
+
+def post_files(api, *file_sizes):
+    files = [SimpleUploadedFile("photo.jpg", bytes(file_size)) for file_size in file_sizes]
+    return api.post("/api/v1/student-id", {"files": files}, format="multipart")
+
+
+def test_oversized_json_body_is_refused(api, settings):
+    response = api.post("/api/v1/quotes", {"fromCurrency": "A" * settings.MAX_BODY_BYTES})
+
+    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+
+
+def test_oversized_upload_is_refused(api):
+    assert post_files(api, 22 * MEBIBYTE).status_code == 413
+
+
+def test_two_files_of_the_maximum_size_reach_the_view(api):
+    assert post_files(api, 10 * MEBIBYTE, 10 * MEBIBYTE).status_code != 413
+
+
+def test_api_response_is_not_cacheable(api):
+    assert api.get("/api/v1/wallets")["Cache-Control"] == "no-store"
+
+
+def test_each_request_gets_its_own_id(api):
+    assert api.get("/api/v1/me")["X-Request-ID"] != api.get("/api/v1/me")["X-Request-ID"]
+
+
+def test_request_id_of_the_proxy_is_kept(api):
+    response = api.get("/api/v1/me", headers={"X-Request-ID": "0123456789abcdef"})
+
+    assert response["X-Request-ID"] == "0123456789abcdef"
+
+
+def test_malformed_request_id_is_replaced(api):
+    response = api.get("/api/v1/me", headers={"X-Request-ID": "mia@example.com"})
+
+    assert response["X-Request-ID"] != "mia@example.com"
