@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.rates import views
+
+urlpatterns = [
+    path("rates", views.RatesView.as_view()),
+    path("rates/history", views.RateHistoryView.as_view()),
+]

@@ -1,0 +1,63 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from curlew.core.errors import InvalidFieldError
+from curlew.core.serializer_fields import RateField, WalletCurrencyField
+from curlew.core.serializers import CamelCaseSerializer
+from curlew.rates.selectors import RateHistory
+
+DEFAULT_HISTORY_DAYS = 30
+MAX_HISTORY_DAYS = 366
+
+
+class CurrencyPairSerializer(CamelCaseSerializer):
+    from_currency = WalletCurrencyField()
+    to_currency = WalletCurrencyField()
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["from_currency"] == attrs["to_currency"]:
+            raise InvalidFieldError("toCurrency", "Choose two different currencies.")
+        return attrs
+
+
+class CurrencyRateSerializer(CamelCaseSerializer):
+    currency = serializers.CharField()
+    name = serializers.CharField()
+    countries = serializers.ListField(
+        child=serializers.CharField(), help_text="ISO 3166 codes of the countries that use it."
+    )
+    units_per_aud = RateField()
+    published_at = serializers.DateTimeField()
+    decimal_places = serializers.IntegerField(help_text="The decimals of a merchant's price.")
+    wallet_decimal_places = serializers.IntegerField(
+        allow_null=True, help_text="Null for a currency with no wallet."
+    )
+
+
+class RateHistoryQuerySerializer(CurrencyPairSerializer):
+    days = serializers.IntegerField(
+        min_value=1, max_value=MAX_HISTORY_DAYS, default=DEFAULT_HISTORY_DAYS
+    )
+
+
+class RatePointSerializer(CamelCaseSerializer):
+    date = serializers.DateField()
+    rate = RateField()
+
+
+class RateHistorySerializer(CamelCaseSerializer):
+    """Rates are the units of `toCurrency` that one unit of `fromCurrency` buys."""
+
+    from_currency = WalletCurrencyField()
+    to_currency = WalletCurrencyField()
+    current_rate = RateField()
+    published_at = serializers.DateTimeField()
+    points = RatePointSerializer(many=True)
+    average_rate = RateField(allow_null=True)
+    percent_above_average = serializers.SerializerMethodField()
+
+    def get_percent_above_average(self, history: RateHistory) -> str | None:
+        """Signed, such as "-1.2". Null while the pair has too little history."""
+        percent = history.percent_above_average
+        return None if percent is None else f"{percent:z.1f}"

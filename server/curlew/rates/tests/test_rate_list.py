@@ -1,0 +1,43 @@
+from datetime import datetime, timedelta
+
+from django.utils import timezone
+
+
+def get_rates_by_currency(api):
+    return {rate["currency"]: rate for rate in api.get("/api/v1/rates").json()}
+
+
+def test_list_covers_about_150_currencies(api):
+    assert len(get_rates_by_currency(api)) >= 150
+
+
+def test_rate_has_what_an_offline_price_check_needs(api):
+    rate = get_rates_by_currency(api)["JPY"]
+
+    assert rate == {
+        "currency": "JPY",
+        "name": "Japanese Yen",
+        "countries": ["JP"],
+        "unitsPerAUD": "100",
+        "publishedAt": rate["publishedAt"],
+        "decimalPlaces": 0,
+        "walletDecimalPlaces": 0,
+    }
+
+
+def test_currency_with_no_wallet_has_only_price_decimals(api):
+    rate = get_rates_by_currency(api)["KWD"]
+
+    assert (rate["decimalPlaces"], rate["walletDecimalPlaces"]) == (3, None)
+
+
+def test_stale_rate_is_listed_with_its_publication_time(api, clock):
+    clock.shift(timedelta(days=2))
+
+    published_at = datetime.fromisoformat(get_rates_by_currency(api)["EUR"]["publishedAt"])
+
+    assert timezone.now() - published_at > timedelta(days=1)
+
+
+def test_list_requires_a_token(anonymous_api):
+    assert anonymous_api.get("/api/v1/rates").status_code == 401
