@@ -115,6 +115,191 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /rate-targets:
+    get:
+      operationId: listRateTargets
+      tags:
+      - rate-targets
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateTargetList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createRateTarget
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      tags:
+      - rate-targets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateRateTargetRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateTarget'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rate-targets/{id}/cancel:
+    post:
+      operationId: cancelRateTarget
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rate-targets
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateTarget'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rates:
+    get:
+      operationId: listRates
+      tags:
+      - rates
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CurrencyRate'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rates/history:
+    get:
+      operationId: getRateHistory
+      parameters:
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 366
+          minimum: 1
+          default: 30
+      - in: query
+        name: fromCurrency
+        schema:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: toCurrency
+        schema:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - rates
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateHistory'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /step-up-challenges:
     post:
       operationId: createStepUpChallenge
@@ -301,6 +486,70 @@ components:
       required:
       - fromCurrency
       - toCurrency
+    CreateRateTargetRequest:
+      type: object
+      description: With `sellAmount` the target swaps that amount once. Without it,
+        it only notifies.
+      properties:
+        fromCurrency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        toCurrency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        targetRate:
+          type: string
+          pattern: ^[0-9]{1,8}(\.[0-9]{1,20})?$
+          description: Units of `toCurrency` per unit of `fromCurrency`.
+        sellAmount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+      required:
+      - fromCurrency
+      - targetRate
+      - toCurrency
     CreateSwapRequest:
       type: object
       properties:
@@ -309,6 +558,39 @@ components:
           format: uuid
       required:
       - quoteId
+    CurrencyRate:
+      type: object
+      properties:
+        currency:
+          type: string
+        name:
+          type: string
+        countries:
+          type: array
+          items:
+            type: string
+          description: ISO 3166 codes of the countries that use it.
+        unitsPerAUD:
+          type: string
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+        decimalPlaces:
+          type: integer
+          description: The decimals of a merchant's price.
+        walletDecimalPlaces:
+          type: integer
+          nullable: true
+          description: Null for a currency with no wallet.
+      required:
+      - countries
+      - currency
+      - decimalPlaces
+      - name
+      - publishedAt
+      - unitsPerAUD
+      - walletDecimalPlaces
     Error:
       type: object
       properties:
@@ -426,6 +708,216 @@ components:
       - rate
       - sellAmount
       - toCurrency
+    RateHistory:
+      type: object
+      description: Rates are the units of `toCurrency` that one unit of `fromCurrency`
+        buys.
+      properties:
+        fromCurrency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        toCurrency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        currentRate:
+          type: string
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/RatePoint'
+        averageRate:
+          type: string
+          readOnly: true
+          nullable: true
+        percentAboveAverage:
+          type: string
+          nullable: true
+          description: Signed, such as "-1.2". Null while the pair has too little
+            history.
+          readOnly: true
+      required:
+      - averageRate
+      - currentRate
+      - fromCurrency
+      - percentAboveAverage
+      - points
+      - publishedAt
+      - toCurrency
+    RatePoint:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        rate:
+          type: string
+          readOnly: true
+      required:
+      - date
+      - rate
+    RateTarget:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromCurrency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        toCurrency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        targetRate:
+          type: string
+          readOnly: true
+        sellAmount:
+          type: string
+          readOnly: true
+          nullable: true
+        state:
+          enum:
+          - active
+          - notified
+          - swapped
+          - insufficient_funds
+          - account_unavailable
+          - cancelled
+          type: string
+        reachedRate:
+          type: string
+          readOnly: true
+          nullable: true
+        transactionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The swap, once it is made.
+        createdAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - endedAt
+      - fromCurrency
+      - id
+      - reachedRate
+      - sellAmount
+      - state
+      - targetRate
+      - toCurrency
+      - transactionId
+    RateTargetList:
+      type: object
+      properties:
+        active:
+          type: array
+          items:
+            $ref: '#/components/schemas/RateTarget'
+        recentlyEnded:
+          type: array
+          items:
+            $ref: '#/components/schemas/RateTarget'
+        maxActiveCount:
+          type: integer
+        maxPercentAboveRate:
+          type: integer
+      required:
+      - active
+      - maxActiveCount
+      - maxPercentAboveRate
+      - recentlyEnded
     RefreshTokensRequest:
       type: object
       properties:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.rate_targets import views
+
+urlpatterns = [
+    path("rate-targets", views.RateTargetsView.as_view()),
+    path("rate-targets/<uuid:id>/cancel", views.CancelRateTargetView.as_view()),
+]
