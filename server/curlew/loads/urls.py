@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.loads import views
+
+urlpatterns = [
+    path("funding-cards", views.FundingCardsView.as_view()),
+    path("funding-cards/<uuid:id>", views.FundingCardView.as_view()),
+    path("loads", views.LoadsView.as_view()),
+    path("loads/limits", views.LoadLimitsView.as_view()),
+]

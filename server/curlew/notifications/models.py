@@ -18,6 +18,7 @@ class SubjectType(models.TextChoices):
     """What a notification opens in the app."""
 
     TRANSACTION = "transaction"
+    LOAD = "load"
     CARD = "card"
     SPLIT = "split"
     CASHBACK = "cashback"

@@ -1,0 +1,71 @@
+"""Adds and removes saved cards. Only the processor holds their credentials."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from django.db.transaction import atomic
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from django.views.decorators.debug import sensitive_variables
+
+from curlew.core.rate_limits import RateLimit
+from curlew.gateways.funding_processor import (
+    CardCredentials,
+    Decline,
+    TokenizedCard,
+    get_funding_processor,
+)
+from curlew.loads.errors import CardDeclinedError, CardNotSupportedError
+from curlew.loads.models import CardBrand, FundingCard
+from curlew.loads.selectors import list_funding_cards
+from curlew.outbox.services import enqueue_call
+from curlew.users.guards import lock_verified_user, require_verified_account
+from curlew.users.models import User
+
+# Keeps an account from being used to test stolen card numbers.
+ADD_CARD_LIMIT = RateLimit("add_funding_card", 10, timedelta(days=1))
+
+
+def delete_processor_card(*, processor_ref: str) -> None:
+    get_funding_processor().delete_card(processor_ref=processor_ref)
+
+
+def _mark_removed(funding_card: FundingCard) -> None:
+    funding_card.removed_at = timezone.now()
+    funding_card.save(update_fields=["removed_at"])
+    enqueue_call(delete_processor_card, processor_ref=funding_card.processor_ref)
+
+
+@atomic
+def _save_card(user: User, card: TokenizedCard) -> FundingCard:
+    lock_verified_user(user.id)
+    # A renewed card keeps its number, so it replaces the saved one.
+    for replaced_card in list_funding_cards(user=user).filter(fingerprint=card.fingerprint):
+        _mark_removed(replaced_card)
+    return FundingCard.objects.create(
+        user=user,
+        processor_ref=card.processor_ref,
+        fingerprint=card.fingerprint,
+        brand=card.brand,
+        last4=card.last4,
+    )
+
+
+@sensitive_variables()
+def add_funding_card(*, user: User, credentials: CardCredentials) -> FundingCard:
+    require_verified_account(user)
+    ADD_CARD_LIMIT.record_attempt(user.id)
+    outcome = get_funding_processor().tokenize_card(
+        credentials=credentials, cardholder_name=user.legal_name
+    )
+    if isinstance(outcome, Decline):
+        raise CardDeclinedError(outcome.reason)
+    if not outcome.is_debit or outcome.brand not in CardBrand.values:
+        enqueue_call(delete_processor_card, processor_ref=outcome.processor_ref)
+        raise CardNotSupportedError
+    return _save_card(user, outcome)
+
+
+@atomic
+def remove_funding_card(*, user: User, funding_card_id: UUID) -> None:
+    _mark_removed(get_object_or_404(list_funding_cards(user=user), id=funding_card_id))

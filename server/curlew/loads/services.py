@@ -1,0 +1,154 @@
+"""A load takes two transactions, with the processor's charge between them and no lock held."""
+
+import logging
+from decimal import Decimal
+from http import HTTPStatus
+from uuid import UUID
+
+from django.db.transaction import atomic
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.error_responses import serialize_error
+from curlew.core.errors import CapExceededError
+from curlew.core.money import format_money
+from curlew.gateways.funding_processor import Charge, Decline, get_funding_processor
+from curlew.gateways.http_client import PartnerUnavailableError
+from curlew.idempotency.models import IdempotencyRecord
+from curlew.idempotency.money_actions import store_response
+from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
+from curlew.ledger.models import Account, TransactionKind
+from curlew.ledger.selectors import get_wallet
+from curlew.ledger.services import create_transaction
+from curlew.loads.errors import CardDeclinedError
+from curlew.loads.models import FundingCard, Load, LoadState
+from curlew.loads.selectors import LOAD_FEE, get_load_limits, list_funding_cards
+from curlew.loads.serializers import LoadSerializer
+from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.services import notify_user, publish_account_change
+from curlew.users.guards import lock_user, lock_verified_user
+from curlew.users.models import User
+
+logger = logging.getLogger(__name__)
+
+
+@atomic
+def create_pending_load(
+    *, user: User, idempotency_record: IdempotencyRecord, amount: Decimal, funding_card_id: UUID
+) -> Load:
+    lock_verified_user(user.id)
+    funding_card = get_object_or_404(list_funding_cards(user=user), id=funding_card_id)
+    remaining_amount = get_load_limits(user=user).remaining_today
+    if amount > remaining_amount:
+        remaining_text = format_money(remaining_amount, HOME_CURRENCY)
+        raise CapExceededError(
+            f"That's over your daily limit. You have {remaining_text} left today."
+        )
+    return Load.objects.create(
+        user=user, funding_card=funding_card, idempotency_record=idempotency_record, amount=amount
+    )
+
+
+def _request_charge(load: Load) -> Charge | Decline | None:
+    """Return the outcome of the load's charge, or None if it is unknown."""
+    try:
+        return get_funding_processor().charge_card(
+            idempotency_key=load.processor_key,
+            processor_ref=load.funding_card.processor_ref,
+            amount=load.amount,
+        )
+    except PartnerUnavailableError:
+        logger.warning("Load %s stays pending: the processor gave no outcome", load.id)
+        return None
+
+
+def _settle_load(load: Load, charge: Charge) -> None:
+    FundingCard.objects.filter(id=load.funding_card_id).update(last_used_at=timezone.now())
+    wallet = get_wallet(user_id=load.user_id, currency=HOME_CURRENCY)
+    load.state = LoadState.SETTLED
+    load.charge_ref = charge.charge_ref
+    load.transaction = create_transaction(
+        wallet=wallet,
+        kind=TransactionKind.LOAD,
+        amount=load.amount,
+        counterparty_name=str(load.funding_card),
+    )
+    load.save(update_fields=["state", "charge_ref", "transaction"])
+    post_entry(
+        [
+            build_wallet_posting(wallet, load.amount, load.transaction),
+            build_system_posting(Account.FUNDING, -load.amount, HOME_CURRENCY),
+        ]
+    )
+
+    wallet.refresh_from_db(fields=["balance"])
+    receipt = {
+        "transaction": load.transaction,
+        "funding_card": load.funding_card,
+        "fee": LOAD_FEE,
+        "new_balance": wallet.balance,
+    }
+    body = LoadSerializer(receipt).data
+    store_response(record=load.idempotency_record, status_code=HTTPStatus.CREATED, body=body)
+    publish_account_change(user_id=load.user_id)
+
+
+def _decline_load(load: Load, decline: Decline) -> None:
+    load.state = LoadState.DECLINED
+    load.decline_reason = decline.reason
+    load.save(update_fields=["state", "decline_reason"])
+    error = CardDeclinedError(decline.reason)
+    body = serialize_error(error)
+    store_response(record=load.idempotency_record, status_code=error.status_code, body=body)
+
+
+@atomic
+def _record_outcome(load: Load, outcome: Charge | Decline) -> bool:
+    """Apply `outcome` and store the key's response. Return False if `load` already has one."""
+    lock_user(load.user_id)
+    load.refresh_from_db(fields=["state"])
+    if load.state != LoadState.PENDING:
+        return False
+    if isinstance(outcome, Charge):
+        _settle_load(load, outcome)
+    else:
+        _decline_load(load, outcome)
+    return True
+
+
+def charge_load(*, load: Load) -> None:
+    """Make the first attempt at a pending `load`, while its user waits for the response."""
+    if outcome := _request_charge(load):
+        _record_outcome(load, outcome)
+
+
+def retry_load(*, load: Load) -> None:
+    """Repeat the request of a pending `load`. Its key keeps the card from being charged twice."""
+    if outcome := _request_charge(load):
+        resolve_load(load=load, outcome=outcome)
+
+
+@atomic
+def resolve_load(*, load: Load, outcome: Charge | Decline) -> None:
+    """Record an `outcome` that became known after the response, and notify the user."""
+    if not _record_outcome(load, outcome):
+        return
+    amount_text = format_money(load.amount, HOME_CURRENCY)
+    if isinstance(outcome, Charge):
+        notify_user(
+            user_id=load.user_id,
+            category=NotificationCategory.PAYMENTS,
+            title=f"{amount_text} added",
+            body=f"Your load from {load.funding_card} is in your AUD wallet.",
+            subject_type=SubjectType.TRANSACTION,
+            subject_id=load.transaction_id,
+        )
+    else:
+        notify_user(
+            user_id=load.user_id,
+            category=NotificationCategory.PAYMENTS,
+            title=f"Your {amount_text} load didn't go through",
+            body=CardDeclinedError(outcome.reason).message,
+            subject_type=SubjectType.LOAD,
+        )

@@ -1,0 +1,128 @@
+import pytest
+
+from curlew.gateways.funding_processor import Decline
+from curlew.loads.models import OPERATOR_DECISION_DELAY, RETRY_PERIOD
+from curlew.loads.tasks import FIRST_RETRY_DELAY, resolve_pending_loads
+from curlew.loads.tests.helpers import (
+    count_charges,
+    create_card,
+    create_load,
+    get_remaining_amount,
+)
+from dev.fakes.funding_processor import FakeFundingProcessor, SampleCard
+from dev.testing.concurrency import run_concurrently
+from dev.testing.factories import get_balance
+from dev.testing.operators import create_operator_client
+
+
+@pytest.fixture
+def card(api):
+    return create_card(api, SampleCard.TIMEOUT_AFTER_CHARGE)
+
+
+@pytest.fixture
+def pending_load(api, user, card, clock):
+    """A load of 100 with the key "key-1", charged by the processor and due for a retry."""
+    create_load(api, card, "100", "key-1")
+    clock.shift(FIRST_RETRY_DELAY)
+    return user.loads.get()
+
+
+def run_operator_action(load, action_name):
+    path = f"/admin/loads/load/{load.id}/actions/{action_name}/"
+    return create_operator_client().post(path, {"reason": "charge_1"})
+
+
+def test_processor_timeout_is_reported_as_in_progress(api, card):
+    assert create_load(api, card).json()["code"] == "action_in_progress"
+
+
+def test_pending_load_credits_nothing(user, pending_load):
+    assert get_balance(user) == 0
+
+
+def test_pending_load_counts_toward_the_cap(api, pending_load):
+    assert get_remaining_amount(api) == "9900.00"
+
+
+def test_retry_credits_the_wallet_without_a_second_charge(user, pending_load):
+    resolve_pending_loads()
+
+    assert (count_charges(), get_balance(user)) == (1, 100)
+
+
+def test_retry_stores_the_receipt_under_the_key(api, card, pending_load):
+    resolve_pending_loads()
+
+    assert create_load(api, card, "100", "key-1").json()["newBalance"] == "100.00"
+
+
+def test_late_settlement_notifies_the_user(user, pending_load):
+    resolve_pending_loads()
+
+    assert user.notifications.get().title == "AUD 100.00 added"
+
+
+def test_late_decline_notifies_the_user(user, pending_load, monkeypatch):
+    monkeypatch.setattr(FakeFundingProcessor, "charge_card", lambda *_, **__: Decline("unknown"))
+
+    resolve_pending_loads()
+
+    assert user.notifications.get().title == "Your AUD 100.00 load didn't go through"
+
+
+def test_load_settles_after_its_card_is_removed(api, user, card, pending_load):
+    api.delete(f"/api/v1/funding-cards/{card['id']}")
+
+    resolve_pending_loads()
+
+    assert get_balance(user) == 100
+
+
+def test_retries_end_before_the_processor_expires_the_key(user, pending_load, clock):
+    clock.shift(RETRY_PERIOD)
+
+    resolve_pending_loads()
+
+    assert user.loads.get().state == "pending"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_retries_credit_once(user, pending_load):
+    run_concurrently([resolve_pending_loads] * 5)
+
+    assert (get_balance(user), user.notifications.count()) == (100, 1)
+
+
+def test_back_office_lists_unresolved_loads_first(api, pending_load):
+    create_load(api, create_card(api))
+
+    response = create_operator_client().get("/admin/loads/load/")
+
+    assert response.context["cl"].result_list[0] == pending_load
+
+
+def test_back_office_shows_the_processor_key(user, pending_load):
+    response = create_operator_client().get(f"/admin/loads/load/{pending_load.id}/change/")
+
+    assert f"{user.id}:key-1" in response.text
+
+
+def test_operator_cannot_decide_while_retries_run(pending_load):
+    assert run_operator_action(pending_load, "record-no-charge").status_code == 403
+
+
+def test_operator_credits_a_load_that_was_charged(user, pending_load, clock):
+    clock.shift(OPERATOR_DECISION_DELAY)
+
+    run_operator_action(pending_load, "record-charge")
+
+    assert get_balance(user) == 100
+
+
+def test_operator_declines_a_load_that_was_not_charged(api, card, pending_load, clock):
+    clock.shift(OPERATOR_DECISION_DELAY)
+
+    run_operator_action(pending_load, "record-no-charge")
+
+    assert create_load(api, card, "100", "key-1").json()["code"] == "card_declined"

@@ -1,0 +1,80 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from django.views.decorators.debug import sensitive_variables
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from curlew.core.serializers import parse_input
+from curlew.gateways.funding_processor import CardCredentials
+from curlew.idempotency.money_actions import (
+    IDEMPOTENCY_KEY_PARAMETER,
+    MoneyAction,
+    build_stored_response,
+    perform_once,
+)
+from curlew.loads.funding_cards import add_funding_card, remove_funding_card
+from curlew.loads.models import Load
+from curlew.loads.selectors import get_load_limits, list_funding_cards
+from curlew.loads.serializers import (
+    AddFundingCardSerializer,
+    CreateLoadSerializer,
+    FundingCardSerializer,
+    LoadLimitsSerializer,
+    LoadSerializer,
+)
+from curlew.loads.services import charge_load, create_pending_load
+from curlew.users.authentication import AuthenticatedRequest
+
+
+class FundingCardsView(APIView):
+    @extend_schema(operation_id="listFundingCards", responses=FundingCardSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        funding_cards = list_funding_cards(user=request.user)
+        return Response(FundingCardSerializer(funding_cards, many=True).data)
+
+    @extend_schema(
+        operation_id="addFundingCard",
+        request=AddFundingCardSerializer,
+        responses={201: FundingCardSerializer},
+    )
+    @sensitive_variables()
+    def post(self, request: AuthenticatedRequest) -> Response:
+        credentials = CardCredentials(**parse_input(AddFundingCardSerializer, request.data))
+        funding_card = add_funding_card(user=request.user, credentials=credentials)
+        return Response(FundingCardSerializer(funding_card).data, status=HTTPStatus.CREATED)
+
+
+class FundingCardView(APIView):
+    @extend_schema(operation_id="removeFundingCard", responses={204: None})
+    def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        remove_funding_card(user=request.user, funding_card_id=id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class LoadLimitsView(APIView):
+    @extend_schema(operation_id="getLoadLimits", responses=LoadLimitsSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        return Response(LoadLimitsSerializer(get_load_limits(user=request.user)).data)
+
+
+class LoadsView(APIView):
+    @extend_schema(
+        operation_id="createLoad",
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
+        request=CreateLoadSerializer,
+        responses={201: LoadSerializer},
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Refused with `action_in_progress` for as long as the charge's outcome is unknown."""
+        body = parse_input(CreateLoadSerializer, request.data)
+
+        def record_load(action: MoneyAction) -> None:
+            create_pending_load(user=request.user, idempotency_record=action.record, **body)
+
+        record, is_first_request = perform_once(request, body, record_load)
+        if is_first_request:
+            charge_load(load=Load.objects.get(idempotency_record=record))
+            record.refresh_from_db()
+        return build_stored_response(record)
