@@ -43,6 +43,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /funding-cards:
+    get:
+      operationId: listFundingCards
+      tags:
+      - funding-cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/FundingCard'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: addFundingCard
+      tags:
+      - funding-cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddFundingCardRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FundingCard'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /funding-cards/{id}:
+    delete:
+      operationId: removeFundingCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funding-cards
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /idempotency-keys/{key}:
     get:
       operationId: getMoneyActionOutcome
@@ -62,6 +132,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MoneyActionOutcome'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loads:
+    post:
+      operationId: createLoad
+      description: Refused with `action_in_progress` for as long as the charge's outcome
+        is unknown.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      tags:
+      - loads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateLoadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Load'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loads/limits:
+    get:
+      operationId: getLoadLimits
+      tags:
+      - loads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoadLimits'
           description: ''
         default:
           description: The request was refused.
@@ -397,6 +522,23 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AddFundingCardRequest:
+      type: object
+      properties:
+        number:
+          type: string
+          minLength: 1
+        expiry:
+          type: string
+          minLength: 1
+        cvv:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{3,4}$
+      required:
+      - cvv
+      - expiry
+      - number
     Address:
       type: object
       properties:
@@ -425,6 +567,18 @@ components:
       - state
       - street
       - suburb
+    CreateLoadRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        fundingCardId:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - fundingCardId
     CreateQuoteRequest:
       type: object
       description: Takes exactly one of `sellAmount` and `buyAmount`.
@@ -607,6 +761,83 @@ components:
       required:
       - code
       - message
+    FundingCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        brand:
+          enum:
+          - visa
+          - mastercard
+          type: string
+          readOnly: true
+        last4:
+          type: string
+          readOnly: true
+          maxLength: 4
+      required:
+      - brand
+      - id
+      - last4
+    Load:
+      type: object
+      description: The receipt of a settled load. Every amount is in AUD.
+      properties:
+        transactionId:
+          type: string
+          format: uuid
+        receiptNumber:
+          type: string
+        amount:
+          type: string
+          readOnly: true
+        fee:
+          type: string
+          readOnly: true
+        newBalance:
+          type: string
+          readOnly: true
+        fundingCard:
+          $ref: '#/components/schemas/FundingCard'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - createdAt
+      - fee
+      - fundingCard
+      - newBalance
+      - receiptNumber
+      - transactionId
+    LoadLimits:
+      type: object
+      description: Every amount is in AUD.
+      properties:
+        minAmount:
+          type: string
+          readOnly: true
+        maxAmount:
+          type: string
+          readOnly: true
+        dailyCap:
+          type: string
+          readOnly: true
+        remainingToday:
+          type: string
+          readOnly: true
+        fee:
+          type: string
+          readOnly: true
+      required:
+      - dailyCap
+      - fee
+      - maxAmount
+      - minAmount
+      - remainingToday
     MoneyActionOutcome:
       type: object
       description: The stored response. `statusCode` and `body` are null while the

@@ -1,6 +1,8 @@
 from django.db import models
 from django.utils import timezone
 
+FIRST_ALLOCATED_MOBILE = 61_492_000_000
+
 
 class SentMessage(models.Model):
     """A mail, SMS or push message captured instead of being delivered."""
@@ -29,3 +31,14 @@ class PartnerRecord(models.Model):
 
     def __str__(self) -> str:
         return f"{self.collection} {self.key}"
+
+
+class MobileAllocation(models.Model):
+    """Reserves a mobile number. The id sequence keeps it unique across processes and restarts."""
+
+    def __str__(self) -> str:
+        return self.mobile
+
+    @property
+    def mobile(self) -> str:
+        return f"+{FIRST_ALLOCATED_MOBILE + self.id}"

@@ -1,11 +1,15 @@
 from django.urls import path
 
 from config import urls as production_urls
+from dev.views.card_events import CardEventsView
 from dev.views.inbox import InboxView
+from dev.views.users import UsersView
 
 urlpatterns = [
     *production_urls.urlpatterns,
+    path("dev/card-events", CardEventsView.as_view()),
     path("dev/inbox", InboxView.as_view()),
+    path("dev/users", UsersView.as_view()),
 ]
 
 handler404 = production_urls.handler404

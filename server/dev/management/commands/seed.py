@@ -1,0 +1,14 @@
+from typing import Any
+
+from django.core.management import BaseCommand
+
+from dev.seeds.operator import seed_operator
+from dev.seeds.traveller import seed_traveller
+
+
+class Command(BaseCommand):
+    help = "Create the sample accounts and offers that do not exist yet."
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        seed_operator()
+        seed_traveller()

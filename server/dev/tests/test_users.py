@@ -1,0 +1,57 @@
+import pytest
+from rest_framework.test import APIClient
+
+from curlew.core.mobile_numbers import normalize_mobile
+
+pytestmark = pytest.mark.usefixtures("rates")
+
+
+def create_user(**body):
+    return APIClient().post("/dev/users", body).json()
+
+
+def create_client(dev_user):
+    return APIClient(headers={"Authorization": f"Bearer {dev_user['accessToken']}"})
+
+
+def test_new_user_can_load_from_their_funding_card():
+    dev_user = create_user()
+    body = {"amount": "100", "fundingCardId": dev_user["fundingCardId"]}
+
+    response = create_client(dev_user).post("/api/v1/loads", body, headers={"Idempotency-Key": "1"})
+
+    assert response.status_code == 201
+
+
+def test_each_user_gets_a_different_valid_mobile():
+    mobiles = {normalize_mobile(create_user()["mobile"]) for _ in range(3)}
+
+    assert len(mobiles - {None}) == 3
+
+
+def test_body_overrides_the_personal_details():
+    details = {"legalName": "Nguyễn Thị Mai", "dob": "2005-03-01", "isMobileConfirmed": False}
+
+    profile = create_client(create_user(**details)).get("/api/v1/me").json()
+
+    assert details.items() <= profile.items()
+
+
+def test_wallets_start_with_the_requested_balances():
+    dev_user = create_user(balances={"AUD": "100", "JPY": "5000"})
+
+    wallets = create_client(dev_user).get("/api/v1/wallets").json()
+
+    balances = {wallet["currency"]: wallet["balance"] for wallet in wallets}
+    assert (balances["AUD"], balances["JPY"]) == ("100.00", "5000")
+
+
+@pytest.mark.parametrize("body", [{"email": "Mia@example.com"}, {"mobile": "0491 570 006"}])
+def test_contact_detail_of_an_existing_user_is_refused(body):
+    create_user(**body)
+
+    assert create_user(**body)["code"] == "validation_failed"
+
+
+def test_dev_urls_are_refused_off_loopback():
+    assert APIClient().post("/dev/users", REMOTE_ADDR="192.0.2.1").status_code == 403

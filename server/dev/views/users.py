@@ -1,0 +1,60 @@
+from http import HTTPStatus
+from typing import Any
+
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from curlew.core.currencies import WALLET_CURRENCIES
+from curlew.core.errors import InvalidFieldError
+from curlew.core.serializer_fields import AmountField, MobileField, validate_wallet_precision
+from curlew.core.serializers import CamelCaseSerializer, parse_input
+from curlew.users.models import CardProgram, User
+from curlew.users.tokens import issue_tokens
+from dev.testing.factories import PASSWORD, create_login
+from dev.users import create_dev_user
+from dev.views.base import DevView
+
+
+class CreateDevUserSerializer(CamelCaseSerializer):
+    email = serializers.EmailField(required=False, max_length=254)
+    mobile = MobileField(required=False)
+    is_mobile_confirmed = serializers.BooleanField(default=True)
+    legal_name = serializers.CharField(required=False, max_length=120)
+    dob = serializers.DateField(required=False)
+    card_program = serializers.ChoiceField(CardProgram.choices, required=False)
+    balances = serializers.DictField(child=AmountField(), default=dict)
+
+    def validate_email(self, email: str) -> str:
+        if User.objects.filter(email=email.lower()).exists():
+            raise serializers.ValidationError(f"A user with email {email} exists.")
+        return email.lower()
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        for currency, amount in attrs["balances"].items():
+            if currency not in WALLET_CURRENCIES:
+                raise InvalidFieldError("balances", f"{currency} is not a wallet currency.")
+            validate_wallet_precision("balances", amount, currency)
+        if "mobile" in attrs and attrs["is_mobile_confirmed"]:
+            holders = User.objects.filter(mobile=attrs["mobile"], mobile_confirmed_at__isnull=False)
+            if holders.exists():
+                raise InvalidFieldError("mobile", f"A user has confirmed {attrs['mobile']}.")
+        return attrs
+
+
+class UsersView(DevView):
+    def post(self, request: Request) -> Response:
+        dev_user = create_dev_user(**parse_input(CreateDevUserSerializer, request.data))
+        tokens = issue_tokens(create_login(dev_user.user))
+        body = {
+            "id": dev_user.user.id,
+            "email": dev_user.user.email,
+            "password": PASSWORD,
+            "mobile": dev_user.user.mobile,
+            "accessToken": tokens.access_token,
+            "refreshToken": tokens.refresh_token,
+            "cardId": dev_user.card.id,
+            "cardRef": dev_user.card.issuer_ref,
+            "fundingCardId": dev_user.funding_card.id,
+        }
+        return Response(body, status=HTTPStatus.CREATED)
