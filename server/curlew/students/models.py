@@ -1,0 +1,65 @@
+from datetime import datetime, timedelta
+
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from curlew.core.dates import get_start_of_day
+from curlew.core.models import BaseModel
+from curlew.users.models import User
+
+
+class StudentIdState(models.TextChoices):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    EXPIRED = "expired"
+
+
+# The states that become EXPIRED after `valid_until`.
+OPEN_STATES = [StudentIdState.PENDING, StudentIdState.APPROVED]
+
+
+def build_upload_path(student_id: "StudentId", filename: str) -> str:
+    return f"student_ids/{student_id.id}/{filename}"
+
+
+class StudentId(BaseModel):
+    """One application for a student ID. A renewal is a new row beside the approved one."""
+
+    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="student_ids")
+    institution = models.CharField(max_length=120)
+    id_number = models.CharField("ID number", max_length=40)
+    valid_until = models.DateField()
+    photo = models.FileField(upload_to=build_upload_path)
+    # A small square JPEG of the photo, which responses embed so that the ID opens offline.
+    portrait = models.BinaryField()
+    document = models.FileField(upload_to=build_upload_path)
+    state = models.CharField(max_length=10, choices=StudentIdState, default=StudentIdState.PENDING)
+    rejection_reason = models.TextField(blank=True)
+    reviewed_at = models.DateTimeField(null=True)
+
+    class Meta:
+        verbose_name = "student ID"
+        constraints = [
+            models.UniqueConstraint(
+                fields=["user", "state"],
+                condition=Q(state__in=OPEN_STATES),
+                name="student_id_unique_open_state",
+            )
+        ]
+        indexes = [models.Index(fields=["state", "valid_until"], name="student_id_state_expiry")]
+
+    def __str__(self) -> str:
+        return f"{self.institution} {self.id_number}"
+
+    @property
+    def expires_at(self) -> datetime:
+        return get_start_of_day(self.valid_until + timedelta(days=1))
+
+    @property
+    def current_state(self) -> StudentIdState:
+        """The state as of now. The stored `state` lags until the nightly task runs."""
+        if self.state in OPEN_STATES and self.expires_at <= timezone.now():
+            return StudentIdState.EXPIRED
+        return StudentIdState(self.state)

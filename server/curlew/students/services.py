@@ -1,0 +1,145 @@
+from datetime import date, timedelta
+from uuid import UUID
+
+from django.core.files import File
+from django.db.transaction import atomic
+from django.utils import timezone
+
+from curlew.core.errors import InvalidStateError
+from curlew.core.rate_limits import RateLimit
+from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.services import notify_user, publish_account_change
+from curlew.students.errors import (
+    StudentCardActiveError,
+    StudentIdPendingError,
+    YouthIneligibleError,
+)
+from curlew.students.models import OPEN_STATES, StudentId, StudentIdState
+from curlew.students.uploads import create_portrait, sanitize_document, sanitize_photo
+from curlew.users.card_programs import get_current_program, is_youth_eligible
+from curlew.users.guards import lock_user, lock_verified_user, require_verified_account
+from curlew.users.models import CardProgram, User
+
+UPLOAD_LIMIT = RateLimit("student_id_upload", 20, timedelta(hours=1))
+
+PROGRAM_CHANGE_MESSAGES = {
+    CardProgram.YOUTH: "You still get youth offers, and your cards work as before.",
+    CardProgram.STANDARD: "Offers are no longer included, but your cards work as before.",
+}
+
+
+def _notify_applicant(student_id: StudentId, *, title: str, body: str) -> None:
+    notify_user(
+        user_id=student_id.user_id,
+        category=NotificationCategory.ACCOUNT,
+        title=title,
+        body=body,
+        subject_type=SubjectType.STUDENT_ID,
+        subject_id=student_id.id,
+    )
+
+
+@atomic
+def choose_youth_card(*, user: User) -> User:
+    user = lock_verified_user(user.id)
+    if get_current_program(user) == CardProgram.STUDENT:
+        raise StudentCardActiveError
+    if not is_youth_eligible(user):
+        raise YouthIneligibleError
+    user.card_program = CardProgram.YOUTH
+    user.save(update_fields=["card_program"])
+    publish_account_change(user_id=user.id)
+    return user
+
+
+def submit_student_id(
+    *, user: User, institution: str, id_number: str, valid_until: date, photo: File, document: File
+) -> StudentId:
+    """Queue an application for review. An approved ID stays valid in the meantime."""
+    require_verified_account(user)
+    UPLOAD_LIMIT.record_attempt(user.id)
+    # Decoding is slow, so it precedes the lock that the user's payments also take.
+    sanitized_photo = sanitize_photo(photo)
+    sanitized_document = sanitize_document(document)
+    portrait = create_portrait(sanitized_photo)
+
+    with atomic():
+        lock_verified_user(user.id)
+        expire_user_eligibility(user_id=user.id)
+        if user.student_ids.filter(state=StudentIdState.PENDING).exists():
+            raise StudentIdPendingError
+        publish_account_change(user_id=user.id)
+        return StudentId.objects.create(
+            user=user,
+            institution=institution,
+            id_number=id_number,
+            valid_until=valid_until,
+            photo=sanitized_photo,
+            portrait=portrait,
+            document=sanitized_document,
+        )
+
+
+def _require_pending(student_id: StudentId) -> None:
+    """Reload `student_id`, which another operator may have reviewed before the user's lock."""
+    student_id.refresh_from_db()
+    if student_id.current_state != StudentIdState.PENDING:
+        raise InvalidStateError(f"This student ID is already {student_id.current_state}.")
+
+
+@atomic
+def approve_student_id(*, student_id: StudentId) -> None:
+    """Move the applicant to the student card. `student_id` replaces any earlier ID."""
+    user = lock_verified_user(student_id.user_id)
+    _require_pending(student_id)
+    user.student_ids.filter(state=StudentIdState.APPROVED).update(state=StudentIdState.EXPIRED)
+    student_id.state = StudentIdState.APPROVED
+    student_id.reviewed_at = timezone.now()
+    student_id.save(update_fields=["state", "reviewed_at"])
+
+    user.card_program = CardProgram.STUDENT
+    user.student_until = student_id.valid_until
+    user.save(update_fields=["card_program", "student_until"])
+    _notify_applicant(
+        student_id,
+        title="Student ID approved",
+        body="Your student ID and student offers are ready to use.",
+    )
+
+
+@atomic
+def reject_student_id(*, student_id: StudentId, reason: str) -> None:
+    lock_user(student_id.user_id)
+    _require_pending(student_id)
+    student_id.state = StudentIdState.REJECTED
+    student_id.rejection_reason = reason
+    student_id.reviewed_at = timezone.now()
+    student_id.save(update_fields=["state", "rejection_reason", "reviewed_at"])
+    _notify_applicant(student_id, title="We couldn't approve your student ID", body=reason)
+
+
+@atomic
+def expire_user_eligibility(*, user_id: UUID) -> None:
+    """Store, and tell the user about, whatever has ended: a student ID or a card program."""
+    user = lock_user(user_id)
+    today = timezone.localdate()
+    for student_id in user.student_ids.filter(state__in=OPEN_STATES, valid_until__lt=today):
+        student_id.state = StudentIdState.EXPIRED
+        student_id.save(update_fields=["state"])
+        _notify_applicant(
+            student_id,
+            title="Your student ID has expired",
+            body="Still studying? Upload a current enrolment document to renew it.",
+        )
+
+    program = get_current_program(user)
+    if program != user.card_program:
+        user.card_program = program
+        user.save(update_fields=["card_program"])
+        notify_user(
+            user_id=user.id,
+            category=NotificationCategory.ACCOUNT,
+            title=f"You're now on the {program} card",
+            body=PROGRAM_CHANGE_MESSAGES[program],
+            subject_type=SubjectType.CARD_PROGRAM,
+        )

@@ -1,0 +1,21 @@
+from celery import shared_task
+from django.db.models import Q
+from django.utils import timezone
+
+from curlew.students.models import OPEN_STATES, StudentId
+from curlew.students.services import expire_user_eligibility
+from curlew.users.card_programs import MAX_YOUTH_AGE, add_years
+from curlew.users.models import CardProgram, User
+
+
+@shared_task
+def expire_eligibility() -> None:
+    today = timezone.localdate()
+    expired_student_ids = StudentId.objects.filter(state__in=OPEN_STATES, valid_until__lt=today)
+    users = User.objects.filter(
+        Q(id__in=expired_student_ids.values("user_id"))
+        | Q(card_program=CardProgram.YOUTH, dob__lte=add_years(today, -(MAX_YOUTH_AGE + 1))),
+        closed_at=None,
+    )
+    for user_id in users.values_list("id", flat=True):
+        expire_user_eligibility(user_id=user_id)

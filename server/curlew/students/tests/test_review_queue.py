@@ -1,0 +1,79 @@
+import pytest
+
+from curlew.students.tests.helpers import create_approved_id, create_pending_id, get_status
+from curlew.users.models import User
+from dev.testing.operators import create_operator_client
+from dev.testing.uploads import create_upload
+
+QUEUE_URL = "/admin/students/studentid/"
+
+
+@pytest.fixture
+def operator_client(db):
+    return create_operator_client()
+
+
+def test_queue_lists_pending_applications_first(operator_client, api, other_api):
+    approved_id = create_approved_id(other_api)
+    pending_id = create_pending_id(api)
+
+    response = operator_client.get(QUEUE_URL)
+
+    assert list(response.context["cl"].result_list) == [pending_id, approved_id]
+
+
+@pytest.mark.parametrize("field_name", ["photo", "document"])
+def test_application_page_shows_the_file(operator_client, api, field_name):
+    student_id = create_pending_id(api, document=create_upload("PNG"))
+
+    response = operator_client.get(f"{QUEUE_URL}{student_id.id}/change/")
+
+    assert f'<img src="{QUEUE_URL}{student_id.id}/{field_name}/"' in response.text
+
+
+def test_markup_in_an_application_stays_text(operator_client, api):
+    student_id = create_pending_id(api, institution="<b>x</b>")
+
+    response = operator_client.get(f"{QUEUE_URL}{student_id.id}/change/")
+
+    assert "&lt;b&gt;x&lt;/b&gt;" in response.text
+    assert "<b>x</b>" not in response.text
+
+
+def test_operator_opens_the_document(operator_client, api):
+    response = operator_client.get(f"{QUEUE_URL}{create_pending_id(api).id}/document/")
+
+    assert response.getvalue().startswith(b"%PDF-")
+
+
+def test_staff_without_the_permission_cannot_open_the_document(operator_client, api):
+    User.objects.filter(is_staff=True).update(is_superuser=False)
+
+    response = operator_client.get(f"{QUEUE_URL}{create_pending_id(api).id}/document/")
+
+    assert response.status_code == 403
+
+
+def test_customer_session_cannot_open_the_document(client, api, other_user):
+    client.force_login(other_user)
+
+    response = client.get(f"{QUEUE_URL}{create_pending_id(api).id}/document/")
+
+    assert response.url.startswith("/admin/login/")
+
+
+def test_operator_approves_an_application(operator_client, api):
+    student_id = create_pending_id(api)
+
+    operator_client.post(f"{QUEUE_URL}{student_id.id}/actions/approve/", {"reason": "Enrolled"})
+
+    assert get_status(api)["current"]["state"] == "approved"
+
+
+def test_applicant_sees_the_reason_for_a_rejection(operator_client, api):
+    student_id = create_pending_id(api)
+
+    operator_client.post(f"{QUEUE_URL}{student_id.id}/actions/reject/", {"reason": "Blurred"})
+
+    current = get_status(api)["current"]
+    assert (current["state"], current["rejectionReason"]) == ("rejected", "Blurred")

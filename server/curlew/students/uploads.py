@@ -1,0 +1,90 @@
+"""Checks uploads by their content. A file's name and declared type are never used."""
+
+from io import BytesIO
+
+from django.core.files.base import ContentFile, File
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+
+from curlew.core.errors import InvalidFieldError
+
+MAX_FILE_MEGABYTES = 10
+MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
+# Admits the full output of a 64-megapixel phone camera.
+MAX_PIXEL_COUNT = 65_000_000
+IMAGE_FORMATS = ["JPEG", "PNG", "HEIF"]
+
+MAX_PHOTO_SIZE = (1200, 1200)
+MAX_DOCUMENT_SIZE = (3000, 3000)
+PORTRAIT_SIZE = (288, 288)
+JPEG_QUALITY = 85
+
+# Pillow and libheif raise these for unknown, truncated and corrupt files.
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+UNREADABLE_FILE_MESSAGES = {
+    "photo": "We couldn't open that photo. Choose a JPEG, PNG or HEIC file.",
+    "document": "We couldn't open that document. Choose a PDF, JPEG, PNG or HEIC file.",
+}
+PIXEL_COUNT_MESSAGE = "That picture's resolution is too high. Choose a smaller one."
+
+register_heif_opener()
+
+
+def _read_upload(upload: File, field_name: str) -> bytes:
+    if upload.size > MAX_FILE_BYTES:
+        raise InvalidFieldError(field_name, f"Choose a file of up to {MAX_FILE_MEGABYTES} MB.")
+    return b"".join(upload.chunks())
+
+
+def _is_pdf(content: bytes) -> bool:
+    return content.startswith(b"%PDF-") and b"%%EOF" in content
+
+
+def _convert_to_8_bit(image: Image.Image) -> Image.Image:
+    if image.mode != "I;16":
+        return image
+    # Image.convert alone clips 16-bit greyscale, which turns a scan white.
+    return image.point(lambda level: level / 256).convert("L")
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    # A new canvas carries none of the source's metadata, and fills transparent areas.
+    canvas = Image.new("RGB", image.size, "white")
+    foreground = image.convert("RGBA")
+    canvas.paste(foreground, mask=foreground)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
+
+
+def _sanitize_image(content: bytes, field_name: str, max_size: tuple[int, int]) -> ContentFile:
+    """Return `content` as an upright JPEG that fits `max_size` and has no metadata."""
+    try:
+        # Image.open reads only the header, so an oversized image is never decoded.
+        with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as image:
+            if image.width * image.height > MAX_PIXEL_COUNT:
+                raise InvalidFieldError(field_name, PIXEL_COUNT_MESSAGE)
+            reduced_image = _convert_to_8_bit(image)
+            reduced_image.thumbnail(max_size)
+            jpeg = _encode_jpeg(ImageOps.exif_transpose(reduced_image))
+    except Image.DecompressionBombError as error:
+        raise InvalidFieldError(field_name, PIXEL_COUNT_MESSAGE) from error
+    except DECODING_ERRORS as error:
+        raise InvalidFieldError(field_name, UNREADABLE_FILE_MESSAGES[field_name]) from error
+    return ContentFile(jpeg, name=f"{field_name}.jpg")
+
+
+def sanitize_photo(upload: File) -> ContentFile:
+    return _sanitize_image(_read_upload(upload, "photo"), "photo", MAX_PHOTO_SIZE)
+
+
+def sanitize_document(upload: File) -> ContentFile:
+    content = _read_upload(upload, "document")
+    if _is_pdf(content):
+        return ContentFile(content, name="document.pdf")
+    return _sanitize_image(content, "document", MAX_DOCUMENT_SIZE)
+
+
+def create_portrait(sanitized_photo: ContentFile) -> bytes:
+    with Image.open(sanitized_photo) as image:
+        return _encode_jpeg(ImageOps.fit(image, PORTRAIT_SIZE))
