@@ -43,6 +43,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /card-program:
+    get:
+      operationId: getCardProgramStatus
+      tags:
+      - card-program
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardProgramStatus'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /card-program/youth:
+    post:
+      operationId: chooseYouthCard
+      tags:
+      - card-program
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardProgramStatus'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /funding-cards:
     get:
       operationId: listFundingCards
@@ -207,6 +247,169 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /offers:
+    get:
+      operationId: listOffers
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - stays
+          - food
+          - tours
+          - transport
+          - flights
+          - entertainment
+          - shopping
+          - tech
+          - wellbeing
+          type: string
+          minLength: 1
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: isExclusive
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      - in: query
+        name: near
+        schema:
+          type: string
+        description: '`latitude,longitude`. Sorts nearest first.'
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /offers/{id}:
+    get:
+      operationId: getOffer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /offers/{id}/use:
+    post:
+      operationId: markOfferUsed
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: markOfferUnused
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /offers/flight-banner:
+    get:
+      operationId: getFlightBanner
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlightBanner'
           description: ''
         default:
           description: The request was refused.
@@ -445,6 +648,111 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /student-id:
+    get:
+      operationId: getStudentIdStatus
+      tags:
+      - student-id
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentIdStatus'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: submitStudentId
+      tags:
+      - student-id
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/SubmitStudentIdRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentId'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /student-id/{id}/document:
+    get:
+      operationId: getStudentIdDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - student-id
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /student-id/{id}/photo:
+    get:
+      operationId: getStudentIdPhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - student-id
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /swaps:
     post:
       operationId: createSwap
@@ -567,6 +875,37 @@ components:
       - state
       - street
       - suburb
+    CardProgramStatus:
+      type: object
+      properties:
+        program:
+          enum:
+          - standard
+          - student
+          - youth
+          type: string
+        studentUntil:
+          type: string
+          format: date
+          nullable: true
+        isYouthEligible:
+          type: boolean
+        youthUntil:
+          type: string
+          format: date
+          nullable: true
+          description: The last eligible day.
+        minYouthAge:
+          type: integer
+        maxYouthAge:
+          type: integer
+      required:
+      - isYouthEligible
+      - maxYouthAge
+      - minYouthAge
+      - program
+      - studentUntil
+      - youthUntil
     CreateLoadRequest:
       type: object
       properties:
@@ -761,6 +1100,15 @@ components:
       required:
       - code
       - message
+    FlightBanner:
+      type: object
+      properties:
+        offer:
+          allOf:
+          - $ref: '#/components/schemas/Offer'
+          nullable: true
+      required:
+      - offer
     FundingCard:
       type: object
       properties:
@@ -860,6 +1208,175 @@ components:
       - body
       - key
       - statusCode
+    Offer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        partner:
+          type: string
+        title:
+          type: string
+        category:
+          enum:
+          - stays
+          - food
+          - tours
+          - transport
+          - flights
+          - entertainment
+          - shopping
+          - tech
+          - wellbeing
+          type: string
+        audience:
+          enum:
+          - student
+          - youth
+          - all
+          type: string
+        imageUrl:
+          type: string
+          nullable: true
+        expiresAt:
+          type: string
+          format: date
+          description: The last valid day in Sydney.
+        discountPct:
+          type: number
+          format: double
+          nullable: true
+        isFlight:
+          type: boolean
+        isExclusive:
+          type: boolean
+          description: From a card-network partner.
+        city:
+          type: string
+          nullable: true
+        distanceMetres:
+          type: integer
+          nullable: true
+          description: Null without `near`.
+        usedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - audience
+      - category
+      - city
+      - discountPct
+      - distanceMetres
+      - expiresAt
+      - id
+      - imageUrl
+      - isExclusive
+      - isFlight
+      - partner
+      - title
+      - usedAt
+    OfferDetail:
+      type: object
+      description: Has a `code`, an https `url`, or both.
+      properties:
+        id:
+          type: string
+          format: uuid
+        partner:
+          type: string
+        title:
+          type: string
+        category:
+          enum:
+          - stays
+          - food
+          - tours
+          - transport
+          - flights
+          - entertainment
+          - shopping
+          - tech
+          - wellbeing
+          type: string
+        audience:
+          enum:
+          - student
+          - youth
+          - all
+          type: string
+        imageUrl:
+          type: string
+          nullable: true
+        expiresAt:
+          type: string
+          format: date
+          description: The last valid day in Sydney.
+        discountPct:
+          type: number
+          format: double
+          nullable: true
+        isFlight:
+          type: boolean
+        isExclusive:
+          type: boolean
+          description: From a card-network partner.
+        city:
+          type: string
+          nullable: true
+        distanceMetres:
+          type: integer
+          nullable: true
+          description: Null without `near`.
+        usedAt:
+          type: string
+          format: date-time
+          nullable: true
+        description:
+          type: string
+          nullable: true
+        code:
+          type: string
+          nullable: true
+        url:
+          type: string
+          nullable: true
+      required:
+      - audience
+      - category
+      - city
+      - code
+      - description
+      - discountPct
+      - distanceMetres
+      - expiresAt
+      - id
+      - imageUrl
+      - isExclusive
+      - isFlight
+      - partner
+      - title
+      - url
+      - usedAt
+    OfferPage:
+      type: object
+      description: One page of a growing list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Offer'
+        nearRadiusMetres:
+          type: integer
+          readOnly: true
+      required:
+      - nearRadiusMetres
+      - nextCursor
+      - results
     Quote:
       type: object
       properties:
@@ -1172,6 +1689,115 @@ components:
       required:
       - id
       - payload
+    StudentId:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - expired
+          type: string
+        legalName:
+          type: string
+        institution:
+          type: string
+        idNumber:
+          type: string
+        validUntil:
+          type: string
+          format: date
+        expiresAt:
+          type: string
+          format: date-time
+          description: The end of `validUntil` in Sydney.
+        qrCodeValue:
+          type: string
+          nullable: true
+          description: Null unless the ID is approved.
+          readOnly: true
+        rejectionReason:
+          type: string
+          nullable: true
+          readOnly: true
+        portraitDataUri:
+          type: string
+          readOnly: true
+        photoUrl:
+          type: string
+          description: Takes the bearer token.
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - expiresAt
+      - id
+      - idNumber
+      - institution
+      - legalName
+      - photoUrl
+      - portraitDataUri
+      - qrCodeValue
+      - rejectionReason
+      - state
+      - validUntil
+    StudentIdStatus:
+      type: object
+      properties:
+        current:
+          allOf:
+          - $ref: '#/components/schemas/StudentId'
+          nullable: true
+          description: The valid ID if there is one, else the latest application.
+        renewal:
+          allOf:
+          - $ref: '#/components/schemas/StudentId'
+          nullable: true
+          description: An unapproved application that is newer than the valid ID.
+        maxValidUntil:
+          type: string
+          format: date
+        maxFileBytes:
+          type: integer
+      required:
+      - current
+      - maxFileBytes
+      - maxValidUntil
+      - renewal
+    SubmitStudentIdRequest:
+      type: object
+      properties:
+        institution:
+          type: string
+          minLength: 1
+          maxLength: 120
+        idNumber:
+          type: string
+          minLength: 1
+          maxLength: 40
+        validUntil:
+          type: string
+          format: date
+        photo:
+          type: string
+          format: binary
+          description: JPEG, PNG or HEIC.
+        document:
+          type: string
+          format: binary
+          description: PDF, JPEG, PNG or HEIC.
+      required:
+      - document
+      - idNumber
+      - institution
+      - photo
+      - validUntil
     Swap:
       type: object
       properties:

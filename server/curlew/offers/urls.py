@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.offers import views
+
+urlpatterns = [
+    path("offers", views.OffersView.as_view()),
+    path("offers/flight-banner", views.FlightBannerView.as_view()),
+    path("offers/<uuid:id>", views.OfferView.as_view()),
+    path("offers/<uuid:id>/use", views.OfferUseView.as_view()),
+]

@@ -1,0 +1,116 @@
+"""Writes offers in bulk: all of them or none, in constant memory."""
+
+import uuid
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from itertools import islice
+from operator import attrgetter
+from typing import Any
+
+from django.db import connection
+from django.db.backends.utils import CursorWrapper
+
+from curlew.core.search import normalize_search_text
+from curlew.offers.errors import InvalidCatalogueError
+from curlew.offers.models import Offer
+from curlew.offers.proximity import Coordinates, convert_to_position
+from curlew.offers.search import build_search_text
+
+OFFER_ID_NAMESPACE = uuid.UUID("6f1d5c0e-4b7a-4f43-9a55-0c2f8f6b7d21")
+BATCH_SIZE = 1000
+MAX_PROBLEM_COUNT = 100
+
+COLUMNS = [field.name for field in Offer._meta.fields]
+COLUMN_LIST = ", ".join(COLUMNS)
+EXCLUDED_COLUMN_LIST = ", ".join(f"excluded.{column}" for column in COLUMNS)
+
+FIND_DUPLICATES_SQL = """
+    SELECT max(line_number), min(partner_offer_id), min(line_number)
+    FROM staged_offer GROUP BY id HAVING count(*) > 1 ORDER BY 1 LIMIT %s
+"""
+COUNT_STAGED_SQL = """
+    SELECT count(*), count(*) FILTER (WHERE offers_offer.id IS NULL)
+    FROM staged_offer LEFT JOIN offers_offer USING (id)
+"""
+# Rows are locked in id order, so concurrent imports cannot deadlock.
+UPSERT_SQL = f"""
+    INSERT INTO offers_offer ({COLUMN_LIST})
+    SELECT {COLUMN_LIST} FROM staged_offer ORDER BY id
+    ON CONFLICT (id) DO UPDATE SET ({COLUMN_LIST}) = ({EXCLUDED_COLUMN_LIST})
+    WHERE offers_offer.* IS DISTINCT FROM excluded.*
+"""
+
+# An offer, after the line number that error messages cite for it.
+NumberedOffer = tuple[int, Offer]
+
+
+@dataclass(frozen=True)
+class UpsertResult:
+    added_count: int
+    updated_count: int
+    unchanged_count: int
+
+
+def build_offer(
+    *, latitude: float | None = None, longitude: float | None = None, **fields: Any
+) -> Offer:
+    """Return an unsaved Offer with `fields`, and the id, search text and position they imply."""
+    offer = Offer(**fields)
+    natural_key = f"{normalize_search_text(offer.partner)}\n{offer.partner_offer_id}"
+    offer.id = uuid.uuid5(OFFER_ID_NAMESPACE, natural_key)
+    offer.search_text = build_search_text(
+        f"{offer.title} {offer.partner} {offer.category} {offer.city}"
+    )
+    if latitude is not None and longitude is not None:
+        offer.position = convert_to_position(Coordinates(latitude, longitude))
+        # An offset below one metre gives offers at one venue distinct distances to page by.
+        offer.position[0] += offer.id.int / 2**128
+    return offer
+
+
+@contextmanager
+def _open_staging_table() -> Iterator[CursorWrapper]:
+    with connection.cursor() as cursor:
+        cursor.execute("CREATE TEMPORARY TABLE staged_offer (line_number int, LIKE offers_offer)")
+        try:
+            yield cursor
+        finally:
+            cursor.execute("DROP TABLE staged_offer")
+
+
+def _stage_offers(cursor: CursorWrapper, offers: Iterator[NumberedOffer]) -> None:
+    get_column_values = attrgetter(*COLUMNS)
+    # One COPY a batch leaves the connection free while `offers` reports its progress.
+    while batch := list(islice(offers, BATCH_SIZE)):
+        with cursor.copy(f"COPY staged_offer (line_number, {COLUMN_LIST}) FROM STDIN") as copy:
+            for line_number, offer in batch:
+                copy.write_row([line_number, *get_column_values(offer)])
+
+
+def _require_distinct_ids(cursor: CursorWrapper) -> None:
+    cursor.execute(FIND_DUPLICATES_SQL, [MAX_PROBLEM_COUNT])
+    problems = [
+        f"Line {line_number}: offer_id {offer_id!r} is also on line {first_line_number}."
+        for line_number, offer_id, first_line_number in cursor.fetchall()
+    ]
+    if problems:
+        raise InvalidCatalogueError(*problems)
+
+
+def upsert_offers(*, offers: Iterable[NumberedOffer]) -> UpsertResult:
+    """Add or replace `offers` in one statement. If iterating them raises, nothing changes."""
+    with _open_staging_table() as cursor:
+        _stage_offers(cursor, iter(offers))
+        _require_distinct_ids(cursor)
+        cursor.execute(COUNT_STAGED_SQL)
+        staged_count, added_count = cursor.fetchone()
+        cursor.execute(UPSERT_SQL)
+        written_count = cursor.rowcount
+        # Until autovacuum runs, queries would be planned for the table's former size.
+        cursor.execute("ANALYZE offers_offer")
+    return UpsertResult(
+        added_count=added_count,
+        updated_count=written_count - added_count,
+        unchanged_count=staged_count - written_count,
+    )

@@ -1,0 +1,90 @@
+"""The columns of a catalogue file, and the notations that spreadsheets write in them."""
+
+import re
+from datetime import date
+from typing import Any
+
+from django.core.validators import RegexValidator, URLValidator
+from rest_framework import serializers
+
+from curlew.core.serializer_fields import SingleLineField
+from curlew.offers.models import Audience, OfferCategory
+
+DATE_FORMATS = ["%Y-%m-%d", "%d-%m-%Y", "%d-%m-%y", "%d-%b-%Y", "%d-%b-%y", "%d-%B-%Y"]
+DATE_SEPARATOR_PATTERN = re.compile(r"[/. ]")
+MIDNIGHT_PATTERN = re.compile(r"[ T]0?0:00(:00)?$")
+
+validate_https_url = URLValidator(["https"], message="Must be a URL that starts with https://.")
+validate_not_scientific_notation = RegexValidator(
+    r"^\d([.,]\d+)?E\+\d+$",
+    inverse_match=True,
+    message="A spreadsheet has rounded this value. Format the column as text and enter it again.",
+)
+
+
+class DateCell(serializers.DateField):
+    default_error_messages = {"invalid": "Must be a date like 2027-03-31 or 31/03/2027."}
+    input_formats = DATE_FORMATS
+
+    def to_internal_value(self, value: Any) -> date:
+        date_text = MIDNIGHT_PATTERN.sub("", value)
+        return super().to_internal_value(DATE_SEPARATOR_PATTERN.sub("-", date_text))
+
+
+class NumberCell(serializers.FloatField):
+    def to_internal_value(self, data: Any) -> float:
+        # Every number in the file is below 1,000, so a comma is a decimal separator.
+        return super().to_internal_value(data.replace(",", ".").removesuffix("%"))
+
+
+class ChoiceCell(serializers.ChoiceField):
+    def to_internal_value(self, data: Any) -> str:
+        choice: str = data.lower()
+        if choice not in self.choices:
+            raise serializers.ValidationError(f"Must be one of: {', '.join(self.choices)}.")
+        return choice
+
+
+class BooleanCell(serializers.BooleanField):
+    default_error_messages = {"invalid": "Must be yes or no."}
+
+
+class OfferRowSerializer(serializers.Serializer):
+    """Takes the non-empty cells of one row, and gives the arguments of `build_offer`."""
+
+    offer_id = SingleLineField(
+        source="partner_offer_id", max_length=80, validators=[validate_not_scientific_notation]
+    )
+    partner = SingleLineField(max_length=80)
+    title = SingleLineField(max_length=120)
+    category = ChoiceCell(OfferCategory.choices)
+    audience = ChoiceCell(Audience.choices)
+    expires_at = DateCell()
+    code = SingleLineField(
+        required=False, max_length=60, validators=[validate_not_scientific_notation]
+    )
+    url = serializers.CharField(required=False, max_length=1000, validators=[validate_https_url])
+    image_url = serializers.CharField(
+        required=False, max_length=1000, validators=[validate_https_url]
+    )
+    description = serializers.CharField(required=False, max_length=2000)
+    discount_pct = NumberCell(required=False, min_value=1, max_value=100)
+    is_flight = BooleanCell(required=False)
+    is_exclusive = BooleanCell(required=False)
+    city = SingleLineField(required=False, max_length=80)
+    latitude = NumberCell(required=False, min_value=-90, max_value=90)
+    longitude = NumberCell(required=False, min_value=-180, max_value=180)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "code" not in attrs and "url" not in attrs:
+            raise serializers.ValidationError({"code": "Required when url is empty."})
+        if "latitude" in attrs and "longitude" not in attrs:
+            raise serializers.ValidationError({"longitude": "Required with latitude."})
+        if "longitude" in attrs and "latitude" not in attrs:
+            raise serializers.ValidationError({"latitude": "Required with longitude."})
+        return attrs
+
+
+_CELLS_BY_COLUMN = OfferRowSerializer().get_fields()
+REQUIRED_COLUMNS = [column for column, cell in _CELLS_BY_COLUMN.items() if cell.required]
+OPTIONAL_COLUMNS = [column for column, cell in _CELLS_BY_COLUMN.items() if not cell.required]

@@ -1,0 +1,16 @@
+from http import HTTPStatus
+
+from curlew.core.errors import ApiError
+
+
+class UpgradeRequiredError(ApiError):
+    code = "upgrade_required"
+    message = "Offers come with the student and youth cards."
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class InvalidCatalogueError(Exception):
+    """A CSV file that cannot be imported. The message lists each problem for the operator."""
+
+    def __init__(self, *problems: str) -> None:
+        super().__init__("\n".join(["No offers were changed.", *problems]))

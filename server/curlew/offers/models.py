@@ -1,0 +1,105 @@
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex, GistIndex
+from django.contrib.postgres.search import SearchVector
+from django.db import models
+from django.db.models import Func, Q
+
+from curlew.core.models import BaseModel
+from curlew.users.models import User
+
+# Indexed expressions. A query uses the index only if it repeats the expression exactly.
+SEARCH_VECTOR = SearchVector("search_text", config="simple")
+POSITION_CUBE = Func("position", function="cube", output_field=models.Field())
+
+
+class OfferCategory(models.TextChoices):
+    STAYS = "stays"
+    FOOD = "food"
+    TOURS = "tours"
+    TRANSPORT = "transport"
+    FLIGHTS = "flights"
+    ENTERTAINMENT = "entertainment"
+    SHOPPING = "shopping"
+    TECH = "tech"
+    WELLBEING = "wellbeing"
+
+
+class Audience(models.TextChoices):
+    STUDENT = "student"
+    YOUTH = "youth"
+    ALL = "all"
+
+
+class Offer(models.Model):
+    # A hash of `partner` and `partner_offer_id`: see `catalogue.build_offer`.
+    id = models.UUIDField(primary_key=True, editable=False)
+    partner = models.CharField(max_length=80)
+    partner_offer_id = models.CharField("partner's offer ID", max_length=80)
+    title = models.CharField(max_length=120)
+    description = models.CharField(max_length=2000, blank=True)
+    category = models.CharField(max_length=16, choices=OfferCategory)
+    audience = models.CharField(max_length=10, choices=Audience)
+    expires_at = models.DateField(help_text="The last valid day in Sydney.")
+    image_url = models.URLField("image URL", max_length=1000, blank=True)
+    code = models.CharField(max_length=60, blank=True)
+    url = models.URLField("URL", max_length=1000, blank=True)
+    discount_pct = models.DecimalField(max_digits=5, decimal_places=2, null=True)
+    is_flight = models.BooleanField(default=False, help_text="A discount on airfares.")
+    is_exclusive = models.BooleanField(default=False, help_text="From a card-network partner.")
+    city = models.CharField(max_length=80, blank=True)
+    # The venue as [x, y, z] in metres from the Earth's centre.
+    position = ArrayField(models.FloatField(), size=3, null=True)
+    search_text = models.TextField()
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(condition=~Q(code="", url=""), name="offer_has_code_or_url")
+        ]
+        indexes = [
+            models.Index(fields=["category", "id"], name="offer_category"),
+            models.Index(fields=["id"], condition=Q(is_exclusive=True), name="offer_exclusive"),
+            models.Index(
+                fields=["audience", "discount_pct", "expires_at", "id"],
+                condition=Q(is_flight=True),
+                name="offer_flight",
+            ),
+            # With fastupdate, every search after an import would also scan a pending list.
+            GinIndex(SEARCH_VECTOR, "category", fastupdate=False, name="offer_search"),
+            GistIndex(POSITION_CUBE, name="offer_position"),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.partner}: {self.title}"
+
+
+class OfferUse(BaseModel):
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
+    offer = models.ForeignKey(Offer, on_delete=models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["user", "offer"], name="offer_use_unique")]
+
+
+class ImportState(models.TextChoices):
+    QUEUED = "queued"
+    RUNNING = "running"
+    SUCCEEDED = "succeeded"
+    FAILED = "failed"
+
+
+class OfferImport(BaseModel):
+    """A CSV file that an operator uploaded, and the progress of its import."""
+
+    operator = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+")
+    file = models.FileField(upload_to="offer_imports")
+    file_name = models.CharField(max_length=255)
+    state = models.CharField(max_length=10, choices=ImportState, default=ImportState.QUEUED)
+    progress_percent = models.PositiveSmallIntegerField(default=0)
+    report = models.TextField(blank=True)
+
+    def __str__(self) -> str:
+        return self.file_name
+
+    @property
+    def is_finished(self) -> bool:
+        return self.state in (ImportState.SUCCEEDED, ImportState.FAILED)

@@ -1,0 +1,60 @@
+"""Word-prefix search whose cost does not grow with the catalogue."""
+
+import re
+
+from django.contrib.postgres.search import SearchQuery
+from django.db.models import Count, Q, QuerySet, TextField, UUIDField
+from django.db.models.functions import Cast
+
+from curlew.core.search import normalize_search_text
+from curlew.offers.models import SEARCH_VECTOR, Offer
+
+WORD_PATTERN = re.compile(r"[^\W_]+")
+
+# Near this share of matches, both strategies read as many rows in a catalogue of 150,000.
+SAMPLE_SIZE = 500
+MIN_COMMON_MATCH_COUNT = 7
+
+
+def _split_words(text: str) -> list[str]:
+    return WORD_PATTERN.findall(normalize_search_text(text).replace("'", ""))
+
+
+def build_search_text(text: str) -> str:
+    """Convert "L'Été Café" to " lete cafe l ete": distinct words, each after a space."""
+    words = [*_split_words(text), *WORD_PATTERN.findall(normalize_search_text(text))]
+    return "".join(f" {word}" for word in dict.fromkeys(words))
+
+
+def build_search_condition(search: str) -> Q:
+    """Match, with no index, offers in which each word of `search` starts a word."""
+    prefixes = _split_words(search)
+    if not prefixes:
+        return Q(id__in=[])
+    return Q(*(Q(search_text__contains=f" {prefix}") for prefix in prefixes))
+
+
+def _is_common(offers: QuerySet[Offer], condition: Q) -> bool:
+    # Ids are hashes, so the first rows by id are a random sample.
+    sample = offers.order_by("id")[:SAMPLE_SIZE]
+    match_count: int = sample.aggregate(count=Count("id", filter=condition))["count"]
+    return match_count >= MIN_COMMON_MATCH_COUNT
+
+
+def filter_by_search(offers: QuerySet[Offer], search: str) -> QuerySet[Offer]:
+    """Scan in id order for a common `search`, which fills a page early; else use the GIN index.
+
+    The planner cannot make this choice: it takes two common words for a common pair, and scans
+    the whole table when no offer has both.
+    """
+    prefixes = _split_words(search)
+    condition = build_search_condition(search)
+    if not prefixes or _is_common(offers, condition):
+        return offers.filter(condition)
+
+    tsquery = " & ".join(f"{prefix}:*" for prefix in prefixes)
+    matches = offers.alias(search_vector=SEARCH_VECTOR).filter(
+        search_vector=SearchQuery(tsquery, config="simple", search_type="raw")
+    )
+    # The casts keep the id order, but stop the planner from scanning the primary key for it.
+    return matches.annotate(sort_key=Cast(Cast("id", TextField()), UUIDField()))

@@ -1,0 +1,77 @@
+from typing import Any
+
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from curlew.core.pagination import PageQuerySerializer, PageSerializer
+from curlew.core.serializers import CamelCaseSerializer
+from curlew.offers.models import Audience, OfferCategory
+from curlew.offers.proximity import NEAR_RADIUS_METRES, Coordinates
+
+
+@extend_schema_field(OpenApiTypes.STR)
+class CoordinatesField(serializers.Field):
+    default_error_messages = {"invalid": "We couldn't read your location. Try again."}
+
+    def to_internal_value(self, data: Any) -> Coordinates:
+        try:
+            latitude, longitude = map(float, data.split(","))
+        except ValueError:
+            self.fail("invalid")
+        if not (abs(latitude) <= 90 and abs(longitude) <= 180):
+            self.fail("invalid")
+        return Coordinates(latitude, longitude)
+
+
+class OptionalTextField(serializers.CharField):
+    """Response text that is null when blank."""
+
+    def __init__(self) -> None:
+        super().__init__(allow_null=True)
+
+    def get_attribute(self, instance: Any) -> str | None:
+        return super().get_attribute(instance) or None
+
+
+class ListOffersSerializer(PageQuerySerializer):
+    search = serializers.CharField(required=False, allow_blank=True, max_length=100)
+    category = serializers.ChoiceField(OfferCategory.choices, required=False)
+    is_exclusive = serializers.BooleanField(required=False, allow_null=True)
+    near = CoordinatesField(required=False, help_text="`latitude,longitude`. Sorts nearest first.")
+
+
+class OfferSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    partner = serializers.CharField()
+    title = serializers.CharField()
+    category = serializers.ChoiceField(OfferCategory.choices)
+    audience = serializers.ChoiceField(Audience.choices)
+    image_url = OptionalTextField()
+    expires_at = serializers.DateField(help_text="The last valid day in Sydney.")
+    discount_pct = serializers.FloatField(allow_null=True)
+    is_flight = serializers.BooleanField()
+    is_exclusive = serializers.BooleanField(help_text="From a card-network partner.")
+    city = OptionalTextField()
+    distance_metres = serializers.IntegerField(allow_null=True, help_text="Null without `near`.")
+    used_at = serializers.DateTimeField(allow_null=True)
+
+
+class OfferDetailSerializer(OfferSerializer):
+    """Has a `code`, an https `url`, or both."""
+
+    description = OptionalTextField()
+    code = OptionalTextField()
+    url = OptionalTextField()
+
+
+class OfferPageSerializer(PageSerializer):
+    results = OfferSerializer(many=True)
+    near_radius_metres = serializers.SerializerMethodField()
+
+    def get_near_radius_metres(self, page: object) -> int:
+        return NEAR_RADIUS_METRES
+
+
+class FlightBannerSerializer(CamelCaseSerializer):
+    offer = OfferSerializer(allow_null=True)
