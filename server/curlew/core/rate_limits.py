@@ -43,7 +43,8 @@ class RateLimit:
             counter.save()
 
     def reset_attempts(self, subject: object) -> None:
-        RateLimitCounter.objects.filter(key=self._build_key(subject)).delete()
+        # Deleting the row would fail a concurrent `record_attempt` that lost the race to insert it.
+        RateLimitCounter.objects.filter(key=self._build_key(subject)).update(attempt_count=0)
 
     def _build_key(self, subject: object) -> str:
         # Hashed, because a subject can be an e-mail address or an IP address.

@@ -41,3 +41,14 @@ def test_count_resets_after_the_window(clock):
 @pytest.mark.django_db(transaction=True)
 def test_limit_holds_under_concurrent_attempts():
     assert run_concurrently([is_attempt_allowed] * 10).count(True) == 2
+
+
+@pytest.mark.django_db(transaction=True)
+def test_reset_does_not_fail_a_concurrent_first_attempt():
+    limit = RateLimit("example", max_attempts=10, window=timedelta(minutes=10))
+
+    def record_and_reset_attempt():
+        limit.record_attempt("mia")
+        limit.reset_attempts("mia")
+
+    run_concurrently([record_and_reset_attempt] * 10)
