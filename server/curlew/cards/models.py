@@ -21,6 +21,9 @@ class CardState(models.TextChoices):
     CANCELLED = "cancelled"
 
 
+ACTIVATED_STATES = (CardState.ACTIVE, CardState.FROZEN)
+
+
 class CancellationReason(models.TextChoices):
     LOST = "lost"
     STOLEN = "stolen"
@@ -84,6 +87,10 @@ class Card(BaseModel):
                 name="card_one_live_per_type",
             ),
         ]
+
+    @property
+    def is_activated(self) -> bool:
+        return self.state in ACTIVATED_STATES
 
     @property
     def visible_last4(self) -> str | None:

@@ -1,12 +1,26 @@
+"""Issues, freezes and cancels cards, and changes their controls."""
+
+from contextlib import suppress
+from datetime import timedelta
+from typing import Any
+
 from django.db.transaction import atomic
 from django.utils import timezone
 
+from curlew.cards.guards import lock_card, require_activated_card, require_live_card
+from curlew.cards.issuer_requests import send_cancellation, send_order
 from curlew.cards.models import CancellationReason, Card, CardState, CardType
+from curlew.cards.notifications import notify_card_cancelled
+from curlew.cards.orders import create_ordered_card
+from curlew.cards.selectors import list_live_cards
 from curlew.gateways.card_issuer import get_card_issuer
+from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.notifications.services import publish_account_change
 from curlew.outbox.services import enqueue_call
 from curlew.users.guards import lock_user
 from curlew.users.models import User
+
+DCC_ALLOWANCE_PERIOD = timedelta(minutes=10)
 
 
 def issue_first_virtual_card(*, user: User) -> Card:
@@ -27,6 +41,27 @@ def issue_first_virtual_card(*, user: User) -> Card:
     return card
 
 
+def _update_card(card: Card, **changes: Any) -> None:
+    for field_name, value in changes.items():
+        setattr(card, field_name, value)
+    card.save(update_fields=changes.keys())
+    publish_account_change(user_id=card.user_id)
+
+
+@atomic
+def freeze_card(*, card: Card) -> None:
+    lock_card(card)
+    require_activated_card(card)
+    _update_card(card, state=CardState.FROZEN)
+
+
+@atomic
+def unfreeze_card(*, card: Card) -> None:
+    lock_card(card)
+    require_activated_card(card)
+    _update_card(card, state=CardState.ACTIVE)
+
+
 @atomic
 def freeze_all_cards(*, user: User) -> None:
     lock_user(user.id)
@@ -34,23 +69,52 @@ def freeze_all_cards(*, user: User) -> None:
     publish_account_change(user_id=user.id)
 
 
-def send_cancellation(*, issuer_ref: str, reason: str) -> None:
-    get_card_issuer().cancel_card(issuer_ref=issuer_ref, reason=reason)
+@atomic
+def update_card_controls(*, card: Card, controls: dict[str, Any]) -> None:
+    """Apply `controls`, whose keys are any of CONTROL_FIELD_NAMES."""
+    lock_card(card)
+    require_live_card(card)
+    _update_card(card, **controls)
+
+
+@atomic
+def allow_dcc_once(*, card: Card) -> None:
+    """Let one DCC authorization pass the card's block within DCC_ALLOWANCE_PERIOD."""
+    lock_card(card)
+    require_activated_card(card)
+    _update_card(card, dcc_allowed_until=timezone.now() + DCC_ALLOWANCE_PERIOD)
 
 
 def mark_card_cancelled(*, card: Card, reason: str) -> None:
     """Cancel `card` now and tell the issuer after commit. The caller holds the user's lock."""
-    card.state = CardState.CANCELLED
-    card.cancelled_at = timezone.now()
-    card.cancellation_reason = reason
-    card.save(update_fields=["state", "cancelled_at", "cancellation_reason"])
+    _update_card(
+        card, state=CardState.CANCELLED, cancelled_at=timezone.now(), cancellation_reason=reason
+    )
+    # With no `issuer_ref` the order is still outstanding, and `send_order` tells the issuer.
     if card.issuer_ref:
         enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=reason)
+
+
+def cancel_card(*, card: Card, reason: str) -> None:
+    """Cancel `card` at once and, if it is virtual, replace it. A repeated call does nothing."""
+    with atomic():
+        lock_card(card)
+        if card.state == CardState.CANCELLED:
+            return
+        mark_card_cancelled(card=card, reason=reason)
+        notify_card_cancelled(card)
+        if card.type == CardType.PHYSICAL:
+            return
+        replacement_card = create_ordered_card(user=card.user, card_type=CardType.VIRTUAL)
+
+    # The outbox retries the order. Sending it now as well puts a working card in the response.
+    with suppress(PartnerUnavailableError):
+        send_order(card_id=str(replacement_card.id))
 
 
 @atomic
 def cancel_all_cards(*, user: User) -> None:
     """Cancel every card of a closing account, with no replacement."""
     lock_user(user.id)
-    for card in user.cards.exclude(state=CardState.CANCELLED):
+    for card in list_live_cards(user=user):
         mark_card_cancelled(card=card, reason=CancellationReason.ACCOUNT_CLOSED)

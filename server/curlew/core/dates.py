@@ -1,5 +1,6 @@
-"""Calendar boundaries in Australia/Sydney, the server's TIME_ZONE."""
+"""Countdowns, and calendar boundaries in Australia/Sydney, the server's TIME_ZONE."""
 
+import math
 from datetime import date, datetime, time
 
 from django.utils import timezone
@@ -15,3 +16,8 @@ def get_start_of_today() -> datetime:
 
 def get_start_of_current_month() -> datetime:
     return get_start_of_day(timezone.localdate().replace(day=1))
+
+
+def compute_seconds_until(deadline: datetime) -> int:
+    """Return the seconds left, rounded up, so the app counts down without the phone's clock."""
+    return max(0, math.ceil((deadline - timezone.now()).total_seconds()))

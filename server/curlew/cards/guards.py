@@ -1,0 +1,22 @@
+"""Card-state checks that services run before they act."""
+
+from curlew.cards.errors import CardCancelledError, CardNotActivatedError
+from curlew.cards.models import Card, CardState
+from curlew.users.guards import lock_user
+
+
+def require_live_card(card: Card) -> None:
+    if card.state == CardState.CANCELLED:
+        raise CardCancelledError
+
+
+def require_activated_card(card: Card) -> None:
+    require_live_card(card)
+    if not card.is_activated:
+        raise CardNotActivatedError
+
+
+def lock_card(card: Card) -> None:
+    """Take the lock of the card's user, which authorization also takes, and reload `card`."""
+    lock_user(card.user_id)
+    card.refresh_from_db()

@@ -1,0 +1,114 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from curlew.cards.deliveries import DeliveryStatus
+from curlew.cards.models import CONTROL_FIELD_NAMES, CancellationReason, Card
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.dates import compute_seconds_until
+from curlew.core.serializer_fields import AmountField, MoneyField, validate_wallet_precision
+from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
+from curlew.users.serializers import AddressSerializer, StepUpSerializer
+
+REPORTABLE_REASONS = [
+    CancellationReason.LOST.value,
+    CancellationReason.STOLEN.value,
+    CancellationReason.DAMAGED.value,
+    CancellationReason.NOT_RECEIVED.value,
+]
+
+
+class FourDigitField(serializers.RegexField):
+    default_error_messages = {"invalid": "Enter 4 digits.", "blank": "Enter 4 digits."}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(r"^[0-9]{4}$", **kwargs)
+
+
+class CardControlsSerializer(OutputSerializer):
+    daily_limit_aud = MoneyField(allow_null=True)
+
+    class Meta:
+        model = Card
+        fields = CONTROL_FIELD_NAMES
+
+
+class CardSerializer(OutputSerializer):
+    last4 = serializers.CharField(
+        source="visible_last4", allow_null=True, help_text="Null until the card is activated."
+    )
+    controls = CardControlsSerializer(source="*")
+    dcc_allowance_seconds = serializers.SerializerMethodField()
+    delivery_address = AddressSerializer(allow_null=True)
+
+    class Meta:
+        model = Card
+        fields = [
+            "id",
+            "type",
+            "state",
+            "last4",
+            "controls",
+            "dcc_allowance_seconds",
+            "delivery_address",
+            "tracking_number",
+            "shipped_at",
+            "delivered_at",
+            "created_at",
+        ]
+
+    def get_dcc_allowance_seconds(self, card: Card) -> int:
+        """The time left to use "Allow once", or 0."""
+        return compute_seconds_until(card.dcc_allowed_until) if card.dcc_allowed_until else 0
+
+
+class UpdateCardControlsSerializer(CamelCaseSerializer):
+    """An omitted control keeps its value. A null `dailyLimitAUD` removes the limit."""
+
+    is_online_enabled = serializers.BooleanField(required=False)
+    is_in_store_enabled = serializers.BooleanField(required=False)
+    is_atm_enabled = serializers.BooleanField(required=False)
+    daily_limit_aud = AmountField(required=False, allow_null=True)
+    is_dcc_blocked = serializers.BooleanField(required=False)
+    uses_other_wallets = serializers.BooleanField(required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if daily_limit_aud := attrs.get("daily_limit_aud"):
+            validate_wallet_precision("dailyLimitAUD", daily_limit_aud, HOME_CURRENCY)
+        return attrs
+
+
+class RevealCardSerializer(StepUpSerializer):
+    pass
+
+
+class RevealedCardSerializer(CamelCaseSerializer):
+    number = serializers.CharField(source="secrets.number")
+    cvv = serializers.CharField(source="secrets.cvv")
+    expiry = serializers.CharField(source="card.expiry", help_text="MM/YY")
+    cardholder_name = serializers.CharField(source="card.user.legal_name")
+    display_seconds = serializers.IntegerField()
+
+
+class CancelCardSerializer(CamelCaseSerializer):
+    reason = serializers.ChoiceField(REPORTABLE_REASONS)
+
+
+class OrderPhysicalCardSerializer(StepUpSerializer):
+    address = AddressSerializer()
+
+
+class ActivateCardSerializer(CamelCaseSerializer):
+    last4 = FourDigitField()
+    pin = FourDigitField()
+
+
+class ChangePinSerializer(StepUpSerializer):
+    pin = FourDigitField()
+
+
+class RecordCardDeliverySerializer(CamelCaseSerializer):
+    card_ref = serializers.CharField(max_length=100)
+    status = serializers.ChoiceField(DeliveryStatus.choices)
+    occurred_at = serializers.DateTimeField()
+    tracking_number = serializers.CharField(max_length=100, required=False, allow_blank=True)

@@ -1,0 +1,161 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from django.views.decorators.debug import sensitive_variables
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from curlew.cards.deliveries import record_delivery_status
+from curlew.cards.guards import require_activated_card
+from curlew.cards.orders import (
+    find_unshipped_card,
+    order_physical_card,
+    require_physical_order_allowed,
+)
+from curlew.cards.pins import activate_card, change_pin, validate_pin_change
+from curlew.cards.reveal import reveal_card
+from curlew.cards.selectors import get_card, list_live_cards
+from curlew.cards.serializers import (
+    ActivateCardSerializer,
+    CancelCardSerializer,
+    CardSerializer,
+    ChangePinSerializer,
+    OrderPhysicalCardSerializer,
+    RecordCardDeliverySerializer,
+    RevealCardSerializer,
+    RevealedCardSerializer,
+    UpdateCardControlsSerializer,
+)
+from curlew.cards.services import (
+    allow_dcc_once,
+    cancel_card,
+    freeze_card,
+    unfreeze_card,
+    update_card_controls,
+)
+from curlew.core.serializers import parse_input
+from curlew.gateways.issuer_webhooks import IssuerWebhookView
+from curlew.users.authentication import AuthenticatedRequest
+from curlew.users.step_up import require_step_up
+
+
+class CardsView(APIView):
+    @extend_schema(operation_id="listCards", responses=CardSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """Lists the cards that are not cancelled: at most one of each type, virtual first."""
+        return Response(CardSerializer(list_live_cards(user=request.user), many=True).data)
+
+
+class FreezeCardView(APIView):
+    @extend_schema(operation_id="freezeCard", request=None, responses=CardSerializer)
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        card = get_card(user=request.user, card_id=id)
+        freeze_card(card=card)
+        return Response(CardSerializer(card).data)
+
+
+class UnfreezeCardView(APIView):
+    @extend_schema(operation_id="unfreezeCard", request=None, responses=CardSerializer)
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        card = get_card(user=request.user, card_id=id)
+        unfreeze_card(card=card)
+        return Response(CardSerializer(card).data)
+
+
+class CardControlsView(APIView):
+    @extend_schema(
+        operation_id="updateCardControls",
+        request=UpdateCardControlsSerializer,
+        responses=CardSerializer,
+    )
+    def patch(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        card = get_card(user=request.user, card_id=id)
+        controls = parse_input(UpdateCardControlsSerializer, request.data)
+        update_card_controls(card=card, controls=controls)
+        return Response(CardSerializer(card).data)
+
+
+class AllowDccOnceView(APIView):
+    @extend_schema(operation_id="allowDccOnce", request=None, responses=CardSerializer)
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        card = get_card(user=request.user, card_id=id)
+        allow_dcc_once(card=card)
+        return Response(CardSerializer(card).data)
+
+
+class RevealCardView(APIView):
+    @extend_schema(
+        operation_id="revealCard", request=RevealCardSerializer, responses=RevealedCardSerializer
+    )
+    @sensitive_variables()
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        card = get_card(user=request.user, card_id=id)
+        body = parse_input(RevealCardSerializer, request.data)
+        require_activated_card(card)
+        require_step_up(login=request.auth, proof=body.get("step_up_proof"))
+        return Response(
+            RevealedCardSerializer(reveal_card(card=card)).data,
+            headers={"Cache-Control": "no-store"},
+        )
+
+
+class CancelCardView(APIView):
+    @extend_schema(
+        operation_id="cancelCard", request=CancelCardSerializer, responses=CardSerializer(many=True)
+    )
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Cancels the card, replaces it if it is virtual, and returns what `listCards` returns."""
+        card = get_card(user=request.user, card_id=id)
+        cancel_card(card=card, **parse_input(CancelCardSerializer, request.data))
+        return Response(CardSerializer(list_live_cards(user=request.user), many=True).data)
+
+
+class PhysicalCardView(APIView):
+    @extend_schema(
+        operation_id="orderPhysicalCard",
+        request=OrderPhysicalCardSerializer,
+        responses={201: CardSerializer},
+    )
+    @sensitive_variables()
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Until the card ships, a repeated order to the same address returns the same card."""
+        body = parse_input(OrderPhysicalCardSerializer, request.data)
+        # A retry skips step-up, because the first request consumed the proof's challenge.
+        card = find_unshipped_card(user=request.user, address=body["address"])
+        if card is None:
+            require_physical_order_allowed(user=request.user, address=body["address"])
+            require_step_up(login=request.auth, proof=body.get("step_up_proof"))
+            card = order_physical_card(user=request.user, address=body["address"])
+        return Response(CardSerializer(card).data, status=HTTPStatus.CREATED)
+
+
+class ActivateCardView(APIView):
+    @extend_schema(
+        operation_id="activateCard", request=ActivateCardSerializer, responses=CardSerializer
+    )
+    @sensitive_variables()
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        card = get_card(user=request.user, card_id=id)
+        activate_card(card=card, **parse_input(ActivateCardSerializer, request.data))
+        return Response(CardSerializer(card).data)
+
+
+class CardPinView(APIView):
+    @extend_schema(operation_id="changeCardPin", request=ChangePinSerializer, responses={204: None})
+    @sensitive_variables()
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        card = get_card(user=request.user, card_id=id)
+        body = parse_input(ChangePinSerializer, request.data)
+        validate_pin_change(card=card, pin=body["pin"])
+        require_step_up(login=request.auth, proof=body.get("step_up_proof"))
+        change_pin(card=card, pin=body["pin"])
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class CardDeliveryWebhookView(IssuerWebhookView):
+    @extend_schema(exclude=True)
+    def post(self, request: Request) -> Response:
+        record_delivery_status(**parse_input(RecordCardDeliverySerializer, request.data))
+        return Response(status=HTTPStatus.NO_CONTENT)
