@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.cashback import views
+
+urlpatterns = [
+    path("cashback", views.CashbackView.as_view()),
+]
