@@ -83,6 +83,344 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /cards:
+    get:
+      operationId: listCards
+      description: 'Lists the cards that are not cancelled: at most one of each type,
+        virtual first.'
+      tags:
+      - cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/activate:
+    post:
+      operationId: activateCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivateCardRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/allow-dcc-once:
+    post:
+      operationId: allowDccOnce
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/cancel:
+    post:
+      operationId: cancelCard
+      description: Cancels the card, replaces it if it is virtual, and returns what
+        `listCards` returns.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancelCardRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/controls:
+    patch:
+      operationId: updateCardControls
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateCardControlsRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/freeze:
+    post:
+      operationId: freezeCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/pin:
+    put:
+      operationId: changeCardPin
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePinRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/reveal:
+    post:
+      operationId: revealCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RevealCardRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RevealedCard'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/unfreeze:
+    post:
+      operationId: unfreezeCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/physical:
+    post:
+      operationId: orderPhysicalCard
+      description: Until the card ships, a repeated order to the same address returns
+        the same card.
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderPhysicalCardRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cashback:
+    get:
+      operationId: listCashback
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      - in: query
+        name: state
+        schema:
+          enum:
+          - pending
+          - paid
+          - reversed
+          type: string
+          minLength: 1
+      tags:
+      - cashback
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CashbackPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /funding-cards:
     get:
       operationId: listFundingCards
@@ -410,6 +748,115 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/FlightBanner'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payment-approvals:
+    get:
+      operationId: listPaymentApprovals
+      description: Lists the pending approvals, the first to expire first.
+      tags:
+      - payment-approvals
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PaymentApproval'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payment-approvals/{id}:
+    get:
+      operationId: getPaymentApproval
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-approvals
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentApproval'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payment-approvals/{id}/approve:
+    post:
+      operationId: approvePayment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-approvals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovePaymentRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentApproval'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payment-approvals/{id}/reject:
+    post:
+      operationId: rejectPayment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-approvals
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentApproval'
           description: ''
         default:
           description: The request was refused.
@@ -830,6 +1277,20 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    ActivateCardRequest:
+      type: object
+      properties:
+        last4:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+        pin:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - last4
+      - pin
     AddFundingCardRequest:
       type: object
       properties:
@@ -875,6 +1336,154 @@ components:
       - state
       - street
       - suburb
+    AddressRequest:
+      type: object
+      properties:
+        street:
+          type: string
+          minLength: 1
+          maxLength: 120
+        suburb:
+          type: string
+          minLength: 1
+          maxLength: 60
+        state:
+          enum:
+          - ACT
+          - NSW
+          - NT
+          - QLD
+          - SA
+          - TAS
+          - VIC
+          - WA
+          type: string
+        postcode:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - postcode
+      - state
+      - street
+      - suburb
+    ApprovePaymentRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+    CancelCardRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - lost
+          - stolen
+          - damaged
+          - not_received
+          type: string
+      required:
+      - reason
+    Card:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - virtual
+          - physical
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - active
+          - frozen
+          - ordered
+          - shipped
+          - inactive
+          - cancelled
+          type: string
+          readOnly: true
+        last4:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null until the card is activated.
+        controls:
+          allOf:
+          - $ref: '#/components/schemas/CardControls'
+          readOnly: true
+        dccAllowanceSeconds:
+          type: integer
+          description: The time left to use "Allow once", or 0.
+          readOnly: true
+        deliveryAddress:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          readOnly: true
+          nullable: true
+        trackingNumber:
+          type: string
+          readOnly: true
+          maxLength: 100
+        shippedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        deliveredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - controls
+      - createdAt
+      - dccAllowanceSeconds
+      - deliveredAt
+      - deliveryAddress
+      - id
+      - last4
+      - shippedAt
+      - state
+      - trackingNumber
+      - type
+    CardControls:
+      type: object
+      properties:
+        isOnlineEnabled:
+          type: boolean
+          readOnly: true
+        isInStoreEnabled:
+          type: boolean
+          readOnly: true
+        isAtmEnabled:
+          type: boolean
+          readOnly: true
+        dailyLimitAUD:
+          type: string
+          readOnly: true
+          nullable: true
+        isDccBlocked:
+          type: boolean
+          readOnly: true
+        usesOtherWallets:
+          type: boolean
+          readOnly: true
+      required:
+      - dailyLimitAUD
+      - isAtmEnabled
+      - isDccBlocked
+      - isInStoreEnabled
+      - isOnlineEnabled
+      - usesOtherWallets
     CardProgramStatus:
       type: object
       properties:
@@ -906,6 +1515,123 @@ components:
       - program
       - studentUntil
       - youthUntil
+    CashbackEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        transactionId:
+          type: string
+          format: uuid
+          readOnly: true
+        merchantName:
+          type: string
+          readOnly: true
+        merchantCategory:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+          readOnly: true
+        amountAUD:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - pending
+          - paid
+          - reversed
+          type: string
+          readOnly: true
+        payableOn:
+          type: string
+          format: date
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amountAUD
+      - createdAt
+      - id
+      - merchantCategory
+      - merchantName
+      - paidAt
+      - payableOn
+      - state
+      - transactionId
+    CashbackPage:
+      type: object
+      description: The totals are net of refunds, and ignore the page and the `state`
+        filter.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CashbackEntry'
+        lifetimeAUD:
+          type: string
+          readOnly: true
+        pendingAUD:
+          type: string
+          readOnly: true
+        paidAUD:
+          type: string
+          readOnly: true
+        thisMonthAUD:
+          type: string
+          readOnly: true
+        rate:
+          type: string
+          readOnly: true
+          description: A fraction of the AUD billing amount, such as "0.02".
+        pendingDays:
+          type: integer
+        eligibleCategories:
+          type: array
+          items:
+            enum:
+            - food
+            - drinks
+            - transport
+            - accommodation
+            - other
+            type: string
+      required:
+      - eligibleCategories
+      - lifetimeAUD
+      - nextCursor
+      - paidAUD
+      - pendingAUD
+      - pendingDays
+      - rate
+      - results
+      - thisMonthAUD
+    ChangePinRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        pin:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{4}$
+      required:
+      - pin
     CreateLoadRequest:
       type: object
       properties:
@@ -1377,6 +2103,95 @@ components:
       - nearRadiusMetres
       - nextCursor
       - results
+    OrderPhysicalCardRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        address:
+          $ref: '#/components/schemas/AddressRequest'
+      required:
+      - address
+    PatchedUpdateCardControlsRequest:
+      type: object
+      description: An omitted control keeps its value. A null `dailyLimitAUD` removes
+        the limit.
+      properties:
+        isOnlineEnabled:
+          type: boolean
+        isInStoreEnabled:
+          type: boolean
+        isAtmEnabled:
+          type: boolean
+        dailyLimitAUD:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+          nullable: true
+        isDccBlocked:
+          type: boolean
+        usesOtherWallets:
+          type: boolean
+    PaymentApproval:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        state:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - expired
+          type: string
+          readOnly: true
+        cardId:
+          type: string
+          format: uuid
+          readOnly: true
+        cardLast4:
+          type: string
+          readOnly: true
+          nullable: true
+        merchantName:
+          type: string
+          readOnly: true
+          maxLength: 200
+        localAmount:
+          type: string
+          readOnly: true
+        localCurrency:
+          type: string
+          readOnly: true
+          maxLength: 3
+        billingAmountAUD:
+          type: string
+          readOnly: true
+        secondsRemaining:
+          type: integer
+          description: 0 once the approval is decided or expired.
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - billingAmountAUD
+      - cardId
+      - cardLast4
+      - createdAt
+      - expiresAt
+      - id
+      - localAmount
+      - localCurrency
+      - merchantName
+      - secondsRemaining
+      - state
     Quote:
       type: object
       properties:
@@ -1675,6 +2490,31 @@ components:
           maxLength: 1000
       required:
       - refreshToken
+    RevealCardRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+    RevealedCard:
+      type: object
+      properties:
+        number:
+          type: string
+        cvv:
+          type: string
+        expiry:
+          type: string
+          description: MM/YY
+        cardholderName:
+          type: string
+        displaySeconds:
+          type: integer
+      required:
+      - cardholderName
+      - cvv
+      - displaySeconds
+      - expiry
+      - number
     StepUpChallenge:
       type: object
       properties:
@@ -1689,6 +2529,21 @@ components:
       required:
       - id
       - payload
+    StepUpProofRequest:
+      type: object
+      description: Either `password`, or `challengeId` with `signature`.
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        challengeId:
+          type: string
+          format: uuid
+        signature:
+          type: string
+          minLength: 1
+          maxLength: 1000
     StudentId:
       type: object
       properties:

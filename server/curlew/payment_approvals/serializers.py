@@ -1,0 +1,55 @@
+from rest_framework import serializers
+
+from curlew.core.currencies import ISO_DECIMAL_PLACES
+from curlew.core.dates import compute_seconds_until
+from curlew.core.serializer_fields import AmountField, MoneyField, SingleLineField
+from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
+from curlew.payment_approvals.models import ApprovalState, PaymentApproval
+from curlew.users.serializers import StepUpSerializer
+
+
+class PaymentApprovalSerializer(OutputSerializer):
+    state = serializers.ChoiceField(ApprovalState.choices)
+    card_id = serializers.UUIDField()
+    card_last4 = serializers.CharField(source="card.visible_last4", allow_null=True)
+    local_amount = MoneyField("local_currency")
+    billing_amount_aud = MoneyField()
+    seconds_remaining = serializers.SerializerMethodField()
+
+    class Meta:
+        model = PaymentApproval
+        fields = [
+            "id",
+            "state",
+            "card_id",
+            "card_last4",
+            "merchant_name",
+            "local_amount",
+            "local_currency",
+            "billing_amount_aud",
+            "seconds_remaining",
+            "expires_at",
+            "created_at",
+        ]
+
+    def get_seconds_remaining(self, approval: PaymentApproval) -> int:
+        """0 once the approval is decided or expired."""
+        return 0 if approval.decision else compute_seconds_until(approval.expires_at)
+
+
+class ApprovePaymentSerializer(StepUpSerializer):
+    pass
+
+
+class ChallengeMerchantSerializer(CamelCaseSerializer):
+    name = SingleLineField(source="merchant_name", max_length=200)
+
+
+class RecordPaymentChallengeSerializer(CamelCaseSerializer):
+    challenge_ref = serializers.CharField(max_length=100)
+    card_ref = serializers.CharField(max_length=100)
+    merchant = ChallengeMerchantSerializer(source="*")
+    # A merchant that only saves the card sends zero amounts.
+    local_amount = AmountField(allow_zero=True)
+    local_currency = serializers.ChoiceField(sorted(ISO_DECIMAL_PLACES))
+    billing_amount = AmountField(allow_zero=True)

@@ -1,0 +1,102 @@
+from datetime import timedelta
+from decimal import Decimal
+
+from django.db.transaction import atomic
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from curlew.cards.guards import require_activated_card
+from curlew.cards.models import Card
+from curlew.core.money import format_money
+from curlew.gateways.card_issuer import get_card_issuer
+from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.services import notify_user, publish_account_change
+from curlew.outbox.services import enqueue_call
+from curlew.payment_approvals.errors import ApprovalAlreadyDecidedError, ApprovalExpiredError
+from curlew.payment_approvals.models import ApprovalState, Decision, PaymentApproval
+from curlew.users.guards import lock_user
+
+# The issuer fails an unanswered challenge by itself, so expiry sends it nothing.
+APPROVAL_LIFETIME = timedelta(minutes=5)
+
+
+def send_decision(*, approval_id: str) -> None:
+    approval = PaymentApproval.objects.get(id=approval_id)
+    # The issuer refuses a late answer, which the outbox would otherwise retry indefinitely.
+    if approval.expires_at <= timezone.now():
+        return
+    get_card_issuer().answer_challenge(
+        challenge_ref=approval.challenge_ref, is_approved=approval.decision == Decision.APPROVED
+    )
+
+
+def _record_decision(approval: PaymentApproval, decision: Decision) -> None:
+    approval.decision = decision
+    approval.decided_at = timezone.now()
+    approval.save(update_fields=["decision", "decided_at"])
+    enqueue_call(send_decision, approval_id=str(approval.id))
+
+
+def _notify_approval_requested(approval: PaymentApproval) -> None:
+    amount_text = format_money(approval.local_amount, approval.local_currency)
+    notify_user(
+        user_id=approval.card.user_id,
+        category=NotificationCategory.SECURITY,
+        title="Approve your online payment",
+        body=f"{amount_text} at {approval.merchant_name}. If this isn't you, reject it.",
+        subject_type=SubjectType.PAYMENT_APPROVAL,
+        subject_id=approval.id,
+    )
+
+
+@atomic
+def record_challenge(
+    *,
+    challenge_ref: str,
+    card_ref: str,
+    merchant_name: str,
+    local_amount: Decimal,
+    local_currency: str,
+    billing_amount: Decimal,
+) -> None:
+    """Ask the cardholder to decide a challenge. A repeated `challenge_ref` does nothing."""
+    card = get_object_or_404(Card, issuer_ref=card_ref)
+    approval, is_created = PaymentApproval.objects.get_or_create(
+        challenge_ref=challenge_ref,
+        defaults={
+            "card": card,
+            "merchant_name": merchant_name,
+            "local_amount": local_amount,
+            "local_currency": local_currency,
+            "billing_amount_aud": billing_amount,
+            "expires_at": timezone.now() + APPROVAL_LIFETIME,
+        },
+    )
+    if not is_created:
+        return
+    # A frozen card still gets the prompt: its authorization is then declined with a reason.
+    if card.is_activated:
+        _notify_approval_requested(approval)
+    else:
+        _record_decision(approval, Decision.REJECTED)
+
+
+def validate_decision(*, approval: PaymentApproval, decision: Decision) -> None:
+    if approval.decision not in ("", decision):
+        raise ApprovalAlreadyDecidedError(approval.decision)
+    if approval.state == ApprovalState.EXPIRED:
+        raise ApprovalExpiredError
+    if decision == Decision.APPROVED:
+        require_activated_card(approval.card)
+
+
+@atomic
+def decide_approval(*, approval: PaymentApproval, decision: Decision) -> None:
+    """Record the first decision on `approval`. Repeating that decision does nothing."""
+    lock_user(approval.card.user_id)
+    approval.refresh_from_db()
+    if approval.decision == decision:
+        return
+    validate_decision(approval=approval, decision=decision)
+    _record_decision(approval, decision)
+    publish_account_change(user_id=approval.card.user_id)

@@ -1,0 +1,238 @@
+from datetime import timedelta
+from functools import partial
+
+import pytest
+
+from curlew.cards.services import freeze_card, issue_first_virtual_card
+from curlew.cards.tests.helpers import PASSWORD_PROOF, cancel_card
+from curlew.cards.tests.issuer_outage import simulate_issuer_outage
+from curlew.outbox.tasks import deliver_overdue_messages
+from dev.card_events import deliver_issuer_webhook
+from dev.fakes.card_issuer import CHALLENGE_DECISIONS
+from dev.models import PartnerRecord
+from dev.testing.concurrency import run_concurrently
+
+APPROVALS_PATH = "/api/v1/payment-approvals"
+CHALLENGES_PATH = "/api/v1/webhooks/issuer/challenges"
+
+
+def build_challenge(card):
+    return {
+        "challengeRef": "3ds_1",
+        "cardRef": card.issuer_ref,
+        "merchant": {"name": "Continental Rail"},
+        "localAmount": "89",
+        "localCurrency": "EUR",
+        "billingAmount": "146.85",
+    }
+
+
+def send_challenge(card, **overrides):
+    return deliver_issuer_webhook(CHALLENGES_PATH, build_challenge(card) | overrides)
+
+
+def list_approvals(api):
+    return api.get(APPROVALS_PATH).json()
+
+
+def fetch_approval(api, approval):
+    return api.get(f"{APPROVALS_PATH}/{approval['id']}")
+
+
+def approve_payment(api, approval, proof=PASSWORD_PROOF):
+    return api.post(f"{APPROVALS_PATH}/{approval['id']}/approve", proof)
+
+
+def reject_payment(api, approval):
+    return api.post(f"{APPROVALS_PATH}/{approval['id']}/reject")
+
+
+def deliver_issuer_decisions():
+    """Run the outbox, and return `is_approved` of each decision that the issuer holds."""
+    deliver_overdue_messages()
+    records = PartnerRecord.objects.filter(collection=CHALLENGE_DECISIONS)
+    return [record.fields["is_approved"] for record in records]
+
+
+@pytest.fixture
+def card(user):
+    return issue_first_virtual_card(user=user)
+
+
+@pytest.fixture
+def approval(api, card):
+    send_challenge(card)
+    return list_approvals(api)[0]
+
+
+def test_challenge_is_listed_with_its_merchant_and_amounts(approval):
+    assert approval["merchantName"] == "Continental Rail"
+    assert (approval["localCurrency"], approval["localAmount"]) == ("EUR", "89.00")
+    assert approval["billingAmountAUD"] == "146.85"
+
+
+@pytest.mark.parametrize(
+    ("currency", "amount"), [("KWD", "12.345"), ("JPY", "900"), ("USD", "0.00")]
+)
+def test_local_amount_has_the_decimals_of_its_currency(api, card, currency, amount):
+    send_challenge(card, localCurrency=currency, localAmount=amount)
+
+    assert list_approvals(api)[0]["localAmount"] == amount
+
+
+def test_seconds_remaining_count_down_from_5_minutes(api, card, time_machine):
+    time_machine.move_to(card.created_at, tick=False)
+    send_challenge(card)
+    time_machine.shift(100)
+
+    assert list_approvals(api)[0]["secondsRemaining"] == 200
+
+
+def test_notification_opens_the_approval(user, approval):
+    notification = user.notifications.get(subject_type="payment_approval")
+
+    assert str(notification.subject_id) == approval["id"]
+
+
+def test_repeated_challenge_notifies_once(user, card, approval):
+    send_challenge(card)
+
+    assert user.notifications.count() == 1
+
+
+def test_unsigned_challenge_is_refused(anonymous_api, card):
+    response = anonymous_api.post(CHALLENGES_PATH, build_challenge(card))
+
+    assert response.json()["code"] == "invalid_signature"
+
+
+def test_challenge_for_an_unknown_card_is_not_found(card):
+    assert send_challenge(card, cardRef="card_unknown").status_code == 404
+
+
+def test_challenge_for_a_frozen_card_is_listed(api, card):
+    freeze_card(card=card)
+
+    send_challenge(card)
+
+    assert len(list_approvals(api)) == 1
+
+
+def test_challenge_for_a_cancelled_card_is_rejected_at_once(api, card):
+    cancel_card(api, card)
+
+    send_challenge(card)
+
+    assert deliver_issuer_decisions() == [False]
+
+
+def test_approval_after_the_card_is_cancelled_is_refused(api, card, approval):
+    cancel_card(api, card)
+
+    assert approve_payment(api, approval).json()["code"] == "card_cancelled"
+
+
+def test_approval_reaches_the_issuer(api, approval):
+    approve_payment(api, approval)
+
+    assert deliver_issuer_decisions() == [True]
+
+
+def test_rejection_reaches_the_issuer(api, approval):
+    reject_payment(api, approval)
+
+    assert deliver_issuer_decisions() == [False]
+
+
+def test_decision_is_retried_after_an_issuer_outage(api, approval, clock):
+    with simulate_issuer_outage():
+        approve_payment(api, approval)
+        deliver_overdue_messages()
+    clock.shift(timedelta(minutes=1))
+
+    assert deliver_issuer_decisions() == [True]
+
+
+def test_decision_is_not_sent_after_the_challenge_expires(api, approval, clock):
+    approve_payment(api, approval)
+    clock.shift(timedelta(minutes=5))
+
+    assert deliver_issuer_decisions() == []
+
+
+def test_approval_requires_step_up(api, approval):
+    assert approve_payment(api, approval, proof={}).json()["code"] == "step_up_required"
+
+
+def test_retried_approval_succeeds_without_step_up(api, approval):
+    approve_payment(api, approval)
+
+    assert approve_payment(api, approval, proof={}).json()["state"] == "approved"
+
+
+def test_retried_rejection_succeeds(api, approval):
+    reject_payment(api, approval)
+
+    assert reject_payment(api, approval).json()["state"] == "rejected"
+
+
+@pytest.mark.parametrize(
+    ("decide_first", "decide_second"),
+    [(approve_payment, reject_payment), (reject_payment, approve_payment)],
+)
+def test_decision_is_final(api, approval, decide_first, decide_second):
+    decide_first(api, approval)
+
+    assert decide_second(api, approval).json()["code"] == "approval_already_decided"
+
+
+def test_decided_approval_is_not_listed(api, approval):
+    reject_payment(api, approval)
+
+    assert list_approvals(api) == []
+
+
+def test_expired_approval_is_not_listed(api, approval, clock):
+    clock.shift(timedelta(minutes=5))
+
+    assert list_approvals(api) == []
+
+
+def test_expired_approval_can_still_be_opened(api, approval, clock):
+    clock.shift(timedelta(minutes=5))
+
+    assert fetch_approval(api, approval).json()["state"] == "expired"
+
+
+@pytest.mark.parametrize("decide_payment", [approve_payment, reject_payment])
+def test_decision_after_5_minutes_is_refused(api, approval, clock, decide_payment):
+    clock.shift(timedelta(minutes=5))
+
+    assert decide_payment(api, approval).json()["code"] == "approval_expired"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_approval_and_rejection_have_one_outcome(api, approval):
+    approve_response, reject_response = run_concurrently(
+        [partial(approve_payment, api, approval), partial(reject_payment, api, approval)]
+    )
+
+    assert {approve_response.status_code, reject_response.status_code} == {200, 409}
+    assert deliver_issuer_decisions() == [approve_response.status_code == 200]
+
+
+def test_list_omits_the_approvals_of_other_users(other_api, approval):
+    assert list_approvals(other_api) == []
+
+
+@pytest.mark.parametrize("send_request", [fetch_approval, approve_payment, reject_payment])
+def test_approval_of_another_user_is_not_found(other_api, approval, send_request):
+    assert send_request(other_api, approval).status_code == 404
+
+
+def test_list_runs_two_queries(api, card, django_assert_num_queries):
+    for index in range(3):
+        send_challenge(card, challengeRef=f"3ds_{index}")
+
+    with django_assert_num_queries(2):
+        list_approvals(api)
