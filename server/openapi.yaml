@@ -592,6 +592,147 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /notification-preferences:
+    get:
+      operationId: listNotificationPreferences
+      tags:
+      - notification-preferences
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: updateNotificationPreference
+      tags:
+      - notification-preferences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateNotificationPreferenceRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NotificationPreference'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadCount
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /offers:
     get:
       operationId: listOffers
@@ -858,6 +999,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaymentApproval'
           description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /push-token:
+    put:
+      operationId: registerPushToken
+      tags:
+      - push-token
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterPushTokenRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused.
           content:
@@ -1934,6 +2097,104 @@ components:
       - body
       - key
       - statusCode
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        category:
+          enum:
+          - purchases
+          - payments
+          - splits
+          - cashback
+          - rates
+          - account
+          - security
+          type: string
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        subjectType:
+          enum:
+          - transaction
+          - load
+          - card
+          - split
+          - cashback
+          - student_id
+          - card_program
+          - rate_target
+          - payment_approval
+          - security
+          type: string
+          readOnly: true
+        subjectId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        readAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - category
+      - createdAt
+      - id
+      - readAt
+      - subjectId
+      - subjectType
+      - title
+    NotificationPage:
+      type: object
+      description: One page of a growing list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - nextCursor
+      - results
+    NotificationPreference:
+      type: object
+      description: A muted category's notifications reach the inbox, with no push
+        message.
+      properties:
+        category:
+          enum:
+          - purchases
+          - payments
+          - splits
+          - cashback
+          - rates
+          - account
+          - security
+          type: string
+        isMuted:
+          type: boolean
+        canMute:
+          type: boolean
+      required:
+      - canMute
+      - category
+      - isMuted
     Offer:
       type: object
       properties:
@@ -2490,6 +2751,16 @@ components:
           maxLength: 1000
       required:
       - refreshToken
+    RegisterPushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          description: The APNs device token, in hexadecimal.
+          pattern: ^[0-9a-fA-F]{32,200}$
+      required:
+      - token
     RevealCardRequest:
       type: object
       properties:
@@ -2749,6 +3020,33 @@ components:
           readOnly: true
       required:
       - totalAUD
+    UnreadCount:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+          maximum: 100
+          description: The maximum stands for that many or more.
+      required:
+      - unreadCount
+    UpdateNotificationPreferenceRequest:
+      type: object
+      properties:
+        category:
+          enum:
+          - purchases
+          - payments
+          - splits
+          - cashback
+          - rates
+          - account
+          - security
+          type: string
+        isMuted:
+          type: boolean
+      required:
+      - category
+      - isMuted
     User:
       type: object
       properties:

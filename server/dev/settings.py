@@ -61,10 +61,12 @@ PARTNER_BACKENDS = {
     "card_issuer": "dev.fakes.card_issuer.FakeCardIssuer",
     "funding_processor": "dev.fakes.funding_processor.FakeFundingProcessor",
     "identity_verifier": "dev.fakes.identity_verifier.FakeIdentityVerifier",
+    "push_gateway": "dev.fakes.push.FakePushGateway",
     "rate_feed": "dev.fakes.rate_feed.FakeRateFeed",
     "sms_gateway": "dev.fakes.sms.FakeSmsGateway",
 }
 PARTNER_ENDPOINTS: dict[str, dict[str, str]] = {}
+APNS_URL = APNS_TOPIC = APNS_TEAM_ID = APNS_KEY_ID = APNS_PRIVATE_KEY = ""
 
 # WhiteNoise serves static files from the apps, with no `collectstatic`.
 WHITENOISE_AUTOREFRESH = True

@@ -99,6 +99,14 @@ PARTNER_ENDPOINTS = {
     for partner_name in PARTNER_BACKENDS
 }
 
+PARTNER_BACKENDS["push_gateway"] = "curlew.gateways.push_apns.ApnsPushGateway"
+APNS_URL = require_variable("APNS_URL")
+APNS_TOPIC = env.str("APNS_TOPIC", default="au.curlew.wallet")
+APNS_TEAM_ID = require_variable("APNS_TEAM_ID")
+APNS_KEY_ID = require_variable("APNS_KEY_ID")
+# The contents of the .p8 file. Line breaks can be written as \n.
+APNS_PRIVATE_KEY = require_variable("APNS_PRIVATE_KEY").replace("\\n", "\n")
+
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60

@@ -31,6 +31,10 @@ REQUIRED_VARIABLES = {
     "EMAIL_URL": "smtp+tls://mail.invalid:587",
     "FROM_EMAIL": "no-reply@curlew.example",
     "MEDIA_ROOT": "/var/lib/curlew/media",
+    "APNS_URL": "https://apns.invalid",
+    "APNS_TEAM_ID": "TEAM123456",
+    "APNS_KEY_ID": "KEY1234567",
+    "APNS_PRIVATE_KEY": "private-key",
     **{f"{name}_URL": "https://partner.invalid" for name in PARTNER_NAMES},
     **{f"{name}_SECRET": "partner-secret" for name in PARTNER_NAMES},
 }

@@ -1,21 +1,66 @@
+"""Outbox functions that deliver events to a user's signed-in devices."""
+
+from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
+from django.utils import timezone
 
-from curlew.notifications.models import Notification
+from curlew.gateways.push import InvalidPushTokenError, PushMessage, get_push_gateway
+from curlew.notifications.models import MutedCategory, Notification, PushToken
+from curlew.notifications.serializers import NotificationSerializer
+from curlew.outbox.services import enqueue_call
+from curlew.users.logins import get_login_group_name
+from curlew.users.models import DeviceLogin
+
+PUSH_LIFETIME = timedelta(days=1)
 
 
-def get_user_group_name(user_id: UUID | str) -> str:
-    """Return the channel layer group that a user's WebSockets join."""
-    return f"user.{user_id}"
+def _send_live_event(user_id: UUID | str, event: dict[str, Any]) -> None:
+    # Addressed by login, so that an ended login's socket gets nothing even before it is closed.
+    send_to_group = async_to_sync(get_channel_layer().group_send)
+    for login_id in DeviceLogin.objects.filter(user_id=user_id).values_list("id", flat=True):
+        send_to_group(get_login_group_name(login_id), {"type": "live.event", "event": event})
 
 
 def deliver_account_change(*, user_id: str) -> None:
-    group_name = get_user_group_name(user_id)
-    async_to_sync(get_channel_layer().group_send)(group_name, {"type": "account.changed"})
+    _send_live_event(user_id, {"type": "account_changed"})
 
 
 def deliver_notification(*, notification_id: str) -> None:
     notification = Notification.objects.get(id=notification_id)
-    deliver_account_change(user_id=str(notification.user_id))
+    user_id, category = notification.user_id, notification.category
+    is_muted = MutedCategory.objects.filter(user_id=user_id, category=category).exists()
+    inbox_item = dict(NotificationSerializer(notification).data)
+    _send_live_event(
+        user_id, {"type": "notification", "notification": inbox_item, "isMuted": is_muted}
+    )
+    if is_muted:
+        return
+    # One call per phone, so that a retry repeats nothing that was delivered.
+    for push_token in PushToken.objects.filter(login__user_id=user_id):
+        enqueue_call(deliver_push, notification_id=notification_id, token_id=str(push_token.id))
+
+
+def deliver_push(*, notification_id: str, token_id: str) -> None:
+    notification = Notification.objects.get(id=notification_id)
+    # The user filter skips a token that has since passed to another user of the same phone.
+    push_token = PushToken.objects.filter(id=token_id, login__user_id=notification.user_id).first()
+    expires_at = notification.created_at + PUSH_LIFETIME
+    if push_token is None or expires_at <= timezone.now():
+        return
+
+    message = PushMessage(
+        id=notification.id,
+        title=notification.title,
+        body=notification.body,
+        thread_name=notification.category,
+        expires_at=expires_at,
+        app_data={"notification": NotificationSerializer(notification).data},
+    )
+    try:
+        get_push_gateway().send_message(push_token=push_token.token, message=message)
+    except InvalidPushTokenError:
+        push_token.delete()

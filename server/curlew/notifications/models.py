@@ -1,7 +1,8 @@
 from django.db import models
+from django.db.models import Q
 
 from curlew.core.models import BaseModel
-from curlew.users.models import User
+from curlew.users.models import DeviceLogin, User
 
 
 class NotificationCategory(models.TextChoices):
@@ -12,6 +13,9 @@ class NotificationCategory(models.TextChoices):
     RATES = "rates"
     ACCOUNT = "account"
     SECURITY = "security"
+
+
+MANDATORY_CATEGORIES = [NotificationCategory.SECURITY]
 
 
 class SubjectType(models.TextChoices):
@@ -41,4 +45,31 @@ class Notification(BaseModel):
     read_at = models.DateTimeField(null=True)
 
     class Meta:
-        indexes = [models.Index(fields=["user", "-created_at", "-id"], name="notification_inbox")]
+        indexes = [
+            models.Index(fields=["user", "-created_at", "-id"], name="notification_inbox"),
+            models.Index(fields=["user"], condition=Q(read_at=None), name="notification_unread"),
+        ]
+
+
+class MutedCategory(BaseModel):
+    """A category whose notifications reach the user's inbox with no alert."""
+
+    user = models.ForeignKey(
+        User, on_delete=models.CASCADE, related_name="muted_categories", db_index=False
+    )
+    category = models.CharField(max_length=16, choices=NotificationCategory)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "category"], name="muted_category_unique"),
+            models.CheckConstraint(
+                condition=~Q(category__in=MANDATORY_CATEGORIES), name="muted_category_not_mandatory"
+            ),
+        ]
+
+
+class PushToken(BaseModel):
+    """The APNs address of a signed-in phone. It is deleted with its login."""
+
+    login = models.OneToOneField(DeviceLogin, on_delete=models.CASCADE, related_name="+")
+    token = models.CharField(max_length=200, unique=True)

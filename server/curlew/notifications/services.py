@@ -1,8 +1,21 @@
 from uuid import UUID
 
+from django.db.transaction import atomic
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from curlew.core.errors import InvalidFieldError
 from curlew.notifications.delivery import deliver_account_change, deliver_notification
-from curlew.notifications.models import Notification, NotificationCategory, SubjectType
+from curlew.notifications.models import (
+    MANDATORY_CATEGORIES,
+    Notification,
+    NotificationCategory,
+    PushToken,
+    SubjectType,
+)
 from curlew.outbox.services import enqueue_call
+from curlew.users.errors import LoginEndedError
+from curlew.users.models import DeviceLogin, User
 
 
 def notify_user(
@@ -29,3 +42,32 @@ def notify_user(
 def publish_account_change(*, user_id: UUID) -> None:
     """After commit, make the user's devices refetch, with no inbox item."""
     enqueue_call(deliver_account_change, user_id=str(user_id))
+
+
+def mark_notification_read(*, user: User, notification_id: UUID) -> None:
+    notification = get_object_or_404(user.notifications, id=notification_id)
+    if notification.read_at is None:
+        notification.read_at = timezone.now()
+        notification.save(update_fields=["read_at"])
+
+
+def mark_all_notifications_read(*, user: User) -> None:
+    user.notifications.filter(read_at=None).update(read_at=timezone.now())
+
+
+def set_category_muted(*, user: User, category: NotificationCategory, is_muted: bool) -> None:
+    if not is_muted:
+        user.muted_categories.filter(category=category).delete()
+    elif category in MANDATORY_CATEGORIES:
+        raise InvalidFieldError("category", "Security alerts stay on to protect your account.")
+    else:
+        user.muted_categories.get_or_create(category=category)
+
+
+@atomic
+def register_push_token(*, login: DeviceLogin, token: str) -> None:
+    """Make `token` the only one of `login`, and take it from any earlier login on that phone."""
+    if not DeviceLogin.objects.select_for_update().filter(id=login.id).exists():
+        raise LoginEndedError
+    PushToken.objects.filter(login=login).exclude(token=token).delete()
+    PushToken.objects.update_or_create(token=token, defaults={"login": login})

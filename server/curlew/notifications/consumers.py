@@ -1,0 +1,85 @@
+import asyncio
+import json
+from enum import IntEnum
+from typing import Any
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncJsonWebsocketConsumer
+
+from curlew.users.errors import LoginEndedError
+from curlew.users.logins import get_login_group_name
+from curlew.users.tokens import authenticate_access_token
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+
+
+class CloseCode(IntEnum):
+    NOT_AUTHENTICATED = 4401
+    AUTHENTICATION_TIMEOUT = 4408
+
+
+def _parse_access_token(text: str) -> str | None:
+    try:
+        message = json.loads(text)
+    except ValueError:
+        return None
+    match message:
+        case {"type": "authenticate", "accessToken": str(access_token)}:
+            return access_token
+        case _:
+            return None
+
+
+class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
+    """Forwards a login's events until the login ends, even after its access token expires.
+
+    The token comes in the client's first message, because a URL is written to proxy logs.
+    """
+
+    group_name: str | None = None
+
+    async def connect(self) -> None:
+        self.is_awaiting_token = True
+        self.timeout_task = asyncio.create_task(self._close_after_timeout())
+        await self.accept()
+
+    async def disconnect(self, code: int) -> None:
+        self.timeout_task.cancel()
+        if self.group_name is not None:
+            await self.channel_layer.group_discard(self.group_name, self.channel_name)
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if not self.is_awaiting_token:
+            return
+        self.is_awaiting_token = False
+        self.timeout_task.cancel()
+
+        access_token = _parse_access_token(text_data or "")
+        if access_token and await self._join_login_group(access_token):
+            await self.send_json({"type": "ready"})
+        else:
+            await self.close(CloseCode.NOT_AUTHENTICATED)
+
+    async def live_event(self, message: dict[str, Any]) -> None:
+        await self.send_json(message["event"])
+
+    async def login_ended(self, message: dict[str, Any]) -> None:
+        await self.close(CloseCode.NOT_AUTHENTICATED)
+
+    async def _join_login_group(self, access_token: str) -> bool:
+        """Return whether `access_token` belongs to a current login."""
+        authenticate = database_sync_to_async(authenticate_access_token)
+        try:
+            login = await authenticate(access_token)
+            self.group_name = get_login_group_name(login.id)
+            await self.channel_layer.group_add(self.group_name, self.channel_name)
+            # A `login.ended` message sent before `group_add` was not received.
+            await authenticate(access_token)
+        except LoginEndedError:
+            return False
+        return True
+
+    async def _close_after_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        self.is_awaiting_token = False
+        await self.close(CloseCode.AUTHENTICATION_TIMEOUT)

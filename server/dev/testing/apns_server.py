@@ -1,0 +1,70 @@
+"""A loopback server that speaks only HTTP/2, as APNs does, for testing the push adapter."""
+
+import json
+from collections.abc import Iterator
+from contextlib import contextmanager
+from http import HTTPStatus
+from socketserver import BaseRequestHandler, ThreadingTCPServer
+from threading import Thread
+
+from h2.config import H2Configuration
+from h2.connection import H2Connection
+from h2.events import DataReceived, RequestReceived, StreamEnded
+
+from dev.testing.partner_server import SHUTDOWN_POLL_SECONDS, RecordedRequest
+
+RECEIVE_BUFFER_SIZE = 65_536
+
+
+class MockApnsServer(ThreadingTCPServer):
+    """Records each request, and answers with `status_code` and, if set, `reason`."""
+
+    daemon_threads = True
+
+    def __init__(self) -> None:
+        super().__init__(("127.0.0.1", 0), _ConnectionHandler)
+        self.url = f"http://127.0.0.1:{self.server_address[1]}"
+        self.requests: list[RecordedRequest] = []
+        self.connection_count = 0
+        self.status_code: int = HTTPStatus.OK
+        self.reason: str | None = None
+
+
+class _ConnectionHandler(BaseRequestHandler):
+    """Serves one stream at a time."""
+
+    server: MockApnsServer
+
+    def handle(self) -> None:
+        self.server.connection_count += 1
+        self.connection = H2Connection(H2Configuration(client_side=False))
+        self.connection.initiate_connection()
+        while received_bytes := self.request.recv(RECEIVE_BUFFER_SIZE):
+            for event in self.connection.receive_data(received_bytes):
+                if isinstance(event, RequestReceived):
+                    headers = {name.decode(): value.decode() for name, value in event.headers}
+                    content = b""
+                elif isinstance(event, DataReceived):
+                    content += event.data
+                elif isinstance(event, StreamEnded):
+                    self._answer_request(event.stream_id, headers, content)
+            self.request.sendall(self.connection.data_to_send())
+
+    def _answer_request(self, stream_id: int, headers: dict[str, str], content: bytes) -> None:
+        server = self.server
+        server.requests.append(
+            RecordedRequest(headers[":method"], headers[":path"], headers, json.loads(content))
+        )
+        reply = json.dumps({"reason": server.reason}) if server.reason else ""
+        self.connection.send_headers(stream_id, [(":status", f"{server.status_code:d}")])
+        self.connection.send_data(stream_id, reply.encode(), end_stream=True)
+
+
+@contextmanager
+def run_apns_server() -> Iterator[MockApnsServer]:
+    with MockApnsServer() as server:
+        Thread(target=server.serve_forever, args=[SHUTDOWN_POLL_SECONDS], daemon=True).start()
+        try:
+            yield server
+        finally:
+            server.shutdown()
