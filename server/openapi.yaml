@@ -491,6 +491,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /holds:
+    get:
+      operationId: listHolds
+      parameters:
+      - in: query
+        name: walletId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - holds
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Hold'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /idempotency-keys/{key}:
     get:
       operationId: getMoneyActionOutcome
@@ -2019,6 +2047,68 @@ components:
       - brand
       - id
       - last4
+    Hold:
+      type: object
+      properties:
+        transactionId:
+          type: string
+          format: uuid
+        walletId:
+          type: string
+          format: uuid
+        merchantName:
+          type: string
+        merchantCategory:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+        amount:
+          type: string
+          readOnly: true
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        releaseAt:
+          type: string
+          format: date-time
+          description: The latest time at which the hold is released.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - createdAt
+      - currency
+      - merchantCategory
+      - merchantName
+      - releaseAt
+      - transactionId
+      - walletId
     Load:
       type: object
       description: The receipt of a settled load. Every amount is in AUD.

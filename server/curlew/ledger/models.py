@@ -1,5 +1,6 @@
 import base64
 
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -8,6 +9,7 @@ from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.model_fields import EXCHANGE_RATE, LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
 from curlew.core.money import ZERO
+from curlew.core.search import normalize_search_text
 from curlew.users.models import User
 
 
@@ -75,6 +77,19 @@ RECEIPT_PREFIXES: dict[str, str] = {
 }
 
 
+SEARCHABLE_FIELD_NAMES = ("merchant_name", "merchant_city", "counterparty_name", "reference")
+
+
+class SearchTextField(models.TextField):
+    """The normalized words of SEARCHABLE_FIELD_NAMES, each after a space. Set on save."""
+
+    def pre_save(self, model_instance: models.Model, add: bool) -> str:
+        text = " ".join(getattr(model_instance, name) for name in SEARCHABLE_FIELD_NAMES)
+        search_text = f" {normalize_search_text(text)}"
+        setattr(model_instance, self.attname, search_text)
+        return search_text
+
+
 class Transaction(BaseModel):
     """A row of the user's history. It describes money that its postings move."""
 
@@ -96,6 +111,8 @@ class Transaction(BaseModel):
     # For a purchase, AUD per local unit. For a swap, units bought per unit sold.
     rate = models.DecimalField(**EXCHANGE_RATE, null=True)
 
+    # Not a foreign key, because the cards app is in a higher layer.
+    card_id = models.UUIDField(null=True)
     merchant_name = models.CharField(max_length=200, blank=True)
     merchant_category = models.CharField(max_length=16, choices=MerchantCategory, blank=True)
     merchant_city = models.CharField(max_length=100, blank=True)
@@ -110,6 +127,7 @@ class Transaction(BaseModel):
     parent = models.ForeignKey(
         "self", on_delete=models.PROTECT, null=True, related_name="children", db_index=False
     )
+    search_text = SearchTextField(default="", editable=False)
 
     class Meta:
         indexes = [
@@ -117,6 +135,29 @@ class Transaction(BaseModel):
             models.Index(fields=["wallet", "-created_at", "-id"], name="transaction_by_wallet"),
             models.Index(
                 fields=["parent"], condition=Q(parent__isnull=False), name="transaction_by_parent"
+            ),
+            models.Index(fields=["user", "kind", "-created_at", "-id"], name="transaction_by_kind"),
+            models.Index(
+                fields=["user", "state", "-created_at", "-id"],
+                condition=~Q(state=TransactionState.SETTLED),
+                name="transaction_by_state",
+            ),
+            models.Index(
+                fields=["user", "merchant_category", "-created_at", "-id"],
+                condition=~Q(merchant_category=""),
+                name="transaction_by_category",
+            ),
+            models.Index(
+                fields=["card_id", "-created_at", "-id"],
+                condition=Q(card_id__isnull=False),
+                name="transaction_by_card",
+            ),
+            GinIndex(
+                fields=["user", "search_text"],
+                opclasses=["uuid_ops", "gin_trgm_ops"],
+                # In kilobytes. Every search reads the whole pending list, by default 4 MB.
+                gin_pending_list_limit=256,
+                name="transaction_search",
             ),
         ]
 
@@ -142,6 +183,8 @@ class Account(models.TextChoices):
     CASHBACK = "cashback"
     DISPUTES = "disputes"
     ROUNDING = "rounding"
+    # Money received whose owner an operator has yet to decide.
+    SUSPENSE = "suspense"
 
 
 WALLET_ACCOUNTS = [Account.AVAILABLE, Account.HELD]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.purchases import views
+
+urlpatterns = [
+    path("holds", views.HoldsView.as_view()),
+    path("webhooks/issuer", views.CardEventsView.as_view()),
+]

@@ -1,0 +1,52 @@
+"""What a merchant category code (MCC) means for a purchase."""
+
+import csv
+from dataclasses import dataclass
+from datetime import timedelta
+from pathlib import Path
+
+from curlew.ledger.models import MerchantCategory
+
+STANDARD_HOLD_LIFETIME = timedelta(days=10)
+# For accommodation and vehicle rental, which charge at the end of a stay.
+EXTENDED_HOLD_LIFETIME = timedelta(days=31)
+VEHICLE_RENTAL_MCCS = {str(mcc) for mcc in (*range(3351, 3501), 7512, 7513, 7519)}
+
+
+@dataclass(frozen=True)
+class Merchant:
+    name: str
+    city: str
+    # ISO 3166-1 alpha-2. This and `mcc` are blank if the issuer sent no valid value.
+    country: str
+    mcc: str
+
+
+def _read_category_names() -> dict[str, str]:
+    with (Path(__file__).parent / "data" / "mcc_categories.csv").open() as file:
+        return {
+            f"{mcc:04}": row["category"]
+            for row in csv.DictReader(file)
+            for mcc in range(int(row["first_mcc"]), int(row["last_mcc"]) + 1)
+        }
+
+
+CATEGORY_NAMES_BY_MCC = _read_category_names()
+
+
+def get_merchant_category(mcc: str) -> MerchantCategory:
+    category_name = CATEGORY_NAMES_BY_MCC.get(mcc, "")
+    if category_name in MerchantCategory.values:
+        return MerchantCategory(category_name)
+    return MerchantCategory.OTHER
+
+
+def is_cash_mcc(mcc: str) -> bool:
+    return CATEGORY_NAMES_BY_MCC.get(mcc) == "cash"
+
+
+def get_hold_lifetime(mcc: str) -> timedelta:
+    """Return how long a hold lasts if the issuer neither captures nor expires it."""
+    if mcc in VEHICLE_RENTAL_MCCS or get_merchant_category(mcc) == MerchantCategory.ACCOMMODATION:
+        return EXTENDED_HOLD_LIFETIME
+    return STANDARD_HOLD_LIFETIME

@@ -1,0 +1,108 @@
+import json
+
+import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
+
+from curlew.purchases.tests.helpers import APPROVAL, build_decline, get_balance_and_hold
+from dev.card_events import CARD_EVENTS_PATH, build_signature_headers, deliver_issuer_webhook
+from dev.testing.purchases import PurchaseSimulator
+
+
+def post_payload(client, payload, headers):
+    return client.post(CARD_EVENTS_PATH, payload, content_type="application/json", headers=headers)
+
+
+@pytest.fixture
+def payload(purchase):
+    return json.dumps(purchase.build_event("authorization", "50"))
+
+
+def test_signed_event_is_accepted(client, payload):
+    assert post_payload(client, payload, build_signature_headers(payload)).json() == APPROVAL
+
+
+def test_unsigned_event_is_refused(client, payload):
+    assert post_payload(client, payload, {}).status_code == 401
+
+
+def test_signature_of_another_body_is_refused(client, payload):
+    assert post_payload(client, payload, build_signature_headers("{}")).status_code == 401
+
+
+def test_signature_older_than_300_seconds_is_refused(client, payload, clock):
+    headers = build_signature_headers(payload)
+    clock.shift(301)
+
+    assert post_payload(client, payload, headers).status_code == 401
+
+
+@pytest.mark.parametrize(
+    "invalid_fields",
+    [
+        {"localAmount": "-5"},
+        {"localAmount": "NaN"},
+        {"localAmount": "0"},
+        {"billingAmount": "9" * 30},
+        {"localCurrency": "ZZZ"},
+        {"type": "chargeback"},
+        {"cardRef": ""},
+    ],
+)
+def test_invalid_authorization_is_refused(purchase, invalid_fields):
+    event = purchase.build_event("authorization", "50") | invalid_fields
+
+    assert deliver_issuer_webhook(CARD_EVENTS_PATH, event).status_code == 400
+
+
+def test_authorization_on_an_unknown_card_is_declined(purchase):
+    reply = purchase.send_event("authorization", "50", card_ref="card_unknown")
+
+    assert reply == build_decline("unknown_card")
+
+
+def test_capture_on_an_unknown_card_is_not_acknowledged(purchase):
+    event = purchase.build_event("capture", "50", card_ref="card_unknown")
+
+    assert deliver_issuer_webhook(CARD_EVENTS_PATH, event).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("merchant", "expected_name"),
+    [
+        ({"name": "x" * 500, "city": "y" * 500, "country": "FRA", "mcc": "food"}, "x" * 200),
+        ({"name": " SQ *CAFE\x00\ud800\n 42", "city": None, "mcc": 5812}, "SQ *CAFE 42"),
+        ({"name": "すし 🍣"}, "すし 🍣"),
+        ({"name": ["x"]}, "Unknown merchant"),
+        (None, "Unknown merchant"),
+    ],
+)
+def test_capture_is_posted_whatever_its_merchant_text(purchase, merchant, expected_name):
+    event = purchase.build_event("capture", "50") | {"merchant": merchant}
+
+    deliver_issuer_webhook(CARD_EVENTS_PATH, event)
+
+    assert purchase.get_record().transaction.merchant_name == expected_name
+
+
+def test_capture_in_an_unknown_currency_debits_the_billing_amount(card, user):
+    PurchaseSimulator(card, "ZZZ", "2").send_event("capture", "10")
+
+    assert get_balance_and_hold(user) == (180, 0)
+
+
+def test_refund_with_no_authorization_reference_is_credited(purchase, user):
+    event = purchase.build_event("refund", "50") | {"authorizationRef": None}
+
+    deliver_issuer_webhook(CARD_EVENTS_PATH, event)
+
+    assert get_balance_and_hold(user) == (250, 0)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_approved_authorization_takes_at_most_12_statements(paris_purchase):
+    with CaptureQueriesContext(connection) as queries:
+        assert paris_purchase.send_event("authorization", "40") == APPROVAL
+
+    assert (queries[0]["sql"], queries[-1]["sql"]) == ("BEGIN", "COMMIT")
+    assert len(queries) <= 12
