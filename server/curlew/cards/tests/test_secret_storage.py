@@ -71,3 +71,12 @@ def test_pin_change_leaks_no_pin(api, physical_card, caplog):
 
     assert response.status_code == 204
     assert find_leaks(caplog, "6048") == []
+
+
+def test_adding_a_funding_card_leaks_no_number_or_cvv(api, caplog):
+    details = {"number": "4242424242424242", "expiry": "12/99", "cvv": "739"}
+
+    response = api.post("/api/v1/funding-cards", details)
+
+    assert response.status_code == 201
+    assert find_leaks(caplog, details["number"], details["cvv"]) == []
