@@ -3,13 +3,19 @@ from django.urls import path
 from config import urls as production_urls
 from dev.views.card_events import CardEventsView
 from dev.views.inbox import InboxView
+from dev.views.offers import serve_offer_picture
+from dev.views.students import ApproveStudentIdView, RejectStudentIdView, StudentIdView
 from dev.views.users import UsersView
 
 urlpatterns = [
     *production_urls.urlpatterns,
     path("dev/card-events", CardEventsView.as_view()),
     path("dev/inbox", InboxView.as_view()),
+    path("dev/offer-pictures/<slug:palette>/<slug:icon>.png", serve_offer_picture),
     path("dev/users", UsersView.as_view()),
+    path("dev/users/<uuid:user_id>/student-id", StudentIdView.as_view()),
+    path("dev/users/<uuid:user_id>/student-id/approve", ApproveStudentIdView.as_view()),
+    path("dev/users/<uuid:user_id>/student-id/reject", RejectStudentIdView.as_view()),
 ]
 
 handler404 = production_urls.handler404

@@ -2,7 +2,9 @@ from typing import Any
 
 from django.core.management import BaseCommand
 
+from dev.seeds.offers import seed_offers
 from dev.seeds.operator import seed_operator
+from dev.seeds.student import seed_student
 from dev.seeds.traveller import seed_traveller
 
 
@@ -12,3 +14,5 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         seed_operator()
         seed_traveller()
+        seed_student()
+        seed_offers()
