@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from django.conf import settings
 from django.db import transaction
+from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from django.utils.timesince import timeuntil
@@ -49,6 +50,11 @@ class RateLimit:
     def _build_key(self, subject: object) -> str:
         # Hashed, because a subject can be an e-mail address or an IP address.
         return salted_hmac(self.name, str(subject), algorithm="sha256").hexdigest()
+
+
+def get_client_ip_address(request: HttpRequest) -> str:
+    """Return the address that IpAddressThrottle counts, for a view outside the API."""
+    return BaseThrottle().get_ident(Request(request))
 
 
 class IpAddressThrottle(BaseThrottle):
