@@ -44,3 +44,30 @@ class StepUpFailedError(ApiError):
     code = "step_up_failed"
     message = "We couldn't confirm it's you. Use your password."
     status_code = HTTPStatus.FORBIDDEN
+
+
+class InvalidCredentialsError(ApiError):
+    code = "invalid_credentials"
+    message = "That email or password isn't right."
+    # Not 401, which tells the app to refresh its tokens.
+    status_code = HTTPStatus.FORBIDDEN
+
+
+class CodeIncorrectError(ApiError):
+    code = "code_incorrect"
+    message = "That code isn't right. Check the latest one we sent."
+
+
+class CodeExpiredError(ApiError):
+    code = "code_expired"
+    message = "That code has expired. Ask for a new one."
+
+
+class CodeAttemptsExceededError(ApiError):
+    code = "code_attempts_exceeded"
+    message = "That's too many tries for this code. Ask for a new one."
+
+
+class CodeRequestEndedError(ApiError):
+    code = "code_request_ended"
+    message = "That code can't be used any more. Go back and start again."

@@ -1,6 +1,6 @@
 """Account-state checks that services run before they act."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.utils import timezone
@@ -9,9 +9,10 @@ from curlew.users.errors import (
     AccountClosedError,
     KycPendingError,
     KycRejectedError,
+    LoginEndedError,
     RecentPasswordResetError,
 )
-from curlew.users.models import KycState, User
+from curlew.users.models import DeviceLogin, KycState, User
 
 PASSWORD_RESET_RESTRICTION_PERIOD = timedelta(hours=24)
 
@@ -25,9 +26,16 @@ def require_verified_account(user: User) -> None:
         raise KycRejectedError
 
 
+def get_reset_restriction_end(user: User) -> datetime | None:
+    """Return when the restriction after a password reset ends, or None if none applies now."""
+    if user.password_reset_at is None:
+        return None
+    ends_at = user.password_reset_at + PASSWORD_RESET_RESTRICTION_PERIOD
+    return ends_at if timezone.now() < ends_at else None
+
+
 def require_no_recent_password_reset(user: User) -> None:
-    reset_at = user.password_reset_at
-    if reset_at is not None and timezone.now() < reset_at + PASSWORD_RESET_RESTRICTION_PERIOD:
+    if get_reset_restriction_end(user) is not None:
         raise RecentPasswordResetError
 
 
@@ -43,4 +51,12 @@ def lock_user(user_id: UUID) -> User:
 def lock_verified_user(user_id: UUID) -> User:
     user = lock_user(user_id)
     require_verified_account(user)
+    return user
+
+
+def lock_signed_in_user(login: DeviceLogin) -> User:
+    """Lock the user of `login`, and refuse if the login ended while the request was in flight."""
+    user = lock_user(login.user_id)
+    if not DeviceLogin.objects.filter(id=login.id).exists():
+        raise LoginEndedError
     return user

@@ -117,7 +117,7 @@ class Device(BaseModel):
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="devices")
     hardware_id = models.CharField(max_length=100)
     name = models.CharField(max_length=100)
-    secret_hash = models.CharField(max_length=64)
+    secret_hash = models.CharField(max_length=64, db_index=True)
     # Base64 DER SubjectPublicKeyInfo of the RSA key that the phone's biometrics unlock.
     biometric_public_key = models.TextField(blank=True)
 
@@ -142,3 +142,29 @@ class StepUpChallenge(BaseModel):
     device = models.ForeignKey(Device, on_delete=models.CASCADE, related_name="+")
     payload = models.CharField(max_length=64)
     expires_at = models.DateTimeField(db_index=True)
+
+
+class CodePurpose(models.TextChoices):
+    SIGN_UP = "sign_up"
+    SIGN_IN = "sign_in"
+    PASSWORD_RESET = "password_reset"
+    EMAIL_CHANGE = "email_change"
+    MOBILE_CONFIRMATION = "mobile_confirmation"
+
+
+class OneTimeCode(BaseModel):
+    """A code sent to `email`, `mobile` or both. Using the code deletes its row."""
+
+    purpose = models.CharField(max_length=20, choices=CodePurpose)
+    # None when the requester has not proved who they are: sign-up and password reset.
+    user = models.ForeignKey(
+        User, on_delete=models.CASCADE, null=True, related_name="one_time_codes"
+    )
+    email = models.EmailField(blank=True, db_index=True)
+    mobile = models.CharField(max_length=16, blank=True)
+    # A decoy hides whether an account uses `email`. The API treats it as any other code, but its
+    # mail holds an explanation instead of the code, and no entry matches it.
+    is_decoy = models.BooleanField(default=False)
+    code_hash = models.CharField(max_length=64)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    sent_at = models.DateTimeField(db_index=True)

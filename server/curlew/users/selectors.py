@@ -19,3 +19,8 @@ def find_recipient_by_mobile(mobile: str) -> User | None:
         .filter(mobile=mobile, mobile_confirmed_at__isnull=False, kyc_state=KycState.VERIFIED)
         .first()
     )
+
+
+def find_mobile_holder(mobile: str) -> User | None:
+    """Return the account, in any state, that confirmed the E.164 number `mobile` last."""
+    return User.objects.filter(mobile=mobile, mobile_confirmed_at__isnull=False).first()

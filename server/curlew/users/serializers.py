@@ -1,16 +1,46 @@
+import re
+from datetime import datetime
 from typing import Any
 
+from django.contrib.auth.password_validation import validate_password
 from rest_framework import serializers
 
 from curlew.core.currencies import HOME_COUNTRY
 from curlew.core.serializer_fields import SingleLineField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
-from curlew.users.models import AustralianState, StepUpChallenge, User
+from curlew.users.guards import get_reset_restriction_end
+from curlew.users.models import AustralianState, OneTimeCode, StepUpChallenge, User
+from curlew.users.one_time_codes import CODE_LENGTH, CODE_LIFETIME, RESEND_DELAY
 
 
 class PasswordField(serializers.CharField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=128, trim_whitespace=False, **kwargs)
+
+
+class NewPasswordField(PasswordField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(validators=[validate_password], **kwargs)
+
+
+class LowercaseEmailField(serializers.EmailField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=254, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class DocumentNumberField(serializers.CharField):
+    """An ID number in upper case, without spaces or dashes. Formats differ by state."""
+
+    default_error_messages = {"invalid": "Enter the number as it's shown on your ID."}
+
+    def to_internal_value(self, data: Any) -> str:
+        number = re.sub(r"[\s-]", "", super().to_internal_value(data)).upper()
+        if not re.fullmatch(r"[A-Z0-9]{4,20}", number):
+            self.fail("invalid")
+        return number
 
 
 class AddressSerializer(CamelCaseSerializer):
@@ -26,6 +56,7 @@ class UserSerializer(OutputSerializer):
     address = AddressSerializer(allow_null=True)
     is_mobile_confirmed = serializers.BooleanField()
     residency_country = serializers.SerializerMethodField()
+    restricted_until = serializers.SerializerMethodField()
 
     class Meta:
         model = User
@@ -41,11 +72,16 @@ class UserSerializer(OutputSerializer):
             "sign_up_step",
             "kyc_state",
             "card_program",
+            "restricted_until",
             "created_at",
         ]
 
     def get_residency_country(self, user: User) -> str:
         return HOME_COUNTRY
+
+    def get_restricted_until(self, user: User) -> datetime | None:
+        """After a password reset, when new recipients, contact changes and closure resume."""
+        return get_reset_restriction_end(user)
 
 
 class RefreshTokensSerializer(CamelCaseSerializer):
@@ -55,6 +91,36 @@ class RefreshTokensSerializer(CamelCaseSerializer):
 class TokenPairSerializer(CamelCaseSerializer):
     access_token = serializers.CharField()
     refresh_token = serializers.CharField()
+
+
+class LoginSerializer(CamelCaseSerializer):
+    """`deviceSecret` is null when the device keeps the secret that it already has."""
+
+    access_token = serializers.CharField(source="tokens.access_token")
+    refresh_token = serializers.CharField(source="tokens.refresh_token")
+    device_secret = serializers.CharField(allow_null=True)
+    user = UserSerializer()
+
+
+class OneTimeCodeSerializer(CamelCaseSerializer):
+    """Identifies a code that was sent. It never holds the code."""
+
+    code_id = serializers.UUIDField(source="id")
+    lifetime_seconds = serializers.SerializerMethodField()
+    resend_delay_seconds = serializers.SerializerMethodField()
+
+    def get_lifetime_seconds(self, one_time_code: OneTimeCode) -> int:
+        return int(CODE_LIFETIME.total_seconds())
+
+    def get_resend_delay_seconds(self, one_time_code: OneTimeCode) -> int:
+        return int(RESEND_DELAY.total_seconds())
+
+
+class SubmitCodeSerializer(CamelCaseSerializer):
+    code_id = serializers.UUIDField()
+    code = serializers.RegexField(
+        rf"^[0-9]{{{CODE_LENGTH}}}$", error_messages={"invalid": f"Enter all {CODE_LENGTH} digits"}
+    )
 
 
 class StepUpChallengeSerializer(OutputSerializer):

@@ -1,0 +1,88 @@
+"""Sign-in with a password, and with a one-time code on a new device."""
+
+from uuid import UUID
+
+from django.db.transaction import atomic
+from django.views.decorators.debug import sensitive_variables
+
+from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.services import notify_user
+from curlew.onboarding.sign_up import create_account
+from curlew.users.devices import (
+    IssuedLogin,
+    find_known_device,
+    start_known_device_login,
+    start_new_device_login,
+)
+from curlew.users.errors import AccountClosedError, InvalidCredentialsError
+from curlew.users.guards import lock_user
+from curlew.users.models import CodePurpose, OneTimeCode, User
+from curlew.users.one_time_codes import consume_code, issue_code, verify_code
+from curlew.users.passwords import authenticate_customer
+from curlew.users.security_alerts import send_security_alert
+from curlew.users.selectors import find_mobile_holder
+
+
+def _issue_sign_in_code(user: User) -> OneTimeCode:
+    # A number that another account has confirmed reaches someone else.
+    is_own_mobile = find_mobile_holder(user.mobile) in (user, None)
+    return issue_code(
+        purpose=CodePurpose.SIGN_IN,
+        user=user,
+        email=user.email,
+        mobile=user.mobile if is_own_mobile else "",
+    )
+
+
+@sensitive_variables()
+def sign_in_with_password(
+    *, email: str, password: str, hardware_id: str, device_secret: str = ""
+) -> IssuedLogin | OneTimeCode:
+    """Start a login on a known device. On any other device, send a code instead."""
+    device = find_known_device(hardware_id=hardware_id, device_secret=device_secret)
+    if device is not None and device.user.email != email:
+        device = None
+    authenticated_user = authenticate_customer(email=email, password=password, known_device=device)
+
+    with atomic():
+        # The password was checked with no lock held; it or the device may since be revoked.
+        user = lock_user(authenticated_user.id)
+        if user.password != authenticated_user.password:
+            raise InvalidCredentialsError
+        if device is not None and user.devices.filter(id=device.id).exists():
+            return start_known_device_login(device=device)
+        return _issue_sign_in_code(user)
+
+
+def _send_new_device_alerts(user: User, device_name: str) -> None:
+    title = "New device signed in"
+    description = f'A device named "{device_name}" signed in to your Curlew account.'
+    send_security_alert(email=user.email, subject=title, description=description)
+    notify_user(
+        user_id=user.id,
+        category=NotificationCategory.SECURITY,
+        title=title,
+        body=description,
+        subject_type=SubjectType.SECURITY,
+    )
+
+
+@sensitive_variables()
+def sign_in_with_code(
+    *, code_id: UUID, code: str, hardware_id: str, device_name: str
+) -> IssuedLogin:
+    """Make the device known. A sign-up code, which has no user yet, also creates the account."""
+    candidates = OneTimeCode.objects.filter(purpose__in=[CodePurpose.SIGN_UP, CodePurpose.SIGN_IN])
+    verified_code = verify_code(candidates=candidates, code_id=code_id, code=code)
+    if verified_code.user_id is None:
+        return create_account(
+            verified_code=verified_code, hardware_id=hardware_id, device_name=device_name
+        )
+
+    with atomic():
+        user = lock_user(verified_code.user_id)
+        if not user.is_active:
+            raise AccountClosedError
+        consume_code(verified_code)
+        _send_new_device_alerts(user, device_name)
+        return start_new_device_login(user=user, hardware_id=hardware_id, device_name=device_name)

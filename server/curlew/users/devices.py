@@ -1,0 +1,65 @@
+"""Known devices and the logins on them. Callers hold the user's lock for every write."""
+
+import hashlib
+import secrets
+from dataclasses import dataclass, field
+
+from django.db.models import QuerySet
+from django.views.decorators.debug import sensitive_variables
+
+from curlew.users.logins import end_logins
+from curlew.users.models import Device, DeviceLogin, User
+from curlew.users.selectors import list_open_customers
+from curlew.users.tokens import TokenPair, issue_tokens
+
+
+@dataclass(frozen=True)
+class IssuedLogin:
+    user: User
+    tokens: TokenPair = field(repr=False)
+    # Set only for a newly registered device.
+    device_secret: str | None = field(default=None, repr=False)
+
+
+@sensitive_variables()
+def hash_random_secret(secret: str) -> str:
+    """Hash a high-entropy `secret`, which needs no salt and so can be looked up by its hash."""
+    return hashlib.sha256(secret.encode()).hexdigest()
+
+
+@sensitive_variables()
+def find_known_device(*, hardware_id: str, device_secret: str) -> Device | None:
+    return (
+        Device.objects.select_related("user")
+        .filter(hardware_id=hardware_id, secret_hash=hash_random_secret(device_secret))
+        .filter(user__in=list_open_customers())
+        .first()
+    )
+
+
+def revoke_devices(devices: QuerySet[Device]) -> None:
+    """End the logins of `devices`, and delete their secrets and biometric keys."""
+    end_logins(DeviceLogin.objects.filter(device__in=devices))
+    devices.delete()
+
+
+def start_known_device_login(*, device: Device) -> IssuedLogin:
+    """Start a login that replaces any earlier one on `device`."""
+    end_logins(device.logins.all())
+    login = DeviceLogin.objects.create(user=device.user, device=device)
+    return IssuedLogin(user=device.user, tokens=issue_tokens(login))
+
+
+@sensitive_variables()
+def start_new_device_login(*, user: User, hardware_id: str, device_name: str) -> IssuedLogin:
+    """Register the device on which `user` entered a one-time code, and start a login on it."""
+    revoke_devices(user.devices.filter(hardware_id=hardware_id))
+    device_secret = secrets.token_urlsafe(32)
+    device = Device.objects.create(
+        user=user,
+        hardware_id=hardware_id,
+        name=device_name,
+        secret_hash=hash_random_secret(device_secret),
+    )
+    login = DeviceLogin.objects.create(user=user, device=device)
+    return IssuedLogin(user=user, tokens=issue_tokens(login), device_secret=device_secret)

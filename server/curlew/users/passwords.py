@@ -1,0 +1,36 @@
+"""The password check at sign-in, and its rate limits."""
+
+from datetime import timedelta
+
+from django.contrib.auth.hashers import make_password
+from django.views.decorators.debug import sensitive_variables
+
+from curlew.core.rate_limits import RateLimit
+from curlew.users.errors import InvalidCredentialsError
+from curlew.users.models import Device, User
+from curlew.users.selectors import find_customer_by_email
+from curlew.users.step_up import PASSWORD_ATTEMPT_LIMIT
+
+SIGN_IN_ATTEMPT_LIMIT = RateLimit("sign_in_password", 10, timedelta(minutes=15))
+
+
+@sensitive_variables()
+def authenticate_customer(*, email: str, password: str, known_device: Device | None) -> User:
+    """Return the customer with these credentials. `known_device` is one of that account's."""
+    # A known device has its own counter, so guesses made elsewhere cannot lock it out.
+    subject = known_device.id if known_device else email
+    SIGN_IN_ATTEMPT_LIMIT.record_attempt(subject)
+    user = find_customer_by_email(email)
+    if user is None:
+        # Hashing takes as long as checking, so the response time does not reveal the account.
+        make_password(password)
+        raise InvalidCredentialsError
+    if not user.check_password(password):
+        raise InvalidCredentialsError
+    SIGN_IN_ATTEMPT_LIMIT.reset_attempts(subject)
+    return user
+
+
+def reset_password_attempts(*, user: User) -> None:
+    SIGN_IN_ATTEMPT_LIMIT.reset_attempts(user.email)
+    PASSWORD_ATTEMPT_LIMIT.reset_attempts(user.id)
