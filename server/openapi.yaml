@@ -3,6 +3,148 @@ info:
   title: Curlew API
   version: '1'
 paths:
+  /auth/biometric/challenge:
+    post:
+      operationId: createSignInChallenge
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateSignInChallengeRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StepUpChallenge'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/biometric/signin:
+    post:
+      operationId: signInWithBiometrics
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInWithBiometricsRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Login'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/otp/resend:
+    post:
+      operationId: resendCode
+      description: Takes the `codeId` of any operation, and keeps it.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResendCodeRequest'
+        required: true
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OneTimeCode'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/otp/verify:
+    post:
+      operationId: verifyCode
+      description: Takes the code of `signUp` or `signIn`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Login'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequestPasswordResetRequest'
+        required: true
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OneTimeCode'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password-reset/confirm:
+    post:
+      operationId: resetPassword
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetPasswordRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/refresh:
     post:
       operationId: refreshTokens
@@ -27,6 +169,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/signin:
+    post:
+      operationId: signIn
+      description: Replies 200 on a known device. Any other device gets 202 and needs
+        `verifyCode`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Login'
+          description: ''
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OneTimeCode'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/signout:
     post:
       operationId: signOut
@@ -37,6 +211,30 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signup:
+    post:
+      operationId: signUp
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OneTimeCode'
+          description: ''
         default:
           description: The request was refused.
           content:
@@ -421,6 +619,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /devices:
+    get:
+      operationId: listDevices
+      tags:
+      - devices
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Device'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /devices/{id}:
+    delete:
+      operationId: removeDevice
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - devices
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /funding-cards:
     get:
       operationId: listFundingCards
@@ -605,6 +848,315 @@ paths:
       operationId: getCurrentUser
       tags:
       - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/address:
+    put:
+      operationId: changeAddress
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangeAddressRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/biometric-key:
+    put:
+      operationId: enrolBiometricKey
+      description: The biometric key of the device that makes the request.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnrolBiometricKeyRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeBiometricKey
+      description: The biometric key of the device that makes the request.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/email/change:
+    post:
+      operationId: requestEmailChange
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequestEmailChangeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OneTimeCode'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/email/confirm:
+    post:
+      operationId: confirmEmailChange
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmitCodeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/emergency-code:
+    get:
+      operationId: getEmergencyCodeStatus
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencyCodeStatus'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: issueEmergencyCode
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IssueEmergencyCodeRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmergencyCode'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/identity-document:
+    post:
+      operationId: submitIdentityDocument
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmitIdentityDocumentRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/mobile/change:
+    post:
+      operationId: requestMobileChange
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequestMobileChangeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OneTimeCode'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/mobile/code:
+    post:
+      operationId: requestMobileConfirmation
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OneTimeCode'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/mobile/confirm:
+    post:
+      operationId: confirmMobile
+      description: Takes the code of `requestMobileConfirmation` or `requestMobileChange`.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmitCodeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/password:
+    post:
+      operationId: changePassword
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePasswordRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/personal-details:
+    put:
+      operationId: savePersonalDetails
+      description: Can be repeated until `submitIdentityDocument` succeeds.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavePersonalDetailsRequest'
+        required: true
       security:
       - bearerToken: []
       responses:
@@ -1812,6 +2364,29 @@ components:
       - rate
       - results
       - thisMonthAUD
+    ChangeAddressRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        address:
+          $ref: '#/components/schemas/AddressRequest'
+      required:
+      - address
+    ChangePasswordRequest:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - currentPassword
+      - newPassword
     ChangePinRequest:
       type: object
       properties:
@@ -1960,6 +2535,20 @@ components:
       - fromCurrency
       - targetRate
       - toCurrency
+    CreateSignInChallengeRequest:
+      type: object
+      properties:
+        hardwareId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        deviceSecret:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - deviceSecret
+      - hardwareId
     CreateSwapRequest:
       type: object
       properties:
@@ -2001,6 +2590,92 @@ components:
       - publishedAt
       - unitsPerAUD
       - walletDecimalPlaces
+    Device:
+      type: object
+      description: A known device. `lastActiveAt` is null while it is signed out.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+          maxLength: 100
+        isCurrent:
+          type: boolean
+          readOnly: true
+        hasBiometricKey:
+          type: boolean
+          readOnly: true
+        lastActiveAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - hasBiometricKey
+      - id
+      - isCurrent
+      - lastActiveAt
+      - name
+    EmergencyCode:
+      type: object
+      description: The only response that holds `code`.
+      properties:
+        code:
+          type: string
+        pageUrl:
+          type: string
+          format: uri
+      required:
+      - code
+      - pageUrl
+    EmergencyCodeStatus:
+      type: object
+      properties:
+        state:
+          enum:
+          - not_issued
+          - active
+          - used
+          type: string
+        pageUrl:
+          type: string
+          format: uri
+        issuedAt:
+          type: string
+          format: date-time
+          nullable: true
+        usedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - issuedAt
+      - pageUrl
+      - state
+      - usedAt
+    EnrolBiometricKeyRequest:
+      type: object
+      description: '`publicKey` is an RSA key as base64 DER SubjectPublicKeyInfo.'
+      properties:
+        publicKey:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
+      - publicKey
     Error:
       type: object
       properties:
@@ -2109,6 +2784,11 @@ components:
       - releaseAt
       - transactionId
       - walletId
+    IssueEmergencyCodeRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
     Load:
       type: object
       description: The receipt of a settled load. Every amount is in AUD.
@@ -2165,6 +2845,25 @@ components:
       - maxAmount
       - minAmount
       - remainingToday
+    Login:
+      type: object
+      description: '`deviceSecret` is null when the device keeps the secret that it
+        already has.'
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        deviceSecret:
+          type: string
+          nullable: true
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - accessToken
+      - deviceSecret
+      - refreshToken
+      - user
     MoneyActionOutcome:
       type: object
       description: The stored response. `statusCode` and `body` are null while the
@@ -2454,6 +3153,23 @@ components:
       - nearRadiusMetres
       - nextCursor
       - results
+    OneTimeCode:
+      type: object
+      description: Identifies a code that was sent. It never holds the code.
+      properties:
+        codeId:
+          type: string
+          format: uuid
+        lifetimeSeconds:
+          type: integer
+          readOnly: true
+        resendDelaySeconds:
+          type: integer
+          readOnly: true
+      required:
+      - codeId
+      - lifetimeSeconds
+      - resendDelaySeconds
     OrderPhysicalCardRequest:
       type: object
       properties:
@@ -2851,6 +3567,68 @@ components:
           pattern: ^[0-9a-fA-F]{32,200}$
       required:
       - token
+    RequestEmailChangeRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    RequestMobileChangeRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        mobile:
+          type: string
+          minLength: 1
+      required:
+      - mobile
+    RequestPasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    ResendCodeRequest:
+      type: object
+      properties:
+        codeId:
+          type: string
+          format: uuid
+      required:
+      - codeId
+    ResetPasswordRequest:
+      type: object
+      description: '`documentNumber` is needed once an ID is on file, unless an operator
+        has waived it.'
+      properties:
+        codeId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        documentNumber:
+          type: string
+      required:
+      - code
+      - codeId
+      - newPassword
     RevealCardRequest:
       type: object
       properties:
@@ -2876,6 +3654,92 @@ components:
       - displaySeconds
       - expiry
       - number
+    SavePersonalDetailsRequest:
+      type: object
+      properties:
+        legalName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        dob:
+          type: string
+          format: date
+        address:
+          $ref: '#/components/schemas/AddressRequest'
+      required:
+      - address
+      - dob
+      - legalName
+    SignInRequest:
+      type: object
+      description: '`deviceSecret` is the one that this account''s last code on this
+        device returned.'
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        hardwareId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        deviceSecret:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - email
+      - hardwareId
+      - password
+    SignInWithBiometricsRequest:
+      type: object
+      description: '`signature` is base64 RSASSA-PKCS1-v1_5 with SHA-256 over the
+        challenge''s `payload`.'
+      properties:
+        hardwareId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        deviceSecret:
+          type: string
+          minLength: 1
+          maxLength: 100
+        challengeId:
+          type: string
+          format: uuid
+        signature:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - challengeId
+      - deviceSecret
+      - hardwareId
+      - signature
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        mobile:
+          type: string
+          minLength: 1
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - mobile
+      - password
     StepUpChallenge:
       type: object
       properties:
@@ -2986,6 +3850,48 @@ components:
       - maxFileBytes
       - maxValidUntil
       - renewal
+    SubmitCodeRequest:
+      type: object
+      properties:
+        codeId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - codeId
+    SubmitIdentityDocumentRequest:
+      type: object
+      description: A driver licence also takes `licenceState` and `licenceCardNumber`.
+      properties:
+        documentType:
+          enum:
+          - passport
+          - driver_licence
+          type: string
+        documentNumber:
+          type: string
+          minLength: 1
+        licenceState:
+          enum:
+          - ACT
+          - NSW
+          - NT
+          - QLD
+          - SA
+          - TAS
+          - VIC
+          - WA
+          type: string
+        licenceCardNumber:
+          type: string
+          minLength: 1
+      required:
+      - documentNumber
+      - documentType
     SubmitStudentIdRequest:
       type: object
       properties:
@@ -3195,6 +4101,13 @@ components:
           - youth
           type: string
           readOnly: true
+        restrictedUntil:
+          type: string
+          format: date-time
+          nullable: true
+          description: After a password reset, when new recipients, contact changes
+            and closure resume.
+          readOnly: true
         createdAt:
           type: string
           format: date-time
@@ -3211,7 +4124,31 @@ components:
       - legalName
       - mobile
       - residencyCountry
+      - restrictedUntil
       - signUpStep
+    VerifyCodeRequest:
+      type: object
+      properties:
+        codeId:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+        hardwareId:
+          type: string
+          minLength: 1
+          maxLength: 100
+        deviceName:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - code
+      - codeId
+      - deviceName
+      - hardwareId
     Wallet:
       type: object
       properties:

@@ -1,6 +1,8 @@
 from django.contrib import admin
 from django.urls import URLPattern, URLResolver, include, path
 
+from curlew.account_security.views.freeze_page import serve_freeze_page
+
 API_APPS = [
     "account_closure",
     "account_security",
@@ -31,6 +33,7 @@ API_APPS = [
 urlpatterns: list[URLPattern | URLResolver] = [
     *(path("api/v1/", include(f"curlew.{app_name}.urls")) for app_name in API_APPS),
     path("admin/", admin.site.urls),
+    path("freeze", serve_freeze_page, name="emergency_freeze"),
 ]
 
 handler404 = "curlew.core.error_responses.respond_not_found"

@@ -1,0 +1,102 @@
+"""The emergency code, which locks an account from any browser and can do nothing else."""
+
+import textwrap
+from datetime import timedelta
+
+from django.db.models import Q
+from django.db.transaction import atomic
+from django.utils import timezone
+from django.utils.crypto import get_random_string
+from django.views.decorators.debug import sensitive_variables
+
+from curlew.account_security.errors import UnknownEmergencyCodeError
+from curlew.account_security.models import EmergencyCode
+from curlew.cards.services import freeze_all_cards
+from curlew.users.devices import hash_random_secret, revoke_devices
+from curlew.users.guards import (
+    lock_signed_in_user,
+    lock_user,
+    require_no_recent_password_reset,
+    require_verified_account,
+)
+from curlew.users.models import DeviceLogin
+from curlew.users.one_time_codes import revoke_codes
+from curlew.users.security_alerts import send_security_alert
+from curlew.users.step_up import StepUpProof, require_step_up
+
+# Crockford's Base32. It omits I, L and O, so each can be read as the digit that it resembles.
+CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+HOMOGLYPH_TRANSLATION = str.maketrans("ILO", "110")
+# 100 bits.
+CODE_LENGTH = 20
+CODE_GROUP_LENGTH = 4
+# A used code works for this much longer, so that a double submit or a reload shows no failure.
+RETRY_WINDOW = timedelta(minutes=10)
+
+
+@sensitive_variables()
+def _hash_code(code: str) -> str:
+    characters = "".join(character for character in code.upper() if character.isalnum())
+    return hash_random_secret(characters.translate(HOMOGLYPH_TRANSLATION))
+
+
+@sensitive_variables()
+def issue_emergency_code(*, login: DeviceLogin, step_up_proof: StepUpProof | None = None) -> str:
+    """Return a new code, which replaces the user's earlier one. Only its hash is stored."""
+    require_verified_account(login.user)
+    if EmergencyCode.objects.filter(user=login.user, used_at=None).exists():
+        # Someone who took over the account by a reset must not void the owner's code.
+        require_no_recent_password_reset(login.user)
+    require_step_up(login=login, proof=step_up_proof)
+
+    characters = get_random_string(CODE_LENGTH, CODE_ALPHABET)
+    code = "-".join(textwrap.wrap(characters, CODE_GROUP_LENGTH))
+    with atomic():
+        user = lock_signed_in_user(login)
+        EmergencyCode.objects.filter(user=user).delete()
+        EmergencyCode.objects.create(user=user, code_hash=_hash_code(code))
+        send_security_alert(
+            email=user.email,
+            subject="You have a new emergency code",
+            description=(
+                "A new emergency code was created for your Curlew account. "
+                "Any earlier one no longer works."
+            ),
+        )
+    return code
+
+
+@sensitive_variables()
+def _get_usable_code(code: str) -> EmergencyCode:
+    is_usable = Q(used_at=None) | Q(used_at__gt=timezone.now() - RETRY_WINDOW)
+    try:
+        return EmergencyCode.objects.get(
+            is_usable, code_hash=_hash_code(code), user__closed_at=None
+        )
+    except EmergencyCode.DoesNotExist as error:
+        raise UnknownEmergencyCodeError from error
+
+
+@sensitive_variables()
+@atomic
+def freeze_account(*, code: str) -> None:
+    """Freeze every card, and revoke every login, device and one-time code, of the code's owner."""
+    user = lock_user(_get_usable_code(code).user_id)
+    # Read again under the lock, because the code may since be used or replaced.
+    emergency_code = _get_usable_code(code)
+    freeze_all_cards(user=user)
+    revoke_devices(user.devices.all())
+    revoke_codes(user=user)
+    if emergency_code.used_at is not None:
+        return
+    emergency_code.used_at = timezone.now()
+    emergency_code.save(update_fields=["used_at"])
+    send_security_alert(
+        email=user.email,
+        subject="Your cards are frozen",
+        description=(
+            "Your emergency code was used. Every Curlew card is frozen and every device is "
+            "signed out. Sign in on a phone you trust to unfreeze or replace your cards, and to "
+            "create a new emergency code."
+        ),
+    )

@@ -1,0 +1,52 @@
+from dataclasses import dataclass
+from datetime import datetime
+
+from django.conf import settings
+from django.db.models import Max, Q, QuerySet, TextChoices
+from django.urls import reverse
+
+from curlew.account_security.models import EmergencyCode
+from curlew.users.models import Device, DeviceLogin, User
+
+
+class EmergencyCodeState(TextChoices):
+    NOT_ISSUED = "not_issued"
+    ACTIVE = "active"
+    USED = "used"
+
+
+@dataclass(frozen=True)
+class EmergencyCodeStatus:
+    state: EmergencyCodeState
+    page_url: str
+    issued_at: datetime | None = None
+    used_at: datetime | None = None
+
+
+def list_devices(*, login: DeviceLogin) -> QuerySet[Device]:
+    """Return the user's known devices: the device of `login`, then the newest first."""
+    return (
+        Device.objects.filter(user_id=login.user_id)
+        .annotate(
+            is_current=Q(id=login.device_id),
+            has_biometric_key=~Q(biometric_public_key=""),
+            last_active_at=Max("logins__last_refreshed_at"),
+        )
+        .order_by("-is_current", "-created_at")
+    )
+
+
+def get_freeze_page_url() -> str:
+    return f"{settings.PUBLIC_URL.rstrip('/')}{reverse('emergency_freeze')}"
+
+
+def get_emergency_code_status(*, user: User) -> EmergencyCodeStatus:
+    emergency_code = EmergencyCode.objects.filter(user=user).first()
+    if emergency_code is None:
+        return EmergencyCodeStatus(EmergencyCodeState.NOT_ISSUED, get_freeze_page_url())
+    return EmergencyCodeStatus(
+        state=EmergencyCodeState.USED if emergency_code.used_at else EmergencyCodeState.ACTIVE,
+        page_url=get_freeze_page_url(),
+        issued_at=emergency_code.created_at,
+        used_at=emergency_code.used_at,
+    )

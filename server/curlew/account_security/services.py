@@ -1,0 +1,120 @@
+"""Password changes and resets."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from django.contrib.auth.hashers import make_password
+from django.db.transaction import atomic
+from django.utils import timezone
+from django.utils.crypto import constant_time_compare
+from django.views.decorators.debug import sensitive_variables
+
+from curlew.account_security.models import DocumentCheckWaiver
+from curlew.core.errors import InvalidFieldError
+from curlew.users.devices import revoke_devices
+from curlew.users.errors import AccountClosedError, CodeRequestEndedError, StepUpFailedError
+from curlew.users.guards import lock_signed_in_user, lock_user
+from curlew.users.logins import end_logins
+from curlew.users.models import CodePurpose, DeviceLogin, OneTimeCode, User
+from curlew.users.one_time_codes import consume_code, issue_code, revoke_codes, verify_code
+from curlew.users.passwords import reset_password_attempts
+from curlew.users.security_alerts import send_security_alert
+from curlew.users.selectors import find_customer_by_email
+from curlew.users.step_up import verify_password
+
+WAIVER_LIFETIME_HOURS = 24
+
+
+@sensitive_variables()
+def change_password(*, login: DeviceLogin, current_password: str, new_password: str) -> None:
+    """Set the password, and end every login except `login`."""
+    try:
+        verify_password(user=login.user, password=current_password)
+    except StepUpFailedError as error:
+        raise InvalidFieldError("currentPassword", error.message) from error
+    if new_password == current_password:
+        raise InvalidFieldError("newPassword", "Choose a password that's different from this one.")
+    password_hash = make_password(new_password)
+
+    with atomic():
+        user = lock_signed_in_user(login)
+        user.password = password_hash
+        user.save(update_fields=["password"])
+        end_logins(user.logins.exclude(id=login.id))
+        # A key enrolled with the old password would let its device sign straight back in.
+        user.devices.exclude(id=login.device_id).update(biometric_public_key="")
+        revoke_codes(user=user)
+        send_security_alert(
+            email=user.email,
+            subject="Your password was changed",
+            description="Your Curlew password was changed, and your other devices were signed out.",
+        )
+
+
+def request_password_reset(*, email: str) -> OneTimeCode:
+    """Mail a code to `email`. The work done is the same whether or not an account uses it."""
+    is_unknown_email = find_customer_by_email(email) is None
+    return issue_code(purpose=CodePurpose.PASSWORD_RESET, email=email, is_decoy=is_unknown_email)
+
+
+@sensitive_variables()
+def _verify_document_number(user: User, document_number: str) -> None:
+    waivers = DocumentCheckWaiver.objects.filter(user=user, expires_at__gt=timezone.now())
+    if not user.document_number or waivers.exists():
+        return
+    if not constant_time_compare(document_number, user.document_number):
+        raise InvalidFieldError(
+            "documentNumber",
+            "Enter the number of the ID you signed up with. If you don't have it, contact support.",
+        )
+
+
+@sensitive_variables()
+def reset_password(
+    *, code_id: UUID, code: str, new_password: str, document_number: str = ""
+) -> None:
+    """Set the password and revoke every device. A wrong `document_number` uses a code attempt."""
+    candidates = OneTimeCode.objects.filter(purpose=CodePurpose.PASSWORD_RESET)
+    verified_code = verify_code(candidates=candidates, code_id=code_id, code=code)
+    user = find_customer_by_email(verified_code.email)
+    if user is None:
+        raise CodeRequestEndedError
+    password_hash = make_password(new_password)
+
+    with atomic():
+        user = lock_user(user.id)
+        _verify_document_number(user, document_number)
+        consume_code(verified_code)
+        user.password = password_hash
+        user.password_reset_at = timezone.now()
+        user.save(update_fields=["password", "password_reset_at"])
+        DocumentCheckWaiver.objects.filter(user=user).delete()
+        revoke_devices(user.devices.all())
+        revoke_codes(user=user)
+        reset_password_attempts(user=user)
+        send_security_alert(
+            email=user.email,
+            subject="Your password was reset",
+            description=(
+                "Your Curlew password was reset, and every device was signed out. For 24 hours "
+                "you can't pay someone new, change your contact details or close your account."
+            ),
+        )
+
+
+@atomic
+def waive_reset_document_check(*, user: User) -> None:
+    """Let `user` reset their password once, within WAIVER_LIFETIME_HOURS, with the code alone."""
+    user = lock_user(user.id)
+    if not user.is_active:
+        raise AccountClosedError
+    expires_at = timezone.now() + timedelta(hours=WAIVER_LIFETIME_HOURS)
+    DocumentCheckWaiver.objects.update_or_create(user=user, defaults={"expires_at": expires_at})
+    send_security_alert(
+        email=user.email,
+        subject="You can reset your password without your ID",
+        description=(
+            f"For the next {WAIVER_LIFETIME_HOURS} hours, you can reset your Curlew password "
+            "without your ID number. Start from the sign-in screen and leave that field empty."
+        ),
+    )

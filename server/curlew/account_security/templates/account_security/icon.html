@@ -1,0 +1,1 @@
+{% load static %}<svg class="icon" aria-hidden="true"><use href="{% static 'account_security/icons.svg' %}#{{ name }}"/></svg>

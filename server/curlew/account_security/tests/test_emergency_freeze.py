@@ -1,0 +1,195 @@
+import re
+from datetime import timedelta
+
+import pytest
+from django.test import Client
+from django.utils import timezone
+
+from curlew.account_security.models import EmergencyCode
+from curlew.account_security.tests.helpers import (
+    NEW_PASSWORD,
+    STEP_UP,
+    post_sign_in_challenge,
+    reset_password,
+)
+from curlew.cards.services import issue_first_virtual_card
+from curlew.users.models import User
+from dev.testing.concurrency import run_concurrently
+from dev.testing.one_time_codes import list_email_subjects, read_email_code
+from dev.testing.sign_in import (
+    create_token_client,
+    is_signed_in,
+    post_code,
+    post_sign_in,
+    request_sign_in_code,
+)
+
+CODE_PATH = "/api/v1/me/emergency-code"
+
+
+def issue_code(api):
+    return api.post(CODE_PATH, STEP_UP)
+
+
+def submit_code(code):
+    return Client(enforce_csrf_checks=True).post("/freeze", {"code": code})
+
+
+@pytest.fixture
+def code(api):
+    return issue_code(api).json()["code"]
+
+
+def test_issuing_needs_step_up(api):
+    assert api.post(CODE_PATH, {}).json()["code"] == "step_up_required"
+
+
+def test_code_has_five_groups_of_four_characters(code):
+    assert re.fullmatch(r"[0-9A-Z]{4}(-[0-9A-Z]{4}){4}", code)
+
+
+def test_response_holds_the_page_url(api, settings):
+    settings.PUBLIC_URL = "https://curlew.example/"
+
+    assert issue_code(api).json()["pageUrl"] == "https://curlew.example/freeze"
+
+
+def test_code_is_stored_hashed(code):
+    assert re.fullmatch(r"[0-9a-f]{64}", EmergencyCode.objects.get().code_hash)
+
+
+def test_status_starts_as_not_issued(api):
+    assert api.get(CODE_PATH).json()["state"] == "not_issued"
+
+
+def test_status_is_active_after_issuing(api, code):
+    assert api.get(CODE_PATH).json()["state"] == "active"
+
+
+def test_new_code_replaces_the_earlier_one(api, code):
+    issue_code(api)
+
+    assert submit_code(code).status_code == 422
+
+
+def test_active_code_cannot_be_replaced_after_a_password_reset(api, code):
+    User.objects.update(password_reset_at=timezone.now())
+
+    assert issue_code(api).json()["code"] == "recent_password_reset"
+
+
+def test_freeze_affects_only_the_cards_of_the_owner(user, other_user, code):
+    issue_first_virtual_card(user=user)
+    issue_first_virtual_card(user=other_user)
+
+    submit_code(code)
+
+    assert (user.cards.get().state, other_user.cards.get().state) == ("frozen", "active")
+
+
+def test_freeze_ends_every_login(api, enrolled_login, code):
+    submit_code(code)
+
+    assert not is_signed_in(api)
+    assert not is_signed_in(create_token_client(enrolled_login))
+
+
+def test_freeze_revokes_device_secrets(user, enrolled_login, code):
+    submit_code(code)
+
+    assert post_sign_in(user.email, deviceSecret=enrolled_login["deviceSecret"]).status_code == 202
+
+
+def test_freeze_revokes_biometric_keys(enrolled_login, code):
+    submit_code(code)
+
+    assert post_sign_in_challenge(enrolled_login).status_code == 403
+
+
+def test_freeze_revokes_a_pending_sign_in_code(user, code):
+    code_id, sign_in_code = request_sign_in_code(user.email)
+
+    submit_code(code)
+
+    assert post_code(code_id, sign_in_code).json()["code"] == "code_request_ended"
+
+
+@pytest.mark.parametrize("separator", ["", " ", " – "])
+def test_case_spaces_and_dashes_are_ignored(code, separator):
+    assert submit_code(code.lower().replace("-", separator)).status_code == 200
+
+
+def test_letters_that_resemble_digits_are_accepted(api, monkeypatch):
+    monkeypatch.setattr(
+        "curlew.account_security.emergency_freeze.get_random_string", lambda *_: "011A" * 5
+    )
+    issue_code(api)
+
+    assert submit_code("OIlA" * 5).status_code == 200
+
+
+@pytest.mark.parametrize("incorrect_code", ["", "AAAA-AAAA-AAAA-AAAA-AAAA", "\x00é"])
+def test_incorrect_code_changes_nothing(api, code, incorrect_code):
+    assert submit_code(incorrect_code).status_code == 422
+    assert is_signed_in(api)
+
+
+def test_refused_input_is_kept_as_text(db):
+    assert 'value="&quot;&lt;b&gt;x"' in submit_code('"<b>x').text
+
+
+def test_double_submit_succeeds_with_one_alert(user, code):
+    submit_code(code)
+
+    assert submit_code(code).status_code == 200
+    assert list_email_subjects(user.email).count("Your cards are frozen") == 1
+
+
+def test_used_code_stops_working_after_the_retry_window(code, clock):
+    submit_code(code)
+    clock.shift(timedelta(minutes=10))
+
+    assert submit_code(code).status_code == 422
+
+
+def test_code_of_a_closed_account_is_refused(code):
+    User.objects.update(closed_at=timezone.now())
+
+    assert submit_code(code).status_code == 422
+
+
+def test_page_is_the_same_for_every_account(code, other_api):
+    other_code = issue_code(other_api).json()["code"]
+
+    assert submit_code(code).text == submit_code(other_code).text
+
+
+def test_page_is_throttled(code):
+    for _ in range(10):
+        submit_code("incorrect")
+
+    assert submit_code(code).status_code == 429
+
+
+def test_page_is_not_cached(client):
+    assert "no-store" in client.get("/freeze")["Cache-Control"]
+
+
+def test_owner_recovers_by_reset_and_replaces_the_used_code(user, code):
+    submit_code(code)
+    reset_password(user)
+    code_id = post_sign_in(user.email, password=NEW_PASSWORD).json()["codeId"]
+    client = create_token_client(post_code(code_id, read_email_code(user.email)).json())
+
+    assert client.get(CODE_PATH).json()["state"] == "used"
+    assert client.post(CODE_PATH, {"stepUpProof": {"password": NEW_PASSWORD}}).status_code == 201
+
+
+@pytest.mark.django_db(transaction=True)
+def test_sign_in_that_races_the_freeze_leaves_no_login(user, enrolled_login, code):
+    def sign_in():
+        return post_sign_in(user.email, deviceSecret=enrolled_login["deviceSecret"])
+
+    run_concurrently([sign_in, sign_in, sign_in, lambda: submit_code(code)])
+
+    assert not user.logins.exists()

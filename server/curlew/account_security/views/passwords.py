@@ -1,0 +1,52 @@
+from http import HTTPStatus
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from curlew.account_security.serializers import (
+    ChangePasswordSerializer,
+    RequestPasswordResetSerializer,
+    ResetPasswordSerializer,
+)
+from curlew.account_security.services import change_password, request_password_reset, reset_password
+from curlew.core.rate_limits import IpAddressThrottle
+from curlew.core.serializers import parse_input
+from curlew.core.views import PublicView
+from curlew.users.authentication import AuthenticatedRequest
+from curlew.users.serializers import OneTimeCodeSerializer
+
+
+class ChangePasswordView(APIView):
+    @extend_schema(
+        operation_id="changePassword", request=ChangePasswordSerializer, responses={204: None}
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        change_password(login=request.auth, **parse_input(ChangePasswordSerializer, request.data))
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class RequestPasswordResetView(PublicView):
+    throttle_classes = [IpAddressThrottle]
+
+    @extend_schema(
+        operation_id="requestPasswordReset",
+        request=RequestPasswordResetSerializer,
+        responses={202: OneTimeCodeSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_input(RequestPasswordResetSerializer, request.data)
+        one_time_code = request_password_reset(**body)
+        return Response(OneTimeCodeSerializer(one_time_code).data, status=HTTPStatus.ACCEPTED)
+
+
+class ResetPasswordView(PublicView):
+    throttle_classes = [IpAddressThrottle]
+
+    @extend_schema(
+        operation_id="resetPassword", request=ResetPasswordSerializer, responses={204: None}
+    )
+    def post(self, request: Request) -> Response:
+        reset_password(**parse_input(ResetPasswordSerializer, request.data))
+        return Response(status=HTTPStatus.NO_CONTENT)
