@@ -73,6 +73,8 @@ def _lock_payout(payout_id: UUID) -> BankPayout:
 @atomic
 def settle_payout(*, payout_id: UUID) -> None:
     payout = _lock_payout(payout_id)
+    if payout.state == PayoutState.RETURNED:
+        logger.error("Payout %s was reported as settled after its return", payout_id)
     if payout.state != PayoutState.PENDING:
         return
     payout.state = PayoutState.SETTLED

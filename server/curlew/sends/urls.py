@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.sends import views
+
+urlpatterns = [
+    path("payees", views.PayeesView.as_view()),
+    path("payees/recent", views.RecentPayeesView.as_view()),
+    path("payees/<uuid:id>", views.PayeeView.as_view()),
+    path("recipient-lookups", views.RecipientLookupsView.as_view()),
+    path("sends", views.SendsView.as_view()),
+    path("sends/limits", views.SendLimitsView.as_view()),
+]

@@ -1,0 +1,52 @@
+from datetime import UTC, datetime
+from decimal import Decimal
+
+from curlew.gateways.bank_payouts import BankDetails, HttpBankPayouts, PayoutStatus
+
+
+def submit_payout(partner_server):
+    partner_server.queue_response({"payoutId": "payout-1", "state": "pending"})
+    HttpBankPayouts().submit_payout(
+        payout_id="payout-1",
+        amount=Decimal("12.5"),
+        bank_details=BankDetails("Lan Tran", "062000", "00123456"),
+        reference="Rent",
+    )
+    return partner_server.requests[0]
+
+
+def test_submission_carries_the_amount_and_bank_details(partner_server):
+    assert submit_payout(partner_server).body == {
+        "payoutId": "payout-1",
+        "amount": "12.50",
+        "accountName": "Lan Tran",
+        "bsb": "062000",
+        "accountNumber": "00123456",
+        "reference": "Rent",
+    }
+
+
+def test_submission_uses_the_payout_id_as_its_idempotency_key(partner_server):
+    assert submit_payout(partner_server).headers["Idempotency-Key"] == "payout-1"
+
+
+def test_status_is_fetched_by_payout_id(partner_server):
+    partner_server.queue_response({"payoutId": "payout-1", "state": "settled"})
+
+    status = HttpBankPayouts().fetch_payout_status(payout_id="payout-1")
+
+    assert partner_server.requests[0].path == "/payouts/payout-1"
+    assert status == PayoutStatus("payout-1", "settled")
+
+
+def test_returns_are_fetched_with_their_reasons(partner_server):
+    partner_server.queue_response(
+        [{"payoutId": "payout-1", "state": "returned", "returnReason": "No such account"}]
+    )
+
+    statuses = HttpBankPayouts().fetch_returned_payouts(
+        returned_since=datetime(2027, 1, 1, tzinfo=UTC)
+    )
+
+    assert partner_server.requests[0].path == "/returns?since=2027-01-01T00%3A00%3A00%2B00%3A00"
+    assert statuses == [PayoutStatus("payout-1", "returned", "No such account")]

@@ -1,0 +1,67 @@
+from datetime import timedelta
+
+from django.contrib import admin
+from django.db.models import Case, When
+from django.utils import timezone
+
+from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.sends.models import BankPayout, PayoutState
+from curlew.sends.payouts import return_payout, settle_payout, sync_payout
+
+# Until then, only the partner's API resolves a payout.
+MANUAL_RESOLUTION_DELAY = timedelta(hours=1)
+
+
+def _is_pending(payout: BankPayout) -> bool:
+    return payout.state == PayoutState.PENDING
+
+
+def _is_overdue(payout: BankPayout) -> bool:
+    return _is_pending(payout) and timezone.now() >= payout.created_at + MANUAL_RESOLUTION_DELAY
+
+
+@admin.register(BankPayout)
+class BankPayoutAdmin(OperatorAdmin):
+    list_display = [
+        "transaction",
+        "state",
+        "user",
+        "amount",
+        "account_name",
+        "created_at",
+        "acknowledged_at",
+        "last_checked_at",
+    ]
+    list_filter = ["state", ("acknowledged_at", admin.EmptyFieldListFilter)]
+    list_select_related = ["transaction", "user"]
+    search_fields = ["=id", "=user__email", "=account_number"]
+    # Pending payouts come first, oldest first. The expression is null for the others.
+    ordering = [
+        Case(When(state=PayoutState.PENDING, then="created_at")).asc(nulls_last=True),
+        "-created_at",
+    ]
+    operator_actions = [
+        OperatorAction(
+            name="check",
+            label="Check with the partner",
+            perform=lambda payout, reason: sync_payout(payout_id=payout.id),
+            is_available=_is_pending,
+        ),
+        OperatorAction(
+            name="settle",
+            label="Record as settled",
+            perform=lambda payout, reason: settle_payout(payout_id=payout.id),
+            is_available=_is_overdue,
+            reason_help_text="Quote the partner's confirmation that it paid this payout.",
+        ),
+        OperatorAction(
+            name="return",
+            label="Return to the wallet",
+            perform=lambda payout, reason: return_payout(payout_id=payout.id, reason="Not paid"),
+            is_available=_is_overdue,
+            reason_help_text=(
+                "Quote the partner's confirmation that it has not paid this payout and never "
+                "will. The customer's wallet is credited at once."
+            ),
+        ),
+    ]

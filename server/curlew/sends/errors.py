@@ -1,0 +1,40 @@
+from decimal import Decimal
+from http import HTTPStatus
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.errors import ApiError
+from curlew.core.money import format_money
+
+
+class RecipientNotFoundError(ApiError):
+    code = "recipient_not_found"
+    message = (
+        "We couldn't find a Curlew account for that number. "
+        "Check it, or ask them to confirm their mobile in the app."
+    )
+    status_code = HTTPStatus.NOT_FOUND
+
+
+class RecipientIsSelfError(ApiError):
+    code = "recipient_is_self"
+    message = "That's your own number. To move money between your wallets, use Swap."
+
+
+class RecipientUnavailableError(ApiError):
+    code = "recipient_unavailable"
+    message = "This person's account can't receive money."
+
+
+class TooManyPayeesError(ApiError):
+    code = "too_many_payees"
+    message = "Your payee list is full. Remove a payee to add another."
+
+
+class NegativeAudBalanceError(ApiError):
+    code = "negative_aud_balance"
+
+    def __init__(self, shortfall: Decimal) -> None:
+        super().__init__(
+            "Your AUD wallet is below zero. "
+            f"Load or swap {format_money(shortfall, HOME_CURRENCY)} into it, then try again."
+        )

@@ -1,0 +1,71 @@
+"""The daily send cap and the negative-AUD rule, which sends and share payments have in common."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from decimal import Decimal
+
+from django.db.models import Sum
+from django.utils import timezone
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.dates import get_start_of_day, get_start_of_today
+from curlew.core.errors import CapExceededError
+from curlew.core.money import ZERO, format_money
+from curlew.ledger.models import TransactionState
+from curlew.ledger.selectors import get_wallet
+from curlew.sends.errors import NegativeAudBalanceError
+from curlew.sends.models import MAX_BANK_REFERENCE_LENGTH, MAX_REFERENCE_LENGTH, SendCapEntry
+from curlew.users.guards import require_verified_account
+from curlew.users.models import User
+
+DAILY_SEND_CAP_AUD = Decimal(5000)
+
+
+@dataclass(frozen=True)
+class SendLimits:
+    remaining_today_aud: Decimal
+    resets_at: datetime
+    # What brings a negative AUD wallet back to zero.
+    shortfall_aud: Decimal
+    daily_cap_aud: Decimal = DAILY_SEND_CAP_AUD
+    max_reference_length: int = MAX_REFERENCE_LENGTH
+    max_bank_reference_length: int = MAX_BANK_REFERENCE_LENGTH
+
+    @property
+    def is_aud_negative(self) -> bool:
+        return self.shortfall_aud > 0
+
+
+def _compute_remaining_cap(user: User) -> Decimal:
+    entries = SendCapEntry.objects.filter(user=user, created_at__gte=get_start_of_today())
+    unreturned_entries = entries.exclude(transaction__state=TransactionState.REVERSED)
+    sent_aud: Decimal = unreturned_entries.aggregate(total=Sum("amount_aud", default=ZERO))["total"]
+    return max(DAILY_SEND_CAP_AUD - sent_aud, ZERO)
+
+
+def _compute_aud_shortfall(user: User) -> Decimal:
+    return max(-get_wallet(user_id=user.id, currency=HOME_CURRENCY).balance, ZERO)
+
+
+def get_send_limits(*, user: User) -> SendLimits:
+    require_verified_account(user)
+    return SendLimits(
+        remaining_today_aud=_compute_remaining_cap(user),
+        resets_at=get_start_of_day(timezone.localdate() + timedelta(days=1)),
+        shortfall_aud=_compute_aud_shortfall(user),
+    )
+
+
+def require_non_negative_aud(user: User) -> None:
+    if shortfall := _compute_aud_shortfall(user):
+        raise NegativeAudBalanceError(shortfall)
+
+
+def require_remaining_cap(user: User, amount_aud: Decimal) -> None:
+    """Raise unless `amount_aud` fits in today's cap. The caller holds the lock on `user`."""
+    remaining_aud = _compute_remaining_cap(user)
+    if amount_aud > remaining_aud:
+        raise CapExceededError(
+            f"That's over your daily limit of {format_money(DAILY_SEND_CAP_AUD, HOME_CURRENCY)}. "
+            f"You have {format_money(remaining_aud, HOME_CURRENCY)} left to send today."
+        )

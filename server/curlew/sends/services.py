@@ -1,0 +1,173 @@
+"""Payments to a payee, with the rules that guard money leaving an account."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from django.db.transaction import atomic
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.errors import InvalidFieldError
+from curlew.core.money import ZERO, get_minor_unit
+from curlew.ledger.journal import InsufficientFundsError, build_wallet_posting, post_entry
+from curlew.ledger.models import Transaction, TransactionKind
+from curlew.ledger.selectors import get_wallet
+from curlew.ledger.services import create_transaction
+from curlew.notifications.services import publish_account_change
+from curlew.rates.rate_table import get_indicative_rates
+from curlew.sends.errors import RecipientUnavailableError
+from curlew.sends.limits import require_non_negative_aud, require_remaining_cap
+from curlew.sends.models import MAX_BANK_REFERENCE_LENGTH, Payee, SendCapEntry
+from curlew.sends.notifications import notify_money_received
+from curlew.sends.payees import get_or_create_app_payee
+from curlew.sends.payouts import create_bank_payout
+from curlew.sends.selectors import get_payee
+from curlew.users.errors import StepUpRequiredError
+from curlew.users.guards import (
+    lock_user,
+    lock_verified_user,
+    require_no_recent_password_reset,
+    require_verified_account,
+)
+from curlew.users.models import KycState, User
+
+
+@dataclass(frozen=True)
+class PaymentOrder:
+    amount: Decimal
+    currency: str
+    reference: str
+    # Whether the request carried valid step-up proof.
+    is_stepped_up: bool
+
+
+@dataclass(frozen=True)
+class Payment:
+    payee: Payee
+    debit: Transaction
+    # The recipient's row. None for a bank payout.
+    credit: Transaction | None
+    new_balance: Decimal
+    fee: Decimal = ZERO
+
+    @property
+    def amount(self) -> Decimal:
+        return -self.debit.amount
+
+
+def lock_sender_and_recipient(*, sender_id: UUID, recipient_id: UUID) -> tuple[User, User]:
+    """Lock both users, and raise unless the sender can send and the recipient can receive.
+
+    The recipient's lock keeps their account from closing while money is on its way to it.
+    """
+    users_by_id = {user_id: lock_user(user_id) for user_id in sorted([sender_id, recipient_id])}
+    sender, recipient = users_by_id[sender_id], users_by_id[recipient_id]
+    require_verified_account(sender)
+    require_non_negative_aud(sender)
+    if not recipient.is_active or recipient.kyc_state != KycState.VERIFIED:
+        raise RecipientUnavailableError
+    return sender, recipient
+
+
+def _compute_cap_amount(order: PaymentOrder) -> Decimal:
+    # Nothing is exchanged at this rate, so a stale one is acceptable.
+    amount_aud = get_indicative_rates([order.currency]).convert_to_aud(order.amount, order.currency)
+    return max(amount_aud, get_minor_unit(HOME_CURRENCY))
+
+
+def _authorize_payment(sender: User, payee: Payee, order: PaymentOrder) -> Decimal:
+    """Raise unless the locked `sender` may pay `order`, and return its AUD value for the cap."""
+    # `post_entry` enforces the balance. Checking it here avoids asking for proof in vain.
+    if get_wallet(user_id=sender.id, currency=order.currency).balance < order.amount:
+        raise InsufficientFundsError(order.currency)
+    amount_aud = _compute_cap_amount(order)
+    require_remaining_cap(sender, amount_aud)
+    if payee.is_new:
+        require_no_recent_password_reset(sender)
+        if not order.is_stepped_up:
+            raise StepUpRequiredError
+    return amount_aud
+
+
+def _record_payment(
+    payee: Payee, amount_aud: Decimal, debit: Transaction, credit: Transaction | None = None
+) -> Payment:
+    SendCapEntry.objects.create(user_id=debit.user_id, transaction=debit, amount_aud=amount_aud)
+    payee.last_paid_at = debit.created_at
+    payee.save(update_fields=["last_paid_at"])
+    new_balance = get_wallet(user_id=debit.user_id, currency=debit.currency).balance
+    return Payment(payee=payee, debit=debit, credit=credit, new_balance=new_balance)
+
+
+@atomic(savepoint=False)
+def pay_user(
+    *,
+    sender: User,
+    recipient: User,
+    order: PaymentOrder,
+    debit_kind: TransactionKind = TransactionKind.SEND,
+    credit_kind: TransactionKind = TransactionKind.RECEIVE,
+) -> Payment:
+    """Move money between the two users that `lock_sender_and_recipient` returned."""
+    payee = get_or_create_app_payee(user=sender, recipient=recipient)
+    amount_aud = _authorize_payment(sender, payee, order)
+
+    from_wallet = get_wallet(user_id=sender.id, currency=order.currency)
+    to_wallet = get_wallet(user_id=recipient.id, currency=order.currency)
+    debit = create_transaction(
+        wallet=from_wallet,
+        kind=debit_kind,
+        amount=-order.amount,
+        counterparty_name=recipient.public_name,
+        reference=order.reference,
+    )
+    credit = create_transaction(
+        wallet=to_wallet,
+        kind=credit_kind,
+        amount=order.amount,
+        counterparty_name=sender.public_name,
+        reference=order.reference,
+    )
+    post_entry(
+        [
+            build_wallet_posting(from_wallet, -order.amount, debit),
+            build_wallet_posting(to_wallet, order.amount, credit),
+        ]
+    )
+    return _record_payment(payee, amount_aud, debit, credit)
+
+
+def _send_to_user(sender_id: UUID, recipient_id: UUID, order: PaymentOrder) -> Payment:
+    sender, recipient = lock_sender_and_recipient(sender_id=sender_id, recipient_id=recipient_id)
+    return pay_user(sender=sender, recipient=recipient, order=order)
+
+
+def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payment:
+    if order.currency != HOME_CURRENCY:
+        raise InvalidFieldError("currency", "Bank accounts can only be paid in AUD.")
+    if len(order.reference) > MAX_BANK_REFERENCE_LENGTH:
+        raise InvalidFieldError(
+            "reference", f"Banks allow up to {MAX_BANK_REFERENCE_LENGTH} characters."
+        )
+
+    sender = lock_verified_user(sender_id)
+    require_non_negative_aud(sender)
+    payee = get_payee(user=sender, payee_id=payee_id)
+    amount_aud = _authorize_payment(sender, payee, order)
+    payout = create_bank_payout(
+        user=sender, amount=order.amount, bank_details=payee.bank_details, reference=order.reference
+    )
+    return _record_payment(payee, amount_aud, payout.transaction)
+
+
+@atomic
+def send_money(*, payee: Payee, order: PaymentOrder) -> Payment:
+    """Pay `payee` from a wallet of the user that `payee` belongs to."""
+    if payee.recipient_id is None:
+        payment = _send_to_bank(payee.user_id, payee.id, order)
+    else:
+        payment = _send_to_user(payee.user_id, payee.recipient_id, order)
+    publish_account_change(user_id=payee.user_id)
+    if payment.credit is not None:
+        notify_money_received(payment.credit)
+    return payment

@@ -1,0 +1,59 @@
+from decimal import Decimal
+
+from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
+from curlew.ledger.models import Account
+from curlew.ledger.selectors import get_wallet
+from curlew.sends.payees import RECIPIENT_LOOKUP_LIMIT
+from curlew.users.models import User
+from dev.testing.factories import PASSWORD
+
+STEP_UP_PROOF = {"password": PASSWORD}
+UNREGISTERED_MOBILE = "+61491570158"
+
+
+def post_send(api, amount, *, key=None, proof=STEP_UP_PROOF, **fields):
+    body = {"currency": "AUD", "amount": amount, **fields}
+    if proof is not None:
+        body["stepUpProof"] = proof
+    return api.post_money_action("/api/v1/sends", body, key)
+
+
+def look_up_recipient(api, mobile):
+    return api.post("/api/v1/recipient-lookups", {"mobile": mobile})
+
+
+def add_app_payee(api, mobile):
+    return api.post("/api/v1/payees", {"kind": "app_user", "mobile": mobile})
+
+
+def add_bank_payee(api, **overrides):
+    body = {"kind": "bank", "name": "Lan Tran", "bsb": "062000", "accountNumber": "12345678"}
+    return api.post("/api/v1/payees", body | overrides)
+
+
+def get_remaining_cap(api):
+    return api.get("/api/v1/sends/limits").json()["remainingTodayAUD"]
+
+
+def consume_lookups(user, remaining_count=0):
+    for _ in range(RECIPIENT_LOOKUP_LIMIT.max_attempts - remaining_count):
+        RECIPIENT_LOOKUP_LIMIT.record_attempt(user.id)
+
+
+def update_user(user, **fields):
+    User.objects.filter(id=user.id).update(**fields)
+
+
+def overdraw_aud_wallet(user, shortfall):
+    """Take the AUD wallet to minus `shortfall`, as a card capture can."""
+    wallet = get_wallet(user_id=user.id, currency="AUD")
+    debit = wallet.balance + Decimal(shortfall)
+    postings = [
+        build_wallet_posting(wallet, -debit, None),
+        build_system_posting(Account.CARD_SETTLEMENT, debit, "AUD"),
+    ]
+    post_entry(postings, allow_overdraft=True)
+
+
+def list_notification_titles(user):
+    return list(user.notifications.order_by("created_at").values_list("title", flat=True))

@@ -1,0 +1,140 @@
+import pytest
+from django.utils import timezone
+
+from curlew.sends import payees
+from curlew.sends.tests.helpers import (
+    UNREGISTERED_MOBILE,
+    add_app_payee,
+    add_bank_payee,
+    post_send,
+    update_user,
+)
+from dev.testing.factories import create_traveller, fund_wallet, get_balance
+
+
+@pytest.fixture(autouse=True)
+def _fund_aud_wallet(user):
+    fund_wallet(user, "100")
+
+
+def list_names(api, path="/api/v1/payees"):
+    return [payee["name"] for payee in api.get(path).json()]
+
+
+def test_saved_payees_are_listed_by_name(api, other_user):
+    add_bank_payee(api, name="Zoe")
+    add_app_payee(api, other_user.mobile)
+
+    assert list_names(api) == ["Jack O.", "Zoe"]
+
+
+@pytest.mark.parametrize("bsb", ["062000", "062-000", " 062 000 ", "062–000"])
+def test_bsb_is_accepted_as_people_type_it(api, bsb):
+    assert add_bank_payee(api, bsb=bsb).json()["bsb"] == "062000"
+
+
+def test_account_number_loses_its_separators_and_keeps_leading_zeros(api):
+    assert add_bank_payee(api, accountNumber="00-123 456").json()["accountNumber"] == "00123456"
+
+
+@pytest.mark.parametrize(
+    ("field_name", "value"),
+    [
+        ("bsb", "06200"),
+        ("bsb", "06200a"),
+        ("bsb", "٠٦٢٠٠٠"),
+        ("accountNumber", "123"),
+        ("accountNumber", "1234567890"),
+        ("accountNumber", 12345678),
+        ("name", " "),
+    ],
+)
+def test_invalid_bank_detail_is_refused_beside_its_field(api, field_name, value):
+    assert list(add_bank_payee(api, **{field_name: value}).json()["fieldErrors"]) == [field_name]
+
+
+def test_each_missing_bank_detail_is_reported(api):
+    response = api.post("/api/v1/payees", {"kind": "bank"})
+
+    assert list(response.json()["fieldErrors"]) == ["name", "bsb", "accountNumber"]
+
+
+@pytest.mark.parametrize("name", ["Nguyễn Thị Mai", "O'Brien-Smith", "Sukarno"])
+def test_account_name_is_kept_whole(api, name):
+    assert add_bank_payee(api, name=name).json()["name"] == name
+
+
+def test_adding_a_bank_account_again_renames_it(api):
+    add_bank_payee(api, name="Mum")
+    add_bank_payee(api, name="Lan Tran")
+
+    assert list_names(api) == ["Lan Tran"]
+
+
+def test_payee_above_the_maximum_count_is_refused(api, monkeypatch):
+    monkeypatch.setattr(payees, "MAX_SAVED_PAYEE_COUNT", 1)
+    add_bank_payee(api, accountNumber="1111")
+
+    assert add_bank_payee(api, accountNumber="2222").json()["code"] == "too_many_payees"
+
+
+def test_new_payee_is_refused_after_a_password_reset(api, user):
+    update_user(user, password_reset_at=timezone.now())
+
+    assert add_bank_payee(api).json()["code"] == "recent_password_reset"
+
+
+def test_payee_follows_the_account_when_its_number_changes_holder(api, other_user):
+    payee = add_app_payee(api, other_user.mobile).json()
+    update_user(other_user, mobile_confirmed_at=None)
+    new_holder = create_traveller(mobile=other_user.mobile)
+
+    post_send(api, "10", payeeId=payee["id"])
+
+    assert (get_balance(other_user), get_balance(new_holder)) == (10, 0)
+
+
+def test_new_number_of_a_payee_is_not_revealed(api, other_user):
+    add_app_payee(api, other_user.mobile)
+    update_user(other_user, mobile=UNREGISTERED_MOBILE)
+
+    assert api.get("/api/v1/payees").json()[0]["mobile"] is None
+
+
+def test_removed_payee_leaves_the_saved_and_recent_lists(api):
+    payee = add_bank_payee(api).json()
+    post_send(api, "10", payeeId=payee["id"])
+
+    api.delete(f"/api/v1/payees/{payee['id']}")
+
+    assert list_names(api) == list_names(api, "/api/v1/payees/recent") == []
+
+
+def test_payee_of_another_user_cannot_be_removed(api, other_api):
+    payee = add_bank_payee(other_api).json()
+
+    assert api.delete(f"/api/v1/payees/{payee['id']}").status_code == 404
+
+
+def test_recent_payees_appear_once_with_the_latest_first(api, other_user):
+    post_send(api, "1", mobile=other_user.mobile)
+    post_send(api, "1", payeeId=add_bank_payee(api).json()["id"])
+    post_send(api, "1", mobile=other_user.mobile)
+
+    assert list_names(api, "/api/v1/payees/recent") == ["Jack O.", "Lan Tran"]
+
+
+def test_recent_payees_omit_closed_accounts(api, other_user):
+    post_send(api, "1", mobile=other_user.mobile)
+    update_user(other_user, closed_at=timezone.now())
+
+    assert list_names(api, "/api/v1/payees/recent") == []
+
+
+@pytest.mark.parametrize("path", ["/api/v1/payees", "/api/v1/payees/recent"])
+def test_list_runs_a_fixed_number_of_queries(api, path, django_assert_num_queries):
+    for _ in range(3):
+        post_send(api, "1", payeeId=add_app_payee(api, create_traveller().mobile).json()["id"])
+
+    with django_assert_num_queries(2):
+        api.get(path)

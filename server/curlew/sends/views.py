@@ -1,0 +1,107 @@
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from curlew.core.serializers import parse_input
+from curlew.gateways.bank_payouts import BankDetails
+from curlew.idempotency.money_actions import (
+    IDEMPOTENCY_KEY_PARAMETER,
+    MoneyAction,
+    find_stored_response,
+    respond_idempotently,
+)
+from curlew.sends.limits import get_send_limits
+from curlew.sends.models import PayeeKind
+from curlew.sends.payees import add_app_payee, add_bank_payee, look_up_recipient, remove_payee
+from curlew.sends.selectors import get_payee, list_recent_payees, list_saved_payees
+from curlew.sends.serializers import (
+    CreatePayeeSerializer,
+    CreateSendSerializer,
+    LookUpRecipientSerializer,
+    PayeeSerializer,
+    PaymentSerializer,
+    SendLimitsSerializer,
+)
+from curlew.sends.services import PaymentOrder, send_money
+from curlew.users.authentication import AuthenticatedRequest
+
+
+class RecipientLookupsView(APIView):
+    @extend_schema(
+        operation_id="lookUpRecipient", request=LookUpRecipientSerializer, responses=PayeeSerializer
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Send with the reply's `id` as `payeeId`, so that the reviewed account is the one paid."""
+        body = parse_input(LookUpRecipientSerializer, request.data)
+        return Response(PayeeSerializer(look_up_recipient(user=request.user, **body)).data)
+
+
+class PayeesView(APIView):
+    @extend_schema(operation_id="listPayees", responses=PayeeSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        return Response(PayeeSerializer(list_saved_payees(user=request.user), many=True).data)
+
+    @extend_schema(
+        operation_id="createPayee", request=CreatePayeeSerializer, responses={201: PayeeSerializer}
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        body = parse_input(CreatePayeeSerializer, request.data)
+        if body["kind"] == PayeeKind.BANK:
+            bank_details = BankDetails(body["name"], body["bsb"], body["account_number"])
+            payee = add_bank_payee(user=request.user, bank_details=bank_details)
+        else:
+            payee = add_app_payee(user=request.user, mobile=body["mobile"])
+        return Response(PayeeSerializer(payee).data, status=HTTPStatus.CREATED)
+
+
+class RecentPayeesView(APIView):
+    @extend_schema(operation_id="listRecentPayees", responses=PayeeSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        return Response(PayeeSerializer(list_recent_payees(user=request.user), many=True).data)
+
+
+class PayeeView(APIView):
+    @extend_schema(operation_id="deletePayee", responses={204: None})
+    def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        remove_payee(user=request.user, payee_id=id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class SendLimitsView(APIView):
+    @extend_schema(operation_id="getSendLimits", responses=SendLimitsSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        return Response(SendLimitsSerializer(get_send_limits(user=request.user)).data)
+
+
+class SendsView(APIView):
+    @extend_schema(
+        operation_id="createSend",
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
+        request=CreateSendSerializer,
+        responses={201: PaymentSerializer},
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        body = parse_input(CreateSendSerializer, request.data)
+        if stored_response := find_stored_response(request, body):
+            return stored_response
+
+        # The look-up commits first, so that it counts even if the send is then refused.
+        if "mobile" in body:
+            payee = look_up_recipient(user=request.user, mobile=body["mobile"])
+        else:
+            payee = get_payee(user=request.user, payee_id=body["payee_id"])
+
+        def perform_send(action: MoneyAction) -> dict[str, Any]:
+            order = PaymentOrder(
+                amount=body["amount"],
+                currency=body["currency"],
+                reference=body.get("reference", ""),
+                is_stepped_up=action.is_stepped_up,
+            )
+            return PaymentSerializer(send_money(payee=payee, order=order)).data
+
+        return respond_idempotently(request, body, perform_send)
