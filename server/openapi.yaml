@@ -1476,6 +1476,98 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /payees:
+    get:
+      operationId: listPayees
+      tags:
+      - payees
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Payee'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createPayee
+      tags:
+      - payees
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePayeeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payee'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payees/{id}:
+    delete:
+      operationId: deletePayee
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payees
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payees/recent:
+    get:
+      operationId: listRecentPayees
+      tags:
+      - payees
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Payee'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /payment-approvals:
     get:
       operationId: listPaymentApprovals
@@ -1811,6 +1903,446 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RateHistory'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recipient-lookups:
+    post:
+      operationId: lookUpRecipient
+      description: Send with the reply's `id` as `payeeId`, so that the reviewed account
+        is the one paid.
+      tags:
+      - recipient-lookups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LookUpRecipientRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payee'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sends:
+    post:
+      operationId: createSend
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      tags:
+      - sends
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateSendRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sends/limits:
+    get:
+      operationId: getSendLimits
+      tags:
+      - sends
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SendLimits'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /split-shares:
+    get:
+      operationId: listShareRequests
+      description: 'The user''s shares in other users'' splits: what they owe.'
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      - in: query
+        name: state
+        schema:
+          enum:
+          - requested
+          - paid
+          - declined
+          - cancelled
+          type: string
+          minLength: 1
+      tags:
+      - split-shares
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareRequestPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /split-shares/{id}/cancel:
+    post:
+      operationId: cancelShare
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - split-shares
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /split-shares/{id}/decline:
+    post:
+      operationId: declineShare
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - split-shares
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /split-shares/{id}/pay:
+    post:
+      operationId: payShare
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - split-shares
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayShareRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharePayment'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits:
+    get:
+      operationId: listSplits
+      description: 'The splits that the user owns: what they are owed.'
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - completed
+          - cancelled
+          type: string
+          minLength: 1
+      tags:
+      - splits
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SplitPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSplit
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      tags:
+      - splits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateSplitRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/{id}:
+    get:
+      operationId: getSplit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - splits
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/{id}/cancel:
+    post:
+      operationId: cancelSplit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - splits
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/{id}/remind:
+    post:
+      operationId: remindParticipants
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - splits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RemindParticipantsRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderResult'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/limits:
+    get:
+      operationId: getSplitLimits
+      tags:
+      - splits
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SplitLimits'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/recent-participants:
+    get:
+      operationId: listRecentParticipants
+      tags:
+      - splits
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RecentParticipant'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/summary:
+    get:
+      operationId: getSplitSummary
+      tags:
+      - splits
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SplitSummary'
           description: ''
         default:
           description: The request was refused.
@@ -2410,6 +2942,31 @@ components:
       required:
       - amount
       - fundingCardId
+    CreatePayeeRequest:
+      type: object
+      description: An `app_user` takes `mobile`. A `bank` payee takes `name`, `bsb`
+        and `accountNumber`.
+      properties:
+        kind:
+          enum:
+          - app_user
+          - bank
+          type: string
+        mobile:
+          type: string
+          minLength: 1
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        bsb:
+          type: string
+          minLength: 1
+        accountNumber:
+          type: string
+          minLength: 1
+      required:
+      - kind
     CreateQuoteRequest:
       type: object
       description: Takes exactly one of `sellAmount` and `buyAmount`.
@@ -2535,6 +3092,51 @@ components:
       - fromCurrency
       - targetRate
       - toCurrency
+    CreateSendRequest:
+      type: object
+      description: Takes exactly one of `mobile` and `payeeId`.
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        mobile:
+          type: string
+          minLength: 1
+        payeeId:
+          type: string
+          format: uuid
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        reference:
+          type: string
+          maxLength: 140
+      required:
+      - amount
+      - currency
     CreateSignInChallengeRequest:
       type: object
       properties:
@@ -2549,6 +3151,69 @@ components:
       required:
       - deviceSecret
       - hardwareId
+    CreateSplitRequest:
+      type: object
+      description: |-
+        The owner is the signed-in user, who can appear in `participants` by their own mobile.
+
+        `equal`: entries have no `amount`, and repeated numbers are merged. An owner who is not listed
+        is added as the first participant, unless `excludeOwner` is true.
+
+        `custom`: every entry has an `amount`, and they sum to `total`. The owner has a share only
+        if listed.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        total:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        mode:
+          enum:
+          - equal
+          - custom
+          type: string
+        participants:
+          type: array
+          items:
+            $ref: '#/components/schemas/SplitParticipantRequest'
+        excludeOwner:
+          type: boolean
+        sourceTransactionId:
+          type: string
+          format: uuid
+          description: The owner's card purchase that is being split.
+      required:
+      - currency
+      - mode
+      - participants
+      - title
+      - total
     CreateSwapRequest:
       type: object
       properties:
@@ -2864,6 +3529,14 @@ components:
       - deviceSecret
       - refreshToken
       - user
+    LookUpRecipientRequest:
+      type: object
+      properties:
+        mobile:
+          type: string
+          minLength: 1
+      required:
+      - mobile
     MoneyActionOutcome:
       type: object
       description: The stored response. `statusCode` and `body` are null while the
@@ -3179,6 +3852,39 @@ components:
           $ref: '#/components/schemas/AddressRequest'
       required:
       - address
+    OutstandingTotal:
+      type: object
+      properties:
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        amount:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - currency
     PatchedUpdateCardControlsRequest:
       type: object
       description: An omitted control keeps its value. A null `dailyLimitAUD` removes
@@ -3198,6 +3904,128 @@ components:
           type: boolean
         usesOtherWallets:
           type: boolean
+    PayShareRequest:
+      type: object
+      description: To pay from another wallet, pass a quote whose `buyAmount` is exactly
+        the share.
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        quoteId:
+          type: string
+          format: uuid
+    Payee:
+      type: object
+      description: '`isNew` is true until the first payment, which takes step-up proof.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - app_user
+          - bank
+          type: string
+        name:
+          type: string
+        mobile:
+          type: string
+          nullable: true
+          description: The number that the user found this account by, while the account
+            still holds it.
+          readOnly: true
+        bsb:
+          type: string
+          nullable: true
+          readOnly: true
+        accountNumber:
+          type: string
+          nullable: true
+          readOnly: true
+        isSaved:
+          type: boolean
+        isNew:
+          type: boolean
+        lastPaidAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accountNumber
+      - bsb
+      - id
+      - isNew
+      - isSaved
+      - kind
+      - lastPaidAt
+      - mobile
+      - name
+    Payment:
+      type: object
+      description: A receipt. `state` is `pending` for a bank payee, and `settled`
+        otherwise.
+      properties:
+        transactionId:
+          type: string
+          format: uuid
+        receiptNumber:
+          type: string
+        state:
+          enum:
+          - pending
+          - settled
+          type: string
+        payee:
+          $ref: '#/components/schemas/Payee'
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        amount:
+          type: string
+          readOnly: true
+        fee:
+          type: string
+          readOnly: true
+        newBalance:
+          type: string
+          readOnly: true
+        reference:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - createdAt
+      - currency
+      - fee
+      - newBalance
+      - payee
+      - receiptNumber
+      - reference
+      - state
+      - transactionId
     PaymentApproval:
       type: object
       properties:
@@ -3548,6 +4376,17 @@ components:
       - maxActiveCount
       - maxPercentAboveRate
       - recentlyEnded
+    RecentParticipant:
+      type: object
+      properties:
+        mobile:
+          type: string
+        name:
+          type: string
+          nullable: true
+      required:
+      - mobile
+      - name
     RefreshTokensRequest:
       type: object
       properties:
@@ -3567,6 +4406,26 @@ components:
           pattern: ^[0-9a-fA-F]{32,200}$
       required:
       - token
+    RemindParticipantsRequest:
+      type: object
+      description: Without `shareId`, reminds everyone whose share has `canRemind`.
+      properties:
+        shareId:
+          type: string
+          format: uuid
+    ReminderResult:
+      type: object
+      properties:
+        remindedShareIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        split:
+          $ref: '#/components/schemas/Split'
+      required:
+      - remindedShareIds
+      - split
     RequestEmailChangeRequest:
       type: object
       properties:
@@ -3670,6 +4529,124 @@ components:
       - address
       - dob
       - legalName
+    SendLimits:
+      type: object
+      properties:
+        dailyCapAUD:
+          type: string
+          readOnly: true
+        remainingTodayAUD:
+          type: string
+          readOnly: true
+        resetsAt:
+          type: string
+          format: date-time
+        isAUDNegative:
+          type: boolean
+        shortfallAUD:
+          type: string
+          readOnly: true
+        maxReferenceLength:
+          type: integer
+        maxBankReferenceLength:
+          type: integer
+      required:
+      - dailyCapAUD
+      - isAUDNegative
+      - maxBankReferenceLength
+      - maxReferenceLength
+      - remainingTodayAUD
+      - resetsAt
+      - shortfallAUD
+    SharePayment:
+      type: object
+      properties:
+        share:
+          $ref: '#/components/schemas/ShareRequest'
+        payment:
+          $ref: '#/components/schemas/Payment'
+        swap:
+          allOf:
+          - $ref: '#/components/schemas/Swap'
+          nullable: true
+      required:
+      - payment
+      - share
+      - swap
+    ShareRequest:
+      type: object
+      description: The reader's share in another user's split.
+      properties:
+        id:
+          type: string
+          format: uuid
+        splitId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        ownerName:
+          type: string
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        amount:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - requested
+          - paid
+          - declined
+          - cancelled
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - createdAt
+      - currency
+      - id
+      - ownerName
+      - splitId
+      - state
+      - title
+    ShareRequestPage:
+      type: object
+      description: One page of a growing list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareRequest'
+      required:
+      - nextCursor
+      - results
     SignInRequest:
       type: object
       description: '`deviceSecret` is the one that this account''s last code on this
@@ -3740,6 +4717,218 @@ components:
       - email
       - mobile
       - password
+    Split:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        ownerName:
+          type: string
+        isMine:
+          type: boolean
+          readOnly: true
+        hasPaidOwner:
+          type: boolean
+          description: Whether the reader has paid the owner before. If not, paying
+            takes step-up.
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        total:
+          type: string
+          readOnly: true
+        paidAmount:
+          type: string
+          readOnly: true
+        outstandingAmount:
+          type: string
+          readOnly: true
+        mode:
+          enum:
+          - equal
+          - custom
+          type: string
+        state:
+          enum:
+          - open
+          - completed
+          - cancelled
+          type: string
+        sourceTransactionId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/SplitShare'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - currency
+      - hasPaidOwner
+      - id
+      - isMine
+      - mode
+      - outstandingAmount
+      - ownerName
+      - paidAmount
+      - shares
+      - sourceTransactionId
+      - state
+      - title
+      - total
+    SplitLimits:
+      type: object
+      properties:
+        minParticipantCount:
+          type: integer
+        maxParticipantCount:
+          type: integer
+        maxTitleLength:
+          type: integer
+      required:
+      - maxParticipantCount
+      - maxTitleLength
+      - minParticipantCount
+    SplitPage:
+      type: object
+      description: One page of a growing list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Split'
+      required:
+      - nextCursor
+      - results
+    SplitParticipantRequest:
+      type: object
+      properties:
+        mobile:
+          type: string
+          minLength: 1
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+      required:
+      - mobile
+    SplitShare:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          nullable: true
+          description: Null until they have an account.
+        mobile:
+          type: string
+          nullable: true
+          description: Null unless the reader owns the split.
+          readOnly: true
+        mobileLastDigits:
+          type: string
+          readOnly: true
+        isMine:
+          type: boolean
+          readOnly: true
+        isOwner:
+          type: boolean
+        amount:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - requested
+          - paid
+          - declined
+          - cancelled
+          type: string
+        transactionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The reader's own transaction for this share's payment.
+          readOnly: true
+        invitedAt:
+          type: string
+          format: date-time
+          nullable: true
+        canRemind:
+          type: boolean
+          readOnly: true
+        nextReminderAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+      required:
+      - amount
+      - canRemind
+      - id
+      - invitedAt
+      - isMine
+      - isOwner
+      - mobile
+      - mobileLastDigits
+      - name
+      - nextReminderAt
+      - state
+      - transactionId
+    SplitSummary:
+      type: object
+      properties:
+        openRequestCount:
+          type: integer
+        openRequests:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareRequest'
+        owedByMe:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutstandingTotal'
+        owedToMe:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutstandingTotal'
+      required:
+      - openRequestCount
+      - openRequests
+      - owedByMe
+      - owedToMe
     StepUpChallenge:
       type: object
       properties:

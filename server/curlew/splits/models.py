@@ -127,6 +127,10 @@ class SplitShare(BaseModel):
         ]
 
     @property
+    def participant_name(self) -> str | None:
+        return self.participant.public_name if self.participant else None
+
+    @property
     def next_reminder_at(self) -> datetime | None:
         """The end of the REMINDER_INTERVAL that is running for a requested share, if any."""
         if self.state != ShareState.REQUESTED or self.reminded_at is None:

@@ -7,6 +7,7 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 
 from curlew.splits.errors import ShareNotOpenError, SplitNotOpenError
+from curlew.splits.invites import lock_mobiles
 from curlew.splits.models import BillSplit, ShareState, SplitShare, SplitState
 from curlew.splits.notifications import (
     notify_share_cancelled,
@@ -14,6 +15,7 @@ from curlew.splits.notifications import (
     notify_share_requested,
     publish_split_change,
 )
+from curlew.splits.selectors import list_invited_shares
 from curlew.users.models import User
 from curlew.users.selectors import find_recipient_by_mobile
 
@@ -104,13 +106,12 @@ def withdraw_from_open_splits(*, user: User) -> None:
 def attach_invited_shares(*, user: User) -> None:
     """Give `user` the requested shares that were addressed to their mobile number.
 
-    Does nothing until the number is confirmed and the account is verified, so call it after each.
+    Does nothing unless the number is confirmed and the account is verified.
     """
     if find_recipient_by_mobile(user.mobile) != user:
         return
-    invited_shares = SplitShare.objects.filter(
-        participant=None, participant_mobile=user.mobile, state=ShareState.REQUESTED
-    )
+    lock_mobiles([user.mobile])
+    invited_shares = list_invited_shares(mobile=user.mobile)
     splits = _select_splits_for_update().filter(id__in=invited_shares.values("split_id"))
     # An owner who takes over a number that they invited cannot owe themselves.
     for share in invited_shares.filter(split__in=list(splits.exclude(owner=user))):

@@ -1,0 +1,194 @@
+from decimal import Decimal
+
+import pytest
+
+from curlew.ledger.selectors import get_wallet
+from curlew.ledger.services import create_transaction
+from curlew.sends.tests.helpers import consume_lookups, update_user
+from curlew.splits.models import BillSplit
+from curlew.splits.tests.helpers import (
+    build_unregistered_mobiles,
+    create_custom_split,
+    create_equal_split,
+    get_split,
+    list_share_values,
+)
+
+MOBILES = build_unregistered_mobiles(2)
+
+
+def create_source_transaction(user, kind="card_purchase", state="settled"):
+    wallet = get_wallet(user_id=user.id, currency="AUD")
+    return create_transaction(wallet=wallet, kind=kind, amount=Decimal(-90), state=state)
+
+
+@pytest.mark.parametrize(
+    ("currency", "total", "expected_amounts"),
+    [
+        ("AUD", "90", ["30.00", "30.00", "30.00"]),
+        ("AUD", "100", ["33.34", "33.33", "33.33"]),
+        ("JPY", "1000", ["334", "333", "333"]),
+    ],
+)
+def test_equal_split_puts_larger_shares_first(api, currency, total, expected_amounts):
+    split = create_equal_split(api, total, MOBILES, currency=currency).json()
+
+    assert list_share_values(split, "amount") == expected_amounts
+
+
+def test_share_of_the_owner_starts_as_paid(split):
+    assert list_share_values(split, "state") == ["paid", "requested", "requested"]
+
+
+def test_listed_owner_is_not_added_again(api, user):
+    split = create_equal_split(api, "90", [*MOBILES, user.mobile]).json()
+
+    assert list_share_values(split, "isOwner") == [False, False, True]
+
+
+def test_excluded_owner_has_no_share(api):
+    split = create_equal_split(api, "90", MOBILES, excludeOwner=True).json()
+
+    assert list_share_values(split, "mobile") == MOBILES
+
+
+def test_owner_cannot_be_both_listed_and_excluded(api, user):
+    response = create_equal_split(api, "90", [user.mobile, *MOBILES], excludeOwner=True)
+
+    assert response.status_code == 400
+
+
+def test_number_in_three_notations_is_one_participant(api):
+    notations = ["0491 570 006", "+61 491 570 006", "(04) 9157-0006"]
+
+    split = create_equal_split(api, "90", notations).json()
+
+    assert list_share_values(split, "amount") == ["45.00", "45.00"]
+
+
+@pytest.mark.parametrize(
+    ("guest_count", "expected_status_code"), [(0, 400), (1, 201), (19, 201), (20, 400)]
+)
+def test_split_has_2_to_20_participants(api, guest_count, expected_status_code):
+    response = create_equal_split(api, "90", build_unregistered_mobiles(guest_count))
+
+    assert response.status_code == expected_status_code
+
+
+def test_total_too_small_for_every_share_is_refused(api):
+    assert list(create_equal_split(api, "0.02", MOBILES).json()["fieldErrors"]) == ["total"]
+
+
+@pytest.mark.parametrize("total", ["-5", "0", "NaN", "1" * 30, "90.001"])
+def test_invalid_total_is_refused(api, total):
+    assert list(create_equal_split(api, total, MOBILES).json()["fieldErrors"]) == ["total"]
+
+
+def test_invalid_mobile_is_reported_by_index(api):
+    response = create_equal_split(api, "90", [MOBILES[0], "123"])
+
+    assert list(response.json()["fieldErrors"]) == ["participants.1.mobile"]
+
+
+def test_equal_split_with_amounts_is_refused(api):
+    participants = [{"mobile": MOBILES[0], "amount": "60"}]
+
+    assert create_equal_split(api, "90", [], participants=participants).status_code == 400
+
+
+def test_custom_split_keeps_its_amounts(api, user):
+    split = create_custom_split(api, "90", [(user.mobile, "10"), (MOBILES[0], "80")]).json()
+
+    assert list_share_values(split, "amount") == ["10.00", "80.00"]
+
+
+def test_custom_split_gives_an_unlisted_owner_no_share(api):
+    split = create_custom_split(api, "90", [(MOBILES[0], "10"), (MOBILES[1], "80")]).json()
+
+    assert list_share_values(split, "mobile") == MOBILES
+
+
+def test_custom_shares_must_equal_the_total(api, user):
+    shares = [(user.mobile, "30"), (MOBILES[0], "30"), (MOBILES[1], "20")]
+
+    assert create_custom_split(api, "90", shares).json()["message"] == "Shares must equal total"
+
+
+@pytest.mark.parametrize(("first_amount", "second_amount"), [("0", "90"), ("0.005", "89.995")])
+def test_invalid_custom_share_is_refused(api, first_amount, second_amount):
+    shares = [(MOBILES[0], first_amount), (MOBILES[1], second_amount)]
+
+    response = create_custom_split(api, "90", shares)
+
+    assert list(response.json()["fieldErrors"]) == ["participants.0.amount"]
+
+
+def test_custom_share_without_an_amount_is_refused(api):
+    response = create_equal_split(api, "90", MOBILES, mode="custom")
+
+    assert list(response.json()["fieldErrors"]) == ["participants.0.amount"]
+
+
+def test_repeated_number_in_a_custom_split_is_refused(api):
+    response = create_custom_split(api, "90", [("0491 570 006", "45"), ("+61491570006", "45")])
+
+    assert list(response.json()["fieldErrors"]) == ["participants.1.mobile"]
+
+
+def test_participant_is_notified(split, other_user):
+    notification = other_user.notifications.get()
+
+    assert notification.body == "Your share of Dinner is AUD 30.00."
+    assert str(notification.subject_id) == split["id"]
+
+
+def test_retry_with_the_same_key_creates_one_split(api):
+    create_equal_split(api, "90", MOBILES, key="key-1")
+    create_equal_split(api, "90", MOBILES, key="key-1")
+
+    assert BillSplit.objects.count() == 1
+
+
+def test_unverified_user_cannot_split(api, user):
+    update_user(user, kyc_state="pending")
+
+    assert create_equal_split(api, "90", MOBILES).json()["code"] == "kyc_pending"
+
+
+def test_each_new_number_counts_toward_the_lookup_limit(api, user):
+    consume_lookups(user, remaining_count=1)
+
+    assert create_equal_split(api, "90", MOBILES).status_code == 429
+
+
+def test_number_with_an_open_invite_is_exempt_from_the_lookup_limit(api, user):
+    consume_lookups(user, remaining_count=2)
+    create_equal_split(api, "90", MOBILES)
+
+    assert create_equal_split(api, "60", MOBILES).status_code == 201
+
+
+def test_source_purchase_is_shown_to_the_owner_only(api, user, other_api, other_user):
+    purchase_id = str(create_source_transaction(user).id)
+
+    response = create_equal_split(api, "90", [other_user.mobile], sourceTransactionId=purchase_id)
+
+    assert response.json()["sourceTransactionId"] == purchase_id
+    assert get_split(other_api, response.json())["sourceTransactionId"] is None
+
+
+def test_source_purchase_of_another_user_is_not_found(api, other_user):
+    purchase = create_source_transaction(other_user)
+
+    response = create_equal_split(api, "90", MOBILES, sourceTransactionId=purchase.id)
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize("fields", [{"kind": "swap"}, {"state": "declined"}])
+def test_source_must_be_a_charged_card_purchase(api, user, fields):
+    transaction = create_source_transaction(user, **fields)
+
+    response = create_equal_split(api, "90", MOBILES, sourceTransactionId=transaction.id)
+
+    assert list(response.json()["fieldErrors"]) == ["sourceTransactionId"]

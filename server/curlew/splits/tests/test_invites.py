@@ -1,0 +1,111 @@
+import pytest
+
+from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, list_notification_titles
+from curlew.splits.invites import INVITES_PER_MOBILE_LIMIT, INVITES_PER_OWNER_LIMIT
+from curlew.splits.services import attach_invited_shares
+from curlew.splits.tests.helpers import (
+    cancel_share,
+    create_equal_split,
+    get_split,
+    list_share_values,
+    list_sms_texts,
+    remind_participants,
+)
+from dev.testing.factories import create_traveller
+
+
+def exhaust_invites(owner):
+    for _ in range(INVITES_PER_OWNER_LIMIT.max_attempts):
+        INVITES_PER_OWNER_LIMIT.record_attempt(owner.id)
+
+
+def test_invite_names_the_owner_and_the_amount_but_not_the_title(split):
+    assert list_sms_texts(UNREGISTERED_MOBILE) == [
+        "Mia T. split a bill with you on Curlew. Your share is AUD 30.00. "
+        "To see it, get the Curlew app and confirm this number."
+    ]
+
+
+def test_participant_with_an_account_gets_no_invite(split, other_user):
+    assert list_sms_texts(other_user.mobile) == []
+
+
+def test_foreign_number_is_invited_with_its_prefix(api):
+    create_equal_split(api, "90", ["+64 21 123 4567"])
+
+    assert len(list_sms_texts("+64211234567")) == 1
+
+
+def test_unconfirmed_number_is_not_attached_to_its_account(api):
+    unconfirmed_user = create_traveller(mobile_confirmed_at=None)
+
+    create_equal_split(api, "90", [unconfirmed_user.mobile])
+
+    assert not unconfirmed_user.split_shares.exists()
+
+
+def test_invites_to_one_number_are_limited(api):
+    for _ in range(INVITES_PER_MOBILE_LIMIT.max_attempts + 1):
+        create_equal_split(api, "90", [UNREGISTERED_MOBILE])
+
+    assert len(list_sms_texts(UNREGISTERED_MOBILE)) == INVITES_PER_MOBILE_LIMIT.max_attempts
+
+
+def test_split_is_created_without_its_throttled_invite(api, user):
+    exhaust_invites(user)
+
+    split = create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json()
+
+    assert split["shares"][1]["invitedAt"] is None
+    assert list_sms_texts(UNREGISTERED_MOBILE) == []
+
+
+def test_reminders_count_toward_the_invite_limit(api, user):
+    exhaust_invites(user)
+    split = create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json()
+
+    assert remind_participants(api, split).json()["code"] == "throttled"
+
+
+def test_share_attaches_to_the_account_that_confirms_its_number(api, split):
+    invitee = create_traveller(mobile=UNREGISTERED_MOBILE, legal_name="Priya Sharma")
+
+    attach_invited_shares(user=invitee)
+
+    assert list_share_values(get_split(api, split), "name") == ["Mia T.", "Jack O.", "Priya S."]
+
+
+def test_invitee_is_notified_once(split):
+    invitee = create_traveller(mobile=UNREGISTERED_MOBILE)
+
+    attach_invited_shares(user=invitee)
+    attach_invited_shares(user=invitee)
+
+    assert list_notification_titles(invitee) == ["Mia T. split a bill with you"]
+
+
+@pytest.mark.parametrize("fields", [{"mobile_confirmed_at": None}, {"kyc_state": "pending"}])
+def test_share_does_not_attach_to_an_account_that_cannot_receive_requests(split, fields):
+    invitee = create_traveller(mobile=UNREGISTERED_MOBILE, **fields)
+
+    attach_invited_shares(user=invitee)
+
+    assert not invitee.split_shares.exists()
+
+
+def test_cancelled_share_does_not_attach(api, invited_share):
+    cancel_share(api, invited_share)
+    invitee = create_traveller(mobile=UNREGISTERED_MOBILE)
+
+    attach_invited_shares(user=invitee)
+
+    assert not invitee.split_shares.exists()
+
+
+def test_share_does_not_attach_to_the_owner_of_its_split(user, split):
+    user.mobile = UNREGISTERED_MOBILE
+    user.save()
+
+    attach_invited_shares(user=user)
+
+    assert not user.split_shares.filter(state="requested").exists()
