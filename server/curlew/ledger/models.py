@@ -183,6 +183,7 @@ class Account(models.TextChoices):
     CASHBACK = "cashback"
     DISPUTES = "disputes"
     ROUNDING = "rounding"
+    WRITE_OFFS = "write_offs", "Write-offs"
     # Money received whose owner an operator has yet to decide.
     SUSPENSE = "suspense"
 
