@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.disputes import views
+
+urlpatterns = [path("transactions/<uuid:id>/dispute", views.TransactionDisputeView.as_view())]

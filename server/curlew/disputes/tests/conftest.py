@@ -1,0 +1,18 @@
+import pytest
+
+from dev.testing.factories import fund_wallet
+from dev.testing.purchases import create_card, start_paris_purchase
+
+
+@pytest.fixture
+def card(user):
+    fund_wallet(user, "200")
+    return create_card(user)
+
+
+@pytest.fixture
+def purchase(card):
+    """A settled purchase of EUR 40, which took AUD 66 and left AUD 134."""
+    purchase = start_paris_purchase(card)
+    purchase.settle_amount("40")
+    return purchase
