@@ -2508,6 +2508,161 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /transactions:
+    get:
+      operationId: listTransactions
+      parameters:
+      - in: query
+        name: cardId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: category
+        schema:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+          minLength: 1
+      - in: query
+        name: createdBefore
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - load
+          - swap
+          - send
+          - receive
+          - card_purchase
+          - refund
+          - cashback
+          - split_payment
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: state
+        schema:
+          enum:
+          - pending
+          - settled
+          - declined
+          - reversed
+          type: string
+          minLength: 1
+      - in: query
+        name: walletId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - transactions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/{id}:
+    get:
+      operationId: getTransaction
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transactions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/{id}/dispute:
+    post:
+      operationId: createDispute
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateDisputeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dispute'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /wallets:
     get:
       operationId: listWallets
@@ -2930,6 +3085,26 @@ components:
           pattern: ^[0-9]{4}$
       required:
       - pin
+    CreateDisputeRequest:
+      type: object
+      description: '`note` is required if `reason` is `other`.'
+      properties:
+        reason:
+          enum:
+          - unrecognized
+          - duplicate_charge
+          - wrong_amount
+          - not_received
+          - not_as_described
+          - refund_missing
+          - cash_not_dispensed
+          - other
+          type: string
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - reason
     CreateLoadRequest:
       type: object
       properties:
@@ -3289,6 +3464,48 @@ components:
       - isCurrent
       - lastActiveAt
       - name
+    Dispute:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - unrecognized
+          - duplicate_charge
+          - wrong_amount
+          - not_received
+          - not_as_described
+          - refund_missing
+          - cash_not_dispensed
+          - other
+          type: string
+        note:
+          type: string
+        state:
+          enum:
+          - open
+          - upheld
+          - rejected
+          type: string
+        resolutionNote:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - id
+      - note
+      - reason
+      - resolutionNote
+      - resolvedAt
+      - state
     EmergencyCode:
       type: object
       description: The only response that holds `code`.
@@ -3387,6 +3604,76 @@ components:
       - brand
       - id
       - last4
+    FundingSwap:
+      type: object
+      properties:
+        transactionId:
+          type: string
+          format: uuid
+        fromCurrency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        toCurrency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        sellAmount:
+          type: string
+          readOnly: true
+        buyAmount:
+          type: string
+          readOnly: true
+        rate:
+          type: string
+          readOnly: true
+      required:
+      - buyAmount
+      - fromCurrency
+      - rate
+      - sellAmount
+      - toCurrency
+      - transactionId
     Hold:
       type: object
       properties:
@@ -4087,6 +4374,63 @@ components:
       - merchantName
       - secondsRemaining
       - state
+    Purchase:
+      type: object
+      properties:
+        paymentChannel:
+          enum:
+          - in_store
+          - online
+          - atm
+          type: string
+        worthAUD:
+          type: string
+          readOnly: true
+          description: Held plus captured; zero if declined or reversed.
+        paidFrom:
+          type: array
+          items:
+            $ref: '#/components/schemas/WalletPayment'
+          readOnly: true
+        heldAmount:
+          type: string
+          readOnly: true
+        holdReleaseAt:
+          type: string
+          format: date-time
+          nullable: true
+        refundedAmount:
+          type: string
+          readOnly: true
+          description: Refunds and dispute credits, in the local currency.
+        declineShortfallAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: What to load after a decline for insufficient funds.
+        fundingSwaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/FundingSwap'
+          readOnly: true
+        dispute:
+          allOf:
+          - $ref: '#/components/schemas/Dispute'
+          nullable: true
+        canDispute:
+          type: boolean
+          readOnly: true
+      required:
+      - canDispute
+      - declineShortfallAUD
+      - dispute
+      - fundingSwaps
+      - heldAmount
+      - holdReleaseAt
+      - paidFrom
+      - paymentChannel
+      - refundedAmount
+      - worthAUD
     Quote:
       type: object
       properties:
@@ -5205,6 +5549,402 @@ components:
           readOnly: true
       required:
       - totalAUD
+    Transaction:
+      type: object
+      description: A row of the history. A field that does not apply to it is null.
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on the second row of an action that used two wallets.
+        walletId:
+          type: string
+          format: uuid
+        cardId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - load
+          - swap
+          - send
+          - receive
+          - card_purchase
+          - refund
+          - cashback
+          - split_payment
+          type: string
+        state:
+          enum:
+          - pending
+          - settled
+          - declined
+          - reversed
+          type: string
+        amount:
+          type: string
+          readOnly: true
+          description: Negative when money leaves the wallet.
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        localAmount:
+          type: string
+          readOnly: true
+          nullable: true
+          description: The price, or the other side of a swap.
+        localCurrency:
+          type: string
+          nullable: true
+        merchantName:
+          type: string
+          nullable: true
+        merchantCategory:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          - null
+          type: string
+          nullable: true
+        merchantCity:
+          type: string
+          nullable: true
+        merchantCountry:
+          type: string
+          nullable: true
+        counterpartyName:
+          type: string
+          nullable: true
+        reference:
+          type: string
+          nullable: true
+        declineReason:
+          enum:
+          - insufficient_funds
+          - card_frozen
+          - card_inactive
+          - card_cancelled
+          - online_disabled
+          - in_store_disabled
+          - atm_disabled
+          - daily_limit_exceeded
+          - dcc_blocked
+          - null
+          type: string
+          nullable: true
+        isCash:
+          type: boolean
+          readOnly: true
+        isDcc:
+          type: boolean
+          description: Whether a terminal or ATM abroad charged in AUD, at its own
+            rate.
+          readOnly: true
+        cashback:
+          allOf:
+          - $ref: '#/components/schemas/TransactionCashback'
+          nullable: true
+        disputeState:
+          enum:
+          - open
+          - upheld
+          - rejected
+          - null
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - cardId
+      - cashback
+      - counterpartyName
+      - createdAt
+      - currency
+      - declineReason
+      - disputeState
+      - id
+      - isCash
+      - isDcc
+      - kind
+      - localAmount
+      - localCurrency
+      - merchantCategory
+      - merchantCity
+      - merchantCountry
+      - merchantName
+      - parentId
+      - reference
+      - state
+      - walletId
+    TransactionCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - virtual
+          - physical
+          type: string
+        last4:
+          type: string
+          nullable: true
+      required:
+      - id
+      - last4
+      - type
+    TransactionCashback:
+      type: object
+      properties:
+        amountAUD:
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - pending
+          - paid
+          - reversed
+          type: string
+        payableOn:
+          type: string
+          format: date
+      required:
+      - amountAUD
+      - payableOn
+      - state
+    TransactionDetail:
+      type: object
+      description: A row of the history. A field that does not apply to it is null.
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set on the second row of an action that used two wallets.
+        walletId:
+          type: string
+          format: uuid
+        cardId:
+          type: string
+          format: uuid
+          nullable: true
+        kind:
+          enum:
+          - load
+          - swap
+          - send
+          - receive
+          - card_purchase
+          - refund
+          - cashback
+          - split_payment
+          type: string
+        state:
+          enum:
+          - pending
+          - settled
+          - declined
+          - reversed
+          type: string
+        amount:
+          type: string
+          readOnly: true
+          description: Negative when money leaves the wallet.
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        localAmount:
+          type: string
+          readOnly: true
+          nullable: true
+          description: The price, or the other side of a swap.
+        localCurrency:
+          type: string
+          nullable: true
+        merchantName:
+          type: string
+          nullable: true
+        merchantCategory:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          - null
+          type: string
+          nullable: true
+        merchantCity:
+          type: string
+          nullable: true
+        merchantCountry:
+          type: string
+          nullable: true
+        counterpartyName:
+          type: string
+          nullable: true
+        reference:
+          type: string
+          nullable: true
+        declineReason:
+          enum:
+          - insufficient_funds
+          - card_frozen
+          - card_inactive
+          - card_cancelled
+          - online_disabled
+          - in_store_disabled
+          - atm_disabled
+          - daily_limit_exceeded
+          - dcc_blocked
+          - null
+          type: string
+          nullable: true
+        isCash:
+          type: boolean
+          readOnly: true
+        isDcc:
+          type: boolean
+          description: Whether a terminal or ATM abroad charged in AUD, at its own
+            rate.
+          readOnly: true
+        cashback:
+          allOf:
+          - $ref: '#/components/schemas/TransactionCashback'
+          nullable: true
+        disputeState:
+          enum:
+          - open
+          - upheld
+          - rejected
+          - null
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        rate:
+          type: string
+          readOnly: true
+          nullable: true
+          description: For a purchase, AUD per local unit. For a swap, units bought
+            per unit sold.
+        receiptNumber:
+          type: string
+        card:
+          allOf:
+          - $ref: '#/components/schemas/TransactionCard'
+          nullable: true
+          readOnly: true
+        purchase:
+          allOf:
+          - $ref: '#/components/schemas/Purchase'
+          nullable: true
+        purchaseTransactionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The purchase that this refund, funding swap or AUD shortfall
+            belongs to.
+          readOnly: true
+      required:
+      - amount
+      - card
+      - cardId
+      - cashback
+      - counterpartyName
+      - createdAt
+      - currency
+      - declineReason
+      - disputeState
+      - id
+      - isCash
+      - isDcc
+      - kind
+      - localAmount
+      - localCurrency
+      - merchantCategory
+      - merchantCity
+      - merchantCountry
+      - merchantName
+      - parentId
+      - purchase
+      - purchaseTransactionId
+      - rate
+      - receiptNumber
+      - reference
+      - state
+      - walletId
+    TransactionPage:
+      type: object
+      description: One page of a growing list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+      required:
+      - nextCursor
+      - results
     UnreadCount:
       type: object
       properties:
@@ -5387,6 +6127,44 @@ components:
       - heldAmount
       - id
       - updatedAt
+    WalletPayment:
+      type: object
+      properties:
+        walletId:
+          type: string
+          format: uuid
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        amount:
+          type: string
+          readOnly: true
+          description: Negative, like the transaction's amount.
+      required:
+      - amount
+      - currency
+      - walletId
   securitySchemes:
     bearerToken:
       type: http

@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 from django.db import models
 from django.db.models import Q
 
@@ -132,6 +134,10 @@ class Purchase(BaseModel):
             ),
         ]
 
+    @property
+    def charged_amount_aud(self) -> Decimal:
+        return self.held_amount_aud + self.captured_amount_aud
+
 
 class FundingSwap(BaseModel):
     """A swap that "Use my other wallets" made to cover a purchase."""
@@ -140,6 +146,10 @@ class FundingSwap(BaseModel):
     transaction = models.OneToOneField(
         Transaction, on_delete=models.PROTECT, related_name="funding_swap"
     )
+
+    @property
+    def sell_amount(self) -> Decimal:
+        return -self.transaction.amount
 
 
 class PurchaseCredit(BaseModel):

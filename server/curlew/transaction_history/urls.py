@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.transaction_history import views
+
+urlpatterns = [
+    path("transactions", views.TransactionsView.as_view()),
+    path("transactions/<uuid:id>", views.TransactionView.as_view()),
+]

@@ -1,0 +1,56 @@
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+
+from curlew.ledger.models import Transaction
+from curlew.transaction_history.search import filter_by_search
+from curlew.users.models import User
+
+
+@dataclass(frozen=True)
+class TransactionFilters:
+    wallet_id: UUID | None = None
+    card_id: UUID | None = None
+    kind: str | None = None
+    state: str | None = None
+    category: str | None = None
+    created_from: datetime | None = None
+    created_before: datetime | None = None
+    search: str = ""
+
+
+def join_row_details(transactions: QuerySet[Transaction]) -> QuerySet[Transaction]:
+    """Join what TransactionSerializer reads, so that a page is one query."""
+    return transactions.select_related("cashback_entry", "purchase__dispute")
+
+
+def list_transactions(*, user: User, filters: TransactionFilters) -> QuerySet[Transaction]:
+    transactions = user.transactions.all()
+    if filters.wallet_id is None:
+        transactions = transactions.filter(parent__isnull=True)
+    else:
+        wallet = get_object_or_404(user.wallets, id=filters.wallet_id)
+        transactions = transactions.filter(wallet=wallet)
+    if filters.card_id is not None:
+        card = get_object_or_404(user.cards, id=filters.card_id)
+        transactions = transactions.filter(card_id=card.id)
+
+    lookups = {
+        "kind": filters.kind,
+        "state": filters.state,
+        "merchant_category": filters.category,
+        "created_at__gte": filters.created_from,
+        "created_at__lt": filters.created_before,
+    }
+    transactions = transactions.filter(**{name: value for name, value in lookups.items() if value})
+    return join_row_details(filter_by_search(transactions, filters.search))
+
+
+def get_transaction(*, user: User, transaction_id: UUID) -> Transaction:
+    transactions = join_row_details(user.transactions.all()).select_related(
+        "funding_swap__purchase", "purchase_credit__purchase"
+    )
+    return get_object_or_404(transactions, id=transaction_id)

@@ -1,0 +1,166 @@
+from typing import Any
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from curlew.cards.models import Card, CardType
+from curlew.cashback.models import CashbackState
+from curlew.core.pagination import PageSerializer
+from curlew.core.serializer_fields import MoneyField, RateField, WalletCurrencyField
+from curlew.core.serializers import CamelCaseSerializer
+from curlew.disputes.models import DisputeState
+from curlew.disputes.selectors import is_disputable
+from curlew.disputes.serializers import DisputeSerializer
+from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind, TransactionState
+from curlew.purchases.models import DeclineReason, PaymentChannel, Purchase
+
+MAX_SEARCH_LENGTH = 100
+
+
+class ListTransactionsSerializer(CamelCaseSerializer):
+    wallet_id = serializers.UUIDField(required=False)
+    card_id = serializers.UUIDField(required=False)
+    kind = serializers.ChoiceField(TransactionKind.choices, required=False)
+    state = serializers.ChoiceField(TransactionState.choices, required=False)
+    category = serializers.ChoiceField(MerchantCategory.choices, required=False)
+    created_from = serializers.DateTimeField(required=False, help_text="Inclusive.")
+    created_before = serializers.DateTimeField(required=False, help_text="Exclusive.")
+    search = serializers.CharField(required=False, allow_blank=True, max_length=MAX_SEARCH_LENGTH)
+
+
+class TransactionCashbackSerializer(CamelCaseSerializer):
+    amount_aud = MoneyField()
+    state = serializers.ChoiceField(CashbackState.choices)
+    payable_on = serializers.DateField()
+
+
+class TransactionSerializer(CamelCaseSerializer):
+    """A row of the history. A field that does not apply to it is null."""
+
+    id = serializers.UUIDField()
+    parent_id = serializers.UUIDField(
+        allow_null=True, help_text="Set on the second row of an action that used two wallets."
+    )
+    wallet_id = serializers.UUIDField()
+    card_id = serializers.UUIDField(allow_null=True)
+    kind = serializers.ChoiceField(TransactionKind.choices)
+    state = serializers.ChoiceField(TransactionState.choices)
+    amount = MoneyField("currency", help_text="Negative when money leaves the wallet.")
+    currency = WalletCurrencyField()
+    local_amount = MoneyField(
+        "local_currency", allow_null=True, help_text="The price, or the other side of a swap."
+    )
+    local_currency = serializers.CharField(allow_null=True)
+    merchant_name = serializers.CharField(allow_null=True)
+    merchant_category = serializers.ChoiceField(MerchantCategory.choices, allow_null=True)
+    merchant_city = serializers.CharField(allow_null=True)
+    merchant_country = serializers.CharField(allow_null=True)
+    counterparty_name = serializers.CharField(allow_null=True)
+    reference = serializers.CharField(allow_null=True)
+    decline_reason = serializers.ChoiceField(DeclineReason.choices, allow_null=True)
+    is_cash = serializers.SerializerMethodField()
+    is_dcc = serializers.SerializerMethodField()
+    cashback = TransactionCashbackSerializer(source="cashback_entry", allow_null=True)
+    dispute_state = serializers.ChoiceField(
+        DisputeState.choices, source="purchase.dispute.state", allow_null=True
+    )
+    created_at = serializers.DateTimeField()
+
+    def get_is_cash(self, transaction: Transaction) -> bool:
+        return hasattr(transaction, "purchase") and transaction.purchase.is_cash
+
+    def get_is_dcc(self, transaction: Transaction) -> bool:
+        """Whether a terminal or ATM abroad charged in AUD, at its own rate."""
+        return hasattr(transaction, "purchase") and transaction.purchase.is_dcc
+
+    def to_representation(self, instance: Transaction) -> dict[str, Any]:
+        fields = super().to_representation(instance)
+        return {name: None if value == "" else value for name, value in fields.items()}
+
+
+class TransactionPageSerializer(PageSerializer):
+    results = TransactionSerializer(many=True)
+
+
+class TransactionCardSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    type = serializers.ChoiceField(CardType.choices)
+    last4 = serializers.CharField(source="visible_last4", allow_null=True)
+
+
+class WalletPaymentSerializer(CamelCaseSerializer):
+    wallet_id = serializers.UUIDField()
+    currency = WalletCurrencyField()
+    amount = MoneyField("currency", help_text="Negative, like the transaction's amount.")
+
+
+class FundingSwapSerializer(CamelCaseSerializer):
+    transaction_id = serializers.UUIDField()
+    from_currency = WalletCurrencyField(source="transaction.currency")
+    to_currency = WalletCurrencyField(source="transaction.local_currency")
+    sell_amount = MoneyField("transaction.currency")
+    buy_amount = MoneyField("transaction.local_currency", source="transaction.local_amount")
+    rate = RateField(source="transaction.rate")
+
+
+class PurchaseSerializer(CamelCaseSerializer):
+    payment_channel = serializers.ChoiceField(PaymentChannel.choices)
+    worth_aud = MoneyField(
+        source="charged_amount_aud", help_text="Held plus captured; zero if declined or reversed."
+    )
+    paid_from = serializers.SerializerMethodField()
+    held_amount = MoneyField("transaction.currency")
+    hold_release_at = serializers.DateTimeField(allow_null=True)
+    refunded_amount = MoneyField(
+        "transaction.local_currency",
+        source="credited_local_amount",
+        help_text="Refunds and dispute credits, in the local currency.",
+    )
+    decline_shortfall_aud = MoneyField(
+        allow_null=True, help_text="What to load after a decline for insufficient funds."
+    )
+    funding_swaps = serializers.SerializerMethodField()
+    dispute = DisputeSerializer(allow_null=True)
+    can_dispute = serializers.SerializerMethodField()
+
+    @extend_schema_field(WalletPaymentSerializer(many=True))
+    def get_paid_from(self, purchase: Purchase) -> Any:
+        transaction = purchase.transaction
+        if transaction.state in (TransactionState.DECLINED, TransactionState.REVERSED):
+            return []
+        payments = [transaction, *transaction.children.order_by("created_at")]
+        return WalletPaymentSerializer(payments, many=True).data
+
+    @extend_schema_field(FundingSwapSerializer(many=True))
+    def get_funding_swaps(self, purchase: Purchase) -> Any:
+        swaps = purchase.funding_swaps.select_related("transaction").order_by("created_at")
+        return FundingSwapSerializer(swaps, many=True).data
+
+    def get_can_dispute(self, purchase: Purchase) -> bool:
+        return is_disputable(purchase)
+
+
+class TransactionDetailSerializer(TransactionSerializer):
+    rate = RateField(
+        allow_null=True,
+        help_text="For a purchase, AUD per local unit. For a swap, units bought per unit sold.",
+    )
+    receipt_number = serializers.CharField()
+    card = serializers.SerializerMethodField()
+    purchase = PurchaseSerializer(allow_null=True)
+    purchase_transaction_id = serializers.SerializerMethodField()
+
+    @extend_schema_field(TransactionCardSerializer(allow_null=True))
+    def get_card(self, transaction: Transaction) -> Any:
+        if transaction.card_id is None:
+            return None
+        return TransactionCardSerializer(Card.objects.get(id=transaction.card_id)).data
+
+    def get_purchase_transaction_id(self, transaction: Transaction) -> UUID | None:
+        """The purchase that this refund, funding swap or AUD shortfall belongs to."""
+        if hasattr(transaction, "purchase_credit"):
+            return transaction.purchase_credit.purchase.transaction_id
+        if hasattr(transaction, "funding_swap"):
+            return transaction.funding_swap.purchase.transaction_id
+        return transaction.parent_id if transaction.kind == TransactionKind.CARD_PURCHASE else None

@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from curlew.core.pagination import PageQuerySerializer, paginate_queryset
+from curlew.core.serializers import parse_input
+from curlew.transaction_history.selectors import (
+    TransactionFilters,
+    get_transaction,
+    list_transactions,
+)
+from curlew.transaction_history.serializers import (
+    ListTransactionsSerializer,
+    TransactionDetailSerializer,
+    TransactionPageSerializer,
+)
+from curlew.users.authentication import AuthenticatedRequest
+
+
+class TransactionsView(APIView):
+    @extend_schema(
+        operation_id="listTransactions",
+        parameters=[ListTransactionsSerializer, PageQuerySerializer],
+        responses=TransactionPageSerializer,
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        query = parse_input(ListTransactionsSerializer, request.query_params)
+        transactions = list_transactions(user=request.user, filters=TransactionFilters(**query))
+        return Response(TransactionPageSerializer(paginate_queryset(request, transactions)).data)
+
+
+class TransactionView(APIView):
+    @extend_schema(operation_id="getTransaction", responses=TransactionDetailSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        transaction = get_transaction(user=request.user, transaction_id=id)
+        return Response(TransactionDetailSerializer(transaction).data)
