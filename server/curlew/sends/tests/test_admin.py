@@ -36,6 +36,14 @@ def test_unresolved_payouts_are_listed_first_and_oldest_first(api):
     assert list(response.context["cl"].result_list) == [oldest, newest, settled]
 
 
+def test_payout_is_found_by_the_email_of_its_customer(api, user):
+    payout = create_payout(api)
+
+    response = create_operator_client().get(LIST_PATH, {"q": user.email})
+
+    assert list(response.context["cl"].result_list) == [payout]
+
+
 def test_reference_is_shown_as_text(api):
     payout = create_payout(api, reference="<b>x</b>")
 

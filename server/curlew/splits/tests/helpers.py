@@ -1,6 +1,4 @@
-from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.sends.tests.helpers import STEP_UP_PROOF
-from dev.models import SentMessage
 
 
 def create_equal_split(api, total, mobiles, *, key=None, **fields):
@@ -48,8 +46,3 @@ def remind_participants(api, split, **body):
 
 def build_unregistered_mobiles(count):
     return [f"+614915701{index:02}" for index in range(count)]
-
-
-def list_sms_texts(mobile):
-    deliver_overdue_messages()
-    return [message.body for message in SentMessage.objects.filter(recipient=mobile)]

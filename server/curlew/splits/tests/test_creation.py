@@ -90,6 +90,15 @@ def test_invalid_mobile_is_reported_by_index(api):
     assert list(response.json()["fieldErrors"]) == ["participants.1.mobile"]
 
 
+@pytest.mark.parametrize(
+    "participants", [None, MOBILES[0], MOBILES, [None], [{}], [{"mobile": MOBILES[0]}] * 101]
+)
+def test_malformed_participant_list_is_refused(api, participants):
+    response = create_equal_split(api, "90", [], participants=participants)
+
+    assert response.json()["code"] == "validation_failed"
+
+
 def test_equal_split_with_amounts_is_refused(api):
     participants = [{"mobile": MOBILES[0], "amount": "60"}]
 

@@ -8,10 +8,10 @@ from curlew.splits.tests.helpers import (
     create_equal_split,
     get_split,
     list_share_values,
-    list_sms_texts,
     remind_participants,
 )
 from dev.testing.factories import create_traveller
+from dev.testing.one_time_codes import list_sms_texts
 
 
 def exhaust_invites(owner):

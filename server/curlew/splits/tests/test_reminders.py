@@ -7,9 +7,9 @@ from curlew.splits.tests.helpers import (
     cancel_split,
     decline_share,
     list_share_values,
-    list_sms_texts,
     remind_participants,
 )
+from dev.testing.one_time_codes import list_sms_texts
 
 
 def test_reminder_notifies_a_participant(api, split, other_user):
