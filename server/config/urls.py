@@ -1,5 +1,5 @@
 from django.contrib import admin
-from django.urls import URLPattern, URLResolver, include, path
+from django.urls import URLPattern, URLResolver, include, path, re_path
 
 from curlew.account_security.views.freeze_page import serve_freeze_page
 
@@ -33,7 +33,8 @@ API_APPS = [
 urlpatterns: list[URLPattern | URLResolver] = [
     *(path("api/v1/", include(f"curlew.{app_name}.urls")) for app_name in API_APPS),
     path("admin/", admin.site.urls),
-    path("freeze", serve_freeze_page, name="emergency_freeze"),
+    # People type this address, so it also takes a trailing slash.
+    re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),
 ]
 
 handler404 = "curlew.core.error_responses.respond_not_found"

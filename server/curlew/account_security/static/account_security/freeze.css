@@ -29,7 +29,8 @@
 }
 
 html {
-  background: linear-gradient(var(--background-glow), var(--background) 340px) no-repeat var(--background);
+  background: linear-gradient(var(--background-glow), var(--background) 340px)
+    no-repeat var(--background);
 }
 
 body {
@@ -41,7 +42,10 @@ body {
   margin: 0 auto;
   padding: 24px 20px;
   color: var(--text);
-  font: 400 16px/1.5 Inter, system-ui, sans-serif;
+  font:
+    400 16px/1.5 Inter,
+    system-ui,
+    sans-serif;
 }
 
 h1 {

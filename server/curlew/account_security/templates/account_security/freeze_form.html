@@ -4,7 +4,7 @@
 
 {% block content %}
   <h1>Phone lost or stolen?</h1>
-  <p class="summary">Enter your emergency code to freeze your cards straight away. There's no need to sign in.</p>
+  <p class="summary">Enter your emergency code to freeze your cards straight away. No sign-in needed.</p>
 
   <form method="post">
     <label for="code">Emergency code</label>
@@ -26,11 +26,11 @@
     </li>
     <li>
       <span class="badge badge-warning">{% include "account_security/icon.html" with name="log-out" %}</span>
-      <div><strong>Signs out every device</strong><p class="caption">Biometric sign-in is turned off too.</p></div>
+      <div><strong>Signs out every device</strong><p class="caption">Biometric sign-in stops too.</p></div>
     </li>
     <li>
       <span class="badge badge-success">{% include "account_security/icon.html" with name="check" %}</span>
-      <div><strong>Leaves your money alone</strong><p class="caption">You can unfreeze in the app later.</p></div>
+      <div><strong>Leaves your money alone</strong><p class="caption">Unfreeze in the app any time.</p></div>
     </li>
   </ul>
 {% endblock %}
