@@ -1,0 +1,23 @@
+const untranspiledPackages = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask'],
+  },
+  // With a cold cache, a file's first render also transforms React Native.
+  testTimeout: 120_000,
+};
