@@ -1,0 +1,29 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useState } from 'react';
+import type { PropsWithChildren } from 'react';
+import { createPersistOptions, createQueryClient } from './queryCache';
+import type { Session } from './session';
+
+interface QueryCacheProviderProps extends PropsWithChildren {
+  /** Where persisted queries are kept. Without it the cache stays in memory. */
+  storage?: Session['storage'];
+}
+
+export function QueryCacheProvider({
+  storage,
+  children,
+}: QueryCacheProviderProps) {
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(storage));
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

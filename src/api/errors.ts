@@ -1,0 +1,48 @@
+import { i18n } from '../i18n';
+import type { Schemas } from './types';
+
+/** The server refused a request. `message` is written for the user. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly fieldErrors: Record<string, string[]>;
+
+  constructor(status: number, body: Schemas['Error']) {
+    super(body.message);
+    this.status = status;
+    this.code = body.code;
+    this.fieldErrors = body.fieldErrors ?? {};
+  }
+}
+
+/** No reply arrived from the server, which may still have acted on the request. */
+export class NetworkError extends Error {
+  readonly reason: 'timeout' | 'unreachable';
+
+  constructor(reason: NetworkError['reason']) {
+    super(`The request failed: ${reason}.`);
+    this.reason = reason;
+  }
+}
+
+/** The user abandoned the request, or its session ended. Nothing is shown for it. */
+export class CancelledError extends Error {}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Returns the text to show for `error`, or undefined if there is nothing to show. */
+export function describeError(error: unknown): string | undefined {
+  if (!error || error instanceof CancelledError) {
+    return undefined;
+  }
+  if (error instanceof ApiError) {
+    return error.message;
+  }
+  return i18n.t(
+    error instanceof NetworkError
+      ? `errors.${error.reason}`
+      : 'errors.unexpected'
+  );
+}

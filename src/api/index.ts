@@ -1,0 +1,21 @@
+export {
+  SessionProvider,
+  useApi,
+  useAuthentication,
+  useSession,
+} from './SessionProvider';
+export { ConnectivityProvider, useIsOffline } from './ConnectivityProvider';
+export { readData } from './client';
+export type { ApiClient } from './client';
+export {
+  ApiError,
+  CancelledError,
+  NetworkError,
+  describeError,
+  hasErrorCode,
+} from './errors';
+export { CURSOR_PAGINATION, listPageResults } from './pagination';
+export type { CursorPage } from './pagination';
+export { PERSISTED } from './queryCache';
+export { queryKeys } from './queryKeys';
+export type { Schemas, WalletCurrency } from './types';

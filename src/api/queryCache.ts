@@ -1,0 +1,92 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistQueryClientProviderProps,
+  PersistedClient,
+} from '@tanstack/react-query-persist-client';
+import type { Session } from './session';
+
+type StoredQuery = DehydratedState['queries'][number];
+
+/** The `meta` of a query whose data is stored on the phone for offline use. */
+export const PERSISTED = { isPersisted: true };
+
+/** Changing this discards stored queries. Change it when a persisted reply changes shape. */
+const CACHE_FORMAT_VERSION = '1';
+const MAX_STORED_QUERIES_PER_RESOURCE = 25;
+const UNUSED_QUERY_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // With networkMode 'always', a request made offline fails instead of waiting to be resumed.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        gcTime: UNUSED_QUERY_LIFETIME_MS,
+      },
+      // Mutation variables can hold a password or a card number, so they are not kept.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Keeps the last good data of `query`, without its error and its pages after the first. */
+function trimQuery(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: isInfiniteData(data)
+        ? {
+            pages: data.pages.slice(0, 1),
+            pageParams: data.pageParams.slice(0, 1),
+          }
+        : data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
+  };
+}
+
+/** Serializes the cache at a size that does not grow with the user's history. */
+export function serializeCache(client: PersistedClient): string {
+  const countsByResource = new Map<unknown, number>();
+  const queries = [...client.clientState.queries]
+    .sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt
+    )
+    .filter(({ queryKey: [resource] }) => {
+      const count = (countsByResource.get(resource) ?? 0) + 1;
+      countsByResource.set(resource, count);
+      return count <= MAX_STORED_QUERIES_PER_RESOURCE;
+    })
+    .map(trimQuery);
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export function createPersistOptions(
+  storage?: Session['storage']
+): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'queries',
+      serialize: serializeCache,
+    }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
+    },
+  };
+}

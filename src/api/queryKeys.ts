@@ -1,0 +1,43 @@
+/** The first element of a key names its resource, so `[resource]` matches all its queries. */
+export const queryKeys = {
+  // Account
+  currentUser: ['currentUser'],
+  supportContact: ['supportContact'],
+
+  // Profile
+  devices: ['devices'],
+
+  // Wallets and swaps
+  wallets: ['wallets'],
+  totalBalance: ['totalBalance'],
+  quote: (request: object | null) => ['quote', request],
+  unresolvedActions: ['unresolvedActions'],
+  actionOutcome: (idempotencyKey?: string) => ['actionOutcome', idempotencyKey],
+
+  // Loads and cash back
+  fundingCards: ['fundingCards'],
+
+  // Transactions
+  transactions: (filters: object) => ['transactions', filters],
+
+  // Cards
+  cards: ['cards'],
+
+  // Sends
+  payees: ['payees'],
+
+  // Splits
+  split: (splitId: string) => ['split', splitId],
+
+  // Notifications
+  notifications: ['notifications'],
+
+  // Students and offers
+  studentId: ['studentId'],
+
+  // Trips
+  trips: ['trips'],
+
+  // Rates
+  rates: ['rates'],
+};

@@ -1,0 +1,119 @@
+import { createMemoryStore } from '../../dev/stand-ins/memoryStore';
+import { createInMemoryApi } from '../../dev/in-memory-api/createInMemoryApi';
+import { Refusal, defineRoute } from '../../dev/in-memory-api/defineRoute';
+import { readData } from './client';
+import { CancelledError } from './errors';
+import { createSession } from './session';
+import { restoreTokens, saveTokens } from './sessionStorage';
+import { createTransport } from './transport';
+
+const INITIAL_TOKENS = { accessToken: 'access-0', refreshToken: 'refresh-0' };
+
+function createTestSession() {
+  const api = createInMemoryApi();
+  const services = {
+    server: api.connection,
+    cacheStore: createMemoryStore(),
+    tokenStore: createMemoryStore(),
+  };
+  const onEnd = jest.fn();
+  const transport = createTransport(api.connection, () => {});
+  const session = createSession({
+    services,
+    transport,
+    initialTokens: INITIAL_TOKENS,
+    onEnd,
+  });
+  const fetchUser = () =>
+    readData(session.api.GET('/me')).catch((error) => error);
+  return { api, services, session, onEnd, fetchUser };
+}
+
+test('three requests that get 401 together share one refresh', async () => {
+  const { api, fetchUser } = createTestSession();
+  api.state.tokenGeneration += 1;
+
+  const users = await Promise.all([fetchUser(), fetchUser(), fetchUser()]);
+
+  expect(users).toEqual([api.state.user, api.state.user, api.state.user]);
+  expect(
+    api.requests.filter(({ path }) => path === '/auth/refresh')
+  ).toHaveLength(1);
+});
+
+test('a refused refresh ends the session', async () => {
+  const { api, onEnd, fetchUser } = createTestSession();
+  api.state.tokenGeneration += 1;
+  api.addRoutes(
+    defineRoute('post', '/auth/refresh', () => {
+      throw new Refusal(401, 'not_authenticated', 'Sign in again.');
+    })
+  );
+
+  await fetchUser();
+
+  expect(onEnd).toHaveBeenCalledTimes(1);
+});
+
+test('a refresh that gets no reply keeps the session', async () => {
+  const { api, onEnd, fetchUser } = createTestSession();
+  api.state.tokenGeneration += 1;
+  api.setNetwork(({ path }, deliverRequest) =>
+    path === '/auth/refresh'
+      ? Promise.reject(new TypeError())
+      : deliverRequest()
+  );
+
+  expect(await fetchUser()).toMatchObject({ reason: 'unreachable' });
+  expect(onEnd).not.toHaveBeenCalled();
+});
+
+test.each([200, 401])(
+  'an HTML page with status %i counts as unreachable',
+  async (status) => {
+    const { api, fetchUser } = createTestSession();
+    api.setNetwork(
+      () =>
+        new Response('<h1>Hotel Wi-Fi</h1>', {
+          status,
+          headers: { 'Content-Type': 'text/html' },
+        })
+    );
+
+    expect(await fetchUser()).toMatchObject({ reason: 'unreachable' });
+  }
+);
+
+test('a request times out after 15 seconds', async () => {
+  const { api, fetchUser } = createTestSession();
+  api.setNetwork(() => new Promise(() => {}));
+
+  const result = fetchUser();
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await result).toMatchObject({ reason: 'timeout' });
+});
+
+test('a reply that arrives after the session ends is discarded', async () => {
+  const { api, session, fetchUser } = createTestSession();
+  api.setNetwork((_, deliverRequest) => session.end().then(deliverRequest));
+
+  expect(await fetchUser()).toBeInstanceOf(CancelledError);
+});
+
+test('an ended session leaves nothing in storage, even after a late write', async () => {
+  const { services, session } = createTestSession();
+  await session.storage.setItem('queries', 'early');
+
+  await session.end();
+  await session.storage.setItem('queries', 'late');
+
+  expect(await services.cacheStore.getAllKeys()).toEqual([]);
+});
+
+test('tokens that the keychain kept through a reinstall are not restored', async () => {
+  const { services } = createTestSession();
+  await saveTokens(services, INITIAL_TOKENS);
+
+  expect(await restoreTokens(services)).toBeNull();
+});

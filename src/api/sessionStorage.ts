@@ -1,0 +1,52 @@
+import type { AppServices, KeyValueStore } from '../services';
+import type { Schemas } from './types';
+
+type TokenPair = Schemas['TokenPair'];
+type Stores = Pick<AppServices, 'cacheStore' | 'tokenStore'>;
+
+const TOKENS_KEY = 'tokens';
+const INSTALLATION_KEY = 'isInstalled';
+
+/** Cache keys with this prefix hold the signed-in user's data. */
+export const SESSION_KEY_PREFIX = 'session/';
+
+async function removeItems(
+  store: KeyValueStore,
+  keyPrefix = ''
+): Promise<void> {
+  const keys = (await store.getAllKeys()).filter((key) =>
+    key.startsWith(keyPrefix)
+  );
+  await Promise.all(keys.map((key) => store.removeItem(key)));
+}
+
+/** Returns the stored tokens. After a reinstall it first empties the keychain, which iOS keeps. */
+export async function restoreTokens({
+  cacheStore,
+  tokenStore,
+}: Stores): Promise<TokenPair | null> {
+  if ((await cacheStore.getItem(INSTALLATION_KEY)) === null) {
+    await removeItems(tokenStore);
+    await cacheStore.setItem(INSTALLATION_KEY, 'true');
+  }
+  const storedTokens = await tokenStore.getItem(TOKENS_KEY);
+  return storedTokens === null ? null : JSON.parse(storedTokens);
+}
+
+export function saveTokens(
+  { tokenStore }: Stores,
+  { accessToken, refreshToken }: TokenPair
+): Promise<void> {
+  return tokenStore.setItem(
+    TOKENS_KEY,
+    JSON.stringify({ accessToken, refreshToken })
+  );
+}
+
+export async function clearSessionStorage({
+  cacheStore,
+  tokenStore,
+}: Stores): Promise<void> {
+  await tokenStore.removeItem(TOKENS_KEY);
+  await removeItems(cacheStore, SESSION_KEY_PREFIX);
+}

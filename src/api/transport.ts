@@ -1,0 +1,43 @@
+import type { ServerConnection } from '../services';
+import { NetworkError } from './errors';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
+
+/** Resolves to the server's reply, or rejects with a NetworkError. */
+export type Transport = (
+  request: Request,
+  timeoutMs: number
+) => Promise<Response>;
+
+/** The API never sends HTML, so an HTML reply comes from a captive portal or a proxy. */
+function isFromApi(response: Response): boolean {
+  const contentType = response.headers.get('Content-Type') ?? '';
+  return response.ok
+    ? !contentType.includes('html')
+    : contentType.includes('json');
+}
+
+export function createTransport(
+  server: ServerConnection,
+  onReachabilityChange: (isReachable: boolean) => void
+): Transport {
+  return async (request, timeoutMs) => {
+    const abortController = new AbortController();
+    const timer = setTimeout(() => abortController.abort(), timeoutMs);
+    const response = await server
+      .fetch(request, { signal: abortController.signal })
+      .catch(() => null);
+    clearTimeout(timer);
+
+    if (abortController.signal.aborted) {
+      throw new NetworkError('timeout');
+    }
+    const isReachable = response !== null && isFromApi(response);
+    onReachabilityChange(isReachable);
+    if (!isReachable) {
+      throw new NetworkError('unreachable');
+    }
+    return response;
+  };
+}

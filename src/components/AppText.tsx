@@ -1,0 +1,29 @@
+import { Text } from 'react-native';
+import type { TextProps } from 'react-native';
+import { colors, textStyles } from '../theme';
+import type { ColorName, TextVariant } from '../theme';
+
+export const MAX_FONT_SCALE = 2;
+const MAX_TITLE_FONT_SCALE = 1.4;
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: AppTextProps) {
+  return (
+    <Text
+      maxFontSizeMultiplier={
+        variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE
+      }
+      style={[textStyles[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}

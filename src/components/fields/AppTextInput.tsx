@@ -1,0 +1,23 @@
+import type { Ref } from 'react';
+import { TextInput } from 'react-native';
+import type { TextInputProps } from 'react-native';
+import { colors, textStyles, tw } from '../../theme';
+import { MAX_FONT_SCALE } from '../AppText';
+
+export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
+  return (
+    <TextInput
+      autoCorrect={false}
+      keyboardAppearance="dark"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors['text-muted']}
+      selectionColor={colors.accent}
+      style={[textStyles.input, tw`min-w-0 p-0 text-text`, style]}
+      {...inputProps}
+    />
+  );
+}

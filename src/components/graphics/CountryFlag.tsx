@@ -1,0 +1,26 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { tw } from '../../theme';
+import { getFlagSvg } from '../../utils/countries';
+import { IconBadge } from './IconBadge';
+
+interface CountryFlagProps {
+  countryCode: string;
+  size?: number;
+}
+
+export function CountryFlag({ countryCode, size = 40 }: CountryFlagProps) {
+  const flagSvg = getFlagSvg(countryCode);
+  if (flagSvg === undefined) {
+    return <IconBadge icon={Globe} size={size} />;
+  }
+  return (
+    <View
+      aria-hidden
+      style={[tw`overflow-hidden rounded-full`, { width: size, height: size }]}
+    >
+      <SvgXml xml={flagSvg} width={size} height={size} />
+    </View>
+  );
+}

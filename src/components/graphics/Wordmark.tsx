@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { tw } from '../../theme';
+import { AppText } from '../AppText';
+import { Logo } from './Logo';
+
+export function Wordmark() {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={tw`flex-row items-center gap-1.5`}>
+      <Logo size={28} color="white" />
+      <AppText variant="title" allowFontScaling={false} style={tw`text-xl`}>
+        {t('wordmark')}
+      </AppText>
+    </View>
+  );
+}

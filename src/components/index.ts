@@ -1,0 +1,68 @@
+export { AppText } from './AppText';
+export { Button } from './buttons/Button';
+export type { ButtonProps } from './buttons/Button';
+export { Chip } from './buttons/Chip';
+export { ChipRow } from './buttons/ChipRow';
+export { IconButton } from './buttons/IconButton';
+export { TextButton } from './buttons/TextButton';
+export { Touchable } from './buttons/Touchable';
+export { AppTextInput } from './fields/AppTextInput';
+export { CodeField, ONE_TIME_CODE_LENGTH } from './fields/CodeField';
+export { inputPresets } from './fields/inputPresets';
+export { PickerField } from './fields/PickerField';
+export { SearchField } from './fields/SearchField';
+export { TextField } from './fields/TextField';
+export {
+  EMPTY_ADDRESS,
+  STATE_OPTIONS,
+  addressSchema,
+  stateSchema,
+} from './forms/addressSchema';
+export { DiscardGuard } from './forms/DiscardGuard';
+export { FormAddressFields } from './forms/FormAddressFields';
+export { FormDateField } from './forms/FormDateField';
+export { FormScreen } from './forms/FormScreen';
+export { FormSelectField } from './forms/FormSelectField';
+export { FormTextField } from './forms/FormTextField';
+export { Avatar } from './graphics/Avatar';
+export { BrandPanel } from './graphics/BrandPanel';
+export { CountryFlag } from './graphics/CountryFlag';
+export { CurrencyFlag } from './graphics/CurrencyFlag';
+export { IconBadge } from './graphics/IconBadge';
+export { Logo } from './graphics/Logo';
+export { PaymentCard } from './graphics/PaymentCard';
+export { Pill } from './graphics/Pill';
+export { ProgressBar } from './graphics/ProgressBar';
+export { QrCode } from './graphics/QrCode';
+export { Wordmark } from './graphics/Wordmark';
+export { Screen } from './layout/Screen';
+export { ScreenHeader } from './layout/ScreenHeader';
+export { ScreenIntro } from './layout/ScreenIntro';
+export { Section } from './layout/Section';
+export { Surface } from './layout/Surface';
+export { DetailRow } from './lists/DetailRow';
+export { ListRow } from './lists/ListRow';
+export { PagedList } from './lists/PagedList';
+export type { ItemNeighbours } from './lists/PagedList';
+export { RowGroup } from './lists/RowGroup';
+export { SwitchRow } from './lists/SwitchRow';
+export { AmountPanel } from './money/AmountPanel';
+export type { AmountPanelProps } from './money/AmountPanel';
+export { LargeAmount } from './money/LargeAmount';
+export { MoneyRow } from './money/MoneyRow';
+export { MoneyText } from './money/MoneyText';
+export { ReceiptScreen } from './money/ReceiptScreen';
+export { useFittedFontSize } from './money/useFittedFontSize';
+export { BottomSheet } from './overlays/BottomSheet';
+export { ConfirmSheet } from './overlays/ConfirmSheet';
+export { OptionSheet } from './overlays/OptionSheet';
+export type { Option } from './overlays/OptionSheet';
+export { ToastProvider, useToast } from './overlays/ToastProvider';
+export { useCopyText } from './overlays/useCopyText';
+export { EmptyState } from './states/EmptyState';
+export { ErrorNotice } from './states/ErrorNotice';
+export { Notice } from './states/Notice';
+export { PermissionNotice } from './states/PermissionNotice';
+export { QueryContent } from './states/QueryContent';
+export { Skeleton } from './states/Skeleton';
+export { SkeletonRows } from './states/SkeletonRows';

@@ -1,0 +1,61 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { tw } from '../../theme';
+import { ConnectionBanner } from '../states/ConnectionBanner';
+import type { RefreshableQuery } from '../states/ConnectionBanner';
+import { ScreenHeader } from './ScreenHeader';
+import type { ScreenHeaderProps } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
+  /** Replaces the standard header. */
+  header?: ReactNode;
+  /** Pinned to the bottom of the screen, above the keyboard. */
+  footer?: ReactNode;
+  /** The screen's main query. It enables pull to refresh and dates "Last updated". */
+  query?: RefreshableQuery;
+  /** False when the content scrolls by itself, as a PagedList does. */
+  isScrollable?: boolean;
+}
+
+export function Screen({
+  header,
+  footer,
+  query,
+  isScrollable = true,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[tw`flex-1 bg-background`, safeAreaPadding]}>
+      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
+        {header ?? <ScreenHeader {...headerProps} />}
+        <ConnectionBanner query={query} />
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={query && refreshControl}
+            contentContainerStyle={tw`grow gap-3 px-5 pb-5`}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={tw`flex-1 gap-3 px-5`}>{children}</View>
+        )}
+        {footer && <View style={tw`gap-2.5 px-5 pb-4 pt-2`}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { tw } from '../../theme';
+import { AppText } from '../AppText';
+import { TextButton } from '../buttons/TextButton';
+import type { TextButtonProps } from '../buttons/TextButton';
+
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  action?: TextButtonProps;
+}
+
+export function Section({ title, action, children }: SectionProps) {
+  return (
+    <View>
+      <View style={tw`min-h-11 flex-row items-center justify-between gap-3`}>
+        <AppText role="heading" variant="section" style={tw`shrink`}>
+          {title}
+        </AppText>
+        {action && (
+          <TextButton spokenLabel={`${action.label}: ${title}`} {...action} />
+        )}
+      </View>
+      <View style={tw`gap-3`}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+import type { ViewProps } from 'react-native';
+import { tw } from '../../theme';
+
+/** A rounded, padded panel. */
+export function Surface({ style, ...viewProps }: ViewProps) {
+  return (
+    <View style={[tw`rounded-card bg-surface p-4`, style]} {...viewProps} />
+  );
+}

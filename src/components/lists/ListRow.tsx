@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks';
+import { colors, tw } from '../../theme';
+import type { ColorName } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../buttons/Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  subtitleColor?: ColorName;
+  leading?: ReactNode;
+  /** Defaults to a chevron if the row can be pressed. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+  isSelected?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  subtitleColor = 'text-muted',
+  leading,
+  trailing,
+  onPress,
+  isDisabled,
+  isSelected,
+}: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const content = (
+    <View style={tw`min-h-15 flex-row items-center gap-3 py-2.5`}>
+      {leading}
+      <View
+        style={
+          isLargeText
+            ? tw`flex-1 items-start gap-1`
+            : tw`flex-1 flex-row items-center gap-3`
+        }
+      >
+        <View style={isLargeText ? tw`self-stretch` : tw`flex-1`}>
+          <AppText color={titleColor}>{title}</AppText>
+          {subtitle ? (
+            <AppText variant="caption" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing ? (
+          <View style={!isLargeText && tw`items-end`}>{trailing}</View>
+        ) : null}
+      </View>
+      {onPress && trailing === undefined && (
+        <ChevronRight size={18} color={colors['text-muted']} />
+      )}
+    </View>
+  );
+
+  return onPress ? (
+    <Touchable
+      aria-selected={isSelected}
+      onPress={onPress}
+      isDisabled={isDisabled}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
+}

@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { listPageResults } from '../../api';
+import type { CursorPage } from '../../api';
+import { colors, tw } from '../../theme';
+import { TextButton } from '../buttons/TextButton';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import { QueryContent } from '../states/QueryContent';
+
+export interface ItemNeighbours<Item> {
+  previousItem: Item | undefined;
+  nextItem: Item | undefined;
+}
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<CursorPage<Item>>>;
+  renderItem: (item: Item, neighbours: ItemNeighbours<Item>) => ReactElement;
+  emptyState: ReactElement;
+  /** Scrolls with the list. */
+  header?: ReactElement;
+}
+
+/** A virtualized list that loads pages as it scrolls. Its Screen sets `isScrollable={false}`. */
+export function PagedList<Item extends { id: string | number }>({
+  query,
+  renderItem,
+  emptyState,
+  header,
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const refreshControl = useRefreshControl();
+  const items = useMemo(() => listPageResults(query.data), [query.data]);
+
+  function handleEndReached(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <View style={tw`-mx-5 flex-1`}>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => String(item.id)}
+        renderItem={({ item, index }) =>
+          renderItem(item, {
+            previousItem: items[index - 1],
+            nextItem: items[index + 1],
+          })
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryContent query={query}>{() => emptyState}</QueryContent>
+        }
+        ListFooterComponent={
+          <View style={tw`py-3`}>
+            {query.isFetchingNextPage && (
+              <ActivityIndicator color={colors.accent} />
+            )}
+            {query.isFetchNextPageError && (
+              <TextButton
+                label={t('actions.retry')}
+                onPress={handleEndReached}
+              />
+            )}
+          </View>
+        }
+        onEndReached={handleEndReached}
+        refreshControl={refreshControl}
+        // A new item at the top should appear, not be added above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`px-5`}
+      />
+    </View>
+  );
+}

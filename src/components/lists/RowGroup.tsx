@@ -1,0 +1,27 @@
+import type { PropsWithChildren } from 'react';
+import { tw } from '../../theme';
+import { Surface } from '../layout/Surface';
+
+interface RowGroupProps extends PropsWithChildren {
+  /** In a virtualized list, each row draws its own slice of the panel. */
+  isFirst?: boolean;
+  isLast?: boolean;
+}
+
+/** The panel around ListRows or DetailRows. */
+export function RowGroup({
+  isFirst = true,
+  isLast = true,
+  children,
+}: RowGroupProps) {
+  return (
+    <Surface
+      style={[
+        isFirst ? tw`pt-1.5` : tw`rounded-t-none pt-0`,
+        isLast ? tw`pb-1.5` : tw`rounded-b-none pb-0`,
+      ]}
+    >
+      {children}
+    </Surface>
+  );
+}

@@ -1,0 +1,76 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks';
+import { colors, tw } from '../../theme';
+import type { ColorName } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../buttons/Touchable';
+import { CurrencyFlag } from '../graphics/CurrencyFlag';
+import { Surface } from '../layout/Surface';
+import { AmountInput } from './AmountInput';
+
+export interface AmountPanelProps {
+  label: string;
+  caption?: string;
+  currency: string;
+  amountText: string;
+  amountColor?: ColorName;
+  error?: string;
+  isDisabled?: boolean;
+  onAmountTextChange: (text: string) => void;
+  onCurrencyPress: () => void;
+}
+
+/** A currency button beside a large amount input. */
+export function AmountPanel({
+  label,
+  caption,
+  currency,
+  amountText,
+  amountColor,
+  error,
+  isDisabled,
+  onAmountTextChange,
+  onCurrencyPress,
+}: AmountPanelProps) {
+  const { t } = useTranslation();
+  useAnnouncement(error);
+
+  return (
+    <Surface style={tw`gap-2`}>
+      <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+        <AppText aria-hidden variant="caption" color="text-muted">
+          {label}
+        </AppText>
+        <AppText variant="caption" color="text-muted">
+          {caption}
+        </AppText>
+      </View>
+      <View style={tw`flex-row items-center gap-3`}>
+        <Touchable
+          aria-label={t('currencyButton', { label, currency })}
+          isDisabled={isDisabled}
+          onPress={onCurrencyPress}
+          style={tw`min-h-11 flex-row items-center gap-2 rounded-full bg-surface-raised pl-2 pr-3`}
+        >
+          <CurrencyFlag currency={currency} size={28} />
+          <AppText variant="button">{currency}</AppText>
+          <ChevronDown size={16} color={colors['text-muted']} />
+        </Touchable>
+        <AmountInput
+          label={label}
+          value={amountText}
+          color={error ? 'danger' : amountColor}
+          readOnly={isDisabled}
+          onChangeText={onAmountTextChange}
+        />
+      </View>
+      {error !== undefined && (
+        <AppText variant="caption" color="danger" style={tw`pb-1 text-right`}>
+          {error}
+        </AppText>
+      )}
+    </Surface>
+  );
+}

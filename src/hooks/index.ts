@@ -1,0 +1,9 @@
+export { useAnnouncement } from './useAnnouncement';
+export { useAppState } from './useAppState';
+export { useHasPassed, useSecondsUntil } from './useCountdown';
+export { useDebouncedValue } from './useDebouncedValue';
+export { useDisclosure } from './useDisclosure';
+export { useIsLargeText } from './useIsLargeText';
+export { useReducedMotion } from './useReducedMotion';
+export { useSchemaForm } from './useSchemaForm';
+export type { SchemaForm } from './useSchemaForm';

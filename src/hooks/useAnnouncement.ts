@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `message` whenever it appears or changes. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import { get, useForm } from 'react-hook-form';
+import type {
+  DefaultValues,
+  FieldValues,
+  Path,
+  UseFormReturn,
+} from 'react-hook-form';
+import type { $ZodType } from 'zod/v4/core';
+import { ApiError } from '../api';
+
+interface SchemaFormOptions<Input extends FieldValues, Output> {
+  schema: $ZodType<Output, Input>;
+  defaultValues: DefaultValues<Input>;
+  onSubmit: (values: Output) => unknown;
+}
+
+export interface SchemaForm<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  submit: () => void;
+  isSubmitting: boolean;
+  /** The failure of `onSubmit`, unless it is shown beside a field. */
+  submitError: unknown;
+}
+
+/** A form that validates with `schema`, and shows the server's field errors beside its fields. */
+export function useSchemaForm<
+  Input extends FieldValues,
+  Output extends FieldValues,
+>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+  const [submitError, setSubmitError] = useState<unknown>(null);
+  const isInFlight = useRef(false);
+
+  function showError(error: unknown): void {
+    const fieldErrors = Object.entries(
+      error instanceof ApiError ? error.fieldErrors : {}
+    ).filter(([fieldName]) => get(form.getValues(), fieldName) !== undefined);
+    for (const [fieldName, [message]] of fieldErrors) {
+      form.setError(fieldName as Path<Input>, { message });
+    }
+    if (fieldErrors.length === 0) {
+      setSubmitError(error);
+    }
+  }
+
+  async function submit(): Promise<void> {
+    if (isInFlight.current) {
+      return;
+    }
+    isInFlight.current = true;
+    setSubmitError(null);
+    await form
+      .handleSubmit((values) => onSubmit(values))()
+      .catch(showError);
+    isInFlight.current = false;
+  }
+
+  return {
+    form,
+    submit,
+    isSubmitting: form.formState.isSubmitting,
+    submitError,
+  };
+}

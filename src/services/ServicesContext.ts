@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../utils/createRequiredContext';
+import type { AppServices } from './types';
+
+export const [ServicesContext, useServices] =
+  createRequiredContext<AppServices>('ServicesContext');

@@ -1,0 +1,3 @@
+export { ServicesContext, useServices } from './ServicesContext';
+export type * from './types';
+export type * from './viewTypes';

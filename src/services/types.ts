@@ -1,0 +1,145 @@
+import type { Metrics } from 'react-native-safe-area-context';
+import type { Schemas } from '../api/types';
+import type { NativeViews } from './viewTypes';
+
+export type Unsubscribe = () => void;
+
+export interface ServerConnection {
+  /** The API's base address, ending in `/api/v1`. */
+  apiUrl: string;
+  fetch(request: Request, init?: RequestInit): Promise<Response>;
+  openWebSocket(url: string): WebSocket;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+/** The keychain. On iOS its items outlive an uninstall. */
+export type TokenStore = KeyValueStore;
+
+/** Unencrypted app storage, for data that is not secret. */
+export type CacheStore = KeyValueStore;
+
+export interface NetworkMonitor {
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface DeviceIdentity {
+  id: string;
+  name: string;
+}
+
+export interface DeviceInfoReader {
+  getIdentity(): Promise<DeviceIdentity>;
+  getAppVersion(): string;
+}
+
+export type BiometryType = 'faceId' | 'touchId' | 'biometrics';
+
+export interface BiometricSigner {
+  /** Resolves to null if the phone has no enrolled biometrics. */
+  getBiometryType(): Promise<BiometryType | null>;
+  hasKey(): Promise<boolean>;
+  /** Replaces the RSA key pair, and resolves to its base64 public key. */
+  createKey(): Promise<string>;
+  deleteKey(): Promise<void>;
+  /** Resolves to a base64 signature, or to null if the prompt fails or is cancelled. */
+  signPayload(payload: string, promptMessage: string): Promise<string | null>;
+  verifyPresence(promptMessage: string): Promise<boolean>;
+}
+
+export interface PushMessage {
+  notification: Schemas['Notification'];
+  /** Whether the user tapped the message, as opposed to it arriving in the foreground. */
+  isOpened: boolean;
+}
+
+export interface PushService {
+  requestPermission(): Promise<boolean>;
+  /** Registers with the system's push channel, and passes each device token to `onToken`. */
+  register(onToken: (token: string) => void): Unsubscribe;
+  onMessage(handler: (message: PushMessage) => void): Unsubscribe;
+}
+
+export type PermissionName = 'camera' | 'contacts' | 'location';
+
+export interface PermissionRequester {
+  /** Prompts if the user has not yet decided, and resolves to whether access is granted. */
+  requestPermission(name: PermissionName): Promise<boolean>;
+  openSettings(): Promise<void>;
+}
+
+export interface Contact {
+  id: string;
+  name: string;
+  phoneNumbers: string[];
+}
+
+export interface ContactReader {
+  /** Needs the `contacts` permission. */
+  listContacts(): Promise<Contact[]>;
+}
+
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+export interface Geolocator {
+  /** Needs the `location` permission. Rejects if the phone has no position. */
+  getCoarsePosition(): Promise<Coordinates>;
+}
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  byteCount: number | null;
+  /** The value that uploads this file when appended to a FormData. */
+  formDataPart: Blob;
+}
+
+export type FilePickResult =
+  { status: 'picked'; file: PickedFile } | { status: 'cancelled' };
+
+export interface FilePicker {
+  /** Needs the `camera` permission. */
+  takePhoto(): Promise<FilePickResult>;
+  pickPhoto(): Promise<FilePickResult>;
+  pickDocument(): Promise<FilePickResult>;
+}
+
+export interface FileExporter {
+  /** Opens the system's sheet for saving or sharing the file. */
+  exportFile(file: {
+    fileName: string;
+    mimeType: string;
+    content: Blob;
+  }): Promise<void>;
+}
+
+export interface ClipboardWriter {
+  copyText(text: string): void;
+}
+
+/** Everything that the app needs from the device. The entry point supplies it. */
+export interface AppServices {
+  server: ServerConnection;
+  tokenStore: TokenStore;
+  cacheStore: CacheStore;
+  networkMonitor: NetworkMonitor;
+  deviceInfoReader: DeviceInfoReader;
+  biometricSigner: BiometricSigner;
+  pushService: PushService;
+  permissionRequester: PermissionRequester;
+  contactReader: ContactReader;
+  geolocator: Geolocator;
+  filePicker: FilePicker;
+  fileExporter: FileExporter;
+  clipboardWriter: ClipboardWriter;
+  views: NativeViews;
+  initialSafeAreaMetrics: Metrics | null;
+}

@@ -1,0 +1,57 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { parseISO } from 'date-fns/parseISO';
+import { i18n } from '../i18n';
+
+/** An ISO timestamp, an ISO calendar date, or a Date. */
+type DateInput = string | Date;
+
+/** `parseISO` reads a calendar date as local midnight, so the day never shifts. */
+function convertToDate(input: DateInput): Date {
+  return typeof input === 'string' ? parseISO(input) : input;
+}
+
+/** "2027-01-08", in the phone's time zone. */
+export function formatIsoDate(input: DateInput): string {
+  return format(convertToDate(input), 'yyyy-MM-dd');
+}
+
+/** "14 March 2004" */
+export function formatLongDate(input: DateInput): string {
+  return format(convertToDate(input), 'd MMMM yyyy');
+}
+
+/** "7 Feb", with the year if it is not this year. */
+export function formatShortDate(input: DateInput): string {
+  const date = convertToDate(input);
+  return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "8:12 pm" */
+export function formatTime(input: DateInput): string {
+  return format(convertToDate(input), 'h:mm aaa');
+}
+
+/** "8 Jan 2027, 9:41 am" */
+export function formatDateTime(input: DateInput): string {
+  return format(convertToDate(input), 'd MMM yyyy, h:mm aaa');
+}
+
+/** "Today", "Yesterday" or "7 Feb". */
+export function formatRelativeDay(input: DateInput): string {
+  const date = convertToDate(input);
+  if (isToday(date)) {
+    return i18n.t('today');
+  }
+  return isYesterday(date) ? i18n.t('yesterday') : formatShortDate(date);
+}
+
+/** "8:12 pm" today, else "7 Feb, 8:12 pm". */
+export function formatRecentTime(input: DateInput): string {
+  const time = formatTime(input);
+  return isToday(convertToDate(input))
+    ? time
+    : `${formatShortDate(input)}, ${time}`;
+}

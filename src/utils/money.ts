@@ -1,0 +1,75 @@
+// Amounts are decimal strings or Big values. Intl.NumberFormat would convert them to doubles.
+import Big from 'big.js';
+import { i18n } from '../i18n';
+import { WALLET_CURRENCY_FORMATS, isWalletCurrency } from './currencies';
+
+export type Amount = string | Big;
+
+const MINUS_SIGN = '−';
+const RATE_SIGNIFICANT_DIGITS = 5;
+
+function countDecimalPlaces(decimalText: string): number {
+  return decimalText.split('.')[1]?.length ?? 0;
+}
+
+function groupThousands(decimalText: string): string {
+  return decimalText.replace(/^\d+/, (digits) =>
+    digits.replace(/\B(?=(\d{3})+$)/g, ',')
+  );
+}
+
+/** Formats the size of `amount` with no sign or symbol, such as "1,240.50". It never rounds. */
+export function formatAmount(amount: Amount, currency: string): string {
+  const size = Big(amount).abs();
+  // The server sends other currencies with their own number of decimals.
+  const currencyDecimalPlaces = isWalletCurrency(currency)
+    ? WALLET_CURRENCY_FORMATS[currency].decimalPlaces
+    : countDecimalPlaces(amount.toString());
+  const decimalPlaces = Math.max(
+    currencyDecimalPlaces,
+    countDecimalPlaces(size.toFixed())
+  );
+  return groupThousands(size.toFixed(decimalPlaces));
+}
+
+/** Formats `amount` as "$1,240.50", "−€40.00" or "KWD 1.250". */
+export function formatMoney(amount: Amount, currency: string): string {
+  const sign = Big(amount).lt(0) ? MINUS_SIGN : '';
+  const symbol = isWalletCurrency(currency)
+    ? WALLET_CURRENCY_FORMATS[currency].symbol
+    : `${currency}\u00a0`;
+  return sign + symbol + formatAmount(amount, currency);
+}
+
+/** Formats `amount` with a plus sign if it is above zero. */
+export function formatSignedMoney(amount: Amount, currency: string): string {
+  return (Big(amount).gt(0) ? '+' : '') + formatMoney(amount, currency);
+}
+
+/** Formats `amount` for a screen reader, such as "minus 40.00 euros". */
+export function formatSpokenMoney(amount: Amount, currency: string): string {
+  const unit = isWalletCurrency(currency)
+    ? i18n.t(`${currency}.plural`, { ns: 'currencies' })
+    : currency;
+  const money = `${formatAmount(amount, currency)} ${unit}`;
+  return Big(amount).lt(0) ? i18n.t('spokenMoney.negative', { money }) : money;
+}
+
+/** Formats a rate to five significant digits, such as "0.60606". */
+export function formatRateValue(rate: Amount): string {
+  const roundedRate = Big(rate).prec(RATE_SIGNIFICANT_DIGITS);
+  const decimalPlaces = Math.max(
+    0,
+    RATE_SIGNIFICANT_DIGITS - 1 - roundedRate.e
+  );
+  return groupThousands(roundedRate.toFixed(decimalPlaces));
+}
+
+/** Formats a rate as "1 AUD = 0.60606 EUR". */
+export function formatRate(
+  rate: Amount,
+  fromCurrency: string,
+  toCurrency: string
+): string {
+  return `1 ${fromCurrency} = ${formatRateValue(rate)} ${toCurrency}`;
+}

@@ -1,0 +1,31 @@
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}
+
+/** Returns whether any of `candidates` contains `searchText`, ignoring case and accents. */
+export function matchesSearchText(
+  searchText: string,
+  candidates: string[]
+): boolean {
+  const normalizedSearchText = normalizeSearchText(searchText);
+  return candidates.some((candidate) =>
+    normalizeSearchText(candidate).includes(normalizedSearchText)
+  );
+}
+
+/** Returns the first letters of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const [firstWord = '', ...otherWords] = name.trim().split(/\s+/);
+  return [firstWord, ...otherWords.slice(-1)]
+    .map((word) => [...word][0])
+    .join('')
+    .toUpperCase();
+}
+
+export function extractDigits(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '');
+}
