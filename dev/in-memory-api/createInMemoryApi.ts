@@ -1,0 +1,149 @@
+import type { ServerConnection } from '../../src/services';
+import { Refusal } from './defineRoute';
+import type { Route } from './defineRoute';
+import { InMemorySocket } from './InMemorySocket';
+import * as routeGroups from './routes';
+import { createApiState, getCurrentTokens } from './state';
+import type { ApiState } from './state';
+
+const API_URL = 'https://curlew.test/api/v1';
+
+export interface ReceivedRequest {
+  method: string;
+  path: string;
+  query: URLSearchParams;
+  headers: Headers;
+  body: unknown;
+}
+
+/** Stands between the app and the API. It calls `deliverRequest` to let the request arrive. */
+export type NetworkHandler = (
+  request: ReceivedRequest,
+  deliverRequest: () => Response
+) => Response | Promise<Response>;
+
+export interface InMemoryApi {
+  connection: ServerConnection;
+  state: ApiState;
+  /** The requests that arrived, oldest first. */
+  requests: ReceivedRequest[];
+  sockets: InMemorySocket[];
+  /** Adds routes that take precedence over the existing ones. */
+  addRoutes(...routes: Route[]): void;
+  /** Simulates a faulty network, or with no argument restores a working one. */
+  setNetwork(handler?: NetworkHandler): void;
+}
+
+function buildJsonResponse(status: number, body: unknown): Response {
+  return new Response(JSON.stringify(body), {
+    status,
+    headers: { 'Content-Type': 'application/json' },
+  });
+}
+
+async function readRequest(request: Request): Promise<ReceivedRequest> {
+  const [path = '', queryString] = request.url.slice(API_URL.length).split('?');
+  const isJson = request.headers.get('Content-Type') === 'application/json';
+  return {
+    method: request.method.toLowerCase(),
+    path,
+    query: new URLSearchParams(queryString),
+    headers: request.headers,
+    body: isJson ? await request.json() : undefined,
+  };
+}
+
+/** A thin stand-in for the server, for Jest. Business rules are tested on the real server. */
+export function createInMemoryApi(): InMemoryApi {
+  const state = createApiState();
+  const routes = Object.values(routeGroups).flat();
+  const requests: ReceivedRequest[] = [];
+  const sockets: InMemorySocket[] = [];
+  let networkHandler: NetworkHandler | undefined;
+
+  function runRoute({
+    method,
+    path,
+    query,
+    headers,
+    body,
+  }: ReceivedRequest): unknown {
+    const authorization = headers.get('Authorization');
+    if (
+      authorization !== null &&
+      authorization !== `Bearer ${getCurrentTokens(state).accessToken}`
+    ) {
+      throw new Refusal(
+        401,
+        'not_authenticated',
+        "You've been signed out. Sign in again."
+      );
+    }
+    const route = routes.find(
+      (candidate) =>
+        candidate.method === method && candidate.pathPattern.test(path)
+    );
+    if (route === undefined) {
+      throw new Refusal(
+        501,
+        'not_implemented',
+        `The in-memory API has no route for ${method} ${path}.`
+      );
+    }
+
+    const key = headers.get('Idempotency-Key');
+    if (key !== null && state.repliesByIdempotencyKey.has(key)) {
+      return state.repliesByIdempotencyKey.get(key);
+    }
+    const pathParameter = route.pathPattern.exec(path)?.[1] ?? '';
+    const reply = route.handleRequest({ body, pathParameter, query, state });
+    if (key !== null) {
+      state.repliesByIdempotencyKey.set(key, reply);
+    }
+    return reply;
+  }
+
+  function handleRequest(request: ReceivedRequest): Response {
+    requests.push(request);
+    try {
+      return buildJsonResponse(200, runRoute(request));
+    } catch (error) {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+      const { status, code, message, fieldErrors } = error;
+      return buildJsonResponse(status, { code, message, fieldErrors });
+    }
+  }
+
+  const connection: ServerConnection = {
+    apiUrl: API_URL,
+    async fetch(sentRequest, init) {
+      const request = await readRequest(sentRequest);
+      const deliverRequest = () => handleRequest(request);
+      const abortion = new Promise<never>((_, reject) =>
+        init?.signal?.addEventListener('abort', reject)
+      );
+      return Promise.race([
+        networkHandler?.(request, deliverRequest) ?? deliverRequest(),
+        abortion,
+      ]);
+    },
+    openWebSocket(url) {
+      const socket = new InMemorySocket(url);
+      sockets.push(socket);
+      return socket as unknown as WebSocket;
+    },
+  };
+
+  return {
+    connection,
+    state,
+    requests,
+    sockets,
+    addRoutes: (...newRoutes) => routes.unshift(...newRoutes),
+    setNetwork(handler) {
+      networkHandler = handler;
+    },
+  };
+}

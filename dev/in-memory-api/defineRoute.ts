@@ -1,0 +1,69 @@
+import type { paths } from '../../src/api/schema';
+import type { ApiState } from './state';
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+type JsonBody<Body> = { content: { 'application/json': Body } };
+
+type RequestBody<Operation> = Operation extends {
+  requestBody?: JsonBody<infer Body>;
+}
+  ? Body
+  : undefined;
+
+type ResponseBody<Operation> = Operation extends {
+  responses: { 200: JsonBody<infer Body> };
+}
+  ? Body
+  : Operation extends { responses: { 201: JsonBody<infer Body> } }
+    ? Body
+    : Operation extends { responses: { 202: JsonBody<infer Body> } }
+      ? Body
+      : void;
+
+export interface RouteRequest<Body = unknown> {
+  body: Body;
+  /** The value of the path's parameter, such as `{id}`. */
+  pathParameter: string;
+  query: URLSearchParams;
+  state: ApiState;
+}
+
+export interface Route {
+  method: Method;
+  pathPattern: RegExp;
+  handleRequest(request: RouteRequest): unknown;
+}
+
+/** A route throws this to reply with `{code, message}`. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly fieldErrors?: Record<string, string[]>;
+
+  constructor(
+    status: number,
+    code: string,
+    message: string,
+    fieldErrors?: Record<string, string[]>
+  ) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+  }
+}
+
+/** Defines a route whose request and reply are checked against the OpenAPI types. */
+export function defineRoute<
+  Path extends keyof paths,
+  RouteMethod extends Method,
+>(
+  method: RouteMethod,
+  path: Path,
+  handleRequest: (
+    request: RouteRequest<RequestBody<paths[Path][RouteMethod]>>
+  ) => ResponseBody<paths[Path][RouteMethod]>
+): Route {
+  const pathPattern = new RegExp(`^${path.replace(/\{\w+\}/g, '([^/]+)')}$`);
+  return { method, pathPattern, handleRequest };
+}

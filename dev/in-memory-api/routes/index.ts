@@ -1,0 +1,2 @@
+export { accountRoutes } from './account';
+export { walletRoutes } from './wallets';

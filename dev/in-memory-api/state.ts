@@ -1,0 +1,55 @@
+import type { Schemas, WalletCurrency } from '../../src/api';
+
+export interface ApiState {
+  /** How far the server's clock is ahead of the phone's. */
+  clockOffsetMs: number;
+  /** Tokens from an earlier generation get 401. */
+  tokenGeneration: number;
+  user: Schemas['User'];
+  balances: Partial<Record<WalletCurrency, string>>;
+  quotes: Schemas['Quote'][];
+  repliesByIdempotencyKey: Map<string, unknown>;
+}
+
+export function createApiState(): ApiState {
+  return {
+    clockOffsetMs: 0,
+    tokenGeneration: 0,
+    user: {
+      id: 'user-1',
+      email: 'mia@example.com',
+      mobile: '+61491570006',
+      isMobileConfirmed: true,
+      legalName: 'Mia Tran',
+      dob: '2004-03-14',
+      address: {
+        street: '12 Wattle Street',
+        suburb: 'Brunswick',
+        state: 'VIC',
+        postcode: '3056',
+      },
+      residencyCountry: 'AU',
+      signUpStep: 'complete',
+      kycState: 'verified',
+      cardProgram: 'standard',
+      restrictedUntil: null,
+      createdAt: '2027-01-01T00:00:00Z',
+    },
+    balances: { AUD: '100' },
+    quotes: [],
+    repliesByIdempotencyKey: new Map(),
+  };
+}
+
+export function getServerTime(state: ApiState): Date {
+  return new Date(Date.now() + state.clockOffsetMs);
+}
+
+export function getCurrentTokens({
+  tokenGeneration,
+}: ApiState): Schemas['TokenPair'] {
+  return {
+    accessToken: `access-${tokenGeneration}`,
+    refreshToken: `refresh-${tokenGeneration}`,
+  };
+}

@@ -1,0 +1,55 @@
+import type { BiometricSigner } from '../../src/services';
+
+const STORAGE_KEY = 'biometricKey';
+const ALGORITHM = {
+  name: 'RSASSA-PKCS1-v1_5',
+  hash: 'SHA-256',
+  modulusLength: 2048,
+  publicExponent: new Uint8Array([1, 0, 1]),
+};
+
+function encodeBase64(buffer: ArrayBuffer): string {
+  return btoa(String.fromCharCode(...new Uint8Array(buffer)));
+}
+
+/** Signs with a real RSA key, as a phone does, but shows no prompt. */
+export const browserBiometricSigner: BiometricSigner = {
+  getBiometryType: async () => 'faceId',
+  hasKey: async () => localStorage.getItem(STORAGE_KEY) !== null,
+  deleteKey: async () => localStorage.removeItem(STORAGE_KEY),
+  verifyPresence: async () => true,
+
+  async createKey() {
+    const { privateKey, publicKey } = await crypto.subtle.generateKey(
+      ALGORITHM,
+      true,
+      ['sign']
+    );
+    localStorage.setItem(
+      STORAGE_KEY,
+      JSON.stringify(await crypto.subtle.exportKey('jwk', privateKey))
+    );
+    return encodeBase64(await crypto.subtle.exportKey('spki', publicKey));
+  },
+
+  async signPayload(payload) {
+    const storedKey = localStorage.getItem(STORAGE_KEY);
+    if (storedKey === null) {
+      return null;
+    }
+    const privateKey = await crypto.subtle.importKey(
+      'jwk',
+      JSON.parse(storedKey),
+      ALGORITHM,
+      false,
+      ['sign']
+    );
+    return encodeBase64(
+      await crypto.subtle.sign(
+        ALGORITHM,
+        privateKey,
+        new TextEncoder().encode(payload)
+      )
+    );
+  },
+};

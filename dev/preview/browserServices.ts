@@ -1,0 +1,62 @@
+import type {
+  AppServices,
+  KeyValueStore,
+  NetworkMonitor,
+} from '../../src/services';
+import { createStandInServices } from '../stand-ins/createStandInServices';
+import { browserBiometricSigner } from './browserBiometricSigner';
+import { browserFileExporter, browserFilePicker } from './browserFiles';
+
+function createLocalStorageStore(prefix: string): KeyValueStore {
+  return {
+    getItem: async (key) => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async (key) => localStorage.removeItem(prefix + key),
+    getAllKeys: async () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+  };
+}
+
+const browserNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};
+
+function getBrowserDeviceId(): string {
+  const deviceId = localStorage.getItem('deviceId') ?? crypto.randomUUID();
+  localStorage.setItem('deviceId', deviceId);
+  return deviceId;
+}
+
+export function createBrowserServices(): AppServices {
+  return {
+    ...createStandInServices({
+      id: getBrowserDeviceId(),
+      name: 'Browser preview',
+    }),
+    server: {
+      apiUrl: `${window.location.origin}/api/v1`,
+      fetch: (request, init) => window.fetch(request, init),
+      openWebSocket: (url) => new WebSocket(url),
+    },
+    tokenStore: createLocalStorageStore('keychain:'),
+    cacheStore: createLocalStorageStore('cache:'),
+    networkMonitor: browserNetworkMonitor,
+    biometricSigner: browserBiometricSigner,
+    filePicker: browserFilePicker,
+    fileExporter: browserFileExporter,
+    clipboardWriter: {
+      copyText: (text) => navigator.clipboard.writeText(text),
+    },
+  };
+}

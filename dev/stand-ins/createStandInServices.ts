@@ -1,0 +1,70 @@
+import { version } from '../../package.json';
+import type { AppServices, DeviceIdentity } from '../../src/services';
+import { CountryPickerStandIn } from './CountryPickerStandIn';
+import { CodeScannerStandIn } from './CodeScannerStandIn';
+import { DatePickerStandIn } from './DatePickerStandIn';
+import { GradientStandIn } from './GradientStandIn';
+import { createMemoryStore } from './memoryStore';
+import { createScriptedPushService } from './scriptedPushService';
+import { WebPageStandIn } from './WebPageStandIn';
+
+// Fictional people, with numbers from the range reserved for fiction.
+const SAMPLE_CONTACTS = [
+  { id: '1', name: 'Jack O’Brien', phoneNumbers: ['0491 570 156'] },
+  {
+    id: '2',
+    name: 'Priya Sharma',
+    phoneNumbers: ['+61 491 570 157', '(04) 9157-0157'],
+  },
+  { id: '3', name: 'Nguyễn Thị Mai', phoneNumbers: ['0491570158'] },
+];
+const MELBOURNE = { latitude: -37.81, longitude: 144.96 };
+
+/** Device capabilities that need neither a phone nor a browser. */
+export function createStandInServices(
+  device: DeviceIdentity
+): Omit<AppServices, 'server'> {
+  return {
+    tokenStore: createMemoryStore(),
+    cacheStore: createMemoryStore(),
+    networkMonitor: { subscribe: () => () => {} },
+    deviceInfoReader: {
+      getIdentity: async () => device,
+      getAppVersion: () => version,
+    },
+    biometricSigner: {
+      getBiometryType: async () => null,
+      hasKey: async () => false,
+      createKey: () =>
+        Promise.reject(new Error('The stand-in has no biometric sensor.')),
+      deleteKey: async () => {},
+      signPayload: async () => null,
+      verifyPresence: async () => false,
+    },
+    pushService: createScriptedPushService(),
+    permissionRequester: {
+      requestPermission: async () => true,
+      openSettings: async () => {},
+    },
+    contactReader: { listContacts: async () => SAMPLE_CONTACTS },
+    geolocator: { getCoarsePosition: async () => MELBOURNE },
+    filePicker: {
+      takePhoto: async () => ({ status: 'cancelled' }),
+      pickPhoto: async () => ({ status: 'cancelled' }),
+      pickDocument: async () => ({ status: 'cancelled' }),
+    },
+    fileExporter: { exportFile: async () => {} },
+    clipboardWriter: { copyText: () => {} },
+    views: {
+      CodeScanner: CodeScannerStandIn,
+      CountryPicker: CountryPickerStandIn,
+      DatePicker: DatePickerStandIn,
+      Gradient: GradientStandIn,
+      WebPage: WebPageStandIn,
+    },
+    initialSafeAreaMetrics: {
+      frame: { x: 0, y: 0, width: 390, height: 844 },
+      insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    },
+  };
+}

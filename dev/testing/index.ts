@@ -1,0 +1,4 @@
+export { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
+export { Refusal, defineRoute } from '../in-memory-api/defineRoute';
+export { advanceTime, openTab, pressButton, typeText } from './interactions';
+export { renderApp } from './renderApp';

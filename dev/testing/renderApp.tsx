@@ -1,0 +1,58 @@
+import { render, screen } from '@testing-library/react-native';
+import { App } from '../../src/App';
+import { restoreTokens, saveTokens } from '../../src/api/sessionStorage';
+import type { AppServices } from '../../src/services';
+import { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
+import type { InMemoryApi } from '../in-memory-api/createInMemoryApi';
+import { getCurrentTokens } from '../in-memory-api/state';
+import { createStandInServices } from '../stand-ins/createStandInServices';
+import { waitUntilSettled } from './interactions';
+
+interface RenderAppOptions {
+  api?: InMemoryApi;
+  services?: Partial<AppServices>;
+  isSignedIn?: boolean;
+}
+
+interface RenderedApp {
+  api: InMemoryApi;
+  services: AppServices;
+  /** Starts the app again with only what it stored. */
+  restartApp(): Promise<void>;
+}
+
+/** Renders the whole app against the in-memory API. */
+export async function renderApp({
+  api = createInMemoryApi(),
+  services: overrides,
+  isSignedIn = true,
+}: RenderAppOptions = {}): Promise<RenderedApp> {
+  const services = {
+    ...createStandInServices({ id: 'device-1', name: 'Test phone' }),
+    server: api.connection,
+    ...overrides,
+  };
+  if (isSignedIn) {
+    // The first restore marks the app as installed.
+    await restoreTokens(services);
+    await saveTokens(services, getCurrentTokens(api.state));
+  }
+
+  async function startApp(): Promise<void> {
+    render(<App services={services} />);
+    await waitUntilSettled();
+  }
+
+  await startApp();
+  return {
+    api,
+    services,
+    async restartApp() {
+      // The query cache is written at most once a second.
+      await waitUntilSettled();
+      await waitUntilSettled();
+      screen.unmount();
+      await startApp();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConnectivityProvider, SessionProvider } from './api';
+import { ToastProvider } from './components';
+import { i18n } from './i18n';
+import { AppNavigator } from './navigation/AppNavigator';
+import { ServicesContext } from './services';
+import type { AppServices } from './services';
+import { tw } from './theme';
+
+interface AppProps {
+  services: AppServices;
+}
+
+export function App({ services }: AppProps) {
+  return (
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider
+          initialMetrics={services.initialSafeAreaMetrics}
+          style={tw`bg-background`}
+        >
+          <StatusBar barStyle="light-content" />
+          <ConnectivityProvider>
+            <SessionProvider>
+              <ToastProvider>
+                <AppNavigator />
+              </ToastProvider>
+            </SessionProvider>
+          </ConnectivityProvider>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { createRequiredContext } from '../../../utils/createRequiredContext';
+
+/** Every signed-in screen renders below this context, so it has a user with no loading state. */
+export const [CurrentUserContext, useCurrentUser] =
+  createRequiredContext<Schemas['User']>('CurrentUserContext');
+
+export function useCurrentUserQuery() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.currentUser,
+    queryFn: () => readData(api.GET('/me')),
+    meta: PERSISTED,
+  });
+}

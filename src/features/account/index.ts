@@ -1,0 +1,7 @@
+export {
+  CurrentUserContext,
+  useCurrentUser,
+  useCurrentUserQuery,
+} from './hooks/useCurrentUser';
+export { useSignOut } from './hooks/useSignOut';
+export { useSupportContact } from './hooks/useSupportContact';

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  LargeAmount,
+  QueryContent,
+  Skeleton,
+  Surface,
+} from '../../../components';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { useTotalBalance } from '../../wallets';
+import { QuickActions } from './QuickActions';
+
+export function BalancePanel() {
+  const { t } = useTranslation('home');
+  const totalQuery = useTotalBalance();
+
+  return (
+    <Surface style={tw`gap-4 py-5`}>
+      <QueryContent
+        query={totalQuery}
+        skeleton={<Skeleton style={tw`h-20 w-52 self-center`} />}
+      >
+        {({ totalAUD }) => (
+          <View style={tw`items-center`}>
+            <AppText
+              variant="paragraph"
+              color="text-muted"
+              style={tw`text-center`}
+            >
+              {t('totalBalance')}
+            </AppText>
+            <LargeAmount
+              amount={totalAUD}
+              currency={HOME_CURRENCY}
+              suffix={HOME_CURRENCY}
+            />
+          </View>
+        )}
+      </QueryContent>
+      <QuickActions />
+    </Surface>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Avatar, IconButton, Touchable } from '../../../components';
+import { tw } from '../../../theme';
+import { useCurrentUser } from '../../account';
+
+export function HomeHeader() {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const { legalName } = useCurrentUser();
+  const [firstName = legalName] = legalName.split(' ');
+
+  return (
+    <View style={tw`flex-row items-center gap-2 px-5 py-3`}>
+      <Touchable
+        aria-label={t('openProfile')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
+      >
+        <Avatar name={legalName} color="accent" size={44} />
+      </Touchable>
+      <AppText
+        role="heading"
+        variant="section"
+        numberOfLines={2}
+        style={tw`ml-1 flex-1`}
+      >
+        {t('greeting', { name: firstName })}
+      </AppText>
+      <IconButton
+        icon={ScanLine}
+        label={t('scanCode')}
+        onPress={() => navigation.navigate('ScanCode')}
+      />
+    </View>
+  );
+}

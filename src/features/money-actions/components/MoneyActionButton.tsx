@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorNotice, Notice } from '../../../components';
+import type { ButtonProps } from '../../../components';
+import { useAnnouncement } from '../../../hooks';
+import type { MoneyActionState } from '../hooks/useMoneyAction';
+
+interface MoneyActionButtonProps extends ButtonProps {
+  action: MoneyActionState;
+}
+
+/** The footer of a money flow: its button, with the action's progress or refusal above it. */
+export function MoneyActionButton({
+  action,
+  ...buttonProps
+}: MoneyActionButtonProps) {
+  const { t } = useTranslation('moneyActions');
+  const { status } = action;
+  const isUnanswered = status === 'checking' || status === 'notReceived';
+  useAnnouncement(isUnanswered ? t(`${status}.title`) : undefined);
+
+  if (isUnanswered) {
+    return (
+      <>
+        <Notice
+          color="warning"
+          title={t(`${status}.title`)}
+          message={t(`${status}.message`)}
+        />
+        <Button
+          label={t(`${status}.button`)}
+          isLoading={status === 'checking'}
+          requiresConnection
+          onPress={action.retry}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <ErrorNotice error={action.error} />
+      <Button
+        {...buttonProps}
+        isLoading={status === 'submitting'}
+        requiresConnection
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import {
+  ApiError,
+  hasErrorCode,
+  queryKeys,
+  readData,
+  useApi,
+} from '../../../api';
+import type { ApiClient, Schemas } from '../../../api';
+
+const POLL_INTERVAL_MS = 3_000;
+
+export type FinalOutcome =
+  | { status: 'succeeded'; result: unknown }
+  | { status: 'refused'; error: unknown };
+
+/** `notReceived` is not final: a delayed request can still arrive. */
+type ActionOutcome = FinalOutcome | { status: 'checking' | 'notReceived' };
+
+export function isFinalOutcome(
+  outcome: ActionOutcome | undefined
+): outcome is FinalOutcome {
+  return outcome?.status === 'succeeded' || outcome?.status === 'refused';
+}
+
+async function fetchOutcome(
+  api: ApiClient,
+  key: string
+): Promise<ActionOutcome> {
+  try {
+    const { statusCode, body } = await readData(
+      api.GET('/idempotency-keys/{key}', { params: { path: { key } } })
+    );
+    if (statusCode === null) {
+      return { status: 'checking' };
+    }
+    return statusCode < 400
+      ? { status: 'succeeded', result: body }
+      : {
+          status: 'refused',
+          error: new ApiError(statusCode, body as Schemas['Error']),
+        };
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) {
+      return { status: 'notReceived' };
+    }
+    throw error;
+  }
+}
+
+/** Asks the server what became of the action with `idempotencyKey`, until the answer is final. */
+export function useActionOutcome(
+  idempotencyKey: string | undefined
+): ActionOutcome {
+  const api = useApi();
+  const { data } = useQuery({
+    queryKey: queryKeys.actionOutcome(idempotencyKey),
+    queryFn:
+      idempotencyKey === undefined
+        ? skipToken
+        : () => fetchOutcome(api, idempotencyKey),
+    refetchInterval: (query) =>
+      !isFinalOutcome(query.state.data) && POLL_INTERVAL_MS,
+  });
+  return data ?? { status: 'checking' };
+}

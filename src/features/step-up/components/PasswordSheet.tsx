@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { CancelledError, hasErrorCode } from '../../../api';
+import {
+  BottomSheet,
+  Button,
+  ErrorNotice,
+  FormTextField,
+  inputPresets,
+} from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import { i18n } from '../../../i18n';
+
+const passwordSchema = z.object({
+  password: z.string().check(z.minLength(1, i18n.t('stepUp:passwordRequired'))),
+});
+
+export interface PasswordSheetProps {
+  sendRequest: (password: string) => Promise<unknown>;
+  /** Receives the settled request, once the sheet has closed. */
+  onFinish: (outcome: Promise<unknown>) => void;
+}
+
+/** Asks for the password until the server accepts it or the user closes the sheet. */
+export function PasswordSheet({ sendRequest, onFinish }: PasswordSheetProps) {
+  const { t } = useTranslation(['stepUp', 'common']);
+  const [isVisible, setIsVisible] = useState(true);
+  const settledRequest = useRef<Promise<unknown> | null>(null);
+
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: passwordSchema,
+    defaultValues: { password: '' },
+    async onSubmit({ password }) {
+      const request = sendRequest(password);
+      // A wrong password keeps the sheet open. The caller handles every other outcome.
+      await request.catch((error: unknown) => {
+        if (hasErrorCode(error, 'step_up_failed')) {
+          throw error;
+        }
+      });
+      settledRequest.current = request;
+      setIsVisible(false);
+    },
+  });
+
+  function handleClose(): void {
+    // A request in flight may succeed, so it cannot be reported as cancelled.
+    if (!isSubmitting) {
+      setIsVisible(false);
+    }
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('title')}
+      onClose={handleClose}
+      onHidden={() =>
+        onFinish(settledRequest.current ?? Promise.reject(new CancelledError()))
+      }
+      footer={
+        <Button
+          label={t('common:actions.continue')}
+          isLoading={isSubmitting}
+          isDisabled={!isVisible}
+          requiresConnection
+          onPress={submit}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <FormTextField
+          {...inputPresets.currentPassword}
+          name="password"
+          label={t('password')}
+          autoFocus
+          onSubmitEditing={submit}
+        />
+      </FormProvider>
+      <ErrorNotice error={submitError} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import type { PropsWithChildren } from 'react';
+import { hasErrorCode } from '../../../api';
+import { createRequiredContext } from '../../../utils/createRequiredContext';
+import { useBiometricProof } from '../hooks/useBiometricProof';
+import type { StepUpProof } from '../hooks/useBiometricProof';
+import { PasswordSheet } from './PasswordSheet';
+import type { PasswordSheetProps } from './PasswordSheet';
+
+type GuardedRequest<Result> = (stepUpProof?: StepUpProof) => Promise<Result>;
+
+/**
+ * Sends `request`. If the server asks for step-up proof, sends it again with a biometric
+ * signature, or failing that the password. Rejects with CancelledError if the user gives neither.
+ */
+type SendWithStepUp = <Result>(
+  request: GuardedRequest<Result>
+) => Promise<Result>;
+
+const [StepUpContext, useStepUp] =
+  createRequiredContext<SendWithStepUp>('StepUpContext');
+
+export { useStepUp };
+
+export function StepUpProvider({ children }: PropsWithChildren) {
+  const createBiometricProof = useBiometricProof();
+  const [passwordPrompt, setPasswordPrompt] =
+    useState<PasswordSheetProps | null>(null);
+
+  function sendWithPassword<Result>(
+    request: GuardedRequest<Result>
+  ): Promise<Result> {
+    return new Promise((resolve) => {
+      setPasswordPrompt({
+        sendRequest: (password) => request({ password }),
+        onFinish(outcome) {
+          setPasswordPrompt(null);
+          resolve(outcome as Promise<Result>);
+        },
+      });
+    });
+  }
+
+  async function sendWithProof<Result>(
+    request: GuardedRequest<Result>
+  ): Promise<Result> {
+    const biometricProof = await createBiometricProof();
+    if (biometricProof === null) {
+      return sendWithPassword(request);
+    }
+    return request(biometricProof).catch((error: unknown) =>
+      hasErrorCode(error, 'step_up_failed')
+        ? sendWithPassword(request)
+        : Promise.reject(error)
+    );
+  }
+
+  const sendWithStepUp: SendWithStepUp = (request) =>
+    request().catch((error: unknown) =>
+      hasErrorCode(error, 'step_up_required')
+        ? sendWithProof(request)
+        : Promise.reject(error)
+    );
+
+  return (
+    <StepUpContext value={sendWithStepUp}>
+      {children}
+      {passwordPrompt && <PasswordSheet {...passwordPrompt} />}
+    </StepUpContext>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useServices } from '../../../services';
+
+export type StepUpProof = Schemas['StepUpProofRequest'];
+
+/** Returns a function that resolves to a signed challenge, or to null if biometrics give none. */
+export function useBiometricProof(): () => Promise<StepUpProof | null> {
+  const { t } = useTranslation('stepUp');
+  const api = useApi();
+  const { biometricSigner } = useServices();
+
+  return async () => {
+    if (!(await biometricSigner.hasKey())) {
+      return null;
+    }
+    const challenge = await readData(api.POST('/step-up-challenges'));
+    const signature = await biometricSigner.signPayload(
+      challenge.payload,
+      t('title')
+    );
+    return signature === null ? null : { challengeId: challenge.id, signature };
+  };
+}

@@ -1,0 +1,2 @@
+export { StepUpProvider, useStepUp } from './components/StepUpProvider';
+export type { StepUpProof } from './hooks/useBiometricProof';

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import type { WalletCurrency } from '../../../api';
+import type { StackRoutes } from '../../../navigation/routes';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { getTypingError, parseAmount } from '../../../utils/parseAmount';
+import type { QuoteRequest } from './useQuote';
+
+export type SwapSide = 'sell' | 'buy';
+
+const OPPOSITE_SIDES = { sell: 'buy', buy: 'sell' } as const;
+
+interface SwapInputState {
+  currencies: Record<SwapSide, WalletCurrency>;
+  /** The side whose amount the user typed. The quote supplies the other. */
+  typedSide: SwapSide;
+  typedText: string;
+}
+
+export interface SwapInput extends SwapInputState {
+  typingError: string | undefined;
+  quoteRequest: QuoteRequest | null;
+  typeAmount: (side: SwapSide, text: string) => void;
+  selectCurrency: (side: SwapSide, currency: WalletCurrency) => void;
+  reverseSides: () => void;
+}
+
+function chooseOtherCurrency(
+  currency: WalletCurrency | undefined
+): WalletCurrency {
+  return currency === HOME_CURRENCY ? 'EUR' : HOME_CURRENCY;
+}
+
+function buildInitialState(params: StackRoutes['Swap']): SwapInputState {
+  const sell = params?.fromCurrency ?? chooseOtherCurrency(params?.toCurrency);
+  const buy = params?.toCurrency ?? chooseOtherCurrency(sell);
+  return {
+    currencies: { sell, buy },
+    typedSide: 'sell',
+    typedText: params?.sellAmount ?? '',
+  };
+}
+
+export function useSwapInput(
+  params: StackRoutes['Swap'],
+  onChange: () => void
+): SwapInput {
+  const [state, setState] = useState(() => buildInitialState(params));
+  const { currencies, typedSide, typedText } = state;
+  const parsedAmount = parseAmount(typedText, currencies[typedSide]);
+
+  function updateState(changes: Partial<SwapInputState>): void {
+    setState({ ...state, ...changes });
+    onChange();
+  }
+
+  // The typed amount moves with its currency.
+  function reverseSides(): void {
+    updateState({
+      currencies: { sell: currencies.buy, buy: currencies.sell },
+      typedSide: OPPOSITE_SIDES[typedSide],
+    });
+  }
+
+  function selectCurrency(side: SwapSide, currency: WalletCurrency): void {
+    if (currency === currencies[OPPOSITE_SIDES[side]]) {
+      reverseSides();
+    } else {
+      updateState({ currencies: { ...currencies, [side]: currency } });
+    }
+  }
+
+  return {
+    ...state,
+    typingError: getTypingError(parsedAmount),
+    quoteRequest:
+      parsedAmount.amount === undefined
+        ? null
+        : {
+            fromCurrency: currencies.sell,
+            toCurrency: currencies.buy,
+            [`${typedSide}Amount`]: parsedAmount.amount,
+          },
+    typeAmount: (side, text) =>
+      updateState({ typedSide: side, typedText: text }),
+    selectCurrency,
+    reverseSides,
+  };
+}

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+
+async function openSwap() {
+  const app = await renderApp();
+  await pressButton('Swap');
+  return app;
+}
+
+test('typing the sell amount quotes the buy amount', async () => {
+  await openSwap();
+
+  await typeText('You swap', '12,50');
+
+  expect(screen.getByLabelText('You get')).toHaveDisplayValue('7.50');
+});
+
+test('typing the buy amount quotes the sell amount', async () => {
+  await openSwap();
+
+  await typeText('You get', '30');
+
+  expect(screen.getByLabelText('You swap')).toHaveDisplayValue('50.00');
+});
+
+test('an amount above the balance cannot be confirmed', async () => {
+  await openSwap();
+
+  await typeText('You swap', '100.01');
+
+  expect(screen.getByText("That's more than your AUD balance")).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+test("the countdown is right when the phone's clock is 10 minutes wrong", async () => {
+  const { api } = await openSwap();
+  api.state.clockOffsetMs = -10 * 60_000;
+  await typeText('You swap', '50');
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('20 s')).toBeVisible();
+});
+
+test('the quote expires while timers are suspended in the background', async () => {
+  await openSwap();
+  await typeText('You swap', '50');
+
+  jest.setSystemTime(Date.now() + 31_000);
+  await advanceTime(250);
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+test('refreshing an expired quote enables Confirm', async () => {
+  await openSwap();
+  await typeText('You swap', '50');
+  await advanceTime(31_000);
+
+  await pressButton('Refresh rate');
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+});

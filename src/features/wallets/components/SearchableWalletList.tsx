@@ -1,0 +1,81 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WalletCurrency } from '../../../api';
+import {
+  EmptyState,
+  QueryContent,
+  RowGroup,
+  SearchField,
+  Section,
+  SkeletonRows,
+} from '../../../components';
+import { useWallets } from '../hooks/useWallets';
+import { hasMoney, searchWallets, sortByValue } from '../walletSelectors';
+import type { Wallet } from '../walletSelectors';
+import { WalletRow } from './WalletRow';
+
+interface SearchableWalletListProps {
+  onSelect: (currency: WalletCurrency) => void;
+}
+
+export function SearchableWalletList({ onSelect }: SearchableWalletListProps) {
+  const { t } = useTranslation('wallets');
+  const walletsQuery = useWallets();
+  const [searchText, setSearchText] = useState('');
+
+  function renderRows(wallets: Wallet[]) {
+    return (
+      <RowGroup>
+        {wallets.map((wallet) => (
+          <WalletRow
+            key={wallet.id}
+            wallet={wallet}
+            onPress={() => onSelect(wallet.currency)}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  function renderWallets(wallets: Wallet[]) {
+    const matchingWallets = searchWallets(wallets, searchText);
+    if (matchingWallets.length === 0) {
+      return (
+        <EmptyState
+          icon={Globe}
+          title={t('noMatch.title')}
+          message={t('noMatch.message')}
+        />
+      );
+    }
+    const fundedWallets = sortByValue(matchingWallets.filter(hasMoney));
+    const emptyWallets = matchingWallets.filter((wallet) => !hasMoney(wallet));
+    return (
+      <>
+        {fundedWallets.length > 0 && renderRows(fundedWallets)}
+        {emptyWallets.length > 0 && (
+          <Section title={t('emptyWalletsTitle')}>
+            {renderRows(emptyWallets)}
+          </Section>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder={t('search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <QueryContent
+        query={walletsQuery}
+        skeleton={<SkeletonRows rowCount={9} />}
+      >
+        {renderWallets}
+      </QueryContent>
+    </>
+  );
+}

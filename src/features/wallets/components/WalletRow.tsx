@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, CurrencyFlag, ListRow, MoneyText } from '../../../components';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY, getCurrencyName } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
+import { hasMoney } from '../walletSelectors';
+import type { Wallet } from '../walletSelectors';
+
+interface WalletRowProps {
+  wallet: Wallet;
+  onPress: () => void;
+}
+
+export function WalletRow({ wallet, onPress }: WalletRowProps) {
+  const { t } = useTranslation('wallets');
+  const isEmpty = !hasMoney(wallet);
+  const color = isEmpty ? 'text-muted' : 'text';
+
+  return (
+    <ListRow
+      title={wallet.currency}
+      titleColor={color}
+      subtitle={getCurrencyName(wallet.currency)}
+      onPress={onPress}
+      leading={
+        <View style={isEmpty && tw`opacity-50`}>
+          <CurrencyFlag currency={wallet.currency} />
+        </View>
+      }
+      trailing={
+        <>
+          <MoneyText
+            amount={wallet.balance}
+            currency={wallet.currency}
+            color={color}
+          />
+          {!isEmpty && wallet.currency !== HOME_CURRENCY && (
+            <AppText
+              variant="caption"
+              color="text-muted"
+              style={tw`tabular-nums`}
+            >
+              {t('approximately', {
+                amount: formatMoney(wallet.balanceAUD, HOME_CURRENCY),
+              })}
+            </AppText>
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import Big from 'big.js';
+import type { Schemas } from '../../api';
+import { getCountryName } from '../../utils/countries';
+import {
+  getCurrencyName,
+  listCurrencyCountryCodes,
+} from '../../utils/currencies';
+import { matchesSearchText } from '../../utils/text';
+
+export type Wallet = Schemas['Wallet'];
+
+export function findWallet(
+  wallets: readonly Wallet[] | undefined,
+  currency: string
+): Wallet | undefined {
+  return wallets?.find((wallet) => wallet.currency === currency);
+}
+
+export function hasMoney(wallet: Wallet): boolean {
+  return !Big(wallet.balance).eq(0) || Big(wallet.heldAmount).gt(0);
+}
+
+/** Returns `wallets` with the largest AUD value first. */
+export function sortByValue(wallets: readonly Wallet[]): Wallet[] {
+  return [...wallets].sort((first, second) =>
+    Big(second.balanceAUD).cmp(first.balanceAUD)
+  );
+}
+
+export function searchWallets(
+  wallets: readonly Wallet[],
+  searchText: string
+): Wallet[] {
+  return wallets.filter(({ currency }) =>
+    matchesSearchText(searchText, [
+      currency,
+      getCurrencyName(currency),
+      ...listCurrencyCountryCodes(currency).map(getCountryName),
+    ])
+  );
+}

@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import House from 'lucide-react-native/icons/house';
+import Tag from 'lucide-react-native/icons/tag';
+import User from 'lucide-react-native/icons/user';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '../features/home';
+import { WalletsScreen } from '../features/wallets';
+import { i18n } from '../i18n';
+import { colors, fonts } from '../theme';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_ICONS = {
+  Home: House,
+  Wallets: Wallet,
+  Card: CreditCard,
+  Offers: Tag,
+  Profile: User,
+};
+const TAB_BAR_HEIGHT = 58;
+
+function buildTabOptions(
+  routeName: keyof TabRoutes,
+  bottomInset: number
+): BottomTabNavigationOptions {
+  const Icon = TAB_ICONS[routeName];
+  return {
+    headerShown: false,
+    title: i18n.t(`tabs.${routeName}`),
+    tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
+    tabBarInactiveTintColor: colors['text-muted'],
+    tabBarLabelStyle: {
+      fontFamily: fonts.medium,
+      fontSize: 11,
+      fontWeight: 'normal',
+    },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset, paddingTop: 2 },
+  };
+}
+
+export function TabNavigator() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => buildTabOptions(route.name, insets.bottom)}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Wallets" component={WalletsScreen} />
+    </Tab.Navigator>
+  );
+}

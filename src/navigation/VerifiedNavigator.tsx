@@ -1,0 +1,12 @@
+import { walletScreens } from './groups/walletScreens';
+import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export function VerifiedNavigator() {
+  return (
+    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {walletScreens}
+    </Stack.Navigator>
+  );
+}

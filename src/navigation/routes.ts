@@ -1,0 +1,89 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Schemas, WalletCurrency } from '../api';
+
+export type TabRoutes = {
+  Home: undefined;
+  Wallets: undefined;
+  Card: { cardId?: string } | undefined;
+  Offers: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Onboarding
+  Welcome: undefined;
+
+  // Wallets
+  WalletDetail: { currency: WalletCurrency };
+  Swap:
+    | {
+        fromCurrency?: WalletCurrency;
+        toCurrency?: WalletCurrency;
+        sellAmount?: string;
+      }
+    | undefined;
+  SwapReceipt: { swap: Schemas['Swap'] };
+
+  // Loads and cash back
+  Load: { amount?: string } | undefined;
+  Cashback: undefined;
+
+  // Transactions
+  Transactions: { cardId?: string } | undefined;
+  TransactionDetail: { transactionId: string };
+
+  // Cards
+  CardControls: { cardId: string };
+
+  // Sends
+  Send:
+    { mobile?: string; currency?: WalletCurrency; amount?: string } | undefined;
+  ScanCode: undefined;
+
+  // Splits
+  Splits: undefined;
+  CreateSplit:
+    | {
+        transactionId: string;
+        title: string;
+        total: string;
+        currency: WalletCurrency;
+      }
+    | undefined;
+  SplitDetail: { splitId: string };
+
+  // Notifications
+  Inbox: undefined;
+  NotificationPreferences: undefined;
+
+  // Students and offers
+  CardProgram: undefined;
+  StudentId: undefined;
+
+  // Profile
+  ConfirmMobile: undefined;
+  FundingCards: undefined;
+  Security: undefined;
+  Help: undefined;
+
+  // Trips
+  Trips: undefined;
+  TripDetail: { tripId: string };
+  Statements: { tripId?: string } | undefined;
+
+  // Rates
+  PriceCheck: undefined;
+  RateTargets: undefined;
+};
+
+export type StackScreenProps<RouteName extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
