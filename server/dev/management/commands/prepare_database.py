@@ -7,8 +7,6 @@ from django.core.management import BaseCommand, CommandError, CommandParser, cal
 from django.db import connection
 from psycopg import sql
 
-from curlew.rates.tasks import refresh_rates
-
 CONNECT_TIMEOUT_SECONDS = 3
 MAINTENANCE_DATABASE_NAME = "postgres"
 
@@ -69,6 +67,5 @@ class Command(BaseCommand):
         _check_redis()
         _create_database(name=database_name, drop_existing=reset)
         call_command("migrate", verbosity=0)
-        refresh_rates()
         call_command("seed")
         self.stdout.write(f"Database {database_name} is ready.")

@@ -2,6 +2,7 @@ from typing import Any
 
 from django.core.management import BaseCommand
 
+from curlew.rates.tasks import refresh_rates
 from dev.seeds.offers import seed_offers
 from dev.seeds.operator import seed_operator
 from dev.seeds.student import seed_student
@@ -9,9 +10,10 @@ from dev.seeds.traveller import seed_traveller
 
 
 class Command(BaseCommand):
-    help = "Create the sample accounts and offers that do not exist yet."
+    help = "Refresh the rates, and create the sample accounts and offers that do not exist yet."
 
     def handle(self, *args: Any, **options: Any) -> None:
+        refresh_rates()
         seed_operator()
         seed_traveller()
         seed_student()

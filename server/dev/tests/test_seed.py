@@ -1,0 +1,57 @@
+from datetime import datetime
+
+import pytest
+from django.core.management import call_command
+from django.utils import timezone
+
+from curlew.cashback.models import CashbackEntry
+from curlew.ledger.models import Transaction
+from curlew.splits.models import SplitShare
+from curlew.users.models import User
+from dev.seeds.traveller import FRIEND_EMAIL, TRAVELLER_EMAIL, seed_traveller
+from dev.testing.factories import set_rates
+
+pytestmark = pytest.mark.django_db
+
+
+def create_seeded_traveller():
+    set_rates()
+    seed_traveller()
+    return User.objects.get(email=TRAVELLER_EMAIL)
+
+
+def test_second_run_adds_no_user_or_transaction():
+    call_command("seed")
+    row_counts = (User.objects.count(), Transaction.objects.count())
+
+    call_command("seed")
+
+    assert (User.objects.count(), Transaction.objects.count()) == row_counts
+
+
+def test_history_has_settled_pending_and_declined_purchases():
+    purchases = create_seeded_traveller().transactions.filter(kind="card_purchase")
+
+    assert {purchase.state for purchase in purchases} == {"settled", "pending", "declined"}
+
+
+def test_cash_back_is_partly_paid():
+    entries = CashbackEntry.objects.filter(user=create_seeded_traveller())
+
+    assert {entry.state for entry in entries} == {"paid", "pending"}
+
+
+def test_each_friend_owns_a_split_with_an_open_share():
+    create_seeded_traveller()
+
+    open_shares = SplitShare.objects.filter(state="requested")
+    assert {share.split.owner.email for share in open_shares} == {TRAVELLER_EMAIL, FRIEND_EMAIL}
+
+
+@pytest.mark.parametrize("now", ["2027-03-28T20:31:00+02:00", "2027-01-01T00:01:00+11:00"])
+def test_no_transaction_is_dated_in_the_future(clock, now):
+    clock.move_to(datetime.fromisoformat(now))
+
+    create_seeded_traveller()
+
+    assert not Transaction.objects.filter(created_at__gt=timezone.now()).exists()
