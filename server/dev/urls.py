@@ -1,4 +1,4 @@
-from django.urls import path
+from django.urls import include, path
 
 from config import urls as production_urls
 from dev.views.card_events import CardEventsView
@@ -9,6 +9,7 @@ from dev.views.users import UsersView
 
 urlpatterns = [
     *production_urls.urlpatterns,
+    path("dev/", include("dev.console.urls")),
     path("dev/card-events", CardEventsView.as_view()),
     path("dev/inbox", InboxView.as_view()),
     path("dev/offer-pictures/<slug:palette>/<slug:icon>.png", serve_offer_picture),

@@ -1,0 +1,36 @@
+"""The logins and scripted inputs that the console lists."""
+
+from typing import Any
+
+from dev.fakes import bank_payouts
+from dev.fakes.funding_processor import INCORRECT_CVV, SampleCard
+from dev.seeds.operator import OPERATOR_EMAIL, OPERATOR_PASSWORD
+from dev.seeds.student import STUDENT_EMAIL
+from dev.seeds.traveller import FRIEND_EMAIL, FRIEND_MOBILE, TRAVELLER_EMAIL, TRAVELLER_MOBILE
+from dev.testing.factories import PASSWORD
+
+SAMPLE_VALUES: dict[str, Any] = {
+    "app_logins": {
+        "Traveller": TRAVELLER_EMAIL,
+        "Friend": FRIEND_EMAIL,
+        "Student": STUDENT_EMAIL,
+        "Password": PASSWORD,
+        "Traveller's mobile": TRAVELLER_MOBILE,
+        "Friend's mobile": FRIEND_MOBILE,
+    },
+    "operator_login": {"E-mail": OPERATOR_EMAIL, "Password": OPERATOR_PASSWORD},
+    "funding_cards": {
+        "Approves": SampleCard.APPROVED,
+        "Declines": SampleCard.DECLINED,
+        "Insufficient funds": SampleCard.INSUFFICIENT_FUNDS,
+        "Charges, times out": SampleCard.TIMEOUT_AFTER_CHARGE,
+        "Credit card, refused": SampleCard.CREDIT,
+        "Incorrect CVV": INCORRECT_CVV,
+    },
+    "bank_accounts": {
+        "Returned": bank_payouts.RETURNED_ACCOUNT_NUMBER,
+        "Settles, then returned": bank_payouts.RETURNED_AFTER_SETTLEMENT_ACCOUNT_NUMBER,
+        "Times out": bank_payouts.TIMEOUT_ACCOUNT_NUMBER,
+        "Stays pending": bank_payouts.ALWAYS_PENDING_ACCOUNT_NUMBER,
+    },
+}

@@ -1,0 +1,22 @@
+from django.urls import path
+
+from dev.console import forms, views
+
+ACTION_FORMS = {
+    "payments": forms.PaymentForm,
+    "purchase-events": forms.PurchaseEventForm,
+    "deliveries": forms.DeliveryForm,
+    "challenges": forms.ChallengeForm,
+    "identity-outcomes": forms.IdentityOutcomeForm,
+    "identity-decisions": forms.IdentityDecisionForm,
+}
+
+app_name = "console"
+urlpatterns = [
+    path("", views.show_console, name="page"),
+    path("console/live-fragments", views.show_live_fragments, name="live-fragments"),
+    *(
+        path(f"console/{name}", views.submit_action, {"form_class": form_class}, name=name)
+        for name, form_class in ACTION_FORMS.items()
+    ),
+]

@@ -1,0 +1,4 @@
+{% for term, value in definitions.items %}
+  <dt>{{ term }}</dt>
+  <dd><code>{{ value }}</code></dd>
+{% endfor %}

@@ -1,0 +1,2 @@
+{% include "console/inbox_items.html" %}
+<code id="operator-code">{{ operator_code }}</code>

@@ -1,0 +1,42 @@
+<section class="panel" aria-labelledby="merchants">
+  <div>
+    <h2 id="merchants">Pay with •••• {{ selected_card.last4 }}</h2>
+    <p class="caption">Pay sends an authorization and its capture. Hold sends the authorization only.</p>
+  </div>
+
+  <div class="merchant-grid">
+    {% for sample in sample_purchases %}
+      <form class="tile" method="post" action="{% url 'console:payments' %}{{ selection }}" aria-label="{{ sample.merchant.name }}">
+        {% csrf_token %}
+        <input type="hidden" name="card" value="{{ selected_card.id }}">
+        <input type="hidden" name="merchant" value="{{ sample.merchant.name }}">
+        <div class="row">
+          <span class="country">{{ sample.merchant.country }}</span>
+          <div>
+            <h3>{{ sample.merchant.name }}</h3>
+            <p class="caption">{{ sample.merchant.city }} · {{ sample.description }}</p>
+          </div>
+        </div>
+        <div class="row">
+          {% include "console/amount_field.html" with currency=sample.merchant.currency amount=sample.amount %}
+          <button class="primary" name="mode" value="pay">Pay</button>
+          <button name="mode" value="authorization">Hold</button>
+        </div>
+      </form>
+    {% endfor %}
+  </div>
+
+  <form class="row" method="post" action="{% url 'console:payments' %}{{ selection }}#purchases" aria-labelledby="no-authorization">
+    {% csrf_token %}
+    <input type="hidden" name="card" value="{{ selected_card.id }}">
+    <h3 class="grow" id="no-authorization">With no authorization</h3>
+    <select name="merchant" aria-label="Merchant">
+      {% for sample in sample_purchases %}
+        <option value="{{ sample.merchant.name }}">{{ sample.merchant.name }} ({{ sample.merchant.currency }})</option>
+      {% endfor %}
+    </select>
+    <input name="amount" value="20" size="6" inputmode="decimal" aria-label="Amount" required>
+    <button name="mode" value="capture">Capture</button>
+    <button name="mode" value="refund">Refund</button>
+  </form>
+</section>

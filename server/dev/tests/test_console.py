@@ -1,0 +1,149 @@
+import pytest
+
+from curlew.cards.models import Card
+from curlew.onboarding.services import start_identity_check
+from curlew.outbox.tasks import deliver_overdue_messages
+from dev.card_events import build_card_event
+from dev.fakes.identity_verifier import get_identity_outcome, set_identity_outcome
+from dev.merchants import SAMPLE_PURCHASES
+from dev.models import SentMessage
+from dev.testing.api import create_api_client
+from dev.testing.factories import create_traveller, get_balance
+from dev.users import create_dev_user
+
+
+@pytest.fixture(autouse=True)
+def account(rates):
+    return create_dev_user(balances={"AUD": "500", "EUR": "200"})
+
+
+@pytest.fixture
+def submit_action(client):
+    """Posts a console form, and returns the message on the page that follows."""
+
+    def submit_action(action_name, **fields):
+        response = client.post(f"/dev/console/{action_name}", fields, follow=True)
+        [message] = response.context["messages"]
+        return str(message)
+
+    return submit_action
+
+
+@pytest.fixture
+def submit_payment(submit_action, account):
+    def submit_payment(merchant="Chez Margot", amount="40", mode="pay"):
+        card_id = account.card.id
+        return submit_action("payments", card=card_id, merchant=merchant, amount=amount, mode=mode)
+
+    return submit_payment
+
+
+@pytest.mark.parametrize("sample", SAMPLE_PURCHASES, ids=lambda sample: sample.description)
+def test_each_sample_purchase_settles(submit_payment, account, sample):
+    submit_payment(sample.merchant.name, sample.amount)
+
+    assert account.user.purchases.get().transaction.state == "settled"
+
+
+def test_declined_payment_is_reported_and_not_captured(submit_payment, account):
+    assert submit_payment(amount="9000") == "Declined: insufficient funds."
+    assert get_balance(account.user) == 500
+
+
+def test_refund_with_no_purchase_credits_the_wallet(submit_payment, account):
+    submit_payment(amount="40", mode="refund")
+
+    assert get_balance(account.user, "EUR") == 240
+
+
+def test_invalid_amount_is_reported(submit_payment):
+    assert submit_payment(amount="forty") == "Amount: Enter a number."
+
+
+@pytest.mark.parametrize(
+    ("mode", "event", "expected_balance", "expected_held_amount"),
+    [
+        ("authorization", "increment", 150, 50),
+        ("authorization", "reversal", 170, 30),
+        ("authorization", "expiry", 200, 0),
+        ("authorization", "partial_capture", 160, 30),
+        ("authorization", "capture", 190, 0),
+        ("capture", "authorization", 160, 0),
+        ("pay", "refund", 170, 0),
+        ("pay", "repeat", 160, 0),
+    ],
+)
+def test_event_of_10_applies_to_a_purchase_of_40(
+    submit_action, submit_payment, account, mode, event, expected_balance, expected_held_amount
+):
+    submit_payment(amount="40", mode=mode)
+
+    submit_action(
+        "purchase-events", purchase=account.user.purchases.get().id, event=event, amount=10
+    )
+
+    wallet = account.user.wallets.get(currency="EUR")
+    assert (wallet.balance, wallet.held_amount) == (expected_balance, expected_held_amount)
+
+
+def test_physical_card_is_shipped(submit_action, account):
+    card = Card.objects.create(user=account.user, type="physical", state="ordered", issuer_ref="c1")
+
+    submit_action("deliveries", card=card.id, status="shipped")
+
+    assert Card.objects.get(id=card.id).state == "shipped"
+
+
+def test_challenge_reaches_the_app(submit_action, account):
+    submit_action("challenges", card=account.card.id, amount="89")
+
+    [approval] = create_api_client(account.user).get("/api/v1/payment-approvals").json()
+    assert approval["localAmount"] == "89.00"
+
+
+def test_identity_outcome_is_set_before_sign_up(submit_action):
+    submit_action("identity-outcomes", email="new@example.com", outcome="reject")
+
+    assert get_identity_outcome("new@example.com") == "reject"
+
+
+@pytest.mark.parametrize(
+    ("is_approved", "expected_state"), [("true", "verified"), ("false", "rejected")]
+)
+def test_identity_check_under_review_is_decided(submit_action, is_approved, expected_state):
+    applicant = create_traveller(kyc_state="pending")
+    set_identity_outcome(applicant.email, "manual_review")
+    check = start_identity_check(user=applicant)
+    deliver_overdue_messages()
+
+    submit_action("identity-decisions", check=check.id, is_approved=is_approved)
+    deliver_overdue_messages()
+
+    applicant.refresh_from_db()
+    assert applicant.kyc_state == expected_state
+
+
+def test_page_selects_the_user_who_signed_in_last(client, account):
+    newer_account = create_dev_user()
+    create_api_client(account.user)
+    create_api_client(newer_account.user)
+
+    assert client.get("/dev/").context["cardholder"] == newer_account.user
+
+
+def test_page_reports_an_unknown_cardholder(client):
+    assert "No cardholder found" in client.get("/dev/", {"email": "nobody@example.com"}).text
+
+
+def test_inbox_highlights_a_one_time_code(client):
+    SentMessage.objects.create(channel="sms", recipient="+61491570006", body="Your code is 042137.")
+
+    assert '"one-time-code">042137<' in client.get("/dev/console/live-fragments").text
+
+
+def test_card_events_endpoint_returns_the_webhooks_reply(anonymous_api, account):
+    event = build_card_event(card_ref=account.card.issuer_ref, local_amount="10")
+
+    reply = anonymous_api.post("/dev/card-events", event).json()
+
+    assert reply == {"approved": True, "declineReason": None}
