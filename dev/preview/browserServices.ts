@@ -4,6 +4,7 @@ import type {
   NetworkMonitor,
 } from '../../src/services';
 import { createStandInServices } from '../stand-ins/createStandInServices';
+import { createScriptedPushService } from '../stand-ins/scriptedPushService';
 import { browserBiometricSigner } from './browserBiometricSigner';
 import { browserFileExporter, browserFilePicker } from './browserFiles';
 
@@ -38,6 +39,11 @@ function getBrowserDeviceId(): string {
   return deviceId;
 }
 
+/** Set `localStorage.deniedPermissions` to names such as "camera,contacts" to deny them. */
+async function isPermissionGranted(name: string): Promise<boolean> {
+  return !localStorage.getItem('deniedPermissions')?.includes(name);
+}
+
 export function createBrowserServices(): AppServices {
   return {
     ...createStandInServices({
@@ -52,6 +58,14 @@ export function createBrowserServices(): AppServices {
     tokenStore: createLocalStorageStore('keychain:'),
     cacheStore: createLocalStorageStore('cache:'),
     networkMonitor: browserNetworkMonitor,
+    permissionRequester: {
+      requestPermission: isPermissionGranted,
+      openSettings: async () => localStorage.removeItem('deniedPermissions'),
+    },
+    pushService: {
+      ...createScriptedPushService(),
+      requestPermission: () => isPermissionGranted('notifications'),
+    },
     biometricSigner: browserBiometricSigner,
     filePicker: browserFilePicker,
     fileExporter: browserFileExporter,
