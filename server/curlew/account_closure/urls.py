@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.account_closure import views
+
+urlpatterns = [
+    path("account-closure", views.AccountClosureView.as_view()),
+    path("account-closure/preview", views.ClosurePreviewView.as_view()),
+]

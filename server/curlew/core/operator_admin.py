@@ -11,24 +11,36 @@ from django.db.models import Model
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
-from django.urls import URLPattern, path
+from django.urls import URLPattern, path, reverse
+from django.utils.text import capfirst
 
 from curlew.core.errors import ApiError
 
 
-@dataclass(frozen=True)
-class OperatorAction:
-    """A button on a record's page. `perform` receives the record and the operator's reason."""
-
-    name: str
-    label: str
-    perform: Callable[[Any, str], object]
-    is_available: Callable[[Any], bool]
-    reason_help_text: str = "Kept in the record's history with your name."
+def build_list_url(model: type[Model], **filters: Any) -> str:
+    """Return the URL of the back-office list of `model`, narrowed by the lookups in `filters`."""
+    options = model._meta
+    return reverse(f"admin:{options.app_label}_{options.model_name}_changelist", query=filters)
 
 
 class ReasonForm(forms.Form):
     reason = forms.CharField(max_length=300, widget=forms.Textarea(attrs={"rows": 3, "cols": 70}))
+
+
+@dataclass(frozen=True)
+class OperatorAction:
+    """A button on a record's page.
+
+    `perform` receives the record, the operator's reason, and any other fields of `form_class` as
+    keyword arguments.
+    """
+
+    name: str
+    label: str
+    perform: Callable[..., object]
+    is_available: Callable[[Any], bool]
+    reason_help_text: str = "Kept in the record's history with your name."
+    form_class: type[ReasonForm] = ReasonForm
 
 
 class OperatorAdmin(admin.ModelAdmin):
@@ -36,6 +48,11 @@ class OperatorAdmin(admin.ModelAdmin):
 
     operator_actions: Sequence[OperatorAction] = ()
     change_form_template = "admin/operator_record.html"
+    # Defaults to the model's plural name.
+    list_title = ""
+
+    def get_list_title(self) -> str:
+        return self.list_title or capfirst(str(self.opts.verbose_name_plural))
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
@@ -52,10 +69,22 @@ class OperatorAdmin(admin.ModelAdmin):
             return []
         return [action for action in self.operator_actions if action.is_available(record)]
 
+    def changelist_view(
+        self, request: HttpRequest, extra_context: dict[str, Any] | None = None
+    ) -> HttpResponse:
+        context = {"title": self.get_list_title(), **(extra_context or {})}
+        return super().changelist_view(request, context)
+
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
     ) -> HttpResponse:
-        context["operator_actions"] = self.list_available_actions(request, context["original"])
+        record = context["original"]
+        context.update(
+            title=str(record),
+            subtitle=None,
+            list_title=self.get_list_title(),
+            operator_actions=self.list_available_actions(request, record),
+        )
         return super().render_change_form(request, context, *args, **kwargs)
 
     def get_urls(self) -> list[URLPattern]:
@@ -77,22 +106,24 @@ class OperatorAdmin(admin.ModelAdmin):
             raise PermissionDenied
         action = actions[action_name]
 
-        form = ReasonForm(request.POST if request.method == "POST" else None)
+        form = action.form_class(request.POST if request.method == "POST" else None)
         if form.is_valid():
-            reason = form.cleaned_data["reason"]
+            reason = form.cleaned_data.pop("reason")
             try:
-                action.perform(record, reason)
+                action.perform(record, reason, **form.cleaned_data)
             except ApiError as error:
                 form.add_error(None, error.message)
             else:
                 self.log_change(request, record, f"{action.label}: {reason}")
                 messages.success(request, f"{action.label}: done.")
-                url_name = f"admin:{self.opts.app_label}_{self.opts.model_name}_changelist"
-                return redirect(url_name)
+                return redirect(build_list_url(self.model))
 
         context = {
             **self.admin_site.each_context(request),
-            "title": f"{action.label}: {record}",
+            "title": action.label,
+            "subtitle": str(record),
+            "opts": self.opts,
+            "list_title": self.get_list_title(),
             "action": action,
             "form": form,
         }

@@ -4,9 +4,10 @@
   <form method="post">
     {% csrf_token %}
     {{ form.non_field_errors }}
-    {{ form.reason.errors }}
-    <p>{{ form.reason.label_tag }}</p>
-    <p>{{ form.reason }}</p>
+    {% for field in form %}
+      <p>{{ field.label_tag }}<br>{{ field }}</p>
+      {{ field.errors }}
+    {% endfor %}
     <p class="help">{{ action.reason_help_text }}</p>
     <input type="submit" value="{{ action.label }}">
   </form>

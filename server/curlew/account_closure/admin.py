@@ -1,0 +1,117 @@
+from django.contrib import admin
+from django.db.models import Exists, OuterRef, QuerySet
+from django.http import HttpRequest
+
+from curlew.account_closure import services
+from curlew.account_closure.forms import ChangeBankAccountForm
+from curlew.account_closure.models import AccountClosure, ClosedAccountBalance, ClosureState
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import format_money
+from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.ledger.models import Wallet
+
+
+def _holds_money(closure: AccountClosure) -> bool:
+    return any(wallet.balance > 0 for wallet in closure.user.wallets.all())
+
+
+def _owes_money(closure: AccountClosure) -> bool:
+    return any(wallet.balance < 0 for wallet in closure.user.wallets.all())
+
+
+CHANGE_BANK_ACCOUNT = OperatorAction(
+    name="change-bank-account",
+    label="Change bank account",
+    perform=lambda closure, reason, bank_details: services.change_payout_account(
+        closure=closure, bank_details=bank_details
+    ),
+    is_available=_holds_money,
+    reason_help_text="Say how you confirmed that the account is theirs. We email them the change.",
+    form_class=ChangeBankAccountForm,
+)
+
+
+@admin.register(AccountClosure)
+class AccountClosureAdmin(OperatorAdmin):
+    list_display = ["user", "get_legal_name", "format_balances", "state", "created_at"]
+    list_filter = ["state"]
+    # "awaiting_approval" sorts first.
+    ordering = ["state", "created_at"]
+    search_fields = ["user__email", "user__legal_name"]
+    fields = readonly_fields = (
+        "user",
+        "get_legal_name",
+        "state",
+        "format_balances",
+        "account_name",
+        "bsb",
+        "account_number",
+        "describe_latest_payout",
+        "closing_balance_aud",
+        "created_at",
+    )
+    operator_actions = [
+        OperatorAction(
+            name="approve",
+            label="Approve payout",
+            perform=lambda closure, reason: services.approve_closure_payout(closure=closure),
+            is_available=lambda closure: closure.state == ClosureState.AWAITING_APPROVAL,
+        ),
+        CHANGE_BANK_ACCOUNT,
+    ]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[AccountClosure]:
+        return (
+            super().get_queryset(request).select_related("user").prefetch_related("user__wallets")
+        )
+
+    @admin.display(description="Legal name")
+    def get_legal_name(self, closure: AccountClosure) -> str:
+        return closure.user.legal_name
+
+    @admin.display(description="Balance now")
+    def format_balances(self, closure: AccountClosure) -> str:
+        wallets = [wallet for wallet in closure.user.wallets.all() if wallet.balance != 0]
+        return ", ".join(format_money(wallet.balance, wallet.currency) for wallet in wallets)
+
+    @admin.display(description="Latest bank transfer")
+    def describe_latest_payout(self, closure: AccountClosure) -> str:
+        payout = closure.user.bank_payouts.order_by("created_at").last()
+        if payout is None:
+            return self.get_empty_value_display()
+        amount_text = format_money(payout.amount, HOME_CURRENCY)
+        return f"{amount_text} to {payout.account_number}: {payout.state}. {payout.return_reason}"
+
+
+@admin.register(ClosedAccountBalance)
+class ClosedAccountBalanceAdmin(AccountClosureAdmin):
+    """Lists by balance, so that no kind of late posting can miss this queue."""
+
+    list_title = "Postings after closure"
+    list_filter = []
+    operator_actions = [
+        OperatorAction(
+            name="pay-out",
+            label="Pay out balance",
+            perform=lambda closure, reason: services.pay_out_remaining_balance(closure=closure),
+            is_available=_holds_money,
+        ),
+        CHANGE_BANK_ACCOUNT,
+        OperatorAction(
+            name="record-repayment",
+            label="Record debt as repaid",
+            perform=lambda closure, reason: services.record_debt_repayment(closure=closure),
+            is_available=_owes_money,
+            reason_help_text="Enter the reference of the customer's payment.",
+        ),
+        OperatorAction(
+            name="write-off",
+            label="Write off debt",
+            perform=lambda closure, reason: services.write_off_debt(closure=closure),
+            is_available=_owes_money,
+        ),
+    ]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[AccountClosure]:
+        has_balance = Exists(Wallet.objects.filter(user=OuterRef("user")).exclude(balance=0))
+        return super().get_queryset(request).filter(has_balance, state=ClosureState.COMPLETED)

@@ -1,0 +1,83 @@
+from dataclasses import dataclass
+from decimal import Decimal
+
+from django.db import models
+
+from curlew.cashback.selectors import compute_cashback_totals
+from curlew.core.money import ZERO
+from curlew.disputes.models import DisputeState
+from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
+from curlew.loads.selectors import has_pending_loads
+from curlew.sends.limits import get_send_limits
+from curlew.sends.models import PayoutState
+from curlew.users.errors import RecentPasswordResetError
+from curlew.users.guards import get_reset_restriction_end
+from curlew.users.models import KycState, User
+
+
+class ClosureBlocker(models.TextChoices):
+    """A reason that an account cannot close yet. Its label is the message for the user."""
+
+    OPEN_HOLDS = (
+        "open_holds",
+        "A card payment is still pending. Wait for it to settle or be released.",
+    )
+    OPEN_DISPUTES = (
+        "open_disputes",
+        "We're still looking into a problem you reported. Wait for our decision.",
+    )
+    PENDING_LOADS = "pending_loads", "We're still confirming a load. Try again once it's done."
+    PENDING_PAYOUTS = (
+        "pending_payouts",
+        "A bank transfer is still on its way. Try again once it arrives.",
+    )
+    NEGATIVE_BALANCE = (
+        "negative_balance",
+        "Your AUD wallet is below zero. Load or swap money into it first.",
+    )
+    RECENT_PASSWORD_RESET = RecentPasswordResetError.code, RecentPasswordResetError.message
+
+
+@dataclass(frozen=True)
+class ClosurePreview:
+    blockers: list[ClosureBlocker]
+    wallets: list[ValuedWallet]
+    payout_aud: Decimal
+    requires_approval: bool
+    pending_cashback_aud: Decimal
+
+    @property
+    def requires_bank_details(self) -> bool:
+        return self.payout_aud > 0 or self.pending_cashback_aud > 0
+
+
+def _list_blockers(user: User, wallets: list[ValuedWallet]) -> list[ClosureBlocker]:
+    pending_payouts = user.bank_payouts.filter(state=PayoutState.PENDING)
+    conditions = {
+        ClosureBlocker.OPEN_HOLDS: any(wallet.held_amount > 0 for wallet in wallets),
+        ClosureBlocker.OPEN_DISPUTES: user.disputes.filter(state=DisputeState.OPEN).exists(),
+        ClosureBlocker.PENDING_LOADS: has_pending_loads(user=user),
+        ClosureBlocker.PENDING_PAYOUTS: pending_payouts.exists(),
+        ClosureBlocker.NEGATIVE_BALANCE: any(wallet.balance < 0 for wallet in wallets),
+        ClosureBlocker.RECENT_PASSWORD_RESET: get_reset_restriction_end(user) is not None,
+    }
+    return [blocker for blocker, is_blocking in conditions.items() if is_blocking]
+
+
+def is_approval_required(*, user: User, payout_aud: Decimal) -> bool:
+    """Today's sends count, so that closing an account is no way around the daily send cap."""
+    if user.kyc_state != KycState.VERIFIED:
+        return payout_aud > 0
+    return payout_aud > get_send_limits(user=user).remaining_today_aud
+
+
+def preview_closure(*, user: User) -> ClosurePreview:
+    wallets = list_valued_wallets(user=user)
+    payout_aud = max(sum((wallet.balance_aud for wallet in wallets), ZERO), ZERO)
+    return ClosurePreview(
+        blockers=_list_blockers(user, wallets),
+        wallets=[wallet for wallet in wallets if wallet.balance or wallet.held_amount],
+        payout_aud=payout_aud,
+        requires_approval=is_approval_required(user=user, payout_aud=payout_aud),
+        pending_cashback_aud=compute_cashback_totals(user=user).pending_aud,
+    )

@@ -1,0 +1,35 @@
+from rest_framework import serializers
+
+from curlew.account_closure.models import ClosureState
+from curlew.account_closure.selectors import ClosureBlocker
+from curlew.core.serializer_fields import MoneyField
+from curlew.core.serializers import CamelCaseSerializer
+from curlew.ledger.serializers import WalletSerializer
+from curlew.sends.serializers import BankDetailsSerializer
+from curlew.users.serializers import StepUpSerializer
+
+
+class ClosureBlockerSerializer(CamelCaseSerializer):
+    code = serializers.ChoiceField(ClosureBlocker.values, source="value")
+    message = serializers.CharField(source="label")
+
+
+class ClosurePreviewSerializer(CamelCaseSerializer):
+    """AUD values are at the latest rates. The closure uses the rates of its own moment."""
+
+    blockers = ClosureBlockerSerializer(many=True)
+    wallets = WalletSerializer(many=True)
+    payout_aud = MoneyField()
+    requires_approval = serializers.BooleanField()
+    requires_bank_details = serializers.BooleanField()
+    pending_cashback_aud = MoneyField()
+
+
+class CloseAccountSerializer(StepUpSerializer):
+    bank_details = BankDetailsSerializer(required=False)
+
+
+class AccountClosureSerializer(CamelCaseSerializer):
+    state = serializers.ChoiceField(ClosureState.choices)
+    payout_aud = MoneyField(source="closing_balance_aud")
+    closed_at = serializers.DateTimeField(source="created_at")

@@ -1,0 +1,65 @@
+from decimal import Decimal
+
+from django.utils import timezone
+
+from curlew.account_closure.tests.helpers import close_account, get_preview
+from curlew.disputes.models import Dispute, DisputeReason
+from curlew.gateways.bank_payouts import BankDetails
+from curlew.idempotency.models import IdempotencyRecord
+from curlew.loads.models import FundingCard, Load
+from curlew.sends.payouts import create_bank_payout
+from dev.testing.factories import fund_wallet
+from dev.testing.purchases import PurchaseSimulator
+
+
+def assert_blocked_by(api, expected_code):
+    [blocker] = get_preview(api)["blockers"]
+    assert blocker["code"] == expected_code
+    assert close_account(api).json() == {"code": "closure_blocked", "message": blocker["message"]}
+
+
+def test_open_hold_blocks_closure(api, user, card):
+    fund_wallet(user, "100")
+    PurchaseSimulator(card).send_event("authorization", "40")
+
+    assert_blocked_by(api, "open_holds")
+
+
+def test_open_dispute_blocks_closure(api, user, card):
+    fund_wallet(user, "100")
+    PurchaseSimulator(card).send_event("capture", "40")
+    Dispute.objects.create(user=user, purchase=user.purchases.get(), reason=DisputeReason.OTHER)
+
+    assert_blocked_by(api, "open_disputes")
+
+
+def test_pending_load_blocks_closure(api, user):
+    Load.objects.create(
+        user=user,
+        amount=100,
+        funding_card=FundingCard.objects.create(user=user),
+        idempotency_record=IdempotencyRecord.objects.create(user=user, key="load"),
+    )
+
+    assert_blocked_by(api, "pending_loads")
+
+
+def test_pending_payout_blocks_closure(api, user):
+    fund_wallet(user, "100")
+    bank_details = BankDetails("Mia Tran", "062000", "12345678")
+    create_bank_payout(user=user, amount=Decimal(40), bank_details=bank_details)
+
+    assert_blocked_by(api, "pending_payouts")
+
+
+def test_negative_balance_blocks_closure(api, card):
+    PurchaseSimulator(card).send_event("capture", "40")
+
+    assert_blocked_by(api, "negative_balance")
+
+
+def test_recent_password_reset_blocks_closure(api, user):
+    user.password_reset_at = timezone.now()
+    user.save()
+
+    assert_blocked_by(api, "recent_password_reset")

@@ -1,0 +1,139 @@
+from datetime import timedelta
+
+import pytest
+
+from curlew.account_closure.services import approve_closure_payout
+from curlew.account_closure.tests.helpers import (
+    CLOSURE_PATH,
+    STEP_UP,
+    close_account,
+    get_nonzero_balances,
+    list_payout_amounts,
+)
+from curlew.cashback.services import CASHBACK_PENDING_DAYS
+from curlew.cashback.tasks import pay_due_cashback
+from curlew.core.errors import InvalidStateError
+from curlew.ledger.models import Account, Posting
+from curlew.sends.payouts import return_payout
+from dev.testing.factories import fund_wallet
+from dev.testing.operators import create_operator_client
+from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator, start_paris_purchase
+
+CLOSURES_URL = "/admin/account_closure/accountclosure/"
+BALANCES_URL = "/admin/account_closure/closedaccountbalance/"
+NEW_BANK_ACCOUNT = {"account_name": "Mia Tran", "bsb": "733-000", "account_number": "87654321"}
+
+
+@pytest.fixture
+def operator_client(db):
+    return create_operator_client()
+
+
+def run_action(operator_client, list_url, user, action_name, **fields):
+    url = f"{list_url}{user.closure.id}/actions/{action_name}/"
+    return operator_client.post(url, {"reason": "Checked by phone", **fields})
+
+
+def list_users_with_balances(operator_client):
+    return [closure.user for closure in operator_client.get(BALANCES_URL).context["cl"].result_list]
+
+
+def test_approval_pays_out_the_balance(api, user, operator_client):
+    fund_wallet(user, "6000")
+    close_account(api)
+
+    run_action(operator_client, CLOSURES_URL, user, "approve")
+
+    assert list_payout_amounts(user) == [6000]
+    assert get_nonzero_balances(user) == {}
+
+
+def test_approval_deducts_a_capture_that_posted_meanwhile(api, user, card, operator_client):
+    fund_wallet(user, "6000")
+    close_account(api)
+    PurchaseSimulator(card).send_event("capture", "40")
+
+    run_action(operator_client, CLOSURES_URL, user, "approve")
+
+    assert list_payout_amounts(user) == [5960]
+
+
+def test_second_approval_is_refused(api, user):
+    fund_wallet(user, "6000")
+    close_account(api)
+    approve_closure_payout(closure=user.closure)
+
+    with pytest.raises(InvalidStateError):
+        approve_closure_payout(closure=user.closure)
+
+
+def test_paid_out_account_is_not_queued(api, user, operator_client):
+    fund_wallet(user, "100")
+    close_account(api)
+
+    assert list_users_with_balances(operator_client) == []
+
+
+def test_cashback_after_closure_is_queued(api, user, card, clock):
+    fund_wallet(user, "50")
+    PurchaseSimulator(card, merchant=PARIS_RESTAURANT).settle_amount("50")
+    close_account(api)
+
+    clock.shift(timedelta(days=CASHBACK_PENDING_DAYS + 1))
+    pay_due_cashback()
+
+    assert list_users_with_balances(create_operator_client()) == [user]
+
+
+def test_foreign_refund_after_closure_is_paid_out_in_aud(api, user, card, operator_client):
+    close_account(api)
+    start_paris_purchase(card).send_event("refund", "30")
+
+    run_action(operator_client, BALANCES_URL, user, "pay-out")
+
+    assert list_payout_amounts(user) == [50]
+
+
+def test_payout_without_a_bank_account_is_refused(api, user, card, operator_client):
+    api.post_money_action(CLOSURE_PATH, STEP_UP)
+    PurchaseSimulator(card).send_event("refund", "30")
+
+    response = run_action(operator_client, BALANCES_URL, user, "pay-out")
+
+    assert "Add a bank account" in response.text
+
+
+def test_returned_payout_is_paid_to_a_corrected_account(api, user, operator_client):
+    fund_wallet(user, "100")
+    close_account(api)
+    return_payout(payout_id=user.bank_payouts.get().id, reason="No such account")
+
+    run_action(operator_client, BALANCES_URL, user, "change-bank-account", **NEW_BANK_ACCOUNT)
+    run_action(operator_client, BALANCES_URL, user, "pay-out")
+
+    payout = user.bank_payouts.latest("created_at")
+    assert (payout.amount, payout.bsb, payout.account_number) == (100, "733000", "87654321")
+
+
+def test_invalid_bank_account_is_refused(api, user, operator_client):
+    fund_wallet(user, "6000")
+    close_account(api)
+    fields = NEW_BANK_ACCOUNT | {"bsb": "733"}
+
+    response = run_action(operator_client, CLOSURES_URL, user, "change-bank-account", **fields)
+
+    assert response.context["form"].errors
+
+
+@pytest.mark.parametrize(
+    ("action_name", "account"),
+    [("record-repayment", Account.FUNDING), ("write-off", Account.WRITE_OFFS)],
+)
+def test_debt_is_cleared_by_a_journal_entry(api, user, card, operator_client, action_name, account):
+    close_account(api)
+    PurchaseSimulator(card).send_event("capture", "40")
+
+    run_action(operator_client, BALANCES_URL, user, action_name)
+
+    assert get_nonzero_balances(user) == {}
+    assert Posting.objects.get(account=account).amount == -40

@@ -1,0 +1,48 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from curlew.account_closure.selectors import preview_closure
+from curlew.account_closure.serializers import (
+    AccountClosureSerializer,
+    CloseAccountSerializer,
+    ClosurePreviewSerializer,
+)
+from curlew.account_closure.services import close_account
+from curlew.core.serializers import parse_input
+from curlew.gateways.bank_payouts import BankDetails
+from curlew.idempotency.money_actions import (
+    IDEMPOTENCY_KEY_PARAMETER,
+    MoneyAction,
+    respond_idempotently,
+)
+from curlew.users.authentication import AuthenticatedRequest
+
+
+class ClosurePreviewView(APIView):
+    @extend_schema(operation_id="previewAccountClosure", responses=ClosurePreviewSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        return Response(ClosurePreviewSerializer(preview_closure(user=request.user)).data)
+
+
+class AccountClosureView(APIView):
+    @extend_schema(
+        operation_id="closeAccount",
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
+        request=CloseAccountSerializer,
+        responses={201: AccountClosureSerializer},
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Closing ends every login, so a retry after a lost response gets 401."""
+        body = parse_input(CloseAccountSerializer, request.data)
+        bank_details = BankDetails(**body["bank_details"]) if "bank_details" in body else None
+
+        def perform_closure(action: MoneyAction) -> dict[str, Any]:
+            closure = close_account(
+                login=request.auth, bank_details=bank_details, is_stepped_up=action.is_stepped_up
+            )
+            return AccountClosureSerializer(closure).data
+
+        return respond_idempotently(request, body, perform_closure)
