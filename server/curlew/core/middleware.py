@@ -47,6 +47,9 @@ def log_requests(get_response: RequestHandler) -> RequestHandler:
 
 def _is_body_oversized(request: HttpRequest) -> bool:
     is_upload = request.content_type == "multipart/form-data"
+    if is_upload and request.user.is_staff:
+        # An operator uploads whole offer catalogues.
+        return False
     max_bytes = settings.MAX_UPLOAD_BODY_BYTES if is_upload else settings.MAX_BODY_BYTES
     try:
         return int(request.headers.get("Content-Length", "")) > max_bytes

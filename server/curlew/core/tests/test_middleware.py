@@ -1,5 +1,7 @@
 from django.core.files.uploadedfile import SimpleUploadedFile
 
+from dev.testing.operators import create_operator_client
+
 MEBIBYTE = 1024 * 1024
 
 
@@ -40,3 +42,11 @@ def test_malformed_request_id_is_replaced(api):
     response = api.get("/api/v1/me", headers={"X-Request-ID": "mia@example.com"})
 
     assert response["X-Request-ID"] != "mia@example.com"
+
+
+def test_operator_can_upload_a_large_file(db):
+    file = SimpleUploadedFile("offers.csv", bytes(22 * MEBIBYTE))
+
+    response = create_operator_client().post("/admin/offers/offerimport/add/", {"file": file})
+
+    assert response.status_code != 413

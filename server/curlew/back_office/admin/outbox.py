@@ -1,0 +1,33 @@
+from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
+
+from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.outbox.models import OutboxMessage
+from curlew.outbox.services import retry_message
+
+
+@admin.register(OutboxMessage)
+class FailingMessageAdmin(OperatorAdmin):
+    list_title = "Failing messages"
+    # The arguments are omitted, because they can hold a one-time code.
+    list_display = fields = readonly_fields = (
+        "function_path",
+        "last_error_type",
+        "attempt_count",
+        "created_at",
+        "next_attempt_at",
+    )
+    list_filter = ["function_path"]
+    ordering = ["created_at"]
+    operator_actions = [
+        OperatorAction(
+            name="retry",
+            label="Retry now",
+            perform=lambda message, reason: retry_message(message_id=message.id),
+            is_available=lambda message: True,
+        ),
+    ]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[OutboxMessage]:
+        return super().get_queryset(request).exclude(last_error_type="")

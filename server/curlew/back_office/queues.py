@@ -1,0 +1,105 @@
+"""The queues on the index page. Each is a filter on a model's back-office list."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from django.contrib import admin
+from django.db.models import Model
+from django.http import HttpRequest
+
+from curlew.account_closure.models import AccountClosure, ClosedAccountBalance, ClosureState
+from curlew.core.operator_admin import build_list_url
+from curlew.disputes.models import Dispute, DisputeState
+from curlew.loads.models import Load, LoadState
+from curlew.onboarding.models import IdentityCheck, IdentityCheckState
+from curlew.outbox.models import OutboxMessage
+from curlew.purchases.models import ExcessRefund, ExcessRefundState
+from curlew.sends.models import BankPayout, PayoutState
+from curlew.students.models import StudentId, StudentIdState
+
+
+@dataclass(frozen=True)
+class Queue:
+    title: str
+    description: str
+    model: type[Model]
+    # Field lookups, which the list page also accepts as its query string.
+    filters: dict[str, str] = field(default_factory=dict)
+
+
+@dataclass(frozen=True)
+class QueueSummary:
+    queue: Queue
+    open_count: int
+    url: str
+
+
+REVIEW_QUEUES = [
+    Queue(
+        "Identity checks",
+        "Sign-ups that the verifier couldn't pass",
+        IdentityCheck,
+        {"state__exact": IdentityCheckState.MANUAL_REVIEW},
+    ),
+    Queue(
+        "Student IDs",
+        "Enrolment documents to check",
+        StudentId,
+        {"state__exact": StudentIdState.PENDING},
+    ),
+    Queue(
+        "Disputes",
+        "Purchases that customers have reported",
+        Dispute,
+        {"state__exact": DisputeState.OPEN},
+    ),
+    Queue(
+        "Excess refunds",
+        "Merchant refunds above the price paid",
+        ExcessRefund,
+        {"state__exact": ExcessRefundState.OPEN},
+    ),
+    Queue(
+        "Closure payouts",
+        "Final payouts above the daily send limit",
+        AccountClosure,
+        {"state__exact": ClosureState.AWAITING_APPROVAL},
+    ),
+    Queue(
+        "Postings after closure",
+        "Closed accounts that hold or owe money",
+        ClosedAccountBalance,
+    ),
+]
+
+PARTNER_QUEUES = [
+    Queue(
+        "Pending loads",
+        "Card charges with no known outcome",
+        Load,
+        {"state__exact": LoadState.PENDING},
+    ),
+    Queue(
+        "Pending payouts",
+        "Bank transfers that haven't settled",
+        BankPayout,
+        {"state__exact": PayoutState.PENDING},
+    ),
+    Queue(
+        "Failing messages",
+        "Mail, SMS, push and partner requests",
+        OutboxMessage,
+    ),
+]
+
+
+def summarize_queues(request: HttpRequest, queues: Sequence[Queue]) -> list[QueueSummary]:
+    """Count the open items of each of `queues` that the operator may view."""
+    summaries = []
+    for queue in queues:
+        model_admin = admin.site.get_model_admin(queue.model)
+        if model_admin.has_view_permission(request):
+            open_count = model_admin.get_queryset(request).filter(**queue.filters).count()
+            url = build_list_url(queue.model, **queue.filters)
+            summaries.append(QueueSummary(queue, open_count, url))
+    return summaries

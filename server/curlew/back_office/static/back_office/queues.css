@@ -1,0 +1,64 @@
+.title-row,
+.title-row form,
+.record-links {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.title-row {
+  justify-content: space-between;
+}
+
+.title-row input[type='text'] {
+  width: 300px;
+}
+
+#content h2 {
+  margin: 24px 0 12px;
+  font-size: 18px;
+}
+
+.queue-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(300px, 1fr));
+  gap: 12px;
+}
+
+.queue {
+  display: grid;
+  gap: 4px;
+  padding: 20px;
+  border-radius: var(--card-radius);
+  background: var(--surface);
+}
+
+.queue:hover,
+.record-links a:hover {
+  background: var(--surface-raised);
+}
+
+.queue strong {
+  color: var(--text);
+  font-size: 16px;
+}
+
+.queue-count {
+  font-size: 32px;
+  font-weight: 600;
+}
+
+.queue-count,
+.queue-description {
+  color: var(--text-muted);
+}
+
+.has-open-items .queue-count {
+  color: var(--warning);
+}
+
+.record-links a {
+  padding: 14px 16px;
+  border-radius: var(--control-radius);
+  background: var(--surface);
+}

@@ -1,0 +1,92 @@
+import pytest
+
+from curlew.account_security.models import DocumentCheckWaiver
+from curlew.back_office.tests.helpers import OPERATOR_EMAIL, list_records
+from dev.testing.factories import create_traveller, fund_wallet
+
+CUSTOMERS_URL = "/admin/users/user/"
+AUDIT_LOG_URL = "/admin/admin/logentry/"
+
+
+def waive_document_check(operator_client, user, reason="Passed a video call"):
+    url = f"{CUSTOMERS_URL}{user.id}/actions/waive-document-check/"
+    return operator_client.post(url, {"reason": reason})
+
+
+@pytest.mark.parametrize("search_term", ["nguyễn", "MAI@example.com", "0491 570 006"])
+def test_customer_is_found_by_name_email_or_mobile(operator_client, other_user, search_term):
+    user = create_traveller(
+        legal_name="Nguyễn Thị Mai", email="mai@example.com", mobile="+61491570006"
+    )
+
+    assert list_records(operator_client, f"{CUSTOMERS_URL}?q={search_term}") == [user]
+
+
+def test_operators_are_not_listed_as_customers(operator_client):
+    assert list_records(operator_client, CUSTOMERS_URL) == []
+
+
+def test_customer_page_shows_balances(operator_client, user):
+    fund_wallet(user, "1250", "EUR")
+
+    assert "EUR 1,250.00" in operator_client.get(f"{CUSTOMERS_URL}{user.id}/change/").text
+
+
+def test_customer_page_omits_the_document_number(operator_client, user):
+    assert user.document_number not in operator_client.get(f"{CUSTOMERS_URL}{user.id}/change/").text
+
+
+def test_customers_cannot_be_filtered_by_password_hash(operator_client):
+    assert operator_client.get(f"{CUSTOMERS_URL}?password__startswith=a").status_code == 400
+
+
+def test_postings_are_listed_by_wallet(operator_client, user):
+    fund_wallet(user, "100")
+    fund_wallet(user, "30", "EUR")
+    wallet = user.wallets.get(currency="EUR")
+
+    [posting] = list_records(operator_client, f"/admin/ledger/posting/?wallet={wallet.id}")
+
+    assert posting.amount == 30
+
+
+def test_transaction_is_found_by_receipt_number(operator_client, user, other_user):
+    fund_wallet(user, "100")
+    fund_wallet(other_user, "100")
+    transaction = user.transactions.get()
+
+    url = f"/admin/ledger/transaction/?q={transaction.receipt_number}"
+
+    assert list_records(operator_client, url) == [transaction]
+
+
+def test_operator_waives_the_document_check(operator_client, user):
+    waive_document_check(operator_client, user)
+
+    assert DocumentCheckWaiver.objects.filter(user=user).exists()
+
+
+def test_action_without_a_reason_is_refused(operator_client, user):
+    waive_document_check(operator_client, user, reason=" ")
+
+    assert not DocumentCheckWaiver.objects.exists()
+
+
+def test_audit_log_shows_who_did_what_and_why(operator_client, user):
+    waive_document_check(operator_client, user)
+
+    [entry] = list_records(operator_client, AUDIT_LOG_URL)
+
+    assert (entry.user.email, entry.object_repr) == (OPERATOR_EMAIL, user.email)
+    assert entry.change_message == "Allow reset without ID number: Passed a video call"
+
+
+def test_markup_in_a_reference_stays_text(operator_client, user):
+    fund_wallet(user, "100")
+    user.transactions.update(reference="<b>x</b>")
+
+    response = operator_client.get(
+        f"/admin/ledger/transaction/{user.transactions.get().id}/change/"
+    )
+
+    assert "&lt;b&gt;x&lt;/b&gt;" in response.text

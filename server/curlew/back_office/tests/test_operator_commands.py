@@ -1,0 +1,38 @@
+import pytest
+from django.core.management import CommandError, call_command
+from django_otp.plugins.otp_totp.models import TOTPDevice
+
+from curlew.back_office.management.commands import create_operator
+from curlew.back_office.tests.helpers import OPERATOR_EMAIL, is_signed_in
+from dev.testing.factories import PASSWORD
+
+pytestmark = pytest.mark.django_db
+
+
+def run_create_operator(monkeypatch, email=OPERATOR_EMAIL, password=PASSWORD):
+    monkeypatch.setattr(create_operator, "getpass", lambda prompt: password)
+    call_command("create_operator", email)
+
+
+def test_new_operator_gets_an_authenticator_qr_code(monkeypatch, capsys):
+    run_create_operator(monkeypatch)
+
+    output = capsys.readouterr().out
+    assert "█" in output
+    assert TOTPDevice.objects.get().config_url in output
+
+
+def test_weak_password_is_refused(monkeypatch):
+    with pytest.raises(CommandError):
+        run_create_operator(monkeypatch, password="password")
+
+
+def test_email_of_a_customer_is_refused(monkeypatch, user):
+    with pytest.raises(CommandError, match="already exists"):
+        run_create_operator(monkeypatch, email=user.email.upper())
+
+
+def test_disabled_operator_is_signed_out(operator_client):
+    call_command("disable_operator", OPERATOR_EMAIL)
+
+    assert not is_signed_in(operator_client)

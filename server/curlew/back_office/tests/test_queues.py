@@ -1,0 +1,68 @@
+import pytest
+
+from curlew.back_office.tests.helpers import list_records
+from curlew.core.operator_admin import build_list_url
+from curlew.gateways.sms import send_sms
+from curlew.outbox.models import OutboxMessage
+from curlew.outbox.services import enqueue_call
+from curlew.outbox.tasks import deliver_overdue_messages
+
+MESSAGES_URL = "/admin/outbox/outboxmessage/"
+
+
+@pytest.fixture
+def failed_message(db, settings, partner_server):
+    settings.PARTNER_BACKENDS = {"sms_gateway": "curlew.gateways.sms.HttpSmsGateway"}
+    partner_server.queue_response({}, status_code=503)
+    enqueue_call(send_sms, mobile="+61491570006", text="Your code is 123456")
+    deliver_overdue_messages()
+    return OutboxMessage.objects.get()
+
+
+def get_summaries_by_title(operator_client):
+    groups = operator_client.get("/admin/").context["queues_by_heading"].values()
+    return {summary.queue.title: summary for summaries in groups for summary in summaries}
+
+
+def test_every_queue_link_opens_its_list(operator_client):
+    summaries = get_summaries_by_title(operator_client).values()
+
+    assert {operator_client.get(summary.url).status_code for summary in summaries} == {200}
+
+
+def test_every_list_can_be_searched(operator_client):
+    model_admins = operator_client.get("/admin/").context["model_admins"]
+    urls = [build_list_url(model_admin.model, q="mia") for model_admin in model_admins]
+
+    assert {operator_client.get(url).status_code for url in urls} == {200}
+
+
+def test_staff_outside_the_operators_group_see_no_queue(operator_client, authenticator):
+    authenticator.user.groups.clear()
+
+    assert get_summaries_by_title(operator_client) == {}
+
+
+def test_failed_message_is_counted(operator_client, failed_message):
+    assert get_summaries_by_title(operator_client)["Failing messages"].open_count == 1
+
+
+def test_message_before_its_first_attempt_is_not_listed(operator_client):
+    enqueue_call(send_sms, mobile="+61491570006", text="Hello")
+
+    assert list_records(operator_client, MESSAGES_URL) == []
+
+
+def test_message_page_omits_the_arguments(operator_client, failed_message):
+    assert "Your code" not in operator_client.get(f"{MESSAGES_URL}{failed_message.id}/change/").text
+
+
+def test_retry_delivers_a_message_ahead_of_schedule(
+    operator_client, failed_message, partner_server
+):
+    partner_server.queue_response({})
+
+    operator_client.post(f"{MESSAGES_URL}{failed_message.id}/actions/retry/", {"reason": "Fixed"})
+    deliver_overdue_messages()
+
+    assert not OutboxMessage.objects.exists()
