@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.pricing import views
+
+urlpatterns = [
+    path("pricing", views.PricingView.as_view()),
+    path("support", views.SupportContactView.as_view()),
+]
