@@ -3,6 +3,60 @@ info:
   title: Curlew API
   version: '1'
 paths:
+  /account-closure:
+    post:
+      operationId: closeAccount
+      description: Closing ends every login, so a retry after a lost response gets
+        401.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      tags:
+      - account-closure
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CloseAccountRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountClosure'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account-closure/preview:
+    get:
+      operationId: previewAccountClosure
+      tags:
+      - account-closure
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClosurePreview'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/biometric/challenge:
     post:
       operationId: createSignInChallenge
@@ -1677,6 +1731,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /pricing:
+    get:
+      operationId: getPricing
+      tags:
+      - pricing
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pricing'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /push-token:
     put:
       operationId: registerPushToken
@@ -2475,6 +2549,24 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /support:
+    get:
+      operationId: getSupportContact
+      tags:
+      - support
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportContact'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /swaps:
     post:
       operationId: createSwap
@@ -2707,6 +2799,50 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccountClosure:
+      type: object
+      properties:
+        state:
+          enum:
+          - awaiting_approval
+          - completed
+          type: string
+        payoutAUD:
+          type: string
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+      required:
+      - closedAt
+      - payoutAUD
+      - state
+    AccountLimits:
+      type: object
+      properties:
+        minLoadAUD:
+          type: string
+          readOnly: true
+        maxLoadAUD:
+          type: string
+          readOnly: true
+        dailyLoadCapAUD:
+          type: string
+          readOnly: true
+        dailySendCapAUD:
+          type: string
+          readOnly: true
+        maxSplitParticipantCount:
+          type: integer
+        quoteLifetimeSeconds:
+          type: integer
+      required:
+      - dailyLoadCapAUD
+      - dailySendCapAUD
+      - maxLoadAUD
+      - maxSplitParticipantCount
+      - minLoadAUD
+      - quoteLifetimeSeconds
     ActivateCardRequest:
       type: object
       properties:
@@ -2802,6 +2938,25 @@ components:
       properties:
         stepUpProof:
           $ref: '#/components/schemas/StepUpProofRequest'
+    BankDetailsRequest:
+      type: object
+      description: An Australian bank account. Spaces and hyphens in a request's numbers
+        are ignored.
+      properties:
+        accountName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        bsb:
+          type: string
+          minLength: 1
+        accountNumber:
+          type: string
+          minLength: 1
+      required:
+      - accountName
+      - accountNumber
+      - bsb
     CancelCardRequest:
       type: object
       properties:
@@ -3085,6 +3240,60 @@ components:
           pattern: ^[0-9]{4}$
       required:
       - pin
+    CloseAccountRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        bankDetails:
+          $ref: '#/components/schemas/BankDetailsRequest'
+    ClosureBlocker:
+      type: object
+      properties:
+        code:
+          enum:
+          - open_holds
+          - open_disputes
+          - pending_loads
+          - pending_payouts
+          - negative_balance
+          - recent_password_reset
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - message
+    ClosurePreview:
+      type: object
+      description: AUD values are at the latest rates. The closure uses the rates
+        of its own moment.
+      properties:
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClosureBlocker'
+        wallets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Wallet'
+        payoutAUD:
+          type: string
+          readOnly: true
+        requiresApproval:
+          type: boolean
+        requiresBankDetails:
+          type: boolean
+        pendingCashbackAUD:
+          type: string
+          readOnly: true
+      required:
+      - blockers
+      - payoutAUD
+      - pendingCashbackAUD
+      - requiresApproval
+      - requiresBankDetails
+      - wallets
     CreateDisputeRequest:
       type: object
       description: '`note` is required if `reason` is `other`.'
@@ -3574,6 +3783,43 @@ components:
       required:
       - code
       - message
+    Fees:
+      type: object
+      description: Curlew's own fees. An ATM's operator can add theirs.
+      properties:
+        accountAUD:
+          type: string
+          readOnly: true
+        loadAUD:
+          type: string
+          readOnly: true
+        swapAUD:
+          type: string
+          readOnly: true
+        sendAUD:
+          type: string
+          readOnly: true
+        foreignPurchaseAUD:
+          type: string
+          readOnly: true
+        atmWithdrawalAUD:
+          type: string
+          readOnly: true
+        physicalCardAUD:
+          type: string
+          readOnly: true
+        accountClosureAUD:
+          type: string
+          readOnly: true
+      required:
+      - accountAUD
+      - accountClosureAUD
+      - atmWithdrawalAUD
+      - foreignPurchaseAUD
+      - loadAUD
+      - physicalCardAUD
+      - sendAUD
+      - swapAUD
     FlightBanner:
       type: object
       properties:
@@ -4374,6 +4620,16 @@ components:
       - merchantName
       - secondsRemaining
       - state
+    Pricing:
+      type: object
+      properties:
+        fees:
+          $ref: '#/components/schemas/Fees'
+        limits:
+          $ref: '#/components/schemas/AccountLimits'
+      required:
+      - fees
+      - limits
     Purchase:
       type: object
       properties:
@@ -5453,6 +5709,17 @@ components:
       - institution
       - photo
       - validUntil
+    SupportContact:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+        phone:
+          type: string
+      required:
+      - email
+      - phone
     Swap:
       type: object
       properties:
