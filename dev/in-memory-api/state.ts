@@ -1,4 +1,5 @@
 import type { Schemas, WalletCurrency } from '../../src/api';
+import { buildCard } from './buildCard';
 
 export interface ApiState {
   /** How far the server's clock is ahead of the phone's. */
@@ -6,6 +7,7 @@ export interface ApiState {
   /** Tokens from an earlier generation get 401. */
   tokenGeneration: number;
   user: Schemas['User'];
+  cards: Schemas['Card'][];
   balances: Partial<Record<WalletCurrency, string>>;
   quotes: Schemas['Quote'][];
   repliesByIdempotencyKey: Map<string, unknown>;
@@ -35,6 +37,7 @@ export function createApiState(): ApiState {
       restrictedUntil: null,
       createdAt: '2027-01-01T00:00:00Z',
     },
+    cards: [buildCard()],
     balances: { AUD: '100' },
     quotes: [],
     repliesByIdempotencyKey: new Map(),

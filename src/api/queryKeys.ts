@@ -22,6 +22,8 @@ export const queryKeys = {
 
   // Cards
   cards: ['cards'],
+  openPaymentApprovals: ['openPaymentApprovals'],
+  paymentApproval: (approvalId: string) => ['paymentApproval', approvalId],
 
   // Sends
   payees: ['payees'],

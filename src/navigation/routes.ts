@@ -37,6 +37,12 @@ export type StackRoutes = {
 
   // Cards
   CardControls: { cardId: string };
+  DailyLimit: { cardId: string };
+  OrderCard: undefined;
+  ActivateCard: { cardId: string };
+  ChangePin: { cardId: string };
+  CancelCard: { cardId: string };
+  PaymentApproval: { approvalId: string };
 
   // Sends
   Send:

@@ -1,2 +1,3 @@
 export { accountRoutes } from './account';
+export { cardRoutes } from './cards';
 export { walletRoutes } from './wallets';

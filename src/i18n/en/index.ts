@@ -1,3 +1,4 @@
+export { cards } from './cards';
 export { common } from './common';
 export { currencies } from './currencies';
 export { home } from './home';

@@ -1,0 +1,52 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+
+export type Card = Schemas['Card'] & {
+  /** When "Allow once" ends on the phone's clock, or 0 if it is not in effect. */
+  dccAllowanceDeadlineMs: number;
+};
+
+function addAllowanceDeadline(card: Schemas['Card']): Card {
+  const allowanceMs = card.dccAllowanceSeconds * 1000;
+  return {
+    ...card,
+    dccAllowanceDeadlineMs: allowanceMs > 0 ? Date.now() + allowanceMs : 0,
+  };
+}
+
+/** The cards that are not cancelled: at most one of each type, virtual first. */
+export function useCards() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.cards,
+    queryFn: async () =>
+      (await readData(api.GET('/cards'))).map(addAllowanceDeadline),
+    meta: PERSISTED,
+  });
+}
+
+/** Writes the replies of mutations to the `useCards` query, so they show with no refetch. */
+export function useCardCache() {
+  const queryClient = useQueryClient();
+
+  async function updateCards(update: (cards?: Card[]) => Card[] | undefined) {
+    // A fetch that started before the mutation would overwrite its reply.
+    await queryClient.cancelQueries({
+      queryKey: queryKeys.cards,
+      predicate: (query) => query.state.data !== undefined,
+    });
+    queryClient.setQueryData<Card[]>(queryKeys.cards, update);
+  }
+
+  return {
+    storeCards: (cards: Schemas['Card'][]) =>
+      updateCards(() => cards.map(addAllowanceDeadline)),
+    storeCard: (card: Schemas['Card']) =>
+      updateCards((cards) =>
+        cards?.map((cachedCard) =>
+          cachedCard.id === card.id ? addAllowanceDeadline(card) : cachedCard
+        )
+      ),
+  };
+}
