@@ -1,3 +1,13 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.trips import views
+
+urlpatterns = [
+    path("trips", views.TripsView.as_view()),
+    path("trips/current", views.CurrentTripView.as_view()),
+    path("trips/options", views.TripOptionsView.as_view()),
+    path("trips/<uuid:id>", views.TripView.as_view()),
+    path("trips/<uuid:id>/transactions", views.TripTransactionsView.as_view()),
+    path("trips/<uuid:id>/wrap-up", views.TripWrapUpView.as_view()),
+    path("transactions/<uuid:id>/trip", views.TransactionTripView.as_view()),
+]

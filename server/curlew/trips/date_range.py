@@ -1,0 +1,21 @@
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+
+@dataclass(frozen=True)
+class DateRange:
+    """Whole days in `time_zone`, from `start_date` through `end_date`."""
+
+    start_date: date
+    end_date: date
+    time_zone: ZoneInfo
+
+    @property
+    def starts_at(self) -> datetime:
+        return datetime.combine(self.start_date, time.min, self.time_zone)
+
+    @property
+    def ends_at(self) -> datetime:
+        """The first instant after the range."""
+        return datetime.combine(self.end_date + timedelta(days=1), time.min, self.time_zone)

@@ -1,0 +1,23 @@
+import pytest
+
+from curlew.trips.tests.helpers import create_trip, move_clock
+from dev.testing.factories import fund_wallet
+from dev.testing.purchases import create_card
+
+
+@pytest.fixture(autouse=True)
+def _move_to_day_7_of_the_trip(clock):
+    move_clock(clock, "2027-01-08T12:00+09:00")
+
+
+@pytest.fixture
+def trip(api):
+    """Japan from 2 to 15 January 2027, with a budget of AUD 2,000."""
+    return create_trip(api)
+
+
+@pytest.fixture
+def card(user):
+    """The card of a user who has AUD 5,000."""
+    fund_wallet(user, "5000")
+    return create_card(user)

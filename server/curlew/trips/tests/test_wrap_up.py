@@ -1,0 +1,99 @@
+from curlew.trips.tests.helpers import (
+    TOKYO_HOTEL,
+    TOKYO_RESTAURANT,
+    move_clock,
+    settle_tokyo_purchase,
+    start_tokyo_purchase,
+)
+from dev.testing.factories import fund_wallet
+from dev.testing.purchases import PurchaseSimulator, start_paris_purchase
+
+
+def get_wrap_up(api, trip):
+    return api.get(f"/api/v1/trips/{trip['id']}/wrap-up").json()
+
+
+def split_dinner(api, participant, **overrides):
+    """Split JPY 9,000 equally between the signed-in user and `participant`."""
+    mobiles = [api.device_login.user.mobile, participant.mobile]
+    body = {
+        "title": "Dinner",
+        "total": "9000",
+        "currency": "JPY",
+        "mode": "equal",
+        "participants": [{"mobile": mobile} for mobile in mobiles],
+    }
+    return api.post_money_action("/api/v1/splits", body | overrides).json()
+
+
+def test_settled_trip_has_nothing_to_wrap_up(api, card, trip):
+    settle_tokyo_purchase(card, "1000")
+
+    assert get_wrap_up(api, trip) == {
+        "openHolds": [],
+        "splitsToCollect": [],
+        "splitsToPay": [],
+        "leftoverWallets": [],
+        "leftoverAUD": "0.00",
+    }
+
+
+def test_only_holds_of_the_trip_are_listed(api, card, trip):
+    start_tokyo_purchase(card, merchant=TOKYO_HOTEL).send_event("authorization", "20000")
+    start_paris_purchase(card).send_event("authorization", "40")
+
+    [hold] = get_wrap_up(api, trip)["openHolds"]
+
+    assert (hold["merchantName"], hold["heldAmount"]) == ("Hotel Niwa", "200.00")
+
+
+def test_own_split_is_listed_with_its_outstanding_amount(api, other_user, trip):
+    split = split_dinner(api, other_user)
+
+    assert get_wrap_up(api, trip)["splitsToCollect"] == [
+        {"splitId": split["id"], "title": "Dinner", "currency": "JPY", "amount": "4500"}
+    ]
+
+
+def test_requested_share_is_listed_to_pay(api, user, other_api, trip):
+    split = split_dinner(other_api, user)
+
+    assert get_wrap_up(api, trip)["splitsToPay"] == [
+        {"splitId": split["id"], "title": "Dinner", "currency": "JPY", "amount": "4500"}
+    ]
+
+
+def test_cancelled_split_is_omitted(api, other_user, trip):
+    api.post(f"/api/v1/splits/{split_dinner(api, other_user)['id']}/cancel")
+
+    assert get_wrap_up(api, trip)["splitsToCollect"] == []
+
+
+def test_much_later_split_counts_only_if_it_is_for_a_trip_purchase(
+    api, other_user, card, clock, trip
+):
+    transaction_id = settle_tokyo_purchase(card, "9000").get_record().transaction_id
+    move_clock(clock, "2027-02-10T12:00+11:00")
+    split_dinner(api, other_user, title="Ramen", sourceTransactionId=str(transaction_id))
+    split_dinner(api, other_user, title="Rent")
+
+    assert [split["title"] for split in get_wrap_up(api, trip)["splitsToCollect"]] == ["Ramen"]
+
+
+def test_leftover_is_the_destination_wallet_and_not_an_unrelated_one(api, user, trip):
+    fund_wallet(user, "8640", "JPY")
+    fund_wallet(user, "100", "EUR")
+
+    wrap_up = get_wrap_up(api, trip)
+
+    assert [wallet["currency"] for wallet in wrap_up["leftoverWallets"]] == ["JPY"]
+    assert wrap_up["leftoverAUD"] == "86.40"
+
+
+def test_leftover_includes_a_wallet_that_paid_for_a_trip_purchase(api, user, card, trip):
+    fund_wallet(user, "100", "USD")
+
+    PurchaseSimulator(card, "USD", "1.5", merchant=TOKYO_RESTAURANT).settle_amount("30")
+
+    [wallet] = get_wrap_up(api, trip)["leftoverWallets"]
+    assert (wallet["currency"], wallet["balance"]) == ("USD", "70.00")

@@ -1,0 +1,138 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from curlew.core.pagination import PageQuerySerializer, paginate_queryset
+from curlew.core.serializers import parse_input
+from curlew.transaction_history.serializers import TransactionPageSerializer
+from curlew.trips.destinations import list_destinations
+from curlew.trips.models import MAX_NAME_LENGTH
+from curlew.trips.selectors import (
+    find_approved_purchase,
+    find_current_trip,
+    find_purchase_trip,
+    get_trip,
+    list_trip_transactions,
+)
+from curlew.trips.serializers import (
+    MAX_COUNTRY_COUNT,
+    MAX_DAY_COUNT,
+    AssignTripSerializer,
+    CurrentTripSerializer,
+    SaveTripSerializer,
+    TransactionTripSerializer,
+    TripDetailSerializer,
+    TripOptionsSerializer,
+    TripPageSerializer,
+    TripWrapUpSerializer,
+)
+from curlew.trips.services import (
+    TripDetails,
+    assign_purchase,
+    create_trip,
+    delete_trip,
+    update_trip,
+)
+from curlew.trips.spending import compute_trip_spending, compute_trip_totals
+from curlew.trips.wrap_up import build_trip_wrap_up
+from curlew.users.authentication import AuthenticatedRequest
+
+
+class TripsView(APIView):
+    @extend_schema(
+        operation_id="listTrips", parameters=[PageQuerySerializer], responses=TripPageSerializer
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        page = paginate_queryset(request, request.user.trips.all(), ordering=["-end_date", "-id"])
+        totals = compute_trip_totals(page.results)
+        return Response(
+            TripPageSerializer({"results": totals, "next_cursor": page.next_cursor}).data
+        )
+
+    @extend_schema(
+        operation_id="createTrip", request=SaveTripSerializer, responses={201: TripDetailSerializer}
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        details = TripDetails(**parse_input(SaveTripSerializer, request.data))
+        spending = compute_trip_spending(create_trip(user=request.user, details=details))
+        return Response(TripDetailSerializer(spending).data, status=HTTPStatus.CREATED)
+
+
+class TripOptionsView(APIView):
+    @extend_schema(operation_id="getTripOptions", responses=TripOptionsSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        options = {
+            "destinations": list_destinations(),
+            "max_country_count": MAX_COUNTRY_COUNT,
+            "max_day_count": MAX_DAY_COUNT,
+            "max_name_length": MAX_NAME_LENGTH,
+        }
+        return Response(TripOptionsSerializer(options).data)
+
+
+class CurrentTripView(APIView):
+    @extend_schema(operation_id="getCurrentTrip", responses=CurrentTripSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        trip = find_current_trip(user=request.user)
+        spending = compute_trip_spending(trip) if trip else None
+        return Response(CurrentTripSerializer({"trip": spending}).data)
+
+
+class TripView(APIView):
+    @extend_schema(operation_id="getTrip", responses=TripDetailSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        trip = get_trip(user=request.user, trip_id=id)
+        return Response(TripDetailSerializer(compute_trip_spending(trip)).data)
+
+    @extend_schema(
+        operation_id="updateTrip", request=SaveTripSerializer, responses=TripDetailSerializer
+    )
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        details = TripDetails(**parse_input(SaveTripSerializer, request.data))
+        trip = update_trip(user=request.user, trip_id=id, details=details)
+        return Response(TripDetailSerializer(compute_trip_spending(trip)).data)
+
+    @extend_schema(operation_id="deleteTrip", responses={204: None})
+    def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        delete_trip(user=request.user, trip_id=id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class TripTransactionsView(APIView):
+    @extend_schema(
+        operation_id="listTripTransactions",
+        parameters=[PageQuerySerializer],
+        responses=TransactionPageSerializer,
+    )
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        transactions = list_trip_transactions(get_trip(user=request.user, trip_id=id))
+        return Response(TransactionPageSerializer(paginate_queryset(request, transactions)).data)
+
+
+class TripWrapUpView(APIView):
+    @extend_schema(operation_id="getTripWrapUp", responses=TripWrapUpSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        wrap_up = build_trip_wrap_up(get_trip(user=request.user, trip_id=id))
+        return Response(TripWrapUpSerializer(wrap_up).data)
+
+
+class TransactionTripView(APIView):
+    @extend_schema(operation_id="getTransactionTrip", responses=TransactionTripSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        purchase = find_approved_purchase(user=request.user, transaction_id=id)
+        trip = find_purchase_trip(purchase) if purchase else None
+        membership = {"trip": trip, "is_assignable": purchase is not None}
+        return Response(TransactionTripSerializer(membership).data)
+
+    @extend_schema(
+        operation_id="assignTransactionTrip",
+        request=AssignTripSerializer,
+        responses=TransactionTripSerializer,
+    )
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        body = parse_input(AssignTripSerializer, request.data)
+        trip = assign_purchase(user=request.user, transaction_id=id, **body)
+        return Response(TransactionTripSerializer({"trip": trip, "is_assignable": True}).data)

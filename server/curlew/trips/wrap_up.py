@@ -1,0 +1,91 @@
+"""Collects what is still open at the end of a trip."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from django.db.models import Q
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import ZERO
+from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
+from curlew.purchases.models import Purchase
+from curlew.splits.models import ShareState, SplitState
+from curlew.trips.models import Trip
+from curlew.trips.selectors import WRAP_UP_PERIOD, list_trip_purchases
+
+
+@dataclass(frozen=True)
+class UnsettledSplit:
+    split_id: UUID
+    title: str
+    currency: str
+    amount: Decimal
+
+
+@dataclass(frozen=True)
+class TripWrapUp:
+    open_holds: list[Purchase]
+    splits_to_collect: list[UnsettledSplit]
+    splits_to_pay: list[UnsettledSplit]
+    leftover_wallets: list[ValuedWallet]
+
+    @property
+    def leftover_aud(self) -> Decimal:
+        return sum((wallet.balance_aud for wallet in self.leftover_wallets), ZERO)
+
+
+def _list_open_holds(trip: Trip) -> list[Purchase]:
+    held_purchases = list_trip_purchases(trip).filter(held_amount__gt=0)
+    return list(held_purchases.select_related("transaction").order_by("hold_release_at"))
+
+
+def _build_split_period_filter(trip: Trip) -> Q:
+    return Q(
+        created_at__gte=trip.dates.starts_at, created_at__lt=trip.dates.ends_at + WRAP_UP_PERIOD
+    )
+
+
+def _list_splits_to_collect(trip: Trip) -> list[UnsettledSplit]:
+    trip_transaction_ids = list_trip_purchases(trip).values("transaction_id")
+    splits = trip.user.splits.filter(
+        _build_split_period_filter(trip) | Q(source_transaction__in=trip_transaction_ids),
+        state=SplitState.OPEN,
+    )
+    return [
+        UnsettledSplit(split.id, split.title, split.currency, split.outstanding_amount)
+        for split in splits.prefetch_related("shares").order_by("created_at")
+    ]
+
+
+def _list_splits_to_pay(trip: Trip) -> list[UnsettledSplit]:
+    shares = trip.user.split_shares.filter(
+        _build_split_period_filter(trip), state=ShareState.REQUESTED
+    )
+    return [
+        UnsettledSplit(share.split_id, share.split.title, share.split.currency, share.amount)
+        for share in shares.select_related("split").order_by("created_at")
+    ]
+
+
+def _list_leftover_wallets(trip: Trip) -> list[ValuedWallet]:
+    """Return the foreign wallets with money that match a destination or paid for a purchase."""
+    trip_currencies = {
+        *(destination.currency for destination in trip.destinations),
+        *list_trip_purchases(trip).values_list("transaction__currency", flat=True).distinct(),
+    }
+    foreign_currencies = trip_currencies - {HOME_CURRENCY}
+    return [
+        wallet
+        for wallet in list_valued_wallets(user=trip.user)
+        if wallet.currency in foreign_currencies and wallet.balance > 0
+    ]
+
+
+def build_trip_wrap_up(trip: Trip) -> TripWrapUp:
+    return TripWrapUp(
+        open_holds=_list_open_holds(trip),
+        splits_to_collect=_list_splits_to_collect(trip),
+        splits_to_pay=_list_splits_to_pay(trip),
+        leftover_wallets=_list_leftover_wallets(trip),
+    )
