@@ -2424,6 +2424,115 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /statements/download:
+    get:
+      operationId: downloadStatement
+      parameters:
+      - in: query
+        name: format
+        schema:
+          enum:
+          - pdf
+          - csv
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
+        description: Pass either this or `tripId`.
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - statements
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /statements/file:
+    get:
+      operationId: getStatementFile
+      description: 'Call this before a download: a native downloader would save a
+        refusal as the file.'
+      parameters:
+      - in: query
+        name: format
+        schema:
+          enum:
+          - pdf
+          - csv
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
+        description: Pass either this or `tripId`.
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - statements
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatementFile'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /statements/months:
+    get:
+      operationId: listStatementMonths
+      tags:
+      - statements
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatementMonths'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /step-up-challenges:
     post:
       operationId: createStepUpChallenge
@@ -2755,6 +2864,310 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /transactions/{id}/trip:
+    get:
+      operationId: getTransactionTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transactions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionTrip'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: assignTransactionTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignTripRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionTrip'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips:
+    get:
+      operationId: listTrips
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createTrip
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveTripRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}:
+    get:
+      operationId: getTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: updateTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveTripRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/transactions:
+    get:
+      operationId: listTripTransactions
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/wrap-up:
+    get:
+      operationId: getTripWrapUp
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripWrapUp'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/current:
+    get:
+      operationId: getCurrentTrip
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentTrip'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/options:
+    get:
+      operationId: getTripOptions
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripOptions'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /wallets:
     get:
       operationId: listWallets
@@ -2938,6 +3351,16 @@ components:
       properties:
         stepUpProof:
           $ref: '#/components/schemas/StepUpProofRequest'
+    AssignTripRequest:
+      type: object
+      properties:
+        tripId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null removes it from every trip.
+      required:
+      - tripId
     BankDetailsRequest:
       type: object
       description: An Australian bank account. Spaces and hyphens in a request's numbers
@@ -3206,6 +3629,30 @@ components:
       - rate
       - results
       - thisMonthAUD
+    CategorySpending:
+      type: object
+      properties:
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          - cash
+          type: string
+        spentAUD:
+          type: string
+          readOnly: true
+        purchaseCount:
+          type: integer
+        percent:
+          type: integer
+      required:
+      - category
+      - percent
+      - purchaseCount
+      - spentAUD
     ChangeAddressRequest:
       type: object
       properties:
@@ -3639,6 +4086,66 @@ components:
       - publishedAt
       - unitsPerAUD
       - walletDecimalPlaces
+    CurrentTrip:
+      type: object
+      description: The active trip, else one that has just ended and is due its wrap-up.
+      properties:
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/TripDetail'
+          nullable: true
+      required:
+      - trip
+    DailyAllowance:
+      type: object
+      description: What is left to spend on each remaining day, today included.
+      properties:
+        amountAUD:
+          type: string
+          readOnly: true
+        localAmount:
+          type: string
+          readOnly: true
+        localCurrency:
+          type: string
+      required:
+      - amountAUD
+      - localAmount
+      - localCurrency
+    DaySpending:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        spentAUD:
+          type: string
+          readOnly: true
+      required:
+      - date
+      - spentAUD
+    Destination:
+      type: object
+      properties:
+        country:
+          type: string
+        name:
+          type: string
+        currency:
+          type: string
+          nullable: true
+        timeZones:
+          type: array
+          items:
+            type: string
+        defaultTimeZone:
+          type: string
+      required:
+      - country
+      - currency
+      - defaultTimeZone
+      - name
+      - timeZones
     Device:
       type: object
       description: A known device. `lastActiveAt` is null while it is signed out.
@@ -5129,6 +5636,39 @@ components:
       - address
       - dob
       - legalName
+    SaveTripRequest:
+      type: object
+      description: The whole trip. An update resets each optional field that it omits.
+      properties:
+        countries:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          description: ISO 3166 codes, in the order of travel.
+          maxItems: 30
+          minItems: 1
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        customName:
+          type: string
+          maxLength: 60
+        budgetAUD:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+          nullable: true
+        timeZone:
+          type: string
+          minLength: 1
+          description: An IANA name. Defaults to that of the first country.
+      required:
+      - countries
+      - endDate
+      - startDate
     SendLimits:
       type: object
       properties:
@@ -5529,6 +6069,36 @@ components:
       - openRequests
       - owedByMe
       - owedToMe
+    StatementFile:
+      type: object
+      properties:
+        downloadPath:
+          type: string
+          description: Relative to the API's base URL. It takes the usual Authorization
+            header.
+          readOnly: true
+        fileName:
+          type: string
+        mediaType:
+          type: string
+        lineCount:
+          type: integer
+      required:
+      - downloadPath
+      - fileName
+      - lineCount
+      - mediaType
+    StatementMonths:
+      type: object
+      properties:
+        months:
+          type: array
+          items:
+            type: string
+            pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
+          description: Newest first.
+      required:
+      - months
     StepUpChallenge:
       type: object
       properties:
@@ -6212,6 +6782,302 @@ components:
       required:
       - nextCursor
       - results
+    TransactionTrip:
+      type: object
+      properties:
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/TripReference'
+          nullable: true
+        isAssignable:
+          type: boolean
+          description: True for an approved purchase or its refund, which move together.
+      required:
+      - isAssignable
+      - trip
+    Trip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: '`customName`, or the countries.'
+        customName:
+          type: string
+        destinations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Destination'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        timeZone:
+          type: string
+        state:
+          enum:
+          - upcoming
+          - active
+          - ended
+          type: string
+        dayNumber:
+          type: integer
+          nullable: true
+        dayCount:
+          type: integer
+        budgetAUD:
+          type: string
+          readOnly: true
+          nullable: true
+        spentAUD:
+          type: string
+          readOnly: true
+          description: Includes holds, and is net of refunds.
+        remainingAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Negative when over budget.
+      required:
+      - budgetAUD
+      - customName
+      - dayCount
+      - dayNumber
+      - destinations
+      - endDate
+      - id
+      - name
+      - remainingAUD
+      - spentAUD
+      - startDate
+      - state
+      - timeZone
+    TripDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: '`customName`, or the countries.'
+        customName:
+          type: string
+        destinations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Destination'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        timeZone:
+          type: string
+        state:
+          enum:
+          - upcoming
+          - active
+          - ended
+          type: string
+        dayNumber:
+          type: integer
+          nullable: true
+        dayCount:
+          type: integer
+        budgetAUD:
+          type: string
+          readOnly: true
+          nullable: true
+        spentAUD:
+          type: string
+          readOnly: true
+          description: Includes holds, and is net of refunds.
+        remainingAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Negative when over budget.
+        dailyAllowance:
+          allOf:
+          - $ref: '#/components/schemas/DailyAllowance'
+          nullable: true
+          description: Null with no budget, and after the trip.
+        cashbackAUD:
+          type: string
+          readOnly: true
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DaySpending'
+        spentOutsideDatesAUD:
+          type: string
+          readOnly: true
+          description: Purchases that were moved in from other dates. `days` omits
+            them.
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategorySpending'
+      required:
+      - budgetAUD
+      - cashbackAUD
+      - categories
+      - customName
+      - dailyAllowance
+      - dayCount
+      - dayNumber
+      - days
+      - destinations
+      - endDate
+      - id
+      - name
+      - remainingAUD
+      - spentAUD
+      - spentOutsideDatesAUD
+      - startDate
+      - state
+      - timeZone
+    TripHold:
+      type: object
+      properties:
+        transactionId:
+          type: string
+          format: uuid
+        merchantName:
+          type: string
+        merchantCategory:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        heldAmount:
+          type: string
+          readOnly: true
+        heldAmountAUD:
+          type: string
+          readOnly: true
+        holdReleaseAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - currency
+      - heldAmount
+      - heldAmountAUD
+      - holdReleaseAt
+      - merchantCategory
+      - merchantName
+      - transactionId
+    TripOptions:
+      type: object
+      description: The choices and limits of the trip form.
+      properties:
+        destinations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Destination'
+        maxCountryCount:
+          type: integer
+        maxDayCount:
+          type: integer
+        maxNameLength:
+          type: integer
+      required:
+      - destinations
+      - maxCountryCount
+      - maxDayCount
+      - maxNameLength
+    TripPage:
+      type: object
+      description: One page of a growing list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Trip'
+      required:
+      - nextCursor
+      - results
+    TripReference:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        countries:
+          type: array
+          items:
+            type: string
+      required:
+      - countries
+      - id
+      - name
+    TripWrapUp:
+      type: object
+      properties:
+        openHolds:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripHold'
+        splitsToCollect:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsettledSplit'
+        splitsToPay:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsettledSplit'
+        leftoverWallets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Wallet'
+        leftoverAUD:
+          type: string
+          readOnly: true
+      required:
+      - leftoverAUD
+      - leftoverWallets
+      - openHolds
+      - splitsToCollect
+      - splitsToPay
     UnreadCount:
       type: object
       properties:
@@ -6221,6 +7087,46 @@ components:
           description: The maximum stands for that many or more.
       required:
       - unreadCount
+    UnsettledSplit:
+      type: object
+      properties:
+        splitId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        amount:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - currency
+      - splitId
+      - title
     UpdateNotificationPreferenceRequest:
       type: object
       properties:

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from curlew.statements import views
+
+urlpatterns = [
+    path("statements/months", views.StatementMonthsView.as_view()),
+    path("statements/file", views.StatementFileView.as_view()),
+    path("statements/download", views.StatementDownloadView.as_view()),
+]

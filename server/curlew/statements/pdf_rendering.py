@@ -1,0 +1,109 @@
+"""Formats a statement's text for pdf_assets/statement.typ, which lays it out."""
+
+import json
+import subprocess
+import sys
+from datetime import date
+from decimal import Decimal
+from typing import Any
+
+from django.conf import settings
+from django.utils import dateformat
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import format_money
+from curlew.rates.currency_locales import get_currency_name
+from curlew.statements.lines import StatementLine
+from curlew.statements.selectors import Statement, WalletStatement
+from curlew.trips.models import Trip
+from curlew.trips.spending import compute_trip_spending
+from curlew.users.models import User
+
+TYPESETTER_TIMEOUT_SECONDS = 25
+
+
+def _format_amount(amount: Decimal, currency: str) -> str:
+    number_text = format_money(amount, currency).removeprefix(f"{currency} ")
+    return number_text.replace("-", "\N{MINUS SIGN}")
+
+
+def _format_date(value: date) -> str:
+    return dateformat.format(value, "j M Y")
+
+
+def _format_address(user: User) -> list[str]:
+    if user.address is None:
+        return []
+    return [user.address["street"], "{suburb} {state} {postcode}".format_map(user.address)]
+
+
+def _format_line(line: StatementLine) -> dict[str, Any]:
+    transaction = line.transaction
+    details = [line.type_label, transaction.merchant_city, transaction.reference]
+    if line.foreign_amount is not None:
+        details.append(format_money(line.foreign_amount, transaction.local_currency))
+    return {
+        "date": dateformat.format(line.posted_at, "j M"),
+        "description": line.description,
+        "details": " · ".join(detail for detail in details if detail not in ("", line.description)),
+        "receipt_number": transaction.receipt_number,
+        "is_credit": line.amount > 0,
+        "amount": _format_amount(line.amount, line.currency),
+        "balance": _format_amount(line.balance, line.currency),
+    }
+
+
+def _format_wallet(wallet: WalletStatement) -> dict[str, Any]:
+    currency, held_amount = wallet.currency, wallet.closing_held_amount
+    return {
+        "currency": currency,
+        "currency_name": get_currency_name(currency),
+        "opening_balance": _format_amount(wallet.opening_balance, currency),
+        "money_in": _format_amount(wallet.money_in, currency),
+        "money_out": _format_amount(wallet.money_out, currency),
+        "closing_balance": _format_amount(wallet.closing_balance, currency),
+        "held_amount": format_money(held_amount, currency) if held_amount else None,
+        "lines": [_format_line(line) for line in wallet.lines],
+    }
+
+
+def _format_trip_totals(trip: Trip) -> dict[str, str]:
+    spending = compute_trip_spending(trip)
+    amounts = {
+        "Spent on this trip": spending.spent_aud,
+        "Budget": trip.budget_aud,
+        "Cash back earned": spending.cashback_aud,
+    }
+    return {
+        label: format_money(amount, HOME_CURRENCY)
+        for label, amount in amounts.items()
+        if amount is not None
+    }
+
+
+def _format_statement(statement: Statement) -> dict[str, Any]:
+    period = statement.period
+    return {
+        "title": period.title,
+        "opening_date": _format_date(period.dates.start_date),
+        "closing_date": _format_date(statement.closing_date),
+        "time_zone": str(period.dates.time_zone).replace("_", " "),
+        "issue_date": _format_date(statement.issued_at),
+        "is_interim": statement.is_interim,
+        "holder_name": statement.user.legal_name,
+        "address_lines": _format_address(statement.user),
+        "support_email": settings.SUPPORT_EMAIL,
+        "trip_totals": _format_trip_totals(period.trip) if period.trip else None,
+        "wallets": [_format_wallet(wallet) for wallet in statement.wallets],
+    }
+
+
+def render_pdf(statement: Statement) -> bytes:
+    # Typst caches its recent documents, at about 90 MB per 1,000 lines. A child process releases
+    # that memory when it exits, where a web worker would keep it.
+    return subprocess.check_output(
+        [sys.executable, "-m", "curlew.statements.typesetter"],
+        input=json.dumps(_format_statement(statement)).encode(),
+        cwd=settings.BASE_DIR,
+        timeout=TYPESETTER_TIMEOUT_SECONDS,
+    )

@@ -1,0 +1,142 @@
+"""Builds a statement from the journal.
+
+A statement follows each wallet's spendable balance, as the app does. Each line is one journal
+entry, so the amounts of a past period never change: a hold is a line when it is placed, and
+whatever is later released or added is a line of its own.
+"""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Any
+
+from django.db.models import F, Min, OuterRef, QuerySet, Subquery, Sum
+from django.db.models.functions import Coalesce
+from django.utils import timezone
+
+from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES
+from curlew.core.money import ZERO
+from curlew.ledger.models import Account, Posting, Transaction
+from curlew.statements.lines import StatementLine
+from curlew.statements.periods import StatementPeriod
+from curlew.trips.date_range import DateRange
+from curlew.users.models import User
+
+
+@dataclass(frozen=True)
+class WalletStatement:
+    currency: str
+    opening_balance: Decimal
+    # Already deducted from `closing_balance`.
+    closing_held_amount: Decimal
+    lines: list[StatementLine]
+
+    @property
+    def money_in(self) -> Decimal:
+        return sum((line.amount for line in self.lines if line.amount > 0), ZERO)
+
+    @property
+    def money_out(self) -> Decimal:
+        return sum((-line.amount for line in self.lines if line.amount < 0), ZERO)
+
+    @property
+    def closing_balance(self) -> Decimal:
+        return self.opening_balance + self.money_in - self.money_out
+
+    @property
+    def is_used(self) -> bool:
+        return bool(self.lines or self.opening_balance or self.closing_held_amount)
+
+
+@dataclass(frozen=True)
+class Statement:
+    user: User
+    period: StatementPeriod
+    issued_at: datetime
+    wallets: list[WalletStatement]
+
+    @property
+    def is_interim(self) -> bool:
+        return self.issued_at < self.period.dates.ends_at
+
+    @property
+    def closing_date(self) -> date:
+        return min(self.period.dates.end_date, self.issued_at.date())
+
+
+def _list_balance_changes(user: User, dates: DateRange) -> QuerySet[Posting, Any]:
+    """Return each entry's net change to a wallet's balance, in journal order."""
+    return (
+        Posting.objects.filter(
+            wallet__user=user,
+            account=Account.AVAILABLE,
+            created_at__gte=dates.starts_at,
+            created_at__lt=dates.ends_at,
+        )
+        .values("entry_id", "created_at", "currency", "transaction_id")
+        .annotate(net_amount=Sum("amount"), first_posting_id=Min("id"))
+        .exclude(net_amount=0)
+        .order_by("first_posting_id")
+    )
+
+
+def _sum_postings_since(account: Account, since: datetime) -> Coalesce:
+    postings = Posting.objects.filter(wallet=OuterRef("id"), account=account, created_at__gte=since)
+    total = postings.values("wallet").annotate(total=Sum("amount")).values("total")
+    return Coalesce(Subquery(total), ZERO)
+
+
+def _list_opening_balances(user: User, dates: DateRange) -> list[Any]:
+    # Counting back from the stored amounts reads no posting that precedes the period.
+    rows = user.wallets.values(
+        "currency",
+        opening_balance=F("balance") - _sum_postings_since(Account.AVAILABLE, dates.starts_at),
+        closing_held_amount=F("held_amount") - _sum_postings_since(Account.HELD, dates.ends_at),
+    )
+    return sorted(rows, key=lambda row: WALLET_CURRENCIES.index(row["currency"]))
+
+
+def _group_lines_by_currency(
+    user: User, dates: DateRange, opening_balances: dict[str, Decimal]
+) -> dict[str, list[StatementLine]]:
+    changes = list(_list_balance_changes(user, dates))
+    transactions = Transaction.objects.annotate(is_cash=Coalesce("purchase__is_cash", False))
+    transactions_by_id = transactions.in_bulk({change["transaction_id"] for change in changes})
+
+    balances = dict(opening_balances)
+    lines_by_currency = defaultdict(list)
+    for change in changes:
+        currency, transaction = change["currency"], transactions_by_id[change["transaction_id"]]
+        balances[currency] += change["net_amount"]
+        lines_by_currency[currency].append(
+            StatementLine(
+                transaction=transaction,
+                is_cash=transaction.is_cash,
+                posted_at=change["created_at"].astimezone(dates.time_zone),
+                currency=currency,
+                amount=change["net_amount"],
+                balance=balances[currency],
+            )
+        )
+    return lines_by_currency
+
+
+def count_statement_lines(*, user: User, period: StatementPeriod) -> int:
+    return _list_balance_changes(user, period.dates).count()
+
+
+def build_statement(*, user: User, period: StatementPeriod) -> Statement:
+    """Cover the AUD wallet, and each other wallet that held or moved money in `period`."""
+    rows = _list_opening_balances(user, period.dates)
+    opening_balances = {row["currency"]: row["opening_balance"] for row in rows}
+    lines_by_currency = _group_lines_by_currency(user, period.dates, opening_balances)
+    wallets = [WalletStatement(**row, lines=lines_by_currency[row["currency"]]) for row in rows]
+    return Statement(
+        user=user,
+        period=period,
+        issued_at=timezone.localtime(timezone=period.dates.time_zone),
+        wallets=[
+            wallet for wallet in wallets if wallet.is_used or wallet.currency == HOME_CURRENCY
+        ],
+    )

@@ -1,0 +1,90 @@
+from dataclasses import replace
+
+import pytest
+
+from curlew.statements.services import DOWNLOAD_LIMIT, FILE_FORMATS
+from curlew.statements.tests.helpers import download_statement, pay_merchant
+from curlew.trips.tests.helpers import create_trip, move_clock
+
+
+def get_file(api, **query):
+    return api.get("/api/v1/statements/file", {"format": "pdf"} | query).json()
+
+
+def test_months_run_back_to_sign_up(api, clock):
+    move_clock(clock, "2027-03-01T00:00+11:00")
+
+    months = api.get("/api/v1/statements/months").json()["months"]
+
+    assert months == ["2027-03", "2027-02", "2027-01"]
+
+
+def test_download_path_serves_the_described_file(api):
+    file = get_file(api, month="2027-01")
+
+    response = api.get(f"/api/v1{file['downloadPath']}", headers={"Accept": file["mediaType"]})
+
+    assert response["Content-Type"] == "application/pdf"
+    assert response["Content-Disposition"] == 'attachment; filename="curlew-statement-2027-01.pdf"'
+
+
+def test_trip_file_name_is_safe_for_a_file_system(api):
+    trip = create_trip(api, customName='Hà Nội / "東京"')
+
+    assert get_file(api, tripId=trip["id"])["fileName"] == "curlew-trip-ha-noi-2027-01-02.pdf"
+
+
+def test_download_is_not_cached(api):
+    assert "no-store" in download_statement(api, "csv")["Cache-Control"]
+
+
+def test_download_requires_a_token(anonymous_api):
+    assert download_statement(anonymous_api, "csv").status_code == 401
+
+
+@pytest.mark.parametrize(
+    "query", [{}, {"month": "2027-13"}, {"month": "0001-01"}, {"month": "2027-02"}]
+)
+def test_missing_invalid_or_future_month_is_refused(api, query):
+    assert get_file(api, **query)["fieldErrors"].keys() == {"month"}
+
+
+def test_upcoming_trip_is_refused(api):
+    trip = create_trip(api, startDate="2027-01-09")
+
+    assert get_file(api, tripId=trip["id"])["message"] == "That trip hasn't started yet."
+
+
+@pytest.mark.parametrize("endpoint", ["file", "download"])
+def test_trip_of_another_user_is_not_found(api, other_api, endpoint):
+    query = {"format": "csv", "tripId": create_trip(other_api)["id"]}
+
+    assert api.get(f"/api/v1/statements/{endpoint}", query).status_code == 404
+
+
+@pytest.mark.parametrize("endpoint", ["file", "download"])
+def test_statement_over_the_line_limit_is_refused(api, card, monkeypatch, endpoint):
+    monkeypatch.setitem(FILE_FORMATS, "pdf", replace(FILE_FORMATS["pdf"], max_line_count=1))
+    pay_merchant(card, "Cafe")
+
+    response = api.get(f"/api/v1/statements/{endpoint}", {"format": "pdf", "month": "2027-01"})
+
+    assert response.json() == {
+        "code": "statement_too_long",
+        "message": "This statement has 2 lines, and a PDF holds up to 1. Choose CSV instead.",
+    }
+
+
+def test_downloads_are_throttled(api, user):
+    for _ in range(DOWNLOAD_LIMIT.max_attempts):
+        DOWNLOAD_LIMIT.record_attempt(user.id)
+
+    assert download_statement(api, "csv").json()["code"] == "throttled"
+
+
+def test_download_runs_a_fixed_number_of_queries(api, card, django_assert_num_queries):
+    for _ in range(5):
+        pay_merchant(card, "Cafe")
+
+    with django_assert_num_queries(12):
+        download_statement(api, "csv")

@@ -1,0 +1,70 @@
+from django.http import HttpResponse
+from django.utils.cache import add_never_cache_headers
+from django.utils.http import content_disposition_header
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.renderers import BaseRenderer
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from curlew.core.serializers import parse_input
+from curlew.statements.periods import list_statement_months
+from curlew.statements.serializers import (
+    StatementFileSerializer,
+    StatementMonthsSerializer,
+    StatementQuerySerializer,
+)
+from curlew.statements.services import FILE_FORMATS, prepare_statement_file, render_statement_file
+from curlew.users.authentication import AuthenticatedRequest
+
+
+class StatementMonthsView(APIView):
+    @extend_schema(operation_id="listStatementMonths", responses=StatementMonthsSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        months = list_statement_months(user=request.user)
+        return Response(StatementMonthsSerializer({"months": months}).data)
+
+
+class StatementFileView(APIView):
+    @extend_schema(
+        operation_id="getStatementFile",
+        parameters=[StatementQuerySerializer],
+        responses=StatementFileSerializer,
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """Call this before a download: a native downloader would save a refusal as the file."""
+        query = parse_input(StatementQuerySerializer, request.query_params)
+        file = prepare_statement_file(user=request.user, **query)
+        return Response(StatementFileSerializer(file, context={"request": request}).data)
+
+
+class StatementDownloadView(APIView):
+    def perform_content_negotiation(
+        self, request: Request, force: bool = False
+    ) -> tuple[BaseRenderer, str]:
+        # The renderer serves only refusals, so `Accept: application/pdf` must not cause a 406.
+        return super().perform_content_negotiation(request, force=True)
+
+    @extend_schema(
+        operation_id="downloadStatement",
+        parameters=[StatementQuerySerializer],
+        responses={
+            (200, file_format.media_type): OpenApiTypes.BINARY
+            for file_format in FILE_FORMATS.values()
+        },
+    )
+    def get(self, request: AuthenticatedRequest) -> HttpResponse:
+        query = parse_input(StatementQuerySerializer, request.query_params)
+        file = prepare_statement_file(user=request.user, **query)
+        response = HttpResponse(
+            render_statement_file(file),
+            content_type=file.file_format.media_type,
+            headers={
+                "Content-Disposition": content_disposition_header(
+                    as_attachment=True, filename=file.file_name
+                )
+            },
+        )
+        add_never_cache_headers(response)
+        return response
