@@ -3,6 +3,8 @@ export const queryKeys = {
   // Account
   currentUser: ['currentUser'],
   supportContact: ['supportContact'],
+  biometricEnrolment: ['biometricEnrolment'],
+  biometryType: ['biometryType'],
 
   // Profile
   devices: ['devices'],

@@ -1,2 +1,3 @@
+export { PasswordSheet } from './components/PasswordSheet';
 export { StepUpProvider, useStepUp } from './components/StepUpProvider';
 export type { StepUpProof } from './hooks/useBiometricProof';

@@ -1,8 +1,10 @@
+export { biometrics } from './biometrics';
 export { cards } from './cards';
 export { common } from './common';
 export { currencies } from './currencies';
 export { home } from './home';
 export { moneyActions } from './moneyActions';
+export { oneTimeCodes } from './oneTimeCodes';
 export { stepUp } from './stepUp';
 export { swap } from './swap';
 export { wallets } from './wallets';

@@ -1,0 +1,22 @@
+import { getButton, getField } from './app';
+import { receiveCode } from './server';
+
+/** Runs `requestCode`, and types the one-time code that it sends to `recipient`. */
+export async function enterSentCode(page, recipient, requestCode) {
+  const code = await receiveCode(recipient, requestCode);
+  await getField(page, '6-digit code').fill(code);
+}
+
+/** Fills in and submits the Sign in screen. */
+export async function submitCredentials(page, { email, password }) {
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Sign in').click();
+}
+
+/** Signs in from Welcome on a device that the server does not know, with the emailed code. */
+export async function signIn(page, user) {
+  await getButton(page, 'Sign in').click();
+  await enterSentCode(page, user.email, () => submitCredentials(page, user));
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
+}

@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+import { readData, useApi } from '../../../api';
+import { useServices } from '../../../services';
+import { useCurrentUser } from '../../account';
+import { useEnrolmentStore } from './useEnrolment';
+
+export function useEnableBiometrics() {
+  const api = useApi();
+  const { biometricSigner } = useServices();
+  const { id: userId } = useCurrentUser();
+  const { saveEnrolment, deleteEnrolment } = useEnrolmentStore();
+  return useMutation({
+    async mutationFn(password: string) {
+      const publicKey = await biometricSigner.createKey();
+      await readData(
+        api.PUT('/me/biometric-key', { body: { publicKey, password } })
+      );
+      await saveEnrolment({ userId, isAppLockOn: false });
+    },
+    // Step-up would otherwise prompt for a key that the server never accepted.
+    onError: deleteEnrolment,
+  });
+}

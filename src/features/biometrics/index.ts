@@ -1,0 +1,3 @@
+export { BiometricSettingsRows } from './components/BiometricSettingsRows';
+export { useBiometry } from './hooks/useBiometry';
+export { useEnrolment, useEnrolmentStore } from './hooks/useEnrolment';

@@ -1,0 +1,2 @@
+export { ResendCodeButton } from './components/ResendCodeButton';
+export { CodeEntryScreen } from './screens/CodeEntryScreen';
