@@ -14,7 +14,11 @@ export {
   describeError,
   hasErrorCode,
 } from './errors';
-export { CURSOR_PAGINATION, listPageResults } from './pagination';
+export {
+  CURSOR_PAGINATION,
+  keepFirstPage,
+  listPageResults,
+} from './pagination';
 export type { CursorPage } from './pagination';
 export { PERSISTED } from './queryCache';
 export { queryKeys } from './queryKeys';

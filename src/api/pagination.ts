@@ -17,3 +17,12 @@ export function listPageResults<Item>(
 ): Item[] {
   return data?.pages.flatMap((page) => page.results) ?? [];
 }
+
+export function keepFirstPage<Page>(
+  data: InfiniteData<Page>
+): InfiniteData<Page> {
+  return {
+    pages: data.pages.slice(0, 1),
+    pageParams: data.pageParams.slice(0, 1),
+  };
+}

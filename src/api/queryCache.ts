@@ -5,6 +5,7 @@ import type {
   PersistQueryClientProviderProps,
   PersistedClient,
 } from '@tanstack/react-query-persist-client';
+import { keepFirstPage } from './pagination';
 import type { Session } from './session';
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -44,12 +45,7 @@ function trimQuery(query: StoredQuery): StoredQuery {
     ...query,
     state: {
       ...query.state,
-      data: isInfiniteData(data)
-        ? {
-            pages: data.pages.slice(0, 1),
-            pageParams: data.pageParams.slice(0, 1),
-          }
-        : data,
+      data: isInfiniteData(data) ? keepFirstPage(data) : data,
       status: 'success',
       error: null,
       fetchFailureReason: null,

@@ -1,3 +1,4 @@
+import { transactionScreens } from './groups/transactionScreens';
 import { walletScreens } from './groups/walletScreens';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -7,6 +8,7 @@ export function VerifiedNavigator() {
     <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {walletScreens}
+      {transactionScreens}
     </Stack.Navigator>
   );
 }

@@ -7,4 +7,5 @@ export { moneyActions } from './moneyActions';
 export { oneTimeCodes } from './oneTimeCodes';
 export { stepUp } from './stepUp';
 export { swap } from './swap';
+export { transactions } from './transactions';
 export { wallets } from './wallets';

@@ -1,0 +1,41 @@
+import type { Schemas } from '../../../src/api';
+import { defineRoute } from '../defineRoute';
+
+/** Returns a settled EUR 40 dinner in Paris, with `overrides` applied. */
+export function buildTransaction(
+  overrides: Partial<Schemas['Transaction']> = {}
+): Schemas['Transaction'] {
+  return {
+    id: 'transaction-1',
+    parentId: null,
+    walletId: 'wallet-EUR',
+    cardId: 'card-1',
+    kind: 'card_purchase',
+    state: 'settled',
+    amount: '-40.00',
+    currency: 'EUR',
+    localAmount: '40.00',
+    localCurrency: 'EUR',
+    merchantName: 'Chez Margot',
+    merchantCategory: 'food',
+    merchantCity: 'Paris',
+    merchantCountry: 'FR',
+    counterpartyName: null,
+    reference: null,
+    declineReason: null,
+    isCash: false,
+    isDcc: false,
+    cashback: null,
+    disputeState: null,
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+export const transactionRoutes = [
+  defineRoute('get', '/transactions', () => ({
+    results: [],
+    nextCursor: null,
+  })),
+  defineRoute('get', '/holds', () => []),
+];

@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Wine from 'lucide-react-native/icons/wine';
+import { i18n } from '../../i18n';
+import type { ColorName } from '../../theme';
+import type { MerchantCategory } from './types';
+
+/** The props of an IconBadge. */
+export interface Badge {
+  icon: LucideIcon;
+  color: ColorName;
+}
+
+export const CATEGORY_BADGES: Record<MerchantCategory, Badge> = {
+  food: { icon: Utensils, color: 'food' },
+  drinks: { icon: Wine, color: 'drinks' },
+  transport: { icon: TrainFront, color: 'transport' },
+  accommodation: { icon: BedDouble, color: 'accommodation' },
+  other: { icon: ShoppingBag, color: 'accent' },
+};
+
+export function getCategoryName(category: MerchantCategory): string {
+  return i18n.t(`categories.${category}`, { ns: 'transactions' });
+}

@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { Chip, OptionSheet } from '../../../components';
+import type { Option } from '../../../components';
+import { useDisclosure } from '../../../hooks';
+
+const ANY_VALUE = 'any';
+
+interface FilterChipProps<Value> {
+  name: 'category' | 'kind' | 'period' | 'state' | 'walletId';
+  icon: LucideIcon;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+/** A chip that opens a filter's options, and shows the selected one. */
+export function FilterChip<Value extends string>({
+  name,
+  icon,
+  options,
+  value,
+  onChange,
+}: FilterChipProps<Value>) {
+  const { t } = useTranslation('transactions');
+  const sheet = useDisclosure();
+  const title = t(`filters.${name}.title`);
+  const selectedOption = options.find((option) => option.value === value);
+
+  return (
+    <>
+      <Chip
+        label={selectedOption?.label ?? title}
+        icon={icon}
+        isSelected={selectedOption !== undefined}
+        onPress={sheet.open}
+      />
+      <OptionSheet<Value | typeof ANY_VALUE>
+        isVisible={sheet.isOpen}
+        title={title}
+        options={[
+          { value: ANY_VALUE, label: t(`filters.${name}.any`) },
+          ...options,
+        ]}
+        selectedValue={value ?? ANY_VALUE}
+        onSelect={(selectedValue) =>
+          onChange(selectedValue === ANY_VALUE ? undefined : selectedValue)
+        }
+        onClose={sheet.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import { IconBadge } from '../../../components';
+import { CATEGORY_BADGES } from '../categories';
+import type { Badge } from '../categories';
+import { isCredit, isVoided } from '../transactionAmounts';
+import type { Transaction } from '../types';
+
+const KIND_ICONS = {
+  load: Plus,
+  swap: ArrowLeftRight,
+  send: ArrowUpRight,
+  receive: ArrowDownLeft,
+  split_payment: Users,
+  refund: Undo2,
+  cashback: BadgePercent,
+};
+
+interface TransactionBadgeProps {
+  transaction: Transaction;
+  size?: number;
+}
+
+function getBadge(transaction: Transaction): Badge {
+  if (transaction.kind !== 'card_purchase') {
+    return {
+      icon: KIND_ICONS[transaction.kind],
+      color: isCredit(transaction) ? 'success' : 'accent',
+    };
+  }
+  return transaction.isCash
+    ? { icon: Banknote, color: 'accent' }
+    : CATEGORY_BADGES[transaction.merchantCategory ?? 'other'];
+}
+
+export function TransactionBadge({ transaction, size }: TransactionBadgeProps) {
+  const { icon, color } = getBadge(transaction);
+  return (
+    <IconBadge
+      icon={icon}
+      color={isVoided(transaction) ? 'text-muted' : color}
+      size={size}
+    />
+  );
+}

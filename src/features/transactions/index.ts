@@ -1,0 +1,15 @@
+export { CATEGORY_BADGES, getCategoryName } from './categories';
+export { RecentTransactions } from './components/RecentTransactions';
+export { TransactionBadge } from './components/TransactionBadge';
+export { TransactionList } from './components/TransactionList';
+export { TransactionRow } from './components/TransactionRow';
+export { useCachedTransaction, useTransactions } from './hooks/useTransactions';
+export { TransactionsScreen } from './screens/TransactionsScreen';
+export {
+  getAmountColor,
+  getDisplayAmounts,
+  isCredit,
+  isVoided,
+} from './transactionAmounts';
+export { getStateLabel, getTransactionTitle } from './transactionLabels';
+export type { MerchantCategory, Transaction } from './types';

@@ -1,0 +1,58 @@
+import Big from 'big.js';
+import type { ColorName } from '../../theme';
+import type { Transaction } from './types';
+
+interface Money {
+  amount: string;
+  currency: string;
+}
+
+export function isCredit(transaction: Transaction): boolean {
+  return Big(transaction.amount).gt(0);
+}
+
+/** Returns whether `transaction` has left the balance unchanged. */
+export function isVoided({ state }: Transaction): boolean {
+  return state === 'declined' || state === 'reversed';
+}
+
+export function getAmountColor(transaction: Transaction): ColorName {
+  if (isVoided(transaction)) {
+    return 'text-muted';
+  }
+  return isCredit(transaction) ? 'success' : 'text';
+}
+
+/** Returns the unsigned `localAmount` with its sign. The two sides of a swap have opposite signs. */
+function getLocalMoney(transaction: Transaction): Money | undefined {
+  const { kind, localAmount, localCurrency } = transaction;
+  if (localAmount === null || localCurrency === null) {
+    return undefined;
+  }
+  const isPositive =
+    kind === 'swap' ? !isCredit(transaction) : isCredit(transaction);
+  return {
+    amount: isPositive ? localAmount : `-${localAmount}`,
+    currency: localCurrency,
+  };
+}
+
+/**
+ * Returns the amount to show first, and its counterpart in another currency. A card transaction
+ * shows the merchant's price first, unless `prefersWalletAmount` is set.
+ */
+export function getDisplayAmounts(
+  transaction: Transaction,
+  { prefersWalletAmount = false } = {}
+): { primary: Money; secondary?: Money } {
+  const { amount, currency, kind } = transaction;
+  const walletMoney = { amount, currency };
+  const localMoney = getLocalMoney(transaction) ?? walletMoney;
+  const [primary, secondary] =
+    prefersWalletAmount || kind === 'swap'
+      ? [walletMoney, localMoney]
+      : [localMoney, walletMoney];
+  return primary.currency === secondary.currency
+    ? { primary }
+    : { primary, secondary };
+}

@@ -1,0 +1,88 @@
+import { i18n } from '../../i18n';
+import type { ColorName } from '../../theme';
+import { isCredit } from './transactionAmounts';
+import type { Transaction } from './types';
+
+interface ColoredLabel {
+  label: string;
+  color: ColorName;
+}
+
+const STATE_COLORS: Record<Transaction['state'], ColorName> = {
+  pending: 'warning',
+  settled: 'success',
+  declined: 'danger',
+  reversed: 'text-muted',
+};
+
+const t = i18n.getFixedT(null, 'transactions');
+
+export function getTransactionTitle(transaction: Transaction): string {
+  const { kind, localCurrency, merchantName, counterpartyName } = transaction;
+  switch (kind) {
+    case 'load':
+      return t('kinds.load');
+    case 'swap':
+      return t(isCredit(transaction) ? 'swapFrom' : 'swapTo', {
+        currency: localCurrency ?? '',
+      });
+    case 'cashback':
+      return t(isCredit(transaction) ? 'kinds.cashback' : 'cashbackReversal');
+    default:
+      return merchantName ?? counterpartyName ?? t(`kinds.${kind}`);
+  }
+}
+
+function getStateName({ kind, state }: Transaction): string {
+  if (state === 'pending') {
+    return t(kind === 'card_purchase' ? 'pendingHold' : 'payoutPending');
+  }
+  if (state === 'reversed') {
+    return t(kind === 'card_purchase' ? 'holdReleased' : 'payoutReturned');
+  }
+  return t(`states.${state}`);
+}
+
+export function getStateLabel(transaction: Transaction): ColoredLabel {
+  return {
+    label: getStateName(transaction),
+    color: STATE_COLORS[transaction.state],
+  };
+}
+
+function describeTransaction(transaction: Transaction): string | null {
+  const { kind, state } = transaction;
+  if (state !== 'settled') {
+    return getStateName(transaction);
+  }
+  switch (kind) {
+    case 'card_purchase':
+      return transaction.isCash ? t('cashWithdrawal') : null;
+    case 'load':
+      return transaction.counterpartyName;
+    case 'cashback':
+      return transaction.merchantName;
+    case 'swap':
+      return transaction.reference;
+    default:
+      return transaction.reference ?? t(`kinds.${kind}`);
+  }
+}
+
+/** Returns the most important fact beyond the title, or undefined if there is none. */
+export function getTransactionSubtitle(
+  transaction: Transaction
+): ColoredLabel | undefined {
+  const { declineReason, disputeState, isDcc, state } = transaction;
+  if (declineReason !== null) {
+    return { label: t(`declineReasons.${declineReason}`), color: 'danger' };
+  }
+  if (disputeState !== null) {
+    return { label: t(`disputeStates.${disputeState}`), color: 'accent' };
+  }
+  if (isDcc && state !== 'reversed') {
+    return { label: t('chargedInAud'), color: 'warning' };
+  }
+  const label = describeTransaction(transaction);
+  return label === null ? undefined : { label, color: 'text-muted' };
+}

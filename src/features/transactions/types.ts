@@ -1,0 +1,5 @@
+import type { Schemas } from '../../api';
+
+export type Transaction = Schemas['Transaction'];
+
+export type MerchantCategory = NonNullable<Transaction['merchantCategory']>;
