@@ -4,7 +4,7 @@ import type {
   NetworkMonitor,
 } from '../../src/services';
 import { createStandInServices } from '../stand-ins/createStandInServices';
-import { createScriptedPushService } from '../stand-ins/scriptedPushService';
+import { createScriptedPush } from '../stand-ins/scriptedPushService';
 import { browserBiometricSigner } from './browserBiometricSigner';
 import { browserFileExporter, browserFilePicker } from './browserFiles';
 
@@ -40,11 +40,19 @@ function getBrowserDeviceId(): string {
 }
 
 /** Set `localStorage.deniedPermissions` to names such as "camera,contacts" to deny them. */
-async function isPermissionGranted(name: string): Promise<boolean> {
+function isPermissionGranted(name: string): boolean {
   return !localStorage.getItem('deniedPermissions')?.includes(name);
 }
 
 export function createBrowserServices(): AppServices {
+  const push = createScriptedPush({
+    initialPermission: isPermissionGranted('notifications')
+      ? 'undetermined'
+      : 'denied',
+  });
+  // For the browser's console: `emitPushMessage('sharePaid')`.
+  Object.assign(window, { emitPushMessage: push.emitMessage });
+
   return {
     ...createStandInServices({
       id: getBrowserDeviceId(),
@@ -59,13 +67,10 @@ export function createBrowserServices(): AppServices {
     cacheStore: createLocalStorageStore('cache:'),
     networkMonitor: browserNetworkMonitor,
     permissionRequester: {
-      requestPermission: isPermissionGranted,
+      requestPermission: async (name) => isPermissionGranted(name),
       openSettings: async () => localStorage.removeItem('deniedPermissions'),
     },
-    pushService: {
-      ...createScriptedPushService(),
-      requestPermission: () => isPermissionGranted('notifications'),
-    },
+    createPushService: push.createPushService,
     biometricSigner: browserBiometricSigner,
     filePicker: browserFilePicker,
     fileExporter: browserFileExporter,

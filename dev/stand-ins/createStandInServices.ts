@@ -5,7 +5,7 @@ import { CodeScannerStandIn } from './CodeScannerStandIn';
 import { DatePickerStandIn } from './DatePickerStandIn';
 import { GradientStandIn } from './GradientStandIn';
 import { createMemoryStore } from './memoryStore';
-import { createScriptedPushService } from './scriptedPushService';
+import { createScriptedPush } from './scriptedPushService';
 import { WebPageStandIn } from './WebPageStandIn';
 
 // Fictional people, with numbers from the range reserved for fiction.
@@ -41,7 +41,7 @@ export function createStandInServices(
       signPayload: async () => null,
       verifyPresence: async () => false,
     },
-    pushService: createScriptedPushService(),
+    createPushService: createScriptedPush().createPushService,
     permissionRequester: {
       requestPermission: async () => true,
       openSettings: async () => {},

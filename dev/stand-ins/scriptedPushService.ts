@@ -1,18 +1,76 @@
-import type { PushMessage, PushService } from '../../src/services';
+import type { Schemas } from '../../src/api';
+import type {
+  AppServices,
+  PushMessage,
+  PushPermission,
+} from '../../src/services';
 
-export interface ScriptedPushService extends PushService {
-  emitMessage(message: PushMessage): void;
+export const SCRIPTED_PUSH_TOKEN = 'c0ffee00'.repeat(8);
+
+export const SCRIPTED_NOTIFICATIONS = {
+  cardReady: {
+    id: 'notification-1',
+    category: 'account',
+    title: 'Card ready',
+    body: 'Your virtual card is ready to use.',
+    subjectType: 'card',
+    subjectId: null,
+    readAt: null,
+    createdAt: '2027-01-08T09:41:00Z',
+  },
+  sharePaid: {
+    id: 'notification-2',
+    category: 'splits',
+    title: 'Jack O. paid their share',
+    body: '¥4,500 for Dinner in Shibuya.',
+    subjectType: 'split',
+    subjectId: null,
+    readAt: null,
+    createdAt: '2027-01-08T09:45:00Z',
+  },
+} satisfies Record<string, Schemas['Notification']>;
+
+interface ScriptedPushOptions {
+  initialPermission?: PushPermission;
+  /** The user's answer to the system prompt. */
+  promptResult?: 'granted' | 'denied';
 }
 
-export function createScriptedPushService(): ScriptedPushService {
+export interface ScriptedPush extends Pick<AppServices, 'createPushService'> {
+  /** Delivers a scripted message in the foreground, or with `isOpened` as a tapped one. */
+  emitMessage(
+    name: keyof typeof SCRIPTED_NOTIFICATIONS,
+    options?: { isOpened: boolean }
+  ): void;
+}
+
+/** A PushService whose messages come from `emitMessage` instead of the system's push channel. */
+export function createScriptedPush({
+  initialPermission = 'granted',
+  promptResult = 'granted',
+}: ScriptedPushOptions = {}): ScriptedPush {
   const handlers = new Set<(message: PushMessage) => void>();
+  let permission = initialPermission;
+
   return {
-    requestPermission: async () => true,
-    register: () => () => {},
-    onMessage(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
+    createPushService: (sendToken) => ({
+      getPermission: async () => permission,
+      async requestPermission() {
+        if (permission === 'undetermined') {
+          permission = promptResult;
+        }
+        return permission === 'granted';
+      },
+      getToken: async () => SCRIPTED_PUSH_TOKEN,
+      register: sendToken,
+      onMessage(handler) {
+        handlers.add(handler);
+        return () => handlers.delete(handler);
+      },
+    }),
+    emitMessage(name, { isOpened } = { isOpened: false }) {
+      const notification = SCRIPTED_NOTIFICATIONS[name];
+      handlers.forEach((handler) => handler({ notification, isOpened }));
     },
-    emitMessage: (message) => handlers.forEach((handler) => handler(message)),
   };
 }

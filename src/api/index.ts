@@ -22,4 +22,5 @@ export {
 export type { CursorPage } from './pagination';
 export { PERSISTED } from './queryCache';
 export { queryKeys } from './queryKeys';
+export type { Session } from './session';
 export type { Schemas, WalletCurrency } from './types';

@@ -18,6 +18,9 @@ export const queryKeys = {
 
   // Loads and cash back
   fundingCards: ['fundingCards'],
+  loadLimits: ['loadLimits'],
+  cashbackSummary: ['cashbackSummary'],
+  cashbackEntries: (state?: string) => ['cashbackEntries', state],
 
   // Transactions
   transactions: (filters: object) => ['transactions', filters],
@@ -35,6 +38,9 @@ export const queryKeys = {
 
   // Notifications
   notifications: ['notifications'],
+  unreadCount: ['unreadCount'],
+  notificationPreferences: ['notificationPreferences'],
+  pushPermission: ['pushPermission'],
 
   // Students and offers
   studentId: ['studentId'],

@@ -58,10 +58,20 @@ export interface PushMessage {
   isOpened: boolean;
 }
 
+/** `unsupported` means that the phone has no push channel, as on Android. */
+export type PushPermission =
+  'undetermined' | 'granted' | 'denied' | 'unsupported';
+
 export interface PushService {
+  /** Never prompts. */
+  getPermission(): Promise<PushPermission>;
+  /** Prompts if the user has not yet decided, and resolves to whether alerts are allowed. */
   requestPermission(): Promise<boolean>;
-  /** Registers with the system's push channel, and passes each device token to `onToken`. */
-  register(onToken: (token: string) => void): Unsubscribe;
+  /** Resolves to the device token from the system's push channel. Needs the permission. */
+  getToken(): Promise<string>;
+  /** Has the server deliver the signed-in user's messages to `token`. */
+  register(token: string): Promise<void>;
+  /** The first handler also receives the tapped message that launched the app. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
 }
 
@@ -133,7 +143,8 @@ export interface AppServices {
   networkMonitor: NetworkMonitor;
   deviceInfoReader: DeviceInfoReader;
   biometricSigner: BiometricSigner;
-  pushService: PushService;
+  /** Called once per session. `sendToken` is that session's request behind `register`. */
+  createPushService(sendToken: PushService['register']): PushService;
   permissionRequester: PermissionRequester;
   contactReader: ContactReader;
   geolocator: Geolocator;

@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+
+export type CashbackSummary = Omit<
+  Schemas['CashbackPage'],
+  'nextCursor' | 'results'
+>;
+
+/** The user's cash back totals, with the rate and the eligible categories. */
+export function useCashbackSummary() {
+  const api = useApi();
+  return useQuery<CashbackSummary>({
+    queryKey: queryKeys.cashbackSummary,
+    queryFn: () => readData(api.GET('/cashback')),
+    meta: PERSISTED,
+  });
+}

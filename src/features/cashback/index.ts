@@ -1,0 +1,1 @@
+export { useCashbackSummary } from './hooks/useCashbackSummary';

@@ -1,0 +1,78 @@
+import type { Schemas, Session } from '../../api';
+import type { ServerConnection, Unsubscribe } from '../../services';
+
+const NOT_AUTHENTICATED_CLOSE_CODE = 4401;
+const FIRST_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export type LiveEvent =
+  | { type: 'ready' | 'account_changed' }
+  | {
+      type: 'notification';
+      notification: Schemas['Notification'];
+      isMuted: boolean;
+    };
+
+interface LiveConnectionOptions {
+  server: ServerConnection;
+  session: Session;
+  onEvent: (event: LiveEvent) => void;
+}
+
+/** Exponential backoff. The jitter spreads out the reconnections after a server restart. */
+function computeRetryDelayMs(retryCount: number): number {
+  const maxDelayMs = Math.min(
+    FIRST_RETRY_DELAY_MS * 2 ** retryCount,
+    MAX_RETRY_DELAY_MS
+  );
+  return maxDelayMs * (1 - Math.random() / 2);
+}
+
+/** Keeps an authenticated WebSocket open until the returned function is called. */
+export function openLiveConnection({
+  server,
+  session,
+  onEvent,
+}: LiveConnectionOptions): Unsubscribe {
+  const url = `${server.apiUrl.replace(/^http/, 'ws')}/live`;
+  let socket: WebSocket;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryCount = 0;
+  let isStopped = false;
+
+  // The token is sent as a message, because proxies log URLs.
+  function sendAccessToken(): void {
+    const accessToken = session.getAccessToken();
+    socket.send(JSON.stringify({ type: 'authenticate', accessToken }));
+  }
+
+  function handleEvent(event: LiveEvent): void {
+    retryCount = 0;
+    onEvent(event);
+  }
+
+  async function handleClose(closeCode: number | undefined): Promise<void> {
+    if (closeCode === NOT_AUTHENTICATED_CLOSE_CODE) {
+      // A revoked login ends the session. Any other failure recurs on the next attempt.
+      await session.refreshTokens().catch(() => {});
+    }
+    if (!isStopped) {
+      retryTimer = setTimeout(openSocket, computeRetryDelayMs(retryCount));
+      retryCount += 1;
+    }
+  }
+
+  function openSocket(): void {
+    socket = server.openWebSocket(url);
+    socket.onopen = sendAccessToken;
+    socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
+    socket.onclose = ({ code }) => handleClose(code);
+  }
+
+  openSocket();
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    socket.close();
+  };
+}
