@@ -10,7 +10,7 @@ from curlew.ledger.models import Transaction, TransactionKind, TransactionState,
 from curlew.ledger.services import create_transaction
 from curlew.purchases.events import EventContext
 from curlew.purchases.models import Purchase
-from curlew.purchases.totals import CardAmount, PurchaseTotals
+from curlew.purchases.totals import ZERO_AMOUNT, CardAmount, PurchaseTotals
 
 
 def build_event_details(context: EventContext) -> dict[str, Any]:
@@ -107,19 +107,26 @@ def _derive_state(totals: PurchaseTotals) -> TransactionState:
     return TransactionState.SETTLED if totals.captured else TransactionState.REVERSED
 
 
-def save_purchase(purchase: Purchase, totals: PurchaseTotals) -> None:
-    """Write `totals` to `purchase` and its transaction. The caller posts the difference."""
+def _save_transaction(purchase: Purchase, totals: PurchaseTotals) -> None:
     transaction = purchase.transaction
     # A reversed purchase still shows what was authorized.
-    price = totals.charged or totals.authorized
+    parts = [totals.captured, totals.held] if totals.charged else [totals.authorized]
+    # Each part rounds on its own, as its postings do.
+    wallet_amount = sum(part.get_wallet_amount(transaction.currency) for part in parts)
+    price = sum(parts, ZERO_AMOUNT)
+
     transaction.state = _derive_state(totals)
-    transaction.amount = purchase.shortfall_amount - price.get_wallet_amount(transaction.currency)
+    transaction.amount = purchase.shortfall_amount - wallet_amount
     transaction.local_amount = price.local
     transaction.local_currency = totals.local_currency
     transaction.rate = price.compute_rate(totals.local_currency)
     transaction.save()
 
-    purchase.held_amount = totals.held.get_wallet_amount(transaction.currency)
+
+def save_purchase(purchase: Purchase, totals: PurchaseTotals) -> None:
+    """Write `totals` to `purchase` and its transaction. The caller posts the difference."""
+    _save_transaction(purchase, totals)
+    purchase.held_amount = totals.held.get_wallet_amount(purchase.transaction.currency)
     purchase.held_amount_aud = totals.held.aud
     if not totals.held:
         purchase.hold_release_at = None

@@ -23,15 +23,15 @@ from curlew.purchases.selectors import list_approved_events
 from curlew.purchases.totals import PurchaseTotals, compute_totals
 from curlew.users.guards import lock_user
 
+CARD_FIELD_NAMES = [field.name for field in Card._meta.fields]
+
 
 def _lock_card(card_ref: str) -> Card:
     """Lock the card's user and then the card, in one statement."""
     cards = Card.objects.select_related("user").select_for_update(of=("user", "self"), no_key=True)
     try:
-        # Reading the user's encrypted fields would decrypt them.
-        return cards.defer("user__document_number", "user__licence_card_number").get(
-            issuer_ref=card_ref
-        )
+        # The user is joined for its lock alone, so its other columns are not read.
+        return cards.only(*CARD_FIELD_NAMES, "user__id").get(issuer_ref=card_ref)
     except Card.DoesNotExist as error:
         raise UnknownCardError from error
 

@@ -86,17 +86,17 @@ def convert_event_amount(
     """Return the amount of `event` in `local_currency`.
 
     An event in another currency, such as an AUD refund of a EUR purchase, converts through its
-    billing amount at the rate of the largest of `events` in `local_currency`.
+    billing amount at the rate of the first of `events` in `local_currency`, which later events
+    cannot change.
     """
     if event.local_currency == local_currency:
         return CardAmount(event.local_amount, event.billing_amount)
-    reference = max(
-        CardAmount(other.local_amount, other.billing_amount)
-        for other in events
-        if other.local_currency == local_currency
+    reference = min(
+        (other for other in events if other.local_currency == local_currency),
+        key=lambda other: (other.local_amount == 0, other.created_at),
     )
-    reference_aud = max(reference.aud, get_minor_unit(HOME_CURRENCY))
-    local = event.billing_amount * reference.local / reference_aud
+    reference_aud = max(reference.billing_amount, get_minor_unit(HOME_CURRENCY))
+    local = event.billing_amount * reference.local_amount / reference_aud
     minor_unit = Decimal(1).scaleb(-ISO_DECIMAL_PLACES[local_currency])
     return CardAmount(local.quantize(minor_unit, ROUND_HALF_UP), event.billing_amount)
 
