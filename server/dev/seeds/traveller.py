@@ -16,6 +16,7 @@ from django.utils import timezone
 from curlew.cashback.services import pay_user_cashback
 from curlew.notifications.services import mark_all_notifications_read
 from curlew.purchases.models import EventType
+from curlew.trips.services import TripDetails, create_trip
 from curlew.users.models import User
 from dev.card_payments import CardPayment, PaymentDeclinedError
 from dev.merchants import (
@@ -88,6 +89,8 @@ def _seed_japan_trip(timeline: Timeline, mia: DevUser) -> None:
     load_money(mia, "2000")
     timeline.set_time(-42, "18:09")
     buy_currency(mia, "150000", "JPY")
+    dates = timeline.get_date(-40), timeline.get_date(-37)
+    create_trip(user=mia.user, details=TripDetails(["JP"], *dates, budget_aud=Decimal(900)))
 
     for day_offset, local_time, merchant, amount in [
         (-40, "19:40", RAMEN_KOTORI, "1480"),
@@ -110,6 +113,8 @@ def _seed_days_in_lyon(timeline: Timeline, mia: DevUser, jack: DevUser) -> None:
     timeline.set_time(-6, "08:34")
     buy_currency(mia, "900", "EUR")
     buy_currency(jack, "500", "EUR")
+    dates = timeline.get_date(-5), timeline.get_date(8)
+    create_trip(user=mia.user, details=TripDetails(["FR"], *dates, budget_aud=Decimal(2400)))
 
     timeline.set_time(-5, "20:45")
     dinner = pay_merchant(mia, BOUCHON_LUCIE, "96.00")

@@ -48,6 +48,12 @@ def test_each_friend_owns_a_split_with_an_open_share():
     assert {share.split.owner.email for share in open_shares} == {TRAVELLER_EMAIL, FRIEND_EMAIL}
 
 
+def test_trip_to_france_is_active_and_trip_to_japan_has_ended():
+    trips = create_seeded_traveller().trips.all()
+
+    assert {trip.name: trip.state for trip in trips} == {"France": "active", "Japan": "ended"}
+
+
 @pytest.mark.parametrize("now", ["2027-03-28T20:31:00+02:00", "2027-01-01T00:01:00+11:00"])
 def test_no_transaction_is_dated_in_the_future(clock, now):
     clock.move_to(datetime.fromisoformat(now))
