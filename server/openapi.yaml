@@ -6740,6 +6740,17 @@ components:
           description: The purchase that this refund, funding swap or AUD shortfall
             belongs to.
           readOnly: true
+        splitId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The split of this share payment, or the one that was created
+            from this purchase.
+          readOnly: true
+        payoutReturnReason:
+          type: string
+          nullable: true
+          description: Why the payee's bank returned this send.
       required:
       - amount
       - card
@@ -6761,11 +6772,13 @@ components:
       - merchantCountry
       - merchantName
       - parentId
+      - payoutReturnReason
       - purchase
       - purchaseTransactionId
       - rate
       - receiptNumber
       - reference
+      - splitId
       - state
       - walletId
     TransactionPage:

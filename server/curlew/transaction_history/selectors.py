@@ -6,6 +6,7 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from curlew.ledger.models import Transaction
+from curlew.splits.models import SplitState
 from curlew.transaction_history.search import filter_by_search
 from curlew.users.models import User
 
@@ -51,6 +52,20 @@ def list_transactions(*, user: User, filters: TransactionFilters) -> QuerySet[Tr
 
 def get_transaction(*, user: User, transaction_id: UUID) -> Transaction:
     transactions = join_row_details(user.transactions.all()).select_related(
-        "funding_swap__purchase", "purchase_credit__purchase"
+        "bank_payout",
+        "funding_swap__purchase",
+        "paid_share",
+        "purchase_credit__purchase",
+        "received_share",
     )
     return get_object_or_404(transactions, id=transaction_id)
+
+
+def find_split_id(transaction: Transaction) -> UUID | None:
+    """Return the split that `transaction` paid a share of, or its latest uncancelled split."""
+    if hasattr(transaction, "paid_share"):
+        return transaction.paid_share.split_id
+    if hasattr(transaction, "received_share"):
+        return transaction.received_share.split_id
+    splits = transaction.splits.exclude(state=SplitState.CANCELLED)
+    return splits.order_by("-created_at").values_list("id", flat=True).first()

@@ -14,6 +14,7 @@ from curlew.disputes.selectors import is_disputable
 from curlew.disputes.serializers import DisputeSerializer
 from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind, TransactionState
 from curlew.purchases.models import DeclineReason, PaymentChannel, Purchase
+from curlew.transaction_history.selectors import find_split_id
 
 MAX_SEARCH_LENGTH = 100
 
@@ -150,6 +151,12 @@ class TransactionDetailSerializer(TransactionSerializer):
     card = serializers.SerializerMethodField()
     purchase = PurchaseSerializer(allow_null=True)
     purchase_transaction_id = serializers.SerializerMethodField()
+    split_id = serializers.SerializerMethodField()
+    payout_return_reason = serializers.CharField(
+        source="bank_payout.return_reason",
+        allow_null=True,
+        help_text="Why the payee's bank returned this send.",
+    )
 
     @extend_schema_field(TransactionCardSerializer(allow_null=True))
     def get_card(self, transaction: Transaction) -> Any:
@@ -164,3 +171,7 @@ class TransactionDetailSerializer(TransactionSerializer):
         if hasattr(transaction, "funding_swap"):
             return transaction.funding_swap.purchase.transaction_id
         return transaction.parent_id if transaction.kind == TransactionKind.CARD_PURCHASE else None
+
+    def get_split_id(self, transaction: Transaction) -> UUID | None:
+        """The split of this share payment, or the one that was created from this purchase."""
+        return find_split_id(transaction)
