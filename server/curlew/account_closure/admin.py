@@ -1,4 +1,5 @@
 from django.contrib import admin
+from django.contrib.admin.models import LogEntry
 from django.db.models import Exists, OuterRef, QuerySet
 from django.http import HttpRequest
 
@@ -115,3 +116,7 @@ class ClosedAccountBalanceAdmin(AccountClosureAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet[AccountClosure]:
         has_balance = Exists(Wallet.objects.filter(user=OuterRef("user")).exclude(balance=0))
         return super().get_queryset(request).filter(has_balance, state=ClosureState.COMPLETED)
+
+    def log_change(self, request: HttpRequest, obj: AccountClosure, message: str) -> LogEntry:
+        # A settled account leaves this list, so the entry links to the closure's own page.
+        return super().log_change(request, AccountClosure.objects.get(id=obj.id), message)

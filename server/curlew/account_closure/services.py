@@ -20,6 +20,8 @@ from curlew.ledger.journal import build_system_posting, build_wallet_posting, po
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
+from curlew.loads.funding_cards import remove_funding_card
+from curlew.loads.selectors import list_funding_cards
 from curlew.sends.models import BankPayout
 from curlew.sends.payouts import create_bank_payout
 from curlew.splits.services import withdraw_from_open_splits
@@ -65,6 +67,8 @@ def close_account(
         raise StepUpRequiredError
 
     cancel_all_cards(user=user)
+    for funding_card in list_funding_cards(user=user):
+        remove_funding_card(user=user, funding_card_id=funding_card.id)
     withdraw_from_open_splits(user=user)
     revoke_devices(user.devices.all())
 

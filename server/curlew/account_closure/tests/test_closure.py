@@ -12,6 +12,7 @@ from curlew.account_closure.tests.helpers import (
 )
 from curlew.back_office.ledger_verification import find_ledger_violations
 from curlew.ledger.models import Account, Posting
+from curlew.loads.models import FundingCard
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.rates.rate_table import MAX_RATE_AGE
 from curlew.splits.models import ShareState
@@ -20,6 +21,7 @@ from curlew.users.tokens import issue_tokens
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_login, create_traveller, fund_wallet, set_rates
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator
+from dev.testing.sign_in import post_sign_in
 
 
 def list_rounding_postings():
@@ -104,6 +106,20 @@ def test_card_stops_working(api, card):
     decision = PurchaseSimulator(card).send_event("authorization", "0")
 
     assert decision["declineReason"] == "card_cancelled"
+
+
+def test_funding_cards_are_removed(api, user):
+    FundingCard.objects.create(user=user)
+
+    close_account(api)
+
+    assert user.funding_cards.get().removed_at is not None
+
+
+def test_password_stops_working(api, user):
+    close_account(api)
+
+    assert post_sign_in(user.email).json()["code"] == "invalid_credentials"
 
 
 def test_every_login_ends(api, user, anonymous_api):

@@ -94,6 +94,16 @@ def test_foreign_refund_after_closure_is_paid_out_in_aud(api, user, card, operat
     assert list_payout_amounts(user) == [50]
 
 
+def test_late_payout_is_in_the_history_of_the_closure(api, user, card, operator_client):
+    close_account(api)
+    PurchaseSimulator(card).send_event("refund", "30")
+
+    run_action(operator_client, BALANCES_URL, user, "pay-out")
+
+    response = operator_client.get(f"{CLOSURES_URL}{user.closure.id}/history/")
+    assert "Pay out balance: Checked by phone" in response.text
+
+
 def test_payout_without_a_bank_account_is_refused(api, user, card, operator_client):
     api.post_money_action(CLOSURE_PATH, STEP_UP)
     PurchaseSimulator(card).send_event("refund", "30")
