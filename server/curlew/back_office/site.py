@@ -7,6 +7,7 @@ from django_otp.admin import OTPAdminSite
 
 from curlew.back_office.forms import OperatorSignInForm
 from curlew.back_office.queues import PARTNER_QUEUES, REVIEW_QUEUES, summarize_queues
+from curlew.core.operator_admin import OperatorAdmin
 
 
 class BackOfficeSite(OTPAdminSite):  # type: ignore[misc]
@@ -21,11 +22,14 @@ class BackOfficeSite(OTPAdminSite):  # type: ignore[misc]
     def __init__(self) -> None:
         super().__init__(name="admin")
 
+    def list_viewable_admins(self, request: HttpRequest) -> list[OperatorAdmin]:
+        models = [model for model in apps.get_models() if self.is_registered(model)]
+        model_admins = sorted(map(self.get_model_admin, models), key=OperatorAdmin.get_list_title)
+        return [item for item in model_admins if item.has_view_permission(request)]
+
     def index(
         self, request: HttpRequest, extra_context: dict[str, Any] | None = None
     ) -> TemplateResponse:
-        models = filter(self.is_registered, apps.get_models())
-        model_admins = [self.get_model_admin(model) for model in models]
         context = {
             **self.each_context(request),
             "title": self.index_title,
@@ -33,6 +37,6 @@ class BackOfficeSite(OTPAdminSite):  # type: ignore[misc]
                 "Waiting for a decision": summarize_queues(request, REVIEW_QUEUES),
                 "Unresolved partner calls": summarize_queues(request, PARTNER_QUEUES),
             },
-            "model_admins": [item for item in model_admins if item.has_view_permission(request)],
+            "model_admins": self.list_viewable_admins(request),
         }
         return TemplateResponse(request, self.index_template, context)

@@ -3,6 +3,7 @@
 .record-links {
   display: flex;
   flex-wrap: wrap;
+  align-items: baseline;
   gap: 8px;
 }
 

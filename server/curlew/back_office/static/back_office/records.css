@@ -26,13 +26,14 @@
 fieldset.module,
 #changelist .results,
 #changelist-filter {
+  box-sizing: border-box;
   padding: 8px 12px;
   border-radius: var(--card-radius);
   background: var(--surface);
 }
 
 #changelist-filter {
-  flex-basis: 170px;
+  flex-basis: 200px;
   margin-left: 20px;
 }
 
@@ -79,12 +80,35 @@ td[class*='balance'] {
   font-size: 15px;
 }
 
+#content #toolbar input[type='submit'] {
+  padding-inline: 20px;
+  border: 0;
+  background: var(--surface);
+}
+
 #changelist #changelist-search .help {
-  padding: 8px 0 0;
+  padding: 0;
+}
+
+#content :is(.help, thead th) {
+  font-size: 13px;
+}
+
+.operator-action {
+  display: grid;
+  justify-items: start;
+  gap: 12px;
+  margin-top: 20px;
+}
+
+.operator-action label {
+  display: block;
+  margin-bottom: 6px;
 }
 
 .aligned label {
   width: 200px;
+  padding-top: 6px;
   color: var(--text-muted);
 }
 

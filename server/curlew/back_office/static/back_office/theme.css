@@ -139,6 +139,10 @@
   text-transform: none;
 }
 
+::placeholder {
+  color: var(--text-muted);
+}
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;

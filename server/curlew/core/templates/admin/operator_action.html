@@ -1,12 +1,15 @@
 {% extends "admin/base_site.html" %}
 
 {% block content %}
-  <form method="post">
+  <form class="operator-action" method="post">
     {% csrf_token %}
     {{ form.non_field_errors }}
     {% for field in form %}
-      <p>{{ field.label_tag }}<br>{{ field }}</p>
-      {{ field.errors }}
+      <div>
+        {{ field.label_tag }}
+        {{ field }}
+        {{ field.errors }}
+      </div>
     {% endfor %}
     <p class="help">{{ action.reason_help_text }}</p>
     <input type="submit" value="{{ action.label }}">
