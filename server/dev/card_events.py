@@ -12,6 +12,8 @@ from rest_framework.response import Response
 from standardwebhooks.webhooks import Webhook
 
 CARD_EVENTS_PATH = "/api/v1/webhooks/issuer"
+DELIVERIES_PATH = "/api/v1/webhooks/issuer/deliveries"
+CHALLENGES_PATH = "/api/v1/webhooks/issuer/challenges"
 DEFAULT_MERCHANT = {"name": "Brunswick Books", "city": "Melbourne", "country": "AU", "mcc": "5942"}
 
 

@@ -14,12 +14,11 @@ from curlew.gateways.identity_verifier import IdentityOutcome
 from curlew.onboarding.models import IdentityCheck
 from curlew.onboarding.services import approve_identity_check, reject_identity_check
 from curlew.purchases.models import EventType, IssuerEvent, Purchase
+from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH
 from dev.card_payments import CardPayment, call_issuer_webhook, compute_billing_amount
 from dev.fakes.identity_verifier import set_identity_outcome
 from dev.merchants import CONTINENTAL_RAIL, SAMPLE_MERCHANTS_BY_NAME
 
-DELIVERIES_PATH = "/api/v1/webhooks/issuer/deliveries"
-CHALLENGES_PATH = "/api/v1/webhooks/issuer/challenges"
 CHALLENGE_MERCHANT = CONTINENTAL_RAIL
 
 IDENTITY_OUTCOME_LABELS = {

@@ -7,7 +7,11 @@ from dev.views.base import DevView
 
 
 class CardEventsView(DevView):
+    """Signs the request's body, delivers it to `webhook_path` and returns the reply."""
+
+    webhook_path = CARD_EVENTS_PATH
+
     def post(self, request: Request) -> Response:
         event = serializers.DictField().run_validation(request.data)
-        reply = deliver_issuer_webhook(CARD_EVENTS_PATH, event)
+        reply = deliver_issuer_webhook(self.webhook_path, event)
         return Response(reply.data, status=reply.status_code)
