@@ -6,7 +6,9 @@ import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardScreen } from '../features/cards';
 import { HomeScreen } from '../features/home';
+import { usePresentOpenApprovals } from '../features/payment-approvals';
 import { WalletsScreen } from '../features/wallets';
 import { i18n } from '../i18n';
 import { colors, fonts } from '../theme';
@@ -44,12 +46,14 @@ function buildTabOptions(
 
 export function TabNavigator() {
   const insets = useSafeAreaInsets();
+  usePresentOpenApprovals();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => buildTabOptions(route.name, insets.bottom)}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Wallets" component={WalletsScreen} />
+      <Tab.Screen name="Card" component={CardScreen} />
     </Tab.Navigator>
   );
 }

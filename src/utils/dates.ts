@@ -55,3 +55,9 @@ export function formatRecentTime(input: DateInput): string {
     ? time
     : `${formatShortDate(input)}, ${time}`;
 }
+
+/** "4:05" for 245 seconds. */
+export function formatCountdown(totalSeconds: number): string {
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}

@@ -1,4 +1,11 @@
 export { VirtualCardRow } from './components/VirtualCardRow';
 export { useAllowDccOnce } from './hooks/useAllowDccOnce';
-export { useCards } from './hooks/useCards';
+export { useCard, useCards } from './hooks/useCards';
 export { useSetCardFrozen } from './hooks/useSetCardFrozen';
+export { ActivateCardScreen } from './screens/ActivateCardScreen';
+export { CancelCardScreen } from './screens/CancelCardScreen';
+export { CardControlsScreen } from './screens/CardControlsScreen';
+export { CardScreen } from './screens/CardScreen';
+export { ChangePinScreen } from './screens/ChangePinScreen';
+export { DailyLimitScreen } from './screens/DailyLimitScreen';
+export { OrderCardScreen } from './screens/OrderCardScreen';

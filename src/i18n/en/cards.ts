@@ -13,18 +13,13 @@ export const cards = {
     message: 'Your money is still in your wallets.',
     action: 'See my cards',
   },
-  replacementPending: {
+  issuing: {
     title: "We're making your new card",
     message:
-      "It's taking longer than usual. Your old card is cancelled, and we'll tell you as soon as this one is ready.",
-  },
-  transactions: {
-    title: 'Card transactions',
-    emptyTitle: 'No payments yet',
-    emptyMessage: 'Everything you pay for with this card shows here.',
+      "It's taking longer than usual. We'll tell you as soon as it's ready, and your money is safe in your wallets.",
   },
   reveal: {
-    show: 'Show card details',
+    show: 'Show details of card ending in {{last4}}',
     hint: 'Tap the card to show its details',
     offlineHint: "Card details aren't available offline",
     pendingHint: 'Getting your card details…',
@@ -61,11 +56,14 @@ export const cards = {
   dailyLimit: {
     title: 'Daily limit',
     none: 'No limit',
-    subtitle: 'Resets at midnight in Sydney',
+    set: 'Set',
+    resetTime: 'Resets at midnight in Sydney',
     introTitle: 'Set a daily limit',
     introMessage:
       'We decline payments and withdrawals that would take this card over it, in any currency.',
     field: 'Limit in AUD',
+    suggestion: '${{limit}}',
+    save: 'Save limit',
     remove: 'Remove limit',
     saved: 'Daily limit saved',
     removed: 'Daily limit removed',
@@ -82,7 +80,7 @@ export const cards = {
   order: {
     title: 'Order physical card',
     subtitle: 'For ATMs and chip readers',
-    introTitle: 'Where should we post it?',
+    introTitle: 'Where to?',
     introMessage:
       'Choose an Australian address. Your virtual card keeps working while you wait.',
     benefitTitle: 'Free card, free post',
@@ -99,8 +97,9 @@ export const cards = {
     shippedOn: 'Shipped on {{date}}',
     deliveredOn: 'Delivered on {{date}}',
     pending: 'Not yet',
+    complete: 'Done',
     track: 'Track',
-    address: 'Posted to',
+    address: 'Postal address',
     addressValue: '{{street}}, {{suburb}} {{state}} {{postcode}}',
     trackingNumber: 'Tracking number',
     copyTrackingNumber: 'Copy tracking number',
@@ -126,20 +125,23 @@ export const cards = {
     confirmationField: 'Confirm PIN',
     incomplete: 'Enter all 4 digits',
     mismatch: "Those PINs don't match",
+    submit: 'Save PIN',
     changed: 'PIN changed',
   },
   cancellation: {
     title: 'Lost or stolen',
     subtitle: 'Cancel and replace this card',
-    freezeTitle: 'Think it might turn up?',
-    freezeMessage: 'Freeze it while you look. You can unfreeze it any time.',
+    freezeTitle: 'Not sure yet?',
+    freezeMessage: 'Freeze it while you check. You can unfreeze it any time.',
     freezeAction: 'Freeze instead',
     reasonTitle: 'What happened?',
     reasons: {
       lost: "It's lost",
-      stolen: 'It was stolen or misused',
+      stolen: 'It was stolen',
       damaged: "It's damaged",
-      not_received: 'It never arrived',
+      notReceived: 'It never arrived',
+      phoneLost: 'I lost my phone',
+      detailsStolen: 'Someone has its details',
     },
     outcomes: {
       virtual:

@@ -5,6 +5,7 @@ export { currencies } from './currencies';
 export { home } from './home';
 export { moneyActions } from './moneyActions';
 export { oneTimeCodes } from './oneTimeCodes';
+export { paymentApprovals } from './paymentApprovals';
 export { stepUp } from './stepUp';
 export { swap } from './swap';
 export { transactions } from './transactions';

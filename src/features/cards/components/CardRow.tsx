@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ListRow, RowGroup } from '../../../components';
-import { useServices } from '../../../services';
-import { gradients, tw } from '../../../theme';
 import type { Card } from '../hooks/useCards';
+import { CardThumbnail } from './CardThumbnail';
 
 interface CardRowProps {
   card: Card;
@@ -13,7 +11,6 @@ interface CardRowProps {
 /** A panel that identifies `card` by its colour, type, last digits and state. */
 export function CardRow({ card, onPress }: CardRowProps) {
   const { t } = useTranslation(['cards', 'common']);
-  const { Gradient } = useServices().views;
   const { type, state, last4 } = card;
   const details = [
     last4 && t('common:card.maskedNumber', { last4 }),
@@ -25,18 +22,7 @@ export function CardRow({ card, onPress }: CardRowProps) {
       <ListRow
         title={t(`names.${type}`)}
         subtitle={details.filter(Boolean).join(' · ')}
-        leading={
-          <View aria-hidden style={tw`h-8 w-12 overflow-hidden rounded-md`}>
-            <Gradient
-              colors={
-                state === 'frozen'
-                  ? gradients.frozenCard
-                  : gradients[`${type}Card`]
-              }
-              direction="diagonal"
-            />
-          </View>
-        }
+        leading={<CardThumbnail type={type} isFrozen={state === 'frozen'} />}
         onPress={onPress}
       />
     </RowGroup>

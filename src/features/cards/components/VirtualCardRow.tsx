@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { findCardByType } from '../cardSelectors';
 import { useCards } from '../hooks/useCards';
 import { CardRow } from './CardRow';
 
 /** Opens the Card tab. It draws its own panel, and nothing until the cards have loaded. */
 export function VirtualCardRow() {
   const navigation = useNavigation();
-  const card = useCards().data?.find(({ type }) => type === 'virtual');
+  const card = findCardByType(useCards().data, 'virtual');
   if (card === undefined) {
     return null;
   }

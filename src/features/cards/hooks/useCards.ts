@@ -26,6 +26,11 @@ export function useCards() {
   });
 }
 
+/** Returns undefined until the cards have loaded, and for a cancelled card. */
+export function useCard(cardId: string): Card | undefined {
+  return useCards().data?.find(({ id }) => id === cardId);
+}
+
 /** Writes the replies of mutations to the `useCards` query, so they show with no refetch. */
 export function useCardCache() {
   const queryClient = useQueryClient();

@@ -1,0 +1,70 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MailX from 'lucide-react-native/icons/mail-x';
+import SearchX from 'lucide-react-native/icons/search-x';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useTranslation } from 'react-i18next';
+import { IconBadge, ListRow, RowGroup, Section } from '../../../components';
+import { colors } from '../../../theme';
+import { isCardActivated } from '../cardSelectors';
+import type { CancellationReason } from '../hooks/useCancelCard';
+import type { Card } from '../hooks/useCards';
+
+const VIRTUAL_OPTIONS = [
+  { reason: 'stolen', labelKey: 'detailsStolen', icon: ShieldAlert },
+  { reason: 'lost', labelKey: 'phoneLost', icon: Smartphone },
+] as const;
+const PHYSICAL_OPTIONS = [
+  { reason: 'lost', labelKey: 'lost', icon: SearchX },
+  { reason: 'stolen', labelKey: 'stolen', icon: ShieldAlert },
+  { reason: 'damaged', labelKey: 'damaged', icon: Wrench },
+] as const;
+const UNACTIVATED_OPTIONS = [
+  { reason: 'not_received', labelKey: 'notReceived', icon: MailX },
+  ...PHYSICAL_OPTIONS,
+] as const;
+
+interface CancellationReasonsProps {
+  card: Card;
+  selectedReason: CancellationReason | null;
+  onSelect: (reason: CancellationReason) => void;
+}
+
+function listReasonOptions(card: Card) {
+  if (card.type === 'virtual') {
+    return VIRTUAL_OPTIONS;
+  }
+  return isCardActivated(card) ? PHYSICAL_OPTIONS : UNACTIVATED_OPTIONS;
+}
+
+export function CancellationReasons({
+  card,
+  selectedReason,
+  onSelect,
+}: CancellationReasonsProps) {
+  const { t } = useTranslation('cards', { keyPrefix: 'cancellation' });
+  return (
+    <Section title={t('reasonTitle')}>
+      <RowGroup>
+        {listReasonOptions(card).map(({ reason, labelKey, icon }) => (
+          <ListRow
+            key={reason}
+            title={t(`reasons.${labelKey}`)}
+            leading={<IconBadge icon={icon} />}
+            isSelected={reason === selectedReason}
+            trailing={
+              reason === selectedReason ? (
+                <CircleCheck size={22} color={colors.accent} />
+              ) : (
+                <Circle size={22} color={colors['text-muted']} />
+              )
+            }
+            onPress={() => onSelect(reason)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useIsOffline } from '../../../api';
+import { SwitchRow, useToast } from '../../../components';
+import type { Card } from '../hooks/useCards';
+import { useUpdateCardControls } from '../hooks/useUpdateCardControls';
+
+interface ControlSwitchRowProps {
+  card: Card;
+  controlName: Exclude<keyof Card['controls'], 'dailyLimitAUD'>;
+  title: string;
+  subtitle?: string;
+  leading: ReactNode;
+}
+
+/** A switch that saves its control. It moves at once, and moves back if the save fails. */
+export function ControlSwitchRow({
+  card,
+  controlName,
+  ...rowProps
+}: ControlSwitchRowProps) {
+  const isOffline = useIsOffline();
+  const { showErrorToast } = useToast();
+  const { mutate, isPending, variables } = useUpdateCardControls(card.id);
+  const pendingValue = isPending ? variables[controlName] : undefined;
+
+  return (
+    <SwitchRow
+      {...rowProps}
+      isOn={pendingValue ?? card.controls[controlName]}
+      isDisabled={isOffline}
+      onChange={(isOn) =>
+        mutate({ [controlName]: isOn }, { onError: showErrorToast })
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Truck from 'lucide-react-native/icons/truck';
+import { useTranslation } from 'react-i18next';
+import { AppText, IconBadge, ListRow } from '../../../components';
+import { formatShortDate } from '../../../utils/dates';
+import {
+  findCardByType,
+  getLatestDeliveryStep,
+  isCardActivated,
+} from '../cardSelectors';
+import { useCards } from '../hooks/useCards';
+
+/** The next step towards a working physical card: order, track or activate it. */
+export function PhysicalCardRow() {
+  const { t } = useTranslation('cards');
+  const navigation = useNavigation();
+  const card = findCardByType(useCards().data, 'physical');
+
+  if (card === undefined) {
+    return (
+      <ListRow
+        title={t('order.title')}
+        subtitle={t('order.subtitle')}
+        leading={<IconBadge icon={CreditCard} color="warning" />}
+        onPress={() => navigation.navigate('OrderCard')}
+      />
+    );
+  }
+  if (isCardActivated(card)) {
+    return null;
+  }
+
+  const params = { cardId: card.id };
+  const step = getLatestDeliveryStep(card);
+  const hasShipped = step.name !== 'ordered';
+  return (
+    <ListRow
+      title={t('names.physical')}
+      subtitle={t(`delivery.${step.name}On`, {
+        date: formatShortDate(step.occurredAt),
+      })}
+      leading={<IconBadge icon={Truck} color="warning" />}
+      trailing={
+        <AppText variant="label" color="accent">
+          {t(hasShipped ? 'activation.action' : 'delivery.track')}
+        </AppText>
+      }
+      onPress={() =>
+        hasShipped
+          ? navigation.navigate('ActivateCard', params)
+          : navigation.navigate('Tabs', { screen: 'Card', params })
+      }
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useMutation } from '@tanstack/react-query';
+import { readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useCardCache } from './useCards';
+
+export function useActivateCard(cardId: string) {
+  const api = useApi();
+  const { storeCard } = useCardCache();
+  return useMutation({
+    mutationFn: (body: Schemas['ActivateCardRequest']) =>
+      readData(
+        api.POST('/cards/{id}/activate', {
+          params: { path: { id: cardId } },
+          body,
+        })
+      ),
+    onSuccess: storeCard,
+  });
+}

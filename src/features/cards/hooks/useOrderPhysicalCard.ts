@@ -1,0 +1,20 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useStepUp } from '../../step-up';
+
+export function useOrderPhysicalCard() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const sendWithStepUp = useStepUp();
+  return useMutation({
+    mutationFn: (address: Schemas['AddressRequest']) =>
+      sendWithStepUp((stepUpProof) =>
+        readData(
+          api.POST('/cards/physical', { body: { address, stepUpProof } })
+        )
+      ),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.cards }),
+  });
+}

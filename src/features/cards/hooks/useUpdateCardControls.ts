@@ -1,0 +1,21 @@
+import { useMutation } from '@tanstack/react-query';
+import { readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useCardCache } from './useCards';
+
+export function useUpdateCardControls(cardId: string) {
+  const api = useApi();
+  const { storeCard } = useCardCache();
+  return useMutation({
+    // Each reply holds every control, so updates run one at a time and the last reply is current.
+    scope: { id: `cardControls:${cardId}` },
+    mutationFn: (body: Schemas['PatchedUpdateCardControlsRequest']) =>
+      readData(
+        api.PATCH('/cards/{id}/controls', {
+          params: { path: { id: cardId } },
+          body,
+        })
+      ),
+    onSuccess: storeCard,
+  });
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import {
+  FormScreen,
+  FormTextField,
+  ScreenIntro,
+  useToast,
+} from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { FOUR_DIGIT_INPUT_PROPS, PinFields } from '../components/PinFields';
+import { useActivateCard } from '../hooks/useActivateCard';
+import { useReturnToCardTab } from '../hooks/useReturnToCardTab';
+import { activationSchema } from '../pinSchemas';
+
+export function ActivateCardScreen({
+  route,
+}: StackScreenProps<'ActivateCard'>) {
+  const { t } = useTranslation('cards', { keyPrefix: 'activation' });
+  const { showToast } = useToast();
+  const activateCard = useActivateCard(route.params.cardId);
+  const returnToCardTab = useReturnToCardTab();
+
+  const schemaForm = useSchemaForm({
+    schema: activationSchema,
+    defaultValues: { last4: '', pin: '', pinConfirmation: '' },
+    async onSubmit({ last4, pin }) {
+      await activateCard.mutateAsync(
+        { last4, pin },
+        { onSuccess: (card) => returnToCardTab(card.id) }
+      );
+      showToast(t('activated'));
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('title')}
+      schemaForm={schemaForm}
+      submitLabel={t('action')}
+    >
+      <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
+      <FormTextField
+        {...FOUR_DIGIT_INPUT_PROPS}
+        name="last4"
+        nextFieldName="pin"
+        label={t('last4')}
+        autoFocus
+      />
+      <PinFields onSubmit={schemaForm.submit} />
+    </FormScreen>
+  );
+}

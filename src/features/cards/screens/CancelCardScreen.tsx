@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Button,
+  ConfirmSheet,
+  ErrorNotice,
+  Screen,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { CancellationReasons } from '../components/CancellationReasons';
+import { CardContent } from '../components/CardContent';
+import { CardRow } from '../components/CardRow';
+import { FreezeSuggestion } from '../components/FreezeSuggestion';
+import { useCancelCard } from '../hooks/useCancelCard';
+import type { CancellationReason } from '../hooks/useCancelCard';
+import { useCard } from '../hooks/useCards';
+import { useReturnToCardTab } from '../hooks/useReturnToCardTab';
+
+export function CancelCardScreen({
+  navigation,
+  route,
+}: StackScreenProps<'CancelCard'>) {
+  const { t } = useTranslation('cards', { keyPrefix: 'cancellation' });
+  const { cardId } = route.params;
+  const liveCard = useCard(cardId);
+  const cancelCard = useCancelCard();
+  const returnToCardTab = useReturnToCardTab();
+  const confirmation = useDisclosure();
+  const [reason, setReason] = useState<CancellationReason | null>(null);
+
+  function handleConfirm(): void {
+    if (liveCard === undefined || reason === null) {
+      return;
+    }
+    cancelCard.mutate(
+      { card: liveCard, reason },
+      {
+        onSuccess: () =>
+          liveCard.type === 'physical'
+            ? navigation.replace('OrderCard')
+            : returnToCardTab(),
+      }
+    );
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        liveCard && (
+          <>
+            <ErrorNotice error={cancelCard.error} />
+            <Button
+              label={t('submit')}
+              variant="danger"
+              isDisabled={reason === null}
+              isLoading={cancelCard.isPending}
+              requiresConnection
+              onPress={confirmation.open}
+            />
+          </>
+        )
+      }
+    >
+      <CardContent cardId={cardId}>
+        {(card) => (
+          <>
+            <CardRow card={card} />
+            <CancellationReasons
+              card={card}
+              selectedReason={reason}
+              onSelect={setReason}
+            />
+            <AppText variant="paragraph" color="text-muted">
+              {t(`outcomes.${card.type}`)}
+            </AppText>
+            {card.state === 'active' && <FreezeSuggestion cardId={cardId} />}
+          </>
+        )}
+      </CardContent>
+      <ConfirmSheet
+        isVisible={confirmation.isOpen}
+        title={t('confirmTitle')}
+        message={t('confirmMessage')}
+        confirmLabel={t('confirm')}
+        cancelLabel={t('keep')}
+        isDestructive
+        onConfirm={handleConfirm}
+        onClose={confirmation.close}
+      />
+    </Screen>
+  );
+}

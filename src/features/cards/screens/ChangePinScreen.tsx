@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { FormScreen, ScreenIntro, useToast } from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { CardRow } from '../components/CardRow';
+import { PinFields } from '../components/PinFields';
+import { useCard } from '../hooks/useCards';
+import { useChangePin } from '../hooks/useChangePin';
+import { pinChangeSchema } from '../pinSchemas';
+
+export function ChangePinScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ChangePin'>) {
+  const { t } = useTranslation('cards', { keyPrefix: 'pin' });
+  const { showToast } = useToast();
+  const card = useCard(route.params.cardId);
+  const changePin = useChangePin(route.params.cardId);
+
+  const schemaForm = useSchemaForm({
+    schema: pinChangeSchema,
+    defaultValues: { pin: '', pinConfirmation: '' },
+    async onSubmit({ pin }) {
+      await changePin.mutateAsync(pin, {
+        onSuccess: () => navigation.goBack(),
+      });
+      showToast(t('changed'));
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('title')}
+      schemaForm={schemaForm}
+      submitLabel={t('submit')}
+    >
+      <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
+      {card && <CardRow card={card} />}
+      <PinFields onSubmit={schemaForm.submit} />
+    </FormScreen>
+  );
+}

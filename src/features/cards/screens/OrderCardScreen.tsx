@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod/mini';
+import {
+  EMPTY_ADDRESS,
+  FormAddressFields,
+  FormScreen,
+  ListRow,
+  RowGroup,
+  ScreenIntro,
+  addressSchema,
+  useToast,
+} from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import { tw } from '../../../theme';
+import { useCurrentUser } from '../../account';
+import { CardThumbnail } from '../components/CardThumbnail';
+import { useOrderPhysicalCard } from '../hooks/useOrderPhysicalCard';
+import { useReturnToCardTab } from '../hooks/useReturnToCardTab';
+
+const orderSchema = z.object({ address: addressSchema });
+
+export function OrderCardScreen() {
+  const { t } = useTranslation('cards', { keyPrefix: 'order' });
+  const user = useCurrentUser();
+  const { showToast } = useToast();
+  const orderCard = useOrderPhysicalCard();
+  const returnToCardTab = useReturnToCardTab();
+
+  const schemaForm = useSchemaForm({
+    schema: orderSchema,
+    defaultValues: { address: user.address ?? EMPTY_ADDRESS },
+    async onSubmit({ address }) {
+      await orderCard.mutateAsync(address, {
+        onSuccess: (card) => returnToCardTab(card.id),
+      });
+      showToast(t('ordered'));
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('title')}
+      schemaForm={schemaForm}
+      submitLabel={t('submit')}
+    >
+      <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
+      <FormAddressFields />
+      <View style={tw`pt-2`}>
+        <RowGroup>
+          <ListRow
+            title={t('benefitTitle')}
+            subtitle={t('benefitMessage')}
+            leading={<CardThumbnail type="physical" />}
+          />
+        </RowGroup>
+      </View>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import type { NavigationState } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useAppState } from '../../../hooks';
+import type { StackRoutes } from '../../../navigation/routes';
+import { useOpenApprovals } from './useOpenApprovals';
+
+function getShownApprovalId({ routes }: NavigationState): string | undefined {
+  const route = routes.find(({ name }) => name === 'PaymentApproval');
+  return (route?.params as StackRoutes['PaymentApproval'] | undefined)
+    ?.approvalId;
+}
+
+/**
+ * Opens each pending approval once, and again whenever the app returns from the background.
+ * Call it in a screen of the root stack that stays mounted.
+ */
+export function usePresentOpenApprovals(): void {
+  const navigation = useNavigation();
+  const shownApprovalId = useNavigationState(getShownApprovalId);
+  const appState = useAppState();
+  const { data: approvals, isSuccess, isFetching } = useOpenApprovals();
+  // A payment or a step-up in progress is not interrupted.
+  const isIdle = useIsMutating() === 0 && !isFetching;
+  const presentedIds = useRef(new Set<string>());
+  const queuedIds = useRef(new Set<string>());
+
+  useEffect(() => {
+    if (appState === 'background') {
+      presentedIds.current.clear();
+      queuedIds.current.clear();
+    }
+  }, [appState]);
+
+  useEffect(() => {
+    if (shownApprovalId === undefined) {
+      queuedIds.current.clear();
+    } else {
+      presentedIds.current.add(shownApprovalId);
+    }
+    if (!isSuccess || !isIdle) {
+      return;
+    }
+    const openIds = approvals.map(({ id }) => id);
+    // An undecided approval is never replaced. Those queued behind it wait until its result is closed.
+    if (shownApprovalId !== undefined && openIds.includes(shownApprovalId)) {
+      queuedIds.current = new Set(openIds);
+      return;
+    }
+    const approvalId = openIds.find(
+      (id) => !presentedIds.current.has(id) && !queuedIds.current.has(id)
+    );
+    if (approvalId !== undefined) {
+      navigation.navigate('PaymentApproval', { approvalId });
+    }
+  }, [approvals, isIdle, isSuccess, navigation, shownApprovalId]);
+}

@@ -1,0 +1,2 @@
+export { usePresentOpenApprovals } from './hooks/usePresentOpenApprovals';
+export { PaymentApprovalScreen } from './screens/PaymentApprovalScreen';

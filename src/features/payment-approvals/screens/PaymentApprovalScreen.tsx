@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, QueryContent, Screen, Skeleton } from '../../../components';
+import { useHasPassed } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { tw } from '../../../theme';
+import { ApprovalRequest } from '../components/ApprovalRequest';
+import { ApprovalResult } from '../components/ApprovalResult';
+import { DecisionButtons } from '../components/DecisionButtons';
+import { useDecideApproval } from '../hooks/useDecideApproval';
+import { usePaymentApproval } from '../hooks/usePaymentApproval';
+
+export function PaymentApprovalScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PaymentApproval'>) {
+  const { t } = useTranslation(['paymentApprovals', 'common']);
+  const { approvalId } = route.params;
+  const approvalQuery = usePaymentApproval(approvalId);
+  const decideApproval = useDecideApproval(approvalId);
+  const approval = approvalQuery.data;
+  // A decision in flight may have reached the server in time.
+  const hasTimedOut =
+    useHasPassed(approval?.deadlineMs) && !decideApproval.isPending;
+
+  if (approval && (approval.state !== 'pending' || hasTimedOut)) {
+    return (
+      <Screen
+        headerVariant="plain"
+        footer={
+          <Button
+            label={t('common:actions.done')}
+            onPress={navigation.goBack}
+          />
+        }
+      >
+        <ApprovalResult
+          approval={approval}
+          result={approval.state === 'pending' ? 'expired' : approval.state}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      headerVariant="close"
+      footer={approval && <DecisionButtons mutation={decideApproval} />}
+    >
+      <QueryContent
+        query={approvalQuery}
+        skeleton={
+          <View style={tw`items-center gap-3 pt-16`}>
+            <Skeleton style={tw`size-18 rounded-full`} />
+            <Skeleton style={tw`h-5 w-36`} />
+            <Skeleton style={tw`h-12 w-44`} />
+            <Skeleton style={tw`mt-16 h-40 w-full`} />
+          </View>
+        }
+      >
+        {(pendingApproval) => <ApprovalRequest approval={pendingApproval} />}
+      </QueryContent>
+    </Screen>
+  );
+}
