@@ -24,6 +24,8 @@ export const queryKeys = {
 
   // Transactions
   transactions: (filters: object) => ['transactions', filters],
+  transaction: (transactionId: string) => ['transaction', transactionId],
+  holds: (walletId: string) => ['holds', walletId],
 
   // Cards
   cards: ['cards'],

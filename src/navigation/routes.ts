@@ -34,6 +34,7 @@ export type StackRoutes = {
   // Transactions
   Transactions: { cardId?: string } | undefined;
   TransactionDetail: { transactionId: string };
+  ReportProblem: { transaction: Schemas['Transaction'] };
 
   // Cards
   CardControls: { cardId: string };

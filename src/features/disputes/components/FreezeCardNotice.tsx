@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
+import { Notice } from '../../../components';
+import { useCards, useSetCardFrozen } from '../../cards';
+
+interface FreezeCardNoticeProps {
+  cardId: string | null;
+}
+
+/** Offers to freeze the card while it is active. */
+export function FreezeCardNotice({ cardId }: FreezeCardNoticeProps) {
+  const { t } = useTranslation('disputes');
+  const isOffline = useIsOffline();
+  const setCardFrozen = useSetCardFrozen();
+  const card = useCards().data?.find(({ id }) => id === cardId);
+  if (card?.state !== 'active') {
+    return null;
+  }
+
+  return (
+    <Notice
+      color="warning"
+      title={t('freeze.title')}
+      message={t('freeze.message')}
+      action={{
+        label: t('freeze.action'),
+        isDisabled: isOffline || setCardFrozen.isPending,
+        onPress: () =>
+          setCardFrozen.mutate({ cardId: card.id, isFrozen: true }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+
+export function useCreateDispute(transactionId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schemas['CreateDisputeRequest']) =>
+      readData(
+        api.POST('/transactions/{id}/dispute', {
+          params: { path: { id: transactionId } },
+          body,
+        })
+      ),
+    // A request that timed out may still have opened the dispute.
+    onSettled() {
+      queryClient.invalidateQueries({
+        queryKey: queryKeys.transaction(transactionId),
+      });
+      queryClient.invalidateQueries({ queryKey: queryKeys.transactions({}) });
+    },
+  });
+}

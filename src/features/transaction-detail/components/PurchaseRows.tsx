@@ -1,0 +1,90 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api';
+import { DetailRow, MoneyRow, RowGroup } from '../../../components';
+import { getCountryName } from '../../../utils/countries';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney, formatRate } from '../../../utils/money';
+import { getCategoryName, isVoided } from '../../transactions';
+import type { TransactionDetail } from '../types';
+import { WalletAmountRow } from './WalletAmountRow';
+
+interface PurchaseRowsProps {
+  transaction: TransactionDetail;
+  purchase: Schemas['Purchase'];
+}
+
+function formatLocation({
+  merchantCity,
+  merchantCountry,
+}: TransactionDetail): string {
+  return [merchantCity, merchantCountry && getCountryName(merchantCountry)]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Quotes the larger unit first: "1 AUD = 12,645 IDR" instead of "1 IDR = 0.000079 AUD". */
+function formatPurchaseRate(audPerUnit: string, currency: string): string {
+  const rate = Big(audPerUnit);
+  return rate.gt(0) && rate.lt(1)
+    ? formatRate(Big(1).div(rate), HOME_CURRENCY, currency)
+    : formatRate(rate, currency, HOME_CURRENCY);
+}
+
+export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
+  const { t } = useTranslation(['transactionDetail', 'transactions', 'common']);
+  const { isCash, merchantCategory, rate } = transaction;
+  const localCurrency = transaction.localCurrency ?? transaction.currency;
+  const location = formatLocation(transaction);
+  const isCharged = !isVoided(transaction);
+
+  return (
+    <RowGroup>
+      <DetailRow
+        label={t('rows.category')}
+        value={
+          isCash
+            ? t('transactions:cashWithdrawal')
+            : getCategoryName(merchantCategory ?? 'other')
+        }
+      />
+      <DetailRow
+        label={t('rows.location')}
+        value={
+          purchase.paymentChannel === 'online'
+            ? t('onlineLocation', { location })
+            : location
+        }
+      />
+      {purchase.paidFrom.map(({ amount, currency }, index) => (
+        <WalletAmountRow
+          key={index}
+          label={t(index === 0 ? 'rows.paidFrom' : 'rows.alsoPaidFrom')}
+          amount={amount}
+          currency={currency}
+        />
+      ))}
+      {isCharged && rate !== null && localCurrency !== HOME_CURRENCY && (
+        <>
+          <DetailRow
+            label={t('rows.worth')}
+            value={`${formatMoney(purchase.worthAUD, HOME_CURRENCY)} ${HOME_CURRENCY}`}
+          />
+          <DetailRow
+            label={t('rows.rate')}
+            value={formatPurchaseRate(rate, localCurrency)}
+          />
+        </>
+      )}
+      {isCharged && <MoneyRow label={t('common:receipt.fee')} amount="0" />}
+      {Big(purchase.refundedAmount).gt(0) && (
+        <MoneyRow
+          label={t('rows.refunded')}
+          amount={purchase.refundedAmount}
+          currency={localCurrency}
+          color="success"
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
+import { IconBadge, ListRow, RowGroup } from '../../../components';
+import { usePushTransactionDetail } from '../hooks/usePushTransactionDetail';
+import { buildSplitDraft } from '../splitDraft';
+import type { TransactionDetail } from '../types';
+
+interface LinkRowProps {
+  name: 'createSplit' | 'purchase' | 'split';
+  icon: LucideIcon;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+interface RelatedLinkProps {
+  transaction: TransactionDetail;
+}
+
+function LinkRow({ name, icon, ...rowProps }: LinkRowProps) {
+  const { t } = useTranslation('transactionDetail');
+  return (
+    <RowGroup>
+      <ListRow
+        title={t(`links.${name}`)}
+        subtitle={t(`links.${name}Hint`)}
+        leading={<IconBadge icon={icon} />}
+        {...rowProps}
+      />
+    </RowGroup>
+  );
+}
+
+/** Opens the transaction's split or original purchase, or else starts a split of it. */
+export function RelatedLink({ transaction }: RelatedLinkProps) {
+  const navigation = useNavigation();
+  const pushTransactionDetail = usePushTransactionDetail();
+  const isOffline = useIsOffline();
+  const { purchaseTransactionId, splitId } = transaction;
+  const splitDraft = buildSplitDraft(transaction);
+
+  if (splitId !== null) {
+    return (
+      <LinkRow
+        name="split"
+        icon={Users}
+        onPress={() => navigation.navigate('SplitDetail', { splitId })}
+      />
+    );
+  }
+  if (purchaseTransactionId !== null) {
+    return (
+      <LinkRow
+        name="purchase"
+        icon={CreditCard}
+        onPress={() => pushTransactionDetail(purchaseTransactionId)}
+      />
+    );
+  }
+  return (
+    splitDraft && (
+      <LinkRow
+        name="createSplit"
+        icon={Users}
+        isDisabled={isOffline}
+        onPress={() => navigation.navigate('CreateSplit', splitDraft)}
+      />
+    )
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { AppText, LargeAmount, Pill } from '../../../components';
+import { tw } from '../../../theme';
+import {
+  TransactionBadge,
+  getAmountColor,
+  getDisplayAmounts,
+  getStateLabel,
+  getTransactionTitle,
+} from '../../transactions';
+import type { Transaction } from '../../transactions';
+
+interface TransactionSummaryProps {
+  transaction: Transaction;
+}
+
+export function TransactionSummary({ transaction }: TransactionSummaryProps) {
+  return (
+    <View style={tw`items-center pb-3`}>
+      <TransactionBadge transaction={transaction} size={72} />
+      <AppText role="heading" variant="section" style={tw`mt-3 text-center`}>
+        {getTransactionTitle(transaction)}
+      </AppText>
+      <LargeAmount
+        {...getDisplayAmounts(transaction).primary}
+        isSigned
+        color={getAmountColor(transaction)}
+      />
+      <View style={tw`mt-1`}>
+        <Pill {...getStateLabel(transaction)} />
+      </View>
+    </View>
+  );
+}
