@@ -4,6 +4,7 @@ export type { ButtonProps } from './buttons/Button';
 export { Chip } from './buttons/Chip';
 export { ChipRow } from './buttons/ChipRow';
 export { IconButton } from './buttons/IconButton';
+export { QuickAction } from './buttons/QuickAction';
 export { TextButton } from './buttons/TextButton';
 export { Touchable } from './buttons/Touchable';
 export { AppTextInput } from './fields/AppTextInput';

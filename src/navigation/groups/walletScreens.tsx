@@ -1,8 +1,10 @@
 import { SwapReceiptScreen, SwapScreen } from '../../features/swap';
+import { WalletDetailScreen } from '../../features/wallet-detail';
 import { SLIDE_UP_OPTIONS, Stack } from '../Stack';
 
 export const walletScreens = (
   <Stack.Group>
+    <Stack.Screen name="WalletDetail" component={WalletDetailScreen} />
     <Stack.Screen
       name="Swap"
       component={SwapScreen}

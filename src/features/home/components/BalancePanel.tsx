@@ -9,17 +9,20 @@ import {
 } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { useTotalBalance } from '../../wallets';
+import type { BalancesQuery } from '../hooks/useBalances';
 import { QuickActions } from './QuickActions';
 
-export function BalancePanel() {
+interface BalancePanelProps {
+  query: BalancesQuery;
+}
+
+export function BalancePanel({ query }: BalancePanelProps) {
   const { t } = useTranslation('home');
-  const totalQuery = useTotalBalance();
 
   return (
     <Surface style={tw`gap-4 py-5`}>
       <QueryContent
-        query={totalQuery}
+        query={query}
         skeleton={<Skeleton style={tw`h-20 w-52 self-center`} />}
       >
         {({ totalAUD }) => (

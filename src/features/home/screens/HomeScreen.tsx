@@ -1,15 +1,29 @@
+import { listPageResults } from '../../../api';
 import { Screen } from '../../../components';
 import { UnresolvedActionNotices } from '../../money-actions';
-import { useTotalBalance } from '../../wallets';
+import { useTransactions } from '../../transactions';
 import { BalancePanel } from '../components/BalancePanel';
 import { HomeHeader } from '../components/HomeHeader';
+import { HomeSections } from '../components/HomeSections';
+import { HomeSkeleton } from '../components/HomeSkeleton';
+import { useBalances } from '../hooks/useBalances';
 
 export function HomeScreen() {
-  const totalQuery = useTotalBalance();
+  const balancesQuery = useBalances();
+  const transactions = listPageResults(useTransactions().data);
+  const { data: balances, error } = balancesQuery;
+
   return (
-    <Screen header={<HomeHeader />} query={totalQuery}>
+    <Screen header={<HomeHeader />} query={balancesQuery}>
       <UnresolvedActionNotices />
-      <BalancePanel />
+      <BalancePanel query={balancesQuery} />
+      {balances && (
+        <HomeSections
+          wallets={balances.wallets}
+          hasTransactions={transactions.length > 0}
+        />
+      )}
+      {!balances && !error && <HomeSkeleton />}
     </Screen>
   );
 }

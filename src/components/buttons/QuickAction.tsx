@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { useIsOffline } from '../../api';
+import { colors, tw } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from './Touchable';
+
+interface QuickActionProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  isPrimary?: boolean;
+  isDisabled?: boolean;
+}
+
+/** A round button below a balance. It starts a money flow, so it is disabled offline. */
+export function QuickAction({
+  icon: Icon,
+  label,
+  onPress,
+  isPrimary = false,
+  isDisabled = false,
+}: QuickActionProps) {
+  const isOffline = useIsOffline();
+  return (
+    <Touchable
+      isDisabled={isDisabled || isOffline}
+      onPress={onPress}
+      style={tw`max-w-20 flex-1 items-center gap-1.5`}
+    >
+      <View
+        style={tw.style(
+          'size-13 items-center justify-center rounded-full',
+          isPrimary ? 'bg-accent' : 'bg-surface-raised'
+        )}
+      >
+        <Icon size={22} color={isPrimary ? colors['on-accent'] : colors.text} />
+      </View>
+      <AppText variant="badge" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

@@ -1,0 +1,34 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTotalBalance, useWallets } from '../../wallets';
+import type { Wallet } from '../../wallets';
+
+export interface BalancesQuery {
+  data: { totalAUD: string; wallets: Wallet[] } | undefined;
+  error: unknown;
+  dataUpdatedAt: number;
+  isFetching: boolean;
+  isRefetchError: boolean;
+  refetch: () => void;
+}
+
+/** Joins the total and the wallets, so that Home has one skeleton, one error and one Retry. */
+export function useBalances(): BalancesQuery {
+  const queryClient = useQueryClient();
+  const totalQuery = useTotalBalance();
+  const walletsQuery = useWallets();
+  const total = totalQuery.data;
+  const wallets = walletsQuery.data;
+
+  return {
+    data: total && wallets && { totalAUD: total.totalAUD, wallets },
+    error: totalQuery.error ?? walletsQuery.error,
+    dataUpdatedAt: Math.min(
+      totalQuery.dataUpdatedAt,
+      walletsQuery.dataUpdatedAt
+    ),
+    isFetching: totalQuery.isFetching || walletsQuery.isFetching,
+    isRefetchError: totalQuery.isRefetchError || walletsQuery.isRefetchError,
+    // Home's other queries usually fail together with these two.
+    refetch: () => queryClient.invalidateQueries(),
+  };
+}

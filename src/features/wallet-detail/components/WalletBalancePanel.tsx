@@ -1,0 +1,50 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  CurrencyFlag,
+  LargeAmount,
+  Surface,
+} from '../../../components';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
+import type { Wallet } from '../../wallets';
+import { WalletActions } from './WalletActions';
+
+interface WalletBalancePanelProps {
+  wallet: Wallet;
+}
+
+export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
+  const { t } = useTranslation('walletDetail');
+  const { balance, balanceAUD, currency } = wallet;
+
+  return (
+    <Surface style={tw`gap-4 py-5`}>
+      <View style={tw`items-center`}>
+        <CurrencyFlag currency={currency} size={48} />
+        <AppText
+          variant="paragraph"
+          color="text-muted"
+          style={tw`mt-3 text-center`}
+        >
+          {t('available')}
+        </AppText>
+        <LargeAmount
+          amount={balance}
+          currency={currency}
+          suffix={currency}
+          color={Big(balance).lt(0) ? 'danger' : 'text'}
+        />
+        {currency !== HOME_CURRENCY && Big(balance).gt(0) && (
+          <AppText variant="caption" color="text-muted" style={tw`text-center`}>
+            {t('audValue', { amount: formatMoney(balanceAUD, HOME_CURRENCY) })}
+          </AppText>
+        )}
+      </View>
+      <WalletActions wallet={wallet} />
+    </Surface>
+  );
+}

@@ -1,0 +1,42 @@
+import Big from 'big.js';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState, Section } from '../../../components';
+import { tw } from '../../../theme';
+import { TransactionList, useTransactions } from '../../transactions';
+import type { Wallet } from '../../wallets';
+import { NegativeBalanceNotice } from './NegativeBalanceNotice';
+import { WalletBalancePanel } from './WalletBalancePanel';
+import { WalletHolds } from './WalletHolds';
+
+interface WalletOverviewProps {
+  wallet: Wallet;
+}
+
+export function WalletOverview({ wallet }: WalletOverviewProps) {
+  const { t } = useTranslation('walletDetail');
+  const transactionsQuery = useTransactions({ walletId: wallet.id });
+
+  return (
+    <TransactionList
+      query={transactionsQuery}
+      prefersWalletAmount
+      header={
+        <View style={tw`gap-3`}>
+          <WalletBalancePanel wallet={wallet} />
+          <NegativeBalanceNotice wallet={wallet} />
+          {Big(wallet.heldAmount).gt(0) && <WalletHolds wallet={wallet} />}
+          <Section title={t('transactions')} />
+        </View>
+      }
+      emptyState={
+        <EmptyState
+          icon={ReceiptText}
+          title={t('empty.title', { currency: wallet.currency })}
+          message={t('empty.message')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { NegativeBalanceNotice } from './components/NegativeBalanceNotice';
+export { WalletDetailScreen } from './screens/WalletDetailScreen';
