@@ -8,6 +8,7 @@ export interface ApiState {
   tokenGeneration: number;
   user: Schemas['User'];
   cards: Schemas['Card'][];
+  fundingCards: Schemas['FundingCard'][];
   balances: Partial<Record<WalletCurrency, string>>;
   quotes: Schemas['Quote'][];
   repliesByIdempotencyKey: Map<string, unknown>;
@@ -38,6 +39,7 @@ export function createApiState(): ApiState {
       createdAt: '2027-01-01T00:00:00Z',
     },
     cards: [buildCard()],
+    fundingCards: [{ id: 'funding-card-0193', brand: 'visa', last4: '0193' }],
     balances: { AUD: '100' },
     quotes: [],
     repliesByIdempotencyKey: new Map(),

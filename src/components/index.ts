@@ -36,6 +36,10 @@ export { Pill } from './graphics/Pill';
 export { ProgressBar } from './graphics/ProgressBar';
 export { QrCode } from './graphics/QrCode';
 export { Wordmark } from './graphics/Wordmark';
+export {
+  HeaderOverlayContext,
+  HeaderTitleSlot,
+} from './layout/HeaderTitleSlot';
 export { Screen } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
 export { ScreenIntro } from './layout/ScreenIntro';

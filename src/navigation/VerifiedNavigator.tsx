@@ -1,18 +1,29 @@
-import { useLiveUpdates } from '../features/live-updates';
+import { NotificationsProvider } from '../features/notifications';
 import { cardScreens } from './groups/cardScreens';
+import { loadScreens } from './groups/loadScreens';
+import { notificationScreens } from './groups/notificationScreens';
 import { transactionScreens } from './groups/transactionScreens';
 import { walletScreens } from './groups/walletScreens';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
-export function VerifiedNavigator() {
-  useLiveUpdates();
+function VerifiedStack() {
   return (
     <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {walletScreens}
+      {loadScreens}
+      {notificationScreens}
       {cardScreens}
       {transactionScreens}
     </Stack.Navigator>
+  );
+}
+
+export function VerifiedNavigator() {
+  return (
+    <NotificationsProvider>
+      <VerifiedStack />
+    </NotificationsProvider>
   );
 }

@@ -29,6 +29,7 @@ export type StackRoutes = {
 
   // Loads and cash back
   Load: { amount?: string } | undefined;
+  LoadReceipt: { load: Schemas['Load'] };
   Cashback: undefined;
 
   // Transactions

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { tw } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
+import { HeaderTitleSlot } from './HeaderTitleSlot';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -41,7 +42,7 @@ export function ScreenHeader({
         <IconButton icon={X} label={t('actions.close')} onPress={handleBack} />
       )}
       {headerVariant === 'plain' && <View style={tw`w-11`} />}
-      <View style={tw`flex-1`}>
+      <HeaderTitleSlot>
         {title !== undefined && (
           <AppText
             role="heading"
@@ -52,7 +53,7 @@ export function ScreenHeader({
             {title}
           </AppText>
         )}
-      </View>
+      </HeaderTitleSlot>
       <View style={tw`min-w-11 flex-row gap-2`}>{headerAction}</View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks';
@@ -26,6 +26,8 @@ interface ReceiptScreenProps extends PropsWithChildren {
   receipt: { receiptNumber: string; createdAt: string };
   /** True if the money has left but has not yet arrived. */
   isPending?: boolean;
+  /** Shown below the details. */
+  suggestion?: ReactNode;
   secondaryAction?: ButtonProps;
 }
 
@@ -36,6 +38,7 @@ export function ReceiptScreen({
   currency,
   receipt,
   isPending = false,
+  suggestion,
   secondaryAction,
   children,
 }: ReceiptScreenProps) {
@@ -84,6 +87,7 @@ export function ReceiptScreen({
             value={receipt.receiptNumber}
           />
         </RowGroup>
+        {suggestion}
       </Screen>
       {!isPending && <Confetti />}
     </>

@@ -1,1 +1,3 @@
+export { MonthlyCashbackPill } from './components/MonthlyCashbackPill';
 export { useCashbackSummary } from './hooks/useCashbackSummary';
+export { CashbackScreen } from './screens/CashbackScreen';

@@ -1,10 +1,14 @@
 export { biometrics } from './biometrics';
 export { cards } from './cards';
+export { cashback } from './cashback';
 export { common } from './common';
 export { currencies } from './currencies';
 export { disputes } from './disputes';
+export { fundingCards } from './fundingCards';
 export { home } from './home';
+export { load } from './load';
 export { moneyActions } from './moneyActions';
+export { notifications } from './notifications';
 export { oneTimeCodes } from './oneTimeCodes';
 export { paymentApprovals } from './paymentApprovals';
 export { stepUp } from './stepUp';

@@ -12,7 +12,8 @@ export function useCashbackSummary() {
   const api = useApi();
   return useQuery<CashbackSummary>({
     queryKey: queryKeys.cashbackSummary,
-    queryFn: () => readData(api.GET('/cashback')),
+    queryFn: () =>
+      readData(api.GET('/cashback', { params: { query: { limit: 1 } } })),
     meta: PERSISTED,
   });
 }

@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { MonthlyCashbackPill } from '../../cashback';
 import type { BalancesQuery } from '../hooks/useBalances';
 import { QuickActions } from './QuickActions';
 
@@ -39,6 +40,7 @@ export function BalancePanel({ query }: BalancePanelProps) {
               currency={HOME_CURRENCY}
               suffix={HOME_CURRENCY}
             />
+            <MonthlyCashbackPill />
           </View>
         )}
       </QueryContent>

@@ -2,9 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Avatar, IconButton, Touchable } from '../../../components';
+import {
+  AppText,
+  Avatar,
+  HeaderTitleSlot,
+  IconButton,
+  Touchable,
+} from '../../../components';
 import { tw } from '../../../theme';
 import { useCurrentUser } from '../../account';
+import { InboxButton } from '../../notifications';
 
 export function HomeHeader() {
   const { t } = useTranslation('home');
@@ -20,19 +27,22 @@ export function HomeHeader() {
       >
         <Avatar name={legalName} color="accent" size={44} />
       </Touchable>
-      <AppText
-        role="heading"
-        variant="section"
-        numberOfLines={2}
-        style={tw`ml-1 flex-1`}
-      >
-        {t('greeting', { name: firstName })}
-      </AppText>
+      <HeaderTitleSlot>
+        <AppText
+          role="heading"
+          variant="section"
+          numberOfLines={2}
+          style={tw`ml-1`}
+        >
+          {t('greeting', { name: firstName })}
+        </AppText>
+      </HeaderTitleSlot>
       <IconButton
         icon={ScanLine}
         label={t('scanCode')}
         onPress={() => navigation.navigate('ScanCode')}
       />
+      <InboxButton />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { useCoalescedRefetch } from './useCoalescedRefetch';
 
 /** Refetches on every server event, and passes on each notification that is not muted. */
 export function useLiveUpdates(
-  onNotification?: (notification: Schemas['Notification']) => void
+  onNotification: (notification: Schemas['Notification']) => void
 ): void {
   const { server } = useServices();
   const session = useSession();
@@ -21,7 +21,7 @@ export function useLiveUpdates(
     // This includes `ready`: the server does not replay the events of a disconnection.
     scheduleRefetch();
     if (event.type === 'notification' && !event.isMuted) {
-      onNotification?.(event.notification);
+      onNotification(event.notification);
     }
   });
 

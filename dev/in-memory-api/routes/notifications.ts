@@ -1,0 +1,15 @@
+import { defineRoute } from '../defineRoute';
+
+export const notificationRoutes = [
+  defineRoute('get', '/notifications', () => ({
+    results: [],
+    nextCursor: null,
+  })),
+  defineRoute('get', '/notifications/unread-count', () => ({ unreadCount: 0 })),
+  defineRoute('post', '/notifications/{id}/read', () => {}),
+  defineRoute('get', '/notification-preferences', () => [
+    { category: 'purchases' as const, isMuted: false, canMute: true },
+    { category: 'security' as const, isMuted: false, canMute: false },
+  ]),
+  defineRoute('put', '/push-token', () => {}),
+];

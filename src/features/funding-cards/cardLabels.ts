@@ -1,0 +1,16 @@
+import { i18n } from '../../i18n';
+import type { FundingCard } from './hooks/useFundingCards';
+
+/** "Visa debit" */
+export function getBrandName({ brand }: FundingCard): string {
+  return i18n.t(`brands.${brand}`, { ns: 'fundingCards' });
+}
+
+/** "•••• 0193" */
+export function formatMaskedNumber({ last4 }: FundingCard): string {
+  return i18n.t('card.maskedNumber', { last4 });
+}
+
+export function describeFundingCard(card: FundingCard): string {
+  return `${getBrandName(card)} ${formatMaskedNumber(card)}`;
+}

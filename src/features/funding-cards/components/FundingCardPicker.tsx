@@ -1,0 +1,99 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Button,
+  IconBadge,
+  ListRow,
+  OptionSheet,
+  RowGroup,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { formatMaskedNumber, getBrandName } from '../cardLabels';
+import type { FundingCard } from '../hooks/useFundingCards';
+import { FundingCardBadge } from './FundingCardBadge';
+
+interface FundingCardPickerProps {
+  cards: readonly FundingCard[];
+  selectedCard: FundingCard | undefined;
+  isDisabled: boolean;
+  onSelect: (cardId: string) => void;
+  /** Called while no sheet is open, so it can open the payment sheet. */
+  onAddCard: () => void;
+}
+
+/** The card that pays, with a sheet to change it. With no card, it offers to add one. */
+export function FundingCardPicker({
+  cards,
+  selectedCard,
+  isDisabled,
+  onSelect,
+  onAddCard,
+}: FundingCardPickerProps) {
+  const { t } = useTranslation(['fundingCards', 'common']);
+  const sheet = useDisclosure();
+  const isAddRequested = useRef(false);
+
+  function handleAddPress(): void {
+    isAddRequested.current = true;
+    sheet.close();
+  }
+
+  function handleHidden(): void {
+    if (isAddRequested.current) {
+      isAddRequested.current = false;
+      onAddCard();
+    }
+  }
+
+  return (
+    <RowGroup>
+      {selectedCard ? (
+        <ListRow
+          title={getBrandName(selectedCard)}
+          subtitle={formatMaskedNumber(selectedCard)}
+          leading={<FundingCardBadge card={selectedCard} />}
+          trailing={
+            <AppText variant="label" color="accent">
+              {t('common:actions.change')}
+            </AppText>
+          }
+          isDisabled={isDisabled}
+          onPress={sheet.open}
+        />
+      ) : (
+        <ListRow
+          title={t('add')}
+          subtitle={t('acceptedBrands')}
+          leading={<IconBadge icon={Plus} />}
+          isDisabled={isDisabled}
+          onPress={onAddCard}
+        />
+      )}
+      <OptionSheet
+        isVisible={sheet.isOpen}
+        title={t('pickerTitle')}
+        options={cards.map((card) => ({
+          value: card.id,
+          label: getBrandName(card),
+          description: formatMaskedNumber(card),
+          leading: <FundingCardBadge card={card} />,
+        }))}
+        selectedValue={selectedCard?.id}
+        footer={
+          <Button
+            label={t('add')}
+            variant="secondary"
+            icon={Plus}
+            requiresConnection
+            onPress={handleAddPress}
+          />
+        }
+        onSelect={onSelect}
+        onClose={sheet.close}
+        onHidden={handleHidden}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components';
+import { useAnnouncement } from '../../../hooks';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
+import { formatDollars } from '../formatDollars';
+import type { LimitName } from '../hooks/useLoadAmount';
+import type { LoadLimits } from '../hooks/useLoadLimits';
+import { TypedAmount } from './TypedAmount';
+
+interface LoadAmountSummaryProps {
+  amountText: string;
+  limits: LoadLimits | undefined;
+  violatedLimit: LimitName | undefined;
+}
+
+/** The amount, above its fee and what is left today, or else the limit that it violates. */
+export function LoadAmountSummary({
+  amountText,
+  limits,
+  violatedLimit,
+}: LoadAmountSummaryProps) {
+  const { t } = useTranslation('load');
+  const feeText =
+    limits &&
+    t('feeAndRemaining', {
+      fee: formatMoney(limits.fee, HOME_CURRENCY),
+      remaining: formatDollars(limits.remainingToday),
+    });
+  const limitText =
+    limits &&
+    violatedLimit &&
+    t(`limits.${violatedLimit}`, {
+      limit: formatDollars(limits[violatedLimit]),
+    });
+  // Every amount starts below the minimum as it is typed, so that is only a hint.
+  const isInvalid =
+    violatedLimit !== undefined && violatedLimit !== 'minAmount';
+  useAnnouncement(limitText);
+
+  return (
+    <View>
+      <TypedAmount amountText={amountText} isInvalid={isInvalid} />
+      <AppText
+        variant="caption"
+        color={isInvalid ? 'danger' : 'text-muted'}
+        style={tw`min-h-4.5 text-center`}
+      >
+        {limitText ?? feeText}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+
+export type LoadLimits = Schemas['LoadLimits'];
+
+export function useLoadLimits() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.loadLimits,
+    queryFn: () => readData(api.GET('/loads/limits')),
+    meta: PERSISTED,
+  });
+}

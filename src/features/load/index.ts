@@ -1,0 +1,2 @@
+export { LoadReceiptScreen } from './screens/LoadReceiptScreen';
+export { LoadScreen } from './screens/LoadScreen';

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { QueryContent, Screen, SkeletonRows } from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
+import {
+  FundingCardPicker,
+  PaymentSheet,
+  useFundingCards,
+} from '../../funding-cards';
+import { MoneyActionButton } from '../../money-actions';
+import { AmountChips } from '../components/AmountChips';
+import { Keypad } from '../components/Keypad';
+import { LoadAmountSummary } from '../components/LoadAmountSummary';
+import { useLoadAction } from '../hooks/useLoadAction';
+import { useLoadAmount } from '../hooks/useLoadAmount';
+import { useLoadLimits } from '../hooks/useLoadLimits';
+
+export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
+  const { t } = useTranslation(['load', 'common']);
+  const limitsQuery = useLoadLimits();
+  const cardsQuery = useFundingCards();
+  const paymentSheet = useDisclosure();
+  const [selectedCardId, setSelectedCardId] = useState<string>();
+  const loadAction = useLoadAction((load) =>
+    navigation.replace('LoadReceipt', { load })
+  );
+  const { amountText, amount, violatedLimit, pressKey, selectAmount } =
+    useLoadAmount({
+      shortfall: route.params?.amount,
+      limits: limitsQuery.data,
+      onChange: loadAction.clearError,
+    });
+  const card =
+    cardsQuery.data?.find(({ id }) => id === selectedCardId) ??
+    cardsQuery.data?.[0];
+
+  function handleCardSelect(cardId: string): void {
+    setSelectedCardId(cardId);
+    loadAction.clearError();
+  }
+
+  function handleSubmit(): void {
+    if (card === undefined) {
+      paymentSheet.open();
+    } else if (amount !== undefined) {
+      loadAction.submit({ amount, fundingCardId: card.id });
+    }
+  }
+
+  function getSubmitLabel(): string {
+    if (amount === undefined) {
+      return t('common:amountErrors.empty');
+    }
+    return card === undefined
+      ? t('common:actions.continue')
+      : t('submit', { amount: formatMoney(amount, HOME_CURRENCY) });
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      headerVariant="close"
+      footer={
+        <MoneyActionButton
+          action={loadAction}
+          label={getSubmitLabel()}
+          isDisabled={
+            amount === undefined ||
+            violatedLimit !== undefined ||
+            cardsQuery.data === undefined
+          }
+          onPress={handleSubmit}
+        />
+      }
+    >
+      <View style={tw`grow gap-2`}>
+        <View style={tw`grow-2 justify-center gap-2.5`}>
+          <LoadAmountSummary
+            amountText={amountText}
+            limits={limitsQuery.data}
+            violatedLimit={violatedLimit}
+          />
+          <AmountChips
+            amountText={amountText}
+            isDisabled={loadAction.isLocked}
+            onSelect={selectAmount}
+          />
+        </View>
+        <QueryContent
+          query={cardsQuery}
+          skeleton={<SkeletonRows rowCount={1} />}
+        >
+          {(cards) => (
+            <FundingCardPicker
+              cards={cards}
+              selectedCard={card}
+              isDisabled={loadAction.isLocked}
+              onSelect={handleCardSelect}
+              onAddCard={paymentSheet.open}
+            />
+          )}
+        </QueryContent>
+        <Keypad isDisabled={loadAction.isLocked} onKeyPress={pressKey} />
+      </View>
+      <PaymentSheet
+        isVisible={paymentSheet.isOpen}
+        onAdd={handleCardSelect}
+        onClose={paymentSheet.close}
+      />
+    </Screen>
+  );
+}

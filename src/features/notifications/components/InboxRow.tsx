@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, IconBadge, Touchable } from '../../../components';
+import { tw } from '../../../theme';
+import { formatRecentTime } from '../../../utils/dates';
+import { NOTIFICATION_BADGES } from '../notificationBadges';
+import type { Notification } from '../types';
+
+interface InboxRowProps {
+  notification: Notification;
+  onPress: () => void;
+}
+
+export function InboxRow({
+  notification: { category, title, body, readAt, createdAt },
+  onPress,
+}: InboxRowProps) {
+  const { t } = useTranslation('notifications');
+  const isUnread = readAt === null;
+  const time = formatRecentTime(createdAt);
+
+  return (
+    <Touchable
+      aria-label={t(isUnread ? 'inbox.unreadItem' : 'inbox.readItem', {
+        title,
+        body,
+        time,
+      })}
+      onPress={onPress}
+      style={tw`flex-row items-start gap-3 py-3`}
+    >
+      <IconBadge {...NOTIFICATION_BADGES[category]} />
+      <View style={tw`flex-1 gap-0.5`}>
+        <AppText>{title}</AppText>
+        <AppText variant="caption" color="text-muted">
+          {body}
+        </AppText>
+        <AppText variant="caption" color={isUnread ? 'accent' : 'text-muted'}>
+          {time}
+        </AppText>
+      </View>
+      <View
+        style={tw.style('mt-2 size-2 rounded-full', isUnread && 'bg-accent')}
+      />
+    </Touchable>
+  );
+}

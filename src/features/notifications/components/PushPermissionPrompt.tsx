@@ -1,0 +1,29 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
+import { IconBadge, ListRow, Surface } from '../../../components';
+import { tw } from '../../../theme';
+import {
+  usePushPermission,
+  useRequestPushPermission,
+} from '../hooks/usePushPermission';
+
+/** Leads to the system prompt, which iOS shows only once. It is gone after either answer. */
+export function PushPermissionPrompt() {
+  const { t } = useTranslation('notifications');
+  const permission = usePushPermission();
+  const request = useRequestPushPermission();
+  if (permission !== 'undetermined') {
+    return null;
+  }
+  return (
+    <Surface style={tw`bg-accent-tint py-1.5`}>
+      <ListRow
+        title={t('prompt.title')}
+        subtitle={t('prompt.message')}
+        leading={<IconBadge icon={BellRing} />}
+        isDisabled={request.isPending}
+        onPress={request.mutate}
+      />
+    </Surface>
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useIsOffline } from '../../../api';
+import { usePushPermission } from './usePushPermission';
+import { usePushService } from './usePushService';
+
+/** Sends the device token to the server at each launch and reconnection, because it can change. */
+export function usePushRegistration(): void {
+  const pushService = usePushService();
+  const isGranted = usePushPermission() === 'granted';
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (isGranted && !isOffline) {
+      pushService
+        .getToken()
+        .then((token) => pushService.register(token))
+        // Until the next attempt, notifications still reach the inbox and the live connection.
+        .catch(() => {});
+    }
+  }, [isGranted, isOffline, pushService]);
+}

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { readData, useApi } from '../../../api';
+import { useServices } from '../../../services';
+import type { PushService } from '../../../services';
+import { createRequiredContext } from '../../../utils/createRequiredContext';
+
+export const [PushServiceContext, usePushService] =
+  createRequiredContext<PushService>('PushServiceContext');
+
+/** Creates the session's PushService. The server ties a registered token to that login. */
+export function useCreatePushService(): PushService {
+  const api = useApi();
+  const services = useServices();
+  return useMemo(
+    () =>
+      services.createPushService(async (token) => {
+        await readData(api.PUT('/push-token', { body: { token } }));
+      }),
+    [api, services]
+  );
+}

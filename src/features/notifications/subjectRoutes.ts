@@ -1,0 +1,47 @@
+import type { StackRoutes } from '../../navigation/routes';
+import type { Notification } from './types';
+
+type SubjectRoute = {
+  [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
+}[keyof StackRoutes];
+
+/** Returns the screen that shows a notification's subject, or its list if it has no id. */
+export function getSubjectRoute({
+  subjectType,
+  subjectId,
+}: Notification): SubjectRoute {
+  switch (subjectType) {
+    case 'transaction':
+      return subjectId
+        ? { name: 'TransactionDetail', params: { transactionId: subjectId } }
+        : { name: 'Transactions' };
+    case 'split':
+      return subjectId
+        ? { name: 'SplitDetail', params: { splitId: subjectId } }
+        : { name: 'Splits' };
+    case 'payment_approval':
+      return subjectId
+        ? { name: 'PaymentApproval', params: { approvalId: subjectId } }
+        : { name: 'Inbox' };
+    case 'card':
+      return {
+        name: 'Tabs',
+        params: { screen: 'Card', params: { cardId: subjectId ?? undefined } },
+      };
+    case 'load':
+      return { name: 'Load' };
+    case 'cashback':
+      return { name: 'Cashback' };
+    case 'student_id':
+      return { name: 'StudentId' };
+    case 'card_program':
+      return { name: 'CardProgram' };
+    case 'rate_target':
+      return { name: 'RateTargets' };
+    case 'security':
+      return { name: 'Security' };
+    default:
+      // A newer server can send a type that this version of the app lacks.
+      return { name: 'Inbox' };
+  }
+}

@@ -1,0 +1,32 @@
+export const fundingCards = {
+  title: 'Debit cards',
+  usage: 'We only charge a card when you load money. Loads are always free.',
+  pickerTitle: 'Load from',
+  add: 'Add a debit card',
+  added: 'Card added',
+  acceptedBrands: 'Visa or Mastercard',
+  brands: { visa: 'Visa debit', mastercard: 'Mastercard debit' },
+  empty: {
+    title: 'No debit cards yet',
+    message: 'Add one to load money for free, from anywhere.',
+  },
+  form: {
+    number: 'Card number',
+    numberIncomplete: 'Enter the whole card number',
+    expiry: 'Expiry',
+    expiryPlaceholder: 'MM/YY',
+    expiryIncomplete: 'Enter it as MM/YY',
+    cvv: 'Security code',
+    cvvPlaceholder: '3 digits',
+    cvvIncomplete: 'Enter all 3 digits',
+    privacy: "Curlew keeps only your card's last 4 digits.",
+    submit: 'Save card',
+  },
+  removal: {
+    button: 'Remove {{brandName}} ending in {{last4}}',
+    title: 'Remove this card?',
+    message: "You won't be able to load from {{card}} unless you add it again.",
+    confirm: 'Remove card',
+    done: 'Card removed',
+  },
+} as const;

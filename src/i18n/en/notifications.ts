@@ -1,0 +1,54 @@
+export const notifications = {
+  inbox: {
+    title: 'Inbox',
+    buttonWithUnread: 'Inbox, with unread items',
+    openPreferences: 'Notification settings',
+    latest: 'Latest',
+    markAllRead: 'Mark all read',
+    unreadItem: 'Unread: {{title}}. {{body}} {{time}}',
+    readItem: '{{title}}. {{body}} {{time}}',
+    empty: {
+      title: 'Nothing here yet',
+      message: 'Payments, requests and security alerts arrive here.',
+    },
+  },
+  prompt: {
+    title: 'Turn on notifications',
+    message: 'Know the moment your card is used',
+  },
+  preferences: {
+    title: 'Notifications',
+    alwaysOn: 'Always on',
+    mutedNote: 'Anything you turn off still goes quietly to your inbox.',
+    denied: {
+      title: 'Notifications are off on this phone',
+      message: "You'll still see them in your inbox, and while Curlew is open.",
+    },
+    unsupported:
+      'On this phone, notifications show while Curlew is open. The rest wait in your inbox.',
+  },
+  categories: {
+    purchases: {
+      title: 'Card payments',
+      description: 'Purchases, declines, refunds',
+    },
+    payments: {
+      title: 'Money in and out',
+      description: 'From friends, to banks',
+    },
+    splits: { title: 'Split bills', description: 'Requests and paid shares' },
+    cashback: {
+      title: 'Cash back',
+      description: 'When it reaches your wallet',
+    },
+    rates: {
+      title: 'Target rates',
+      description: 'When a rate hits your target',
+    },
+    account: {
+      title: 'Your account',
+      description: 'Card delivery and student ID',
+    },
+    security: { title: 'Security', description: 'Sign-ins and approvals' },
+  },
+} as const;
