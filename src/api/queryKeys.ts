@@ -8,6 +8,7 @@ export const queryKeys = {
 
   // Profile
   devices: ['devices'],
+  pricing: ['pricing'],
 
   // Wallets and swaps
   wallets: ['wallets'],

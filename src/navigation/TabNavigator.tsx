@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardScreen } from '../features/cards';
 import { HomeScreen } from '../features/home';
 import { usePresentOpenApprovals } from '../features/payment-approvals';
+import { ProfileScreen } from '../features/profile';
 import { WalletsScreen } from '../features/wallets';
 import { i18n } from '../i18n';
 import { colors, fonts } from '../theme';
@@ -54,6 +55,7 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Wallets" component={WalletsScreen} />
       <Tab.Screen name="Card" component={CardScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

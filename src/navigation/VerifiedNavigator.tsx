@@ -2,6 +2,7 @@ import { NotificationsProvider } from '../features/notifications';
 import { cardScreens } from './groups/cardScreens';
 import { loadScreens } from './groups/loadScreens';
 import { notificationScreens } from './groups/notificationScreens';
+import { helpScreens } from './groups/helpScreens';
 import { transactionScreens } from './groups/transactionScreens';
 import { walletScreens } from './groups/walletScreens';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
@@ -16,6 +17,7 @@ function VerifiedStack() {
       {notificationScreens}
       {cardScreens}
       {transactionScreens}
+      {helpScreens}
     </Stack.Navigator>
   );
 }

@@ -75,7 +75,11 @@ export type StackRoutes = {
   ConfirmMobile: undefined;
   FundingCards: undefined;
   Security: undefined;
+  EmergencyCode: undefined;
+  PersonalDetails: undefined;
   Help: undefined;
+  Pricing: undefined;
+  CloseAccount: undefined;
 
   // Trips
   Trips: undefined;

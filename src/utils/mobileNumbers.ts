@@ -18,3 +18,11 @@ export function formatMobile(mobile: string): string {
     ? phoneNumber.formatNational()
     : phoneNumber.formatInternational();
 }
+
+/** Formats any phone number as it is dialled from overseas, such as "+61 2 5550 1234". */
+export function formatInternationalNumber(text: string): string {
+  return (
+    parsePhoneNumberFromString(text, DEFAULT_REGION)?.formatInternational() ??
+    text
+  );
+}

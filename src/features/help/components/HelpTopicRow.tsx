@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  IconBadge,
+  ListRow,
+  TextButton,
+  Touchable,
+} from '../../../components';
+import { colors, tw } from '../../../theme';
+import type { ColorName } from '../../../theme';
+
+interface HelpTopicRowProps {
+  topic: 'dcc' | 'declines' | 'holds' | 'lostCard' | 'lostPhone';
+  icon: LucideIcon;
+  color: ColorName;
+  onActionPress: () => void;
+}
+
+/** A question that expands to its answer and one action. */
+export function HelpTopicRow({
+  topic,
+  icon,
+  color,
+  onActionPress,
+}: HelpTopicRowProps) {
+  const { t } = useTranslation('help');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+
+  return (
+    <>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <ListRow
+          title={t(`topics.${topic}.question`)}
+          leading={<IconBadge icon={icon} color={color} />}
+          trailing={<Chevron size={18} color={colors['text-muted']} />}
+        />
+      </Touchable>
+      {isExpanded && (
+        <View style={tw`items-start pl-13`}>
+          <AppText variant="paragraph" color="text-muted">
+            {t(`topics.${topic}.answer`)}
+          </AppText>
+          <TextButton
+            label={t(`topics.${topic}.action`)}
+            onPress={onActionPress}
+          />
+        </View>
+      )}
+    </>
+  );
+}

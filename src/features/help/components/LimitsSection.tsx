@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api';
+import {
+  AppText,
+  DetailRow,
+  MoneyRow,
+  RowGroup,
+  Section,
+} from '../../../components';
+
+const AMOUNT_LIMIT_NAMES = [
+  'minLoadAUD',
+  'maxLoadAUD',
+  'dailyLoadCapAUD',
+  'dailySendCapAUD',
+] as const;
+
+interface LimitsSectionProps {
+  limits: Schemas['AccountLimits'];
+}
+
+export function LimitsSection({ limits }: LimitsSectionProps) {
+  const { t } = useTranslation('help');
+  return (
+    <Section title={t('pricing.limitsTitle')}>
+      <RowGroup>
+        {AMOUNT_LIMIT_NAMES.map((name) => (
+          <MoneyRow
+            key={name}
+            label={t(`pricing.limits.${name}`)}
+            amount={limits[name]}
+          />
+        ))}
+        <DetailRow
+          label={t('pricing.participantLimit')}
+          value={String(limits.maxSplitParticipantCount)}
+        />
+        <DetailRow
+          label={t('pricing.quoteLifetime')}
+          value={t('pricing.seconds', { seconds: limits.quoteLifetimeSeconds })}
+        />
+      </RowGroup>
+      <AppText variant="caption" color="text-muted">
+        {t('pricing.limitsNote')}
+      </AppText>
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export { SupportContactRows } from './components/SupportContactRows';
+export { HelpScreen } from './screens/HelpScreen';
+export { PricingScreen } from './screens/PricingScreen';

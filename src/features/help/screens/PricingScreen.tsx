@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  BrandPanel,
+  QueryContent,
+  Screen,
+  SkeletonRows,
+} from '../../../components';
+import { tw } from '../../../theme';
+import { FeesSection } from '../components/FeesSection';
+import { LimitsSection } from '../components/LimitsSection';
+import { usePricing } from '../hooks/usePricing';
+
+export function PricingScreen() {
+  const { t } = useTranslation('help');
+  const pricingQuery = usePricing();
+
+  return (
+    <Screen title={t('pricing.title')} query={pricingQuery}>
+      <BrandPanel style={tw`gap-1`}>
+        <AppText role="heading" variant="title">
+          {t('pricing.headline')}
+        </AppText>
+        <AppText variant="paragraph" style={tw`w-4/5`}>
+          {t('pricing.summary')}
+        </AppText>
+      </BrandPanel>
+      <QueryContent
+        query={pricingQuery}
+        skeleton={<SkeletonRows rowCount={6} />}
+      >
+        {({ fees, limits }) => (
+          <>
+            <FeesSection fees={fees} />
+            <LimitsSection limits={limits} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

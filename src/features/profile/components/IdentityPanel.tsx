@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Avatar, BrandPanel, Wordmark } from '../../../components';
+import { tw } from '../../../theme';
+import { useCurrentUser } from '../../account';
+
+export function IdentityPanel() {
+  const { t } = useTranslation('profile');
+  const { cardProgram, email, legalName } = useCurrentUser();
+  return (
+    <BrandPanel style={tw`gap-5`}>
+      <View style={tw`flex-row flex-wrap items-center justify-between`}>
+        <Wordmark />
+        <AppText variant="badge">{t(`cardPrograms.${cardProgram}`)}</AppText>
+      </View>
+      <View style={tw`flex-row items-center gap-3`}>
+        <Avatar name={legalName} color="white" size={52} />
+        <View style={tw`flex-1`}>
+          <AppText variant="section">{legalName}</AppText>
+          <AppText variant="caption">{email}</AppText>
+        </View>
+      </View>
+    </BrandPanel>
+  );
+}

@@ -1,0 +1,37 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { ConfirmSheet, IconBadge, ListRow } from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { colors } from '../../../theme';
+import { useSignOut } from '../../account';
+
+export function SignOutRow() {
+  const { t } = useTranslation('profile');
+  const signOut = useSignOut();
+  const confirmation = useDisclosure();
+  return (
+    <>
+      <ListRow
+        title={t('signOut.title')}
+        titleColor="danger"
+        leading={<IconBadge icon={LogOut} color="danger" />}
+        trailing={
+          signOut.isPending && <ActivityIndicator color={colors.danger} />
+        }
+        isDisabled={signOut.isPending}
+        onPress={confirmation.open}
+      />
+      <ConfirmSheet
+        isVisible={confirmation.isOpen}
+        title={t('signOut.confirmTitle')}
+        message={t('signOut.confirmMessage')}
+        confirmLabel={t('signOut.title')}
+        isDestructive
+        requiresConnection={false}
+        onConfirm={signOut.mutate}
+        onClose={confirmation.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import BadgeDollarSign from 'lucide-react-native/icons/badge-dollar-sign';
+import Bell from 'lucide-react-native/icons/bell';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileText from 'lucide-react-native/icons/file-text';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Plane from 'lucide-react-native/icons/plane';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Target from 'lucide-react-native/icons/target';
+import User from 'lucide-react-native/icons/user';
+
+export const PROFILE_SECTIONS = [
+  {
+    name: 'account',
+    color: 'accent',
+    links: [
+      { routeName: 'PersonalDetails', icon: User },
+      { routeName: 'Security', icon: ShieldCheck },
+      { routeName: 'NotificationPreferences', icon: Bell },
+      { routeName: 'CardProgram', icon: GraduationCap },
+    ],
+  },
+  {
+    name: 'money',
+    color: 'transport',
+    links: [
+      { routeName: 'FundingCards', icon: CreditCard },
+      { routeName: 'Trips', icon: Plane },
+      { routeName: 'RateTargets', icon: Target },
+      { routeName: 'Statements', icon: FileText },
+    ],
+  },
+  {
+    name: 'support',
+    color: 'accommodation',
+    links: [
+      { routeName: 'Pricing', icon: BadgeDollarSign },
+      { routeName: 'Help', icon: LifeBuoy },
+    ],
+  },
+] as const;

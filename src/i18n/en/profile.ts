@@ -1,0 +1,34 @@
+export const profile = {
+  title: 'Profile',
+  cardPrograms: {
+    standard: 'Standard',
+    student: 'Student',
+    youth: 'Youth',
+  },
+  sections: {
+    account: 'Account',
+    money: 'Money and travel',
+    support: 'Support',
+    leaving: 'Leaving',
+  },
+  links: {
+    PersonalDetails: 'Personal details',
+    Security: 'Security',
+    NotificationPreferences: 'Notifications',
+    CardProgram: 'Card type',
+    FundingCards: 'Saved debit cards',
+    Trips: 'Trips',
+    RateTargets: 'Target rates',
+    Statements: 'Statements',
+    Pricing: 'Fees and limits',
+    Help: 'Help',
+  },
+  signOut: {
+    title: 'Sign out',
+    confirmTitle: 'Sign out of this phone?',
+    confirmMessage:
+      "Your cards keep working. You won't see your balances or get alerts here until you sign in again, which needs a connection.",
+  },
+  closeAccount: 'Close account',
+  version: 'Curlew {{version}}',
+} as const;
