@@ -6,8 +6,7 @@ paths:
   /account-closure:
     post:
       operationId: closeAccount
-      description: Closing ends every login, so a retry after a lost response gets
-        401.
+      description: Closing ends every login, so after a lost response call `getClosureOutcome`.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -26,6 +25,32 @@ paths:
       - bearerToken: []
       responses:
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountClosure'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account-closure/outcome:
+    post:
+      operationId: getClosureOutcome
+      description: Takes the `outcomeToken` of `previewAccountClosure`. An open account
+        gets 404.
+      tags:
+      - account-closure
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GetClosureOutcomeRequest'
+        required: true
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -3734,8 +3759,11 @@ components:
         pendingCashbackAUD:
           type: string
           readOnly: true
+        outcomeToken:
+          type: string
       required:
       - blockers
+      - outcomeToken
       - payoutAUD
       - pendingCashbackAUD
       - requiresApproval
@@ -4427,6 +4455,15 @@ components:
       - sellAmount
       - toCurrency
       - transactionId
+    GetClosureOutcomeRequest:
+      type: object
+      properties:
+        outcomeToken:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - outcomeToken
     Hold:
       type: object
       properties:

@@ -9,6 +9,7 @@ from django.conf import settings
 
 PUBLIC_OPERATION_IDS = {
     "createSignInChallenge",
+    "getClosureOutcome",
     "getSupportContact",
     "refreshTokens",
     "requestPasswordReset",

@@ -3,6 +3,7 @@ from decimal import Decimal
 
 from django.db import models
 
+from curlew.account_closure.outcomes import create_outcome_token
 from curlew.cashback.selectors import compute_cashback_totals
 from curlew.core.money import ZERO
 from curlew.disputes.models import DisputeState
@@ -45,6 +46,7 @@ class ClosurePreview:
     payout_aud: Decimal
     requires_approval: bool
     pending_cashback_aud: Decimal
+    outcome_token: str
 
     @property
     def requires_bank_details(self) -> bool:
@@ -80,4 +82,5 @@ def preview_closure(*, user: User) -> ClosurePreview:
         payout_aud=payout_aud,
         requires_approval=is_approval_required(user=user, payout_aud=payout_aud),
         pending_cashback_aud=compute_cashback_totals(user=user).pending_aud,
+        outcome_token=create_outcome_token(user=user),
     )

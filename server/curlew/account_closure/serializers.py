@@ -23,10 +23,15 @@ class ClosurePreviewSerializer(CamelCaseSerializer):
     requires_approval = serializers.BooleanField()
     requires_bank_details = serializers.BooleanField()
     pending_cashback_aud = MoneyField()
+    outcome_token = serializers.CharField()
 
 
 class CloseAccountSerializer(StepUpSerializer):
     bank_details = BankDetailsSerializer(required=False)
+
+
+class GetClosureOutcomeSerializer(CamelCaseSerializer):
+    outcome_token = serializers.CharField(max_length=200)
 
 
 class AccountClosureSerializer(CamelCaseSerializer):

@@ -1,17 +1,22 @@
 from typing import Any
 
 from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from curlew.account_closure.outcomes import get_closure_outcome
 from curlew.account_closure.selectors import preview_closure
 from curlew.account_closure.serializers import (
     AccountClosureSerializer,
     CloseAccountSerializer,
     ClosurePreviewSerializer,
+    GetClosureOutcomeSerializer,
 )
 from curlew.account_closure.services import close_account
+from curlew.core.rate_limits import IpAddressThrottle
 from curlew.core.serializers import parse_input
+from curlew.core.views import PublicView
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
@@ -35,7 +40,7 @@ class AccountClosureView(APIView):
         responses={201: AccountClosureSerializer},
     )
     def post(self, request: AuthenticatedRequest) -> Response:
-        """Closing ends every login, so a retry after a lost response gets 401."""
+        """Closing ends every login, so after a lost response call `getClosureOutcome`."""
         body = parse_input(CloseAccountSerializer, request.data)
         bank_details = BankDetails(**body["bank_details"]) if "bank_details" in body else None
 
@@ -46,3 +51,17 @@ class AccountClosureView(APIView):
             return AccountClosureSerializer(closure).data
 
         return respond_idempotently(request, body, perform_closure)
+
+
+class ClosureOutcomeView(PublicView):
+    throttle_classes = [IpAddressThrottle]
+
+    @extend_schema(
+        operation_id="getClosureOutcome",
+        request=GetClosureOutcomeSerializer,
+        responses=AccountClosureSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        """Takes the `outcomeToken` of `previewAccountClosure`. An open account gets 404."""
+        closure = get_closure_outcome(**parse_input(GetClosureOutcomeSerializer, request.data))
+        return Response(AccountClosureSerializer(closure).data)
