@@ -2,7 +2,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConnectivityProvider, SessionProvider } from './api';
-import { ToastProvider } from './components';
+import { ErrorBoundary, ToastProvider } from './components';
 import { i18n } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import { ServicesContext } from './services';
@@ -23,11 +23,13 @@ export function App({ services }: AppProps) {
         >
           <StatusBar barStyle="light-content" />
           <ConnectivityProvider>
-            <SessionProvider>
-              <ToastProvider>
-                <AppNavigator />
-              </ToastProvider>
-            </SessionProvider>
+            <ErrorBoundary>
+              <SessionProvider>
+                <ToastProvider>
+                  <AppNavigator />
+                </ToastProvider>
+              </SessionProvider>
+            </ErrorBoundary>
           </ConnectivityProvider>
         </SafeAreaProvider>
       </I18nextProvider>

@@ -17,6 +17,8 @@ import type { Schemas } from './types';
 
 interface Authentication {
   session: Session | null;
+  /** Whether `session` came from the keychain at launch, as opposed to a sign-in. */
+  isSessionRestored: boolean;
   api: ApiClient;
   startSession(tokens: Schemas['TokenPair']): Promise<void>;
 }
@@ -44,6 +46,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const transport = useTransport();
   const [session, setSession] = useState<Session | null>(null);
   const [isRestoring, setIsRestoring] = useState(true);
+  const [hasSignedIn, setHasSignedIn] = useState(false);
 
   const openSession = useCallback(
     (initialTokens: Schemas['TokenPair']) =>
@@ -67,14 +70,16 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const authentication = useMemo<Authentication>(
     () => ({
       session,
+      isSessionRestored: session !== null && !hasSignedIn,
       api: session?.api ?? createApiClient(services.server.apiUrl, transport),
       async startSession(tokens) {
         await clearSessionStorage(services);
         await saveTokens(services, tokens);
+        setHasSignedIn(true);
         openSession(tokens);
       },
     }),
-    [openSession, services, session, transport]
+    [hasSignedIn, openSession, services, session, transport]
   );
 
   if (isRestoring) {

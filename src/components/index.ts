@@ -40,10 +40,12 @@ export {
   HeaderOverlayContext,
   HeaderTitleSlot,
 } from './layout/HeaderTitleSlot';
+export { BrandHeader } from './layout/BrandHeader';
 export { Screen } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
 export { ScreenIntro } from './layout/ScreenIntro';
 export { Section } from './layout/Section';
+export { StatusMessage } from './layout/StatusMessage';
 export { Surface } from './layout/Surface';
 export { DetailRow } from './lists/DetailRow';
 export { ListRow } from './lists/ListRow';
@@ -60,11 +62,13 @@ export { ReceiptScreen } from './money/ReceiptScreen';
 export { useFittedFontSize } from './money/useFittedFontSize';
 export { BottomSheet } from './overlays/BottomSheet';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
+export { CoverContext, CoverHost } from './overlays/CoverHost';
 export { OptionSheet } from './overlays/OptionSheet';
 export type { Option } from './overlays/OptionSheet';
 export { ToastProvider, useToast } from './overlays/ToastProvider';
 export { useCopyText } from './overlays/useCopyText';
 export { EmptyState } from './states/EmptyState';
+export { ErrorBoundary } from './states/ErrorBoundary';
 export { ErrorNotice } from './states/ErrorNotice';
 export { Notice } from './states/Notice';
 export { PermissionNotice } from './states/PermissionNotice';

@@ -1,7 +1,9 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useAuthentication } from '../api';
+import { AppLockProvider } from '../features/app-lock';
 import { colors } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -18,7 +20,9 @@ export function AppNavigator() {
   const { session } = useAuthentication();
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      {session && <SignedInNavigator />}
+      <AppLockProvider>
+        {session ? <SignedInNavigator /> : <SignedOutNavigator />}
+      </AppLockProvider>
     </NavigationContainer>
   );
 }

@@ -1,15 +1,27 @@
-import { QueryContent, Screen } from '../components';
-import { CurrentUserContext, useCurrentUserQuery } from '../features/account';
+import { BrandHeader, QueryContent, Screen } from '../components';
+import {
+  CurrentUserContext,
+  SignOutButton,
+  useCurrentUserQuery,
+} from '../features/account';
+import { useCardReadyToast } from '../features/onboarding';
+import { useDeviceCredentialSync } from '../features/sign-in';
 import { StepUpProvider } from '../features/step-up';
+import { UnverifiedNavigator } from './UnverifiedNavigator';
 import { VerifiedNavigator } from './VerifiedNavigator';
 
 export function SignedInNavigator() {
   const userQuery = useCurrentUserQuery();
   const user = userQuery.data;
+  useDeviceCredentialSync(user);
+  useCardReadyToast(user?.kycState);
 
   if (user === undefined) {
     return (
-      <Screen headerVariant="plain">
+      <Screen
+        header={<BrandHeader />}
+        footer={userQuery.isError && <SignOutButton />}
+      >
         <QueryContent query={userQuery}>{() => null}</QueryContent>
       </Screen>
     );
@@ -17,7 +29,11 @@ export function SignedInNavigator() {
   return (
     <CurrentUserContext value={user}>
       <StepUpProvider>
-        <VerifiedNavigator />
+        {user.kycState === 'verified' ? (
+          <VerifiedNavigator />
+        ) : (
+          <UnverifiedNavigator />
+        )}
       </StepUpProvider>
     </CurrentUserContext>
   );

@@ -15,6 +15,15 @@ export type StackRoutes = {
 
   // Onboarding
   Welcome: undefined;
+  SignUp: undefined;
+  SignUpCode: { email: string; oneTimeCode: Schemas['OneTimeCode'] };
+  SignUpDetails: undefined;
+  SignUpDocument: undefined;
+  Verification: undefined;
+  SignIn: { email: string } | undefined;
+  SignInCode: { email: string; oneTimeCode: Schemas['OneTimeCode'] };
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string; oneTimeCode: Schemas['OneTimeCode'] };
 
   // Wallets
   WalletDetail: { currency: WalletCurrency };

@@ -8,6 +8,7 @@ export const inputPresets = {
     autoComplete: 'current-password',
     secureTextEntry: true,
   },
+  documentNumber: { autoCapitalize: 'characters', autoComplete: 'off' },
   email: {
     autoCapitalize: 'none',
     autoComplete: 'email',

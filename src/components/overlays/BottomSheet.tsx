@@ -13,6 +13,7 @@ import { useReducedMotion } from '../../hooks';
 import { tw } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
+import { CoverHost } from './CoverHost';
 
 const ANIMATION_DURATION_MS = 220;
 const TOP_MARGIN = 24;
@@ -60,30 +61,34 @@ export function BottomSheet({
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
-      style={[tw`m-0 justify-end`, { paddingTop: insets.top + TOP_MARGIN }]}
+      style={tw`m-0`}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={tw.style(
-          'shrink rounded-t-3xl border-t border-border bg-background',
-          isFullHeight && 'flex-1'
-        )}
+      <CoverHost
+        style={[tw`justify-end`, { paddingTop: insets.top + TOP_MARGIN }]}
       >
-        <View style={tw`flex-row items-center gap-3 px-5 pb-2 pt-4`}>
-          <AppText role="heading" variant="section" style={tw`flex-1`}>
-            {title}
-          </AppText>
-          <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`gap-3 px-5 pb-4 pt-1`}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={tw.style(
+            'shrink rounded-t-3xl border-t border-border bg-background',
+            isFullHeight && 'flex-1'
+          )}
         >
-          {children}
-        </ScrollView>
-        {footer && <View style={tw`gap-2.5 px-5 pb-4`}>{footer}</View>}
-        <View style={{ height: insets.bottom }} />
-      </KeyboardAvoidingView>
+          <View style={tw`flex-row items-center gap-3 px-5 pb-2 pt-4`}>
+            <AppText role="heading" variant="section" style={tw`flex-1`}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={tw`gap-3 px-5 pb-4 pt-1`}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={tw`gap-2.5 px-5 pb-4`}>{footer}</View>}
+          <View style={{ height: insets.bottom }} />
+        </KeyboardAvoidingView>
+      </CoverHost>
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+export { SignOutButton } from './components/SignOutButton';
 export {
   CurrentUserContext,
   useCurrentUser,

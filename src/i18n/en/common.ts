@@ -19,6 +19,7 @@ export const common = {
     save: 'Save',
     seeAll: 'See all',
     showText: 'Show text',
+    signOut: 'Sign out',
   },
   tabs: {
     Home: 'Home',
@@ -43,6 +44,12 @@ export const common = {
     timeout: 'That took too long. Check your connection and try again.',
     unreachable: "We can't reach Curlew. Check your connection and try again.",
     unexpected: 'Something went wrong. Try again.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message:
+      'Your money is safe. If you were making a payment, check your transactions before you try it again.',
+    restart: 'Restart Curlew',
   },
   discard: {
     title: 'Discard what you entered?',

@@ -1,3 +1,4 @@
+export { appLock } from './appLock';
 export { biometrics } from './biometrics';
 export { cards } from './cards';
 export { cashback } from './cashback';
@@ -13,6 +14,10 @@ export { notifications } from './notifications';
 export { oneTimeCodes } from './oneTimeCodes';
 export { paymentApprovals } from './paymentApprovals';
 export { profile } from './profile';
+export { onboarding } from './onboarding';
+export { oneTimeCodes } from './oneTimeCodes';
+export { paymentApprovals } from './paymentApprovals';
+export { signIn } from './signIn';
 export { stepUp } from './stepUp';
 export { swap } from './swap';
 export { transactionDetail } from './transactionDetail';

@@ -7,11 +7,12 @@ import { createRequiredContext } from '../../../utils/createRequiredContext';
 export const [CurrentUserContext, useCurrentUser] =
   createRequiredContext<Schemas['User']>('CurrentUserContext');
 
-export function useCurrentUserQuery() {
+export function useCurrentUserQuery(pollIntervalMs?: number) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.currentUser,
     queryFn: () => readData(api.GET('/me')),
+    refetchInterval: pollIntervalMs,
     meta: PERSISTED,
   });
 }

@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { tw } from '../../theme';
+
+/** An opaque screen that hides the whole app, or null. */
+export const CoverContext = createContext<ReactElement | null>(null);
+
+interface CoverHostProps extends PropsWithChildren {
+  style?: StyleProp<ViewStyle>;
+}
+
+/**
+ * Draws the current cover over `children`, which stay mounted. A native modal is drawn above the
+ * app's root view, so each modal needs a host of its own.
+ */
+export function CoverHost({ style, children }: CoverHostProps) {
+  const cover = useContext(CoverContext);
+  return (
+    <>
+      {/* A collapsable view would be recreated when `aria-hidden` changes, and drop the focus. */}
+      <View
+        aria-hidden={cover !== null}
+        collapsable={false}
+        pointerEvents="box-none"
+        style={[tw`flex-1`, style]}
+      >
+        {children}
+      </View>
+      {cover && <View style={tw`absolute inset-0 z-10`}>{cover}</View>}
+    </>
+  );
+}

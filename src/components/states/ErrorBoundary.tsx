@@ -1,0 +1,62 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component } from 'react';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { tw } from '../../theme';
+import { Button } from '../buttons/Button';
+import { BrandHeader } from '../layout/BrandHeader';
+import { StatusMessage } from '../layout/StatusMessage';
+
+interface CrashScreenProps {
+  onRestart: () => void;
+}
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Not a Screen, which needs the query cache that the error has unmounted. */
+function CrashScreen({ onRestart }: CrashScreenProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    <View style={[tw`flex-1 bg-background`, safeAreaPadding]}>
+      <BrandHeader />
+      <ScrollView contentContainerStyle={tw`grow px-5 pb-4`}>
+        <StatusMessage
+          icon={TriangleAlert}
+          color="warning"
+          title={t('crash.title')}
+          message={t('crash.message')}
+        />
+        <Button label={t('crash.restart')} onPress={onRestart} />
+      </ScrollView>
+    </View>
+  );
+}
+
+/** Replaces `children` after a render error, and mounts them afresh on request. */
+export class ErrorBoundary extends Component<
+  PropsWithChildren,
+  ErrorBoundaryState
+> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render() {
+    return this.state.hasError ? (
+      <CrashScreen onRestart={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

@@ -1,0 +1,1 @@
+export { AppLockProvider } from './components/AppLockProvider';

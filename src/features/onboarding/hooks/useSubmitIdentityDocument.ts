@@ -1,0 +1,17 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+
+export function useSubmitIdentityDocument() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schemas['SubmitIdentityDocumentRequest']) =>
+      readData(api.POST('/me/identity-document', { body })),
+    onSuccess: (user) => queryClient.setQueryData(queryKeys.currentUser, user),
+    // If only the reply was lost, the server refuses a retry; the user's signUpStep shows that.
+    onError() {
+      queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+    },
+  });
+}

@@ -1,0 +1,85 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  FormScreen,
+  FormTextField,
+  Notice,
+  ScreenIntro,
+  inputPresets,
+} from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { formatLongDate } from '../../../utils/dates';
+import { useCurrentUser } from '../../account';
+import { DocumentTypePicker } from '../components/DocumentTypePicker';
+import { LicenceFields } from '../components/LicenceFields';
+import { SignUpHeader } from '../components/SignUpHeader';
+import { useSubmitIdentityDocument } from '../hooks/useSubmitIdentityDocument';
+import { identityDocumentSchema } from '../signUpSchemas';
+
+const EMPTY_DOCUMENT = {
+  documentType: 'passport',
+  documentNumber: '',
+  licenceState: '',
+  licenceCardNumber: '',
+} as const;
+
+export function SignUpDocumentScreen({
+  navigation,
+}: StackScreenProps<'SignUpDocument'>) {
+  const { t } = useTranslation('onboarding');
+  const { legalName, dob } = useCurrentUser();
+  const submitDocument = useSubmitIdentityDocument();
+  const schemaForm = useSchemaForm({
+    schema: identityDocumentSchema,
+    defaultValues: EMPTY_DOCUMENT,
+    onSubmit: (values) => submitDocument.mutateAsync(values),
+  });
+  const { field: documentType } = useController({
+    control: schemaForm.form.control,
+    name: 'documentType',
+  });
+
+  return (
+    <FormScreen
+      // A resumed sign-up starts on this screen, where `goBack` has nowhere to go.
+      header={
+        <SignUpHeader
+          step="document"
+          onBack={() => navigation.popTo('SignUpDetails')}
+        />
+      }
+      schemaForm={schemaForm}
+      submitLabel={t('document.submit')}
+    >
+      <ScreenIntro
+        title={t('document.title')}
+        message={t('document.message')}
+      />
+      <DocumentTypePicker
+        value={documentType.value}
+        isDisabled={schemaForm.isSubmitting}
+        onChange={documentType.onChange}
+      />
+      {documentType.value === 'passport' ? (
+        <FormTextField
+          {...inputPresets.documentNumber}
+          name="documentNumber"
+          label={t('document.passportNumber')}
+          hint={t('document.passportNumberHint')}
+          onSubmitEditing={schemaForm.submit}
+        />
+      ) : (
+        <LicenceFields onSubmit={schemaForm.submit} />
+      )}
+      {dob !== null && (
+        <Notice
+          message={t('document.expectedDetails', {
+            legalName,
+            dob: formatLongDate(dob),
+          })}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import {
+  FormScreen,
+  FormTextField,
+  ScreenIntro,
+  inputPresets,
+} from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { SignUpHeader } from '../components/SignUpHeader';
+import { useSignUp } from '../hooks/useSignUp';
+import { credentialsSchema } from '../signUpSchemas';
+
+export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>) {
+  const { t } = useTranslation(['onboarding', 'signIn', 'common']);
+  const signUp = useSignUp();
+  const schemaForm = useSchemaForm({
+    schema: credentialsSchema,
+    defaultValues: { email: '', mobile: '', password: '' },
+    async onSubmit(values) {
+      const oneTimeCode = await signUp.mutateAsync(values);
+      navigation.navigate('SignUpCode', { email: values.email, oneTimeCode });
+    },
+  });
+
+  return (
+    <FormScreen
+      header={<SignUpHeader step="credentials" />}
+      schemaForm={schemaForm}
+      submitLabel={t('common:actions.continue')}
+    >
+      <ScreenIntro
+        title={t('credentials.title')}
+        message={t('credentials.message')}
+      />
+      <FormTextField
+        {...inputPresets.email}
+        name="email"
+        nextFieldName="mobile"
+        label={t('signIn:email')}
+        textContentType="username"
+      />
+      <FormTextField
+        {...inputPresets.mobile}
+        name="mobile"
+        nextFieldName="password"
+        label={t('credentials.mobile')}
+        hint={t('credentials.mobileHint')}
+      />
+      <FormTextField
+        {...inputPresets.newPassword}
+        name="password"
+        label={t('signIn:password')}
+        hint={t('signIn:newPasswordHint')}
+        onSubmitEditing={schemaForm.submit}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,7 @@
+export { emailSchema, newPasswordSchema } from './credentialSchemas';
+export { useDeviceCredentialSync } from './hooks/useDeviceCredentialSync';
+export { useVerifyCode } from './hooks/useVerifyCode';
+export { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
+export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+export { SignInCodeScreen } from './screens/SignInCodeScreen';
+export { SignInScreen } from './screens/SignInScreen';

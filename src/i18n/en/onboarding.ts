@@ -1,0 +1,83 @@
+export const onboarding = {
+  welcome: {
+    title: 'Spend like a local, wherever you land',
+    benefits: {
+      currencies: 'Hold 21 currencies, spend in 150',
+      cashback: '2% back on food, stays and rides',
+      fees: 'Free loads and no hidden fees',
+    },
+    createAccount: 'Create account',
+    signIn: 'Sign in',
+  },
+  progress: 'Step {{stepNumber}} of {{stepCount}}',
+  credentials: {
+    title: 'Create your account',
+    message:
+      'It takes under five minutes. Have your passport or driver licence handy.',
+    mobile: 'Mobile number',
+    mobileHint: 'For an overseas number, start with +',
+    mobileInvalid: 'Enter a mobile number like 0491 570 006',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'Enter the 6-digit code we sent to {{email}}.',
+    help: "No code? Check your junk folder. An email that already has a Curlew account won't get one.",
+    signIn: 'Sign in instead',
+  },
+  details: {
+    title: 'About you',
+    message:
+      'Use the details shown on your ID, and your home address in Australia.',
+    legalName: 'Legal name',
+    legalNameRequired: 'Enter your name as shown on your ID',
+    dob: 'Date of birth',
+    dobRequired: 'Choose your date of birth',
+  },
+  exit: {
+    title: 'Finish later?',
+    message:
+      'Your email is confirmed. Sign in any time to carry on from this step.',
+    cancel: 'Keep going',
+  },
+  document: {
+    title: 'Verify your identity',
+    message:
+      'The law asks us to check who you are. We keep your ID number encrypted.',
+    type: 'Type of ID',
+    types: { passport: 'Passport', driver_licence: 'Driver licence' },
+    passportNumber: 'Passport number',
+    passportNumberHint: 'At the top of the photo page',
+    licenceState: 'State of issue',
+    licenceNumber: 'Licence number',
+    numberRequired: 'Enter the number shown on your ID',
+    cardNumber: 'Card number',
+    cardNumberHint: 'A second number, on the front or back of your licence',
+    cardNumberRequired: 'Enter the card number on your licence',
+    expectedDetails:
+      'Your ID should show {{legalName}}, born {{dob}}. If not, go back and change your details.',
+    submit: 'Verify and get my card',
+  },
+  verification: {
+    pending: {
+      title: 'Verification pending',
+      message: 'This usually takes less than a minute.',
+    },
+    delayed: {
+      title: "We're still checking",
+      message:
+        "Some IDs need a closer look. You can close the app, and your card will be here once you're approved.",
+    },
+    rejected: {
+      title: "We couldn't verify your identity",
+      message:
+        "It can be as small as a typo. Get in touch and we'll sort it out with you.",
+    },
+    steps: {
+      received: 'Details received',
+      checking: 'Checking your ID',
+      card: 'Next, your virtual card',
+    },
+    contactSupport: 'Contact support',
+  },
+  cardReady: 'Card ready',
+} as const;

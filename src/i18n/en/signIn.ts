@@ -1,0 +1,53 @@
+export const signIn = {
+  title: 'Welcome back',
+  message: 'Sign in to your wallets and cards.',
+  submit: 'Sign in',
+  email: 'Email',
+  emailInvalid: 'Enter an email like name@example.com',
+  password: 'Password',
+  passwordRequired: 'Enter your password',
+  newPasswordRequired: 'Choose a password',
+  newPasswordHint: 'At least 10 characters',
+  biometrics: {
+    submit: 'Sign in with {{name}}',
+    prompt: 'Sign in to Curlew',
+    notVerified:
+      "We couldn't confirm it's you. Try again or use your password.",
+  },
+  code: {
+    title: "Confirm it's you",
+    message:
+      'This phone is new to us, so we sent a code to {{email}} and your mobile.',
+    help: 'No texts while overseas? The code in the email is the same one.',
+  },
+  forgotPassword: {
+    open: 'Forgot your password?',
+    title: 'Reset your password',
+    message:
+      "We'll email you a code, so you don't need your SIM. Have the ID you signed up with handy.",
+    consequences:
+      "A reset signs you out on every device. For the next 24 hours you can't pay someone new or change your contact details.",
+    submit: 'Email me a code',
+  },
+  reset: {
+    title: 'Check your email',
+    message: 'If {{email}} has an account, a 6-digit code is on its way.',
+    newPassword: 'New password',
+    documentNumber: 'Passport or licence number',
+    documentNumberHint: 'From the ID you signed up with',
+    submit: 'Reset password',
+    done: 'Password reset. Sign in with your new one.',
+  },
+  help: {
+    noDocumentNumber: {
+      title: "Don't have your ID number?",
+      message:
+        "Contact us and we'll confirm it's you another way. Then reset your password with the ID number left empty. Leave it empty too if you never gave us an ID.",
+    },
+    noEmailAccess: {
+      title: "Can't get into your email?",
+      message:
+        "The code only goes to your email, so try your email provider's recovery steps first. If you're still stuck or your card is at risk, contact us.",
+    },
+  },
+} as const;

@@ -1,0 +1,26 @@
+import {
+  SignUpCodeScreen,
+  SignUpScreen,
+  WelcomeScreen,
+} from '../features/onboarding';
+import {
+  ForgotPasswordScreen,
+  ResetPasswordScreen,
+  SignInCodeScreen,
+  SignInScreen,
+} from '../features/sign-in';
+import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
+
+export function SignedOutNavigator() {
+  return (
+    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="SignUpCode" component={SignUpCodeScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </Stack.Navigator>
+  );
+}
