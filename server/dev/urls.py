@@ -4,6 +4,7 @@ from config import urls as production_urls
 from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH
 from dev.views.card_events import CardEventsView
 from dev.views.cards import IssuedCardView
+from dev.views.identity_outcomes import IdentityOutcomesView
 from dev.views.inbox import InboxView
 from dev.views.offers import serve_offer_picture
 from dev.views.students import ApproveStudentIdView, RejectStudentIdView, StudentIdView
@@ -16,6 +17,7 @@ urlpatterns = [
     path("dev/card-deliveries", CardEventsView.as_view(webhook_path=DELIVERIES_PATH)),
     path("dev/card-events", CardEventsView.as_view()),
     path("dev/cards/<uuid:card_id>", IssuedCardView.as_view()),
+    path("dev/identity-outcomes", IdentityOutcomesView.as_view()),
     path("dev/inbox", InboxView.as_view()),
     path("dev/offer-pictures/<slug:palette>/<slug:icon>.png", serve_offer_picture),
     path("dev/users", UsersView.as_view()),
