@@ -10,15 +10,20 @@ type RequestBody<Operation> = Operation extends {
   ? Body
   : undefined;
 
-type ResponseBody<Operation> = Operation extends {
-  responses: { 200: JsonBody<infer Body> };
+type BodyForStatus<Operation, Status extends number> = Operation extends {
+  responses: Record<Status, JsonBody<infer Body>>;
 }
   ? Body
-  : Operation extends { responses: { 201: JsonBody<infer Body> } }
-    ? Body
-    : Operation extends { responses: { 202: JsonBody<infer Body> } }
-      ? Body
-      : void;
+  : never;
+
+type SuccessBody<Operation> =
+  | BodyForStatus<Operation, 200>
+  | BodyForStatus<Operation, 201>
+  | BodyForStatus<Operation, 202>;
+
+type ResponseBody<Operation> = [SuccessBody<Operation>] extends [never]
+  ? void
+  : SuccessBody<Operation>;
 
 export interface RouteRequest<Body = unknown> {
   body: Body;

@@ -12,12 +12,18 @@ function encodeBase64(buffer: ArrayBuffer): string {
   return btoa(String.fromCharCode(...new Uint8Array(buffer)));
 }
 
+/** Set `localStorage.biometrics` to "failing" or "unavailable" to simulate either state. */
+function getSensorState(): string {
+  return localStorage.getItem('biometrics') ?? 'working';
+}
+
 /** Signs with a real RSA key, as a phone does, but shows no prompt. */
 export const browserBiometricSigner: BiometricSigner = {
-  getBiometryType: async () => 'faceId',
+  getBiometryType: async () =>
+    getSensorState() === 'unavailable' ? null : 'faceId',
   hasKey: async () => localStorage.getItem(STORAGE_KEY) !== null,
   deleteKey: async () => localStorage.removeItem(STORAGE_KEY),
-  verifyPresence: async () => true,
+  verifyPresence: async () => getSensorState() === 'working',
 
   async createKey() {
     const { privateKey, publicKey } = await crypto.subtle.generateKey(
@@ -34,7 +40,7 @@ export const browserBiometricSigner: BiometricSigner = {
 
   async signPayload(payload) {
     const storedKey = localStorage.getItem(STORAGE_KEY);
-    if (storedKey === null) {
+    if (storedKey === null || getSensorState() !== 'working') {
       return null;
     }
     const privateKey = await crypto.subtle.importKey(

@@ -1,4 +1,4 @@
-import { getButton, getField } from './app';
+import { getButton, getField, openTab } from './app';
 import { receiveCode } from './server';
 
 /** Runs `requestCode`, and types the one-time code that it sends to `recipient`. */
@@ -19,4 +19,25 @@ export async function signIn(page, user) {
   await getButton(page, 'Sign in').click();
   await enterSentCode(page, user.email, () => submitCredentials(page, user));
   await page.getByRole('tab', { name: 'Home' }).waitFor();
+}
+
+export async function signOut(page) {
+  await openTab(page, 'Profile');
+  await getButton(page, 'Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+}
+
+/** Turns Face ID on, and stays on the Security screen. */
+export async function enableBiometrics(page, { password }) {
+  await openTab(page, 'Profile');
+  await getButton(page, /^Security/).click();
+  await page.getByRole('switch', { name: 'Use Face ID' }).click();
+  await getField(page, 'Your password').fill(password);
+  await getButton(page, 'Continue').click();
+  await page
+    .getByRole('switch', { name: 'Use Face ID', checked: true })
+    .waitFor();
 }

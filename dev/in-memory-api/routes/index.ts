@@ -3,5 +3,7 @@ export { cardRoutes } from './cards';
 export { cashbackRoutes } from './cashback';
 export { loadRoutes } from './loads';
 export { notificationRoutes } from './notifications';
+export { onboardingRoutes } from './onboarding';
+export { signInRoutes } from './signIn';
 export { transactionRoutes } from './transactions';
 export { walletRoutes } from './wallets';

@@ -15,8 +15,6 @@ export { oneTimeCodes } from './oneTimeCodes';
 export { paymentApprovals } from './paymentApprovals';
 export { profile } from './profile';
 export { onboarding } from './onboarding';
-export { oneTimeCodes } from './oneTimeCodes';
-export { paymentApprovals } from './paymentApprovals';
 export { signIn } from './signIn';
 export { stepUp } from './stepUp';
 export { swap } from './swap';

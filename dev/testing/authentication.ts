@@ -1,0 +1,35 @@
+import { VALID_CODE } from '../in-memory-api/routes/signIn';
+import { openTab, pressButton, typeText } from './interactions';
+
+const PASSWORD = 'a long test password';
+
+/** Submits the Sign in form, starting from Welcome. */
+export async function submitCredentials(email: string): Promise<void> {
+  await pressButton('Sign in');
+  await typeText('Email', email);
+  await typeText('Password', PASSWORD);
+  await pressButton('Sign in');
+}
+
+export async function signInWithCode(email: string): Promise<void> {
+  await submitCredentials(email);
+  await typeText('6-digit code', VALID_CODE);
+}
+
+export async function signOut(): Promise<void> {
+  await openTab('Profile');
+  await pressButton('Sign out');
+}
+
+export async function openSecurity(): Promise<void> {
+  await openTab('Profile');
+  await pressButton(/^Security/);
+}
+
+/** Turns Face ID on, and stays on the Security screen. */
+export async function enableBiometrics(): Promise<void> {
+  await openSecurity();
+  await pressButton(/^Use Face ID/, 'switch');
+  await typeText('Your password', PASSWORD);
+  await pressButton('Continue');
+}

@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+import { createScriptedBiometricSigner } from '../../../dev/stand-ins/scriptedBiometricSigner';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+import { changeAppState } from '../../../dev/testing/appState';
+import {
+  enableBiometrics,
+  signInWithCode,
+  submitCredentials,
+} from '../../../dev/testing/authentication';
+import type { AppServices } from '../../services';
+
+const LOCK_TITLE = 'Curlew is locked';
+const MINUTE_MS = 60_000;
+
+/** Ends on Home. Later prompts fail, so a lock stays on the screen. */
+async function renderWithAppLock(services: Partial<AppServices> = {}) {
+  const biometricSigner = createScriptedBiometricSigner();
+  const app = await renderApp({
+    services: { ...services, biometricSigner },
+    isSignedIn: false,
+  });
+  await signInWithCode('mia@example.com');
+  await enableBiometrics();
+  await pressButton(/^App lock/, 'switch');
+  await pressButton('Back');
+  await openTab('Home');
+  biometricSigner.setIsRecognized(false);
+  return { ...app, biometricSigner };
+}
+
+async function returnFromBackground(durationMs: number): Promise<void> {
+  await changeAppState('background');
+  jest.setSystemTime(Date.now() + durationMs);
+  await changeAppState('active');
+}
+
+test('a cold start shows the lock in place of Home', async () => {
+  const { restartApp } = await renderWithAppLock();
+
+  await restartApp();
+
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  expect(screen.queryByText('Hi, Mia')).toBeNull();
+});
+
+test('the lock prompts without a tap', async () => {
+  const { biometricSigner, restartApp } = await renderWithAppLock();
+  biometricSigner.setIsRecognized(true);
+
+  await restartApp();
+
+  expect(screen.getByText('Hi, Mia')).toBeVisible();
+});
+
+test('a minute in the background locks the app', async () => {
+  await renderWithAppLock();
+
+  await returnFromBackground(MINUTE_MS);
+
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+});
+
+test('30 seconds in the background do not lock the app', async () => {
+  await renderWithAppLock();
+
+  await returnFromBackground(30_000);
+
+  expect(screen.queryByText(LOCK_TITLE)).toBeNull();
+});
+
+test('the app does not lock while the setting is off', async () => {
+  await renderApp();
+
+  await returnFromBackground(60 * MINUTE_MS);
+
+  expect(screen.queryByText(LOCK_TITLE)).toBeNull();
+});
+
+describe('during a permission dialog', () => {
+  async function openPermissionDialog(): Promise<void> {
+    await renderWithAppLock({
+      permissionRequester: {
+        requestPermission: () => new Promise(() => {}),
+        openSettings: async () => {},
+      },
+    });
+    await pressButton(/^Scan/);
+  }
+
+  test('5 minutes in the background do not lock the app', async () => {
+    await openPermissionDialog();
+
+    await returnFromBackground(5 * MINUTE_MS);
+
+    expect(screen.queryByText(LOCK_TITLE)).toBeNull();
+  });
+
+  test('10 minutes in the background lock the app', async () => {
+    await openPermissionDialog();
+
+    await returnFromBackground(10 * MINUTE_MS);
+
+    expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  });
+});
+
+test('typed input survives the lock', async () => {
+  const { biometricSigner } = await renderWithAppLock();
+  await pressButton('Swap');
+  await typeText('You swap', '50');
+  await returnFromBackground(MINUTE_MS);
+  biometricSigner.setIsRecognized(true);
+
+  await pressButton('Unlock with Face ID');
+
+  expect(screen.getByLabelText('You swap')).toHaveDisplayValue('50');
+});
+
+test('an open sheet is covered by a lock screen of its own', async () => {
+  await renderWithAppLock();
+  await pressButton('Swap');
+  await pressButton(/^You get currency/);
+
+  await returnFromBackground(MINUTE_MS);
+
+  expect(
+    screen.getAllByText(LOCK_TITLE, { includeHiddenElements: true })
+  ).toHaveLength(2);
+});
+
+test('the password opens the app when biometrics keep failing', async () => {
+  await renderWithAppLock();
+  await returnFromBackground(MINUTE_MS);
+
+  await pressButton('Sign out and use password');
+  await submitCredentials('mia@example.com');
+
+  expect(screen.getByText('Hi, Mia')).toBeVisible();
+});
+
+test.each(['inactive', 'background'] as const)(
+  'the screen is covered in the %s state',
+  async (appState) => {
+    await renderApp();
+
+    await changeAppState(appState);
+
+    expect(screen.getByRole('img', { name: 'Curlew' })).toBeVisible();
+    expect(screen.queryByText('Hi, Mia')).toBeNull();
+  }
+);

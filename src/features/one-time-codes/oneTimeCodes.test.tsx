@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { VALID_CODE } from '../../../dev/in-memory-api/routes/signIn';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+import { submitCredentials } from '../../../dev/testing/authentication';
+
+async function openCodeEntry() {
+  const app = await renderApp({ isSignedIn: false });
+  await submitCredentials('mia@example.com');
+  return app;
+}
+
+test('a pasted code with a space submits by itself', async () => {
+  await openCodeEntry();
+
+  await typeText('6-digit code', '123 456');
+
+  expect(screen.getByText('Hi, Mia')).toBeVisible();
+});
+
+test('a rejected code is cleared and explained', async () => {
+  await openCodeEntry();
+
+  await typeText('6-digit code', '000000');
+
+  expect(screen.getByText("That code isn't right.")).toBeVisible();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('a code whose request timed out can be submitted again', async () => {
+  const { api } = await openCodeEntry();
+  api.setNetwork(() => new Promise(() => {}));
+  await typeText('6-digit code', VALID_CODE);
+  await advanceTime(15_000);
+  api.setNetwork();
+
+  await pressButton('Continue');
+
+  expect(screen.getByText('Hi, Mia')).toBeVisible();
+});
+
+test('a new code is not offered during the resend delay', async () => {
+  await openCodeEntry();
+
+  await advanceTime(10_000);
+
+  expect(screen.queryByText('Send a new code')).toBeNull();
+});
+
+test('resending restarts the countdown', async () => {
+  await openCodeEntry();
+  await advanceTime(30_000);
+
+  await pressButton('Send a new code');
+
+  expect(screen.getByText('You can get a new code in 30 s')).toBeVisible();
+});
