@@ -8,6 +8,7 @@ export const queryKeys = {
 
   // Profile
   devices: ['devices'],
+  emergencyCodeStatus: ['emergencyCodeStatus'],
   pricing: ['pricing'],
 
   // Wallets and swaps

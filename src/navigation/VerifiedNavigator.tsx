@@ -3,6 +3,8 @@ import { cardScreens } from './groups/cardScreens';
 import { loadScreens } from './groups/loadScreens';
 import { notificationScreens } from './groups/notificationScreens';
 import { helpScreens } from './groups/helpScreens';
+import { personalDetailsScreens } from './groups/personalDetailsScreens';
+import { securityScreens } from './groups/securityScreens';
 import { transactionScreens } from './groups/transactionScreens';
 import { walletScreens } from './groups/walletScreens';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
@@ -18,6 +20,8 @@ function VerifiedStack() {
       {cardScreens}
       {transactionScreens}
       {helpScreens}
+      {personalDetailsScreens}
+      {securityScreens}
     </Stack.Navigator>
   );
 }

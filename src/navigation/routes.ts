@@ -84,8 +84,17 @@ export type StackRoutes = {
   ConfirmMobile: undefined;
   FundingCards: undefined;
   Security: undefined;
+  ChangePassword: undefined;
   EmergencyCode: undefined;
   PersonalDetails: undefined;
+  ChangeAddress: undefined;
+  ChangeEmail: undefined;
+  ChangeMobile: undefined;
+  ContactCode: {
+    contactKind: 'email' | 'mobile';
+    recipient: string;
+    oneTimeCode: Schemas['OneTimeCode'];
+  };
   Help: undefined;
   Pricing: undefined;
   CloseAccount: undefined;

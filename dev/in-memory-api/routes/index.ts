@@ -4,6 +4,7 @@ export { cashbackRoutes } from './cashback';
 export { loadRoutes } from './loads';
 export { notificationRoutes } from './notifications';
 export { onboardingRoutes } from './onboarding';
+export { securityRoutes } from './security';
 export { signInRoutes } from './signIn';
 export { transactionRoutes } from './transactions';
 export { walletRoutes } from './wallets';

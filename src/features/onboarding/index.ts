@@ -5,3 +5,4 @@ export { SignUpDocumentScreen } from './screens/SignUpDocumentScreen';
 export { SignUpScreen } from './screens/SignUpScreen';
 export { VerificationScreen } from './screens/VerificationScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';
+export { mobileSchema } from './signUpSchemas';

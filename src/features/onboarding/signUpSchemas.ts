@@ -10,16 +10,18 @@ function requireText(message: string) {
   return z.string().check(z.trim(), z.minLength(1, message));
 }
 
+export const mobileSchema = z
+  .string()
+  .check(
+    z.refine(
+      (text) => normalizeMobile(text) !== null,
+      t('credentials.mobileInvalid')
+    )
+  );
+
 export const credentialsSchema = z.object({
   email: emailSchema,
-  mobile: z
-    .string()
-    .check(
-      z.refine(
-        (text) => normalizeMobile(text) !== null,
-        t('credentials.mobileInvalid')
-      )
-    ),
+  mobile: mobileSchema,
   password: newPasswordSchema,
 });
 

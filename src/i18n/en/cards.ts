@@ -100,7 +100,6 @@ export const cards = {
     complete: 'Done',
     track: 'Track',
     address: 'Postal address',
-    addressValue: '{{street}}, {{suburb}} {{state}} {{postcode}}',
     trackingNumber: 'Tracking number',
     copyTrackingNumber: 'Copy tracking number',
     notReceived: "Card hasn't arrived?",

@@ -75,6 +75,7 @@ export const common = {
     stateRequired: 'Choose a state',
     postcode: 'Postcode',
     postcodeInvalid: 'Enter all 4 digits',
+    singleLine: '{{street}}, {{suburb}} {{state}} {{postcode}}',
   },
   card: {
     virtual: 'Virtual',

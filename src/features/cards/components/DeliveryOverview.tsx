@@ -22,7 +22,7 @@ interface DeliveryOverviewProps {
 
 /** A physical card between its order and its activation. */
 export function DeliveryOverview({ card }: DeliveryOverviewProps) {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'common']);
   const navigation = useNavigation();
   const copyText = useCopyText();
   const params = { cardId: card.id };
@@ -42,7 +42,7 @@ export function DeliveryOverview({ card }: DeliveryOverviewProps) {
         {card.deliveryAddress && (
           <ListRow
             title={t('delivery.address')}
-            subtitle={t('delivery.addressValue', card.deliveryAddress)}
+            subtitle={t('common:address.singleLine', card.deliveryAddress)}
             leading={<IconBadge icon={MapPin} />}
           />
         )}

@@ -1,6 +1,7 @@
 import { listPageResults } from '../../../api';
 import { Screen } from '../../../components';
 import { UnresolvedActionNotices } from '../../money-actions';
+import { ConfirmMobilePrompt } from '../../personal-details';
 import { useTransactions } from '../../transactions';
 import { BalancePanel } from '../components/BalancePanel';
 import { HomeHeader } from '../components/HomeHeader';
@@ -17,6 +18,7 @@ export function HomeScreen() {
     <Screen header={<HomeHeader />} query={balancesQuery}>
       <UnresolvedActionNotices />
       <BalancePanel query={balancesQuery} />
+      <ConfirmMobilePrompt />
       {balances && (
         <HomeSections
           wallets={balances.wallets}

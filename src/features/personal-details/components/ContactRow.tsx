@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import { IconBadge, ListRow } from '../../../components';
+import { useCurrentUser } from '../../account';
+
+interface ContactRowProps {
+  icon: LucideIcon;
+  label: string;
+  value: string;
+  changeRouteName: 'ChangeAddress' | 'ChangeEmail' | 'ChangeMobile';
+}
+
+/** A contact detail that opens its form. It is read-only while a password reset restricts changes. */
+export function ContactRow({
+  icon,
+  label,
+  value,
+  changeRouteName,
+}: ContactRowProps) {
+  const navigation = useNavigation();
+  const canChange = useCurrentUser().restrictedUntil === null;
+  return (
+    <ListRow
+      title={value}
+      subtitle={label}
+      leading={
+        <IconBadge icon={icon} color={canChange ? 'accent' : 'text-muted'} />
+      }
+      onPress={
+        canChange ? () => navigation.navigate(changeRouteName) : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+
+export function useConfirmContact(contactKind: 'email' | 'mobile') {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schemas['SubmitCodeRequest']) =>
+      readData(api.POST(`/me/${contactKind}/confirm`, { body })),
+    onSuccess(user) {
+      queryClient.setQueryData(queryKeys.currentUser, user);
+      // A confirmed number also receives the share requests that were waiting for it.
+      queryClient.invalidateQueries();
+    },
+  });
+}

@@ -1,0 +1,81 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { Share, View } from 'react-native';
+import type { Schemas } from '../../../api';
+import {
+  AppText,
+  BrandPanel,
+  Button,
+  Screen,
+  ScreenIntro,
+  Wordmark,
+  useCopyText,
+} from '../../../components';
+import { useAnnouncement } from '../../../hooks';
+import { tw } from '../../../theme';
+import { useCurrentUser } from '../../account';
+
+interface IssuedEmergencyCodeProps {
+  emergencyCode: Schemas['EmergencyCode'];
+  onDone: () => void;
+}
+
+export function IssuedEmergencyCode({
+  emergencyCode: { code, pageUrl },
+  onDone,
+}: IssuedEmergencyCodeProps) {
+  const { t } = useTranslation(['security', 'common']);
+  const { legalName } = useCurrentUser();
+  const copyText = useCopyText();
+  // The code is of no use without the page's address, so they are copied and shared together.
+  const message = t('emergencyCode.issued.sharedText', {
+    name: legalName,
+    code,
+    pageUrl,
+  });
+  useAnnouncement(t('emergencyCode.issued.title'));
+
+  return (
+    <Screen
+      title={t('emergencyCode.title')}
+      headerVariant="plain"
+      footer={
+        <Button label={t('emergencyCode.issued.saved')} onPress={onDone} />
+      }
+    >
+      <ScreenIntro
+        title={t('emergencyCode.issued.title')}
+        message={t('emergencyCode.issued.message')}
+      />
+      <BrandPanel style={tw`gap-5`}>
+        <Wordmark />
+        <AppText
+          variant="title"
+          aria-label={[...code].join(' ')}
+          style={tw`tabular-nums tracking-wide`}
+        >
+          {code}
+        </AppText>
+        <View>
+          <AppText variant="caption">
+            {t('emergencyCode.issued.pageLabel')}
+          </AppText>
+          <AppText>{pageUrl}</AppText>
+        </View>
+      </BrandPanel>
+      <Button
+        label={t('emergencyCode.issued.share')}
+        variant="secondary"
+        icon={Share2}
+        onPress={() => Share.share({ message }).catch(() => copyText(message))}
+      />
+      <Button
+        label={t('common:actions.copy')}
+        variant="secondary"
+        icon={Copy}
+        onPress={() => copyText(message)}
+      />
+    </Screen>
+  );
+}

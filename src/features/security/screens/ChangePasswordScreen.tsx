@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import {
+  FormScreen,
+  FormTextField,
+  ScreenIntro,
+  inputPresets,
+  useToast,
+} from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import { i18n } from '../../../i18n';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { newPasswordSchema } from '../../sign-in';
+import { useChangePassword } from '../hooks/useChangePassword';
+
+const formSchema = z.object({
+  currentPassword: z
+    .string()
+    .check(z.minLength(1, i18n.t('security:password.currentRequired'))),
+  newPassword: newPasswordSchema,
+});
+
+export function ChangePasswordScreen({
+  navigation,
+}: StackScreenProps<'ChangePassword'>) {
+  const { t } = useTranslation(['security', 'signIn', 'common']);
+  const { showToast } = useToast();
+  const changePassword = useChangePassword();
+  const schemaForm = useSchemaForm({
+    schema: formSchema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    async onSubmit(passwords) {
+      await changePassword.mutateAsync(passwords);
+      showToast(t('password.changed'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen schemaForm={schemaForm} submitLabel={t('common:actions.save')}>
+      <ScreenIntro
+        title={t('password.title')}
+        message={t('password.message')}
+      />
+      <FormTextField
+        {...inputPresets.currentPassword}
+        name="currentPassword"
+        nextFieldName="newPassword"
+        label={t('password.current')}
+        autoFocus
+      />
+      <FormTextField
+        {...inputPresets.newPassword}
+        name="newPassword"
+        label={t('password.new')}
+        hint={t('signIn:newPasswordHint')}
+        onSubmitEditing={schemaForm.submit}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ConfirmSheet,
+  ErrorNotice,
+  QueryContent,
+  Screen,
+  SkeletonRows,
+  StatusMessage,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useCurrentUser } from '../../account';
+import { EmergencyCodeNotice } from '../components/EmergencyCodeNotice';
+import { EmergencyCodeSteps } from '../components/EmergencyCodeSteps';
+import { IssuedEmergencyCode } from '../components/IssuedEmergencyCode';
+import { useEmergencyCodeStatus } from '../hooks/useEmergencyCodeStatus';
+import { useIssueEmergencyCode } from '../hooks/useIssueEmergencyCode';
+
+export function EmergencyCodeScreen({
+  navigation,
+}: StackScreenProps<'EmergencyCode'>) {
+  const { t } = useTranslation('security');
+  const { restrictedUntil } = useCurrentUser();
+  const statusQuery = useEmergencyCodeStatus();
+  const issueCode = useIssueEmergencyCode();
+  const confirmation = useDisclosure();
+
+  if (issueCode.data) {
+    return (
+      <IssuedEmergencyCode
+        emergencyCode={issueCode.data}
+        onDone={navigation.goBack}
+      />
+    );
+  }
+
+  const hasActiveCode = statusQuery.data?.state === 'active';
+  const isRestricted = hasActiveCode && restrictedUntil !== null;
+  return (
+    <Screen
+      title={t('emergencyCode.title')}
+      query={statusQuery}
+      footer={
+        <>
+          <ErrorNotice error={issueCode.error} />
+          <Button
+            label={t(
+              hasActiveCode ? 'emergencyCode.replace' : 'emergencyCode.create'
+            )}
+            variant={hasActiveCode ? 'secondary' : 'primary'}
+            isDisabled={statusQuery.data === undefined || isRestricted}
+            isLoading={issueCode.isPending}
+            requiresConnection
+            onPress={hasActiveCode ? confirmation.open : issueCode.mutate}
+          />
+        </>
+      }
+    >
+      {statusQuery.data && <EmergencyCodeNotice status={statusQuery.data} />}
+      <StatusMessage
+        icon={Snowflake}
+        color="transport"
+        title={t('emergencyCode.introTitle')}
+        message={t('emergencyCode.introMessage')}
+      />
+      <QueryContent
+        query={statusQuery}
+        skeleton={<SkeletonRows rowCount={3} />}
+      >
+        {() => <EmergencyCodeSteps />}
+      </QueryContent>
+      <ConfirmSheet
+        isVisible={confirmation.isOpen}
+        title={t('emergencyCode.replaceTitle')}
+        message={t('emergencyCode.replaceMessage')}
+        confirmLabel={t('emergencyCode.replaceConfirm')}
+        isDestructive
+        onConfirm={issueCode.mutate}
+        onClose={confirmation.close}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+export const security = {
+  title: 'Security',
+  signInTitle: 'Signing in',
+  lostPhoneTitle: 'If you lose your phone',
+  restriction: {
+    title: 'Paused until {{time}}',
+    contactChange:
+      "For your safety, contact details can't be changed for 24 hours after a password reset.",
+    emergencyCode:
+      "For your safety, your code can't be replaced for 24 hours after a password reset. It still works.",
+    closure:
+      "For your safety, your account can't be closed for 24 hours after a password reset.",
+  },
+  password: {
+    title: 'Change password',
+    message:
+      "You'll stay signed in here, and we'll sign out your other devices.",
+    current: 'Current password',
+    currentRequired: 'Enter your current password',
+    new: 'New password',
+    changed: 'Password changed',
+  },
+  devices: {
+    title: 'Your devices',
+    current: 'This phone',
+    lastActive: 'Active {{time}}',
+    signedOut: 'Signed out · added {{date}}',
+    note: "Don't recognise one? Remove it, then change your password.",
+    remove: 'Remove {{name}}',
+    confirmTitle: 'Remove {{name}}?',
+    confirmMessage:
+      "It's signed out straight away. Signing in on it again takes your password and a code.",
+    confirmCurrentMessage:
+      "This is the phone you're using, so you'll be signed out. Signing in again takes your password and a code.",
+    confirm: 'Remove device',
+    removed: 'Device removed',
+  },
+  emergencyCode: {
+    title: 'Emergency code',
+    subtitle: 'Freeze your cards from any browser',
+    states: { not_issued: 'Set up', active: 'Ready', used: 'Used' },
+    introTitle: 'No phone? No panic',
+    introMessage: 'One code freezes your cards from anywhere.',
+    steps: {
+      keep: {
+        title: 'Keep it off this phone',
+        subtitle: 'On paper, or with a travel companion',
+      },
+      enter: {
+        title: 'Enter it in any browser',
+        subtitle: 'Every card freezes and every device is signed out',
+      },
+      scope: {
+        title: 'It can do nothing else',
+        subtitle: "It can't show your account or move money",
+      },
+    },
+    activeTitle: 'Your code is ready',
+    activeMessage: 'Created on {{date}}. Use it at {{pageUrl}}',
+    usedTitle: 'Your last code was used',
+    usedMessage:
+      'It froze your cards on {{date}}. Each code works once, so create a new one.',
+    create: 'Create my code',
+    replace: 'Replace my code',
+    replaceTitle: 'Replace your code?',
+    replaceMessage: 'The one you printed or shared will stop working.',
+    replaceConfirm: 'Replace code',
+    issued: {
+      title: 'Save this code now',
+      message:
+        "We can't show it again. Print it, write it down or send it to someone you trust.",
+      pageLabel: 'Enter it at',
+      share: 'Share or print',
+      saved: "I've saved it",
+      sharedText:
+        "Curlew emergency code for {{name}}\n\n{{code}}\n\nIf my phone is lost or stolen, enter this code at {{pageUrl}} to freeze my cards and sign out my devices. It can't show my account or move money.",
+    },
+  },
+} as const;
