@@ -3,8 +3,8 @@
 import re
 
 from django.contrib.postgres.search import SearchQuery
-from django.db.models import Count, Q, QuerySet, TextField, UUIDField
-from django.db.models.functions import Cast
+from django.db.models import Count, Q, QuerySet
+from django.db.models.functions import Coalesce
 
 from curlew.core.search import normalize_search_text
 from curlew.offers.models import SEARCH_VECTOR, Offer
@@ -12,8 +12,8 @@ from curlew.offers.models import SEARCH_VECTOR, Offer
 WORD_PATTERN = re.compile(r"[^\W_]+")
 
 # Near this share of matches, both strategies read as many rows in a catalogue of 150,000.
-SAMPLE_SIZE = 500
-MIN_COMMON_MATCH_COUNT = 7
+SAMPLE_SIZE = 1000
+MIN_COMMON_MATCH_COUNT = 8
 
 
 def _split_words(text: str) -> list[str]:
@@ -56,5 +56,5 @@ def filter_by_search(offers: QuerySet[Offer], search: str) -> QuerySet[Offer]:
     matches = offers.alias(search_vector=SEARCH_VECTOR).filter(
         search_vector=SearchQuery(tsquery, config="simple", search_type="raw")
     )
-    # The casts keep the id order, but stop the planner from scanning the primary key for it.
-    return matches.annotate(sort_key=Cast(Cast("id", TextField()), UUIDField()))
+    # COALESCE keeps the id order, but stops the planner from scanning the primary key for it.
+    return matches.annotate(sort_key=Coalesce("id", "id"))
