@@ -94,12 +94,16 @@ class CatalogueReader:
 
     def read_offers(self) -> Iterator[NumberedOffer]:
         """Yield each valid row, then raise InvalidCatalogueError if any row was invalid."""
+        has_rows = False
         for line_number, cells in self._read_rows():
+            has_rows = True
             if offer := self._parse_row(line_number, cells):
                 yield line_number, offer
             if len(self._problems) >= MAX_PROBLEM_COUNT:
                 self._problems.append(f"Lines after {line_number} were not checked.")
                 break
+        if not has_rows:
+            self._problems.append("The file has no rows below its header.")
         if self._ambiguous_date_problem and not self._is_day_first_confirmed:
             self._problems.append(self._ambiguous_date_problem)
         if self._problems:

@@ -34,7 +34,8 @@ class DateCell(serializers.DateField):
 class NumberCell(serializers.FloatField):
     def to_internal_value(self, data: Any) -> float:
         # Every number in the file is below 1,000, so a comma is a decimal separator.
-        return super().to_internal_value(data.replace(",", ".").removesuffix("%"))
+        number_text = data.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+        return super().to_internal_value(number_text.removesuffix("%"))
 
 
 class ChoiceCell(serializers.ChoiceField):

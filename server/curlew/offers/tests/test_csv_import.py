@@ -75,8 +75,9 @@ def test_two_partners_can_use_the_same_offer_id(import_csv):
     assert Offer.objects.count() == 2
 
 
-def test_imported_venue_is_found_nearby(import_csv, student_api):
-    import_csv(build_csv({"latitude": "-33.87", "longitude": "151.21"}))
+@pytest.mark.parametrize("latitude", ["-33.87", "\N{MINUS SIGN}33.87"])
+def test_imported_venue_is_found_nearby(import_csv, student_api, latitude):
+    import_csv(build_csv({"latitude": latitude, "longitude": "151.21"}))
 
     assert list_titles(student_api, near="-33.9,151.2") == [ROW["title"]]
 
@@ -164,6 +165,7 @@ def test_line_numbers_count_title_rows_and_line_breaks_in_cells(import_csv):
     ("text", "expected_message"),
     [
         ("", "No header row found"),
+        (",".join(ROW), "no rows below its header"),
         (CLEAN_CSV.replace("audience", "audeince"), "Line 1: column audience is missing"),
         (build_csv({"Title": "Other"}), "Line 1: column title is repeated"),
         (build_csv({"title": '"Unclosed'}), "Line 2: check the quotation marks"),
