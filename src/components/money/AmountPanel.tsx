@@ -19,7 +19,8 @@ export interface AmountPanelProps {
   error?: string;
   isDisabled?: boolean;
   onAmountTextChange: (text: string) => void;
-  onCurrencyPress: () => void;
+  /** Without it, the currency is fixed. */
+  onCurrencyPress?: () => void;
 }
 
 /** A currency button beside a large amount input. */
@@ -36,6 +37,12 @@ export function AmountPanel({
 }: AmountPanelProps) {
   const { t } = useTranslation();
   useAnnouncement(error);
+  const currencyLabel = (
+    <>
+      <CurrencyFlag currency={currency} size={28} />
+      <AppText variant="button">{currency}</AppText>
+    </>
+  );
 
   return (
     <Surface style={tw`gap-2`}>
@@ -48,16 +55,19 @@ export function AmountPanel({
         </AppText>
       </View>
       <View style={tw`flex-row items-center gap-3`}>
-        <Touchable
-          aria-label={t('currencyButton', { label, currency })}
-          isDisabled={isDisabled}
-          onPress={onCurrencyPress}
-          style={tw`min-h-11 flex-row items-center gap-2 rounded-full bg-surface-raised pl-2 pr-3`}
-        >
-          <CurrencyFlag currency={currency} size={28} />
-          <AppText variant="button">{currency}</AppText>
-          <ChevronDown size={16} color={colors['text-muted']} />
-        </Touchable>
+        {onCurrencyPress ? (
+          <Touchable
+            aria-label={t('currencyButton', { label, currency })}
+            isDisabled={isDisabled}
+            onPress={onCurrencyPress}
+            style={tw`min-h-11 flex-row items-center gap-2 rounded-full bg-surface-raised pl-2 pr-3`}
+          >
+            {currencyLabel}
+            <ChevronDown size={16} color={colors['text-muted']} />
+          </Touchable>
+        ) : (
+          <View style={tw`flex-row items-center gap-2`}>{currencyLabel}</View>
+        )}
         <AmountInput
           label={label}
           value={amountText}

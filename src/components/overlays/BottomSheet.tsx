@@ -29,6 +29,8 @@ export interface BottomSheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Keeps the sheet at full height while its content is filtered. */
   isFullHeight?: boolean;
+  /** False when the content of a full-height sheet scrolls by itself. */
+  isScrollable?: boolean;
 }
 
 export function BottomSheet({
@@ -38,6 +40,7 @@ export function BottomSheet({
   onHidden = () => {},
   footer,
   isFullHeight = false,
+  isScrollable = true,
   children,
 }: BottomSheetProps) {
   const { t } = useTranslation();
@@ -79,12 +82,16 @@ export function BottomSheet({
             </AppText>
             <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={tw`gap-3 px-5 pb-4 pt-1`}
-          >
-            {children}
-          </ScrollView>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={tw`gap-3 px-5 pb-4 pt-1`}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={tw`flex-1 gap-3 px-5 pb-2 pt-1`}>{children}</View>
+          )}
           {footer && <View style={tw`gap-2.5 px-5 pb-4`}>{footer}</View>}
           <View style={{ height: insets.bottom }} />
         </KeyboardAvoidingView>

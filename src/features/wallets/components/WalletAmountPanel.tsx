@@ -13,11 +13,14 @@ interface WalletAmountPanelProps extends Omit<
   'caption' | 'onCurrencyPress'
 > {
   currency: WalletCurrency;
-  onCurrencyChange: (currency: WalletCurrency) => void;
+  showsBalance?: boolean;
+  /** Without it, the wallet is fixed. */
+  onCurrencyChange?: (currency: WalletCurrency) => void;
 }
 
 /** An amount in a wallet that the user picks, with that wallet's balance. */
 export function WalletAmountPanel({
+  showsBalance = true,
   onCurrencyChange,
   ...panelProps
 }: WalletAmountPanelProps) {
@@ -30,16 +33,21 @@ export function WalletAmountPanel({
       <AmountPanel
         {...panelProps}
         caption={
-          wallet &&
-          t('balance', { amount: formatMoney(wallet.balance, wallet.currency) })
+          showsBalance && wallet
+            ? t('balance', {
+                amount: formatMoney(wallet.balance, wallet.currency),
+              })
+            : undefined
         }
-        onCurrencyPress={picker.open}
+        onCurrencyPress={onCurrencyChange && picker.open}
       />
-      <WalletPickerSheet
-        isVisible={picker.isOpen}
-        onSelect={onCurrencyChange}
-        onClose={picker.close}
-      />
+      {onCurrencyChange && (
+        <WalletPickerSheet
+          isVisible={picker.isOpen}
+          onSelect={onCurrencyChange}
+          onClose={picker.close}
+        />
+      )}
     </>
   );
 }
