@@ -36,9 +36,18 @@ export const queryKeys = {
 
   // Sends
   payees: ['payees'],
+  sendLimits: ['sendLimits'],
+  recipient: (mobile: string) => ['recipient', mobile],
+  contacts: ['contacts'],
+  cameraPermission: ['cameraPermission'],
 
   // Splits
   split: (splitId: string) => ['split', splitId],
+  splitSummary: ['splitSummary'],
+  splitLimits: ['splitLimits'],
+  ownedSplits: (state?: string) => ['ownedSplits', state],
+  shareRequests: (state?: string) => ['shareRequests', state],
+  recentParticipants: ['recentParticipants'],
 
   // Notifications
   notifications: ['notifications'],

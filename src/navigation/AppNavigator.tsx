@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useAuthentication } from '../api';
 import { AppLockProvider } from '../features/app-lock';
 import { colors } from '../theme';
+import { linking } from './linking';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -19,7 +20,10 @@ const NAVIGATION_THEME = {
 export function AppNavigator() {
   const { session } = useAuthentication();
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      linking={session ? linking : undefined}
+    >
       <AppLockProvider>
         {session ? <SignedInNavigator /> : <SignedOutNavigator />}
       </AppLockProvider>

@@ -5,6 +5,8 @@ import { notificationScreens } from './groups/notificationScreens';
 import { helpScreens } from './groups/helpScreens';
 import { personalDetailsScreens } from './groups/personalDetailsScreens';
 import { securityScreens } from './groups/securityScreens';
+import { sendScreens } from './groups/sendScreens';
+import { splitScreens } from './groups/splitScreens';
 import { transactionScreens } from './groups/transactionScreens';
 import { walletScreens } from './groups/walletScreens';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
@@ -16,6 +18,8 @@ function VerifiedStack() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {walletScreens}
       {loadScreens}
+      {sendScreens}
+      {splitScreens}
       {notificationScreens}
       {cardScreens}
       {transactionScreens}

@@ -56,9 +56,21 @@ export type StackRoutes = {
   PaymentApproval: { approvalId: string };
 
   // Sends
-  Send:
-    { mobile?: string; currency?: WalletCurrency; amount?: string } | undefined;
+  Send: { currency?: WalletCurrency } | undefined;
+  SendAmount: { payee: Schemas['Payee']; currency?: WalletCurrency };
+  SendByCode: { mobile: string; currency?: WalletCurrency; amount?: string };
+  SendReview: {
+    payee: Schemas['Payee'];
+    currency: WalletCurrency;
+    amount: string;
+    reference: string;
+  };
+  SendReceipt: { payment: Schemas['Payment'] };
+  Payees: undefined;
+  AddPayee:
+    { kind: Schemas['Payee']['kind']; continuesToSend: boolean } | undefined;
   ScanCode: undefined;
+  MyCode: undefined;
 
   // Splits
   Splits: undefined;
@@ -71,6 +83,8 @@ export type StackRoutes = {
       }
     | undefined;
   SplitDetail: { splitId: string };
+  PayShare: { split: Schemas['Split']; share: Schemas['SplitShare'] };
+  ShareReceipt: { sharePayment: Schemas['SharePayment'] };
 
   // Notifications
   Inbox: undefined;

@@ -1,4 +1,4 @@
-function normalizeSearchText(text: string): string {
+export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -5,6 +5,8 @@ export { loadRoutes } from './loads';
 export { notificationRoutes } from './notifications';
 export { onboardingRoutes } from './onboarding';
 export { securityRoutes } from './security';
+export { sendRoutes } from './sends';
 export { signInRoutes } from './signIn';
+export { splitRoutes } from './splits';
 export { transactionRoutes } from './transactions';
 export { walletRoutes } from './wallets';

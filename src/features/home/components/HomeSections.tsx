@@ -1,4 +1,5 @@
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
 import { NegativeBalanceNotice } from '../../wallet-detail';
 import { findWallet, hasMoney } from '../../wallets';
@@ -16,6 +17,7 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
   return (
     <>
       <NegativeBalanceNotice wallet={findWallet(wallets, HOME_CURRENCY)} />
+      <OpenShareRequests />
       {isFunded ? (
         <TopWallets wallets={wallets} />
       ) : (

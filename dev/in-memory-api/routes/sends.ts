@@ -1,0 +1,53 @@
+import type { Schemas } from '../../../src/api';
+import { defineRoute } from '../defineRoute';
+import { getServerTime } from '../state';
+import { addToBalance } from './wallets';
+
+const PAYEE: Schemas['Payee'] = {
+  id: 'payee-1',
+  kind: 'app_user',
+  name: 'Jack O.',
+  mobile: '+61491570156',
+  bsb: null,
+  accountNumber: null,
+  isSaved: false,
+  isNew: false,
+  lastPaidAt: null,
+};
+
+export const sendRoutes = [
+  defineRoute('get', '/payees', () => []),
+  defineRoute('get', '/payees/recent', () => []),
+  defineRoute('post', '/recipient-lookups', () => PAYEE),
+
+  defineRoute('get', '/sends/limits', ({ state }) => {
+    const balance = state.balances.AUD ?? '0';
+    const isAUDNegative = balance.startsWith('-');
+    return {
+      dailyCapAUD: '5000.00',
+      remainingTodayAUD: '5000.00',
+      resetsAt: '2027-01-08T13:00:00Z',
+      isAUDNegative,
+      shortfallAUD: isAUDNegative ? balance.slice(1) : '0.00',
+      maxReferenceLength: 140,
+      maxBankReferenceLength: 18,
+    };
+  }),
+
+  defineRoute('post', '/sends', ({ body, state }) => {
+    const { currency, amount, reference = '' } = body;
+    addToBalance(state, currency, `-${amount}`);
+    return {
+      transactionId: 'transaction-1',
+      receiptNumber: 'SN-7K2M-Q3AX',
+      state: 'settled' as const,
+      payee: PAYEE,
+      currency,
+      amount,
+      fee: '0',
+      newBalance: state.balances[currency]!,
+      reference,
+      createdAt: getServerTime(state).toISOString(),
+    };
+  }),
+];

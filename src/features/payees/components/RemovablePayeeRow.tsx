@@ -1,0 +1,45 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
+import { ConfirmSheet, IconButton } from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { useRemovePayee } from '../hooks/useRemovePayee';
+import type { Payee } from '../payeeSelectors';
+import { PayeeRow } from './PayeeRow';
+
+interface RemovablePayeeRowProps {
+  payee: Payee;
+}
+
+export function RemovablePayeeRow({ payee }: RemovablePayeeRowProps) {
+  const { t } = useTranslation(['payees', 'common']);
+  const isOffline = useIsOffline();
+  const confirmation = useDisclosure();
+  const removal = useRemovePayee();
+
+  return (
+    <>
+      <PayeeRow
+        payee={payee}
+        trailing={
+          <IconButton
+            variant="plain"
+            icon={Trash}
+            label={t('remove.button', { name: payee.name })}
+            isDisabled={isOffline || removal.isPending}
+            onPress={confirmation.open}
+          />
+        }
+      />
+      <ConfirmSheet
+        isVisible={confirmation.isOpen}
+        title={t('remove.title', { name: payee.name })}
+        message={t('remove.message')}
+        confirmLabel={t('common:actions.remove')}
+        isDestructive
+        onConfirm={() => removal.mutate(payee.id)}
+        onClose={confirmation.close}
+      />
+    </>
+  );
+}

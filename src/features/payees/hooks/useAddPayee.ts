@@ -1,0 +1,20 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useToast } from '../../../components';
+
+export function useAddPayee() {
+  const { t } = useTranslation('payees');
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast } = useToast();
+  return useMutation({
+    mutationFn: (body: Schemas['CreatePayeeRequest']) =>
+      readData(api.POST('/payees', { body })),
+    onSuccess({ name }) {
+      queryClient.invalidateQueries({ queryKey: queryKeys.payees });
+      showToast(t('add.done', { name }));
+    },
+  });
+}

@@ -1,0 +1,19 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { queryKeys, readData, useApi } from '../../../api';
+import { useToast } from '../../../components';
+
+export function useRemovePayee() {
+  const { t } = useTranslation('payees');
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast, showErrorToast } = useToast();
+  return useMutation({
+    mutationFn: (id: string) =>
+      readData(api.DELETE('/payees/{id}', { params: { path: { id } } })),
+    onSuccess: () => showToast(t('remove.done')),
+    onError: showErrorToast,
+    onSettled: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.payees }),
+  });
+}

@@ -1,0 +1,30 @@
+import * as z from 'zod/mini';
+import { i18n } from '../../i18n';
+import { normalizeMobile } from '../../utils/mobileNumbers';
+import { extractDigits } from '../../utils/text';
+
+function buildDigitsSchema(pattern: RegExp, message: string) {
+  return z
+    .string()
+    .check(z.overwrite(extractDigits), z.regex(pattern, message));
+}
+
+export const payeeSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('app_user'),
+    mobile: z
+      .string()
+      .check(z.refine(normalizeMobile, i18n.t('payees:fields.mobileInvalid'))),
+  }),
+  z.object({
+    kind: z.literal('bank'),
+    name: z
+      .string()
+      .check(z.trim(), z.minLength(1, i18n.t('payees:fields.nameRequired'))),
+    bsb: buildDigitsSchema(/^\d{6}$/, i18n.t('payees:fields.bsbInvalid')),
+    accountNumber: buildDigitsSchema(
+      /^\d{4,9}$/,
+      i18n.t('payees:fields.accountNumberInvalid')
+    ),
+  }),
+]);

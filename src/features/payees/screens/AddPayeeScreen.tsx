@@ -1,0 +1,91 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow, FormScreen, FormTextField } from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { formatBsb } from '../../../utils/bankAccounts';
+import { useAddPayee } from '../hooks/useAddPayee';
+import { payeeSchema } from '../payeeSchema';
+
+const KIND_OPTIONS = [
+  { kind: 'app_user', icon: Smartphone },
+  { kind: 'bank', icon: Landmark },
+] as const;
+const EMPTY_FIELDS = { mobile: '', name: '', bsb: '', accountNumber: '' };
+
+export function AddPayeeScreen({
+  navigation,
+  route,
+}: StackScreenProps<'AddPayee'>) {
+  const { t } = useTranslation('payees');
+  const addition = useAddPayee();
+  const schemaForm = useSchemaForm({
+    schema: payeeSchema,
+    defaultValues: { ...EMPTY_FIELDS, kind: route.params?.kind ?? 'app_user' },
+    async onSubmit(values) {
+      const payee = await addition.mutateAsync(values);
+      if (route.params?.continuesToSend) {
+        navigation.replace('SendAmount', { payee });
+      } else {
+        navigation.goBack();
+      }
+    },
+  });
+  const { form, submit, isSubmitting } = schemaForm;
+  const selectedKind = form.watch('kind');
+
+  return (
+    <FormScreen
+      title={t('add.title')}
+      schemaForm={schemaForm}
+      submitLabel={t('add.submit')}
+    >
+      <ChipRow>
+        {KIND_OPTIONS.map(({ kind, icon }) => (
+          <Chip
+            key={kind}
+            label={t(`add.kinds.${kind}`)}
+            icon={icon}
+            isSelected={kind === selectedKind}
+            isDisabled={isSubmitting}
+            onPress={() => form.setValue('kind', kind)}
+          />
+        ))}
+      </ChipRow>
+      {selectedKind === 'app_user' && (
+        <FormTextField
+          name="mobile"
+          label={t('fields.mobile')}
+          hint={t('fields.mobileHint')}
+          keyboardType="phone-pad"
+          onSubmitEditing={submit}
+        />
+      )}
+      {selectedKind === 'bank' && (
+        <>
+          <FormTextField
+            name="name"
+            nextFieldName="bsb"
+            label={t('fields.name')}
+            autoCapitalize="words"
+          />
+          <FormTextField
+            name="bsb"
+            nextFieldName="accountNumber"
+            label={t('fields.bsb')}
+            keyboardType="number-pad"
+            formatText={formatBsb}
+          />
+          <FormTextField
+            name="accountNumber"
+            label={t('fields.accountNumber')}
+            hint={t('fields.accountNumberHint')}
+            keyboardType="number-pad"
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}

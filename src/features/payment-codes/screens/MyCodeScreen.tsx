@@ -1,0 +1,68 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WalletCurrency } from '../../../api';
+import { Button, EmptyState, Screen, useCopyText } from '../../../components';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMobile } from '../../../utils/mobileNumbers';
+import { getTypingError, parseAmount } from '../../../utils/parseAmount';
+import { useCurrentUser } from '../../account';
+import { WalletAmountPanel } from '../../wallets';
+import { PaymentCodePanel } from '../components/PaymentCodePanel';
+import { buildPaymentCode } from '../paymentCode';
+
+export function MyCodeScreen({ navigation }: StackScreenProps<'MyCode'>) {
+  const { t } = useTranslation('paymentCodes');
+  const { legalName, mobile, isMobileConfirmed } = useCurrentUser();
+  const copyText = useCopyText();
+  const [currency, setCurrency] = useState<WalletCurrency>(HOME_CURRENCY);
+  const [amountText, setAmountText] = useState('');
+
+  if (!isMobileConfirmed) {
+    return (
+      <Screen title={t('myCode.title')}>
+        <EmptyState
+          icon={Smartphone}
+          title={t('unconfirmed.title')}
+          message={t('unconfirmed.message', { mobile: formatMobile(mobile) })}
+          action={{
+            label: t('unconfirmed.action'),
+            requiresConnection: true,
+            onPress: () => navigation.navigate('ConfirmMobile'),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const parsedAmount = parseAmount(amountText, currency);
+  const typingError = getTypingError(parsedAmount);
+  const request = { mobile, currency, amount: parsedAmount.amount };
+  return (
+    <Screen
+      title={t('myCode.title')}
+      footer={
+        <Button
+          label={t('myCode.copy')}
+          icon={Copy}
+          isDisabled={typingError !== undefined}
+          onPress={() => copyText(buildPaymentCode(request))}
+        />
+      }
+    >
+      <PaymentCodePanel name={legalName} request={request} />
+      {/* Other people look at this screen, so it omits the balance. */}
+      <WalletAmountPanel
+        label={t('myCode.amount')}
+        currency={currency}
+        amountText={amountText}
+        error={typingError}
+        showsBalance={false}
+        onAmountTextChange={setAmountText}
+        onCurrencyChange={setCurrency}
+      />
+    </Screen>
+  );
+}

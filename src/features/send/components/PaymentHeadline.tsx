@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, LargeAmount } from '../../../components';
+import { tw } from '../../../theme';
+
+interface PaymentHeadlineProps {
+  avatar: ReactNode;
+  headline: string;
+  amount: string;
+  currency: string;
+}
+
+/** Who is about to be paid, and how much. */
+export function PaymentHeadline({
+  avatar,
+  headline,
+  amount,
+  currency,
+}: PaymentHeadlineProps) {
+  return (
+    <View style={tw`items-center pb-2`}>
+      {avatar}
+      <AppText role="heading" style={tw`mt-3 text-center`}>
+        {headline}
+      </AppText>
+      <LargeAmount amount={amount} currency={currency} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { AppText, ChipRow, Section, Touchable } from '../../../components';
+import { tw } from '../../../theme';
+import { PayeeAvatar } from '../../payees';
+import type { Payee } from '../../payees';
+
+interface RecentPayeesProps {
+  payees: Payee[];
+  onSelect: (payee: Payee) => void;
+}
+
+export function RecentPayees({ payees, onSelect }: RecentPayeesProps) {
+  const { t } = useTranslation('payees');
+  if (payees.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('recent')}>
+      <ChipRow>
+        {payees.map((payee) => (
+          <Touchable
+            key={payee.id}
+            onPress={() => onSelect(payee)}
+            style={tw`w-18 items-center gap-1.5`}
+          >
+            <PayeeAvatar payee={payee} size={56} />
+            <AppText
+              variant="caption"
+              numberOfLines={2}
+              style={tw`text-center`}
+            >
+              {payee.name}
+            </AppText>
+          </Touchable>
+        ))}
+      </ChipRow>
+    </Section>
+  );
+}

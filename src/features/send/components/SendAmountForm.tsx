@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WalletCurrency } from '../../../api';
+import {
+  Button,
+  QueryContent,
+  RowGroup,
+  Screen,
+  Skeleton,
+  TextField,
+} from '../../../components';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { PayeeRow } from '../../payees';
+import type { Payee } from '../../payees';
+import { NegativeBalanceNotice } from '../../wallet-detail';
+import { WalletAmountPanel, findWallet, useWallets } from '../../wallets';
+import { useSendAmount } from '../hooks/useSendAmount';
+import { useSendLimits } from '../hooks/useSendLimits';
+import { DailyCapPanel } from './DailyCapPanel';
+
+interface SendAmountFormProps {
+  payee: Payee;
+  initialCurrency?: WalletCurrency;
+  initialAmount?: string;
+}
+
+export function SendAmountForm({
+  payee,
+  initialCurrency = HOME_CURRENCY,
+  initialAmount = '',
+}: SendAmountFormProps) {
+  const { t } = useTranslation('send');
+  const navigation = useNavigation();
+  const walletsQuery = useWallets();
+  const limitsQuery = useSendLimits();
+  const isBank = payee.kind === 'bank';
+  const [currency, setCurrency] = useState(
+    isBank ? HOME_CURRENCY : initialCurrency
+  );
+  const [amountText, setAmountText] = useState(initialAmount);
+  const [referenceText, setReferenceText] = useState('');
+  const { amount, error } = useSendAmount(amountText, currency);
+
+  const limits = limitsQuery.data;
+  const canReview = amount !== undefined && !limits?.isAUDNegative;
+  const maxReferenceLength = isBank
+    ? limits?.maxBankReferenceLength
+    : limits?.maxReferenceLength;
+
+  function handleReview(): void {
+    if (canReview) {
+      const reference = referenceText.trim();
+      navigation.navigate('SendReview', { payee, currency, amount, reference });
+    }
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      query={walletsQuery}
+      footer={
+        <Button
+          label={t('amount.submit')}
+          isDisabled={!canReview}
+          requiresConnection
+          onPress={handleReview}
+        />
+      }
+    >
+      <NegativeBalanceNotice
+        wallet={findWallet(walletsQuery.data, HOME_CURRENCY)}
+      />
+      <RowGroup>
+        <PayeeRow payee={payee} />
+      </RowGroup>
+      <WalletAmountPanel
+        label={t('amount.label')}
+        currency={currency}
+        amountText={amountText}
+        error={error}
+        onAmountTextChange={setAmountText}
+        onCurrencyChange={isBank ? undefined : setCurrency}
+      />
+      <TextField
+        label={t('amount.reference')}
+        hint={
+          isBank && maxReferenceLength
+            ? t('amount.bankReferenceHint', { maxLength: maxReferenceLength })
+            : t('amount.referenceHint')
+        }
+        value={referenceText}
+        maxLength={maxReferenceLength}
+        returnKeyType="next"
+        onChangeText={setReferenceText}
+        onSubmitEditing={handleReview}
+      />
+      <QueryContent
+        query={limitsQuery}
+        skeleton={<Skeleton style={tw`h-24`} />}
+      >
+        {(loadedLimits) => <DailyCapPanel limits={loadedLimits} />}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { DetailRow, MoneyRow, RowGroup } from '../../../components';
+import { formatBsb } from '../../../utils/bankAccounts';
+import { formatMobile } from '../../../utils/mobileNumbers';
+import type { SendOrder } from '../hooks/useSendAction';
+
+interface SendOrderDetailsProps {
+  order: SendOrder;
+}
+
+export function SendOrderDetails({
+  order: { payee, currency, reference },
+}: SendOrderDetailsProps) {
+  const { t } = useTranslation(['send', 'payees', 'common']);
+  return (
+    <RowGroup>
+      {payee.mobile !== null && (
+        <DetailRow
+          label={t('review.mobile')}
+          value={formatMobile(payee.mobile)}
+        />
+      )}
+      {payee.bsb !== null && (
+        <DetailRow
+          label={t('payees:fields.bsb')}
+          value={formatBsb(payee.bsb)}
+        />
+      )}
+      {payee.accountNumber !== null && (
+        <DetailRow
+          label={t('payees:fields.accountNumber')}
+          value={payee.accountNumber}
+        />
+      )}
+      <DetailRow
+        label={t('review.from')}
+        value={t('review.wallet', { currency })}
+      />
+      {reference !== '' && (
+        <DetailRow label={t('review.reference')} value={reference} />
+      )}
+      <MoneyRow label={t('common:receipt.fee')} amount="0" />
+      <DetailRow
+        label={t('review.arrival')}
+        value={t(`review.arrivals.${payee.kind}`)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import type { StackRoutes } from '../../../navigation/routes';
+import { formatMoney } from '../../../utils/money';
+import { useMoneyAction } from '../../money-actions';
+
+export type SendOrder = StackRoutes['SendReview'];
+
+export function useSendAction(
+  onSuccess: (payment: Schemas['Payment']) => void
+) {
+  const { t } = useTranslation('send');
+  const api = useApi();
+  return useMoneyAction({
+    sendRequest: (
+      { payee, currency, amount, reference }: SendOrder,
+      { header, stepUpProof }
+    ) =>
+      readData(
+        api.POST('/sends', {
+          params: { header },
+          // A number can move to another account after the review; a payee cannot.
+          body: { payeeId: payee.id, currency, amount, reference, stepUpProof },
+        })
+      ),
+    describeAction: ({ payee, amount, currency }) =>
+      t('description', {
+        amount: formatMoney(amount, currency),
+        name: payee.name,
+      }),
+    onSuccess,
+  });
+}

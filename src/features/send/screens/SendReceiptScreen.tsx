@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import {
+  DetailRow,
+  MoneyRow,
+  ReceiptScreen,
+  useToast,
+} from '../../../components';
+import type { ButtonProps } from '../../../components';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useAddPayee } from '../../payees';
+
+export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
+  const { t } = useTranslation('send');
+  const { showErrorToast } = useToast();
+  const addition = useAddPayee();
+  const { payment } = route.params;
+  const { payee, state, currency, reference } = payment;
+  const isPending = state === 'pending';
+
+  function buildSaveAction(): ButtonProps | undefined {
+    const { kind, mobile, isSaved } = payee;
+    if (mobile === null || isSaved || addition.isSuccess) {
+      return undefined;
+    }
+    return {
+      label: t('receipt.savePayee'),
+      isLoading: addition.isPending,
+      requiresConnection: true,
+      onPress: () =>
+        addition.mutate({ kind, mobile }, { onError: showErrorToast }),
+    };
+  }
+
+  return (
+    <ReceiptScreen
+      headline={t(`receipt.${state}`, { name: payee.name })}
+      amount={payment.amount}
+      currency={currency}
+      receipt={payment}
+      isPending={isPending}
+      secondaryAction={buildSaveAction()}
+    >
+      {isPending && (
+        <DetailRow
+          label={t('receipt.status')}
+          value={t('receipt.pendingStatus')}
+          valueColor="accent"
+        />
+      )}
+      {reference !== '' && (
+        <DetailRow label={t('review.reference')} value={reference} />
+      )}
+      <MoneyRow
+        label={t('receipt.newBalance')}
+        amount={payment.newBalance}
+        currency={currency}
+      />
+    </ReceiptScreen>
+  );
+}

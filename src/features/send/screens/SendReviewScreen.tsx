@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, Screen } from '../../../components';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { formatMoney } from '../../../utils/money';
+import { MoneyActionButton } from '../../money-actions';
+import { PayeeAvatar } from '../../payees';
+import { closeEarlierSteps } from '../closeEarlierSteps';
+import { FirstPaymentNotice } from '../components/FirstPaymentNotice';
+import { PaymentHeadline } from '../components/PaymentHeadline';
+import { SendOrderDetails } from '../components/SendOrderDetails';
+import { useSendAction } from '../hooks/useSendAction';
+
+export function SendReviewScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SendReview'>) {
+  const { t } = useTranslation('send');
+  const order = route.params;
+  const { payee, amount, currency } = order;
+  const sendAction = useSendAction((payment) => {
+    navigation.dispatch(closeEarlierSteps);
+    navigation.replace('SendReceipt', { payment });
+  });
+
+  // Going back to the filled-in form would invite a second payment while the first may succeed.
+  const isOutcomeUnknown = sendAction.status === 'checking';
+  useEffect(() => {
+    if (isOutcomeUnknown) {
+      navigation.dispatch(closeEarlierSteps);
+    }
+  }, [isOutcomeUnknown, navigation]);
+
+  return (
+    <Screen
+      title={t('review.title')}
+      footer={
+        <MoneyActionButton
+          action={sendAction}
+          label={t('review.submit', { amount: formatMoney(amount, currency) })}
+          onPress={() => sendAction.submit(order)}
+        />
+      }
+    >
+      <PaymentHeadline
+        avatar={<PayeeAvatar payee={payee} size={64} />}
+        headline={t('review.headline', { name: payee.name })}
+        amount={amount}
+        currency={currency}
+      />
+      {payee.kind === 'bank' && (
+        <Notice
+          color="warning"
+          title={t('review.bankWarningTitle')}
+          message={t('review.bankWarning')}
+        />
+      )}
+      <SendOrderDetails order={order} />
+      {payee.isNew && <FirstPaymentNotice />}
+    </Screen>
+  );
+}

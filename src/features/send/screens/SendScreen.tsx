@@ -1,0 +1,115 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useIsOffline } from '../../../api';
+import {
+  ErrorNotice,
+  IconBadge,
+  ListRow,
+  RowGroup,
+  Screen,
+  SearchField,
+} from '../../../components';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { colors } from '../../../theme';
+import { formatMobile, normalizeMobile } from '../../../utils/mobileNumbers';
+import { ContactList, PersonRow, searchPeople } from '../../contacts';
+import { PayeeRow, listUnsavedPayees, usePayees } from '../../payees';
+import type { Payee } from '../../payees';
+import { MyCodeButton } from '../../payment-codes';
+import { RecipientSuggestions } from '../components/RecipientSuggestions';
+import { useRecipientLookup } from '../hooks/useRecipientLookup';
+
+export function SendScreen({ navigation, route }: StackScreenProps<'Send'>) {
+  const { t } = useTranslation(['send', 'contacts']);
+  const isOffline = useIsOffline();
+  const payeesQuery = usePayees();
+  const lookup = useRecipientLookup();
+  const [searchText, setSearchText] = useState('');
+
+  const payees = payeesQuery.data;
+  const matchingPayees = searchPeople(
+    payees ? [...payees.saved, ...listUnsavedPayees(payees)] : [],
+    searchText
+  );
+  const typedMobile = normalizeMobile(searchText);
+  const hasMatches = typedMobile !== null || matchingPayees.length > 0;
+
+  function handleSearch(text: string): void {
+    setSearchText(text);
+    lookup.reset();
+  }
+
+  function handleSelect(payee: Payee): void {
+    const currency = route.params?.currency;
+    navigation.navigate('SendAmount', { payee, currency });
+    // A look-up that is still pending must not replace this choice.
+    lookup.reset();
+  }
+
+  function buildLookupRowProps(mobile: string) {
+    const isLookingUp = lookup.isPending && lookup.variables === mobile;
+    return {
+      trailing: isLookingUp ? (
+        <ActivityIndicator color={colors.accent} />
+      ) : undefined,
+      isDisabled: isOffline || isLookingUp,
+      onPress: () => lookup.mutate(mobile, { onSuccess: handleSelect }),
+    };
+  }
+
+  const matches = hasMatches && (
+    <RowGroup>
+      {matchingPayees.map((payee) => (
+        <PayeeRow
+          key={payee.id}
+          payee={payee}
+          onPress={() => handleSelect(payee)}
+        />
+      ))}
+      {typedMobile !== null && matchingPayees.length === 0 && (
+        <ListRow
+          title={t('recipient.sendTo', { mobile: formatMobile(typedMobile) })}
+          subtitle={t('recipient.sendToHint')}
+          leading={<IconBadge icon={Smartphone} />}
+          {...buildLookupRowProps(typedMobile)}
+        />
+      )}
+    </RowGroup>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      headerVariant="close"
+      headerAction={<MyCodeButton />}
+      query={payeesQuery}
+      isScrollable={false}
+    >
+      <SearchField
+        placeholder={t('contacts:search')}
+        value={searchText}
+        onChangeText={handleSearch}
+      />
+      <ErrorNotice error={lookup.error} />
+      <ContactList
+        searchText={searchText}
+        header={
+          searchText === '' ? (
+            <RecipientSuggestions onSelect={handleSelect} />
+          ) : (
+            matches
+          )
+        }
+        hasHeaderMatches={hasMatches}
+        renderContact={(contact) => (
+          <PersonRow
+            person={contact}
+            {...buildLookupRowProps(contact.mobile)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

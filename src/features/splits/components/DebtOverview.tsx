@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../../api';
+import { Chip, ChipRow } from '../../../components';
+import { tw } from '../../../theme';
+import type { DebtDirection } from '../types';
+import { OwnedSplitList, ShareRequestList } from './DebtLists';
+import { DebtTab } from './DebtTab';
+
+const DIRECTIONS: DebtDirection[] = ['owedByMe', 'owedToMe'];
+
+interface DebtOverviewProps {
+  summary: Schemas['SplitSummary'];
+}
+
+export function DebtOverview({ summary }: DebtOverviewProps) {
+  const { t } = useTranslation('splits');
+  const [selectedDirection, setSelectedDirection] = useState<DebtDirection>(
+    summary.openRequestCount > 0 ? 'owedByMe' : 'owedToMe'
+  );
+  const [isOpenOnly, setIsOpenOnly] = useState(false);
+
+  return (
+    <>
+      <View role="tablist" style={tw`flex-row gap-3`}>
+        {DIRECTIONS.map((direction) => (
+          <DebtTab
+            key={direction}
+            direction={direction}
+            totals={summary[direction]}
+            isSelected={direction === selectedDirection}
+            onPress={() => setSelectedDirection(direction)}
+          />
+        ))}
+      </View>
+      <ChipRow>
+        <Chip
+          label={t('filters.all')}
+          isSelected={!isOpenOnly}
+          onPress={() => setIsOpenOnly(false)}
+        />
+        <Chip
+          label={t('filters.open')}
+          isSelected={isOpenOnly}
+          onPress={() => setIsOpenOnly(true)}
+        />
+      </ChipRow>
+      {selectedDirection === 'owedByMe' ? (
+        <ShareRequestList isOpenOnly={isOpenOnly} />
+      ) : (
+        <OwnedSplitList isOpenOnly={isOpenOnly} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
+import {
+  ConfirmSheet,
+  IconBadge,
+  ListRow,
+  RowGroup,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { useCancelSplit } from '../hooks/useSplitMutations';
+import type { Split } from '../types';
+
+interface OwnerActionRowsProps {
+  split: Split;
+}
+
+export function OwnerActionRows({ split }: OwnerActionRowsProps) {
+  const { t } = useTranslation('splits');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const confirmation = useDisclosure();
+  const cancellation = useCancelSplit();
+  const transactionId = split.sourceTransactionId;
+  const isOpen = split.state === 'open';
+  if (transactionId === null && !isOpen) {
+    return null;
+  }
+
+  return (
+    <RowGroup>
+      {transactionId !== null && (
+        <ListRow
+          title={t('detail.viewPurchase')}
+          leading={<IconBadge icon={CreditCard} />}
+          onPress={() =>
+            navigation.navigate('TransactionDetail', { transactionId })
+          }
+        />
+      )}
+      {isOpen && (
+        <ListRow
+          title={t('cancelSplit.button')}
+          titleColor="danger"
+          leading={<IconBadge icon={Ban} color="danger" />}
+          trailing={null}
+          isDisabled={isOffline || cancellation.isPending}
+          onPress={confirmation.open}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={confirmation.isOpen}
+        title={t('cancelSplit.title')}
+        message={t('cancelSplit.message')}
+        confirmLabel={t('cancelSplit.confirm')}
+        cancelLabel={t('cancelSplit.keep')}
+        isDestructive
+        onConfirm={() => cancellation.mutate(split.id)}
+        onClose={confirmation.close}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,100 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  AppTextInput,
+  IconButton,
+  ListRow,
+  inputPresets,
+  useFittedFontSize,
+} from '../../../components';
+import { textStyles, tw } from '../../../theme';
+import { PersonAvatar, getPersonLabel } from '../../contacts';
+import type { Participant } from '../splitDraft';
+
+// The input's horizontal padding, in characters.
+const PADDING_CHARACTER_COUNT = 2;
+
+interface ParticipantRowProps {
+  participant: Participant;
+  isOwner: boolean;
+  /** The formatted share of an equal split. */
+  shareText?: string;
+  error?: string;
+  isDisabled: boolean;
+  /** Makes the share editable, for a custom split. */
+  onAmountTextChange?: (text: string) => void;
+  onRemove: () => void;
+}
+
+export function ParticipantRow({
+  participant,
+  isOwner,
+  shareText,
+  error,
+  isDisabled,
+  onAmountTextChange,
+  onRemove,
+}: ParticipantRowProps) {
+  const { t } = useTranslation('splits');
+  const name = isOwner ? t('you') : getPersonLabel(participant);
+  const { fontSize, onLayout } = useFittedFontSize(
+    participant.amountText.length + PADDING_CHARACTER_COUNT,
+    textStyles.input.fontSize
+  );
+
+  return (
+    <View>
+      <ListRow
+        title={name}
+        subtitle={shareText}
+        leading={
+          <PersonAvatar name={participant.name} isCurrentUser={isOwner} />
+        }
+        trailing={
+          <View style={tw`-mr-3 flex-row items-center`}>
+            {onAmountTextChange && (
+              <AppTextInput
+                {...inputPresets.amount}
+                aria-label={t('create.shareOf', { name })}
+                accessibilityHint={error}
+                value={participant.amountText}
+                placeholder="0"
+                returnKeyType="done"
+                selectTextOnFocus
+                readOnly={isDisabled}
+                allowFontScaling={false}
+                onChangeText={onAmountTextChange}
+                onLayout={onLayout}
+                style={[
+                  tw`h-11 w-22 rounded-control border bg-background px-2 text-right`,
+                  error ? tw`border-danger` : tw`border-border`,
+                  { fontSize },
+                ]}
+              />
+            )}
+            <IconButton
+              variant="plain"
+              icon={X}
+              label={
+                isOwner ? t('create.removeMe') : t('create.remove', { name })
+              }
+              isDisabled={isDisabled}
+              onPress={onRemove}
+            />
+          </View>
+        }
+      />
+      {error !== undefined && (
+        <AppText
+          variant="caption"
+          color="danger"
+          style={tw`pb-1 pr-8 text-right`}
+        >
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}

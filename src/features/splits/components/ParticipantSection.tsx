@@ -1,0 +1,117 @@
+import Plus from 'lucide-react-native/icons/plus';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import {
+  BottomSheet,
+  Button,
+  Chip,
+  ChipRow,
+  IconBadge,
+  ListRow,
+  RowGroup,
+  Section,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { formatMoney } from '../../../utils/money';
+import { getTypingError, parseAmount } from '../../../utils/parseAmount';
+import type { SplitDraftEditor } from '../hooks/useSplitDraft';
+import { computeEqualShares } from '../splitDraft';
+import type { Participant } from '../splitDraft';
+import type { SplitDraftErrors } from '../validateSplitDraft';
+import { ParticipantPicker } from './ParticipantPicker';
+import { ParticipantRow } from './ParticipantRow';
+
+const MODES = ['equal', 'custom'] as const;
+
+interface ParticipantSectionProps {
+  editor: SplitDraftEditor;
+  shareErrors: SplitDraftErrors['shares'];
+  isDisabled: boolean;
+}
+
+export function ParticipantSection({
+  editor,
+  shareErrors,
+  isDisabled,
+}: ParticipantSectionProps) {
+  const { t } = useTranslation(['splits', 'common']);
+  const picker = useDisclosure();
+  const { draft, owner } = editor;
+  const equalShares = computeEqualShares(draft);
+
+  function buildShareProps(participant: Participant, index: number) {
+    if (draft.mode === 'equal') {
+      const share = equalShares[index];
+      return { shareText: share && formatMoney(share, draft.currency) };
+    }
+    const parsedShare = parseAmount(participant.amountText, draft.currency);
+    return {
+      error: shareErrors?.[index] ?? getTypingError(parsedShare),
+      onAmountTextChange: (text: string) => editor.typeShare(participant, text),
+    };
+  }
+
+  function handleAddPeople(): void {
+    Keyboard.dismiss();
+    picker.open();
+  }
+
+  return (
+    <Section title={t('create.people')}>
+      <ChipRow>
+        {MODES.map((mode) => (
+          <Chip
+            key={mode}
+            label={t(`create.modes.${mode}`)}
+            isSelected={mode === draft.mode}
+            isDisabled={isDisabled}
+            onPress={() => editor.selectMode(mode)}
+          />
+        ))}
+      </ChipRow>
+      <RowGroup>
+        {draft.participants.map((participant, index) => (
+          <ParticipantRow
+            key={participant.mobile}
+            participant={participant}
+            isOwner={participant.mobile === owner.mobile}
+            isDisabled={isDisabled}
+            onRemove={() => editor.toggleParticipant(participant)}
+            {...buildShareProps(participant, index)}
+          />
+        ))}
+        <ListRow
+          title={t('create.addPeople')}
+          titleColor="accent"
+          leading={<IconBadge icon={Plus} />}
+          trailing={null}
+          isDisabled={isDisabled}
+          onPress={handleAddPeople}
+        />
+        {!editor.hasParticipant(owner) && (
+          <ListRow
+            title={t('create.includeMe')}
+            titleColor="accent"
+            leading={<IconBadge icon={User} />}
+            trailing={null}
+            isDisabled={isDisabled}
+            onPress={() => editor.toggleParticipant(owner)}
+          />
+        )}
+      </RowGroup>
+      <BottomSheet
+        isVisible={picker.isOpen}
+        title={t('create.addPeople')}
+        isFullHeight
+        isScrollable={false}
+        footer={
+          <Button label={t('common:actions.done')} onPress={picker.close} />
+        }
+        onClose={picker.close}
+      >
+        <ParticipantPicker editor={editor} />
+      </BottomSheet>
+    </Section>
+  );
+}

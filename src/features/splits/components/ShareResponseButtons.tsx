@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmSheet } from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { formatMoney } from '../../../utils/money';
+import { useDeclineShare } from '../hooks/useSplitMutations';
+import type { Share, Split } from '../types';
+
+interface ShareResponseButtonsProps {
+  split: Split;
+  share: Share;
+}
+
+export function ShareResponseButtons({
+  split,
+  share,
+}: ShareResponseButtonsProps) {
+  const { t } = useTranslation('splits');
+  const navigation = useNavigation();
+  const confirmation = useDisclosure();
+  const decline = useDeclineShare();
+
+  return (
+    <>
+      <Button
+        label={t('pay.button', {
+          amount: formatMoney(share.amount, split.currency),
+        })}
+        isDisabled={decline.isPending}
+        requiresConnection
+        onPress={() => navigation.navigate('PayShare', { split, share })}
+      />
+      <Button
+        label={t('decline.button')}
+        variant="secondary"
+        isLoading={decline.isPending}
+        requiresConnection
+        onPress={confirmation.open}
+      />
+      <ConfirmSheet
+        isVisible={confirmation.isOpen}
+        title={t('decline.title')}
+        message={t('decline.message', { name: split.ownerName })}
+        confirmLabel={t('decline.confirm')}
+        cancelLabel={t('decline.keep')}
+        isDestructive
+        onConfirm={() => decline.mutate(share.id)}
+        onClose={confirmation.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { queryKeys, readData, useApi } from '../../../api';
+import { useToast } from '../../../components';
+import type { Split } from '../types';
+
+interface SplitChange {
+  split: Split;
+  toastMessage: string;
+}
+
+function useSplitMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<SplitChange>
+) {
+  const queryClient = useQueryClient();
+  const { showToast, showErrorToast } = useToast();
+  return useMutation({
+    mutationFn,
+    onSuccess({ split, toastMessage }) {
+      queryClient.setQueryData(queryKeys.split(split.id), split);
+      showToast(toastMessage);
+    },
+    onError: showErrorToast,
+    // A refusal also refetches: it usually means that someone else changed the split first.
+    onSettled() {
+      queryClient.invalidateQueries();
+    },
+  });
+}
+
+/** Without `shareId`, the mutation reminds everyone who can be reminded. */
+export function useRemindParticipants(splitId: string) {
+  const { t } = useTranslation('splits');
+  const api = useApi();
+  return useSplitMutation(async (body: { shareId?: string }) => {
+    const { split } = await readData(
+      api.POST('/splits/{id}/remind', {
+        params: { path: { id: splitId } },
+        body,
+      })
+    );
+    const isPartial =
+      body.shareId === undefined &&
+      split.shares.some((share) => share.canRemind);
+    return {
+      split,
+      toastMessage: t(isPartial ? 'remind.partlyDone' : 'remind.done'),
+    };
+  });
+}
+
+export function useCancelSplit() {
+  const { t } = useTranslation('splits');
+  const api = useApi();
+  return useSplitMutation(async (id: string) => ({
+    split: await readData(
+      api.POST('/splits/{id}/cancel', { params: { path: { id } } })
+    ),
+    toastMessage: t('cancelSplit.done'),
+  }));
+}
+
+export function useCancelShare() {
+  const { t } = useTranslation('splits');
+  const api = useApi();
+  return useSplitMutation(async (id: string) => ({
+    split: await readData(
+      api.POST('/split-shares/{id}/cancel', { params: { path: { id } } })
+    ),
+    toastMessage: t('cancelShare.done'),
+  }));
+}
+
+export function useDeclineShare() {
+  const { t } = useTranslation('splits');
+  const api = useApi();
+  return useSplitMutation(async (id: string) => ({
+    split: await readData(
+      api.POST('/split-shares/{id}/decline', { params: { path: { id } } })
+    ),
+    toastMessage: t('decline.done'),
+  }));
+}

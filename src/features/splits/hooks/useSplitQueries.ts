@@ -1,0 +1,69 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  CURSOR_PAGINATION,
+  PERSISTED,
+  queryKeys,
+  readData,
+  useApi,
+} from '../../../api';
+import type { Share, Split } from '../types';
+
+export function useSplit(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.split(id),
+    queryFn: () =>
+      readData(api.GET('/splits/{id}', { params: { path: { id } } })),
+    meta: PERSISTED,
+  });
+}
+
+export function useSplitSummary() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.splitSummary,
+    queryFn: () => readData(api.GET('/splits/summary')),
+    meta: PERSISTED,
+  });
+}
+
+export function useOwnedSplits(state?: Split['state']) {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: queryKeys.ownedSplits(state),
+    queryFn: ({ pageParam: cursor }) =>
+      readData(api.GET('/splits', { params: { query: { state, cursor } } })),
+    meta: PERSISTED,
+  });
+}
+
+export function useShareRequests(state?: Share['state']) {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: queryKeys.shareRequests(state),
+    queryFn: ({ pageParam: cursor }) =>
+      readData(
+        api.GET('/split-shares', { params: { query: { state, cursor } } })
+      ),
+    meta: PERSISTED,
+  });
+}
+
+export function useSplitLimits() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.splitLimits,
+    queryFn: () => readData(api.GET('/splits/limits')),
+    meta: PERSISTED,
+  });
+}
+
+export function useRecentParticipants() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.recentParticipants,
+    queryFn: () => readData(api.GET('/splits/recent-participants')),
+  });
+}

@@ -1,0 +1,18 @@
+export const contacts = {
+  title: 'Contacts',
+  search: 'Name or mobile number',
+  access: {
+    title: 'Choose from contacts',
+    subtitle: 'Your contact list stays on this phone',
+  },
+  denied: {
+    title: "Curlew can't see your contacts",
+    message: 'You can still type a mobile number above.',
+  },
+  empty: 'None of your contacts has a mobile number.',
+  noMatch: {
+    title: 'No one found',
+    message:
+      'Type their full mobile number. Start an overseas one with its country code, like +64.',
+  },
+} as const;

@@ -1,0 +1,36 @@
+export const payees = {
+  title: 'Payees',
+  saved: 'Saved',
+  recent: 'Recent',
+  appUser: 'Curlew account',
+  bankDetails: '{{bsb}} · {{accountNumber}}',
+  empty: {
+    title: 'No payees yet',
+    message: 'Save the people and bank accounts that you pay often.',
+  },
+  add: {
+    title: 'Add payee',
+    submit: 'Save payee',
+    done: '{{name}} saved',
+    kinds: { app_user: 'On Curlew', bank: 'Bank account' },
+  },
+  fields: {
+    mobile: 'Mobile number',
+    mobileHint: 'The number that they confirmed in Curlew',
+    mobileInvalid: 'Enter a mobile number like 0491 570 006',
+    name: 'Account name',
+    nameRequired: 'Enter the name on the account',
+    bsb: 'BSB',
+    bsbInvalid: 'Enter all 6 digits',
+    accountNumber: 'Account number',
+    accountNumberHint: 'Australian accounts only, paid in AUD',
+    accountNumberInvalid: 'Enter 4 to 9 digits',
+  },
+  remove: {
+    button: 'Remove {{name}}',
+    title: 'Remove {{name}}?',
+    message:
+      "Past payments stay in your history. If you pay them again, we'll check that it's you.",
+    done: 'Payee removed',
+  },
+} as const;
