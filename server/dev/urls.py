@@ -7,6 +7,7 @@ from dev.views.cards import IssuedCardView
 from dev.views.identity_outcomes import IdentityOutcomesView
 from dev.views.inbox import InboxView
 from dev.views.offers import serve_offer_picture
+from dev.views.rate_targets import ReachRateTargetsView
 from dev.views.students import ApproveStudentIdView, RejectStudentIdView, StudentIdView
 from dev.views.users import UsersView
 
@@ -21,6 +22,7 @@ urlpatterns = [
     path("dev/inbox", InboxView.as_view()),
     path("dev/offer-pictures/<slug:palette>/<slug:icon>.png", serve_offer_picture),
     path("dev/users", UsersView.as_view()),
+    path("dev/users/<uuid:user_id>/rate-targets/reach", ReachRateTargetsView.as_view()),
     path("dev/users/<uuid:user_id>/student-id", StudentIdView.as_view()),
     path("dev/users/<uuid:user_id>/student-id/approve", ApproveStudentIdView.as_view()),
     path("dev/users/<uuid:user_id>/student-id/reject", RejectStudentIdView.as_view()),
