@@ -60,7 +60,20 @@ export const queryKeys = {
 
   // Trips
   trips: ['trips'],
+  currentTrip: ['currentTrip'],
+  trip: (tripId: string) => ['trip', tripId],
+  tripWrapUp: (tripId: string) => ['tripWrapUp', tripId],
+  tripFormOptions: ['tripFormOptions'],
+  transactionTrip: (transactionId: string) => [
+    'transactionTrip',
+    transactionId,
+  ],
+  statementMonths: ['statementMonths'],
+  statementFile: (request: object | null) => ['statementFile', request],
 
   // Rates
   rates: ['rates'],
+  rateHistory: (request: object) => ['rateHistory', request],
+  rateTargets: ['rateTargets'],
+  priceCurrency: ['priceCurrency'],
 };

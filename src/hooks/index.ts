@@ -1,6 +1,6 @@
 export { useAnnouncement } from './useAnnouncement';
 export { useAppState } from './useAppState';
-export { useHasPassed, useSecondsUntil } from './useCountdown';
+export { useHasPassed, useMinutesSince, useSecondsUntil } from './useCountdown';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure } from './useDisclosure';
 export { useIsLargeText } from './useIsLargeText';

@@ -23,3 +23,10 @@ export function useHasPassed(deadlineMs: number | undefined): boolean {
     () => deadlineMs !== undefined && Date.now() >= deadlineMs
   );
 }
+
+/** Re-renders its component every minute. */
+export function useMinutesSince(timestampMs: number): number {
+  return useSyncExternalStore(subscribeToTicks, () =>
+    Math.max(0, Math.floor((Date.now() - timestampMs) / 60_000))
+  );
+}

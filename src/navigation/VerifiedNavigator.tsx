@@ -1,4 +1,5 @@
 import { NotificationsProvider } from '../features/notifications';
+import { PriceCheckDataLoader } from '../features/price-check';
 import { cardScreens } from './groups/cardScreens';
 import { loadScreens } from './groups/loadScreens';
 import { notificationScreens } from './groups/notificationScreens';
@@ -7,7 +8,9 @@ import { personalDetailsScreens } from './groups/personalDetailsScreens';
 import { securityScreens } from './groups/securityScreens';
 import { sendScreens } from './groups/sendScreens';
 import { splitScreens } from './groups/splitScreens';
+import { rateScreens } from './groups/rateScreens';
 import { transactionScreens } from './groups/transactionScreens';
+import { tripScreens } from './groups/tripScreens';
 import { walletScreens } from './groups/walletScreens';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +26,8 @@ function VerifiedStack() {
       {notificationScreens}
       {cardScreens}
       {transactionScreens}
+      {tripScreens}
+      {rateScreens}
       {helpScreens}
       {personalDetailsScreens}
       {securityScreens}
@@ -33,6 +38,7 @@ function VerifiedStack() {
 export function VerifiedNavigator() {
   return (
     <NotificationsProvider>
+      <PriceCheckDataLoader />
       <VerifiedStack />
     </NotificationsProvider>
   );

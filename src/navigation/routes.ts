@@ -116,11 +116,18 @@ export type StackRoutes = {
   // Trips
   Trips: undefined;
   TripDetail: { tripId: string };
+  TripForm: { trip: Schemas['Trip'] } | undefined;
+  TripWrapUp: { tripId: string };
   Statements: { tripId?: string } | undefined;
 
   // Rates
   PriceCheck: undefined;
+  PriceCurrency: undefined;
   RateTargets: undefined;
+  CreateRateTarget: {
+    fromCurrency: WalletCurrency;
+    toCurrency: WalletCurrency;
+  };
 };
 
 export type StackScreenProps<RouteName extends keyof StackRoutes> =

@@ -1,5 +1,6 @@
 // Amounts are decimal strings or Big values. Intl.NumberFormat would convert them to doubles.
 import Big from 'big.js';
+import type { WalletCurrency } from '../api/types';
 import { i18n } from '../i18n';
 import { WALLET_CURRENCY_FORMATS, isWalletCurrency } from './currencies';
 
@@ -16,6 +17,14 @@ function groupThousands(decimalText: string): string {
   return decimalText.replace(/^\d+/, (digits) =>
     digits.replace(/\B(?=(\d{3})+$)/g, ',')
   );
+}
+
+export function roundDownToMinorUnit(
+  amount: Amount,
+  currency: WalletCurrency
+): Big {
+  const { decimalPlaces } = WALLET_CURRENCY_FORMATS[currency];
+  return Big(amount).round(decimalPlaces, Big.roundDown);
 }
 
 /** Formats the size of `amount` with no sign or symbol, such as "1,240.50". It never rounds. */

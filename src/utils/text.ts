@@ -1,3 +1,5 @@
+import { i18n } from '../i18n';
+
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
@@ -28,4 +30,11 @@ export function getInitials(name: string): string {
 
 export function extractDigits(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '');
+}
+
+/** Joins `items` as "a, b and c". Hermes has no Intl.ListFormat. */
+export function formatList(items: readonly string[]): string {
+  const leadingItems = items.slice(0, -1).join(', ');
+  const lastItem = items[items.length - 1] ?? '';
+  return leadingItems ? i18n.t('list', { leadingItems, lastItem }) : lastItem;
 }

@@ -18,6 +18,7 @@ export interface AmountPanelProps {
   amountColor?: ColorName;
   error?: string;
   isDisabled?: boolean;
+  autoFocus?: boolean;
   onAmountTextChange: (text: string) => void;
   /** Without it, the currency is fixed. */
   onCurrencyPress?: () => void;
@@ -32,6 +33,7 @@ export function AmountPanel({
   amountColor,
   error,
   isDisabled,
+  autoFocus,
   onAmountTextChange,
   onCurrencyPress,
 }: AmountPanelProps) {
@@ -73,6 +75,7 @@ export function AmountPanel({
           value={amountText}
           color={error ? 'danger' : amountColor}
           readOnly={isDisabled}
+          autoFocus={autoFocus}
           onChangeText={onAmountTextChange}
         />
       </View>

@@ -2,5 +2,10 @@ export { WalletAmountPanel } from './components/WalletAmountPanel';
 export { WalletPickerSheet } from './components/WalletPickerSheet';
 export { useTotalBalance, useWallets } from './hooks/useWallets';
 export { WalletsScreen } from './screens/WalletsScreen';
-export { findWallet, hasMoney, sortByValue } from './walletSelectors';
+export {
+  chooseForeignCurrency,
+  findWallet,
+  hasMoney,
+  sortByValue,
+} from './walletSelectors';
 export type { Wallet } from './walletSelectors';

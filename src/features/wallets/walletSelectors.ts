@@ -1,7 +1,8 @@
 import Big from 'big.js';
-import type { Schemas } from '../../api';
+import type { Schemas, WalletCurrency } from '../../api';
 import { getCountryName } from '../../utils/countries';
 import {
+  HOME_CURRENCY,
   getCurrencyName,
   listCurrencyCountryCodes,
 } from '../../utils/currencies';
@@ -25,6 +26,16 @@ export function sortByValue(wallets: readonly Wallet[]): Wallet[] {
   return [...wallets].sort((first, second) =>
     Big(second.balanceAUD).cmp(first.balanceAUD)
   );
+}
+
+/** Returns the currency of the most valuable foreign wallet, as a form's starting choice. */
+export function chooseForeignCurrency(
+  wallets: readonly Wallet[] = []
+): WalletCurrency {
+  const foreignWallet = sortByValue(wallets).find(
+    ({ currency }) => currency !== HOME_CURRENCY
+  );
+  return foreignWallet?.currency ?? 'USD';
 }
 
 export function searchWallets(

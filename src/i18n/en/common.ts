@@ -32,6 +32,7 @@ export const common = {
   copied: 'Copied',
   choose: 'Choose',
   currencyButton: '{{label}} currency: {{currency}}',
+  list: '{{leadingItems}} and {{lastItem}}',
   today: 'Today',
   yesterday: 'Yesterday',
   connection: {

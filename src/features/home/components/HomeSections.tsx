@@ -1,6 +1,7 @@
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
+import { CurrentTripPanel } from '../../trips';
 import { NegativeBalanceNotice } from '../../wallet-detail';
 import { findWallet, hasMoney } from '../../wallets';
 import type { Wallet } from '../../wallets';
@@ -23,6 +24,7 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
       ) : (
         <GetStarted walletCount={wallets.length} />
       )}
+      <CurrentTripPanel />
       {(isFunded || hasTransactions) && <RecentTransactions />}
     </>
   );

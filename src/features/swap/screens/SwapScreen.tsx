@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { MoneyActionButton } from '../../money-actions';
+import { RateChartPanel } from '../../rates';
 import { findWallet, useWallets } from '../../wallets';
 import { QuoteSummary } from '../components/QuoteSummary';
 import { RefreshRateButton } from '../components/RefreshRateButton';
@@ -57,6 +58,11 @@ export function SwapScreen({ navigation, route }: StackScreenProps<'Swap'>) {
         isDisabled={swapAction.isLocked}
       />
       <QuoteSummary quoteState={quoteState} />
+      <RateChartPanel
+        fromCurrency={input.currencies.sell}
+        toCurrency={input.currencies.buy}
+        isDisabled={swapAction.isLocked}
+      />
     </Screen>
   );
 }

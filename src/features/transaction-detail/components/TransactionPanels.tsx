@@ -1,5 +1,6 @@
 import { DisputeNotice } from '../../disputes';
 import { isVoided } from '../../transactions';
+import { TransactionTripRow } from '../../trips';
 import type { TransactionDetail } from '../types';
 import { CashbackPanel } from './CashbackPanel';
 import { DccNotice } from './DccNotice';
@@ -41,6 +42,7 @@ export function TransactionPanels({ transaction }: TransactionPanelsProps) {
       {!purchase && !isSwap && <TransferRows transaction={transaction} />}
 
       {purchase && <FundingSwaps swaps={purchase.fundingSwaps} />}
+      {purchase && <TransactionTripRow transactionId={transaction.id} />}
       <RelatedLink transaction={transaction} />
       <ReceiptRows transaction={transaction} />
     </>

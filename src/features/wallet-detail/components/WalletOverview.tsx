@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, Section } from '../../../components';
 import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { RateChartPanel } from '../../rates';
 import { TransactionList, useTransactions } from '../../transactions';
 import type { Wallet } from '../../wallets';
 import { NegativeBalanceNotice } from './NegativeBalanceNotice';
@@ -27,6 +29,12 @@ export function WalletOverview({ wallet }: WalletOverviewProps) {
           <WalletBalancePanel wallet={wallet} />
           <NegativeBalanceNotice wallet={wallet} />
           {Big(wallet.heldAmount).gt(0) && <WalletHolds wallet={wallet} />}
+          {wallet.currency !== HOME_CURRENCY && (
+            <RateChartPanel
+              fromCurrency={HOME_CURRENCY}
+              toCurrency={wallet.currency}
+            />
+          )}
           <Section title={t('transactions')} />
         </View>
       }

@@ -1,0 +1,10 @@
+import { defineRoute } from '../defineRoute';
+
+export const tripRoutes = [
+  defineRoute('get', '/trips', () => ({ results: [], nextCursor: null })),
+  defineRoute('get', '/trips/current', () => ({ trip: null })),
+  defineRoute('get', '/transactions/{id}/trip', () => ({
+    trip: null,
+    isAssignable: true,
+  })),
+];

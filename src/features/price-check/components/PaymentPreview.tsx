@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText, Notice, RowGroup } from '../../../components';
+import { tw } from '../../../theme';
+import { useCards } from '../../cards';
+import type { CurrencyRate } from '../../rates';
+import type { Wallet } from '../../wallets';
+import { convertToAud, predictPayment } from '../paymentPrediction';
+import { CashbackEstimateRow } from './CashbackEstimateRow';
+import { PredictionRow } from './PredictionRow';
+
+interface PaymentPreviewProps {
+  price: string;
+  rate: CurrencyRate;
+  rates: readonly CurrencyRate[];
+  wallets: readonly Wallet[];
+}
+
+export function PaymentPreview({
+  price,
+  rate,
+  rates,
+  wallets,
+}: PaymentPreviewProps) {
+  const { t } = useTranslation('priceCheck');
+  const navigation = useNavigation();
+  const cards = (useCards().data ?? []).filter(
+    ({ state }) => state === 'active' || state === 'frozen'
+  );
+
+  // "Use my other wallets" is set on each card, so one card can pay where the other is declined.
+  const usesOtherWallets = cards.some(
+    ({ controls }) => controls.usesOtherWallets
+  );
+  const optedOutCard = cards.find(({ controls }) => !controls.usesOtherWallets);
+  const prediction = predictPayment(price, rate, {
+    rates,
+    wallets,
+    usesOtherWallets,
+  });
+  const needsOtherWallets =
+    predictPayment(price, rate, { rates, wallets, usesOtherWallets: true })
+      .kind === 'fundingSwaps';
+
+  return (
+    <>
+      <RowGroup>
+        <PredictionRow prediction={prediction} />
+        <CashbackEstimateRow priceAUD={convertToAud(price, rate)} />
+      </RowGroup>
+      {needsOtherWallets && optedOutCard && (
+        <Notice
+          message={t(`otherWalletsOff.${optedOutCard.type}`)}
+          action={{
+            label: t('otherWalletsOff.action'),
+            onPress: () =>
+              navigation.navigate('CardControls', { cardId: optedOutCard.id }),
+          }}
+        />
+      )}
+      <AppText
+        variant="caption"
+        color="text-muted"
+        style={tw`px-4 text-center`}
+      >
+        {t('disclaimer', { currency: rate.currency })}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { QueryContent, Screen, Skeleton } from '../../../components';
+import { tw } from '../../../theme';
+import { useRates } from '../../rates';
+import { PriceCalculator } from '../components/PriceCalculator';
+
+export function PriceCheckScreen() {
+  const { t } = useTranslation('priceCheck');
+  const ratesQuery = useRates();
+  return (
+    <Screen title={t('title')} query={ratesQuery}>
+      <QueryContent
+        query={ratesQuery}
+        skeleton={
+          <>
+            <Skeleton style={tw`h-26`} />
+            <Skeleton style={tw`h-41`} />
+          </>
+        }
+      >
+        {(rates) => <PriceCalculator rates={rates} />}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { getCountryName } from '../../utils/countries';
+import { matchesSearchText } from '../../utils/text';
+import type { CurrencyRate } from '../rates';
+
+/** Returns the matches by code or name, followed by those that match only by country. */
+export function searchCurrencies(
+  rates: readonly CurrencyRate[],
+  searchText: string
+): CurrencyRate[] {
+  const nameMatches = rates.filter(({ currency, name }) =>
+    matchesSearchText(searchText, [currency, name])
+  );
+  const countryMatches = rates.filter(({ countries }) =>
+    matchesSearchText(searchText, countries.map(getCountryName))
+  );
+  return [...new Set([...nameMatches, ...countryMatches])];
+}

@@ -1,0 +1,22 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { queryKeys, readData, useApi } from '../../../api';
+import { useToast } from '../../../components';
+
+export function useCancelRateTarget(id: string) {
+  const { t } = useTranslation('rateTargets');
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast, showErrorToast } = useToast();
+  return useMutation({
+    mutationFn: () =>
+      readData(
+        api.POST('/rate-targets/{id}/cancel', { params: { path: { id } } })
+      ),
+    onSuccess: () => showToast(t('cancel.done')),
+    onError: showErrorToast,
+    // A refusal means that the target was reached meanwhile, which also changes the list.
+    onSettled: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.rateTargets }),
+  });
+}

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+
+export type RateTarget = Schemas['RateTarget'];
+
+export function useRateTargets() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.rateTargets,
+    queryFn: () => readData(api.GET('/rate-targets')),
+    meta: PERSISTED,
+  });
+}

@@ -1,0 +1,2 @@
+export { CreateRateTargetScreen } from './screens/CreateRateTargetScreen';
+export { RateTargetsScreen } from './screens/RateTargetsScreen';

@@ -1,0 +1,46 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { IconBadge, ListRow, Skeleton, TextButton } from '../../../components';
+import { tw } from '../../../theme';
+import { useRateHistory } from '../hooks/useRateHistory';
+import type { CurrencyPair } from '../types';
+import { RateHistoryPlot } from './RateHistoryPlot';
+
+const MIN_POINT_COUNT = 2;
+
+interface RateChartProps extends CurrencyPair {
+  /** Drawn as a dashed line. */
+  targetRate?: string;
+}
+
+/** The pair's recent rates. Its states are compact, because it is never a screen's main content. */
+export function RateChart({ targetRate, ...pair }: RateChartProps) {
+  const { t } = useTranslation(['rates', 'common']);
+  const { data: history, isError, refetch } = useRateHistory(pair);
+
+  if (history === undefined && isError) {
+    return (
+      <ListRow
+        title={t('loadFailed')}
+        leading={<IconBadge icon={CloudOff} color="warning" />}
+        trailing={
+          <TextButton label={t('common:actions.retry')} onPress={refetch} />
+        }
+      />
+    );
+  }
+  if (history === undefined) {
+    return <Skeleton style={tw`h-[106px] rounded-control`} />;
+  }
+  if (history.points.length < MIN_POINT_COUNT) {
+    return (
+      <ListRow
+        title={t('noHistory.title')}
+        subtitle={t('noHistory.message')}
+        leading={<IconBadge icon={ChartLine} />}
+      />
+    );
+  }
+  return <RateHistoryPlot history={history} targetRate={targetRate} />;
+}

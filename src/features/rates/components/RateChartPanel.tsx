@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOffline } from '../../../api';
+import { AppText, Surface, TextButton } from '../../../components';
+import { tw } from '../../../theme';
+import { formatRate } from '../../../utils/money';
+import { useRateHistory } from '../hooks/useRateHistory';
+import type { CurrencyPair } from '../types';
+import { RateChart } from './RateChart';
+
+interface RateChartPanelProps extends CurrencyPair {
+  /** Disables the link to a new rate target. */
+  isDisabled?: boolean;
+}
+
+export function RateChartPanel({
+  isDisabled = false,
+  ...pair
+}: RateChartPanelProps) {
+  const { t } = useTranslation('rates');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const history = useRateHistory(pair).data;
+
+  return (
+    <Surface style={tw`pb-1`}>
+      <RateChart {...pair} />
+      <View style={tw`flex-row items-center justify-between gap-3`}>
+        <AppText variant="caption" color="text-muted" style={tw`shrink`}>
+          {history &&
+            formatRate(history.currentRate, pair.fromCurrency, pair.toCurrency)}
+        </AppText>
+        <TextButton
+          label={t('setTarget')}
+          isDisabled={isDisabled || isOffline}
+          onPress={() => navigation.navigate('CreateRateTarget', pair)}
+        />
+      </View>
+    </Surface>
+  );
+}

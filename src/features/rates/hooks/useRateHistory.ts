@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import type { CurrencyPair } from '../types';
+
+export const HISTORY_DAY_COUNT = 30;
+
+export function useRateHistory({ fromCurrency, toCurrency }: CurrencyPair) {
+  const api = useApi();
+  const query = { fromCurrency, toCurrency, days: HISTORY_DAY_COUNT };
+  return useQuery({
+    queryKey: queryKeys.rateHistory(query),
+    queryFn: () => readData(api.GET('/rates/history', { params: { query } })),
+    meta: PERSISTED,
+  });
+}

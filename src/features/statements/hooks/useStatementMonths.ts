@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+
+/** The months since sign-up, such as "2027-01", newest first. */
+export function useStatementMonths() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.statementMonths,
+    queryFn: async () => (await readData(api.GET('/statements/months'))).months,
+    meta: PERSISTED,
+  });
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Luggage from 'lucide-react-native/icons/luggage';
+import { useTranslation } from 'react-i18next';
+import { listPageResults } from '../../../api';
+import {
+  IconBadge,
+  ListRow,
+  MoneyRow,
+  RowGroup,
+  Section,
+} from '../../../components';
+import { useCurrentTrip, useTrips } from '../hooks/useTrips';
+import { getTripHeadline } from '../tripBudget';
+import { TripTile } from './TripTile';
+import { WrapUpRow } from './WrapUpRow';
+
+/** Home's trip: the current one, else the next one, else a row that invites planning one. */
+export function CurrentTripPanel() {
+  const { t } = useTranslation(['trips', 'common']);
+  const navigation = useNavigation();
+  const { data: currentTrip, isPending } = useCurrentTrip();
+  const tripsQuery = useTrips();
+  const trips = listPageResults(tripsQuery.data);
+  const nextTrip = trips.filter(({ state }) => state === 'upcoming').pop();
+  const hasNoTrips = tripsQuery.isSuccess && trips.length === 0;
+  const seeAllAction = {
+    label: t('common:actions.seeAll'),
+    onPress: () => navigation.navigate('Trips'),
+  };
+
+  if (currentTrip) {
+    const { kind, amount, currency, color } = getTripHeadline(currentTrip);
+    return (
+      <Section title={t(`home.${currentTrip.state}`)} action={seeAllAction}>
+        <TripTile trip={currentTrip}>
+          <MoneyRow
+            label={t(`headlines.${kind}`)}
+            amount={amount}
+            currency={currency}
+            color={color}
+          />
+        </TripTile>
+        {currentTrip.state === 'ended' && (
+          <RowGroup>
+            <WrapUpRow tripId={currentTrip.id} />
+          </RowGroup>
+        )}
+      </Section>
+    );
+  }
+  if (isPending || tripsQuery.isPending) {
+    return null;
+  }
+  if (nextTrip) {
+    return (
+      <Section title={t('home.upcoming')} action={seeAllAction}>
+        <TripTile trip={nextTrip} />
+      </Section>
+    );
+  }
+  return (
+    <RowGroup>
+      <ListRow
+        title={t(hasNoTrips ? 'create' : 'title')}
+        subtitle={t('home.hint')}
+        leading={<IconBadge icon={Luggage} />}
+        onPress={() => navigation.navigate(hasNoTrips ? 'TripForm' : 'Trips')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState, Section } from '../../../components';
+import { tw } from '../../../theme';
+import { TransactionList } from '../../transactions';
+import { useTripTransactions } from '../hooks/useTripTransactions';
+import type { TripDetail } from '../types';
+import { CategoryBreakdown } from './CategoryBreakdown';
+import { SpendingChartPanel } from './SpendingChartPanel';
+import { TripLinks } from './TripLinks';
+import { TripSummaryPanel } from './TripSummaryPanel';
+
+interface TripOverviewProps {
+  trip: TripDetail;
+}
+
+export function TripOverview({ trip }: TripOverviewProps) {
+  const { t } = useTranslation('trips');
+  const transactionsQuery = useTripTransactions(trip.id);
+  const hasStarted = trip.state !== 'upcoming';
+  const hasSpending = trip.categories.length > 0;
+
+  return (
+    <TransactionList
+      query={transactionsQuery}
+      header={
+        <View style={tw`gap-3`}>
+          <TripSummaryPanel trip={trip} />
+          {hasStarted && hasSpending && <SpendingChartPanel trip={trip} />}
+          {hasSpending && <CategoryBreakdown categories={trip.categories} />}
+          {hasStarted && <TripLinks trip={trip} />}
+          <Section title={t('purchases.title')} />
+        </View>
+      }
+      emptyState={
+        <EmptyState
+          icon={ReceiptText}
+          title={t('purchases.emptyTitle')}
+          message={t('purchases.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOffline } from '../../../api';
+import {
+  AppText,
+  LargeAmount,
+  ListRow,
+  Surface,
+  TextButton,
+} from '../../../components';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
+import { getTripHeadline } from '../tripBudget';
+import { formatTripSchedule } from '../tripLabels';
+import type { TripDetail } from '../types';
+import { BudgetProgress } from './BudgetProgress';
+import { TripFlags } from './TripFlags';
+
+interface TripSummaryPanelProps {
+  trip: TripDetail;
+}
+
+export function TripSummaryPanel({ trip }: TripSummaryPanelProps) {
+  const { t } = useTranslation(['trips', 'wallets']);
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { kind, amountAUD, ...amountProps } = getTripHeadline(trip);
+
+  return (
+    <Surface style={tw`px-5 py-2.5`}>
+      <ListRow
+        title={trip.name}
+        subtitle={formatTripSchedule(trip)}
+        leading={<TripFlags destinations={trip.destinations} size={44} />}
+      />
+      <AppText variant="caption" color="text-muted" style={tw`mt-2`}>
+        {t(`headlines.${kind}`)}
+      </AppText>
+      <LargeAmount
+        {...amountProps}
+        align="left"
+        suffix={
+          amountAUD &&
+          t('wallets:approximately', {
+            amount: formatMoney(amountAUD, HOME_CURRENCY),
+          })
+        }
+      />
+      <BudgetProgress trip={trip} />
+      {trip.budgetAUD === null && trip.state !== 'ended' && (
+        <View style={tw`self-start`}>
+          <TextButton
+            label={t('budget.add')}
+            isDisabled={isOffline}
+            onPress={() => navigation.navigate('TripForm', { trip })}
+          />
+        </View>
+      )}
+    </Surface>
+  );
+}

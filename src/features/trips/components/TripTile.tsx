@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { PropsWithChildren } from 'react';
+import { ListRow, RowGroup, Touchable } from '../../../components';
+import { colors } from '../../../theme';
+import { formatTripSchedule } from '../tripLabels';
+import type { Trip } from '../types';
+import { BudgetProgress } from './BudgetProgress';
+import { TripFlags } from './TripFlags';
+
+interface TripTileProps extends PropsWithChildren {
+  trip: Trip;
+}
+
+/** A panel that opens the trip. `children` are rows shown above its budget. */
+export function TripTile({ trip, children }: TripTileProps) {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+    >
+      <RowGroup>
+        <ListRow
+          title={trip.name}
+          subtitle={formatTripSchedule(trip)}
+          leading={<TripFlags destinations={trip.destinations} />}
+          trailing={<ChevronRight size={18} color={colors['text-muted']} />}
+        />
+        {children}
+        <BudgetProgress trip={trip} />
+      </RowGroup>
+    </Touchable>
+  );
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
+import type { Schemas } from '../../../api';
+import {
+  AppText,
+  CurrencyFlag,
+  IconBadge,
+  ListRow,
+  MoneyText,
+} from '../../../components';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatShortDate } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
+import { CATEGORY_BADGES } from '../../transactions';
+import { WrapUpSection } from './WrapUpSection';
+
+const SPLIT_COLORS = { toPay: 'warning', toCollect: 'accent' } as const;
+
+interface WrapUpChecklistProps {
+  wrapUp: Schemas['TripWrapUp'];
+}
+
+export function WrapUpChecklist({ wrapUp }: WrapUpChecklistProps) {
+  const { t } = useTranslation(['trips', 'wallets']);
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+
+  function renderWallet({ currency, balance, balanceAUD }: Schemas['Wallet']) {
+    return (
+      <ListRow
+        key={currency}
+        title={formatMoney(balance, currency)}
+        subtitle={t('wallets:approximately', {
+          amount: formatMoney(balanceAUD, HOME_CURRENCY),
+        })}
+        leading={<CurrencyFlag currency={currency} />}
+        trailing={
+          <AppText variant="label" color="accent">
+            {t('wrapUp.leftovers.action')}
+          </AppText>
+        }
+        isDisabled={isOffline}
+        onPress={() =>
+          navigation.navigate('Swap', {
+            fromCurrency: currency,
+            toCurrency: HOME_CURRENCY,
+            sellAmount: balance,
+          })
+        }
+      />
+    );
+  }
+
+  function renderSplit(
+    { splitId, title, amount, currency }: Schemas['UnsettledSplit'],
+    direction: keyof typeof SPLIT_COLORS
+  ) {
+    return (
+      <ListRow
+        key={splitId}
+        title={title}
+        subtitle={t(`wrapUp.splits.${direction}`)}
+        leading={<IconBadge icon={Users} color={SPLIT_COLORS[direction]} />}
+        trailing={<MoneyText amount={amount} currency={currency} />}
+        onPress={() => navigation.navigate('SplitDetail', { splitId })}
+      />
+    );
+  }
+
+  function renderHold({
+    transactionId,
+    holdReleaseAt,
+    ...hold
+  }: Schemas['TripHold']) {
+    return (
+      <ListRow
+        key={transactionId}
+        title={hold.merchantName}
+        subtitle={
+          holdReleaseAt
+            ? t('wrapUp.holds.releaseDate', {
+                date: formatShortDate(holdReleaseAt),
+              })
+            : undefined
+        }
+        leading={<IconBadge {...CATEGORY_BADGES[hold.merchantCategory]} />}
+        trailing={
+          <MoneyText amount={hold.heldAmount} currency={hold.currency} />
+        }
+        onPress={() =>
+          navigation.navigate('TransactionDetail', { transactionId })
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <WrapUpSection
+        title={t('wrapUp.leftovers.title')}
+        rows={wrapUp.leftoverWallets.map(renderWallet)}
+        emptyMessage={t('wrapUp.leftovers.empty')}
+        hint={t('wrapUp.leftovers.hint')}
+      />
+      <WrapUpSection
+        title={t('wrapUp.splits.title')}
+        rows={[
+          ...wrapUp.splitsToPay.map((split) => renderSplit(split, 'toPay')),
+          ...wrapUp.splitsToCollect.map((split) =>
+            renderSplit(split, 'toCollect')
+          ),
+        ]}
+        emptyMessage={t('wrapUp.splits.empty')}
+      />
+      <WrapUpSection
+        title={t('wrapUp.holds.title')}
+        rows={wrapUp.openHolds.map(renderHold)}
+        emptyMessage={t('wrapUp.holds.empty')}
+        hint={t('wrapUp.holds.hint')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+
+export function useTransactionTrip(transactionId: string) {
+  const api = useApi();
+  const params = { path: { id: transactionId } };
+  return useQuery({
+    queryKey: queryKeys.transactionTrip(transactionId),
+    queryFn: () => readData(api.GET('/transactions/{id}/trip', { params })),
+    meta: PERSISTED,
+  });
+}
+
+/** Moves the purchase into a trip, or out of every trip if `tripId` is null. */
+export function useAssignTrip(transactionId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const params = { path: { id: transactionId } };
+  return useMutation({
+    mutationFn: (tripId: string | null) =>
+      readData(
+        api.PUT('/transactions/{id}/trip', { params, body: { tripId } })
+      ),
+    onSuccess(membership) {
+      queryClient.setQueryData(
+        queryKeys.transactionTrip(transactionId),
+        membership
+      );
+      queryClient.invalidateQueries();
+    },
+  });
+}

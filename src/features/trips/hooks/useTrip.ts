@@ -1,0 +1,20 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import type { TripDetail } from '../types';
+
+export function useTrip(id: string) {
+  const api = useApi();
+  const currentTripState = useQueryClient().getQueryState<TripDetail | null>(
+    queryKeys.currentTrip
+  );
+  const currentTrip = currentTripState?.data;
+  return useQuery({
+    queryKey: queryKeys.trip(id),
+    queryFn: () =>
+      readData(api.GET('/trips/{id}', { params: { path: { id } } })),
+    // Home has already stored the current trip, so it opens offline too.
+    initialData: currentTrip?.id === id ? currentTrip : undefined,
+    initialDataUpdatedAt: currentTripState?.dataUpdatedAt,
+    meta: PERSISTED,
+  });
+}

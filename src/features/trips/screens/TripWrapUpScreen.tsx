@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { QueryContent, Screen } from '../../../components';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { WrapUpChecklist } from '../components/WrapUpChecklist';
+import { WrapUpSummary } from '../components/WrapUpSummary';
+import { useTrip } from '../hooks/useTrip';
+import { useTripWrapUp } from '../hooks/useTripWrapUp';
+
+export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
+  const { t } = useTranslation('trips');
+  const { tripId } = route.params;
+  const trip = useTrip(tripId).data;
+  const wrapUpQuery = useTripWrapUp(tripId);
+
+  return (
+    <Screen title={t('wrapUp.title')} query={wrapUpQuery}>
+      {trip && <WrapUpSummary trip={trip} />}
+      <QueryContent query={wrapUpQuery}>
+        {(wrapUp) => <WrapUpChecklist wrapUp={wrapUp} />}
+      </QueryContent>
+    </Screen>
+  );
+}

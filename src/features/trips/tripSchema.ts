@@ -1,0 +1,57 @@
+import * as z from 'zod/mini';
+import { i18n } from '../../i18n';
+import { HOME_CURRENCY } from '../../utils/currencies';
+import { parseAmount } from '../../utils/parseAmount';
+import type { Trip } from './types';
+
+const t = i18n.getFixedT(null, 'trips', 'form.errors');
+
+const budgetSchema = z.pipe(
+  z.string(),
+  z.transform((text, context) => {
+    const { amount, errorCode, errorMessage } = parseAmount(
+      text,
+      HOME_CURRENCY
+    );
+    if (errorCode !== undefined && errorCode !== 'empty') {
+      context.issues.push({
+        code: 'custom',
+        input: text,
+        message: errorMessage,
+      });
+    }
+    return amount ?? null;
+  })
+);
+
+export const tripSchema = z
+  .object({
+    countries: z
+      .array(z.string())
+      .check(z.minLength(1, t('countriesRequired'))),
+    startDate: z.string().check(z.minLength(1, t('startDateRequired'))),
+    endDate: z.string().check(z.minLength(1, t('endDateRequired'))),
+    timeZone: z.string(),
+    budgetAUD: budgetSchema,
+    customName: z.string().check(z.trim()),
+  })
+  .check(
+    z.refine(({ startDate, endDate }) => startDate <= endDate, {
+      path: ['endDate'],
+      error: t('endBeforeStart'),
+    })
+  );
+
+export type TripFormValues = z.input<typeof tripSchema>;
+
+/** Holds every field of `trip`, because an update resets the fields that it omits. */
+export function buildTripFormValues(trip: Trip | undefined): TripFormValues {
+  return {
+    countries: trip?.destinations.map(({ country }) => country) ?? [],
+    startDate: trip?.startDate ?? '',
+    endDate: trip?.endDate ?? '',
+    timeZone: trip?.timeZone ?? '',
+    budgetAUD: trip?.budgetAUD ?? '',
+    customName: trip?.customName ?? '',
+  };
+}

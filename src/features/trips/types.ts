@@ -1,0 +1,9 @@
+import type { Schemas } from '../../api';
+
+export type Destination = Schemas['Destination'];
+
+export type Trip = Schemas['Trip'];
+
+export type TripDetail = Schemas['TripDetail'];
+
+export type TripFormOptions = Schemas['TripOptions'];

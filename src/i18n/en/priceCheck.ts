@@ -1,0 +1,45 @@
+export const priceCheck = {
+  title: 'Price check',
+  price: 'Local price',
+  audValue: "That's about",
+  referenceTitle: 'At a glance',
+  noRate: 'We have no rate for {{currency}}. Choose another currency.',
+  rateAge: {
+    now: 'Rate from just now',
+    minutes_one: 'Rate from a minute ago',
+    minutes_other: 'Rate from {{count}} minutes ago',
+    hours_one: 'Rate from an hour ago',
+    hours_other: 'Rate from {{count}} hours ago',
+    days_one: 'Rate from a day ago',
+    days_other: 'Rate from {{count}} days ago',
+  },
+  payingWallet: 'Your {{currency}} wallet pays',
+  remainingBalance: 'Leaves {{amount}}',
+  fundingSwaps: 'After we swap in {{amount}} from {{currencies}}',
+  declined: {
+    title: "You're {{amount}} short",
+    message: 'It would be declined',
+    action: 'Load',
+  },
+  otherWalletsOff: {
+    virtual:
+      'Your wallets cover this together. To pay with your virtual card, turn on “Use my other wallets”.',
+    physical:
+      'Your wallets cover this together. To pay with your physical card, turn on “Use my other wallets”.',
+    action: 'Open card controls',
+  },
+  cashback: {
+    title: '{{amount}} cash back',
+    message: 'On {{categories}}',
+  },
+  disclaimer:
+    'No fee, though the rate may move a little. If the terminal asks, choose {{currency}}, not AUD.',
+  picker: {
+    title: 'Currency',
+    search: 'Search currency or country',
+    noMatch: {
+      title: 'No currency matches',
+      message: 'Try the name of the country, or a code like MXN.',
+    },
+  },
+} as const;

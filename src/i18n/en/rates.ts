@@ -1,0 +1,14 @@
+export const rates = {
+  period: 'Last {{dayCount}} days',
+  aboveAverage: '{{percent}}% above average',
+  belowAverage: '{{percent}}% below average',
+  atAverage: 'About average',
+  summary:
+    'In the last {{dayCount}} days, 1 {{fromCurrency}} bought between {{minRate}} and {{maxRate}} {{toCurrency}}. It now buys {{currentRate}}.',
+  loadFailed: "The chart didn't load",
+  noHistory: {
+    title: 'No chart yet',
+    message: 'It appears once we have a few days of rates.',
+  },
+  setTarget: 'Set a target',
+} as const;
