@@ -1,5 +1,11 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { VALID_CODE } from '../in-memory-api/routes/signIn';
-import { openTab, pressButton, typeText } from './interactions';
+import {
+  openTab,
+  pressButton,
+  typeText,
+  waitUntilSettled,
+} from './interactions';
 
 const PASSWORD = 'a long test password';
 
@@ -19,6 +25,10 @@ export async function signInWithCode(email: string): Promise<void> {
 export async function signOut(): Promise<void> {
   await openTab('Profile');
   await pressButton('Sign out');
+  // The row and the confirmation sheet's button have the same name.
+  const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
+  fireEvent.press(confirmButton!);
+  await waitUntilSettled();
 }
 
 export async function openSecurity(): Promise<void> {

@@ -14,6 +14,8 @@ import {
   submitPassport,
 } from '../support/signUp';
 
+const BACKDROP_POSITION = { x: 100, y: 100 };
+
 test('sign-up', async ({ page, context }) => {
   const email = await createApplicantEmail('manual_review');
   await page.clock.install();
@@ -38,7 +40,7 @@ test('sign-up', async ({ page, context }) => {
   await captureScreen(page, 'onboarding-3-details');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'onboarding-3-exit');
-  await getButton(page, 'Keep going').click();
+  await page.getByRole('dialog').click({ position: BACKDROP_POSITION });
   await getButton(page, 'Continue').click();
 
   await page.getByRole('radio', { name: 'Driver licence' }).click();

@@ -1,11 +1,9 @@
-import { BrandHeader, QueryContent, Screen } from '../components';
-import {
-  CurrentUserContext,
-  SignOutButton,
-  useCurrentUserQuery,
-} from '../features/account';
+import { CurrentUserContext, useCurrentUserQuery } from '../features/account';
 import { useCardReadyToast } from '../features/onboarding';
-import { useDeviceCredentialSync } from '../features/sign-in';
+import {
+  AccountLoadingScreen,
+  useDeviceCredentialSync,
+} from '../features/sign-in';
 import { StepUpProvider } from '../features/step-up';
 import { UnverifiedNavigator } from './UnverifiedNavigator';
 import { VerifiedNavigator } from './VerifiedNavigator';
@@ -18,12 +16,10 @@ export function SignedInNavigator() {
 
   if (user === undefined) {
     return (
-      <Screen
-        header={<BrandHeader />}
-        footer={userQuery.isError && <SignOutButton />}
-      >
-        <QueryContent query={userQuery}>{() => null}</QueryContent>
-      </Screen>
+      <AccountLoadingScreen
+        error={userQuery.error}
+        onRetry={userQuery.refetch}
+      />
     );
   }
   return (

@@ -1,6 +1,7 @@
 export { emailSchema, newPasswordSchema } from './credentialSchemas';
 export { useDeviceCredentialSync } from './hooks/useDeviceCredentialSync';
 export { useVerifyCode } from './hooks/useVerifyCode';
+export { AccountLoadingScreen } from './screens/AccountLoadingScreen';
 export { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
 export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 export { SignInCodeScreen } from './screens/SignInCodeScreen';

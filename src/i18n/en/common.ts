@@ -49,7 +49,7 @@ export const common = {
   crash: {
     title: 'Something went wrong',
     message:
-      'Your money is safe. If you were making a payment, check your transactions before you try it again.',
+      'Your money is safe. If you were paying someone, check whether it went through before you pay again.',
     restart: 'Restart Curlew',
   },
   discard: {

@@ -65,7 +65,7 @@ export const onboarding = {
     delayed: {
       title: "We're still checking",
       message:
-        "Some IDs need a closer look. You can close the app, and your card will be here once you're approved.",
+        'Some IDs need a closer look. You can close the app and check back later.',
     },
     rejected: {
       title: "We couldn't verify your identity",

@@ -8,6 +8,7 @@ export const signIn = {
   passwordRequired: 'Enter your password',
   newPasswordRequired: 'Choose a password',
   newPasswordHint: 'At least 10 characters',
+  accountLoadFailed: "We couldn't load your account",
   biometrics: {
     submit: 'Sign in with {{name}}',
     prompt: 'Sign in to Curlew',

@@ -50,6 +50,7 @@ export function LockScreen({ onUnlock }: LockScreenProps) {
             label={t('usePassword')}
             variant="secondary"
             isLoading={signOut.isPending}
+            requiresConnection
             onPress={signOut.mutate}
           />
         </>

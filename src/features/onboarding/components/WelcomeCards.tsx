@@ -8,13 +8,13 @@ const ILLUSTRATION_SIZE = { width: 350, height: 310 };
 const ILLUSTRATION_LAST4 = '4821';
 const BACK_CARD_STYLE = {
   left: 30,
-  top: 42,
+  top: 52,
   width: 284,
-  transform: [{ rotate: '-13deg' }],
+  transform: [{ rotate: '-14deg' }],
 };
 const FRONT_CARD_STYLE = {
   left: 24,
-  top: 88,
+  top: 86,
   width: 306,
   transform: [{ rotate: '5deg' }],
   boxShadow: `0 14px 28px ${addOpacity('black', 0.45)}`,

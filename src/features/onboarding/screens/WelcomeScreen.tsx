@@ -2,7 +2,7 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Globe from 'lucide-react-native/icons/globe';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, IconBadge } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -10,6 +10,7 @@ import { useServices } from '../../../services';
 import { gradients, tw } from '../../../theme';
 import { WelcomeCards } from '../components/WelcomeCards';
 
+const MIN_REGULAR_WIDTH = 360;
 const BENEFITS = [
   { name: 'currencies', icon: Globe, color: 'accent' },
   { name: 'cashback', icon: BadgePercent, color: 'success' },
@@ -19,6 +20,7 @@ const BENEFITS = [
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { t } = useTranslation('onboarding');
   const { Gradient } = useServices().views;
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const insets = useSafeAreaInsets();
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -32,20 +34,23 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
       </View>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={tw`grow gap-3 px-5 pb-5 pt-3`}
+        contentContainerStyle={tw.style(
+          'grow px-5 pt-3',
+          isNarrow ? 'gap-2.5 pb-3' : 'gap-4 pb-7'
+        )}
       >
         <WelcomeCards />
         <AppText
           role="heading"
           variant="title"
-          style={tw`pb-1 text-[32px] leading-[38px]`}
+          style={!isNarrow && tw`pb-1 text-[32px] leading-[38px]`}
         >
           {t('welcome.title')}
         </AppText>
         {BENEFITS.map(({ name, icon, color }) => (
-          <View key={name} style={tw`min-h-10 flex-row items-center gap-3`}>
+          <View key={name} style={tw`flex-row items-center gap-3`}>
             <IconBadge icon={icon} color={color} size={36} />
-            <AppText style={tw`flex-1`}>
+            <AppText variant={isNarrow ? 'label' : 'body'} style={tw`flex-1`}>
               {t(`welcome.benefits.${name}`)}
             </AppText>
           </View>
