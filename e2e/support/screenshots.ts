@@ -12,6 +12,18 @@ export const EXTREME_USER = {
   balances: { AUD: '98765.43', IDR: '125000000', VND: '98000000' },
 };
 
+export const EXTREME_PURCHASE = {
+  localAmount: '125000000',
+  localCurrency: 'IDR',
+  billingAmount: '9885.10',
+  merchant: {
+    name: 'Ubud Hanging Gardens Wellness Resort and Private Villas',
+    city: 'Kabupaten Gianyar',
+    country: 'ID',
+    mcc: '7011',
+  },
+};
+
 export const TYPICAL_USER = {
   balances: { AUD: '1240.50', JPY: '86400', EUR: '310' },
 };

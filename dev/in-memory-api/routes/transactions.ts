@@ -32,6 +32,33 @@ export function buildTransaction(
   };
 }
 
+export function buildTransactionDetail(
+  overrides: Partial<Schemas['TransactionDetail']> = {}
+): Schemas['TransactionDetail'] {
+  return {
+    ...buildTransaction(),
+    rate: '1.65',
+    receiptNumber: 'CP-7K2M-Q3AX',
+    card: { id: 'card-1', type: 'virtual', last4: '4821' },
+    purchase: {
+      paymentChannel: 'in_store',
+      worthAUD: '66.00',
+      paidFrom: [{ walletId: 'wallet-EUR', currency: 'EUR', amount: '-40.00' }],
+      heldAmount: '0.00',
+      holdReleaseAt: null,
+      refundedAmount: '0.00',
+      declineShortfallAUD: null,
+      fundingSwaps: [],
+      dispute: null,
+      canDispute: true,
+    },
+    purchaseTransactionId: null,
+    splitId: null,
+    payoutReturnReason: null,
+    ...overrides,
+  };
+}
+
 export const transactionRoutes = [
   defineRoute('get', '/transactions', () => ({
     results: [],

@@ -1,0 +1,47 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getText, openAppAsNewUser } from './support/app';
+import { payWithCard } from './support/server';
+
+test('acceptance 11: offline, Home shows cached balances and disables Load', async ({
+  page,
+}) => {
+  await openAppAsNewUser(page, { balances: { AUD: '100' } });
+  await page.waitForFunction(() =>
+    ['totalAUD', 'balanceAUD'].every((fieldName) =>
+      JSON.stringify(localStorage).includes(fieldName)
+    )
+  );
+
+  // Only the API is cut off, because the preview loads its bundle over the network too.
+  await page.route('**/api/v1/**', (route) =>
+    route.abort('internetdisconnected')
+  );
+  await page.reload();
+
+  await expect(
+    getText(page, /You're offline\. Last updated \d+:\d\d/)
+  ).toBeVisible();
+  await expect(getButton(page, /^AUD/)).toContainText('$100.00');
+  await expect(getButton(page, 'Load')).toBeDisabled();
+});
+
+test('a purchase abroad appears on Home with its cash back', async ({
+  page,
+}) => {
+  const user = await openAppAsNewUser(page, { balances: { EUR: '100' } });
+  await expect(getButton(page, /^EUR/)).toBeVisible();
+
+  await payWithCard(user);
+
+  await expect(getButton(page, /^Chez Margot/)).toContainText(
+    '−€40.00+$1.32 back'
+  );
+});
+
+test("a new user's Home opens the 21 wallets", async ({ page }) => {
+  await openAppAsNewUser(page);
+
+  await getButton(page, /^21 wallets/).click();
+
+  await expect(getButton(page, /^[A-Z]{3} /)).toHaveCount(21);
+});

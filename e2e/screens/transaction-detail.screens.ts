@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '@playwright/test';
+import { getButton, openApp } from '../support/app';
+import {
+  BANGKOK_BAR_IN_AUD,
+  PARIS_HOTEL,
+  TOKYO_TRAIN,
+} from '../support/purchases';
+import {
+  EXTREME_PURCHASE,
+  EXTREME_USER,
+  TYPICAL_USER,
+  captureScreen,
+  stallRequests,
+} from '../support/screenshots';
+import {
+  callApi,
+  createUser,
+  payWithCard,
+  sendCardEvent,
+} from '../support/server';
+
+async function openHistory(page, user) {
+  await openApp(page, user);
+  await getButton(page, 'See all: Recent').click();
+}
+
+async function captureDetail(page, rowName, stateName) {
+  await getButton(page, rowName).click();
+  await expect(getButton(page, 'Report a problem')).toBeVisible();
+  await captureScreen(page, `transaction-detail-${stateName}`);
+  await getButton(page, 'Back').click();
+}
+
+function updateControls(user, controls) {
+  return callApi(user, 'PATCH', `/cards/${user.cardId}/controls`, controls);
+}
+
+test('transaction detail of purchases', async ({ page }) => {
+  const user = await createUser(TYPICAL_USER);
+  await payWithCard(user);
+  await sendCardEvent(user, PARIS_HOTEL);
+  await payWithCard(user, BANGKOK_BAR_IN_AUD);
+  const authorizationRef = await payWithCard(user, TOKYO_TRAIN);
+  await sendCardEvent(user, {
+    ...TOKYO_TRAIN,
+    type: 'refund',
+    authorizationRef,
+  });
+  const releasedHold = { authorizationRef: randomUUID() };
+  await sendCardEvent(user, releasedHold);
+  await sendCardEvent(user, { ...releasedHold, type: 'reversal' });
+  await openHistory(page, user);
+
+  await captureDetail(page, /^Chez Margot \d/, 'settled');
+  await captureDetail(page, /Pending hold/, 'hold');
+  await captureDetail(page, /Hold released/, 'hold-released');
+  await captureDetail(page, /^Sky Bar/, 'dcc');
+  await captureDetail(page, /^Narita Express Refund/, 'refund');
+  await captureDetail(page, /^Narita Express \d/, 'refunded');
+});
+
+test('transaction detail of purchases that used several wallets', async ({
+  page,
+}) => {
+  const user = await createUser({
+    balances: { AUD: '40', EUR: '30', JPY: '86400' },
+  });
+  const tippedDinner = { authorizationRef: randomUUID() };
+  await sendCardEvent(user, {
+    ...tippedDinner,
+    localAmount: '30.00',
+    billingAmount: '49.50',
+  });
+  await sendCardEvent(user, {
+    ...tippedDinner,
+    type: 'capture',
+    isFinal: true,
+  });
+  await updateControls(user, { usesOtherWallets: true });
+  await payWithCard(user, PARIS_HOTEL);
+  await openHistory(page, user);
+
+  await captureDetail(page, /^Chez Margot/, 'two-wallets');
+  await getButton(page, /^Hôtel du Canal/).click();
+  await page.getByText('Receipt number').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'transaction-detail-funding-swaps');
+});
+
+test('transaction detail of declines', async ({ page }) => {
+  const user = await createUser({ balances: { AUD: '100' } });
+  await sendCardEvent(user, PARIS_HOTEL);
+  await updateControls(user, { isDccBlocked: true, isOnlineEnabled: false });
+  await sendCardEvent(user, BANGKOK_BAR_IN_AUD);
+  await sendCardEvent(user, { ...TOKYO_TRAIN, paymentChannel: 'online' });
+  await callApi(user, 'POST', `/cards/${user.cardId}/freeze`);
+  await sendCardEvent(user);
+  await openHistory(page, user);
+
+  await captureDetail(page, /^Chez Margot/, 'decline-frozen');
+  await callApi(user, 'POST', `/cards/${user.cardId}/unfreeze`);
+  await captureDetail(page, /^Chez Margot/, 'decline-resolved');
+  await captureDetail(page, /^Hôtel du Canal/, 'decline-funds');
+  await captureDetail(page, /^Sky Bar/, 'decline-dcc');
+  await captureDetail(page, /^Narita Express/, 'decline-control');
+});
+
+test('transaction detail of transfers', async ({ page }) => {
+  const user = await createUser();
+  const recipient = await createUser({ legalName: 'Jack Okafor' });
+  await callApi(user, 'POST', '/loads', {
+    amount: '900',
+    fundingCardId: user.fundingCardId,
+  });
+  const quote = await callApi(user, 'POST', '/quotes', {
+    fromCurrency: 'AUD',
+    toCurrency: 'EUR',
+    sellAmount: '500',
+  });
+  await callApi(user, 'POST', '/swaps', { quoteId: quote.id });
+  const payee = await callApi(user, 'POST', '/payees', {
+    kind: 'bank',
+    name: 'Lan Tran',
+    bsb: '062000',
+    accountNumber: '12345678',
+  });
+  const send = {
+    currency: 'AUD',
+    amount: '45',
+    reference: 'Museum tickets',
+    stepUpProof: { password: user.password },
+  };
+  await callApi(user, 'POST', '/sends', { ...send, mobile: recipient.mobile });
+  await callApi(user, 'POST', '/sends', { ...send, payeeId: payee.id });
+  await openHistory(page, user);
+
+  await captureScreen(page, 'transactions-transfers');
+  await captureDetail(page, /^Load/, 'load');
+  await captureDetail(page, /^Swap to EUR/, 'swap');
+  await captureDetail(page, /^Jack/, 'send');
+  await captureDetail(page, /^Lan Tran/, 'payout');
+});
+
+test('transaction detail with long values, loading and offline', async ({
+  page,
+  context,
+}) => {
+  const user = await createUser(EXTREME_USER);
+  await payWithCard(user, EXTREME_PURCHASE);
+  await payWithCard(user, TOKYO_TRAIN);
+  await payWithCard(user);
+  await openHistory(page, user);
+  await captureDetail(page, /^Ubud/, 'long-values');
+
+  await context.setOffline(true);
+  await getButton(page, /^Narita Express/).click();
+  await captureScreen(page, 'transaction-detail-offline');
+  await getButton(page, 'Back').click();
+  await stallRequests(page, '/transactions/');
+  await context.setOffline(false);
+  await getButton(page, /^Chez Margot/).click();
+  await captureScreen(page, 'transaction-detail-loading');
+});

@@ -1,0 +1,33 @@
+// Fields of issuer events, for `sendCardEvent` and `payWithCard`.
+
+export const PARIS_HOTEL = {
+  localAmount: '150.00',
+  localCurrency: 'EUR',
+  billingAmount: '247.50',
+  merchant: {
+    name: 'Hôtel du Canal',
+    city: 'Paris',
+    country: 'FR',
+    mcc: '7011',
+  },
+};
+
+export const TOKYO_TRAIN = {
+  localAmount: '3070',
+  localCurrency: 'JPY',
+  billingAmount: '30.70',
+  merchant: {
+    name: 'Narita Express',
+    city: 'Tokyo',
+    country: 'JP',
+    mcc: '4112',
+  },
+};
+
+/** A terminal abroad that charges in AUD: dynamic currency conversion (DCC). */
+export const BANGKOK_BAR_IN_AUD = {
+  localAmount: '28.40',
+  localCurrency: 'AUD',
+  billingAmount: '28.40',
+  merchant: { name: 'Sky Bar', city: 'Bangkok', country: 'TH', mcc: '5813' },
+};

@@ -1,0 +1,38 @@
+import { buildTransactionDetail } from '../../../dev/in-memory-api/routes/transactions';
+import { buildSplitDraft } from './splitDraft';
+
+test('a purchase is split at its local price, whichever wallet paid', () => {
+  const purchase = buildTransactionDetail({
+    amount: '-66.00',
+    currency: 'AUD',
+  });
+
+  expect(buildSplitDraft(purchase)).toMatchObject({
+    total: '40.00',
+    currency: 'EUR',
+  });
+});
+
+test('a price in a currency with no wallet is split in AUD', () => {
+  const purchase = buildTransactionDetail({ localCurrency: 'MXN' });
+
+  expect(buildSplitDraft(purchase)).toMatchObject({
+    total: '66.00',
+    currency: 'AUD',
+  });
+});
+
+test("a price is rounded to its wallet's decimals", () => {
+  const purchase = buildTransactionDetail({
+    localAmount: '85000.50',
+    localCurrency: 'IDR',
+  });
+
+  expect(buildSplitDraft(purchase)?.total).toBe('85001');
+});
+
+test('a declined purchase cannot be split', () => {
+  expect(
+    buildSplitDraft(buildTransactionDetail({ state: 'declined' }))
+  ).toBeUndefined();
+});

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { buildTransactionDetail } from '../../../dev/in-memory-api/routes/transactions';
+import {
+  advanceTime,
+  createInMemoryApi,
+  defineRoute,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing';
+import type { TransactionDetail } from './types';
+
+async function renderHomeWithTransaction(
+  fields: Partial<TransactionDetail> = {}
+) {
+  const api = createInMemoryApi();
+  const transaction = buildTransactionDetail({
+    cardId: api.state.cards[0]!.id,
+    ...fields,
+  });
+  api.addRoutes(
+    defineRoute('get', '/transactions', () => ({
+      results: [transaction],
+      nextCursor: null,
+    })),
+    defineRoute('get', '/transactions/{id}', () => transaction)
+  );
+  return renderApp({ api });
+}
+
+test("offline, a transaction that was never opened shows its row's summary", async () => {
+  const { api } = await renderHomeWithTransaction();
+  api.setNetwork(() => Promise.reject(new TypeError()));
+
+  await pressButton(/Chez Margot/);
+
+  expect(screen.getByRole('heading', { name: 'Chez Margot' })).toBeVisible();
+});
+
+test("a returned payout gives the bank's reason", async () => {
+  await renderHomeWithTransaction({
+    kind: 'send',
+    state: 'reversed',
+    purchase: null,
+    payoutReturnReason: 'Account closed',
+  });
+
+  await pressButton(/Returned/);
+
+  expect(
+    screen.getByText('The bank sent this back: Account closed')
+  ).toBeVisible();
+});
+
+test('a purchase that has a split opens it instead of starting another', async () => {
+  await renderHomeWithTransaction({ splitId: 'split-1' });
+
+  await pressButton(/Chez Margot/);
+
+  expect(screen.getByText('See the split')).toBeVisible();
+  expect(screen.queryByText('Split this')).toBeNull();
+});
+
+test('a decline on a card that was cancelled since leads to the current cards', async () => {
+  await renderHomeWithTransaction({
+    state: 'declined',
+    declineReason: 'card_frozen',
+    cardId: 'cancelled-card',
+  });
+
+  await pressButton(/Chez Margot/);
+
+  expect(screen.getByRole('button', { name: 'See your cards' })).toBeVisible();
+});
+
+test('"Allow once" is offered again after its allowance expires', async () => {
+  const { api } = await renderHomeWithTransaction({
+    state: 'declined',
+    declineReason: 'dcc_blocked',
+  });
+  Object.assign(api.state.cards[0]!.controls, { isDccBlocked: true });
+  await pressButton(/Chez Margot/);
+  await pressButton('Allow once');
+  expect(screen.queryByText('Allow once')).toBeNull();
+
+  jest.setSystemTime(
+    Date.now() + api.state.cards[0]!.dccAllowanceSeconds * 1000
+  );
+  await advanceTime(250);
+
+  expect(screen.getByRole('button', { name: 'Allow once' })).toBeVisible();
+});

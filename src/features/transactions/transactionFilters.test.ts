@@ -1,0 +1,16 @@
+import { getPeriodBounds } from './transactionFilters';
+
+beforeEach(() => jest.setSystemTime(new Date(2027, 2, 31, 15, 30)));
+
+test('the last 7 days include today', () => {
+  expect(getPeriodBounds('last7Days')).toEqual({
+    createdFrom: new Date(2027, 2, 25).toISOString(),
+  });
+});
+
+test('on 31 March, last month is February', () => {
+  expect(getPeriodBounds('lastMonth')).toEqual({
+    createdFrom: new Date(2027, 1, 1).toISOString(),
+    createdBefore: new Date(2027, 2, 1).toISOString(),
+  });
+});

@@ -1,0 +1,34 @@
+import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
+import {
+  getTransactionSubtitle,
+  getTransactionTitle,
+} from './transactionLabels';
+import type { Transaction } from './types';
+
+test.each<[string, Partial<Transaction>]>([
+  ['Swap to EUR', { kind: 'swap' }],
+  ['Swap from EUR', { kind: 'swap', amount: '66.00' }],
+  ['Cash back', { kind: 'cashback', amount: '1.32' }],
+  ['Cash back reversed', { kind: 'cashback', amount: '-1.32' }],
+  [
+    'Jack O.',
+    { kind: 'receive', merchantName: null, counterpartyName: 'Jack O.' },
+  ],
+])('the title is "%s" for %j', (expectedTitle, fields) => {
+  expect(getTransactionTitle(buildTransaction(fields))).toBe(expectedTitle);
+});
+
+test.each<[string, Partial<Transaction>]>([
+  ['Pending hold', { state: 'pending' }],
+  ['Hold released', { state: 'reversed', isDcc: true }],
+  ['Cash withdrawal', { isCash: true }],
+  ['Charged in AUD', { isCash: true, isDcc: true }],
+  ['Under review', { disputeState: 'open', isDcc: true }],
+  ['On its way', { kind: 'send', state: 'pending' }],
+  ['Returned', { kind: 'send', state: 'reversed' }],
+  ['Dinner', { kind: 'split_payment', reference: 'Dinner' }],
+])('the subtitle is "%s" for %j', (expectedLabel, fields) => {
+  expect(getTransactionSubtitle(buildTransaction(fields))?.label).toBe(
+    expectedLabel
+  );
+});
