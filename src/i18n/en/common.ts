@@ -33,6 +33,7 @@ export const common = {
   choose: 'Choose',
   currencyButton: '{{label}} currency: {{currency}}',
   list: '{{leadingItems}} and {{lastItem}}',
+  searchCountries: 'Search countries',
   today: 'Today',
   yesterday: 'Yesterday',
   connection: {

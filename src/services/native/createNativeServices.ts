@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import Config from 'react-native-config';
+import { getModel, getUniqueId, getVersion } from 'react-native-device-info';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import type { AppServices } from '../types';
+import { biometricSigner } from './biometricSigner';
+import { CodeScanner } from './CodeScanner';
+import { contactReader } from './contactReader';
+import { CountryPicker } from './CountryPicker';
+import { DatePicker } from './DatePicker';
+import { createFileExporter } from './fileExporter';
+import { filePicker } from './filePicker';
+import { createGeolocator } from './geolocator';
+import { Gradient } from './Gradient';
+import { createNetworkMonitor } from './networkMonitor';
+import { permissionRequester } from './permissionRequester';
+import { createPushService } from './pushService';
+import { tokenStore } from './tokenStore';
+import { WebPage } from './WebPage';
+
+export function createNativeServices(): AppServices {
+  const apiUrl = Config.API_URL;
+  if (!apiUrl) {
+    throw new Error(
+      'API_URL is missing from the env file of this build. See .env.example.'
+    );
+  }
+
+  return {
+    server: { apiUrl, fetch, openWebSocket: (url) => new WebSocket(url) },
+    tokenStore,
+    // The default store is the one that the library excludes from iCloud backups.
+    cacheStore: AsyncStorage,
+    networkMonitor: createNetworkMonitor(),
+    deviceInfoReader: {
+      getIdentity: async () => ({ id: await getUniqueId(), name: getModel() }),
+      getAppVersion: getVersion,
+    },
+    biometricSigner,
+    createPushService,
+    permissionRequester,
+    contactReader,
+    geolocator: createGeolocator(),
+    filePicker,
+    fileExporter: createFileExporter(),
+    clipboardWriter: { copyText: (text) => Clipboard.setString(text) },
+    views: { CodeScanner, CountryPicker, DatePicker, Gradient, WebPage },
+    initialSafeAreaMetrics: initialWindowMetrics,
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import type { ImagePickerResponse } from 'react-native-image-picker';
+import type { FilePickResult, FilePicker } from '../types';
+
+// Sharp enough to read a photographed letter, and small enough to upload while roaming.
+const PHOTO_OPTIONS = {
+  mediaType: 'photo',
+  maxWidth: 2400,
+  maxHeight: 2400,
+  quality: 0.8,
+} as const;
+
+interface NativeFile {
+  uri: string;
+  name?: string | null;
+  type?: string | null;
+  size?: number | null;
+}
+
+function buildPickResult({
+  uri,
+  name,
+  type,
+  size,
+}: NativeFile): FilePickResult {
+  const part = {
+    uri,
+    name: name ?? 'file',
+    type: type ?? 'application/octet-stream',
+  };
+  return {
+    status: 'picked',
+    // React Native's FormData takes `{uri, name, type}` where a browser's takes a Blob.
+    file: {
+      uri,
+      name: part.name,
+      byteCount: size ?? null,
+      formDataPart: part as unknown as Blob,
+    },
+  };
+}
+
+function readPhotoResponse({
+  assets,
+  errorCode,
+}: ImagePickerResponse): FilePickResult {
+  if (errorCode) {
+    throw new Error(`The image picker failed with errorCode ${errorCode}.`);
+  }
+  const { uri, fileName, type, fileSize } = assets?.[0] ?? {};
+  return uri
+    ? buildPickResult({ uri, name: fileName, type, size: fileSize })
+    : { status: 'cancelled' };
+}
+
+export const filePicker: FilePicker = {
+  takePhoto: () => launchCamera(PHOTO_OPTIONS).then(readPhotoResponse),
+
+  pickPhoto: () => launchImageLibrary(PHOTO_OPTIONS).then(readPhotoResponse),
+
+  async pickDocument() {
+    try {
+      const [document] = await pick({ type: [types.pdf, types.images] });
+      return buildPickResult(document);
+    } catch (error) {
+      if (
+        isErrorWithCode(error) &&
+        error.code === errorCodes.OPERATION_CANCELED
+      ) {
+        return { status: 'cancelled' };
+      }
+      throw error;
+    }
+  },
+};
