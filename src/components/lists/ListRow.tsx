@@ -10,6 +10,8 @@ import { Touchable } from '../buttons/Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates a title that is shown in full elsewhere, such as a merchant's name. */
+  maxTitleLines?: number;
   titleColor?: ColorName;
   subtitleColor?: ColorName;
   leading?: ReactNode;
@@ -23,6 +25,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  maxTitleLines,
   titleColor,
   subtitleColor = 'text-muted',
   leading,
@@ -39,11 +42,14 @@ export function ListRow({
         style={
           isLargeText
             ? tw`flex-1 items-start gap-1`
-            : tw`flex-1 flex-row items-center gap-3`
+            : tw`flex-1 flex-row flex-wrap items-center justify-end gap-x-3`
         }
       >
-        <View style={isLargeText ? tw`self-stretch` : tw`flex-1`}>
-          <AppText color={titleColor}>{title}</AppText>
+        {/* A trailing element that leaves the text less than its basis wraps below it. */}
+        <View style={isLargeText ? tw`self-stretch` : tw`shrink grow basis-20`}>
+          <AppText color={titleColor} numberOfLines={maxTitleLines}>
+            {title}
+          </AppText>
           {subtitle ? (
             <AppText variant="caption" color={subtitleColor}>
               {subtitle}
