@@ -36,3 +36,14 @@ test('a declined purchase cannot be split', () => {
     buildSplitDraft(buildTransactionDetail({ state: 'declined' }))
   ).toBeUndefined();
 });
+
+test.each([
+  ['10.00', '30.00'],
+  ['40.00', undefined],
+])('after a refund of %s, the total is %s', (refundedAmount, expectedTotal) => {
+  const purchase = { ...buildTransactionDetail().purchase!, refundedAmount };
+
+  const splitDraft = buildSplitDraft(buildTransactionDetail({ purchase }));
+
+  expect(splitDraft?.total).toBe(expectedTotal);
+});

@@ -9,22 +9,28 @@ import { getTransactionTitle, isVoided } from '../transactions';
 import type { TransactionDetail } from './types';
 
 /**
- * Returns the initial values of a split of `transaction`, or undefined if it cannot be split.
- * A price in a currency with no wallet is split at its AUD value.
+ * Returns the initial values of a split of the unrefunded price, or undefined if there is nothing
+ * to split. A price in a currency with no wallet is split at its AUD value.
  */
 export function buildSplitDraft(
   transaction: TransactionDetail
 ): StackRoutes['CreateSplit'] {
   const { id, localAmount, localCurrency, purchase } = transaction;
-  if (purchase === null || isVoided(transaction)) {
+  if (!purchase || !localAmount || !localCurrency || isVoided(transaction)) {
     return undefined;
   }
+  const netAmount = Big(localAmount).minus(purchase.refundedAmount);
+  if (netAmount.lte(0)) {
+    return undefined;
+  }
+
   const source = { transactionId: id, title: getTransactionTitle(transaction) };
-  if (localAmount && localCurrency && isWalletCurrency(localCurrency)) {
+  if (isWalletCurrency(localCurrency)) {
     // A price can have more decimals than its wallet, as IDR does.
     const { decimalPlaces } = WALLET_CURRENCY_FORMATS[localCurrency];
-    const total = Big(localAmount).toFixed(decimalPlaces);
+    const total = netAmount.toFixed(decimalPlaces);
     return { ...source, total, currency: localCurrency };
   }
-  return { ...source, total: purchase.worthAUD, currency: HOME_CURRENCY };
+  const total = netAmount.times(purchase.worthAUD).div(localAmount).toFixed(2);
+  return { ...source, total, currency: HOME_CURRENCY };
 }

@@ -40,3 +40,11 @@ test('the two sides of a swap have opposite signs', () => {
     secondary: { amount: '40.00', currency: 'EUR' },
   });
 });
+
+test('a declined purchase has one unsigned amount', () => {
+  const decline = buildTransaction({ state: 'declined', ...PAID_FROM_AUD });
+
+  expect(getDisplayAmounts(decline)).toEqual({
+    primary: { amount: '40.00', currency: 'EUR' },
+  });
+});

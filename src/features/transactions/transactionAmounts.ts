@@ -39,7 +39,8 @@ function getLocalMoney(transaction: Transaction): Money | undefined {
 
 /**
  * Returns the amount to show first, and its counterpart in another currency. A card transaction
- * shows the merchant's price first, unless `prefersWalletAmount` is set.
+ * shows the merchant's price first, unless `prefersWalletAmount` is set. A voided transaction
+ * has one unsigned amount.
  */
 export function getDisplayAmounts(
   transaction: Transaction,
@@ -52,6 +53,9 @@ export function getDisplayAmounts(
     prefersWalletAmount || kind === 'swap'
       ? [walletMoney, localMoney]
       : [localMoney, walletMoney];
+  if (isVoided(transaction)) {
+    return { primary: { ...primary, amount: primary.amount.replace('-', '') } };
+  }
   return primary.currency === secondary.currency
     ? { primary }
     : { primary, secondary };

@@ -61,7 +61,7 @@ export const transactionDetail = {
     split: 'See the split',
     splitHint: "Who's paid and who hasn't",
     purchase: 'See the purchase',
-    purchaseHint: 'The card payment that this belongs to',
+    purchaseHint: 'The original card payment',
   },
   declines: {
     insufficient_funds: {

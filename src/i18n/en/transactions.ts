@@ -2,7 +2,7 @@ export const transactions = {
   title: 'Transactions',
   cardTitle: 'Card transactions',
   recentTitle: 'Recent',
-  search: 'Search merchant, city or person',
+  search: 'Search by name or city',
   cashbackEarned: '{{amount}} back',
   categories: {
     food: 'Food',
@@ -37,7 +37,7 @@ export const transactions = {
   payoutReturned: 'Returned',
   chargedInAud: 'Charged in AUD',
   declineReasons: {
-    insufficient_funds: 'Declined · insufficient funds',
+    insufficient_funds: 'Declined · low balance',
     card_frozen: 'Declined · card frozen',
     card_inactive: 'Declined · not activated',
     card_cancelled: 'Declined · card cancelled',

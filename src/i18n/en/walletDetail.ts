@@ -1,5 +1,6 @@
 export const walletDetail = {
   available: 'Available to spend',
+  overdrawn: 'Below zero',
   audValue: '≈ {{amount}} AUD · indicative',
   actions: { load: 'Load', topUp: 'Top up', swap: 'Swap', send: 'Send' },
   holds: {
@@ -11,7 +12,7 @@ export const walletDetail = {
   negativeBalance: {
     title: 'Your AUD wallet is {{amount}} below zero',
     message:
-      "A final charge or reversed cash back was more than it held. You can't send money or pay a split until you top it up. Your other wallets still pay by card.",
+      'This can happen after a tip or a late charge. Load or swap into AUD to send money and pay splits again.',
     action: 'Load money',
   },
   transactions: 'Transactions',

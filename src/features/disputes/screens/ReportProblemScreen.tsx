@@ -13,7 +13,7 @@ import {
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
-import { formatDateTime } from '../../../utils/dates';
+import { formatRelativeDay } from '../../../utils/dates';
 import {
   TransactionBadge,
   getDisplayAmounts,
@@ -56,7 +56,8 @@ export function ReportProblemScreen({
       <RowGroup>
         <ListRow
           title={getTransactionTitle(transaction)}
-          subtitle={formatDateTime(transaction.createdAt)}
+          maxTitleLines={2}
+          subtitle={formatRelativeDay(transaction.createdAt)}
           leading={<TransactionBadge transaction={transaction} />}
           trailing={<MoneyText {...getDisplayAmounts(transaction).primary} />}
         />

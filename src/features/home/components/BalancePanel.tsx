@@ -24,7 +24,13 @@ export function BalancePanel({ query }: BalancePanelProps) {
     <Surface style={tw`gap-4 py-5`}>
       <QueryContent
         query={query}
-        skeleton={<Skeleton style={tw`h-20 w-52 self-center`} />}
+        skeleton={
+          <View style={tw`items-center gap-2.5 pt-1`}>
+            <Skeleton style={tw`h-3.5 w-40`} />
+            <Skeleton style={tw`h-11.5 w-56`} />
+            <Skeleton style={tw`h-6 w-44`} />
+          </View>
+        }
       >
         {({ totalAUD }) => (
           <View style={tw`items-center`}>

@@ -12,6 +12,9 @@ import type { ColorName } from '../../../theme';
 import { hasMoney } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
+// Below this width, a four-digit balance needs smaller text to fit.
+const NARROW_TILE_WIDTH = 105;
+
 interface WalletTileProps {
   wallet: Wallet;
   minWidth: number;
@@ -42,6 +45,7 @@ export function WalletTile({ wallet, minWidth }: WalletTileProps) {
       <MoneyText
         amount={balance}
         currency={currency}
+        variant={minWidth < NARROW_TILE_WIDTH ? 'badge' : 'body'}
         color={getBalanceColor(wallet)}
         style={{ fontFamily: fonts.semibold }}
       />

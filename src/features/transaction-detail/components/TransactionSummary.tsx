@@ -7,6 +7,7 @@ import {
   getDisplayAmounts,
   getStateLabel,
   getTransactionTitle,
+  isVoided,
 } from '../../transactions';
 import type { Transaction } from '../../transactions';
 
@@ -23,7 +24,7 @@ export function TransactionSummary({ transaction }: TransactionSummaryProps) {
       </AppText>
       <LargeAmount
         {...getDisplayAmounts(transaction).primary}
-        isSigned
+        isSigned={!isVoided(transaction)}
         color={getAmountColor(transaction)}
       />
       <View style={tw`mt-1`}>

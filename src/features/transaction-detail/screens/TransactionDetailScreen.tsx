@@ -1,4 +1,10 @@
-import { QueryContent, Screen, Skeleton } from '../../../components';
+import { View } from 'react-native';
+import {
+  QueryContent,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+} from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { ReportProblemButton } from '../../disputes';
@@ -17,26 +23,31 @@ export function TransactionDetailScreen({
   const summary = detailQuery.data ?? cachedTransaction;
 
   return (
-    <Screen
-      query={detailQuery}
-      footer={
-        detailQuery.data && (
-          <ReportProblemButton transaction={detailQuery.data} />
-        )
-      }
-    >
+    <Screen query={detailQuery}>
       {summary && <TransactionSummary transaction={summary} />}
       <QueryContent
         query={detailQuery}
         skeleton={
           <>
-            {!summary && <Skeleton style={tw`mb-3 size-48 self-center`} />}
-            <Skeleton style={tw`h-18`} />
-            <Skeleton style={tw`h-64`} />
+            {!summary && (
+              <View style={tw`items-center gap-4 pb-10`}>
+                <Skeleton style={tw`size-18 rounded-full`} />
+                <Skeleton style={tw`h-4 w-28`} />
+                <Skeleton style={tw`h-12 w-44`} />
+              </View>
+            )}
+            <SkeletonRows />
           </>
         }
       >
-        {(transaction) => <TransactionPanels transaction={transaction} />}
+        {(transaction) => (
+          <>
+            <TransactionPanels transaction={transaction} />
+            <View style={tw`mt-auto`}>
+              <ReportProblemButton transaction={transaction} />
+            </View>
+          </>
+        )}
       </QueryContent>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Chip, OptionSheet } from '../../../components';
+import { Chip, IconBadge, OptionSheet } from '../../../components';
 import type { Option } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 
@@ -26,6 +26,13 @@ export function FilterChip<Value extends string>({
   const sheet = useDisclosure();
   const title = t(`filters.${name}.title`);
   const selectedOption = options.find((option) => option.value === value);
+  const anyOption: Option<typeof ANY_VALUE> = {
+    value: ANY_VALUE,
+    label: t(`filters.${name}.any`),
+    leading: options.some(({ leading }) => leading) && (
+      <IconBadge icon={icon} color="text-muted" />
+    ),
+  };
 
   return (
     <>
@@ -38,10 +45,7 @@ export function FilterChip<Value extends string>({
       <OptionSheet<Value | typeof ANY_VALUE>
         isVisible={sheet.isOpen}
         title={title}
-        options={[
-          { value: ANY_VALUE, label: t(`filters.${name}.any`) },
-          ...options,
-        ]}
+        options={[anyOption, ...options]}
         selectedValue={value ?? ANY_VALUE}
         onSelect={(selectedValue) =>
           onChange(selectedValue === ANY_VALUE ? undefined : selectedValue)

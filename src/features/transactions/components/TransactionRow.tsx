@@ -36,6 +36,7 @@ export function TransactionRow({
   return (
     <ListRow
       title={getTransactionTitle(transaction)}
+      maxTitleLines={2}
       subtitle={subtitle?.label ?? timeText}
       subtitleColor={subtitle?.color}
       leading={<TransactionBadge transaction={transaction} />}

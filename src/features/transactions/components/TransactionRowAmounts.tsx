@@ -30,7 +30,7 @@ export function TransactionRowAmounts({
     <>
       <MoneyText
         {...primary}
-        isSigned
+        isSigned={!isVoided(transaction)}
         color={getAmountColor(transaction)}
         style={isVoided(transaction) && tw`line-through`}
       />
@@ -41,7 +41,7 @@ export function TransactionRowAmounts({
           })}
         </AppText>
       )}
-      {secondary && !hasCashback && !isVoided(transaction) && (
+      {secondary && !hasCashback && (
         <MoneyText
           {...secondary}
           isSigned

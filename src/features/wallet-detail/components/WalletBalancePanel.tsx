@@ -20,6 +20,7 @@ interface WalletBalancePanelProps {
 export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
   const { t } = useTranslation('walletDetail');
   const { balance, balanceAUD, currency } = wallet;
+  const isOverdrawn = Big(balance).lt(0);
 
   return (
     <Surface style={tw`gap-4 py-5`}>
@@ -30,13 +31,12 @@ export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
           color="text-muted"
           style={tw`mt-3 text-center`}
         >
-          {t('available')}
+          {t(isOverdrawn ? 'overdrawn' : 'available')}
         </AppText>
         <LargeAmount
           amount={balance}
           currency={currency}
-          suffix={currency}
-          color={Big(balance).lt(0) ? 'danger' : 'text'}
+          color={isOverdrawn ? 'danger' : 'text'}
         />
         {currency !== HOME_CURRENCY && Big(balance).gt(0) && (
           <AppText variant="caption" color="text-muted" style={tw`text-center`}>

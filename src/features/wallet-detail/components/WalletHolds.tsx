@@ -38,6 +38,7 @@ export function WalletHolds({ wallet }: WalletHoldsProps) {
               <ListRow
                 key={transactionId}
                 title={hold.merchantName}
+                maxTitleLines={2}
                 subtitle={t('holds.releaseDate', {
                   date: formatShortDate(hold.releaseAt),
                 })}
