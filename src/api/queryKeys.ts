@@ -10,6 +10,9 @@ export const queryKeys = {
   devices: ['devices'],
   emergencyCodeStatus: ['emergencyCodeStatus'],
   pricing: ['pricing'],
+  closurePreview: ['closurePreview'],
+  closureOutcomeToken: ['closureOutcomeToken'],
+  closureOutcome: ['closureOutcome'],
 
   // Wallets and swaps
   wallets: ['wallets'],

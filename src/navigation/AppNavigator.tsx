@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useAuthentication } from '../api';
+import { ClosureOutcomeGate } from '../features/account-closure';
 import { AppLockProvider } from '../features/app-lock';
 import { colors } from '../theme';
 import { linking } from './linking';
@@ -25,7 +26,13 @@ export function AppNavigator() {
       linking={session ? linking : undefined}
     >
       <AppLockProvider>
-        {session ? <SignedInNavigator /> : <SignedOutNavigator />}
+        {session ? (
+          <SignedInNavigator />
+        ) : (
+          <ClosureOutcomeGate>
+            <SignedOutNavigator />
+          </ClosureOutcomeGate>
+        )}
       </AppLockProvider>
     </NavigationContainer>
   );

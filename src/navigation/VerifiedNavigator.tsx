@@ -1,5 +1,6 @@
 import { NotificationsProvider } from '../features/notifications';
 import { PriceCheckDataLoader } from '../features/price-check';
+import { accountClosureScreens } from './groups/accountClosureScreens';
 import { cardScreens } from './groups/cardScreens';
 import { loadScreens } from './groups/loadScreens';
 import { notificationScreens } from './groups/notificationScreens';
@@ -31,6 +32,7 @@ function VerifiedStack() {
       {helpScreens}
       {personalDetailsScreens}
       {securityScreens}
+      {accountClosureScreens}
     </Stack.Navigator>
   );
 }

@@ -112,6 +112,8 @@ export type StackRoutes = {
   Help: undefined;
   Pricing: undefined;
   CloseAccount: undefined;
+  ClosureBankDetails: undefined;
+  ClosureReview: { bankDetails?: Schemas['BankDetailsRequest'] };
 
   // Trips
   Trips: undefined;

@@ -1,7 +1,9 @@
+export { BankAccountFields } from './components/BankAccountFields';
 export { PayeeAvatar } from './components/PayeeAvatar';
 export { PayeeRow } from './components/PayeeRow';
 export { useAddPayee } from './hooks/useAddPayee';
 export { usePayees } from './hooks/usePayees';
+export { bankAccountSchema } from './payeeSchema';
 export { listUnsavedPayees } from './payeeSelectors';
 export type { Payee } from './payeeSelectors';
 export { AddPayeeScreen } from './screens/AddPayeeScreen';

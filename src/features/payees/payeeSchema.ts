@@ -9,6 +9,17 @@ function buildDigitsSchema(pattern: RegExp, message: string) {
     .check(z.overwrite(extractDigits), z.regex(pattern, message));
 }
 
+export const bankAccountSchema = z.object({
+  name: z
+    .string()
+    .check(z.trim(), z.minLength(1, i18n.t('payees:fields.nameRequired'))),
+  bsb: buildDigitsSchema(/^\d{6}$/, i18n.t('payees:fields.bsbInvalid')),
+  accountNumber: buildDigitsSchema(
+    /^\d{4,9}$/,
+    i18n.t('payees:fields.accountNumberInvalid')
+  ),
+});
+
 export const payeeSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('app_user'),
@@ -16,15 +27,5 @@ export const payeeSchema = z.discriminatedUnion('kind', [
       .string()
       .check(z.refine(normalizeMobile, i18n.t('payees:fields.mobileInvalid'))),
   }),
-  z.object({
-    kind: z.literal('bank'),
-    name: z
-      .string()
-      .check(z.trim(), z.minLength(1, i18n.t('payees:fields.nameRequired'))),
-    bsb: buildDigitsSchema(/^\d{6}$/, i18n.t('payees:fields.bsbInvalid')),
-    accountNumber: buildDigitsSchema(
-      /^\d{4,9}$/,
-      i18n.t('payees:fields.accountNumberInvalid')
-    ),
-  }),
+  z.extend(bankAccountSchema, { kind: z.literal('bank') }),
 ]);

@@ -1,5 +1,6 @@
 export { WalletAmountPanel } from './components/WalletAmountPanel';
 export { WalletPickerSheet } from './components/WalletPickerSheet';
+export { WalletRow } from './components/WalletRow';
 export { useTotalBalance, useWallets } from './hooks/useWallets';
 export { WalletsScreen } from './screens/WalletsScreen';
 export {

@@ -44,7 +44,8 @@ interface Attempt<Variables> {
   isInFlight: boolean;
 }
 
-function isRefusal(error: unknown): boolean {
+/** Returns whether `error` proves that the server did not perform the action. */
+export function isRefusal(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     error.status < 500 &&

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, FormScreen, FormTextField } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { formatBsb } from '../../../utils/bankAccounts';
+import { BankAccountFields } from '../components/BankAccountFields';
 import { useAddPayee } from '../hooks/useAddPayee';
 import { payeeSchema } from '../payeeSchema';
 
@@ -62,30 +62,7 @@ export function AddPayeeScreen({
           onSubmitEditing={submit}
         />
       )}
-      {selectedKind === 'bank' && (
-        <>
-          <FormTextField
-            name="name"
-            nextFieldName="bsb"
-            label={t('fields.name')}
-            autoCapitalize="words"
-          />
-          <FormTextField
-            name="bsb"
-            nextFieldName="accountNumber"
-            label={t('fields.bsb')}
-            keyboardType="number-pad"
-            formatText={formatBsb}
-          />
-          <FormTextField
-            name="accountNumber"
-            label={t('fields.accountNumber')}
-            hint={t('fields.accountNumberHint')}
-            keyboardType="number-pad"
-            onSubmitEditing={submit}
-          />
-        </>
-      )}
+      {selectedKind === 'bank' && <BankAccountFields onSubmit={submit} />}
     </FormScreen>
   );
 }

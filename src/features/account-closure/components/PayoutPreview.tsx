@@ -1,0 +1,47 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api';
+import { AppText, Notice } from '../../../components';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
+import { PayoutPanel } from './PayoutPanel';
+
+interface PayoutPreviewProps {
+  preview: Schemas['ClosurePreview'];
+}
+
+export function PayoutPreview({ preview }: PayoutPreviewProps) {
+  const { t } = useTranslation('accountClosure');
+  const { payoutAUD, pendingCashbackAUD, requiresApproval, wallets } = preview;
+  const hasForeignMoney = wallets.some(
+    ({ currency }) => currency !== HOME_CURRENCY
+  );
+  const payoutLabel = t(
+    hasForeignMoney ? 'payout.estimateLabel' : 'payout.label'
+  );
+
+  return (
+    <>
+      <PayoutPanel
+        label={Big(payoutAUD).gt(0) ? payoutLabel : t('payout.emptyLabel')}
+        amount={payoutAUD}
+      >
+        {hasForeignMoney && (
+          <AppText variant="caption" color="text-muted" style={tw`text-center`}>
+            {t('payout.swapNote')}
+          </AppText>
+        )}
+      </PayoutPanel>
+      {requiresApproval && <Notice message={t('payout.approval')} />}
+      {Big(pendingCashbackAUD).gt(0) && (
+        <Notice
+          color="success"
+          message={t('payout.cashback', {
+            amount: formatMoney(pendingCashbackAUD, HOME_CURRENCY),
+          })}
+        />
+      )}
+    </>
+  );
+}

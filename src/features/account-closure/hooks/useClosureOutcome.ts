@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { hasErrorCode, queryKeys, readData, useApi } from '../../../api';
+
+const RETRY_INTERVAL_MS = 10_000;
+
+/** The query's data is null if the server knows of no closure for `outcomeToken`. */
+export function useClosureOutcome(outcomeToken: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.closureOutcome,
+    queryFn: () =>
+      readData(
+        api.POST('/account-closure/outcome', { body: { outcomeToken } })
+      ).catch((error: unknown) =>
+        hasErrorCode(error, 'not_found') ? null : Promise.reject(error)
+      ),
+    staleTime: Infinity,
+    refetchInterval: (query) =>
+      query.state.data === undefined && RETRY_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,67 @@
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BrandHeader,
+  Button,
+  Screen,
+  StatusMessage,
+} from '../../../components';
+import { useClosureOutcome } from '../hooks/useClosureOutcome';
+import { useOutcomeTokenStore } from '../hooks/useOutcomeToken';
+import { AccountClosedScreen } from './AccountClosedScreen';
+
+interface ClosureOutcomeScreenProps {
+  outcomeToken: string;
+}
+
+export function ClosureOutcomeScreen({
+  outcomeToken,
+}: ClosureOutcomeScreenProps) {
+  const { t } = useTranslation('accountClosure');
+  const { deleteToken } = useOutcomeTokenStore();
+  const { data: closure, errorUpdateCount } = useClosureOutcome(outcomeToken);
+
+  // With no closure, the session ended for another reason and the user can sign in again.
+  const handleNoClosure = useEffectEvent(deleteToken);
+  useEffect(() => {
+    if (closure === null) {
+      handleNoClosure();
+    }
+  }, [closure]);
+
+  if (closure) {
+    return <AccountClosedScreen closure={closure} onDone={deleteToken} />;
+  }
+  const hasFailed = errorUpdateCount > 0;
+  return (
+    <Screen
+      header={<BrandHeader />}
+      footer={
+        hasFailed && (
+          <Button
+            label={t('outcome.skip')}
+            variant="secondary"
+            onPress={deleteToken}
+          />
+        )
+      }
+    >
+      {hasFailed ? (
+        <StatusMessage
+          icon={CloudOff}
+          color="warning"
+          title={t('outcome.unknownTitle')}
+          message={t('outcome.unknownMessage')}
+        />
+      ) : (
+        <StatusMessage
+          icon={Clock}
+          title={t('outcome.checkingTitle')}
+          message={t('outcome.checkingMessage')}
+        />
+      )}
+    </Screen>
+  );
+}
