@@ -55,6 +55,7 @@ export { PagedList } from './lists/PagedList';
 export type { ItemNeighbours } from './lists/PagedList';
 export { RowGroup } from './lists/RowGroup';
 export { SwitchRow } from './lists/SwitchRow';
+export { AmountInput } from './money/AmountInput';
 export { AmountPanel } from './money/AmountPanel';
 export type { AmountPanelProps } from './money/AmountPanel';
 export { LargeAmount } from './money/LargeAmount';

@@ -38,3 +38,8 @@ export function formatList(items: readonly string[]): string {
   const lastItem = items[items.length - 1] ?? '';
   return leadingItems ? i18n.t('list', { leadingItems, lastItem }) : lastItem;
 }
+
+/** Writes the digits of a card number in groups of four. */
+export function groupCardDigits(digits: string): string {
+  return digits.replace(/\d{4}(?=\d)/g, '$& ');
+}

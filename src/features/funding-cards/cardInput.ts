@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { i18n } from '../../i18n';
-import { extractDigits } from '../../utils/text';
+import { extractDigits, groupCardDigits } from '../../utils/text';
 
 const MIN_NUMBER_LENGTH = 13;
 const MAX_NUMBER_LENGTH = 19;
@@ -28,9 +28,7 @@ export const cardCredentialsSchema = z.object({
 });
 
 export function formatCardNumber(text: string): string {
-  return extractDigits(text)
-    .slice(0, MAX_NUMBER_LENGTH)
-    .replace(/\d{4}(?=\d)/g, '$& ');
+  return groupCardDigits(extractDigits(text).slice(0, MAX_NUMBER_LENGTH));
 }
 
 /** Formats a partly typed or autofilled expiry, such as "3/2029", as MM/YY. */

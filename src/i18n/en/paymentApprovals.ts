@@ -7,7 +7,7 @@ export const paymentApprovals = {
   timeLeft: 'Time left to approve',
   cardCheck: 'Checking your card, no charge now',
   scamWarning:
-    'Only approve an online payment that you started. Curlew will never call or text to ask you to approve one.',
+    "Only approve a payment that you started. We'll never call or text to ask you to.",
   approve: 'Approve',
   reject: 'Reject',
   frozenCard: {
@@ -27,11 +27,11 @@ export const paymentApprovals = {
     },
     rejected: {
       title: 'Payment rejected',
-      message: "We've stopped it, and no money has left your wallets.",
+      message: "We've stopped it. Nothing was paid.",
     },
     expired: {
       title: 'Request expired',
-      message: 'Nothing was paid. To try again, go back to the checkout.',
+      message: 'Go back to the checkout to try again.',
     },
   },
 } as const;

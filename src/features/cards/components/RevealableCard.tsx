@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { PaymentCard, Touchable } from '../../../components';
 import { tw } from '../../../theme';
+import { groupCardDigits } from '../../../utils/text';
 import { useCardReveal } from '../hooks/useCardReveal';
 import type { Card } from '../hooks/useCards';
 import { RevealStatus } from './RevealStatus';
@@ -10,10 +11,6 @@ import { SecretField } from './SecretField';
 
 interface RevealableCardProps {
   card: Card;
-}
-
-function groupCardDigits(cardNumber: string): string {
-  return cardNumber.replace(/\d{4}(?=\d)/g, '$& ');
 }
 
 /** The card image, which shows its number, expiry and CVV after a tap and step-up. */

@@ -36,7 +36,7 @@ export function SecretField({
       // The spaces make a screen reader speak one digit at a time.
       aria-label={t('reveal.copy', { label, value: [...value].join(' ') })}
       onPress={() => copyText(value)}
-      style={tw`min-h-12 flex-1 flex-row items-center gap-1 rounded-control bg-black/35 px-3`}
+      style={tw`min-h-12 flex-1 flex-row items-center gap-1 rounded-control bg-black/45 px-3`}
     >
       <View onLayout={onLayout} style={tw`flex-1`}>
         <AppText variant="caption" allowFontScaling={false} style={tw`text-xs`}>

@@ -63,7 +63,7 @@ export function CardScreen({
         query={cardsQuery}
         skeleton={
           <>
-            <Skeleton style={tw`mb-8 aspect-[1.586] w-full`} />
+            <Skeleton style={tw`mb-8 aspect-8/5 w-full`} />
             <SkeletonRows />
           </>
         }

@@ -1,23 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import {
-  Button,
-  Chip,
-  ChipRow,
-  FormScreen,
-  FormTextField,
-  ScreenIntro,
-  inputPresets,
-  useToast,
-} from '../../../components';
+import { Button, FormScreen, ScreenIntro, useToast } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { parseAmount } from '../../../utils/parseAmount';
+import { DailyLimitField } from '../components/DailyLimitField';
 import { useCard } from '../hooks/useCards';
 import { useUpdateCardControls } from '../hooks/useUpdateCardControls';
-
-const SUGGESTED_LIMITS = ['50', '100', '250', '500'];
 
 const dailyLimitSchema = z.object({
   dailyLimitAUD: z.pipe(
@@ -56,8 +46,7 @@ export function DailyLimitScreen({
     defaultValues: { dailyLimitAUD: currentLimit ?? '' },
     onSubmit: ({ dailyLimitAUD }) => saveLimit(dailyLimitAUD),
   });
-  const { form, isSubmitting } = schemaForm;
-  const limitText = form.watch('dailyLimitAUD');
+  const { isSubmitting } = schemaForm;
 
   return (
     <FormScreen
@@ -79,26 +68,7 @@ export function DailyLimitScreen({
       }
     >
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
-      <FormTextField
-        {...inputPresets.amount}
-        name="dailyLimitAUD"
-        label={t('field')}
-        hint={t('resetTime')}
-        onSubmitEditing={schemaForm.submit}
-      />
-      <ChipRow>
-        {SUGGESTED_LIMITS.map((limit) => (
-          <Chip
-            key={limit}
-            label={t('suggestion', { limit })}
-            isSelected={limit === limitText}
-            isDisabled={isSubmitting}
-            onPress={() =>
-              form.setValue('dailyLimitAUD', limit, { shouldValidate: true })
-            }
-          />
-        ))}
-      </ChipRow>
+      <DailyLimitField onSubmit={schemaForm.submit} />
     </FormScreen>
   );
 }

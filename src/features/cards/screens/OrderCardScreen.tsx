@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import * as z from 'zod/mini';
 import {
   EMPTY_ADDRESS,
   FormAddressFields,
   FormScreen,
-  ListRow,
-  RowGroup,
   ScreenIntro,
   addressSchema,
   useToast,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { tw } from '../../../theme';
 import { useCurrentUser } from '../../account';
-import { CardThumbnail } from '../components/CardThumbnail';
+import { OrderSummary } from '../components/OrderSummary';
 import { useOrderPhysicalCard } from '../hooks/useOrderPhysicalCard';
 import { useReturnToCardTab } from '../hooks/useReturnToCardTab';
 
@@ -46,15 +42,7 @@ export function OrderCardScreen() {
     >
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
       <FormAddressFields />
-      <View style={tw`pt-2`}>
-        <RowGroup>
-          <ListRow
-            title={t('benefitTitle')}
-            subtitle={t('benefitMessage')}
-            leading={<CardThumbnail type="physical" />}
-          />
-        </RowGroup>
-      </View>
+      <OrderSummary />
     </FormScreen>
   );
 }

@@ -2,16 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
-  AppText,
   DetailRow,
-  IconBadge,
   MoneyRow,
   RowGroup,
+  StatusMessage,
 } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
-import { tw } from '../../../theme';
 import type { TimedApproval } from '../hooks/usePaymentApproval';
 import { ApprovalCardRow } from './ApprovalCardRow';
 import { SecureCardNotice } from './SecureCardNotice';
@@ -34,15 +31,12 @@ export function ApprovalResult({ approval, result }: ApprovalResultProps) {
 
   return (
     <>
-      <View style={tw`items-center gap-1.5 pb-4`}>
-        <IconBadge {...RESULT_BADGES[result]} size={88} />
-        <AppText role="heading" variant="title" style={tw`mt-3 text-center`}>
-          {title}
-        </AppText>
-        <AppText variant="paragraph" color="text-muted" style={tw`text-center`}>
-          {t(`results.${result}.message`)}
-        </AppText>
-      </View>
+      <StatusMessage
+        {...RESULT_BADGES[result]}
+        title={title}
+        message={t(`results.${result}.message`)}
+      />
+      {result !== 'approved' && <SecureCardNotice cardId={approval.cardId} />}
       <RowGroup>
         <DetailRow label={t('merchant')} value={approval.merchantName} />
         <MoneyRow
@@ -52,7 +46,6 @@ export function ApprovalResult({ approval, result }: ApprovalResultProps) {
         />
         <ApprovalCardRow last4={approval.cardLast4} />
       </RowGroup>
-      {result !== 'approved' && <SecureCardNotice cardId={approval.cardId} />}
     </>
   );
 }

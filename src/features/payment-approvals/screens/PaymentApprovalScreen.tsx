@@ -26,7 +26,7 @@ export function PaymentApprovalScreen({
   if (approval && (approval.state !== 'pending' || hasTimedOut)) {
     return (
       <Screen
-        headerVariant="plain"
+        header={<View style={tw`h-3`} />}
         footer={
           <Button
             label={t('common:actions.done')}

@@ -1,0 +1,142 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildCard } from '../../../dev/in-memory-api/buildCard';
+import {
+  advanceTime,
+  createInMemoryApi,
+  defineRoute,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing';
+import { changeAppState } from '../../../dev/testing/appState';
+
+const DISPLAYED_NUMBER = '4000 0012 3456 4821';
+const REPLY_DELAY_MS = 5_000;
+
+async function openCardTab({ services = {}, cards = [buildCard()] } = {}) {
+  const api = createInMemoryApi();
+  api.state.cards = cards;
+  api.addRoutes(
+    defineRoute('post', '/cards/{id}/reveal', () => ({
+      number: '4000001234564821',
+      cvv: '907',
+      expiry: '01/31',
+      cardholderName: 'Mia Tran',
+      displaySeconds: 30,
+    }))
+  );
+  await renderApp({ api, services });
+  await openTab('Card');
+  return api;
+}
+
+async function revealCard(options = {}) {
+  await openCardTab(options);
+  await pressButton(/^Show details/);
+  expect(queryCardNumber()).toBeVisible();
+}
+
+async function receiveReplyInAppState(appState) {
+  const api = await openCardTab();
+  api.setNetwork(async (_, deliverRequest) => {
+    await new Promise((resolve) => setTimeout(resolve, REPLY_DELAY_MS));
+    return deliverRequest();
+  });
+  await pressButton(/^Show details/);
+  await changeAppState(appState);
+  await advanceTime(REPLY_DELAY_MS);
+}
+
+function queryCardNumber() {
+  return screen.queryByText(DISPLAYED_NUMBER, { includeHiddenElements: true });
+}
+
+test('the details hide after 30 seconds', async () => {
+  await revealCard();
+
+  await advanceTime(29_000);
+  expect(screen.getByText('Hides in 1 s')).toBeVisible();
+  await advanceTime(1_000);
+
+  expect(queryCardNumber()).toBeNull();
+});
+
+test('the card number is copied without spaces', async () => {
+  const copyText = jest.fn();
+  await revealCard({ services: { clipboardWriter: { copyText } } });
+
+  await pressButton(/^Card number/);
+
+  expect(copyText).toHaveBeenCalledWith('4000001234564821');
+});
+
+test.each(['inactive', 'background'] as const)(
+  'the details are discarded when the app state becomes %s',
+  async (appState) => {
+    await revealCard();
+
+    await changeAppState(appState);
+    await changeAppState('active');
+
+    expect(queryCardNumber()).toBeNull();
+  }
+);
+
+test('a reply is not rendered while the app is inactive', async () => {
+  await receiveReplyInAppState('inactive');
+
+  expect(queryCardNumber()).toBeNull();
+});
+
+test('a reply that arrives during the Face ID prompt shows once the app is active', async () => {
+  await receiveReplyInAppState('inactive');
+
+  await changeAppState('active');
+
+  expect(queryCardNumber()).toBeVisible();
+});
+
+test('a reply that arrives in the background is discarded', async () => {
+  await receiveReplyInAppState('background');
+
+  await changeAppState('active');
+
+  expect(queryCardNumber()).toBeNull();
+});
+
+test('leaving the tab discards the details', async () => {
+  await revealCard();
+
+  await openTab('Home');
+
+  expect(queryCardNumber()).toBeNull();
+});
+
+test('selecting another card discards the details', async () => {
+  await revealCard({
+    cards: [buildCard(), buildCard({ id: 'card-2', type: 'physical' })],
+  });
+
+  await pressButton('Physical');
+
+  expect(queryCardNumber()).toBeNull();
+});
+
+describe('going offline', () => {
+  beforeEach(async () => {
+    const subscribe = jest.fn();
+    await revealCard({ services: { networkMonitor: { subscribe } } });
+    const [setIsConnected] = subscribe.mock.lastCall;
+    act(() => setIsConnected(false));
+  });
+
+  test('discards the details', () => {
+    expect(queryCardNumber()).toBeNull();
+  });
+
+  test('disables the reveal', () => {
+    expect(
+      screen.getByRole('button', { name: /^Show details/ })
+    ).toBeDisabled();
+  });
+});

@@ -1,0 +1,161 @@
+import { screen } from '@testing-library/react-native';
+import { buildCard } from '../../../dev/in-memory-api/buildCard';
+import {
+  Refusal,
+  advanceTime,
+  createInMemoryApi,
+  defineRoute,
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+
+const PHYSICAL_CARD = { id: 'card-2', type: 'physical' } as const;
+
+async function openCardTab(cards = [buildCard()]) {
+  const api = createInMemoryApi();
+  api.state.cards = cards;
+  const app = await renderApp({ api });
+  await openTab('Card');
+  return app;
+}
+
+async function openUnactivatedCard(overrides) {
+  await openCardTab([
+    buildCard(),
+    buildCard({ ...PHYSICAL_CARD, last4: null, ...overrides }),
+  ]);
+  await pressButton('Physical');
+}
+
+async function openControls(controls = {}) {
+  const app = await openCardTab([
+    buildCard({ controls: { ...buildCard().controls, ...controls } }),
+  ]);
+  await pressButton(/^Card controls/);
+  return app;
+}
+
+function getSwitch(name: RegExp) {
+  return screen.getByRole('switch', { name });
+}
+
+test('freezing the virtual card leaves the physical card active', async () => {
+  await openCardTab([buildCard(), buildCard(PHYSICAL_CARD)]);
+
+  await pressButton(/^Freeze card/, 'switch');
+  expect(getSwitch(/^Freeze card/)).toBeChecked();
+  await pressButton('Physical');
+
+  expect(getSwitch(/^Freeze card/)).not.toBeChecked();
+});
+
+test('a card does not look frozen before the server confirms it', async () => {
+  const { api } = await openCardTab();
+  api.setNetwork(() => new Promise(() => {}));
+
+  await pressButton(/^Freeze card/, 'switch');
+
+  expect(getSwitch(/^Freeze card/)).not.toBeChecked();
+});
+
+test('an offline start shows the cached card with freezing disabled', async () => {
+  const { api, restartApp } = await openCardTab();
+  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+
+  await restartApp();
+  await openTab('Card');
+
+  expect(getSwitch(/^Freeze card/)).toBeDisabled();
+});
+
+test('a replacement that the issuer has not created shows as in progress', async () => {
+  const { api } = await openCardTab();
+  api.addRoutes(
+    defineRoute('post', '/cards/{id}/cancel', ({ state }) => {
+      state.cards = [
+        buildCard({ id: 'card-3', state: 'ordered', last4: null }),
+      ];
+      return state.cards;
+    })
+  );
+
+  await pressButton(/^Lost or stolen/);
+  await pressButton('I lost my phone');
+  await pressButton('Cancel and replace');
+  await pressButton('Cancel card');
+
+  expect(screen.getByText("We're making your new card")).toBeVisible();
+});
+
+test('a delivered card has a complete timeline when its shipping callback was lost', async () => {
+  await openUnactivatedCard({
+    state: 'inactive',
+    deliveredAt: '2027-01-06T00:00:00Z',
+  });
+
+  expect(screen.getByText('Shipped')).toBeVisible();
+  expect(screen.queryByText('Not yet')).toBeNull();
+});
+
+test('activation refuses two different PINs', async () => {
+  await openUnactivatedCard({ state: 'ordered' });
+  await pressButton('Activate card');
+
+  await typeText('Last 4 digits', '5512');
+  await typeText('New PIN', '7391');
+  await typeText('Confirm PIN', '7319');
+  await pressButton('Activate');
+
+  expect(screen.getByText("Those PINs don't match")).toBeVisible();
+});
+
+test('a control switches back when its save fails', async () => {
+  const { api } = await openControls();
+  api.addRoutes(
+    defineRoute('patch', '/cards/{id}/controls', () => {
+      throw new Refusal(500, 'server_error', 'Try again shortly.');
+    })
+  );
+
+  await pressButton(/^ATM/, 'switch');
+
+  expect(screen.getByText('Try again shortly.')).toBeOnTheScreen();
+  expect(getSwitch(/^ATM/)).toBeChecked();
+});
+
+test('an ambiguous daily limit is refused with its cause', async () => {
+  await openControls();
+  await pressButton(/^Daily limit/);
+
+  await typeText('Limit in AUD', '1,250');
+  await pressButton('Save limit');
+
+  expect(screen.getByText(/thousands or decimals/)).toBeVisible();
+});
+
+test('the daily limit can be removed', async () => {
+  const { api } = await openControls({ dailyLimitAUD: '250.00' });
+  api.addRoutes(
+    defineRoute('patch', '/cards/{id}/controls', ({ body, state }) =>
+      buildCard({ controls: { ...state.cards[0]!.controls, ...body } })
+    )
+  );
+
+  await pressButton(/^Daily limit/);
+  await pressButton('Remove limit');
+
+  expect(screen.getByText('No limit')).toBeVisible();
+});
+
+test('"Allow once" is offered again when the allowance ends', async () => {
+  await openControls({ isDccBlocked: true });
+  await pressButton('Allow once');
+  expect(screen.getByText('Time left to pay: 10:00')).toBeVisible();
+
+  jest.setSystemTime(Date.now() + 10 * 60_000);
+  await advanceTime(250);
+
+  expect(screen.getByRole('button', { name: 'Allow once' })).toBeEnabled();
+});
