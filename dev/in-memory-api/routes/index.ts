@@ -9,6 +9,7 @@ export { sendRoutes } from './sends';
 export { rateRoutes } from './rates';
 export { signInRoutes } from './signIn';
 export { splitRoutes } from './splits';
+export { statementRoutes } from './statements';
 export { transactionRoutes } from './transactions';
 export { tripRoutes } from './trips';
 export { walletRoutes } from './wallets';

@@ -99,9 +99,10 @@ function predictFundingSwaps(
     }
   }
 
-  // A load repays a negative AUD balance before any of it can be spent.
+  // A load first repays a negative AUD balance, which an AUD shortfall already includes.
   const audBalance = getBalance(funds, HOME_CURRENCY);
-  const overdraft = audBalance.lt(0) ? audBalance.abs() : 0;
+  const overdraft =
+    currency !== HOME_CURRENCY && audBalance.lt(0) ? audBalance.abs() : 0;
   const shortfallAud = remainingShortfall
     .div(unitsPerAud)
     .round(AUD_DECIMAL_PLACES, Big.roundUp);

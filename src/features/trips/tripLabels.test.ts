@@ -1,0 +1,12 @@
+import { formatDateRange } from './tripLabels';
+
+test.each([
+  ['2027-01-02', '2027-01-02', '2 Jan'],
+  ['2027-01-02', '2027-01-15', '2–15 Jan'],
+  ['2027-01-28', '2027-02-03', '28 Jan – 3 Feb'],
+  ['2027-12-28', '2028-01-03', '28 Dec – 3 Jan 2028'],
+])('%s to %s is "%s"', (startDate, endDate, expectedText) => {
+  jest.setSystemTime(new Date(2027, 5, 1));
+
+  expect(formatDateRange({ startDate, endDate })).toBe(expectedText);
+});

@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createInMemoryApi,
+  defineRoute,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing';
+
+const JAPAN = {
+  country: 'JP',
+  name: 'Japan',
+  currency: 'JPY',
+  timeZones: ['Asia/Tokyo'],
+  defaultTimeZone: 'Asia/Tokyo',
+};
+const THAILAND = {
+  country: 'TH',
+  name: 'Thailand',
+  currency: 'THB',
+  timeZones: ['Asia/Bangkok'],
+  defaultTimeZone: 'Asia/Bangkok',
+};
+const JAPAN_TRIP = {
+  id: 'trip-1',
+  name: 'Japan',
+  customName: '',
+  destinations: [JAPAN],
+  startDate: '2027-01-08',
+  endDate: '2027-01-08',
+  timeZone: 'Asia/Tokyo',
+  state: 'active',
+  dayNumber: 1,
+  dayCount: 1,
+  budgetAUD: '120.00',
+  spentAUD: '0.00',
+  remainingAUD: '120.00',
+  dailyAllowance: {
+    amountAUD: '120.00',
+    localAmount: '12000',
+    localCurrency: 'JPY',
+  },
+  cashbackAUD: '0.00',
+  days: [{ date: '2027-01-08', spentAUD: '0.00' }],
+  spentOutsideDatesAUD: '0.00',
+  categories: [],
+};
+
+function renderAppWithTrip(trip) {
+  const api = createInMemoryApi();
+  api.addRoutes(defineRoute('get', '/trips/current', () => ({ trip })));
+  return renderApp({ api });
+}
+
+async function startTripTo(...countryNames) {
+  const { api } = await renderApp();
+  api.addRoutes(
+    defineRoute('get', '/trips/options', () => ({
+      destinations: [JAPAN, THAILAND],
+      maxCountryCount: 30,
+      maxDayCount: 366,
+      maxNameLength: 60,
+    }))
+  );
+  await pressButton(/^Plan a trip/);
+  for (const countryName of countryNames) {
+    await pressButton('Add a country');
+    await pressButton(countryName);
+  }
+}
+
+test('the current trip opens offline although it was never opened online', async () => {
+  const { api, restartApp } = await renderAppWithTrip(JAPAN_TRIP);
+  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+  await restartApp();
+
+  await pressButton(/^Japan/);
+
+  expect(screen.getByText('¥12,000 ≈ $120.00')).toBeVisible();
+});
+
+test('a trip over its budget shows the overspend instead of an allowance', async () => {
+  await renderAppWithTrip({
+    ...JAPAN_TRIP,
+    spentAUD: '150.00',
+    remainingAUD: '-30.00',
+  });
+
+  expect(screen.getByRole('button', { name: /^Japan/ })).toHaveTextContent(
+    /Over budget by\$30\.00/
+  );
+});
+
+test('destinations with one time zone offer no choice', async () => {
+  await startTripTo('Japan');
+
+  expect(screen.queryByLabelText(/^Time zone/)).toBeNull();
+});
+
+test("several time zones default to the first destination's", async () => {
+  await startTripTo('Thailand', 'Japan');
+
+  expect(screen.getByLabelText('Time zone: Bangkok')).toBeVisible();
+});
+
+test('removing a destination drops its time zone', async () => {
+  await startTripTo('Thailand', 'Japan');
+
+  await pressButton('Remove Thailand');
+  await pressButton('Add a country');
+  await pressButton('Thailand');
+
+  expect(screen.getByLabelText('Time zone: Tokyo')).toBeVisible();
+});
