@@ -48,7 +48,6 @@ export function SignInScreen({
     <FormScreen
       schemaForm={schemaForm}
       submitLabel={t('submit')}
-      secondaryAction={<BiometricSignInButton />}
       confirmsDiscard={false}
     >
       <ScreenIntro title={t('title')} message={t('message')} />
@@ -71,6 +70,7 @@ export function SignInScreen({
           onPress={handleForgotPassword}
         />
       </View>
+      <BiometricSignInButton />
     </FormScreen>
   );
 }
