@@ -1,0 +1,60 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getText } from '../support/app';
+import {
+  confirmWithPassword,
+  openCardTab,
+  sendChallenge,
+} from '../support/cards';
+import {
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+import { callApi } from '../support/server';
+
+test('payment approval', async ({ page, context }) => {
+  await page.clock.install();
+  const user = await openCardTab(page);
+  await sendChallenge(user);
+  await expect(getButton(page, 'Approve')).toBeVisible();
+  await captureScreen(page, 'payment-approvals-request');
+  await getButton(page, 'Approve').click();
+  await confirmWithPassword(page, user);
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'payment-approvals-approved');
+
+  await callApi(user, 'POST', `/cards/${user.cardId}/freeze`);
+  await sendChallenge(user, {
+    merchant: {
+      name: 'Pantai Selatan Cliff Villas and Wellness Retreat Uluwatu',
+    },
+    localAmount: '125000000',
+    localCurrency: 'IDR',
+    billingAmount: '9885.10',
+  });
+  await expect(getButton(page, 'Unfreeze card')).toBeVisible();
+  await captureScreen(page, 'payment-approvals-frozen-card');
+  await getButton(page, 'Reject').click();
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'payment-approvals-rejected');
+
+  await callApi(user, 'POST', `/cards/${user.cardId}/unfreeze`);
+  await sendChallenge(user, { localAmount: '0', billingAmount: '0' });
+  await expect(getButton(page, 'Approve')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen(page, 'payment-approvals-offline');
+  await page.clock.fastForward('05:01');
+  await expect(getText(page, 'Request expired')).toBeVisible();
+  await captureScreen(page, 'payment-approvals-expired');
+});
+
+test('payment approval that does not load', async ({ page }) => {
+  await stallRequests(page, '/payment-approvals/');
+  await sendChallenge(await openCardTab(page));
+  await expect(getText(page, 'Is this you?')).toBeVisible();
+  await captureScreen(page, 'payment-approvals-loading');
+  await failRequests(page, '/payment-approvals/');
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'payment-approvals-error');
+});
