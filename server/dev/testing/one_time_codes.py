@@ -26,18 +26,18 @@ def list_sms_texts(mobile: str) -> list[str]:
     return [message.body for message in messages]
 
 
-def _find_code(text: str) -> str | None:
+def find_code(text: str) -> str | None:
     match = CODE_PATTERN.search(text)
     return match.group() if match else None
 
 
 def read_email_code(email: str) -> str | None:
     """Return the code in the latest mail to `email`, or None if that mail holds none."""
-    return _find_code(str(list_emails(email)[-1].body))
+    return find_code(str(list_emails(email)[-1].body))
 
 
 def read_sms_code(mobile: str) -> str | None:
-    return _find_code(list_sms_texts(mobile)[-1])
+    return find_code(list_sms_texts(mobile)[-1])
 
 
 def build_incorrect_code(code: str) -> str:

@@ -1,0 +1,77 @@
+from collections.abc import Iterator
+from decimal import Decimal
+from typing import Any
+
+from django.core.management import BaseCommand
+
+from curlew.outbox.models import OutboxMessage
+from dev.card_events import build_card_event
+from dev.production_stack.checks import Check, report_checks
+from dev.production_stack.client import receive_live_event
+from dev.production_stack.processes import wait_until
+from dev.production_stack.stack import ProductionStack, run_production_stack
+from dev.production_stack.travellers import Traveller, sign_up_traveller
+from dev.testing.purchases import PARIS_RESTAURANT
+
+FIND_DEV_PACKAGE_SCRIPT = "import importlib.util; print(importlib.util.find_spec('dev'))"
+
+
+def _wait_for_empty_outbox() -> None:
+    wait_until(lambda: not OutboxMessage.objects.exists(), "the outbox to empty")
+
+
+def _send_dinner_event(traveller: Traveller, event_type: str) -> Any:
+    event = build_card_event(
+        card_ref=traveller.card_ref,
+        event_type=event_type,
+        authorization_ref="auth_dinner",
+        local_amount="40.00",
+        local_currency="EUR",
+        billing_amount="66.00",
+        merchant=PARIS_RESTAURANT,
+    )
+    return traveller.client.send_card_event(event)
+
+
+def _check_purchase(stack: ProductionStack, traveller: Traveller) -> Iterator[Check]:
+    _wait_for_empty_outbox()
+    with traveller.client.open_live_socket() as socket:
+        reply = _send_dinner_event(traveller, "authorization")
+        yield Check("Authorization approved", reply["approved"], True)
+        title = receive_live_event(socket, "notification")["notification"]["title"]
+        yield Check("Live event", title, "EUR 40.00 at Chez Margot")
+
+    _send_dinner_event(traveller, "capture")
+    _wait_for_empty_outbox()
+    yield Check("Push message", stack.apns.requests[-1].body["aps"]["alert"]["title"], title)
+    cashback = traveller.client.send_request("GET", "/cashback")
+    yield Check("Pending cash back", cashback["pendingAUD"], "1.32")
+
+
+def _check_main_flow(stack: ProductionStack) -> Iterator[Check]:
+    dev_package = stack.deployment.run_python("-c", FIND_DEV_PACKAGE_SCRIPT).strip()
+    yield Check("dev package on the import path", dev_package, "None")
+
+    traveller = sign_up_traveller(stack)
+    cards = traveller.client.send_request("GET", "/cards")
+    yield Check("Cards after sign-up", [card["state"] for card in cards], ["active"])
+    yield Check("Wallets", len(traveller.fetch_wallets()), 21)
+
+    yield Check("AUD after the load", traveller.load_money(Decimal(200))["newBalance"], "200.00")
+    yield Check("AUD charged by the processor", sum(stack.partners.charges_by_key.values()), 200)
+    bought_eur = Decimal(traveller.swap_money(Decimal(100), "AUD", "EUR")["buyAmount"])
+    yield from _check_purchase(stack, traveller)
+
+    wallets = traveller.fetch_wallets()
+    yield Check("AUD after the swap", wallets["AUD"]["balance"], "100.00")
+    yield Check("EUR after the purchase", Decimal(wallets["EUR"]["balance"]), bought_eur - 40)
+    verification = stack.deployment.run_python("manage.py", "verify_ledger").strip()
+    yield Check("verify_ledger", verification, "The ledger is consistent.")
+
+
+class Command(BaseCommand):
+    help = "Start a production stack, and take one user from sign-up to a purchase's cash back."
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        with run_production_stack() as stack:
+            report_checks(_check_main_flow(stack), self.stdout)
