@@ -11,19 +11,19 @@ export const cashback = {
     paidAUD: 'Paid',
   },
   rules: {
-    title: '{{rate}} back when you pay overseas',
+    title: 'Earn {{rate}} back overseas',
     payout: 'Added to your AUD wallet after {{pendingDays}} days',
   },
   filters: { all: 'All', pending: 'Pending', paid: 'Paid' },
   states: {
-    pending: 'Pending · due {{date}}',
+    pending: 'Pending until {{date}}',
     paid: 'Paid {{date}}',
     reversed: 'Reversed · refunded',
   },
   empty: {
     all: {
       title: 'No cash back yet',
-      message: 'Pay with your card overseas and it adds up here.',
+      message: 'Pay by card overseas to start earning.',
     },
     pending: {
       title: 'Nothing pending',

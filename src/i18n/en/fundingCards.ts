@@ -1,6 +1,7 @@
 export const fundingCards = {
-  title: 'Debit cards',
+  title: 'Saved debit cards',
   usage: 'We only charge a card when you load money. Loads are always free.',
+  unavailable: "Can't show your cards",
   pickerTitle: 'Load from',
   add: 'Add a debit card',
   added: 'Card added',
@@ -8,7 +9,7 @@ export const fundingCards = {
   brands: { visa: 'Visa debit', mastercard: 'Mastercard debit' },
   empty: {
     title: 'No debit cards yet',
-    message: 'Add one to load money for free, from anywhere.',
+    message: 'Add one to load money for free.',
   },
   form: {
     number: 'Card number',
@@ -19,13 +20,14 @@ export const fundingCards = {
     cvv: 'Security code',
     cvvPlaceholder: '3 digits',
     cvvIncomplete: 'Enter all 3 digits',
-    privacy: "Curlew keeps only your card's last 4 digits.",
+    privacy: 'Curlew keeps only the last 4 digits.',
     submit: 'Save card',
   },
   removal: {
     button: 'Remove {{brandName}} ending in {{last4}}',
     title: 'Remove this card?',
-    message: "You won't be able to load from {{card}} unless you add it again.",
+    message:
+      '{{card}} will no longer be saved for loads. You can add it again at any time.',
     confirm: 'Remove card',
     done: 'Card removed',
   },

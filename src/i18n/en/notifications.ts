@@ -19,9 +19,9 @@ export const notifications = {
   preferences: {
     title: 'Notifications',
     alwaysOn: 'Always on',
-    mutedNote: 'Anything you turn off still goes quietly to your inbox.',
+    mutedNote: 'What you turn off still goes to your inbox.',
     denied: {
-      title: 'Notifications are off on this phone',
+      title: 'Notifications are turned off',
       message: "You'll still see them in your inbox, and while Curlew is open.",
     },
     unsupported:
@@ -34,7 +34,7 @@ export const notifications = {
     },
     payments: {
       title: 'Money in and out',
-      description: 'From friends, to banks',
+      description: 'Transfers and loads',
     },
     splits: { title: 'Split bills', description: 'Requests and paid shares' },
     cashback: {

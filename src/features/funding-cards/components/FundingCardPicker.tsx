@@ -1,18 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  IconBadge,
-  ListRow,
-  OptionSheet,
-  RowGroup,
-} from '../../../components';
+import { Button, OptionSheet } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { formatMaskedNumber, getBrandName } from '../cardLabels';
 import type { FundingCard } from '../hooks/useFundingCards';
 import { FundingCardBadge } from './FundingCardBadge';
+import { SelectedCardRow } from './SelectedCardRow';
 
 interface FundingCardPickerProps {
   cards: readonly FundingCard[];
@@ -48,29 +42,13 @@ export function FundingCardPicker({
   }
 
   return (
-    <RowGroup>
-      {selectedCard ? (
-        <ListRow
-          title={getBrandName(selectedCard)}
-          subtitle={formatMaskedNumber(selectedCard)}
-          leading={<FundingCardBadge card={selectedCard} />}
-          trailing={
-            <AppText variant="label" color="accent">
-              {t('common:actions.change')}
-            </AppText>
-          }
-          isDisabled={isDisabled}
-          onPress={sheet.open}
-        />
-      ) : (
-        <ListRow
-          title={t('add')}
-          subtitle={t('acceptedBrands')}
-          leading={<IconBadge icon={Plus} />}
-          isDisabled={isDisabled}
-          onPress={onAddCard}
-        />
-      )}
+    <>
+      <SelectedCardRow
+        card={selectedCard}
+        isDisabled={isDisabled}
+        onChangePress={sheet.open}
+        onAddPress={onAddCard}
+      />
       <OptionSheet
         isVisible={sheet.isOpen}
         title={t('pickerTitle')}
@@ -94,6 +72,6 @@ export function FundingCardPicker({
         onClose={sheet.close}
         onHidden={handleHidden}
       />
-    </RowGroup>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { QueryContent, Screen, SkeletonRows } from '../../../components';
+import { Screen } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
@@ -22,8 +22,8 @@ import { useLoadLimits } from '../hooks/useLoadLimits';
 
 export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
   const { t } = useTranslation(['load', 'common']);
-  const limitsQuery = useLoadLimits();
-  const cardsQuery = useFundingCards();
+  const limits = useLoadLimits().data;
+  const cards = useFundingCards().data;
   const paymentSheet = useDisclosure();
   const [selectedCardId, setSelectedCardId] = useState<string>();
   const loadAction = useLoadAction((load) =>
@@ -32,12 +32,10 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
   const { amountText, amount, violatedLimit, pressKey, selectAmount } =
     useLoadAmount({
       shortfall: route.params?.amount,
-      limits: limitsQuery.data,
+      limits,
       onChange: loadAction.clearError,
     });
-  const card =
-    cardsQuery.data?.find(({ id }) => id === selectedCardId) ??
-    cardsQuery.data?.[0];
+  const card = cards?.find(({ id }) => id === selectedCardId) ?? cards?.[0];
 
   function handleCardSelect(cardId: string): void {
     setSelectedCardId(cardId);
@@ -72,7 +70,7 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
           isDisabled={
             amount === undefined ||
             violatedLimit !== undefined ||
-            cardsQuery.data === undefined
+            cards === undefined
           }
           onPress={handleSubmit}
         />
@@ -82,7 +80,7 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
         <View style={tw`grow-2 justify-center gap-2.5`}>
           <LoadAmountSummary
             amountText={amountText}
-            limits={limitsQuery.data}
+            limits={limits}
             violatedLimit={violatedLimit}
           />
           <AmountChips
@@ -91,20 +89,13 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
             onSelect={selectAmount}
           />
         </View>
-        <QueryContent
-          query={cardsQuery}
-          skeleton={<SkeletonRows rowCount={1} />}
-        >
-          {(cards) => (
-            <FundingCardPicker
-              cards={cards}
-              selectedCard={card}
-              isDisabled={loadAction.isLocked}
-              onSelect={handleCardSelect}
-              onAddCard={paymentSheet.open}
-            />
-          )}
-        </QueryContent>
+        <FundingCardPicker
+          cards={cards ?? []}
+          selectedCard={card}
+          isDisabled={loadAction.isLocked}
+          onSelect={handleCardSelect}
+          onAddCard={paymentSheet.open}
+        />
         <Keypad isDisabled={loadAction.isLocked} onKeyPress={pressKey} />
       </View>
       <PaymentSheet

@@ -49,10 +49,10 @@ export function NotificationBanner({
         role="link"
         accessibilityHint={notification.body}
         onPress={handlePress}
-        style={tw`min-h-12 flex-row items-center gap-2 rounded-3xl bg-white px-3.5 py-1`}
+        style={tw`min-h-11 flex-row items-center gap-2 rounded-3xl bg-white px-3.5 py-1`}
       >
         {hasIcon && (
-          <View style={tw`-ml-1.5 rounded-full bg-background`}>
+          <View style={tw`-ml-2 rounded-full bg-background`}>
             <IconBadge
               {...NOTIFICATION_BADGES[notification.category]}
               size={32}
