@@ -51,6 +51,7 @@ export function createScriptedPush({
 }: ScriptedPushOptions = {}): ScriptedPush {
   const handlers = new Set<(message: PushMessage) => void>();
   let permission = initialPermission;
+  let launchMessage: PushMessage | undefined;
 
   return {
     createPushService: (sendToken) => ({
@@ -65,12 +66,19 @@ export function createScriptedPush({
       register: sendToken,
       onMessage(handler) {
         handlers.add(handler);
+        if (launchMessage) {
+          handler(launchMessage);
+          launchMessage = undefined;
+        }
         return () => handlers.delete(handler);
       },
     }),
     emitMessage(name, { isOpened } = { isOpened: false }) {
-      const notification = SCRIPTED_NOTIFICATIONS[name];
-      handlers.forEach((handler) => handler({ notification, isOpened }));
+      const message = { notification: SCRIPTED_NOTIFICATIONS[name], isOpened };
+      if (isOpened && handlers.size === 0) {
+        launchMessage = message;
+      }
+      handlers.forEach((handler) => handler(message));
     },
   };
 }

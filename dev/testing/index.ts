@@ -1,4 +1,5 @@
 export { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
 export { Refusal, defineRoute } from '../in-memory-api/defineRoute';
 export { advanceTime, openTab, pressButton, typeText } from './interactions';
+export { sendLiveEvent } from './liveEvents';
 export { renderApp } from './renderApp';

@@ -23,6 +23,7 @@ export async function createAccount(page, outcome = 'approve') {
   await getButton(page, 'Create account').click();
   await fillCredentials(page, email);
   await enterSentCode(page, email, () => getButton(page, 'Continue').click());
+  return email;
 }
 
 export async function fillPersonalDetails(
@@ -46,8 +47,9 @@ export async function submitPassport(page) {
 }
 
 export async function signUp(page, outcome = 'approve') {
-  await createAccount(page, outcome);
+  const email = await createAccount(page, outcome);
   await fillPersonalDetails(page);
   await getButton(page, 'Continue').click();
   await submitPassport(page);
+  return email;
 }

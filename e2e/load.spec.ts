@@ -1,0 +1,46 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
+import { CARD_NUMBERS, addFundingCard, submitLoad } from './support/loads';
+
+test('acceptance 2: a load of AUD 100 is free, credited and settled', async ({
+  page,
+}) => {
+  await openAppAsNewUser(page);
+  await getButton(page, 'Load').click();
+
+  await submitLoad(page, '100');
+
+  await expect(getText(page, 'Fee').locator('..')).toContainText('$0.00');
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, /^AUD/)).toContainText('$100.00');
+  await getButton(page, /^Load Visa/).click();
+  await expect(getText(page, 'Settled')).toBeVisible();
+});
+
+test('acceptance 12: a declined card shows the reason and leaves the balance', async ({
+  page,
+}) => {
+  const user = await openAppAsNewUser(page, { balances: { AUD: '40' } });
+  await addFundingCard(user, CARD_NUMBERS.insufficientFunds);
+  await getButton(page, 'Load').click();
+
+  await submitLoad(page, '100');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'Your bank declined this card'
+  );
+  await getButton(page, 'Close').click();
+  await openTab(page, 'Wallets');
+  await expect(getButton(page, /^AUD/)).toContainText('$40.00');
+});
+
+test('a load reduces what is left today', async ({ page }) => {
+  await openAppAsNewUser(page);
+  await getButton(page, 'Load').click();
+  await submitLoad(page, '250');
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Load').click();
+
+  await expect(getText(page, 'Fee $0.00 · $9,750 left today')).toBeVisible();
+});

@@ -1,0 +1,50 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getText, openTab } from '../support/app';
+import { openConnectedApp } from '../support/liveUpdates';
+import { CARD_NUMBERS, submitPaymentSheet } from '../support/loads';
+import {
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+
+async function openFundingCards(page) {
+  await openConnectedApp(page);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Saved debit cards').click();
+}
+
+test('adding a funding card', async ({ page, context }) => {
+  await openFundingCards(page);
+  await getButton(page, 'Add a debit card').click();
+  await captureScreen(page, 'funding-cards-sheet');
+  await getButton(page, 'Save card').click();
+  await captureScreen(page, 'funding-cards-sheet-incomplete');
+  await submitPaymentSheet(page, CARD_NUMBERS.credit);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'funding-cards-sheet-refused');
+  await submitPaymentSheet(page);
+  await expect(getText(page, 'Mastercard debit')).toBeVisible();
+  await captureScreen(page, 'funding-cards-full');
+  await context.setOffline(true);
+  await captureScreen(page, 'funding-cards-offline');
+});
+
+test('removing a funding card', async ({ page }) => {
+  await openFundingCards(page);
+  await getButton(page, /^Remove Visa debit/).click();
+  await captureScreen(page, 'funding-cards-remove');
+  await getButton(page, 'Remove card').click();
+  await expect(getText(page, 'No debit cards yet')).toBeVisible();
+  await captureScreen(page, 'funding-cards-empty');
+});
+
+test('funding cards loading and error', async ({ page }) => {
+  await failRequests(page, '/funding-cards');
+  await openFundingCards(page);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'funding-cards-error');
+  await stallRequests(page, '/funding-cards');
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'funding-cards-loading');
+});

@@ -1,0 +1,77 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getText, openAppAsNewUser } from '../support/app';
+import { openConnectedApp } from '../support/liveUpdates';
+import {
+  CARD_NUMBERS,
+  addFundingCard,
+  submitLoad,
+  submitPaymentSheet,
+} from '../support/loads';
+import {
+  EXTREME_USER,
+  TYPICAL_USER,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+import { callApi } from '../support/server';
+
+test('load', async ({ page, context }) => {
+  const user = await openAppAsNewUser(page, TYPICAL_USER);
+  await addFundingCard(user, CARD_NUMBERS.insufficientFunds);
+  await getButton(page, 'Load').click();
+  await submitLoad(page, '250');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'load-declined');
+  await getButton(page, /Change$/).click();
+  await captureScreen(page, 'load-card-picker');
+  await getButton(page, /0193/).click();
+  await context.setOffline(true);
+  await captureScreen(page, 'load-offline');
+  await context.setOffline(false);
+  await captureScreen(page, 'load-amount');
+  await getButton(page, 'Load $250.00').click();
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'load-receipt');
+});
+
+test('load with no card and long amounts', async ({ page }) => {
+  const user = await openAppAsNewUser(page, EXTREME_USER);
+  await callApi(user, 'DELETE', `/funding-cards/${user.fundingCardId}`);
+  await getButton(page, 'Load').click();
+  await expect(getText(page, 'Add a debit card')).toBeVisible();
+  await captureScreen(page, 'load-no-card');
+  for (const keyName of [...'99999', 'Decimal point', ...'99']) {
+    await getButton(page, keyName).click();
+  }
+  await captureScreen(page, 'load-over-limit');
+  await getButton(page, 'Delete').click({ clickCount: 4 });
+  await getButton(page, 'Continue').click();
+  await submitPaymentSheet(page);
+  await getButton(page, 'Load $9,999.00').click();
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'load-receipt-long-amounts');
+});
+
+test('load with an unknown outcome', async ({ page }) => {
+  await addFundingCard(
+    await openAppAsNewUser(page),
+    CARD_NUMBERS.timeoutAfterCharge
+  );
+  await getButton(page, 'Load').click();
+  await submitLoad(page, '100');
+  await expect(getButton(page, 'Checking')).toBeVisible();
+  await captureScreen(page, 'load-checking');
+});
+
+test('load loading and error', async ({ page }) => {
+  await failRequests(page, '/funding-cards');
+  await failRequests(page, '/loads');
+  await openConnectedApp(page);
+  await getButton(page, 'Load').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'load-error');
+  await stallRequests(page, '/funding-cards');
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'load-loading');
+});

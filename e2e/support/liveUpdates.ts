@@ -1,0 +1,16 @@
+import { openApp } from './app';
+import { createUser } from './server';
+
+async function waitForLiveConnection(page) {
+  const socket = await page.waitForEvent('websocket');
+  await socket.waitForEvent('framereceived');
+  // The refetch that follows `ready`. After it, only an event can update the screen.
+  await page.waitForResponse('**/me');
+}
+
+/** Opens the app as a new user, and returns that user once live events can arrive. */
+export async function openConnectedApp(page, fields = {}) {
+  const user = await createUser(fields);
+  await Promise.all([waitForLiveConnection(page), openApp(page, user)]);
+  return user;
+}

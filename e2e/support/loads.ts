@@ -1,0 +1,35 @@
+import { getButton, getField } from './app';
+import { callApi } from './server';
+
+/** Card numbers by their outcome at the server's fake funding processor. */
+export const CARD_NUMBERS = {
+  approved: '5200828282828210',
+  insufficientFunds: '4000000000009995',
+  timeoutAfterCharge: '4000000000000119',
+  credit: '5555555555554444',
+};
+const EXPIRY = '12/39';
+const CVV = '123';
+
+export function addFundingCard(user, number) {
+  return callApi(user, 'POST', '/funding-cards', {
+    number,
+    expiry: EXPIRY,
+    cvv: CVV,
+  });
+}
+
+export async function submitPaymentSheet(page, number = CARD_NUMBERS.approved) {
+  await getField(page, 'Card number').fill(number);
+  await getField(page, 'Expiry').fill(EXPIRY);
+  await getField(page, 'Security code').fill(CVV);
+  await getButton(page, 'Save card').click();
+}
+
+/** Types whole `dollars` on the Load screen's keypad, and confirms them. */
+export async function submitLoad(page, dollars) {
+  for (const digit of dollars) {
+    await getButton(page, digit).click();
+  }
+  await getButton(page, /^Load \$/).click();
+}

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import {
+  Refusal,
+  advanceTime,
+  createInMemoryApi,
+  defineRoute,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+
+async function fillPaymentSheet() {
+  const api = createInMemoryApi();
+  api.state.fundingCards = [];
+  const app = await renderApp({ api });
+  await pressButton('Load');
+  await pressButton('Add a debit card');
+  await typeText('Card number', '4242424242424242');
+  await typeText('Expiry', '0329');
+  await typeText('Security code', '123');
+  return app;
+}
+
+test('an incomplete field shows its error', async () => {
+  await fillPaymentSheet();
+  await typeText('Expiry', '03');
+
+  await pressButton('Save card');
+
+  expect(screen.getByText('Enter it as MM/YY')).toBeOnTheScreen();
+});
+
+test("a refusal shows the server's message and keeps the input", async () => {
+  const { api } = await fillPaymentSheet();
+  api.addRoutes(
+    defineRoute('post', '/funding-cards', () => {
+      throw new Refusal(422, 'card_not_supported', 'Use a debit card.');
+    })
+  );
+
+  await pressButton('Save card');
+
+  expect(screen.getByText('Use a debit card.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Card number')).toHaveDisplayValue(
+    '4242 4242 4242 4242'
+  );
+});
+
+test('the sheet reopens empty after a card is saved', async () => {
+  await fillPaymentSheet();
+  await pressButton('Save card');
+
+  await pressButton('Change');
+  await pressButton('Add a debit card');
+
+  expect(screen.getByLabelText('Card number')).toHaveDisplayValue('');
+});
+
+test("only a saved card's last digits reach the phone's storage", async () => {
+  const { cacheStore } = (await fillPaymentSheet()).services;
+
+  await pressButton('Save card');
+  await advanceTime(2_000);
+
+  const keys = await cacheStore.getAllKeys();
+  const storedText = (await Promise.all(keys.map(cacheStore.getItem))).join();
+  expect(storedText).toContain('"last4":"4242"');
+  expect(storedText).not.toMatch(/4242 ?4242|cvv/);
+});

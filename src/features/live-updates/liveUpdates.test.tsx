@@ -1,0 +1,149 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  Refusal,
+  advanceTime,
+  createInMemoryApi,
+  defineRoute,
+  renderApp,
+  sendLiveEvent,
+} from '../../../dev/testing';
+import { changeAppState } from '../../../dev/testing/appState';
+
+const ABNORMAL_CLOSE_CODE = 1006;
+const NOT_AUTHENTICATED_CLOSE_CODE = 4401;
+
+function countRequests(api, path) {
+  return api.requests.filter((request) => request.path === path).length;
+}
+
+function queryTotal(amountText) {
+  return screen.queryByText(`${amountText} AUD`);
+}
+
+test('the access token is sent in the first message and not in the URL', async () => {
+  const { api } = await renderApp();
+  const socket = api.sockets[0]!;
+
+  socket.onopen!();
+
+  expect(socket.url).toBe('wss://curlew.test/api/v1/live');
+  expect(socket.sentMessages).toEqual([
+    { type: 'authenticate', accessToken: 'access-0' },
+  ]);
+});
+
+test.each(['ready', 'account_changed'] as const)(
+  'the %s event refetches the balance',
+  async (type) => {
+    const { api } = await renderApp();
+    api.state.balances.AUD = '250';
+
+    await sendLiveEvent(api, { type });
+
+    expect(queryTotal('$250.00')).toBeVisible();
+  }
+);
+
+test('a burst of events causes one refetch', async () => {
+  const { api } = await renderApp();
+  const initialCount = countRequests(api, '/wallets');
+
+  for (let index = 0; index < 20; index += 1) {
+    api.sockets[0]!.onmessage!({ data: '{"type": "account_changed"}' });
+  }
+  await advanceTime(1_000);
+
+  expect(countRequests(api, '/wallets')).toBe(initialCount + 1);
+});
+
+test('a first fetch that was in flight during an event is repeated', async () => {
+  const api = createInMemoryApi();
+  api.setNetwork(({ path }, deliverRequest) => {
+    const response = deliverRequest();
+    const delayMs = path === '/wallets/total' ? 3_000 : 0;
+    return new Promise((resolve) =>
+      setTimeout(() => resolve(response), delayMs)
+    );
+  });
+  await renderApp({ api });
+  api.state.balances.AUD = '250';
+
+  await sendLiveEvent(api, { type: 'account_changed' });
+  await advanceTime(7_000);
+
+  expect(queryTotal('$250.00')).toBeVisible();
+});
+
+test('a dropped connection is reopened within a second', async () => {
+  const { api } = await renderApp();
+
+  api.sockets[0]!.close(ABNORMAL_CLOSE_CODE);
+  await advanceTime(1_000);
+
+  expect(api.sockets).toHaveLength(2);
+});
+
+test('the retry delay grows while connections keep failing', async () => {
+  const { api } = await renderApp();
+  for (let index = 0; index < 3; index += 1) {
+    api.sockets[index]!.close(ABNORMAL_CLOSE_CODE);
+    await advanceTime(4_000);
+  }
+
+  api.sockets[3]!.close(ABNORMAL_CLOSE_CODE);
+  await advanceTime(3_000);
+
+  expect(api.sockets).toHaveLength(4);
+});
+
+test('returning to the foreground replaces the socket', async () => {
+  const { api } = await renderApp();
+  await changeAppState('background');
+
+  await changeAppState('active');
+
+  expect(api.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
+test('regaining the network replaces the socket with no delay', async () => {
+  let setHasNetwork;
+  const networkMonitor = {
+    subscribe(listener) {
+      setHasNetwork = listener;
+      return () => {};
+    },
+  };
+  const { api } = await renderApp({ services: { networkMonitor } });
+  await act(async () => setHasNetwork(false));
+
+  await act(async () => setHasNetwork(true));
+
+  expect(api.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
+test('an expired token is refreshed before the next connection', async () => {
+  const { api } = await renderApp();
+  api.state.tokenGeneration = 1;
+
+  api.sockets[0]!.close(NOT_AUTHENTICATED_CLOSE_CODE);
+  await advanceTime(1_500);
+  api.sockets[1]!.onopen!();
+
+  expect(api.sockets[1]!.sentMessages).toMatchObject([
+    { accessToken: 'access-1' },
+  ]);
+});
+
+test('a revoked login is signed out', async () => {
+  const { api, services } = await renderApp();
+  api.addRoutes(
+    defineRoute('post', '/auth/refresh', () => {
+      throw new Refusal(401, 'not_authenticated', 'Sign in again.');
+    })
+  );
+
+  api.sockets[0]!.close(NOT_AUTHENTICATED_CLOSE_CODE);
+  await advanceTime(100);
+
+  expect(await services.tokenStore.getItem('tokens')).toBeNull();
+});

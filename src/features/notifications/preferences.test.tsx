@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { createScriptedPush } from '../../../dev/stand-ins/scriptedPushService';
+import {
+  Refusal,
+  defineRoute,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing';
+
+async function openPreferences(pushOptions = {}) {
+  const { createPushService } = createScriptedPush(pushOptions);
+  const app = await renderApp({ services: { createPushService } });
+  await pressButton('Inbox');
+  await pressButton('Notification settings');
+  return app;
+}
+
+test("a denied permission links to the phone's settings", async () => {
+  await openPreferences({ initialPermission: 'denied' });
+
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+});
+
+test('a phone with no push channel states its limit', async () => {
+  await openPreferences({ initialPermission: 'unsupported' });
+
+  expect(screen.getByText(/show while Curlew is open/)).toBeVisible();
+});
+
+test('a mandatory category has no switch', async () => {
+  await openPreferences();
+
+  expect(screen.getByText('Always on')).toBeVisible();
+  expect(screen.queryByRole('switch', { name: 'Security' })).toBeNull();
+});
+
+test('a switch changes before the server replies', async () => {
+  const { api } = await openPreferences();
+  api.setNetwork(() => new Promise(() => {}));
+
+  await pressButton('Card payments', 'switch');
+
+  expect(
+    screen.getByRole('switch', { name: 'Card payments' })
+  ).not.toBeChecked();
+});
+
+test('a failed update restores the switch and says why', async () => {
+  const { api } = await openPreferences();
+  api.addRoutes(
+    defineRoute('post', '/notification-preferences', () => {
+      throw new Refusal(500, 'server_error', 'Try again shortly.');
+    })
+  );
+
+  await pressButton('Card payments', 'switch');
+
+  expect(screen.getByRole('switch', { name: 'Card payments' })).toBeChecked();
+  expect(screen.getByText('Try again shortly.')).toBeVisible();
+});
