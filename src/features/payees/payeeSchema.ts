@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { i18n } from '../../i18n';
-import { normalizeMobile } from '../../utils/mobileNumbers';
 import { extractDigits } from '../../utils/text';
+import { mobileSchema } from '../onboarding';
 
 function buildDigitsSchema(pattern: RegExp, message: string) {
   return z
@@ -23,9 +23,7 @@ export const bankAccountSchema = z.object({
 export const payeeSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('app_user'),
-    mobile: z
-      .string()
-      .check(z.refine(normalizeMobile, i18n.t('payees:fields.mobileInvalid'))),
+    mobile: mobileSchema,
   }),
   z.extend(bankAccountSchema, { kind: z.literal('bank') }),
 ]);

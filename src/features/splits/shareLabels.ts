@@ -29,9 +29,6 @@ export function isInviteUnsent({ name, invitedAt }: Share): boolean {
 }
 
 export function getShareNote(share: Share): string | undefined {
-  if (share.isOwner && !share.isMine) {
-    return i18n.t('splits:detail.notes.owner');
-  }
   if (share.state !== 'requested') {
     return undefined;
   }

@@ -13,6 +13,6 @@ export const contacts = {
   noMatch: {
     title: 'No one found',
     message:
-      'Type their full mobile number. Start an overseas one with its country code, like +64.',
+      'Type their full mobile number. For an overseas one, start with +.',
   },
 } as const;

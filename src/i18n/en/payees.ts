@@ -11,13 +11,12 @@ export const payees = {
   add: {
     title: 'Add payee',
     submit: 'Save payee',
-    done: '{{name}} saved',
+    done: 'Payee saved',
     kinds: { app_user: 'On Curlew', bank: 'Bank account' },
   },
   fields: {
     mobile: 'Mobile number',
     mobileHint: 'The number that they confirmed in Curlew',
-    mobileInvalid: 'Enter a mobile number like 0491 570 006',
     name: 'Account name',
     nameRequired: 'Enter the name on the account',
     bsb: 'BSB',

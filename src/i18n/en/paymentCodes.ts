@@ -3,7 +3,7 @@ export const paymentCodes = {
     title: 'My code',
     label: 'Your payment code',
     anyAmount: 'Scan with Curlew to pay me',
-    fixedAmount: 'Scan with Curlew to pay me {{amount}}',
+    fixedAmount: 'Scan to pay me {{amount}}',
     amount: 'Amount (optional)',
     copy: 'Copy link',
   },

@@ -5,12 +5,12 @@ export const send = {
     sendTo: 'Send to {{mobile}}',
     sendToHint: "You'll see their name before you pay",
     newBankAccount: 'New bank account',
-    newBankAccountHint: 'AUD to any Australian bank',
+    newBankAccountHint: 'Any Australian bank',
     scan: 'Scan a code',
     scanHint: 'Pay someone next to you',
     manage: 'Manage',
     addPayee: 'Add a payee',
-    addPayeeHint: 'Keep them here for next time',
+    addPayeeHint: 'Ready for next time',
   },
   amount: {
     label: 'You send',
@@ -20,7 +20,7 @@ export const send = {
     referenceHint: "They'll see this with your payment",
     bankReferenceHint: 'Banks allow up to {{maxLength}} characters',
     capLabel: 'Left to send today',
-    capNote: '{{cap}} AUD a day · resets at {{time}}',
+    capNote: 'Back to {{cap}} at {{time}}',
     submit: 'Review',
   },
   lookUp: {

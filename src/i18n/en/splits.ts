@@ -35,7 +35,7 @@ export const splits = {
     titlePlaceholder: 'Dinner, taxi, hostel',
     total: 'Bill total',
     people: "Who's in",
-    modes: { equal: 'Equally', custom: 'Custom' },
+    modes: { equal: 'Split equally', custom: 'Custom' },
     addPeople: 'Add people',
     includeMe: 'Include me',
     shareOf: 'Share for {{name}}',
@@ -60,6 +60,7 @@ export const splits = {
   },
   detail: {
     title: 'Split bill',
+    paidBy: '{{name}} paid the bill',
     covered: '{{amount}} covered',
     fullyCovered: 'All square',
     people: {
@@ -68,7 +69,6 @@ export const splits = {
     },
     amountWithNote: '{{amount}} · {{note}}',
     notes: {
-      owner: 'Paid the bill',
       invited: 'Invited by text',
       notInvited: 'Invite not sent yet',
       reminded: 'Reminded',
@@ -111,8 +111,9 @@ export const splits = {
     headline: "You're paying {{name}}",
     button: 'Pay {{amount}}',
     confirm: 'Confirm and pay {{amount}}',
-    wallet: 'From your {{currency}} wallet',
+    wallet: 'From {{currency}} wallet',
     insufficientBalance: 'Balance {{amount}} is not enough',
+    load: 'Load money',
     receiptHeadline: 'Paid to {{name}}',
     purpose: 'For',
   },

@@ -12,9 +12,9 @@ export function useAddPayee() {
   return useMutation({
     mutationFn: (body: Schemas['CreatePayeeRequest']) =>
       readData(api.POST('/payees', { body })),
-    onSuccess({ name }) {
+    onSuccess() {
       queryClient.invalidateQueries({ queryKey: queryKeys.payees });
-      showToast(t('add.done', { name }));
+      showToast(t('add.done'));
     },
   });
 }

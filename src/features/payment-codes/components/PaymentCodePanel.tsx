@@ -26,11 +26,13 @@ export function PaymentCodePanel({ name, request }: PaymentCodePanelProps) {
         </AppText>
       </View>
       <QrCode value={buildPaymentCode(request)} label={t('myCode.label')} />
-      <AppText variant="label" style={tw`text-center`}>
-        {amount && currency
-          ? t('myCode.fixedAmount', { amount: formatMoney(amount, currency) })
-          : t('myCode.anyAmount')}
-      </AppText>
+      <View style={tw`self-center rounded-2xl bg-black/35 px-3.5 py-1.5`}>
+        <AppText variant="label" style={tw`text-center`}>
+          {amount && currency
+            ? t('myCode.fixedAmount', { amount: formatMoney(amount, currency) })
+            : t('myCode.anyAmount')}
+        </AppText>
+      </View>
     </BrandPanel>
   );
 }

@@ -80,6 +80,7 @@ export function SendAmountForm({
         currency={currency}
         amountText={amountText}
         error={error}
+        autoFocus={initialAmount === ''}
         onAmountTextChange={setAmountText}
         onCurrencyChange={isBank ? undefined : setCurrency}
       />

@@ -18,6 +18,7 @@ export function OwnedSplitRow({ split }: OwnedSplitRowProps) {
   return (
     <ListRow
       title={split.title}
+      maxTitleLines={2}
       subtitle={t('peopleAndDate', {
         personCount: split.shares.length,
         date: formatRelativeDay(split.createdAt),

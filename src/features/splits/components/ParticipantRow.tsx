@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import {
   AppText,
   AppTextInput,
@@ -15,6 +15,7 @@ import type { Participant } from '../splitDraft';
 
 // The input's horizontal padding, in characters.
 const PADDING_CHARACTER_COUNT = 2;
+const MIN_WIDTH_FOR_AVATAR_AND_INPUT = 360;
 
 interface ParticipantRowProps {
   participant: Participant;
@@ -39,6 +40,9 @@ export function ParticipantRow({
 }: ParticipantRowProps) {
   const { t } = useTranslation('splits');
   const name = isOwner ? t('you') : getPersonLabel(participant);
+  const { width } = useWindowDimensions();
+  const showsAvatar =
+    !onAmountTextChange || width >= MIN_WIDTH_FOR_AVATAR_AND_INPUT;
   const { fontSize, onLayout } = useFittedFontSize(
     participant.amountText.length + PADDING_CHARACTER_COUNT,
     textStyles.input.fontSize
@@ -50,7 +54,9 @@ export function ParticipantRow({
         title={name}
         subtitle={shareText}
         leading={
-          <PersonAvatar name={participant.name} isCurrentUser={isOwner} />
+          showsAvatar && (
+            <PersonAvatar name={participant.name} isCurrentUser={isOwner} />
+          )
         }
         trailing={
           <View style={tw`-mr-3 flex-row items-center`}>

@@ -3,8 +3,6 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
-  BottomSheet,
-  Button,
   Chip,
   ChipRow,
   IconBadge,
@@ -19,7 +17,7 @@ import type { SplitDraftEditor } from '../hooks/useSplitDraft';
 import { computeEqualShares } from '../splitDraft';
 import type { Participant } from '../splitDraft';
 import type { SplitDraftErrors } from '../validateSplitDraft';
-import { ParticipantPicker } from './ParticipantPicker';
+import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 import { ParticipantRow } from './ParticipantRow';
 
 const MODES = ['equal', 'custom'] as const;
@@ -35,7 +33,7 @@ export function ParticipantSection({
   shareErrors,
   isDisabled,
 }: ParticipantSectionProps) {
-  const { t } = useTranslation(['splits', 'common']);
+  const { t } = useTranslation('splits');
   const picker = useDisclosure();
   const { draft, owner } = editor;
   const equalShares = computeEqualShares(draft);
@@ -100,18 +98,11 @@ export function ParticipantSection({
           />
         )}
       </RowGroup>
-      <BottomSheet
+      <ParticipantPickerSheet
         isVisible={picker.isOpen}
-        title={t('create.addPeople')}
-        isFullHeight
-        isScrollable={false}
-        footer={
-          <Button label={t('common:actions.done')} onPress={picker.close} />
-        }
+        editor={editor}
         onClose={picker.close}
-      >
-        <ParticipantPicker editor={editor} />
-      </BottomSheet>
+      />
     </Section>
   );
 }

@@ -17,6 +17,7 @@ export function ShareRequestRow({ request }: ShareRequestRowProps) {
   return (
     <ListRow
       title={request.title}
+      maxTitleLines={2}
       subtitle={t('requestedBy', {
         name: ownerName,
         date: formatRelativeDay(request.createdAt),

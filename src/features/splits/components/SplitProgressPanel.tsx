@@ -27,6 +27,11 @@ export function SplitProgressPanel({ split }: SplitProgressPanelProps) {
         {title}
       </AppText>
       <LargeAmount amount={total} currency={currency} />
+      {!split.isMine && (
+        <AppText variant="label" style={tw`text-center`}>
+          {t('detail.paidBy', { name: split.ownerName })}
+        </AppText>
+      )}
       <View style={tw`mt-3 gap-2`}>
         <ProgressBar
           fraction={Big(paidAmount).div(total).toNumber()}

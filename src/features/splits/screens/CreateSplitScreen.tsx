@@ -13,6 +13,7 @@ import { useCreateSplitAction } from '../hooks/useCreateSplitAction';
 import { useSplitDraft } from '../hooks/useSplitDraft';
 import { useSplitLimits } from '../hooks/useSplitQueries';
 import { buildSplitRequest } from '../splitDraft';
+import type { SplitDraft } from '../splitDraft';
 import { validateSplitDraft } from '../validateSplitDraft';
 
 export function CreateSplitScreen({
@@ -26,19 +27,22 @@ export function CreateSplitScreen({
   );
   const editor = useSplitDraft(route.params, createAction.clearError);
   const titleInputRef = useRef<TextInput>(null);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [submittedDraft, setSubmittedDraft] = useState<SplitDraft>();
 
   const { draft, updateDraft } = editor;
   const { isLocked } = createAction;
   const errors = validateSplitDraft(draft, limits);
-  const visibleErrors = hasSubmitted ? errors : null;
+  const visibleErrors = submittedDraft ? errors : null;
+  // The next edit hides it, so that the footer leaves room to type.
+  const footerError =
+    submittedDraft === draft ? errors?.participants : undefined;
   const totalError =
     visibleErrors?.total ??
     getTypingError(parseAmount(draft.totalText, draft.currency));
-  useAnnouncement(visibleErrors?.participants);
+  useAnnouncement(footerError);
 
   function handleSubmit(): void {
-    setHasSubmitted(true);
+    setSubmittedDraft(draft);
     if (errors === null) {
       createAction.submit(buildSplitRequest(draft, editor.owner.mobile));
     } else if (errors.title !== undefined) {
@@ -54,8 +58,8 @@ export function CreateSplitScreen({
       footer={
         <>
           {draft.mode === 'custom' && <RemainderPill draft={draft} />}
-          {visibleErrors?.participants !== undefined && (
-            <Notice color="danger" message={visibleErrors.participants} />
+          {footerError !== undefined && (
+            <Notice color="danger" message={footerError} />
           )}
           <MoneyActionButton
             action={createAction}

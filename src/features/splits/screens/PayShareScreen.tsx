@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  Button,
   DetailRow,
   MoneyRow,
   RowGroup,
@@ -33,6 +34,7 @@ export function PayShareScreen({
 
   const { sourceCurrency, cost, quoteState, isAboveBalance } = funding;
   const homeWallet = findWallet(walletsQuery.data, HOME_CURRENCY);
+  const isInsufficient = isAboveBalance && !payAction.isLocked;
   const canPay =
     cost !== undefined &&
     !isAboveBalance &&
@@ -47,6 +49,14 @@ export function PayShareScreen({
       footer={
         <>
           {!payAction.isLocked && <RefreshRateButton quoteState={quoteState} />}
+          {isInsufficient && (
+            <Button
+              label={t('pay.load')}
+              variant="secondary"
+              requiresConnection
+              onPress={() => navigation.navigate('Load')}
+            />
+          )}
           <MoneyActionButton
             action={payAction}
             label={
@@ -72,7 +82,7 @@ export function PayShareScreen({
       <SourceWalletRow
         currency={sourceCurrency}
         balance={funding.balance}
-        isInsufficient={isAboveBalance && !payAction.isLocked}
+        isInsufficient={isInsufficient}
         isDisabled={payAction.isLocked}
         onCurrencyChange={(currency) => {
           funding.selectSourceCurrency(currency);

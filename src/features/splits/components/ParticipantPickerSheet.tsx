@@ -1,49 +1,58 @@
-import X from 'lucide-react-native/icons/x';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Chip,
-  ChipRow,
+  BottomSheet,
+  Button,
   Notice,
   RowGroup,
   SearchField,
   Section,
 } from '../../../components';
 import { normalizeMobile } from '../../../utils/mobileNumbers';
-import { ContactList, getPersonLabel, searchPeople } from '../../contacts';
+import { ContactList, searchPeople } from '../../contacts';
 import type { Person } from '../../contacts';
 import type { SplitDraftEditor } from '../hooks/useSplitDraft';
 import {
   useRecentParticipants,
   useSplitLimits,
 } from '../hooks/useSplitQueries';
+import { ParticipantChips } from './ParticipantChips';
 import { PersonCheckbox } from './PersonCheckbox';
 
-interface ParticipantPickerProps {
+interface ParticipantPickerSheetProps {
+  isVisible: boolean;
   editor: SplitDraftEditor;
+  onClose: () => void;
 }
 
 /** Chooses participants from recent people, contacts and typed numbers. */
-export function ParticipantPicker({ editor }: ParticipantPickerProps) {
-  const { t } = useTranslation(['splits', 'contacts']);
+export function ParticipantPickerSheet({
+  isVisible,
+  editor,
+  onClose,
+}: ParticipantPickerSheetProps) {
+  const { t } = useTranslation(['splits', 'contacts', 'common']);
   const [searchText, setSearchText] = useState('');
   const { data: recentPeople = [] } = useRecentParticipants();
   const maxCount = useSplitLimits().data?.maxParticipantCount ?? Infinity;
 
-  const { participants } = editor.draft;
-  const isFull = participants.length >= maxCount;
-  // Newest first, so that the last choice is visible without scrolling.
-  const addedPeople = participants
-    .filter(({ mobile }) => mobile !== editor.owner.mobile)
-    .reverse();
+  const isFull = editor.draft.participants.length >= maxCount;
   const recentMatches = searchPeople(recentPeople, searchText);
-  const hasRecentMatches = recentMatches.length > 0;
   const typedMobile = normalizeMobile(searchText);
+  const typedPerson = typedMobile ? { mobile: typedMobile, name: null } : null;
 
   function handleToggle(person: Person): void {
     editor.toggleParticipant(person);
     setSearchText('');
+  }
+
+  // Typing a whole number and pressing Done adds it, as ticking it would.
+  function handleDone(): void {
+    if (typedPerson && !isFull && !editor.hasParticipant(typedPerson)) {
+      editor.toggleParticipant(typedPerson);
+    }
+    onClose();
   }
 
   function renderPerson(person: Person) {
@@ -59,7 +68,7 @@ export function ParticipantPicker({ editor }: ParticipantPickerProps) {
   }
 
   function renderHeader() {
-    if (hasRecentMatches) {
+    if (recentMatches.length > 0) {
       return (
         <Section title={t('picker.recent')}>
           <RowGroup>
@@ -71,11 +80,9 @@ export function ParticipantPicker({ editor }: ParticipantPickerProps) {
       );
     }
     return (
-      typedMobile !== null && (
+      typedPerson && (
         <>
-          <RowGroup>
-            {renderPerson({ mobile: typedMobile, name: null })}
-          </RowGroup>
+          <RowGroup>{renderPerson(typedPerson)}</RowGroup>
           <AppText variant="caption" color="text-muted">
             {t('picker.typedMobileHint')}
           </AppText>
@@ -84,33 +91,30 @@ export function ParticipantPicker({ editor }: ParticipantPickerProps) {
     );
   }
 
+  const header = renderHeader();
   return (
-    <>
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('create.addPeople')}
+      isFullHeight
+      isScrollable={false}
+      footer={<Button label={t('common:actions.done')} onPress={handleDone} />}
+      onClose={onClose}
+      onHidden={() => setSearchText('')}
+    >
       <SearchField
         placeholder={t('contacts:search')}
         value={searchText}
         onChangeText={setSearchText}
       />
-      {addedPeople.length > 0 && (
-        <ChipRow>
-          {addedPeople.map((person) => (
-            <Chip
-              key={person.mobile}
-              label={getPersonLabel(person)}
-              icon={X}
-              isSelected
-              onPress={() => editor.toggleParticipant(person)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <ParticipantChips editor={editor} />
       {isFull && <Notice message={t('picker.full', { maxCount })} />}
       <ContactList
         searchText={searchText}
-        header={renderHeader()}
-        hasHeaderMatches={hasRecentMatches || typedMobile !== null}
+        header={header}
+        hasHeaderMatches={header !== null}
         renderContact={renderPerson}
       />
-    </>
+    </BottomSheet>
   );
 }
