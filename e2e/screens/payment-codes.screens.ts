@@ -1,0 +1,36 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getField, openAppAsNewUser } from '../support/app';
+import { scanCode } from '../support/payments';
+import { EXTREME_USER, captureScreen } from '../support/screenshots';
+
+test('payment codes', async ({ page }) => {
+  await openAppAsNewUser(page, EXTREME_USER);
+  await getButton(page, 'Scan to pay').click();
+  await captureScreen(page, 'payment-codes-scanner');
+  await getButton(page, 'My code').click();
+  await captureScreen(page, 'payment-codes-mine');
+  await getButton(page, /currency: AUD$/).click();
+  await getButton(page, /^IDR/).click();
+  await getField(page, 'Amount (optional)').fill('125,000,000');
+  await captureScreen(page, 'payment-codes-mine-with-amount');
+  await getButton(page, 'Back').click();
+  await scanCode(page, 'https://example.com/menu');
+  await captureScreen(page, 'payment-codes-unknown');
+  await scanCode(page, 'curlew://pay/61491571266');
+  await expect(getButton(page, 'Choose someone else')).toBeVisible();
+  await captureScreen(page, 'payment-codes-no-account');
+});
+
+test('payment codes with no camera and no confirmed mobile', async ({
+  page,
+}) => {
+  await openAppAsNewUser(page, { isMobileConfirmed: false });
+  await page.evaluate(() =>
+    localStorage.setItem('deniedPermissions', 'camera')
+  );
+  await getButton(page, 'Scan to pay').click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'payment-codes-camera-denied');
+  await getButton(page, 'My code').click();
+  await captureScreen(page, 'payment-codes-mine-unconfirmed');
+});

@@ -1,0 +1,135 @@
+import { expect, test } from '@playwright/test';
+import {
+  getButton,
+  getField,
+  getText,
+  openApp,
+  openAppAsNewUser,
+} from '../support/app';
+import {
+  BANK_PAYEE,
+  enterPassword,
+  fillBankPayee,
+  sendMoney,
+} from '../support/payments';
+import {
+  EXTREME_USER,
+  TYPICAL_USER,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+import { callApi, createUser, sendCardEvent } from '../support/server';
+
+async function chooseRecipient(page, mobile) {
+  await page.getByRole('searchbox').fill(mobile);
+  await getButton(page, /^Send to/).click();
+}
+
+test('send: recipients and payees', async ({ page, context }) => {
+  const sender = await createUser(TYPICAL_USER);
+  for (const legalName of [
+    EXTREME_USER.legalName,
+    'Priya Sharma',
+    'Noah Kim',
+  ]) {
+    await sendMoney(sender, await createUser({ legalName }));
+  }
+  await callApi(sender, 'POST', '/payees', BANK_PAYEE);
+  await openApp(page, sender);
+  await getButton(page, 'Send').click();
+  await getButton(page, /^Choose from contacts/).click();
+  await expect(getButton(page, /^Harbour Hostel/)).toBeVisible();
+  await captureScreen(page, 'send-recipients');
+  await getButton(page, 'Manage: Saved').click();
+  await captureScreen(page, 'send-payees');
+  await getButton(page, 'Remove Harbour Hostel').click();
+  await captureScreen(page, 'send-payees-remove');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
+  await chooseRecipient(page, '0491 571 266');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'send-recipients-unknown-number');
+  await context.setOffline(true);
+  await page.getByRole('searchbox').fill('Zed');
+  await captureScreen(page, 'send-recipients-offline-no-match');
+});
+
+test('send: to an app user', async ({ page }) => {
+  const recipient = await createUser({ legalName: "Jack O'Brien" });
+  const sender = await openAppAsNewUser(page, EXTREME_USER);
+  await getButton(page, 'Send').click();
+  await chooseRecipient(page, recipient.mobile);
+  await getField(page, 'You send').fill('5000.01');
+  await expect(getText(page, 'Left to send today')).toBeVisible();
+  await captureScreen(page, 'send-amount-above-cap');
+  await getButton(page, 'You send currency: AUD').click();
+  await getButton(page, /^IDR/).click();
+  await getField(page, 'You send').fill('125,000,000');
+  await getField(page, 'Reference (optional)').fill('Villa in Ubud');
+  await captureScreen(page, 'send-amount');
+  await getButton(page, 'Review').click();
+  await getButton(page, /^Send Rp/).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'send-review-refused');
+  await getButton(page, 'Back').click();
+  await getField(page, 'You send').fill('850,000');
+  await getButton(page, 'Review').click();
+  await captureScreen(page, 'send-review');
+  await getButton(page, /^Send Rp/).click();
+  await enterPassword(page, sender);
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'send-receipt');
+});
+
+test('send: to a bank account', async ({ page }) => {
+  const sender = await openAppAsNewUser(page, TYPICAL_USER);
+  await page.evaluate(() =>
+    localStorage.setItem('deniedPermissions', 'contacts')
+  );
+  await getButton(page, 'Send').click();
+  await getButton(page, /^Choose from contacts/).click();
+  await expect(getButton(page, /^Add a payee/)).toBeVisible();
+  await captureScreen(page, 'send-recipients-empty-denied');
+  await getButton(page, 'Manage: Saved').click();
+  await captureScreen(page, 'send-payees-empty');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^New bank account/).click();
+  await getButton(page, 'On Curlew').click();
+  await getButton(page, 'Save payee').click();
+  await captureScreen(page, 'send-add-payee-invalid');
+  await getButton(page, 'Bank account').click();
+  await fillBankPayee(page);
+  await getField(page, 'Account name').fill(EXTREME_USER.legalName);
+  await captureScreen(page, 'send-add-payee-bank');
+  await getButton(page, 'Save payee').click();
+  await getField(page, 'You send').fill('240');
+  await captureScreen(page, 'send-bank-amount');
+  await getButton(page, 'Review').click();
+  await captureScreen(page, 'send-bank-review');
+  await getButton(page, 'Send $240.00').click();
+  await enterPassword(page, sender);
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'send-bank-receipt');
+});
+
+test('send: loading, then with a negative AUD wallet', async ({ page }) => {
+  const recipient = await createUser();
+  const sender = await createUser({ balances: { JPY: '5000' } });
+  await sendCardEvent(sender, { type: 'capture', isFinal: true });
+  await stallRequests(page, '/payees');
+  await openApp(page, sender);
+  await getButton(page, 'Send').click();
+  await captureScreen(page, 'send-recipients-loading');
+  await chooseRecipient(page, recipient.mobile);
+  await expect(getText(page, 'Left to send today')).toBeVisible();
+  await captureScreen(page, 'send-amount-negative-aud');
+});
+
+test('send: error', async ({ page }) => {
+  await failRequests(page, '/payees');
+  await openAppAsNewUser(page);
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'send-recipients-error');
+});

@@ -1,0 +1,58 @@
+import { getButton, getField } from './app';
+import { callApi } from './server';
+
+export const BANK_PAYEE = {
+  kind: 'bank',
+  name: 'Harbour Hostel',
+  bsb: '062000',
+  accountNumber: '12345678',
+};
+
+/** Answers the step-up prompt. */
+export async function enterPassword(page, user) {
+  await getField(page, 'Your password').fill(user.password);
+  await getButton(page, 'Continue').click();
+}
+
+/** Hands `text` to the scanner's stand-in, as if the camera had read it. */
+export async function scanCode(page, text) {
+  await getField(page, 'Code contents').fill(text);
+  await getButton(page, 'Simulate scan').click();
+}
+
+export async function fillBankPayee(page) {
+  await getField(page, 'Account name').fill(BANK_PAYEE.name);
+  await getField(page, 'BSB').fill(BANK_PAYEE.bsb);
+  await getField(page, 'Account number').fill(BANK_PAYEE.accountNumber);
+}
+
+/** Adds each of `mobiles` to the split that is being created. */
+export async function addParticipants(page, mobiles) {
+  await getButton(page, 'Add people').click();
+  for (const mobile of mobiles) {
+    await page.getByRole('searchbox').fill(mobile);
+    await page.getByRole('checkbox').click();
+  }
+  await getButton(page, 'Done').click();
+}
+
+export function sendMoney(sender, recipient) {
+  return callApi(sender, 'POST', '/sends', {
+    mobile: recipient.mobile,
+    currency: 'AUD',
+    amount: '20.00',
+    stepUpProof: { password: sender.password },
+  });
+}
+
+/** Creates an equal split, by default of ¥18,000, between `owner` and `participants`. */
+export function createSplit(owner, participants, fields = {}) {
+  return callApi(owner, 'POST', '/splits', {
+    title: 'Dinner in Shibuya',
+    total: '18000',
+    currency: 'JPY',
+    mode: 'equal',
+    participants: participants.map(({ mobile }) => ({ mobile })),
+    ...fields,
+  });
+}
