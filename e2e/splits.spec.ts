@@ -68,6 +68,37 @@ test.describe('creating a split of AUD 90 between three people', () => {
   });
 });
 
+test.describe('an address book of 2,000 contacts', () => {
+  const contacts = Array.from({ length: 2_000 }, (_, index) => ({
+    id: String(index),
+    name: `Traveller ${index}`,
+    phoneNumbers: [`0491${570_000 + index}`],
+  }));
+
+  test.beforeEach(async ({ page }) => {
+    await openAppAsNewUser(page);
+    await page.evaluate(
+      (json) => localStorage.setItem('contacts', json),
+      JSON.stringify(contacts)
+    );
+    await getButton(page, 'Split').click();
+    await getButton(page, 'New split').click();
+    await getButton(page, 'Add people').click();
+    await getButton(page, /^Choose from contacts/).click();
+    await expect(getText(page, 'Traveller 0')).toBeVisible();
+  });
+
+  test('renders only the rows near the viewport', async ({ page }) => {
+    expect(await page.getByRole('checkbox').count()).toBeLessThan(50);
+  });
+
+  test('finds its last contact by search', async ({ page }) => {
+    await page.getByRole('searchbox').fill('traveller 1999');
+
+    await expect(getText(page, 'Traveller 1999')).toBeVisible();
+  });
+});
+
 test('"Split this" fills in a split from a card purchase', async ({ page }) => {
   const owner = await createUser({ balances: { EUR: '100' } });
   await payWithCard(owner);

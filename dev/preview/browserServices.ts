@@ -53,11 +53,13 @@ export function createBrowserServices(): AppServices {
   // For the browser's console: `emitPushMessage('sharePaid')`.
   Object.assign(window, { emitPushMessage: push.emitMessage });
 
+  const standIns = createStandInServices({
+    id: getBrowserDeviceId(),
+    name: 'Browser preview',
+  });
+
   return {
-    ...createStandInServices({
-      id: getBrowserDeviceId(),
-      name: 'Browser preview',
-    }),
+    ...standIns,
     server: {
       apiUrl: `${window.location.origin}/api/v1`,
       fetch: (request, init) => window.fetch(request, init),
@@ -69,6 +71,12 @@ export function createBrowserServices(): AppServices {
     permissionRequester: {
       requestPermission: async (name) => isPermissionGranted(name),
       openSettings: async () => localStorage.removeItem('deniedPermissions'),
+    },
+    contactReader: {
+      // Set `localStorage.contacts` to a JSON array to replace the sample contacts.
+      listContacts: async () =>
+        JSON.parse(localStorage.getItem('contacts') ?? 'null') ??
+        standIns.contactReader.listContacts(),
     },
     createPushService: push.createPushService,
     biometricSigner: browserBiometricSigner,

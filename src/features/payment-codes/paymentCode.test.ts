@@ -1,0 +1,24 @@
+import { buildPaymentCode, parsePaymentCode } from './paymentCode';
+
+test.each([
+  { mobile: '+61491570006' },
+  { mobile: '+61491570006', amount: '12.50', currency: 'EUR' },
+  { mobile: '+64211234567', amount: '125000000', currency: 'IDR' },
+] as const)('a code for %j parses to the same request', (request) => {
+  expect(parsePaymentCode(buildPaymentCode(request))).toEqual(request);
+});
+
+test.each([
+  '',
+  'https://example.com/pay/61491570006',
+  'curlew://pay/123',
+  'curlew://pay/61491570006/extra',
+  'curlew://pay/61491570006?amount=5.00',
+  'curlew://pay/61491570006?amount=0.00&currency=AUD',
+  'curlew://pay/61491570006?amount=-5.00&currency=AUD',
+  'curlew://pay/61491570006?amount=1.250&currency=JPY',
+  'curlew://pay/61491570006?amount=5.00&currency=MXN',
+  'curlew://pay/61491570006?amount=5.00&currency=AUD&confirm=true',
+])('"%s" is not a payment code', (text) => {
+  expect(parsePaymentCode(text)).toBeNull();
+});

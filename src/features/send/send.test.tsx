@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  createInMemoryApi,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+
+async function openSendAmount(balances = { AUD: '100' }) {
+  const api = createInMemoryApi();
+  api.state.balances = balances;
+  await renderApp({ api });
+  await pressButton('Send');
+  await typeText('Name or mobile number', '0491570156');
+  await pressButton(/^Send to 0491 570 156/);
+  return api;
+}
+
+async function openReview() {
+  const api = await openSendAmount();
+  await typeText('You send', '20');
+  await pressButton('Review');
+  return api;
+}
+
+test('a send names the reviewed payee, not the typed number', async () => {
+  const api = await openReview();
+
+  await pressButton('Send $20.00');
+
+  expect(api.requests.find(({ path }) => path === '/sends').body).toEqual({
+    payeeId: 'payee-1',
+    currency: 'AUD',
+    amount: '20.00',
+    reference: '',
+  });
+});
+
+test('Done on the receipt returns to Home', async () => {
+  await openReview();
+  await pressButton('Send $20.00');
+
+  await pressButton('Done');
+
+  expect(screen.getByText('Hi, Mia')).toBeVisible();
+});
+
+test('Back from a send with an unknown outcome skips the filled-in form', async () => {
+  const api = await openReview();
+  api.setNetwork(() => new Promise(() => {}));
+  await pressButton('Send $20.00');
+  await advanceTime(15_000);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Payment of $20.00 to Jack O.')).toBeVisible();
+});
+
+test.each([
+  ['100', '100.01', "That's more than your AUD balance"],
+  ['9000', '5000.01', "That's more than you can send today"],
+])(
+  'with AUD %s, %s cannot be reviewed',
+  async (balance, amountText, message) => {
+    await openSendAmount({ AUD: balance });
+
+    await typeText('You send', amountText);
+
+    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Review' })).toBeDisabled();
+  }
+);
+
+test('a negative AUD wallet blocks a send from another wallet', async () => {
+  await openSendAmount({ AUD: '-20', EUR: '50' });
+  await pressButton('You send currency: AUD');
+  await pressButton(/^EUR/);
+
+  await typeText('You send', '10');
+
+  expect(
+    screen.getByText('Your AUD wallet is $20.00 below zero')
+  ).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Review' })).toBeDisabled();
+});

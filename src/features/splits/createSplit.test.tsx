@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createInMemoryApi,
+  defineRoute,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+
+async function startSplitWithOneFriend(api = createInMemoryApi()) {
+  await renderApp({ api });
+  await pressButton('Split');
+  await pressButton('New split');
+  await typeText('Bill total', '90');
+  await pressButton('Add people');
+  await typeText('Name or mobile number', '0491 570 313');
+  await pressButton(/0491 570 313/, 'checkbox');
+}
+
+test('a number typed in another notation is already in the split', async () => {
+  await startSplitWithOneFriend();
+
+  await typeText('Name or mobile number', '+61 (4) 9157-0313');
+
+  expect(screen.getByRole('checkbox')).toBeChecked();
+});
+
+test('Done adds a number that was typed but not ticked', async () => {
+  await startSplitWithOneFriend();
+  await typeText('Name or mobile number', '0491570737');
+
+  await pressButton('Done');
+
+  expect(screen.getAllByText('$30.00')).toHaveLength(3);
+});
+
+test("no one can be added beyond the server's limit", async () => {
+  const api = createInMemoryApi();
+  api.addRoutes(
+    defineRoute('get', '/splits/limits', () => ({
+      minParticipantCount: 2,
+      maxParticipantCount: 2,
+      maxTitleLength: 80,
+    }))
+  );
+  await startSplitWithOneFriend(api);
+
+  await typeText('Name or mobile number', '0491 570 737');
+
+  expect(screen.getByRole('checkbox')).toBeDisabled();
+});
+
+test.each([
+  ['35', '$10.00 left to share'],
+  ['50', '$5.00 over the total'],
+  ['45', 'Shares add up'],
+])(
+  'a custom share of %s beside one of 45 shows "%s"',
+  async (amountText, message) => {
+    await startSplitWithOneFriend();
+    await pressButton('Done');
+    await pressButton('Custom');
+
+    await typeText('Share for You', amountText);
+
+    expect(screen.getByText(message)).toBeVisible();
+  }
+);
+
+test('closing a split in progress asks before discarding it', async () => {
+  await startSplitWithOneFriend();
+  await pressButton('Done');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard what you entered?')).toBeVisible();
+});

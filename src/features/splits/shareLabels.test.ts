@@ -1,0 +1,27 @@
+import { getParticipantLabel, getShareNote } from './shareLabels';
+
+const INVITED_SHARE = {
+  name: null,
+  mobile: '+61491570158',
+  mobileLastDigits: '158',
+  isMine: false,
+  state: 'requested',
+  invitedAt: '2027-01-08T00:00:00Z',
+  nextReminderAt: null,
+};
+
+test('a sent invite is noted', () => {
+  expect(getShareNote(INVITED_SHARE)).toBe('Invited by text');
+});
+
+test('a throttled invite is not reported as sent', () => {
+  expect(getShareNote({ ...INVITED_SHARE, invitedAt: null })).toBe(
+    'Invite not sent yet'
+  );
+});
+
+test('an invitee whose number is withheld is labelled by its last digits', () => {
+  expect(getParticipantLabel({ ...INVITED_SHARE, mobile: null })).toBe(
+    'Mobile ending 158'
+  );
+});
