@@ -25,6 +25,8 @@ interface PagedListProps<Item> {
   emptyState: ReactElement;
   /** Scrolls with the list. */
   header?: ReactElement;
+  /** The shape of the first page while it loads. Defaults to list rows. */
+  skeleton?: ReactElement;
 }
 
 /** A virtualized list that loads pages as it scrolls. Its Screen sets `isScrollable={false}`. */
@@ -33,6 +35,7 @@ export function PagedList<Item extends { id: string | number }>({
   renderItem,
   emptyState,
   header,
+  skeleton,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl();
@@ -57,7 +60,9 @@ export function PagedList<Item extends { id: string | number }>({
         }
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <QueryContent query={query}>{() => emptyState}</QueryContent>
+          <QueryContent query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryContent>
         }
         ListFooterComponent={
           <View style={tw`py-3`}>
