@@ -18,7 +18,8 @@ const SAMPLE_CONTACTS = [
   },
   { id: '3', name: 'Nguyễn Thị Mai', phoneNumbers: ['0491570158'] },
 ];
-const MELBOURNE = { latitude: -37.81, longitude: 144.96 };
+// The city with the most offers in the dev seed.
+const SYDNEY = { latitude: -33.8688, longitude: 151.2093 };
 
 /** Device capabilities that need neither a phone nor a browser. */
 export function createStandInServices(
@@ -47,7 +48,7 @@ export function createStandInServices(
       openSettings: async () => {},
     },
     contactReader: { listContacts: async () => SAMPLE_CONTACTS },
-    geolocator: { getCoarsePosition: async () => MELBOURNE },
+    geolocator: { getCoarsePosition: async () => SYDNEY },
     filePicker: {
       takePhoto: async () => ({ status: 'cancelled' }),
       pickPhoto: async () => ({ status: 'cancelled' }),

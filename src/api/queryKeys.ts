@@ -59,7 +59,11 @@ export const queryKeys = {
   pushPermission: ['pushPermission'],
 
   // Students and offers
+  cardProgram: ['cardProgram'],
   studentId: ['studentId'],
+  offers: (filters: object) => ['offers', filters],
+  offer: (offerId: string) => ['offer', offerId],
+  flightBanner: ['flightBanner'],
 
   // Trips
   trips: ['trips'],

@@ -8,6 +8,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardScreen } from '../features/cards';
 import { HomeScreen } from '../features/home';
+import { OffersScreen } from '../features/offers';
 import { usePresentOpenApprovals } from '../features/payment-approvals';
 import { ProfileScreen } from '../features/profile';
 import { WalletsScreen } from '../features/wallets';
@@ -55,6 +56,7 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Wallets" component={WalletsScreen} />
       <Tab.Screen name="Card" component={CardScreen} />
+      <Tab.Screen name="Offers" component={OffersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

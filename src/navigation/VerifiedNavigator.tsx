@@ -1,10 +1,12 @@
 import { NotificationsProvider } from '../features/notifications';
 import { PriceCheckDataLoader } from '../features/price-check';
+import { StudentIdDataLoader } from '../features/student-id';
 import { accountClosureScreens } from './groups/accountClosureScreens';
 import { cardScreens } from './groups/cardScreens';
 import { loadScreens } from './groups/loadScreens';
 import { notificationScreens } from './groups/notificationScreens';
 import { helpScreens } from './groups/helpScreens';
+import { offerScreens } from './groups/offerScreens';
 import { personalDetailsScreens } from './groups/personalDetailsScreens';
 import { securityScreens } from './groups/securityScreens';
 import { sendScreens } from './groups/sendScreens';
@@ -29,6 +31,7 @@ function VerifiedStack() {
       {transactionScreens}
       {tripScreens}
       {rateScreens}
+      {offerScreens}
       {helpScreens}
       {personalDetailsScreens}
       {securityScreens}
@@ -41,6 +44,7 @@ export function VerifiedNavigator() {
   return (
     <NotificationsProvider>
       <PriceCheckDataLoader />
+      <StudentIdDataLoader />
       <VerifiedStack />
     </NotificationsProvider>
   );

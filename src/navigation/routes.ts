@@ -93,6 +93,9 @@ export type StackRoutes = {
   // Students and offers
   CardProgram: undefined;
   StudentId: undefined;
+  StudentApplication: undefined;
+  OfferDetail: { offer: Schemas['Offer'] };
+  OfferWebsite: { partner: string; url: string };
 
   // Profile
   ConfirmMobile: undefined;

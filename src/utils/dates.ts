@@ -8,6 +8,13 @@ import { i18n } from '../i18n';
 /** An ISO timestamp, an ISO calendar date, or a Date. */
 type DateInput = string | Date;
 
+const SYDNEY_DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
+  timeZone: 'Australia/Sydney',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
+
 /** `parseISO` reads a calendar date as local midnight, so the day never shifts. */
 function convertToDate(input: DateInput): Date {
   return typeof input === 'string' ? parseISO(input) : input;
@@ -16,6 +23,12 @@ function convertToDate(input: DateInput): Date {
 /** "2027-01-08", in the phone's time zone. */
 export function formatIsoDate(input: DateInput): string {
   return format(convertToDate(input), 'yyyy-MM-dd');
+}
+
+/** Today's ISO calendar date in Sydney, which the server's expiry dates follow. */
+export function getSydneyDate(): string {
+  const [month, day, year] = SYDNEY_DATE_FORMAT.format(new Date()).split('/');
+  return `${year}-${month}-${day}`;
 }
 
 /** "14 March 2004" */

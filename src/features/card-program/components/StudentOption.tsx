@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components';
+import { StudentIdStatePill, useCurrentStudentId } from '../../student-id';
+import { ProgramOption } from './ProgramOption';
+
+export function StudentOption() {
+  const { t } = useTranslation('cardProgram');
+  const navigation = useNavigation();
+  const state = useCurrentStudentId()?.state;
+  const isIssued = state === 'approved' || state === 'expired';
+
+  return (
+    <ProgramOption
+      icon={GraduationCap}
+      color="accommodation"
+      name={t('student.name')}
+      eligibility={t('student.eligibility')}
+      benefits={[t('student.flights'), t('student.offers'), t('student.id')]}
+      statusPill={state && <StudentIdStatePill state={state} />}
+    >
+      {state === undefined ? (
+        <Button
+          label={t('student.apply')}
+          requiresConnection
+          onPress={() => navigation.navigate('StudentApplication')}
+        />
+      ) : (
+        <Button
+          label={t(isIssued ? 'student.viewId' : 'student.viewApplication')}
+          variant="secondary"
+          onPress={() => navigation.navigate('StudentId')}
+        />
+      )}
+    </ProgramOption>
+  );
+}

@@ -1,0 +1,64 @@
+import Backpack from 'lucide-react-native/icons/backpack';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api';
+import {
+  AppText,
+  Button,
+  ErrorNotice,
+  Pill,
+  useToast,
+} from '../../../components';
+import { useChooseYouthCard } from '../hooks/useChooseYouthCard';
+import { ProgramOption } from './ProgramOption';
+
+interface YouthOptionProps {
+  status: Schemas['CardProgramStatus'];
+}
+
+export function YouthOption({
+  status: { program, isYouthEligible, minYouthAge, maxYouthAge },
+}: YouthOptionProps) {
+  const { t } = useTranslation('cardProgram');
+  const { showToast } = useToast();
+  const chooseYouthCard = useChooseYouthCard();
+
+  function handleChoose(): void {
+    chooseYouthCard.mutate(undefined, {
+      onSuccess: () => showToast(t('youth.chosen')),
+    });
+  }
+
+  return (
+    <ProgramOption
+      icon={Backpack}
+      color="transport"
+      name={t('youth.name')}
+      eligibility={t('youth.eligibility', { minYouthAge, maxYouthAge })}
+      benefits={[t('youth.offers'), t('youth.exclusives'), t('youth.instant')]}
+      statusPill={
+        program === 'youth' && <Pill label={t('current')} color="success" />
+      }
+    >
+      <ErrorNotice error={chooseYouthCard.error} />
+      {isYouthEligible && program === 'standard' && (
+        <Button
+          label={t('youth.choose')}
+          variant="secondary"
+          isLoading={chooseYouthCard.isPending}
+          requiresConnection
+          onPress={handleChoose}
+        />
+      )}
+      {isYouthEligible && program === 'student' && (
+        <AppText variant="caption" color="text-muted">
+          {t('youth.fallback')}
+        </AppText>
+      )}
+      {!isYouthEligible && (
+        <AppText variant="caption" color="text-muted">
+          {t('youth.ineligible')}
+        </AppText>
+      )}
+    </ProgramOption>
+  );
+}

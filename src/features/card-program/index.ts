@@ -1,0 +1,2 @@
+export { useCardProgram } from './hooks/useCardProgram';
+export { CardProgramScreen } from './screens/CardProgramScreen';

@@ -1,0 +1,61 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOffline } from '../../../api';
+import { AppText, Button, TextButton, useToast } from '../../../components';
+import { addOpacity, colors, tw } from '../../../theme';
+import { formatShortDate } from '../../../utils/dates';
+import { useSetOfferUsed } from '../hooks/useSetOfferUsed';
+import type { Offer } from '../types';
+
+interface OfferUsageControlProps {
+  offer: Offer;
+}
+
+export function OfferUsageControl({ offer }: OfferUsageControlProps) {
+  const { t } = useTranslation('offers');
+  const { showToast, showErrorToast } = useToast();
+  const isOffline = useIsOffline();
+  const setOfferUsed = useSetOfferUsed(offer.id);
+
+  function handleChange(isUsed: boolean): void {
+    setOfferUsed.mutate(isUsed, {
+      onSuccess: () =>
+        showToast(t(isUsed ? 'usage.markedUsed' : 'usage.markedUnused')),
+      onError: showErrorToast,
+    });
+  }
+
+  if (offer.usedAt === null) {
+    return (
+      <Button
+        label={t('usage.markUsed')}
+        variant="secondary"
+        icon={Check}
+        isLoading={setOfferUsed.isPending}
+        requiresConnection
+        onPress={() => handleChange(true)}
+      />
+    );
+  }
+  return (
+    <View
+      style={[
+        tw`min-h-[54px] flex-row items-center gap-2.5 rounded-control px-4`,
+        { backgroundColor: addOpacity('success') },
+      ]}
+    >
+      <CircleCheck size={20} color={colors.success} />
+      <AppText color="success" style={tw`flex-1`}>
+        {t('usage.usedOn', { date: formatShortDate(offer.usedAt) })}
+      </AppText>
+      <TextButton
+        label={t('usage.undo')}
+        color="text"
+        isDisabled={isOffline || setOfferUsed.isPending}
+        onPress={() => handleChange(false)}
+      />
+    </View>
+  );
+}

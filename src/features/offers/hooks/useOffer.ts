@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+
+/** Persisted, so that a code opened earlier can be shown at a counter with no signal. */
+export function useOffer(offerId: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.offer(offerId),
+    queryFn: () =>
+      readData(api.GET('/offers/{id}', { params: { path: { id: offerId } } })),
+    meta: PERSISTED,
+  });
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useDebouncedValue } from '../../../hooks';
+import type { OfferCategory, OfferFilters } from '../types';
+import { useCoarseLocation } from './useCoarseLocation';
+
+export type OfferFilterState = ReturnType<typeof useOfferFilters>;
+
+/** The search field and the chips. They all combine, with one category at most. */
+export function useOfferFilters() {
+  const [searchText, setSearchText] = useState('');
+  const [category, setCategory] = useState<OfferCategory>();
+  const [isExclusive, setIsExclusive] = useState(false);
+  const location = useCoarseLocation();
+  const search = useDebouncedValue(searchText.trim());
+
+  const isNearSelected = location.isLocating || location.near !== undefined;
+  const filters: OfferFilters = {
+    search: search || undefined,
+    category,
+    isExclusive: isExclusive || undefined,
+    near: location.near,
+  };
+
+  function clearChips(): void {
+    setCategory(undefined);
+    setIsExclusive(false);
+    location.clearPosition();
+  }
+
+  function clearFilters(): void {
+    setSearchText('');
+    clearChips();
+  }
+
+  return {
+    filters,
+    isFiltered: Object.values(filters).some((value) => value !== undefined),
+    isNearSelected,
+    location,
+    searchText,
+    setSearchText,
+    toggleCategory: (value: OfferCategory) =>
+      setCategory(value === category ? undefined : value),
+    toggleExclusive: () => setIsExclusive(!isExclusive),
+    toggleNear: isNearSelected
+      ? location.clearPosition
+      : location.requestPosition,
+    clearChips,
+    clearFilters,
+  };
+}

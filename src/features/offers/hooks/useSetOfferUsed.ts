@@ -1,0 +1,31 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys, readData, useApi } from '../../../api';
+import { mapPageResults } from '../offerPages';
+import type { Offer, OfferPages } from '../types';
+
+export function useSetOfferUsed(offerId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const params = { path: { id: offerId } };
+
+  return useMutation({
+    mutationFn: (isUsed: boolean) =>
+      readData(
+        isUsed
+          ? api.POST('/offers/{id}/use', { params })
+          : api.DELETE('/offers/{id}/use', { params })
+      ),
+    onSuccess(detail) {
+      const updateUsedAt = (offers: Offer[]) =>
+        offers.map((offer) =>
+          offer.id === offerId ? { ...offer, usedAt: detail.usedAt } : offer
+        );
+      queryClient.setQueryData(queryKeys.offer(offerId), detail);
+      // A refetch would request every page that the user has scrolled through.
+      queryClient.setQueriesData<OfferPages>(
+        { queryKey: queryKeys.offers({}) },
+        (data) => data && mapPageResults(data, updateUsedAt)
+      );
+    },
+  });
+}

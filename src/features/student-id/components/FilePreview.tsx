@@ -1,0 +1,38 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
+import { IconBadge } from '../../../components';
+import type { PickedFile } from '../../../services';
+import { tw } from '../../../theme';
+
+const PREVIEW_SIZE = 56;
+
+interface FilePreviewProps {
+  file: PickedFile | null;
+  isPortrait: boolean;
+}
+
+export function FilePreview({ file, isPortrait }: FilePreviewProps) {
+  const { t } = useTranslation('studentId');
+  if (file === null) {
+    return (
+      <IconBadge icon={isPortrait ? UserRound : FileText} size={PREVIEW_SIZE} />
+    );
+  }
+  if (!isPortrait) {
+    return <IconBadge icon={FileCheck} color="success" size={PREVIEW_SIZE} />;
+  }
+  return (
+    <Image
+      accessible
+      aria-label={t('files.preview')}
+      source={{ uri: file.uri }}
+      style={[
+        tw`rounded-full bg-surface-raised`,
+        { width: PREVIEW_SIZE, height: PREVIEW_SIZE },
+      ]}
+    />
+  );
+}

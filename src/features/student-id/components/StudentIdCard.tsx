@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import {
+  AppText,
+  BrandPanel,
+  DetailRow,
+  QrCode,
+  Wordmark,
+} from '../../../components';
+import { tw } from '../../../theme';
+import { formatLongDate } from '../../../utils/dates';
+import type { StudentId } from '../types';
+import { StudentIdStatePill } from './StudentIdStatePill';
+
+interface StudentIdCardProps {
+  studentId: StudentId;
+}
+
+export function StudentIdCard({ studentId }: StudentIdCardProps) {
+  const { t } = useTranslation('studentId');
+  const { legalName, qrCodeValue, state } = studentId;
+
+  return (
+    <View style={tw`rounded-card bg-surface`}>
+      <BrandPanel
+        gradient={state === 'approved' ? 'virtualCard' : 'frozenCard'}
+        style={tw`gap-8 rounded-b-none`}
+      >
+        <View style={tw`flex-row flex-wrap items-center justify-between`}>
+          <Wordmark />
+          <AppText variant="badge">{t('card.type')}</AppText>
+        </View>
+        <View style={tw`flex-row flex-wrap items-center gap-4`}>
+          <Image
+            accessible
+            aria-label={t('card.portrait', { legalName })}
+            source={{ uri: studentId.portraitDataUri }}
+            style={tw`size-22 rounded-full border-2 border-white`}
+          />
+          <View style={tw`shrink grow basis-32 gap-0.5`}>
+            <AppText variant="title" style={tw`text-xl`}>
+              {legalName}
+            </AppText>
+            <AppText variant="label">{studentId.institution}</AppText>
+          </View>
+        </View>
+      </BrandPanel>
+      <View style={tw`px-5 py-2.5`}>
+        <DetailRow label={t('fields.idNumber')} value={studentId.idNumber} />
+        <DetailRow
+          label={t('fields.validUntil')}
+          value={formatLongDate(studentId.validUntil)}
+        />
+        <DetailRow
+          label={t('card.status')}
+          value={<StudentIdStatePill state={state} />}
+        />
+      </View>
+      {qrCodeValue !== null && (
+        <View style={tw`gap-3 px-5 pb-5`}>
+          <QrCode value={qrCodeValue} label={t('card.qrCode')} />
+          <AppText variant="caption" color="text-muted" style={tw`text-center`}>
+            {t('card.qrCodeHint')}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}

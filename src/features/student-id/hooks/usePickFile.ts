@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useServices } from '../../../services';
+import type { PickedFile } from '../../../services';
+import type { FileSource } from '../types';
+
+type PickFailure = 'cameraDenied' | 'pickerFailed' | 'tooLarge';
+
+/** Calls `onPick` with a file of up to `maxFileBytes`. `failure` describes the last attempt. */
+export function usePickFile(
+  maxFileBytes: number,
+  onPick: (file: PickedFile) => void
+) {
+  const { filePicker, permissionRequester } = useServices();
+  const [failure, setFailure] = useState<PickFailure | null>(null);
+  const pickersBySource = {
+    camera: filePicker.takePhoto,
+    library: filePicker.pickPhoto,
+    documents: filePicker.pickDocument,
+  };
+
+  async function openPicker(source: FileSource): Promise<void> {
+    if (
+      source === 'camera' &&
+      !(await permissionRequester.requestPermission('camera'))
+    ) {
+      setFailure('cameraDenied');
+      return;
+    }
+    const result = await pickersBySource[source]();
+    if (result.status === 'cancelled') {
+      return;
+    }
+    // The server checks a file whose size the picker does not report.
+    if ((result.file.byteCount ?? 0) > maxFileBytes) {
+      setFailure('tooLarge');
+      return;
+    }
+    onPick(result.file);
+  }
+
+  function pickFile(source: FileSource): void {
+    setFailure(null);
+    openPicker(source).catch(() => setFailure('pickerFailed'));
+  }
+
+  return { pickFile, failure };
+}

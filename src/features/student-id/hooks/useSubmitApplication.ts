@@ -1,0 +1,42 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { hasErrorCode, queryKeys, readData, useSession } from '../../../api';
+import type { ApiClient } from '../../../api';
+import type { StudentApplication } from '../applicationSchema';
+
+async function uploadApplication(
+  api: ApiClient,
+  { photo, document, ...textFields }: StudentApplication
+): Promise<void> {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(textFields)) {
+    formData.append(name, value);
+  }
+  formData.append('photo', photo.formDataPart);
+  formData.append('document', document.formDataPart);
+
+  try {
+    await readData(
+      api.POST('/student-id', {
+        // The generated types describe a file as a string, so `body` only type-checks the fields.
+        body: { ...textFields, photo: photo.name, document: document.name },
+        bodySerializer: () => formData,
+      })
+    );
+  } catch (error) {
+    // An earlier attempt arrived although its reply was lost.
+    if (!hasErrorCode(error, 'student_id_pending')) {
+      throw error;
+    }
+  }
+}
+
+export function useSubmitApplication() {
+  const { fileTransferApi } = useSession();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (application: StudentApplication) =>
+      uploadApplication(fileTransferApi, application),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.studentId }),
+  });
+}

@@ -1,0 +1,5 @@
+import type { Schemas } from '../../api';
+
+export type StudentId = Schemas['StudentId'];
+
+export type FileSource = 'camera' | 'library' | 'documents';

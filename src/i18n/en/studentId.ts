@@ -1,0 +1,91 @@
+export const studentId = {
+  title: 'Student ID',
+  card: {
+    type: 'Student',
+    portrait: 'Photo of {{legalName}}',
+    status: 'Status',
+    qrCode: 'Student ID QR code',
+    qrCodeHint: 'Show this to claim student prices',
+  },
+  fields: {
+    institution: 'Institution',
+    idNumber: 'ID number',
+    validUntil: 'Valid until',
+    photo: 'Your photo',
+    document: 'Enrolment document',
+  },
+  states: {
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Not approved',
+    expired: 'Expired',
+  },
+  empty: {
+    title: 'Your student ID, on your phone',
+    message:
+      'Show it for student prices anywhere, even offline. All we need is a photo of you and proof of enrolment.',
+    action: 'Apply for a student ID',
+  },
+  pending: {
+    title: "We're reviewing your student ID",
+    message:
+      "We'll let you know when it's done. Your QR code appears once you're approved.",
+  },
+  rejected: {
+    title: "Your student ID wasn't approved",
+    message: 'Check your details and document, then apply again.',
+    action: 'Apply again',
+  },
+  expired: {
+    title: 'Your student ID has expired',
+    message: 'Still studying? Upload a current enrolment document to renew it.',
+    action: 'Upload a new document',
+  },
+  renewal: {
+    action: 'Renew or update',
+    pending: {
+      title: "We're reviewing your renewal",
+      message: 'Keep using this ID in the meantime.',
+    },
+    rejected: {
+      title: "We couldn't approve your renewal",
+      message: 'This ID still works, and you can apply again.',
+    },
+    expired: {
+      title: 'Your renewal is out of date',
+      message: 'This ID still works. Apply again with a current document.',
+    },
+  },
+  application: {
+    title: 'Student application',
+    intro: 'Enter your details as they appear on your enrolment document.',
+    institutionRequired: 'Enter your school, TAFE or university',
+    idNumberRequired: 'Enter your student number',
+    validUntilRequired: 'Choose when your enrolment ends',
+    fileErrorSummary: 'Check your photo and enrolment document',
+    submit: 'Send application',
+  },
+  files: {
+    photo: {
+      emptyTitle: 'Add a clear photo of your face',
+      hint: 'It goes on your student ID',
+      required: 'Add a photo of yourself',
+    },
+    document: {
+      emptyTitle: 'Add proof of enrolment',
+      hint: 'A PDF or picture, up to {{maxSize}}',
+      required: 'Add your enrolment document',
+    },
+    sources: { camera: 'Camera', library: 'Photos', documents: 'Files' },
+    sourceButton: '{{label}}: {{source}}',
+    preview: 'Preview of your photo',
+    ready: 'Ready to send',
+    megabytes: '{{megabytes}} MB',
+    tooLarge: "That file's too large. Choose one up to {{maxSize}}",
+    pickerFailed: "We couldn't open that. Try again, or add it another way",
+    cameraDenied: {
+      title: 'Camera access is off',
+      message: 'You can still choose a picture from your photos.',
+    },
+  },
+} as const;
