@@ -20,7 +20,12 @@ export function usePresentOpenApprovals(): void {
   const navigation = useNavigation();
   const shownApprovalId = useNavigationState(getShownApprovalId);
   const appState = useAppState();
-  const { data: approvals, isSuccess, isFetching } = useOpenApprovals();
+  const {
+    data: approvals,
+    dataUpdatedAt,
+    isSuccess,
+    isFetching,
+  } = useOpenApprovals();
   // A payment or a step-up in progress is not interrupted.
   const isIdle = useIsMutating() === 0 && !isFetching;
   const presentedIds = useRef(new Set<string>());
@@ -33,6 +38,7 @@ export function usePresentOpenApprovals(): void {
     }
   }, [appState]);
 
+  // `dataUpdatedAt` reruns this after a refetch that returns the same approvals.
   useEffect(() => {
     if (shownApprovalId === undefined) {
       queuedIds.current.clear();
@@ -54,5 +60,12 @@ export function usePresentOpenApprovals(): void {
     if (approvalId !== undefined) {
       navigation.navigate('PaymentApproval', { approvalId });
     }
-  }, [approvals, isIdle, isSuccess, navigation, shownApprovalId]);
+  }, [
+    approvals,
+    dataUpdatedAt,
+    isIdle,
+    isSuccess,
+    navigation,
+    shownApprovalId,
+  ]);
 }
