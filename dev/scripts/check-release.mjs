@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import {
+  existsSync,
   mkdirSync,
   readFileSync,
   readdirSync,
@@ -23,9 +24,10 @@ function readJson(filePath) {
 }
 
 function hasNativeCode(packageName, platform) {
-  return readdirSync(`node_modules/${packageName}`).some((fileName) =>
-    platform === 'ios' ? fileName.endsWith('.podspec') : fileName === 'android'
-  );
+  const packageDirectory = `node_modules/${packageName}`;
+  return platform === 'ios'
+    ? readdirSync(packageDirectory).some((name) => name.endsWith('.podspec'))
+    : existsSync(`${packageDirectory}/android/build.gradle`);
 }
 
 function checkAutolinking(platform, packageNames) {
@@ -101,7 +103,7 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of ['ios', 'android']) {
   const packageNames = Object.keys(
     readJson('package.json').dependencies
-  ).filter((name) => hasNativeCode(name, platform));
+  ).filter((name) => name !== 'react-native' && hasNativeCode(name, platform));
   checkAutolinking(platform, packageNames);
   checkCodegen(platform, packageNames);
   const megabytes = (checkBundle(platform) / 1_000_000).toFixed(2);
