@@ -76,7 +76,7 @@ export const queryKeys = {
     transactionId,
   ],
   statementMonths: ['statementMonths'],
-  statementFile: (request: object | null) => ['statementFile', request],
+  statementFile: (request: object) => ['statementFile', request],
 
   // Rates
   rates: ['rates'],

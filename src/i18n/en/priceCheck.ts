@@ -1,7 +1,8 @@
 export const priceCheck = {
   title: 'Price check',
   price: 'Local price',
-  audValue: "That's about",
+  enterPrice: 'Type a price to see it in AUD',
+  audValue: '{{price}} is about',
   referenceTitle: 'At a glance',
   noRate: 'We have no rate for {{currency}}. Choose another currency.',
   rateAge: {

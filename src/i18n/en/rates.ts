@@ -8,7 +8,7 @@ export const rates = {
   loadFailed: "The chart didn't load",
   noHistory: {
     title: 'No chart yet',
-    message: 'It appears once we have a few days of rates.',
+    message: 'It needs a few days of rates.',
   },
   setTarget: 'Set a target',
 } as const;

@@ -22,5 +22,6 @@ export const statements = {
     details: 'Local prices and receipt numbers',
     noLines: 'Only your balances. No money went in or out on these dates.',
   },
+  offline: "You can save this statement once you're back online.",
   export: 'Save or share',
 } as const;

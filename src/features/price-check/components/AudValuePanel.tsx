@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, LargeAmount, Surface } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { formatRate } from '../../../utils/money';
+import { formatMoney, formatRate } from '../../../utils/money';
 import type { CurrencyRate } from '../../rates';
 import { convertToAud } from '../paymentPrediction';
 import { RateAgePill } from './RateAgePill';
@@ -16,8 +16,10 @@ export function AudValuePanel({ price, rate }: AudValuePanelProps) {
   const { t } = useTranslation('priceCheck');
   return (
     <Surface style={tw`items-center`}>
-      <AppText variant="paragraph" color="text-muted">
-        {t('audValue')}
+      <AppText variant="paragraph" color="text-muted" style={tw`text-center`}>
+        {price === undefined
+          ? t('enterPrice')
+          : t('audValue', { price: formatMoney(price, rate.currency) })}
       </AppText>
       <LargeAmount
         amount={convertToAud(price ?? '0', rate)}

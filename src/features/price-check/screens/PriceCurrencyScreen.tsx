@@ -21,7 +21,7 @@ import {
   usePriceCurrency,
   useSetPriceCurrency,
 } from '../hooks/usePriceCurrency';
-import { searchCurrencies } from '../searchCurrencies';
+import { searchCurrencies, sortByLikelihood } from '../searchCurrencies';
 
 export function PriceCurrencyScreen({
   navigation,
@@ -30,7 +30,8 @@ export function PriceCurrencyScreen({
   const selectedCurrency = usePriceCurrency();
   const { mutate: setPriceCurrency } = useSetPriceCurrency();
   const [searchText, setSearchText] = useState('');
-  const rates = searchCurrencies(useRates().data ?? [], searchText);
+  const allRates = sortByLikelihood(useRates().data ?? [], selectedCurrency);
+  const rates = searchCurrencies(allRates, searchText);
 
   function handleSelect(currency: string): void {
     setPriceCurrency(currency);

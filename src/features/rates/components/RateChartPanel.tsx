@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
-import { AppText, Surface, TextButton } from '../../../components';
+import { AppText, RowGroup, Surface, TextButton } from '../../../components';
 import { tw } from '../../../theme';
 import { formatRate } from '../../../utils/money';
 import { useRateHistory } from '../hooks/useRateHistory';
@@ -21,8 +21,15 @@ export function RateChartPanel({
   const { t } = useTranslation('rates');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const history = useRateHistory(pair).data;
+  const { data: history, isError } = useRateHistory(pair);
 
+  if (history === undefined && isError) {
+    return (
+      <RowGroup>
+        <RateChart {...pair} />
+      </RowGroup>
+    );
+  }
   return (
     <Surface style={tw`pb-1`}>
       <RateChart {...pair} />

@@ -1,8 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { readData, useSession } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useServices } from '../../../services';
 import type { StatementRequest } from '../types';
+
+const MUTATION_KEY = ['exportStatement'];
 
 interface StatementExport {
   request: StatementRequest;
@@ -14,6 +16,7 @@ export function useExportStatement() {
   const { fileTransferApi } = useSession();
   const { fileExporter } = useServices();
   return useMutation({
+    mutationKey: MUTATION_KEY,
     async mutationFn({ request, file }: StatementExport) {
       const content = await readData(
         fileTransferApi.GET('/statements/download', {
@@ -28,4 +31,8 @@ export function useExportStatement() {
       });
     },
   });
+}
+
+export function useIsExporting(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 }

@@ -1,15 +1,16 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { useQuery } from '@tanstack/react-query';
+import { hasErrorCode, queryKeys, readData, useApi } from '../../../api';
 import type { StatementRequest } from '../types';
 
+export function isTooLongError(error: unknown): boolean {
+  return hasErrorCode(error, 'statement_too_long');
+}
+
 /** Describes the file, or fails with the reason why the server would refuse its download. */
-export function useStatementFile(query: StatementRequest | null) {
+export function useStatementFile(query: StatementRequest) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.statementFile(query),
-    queryFn:
-      query === null
-        ? skipToken
-        : () => readData(api.GET('/statements/file', { params: { query } })),
+    queryFn: () => readData(api.GET('/statements/file', { params: { query } })),
   });
 }

@@ -1,22 +1,12 @@
-import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../../api';
-import {
-  Button,
-  ErrorNotice,
-  QueryContent,
-  Screen,
-  Section,
-  Skeleton,
-} from '../../../components';
+import { Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { ExportButton } from '../components/ExportButton';
 import { FormatPicker } from '../components/FormatPicker';
 import { PeriodPicker } from '../components/PeriodPicker';
 import { StatementContents } from '../components/StatementContents';
-import { useExportStatement } from '../hooks/useExportStatement';
-import { useStatementFile } from '../hooks/useStatementFile';
+import { useIsExporting } from '../hooks/useExportStatement';
 import { useStatementPeriod } from '../hooks/useStatementPeriod';
 import type { StatementFormat } from '../types';
 
@@ -24,54 +14,32 @@ export function StatementsScreen({ route }: StackScreenProps<'Statements'>) {
   const { t } = useTranslation('statements');
   const period = useStatementPeriod(route.params?.tripId);
   const [format, setFormat] = useState<StatementFormat>('pdf');
-  const request = period.selectedOption
-    ? { format, [period.kind]: period.selectedOption.value }
-    : null;
-  const fileQuery = useStatementFile(request);
-  const statementExport = useExportStatement();
-  const file = fileQuery.data;
-  const isTooLong = hasErrorCode(fileQuery.error, 'statement_too_long');
+  const isExporting = useIsExporting();
+  const request = period.selectedOption && {
+    format,
+    [period.kind]: period.selectedOption.value,
+  };
 
   return (
     <Screen
       title={t('title')}
       query={period.query}
+      // The key discards a download's error once the request changes.
       footer={
-        <>
-          <ErrorNotice error={statementExport.error} />
-          <Button
-            label={t('export')}
-            icon={Share}
-            isDisabled={file === undefined || isTooLong}
-            isLoading={statementExport.isPending}
-            requiresConnection
-            onPress={() =>
-              request && file && statementExport.mutate({ request, file })
-            }
-          />
-        </>
+        request && (
+          <ExportButton key={JSON.stringify(request)} request={request} />
+        )
       }
     >
-      <PeriodPicker period={period} isDisabled={statementExport.isPending} />
+      <PeriodPicker period={period} isDisabled={isExporting} />
       {request && (
         <>
           <FormatPicker
             selectedFormat={format}
-            isDisabled={statementExport.isPending}
+            isDisabled={isExporting}
             onSelect={setFormat}
           />
-          {isTooLong ? (
-            <ErrorNotice error={fileQuery.error} />
-          ) : (
-            <Section title={t('contents.title')}>
-              <QueryContent
-                query={fileQuery}
-                skeleton={<Skeleton style={tw`h-32`} />}
-              >
-                {({ lineCount }) => <StatementContents lineCount={lineCount} />}
-              </QueryContent>
-            </Section>
-          )}
+          <StatementContents request={request} />
         </>
       )}
     </Screen>

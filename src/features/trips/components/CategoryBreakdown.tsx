@@ -1,23 +1,10 @@
-import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  AppText,
-  IconBadge,
-  ListRow,
-  MoneyText,
-  RowGroup,
-  Section,
-} from '../../../components';
+import { RowGroup, Section } from '../../../components';
 import { colors, tw } from '../../../theme';
-import { HOME_CURRENCY } from '../../../utils/currencies';
-import { CATEGORY_BADGES, getCategoryName } from '../../transactions';
+import { SPENDING_BADGES } from '../spendingBadges';
 import type { TripDetail } from '../types';
-
-const BADGES = {
-  ...CATEGORY_BADGES,
-  cash: { icon: Banknote, color: 'text-muted' },
-} as const;
+import { CategoryRow } from './CategoryRow';
 
 interface CategoryBreakdownProps {
   categories: TripDetail['categories'];
@@ -40,36 +27,14 @@ export function CategoryBreakdown({ categories }: CategoryBreakdownProps) {
                 tw`min-w-1`,
                 {
                   flexGrow: percent,
-                  backgroundColor: colors[BADGES[category].color],
+                  backgroundColor: colors[SPENDING_BADGES[category].color],
                 },
               ]}
             />
           ))}
         </View>
-        {categories.map(({ category, purchaseCount, spentAUD, percent }) => (
-          <ListRow
-            key={category}
-            title={
-              category === 'cash'
-                ? t('categories.cash')
-                : getCategoryName(category)
-            }
-            subtitle={t(
-              category === 'cash'
-                ? 'categories.withdrawals'
-                : 'categories.purchases',
-              { count: purchaseCount }
-            )}
-            leading={<IconBadge {...BADGES[category]} />}
-            trailing={
-              <>
-                <MoneyText amount={spentAUD} currency={HOME_CURRENCY} />
-                <AppText variant="caption" color="text-muted">
-                  {t('categories.percent', { percent })}
-                </AppText>
-              </>
-            }
-          />
+        {categories.map((spending) => (
+          <CategoryRow key={spending.category} spending={spending} />
         ))}
       </RowGroup>
     </Section>

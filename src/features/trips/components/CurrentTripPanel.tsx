@@ -33,12 +33,14 @@ export function CurrentTripPanel() {
     return (
       <Section title={t(`home.${currentTrip.state}`)} action={seeAllAction}>
         <TripTile trip={currentTrip}>
-          <MoneyRow
-            label={t(`headlines.${kind}`)}
-            amount={amount}
-            currency={currency}
-            color={color}
-          />
+          {kind !== 'spent' && (
+            <MoneyRow
+              label={t(`headlines.${kind}`)}
+              amount={amount}
+              currency={currency}
+              color={color}
+            />
+          )}
         </TripTile>
         {currentTrip.state === 'ended' && (
           <RowGroup>

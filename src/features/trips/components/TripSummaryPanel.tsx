@@ -35,19 +35,19 @@ export function TripSummaryPanel({ trip }: TripSummaryPanelProps) {
         subtitle={formatTripSchedule(trip)}
         leading={<TripFlags destinations={trip.destinations} size={44} />}
       />
-      <AppText variant="caption" color="text-muted" style={tw`mt-2`}>
-        {t(`headlines.${kind}`)}
-      </AppText>
-      <LargeAmount
-        {...amountProps}
-        align="left"
-        suffix={
-          amountAUD &&
-          t('wallets:approximately', {
-            amount: formatMoney(amountAUD, HOME_CURRENCY),
-          })
-        }
-      />
+      <View style={tw`mt-2 flex-row flex-wrap justify-between gap-x-3`}>
+        <AppText variant="caption" color="text-muted">
+          {t(`headlines.${kind}`)}
+        </AppText>
+        {amountAUD !== undefined && (
+          <AppText variant="badge">
+            {t('wallets:approximately', {
+              amount: formatMoney(amountAUD, HOME_CURRENCY),
+            })}
+          </AppText>
+        )}
+      </View>
+      <LargeAmount {...amountProps} align="left" />
       <BudgetProgress trip={trip} />
       {trip.budgetAUD === null && trip.state !== 'ended' && (
         <View style={tw`self-start`}>

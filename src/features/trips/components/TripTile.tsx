@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren } from 'react';
-import { ListRow, RowGroup, Touchable } from '../../../components';
+import { useTranslation } from 'react-i18next';
+import { ListRow, MoneyRow, RowGroup, Touchable } from '../../../components';
 import { colors } from '../../../theme';
 import { formatTripSchedule } from '../tripLabels';
 import type { Trip } from '../types';
@@ -14,6 +15,7 @@ interface TripTileProps extends PropsWithChildren {
 
 /** A panel that opens the trip. `children` are rows shown above its budget. */
 export function TripTile({ trip, children }: TripTileProps) {
+  const { t } = useTranslation('trips');
   const navigation = useNavigation();
   return (
     <Touchable
@@ -27,6 +29,9 @@ export function TripTile({ trip, children }: TripTileProps) {
           trailing={<ChevronRight size={18} color={colors['text-muted']} />}
         />
         {children}
+        {trip.budgetAUD === null && (
+          <MoneyRow label={t('headlines.spent')} amount={trip.spentAUD} />
+        )}
         <BudgetProgress trip={trip} />
       </RowGroup>
     </Touchable>

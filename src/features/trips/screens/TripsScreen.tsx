@@ -6,7 +6,6 @@ import { useIsOffline } from '../../../api';
 import {
   EmptyState,
   IconButton,
-  MoneyRow,
   PagedList,
   Screen,
   Section,
@@ -33,11 +32,7 @@ export function TripsScreen({ navigation }: StackScreenProps<'Trips'>) {
         {trip.state !== previousItem?.state && (
           <Section title={t(`states.${trip.state}`)} />
         )}
-        <TripTile trip={trip}>
-          {trip.budgetAUD === null && (
-            <MoneyRow label={t('headlines.spent')} amount={trip.spentAUD} />
-          )}
-        </TripTile>
+        <TripTile trip={trip} />
       </View>
     );
   }
