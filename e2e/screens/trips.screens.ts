@@ -1,0 +1,142 @@
+import { expect, test } from '@playwright/test';
+import {
+  getButton,
+  getField,
+  getText,
+  openApp,
+  openAppAsNewUser,
+} from '../support/app';
+import {
+  EXTREME_USER,
+  TYPICAL_USER,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+import { createUser, payWithCard } from '../support/server';
+import { signIn } from '../support/signIn';
+import {
+  addCountry,
+  createTrip,
+  getDateAfter,
+  openProfileLink,
+  pickDate,
+} from '../support/trips';
+
+// Only the seeded traveller has purchases on earlier days.
+const SEEDED_TRAVELLER_EMAIL = 'mia@example.com';
+
+async function captureWhenVisible(page, text, name) {
+  await expect(getText(page, text)).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('a trip under way', async ({ page, context }) => {
+  // All dev users have the same password.
+  const { password } = await createUser();
+  await page.goto('/');
+  await signIn(page, { email: SEEDED_TRAVELLER_EMAIL, password });
+  await captureWhenVisible(page, 'Your trip', 'trips-home-active');
+  await getButton(page, 'See all: Your trip').click();
+  await captureWhenVisible(page, 'Past trips', 'trips-list');
+  await getButton(page, /^France/).click();
+  await captureWhenVisible(page, 'Daily spend', 'trips-detail');
+  await getButton(page, /^Wrap up/).click();
+  await captureWhenVisible(page, 'Holds', 'trips-wrap-up');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Chez Margot/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trips-detail-purchases');
+  await getButton(page, /^Chez Margot/).click();
+  await getButton(page, /Counts towards/).click();
+  await captureScreen(page, 'trips-move-purchase');
+  await page.reload();
+  await getText(page, 'Your trip').waitFor();
+  await context.setOffline(true);
+  await getButton(page, /^France/).click();
+  await captureScreen(page, 'trips-detail-offline');
+});
+
+test('planning a trip', async ({ page }) => {
+  await openAppAsNewUser(page, TYPICAL_USER);
+  await captureWhenVisible(page, 'Plan a trip', 'trips-home-none');
+  await openProfileLink(page, 'Trips');
+  await captureWhenVisible(page, 'Where to next?', 'trips-list-empty');
+  await getButton(page, 'Plan a trip').click();
+  await getField(page, 'Budget in AUD (optional)').fill('12.345');
+  await getButton(page, 'Save trip').click();
+  await captureScreen(page, 'trips-form-errors');
+  await addCountry(page, 'Thailand');
+  await addCountry(page, 'Vietnam');
+  await pickDate(page, 'First day', getDateAfter(20));
+  await pickDate(page, 'Last day', getDateAfter(40));
+  await getField(page, 'Budget in AUD (optional)').fill('3000');
+  await captureScreen(page, 'trips-form');
+  await getButton(page, 'Save trip').click();
+  await captureWhenVisible(page, 'No purchases yet', 'trips-detail-upcoming');
+  await getButton(page, 'Edit trip').click();
+  await getButton(page, 'Delete trip').click();
+  await captureScreen(page, 'trips-delete');
+  await page.reload();
+  await captureWhenVisible(page, 'Next trip', 'trips-home-upcoming');
+});
+
+test('trips with long names and amounts', async ({ page }) => {
+  const user = await createUser(EXTREME_USER);
+  await payWithCard(user);
+  await payWithCard(user, {
+    localAmount: '125000000',
+    localCurrency: 'IDR',
+    billingAmount: '9885.10',
+    merchant: {
+      name: 'Villa Samudra Indah Resort and Spa',
+      city: 'Ubud',
+      country: 'ID',
+      mcc: '7011',
+    },
+  });
+  await createTrip(user, { budgetAUD: '50' });
+  await createTrip(user, { countries: ['JP'], budgetAUD: null });
+  await createTrip(user, {
+    countries: ['ID', 'VN', 'TH'],
+    customName: 'The long way round South-East Asia with the whole family',
+    endDate: getDateAfter(90),
+    budgetAUD: '987654.32',
+  });
+  await openApp(page, user);
+  await openProfileLink(page, 'Trips');
+  await captureWhenVisible(page, 'Now', 'trips-list-long');
+  await getButton(page, /^The long way/).click();
+  await captureWhenVisible(page, 'Weekly spend', 'trips-detail-long');
+  await getButton(page, /^Wrap up/).click();
+  await captureWhenVisible(page, 'Holds', 'trips-wrap-up-long');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^France/).click();
+  await captureWhenVisible(page, 'Over budget by', 'trips-detail-over-budget');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Japan/).click();
+  await captureWhenVisible(page, 'No purchases yet', 'trips-detail-no-budget');
+});
+
+test('a trip that has ended', async ({ page }) => {
+  const user = await createUser({ balances: { AUD: '420' } });
+  await createTrip(user, {
+    startDate: getDateAfter(-9),
+    endDate: getDateAfter(-2),
+  });
+  await openApp(page, user);
+  await captureWhenVisible(page, 'Welcome back', 'trips-home-ended');
+  await getButton(page, /^Wrap up/).click();
+  await captureWhenVisible(page, 'All settled', 'trips-wrap-up-empty');
+});
+
+test('trips loading and failing', async ({ page }) => {
+  await stallRequests(page, '/trips');
+  await openAppAsNewUser(page);
+  await openProfileLink(page, 'Trips');
+  await captureScreen(page, 'trips-list-loading');
+  await failRequests(page, '/trips');
+  await page.reload();
+  await openProfileLink(page, 'Trips');
+  await captureWhenVisible(page, 'Retry', 'trips-list-error');
+});
