@@ -1,7 +1,10 @@
 import pytest
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from curlew.core.mobile_numbers import normalize_mobile
+from curlew.rates.models import ExchangeRate
+from curlew.rates.rate_table import MAX_RATE_AGE
 
 pytestmark = pytest.mark.usefixtures("rates")
 
@@ -55,3 +58,12 @@ def test_contact_detail_of_an_existing_user_is_refused(body):
 
 def test_dev_urls_are_refused_off_loopback():
     assert APIClient().post("/dev/users", REMOTE_ADDR="192.0.2.1").status_code == 403
+
+
+def test_new_user_gets_a_quote_after_the_rates_expired():
+    ExchangeRate.objects.update(published_at=timezone.now() - 2 * MAX_RATE_AGE)
+    body = {"fromCurrency": "AUD", "toCurrency": "EUR", "sellAmount": "10"}
+
+    response = create_client(create_user()).post("/api/v1/quotes", body)
+
+    assert response.status_code == 201

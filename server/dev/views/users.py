@@ -1,6 +1,7 @@
 from http import HTTPStatus
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -9,6 +10,9 @@ from curlew.core.currencies import WALLET_CURRENCIES
 from curlew.core.errors import InvalidFieldError
 from curlew.core.serializer_fields import AmountField, MobileField, validate_wallet_precision
 from curlew.core.serializers import CamelCaseSerializer, parse_input
+from curlew.rates.models import ExchangeRate
+from curlew.rates.rate_table import MAX_RATE_AGE
+from curlew.rates.tasks import refresh_rates
 from curlew.users.models import CardProgram, User
 from curlew.users.tokens import issue_tokens
 from dev.testing.factories import PASSWORD, create_login
@@ -42,8 +46,15 @@ class CreateDevUserSerializer(CamelCaseSerializer):
         return attrs
 
 
+def _refresh_aging_rates() -> None:
+    """The end-to-end server runs no scheduler, so its rates would expire during a long run."""
+    if ExchangeRate.objects.filter(published_at__lt=timezone.now() - MAX_RATE_AGE / 2).exists():
+        refresh_rates()
+
+
 class UsersView(DevView):
     def post(self, request: Request) -> Response:
+        _refresh_aging_rates()
         dev_user = create_dev_user(**parse_input(CreateDevUserSerializer, request.data))
         tokens = issue_tokens(create_login(dev_user.user))
         body = {
