@@ -9,7 +9,7 @@ export const CARD_NUMBERS = {
   credit: '5555555555554444',
 };
 const EXPIRY = '12/39';
-const CVV = '123';
+export const CVV = '123';
 
 export function addFundingCard(user, number) {
   return callApi(user, 'POST', '/funding-cards', {
