@@ -6,7 +6,7 @@ import { createUser, payWithCard, sendCardEvent } from './support/server';
 async function openWallet(page, user, currency) {
   await openApp(page, user);
   await getButton(page, new RegExp(`^${currency}`)).click();
-  await expect(getText(page, 'Available to spend')).toBeVisible();
+  await expect(getText(page, 'Transactions')).toBeVisible();
 }
 
 test('a wallet shows a hold with its merchant and release date', async ({

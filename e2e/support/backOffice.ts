@@ -1,8 +1,5 @@
+import { SEEDED_OPERATOR } from '../../dev/seededLogins';
 import { SERVER_URL } from './server';
-
-// The operator that the dev seed creates.
-const OPERATOR_EMAIL = 'operator@curlew.example';
-const OPERATOR_PASSWORD = 'banksia-lookout-17';
 
 /** An authenticator code works once, so two sign-ins need 30 seconds between them. */
 export async function openBackOffice(context) {
@@ -11,8 +8,8 @@ export async function openBackOffice(context) {
   const code = await page.locator('#operator-code').textContent();
 
   await page.goto(`${SERVER_URL}/admin/`);
-  await page.getByLabel('Email').fill(OPERATOR_EMAIL);
-  await page.getByLabel('Password').fill(OPERATOR_PASSWORD);
+  await page.getByLabel('Email').fill(SEEDED_OPERATOR.email);
+  await page.getByLabel('Password').fill(SEEDED_OPERATOR.password);
   await page.getByLabel('Authenticator code').fill(code);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.waitForURL(`${SERVER_URL}/admin/`);

@@ -15,6 +15,7 @@ export const walletDetail = {
       'This can happen after a tip or a late charge. Load or swap into AUD to send money and pay splits again.',
     action: 'Load money',
   },
+  exchangeRate: 'Exchange rate',
   transactions: 'Transactions',
   empty: {
     title: 'Nothing in {{currency}} yet',

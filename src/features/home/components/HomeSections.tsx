@@ -1,7 +1,7 @@
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
-import { CurrentTripPanel } from '../../trips';
+import { CurrentTripPanel, useCurrentTrip } from '../../trips';
 import { NegativeBalanceNotice } from '../../wallet-detail';
 import { findWallet, hasMoney } from '../../wallets';
 import type { Wallet } from '../../wallets';
@@ -15,6 +15,9 @@ interface HomeSectionsProps {
 
 export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
   const isFunded = wallets.some(hasMoney);
+  // A trip's budget ranks above recent transactions; a prompt to plan one ranks below them.
+  const hasCurrentTrip = Boolean(useCurrentTrip().data);
+
   return (
     <>
       <NegativeBalanceNotice wallet={findWallet(wallets, HOME_CURRENCY)} />
@@ -24,8 +27,9 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
       ) : (
         <GetStarted walletCount={wallets.length} />
       )}
-      <CurrentTripPanel />
+      {hasCurrentTrip && <CurrentTripPanel />}
       {(isFunded || hasTransactions) && <RecentTransactions />}
+      {!hasCurrentTrip && <CurrentTripPanel />}
     </>
   );
 }

@@ -30,10 +30,12 @@ export function WalletOverview({ wallet }: WalletOverviewProps) {
           <NegativeBalanceNotice wallet={wallet} />
           {Big(wallet.heldAmount).gt(0) && <WalletHolds wallet={wallet} />}
           {wallet.currency !== HOME_CURRENCY && (
-            <RateChartPanel
-              fromCurrency={HOME_CURRENCY}
-              toCurrency={wallet.currency}
-            />
+            <Section title={t('exchangeRate')}>
+              <RateChartPanel
+                fromCurrency={HOME_CURRENCY}
+                toCurrency={wallet.currency}
+              />
+            </Section>
           )}
           <Section title={t('transactions')} />
         </View>
