@@ -27,7 +27,7 @@ function hasNativeCode(packageName, platform) {
   const packageDirectory = `node_modules/${packageName}`;
   return platform === 'ios'
     ? readdirSync(packageDirectory).some((name) => name.endsWith('.podspec'))
-    : existsSync(`${packageDirectory}/android/build.gradle`);
+    : existsSync(`${packageDirectory}/android/src`);
 }
 
 function checkAutolinking(platform, packageNames) {
