@@ -24,6 +24,7 @@ export function CashbackEntryRow({ entry }: CashbackEntryRowProps) {
   return (
     <ListRow
       title={entry.merchantName}
+      maxTitleLines={2}
       subtitle={t(`states.${state}`, {
         date: formatShortDate(entry.paidAt ?? entry.payableOn),
       })}
