@@ -4,7 +4,6 @@ import {
   TRACKING_NUMBER,
   activateCard,
   cancelCard,
-  confirmWithPassword,
   enterPin,
   getIssuedCard,
   openCardTab,
@@ -12,6 +11,7 @@ import {
   sendDeliveryStatus,
 } from './support/cards';
 import { sendCardEvent } from './support/server';
+import { confirmWithPassword } from './support/stepUp';
 
 test('acceptance 7: a frozen card shows "Frozen" and declines an authorization', async ({
   page,

@@ -1,11 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openApp } from './support/app';
-import {
-  confirmWithPassword,
-  openCardTab,
-  sendChallenge,
-} from './support/cards';
+import { openCardTab, sendChallenge } from './support/cards';
 import { createUser } from './support/server';
+import { confirmWithPassword } from './support/stepUp';
 
 test('a challenge that arrives while the app is open is approved with the password', async ({
   page,

@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from './support/app';
-import { enterPassword, scanCode } from './support/payments';
+import { scanCode } from './support/payments';
 import { decodeQrCode } from './support/qrCodes';
+import { confirmWithPassword } from './support/stepUp';
 
 test("scanning a friend's code pays them the amount in it", async ({
   page,
@@ -22,7 +23,7 @@ test("scanning a friend's code pays them the amount in it", async ({
   await scanCode(page, paymentCode);
   await getButton(page, 'Review').click();
   await getButton(page, 'Send $18.40').click();
-  await enterPassword(page, payer);
+  await confirmWithPassword(page, payer);
 
   await expect(getText(page, 'Sent to Priya S.')).toBeVisible();
 });

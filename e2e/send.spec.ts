@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from './support/app';
-import { BANK_PAYEE, enterPassword, fillBankPayee } from './support/payments';
+import { BANK_PAYEE, fillBankPayee } from './support/payments';
 import { callApi, createUser } from './support/server';
+import { confirmWithPassword } from './support/stepUp';
 
 let sender;
 
@@ -24,7 +25,7 @@ test('a first send to an app user takes the password and credits them', async ({
   await getButton(page, 'Review').click();
 
   await getButton(page, 'Send €12.50').click();
-  await enterPassword(page, sender);
+  await confirmWithPassword(page, sender);
 
   await expect(getText(page, 'Sent to Jack O.')).toBeVisible();
   expect(await callApi(recipient, 'GET', '/wallets')).toContainEqual(
@@ -44,7 +45,7 @@ test('a send to a new bank account ends on a pending receipt', async ({
   await expect(getText(page, /Banks don't match account names/)).toBeVisible();
 
   await getButton(page, 'Send $40.00').click();
-  await enterPassword(page, sender);
+  await confirmWithPassword(page, sender);
 
   await expect(getText(page, 'On its way to Harbour Hostel')).toBeVisible();
 });

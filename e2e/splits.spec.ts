@@ -6,12 +6,9 @@ import {
   openApp,
   openAppAsNewUser,
 } from './support/app';
-import {
-  addParticipants,
-  createSplit,
-  enterPassword,
-} from './support/payments';
+import { addParticipants, createSplit } from './support/payments';
 import { callApi, createUser, payWithCard } from './support/server';
+import { confirmWithPassword } from './support/stepUp';
 
 const INVITED_MOBILES = ['0491 570 313', '0491 570 737'];
 
@@ -149,7 +146,7 @@ test.describe('a split of ¥18,000 between two users', () => {
 
     await getButton(participantPage, 'Pay ¥9,000').click();
     await getButton(participantPage, 'Confirm and pay ¥9,000').click();
-    await enterPassword(participantPage, participant);
+    await confirmWithPassword(participantPage, participant);
 
     await expect(getButton(page, /^Jack O\./)).toContainText('Paid');
     await participantPage.close();
@@ -164,7 +161,7 @@ test.describe('a split of ¥18,000 between two users', () => {
     await getButton(page, /^AUD/).click();
 
     await getButton(page, /^Confirm and pay \$/).click();
-    await enterPassword(page, participant);
+    await confirmWithPassword(page, participant);
 
     await expect(getText(page, 'Paid to Mia T.')).toBeVisible();
     expect(await callApi(participant, 'GET', '/wallets')).toContainEqual(

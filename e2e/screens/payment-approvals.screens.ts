@@ -1,16 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText } from '../support/app';
-import {
-  confirmWithPassword,
-  openCardTab,
-  sendChallenge,
-} from '../support/cards';
+import { openCardTab, sendChallenge } from '../support/cards';
 import {
   captureScreen,
   failRequests,
   stallRequests,
 } from '../support/screenshots';
 import { callApi } from '../support/server';
+import { confirmWithPassword } from '../support/stepUp';
 
 test('payment approval', async ({ page, context }) => {
   await page.clock.install();

@@ -6,12 +6,7 @@ import {
   openApp,
   openAppAsNewUser,
 } from '../support/app';
-import {
-  BANK_PAYEE,
-  enterPassword,
-  fillBankPayee,
-  sendMoney,
-} from '../support/payments';
+import { BANK_PAYEE, fillBankPayee, sendMoney } from '../support/payments';
 import {
   EXTREME_USER,
   TYPICAL_USER,
@@ -20,6 +15,7 @@ import {
   stallRequests,
 } from '../support/screenshots';
 import { callApi, createUser, sendCardEvent } from '../support/server';
+import { confirmWithPassword } from '../support/stepUp';
 
 async function chooseRecipient(page, mobile) {
   await page.getByRole('searchbox').fill(mobile);
@@ -77,7 +73,7 @@ test('send: to an app user', async ({ page }) => {
   await getButton(page, 'Review').click();
   await captureScreen(page, 'send-review');
   await getButton(page, /^Send Rp/).click();
-  await enterPassword(page, sender);
+  await confirmWithPassword(page, sender);
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'send-receipt');
 });
@@ -108,7 +104,7 @@ test('send: to a bank account', async ({ page }) => {
   await getButton(page, 'Review').click();
   await captureScreen(page, 'send-bank-review');
   await getButton(page, 'Send $240.00').click();
-  await enterPassword(page, sender);
+  await confirmWithPassword(page, sender);
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'send-bank-receipt');
 });

@@ -7,7 +7,7 @@ import {
   openAppAsNewUser,
   openTab,
 } from '../support/app';
-import { createSplit, enterPassword } from '../support/payments';
+import { createSplit } from '../support/payments';
 import {
   EXTREME_USER,
   TYPICAL_USER,
@@ -16,6 +16,7 @@ import {
   stallRequests,
 } from '../support/screenshots';
 import { callApi, createUser } from '../support/server';
+import { confirmWithPassword } from '../support/stepUp';
 
 const INVITEE = { mobile: '0491 571 491' };
 const VILLA = {
@@ -110,7 +111,7 @@ test('splits: as a participant', async ({ page }) => {
   await expect(getButton(page, /^Confirm and pay \$/)).toBeEnabled();
   await captureScreen(page, 'splits-pay-other-wallet');
   await getButton(page, /^Confirm and pay \$/).click();
-  await enterPassword(page, participant);
+  await confirmWithPassword(page, participant);
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'splits-receipt');
 });

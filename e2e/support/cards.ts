@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { getButton, getField, openAppAsNewUser, openTab } from './app';
 import { callApi, callServer } from './server';
+import { confirmWithPassword } from './stepUp';
 
 export const PIN = '7391';
 export const TRACKING_NUMBER = 'CW204188371AU';
@@ -13,11 +14,6 @@ export async function openCardTab(
   const user = await openAppAsNewUser(page, userFields);
   await openTab(page, 'Card');
   return user;
-}
-
-export async function confirmWithPassword(page, user) {
-  await getField(page, 'Your password').fill(user.password);
-  await getButton(page, 'Continue').click();
 }
 
 /** Presses a control's switch, and waits until the server has saved it. */

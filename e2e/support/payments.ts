@@ -8,12 +8,6 @@ export const BANK_PAYEE = {
   accountNumber: '12345678',
 };
 
-/** Answers the step-up prompt. */
-export async function enterPassword(page, user) {
-  await getField(page, 'Your password').fill(user.password);
-  await getButton(page, 'Continue').click();
-}
-
 /** Hands `text` to the scanner's stand-in, as if the camera had read it. */
 export async function scanCode(page, text) {
   await getField(page, 'Code contents').fill(text);
