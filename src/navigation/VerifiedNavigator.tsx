@@ -1,3 +1,4 @@
+import { usePrefetchSupportContact } from '../features/account';
 import { NotificationsProvider } from '../features/notifications';
 import { PriceCheckDataLoader } from '../features/price-check';
 import { StudentIdDataLoader } from '../features/student-id';
@@ -41,6 +42,7 @@ function VerifiedStack() {
 }
 
 export function VerifiedNavigator() {
+  usePrefetchSupportContact();
   return (
     <NotificationsProvider>
       <PriceCheckDataLoader />

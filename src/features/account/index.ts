@@ -5,4 +5,7 @@ export {
   useCurrentUserQuery,
 } from './hooks/useCurrentUser';
 export { useSignOut } from './hooks/useSignOut';
-export { useSupportContact } from './hooks/useSupportContact';
+export {
+  usePrefetchSupportContact,
+  useSupportContact,
+} from './hooks/useSupportContact';

@@ -1,8 +1,8 @@
 export const accountClosure = {
   title: 'Close account',
   payout: {
-    label: "We'll send to your bank",
-    estimateLabel: "We'll send to your bank about",
+    label: 'Goes to your bank',
+    estimateLabel: 'Goes to your bank · estimate',
     emptyLabel: 'No money left to send',
     swapNote:
       'Other currencies are swapped to AUD when you close, with no fee.',
@@ -11,6 +11,7 @@ export const accountClosure = {
     cashback:
       "We'll also pass on {{amount}} of pending cash back once it's due.",
   },
+  walletsTitle: 'In your wallets',
   blockers: {
     title: 'Before you can close',
     seeTransactions: 'See transactions',

@@ -10,7 +10,7 @@ export const help = {
     lostPhone: {
       question: 'What if I lose my phone?',
       answer:
-        "Enter your emergency code in any browser to freeze every card and sign out every device. No code? Reset your password on another phone, then freeze your cards. You'll need your email and ID number, but not your SIM.",
+        "Enter your emergency code in any browser to freeze every card and sign out every device.\n\nNo code? Reset your password on another phone, then freeze your cards. You'll need your email and ID number, but not your SIM.",
       action: 'Emergency code',
     },
     lostCard: {

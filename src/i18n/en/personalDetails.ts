@@ -9,7 +9,7 @@ export const personalDetails = {
   address: {
     label: 'Home address',
     changeTitle: 'Your home address',
-    changeMessage: "Where you live in Australia, even while you're away.",
+    changeMessage: 'Where you usually live in Australia.',
     saved: 'Address saved',
   },
   email: {
@@ -20,7 +20,7 @@ export const personalDetails = {
     field: 'New email',
     codeTitle: 'Check your email',
     codeMessage:
-      "Enter the code we sent to {{recipient}}. It won't arrive if another Curlew account uses that address.",
+      "We sent a code to {{recipient}}. It won't arrive if another Curlew account uses that address.",
     confirmed: 'Email changed',
   },
   mobile: {
@@ -30,16 +30,16 @@ export const personalDetails = {
     changeMessage:
       "We'll text a code to the new number. Until you enter it, your number stays {{mobile}}.",
     field: 'New mobile',
-    fieldHint: 'For an overseas number, start with + and the country code',
+    fieldHint: 'Start an overseas number with its + code',
     codeTitle: 'Check your texts',
-    codeMessage: 'Enter the code we sent to {{recipient}}.',
+    codeMessage: 'We sent a code to {{recipient}}.',
     confirmed: 'Mobile confirmed',
   },
   mobileConfirmation: {
     title: 'Confirm your mobile',
     prompt: 'So friends can pay you and split bills',
     message:
-      "Friends use your number to send you money and split bills. We'll text you a code to check it's yours.",
+      "Friends use your number to send you money and split bills. A code proves it's yours.",
     noTextsTitle: "Can't get texts overseas?",
     noTextsMessage: 'Do this later. Your cards and wallets work without it.',
     submit: 'Text me a code',

@@ -23,7 +23,7 @@ export const security = {
   devices: {
     title: 'Your devices',
     current: 'This phone',
-    lastActive: 'Active {{time}}',
+    lastActive: 'Last active {{time}}',
     signedOut: 'Signed out · added {{date}}',
     note: "Don't recognise one? Remove it, then change your password.",
     remove: 'Remove {{name}}',
@@ -37,7 +37,7 @@ export const security = {
   },
   emergencyCode: {
     title: 'Emergency code',
-    subtitle: 'Freeze your cards from any browser',
+    subtitle: 'Freeze from any browser',
     states: { not_issued: 'Set up', active: 'Ready', used: 'Used' },
     introTitle: 'No phone? No panic',
     introMessage: 'One code freezes your cards from anywhere.',
@@ -48,7 +48,7 @@ export const security = {
       },
       enter: {
         title: 'Enter it in any browser',
-        subtitle: 'Every card freezes and every device is signed out',
+        subtitle: 'Cards freeze and devices are signed out',
       },
       scope: {
         title: 'It can do nothing else',
@@ -68,9 +68,9 @@ export const security = {
     issued: {
       title: 'Save this code now',
       message:
-        "We can't show it again. Print it, write it down or send it to someone you trust.",
+        "We can't show it again. Write it down, print a copy or send it to someone you trust.",
       pageLabel: 'Enter it at',
-      share: 'Share or print',
+      share: 'Share',
       saved: "I've saved it",
       sharedText:
         "Curlew emergency code for {{name}}\n\n{{code}}\n\nIf my phone is lost or stolen, enter this code at {{pageUrl}} to freeze my cards and sign out my devices. It can't show my account or move money.",

@@ -15,6 +15,8 @@ export function useClosureOutcome(outcomeToken: string) {
         hasErrorCode(error, 'not_found') ? null : Promise.reject(error)
       ),
     staleTime: Infinity,
+    // The endpoint is throttled, so a connection that keeps dropping must not add retries.
+    refetchOnReconnect: false,
     refetchInterval: (query) =>
       query.state.data === undefined && RETRY_INTERVAL_MS,
   });

@@ -64,19 +64,21 @@ export function CloseAccountScreen({
               </Section>
             )}
             {preview.wallets.length > 0 && (
-              <RowGroup>
-                {preview.wallets.map((wallet) => (
-                  <WalletRow
-                    key={wallet.id}
-                    wallet={wallet}
-                    onPress={() =>
-                      navigation.navigate('WalletDetail', {
-                        currency: wallet.currency,
-                      })
-                    }
-                  />
-                ))}
-              </RowGroup>
+              <Section title={t('walletsTitle')}>
+                <RowGroup>
+                  {preview.wallets.map((wallet) => (
+                    <WalletRow
+                      key={wallet.id}
+                      wallet={wallet}
+                      onPress={() =>
+                        navigation.navigate('WalletDetail', {
+                          currency: wallet.currency,
+                        })
+                      }
+                    />
+                  ))}
+                </RowGroup>
+              </Section>
             )}
             <ClosureEffects />
           </>

@@ -1,11 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
+import {
+  queryOptions,
+  usePrefetchQuery,
+  useQuery,
+} from '@tanstack/react-query';
 import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import type { ApiClient } from '../../../api';
 
-export function useSupportContact() {
-  const api = useApi();
-  return useQuery({
+function buildQueryOptions(api: ApiClient) {
+  return queryOptions({
     queryKey: queryKeys.supportContact,
     queryFn: () => readData(api.GET('/support')),
     meta: PERSISTED,
   });
+}
+
+export function useSupportContact() {
+  return useQuery(buildQueryOptions(useApi()));
+}
+
+/** Stores the contact details in advance, so that a user with no mobile data can still call. */
+export function usePrefetchSupportContact(): void {
+  usePrefetchQuery(buildQueryOptions(useApi()));
 }

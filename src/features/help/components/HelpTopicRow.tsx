@@ -45,7 +45,7 @@ export function HelpTopicRow({
         />
       </Touchable>
       {isExpanded && (
-        <View style={tw`items-start pl-13`}>
+        <View style={tw`items-start`}>
           <AppText variant="paragraph" color="text-muted">
             {t(`topics.${topic}.answer`)}
           </AppText>

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Avatar, BrandPanel, Wordmark } from '../../../components';
 import { tw } from '../../../theme';
+import { formatMobile } from '../../../utils/mobileNumbers';
 import { useCurrentUser } from '../../account';
 
 export function IdentityPanel() {
   const { t } = useTranslation('profile');
-  const { cardProgram, email, legalName } = useCurrentUser();
+  const { cardProgram, legalName, mobile } = useCurrentUser();
   return (
     <BrandPanel style={tw`gap-5`}>
       <View style={tw`flex-row flex-wrap items-center justify-between`}>
@@ -17,7 +18,7 @@ export function IdentityPanel() {
         <Avatar name={legalName} color="white" size={52} />
         <View style={tw`flex-1`}>
           <AppText variant="section">{legalName}</AppText>
-          <AppText variant="caption">{email}</AppText>
+          <AppText variant="paragraph">{formatMobile(mobile)}</AppText>
         </View>
       </View>
     </BrandPanel>

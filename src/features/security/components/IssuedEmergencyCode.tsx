@@ -55,7 +55,7 @@ export function IssuedEmergencyCode({
           aria-label={[...code].join(' ')}
           style={tw`tabular-nums tracking-wide`}
         >
-          {code}
+          {code.replace(/-/g, '  ')}
         </AppText>
         <View>
           <AppText variant="caption">
@@ -64,18 +64,26 @@ export function IssuedEmergencyCode({
           <AppText>{pageUrl}</AppText>
         </View>
       </BrandPanel>
-      <Button
-        label={t('emergencyCode.issued.share')}
-        variant="secondary"
-        icon={Share2}
-        onPress={() => Share.share({ message }).catch(() => copyText(message))}
-      />
-      <Button
-        label={t('common:actions.copy')}
-        variant="secondary"
-        icon={Copy}
-        onPress={() => copyText(message)}
-      />
+      <View style={tw`flex-row flex-wrap gap-3`}>
+        <View style={tw`grow`}>
+          <Button
+            label={t('common:actions.copy')}
+            variant="secondary"
+            icon={Copy}
+            onPress={() => copyText(message)}
+          />
+        </View>
+        <View style={tw`grow`}>
+          <Button
+            label={t('emergencyCode.issued.share')}
+            variant="secondary"
+            icon={Share2}
+            onPress={() =>
+              Share.share({ message }).catch(() => copyText(message))
+            }
+          />
+        </View>
+      </View>
     </Screen>
   );
 }
