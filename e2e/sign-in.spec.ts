@@ -1,32 +1,19 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getField, getText } from './support/app';
+import { getButton, getText } from './support/app';
 import { createUser } from './support/server';
 import {
+  NEW_PASSWORD,
   enableBiometrics,
   enterSentCode,
+  resetPassword,
   signIn,
   signOut,
   submitCredentials,
 } from './support/signIn';
 
-const DEV_USER_PASSPORT_NUMBER = 'PA1234567';
-const NEW_PASSWORD = 'another long password';
-
 async function openWelcome(page) {
   await page.goto('/');
   return createUser({ legalName: 'Mia Tran' });
-}
-
-async function resetPassword(page, { email }, documentNumber) {
-  await getButton(page, 'Sign in').click();
-  await getField(page, 'Email').fill(email);
-  await getButton(page, 'Forgot your password?').click();
-  await enterSentCode(page, email, () =>
-    getButton(page, 'Email me a code').click()
-  );
-  await getField(page, 'New password').fill(NEW_PASSWORD);
-  await getField(page, 'Passport or licence number').fill(documentNumber);
-  await getButton(page, 'Reset password').click();
 }
 
 test('a device needs a code only at its first sign-in', async ({ page }) => {
@@ -58,7 +45,7 @@ test('a forgotten password is reset with an emailed code and the ID number', asy
 }) => {
   const user = await openWelcome(page);
 
-  await resetPassword(page, user, DEV_USER_PASSPORT_NUMBER);
+  await resetPassword(page, user);
   await enterSentCode(page, user.email, () =>
     submitCredentials(page, { ...user, password: NEW_PASSWORD })
   );

@@ -1,6 +1,9 @@
 import { getButton, getField, openTab } from './app';
 import { receiveCode } from './server';
 
+const DEV_USER_PASSPORT_NUMBER = 'PA1234567';
+export const NEW_PASSWORD = 'another long password';
+
 /** Runs `requestCode`, and types the one-time code that it sends to `recipient`. */
 export async function enterSentCode(page, recipient, requestCode) {
   const code = await receiveCode(recipient, requestCode);
@@ -40,4 +43,21 @@ export async function enableBiometrics(page, { password }) {
   await page
     .getByRole('switch', { name: 'Use Face ID', checked: true })
     .waitFor();
+}
+
+/** Resets the password to NEW_PASSWORD, starting from Welcome and ending on Sign in. */
+export async function resetPassword(
+  page,
+  { email },
+  documentNumber = DEV_USER_PASSPORT_NUMBER
+) {
+  await getButton(page, 'Sign in').click();
+  await getField(page, 'Email').fill(email);
+  await getButton(page, 'Forgot your password?').click();
+  await enterSentCode(page, email, () =>
+    getButton(page, 'Email me a code').click()
+  );
+  await getField(page, 'New password').fill(NEW_PASSWORD);
+  await getField(page, 'Passport or licence number').fill(documentNumber);
+  await getButton(page, 'Reset password').click();
 }

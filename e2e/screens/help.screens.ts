@@ -1,0 +1,20 @@
+import { test } from '@playwright/test';
+import { getButton, getText, openAppAsNewUser } from '../support/app';
+import { captureReadStates, openProfileLink } from '../support/profile';
+import { captureScreen } from '../support/screenshots';
+
+test('help', async ({ page }) => {
+  await openAppAsNewUser(page);
+  await openProfileLink(page, 'Help');
+  await getButton(page, /^Call us/).waitFor();
+  await captureScreen(page, 'help-topics');
+  await getButton(page, 'What if I lose my phone?').click();
+  await captureScreen(page, 'help-answer');
+  await getButton(page, 'Back').click();
+
+  await captureReadStates(page, 'Fees and limits', '/pricing', 'help-pricing');
+  await getText(page, 'Limits').waitFor();
+  await captureScreen(page, 'help-pricing');
+  await getText(page, /^Daily limits reset/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'help-pricing-limits');
+});

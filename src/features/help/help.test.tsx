@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { openTab, pressButton, renderApp } from '../../../dev/testing';
+
+async function callSupport(services = {}) {
+  await renderApp({ services });
+  await openTab('Profile');
+  await pressButton('Help');
+  await pressButton(/^Call us/);
+}
+
+test('Call us dials the configured number', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
+
+  await callSupport();
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+61255501234');
+});
+
+test('a device that cannot call copies the number', async () => {
+  const copyText = jest.fn();
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No handler'));
+
+  await callSupport({ clipboardWriter: { copyText } });
+
+  expect(copyText).toHaveBeenCalledWith('+61255501234');
+});
+
+test('the number shows when Help is first opened offline', async () => {
+  const { api } = await renderApp();
+  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+
+  await openTab('Profile');
+  await pressButton('Help');
+
+  expect(screen.getByText('+61 2 5550 1234')).toBeVisible();
+});
