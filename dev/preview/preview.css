@@ -39,6 +39,13 @@ textarea {
   outline: none;
 }
 
+[data-scaled-text] {
+  font-size: calc(
+    var(--font-size) * var(--text-scale) * var(--fitted-scale, 1)
+  ) !important;
+  line-height: var(--line-height) !important;
+}
+
 .phone-frame {
   width: 390px;
   height: min(844px, 96vh);

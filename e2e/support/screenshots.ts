@@ -1,9 +1,13 @@
+import { expect } from '@playwright/test';
+import { findLayoutDefects, findWcagViolations } from './screenChecks';
+
 const OUTPUT_DIRECTORY = '.local/screenshots';
 const LAYOUT_DELAY_MS = 300;
-// The last size is the default one, so a test continues at it.
-const PHONE_SIZES = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
+// The last display is the default one, so a test continues on it.
+const DISPLAYS = [
+  { directory: '320', width: 320, height: 568, fontScale: 1 },
+  { directory: 'large-text', width: 390, height: 844, fontScale: 2 },
+  { directory: '390', width: 390, height: 844, fontScale: 1 },
 ];
 
 /** The longest name and amount that every screen must hold. */
@@ -28,14 +32,23 @@ export const TYPICAL_USER = {
   balances: { AUD: '1240.50', JPY: '86400', EUR: '310' },
 };
 
+/** Saves a picture for each display, and fails the test at its end for any defect found. */
 export async function captureScreen(page, name) {
-  for (const size of PHONE_SIZES) {
-    await page.setViewportSize(size);
+  const defects: string[] = [];
+  for (const { directory, width, height, fontScale } of DISPLAYS) {
+    await page.setViewportSize({ width, height });
+    await page.evaluate((scale) => window.setFontScale(scale), fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.evaluate(() => window.scaleText());
     await page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/${size.width}/${name}.png`,
+      path: `${OUTPUT_DIRECTORY}/${directory}/${name}.png`,
     });
+    const layoutDefects = await findLayoutDefects(page);
+    defects.push(...layoutDefects.map((defect) => `${directory}: ${defect}`));
+    await page.evaluate(() => window.unscaleText());
   }
+  defects.push(...(await findWcagViolations(page)));
+  expect.soft(defects, `Defects on ${name}`).toEqual([]);
 }
 
 function matchApiPath(path) {
