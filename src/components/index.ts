@@ -5,6 +5,7 @@ export { Chip } from './buttons/Chip';
 export { ChipRow } from './buttons/ChipRow';
 export { IconButton } from './buttons/IconButton';
 export { QuickAction } from './buttons/QuickAction';
+export { SelectableTile } from './buttons/SelectableTile';
 export { TextButton } from './buttons/TextButton';
 export { Touchable } from './buttons/Touchable';
 export { AppTextInput } from './fields/AppTextInput';
@@ -14,6 +15,7 @@ export { inputPresets } from './fields/inputPresets';
 export { PickerField } from './fields/PickerField';
 export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
+export { TilePicker } from './fields/TilePicker';
 export {
   EMPTY_ADDRESS,
   STATE_OPTIONS,
@@ -21,6 +23,14 @@ export {
   stateSchema,
 } from './forms/addressSchema';
 export { DiscardGuard } from './forms/DiscardGuard';
+export {
+  buildRequiredTextSchema,
+  currentPasswordSchema,
+  emailSchema,
+  homeAmountSchema,
+  mobileSchema,
+  newPasswordSchema,
+} from './forms/fieldSchemas';
 export { FormAddressFields } from './forms/FormAddressFields';
 export { FormDateField } from './forms/FormDateField';
 export { FormScreen } from './forms/FormScreen';

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { i18n } from '../../i18n';
+import { buildRequiredTextSchema } from './fieldSchemas';
 
 const AUSTRALIAN_STATES = [
   'ACT',
@@ -30,12 +31,8 @@ export const stateSchema = z.pipe(
 );
 
 export const addressSchema = z.object({
-  street: z
-    .string()
-    .check(z.trim(), z.minLength(1, i18n.t('address.streetRequired'))),
-  suburb: z
-    .string()
-    .check(z.trim(), z.minLength(1, i18n.t('address.suburbRequired'))),
+  street: buildRequiredTextSchema(i18n.t('address.streetRequired')),
+  suburb: buildRequiredTextSchema(i18n.t('address.suburbRequired')),
   state: stateSchema,
   postcode: z
     .string()

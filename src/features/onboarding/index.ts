@@ -5,4 +5,3 @@ export { SignUpDocumentScreen } from './screens/SignUpDocumentScreen';
 export { SignUpScreen } from './screens/SignUpScreen';
 export { VerificationScreen } from './screens/VerificationScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';
-export { mobileSchema } from './signUpSchemas';

@@ -1,23 +1,15 @@
 import * as z from 'zod/mini';
-import { addressSchema, stateSchema } from '../../components';
+import {
+  addressSchema,
+  buildRequiredTextSchema,
+  emailSchema,
+  mobileSchema,
+  newPasswordSchema,
+  stateSchema,
+} from '../../components';
 import { i18n } from '../../i18n';
-import { normalizeMobile } from '../../utils/mobileNumbers';
-import { emailSchema, newPasswordSchema } from '../sign-in';
 
 const t = i18n.getFixedT(null, 'onboarding');
-
-function requireText(message: string) {
-  return z.string().check(z.trim(), z.minLength(1, message));
-}
-
-export const mobileSchema = z
-  .string()
-  .check(
-    z.refine(
-      (text) => normalizeMobile(text) !== null,
-      t('credentials.mobileInvalid')
-    )
-  );
 
 export const credentialsSchema = z.object({
   email: emailSchema,
@@ -26,12 +18,14 @@ export const credentialsSchema = z.object({
 });
 
 export const personalDetailsSchema = z.object({
-  legalName: requireText(t('details.legalNameRequired')),
-  dob: requireText(t('details.dobRequired')),
+  legalName: buildRequiredTextSchema(t('details.legalNameRequired')),
+  dob: buildRequiredTextSchema(t('details.dobRequired')),
   address: addressSchema,
 });
 
-const documentNumberSchema = requireText(t('document.numberRequired'));
+const documentNumberSchema = buildRequiredTextSchema(
+  t('document.numberRequired')
+);
 
 export const identityDocumentSchema = z.discriminatedUnion('documentType', [
   z.object({
@@ -42,6 +36,8 @@ export const identityDocumentSchema = z.discriminatedUnion('documentType', [
     documentType: z.literal('driver_licence'),
     documentNumber: documentNumberSchema,
     licenceState: stateSchema,
-    licenceCardNumber: requireText(t('document.cardNumberRequired')),
+    licenceCardNumber: buildRequiredTextSchema(
+      t('document.cardNumberRequired')
+    ),
   }),
 ]);

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
+import { buildRequiredTextSchema, mobileSchema } from '../../components';
 import { i18n } from '../../i18n';
 import { extractDigits } from '../../utils/text';
-import { mobileSchema } from '../onboarding';
 
 function buildDigitsSchema(pattern: RegExp, message: string) {
   return z
@@ -10,9 +10,7 @@ function buildDigitsSchema(pattern: RegExp, message: string) {
 }
 
 export const bankAccountSchema = z.object({
-  name: z
-    .string()
-    .check(z.trim(), z.minLength(1, i18n.t('payees:fields.nameRequired'))),
+  name: buildRequiredTextSchema(i18n.t('payees:fields.nameRequired')),
   bsb: buildDigitsSchema(/^\d{6}$/, i18n.t('payees:fields.bsbInvalid')),
   accountNumber: buildDigitsSchema(
     /^\d{4,9}$/,

@@ -1,4 +1,3 @@
-export { emailSchema, newPasswordSchema } from './credentialSchemas';
 export { useDeviceCredentialSync } from './hooks/useDeviceCredentialSync';
 export { useVerifyCode } from './hooks/useVerifyCode';
 export { AccountLoadingScreen } from './screens/AccountLoadingScreen';

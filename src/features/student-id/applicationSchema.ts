@@ -1,12 +1,9 @@
 import * as z from 'zod/mini';
+import { buildRequiredTextSchema } from '../../components';
 import { i18n } from '../../i18n';
 import type { PickedFile } from '../../services';
 
-function requireText(message: string) {
-  return z.string().check(z.trim(), z.minLength(1, message));
-}
-
-function requireFile(message: string) {
+function buildRequiredFileSchema(message: string) {
   return z.pipe(
     z.custom<PickedFile | null>(),
     z.custom<PickedFile>((file) => file !== null, message)
@@ -14,11 +11,19 @@ function requireFile(message: string) {
 }
 
 export const applicationSchema = z.object({
-  institution: requireText(i18n.t('studentId:application.institutionRequired')),
-  idNumber: requireText(i18n.t('studentId:application.idNumberRequired')),
-  validUntil: requireText(i18n.t('studentId:application.validUntilRequired')),
-  photo: requireFile(i18n.t('studentId:files.photo.required')),
-  document: requireFile(i18n.t('studentId:files.document.required')),
+  institution: buildRequiredTextSchema(
+    i18n.t('studentId:application.institutionRequired')
+  ),
+  idNumber: buildRequiredTextSchema(
+    i18n.t('studentId:application.idNumberRequired')
+  ),
+  validUntil: buildRequiredTextSchema(
+    i18n.t('studentId:application.validUntilRequired')
+  ),
+  photo: buildRequiredFileSchema(i18n.t('studentId:files.photo.required')),
+  document: buildRequiredFileSchema(
+    i18n.t('studentId:files.document.required')
+  ),
 });
 
 export type StudentApplication = z.output<typeof applicationSchema>;

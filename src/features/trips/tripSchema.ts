@@ -1,27 +1,13 @@
 import * as z from 'zod/mini';
+import { homeAmountSchema } from '../../components';
 import { i18n } from '../../i18n';
-import { HOME_CURRENCY } from '../../utils/currencies';
-import { parseAmount } from '../../utils/parseAmount';
 import type { Trip } from './types';
 
 const t = i18n.getFixedT(null, 'trips', 'form.errors');
 
 const budgetSchema = z.pipe(
-  z.string(),
-  z.transform((text, context) => {
-    const { amount, errorCode, errorMessage } = parseAmount(
-      text,
-      HOME_CURRENCY
-    );
-    if (errorCode !== undefined && errorCode !== 'empty') {
-      context.issues.push({
-        code: 'custom',
-        input: text,
-        message: errorMessage,
-      });
-    }
-    return amount ?? null;
-  })
+  z.transform((text: string) => text.trim() || null),
+  z.nullable(homeAmountSchema)
 );
 
 export const tripSchema = z

@@ -59,6 +59,12 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  fieldErrors: {
+    email: 'Enter an email like name@example.com',
+    mobile: 'Enter a mobile number like 0491 570 006',
+    currentPassword: 'Enter your password',
+    newPassword: 'Choose a password',
+  },
   amountErrors: {
     empty: 'Enter an amount',
     zero: 'Enter an amount above zero',

@@ -16,7 +16,6 @@ export const onboarding = {
       'It takes under five minutes. Have your passport or driver licence handy.',
     mobile: 'Mobile number',
     mobileHint: 'For an overseas number, start with +',
-    mobileInvalid: 'Enter a mobile number like 0491 570 006',
   },
   code: {
     title: 'Check your email',
@@ -44,7 +43,8 @@ export const onboarding = {
     message:
       'The law asks us to check who you are. We keep your ID number encrypted.',
     type: 'Type of ID',
-    types: { passport: 'Passport', driver_licence: 'Driver licence' },
+    passport: 'Passport',
+    licence: 'Driver licence',
     passportNumber: 'Passport number',
     passportNumberHint: 'At the top of the photo page',
     licenceState: 'State of issue',

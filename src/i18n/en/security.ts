@@ -16,7 +16,6 @@ export const security = {
     message:
       "You'll stay signed in here, and we'll sign out your other devices.",
     current: 'Current password',
-    currentRequired: 'Enter your current password',
     new: 'New password',
     changed: 'Password changed',
   },

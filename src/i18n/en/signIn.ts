@@ -3,10 +3,7 @@ export const signIn = {
   message: 'Sign in to your wallets and cards.',
   submit: 'Sign in',
   email: 'Email',
-  emailInvalid: 'Enter an email like name@example.com',
   password: 'Password',
-  passwordRequired: 'Enter your password',
-  newPasswordRequired: 'Choose a password',
   newPasswordHint: 'At least 10 characters',
   accountLoadFailed: "We couldn't load your account",
   biometrics: {

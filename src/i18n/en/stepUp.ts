@@ -1,5 +1,4 @@
 export const stepUp = {
   title: "Confirm it's you",
   password: 'Your password',
-  passwordRequired: 'Enter your password',
 } as const;

@@ -1,3 +1,5 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+import IdCard from 'lucide-react-native/icons/id-card';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -5,13 +7,13 @@ import {
   FormTextField,
   Notice,
   ScreenIntro,
+  TilePicker,
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { formatLongDate } from '../../../utils/dates';
 import { useCurrentUser } from '../../account';
-import { DocumentTypePicker } from '../components/DocumentTypePicker';
 import { LicenceFields } from '../components/LicenceFields';
 import { SignUpHeader } from '../components/SignUpHeader';
 import { useSubmitIdentityDocument } from '../hooks/useSubmitIdentityDocument';
@@ -56,10 +58,19 @@ export function SignUpDocumentScreen({
         title={t('document.title')}
         message={t('document.message')}
       />
-      <DocumentTypePicker
-        value={documentType.value}
+      <TilePicker
+        label={t('document.type')}
+        options={[
+          { value: 'passport', icon: BookUser, label: t('document.passport') },
+          {
+            value: 'driver_licence',
+            icon: IdCard,
+            label: t('document.licence'),
+          },
+        ]}
+        selectedValue={documentType.value}
         isDisabled={schemaForm.isSubmitting}
-        onChange={documentType.onChange}
+        onSelect={documentType.onChange}
       />
       {documentType.value === 'passport' ? (
         <FormTextField

@@ -4,12 +4,12 @@ import {
   FormScreen,
   FormTextField,
   ScreenIntro,
+  emailSchema,
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useCurrentUser } from '../../account';
-import { emailSchema } from '../../sign-in';
 import { useRequestEmailChange } from '../hooks/useRequestEmailChange';
 
 const formSchema = z.object({ email: emailSchema });

@@ -5,12 +5,12 @@ import {
   FormTextField,
   ScreenIntro,
   inputPresets,
+  mobileSchema,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import { useCurrentUser } from '../../account';
-import { mobileSchema } from '../../onboarding';
 import { useRequestMobileChange } from '../hooks/useRequestMobileChange';
 
 const formSchema = z.object({ mobile: mobileSchema });

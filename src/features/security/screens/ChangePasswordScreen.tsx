@@ -4,19 +4,17 @@ import {
   FormScreen,
   FormTextField,
   ScreenIntro,
+  currentPasswordSchema,
   inputPresets,
+  newPasswordSchema,
   useToast,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { i18n } from '../../../i18n';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { newPasswordSchema } from '../../sign-in';
 import { useChangePassword } from '../hooks/useChangePassword';
 
 const formSchema = z.object({
-  currentPassword: z
-    .string()
-    .check(z.minLength(1, i18n.t('security:password.currentRequired'))),
+  currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
 });
 

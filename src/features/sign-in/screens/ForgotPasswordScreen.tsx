@@ -5,12 +5,12 @@ import {
   FormTextField,
   Notice,
   ScreenIntro,
+  emailSchema,
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { RecoveryHelp } from '../components/RecoveryHelp';
-import { emailSchema } from '../credentialSchemas';
 import { useRequestPasswordReset } from '../hooks/useRequestPasswordReset';
 
 const resetRequestSchema = z.object({ email: emailSchema });

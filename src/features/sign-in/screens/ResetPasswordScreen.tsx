@@ -9,6 +9,7 @@ import {
   ONE_TIME_CODE_LENGTH,
   ScreenIntro,
   inputPresets,
+  newPasswordSchema,
   useToast,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
@@ -16,7 +17,6 @@ import { i18n } from '../../../i18n';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ResendCodeButton } from '../../one-time-codes';
 import { RecoveryHelp } from '../components/RecoveryHelp';
-import { newPasswordSchema } from '../credentialSchemas';
 import { useResetPassword } from '../hooks/useResetPassword';
 
 const resetSchema = z.object({

@@ -6,19 +6,19 @@ import {
   FormTextField,
   ScreenIntro,
   TextButton,
+  currentPasswordSchema,
+  emailSchema,
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { i18n } from '../../../i18n';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { BiometricSignInButton } from '../components/BiometricSignInButton';
-import { emailSchema } from '../credentialSchemas';
 import { usePasswordSignIn } from '../hooks/usePasswordSignIn';
 
 const signInSchema = z.object({
   email: emailSchema,
-  password: z.string().check(z.minLength(1, i18n.t('signIn:passwordRequired'))),
+  password: currentPasswordSchema,
 });
 
 export function SignInScreen({

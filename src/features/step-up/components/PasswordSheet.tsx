@@ -8,13 +8,13 @@ import {
   Button,
   ErrorNotice,
   FormTextField,
+  currentPasswordSchema,
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { i18n } from '../../../i18n';
 
 const passwordSchema = z.object({
-  password: z.string().check(z.minLength(1, i18n.t('stepUp:passwordRequired'))),
+  password: currentPasswordSchema,
 });
 
 export interface PasswordSheetProps {
