@@ -16,7 +16,13 @@ export function QueryCacheProvider({
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(storage));
 
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(
+    () => () => {
+      // Deferred until the persister has unsubscribed, or it would store the cleared cache.
+      Promise.resolve().then(() => queryClient.clear());
+    },
+    [queryClient]
+  );
 
   return (
     <PersistQueryClientProvider
