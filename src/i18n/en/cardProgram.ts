@@ -8,13 +8,13 @@ export const cardProgram = {
     'Changing is free. Your card numbers, balances and cash back stay the same.',
   standard: {
     name: 'Standard card',
-    summary: 'Cash back abroad, with no hidden fees',
+    summary: 'Cash back and no hidden fees',
   },
   student: {
     name: 'Student card',
     eligibility: 'For students of any age',
     flights: '15% off flights',
-    offers: 'Over 150,000 discounts and offers',
+    offers: 'Over 150,000 offers',
     id: 'A student ID on your phone',
     apply: 'Apply as a student',
     viewApplication: 'View application',
@@ -23,9 +23,9 @@ export const cardProgram = {
   youth: {
     name: 'Youth card',
     eligibility: 'For ages {{minYouthAge}} to {{maxYouthAge}}',
-    offers: 'Discounts on stays, food and tours',
-    exclusives: 'Exclusives from Visa partners',
-    instant: 'Ready now, with nothing to upload',
+    offers: 'Deals on stays and food',
+    exclusives: 'Visa partner exclusives',
+    instant: 'Nothing to upload',
     choose: 'Get the youth card',
     chosen: "You're on the youth card",
     ineligible: 'Your date of birth is outside this age range.',

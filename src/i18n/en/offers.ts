@@ -21,7 +21,8 @@ export const offers = {
     exclusive: 'From Visa partners',
   },
   exclusive: 'Visa exclusive',
-  distance: 'About {{kilometres}} km',
+  partnerInCity: '{{partner}} · {{city}}',
+  distance: '{{kilometres}} km',
   expiry: {
     lastDay: 'Last day',
     days_one: 'Ends in {{count}} day',

@@ -20,10 +20,14 @@ export const studentId = {
     rejected: 'Not approved',
     expired: 'Expired',
   },
-  empty: {
-    title: 'Your student ID, on your phone',
+  intro: {
+    title: 'Pay student prices',
     message:
-      'Show it for student prices anywhere, even offline. All we need is a photo of you and proof of enrolment.',
+      'Carry a student ID that works offline. You need two things to apply.',
+    photoTitle: 'A photo of you',
+    photoMessage: 'A clear selfie is fine',
+    documentTitle: 'Proof of enrolment',
+    documentMessage: 'With your name and end date',
     action: 'Apply for a student ID',
   },
   pending: {

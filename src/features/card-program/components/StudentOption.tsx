@@ -5,7 +5,12 @@ import { Button } from '../../../components';
 import { StudentIdStatePill, useCurrentStudentId } from '../../student-id';
 import { ProgramOption } from './ProgramOption';
 
-export function StudentOption() {
+interface StudentOptionProps {
+  /** Whether applying is the screen's main action. */
+  isPrimary: boolean;
+}
+
+export function StudentOption({ isPrimary }: StudentOptionProps) {
   const { t } = useTranslation('cardProgram');
   const navigation = useNavigation();
   const state = useCurrentStudentId()?.state;
@@ -23,6 +28,7 @@ export function StudentOption() {
       {state === undefined ? (
         <Button
           label={t('student.apply')}
+          variant={isPrimary ? 'primary' : 'secondary'}
           requiresConnection
           onPress={() => navigation.navigate('StudentApplication')}
         />

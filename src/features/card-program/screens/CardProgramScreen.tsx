@@ -46,7 +46,7 @@ export function CardProgramScreen({
         {(status) => (
           <>
             <CurrentProgramPanel status={status} />
-            <StudentOption />
+            <StudentOption isPrimary={program === 'standard'} />
             <YouthOption status={status} />
             <AppText
               variant="caption"

@@ -18,10 +18,6 @@ export function OfferRow({ offer, today }: OfferRowProps) {
   const { t } = useTranslation('offers');
   const navigation = useNavigation();
   const expiry = describeExpiry(offer, today);
-  const locationText =
-    offer.distanceMetres === null
-      ? offer.city
-      : t('distance', { kilometres: roundToKilometres(offer.distanceMetres) });
 
   return (
     <Touchable
@@ -35,10 +31,19 @@ export function OfferRow({ offer, today }: OfferRowProps) {
       />
       <View style={tw`flex-1 gap-0.5`}>
         <AppText variant="caption" color="text-muted" numberOfLines={2}>
-          {[offer.partner, locationText].filter(Boolean).join(' · ')}
+          {offer.city && offer.distanceMetres === null
+            ? t('partnerInCity', { partner: offer.partner, city: offer.city })
+            : offer.partner}
         </AppText>
         <AppText numberOfLines={3}>{offer.title}</AppText>
         <View style={tw`flex-row flex-wrap gap-x-2`}>
+          {offer.distanceMetres !== null && (
+            <AppText variant="badge">
+              {t('distance', {
+                kilometres: roundToKilometres(offer.distanceMetres),
+              })}
+            </AppText>
+          )}
           <AppText variant="caption" color={expiry.color}>
             {expiry.label}
           </AppText>

@@ -21,6 +21,28 @@ export function useOfferFilters() {
     near: location.near,
   };
 
+  /** A denied or failed location request stops showing once the user filters another way. */
+  function dismissLocationFailure(): void {
+    if (!isNearSelected) {
+      location.clearPosition();
+    }
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    dismissLocationFailure();
+  }
+
+  function toggleCategory(value: OfferCategory): void {
+    setCategory(value === category ? undefined : value);
+    dismissLocationFailure();
+  }
+
+  function toggleExclusive(): void {
+    setIsExclusive(!isExclusive);
+    dismissLocationFailure();
+  }
+
   function clearChips(): void {
     setCategory(undefined);
     setIsExclusive(false);
@@ -38,10 +60,9 @@ export function useOfferFilters() {
     isNearSelected,
     location,
     searchText,
-    setSearchText,
-    toggleCategory: (value: OfferCategory) =>
-      setCategory(value === category ? undefined : value),
-    toggleExclusive: () => setIsExclusive(!isExclusive),
+    changeSearchText,
+    toggleCategory,
+    toggleExclusive,
     toggleNear: isNearSelected
       ? location.clearPosition
       : location.requestPosition,

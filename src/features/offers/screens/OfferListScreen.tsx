@@ -44,7 +44,7 @@ export function OfferListScreen({ isStudent }: OfferListScreenProps) {
         <SearchField
           placeholder={t('search')}
           value={filterState.searchText}
-          onChangeText={filterState.setSearchText}
+          onChangeText={filterState.changeSearchText}
         />
         <OfferFilterChips filterState={filterState} />
       </View>

@@ -12,6 +12,8 @@ import { formatLongDate } from '../../../utils/dates';
 import type { StudentId } from '../types';
 import { StudentIdStatePill } from './StudentIdStatePill';
 
+const LONG_NAME_LENGTH = 20;
+
 interface StudentIdCardProps {
   studentId: StudentId;
 }
@@ -37,7 +39,13 @@ export function StudentIdCard({ studentId }: StudentIdCardProps) {
             source={{ uri: studentId.portraitDataUri }}
             style={tw`size-22 rounded-full border-2 border-white`}
           />
-          <View style={tw`shrink grow basis-32 gap-0.5`}>
+          {/* On a narrow phone, the wider basis wraps a long name below the portrait. */}
+          <View
+            style={tw.style(
+              'shrink grow gap-0.5',
+              legalName.length > LONG_NAME_LENGTH ? 'basis-46' : 'basis-32'
+            )}
+          >
             <AppText variant="title" style={tw`text-xl`}>
               {legalName}
             </AppText>

@@ -1,16 +1,10 @@
-import IdCard from 'lucide-react-native/icons/id-card';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  QueryContent,
-  Screen,
-  Skeleton,
-} from '../../../components';
+import { Button, QueryContent, Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
 import { StudentIdCard } from '../components/StudentIdCard';
+import { StudentIdIntro } from '../components/StudentIdIntro';
 import { StudentIdNotice } from '../components/StudentIdNotice';
+import { StudentIdSkeleton } from '../components/StudentIdSkeleton';
 import { useCurrentStudentId } from '../hooks/useCurrentStudentId';
 import { useStudentIdStatus } from '../hooks/useStudentIdStatus';
 
@@ -19,6 +13,10 @@ export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
   const statusQuery = useStudentIdStatus();
   const studentId = useCurrentStudentId();
   const state = studentId?.state;
+  const needsApplication =
+    statusQuery.data !== undefined &&
+    state !== 'approved' &&
+    state !== 'pending';
 
   function handleApply(): void {
     navigation.navigate('StudentApplication');
@@ -29,19 +27,16 @@ export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
       title={t('title')}
       query={statusQuery}
       footer={
-        (state === 'rejected' || state === 'expired') && (
+        needsApplication && (
           <Button
-            label={t(`${state}.action`)}
+            label={t(state ? `${state}.action` : 'intro.action')}
             requiresConnection
             onPress={handleApply}
           />
         )
       }
     >
-      <QueryContent
-        query={statusQuery}
-        skeleton={<Skeleton style={tw`h-140`} />}
-      >
+      <QueryContent query={statusQuery} skeleton={<StudentIdSkeleton />}>
         {({ renewal }) =>
           studentId ? (
             <>
@@ -60,16 +55,7 @@ export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
               )}
             </>
           ) : (
-            <EmptyState
-              icon={IdCard}
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={{
-                label: t('empty.action'),
-                requiresConnection: true,
-                onPress: handleApply,
-              }}
-            />
+            <StudentIdIntro />
           )
         }
       </QueryContent>
