@@ -1,0 +1,28 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
+import { YOUTH_DOB } from './support/students';
+
+async function openCardType(page, dob) {
+  await openAppAsNewUser(page, { dob });
+  await openTab(page, 'Profile');
+  await getButton(page, 'Card type').click();
+}
+
+test('the youth card opens the offers list, without the student fares', async ({
+  page,
+}) => {
+  await openCardType(page, YOUTH_DOB);
+
+  await getButton(page, 'Get the youth card').click();
+  await getButton(page, 'Browse offers').click();
+
+  await expect(getButton(page, /Ends /).first()).toBeVisible();
+  await expect(getButton(page, /^Student fares/)).toBeHidden();
+});
+
+test('a traveller over 30 is not offered the youth card', async ({ page }) => {
+  await openCardType(page, '1980-03-14');
+
+  await expect(getText(page, /outside this age range/)).toBeVisible();
+  await expect(getButton(page, 'Get the youth card')).toBeHidden();
+});

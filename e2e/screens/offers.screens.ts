@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '@playwright/test';
+import { getButton, getText, openAppAsNewUser, openTab } from '../support/app';
+import {
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+import {
+  openOffer,
+  openOffersAsStudent,
+  searchOffers,
+} from '../support/students';
+
+const EXTREME_OFFER = {
+  id: 'extreme-offer',
+  partner: 'Ubud Hanging Gardens Wellness Resort and Private Villas',
+  title: 'A month in a private pool villa with breakfast for IDR 125,000,000',
+  description: null,
+  category: 'wellbeing',
+  audience: 'all',
+  imageUrl: '/missing-image.png',
+  expiresAt: '2099-09-30',
+  isExclusive: true,
+  city: 'Kabupaten Gianyar',
+  distanceMetres: null,
+  usedAt: new Date().toISOString(),
+  code: 'CURLEW-STUDENT-WELLNESS-2099',
+  url: null,
+};
+
+test('offers upgrade prompt', async ({ page }) => {
+  await openAppAsNewUser(page);
+  await openTab(page, 'Offers');
+  await expect(getButton(page, 'Upgrade for free')).toBeVisible();
+  await captureScreen(page, 'offers-upgrade');
+});
+
+test('offers list', async ({ page, context }) => {
+  await openOffersAsStudent(page);
+  await expect(getButton(page, /Ends /).first()).toBeVisible();
+  await page.waitForFunction(
+    '[...document.images].every((image) => image.complete)'
+  );
+  await captureScreen(page, 'offers-list');
+  await getButton(page, 'Near me').click();
+  await expect(getButton(page, /\d+ km/).first()).toBeVisible();
+  await captureScreen(page, 'offers-list-near');
+  await searchOffers(page, 'zeppelin');
+  await expect(getText(page, 'Nothing nearby')).toBeVisible();
+  await captureScreen(page, 'offers-list-near-empty');
+  await getButton(page, 'All').click();
+  await expect(getText(page, 'No offers match')).toBeVisible();
+  await captureScreen(page, 'offers-list-no-match');
+  await getButton(page, 'Show all offers').click();
+  await page.evaluate("localStorage.deniedPermissions = 'location'");
+  await getButton(page, 'Exclusives').click();
+  await getButton(page, 'Near me').click();
+  await expect(getButton(page, /Ends /).first()).toBeVisible();
+  await captureScreen(page, 'offers-list-location-denied');
+  await context.setOffline(true);
+  await getButton(page, 'All').click();
+  await captureScreen(page, 'offers-list-offline');
+});
+
+test('offers list without data', async ({ page }) => {
+  await stallRequests(page, '/offers');
+  await openOffersAsStudent(page);
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await captureScreen(page, 'offers-list-loading');
+  await failRequests(page, '/offers');
+  await getButton(page, 'Stays').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'offers-list-error');
+});
+
+test('offer detail', async ({ page, context }) => {
+  await openOffersAsStudent(page);
+  await openOffer(page, 'Harbour Hostels');
+  await expect(getButton(page, 'Mark used')).toBeVisible();
+  await captureScreen(page, 'offers-detail');
+  await getButton(page, 'Back').click();
+  await openOffer(page, 'Tern Lounges');
+  await getButton(page, 'Go to website').click();
+  await captureScreen(page, 'offers-website');
+  await context.setOffline(true);
+  await captureScreen(page, 'offers-website-error');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'offers-detail-link-offline');
+  await context.setOffline(false);
+  await getButton(page, 'Back').click();
+  await stallRequests(page, '/offers/');
+  await openOffer(page, 'Corner Roasters');
+  await captureScreen(page, 'offers-detail-loading');
+});
+
+test('offers with long text and no image', async ({ page }) => {
+  const results = [
+    EXTREME_OFFER,
+    {
+      ...EXTREME_OFFER,
+      id: randomUUID(),
+      partner: 'Kumo Ramen',
+      title: 'Free gyoza',
+      category: 'food',
+      imageUrl: null,
+      city: null,
+      usedAt: null,
+    },
+  ];
+  await page.route('**/offers', (route) =>
+    route.fulfill({ json: { results, nextCursor: null } })
+  );
+  await page.route('**/offers/extreme-offer', (route) =>
+    route.fulfill({ json: EXTREME_OFFER })
+  );
+  await openOffersAsStudent(page);
+  await getButton(page, /^Kumo Ramen/).waitFor();
+  await captureScreen(page, 'offers-list-long-text');
+  await getButton(page, /^Ubud/).click();
+  await captureScreen(page, 'offers-detail-used-long-text');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Kumo Ramen/).click();
+  await expect(getButton(page, 'Back to offers')).toBeVisible();
+  await captureScreen(page, 'offers-detail-unavailable');
+});

@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildStudentId,
+  buildStudentIdStatus,
+} from '../../../dev/in-memory-api/routes/students';
+import {
+  Refusal,
+  advanceTime,
+  defineRoute,
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+import type { AppServices, FilePicker } from '../../services';
+
+const { maxFileBytes } = buildStudentIdStatus();
+
+function buildFilePicker(openPicker: FilePicker['pickPhoto']): FilePicker {
+  return {
+    takePhoto: openPicker,
+    pickPhoto: openPicker,
+    pickDocument: openPicker,
+  };
+}
+
+function buildPickerOfSize(byteCount: number): FilePicker {
+  return buildFilePicker(async () => ({
+    status: 'picked',
+    file: {
+      uri: 'file:///scan.jpg',
+      name: 'scan.jpg',
+      byteCount,
+      formDataPart: new Blob(['scan']),
+    },
+  }));
+}
+
+async function openApplication(services: Partial<AppServices> = {}) {
+  const app = await renderApp({
+    services: { filePicker: buildPickerOfSize(maxFileBytes), ...services },
+  });
+  await openTab('Offers');
+  await pressButton('Student ID');
+  await pressButton('Apply for a student ID');
+  return app;
+}
+
+async function fillApplication(): Promise<void> {
+  await typeText('Institution', 'Southern Coast University');
+  await typeText('ID number', 'S20418837');
+  await pressButton(/^Valid until/);
+  await pressButton('Set date');
+  await pressButton('Your photo: Camera');
+  await pressButton('Enrolment document: Files');
+}
+
+test('a photo from the camera is previewed', async () => {
+  await openApplication();
+
+  await pressButton('Your photo: Camera');
+
+  expect(screen.getByLabelText('Preview of your photo')).toHaveProp('source', {
+    uri: 'file:///scan.jpg',
+  });
+});
+
+test('an application without a document is refused', async () => {
+  await openApplication();
+
+  await pressButton('Send application');
+
+  expect(screen.getByText('Add your enrolment document')).toBeVisible();
+});
+
+test('the camera stays closed when its permission is denied', async () => {
+  await openApplication({
+    permissionRequester: {
+      requestPermission: async () => false,
+      openSettings: async () => {},
+    },
+  });
+
+  await pressButton('Your photo: Camera');
+
+  expect(screen.getByText('Camera access is off')).toBeVisible();
+  expect(screen.queryByText('scan.jpg')).toBeNull();
+});
+
+test('a file above maxFileBytes is not attached', async () => {
+  await openApplication({ filePicker: buildPickerOfSize(maxFileBytes + 1) });
+
+  await pressButton('Enrolment document: Files');
+
+  expect(screen.getByText(/too large. Choose one up to 10 MB/)).toBeVisible();
+  expect(screen.queryByText('scan.jpg')).toBeNull();
+});
+
+test('a picker that rejects shows an error beside its field', async () => {
+  await openApplication({
+    filePicker: buildFilePicker(() => Promise.reject(new Error('No camera.'))),
+  });
+
+  await pressButton('Your photo: Camera');
+
+  expect(screen.getByText(/^We couldn't open that/)).toBeVisible();
+});
+
+test('an upload outlasts the timeout of ordinary requests', async () => {
+  const { api } = await openApplication();
+  await fillApplication();
+  api.setNetwork(() => new Promise<Response>(() => {}));
+
+  await pressButton('Send application');
+  await advanceTime(20_000);
+
+  expect(screen.getByRole('button', { name: 'Send application' })).toBeBusy();
+});
+
+test('a retry after a lost reply shows the pending application', async () => {
+  const { api } = await openApplication();
+  await fillApplication();
+  api.addRoutes(
+    defineRoute('post', '/student-id', () => {
+      throw new Refusal(409, 'student_id_pending', 'Already in review.');
+    }),
+    defineRoute('get', '/student-id', () =>
+      buildStudentIdStatus({ current: buildStudentId({ state: 'pending' }) })
+    )
+  );
+
+  await pressButton('Send application');
+
+  expect(screen.getByText('Pending')).toBeVisible();
+});

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildStudentId,
+  buildStudentIdStatus,
+} from '../../../dev/in-memory-api/routes/students';
+import {
+  advanceTime,
+  createInMemoryApi,
+  defineRoute,
+  openTab,
+  pressButton,
+  renderApp,
+  sendLiveEvent,
+} from '../../../dev/testing';
+import type { Schemas } from '../../api';
+
+const QR_CODE_LABEL = 'Student ID QR code';
+
+const failRequest = () => Promise.reject(new Error('Network request failed'));
+
+function defineStatusRoute(status: Partial<Schemas['StudentIdStatus']>) {
+  return defineRoute('get', '/student-id', () => buildStudentIdStatus(status));
+}
+
+function renderWithStatus(status: Partial<Schemas['StudentIdStatus']>) {
+  const api = createInMemoryApi();
+  api.addRoutes(defineStatusRoute(status));
+  return renderApp({ api });
+}
+
+async function openStudentId(): Promise<void> {
+  await openTab('Offers');
+  await pressButton('Student ID');
+}
+
+test('an ID opens offline although it was never opened since its approval', async () => {
+  const { api, restartApp } = await renderWithStatus({
+    current: buildStudentId({ state: 'pending' }),
+  });
+  api.addRoutes(defineStatusRoute({ current: buildStudentId() }));
+  await sendLiveEvent(api, { type: 'account_changed' });
+  api.setNetwork(failRequest);
+  await restartApp();
+
+  await openStudentId();
+
+  expect(screen.getByLabelText(QR_CODE_LABEL)).toBeVisible();
+});
+
+test('a cached ID expires offline and hides its QR code', async () => {
+  const expiresAt = new Date(Date.now() + 60 * 60_000);
+  const { api } = await renderWithStatus({
+    current: buildStudentId({ expiresAt: expiresAt.toISOString() }),
+  });
+  api.setNetwork(failRequest);
+  await openStudentId();
+
+  jest.setSystemTime(expiresAt);
+  await advanceTime(250);
+
+  expect(screen.getByText('Expired')).toBeVisible();
+  expect(screen.queryByLabelText(QR_CODE_LABEL)).toBeNull();
+});
+
+test('a valid ID keeps its QR code while a renewal is reviewed', async () => {
+  await renderWithStatus({
+    current: buildStudentId(),
+    renewal: buildStudentId({ state: 'pending' }),
+  });
+
+  await openStudentId();
+
+  expect(screen.getByText("We're reviewing your renewal")).toBeVisible();
+  expect(screen.getByLabelText(QR_CODE_LABEL)).toBeVisible();
+});
+
+test('a new upload starts from the details of the expired ID', async () => {
+  await renderWithStatus({ current: buildStudentId({ state: 'expired' }) });
+  await openStudentId();
+
+  await pressButton('Upload a new document');
+
+  expect(screen.getByLabelText('ID number')).toHaveDisplayValue('S20418837');
+});
