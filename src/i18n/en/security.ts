@@ -67,7 +67,7 @@ export const security = {
     issued: {
       title: 'Save this code now',
       message:
-        "We can't show it again. Write it down, print a copy or send it to someone you trust.",
+        "We can't show it again. Put it on paper or send it to someone you trust.",
       pageLabel: 'Enter it at',
       share: 'Share',
       saved: "I've saved it",

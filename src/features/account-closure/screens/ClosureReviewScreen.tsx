@@ -38,6 +38,11 @@ export function ClosureReviewScreen({
         />
       }
     >
+      <Notice
+        color="danger"
+        title={t('review.finalTitle')}
+        message={t('review.finalMessage')}
+      />
       <QueryContent query={previewQuery}>
         {(preview) => <PayoutPreview preview={preview} />}
       </QueryContent>
@@ -60,11 +65,6 @@ export function ClosureReviewScreen({
           <Notice color="warning" message={t('review.bankWarning')} />
         </>
       )}
-      <Notice
-        color="danger"
-        title={t('review.finalTitle')}
-        message={t('review.finalMessage')}
-      />
     </Screen>
   );
 }
