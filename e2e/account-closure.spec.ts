@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser } from './support/app';
-import { confirmWithPassword } from './support/cards';
+import { confirmWithPassword } from './support/stepUp';
 import { openProfileLink, submitClosureBankDetails } from './support/profile';
 import { sendCardEvent } from './support/server';
 

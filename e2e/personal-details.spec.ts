@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from './support/app';
-import { confirmWithPassword } from './support/cards';
+import { confirmWithPassword } from './support/stepUp';
 import { openProfileLink } from './support/profile';
 import { enterSentCode } from './support/signIn';
 

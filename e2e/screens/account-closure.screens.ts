@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser } from '../support/app';
-import { confirmWithPassword } from '../support/cards';
+import { confirmWithPassword } from '../support/stepUp';
 import {
   captureReadStates,
   openProfileLink,

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
-import { confirmWithPassword } from '../support/cards';
+import { confirmWithPassword } from '../support/stepUp';
 import { openProfileLink, signInAfterReset } from '../support/profile';
 import { EXTREME_USER, captureScreen } from '../support/screenshots';
 import { createUser } from '../support/server';

@@ -1,5 +1,5 @@
 import { getButton, getField, getText, openTab } from './app';
-import { confirmWithPassword } from './cards';
+import { confirmWithPassword } from './stepUp';
 import { captureScreen, failRequests, stallRequests } from './screenshots';
 import {
   NEW_PASSWORD,
