@@ -1,12 +1,11 @@
 """Checks the ledger's invariants on a live database. It takes no row locks."""
 
-from collections.abc import Iterator
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
 from django.db import connection
-from django.db.models import F, OuterRef, QuerySet, Subquery, Sum
+from django.db.models import F, OuterRef, QuerySet, Subquery, Sum, Value
 from django.db.models.functions import Coalesce
 from django.db.transaction import atomic
 
@@ -27,10 +26,11 @@ class LedgerViolation:
         return f"{self.invariant}: {self.subject} has {self.actual}, expected {self.expected}"
 
 
-def _find_unbalanced_currencies() -> Iterator[LedgerViolation]:
-    totals = Posting.objects.values_list("currency").annotate(total=Sum("amount"))
-    for currency, total in totals.exclude(total=ZERO):
-        yield LedgerViolation("currency_sums_to_zero", currency, expected=ZERO, actual=total)
+def _select_unbalanced_currencies() -> QuerySet[Any, Any]:
+    totals = Posting.objects.values_list("currency").annotate(
+        expected=Value(ZERO), total=Sum("amount")
+    )
+    return totals.exclude(total=ZERO)
 
 
 def _select_posting_total(account: Account) -> QuerySet[Any, Any]:
@@ -47,13 +47,27 @@ def _select_open_hold_total() -> QuerySet[Any, Any]:
     return purchases.values("user").annotate(total=Sum("held_amount")).values("total")
 
 
-def _find_wallet_mismatches(
-    invariant: str, field_name: str, expected_total: QuerySet[Any, Any]
-) -> Iterator[LedgerViolation]:
+def _select_wallet_mismatches(
+    field_name: str, expected_total: QuerySet[Any, Any]
+) -> QuerySet[Any, Any]:
     wallets = Wallet.objects.annotate(expected=Coalesce(Subquery(expected_total), ZERO))
-    mismatches = wallets.exclude(expected=F(field_name)).values_list("id", "expected", field_name)
-    for wallet_id, expected, actual in mismatches:
-        yield LedgerViolation(invariant, str(wallet_id), expected, actual)
+    return wallets.exclude(expected=F(field_name)).values_list("id", "expected", field_name)
+
+
+def build_violation_queries() -> dict[str, QuerySet[Any, Any]]:
+    """Return, by invariant, a query for the `(subject, expected, actual)` rows that violate it."""
+    return {
+        "currency_sums_to_zero": _select_unbalanced_currencies(),
+        "balance_equals_postings": _select_wallet_mismatches(
+            "balance", _select_posting_total(Account.AVAILABLE)
+        ),
+        "held_amount_equals_postings": _select_wallet_mismatches(
+            "held_amount", _select_posting_total(Account.HELD)
+        ),
+        "held_amount_equals_open_authorizations": _select_wallet_mismatches(
+            "held_amount", _select_open_hold_total()
+        ),
+    }
 
 
 def find_ledger_violations() -> list[LedgerViolation]:
@@ -64,14 +78,7 @@ def find_ledger_violations() -> list[LedgerViolation]:
             with connection.cursor() as cursor:
                 cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")
         return [
-            *_find_unbalanced_currencies(),
-            *_find_wallet_mismatches(
-                "balance_equals_postings", "balance", _select_posting_total(Account.AVAILABLE)
-            ),
-            *_find_wallet_mismatches(
-                "held_amount_equals_postings", "held_amount", _select_posting_total(Account.HELD)
-            ),
-            *_find_wallet_mismatches(
-                "held_amount_equals_open_authorizations", "held_amount", _select_open_hold_total()
-            ),
+            LedgerViolation(invariant, str(subject), expected, actual)
+            for invariant, rows in build_violation_queries().items()
+            for subject, expected, actual in rows
         ]
