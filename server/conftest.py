@@ -8,6 +8,13 @@ from dev.testing.factories import create_traveller, set_rates
 from dev.testing.partner_server import run_partner_server
 
 
+def pytest_addoption(parser):
+    group = parser.getgroup("generated tests")
+    group.addoption("--seed", type=int, default=0, help="Seed of the generated input.")
+    group.addoption("--step-count", type=int, default=300, help="Minimum state machine steps.")
+    group.addoption("--example-count", type=int, default=4, help="Examples per fuzzing test.")
+
+
 @pytest.fixture(autouse=True)
 def _use_temporary_media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
