@@ -83,11 +83,11 @@ def perform_once(
     key = _read_key(request)
     fingerprint = _compute_fingerprint(request.path, body)
 
-    # A replay skips verification, because the first request consumed the proof's challenge.
+    # A replay skips verification, because the proof's challenge can have expired since.
     proof = body.get("step_up_proof")
     is_stepped_up = False
     if proof and not IdempotencyRecord.objects.filter(user=request.user, key=key).exists():
-        require_step_up(login=request.auth, proof=proof)
+        require_step_up(login=request.auth, proof=proof, action_id=f"{key}:{fingerprint}")
         is_stepped_up = True
 
     with transaction.atomic():

@@ -142,6 +142,8 @@ class StepUpChallenge(BaseModel):
     device = models.ForeignKey(Device, on_delete=models.CASCADE, related_name="+")
     payload = models.CharField(max_length=64)
     expires_at = models.DateTimeField(db_index=True)
+    # The action that used the challenge. Blank while it is unused.
+    action_id = models.TextField(blank=True)
 
 
 class CodePurpose(models.TextChoices):

@@ -44,17 +44,23 @@ def parse_public_key(encoded_key: str) -> rsa.RSAPublicKey | None:
     return public_key if isinstance(public_key, rsa.RSAPublicKey) else None
 
 
-def verify_challenge_signature(*, device: Device, challenge_id: UUID, signature: str) -> None:
+def _claim_challenge(challenge: StepUpChallenge, action_id: str) -> None:
+    """Bind `challenge` to `action_id`, or raise if another action has used it."""
+    claimable = StepUpChallenge.objects.filter(id=challenge.id, action_id__in=["", action_id])
+    if claimable.update(action_id=action_id) == 0:
+        raise StepUpFailedError
+
+
+def verify_challenge_signature(
+    *, device: Device, challenge_id: UUID, signature: str, action_id: str | None = None
+) -> None:
     challenge = StepUpChallenge.objects.filter(
         id=challenge_id, device=device, expires_at__gt=timezone.now()
     ).first()
     public_key = parse_public_key(device.biometric_public_key)
     if challenge is None or public_key is None:
         raise StepUpFailedError
-    # Of concurrent requests with one challenge, only the one that deletes it continues.
-    deleted_count, _ = challenge.delete()
-    if deleted_count == 0:
-        raise StepUpFailedError
+    _claim_challenge(challenge, action_id or secrets.token_hex())
     try:
         public_key.verify(
             base64.b64decode(signature),
@@ -75,13 +81,21 @@ def verify_password(*, user: User, password: str) -> None:
 
 
 @sensitive_variables()
-def require_step_up(*, login: DeviceLogin, proof: StepUpProof | None) -> None:
-    """Raise unless `proof` is valid. Call it outside a transaction, so that failures count."""
+def require_step_up(
+    *, login: DeviceLogin, proof: StepUpProof | None, action_id: str | None = None
+) -> None:
+    """Raise unless `proof` is valid. Call it outside a transaction, so that failures count.
+
+    A signature is valid once, or for every repeat of the idempotent action `action_id`.
+    """
     if proof is None:
         raise StepUpRequiredError
     if "password" in proof:
         verify_password(user=login.user, password=proof["password"])
     else:
         verify_challenge_signature(
-            device=login.device, challenge_id=proof["challenge_id"], signature=proof["signature"]
+            device=login.device,
+            challenge_id=proof["challenge_id"],
+            signature=proof["signature"],
+            action_id=action_id,
         )
