@@ -3,13 +3,15 @@ from datetime import datetime
 from typing import Any
 
 from django.contrib.auth.password_validation import validate_password
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.currencies import HOME_COUNTRY
 from curlew.core.serializer_fields import SingleLineField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
+from curlew.users.card_programs import get_current_program
 from curlew.users.guards import get_reset_restriction_end
-from curlew.users.models import AustralianState, OneTimeCode, StepUpChallenge, User
+from curlew.users.models import AustralianState, CardProgram, OneTimeCode, StepUpChallenge, User
 from curlew.users.one_time_codes import CODE_LENGTH, CODE_LIFETIME, RESEND_DELAY
 
 
@@ -56,6 +58,7 @@ class UserSerializer(OutputSerializer):
     address = AddressSerializer(allow_null=True)
     is_mobile_confirmed = serializers.BooleanField()
     residency_country = serializers.SerializerMethodField()
+    card_program = serializers.SerializerMethodField()
     restricted_until = serializers.SerializerMethodField()
 
     class Meta:
@@ -78,6 +81,10 @@ class UserSerializer(OutputSerializer):
 
     def get_residency_country(self, user: User) -> str:
         return HOME_COUNTRY
+
+    @extend_schema_field(serializers.ChoiceField(CardProgram.choices))
+    def get_card_program(self, user: User) -> CardProgram:
+        return get_current_program(user)
 
     def get_restricted_until(self, user: User) -> datetime | None:
         """After a password reset, when new recipients, contact changes and closure resume."""

@@ -53,6 +53,13 @@ def test_program_changes_before_the_task_runs(api, user, clock, age, expected_pr
     assert get_program(api) == expected_program
 
 
+def test_profile_shows_the_new_program_before_the_task_runs(api, clock):
+    create_approved_id(api, validUntil=VALID_UNTIL)
+    clock.move_to(EXPIRY_INSTANT)
+
+    assert api.get("/api/v1/me").json()["cardProgram"] == "standard"
+
+
 @pytest.mark.parametrize(("age", "expected_program"), [(22, "youth"), (40, "standard")])
 def test_task_stores_the_next_program_of_a_student(api, user, clock, age, expected_program):
     set_age(user, age)
