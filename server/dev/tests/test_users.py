@@ -40,6 +40,13 @@ def test_body_overrides_the_personal_details():
     assert details.items() <= profile.items()
 
 
+@pytest.mark.parametrize("card_program", ["standard", "student", "youth"])
+def test_user_is_eligible_for_the_requested_card_program(card_program):
+    client = create_client(create_user(cardProgram=card_program))
+
+    assert client.get("/api/v1/card-program").json()["program"] == card_program
+
+
 def test_wallets_start_with_the_requested_balances():
     dev_user = create_user(balances={"AUD": "100", "JPY": "5000"})
 

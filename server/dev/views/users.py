@@ -13,11 +13,16 @@ from curlew.core.serializers import CamelCaseSerializer, parse_input
 from curlew.rates.models import ExchangeRate
 from curlew.rates.rate_table import MAX_RATE_AGE
 from curlew.rates.tasks import refresh_rates
+from curlew.students.services import approve_student_id
+from curlew.users.card_programs import add_years
 from curlew.users.models import CardProgram, User
 from curlew.users.tokens import issue_tokens
+from dev.seeds.student import submit_sample_student_id
 from dev.testing.factories import PASSWORD, create_login
 from dev.users import create_dev_user
 from dev.views.base import DevView
+
+DEFAULT_YOUTH_AGE = 22
 
 
 class CreateDevUserSerializer(CamelCaseSerializer):
@@ -43,6 +48,8 @@ class CreateDevUserSerializer(CamelCaseSerializer):
             holders = User.objects.filter(mobile=attrs["mobile"], mobile_confirmed_at__isnull=False)
             if holders.exists():
                 raise InvalidFieldError("mobile", f"A user has confirmed {attrs['mobile']}.")
+        if attrs.get("card_program") == CardProgram.YOUTH:
+            attrs.setdefault("dob", add_years(timezone.localdate(), -DEFAULT_YOUTH_AGE))
         return attrs
 
 
@@ -56,6 +63,8 @@ class UsersView(DevView):
     def post(self, request: Request) -> Response:
         _refresh_aging_rates()
         dev_user = create_dev_user(**parse_input(CreateDevUserSerializer, request.data))
+        if dev_user.user.card_program == CardProgram.STUDENT:
+            approve_student_id(student_id=submit_sample_student_id(user=dev_user.user))
         tokens = issue_tokens(create_login(dev_user.user))
         body = {
             "id": dev_user.user.id,
