@@ -14,6 +14,8 @@ from dev.seeds.pictures import draw_portrait_png
 from dev.users import create_dev_user
 
 STUDENT_EMAIL = "student@example.com"
+# From the range that is reserved for fiction.
+STUDENT_MOBILE = "+61491570157"
 STUDENT_AGE = 21
 
 ENROLMENT_LETTER_SOURCE = b"""
@@ -57,6 +59,7 @@ def seed_student() -> None:
         return
     dev_user = create_dev_user(
         email=STUDENT_EMAIL,
+        mobile=STUDENT_MOBILE,
         legal_name="Anika Rao",
         dob=date(timezone.localdate().year - STUDENT_AGE, 1, 1),
         balances={"AUD": "480", "EUR": "120"},

@@ -8,6 +8,7 @@ from curlew.cashback.models import CashbackEntry
 from curlew.ledger.models import Transaction
 from curlew.splits.models import SplitShare
 from curlew.users.models import User
+from dev.seeds.student import seed_student
 from dev.seeds.traveller import FRIEND_EMAIL, TRAVELLER_EMAIL, seed_traveller
 from dev.testing.factories import set_rates
 
@@ -27,6 +28,12 @@ def test_second_run_adds_no_user_or_transaction():
     call_command("seed")
 
     assert (User.objects.count(), Transaction.objects.count()) == row_counts
+
+
+def test_student_has_a_mobile_that_is_reserved_for_fiction():
+    seed_student()
+
+    assert User.objects.get().mobile == "+61491570157"
 
 
 def test_history_has_settled_pending_and_declined_purchases():
