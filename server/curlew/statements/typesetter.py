@@ -6,6 +6,7 @@ from pathlib import Path
 import typst
 
 ASSETS_DIRECTORY = Path(__file__).parent / "pdf_assets"
+LOGO_PATH = Path(__file__).parents[1] / "core" / "static" / "core" / "logo.svg"
 
 
 def load_fonts() -> typst.Fonts:
@@ -22,7 +23,7 @@ def typeset_statement(statement_json: str) -> bytes:
         ASSETS_DIRECTORY / "statement.typ",
         format="pdf",
         font_paths=load_fonts(),
-        sys_inputs={"statement": statement_json},
+        sys_inputs={"statement": statement_json, "logo": LOGO_PATH.read_text()},
     )
 
 

@@ -1,5 +1,6 @@
 // The layout of a PDF statement. pdf_rendering.py supplies `statement`, already formatted.
 #let statement = json(bytes(sys.inputs.statement))
+#let white-logo = bytes(sys.inputs.logo.replace(regex("#[0-9a-f]{6}"), "#ffffff"))
 
 #let colors = (
   text: rgb("#10203d"),
@@ -49,7 +50,7 @@
       columns: 2,
       align: horizon,
       column-gutter: 5pt,
-      image("logo.svg", width: 24pt, alt: "Curlew logo"), text(size: 16pt, strong[curlew]),
+      image(white-logo, width: 24pt, alt: "Curlew logo"), text(size: 16pt, strong[curlew]),
     )
     v(10pt)
     stack(

@@ -5,14 +5,14 @@
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>Curlew dev console</title>
-    <link rel="icon" href="{% static 'console/logo.svg' %}">
+    <link rel="icon" href="{% static 'core/logo.svg' %}">
     <link rel="stylesheet" href="{% static 'console/base.css' %}">
     <link rel="stylesheet" href="{% static 'console/sections.css' %}">
     <script defer src="{% static 'console/live-fragments.js' %}" data-url="{% url 'console:live-fragments' %}"></script>
   </head>
   <body>
     <header class="row">
-      <img src="{% static 'console/logo.svg' %}" alt="" width="36" height="36">
+      <img src="{% static 'core/logo.svg' %}" alt="" width="36" height="36">
       <h1 class="grow">curlew <span>Dev console</span></h1>
       <a class="button" href="{% url 'admin:index' %}">Open back office</a>
     </header>

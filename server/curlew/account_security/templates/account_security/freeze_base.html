@@ -5,12 +5,12 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta name="color-scheme" content="dark">
     <title>{% block title %}{% endblock %} · Curlew</title>
-    <link rel="icon" href="{% static 'account_security/logo.svg' %}">
+    <link rel="icon" href="{% static 'core/logo.svg' %}">
     <link rel="stylesheet" href="{% static 'account_security/freeze.css' %}">
   </head>
   <body>
     <header class="brand">
-      <img src="{% static 'account_security/logo.svg' %}" alt="" width="32" height="32">
+      <img src="{% static 'core/logo.svg' %}" alt="" width="32" height="32">
       curlew
     </header>
     <main>{% block content %}{% endblock %}</main>

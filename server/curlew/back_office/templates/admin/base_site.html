@@ -8,12 +8,12 @@
   {{ block.super }}
   <link rel="stylesheet" href="{% static 'back_office/theme.css' %}">
   <link rel="stylesheet" href="{% static 'back_office/records.css' %}">
-  <link rel="icon" href="{% static 'back_office/logo.svg' %}">
+  <link rel="icon" href="{% static 'core/logo.svg' %}">
 {% endblock %}
 
 {% block branding %}
   <a class="brand" href="{% url 'admin:index' %}">
-    <img src="{% static 'back_office/logo.svg' %}" alt="" width="32" height="32">
+    <img src="{% static 'core/logo.svg' %}" alt="" width="32" height="32">
     curlew <span>Back office</span>
   </a>
   {% if has_permission %}
