@@ -1,5 +1,8 @@
 """Operator accounts. They are managed from the command line, never in the back office."""
 
+from io import StringIO
+
+import segno
 from django.apps import apps
 from django.contrib import admin
 from django.contrib.auth.hashers import make_password
@@ -24,6 +27,21 @@ def sync_operator_group() -> Group:
     return group
 
 
+@atomic
+def replace_authenticator(*, operator: User) -> TOTPDevice:
+    """Return a new authenticator. Sessions that the previous one verified end with it."""
+    TOTPDevice.objects.filter(user=operator).delete()
+    return TOTPDevice.objects.create(user=operator, name="Authenticator")
+
+
+def format_enrolment_instructions(authenticator: TOTPDevice) -> str:
+    """Return the authenticator's secret for a terminal, as a QR code and as a URL."""
+    qr_code = StringIO()
+    segno.make(authenticator.config_url).terminal(qr_code, compact=True)
+    heading = "Scan this code now; it is not shown again."
+    return f"{heading}\n{qr_code.getvalue()}{authenticator.config_url}"
+
+
 @sensitive_variables()
 @atomic
 def create_operator(*, email: str, password: str) -> TOTPDevice:
@@ -32,7 +50,7 @@ def create_operator(*, email: str, password: str) -> TOTPDevice:
         email=email.lower(), password=make_password(password), is_staff=True
     )
     operator.groups.add(sync_operator_group())
-    return TOTPDevice.objects.create(user=operator, name="Authenticator")
+    return replace_authenticator(operator=operator)
 
 
 @atomic

@@ -3,7 +3,7 @@ from django.core.management import CommandError, call_command
 from django_otp.plugins.otp_totp.models import TOTPDevice
 
 from curlew.back_office.management.commands import create_operator
-from curlew.back_office.tests.helpers import OPERATOR_EMAIL, is_signed_in
+from curlew.back_office.tests.helpers import OPERATOR_EMAIL, generate_code, is_signed_in, sign_in
 from dev.testing.factories import PASSWORD
 
 pytestmark = pytest.mark.django_db
@@ -36,3 +36,32 @@ def test_disabled_operator_is_signed_out(operator_client):
     call_command("disable_operator", OPERATOR_EMAIL)
 
     assert not is_signed_in(operator_client)
+
+
+def test_replacing_an_authenticator_signs_its_operator_out(operator_client):
+    call_command("replace_authenticator", OPERATOR_EMAIL)
+
+    assert not is_signed_in(operator_client)
+
+
+def test_replaced_authenticator_cannot_sign_in(client, authenticator):
+    call_command("replace_authenticator", OPERATOR_EMAIL)
+
+    sign_in(client, generate_code(authenticator))
+
+    assert not is_signed_in(client)
+
+
+def test_replacement_authenticator_signs_in(client, authenticator):
+    call_command("replace_authenticator", OPERATOR_EMAIL)
+
+    sign_in(client, generate_code(TOTPDevice.objects.get()))
+
+    assert is_signed_in(client)
+
+
+def test_disabled_operator_gets_no_authenticator(authenticator):
+    call_command("disable_operator", OPERATOR_EMAIL)
+
+    with pytest.raises(CommandError, match="No active operator"):
+        call_command("replace_authenticator", OPERATOR_EMAIL)

@@ -1,21 +1,13 @@
 from getpass import getpass
-from io import StringIO
 from typing import Any
 
-import segno
 from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.core.validators import validate_email
 
-from curlew.back_office.operators import create_operator
+from curlew.back_office.operators import create_operator, format_enrolment_instructions
 from curlew.users.models import User
-
-
-def _render_qr_code(text: str) -> str:
-    output = StringIO()
-    segno.make(text).terminal(output, compact=True)
-    return output.getvalue()
 
 
 class Command(BaseCommand):
@@ -37,6 +29,5 @@ class Command(BaseCommand):
             raise CommandError(" ".join(error.messages)) from error
 
         authenticator = create_operator(email=email, password=password)
-        self.stdout.write(f"Created {email}. Scan this code now; it is not shown again.")
-        self.stdout.write(_render_qr_code(authenticator.config_url))
-        self.stdout.write(authenticator.config_url)
+        self.stdout.write(f"Created {email}.")
+        self.stdout.write(format_enrolment_instructions(authenticator))
