@@ -3,12 +3,15 @@
 from decimal import Decimal
 from typing import Any
 
+from django.utils import timezone
+
 from curlew.cashback.services import set_purchase_cashback
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_down
 from curlew.ledger.models import Transaction, TransactionKind, TransactionState, Wallet
 from curlew.ledger.services import create_transaction
 from curlew.purchases.events import EventContext
+from curlew.purchases.merchants import get_hold_lifetime
 from curlew.purchases.models import Purchase
 from curlew.purchases.totals import ZERO_AMOUNT, CardAmount, PurchaseTotals
 
@@ -130,6 +133,9 @@ def save_purchase(purchase: Purchase, totals: PurchaseTotals) -> None:
     purchase.held_amount_aud = totals.held.aud
     if not totals.held:
         purchase.hold_release_at = None
+    elif purchase.hold_release_at is None:
+        # A capture in another currency revalues the earlier events, which can reopen the hold.
+        purchase.hold_release_at = timezone.now() + get_hold_lifetime(purchase.mcc)
     purchase.captured_local_amount = totals.captured.local
     purchase.captured_amount_aud = totals.captured.aud
     purchase.net_spent_aud = totals.held.aud + _compute_retained_aud(purchase, totals)

@@ -79,6 +79,17 @@ def test_holds_are_filtered_by_wallet(api, purchase, paris_purchase, user):
     assert [hold["currency"] for hold in holds] == ["EUR"]
 
 
+def test_hold_that_a_capture_in_another_currency_reopens_is_released(paris_purchase, user, clock):
+    paris_purchase.send_event("authorization", "100", rate="1.65")
+    paris_purchase.send_event("reversal", "100", rate="1.60")
+    paris_purchase.send_event("capture", "2", local_currency="AUD", rate="1", is_final=False)
+    clock.shift(timedelta(days=10))
+
+    release_expired_holds()
+
+    assert get_balance_and_hold(user) == (198, 0)
+
+
 def test_holds_of_another_user_are_not_listed(other_api, purchase):
     purchase.send_event("authorization", "50")
 
