@@ -3,7 +3,7 @@
 from django.db.transaction import atomic
 from django.utils import timezone
 
-from curlew.cards.services import issue_first_virtual_card
+from curlew.cards.services import cancel_all_cards, issue_first_virtual_card
 from curlew.core.errors import InvalidStateError
 from curlew.gateways.identity_verifier import Applicant, IdentityOutcome, get_identity_verifier
 from curlew.ledger.services import create_wallets
@@ -111,6 +111,10 @@ def activate_account(*, user_id: str) -> None:
     card = issue_first_virtual_card(user=user)
     with atomic():
         user = lock_user(user.id)
+        if not user.is_active:
+            # The account closed during the issuer call, when it had no card to cancel.
+            cancel_all_cards(user=user)
+            return
         if user.kyc_state == KycState.VERIFIED:
             return
         user.kyc_state = KycState.VERIFIED

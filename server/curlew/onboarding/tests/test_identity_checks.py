@@ -2,6 +2,7 @@ from unittest.mock import patch
 
 import pytest
 from django.contrib.admin.models import LogEntry
+from django.utils import timezone
 
 from curlew.cards.models import Card
 from curlew.core.errors import InvalidStateError
@@ -17,6 +18,7 @@ from curlew.onboarding.tests.helpers import (
     put_personal_details,
 )
 from curlew.outbox.tasks import deliver_overdue_messages
+from curlew.users.models import User
 from dev.fakes.card_issuer import FakeCardIssuer
 from dev.fakes.identity_verifier import FakeIdentityVerifier, set_identity_outcome
 from dev.testing.operators import create_operator_client
@@ -144,6 +146,21 @@ def test_operator_decision_records_the_reason():
     run_operator_action("approve")
 
     assert LogEntry.objects.get().change_message == "Approve: Sighted the passport"
+
+
+def test_card_issued_while_the_account_closes_is_cancelled():
+    create_virtual_card = FakeCardIssuer().create_virtual_card
+
+    def close_account_and_create_card(**arguments):
+        User.objects.update(closed_at=timezone.now())
+        return create_virtual_card(**arguments)
+
+    with patch.object(
+        FakeCardIssuer, "create_virtual_card", side_effect=close_account_and_create_card
+    ):
+        complete_sign_up()
+
+    assert Card.objects.get().state == "cancelled"
 
 
 def test_approved_check_cannot_be_rejected():
