@@ -9,6 +9,8 @@ from curlew.loads.services import retry_load
 
 # Until then, the load's first request can still be in flight.
 FIRST_RETRY_DELAY = timedelta(seconds=TIMEOUT_SECONDS)
+# Below the task's interval, so that runs do not accumulate while the processor times out.
+MAX_RUN_DURATION = timedelta(seconds=20)
 
 
 @shared_task
@@ -17,7 +19,8 @@ def resolve_pending_loads() -> None:
     pending_loads = Load.objects.filter(
         state=LoadState.PENDING, created_at__range=(now - RETRY_PERIOD, now - FIRST_RETRY_DELAY)
     )
-    for load in pending_loads.select_related("funding_card", "idempotency_record"):
-        # Checked again, because a run is slow while the processor times out.
-        if timezone.now() < load.created_at + RETRY_PERIOD:
-            retry_load(load=load)
+    # In random order, so that loads that always time out cannot use up every run.
+    for load in pending_loads.select_related("funding_card", "idempotency_record").order_by("?"):
+        if timezone.now() >= now + MAX_RUN_DURATION:
+            break
+        retry_load(load=load)

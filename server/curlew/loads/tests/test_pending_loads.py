@@ -1,6 +1,9 @@
 import pytest
+from django.utils import timezone
 
+from config.settings.schedule import PERIODIC_TASKS
 from curlew.gateways.funding_processor import Decline
+from curlew.gateways.http_client import TIMEOUT_SECONDS, PartnerUnavailableError
 from curlew.loads.models import OPERATOR_DECISION_DELAY, RETRY_PERIOD
 from curlew.loads.tasks import FIRST_RETRY_DELAY, resolve_pending_loads
 from curlew.loads.tests.helpers import (
@@ -85,6 +88,22 @@ def test_retries_end_before_the_processor_expires_the_key(user, pending_load, cl
     resolve_pending_loads()
 
     assert user.loads.get().state == "pending"
+
+
+def test_run_ends_within_its_interval_while_the_processor_times_out(api, card, clock, monkeypatch):
+    def time_out_charge(*args, **kwargs):
+        clock.shift(TIMEOUT_SECONDS)
+        raise PartnerUnavailableError
+
+    for _ in range(5):
+        create_load(api, card)
+    clock.shift(FIRST_RETRY_DELAY)
+    monkeypatch.setattr(FakeFundingProcessor, "charge_card", time_out_charge)
+    start_time = timezone.now()
+
+    resolve_pending_loads()
+
+    assert timezone.now() - start_time < PERIODIC_TASKS[resolve_pending_loads.name]
 
 
 @pytest.mark.django_db(transaction=True)
