@@ -1,6 +1,7 @@
 """Bank payouts: pending, then settled or returned. A settled payout can still be returned."""
 
 import logging
+from contextlib import suppress
 from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
@@ -151,7 +152,11 @@ def sync_returned_payouts() -> None:
     statuses = get_bank_payouts().fetch_returned_payouts(
         returned_since=timezone.now() - RETURN_LOOKBACK_PERIOD
     )
-    reasons_by_id = {UUID(status.payout_id): status.return_reason for status in statuses}
+    reasons_by_id = {}
+    for status in statuses:
+        # The partner also lists payouts made outside Curlew, whose ids need not be UUIDs.
+        with suppress(ValueError):
+            reasons_by_id[UUID(status.payout_id)] = status.return_reason
     payouts = BankPayout.objects.filter(id__in=reasons_by_id).exclude(state=PayoutState.RETURNED)
     for payout in payouts:
         return_payout(payout_id=payout.id, reason=reasons_by_id[payout.id])

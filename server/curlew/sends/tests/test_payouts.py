@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 from django.db import connection
 
-from curlew.gateways.bank_payouts import BankDetails
+from curlew.gateways.bank_payouts import BankDetails, PayoutStatus
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.sends.models import BankPayout
@@ -187,3 +187,13 @@ def test_concurrent_returns_credit_the_wallet_once(api, user):
     run_concurrently([lambda: return_payout(payout_id=payout_id, reason="Account closed")] * 5)
 
     assert get_balance(user) == 100
+
+
+def test_return_of_a_payout_made_outside_curlew_does_not_stop_the_task(api, monkeypatch):
+    send_40_to_bank(api)
+    returns = [PayoutStatus(payout_id="manual-0042", state="returned")]
+    monkeypatch.setattr(FakeBankPayouts, "fetch_returned_payouts", lambda *_, **__: returns)
+
+    resolve_pending_payouts()
+
+    assert get_payout_and_transaction_states() == ("settled", "settled")
