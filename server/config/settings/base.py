@@ -128,7 +128,7 @@ ANONYMOUS_REQUESTS_PER_HOUR = 120
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["curlew.users.authentication.DeviceLoginAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["curlew.core.parsers.DepthLimitedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "curlew.core.openapi.ApiSchema",
     "EXCEPTION_HANDLER": "curlew.core.error_responses.handle_api_exception",

@@ -15,6 +15,12 @@ def test_malformed_json_has_the_shared_error_body(api):
     assert (response.status_code, response.json()["code"]) == (400, "parse_error")
 
 
+def test_deeply_nested_json_is_refused(api):
+    response = api.post("/api/v1/quotes", "[" * 100_000, content_type="application/json")
+
+    assert (response.status_code, response.json()["code"]) == (400, "parse_error")
+
+
 def test_body_that_is_not_an_object_is_refused(api):
     assert api.post("/api/v1/quotes", [1]).json()["code"] == "validation_failed"
 
