@@ -156,6 +156,9 @@ CELERY_TASK_IGNORE_RESULT = True
 # The outbox redelivers a task that was not published, so a request never waits for Redis.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
+    # With emulation, a worker that holds prefetched tasks exits when Redis restarts. A lost task
+    # needs no redelivery by Redis: the outbox or the next periodic run repeats it.
+    "ack_emulation": False,
     "max_retries": 0,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     "socket_timeout": REDIS_TIMEOUT_SECONDS,
