@@ -134,6 +134,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "EXCEPTION_HANDLER": "curlew.core.error_responses.handle_api_exception",
     "NUM_PROXIES": 0,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    # A refusal can quote its input, and UTF-8 cannot encode a lone surrogate.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 

@@ -21,6 +21,12 @@ def test_deeply_nested_json_is_refused(api):
     assert (response.status_code, response.json()["code"]) == (400, "parse_error")
 
 
+def test_refusal_can_quote_a_lone_surrogate(api):
+    response = api.post("/api/v1/payees", r'{"kind": "\ud800"}', content_type="application/json")
+
+    assert response.json()["code"] == "validation_failed"
+
+
 def test_body_that_is_not_an_object_is_refused(api):
     assert api.post("/api/v1/quotes", [1]).json()["code"] == "validation_failed"
 
