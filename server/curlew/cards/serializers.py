@@ -6,7 +6,12 @@ from curlew.cards.deliveries import DeliveryStatus
 from curlew.cards.models import CONTROL_FIELD_NAMES, CancellationReason, Card
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.dates import compute_seconds_until
-from curlew.core.serializer_fields import AmountField, MoneyField, validate_wallet_precision
+from curlew.core.serializer_fields import (
+    AmountField,
+    MoneyField,
+    TimestampField,
+    validate_wallet_precision,
+)
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.users.serializers import AddressSerializer, StepUpSerializer
 
@@ -110,5 +115,5 @@ class ChangePinSerializer(StepUpSerializer):
 class RecordCardDeliverySerializer(CamelCaseSerializer):
     card_ref = serializers.CharField(max_length=100)
     status = serializers.ChoiceField(DeliveryStatus.choices)
-    occurred_at = serializers.DateTimeField()
+    occurred_at = TimestampField()
     tracking_number = serializers.CharField(max_length=100, required=False, allow_blank=True)

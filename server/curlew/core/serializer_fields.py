@@ -1,4 +1,5 @@
 import re
+from datetime import datetime
 from decimal import Decimal
 from operator import attrgetter
 from typing import Any
@@ -91,6 +92,16 @@ class MobileField(serializers.CharField):
         if mobile is None:
             self.fail("invalid")
         return mobile
+
+
+class TimestampField(serializers.DateTimeField):
+    """A request timestamp. DRF's field raises OverflowError for a local time in year 1."""
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        try:
+            return super().enforce_timezone(value)
+        except OverflowError:
+            self.fail("overflow")
 
 
 class SingleLineField(serializers.CharField):

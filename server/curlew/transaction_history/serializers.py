@@ -7,7 +7,7 @@ from rest_framework import serializers
 from curlew.cards.models import Card, CardType
 from curlew.cashback.models import CashbackState
 from curlew.core.pagination import PageSerializer
-from curlew.core.serializer_fields import MoneyField, RateField, WalletCurrencyField
+from curlew.core.serializer_fields import MoneyField, RateField, TimestampField, WalletCurrencyField
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.disputes.models import DisputeState
 from curlew.disputes.selectors import is_disputable
@@ -25,8 +25,8 @@ class ListTransactionsSerializer(CamelCaseSerializer):
     kind = serializers.ChoiceField(TransactionKind.choices, required=False)
     state = serializers.ChoiceField(TransactionState.choices, required=False)
     category = serializers.ChoiceField(MerchantCategory.choices, required=False)
-    created_from = serializers.DateTimeField(required=False, help_text="Inclusive.")
-    created_before = serializers.DateTimeField(required=False, help_text="Exclusive.")
+    created_from = TimestampField(required=False, help_text="Inclusive.")
+    created_before = TimestampField(required=False, help_text="Exclusive.")
     search = serializers.CharField(required=False, allow_blank=True, max_length=MAX_SEARCH_LENGTH)
 
 

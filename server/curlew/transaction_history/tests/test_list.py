@@ -121,3 +121,7 @@ def test_list_runs_a_fixed_number_of_queries(api, card, django_assert_num_querie
     # The login, the page, and three statements of `force_custom_query_plans`.
     with django_assert_num_queries(5):
         list_rows(api)
+
+
+def test_date_that_precedes_year_1_in_utc_is_refused(api):
+    assert api.get("/api/v1/transactions", {"createdFrom": "0001-01-01"}).status_code == 400
