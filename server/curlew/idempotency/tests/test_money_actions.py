@@ -72,6 +72,10 @@ def test_outcome_of_another_user_is_not_found(api, quote, other_api):
     assert other_api.get("/api/v1/idempotency-keys/key-1").status_code == 404
 
 
+def test_outcome_of_a_key_with_a_null_character_is_not_found(api):
+    assert api.get("/api/v1/idempotency-keys/a%00b").status_code == 404
+
+
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_requests_with_one_key_debit_once(api, user, quote):
     responses = run_concurrently([lambda: confirm_swap(api, quote, key="key-1")] * 10)
