@@ -21,7 +21,7 @@ class CloseCode(IntEnum):
 def _parse_access_token(text: str) -> str | None:
     try:
         message = json.loads(text)
-    except ValueError:
+    except (ValueError, RecursionError):
         return None
     match message:
         case {"type": "authenticate", "accessToken": str(access_token)}:

@@ -123,6 +123,14 @@ async def test_malformed_first_message_is_refused(open_socket, text):
     assert await socket.receive_close_code() == 4401
 
 
+async def test_deeply_nested_first_message_is_refused(open_socket):
+    socket = await open_socket()
+
+    await socket.send_text("[" * 100_000)
+
+    assert await socket.receive_close_code() == 4401
+
+
 async def test_unauthenticated_socket_times_out(open_socket, monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
 
