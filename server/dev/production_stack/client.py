@@ -16,7 +16,7 @@ from curlew.users.errors import StepUpRequiredError
 from dev.card_events import build_signature_headers
 from dev.production_stack.processes import DEFAULT_TIMEOUT_SECONDS, wait_until
 from dev.production_stack.stack import ProductionStack
-from dev.testing.factories import PASSWORD
+from dev.testing.biometrics import BiometricKey
 
 REQUEST_TIMEOUT_SECONDS = 15
 RETRY_TIMEOUT_SECONDS = 240
@@ -35,6 +35,7 @@ class StackClient:
 
     def __init__(self, stack: ProductionStack) -> None:
         self.access_token = ""
+        self.biometric_key = BiometricKey()
         self.retry_counts_by_cause: Counter[str] = Counter()
         self._live_url = stack.live_url
         self._http = httpx.Client(
@@ -59,14 +60,15 @@ class StackClient:
         return response.json() if response.content else None
 
     def post_money_action(self, path: str, body: dict[str, Any], key: str | None = None) -> Any:
-        """POST with `key` or a new Idempotency-Key, and add the password if asked for proof."""
+        """POST with `key` or a new Idempotency-Key, and add biometric proof if asked for it."""
         headers = {"Idempotency-Key": key or str(uuid.uuid4())}
         try:
             return self.send_request("POST", path, body, headers=headers)
         except RefusedRequestError as error:
             if error.code != StepUpRequiredError.code:
                 raise
-        body_with_proof = body | {"stepUpProof": {"password": PASSWORD}}
+        challenge = self.send_request("POST", "/step-up-challenges")
+        body_with_proof = body | {"stepUpProof": self.biometric_key.sign_challenge(challenge)}
         return self.send_request("POST", path, body_with_proof, headers=headers)
 
     def send_card_event(self, event: dict[str, Any]) -> Any:

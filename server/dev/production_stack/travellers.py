@@ -1,4 +1,4 @@
-"""Users of the stack who sign up and move money through its public API."""
+"""Users of the stack who move money through its public API."""
 
 import secrets
 import uuid
@@ -6,13 +6,14 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from curlew.cards.models import Card
+from curlew.users.models import User
+from curlew.users.tokens import issue_tokens
 from dev.fakes.funding_processor import SampleCard
-from dev.models import FIRST_ALLOCATED_MOBILE
 from dev.production_stack.client import StackClient
 from dev.production_stack.processes import wait_until
 from dev.production_stack.stack import ProductionStack
-from dev.testing.factories import PASSWORD
+from dev.testing.factories import PASSWORD, create_login, create_traveller
+from dev.testing.purchases import create_card
 
 PERSONAL_DETAILS = {
     "legalName": "Mia Tran",
@@ -50,8 +51,7 @@ class Traveller:
         return self.client.post_money_action("/swaps", {"quoteId": quote["id"]})
 
 
-def _create_account(stack: ProductionStack, client: StackClient, email: str, mobile: str) -> str:
-    """Sign `client` in to a new account, and return the user's id."""
+def _create_account(stack: ProductionStack, client: StackClient, email: str, mobile: str) -> None:
     credentials = {"email": email, "mobile": mobile, "password": PASSWORD}
     code_id = client.send_request("POST", "/auth/signup", credentials)["codeId"]
     code = wait_until(lambda: stack.mail.find_code(email), f"the mail to {email}")
@@ -60,7 +60,6 @@ def _create_account(stack: ProductionStack, client: StackClient, email: str, mob
         "POST", "/auth/otp/verify", {"codeId": code_id, "code": code, **device}
     )
     client.set_access_token(login["accessToken"])
-    return str(login["user"]["id"])
 
 
 def _verify_identity(client: StackClient) -> None:
@@ -75,19 +74,33 @@ def _confirm_mobile(stack: ProductionStack, client: StackClient, mobile: str) ->
     client.send_request("POST", "/me/mobile/confirm", {"codeId": code_id, "code": code})
 
 
-def sign_up_traveller(stack: ProductionStack, index: int = 0) -> Traveller:
-    """Create a verified user with a push token and a debit card. `index` must be unique."""
-    client = StackClient(stack)
-    mobile = f"+{FIRST_ALLOCATED_MOBILE + index}"
-    user_id = _create_account(stack, client, f"traveller-{index}@example.com", mobile)
+def _prepare_traveller(client: StackClient, user: User) -> Traveller:
     client.send_request("PUT", "/push-token", {"token": secrets.token_hex(32)})
-    _verify_identity(client)
-    _confirm_mobile(stack, client, mobile)
     return Traveller(
         client=client,
-        id=user_id,
-        mobile=mobile,
+        id=str(user.id),
+        mobile=user.mobile,
         # The API never shows the issuer's reference.
-        card_ref=Card.objects.get(user_id=user_id).issuer_ref,
+        card_ref=user.cards.get().issuer_ref,
         funding_card_id=client.send_request("POST", "/funding-cards", DEBIT_CARD)["id"],
     )
+
+
+def sign_up_traveller(stack: ProductionStack, *, email: str, mobile: str) -> Traveller:
+    """Create a verified user as the app does, with codes by SMTP and SMS."""
+    client = StackClient(stack)
+    _create_account(stack, client, email, mobile)
+    _verify_identity(client)
+    _confirm_mobile(stack, client, mobile)
+    enrolment = {"publicKey": client.biometric_key.public_key, "password": PASSWORD}
+    client.send_request("PUT", "/me/biometric-key", enrolment)
+    return _prepare_traveller(client, User.objects.get(email=email))
+
+
+def insert_traveller(stack: ProductionStack) -> Traveller:
+    """Create a verified user in the database, which is faster than `sign_up_traveller`."""
+    client, user = StackClient(stack), create_traveller()
+    create_card(user)
+    client.set_access_token(issue_tokens(create_login(user)).access_token)
+    user.devices.update(biometric_public_key=client.biometric_key.public_key)
+    return _prepare_traveller(client, user)

@@ -52,7 +52,7 @@ def _check_main_flow(stack: ProductionStack) -> Iterator[Check]:
     dev_package = stack.deployment.run_python("-c", FIND_DEV_PACKAGE_SCRIPT).strip()
     yield Check("dev package on the import path", dev_package, "None")
 
-    traveller = sign_up_traveller(stack)
+    traveller = sign_up_traveller(stack, email="mia@example.com", mobile="+61491570006")
     cards = traveller.client.send_request("GET", "/cards")
     yield Check("Cards after sign-up", [card["state"] for card in cards], ["active"])
     yield Check("Wallets", len(traveller.fetch_wallets()), 21)

@@ -1,0 +1,71 @@
+"""The faults that a run injects. Each returns once the stack serves requests again."""
+
+import time
+from collections.abc import Callable
+
+from django.db import connection
+
+from curlew.gateways.http_client import TIMEOUT_SECONDS
+from dev.production_stack.partners import CHARGES_PATH, PAYOUTS_PATH
+from dev.production_stack.processes import wait_until
+from dev.production_stack.stack import ProductionStack, wait_until_serving
+
+OUTAGE_SECONDS = 3
+API_WORKER_KILL_COUNT = 5
+API_WORKER_KILL_INTERVAL_SECONDS = 2
+
+
+def _crash_process(stack: ProductionStack, process_name: str) -> None:
+    process = stack.processes[process_name]
+    process.kill_process()
+    time.sleep(OUTAGE_SECONDS)
+    process.start_process()
+    wait_until_serving(stack.ports.api)
+
+
+def _stall_partner(stack: ProductionStack, path: str) -> None:
+    """Return once a partner has acted on a request to `path`, whose caller is still waiting."""
+    wait_until(stack.partners.stall_next_reply(path).is_set, f"a request to {path}")
+
+
+def kill_api_workers(stack: ProductionStack) -> None:
+    for _ in range(API_WORKER_KILL_COUNT):
+        stack.processes["api"].kill_children()
+        wait_until_serving(stack.ports.api)
+        time.sleep(API_WORKER_KILL_INTERVAL_SECONDS)
+
+
+def kill_api_during_charge(stack: ProductionStack) -> None:
+    _stall_partner(stack, CHARGES_PATH)
+    _crash_process(stack, "api")
+
+
+def kill_worker_during_payout(stack: ProductionStack) -> None:
+    _stall_partner(stack, PAYOUTS_PATH)
+    _crash_process(stack, "worker")
+
+
+def crash_redis(stack: ProductionStack) -> None:
+    _crash_process(stack, "redis")
+
+
+def crash_postgres(stack: ProductionStack) -> None:
+    # This process's own connection would break too. The next query opens a new one.
+    connection.close()
+    _crash_process(stack, "postgres")
+
+
+def time_out_partners(stack: ProductionStack) -> None:
+    _stall_partner(stack, PAYOUTS_PATH)
+    _stall_partner(stack, CHARGES_PATH)
+    time.sleep(TIMEOUT_SECONDS)
+
+
+FAULTS: list[Callable[[ProductionStack], None]] = [
+    kill_api_workers,
+    kill_api_during_charge,
+    kill_worker_during_payout,
+    crash_redis,
+    crash_postgres,
+    time_out_partners,
+]

@@ -1,0 +1,107 @@
+"""Compares three records of the same money: the clients', the partners' and the server's."""
+
+import re
+from collections import Counter
+from collections.abc import Iterator
+from decimal import Decimal
+
+from django.db.models import Sum
+
+from curlew.back_office.ledger_verification import find_ledger_violations
+from curlew.ledger.models import Account, Posting
+from curlew.loads.models import Load, LoadState
+from curlew.notifications.models import Notification
+from curlew.outbox.models import OutboxMessage
+from curlew.sends.models import BankPayout, PayoutState
+from dev.fault_run.workload import Workload
+from dev.production_stack.checks import Check
+from dev.production_stack.partners import MockPartners
+from dev.production_stack.stack import ProductionStack
+
+
+def count_pending_work() -> dict[str, int]:
+    # The outbox is counted last, because resolving a load or a payout adds to it.
+    return {
+        "Pending loads": Load.objects.filter(state=LoadState.PENDING).count(),
+        "Pending payouts": BankPayout.objects.filter(state=PayoutState.PENDING).count(),
+        "Undelivered outbox messages": OutboxMessage.objects.count(),
+    }
+
+
+def _sum_account(account: Account, currency: str) -> Decimal:
+    postings = Posting.objects.filter(account=account, currency=currency)
+    return Decimal(postings.aggregate(total=Sum("amount", default=0))["total"])
+
+
+def _list_unmatched_items(first: Counter, second: Counter) -> list:
+    return list((first - second) + (second - first))
+
+
+def _find_wallet_mismatches(workloads: list[Workload]) -> Iterator[str]:
+    for workload in workloads:
+        user_id = workload.traveller.id
+        for currency, wallet in workload.traveller.fetch_wallets().items():
+            actual = Decimal(wallet["balance"]), Decimal(wallet["heldAmount"])
+            expected = (
+                sum(other.record.balance_changes[user_id, currency] for other in workloads),
+                workload.record.held_eur if currency == "EUR" else 0,
+            )
+            if actual != expected:
+                yield f"{currency} wallet of {user_id} has {actual}, expected {expected}"
+
+
+def _check_loads(partners: MockPartners, workloads: list[Workload]) -> Iterator[Check]:
+    charges = partners.charges_by_key
+    loads = Counter(item for workload in workloads for item in workload.record.loads_by_key.items())
+    unmatched_items = _list_unmatched_items(loads, Counter(charges.items()))
+    yield Check("Loads that differ between clients and processor", unmatched_items, [])
+    funded_aud = -_sum_account(Account.FUNDING, "AUD")
+    yield Check("AUD loaded, in ledger and processor", funded_aud, sum(charges.values()))
+
+
+def _check_payouts(partners: MockPartners, workloads: list[Workload]) -> Iterator[Check]:
+    payouts = partners.payouts_by_key.values()
+    received = Counter((payout.reference, payout.amount) for payout in payouts)
+    requested = Counter(
+        item for workload in workloads for item in workload.record.payouts_by_reference.items()
+    )
+    unmatched_items = _list_unmatched_items(requested, received)
+    yield Check("Payouts that differ between clients and bank", unmatched_items, [])
+    paid_aud = sum(payout.amount for payout in payouts if payout.state == "settled")
+    yield Check("AUD paid, in ledger and bank", _sum_account(Account.BANK_PAYOUTS, "AUD"), paid_aud)
+
+
+def _check_purchases(workloads: list[Workload]) -> Iterator[Check]:
+    yield Check(
+        "EUR spent, in ledger and issuer events",
+        _sum_account(Account.CARD_SETTLEMENT, "EUR"),
+        sum(workload.record.spent_eur for workload in workloads),
+    )
+    pages = [workload.traveller.client.send_request("GET", "/cashback") for workload in workloads]
+    yield Check(
+        "AUD cash back, on server and clients",
+        sum(Decimal(page["pendingAUD"]) for page in pages),
+        sum(workload.record.cashback_aud for workload in workloads),
+    )
+
+
+def _check_logs(stack: ProductionStack) -> Iterator[Check]:
+    postgres_log = stack.processes["postgres"].log_path.read_text()
+    yield Check("Deadlocks", postgres_log.count("deadlock detected"), 0)
+    api_log = stack.processes["api"].log_path.read_text()
+    exception_types = set(re.findall(r'"exception": "(\w+)', api_log)) - {"OperationalError"}
+    yield Check("API exceptions other than a lost database", sorted(exception_types), [])
+
+
+def reconcile_records(stack: ProductionStack, workloads: list[Workload]) -> Iterator[Check]:
+    for description, row_count in count_pending_work().items():
+        yield Check(description, row_count, 0)
+    yield Check("Ledger violations", find_ledger_violations(), [])
+    yield Check("Wallets that differ from clients", list(_find_wallet_mismatches(workloads)), [])
+    yield from _check_loads(stack.partners, workloads)
+    yield from _check_payouts(stack.partners, workloads)
+    yield from _check_purchases(workloads)
+
+    pushed_ids = {request.headers["apns-collapse-id"] for request in stack.apns.requests}
+    yield Check("Notifications pushed", len(pushed_ids), Notification.objects.count())
+    yield from _check_logs(stack)

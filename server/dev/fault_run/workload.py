@@ -1,0 +1,158 @@
+"""One client's random money actions, and its own record of what the replies told it."""
+
+import uuid
+from collections import Counter, defaultdict
+from dataclasses import dataclass, field
+from decimal import ROUND_DOWN, Decimal
+from random import Random
+from threading import Event
+
+from curlew.swaps.errors import QuoteExpiredError
+from dev.card_events import build_card_event
+from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
+from dev.production_stack.client import RefusedRequestError
+from dev.production_stack.travellers import Traveller
+from dev.testing.purchases import PARIS_RESTAURANT
+
+CENT = Decimal("0.01")
+CURRENCIES = ["AUD", "EUR"]
+AUD_PER_EUR = Decimal("1.65")
+CASHBACK_RATE = Decimal("0.02")
+OPEN_ACCOUNT_NUMBER = "12345678"
+
+# The opening amounts cover MAX_ACTION_COUNT actions, so a refusal for funds or a cap is a fault.
+MAX_ACTION_COUNT = 500
+OPENING_LOAD_AUD = Decimal(7_000)
+OPENING_SWAP_AUD = Decimal(4_000)
+ACTION_INTERVAL_SECONDS = 0.5
+
+PURCHASE_EVENT_SEQUENCES = [
+    ["authorization"],
+    ["authorization", "reversal"],
+    ["authorization", "capture"],
+    ["authorization", "capture", "refund"],
+    ["capture", "authorization"],
+]
+
+
+def _create_totals() -> defaultdict:
+    return defaultdict(Decimal)
+
+
+@dataclass
+class ClientRecord:
+    action_counts: Counter[str] = field(default_factory=Counter)
+    # By user id and currency. A send also changes its recipient's balance.
+    balance_changes: dict[tuple[str, str], Decimal] = field(default_factory=_create_totals)
+    # By the key that the funding processor gets.
+    loads_by_key: dict[str, Decimal] = field(default_factory=dict)
+    payouts_by_reference: dict[str, Decimal] = field(default_factory=dict)
+    held_eur: Decimal = Decimal(0)
+    spent_eur: Decimal = Decimal(0)
+    cashback_aud: Decimal = Decimal(0)
+
+
+class Workload:
+    def __init__(self, traveller: Traveller, recipients: list[Traveller], random: Random) -> None:
+        self.traveller = traveller
+        self.record = ClientRecord()
+        self._recipients = recipients
+        self._random = random
+        self._payee_ids_by_account_number: dict[str, str] = {}
+
+    def prepare_account(self) -> None:
+        self._load_money(OPENING_LOAD_AUD)
+        self._swap_money(OPENING_SWAP_AUD, "AUD", "EUR")
+        for account_number in [OPEN_ACCOUNT_NUMBER, RETURNED_ACCOUNT_NUMBER]:
+            body = {"kind": "bank", "name": "Lan", "bsb": "062000", "accountNumber": account_number}
+            payee = self.traveller.client.send_request("POST", "/payees", body)
+            self._payee_ids_by_account_number[account_number] = payee["id"]
+
+    def run_actions(self, stop_event: Event) -> None:
+        actions = [
+            self._load_money,
+            self._swap_random_pair,
+            self._send_money,
+            self._pay_bank_account,
+            self._pay_merchant,
+        ]
+        for _ in range(MAX_ACTION_COUNT):
+            if stop_event.wait(self._random.uniform(0, 2 * ACTION_INTERVAL_SECONDS)):
+                return
+            amount = self._random.randint(1_000, 1_500) * CENT
+            self._random.choice(actions)(amount)
+
+    def _record_change(self, currency: str, amount: Decimal) -> None:
+        self.record.balance_changes[self.traveller.id, currency] += amount
+
+    def _load_money(self, amount: Decimal) -> None:
+        key = str(uuid.uuid4())
+        self.traveller.load_money(amount, key)
+        self._record_change("AUD", amount)
+        self.record.loads_by_key[f"{self.traveller.id}:{key}"] = amount
+        self.record.action_counts["loads"] += 1
+
+    def _swap_money(self, amount: Decimal, from_currency: str, to_currency: str) -> None:
+        swap = self.traveller.swap_money(amount, from_currency, to_currency)
+        self._record_change(from_currency, -amount)
+        self._record_change(to_currency, Decimal(swap["buyAmount"]))
+        self.record.action_counts["swaps"] += 1
+
+    def _swap_random_pair(self, amount: Decimal) -> None:
+        try:
+            self._swap_money(amount, *self._random.sample(CURRENCIES, 2))
+        except RefusedRequestError as error:
+            # An outage can outlast a quote.
+            if error.code != QuoteExpiredError.code:
+                raise
+            self.record.action_counts["expired quotes"] += 1
+
+    def _send_money(self, amount: Decimal) -> None:
+        recipient, currency = self._random.choice(self._recipients), self._random.choice(CURRENCIES)
+        body = {"mobile": recipient.mobile, "currency": currency, "amount": str(amount)}
+        self.traveller.client.post_money_action("/sends", body)
+        self._record_change(currency, -amount)
+        self.record.balance_changes[recipient.id, currency] += amount
+        self.record.action_counts["sends"] += 1
+
+    def _pay_bank_account(self, amount: Decimal) -> None:
+        account_number = self._random.choice(list(self._payee_ids_by_account_number))
+        reference = self._random.randbytes(8).hex()
+        body = {
+            "payeeId": self._payee_ids_by_account_number[account_number],
+            "currency": "AUD",
+            "amount": str(amount),
+            "reference": reference,
+        }
+        self.traveller.client.post_money_action("/sends", body)
+        if account_number != RETURNED_ACCOUNT_NUMBER:
+            self._record_change("AUD", -amount)
+        self.record.payouts_by_reference[reference] = amount
+        self.record.action_counts["bank payouts"] += 1
+
+    def _pay_merchant(self, amount: Decimal) -> None:
+        event_types = self._random.choice(PURCHASE_EVENT_SEQUENCES)
+        authorization_ref = f"auth_{uuid.uuid4().hex}"
+        billing_amount = (amount * AUD_PER_EUR).quantize(CENT)
+        for event_type in event_types:
+            event = build_card_event(
+                card_ref=self.traveller.card_ref,
+                event_type=event_type,
+                authorization_ref=authorization_ref,
+                local_amount=str(amount),
+                local_currency="EUR",
+                billing_amount=str(billing_amount),
+                merchant=PARIS_RESTAURANT,
+            )
+            if decline_reason := self.traveller.client.send_card_event(event)["declineReason"]:
+                raise RuntimeError(f"Event {event['id']} was declined: {decline_reason}")
+            self.record.action_counts["card events"] += 1
+
+        if event_types[-1] in ("reversal", "refund"):
+            return
+        self._record_change("EUR", -amount)
+        if "capture" in event_types:
+            self.record.spent_eur += amount
+            self.record.cashback_aud += (billing_amount * CASHBACK_RATE).quantize(CENT, ROUND_DOWN)
+        else:
+            self.record.held_eur += amount

@@ -1,0 +1,116 @@
+import time
+from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
+from random import Random
+from threading import Event
+from typing import Any
+
+from django.core.management import BaseCommand, CommandParser
+from websockets.sync.client import ClientConnection
+
+from dev.fault_run.faults import FAULTS
+from dev.fault_run.reconciliation import count_pending_work, reconcile_records
+from dev.fault_run.workload import Workload
+from dev.production_stack.checks import Check, report_checks
+from dev.production_stack.client import receive_live_event
+from dev.production_stack.processes import wait_until
+from dev.production_stack.stack import ProductionStack, run_production_stack
+from dev.production_stack.travellers import Traveller, insert_traveller
+
+CLIENT_COUNT = 8
+FAULT_INTERVAL_SECONDS = 4
+RECOVERY_TIMEOUT_SECONDS = 300
+
+
+def _prepare_workloads(stack: ProductionStack, random: Random) -> list[Workload]:
+    travellers = [insert_traveller(stack) for _ in range(CLIENT_COUNT)]
+    workloads = []
+    for traveller in travellers:
+        recipients = [other for other in travellers if other is not traveller]
+        workload = Workload(traveller, recipients, Random(random.random()))
+        workload.prepare_account()
+        workloads.append(workload)
+    return workloads
+
+
+def _format_counts(counters: list[Counter[str]]) -> str:
+    totals: Counter[str] = sum(counters, Counter())
+    return ", ".join(f"{count} {name}" for name, count in totals.most_common())
+
+
+def _check_live_socket(observer: Traveller, socket: ClientConnection) -> Check:
+    card_id = observer.client.send_request("GET", "/cards")[0]["id"]
+    observer.client.send_request("POST", f"/cards/{card_id}/freeze")
+    event_type = None
+    with suppress(TimeoutError):
+        event_type = receive_live_event(socket, "account_changed")["type"]
+    return Check("Event on a socket opened before the faults", event_type, "account_changed")
+
+
+class Command(BaseCommand):
+    help = (
+        "Start a production stack, crash its processes and stall its partners while clients move "
+        "money, and then reconcile the server with the clients and the partners."
+    )
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--seed", type=int, default=0)
+        parser.add_argument(
+            "--round-count",
+            type=int,
+            choices=range(1, 4),
+            default=1,
+            help="How many times each fault is injected.",
+        )
+
+    def handle(self, *args: Any, seed: int, round_count: int, **options: Any) -> None:
+        random = Random(seed)
+        with run_production_stack() as stack:
+            workloads = _prepare_workloads(stack, random)
+            observer = insert_traveller(stack)
+            with observer.client.open_live_socket() as socket:
+                self._inject_faults_under_load(stack, workloads, random, round_count)
+                self._report_traffic(workloads)
+                self._wait_for_recovery()
+                checks = [
+                    *reconcile_records(stack, workloads),
+                    _check_live_socket(observer, socket),
+                ]
+        report_checks(checks, self.stdout)
+
+    def _inject_faults_under_load(
+        self, stack: ProductionStack, workloads: list[Workload], random: Random, round_count: int
+    ) -> None:
+        faults = FAULTS * round_count
+        random.shuffle(faults)
+        stop_event = Event()
+        start_time = time.monotonic()
+        with ThreadPoolExecutor(len(workloads)) as executor:
+            futures = [executor.submit(workload.run_actions, stop_event) for workload in workloads]
+            try:
+                for inject_fault in faults:
+                    time.sleep(FAULT_INTERVAL_SECONDS)
+                    self.stdout.write(
+                        f"{time.monotonic() - start_time:4.0f} s  {inject_fault.__name__}"
+                    )
+                    inject_fault(stack)
+            finally:
+                stop_event.set()
+                for future in futures:
+                    future.result()
+
+    def _report_traffic(self, workloads: list[Workload]) -> None:
+        action_counts = [workload.record.action_counts for workload in workloads]
+        retry_counts = [workload.traveller.client.retry_counts_by_cause for workload in workloads]
+        self.stdout.write(f"Actions: {_format_counts(action_counts)}")
+        self.stdout.write(f"Retries: {_format_counts(retry_counts)}")
+
+    def _wait_for_recovery(self) -> None:
+        start_time = time.monotonic()
+        # After a timeout, the checks report what is still pending.
+        with suppress(TimeoutError):
+            wait_until(
+                lambda: not any(count_pending_work().values()), "recovery", RECOVERY_TIMEOUT_SECONDS
+            )
+        self.stdout.write(f"Waited {time.monotonic() - start_time:.0f} s for pending work.")
