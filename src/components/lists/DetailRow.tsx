@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks';
 import { tw } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
@@ -11,10 +12,16 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, valueColor }: DetailRowProps) {
+  const isRow = !useIsLargeText();
   return (
     <View
       accessible
-      style={tw`flex-row flex-wrap items-center justify-between gap-x-4 py-2.5`}
+      style={tw.style(
+        'py-2.5',
+        isRow
+          ? 'flex-row flex-wrap items-center justify-between gap-x-4'
+          : 'items-start'
+      )}
     >
       <AppText variant="paragraph" color="text-muted">
         {label}
@@ -23,7 +30,7 @@ export function DetailRow({ label, value, valueColor }: DetailRowProps) {
         <AppText
           variant="paragraph"
           color={valueColor}
-          style={tw`shrink grow text-right`}
+          style={isRow ? tw`shrink grow text-right` : tw`self-stretch`}
         >
           {value}
         </AppText>

@@ -39,14 +39,18 @@ export function ListRow({
     <View style={tw`min-h-15 flex-row items-center gap-3 py-2.5`}>
       {leading}
       <View
-        style={
-          isLargeText
-            ? tw`flex-1 items-start gap-1`
-            : tw`flex-1 flex-row flex-wrap items-center justify-end gap-x-3`
-        }
+        style={tw.style(
+          'flex-1 flex-row flex-wrap items-center gap-x-3',
+          isLargeText ? 'gap-y-1' : 'justify-end'
+        )}
       >
         {/* A trailing element that leaves the text less than its basis wraps below it. */}
-        <View style={isLargeText ? tw`self-stretch` : tw`shrink grow basis-20`}>
+        <View
+          style={tw.style(
+            'shrink grow',
+            isLargeText ? 'basis-[78%]' : 'basis-20'
+          )}
+        >
           <AppText color={titleColor} numberOfLines={maxTitleLines}>
             {title}
           </AppText>
