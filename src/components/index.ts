@@ -38,6 +38,7 @@ export { FormSelectField } from './forms/FormSelectField';
 export { FormTextField } from './forms/FormTextField';
 export { Avatar } from './graphics/Avatar';
 export { BrandPanel } from './graphics/BrandPanel';
+export { BrandPanelHeader } from './graphics/BrandPanelHeader';
 export { ChartFrame } from './graphics/ChartFrame';
 export { CountryFlag } from './graphics/CountryFlag';
 export { CurrencyFlag } from './graphics/CurrencyFlag';
@@ -47,6 +48,7 @@ export { PaymentCard } from './graphics/PaymentCard';
 export { Pill } from './graphics/Pill';
 export { ProgressBar } from './graphics/ProgressBar';
 export { QrCode } from './graphics/QrCode';
+export { SelectionMark } from './graphics/SelectionMark';
 export { Wordmark } from './graphics/Wordmark';
 export {
   HeaderOverlayContext,

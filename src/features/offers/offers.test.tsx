@@ -5,24 +5,24 @@ import {
   buildOffer,
   buildOfferPage,
 } from '../../../dev/in-memory-api/routes/offers';
+import { createStandInServices } from '../../../dev/stand-ins/createStandInServices';
 import {
   Refusal,
   advanceTime,
   createInMemoryApi,
   defineRoute,
+  dropRequest,
   openTab,
   pressButton,
+  readStoredText,
   renderApp,
   typeText,
 } from '../../../dev/testing';
-import type { AppServices, CacheStore, WebPageProps } from '../../services';
-import { createStandInServices } from '../../../dev/stand-ins/createStandInServices';
+import type { AppServices, WebPageProps } from '../../services';
 
 const OFFER = buildOffer({ expiresAt: '2027-01-31' });
 const OFFER_EXPIRY_TIME = new Date('2027-01-31T13:00:00Z');
-const CACHE_WRITE_DELAY_MS = 2_000;
 
-const failRequest = () => Promise.reject(new Error('Network request failed'));
 const preciseGeolocator = {
   getCoarsePosition: async () => ({ latitude: 48.85837, longitude: 2.294481 }),
 };
@@ -37,12 +37,6 @@ async function openOffers(services: Partial<AppServices> = {}) {
   const app = await renderApp({ api, services });
   await openTab('Offers');
   return app;
-}
-
-async function readStoredText(cacheStore: CacheStore): Promise<string> {
-  await advanceTime(CACHE_WRITE_DELAY_MS);
-  const keys = await cacheStore.getAllKeys();
-  return (await Promise.all(keys.map(cacheStore.getItem))).join();
 }
 
 beforeEach(() => jest.setSystemTime(new Date('2027-01-31T00:00:00Z')));
@@ -100,7 +94,7 @@ test('Retry finds a position that was unavailable', async () => {
 
 test('a cached offer is hidden offline once it has expired', async () => {
   const { api, restartApp } = await openOffers();
-  api.setNetwork(failRequest);
+  api.setNetwork(dropRequest);
   await restartApp();
   jest.setSystemTime(OFFER_EXPIRY_TIME);
 
@@ -123,7 +117,7 @@ test('an open offer hides its code when it expires', async () => {
 test('a code that was opened earlier shows offline', async () => {
   const { api, restartApp } = await openOffers();
   await pressButton(/Harbour Hostels/);
-  api.setNetwork(failRequest);
+  api.setNetwork(dropRequest);
   await restartApp();
 
   await openTab('Offers');

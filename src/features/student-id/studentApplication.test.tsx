@@ -10,6 +10,7 @@ import {
   openTab,
   pressButton,
   renderApp,
+  stallRequest,
   typeText,
 } from '../../../dev/testing';
 import type { AppServices, FilePicker } from '../../services';
@@ -109,7 +110,7 @@ test('a picker that rejects shows an error beside its field', async () => {
 test('an upload outlasts the timeout of ordinary requests', async () => {
   const { api } = await openApplication();
   await fillApplication();
-  api.setNetwork(() => new Promise<Response>(() => {}));
+  api.setNetwork(stallRequest);
 
   await pressButton('Send application');
   await advanceTime(20_000);

@@ -7,6 +7,7 @@ import {
   advanceTime,
   createInMemoryApi,
   defineRoute,
+  dropRequest,
   openTab,
   pressButton,
   renderApp,
@@ -15,8 +16,6 @@ import {
 import type { Schemas } from '../../api';
 
 const QR_CODE_LABEL = 'Student ID QR code';
-
-const failRequest = () => Promise.reject(new Error('Network request failed'));
 
 function defineStatusRoute(status: Partial<Schemas['StudentIdStatus']>) {
   return defineRoute('get', '/student-id', () => buildStudentIdStatus(status));
@@ -39,7 +38,7 @@ test('an ID opens offline although it was never opened since its approval', asyn
   });
   api.addRoutes(defineStatusRoute({ current: buildStudentId() }));
   await sendLiveEvent(api, { type: 'account_changed' });
-  api.setNetwork(failRequest);
+  api.setNetwork(dropRequest);
   await restartApp();
 
   await openStudentId();
@@ -52,7 +51,7 @@ test('a cached ID expires offline and hides its QR code', async () => {
   const { api } = await renderWithStatus({
     current: buildStudentId({ expiresAt: expiresAt.toISOString() }),
   });
-  api.setNetwork(failRequest);
+  api.setNetwork(dropRequest);
   await openStudentId();
 
   jest.setSystemTime(expiresAt);

@@ -59,6 +59,10 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  fieldHints: {
+    mobile: 'For an overseas number, start with +',
+    newPassword: 'At least 10 characters',
+  },
   fieldErrors: {
     email: 'Enter an email like name@example.com',
     mobile: 'Enter a mobile number like 0491 570 006',

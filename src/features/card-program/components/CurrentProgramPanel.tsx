@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
-import { AppText, BrandPanel, Wordmark } from '../../../components';
+import { AppText, BrandPanel, BrandPanelHeader } from '../../../components';
 import { tw } from '../../../theme';
 import { formatLongDate } from '../../../utils/dates';
 
@@ -16,10 +16,7 @@ export function CurrentProgramPanel({
   const endDate = program === 'youth' ? youthUntil : studentUntil;
   return (
     <BrandPanel style={tw`gap-4`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between`}>
-        <Wordmark />
-        <AppText variant="badge">{t('yourCard')}</AppText>
-      </View>
+      <BrandPanelHeader label={t('yourCard')} />
       <View>
         <AppText variant="title">{t(`${program}.name`)}</AppText>
         <AppText variant="label">

@@ -3,9 +3,9 @@ import { Image, View } from 'react-native';
 import {
   AppText,
   BrandPanel,
+  BrandPanelHeader,
   DetailRow,
   QrCode,
-  Wordmark,
 } from '../../../components';
 import { tw } from '../../../theme';
 import { formatLongDate } from '../../../utils/dates';
@@ -28,10 +28,7 @@ export function StudentIdCard({ studentId }: StudentIdCardProps) {
         gradient={state === 'approved' ? 'virtualCard' : 'frozenCard'}
         style={tw`gap-8 rounded-b-none`}
       >
-        <View style={tw`flex-row flex-wrap items-center justify-between`}>
-          <Wordmark />
-          <AppText variant="badge">{t('card.type')}</AppText>
-        </View>
+        <BrandPanelHeader label={t('card.type')} />
         <View style={tw`flex-row flex-wrap items-center gap-4`}>
           <Image
             accessible

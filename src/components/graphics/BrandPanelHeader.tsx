@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { tw } from '../../theme';
+import { AppText } from '../AppText';
+import { Wordmark } from './Wordmark';
+
+interface BrandPanelHeaderProps {
+  label: string;
+}
+
+export function BrandPanelHeader({ label }: BrandPanelHeaderProps) {
+  return (
+    <View style={tw`flex-row flex-wrap items-center justify-between`}>
+      <Wordmark />
+      <AppText variant="badge">{label}</AppText>
+    </View>
+  );
+}
