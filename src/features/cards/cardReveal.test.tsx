@@ -51,12 +51,18 @@ function queryCardNumber() {
   return screen.queryByText(DISPLAYED_NUMBER, { includeHiddenElements: true });
 }
 
-test('the details hide after 30 seconds', async () => {
+test('the details are still shown after 29 seconds', async () => {
   await revealCard();
 
   await advanceTime(29_000);
+
   expect(screen.getByText('Hides in 1 s')).toBeVisible();
-  await advanceTime(1_000);
+});
+
+test('the details hide after 30 seconds', async () => {
+  await revealCard();
+
+  await advanceTime(30_000);
 
   expect(queryCardNumber()).toBeNull();
 });

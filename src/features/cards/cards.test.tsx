@@ -5,9 +5,11 @@ import {
   advanceTime,
   createInMemoryApi,
   defineRoute,
+  dropRequest,
   openTab,
   pressButton,
   renderApp,
+  stallRequest,
   typeText,
 } from '../../../dev/testing';
 
@@ -53,7 +55,7 @@ test('freezing the virtual card leaves the physical card active', async () => {
 
 test('a card does not look frozen before the server confirms it', async () => {
   const { api } = await openCardTab();
-  api.setNetwork(() => new Promise(() => {}));
+  api.setNetwork(stallRequest);
 
   await pressButton(/^Freeze card/, 'switch');
 
@@ -62,12 +64,21 @@ test('a card does not look frozen before the server confirms it', async () => {
 
 test('an offline start shows the cached card with freezing disabled', async () => {
   const { api, restartApp } = await openCardTab();
-  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+  api.setNetwork(dropRequest);
 
   await restartApp();
   await openTab('Card');
 
   expect(getSwitch(/^Freeze card/)).toBeDisabled();
+});
+
+test('"Freeze instead" freezes the card without cancelling it', async () => {
+  const { api } = await openCardTab();
+  await pressButton(/^Lost or stolen/);
+
+  await pressButton('Freeze instead');
+
+  expect(api.state.cards).toMatchObject([{ state: 'frozen' }]);
 });
 
 test('a replacement that the issuer has not created shows as in progress', async () => {
@@ -149,10 +160,17 @@ test('the daily limit can be removed', async () => {
   expect(screen.getByText('No limit')).toBeVisible();
 });
 
+test('"Allow once" shows the time left to pay', async () => {
+  await openControls({ isDccBlocked: true });
+
+  await pressButton('Allow once');
+
+  expect(screen.getByText('Time left to pay: 10:00')).toBeVisible();
+});
+
 test('"Allow once" is offered again when the allowance ends', async () => {
   await openControls({ isDccBlocked: true });
   await pressButton('Allow once');
-  expect(screen.getByText('Time left to pay: 10:00')).toBeVisible();
 
   jest.setSystemTime(Date.now() + 10 * 60_000);
   await advanceTime(250);

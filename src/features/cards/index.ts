@@ -1,3 +1,4 @@
+export { FreezeToggleNotice } from './components/FreezeToggleNotice';
 export { VirtualCardRow } from './components/VirtualCardRow';
 export { useAllowDccOnce } from './hooks/useAllowDccOnce';
 export { useCard, useCards } from './hooks/useCards';

@@ -16,7 +16,7 @@ export const cards = {
   issuing: {
     title: "We're making your new card",
     message:
-      "It's taking longer than usual. We'll tell you as soon as it's ready, and your money is safe in your wallets.",
+      "We'll tell you when it's ready. Your money is safe in your wallets.",
   },
   reveal: {
     show: 'Show details of card ending in {{last4}}',
@@ -45,13 +45,13 @@ export const cards = {
     online: 'Online',
     onlineSubtitle: 'Websites and apps',
     inStore: 'In store',
-    inStoreSubtitle: 'Shops, cafés and ticket gates',
+    inStoreSubtitle: 'Tap, chip and PIN',
     atm: 'ATM',
     atmSubtitle: 'Cash withdrawals',
     travelTitle: 'Overseas',
     otherWallets: 'Use my other wallets',
     otherWalletsExplanation:
-      "If neither the local wallet nor your AUD covers a payment, we swap just what's missing from your other wallets instead of declining it.",
+      "If the local wallet and your AUD fall short, we swap what's missing instead of declining.",
   },
   dailyLimit: {
     title: 'Daily limit',
@@ -60,7 +60,7 @@ export const cards = {
     resetTime: 'Resets at midnight in Sydney',
     introTitle: 'Set a daily limit',
     introMessage:
-      'We decline payments and withdrawals that would take this card over it, in any currency.',
+      "It caps this card's payments and withdrawals, in every currency.",
     field: 'Limit in AUD',
     suggestion: '${{limit}}',
     save: 'Save limit',
@@ -71,7 +71,7 @@ export const cards = {
   dcc: {
     title: 'Block AUD charges overseas',
     explanation:
-      'Some terminals and ATMs offer to charge you in Australian dollars, then use their own, worse rate. We decline those, so you can pay again in the local currency.',
+      'Terminals that charge you in AUD use their own, worse rate. We decline those, so you can pay in the local currency.',
     allowOnce: 'Allow once',
     allowed: 'Allowed once. Pay again',
     allowanceTitle: 'Your next AUD charge will go through',
@@ -80,7 +80,7 @@ export const cards = {
   order: {
     title: 'Order physical card',
     subtitle: 'For ATMs and chip readers',
-    introTitle: 'Where to?',
+    introTitle: 'Get a physical card',
     introMessage:
       'We post anywhere in Australia. Use your virtual card while you wait.',
     productName: 'Curlew Visa card',
@@ -90,7 +90,6 @@ export const cards = {
     ordered: 'Card ordered',
   },
   delivery: {
-    title: 'Delivery',
     ordered: 'Ordered',
     shipped: 'Shipped',
     delivered: 'Delivered',
@@ -102,14 +101,13 @@ export const cards = {
     track: 'Track',
     address: 'Postal address',
     trackingNumber: 'Tracking number',
-    copyTrackingNumber: 'Copy tracking number',
     notReceived: "Card hasn't arrived?",
     notReceivedSubtitle: 'Cancel it and order another',
   },
   activation: {
     action: 'Activate',
     title: 'Activate card',
-    introTitle: 'Got your card?',
+    introTitle: 'Activate your card',
     introMessage:
       'Enter the last 4 digits of its number, then choose a PIN for shops and ATMs.',
     last4: 'Last 4 digits',
@@ -119,7 +117,7 @@ export const cards = {
     title: 'Change PIN',
     subtitle: 'For shops and ATMs',
     introTitle: 'Choose a new PIN',
-    introMessage: "You don't need your old one. We'll check it's you instead.",
+    introMessage: "You don't need your old one.",
     field: 'New PIN',
     hint: '4 digits, nothing easy like 1111 or 1234',
     confirmationField: 'Confirm PIN',
@@ -132,7 +130,7 @@ export const cards = {
     title: 'Lost or stolen',
     subtitle: 'Cancel and replace this card',
     freezeTitle: 'Not sure yet?',
-    freezeMessage: 'Freeze it while you check. You can unfreeze it any time.',
+    freezeMessage: 'Freeze it for now, and unfreeze any time.',
     freezeAction: 'Freeze instead',
     reasonTitle: 'What happened?',
     reasons: {
@@ -143,12 +141,19 @@ export const cards = {
       phoneLost: 'I lost my phone',
       detailsStolen: 'Someone has its details',
     },
-    outcomes: {
-      virtual:
-        'This card stops working for good, and you get a new number straight away. Update it wherever you saved the old one. Your money stays in your wallets.',
-      physical:
-        "This card stops working for good. Next, you'll choose where we post a new one. Your virtual card and your money aren't affected.",
+    outcomeTitle: 'What happens next',
+    replacements: {
+      virtual: {
+        title: 'A new number, at once',
+        subtitle: 'Update it wherever you saved the old one',
+      },
+      physical: {
+        title: 'We post you a new card',
+        subtitle: 'Your virtual card keeps working',
+      },
     },
+    moneyTitle: 'Your money is safe',
+    moneySubtitle: 'It stays in your wallets',
     submit: 'Cancel and replace',
     confirmTitle: 'Cancel this card?',
     confirmMessage: "It stops working straight away, and you can't undo this.",

@@ -12,7 +12,7 @@ export const paymentApprovals = {
   reject: 'Reject',
   frozenCard: {
     title: 'This card is frozen',
-    message: 'The payment will be declined even if you approve it.',
+    message: 'Even an approved payment is declined.',
     action: 'Unfreeze card',
   },
   secureCard: {

@@ -1,13 +1,16 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailX from 'lucide-react-native/icons/mail-x';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
-import { IconBadge, ListRow, RowGroup, Section } from '../../../components';
-import { colors } from '../../../theme';
+import {
+  IconBadge,
+  ListRow,
+  RowGroup,
+  Section,
+  SelectionMark,
+} from '../../../components';
 import { isCardActivated } from '../cardSelectors';
 import type { CancellationReason } from '../hooks/useCancelCard';
 import type { Card } from '../hooks/useCards';
@@ -54,13 +57,7 @@ export function CancellationReasons({
             title={t(`reasons.${labelKey}`)}
             leading={<IconBadge icon={icon} />}
             isSelected={reason === selectedReason}
-            trailing={
-              reason === selectedReason ? (
-                <CircleCheck size={22} color={colors.accent} />
-              ) : (
-                <Circle size={22} color={colors['text-muted']} />
-              )
-            }
+            trailing={<SelectionMark isSelected={reason === selectedReason} />}
             onPress={() => onSelect(reason)}
           />
         ))}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Barcode from 'lucide-react-native/icons/barcode';
-import Copy from 'lucide-react-native/icons/copy';
 import MailX from 'lucide-react-native/icons/mail-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   Button,
   IconBadge,
-  IconButton,
   ListRow,
   PaymentCard,
   RowGroup,
@@ -52,13 +51,11 @@ export function DeliveryOverview({ card }: DeliveryOverviewProps) {
             subtitle={card.trackingNumber}
             leading={<IconBadge icon={Barcode} color="accommodation" />}
             trailing={
-              <IconButton
-                variant="plain"
-                icon={Copy}
-                label={t('delivery.copyTrackingNumber')}
-                onPress={() => copyText(card.trackingNumber)}
-              />
+              <AppText variant="label" color="accent">
+                {t('common:actions.copy')}
+              </AppText>
             }
+            onPress={() => copyText(card.trackingNumber)}
           />
         )}
         <ListRow

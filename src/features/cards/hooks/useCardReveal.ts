@@ -7,7 +7,7 @@ import { useToast } from '../../../components';
 import { useAppState, useHasPassed } from '../../../hooks';
 import { useStepUp } from '../../step-up';
 
-export type CardSecrets = Schemas['RevealedCard'] & { deadlineMs: number };
+type CardSecrets = Schemas['RevealedCard'] & { deadlineMs: number };
 
 export interface CardReveal {
   /** Null while the card is masked. */

@@ -33,11 +33,7 @@ export function ActivateCardScreen({
   });
 
   return (
-    <FormScreen
-      title={t('title')}
-      schemaForm={schemaForm}
-      submitLabel={t('action')}
-    >
+    <FormScreen schemaForm={schemaForm} submitLabel={t('action')}>
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
       <FormTextField
         {...FOUR_DIGIT_INPUT_PROPS}

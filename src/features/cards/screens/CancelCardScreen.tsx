@@ -1,18 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  ConfirmSheet,
-  ErrorNotice,
-  Screen,
-} from '../../../components';
+import { Button, ConfirmSheet, ErrorNotice, Screen } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { CancellationOutcome } from '../components/CancellationOutcome';
 import { CancellationReasons } from '../components/CancellationReasons';
 import { CardContent } from '../components/CardContent';
 import { CardRow } from '../components/CardRow';
-import { FreezeSuggestion } from '../components/FreezeSuggestion';
+import { FreezeToggleNotice } from '../components/FreezeToggleNotice';
 import { useCancelCard } from '../hooks/useCancelCard';
 import type { CancellationReason } from '../hooks/useCancelCard';
 import { useCard } from '../hooks/useCards';
@@ -68,15 +63,19 @@ export function CancelCardScreen({
         {(card) => (
           <>
             <CardRow card={card} />
+            <FreezeToggleNotice
+              cardId={cardId}
+              action="freeze"
+              actionLabel={t('freezeAction')}
+              title={t('freezeTitle')}
+              message={t('freezeMessage')}
+            />
             <CancellationReasons
               card={card}
               selectedReason={reason}
               onSelect={setReason}
             />
-            <AppText variant="paragraph" color="text-muted">
-              {t(`outcomes.${card.type}`)}
-            </AppText>
-            {card.state === 'active' && <FreezeSuggestion cardId={cardId} />}
+            <CancellationOutcome cardType={card.type} />
           </>
         )}
       </CardContent>

@@ -29,11 +29,7 @@ export function ChangePinScreen({
   });
 
   return (
-    <FormScreen
-      title={t('title')}
-      schemaForm={schemaForm}
-      submitLabel={t('submit')}
-    >
+    <FormScreen schemaForm={schemaForm} submitLabel={t('submit')}>
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
       {card && <CardRow card={card} />}
       <PinFields onSubmit={schemaForm.submit} />

@@ -50,7 +50,6 @@ export function DailyLimitScreen({
 
   return (
     <FormScreen
-      title={t('title')}
       schemaForm={schemaForm}
       submitLabel={t('save')}
       confirmsDiscard={false}
@@ -68,7 +67,7 @@ export function DailyLimitScreen({
       }
     >
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
-      <DailyLimitField onSubmit={schemaForm.submit} />
+      <DailyLimitField />
     </FormScreen>
   );
 }

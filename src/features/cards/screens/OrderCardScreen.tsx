@@ -35,11 +35,7 @@ export function OrderCardScreen() {
   });
 
   return (
-    <FormScreen
-      title={t('title')}
-      schemaForm={schemaForm}
-      submitLabel={t('submit')}
-    >
+    <FormScreen schemaForm={schemaForm} submitLabel={t('submit')}>
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
       <FormAddressFields />
       <OrderSummary />

@@ -13,10 +13,10 @@ import {
 } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { FreezeToggleNotice } from '../../cards';
 import type { TimedApproval } from '../hooks/usePaymentApproval';
 import { ApprovalCardRow } from './ApprovalCardRow';
 import { ApprovalCountdown } from './ApprovalCountdown';
-import { FrozenCardNotice } from './FrozenCardNotice';
 
 interface ApprovalRequestProps {
   approval: TimedApproval;
@@ -40,7 +40,14 @@ export function ApprovalRequest({ approval }: ApprovalRequestProps) {
         />
         {isCardCheck && <Pill label={t('cardCheck')} color="accent" />}
       </View>
-      <FrozenCardNotice cardId={approval.cardId} />
+      <FreezeToggleNotice
+        cardId={approval.cardId}
+        action="unfreeze"
+        actionLabel={t('frozenCard.action')}
+        color="warning"
+        title={t('frozenCard.title')}
+        message={t('frozenCard.message')}
+      />
       <RowGroup>
         <ApprovalCountdown approval={approval} />
         {isForeignCurrency && !isCardCheck && (
