@@ -91,10 +91,10 @@ test('send: to a bank account', async ({ page }) => {
   await captureScreen(page, 'send-payees-empty');
   await getButton(page, 'Back').click();
   await getButton(page, /^New bank account/).click();
-  await getButton(page, 'On Curlew').click();
+  await page.getByRole('radio', { name: 'On Curlew' }).click();
   await getButton(page, 'Save payee').click();
   await captureScreen(page, 'send-add-payee-invalid');
-  await getButton(page, 'Bank account').click();
+  await page.getByRole('radio', { name: 'Bank account' }).click();
   await fillBankPayee(page);
   await getField(page, 'Account name').fill(EXTREME_USER.legalName);
   await captureScreen(page, 'send-add-payee-bank');

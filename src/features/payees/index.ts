@@ -1,4 +1,6 @@
 export { BankAccountFields } from './components/BankAccountFields';
+export { BankAccountRows } from './components/BankAccountRows';
+export { BankAccountWarning } from './components/BankAccountWarning';
 export { PayeeAvatar } from './components/PayeeAvatar';
 export { PayeeRow } from './components/PayeeRow';
 export { useAddPayee } from './hooks/useAddPayee';

@@ -1,5 +1,6 @@
 export { FirstPaymentNotice } from './components/FirstPaymentNotice';
 export { PaymentHeadline } from './components/PaymentHeadline';
+export { TopUpButton } from './components/TopUpButton';
 export { SendAmountScreen } from './screens/SendAmountScreen';
 export { SendByCodeScreen } from './screens/SendByCodeScreen';
 export { SendReceiptScreen } from './screens/SendReceiptScreen';

@@ -4,6 +4,7 @@ import {
   createInMemoryApi,
   pressButton,
   renderApp,
+  stallRequest,
   typeText,
 } from '../../../dev/testing';
 
@@ -48,7 +49,7 @@ test('Done on the receipt returns to Home', async () => {
 
 test('Back from a send with an unknown outcome skips the filled-in form', async () => {
   const api = await openReview();
-  api.setNetwork(() => new Promise(() => {}));
+  api.setNetwork(stallRequest);
   await pressButton('Send $20.00');
   await advanceTime(15_000);
 
@@ -71,6 +72,29 @@ test.each([
     expect(screen.getByRole('button', { name: 'Review' })).toBeDisabled();
   }
 );
+
+test('an amount above the AUD balance leads to Load', async () => {
+  await openSendAmount();
+  await typeText('You send', '150');
+
+  await pressButton('Load money');
+
+  expect(screen.getByRole('heading', { name: 'Load' })).toBeVisible();
+});
+
+test('a send from an empty foreign wallet can be reviewed after a swap', async () => {
+  await openSendAmount();
+  await pressButton('You send currency: AUD');
+  await pressButton(/^EUR/);
+  await typeText('You send', '30');
+
+  await pressButton('Swap to EUR');
+  await typeText('You get', '30');
+  await pressButton('Confirm');
+  await pressButton('Done');
+
+  expect(screen.getByRole('button', { name: 'Review' })).toBeEnabled();
+});
 
 test('a negative AUD wallet blocks a send from another wallet', async () => {
   await openSendAmount({ AUD: '-20', EUR: '50' });

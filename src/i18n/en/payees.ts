@@ -4,6 +4,11 @@ export const payees = {
   recent: 'Recent',
   appUser: 'Curlew account',
   bankDetails: '{{bsb}} · {{accountNumber}}',
+  bankWarning: {
+    title: 'Check the numbers',
+    message:
+      "Banks don't match account names. Money sent to the wrong account may not come back.",
+  },
   empty: {
     title: 'No payees yet',
     message: 'Save the people and bank accounts that you pay often.',
@@ -12,6 +17,7 @@ export const payees = {
     title: 'Add payee',
     submit: 'Save payee',
     done: 'Payee saved',
+    kind: 'Type of payee',
     kinds: { app_user: 'On Curlew', bank: 'Bank account' },
   },
   fields: {

@@ -8,22 +8,21 @@ export const paymentCodes = {
     copy: 'Copy link',
   },
   unconfirmed: {
-    title: 'Confirm your mobile first',
+    title: 'Get paid by code',
     message:
-      'Your code pays your mobile number, so we need to know that {{mobile}} is yours.',
+      'Your code pays your mobile number. First, confirm that {{mobile}} is yours.',
     action: 'Confirm mobile',
   },
   scan: {
     title: 'Scan to pay',
     instruction: "Point at a friend's Curlew code",
-    reassurance: "You'll review the payment before anything is sent.",
+    reassurance: "You'll review it before you pay.",
     unknownTitle: "That's not a Curlew code",
-    unknownMessage: 'Ask them to open Send, then My code, and scan that.',
+    unknownMessage: 'Ask them to open My code in Curlew.',
   },
   denied: {
     title: "Curlew can't use your camera",
-    message:
-      'Allow it in settings to scan codes. You can still send to a mobile number or show your own code.',
+    message: 'You can still send to a mobile number or show your own code.',
     sendInstead: 'Send to a mobile number',
     retry: 'Try the camera again',
   },

@@ -20,9 +20,10 @@ export const send = {
     referenceHint: "They'll see this with your payment",
     bankReferenceHint: 'Banks allow up to {{maxLength}} characters',
     capLabel: 'Left to send today',
-    capNote: 'Back to {{cap}} at {{time}}',
+    capNote: 'Resets to {{cap}} at {{time}}',
     submit: 'Review',
   },
+  topUp: { load: 'Load money', swap: 'Swap to {{currency}}' },
   lookUp: {
     failedTitle: "We can't pay this code",
     chooseRecipient: 'Choose someone else',
@@ -36,11 +37,8 @@ export const send = {
     reference: 'Reference',
     arrival: 'Arrives',
     arrivals: { app_user: 'Instantly', bank: 'Once their bank accepts it' },
-    bankWarningTitle: 'Check the BSB and account number',
-    bankWarning:
-      "Banks don't match account names. Money sent to the wrong account may not come back.",
     firstPayment:
-      "This is your first payment to them, so we'll check that it's you. Only pay people you trust.",
+      "It's your first payment to them, so we'll check it's you. Only pay people you trust.",
     submit: 'Send {{amount}}',
   },
   receipt: {

@@ -1,8 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { ConfirmSheet, IconButton } from '../../../components';
 import { useDisclosure } from '../../../hooks';
+import { tw } from '../../../theme';
 import { useRemovePayee } from '../hooks/useRemovePayee';
 import type { Payee } from '../payeeSelectors';
 import { PayeeRow } from './PayeeRow';
@@ -15,20 +17,22 @@ export function RemovablePayeeRow({ payee }: RemovablePayeeRowProps) {
   const { t } = useTranslation(['payees', 'common']);
   const isOffline = useIsOffline();
   const confirmation = useDisclosure();
-  const removal = useRemovePayee();
+  const removePayee = useRemovePayee();
 
   return (
     <>
       <PayeeRow
         payee={payee}
         trailing={
-          <IconButton
-            variant="plain"
-            icon={Trash}
-            label={t('remove.button', { name: payee.name })}
-            isDisabled={isOffline || removal.isPending}
-            onPress={confirmation.open}
-          />
+          <View style={tw`-mr-3`}>
+            <IconButton
+              variant="plain"
+              icon={Trash}
+              label={t('remove.button', { name: payee.name })}
+              isDisabled={isOffline || removePayee.isPending}
+              onPress={confirmation.open}
+            />
+          </View>
         }
       />
       <ConfirmSheet
@@ -37,7 +41,7 @@ export function RemovablePayeeRow({ payee }: RemovablePayeeRowProps) {
         message={t('remove.message')}
         confirmLabel={t('common:actions.remove')}
         isDestructive
-        onConfirm={() => removal.mutate(payee.id)}
+        onConfirm={() => removePayee.mutate(payee.id)}
         onClose={confirmation.close}
       />
     </>

@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, FormScreen, FormTextField } from '../../../components';
+import { FormScreen, FormTextField, TilePicker } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { BankAccountFields } from '../components/BankAccountFields';
@@ -19,12 +19,12 @@ export function AddPayeeScreen({
   route,
 }: StackScreenProps<'AddPayee'>) {
   const { t } = useTranslation('payees');
-  const addition = useAddPayee();
+  const addPayee = useAddPayee();
   const schemaForm = useSchemaForm({
     schema: payeeSchema,
     defaultValues: { ...EMPTY_FIELDS, kind: route.params?.kind ?? 'app_user' },
     async onSubmit(values) {
-      const payee = await addition.mutateAsync(values);
+      const payee = await addPayee.mutateAsync(values);
       if (route.params?.continuesToSend) {
         navigation.replace('SendAmount', { payee });
       } else {
@@ -41,18 +41,17 @@ export function AddPayeeScreen({
       schemaForm={schemaForm}
       submitLabel={t('add.submit')}
     >
-      <ChipRow>
-        {KIND_OPTIONS.map(({ kind, icon }) => (
-          <Chip
-            key={kind}
-            label={t(`add.kinds.${kind}`)}
-            icon={icon}
-            isSelected={kind === selectedKind}
-            isDisabled={isSubmitting}
-            onPress={() => form.setValue('kind', kind)}
-          />
-        ))}
-      </ChipRow>
+      <TilePicker
+        label={t('add.kind')}
+        options={KIND_OPTIONS.map(({ kind, icon }) => ({
+          value: kind,
+          icon,
+          label: t(`add.kinds.${kind}`),
+        }))}
+        selectedValue={selectedKind}
+        isDisabled={isSubmitting}
+        onSelect={(kind) => form.setValue('kind', kind)}
+      />
       {selectedKind === 'app_user' && (
         <FormTextField
           name="mobile"

@@ -1,9 +1,14 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WalletCurrency } from '../../../api';
-import { Button, EmptyState, Screen, useCopyText } from '../../../components';
+import {
+  Button,
+  Screen,
+  StatusMessage,
+  useCopyText,
+} from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMobile } from '../../../utils/mobileNumbers';
@@ -22,16 +27,20 @@ export function MyCodeScreen({ navigation }: StackScreenProps<'MyCode'>) {
 
   if (!isMobileConfirmed) {
     return (
-      <Screen title={t('myCode.title')}>
-        <EmptyState
-          icon={Smartphone}
+      <Screen
+        title={t('myCode.title')}
+        footer={
+          <Button
+            label={t('unconfirmed.action')}
+            requiresConnection
+            onPress={() => navigation.navigate('ConfirmMobile')}
+          />
+        }
+      >
+        <StatusMessage
+          icon={QrCode}
           title={t('unconfirmed.title')}
           message={t('unconfirmed.message', { mobile: formatMobile(mobile) })}
-          action={{
-            label: t('unconfirmed.action'),
-            requiresConnection: true,
-            onPress: () => navigation.navigate('ConfirmMobile'),
-          }}
         />
       </Screen>
     );

@@ -19,6 +19,7 @@ import { WalletAmountPanel, findWallet, useWallets } from '../../wallets';
 import { useSendAmount } from '../hooks/useSendAmount';
 import { useSendLimits } from '../hooks/useSendLimits';
 import { DailyCapPanel } from './DailyCapPanel';
+import { TopUpButton } from './TopUpButton';
 
 interface SendAmountFormProps {
   payee: Payee;
@@ -41,7 +42,7 @@ export function SendAmountForm({
   );
   const [amountText, setAmountText] = useState(initialAmount);
   const [referenceText, setReferenceText] = useState('');
-  const { amount, error } = useSendAmount(amountText, currency);
+  const { amount, error, isAboveBalance } = useSendAmount(amountText, currency);
 
   const limits = limitsQuery.data;
   const canReview = amount !== undefined && !limits?.isAUDNegative;
@@ -61,12 +62,15 @@ export function SendAmountForm({
       title={t('title')}
       query={walletsQuery}
       footer={
-        <Button
-          label={t('amount.submit')}
-          isDisabled={!canReview}
-          requiresConnection
-          onPress={handleReview}
-        />
+        <>
+          {isAboveBalance && <TopUpButton currency={currency} />}
+          <Button
+            label={t('amount.submit')}
+            isDisabled={!canReview}
+            requiresConnection
+            onPress={handleReview}
+          />
+        </>
       }
     >
       <NegativeBalanceNotice

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow, MoneyRow, RowGroup } from '../../../components';
-import { formatBsb } from '../../../utils/bankAccounts';
 import { formatMobile } from '../../../utils/mobileNumbers';
+import { BankAccountRows } from '../../payees';
 import type { SendOrder } from '../hooks/useSendAction';
 
 interface SendOrderDetailsProps {
@@ -11,7 +11,7 @@ interface SendOrderDetailsProps {
 export function SendOrderDetails({
   order: { payee, currency, reference },
 }: SendOrderDetailsProps) {
-  const { t } = useTranslation(['send', 'payees', 'common']);
+  const { t } = useTranslation(['send', 'common']);
   return (
     <RowGroup>
       {payee.mobile !== null && (
@@ -20,17 +20,8 @@ export function SendOrderDetails({
           value={formatMobile(payee.mobile)}
         />
       )}
-      {payee.bsb !== null && (
-        <DetailRow
-          label={t('payees:fields.bsb')}
-          value={formatBsb(payee.bsb)}
-        />
-      )}
-      {payee.accountNumber !== null && (
-        <DetailRow
-          label={t('payees:fields.accountNumber')}
-          value={payee.accountNumber}
-        />
+      {payee.bsb !== null && payee.accountNumber !== null && (
+        <BankAccountRows bsb={payee.bsb} accountNumber={payee.accountNumber} />
       )}
       <DetailRow
         label={t('review.from')}

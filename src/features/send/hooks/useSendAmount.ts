@@ -6,10 +6,11 @@ import { getTypingError, parseAmount } from '../../../utils/parseAmount';
 import { findWallet, useWallets } from '../../wallets';
 import { useSendLimits } from './useSendLimits';
 
-/** Has neither field while the amount is unfinished. */
+/** Has no field while the amount is unfinished. */
 interface SendAmount {
   amount?: string;
   error?: string;
+  isAboveBalance?: boolean;
 }
 
 /** Parses `amountText`, and checks it against the wallet's balance and the daily cap. */
@@ -27,7 +28,10 @@ export function useSendAmount(
     return { error: getTypingError(parsedAmount) };
   }
   if (wallet && Big(amount).gt(wallet.balance)) {
-    return { error: t('amount.aboveBalance', { currency }) };
+    return {
+      error: t('amount.aboveBalance', { currency }),
+      isAboveBalance: true,
+    };
   }
   // The cap is in AUD. For other currencies the server checks it, at its own rate.
   if (

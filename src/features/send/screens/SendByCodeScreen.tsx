@@ -1,12 +1,13 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
-import { describeError, hasErrorCode } from '../../../api';
+import { hasErrorCode } from '../../../api';
 import {
-  EmptyState,
+  Button,
   QueryContent,
   Screen,
   Skeleton,
   SkeletonRows,
+  StatusMessage,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
@@ -36,32 +37,39 @@ export function SendByCodeScreen({
   const isUnpayable =
     hasErrorCode(error, 'recipient_not_found') ||
     hasErrorCode(error, 'recipient_is_self');
-  return (
-    <Screen title={t('title')}>
-      {isUnpayable ? (
-        <EmptyState
+  if (isUnpayable && error) {
+    return (
+      <Screen
+        title={t('title')}
+        footer={
+          <Button
+            label={t('lookUp.chooseRecipient')}
+            onPress={() => navigation.popTo('Send')}
+          />
+        }
+      >
+        <StatusMessage
           icon={UserX}
           color="warning"
           title={t('lookUp.failedTitle')}
-          message={describeError(error)}
-          action={{
-            label: t('lookUp.chooseRecipient'),
-            onPress: () => navigation.popTo('Send'),
-          }}
+          message={error.message}
         />
-      ) : (
-        <QueryContent
-          query={recipientQuery}
-          skeleton={
-            <>
-              <SkeletonRows rowCount={1} />
-              <Skeleton style={tw`h-26`} />
-            </>
-          }
-        >
-          {() => null}
-        </QueryContent>
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('title')}>
+      <QueryContent
+        query={recipientQuery}
+        skeleton={
+          <>
+            <SkeletonRows rowCount={1} />
+            <Skeleton style={tw`h-26`} />
+          </>
+        }
+      >
+        {() => null}
+      </QueryContent>
     </Screen>
   );
 }

@@ -12,22 +12,22 @@ import { useAddPayee } from '../../payees';
 export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
   const { t } = useTranslation('send');
   const { showErrorToast } = useToast();
-  const addition = useAddPayee();
+  const addPayee = useAddPayee();
   const { payment } = route.params;
   const { payee, state, currency, reference } = payment;
   const isPending = state === 'pending';
 
   function buildSaveAction(): ButtonProps | undefined {
     const { kind, mobile, isSaved } = payee;
-    if (mobile === null || isSaved || addition.isSuccess) {
+    if (mobile === null || isSaved || addPayee.isSuccess) {
       return undefined;
     }
     return {
       label: t('receipt.savePayee'),
-      isLoading: addition.isPending,
+      isLoading: addPayee.isPending,
       requiresConnection: true,
       onPress: () =>
-        addition.mutate({ kind, mobile }, { onError: showErrorToast }),
+        addPayee.mutate({ kind, mobile }, { onError: showErrorToast }),
     };
   }
 

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen } from '../../../components';
+import { Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { formatMoney } from '../../../utils/money';
 import { MoneyActionButton } from '../../money-actions';
-import { PayeeAvatar } from '../../payees';
+import { BankAccountWarning, PayeeAvatar } from '../../payees';
 import { closeEarlierSteps } from '../closeEarlierSteps';
 import { FirstPaymentNotice } from '../components/FirstPaymentNotice';
 import { PaymentHeadline } from '../components/PaymentHeadline';
@@ -48,13 +48,7 @@ export function SendReviewScreen({
         amount={amount}
         currency={currency}
       />
-      {payee.kind === 'bank' && (
-        <Notice
-          color="warning"
-          title={t('review.bankWarningTitle')}
-          message={t('review.bankWarning')}
-        />
-      )}
+      {payee.kind === 'bank' && <BankAccountWarning />}
       <SendOrderDetails order={order} />
       {payee.isNew && <FirstPaymentNotice />}
     </Screen>

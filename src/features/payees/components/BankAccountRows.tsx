@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { DetailRow } from '../../../components';
+import { formatBsb } from '../../../utils/bankAccounts';
+
+interface BankAccountRowsProps {
+  bsb: string;
+  accountNumber: string;
+}
+
+export function BankAccountRows({ bsb, accountNumber }: BankAccountRowsProps) {
+  const { t } = useTranslation('payees');
+  return (
+    <>
+      <DetailRow label={t('fields.bsb')} value={formatBsb(bsb)} />
+      <DetailRow label={t('fields.accountNumber')} value={accountNumber} />
+    </>
+  );
+}
