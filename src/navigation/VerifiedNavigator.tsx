@@ -1,6 +1,7 @@
 import { usePrefetchSupportContact } from '../features/account';
 import { NotificationsProvider } from '../features/notifications';
 import { PriceCheckDataLoader } from '../features/price-check';
+import { SplitDataLoader } from '../features/splits';
 import { StudentIdDataLoader } from '../features/student-id';
 import { accountClosureScreens } from './groups/accountClosureScreens';
 import { cardScreens } from './groups/cardScreens';
@@ -46,6 +47,7 @@ export function VerifiedNavigator() {
   return (
     <NotificationsProvider>
       <PriceCheckDataLoader />
+      <SplitDataLoader />
       <StudentIdDataLoader />
       <VerifiedStack />
     </NotificationsProvider>

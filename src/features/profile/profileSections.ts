@@ -8,6 +8,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 
 export const PROFILE_SECTIONS = [
   {
@@ -25,6 +26,7 @@ export const PROFILE_SECTIONS = [
     color: 'transport',
     links: [
       { routeName: 'FundingCards', icon: CreditCard },
+      { routeName: 'Splits', icon: Users },
       { routeName: 'Trips', icon: Plane },
       { routeName: 'RateTargets', icon: Target },
       { routeName: 'Statements', icon: FileText },

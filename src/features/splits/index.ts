@@ -1,4 +1,5 @@
 export { OpenShareRequests } from './components/OpenShareRequests';
+export { SplitDataLoader } from './components/SplitDataLoader';
 export { CreateSplitScreen } from './screens/CreateSplitScreen';
 export { PayShareScreen } from './screens/PayShareScreen';
 export { ShareReceiptScreen } from './screens/ShareReceiptScreen';

@@ -17,6 +17,7 @@ export const profile = {
     NotificationPreferences: 'Notifications',
     CardProgram: 'Card type',
     FundingCards: 'Saved debit cards',
+    Splits: 'Splits',
     Trips: 'Trips',
     RateTargets: 'Target rates',
     Statements: 'Statements',
@@ -27,7 +28,7 @@ export const profile = {
     title: 'Sign out',
     confirmTitle: 'Sign out of this phone?',
     confirmMessage:
-      "Your cards keep working. You won't see your balances or get alerts here until you sign in again, which needs a connection.",
+      "Your cards keep working. You'll need a connection to sign in again.",
   },
   closeAccount: 'Close account',
   version: 'Curlew {{version}}',

@@ -18,8 +18,7 @@ export const splits = {
     },
     owedToMe: {
       title: 'No one owes you',
-      message:
-        'Paid for the table? Split the bill in any currency, even with friends who are not on Curlew yet.',
+      message: 'Paid for the table? Split it with anyone, in any currency.',
     },
   },
   splitStates: { completed: 'Finished', cancelled: 'Cancelled' },
@@ -113,7 +112,6 @@ export const splits = {
     confirm: 'Confirm and pay {{amount}}',
     wallet: 'From {{currency}} wallet',
     insufficientBalance: 'Balance {{amount}} is not enough',
-    load: 'Load money',
     receiptHeadline: 'Paid to {{name}}',
     purpose: 'For',
   },

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Avatar, BrandPanel, Wordmark } from '../../../components';
+import {
+  AppText,
+  Avatar,
+  BrandPanel,
+  BrandPanelHeader,
+} from '../../../components';
 import { tw } from '../../../theme';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import { useCurrentUser } from '../../account';
@@ -10,10 +15,7 @@ export function IdentityPanel() {
   const { cardProgram, legalName, mobile } = useCurrentUser();
   return (
     <BrandPanel style={tw`gap-5`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between`}>
-        <Wordmark />
-        <AppText variant="badge">{t(`cardPrograms.${cardProgram}`)}</AppText>
-      </View>
+      <BrandPanelHeader label={t(`cardPrograms.${cardProgram}`)} />
       <View style={tw`flex-row items-center gap-3`}>
         <Avatar name={legalName} color="white" size={52} />
         <View style={tw`flex-1`}>

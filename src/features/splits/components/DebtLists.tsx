@@ -12,7 +12,7 @@ interface DebtListProps {
 
 export function ShareRequestList({ isOpenOnly }: DebtListProps) {
   const { t } = useTranslation('splits');
-  const requestsQuery = useShareRequests(isOpenOnly ? 'requested' : undefined);
+  const requestsQuery = useShareRequests({ isOpenOnly });
   return (
     <PagedList
       query={requestsQuery}
@@ -34,7 +34,7 @@ export function ShareRequestList({ isOpenOnly }: DebtListProps) {
 
 export function OwnedSplitList({ isOpenOnly }: DebtListProps) {
   const { t } = useTranslation('splits');
-  const splitsQuery = useOwnedSplits(isOpenOnly ? 'open' : undefined);
+  const splitsQuery = useOwnedSplits({ isOpenOnly });
   return (
     <PagedList
       query={splitsQuery}

@@ -23,7 +23,7 @@ export function DebtOverview({ summary }: DebtOverviewProps) {
 
   return (
     <>
-      <View role="tablist" style={tw`flex-row gap-3`}>
+      <View role="tablist" style={tw`flex-row flex-wrap gap-3`}>
         {DIRECTIONS.map((direction) => (
           <DebtTab
             key={direction}

@@ -6,7 +6,7 @@ import type { Schemas } from '../../../api';
 import {
   AppText,
   MoneyText,
-  Touchable,
+  SelectableTile,
   useFittedFontSize,
 } from '../../../components';
 import { colors, tw } from '../../../theme';
@@ -42,17 +42,7 @@ export function DebtTab({
   const labelColor = isSelected ? 'accent' : 'text-muted';
 
   return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={tw.style(
-        'flex-1 rounded-card border-2 p-3',
-        isSelected
-          ? 'border-accent bg-accent-tint'
-          : 'border-surface bg-surface'
-      )}
-    >
+    <SelectableTile role="tab" isSelected={isSelected} onPress={onPress}>
       <View onLayout={onLayout} style={tw`flex-row items-center gap-1`}>
         <Icon size={16} color={colors[labelColor]} />
         <AppText variant="label" color={labelColor} style={tw`shrink`}>
@@ -75,6 +65,6 @@ export function DebtTab({
             .join(' ')}
         </AppText>
       )}
-    </Touchable>
+    </SelectableTile>
   );
 }

@@ -22,7 +22,7 @@ export function OwnerActionRows({ split }: OwnerActionRowsProps) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const confirmation = useDisclosure();
-  const cancellation = useCancelSplit();
+  const cancelSplit = useCancelSplit();
   const transactionId = split.sourceTransactionId;
   const isOpen = split.state === 'open';
   if (transactionId === null && !isOpen) {
@@ -46,7 +46,7 @@ export function OwnerActionRows({ split }: OwnerActionRowsProps) {
           titleColor="danger"
           leading={<IconBadge icon={Ban} color="danger" />}
           trailing={null}
-          isDisabled={isOffline || cancellation.isPending}
+          isDisabled={isOffline || cancelSplit.isPending}
           onPress={confirmation.open}
         />
       )}
@@ -57,7 +57,7 @@ export function OwnerActionRows({ split }: OwnerActionRowsProps) {
         confirmLabel={t('cancelSplit.confirm')}
         cancelLabel={t('cancelSplit.keep')}
         isDestructive
-        onConfirm={() => cancellation.mutate(split.id)}
+        onConfirm={() => cancelSplit.mutate(split.id)}
         onClose={confirmation.close}
       />
     </RowGroup>

@@ -1,7 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
-import { Touchable } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { SelectionMark, Touchable } from '../../../components';
 import { PersonRow } from '../../contacts';
 import type { Person } from '../../contacts';
 
@@ -21,18 +18,7 @@ export function PersonCheckbox({
     <Touchable role="checkbox" aria-checked={isChecked} {...touchableProps}>
       <PersonRow
         person={person}
-        trailing={
-          <View
-            style={tw.style(
-              'size-6 items-center justify-center rounded-full',
-              isChecked ? 'bg-accent' : 'border-2 border-text-muted'
-            )}
-          >
-            {isChecked && (
-              <Check size={15} strokeWidth={3} color={colors['on-accent']} />
-            )}
-          </View>
-        }
+        trailing={<SelectionMark isSelected={isChecked} />}
       />
     </Touchable>
   );

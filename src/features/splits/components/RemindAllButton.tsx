@@ -11,7 +11,7 @@ interface RemindAllButtonProps {
 
 export function RemindAllButton({ split }: RemindAllButtonProps) {
   const { t } = useTranslation('splits');
-  const reminder = useRemindParticipants(split.id);
+  const remindParticipants = useRemindParticipants(split.id);
   const dueShares = split.shares.filter((share) => share.canRemind);
   const [firstDueShare] = dueShares;
 
@@ -25,9 +25,9 @@ export function RemindAllButton({ split }: RemindAllButtonProps) {
           ? t('remind.one', { name: getParticipantLabel(firstDueShare) })
           : t('remind.many', { personCount: dueShares.length })
       }
-      isLoading={reminder.isPending}
+      isLoading={remindParticipants.isPending}
       requiresConnection
-      onPress={() => reminder.mutate({})}
+      onPress={() => remindParticipants.mutate({})}
     />
   );
 }

@@ -24,16 +24,16 @@ export function ShareActionsSheet({
   onClose,
 }: ShareActionsSheetProps) {
   const { t } = useTranslation('splits');
-  const reminder = useRemindParticipants(split.id);
-  const cancellation = useCancelShare();
+  const remindParticipants = useRemindParticipants(split.id);
+  const cancelShare = useCancelShare();
 
   function handleRemind(): void {
-    reminder.mutate({ shareId: share.id });
+    remindParticipants.mutate({ shareId: share.id });
     onClose();
   }
 
   function handleCancel(): void {
-    cancellation.mutate(share.id);
+    cancelShare.mutate(share.id);
     onClose();
   }
 
@@ -49,7 +49,7 @@ export function ShareActionsSheet({
               label={t(
                 isInviteUnsent(share) ? 'remind.invite' : 'remind.share'
               )}
-              isLoading={reminder.isPending}
+              isLoading={remindParticipants.isPending}
               requiresConnection
               onPress={handleRemind}
             />
@@ -57,7 +57,7 @@ export function ShareActionsSheet({
           <Button
             label={t('cancelShare.button')}
             variant="danger"
-            isLoading={cancellation.isPending}
+            isLoading={cancelShare.isPending}
             requiresConnection
             onPress={handleCancel}
           />

@@ -18,7 +18,7 @@ export function ShareResponseButtons({
   const { t } = useTranslation('splits');
   const navigation = useNavigation();
   const confirmation = useDisclosure();
-  const decline = useDeclineShare();
+  const declineShare = useDeclineShare();
 
   return (
     <>
@@ -26,14 +26,14 @@ export function ShareResponseButtons({
         label={t('pay.button', {
           amount: formatMoney(share.amount, split.currency),
         })}
-        isDisabled={decline.isPending}
+        isDisabled={declineShare.isPending}
         requiresConnection
         onPress={() => navigation.navigate('PayShare', { split, share })}
       />
       <Button
         label={t('decline.button')}
         variant="secondary"
-        isLoading={decline.isPending}
+        isLoading={declineShare.isPending}
         requiresConnection
         onPress={confirmation.open}
       />
@@ -44,7 +44,7 @@ export function ShareResponseButtons({
         confirmLabel={t('decline.confirm')}
         cancelLabel={t('decline.keep')}
         isDestructive
-        onConfirm={() => decline.mutate(share.id)}
+        onConfirm={() => declineShare.mutate(share.id)}
         onClose={confirmation.close}
       />
     </>

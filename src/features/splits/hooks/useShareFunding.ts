@@ -1,11 +1,15 @@
 import Big from 'big.js';
 import { useState } from 'react';
 import type { WalletCurrency } from '../../../api';
+import { HOME_CURRENCY } from '../../../utils/currencies';
 import { useQuote } from '../../swap';
 import { findWallet, sortByValue, useWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
-/** Prefers the wallet in `currency` if it covers `amount`, and else the most valuable other one. */
+/**
+ * Prefers the wallet in `currency` if it covers `amount`, then the most valuable other one, then
+ * the one that a load credits.
+ */
 function chooseSourceCurrency(
   wallets: readonly Wallet[],
   amount: string,
@@ -17,7 +21,7 @@ function chooseSourceCurrency(
   const otherWallet = sortByValue(wallets).find(
     (wallet) => wallet.currency !== currency && Big(wallet.balance).gt(0)
   );
-  return otherWallet?.currency ?? currency;
+  return otherWallet?.currency ?? HOME_CURRENCY;
 }
 
 /** The wallet that pays a share of `amount` in `currency`, and what the share costs it. */

@@ -6,7 +6,11 @@ import {
   readData,
   useApi,
 } from '../../../api';
-import type { Share, Split } from '../types';
+
+interface DebtListOptions {
+  isOpenOnly?: boolean;
+  isEnabled?: boolean;
+}
 
 export function useSplit(id: string) {
   const api = useApi();
@@ -27,18 +31,21 @@ export function useSplitSummary() {
   });
 }
 
-export function useOwnedSplits(state?: Split['state']) {
+export function useOwnedSplits({ isOpenOnly, isEnabled }: DebtListOptions) {
+  const state = isOpenOnly ? 'open' : undefined;
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: queryKeys.ownedSplits(state),
     queryFn: ({ pageParam: cursor }) =>
       readData(api.GET('/splits', { params: { query: { state, cursor } } })),
+    enabled: isEnabled,
     meta: PERSISTED,
   });
 }
 
-export function useShareRequests(state?: Share['state']) {
+export function useShareRequests({ isOpenOnly, isEnabled }: DebtListOptions) {
+  const state = isOpenOnly ? 'requested' : undefined;
   const api = useApi();
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,

@@ -2,7 +2,6 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
-  Button,
   DetailRow,
   MoneyRow,
   RowGroup,
@@ -12,7 +11,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { MoneyActionButton } from '../../money-actions';
-import { FirstPaymentNotice, PaymentHeadline } from '../../send';
+import { FirstPaymentNotice, PaymentHeadline, TopUpButton } from '../../send';
 import { QuoteSummary, RefreshRateButton } from '../../swap';
 import { NegativeBalanceNotice } from '../../wallet-detail';
 import { findWallet, useWallets } from '../../wallets';
@@ -48,15 +47,10 @@ export function PayShareScreen({
       query={walletsQuery}
       footer={
         <>
-          {!payAction.isLocked && <RefreshRateButton quoteState={quoteState} />}
-          {isInsufficient && (
-            <Button
-              label={t('pay.load')}
-              variant="secondary"
-              requiresConnection
-              onPress={() => navigation.navigate('Load')}
-            />
+          {!payAction.isLocked && !isInsufficient && (
+            <RefreshRateButton quoteState={quoteState} />
           )}
+          {isInsufficient && <TopUpButton currency={sourceCurrency} />}
           <MoneyActionButton
             action={payAction}
             label={
