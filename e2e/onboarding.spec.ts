@@ -50,7 +50,7 @@ for (const timezoneId of ['Australia/Sydney', 'America/Los_Angeles']) {
 
       await getButton(page, 'Continue').click();
 
-      await expect(getText(page, /born 1 March 2000/)).toBeVisible();
+      await expect(getText(page, 'Born 1 March 2000')).toBeVisible();
     });
   });
 }

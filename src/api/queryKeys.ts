@@ -11,7 +11,7 @@ export const queryKeys = {
   emergencyCodeStatus: ['emergencyCodeStatus'],
   pricing: ['pricing'],
   closurePreview: ['closurePreview'],
-  closureOutcomeToken: ['closureOutcomeToken'],
+  closureAttempt: ['closureAttempt'],
   closureOutcome: ['closureOutcome'],
 
   // Wallets and swaps

@@ -105,8 +105,7 @@ export type StackRoutes = {
   EmergencyCode: undefined;
   PersonalDetails: undefined;
   ChangeAddress: undefined;
-  ChangeEmail: undefined;
-  ChangeMobile: undefined;
+  ChangeContact: { contactKind: 'email' | 'mobile' };
   ContactCode: {
     contactKind: 'email' | 'mobile';
     recipient: string;

@@ -3,12 +3,18 @@ import {
   Refusal,
   advanceTime,
   defineRoute,
+  dropRequest,
   openTab,
   pressButton,
+  readStoredText,
   renderApp,
+  stallRequest,
+  withholdReply,
 } from '../../../dev/testing';
+import { signInWithCode } from '../../../dev/testing/authentication';
 import { waitUntilSettled } from '../../../dev/testing/interactions';
 
+const EMAIL = 'mia@example.com';
 const CLOSURE_PATH = '/account-closure';
 const CLOSED_TITLE = 'Your account is closed';
 const CLOSURE = {
@@ -27,7 +33,8 @@ function revokeLogin(api) {
 }
 
 async function openClosure(blockers = []) {
-  const app = await renderApp();
+  const app = await renderApp({ isSignedIn: false });
+  await signInWithCode(EMAIL);
   app.api.addRoutes(
     defineRoute('get', '/account-closure/preview', () => ({
       blockers,
@@ -61,18 +68,11 @@ async function confirmClosure() {
 }
 
 function interceptRequests(api, interceptedPath, handleRequest) {
-  api.setNetwork(({ path }, deliverRequest) =>
-    path === interceptedPath ? handleRequest(deliverRequest) : deliverRequest()
+  api.setNetwork((request, deliverRequest) =>
+    request.path === interceptedPath
+      ? handleRequest(request, deliverRequest)
+      : deliverRequest()
   );
-}
-
-function withholdReply(deliverRequest) {
-  deliverRequest();
-  return new Promise(() => {});
-}
-
-function dropRequest() {
-  return Promise.reject(new TypeError('Network request failed'));
 }
 
 async function closeLiveSocket(api) {
@@ -121,7 +121,7 @@ test('the result shows when the app restarts before the reply', async () => {
 
 test('a remote sign-out during a lost request is not reported as a closure', async () => {
   const { api } = await openClosure();
-  interceptRequests(api, CLOSURE_PATH, () => new Promise(() => {}));
+  interceptRequests(api, CLOSURE_PATH, stallRequest);
   await confirmClosure();
 
   revokeLogin(api);
@@ -130,16 +130,58 @@ test('a remote sign-out during a lost request is not reported as a closure', asy
   expect(await screen.findByText('Create account')).toBeVisible();
 });
 
-test('an outcome that could not be read shows on reconnection', async () => {
-  const { api } = await openClosure();
-  interceptRequests(api, '/account-closure/outcome', dropRequest);
-  await confirmClosure();
-  expect(screen.getByText("We can't check yet")).toBeVisible();
+describe('an outcome that cannot be read', () => {
+  let api;
 
-  api.setNetwork();
-  await advanceTime(10_000);
+  beforeEach(async () => {
+    ({ api } = await openClosure());
+    interceptRequests(api, '/account-closure/outcome', dropRequest);
+    await confirmClosure();
+  });
 
-  expect(await screen.findByText(CLOSED_TITLE)).toBeVisible();
+  test('is reported as unknown', () => {
+    expect(screen.getByText("We can't check yet")).toBeVisible();
+  });
+
+  test('shows on reconnection', async () => {
+    api.setNetwork();
+
+    await advanceTime(10_000);
+
+    expect(await screen.findByText(CLOSED_TITLE)).toBeVisible();
+  });
+});
+
+describe("the account's keychain record", () => {
+  test('is deleted on the reply, even if the outcome cannot be read', async () => {
+    const { api, services } = await openClosure();
+    interceptRequests(api, '/account-closure/outcome', dropRequest);
+
+    await confirmClosure();
+
+    expect(await readStoredText(services.tokenStore)).not.toContain(EMAIL);
+  });
+
+  test('is deleted on the outcome when the reply is lost', async () => {
+    const { api, services } = await openClosure();
+    interceptRequests(api, CLOSURE_PATH, withholdReply);
+    await confirmClosure();
+
+    await closeLiveSocket(api);
+
+    expect(await readStoredText(services.tokenStore)).not.toContain(EMAIL);
+  });
+
+  test('stays when the session ends without a closure', async () => {
+    const { api, services } = await openClosure();
+    interceptRequests(api, CLOSURE_PATH, stallRequest);
+    await confirmClosure();
+
+    revokeLogin(api);
+    await closeLiveSocket(api);
+
+    expect(await readStoredText(services.tokenStore)).toContain(EMAIL);
+  });
 });
 
 test('a dismissed result does not show again', async () => {

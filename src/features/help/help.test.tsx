@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { openTab, pressButton, renderApp } from '../../../dev/testing';
+import {
+  dropRequest,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing';
 
 async function callSupport(services = {}) {
   await renderApp({ services });
@@ -28,7 +33,7 @@ test('a device that cannot call copies the number', async () => {
 
 test('the number shows when Help is first opened offline', async () => {
   const { api } = await renderApp();
-  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+  api.setNetwork(dropRequest);
 
   await openTab('Profile');
   await pressButton('Help');

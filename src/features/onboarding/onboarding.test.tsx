@@ -5,6 +5,7 @@ import {
   pressButton,
   renderApp,
   typeText,
+  withholdReply,
 } from '../../../dev/testing';
 import type { Schemas } from '../../api';
 
@@ -48,9 +49,7 @@ describe('personal details', () => {
 
       await pressButton('Continue');
 
-      expect(
-        screen.getByText(new RegExp(`show ${legalName}, born`))
-      ).toBeVisible();
+      expect(screen.getByText(legalName)).toBeVisible();
     }
   );
 });
@@ -67,22 +66,28 @@ describe('an interrupted sign-up', () => {
     expect(screen.getByText('Step 4 of 4')).toBeVisible();
   });
 
-  test('can go back to the saved details', async () => {
-    await renderUnverifiedUser({ signUpStep: 'identity_document' });
+  test.each(['Back', /^Mia Tran/])(
+    'returns to the saved details through %s',
+    async (buttonName) => {
+      await renderUnverifiedUser({ signUpStep: 'identity_document' });
 
-    await pressButton('Back');
+      await pressButton(buttonName);
 
-    expect(screen.getByLabelText('Legal name')).toHaveDisplayValue('Mia Tran');
-  });
+      expect(screen.getByLabelText('Legal name')).toHaveDisplayValue(
+        'Mia Tran'
+      );
+    }
+  );
 
   test('continues when only the reply to the ID was lost', async () => {
     const { api } = await renderUnverifiedUser({
       signUpStep: 'identity_document',
     });
-    api.setNetwork((request, deliverRequest) => {
-      const response = deliverRequest();
-      return request.method === 'post' ? new Promise(() => {}) : response;
-    });
+    api.setNetwork((request, deliverRequest) =>
+      request.method === 'post'
+        ? withholdReply(request, deliverRequest)
+        : deliverRequest()
+    );
     await typeText('Passport number', 'PA1234567');
 
     await pressButton('Verify and get my card');

@@ -4,6 +4,7 @@ import {
   advanceTime,
   pressButton,
   renderApp,
+  stallRequest,
   typeText,
 } from '../../../dev/testing';
 import { submitCredentials } from '../../../dev/testing/authentication';
@@ -22,18 +23,25 @@ test('a pasted code with a space submits by itself', async () => {
   expect(screen.getByText('Hi, Mia')).toBeVisible();
 });
 
-test('a rejected code is cleared and explained', async () => {
+test('a rejected code is explained', async () => {
   await openCodeEntry();
 
   await typeText('6-digit code', '000000');
 
   expect(screen.getByText("That code isn't right.")).toBeVisible();
+});
+
+test('a rejected code is cleared', async () => {
+  await openCodeEntry();
+
+  await typeText('6-digit code', '000000');
+
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
 });
 
 test('a code whose request timed out can be submitted again', async () => {
   const { api } = await openCodeEntry();
-  api.setNetwork(() => new Promise(() => {}));
+  api.setNetwork(stallRequest);
   await typeText('6-digit code', VALID_CODE);
   await advanceTime(15_000);
   api.setNetwork();

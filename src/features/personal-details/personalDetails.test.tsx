@@ -15,13 +15,20 @@ async function openPersonalDetails(userFields = {}) {
   await pressButton('Personal details');
 }
 
-test('a recent password reset is explained, and no contact form opens', async () => {
-  await openPersonalDetails({ restrictedUntil: '2099-01-09T00:00:00Z' });
+describe('after a recent password reset', () => {
+  beforeEach(() =>
+    openPersonalDetails({ restrictedUntil: '2099-01-09T00:00:00Z' })
+  );
 
-  expect(screen.getByText(/^Paused until/)).toBeVisible();
-  expect(
-    screen.queryByRole('button', { name: /Email|Mobile|Home address/ })
-  ).toBeNull();
+  test('the restriction is explained', () => {
+    expect(screen.getByText(/^Paused until/)).toBeVisible();
+  });
+
+  test('no contact form opens', () => {
+    expect(
+      screen.queryByRole('button', { name: /Email|Mobile|Home address/ })
+    ).toBeNull();
+  });
 });
 
 test('a landline is refused as the new mobile', async () => {

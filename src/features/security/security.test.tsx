@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { EMERGENCY_CODE } from '../../../dev/in-memory-api/routes/security';
-import { advanceTime, pressButton, renderApp } from '../../../dev/testing';
-import { openSecurity } from '../../../dev/testing/authentication';
+import { pressButton, readStoredText, renderApp } from '../../../dev/testing';
+import {
+  openSecurity,
+  signInWithCode,
+} from '../../../dev/testing/authentication';
 
 async function issueEmergencyCode() {
   await openSecurity();
@@ -9,25 +12,19 @@ async function issueEmergencyCode() {
   await pressButton('Create my code');
 }
 
-async function readStoredText(store) {
-  const keys = await store.getAllKeys();
-  return (await Promise.all(keys.map((key) => store.getItem(key)))).join();
-}
+test.each(['cacheStore', 'tokenStore'] as const)(
+  'the emergency code never reaches %s',
+  async (storeName) => {
+    const { services } = await renderApp();
 
-test('the emergency code is never stored', async () => {
-  const { services } = await renderApp();
+    await issueEmergencyCode();
 
-  await issueEmergencyCode();
-  await advanceTime(2_000);
-
-  expect(screen.getByText('Save this code now')).toBeVisible();
-  expect(await readStoredText(services.cacheStore)).not.toContain(
-    EMERGENCY_CODE
-  );
-  expect(await readStoredText(services.tokenStore)).not.toContain(
-    EMERGENCY_CODE
-  );
-});
+    expect(screen.getByText('Save this code now')).toBeVisible();
+    expect(await readStoredText(services[storeName])).not.toContain(
+      EMERGENCY_CODE
+    );
+  }
+);
 
 test("the emergency code is copied with its page's address", async () => {
   const copyText = jest.fn();
@@ -41,12 +38,27 @@ test("the emergency code is copied with its page's address", async () => {
   expect(copiedText).toContain('https://curlew.test/freeze');
 });
 
-test('removing this phone signs it out', async () => {
-  await renderApp();
-  await openSecurity();
+describe('removing this phone', () => {
+  async function removeThisPhone() {
+    const app = await renderApp({ isSignedIn: false });
+    await signInWithCode('mia@example.com');
+    await openSecurity();
+    await pressButton('Remove Test phone');
+    await pressButton('Remove device');
+    return app;
+  }
 
-  await pressButton('Remove Test phone');
-  await pressButton('Remove device');
+  test('signs it out', async () => {
+    await removeThisPhone();
 
-  expect(await screen.findByText('Create account')).toBeVisible();
+    expect(await screen.findByText('Create account')).toBeVisible();
+  });
+
+  test('deletes its device secret', async () => {
+    const { services } = await removeThisPhone();
+
+    expect(await readStoredText(services.tokenStore)).not.toContain(
+      'deviceSecret'
+    );
+  });
 });

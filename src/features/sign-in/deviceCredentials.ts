@@ -3,7 +3,7 @@ import type { TokenStore } from '../../services';
 const STORAGE_KEY = 'deviceCredentials';
 
 /** Proves that one account has entered a code on this phone. It outlives sign-out. */
-export interface DeviceCredential {
+interface DeviceCredential {
   userId: string;
   /** Finds the credential at sign-in, before the user's id is known. */
   email: string;
@@ -29,6 +29,16 @@ export async function saveDeviceCredential(
     STORAGE_KEY,
     JSON.stringify([...otherCredentials, credential])
   );
+}
+
+export async function deleteDeviceCredential(
+  tokenStore: TokenStore,
+  userId: string
+): Promise<void> {
+  const otherCredentials = (await listDeviceCredentials(tokenStore)).filter(
+    (credential) => credential.userId !== userId
+  );
+  await tokenStore.setItem(STORAGE_KEY, JSON.stringify(otherCredentials));
 }
 
 export async function updateDeviceCredentialEmail(

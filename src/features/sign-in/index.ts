@@ -1,3 +1,4 @@
+export { useDeleteDeviceSecrets } from './hooks/useDeleteDeviceSecrets';
 export { useDeviceCredentialSync } from './hooks/useDeviceCredentialSync';
 export { useVerifyCode } from './hooks/useVerifyCode';
 export { AccountLoadingScreen } from './screens/AccountLoadingScreen';

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '../../../dev/testing';
+import {
+  readStoredText,
+  renderApp,
+  stallRequest,
+  waitForCacheWrite,
+} from '../../../dev/testing';
 import {
   signInWithCode,
   signOut,
   submitCredentials,
 } from '../../../dev/testing/authentication';
-import type { KeyValueStore } from '../../services';
 
-const CACHE_WRITE_DELAY_MS = 2_000;
 const SECOND_USER = {
   id: 'user-2',
   email: 'jack@example.com',
@@ -16,16 +19,11 @@ const SECOND_USER = {
 };
 const FIRST_USER_DATA = /Mia|491570006|7,?654\.32|access-0|refresh-0/;
 
-async function readAllItems(store: KeyValueStore): Promise<string> {
-  const keys = await store.getAllKeys();
-  return (await Promise.all(keys.map(store.getItem))).join('\n');
-}
-
 async function signInFirstUser() {
   const app = await renderApp({ isSignedIn: false });
   app.api.state.balances = { AUD: '7654.32' };
   await signInWithCode('mia@example.com');
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
   return app;
 }
 
@@ -102,9 +100,7 @@ describe('after a second user signs in', () => {
   test("the first user's data does not show while requests are pending", async () => {
     const { api } = await prepareSecondUser();
     api.setNetwork(({ method, path }, deliverRequest) =>
-      method === 'post' || path === '/me'
-        ? deliverRequest()
-        : new Promise(() => {})
+      method === 'post' || path === '/me' ? deliverRequest() : stallRequest()
     );
 
     await signInWithCode(SECOND_USER.email);
@@ -121,9 +117,8 @@ describe('after a second user signs in', () => {
       const { services } = await prepareSecondUser();
 
       await signInWithCode(SECOND_USER.email);
-      await advanceTime(CACHE_WRITE_DELAY_MS);
 
-      expect(await readAllItems(services[storeName])).not.toMatch(
+      expect(await readStoredText(services[storeName])).not.toMatch(
         FIRST_USER_DATA
       );
     }

@@ -28,14 +28,11 @@ export const accountClosure = {
       "You can't sign in afterwards. By law, we keep your records for seven years",
   },
   bankDetails: {
-    title: 'Where should your money go?',
-    message:
-      'Enter an Australian bank account. Later refunds and cash back go there too.',
+    title: 'Your bank account',
+    message: 'Your money goes here, and so do any later refunds and cash back.',
   },
   review: {
     title: 'Review',
-    bankWarning:
-      "Check the BSB and account number. Banks don't match the name.",
     finalTitle: "You can't undo this",
     finalMessage: "Your cards stop working and you're signed out everywhere.",
     submit: 'Close my account',

@@ -15,7 +15,6 @@ export const onboarding = {
     message:
       'It takes under five minutes. Have your passport or driver licence handy.',
     mobile: 'Mobile number',
-    mobileHint: 'For an overseas number, start with +',
   },
   code: {
     title: 'Check your email',
@@ -53,8 +52,8 @@ export const onboarding = {
     cardNumber: 'Card number',
     cardNumberHint: 'A second number, on the front or back of your licence',
     cardNumberRequired: 'Enter the card number on your licence',
-    expectedDetails:
-      'Your ID should show {{legalName}}, born {{dob}}. If not, go back and change your details.',
+    expectedDetails: 'Your ID should show',
+    born: 'Born {{dob}}',
     submit: 'Verify and get my card',
   },
   verification: {

@@ -16,7 +16,7 @@ export const personalDetails = {
     label: 'Email',
     changeTitle: 'Change your email',
     changeMessage:
-      "We'll send a code to the new address. Until you enter it, you still sign in with {{email}}.",
+      "We'll send a code to the new address. Until you enter it, you still sign in with {{currentContact}}.",
     field: 'New email',
     codeTitle: 'Check your email',
     codeMessage:
@@ -28,9 +28,8 @@ export const personalDetails = {
     unconfirmedLabel: 'Mobile · not confirmed',
     changeTitle: 'Change your mobile',
     changeMessage:
-      "We'll text a code to the new number. Until you enter it, your number stays {{mobile}}.",
+      "We'll text a code to the new number. Until you enter it, your number stays {{currentContact}}.",
     field: 'New mobile',
-    fieldHint: 'Start an overseas number with its + code',
     codeTitle: 'Check your texts',
     codeMessage: 'We sent a code to {{recipient}}.',
     confirmed: 'Mobile confirmed',

@@ -4,7 +4,6 @@ export const signIn = {
   submit: 'Sign in',
   email: 'Email',
   password: 'Password',
-  newPasswordHint: 'At least 10 characters',
   accountLoadFailed: "We couldn't load your account",
   biometrics: {
     submit: 'Sign in with {{name}}',

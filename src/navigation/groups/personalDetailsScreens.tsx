@@ -1,7 +1,6 @@
 import {
   ChangeAddressScreen,
-  ChangeEmailScreen,
-  ChangeMobileScreen,
+  ChangeContactScreen,
   ConfirmMobileScreen,
   ContactCodeScreen,
   PersonalDetailsScreen,
@@ -12,8 +11,7 @@ export const personalDetailsScreens = (
   <Stack.Group>
     <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
     <Stack.Screen name="ChangeAddress" component={ChangeAddressScreen} />
-    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-    <Stack.Screen name="ChangeMobile" component={ChangeMobileScreen} />
+    <Stack.Screen name="ChangeContact" component={ChangeContactScreen} />
     <Stack.Screen name="ConfirmMobile" component={ConfirmMobileScreen} />
     <Stack.Screen name="ContactCode" component={ContactCodeScreen} />
   </Stack.Group>

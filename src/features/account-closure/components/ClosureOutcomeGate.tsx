@@ -1,16 +1,12 @@
 import type { PropsWithChildren } from 'react';
-import { useOutcomeToken } from '../hooks/useOutcomeToken';
+import { useClosureAttempt } from '../hooks/useClosureAttempt';
 import { ClosureOutcomeScreen } from '../screens/ClosureOutcomeScreen';
 
 /** Shows a closure's outcome in place of the signed-out screens, until the user dismisses it. */
 export function ClosureOutcomeGate({ children }: PropsWithChildren) {
-  const { data: outcomeToken, isFetched } = useOutcomeToken();
+  const { data: attempt, isFetched } = useClosureAttempt();
   if (!isFetched) {
     return null;
   }
-  return outcomeToken ? (
-    <ClosureOutcomeScreen outcomeToken={outcomeToken} />
-  ) : (
-    children
-  );
+  return attempt ? <ClosureOutcomeScreen attempt={attempt} /> : children;
 }

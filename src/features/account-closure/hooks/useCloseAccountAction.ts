@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { readData, useSession } from '../../../api';
 import type { Schemas } from '../../../api';
+import { useCurrentUser } from '../../account';
 import { isRefusal, useMoneyAction } from '../../money-actions';
-import { useOutcomeTokenStore } from './useOutcomeToken';
+import { useDeleteDeviceSecrets } from '../../sign-in';
+import { useClosureAttemptStore } from './useClosureAttempt';
 
 interface ClosureVariables {
   outcomeToken: string;
@@ -10,20 +12,22 @@ interface ClosureVariables {
 }
 
 /**
- * The session can end before the reply arrives, so the outcome token is stored before each
+ * The session can end before the reply arrives, so the attempt is stored before each
  * request, and ClosureOutcomeGate shows the result once the app is signed out.
  */
 export function useCloseAccountAction() {
   const { t } = useTranslation('accountClosure');
   const session = useSession();
-  const { saveToken, deleteToken } = useOutcomeTokenStore();
+  const { id: userId } = useCurrentUser();
+  const deleteDeviceSecrets = useDeleteDeviceSecrets();
+  const { saveAttempt, deleteAttempt } = useClosureAttemptStore();
 
   return useMoneyAction({
     async sendRequest(
       { outcomeToken, bankDetails }: ClosureVariables,
       { header, stepUpProof }
     ) {
-      await saveToken(outcomeToken);
+      await saveAttempt({ userId, outcomeToken });
       try {
         return await readData(
           session.api.POST('/account-closure', {
@@ -33,12 +37,12 @@ export function useCloseAccountAction() {
         );
       } catch (error) {
         if (isRefusal(error)) {
-          await deleteToken();
+          await deleteAttempt();
         }
         throw error;
       }
     },
     describeAction: () => t('review.description'),
-    onSuccess: session.end,
+    onSuccess: () => deleteDeviceSecrets(userId).finally(session.end),
   });
 }

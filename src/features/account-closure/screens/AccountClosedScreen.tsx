@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import Check from 'lucide-react-native/icons/check';
 import Mail from 'lucide-react-native/icons/mail';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import {
@@ -13,31 +14,33 @@ import {
   StatusMessage,
 } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
-import { useEnrolmentStore } from '../../biometrics';
+import { useDeleteDeviceSecrets } from '../../sign-in';
 import { PayoutPanel } from '../components/PayoutPanel';
 
 interface AccountClosedScreenProps {
   closure: Schemas['AccountClosure'];
+  userId: string;
   onDone: () => void;
 }
 
 export function AccountClosedScreen({
   closure,
+  userId,
   onDone,
 }: AccountClosedScreenProps) {
   const { t } = useTranslation(['accountClosure', 'common']);
-  const { deleteEnrolment } = useEnrolmentStore();
   useAnnouncement(t('outcome.title'));
 
-  function handleDone(): void {
-    // Sign in would otherwise offer biometrics for the closed account.
-    deleteEnrolment().finally(onDone);
-  }
+  // If the closure's reply was lost, the keychain still holds the account's secrets.
+  const deleteDeviceSecrets = useEffectEvent(useDeleteDeviceSecrets());
+  useEffect(() => {
+    deleteDeviceSecrets(userId);
+  }, [userId]);
 
   return (
     <Screen
       header={<BrandHeader />}
-      footer={<Button label={t('common:actions.done')} onPress={handleDone} />}
+      footer={<Button label={t('common:actions.done')} onPress={onDone} />}
     >
       <StatusMessage
         icon={Check}

@@ -48,7 +48,7 @@ export function CloseAccountScreen({
         query={previewQuery}
         skeleton={
           <>
-            <Skeleton style={tw`h-32 rounded-card`} />
+            <Skeleton style={tw`h-32`} />
             <SkeletonRows />
           </>
         }

@@ -19,7 +19,6 @@ export function ClosureBankDetailsScreen({
 
   return (
     <FormScreen
-      title={t('title')}
       schemaForm={schemaForm}
       submitLabel={t('common:actions.continue')}
     >

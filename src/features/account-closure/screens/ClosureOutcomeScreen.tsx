@@ -8,23 +8,24 @@ import {
   Screen,
   StatusMessage,
 } from '../../../components';
+import type { ClosureAttempt } from '../hooks/useClosureAttempt';
 import { useClosureOutcome } from '../hooks/useClosureOutcome';
-import { useOutcomeTokenStore } from '../hooks/useOutcomeToken';
+import { useClosureAttemptStore } from '../hooks/useClosureAttempt';
 import { AccountClosedScreen } from './AccountClosedScreen';
 
 interface ClosureOutcomeScreenProps {
-  outcomeToken: string;
+  attempt: ClosureAttempt;
 }
 
 export function ClosureOutcomeScreen({
-  outcomeToken,
+  attempt: { userId, outcomeToken },
 }: ClosureOutcomeScreenProps) {
   const { t } = useTranslation('accountClosure');
-  const { deleteToken } = useOutcomeTokenStore();
+  const { deleteAttempt } = useClosureAttemptStore();
   const { data: closure, errorUpdateCount } = useClosureOutcome(outcomeToken);
 
   // With no closure, the session ended for another reason and the user can sign in again.
-  const handleNoClosure = useEffectEvent(deleteToken);
+  const handleNoClosure = useEffectEvent(deleteAttempt);
   useEffect(() => {
     if (closure === null) {
       handleNoClosure();
@@ -32,7 +33,13 @@ export function ClosureOutcomeScreen({
   }, [closure]);
 
   if (closure) {
-    return <AccountClosedScreen closure={closure} onDone={deleteToken} />;
+    return (
+      <AccountClosedScreen
+        closure={closure}
+        userId={userId}
+        onDone={deleteAttempt}
+      />
+    );
   }
   const hasFailed = errorUpdateCount > 0;
   return (
@@ -43,7 +50,7 @@ export function ClosureOutcomeScreen({
           <Button
             label={t('outcome.skip')}
             variant="secondary"
-            onPress={deleteToken}
+            onPress={deleteAttempt}
           />
         )
       }

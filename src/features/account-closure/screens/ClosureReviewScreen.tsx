@@ -7,8 +7,8 @@ import {
   Screen,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { formatBsb } from '../../../utils/bankAccounts';
 import { MoneyActionButton } from '../../money-actions';
+import { BankAccountRows, BankAccountWarning } from '../../payees';
 import { PayoutPreview } from '../components/PayoutPreview';
 import { useCloseAccountAction } from '../hooks/useCloseAccountAction';
 import { useClosurePreview } from '../hooks/useClosurePreview';
@@ -53,16 +53,9 @@ export function ClosureReviewScreen({
               label={t('payees:fields.name')}
               value={bankDetails.accountName}
             />
-            <DetailRow
-              label={t('payees:fields.bsb')}
-              value={formatBsb(bankDetails.bsb)}
-            />
-            <DetailRow
-              label={t('payees:fields.accountNumber')}
-              value={bankDetails.accountNumber}
-            />
+            <BankAccountRows {...bankDetails} />
           </RowGroup>
-          <Notice color="warning" message={t('review.bankWarning')} />
+          <BankAccountWarning />
         </>
       )}
     </Screen>

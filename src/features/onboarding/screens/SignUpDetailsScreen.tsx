@@ -65,6 +65,7 @@ export function SignUpDetailsScreen({
         message={t('exit.message')}
         confirmLabel={t('common:actions.signOut')}
         cancelLabel={t('exit.cancel')}
+        isDestructive
         requiresConnection={false}
         onConfirm={signOut.mutate}
         onClose={exitSheet.close}

@@ -3,10 +3,13 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  Avatar,
   FormScreen,
   FormTextField,
-  Notice,
+  ListRow,
+  RowGroup,
   ScreenIntro,
+  Section,
   TilePicker,
   inputPresets,
 } from '../../../components';
@@ -42,15 +45,14 @@ export function SignUpDocumentScreen({
     name: 'documentType',
   });
 
+  // A resumed sign-up starts on this screen, where `goBack` has nowhere to go.
+  function handleEditDetails(): void {
+    navigation.popTo('SignUpDetails');
+  }
+
   return (
     <FormScreen
-      // A resumed sign-up starts on this screen, where `goBack` has nowhere to go.
-      header={
-        <SignUpHeader
-          step="document"
-          onBack={() => navigation.popTo('SignUpDetails')}
-        />
-      }
+      header={<SignUpHeader step="document" onBack={handleEditDetails} />}
       schemaForm={schemaForm}
       submitLabel={t('document.submit')}
     >
@@ -84,12 +86,17 @@ export function SignUpDocumentScreen({
         <LicenceFields onSubmit={schemaForm.submit} />
       )}
       {dob !== null && (
-        <Notice
-          message={t('document.expectedDetails', {
-            legalName,
-            dob: formatLongDate(dob),
-          })}
-        />
+        <Section title={t('document.expectedDetails')}>
+          <RowGroup>
+            <ListRow
+              title={legalName}
+              subtitle={t('document.born', { dob: formatLongDate(dob) })}
+              leading={<Avatar name={legalName} color="accent" />}
+              isDisabled={schemaForm.isSubmitting}
+              onPress={handleEditDetails}
+            />
+          </RowGroup>
+        </Section>
       )}
     </FormScreen>
   );

@@ -45,13 +45,13 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>) {
         name="mobile"
         nextFieldName="password"
         label={t('credentials.mobile')}
-        hint={t('credentials.mobileHint')}
+        hint={t('common:fieldHints.mobile')}
       />
       <FormTextField
         {...inputPresets.newPassword}
         name="password"
         label={t('signIn:password')}
-        hint={t('signIn:newPasswordHint')}
+        hint={t('common:fieldHints.newPassword')}
         onSubmitEditing={schemaForm.submit}
       />
     </FormScreen>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import { IconBadge, ListRow } from '../../../components';
 import { useCurrentUser } from '../../account';
@@ -7,7 +6,7 @@ interface ContactRowProps {
   icon: LucideIcon;
   label: string;
   value: string;
-  changeRouteName: 'ChangeAddress' | 'ChangeEmail' | 'ChangeMobile';
+  onChangePress: () => void;
 }
 
 /** A contact detail that opens its form. It is read-only while a password reset restricts changes. */
@@ -15,9 +14,8 @@ export function ContactRow({
   icon,
   label,
   value,
-  changeRouteName,
+  onChangePress,
 }: ContactRowProps) {
-  const navigation = useNavigation();
   const canChange = useCurrentUser().restrictedUntil === null;
   return (
     <ListRow
@@ -26,9 +24,7 @@ export function ContactRow({
       leading={
         <IconBadge icon={icon} color={canChange ? 'accent' : 'text-muted'} />
       }
-      onPress={
-        canChange ? () => navigation.navigate(changeRouteName) : undefined
-      }
+      onPress={canChange ? onChangePress : undefined}
     />
   );
 }

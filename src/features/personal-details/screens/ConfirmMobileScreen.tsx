@@ -64,7 +64,9 @@ export function ConfirmMobileScreen({
               <TextButton
                 label={t('common:actions.change')}
                 spokenLabel={t('mobile.changeTitle')}
-                onPress={() => navigation.replace('ChangeMobile')}
+                onPress={() =>
+                  navigation.replace('ChangeContact', { contactKind: 'mobile' })
+                }
               />
             )
           }

@@ -37,7 +37,9 @@ export function PersonalDetailsScreen({
             icon={Mail}
             label={t('email.label')}
             value={user.email}
-            changeRouteName="ChangeEmail"
+            onChangePress={() =>
+              navigation.navigate('ChangeContact', { contactKind: 'email' })
+            }
           />
           <ContactRow
             icon={Smartphone}
@@ -47,14 +49,16 @@ export function PersonalDetailsScreen({
                 : 'mobile.unconfirmedLabel'
             )}
             value={formatMobile(user.mobile)}
-            changeRouteName="ChangeMobile"
+            onChangePress={() =>
+              navigation.navigate('ChangeContact', { contactKind: 'mobile' })
+            }
           />
           {user.address && (
             <ContactRow
               icon={House}
               label={t('address.label')}
               value={t('common:address.singleLine', user.address)}
-              changeRouteName="ChangeAddress"
+              onChangePress={() => navigation.navigate('ChangeAddress')}
             />
           )}
         </RowGroup>

@@ -21,7 +21,7 @@ const formSchema = z.object({
 export function ChangePasswordScreen({
   navigation,
 }: StackScreenProps<'ChangePassword'>) {
-  const { t } = useTranslation(['security', 'signIn', 'common']);
+  const { t } = useTranslation(['security', 'common']);
   const { showToast } = useToast();
   const changePassword = useChangePassword();
   const schemaForm = useSchemaForm({
@@ -51,7 +51,7 @@ export function ChangePasswordScreen({
         {...inputPresets.newPassword}
         name="newPassword"
         label={t('password.new')}
-        hint={t('signIn:newPasswordHint')}
+        hint={t('common:fieldHints.newPassword')}
         onSubmitEditing={schemaForm.submit}
       />
     </FormScreen>

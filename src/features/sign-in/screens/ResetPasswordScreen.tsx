@@ -32,7 +32,7 @@ export function ResetPasswordScreen({
   navigation,
   route,
 }: StackScreenProps<'ResetPassword'>) {
-  const { t } = useTranslation(['signIn', 'oneTimeCodes']);
+  const { t } = useTranslation(['signIn', 'oneTimeCodes', 'common']);
   const { email, oneTimeCode } = route.params;
   const { showToast } = useToast();
   const resetPassword = useResetPassword();
@@ -78,7 +78,7 @@ export function ResetPasswordScreen({
         name="newPassword"
         nextFieldName="documentNumber"
         label={t('reset.newPassword')}
-        hint={t('newPasswordHint')}
+        hint={t('common:fieldHints.newPassword')}
       />
       <View>
         <FormTextField
