@@ -12,7 +12,7 @@ from curlew.ledger.models import TransactionState, Wallet
 from curlew.notifications.services import publish_account_change
 from curlew.purchases.controls import consume_dcc_allowance, find_control_violation
 from curlew.purchases.events import EventContext
-from curlew.purchases.funding_swaps import plan_funding_swaps
+from curlew.purchases.funding_swaps import compute_missing_aud, plan_funding_swaps
 from curlew.purchases.holds import assign_wallet, update_hold
 from curlew.purchases.merchants import get_hold_lifetime
 from curlew.purchases.models import DeclineReason, EventType, FundingSwap
@@ -71,6 +71,26 @@ def _compute_shortfall_aud(context: EventContext, wallet: Wallet, required: Card
     return round_up(shortfall * required.aud / required.local, HOME_CURRENCY)
 
 
+def _decide_with_other_wallets(
+    context: EventContext, wallet: Wallet, required: CardAmount, fallback_shortfall_aud: Decimal
+) -> Approval | Decline:
+    """Approve with swaps into `wallet`, or decline with the smallest load that would be enough."""
+    shortfall = _compute_shortfall(context, wallet, required)
+    funding_swaps = plan_funding_swaps(
+        wallets=context.wallets.values(), to_currency=wallet.currency, shortfall=shortfall
+    )
+    if funding_swaps:
+        return Approval(wallet, funding_swaps)
+
+    missing_aud = compute_missing_aud(
+        wallets_by_currency=context.wallets, to_currency=wallet.currency, shortfall=shortfall
+    )
+    # The network's rate can be better than the swap rate, so paying from AUD can need less.
+    if missing_aud is None or fallback_shortfall_aud < missing_aud:
+        return Decline(DeclineReason.INSUFFICIENT_FUNDS, fallback_shortfall_aud)
+    return Decline(DeclineReason.INSUFFICIENT_FUNDS, missing_aud)
+
+
 def _decide_request(context: EventContext, totals: PurchaseTotals) -> Approval | Decline:
     required = _get_required_amount(context, totals)
     held_aud = context.purchase.held_amount_aud if context.purchase else ZERO
@@ -83,15 +103,9 @@ def _decide_request(context: EventContext, totals: PurchaseTotals) -> Approval |
             return Approval(wallet)
 
     preferred_wallet, fallback_wallet = wallets[0], wallets[-1]
-    if context.card.uses_other_wallets and totals.held:
-        funding_swaps = plan_funding_swaps(
-            wallets=context.wallets.values(),
-            to_currency=preferred_wallet.currency,
-            shortfall=_compute_shortfall(context, preferred_wallet, required),
-        )
-        if funding_swaps:
-            return Approval(preferred_wallet, funding_swaps)
     shortfall_aud = _compute_shortfall_aud(context, fallback_wallet, required)
+    if context.card.uses_other_wallets and totals.held:
+        return _decide_with_other_wallets(context, preferred_wallet, required, shortfall_aud)
     return Decline(DeclineReason.INSUFFICIENT_FUNDS, shortfall_aud)
 
 

@@ -1,12 +1,20 @@
 """The "Use my other wallets" control: swaps that cover a purchase's shortfall."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from decimal import Decimal
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.ledger.models import Wallet
 from curlew.rates.rate_table import RatesUnavailableError, get_tradable_rates
 from curlew.swaps.pricing import SwapTerms, price_buy_amount
+
+
+def _get_sellable_balances(wallets: Iterable[Wallet], to_currency: str) -> dict[str, Decimal]:
+    return {
+        wallet.currency: wallet.balance
+        for wallet in wallets
+        if wallet.balance > 0 and wallet.currency != to_currency
+    }
 
 
 def plan_funding_swaps(
@@ -17,11 +25,7 @@ def plan_funding_swaps(
     AUD is sold first, then the wallets that are worth most. Stale rates buy nothing, as in any
     other swap.
     """
-    balances = {
-        wallet.currency: wallet.balance
-        for wallet in wallets
-        if wallet.balance > 0 and wallet.currency != to_currency
-    }
+    balances = _get_sellable_balances(wallets, to_currency)
     try:
         rates = get_tradable_rates([to_currency, *balances])
     except RatesUnavailableError:
@@ -43,3 +47,27 @@ def plan_funding_swaps(
             )
             shortfall -= buy_amount
     return swaps if shortfall == 0 else []
+
+
+def compute_missing_aud(
+    *, wallets_by_currency: Mapping[str, Wallet], to_currency: str, shortfall: Decimal
+) -> Decimal | None:
+    """Return the smallest load after which `plan_funding_swaps` can buy `shortfall`.
+
+    Return None if the rates are stale, because then no load lets it.
+    """
+    balances = _get_sellable_balances(wallets_by_currency.values(), to_currency)
+    try:
+        rates = get_tradable_rates([to_currency, *balances])
+    except RatesUnavailableError:
+        return None
+
+    remaining_shortfall = shortfall - sum(
+        rates.compute_buy_amount(balance, currency, to_currency)
+        for currency, balance in balances.items()
+        if currency != HOME_CURRENCY
+    )
+    if to_currency == HOME_CURRENCY:
+        return remaining_shortfall
+    required_aud = rates.compute_sell_amount(remaining_shortfall, HOME_CURRENCY, to_currency)
+    return required_aud - wallets_by_currency[HOME_CURRENCY].balance

@@ -94,7 +94,7 @@ class Purchase(BaseModel):
     # Dynamic currency conversion: a terminal or ATM abroad charged in AUD, at its own rate.
     is_dcc = models.BooleanField(default=False)
     is_declined = models.BooleanField(default=False)
-    # Set on a decline for insufficient funds: the AUD that would have covered it.
+    # Set on a decline for insufficient funds: the smallest load that would have covered it.
     decline_shortfall_aud = models.DecimalField(**WALLET_AMOUNT, null=True)
 
     # `held_amount` is in the wallet's currency. `hold_release_at` is null once the hold ends.

@@ -1,16 +1,21 @@
 from datetime import timedelta
+from decimal import Decimal
 
 import pytest
 
 from curlew.purchases.tests.helpers import build_decline, get_balances, update_card
 from dev.testing.factories import fund_wallet
-from dev.testing.purchases import PurchaseSimulator
+from dev.testing.purchases import PurchaseSimulator, start_paris_purchase
 
 
 @pytest.fixture(autouse=True)
 def _use_other_wallets(card, user):
     update_card(card, uses_other_wallets=True)
     fund_wallet(user, "10000", "JPY")
+
+
+def get_decline_shortfall(user):
+    return user.purchases.get(is_declined=True).decline_shortfall_aud
 
 
 def test_only_the_shortfall_is_swapped(purchase, user):
@@ -65,3 +70,38 @@ def test_nothing_is_swapped_with_the_control_off(purchase, card):
     update_card(card, uses_other_wallets=False)
 
     assert purchase.send_event("authorization", "230") == build_decline("insufficient_funds")
+
+
+def test_decline_shortfall_counts_every_wallet(purchase, user):
+    purchase.send_event("authorization", "340")
+
+    assert get_decline_shortfall(user) == Decimal(40)
+
+
+@pytest.mark.parametrize(("difference", "is_approved"), [("0", True), ("-0.01", False)])
+@pytest.mark.parametrize("captured_aud", ["0.07", "220"], ids=["in credit", "overdrawn"])
+def test_decline_shortfall_is_the_smallest_sufficient_load(
+    card, user, captured_aud, difference, is_approved
+):
+    PurchaseSimulator(card).send_event("capture", captured_aud)
+    fund_wallet(user, "12.34", "EUR")
+    start_paris_purchase(card).send_event("authorization", "333.33")
+
+    fund_wallet(user, str(get_decline_shortfall(user) + Decimal(difference)))
+
+    reply = start_paris_purchase(card).send_event("authorization", "333.33")
+    assert reply["approved"] is is_approved
+
+
+def test_decline_shortfall_uses_the_network_rate_if_that_needs_less(card, user):
+    PurchaseSimulator(card, "EUR", "1.50").send_event("authorization", "1000")
+
+    assert get_decline_shortfall(user) == Decimal(1300)
+
+
+def test_decline_shortfall_counts_only_aud_at_stale_rates(purchase, user, clock):
+    clock.shift(timedelta(hours=1))
+
+    purchase.send_event("authorization", "340")
+
+    assert get_decline_shortfall(user) == Decimal(140)
