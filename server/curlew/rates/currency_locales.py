@@ -3,8 +3,8 @@
 from collections import defaultdict
 from datetime import date
 
-from babel import Locale
-from babel.numbers import get_territory_currencies
+from babel import Locale, numbers
+from django.utils.text import capfirst
 
 from curlew.core.currencies import ISO_DECIMAL_PLACES
 
@@ -23,12 +23,13 @@ COUNTRY_NAMES: dict[str, str] = {
 
 
 def get_currency_name(currency: str) -> str:
-    return str(LOCALE.currencies.get(currency, currency))
+    """Return the name in sentence case, such as "Mexican peso", which is CLDR's singular form."""
+    return str(capfirst(numbers.get_currency_name(currency, count=1, locale=LOCALE)))
 
 
 def list_country_currencies(country: str, on_date: date) -> list[str]:
     """Return the legal tender of `country` on `on_date` that a card can pay in."""
-    currencies = get_territory_currencies(country, on_date)
+    currencies = numbers.get_territory_currencies(country, on_date)
     spendable_currencies = [currency for currency in currencies if currency in ISO_DECIMAL_PLACES]
     # A national currency's code starts with the country's code, as BTN does for Bhutan.
     return sorted(spendable_currencies, key=lambda currency: not currency.startswith(country))

@@ -16,7 +16,7 @@ def test_rate_has_what_an_offline_price_check_needs(api):
 
     assert rate == {
         "currency": "JPY",
-        "name": "Japanese Yen",
+        "name": "Japanese yen",
         "countries": ["JP"],
         "unitsPerAUD": "100",
         "publishedAt": rate["publishedAt"],

@@ -17,7 +17,7 @@ def read_pdf_text(api, **period):
 def test_summary_has_the_opening_balance_totals_and_closing_balance(api, card):
     pay_merchant(card, "Cafe")
 
-    assert "AUD Australian Dollar 0.00 500.00 12.50 487.50" in read_pdf_text(api)
+    assert "AUD Australian dollar 0.00 500.00 12.50 487.50" in read_pdf_text(api)
 
 
 def test_current_month_is_marked_as_incomplete(api):
