@@ -7,9 +7,11 @@ from dev.views.cards import IssuedCardView
 from dev.views.identity_outcomes import IdentityOutcomesView
 from dev.views.inbox import InboxView
 from dev.views.offers import serve_offer_picture
+from dev.views.operators import OperatorsView
+from dev.views.payouts import SyncPayoutsView
 from dev.views.rate_targets import ReachRateTargetsView
 from dev.views.students import ApproveStudentIdView, RejectStudentIdView, StudentIdView
-from dev.views.users import UsersView
+from dev.views.users import LoginsView, UsersView
 
 urlpatterns = [
     *production_urls.urlpatterns,
@@ -20,8 +22,11 @@ urlpatterns = [
     path("dev/cards/<uuid:card_id>", IssuedCardView.as_view()),
     path("dev/identity-outcomes", IdentityOutcomesView.as_view()),
     path("dev/inbox", InboxView.as_view()),
+    path("dev/logins", LoginsView.as_view()),
     path("dev/offer-pictures/<slug:palette>/<slug:icon>.png", serve_offer_picture),
+    path("dev/operators", OperatorsView.as_view()),
     path("dev/users", UsersView.as_view()),
+    path("dev/users/<uuid:user_id>/payouts/sync", SyncPayoutsView.as_view()),
     path("dev/users/<uuid:user_id>/rate-targets/reach", ReachRateTargetsView.as_view()),
     path("dev/users/<uuid:user_id>/student-id", StudentIdView.as_view()),
     path("dev/users/<uuid:user_id>/student-id/approve", ApproveStudentIdView.as_view()),

@@ -18,10 +18,14 @@ def generate_operator_code() -> str:
     return pyotp.TOTP(OPERATOR_TOTP_KEY).now()
 
 
-def seed_operator() -> None:
-    sync_operator_group()
-    if User.objects.filter(email=OPERATOR_EMAIL).exists():
-        return
-    authenticator = create_operator(email=OPERATOR_EMAIL, password=OPERATOR_PASSWORD)
+def create_dev_operator(*, email: str) -> None:
+    """Create an operator with `OPERATOR_PASSWORD` and an authenticator of `OPERATOR_TOTP_KEY`."""
+    authenticator = create_operator(email=email, password=OPERATOR_PASSWORD)
     authenticator.key = base64.b32decode(OPERATOR_TOTP_KEY).hex()
     authenticator.save(update_fields=["key"])
+
+
+def seed_operator() -> None:
+    sync_operator_group()
+    if not User.objects.filter(email=OPERATOR_EMAIL).exists():
+        create_dev_operator(email=OPERATOR_EMAIL)

@@ -74,3 +74,9 @@ def test_new_user_gets_a_quote_after_the_rates_expired():
     response = create_client(create_user()).post("/api/v1/quotes", body)
 
     assert response.status_code == 201
+
+
+def test_existing_user_is_signed_in_without_a_code(user):
+    tokens = APIClient().post("/dev/logins", {"email": user.email}).json()
+
+    assert create_client(tokens).get("/api/v1/me").json()["email"] == user.email

@@ -1,6 +1,7 @@
 from http import HTTPStatus
 from typing import Any
 
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -53,10 +54,19 @@ class CreateDevUserSerializer(CamelCaseSerializer):
         return attrs
 
 
+class CreateDevLoginSerializer(CamelCaseSerializer):
+    email = serializers.EmailField()
+
+
 def _refresh_aging_rates() -> None:
     """The end-to-end server runs no scheduler, so its rates would expire during a long run."""
     if ExchangeRate.objects.filter(published_at__lt=timezone.now() - MAX_RATE_AGE / 2).exists():
         refresh_rates()
+
+
+def _sign_in_user(user: User) -> dict[str, str]:
+    tokens = issue_tokens(create_login(user))
+    return {"accessToken": tokens.access_token, "refreshToken": tokens.refresh_token}
 
 
 class UsersView(DevView):
@@ -65,16 +75,22 @@ class UsersView(DevView):
         dev_user = create_dev_user(**parse_input(CreateDevUserSerializer, request.data))
         if dev_user.user.card_program == CardProgram.STUDENT:
             approve_student_id(student_id=submit_sample_student_id(user=dev_user.user))
-        tokens = issue_tokens(create_login(dev_user.user))
         body = {
             "id": dev_user.user.id,
             "email": dev_user.user.email,
             "password": PASSWORD,
             "mobile": dev_user.user.mobile,
-            "accessToken": tokens.access_token,
-            "refreshToken": tokens.refresh_token,
+            **_sign_in_user(dev_user.user),
             "cardId": dev_user.card.id,
             "cardRef": dev_user.card.issuer_ref,
             "fundingCardId": dev_user.funding_card.id,
         }
         return Response(body, status=HTTPStatus.CREATED)
+
+
+class LoginsView(DevView):
+    def post(self, request: Request) -> Response:
+        """Sign a seeded user in. Tests that did so by code would replace each other's codes."""
+        _refresh_aging_rates()
+        user = get_object_or_404(User, **parse_input(CreateDevLoginSerializer, request.data))
+        return Response(_sign_in_user(user), status=HTTPStatus.CREATED)
