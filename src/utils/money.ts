@@ -2,7 +2,11 @@
 import Big from 'big.js';
 import type { WalletCurrency } from '../api/types';
 import { i18n } from '../i18n';
-import { WALLET_CURRENCY_FORMATS, isWalletCurrency } from './currencies';
+import {
+  HOME_CURRENCY,
+  WALLET_CURRENCY_FORMATS,
+  isWalletCurrency,
+} from './currencies';
 
 export type Amount = string | Big;
 
@@ -48,6 +52,11 @@ export function formatMoney(amount: Amount, currency: string): string {
     ? WALLET_CURRENCY_FORMATS[currency].symbol
     : `${currency}\u00a0`;
   return sign + symbol + formatAmount(amount, currency);
+}
+
+/** Formats an AUD amount with cents only if it has any, such as "$10,000". */
+export function formatDollars(amount: Amount): string {
+  return formatMoney(amount, HOME_CURRENCY).replace(/\.00$/, '');
 }
 
 /** Formats `amount` with a plus sign if it is above zero. */

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks';
@@ -15,6 +16,8 @@ export interface AmountPanelProps {
   caption?: string;
   currency: string;
   amountText: string;
+  /** Shown instead of `amountText` until the input has the focus. */
+  formattedText?: string;
   amountColor?: ColorName;
   error?: string;
   isDisabled?: boolean;
@@ -30,6 +33,7 @@ export function AmountPanel({
   caption,
   currency,
   amountText,
+  formattedText = amountText,
   amountColor,
   error,
   isDisabled,
@@ -38,6 +42,7 @@ export function AmountPanel({
   onCurrencyPress,
 }: AmountPanelProps) {
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
   const currencyLabel = (
     <>
@@ -72,11 +77,13 @@ export function AmountPanel({
         )}
         <AmountInput
           label={label}
-          value={amountText}
+          value={isFocused ? amountText : formattedText}
           color={error ? 'danger' : amountColor}
           readOnly={isDisabled}
           autoFocus={autoFocus}
           onChangeText={onAmountTextChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
         />
       </View>
       {error !== undefined && (

@@ -1,0 +1,15 @@
+import { tw } from '../../theme';
+import { AppText } from '../AppText';
+
+interface FootnoteProps {
+  text: string;
+}
+
+/** Explains the RowGroup above it, and lines up with its rows. */
+export function Footnote({ text }: FootnoteProps) {
+  return (
+    <AppText variant="caption" color="text-muted" style={tw`px-4`}>
+      {text}
+    </AppText>
+  );
+}
