@@ -15,8 +15,8 @@ from curlew.core.serializer_fields import (
     validate_wallet_precision,
 )
 from curlew.core.serializers import CamelCaseSerializer
-from curlew.ledger.models import MerchantCategory
 from curlew.ledger.serializers import WalletSerializer
+from curlew.purchases.serializers import HoldSerializer
 from curlew.rates.currency_locales import COUNTRY_NAMES
 from curlew.trips.destinations import TIME_ZONE_NAMES
 from curlew.trips.models import MAX_NAME_LENGTH, TripState
@@ -161,18 +161,6 @@ class TransactionTripSerializer(CamelCaseSerializer):
     )
 
 
-class TripHoldSerializer(CamelCaseSerializer):
-    transaction_id = serializers.UUIDField()
-    merchant_name = serializers.CharField(source="transaction.merchant_name")
-    merchant_category = serializers.ChoiceField(
-        MerchantCategory.choices, source="transaction.merchant_category"
-    )
-    currency = WalletCurrencyField(source="transaction.currency")
-    held_amount = MoneyField("transaction.currency")
-    held_amount_aud = MoneyField()
-    hold_release_at = serializers.DateTimeField(allow_null=True)
-
-
 class UnsettledSplitSerializer(CamelCaseSerializer):
     split_id = serializers.UUIDField()
     title = serializers.CharField()
@@ -181,7 +169,7 @@ class UnsettledSplitSerializer(CamelCaseSerializer):
 
 
 class TripWrapUpSerializer(CamelCaseSerializer):
-    open_holds = TripHoldSerializer(many=True)
+    open_holds = HoldSerializer(many=True)
     splits_to_collect = UnsettledSplitSerializer(many=True)
     splits_to_pay = UnsettledSplitSerializer(many=True)
     leftover_wallets = WalletSerializer(many=True)

@@ -21,6 +21,16 @@ async function fillPaymentSheet() {
   return app;
 }
 
+async function submitRefusedCard() {
+  const { api } = await fillPaymentSheet();
+  api.addRoutes(
+    defineRoute('post', '/funding-cards', () => {
+      throw new Refusal(422, 'card_not_supported', 'Use a debit card.');
+    })
+  );
+  await pressButton('Save card');
+}
+
 test('an incomplete field shows its error', async () => {
   await fillPaymentSheet();
   await typeText('Expiry', '03');
@@ -30,17 +40,15 @@ test('an incomplete field shows its error', async () => {
   expect(screen.getByText('Enter it as MM/YY')).toBeOnTheScreen();
 });
 
-test("a refusal shows the server's message and keeps the input", async () => {
-  const { api } = await fillPaymentSheet();
-  api.addRoutes(
-    defineRoute('post', '/funding-cards', () => {
-      throw new Refusal(422, 'card_not_supported', 'Use a debit card.');
-    })
-  );
-
-  await pressButton('Save card');
+test("a refusal shows the server's message", async () => {
+  await submitRefusedCard();
 
   expect(screen.getByText('Use a debit card.')).toBeOnTheScreen();
+});
+
+test('a refusal keeps the input', async () => {
+  await submitRefusedCard();
+
   expect(screen.getByLabelText('Card number')).toHaveDisplayValue(
     '4242 4242 4242 4242'
   );

@@ -26,6 +26,20 @@ async function renderWithWalletsTimedOut() {
   return app;
 }
 
+async function restartBehindCaptivePortal() {
+  const app = await renderApp();
+  app.api.setNetwork(serveCaptivePortal);
+  await app.restartApp();
+  return app;
+}
+
+async function listTopCurrencies(balances) {
+  const api = createInMemoryApi();
+  api.state.balances = balances;
+  await renderApp({ api });
+  return screen.getAllByText(/^[A-Z]{3}$/).map(({ props }) => props.children);
+}
+
 test('a cold start shows Home from the cache before any request returns', async () => {
   const { api, restartApp } = await renderApp();
   api.setNetwork(stallRequest);
@@ -35,21 +49,22 @@ test('a cold start shows Home from the cache before any request returns', async 
   expect(screen.getByText(TOTAL_TEXT)).toBeVisible();
 });
 
-test('a captive portal counts as offline and keeps the cache', async () => {
-  const { api, restartApp } = await renderApp();
-  api.setNetwork(serveCaptivePortal);
-  await restartApp();
-
-  await restartApp();
+test('a captive portal counts as offline', async () => {
+  await restartBehindCaptivePortal();
 
   expect(screen.getByText(/You're offline\. Last updated/)).toBeVisible();
+});
+
+test('a captive portal leaves the stored cache intact', async () => {
+  const { restartApp } = await restartBehindCaptivePortal();
+
+  await restartApp();
+
   expect(screen.getByText(TOTAL_TEXT)).toBeVisible();
 });
 
 test('the login still works after a captive portal', async () => {
-  const { api, restartApp } = await renderApp();
-  api.setNetwork(serveCaptivePortal);
-  await restartApp();
+  const { api, restartApp } = await restartBehindCaptivePortal();
   api.state.balances.AUD = '250';
 
   api.setNetwork();
@@ -88,14 +103,14 @@ test('Home lists five transactions at most', async () => {
   expect(screen.getAllByText('Chez Margot')).toHaveLength(5);
 });
 
-test('the top wallets rank by AUD value, with an overdrawn wallet above an empty one', async () => {
-  const api = createInMemoryApi();
-  api.state.balances = { AUD: '-20', JPY: '1000', EUR: '300' };
+test('the top wallets rank by AUD value', async () => {
+  const balances = { AUD: '20', JPY: '1000', EUR: '300' };
 
-  await renderApp({ api });
+  expect(await listTopCurrencies(balances)).toEqual(['EUR', 'AUD', 'JPY']);
+});
 
-  const currencies = screen
-    .getAllByText(/^[A-Z]{3}$/)
-    .map(({ props }) => props.children);
-  expect(currencies).toEqual(['EUR', 'JPY', 'AUD']);
+test('an overdrawn wallet ranks above an empty one', async () => {
+  const balances = { AUD: '-20', JPY: '1000', EUR: '300' };
+
+  expect(await listTopCurrencies(balances)).toEqual(['EUR', 'JPY', 'AUD']);
 });

@@ -8,7 +8,7 @@ const RATES = Object.entries(UNITS_PER_AUD).map(([currency, unitsPerAUD]) => ({
 }));
 
 function getPrediction(
-  price,
+  amount,
   currency,
   balances,
   { usesOtherWallets = false } = {}
@@ -20,12 +20,17 @@ function getPrediction(
       .div(UNITS_PER_AUD[walletCurrency] ?? 1)
       .toFixed(2),
   }));
-  const rate = { currency, unitsPerAUD: UNITS_PER_AUD[currency] };
-  return predictPayment(price, rate, {
-    wallets,
-    rates: RATES,
-    usesOtherWallets,
+  const amountAUD = convertToAud(amount, {
+    unitsPerAUD: UNITS_PER_AUD[currency],
   });
+  return predictPayment(
+    { amount, currency, amountAUD },
+    {
+      wallets,
+      rates: RATES,
+      usesOtherWallets,
+    }
+  );
 }
 
 test('IDR 1,000,000 converts without losing precision', () => {
@@ -95,6 +100,12 @@ describe('with "Use my other wallets"', () => {
     expect(
       getPrediction('60', 'EUR', { AUD: '-20', EUR: '30' }, options).missingAUD
     ).toEqual(Big('70'));
+  });
+
+  test('the missing amount is never more than AUD alone would need', () => {
+    expect(getPrediction('20', 'EUR', {}, options).missingAUD).toEqual(
+      Big('33.33')
+    );
   });
 
   test('a negative AUD balance counts once when AUD would pay', () => {

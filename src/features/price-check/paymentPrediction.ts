@@ -14,6 +14,12 @@ import type { Wallet } from '../wallets';
 
 const AUD_DECIMAL_PLACES = WALLET_CURRENCY_FORMATS.AUD.decimalPlaces;
 
+export interface Price {
+  amount: string;
+  currency: string;
+  amountAUD: Big;
+}
+
 export interface Funds {
   wallets: readonly Wallet[];
   rates: readonly CurrencyRate[];
@@ -28,7 +34,7 @@ export type PaymentPrediction =
       shortfall: Big;
       soldCurrencies: WalletCurrency[];
     }
-  /** Loading `missingAUD` would get the purchase approved. */
+  /** `missingAUD` is the smallest load that would get the purchase approved. */
   | { kind: 'declined'; missingAUD: Big };
 
 /** What a wallet lacks to pay the price. It is zero or negative if the wallet covers it. */
@@ -75,21 +81,30 @@ function listSourceWallets(
   ];
 }
 
+/** Returns how much of `currency` the whole balance of `wallet` buys. */
+function computeBuyAmount(
+  funds: Funds,
+  wallet: Wallet,
+  currency: WalletCurrency
+): Big {
+  return roundDownToMinorUnit(
+    Big(wallet.balance)
+      .times(getUnitsPerAud(funds, currency))
+      .div(getUnitsPerAud(funds, wallet.currency)),
+    currency
+  );
+}
+
+/** Returns undefined if all wallets together cannot buy the shortfall. */
 function predictFundingSwaps(
   funds: Funds,
   { currency, shortfall }: WalletShortfall
-): PaymentPrediction {
-  const unitsPerAud = getUnitsPerAud(funds, currency);
+): PaymentPrediction | undefined {
   const soldCurrencies: WalletCurrency[] = [];
   let remainingShortfall = shortfall;
 
   for (const wallet of listSourceWallets(funds, currency)) {
-    const buyAmount = roundDownToMinorUnit(
-      Big(wallet.balance)
-        .times(unitsPerAud)
-        .div(getUnitsPerAud(funds, wallet.currency)),
-      currency
-    );
+    const buyAmount = computeBuyAmount(funds, wallet, currency);
     if (buyAmount.gt(0)) {
       soldCurrencies.push(wallet.currency);
     }
@@ -98,30 +113,31 @@ function predictFundingSwaps(
       return { kind: 'fundingSwaps', currency, shortfall, soldCurrencies };
     }
   }
-
-  // A load first repays a negative AUD balance, which an AUD shortfall already includes.
-  const audBalance = getBalance(funds, HOME_CURRENCY);
-  const overdraft =
-    currency !== HOME_CURRENCY && audBalance.lt(0) ? audBalance.abs() : 0;
-  const shortfallAud = remainingShortfall
-    .div(unitsPerAud)
-    .round(AUD_DECIMAL_PLACES, Big.roundUp);
-  return { kind: 'declined', missingAUD: shortfallAud.plus(overdraft) };
+  return undefined;
 }
 
-/** Predicts how the card would pay `price`, which is in the currency of `rate`. */
-export function predictPayment(
-  price: string,
-  rate: CurrencyRate,
-  funds: Funds
-): PaymentPrediction {
-  const audCandidate = getShortfall(
-    funds,
-    HOME_CURRENCY,
-    convertToAud(price, rate)
-  );
-  const preferredCandidate = isWalletCurrency(rate.currency)
-    ? getShortfall(funds, rate.currency, price)
+/** Returns the smallest load after which funding swaps can buy the shortfall. */
+function computeMissingAud(
+  funds: Funds,
+  { currency, shortfall }: WalletShortfall
+): Big {
+  const remainingShortfall = listSourceWallets(funds, currency)
+    .filter((wallet) => wallet.currency !== HOME_CURRENCY)
+    .map((wallet) => computeBuyAmount(funds, wallet, currency))
+    .reduce((remainder, buyAmount) => remainder.minus(buyAmount), shortfall);
+  if (currency === HOME_CURRENCY) {
+    return remainingShortfall;
+  }
+  return remainingShortfall
+    .div(getUnitsPerAud(funds, currency))
+    .round(AUD_DECIMAL_PLACES, Big.roundUp)
+    .minus(getBalance(funds, HOME_CURRENCY));
+}
+
+export function predictPayment(price: Price, funds: Funds): PaymentPrediction {
+  const audCandidate = getShortfall(funds, HOME_CURRENCY, price.amountAUD);
+  const preferredCandidate = isWalletCurrency(price.currency)
+    ? getShortfall(funds, price.currency, price.amount)
     : audCandidate;
 
   for (const { currency, shortfall } of [preferredCandidate, audCandidate]) {
@@ -129,7 +145,17 @@ export function predictPayment(
       return { kind: 'wallet', currency, remainingBalance: shortfall.abs() };
     }
   }
-  return funds.usesOtherWallets
-    ? predictFundingSwaps(funds, preferredCandidate)
-    : { kind: 'declined', missingAUD: audCandidate.shortfall };
+  if (!funds.usesOtherWallets) {
+    return { kind: 'declined', missingAUD: audCandidate.shortfall };
+  }
+
+  const missingAUD = computeMissingAud(funds, preferredCandidate);
+  return (
+    predictFundingSwaps(funds, preferredCandidate) ?? {
+      kind: 'declined',
+      missingAUD: missingAUD.lt(audCandidate.shortfall)
+        ? missingAUD
+        : audCandidate.shortfall,
+    }
+  );
 }

@@ -62,3 +62,13 @@ test('a card that does not use other wallets is named', async () => {
 
   expect(screen.getByText(/To pay with your physical card/)).toBeVisible();
 });
+
+test('Load starts at the missing amount', async () => {
+  await renderApp();
+  await openPriceCheck();
+  await typeText('Local price', '105');
+
+  await pressButton('Load');
+
+  expect(screen.getByRole('button', { name: 'Load $50.00' })).toBeEnabled();
+});

@@ -4,7 +4,7 @@ import { matchesSearchText } from '../../utils/text';
 import type { CurrencyRate } from '../rates';
 
 /** Returns `rates` with `selectedCurrency` first, then the other wallet currencies. */
-export function sortByLikelihood(
+export function sortByRelevance(
   rates: readonly CurrencyRate[],
   selectedCurrency: string
 ): CurrencyRate[] {

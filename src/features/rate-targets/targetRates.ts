@@ -5,7 +5,7 @@ export type ParsedTargetRate =
   | { rate: string; errorCode?: undefined }
   | { rate?: undefined; errorCode: 'invalid' | 'alreadyMet' };
 
-export const SUGGESTED_PERCENTS = [1, 2, 3, 5] as const;
+export const SUGGESTED_PERCENTS = [1, 2, 5] as const;
 
 const DECIMAL_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildRateHistory } from '../../../dev/in-memory-api/routes/rates';
 import { defineRoute, pressButton, renderApp } from '../../../dev/testing';
-import { getRateRange, normalizeRate } from './rateScale';
 
 test('the chart has a text summary', async () => {
   await renderApp();
@@ -26,8 +25,4 @@ test('a pair with one point of history has no chart', async () => {
   await pressButton('Swap');
 
   expect(screen.getByText('No chart yet')).toBeVisible();
-});
-
-test('a rate that never changed is drawn in the middle', () => {
-  expect(normalizeRate('2.5', getRateRange(['2.5', '2.50']))).toBe(0.5);
 });

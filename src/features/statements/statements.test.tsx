@@ -37,13 +37,26 @@ test('a statement that is too long cannot be downloaded', async () => {
   expect(screen.getByRole('button', { name: 'Save or share' })).toBeDisabled();
 });
 
-test('a refused download is shown and not saved as a file', async () => {
-  const { exportFile } = await openStatements(
-    defineRefusal('/statements/download', 'throttled', 'Try again later.')
+describe('a refused download', () => {
+  const refusalRoute = defineRefusal(
+    '/statements/download',
+    'throttled',
+    'Try again later.'
   );
 
-  await pressButton('Save or share');
+  test("shows the server's message", async () => {
+    await openStatements(refusalRoute);
 
-  expect(screen.getByText('Try again later.')).toBeVisible();
-  expect(exportFile).not.toHaveBeenCalled();
+    await pressButton('Save or share');
+
+    expect(screen.getByText('Try again later.')).toBeVisible();
+  });
+
+  test('is not saved as a file', async () => {
+    const { exportFile } = await openStatements(refusalRoute);
+
+    await pressButton('Save or share');
+
+    expect(exportFile).not.toHaveBeenCalled();
+  });
 });

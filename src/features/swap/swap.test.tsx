@@ -1,13 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  createInMemoryApi,
   pressButton,
   renderApp,
   typeText,
 } from '../../../dev/testing';
 
-async function openSwap() {
-  const app = await renderApp();
+async function openSwap(balances = { AUD: '100' }) {
+  const api = createInMemoryApi();
+  api.state.balances = balances;
+  const app = await renderApp({ api });
   await pressButton('Swap');
   return app;
 }
@@ -35,6 +38,44 @@ test('an amount above the balance cannot be confirmed', async () => {
 
   expect(screen.getByText("That's more than your AUD balance")).toBeVisible();
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+test('a quoted amount is shown with thousands separators', async () => {
+  await openSwap();
+
+  await typeText('You swap', '5000');
+
+  expect(screen.getByLabelText('You get')).toHaveDisplayValue('3,000.00');
+});
+
+test('a quoted amount is edited without separators', async () => {
+  await openSwap();
+  await typeText('You swap', '5000');
+
+  fireEvent(screen.getByLabelText('You get'), 'focus');
+
+  expect(screen.getByLabelText('You get')).toHaveDisplayValue('3000.00');
+});
+
+test('loading what the AUD wallet lacks enables Confirm', async () => {
+  await openSwap();
+  await typeText('You swap', '146');
+
+  await pressButton('Load $46.00 first');
+  await pressButton('Load $46.00');
+  await pressButton('Done');
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+});
+
+test('an amount above a foreign balance can be lowered to that balance', async () => {
+  await openSwap({ EUR: '30.25' });
+  await pressButton('Reverse currencies');
+  await typeText('You swap', '40');
+
+  await pressButton('Use all €30.25');
+
+  expect(screen.getByLabelText('You swap')).toHaveDisplayValue('30.25');
 });
 
 test("the countdown is right when the phone's clock is 10 minutes wrong", async () => {

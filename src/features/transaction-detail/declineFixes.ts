@@ -1,8 +1,7 @@
 import Big from 'big.js';
 import type { Schemas } from '../../api';
-import { HOME_CURRENCY } from '../../utils/currencies';
-import { findWallet } from '../wallets';
-import type { Wallet } from '../wallets';
+import { predictPayment } from '../price-check';
+import type { Funds } from '../price-check';
 import type { DeclineReason, TransactionDetail } from './types';
 
 /** `resolved` means that the cause of the decline no longer applies. */
@@ -20,21 +19,21 @@ const CONTROL_NAMES = {
   atm_disabled: 'isAtmEnabled',
 } as const;
 
-/** Returns the fix for a decline for insufficient funds, given the current balances. */
+/** Returns the fix for a decline for insufficient funds, given the current `funds`. */
 export function getFundsFix(
   { localAmount, localCurrency, rate }: TransactionDetail,
-  wallets: Wallet[] | undefined
+  funds: Funds
 ): DeclineFix {
-  if (localAmount === null || localCurrency === null || rate === null) {
+  if (localAmount === null || localCurrency === null) {
     return 'load';
   }
-  const getBalance = (currency: string) =>
-    Big(findWallet(wallets, currency)?.balance ?? 0);
-  const priceAud = Big(localAmount).times(rate).round(2);
-  const isCovered =
-    getBalance(localCurrency).gte(localAmount) ||
-    getBalance(HOME_CURRENCY).gte(priceAud);
-  return isCovered ? 'resolved' : 'load';
+  const price = {
+    amount: localAmount,
+    currency: localCurrency,
+    // A price in AUD has no rate.
+    amountAUD: Big(localAmount).times(rate ?? 1),
+  };
+  return predictPayment(price, funds).kind === 'declined' ? 'load' : 'resolved';
 }
 
 /** Returns the fix for a decline by a card's state or controls. A cancelled `card` is undefined. */

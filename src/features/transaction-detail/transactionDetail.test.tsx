@@ -72,20 +72,44 @@ test('a decline on a card that was cancelled since leads to the current cards', 
   expect(screen.getByRole('button', { name: 'See your cards' })).toBeVisible();
 });
 
-test('"Allow once" is offered again after its allowance expires', async () => {
-  const { api } = await renderHomeWithTransaction({
+test('a decline in Australia is resolved once the AUD wallet covers it', async () => {
+  await renderHomeWithTransaction({
     state: 'declined',
-    declineReason: 'dcc_blocked',
+    declineReason: 'insufficient_funds',
+    localCurrency: 'AUD',
+    rate: null,
   });
-  Object.assign(api.state.cards[0]!.controls, { isDccBlocked: true });
+
   await pressButton(/Chez Margot/);
-  await pressButton('Allow once');
-  expect(screen.queryByText('Allow once')).toBeNull();
 
-  jest.setSystemTime(
-    Date.now() + api.state.cards[0]!.dccAllowanceSeconds * 1000
-  );
-  await advanceTime(250);
+  expect(screen.getByText(/^That's sorted/)).toBeVisible();
+});
 
-  expect(screen.getByRole('button', { name: 'Allow once' })).toBeVisible();
+describe('"Allow once"', () => {
+  async function allowDccOnce() {
+    const { api } = await renderHomeWithTransaction({
+      state: 'declined',
+      declineReason: 'dcc_blocked',
+    });
+    const card = api.state.cards[0]!;
+    card.controls.isDccBlocked = true;
+    await pressButton(/Chez Margot/);
+    await pressButton('Allow once');
+    return card;
+  }
+
+  test('is not offered during its allowance', async () => {
+    await allowDccOnce();
+
+    expect(screen.queryByText('Allow once')).toBeNull();
+  });
+
+  test('is offered again after its allowance expires', async () => {
+    const { dccAllowanceSeconds } = await allowDccOnce();
+
+    jest.setSystemTime(Date.now() + dccAllowanceSeconds * 1000);
+    await advanceTime(250);
+
+    expect(screen.getByRole('button', { name: 'Allow once' })).toBeVisible();
+  });
 });

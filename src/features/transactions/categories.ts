@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TrainFront from 'lucide-react-native/icons/train-front';
@@ -14,12 +15,13 @@ export interface Badge {
   color: ColorName;
 }
 
-export const CATEGORY_BADGES: Record<MerchantCategory, Badge> = {
+export const CATEGORY_BADGES: Record<MerchantCategory | 'cash', Badge> = {
   food: { icon: Utensils, color: 'food' },
   drinks: { icon: Wine, color: 'drinks' },
   transport: { icon: TrainFront, color: 'transport' },
   accommodation: { icon: BedDouble, color: 'accommodation' },
   other: { icon: ShoppingBag, color: 'accent' },
+  cash: { icon: Banknote, color: 'text' },
 };
 
 export function getCategoryName(category: MerchantCategory): string {

@@ -1,8 +1,8 @@
 export { CATEGORY_BADGES, getCategoryName } from './categories';
+export { HoldRow } from './components/HoldRow';
 export { RecentTransactions } from './components/RecentTransactions';
 export { TransactionBadge } from './components/TransactionBadge';
 export { TransactionList } from './components/TransactionList';
-export { TransactionRow } from './components/TransactionRow';
 export { useCachedTransaction, useTransactions } from './hooks/useTransactions';
 export { TransactionsScreen } from './screens/TransactionsScreen';
 export {
@@ -12,4 +12,4 @@ export {
   isVoided,
 } from './transactionAmounts';
 export { getStateLabel, getTransactionTitle } from './transactionLabels';
-export type { MerchantCategory, Transaction } from './types';
+export type { Transaction } from './types';

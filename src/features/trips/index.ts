@@ -2,6 +2,7 @@ export { CurrentTripPanel } from './components/CurrentTripPanel';
 export { OlderTripsButton } from './components/OlderTripsButton';
 export { TransactionTripRow } from './components/TransactionTripRow';
 export { buildTripOption } from './components/buildTripOption';
+export { useTripCurrency } from './hooks/useTripCurrency';
 export { useCurrentTrip, useTrips } from './hooks/useTrips';
 export { TripDetailScreen } from './screens/TripDetailScreen';
 export { TripFormScreen } from './screens/TripFormScreen';

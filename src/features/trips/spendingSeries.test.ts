@@ -8,22 +8,26 @@ function buildDays(amounts) {
   }));
 }
 
-test("an active trip selects today's bar", () => {
+test('an active trip selects its latest bar with spending', () => {
   const days = buildDays(['90', '10', '0']);
 
-  expect(buildSpendingSeries({ days, dayNumber: 2 }).defaultIndex).toBe(1);
+  expect(
+    buildSpendingSeries({ days, state: 'active' }).defaultBar.startDate
+  ).toBe('2027-01-02');
 });
 
 test('an ended trip selects its highest bar', () => {
-  const days = buildDays(['9', '10', '90']);
+  const days = buildDays(['9', '90', '10']);
 
-  expect(buildSpendingSeries({ days, dayNumber: null }).defaultIndex).toBe(2);
+  expect(
+    buildSpendingSeries({ days, state: 'ended' }).defaultBar.startDate
+  ).toBe('2027-01-02');
 });
 
 test('a long trip is summed by week', () => {
   const days = buildDays(Array(50).fill('0.10'));
 
-  const { bars } = buildSpendingSeries({ days, dayNumber: null });
+  const { bars } = buildSpendingSeries({ days, state: 'ended' });
 
   expect(bars.map(({ spentAUD }) => spentAUD.toFixed(2))).toEqual([
     ...Array(7).fill('0.70'),

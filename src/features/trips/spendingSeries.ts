@@ -15,14 +15,14 @@ interface SpendingSeries {
   interval: 'day' | 'week';
   bars: SpendingBar[];
   highestBar: SpendingBar;
-  /** Today's bar during the trip, else the highest. */
-  defaultIndex: number;
+  /** The latest bar with spending during the trip, else the highest. */
+  defaultBar: SpendingBar;
 }
 
 export function buildSpendingSeries({
   days,
-  dayNumber,
-}: Pick<TripDetail, 'days' | 'dayNumber'>): SpendingSeries {
+  state,
+}: Pick<TripDetail, 'days' | 'state'>): SpendingSeries {
   const interval = days.length > MAX_DAILY_BAR_COUNT ? 'week' : 'day';
   const daysPerBar = interval === 'week' ? DAYS_PER_WEEK : 1;
 
@@ -40,9 +40,7 @@ export function buildSpendingSeries({
   const highestBar = bars.reduce((highest, bar) =>
     bar.spentAUD.gt(highest.spentAUD) ? bar : highest
   );
-  const defaultIndex =
-    dayNumber === null
-      ? bars.indexOf(highestBar)
-      : Math.floor((dayNumber - 1) / daysPerBar);
-  return { interval, bars, highestBar, defaultIndex };
+  const latestBar = bars.filter(({ spentAUD }) => spentAUD.gt(0)).pop();
+  const defaultBar = state === 'active' && latestBar ? latestBar : highestBar;
+  return { interval, bars, highestBar, defaultBar };
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createInMemoryApi,
   defineRoute,
+  openTab,
   pressButton,
   renderApp,
 } from '../../../dev/testing';
@@ -88,6 +89,23 @@ test('a trip over its budget shows the overspend instead of an allowance', async
   expect(screen.getByRole('button', { name: /^Japan/ })).toHaveTextContent(
     /Over budget by\$30\.00/
   );
+});
+
+test('Swap starts with the currency of the trip under way', async () => {
+  await renderAppWithTrip(JAPAN_TRIP);
+
+  await pressButton('Swap');
+
+  expect(screen.getByLabelText('You get currency: JPY')).toBeVisible();
+});
+
+test('Price check starts with the currency of the trip under way', async () => {
+  await renderAppWithTrip(JAPAN_TRIP);
+
+  await openTab('Wallets');
+  await pressButton('Price check');
+
+  expect(screen.getByLabelText('Local price currency: JPY')).toBeVisible();
 });
 
 test('destinations with one time zone offer no choice', async () => {

@@ -6,7 +6,10 @@ export { WalletsScreen } from './screens/WalletsScreen';
 export {
   chooseForeignCurrency,
   findWallet,
+  getBalanceColor,
   hasMoney,
+  isOverdrawn,
+  partitionWallets,
   sortByValue,
 } from './walletSelectors';
 export type { Wallet } from './walletSelectors';

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { Schemas, WalletCurrency } from '../../api';
+import type { ColorName } from '../../theme';
 import { getCountryName } from '../../utils/countries';
 import {
   HOME_CURRENCY,
@@ -21,11 +22,30 @@ export function hasMoney(wallet: Wallet): boolean {
   return !Big(wallet.balance).eq(0) || Big(wallet.heldAmount).gt(0);
 }
 
+export function isOverdrawn(wallet: Wallet): boolean {
+  return Big(wallet.balance).lt(0);
+}
+
+export function getBalanceColor(wallet: Wallet): ColorName {
+  if (isOverdrawn(wallet)) {
+    return 'danger';
+  }
+  return hasMoney(wallet) ? 'text' : 'text-muted';
+}
+
 /** Returns `wallets` with the largest AUD value first. */
 export function sortByValue(wallets: readonly Wallet[]): Wallet[] {
   return [...wallets].sort((first, second) =>
     Big(second.balanceAUD).cmp(first.balanceAUD)
   );
+}
+
+/** Separates the wallets in use, most valuable first, from the empty ones. */
+export function partitionWallets(wallets: readonly Wallet[]) {
+  return {
+    fundedWallets: sortByValue(wallets.filter(hasMoney)),
+    emptyWallets: wallets.filter((wallet) => !hasMoney(wallet)),
+  };
 }
 
 /** Returns the currency of the most valuable foreign wallet, as a form's starting choice. */

@@ -6,7 +6,7 @@ export const rateTargets = {
   currentRate: 'Now {{rate}}',
   progress: 'Now {{rate}} · {{percent}}%\u00a0to\u00a0go',
   target: 'Target',
-  whenReached: 'When reached',
+  whenReached: 'Then',
   notifies: 'Notify me',
   swaps: 'Swap {{amount}} once',
   aboveBalance:
@@ -23,8 +23,7 @@ export const rateTargets = {
   },
   empty: {
     title: 'Name your rate',
-    message:
-      "We'll watch it day and night, then tell you or swap for you when it gets there.",
+    message: "When it gets there, we'll tell you or swap for you.",
   },
   cancel: {
     spokenLabel: 'Cancel the target {{rate}}',

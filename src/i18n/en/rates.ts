@@ -5,7 +5,7 @@ export const rates = {
   atAverage: 'About average',
   summary:
     'In the last {{dayCount}} days, 1 {{fromCurrency}} bought between {{minRate}} and {{maxRate}} {{toCurrency}}. It now buys {{currentRate}}.',
-  loadFailed: "The chart didn't load",
+  loadFailed: "Can't show the chart",
   noHistory: {
     title: 'No chart yet',
     message: 'It needs a few days of rates.',

@@ -12,7 +12,7 @@ export const statements = {
   formatTitle: 'Format',
   formats: {
     pdf: { label: 'PDF', hint: 'To print or send' },
-    csv: { label: 'CSV', hint: 'For spreadsheets' },
+    csv: { label: 'CSV', hint: 'To sort and sum' },
   },
   contents: {
     title: "What's in it",

@@ -12,6 +12,8 @@ export const swap = {
   rateExpired: 'Expired',
   refreshRate: 'Refresh rate',
   aboveBalance: "That's more than your {{currency}} balance",
+  loadShortfall: 'Load {{amount}} first',
+  sellAll: 'Use all {{amount}}',
   receipt: {
     headline: 'Added to your {{currency}} wallet',
     sold: 'You swapped',

@@ -4,7 +4,7 @@ export const transactionDetail = {
     category: 'Category',
     location: 'Where',
     paidFrom: 'Paid from',
-    alsoPaidFrom: 'The rest from',
+    alsoPaidFrom: 'And from',
     addedTo: 'Added to',
     worth: 'Worth',
     rate: 'Rate',
@@ -21,7 +21,7 @@ export const transactionDetail = {
   onlineLocation: 'Online · {{location}}',
   cashback: {
     title: '{{amount}} cash back',
-    pending: 'Pending · paid to you on {{date}}',
+    pending: 'Pending until {{date}}',
     paid: 'Paid to your AUD wallet',
     reversedTitle: 'Cash back reversed',
     reversed: 'You got this payment back',
@@ -38,7 +38,7 @@ export const transactionDetail = {
   dcc: {
     title: "Charged in AUD, at the merchant's rate",
     message:
-      'They converted the price themselves, which usually costs you more. Next time a terminal or ATM asks, choose the local currency.',
+      'That usually costs you more. Next time a terminal or ATM asks, choose the local currency.',
     action: 'Block this in card controls',
   },
   payoutPending: {
@@ -52,8 +52,8 @@ export const transactionDetail = {
       "The money is in your AUD wallet again. Check the payee's details before you resend it.",
   },
   fundingSwaps: {
-    title: 'Covered by your other wallets',
-    swap: 'Swapped {{sellAmount}}',
+    title: 'Swapped to cover it',
+    swap: '{{sellAmount}} to {{buyAmount}}',
   },
   links: {
     createSplit: 'Split this',

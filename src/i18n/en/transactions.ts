@@ -33,6 +33,7 @@ export const transactions = {
   cashWithdrawal: 'Cash withdrawal',
   pendingHold: 'Pending hold',
   holdReleased: 'Hold released',
+  holdReleaseDate: 'Released by {{date}}',
   payoutPending: 'On its way',
   payoutReturned: 'Returned',
   chargedInAud: 'Charged in AUD',

@@ -12,8 +12,7 @@ export const trips = {
   states: { upcoming: 'Coming up', active: 'Now', ended: 'Past trips' },
   empty: {
     title: 'Where to next?',
-    message:
-      "Add your dates and a budget. We'll sort your purchases and show what you can spend each day.",
+    message: 'Add your dates and a budget to see what you can spend each day.',
   },
   home: {
     upcoming: 'Next trip',
@@ -52,7 +51,7 @@ export const trips = {
   links: {
     cashbackHint: 'Earned on this trip',
     wrapUp: 'Wrap up your trip',
-    wrapUpHint: 'Leftover money, splits and holds',
+    wrapUpHint: 'Leftovers, splits and holds',
     statement: 'Trip statement',
     statementHint: 'PDF or CSV',
   },
@@ -60,13 +59,14 @@ export const trips = {
     title: 'Purchases',
     emptyTitle: 'No purchases yet',
     emptyMessage:
-      'What you pay by card there on these dates shows up here. Booked ahead? Open that purchase and add it to this trip.',
+      'Card payments on this trip show up here. Booked ahead? Open that purchase to add it.',
   },
   membership: {
     title: 'Which trip is this for?',
     add: 'Add to a trip',
     addHint: "Count it in a trip's spending",
     includedHint: 'Counts towards this trip',
+    splitHint: 'The whole bill counts, not just your share',
     none: 'Not part of a trip',
     added: 'Added to {{name}}',
     removed: 'Removed from the trip',
@@ -94,14 +94,13 @@ export const trips = {
   delete: {
     action: 'Delete trip',
     title: 'Delete this trip?',
-    message:
-      'Its budget and charts go. Your purchases and cash back stay in your history.',
+    message: 'Your purchases and cash back stay in your history.',
     confirm: 'Delete',
     done: 'Trip deleted',
   },
   wrapUp: {
     title: 'Trip wrap-up',
-    total: '{{name}} · total spent',
+    total: '{{name}} · total\u00a0spent',
     underBudget: '{{amount}} under budget',
     overBudget: '{{amount}} over budget',
     leftovers: {
@@ -118,7 +117,6 @@ export const trips = {
     },
     holds: {
       title: 'Holds',
-      releaseDate: 'Released by {{date}}',
       hint: "Whatever the merchant doesn't charge comes back by itself.",
       empty: 'No money on hold',
     },

@@ -5,7 +5,6 @@ export const walletDetail = {
   actions: { load: 'Load', topUp: 'Top up', swap: 'Swap', send: 'Send' },
   holds: {
     title: '{{amount}} on hold',
-    releaseDate: 'Released by {{date}}',
     explanation:
       "Holds are already taken off your balance. Whatever the merchant doesn't charge comes back.",
   },

@@ -9,7 +9,6 @@ export const wallets = {
   swap: 'Swap',
   noMatch: {
     title: 'No wallet for that',
-    message:
-      'Your card still works there. It pays from your AUD wallet, with no fee.',
+    message: 'Your card still works there. It pays from AUD, with no fee.',
   },
 } as const;

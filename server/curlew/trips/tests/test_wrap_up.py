@@ -44,7 +44,7 @@ def test_only_holds_of_the_trip_are_listed(api, card, trip):
 
     [hold] = get_wrap_up(api, trip)["openHolds"]
 
-    assert (hold["merchantName"], hold["heldAmount"]) == ("Hotel Niwa", "200.00")
+    assert (hold["merchantName"], hold["amount"]) == ("Hotel Niwa", "200.00")
 
 
 def test_own_split_is_listed_with_its_outstanding_amount(api, other_user, trip):

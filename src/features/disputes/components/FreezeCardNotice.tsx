@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import { Notice } from '../../../components';
-import { useCards, useSetCardFrozen } from '../../cards';
+import { useCard, useSetCardFrozen } from '../../cards';
 
 interface FreezeCardNoticeProps {
-  cardId: string | null;
+  cardId: string;
 }
 
 /** Offers to freeze the card while it is active. */
@@ -12,7 +12,7 @@ export function FreezeCardNotice({ cardId }: FreezeCardNoticeProps) {
   const { t } = useTranslation('disputes');
   const isOffline = useIsOffline();
   const setCardFrozen = useSetCardFrozen();
-  const card = useCards().data?.find(({ id }) => id === cardId);
+  const card = useCard(cardId);
   if (card?.state !== 'active') {
     return null;
   }

@@ -70,7 +70,7 @@ export function ReportProblemScreen({
           label: t(`reasons.${value}`),
         }))}
       />
-      {reason === 'unrecognized' && (
+      {reason === 'unrecognized' && transaction.cardId !== null && (
         <FreezeCardNotice cardId={transaction.cardId} />
       )}
       <FormTextField

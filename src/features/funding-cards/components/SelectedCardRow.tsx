@@ -1,13 +1,12 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   IconBadge,
   ListRow,
+  RetryRow,
+  RowAction,
   RowGroup,
   SkeletonRows,
-  TextButton,
 } from '../../../components';
 import { formatMaskedNumber, getBrandName } from '../cardLabels';
 import { useFundingCards } from '../hooks/useFundingCards';
@@ -33,18 +32,7 @@ export function SelectedCardRow({
 
   function renderRow() {
     if (cardsQuery.isLoadingError) {
-      return (
-        <ListRow
-          title={t('unavailable')}
-          leading={<IconBadge icon={CloudOff} color="warning" />}
-          trailing={
-            <TextButton
-              label={t('common:actions.retry')}
-              onPress={cardsQuery.refetch}
-            />
-          }
-        />
-      );
+      return <RetryRow title={t('unavailable')} onRetry={cardsQuery.refetch} />;
     }
     if (card === undefined) {
       return (
@@ -62,11 +50,7 @@ export function SelectedCardRow({
         title={getBrandName(card)}
         subtitle={formatMaskedNumber(card)}
         leading={<FundingCardBadge card={card} />}
-        trailing={
-          <AppText variant="label" color="accent">
-            {t('common:actions.change')}
-          </AppText>
-        }
+        trailing={<RowAction label={t('common:actions.change')} />}
         isDisabled={isDisabled}
         onPress={onChangePress}
       />

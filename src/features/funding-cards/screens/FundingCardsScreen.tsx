@@ -2,9 +2,9 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Button,
   EmptyState,
+  Footnote,
   QueryContent,
   RowGroup,
   Screen,
@@ -12,7 +12,6 @@ import {
   useToast,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { tw } from '../../../theme';
 import { PaymentSheet } from '../components/PaymentSheet';
 import { RemovableCardRow } from '../components/RemovableCardRow';
 import { useFundingCards } from '../hooks/useFundingCards';
@@ -41,9 +40,7 @@ export function FundingCardsScreen() {
             <RemovableCardRow key={card.id} card={card} />
           ))}
         </RowGroup>
-        <AppText variant="caption" color="text-muted" style={tw`px-4`}>
-          {t('usage')}
-        </AppText>
+        <Footnote text={t('usage')} />
       </>
     );
   }

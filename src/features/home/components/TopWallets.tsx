@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { ChipRow, Section } from '../../../components';
+import { partitionWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
-import { TOP_WALLET_COUNT, selectTopWallets } from '../selectTopWallets';
 import { WalletTile } from './WalletTile';
 
+const TOP_WALLET_COUNT = 3;
 // The row's two margins and two gaps.
 const ROW_SPACING = 2 * 20 + 2 * 8;
 
@@ -17,6 +18,11 @@ interface TopWalletsProps {
 export function TopWallets({ wallets }: TopWalletsProps) {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useNavigation();
+  const { fundedWallets, emptyWallets } = partitionWallets(wallets);
+  const topWallets = [...fundedWallets, ...emptyWallets].slice(
+    0,
+    TOP_WALLET_COUNT
+  );
   const tileWidth =
     (useWindowDimensions().width - ROW_SPACING) / TOP_WALLET_COUNT;
 
@@ -29,7 +35,7 @@ export function TopWallets({ wallets }: TopWalletsProps) {
       }}
     >
       <ChipRow>
-        {selectTopWallets(wallets).map((wallet) => (
+        {topWallets.map((wallet) => (
           <WalletTile key={wallet.id} wallet={wallet} minWidth={tileWidth} />
         ))}
       </ChipRow>

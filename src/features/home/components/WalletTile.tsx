@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 import { View } from 'react-native';
 import {
   AppText,
@@ -8,11 +7,10 @@ import {
   Touchable,
 } from '../../../components';
 import { fonts, tw } from '../../../theme';
-import type { ColorName } from '../../../theme';
-import { hasMoney } from '../../wallets';
+import { getBalanceColor } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
-// Below this width, a four-digit balance needs smaller text to fit.
+// Below this width, a four-digit balance needs smaller text and padding to fit.
 const NARROW_TILE_WIDTH = 105;
 
 interface WalletTileProps {
@@ -20,21 +18,19 @@ interface WalletTileProps {
   minWidth: number;
 }
 
-function getBalanceColor(wallet: Wallet): ColorName {
-  if (Big(wallet.balance).lt(0)) {
-    return 'danger';
-  }
-  return hasMoney(wallet) ? 'text' : 'text-muted';
-}
-
 export function WalletTile({ wallet, minWidth }: WalletTileProps) {
   const navigation = useNavigation();
   const { balance, currency } = wallet;
+  const isNarrow = minWidth < NARROW_TILE_WIDTH;
 
   return (
     <Touchable
       onPress={() => navigation.navigate('WalletDetail', { currency })}
-      style={[tw`gap-2 rounded-2xl bg-surface p-3`, { minWidth }]}
+      style={[
+        tw`gap-2 rounded-2xl bg-surface p-3`,
+        isNarrow && tw`px-2.5`,
+        { minWidth },
+      ]}
     >
       <View style={tw`flex-row items-center gap-1.5`}>
         <CurrencyFlag currency={currency} size={22} />
@@ -45,7 +41,7 @@ export function WalletTile({ wallet, minWidth }: WalletTileProps) {
       <MoneyText
         amount={balance}
         currency={currency}
-        variant={minWidth < NARROW_TILE_WIDTH ? 'badge' : 'body'}
+        variant={isNarrow ? 'badge' : 'body'}
         color={getBalanceColor(wallet)}
         style={{ fontFamily: fonts.semibold }}
       />

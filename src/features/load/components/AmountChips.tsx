@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { View } from 'react-native';
 import { Chip } from '../../../components';
 import { tw } from '../../../theme';
-import { formatDollars } from '../formatDollars';
+import { formatDollars } from '../../../utils/money';
 
 const SUGGESTED_AMOUNTS = ['50', '100', '250', '500'];
 

@@ -3,8 +3,7 @@ import { AppText, useFittedFontSize } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import { fonts, tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { formatSpokenMoney } from '../../../utils/money';
-import { formatDollars } from '../formatDollars';
+import { formatDollars, formatSpokenMoney } from '../../../utils/money';
 
 const MAX_FONT_SIZE = 56;
 const SUFFIX = ` ${HOME_CURRENCY}`;

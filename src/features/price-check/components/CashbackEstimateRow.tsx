@@ -14,16 +14,16 @@ interface CashbackEstimateRowProps {
 
 export function CashbackEstimateRow({ priceAUD }: CashbackEstimateRowProps) {
   const { t } = useTranslation('priceCheck');
-  const terms = useCashbackSummary().data;
-  if (terms === undefined) {
+  const summary = useCashbackSummary().data;
+  if (summary === undefined) {
     return null;
   }
   const cashback = roundDownToMinorUnit(
-    priceAUD.times(terms.rate),
+    priceAUD.times(summary.rate),
     HOME_CURRENCY
   );
   const categories = formatList(
-    terms.eligibleCategories.map(getCategoryName)
+    summary.eligibleCategories.map(getCategoryName)
   ).toLowerCase();
   return (
     <ListRow

@@ -1,27 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText, Notice, RowGroup } from '../../../components';
-import { tw } from '../../../theme';
+import { Footnote, Notice, RowGroup } from '../../../components';
 import { useCards } from '../../cards';
 import type { CurrencyRate } from '../../rates';
 import type { Wallet } from '../../wallets';
-import { convertToAud, predictPayment } from '../paymentPrediction';
+import { predictPayment } from '../paymentPrediction';
+import type { Price } from '../paymentPrediction';
 import { CashbackEstimateRow } from './CashbackEstimateRow';
 import { PredictionRow } from './PredictionRow';
 
 interface PaymentPreviewProps {
-  price: string;
-  rate: CurrencyRate;
+  price: Price;
   rates: readonly CurrencyRate[];
   wallets: readonly Wallet[];
 }
 
-export function PaymentPreview({
-  price,
-  rate,
-  rates,
-  wallets,
-}: PaymentPreviewProps) {
+export function PaymentPreview({ price, rates, wallets }: PaymentPreviewProps) {
   const { t } = useTranslation('priceCheck');
   const navigation = useNavigation();
   const cards = (useCards().data ?? []).filter(
@@ -33,20 +27,20 @@ export function PaymentPreview({
     ({ controls }) => controls.usesOtherWallets
   );
   const optedOutCard = cards.find(({ controls }) => !controls.usesOtherWallets);
-  const prediction = predictPayment(price, rate, {
+  const prediction = predictPayment(price, {
     rates,
     wallets,
     usesOtherWallets,
   });
   const needsOtherWallets =
-    predictPayment(price, rate, { rates, wallets, usesOtherWallets: true })
-      .kind === 'fundingSwaps';
+    predictPayment(price, { rates, wallets, usesOtherWallets: true }).kind ===
+    'fundingSwaps';
 
   return (
     <>
       <RowGroup>
         <PredictionRow prediction={prediction} />
-        <CashbackEstimateRow priceAUD={convertToAud(price, rate)} />
+        <CashbackEstimateRow priceAUD={price.amountAUD} />
       </RowGroup>
       {needsOtherWallets && optedOutCard && (
         <Notice
@@ -58,13 +52,7 @@ export function PaymentPreview({
           }}
         />
       )}
-      <AppText
-        variant="caption"
-        color="text-muted"
-        style={tw`px-4 text-center`}
-      >
-        {t('disclaimer', { currency: rate.currency })}
-      </AppText>
+      <Footnote text={t('disclaimer', { currency: price.currency })} />
     </>
   );
 }

@@ -35,7 +35,11 @@ export function PredictionRow({ prediction }: PredictionRowProps) {
           <TextButton
             label={t('declined.action')}
             isDisabled={isOffline}
-            onPress={() => navigation.navigate('Load')}
+            onPress={() =>
+              navigation.navigate('Load', {
+                amount: prediction.missingAUD.toFixed(2),
+              })
+            }
           />
         }
       />

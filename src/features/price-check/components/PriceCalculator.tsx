@@ -12,6 +12,7 @@ import type { ParsedAmount } from '../../../utils/parseAmount';
 import type { CurrencyRate } from '../../rates';
 import { useWallets } from '../../wallets';
 import { usePriceCurrency } from '../hooks/usePriceCurrency';
+import { convertToAud } from '../paymentPrediction';
 import { AudValuePanel } from './AudValuePanel';
 import { PaymentPreview } from './PaymentPreview';
 import { ReferencePrices } from './ReferencePrices';
@@ -65,8 +66,11 @@ export function PriceCalculator({ rates }: PriceCalculatorProps) {
         >
           {(wallets) => (
             <PaymentPreview
-              price={price}
-              rate={rate}
+              price={{
+                amount: price,
+                currency,
+                amountAUD: convertToAud(price, rate),
+              }}
               rates={rates}
               wallets={wallets}
             />

@@ -21,7 +21,7 @@ import {
   usePriceCurrency,
   useSetPriceCurrency,
 } from '../hooks/usePriceCurrency';
-import { searchCurrencies, sortByLikelihood } from '../searchCurrencies';
+import { searchCurrencies, sortByRelevance } from '../searchCurrencies';
 
 export function PriceCurrencyScreen({
   navigation,
@@ -30,7 +30,7 @@ export function PriceCurrencyScreen({
   const selectedCurrency = usePriceCurrency();
   const { mutate: setPriceCurrency } = useSetPriceCurrency();
   const [searchText, setSearchText] = useState('');
-  const allRates = sortByLikelihood(useRates().data ?? [], selectedCurrency);
+  const allRates = sortByRelevance(useRates().data ?? [], selectedCurrency);
   const rates = searchCurrencies(allRates, searchText);
 
   function handleSelect(currency: string): void {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsOffline } from '../../../api';
 import {
   ConfirmSheet,
   CurrencyFlag,
@@ -10,7 +11,6 @@ import {
   RowGroup,
   TextButton,
 } from '../../../components';
-import { useIsOffline } from '../../../api';
 import { useDisclosure } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatMoney, formatRate, formatRateValue } from '../../../utils/money';

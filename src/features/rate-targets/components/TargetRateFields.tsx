@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import {
   AmountPanel,
-  AppText,
   Chip,
   ChipRow,
   CurrencyFlag,
   ListRow,
+  RowAction,
   RowGroup,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
@@ -49,11 +49,7 @@ export function TargetRateFields({ input, isDisabled }: TargetRateFieldsProps) {
         <ListRow
           title={t('form.from', { fromCurrency })}
           leading={<CurrencyFlag currency={fromCurrency} />}
-          trailing={
-            <AppText variant="label" color="accent">
-              {t('common:actions.change')}
-            </AppText>
-          }
+          trailing={<RowAction label={t('common:actions.change')} />}
           isDisabled={isDisabled}
           onPress={fromPicker.open}
         />

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import {
@@ -39,6 +40,7 @@ export function RateTargetsScreen({
           )}
           <Button
             label={t('create')}
+            icon={Plus}
             isDisabled={isAtLimit}
             requiresConnection
             onPress={() =>

@@ -1,7 +1,6 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { IconBadge, ListRow, Skeleton, TextButton } from '../../../components';
+import { IconBadge, ListRow, RetryRow, Skeleton } from '../../../components';
 import { tw } from '../../../theme';
 import { useRateHistory } from '../hooks/useRateHistory';
 import type { CurrencyPair } from '../types';
@@ -16,19 +15,11 @@ interface RateChartProps extends CurrencyPair {
 
 /** The pair's recent rates. Its states are compact, because it is never a screen's main content. */
 export function RateChart({ targetRate, ...pair }: RateChartProps) {
-  const { t } = useTranslation(['rates', 'common']);
+  const { t } = useTranslation('rates');
   const { data: history, isError, refetch } = useRateHistory(pair);
 
   if (history === undefined && isError) {
-    return (
-      <ListRow
-        title={t('loadFailed')}
-        leading={<IconBadge icon={CloudOff} color="warning" />}
-        trailing={
-          <TextButton label={t('common:actions.retry')} onPress={refetch} />
-        }
-      />
-    );
+    return <RetryRow title={t('loadFailed')} onRetry={refetch} />;
   }
   if (history === undefined) {
     return <Skeleton style={tw`h-[106px] rounded-control`} />;

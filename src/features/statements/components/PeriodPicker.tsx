@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Chip,
   ChipRow,
   EmptyState,
   ListRow,
   OptionSheet,
   QueryContent,
+  RowAction,
   RowGroup,
   SkeletonRows,
 } from '../../../components';
@@ -51,11 +51,7 @@ export function PeriodPicker({ period, isDisabled }: PeriodPickerProps) {
           title={selectedOption.label}
           subtitle={selectedOption.description}
           leading={selectedOption.leading}
-          trailing={
-            <AppText variant="label" color="accent">
-              {t('common:actions.change')}
-            </AppText>
-          }
+          trailing={<RowAction label={t('common:actions.change')} />}
           isDisabled={isDisabled}
           onPress={sheet.open}
         />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import { Touchable } from '../../../components';
 import { colors, tw } from '../../../theme';
+import { formatAmount } from '../../../utils/money';
 import { WalletAmountPanel } from '../../wallets';
 import type { SwapInput, SwapSide } from '../hooks/useSwapInput';
 
@@ -23,19 +24,22 @@ export function SwapAmountPanels({
   const { t } = useTranslation('swap');
 
   function renderPanel(side: SwapSide, balanceError?: string) {
+    const currency = input.currencies[side];
     const isTypedSide = side === input.typedSide;
+    const quotedAmount = quote?.[`${side}Amount`];
     return (
       <WalletAmountPanel
         label={t(side)}
-        currency={input.currencies[side]}
-        amountText={
-          isTypedSide ? input.typedText : (quote?.[`${side}Amount`] ?? '')
-        }
+        currency={currency}
+        amountText={isTypedSide ? input.typedText : (quotedAmount ?? '')}
+        formattedText={quotedAmount && formatAmount(quotedAmount, currency)}
         amountColor={side === 'buy' ? 'success' : 'text'}
         error={(isTypedSide ? input.typingError : undefined) ?? balanceError}
         isDisabled={isDisabled}
         onAmountTextChange={(text) => input.typeAmount(side, text)}
-        onCurrencyChange={(currency) => input.selectCurrency(side, currency)}
+        onCurrencyChange={(newCurrency) =>
+          input.selectCurrency(side, newCurrency)
+        }
       />
     );
   }

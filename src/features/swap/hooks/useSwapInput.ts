@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import type { WalletCurrency } from '../../../api';
 import type { StackRoutes } from '../../../navigation/routes';
-import { HOME_CURRENCY } from '../../../utils/currencies';
+import { HOME_CURRENCY, isWalletCurrency } from '../../../utils/currencies';
 import { getTypingError, parseAmount } from '../../../utils/parseAmount';
+import { useTripCurrency } from '../../trips';
 import type { QuoteRequest } from './useQuote';
 
 export type SwapSide = 'sell' | 'buy';
 
+const DEFAULT_FOREIGN_CURRENCY = 'EUR';
 const OPPOSITE_SIDES = { sell: 'buy', buy: 'sell' } as const;
 
 interface SwapInputState {
@@ -24,13 +26,18 @@ export interface SwapInput extends SwapInputState {
   reverseSides: () => void;
 }
 
-function chooseOtherCurrency(
-  currency: WalletCurrency | undefined
-): WalletCurrency {
-  return currency === HOME_CURRENCY ? 'EUR' : HOME_CURRENCY;
-}
+/** A side that `params` leaves open is AUD, or opposite AUD the currency of the trip under way. */
+function buildInitialState(
+  params: StackRoutes['Swap'],
+  tripCurrency: string | undefined
+): SwapInputState {
+  const foreignCurrency =
+    tripCurrency && isWalletCurrency(tripCurrency)
+      ? tripCurrency
+      : DEFAULT_FOREIGN_CURRENCY;
+  const chooseOtherCurrency = (currency: WalletCurrency | undefined) =>
+    currency === HOME_CURRENCY ? foreignCurrency : HOME_CURRENCY;
 
-function buildInitialState(params: StackRoutes['Swap']): SwapInputState {
   const sell = params?.fromCurrency ?? chooseOtherCurrency(params?.toCurrency);
   const buy = params?.toCurrency ?? chooseOtherCurrency(sell);
   return {
@@ -44,7 +51,10 @@ export function useSwapInput(
   params: StackRoutes['Swap'],
   onChange: () => void
 ): SwapInput {
-  const [state, setState] = useState(() => buildInitialState(params));
+  const tripCurrency = useTripCurrency();
+  const [state, setState] = useState(() =>
+    buildInitialState(params, tripCurrency)
+  );
   const { currencies, typedSide, typedText } = state;
   const parsedAmount = parseAmount(typedText, currencies[typedSide]);
 

@@ -7,6 +7,7 @@ import { RateChartPanel } from '../../rates';
 import { findWallet, useWallets } from '../../wallets';
 import { QuoteSummary } from '../components/QuoteSummary';
 import { RefreshRateButton } from '../components/RefreshRateButton';
+import { ShortfallButton } from '../components/ShortfallButton';
 import { SwapAmountPanels } from '../components/SwapAmountPanels';
 import { useQuote } from '../hooks/useQuote';
 import { useSwapAction } from '../hooks/useSwapAction';
@@ -23,12 +24,12 @@ export function SwapScreen({ navigation, route }: StackScreenProps<'Swap'>) {
   const quoteState = useQuote(input.quoteRequest);
 
   const { quote } = quoteState;
-  const balance = findWallet(walletsQuery.data, input.currencies.sell)?.balance;
+  const wallet = findWallet(walletsQuery.data, input.currencies.sell);
   const isAboveBalance =
     !swapAction.isLocked &&
     quote !== undefined &&
-    balance !== undefined &&
-    Big(quote.sellAmount).gt(balance);
+    wallet !== undefined &&
+    Big(quote.sellAmount).gt(wallet.balance);
 
   return (
     <Screen
@@ -37,7 +38,14 @@ export function SwapScreen({ navigation, route }: StackScreenProps<'Swap'>) {
       query={walletsQuery}
       footer={
         <>
-          {!swapAction.isLocked && (
+          {isAboveBalance && (
+            <ShortfallButton
+              wallet={wallet}
+              sellAmount={quote.sellAmount}
+              onSellAll={() => input.typeAmount('sell', wallet.balance)}
+            />
+          )}
+          {!isAboveBalance && !swapAction.isLocked && (
             <RefreshRateButton quoteState={quoteState} />
           )}
           <MoneyActionButton

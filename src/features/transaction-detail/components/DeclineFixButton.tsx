@@ -10,13 +10,13 @@ import type { DeclineFix } from '../declineFixes';
 interface DeclineFixButtonProps {
   fix: Exclude<DeclineFix, 'resolved'>;
   cardId: string;
-  shortfallAud: string;
+  shortfallAUD: string;
 }
 
 export function DeclineFixButton({
   fix,
   cardId,
-  shortfallAud,
+  shortfallAUD,
 }: DeclineFixButtonProps) {
   const { t } = useTranslation('transactionDetail');
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export function DeclineFixButton({
   const propsByFix: Record<typeof fix, Omit<ButtonProps, 'label'>> = {
     load: {
       requiresConnection: true,
-      onPress: () => navigation.navigate('Load', { amount: shortfallAud }),
+      onPress: () => navigation.navigate('Load', { amount: shortfallAUD }),
     },
     unfreeze: {
       requiresConnection: true,
@@ -56,7 +56,7 @@ export function DeclineFixButton({
   return (
     <Button
       label={t(`declineFixes.${fix}`, {
-        shortfall: formatMoney(shortfallAud, HOME_CURRENCY),
+        shortfall: formatMoney(shortfallAUD, HOME_CURRENCY),
       })}
       {...propsByFix[fix]}
     />

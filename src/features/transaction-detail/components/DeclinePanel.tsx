@@ -21,7 +21,7 @@ export function DeclinePanel({
 }: DeclinePanelProps) {
   const { t } = useTranslation('transactionDetail');
   const fix = useDeclineFix(transaction, reason);
-  const shortfallAud = transaction.purchase?.declineShortfallAUD ?? '0';
+  const shortfallAUD = transaction.purchase?.declineShortfallAUD ?? '0';
 
   return (
     <Surface style={tw`gap-4`}>
@@ -31,7 +31,7 @@ export function DeclinePanel({
         </AppText>
         <AppText variant="paragraph" color="text-muted">
           {t(`declines.${reason}.message`, {
-            shortfall: formatMoney(shortfallAud, HOME_CURRENCY),
+            shortfall: formatMoney(shortfallAUD, HOME_CURRENCY),
           })}
         </AppText>
       </View>
@@ -42,7 +42,7 @@ export function DeclinePanel({
         <DeclineFixButton
           fix={fix}
           cardId={cardId}
-          shortfallAud={shortfallAud}
+          shortfallAUD={shortfallAUD}
         />
       )}
     </Surface>

@@ -1,12 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
-import {
-  CurrencyFlag,
-  ListRow,
-  MoneyText,
-  RowGroup,
-  Section,
-} from '../../../components';
+import { CurrencyFlag, ListRow, RowGroup, Section } from '../../../components';
 import { formatMoney, formatRate } from '../../../utils/money';
 import { usePushTransactionDetail } from '../hooks/usePushTransactionDetail';
 
@@ -30,16 +24,10 @@ export function FundingSwaps({ swaps }: FundingSwapsProps) {
             key={swap.transactionId}
             title={t('fundingSwaps.swap', {
               sellAmount: formatMoney(swap.sellAmount, swap.fromCurrency),
+              buyAmount: formatMoney(swap.buyAmount, swap.toCurrency),
             })}
             subtitle={formatRate(swap.rate, swap.fromCurrency, swap.toCurrency)}
             leading={<CurrencyFlag currency={swap.fromCurrency} />}
-            trailing={
-              <MoneyText
-                amount={swap.buyAmount}
-                currency={swap.toCurrency}
-                isSigned
-              />
-            }
             onPress={() => pushTransactionDetail(swap.transactionId)}
           />
         ))}

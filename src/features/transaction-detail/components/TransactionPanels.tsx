@@ -32,7 +32,9 @@ export function TransactionPanels({ transaction }: TransactionPanelsProps) {
       )}
       {purchase?.dispute && <DisputeNotice dispute={purchase.dispute} />}
       <StateNotice transaction={transaction} />
-      {isDcc && !isVoided(transaction) && <DccNotice cardId={cardId} />}
+      {isDcc && cardId !== null && !isVoided(transaction) && (
+        <DccNotice cardId={cardId} />
+      )}
       {cashback && <CashbackPanel cashback={cashback} />}
 
       {purchase && (
@@ -42,7 +44,12 @@ export function TransactionPanels({ transaction }: TransactionPanelsProps) {
       {!purchase && !isSwap && <TransferRows transaction={transaction} />}
 
       {purchase && <FundingSwaps swaps={purchase.fundingSwaps} />}
-      {purchase && <TransactionTripRow transactionId={transaction.id} />}
+      {purchase && (
+        <TransactionTripRow
+          transactionId={transaction.id}
+          isSplit={transaction.splitId !== null}
+        />
+      )}
       <RelatedLink transaction={transaction} />
       <ReceiptRows transaction={transaction} />
     </>

@@ -2,7 +2,6 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import Banknote from 'lucide-react-native/icons/banknote';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
@@ -35,7 +34,7 @@ function getBadge(transaction: Transaction): Badge {
     };
   }
   return transaction.isCash
-    ? { icon: Banknote, color: 'accent' }
+    ? CATEGORY_BADGES.cash
     : CATEGORY_BADGES[transaction.merchantCategory ?? 'other'];
 }
 

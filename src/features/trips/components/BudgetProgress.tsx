@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, ProgressBar } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { formatMoney } from '../../../utils/money';
+import { formatDollars, formatMoney } from '../../../utils/money';
 import { getOverspend } from '../tripBudget';
 import type { Trip } from '../types';
 
@@ -30,7 +30,7 @@ export function BudgetProgress({ trip }: BudgetProgressProps) {
           {t('budget.spent', { amount: formatMoney(spentAUD, HOME_CURRENCY) })}
         </AppText>
         <AppText variant="caption" color="text-muted">
-          {t('budget.total', { amount: formatMoney(budgetAUD, HOME_CURRENCY) })}
+          {t('budget.total', { amount: formatDollars(budgetAUD) })}
         </AppText>
       </View>
     </View>

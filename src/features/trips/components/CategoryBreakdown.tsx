@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup, Section } from '../../../components';
 import { colors, tw } from '../../../theme';
-import { SPENDING_BADGES } from '../spendingBadges';
+import { CATEGORY_BADGES } from '../../transactions';
 import type { TripDetail } from '../types';
 import { CategoryRow } from './CategoryRow';
 
@@ -27,7 +27,7 @@ export function CategoryBreakdown({ categories }: CategoryBreakdownProps) {
                 tw`min-w-1`,
                 {
                   flexGrow: percent,
-                  backgroundColor: colors[SPENDING_BADGES[category].color],
+                  backgroundColor: colors[CATEGORY_BADGES[category].color],
                 },
               ]}
             />

@@ -4,8 +4,7 @@ import type { Schemas } from '../../../api';
 import { AppText, IconBadge, MoneyText } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { getCategoryName } from '../../transactions';
-import { SPENDING_BADGES } from '../spendingBadges';
+import { CATEGORY_BADGES, getCategoryName } from '../../transactions';
 
 interface CategoryRowProps {
   spending: Schemas['CategorySpending'];
@@ -19,7 +18,7 @@ export function CategoryRow({
   const isCash = category === 'cash';
   return (
     <View accessible style={tw`flex-row items-center gap-3 py-2.5`}>
-      <IconBadge {...SPENDING_BADGES[category]} />
+      <IconBadge {...CATEGORY_BADGES[category]} />
       <View style={tw`flex-1`}>
         <View style={tw`flex-row flex-wrap justify-end gap-x-1`}>
           <AppText style={tw`grow`}>

@@ -20,9 +20,9 @@ interface SpendingChartPanelProps {
 export function SpendingChartPanel({ trip }: SpendingChartPanelProps) {
   const { t } = useTranslation('trips');
   const [touchedIndex, setTouchedIndex] = useState<number>();
-  const { interval, bars, highestBar, defaultIndex } =
-    buildSpendingSeries(trip);
-  const selectedBar = bars[touchedIndex ?? defaultIndex] ?? highestBar;
+  const { interval, bars, highestBar, defaultBar } = buildSpendingSeries(trip);
+  const selectedBar =
+    bars.find((_, index) => index === touchedIndex) ?? defaultBar;
 
   function handleScrub(fraction: number): void {
     setTouchedIndex(

@@ -20,10 +20,14 @@ const NO_TRIP_VALUE = 'none';
 
 interface TransactionTripRowProps {
   transactionId: string;
+  isSplit: boolean;
 }
 
 /** Shows and changes the trip of a purchase. Renders nothing if the user has no trips. */
-export function TransactionTripRow({ transactionId }: TransactionTripRowProps) {
+export function TransactionTripRow({
+  transactionId,
+  isSplit,
+}: TransactionTripRowProps) {
   const { t } = useTranslation('trips');
   const isOffline = useIsOffline();
   const sheet = useDisclosure();
@@ -37,6 +41,9 @@ export function TransactionTripRow({ transactionId }: TransactionTripRowProps) {
   }
   const { trip } = membership;
   const selectedValue = trip?.id ?? NO_TRIP_VALUE;
+  const includedHint = t(
+    isSplit ? 'membership.splitHint' : 'membership.includedHint'
+  );
   const noTripOption = {
     value: NO_TRIP_VALUE,
     label: t('membership.none'),
@@ -62,7 +69,7 @@ export function TransactionTripRow({ transactionId }: TransactionTripRowProps) {
     <RowGroup>
       <ListRow
         title={trip?.name ?? t('membership.add')}
-        subtitle={t(trip ? 'membership.includedHint' : 'membership.addHint')}
+        subtitle={trip ? includedHint : t('membership.addHint')}
         leading={
           trip ? (
             <TripFlags

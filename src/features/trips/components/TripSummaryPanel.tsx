@@ -29,7 +29,7 @@ export function TripSummaryPanel({ trip }: TripSummaryPanelProps) {
   const { kind, amountAUD, ...amountProps } = getTripHeadline(trip);
 
   return (
-    <Surface style={tw`px-5 py-2.5`}>
+    <Surface style={tw`py-1.5`}>
       <ListRow
         title={trip.name}
         subtitle={formatTripSchedule(trip)}

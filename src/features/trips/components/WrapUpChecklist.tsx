@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
 import {
-  AppText,
   CurrencyFlag,
   IconBadge,
   ListRow,
   MoneyText,
+  RowAction,
 } from '../../../components';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { formatShortDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
-import { CATEGORY_BADGES } from '../../transactions';
+import { HoldRow } from '../../transactions';
 import { WrapUpSection } from './WrapUpSection';
 
 const SPLIT_COLORS = { toPay: 'warning', toCollect: 'accent' } as const;
@@ -36,11 +35,7 @@ export function WrapUpChecklist({ wrapUp }: WrapUpChecklistProps) {
           amount: formatMoney(balanceAUD, HOME_CURRENCY),
         })}
         leading={<CurrencyFlag currency={currency} />}
-        trailing={
-          <AppText variant="label" color="accent">
-            {t('wrapUp.leftovers.action')}
-          </AppText>
-        }
+        trailing={<RowAction label={t('wrapUp.leftovers.action')} />}
         isDisabled={isOffline}
         onPress={() =>
           navigation.navigate('Swap', {
@@ -69,33 +64,6 @@ export function WrapUpChecklist({ wrapUp }: WrapUpChecklistProps) {
     );
   }
 
-  function renderHold({
-    transactionId,
-    holdReleaseAt,
-    ...hold
-  }: Schemas['TripHold']) {
-    return (
-      <ListRow
-        key={transactionId}
-        title={hold.merchantName}
-        subtitle={
-          holdReleaseAt
-            ? t('wrapUp.holds.releaseDate', {
-                date: formatShortDate(holdReleaseAt),
-              })
-            : undefined
-        }
-        leading={<IconBadge {...CATEGORY_BADGES[hold.merchantCategory]} />}
-        trailing={
-          <MoneyText amount={hold.heldAmount} currency={hold.currency} />
-        }
-        onPress={() =>
-          navigation.navigate('TransactionDetail', { transactionId })
-        }
-      />
-    );
-  }
-
   return (
     <>
       <WrapUpSection
@@ -116,7 +84,9 @@ export function WrapUpChecklist({ wrapUp }: WrapUpChecklistProps) {
       />
       <WrapUpSection
         title={t('wrapUp.holds.title')}
-        rows={wrapUp.openHolds.map(renderHold)}
+        rows={wrapUp.openHolds.map((hold) => (
+          <HoldRow key={hold.transactionId} hold={hold} />
+        ))}
         emptyMessage={t('wrapUp.holds.empty')}
         hint={t('wrapUp.holds.hint')}
       />

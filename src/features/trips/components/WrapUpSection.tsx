@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import {
-  AppText,
+  Footnote,
   IconBadge,
   ListRow,
   RowGroup,
@@ -36,11 +36,7 @@ export function WrapUpSection({
           rows
         )}
       </RowGroup>
-      {!isEmpty && hint !== undefined && (
-        <AppText variant="caption" color="text-muted">
-          {hint}
-        </AppText>
-      )}
+      {!isEmpty && hint !== undefined && <Footnote text={hint} />}
     </Section>
   );
 }

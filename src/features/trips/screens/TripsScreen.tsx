@@ -9,6 +9,7 @@ import {
   PagedList,
   Screen,
   Section,
+  Skeleton,
 } from '../../../components';
 import type { ItemNeighbours } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -54,6 +55,13 @@ export function TripsScreen({ navigation }: StackScreenProps<'Trips'>) {
       <PagedList
         query={tripsQuery}
         renderItem={renderTrip}
+        skeleton={
+          <>
+            <Skeleton style={tw`mt-3 h-5 w-20`} />
+            <Skeleton style={tw`h-29`} />
+            <Skeleton style={tw`h-29`} />
+          </>
+        }
         emptyState={
           <EmptyState
             icon={Luggage}

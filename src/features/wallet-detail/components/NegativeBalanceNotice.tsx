@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import { Notice } from '../../../components';
 import { formatMoney } from '../../../utils/money';
+import { isOverdrawn } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
 interface NegativeBalanceNoticeProps {
@@ -15,7 +16,7 @@ export function NegativeBalanceNotice({ wallet }: NegativeBalanceNoticeProps) {
   const { t } = useTranslation('walletDetail');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  if (wallet === undefined || Big(wallet.balance).gte(0)) {
+  if (wallet === undefined || !isOverdrawn(wallet)) {
     return null;
   }
 

@@ -8,19 +8,19 @@ import { View } from 'react-native';
 import { QuickAction } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { chooseForeignCurrency, isOverdrawn, useWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
 interface WalletActionsProps {
   wallet: Wallet;
 }
 
-export function WalletActions({
-  wallet: { balance, currency },
-}: WalletActionsProps) {
+export function WalletActions({ wallet }: WalletActionsProps) {
   const { t } = useTranslation('walletDetail');
   const navigation = useNavigation();
+  const wallets = useWallets().data;
+  const { balance, currency } = wallet;
   const isHomeWallet = currency === HOME_CURRENCY;
-  const isEmpty = Big(balance).lte(0);
 
   function handleAddMoney(): void {
     if (isHomeWallet) {
@@ -31,6 +31,15 @@ export function WalletActions({
         toCurrency: currency,
       });
     }
+  }
+
+  function handleSwap(): void {
+    navigation.navigate(
+      'Swap',
+      isOverdrawn(wallet)
+        ? { fromCurrency: chooseForeignCurrency(wallets), toCurrency: currency }
+        : { fromCurrency: currency }
+    );
   }
 
   return (
@@ -44,13 +53,13 @@ export function WalletActions({
       <QuickAction
         icon={ArrowLeftRight}
         label={t('actions.swap')}
-        isDisabled={isEmpty}
-        onPress={() => navigation.navigate('Swap', { fromCurrency: currency })}
+        isDisabled={Big(balance).eq(0)}
+        onPress={handleSwap}
       />
       <QuickAction
         icon={ArrowUpRight}
         label={t('actions.send')}
-        isDisabled={isEmpty}
+        isDisabled={Big(balance).lte(0)}
         onPress={() => navigation.navigate('Send', { currency })}
       />
     </View>

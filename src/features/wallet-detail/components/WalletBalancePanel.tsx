@@ -10,6 +10,7 @@ import {
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
+import { isOverdrawn } from '../../wallets';
 import type { Wallet } from '../../wallets';
 import { WalletActions } from './WalletActions';
 
@@ -20,7 +21,6 @@ interface WalletBalancePanelProps {
 export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
   const { t } = useTranslation('walletDetail');
   const { balance, balanceAUD, currency } = wallet;
-  const isOverdrawn = Big(balance).lt(0);
 
   return (
     <Surface style={tw`gap-4 py-5`}>
@@ -31,12 +31,12 @@ export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
           color="text-muted"
           style={tw`mt-3 text-center`}
         >
-          {t(isOverdrawn ? 'overdrawn' : 'available')}
+          {t(isOverdrawn(wallet) ? 'overdrawn' : 'available')}
         </AppText>
         <LargeAmount
           amount={balance}
           currency={currency}
-          color={isOverdrawn ? 'danger' : 'text'}
+          color={isOverdrawn(wallet) ? 'danger' : 'text'}
         />
         {currency !== HOME_CURRENCY && Big(balance).gt(0) && (
           <AppText variant="caption" color="text-muted" style={tw`text-center`}>

@@ -1,18 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
-  IconBadge,
-  ListRow,
-  MoneyText,
+  Footnote,
   QueryContent,
   RowGroup,
   Section,
   SkeletonRows,
 } from '../../../components';
-import { formatShortDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
-import { CATEGORY_BADGES } from '../../transactions';
+import { HoldRow } from '../../transactions';
 import type { Wallet } from '../../wallets';
 import { useHolds } from '../hooks/useHolds';
 
@@ -22,7 +17,6 @@ interface WalletHoldsProps {
 
 export function WalletHolds({ wallet }: WalletHoldsProps) {
   const { t } = useTranslation('walletDetail');
-  const navigation = useNavigation();
   const holdsQuery = useHolds(wallet.id);
 
   return (
@@ -34,31 +28,13 @@ export function WalletHolds({ wallet }: WalletHoldsProps) {
       <QueryContent query={holdsQuery} skeleton={<SkeletonRows rowCount={1} />}>
         {(holds) => (
           <RowGroup>
-            {holds.map(({ transactionId, ...hold }) => (
-              <ListRow
-                key={transactionId}
-                title={hold.merchantName}
-                maxTitleLines={2}
-                subtitle={t('holds.releaseDate', {
-                  date: formatShortDate(hold.releaseAt),
-                })}
-                leading={
-                  <IconBadge {...CATEGORY_BADGES[hold.merchantCategory]} />
-                }
-                trailing={
-                  <MoneyText amount={hold.amount} currency={hold.currency} />
-                }
-                onPress={() =>
-                  navigation.navigate('TransactionDetail', { transactionId })
-                }
-              />
+            {holds.map((hold) => (
+              <HoldRow key={hold.transactionId} hold={hold} />
             ))}
           </RowGroup>
         )}
       </QueryContent>
-      <AppText variant="caption" color="text-muted">
-        {t('holds.explanation')}
-      </AppText>
+      <Footnote text={t('holds.explanation')} />
     </Section>
   );
 }

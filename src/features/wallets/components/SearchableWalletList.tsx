@@ -11,7 +11,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import { useWallets } from '../hooks/useWallets';
-import { hasMoney, searchWallets, sortByValue } from '../walletSelectors';
+import { partitionWallets, searchWallets } from '../walletSelectors';
 import type { Wallet } from '../walletSelectors';
 import { WalletRow } from './WalletRow';
 
@@ -49,8 +49,7 @@ export function SearchableWalletList({ onSelect }: SearchableWalletListProps) {
         />
       );
     }
-    const fundedWallets = sortByValue(matchingWallets.filter(hasMoney));
-    const emptyWallets = matchingWallets.filter((wallet) => !hasMoney(wallet));
+    const { fundedWallets, emptyWallets } = partitionWallets(matchingWallets);
     return (
       <>
         {fundedWallets.length > 0 && renderRows(fundedWallets)}

@@ -4,7 +4,7 @@ import { AppText, CurrencyFlag, ListRow, MoneyText } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY, getCurrencyName } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
-import { hasMoney } from '../walletSelectors';
+import { getBalanceColor, hasMoney } from '../walletSelectors';
 import type { Wallet } from '../walletSelectors';
 
 interface WalletRowProps {
@@ -15,12 +15,11 @@ interface WalletRowProps {
 export function WalletRow({ wallet, onPress }: WalletRowProps) {
   const { t } = useTranslation('wallets');
   const isEmpty = !hasMoney(wallet);
-  const color = isEmpty ? 'text-muted' : 'text';
 
   return (
     <ListRow
       title={wallet.currency}
-      titleColor={color}
+      titleColor={isEmpty ? 'text-muted' : 'text'}
       subtitle={getCurrencyName(wallet.currency)}
       onPress={onPress}
       leading={
@@ -33,7 +32,7 @@ export function WalletRow({ wallet, onPress }: WalletRowProps) {
           <MoneyText
             amount={wallet.balance}
             currency={wallet.currency}
-            color={color}
+            color={getBalanceColor(wallet)}
           />
           {!isEmpty && wallet.currency !== HOME_CURRENCY && (
             <AppText
