@@ -16,6 +16,8 @@ module.exports = {
   ],
   fakeTimers: {
     enableGlobally: true,
+    // A fixed start, so that no test depends on today's date or runs across midnight.
+    now: Date.parse('2027-01-08T09:00:00Z'),
     doNotFake: ['nextTick', 'queueMicrotask'],
   },
   // With a cold cache, a file's first render also transforms React Native.
