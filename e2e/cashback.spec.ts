@@ -1,18 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openApp } from './support/app';
+import { avoidSydneyMidnight } from './support/dates';
+import { SYDNEY_DINNER } from './support/purchases';
 import { PARIS_DINNER, createUser, payWithCard } from './support/server';
-
-const SYDNEY_DINNER = {
-  localAmount: '66.00',
-  localCurrency: 'AUD',
-  billingAmount: '66.00',
-  merchant: {
-    name: 'Harbour Grill',
-    city: 'Sydney',
-    country: 'AU',
-    mcc: '5812',
-  },
-};
 
 async function openAppAfterPurchase(page, purchase) {
   const user = await createUser({ balances: { AUD: '200' } });
@@ -24,6 +14,7 @@ async function openAppAfterPurchase(page, purchase) {
 test('acceptance 5: a EUR 40 dinner in France earns a pending AUD 1.32', async ({
   page,
 }) => {
+  await avoidSydneyMidnight();
   await openAppAfterPurchase(page, PARIS_DINNER);
 
   await getButton(page, '$1.32 cash back this month').click();

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText } from './support/app';
+import { avoidSydneyMidnight } from './support/dates';
 import { submitLoad, submitPaymentSheet } from './support/loads';
 import { SERVER_URL } from './support/server';
 import { signUp } from './support/signUp';
@@ -8,6 +9,7 @@ test('a new user signs up, loads, swaps, pays in Paris and earns cash back', asy
   page,
   browser,
 }) => {
+  await avoidSydneyMidnight();
   const email = await test.step('sign up', () => signUp(page));
 
   await test.step('add a card and load AUD 100', async () => {

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
+import { getButton, getText, openAppAsNewUser } from './support/app';
 import { CARD_NUMBERS, submitLoad, submitPaymentSheet } from './support/loads';
+import { openProfileLink } from './support/profile';
 
 async function openPaymentSheet(page) {
   await getButton(page, 'Load').click();
@@ -42,8 +43,7 @@ test('a credit card is refused', async ({ page }) => {
 });
 
 test('a removed card leaves the saved cards', async ({ page }) => {
-  await openTab(page, 'Profile');
-  await getButton(page, 'Saved debit cards').click();
+  await openProfileLink(page, 'Saved debit cards');
 
   await getButton(page, /^Remove Visa debit/).click();
   await getButton(page, 'Remove card').click();

@@ -1,22 +1,16 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser } from './support/app';
+import { avoidSydneyMidnight } from './support/dates';
+import { restartOffline } from './support/offline';
 import { payWithCard } from './support/server';
 
 test('acceptance 11: offline, Home shows cached balances and disables Load', async ({
   page,
 }) => {
+  await avoidSydneyMidnight();
   await openAppAsNewUser(page, { balances: { AUD: '100' } });
-  await page.waitForFunction(() =>
-    ['totalAUD', 'balanceAUD'].every((fieldName) =>
-      JSON.stringify(localStorage).includes(fieldName)
-    )
-  );
 
-  // Only the API is cut off, because the preview loads its bundle over the network too.
-  await page.route('**/api/v1/**', (route) =>
-    route.abort('internetdisconnected')
-  );
-  await page.reload();
+  await restartOffline(page, ['totalBalance', 'wallets']);
 
   await expect(
     getText(page, /You're offline\. Last updated \d+:\d\d/)

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
+import { avoidSydneyMidnight } from './support/dates';
 import { CARD_NUMBERS, addFundingCard, submitLoad } from './support/loads';
 
 test('acceptance 2: a load of AUD 100 is free, credited and settled', async ({
@@ -35,6 +36,7 @@ test('acceptance 12: a declined card shows the reason and leaves the balance', a
 });
 
 test('a load reduces what is left today', async ({ page }) => {
+  await avoidSydneyMidnight();
   await openAppAsNewUser(page);
   await getButton(page, 'Load').click();
   await submitLoad(page, '250');

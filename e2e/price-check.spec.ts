@@ -1,13 +1,19 @@
 import { expect, test } from '@playwright/test';
 import { getField, getText, openApp, openAppAsNewUser } from './support/app';
+import { restartOffline } from './support/offline';
 import { choosePriceCurrency, openPriceCheck } from './support/priceCheck';
+import { updateCardControls } from './support/purchases';
 import { callApi, createUser, sendCardEvent } from './support/server';
 
-async function waitUntilStored(page, resources) {
-  await page.waitForFunction((names) => {
-    const storedText = Object.values(localStorage).join();
-    return names.every((name) => storedText.includes(`["${name}"]`));
-  }, resources);
+/** Checks EUR 40 as a user whose wallets together do not cover it. */
+async function checkUnaffordableDinner(page) {
+  const user = await createUser({ balances: { EUR: '10', JPY: '1000' } });
+  await updateCardControls(user, { usesOtherWallets: true });
+  await openApp(page, user);
+  await openPriceCheck(page);
+  await getField(page, 'Local price').fill('40');
+  const shortfallText = await getText(page, /^You're .* short$/).innerText();
+  return { user, missingAUD: shortfallText.match(/[\d.]+/)[0] };
 }
 
 test('the first price check works offline, after a restart', async ({
@@ -16,10 +22,7 @@ test('the first price check works offline, after a restart', async ({
   const user = await openAppAsNewUser(page, { balances: { AUD: '100' } });
   const rates = await callApi(user, 'GET', '/rates');
   const pesoRate = rates.find(({ currency }) => currency === 'MXN');
-  await waitUntilStored(page, ['rates', 'wallets', 'cashbackSummary']);
-  // An offline browser could not reload the preview's own files.
-  await page.route('**/api/v1/**', (route) => route.abort());
-  await page.reload();
+  await restartOffline(page, ['rates', 'wallets', 'cashbackSummary']);
 
   await openPriceCheck(page);
   await choosePriceCurrency(page, 'mexico', 'MXN');
@@ -36,21 +39,24 @@ test('the first price check works offline, after a restart', async ({
 test('the server approves a purchase once the missing amount is loaded', async ({
   page,
 }) => {
-  const user = await createUser({ balances: { EUR: '10', JPY: '1000' } });
-  await callApi(user, 'PATCH', `/cards/${user.cardId}/controls`, {
-    usesOtherWallets: true,
-  });
-  await openApp(page, user);
-  await openPriceCheck(page);
-  await getField(page, 'Local price').fill('40');
-  const [amount] = (await getText(page, /^You're .* short$/).innerText()).match(
-    /[\d.]+/
-  );
+  const { user, missingAUD } = await checkUnaffordableDinner(page);
 
   await callApi(user, 'POST', '/loads', {
-    amount,
+    amount: missingAUD,
     fundingCardId: user.fundingCardId,
   });
 
   expect(await sendCardEvent(user)).toMatchObject({ approved: true });
+});
+
+test("the server's decline reports the same missing amount", async ({
+  page,
+}) => {
+  const { user, missingAUD } = await checkUnaffordableDinner(page);
+
+  await sendCardEvent(user);
+
+  const { results } = await callApi(user, 'GET', '/transactions');
+  const decline = await callApi(user, 'GET', `/transactions/${results[0].id}`);
+  expect(decline.purchase.declineShortfallAUD).toBe(missingAUD);
 });

@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from './support/app';
-import { callApi, callServer } from './support/server';
+import { avoidSydneyMidnight } from './support/dates';
+import { reachRateTargets } from './support/rateTargets';
+import { callApi } from './support/server';
 
 async function openTargetForm(page) {
   const user = await openAppAsNewUser(page, { balances: { AUD: '100' } });
@@ -9,9 +11,7 @@ async function openTargetForm(page) {
   return user;
 }
 
-function reachTargets(user) {
-  return callServer('POST', `/dev/users/${user.id}/rate-targets/reach`);
-}
+test.beforeEach(() => avoidSydneyMidnight());
 
 test('a target swaps once, however often its rate is reached', async ({
   page,
@@ -22,8 +22,8 @@ test('a target swaps once, however often its rate is reached', async ({
   await getButton(page, 'Set target').click();
   await expect(getText(page, 'Swap $40.00 once')).toBeVisible();
 
-  await reachTargets(user);
-  await reachTargets(user);
+  await reachRateTargets(user);
+  await reachRateTargets(user);
 
   await expect(getText(page, 'Swapped $40.00 · Today')).toBeVisible();
   expect(await callApi(user, 'GET', '/wallets')).toContainEqual(

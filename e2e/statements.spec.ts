@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import Big from 'big.js';
 import { getButton, openApp } from './support/app';
+import { openProfileLink } from './support/profile';
 import { createUser, payWithCard, sendCardEvent } from './support/server';
-import { createTrip, openProfileLink } from './support/trips';
+import { createTrip } from './support/trips';
 
 async function downloadStatement(page) {
   const downloadEvent = page.waitForEvent('download');

@@ -1,29 +1,46 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText, openApp } from './support/app';
-import { BANGKOK_BAR_IN_AUD } from './support/purchases';
+import { getButton, getField, getText } from './support/app';
+import { BANGKOK_BAR_IN_AUD, updateCardControls } from './support/purchases';
 import {
   callApi,
   createUser,
   payWithCard,
   sendCardEvent,
 } from './support/server';
+import { openTransaction } from './support/transactions';
 
 const RESOLVED_MESSAGE = "That's sorted. You can pay again now.";
 
-async function openTransaction(page, user, rowName) {
-  await openApp(page, user);
-  await getButton(page, rowName).click();
+async function loadShortfall(page, amountText) {
+  await getButton(page, `Load ${amountText}`).click();
+  await page.getByRole('heading', { name: 'Load', exact: true }).waitFor();
+  await getButton(page, `Load ${amountText}`).click();
+  await getButton(page, 'Done').click();
 }
 
-test('a purchase shows its wallet, rate and cash back', async ({ page }) => {
-  const user = await createUser({ balances: { EUR: '100' } });
-  await payWithCard(user);
+test.describe('a EUR 40 dinner', () => {
+  test.beforeEach(async ({ page }) => {
+    const user = await createUser({ balances: { EUR: '100' } });
+    await payWithCard(user);
+    await openTransaction(page, user, /^Chez Margot/);
+  });
 
-  await openTransaction(page, user, /^Chez Margot/);
+  test('shows how it was paid', async ({ page }) => {
+    await expect(getText(page, 'EUR wallet · €40.00')).toBeVisible();
+    await expect(getText(page, '1 EUR = 1.6500 AUD')).toBeVisible();
+  });
 
-  await expect(getText(page, 'EUR wallet · €40.00')).toBeVisible();
-  await expect(getText(page, '1 EUR = 1.6500 AUD')).toBeVisible();
-  await expect(getButton(page, /^\$1\.32 cash back Pending/)).toBeVisible();
+  test('shows its pending cash back', async ({ page }) => {
+    await expect(getButton(page, /^\$1\.32 cash back Pending/)).toBeVisible();
+  });
+
+  test('fills the form that "Split this" opens', async ({ page }) => {
+    await getButton(page, /^Split this/).click();
+
+    await expect(getField(page, 'Bill total')).toHaveValue('40.00');
+    await expect(getButton(page, 'Bill total currency: EUR')).toBeVisible();
+    await expect(getField(page, "What's it for?")).toHaveValue('Chez Margot');
+  });
 });
 
 test('a refund opens its purchase', async ({ page }) => {
@@ -56,12 +73,22 @@ test('loading the shortfall from a decline lets the card pay', async ({
   await sendCardEvent(user);
   await openTransaction(page, user, /^Chez Margot Declined/);
 
-  await getButton(page, 'Load $46.00').click();
-  await expect(
-    page.getByRole('heading', { name: 'Load', exact: true })
-  ).toBeVisible();
-  await getButton(page, 'Load $46.00').click();
-  await getButton(page, 'Done').click();
+  await loadShortfall(page, '$46.00');
+
+  await expect(getText(page, RESOLVED_MESSAGE)).toBeVisible();
+  expect(await sendCardEvent(user)).toMatchObject({ approved: true });
+});
+
+test('with "Use my other wallets", a decline asks only for what all wallets lack', async ({
+  page,
+}) => {
+  const user = await createUser({ balances: { EUR: '20' } });
+  await updateCardControls(user, { usesOtherWallets: true });
+  await sendCardEvent(user);
+  await openTransaction(page, user, /^Chez Margot Declined/);
+
+  // EUR 20 at the fake feed's rate. The AUD wallet alone lacks $66.00.
+  await loadShortfall(page, '$32.38');
 
   await expect(getText(page, RESOLVED_MESSAGE)).toBeVisible();
   expect(await sendCardEvent(user)).toMatchObject({ approved: true });
@@ -69,9 +96,7 @@ test('loading the shortfall from a decline lets the card pay', async ({
 
 test('"Allow once" lets a blocked charge in AUD through', async ({ page }) => {
   const user = await createUser({ balances: { AUD: '100' } });
-  await callApi(user, 'PATCH', `/cards/${user.cardId}/controls`, {
-    isDccBlocked: true,
-  });
+  await updateCardControls(user, { isDccBlocked: true });
   await sendCardEvent(user, BANGKOK_BAR_IN_AUD);
   await openTransaction(page, user, /^Sky Bar Declined/);
 

@@ -1,14 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { getButton, openApp } from './support/app';
+import { getButton } from './support/app';
 import { PARIS_HOTEL } from './support/purchases';
 import { createUser, payWithCard, sendCardEvent } from './support/server';
+import { openHistory } from './support/transactions';
 
 const PAGE_SIZE = 30;
-
-async function openHistory(page, user) {
-  await openApp(page, user);
-  await getButton(page, 'See all: Recent').click();
-}
 
 test.describe('with a dinner and a hotel stay', () => {
   test.beforeEach(async ({ page }) => {

@@ -1,10 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openApp } from './support/app';
+import { getDateAfter } from './support/dates';
+import { createSplit } from './support/payments';
 import { callApi, createUser, payWithCard } from './support/server';
 import {
   addCountry,
+  createEndedTrip,
   createTrip,
-  getDateAfter,
   pickDate,
 } from './support/trips';
 
@@ -55,7 +57,7 @@ test('editing the budget keeps the name and the time zone', async ({
   await getField(page, 'Budget in AUD (optional)').fill('500');
   await getButton(page, 'Save trip').click();
 
-  await expect(getText(page, '$500.00 budget')).toBeVisible();
+  await expect(getText(page, '$500 budget')).toBeVisible();
   expect(await callApi(user, 'GET', `/trips/${trip.id}`)).toMatchObject(
     keptFields
   );
@@ -70,6 +72,20 @@ test('a purchase moves out of its trip', async ({ page }) => {
   await getButton(page, 'Back').click();
 
   await expect(getText(page, '$0.00 spent')).toBeVisible();
+});
+
+test('a split purchase says that its whole bill counts', async ({ page }) => {
+  const { user } = await openTrip(page);
+  const { results } = await callApi(user, 'GET', '/transactions');
+  await createSplit(user, [await createUser()], {
+    sourceTransactionId: results[0].id,
+    total: '40.00',
+    currency: 'EUR',
+  });
+
+  await getButton(page, /^Chez Margot/).click();
+
+  await expect(getButton(page, /^France The whole bill counts/)).toBeVisible();
 });
 
 test('a purchase from another country moves into a trip', async ({ page }) => {
@@ -100,10 +116,7 @@ test('a trip is deleted even if its form has unsaved changes', async ({
 
 test('the wrap-up swaps leftover currency back to AUD', async ({ page }) => {
   const user = await createUserWithDinner();
-  await createTrip(user, {
-    startDate: getDateAfter(-9),
-    endDate: getDateAfter(-2),
-  });
+  await createEndedTrip(user);
   await openApp(page, user);
 
   await getButton(page, /^Wrap up your trip/).click();

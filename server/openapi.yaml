@@ -6993,64 +6993,6 @@ components:
       - startDate
       - state
       - timeZone
-    TripHold:
-      type: object
-      properties:
-        transactionId:
-          type: string
-          format: uuid
-        merchantName:
-          type: string
-        merchantCategory:
-          enum:
-          - food
-          - drinks
-          - transport
-          - accommodation
-          - other
-          type: string
-        currency:
-          enum:
-          - AUD
-          - USD
-          - EUR
-          - GBP
-          - NZD
-          - JPY
-          - SGD
-          - THB
-          - IDR
-          - CAD
-          - HKD
-          - CHF
-          - CNY
-          - KRW
-          - MYR
-          - PHP
-          - INR
-          - VND
-          - FJD
-          - AED
-          - ZAR
-          type: string
-        heldAmount:
-          type: string
-          readOnly: true
-        heldAmountAUD:
-          type: string
-          readOnly: true
-        holdReleaseAt:
-          type: string
-          format: date-time
-          nullable: true
-      required:
-      - currency
-      - heldAmount
-      - heldAmountAUD
-      - holdReleaseAt
-      - merchantCategory
-      - merchantName
-      - transactionId
     TripOptions:
       type: object
       description: The choices and limits of the trip form.
@@ -7106,7 +7048,7 @@ components:
         openHolds:
           type: array
           items:
-            $ref: '#/components/schemas/TripHold'
+            $ref: '#/components/schemas/Hold'
         splitsToCollect:
           type: array
           items:

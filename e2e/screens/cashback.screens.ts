@@ -1,78 +1,61 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText } from '../support/app';
-import { openConnectedApp } from '../support/liveUpdates';
-import { BANGKOK_BAR_IN_AUD, TOKYO_TRAIN } from '../support/purchases';
+import { getButton, getText, openApp, openAppAsNewUser } from '../support/app';
+import { TOKYO_TRAIN } from '../support/purchases';
 import {
   EXTREME_PURCHASE,
   EXTREME_USER,
+  TYPICAL_USER,
   captureScreen,
   failRequests,
   stallRequests,
 } from '../support/screenshots';
-import { PARIS_DINNER, payWithCard, sendCardEvent } from '../support/server';
+import { TRAVELLER_EMAIL, openAppAsSeededUser } from '../support/seededUsers';
+import { createUser, payWithCard, sendCardEvent } from '../support/server';
+import { openTransaction } from '../support/transactions';
 
-async function openAppAfterPurchases(page, purchases) {
-  const user = await openConnectedApp(page, EXTREME_USER);
-  for (const purchase of purchases) {
-    await payWithCard(user, purchase);
-  }
-}
-
-function waitForBannerToClose(page) {
-  return expect(page.getByRole('link')).toBeHidden();
-}
-
-test('cash back', async ({ page, context }) => {
-  await openAppAfterPurchases(page, [
-    EXTREME_PURCHASE,
-    BANGKOK_BAR_IN_AUD,
-    TOKYO_TRAIN,
-    PARIS_DINNER,
-  ]);
+test('cash back', async ({ page }) => {
+  await openAppAsSeededUser(page, TRAVELLER_EMAIL);
   await getButton(page, /cash back this month/).click();
   await expect(getButton(page, /^Chez Margot Pending/)).toBeVisible();
-  await waitForBannerToClose(page);
   await captureScreen(page, 'cashback-full');
+  await getButton(page, 'Paid').click();
+  await expect(getButton(page, /^Sakura Ryokan Paid/)).toBeVisible();
+  await captureScreen(page, 'cashback-paid');
+});
+
+test('cash back with long values', async ({ page, context }) => {
+  const user = await createUser(EXTREME_USER);
+  const authorizationRef = await payWithCard(user, TOKYO_TRAIN);
+  await sendCardEvent(user, {
+    ...TOKYO_TRAIN,
+    type: 'refund',
+    authorizationRef,
+  });
+  await payWithCard(user, EXTREME_PURCHASE);
+  await openApp(page, user);
+  await getButton(page, /cash back this month/).click();
+  await expect(getButton(page, /^Narita Express Reversed/)).toBeVisible();
+  await captureScreen(page, 'cashback-long-and-reversed');
   await getButton(page, 'Paid').click();
   await expect(getText(page, 'Nothing paid yet')).toBeVisible();
   await context.setOffline(true);
   await captureScreen(page, 'cashback-offline-none-paid');
 });
 
-test('paid and reversed cash back', async ({ page }) => {
-  const user = await openConnectedApp(page, EXTREME_USER);
-  await sendCardEvent(user, {
-    type: 'refund',
-    authorizationRef: await payWithCard(user),
-  });
-  await payWithCard(user, EXTREME_PURCHASE);
-  // A real payout takes 30 days, so the reply is edited.
-  await page.route('**/api/v1/cashback', async (route) => {
-    const json = await (await route.fetch()).json();
-    json.results[0].state = 'paid';
-    await route.fulfill({ json });
-  });
-  await getButton(page, /cash back this month/).click();
-  await page.setViewportSize({ width: 320, height: 568 });
-  await getButton(page, /^Chez Margot Reversed/).scrollIntoViewIfNeeded();
-  await waitForBannerToClose(page);
-  await captureScreen(page, 'cashback-paid-and-reversed');
-});
-
 test('cash back empty', async ({ page }) => {
-  await openAppAfterPurchases(page, []);
+  await openAppAsNewUser(page);
   await getButton(page, /cash back overseas/).click();
   await expect(getText(page, 'No cash back yet')).toBeVisible();
   await captureScreen(page, 'cashback-empty');
 });
 
 test('cash back loading and error', async ({ page }) => {
+  const user = await createUser(TYPICAL_USER);
+  await payWithCard(user);
   await failRequests(page, '/cashback');
-  await openAppAfterPurchases(page, [PARIS_DINNER]);
-  await getButton(page, /^Chez Margot/).click();
+  await openTransaction(page, user, /^Chez Margot/);
   await getButton(page, /^\$1.32 cash back/).click();
   await expect(getButton(page, 'Retry')).toBeVisible();
-  await waitForBannerToClose(page);
   await captureScreen(page, 'cashback-error');
   await stallRequests(page, '/cashback');
   await getButton(page, 'Retry').click();

@@ -1,17 +1,12 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText, openTab } from '../support/app';
-import { openConnectedApp } from '../support/liveUpdates';
+import { getButton, getText, openAppAsNewUser } from '../support/app';
 import { CARD_NUMBERS, submitPaymentSheet } from '../support/loads';
-import {
-  captureScreen,
-  failRequests,
-  stallRequests,
-} from '../support/screenshots';
+import { captureReadStates, openProfileLink } from '../support/profile';
+import { captureScreen } from '../support/screenshots';
 
 async function openFundingCards(page) {
-  await openConnectedApp(page);
-  await openTab(page, 'Profile');
-  await getButton(page, 'Saved debit cards').click();
+  await openAppAsNewUser(page);
+  await openProfileLink(page, 'Saved debit cards');
 }
 
 test('adding a funding card', async ({ page, context }) => {
@@ -40,11 +35,11 @@ test('removing a funding card', async ({ page }) => {
 });
 
 test('funding cards loading and error', async ({ page }) => {
-  await failRequests(page, '/funding-cards');
-  await openFundingCards(page);
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'funding-cards-error');
-  await stallRequests(page, '/funding-cards');
-  await getButton(page, 'Retry').click();
-  await captureScreen(page, 'funding-cards-loading');
+  await openAppAsNewUser(page);
+  await captureReadStates(
+    page,
+    'Saved debit cards',
+    '/funding-cards',
+    'funding-cards'
+  );
 });

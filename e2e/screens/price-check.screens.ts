@@ -1,15 +1,14 @@
 import { test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
+import { DAY_MS } from '../support/dates';
 import { choosePriceCurrency, openPriceCheck } from '../support/priceCheck';
+import { updateCardControls } from '../support/purchases';
 import {
   TYPICAL_USER,
   captureScreen,
   failRequests,
   stallRequests,
 } from '../support/screenshots';
-import { callApi } from '../support/server';
-
-const THREE_DAYS_MS = 3 * 24 * 60 * 60 * 1000;
 
 test('price check', async ({ page, context }) => {
   const user = await openAppAsNewUser(page, TYPICAL_USER);
@@ -21,9 +20,7 @@ test('price check', async ({ page, context }) => {
   await captureScreen(page, 'price-check-covered');
   await priceField.fill('240000');
   await captureScreen(page, 'price-check-short');
-  await callApi(user, 'PATCH', `/cards/${user.cardId}/controls`, {
-    usesOtherWallets: true,
-  });
+  await updateCardControls(user, { usesOtherWallets: true });
   await getText(page, /^After we swap/).waitFor();
   await captureScreen(page, 'price-check-other-wallets');
 
@@ -34,7 +31,7 @@ test('price check', async ({ page, context }) => {
   await getButton(page, 'Close').click();
 
   await context.setOffline(true);
-  await page.clock.setFixedTime(Date.now() + THREE_DAYS_MS);
+  await page.clock.setFixedTime(Date.now() + 3 * DAY_MS);
   await choosePriceCurrency(page, 'Indonesia', 'IDR');
   await priceField.fill('125,000,000');
   await captureScreen(page, 'price-check-offline-long');

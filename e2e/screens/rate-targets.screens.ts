@@ -1,25 +1,17 @@
 import { test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
-import {
-  EXTREME_USER,
-  captureScreen,
-  failRequests,
-} from '../support/screenshots';
-import { callApi, callServer } from '../support/server';
-import { openProfileLink } from '../support/trips';
-
-function createEuroTarget(user, fields = {}) {
-  return callApi(user, 'POST', '/rate-targets', {
-    fromCurrency: 'AUD',
-    toCurrency: 'EUR',
-    targetRate: '0.64',
-    ...fields,
-  });
-}
+import { captureReadStates } from '../support/profile';
+import { createRateTarget, reachRateTargets } from '../support/rateTargets';
+import { EXTREME_USER, captureScreen } from '../support/screenshots';
 
 test('rate targets', async ({ page, context }) => {
   const user = await openAppAsNewUser(page, EXTREME_USER);
-  await openProfileLink(page, 'Target rates');
+  await captureReadStates(
+    page,
+    'Target rates',
+    '/rate-targets',
+    'rate-targets'
+  );
   await getText(page, 'Name your rate').waitFor();
   await captureScreen(page, 'rate-targets-empty');
   await getButton(page, 'New target').click();
@@ -32,11 +24,11 @@ test('rate targets', async ({ page, context }) => {
   await getField(page, 'Amount to swap').fill('99000');
   await captureScreen(page, 'rate-targets-form-swap');
 
-  await createEuroTarget(user);
-  await createEuroTarget(user, { sellAmount: '500' });
-  await createEuroTarget(user, { sellAmount: '500000' });
-  await callServer('POST', `/dev/users/${user.id}/rate-targets/reach`);
-  await createEuroTarget(user);
+  await createRateTarget(user);
+  await createRateTarget(user, { sellAmount: '500' });
+  await createRateTarget(user, { sellAmount: '500000' });
+  await reachRateTargets(user);
+  await createRateTarget(user);
   await getButton(page, 'Set target').click();
   await getText(page, 'AUD to IDR').waitFor();
   await page.getByRole('status').waitFor({ state: 'hidden' });
@@ -47,12 +39,4 @@ test('rate targets', async ({ page, context }) => {
   await context.setOffline(true);
   await getText(page, /^Reached/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'rate-targets-offline');
-});
-
-test('rate targets failing', async ({ page }) => {
-  await failRequests(page, '/rate-targets');
-  await openAppAsNewUser(page);
-  await openProfileLink(page, 'Target rates');
-  await getButton(page, 'Retry').waitFor();
-  await captureScreen(page, 'rate-targets-error');
 });

@@ -17,7 +17,6 @@ test('rate charts', async ({ page, context }) => {
   await getButton(page, 'Swap').click();
   await getField(page, 'You swap').fill('500');
   await getText(page, 'Rate held for').waitFor();
-  await captureScreen(page, 'rates-on-swap');
   await page.getByRole('img', { name: /bought between/ }).hover();
   await page.mouse.down();
   await captureScreen(page, 'rates-touched');
@@ -37,6 +36,9 @@ test('rate charts', async ({ page, context }) => {
   await getButton(page, 'Back').click();
   await failRequests(page, '/rates/history');
   await getButton(page, /^USD/).click();
-  await getText(page, "The chart didn't load").waitFor();
+  await getText(page, "Can't show the chart").waitFor();
   await captureScreen(page, 'rates-error');
+  await getButton(page, 'Top up').click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'rates-error-on-swap');
 });

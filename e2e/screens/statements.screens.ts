@@ -1,15 +1,16 @@
 import { test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser } from '../support/app';
+import { captureReadStates } from '../support/profile';
 import {
   TYPICAL_USER,
   captureScreen,
   failRequests,
 } from '../support/screenshots';
-import { createTrip, getDateAfter, openProfileLink } from '../support/trips';
+import { createEndedTrip } from '../support/trips';
 
 test('statements', async ({ page, context }) => {
   const user = await openAppAsNewUser(page, TYPICAL_USER);
-  await openProfileLink(page, 'Statements');
+  await captureReadStates(page, 'Statements', '/statements', 'statements');
   await getText(page, 'Opening and closing balances').waitFor();
   await captureScreen(page, 'statements-month');
   await getButton(page, /Change$/).click();
@@ -17,16 +18,13 @@ test('statements', async ({ page, context }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'By trip').click();
   await captureScreen(page, 'statements-no-trips');
-  await createTrip(user, {
-    startDate: getDateAfter(-9),
-    endDate: getDateAfter(-2),
-  });
+  await createEndedTrip(user);
   await getText(page, /^Only your balances/).waitFor();
   await captureScreen(page, 'statements-trip-no-lines');
   await failRequests(page, '/statements/download');
   await getButton(page, 'Save or share').click();
   await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'statements-error');
+  await captureScreen(page, 'statements-download-failed');
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'CSV' }).click();
   await captureScreen(page, 'statements-offline');

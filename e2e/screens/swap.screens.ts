@@ -27,6 +27,7 @@ test('swap with long amounts', async ({ page }) => {
   await getButton(page, 'You get currency: EUR').click();
   await captureScreen(page, 'swap-wallet-picker');
   await getButton(page, /^IDR/).click();
+  await getField(page, 'You get').click();
   await getField(page, 'You get').fill('125,000,000');
   await getButton(page, 'Confirm').click({ trial: true });
   await captureScreen(page, 'swap-long-amounts');
@@ -42,6 +43,9 @@ test('swap input states', async ({ page }) => {
   await captureScreen(page, 'swap-expired');
   await getField(page, 'You swap').fill('1,250');
   await captureScreen(page, 'swap-ambiguous-amount');
+  await getField(page, 'You swap').fill('2000');
+  await expect(getButton(page, /^Load .* first$/)).toBeVisible();
+  await captureScreen(page, 'swap-above-balance');
   await failRequests(page, '/quotes');
   await getField(page, 'You swap').fill('20');
   await expect(page.getByRole('alert')).toBeVisible();

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
-import { getButton, openApp } from '../support/app';
+import { getButton } from '../support/app';
+import { BANK_PAYEE, sendMoney } from '../support/payments';
 import {
   BANGKOK_BAR_IN_AUD,
   PARIS_HOTEL,
+  TOKYO_ATM,
   TOKYO_TRAIN,
+  updateCardControls,
 } from '../support/purchases';
 import {
   EXTREME_PURCHASE,
@@ -13,17 +16,18 @@ import {
   captureScreen,
   stallRequests,
 } from '../support/screenshots';
+import { TRAVELLER_EMAIL, openAppAsSeededUser } from '../support/seededUsers';
 import {
   callApi,
+  callServer,
   createUser,
   payWithCard,
   sendCardEvent,
 } from '../support/server';
+import { openHistory } from '../support/transactions';
 
-async function openHistory(page, user) {
-  await openApp(page, user);
-  await getButton(page, 'See all: Recent').click();
-}
+// The server's fake bank returns every payout to this account.
+const CLOSED_ACCOUNT_NUMBER = '99990001';
 
 async function captureDetail(page, rowName, stateName) {
   await getButton(page, rowName).click();
@@ -32,8 +36,18 @@ async function captureDetail(page, rowName, stateName) {
   await getButton(page, 'Back').click();
 }
 
-function updateControls(user, controls) {
-  return callApi(user, 'PATCH', `/cards/${user.cardId}/controls`, controls);
+async function sendToBank(user, payeeFields = {}) {
+  const payee = await callApi(user, 'POST', '/payees', {
+    ...BANK_PAYEE,
+    ...payeeFields,
+  });
+  await callApi(user, 'POST', '/sends', {
+    payeeId: payee.id,
+    currency: 'AUD',
+    amount: '45',
+    reference: 'Deposit',
+    stepUpProof: { password: user.password },
+  });
 }
 
 test('transaction detail of purchases', async ({ page }) => {
@@ -41,6 +55,7 @@ test('transaction detail of purchases', async ({ page }) => {
   await payWithCard(user);
   await sendCardEvent(user, PARIS_HOTEL);
   await payWithCard(user, BANGKOK_BAR_IN_AUD);
+  await payWithCard(user, TOKYO_ATM);
   const authorizationRef = await payWithCard(user, TOKYO_TRAIN);
   await sendCardEvent(user, {
     ...TOKYO_TRAIN,
@@ -56,6 +71,7 @@ test('transaction detail of purchases', async ({ page }) => {
   await captureDetail(page, /Pending hold/, 'hold');
   await captureDetail(page, /Hold released/, 'hold-released');
   await captureDetail(page, /^Sky Bar/, 'dcc');
+  await captureDetail(page, /^Ueno Station ATM/, 'atm');
   await captureDetail(page, /^Narita Express Refund/, 'refund');
   await captureDetail(page, /^Narita Express \d/, 'refunded');
 });
@@ -77,7 +93,7 @@ test('transaction detail of purchases that used several wallets', async ({
     type: 'capture',
     isFinal: true,
   });
-  await updateControls(user, { usesOtherWallets: true });
+  await updateCardControls(user, { usesOtherWallets: true });
   await payWithCard(user, PARIS_HOTEL);
   await openHistory(page, user);
 
@@ -90,7 +106,10 @@ test('transaction detail of purchases that used several wallets', async ({
 test('transaction detail of declines', async ({ page }) => {
   const user = await createUser({ balances: { AUD: '100' } });
   await sendCardEvent(user, PARIS_HOTEL);
-  await updateControls(user, { isDccBlocked: true, isOnlineEnabled: false });
+  await updateCardControls(user, {
+    isDccBlocked: true,
+    isOnlineEnabled: false,
+  });
   await sendCardEvent(user, BANGKOK_BAR_IN_AUD);
   await sendCardEvent(user, { ...TOKYO_TRAIN, paymentChannel: 'online' });
   await callApi(user, 'POST', `/cards/${user.cardId}/freeze`);
@@ -107,7 +126,7 @@ test('transaction detail of declines', async ({ page }) => {
 
 test('transaction detail of transfers', async ({ page }) => {
   const user = await createUser();
-  const recipient = await createUser({ legalName: 'Jack Okafor' });
+  const friend = await createUser({ legalName: 'Jack Okafor' });
   await callApi(user, 'POST', '/loads', {
     amount: '900',
     fundingCardId: user.fundingCardId,
@@ -118,27 +137,43 @@ test('transaction detail of transfers', async ({ page }) => {
     sellAmount: '500',
   });
   await callApi(user, 'POST', '/swaps', { quoteId: quote.id });
-  const payee = await callApi(user, 'POST', '/payees', {
-    kind: 'bank',
-    name: 'Lan Tran',
-    bsb: '062000',
-    accountNumber: '12345678',
-  });
-  const send = {
-    currency: 'AUD',
-    amount: '45',
-    reference: 'Museum tickets',
-    stepUpProof: { password: user.password },
-  };
-  await callApi(user, 'POST', '/sends', { ...send, mobile: recipient.mobile });
-  await callApi(user, 'POST', '/sends', { ...send, payeeId: payee.id });
+  await sendMoney(user, friend);
+  await sendMoney(friend, user);
+  await sendToBank(user);
   await openHistory(page, user);
 
   await captureScreen(page, 'transactions-transfers');
   await captureDetail(page, /^Load/, 'load');
   await captureDetail(page, /^Swap to EUR/, 'swap');
-  await captureDetail(page, /^Jack/, 'send');
-  await captureDetail(page, /^Lan Tran/, 'payout');
+  await captureDetail(page, /^Jack O. Sent/, 'send');
+  await captureDetail(page, /^Jack O. Received/, 'received');
+  await captureDetail(page, /^Harbour Hostel/, 'payout');
+});
+
+test('transaction detail of a returned payout', async ({ page }) => {
+  const user = await createUser(TYPICAL_USER);
+  await sendToBank(user, { accountNumber: CLOSED_ACCOUNT_NUMBER });
+  await expect(async () => {
+    await callServer('POST', `/dev/users/${user.id}/payouts/sync`);
+    const { results } = await callApi(user, 'GET', '/transactions');
+    expect(results[0].state).toBe('reversed');
+  }).toPass();
+  await openHistory(page, user);
+
+  await captureDetail(page, /^Harbour Hostel/, 'payout-returned');
+});
+
+test('transaction detail of a share and a cash back payout', async ({
+  page,
+}) => {
+  await openAppAsSeededUser(page, TRAVELLER_EMAIL);
+  await getButton(page, 'See all: Recent').click();
+  await captureScreen(page, 'transactions-several-days');
+
+  await page.getByRole('searchbox').fill('Dinner in Lyon');
+  await captureDetail(page, /^Jack O. Dinner/, 'share-payment');
+  await page.getByRole('searchbox').fill('Sakura');
+  await captureDetail(page, /^Cash back Sakura/, 'cashback-payout');
 });
 
 test('transaction detail with long values, loading and offline', async ({

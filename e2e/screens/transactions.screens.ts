@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText, openApp } from '../support/app';
+import { getButton, getText } from '../support/app';
 import {
   BANGKOK_BAR_IN_AUD,
   PARIS_HOTEL,
@@ -13,6 +13,7 @@ import {
   stallRequests,
 } from '../support/screenshots';
 import { createUser, payWithCard, sendCardEvent } from '../support/server';
+import { openHistory } from '../support/transactions';
 
 test('transactions', async ({ page, context }) => {
   const user = await createUser(TYPICAL_USER);
@@ -21,8 +22,7 @@ test('transactions', async ({ page, context }) => {
   await sendCardEvent(user, PARIS_HOTEL);
   await sendCardEvent(user, EXTREME_PURCHASE);
   await payWithCard(user);
-  await openApp(page, user);
-  await getButton(page, 'See all: Recent').click();
+  await openHistory(page, user);
   await captureScreen(page, 'transactions-full');
 
   await getButton(page, 'Category').click();
@@ -46,4 +46,17 @@ test('transactions', async ({ page, context }) => {
   await context.setOffline(true);
   await getButton(page, 'Clear').click();
   await captureScreen(page, 'transactions-offline');
+});
+
+test('transactions empty', async ({ page, context }) => {
+  // No link opens an empty history, so an open one is refetched with an empty reply.
+  await openHistory(page, await createUser(TYPICAL_USER));
+  await page.route('**/api/v1/transactions', (route) =>
+    route.fulfill({ json: { results: [], nextCursor: null } })
+  );
+  await context.setOffline(true);
+  await expect(getText(page, /^You're offline/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(getText(page, 'No transactions yet')).toBeVisible();
+  await captureScreen(page, 'transactions-empty');
 });

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { getButton, openAppAsNewUser, openTab } from '../support/app';
 import {
+  EXTREME_USER,
   TYPICAL_USER,
   captureScreen,
   failRequests,
@@ -15,6 +16,13 @@ test('wallets', async ({ page, context }) => {
   await context.setOffline(true);
   await page.getByRole('searchbox').fill('Mexico');
   await captureScreen(page, 'wallets-offline-no-match');
+});
+
+test('wallets with long values', async ({ page }) => {
+  await openAppAsNewUser(page, EXTREME_USER);
+  await openTab(page, 'Wallets');
+  await expect(getButton(page, /^USD/)).toBeVisible();
+  await captureScreen(page, 'wallets-long-values');
 });
 
 test('wallets loading', async ({ page }) => {

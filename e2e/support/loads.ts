@@ -8,7 +8,7 @@ export const CARD_NUMBERS = {
   timeoutAfterCharge: '4000000000000119',
   credit: '5555555555554444',
 };
-const EXPIRY = '12/39';
+const EXPIRY = `12/${String(new Date().getFullYear() + 3).slice(-2)}`;
 export const CVV = '123';
 
 export function addFundingCard(user, number) {

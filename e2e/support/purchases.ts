@@ -1,4 +1,5 @@
-// Fields of issuer events, for `sendCardEvent` and `payWithCard`.
+// The constants are fields of issuer events, for `sendCardEvent` and `payWithCard`.
+import { callApi } from './server';
 
 export const PARIS_HOTEL = {
   localAmount: '150.00',
@@ -31,3 +32,32 @@ export const BANGKOK_BAR_IN_AUD = {
   billingAmount: '28.40',
   merchant: { name: 'Sky Bar', city: 'Bangkok', country: 'TH', mcc: '5813' },
 };
+
+export const SYDNEY_DINNER = {
+  localAmount: '66.00',
+  localCurrency: 'AUD',
+  billingAmount: '66.00',
+  merchant: {
+    name: 'Harbour Grill',
+    city: 'Sydney',
+    country: 'AU',
+    mcc: '5812',
+  },
+};
+
+export const TOKYO_ATM = {
+  paymentChannel: 'atm',
+  localAmount: '20000',
+  localCurrency: 'JPY',
+  billingAmount: '200.00',
+  merchant: {
+    name: 'Ueno Station ATM',
+    city: 'Tokyo',
+    country: 'JP',
+    mcc: '6011',
+  },
+};
+
+export function updateCardControls(user, controls) {
+  return callApi(user, 'PATCH', `/cards/${user.cardId}/controls`, controls);
+}

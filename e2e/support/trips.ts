@@ -1,11 +1,6 @@
-import { getButton, getField, openTab } from './app';
+import { getButton, getField } from './app';
+import { getDateAfter } from './dates';
 import { callApi } from './server';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export function getDateAfter(dayCount) {
-  return new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
 
 /** Creates a trip, by default one in France that is under way. */
 export function createTrip(user, fields = {}) {
@@ -18,9 +13,11 @@ export function createTrip(user, fields = {}) {
   });
 }
 
-export async function openProfileLink(page, name) {
-  await openTab(page, 'Profile');
-  await getButton(page, name).click();
+export function createEndedTrip(user) {
+  return createTrip(user, {
+    startDate: getDateAfter(-9),
+    endDate: getDateAfter(-2),
+  });
 }
 
 export async function addCountry(page, name) {

@@ -1,0 +1,12 @@
+/** Restarts the app with no connection, once it has stored the queries of `resourceNames`. */
+export async function restartOffline(page, resourceNames) {
+  await page.waitForFunction((names) => {
+    const storedText = Object.values(localStorage).join();
+    return names.every((name) => storedText.includes(`["${name}"]`));
+  }, resourceNames);
+  // Only the API is cut off, because the preview loads its bundle over the network too.
+  await page.route('**/api/v1/**', (route) =>
+    route.abort('internetdisconnected')
+  );
+  await page.reload();
+}
