@@ -137,6 +137,9 @@ def sync_payout(*, payout_id: UUID) -> None:
         settle_payout(payout_id=payout.id)
     elif status.state == "returned":
         return_payout(payout_id=payout.id, reason=status.return_reason)
+    elif BankPayout.objects.filter(id=payout.id, state=PayoutState.RETURNED).exists():
+        # An operator returned it during the request, so no later run checks it again.
+        logger.error("Payout %s was reported as pending after its return", payout_id)
 
 
 def try_sync_payout(*, payout_id: str) -> None:

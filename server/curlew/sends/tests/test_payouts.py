@@ -197,3 +197,15 @@ def test_return_of_a_payout_made_outside_curlew_does_not_stop_the_task(api, monk
     resolve_pending_payouts()
 
     assert get_payout_and_transaction_states() == ("settled", "settled")
+
+
+def test_submission_that_overlaps_an_operators_return_is_logged(api, monkeypatch, caplog):
+    def accept_after_return(self, *, payout_id, **details):
+        return_payout(payout_id=payout_id, reason="Not paid")
+        return PayoutStatus(payout_id=payout_id, state="pending")
+
+    monkeypatch.setattr(FakeBankPayouts, "submit_payout", accept_after_return)
+
+    send_40_to_bank(api)
+
+    assert "pending after its return" in caplog.text
