@@ -10,6 +10,9 @@ from curlew.core.money import ZERO, get_minor_unit, round_half_up
 from curlew.purchases.models import EventType, IssuerEvent
 from curlew.rates.rate_table import RATE_CONTEXT
 
+# Keeps a conversion at an implausible rate within the amount columns.
+MAX_LOCAL_AMOUNT = Decimal(10) ** 12
+
 
 @dataclass(frozen=True, order=True)
 class CardAmount:
@@ -96,7 +99,7 @@ def convert_event_amount(
         key=lambda other: (other.local_amount == 0, other.created_at),
     )
     reference_aud = max(reference.billing_amount, get_minor_unit(HOME_CURRENCY))
-    local = event.billing_amount * reference.local_amount / reference_aud
+    local = min(event.billing_amount * reference.local_amount / reference_aud, MAX_LOCAL_AMOUNT)
     minor_unit = Decimal(1).scaleb(-ISO_DECIMAL_PLACES[local_currency])
     return CardAmount(local.quantize(minor_unit, ROUND_HALF_UP), event.billing_amount)
 

@@ -91,6 +91,14 @@ def test_capture_in_an_unknown_currency_debits_the_billing_amount(card, user):
     assert get_balance_and_hold(user) == (180, 0)
 
 
+def test_capture_in_another_currency_is_posted_whatever_the_earlier_rate(paris_purchase, user):
+    paris_purchase.send_event("capture", "999999999999", rate="0", is_final=False)
+
+    paris_purchase.send_event("capture", "150", local_currency="AUD", rate="1")
+
+    assert get_balance_and_hold(user) == (50, 0)
+
+
 def test_refund_with_no_authorization_reference_is_credited(purchase, user):
     event = purchase.build_event("refund", "50") | {"authorizationRef": None}
 
