@@ -46,7 +46,7 @@ def build_card_event(
     return event
 
 
-def build_signature_headers(payload: str) -> dict[str, str]:
+def build_signature_headers(payload: str | bytes) -> dict[str, str]:
     message_id = f"msg_{uuid.uuid4().hex}"
     signed_at = timezone.now()
     webhook = Webhook(settings.ISSUER_WEBHOOK_SECRET)

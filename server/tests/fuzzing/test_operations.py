@@ -1,0 +1,145 @@
+"""No input causes a 500, and every reply matches openapi.yaml.
+
+For a deeper run: `pytest tests/fuzzing --example-count 100 --seed 1`.
+"""
+
+from urllib.parse import quote
+
+import pytest
+import schemathesis
+from django.conf import settings
+from django.core.wsgi import get_wsgi_application
+from schemathesis import GenerationMode, checks
+
+from curlew.users.tokens import issue_tokens
+from tests.fuzzing.bad_values import (
+    BAD_JSON_VALUES,
+    BAD_PATH_PARAMETERS,
+    BAD_TEXTS,
+    MALFORMED_BODIES,
+    list_variants,
+)
+from tests.fuzzing.isolation import keep_connection_open, roll_back_afterwards
+from tests.fuzzing.valid_inputs import prepare_valid_input
+
+JSON_MEDIA_TYPE = "application/json"
+RESPONSE_CHECKS = [
+    checks.not_a_server_error,
+    checks.status_code_conformance,
+    checks.content_type_conformance,
+    checks.response_schema_conformance,
+]
+
+SCHEMA = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
+SCHEMA.app = get_wsgi_application()
+SCHEMA.config.generation.update(with_security_parameters=False)
+OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
+
+
+def get_operation_id(operation):
+    return operation.definition.raw["operationId"]
+
+
+def get_media_type(operation):
+    return next((body.media_type for body in operation.body), None)
+
+
+def list_field_names(operation):
+    """Return the names in the operation's body, or else in its query string."""
+    if media_type := get_media_type(operation):
+        reference = operation.definition.raw["requestBody"]["content"][media_type]["schema"]["$ref"]
+        body_schema = SCHEMA.raw_schema["components"]["schemas"][reference.rpartition("/")[2]]
+        return list(body_schema["properties"])
+    return [parameter.name for parameter in operation.query]
+
+
+def parametrize_operations(predicate=None):
+    return pytest.mark.parametrize(
+        "operation", list(filter(predicate, OPERATIONS)), ids=get_operation_id
+    )
+
+
+class OperationClient:
+    """Sends requests to one operation as the sample account, checks each reply, and undoes it."""
+
+    def __init__(self, operation, account):
+        self.operation = operation
+        valid_input = prepare_valid_input(account, get_operation_id(operation), operation.path)
+        self.valid_fields = valid_input.fields
+        self.path_parameters = self.build_path_parameters(valid_input.path_parameter)
+        self.headers = {
+            "Authorization": f"Bearer {issue_tokens(account.api.device_login).access_token}",
+            "Idempotency-Key": "key-1",
+        }
+
+    def build_path_parameters(self, value):
+        parameters = self.operation.path_parameters
+        return {parameter.name: quote(str(value), safe="") for parameter in parameters}
+
+    def build_case(self, fields):
+        media_type = get_media_type(self.operation)
+        content = {"body": fields, "media_type": media_type} if media_type else {"query": fields}
+        return self.operation.Case(path_parameters=self.path_parameters, **content)
+
+    def send_case(self, case, **options):
+        with keep_connection_open(), roll_back_afterwards():
+            response = case.call(headers=self.headers, **options)
+        case.validate_response(response, checks=RESPONSE_CHECKS)
+        return response
+
+    def send_fields(self, fields):
+        return self.send_case(self.build_case(fields))
+
+
+@pytest.fixture
+def client(operation, account):
+    return OperationClient(operation, account)
+
+
+@parametrize_operations()
+def test_valid_input_is_accepted(client):
+    response = client.send_fields(client.valid_fields)
+
+    assert response.status_code < 300, response.text
+
+
+@parametrize_operations(list_field_names)
+def test_bad_value_in_any_field_gets_a_documented_reply(client, operation, sample_variants):
+    bad_values = BAD_JSON_VALUES if get_media_type(operation) == JSON_MEDIA_TYPE else BAD_TEXTS
+    variants = list_variants(client.valid_fields, bad_values, list_field_names(operation))
+
+    for fields in sample_variants(variants):
+        client.send_fields(fields)
+
+
+@parametrize_operations(lambda operation: "{" in operation.path)
+def test_bad_path_parameter_is_not_found(client):
+    case = client.build_case(client.valid_fields)
+
+    for text in BAD_PATH_PARAMETERS:
+        case.path_parameters = client.build_path_parameters(text)
+        assert client.send_case(case).status_code == 404
+
+
+@parametrize_operations(list_field_names)
+@pytest.mark.parametrize("mode", GenerationMode, ids=lambda mode: mode.value)
+def test_generated_input_gets_a_documented_reply(client, operation, mode, run_examples):
+    def send_whole_and_by_field(case):
+        client.send_case(case)
+        generated_fields = case.body if get_media_type(operation) == JSON_MEDIA_TYPE else None
+        if isinstance(generated_fields, dict):
+            for name, value in generated_fields.items():
+                client.send_fields(client.valid_fields | {name: value})
+
+    cases = operation.as_strategy(
+        mode, path_parameters=client.path_parameters, headers=client.headers
+    )
+    run_examples(cases, send_whole_and_by_field)
+
+
+@parametrize_operations(lambda operation: get_media_type(operation) == JSON_MEDIA_TYPE)
+def test_malformed_body_is_refused(client):
+    case = client.build_case(client.valid_fields)
+
+    for body in MALFORMED_BODIES:
+        assert client.send_case(case, data=body).status_code == 400

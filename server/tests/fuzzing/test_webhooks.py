@@ -1,0 +1,118 @@
+"""The issuer's webhooks, which are outside openapi.yaml, never answer with a 500."""
+
+import json
+from decimal import Decimal
+
+import pytest
+from hypothesis import strategies as st
+
+from curlew.back_office.ledger_verification import find_ledger_violations
+from curlew.cards.models import CardState
+from curlew.purchases.models import EventType
+from dev.card_events import (
+    CARD_EVENTS_PATH,
+    CHALLENGES_PATH,
+    DELIVERIES_PATH,
+    build_card_event,
+    build_signature_headers,
+)
+from dev.testing.purchases import PARIS_RESTAURANT, start_paris_purchase
+from tests.fuzzing.bad_values import (
+    BAD_JSON_VALUES,
+    BAD_TEXTS,
+    MALFORMED_BODIES,
+    list_variants,
+)
+from tests.fuzzing.isolation import roll_back_afterwards
+
+WEBHOOK_PATHS = [CARD_EVENTS_PATH, CHALLENGES_PATH, DELIVERIES_PATH]
+
+amounts = st.one_of(
+    st.sampled_from(["0", "0.001", "0.01", "40", "66", "999999999999.99"]),
+    st.decimals(Decimal("0.01"), 200, places=2).map(str),
+)
+event_fields = st.fixed_dictionaries(
+    {
+        "event_type": st.sampled_from(EventType.values),
+        "local_amount": amounts,
+        "local_currency": st.sampled_from(["EUR", "AUD", "JPY", "KWD", "XYZ"]),
+        "billing_amount": amounts,
+        "is_final": st.booleans(),
+    }
+)
+
+
+def post_payload(client, path, payload, header_overrides=None):
+    headers = build_signature_headers(payload) | (header_overrides or {})
+    return client.post(path, payload, content_type="application/json", headers=headers)
+
+
+@pytest.fixture
+def check_bad_values(client, account, sample_variants):
+    """A function that checks that each variant is answered, and leaves `list_path` readable."""
+
+    def check_variants(path, valid_body, list_path):
+        for body in sample_variants(list_variants(valid_body, BAD_JSON_VALUES)):
+            with roll_back_afterwards():
+                response = post_payload(client, path, json.dumps(body))
+                assert response.status_code in (200, 204, 400, 404)
+                assert account.api.get(list_path).status_code == 200
+
+    return check_variants
+
+
+@pytest.mark.parametrize("event_type", ["authorization", "capture"])
+def test_bad_value_in_a_card_event_is_handled(check_bad_values, account, event_type):
+    event = start_paris_purchase(account.card).build_event(event_type, "40")
+
+    check_bad_values(CARD_EVENTS_PATH, event, "/api/v1/transactions?limit=1")
+
+
+def test_bad_value_in_a_challenge_is_handled(check_bad_values, account):
+    challenge = account.build_payment_challenge()
+
+    check_bad_values(CHALLENGES_PATH, challenge, "/api/v1/payment-approvals")
+
+
+def test_bad_value_in_a_delivery_is_handled(check_bad_values, account):
+    delivery = {
+        "cardRef": account.create_physical_card(CardState.ORDERED).issuer_ref,
+        "status": "shipped",
+        "occurredAt": "2027-01-08T00:00:00Z",
+        "trackingNumber": "AP123",
+    }
+
+    check_bad_values(DELIVERIES_PATH, delivery, "/api/v1/cards")
+
+
+@pytest.mark.parametrize("path", WEBHOOK_PATHS)
+def test_malformed_body_is_refused(client, account, path):
+    for payload in MALFORMED_BODIES:
+        assert post_payload(client, path, payload).status_code == 400
+
+
+@pytest.mark.parametrize("header_name", ["webhook-id", "webhook-timestamp", "webhook-signature"])
+def test_bad_signature_header_is_refused(client, account, header_name):
+    for text in BAD_TEXTS:
+        assert post_payload(client, CARD_EVENTS_PATH, "{}", {header_name: text}).status_code == 401
+
+
+@pytest.mark.parametrize("uses_other_wallets", [False, True])
+def test_inconsistent_events_of_one_purchase_keep_the_ledger_consistent(
+    client, account, run_examples, uses_other_wallets
+):
+    account.user.cards.update(uses_other_wallets=uses_other_wallets)
+    purchase_fields = {
+        "card_ref": account.card.issuer_ref,
+        "authorization_ref": "auth_1",
+        "merchant": PARIS_RESTAURANT,
+    }
+
+    @roll_back_afterwards()
+    def send_events(fields_by_event):
+        for fields in fields_by_event:
+            payload = json.dumps(build_card_event(**purchase_fields, **fields))
+            assert post_payload(client, CARD_EVENTS_PATH, payload).status_code in (200, 400)
+        assert find_ledger_violations() == []
+
+    run_examples(st.lists(event_fields, min_size=2, max_size=6), send_events)

@@ -1,0 +1,176 @@
+"""Input that each operation accepts. Bad values replace its fields, and so get past the others."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, field
+
+from django.utils import timezone
+
+from curlew.cards.models import CardState
+from curlew.idempotency.models import IdempotencyRecord
+from curlew.students.tests.helpers import create_pending_id, get_date_after
+from curlew.users.models import SignUpStep
+from dev.fakes.funding_processor import SampleCard
+from dev.seeds.traveller import FRIEND_MOBILE, TRAVELLER_EMAIL
+from dev.testing.biometrics import BiometricKey
+from dev.testing.factories import PASSWORD, create_login
+from dev.testing.sign_in import DEVICE_NAME, HARDWARE_ID, sign_in_on_new_device
+from dev.testing.uploads import create_upload
+from tests.fuzzing.sample_account import BANK_DETAILS, NEW_EMAIL, NEW_MOBILE, PROOF, SampleAccount
+
+
+@dataclass(frozen=True)
+class Input:
+    # The body, or the query string of a GET.
+    fields: dict = field(default_factory=dict)
+    path_parameter: object = None
+
+
+NEW_PASSWORD = {"newPassword": "banksia-lantern-77"}
+ADDRESS = {"street": "4 Smith Street", "suburb": "Darwin", "state": "NT", "postcode": "0800"}
+SIGN_UP = {"email": NEW_EMAIL, "mobile": NEW_MOBILE, "password": PASSWORD}
+DEVICE = {"hardwareId": HARDWARE_ID, "deviceName": DEVICE_NAME}
+LICENCE = {
+    "documentType": "driver_licence",
+    "documentNumber": "012345678",
+    "licenceState": "VIC",
+    "licenceCardNumber": "P1234567",
+}
+PAIR = {"fromCurrency": "AUD", "toCurrency": "EUR"}
+RATE_TARGET = PAIR | {"targetRate": "0.62", "sellAmount": "10"}
+SPLIT = {
+    "title": "Dinner",
+    "total": "30",
+    "currency": "EUR",
+    "mode": "custom",
+    "participants": [
+        {"mobile": FRIEND_MOBILE, "amount": "20"},
+        {"mobile": NEW_MOBILE, "amount": "10"},
+    ],
+}
+
+
+def _build_trip() -> dict:
+    dates = {"startDate": str(get_date_after(60)), "endDate": str(get_date_after(70))}
+    return dates | {"countries": ["NZ"], "budgetAUD": "2000"}
+
+
+def _build_student_id() -> dict:
+    return {
+        "institution": "Southern Coast University",
+        "idNumber": "S20418837",
+        "validUntil": str(get_date_after(100)),
+        "photo": create_upload("JPEG").read(),
+        "document": create_upload("PDF").read(),
+    }
+
+
+def _build_statement_query() -> dict:
+    return {"format": "csv", "month": f"{timezone.localdate():%Y-%m}"}
+
+
+PREPARATIONS: dict[str, Callable[[SampleAccount], None]] = {
+    "closeAccount": lambda account: account.release_holds(),
+    "requestMobileConfirmation": lambda account: account.update_user(mobile_confirmed_at=None),
+    **dict.fromkeys(
+        ["savePersonalDetails", "submitIdentityDocument"],
+        lambda account: account.update_user(sign_up_step=SignUpStep.IDENTITY_DOCUMENT),
+    ),
+}
+
+# By operation id, or else by the first segment of the path.
+PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
+    "activateCard": lambda account: account.create_physical_card(CardState.INACTIVE).id,
+    "cancelShare": lambda account: account.requested_share.id,
+    "changeCardPin": lambda account: account.create_physical_card(CardState.ACTIVE).id,
+    "cards": lambda account: account.card.id,
+    "devices": lambda account: create_login(account.user).device_id,
+    "funding-cards": lambda account: account.funding_card.id,
+    "idempotency-keys": lambda account: IdempotencyRecord.objects.filter(user=account.user)[0].key,
+    "notifications": lambda account: account.user.notifications.first().id,
+    "offers": lambda account: account.offer.id,
+    "payees": lambda account: account.user.payees.get().id,
+    "payment-approvals": lambda account: account.create_payment_approval().id,
+    "rate-targets": lambda account: account.post_request("/rate-targets", RATE_TARGET)["id"],
+    "split-shares": lambda account: account.owed_share.id,
+    "splits": lambda account: account.requested_share.split_id,
+    "student-id": lambda account: create_pending_id(account.api).id,
+    "transactions": lambda account: account.purchase.transaction_id,
+    "trips": lambda account: account.trip.id,
+}
+
+FIXED_FIELDS: dict[str, dict] = {
+    "activateCard": {"last4": "4821", "pin": "7392"},
+    "addFundingCard": {"number": SampleCard.APPROVED.value, "expiry": "12/49", "cvv": "737"},
+    "approvePayment": PROOF,
+    "cancelCard": {"reason": "lost"},
+    "changeAddress": PROOF | {"address": ADDRESS},
+    "changeCardPin": PROOF | {"pin": "7392"},
+    "changePassword": NEW_PASSWORD | {"currentPassword": PASSWORD},
+    "closeAccount": PROOF | {"bankDetails": BANK_DETAILS},
+    "createDispute": {"reason": "other", "note": "The meal never came."},
+    "createPayee": {"kind": "bank", "name": "Lan", "bsb": "062000", "accountNumber": "12345678"},
+    "createQuote": PAIR | {"sellAmount": "10"},
+    "createRateTarget": RATE_TARGET,
+    "createSend": {"mobile": FRIEND_MOBILE, "currency": "AUD", "amount": "10"},
+    "createSplit": SPLIT,
+    "getRateHistory": PAIR | {"days": 30},
+    "issueEmergencyCode": PROOF,
+    "lookUpRecipient": {"mobile": FRIEND_MOBILE},
+    "orderPhysicalCard": PROOF | {"address": ADDRESS},
+    "registerPushToken": {"token": "ab" * 32},
+    "requestEmailChange": PROOF | {"email": NEW_EMAIL},
+    "requestMobileChange": PROOF | {"mobile": NEW_MOBILE},
+    "requestPasswordReset": {"email": TRAVELLER_EMAIL},
+    "revealCard": PROOF,
+    "savePersonalDetails": {"legalName": "Mia Tran", "dob": "2004-03-14", "address": ADDRESS},
+    "signIn": {"email": TRAVELLER_EMAIL, "password": PASSWORD, "hardwareId": HARDWARE_ID},
+    "signUp": SIGN_UP,
+    "submitIdentityDocument": LICENCE,
+    "updateCardControls": {"dailyLimitAUD": "100"},
+    "updateNotificationPreference": {"category": "rates", "isMuted": True},
+}
+
+FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
+    "assignTransactionTrip": lambda account: {"tripId": str(account.trip.id)},
+    "confirmEmailChange": lambda account: account.request_email_code(
+        "/me/email/change", FIXED_FIELDS["requestEmailChange"]
+    ),
+    "confirmMobile": lambda account: account.request_mobile_code(),
+    "createLoad": lambda account: {"amount": "10", "fundingCardId": str(account.funding_card.id)},
+    "createSignInChallenge": lambda account: account.sign_biometric_challenge(),
+    "createSwap": lambda account: {
+        "quoteId": account.post_request("/quotes", FIXED_FIELDS["createQuote"])["id"]
+    },
+    "createTrip": lambda _: _build_trip(),
+    "downloadStatement": lambda _: _build_statement_query(),
+    "enrolBiometricKey": lambda _: {"publicKey": BiometricKey().public_key, "password": PASSWORD},
+    "getClosureOutcome": lambda account: {"outcomeToken": account.close_account()},
+    "getStatementFile": lambda _: _build_statement_query(),
+    "refreshTokens": lambda _: {
+        "refreshToken": sign_in_on_new_device(TRAVELLER_EMAIL)["refreshToken"]
+    },
+    "resendCode": lambda account: account.request_email_code("/auth/signup", SIGN_UP),
+    "resetPassword": lambda account: {
+        **account.request_email_code("/auth/password-reset", {"email": TRAVELLER_EMAIL}),
+        **NEW_PASSWORD,
+        "documentNumber": account.user.document_number,
+    },
+    "signInWithBiometrics": lambda account: account.sign_biometric_challenge(),
+    "submitStudentId": lambda _: _build_student_id(),
+    "updateTrip": lambda _: _build_trip(),
+    "verifyCode": lambda account: account.request_email_code("/auth/signup", SIGN_UP) | DEVICE,
+}
+
+
+def prepare_valid_input(account: SampleAccount, operation_id: str, path: str) -> Input:
+    """Create the records that the operation needs, and return input that refers to them."""
+    if operation_id in PREPARATIONS:
+        PREPARATIONS[operation_id](account)
+    if operation_id in FIELD_BUILDERS:
+        fields = FIELD_BUILDERS[operation_id](account)
+    else:
+        fields = FIXED_FIELDS.get(operation_id, {})
+    if "{" not in path:
+        return Input(fields)
+    build_parameter = PATH_PARAMETERS.get(operation_id) or PATH_PARAMETERS[path.split("/")[1]]
+    return Input(fields, build_parameter(account))
