@@ -61,6 +61,7 @@ def deploy_server(directory: Path, *, ports: Ports, partners_url: str, apns_url:
     environment = {
         "PATH": os.environ["PATH"],
         "PYTHONUNBUFFERED": "1",
+        "TMPDIR": str(directory),
         "DJANGO_SETTINGS_MODULE": "config.settings.production",
         "BIND_ADDRESS": f"{host}:{ports.api}",
         "SECRET_KEY": secrets.token_urlsafe(50),
