@@ -12,6 +12,7 @@ from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES, WALLET_DECI
 from curlew.core.errors import InvalidFieldError
 from curlew.core.mobile_numbers import normalize_mobile
 from curlew.core.money import has_wallet_precision, serialize_amount
+from curlew.core.text import convert_to_single_line
 
 AMOUNT_PATTERN = r"^[0-9]{1,12}(\.[0-9]{1,6})?$"
 
@@ -105,7 +106,10 @@ class TimestampField(serializers.DateTimeField):
 
 
 class SingleLineField(serializers.CharField):
-    """User text in which each run of whitespace, line breaks included, becomes one space."""
+    """User text that cannot break or reorder the message that quotes it."""
 
     def to_internal_value(self, data: Any) -> str:
-        return " ".join(super().to_internal_value(data).split())
+        text = convert_to_single_line(super().to_internal_value(data))
+        if not text and not self.allow_blank:
+            self.fail("blank")
+        return text

@@ -28,14 +28,21 @@ MISSING_LICENCE_FIELD_MESSAGES = {
 }
 
 
-def validate_legal_name(legal_name: str) -> None:
-    has_letter = any(character.isalpha() for character in legal_name)
-    has_only_name_characters = all(
-        unicodedata.category(character).startswith(NAME_CHARACTER_CATEGORIES)
-        for character in legal_name
-    )
-    if not (has_letter and has_only_name_characters):
-        raise serializers.ValidationError("Enter your name as it's shown on your ID.")
+class LegalNameField(serializers.CharField):
+    """Refuses, instead of removing, a character that no identity document has."""
+
+    default_error_messages = {"invalid": "Enter your name as it's shown on your ID."}
+
+    def to_internal_value(self, data: Any) -> str:
+        legal_name = " ".join(super().to_internal_value(data).split())
+        has_letter = any(character.isalpha() for character in legal_name)
+        has_only_name_characters = all(
+            unicodedata.category(character).startswith(NAME_CHARACTER_CATEGORIES)
+            for character in legal_name
+        )
+        if not (has_letter and has_only_name_characters):
+            self.fail("invalid")
+        return legal_name
 
 
 def validate_dob(dob: date) -> None:
@@ -71,7 +78,7 @@ class ResendCodeSerializer(CamelCaseSerializer):
 
 
 class SavePersonalDetailsSerializer(CamelCaseSerializer):
-    legal_name = SingleLineField(max_length=120, validators=[validate_legal_name])
+    legal_name = LegalNameField(max_length=120)
     dob = serializers.DateField(validators=[validate_dob])
     address = AddressSerializer()
 

@@ -10,6 +10,7 @@ from curlew.core.model_fields import LOCAL_AMOUNT
 from curlew.core.money import round_half_up
 from curlew.core.serializer_fields import AmountField, MoneyField, WalletCurrencyField
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.core.text import convert_to_single_line
 from curlew.ledger.models import MerchantCategory
 from curlew.purchases.merchants import Merchant
 from curlew.purchases.models import HOLD_REQUEST_TYPES, EventType, PaymentChannel
@@ -17,14 +18,11 @@ from curlew.purchases.models import HOLD_REQUEST_TYPES, EventType, PaymentChanne
 MAX_MERCHANT_NAME_LENGTH = 200
 MAX_MERCHANT_CITY_LENGTH = 100
 UNKNOWN_MERCHANT_NAME = "Unknown merchant"
-# Control characters, bidirectional overrides, and surrogates, which PostgreSQL cannot store.
-UNPRINTABLE_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069\ud800-\udfff]")
 LOCAL_AMOUNT_PRECISION = Decimal(1).scaleb(-LOCAL_AMOUNT["decimal_places"])
 
 
 def _clean_text(value: object) -> str:
-    text = str(value) if isinstance(value, str | int) else ""
-    return " ".join(UNPRINTABLE_PATTERN.sub(" ", text).split())
+    return convert_to_single_line(str(value)) if isinstance(value, str | int) else ""
 
 
 class MerchantField(serializers.Field):

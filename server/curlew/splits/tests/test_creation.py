@@ -201,3 +201,16 @@ def test_source_must_be_a_charged_card_purchase(api, user, fields):
     response = create_equal_split(api, "90", MOBILES, sourceTransactionId=transaction.id)
 
     assert list(response.json()["fieldErrors"]) == ["sourceTransactionId"]
+
+
+@pytest.mark.parametrize("title", ["Dinner\u202e", "\x1bDinner\r\n", "Dinner\x00"])
+def test_title_cannot_reorder_or_break_the_request(api, other_user, title):
+    create_equal_split(api, "90", [other_user.mobile], title=title)
+
+    assert other_user.notifications.get().body == "Your share of Dinner is AUD 45.00."
+
+
+def test_title_of_only_unprintable_characters_is_refused(api):
+    response = create_equal_split(api, "90", MOBILES, title="\u202e\x07")
+
+    assert list(response.json()["fieldErrors"]) == ["title"]
