@@ -14,3 +14,5 @@ class OutboxMessage(BaseModel):
     attempt_count = models.PositiveIntegerField(default=0)
     next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)
     last_error_type = models.CharField(max_length=100, blank=True)
+    # Null for a call that is retried until it succeeds.
+    expires_at = models.DateTimeField(null=True)

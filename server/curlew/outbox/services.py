@@ -1,5 +1,6 @@
 import json
 from collections.abc import Callable
+from datetime import datetime, timedelta
 from typing import ParamSpec
 from uuid import UUID
 
@@ -17,6 +18,17 @@ def _publish_after_commit(message_id: UUID) -> None:
     transaction.on_commit(lambda: deliver_message.delay(str(message_id)), robust=True)
 
 
+def _create_message(
+    function: Callable[..., object], arguments: dict[str, object], expires_at: datetime | None
+) -> None:
+    message = OutboxMessage.objects.create(
+        function_path=f"{function.__module__}.{function.__name__}",
+        arguments_json=json.dumps(arguments),
+        expires_at=expires_at,
+    )
+    _publish_after_commit(message.id)
+
+
 def enqueue_call(
     function: Callable[Parameters, object], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
@@ -25,11 +37,17 @@ def enqueue_call(
     `function` is a module-level function that is safe to run twice, and its arguments are
     JSON values.
     """
-    message = OutboxMessage.objects.create(
-        function_path=f"{function.__module__}.{function.__name__}",
-        arguments_json=json.dumps({"args": args, "kwargs": kwargs}),
-    )
-    _publish_after_commit(message.id)
+    _create_message(function, {"args": args, "kwargs": kwargs}, expires_at=None)
+
+
+def enqueue_expiring_call(
+    lifetime: timedelta,
+    function: Callable[Parameters, object],
+    *args: Parameters.args,
+    **kwargs: Parameters.kwargs,
+) -> None:
+    """Like `enqueue_call`, but drop the call if it has not succeeded within `lifetime`."""
+    _create_message(function, {"args": args, "kwargs": kwargs}, timezone.now() + lifetime)
 
 
 def retry_message(*, message_id: UUID) -> None:

@@ -38,6 +38,10 @@ def deliver_message(message_id: str) -> None:
     message = _claim_message(message_id)
     if message is None:
         return
+    if message.expires_at is not None and message.expires_at <= timezone.now():
+        logger.warning("Outbox message %s expired in %s", message.id, message.function_path)
+        message.delete()
+        return
     arguments = json.loads(message.arguments_json)
     try:
         import_string(message.function_path)(*arguments["args"], **arguments["kwargs"])

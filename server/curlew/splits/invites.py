@@ -12,11 +12,12 @@ from curlew.core.errors import ThrottledError
 from curlew.core.money import format_money
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.sms import send_sms
-from curlew.outbox.services import enqueue_call
+from curlew.outbox.services import enqueue_expiring_call
 from curlew.splits.models import SplitShare
 
 INVITES_PER_OWNER_LIMIT = RateLimit("split_invite_owner", 25, timedelta(days=1))
 INVITES_PER_MOBILE_LIMIT = RateLimit("split_invite_mobile", 5, timedelta(days=1))
+INVITE_RETRY_PERIOD = timedelta(days=1)
 
 
 def lock_mobiles(mobiles: Iterable[str]) -> None:
@@ -45,7 +46,12 @@ def _send_invite(share: SplitShare) -> None:
     INVITES_PER_MOBILE_LIMIT.record_attempt(share.participant_mobile)
     share.invited_at = timezone.now()
     share.save(update_fields=["invited_at"])
-    enqueue_call(send_sms, mobile=share.participant_mobile, text=_build_invite_text(share))
+    enqueue_expiring_call(
+        INVITE_RETRY_PERIOD,
+        send_sms,
+        mobile=share.participant_mobile,
+        text=_build_invite_text(share),
+    )
 
 
 def send_invites(shares: Iterable[SplitShare]) -> list[SplitShare]:

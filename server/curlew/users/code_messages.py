@@ -7,7 +7,7 @@ from django.views.decorators.debug import sensitive_variables
 
 from curlew.gateways.mail import send_email
 from curlew.gateways.sms import send_sms
-from curlew.outbox.services import enqueue_call
+from curlew.outbox.services import enqueue_expiring_call
 from curlew.users.models import CodePurpose, OneTimeCode
 
 ACTION_TEXTS: dict[str, str] = {
@@ -43,13 +43,16 @@ def send_code_messages(*, one_time_code: OneTimeCode, code: str, lifetime: timed
     )
     if one_time_code.email:
         subject = f"{code} is your Curlew code"
-        enqueue_call(send_email, email=one_time_code.email, subject=subject, text=text)
+        enqueue_expiring_call(
+            lifetime, send_email, email=one_time_code.email, subject=subject, text=text
+        )
     if one_time_code.mobile:
-        enqueue_call(send_sms, mobile=one_time_code.mobile, text=text)
+        enqueue_expiring_call(lifetime, send_sms, mobile=one_time_code.mobile, text=text)
 
 
-def send_decoy_message(*, one_time_code: OneTimeCode) -> None:
-    enqueue_call(
+def send_decoy_message(*, one_time_code: OneTimeCode, lifetime: timedelta) -> None:
+    enqueue_expiring_call(
+        lifetime,
         send_email,
         email=one_time_code.email,
         subject="About your Curlew request",

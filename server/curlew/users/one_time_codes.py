@@ -52,7 +52,7 @@ def _send_new_code(one_time_code: OneTimeCode) -> None:
     one_time_code.sent_at = timezone.now()
     one_time_code.save()
     if one_time_code.is_decoy:
-        send_decoy_message(one_time_code=one_time_code)
+        send_decoy_message(one_time_code=one_time_code, lifetime=CODE_LIFETIME)
     else:
         send_code_messages(one_time_code=one_time_code, code=code, lifetime=CODE_LIFETIME)
 

@@ -1,4 +1,5 @@
 from contextlib import suppress
+from datetime import timedelta
 from smtplib import SMTPException
 
 import pytest
@@ -6,7 +7,7 @@ from django.db import connection, transaction
 
 from curlew.gateways.mail import send_email
 from curlew.outbox.models import OutboxMessage
-from curlew.outbox.services import enqueue_call
+from curlew.outbox.services import enqueue_call, enqueue_expiring_call
 from curlew.outbox.tasks import RETRY_DELAYS, deliver_message, deliver_overdue_messages
 
 pytestmark = pytest.mark.django_db
@@ -69,3 +70,15 @@ def test_arguments_are_encrypted_at_rest():
     with connection.cursor() as cursor:
         cursor.execute("SELECT arguments_json FROM outbox_outboxmessage")
         assert "123456" not in cursor.fetchone()[0]
+
+
+def test_failing_message_is_deleted_after_its_lifetime(monkeypatch, clock):
+    monkeypatch.setattr("curlew.gateways.mail.send_mail", raise_smtp_error)
+    lifetime = timedelta(minutes=10)
+    enqueue_expiring_call(lifetime, send_email, email="mia@example.com", subject="Hi", text="Hi")
+    deliver_overdue_messages()
+
+    clock.shift(lifetime)
+    deliver_overdue_messages()
+
+    assert not OutboxMessage.objects.exists()

@@ -1,7 +1,11 @@
 import pytest
 
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, list_notification_titles
-from curlew.splits.invites import INVITES_PER_MOBILE_LIMIT, INVITES_PER_OWNER_LIMIT
+from curlew.splits.invites import (
+    INVITE_RETRY_PERIOD,
+    INVITES_PER_MOBILE_LIMIT,
+    INVITES_PER_OWNER_LIMIT,
+)
 from curlew.splits.services import attach_invited_shares
 from curlew.splits.tests.helpers import (
     cancel_share,
@@ -109,3 +113,9 @@ def test_share_does_not_attach_to_the_owner_of_its_split(user, split):
     attach_invited_shares(user=user)
 
     assert not user.split_shares.filter(state="requested").exists()
+
+
+def test_invite_that_is_undelivered_after_a_day_is_not_sent(split, clock):
+    clock.shift(INVITE_RETRY_PERIOD)
+
+    assert list_sms_texts(UNREGISTERED_MOBILE) == []

@@ -6,7 +6,12 @@ from rest_framework.test import APIClient
 
 from curlew.users.models import OneTimeCode
 from dev.testing.concurrency import run_concurrently
-from dev.testing.one_time_codes import build_incorrect_code, read_email_code
+from dev.testing.one_time_codes import (
+    build_incorrect_code,
+    list_emails,
+    list_sms_texts,
+    read_email_code,
+)
 from dev.testing.sign_in import post_code, post_sign_in, request_sign_in_code
 
 
@@ -141,3 +146,10 @@ def test_concurrent_guesses_share_the_five_attempts(user):
 
     error_counts = Counter(response.json()["code"] for response in responses)
     assert error_counts == {"code_incorrect": 4, "code_attempts_exceeded": 6}
+
+
+def test_code_that_expired_before_delivery_is_not_sent(user, clock):
+    post_sign_in(user.email)
+    clock.shift(timedelta(minutes=10))
+
+    assert (list_emails(user.email), list_sms_texts(user.mobile)) == ([], [])
