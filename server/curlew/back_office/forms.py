@@ -4,12 +4,12 @@ from typing import Any
 from django import forms
 from django.contrib.admin.forms import AdminAuthenticationForm
 from django.db.transaction import atomic
+from django.http import HttpRequest
 from django.views.decorators.debug import sensitive_variables
 from django_otp.plugins.otp_totp.models import TOTPDevice
-from rest_framework.throttling import BaseThrottle
 
 from curlew.core.errors import ThrottledError
-from curlew.core.rate_limits import RateLimit
+from curlew.core.rate_limits import RateLimit, get_client_ip_address
 
 EMAIL_ATTEMPT_LIMIT = RateLimit("operator_sign_in_email", 5, timedelta(minutes=15))
 IP_ADDRESS_ATTEMPT_LIMIT = RateLimit("operator_sign_in_ip_address", 50, timedelta(minutes=15))
@@ -25,6 +25,7 @@ def _match_authenticator(operator: Any, code: str) -> TOTPDevice | None:
 class OperatorSignInForm(AdminAuthenticationForm):
     """Takes both factors at once, so that a refusal does not reveal a correct password."""
 
+    request: HttpRequest
     error_messages = {
         **AdminAuthenticationForm.error_messages,
         "invalid_login": "That email, password or code isn't right.",
@@ -58,7 +59,7 @@ class OperatorSignInForm(AdminAuthenticationForm):
 
     def _record_attempt(self, email: str) -> None:
         try:
-            IP_ADDRESS_ATTEMPT_LIMIT.record_attempt(BaseThrottle().get_ident(self.request))  # type: ignore[arg-type]
+            IP_ADDRESS_ATTEMPT_LIMIT.record_attempt(get_client_ip_address(self.request))
             EMAIL_ATTEMPT_LIMIT.record_attempt(email)
         except ThrottledError as error:
             raise forms.ValidationError(error.message, code=error.code) from error

@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
+from typing import cast
 
 from django.conf import settings
 from django.db import transaction
@@ -15,6 +17,9 @@ from rest_framework.views import APIView
 
 from curlew.core.errors import ThrottledError
 from curlew.core.models import RateLimitCounter
+
+# One subscriber can send from every address of a network of this size.
+IPV6_PREFIX_LENGTH = 64
 
 
 @dataclass(frozen=True)
@@ -53,8 +58,13 @@ class RateLimit:
 
 
 def get_client_ip_address(request: HttpRequest) -> str:
-    """Return the address that IpAddressThrottle counts, for a view outside the API."""
-    return BaseThrottle().get_ident(Request(request))
+    """Return the client's IPv4 address, or the network of its IPv6 address."""
+    address = BaseThrottle().get_ident(cast(Request, request))
+    try:
+        ipv4_address = IPv6Address(address).ipv4_mapped
+    except AddressValueError:
+        return address
+    return str(ipv4_address or IPv6Network((address, IPV6_PREFIX_LENGTH), strict=False))
 
 
 class IpAddressThrottle(BaseThrottle):
@@ -62,5 +72,5 @@ class IpAddressThrottle(BaseThrottle):
 
     def allow_request(self, request: Request, view: APIView) -> bool:
         limit = RateLimit("ip_address", settings.ANONYMOUS_REQUESTS_PER_HOUR, timedelta(hours=1))
-        limit.record_attempt(self.get_ident(request))
+        limit.record_attempt(get_client_ip_address(request))
         return True

@@ -35,3 +35,18 @@ def test_address_that_the_client_adds_to_the_header_is_ignored(rf):
     get_status_code(rf, "203.0.113.1")
 
     assert get_status_code(rf, "198.51.100.9, 203.0.113.1") == 429
+
+
+@pytest.mark.parametrize(
+    ("second_address", "expected_status_code"), [("2001:db8:0:1::2", 429), ("2001:db8:0:2::1", 200)]
+)
+def test_ipv6_clients_are_counted_by_network(rf, second_address, expected_status_code):
+    get_status_code(rf, "2001:db8:0:1::1")
+
+    assert get_status_code(rf, second_address) == expected_status_code
+
+
+def test_ipv4_clients_of_a_dual_stack_proxy_are_counted_separately(rf):
+    get_status_code(rf, "::ffff:203.0.113.1")
+
+    assert get_status_code(rf, "::ffff:203.0.113.2") == 200
