@@ -2,6 +2,7 @@ from celery import shared_task
 from django.db.models import Q
 from django.utils import timezone
 
+from curlew.core.batches import isolate_failure
 from curlew.students.models import OPEN_STATES, StudentId
 from curlew.students.services import expire_user_eligibility
 from curlew.users.card_programs import MAX_YOUTH_AGE, add_years
@@ -18,4 +19,5 @@ def expire_eligibility() -> None:
         closed_at=None,
     )
     for user_id in users.values_list("id", flat=True):
-        expire_user_eligibility(user_id=user_id)
+        with isolate_failure(user_id):
+            expire_user_eligibility(user_id=user_id)

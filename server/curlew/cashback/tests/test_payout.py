@@ -1,6 +1,7 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from functools import partial
+from unittest.mock import patch
 
 import pytest
 from django.utils import timezone
@@ -146,3 +147,14 @@ def test_reversal_of_spent_cashback_overdraws_the_aud_wallet(api, user, paid_pur
     set_eligible_amount(paid_purchase, "0")
 
     assert get_balance(user) == -2
+
+
+def test_failure_for_one_user_does_not_block_the_other(user, other_user, clock):
+    settle_purchase(user, "100")
+    settle_purchase(other_user, "100")
+    clock.shift(timedelta(days=31))
+
+    with patch("curlew.cashback.services.notify_user", side_effect=[RuntimeError, None]):
+        pay_due_cashback()
+
+    assert {get_balance(user), get_balance(other_user)} == {0, 2}

@@ -3,7 +3,9 @@ from datetime import timedelta
 import pytest
 
 from curlew.core.errors import ThrottledError
+from curlew.core.models import RateLimitCounter
 from curlew.core.rate_limits import RateLimit
+from curlew.core.tasks import delete_expired_rate_limit_counters
 from dev.testing.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db
@@ -52,3 +54,14 @@ def test_reset_does_not_fail_a_concurrent_first_attempt():
         limit.reset_attempts("mia")
 
     run_concurrently([record_and_reset_attempt] * 10)
+
+
+def test_task_deletes_only_expired_counters(clock):
+    LIMIT.record_attempt("mia")
+    clock.shift(LIMIT.window)
+    LIMIT.record_attempt("jack")
+    LIMIT.record_attempt("jack")
+
+    delete_expired_rate_limit_counters()
+
+    assert RateLimitCounter.objects.get().attempt_count == 2

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import patch
 
 import pytest
 
@@ -61,6 +62,17 @@ def test_hold_is_listed_with_its_merchant_amount_and_release_time(api, card, use
     assert hold["merchantName"] == "Hôtel du Canal"
     assert (hold["amount"], hold["currency"]) == ("150.00", "EUR")
     assert hold["releaseAt"] == "2027-02-01T11:00:00+11:00"
+
+
+def test_failure_for_one_hold_does_not_block_the_other(card, user, clock):
+    PurchaseSimulator(card).send_event("authorization", "50")
+    PurchaseSimulator(card).send_event("authorization", "50")
+    clock.shift(timedelta(days=10))
+
+    with patch("curlew.purchases.holds.notify_hold_released", side_effect=[RuntimeError, None]):
+        release_expired_holds()
+
+    assert get_balance_and_hold(user) == (150, 50)
 
 
 def test_settled_purchase_is_not_listed(api, purchase):
