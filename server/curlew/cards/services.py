@@ -13,6 +13,7 @@ from curlew.cards.models import CancellationReason, Card, CardState, CardType
 from curlew.cards.notifications import notify_card_cancelled
 from curlew.cards.orders import create_ordered_card
 from curlew.cards.selectors import list_live_cards
+from curlew.core.rate_limits import RateLimit
 from curlew.gateways.card_issuer import get_card_issuer
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.notifications.services import publish_account_change
@@ -21,6 +22,8 @@ from curlew.users.guards import lock_user
 from curlew.users.models import User
 
 DCC_ALLOWANCE_PERIOD = timedelta(minutes=10)
+# Each replacement is a new card at the issuer. Freezing has no limit.
+VIRTUAL_REPLACEMENT_LIMIT = RateLimit("virtual_card_replacement", 10, timedelta(days=1))
 
 
 def issue_first_virtual_card(*, user: User) -> Card:
@@ -105,6 +108,7 @@ def cancel_card(*, card: Card, reason: str) -> None:
         notify_card_cancelled(card)
         if card.type == CardType.PHYSICAL:
             return
+        VIRTUAL_REPLACEMENT_LIMIT.record_attempt(card.user_id)
         replacement_card = create_ordered_card(user=card.user, card_type=CardType.VIRTUAL)
 
     # The outbox retries the order. Sending it now as well puts a working card in the response.

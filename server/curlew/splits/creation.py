@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 
 from curlew.core.errors import InvalidFieldError
+from curlew.core.rate_limits import RateLimit
 from curlew.ledger.models import TransactionKind, TransactionState
 from curlew.notifications.services import publish_account_change
 from curlew.sends.payees import resolve_mobile
@@ -17,6 +19,9 @@ from curlew.splits.selectors import list_invited_shares
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 from curlew.users.selectors import find_recipient_by_mobile
+
+# A split pushes its title to other users' phones, and costs its owner nothing.
+SPLIT_CREATION_LIMIT = RateLimit("split_creation", 100, timedelta(days=1))
 
 
 def _validate_source_transaction(owner: User, transaction_id: UUID) -> None:
@@ -62,6 +67,7 @@ def create_split(
 ) -> BillSplit:
     """Create a split and request its shares. CreateSplitSerializer documents the arguments."""
     owner = lock_verified_user(owner.id)
+    SPLIT_CREATION_LIMIT.record_attempt(owner.id)
     if source_transaction_id is not None:
         _validate_source_transaction(owner, source_transaction_id)
 

@@ -4,7 +4,7 @@ from functools import partial
 import pytest
 
 from curlew.cards.models import Card
-from curlew.cards.services import cancel_all_cards
+from curlew.cards.services import VIRTUAL_REPLACEMENT_LIMIT, cancel_all_cards
 from curlew.cards.tests.helpers import (
     cancel_card,
     count_notifications,
@@ -18,6 +18,7 @@ from curlew.outbox.tasks import deliver_overdue_messages
 from dev.fakes.card_issuer import CANCELLED_CARDS
 from dev.models import PartnerRecord
 from dev.testing.concurrency import run_concurrently
+from dev.testing.rate_limits import consume_attempts
 
 
 def get_issuer_cancellation_reasons():
@@ -125,3 +126,12 @@ def test_cancel_all_cards_leaves_no_replacement(api, user, virtual_card, ordered
     deliver_overdue_messages()
 
     assert list_cards(api) == []
+
+
+def test_replacement_above_the_daily_limit_keeps_the_card(api, user, virtual_card):
+    consume_attempts(VIRTUAL_REPLACEMENT_LIMIT, user.id, remaining_count=1)
+    [replacement] = cancel_card(api, virtual_card).json()
+
+    response = cancel_card(api, Card.objects.get(id=replacement["id"]))
+
+    assert (response.json()["code"], list_cards(api)) == ("throttled", [replacement])

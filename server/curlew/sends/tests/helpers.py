@@ -6,6 +6,7 @@ from curlew.ledger.selectors import get_wallet
 from curlew.sends.payees import RECIPIENT_LOOKUP_LIMIT
 from curlew.users.models import User
 from dev.testing.factories import PASSWORD
+from dev.testing.rate_limits import consume_attempts
 
 STEP_UP_PROOF = {"password": PASSWORD}
 UNREGISTERED_MOBILE = "+61491570158"
@@ -36,8 +37,7 @@ def get_remaining_cap(api):
 
 
 def consume_lookups(user, remaining_count=0):
-    for _ in range(RECIPIENT_LOOKUP_LIMIT.max_attempts - remaining_count):
-        RECIPIENT_LOOKUP_LIMIT.record_attempt(user.id)
+    consume_attempts(RECIPIENT_LOOKUP_LIMIT, user.id, remaining_count)
 
 
 def update_user(user, **fields):

@@ -5,6 +5,7 @@ import pytest
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
 from curlew.sends.tests.helpers import consume_lookups, update_user
+from curlew.splits.creation import SPLIT_CREATION_LIMIT
 from curlew.splits.models import BillSplit
 from curlew.splits.tests.helpers import (
     build_unregistered_mobiles,
@@ -13,6 +14,7 @@ from curlew.splits.tests.helpers import (
     get_split,
     list_share_values,
 )
+from dev.testing.rate_limits import consume_attempts
 
 MOBILES = build_unregistered_mobiles(2)
 
@@ -214,3 +216,11 @@ def test_title_of_only_unprintable_characters_is_refused(api):
     response = create_equal_split(api, "90", MOBILES, title="\u202e\x07")
 
     assert list(response.json()["fieldErrors"]) == ["title"]
+
+
+def test_splits_are_throttled(api, user):
+    consume_attempts(SPLIT_CREATION_LIMIT, user.id, remaining_count=1)
+
+    responses = [create_equal_split(api, "90", MOBILES) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [201, 429]

@@ -16,11 +16,7 @@ from curlew.splits.tests.helpers import (
 )
 from dev.testing.factories import create_traveller
 from dev.testing.one_time_codes import list_sms_texts
-
-
-def exhaust_invites(owner):
-    for _ in range(INVITES_PER_OWNER_LIMIT.max_attempts):
-        INVITES_PER_OWNER_LIMIT.record_attempt(owner.id)
+from dev.testing.rate_limits import consume_attempts
 
 
 def test_invite_names_the_owner_and_the_amount_but_not_the_title(split):
@@ -56,7 +52,7 @@ def test_invites_to_one_number_are_limited(api):
 
 
 def test_split_is_created_without_its_throttled_invite(api, user):
-    exhaust_invites(user)
+    consume_attempts(INVITES_PER_OWNER_LIMIT, user.id)
 
     split = create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json()
 
@@ -65,7 +61,7 @@ def test_split_is_created_without_its_throttled_invite(api, user):
 
 
 def test_reminders_count_toward_the_invite_limit(api, user):
-    exhaust_invites(user)
+    consume_attempts(INVITES_PER_OWNER_LIMIT, user.id)
     split = create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json()
 
     assert remind_participants(api, split).json()["code"] == "throttled"

@@ -5,6 +5,7 @@ import pytest
 from curlew.statements.services import DOWNLOAD_LIMIT, FILE_FORMATS
 from curlew.statements.tests.helpers import download_statement, pay_merchant
 from curlew.trips.tests.helpers import create_trip, move_clock
+from dev.testing.rate_limits import consume_attempts
 
 
 def get_file(api, **query):
@@ -76,8 +77,7 @@ def test_statement_over_the_line_limit_is_refused(api, card, monkeypatch, endpoi
 
 
 def test_downloads_are_throttled(api, user):
-    for _ in range(DOWNLOAD_LIMIT.max_attempts):
-        DOWNLOAD_LIMIT.record_attempt(user.id)
+    consume_attempts(DOWNLOAD_LIMIT, user.id)
 
     assert download_statement(api, "csv").json()["code"] == "throttled"
 
