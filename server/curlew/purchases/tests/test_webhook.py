@@ -30,6 +30,25 @@ def test_signature_of_another_body_is_refused(client, payload):
     assert post_payload(client, payload, build_signature_headers("{}")).status_code == 401
 
 
+@pytest.mark.parametrize(
+    "malformed_headers",
+    [
+        {"webhook-signature": "v1"},
+        {"webhook-signature": "v1,a"},
+        {"webhook-signature": "v1,é"},
+        {"webhook-timestamp": "1e400"},
+    ],
+)
+def test_malformed_signature_header_is_refused(client, payload, malformed_headers):
+    headers = build_signature_headers(payload) | malformed_headers
+
+    assert post_payload(client, payload, headers).status_code == 401
+
+
+def test_body_that_is_not_utf_8_is_refused(client, payload):
+    assert post_payload(client, b"\xff", build_signature_headers(payload)).status_code == 401
+
+
 def test_signature_older_than_300_seconds_is_refused(client, payload, clock):
     headers = build_signature_headers(payload)
     clock.shift(301)
