@@ -6,13 +6,10 @@ from uuid import UUID
 from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES
 from curlew.core.money import ZERO
 from curlew.ledger.journal import (
-    build_system_posting,
-    build_wallet_posting,
     lock_wallets,
-    post_entry,
 )
 from curlew.ledger.models import Account, TransactionKind, Wallet
-from curlew.ledger.services import create_transaction
+from curlew.ledger.services import create_transaction, post_transaction
 from curlew.rates.rate_table import RateTable, get_tradable_rates
 from curlew.swaps.pricing import price_buy_amount
 from curlew.swaps.services import post_swap
@@ -27,12 +24,7 @@ def _post_remainder(wallet: Wallet, remainder: Decimal) -> None:
         local_currency=HOME_CURRENCY,
         reference="Account closure: remainder below one cent",
     )
-    post_entry(
-        [
-            build_wallet_posting(wallet, -remainder, transaction),
-            build_system_posting(Account.ROUNDING, remainder, wallet.currency),
-        ]
-    )
+    post_transaction(transaction, counter_account=Account.ROUNDING)
 
 
 def _convert_wallet(wallet: Wallet, rates: RateTable) -> Decimal:

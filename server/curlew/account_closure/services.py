@@ -16,10 +16,9 @@ from curlew.cards.services import cancel_all_cards
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError, InvalidStateError
 from curlew.gateways.bank_payouts import BankDetails
-from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
-from curlew.ledger.services import create_transaction
+from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.funding_cards import remove_funding_card
 from curlew.loads.selectors import list_funding_cards
 from curlew.sends.models import BankPayout
@@ -140,12 +139,7 @@ def _clear_debt(closure: AccountClosure, source: Account, reference: str) -> Non
         counterparty_name="Curlew",
         reference=reference,
     )
-    post_entry(
-        [
-            build_wallet_posting(wallet, debt_aud, transaction),
-            build_system_posting(source, -debt_aud, HOME_CURRENCY),
-        ]
-    )
+    post_transaction(transaction, counter_account=source)
 
 
 @atomic

@@ -8,10 +8,9 @@ from django.utils import timezone
 from curlew.cashback.models import CashbackEntry, CashbackState, MonthlyCashbackTotal
 from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
 from curlew.core.money import ZERO, format_money, round_down
-from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
 from curlew.ledger.models import Account, MerchantCategory, Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
-from curlew.ledger.services import create_transaction
+from curlew.ledger.services import create_transaction, post_transaction
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.users.guards import lock_user
@@ -54,13 +53,7 @@ def _post_cashback(entry: CashbackEntry, amount_aud: Decimal) -> None:
         amount=amount_aud,
         merchant_name=entry.transaction.merchant_name,
     )
-    post_entry(
-        [
-            build_wallet_posting(wallet, amount_aud, transaction),
-            build_system_posting(Account.CASHBACK, -amount_aud, HOME_CURRENCY),
-        ],
-        allow_overdraft=True,
-    )
+    post_transaction(transaction, counter_account=Account.CASHBACK, allow_overdraft=True)
     _add_to_monthly_total(entry, paid_aud=amount_aud)
 
 

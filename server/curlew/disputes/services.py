@@ -8,8 +8,8 @@ from curlew.core.errors import InvalidStateError
 from curlew.disputes.errors import AlreadyDisputedError, NotDisputableError
 from curlew.disputes.models import Dispute, DisputeState
 from curlew.disputes.selectors import has_dispute, is_disputable
-from curlew.notifications.models import NotificationCategory, SubjectType
-from curlew.notifications.services import notify_user, publish_account_change
+from curlew.ledger.notifications import notify_about_transaction
+from curlew.notifications.services import publish_account_change
 from curlew.purchases.models import Purchase
 from curlew.purchases.notifications import describe_credits
 from curlew.purchases.services import credit_disputed_purchase
@@ -43,14 +43,8 @@ def _resolve_dispute(dispute: Dispute, state: DisputeState, resolution_note: str
 
 def _notify_resolution(dispute: Dispute, body: str) -> None:
     transaction = dispute.purchase.transaction
-    notify_user(
-        user_id=dispute.user_id,
-        category=NotificationCategory.PURCHASES,
-        title=f"Your report about {transaction.merchant_name}",
-        body=body,
-        subject_type=SubjectType.TRANSACTION,
-        subject_id=transaction.id,
-    )
+    title = f"Your report about {transaction.merchant_name}"
+    notify_about_transaction(transaction, title=title, body=body)
 
 
 @atomic

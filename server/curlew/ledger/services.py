@@ -2,7 +2,8 @@ from decimal import Decimal
 from typing import Any
 
 from curlew.core.currencies import WALLET_CURRENCIES
-from curlew.ledger.models import Transaction, TransactionKind, TransactionState, Wallet
+from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
+from curlew.ledger.models import Account, Transaction, TransactionKind, TransactionState, Wallet
 from curlew.users.models import User
 
 
@@ -29,4 +30,17 @@ def create_transaction(
         amount=amount,
         state=state,
         **details,
+    )
+
+
+def post_transaction(
+    transaction: Transaction, *, counter_account: Account, allow_overdraft: bool = False
+) -> None:
+    """Post the whole amount of `transaction` between its wallet and a system account."""
+    post_entry(
+        [
+            build_wallet_posting(transaction.wallet, transaction.amount, transaction),
+            build_system_posting(counter_account, -transaction.amount, transaction.currency),
+        ],
+        allow_overdraft=allow_overdraft,
     )

@@ -17,10 +17,10 @@ from curlew.gateways.funding_processor import Charge, Decline, get_funding_proce
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.idempotency.money_actions import store_response
-from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
 from curlew.ledger.models import Account, TransactionKind
+from curlew.ledger.notifications import notify_about_transaction
 from curlew.ledger.selectors import get_wallet
-from curlew.ledger.services import create_transaction
+from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.errors import CardDeclinedError
 from curlew.loads.models import FundingCard, Load, LoadState
 from curlew.loads.selectors import LOAD_FEE, get_load_limits, list_funding_cards
@@ -75,12 +75,7 @@ def _settle_load(load: Load, charge: Charge) -> None:
         counterparty_name=str(load.funding_card),
     )
     load.save(update_fields=["state", "charge_ref", "transaction"])
-    post_entry(
-        [
-            build_wallet_posting(wallet, load.amount, load.transaction),
-            build_system_posting(Account.FUNDING, -load.amount, HOME_CURRENCY),
-        ]
-    )
+    post_transaction(load.transaction, counter_account=Account.FUNDING)
 
     wallet.refresh_from_db(fields=["balance"])
     receipt = {
@@ -135,20 +130,17 @@ def resolve_load(*, load: Load, outcome: Charge | Decline) -> None:
     if not _record_outcome(load, outcome):
         return
     amount_text = format_money(load.amount, HOME_CURRENCY)
-    if isinstance(outcome, Charge):
-        notify_user(
-            user_id=load.user_id,
-            category=NotificationCategory.PAYMENTS,
-            title=f"{amount_text} added",
-            body=f"Your load from {load.funding_card} is in your AUD wallet.",
-            subject_type=SubjectType.TRANSACTION,
-            subject_id=load.transaction_id,
-        )
-    else:
+    if isinstance(outcome, Decline):
         notify_user(
             user_id=load.user_id,
             category=NotificationCategory.PAYMENTS,
             title=f"Your {amount_text} load didn't go through",
             body=CardDeclinedError(outcome.reason).message,
             subject_type=SubjectType.LOAD,
+        )
+    elif load.transaction is not None:
+        notify_about_transaction(
+            load.transaction,
+            title=f"{amount_text} added",
+            body=f"Your load from {load.funding_card} is in your AUD wallet.",
         )

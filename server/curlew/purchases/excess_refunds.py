@@ -7,11 +7,10 @@ from curlew.core.errors import InvalidStateError
 from curlew.ledger.journal import build_system_posting, post_entry
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
-from curlew.ledger.services import create_transaction
+from curlew.ledger.services import create_transaction, post_transaction
 from curlew.purchases.models import ExcessRefund, ExcessRefundState, PurchaseCredit
 from curlew.purchases.notifications import notify_refund
 from curlew.purchases.records import get_merchant_details
-from curlew.purchases.refunds import post_credit
 from curlew.users.guards import lock_user
 
 
@@ -33,7 +32,7 @@ def credit_excess_refund(*, excess_refund: ExcessRefund) -> None:
         **get_merchant_details(purchase),
     )
     PurchaseCredit.objects.create(purchase=purchase, transaction=transaction)
-    post_credit(transaction, Account.SUSPENSE)
+    post_transaction(transaction, counter_account=Account.SUSPENSE)
     notify_refund([transaction])
 
 

@@ -6,8 +6,7 @@ from decimal import Decimal
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, format_money
 from curlew.ledger.models import Transaction
-from curlew.notifications.models import NotificationCategory, SubjectType
-from curlew.notifications.services import notify_user
+from curlew.ledger.notifications import notify_about_transaction
 from curlew.purchases.models import DeclineReason, Purchase
 from curlew.swaps.pricing import SwapTerms
 
@@ -25,17 +24,6 @@ DECLINE_MESSAGES: dict[str, str] = {
     ),
 }
 DCC_ADVICE = "They charged you in AUD at their own rate. Choose the local currency next time."
-
-
-def _notify_transaction(transaction: Transaction, *, title: str, body: str) -> None:
-    notify_user(
-        user_id=transaction.user_id,
-        category=NotificationCategory.PURCHASES,
-        title=title,
-        body=body,
-        subject_type=SubjectType.TRANSACTION,
-        subject_id=transaction.id,
-    )
 
 
 def describe_purchase(purchase: Purchase) -> str:
@@ -72,7 +60,7 @@ def notify_hold_placed(
     if swaps:
         sold_amounts = [format_money(terms.sell_amount, terms.from_currency) for terms in swaps]
         body += f" We swapped {' and '.join(sold_amounts)} to cover it."
-    _notify_transaction(purchase.transaction, title=title, body=body)
+    notify_about_transaction(purchase.transaction, title=title, body=body)
 
 
 def notify_capture(purchase: Purchase, *, overdraft_aud: Decimal = ZERO) -> None:
@@ -80,12 +68,12 @@ def notify_capture(purchase: Purchase, *, overdraft_aud: Decimal = ZERO) -> None
     if overdraft_aud > 0:
         overdraft = format_money(overdraft_aud, HOME_CURRENCY)
         body += f" Your AUD wallet is now below zero. Load {overdraft} to fix it."
-    _notify_transaction(purchase.transaction, title=describe_purchase(purchase), body=body)
+    notify_about_transaction(purchase.transaction, title=describe_purchase(purchase), body=body)
 
 
 def notify_decline(purchase: Purchase) -> None:
     shortfall = format_money(purchase.decline_shortfall_aud or ZERO, HOME_CURRENCY)
-    _notify_transaction(
+    notify_about_transaction(
         purchase.transaction,
         title=f"Declined: {describe_purchase(purchase)}",
         body=DECLINE_MESSAGES[purchase.transaction.decline_reason].format(shortfall=shortfall),
@@ -94,7 +82,7 @@ def notify_decline(purchase: Purchase) -> None:
 
 def notify_hold_released(purchase: Purchase, released_amount: Decimal) -> None:
     currency = purchase.transaction.currency
-    _notify_transaction(
+    notify_about_transaction(
         purchase.transaction,
         title=f"Hold released: {purchase.transaction.merchant_name}",
         body=f"{format_money(released_amount, currency)} is back in your {currency} wallet.",
@@ -102,7 +90,7 @@ def notify_hold_released(purchase: Purchase, released_amount: Decimal) -> None:
 
 
 def notify_refund(transactions: Sequence[Transaction]) -> None:
-    _notify_transaction(
+    notify_about_transaction(
         transactions[0],
         title=f"Refund from {transactions[0].merchant_name}",
         body=describe_credits(transactions),

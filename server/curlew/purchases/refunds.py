@@ -1,9 +1,9 @@
 """Returns a purchase's money, from a merchant's refund or an upheld dispute, at most once."""
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
+from curlew.ledger.journal import build_system_posting, post_entry
 from curlew.ledger.models import Account, Transaction, TransactionKind, Wallet
-from curlew.ledger.services import create_transaction
+from curlew.ledger.services import create_transaction, post_transaction
 from curlew.purchases.events import EventContext
 from curlew.purchases.models import ExcessRefund, Purchase, PurchaseCredit
 from curlew.purchases.notifications import notify_refund
@@ -14,15 +14,6 @@ from curlew.purchases.records import (
     update_cashback,
 )
 from curlew.purchases.totals import CardAmount, PurchaseTotals, compute_totals, convert_event_amount
-
-
-def post_credit(transaction: Transaction, source: Account) -> None:
-    post_entry(
-        [
-            build_wallet_posting(transaction.wallet, transaction.amount, transaction),
-            build_system_posting(source, -transaction.amount, transaction.currency),
-        ]
-    )
 
 
 def _allocate_credit(
@@ -72,7 +63,7 @@ def credit_purchase(
             parent=transactions[0] if transactions else None,
         )
         PurchaseCredit.objects.create(purchase=purchase, transaction=transaction)
-        post_credit(transaction, source)
+        post_transaction(transaction, counter_account=source)
         transactions.append(transaction)
 
     save_purchase(purchase, totals)
@@ -130,7 +121,7 @@ def _refund_unknown_purchase(context: EventContext) -> list[Transaction]:
     transaction = create_transaction(
         wallet=wallet, kind=TransactionKind.REFUND, amount=amount, **build_event_details(context)
     )
-    post_credit(transaction, Account.CARD_SETTLEMENT)
+    post_transaction(transaction, counter_account=Account.CARD_SETTLEMENT)
     return [transaction]
 
 

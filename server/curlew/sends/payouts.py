@@ -15,7 +15,7 @@ from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
 from curlew.ledger.models import Account, TransactionKind, TransactionState
 from curlew.ledger.selectors import get_wallet
-from curlew.ledger.services import create_transaction
+from curlew.ledger.services import create_transaction, post_transaction
 from curlew.outbox.services import enqueue_call
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.sends.notifications import notify_payout_returned, notify_payout_settled
@@ -45,12 +45,7 @@ def create_bank_payout(
         counterparty_name=bank_details.account_name,
         reference=reference,
     )
-    post_entry(
-        [
-            build_wallet_posting(wallet, -amount, transaction),
-            build_system_posting(Account.BANK_PAYOUTS, amount, HOME_CURRENCY),
-        ]
-    )
+    post_transaction(transaction, counter_account=Account.BANK_PAYOUTS)
     payout = BankPayout.objects.create(
         user=user,
         transaction=transaction,
