@@ -8,7 +8,11 @@ from curlew.account_closure.forms import ChangeBankAccountForm
 from curlew.account_closure.models import AccountClosure, ClosedAccountBalance, ClosureState
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import format_money
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.core.operator_admin import (
+    CustomerRecordAdmin,
+    OperatorAction,
+    build_queue_ordering,
+)
 from curlew.ledger.models import Wallet
 
 
@@ -33,11 +37,10 @@ CHANGE_BANK_ACCOUNT = OperatorAction(
 
 
 @admin.register(AccountClosure)
-class AccountClosureAdmin(OperatorAdmin):
+class AccountClosureAdmin(CustomerRecordAdmin):
     list_display = ["user", "get_legal_name", "format_balances", "state", "created_at"]
     list_filter = ["state"]
-    # "awaiting_approval" sorts first.
-    ordering = ["state", "created_at"]
+    ordering = build_queue_ordering(ClosureState.AWAITING_APPROVAL)
     search_fields = ["user__email", "user__legal_name"]
     fields = readonly_fields = (
         "user",
@@ -65,10 +68,6 @@ class AccountClosureAdmin(OperatorAdmin):
         return (
             super().get_queryset(request).select_related("user").prefetch_related("user__wallets")
         )
-
-    @admin.display(description="Legal name")
-    def get_legal_name(self, closure: AccountClosure) -> str:
-        return closure.user.legal_name
 
     @admin.display(description="Balance now")
     def format_balances(self, closure: AccountClosure) -> str:

@@ -13,7 +13,7 @@ from curlew.splits.services import attach_invited_shares
 from curlew.users.errors import CodeRequestEndedError
 from curlew.users.guards import (
     lock_signed_in_user,
-    lock_user,
+    lock_users,
     lock_verified_user,
     require_no_recent_password_reset,
     require_verified_account,
@@ -154,8 +154,7 @@ def confirm_mobile(*, user: User, code_id: UUID, code: str) -> User:
     expected_holder = find_mobile_holder(mobile) or user
 
     with atomic():
-        for user_id in sorted({user.id, expected_holder.id}):
-            lock_user(user_id)
+        lock_users(user.id, expected_holder.id)
         user = lock_verified_user(user.id)
         consume_code(verified_code)
         holder = find_mobile_holder(mobile)

@@ -7,7 +7,7 @@ from typing import Any
 from django import forms
 from django.contrib import admin, messages
 from django.core.exceptions import PermissionDenied
-from django.db.models import Model
+from django.db.models import Case, Model, OrderBy, When
 from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
@@ -21,6 +21,12 @@ def build_list_url(model: type[Model], **filters: Any) -> str:
     """Return the URL of the back-office list of `model`, narrowed by the lookups in `filters`."""
     options = model._meta
     return reverse(f"admin:{options.app_label}_{options.model_name}_changelist", query=filters)
+
+
+def build_queue_ordering(open_state: str) -> tuple[OrderBy, str]:
+    """List the records in `open_state` first, oldest first. The others follow, newest first."""
+    open_since = Case(When(state=open_state, then="created_at"))
+    return open_since.asc(nulls_last=True), "-created_at"
 
 
 class ReasonForm(forms.Form):
@@ -128,3 +134,11 @@ class OperatorAdmin(admin.ModelAdmin):
             "form": form,
         }
         return TemplateResponse(request, "admin/operator_action.html", context)
+
+
+class CustomerRecordAdmin(OperatorAdmin):
+    """The admin of a model that has a `user`."""
+
+    @admin.display(description="Legal name")
+    def get_legal_name(self, record: Any) -> str:
+        return str(record.user.legal_name)

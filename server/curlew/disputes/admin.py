@@ -1,9 +1,8 @@
 from django.contrib import admin
-from django.db.models import Case, When
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import format_money
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
 from curlew.disputes.models import Dispute, DisputeState
 from curlew.disputes.services import reject_dispute, uphold_dispute
 from curlew.purchases.notifications import describe_purchase
@@ -21,7 +20,7 @@ class DisputeAdmin(OperatorAdmin):
     list_filter = ["state", "reason"]
     list_select_related = ["user", "purchase__transaction"]
     search_fields = ["user__email"]
-    ordering = [Case(When(state=DisputeState.OPEN, then=0), default=1), "created_at"]
+    ordering = build_queue_ordering(DisputeState.OPEN)
     fields = [
         "state",
         "user",

@@ -1,7 +1,6 @@
 from django.contrib import admin
-from django.db.models import Case, When
 
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
 from curlew.gateways.funding_processor import Charge, Decline
 from curlew.loads.errors import NOT_CHARGED_REASON
 from curlew.loads.models import Load, LoadState
@@ -18,9 +17,9 @@ def _record_no_charge(load: Load, reason: str) -> None:
 
 @admin.register(Load)
 class LoadAdmin(OperatorAdmin):
-    """Lists unresolved loads first, oldest on top. An operator decides once retries have ended."""
+    """An operator decides a pending load once its retries have ended."""
 
-    ordering = [Case(When(state=LoadState.PENDING, then="created_at")).asc(), "-created_at"]
+    ordering = build_queue_ordering(LoadState.PENDING)
     list_display = ["created_at", "user", "amount", "funding_card", "state", "describe_next_step"]
     list_filter = ["state"]
     list_select_related = ["user", "funding_card"]

@@ -1,7 +1,10 @@
 from django.contrib import admin
-from django.db.models import Case, When
 
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.core.operator_admin import (
+    CustomerRecordAdmin,
+    OperatorAction,
+    build_queue_ordering,
+)
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.onboarding.services import approve_identity_check, reject_identity_check
 from curlew.users.models import DocumentType
@@ -10,16 +13,12 @@ APPROVABLE_STATES = (IdentityCheckState.MANUAL_REVIEW, IdentityCheckState.REJECT
 
 
 @admin.register(IdentityCheck)
-class IdentityCheckAdmin(OperatorAdmin):
+class IdentityCheckAdmin(CustomerRecordAdmin):
     list_display = ["get_legal_name", "user", "state", "verifier_reason", "created_at"]
     list_filter = ["state"]
     list_select_related = ["user"]
     search_fields = ["user__email", "user__legal_name", "verifier_ref"]
-    # Checks that need review come first, oldest first. The others follow, newest first.
-    ordering = [
-        Case(When(state=IdentityCheckState.MANUAL_REVIEW, then="created_at")).asc(nulls_last=True),
-        "-created_at",
-    ]
+    ordering = build_queue_ordering(IdentityCheckState.MANUAL_REVIEW)
     fields = readonly_fields = (
         "user",
         "state",
@@ -47,18 +46,13 @@ class IdentityCheckAdmin(OperatorAdmin):
         ),
     ]
 
-    @admin.display(description="Legal name")
-    def get_legal_name(self, check: IdentityCheck) -> str:
-        return check.user.legal_name
-
     @admin.display(description="Date of birth")
     def format_dob(self, check: IdentityCheck) -> str:
         return f"{check.user.dob:%d %B %Y}"
 
     @admin.display(description="Address")
     def format_address(self, check: IdentityCheck) -> str:
-        address = check.user.address
-        return "{street}, {suburb} {state} {postcode}".format_map(address) if address else ""
+        return ", ".join(check.user.address_lines)
 
     @admin.display(description="Document")
     def format_document(self, check: IdentityCheck) -> str:

@@ -1,12 +1,11 @@
 from operator import attrgetter
 
 from django.contrib import admin
-from django.db.models import Case, When
 from django.utils import timezone
 from django.utils.html import format_html_join
 
 from curlew.core.money import format_money
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
 from curlew.purchases.excess_refunds import credit_excess_refund, mark_excess_refund_returned
 from curlew.purchases.models import ExcessRefund, ExcessRefundState, Purchase
 from curlew.purchases.notifications import describe_purchase
@@ -50,18 +49,18 @@ class ExcessRefundAdmin(OperatorAdmin):
     list_display = ["created_at", "purchase__user", "amount_aud", "state"]
     list_filter = ["state"]
     list_select_related = ["purchase__user"]
-    ordering = [Case(When(state=ExcessRefundState.OPEN, then=0), default=1), "created_at"]
+    ordering = build_queue_ordering(ExcessRefundState.OPEN)
     operator_actions = [
         OperatorAction(
             name="credit",
             label="Credit to the customer",
-            perform=lambda record, _: credit_excess_refund(excess_refund=record),
+            perform=lambda record, reason: credit_excess_refund(excess_refund=record),
             is_available=_is_open,
         ),
         OperatorAction(
             name="mark-returned",
             label="Mark as returned to the merchant",
-            perform=lambda record, _: mark_excess_refund_returned(excess_refund=record),
+            perform=lambda record, reason: mark_excess_refund_returned(excess_refund=record),
             is_available=_is_open,
         ),
     ]

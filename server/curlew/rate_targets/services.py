@@ -17,7 +17,7 @@ from curlew.rates.rate_table import RateTable, get_tradable_rates
 from curlew.swaps.pricing import price_sell_amount
 from curlew.swaps.services import MAX_QUOTE_AMOUNT, post_swap
 from curlew.users.guards import lock_user, lock_verified_user
-from curlew.users.models import KycState, User
+from curlew.users.models import User
 
 MAX_ACTIVE_TARGETS = 10
 # A higher target is most likely a misplaced decimal point or an inverted rate.
@@ -124,7 +124,7 @@ def trigger_rate_target(*, user_id: UUID, target_id: UUID) -> None:
     if target.state != RateTargetState.ACTIVE or rate < target.target_rate:
         return
 
-    if user.closed_at is not None or user.kyc_state != KycState.VERIFIED:
+    if not user.can_move_money:
         state = RateTargetState.ACCOUNT_UNAVAILABLE
         outcome_text = "Your account is no longer active, so we didn't swap anything."
     elif target.sell_amount is None:

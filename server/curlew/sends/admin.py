@@ -1,10 +1,9 @@
 from datetime import timedelta
 
 from django.contrib import admin
-from django.db.models import Case, When
 from django.utils import timezone
 
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.sends.payouts import return_payout, settle_payout, sync_payout
 
@@ -35,11 +34,7 @@ class BankPayoutAdmin(OperatorAdmin):
     list_filter = ["state", ("acknowledged_at", admin.EmptyFieldListFilter)]
     list_select_related = ["transaction", "user"]
     search_fields = ["=id", "=user__email", "=account_number"]
-    # Pending payouts come first, oldest first. The expression is null for the others.
-    ordering = [
-        Case(When(state=PayoutState.PENDING, then="created_at")).asc(nulls_last=True),
-        "-created_at",
-    ]
+    ordering = build_queue_ordering(PayoutState.PENDING)
     operator_actions = [
         OperatorAction(
             name="check",

@@ -24,12 +24,12 @@ from curlew.sends.payouts import create_bank_payout
 from curlew.sends.selectors import get_payee
 from curlew.users.errors import StepUpRequiredError
 from curlew.users.guards import (
-    lock_user,
+    lock_users,
     lock_verified_user,
     require_no_recent_password_reset,
     require_verified_account,
 )
-from curlew.users.models import KycState, User
+from curlew.users.models import User
 
 
 @dataclass(frozen=True)
@@ -60,11 +60,11 @@ def lock_sender_and_recipient(*, sender_id: UUID, recipient_id: UUID) -> tuple[U
 
     The recipient's lock keeps their account from closing while money is on its way to it.
     """
-    users_by_id = {user_id: lock_user(user_id) for user_id in sorted([sender_id, recipient_id])}
+    users_by_id = lock_users(sender_id, recipient_id)
     sender, recipient = users_by_id[sender_id], users_by_id[recipient_id]
     require_verified_account(sender)
     require_non_negative_aud(sender)
-    if not recipient.is_active or recipient.kyc_state != KycState.VERIFIED:
+    if not recipient.can_move_money:
         raise RecipientUnavailableError
     return sender, recipient
 

@@ -17,7 +17,6 @@ from curlew.statements.lines import StatementLine
 from curlew.statements.selectors import Statement, WalletStatement
 from curlew.trips.models import Trip
 from curlew.trips.spending import compute_trip_spending
-from curlew.users.models import User
 
 TYPESETTER_TIMEOUT_SECONDS = 25
 
@@ -29,12 +28,6 @@ def _format_amount(amount: Decimal, currency: str) -> str:
 
 def _format_date(value: date) -> str:
     return dateformat.format(value, "j M Y")
-
-
-def _format_address(user: User) -> list[str]:
-    if user.address is None:
-        return []
-    return [user.address["street"], "{suburb} {state} {postcode}".format_map(user.address)]
 
 
 def _format_line(line: StatementLine) -> dict[str, Any]:
@@ -91,7 +84,7 @@ def _format_statement(statement: Statement) -> dict[str, Any]:
         "issue_date": _format_date(statement.issued_at),
         "is_interim": statement.is_interim,
         "holder_name": statement.user.legal_name,
-        "address_lines": _format_address(statement.user),
+        "address_lines": statement.user.address_lines,
         "support_email": settings.SUPPORT_EMAIL,
         "trip_totals": _format_trip_totals(period.trip) if period.trip else None,
         "wallets": [_format_wallet(wallet) for wallet in statement.wallets],

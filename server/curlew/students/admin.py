@@ -2,13 +2,16 @@ from uuid import UUID
 
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
-from django.db.models import Case, When
 from django.http import FileResponse, HttpRequest
 from django.shortcuts import get_object_or_404
 from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
 
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin
+from curlew.core.operator_admin import (
+    CustomerRecordAdmin,
+    OperatorAction,
+    build_queue_ordering,
+)
 from curlew.students.models import StudentId, StudentIdState
 from curlew.students.services import approve_student_id, reject_student_id
 from curlew.students.views import build_private_file_response
@@ -19,17 +22,17 @@ IMAGE_PREVIEW_HTML = (
 )
 
 
-def is_pending(student_id: StudentId) -> bool:
+def _is_pending(student_id: StudentId) -> bool:
     return student_id.current_state == StudentIdState.PENDING
 
 
 @admin.register(StudentId)
-class StudentIdAdmin(OperatorAdmin):
+class StudentIdAdmin(CustomerRecordAdmin):
     list_display = ["user__legal_name", "institution", "valid_until", "state", "created_at"]
     list_filter = ["state"]
     list_select_related = ["user"]
     search_fields = ["user__email", "user__legal_name", "id_number"]
-    ordering = [Case(When(state=StudentIdState.PENDING, then=0), default=1), "created_at"]
+    ordering = build_queue_ordering(StudentIdState.PENDING)
     fields = [
         "user",
         "get_legal_name",
@@ -49,7 +52,7 @@ class StudentIdAdmin(OperatorAdmin):
             name="approve",
             label="Approve",
             perform=lambda student_id, reason: approve_student_id(student_id=student_id),
-            is_available=is_pending,
+            is_available=_is_pending,
         ),
         OperatorAction(
             name="reject",
@@ -57,14 +60,10 @@ class StudentIdAdmin(OperatorAdmin):
             perform=lambda student_id, reason: reject_student_id(
                 student_id=student_id, reason=reason
             ),
-            is_available=is_pending,
+            is_available=_is_pending,
             reason_help_text="The applicant sees this, so say what to fix.",
         ),
     ]
-
-    @admin.display(description="Legal name")
-    def get_legal_name(self, student_id: StudentId) -> str:
-        return student_id.user.legal_name
 
     @admin.display(description="Photo")
     def render_photo(self, student_id: StudentId) -> str:

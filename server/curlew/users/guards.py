@@ -48,6 +48,11 @@ def lock_user(user_id: UUID) -> User:
     return User.objects.select_for_update(no_key=True).get(id=user_id)
 
 
+def lock_users(*user_ids: UUID) -> dict[UUID, User]:
+    """Lock the users in id order, and return their current rows by id."""
+    return {user_id: lock_user(user_id) for user_id in sorted(set(user_ids))}
+
+
 def lock_verified_user(user_id: UUID) -> User:
     user = lock_user(user_id)
     require_verified_account(user)

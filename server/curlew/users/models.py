@@ -101,6 +101,16 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
         return self.closed_at is None
 
     @property
+    def can_move_money(self) -> bool:
+        return self.is_active and self.kyc_state == KycState.VERIFIED
+
+    @property
+    def address_lines(self) -> list[str]:
+        if self.address is None:
+            return []
+        return [self.address["street"], "{suburb} {state} {postcode}".format_map(self.address)]
+
+    @property
     def is_mobile_confirmed(self) -> bool:
         return self.mobile_confirmed_at is not None
 

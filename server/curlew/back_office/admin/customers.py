@@ -109,8 +109,8 @@ class CustomerAdmin(OperatorAdmin):
         return not lookup.startswith("password") and super().lookup_allowed(lookup, value, request)
 
     @admin.display(description="Address")
-    def format_address(self, user: User) -> str | None:
-        return user.address and "{street}, {suburb} {state} {postcode}".format_map(user.address)
+    def format_address(self, user: User) -> str:
+        return ", ".join(user.address_lines)
 
     @admin.display(description="Ledger")
     def render_transactions_link(self, user: User) -> str:
