@@ -9,7 +9,7 @@ from django.shortcuts import redirect
 from django.template.response import TemplateResponse
 from django.utils.html import format_html
 
-from curlew.core.operator_admin import OperatorAdmin
+from curlew.core.operator_admin import OperatorAdmin, ReasonForm
 from curlew.offers.csv_rows import OPTIONAL_COLUMNS, REQUIRED_COLUMNS
 from curlew.offers.imports import enqueue_import
 from curlew.offers.models import Offer, OfferImport
@@ -19,8 +19,10 @@ from curlew.users.models import User
 PROGRESS_REFRESH_SECONDS = 2
 
 
-class UploadCatalogueForm(forms.Form):
+class UploadCatalogueForm(ReasonForm):
     file = forms.FileField(label="CSV file")
+
+    field_order = ["file"]
 
 
 @admin.register(Offer)
@@ -60,10 +62,13 @@ class OfferImportAdmin(OperatorAdmin):
     def add_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
         if not self.has_add_permission(request):
             raise PermissionDenied
-        form = UploadCatalogueForm(files=request.FILES if request.method == "POST" else None)
+        form = UploadCatalogueForm(request.POST or None, request.FILES or None)
         if form.is_valid():
             offer_import = enqueue_import(
                 operator=cast(User, request.user), file=form.cleaned_data["file"]
+            )
+            self.log_addition(
+                request, offer_import, f"Import offers: {form.cleaned_data['reason']}"
             )
             return redirect("admin:offers_offerimport_change", offer_import.id)
 

@@ -57,8 +57,12 @@ class WalletInline(ReadOnlyInline):
 
 class CardInline(ReadOnlyInline):
     model = Card
-    fields = readonly_fields = ("type", "last4", "state", "created_at")
+    fields = readonly_fields = ("type", "get_last4", "state", "created_at")
     ordering = ["-created_at"]
+
+    @admin.display(description="Last 4 digits")
+    def get_last4(self, card: Card) -> str:
+        return card.visible_last4 or self.get_empty_value_display()
 
 
 @admin.register(User)

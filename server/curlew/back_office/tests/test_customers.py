@@ -3,6 +3,7 @@ import pytest
 from curlew.account_security.models import DocumentCheckWaiver
 from curlew.back_office.tests.helpers import OPERATOR_EMAIL, list_records
 from dev.testing.factories import create_traveller, fund_wallet
+from dev.testing.purchases import create_card
 
 CUSTOMERS_URL = "/admin/users/user/"
 AUDIT_LOG_URL = "/admin/admin/logentry/"
@@ -90,3 +91,14 @@ def test_markup_in_a_reference_stays_text(operator_client, user):
     )
 
     assert "&lt;b&gt;x&lt;/b&gt;" in response.text
+
+
+@pytest.mark.parametrize(("card_type", "is_shown"), [("virtual", True), ("physical", False)])
+def test_customer_page_omits_only_the_digits_that_activate_a_card(
+    operator_client, user, card_type, is_shown
+):
+    create_card(user, type=card_type, state="ordered", last4="4821")
+
+    page = operator_client.get(f"{CUSTOMERS_URL}{user.id}/change/").text
+
+    assert (">4821<" in page) == is_shown

@@ -1,6 +1,7 @@
 from functools import partial
 
 import pytest
+from django.contrib.admin.models import LogEntry
 from django.core.files.base import ContentFile
 from django.db import connection
 
@@ -25,7 +26,8 @@ def operator_client(db):
 
 
 def upload_catalogue(operator_client, content=CATALOGUE):
-    return operator_client.post(UPLOAD_URL, {"file": ContentFile(content, name="offers.csv")})
+    file = ContentFile(content, name="offers.csv")
+    return operator_client.post(UPLOAD_URL, {"file": file, "reason": "March catalogue"})
 
 
 def test_upload_page_lists_the_columns(operator_client):
@@ -104,3 +106,9 @@ def test_operator_searches_the_catalogue(operator_client):
     response = operator_client.get("/admin/offers/offer/", {"q": "cafe"})
 
     assert list(response.context["cl"].result_list) == [cafe_offer]
+
+
+def test_upload_is_in_the_audit_log(operator_client):
+    upload_catalogue(operator_client)
+
+    assert LogEntry.objects.get().change_message == "Import offers: March catalogue"
