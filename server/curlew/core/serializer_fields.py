@@ -15,12 +15,26 @@ from curlew.core.money import has_wallet_precision, serialize_amount
 from curlew.core.text import convert_to_single_line
 
 AMOUNT_PATTERN = r"^[0-9]{1,12}(\.[0-9]{1,6})?$"
+# Whitespace, the ASCII hyphen, and the Unicode hyphens and dashes of pasted text.
+SEPARATOR_PATTERN = r"[\s\-\u2010-\u2015]"
+
+
+class DecimalStringField(serializers.Field):
+    """A request string that matches `pattern`. A JSON number, being a binary float, is refused."""
+
+    pattern: str
+
+    def to_internal_value(self, data: Any) -> Decimal:
+        if not isinstance(data, str) or not re.fullmatch(self.pattern, data.strip()):
+            self.fail("invalid")
+        return Decimal(data)
 
 
 @extend_schema_field({"type": "string", "pattern": AMOUNT_PATTERN})
-class AmountField(serializers.Field):
+class AmountField(DecimalStringField):
     """A request amount: a decimal string above zero, or at least zero with `allow_zero`."""
 
+    pattern = AMOUNT_PATTERN
     default_error_messages = {
         "invalid": "Enter an amount like 12.50.",
         "zero": "Enter an amount above zero.",
@@ -31,9 +45,7 @@ class AmountField(serializers.Field):
         super().__init__(**kwargs)
 
     def to_internal_value(self, data: Any) -> Decimal:
-        if not isinstance(data, str) or not re.fullmatch(AMOUNT_PATTERN, data.strip()):
-            self.fail("invalid")
-        amount = Decimal(data)
+        amount = super().to_internal_value(data)
         if amount == 0 and not self.allow_zero:
             self.fail("zero")
         return amount
@@ -113,3 +125,28 @@ class SingleLineField(serializers.CharField):
         if not text and not self.allow_blank:
             self.fail("blank")
         return text
+
+
+class SeparatedDigitsField(serializers.CharField):
+    """Digits that match `digits_pattern` once spaces and hyphens are removed."""
+
+    digits_pattern: str
+
+    def to_internal_value(self, data: Any) -> str:
+        # A JSON number has lost its leading zeros, and could name another account.
+        if not isinstance(data, str):
+            self.fail("invalid")
+        digits = re.sub(SEPARATOR_PATTERN, "", data)
+        if not re.fullmatch(self.digits_pattern, digits):
+            self.fail("invalid")
+        return digits
+
+
+class OptionalTextField(serializers.CharField):
+    """Response text that is null when blank."""
+
+    def __init__(self) -> None:
+        super().__init__(allow_null=True)
+
+    def get_attribute(self, instance: Any) -> str | None:
+        return super().get_attribute(instance) or None

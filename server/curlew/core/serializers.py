@@ -44,6 +44,13 @@ class ErrorSerializer(CamelCaseSerializer):
     )
 
 
+def require_fields(attrs: dict[str, Any], messages_by_field_name: dict[str, str]) -> None:
+    """Refuse each of the named fields that `attrs` lacks, with its message."""
+    errors = {name: text for name, text in messages_by_field_name.items() if name not in attrs}
+    if errors:
+        raise serializers.ValidationError(errors)
+
+
 def parse_input(serializer_class: type[CamelCaseSerializer], data: Any) -> dict[str, Any]:
     """Validate a request body or query string, and return it with snake_case keys."""
     serializer = serializer_class(data=data)

@@ -5,6 +5,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.pagination import PageQuerySerializer, PageSerializer
+from curlew.core.serializer_fields import OptionalTextField
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.offers.models import Audience, OfferCategory
 from curlew.offers.proximity import NEAR_RADIUS_METRES, Coordinates
@@ -22,16 +23,6 @@ class CoordinatesField(serializers.Field):
         if not (abs(latitude) <= 90 and abs(longitude) <= 180):
             self.fail("invalid")
         return Coordinates(latitude, longitude)
-
-
-class OptionalTextField(serializers.CharField):
-    """Response text that is null when blank."""
-
-    def __init__(self) -> None:
-        super().__init__(allow_null=True)
-
-    def get_attribute(self, instance: Any) -> str | None:
-        return super().get_attribute(instance) or None
 
 
 class ListOffersSerializer(PageQuerySerializer):

@@ -6,7 +6,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from curlew.core.serializer_fields import MobileField, SingleLineField
-from curlew.core.serializers import CamelCaseSerializer
+from curlew.core.serializers import CamelCaseSerializer, require_fields
 from curlew.users.card_programs import add_years
 from curlew.users.models import AustralianState, DocumentType
 from curlew.users.serializers import (
@@ -94,11 +94,5 @@ class SubmitIdentityDocumentSerializer(CamelCaseSerializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs["document_type"] == DocumentType.PASSPORT:
             return {name: attrs[name] for name in ("document_type", "document_number")}
-        field_errors = {
-            name: message
-            for name, message in MISSING_LICENCE_FIELD_MESSAGES.items()
-            if name not in attrs
-        }
-        if field_errors:
-            raise serializers.ValidationError(field_errors)
+        require_fields(attrs, MISSING_LICENCE_FIELD_MESSAGES)
         return attrs

@@ -1,5 +1,3 @@
-import re
-from decimal import Decimal
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -7,6 +5,7 @@ from rest_framework import serializers
 
 from curlew.core.serializer_fields import (
     AmountField,
+    DecimalStringField,
     MoneyField,
     RateField,
     WalletCurrencyField,
@@ -20,13 +19,9 @@ RATE_PATTERN = r"^[0-9]{1,8}(\.[0-9]{1,20})?$"
 
 
 @extend_schema_field({"type": "string", "pattern": RATE_PATTERN})
-class TargetRateField(serializers.Field):
+class TargetRateField(DecimalStringField):
+    pattern = RATE_PATTERN
     default_error_messages = {"invalid": "Enter a rate like 0.625."}
-
-    def to_internal_value(self, data: Any) -> Decimal:
-        if not isinstance(data, str) or not re.fullmatch(RATE_PATTERN, data.strip()):
-            self.fail("invalid")
-        return Decimal(data)
 
 
 class CreateRateTargetSerializer(CurrencyPairSerializer):

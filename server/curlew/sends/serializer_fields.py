@@ -1,25 +1,4 @@
-import re
-from typing import Any
-
-from rest_framework import serializers
-
-# Whitespace, the ASCII hyphen, and the Unicode hyphens and dashes of pasted text.
-SEPARATOR_PATTERN = r"[\s\-\u2010-\u2015]"
-
-
-class SeparatedDigitsField(serializers.CharField):
-    """Digits that match `digits_pattern` once spaces and hyphens are removed."""
-
-    digits_pattern: str
-
-    def to_internal_value(self, data: Any) -> str:
-        # A JSON number has lost its leading zeros, and could name another account.
-        if not isinstance(data, str):
-            self.fail("invalid")
-        digits = re.sub(SEPARATOR_PATTERN, "", data)
-        if not re.fullmatch(self.digits_pattern, digits):
-            self.fail("invalid")
-        return digits
+from curlew.core.serializer_fields import SeparatedDigitsField
 
 
 class BsbField(SeparatedDigitsField):

@@ -7,11 +7,12 @@ from curlew.core.serializer_fields import (
     AmountField,
     MobileField,
     MoneyField,
+    OptionalTextField,
     SingleLineField,
     WalletCurrencyField,
     validate_wallet_precision,
 )
-from curlew.core.serializers import CamelCaseSerializer
+from curlew.core.serializers import CamelCaseSerializer, require_fields
 from curlew.ledger.models import TransactionState
 from curlew.sends.models import MAX_ACCOUNT_NAME_LENGTH, MAX_REFERENCE_LENGTH, Payee, PayeeKind
 from curlew.sends.serializer_fields import AccountNumberField, BsbField
@@ -50,10 +51,7 @@ class CreatePayeeSerializer(CamelCaseSerializer):
     account_number = AccountNumberField(required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        required_fields = REQUIRED_PAYEE_FIELDS[attrs["kind"]]
-        errors = {name: message for name, message in required_fields.items() if name not in attrs}
-        if errors:
-            raise serializers.ValidationError(errors)
+        require_fields(attrs, REQUIRED_PAYEE_FIELDS[attrs["kind"]])
         return attrs
 
 
@@ -64,8 +62,8 @@ class PayeeSerializer(CamelCaseSerializer):
     kind = serializers.ChoiceField(PayeeKind.choices)
     name = serializers.CharField()
     mobile = serializers.SerializerMethodField()
-    bsb = serializers.SerializerMethodField()
-    account_number = serializers.SerializerMethodField()
+    bsb = OptionalTextField()
+    account_number = OptionalTextField()
     is_saved = serializers.BooleanField()
     is_new = serializers.BooleanField()
     last_paid_at = serializers.DateTimeField(allow_null=True)
@@ -76,12 +74,6 @@ class PayeeSerializer(CamelCaseSerializer):
         if recipient is None or not recipient.is_mobile_confirmed:
             return None
         return payee.mobile if payee.mobile == recipient.mobile else None
-
-    def get_bsb(self, payee: Payee) -> str | None:
-        return payee.bsb or None
-
-    def get_account_number(self, payee: Payee) -> str | None:
-        return payee.account_number or None
 
 
 class SendLimitsSerializer(CamelCaseSerializer):

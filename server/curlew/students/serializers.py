@@ -6,7 +6,7 @@ from django.urls import reverse
 from django.utils import timezone
 from rest_framework import serializers
 
-from curlew.core.serializer_fields import SingleLineField
+from curlew.core.serializer_fields import OptionalTextField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.students.models import StudentId, StudentIdState
 from curlew.students.selectors import get_max_valid_until
@@ -47,7 +47,7 @@ class StudentIdSerializer(CamelCaseSerializer):
     valid_until = serializers.DateField()
     expires_at = serializers.DateTimeField(help_text="The end of `validUntil` in Sydney.")
     qr_code_value = serializers.SerializerMethodField()
-    rejection_reason = serializers.SerializerMethodField()
+    rejection_reason = OptionalTextField()
     portrait_data_uri = serializers.SerializerMethodField()
     photo_url = serializers.SerializerMethodField()
     created_at = serializers.DateTimeField()
@@ -55,9 +55,6 @@ class StudentIdSerializer(CamelCaseSerializer):
     def get_qr_code_value(self, student_id: StudentId) -> str | None:
         """Null unless the ID is approved."""
         return student_id.id_number if student_id.current_state == StudentIdState.APPROVED else None
-
-    def get_rejection_reason(self, student_id: StudentId) -> str | None:
-        return student_id.rejection_reason or None
 
     def get_portrait_data_uri(self, student_id: StudentId) -> str:
         return f"data:image/jpeg;base64,{base64.b64encode(student_id.portrait).decode()}"

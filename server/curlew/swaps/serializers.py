@@ -11,20 +11,18 @@ from curlew.core.serializer_fields import (
     validate_wallet_precision,
 )
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.rates.serializers import CurrencyPairSerializer
 from curlew.swaps.models import Quote
 
 
-class CreateQuoteSerializer(CamelCaseSerializer):
+class CreateQuoteSerializer(CurrencyPairSerializer):
     """Takes exactly one of `sellAmount` and `buyAmount`."""
 
-    from_currency = WalletCurrencyField()
-    to_currency = WalletCurrencyField()
     sell_amount = AmountField(required=False)
     buy_amount = AmountField(required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if attrs["from_currency"] == attrs["to_currency"]:
-            raise InvalidFieldError("toCurrency", "Choose two different currencies.")
+        super().validate(attrs)
         if ("sell_amount" in attrs) == ("buy_amount" in attrs):
             raise InvalidFieldError("sellAmount", "Enter the amount on one side of the swap.")
         if "sell_amount" in attrs:

@@ -1,6 +1,6 @@
 import pytest
 
-from curlew.loads.card_fields import CardNumberField
+from curlew.loads.serializer_fields import CardNumberField
 from dev.fakes.card_issuer import derive_card_secrets
 
 

@@ -6,6 +6,8 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
+from curlew.core.serializer_fields import SeparatedDigitsField
+
 EXPIRY_PATTERN = r"(?P<month>0?[1-9]|1[0-2])\s*[/.-]?\s*(?:20)?(?P<year>[0-9]{2})"
 CENTURY_START_YEAR = 2000
 
@@ -18,14 +20,13 @@ def _has_valid_luhn_checksum(digits: str) -> bool:
     return checksum % 10 == 0
 
 
-class CardNumberField(serializers.CharField):
-    """A card number with optional spaces or hyphens, normalized to its digits."""
-
+class CardNumberField(SeparatedDigitsField):
+    digits_pattern = r"[0-9]{13,19}"
     default_error_messages = {"invalid": "Check the card number."}
 
     def to_internal_value(self, data: Any) -> str:
-        digits = re.sub(r"[\s-]", "", super().to_internal_value(data))
-        if not re.fullmatch(r"[0-9]{13,19}", digits) or not _has_valid_luhn_checksum(digits):
+        digits = super().to_internal_value(data)
+        if not _has_valid_luhn_checksum(digits):
             self.fail("invalid")
         return digits
 
