@@ -1,11 +1,10 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from django.conf import settings
 from django.db.models import Max, Q, QuerySet, TextChoices
-from django.urls import reverse
 
 from curlew.account_security.models import EmergencyCode
+from curlew.core.public_urls import build_public_url
 from curlew.users.models import Device, DeviceLogin, User
 
 
@@ -37,7 +36,7 @@ def list_devices(*, login: DeviceLogin) -> QuerySet[Device]:
 
 
 def get_freeze_page_url() -> str:
-    return f"{settings.PUBLIC_URL.rstrip('/')}{reverse('emergency_freeze')}"
+    return build_public_url("emergency_freeze")
 
 
 def get_emergency_code_status(*, user: User) -> EmergencyCodeStatus:

@@ -95,10 +95,7 @@ class RevealCardView(APIView):
         body = parse_input(RevealCardSerializer, request.data)
         require_activated_card(card)
         require_step_up(login=request.auth, proof=body.get("step_up_proof"))
-        return Response(
-            RevealedCardSerializer(reveal_card(card=card)).data,
-            headers={"Cache-Control": "no-store"},
-        )
+        return Response(RevealedCardSerializer(reveal_card(card=card)).data)
 
 
 class CancelCardView(APIView):

@@ -4,11 +4,11 @@ from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.plumbing import get_lib_doc_excludes
 
 from curlew.core.serializers import ErrorSerializer, OutputSerializer
-from curlew.core.views import PublicView
+from curlew.core.views import FileView, PublicView
 
 
 def list_undocumented_base_classes() -> list[type]:
-    return [*get_lib_doc_excludes(), OutputSerializer, PublicView]  # type: ignore[no-untyped-call]
+    return [*get_lib_doc_excludes(), FileView, OutputSerializer, PublicView]  # type: ignore[no-untyped-call]
 
 
 class ApiSchema(AutoSchema):

@@ -1,3 +1,5 @@
+from rest_framework.renderers import BaseRenderer
+from rest_framework.request import Request
 from rest_framework.views import APIView
 
 
@@ -6,3 +8,13 @@ class PublicView(APIView):
 
     authentication_classes = ()
     permission_classes = ()
+
+
+class FileView(APIView):
+    """An endpoint that replies with a file, and with JSON only to refuse."""
+
+    def perform_content_negotiation(
+        self, request: Request, force: bool = False
+    ) -> tuple[BaseRenderer, str]:
+        # The JSON renderer would answer `Accept: image/*` or `application/pdf` with 406.
+        return super().perform_content_negotiation(request, force=True)

@@ -31,8 +31,7 @@ class OffersView(APIView):
             near=query.get("near"),
         )
         page = paginate_queryset(request, offers, ordering=["sort_key"])
-        # An HTTP cache would store the URL, and the location in it.
-        return Response(OfferPageSerializer(page).data, headers={"Cache-Control": "no-store"})
+        return Response(OfferPageSerializer(page).data)
 
 
 class FlightBannerView(APIView):

@@ -1,14 +1,12 @@
 from django.http import HttpResponse
-from django.utils.cache import add_never_cache_headers
 from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework.renderers import BaseRenderer
-from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from curlew.core.serializers import parse_input
+from curlew.core.views import FileView
 from curlew.statements.periods import list_statement_months
 from curlew.statements.serializers import (
     StatementFileSerializer,
@@ -39,13 +37,7 @@ class StatementFileView(APIView):
         return Response(StatementFileSerializer(file, context={"request": request}).data)
 
 
-class StatementDownloadView(APIView):
-    def perform_content_negotiation(
-        self, request: Request, force: bool = False
-    ) -> tuple[BaseRenderer, str]:
-        # The renderer serves only refusals, so `Accept: application/pdf` must not cause a 406.
-        return super().perform_content_negotiation(request, force=True)
-
+class StatementDownloadView(FileView):
     @extend_schema(
         operation_id="downloadStatement",
         parameters=[StatementQuerySerializer],
@@ -57,14 +49,9 @@ class StatementDownloadView(APIView):
     def get(self, request: AuthenticatedRequest) -> HttpResponse:
         query = parse_input(StatementQuerySerializer, request.query_params)
         file = prepare_statement_file(user=request.user, **query)
-        response = HttpResponse(
+        disposition = content_disposition_header(as_attachment=True, filename=file.file_name)
+        return HttpResponse(
             render_statement_file(file),
             content_type=file.file_format.media_type,
-            headers={
-                "Content-Disposition": content_disposition_header(
-                    as_attachment=True, filename=file.file_name
-                )
-            },
+            headers={"Content-Disposition": disposition},
         )
-        add_never_cache_headers(response)
-        return response

@@ -14,7 +14,6 @@ from curlew.core.operator_admin import (
 )
 from curlew.students.models import StudentId, StudentIdState
 from curlew.students.services import approve_student_id, reject_student_id
-from curlew.students.views import build_private_file_response
 
 IMAGE_PREVIEW_HTML = (
     '<a href="{url}" target="_blank">'
@@ -93,4 +92,4 @@ class StudentIdAdmin(CustomerRecordAdmin):
         if not self.has_view_permission(request):
             raise PermissionDenied
         student_id = get_object_or_404(StudentId, id=id)
-        return build_private_file_response(getattr(student_id, field_name))
+        return FileResponse(getattr(student_id, field_name).open("rb"))

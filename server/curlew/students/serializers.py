@@ -1,11 +1,10 @@
 import base64
 from datetime import date
 
-from django.conf import settings
-from django.urls import reverse
 from django.utils import timezone
 from rest_framework import serializers
 
+from curlew.core.public_urls import build_public_url
 from curlew.core.serializer_fields import OptionalTextField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.students.models import StudentId, StudentIdState
@@ -61,7 +60,7 @@ class StudentIdSerializer(CamelCaseSerializer):
 
     def get_photo_url(self, student_id: StudentId) -> str:
         """Takes the bearer token."""
-        return f"{settings.PUBLIC_URL}{reverse('student-id-photo', args=[student_id.id])}"
+        return build_public_url("student_id_photo", student_id.id)
 
 
 class StudentIdStatusSerializer(CamelCaseSerializer):

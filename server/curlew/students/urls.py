@@ -6,6 +6,6 @@ urlpatterns = [
     path("card-program", views.CardProgramView.as_view()),
     path("card-program/youth", views.YouthCardView.as_view()),
     path("student-id", views.StudentIdView.as_view()),
-    path("student-id/<uuid:id>/photo", views.StudentIdPhotoView.as_view(), name="student-id-photo"),
+    path("student-id/<uuid:id>/photo", views.StudentIdPhotoView.as_view(), name="student_id_photo"),
     path("student-id/<uuid:id>/document", views.StudentIdDocumentView.as_view()),
 ]

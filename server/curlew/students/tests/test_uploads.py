@@ -159,3 +159,13 @@ def test_file_of_another_user_is_not_found(api, other_api, field_name):
 @pytest.mark.parametrize("field_name", FILE_FIELDS)
 def test_file_needs_a_token(api, anonymous_api, field_name):
     assert download_file(anonymous_api, create_pending_id(api), field_name).status_code == 401
+
+
+def test_photo_is_not_cacheable(api):
+    assert download_file(api, create_pending_id(api), "photo")["Cache-Control"] == "no-store"
+
+
+def test_photo_url_ignores_a_trailing_slash_in_the_public_url(api, settings):
+    settings.PUBLIC_URL = "https://curlew.example/"
+
+    assert post_student_id(api).json()["photoUrl"].startswith("https://curlew.example/api/v1/")
