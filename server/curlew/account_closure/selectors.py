@@ -10,7 +10,7 @@ from curlew.disputes.models import DisputeState
 from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
 from curlew.loads.selectors import has_pending_loads
 from curlew.sends.limits import get_send_limits
-from curlew.sends.models import PayoutState
+from curlew.sends.selectors import has_pending_payouts
 from curlew.users.errors import RecentPasswordResetError
 from curlew.users.guards import get_reset_restriction_end
 from curlew.users.models import KycState, User
@@ -54,12 +54,11 @@ class ClosurePreview:
 
 
 def _list_blockers(user: User, wallets: list[ValuedWallet]) -> list[ClosureBlocker]:
-    pending_payouts = user.bank_payouts.filter(state=PayoutState.PENDING)
     conditions = {
         ClosureBlocker.OPEN_HOLDS: any(wallet.held_amount > 0 for wallet in wallets),
         ClosureBlocker.OPEN_DISPUTES: user.disputes.filter(state=DisputeState.OPEN).exists(),
         ClosureBlocker.PENDING_LOADS: has_pending_loads(user=user),
-        ClosureBlocker.PENDING_PAYOUTS: pending_payouts.exists(),
+        ClosureBlocker.PENDING_PAYOUTS: has_pending_payouts(user=user),
         ClosureBlocker.NEGATIVE_BALANCE: any(wallet.balance < 0 for wallet in wallets),
         ClosureBlocker.RECENT_PASSWORD_RESET: get_reset_restriction_end(user) is not None,
     }

@@ -25,12 +25,12 @@ CASHBACK_CATEGORIES = (
 )
 
 
-def is_cashback_eligible(merchant_country: str, merchant_category: str) -> bool:
+def _is_cashback_eligible(merchant_country: str, merchant_category: str) -> bool:
     is_abroad = merchant_country not in ("", HOME_COUNTRY)
     return is_abroad and merchant_category in CASHBACK_CATEGORIES
 
 
-def compute_cashback(billing_amount_aud: Decimal) -> Decimal:
+def _compute_cashback(billing_amount_aud: Decimal) -> Decimal:
     return round_down(billing_amount_aud * CASHBACK_RATE, HOME_CURRENCY)
 
 
@@ -82,10 +82,10 @@ def set_purchase_cashback(*, transaction: Transaction, eligible_amount_aud: Deci
     repeated call, or an ineligible merchant, changes nothing. The caller holds the locks of the
     user and the AUD wallet.
     """
-    if not is_cashback_eligible(transaction.merchant_country, transaction.merchant_category):
+    if not _is_cashback_eligible(transaction.merchant_country, transaction.merchant_category):
         return
     entry = _get_or_build_entry(transaction)
-    difference_aud = compute_cashback(max(eligible_amount_aud, ZERO)) - entry.amount_aud
+    difference_aud = _compute_cashback(max(eligible_amount_aud, ZERO)) - entry.amount_aud
     if difference_aud == 0:
         return
 

@@ -14,10 +14,6 @@ def get_start_of_today() -> datetime:
     return get_start_of_day(timezone.localdate())
 
 
-def get_start_of_current_month() -> datetime:
-    return get_start_of_day(timezone.localdate().replace(day=1))
-
-
 def compute_seconds_until(deadline: datetime) -> int:
     """Return the seconds left, rounded up, so the app counts down without the phone's clock."""
     return max(0, math.ceil((deadline - timezone.now()).total_seconds()))

@@ -6,7 +6,7 @@ from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import cast
 
 from django.conf import settings
-from django.db import transaction
+from django.db.transaction import atomic
 from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
@@ -34,7 +34,7 @@ class RateLimit:
         A rollback of the caller's transaction undoes the count, so call this before it opens.
         """
         now = timezone.now()
-        with transaction.atomic():
+        with atomic():
             counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
                 key=self._build_key(subject), defaults={"expires_at": now + self.window}
             )

@@ -6,8 +6,8 @@ from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import format_money
 from curlew.core.serializer_fields import AmountField, MoneyField, validate_wallet_precision
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
+from curlew.loads.limits import MAX_LOAD_AMOUNT, MIN_LOAD_AMOUNT
 from curlew.loads.models import FundingCard
-from curlew.loads.selectors import MAX_LOAD_AMOUNT, MIN_LOAD_AMOUNT
 from curlew.loads.serializer_fields import CardExpiryField, CardNumberField
 
 

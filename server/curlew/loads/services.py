@@ -22,8 +22,9 @@ from curlew.ledger.notifications import notify_about_transaction
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.errors import CardDeclinedError
+from curlew.loads.limits import LOAD_FEE, get_load_limits
 from curlew.loads.models import FundingCard, Load, LoadState
-from curlew.loads.selectors import LOAD_FEE, get_load_limits, list_funding_cards
+from curlew.loads.selectors import list_funding_cards
 from curlew.loads.serializers import LoadSerializer
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change

@@ -15,8 +15,9 @@ from curlew.idempotency.money_actions import (
     perform_once,
 )
 from curlew.loads.funding_cards import add_funding_card, remove_funding_card
+from curlew.loads.limits import get_load_limits
 from curlew.loads.models import Load
-from curlew.loads.selectors import get_load_limits, list_funding_cards
+from curlew.loads.selectors import list_funding_cards
 from curlew.loads.serializers import (
     AddFundingCardSerializer,
     CreateLoadSerializer,

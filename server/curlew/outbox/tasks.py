@@ -3,7 +3,7 @@ import logging
 from datetime import timedelta
 
 from celery import shared_task
-from django.db import transaction
+from django.db.transaction import atomic
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
@@ -16,7 +16,7 @@ RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (30, 60, 120, 300, 900
 BATCH_SIZE = 1000
 
 
-@transaction.atomic
+@atomic
 def _claim_message(message_id: str) -> OutboxMessage | None:
     """Schedule a due message's retry, which hides it from other workers with no lock held."""
     now = timezone.now()

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from curlew.core.money import ZERO
-from curlew.loads.selectors import DAILY_LOAD_CAP, LOAD_FEE, MAX_LOAD_AMOUNT, MIN_LOAD_AMOUNT
+from curlew.loads.limits import DAILY_LOAD_CAP, LOAD_FEE, MAX_LOAD_AMOUNT, MIN_LOAD_AMOUNT
 from curlew.sends.limits import DAILY_SEND_CAP_AUD
 from curlew.splits.models import MAX_PARTICIPANT_COUNT
 from curlew.swaps.services import QUOTE_LIFETIME

@@ -5,7 +5,8 @@ from decimal import Decimal
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.ledger.models import Wallet
-from curlew.rates.rate_table import RatesUnavailableError, get_tradable_rates
+from curlew.rates.errors import RatesUnavailableError
+from curlew.rates.rate_table import get_tradable_rates
 from curlew.swaps.pricing import SwapTerms, price_buy_amount
 
 

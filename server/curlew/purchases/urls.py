@@ -4,5 +4,5 @@ from curlew.purchases import views
 
 urlpatterns = [
     path("holds", views.HoldsView.as_view()),
-    path("webhooks/issuer", views.CardEventsView.as_view()),
+    path("webhooks/issuer", views.CardEventWebhookView.as_view()),
 ]

@@ -18,7 +18,7 @@ from curlew.purchases.services import process_card_event
 from curlew.users.authentication import AuthenticatedRequest
 
 
-class CardEventsView(IssuerWebhookView):
+class CardEventWebhookView(IssuerWebhookView):
     @extend_schema(exclude=True)
     def post(self, request: Request) -> Response:
         event = CardEvent(**parse_input(ProcessCardEventSerializer, request.data))

@@ -1,7 +1,8 @@
 from django.db.models import QuerySet
 
 from curlew.rate_targets.models import RateTarget, RateTargetState
-from curlew.rates.rate_table import RatesUnavailableError, get_tradable_rates
+from curlew.rates.errors import RatesUnavailableError
+from curlew.rates.rate_table import get_tradable_rates
 from curlew.users.models import User
 
 LISTED_ENDED_TARGET_COUNT = 20

@@ -19,7 +19,7 @@ from curlew.swaps.services import MAX_QUOTE_AMOUNT, post_swap
 from curlew.users.guards import lock_user, lock_verified_user
 from curlew.users.models import User
 
-MAX_ACTIVE_TARGETS = 10
+MAX_ACTIVE_TARGET_COUNT = 10
 # A higher target is most likely a misplaced decimal point or an inverted rate.
 MAX_PERCENT_ABOVE_RATE = 50
 DISPLAY_RATE_CONTEXT = Context(prec=6, rounding=ROUND_DOWN)
@@ -60,8 +60,8 @@ def create_rate_target(
 ) -> RateTarget:
     """Create a target that swaps `sell_amount`, or that only notifies if it is None."""
     lock_verified_user(user.id)
-    if list_active_targets(user=user).count() >= MAX_ACTIVE_TARGETS:
-        raise TooManyTargetsError(MAX_ACTIVE_TARGETS)
+    if list_active_targets(user=user).count() >= MAX_ACTIVE_TARGET_COUNT:
+        raise TooManyTargetsError(MAX_ACTIVE_TARGET_COUNT)
     target = RateTarget(
         user=user,
         from_currency=from_currency,

@@ -18,7 +18,7 @@ from curlew.rate_targets.serializers import (
     RateTargetSerializer,
 )
 from curlew.rate_targets.services import (
-    MAX_ACTIVE_TARGETS,
+    MAX_ACTIVE_TARGET_COUNT,
     MAX_PERCENT_ABOVE_RATE,
     cancel_rate_target,
     create_rate_target,
@@ -32,7 +32,7 @@ class RateTargetsView(APIView):
         target_list = {
             "active": list_active_targets(user=request.user),
             "recently_ended": list_recently_ended_targets(user=request.user),
-            "max_active_count": MAX_ACTIVE_TARGETS,
+            "max_active_count": MAX_ACTIVE_TARGET_COUNT,
             "max_percent_above_rate": MAX_PERCENT_ABOVE_RATE,
         }
         return Response(RateTargetListSerializer(target_list).data)

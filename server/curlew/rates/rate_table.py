@@ -4,23 +4,16 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from decimal import Context, Decimal
-from http import HTTPStatus
 
 from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES
-from curlew.core.errors import ApiError
 from curlew.core.money import round_down, round_up
+from curlew.rates.errors import RatesUnavailableError
 from curlew.rates.models import ExchangeRate
 
 MAX_RATE_AGE = timedelta(minutes=15)
 RATE_CONTEXT = Context(prec=16)
-
-
-class RatesUnavailableError(ApiError):
-    code = "rates_unavailable"
-    message = "Live rates are unavailable right now. Your card still works."
-    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
 
 
 @dataclass(frozen=True)

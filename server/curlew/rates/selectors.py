@@ -8,8 +8,9 @@ from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_DECIMAL_PLACES
 from curlew.rates.currency_locales import get_currency_name, group_countries_by_currency
+from curlew.rates.errors import RatesUnavailableError
 from curlew.rates.models import DailyRate, ExchangeRate
-from curlew.rates.rate_table import RATE_CONTEXT, RatesUnavailableError, get_indicative_rates
+from curlew.rates.rate_table import RATE_CONTEXT, get_indicative_rates
 
 # With fewer daily rates, an average says little about the current one.
 MIN_POINTS_FOR_AVERAGE = 3

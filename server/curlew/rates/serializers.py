@@ -35,7 +35,7 @@ class CurrencyRateSerializer(CamelCaseSerializer):
     )
 
 
-class RateHistoryQuerySerializer(CurrencyPairSerializer):
+class GetRateHistorySerializer(CurrencyPairSerializer):
     days = serializers.IntegerField(
         min_value=1, max_value=MAX_HISTORY_DAYS, default=DEFAULT_HISTORY_DAYS
     )

@@ -1,7 +1,7 @@
 from datetime import date
 from decimal import Decimal
 
-from django.db import transaction
+from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.core.currencies import ISO_DECIMAL_PLACES, WALLET_CURRENCIES
@@ -23,7 +23,7 @@ def store_daily_rates(*, rates_by_date: dict[date, dict[str, Decimal]]) -> None:
     )
 
 
-@transaction.atomic
+@atomic
 def store_rates(*, snapshot: RateSnapshot) -> None:
     ExchangeRate.objects.bulk_create(
         [

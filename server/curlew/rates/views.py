@@ -7,7 +7,7 @@ from curlew.core.serializers import parse_input
 from curlew.rates.selectors import get_rate_history, list_currency_rates
 from curlew.rates.serializers import (
     CurrencyRateSerializer,
-    RateHistoryQuerySerializer,
+    GetRateHistorySerializer,
     RateHistorySerializer,
 )
 
@@ -21,9 +21,9 @@ class RatesView(APIView):
 class RateHistoryView(APIView):
     @extend_schema(
         operation_id="getRateHistory",
-        parameters=[RateHistoryQuerySerializer],
+        parameters=[GetRateHistorySerializer],
         responses=RateHistorySerializer,
     )
     def get(self, request: Request) -> Response:
-        query = parse_input(RateHistoryQuerySerializer, request.query_params)
+        query = parse_input(GetRateHistorySerializer, request.query_params)
         return Response(RateHistorySerializer(get_rate_history(**query)).data)

@@ -27,7 +27,7 @@ class MonthField(serializers.Field):
         return f"{value:%Y-%m}"
 
 
-class StatementQuerySerializer(CamelCaseSerializer):
+class GetStatementSerializer(CamelCaseSerializer):
     format = serializers.ChoiceField(list(FILE_FORMATS))
     month = MonthField(required=False, help_text="Pass either this or `tripId`.")
     trip_id = serializers.UUIDField(required=False)

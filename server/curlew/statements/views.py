@@ -9,9 +9,9 @@ from curlew.core.serializers import parse_input
 from curlew.core.views import FileView
 from curlew.statements.periods import list_statement_months
 from curlew.statements.serializers import (
+    GetStatementSerializer,
     StatementFileSerializer,
     StatementMonthsSerializer,
-    StatementQuerySerializer,
 )
 from curlew.statements.services import FILE_FORMATS, prepare_statement_file, render_statement_file
 from curlew.users.authentication import AuthenticatedRequest
@@ -27,12 +27,12 @@ class StatementMonthsView(APIView):
 class StatementFileView(APIView):
     @extend_schema(
         operation_id="getStatementFile",
-        parameters=[StatementQuerySerializer],
+        parameters=[GetStatementSerializer],
         responses=StatementFileSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """Call this before a download: a native downloader would save a refusal as the file."""
-        query = parse_input(StatementQuerySerializer, request.query_params)
+        query = parse_input(GetStatementSerializer, request.query_params)
         file = prepare_statement_file(user=request.user, **query)
         return Response(StatementFileSerializer(file, context={"request": request}).data)
 
@@ -40,14 +40,14 @@ class StatementFileView(APIView):
 class StatementDownloadView(FileView):
     @extend_schema(
         operation_id="downloadStatement",
-        parameters=[StatementQuerySerializer],
+        parameters=[GetStatementSerializer],
         responses={
             (200, file_format.media_type): OpenApiTypes.BINARY
             for file_format in FILE_FORMATS.values()
         },
     )
     def get(self, request: AuthenticatedRequest) -> HttpResponse:
-        query = parse_input(StatementQuerySerializer, request.query_params)
+        query = parse_input(GetStatementSerializer, request.query_params)
         file = prepare_statement_file(user=request.user, **query)
         disposition = content_disposition_header(as_attachment=True, filename=file.file_name)
         return HttpResponse(

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
-from django.db import transaction
 from django.db.models import QuerySet
+from django.db.transaction import atomic
 
 from curlew.outbox.services import enqueue_call
 from curlew.users.models import DeviceLogin
@@ -21,7 +21,7 @@ def close_login_sockets(*, login_id: str) -> None:
     async_to_sync(get_channel_layer().group_send)(group_name, {"type": "login.ended"})
 
 
-@transaction.atomic
+@atomic
 def end_logins(logins: QuerySet[DeviceLogin]) -> None:
     """Revoke the tokens, WebSockets and push tokens of `logins`."""
     login_ids = list(logins.values_list("id", flat=True))

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from django.db import transaction
+from django.db.transaction import atomic
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
@@ -50,7 +50,7 @@ def rotate_tokens(*, refresh_token: str) -> TokenPair:
     an older token shows that two parties hold this login, and ends it.
     """
     claims = _decode_token(RefreshToken, refresh_token)
-    with transaction.atomic():
+    with atomic():
         login = DeviceLogin.objects.select_for_update().filter(id=claims[LOGIN_ID_CLAIM]).first()
         if login is None:
             raise LoginEndedError

@@ -5,7 +5,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
-from curlew.account_security.services import waive_reset_document_check
+from curlew.account_security.passwords import waive_reset_document_check
 from curlew.account_security.tests.helpers import (
     NEW_PASSWORD,
     post_reset,

@@ -5,12 +5,16 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from curlew.account_security.passwords import (
+    change_password,
+    request_password_reset,
+    reset_password,
+)
 from curlew.account_security.serializers import (
     ChangePasswordSerializer,
     RequestPasswordResetSerializer,
     ResetPasswordSerializer,
 )
-from curlew.account_security.services import change_password, request_password_reset, reset_password
 from curlew.core.rate_limits import IpAddressThrottle
 from curlew.core.serializers import parse_input
 from curlew.core.views import PublicView

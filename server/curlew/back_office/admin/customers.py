@@ -3,7 +3,7 @@ from django.db.models import Exists, OuterRef, QuerySet
 from django.http import HttpRequest
 from django.utils.html import format_html
 
-from curlew.account_security.services import waive_reset_document_check
+from curlew.account_security.passwords import waive_reset_document_check
 from curlew.cards.models import Card
 from curlew.core.mobile_numbers import normalize_mobile
 from curlew.core.money import format_money

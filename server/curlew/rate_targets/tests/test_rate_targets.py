@@ -4,7 +4,7 @@ from functools import partial
 
 import pytest
 
-from curlew.rate_targets.services import MAX_ACTIVE_TARGETS
+from curlew.rate_targets.services import MAX_ACTIVE_TARGET_COUNT
 from curlew.rate_targets.tasks import check_rate_targets
 from curlew.rate_targets.tests.helpers import cancel_target, create_target, list_targets
 from curlew.rates.rate_table import MAX_RATE_AGE
@@ -65,10 +65,10 @@ def test_unverified_user_cannot_create_a_target(rates):
 
 @pytest.mark.django_db(transaction=True)
 def test_active_target_limit_holds_under_concurrent_requests(api):
-    responses = run_concurrently([partial(create_target, api)] * (MAX_ACTIVE_TARGETS + 2))
+    responses = run_concurrently([partial(create_target, api)] * (MAX_ACTIVE_TARGET_COUNT + 2))
 
     error_codes = Counter(response.json().get("code") for response in responses)
-    assert error_codes == {None: MAX_ACTIVE_TARGETS, "too_many_rate_targets": 2}
+    assert error_codes == {None: MAX_ACTIVE_TARGET_COUNT, "too_many_rate_targets": 2}
 
 
 def test_cancelled_target_is_listed_as_ended(api):
