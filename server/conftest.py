@@ -1,6 +1,5 @@
 import pytest
 from django.db import connection
-from django.utils import timezone
 from rest_framework.test import APIClient
 
 from dev.testing.api import create_api_client
@@ -20,10 +19,10 @@ def _use_temporary_media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
 
 
-@pytest.fixture
+@pytest.fixture(autouse=True)
 def clock(time_machine):
-    """A running clock that a test moves with `shift` or `move_to`."""
-    time_machine.move_to(timezone.now())
+    """A running clock with the same start in every test. Move it with `shift` or `move_to`."""
+    time_machine.move_to("2027-01-05T12:00+11:00")
     return time_machine
 
 

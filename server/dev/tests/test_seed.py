@@ -1,5 +1,3 @@
-from datetime import datetime
-
 import pytest
 from django.core.management import call_command
 from django.utils import timezone
@@ -63,7 +61,7 @@ def test_trip_to_france_is_active_and_trip_to_japan_has_ended():
 
 @pytest.mark.parametrize("now", ["2027-03-28T20:31:00+02:00", "2027-01-01T00:01:00+11:00"])
 def test_no_transaction_is_dated_in_the_future(clock, now):
-    clock.move_to(datetime.fromisoformat(now))
+    clock.move_to(now)
 
     create_seeded_traveller()
 

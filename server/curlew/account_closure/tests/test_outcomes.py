@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-from django.utils import timezone
 from rest_framework.test import APIClient
 
 from curlew.account_closure.outcomes import OUTCOME_TOKEN_LIFETIME
@@ -35,10 +34,10 @@ def test_altered_token_is_refused(api):
     assert request_outcome(f"{outcome_token}x").status_code == 404
 
 
-def test_expired_token_is_refused(api, time_machine):
+def test_expired_token_is_refused(api, clock):
     outcome_token = get_preview(api)["outcomeToken"]
     close_account(api)
 
-    time_machine.move_to(timezone.now() + OUTCOME_TOKEN_LIFETIME + timedelta(seconds=2))
+    clock.shift(OUTCOME_TOKEN_LIFETIME + timedelta(seconds=2))
 
     assert request_outcome(outcome_token).status_code == 404

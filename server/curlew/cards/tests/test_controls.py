@@ -61,8 +61,8 @@ def test_controls_of_a_cancelled_card_are_refused(api, virtual_card):
     assert update_controls(api, virtual_card, isAtmEnabled=False).json()["code"] == "card_cancelled"
 
 
-def test_allow_dcc_once_lasts_10_minutes(api, virtual_card, time_machine):
-    time_machine.move_to(virtual_card.created_at, tick=False)
+def test_allow_dcc_once_lasts_10_minutes(api, virtual_card, clock):
+    clock.move_to(virtual_card.created_at, tick=False)
 
     response = post_card_action(api, virtual_card, "allow-dcc-once")
 

@@ -74,19 +74,19 @@ def test_refund_after_payout_reduces_the_paid_total(api, user, clock):
     assert fetch_totals(api) == {"lifetime": "0.80", "pending": "0.00", "paid": "0.80"}
 
 
-def test_month_starts_at_midnight_in_sydney(api, user, time_machine):
-    time_machine.move_to(END_OF_JANUARY, tick=False)
+def test_month_starts_at_midnight_in_sydney(api, user, clock):
+    clock.move_to(END_OF_JANUARY, tick=False)
     settle_purchase(user, "100")
-    time_machine.move_to(START_OF_FEBRUARY)
+    clock.move_to(START_OF_FEBRUARY)
     settle_purchase(user, "66")
 
     assert fetch_cashback(api)["thisMonthAUD"] == "1.32"
 
 
-def test_refund_of_an_earlier_month_leaves_this_month_unchanged(api, user, time_machine):
-    time_machine.move_to(END_OF_JANUARY, tick=False)
+def test_refund_of_an_earlier_month_leaves_this_month_unchanged(api, user, clock):
+    clock.move_to(END_OF_JANUARY, tick=False)
     purchase = settle_purchase(user, "100")
-    time_machine.move_to(START_OF_FEBRUARY)
+    clock.move_to(START_OF_FEBRUARY)
 
     set_eligible_amount(purchase, "0")
 

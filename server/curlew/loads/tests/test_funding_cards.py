@@ -1,5 +1,4 @@
 import logging
-from datetime import datetime
 from io import StringIO
 
 import pytest
@@ -61,7 +60,7 @@ def test_invalid_detail_is_refused_by_field(api, field_name, value):
 
 
 def test_card_is_valid_through_its_expiry_month(api, clock):
-    clock.move_to(datetime.fromisoformat("2030-01-31T23:00:00+11:00"))
+    clock.move_to("2030-01-31T23:00:00+11:00")
 
     assert add_card(api, expiry="01/30").status_code == 201
 

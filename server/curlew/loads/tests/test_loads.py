@@ -1,5 +1,4 @@
 from collections import Counter
-from datetime import datetime
 from functools import partial
 from unittest.mock import ANY
 
@@ -139,7 +138,7 @@ def test_load_above_the_daily_cap_is_refused(api, card):
 
 
 def test_cap_resets_at_midnight_in_sydney(api, card, clock):
-    clock.move_to(datetime.fromisoformat("2027-01-31T12:59:59Z"), tick=False)
+    clock.move_to("2027-01-31T12:59:59Z", tick=False)
     create_load(api, card, "10000")
     clock.shift(1)
 

@@ -1,4 +1,4 @@
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 
 import pytest
 
@@ -61,6 +61,6 @@ def test_turning_31_ends_access_before_the_nightly_task(youth_api, clock):
 def test_offer_is_listed_until_midnight_in_sydney(db, clock, now, expected_count):
     api = create_api_client(create_traveller(card_program="youth", dob=date(2005, 1, 1)))
     create_offer(expires_at=date(2027, 1, 31))
-    clock.move_to(datetime.fromisoformat(now))
+    clock.move_to(now)
 
     assert len(list_titles(api)) == expected_count

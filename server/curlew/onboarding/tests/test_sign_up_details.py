@@ -1,5 +1,3 @@
-from datetime import UTC, datetime
-
 import pytest
 from django.db import connection
 
@@ -55,7 +53,7 @@ def test_short_postcode_is_refused(client):
     [("2011-02-01", 200), ("2011-02-02", 400), ("9999-12-31", 400), ("0001-01-01", 400)],
 )
 def test_age_is_checked_on_the_sydney_date(db, clock, dob, expected_status):
-    clock.move_to(datetime(2027, 1, 31, 13, tzinfo=UTC))
+    clock.move_to("2027-01-31T13:00:00Z")
 
     assert put_personal_details(create_applicant_client(), dob=dob).status_code == expected_status
 

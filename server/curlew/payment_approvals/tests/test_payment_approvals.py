@@ -80,10 +80,10 @@ def test_local_amount_has_the_decimals_of_its_currency(api, card, currency, amou
     assert list_approvals(api)[0]["localAmount"] == amount
 
 
-def test_seconds_remaining_count_down_from_5_minutes(api, card, time_machine):
-    time_machine.move_to(card.created_at, tick=False)
+def test_seconds_remaining_count_down_from_5_minutes(api, card, clock):
+    clock.move_to(card.created_at, tick=False)
     send_challenge(card)
-    time_machine.shift(100)
+    clock.shift(100)
 
     assert list_approvals(api)[0]["secondsRemaining"] == 200
 

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 from django.utils import timezone
@@ -115,7 +115,7 @@ def test_daily_limit_counts_an_increment_of_an_older_purchase(card, purchase, cl
 
 def test_daily_limit_resets_at_midnight_in_sydney(card, clock):
     update_card(card, daily_limit_aud=50)
-    clock.move_to(datetime(2027, 1, 31, 12, 59, 59, tzinfo=UTC), tick=False)
+    clock.move_to("2027-01-31T12:59:59Z", tick=False)
     authorize_amount(card, "50")
 
     clock.shift(1)

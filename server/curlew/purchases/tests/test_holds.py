@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
@@ -53,7 +53,7 @@ def test_late_reversal_does_not_restore_a_released_hold(purchase, user, clock):
 
 
 def test_hold_is_listed_with_its_merchant_amount_and_release_time(api, card, user, clock):
-    clock.move_to(datetime(2027, 1, 1, tzinfo=UTC), tick=False)
+    clock.move_to("2027-01-01T00:00:00Z", tick=False)
     fund_wallet(user, "150", "EUR")
     start_paris_purchase(card, merchant=PARIS_HOTEL).send_event("authorization", "150")
 

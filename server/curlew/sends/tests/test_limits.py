@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
@@ -18,7 +18,7 @@ def _fund_wallets(user):
 
 
 def test_limits_start_at_the_whole_cap(api, clock):
-    clock.move_to(datetime(2027, 1, 31, 2, tzinfo=UTC))
+    clock.move_to("2027-01-31T02:00:00Z")
 
     assert api.get("/api/v1/sends/limits").json() == {
         "dailyCapAUD": "5000.00",
@@ -85,7 +85,7 @@ def test_cap_uses_the_last_rates_when_they_are_stale(api, other_user, clock):
 
 
 def test_cap_resets_at_midnight_in_sydney(api, other_user, clock):
-    clock.move_to(datetime(2027, 1, 31, 12, 59, 59, tzinfo=UTC), tick=False)
+    clock.move_to("2027-01-31T12:59:59Z", tick=False)
     post_send(api, "5000", mobile=other_user.mobile)
     remaining_before_midnight = get_remaining_cap(api)
 

@@ -1,13 +1,12 @@
 import pytest
 
-from curlew.trips.tests.helpers import move_clock
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import create_card
 
 
 @pytest.fixture(autouse=True)
 def _move_to_january_2027(clock):
-    move_clock(clock, "2027-01-08T12:00+11:00")
+    clock.move_to("2027-01-08T12:00+11:00")
 
 
 @pytest.fixture

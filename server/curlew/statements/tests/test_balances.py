@@ -5,7 +5,7 @@ import pytest
 from curlew.cashback.services import pay_user_cashback
 from curlew.statements.tests.helpers import read_csv_rows
 from curlew.swaps.tests.helpers import confirm_swap, create_quote
-from curlew.trips.tests.helpers import create_trip, move_clock
+from curlew.trips.tests.helpers import create_trip
 from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.purchases import PARIS_HOTEL, PurchaseSimulator, start_paris_purchase
 
@@ -28,7 +28,7 @@ def test_lines_lead_from_the_true_opening_balance_to_the_true_closing_balance(
     dinner.settle_amount("40")
     hotel.send_event("authorization", "100")
     expected_opening_balance = get_balance(user, currency)
-    move_clock(clock, FEBRUARY_TIMESTAMP)
+    clock.move_to(FEBRUARY_TIMESTAMP)
     pay_user_cashback(user_id=user.id)
     hotel.send_event("capture", "130")
     hotel.send_event("refund", "50")
@@ -59,7 +59,7 @@ def test_purchase_captured_for_its_hold_is_one_line(api, card):
 def test_smaller_capture_in_the_next_month_shows_as_a_release(api, card, clock):
     purchase = PurchaseSimulator(card)
     purchase.send_event("authorization", "50")
-    move_clock(clock, FEBRUARY_TIMESTAMP)
+    clock.move_to(FEBRUARY_TIMESTAMP)
     purchase.send_event("capture", "45")
 
     assert summarize_rows(api, month="2027-02") == [
@@ -72,7 +72,7 @@ def test_smaller_capture_in_the_next_month_shows_as_a_release(api, card, clock):
 def test_past_month_keeps_the_hold_that_was_open_at_its_end(api, card, clock):
     purchase = PurchaseSimulator(card)
     purchase.send_event("authorization", "50")
-    move_clock(clock, FEBRUARY_TIMESTAMP)
+    clock.move_to(FEBRUARY_TIMESTAMP)
     purchase.send_event("capture", "45")
 
     closing_row = read_csv_rows(api, month="2027-01")[-1]
@@ -104,9 +104,9 @@ def test_atm_withdrawal_is_labelled_as_cash(api, card):
 
 
 def test_month_ends_at_midnight_in_sydney(api, user, clock):
-    move_clock(clock, "2027-01-31T12:59:59Z")
+    clock.move_to("2027-01-31T12:59:59Z")
     fund_wallet(user, "10")
-    move_clock(clock, "2027-01-31T13:00:00Z")
+    clock.move_to("2027-01-31T13:00:00Z")
     fund_wallet(user, "20")
 
     assert summarize_rows(api, month="2027-01")[1:-1] == [("Load", "10.00", "10.00")]
@@ -116,9 +116,9 @@ def test_month_ends_at_midnight_in_sydney(api, user, clock):
 def test_trip_statement_covers_the_trip_days_in_the_trip_time_zone(api, user, clock):
     trip = create_trip(api, startDate="2027-01-09")
     fund_wallet(user, "10")
-    move_clock(clock, "2027-01-15T23:30+09:00")
+    clock.move_to("2027-01-15T23:30+09:00")
     fund_wallet(user, "20")
-    move_clock(clock, "2027-01-16T00:00+09:00")
+    clock.move_to("2027-01-16T00:00+09:00")
     fund_wallet(user, "40")
 
     assert summarize_rows(api, tripId=trip["id"]) == [
@@ -130,7 +130,7 @@ def test_trip_statement_covers_the_trip_days_in_the_trip_time_zone(api, user, cl
 
 def test_quiet_month_lists_aud_and_the_wallets_that_hold_money(api, user, clock):
     fund_wallet(user, "1000", "JPY")
-    move_clock(clock, FEBRUARY_TIMESTAMP)
+    clock.move_to(FEBRUARY_TIMESTAMP)
 
     assert {row["Wallet"] for row in read_csv_rows(api, month="2027-02")} == {"AUD", "JPY"}
 

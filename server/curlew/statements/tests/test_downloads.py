@@ -4,7 +4,7 @@ import pytest
 
 from curlew.statements.services import DOWNLOAD_LIMIT, FILE_FORMATS
 from curlew.statements.tests.helpers import download_statement, pay_merchant
-from curlew.trips.tests.helpers import create_trip, move_clock
+from curlew.trips.tests.helpers import create_trip
 from dev.testing.rate_limits import consume_attempts
 
 
@@ -13,7 +13,7 @@ def get_file(api, **query):
 
 
 def test_months_run_back_to_sign_up(api, clock):
-    move_clock(clock, "2027-03-01T00:00+11:00")
+    clock.move_to("2027-03-01T00:00+11:00")
 
     months = api.get("/api/v1/statements/months").json()["months"]
 

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date
 
 import pytest
 
@@ -58,7 +58,7 @@ def test_student_cannot_change_to_the_youth_card(api, user):
     ],
 )
 def test_eligibility_ends_the_day_before_the_31st_birthday(clock, dob, expected_end_date):
-    clock.move_to(datetime.fromisoformat("2027-01-10T00:00:00Z"))
+    clock.move_to("2027-01-10T00:00:00Z")
     api = create_api_client(create_traveller(dob=dob))
 
     assert api.get("/api/v1/card-program").json()["youthUntil"] == expected_end_date

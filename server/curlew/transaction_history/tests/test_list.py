@@ -1,5 +1,3 @@
-from datetime import UTC, datetime
-
 import pytest
 
 from curlew.swaps.tests.helpers import confirm_swap, create_quote
@@ -84,7 +82,7 @@ def test_filter_keeps_only_matching_rows(api, purchase, card, query, expected_am
 
 
 def test_date_range_includes_its_start_and_excludes_its_end(api, user, clock):
-    clock.move_to(datetime(2027, 1, 31, 12, 59, 59, tzinfo=UTC), tick=False)
+    clock.move_to("2027-01-31T12:59:59Z", tick=False)
     fund_wallet(user, "1")
     clock.shift(1)
     fund_wallet(user, "2")

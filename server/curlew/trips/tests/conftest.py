@@ -1,13 +1,13 @@
 import pytest
 
-from curlew.trips.tests.helpers import create_trip, move_clock
+from curlew.trips.tests.helpers import create_trip
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import create_card
 
 
 @pytest.fixture(autouse=True)
 def _move_to_day_7_of_the_trip(clock):
-    move_clock(clock, "2027-01-08T12:00+09:00")
+    clock.move_to("2027-01-08T12:00+09:00")
 
 
 @pytest.fixture

@@ -1,5 +1,3 @@
-from datetime import datetime
-
 from dev.testing.purchases import PurchaseSimulator
 
 JAPAN_TRIP = {
@@ -10,10 +8,6 @@ JAPAN_TRIP = {
 }
 TOKYO_RESTAURANT = {"name": "一蘭 渋谷店", "city": "Tokyo", "country": "JP", "mcc": "5812"}
 TOKYO_HOTEL = {"name": "Hotel Niwa", "city": "Tokyo", "country": "JP", "mcc": "7011"}
-
-
-def move_clock(clock, iso_timestamp):
-    clock.move_to(datetime.fromisoformat(iso_timestamp).timestamp())
 
 
 def create_trip(api, **overrides):

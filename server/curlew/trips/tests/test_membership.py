@@ -4,7 +4,6 @@ from curlew.trips.tests.helpers import (
     assign_trip,
     create_trip,
     get_trip,
-    move_clock,
     settle_tokyo_purchase,
     start_tokyo_purchase,
 )
@@ -33,7 +32,7 @@ def get_trip_name(api, purchase):
 def test_purchase_joins_by_its_local_date(
     api, card, clock, trip, timestamp, expected_name, expected_total
 ):
-    move_clock(clock, timestamp)
+    clock.move_to(timestamp)
 
     purchase = settle_tokyo_purchase(card, "1000")
 
@@ -79,7 +78,7 @@ def test_purchase_moved_out_and_in_again_counts_once(api, card, trip):
 
 
 def test_prepaid_booking_can_be_moved_in(api, card, clock, trip):
-    move_clock(clock, "2026-11-20T12:00+11:00")
+    clock.move_to("2026-11-20T12:00+11:00")
 
     assign_trip(api, settle_tokyo_purchase(card, "50000"), trip)
 

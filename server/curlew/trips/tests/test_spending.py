@@ -4,7 +4,6 @@ from curlew.trips.tests.helpers import (
     TOKYO_HOTEL,
     create_trip,
     get_trip,
-    move_clock,
     settle_tokyo_purchase,
     start_tokyo_purchase,
 )
@@ -28,7 +27,7 @@ def test_allowance_divides_the_rest_of_the_budget_among_the_remaining_days(api, 
 
 
 def test_allowance_of_an_upcoming_trip_covers_all_its_days_rounded_down(api, clock, trip):
-    move_clock(clock, "2026-12-01T12:00+09:00")
+    clock.move_to("2026-12-01T12:00+09:00")
 
     assert get_trip(api, trip)["dailyAllowance"]["amountAUD"] == "142.85"
 
@@ -90,7 +89,7 @@ def test_purchase_that_two_wallets_paid_counts_once(api, user, card, trip):
 
 def test_refund_after_the_trip_reduces_the_day_of_its_purchase(api, card, clock, trip):
     purchase = settle_tokyo_purchase(card, "10000")
-    move_clock(clock, "2027-01-25T12:00+09:00")
+    clock.move_to("2027-01-25T12:00+09:00")
 
     purchase.send_event("refund", "2500")
 
@@ -108,9 +107,9 @@ def test_daily_series_has_every_day_of_the_trip(trip):
 
 
 def test_daily_series_splits_at_local_midnight(api, card, clock, trip):
-    move_clock(clock, "2027-01-08T23:59+09:00")
+    clock.move_to("2027-01-08T23:59+09:00")
     settle_tokyo_purchase(card, "1000")
-    move_clock(clock, "2027-01-09T00:00+09:00")
+    clock.move_to("2027-01-09T00:00+09:00")
     settle_tokyo_purchase(card, "2000")
 
     assert get_nonzero_days(api, trip) == {"2027-01-08": "10.00", "2027-01-09": "20.00"}

@@ -2,13 +2,7 @@ from functools import partial
 
 import pytest
 
-from curlew.trips.tests.helpers import (
-    JAPAN_TRIP,
-    create_trip,
-    get_trip,
-    move_clock,
-    settle_tokyo_purchase,
-)
+from curlew.trips.tests.helpers import JAPAN_TRIP, create_trip, get_trip, settle_tokyo_purchase
 from dev.testing.concurrency import run_concurrently
 from dev.testing.purchases import start_paris_purchase
 
@@ -130,7 +124,7 @@ def test_list_runs_a_fixed_number_of_queries(api, django_assert_num_queries):
 def test_days_follow_the_trip_time_zone(
     api, clock, trip, timestamp, expected_state, expected_day_number
 ):
-    move_clock(clock, timestamp)
+    clock.move_to(timestamp)
 
     detail = get_trip(api, trip)
 
@@ -145,14 +139,14 @@ def test_current_trip_is_the_active_one_that_started_last(api, trip):
 
 
 def test_trip_stays_current_during_its_wrap_up_period(api, clock, trip):
-    move_clock(clock, "2027-01-22T23:00+09:00")
+    clock.move_to("2027-01-22T23:00+09:00")
 
     assert get_current_trip(api)["state"] == "ended"
 
 
 @pytest.mark.parametrize("timestamp", ["2027-01-01T23:59+09:00", "2027-01-23T00:01+09:00"])
 def test_upcoming_or_long_ended_trip_is_not_current(api, clock, trip, timestamp):
-    move_clock(clock, timestamp)
+    clock.move_to(timestamp)
 
     assert get_current_trip(api) is None
 

@@ -1,7 +1,6 @@
 from curlew.trips.tests.helpers import (
     TOKYO_HOTEL,
     TOKYO_RESTAURANT,
-    move_clock,
     settle_tokyo_purchase,
     start_tokyo_purchase,
 )
@@ -73,7 +72,7 @@ def test_much_later_split_counts_only_if_it_is_for_a_trip_purchase(
     api, other_user, card, clock, trip
 ):
     transaction_id = settle_tokyo_purchase(card, "9000").get_record().transaction_id
-    move_clock(clock, "2027-02-10T12:00+11:00")
+    clock.move_to("2027-02-10T12:00+11:00")
     split_dinner(api, other_user, title="Ramen", sourceTransactionId=str(transaction_id))
     split_dinner(api, other_user, title="Rent")
 
