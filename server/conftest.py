@@ -4,7 +4,9 @@ from rest_framework.test import APIClient
 
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_traveller, set_rates
+from dev.testing.operators import create_operator_client
 from dev.testing.partner_server import run_partner_server
+from dev.testing.purchases import create_card
 
 
 def pytest_addoption(parser):
@@ -59,6 +61,16 @@ def other_api(other_user):
 @pytest.fixture
 def anonymous_api(db):
     return APIClient()
+
+
+@pytest.fixture
+def card(user):
+    return create_card(user)
+
+
+@pytest.fixture
+def operator_client(db):
+    return create_operator_client()
 
 
 @pytest.fixture

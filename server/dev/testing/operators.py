@@ -1,13 +1,19 @@
+import uuid
+from typing import Any
+
+from django.db.models import Model
 from django.test import Client
 from django_otp import DEVICE_ID_SESSION_KEY
 from django_otp.plugins.otp_totp.models import TOTPDevice
 
+from curlew.core.operator_admin import build_list_url
 from curlew.users.models import User
 
 
 def create_operator_client() -> Client:
     """Return a back-office client whose operator has passed the second factor."""
-    operator = User.objects.create(email="operator@example.com", is_staff=True, is_superuser=True)
+    email = f"operator-{uuid.uuid4().hex[:12]}@example.com"
+    operator = User.objects.create(email=email, is_staff=True, is_superuser=True)
     device = TOTPDevice.objects.create(user=operator, name="Authenticator")
     client = Client()
     client.force_login(operator)
@@ -15,3 +21,19 @@ def create_operator_client() -> Client:
     session[DEVICE_ID_SESSION_KEY] = device.persistent_id
     session.save()
     return client
+
+
+def run_operator_action(
+    record: Model, action_name: str, reason: str = "Checked by phone", **fields: str
+) -> Any:
+    url = f"{build_list_url(type(record))}{record.pk}/actions/{action_name}/"
+    return create_operator_client().post(url, {"reason": reason, **fields})
+
+
+def fetch_record_page(record: Model) -> str:
+    return create_operator_client().get(f"{build_list_url(type(record))}{record.pk}/change/").text
+
+
+def fetch_listed_records(model: type[Model], **filters: str) -> list[Model]:
+    response = create_operator_client().get(build_list_url(model, **filters))
+    return list(response.context["cl"].result_list)

@@ -68,6 +68,12 @@ class PurchaseSimulator:
         return Purchase.objects.get(authorization_ref=self.authorization_ref, is_declined=False)
 
 
+def is_purchase_approved(card: Card, **event_fields: Any) -> bool:
+    """Request an authorization of AUD 10, by default in a store in Australia."""
+    reply = PurchaseSimulator(card, **event_fields).send_event("authorization", "10")
+    return bool(reply["approved"])
+
+
 def start_paris_purchase(card: Card, **event_fields: Any) -> PurchaseSimulator:
     """Start a purchase in EUR at 1.65 AUD, by default at a restaurant."""
     return PurchaseSimulator(card, "EUR", "1.65", **{"merchant": PARIS_RESTAURANT} | event_fields)

@@ -1,26 +1,25 @@
-from decimal import Decimal
-
 from curlew.account_closure.tests.helpers import (
     BANK_DETAILS,
     CLOSURE_PATH,
-    STEP_UP,
     close_account,
-    get_nonzero_balances,
     get_preview,
     list_payout_amounts,
-    send_money,
 )
 from curlew.back_office.ledger_verification import find_ledger_violations
 from curlew.ledger.models import Account, Posting
 from curlew.loads.models import FundingCard
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.rates.rate_table import MAX_RATE_AGE
+from curlew.sends.tests.helpers import post_send
 from curlew.splits.models import ShareState
+from curlew.splits.tests.helpers import create_equal_split
 from curlew.users.models import KycState
 from curlew.users.tokens import issue_tokens
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_login, create_traveller, fund_wallet, set_rates
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator
+from dev.testing.records import get_nonzero_balances
+from dev.testing.request_bodies import STEP_UP
 from dev.testing.sign_in import post_sign_in
 
 
@@ -135,18 +134,11 @@ def test_closed_account_cannot_receive_money(api, user, other_api, other_user):
     fund_wallet(other_user, "20")
     close_account(api)
 
-    assert send_money(other_api, user, "20").json()["code"] == "recipient_not_found"
+    assert post_send(other_api, "20", mobile=user.mobile).json()["code"] == "recipient_not_found"
 
 
 def test_requested_share_is_declined(api, user, other_api, other_user):
-    split = {
-        "title": "Dinner",
-        "total": "60",
-        "currency": "AUD",
-        "mode": "equal",
-        "participants": [{"mobile": other_user.mobile}, {"mobile": user.mobile}],
-    }
-    other_api.post_money_action("/api/v1/splits", split)
+    create_equal_split(other_api, "60", [user.mobile])
 
     close_account(api)
 
@@ -209,11 +201,11 @@ def test_payout_above_the_daily_send_cap_waits_for_approval(api, user):
     fund_wallet(user, "5000.01")
 
     assert close_account(api).json()["state"] == "awaiting_approval"
-    assert get_nonzero_balances(user) == {"AUD": Decimal("5000.01")}
+    assert get_nonzero_balances(user) == {"AUD": "5000.01"}
 
 
 def test_sends_of_the_same_day_count_toward_approval(api, user, other_user):
     fund_wallet(user, "6000")
-    send_money(api, other_user, "3000")
+    post_send(api, "3000", mobile=other_user.mobile)
 
     assert get_preview(api)["requiresApproval"]

@@ -2,17 +2,14 @@ import time
 
 import pytest
 
-from curlew.account_closure.tests.helpers import (
-    close_account,
-    get_nonzero_balances,
-    list_payout_amounts,
-    send_money,
-)
+from curlew.account_closure.tests.helpers import close_account, list_payout_amounts
 from curlew.back_office.ledger_verification import find_ledger_violations
+from curlew.sends.tests.helpers import post_send
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.purchases import PurchaseSimulator
+from dev.testing.records import get_nonzero_balances
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -29,7 +26,7 @@ def test_racing_payment_is_paid_out_or_stays_with_its_sender(
 
     def send_payment():
         time.sleep(delay_seconds)
-        send_money(other_api, user, "20")
+        post_send(other_api, "20", mobile=user.mobile)
 
     run_concurrently([lambda: close_account(api), send_payment])
 

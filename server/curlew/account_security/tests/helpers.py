@@ -4,8 +4,8 @@ from dev.testing.factories import PASSWORD
 from dev.testing.one_time_codes import read_email_code
 from dev.testing.sign_in import HARDWARE_ID
 
+EMERGENCY_CODE_PATH = "/api/v1/me/emergency-code"
 NEW_PASSWORD = "banksia-ferry-77"
-STEP_UP = {"stepUpProof": {"password": PASSWORD}}
 
 
 def post_reset_request(email):

@@ -1,18 +1,18 @@
 import pytest
 from django.utils import timezone
 
-from curlew.account_security.tests.helpers import STEP_UP, reset_password
+from curlew.account_security.tests.helpers import reset_password
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_traveller
 from dev.testing.one_time_codes import list_email_subjects, read_email_code
+from dev.testing.request_bodies import ADDRESS, STEP_UP
 from dev.testing.sign_in import post_code, request_sign_in_code
 
-NEW_ADDRESS = {"street": "4 Smith Street", "suburb": "Darwin", "state": "NT", "postcode": "0800"}
 NEW_EMAIL = "mia.new@example.com"
 
 
 def put_address(api, step_up=STEP_UP):
-    return api.put("/api/v1/me/address", {"address": NEW_ADDRESS} | step_up)
+    return api.put("/api/v1/me/address", {"address": ADDRESS} | step_up)
 
 
 def post_email_change(api, step_up=STEP_UP, email=NEW_EMAIL):
@@ -56,7 +56,7 @@ def test_change_is_refused_during_the_identity_check(db, request_change):
 def test_address_change_is_saved(api):
     put_address(api)
 
-    assert api.get("/api/v1/me").json()["address"] == NEW_ADDRESS
+    assert api.get("/api/v1/me").json()["address"] == ADDRESS
 
 
 def test_address_change_sends_an_alert(api, user):

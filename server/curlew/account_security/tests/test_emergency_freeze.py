@@ -6,14 +6,12 @@ from django.test import Client
 from django.utils import timezone
 
 from curlew.account_security.models import EmergencyCode
-from curlew.account_security.tests.helpers import (
-    STEP_UP,
-    post_sign_in_challenge,
-)
+from curlew.account_security.tests.helpers import EMERGENCY_CODE_PATH, post_sign_in_challenge
 from curlew.cards.services import issue_first_virtual_card
 from curlew.users.models import User
 from dev.testing.concurrency import run_concurrently
 from dev.testing.one_time_codes import list_email_subjects
+from dev.testing.request_bodies import STEP_UP
 from dev.testing.sign_in import (
     create_token_client,
     is_signed_in,
@@ -22,11 +20,9 @@ from dev.testing.sign_in import (
     request_sign_in_code,
 )
 
-CODE_PATH = "/api/v1/me/emergency-code"
-
 
 def issue_code(api):
-    return api.post(CODE_PATH, STEP_UP)
+    return api.post(EMERGENCY_CODE_PATH, STEP_UP)
 
 
 def submit_code(code):
@@ -39,7 +35,7 @@ def code(api):
 
 
 def test_issuing_needs_step_up(api):
-    assert api.post(CODE_PATH, {}).json()["code"] == "step_up_required"
+    assert api.post(EMERGENCY_CODE_PATH, {}).json()["code"] == "step_up_required"
 
 
 def test_code_has_five_groups_of_four_characters(code):
@@ -57,11 +53,11 @@ def test_code_is_stored_hashed(code):
 
 
 def test_status_starts_as_not_issued(api):
-    assert api.get(CODE_PATH).json()["state"] == "not_issued"
+    assert api.get(EMERGENCY_CODE_PATH).json()["state"] == "not_issued"
 
 
 def test_status_is_active_after_issuing(api, code):
-    assert api.get(CODE_PATH).json()["state"] == "active"
+    assert api.get(EMERGENCY_CODE_PATH).json()["state"] == "active"
 
 
 def test_new_code_replaces_the_earlier_one(api, code):

@@ -3,13 +3,14 @@ from functools import partial
 import pytest
 from django.utils import timezone
 
-from curlew.account_security.tests.helpers import STEP_UP
 from curlew.splits.models import SplitShare
+from curlew.splits.tests.helpers import create_equal_split
 from curlew.users.selectors import find_recipient_by_mobile
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import create_traveller
 from dev.testing.one_time_codes import list_email_subjects, list_emails, read_sms_code
+from dev.testing.request_bodies import STEP_UP
 from dev.testing.sign_in import request_sign_in_code
 
 MOBILE = "+61491570006"
@@ -102,10 +103,8 @@ def test_mobile_of_a_closed_account_can_be_confirmed(unconfirmed_api):
     assert confirm_mobile(unconfirmed_api).json()["isMobileConfirmed"]
 
 
-def test_confirmation_attaches_invited_shares(api, user, unconfirmed_api, unconfirmed_user):
-    participants = [{"mobile": user.mobile}, {"mobile": MOBILE}]
-    split = {"title": "Dinner", "total": "90", "currency": "AUD", "mode": "equal"}
-    api.post_money_action("/api/v1/splits", split | {"participants": participants})
+def test_confirmation_attaches_invited_shares(api, unconfirmed_api, unconfirmed_user):
+    create_equal_split(api, "90", [MOBILE])
 
     confirm_mobile(unconfirmed_api)
 

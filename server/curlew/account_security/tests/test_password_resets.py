@@ -1,8 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from curlew.account_security.passwords import waive_reset_document_check
@@ -17,15 +15,10 @@ from curlew.account_security.tests.helpers import (
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_traveller
 from dev.testing.one_time_codes import build_incorrect_code, list_email_subjects, list_sms_texts
+from dev.testing.records import count_queries
 from dev.testing.sign_in import is_signed_in, post_code, post_sign_in, request_sign_in_code
 
 UNKNOWN_EMAIL = "nobody@example.com"
-
-
-def count_reset_request_queries(email):
-    with CaptureQueriesContext(connection) as queries:
-        post_reset_request(email)
-    return len(queries)
 
 
 def fetch_restriction_end(user):
@@ -96,7 +89,9 @@ def test_unknown_email_runs_as_many_queries(user):
     # The first request also creates the IP address's counter.
     post_reset_request("first@example.com")
 
-    assert count_reset_request_queries(UNKNOWN_EMAIL) == count_reset_request_queries(user.email)
+    expected_count = count_queries(post_reset_request, email=user.email)
+
+    assert count_queries(post_reset_request, email=UNKNOWN_EMAIL) == expected_count
 
 
 @pytest.mark.parametrize("overrides", [{"is_staff": True}, {"closed_at": timezone.now()}])

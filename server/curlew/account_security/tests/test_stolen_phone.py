@@ -2,21 +2,20 @@
 
 import pytest
 
-from curlew.account_security.tests.helpers import NEW_PASSWORD, STEP_UP, reset_password
+from curlew.account_security.tests.helpers import EMERGENCY_CODE_PATH, NEW_PASSWORD, reset_password
 from curlew.cards.services import issue_first_virtual_card
 from dev.testing.factories import fund_wallet
 from dev.testing.one_time_codes import read_email_code
-from dev.testing.purchases import PurchaseSimulator
+from dev.testing.purchases import is_purchase_approved
+from dev.testing.request_bodies import STEP_UP
 from dev.testing.sign_in import create_token_client, post_code, post_sign_in
-
-CODE_PATH = "/api/v1/me/emergency-code"
 
 
 @pytest.fixture
 def frozen_card(api, client, user):
     fund_wallet(user, "100")
     card = issue_first_virtual_card(user=user)
-    client.post("/freeze", {"code": api.post(CODE_PATH, STEP_UP).json()["code"]})
+    client.post("/freeze", {"code": api.post(EMERGENCY_CODE_PATH, STEP_UP).json()["code"]})
     return card
 
 
@@ -25,10 +24,6 @@ def new_device_api(user, frozen_card):
     reset_password(user)
     code_id = post_sign_in(user.email, password=NEW_PASSWORD).json()["codeId"]
     return create_token_client(post_code(code_id, read_email_code(user.email)).json())
-
-
-def is_purchase_approved(card):
-    return PurchaseSimulator(card).send_event("authorization", "10")["approved"]
 
 
 def test_purchase_is_declined_after_the_freeze(frozen_card):
@@ -47,10 +42,10 @@ def test_replacement_card_pays_during_the_reset_restriction(new_device_api, user
 
 
 def test_emergency_code_shows_as_used(new_device_api):
-    assert new_device_api.get(CODE_PATH).json()["state"] == "used"
+    assert new_device_api.get(EMERGENCY_CODE_PATH).json()["state"] == "used"
 
 
 def test_used_code_can_be_replaced_during_the_reset_restriction(new_device_api):
-    response = new_device_api.post(CODE_PATH, {"stepUpProof": {"password": NEW_PASSWORD}})
+    response = new_device_api.post(EMERGENCY_CODE_PATH, {"stepUpProof": {"password": NEW_PASSWORD}})
 
     assert response.status_code == 201

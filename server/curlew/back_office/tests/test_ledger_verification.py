@@ -11,12 +11,7 @@ from curlew.ledger.models import Account, Posting
 from curlew.outbox.tasks import deliver_overdue_messages
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet
-from dev.testing.purchases import PurchaseSimulator, create_card
-
-
-@pytest.fixture
-def card(user):
-    return create_card(user)
+from dev.testing.purchases import PurchaseSimulator
 
 
 @pytest.fixture(autouse=True)

@@ -1,10 +1,8 @@
 from curlew.cards.models import Card
 from curlew.notifications.models import Notification
 from curlew.outbox.tasks import deliver_overdue_messages
-from dev.testing.factories import PASSWORD
+from dev.testing.request_bodies import ADDRESS, STEP_UP
 
-ADDRESS = {"street": "4 Banksia Lane", "suburb": "Darwin", "state": "NT", "postcode": "0800"}
-PASSWORD_PROOF = {"stepUpProof": {"password": PASSWORD}}
 PHYSICAL_LAST4 = "4821"
 PIN = "7391"
 
@@ -26,7 +24,7 @@ def update_controls(api, card, **controls):
 
 
 def reveal_card(api, card):
-    return post_card_action(api, card, "reveal", PASSWORD_PROOF)
+    return post_card_action(api, card, "reveal", STEP_UP)
 
 
 def cancel_card(api, card, reason="stolen"):
@@ -34,15 +32,15 @@ def cancel_card(api, card, reason="stolen"):
 
 
 def order_card(api, address=ADDRESS):
-    return api.post("/api/v1/cards/physical", {"address": address, **PASSWORD_PROOF})
+    return api.post("/api/v1/cards/physical", {"address": address, **STEP_UP})
 
 
 def activate_card(api, card, last4=PHYSICAL_LAST4, pin=PIN):
     return post_card_action(api, card, "activate", {"last4": last4, "pin": pin})
 
 
-def change_pin(api, card, pin, proof=PASSWORD_PROOF):
-    return api.put(f"/api/v1/cards/{card.id}/pin", {"pin": pin, **proof})
+def change_pin(api, card, pin, step_up=STEP_UP):
+    return api.put(f"/api/v1/cards/{card.id}/pin", {"pin": pin, **step_up})
 
 
 def create_physical_card(api):

@@ -1,9 +1,8 @@
 import pytest
 
 from curlew.cards.tests.helpers import cancel_card, count_notifications, fetch_card, list_cards
-from dev.card_events import deliver_issuer_webhook
+from dev.card_events import DELIVERIES_PATH, deliver_issuer_webhook
 
-DELIVERIES_PATH = "/api/v1/webhooks/issuer/deliveries"
 OCCURRED_AT = "2027-01-06T09:00:00+11:00"
 
 

@@ -5,7 +5,6 @@ import pytest
 
 from curlew.cards.models import Card
 from curlew.cards.tests.helpers import (
-    ADDRESS,
     cancel_card,
     count_notifications,
     create_physical_card,
@@ -16,6 +15,7 @@ from curlew.outbox.tasks import deliver_overdue_messages
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import create_traveller
+from dev.testing.request_bodies import ADDRESS
 
 OTHER_ADDRESS = ADDRESS | {"street": "9 Acacia Road"}
 

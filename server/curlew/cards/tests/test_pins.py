@@ -129,11 +129,11 @@ def test_pin_change_notifies_the_user(api, physical_card):
 
 
 def test_pin_change_requires_step_up(api, physical_card):
-    assert change_pin(api, physical_card, NEW_PIN, proof={}).json()["code"] == "step_up_required"
+    assert change_pin(api, physical_card, NEW_PIN, step_up={}).json()["code"] == "step_up_required"
 
 
 def test_pin_change_refuses_a_trivial_pin_before_step_up(api, physical_card):
-    assert list(change_pin(api, physical_card, "1111", proof={}).json()["fieldErrors"]) == ["pin"]
+    assert list(change_pin(api, physical_card, "1111", step_up={}).json()["fieldErrors"]) == ["pin"]
 
 
 def test_pin_change_before_activation_does_not_disclose_last4(api, ordered_card):

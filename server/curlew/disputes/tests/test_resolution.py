@@ -4,14 +4,20 @@ import pytest
 from django.db.models import Sum
 
 from curlew.core.errors import InvalidStateError
+from curlew.disputes.models import Dispute
 from curlew.disputes.services import open_dispute, reject_dispute, uphold_dispute
 from curlew.ledger.models import Account, Posting
 from curlew.purchases.models import ExcessRefund
-from curlew.purchases.tests.helpers import get_balances, list_cashback
+from curlew.purchases.tests.helpers import list_cashback
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet
-from dev.testing.operators import create_operator_client
+from dev.testing.operators import (
+    fetch_listed_records,
+    fetch_record_page,
+    run_operator_action,
+)
 from dev.testing.purchases import start_paris_purchase
+from dev.testing.records import get_nonzero_balances
 
 uphold_with_note = partial(uphold_dispute, resolution_note="The merchant agreed.")
 
@@ -23,11 +29,6 @@ def create_dispute(purchase):
     )
 
 
-def run_operator_action(dispute, action_name):
-    path = f"/admin/disputes/dispute/{dispute.id}/actions/{action_name}/"
-    create_operator_client().post(path, {"reason": "We checked the receipt."})
-
-
 @pytest.fixture
 def dispute(purchase):
     return create_dispute(purchase)
@@ -36,17 +37,17 @@ def dispute(purchase):
 def test_upheld_dispute_credits_the_wallet_that_paid(dispute, user):
     run_operator_action(dispute, "uphold")
 
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_rejected_dispute_credits_nothing(dispute, user):
     run_operator_action(dispute, "reject")
 
-    assert (user.disputes.get().state, get_balances(user)) == ("rejected", {"AUD": "134"})
+    assert (user.disputes.get().state, get_nonzero_balances(user)) == ("rejected", {"AUD": "134"})
 
 
 def test_rejection_tells_the_user_why(dispute, user):
-    run_operator_action(dispute, "reject")
+    run_operator_action(dispute, "reject", "We checked the receipt.")
 
     assert user.notifications.latest("created_at").body.endswith("We checked the receipt.")
 
@@ -65,7 +66,7 @@ def test_upheld_dispute_repays_both_wallets_that_paid(card, user):
 
     uphold_with_note(dispute=create_dispute(purchase))
 
-    assert get_balances(user) == {"AUD": "200", "EUR": "40"}
+    assert get_nonzero_balances(user) == {"AUD": "200", "EUR": "40"}
 
 
 def test_resolved_dispute_cannot_be_resolved_again(dispute):
@@ -81,7 +82,7 @@ def test_refund_before_the_dispute_is_upheld_credits_once(dispute, purchase, use
 
     uphold_with_note(dispute=dispute)
 
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 @pytest.mark.parametrize("refund_amount", ["15", "40"])
@@ -90,7 +91,7 @@ def test_refund_after_the_dispute_is_upheld_credits_once(dispute, purchase, user
 
     purchase.send_event("refund", refund_amount)
 
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_later_refund_repays_the_disputes_account(dispute, purchase):
@@ -109,7 +110,7 @@ def test_refund_concurrent_with_the_decision_credits_once(dispute, purchase, use
         [partial(uphold_with_note, dispute=dispute), partial(purchase.send_event, "refund", "40")]
     )
 
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_queue_lists_open_disputes_first(dispute, card):
@@ -118,12 +119,8 @@ def test_queue_lists_open_disputes_first(dispute, card):
     later_purchase.settle_amount("10")
     later_dispute = create_dispute(later_purchase)
 
-    response = create_operator_client().get("/admin/disputes/dispute/")
-
-    assert list(response.context["cl"].result_list) == [later_dispute, dispute]
+    assert fetch_listed_records(Dispute) == [later_dispute, dispute]
 
 
 def test_back_office_shows_the_note_as_text(dispute):
-    response = create_operator_client().get(f"/admin/disputes/dispute/{dispute.id}/change/")
-
-    assert "&lt;b&gt;x&lt;/b&gt;" in response.text
+    assert "&lt;b&gt;x&lt;/b&gt;" in fetch_record_page(dispute)

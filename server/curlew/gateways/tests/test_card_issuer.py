@@ -1,8 +1,8 @@
 import pytest
 
 from curlew.gateways.card_issuer import CardSecrets, HttpCardIssuer, IssuedCard
+from dev.testing.request_bodies import ADDRESS
 
-ADDRESS = {"street": "4 Banksia Lane", "suburb": "Darwin", "state": "NT", "postcode": "0800"}
 CARD_REPLY = {"cardRef": "card_1", "last4": "4821", "expiry": "01/31"}
 
 

@@ -6,8 +6,8 @@ from curlew.gateways.identity_verifier import (
     IdentityOutcome,
     IdentityResult,
 )
+from dev.testing.request_bodies import ADDRESS
 
-ADDRESS = {"street": "4 Smith Street", "suburb": "Darwin", "state": "NT", "postcode": "0800"}
 APPLICANT = Applicant(
     email="mia@example.com",
     legal_name="Mia Tran",

@@ -2,12 +2,12 @@ from dev.fakes.funding_processor import CHARGE_COLLECTION, SampleCard
 from dev.models import PartnerRecord
 
 
-def add_card(api, number=SampleCard.APPROVED, expiry="12/49", cvv="737"):
+def post_funding_card(api, number=SampleCard.APPROVED, expiry="12/49", cvv="737"):
     return api.post("/api/v1/funding-cards", {"number": number, "expiry": expiry, "cvv": cvv})
 
 
-def create_card(api, number=SampleCard.APPROVED):
-    return add_card(api, number).json()
+def create_funding_card(api, number=SampleCard.APPROVED):
+    return post_funding_card(api, number).json()
 
 
 def create_load(api, card, amount="100", key=None):

@@ -8,7 +8,7 @@ from django.db import connection
 from curlew.gateways.funding_processor import Charge
 from curlew.loads.tests.helpers import (
     count_charges,
-    create_card,
+    create_funding_card,
     create_load,
     get_remaining_amount,
 )
@@ -20,12 +20,12 @@ from dev.testing.factories import fund_wallet, get_balance
 
 @pytest.fixture
 def card(api):
-    return create_card(api)
+    return create_funding_card(api)
 
 
 @pytest.fixture
 def declined_card(api):
-    return create_card(api, SampleCard.INSUFFICIENT_FUNDS)
+    return create_funding_card(api, SampleCard.INSUFFICIENT_FUNDS)
 
 
 def test_load_credits_the_aud_wallet(api, user, card):
@@ -114,7 +114,7 @@ def test_repeated_request_gets_the_first_receipt(api, card):
 
 def test_two_users_with_one_key_are_charged_separately(api, other_api, card):
     create_load(api, card, key="key-1")
-    create_load(other_api, create_card(other_api), key="key-1")
+    create_load(other_api, create_funding_card(other_api), key="key-1")
 
     assert count_charges() == 2
 

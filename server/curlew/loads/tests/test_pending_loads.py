@@ -4,23 +4,27 @@ from django.utils import timezone
 from config.settings.schedule import PERIODIC_TASKS
 from curlew.gateways.funding_processor import Decline
 from curlew.gateways.http_client import TIMEOUT_SECONDS, PartnerUnavailableError
-from curlew.loads.models import OPERATOR_DECISION_DELAY, RETRY_PERIOD
+from curlew.loads.models import OPERATOR_DECISION_DELAY, RETRY_PERIOD, Load
 from curlew.loads.tasks import FIRST_RETRY_DELAY, resolve_pending_loads
 from curlew.loads.tests.helpers import (
     count_charges,
-    create_card,
+    create_funding_card,
     create_load,
     get_remaining_amount,
 )
 from dev.fakes.funding_processor import FakeFundingProcessor, SampleCard
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import get_balance
-from dev.testing.operators import create_operator_client
+from dev.testing.operators import (
+    fetch_listed_records,
+    fetch_record_page,
+    run_operator_action,
+)
 
 
 @pytest.fixture
 def card(api):
-    return create_card(api, SampleCard.TIMEOUT_AFTER_CHARGE)
+    return create_funding_card(api, SampleCard.TIMEOUT_AFTER_CHARGE)
 
 
 @pytest.fixture
@@ -29,11 +33,6 @@ def pending_load(api, user, card, clock):
     create_load(api, card, "100", "key-1")
     clock.shift(FIRST_RETRY_DELAY)
     return user.loads.get()
-
-
-def run_operator_action(load, action_name):
-    path = f"/admin/loads/load/{load.id}/actions/{action_name}/"
-    return create_operator_client().post(path, {"reason": "charge_1"})
 
 
 def test_processor_timeout_is_reported_as_in_progress(api, card):
@@ -114,17 +113,13 @@ def test_concurrent_retries_credit_once(user, pending_load):
 
 
 def test_back_office_lists_unresolved_loads_first(api, pending_load):
-    create_load(api, create_card(api))
+    create_load(api, create_funding_card(api))
 
-    response = create_operator_client().get("/admin/loads/load/")
-
-    assert response.context["cl"].result_list[0] == pending_load
+    assert fetch_listed_records(Load)[0] == pending_load
 
 
 def test_back_office_shows_the_processor_key(user, pending_load):
-    response = create_operator_client().get(f"/admin/loads/load/{pending_load.id}/change/")
-
-    assert f"{user.id}:key-1" in response.text
+    assert f"{user.id}:key-1" in fetch_record_page(pending_load)
 
 
 def test_operator_cannot_decide_while_retries_run(pending_load):

@@ -11,18 +11,12 @@ from curlew.offers.tests.helpers import create_offer
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.users.models import User
 from dev.testing.concurrency import run_concurrently
-from dev.testing.operators import create_operator_client
 
 UPLOAD_URL = "/admin/offers/offerimport/add/"
 CATALOGUE = (
     b"offer_id,partner,title,category,audience,expires_at,code\n"
     b"1,Corner Roasters,Second coffee free,food,all,2047-03-31,COFFEE\n"
 )
-
-
-@pytest.fixture
-def operator_client(db):
-    return create_operator_client()
 
 
 def upload_catalogue(operator_client, content=CATALOGUE):

@@ -2,10 +2,10 @@ from rest_framework.test import APIClient
 
 from dev.testing.factories import PASSWORD
 from dev.testing.one_time_codes import read_email_code
+from dev.testing.request_bodies import ADDRESS
 from dev.testing.sign_in import create_token_client, post_code
 
 EMAIL = "mia@example.com"
-ADDRESS = {"street": "4 Smith Street", "suburb": "Darwin", "state": "NT", "postcode": "0800"}
 
 
 def post_sign_up(**overrides):

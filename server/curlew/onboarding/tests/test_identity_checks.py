@@ -21,11 +21,14 @@ from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.users.models import User
 from dev.fakes.card_issuer import FakeCardIssuer
 from dev.fakes.identity_verifier import FakeIdentityVerifier, set_identity_outcome
-from dev.testing.operators import create_operator_client
+from dev.testing.operators import (
+    fetch_listed_records,
+    fetch_record_page,
+    run_operator_action,
+)
 
 pytestmark = pytest.mark.usefixtures("rates")
 
-QUEUE_PATH = "/admin/onboarding/identitycheck/"
 PARTNER_METHODS = [
     (FakeIdentityVerifier, "check_identity"),
     (FakeCardIssuer, "create_virtual_card"),
@@ -42,15 +45,9 @@ def complete_sign_up(outcome=None):
     return client
 
 
-def run_operator_action(action_name):
-    path = f"{QUEUE_PATH}{IdentityCheck.objects.get().id}/actions/{action_name}/"
-    create_operator_client().post(path, {"reason": "Sighted the passport"})
+def decide_check(action_name):
+    run_operator_action(IdentityCheck.objects.get(), action_name, "Sighted the passport")
     deliver_overdue_messages()
-
-
-def fetch_check_page():
-    path = f"{QUEUE_PATH}{IdentityCheck.objects.get().id}/change/"
-    return create_operator_client().get(path).text
 
 
 @pytest.mark.parametrize(
@@ -117,7 +114,7 @@ def test_repeated_activation_adds_nothing():
 
 def test_repeated_verifier_call_keeps_the_operator_decision():
     complete_sign_up("manual_review")
-    run_operator_action("reject")
+    decide_check("reject")
 
     run_identity_check(check_id=str(IdentityCheck.objects.get().id))
 
@@ -135,7 +132,7 @@ def test_repeated_verifier_call_keeps_the_operator_decision():
 def test_operator_decision_sets_the_kyc_state(outcome, action_name, expected_state):
     client = complete_sign_up(outcome)
 
-    run_operator_action(action_name)
+    decide_check(action_name)
 
     assert fetch_user(client)["kycState"] == expected_state
 
@@ -143,7 +140,7 @@ def test_operator_decision_sets_the_kyc_state(outcome, action_name, expected_sta
 def test_operator_decision_records_the_reason():
     complete_sign_up("manual_review")
 
-    run_operator_action("approve")
+    decide_check("approve")
 
     assert LogEntry.objects.get().change_message == "Approve: Sighted the passport"
 
@@ -174,18 +171,18 @@ def test_queue_lists_checks_that_need_review_first(user):
     complete_sign_up("manual_review")
     IdentityCheck.objects.create(user=user, state="approved")
 
-    page = create_operator_client().get(QUEUE_PATH).text
+    checks = fetch_listed_records(IdentityCheck)
 
-    assert page.index(EMAIL) < page.index(user.email)
+    assert [check.user.email for check in checks] == [EMAIL, user.email]
 
 
 def test_document_number_shows_during_a_review():
     complete_sign_up("manual_review")
 
-    assert "PA1234567" in fetch_check_page()
+    assert "PA1234567" in fetch_record_page(IdentityCheck.objects.get())
 
 
 def test_document_number_is_hidden_after_approval():
     complete_sign_up()
 
-    assert "PA1234567" not in fetch_check_page()
+    assert "PA1234567" not in fetch_record_page(IdentityCheck.objects.get())

@@ -1,23 +1,16 @@
 from collections import Counter
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from curlew.onboarding.tests.helpers import EMAIL, post_sign_up, request_sign_up_code
 from curlew.users.models import User
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import create_traveller
 from dev.testing.one_time_codes import list_emails, list_sms_texts, read_email_code
+from dev.testing.records import count_queries
 from dev.testing.sign_in import post_code, post_sign_in
 
 pytestmark = pytest.mark.django_db
-
-
-def count_sign_up_queries(email):
-    with CaptureQueriesContext(connection) as queries:
-        post_sign_up(email=email)
-    return len(queries)
 
 
 def test_no_account_exists_before_the_code():
@@ -97,7 +90,7 @@ def test_taken_email_runs_as_many_queries(user):
     # The first request also creates the IP address's counter.
     post_sign_up(email="first@example.com")
 
-    assert count_sign_up_queries(user.email) == count_sign_up_queries(EMAIL)
+    assert count_queries(post_sign_up, email=user.email) == count_queries(post_sign_up, email=EMAIL)
 
 
 def test_taken_email_is_told_to_sign_in(user):

@@ -2,7 +2,6 @@ import pytest
 from django.db import connection
 
 from curlew.onboarding.tests.helpers import (
-    ADDRESS,
     EMAIL,
     create_applicant_client,
     fetch_user,
@@ -10,6 +9,7 @@ from curlew.onboarding.tests.helpers import (
     put_personal_details,
 )
 from curlew.users.models import User
+from dev.testing.request_bodies import ADDRESS
 from dev.testing.sign_in import sign_in_on_new_device
 
 LICENCE = {

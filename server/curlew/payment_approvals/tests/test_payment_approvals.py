@@ -4,16 +4,16 @@ from functools import partial
 import pytest
 
 from curlew.cards.services import freeze_card, issue_first_virtual_card
-from curlew.cards.tests.helpers import PASSWORD_PROOF, cancel_card
+from curlew.cards.tests.helpers import cancel_card
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
 from curlew.outbox.tasks import deliver_overdue_messages
-from dev.card_events import deliver_issuer_webhook
+from dev.card_events import CHALLENGES_PATH, deliver_issuer_webhook
 from dev.fakes.card_issuer import CHALLENGE_DECISIONS
 from dev.models import PartnerRecord
 from dev.testing.concurrency import run_concurrently
+from dev.testing.request_bodies import STEP_UP
 
 APPROVALS_PATH = "/api/v1/payment-approvals"
-CHALLENGES_PATH = "/api/v1/webhooks/issuer/challenges"
 
 
 def build_challenge(card):
@@ -39,8 +39,8 @@ def fetch_approval(api, approval):
     return api.get(f"{APPROVALS_PATH}/{approval['id']}")
 
 
-def approve_payment(api, approval, proof=PASSWORD_PROOF):
-    return api.post(f"{APPROVALS_PATH}/{approval['id']}/approve", proof)
+def approve_payment(api, approval, step_up=STEP_UP):
+    return api.post(f"{APPROVALS_PATH}/{approval['id']}/approve", step_up)
 
 
 def reject_payment(api, approval):
@@ -161,13 +161,13 @@ def test_decision_is_not_sent_after_the_challenge_expires(api, approval, clock):
 
 
 def test_approval_requires_step_up(api, approval):
-    assert approve_payment(api, approval, proof={}).json()["code"] == "step_up_required"
+    assert approve_payment(api, approval, step_up={}).json()["code"] == "step_up_required"
 
 
 def test_retried_approval_succeeds_without_step_up(api, approval):
     approve_payment(api, approval)
 
-    assert approve_payment(api, approval, proof={}).json()["state"] == "approved"
+    assert approve_payment(api, approval, step_up={}).json()["state"] == "approved"
 
 
 def test_retried_rejection_succeeds(api, approval):

@@ -1,4 +1,3 @@
-from curlew.cards.models import Card
 from curlew.cashback.models import CashbackEntry
 from curlew.ledger.selectors import get_wallet
 
@@ -14,16 +13,6 @@ def get_balance_and_hold(user, currency="AUD"):
     return wallet.balance, wallet.held_amount
 
 
-def get_balances(user):
-    """Return the balances that are not zero, as strings with no trailing zeros."""
-    wallets = user.wallets.exclude(balance=0)
-    return {wallet.currency: f"{wallet.balance.normalize():f}" for wallet in wallets}
-
-
 def list_cashback(user):
     entries = CashbackEntry.objects.filter(user=user)
     return [(str(entry.amount_aud), entry.state) for entry in entries]
-
-
-def update_card(card, **fields):
-    Card.objects.filter(id=card.id).update(**fields)

@@ -3,8 +3,9 @@ from datetime import timedelta
 import pytest
 
 from curlew.cashback.tasks import pay_due_cashback
-from curlew.purchases.tests.helpers import get_balances, list_cashback
+from curlew.purchases.tests.helpers import list_cashback
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator, start_paris_purchase
+from dev.testing.records import get_nonzero_balances
 
 
 def test_settled_restaurant_purchase_abroad_earns_pending_cashback(paris_purchase, user):
@@ -69,5 +70,5 @@ def test_refund_after_payout_debits_the_cashback(paris_purchase, user, clock):
 
     paris_purchase.send_event("refund", "40")
 
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
     assert user.transactions.filter(kind="cashback").count() == 2

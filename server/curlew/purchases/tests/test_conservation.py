@@ -6,9 +6,9 @@ import pytest
 from django.db.models import Sum
 
 from curlew.purchases.services import credit_disputed_purchase
-from curlew.purchases.tests.helpers import update_card
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import start_paris_purchase
+from dev.testing.records import update_record
 
 EVENT_TYPES = (
     ["authorization", "increment", "capture"] * 3 + ["reversal", "refund"] * 2 + ["expiry"]
@@ -36,7 +36,7 @@ def test_wallet_amounts_equal_the_sums_of_their_rows(card, user, seed):
     random = Random(seed)
     fund_wallet(user, str(random.randint(1, 120)), "EUR")
     fund_wallet(user, "5000", "JPY")
-    update_card(card, uses_other_wallets=random.random() < 0.5)
+    update_record(card, uses_other_wallets=random.random() < 0.5)
     purchases = [start_paris_purchase(card) for _ in range(3)]
 
     for _ in range(EVENT_COUNT):

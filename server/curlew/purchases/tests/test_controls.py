@@ -3,9 +3,10 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from curlew.purchases.tests.helpers import APPROVAL, build_decline, update_card
+from curlew.purchases.tests.helpers import APPROVAL, build_decline
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator, create_card
+from dev.testing.records import update_record
 
 LIMIT_DECLINE = build_decline("daily_limit_exceeded")
 DCC_DECLINE = build_decline("dcc_blocked")
@@ -20,7 +21,9 @@ def authorize_dcc_amount(card, amount):
 
 
 def allow_dcc_once(card):
-    update_card(card, is_dcc_blocked=True, dcc_allowed_until=timezone.now() + timedelta(minutes=5))
+    update_record(
+        card, is_dcc_blocked=True, dcc_allowed_until=timezone.now() + timedelta(minutes=5)
+    )
 
 
 @pytest.mark.parametrize(
@@ -34,27 +37,27 @@ def allow_dcc_once(card):
     ],
 )
 def test_card_that_is_not_active_declines(card, card_state, expected_reason):
-    update_card(card, state=card_state)
+    update_record(card, state=card_state)
 
     assert authorize_amount(card, "10") == build_decline(expected_reason)
 
 
 def test_frozen_card_declines_an_increment(purchase, card):
     purchase.send_event("authorization", "10")
-    update_card(card, state="frozen")
+    update_record(card, state="frozen")
 
     assert purchase.send_event("increment", "10") == build_decline("card_frozen")
 
 
 def test_frozen_card_does_not_affect_the_other_card(card, user):
-    update_card(card, state="frozen")
+    update_record(card, state="frozen")
 
     assert authorize_amount(create_card(user, type="physical"), "10") == APPROVAL
 
 
 @pytest.mark.parametrize("disabled_channel", ["online", "in_store", "atm"])
 def test_control_declines_only_its_channel(card, disabled_channel):
-    update_card(card, **{f"is_{disabled_channel}_enabled": False})
+    update_record(card, **{f"is_{disabled_channel}_enabled": False})
 
     replies = {
         channel: authorize_amount(card, "10", payment_channel=channel)
@@ -66,7 +69,7 @@ def test_control_declines_only_its_channel(card, disabled_channel):
 
 
 def test_daily_limit_can_be_reached_but_not_exceeded(card):
-    update_card(card, daily_limit_aud=50)
+    update_record(card, daily_limit_aud=50)
 
     replies = [authorize_amount(card, amount) for amount in ["30", "20", "0.01"]]
 
@@ -74,7 +77,7 @@ def test_daily_limit_can_be_reached_but_not_exceeded(card):
 
 
 def test_daily_limit_counts_the_aud_value_of_a_foreign_wallet_purchase(card, paris_purchase, user):
-    update_card(card, daily_limit_aud=70)
+    update_record(card, daily_limit_aud=70)
     fund_wallet(user, "40", "EUR")
     paris_purchase.settle_amount("40")
 
@@ -82,14 +85,14 @@ def test_daily_limit_counts_the_aud_value_of_a_foreign_wallet_purchase(card, par
 
 
 def test_daily_limit_ignores_declined_attempts(card):
-    update_card(card, daily_limit_aud=50)
+    update_record(card, daily_limit_aud=50)
     authorize_amount(card, "60")
 
     assert authorize_amount(card, "50") == APPROVAL
 
 
 def test_reversal_frees_the_daily_limit(card, purchase):
-    update_card(card, daily_limit_aud=50)
+    update_record(card, daily_limit_aud=50)
     purchase.send_event("authorization", "50")
     purchase.send_event("reversal", "50")
 
@@ -97,7 +100,7 @@ def test_reversal_frees_the_daily_limit(card, purchase):
 
 
 def test_daily_limit_counts_an_increment_once(card, purchase):
-    update_card(card, daily_limit_aud=50)
+    update_record(card, daily_limit_aud=50)
     purchase.send_event("authorization", "20")
     purchase.send_event("increment", "20")
 
@@ -105,7 +108,7 @@ def test_daily_limit_counts_an_increment_once(card, purchase):
 
 
 def test_daily_limit_counts_an_increment_of_an_older_purchase(card, purchase, clock):
-    update_card(card, daily_limit_aud=50)
+    update_record(card, daily_limit_aud=50)
     purchase.send_event("authorization", "50")
     clock.shift(timedelta(days=2))
     purchase.send_event("increment", "50")
@@ -114,7 +117,7 @@ def test_daily_limit_counts_an_increment_of_an_older_purchase(card, purchase, cl
 
 
 def test_daily_limit_resets_at_midnight_in_sydney(card, clock):
-    update_card(card, daily_limit_aud=50)
+    update_record(card, daily_limit_aud=50)
     clock.move_to("2027-01-31T12:59:59Z", tick=False)
     authorize_amount(card, "50")
 
@@ -145,7 +148,7 @@ def test_only_a_terminal_abroad_that_charges_in_aud_is_marked_as_dcc(
 
 
 def test_dcc_block_declines_a_dcc_purchase(card):
-    update_card(card, is_dcc_blocked=True)
+    update_record(card, is_dcc_blocked=True)
 
     assert authorize_dcc_amount(card, "10") == DCC_DECLINE
 

@@ -1,13 +1,9 @@
 import pytest
 
-from curlew.purchases.tests.helpers import (
-    APPROVAL,
-    build_decline,
-    get_balance_and_hold,
-    update_card,
-)
+from curlew.purchases.tests.helpers import APPROVAL, build_decline, get_balance_and_hold
 from dev.card_events import CARD_EVENTS_PATH, deliver_issuer_webhook
 from dev.testing.factories import fund_wallet
+from dev.testing.records import update_record
 
 
 def test_authorization_holds_the_amount(purchase, user):
@@ -23,7 +19,7 @@ def test_card_check_is_approved_with_no_hold_and_no_transaction(purchase, user):
 
 
 def test_card_check_on_a_frozen_card_is_declined(purchase, card):
-    update_card(card, state="frozen")
+    update_record(card, state="frozen")
 
     assert purchase.send_event("authorization", "0") == build_decline("card_frozen")
 
@@ -140,7 +136,7 @@ def test_capture_after_expiry_is_posted(purchase, user):
 
 @pytest.mark.parametrize("card_state", ["active", "frozen", "cancelled"])
 def test_capture_with_no_authorization_is_posted(purchase, card, user, card_state):
-    update_card(card, state=card_state)
+    update_record(card, state=card_state)
 
     assert purchase.send_event("capture", "50") == APPROVAL
     assert get_balance_and_hold(user) == (150, 0)

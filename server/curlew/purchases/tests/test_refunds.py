@@ -3,10 +3,14 @@ from decimal import Decimal
 import pytest
 
 from curlew.purchases.models import ExcessRefund
-from curlew.purchases.tests.helpers import get_balances, update_card
 from dev.testing.factories import fund_wallet
-from dev.testing.operators import create_operator_client
+from dev.testing.operators import (
+    fetch_listed_records,
+    fetch_record_page,
+    run_operator_action,
+)
 from dev.testing.purchases import PurchaseSimulator, create_card
+from dev.testing.records import get_nonzero_balances, update_record
 
 
 @pytest.fixture
@@ -25,18 +29,13 @@ def excess_refund(purchase):
     return ExcessRefund.objects.get()
 
 
-def run_excess_refund_action(client, excess_refund, action_name):
-    path = f"/admin/purchases/excessrefund/{excess_refund.id}/actions/{action_name}/"
-    return client.post(path, {"reason": "Checked with the merchant"})
-
-
 def test_refund_credits_the_local_amount_to_the_foreign_wallet_that_paid(paris_purchase, user):
     fund_wallet(user, "40", "EUR")
     paris_purchase.settle_amount("40")
 
     paris_purchase.send_event("refund", "15", rate="1.50")
 
-    assert get_balances(user) == {"AUD": "200", "EUR": "15"}
+    assert get_nonzero_balances(user) == {"AUD": "200", "EUR": "15"}
 
 
 def test_refund_credits_the_billing_amount_if_aud_paid(paris_purchase, user):
@@ -44,32 +43,32 @@ def test_refund_credits_the_billing_amount_if_aud_paid(paris_purchase, user):
 
     paris_purchase.send_event("refund", "40", rate="1.70")
 
-    assert get_balances(user) == {"AUD": "202"}
+    assert get_nonzero_balances(user) == {"AUD": "202"}
 
 
 def test_refund_of_an_unknown_purchase_credits_the_wallet_of_its_currency(paris_purchase, user):
     paris_purchase.send_event("refund", "40")
 
-    assert get_balances(user) == {"AUD": "200", "EUR": "40"}
+    assert get_nonzero_balances(user) == {"AUD": "200", "EUR": "40"}
 
 
 def test_refund_of_an_unknown_purchase_with_no_such_wallet_credits_aud(card, user):
     PurchaseSimulator(card, "MXN", "0.08").send_event("refund", "100")
 
-    assert get_balances(user) == {"AUD": "208"}
+    assert get_nonzero_balances(user) == {"AUD": "208"}
 
 
 def test_refund_repays_the_aud_shortfall_first(two_wallet_purchase, user):
     two_wallet_purchase.send_event("refund", "12", rate="1.50")
 
-    assert get_balances(user) == {"AUD": "200", "EUR": "2"}
+    assert get_nonzero_balances(user) == {"AUD": "200", "EUR": "2"}
 
 
 def test_partial_refunds_return_exactly_what_each_wallet_paid(two_wallet_purchase, user):
     for amount in ["3.33", "3.33", "3.33", "40.01"]:
         two_wallet_purchase.send_event("refund", amount)
 
-    assert get_balances(user) == {"AUD": "200", "EUR": "40"}
+    assert get_nonzero_balances(user) == {"AUD": "200", "EUR": "40"}
 
 
 def test_rounded_partial_refunds_do_not_exceed_the_debit(card, user):
@@ -80,7 +79,7 @@ def test_rounded_partial_refunds_do_not_exceed_the_debit(card, user):
     purchase.send_event("refund", "500.50")
     purchase.send_event("refund", "500.50")
 
-    assert get_balances(user)["IDR"] == "1001"
+    assert get_nonzero_balances(user)["IDR"] == "1001"
 
 
 def test_refund_in_aud_of_a_eur_purchase_converts_at_the_purchase_rate(paris_purchase, user):
@@ -89,16 +88,16 @@ def test_refund_in_aud_of_a_eur_purchase_converts_at_the_purchase_rate(paris_pur
 
     paris_purchase.send_event("refund", "33", local_currency="AUD", rate="1")
 
-    assert get_balances(user) == {"AUD": "200", "EUR": "20"}
+    assert get_nonzero_balances(user) == {"AUD": "200", "EUR": "20"}
 
 
 def test_refund_to_a_replacement_card_credits_the_wallet_that_paid(paris_purchase, card, user):
     paris_purchase.settle_amount("40")
-    update_card(card, state="cancelled")
+    update_record(card, state="cancelled")
 
     paris_purchase.send_event("refund", "40", card_ref=create_card(user).issuer_ref)
 
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_refund_before_its_capture_is_credited(purchase, user):
@@ -107,7 +106,7 @@ def test_refund_before_its_capture_is_credited(purchase, user):
     purchase.send_event("refund", "50")
     purchase.send_event("capture", "50")
 
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_refund_lowers_the_net_spend(paris_purchase):
@@ -119,33 +118,28 @@ def test_refund_lowers_the_net_spend(paris_purchase):
 
 
 def test_refund_above_the_price_waits_for_an_operator(excess_refund, user):
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
     assert (excess_refund.amount_aud, excess_refund.state) == (10, "open")
 
 
 def test_operator_credits_an_excess_refund_once(excess_refund, user):
-    client = create_operator_client()
 
-    run_excess_refund_action(client, excess_refund, "credit")
-    run_excess_refund_action(client, excess_refund, "credit")
+    run_operator_action(excess_refund, "credit")
+    run_operator_action(excess_refund, "credit")
 
-    assert get_balances(user) == {"AUD": "210"}
+    assert get_nonzero_balances(user) == {"AUD": "210"}
 
 
 def test_returned_excess_refund_credits_nothing(excess_refund, user):
-    run_excess_refund_action(create_operator_client(), excess_refund, "mark-returned")
+    run_operator_action(excess_refund, "mark-returned")
 
     assert ExcessRefund.objects.get().state == "returned"
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_back_office_lists_an_open_excess_refund(excess_refund):
-    response = create_operator_client().get("/admin/purchases/excessrefund/")
-
-    assert str(excess_refund.id) in response.text
+    assert fetch_listed_records(ExcessRefund) == [excess_refund]
 
 
 def test_back_office_shows_the_events_of_a_purchase(excess_refund):
-    path = f"/admin/purchases/purchase/{excess_refund.purchase_id}/change/"
-
-    assert "Refund AUD 60.00" in create_operator_client().get(path).text
+    assert "Refund AUD 60.00" in fetch_record_page(excess_refund.purchase)

@@ -3,14 +3,10 @@ from decimal import Decimal
 import pytest
 
 from curlew.core.currencies import ISO_DECIMAL_PLACES
-from curlew.purchases.tests.helpers import (
-    APPROVAL,
-    build_decline,
-    get_balance_and_hold,
-    get_balances,
-)
+from curlew.purchases.tests.helpers import APPROVAL, build_decline, get_balance_and_hold
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator
+from dev.testing.records import get_nonzero_balances
 
 
 def test_wallet_of_the_purchase_currency_pays_if_it_covers_the_amount(paris_purchase, user):
@@ -18,7 +14,7 @@ def test_wallet_of_the_purchase_currency_pays_if_it_covers_the_amount(paris_purc
 
     paris_purchase.settle_amount("40")
 
-    assert get_balances(user) == {"AUD": "200"}
+    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_aud_pays_the_billing_amount_if_the_foreign_wallet_is_short(paris_purchase, user):
@@ -26,7 +22,7 @@ def test_aud_pays_the_billing_amount_if_the_foreign_wallet_is_short(paris_purcha
 
     paris_purchase.settle_amount("40")
 
-    assert get_balances(user) == {"AUD": "134", "EUR": "39.99"}
+    assert get_nonzero_balances(user) == {"AUD": "134", "EUR": "39.99"}
 
 
 def test_purchase_that_no_single_wallet_covers_is_declined(paris_purchase, user):
@@ -63,7 +59,7 @@ def test_debit_rounds_half_up_to_the_decimals_of_the_wallet(card, user, price, e
 
     PurchaseSimulator(card, "IDR", "0.0001").settle_amount(price)
 
-    assert get_balances(user)["IDR"] == expected_balance
+    assert get_nonzero_balances(user)["IDR"] == expected_balance
 
 
 def test_aud_pays_the_billing_amount_of_the_capture(paris_purchase, user):
@@ -80,7 +76,7 @@ def test_capture_shortfall_is_taken_from_aud_at_the_rate_of_the_capture(paris_pu
 
     paris_purchase.send_event("capture", "50", rate="1.70")
 
-    assert get_balances(user) == {"AUD": "191.5"}
+    assert get_nonzero_balances(user) == {"AUD": "191.5"}
 
 
 def test_capture_that_no_wallet_covers_overdraws_aud(paris_purchase, user):
@@ -88,7 +84,7 @@ def test_capture_that_no_wallet_covers_overdraws_aud(paris_purchase, user):
 
     paris_purchase.send_event("capture", "200")
 
-    assert get_balances(user) == {"AUD": "-130", "EUR": "10"}
+    assert get_nonzero_balances(user) == {"AUD": "-130", "EUR": "10"}
 
 
 def test_foreign_wallet_pays_while_aud_is_negative(purchase, paris_purchase, user):
@@ -114,7 +110,7 @@ def test_capture_in_aud_of_a_hold_in_eur_debits_aud(paris_purchase, user):
 
     paris_purchase.send_event("capture", "88", local_currency="AUD", rate="1")
 
-    assert get_balances(user) == {"AUD": "112", "EUR": "50"}
+    assert get_nonzero_balances(user) == {"AUD": "112", "EUR": "50"}
 
 
 def test_early_reversal_does_not_change_which_wallet_pays(paris_purchase, user):
@@ -123,7 +119,7 @@ def test_early_reversal_does_not_change_which_wallet_pays(paris_purchase, user):
 
     paris_purchase.send_event("authorization", "40")
 
-    assert get_balances(user) == {"AUD": "167", "EUR": "30"}
+    assert get_nonzero_balances(user) == {"AUD": "167", "EUR": "30"}
 
 
 def test_late_capture_moves_to_aud_if_the_foreign_wallet_is_empty(paris_purchase, card, user):

@@ -4,11 +4,9 @@ from curlew.ledger.journal import build_system_posting, build_wallet_posting, po
 from curlew.ledger.models import Account
 from curlew.ledger.selectors import get_wallet
 from curlew.sends.payees import RECIPIENT_LOOKUP_LIMIT
-from curlew.users.models import User
-from dev.testing.factories import PASSWORD
 from dev.testing.rate_limits import consume_attempts
+from dev.testing.request_bodies import STEP_UP_PROOF
 
-STEP_UP_PROOF = {"password": PASSWORD}
 UNREGISTERED_MOBILE = "+61491570158"
 
 
@@ -40,10 +38,6 @@ def consume_lookups(user, remaining_count=0):
     consume_attempts(RECIPIENT_LOOKUP_LIMIT, user.id, remaining_count)
 
 
-def update_user(user, **fields):
-    User.objects.filter(id=user.id).update(**fields)
-
-
 def overdraw_aud_wallet(user, shortfall):
     """Take the AUD wallet to minus `shortfall`, as a card capture can."""
     wallet = get_wallet(user_id=user.id, currency="AUD")
@@ -53,7 +47,3 @@ def overdraw_aud_wallet(user, shortfall):
         build_system_posting(Account.CARD_SETTLEMENT, debit, "AUD"),
     ]
     post_entry(postings, allow_overdraft=True)
-
-
-def list_notification_titles(user):
-    return list(user.notifications.order_by("created_at").values_list("title", flat=True))

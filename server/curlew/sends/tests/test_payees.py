@@ -2,14 +2,9 @@ import pytest
 from django.utils import timezone
 
 from curlew.sends import payees
-from curlew.sends.tests.helpers import (
-    UNREGISTERED_MOBILE,
-    add_app_payee,
-    add_bank_payee,
-    post_send,
-    update_user,
-)
+from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, add_app_payee, add_bank_payee, post_send
 from dev.testing.factories import create_traveller, fund_wallet, get_balance
+from dev.testing.records import update_record
 
 
 @pytest.fixture(autouse=True)
@@ -79,14 +74,14 @@ def test_payee_above_the_maximum_count_is_refused(api, monkeypatch):
 
 
 def test_new_payee_is_refused_after_a_password_reset(api, user):
-    update_user(user, password_reset_at=timezone.now())
+    update_record(user, password_reset_at=timezone.now())
 
     assert add_bank_payee(api).json()["code"] == "recent_password_reset"
 
 
 def test_payee_follows_the_account_when_its_number_changes_holder(api, other_user):
     payee = add_app_payee(api, other_user.mobile).json()
-    update_user(other_user, mobile_confirmed_at=None)
+    update_record(other_user, mobile_confirmed_at=None)
     new_holder = create_traveller(mobile=other_user.mobile)
 
     post_send(api, "10", payeeId=payee["id"])
@@ -96,7 +91,7 @@ def test_payee_follows_the_account_when_its_number_changes_holder(api, other_use
 
 def test_new_number_of_a_payee_is_not_revealed(api, other_user):
     add_app_payee(api, other_user.mobile)
-    update_user(other_user, mobile=UNREGISTERED_MOBILE)
+    update_record(other_user, mobile=UNREGISTERED_MOBILE)
 
     assert api.get("/api/v1/payees").json()[0]["mobile"] is None
 
@@ -126,7 +121,7 @@ def test_recent_payees_appear_once_with_the_latest_first(api, other_user):
 
 def test_recent_payees_omit_closed_accounts(api, other_user):
     post_send(api, "1", mobile=other_user.mobile)
-    update_user(other_user, closed_at=timezone.now())
+    update_record(other_user, closed_at=timezone.now())
 
     assert list_names(api, "/api/v1/payees/recent") == []
 

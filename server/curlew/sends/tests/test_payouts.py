@@ -9,12 +9,7 @@ from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.sends.models import BankPayout
 from curlew.sends.payouts import create_bank_payout, return_payout, settle_payout
 from curlew.sends.tasks import MAX_RUN_DURATION, resolve_pending_payouts
-from curlew.sends.tests.helpers import (
-    add_bank_payee,
-    get_remaining_cap,
-    list_notification_titles,
-    post_send,
-)
+from curlew.sends.tests.helpers import add_bank_payee, get_remaining_cap, post_send
 from dev.fakes.bank_payouts import (
     COLLECTION,
     RETURNED_ACCOUNT_NUMBER,
@@ -25,6 +20,7 @@ from dev.fakes.bank_payouts import (
 from dev.models import PartnerRecord
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet, get_balance
+from dev.testing.records import list_notification_titles
 
 
 @pytest.fixture(autouse=True)

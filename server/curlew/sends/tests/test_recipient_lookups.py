@@ -8,9 +8,9 @@ from curlew.sends.tests.helpers import (
     consume_lookups,
     look_up_recipient,
     post_send,
-    update_user,
 )
 from dev.testing.factories import create_traveller
+from dev.testing.records import update_record
 
 
 def test_lookup_shows_the_first_name_and_last_initial(api, other_user):
@@ -40,7 +40,7 @@ def test_own_number_is_refused(api, user):
 
 
 def test_unverified_user_cannot_look_up(api, user, other_user):
-    update_user(user, kyc_state="pending")
+    update_record(user, kyc_state="pending")
 
     assert look_up_recipient(api, other_user.mobile).json()["code"] == "kyc_pending"
 

@@ -4,13 +4,9 @@ import pytest
 from django.utils import timezone
 
 from curlew.ledger.models import Transaction
-from curlew.sends.tests.helpers import (
-    add_app_payee,
-    add_bank_payee,
-    post_send,
-    update_user,
-)
+from curlew.sends.tests.helpers import add_app_payee, add_bank_payee, post_send
 from dev.testing.factories import create_traveller, fund_wallet, get_balance
+from dev.testing.records import update_record
 
 
 @pytest.fixture(autouse=True)
@@ -94,7 +90,7 @@ def test_payee_of_another_user_is_not_found(api, other_api):
 
 def test_payee_whose_account_closed_is_refused(api, other_user):
     payee = add_app_payee(api, other_user.mobile).json()
-    update_user(other_user, closed_at=timezone.now())
+    update_record(other_user, closed_at=timezone.now())
 
     assert post_send(api, "10", payeeId=payee["id"]).json()["code"] == "recipient_unavailable"
 
@@ -125,7 +121,7 @@ def test_second_send_to_a_recipient_requires_no_step_up(api, other_user):
 
 def test_new_holder_of_a_paid_number_requires_step_up(api, other_user):
     post_send(api, "10", mobile=other_user.mobile)
-    update_user(other_user, mobile_confirmed_at=None)
+    update_record(other_user, mobile_confirmed_at=None)
     create_traveller(mobile=other_user.mobile)
 
     response = post_send(api, "10", mobile=other_user.mobile, proof=None)
@@ -140,20 +136,20 @@ def test_insufficient_funds_is_reported_before_step_up(api, other_user):
 
 
 def test_new_recipient_is_refused_after_a_password_reset(api, user, other_user):
-    update_user(user, password_reset_at=timezone.now() - timedelta(hours=23))
+    update_record(user, password_reset_at=timezone.now() - timedelta(hours=23))
 
     assert post_send(api, "10", mobile=other_user.mobile).json()["code"] == "recent_password_reset"
 
 
 def test_new_recipient_is_allowed_24_hours_after_a_password_reset(api, user, other_user):
-    update_user(user, password_reset_at=timezone.now() - timedelta(hours=24))
+    update_record(user, password_reset_at=timezone.now() - timedelta(hours=24))
 
     assert post_send(api, "10", mobile=other_user.mobile).status_code == 201
 
 
 def test_recipient_paid_before_is_allowed_after_a_password_reset(api, user, other_user):
     post_send(api, "10", mobile=other_user.mobile)
-    update_user(user, password_reset_at=timezone.now())
+    update_record(user, password_reset_at=timezone.now())
 
     assert post_send(api, "10", mobile=other_user.mobile).status_code == 201
 
@@ -168,7 +164,7 @@ def test_retry_without_proof_replays_the_receipt_and_debits_once(api, user, othe
 
 def test_retry_replays_the_receipt_after_the_recipient_closes(api, other_user):
     receipt = post_send(api, "10", mobile=other_user.mobile, key="key-1").json()
-    update_user(other_user, closed_at=timezone.now())
+    update_record(other_user, closed_at=timezone.now())
 
     assert post_send(api, "10", mobile=other_user.mobile, key="key-1").json() == receipt
 

@@ -1,4 +1,4 @@
-from curlew.sends.tests.helpers import STEP_UP_PROOF
+from dev.testing.request_bodies import STEP_UP_PROOF
 
 
 def create_equal_split(api, total, mobiles, *, key=None, **fields):

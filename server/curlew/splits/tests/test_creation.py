@@ -4,7 +4,7 @@ import pytest
 
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
-from curlew.sends.tests.helpers import consume_lookups, update_user
+from curlew.sends.tests.helpers import consume_lookups
 from curlew.splits.creation import SPLIT_CREATION_LIMIT
 from curlew.splits.models import BillSplit
 from curlew.splits.tests.helpers import (
@@ -15,6 +15,7 @@ from curlew.splits.tests.helpers import (
     list_share_values,
 )
 from dev.testing.rate_limits import consume_attempts
+from dev.testing.records import update_record
 
 MOBILES = build_unregistered_mobiles(2)
 
@@ -161,7 +162,7 @@ def test_retry_with_the_same_key_creates_one_split(api):
 
 
 def test_unverified_user_cannot_split(api, user):
-    update_user(user, kyc_state="pending")
+    update_record(user, kyc_state="pending")
 
     assert create_equal_split(api, "90", MOBILES).json()["code"] == "kyc_pending"
 

@@ -1,6 +1,6 @@
 import pytest
 
-from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, list_notification_titles
+from curlew.sends.tests.helpers import UNREGISTERED_MOBILE
 from curlew.splits.invites import (
     INVITE_RETRY_PERIOD,
     INVITES_PER_MOBILE_LIMIT,
@@ -17,6 +17,7 @@ from curlew.splits.tests.helpers import (
 from dev.testing.factories import create_traveller
 from dev.testing.one_time_codes import list_sms_texts
 from dev.testing.rate_limits import consume_attempts
+from dev.testing.records import list_notification_titles
 
 
 def test_invite_names_the_owner_and_the_amount_but_not_the_title(split):

@@ -1,15 +1,11 @@
 import pytest
 from django.utils import timezone
 
-from curlew.sends.tests.helpers import (
-    get_remaining_cap,
-    list_notification_titles,
-    overdraw_aud_wallet,
-    post_send,
-    update_user,
-)
+from curlew.sends.tests.helpers import get_remaining_cap, overdraw_aud_wallet, post_send
 from curlew.splits.tests.helpers import cancel_share, get_split, pay_share
+from curlew.swaps.tests.helpers import request_quote
 from dev.testing.factories import fund_wallet, get_balance
+from dev.testing.records import list_notification_titles, update_record
 
 
 @pytest.fixture(autouse=True)
@@ -19,8 +15,7 @@ def _fund_participant(other_user):
 
 
 def create_buy_quote(api, buy_amount="30", from_currency="EUR", to_currency="AUD"):
-    body = {"fromCurrency": from_currency, "toCurrency": to_currency, "buyAmount": buy_amount}
-    return api.post("/api/v1/quotes", body).json()
+    return request_quote(api, from_currency, to_currency, buyAmount=buy_amount).json()
 
 
 def test_payment_moves_the_share_to_the_owner(user, other_api, other_user, share):
@@ -104,7 +99,7 @@ def test_split_says_whether_the_reader_has_paid_the_owner(user, other_api, split
 
 
 def test_first_payment_is_refused_after_a_password_reset(other_api, other_user, share):
-    update_user(other_user, password_reset_at=timezone.now())
+    update_record(other_user, password_reset_at=timezone.now())
 
     assert pay_share(other_api, share).json()["code"] == "recent_password_reset"
 

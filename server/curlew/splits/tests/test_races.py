@@ -7,7 +7,7 @@ import pytest
 from django.db.transaction import atomic
 from django.utils import timezone
 
-from curlew.sends.tests.helpers import add_bank_payee, post_send, update_user
+from curlew.sends.tests.helpers import add_bank_payee, post_send
 from curlew.splits import creation, payments
 from curlew.splits.services import attach_invited_shares
 from curlew.splits.tests.helpers import (
@@ -21,6 +21,7 @@ from curlew.splits.tests.helpers import (
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import START_TIMEOUT_SECONDS, run_concurrently
 from dev.testing.factories import create_traveller, fund_wallet, get_balance
+from dev.testing.records import update_record
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -133,7 +134,7 @@ def test_share_attaches_when_its_number_is_confirmed_during_creation(api, monkey
 
     @atomic
     def confirm_mobile():
-        update_user(invitee, mobile_confirmed_at=timezone.now())
+        update_record(invitee, mobile_confirmed_at=timezone.now())
         attach_invited_shares(user=invitee)
 
     run_interleaved(

@@ -1,6 +1,6 @@
 import pytest
 
-from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, update_user
+from curlew.sends.tests.helpers import UNREGISTERED_MOBILE
 from curlew.splits.tests.helpers import (
     cancel_split,
     create_equal_split,
@@ -10,6 +10,7 @@ from curlew.splits.tests.helpers import (
 )
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_traveller
+from dev.testing.records import update_record
 
 
 def list_ids(api, path, **query):
@@ -102,7 +103,7 @@ def test_recent_participants_appear_once_with_the_latest_first(api, other_user, 
 
 
 def test_recent_participants_omit_a_number_that_its_account_lost(api, other_user, split):
-    update_user(other_user, mobile_confirmed_at=None)
+    update_record(other_user, mobile_confirmed_at=None)
 
     participants = api.get("/api/v1/splits/recent-participants").json()
 

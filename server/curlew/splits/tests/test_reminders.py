@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 from django.utils import timezone
 
-from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, list_notification_titles
+from curlew.sends.tests.helpers import UNREGISTERED_MOBILE
 from curlew.splits.tests.helpers import (
     cancel_split,
     decline_share,
@@ -10,6 +10,7 @@ from curlew.splits.tests.helpers import (
     remind_participants,
 )
 from dev.testing.one_time_codes import list_sms_texts
+from dev.testing.records import list_notification_titles
 
 
 def test_reminder_notifies_a_participant(api, split, other_user):

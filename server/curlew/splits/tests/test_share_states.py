@@ -1,6 +1,5 @@
 import pytest
 
-from curlew.sends.tests.helpers import list_notification_titles
 from curlew.splits.services import withdraw_from_open_splits
 from curlew.splits.tests.helpers import (
     cancel_share,
@@ -11,6 +10,7 @@ from curlew.splits.tests.helpers import (
     pay_share,
 )
 from dev.testing.factories import fund_wallet
+from dev.testing.records import list_notification_titles
 
 
 @pytest.fixture

@@ -45,7 +45,3 @@ def get_status(api):
 
 def get_program(api):
     return api.get("/api/v1/card-program").json()["program"]
-
-
-def list_notification_titles(user):
-    return list(user.notifications.order_by("created_at").values_list("title", flat=True))

@@ -11,12 +11,12 @@ from curlew.students.tests.helpers import (
     get_date_after,
     get_program,
     get_status,
-    list_notification_titles,
     post_student_id,
 )
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import create_traveller
+from dev.testing.records import list_notification_titles
 
 
 def test_traveller_who_has_not_applied_has_no_id(api, other_api):

@@ -10,11 +10,11 @@ from curlew.students.tests.helpers import (
     create_pending_id,
     get_program,
     get_status,
-    list_notification_titles,
     post_student_id,
     set_age,
 )
 from dev.testing.factories import create_traveller
+from dev.testing.records import list_notification_titles
 
 VALID_UNTIL = "2027-03-31"
 # The midnight that ends VALID_UNTIL in Sydney.

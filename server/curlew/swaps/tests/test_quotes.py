@@ -3,13 +3,9 @@ from datetime import timedelta
 import pytest
 
 from curlew.rates.rate_table import MAX_RATE_AGE
+from curlew.swaps.tests.helpers import request_quote
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_traveller, set_rates
-
-
-def request_quote(api, from_currency="AUD", to_currency="EUR", **amounts):
-    body = {"fromCurrency": from_currency, "toCurrency": to_currency, **amounts}
-    return api.post("/api/v1/quotes", body)
 
 
 def test_buy_amount_rounds_down(api):

@@ -3,10 +3,10 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from curlew.purchases.tests.helpers import update_card
 from curlew.transaction_history.tests.helpers import get_latest_detail
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator, create_card
+from dev.testing.records import update_record
 
 
 def test_purchase_shows_its_aud_worth_and_rate(api, purchase, user):
@@ -75,7 +75,7 @@ def test_purchase_shows_the_refunded_local_amount(api, purchase):
 
 
 def test_purchase_shows_its_funding_swap(api, purchase, card, user):
-    update_card(card, uses_other_wallets=True)
+    update_record(card, uses_other_wallets=True)
     fund_wallet(user, "100", "EUR")
     purchase.send_event("authorization", "130")
 
@@ -87,7 +87,7 @@ def test_purchase_shows_its_funding_swap(api, purchase, card, user):
 
 @pytest.mark.parametrize("kind", ["refund", "swap"])
 def test_related_row_links_to_its_purchase(api, purchase, card, user, kind):
-    update_card(card, uses_other_wallets=True)
+    update_record(card, uses_other_wallets=True)
     fund_wallet(user, "100", "EUR")
     purchase.settle_amount("130")
     purchase.send_event("refund", "10")

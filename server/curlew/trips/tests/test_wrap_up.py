@@ -1,3 +1,4 @@
+from curlew.splits.tests.helpers import create_equal_split
 from curlew.trips.tests.helpers import (
     TOKYO_HOTEL,
     TOKYO_RESTAURANT,
@@ -14,15 +15,7 @@ def get_wrap_up(api, trip):
 
 def split_dinner(api, participant, **overrides):
     """Split JPY 9,000 equally between the signed-in user and `participant`."""
-    mobiles = [api.device_login.user.mobile, participant.mobile]
-    body = {
-        "title": "Dinner",
-        "total": "9000",
-        "currency": "JPY",
-        "mode": "equal",
-        "participants": [{"mobile": mobile} for mobile in mobiles],
-    }
-    return api.post_money_action("/api/v1/splits", body | overrides).json()
+    return create_equal_split(api, "9000", [participant.mobile], currency="JPY", **overrides).json()
 
 
 def test_settled_trip_has_nothing_to_wrap_up(api, card, trip):

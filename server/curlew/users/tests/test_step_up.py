@@ -7,8 +7,7 @@ from dev.testing.api import create_api_client
 from dev.testing.biometrics import BiometricKey
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import PASSWORD
-
-ADDRESS = {"street": "4 Smith Street", "suburb": "Darwin", "state": "NT", "postcode": "0800"}
+from dev.testing.request_bodies import ADDRESS
 
 
 @pytest.fixture

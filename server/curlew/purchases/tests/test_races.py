@@ -4,10 +4,11 @@ from functools import partial
 import pytest
 from django.utils import timezone
 
-from curlew.purchases.tests.helpers import APPROVAL, get_balance_and_hold, update_card
+from curlew.purchases.tests.helpers import APPROVAL, get_balance_and_hold
 from dev.card_events import CARD_EVENTS_PATH, deliver_issuer_webhook
 from dev.testing.concurrency import run_concurrently
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator, create_card
+from dev.testing.records import update_record
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -26,13 +27,15 @@ def test_concurrent_authorizations_on_two_cards_never_overdraw(card, user):
 
 
 def test_daily_limit_holds_under_concurrent_authorizations(card):
-    update_card(card, daily_limit_aud=30)
+    update_record(card, daily_limit_aud=30)
 
     assert count_concurrent_approvals([card] * 8, "10") == 3
 
 
 def test_allow_once_approves_one_of_concurrent_dcc_purchases(card):
-    update_card(card, is_dcc_blocked=True, dcc_allowed_until=timezone.now() + timedelta(minutes=5))
+    update_record(
+        card, is_dcc_blocked=True, dcc_allowed_until=timezone.now() + timedelta(minutes=5)
+    )
 
     assert count_concurrent_approvals([card] * 8, "10") == 1
 

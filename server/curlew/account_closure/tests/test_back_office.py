@@ -2,58 +2,48 @@ from datetime import timedelta
 
 import pytest
 
+from curlew.account_closure.models import ClosedAccountBalance
 from curlew.account_closure.services import approve_closure_payout
-from curlew.account_closure.tests.helpers import (
-    CLOSURE_PATH,
-    STEP_UP,
-    close_account,
-    get_nonzero_balances,
-    list_payout_amounts,
-)
+from curlew.account_closure.tests.helpers import CLOSURE_PATH, close_account, list_payout_amounts
 from curlew.cashback.services import CASHBACK_PENDING_DAYS
 from curlew.cashback.tasks import pay_due_cashback
 from curlew.core.errors import InvalidStateError
 from curlew.ledger.models import Account, Posting
 from curlew.sends.payouts import return_payout
 from dev.testing.factories import fund_wallet
-from dev.testing.operators import create_operator_client
+from dev.testing.operators import create_operator_client, fetch_listed_records, run_operator_action
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator, start_paris_purchase
+from dev.testing.records import get_nonzero_balances
+from dev.testing.request_bodies import STEP_UP
 
 CLOSURES_URL = "/admin/account_closure/accountclosure/"
-BALANCES_URL = "/admin/account_closure/closedaccountbalance/"
 NEW_BANK_ACCOUNT = {"account_name": "Mia Tran", "bsb": "733-000", "account_number": "87654321"}
 
 
-@pytest.fixture
-def operator_client(db):
-    return create_operator_client()
+def run_balance_action(action_name, **fields):
+    return run_operator_action(ClosedAccountBalance.objects.get(), action_name, **fields)
 
 
-def run_action(operator_client, list_url, user, action_name, **fields):
-    url = f"{list_url}{user.closure.id}/actions/{action_name}/"
-    return operator_client.post(url, {"reason": "Checked by phone", **fields})
+def list_users_with_balances():
+    return [closure.user for closure in fetch_listed_records(ClosedAccountBalance)]
 
 
-def list_users_with_balances(operator_client):
-    return [closure.user for closure in operator_client.get(BALANCES_URL).context["cl"].result_list]
-
-
-def test_approval_pays_out_the_balance(api, user, operator_client):
+def test_approval_pays_out_the_balance(api, user):
     fund_wallet(user, "6000")
     close_account(api)
 
-    run_action(operator_client, CLOSURES_URL, user, "approve")
+    run_operator_action(user.closure, "approve")
 
     assert list_payout_amounts(user) == [6000]
     assert get_nonzero_balances(user) == {}
 
 
-def test_approval_deducts_a_capture_that_posted_meanwhile(api, user, card, operator_client):
+def test_approval_deducts_a_capture_that_posted_meanwhile(api, user, card):
     fund_wallet(user, "6000")
     close_account(api)
     PurchaseSimulator(card).send_event("capture", "40")
 
-    run_action(operator_client, CLOSURES_URL, user, "approve")
+    run_operator_action(user.closure, "approve")
 
     assert list_payout_amounts(user) == [5960]
 
@@ -67,11 +57,11 @@ def test_second_approval_is_refused(api, user):
         approve_closure_payout(closure=user.closure)
 
 
-def test_paid_out_account_is_not_queued(api, user, operator_client):
+def test_paid_out_account_is_not_queued(api, user):
     fund_wallet(user, "100")
     close_account(api)
 
-    assert list_users_with_balances(operator_client) == []
+    assert list_users_with_balances() == []
 
 
 def test_cashback_after_closure_is_queued(api, user, card, clock):
@@ -82,55 +72,55 @@ def test_cashback_after_closure_is_queued(api, user, card, clock):
     clock.shift(timedelta(days=CASHBACK_PENDING_DAYS + 1))
     pay_due_cashback()
 
-    assert list_users_with_balances(create_operator_client()) == [user]
+    assert list_users_with_balances() == [user]
 
 
-def test_foreign_refund_after_closure_is_paid_out_in_aud(api, user, card, operator_client):
+def test_foreign_refund_after_closure_is_paid_out_in_aud(api, user, card):
     close_account(api)
     start_paris_purchase(card).send_event("refund", "30")
 
-    run_action(operator_client, BALANCES_URL, user, "pay-out")
+    run_balance_action("pay-out")
 
     assert list_payout_amounts(user) == [50]
 
 
-def test_late_payout_is_in_the_history_of_the_closure(api, user, card, operator_client):
+def test_late_payout_is_in_the_history_of_the_closure(api, user, card):
     close_account(api)
     PurchaseSimulator(card).send_event("refund", "30")
 
-    run_action(operator_client, BALANCES_URL, user, "pay-out")
+    run_balance_action("pay-out")
 
-    response = operator_client.get(f"{CLOSURES_URL}{user.closure.id}/history/")
+    response = create_operator_client().get(f"{CLOSURES_URL}{user.closure.id}/history/")
     assert "Pay out balance: Checked by phone" in response.text
 
 
-def test_payout_without_a_bank_account_is_refused(api, user, card, operator_client):
+def test_payout_without_a_bank_account_is_refused(api, user, card):
     api.post_money_action(CLOSURE_PATH, STEP_UP)
     PurchaseSimulator(card).send_event("refund", "30")
 
-    response = run_action(operator_client, BALANCES_URL, user, "pay-out")
+    response = run_balance_action("pay-out")
 
     assert "Add a bank account" in response.text
 
 
-def test_returned_payout_is_paid_to_a_corrected_account(api, user, operator_client):
+def test_returned_payout_is_paid_to_a_corrected_account(api, user):
     fund_wallet(user, "100")
     close_account(api)
     return_payout(payout_id=user.bank_payouts.get().id, reason="No such account")
 
-    run_action(operator_client, BALANCES_URL, user, "change-bank-account", **NEW_BANK_ACCOUNT)
-    run_action(operator_client, BALANCES_URL, user, "pay-out")
+    run_balance_action("change-bank-account", **NEW_BANK_ACCOUNT)
+    run_balance_action("pay-out")
 
     payout = user.bank_payouts.latest("created_at")
     assert (payout.amount, payout.bsb, payout.account_number) == (100, "733000", "87654321")
 
 
-def test_invalid_bank_account_is_refused(api, user, operator_client):
+def test_invalid_bank_account_is_refused(api, user):
     fund_wallet(user, "6000")
     close_account(api)
     fields = NEW_BANK_ACCOUNT | {"bsb": "733"}
 
-    response = run_action(operator_client, CLOSURES_URL, user, "change-bank-account", **fields)
+    response = run_operator_action(user.closure, "change-bank-account", **fields)
 
     assert response.context["form"].errors
 
@@ -139,11 +129,11 @@ def test_invalid_bank_account_is_refused(api, user, operator_client):
     ("action_name", "account"),
     [("record-repayment", Account.FUNDING), ("write-off", Account.WRITE_OFFS)],
 )
-def test_debt_is_cleared_by_a_journal_entry(api, user, card, operator_client, action_name, account):
+def test_debt_is_cleared_by_a_journal_entry(api, user, card, action_name, account):
     close_account(api)
     PurchaseSimulator(card).send_event("capture", "40")
 
-    run_action(operator_client, BALANCES_URL, user, action_name)
+    run_balance_action(action_name)
 
     assert get_nonzero_balances(user) == {}
     assert Posting.objects.get(account=account).amount == -40

@@ -1,25 +1,19 @@
 import pytest
 
+from curlew.students.models import StudentId
 from curlew.students.tests.helpers import create_approved_id, create_pending_id, get_status
 from curlew.users.models import User
-from dev.testing.operators import create_operator_client
+from dev.testing.operators import fetch_listed_records, run_operator_action
 from dev.testing.uploads import create_upload
 
 QUEUE_URL = "/admin/students/studentid/"
 
 
-@pytest.fixture
-def operator_client(db):
-    return create_operator_client()
-
-
-def test_queue_lists_pending_applications_first(operator_client, api, other_api):
+def test_queue_lists_pending_applications_first(api, other_api):
     approved_id = create_approved_id(other_api)
     pending_id = create_pending_id(api)
 
-    response = operator_client.get(QUEUE_URL)
-
-    assert list(response.context["cl"].result_list) == [pending_id, approved_id]
+    assert fetch_listed_records(StudentId) == [pending_id, approved_id]
 
 
 @pytest.mark.parametrize("field_name", ["photo", "document"])
@@ -62,18 +56,18 @@ def test_customer_session_cannot_open_the_document(client, api, other_user):
     assert response.url.startswith("/admin/login/")
 
 
-def test_operator_approves_an_application(operator_client, api):
+def test_operator_approves_an_application(api):
     student_id = create_pending_id(api)
 
-    operator_client.post(f"{QUEUE_URL}{student_id.id}/actions/approve/", {"reason": "Enrolled"})
+    run_operator_action(student_id, "approve", "Enrolled")
 
     assert get_status(api)["current"]["state"] == "approved"
 
 
-def test_applicant_sees_the_reason_for_a_rejection(operator_client, api):
+def test_applicant_sees_the_reason_for_a_rejection(api):
     student_id = create_pending_id(api)
 
-    operator_client.post(f"{QUEUE_URL}{student_id.id}/actions/reject/", {"reason": "Blurred"})
+    run_operator_action(student_id, "reject", "Blurred")
 
     current = get_status(api)["current"]
     assert (current["state"], current["rejectionReason"]) == ("rejected", "Blurred")

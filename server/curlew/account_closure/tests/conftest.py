@@ -1,8 +1,0 @@
-import pytest
-
-from dev.testing.purchases import create_card
-
-
-@pytest.fixture
-def card(user):
-    return create_card(user)
