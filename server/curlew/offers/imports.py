@@ -58,12 +58,12 @@ def enqueue_import(*, operator: User, file: File) -> OfferImport:
 
 @contextmanager
 def _lock_import(import_id: str) -> Iterator[None]:
-    """Hold a session lock, which needs no open transaction and ends if the worker dies."""
+    """Hold a session lock, which needs no open transaction and ends if the worker crashes."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_try_advisory_lock(hashtext(%s))", [import_id])
         (is_acquired,) = cursor.fetchone()
         if not is_acquired:
-            # The outbox redelivers a long call. Raising keeps it due, in case that worker dies.
+            # The outbox redelivers a long call. Raising keeps it due, in case that worker exits.
             raise RuntimeError(f"Offer import {import_id} is running in another worker")
         try:
             yield

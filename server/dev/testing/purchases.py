@@ -1,4 +1,4 @@
-"""Plays the card issuer's side of a purchase in tests."""
+"""Simulates the card issuer's side of a purchase in tests."""
 
 import uuid
 from decimal import Decimal

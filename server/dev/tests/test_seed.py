@@ -40,7 +40,7 @@ def test_history_has_settled_pending_and_declined_purchases():
     assert {purchase.state for purchase in purchases} == {"settled", "pending", "declined"}
 
 
-def test_cash_back_is_partly_paid():
+def test_cashback_is_partly_paid():
     entries = CashbackEntry.objects.filter(user=create_seeded_traveller())
 
     assert {entry.state for entry in entries} == {"paid", "pending"}

@@ -81,14 +81,21 @@ def test_wallet_worth_less_than_one_cent_is_emptied(api, user):
     assert list_rounding_postings() == [("IDR", 50)]
 
 
-def test_ledger_stays_intact(api, user):
+def test_ledger_stays_consistent(api, user):
+    fund_wallet(user, "33.33", "EUR")
+
+    close_account(api)
+
+    assert find_ledger_violations() == []
+
+
+def test_earlier_postings_are_kept(api, user):
     fund_wallet(user, "33.33", "EUR")
     earlier_postings = set(Posting.objects.all())
 
     close_account(api)
 
     assert earlier_postings < set(Posting.objects.all())
-    assert find_ledger_violations() == []
 
 
 def test_identity_record_stays(api, user):

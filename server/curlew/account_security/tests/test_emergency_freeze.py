@@ -132,10 +132,16 @@ def test_refused_input_is_kept_as_text(db):
     assert 'value="&quot;&lt;b&gt;x"' in submit_code('"<b>x').text
 
 
-def test_double_submit_succeeds_with_one_alert(user, code):
+def test_double_submit_succeeds(code):
     submit_code(code)
 
     assert submit_code(code).status_code == 200
+
+
+def test_double_submit_sends_one_alert(user, code):
+    submit_code(code)
+    submit_code(code)
+
     assert list_email_subjects(user.email).count("Your cards are frozen") == 1
 
 

@@ -101,7 +101,7 @@ def test_operator_or_closed_account_gets_no_code(db, overrides):
     assert code is None
 
 
-def test_reset_requests_do_not_use_up_sign_in_codes(user):
+def test_reset_requests_do_not_exhaust_the_sign_in_code_limit(user):
     for _ in range(6):
         post_reset_request(user.email)
 

@@ -17,12 +17,12 @@ from curlew.cards.tests.issuer_outage import simulate_issuer_outage
 from dev.testing.concurrency import run_concurrently
 
 NEW_PIN = "6048"
-WRONG_LAST4 = "9157"
+INCORRECT_LAST4 = "9157"
 
 
 def exhaust_activation_attempts(api, card):
     for _ in range(5):
-        activate_card(api, card, last4=WRONG_LAST4)
+        activate_card(api, card, last4=INCORRECT_LAST4)
 
 
 def test_last4_is_hidden_before_activation(api, ordered_card):
@@ -36,13 +36,13 @@ def test_activation_makes_the_card_active_and_shows_last4(api, ordered_card):
 
 
 def test_wrong_last4_is_refused(api, ordered_card):
-    response = activate_card(api, ordered_card, last4=WRONG_LAST4)
+    response = activate_card(api, ordered_card, last4=INCORRECT_LAST4)
 
     assert list(response.json()["fieldErrors"]) == ["last4"]
 
 
 def test_pin_validation_does_not_disclose_last4(api, ordered_card):
-    response = activate_card(api, ordered_card, last4=WRONG_LAST4, pin=PHYSICAL_LAST4)
+    response = activate_card(api, ordered_card, last4=INCORRECT_LAST4, pin=PHYSICAL_LAST4)
 
     assert list(response.json()["fieldErrors"]) == ["last4"]
 
@@ -62,7 +62,7 @@ def test_activation_attempts_reset_after_24_hours(api, ordered_card, clock):
 
 @pytest.mark.django_db(transaction=True)
 def test_attempt_limit_holds_under_concurrent_requests(api, ordered_card):
-    responses = run_concurrently([partial(activate_card, api, ordered_card, WRONG_LAST4)] * 8)
+    responses = run_concurrently([partial(activate_card, api, ordered_card, INCORRECT_LAST4)] * 8)
 
     assert Counter(response.status_code for response in responses) == {400: 5, 429: 3}
 

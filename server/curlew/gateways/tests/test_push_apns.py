@@ -80,11 +80,18 @@ def test_provider_token_is_signed_with_the_team_key(apns_server, settings):
     assert jwt.get_unverified_header(token)["kid"] == settings.APNS_KEY_ID
 
 
-def test_provider_token_and_connection_are_reused(apns_server):
+def test_provider_token_is_reused(apns_server):
     send_message()
     send_message()
 
-    assert (len(set(list_provider_tokens(apns_server))), apns_server.connection_count) == (1, 1)
+    assert len(set(list_provider_tokens(apns_server))) == 1
+
+
+def test_connection_is_reused(apns_server):
+    send_message()
+    send_message()
+
+    assert apns_server.connection_count == 1
 
 
 def test_provider_token_is_renewed_after_its_lifetime(apns_server, clock):

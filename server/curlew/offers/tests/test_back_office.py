@@ -70,7 +70,7 @@ def test_redelivered_job_keeps_its_first_result(operator_client):
     assert OfferImport.objects.get().report.startswith("Offers: 1 added")
 
 
-def test_job_of_a_dead_worker_runs_again(operator_client):
+def test_job_of_a_crashed_worker_runs_again(operator_client):
     upload_catalogue(operator_client)
     OfferImport.objects.update(state="running")
 

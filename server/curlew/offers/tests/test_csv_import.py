@@ -107,14 +107,14 @@ def test_spreadsheet_form_gives_the_same_offer(import_csv, text):
     "date_text",
     ["31/03/2027", "31/3/27", "31.03.2027", "31-Mar-27", "31 March 2027", "2027-03-31 00:00:00"],
 )
-def test_date_notation_is_understood(import_csv, date_text):
+def test_date_notation_is_parsed(import_csv, date_text):
     import_csv(build_csv({"expires_at": date_text}))
 
     assert Offer.objects.get().expires_at == date(2027, 3, 31)
 
 
 @pytest.mark.parametrize("number_text", ["12.5", "12.5%", '"12,5"'])
-def test_number_notation_is_understood(import_csv, number_text):
+def test_number_notation_is_parsed(import_csv, number_text):
     import_csv(build_csv({"discount_pct": number_text}))
 
     assert Offer.objects.get().discount_pct == 12.5

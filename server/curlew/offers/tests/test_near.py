@@ -33,7 +33,7 @@ def test_distance_is_null_without_a_location(student_api):
     assert list_offers(student_api)[0]["distanceMetres"] is None
 
 
-def test_distant_and_online_offers_are_left_out(student_api):
+def test_distant_and_online_offers_are_excluded(student_api):
     create_offer(title="Gosford", latitude=-33.42, longitude=151.34)
     create_offer(title="Online")
 

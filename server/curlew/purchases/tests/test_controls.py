@@ -160,7 +160,7 @@ def test_allow_once_approves_one_dcc_purchase(card):
 
 
 @pytest.mark.parametrize("first_amount", ["0", "500"])
-def test_allow_once_outlasts_a_card_check_or_a_decline(card, first_amount):
+def test_card_check_or_decline_does_not_consume_allow_once(card, first_amount):
     allow_dcc_once(card)
     authorize_dcc_amount(card, first_amount)
 

@@ -10,7 +10,7 @@ from curlew.rates.models import ExchangeRate
 from curlew.rates.rate_table import MAX_RATE_AGE
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet, get_balance, set_rates
-from dev.testing.records import get_nonzero_balances
+from dev.testing.records import get_nonzero_balances, update_record
 
 
 @pytest.fixture(autouse=True)
@@ -101,20 +101,34 @@ def test_insufficient_funds_end_the_target_with_no_swap(api, user):
     check_targets_at("0.62")
 
     assert user.rate_targets.get().state == "insufficient_funds"
-    assert "You had less than AUD 100.01" in user.notifications.get().body
     assert get_nonzero_balances(user) == {"AUD": "100"}
+
+
+def test_notification_names_the_amount_that_the_wallet_did_not_cover(api, user):
+    create_target(api, sellAmount="100.01")
+
+    check_targets_at("0.62")
+
+    assert "You had less than AUD 100.01" in user.notifications.get().body
 
 
 def test_closed_account_ends_the_target_with_no_swap(api, user):
     create_target(api, sellAmount="50")
-    user.closed_at = timezone.now()
-    user.save()
+    update_record(user, closed_at=timezone.now())
 
     check_targets_at("0.62")
 
     assert user.rate_targets.get().state == "account_unavailable"
-    assert "no longer active" in user.notifications.get().body
     assert get_nonzero_balances(user) == {"AUD": "100"}
+
+
+def test_notification_says_that_a_closed_account_made_no_swap(api, user):
+    create_target(api, sellAmount="50")
+    update_record(user, closed_at=timezone.now())
+
+    check_targets_at("0.62")
+
+    assert "no longer active" in user.notifications.get().body
 
 
 def test_older_target_swaps_when_the_wallet_covers_only_one(api, user):

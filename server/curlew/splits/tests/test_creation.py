@@ -70,10 +70,10 @@ def test_number_in_three_notations_is_one_participant(api):
 
 
 @pytest.mark.parametrize(
-    ("guest_count", "expected_status_code"), [(0, 400), (1, 201), (19, 201), (20, 400)]
+    ("other_participant_count", "expected_status_code"), [(0, 400), (1, 201), (19, 201), (20, 400)]
 )
-def test_split_has_2_to_20_participants(api, guest_count, expected_status_code):
-    response = create_equal_split(api, "90", build_unregistered_mobiles(guest_count))
+def test_split_has_2_to_20_participants(api, other_participant_count, expected_status_code):
+    response = create_equal_split(api, "90", build_unregistered_mobiles(other_participant_count))
 
     assert response.status_code == expected_status_code
 

@@ -13,7 +13,7 @@ from dev.testing.uploads import create_upload, encode_image
 FILE_FIELDS = ["photo", "document"]
 
 
-def create_sideways_upload(image_format):
+def create_rotated_upload(image_format):
     """Return an 80 x 60 image with a GPS tag, whose white left half is its top when upright."""
     image = Image.new("RGB", (80, 60), "black")
     image.paste("white", (0, 0, 40, 60))
@@ -37,7 +37,7 @@ def download_image(api, student_id, field_name):
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF"])
 def test_photo_is_turned_upright(api, image_format):
-    student_id = create_pending_id(api, photo=create_sideways_upload(image_format))
+    student_id = create_pending_id(api, photo=create_rotated_upload(image_format))
 
     photo = download_image(api, student_id, "photo").convert("L")
 
@@ -48,7 +48,7 @@ def test_photo_is_turned_upright(api, image_format):
 @pytest.mark.parametrize("field_name", FILE_FIELDS)
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF"])
 def test_image_is_stripped_of_metadata(api, image_format, field_name):
-    student_id = create_pending_id(api, **{field_name: create_sideways_upload(image_format)})
+    student_id = create_pending_id(api, **{field_name: create_rotated_upload(image_format)})
 
     image = download_image(api, student_id, field_name)
 

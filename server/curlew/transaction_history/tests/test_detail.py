@@ -111,13 +111,23 @@ def test_reported_purchase_shows_its_dispute(api, purchase):
     detail = get_latest_detail(api)
 
     assert detail["disputeState"] == detail["purchase"]["dispute"]["state"] == "open"
-    assert detail["purchase"]["canDispute"] is False
 
 
-def test_load_has_a_receipt_number_and_no_purchase(api, card):
+def test_reported_purchase_cannot_be_disputed_again(api, purchase):
+    purchase.settle_amount("40")
+    transaction_id = purchase.get_record().transaction_id
+    api.post(f"/api/v1/transactions/{transaction_id}/dispute", {"reason": "wrong_amount"})
+
+    assert get_latest_detail(api)["purchase"]["canDispute"] is False
+
+
+def test_receipt_number_starts_with_the_prefix_of_its_kind(api, card):
+    assert get_latest_detail(api)["receiptNumber"].startswith("LD-")
+
+
+def test_load_has_no_purchase_or_card(api, card):
     detail = get_latest_detail(api)
 
-    assert detail["receiptNumber"].startswith("LD-")
     assert (detail["purchase"], detail["card"]) == (None, None)
 
 

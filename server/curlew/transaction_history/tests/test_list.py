@@ -16,13 +16,20 @@ def test_pages_list_every_row_once_newest_first(api, user):
     assert list_values(api, "amount", cursor=first_page["nextCursor"]) == ["1.00"]
 
 
-def test_purchase_row_has_both_amounts_and_its_cashback(api, purchase):
+def test_purchase_row_has_both_amounts(api, purchase):
     purchase.settle_amount("40")
 
     row = list_rows(api)[0]
 
     assert (row["amount"], row["currency"]) == ("-66.00", "AUD")
     assert (row["localAmount"], row["localCurrency"]) == ("40.00", "EUR")
+
+
+def test_purchase_row_has_its_cashback(api, purchase):
+    purchase.settle_amount("40")
+
+    row = list_rows(api)[0]
+
     assert (row["cashback"]["amountAUD"], row["cashback"]["state"]) == ("1.32", "pending")
 
 
