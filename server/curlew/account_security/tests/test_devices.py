@@ -131,3 +131,9 @@ def test_key_removal_turns_biometric_sign_in_off(enrolled_login):
     create_token_client(enrolled_login).delete("/api/v1/me/biometric-key")
 
     assert post_sign_in_challenge(enrolled_login).json()["code"] == "biometric_sign_in_unavailable"
+
+
+def test_challenge_of_another_user_does_not_sign_in(enrolled_login, other_api, key):
+    proof = key.sign_challenge(other_api.post("/api/v1/step-up-challenges").json())
+
+    assert post_signature(enrolled_login, proof).json()["code"] == "step_up_failed"

@@ -53,10 +53,6 @@ def test_load_cannot_be_disputed(api, card, user):
     assert report_problem(api, user.transactions.get().id).json()["code"] == "not_disputable"
 
 
-def test_transaction_of_another_user_is_not_found(other_api, transaction_id):
-    assert report_problem(other_api, transaction_id).status_code == 404
-
-
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_reports_open_one_dispute(api, transaction_id):
     responses = run_concurrently([partial(report_problem, api, transaction_id)] * 3)

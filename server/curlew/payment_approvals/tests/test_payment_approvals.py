@@ -7,32 +7,17 @@ from curlew.cards.services import freeze_card, issue_first_virtual_card
 from curlew.cards.tests.helpers import cancel_card
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
 from curlew.outbox.tasks import deliver_overdue_messages
-from dev.card_events import CHALLENGES_PATH, deliver_issuer_webhook
+from curlew.payment_approvals.tests.helpers import (
+    APPROVALS_PATH,
+    build_challenge,
+    list_approvals,
+    send_challenge,
+)
+from dev.card_events import CHALLENGES_PATH
 from dev.fakes.card_issuer import CHALLENGE_DECISIONS
 from dev.models import PartnerRecord
 from dev.testing.concurrency import run_concurrently
 from dev.testing.request_bodies import STEP_UP
-
-APPROVALS_PATH = "/api/v1/payment-approvals"
-
-
-def build_challenge(card):
-    return {
-        "challengeRef": "3ds_1",
-        "cardRef": card.issuer_ref,
-        "merchant": {"name": "Continental Rail"},
-        "localAmount": "89",
-        "localCurrency": "EUR",
-        "billingAmount": "146.85",
-    }
-
-
-def send_challenge(card, **overrides):
-    return deliver_issuer_webhook(CHALLENGES_PATH, build_challenge(card) | overrides)
-
-
-def list_approvals(api):
-    return api.get(APPROVALS_PATH).json()
 
 
 def fetch_approval(api, approval):
@@ -223,11 +208,6 @@ def test_concurrent_approval_and_rejection_have_one_outcome(api, approval):
 
 def test_list_omits_the_approvals_of_other_users(other_api, approval):
     assert list_approvals(other_api) == []
-
-
-@pytest.mark.parametrize("send_request", [fetch_approval, approve_payment, reject_payment])
-def test_approval_of_another_user_is_not_found(other_api, approval, send_request):
-    assert send_request(other_api, approval).status_code == 404
 
 
 def test_list_runs_two_queries(api, card, django_assert_num_queries):

@@ -108,10 +108,6 @@ def test_holds_of_another_user_are_not_listed(other_api, purchase):
     assert other_api.get("/api/v1/holds").json() == []
 
 
-def test_wallet_of_another_user_is_not_found(other_api, user):
-    assert other_api.get("/api/v1/holds", {"walletId": user.wallets.first().id}).status_code == 404
-
-
 def test_list_runs_a_fixed_number_of_queries(api, card, django_assert_num_queries):
     for _ in range(3):
         PurchaseSimulator(card).send_event("authorization", "10")

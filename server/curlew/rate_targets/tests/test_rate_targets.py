@@ -92,10 +92,6 @@ def test_reached_target_cannot_be_cancelled(api):
     assert cancel_target(api, target).json()["code"] == "invalid_state"
 
 
-def test_target_of_another_user_is_not_found(api, other_api):
-    assert cancel_target(api, create_target(other_api).json()).status_code == 404
-
-
 def test_list_omits_targets_of_another_user(api, other_api):
     create_target(other_api)
 

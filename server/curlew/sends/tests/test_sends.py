@@ -84,10 +84,6 @@ def test_send_with_a_mobile_and_a_payee_is_refused(api, other_user):
     assert post_send(api, "10", mobile=other_user.mobile, payeeId=payee["id"]).status_code == 400
 
 
-def test_payee_of_another_user_is_not_found(api, other_api):
-    assert post_send(api, "10", payeeId=add_bank_payee(other_api).json()["id"]).status_code == 404
-
-
 def test_payee_whose_account_closed_is_refused(api, other_user):
     payee = add_app_payee(api, other_user.mobile).json()
     update_record(other_user, closed_at=timezone.now())

@@ -189,14 +189,6 @@ def test_source_purchase_is_shown_to_the_owner_only(api, user, other_api, other_
     assert get_split(other_api, response.json())["sourceTransactionId"] is None
 
 
-def test_source_purchase_of_another_user_is_not_found(api, other_user):
-    purchase = create_source_transaction(other_user)
-
-    response = create_equal_split(api, "90", MOBILES, sourceTransactionId=purchase.id)
-
-    assert response.status_code == 404
-
-
 @pytest.mark.parametrize("fields", [{"kind": "swap"}, {"state": "declined"}])
 def test_source_must_be_a_charged_card_purchase(api, user, fields):
     transaction = create_source_transaction(user, **fields)

@@ -57,13 +57,6 @@ def test_upcoming_trip_is_refused(api):
 
 
 @pytest.mark.parametrize("endpoint", ["file", "download"])
-def test_trip_of_another_user_is_not_found(api, other_api, endpoint):
-    query = {"format": "csv", "tripId": create_trip(other_api)["id"]}
-
-    assert api.get(f"/api/v1/statements/{endpoint}", query).status_code == 404
-
-
-@pytest.mark.parametrize("endpoint", ["file", "download"])
 def test_statement_over_the_line_limit_is_refused(api, card, monkeypatch, endpoint):
     monkeypatch.setitem(FILE_FORMATS, "pdf", replace(FILE_FORMATS["pdf"], max_line_count=1))
     pay_merchant(card, "Cafe")

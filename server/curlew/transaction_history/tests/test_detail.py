@@ -129,7 +129,3 @@ def test_load_has_no_purchase_or_card(api, card):
     detail = get_latest_detail(api)
 
     assert (detail["purchase"], detail["card"]) == (None, None)
-
-
-def test_transaction_of_another_user_is_not_found(other_api, card, user):
-    assert other_api.get(f"/api/v1/transactions/{user.transactions.get().id}").status_code == 404

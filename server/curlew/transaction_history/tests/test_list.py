@@ -109,16 +109,6 @@ def test_rows_of_another_user_are_not_listed(other_api, card):
     assert list_rows(other_api) == []
 
 
-def test_wallet_of_another_user_is_not_found(other_api, user):
-    response = other_api.get("/api/v1/transactions", {"walletId": user.wallets.first().id})
-
-    assert response.status_code == 404
-
-
-def test_card_of_another_user_is_not_found(other_api, card):
-    assert other_api.get("/api/v1/transactions", {"cardId": card.id}).status_code == 404
-
-
 def test_list_runs_a_fixed_number_of_queries(api, card, django_assert_num_queries):
     for _ in range(3):
         start_paris_purchase(card).settle_amount("10")

@@ -127,21 +127,3 @@ def test_load_cannot_be_moved_into_a_trip(api, user, card, trip):
     response = api.put(f"/api/v1/transactions/{load.id}/trip", {"tripId": trip["id"]})
 
     assert response.json()["code"] == "not_a_purchase"
-
-
-def test_membership_of_another_users_transaction_is_not_found(other_api, card):
-    transaction_id = settle_tokyo_purchase(card, "1000").get_record().transaction_id
-
-    assert get_membership(other_api, transaction_id)["code"] == "not_found"
-
-
-def test_purchase_of_another_user_cannot_be_moved(other_api, card):
-    purchase = settle_tokyo_purchase(card, "1000")
-
-    assert assign_trip(other_api, purchase, create_trip(other_api)).status_code == 404
-
-
-def test_purchase_cannot_be_moved_into_a_trip_of_another_user(api, other_api, card):
-    purchase = settle_tokyo_purchase(card, "1000")
-
-    assert assign_trip(api, purchase, create_trip(other_api)).status_code == 404

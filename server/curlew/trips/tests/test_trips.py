@@ -161,13 +161,3 @@ def test_options_give_each_country_its_currency_and_time_zones(api):
         "timeZones": ["Pacific/Auckland", "Pacific/Chatham"],
         "defaultTimeZone": "Pacific/Auckland",
     } in destinations
-
-
-@pytest.mark.parametrize(
-    ("method", "suffix"),
-    [("get", ""), ("put", ""), ("delete", ""), ("get", "/wrap-up"), ("get", "/transactions")],
-)
-def test_trip_of_another_user_is_not_found(other_api, trip, method, suffix):
-    response = getattr(other_api, method)(f"/api/v1/trips/{trip['id']}{suffix}", JAPAN_TRIP)
-
-    assert response.status_code == 404

@@ -1,0 +1,161 @@
+"""Every id that an operation in openapi.yaml takes is refused if it belongs to another user."""
+
+import uuid
+
+import pytest
+
+from config.tests.api_operations import OPERATIONS
+from config.tests.user_records import UserRecords
+from curlew.account_closure.tests.helpers import BANK_DETAILS
+from curlew.cards.tests.helpers import PHYSICAL_LAST4, PIN
+from curlew.trips.tests.helpers import JAPAN_TRIP
+from dev.testing.biometrics import BiometricKey
+from dev.testing.request_bodies import ADDRESS
+
+CODE = "123456"
+# An offer belongs to the catalogue, and not to a user.
+CATALOGUE_OPERATION_IDS = {"getOffer", "markOfferUnused", "markOfferUsed"}
+PROOF = {"stepUpProof": "step_up_proof"}
+# For each id of an operation, the attribute of UserRecords that supplies it.
+ID_SOURCES = {
+    "activateCard": {"id": "delivered_card"},
+    "allowDccOnce": {"id": "virtual_card"},
+    "approvePayment": {"id": "payment_approval", **PROOF},
+    "assignTransactionTrip": {"id": "purchase", "tripId": "trip"},
+    "cancelCard": {"id": "virtual_card"},
+    "cancelRateTarget": {"id": "rate_target"},
+    "cancelShare": {"id": "receivable_share"},
+    "cancelSplit": {"id": "split"},
+    "changeAddress": PROOF,
+    "changeCardPin": {"id": "physical_card", **PROOF},
+    "closeAccount": PROOF,
+    "confirmEmailChange": {"codeId": "email_code"},
+    "confirmMobile": {"codeId": "mobile_code"},
+    "createDispute": {"id": "purchase"},
+    "createLoad": {"fundingCardId": "funding_card"},
+    "createSend": {"payeeId": "payee", **PROOF},
+    "createSplit": {"sourceTransactionId": "purchase"},
+    "createSwap": {"quoteId": "quote"},
+    "declineShare": {"id": "payable_share"},
+    "deletePayee": {"id": "payee"},
+    "deleteTrip": {"id": "trip"},
+    "downloadStatement": {"tripId": "trip"},
+    "freezeCard": {"id": "virtual_card"},
+    "getMoneyActionOutcome": {"key": "idempotency_key"},
+    "getPaymentApproval": {"id": "payment_approval"},
+    "getSplit": {"id": "split"},
+    "getStatementFile": {"tripId": "trip"},
+    "getStudentIdDocument": {"id": "student_id"},
+    "getStudentIdPhoto": {"id": "student_id"},
+    "getTransaction": {"id": "purchase"},
+    "getTransactionTrip": {"id": "purchase"},
+    "getTrip": {"id": "trip"},
+    "getTripWrapUp": {"id": "trip"},
+    "issueEmergencyCode": PROOF,
+    "listHolds": {"walletId": "wallet"},
+    "listTransactions": {"cardId": "virtual_card", "walletId": "wallet"},
+    "listTripTransactions": {"id": "trip"},
+    "markNotificationRead": {"id": "notification"},
+    "orderPhysicalCard": PROOF,
+    "payShare": {"id": "payable_share", "quoteId": "quote", **PROOF},
+    "rejectPayment": {"id": "payment_approval"},
+    "remindParticipants": {"id": "split", "shareId": "receivable_share"},
+    "removeDevice": {"id": "device"},
+    "removeFundingCard": {"id": "funding_card"},
+    "requestEmailChange": PROOF,
+    "requestMobileChange": PROOF,
+    "revealCard": {"id": "virtual_card", **PROOF},
+    "unfreezeCard": {"id": "virtual_card"},
+    "updateCardControls": {"id": "virtual_card"},
+    "updateTrip": {"id": "trip"},
+}
+OTHER_FIELDS = {
+    "activateCard": {"last4": PHYSICAL_LAST4, "pin": PIN},
+    "cancelCard": {"reason": "lost"},
+    "changeAddress": {"address": ADDRESS},
+    "changeCardPin": {"pin": PIN},
+    "closeAccount": {"bankDetails": BANK_DETAILS},
+    "confirmEmailChange": {"code": CODE},
+    "confirmMobile": {"code": CODE},
+    "createDispute": {"reason": "wrong_amount"},
+    "createLoad": {"amount": "10"},
+    "createSend": {"amount": "10", "currency": "AUD"},
+    "createSplit": {
+        "title": "Dinner",
+        "total": "10",
+        "currency": "AUD",
+        "mode": "equal",
+        "participants": [{"mobile": "+61491570156"}, {"mobile": "+61491570157"}],
+    },
+    "downloadStatement": {"format": "csv"},
+    "getStatementFile": {"format": "csv"},
+    "orderPhysicalCard": {"address": ADDRESS},
+    "requestEmailChange": {"email": "mia.new@example.com"},
+    "requestMobileChange": {"mobile": "+61491570156"},
+    "updateTrip": JAPAN_TRIP,
+}
+# Every other id is refused with 404 and `not_found`.
+REFUSALS_BY_ID_NAME = {
+    "codeId": (422, "code_request_ended"),
+    "stepUpProof": (403, "step_up_failed"),
+}
+
+
+@pytest.fixture(autouse=True)
+def _use_one_code(monkeypatch):
+    monkeypatch.setattr("pyotp.HOTP.at", lambda self, count: CODE)
+
+
+@pytest.fixture(scope="module")
+def biometric_key():
+    """Both users enrol this key, so that only its owner makes a signed challenge invalid."""
+    return BiometricKey()
+
+
+@pytest.fixture
+def records(api, biometric_key):
+    return UserRecords(api, biometric_key)
+
+
+@pytest.fixture
+def other_records(other_api, biometric_key):
+    return UserRecords(other_api, biometric_key)
+
+
+def call_operation(records, operation_id, **id_overrides):
+    operation = OPERATIONS[operation_id]
+    ids = {name: getattr(records, source) for name, source in ID_SOURCES[operation_id].items()}
+    fields = OTHER_FIELDS.get(operation_id, {}) | ids | id_overrides
+    send_request = getattr(records.api, operation.method)
+    headers = {"Idempotency-Key": str(uuid.uuid4())}
+    return send_request(operation.path.format_map(fields), fields, headers=headers)
+
+
+def test_every_id_of_a_protected_operation_has_a_source():
+    expected_names = {
+        operation_id: set(id_names)
+        for operation_id, operation in OPERATIONS.items()
+        if (id_names := operation.list_id_names())
+        and not operation.is_public
+        and operation_id not in CATALOGUE_OPERATION_IDS
+    }
+
+    assert {key: set(sources) for key, sources in ID_SOURCES.items()} == expected_names
+
+
+@pytest.mark.parametrize("operation_id", ID_SOURCES)
+def test_own_ids_are_accepted(records, operation_id):
+    assert call_operation(records, operation_id).status_code in {200, 201, 202, 204}
+
+
+@pytest.mark.parametrize(
+    ("operation_id", "id_name"),
+    [(operation_id, name) for operation_id, sources in ID_SOURCES.items() for name in sources],
+)
+def test_id_of_another_user_is_refused(records, other_records, operation_id, id_name):
+    other_id = getattr(other_records, ID_SOURCES[operation_id][id_name])
+
+    response = call_operation(records, operation_id, **{id_name: other_id})
+
+    expected_refusal = REFUSALS_BY_ID_NAME.get(id_name, (404, "not_found"))
+    assert (response.status_code, response.json()["code"]) == expected_refusal
