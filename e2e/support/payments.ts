@@ -46,7 +46,7 @@ export function createSplit(owner, participants, fields = {}) {
     total: '18000',
     currency: 'JPY',
     mode: 'equal',
-    participants: participants.map(({ mobile }) => ({ mobile })),
+    participants: [owner, ...participants].map(({ mobile }) => ({ mobile })),
     ...fields,
   });
 }

@@ -62,7 +62,6 @@ def create_split(
     currency: str,
     mode: SplitMode,
     participants: Sequence[ParticipantInput],
-    exclude_owner: bool = False,
     source_transaction_id: UUID | None = None,
 ) -> BillSplit:
     """Create a split and request its shares. CreateSplitSerializer documents the arguments."""
@@ -71,16 +70,12 @@ def create_split(
     if source_transaction_id is not None:
         _validate_source_transaction(owner, source_transaction_id)
 
-    mobiles = [participant["mobile"] for participant in participants]
-    if exclude_owner and owner.mobile in mobiles:
-        raise InvalidFieldError("participants", "Remove your own number to leave yourself out.")
     if mode == SplitMode.CUSTOM:
         amounts_by_mobile = allocate_custom_shares(
             total=total, currency=currency, participants=participants
         )
     else:
-        if not exclude_owner and owner.mobile not in mobiles:
-            mobiles.insert(0, owner.mobile)
+        mobiles = [participant["mobile"] for participant in participants]
         amounts_by_mobile = allocate_equal_shares(total=total, currency=currency, mobiles=mobiles)
 
     lock_mobiles(amounts_by_mobile)

@@ -40,13 +40,11 @@ class SplitParticipantSerializer(CamelCaseSerializer):
 
 
 class CreateSplitSerializer(CamelCaseSerializer):
-    """The owner is the signed-in user, who can appear in `participants` by their own mobile.
+    """`participants` is everyone with a share, the signed-in owner only if their mobile is listed.
 
-    `equal`: entries have no `amount`, and repeated numbers are merged. An owner who is not listed
-    is added as the first participant, unless `excludeOwner` is true.
+    `equal`: entries have no `amount`, and repeated numbers are merged.
 
-    `custom`: every entry has an `amount`, and they sum to `total`. The owner has a share only
-    if listed.
+    `custom`: every entry has an `amount`, and they sum to `total`.
     """
 
     title = SingleLineField(max_length=MAX_TITLE_LENGTH)
@@ -58,7 +56,6 @@ class CreateSplitSerializer(CamelCaseSerializer):
         max_length=MAX_PARTICIPANT_ENTRY_COUNT,
         error_messages={"max_length": PARTICIPANT_COUNT_MESSAGE},
     )
-    exclude_owner = serializers.BooleanField(required=False)
     source_transaction_id = serializers.UUIDField(
         required=False, help_text="The owner's card purchase that is being split."
     )

@@ -63,7 +63,7 @@ def split_payment(payment: CardPayment, title: str, mobiles: list[str]) -> BillS
         total=purchase.captured_local_amount,
         currency=payment.merchant.currency,
         mode=SplitMode.EQUAL,
-        participants=[{"mobile": mobile} for mobile in mobiles],
+        participants=[{"mobile": mobile} for mobile in [purchase.user.mobile, *mobiles]],
         source_transaction_id=purchase.transaction_id,
     )
 

@@ -156,13 +156,14 @@ class ServerDriver:
     @return_outcome
     def split_bill(self, owner: Account, currency: str, total: Decimal) -> None:
         others = [customer for name, customer in self._customers.items() if name != owner.name]
+        customers = [self._customers[owner.name], *others]
         split = create_split(
             owner=self.get_user(owner),
             title="Dinner",
             total=total,
             currency=currency,
             mode=SplitMode.EQUAL,
-            participants=[{"mobile": customer.user.mobile} for customer in others],
+            participants=[{"mobile": customer.user.mobile} for customer in customers],
         )
         self._shares += split.shares.filter(is_owner=False)
 

@@ -62,8 +62,7 @@ export function computeRemainder({
 
 /** `draft` must have passed `validateSplitDraft`. */
 export function buildSplitRequest(
-  draft: SplitDraft,
-  ownerMobile: string
+  draft: SplitDraft
 ): Schemas['CreateSplitRequest'] {
   const { currency, mode, participants, sourceTransactionId } = draft;
   const readAmount = (text: string) => parseAmount(text, currency).amount ?? '';
@@ -77,7 +76,6 @@ export function buildSplitRequest(
         ? { mobile, amount: readAmount(amountText) }
         : { mobile }
     ),
-    excludeOwner: participants.every(({ mobile }) => mobile !== ownerMobile),
     sourceTransactionId,
   };
 }

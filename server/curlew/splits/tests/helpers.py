@@ -2,7 +2,8 @@ from dev.testing.request_bodies import STEP_UP_PROOF
 
 
 def create_equal_split(api, total, mobiles, *, key=None, **fields):
-    participants = [{"mobile": mobile} for mobile in mobiles]
+    """Split `total` between the user of `api` and `mobiles`."""
+    participants = [{"mobile": mobile} for mobile in [api.device_login.user.mobile, *mobiles]]
     body = {"title": "Dinner", "total": total, "currency": "AUD", "mode": "equal"}
     return api.post_money_action(
         "/api/v1/splits", {**body, "participants": participants, **fields}, key

@@ -43,22 +43,22 @@ def test_share_of_the_owner_starts_as_paid(split):
     assert list_share_values(split, "state") == ["paid", "requested", "requested"]
 
 
-def test_listed_owner_is_not_added_again(api, user):
-    split = create_equal_split(api, "90", [*MOBILES, user.mobile]).json()
+def test_owner_has_the_share_of_their_own_number(api, user):
+    participants = [{"mobile": mobile} for mobile in [*MOBILES, user.mobile]]
+
+    split = create_equal_split(api, "90", [], participants=participants).json()
 
     assert list_share_values(split, "isOwner") == [False, False, True]
 
 
-def test_excluded_owner_has_no_share(api):
-    split = create_equal_split(api, "90", MOBILES, excludeOwner=True).json()
+def test_equal_split_gives_an_unlisted_owner_no_share(api):
+    participants = [{"mobile": mobile} for mobile in build_unregistered_mobiles(3)]
 
-    assert list_share_values(split, "mobile") == MOBILES
+    split = create_equal_split(api, "90", [], participants=participants).json()
 
-
-def test_owner_cannot_be_both_listed_and_excluded(api, user):
-    response = create_equal_split(api, "90", [user.mobile, *MOBILES], excludeOwner=True)
-
-    assert response.status_code == 400
+    assert [(share["amount"], share["isOwner"]) for share in split["shares"]] == [
+        ("30.00", False)
+    ] * 3
 
 
 def test_number_in_three_notations_is_one_participant(api):
@@ -88,7 +88,7 @@ def test_invalid_total_is_refused(api, total):
 
 
 def test_invalid_mobile_is_reported_by_index(api):
-    response = create_equal_split(api, "90", [MOBILES[0], "123"])
+    response = create_equal_split(api, "90", ["123", MOBILES[0]])
 
     assert list(response.json()["fieldErrors"]) == ["participants.1.mobile"]
 

@@ -44,7 +44,7 @@ export function CreateSplitScreen({
   function handleSubmit(): void {
     setSubmittedDraft(draft);
     if (errors === null) {
-      createAction.submit(buildSplitRequest(draft, editor.owner.mobile));
+      createAction.submit(buildSplitRequest(draft));
     } else if (errors.title !== undefined) {
       // The field can be scrolled out of view, above a long list of participants.
       titleInputRef.current?.focus();
