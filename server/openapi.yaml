@@ -3419,6 +3419,8 @@ components:
       - reason
     Card:
       type: object
+      description: The app caches this, so `expiry` comes only from `revealCard`,
+        with the number and CVV.
       properties:
         id:
           type: string
@@ -3555,7 +3557,7 @@ components:
           type: string
           format: uuid
           readOnly: true
-        transactionId:
+        txnId:
           type: string
           format: uuid
           readOnly: true
@@ -3603,7 +3605,7 @@ components:
       - paidAt
       - payableOn
       - state
-      - transactionId
+      - txnId
     CashbackPage:
       type: object
       description: The totals are net of refunds, and ignore the page and the `state`
@@ -4013,13 +4015,11 @@ components:
     CreateSplitRequest:
       type: object
       description: |-
-        The owner is the signed-in user, who can appear in `participants` by their own mobile.
+        `participants` is everyone with a share, the signed-in owner only if their mobile is listed.
 
-        `equal`: entries have no `amount`, and repeated numbers are merged. An owner who is not listed
-        is added as the first participant, unless `excludeOwner` is true.
+        `equal`: entries have no `amount`, and repeated numbers are merged.
 
-        `custom`: every entry has an `amount`, and they sum to `total`. The owner has a share only
-        if listed.
+        `custom`: every entry has an `amount`, and they sum to `total`.
       properties:
         title:
           type: string
@@ -4061,8 +4061,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SplitParticipantRequest'
-        excludeOwner:
-          type: boolean
         sourceTransactionId:
           type: string
           format: uuid
@@ -5014,11 +5012,9 @@ components:
         bsb:
           type: string
           nullable: true
-          readOnly: true
         accountNumber:
           type: string
           nullable: true
-          readOnly: true
         isSaved:
           type: boolean
         isNew:
@@ -6026,11 +6022,14 @@ components:
         id:
           type: string
           format: uuid
+        splitId:
+          type: string
+          format: uuid
         name:
           type: string
           nullable: true
           description: Null until they have an account.
-        mobile:
+        participantMobile:
           type: string
           nullable: true
           description: Null unless the reader owns the split.
@@ -6053,7 +6052,7 @@ components:
           - declined
           - cancelled
           type: string
-        transactionId:
+        paidTxnId:
           type: string
           format: uuid
           nullable: true
@@ -6078,12 +6077,13 @@ components:
       - invitedAt
       - isMine
       - isOwner
-      - mobile
       - mobileLastDigits
       - name
       - nextReminderAt
+      - paidTxnId
+      - participantMobile
+      - splitId
       - state
-      - transactionId
     SplitSummary:
       type: object
       properties:
@@ -6199,7 +6199,6 @@ components:
         rejectionReason:
           type: string
           nullable: true
-          readOnly: true
         portraitDataUri:
           type: string
           readOnly: true
@@ -6496,6 +6495,12 @@ components:
         localCurrency:
           type: string
           nullable: true
+        rate:
+          type: string
+          readOnly: true
+          nullable: true
+          description: For a purchase, AUD per local unit. For a swap, units bought
+            per unit sold.
         merchantName:
           type: string
           nullable: true
@@ -6578,6 +6583,7 @@ components:
       - merchantCountry
       - merchantName
       - parentId
+      - rate
       - reference
       - state
       - walletId
@@ -6691,6 +6697,12 @@ components:
         localCurrency:
           type: string
           nullable: true
+        rate:
+          type: string
+          readOnly: true
+          nullable: true
+          description: For a purchase, AUD per local unit. For a swap, units bought
+            per unit sold.
         merchantName:
           type: string
           nullable: true
@@ -6753,12 +6765,6 @@ components:
         createdAt:
           type: string
           format: date-time
-        rate:
-          type: string
-          readOnly: true
-          nullable: true
-          description: For a purchase, AUD per local unit. For a swap, units bought
-            per unit sold.
         receiptNumber:
           type: string
         card:

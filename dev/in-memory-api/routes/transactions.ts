@@ -16,6 +16,7 @@ export function buildTransaction(
     currency: 'EUR',
     localAmount: '40.00',
     localCurrency: 'EUR',
+    rate: '1.65',
     merchantName: 'Chez Margot',
     merchantCategory: 'food',
     merchantCity: 'Paris',
@@ -37,7 +38,6 @@ export function buildTransactionDetail(
 ): Schemas['TransactionDetail'] {
   return {
     ...buildTransaction(),
-    rate: '1.65',
     receiptNumber: 'CP-7K2M-Q3AX',
     card: { id: 'card-1', type: 'virtual', last4: '4821' },
     purchase: {

@@ -39,6 +39,8 @@ class CardControlsSerializer(OutputSerializer):
 
 
 class CardSerializer(OutputSerializer):
+    """The app caches this, so `expiry` comes only from `revealCard`, with the number and CVV."""
+
     last4 = serializers.CharField(
         source="visible_last4", allow_null=True, help_text="Null until the card is activated."
     )

@@ -12,7 +12,7 @@ class ListCashbackSerializer(PageQuerySerializer):
 
 
 class CashbackEntrySerializer(OutputSerializer):
-    transaction_id = serializers.UUIDField()
+    txn_id = serializers.UUIDField(source="transaction_id")
     merchant_name = serializers.CharField(source="transaction.merchant_name")
     merchant_category = serializers.ChoiceField(
         MerchantCategory.choices, source="transaction.merchant_category"
@@ -23,7 +23,7 @@ class CashbackEntrySerializer(OutputSerializer):
         model = CashbackEntry
         fields = [
             "id",
-            "transaction_id",
+            "txn_id",
             "merchant_name",
             "merchant_category",
             "amount_aud",

@@ -79,21 +79,22 @@ class ViewerSerializer(CamelCaseSerializer):
 
 class SplitShareSerializer(ViewerSerializer):
     id = serializers.UUIDField()
+    split_id = serializers.UUIDField()
     name = serializers.CharField(
         source="participant_name", allow_null=True, help_text="Null until they have an account."
     )
-    mobile = serializers.SerializerMethodField()
+    participant_mobile = serializers.SerializerMethodField()
     mobile_last_digits = serializers.SerializerMethodField()
     is_mine = serializers.SerializerMethodField()
     is_owner = serializers.BooleanField()
     amount = MoneyField("split.currency")
     state = serializers.ChoiceField(ShareState.choices)
-    transaction_id = serializers.SerializerMethodField()
+    paid_txn_id = serializers.SerializerMethodField()
     invited_at = serializers.DateTimeField(allow_null=True)
     can_remind = serializers.SerializerMethodField()
     next_reminder_at = serializers.SerializerMethodField()
 
-    def get_mobile(self, share: SplitShare) -> str | None:
+    def get_participant_mobile(self, share: SplitShare) -> str | None:
         """Null unless the reader owns the split."""
         return share.participant_mobile if self._is_viewed_by_owner(share) else None
 
@@ -103,7 +104,7 @@ class SplitShareSerializer(ViewerSerializer):
     def get_is_mine(self, share: SplitShare) -> bool:
         return share.participant_id == self.viewer.id
 
-    def get_transaction_id(self, share: SplitShare) -> UUID | None:
+    def get_paid_txn_id(self, share: SplitShare) -> UUID | None:
         """The reader's own transaction for this share's payment."""
         if self._is_viewed_by_owner(share):
             return share.received_transaction_id

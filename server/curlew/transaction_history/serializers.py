@@ -53,6 +53,10 @@ class TransactionSerializer(CamelCaseSerializer):
         "local_currency", allow_null=True, help_text="The price, or the other side of a swap."
     )
     local_currency = serializers.CharField(allow_null=True)
+    rate = RateField(
+        allow_null=True,
+        help_text="For a purchase, AUD per local unit. For a swap, units bought per unit sold.",
+    )
     merchant_name = serializers.CharField(allow_null=True)
     merchant_category = serializers.ChoiceField(MerchantCategory.choices, allow_null=True)
     merchant_city = serializers.CharField(allow_null=True)
@@ -143,10 +147,6 @@ class PurchaseSerializer(CamelCaseSerializer):
 
 
 class TransactionDetailSerializer(TransactionSerializer):
-    rate = RateField(
-        allow_null=True,
-        help_text="For a purchase, AUD per local unit. For a swap, units bought per unit sold.",
-    )
     receipt_number = serializers.CharField()
     card = serializers.SerializerMethodField()
     purchase = PurchaseSerializer(allow_null=True)

@@ -10,7 +10,7 @@ import type { Schemas } from '../../api';
 
 const PENDING_ENTRY: Schemas['CashbackEntry'] = {
   id: 'entry-1',
-  transactionId: 'transaction-1',
+  txnId: 'transaction-1',
   merchantName: 'Chez Margot',
   merchantCategory: 'food',
   amountAUD: '1.32',

@@ -2,7 +2,7 @@ import { getParticipantLabel, getShareNote } from './shareLabels';
 
 const INVITED_SHARE = {
   name: null,
-  mobile: '+61491570158',
+  participantMobile: '+61491570158',
   mobileLastDigits: '158',
   isMine: false,
   state: 'requested',
@@ -21,7 +21,7 @@ test('a throttled invite is not reported as sent', () => {
 });
 
 test('an invitee whose number is withheld is labelled by its last digits', () => {
-  expect(getParticipantLabel({ ...INVITED_SHARE, mobile: null })).toBe(
-    'Mobile ending 158'
-  );
+  expect(
+    getParticipantLabel({ ...INVITED_SHARE, participantMobile: null })
+  ).toBe('Mobile ending 158');
 });

@@ -18,9 +18,9 @@ export function getParticipantLabel(share: Share): string {
     return share.name;
   }
   // Only the owner receives whole numbers.
-  return share.mobile === null
+  return share.participantMobile === null
     ? i18n.t('splits:maskedMobile', { digits: share.mobileLastDigits })
-    : formatMobile(share.mobile);
+    : formatMobile(share.participantMobile);
 }
 
 /** The server skips the SMS invite when the owner has sent too many. */

@@ -44,3 +44,7 @@ def test_reveal_reports_an_issuer_outage(api, virtual_card):
         response = reveal_card(api, virtual_card)
 
     assert response.json()["code"] == "partner_unavailable"
+
+
+def test_expiry_is_not_listed_without_step_up(api, virtual_card):
+    assert virtual_card.expiry not in api.get("/api/v1/cards").text

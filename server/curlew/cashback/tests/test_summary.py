@@ -38,7 +38,7 @@ def test_entry_identifies_its_purchase(api, user):
 
     [entry] = fetch_cashback(api)["results"]
 
-    assert entry["transactionId"] == str(purchase.id)
+    assert entry["txnId"] == str(purchase.id)
     assert (entry["merchantName"], entry["merchantCategory"]) == ("Chez Margot", "food")
 
 

@@ -117,7 +117,7 @@ def test_custom_split_keeps_its_amounts(api, user):
 def test_custom_split_gives_an_unlisted_owner_no_share(api):
     split = create_custom_split(api, "90", [(MOBILES[0], "10"), (MOBILES[1], "80")]).json()
 
-    assert list_share_values(split, "mobile") == MOBILES
+    assert list_share_values(split, "participantMobile") == MOBILES
 
 
 def test_custom_shares_must_equal_the_total(api, user):

@@ -47,8 +47,8 @@ def test_paid_share_links_each_side_to_its_own_transaction(api, user, other_api,
     debit_id = pay_share(other_api, share).json()["payment"]["transactionId"]
 
     credit_id = str(user.transactions.get(kind="split_payment").id)
-    assert get_split(api, split)["shares"][1]["transactionId"] == credit_id
-    assert get_split(other_api, split)["shares"][1]["transactionId"] == debit_id
+    assert get_split(api, split)["shares"][1]["paidTxnId"] == credit_id
+    assert get_split(other_api, split)["shares"][1]["paidTxnId"] == debit_id
 
 
 def test_share_cannot_be_paid_twice(other_api, share):

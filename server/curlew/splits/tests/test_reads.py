@@ -18,13 +18,13 @@ def list_ids(api, path, **query):
 def test_owner_sees_full_numbers(user, other_user, split):
     expected_mobiles = [user.mobile, other_user.mobile, UNREGISTERED_MOBILE]
 
-    assert list_share_values(split, "mobile") == expected_mobiles
+    assert list_share_values(split, "participantMobile") == expected_mobiles
 
 
 def test_participant_sees_only_the_last_digits_of_numbers(other_api, split):
     split = get_split(other_api, split)
 
-    assert list_share_values(split, "mobile") == [None, None, None]
+    assert list_share_values(split, "participantMobile") == [None, None, None]
     assert split["shares"][2]["mobileLastDigits"] == "158"
 
 

@@ -19,7 +19,7 @@ interface CashbackEntryRowProps {
 export function CashbackEntryRow({ entry }: CashbackEntryRowProps) {
   const { t } = useTranslation('cashback');
   const navigation = useNavigation();
-  const { state, transactionId } = entry;
+  const { state, txnId: transactionId } = entry;
 
   return (
     <ListRow

@@ -18,9 +18,10 @@ export function ShareList({ split }: ShareListProps) {
   const [selectedShareId, setSelectedShareId] = useState<string>();
   const selectedShare = split.shares.find(({ id }) => id === selectedShareId);
 
-  function buildPressHandler({ id, state, transactionId }: Share) {
-    if (transactionId !== null) {
-      return () => navigation.navigate('TransactionDetail', { transactionId });
+  function buildPressHandler({ id, state, paidTxnId }: Share) {
+    if (paidTxnId !== null) {
+      return () =>
+        navigation.navigate('TransactionDetail', { transactionId: paidTxnId });
     }
     if (split.isMine && state === 'requested') {
       return () => {
