@@ -71,5 +71,3 @@ APNS_URL = APNS_TOPIC = APNS_TEAM_ID = APNS_KEY_ID = APNS_PRIVATE_KEY = ""
 # WhiteNoise serves static files from the apps, with no `collectstatic`.
 WHITENOISE_AUTOREFRESH = True
 WHITENOISE_USE_FINDERS = True
-# The dev console uses the app's fonts.
-STATICFILES_DIRS = [("fonts", BASE_DIR.parent / "assets" / "fonts")]

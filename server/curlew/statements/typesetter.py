@@ -6,14 +6,15 @@ from pathlib import Path
 import typst
 
 ASSETS_DIRECTORY = Path(__file__).parent / "pdf_assets"
-LOGO_PATH = Path(__file__).parents[1] / "core" / "static" / "core" / "logo.svg"
+BRAND_DIRECTORY = Path(__file__).parents[1] / "core" / "static" / "core"
+LOGO_PATH = BRAND_DIRECTORY / "logo.svg"
 
 
 def load_fonts() -> typst.Fonts:
     return typst.Fonts(
         include_system_fonts=False,
         include_embedded_fonts=False,
-        font_paths=[ASSETS_DIRECTORY / "fonts"],
+        font_paths=[BRAND_DIRECTORY / "fonts", ASSETS_DIRECTORY / "fonts"],
     )
 
 

@@ -59,3 +59,7 @@ def test_very_long_word_wraps_inside_its_column(api, card):
 def test_bundled_fonts_have_every_glyph_of_the_name(merchant_name):
     # PDF/A forbids the placeholder glyph, so Typst raises for a character that no font has.
     assert typst.compile(merchant_name.encode(), font_paths=load_fonts(), pdf_standards="a-2b")
+
+
+def test_text_is_set_in_the_brand_font(api):
+    assert b"Inter-Regular" in download_statement(api, "pdf").content

@@ -1,12 +1,12 @@
 @font-face {
   font-family: Inter;
   font-weight: 400;
-  src: url('../fonts/Inter-Regular.ttf');
+  src: url('../core/fonts/Inter-Regular.ttf');
 }
 @font-face {
   font-family: Inter;
   font-weight: 600;
-  src: url('../fonts/Inter-SemiBold.ttf');
+  src: url('../core/fonts/Inter-SemiBold.ttf');
 }
 
 :root {
