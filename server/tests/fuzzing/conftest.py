@@ -12,10 +12,15 @@ VARIANTS_PER_EXAMPLE = 5
 
 
 @pytest.fixture(scope="module")
-def shared_account(django_db_setup, django_db_blocker):
-    # The clock is stopped, so that no token, quote or rate expires during a long run.
-    stopped_clock = time_machine.travel(timezone.now().timestamp(), tick=False)
-    with stopped_clock, django_db_blocker.unblock(), transaction.atomic():
+def clock():
+    """A stopped clock, so that no token, quote or rate expires during a long run."""
+    with time_machine.travel(timezone.now().timestamp(), tick=False) as stopped_clock:
+        yield stopped_clock
+
+
+@pytest.fixture(scope="module")
+def shared_account(django_db_setup, django_db_blocker, clock):
+    with django_db_blocker.unblock(), transaction.atomic():
         yield SampleAccount()
         transaction.set_rollback(True)
 
