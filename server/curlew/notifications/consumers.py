@@ -11,6 +11,8 @@ from curlew.users.logins import get_login_group_name
 from curlew.users.tokens import authenticate_access_token
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+# The app cannot see protocol pings, and replaces a socket that is idle for 60 seconds.
+HEARTBEAT_INTERVAL_SECONDS = 25
 
 
 class CloseCode(IntEnum):
@@ -37,6 +39,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
     """
 
     group_name: str | None = None
+    heartbeat_task: asyncio.Task[None] | None = None
 
     async def connect(self) -> None:
         self.is_awaiting_token = True
@@ -45,6 +48,8 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
 
     async def disconnect(self, code: int) -> None:
         self.timeout_task.cancel()
+        if self.heartbeat_task is not None:
+            self.heartbeat_task.cancel()
         if self.group_name is not None:
             await self.channel_layer.group_discard(self.group_name, self.channel_name)
 
@@ -57,6 +62,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
         access_token = _parse_access_token(text_data or "")
         if access_token and await self._join_login_group(access_token):
             await self.send_json({"type": "ready"})
+            self.heartbeat_task = asyncio.create_task(self._send_heartbeats())
         else:
             await self.close(CloseCode.NOT_AUTHENTICATED)
 
@@ -83,3 +89,8 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
         self.is_awaiting_token = False
         await self.close(CloseCode.AUTHENTICATION_TIMEOUT)
+
+    async def _send_heartbeats(self) -> None:
+        while True:
+            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+            await self.send_json({"type": "heartbeat"})

@@ -4,6 +4,8 @@ import type { ServerConnection, Unsubscribe } from '../../services';
 const NOT_AUTHENTICATED_CLOSE_CODE = 4401;
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
+// The server sends a heartbeat every 25 seconds.
+const IDLE_TIMEOUT_MS = 60_000;
 
 export type LiveEvent =
   | { type: 'ready' | 'account_changed' }
@@ -37,6 +39,7 @@ export function openLiveConnection({
   const url = `${server.apiUrl.replace(/^http/, 'ws')}/live`;
   let socket: WebSocket;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let retryCount = 0;
   let isStopped = false;
 
@@ -46,12 +49,16 @@ export function openLiveConnection({
     socket.send(JSON.stringify({ type: 'authenticate', accessToken }));
   }
 
-  function handleEvent(event: LiveEvent): void {
+  function handleMessage(message: LiveEvent | { type: 'heartbeat' }): void {
     retryCount = 0;
-    onEvent(event);
+    restartIdleTimer();
+    if (message.type !== 'heartbeat') {
+      onEvent(message);
+    }
   }
 
-  async function handleClose(closeCode: number | undefined): Promise<void> {
+  async function reconnect(closeCode?: number): Promise<void> {
+    closeSocket();
     if (closeCode === NOT_AUTHENTICATED_CLOSE_CODE) {
       // A revoked login ends the session. Any other failure recurs on the next attempt.
       await session.refreshTokens().catch(() => {});
@@ -62,17 +69,32 @@ export function openLiveConnection({
     }
   }
 
+  // A mobile network can drop a connection with no close event.
+  function restartIdleTimer(): void {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(() => reconnect(), IDLE_TIMEOUT_MS);
+  }
+
   function openSocket(): void {
     socket = server.openWebSocket(url);
     socket.onopen = sendAccessToken;
-    socket.onmessage = ({ data }) => handleEvent(JSON.parse(data));
-    socket.onclose = ({ code }) => handleClose(code);
+    socket.onmessage = ({ data }) => handleMessage(JSON.parse(data));
+    socket.onclose = ({ code }) => reconnect(code);
+    restartIdleTimer();
+  }
+
+  function closeSocket(): void {
+    clearTimeout(idleTimer);
+    socket.onopen = null;
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
   }
 
   openSocket();
   return () => {
     isStopped = true;
     clearTimeout(retryTimer);
-    socket.close();
+    closeSocket();
   };
 }

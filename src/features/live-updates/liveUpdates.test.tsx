@@ -11,6 +11,7 @@ import { changeAppState } from '../../../dev/testing/appState';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 const NOT_AUTHENTICATED_CLOSE_CODE = 4401;
+const HEARTBEAT_MESSAGE = { data: '{"type": "heartbeat"}' };
 
 function countRequests(api, path) {
   return api.requests.filter((request) => request.path === path).length;
@@ -146,4 +147,32 @@ test('a revoked login is signed out', async () => {
   await advanceTime(100);
 
   expect(await services.tokenStore.getItem('tokens')).toBeNull();
+});
+
+test('a socket that is idle for a minute is replaced', async () => {
+  const { api } = await renderApp();
+
+  await advanceTime(61_000);
+
+  expect(api.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
+test('a heartbeat keeps the socket open', async () => {
+  const { api } = await renderApp();
+  await advanceTime(50_000);
+
+  api.sockets[0]!.onmessage!(HEARTBEAT_MESSAGE);
+  await advanceTime(50_000);
+
+  expect(api.sockets).toHaveLength(1);
+});
+
+test('a heartbeat causes no refetch', async () => {
+  const { api } = await renderApp();
+  const initialCount = countRequests(api, '/wallets');
+
+  api.sockets[0]!.onmessage!(HEARTBEAT_MESSAGE);
+  await advanceTime(1_000);
+
+  expect(countRequests(api, '/wallets')).toBe(initialCount);
 });

@@ -147,6 +147,14 @@ async def test_authenticated_socket_does_not_time_out(open_socket, api, monkeypa
     assert await socket.receive_nothing(timeout=0.6)
 
 
+async def test_idle_socket_gets_heartbeats(open_socket, api, monkeypatch):
+    monkeypatch.setattr(consumers, "HEARTBEAT_INTERVAL_SECONDS", 0.05)
+
+    socket = await open_socket(api)
+
+    assert [await socket.receive_event() for _ in range(2)] == [{"type": "heartbeat"}] * 2
+
+
 async def test_sign_out_closes_the_socket(open_socket, api):
     socket = await open_socket(api)
 
