@@ -1,4 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import uuid from 'react-native-uuid';
 import { ApiError, CancelledError, queryKeys } from '../../../api';
@@ -6,6 +7,7 @@ import { useStepUp } from '../../step-up';
 import type { StepUpProof } from '../../step-up';
 import { isFinalOutcome, useActionOutcome } from './useActionOutcome';
 import type { FinalOutcome } from './useActionOutcome';
+import { usePreventBack } from './usePreventBack';
 import { useUnresolvedActionStore } from './useUnresolvedActions';
 
 interface RequestContext {
@@ -41,7 +43,7 @@ interface MoneyAction<Variables> extends MoneyActionState {
 interface Attempt<Variables> {
   idempotencyKey: string;
   variables: Variables;
-  isInFlight: boolean;
+  isRetry: boolean;
 }
 
 /** Returns whether `error` proves that the server did not perform the action. */
@@ -53,6 +55,15 @@ export function isRefusal(error: unknown): boolean {
   );
 }
 
+/** Returns whether a request that failed with `error` leaves no doubt about its action. */
+function isFinalError(error: unknown, isRetry: boolean): boolean {
+  // These precede the server's look-up of the key, so they say nothing about an earlier request.
+  const isUnprocessed =
+    error instanceof CancelledError ||
+    (error instanceof ApiError && error.status === 429);
+  return isUnprocessed ? !isRetry : isRefusal(error);
+}
+
 /** Runs a money action under one idempotency key, and finds out its outcome if no reply arrives. */
 export function useMoneyAction<Variables, Result>({
   sendRequest,
@@ -60,121 +71,123 @@ export function useMoneyAction<Variables, Result>({
   onSuccess,
 }: MoneyActionOptions<Variables, Result>): MoneyAction<Variables> {
   const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
   const sendWithStepUp = useStepUp();
   const { addAction, resolveAction } = useUnresolvedActionStore();
   // A ref, because the second press of a double tap arrives before the next render.
   const attemptRef = useRef<Attempt<Variables> | null>(null);
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  const [unansweredKey, setUnansweredKey] = useState<string>();
   const [error, setError] = useState<unknown>(null);
-  const lateOutcome = useActionOutcome(unansweredKey);
 
-  function showOutcomeOnHome(): void {
-    queryClient.invalidateQueries();
+  /** Rejects only if the outcome is unknown. */
+  async function sendAttempt({
+    idempotencyKey,
+    variables,
+    isRetry,
+  }: Attempt<Variables>): Promise<FinalOutcome> {
+    const header = { 'Idempotency-Key': idempotencyKey };
+    let isStored = isRetry;
+    try {
+      if (!isStored) {
+        await addAction({
+          idempotencyKey,
+          description: describeAction(variables),
+        });
+        isStored = true;
+      }
+      const result = await sendWithStepUp((stepUpProof) =>
+        sendRequest(variables, { header, stepUpProof })
+      );
+      return { status: 'succeeded', result };
+    } catch (attemptError) {
+      if (isStored && !isFinalError(attemptError, isRetry)) {
+        throw attemptError;
+      }
+      return { status: 'refused', error: attemptError };
+    }
   }
 
-  async function finishAttempt(outcome: FinalOutcome): Promise<void> {
+  const request = useMutation({
+    mutationFn: sendAttempt,
+    onSettled(reply, _, { idempotencyKey }) {
+      // An answer from before this request is out of date.
+      queryClient.removeQueries({
+        queryKey: queryKeys.actionOutcome(idempotencyKey),
+      });
+      // Home reports an action that has no reply, or whose screen has closed.
+      if (reply === undefined || attemptRef.current === null) {
+        queryClient.invalidateQueries();
+      }
+    },
+  });
+  const polledOutcome = useActionOutcome(
+    request.isError ? request.variables.idempotencyKey : undefined
+  );
+  const outcome = request.data ?? polledOutcome;
+
+  const finishAttempt = useEffectEvent((finalOutcome: FinalOutcome) => {
     const attempt = attemptRef.current;
     if (attempt === null) {
-      return showOutcomeOnHome();
-    }
-    // The outcome is shown even if storage fails; Home then repeats it.
-    await resolveAction(attempt.idempotencyKey).catch(showOutcomeOnHome);
-    if (outcome.status === 'succeeded') {
-      onSuccess(outcome.result as Result);
-    } else {
-      setError(outcome.error);
-    }
-    attemptRef.current = null;
-    setUnansweredKey(undefined);
-    setIsSubmitting(false);
-  }
-
-  async function sendAttempt(
-    attempt: Attempt<Variables>,
-    isRetry: boolean
-  ): Promise<void> {
-    const header = { 'Idempotency-Key': attempt.idempotencyKey };
-    let outcome: FinalOutcome;
-    try {
-      const result = await sendWithStepUp((stepUpProof) =>
-        sendRequest(attempt.variables, { header, stepUpProof })
-      );
-      outcome = { status: 'succeeded', result };
-    } catch (requestError) {
-      // Cancelling a retry does not cancel the first request, which may still arrive.
-      const isCancelled = requestError instanceof CancelledError && !isRetry;
-      if (!isRefusal(requestError) && !isCancelled) {
-        queryClient.removeQueries({
-          queryKey: queryKeys.actionOutcome(attempt.idempotencyKey),
-        });
-        attempt.isInFlight = false;
-        setUnansweredKey(attempt.idempotencyKey);
-        setIsSubmitting(false);
-        return showOutcomeOnHome();
-      }
-      outcome = { status: 'refused', error: requestError };
-    }
-    await finishAttempt(outcome);
-  }
-
-  function submit(variables: Variables): void {
-    if (attemptRef.current !== null) {
       return;
     }
-    const attempt = { idempotencyKey: uuid.v4(), variables, isInFlight: true };
-    attemptRef.current = attempt;
-    setError(null);
-    setIsSubmitting(true);
-    addAction({
-      idempotencyKey: attempt.idempotencyKey,
-      description: describeAction(variables),
-    }).then(
-      () => sendAttempt(attempt, false),
-      (storageError: unknown) =>
-        finishAttempt({ status: 'refused', error: storageError })
-    );
-  }
-
-  function retry(): void {
-    const attempt = attemptRef.current;
-    if (attempt !== null && !attempt.isInFlight) {
-      attempt.isInFlight = true;
-      setUnansweredKey(undefined);
-      setIsSubmitting(true);
-      sendAttempt(attempt, true);
+    attemptRef.current = null;
+    request.reset();
+    resolveAction(attempt.idempotencyKey);
+    if (finalOutcome.status === 'succeeded') {
+      onSuccess(finalOutcome.result as Result);
+    } else {
+      setError(finalOutcome.error);
     }
-  }
+  });
 
-  const handleLateOutcome = useEffectEvent(finishAttempt);
+  // A receipt replaces the top screen, so it waits while a link or an approval covers this one.
   useEffect(() => {
-    if (isFinalOutcome(lateOutcome)) {
-      handleLateOutcome(lateOutcome);
+    if (isFocused && isFinalOutcome(outcome)) {
+      finishAttempt(outcome);
     }
-  }, [lateOutcome]);
+  }, [isFocused, outcome]);
 
-  // Once the screen has closed, the action stays stored so that Home reports it.
   useEffect(
     () => () => {
-      attemptRef.current = null;
+      if (attemptRef.current !== null) {
+        attemptRef.current = null;
+        queryClient.invalidateQueries({
+          queryKey: queryKeys.unresolvedActions,
+        });
+      }
     },
-    []
+    [queryClient]
   );
 
-  function getStatus(): MoneyActionState['status'] {
-    if (unansweredKey !== undefined) {
-      return lateOutcome.status === 'notReceived' ? 'notReceived' : 'checking';
-    }
-    return isSubmitting ? 'submitting' : 'idle';
+  // Back would return to a filled-in form, and invite a second payment.
+  usePreventBack(request.isPending);
+
+  function startAttempt(attempt: Attempt<Variables>): void {
+    attemptRef.current = attempt;
+    setError(null);
+    request.mutate(attempt);
   }
 
-  const status = getStatus();
+  function getStatus(): MoneyActionState['status'] {
+    if (request.isError) {
+      return outcome.status === 'notReceived' ? 'notReceived' : 'checking';
+    }
+    return request.isIdle ? 'idle' : 'submitting';
+  }
+
   return {
-    status,
-    isLocked: status !== 'idle',
+    status: getStatus(),
+    isLocked: !request.isIdle,
     error,
-    submit,
-    retry,
+    submit(variables) {
+      if (attemptRef.current === null) {
+        startAttempt({ idempotencyKey: uuid.v4(), variables, isRetry: false });
+      }
+    },
+    retry() {
+      if (request.isError && attemptRef.current === request.variables) {
+        startAttempt({ ...request.variables, isRetry: true });
+      }
+    },
     clearError: () => setError(null),
   };
 }

@@ -9,6 +9,9 @@ export interface UnresolvedAction {
   description: string;
 }
 
+// Each update rewrites the whole list, so it waits for the one before it.
+let lastUpdate: Promise<unknown> = Promise.resolve();
+
 /** Keeps unresolved actions across restarts. It stores no request, so nothing can be resent. */
 export function useUnresolvedActionStore() {
   const { storage } = useSession();
@@ -18,19 +21,28 @@ export function useUnresolvedActionStore() {
     return JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]');
   }
 
-  async function addAction(action: UnresolvedAction): Promise<void> {
-    await storage.setItem(
-      STORAGE_KEY,
-      JSON.stringify([...(await listActions()), action])
-    );
+  function updateActions(
+    getNewActions: (actions: UnresolvedAction[]) => UnresolvedAction[]
+  ): Promise<void> {
+    const update = lastUpdate
+      .then(listActions)
+      .then((actions) =>
+        storage.setItem(STORAGE_KEY, JSON.stringify(getNewActions(actions)))
+      );
+    lastUpdate = update.catch(() => {});
+    return update;
   }
 
-  /** Forgets the action, and refetches everything that it may have changed. */
+  function addAction(action: UnresolvedAction): Promise<void> {
+    return updateActions((actions) => [...actions, action]);
+  }
+
+  /** Deletes the action, and refetches everything that it may have changed. */
   async function resolveAction(idempotencyKey: string): Promise<void> {
-    const otherActions = (await listActions()).filter(
-      (action) => action.idempotencyKey !== idempotencyKey
-    );
-    await storage.setItem(STORAGE_KEY, JSON.stringify(otherActions));
+    // If storage fails, Home shows the outcome again.
+    await updateActions((actions) =>
+      actions.filter((action) => action.idempotencyKey !== idempotencyKey)
+    ).catch(() => {});
     queryClient.invalidateQueries();
   }
 

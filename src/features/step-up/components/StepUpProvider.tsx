@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { PropsWithChildren } from 'react';
-import { hasErrorCode } from '../../../api';
+import { CancelledError, hasErrorCode } from '../../../api';
 import { createRequiredContext } from '../../../utils/createRequiredContext';
 import { useBiometricProof } from '../hooks/useBiometricProof';
 import type { StepUpProof } from '../hooks/useBiometricProof';
@@ -26,14 +26,23 @@ export function StepUpProvider({ children }: PropsWithChildren) {
   const createBiometricProof = useBiometricProof();
   const [passwordPrompt, setPasswordPrompt] =
     useState<PasswordSheetProps | null>(null);
+  const isPrompting = useRef(false);
 
   function sendWithPassword<Result>(
     request: GuardedRequest<Result>
   ): Promise<Result> {
+    // The password being typed is meant for the request that opened the sheet.
+    if (isPrompting.current) {
+      return Promise.reject(
+        new CancelledError('Another step-up is in progress.')
+      );
+    }
+    isPrompting.current = true;
     return new Promise((resolve) => {
       setPasswordPrompt({
         sendRequest: (password) => request({ password }),
         onFinish(outcome) {
+          isPrompting.current = false;
           setPasswordPrompt(null);
           resolve(outcome as Promise<Result>);
         },
