@@ -28,7 +28,7 @@ async function deleteExportedFiles(): Promise<void> {
 
 export function createFileExporter(): FileExporter {
   // The receiving app reads a file after the share sheet closes, so it stays until the next launch.
-  deleteExportedFiles();
+  deleteExportedFiles().catch(() => {});
   return {
     async exportFile({ fileName, mimeType, content }) {
       const filePath = `${EXPORT_DIRECTORY}/${fileName}`;

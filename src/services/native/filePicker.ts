@@ -1,6 +1,7 @@
 import {
   errorCodes,
   isErrorWithCode,
+  keepLocalCopy,
   pick,
   types,
 } from '@react-native-documents/picker';
@@ -59,6 +60,18 @@ function readPhotoResponse({
     : { status: 'cancelled' };
 }
 
+/** The picker's own file is temporary, and can be gone by the time that the form is submitted. */
+async function copyToCache({ uri, name }: NativeFile): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: name ?? 'file' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  return copy.localUri;
+}
+
 export const filePicker: FilePicker = {
   takePhoto: () => launchCamera(PHOTO_OPTIONS).then(readPhotoResponse),
 
@@ -67,7 +80,7 @@ export const filePicker: FilePicker = {
   async pickDocument() {
     try {
       const [document] = await pick({ type: [types.pdf, types.images] });
-      return buildPickResult(document);
+      return buildPickResult({ ...document, uri: await copyToCache(document) });
     } catch (error) {
       if (
         isErrorWithCode(error) &&
