@@ -2,9 +2,10 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConnectivityProvider, SessionProvider } from './api';
-import { ErrorBoundary, ToastProvider } from './components';
+import { ErrorBoundary } from './components';
 import { i18n } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
+import { PendingLinkProvider } from './navigation/PendingLinkProvider';
 import { ServicesContext } from './services';
 import type { AppServices } from './services';
 import { tw } from './theme';
@@ -23,13 +24,13 @@ export function App({ services }: AppProps) {
         >
           <StatusBar barStyle="light-content" />
           <ConnectivityProvider>
-            <ErrorBoundary>
-              <SessionProvider>
-                <ToastProvider>
+            <PendingLinkProvider>
+              <ErrorBoundary>
+                <SessionProvider>
                   <AppNavigator />
-                </ToastProvider>
-              </SessionProvider>
-            </ErrorBoundary>
+                </SessionProvider>
+              </ErrorBoundary>
+            </PendingLinkProvider>
           </ConnectivityProvider>
         </SafeAreaProvider>
       </I18nextProvider>

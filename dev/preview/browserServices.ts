@@ -1,8 +1,10 @@
 import type {
   AppServices,
   KeyValueStore,
+  LinkReceiver,
   NetworkMonitor,
 } from '../../src/services';
+import { DEEP_LINK_PREFIX } from '../../src/utils/deepLinks';
 import { createStandInServices } from '../stand-ins/createStandInServices';
 import { createScriptedPush } from '../stand-ins/scriptedPushService';
 import { browserBiometricSigner } from './browserBiometricSigner';
@@ -30,6 +32,16 @@ const browserNetworkMonitor: NetworkMonitor = {
       window.removeEventListener('online', notifyListener);
       window.removeEventListener('offline', notifyListener);
     };
+  },
+};
+
+/** Opening the preview at /splits/ID stands in for the link curlew://splits/ID. */
+const browserLinkReceiver: LinkReceiver = {
+  subscribe(listener) {
+    const { pathname, search } = window.location;
+    listener(DEEP_LINK_PREFIX + pathname.slice(1) + search);
+    window.history.replaceState(null, '', '/');
+    return () => {};
   },
 };
 
@@ -68,6 +80,7 @@ export function createBrowserServices(): AppServices {
     tokenStore: createLocalStorageStore('keychain:'),
     cacheStore: createLocalStorageStore('cache:'),
     networkMonitor: browserNetworkMonitor,
+    linkReceiver: browserLinkReceiver,
     permissionRequester: {
       requestPermission: async (name) => isPermissionGranted(name),
       openSettings: async () => localStorage.removeItem('deniedPermissions'),

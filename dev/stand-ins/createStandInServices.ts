@@ -29,6 +29,7 @@ export function createStandInServices(
     tokenStore: createMemoryStore(),
     cacheStore: createMemoryStore(),
     networkMonitor: { subscribe: () => () => {} },
+    linkReceiver: { subscribe: () => () => {} },
     deviceInfoReader: {
       getIdentity: async () => device,
       getAppVersion: () => version,

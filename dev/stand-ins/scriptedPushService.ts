@@ -37,6 +37,8 @@ interface ScriptedPushOptions {
 }
 
 export interface ScriptedPush extends Pick<AppServices, 'createPushService'> {
+  /** Returns whether the system would deliver messages to this phone. */
+  hasToken(): boolean;
   /** Delivers a scripted message in the foreground, or with `isOpened` as a tapped one. */
   emitMessage(
     name: keyof typeof SCRIPTED_NOTIFICATIONS,
@@ -51,6 +53,7 @@ export function createScriptedPush({
 }: ScriptedPushOptions = {}): ScriptedPush {
   const handlers = new Set<(message: PushMessage) => void>();
   let permission = initialPermission;
+  let hasToken = false;
   let launchMessage: PushMessage | undefined;
 
   return {
@@ -62,8 +65,14 @@ export function createScriptedPush({
         }
         return permission === 'granted';
       },
-      getToken: async () => SCRIPTED_PUSH_TOKEN,
+      async getToken() {
+        hasToken = true;
+        return SCRIPTED_PUSH_TOKEN;
+      },
       register: sendToken,
+      unregister() {
+        hasToken = false;
+      },
       onMessage(handler) {
         handlers.add(handler);
         if (launchMessage) {
@@ -73,6 +82,7 @@ export function createScriptedPush({
         return () => handlers.delete(handler);
       },
     }),
+    hasToken: () => hasToken,
     emitMessage(name, { isOpened } = { isOpened: false }) {
       const message = { notification: SCRIPTED_NOTIFICATIONS[name], isOpened };
       if (isOpened && handlers.size === 0) {

@@ -9,6 +9,7 @@ export async function changeAppState(appState: AppStateStatus): Promise<void> {
   const activeCalls = calls.filter(
     (_, index) => results[index]?.value.remove.mock.calls.length === 0
   );
+  AppState.currentState = appState;
   act(() => activeCalls.forEach(([, listener]) => listener(appState)));
   await waitUntilSettled();
 }

@@ -26,8 +26,7 @@ export async function signOut(): Promise<void> {
   await openTab('Profile');
   await pressButton('Sign out');
   // The row and the confirmation sheet's button have the same name.
-  const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
-  fireEvent.press(confirmButton!);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
   await waitUntilSettled();
 }
 

@@ -1,4 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { App } from '../../src/App';
 import { restoreTokens, saveTokens } from '../../src/api/sessionStorage';
 import type { AppServices } from '../../src/services';
@@ -7,6 +8,7 @@ import type { InMemoryApi } from '../in-memory-api/createInMemoryApi';
 import { getCurrentTokens } from '../in-memory-api/state';
 import { createStandInServices } from '../stand-ins/createStandInServices';
 import { waitUntilSettled } from './interactions';
+import './modalDismissal';
 
 interface RenderAppOptions {
   api?: InMemoryApi;
@@ -17,6 +19,7 @@ interface RenderAppOptions {
 interface RenderedApp {
   api: InMemoryApi;
   services: AppServices;
+  openLink(url: string): Promise<void>;
   /** Starts the app again with only what it stored. */
   restartApp(): Promise<void>;
 }
@@ -27,9 +30,16 @@ export async function renderApp({
   services: overrides,
   isSignedIn = true,
 }: RenderAppOptions = {}): Promise<RenderedApp> {
-  const services = {
+  const linkListeners = new Set<(url: string) => void>();
+  const services: AppServices = {
     ...createStandInServices({ id: 'device-1', name: 'Test phone' }),
     server: api.connection,
+    linkReceiver: {
+      subscribe(listener) {
+        linkListeners.add(listener);
+        return () => linkListeners.delete(listener);
+      },
+    },
     ...overrides,
   };
   if (isSignedIn) {
@@ -39,6 +49,7 @@ export async function renderApp({
   }
 
   async function startApp(): Promise<void> {
+    AppState.currentState = 'active';
     render(<App services={services} />);
     await waitUntilSettled();
   }
@@ -47,6 +58,10 @@ export async function renderApp({
   return {
     api,
     services,
+    async openLink(url) {
+      act(() => linkListeners.forEach((listener) => listener(url)));
+      await waitUntilSettled();
+    },
     async restartApp() {
       // The query cache is written at most once a second.
       await waitUntilSettled();

@@ -4,10 +4,11 @@ import { useServices } from '../services';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { createApiClient } from './client';
 import type { ApiClient } from './client';
-import { useTransport } from './ConnectivityProvider';
+import { useIsOffline, useTransport } from './ConnectivityProvider';
 import { QueryCacheProvider } from './QueryCacheProvider';
+import { sendQueuedSignOuts } from './queuedSignOuts';
 import { createSession } from './session';
-import type { Session } from './session';
+import type { Session, SessionEndReason } from './session';
 import {
   clearSessionStorage,
   restoreTokens,
@@ -19,7 +20,9 @@ interface Authentication {
   session: Session | null;
   /** Whether `session` came from the keychain at launch, as opposed to a sign-in. */
   isSessionRestored: boolean;
+  sessionEndReason: SessionEndReason | undefined;
   api: ApiClient;
+  clearSessionEndReason(): void;
   startSession(tokens: Schemas['TokenPair']): Promise<void>;
 }
 
@@ -44,7 +47,13 @@ export function useSession(): Session {
 export function SessionProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const transport = useTransport();
+  const isOffline = useIsOffline();
+  const publicApi = useMemo(
+    () => createApiClient(services.server.apiUrl, transport),
+    [services, transport]
+  );
   const [session, setSession] = useState<Session | null>(null);
+  const [sessionEndReason, setSessionEndReason] = useState<SessionEndReason>();
   const [isRestoring, setIsRestoring] = useState(true);
   const [hasSignedIn, setHasSignedIn] = useState(false);
 
@@ -55,7 +64,10 @@ export function SessionProvider({ children }: PropsWithChildren) {
           services,
           transport,
           initialTokens,
-          onEnd: () => setSession(null),
+          onEnd(reason) {
+            setSessionEndReason(reason);
+            setSession(null);
+          },
         })
       ),
     [services, transport]
@@ -64,14 +76,25 @@ export function SessionProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     restoreTokens(services)
       .then((tokens) => tokens && openSession(tokens))
+      // Nothing is erased, so the next launch can still restore the session.
+      .catch(() => setSessionEndReason('restoreFailed'))
       .finally(() => setIsRestoring(false));
   }, [openSession, services]);
+
+  // A failed sign-out stays queued for the next launch, reconnection or change of `session`.
+  useEffect(() => {
+    if (!isOffline) {
+      sendQueuedSignOuts(services.tokenStore, publicApi).catch(() => {});
+    }
+  }, [isOffline, publicApi, services, session]);
 
   const authentication = useMemo<Authentication>(
     () => ({
       session,
       isSessionRestored: session !== null && !hasSignedIn,
-      api: session?.api ?? createApiClient(services.server.apiUrl, transport),
+      sessionEndReason,
+      api: session?.api ?? publicApi,
+      clearSessionEndReason: () => setSessionEndReason(undefined),
       async startSession(tokens) {
         await clearSessionStorage(services);
         await saveTokens(services, tokens);
@@ -79,7 +102,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
         openSession(tokens);
       },
     }),
-    [hasSignedIn, openSession, services, session, transport]
+    [hasSignedIn, openSession, publicApi, services, session, sessionEndReason]
   );
 
   if (isRestoring) {

@@ -32,6 +32,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Returns whether `error`, from a token refresh, means that the server has ended the login. */
+export function isLoginEnded(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 /** Returns the text to show for `error`, or undefined if there is nothing to show. */
 export function describeError(error: unknown): string | undefined {
   if (!error || error instanceof CancelledError) {

@@ -1,7 +1,8 @@
 import type { AppServices, KeyValueStore } from '../services';
 import { createApiClient, readData } from './client';
 import type { ApiClient } from './client';
-import { ApiError, CancelledError } from './errors';
+import { CancelledError, isLoginEnded } from './errors';
+import { queueSignOut } from './queuedSignOuts';
 import {
   SESSION_KEY_PREFIX,
   clearSessionStorage,
@@ -10,6 +11,9 @@ import {
 import { FILE_TRANSFER_TIMEOUT_MS } from './transport';
 import type { Transport } from './transport';
 import type { Schemas } from './types';
+
+/** Why the app is signed out although the user did not ask for it. */
+export type SessionEndReason = 'revoked' | 'restoreFailed';
 
 /** One user's sign-in. Once it ends, its replies are discarded and its writes are ignored. */
 export interface Session {
@@ -23,13 +27,15 @@ export interface Session {
   refreshTokens(): Promise<void>;
   /** Erases the session from this phone, without telling the server. */
   end(): Promise<void>;
+  /** Ends the session at once, and its login on the server as soon as that is reachable. */
+  signOut(): Promise<void>;
 }
 
 interface SessionOptions {
   services: Pick<AppServices, 'cacheStore' | 'server' | 'tokenStore'>;
   transport: Transport;
   initialTokens: Schemas['TokenPair'];
-  onEnd: () => void;
+  onEnd: (reason?: SessionEndReason) => void;
 }
 
 export function createSession({
@@ -44,10 +50,10 @@ export function createSession({
   let pendingRefresh: Promise<void> | null = null;
   let isEnded = false;
 
-  async function end(): Promise<void> {
+  async function end(reason?: SessionEndReason): Promise<void> {
     if (!isEnded) {
       isEnded = true;
-      await clearSessionStorage(services).finally(onEnd);
+      await clearSessionStorage(services).finally(() => onEnd(reason));
     }
   }
 
@@ -65,10 +71,10 @@ export function createSession({
         })
       );
     } catch (error) {
-      if (!(error instanceof ApiError && error.status === 401)) {
+      if (!isLoginEnded(error)) {
         throw error;
       }
-      await end();
+      await end('revoked');
     }
     throwIfEnded();
     await saveTokens(services, tokens);
@@ -129,6 +135,8 @@ export function createSession({
     },
     getAccessToken: () => tokens.accessToken,
     refreshTokens,
-    end,
+    end: () => end(),
+    signOut: () =>
+      queueSignOut(services.tokenStore, tokens.refreshToken).finally(end),
   };
 }

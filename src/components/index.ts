@@ -79,7 +79,7 @@ export { ReceiptScreen } from './money/ReceiptScreen';
 export { useFittedFontSize } from './money/useFittedFontSize';
 export { BottomSheet } from './overlays/BottomSheet';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
-export { CoverContext, CoverHost } from './overlays/CoverHost';
+export { CoverHost } from './overlays/CoverHost';
 export { OptionSheet } from './overlays/OptionSheet';
 export type { Option } from './overlays/OptionSheet';
 export { ToastProvider, useToast } from './overlays/ToastProvider';

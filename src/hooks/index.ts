@@ -1,6 +1,7 @@
 export { useAnnouncement } from './useAnnouncement';
 export { useAppState } from './useAppState';
 export { useHasPassed, useMinutesSince, useSecondsUntil } from './useCountdown';
+export { CoverContext, useIsCovered } from './useCover';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure } from './useDisclosure';
 export { useIsLargeText } from './useIsLargeText';

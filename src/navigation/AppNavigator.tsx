@@ -1,9 +1,11 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { useAuthentication } from '../api';
+import { useTranslation } from 'react-i18next';
+import { useAuthentication, useIsOffline } from '../api';
+import { ToastProvider } from '../components';
 import { ClosureOutcomeGate } from '../features/account-closure';
 import { AppLockProvider } from '../features/app-lock';
+import { useAnnouncement } from '../hooks';
 import { colors } from '../theme';
-import { linking } from './linking';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -19,20 +21,23 @@ const NAVIGATION_THEME = {
 };
 
 export function AppNavigator() {
+  const { t } = useTranslation();
   const { session } = useAuthentication();
+  const isOffline = useIsOffline();
+  useAnnouncement(isOffline ? t('connection.offline') : undefined);
+
   return (
-    <NavigationContainer
-      theme={NAVIGATION_THEME}
-      linking={session ? linking : undefined}
-    >
+    <NavigationContainer theme={NAVIGATION_THEME}>
       <AppLockProvider>
-        {session ? (
-          <SignedInNavigator />
-        ) : (
-          <ClosureOutcomeGate>
-            <SignedOutNavigator />
-          </ClosureOutcomeGate>
-        )}
+        <ToastProvider>
+          {session ? (
+            <SignedInNavigator />
+          ) : (
+            <ClosureOutcomeGate>
+              <SignedOutNavigator />
+            </ClosureOutcomeGate>
+          )}
+        </ToastProvider>
       </AppLockProvider>
     </NavigationContainer>
   );

@@ -17,6 +17,7 @@ import { rateScreens } from './groups/rateScreens';
 import { transactionScreens } from './groups/transactionScreens';
 import { tripScreens } from './groups/tripScreens';
 import { walletScreens } from './groups/walletScreens';
+import { PendingLinkOpener } from './PendingLinkProvider';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -50,6 +51,7 @@ export function VerifiedNavigator() {
       <SplitDataLoader />
       <StudentIdDataLoader />
       <VerifiedStack />
+      <PendingLinkOpener />
     </NotificationsProvider>
   );
 }

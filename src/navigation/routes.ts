@@ -134,6 +134,11 @@ export type StackRoutes = {
   };
 };
 
+/** The name of any screen, with that screen's parameters. */
+export type StackRoute = {
+  [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
+}[keyof StackRoutes];
+
 export type StackScreenProps<RouteName extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, RouteName>;
 

@@ -28,6 +28,11 @@ export interface NetworkMonitor {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
+export interface LinkReceiver {
+  /** Reports the link that launched the app, and each link opened later. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
 export interface DeviceIdentity {
   id: string;
   name: string;
@@ -71,6 +76,8 @@ export interface PushService {
   getToken(): Promise<string>;
   /** Has the server deliver the signed-in user's messages to `token`. */
   register(token: string): Promise<void>;
+  /** Stops delivery to this phone until the next `getToken`. It needs no connection. */
+  unregister(): void;
   /** The first handler also receives the tapped message that launched the app. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
 }
@@ -141,6 +148,7 @@ export interface AppServices {
   tokenStore: TokenStore;
   cacheStore: CacheStore;
   networkMonitor: NetworkMonitor;
+  linkReceiver: LinkReceiver;
   deviceInfoReader: DeviceInfoReader;
   biometricSigner: BiometricSigner;
   /** Called once per session. `sendToken` is that session's request behind `register`. */

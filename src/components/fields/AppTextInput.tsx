@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { colors, textStyles, tw } from '../../theme';
 import { MAX_FONT_SCALE } from '../AppText';
@@ -15,7 +15,8 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
       keyboardAppearance="dark"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors['text-muted']}
-      selectionColor={colors.accent}
+      // Android would paint the highlight opaque. Its theme already has the accent colour.
+      selectionColor={Platform.select({ ios: colors.accent })}
       style={[textStyles.input, tw`min-w-0 p-0 text-text`, style]}
       {...inputProps}
     />

@@ -46,6 +46,7 @@ export function CodeField({
           }
           autoComplete="one-time-code"
           keyboardType="number-pad"
+          returnKeyType="done"
           autoFocus
           caretHidden
           // iOS sends no touches to a view whose opacity is 0.01 or less.

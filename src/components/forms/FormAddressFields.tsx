@@ -16,6 +16,7 @@ export function FormAddressFields() {
         label={t('address.street')}
         autoCapitalize="words"
         autoComplete="street-address"
+        textContentType="streetAddressLine1"
       />
       <FormTextField
         name="address.suburb"

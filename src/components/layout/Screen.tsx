@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tw } from '../../theme';
 import { ConnectionBanner } from '../states/ConnectionBanner';
 import type { RefreshableQuery } from '../states/ConnectionBanner';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScreenHeader } from './ScreenHeader';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -39,8 +40,7 @@ export function Screen({
 
   return (
     <View style={[tw`flex-1 bg-background`, safeAreaPadding]}>
-      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
-      <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
+      <KeyboardAvoider style={tw`flex-1`}>
         {header ?? <ScreenHeader {...headerProps} />}
         <ConnectionBanner query={query} />
         {isScrollable ? (
@@ -55,7 +55,7 @@ export function Screen({
           <View style={tw`flex-1 gap-3 px-5`}>{children}</View>
         )}
         {footer && <View style={tw`gap-2.5 px-5 pb-4 pt-2`}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   );
 }

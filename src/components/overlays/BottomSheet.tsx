@@ -1,8 +1,10 @@
 import X from 'lucide-react-native/icons/x';
+import { useLayoutEffect } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  KeyboardAvoidingView,
+  Keyboard,
+  Platform,
   ScrollView,
   View,
   useWindowDimensions,
@@ -13,7 +15,9 @@ import { useReducedMotion } from '../../hooks';
 import { tw } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
+import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { CoverHost } from './CoverHost';
+import { ToastHost } from './ToastHost';
 
 const ANIMATION_DURATION_MS = 220;
 const TOP_MARGIN = 24;
@@ -33,6 +37,12 @@ export interface BottomSheetProps extends PropsWithChildren {
   isScrollable?: boolean;
 }
 
+/** Closes the keyboard of the screen below, before a field in the sheet can take the focus. */
+function KeyboardDismisser() {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
+}
+
 export function BottomSheet({
   isVisible,
   title,
@@ -48,13 +58,18 @@ export function BottomSheet({
   const { width, height } = useWindowDimensions();
   // The library treats a duration of 0 as unset.
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  // `onModalHide` precedes the native dismissal, during which iOS refuses to present a modal.
+  const hiddenEventProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
   return (
     <Modal
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onAccessibilityEscape={onClose}
+      {...hiddenEventProps}
+      accessibilityViewIsModal
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
@@ -66,11 +81,11 @@ export function BottomSheet({
       useNativeDriverForBackdrop
       style={tw`m-0`}
     >
+      <KeyboardDismisser />
       <CoverHost
         style={[tw`justify-end`, { paddingTop: insets.top + TOP_MARGIN }]}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
+        <KeyboardAvoider
           style={tw.style(
             'shrink rounded-t-3xl border-t border-border bg-background',
             isFullHeight && 'flex-1'
@@ -94,7 +109,8 @@ export function BottomSheet({
           )}
           {footer && <View style={tw`gap-2.5 px-5 pb-4`}>{footer}</View>}
           <View style={{ height: insets.bottom }} />
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
+        <ToastHost />
       </CoverHost>
     </Modal>
   );

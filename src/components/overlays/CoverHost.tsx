@@ -1,11 +1,9 @@
-import { createContext, useContext } from 'react';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useContext } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { CoverContext } from '../../hooks';
 import { tw } from '../../theme';
-
-/** An opaque screen that hides the whole app, or null. */
-export const CoverContext = createContext<ReactElement | null>(null);
 
 interface CoverHostProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;

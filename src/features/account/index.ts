@@ -1,3 +1,4 @@
+export { SessionEndNotice } from './components/SessionEndNotice';
 export { SignOutButton } from './components/SignOutButton';
 export {
   CurrentUserContext,

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createScriptedBiometricSigner } from '../../../dev/stand-ins/scriptedBiometricSigner';
+import { SCRIPTED_NOTIFICATIONS } from '../../../dev/stand-ins/scriptedPushService';
 import {
   openTab,
   pressButton,
   renderApp,
+  sendLiveEvent,
   typeText,
 } from '../../../dev/testing';
 import { changeAppState } from '../../../dev/testing/appState';
@@ -118,7 +121,7 @@ test('typed input survives the lock', async () => {
 
   await pressButton('Unlock with Face ID');
 
-  expect(screen.getByLabelText('You swap')).toHaveDisplayValue('50');
+  expect(screen.getByLabelText('You swap')).toHaveDisplayValue('50.00');
 });
 
 test('an open sheet is covered by a lock screen of its own', async () => {
@@ -154,3 +157,36 @@ test.each(['inactive', 'background'] as const)(
     expect(screen.queryByText('Hi, Mia')).toBeNull();
   }
 );
+
+test('setting the clock back in the background locks the app', async () => {
+  await renderWithAppLock();
+
+  await returnFromBackground(-MINUTE_MS);
+
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+});
+
+test('a notification is not announced behind the lock', async () => {
+  const { api } = await renderWithAppLock();
+  await returnFromBackground(MINUTE_MS);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await sendLiveEvent(api, {
+    type: 'notification',
+    notification: SCRIPTED_NOTIFICATIONS.sharePaid,
+    isMuted: false,
+  });
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test('a link opens nothing behind the lock', async () => {
+  const { openLink } = await renderWithAppLock();
+  await returnFromBackground(MINUTE_MS);
+
+  await openLink('curlew://pay/61491570156');
+
+  expect(
+    screen.queryByLabelText('You send', { includeHiddenElements: true })
+  ).toBeNull();
+});

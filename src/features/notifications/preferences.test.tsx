@@ -45,16 +45,22 @@ test('a switch changes before the server replies', async () => {
   ).not.toBeChecked();
 });
 
-test('a failed update restores the switch and says why', async () => {
-  const { api } = await openPreferences();
-  api.addRoutes(
-    defineRoute('post', '/notification-preferences', () => {
-      throw new Refusal(500, 'server_error', 'Try again shortly.');
-    })
-  );
+describe('a failed update', () => {
+  beforeEach(async () => {
+    const { api } = await openPreferences();
+    api.addRoutes(
+      defineRoute('post', '/notification-preferences', () => {
+        throw new Refusal(500, 'server_error', 'Try again shortly.');
+      })
+    );
+    await pressButton('Card payments', 'switch');
+  });
 
-  await pressButton('Card payments', 'switch');
+  test('restores the switch', () => {
+    expect(screen.getByRole('switch', { name: 'Card payments' })).toBeChecked();
+  });
 
-  expect(screen.getByRole('switch', { name: 'Card payments' })).toBeChecked();
-  expect(screen.getByText('Try again shortly.')).toBeVisible();
+  test('says why', () => {
+    expect(screen.getByText('Try again shortly.')).toBeVisible();
+  });
 });

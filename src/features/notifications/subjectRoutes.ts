@@ -1,15 +1,11 @@
-import type { StackRoutes } from '../../navigation/routes';
+import type { StackRoute } from '../../navigation/routes';
 import type { Notification } from './types';
-
-type SubjectRoute = {
-  [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
-}[keyof StackRoutes];
 
 /** Returns the screen that shows a notification's subject, or its list if it has no id. */
 export function getSubjectRoute({
   subjectType,
   subjectId,
-}: Notification): SubjectRoute {
+}: Notification): StackRoute {
   switch (subjectType) {
     case 'transaction':
       return subjectId

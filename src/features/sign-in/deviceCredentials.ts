@@ -13,7 +13,9 @@ interface DeviceCredential {
 export async function listDeviceCredentials(
   tokenStore: TokenStore
 ): Promise<DeviceCredential[]> {
-  return JSON.parse((await tokenStore.getItem(STORAGE_KEY)) ?? '[]');
+  // With an unreadable item, the phone signs in as a new device and then replaces the item.
+  const storedText = await tokenStore.getItem(STORAGE_KEY).catch(() => null);
+  return JSON.parse(storedText ?? '[]');
 }
 
 /** Replaces any credential that has the same `userId` or `email`. */

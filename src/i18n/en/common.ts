@@ -33,6 +33,7 @@ export const common = {
   choose: 'Choose',
   currencyButton: '{{label}} currency: {{currency}}',
   list: '{{leadingItems}} and {{lastItem}}',
+  chooseCountry: 'Choose a country',
   searchCountries: 'Search countries',
   today: 'Today',
   yesterday: 'Yesterday',
@@ -52,6 +53,17 @@ export const common = {
     message:
       'Your money is safe. If you were paying someone, check whether it went through before you pay again.',
     restart: 'Restart Curlew',
+  },
+  sessionEnd: {
+    revoked: {
+      title: "You've been signed out",
+      message:
+        'This happens after a security change, like a new password, or a long time away. Sign in to carry on.',
+    },
+    restoreFailed: {
+      title: 'Sign in again',
+      message: "We couldn't read your saved sign-in on this phone.",
+    },
   },
   discard: {
     title: 'Discard what you entered?',

@@ -1,66 +1,75 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import CountryPickerModal from 'react-native-country-picker-modal';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, fonts } from '../../theme';
+import { View } from 'react-native';
+import type { FlatListProps } from 'react-native';
+import CountryList from 'react-native-country-picker-modal';
+import type { Country } from 'react-native-country-picker-modal';
+import {
+  BottomSheet,
+  CountryFlag,
+  ListRow,
+  SearchField,
+} from '../../components';
+import { colors, tw } from '../../theme';
+import { getCountryName } from '../../utils/countries';
 import type { CountryPickerProps } from '../viewTypes';
 
-const THEME = {
-  backgroundColor: colors.background,
-  onBackgroundTextColor: colors.text,
-  primaryColorVariant: colors.border,
-  filterPlaceholderTextColor: colors['text-muted'],
-  fontFamily: fonts.regular,
-};
+const THEME = { backgroundColor: colors.background };
 
+/** The library supplies the countries and their search. Its own modal would cover the app lock. */
 export function CountryPicker({
   isVisible,
   onPick,
   onClose,
 }: CountryPickerProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  if (!isVisible) {
-    return null;
+
+  function handlePick(countryCode: string): void {
+    onPick(countryCode);
+    onClose();
   }
 
-  // The library's modal respects the safe area on iOS only.
-  const { top, bottom } =
-    Platform.OS === 'android' ? insets : { top: 0, bottom: 0 };
-  // The library reads this prop, but its types omit it.
-  const closeButtonProps = { closeButtonStyle: { marginTop: top } };
+  // The library's rows have a fixed height, no role and emoji flags.
+  const listProps: Omit<FlatListProps<Country>, 'data'> = {
+    renderItem: ({ item: { cca2: countryCode } }) => (
+      <ListRow
+        title={getCountryName(countryCode)}
+        leading={<CountryFlag countryCode={countryCode} />}
+        trailing={null}
+        onPress={() => handlePick(countryCode)}
+      />
+    ),
+    getItemLayout: undefined,
+    ItemSeparatorComponent: null,
+    keyboardDismissMode: 'on-drag',
+  };
 
-  // React 19 ignores the library's default props. Without `withEmoji` it fetches flags online.
   return (
-    <CountryPickerModal
-      visible
-      withModal
-      withCloseButton
-      withEmoji
-      withFlag
-      withFlagButton
-      withFilter
-      countryCode="AU"
-      excludeCountries={['AU']}
-      theme={THEME}
-      renderFlagButton={() => null}
-      modalProps={{ animationType: 'slide' }}
-      filterProps={{
-        placeholder: t('searchCountries'),
-        style: {
-          flex: 1,
-          height: 48,
-          marginTop: top,
-          color: colors.text,
-          fontFamily: fonts.regular,
-        },
-      }}
-      flatListProps={
-        { contentContainerStyle: { paddingBottom: bottom } } as never
-      }
-      onSelect={(country) => onPick(country.cca2)}
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('chooseCountry')}
+      isFullHeight
+      isScrollable={false}
       onClose={onClose}
-      {...closeButtonProps}
-    />
+    >
+      {/* React 19 ignores the library's default props. Without `withEmoji` it fetches online. */}
+      <CountryList
+        withEmoji
+        withFilter
+        withModal={false}
+        countryCode="AU"
+        excludeCountries={['AU']}
+        theme={THEME}
+        flatListProps={listProps as FlatListProps<Country>}
+        renderCountryFilter={({ value = '', onChangeText }) => (
+          <View style={tw`flex-1 pb-2`}>
+            <SearchField
+              placeholder={t('searchCountries')}
+              value={value}
+              onChangeText={(text) => onChangeText?.(text)}
+            />
+          </View>
+        )}
+      />
+    </BottomSheet>
   );
 }

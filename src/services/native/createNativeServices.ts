@@ -13,6 +13,7 @@ import { createFileExporter } from './fileExporter';
 import { filePicker } from './filePicker';
 import { createGeolocator } from './geolocator';
 import { Gradient } from './Gradient';
+import { linkReceiver } from './linkReceiver';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissionRequester } from './permissionRequester';
 import { createPushService } from './pushService';
@@ -33,6 +34,7 @@ export function createNativeServices(): AppServices {
     // The default store is the one that the library excludes from iCloud backups.
     cacheStore: AsyncStorage,
     networkMonitor: createNetworkMonitor(),
+    linkReceiver,
     deviceInfoReader: {
       getIdentity: async () => ({ id: await getUniqueId(), name: getModel() }),
       getAppVersion: getVersion,

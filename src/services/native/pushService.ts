@@ -86,13 +86,21 @@ export function createPushService(
   register: PushService['register']
 ): PushService {
   if (Platform.OS === 'ios') {
-    return { getPermission, requestPermission, getToken, register, onMessage };
+    return {
+      getPermission,
+      requestPermission,
+      getToken,
+      register,
+      unregister: () => PushNotificationIOS.abandonPermissions(),
+      onMessage,
+    };
   }
   return {
     getPermission: async () => 'unsupported',
     requestPermission: async () => false,
     getToken: () => Promise.reject(new Error('Android has no push channel.')),
     register,
+    unregister() {},
     onMessage: () => () => {},
   };
 }

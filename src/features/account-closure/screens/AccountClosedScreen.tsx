@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Mail from 'lucide-react-native/icons/mail';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAuthentication } from '../../../api';
 import type { Schemas } from '../../../api';
 import {
   BrandHeader,
@@ -29,6 +30,7 @@ export function AccountClosedScreen({
   onDone,
 }: AccountClosedScreenProps) {
   const { t } = useTranslation(['accountClosure', 'common']);
+  const { clearSessionEndReason } = useAuthentication();
   useAnnouncement(t('outcome.title'));
 
   // If the closure's reply was lost, the keychain still holds the account's secrets.
@@ -37,10 +39,15 @@ export function AccountClosedScreen({
     deleteDeviceSecrets(userId);
   }, [userId]);
 
+  function handleDone(): void {
+    clearSessionEndReason();
+    onDone();
+  }
+
   return (
     <Screen
       header={<BrandHeader />}
-      footer={<Button label={t('common:actions.done')} onPress={onDone} />}
+      footer={<Button label={t('common:actions.done')} onPress={handleDone} />}
     >
       <StatusMessage
         icon={Check}

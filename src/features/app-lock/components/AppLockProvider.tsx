@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { CoverContext, CoverHost } from '../../../components';
-import { useAppState } from '../../../hooks';
+import { CoverHost } from '../../../components';
+import { CoverContext, useAppState } from '../../../hooks';
 import { ServicesContext, useServices } from '../../../services';
 import { useAppLock } from '../hooks/useAppLock';
 import { useUnlockPrompt } from '../hooks/useUnlockPrompt';

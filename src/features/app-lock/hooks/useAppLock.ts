@@ -13,6 +13,17 @@ interface AppLock {
   unlock: () => void;
 }
 
+interface BackgroundPeriod {
+  startTimeMs: number;
+  timeoutMs: number;
+}
+
+/** A clock that was set back hides how much time has passed, so that counts as a timeout. */
+function hasTimedOut({ startTimeMs, timeoutMs }: BackgroundPeriod): boolean {
+  const elapsedMs = Date.now() - startTimeMs;
+  return elapsedMs < 0 || elapsedMs >= timeoutMs;
+}
+
 export function useAppLock(isSystemDialogOpen: () => boolean): AppLock {
   const { session, isSessionRestored } = useAuthentication();
   const enrolmentQuery = useEnrolment();
@@ -32,18 +43,18 @@ export function useAppLock(isSystemDialogOpen: () => boolean): AppLock {
     if (!isEnabled) {
       return;
     }
-    let lockTimeMs: number | null = null;
+    let backgroundPeriod: BackgroundPeriod | null = null;
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') {
         const timeoutMs = isSystemDialogOpen()
           ? SYSTEM_DIALOG_TIMEOUT_MS
           : BACKGROUND_TIMEOUT_MS;
-        lockTimeMs ??= Date.now() + timeoutMs;
+        backgroundPeriod ??= { startTimeMs: Date.now(), timeoutMs };
       } else if (appState === 'active') {
-        if (lockTimeMs !== null && Date.now() >= lockTimeMs) {
+        if (backgroundPeriod !== null && hasTimedOut(backgroundPeriod)) {
           setStatus('locked');
         }
-        lockTimeMs = null;
+        backgroundPeriod = null;
       }
     });
     return () => subscription.remove();

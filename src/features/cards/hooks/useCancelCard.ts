@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { readData, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
+import { CARD_CHANGE_KEY } from '../../notifications';
 import { useCardCache } from './useCards';
 import type { Card } from './useCards';
 
@@ -21,6 +22,7 @@ export function useCancelCard() {
   const { showToast } = useToast();
 
   return useMutation({
+    mutationKey: CARD_CHANGE_KEY,
     mutationFn: ({ card, reason }: Cancellation) =>
       readData(
         api.POST('/cards/{id}/cancel', {

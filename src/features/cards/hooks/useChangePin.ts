@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { readData, useApi } from '../../../api';
+import { CARD_CHANGE_KEY } from '../../notifications';
 import { useStepUp } from '../../step-up';
 
 export function useChangePin(cardId: string) {
   const api = useApi();
   const sendWithStepUp = useStepUp();
   return useMutation({
+    mutationKey: CARD_CHANGE_KEY,
     mutationFn: (pin: string) =>
       sendWithStepUp((stepUpProof) =>
         readData(

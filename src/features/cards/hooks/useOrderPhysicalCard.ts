@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys, readData, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
+import { CARD_CHANGE_KEY } from '../../notifications';
 import { useStepUp } from '../../step-up';
 
 export function useOrderPhysicalCard() {
@@ -8,6 +9,7 @@ export function useOrderPhysicalCard() {
   const queryClient = useQueryClient();
   const sendWithStepUp = useStepUp();
   return useMutation({
+    mutationKey: CARD_CHANGE_KEY,
     mutationFn: (address: Schemas['AddressRequest']) =>
       sendWithStepUp((stepUpProof) =>
         readData(

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { PushMessage } from '../../../services';
 import { useLiveUpdates } from '../../live-updates';
+import { useIsOwnCardChange } from '../hooks/useIsOwnCardChange';
 import { useRefetchInbox } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
@@ -17,10 +18,14 @@ export function NotificationListener({ onAlert }: NotificationListenerProps) {
   const pushService = usePushService();
   const openNotification = useOpenNotification();
   const refetchInbox = useRefetchInbox();
+  const isOwnCardChange = useIsOwnCardChange();
 
   function handleNotification(notification: Notification): void {
-    // A payment approval opens its own screen.
-    if (notification.subjectType !== 'payment_approval') {
+    // A payment approval opens its own screen, and the user's own change has its toast.
+    if (
+      notification.subjectType !== 'payment_approval' &&
+      !isOwnCardChange(notification)
+    ) {
       onAlert(notification);
     }
   }

@@ -18,4 +18,7 @@ export function usePushRegistration(): void {
         .catch(() => {});
     }
   }, [isGranted, isOffline, pushService]);
+
+  // After a sign-out with no connection, the server keeps sending until the app can tell it.
+  useEffect(() => () => pushService.unregister(), [pushService]);
 }

@@ -8,6 +8,7 @@ import { AppText, Button, IconBadge } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services';
 import { gradients, tw } from '../../../theme';
+import { SessionEndNotice } from '../../account';
 import { WelcomeCards } from '../components/WelcomeCards';
 
 const MIN_REGULAR_WIDTH = 360;
@@ -39,6 +40,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
           isNarrow ? 'gap-2.5 pb-3' : 'gap-4 pb-7'
         )}
       >
+        <SessionEndNotice />
         <WelcomeCards />
         <AppText
           role="heading"

@@ -1,0 +1,66 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useId } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, tw } from '../../theme';
+import { createRequiredContext } from '../../utils/createRequiredContext';
+import { AppText } from '../AppText';
+import { KeyboardAvoider } from '../layout/KeyboardAvoider';
+
+// Clears the tab bar and a footer button.
+const BOTTOM_MARGIN = 84;
+
+export interface Toast {
+  message: string;
+  isError: boolean;
+}
+
+interface ToastDisplay {
+  toast: Toast | null;
+  topHostId: string | undefined;
+  /** Returns a function that unregisters the host. */
+  registerHost: (hostId: string) => () => void;
+}
+
+const [ToastDisplayContext, useToastDisplay] =
+  createRequiredContext<ToastDisplay>('ToastDisplayContext');
+
+export { ToastDisplayContext };
+
+/** Each native modal needs a host of its own. The one that mounted last draws the toast. */
+export function ToastHost() {
+  const hostId = useId();
+  const insets = useSafeAreaInsets();
+  const { toast, topHostId, registerHost } = useToastDisplay();
+  useEffect(() => registerHost(hostId), [hostId, registerHost]);
+
+  if (toast === null || hostId !== topHostId) {
+    return null;
+  }
+  const Icon = toast.isError ? CircleAlert : CircleCheck;
+  const iconColor = toast.isError ? 'danger-on-white' : 'success-on-white';
+  return (
+    <KeyboardAvoider
+      style={[
+        tw`pointer-events-none absolute inset-x-5 top-0 items-center justify-end`,
+        { bottom: insets.bottom },
+      ]}
+    >
+      <View
+        role="status"
+        style={[
+          tw`max-w-full flex-row items-center gap-2 rounded-3xl bg-white px-4 py-2.5 shadow-lg`,
+          { marginBottom: BOTTOM_MARGIN },
+        ]}
+      >
+        <View>
+          <Icon size={20} color={colors[iconColor]} />
+        </View>
+        <AppText color="background" style={tw`shrink`}>
+          {toast.message}
+        </AppText>
+      </View>
+    </KeyboardAvoider>
+  );
+}

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+import { createMemoryStore } from '../../../dev/stand-ins/memoryStore';
+import { createScriptedPush } from '../../../dev/stand-ins/scriptedPushService';
+import {
+  Refusal,
+  advanceTime,
+  defineRoute,
+  renderApp,
+} from '../../../dev/testing';
+import { signOut } from '../../../dev/testing/authentication';
+
+const REVOCATION_TITLE = "You've been signed out";
+
+async function signOutOffline(api) {
+  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+  await signOut();
+  api.setNetwork();
+}
+
+function countSignOutRequests(api) {
+  return api.requests.filter(({ path }) => path === '/auth/signout').length;
+}
+
+test('an offline sign-out reaches the server on reconnection', async () => {
+  const { api } = await renderApp();
+  await signOutOffline(api);
+
+  await advanceTime(5_000);
+
+  expect(countSignOutRequests(api)).toBe(1);
+});
+
+test('an offline sign-out reaches the server after a restart', async () => {
+  const { api, restartApp } = await renderApp();
+  await signOutOffline(api);
+
+  await restartApp();
+
+  expect(countSignOutRequests(api)).toBe(1);
+});
+
+test('an offline sign-out stops push on the phone', async () => {
+  const { createPushService, hasToken } = createScriptedPush();
+  const { api } = await renderApp({ services: { createPushService } });
+
+  await signOutOffline(api);
+
+  expect(hasToken()).toBe(false);
+});
+
+test('a completed sign-out leaves nothing in the keychain', async () => {
+  const { services } = await renderApp();
+
+  await signOut();
+
+  expect(await services.tokenStore.getAllKeys()).toEqual([]);
+});
+
+test("Welcome does not explain the user's own sign-out", async () => {
+  await renderApp();
+
+  await signOut();
+
+  expect(screen.queryByText(REVOCATION_TITLE)).toBeNull();
+});
+
+test('Welcome explains a sign-out by the server', async () => {
+  const { api, restartApp } = await renderApp();
+  api.state.tokenGeneration += 1;
+  api.addRoutes(
+    defineRoute('post', '/auth/refresh', () => {
+      throw new Refusal(401, 'not_authenticated', 'Sign in again.');
+    })
+  );
+
+  await restartApp();
+
+  expect(screen.getByText(REVOCATION_TITLE)).toBeVisible();
+});
+
+test('Welcome explains a keychain that cannot be read at launch', async () => {
+  const tokenStore = {
+    ...createMemoryStore(),
+    getItem: () => Promise.reject(new Error('The keychain is unavailable.')),
+  };
+
+  await renderApp({ services: { tokenStore }, isSignedIn: false });
+
+  expect(screen.getByText(/couldn't read your saved sign-in/)).toBeVisible();
+});

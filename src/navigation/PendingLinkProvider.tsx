@@ -1,0 +1,49 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { PropsWithChildren } from 'react';
+import { useIsCovered } from '../hooks';
+import { useServices } from '../services';
+import { createRequiredContext } from '../utils/createRequiredContext';
+import { parseLink } from './parseLink';
+import type { StackRoute } from './routes';
+
+interface PendingLink {
+  route: StackRoute | null;
+  setRoute: (route: StackRoute | null) => void;
+}
+
+const [PendingLinkContext, usePendingLink] =
+  createRequiredContext<PendingLink>('PendingLinkContext');
+
+/** Holds the latest link through sign-in, verification and the app lock. */
+export function PendingLinkProvider({ children }: PropsWithChildren) {
+  const { linkReceiver } = useServices();
+  const [route, setRoute] = useState<StackRoute | null>(null);
+
+  useEffect(
+    () => linkReceiver.subscribe((url) => setRoute(parseLink(url))),
+    [linkReceiver]
+  );
+
+  return (
+    <PendingLinkContext value={{ route, setRoute }}>
+      {children}
+    </PendingLinkContext>
+  );
+}
+
+/** Opens each link above the current screen. Render it after the navigator. */
+export function PendingLinkOpener() {
+  const navigation = useNavigation();
+  const isCovered = useIsCovered();
+  const { route, setRoute } = usePendingLink();
+
+  useEffect(() => {
+    if (route !== null && !isCovered) {
+      setRoute(null);
+      navigation.dispatch(CommonActions.navigate(route.name, route.params));
+    }
+  }, [isCovered, navigation, route, setRoute]);
+
+  return null;
+}

@@ -1,0 +1,25 @@
+import { parsePaymentPath } from '../features/payment-codes';
+import { DEEP_LINK_PREFIX } from '../utils/deepLinks';
+import type { StackRoute } from './routes';
+
+const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+const TRANSACTION_PATH = new RegExp(`^transactions/(${UUID_PATTERN})$`);
+const SPLIT_PATH = new RegExp(`^splits/(${UUID_PATTERN})$`);
+
+/** Anyone can write a link, so it opens nothing unless all its parameters are valid. */
+export function parseLink(url: string): StackRoute | null {
+  if (!url.startsWith(DEEP_LINK_PREFIX)) {
+    return null;
+  }
+  const path = url.slice(DEEP_LINK_PREFIX.length);
+  const [, transactionId] = TRANSACTION_PATH.exec(path) ?? [];
+  if (transactionId !== undefined) {
+    return { name: 'TransactionDetail', params: { transactionId } };
+  }
+  const [, splitId] = SPLIT_PATH.exec(path) ?? [];
+  if (splitId !== undefined) {
+    return { name: 'SplitDetail', params: { splitId } };
+  }
+  const paymentRequest = parsePaymentPath(path);
+  return paymentRequest && { name: 'SendByCode', params: paymentRequest };
+}
