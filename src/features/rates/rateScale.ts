@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-export interface RateRange {
+interface RateRange {
   minRate: string;
   maxRate: string;
 }

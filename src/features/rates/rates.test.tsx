@@ -1,6 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { buildRateHistory } from '../../../dev/in-memory-api/routes/rates';
-import { defineRoute, pressButton, renderApp } from '../../../dev/testing';
+import {
+  Refusal,
+  defineRoute,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing';
+
+async function openSwapWithFailingChart() {
+  const { api } = await renderApp();
+  const getHistory = jest.fn(() => {
+    throw new Refusal(500, 'server_error', 'Try again shortly.');
+  });
+  api.addRoutes(defineRoute('get', '/rates/history', getHistory));
+  await pressButton('Swap');
+  return getHistory;
+}
 
 test('the chart has a text summary', async () => {
   await renderApp();
@@ -25,4 +40,19 @@ test('a pair with one point of history has no chart', async () => {
   await pressButton('Swap');
 
   expect(screen.getByText('No chart yet')).toBeVisible();
+});
+
+test('a chart that fails is not requested again by itself', async () => {
+  const getHistory = await openSwapWithFailingChart();
+
+  expect(getHistory).toHaveBeenCalledTimes(1);
+});
+
+test('Retry loads a chart that failed', async () => {
+  const getHistory = await openSwapWithFailingChart();
+  getHistory.mockReturnValue(buildRateHistory('AUD', 'EUR'));
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Last 30 days')).toBeVisible();
 });

@@ -16,9 +16,9 @@ interface RateChartProps extends CurrencyPair {
 /** The pair's recent rates. Its states are compact, because it is never a screen's main content. */
 export function RateChart({ targetRate, ...pair }: RateChartProps) {
   const { t } = useTranslation('rates');
-  const { data: history, isError, refetch } = useRateHistory(pair);
+  const { data: history, isLoadingError, refetch } = useRateHistory(pair);
 
-  if (history === undefined && isError) {
+  if (isLoadingError) {
     return <RetryRow title={t('loadFailed')} onRetry={refetch} />;
   }
   if (history === undefined) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
-import { AppText, RowGroup, Surface, TextButton } from '../../../components';
+import { AppText, Surface, TextButton } from '../../../components';
 import { tw } from '../../../theme';
 import { formatRate } from '../../../utils/money';
 import { useRateHistory } from '../hooks/useRateHistory';
@@ -21,29 +21,31 @@ export function RateChartPanel({
   const { t } = useTranslation('rates');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { data: history, isError } = useRateHistory(pair);
+  const { data: history, isLoadingError } = useRateHistory(pair);
 
-  if (history === undefined && isError) {
-    return (
-      <RowGroup>
-        <RateChart {...pair} />
-      </RowGroup>
-    );
-  }
+  // RateChart stays mounted in every state, because a new mount would refetch a failed query.
   return (
-    <Surface style={tw`pb-1`}>
+    <Surface style={isLoadingError ? tw`py-1.5` : tw`pb-1`}>
       <RateChart {...pair} />
-      <View style={tw`flex-row items-center justify-between gap-3`}>
-        <AppText variant="caption" color="text-muted" style={tw`shrink`}>
-          {history &&
-            formatRate(history.currentRate, pair.fromCurrency, pair.toCurrency)}
-        </AppText>
-        <TextButton
-          label={t('setTarget')}
-          isDisabled={isDisabled || isOffline}
-          onPress={() => navigation.navigate('CreateRateTarget', pair)}
-        />
-      </View>
+      {!isLoadingError && (
+        <View
+          style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}
+        >
+          <AppText variant="caption" color="text-muted" style={tw`shrink`}>
+            {history &&
+              formatRate(
+                history.currentRate,
+                pair.fromCurrency,
+                pair.toCurrency
+              )}
+          </AppText>
+          <TextButton
+            label={t('setTarget')}
+            isDisabled={isDisabled || isOffline}
+            onPress={() => navigation.navigate('CreateRateTarget', pair)}
+          />
+        </View>
+      )}
     </Surface>
   );
 }
