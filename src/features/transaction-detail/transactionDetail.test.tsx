@@ -4,6 +4,7 @@ import {
   advanceTime,
   createInMemoryApi,
   defineRoute,
+  dropRequest,
   pressButton,
   renderApp,
 } from '../../../dev/testing';
@@ -27,13 +28,14 @@ async function renderHomeWithTransaction(
   return renderApp({ api });
 }
 
-test("offline, a transaction that was never opened shows its row's summary", async () => {
+test('offline, a transaction that was never opened shows what its list holds', async () => {
   const { api } = await renderHomeWithTransaction();
-  api.setNetwork(() => Promise.reject(new TypeError()));
+  api.setNetwork(dropRequest);
 
   await pressButton(/Chez Margot/);
 
   expect(screen.getByRole('heading', { name: 'Chez Margot' })).toBeVisible();
+  expect(screen.getByText('Paris, France')).toBeVisible();
 });
 
 test("a returned payout gives the bank's reason", async () => {

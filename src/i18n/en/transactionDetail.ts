@@ -19,6 +19,7 @@ export const transactionDetail = {
   },
   walletAmount: '{{currency}} wallet · {{amount}}',
   onlineLocation: 'Online · {{location}}',
+  detailUnavailable: "Can't show the rest",
   cashback: {
     title: '{{amount}} cash back',
     pending: 'Pending until {{date}}',
@@ -29,16 +30,16 @@ export const transactionDetail = {
   hold: {
     title: '{{amount}} is on hold',
     message:
-      "The final amount can change. Whatever {{merchant}} doesn't take is back in your wallet by {{date}}.",
+      "The final amount can change. What isn't charged comes back by {{date}}.",
   },
   holdReleased: {
     title: "You weren't charged",
-    message: 'The money that was held is back in your {{currency}} wallet.',
+    message: 'The money is back in your {{currency}} wallet.',
   },
   dcc: {
     title: "Charged in AUD, at the merchant's rate",
     message:
-      'That usually costs you more. Next time a terminal or ATM asks, choose the local currency.',
+      'Their rate usually costs you more. Next time a terminal or ATM asks, choose the local currency.',
     action: 'Block this in card controls',
   },
   payoutPending: {
@@ -100,7 +101,7 @@ export const transactionDetail = {
     dcc_blocked: {
       title: 'They tried to charge you in AUD',
       message:
-        'Their own rate usually costs you more, so we blocked it. Pay again and choose the local currency. If they only take AUD, allow it once.',
+        'Their rate usually costs you more, so we blocked it. Pay again in the local currency, or allow AUD once.',
     },
   },
   declineFixes: {

@@ -2,25 +2,16 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { DetailRow, MoneyRow, RowGroup } from '../../../components';
-import { getCountryName } from '../../../utils/countries';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney, formatRate } from '../../../utils/money';
-import { getCategoryName, isVoided } from '../../transactions';
+import { isVoided } from '../../transactions';
 import type { TransactionDetail } from '../types';
+import { MerchantRows } from './MerchantRows';
 import { WalletAmountRow } from './WalletAmountRow';
 
 interface PurchaseRowsProps {
   transaction: TransactionDetail;
   purchase: Schemas['Purchase'];
-}
-
-function formatLocation({
-  merchantCity,
-  merchantCountry,
-}: TransactionDetail): string {
-  return [merchantCity, merchantCountry && getCountryName(merchantCountry)]
-    .filter(Boolean)
-    .join(', ');
 }
 
 /** Quotes the larger unit first: "1 AUD = 12,645 IDR" instead of "1 IDR = 0.000079 AUD". */
@@ -32,29 +23,16 @@ function formatPurchaseRate(audPerUnit: string, currency: string): string {
 }
 
 export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
-  const { t } = useTranslation(['transactionDetail', 'transactions', 'common']);
-  const { isCash, merchantCategory, rate } = transaction;
-  const localCurrency = transaction.localCurrency ?? transaction.currency;
-  const location = formatLocation(transaction);
+  const { t } = useTranslation(['transactionDetail', 'common']);
+  const { currency, rate } = transaction;
+  const localCurrency = transaction.localCurrency ?? currency;
   const isCharged = !isVoided(transaction);
 
   return (
     <RowGroup>
-      <DetailRow
-        label={t('rows.category')}
-        value={
-          isCash
-            ? t('transactions:cashWithdrawal')
-            : getCategoryName(merchantCategory ?? 'other')
-        }
-      />
-      <DetailRow
-        label={t('rows.location')}
-        value={
-          purchase.paymentChannel === 'online'
-            ? t('onlineLocation', { location })
-            : location
-        }
+      <MerchantRows
+        transaction={transaction}
+        isOnline={purchase.paymentChannel === 'online'}
       />
       {purchase.paidFrom.map(({ amount, currency }, index) => (
         <WalletAmountRow
@@ -66,10 +44,12 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
       ))}
       {isCharged && rate !== null && localCurrency !== HOME_CURRENCY && (
         <>
-          <DetailRow
-            label={t('rows.worth')}
-            value={`${formatMoney(purchase.worthAUD, HOME_CURRENCY)} ${HOME_CURRENCY}`}
-          />
+          {currency !== HOME_CURRENCY && (
+            <DetailRow
+              label={t('rows.worth')}
+              value={`${formatMoney(purchase.worthAUD, HOME_CURRENCY)} ${HOME_CURRENCY}`}
+            />
+          )}
           <DetailRow
             label={t('rows.rate')}
             value={formatPurchaseRate(rate, localCurrency)}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
-import { getTransactionTitle } from '../../transactions';
 import type { TransactionDetail } from '../types';
 
 interface StateNoticeProps {
@@ -21,7 +20,6 @@ export function StateNotice({ transaction }: StateNoticeProps) {
           amount: formatMoney(purchase.heldAmount, currency),
         })}
         message={t('hold.message', {
-          merchant: getTransactionTitle(transaction),
           date: formatShortDate(purchase.holdReleaseAt),
         })}
       />

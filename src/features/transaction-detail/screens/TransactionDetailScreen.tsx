@@ -9,6 +9,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { ReportProblemButton } from '../../disputes';
 import { useCachedTransaction } from '../../transactions';
+import { CachedTransactionPanels } from '../components/CachedTransactionPanels';
 import { TransactionPanels } from '../components/TransactionPanels';
 import { TransactionSummary } from '../components/TransactionSummary';
 import { useTransactionDetail } from '../hooks/useTransactionDetail';
@@ -18,10 +19,21 @@ export function TransactionDetailScreen({
 }: StackScreenProps<'TransactionDetail'>) {
   const { transactionId } = route.params;
   const detailQuery = useTransactionDetail(transactionId);
-  // The list's row fills the summary while the detail loads, and offline.
   const cachedTransaction = useCachedTransaction(transactionId);
+  // The list's row fills the summary while the detail loads.
   const summary = detailQuery.data ?? cachedTransaction;
 
+  if (detailQuery.isLoadingError && cachedTransaction) {
+    return (
+      <Screen query={detailQuery}>
+        <TransactionSummary transaction={cachedTransaction} />
+        <CachedTransactionPanels
+          transaction={cachedTransaction}
+          onRetry={detailQuery.refetch}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen query={detailQuery}>
       {summary && <TransactionSummary transaction={summary} />}
