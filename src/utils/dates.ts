@@ -42,9 +42,9 @@ export function formatShortDate(input: DateInput): string {
   return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
 }
 
-/** "8:12 pm" */
+/** "8:12 pm", which never wraps. */
 export function formatTime(input: DateInput): string {
-  return format(convertToDate(input), 'h:mm aaa');
+  return format(convertToDate(input), 'h:mm\u00a0aaa');
 }
 
 /** "8 Jan 2027, 9:41 am" */

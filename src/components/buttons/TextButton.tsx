@@ -24,7 +24,7 @@ export function TextButton({
       aria-label={spokenLabel}
       onPress={onPress}
       isDisabled={isDisabled}
-      style={tw`min-h-11 min-w-11 items-center justify-center`}
+      style={tw`min-h-11 min-w-11 items-center justify-center py-1.5`}
     >
       <AppText variant="label" color={color}>
         {label}

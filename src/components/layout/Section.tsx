@@ -14,7 +14,7 @@ export function Section({ title, action, children }: SectionProps) {
   return (
     <View>
       <View style={tw`min-h-11 flex-row items-center justify-between gap-3`}>
-        <AppText role="heading" variant="section" style={tw`shrink`}>
+        <AppText role="heading" variant="section" style={tw`shrink py-2`}>
           {title}
         </AppText>
         {action && (

@@ -3,6 +3,7 @@ import { EMPTY_CASHBACK_PAGE } from '../../../dev/in-memory-api/routes/cashback'
 import {
   createInMemoryApi,
   defineRoute,
+  dropRequest,
   pressButton,
   renderApp,
 } from '../../../dev/testing';
@@ -50,7 +51,7 @@ test('Home shows the rate until the user has earned cash back', async () => {
 
 test("Home shows this month's cash back after an offline start", async () => {
   const { api, restartApp } = await renderAppWithCashback();
-  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+  api.setNetwork(dropRequest);
 
   await restartApp();
 

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { Schemas } from '../../api';
 import { i18n } from '../../i18n';
 
-export type DisputeReason = Schemas['Dispute']['reason'];
+type DisputeReason = Schemas['Dispute']['reason'];
 
 export const PURCHASE_REASONS: DisputeReason[] = [
   'unrecognized',

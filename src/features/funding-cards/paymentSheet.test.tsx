@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
   Refusal,
-  advanceTime,
   createInMemoryApi,
   defineRoute,
   pressButton,
+  readStoredText,
   renderApp,
   typeText,
 } from '../../../dev/testing';
@@ -68,10 +68,8 @@ test("only a saved card's last digits reach the phone's storage", async () => {
   const { cacheStore } = (await fillPaymentSheet()).services;
 
   await pressButton('Save card');
-  await advanceTime(2_000);
 
-  const keys = await cacheStore.getAllKeys();
-  const storedText = (await Promise.all(keys.map(cacheStore.getItem))).join();
+  const storedText = await readStoredText(cacheStore);
   expect(storedText).toContain('"last4":"4242"');
   expect(storedText).not.toMatch(/4242 ?4242|cvv/);
 });

@@ -6,11 +6,11 @@ import {
   defineRoute,
   pressButton,
   renderApp,
+  stallRequest,
 } from '../../../dev/testing';
 
 const TOTAL_TEXT = '$100.00 AUD';
 
-const stallRequest = () => new Promise<Response>(() => {});
 const serveCaptivePortal = () =>
   new Response('<h1>Hotel Wi-Fi</h1>', {
     headers: { 'Content-Type': 'text/html' },

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import {
   createInMemoryApi,
+  dropRequest,
   openTab,
   pressButton,
   renderApp,
@@ -29,7 +30,7 @@ test('the last currency is remembered after a restart', async () => {
 
 test('a stored rate shows its age', async () => {
   const { api, restartApp } = await renderApp();
-  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+  api.setNetwork(dropRequest);
   await restartApp();
 
   jest.setSystemTime(Date.now() + 5 * HOUR_MS);

@@ -4,7 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
 import type { MerchantCategory, Transaction } from './types';
 
-export type Period = 'last7Days' | 'last30Days' | 'thisMonth' | 'lastMonth';
+type Period = 'last7Days' | 'last30Days' | 'thisMonth' | 'lastMonth';
 
 export interface TransactionFilters {
   walletId?: string;

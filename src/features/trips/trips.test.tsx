@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createInMemoryApi,
   defineRoute,
+  dropRequest,
   openTab,
   pressButton,
   renderApp,
@@ -71,7 +72,7 @@ async function startTripTo(...countryNames) {
 
 test('the current trip opens offline although it was never opened online', async () => {
   const { api, restartApp } = await renderAppWithTrip(JAPAN_TRIP);
-  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+  api.setNetwork(dropRequest);
   await restartApp();
 
   await pressButton(/^Japan/);

@@ -1,6 +1,7 @@
 export { WalletAmountPanel } from './components/WalletAmountPanel';
 export { WalletPickerSheet } from './components/WalletPickerSheet';
 export { WalletRow } from './components/WalletRow';
+export { useOpenTopUp } from './hooks/useOpenTopUp';
 export { useTotalBalance, useWallets } from './hooks/useWallets';
 export { WalletsScreen } from './screens/WalletsScreen';
 export {

@@ -37,10 +37,10 @@ export const priceCheck = {
     'No fee, though the rate may move a little. If the terminal asks, choose {{currency}}, not AUD.',
   picker: {
     title: 'Currency',
-    search: 'Search currency or country',
+    search: 'Currency or country',
     noMatch: {
       title: 'No currency matches',
-      message: 'Try the name of the country, or a code like MXN.',
+      message: 'Try a country, or a code like MXN.',
     },
   },
 } as const;

@@ -2,7 +2,7 @@ export const transactions = {
   title: 'Transactions',
   cardTitle: 'Card transactions',
   recentTitle: 'Recent',
-  search: 'Search by name or city',
+  search: 'Name or city',
   cashbackEarned: '{{amount}} back',
   categories: {
     food: 'Food',
@@ -54,7 +54,7 @@ export const transactions = {
     rejected: 'Report closed',
   },
   filters: {
-    clear: 'Clear',
+    clear: 'Clear filters',
     kind: { title: 'Type', any: 'All types' },
     category: { title: 'Category', any: 'All categories' },
     period: { title: 'Date', any: 'Any time' },

@@ -59,7 +59,7 @@ export const trips = {
     title: 'Purchases',
     emptyTitle: 'No purchases yet',
     emptyMessage:
-      'Card payments on this trip show up here. Booked ahead? Open that purchase to add it.',
+      'Card payments on this trip show up here. To add a booking, open its transaction.',
   },
   membership: {
     title: 'Which trip is this for?',
@@ -106,7 +106,7 @@ export const trips = {
     leftovers: {
       title: 'Leftover money',
       action: 'Swap',
-      hint: 'Swap it back to AUD with no fee, or keep it for next time.',
+      hint: 'Swap it back for free, or keep it for next time.',
       empty: 'Nothing to swap back',
     },
     splits: {
@@ -117,7 +117,7 @@ export const trips = {
     },
     holds: {
       title: 'Holds',
-      hint: "Whatever the merchant doesn't charge comes back by itself.",
+      hint: "What isn't charged comes back by itself.",
       empty: 'No money on hold',
     },
   },

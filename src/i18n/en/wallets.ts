@@ -1,6 +1,6 @@
 export const wallets = {
   title: 'Wallets',
-  search: 'Search currency or country',
+  search: 'Currency or country',
   priceCheck: 'Price check',
   emptyWalletsTitle: 'Ready when you are',
   approximately: '≈ {{amount}}',

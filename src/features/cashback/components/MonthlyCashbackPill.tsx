@@ -25,7 +25,7 @@ export function MonthlyCashbackPill() {
   return (
     <Touchable
       onPress={() => navigation.navigate('Cashback')}
-      style={tw`-mb-2 -mt-1 min-h-11 justify-center self-center`}
+      style={tw`-mb-2 -mt-1 min-h-11 justify-center self-center py-2`}
     >
       <Pill label={label} color="success" />
     </Touchable>

@@ -5,6 +5,9 @@ import { useIsLargeText } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatCardNumber, formatCvv, formatExpiry } from '../cardInput';
 
+// The largest text size at which 16 digits fit the field.
+const MAX_NUMBER_FONT_SCALE = 1.7;
+
 interface CardCredentialFieldsProps {
   onSubmit: () => void;
 }
@@ -23,6 +26,7 @@ export function CardCredentialFields({ onSubmit }: CardCredentialFieldsProps) {
         formatText={formatCardNumber}
         autoComplete="cc-number"
         keyboardType="number-pad"
+        maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
         autoFocus
       />
       <View style={tw.style('gap-3', isRow && 'flex-row')}>

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { View } from 'react-native';
-import { Chip } from '../../../components';
+import { Chip, ChipRow } from '../../../components';
+import { useIsLargeText } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatDollars } from '../../../utils/money';
 
@@ -17,17 +18,22 @@ export function AmountChips({
   isDisabled,
   onSelect,
 }: AmountChipsProps) {
-  return (
+  const isLargeText = useIsLargeText();
+  const chips = SUGGESTED_AMOUNTS.map((amount) => (
+    <Chip
+      key={amount}
+      label={formatDollars(amount)}
+      isSelected={Big(amountText).eq(amount)}
+      isDisabled={isDisabled}
+      onPress={() => onSelect(amount)}
+    />
+  ));
+
+  return isLargeText ? (
+    <ChipRow>{chips}</ChipRow>
+  ) : (
     <View style={tw`-mx-5 flex-row flex-wrap justify-center gap-x-1.5`}>
-      {SUGGESTED_AMOUNTS.map((amount) => (
-        <Chip
-          key={amount}
-          label={formatDollars(amount)}
-          isSelected={Big(amountText).eq(amount)}
-          isDisabled={isDisabled}
-          onPress={() => onSelect(amount)}
-        />
-      ))}
+      {chips}
     </View>
   );
 }

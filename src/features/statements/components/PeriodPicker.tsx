@@ -10,9 +10,11 @@ import {
   QueryContent,
   RowAction,
   RowGroup,
+  Skeleton,
   SkeletonRows,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
+import { tw } from '../../../theme';
 import { OlderTripsButton } from '../../trips';
 import type { StatementPeriod } from '../hooks/useStatementPeriod';
 
@@ -74,7 +76,13 @@ export function PeriodPicker({ period, isDisabled }: PeriodPickerProps) {
       </ChipRow>
       <QueryContent<unknown>
         query={period.query}
-        skeleton={<SkeletonRows rowCount={1} />}
+        skeleton={
+          <>
+            <SkeletonRows rowCount={1} />
+            <Skeleton style={tw`mt-3 h-5 w-20`} />
+            <Skeleton style={tw`h-30`} />
+          </>
+        }
       >
         {renderSelection}
       </QueryContent>

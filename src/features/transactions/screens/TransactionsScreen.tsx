@@ -1,11 +1,12 @@
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
+  IconButton,
   Screen,
   SearchField,
-  TextButton,
 } from '../../../components';
 import { useDebouncedValue } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -43,7 +44,11 @@ export function TransactionsScreen({
       title={t(isForCard ? 'cardTitle' : 'title')}
       headerAction={
         isFiltered && (
-          <TextButton label={t('filters.clear')} onPress={handleClear} />
+          <IconButton
+            icon={FunnelX}
+            label={t('filters.clear')}
+            onPress={handleClear}
+          />
         )
       }
       query={transactionsQuery}

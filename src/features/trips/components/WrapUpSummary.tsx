@@ -28,9 +28,7 @@ export function WrapUpSummary({ trip }: WrapUpSummaryProps) {
         {t('wrapUp.total', { name: trip.name })}
       </AppText>
       <LargeAmount amount={trip.spentAUD} currency={HOME_CURRENCY} />
-      <View
-        style={tw`mt-1 flex-row flex-wrap justify-center gap-2 self-stretch`}
-      >
+      <View style={tw`mt-1 items-center gap-2 self-stretch`}>
         {trip.remainingAUD !== null && (
           <Pill
             color={isOverBudget ? 'warning' : 'accent'}

@@ -8,7 +8,12 @@ import { View } from 'react-native';
 import { QuickAction } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { chooseForeignCurrency, isOverdrawn, useWallets } from '../../wallets';
+import {
+  chooseForeignCurrency,
+  isOverdrawn,
+  useOpenTopUp,
+  useWallets,
+} from '../../wallets';
 import type { Wallet } from '../../wallets';
 
 interface WalletActionsProps {
@@ -21,17 +26,7 @@ export function WalletActions({ wallet }: WalletActionsProps) {
   const wallets = useWallets().data;
   const { balance, currency } = wallet;
   const isHomeWallet = currency === HOME_CURRENCY;
-
-  function handleAddMoney(): void {
-    if (isHomeWallet) {
-      navigation.navigate('Load');
-    } else {
-      navigation.navigate('Swap', {
-        fromCurrency: HOME_CURRENCY,
-        toCurrency: currency,
-      });
-    }
-  }
+  const openTopUp = useOpenTopUp(currency);
 
   function handleSwap(): void {
     navigation.navigate(
@@ -43,12 +38,12 @@ export function WalletActions({ wallet }: WalletActionsProps) {
   }
 
   return (
-    <View style={tw`flex-row justify-center`}>
+    <View style={tw`flex-row justify-center gap-3`}>
       <QuickAction
         icon={Plus}
         label={t(isHomeWallet ? 'actions.load' : 'actions.topUp')}
         isPrimary
-        onPress={handleAddMoney}
+        onPress={openTopUp}
       />
       <QuickAction
         icon={ArrowLeftRight}

@@ -1,0 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import type { WalletCurrency } from '../../../api';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+
+/** Returns a function that opens the flow that adds money to the wallet in `currency`. */
+export function useOpenTopUp(currency: WalletCurrency): () => void {
+  const navigation = useNavigation();
+  return () =>
+    currency === HOME_CURRENCY
+      ? navigation.navigate('Load')
+      : navigation.navigate('Swap', { toCurrency: currency });
+}
