@@ -1,11 +1,4 @@
 // The accounts that server/dev/seeds creates.
 
-export const SEEDED_TRAVELLER = {
-  email: 'mia@example.com',
-  password: 'wattle-harbour-42',
-};
-
-export const SEEDED_OPERATOR = {
-  email: 'operator@curlew.example',
-  password: 'banksia-lookout-17',
-};
+export const TRAVELLER_EMAIL = 'mia@example.com';
+export const STUDENT_EMAIL = 'student@example.com';

@@ -2,9 +2,8 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openTab } from '../support/app';
 import {
-  STUDENT_EMAIL,
-  TRAVELLER_EMAIL,
-  openAppAsSeededUser,
+  openAppAsSeededStudent,
+  openAppAsSeededTraveller,
 } from '../support/seededUsers';
 
 const OUTPUT_DIRECTORY = '.local/screenshots/readme';
@@ -23,7 +22,7 @@ test('README picture of Welcome', async ({ page }) => {
 });
 
 test('README pictures of the traveller', async ({ page }) => {
-  await openAppAsSeededUser(page, TRAVELLER_EMAIL);
+  await openAppAsSeededTraveller(page);
   await expect(getButton(page, /^France/)).toBeVisible();
   await page.waitForLoadState('networkidle');
   await savePicture(page, 'home');
@@ -48,7 +47,7 @@ test('README pictures of the traveller', async ({ page }) => {
 });
 
 test('README picture of Offers', async ({ page }) => {
-  await openAppAsSeededUser(page, STUDENT_EMAIL);
+  await openAppAsSeededStudent(page);
   await openTab(page, 'Offers');
   await expect(getText(page, '15% off flights')).toBeVisible();
   await page.waitForFunction(() => {

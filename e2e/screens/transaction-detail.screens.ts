@@ -16,7 +16,7 @@ import {
   captureScreen,
   stallRequests,
 } from '../support/screenshots';
-import { TRAVELLER_EMAIL, openAppAsSeededUser } from '../support/seededUsers';
+import { openAppAsSeededTraveller } from '../support/seededUsers';
 import {
   callApi,
   callServer,
@@ -166,7 +166,7 @@ test('transaction detail of a returned payout', async ({ page }) => {
 test('transaction detail of a share and a cash back payout', async ({
   page,
 }) => {
-  await openAppAsSeededUser(page, TRAVELLER_EMAIL);
+  await openAppAsSeededTraveller(page);
   await getButton(page, 'See all: Recent').click();
   await captureScreen(page, 'transactions-several-days');
 

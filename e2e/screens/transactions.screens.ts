@@ -44,7 +44,7 @@ test('transactions', async ({ page, context }) => {
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'transactions-error');
   await context.setOffline(true);
-  await getButton(page, 'Clear').click();
+  await getButton(page, 'Clear filters').click();
   await captureScreen(page, 'transactions-offline');
 });
 

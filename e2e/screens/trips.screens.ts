@@ -16,7 +16,7 @@ import {
   failRequests,
   stallRequests,
 } from '../support/screenshots';
-import { TRAVELLER_EMAIL, openAppAsSeededUser } from '../support/seededUsers';
+import { openAppAsSeededTraveller } from '../support/seededUsers';
 import { createUser, payWithCard } from '../support/server';
 import {
   addCountry,
@@ -32,7 +32,7 @@ async function captureWhenVisible(page, text, name) {
 
 test('a trip under way', async ({ page, context }) => {
   // Only the seeded traveller has purchases on earlier days.
-  await openAppAsSeededUser(page, TRAVELLER_EMAIL);
+  await openAppAsSeededTraveller(page);
   await captureWhenVisible(page, 'Your trip', 'trips-home-active');
   await getButton(page, 'See all: Your trip').click();
   await captureWhenVisible(page, 'Past trips', 'trips-list');
@@ -126,9 +126,18 @@ test('trips loading and failing', async ({ page }) => {
 });
 
 test('a trip loading and failing', async ({ page }) => {
-  await openAppAsSeededUser(page, TRAVELLER_EMAIL);
+  await openAppAsSeededTraveller(page);
   await getButton(page, 'See all: Your trip').click();
   await failRequests(page, '/trips/');
+  await getButton(page, /^France/).click();
+  await getButton(page, /^Wrap up/).click();
+  await captureWhenVisible(
+    page,
+    "We couldn't load this",
+    'trips-wrap-up-error'
+  );
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await getButton(page, /^Japan/).click();
   await captureWhenVisible(page, 'Retry', 'trips-detail-error');
   await stallRequests(page, '/trips/');

@@ -1,10 +1,16 @@
-// The accounts that server/dev/seeds creates. Tests share them, so they only read them.
+// Tests share the seeded accounts, so they only read them.
+import { STUDENT_EMAIL, TRAVELLER_EMAIL } from '../../dev/seededLogins';
 import { openApp } from './app';
 import { callServer } from './server';
 
-export const TRAVELLER_EMAIL = 'mia@example.com';
-export const STUDENT_EMAIL = 'student@example.com';
+function createLogin(email) {
+  return callServer('POST', '/dev/logins', { email });
+}
 
-export async function openAppAsSeededUser(page, email) {
-  await openApp(page, await callServer('POST', '/dev/logins', { email }));
+export async function openAppAsSeededTraveller(page) {
+  await openApp(page, await createLogin(TRAVELLER_EMAIL));
+}
+
+export async function openAppAsSeededStudent(page) {
+  await openApp(page, await createLogin(STUDENT_EMAIL));
 }
