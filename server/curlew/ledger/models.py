@@ -9,7 +9,7 @@ from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.model_fields import EXCHANGE_RATE, LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
 from curlew.core.money import ZERO
-from curlew.core.search import normalize_search_text
+from curlew.core.search import list_non_ascii_fragments, normalize_search_text
 from curlew.users.models import User
 
 
@@ -81,11 +81,12 @@ SEARCHABLE_FIELD_NAMES = ("merchant_name", "merchant_city", "counterparty_name",
 
 
 class SearchTextField(models.TextField):
-    """The normalized words of SEARCHABLE_FIELD_NAMES, each after a space. Set on save."""
+    """The words and fragments of SEARCHABLE_FIELD_NAMES, each after a space. Set on save."""
 
     def pre_save(self, model_instance: models.Model, add: bool) -> str:
         text = " ".join(getattr(model_instance, name) for name in SEARCHABLE_FIELD_NAMES)
-        search_text = f" {normalize_search_text(text)}"
+        words = normalize_search_text(text)
+        search_text = " ".join(["", words, *list_non_ascii_fragments(words)])
         setattr(model_instance, self.attname, search_text)
         return search_text
 

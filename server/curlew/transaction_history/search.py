@@ -2,21 +2,16 @@ from datetime import datetime
 
 from django.db.models import Count, Max, Q, QuerySet
 
-from curlew.core.search import normalize_search_text
+from curlew.core.search import TRIGRAM_LENGTH, normalize_search_text
 from curlew.ledger.models import Transaction
 
-TRIGRAM_LENGTH = 3
 RECENT_ROW_COUNT = 1000
 
 
-def _is_indexed_word(word: str) -> bool:
-    return len(word) >= TRIGRAM_LENGTH or word.isascii()
-
-
 def _build_word_condition(word: str) -> Q:
-    # The trigram index finds one or two letters only at the start of a word. Scripts with no
-    # spaces, such as Japanese, have to match anywhere, which takes a scan.
-    is_prefix = len(word) < TRIGRAM_LENGTH and word.isascii()
+    # The trigram index finds one or two characters only at the start of a word. In `search_text`
+    # every non-ASCII character starts one.
+    is_prefix = len(word) < TRIGRAM_LENGTH and (word.isascii() or not word[0].isascii())
     return Q(search_text__contains=f" {word}" if is_prefix else word)
 
 
@@ -49,6 +44,4 @@ def filter_by_search(transactions: QuerySet[Transaction], search: str) -> QueryS
     """Keep the rows whose merchant, city, counterparty or reference have each word of `search`."""
     words = normalize_search_text(search).split()
     matches = transactions.filter(*(_build_word_condition(word) for word in words))
-    if any(_is_indexed_word(word) for word in words):
-        return _skip_to_newest_match(transactions, matches)
-    return matches
+    return _skip_to_newest_match(transactions, matches) if words else matches
