@@ -63,3 +63,12 @@ def test_recent_password_reset_blocks_closure(api, user):
     user.save()
 
     assert_blocked_by(api, "recent_password_reset")
+
+
+def test_preview_runs_a_fixed_number_of_queries(api, user, card, django_assert_num_queries):
+    for currency in ["EUR", "JPY", "USD"]:
+        fund_wallet(user, "100", currency)
+        PurchaseSimulator(card, currency).send_event("authorization", "40")
+
+    with django_assert_num_queries(9):
+        get_preview(api)

@@ -34,3 +34,11 @@ def test_stale_rates_still_value_a_wallet(api, user, clock):
     clock.shift(timedelta(days=2))
 
     assert fetch_wallets_by_currency(api)["EUR"]["balanceAUD"] == "100.00"
+
+
+def test_list_runs_a_fixed_number_of_queries(api, user, django_assert_num_queries):
+    for currency in ["EUR", "JPY", "USD"]:
+        fund_wallet(user, "100", currency)
+
+    with django_assert_num_queries(3):
+        fetch_wallets_by_currency(api)

@@ -47,3 +47,11 @@ def test_muted_notification_still_reaches_the_inbox(api, user):
     notify_of_purchase(user)
 
     assert len(list_notifications(api)) == 1
+
+
+def test_list_runs_a_fixed_number_of_queries(api, django_assert_num_queries):
+    for category in ["purchases", "rates", "splits"]:
+        update_preference(api, category, is_muted=True)
+
+    with django_assert_num_queries(2):
+        list_preferences(api)

@@ -65,3 +65,11 @@ def test_pair_with_one_day_of_history_has_no_average(api):
 )
 def test_invalid_query_names_its_parameter(api, query):
     assert get_history(api, **query)["fieldErrors"].keys() == query.keys()
+
+
+def test_history_runs_a_fixed_number_of_queries(api, django_assert_num_queries):
+    for days_ago in range(1, 6):
+        store_past_rates(days_ago, EUR="0.59")
+
+    with django_assert_num_queries(3):
+        get_history(api)

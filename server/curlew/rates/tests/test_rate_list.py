@@ -41,3 +41,8 @@ def test_stale_rate_is_listed_with_its_publication_time(api, clock):
 
 def test_list_requires_a_token(anonymous_api):
     assert anonymous_api.get("/api/v1/rates").status_code == 401
+
+
+def test_list_runs_a_fixed_number_of_queries(api, django_assert_num_queries):
+    with django_assert_num_queries(2):
+        get_rates_by_currency(api)

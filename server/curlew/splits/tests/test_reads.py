@@ -125,3 +125,8 @@ def test_list_runs_a_fixed_number_of_queries(
 
     with django_assert_num_queries(query_count):
         api.get(f"/api/v1/{path}")
+
+
+def test_detail_runs_a_fixed_number_of_queries(api, split, django_assert_num_queries):
+    with django_assert_num_queries(3):
+        get_split(api, split)

@@ -129,3 +129,15 @@ def test_load_has_no_purchase_or_card(api, card):
     detail = get_latest_detail(api)
 
     assert (detail["purchase"], detail["card"]) == (None, None)
+
+
+def test_detail_runs_a_fixed_number_of_queries(api, user, card, django_assert_num_queries):
+    update_card(card, uses_other_wallets=True)
+    for currency, amount in {"EUR": "6", "JPY": "1000", "USD": "7"}.items():
+        fund_wallet(user, amount, currency)
+    purchase = PurchaseSimulator(card)
+    purchase.settle_amount("229")
+    transaction_id = purchase.get_record().transaction_id
+
+    with django_assert_num_queries(6):
+        api.get(f"/api/v1/transactions/{transaction_id}")

@@ -138,3 +138,11 @@ def test_detail_runs_a_fixed_number_of_queries(api, card, trip, django_assert_nu
 
     with django_assert_num_queries(4):
         get_trip(api, trip)
+
+
+def test_current_trip_runs_a_fixed_number_of_queries(api, card, trip, django_assert_num_queries):
+    for _ in range(3):
+        settle_tokyo_purchase(card, "1000")
+
+    with django_assert_num_queries(4):
+        api.get("/api/v1/trips/current")

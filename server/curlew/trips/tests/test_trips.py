@@ -161,3 +161,8 @@ def test_options_give_each_country_its_currency_and_time_zones(api):
         "timeZones": ["Pacific/Auckland", "Pacific/Chatham"],
         "defaultTimeZone": "Pacific/Auckland",
     } in destinations
+
+
+def test_destination_list_runs_a_fixed_number_of_queries(api, django_assert_num_queries):
+    with django_assert_num_queries(1):
+        api.get("/api/v1/trips/options")

@@ -89,3 +89,15 @@ def test_leftover_includes_a_wallet_that_paid_for_a_trip_purchase(api, user, car
 
     [wallet] = get_wrap_up(api, trip)["leftoverWallets"]
     assert (wallet["currency"], wallet["balance"]) == ("USD", "70.00")
+
+
+def test_wrap_up_runs_a_fixed_number_of_queries(
+    api, user, other_api, other_user, card, trip, django_assert_num_queries
+):
+    for _ in range(3):
+        start_tokyo_purchase(card).send_event("authorization", "1000")
+        split_dinner(api, other_user)
+        split_dinner(other_api, user)
+
+    with django_assert_num_queries(8):
+        get_wrap_up(api, trip)
