@@ -71,10 +71,10 @@ class StackClient:
         body_with_proof = body | {"stepUpProof": self.biometric_key.sign_challenge(challenge)}
         return self.send_request("POST", path, body_with_proof, headers=headers)
 
-    def send_card_event(self, event: dict[str, Any]) -> Any:
+    def send_card_event(self, event: dict[str, Any], path: str = "/webhooks/issuer") -> Any:
         payload = json.dumps(event)
         headers = {"Content-Type": "application/json", **build_signature_headers(payload)}
-        return self.send_request("POST", "/webhooks/issuer", content=payload, headers=headers)
+        return self.send_request("POST", path, content=payload, headers=headers)
 
     @contextmanager
     def open_live_socket(self) -> Iterator[ClientConnection]:

@@ -24,13 +24,14 @@ def wait_until(
     get_result: Callable[[], ResultT | None],
     description: str,
     timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
+    poll_interval_seconds: float = POLL_INTERVAL_SECONDS,
 ) -> ResultT:
     """Poll `get_result` and return its first truthy result."""
     deadline = time.monotonic() + timeout_seconds
     while not (result := get_result()):
         if time.monotonic() >= deadline:
             raise TimeoutError(f"Timed out after {timeout_seconds} s waiting for {description}.")
-        time.sleep(POLL_INTERVAL_SECONDS)
+        time.sleep(poll_interval_seconds)
     return result
 
 
@@ -81,6 +82,11 @@ class ManagedProcess:
                 stderr=subprocess.STDOUT,
                 process_group=0,
             )
+
+    def measure_memory_mb(self) -> float:
+        """Return the resident set size of the process, without its children."""
+        kibibytes = subprocess.check_output(["ps", "-o", "rss=", "-p", str(self._process.pid)])
+        return int(kibibytes) * 1024 / 1_000_000
 
     def kill_process(self) -> None:
         """Send `kill_signal` to the whole process group."""

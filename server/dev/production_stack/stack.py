@@ -12,6 +12,7 @@ import environ
 from django.conf import settings
 from django.db import connection
 
+from curlew.outbox.models import OutboxMessage
 from dev.production_stack.datastores import create_postgres, create_redis, is_postgres_ready
 from dev.production_stack.deployment import Deployment, Ports, deploy_server
 from dev.production_stack.mail_catcher import MailCatcher, run_mail_catcher
@@ -27,6 +28,7 @@ from dev.testing.apns_server import MockApnsServer, run_apns_server
 
 LOG_DIRECTORY = settings.BASE_DIR / ".local" / "production-stack"
 API_WORKER_COUNT = 2
+API_COMMAND = f"gunicorn --config python:config.gunicorn --workers {API_WORKER_COUNT}"
 CELERY_CONCURRENCY = 2
 FETCH_RATES_SCRIPT = "from curlew.rates.tasks import refresh_rates; refresh_rates()"
 
@@ -67,7 +69,7 @@ def _create_datastores(directory: Path, ports: Ports) -> dict[str, ManagedProces
 
 def _create_servers(deployment: Deployment, ports: Ports) -> dict[str, ManagedProcess]:
     commands = {
-        "api": f"gunicorn --config python:config.gunicorn --workers {API_WORKER_COUNT}",
+        "api": API_COMMAND,
         "live": f"uvicorn config.asgi:application --host {LOOPBACK_ADDRESS} --port {ports.live}",
         "worker": f"celery --app config.celery worker --concurrency {CELERY_CONCURRENCY}",
         "beat": "celery --app config.celery beat",
@@ -94,11 +96,19 @@ def wait_until_serving(port: int) -> None:
     wait_until(lambda: is_url_healthy(readiness_url), f"{readiness_url}; see {LOG_DIRECTORY}")
 
 
+def wait_for_empty_outbox() -> None:
+    wait_until(
+        lambda: not OutboxMessage.objects.exists(), "an empty outbox", poll_interval_seconds=0.01
+    )
+
+
 @contextmanager
 def _use_database(database_url: str) -> Iterator[None]:
     original_settings = dict(connection.settings_dict)
     connection.close()
-    connection.settings_dict.update(environ.Env.db_url_config(database_url), OPTIONS={})
+    connection.settings_dict.update(
+        environ.Env.db_url_config(database_url), OPTIONS=dict(settings.DATABASE_OPTIONS)
+    )
     try:
         yield
     finally:

@@ -4,6 +4,7 @@ import itertools
 import uuid
 from datetime import date
 from decimal import Decimal
+from functools import cache
 from typing import Any
 
 from django.contrib.auth.hashers import make_password
@@ -23,11 +24,17 @@ PASSWORD = "wattle-harbour-42"
 _mobile_sequence = itertools.count(61_491_000_000)
 
 
+@cache
+def _hash_password() -> str:
+    # Cached, because Argon2 takes longer than the rest of `create_traveller`.
+    return make_password(PASSWORD)
+
+
 def create_traveller(**overrides: Any) -> User:
     """Create a verified user with a confirmed mobile and empty wallets."""
     fields = {
         "email": f"traveller-{uuid.uuid4().hex[:12]}@example.com",
-        "password": make_password(PASSWORD),
+        "password": _hash_password(),
         "mobile": f"+{next(_mobile_sequence)}",
         "mobile_confirmed_at": timezone.now(),
         "legal_name": "Mia Tran",
