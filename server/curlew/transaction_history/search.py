@@ -1,5 +1,3 @@
-from datetime import datetime
-
 from django.db.models import Count, Max, Q, QuerySet
 
 from curlew.core.search import TRIGRAM_LENGTH, normalize_search_text
@@ -15,22 +13,19 @@ def _build_word_condition(word: str) -> Q:
     return Q(search_text__contains=f" {word}" if is_prefix else word)
 
 
-def _find_timestamp(transactions: QuerySet[Transaction], offset: int = 0) -> datetime | None:
-    """Return `created_at` of the row that is `offset` rows older than the newest."""
-    timestamps = transactions.order_by("-created_at").values_list("created_at", flat=True)
-    return timestamps[offset:].first()
-
-
 def _skip_to_newest_match(
-    transactions: QuerySet[Transaction], matches: QuerySet[Transaction]
+    transactions: QuerySet[Transaction], condition: Q
 ) -> QuerySet[Transaction]:
-    """Return `matches`, bounded by the time of the newest one if none is recent.
+    """Return the rows that meet `condition`, bounded by the newest one's time if none is recent.
 
     For a word that is frequent in the whole table, PostgreSQL reads the user's rows newest first
     until the page is full. With no bound, a word from an old trip reads every row since.
     """
-    recent_since = _find_timestamp(transactions, offset=RECENT_ROW_COUNT)
-    if recent_since is None or _find_timestamp(matches.filter(created_at__gte=recent_since)):
+    matches = transactions.filter(condition)
+    recent = transactions.order_by("-created_at")[: RECENT_ROW_COUNT + 1].aggregate(
+        row_count=Count("id"), match_count=Count("id", filter=condition)
+    )
+    if recent["row_count"] <= RECENT_ROW_COUNT or recent["match_count"] > 0:
         return matches
 
     # Count keeps PostgreSQL on the trigram index; Max alone becomes the same newest-first scan.
@@ -43,5 +38,6 @@ def _skip_to_newest_match(
 def filter_by_search(transactions: QuerySet[Transaction], search: str) -> QuerySet[Transaction]:
     """Keep the rows whose merchant, city, counterparty or reference have each word of `search`."""
     words = normalize_search_text(search).split()
-    matches = transactions.filter(*(_build_word_condition(word) for word in words))
-    return _skip_to_newest_match(transactions, matches) if words else matches
+    if not words:
+        return transactions
+    return _skip_to_newest_match(transactions, Q(*map(_build_word_condition, words)))
