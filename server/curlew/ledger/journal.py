@@ -58,10 +58,10 @@ def _update_wallet(wallet_id: uuid.UUID, postings: list[Posting], allow_overdraf
     if held_change:
         changes["held_amount"] = F("held_amount") + held_change
 
-    wallets = Wallet.objects.filter(id=wallet_id)
+    conditions: dict[str, Any] = {"id": wallet_id}
     if balance_change < 0 and not allow_overdraft:
-        wallets = wallets.filter(balance__gte=-balance_change)
-    if wallets.update(**changes, updated_at=timezone.now()) == 0:
+        conditions["balance__gte"] = -balance_change
+    if Wallet.objects.filter(**conditions).update(**changes, updated_at=timezone.now()) == 0:
         raise InsufficientFundsError(postings[0].currency)
 
 
