@@ -84,7 +84,7 @@ def test_download_runs_a_fixed_number_of_queries(api, card, django_assert_num_qu
 
 
 def test_month_list_runs_a_fixed_number_of_queries(api, clock, django_assert_num_queries):
-    move_clock(clock, "2027-06-01T00:00+10:00")
+    clock.move_to("2027-06-01T00:00+10:00")
 
     with django_assert_num_queries(1):
         api.get("/api/v1/statements/months")

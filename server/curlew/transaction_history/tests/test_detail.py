@@ -132,7 +132,7 @@ def test_load_has_no_purchase_or_card(api, card):
 
 
 def test_detail_runs_a_fixed_number_of_queries(api, user, card, django_assert_num_queries):
-    update_card(card, uses_other_wallets=True)
+    update_record(card, uses_other_wallets=True)
     for currency, amount in {"EUR": "6", "JPY": "1000", "USD": "7"}.items():
         fund_wallet(user, amount, currency)
     purchase = PurchaseSimulator(card)
