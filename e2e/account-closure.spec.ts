@@ -35,16 +35,23 @@ test('a closure whose reply is lost still shows its result', async ({
   await expect(getText(page, 'Your account is closed')).toBeVisible();
 });
 
-test('a card hold blocks closure and leads to the payment', async ({
-  page,
-}) => {
-  const user = await openAppAsNewUser(page, { balances: { AUD: '100' } });
-  await sendCardEvent(user);
-  await openProfileLink(page, 'Close account');
-  await expect(getText(page, /^A card payment is still pending/)).toBeVisible();
-  await expect(getButton(page, 'Continue')).toBeDisabled();
+test.describe('a card hold', () => {
+  test.beforeEach(async ({ page }) => {
+    const user = await openAppAsNewUser(page, { balances: { AUD: '100' } });
+    await sendCardEvent(user);
+    await openProfileLink(page, 'Close account');
+  });
 
-  await getButton(page, 'See transactions').click();
+  test('blocks closure', async ({ page }) => {
+    await expect(
+      getText(page, /^A card payment is still pending/)
+    ).toBeVisible();
+    await expect(getButton(page, 'Continue')).toBeDisabled();
+  });
 
-  await expect(getText(page, 'Chez Margot')).toBeVisible();
+  test('can be opened from its notice', async ({ page }) => {
+    await getButton(page, 'See transactions').click();
+
+    await expect(getText(page, 'Chez Margot')).toBeVisible();
+  });
 });

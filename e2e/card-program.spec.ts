@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
+import { getButton, getText, openAppAsNewUser } from './support/app';
+import { openProfileLink } from './support/profile';
 import { YOUTH_DOB } from './support/students';
 
 async function openCardType(page, dob) {
   await openAppAsNewUser(page, { dob });
-  await openTab(page, 'Profile');
-  await getButton(page, 'Card type').click();
+  await openProfileLink(page, 'Card type');
 }
 
 test('the youth card opens the offers list, without the student fares', async ({

@@ -27,16 +27,24 @@ test('acceptance 7: a frozen card shows "Frozen" and declines an authorization',
   });
 });
 
-test('a physical card pays after its order, delivery and activation', async ({
+test("the issuer's callbacks update a physical card's delivery status", async ({
   page,
 }) => {
-  const user = await openCardTab(page);
-  const card = await orderPhysicalCard(page, user);
+  const card = await orderPhysicalCard(page, await openCardTab(page));
 
   await sendDeliveryStatus(card, 'shipped');
   await expect(getText(page, TRACKING_NUMBER)).toBeVisible();
   await sendDeliveryStatus(card, 'delivered');
+
   await expect(getText(page, 'Not yet')).toBeHidden();
+});
+
+test('a physical card pays after its order, delivery and activation', async ({
+  page,
+}) => {
+  const card = await orderPhysicalCard(page, await openCardTab(page));
+  await sendDeliveryStatus(card, 'delivered');
+
   await activateCard(page, card);
 
   expect(await sendCardEvent(card)).toMatchObject({ approved: true });
@@ -54,20 +62,27 @@ test('the password confirms a new PIN', async ({ page }) => {
   await expect(getText(page, 'PIN changed')).toBeVisible();
 });
 
-test('the replacement of a stolen virtual card pays at once', async ({
-  page,
-}) => {
-  const user = await openCardTab(page);
+test.describe('after a stolen virtual card is replaced', () => {
+  let user;
 
-  await getButton(page, /^Lost or stolen/).click();
-  await cancelCard(page, 'Someone has its details');
-  await expect(getButton(page, /^Show details/)).toBeVisible();
-
-  const replacement = await getIssuedCard(user, 'virtual');
-  expect(await sendCardEvent(user)).toMatchObject({
-    declineReason: 'card_cancelled',
+  test.beforeEach(async ({ page }) => {
+    user = await openCardTab(page);
+    await getButton(page, /^Lost or stolen/).click();
+    await cancelCard(page, 'Someone has its details');
+    await expect(getButton(page, /^Show details/)).toBeVisible();
   });
-  expect(await sendCardEvent(replacement)).toMatchObject({ approved: true });
+
+  test('the stolen card is declined', async () => {
+    expect(await sendCardEvent(user)).toMatchObject({
+      declineReason: 'card_cancelled',
+    });
+  });
+
+  test('the replacement pays at once', async () => {
+    const replacement = await getIssuedCard(user, 'virtual');
+
+    expect(await sendCardEvent(replacement)).toMatchObject({ approved: true });
+  });
 });
 
 test('cancelling a physical card opens the prefilled order form', async ({

@@ -1,6 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from './support/app';
-import { BANK_PAYEE, fillBankPayee } from './support/payments';
+import {
+  BANK_PAYEE,
+  chooseRecipient,
+  fillBankAccount,
+} from './support/payments';
 import { callApi, createUser } from './support/server';
 import { confirmWithPassword } from './support/stepUp';
 
@@ -17,8 +21,7 @@ test('a first send to an app user takes the password and credits them', async ({
 }) => {
   const recipient = await createUser({ legalName: "Jack O'Brien" });
   await getButton(page, 'Send').click();
-  await page.getByRole('searchbox').fill(recipient.mobile);
-  await getButton(page, /^Send to/).click();
+  await chooseRecipient(page, recipient.mobile);
   await getButton(page, 'You send currency: AUD').click();
   await getButton(page, /^EUR/).click();
   await getField(page, 'You send').fill('12,50');
@@ -33,21 +36,28 @@ test('a first send to an app user takes the password and credits them', async ({
   );
 });
 
-test('a send to a new bank account ends on a pending receipt', async ({
-  page,
-}) => {
-  await getButton(page, 'Send').click();
-  await getButton(page, /^New bank account/).click();
-  await fillBankPayee(page);
-  await getButton(page, 'Save payee').click();
-  await getField(page, 'You send').fill('40');
-  await getButton(page, 'Review').click();
-  await expect(getText(page, /Banks don't match account names/)).toBeVisible();
+test.describe('a send to a new bank account', () => {
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'Send').click();
+    await getButton(page, /^New bank account/).click();
+    await fillBankAccount(page);
+    await getButton(page, 'Save payee').click();
+    await getField(page, 'You send').fill('40');
+    await getButton(page, 'Review').click();
+  });
 
-  await getButton(page, 'Send $40.00').click();
-  await confirmWithPassword(page, sender);
+  test('warns that banks do not match account names', async ({ page }) => {
+    await expect(
+      getText(page, /Banks don't match account names/)
+    ).toBeVisible();
+  });
 
-  await expect(getText(page, 'On its way to Harbour Hostel')).toBeVisible();
+  test('ends on a pending receipt', async ({ page }) => {
+    await getButton(page, 'Send $40.00').click();
+    await confirmWithPassword(page, sender);
+
+    await expect(getText(page, 'On its way to Harbour Hostel')).toBeVisible();
+  });
 });
 
 test('an app user can be saved as a payee', async ({ page }) => {

@@ -1,20 +1,12 @@
 import { expect, test } from '@playwright/test';
-import { getButton, openAppAsNewUser, openTab } from '../support/app';
-import {
-  captureScreen,
-  failRequests,
-  stallRequests,
-} from '../support/screenshots';
+import { getButton, openAppAsNewUser } from '../support/app';
+import { captureReadStates, openProfileLink } from '../support/profile';
+import { captureScreen } from '../support/screenshots';
 import { YOUTH_DOB, createStudentId } from '../support/students';
-
-async function openCardType(page) {
-  await openTab(page, 'Profile');
-  await getButton(page, 'Card type').click();
-}
 
 test('card type', async ({ page }) => {
   const user = await openAppAsNewUser(page, { dob: YOUTH_DOB });
-  await openCardType(page);
+  await openProfileLink(page, 'Card type');
   await expect(getButton(page, 'Get the youth card')).toBeVisible();
   await captureScreen(page, 'card-program-standard');
   await getButton(page, 'Get the youth card').click();
@@ -26,17 +18,8 @@ test('card type', async ({ page }) => {
 });
 
 test('card type without a working connection', async ({ page, context }) => {
-  await stallRequests(page, '/card-program');
   await openAppAsNewUser(page);
-  await openCardType(page);
-  await captureScreen(page, 'card-program-loading');
-  await failRequests(page, '/card-program');
-  await page.reload();
-  await openCardType(page);
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'card-program-error');
-  await page.unrouteAll();
-  await getButton(page, 'Retry').click();
+  await captureReadStates(page, 'Card type', '/card-program', 'card-program');
   await expect(getButton(page, 'Apply as a student')).toBeVisible();
   await context.setOffline(true);
   await captureScreen(page, 'card-program-over-30-offline');

@@ -10,6 +10,7 @@ import {
   toggleControl,
 } from '../support/cards';
 import {
+  EXTREME_PURCHASE,
   EXTREME_USER,
   TYPICAL_USER,
   captureScreen,
@@ -63,18 +64,8 @@ test('physical card', async ({ page }) => {
   await getButton(page, /^Change PIN/).click();
   await captureScreen(page, 'cards-pin');
   await getButton(page, 'Back').click();
-  await payWithCard(card, {
-    localAmount: '125000000',
-    localCurrency: 'IDR',
-    billingAmount: '9885.10',
-    merchant: {
-      name: 'Pantai Selatan Cliff Villas',
-      city: 'Uluwatu',
-      country: 'ID',
-      mcc: '7011',
-    },
-  });
-  await getButton(page, /^Pantai/).scrollIntoViewIfNeeded();
+  await payWithCard(card, EXTREME_PURCHASE);
+  await getButton(page, /^Ubud/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'cards-physical');
   await getButton(page, /^Lost or stolen/).click();
   await captureScreen(page, 'cards-cancel-physical');
@@ -89,9 +80,14 @@ test('card controls', async ({ page, context }) => {
   await captureScreen(page, 'cards-daily-limit');
   await getButton(page, 'Save limit').click();
   await expect(getText(page, '$250.00')).toBeVisible();
+  await getButton(page, /^Daily limit/).click();
+  await getField(page, 'Limit in AUD').fill('1,250');
+  await getButton(page, 'Save limit').click();
+  await captureScreen(page, 'cards-daily-limit-refused');
+  await getButton(page, 'Back').click();
   await toggleControl(page, 'Block AUD charges overseas');
   await getButton(page, 'Allow once').click();
-  await getText(page, /^If neither/).scrollIntoViewIfNeeded();
+  await getText(page, /^If the local wallet/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'cards-controls-allowed-once');
   await context.setOffline(true);
   await captureScreen(page, 'cards-controls-offline');

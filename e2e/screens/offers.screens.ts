@@ -24,7 +24,7 @@ const EXTREME_OFFER = {
   isExclusive: true,
   city: 'Kabupaten Gianyar',
   distanceMetres: null,
-  usedAt: new Date().toISOString(),
+  usedAt: '2027-01-06T00:00:00Z',
   code: 'CURLEW-STUDENT-WELLNESS-2099',
   url: null,
 };
@@ -92,6 +92,11 @@ test('offer detail', async ({ page, context }) => {
   await stallRequests(page, '/offers/');
   await openOffer(page, 'Corner Roasters');
   await captureScreen(page, 'offers-detail-loading');
+  await getButton(page, 'Back').click();
+  await failRequests(page, '/offers/');
+  await openOffer(page, 'Kumo Ramen');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'offers-detail-error');
 });
 
 test('offers with long text and no image', async ({ page }) => {
@@ -123,4 +128,13 @@ test('offers with long text and no image', async ({ page }) => {
   await getButton(page, /^Kumo Ramen/).click();
   await expect(getButton(page, 'Back to offers')).toBeVisible();
   await captureScreen(page, 'offers-detail-unavailable');
+});
+
+test('an empty catalogue', async ({ page }) => {
+  await page.route('**/offers', (route) =>
+    route.fulfill({ json: { results: [], nextCursor: null } })
+  );
+  await openOffersAsStudent(page);
+  await expect(getText(page, 'No offers right now')).toBeVisible();
+  await captureScreen(page, 'offers-list-empty');
 });

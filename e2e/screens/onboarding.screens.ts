@@ -4,6 +4,7 @@ import {
   EXTREME_USER,
   captureScreen,
   failRequests,
+  stallRequests,
 } from '../support/screenshots';
 import { receiveCode } from '../support/server';
 import {
@@ -71,8 +72,12 @@ test('approved sign-up', async ({ page }) => {
 });
 
 test('launch failures', async ({ page }) => {
-  await failRequests(page, '/me');
+  await stallRequests(page, '/me');
   await openAppAsNewUser(page);
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'onboarding-launch-loading');
+  await failRequests(page, '/me');
+  await page.reload();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'onboarding-launch-error');
   await page.route('**/api/v1/me', (route) =>

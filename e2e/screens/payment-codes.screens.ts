@@ -1,7 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, openAppAsNewUser } from '../support/app';
 import { scanCode } from '../support/payments';
-import { EXTREME_USER, captureScreen } from '../support/screenshots';
+import {
+  EXTREME_USER,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
 
 test('payment codes', async ({ page }) => {
   await openAppAsNewUser(page, EXTREME_USER);
@@ -33,4 +38,15 @@ test('payment codes with no camera and no confirmed mobile', async ({
   await captureScreen(page, 'payment-codes-camera-denied');
   await getButton(page, 'My code').click();
   await captureScreen(page, 'payment-codes-mine-unconfirmed');
+});
+
+test('a payment link whose recipient does not load', async ({ page }) => {
+  await failRequests(page, '/recipient-lookups');
+  await openAppAsNewUser(page);
+  await page.goto('/pay/61491571266');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'payment-codes-recipient-error');
+  await stallRequests(page, '/recipient-lookups');
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'payment-codes-recipient-loading');
 });

@@ -6,7 +6,11 @@ import {
   openProfileLink,
   signInAfterReset,
 } from '../support/profile';
-import { captureScreen } from '../support/screenshots';
+import {
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
 import { callApi, createUser } from '../support/server';
 import { NEW_PASSWORD, signIn } from '../support/signIn';
 
@@ -62,4 +66,16 @@ test('security with two devices', async ({ page }) => {
   await captureScreen(page, 'security-full');
   await getButton(page, 'Remove Test phone').click();
   await captureScreen(page, 'security-remove-device');
+});
+
+test('an emergency code status that does not load', async ({ page }) => {
+  await failRequests(page, '/me/emergency-code');
+  await openAppAsNewUser(page);
+  await openProfileLink(page, 'Security');
+  await getButton(page, /^Emergency code/).click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'security-code-error');
+  await stallRequests(page, '/me/emergency-code');
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'security-code-loading');
 });

@@ -6,7 +6,12 @@ import {
   openApp,
   openAppAsNewUser,
 } from '../support/app';
-import { BANK_PAYEE, fillBankPayee, sendMoney } from '../support/payments';
+import {
+  BANK_PAYEE,
+  chooseRecipient,
+  fillBankAccount,
+  sendMoney,
+} from '../support/payments';
 import {
   EXTREME_USER,
   TYPICAL_USER,
@@ -16,11 +21,6 @@ import {
 } from '../support/screenshots';
 import { callApi, createUser, sendCardEvent } from '../support/server';
 import { confirmWithPassword } from '../support/stepUp';
-
-async function chooseRecipient(page, mobile) {
-  await page.getByRole('searchbox').fill(mobile);
-  await getButton(page, /^Send to/).click();
-}
 
 test('send: recipients and payees', async ({ page, context }) => {
   const sender = await createUser(TYPICAL_USER);
@@ -95,10 +95,11 @@ test('send: to a bank account', async ({ page }) => {
   await getButton(page, 'Save payee').click();
   await captureScreen(page, 'send-add-payee-invalid');
   await page.getByRole('radio', { name: 'Bank account' }).click();
-  await fillBankPayee(page);
-  await getField(page, 'Account name').fill(EXTREME_USER.legalName);
+  await fillBankAccount(page, EXTREME_USER.legalName);
   await captureScreen(page, 'send-add-payee-bank');
   await getButton(page, 'Save payee').click();
+  await getField(page, 'You send').fill('2400');
+  await captureScreen(page, 'send-amount-above-balance');
   await getField(page, 'You send').fill('240');
   await captureScreen(page, 'send-bank-amount');
   await getButton(page, 'Review').click();
@@ -128,4 +129,18 @@ test('send: error', async ({ page }) => {
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'send-recipients-error');
+});
+
+test('send: an unknown outcome', async ({ page }) => {
+  const recipient = await createUser();
+  await openAppAsNewUser(page, TYPICAL_USER);
+  await getButton(page, 'Send').click();
+  await chooseRecipient(page, recipient.mobile);
+  await getField(page, 'You send').fill('20');
+  await getButton(page, 'Review').click();
+  await failRequests(page, '/sends');
+  await stallRequests(page, '/idempotency-keys');
+  await getButton(page, 'Send $20.00').click();
+  await expect(getText(page, /checking/i)).toBeVisible();
+  await captureScreen(page, 'send-review-checking');
 });

@@ -76,12 +76,17 @@ test('splits: as the owner', async ({ page, context }) => {
   await getButton(page, /^Priya S\./).click();
   await captureScreen(page, 'splits-detail-share-actions');
   await getButton(page, 'Send a reminder').click();
+  await getButton(page, `Remind ${INVITEE.mobile}`).click();
+  await expect(getText(page, /^You can remind again/)).toBeVisible();
+  await captureScreen(page, 'splits-detail-reminded');
   await getButton(page, 'Cancel split').click();
   await captureScreen(page, 'splits-detail-cancel');
   await getButton(page, 'Cancel open requests').click();
   await expect(getText(page, 'Split cancelled')).toBeVisible();
   await context.setOffline(true);
   await captureScreen(page, 'splits-detail-cancelled-offline');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'splits-list-offline');
 });
 
 test('splits: as a participant', async ({ page }) => {
@@ -96,14 +101,19 @@ test('splits: as a participant', async ({ page }) => {
   await expect(getButton(page, /^Two weeks/)).toBeVisible();
   await captureScreen(page, 'splits-list-owed-by-me');
   await getButton(page, /^Two weeks/).click();
+  await expect(getButton(page, /^Pay Rp/)).toBeVisible();
+  await captureScreen(page, 'splits-detail-long-amounts');
   await getButton(page, /^Pay Rp/).click();
-  await expect(getText(page, /is not enough$/)).toBeVisible();
+  await expect(getText(page, /is too low$/)).toBeVisible();
   await captureScreen(page, 'splits-pay-insufficient');
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
   await getButton(page, /^Dinner in Shibuya/).click();
   await expect(getButton(page, 'Decline')).toBeVisible();
   await captureScreen(page, 'splits-detail-participant');
+  await getButton(page, 'Decline').click();
+  await captureScreen(page, 'splits-detail-decline');
+  await getButton(page, 'Not now').click();
   await getButton(page, 'Pay ¥6,000').click();
   await captureScreen(page, 'splits-pay');
   await getButton(page, /^From JPY wallet/).click();
@@ -126,4 +136,17 @@ test('splits: loading and error', async ({ page }) => {
   await getButton(page, 'Open').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'splits-list-error');
+});
+
+test('splits: a detail that does not load', async ({ page }) => {
+  const owner = await openAppAsNewUser(page);
+  const { id } = await createSplit(owner, [await createUser()]);
+  await stallRequests(page, `/splits/${id}`);
+  await page.goto(`/splits/${id}`);
+  await expect(getText(page, 'Split bill')).toBeVisible();
+  await captureScreen(page, 'splits-detail-loading');
+  await failRequests(page, `/splits/${id}`);
+  await page.goto(`/splits/${id}`);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'splits-detail-error');
 });

@@ -8,7 +8,7 @@ export function getDateAfter(dayCount) {
   return new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
-function formatSydneyDate(timestampMs) {
+export function formatSydneyDate(timestampMs) {
   return new Date(timestampMs).toLocaleDateString('en-CA', {
     timeZone: 'Australia/Sydney',
   });

@@ -14,8 +14,13 @@ export async function scanCode(page, text) {
   await getButton(page, 'Simulate scan').click();
 }
 
-export async function fillBankPayee(page) {
-  await getField(page, 'Account name').fill(BANK_PAYEE.name);
+export async function chooseRecipient(page, mobile) {
+  await page.getByRole('searchbox').fill(mobile);
+  await getButton(page, /^Send to/).click();
+}
+
+export async function fillBankAccount(page, accountName = BANK_PAYEE.name) {
+  await getField(page, 'Account name').fill(accountName);
   await getField(page, 'BSB').fill(BANK_PAYEE.bsb);
   await getField(page, 'Account number').fill(BANK_PAYEE.accountNumber);
 }

@@ -1,4 +1,5 @@
-import { getButton, getField, getText, openTab } from './app';
+import { getButton, getText, openTab } from './app';
+import { fillBankAccount } from './payments';
 import { confirmWithPassword } from './stepUp';
 import { captureScreen, failRequests, stallRequests } from './screenshots';
 import {
@@ -24,9 +25,7 @@ export async function issueEmergencyCode(page, user) {
 }
 
 export async function submitClosureBankDetails(page, accountName) {
-  await getField(page, 'Account name').fill(accountName);
-  await getField(page, 'BSB').fill('062000');
-  await getField(page, 'Account number').fill('12345678');
+  await fillBankAccount(page, accountName);
   await getButton(page, 'Continue').click();
 }
 

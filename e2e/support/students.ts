@@ -1,12 +1,13 @@
 import { PNG } from 'pngjs';
 import { getButton, getField, openApp, openTab } from './app';
+import { formatSydneyDate } from './dates';
 import { callServer, createUser } from './server';
 
 const CURRENT_YEAR = new Date().getFullYear();
 
 export const YOUTH_DOB = `${CURRENT_YEAR - 22}-03-14`;
 
-export const PHOTO_FILE = {
+const PHOTO_FILE = {
   name: 'portrait.png',
   mimeType: 'image/png',
   buffer: drawGreyPng(),
@@ -42,9 +43,7 @@ export function rejectStudentId(user, reason) {
 
 /** Sets the approved ID's `validUntil` to yesterday in Sydney. */
 export function expireStudentId(user) {
-  const date = new Date(
-    new Date().toLocaleDateString('en-CA', { timeZone: 'Australia/Sydney' })
-  );
+  const date = new Date(formatSydneyDate(Date.now()));
   date.setUTCDate(date.getUTCDate() - 1);
   return callServer('PATCH', `/dev/users/${user.id}/student-id`, {
     validUntil: date.toISOString().slice(0, 10),
