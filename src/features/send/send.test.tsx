@@ -13,7 +13,7 @@ async function openSendAmount(balances = { AUD: '100' }) {
   api.state.balances = balances;
   await renderApp({ api });
   await pressButton('Send');
-  await typeText('Name or mobile number', '0491570156');
+  await typeText('Name or mobile', '0491570156');
   await pressButton(/^Send to 0491 570 156/);
   return api;
 }

@@ -13,21 +13,21 @@ async function startSplitWithOneFriend(api = createInMemoryApi()) {
   await pressButton('New split');
   await typeText('Bill total', '90');
   await pressButton('Add people');
-  await typeText('Name or mobile number', '0491 570 313');
+  await typeText('Name or mobile', '0491 570 313');
   await pressButton(/0491 570 313/, 'checkbox');
 }
 
 test('a number typed in another notation is already in the split', async () => {
   await startSplitWithOneFriend();
 
-  await typeText('Name or mobile number', '+61 (4) 9157-0313');
+  await typeText('Name or mobile', '+61 (4) 9157-0313');
 
   expect(screen.getByRole('checkbox')).toBeChecked();
 });
 
 test('Done adds a number that was typed but not ticked', async () => {
   await startSplitWithOneFriend();
-  await typeText('Name or mobile number', '0491570737');
+  await typeText('Name or mobile', '0491570737');
 
   await pressButton('Done');
 
@@ -45,7 +45,7 @@ test("no one can be added beyond the server's limit", async () => {
   );
   await startSplitWithOneFriend(api);
 
-  await typeText('Name or mobile number', '0491 570 737');
+  await typeText('Name or mobile', '0491 570 737');
 
   expect(screen.getByRole('checkbox')).toBeDisabled();
 });

@@ -23,9 +23,9 @@ export const accountClosure = {
     cardsDetail: 'Move subscriptions and bookings to another card',
     splits: 'Open splits end',
     splitsDetail: 'Unpaid shares are cancelled or declined',
-    statements: 'Save your statements first',
-    statementsDetail:
-      "You can't sign in afterwards. By law, we keep your records for seven years",
+    statements: 'Save your statements',
+    statementsDetail: "You can't sign in afterwards",
+    retention: 'By law, we keep your records for seven years.',
   },
   bankDetails: {
     title: 'Your bank account',

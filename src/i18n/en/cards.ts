@@ -62,7 +62,6 @@ export const cards = {
     introMessage:
       "It caps this card's payments and withdrawals, in every currency.",
     field: 'Limit in AUD',
-    suggestion: '${{limit}}',
     save: 'Save limit',
     remove: 'Remove limit',
     saved: 'Daily limit saved',

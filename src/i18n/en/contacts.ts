@@ -1,9 +1,9 @@
 export const contacts = {
   title: 'Contacts',
-  search: 'Name or mobile number',
+  search: 'Name or mobile',
   access: {
     title: 'Choose from contacts',
-    subtitle: 'Your contact list stays on this phone',
+    subtitle: 'They stay on this phone',
   },
   denied: {
     title: "Curlew can't see your contacts",

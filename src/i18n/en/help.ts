@@ -41,8 +41,7 @@ export const help = {
   pricing: {
     title: 'Fees and limits',
     headline: 'No hidden fees',
-    summary:
-      "Every fee we have is on this page. If it's not here, we don't charge it.",
+    summary: "If it's not here, we don't charge it.",
     feesTitle: 'Fees',
     free: 'Free',
     fees: {

@@ -81,12 +81,11 @@ export const offers = {
   },
   website: {
     failedTitle: "This page didn't load",
-    failedMessage:
-      "Check your connection. If it's working, the partner's website may be down.",
+    failedMessage: 'Check your connection, or try again later.',
   },
   upgrade: {
     title: 'Travel for less',
-    message: 'Offers come with the free student and youth cards.',
+    message: 'With a free student or youth card',
     flightsTitle: '15% off flights',
     flightsMessage: 'For students of any age',
     offersTitle: 'Over 150,000 offers',

@@ -8,8 +8,7 @@ export const signIn = {
   biometrics: {
     submit: 'Sign in with {{name}}',
     prompt: 'Sign in to Curlew',
-    notVerified:
-      "We couldn't confirm it's you. Try again or use your password.",
+    notVerified: 'Try again or use your password.',
   },
   code: {
     title: "Confirm it's you",
@@ -39,7 +38,7 @@ export const signIn = {
     noDocumentNumber: {
       title: "Don't have your ID number?",
       message:
-        "Contact us and we'll confirm it's you another way. Then reset your password with the ID number left empty. Leave it empty too if you never gave us an ID.",
+        "Contact us to confirm it's you another way, then leave the number empty. Never gave us an ID? Leave it empty now.",
     },
     noEmailAccess: {
       title: "Can't get into your email?",

@@ -111,7 +111,7 @@ export const splits = {
     button: 'Pay {{amount}}',
     confirm: 'Confirm and pay {{amount}}',
     wallet: 'From {{currency}} wallet',
-    insufficientBalance: 'Balance {{amount}} is not enough',
+    insufficientBalance: 'Balance {{amount}} is too low',
     receiptHeadline: 'Paid to {{name}}',
     purpose: 'For',
   },

@@ -33,7 +33,7 @@ export const studentId = {
   pending: {
     title: "We're reviewing your student ID",
     message:
-      "We'll let you know when it's done. Your QR code appears once you're approved.",
+      "We'll let you know once it's approved, and your QR code will appear here.",
   },
   rejected: {
     title: "Your student ID wasn't approved",

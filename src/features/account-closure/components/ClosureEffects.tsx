@@ -3,7 +3,13 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { IconBadge, ListRow, RowGroup, Section } from '../../../components';
+import {
+  Footnote,
+  IconBadge,
+  ListRow,
+  RowGroup,
+  Section,
+} from '../../../components';
 
 export function ClosureEffects() {
   const { t } = useTranslation('accountClosure');
@@ -28,6 +34,7 @@ export function ClosureEffects() {
           onPress={() => navigation.navigate('Statements')}
         />
       </RowGroup>
+      <Footnote text={t('effects.retention')} />
     </Section>
   );
 }

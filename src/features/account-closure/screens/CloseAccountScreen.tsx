@@ -55,7 +55,6 @@ export function CloseAccountScreen({
       >
         {(preview) => (
           <>
-            <PayoutPreview preview={preview} />
             {!canClose && (
               <Section title={t('blockers.title')}>
                 {preview.blockers.map((blocker) => (
@@ -63,6 +62,7 @@ export function CloseAccountScreen({
                 ))}
               </Section>
             )}
+            <PayoutPreview preview={preview} />
             {preview.wallets.length > 0 && (
               <Section title={t('walletsTitle')}>
                 <RowGroup>

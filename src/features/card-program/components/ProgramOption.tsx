@@ -35,8 +35,8 @@ export function ProgramOption({
           trailing={statusPill}
         />
         {benefits.map((benefit) => (
-          <View key={benefit} style={tw`flex-row gap-3`}>
-            <View style={tw`w-10 items-center pt-0.5`}>
+          <View key={benefit} style={tw`flex-row items-center gap-3`}>
+            <View style={tw`w-10 items-center`}>
               <Check size={18} color={colors[color]} />
             </View>
             <AppText variant="paragraph" style={tw`flex-1`}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Button,
+  Footnote,
   QueryContent,
   Screen,
   Skeleton,
@@ -48,13 +48,7 @@ export function CardProgramScreen({
             <CurrentProgramPanel status={status} />
             <StudentOption isPrimary={program === 'standard'} />
             <YouthOption status={status} />
-            <AppText
-              variant="caption"
-              color="text-muted"
-              style={tw`px-4 text-center`}
-            >
-              {t('footnote')}
-            </AppText>
+            <Footnote text={t('footnote')} />
           </>
         )}
       </QueryContent>

@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountPanel, Chip, ChipRow } from '../../../components';
+import { AmountPanel, Chip, ChipRow, Footnote } from '../../../components';
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatDollars } from '../../../utils/money';
 
 const SUGGESTED_LIMITS = ['100', '250', '500'];
 
@@ -16,7 +17,6 @@ export function DailyLimitField() {
     <>
       <AmountPanel
         label={t('field')}
-        caption={t('resetTime')}
         currency={HOME_CURRENCY}
         amountText={field.value}
         error={fieldState.error?.message}
@@ -28,13 +28,14 @@ export function DailyLimitField() {
         {SUGGESTED_LIMITS.map((limit) => (
           <Chip
             key={limit}
-            label={t('suggestion', { limit })}
+            label={formatDollars(limit)}
             isSelected={limit === field.value}
             isDisabled={formState.isSubmitting}
             onPress={() => field.onChange(limit)}
           />
         ))}
       </ChipRow>
+      <Footnote text={t('resetTime')} />
     </>
   );
 }

@@ -4,11 +4,11 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Button,
   IconBadge,
   ListRow,
   PaymentCard,
+  RowAction,
   RowGroup,
   useCopyText,
 } from '../../../components';
@@ -50,11 +50,7 @@ export function DeliveryOverview({ card }: DeliveryOverviewProps) {
             title={t('delivery.trackingNumber')}
             subtitle={card.trackingNumber}
             leading={<IconBadge icon={Barcode} color="accommodation" />}
-            trailing={
-              <AppText variant="label" color="accent">
-                {t('common:actions.copy')}
-              </AppText>
-            }
+            trailing={<RowAction label={t('common:actions.copy')} />}
             onPress={() => copyText(card.trackingNumber)}
           />
         )}

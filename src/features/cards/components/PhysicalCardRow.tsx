@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
-import { AppText, IconBadge, ListRow } from '../../../components';
+import { IconBadge, ListRow, RowAction } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
 import {
   findCardByType,
@@ -42,9 +42,9 @@ export function PhysicalCardRow() {
       })}
       leading={<IconBadge icon={Truck} color="warning" />}
       trailing={
-        <AppText variant="label" color="accent">
-          {t(hasShipped ? 'activation.action' : 'delivery.track')}
-        </AppText>
+        <RowAction
+          label={t(hasShipped ? 'activation.action' : 'delivery.track')}
+        />
       }
       onPress={() =>
         hasShipped

@@ -6,10 +6,10 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import {
-  AppText,
   IconBadge,
   ListRow,
   MoneyText,
+  RowAction,
   RowGroup,
   Section,
 } from '../../../components';
@@ -59,9 +59,7 @@ export function SpendingControls({ card }: SpendingControlsProps) {
           leading={<IconBadge icon={Gauge} color="accommodation" />}
           trailing={
             dailyLimitAUD === null ? (
-              <AppText variant="label" color="accent">
-                {t('dailyLimit.set')}
-              </AppText>
+              <RowAction label={t('dailyLimit.set')} />
             ) : (
               <MoneyText
                 amount={dailyLimitAUD}

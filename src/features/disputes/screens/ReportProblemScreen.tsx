@@ -14,12 +14,12 @@ import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
+import { FreezeToggleNotice } from '../../cards';
 import {
   TransactionBadge,
   getDisplayAmounts,
   getTransactionTitle,
 } from '../../transactions';
-import { FreezeCardNotice } from '../components/FreezeCardNotice';
 import {
   CASH_REASONS,
   PURCHASE_REASONS,
@@ -71,7 +71,14 @@ export function ReportProblemScreen({
         }))}
       />
       {reason === 'unrecognized' && transaction.cardId !== null && (
-        <FreezeCardNotice cardId={transaction.cardId} />
+        <FreezeToggleNotice
+          cardId={transaction.cardId}
+          action="freeze"
+          actionLabel={t('freeze.action')}
+          color="warning"
+          title={t('freeze.title')}
+          message={t('freeze.message')}
+        />
       )}
       <FormTextField
         name="note"

@@ -2,8 +2,8 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import {
-  AppText,
   DetailRow,
+  Footnote,
   MoneyRow,
   RowGroup,
   Section,
@@ -46,9 +46,7 @@ export function FeesSection({ fees }: FeesSectionProps) {
           )
         )}
       </RowGroup>
-      <AppText variant="caption" color="text-muted">
-        {t('pricing.feesNote')}
-      </AppText>
+      <Footnote text={t('pricing.feesNote')} />
     </Section>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import {
-  AppText,
   DetailRow,
+  Footnote,
   MoneyRow,
   RowGroup,
   Section,
@@ -40,9 +40,7 @@ export function LimitsSection({ limits }: LimitsSectionProps) {
           value={t('pricing.seconds', { seconds: limits.quoteLifetimeSeconds })}
         />
       </RowGroup>
-      <AppText variant="caption" color="text-muted">
-        {t('pricing.limitsNote')}
-      </AppText>
+      <Footnote text={t('pricing.limitsNote')} />
     </Section>
   );
 }

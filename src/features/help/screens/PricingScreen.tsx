@@ -21,9 +21,7 @@ export function PricingScreen() {
         <AppText role="heading" variant="title">
           {t('pricing.headline')}
         </AppText>
-        <AppText variant="paragraph" style={tw`w-4/5`}>
-          {t('pricing.summary')}
-        </AppText>
+        <AppText variant="paragraph">{t('pricing.summary')}</AppText>
       </BrandPanel>
       <QueryContent
         query={pricingQuery}

@@ -47,7 +47,7 @@ export function OfferUsageControl({ offer }: OfferUsageControlProps) {
       ]}
     >
       <CircleCheck size={20} color={colors.success} />
-      <AppText color="success" style={tw`flex-1`}>
+      <AppText color="success" style={tw`flex-1 py-2`}>
         {t('usage.usedOn', { date: formatShortDate(offer.usedAt) })}
       </AppText>
       <TextButton

@@ -39,7 +39,7 @@ export function UpgradeBanner() {
       <AppText role="heading" variant="title" style={tw`text-center`}>
         {t('upgrade.title')}
       </AppText>
-      <AppText variant="paragraph" style={tw`max-w-60 self-center text-center`}>
+      <AppText variant="paragraph" style={tw`text-center`}>
         {t('upgrade.message')}
       </AppText>
     </BrandPanel>

@@ -48,13 +48,13 @@ export function OfferListScreen({ isStudent }: OfferListScreenProps) {
         />
         <OfferFilterChips filterState={filterState} />
       </View>
-      <LocationNotice location={filterState.location} />
       <PagedList
         // New filters start a new list, scrolled to its top.
         key={JSON.stringify(filters)}
         query={offersQuery}
         header={
           <View style={tw`gap-2`}>
+            <LocationNotice location={filterState.location} />
             {isStudent && !isFiltered && <FlightBanner today={today} />}
             <Section title={t(getHeadingKey(filters))} />
           </View>

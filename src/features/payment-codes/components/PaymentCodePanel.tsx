@@ -18,7 +18,7 @@ export function PaymentCodePanel({ name, request }: PaymentCodePanelProps) {
   return (
     <BrandPanel style={tw`gap-4`}>
       <View>
-        <AppText variant="section" style={tw`text-center`}>
+        <AppText variant="title" style={tw`text-center text-xl`}>
           {name}
         </AppText>
         <AppText variant="caption" style={tw`text-center`}>

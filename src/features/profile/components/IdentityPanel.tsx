@@ -6,6 +6,7 @@ import {
   BrandPanel,
   BrandPanelHeader,
 } from '../../../components';
+import { useIsLargeText } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import { useCurrentUser } from '../../account';
@@ -13,11 +14,12 @@ import { useCurrentUser } from '../../account';
 export function IdentityPanel() {
   const { t } = useTranslation('profile');
   const { cardProgram, legalName, mobile } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   return (
     <BrandPanel style={tw`gap-5`}>
       <BrandPanelHeader label={t(`cardPrograms.${cardProgram}`)} />
       <View style={tw`flex-row items-center gap-3`}>
-        <Avatar name={legalName} color="white" size={52} />
+        {!isLargeText && <Avatar name={legalName} color="white" size={52} />}
         <View style={tw`flex-1`}>
           <AppText variant="section">{legalName}</AppText>
           <AppText variant="paragraph">{formatMobile(mobile)}</AppText>

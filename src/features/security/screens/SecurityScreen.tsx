@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
+  Footnote,
   IconBadge,
   ListRow,
   QueryContent,
@@ -49,11 +49,7 @@ export function SecurityScreen({ navigation }: StackScreenProps<'Security'>) {
                   <DeviceRow key={device.id} device={device} />
                 ))}
               </RowGroup>
-              {devices.length > 1 && (
-                <AppText variant="caption" color="text-muted">
-                  {t('devices.note')}
-                </AppText>
-              )}
+              {devices.length > 1 && <Footnote text={t('devices.note')} />}
             </>
           )}
         </QueryContent>

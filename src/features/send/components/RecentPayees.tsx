@@ -21,7 +21,7 @@ export function RecentPayees({ payees, onSelect }: RecentPayeesProps) {
           <Touchable
             key={payee.id}
             onPress={() => onSelect(payee)}
-            style={tw`min-w-16 max-w-32 items-center gap-1.5 pr-2`}
+            style={tw`min-w-16 max-w-40 items-center gap-1.5 pr-2`}
           >
             <PayeeAvatar payee={payee} size={56} />
             <AppText

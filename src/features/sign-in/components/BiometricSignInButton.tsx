@@ -24,7 +24,7 @@ export function BiometricSignInButton() {
         />
       )}
       {signIn.error instanceof CancelledError && (
-        <Notice message={t('biometrics.notVerified')} />
+        <Notice color="warning" message={t('biometrics.notVerified')} />
       )}
       <ErrorNotice error={signIn.error} />
     </>

@@ -5,7 +5,7 @@ import type { Schemas } from '../../../api';
 import { Chip, ChipRow } from '../../../components';
 import { tw } from '../../../theme';
 import type { DebtDirection } from '../types';
-import { OwnedSplitList, ShareRequestList } from './DebtLists';
+import { DebtList } from './DebtList';
 import { DebtTab } from './DebtTab';
 
 const DIRECTIONS: DebtDirection[] = ['owedByMe', 'owedToMe'];
@@ -21,8 +21,8 @@ export function DebtOverview({ summary }: DebtOverviewProps) {
   );
   const [isOpenOnly, setIsOpenOnly] = useState(false);
 
-  return (
-    <>
+  const header = (
+    <View style={tw`gap-3 pb-3`}>
       <View role="tablist" style={tw`flex-row flex-wrap gap-3`}>
         {DIRECTIONS.map((direction) => (
           <DebtTab
@@ -46,11 +46,14 @@ export function DebtOverview({ summary }: DebtOverviewProps) {
           onPress={() => setIsOpenOnly(true)}
         />
       </ChipRow>
-      {selectedDirection === 'owedByMe' ? (
-        <ShareRequestList isOpenOnly={isOpenOnly} />
-      ) : (
-        <OwnedSplitList isOpenOnly={isOpenOnly} />
-      )}
-    </>
+    </View>
+  );
+
+  return (
+    <DebtList
+      direction={selectedDirection}
+      isOpenOnly={isOpenOnly}
+      header={header}
+    />
   );
 }

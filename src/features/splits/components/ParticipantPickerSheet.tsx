@@ -1,9 +1,9 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   BottomSheet,
   Button,
+  Footnote,
   Notice,
   RowGroup,
   SearchField,
@@ -83,9 +83,7 @@ export function ParticipantPickerSheet({
       typedPerson && (
         <>
           <RowGroup>{renderPerson(typedPerson)}</RowGroup>
-          <AppText variant="caption" color="text-muted">
-            {t('picker.typedMobileHint')}
-          </AppText>
+          <Footnote text={t('picker.typedMobileHint')} />
         </>
       )
     );

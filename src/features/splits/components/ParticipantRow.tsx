@@ -23,6 +23,8 @@ interface ParticipantRowProps {
   /** The formatted share of an equal split. */
   shareText?: string;
   error?: string;
+  /** Widens the input in place of the avatar. */
+  hasLongAmount?: boolean;
   isDisabled: boolean;
   /** Makes the share editable, for a custom split. */
   onAmountTextChange?: (text: string) => void;
@@ -34,6 +36,7 @@ export function ParticipantRow({
   isOwner,
   shareText,
   error,
+  hasLongAmount = false,
   isDisabled,
   onAmountTextChange,
   onRemove,
@@ -42,7 +45,8 @@ export function ParticipantRow({
   const name = isOwner ? t('you') : getPersonLabel(participant);
   const { width } = useWindowDimensions();
   const showsAvatar =
-    !onAmountTextChange || width >= MIN_WIDTH_FOR_AVATAR_AND_INPUT;
+    !onAmountTextChange ||
+    (!hasLongAmount && width >= MIN_WIDTH_FOR_AVATAR_AND_INPUT);
   const { fontSize, onLayout } = useFittedFontSize(
     participant.amountText.length + PADDING_CHARACTER_COUNT,
     textStyles.input.fontSize
@@ -74,7 +78,8 @@ export function ParticipantRow({
                 onChangeText={onAmountTextChange}
                 onLayout={onLayout}
                 style={[
-                  tw`h-11 w-22 rounded-control border bg-background px-2 text-right`,
+                  tw`h-11 rounded-control border bg-background px-2 text-right`,
+                  hasLongAmount ? tw`w-28` : tw`w-22`,
                   error ? tw`border-danger` : tw`border-border`,
                   { fontSize },
                 ]}

@@ -21,6 +21,7 @@ import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 import { ParticipantRow } from './ParticipantRow';
 
 const MODES = ['equal', 'custom'] as const;
+const MAX_SHORT_AMOUNT_LENGTH = 7;
 
 interface ParticipantSectionProps {
   editor: SplitDraftEditor;
@@ -46,6 +47,7 @@ export function ParticipantSection({
     const parsedShare = parseAmount(participant.amountText, draft.currency);
     return {
       error: shareErrors?.[index] ?? getTypingError(parsedShare),
+      hasLongAmount: draft.totalText.length > MAX_SHORT_AMOUNT_LENGTH,
       onAmountTextChange: (text: string) => editor.typeShare(participant, text),
     };
   }

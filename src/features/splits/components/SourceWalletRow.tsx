@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { WalletCurrency } from '../../../api';
-import { AppText, CurrencyFlag, ListRow, RowGroup } from '../../../components';
+import {
+  CurrencyFlag,
+  ListRow,
+  RowAction,
+  RowGroup,
+} from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { formatMoney } from '../../../utils/money';
 import { WalletPickerSheet } from '../../wallets';
@@ -35,11 +40,7 @@ export function SourceWalletRow({
         }
         subtitleColor={isInsufficient ? 'danger' : undefined}
         leading={<CurrencyFlag currency={currency} />}
-        trailing={
-          <AppText variant="label" color="accent">
-            {t('common:actions.change')}
-          </AppText>
-        }
+        trailing={<RowAction label={t('common:actions.change')} />}
         isDisabled={isDisabled}
         onPress={picker.open}
       />

@@ -9,7 +9,7 @@ import {
 
 interface DebtListOptions {
   isOpenOnly?: boolean;
-  isEnabled?: boolean;
+  isEnabled: boolean;
 }
 
 export function useSplit(id: string) {
@@ -54,6 +54,7 @@ export function useShareRequests({ isOpenOnly, isEnabled }: DebtListOptions) {
       readData(
         api.GET('/split-shares', { params: { query: { state, cursor } } })
       ),
+    enabled: isEnabled,
     meta: PERSISTED,
   });
 }

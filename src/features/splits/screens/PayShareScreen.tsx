@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -14,7 +13,7 @@ import { MoneyActionButton } from '../../money-actions';
 import { FirstPaymentNotice, PaymentHeadline, TopUpButton } from '../../send';
 import { QuoteSummary, RefreshRateButton } from '../../swap';
 import { NegativeBalanceNotice } from '../../wallet-detail';
-import { findWallet, useWallets } from '../../wallets';
+import { findWallet, isOverdrawn, useWallets } from '../../wallets';
 import { SourceWalletRow } from '../components/SourceWalletRow';
 import { usePayShareAction } from '../hooks/usePayShareAction';
 import { useShareFunding } from '../hooks/useShareFunding';
@@ -38,7 +37,7 @@ export function PayShareScreen({
     cost !== undefined &&
     !isAboveBalance &&
     !quoteState.isExpired &&
-    Big(homeWallet?.balance ?? 0).gte(0);
+    !(homeWallet && isOverdrawn(homeWallet));
 
   return (
     <Screen
@@ -83,14 +82,13 @@ export function PayShareScreen({
           payAction.clearError();
         }}
       />
-      {funding.needsQuote ? (
-        <QuoteSummary quoteState={quoteState} />
-      ) : (
-        <RowGroup>
-          <DetailRow label={t('pay.purpose')} value={split.title} />
+      {funding.needsQuote && <QuoteSummary quoteState={quoteState} />}
+      <RowGroup>
+        <DetailRow label={t('pay.purpose')} value={split.title} />
+        {!funding.needsQuote && (
           <MoneyRow label={t('common:receipt.fee')} amount="0" />
-        </RowGroup>
-      )}
+        )}
+      </RowGroup>
       {!split.hasPaidOwner && <FirstPaymentNotice />}
     </Screen>
   );

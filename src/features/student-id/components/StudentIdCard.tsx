@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, View, useWindowDimensions } from 'react-native';
 import {
   AppText,
   BrandPanel,
@@ -13,6 +13,8 @@ import type { StudentId } from '../types';
 import { StudentIdStatePill } from './StudentIdStatePill';
 
 const LONG_NAME_LENGTH = 20;
+const LONG_NAME_WIDTH = 184;
+const SHORT_NAME_WIDTH = 128;
 
 interface StudentIdCardProps {
   studentId: StudentId;
@@ -21,6 +23,9 @@ interface StudentIdCardProps {
 export function StudentIdCard({ studentId }: StudentIdCardProps) {
   const { t } = useTranslation('studentId');
   const { legalName, qrCodeValue, state } = studentId;
+  const { fontScale } = useWindowDimensions();
+  const nameWidth =
+    legalName.length > LONG_NAME_LENGTH ? LONG_NAME_WIDTH : SHORT_NAME_WIDTH;
 
   return (
     <View style={tw`rounded-card bg-surface`}>
@@ -36,12 +41,12 @@ export function StudentIdCard({ studentId }: StudentIdCardProps) {
             source={{ uri: studentId.portraitDataUri }}
             style={tw`size-22 rounded-full border-2 border-white`}
           />
-          {/* On a narrow phone, the wider basis wraps a long name below the portrait. */}
+          {/* The name wraps below the portrait if less than its basis is left beside it. */}
           <View
-            style={tw.style(
-              'shrink grow gap-0.5',
-              legalName.length > LONG_NAME_LENGTH ? 'basis-46' : 'basis-32'
-            )}
+            style={[
+              tw`shrink grow gap-0.5`,
+              { flexBasis: nameWidth * fontScale },
+            ]}
           >
             <AppText variant="title" style={tw`text-xl`}>
               {legalName}
