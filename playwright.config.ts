@@ -29,6 +29,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screens', testMatch: '*.screens.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 1_200_000 },
   ],
   webServer: [
     {
