@@ -36,7 +36,7 @@ interface ScriptedPushOptions {
   promptResult?: 'granted' | 'denied';
 }
 
-export interface ScriptedPush extends Pick<AppServices, 'createPushService'> {
+interface ScriptedPush extends Pick<AppServices, 'createPushService'> {
   /** Returns whether the system would deliver messages to this phone. */
   hasToken(): boolean;
   /** Delivers a scripted message in the foreground, or with `isOpened` as a tapped one. */

@@ -10,7 +10,6 @@ export type { ApiClient } from './client';
 export {
   ApiError,
   CancelledError,
-  NetworkError,
   describeError,
   hasErrorCode,
 } from './errors';

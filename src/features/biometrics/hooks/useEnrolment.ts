@@ -8,7 +8,7 @@ const STORAGE_KEY = 'biometricEnrolment';
  * The owner and settings of the phone's one biometric key. It outlives sign-out, and is deleted
  * when another account signs in, so a key found during a session is that user's.
  */
-export interface Enrolment {
+interface Enrolment {
   userId: string;
   isAppLockOn: boolean;
 }

@@ -53,7 +53,7 @@ export function IssuedEmergencyCode({
         <AppText
           variant="title"
           aria-label={[...code].join(' ')}
-          style={tw`tabular-nums tracking-wide`}
+          style={tw`tabular-nums`}
         >
           {code.replace(/-/g, '  ')}
         </AppText>
