@@ -3,9 +3,8 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from contextvars import ContextVar
-from typing import Any
 
-from celery import Task, current_task
+from celery import current_task
 
 TASK_HEADER_NAME = "request_id"
 
@@ -27,11 +26,3 @@ def get_request_id() -> str | None:
         return _request_id.get()
     headers = current_task.request.headers or {}
     return headers.get(TASK_HEADER_NAME) or current_task.request.id
-
-
-class RequestIdTask(Task):
-    """The base of every Celery task. It passes the publisher's request id to the worker."""
-
-    def apply_async(self, *args: Any, **options: Any) -> Any:
-        options["headers"] = {TASK_HEADER_NAME: get_request_id(), **(options.get("headers") or {})}
-        return super().apply_async(*args, **options)

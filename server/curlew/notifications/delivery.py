@@ -4,10 +4,9 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
 from django.utils import timezone
 
+from curlew.core.channel_groups import send_to_group
 from curlew.gateways.push import InvalidPushTokenError, PushMessage, get_push_gateway
 from curlew.notifications.models import MutedCategory, Notification, PushToken
 from curlew.notifications.serializers import NotificationSerializer
@@ -20,7 +19,6 @@ PUSH_LIFETIME = timedelta(days=1)
 
 def _send_live_event(user_id: UUID | str, event: dict[str, Any]) -> None:
     # Addressed by login, so that an ended login's socket gets nothing even before it is closed.
-    send_to_group = async_to_sync(get_channel_layer().group_send)
     for login_id in DeviceLogin.objects.filter(user_id=user_id).values_list("id", flat=True):
         send_to_group(get_login_group_name(login_id), {"type": "live.event", "event": event})
 

@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
 from django.db.models import QuerySet
 from django.db.transaction import atomic
 
+from curlew.core.channel_groups import send_to_group
 from curlew.outbox.services import enqueue_call
 from curlew.users.models import DeviceLogin
 
@@ -17,8 +16,7 @@ def get_login_group_name(login_id: UUID | str) -> str:
 
 
 def close_login_sockets(*, login_id: str) -> None:
-    group_name = get_login_group_name(login_id)
-    async_to_sync(get_channel_layer().group_send)(group_name, {"type": "login.ended"})
+    send_to_group(get_login_group_name(login_id), {"type": "login.ended"})
 
 
 @atomic
