@@ -24,8 +24,8 @@ function formatPurchaseRate(audPerUnit: string, currency: string): string {
 
 export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
   const { t } = useTranslation(['transactionDetail', 'common']);
-  const { currency, rate } = transaction;
-  const localCurrency = transaction.localCurrency ?? currency;
+  const { rate } = transaction;
+  const localCurrency = transaction.localCurrency ?? transaction.currency;
   const isCharged = !isVoided(transaction);
 
   return (
@@ -44,7 +44,7 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
       ))}
       {isCharged && rate !== null && localCurrency !== HOME_CURRENCY && (
         <>
-          {currency !== HOME_CURRENCY && (
+          {transaction.currency !== HOME_CURRENCY && (
             <DetailRow
               label={t('rows.worth')}
               value={`${formatMoney(purchase.worthAUD, HOME_CURRENCY)} ${HOME_CURRENCY}`}
