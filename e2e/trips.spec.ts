@@ -1,14 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openApp } from './support/app';
+import { pickDate } from './support/datePicker';
 import { getDateAfter } from './support/dates';
 import { createSplit } from './support/payments';
 import { callApi, createUser, payWithCard } from './support/server';
-import {
-  addCountry,
-  createEndedTrip,
-  createTrip,
-  pickDate,
-} from './support/trips';
+import { addCountry, createEndedTrip, createTrip } from './support/trips';
 
 async function createUserWithDinner() {
   const user = await createUser({ balances: { EUR: '100' } });

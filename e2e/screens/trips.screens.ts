@@ -6,6 +6,7 @@ import {
   openApp,
   openAppAsNewUser,
 } from '../support/app';
+import { pickDate } from '../support/datePicker';
 import { getDateAfter } from '../support/dates';
 import { openProfileLink } from '../support/profile';
 import {
@@ -18,12 +19,7 @@ import {
 } from '../support/screenshots';
 import { openAppAsSeededTraveller } from '../support/seededUsers';
 import { createUser, payWithCard } from '../support/server';
-import {
-  addCountry,
-  createEndedTrip,
-  createTrip,
-  pickDate,
-} from '../support/trips';
+import { addCountry, createEndedTrip, createTrip } from '../support/trips';
 
 async function captureWhenVisible(page, text, name) {
   await getText(page, text).scrollIntoViewIfNeeded();

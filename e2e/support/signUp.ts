@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getButton, getField } from './app';
+import { pickDate } from './datePicker';
 import { callServer } from './server';
 import { enterSentCode } from './signIn';
 
@@ -34,9 +35,7 @@ export async function fillPersonalDetails(
   await getField(page, 'Street address').fill('12 Wattle Street');
   await getField(page, 'Suburb').fill('Brunswick');
   await getField(page, 'Postcode').fill('3056');
-  await getButton(page, /^Date of birth/).click();
-  await getField(page, 'Date (YYYY-MM-DD)').fill(dob);
-  await getButton(page, 'Set date').click();
+  await pickDate(page, 'Date of birth', dob);
   await getButton(page, /^State/).click();
   await getButton(page, 'VIC').click();
 }

@@ -1,5 +1,6 @@
 import { PNG } from 'pngjs';
 import { getButton, getField, openApp, openTab } from './app';
+import { pickDate } from './datePicker';
 import { formatSydneyDate } from './dates';
 import { callServer, createUser } from './server';
 
@@ -83,9 +84,7 @@ export async function attachFile(page, buttonName, file) {
 export async function fillApplication(page) {
   await getField(page, 'Institution').fill('Southern Coast University');
   await getField(page, 'ID number').fill('S20418837');
-  await getButton(page, /^Valid until/).click();
-  await getField(page, 'Date (YYYY-MM-DD)').fill(`${CURRENT_YEAR + 1}-03-31`);
-  await getButton(page, 'Set date').click();
+  await pickDate(page, 'Valid until', `${CURRENT_YEAR + 1}-03-31`);
   await attachFile(page, 'Your photo: Photos', PHOTO_FILE);
   await attachFile(page, 'Enrolment document: Files', DOCUMENT_FILE);
 }

@@ -1,4 +1,4 @@
-import { getButton, getField } from './app';
+import { getButton } from './app';
 import { getDateAfter } from './dates';
 import { callApi } from './server';
 
@@ -23,10 +23,4 @@ export function createEndedTrip(user) {
 export async function addCountry(page, name) {
   await getButton(page, 'Add a country').click();
   await getButton(page, name).click();
-}
-
-export async function pickDate(page, label, date) {
-  await getButton(page, new RegExp(`^${label}`)).click();
-  await getField(page, 'Date (YYYY-MM-DD)').fill(date);
-  await getButton(page, 'Set date').click();
 }
