@@ -73,5 +73,5 @@ test('a purchase paid with "Use my other wallets" shows its swap', async ({
   await sendCardEvent(user);
   await getButton(page, /^Chez Margot/).click();
 
-  await expect(getText(page, /^Swapped US\$/)).toBeVisible();
+  await expect(getButton(page, /^US\$[\d.]+ to €40\.00/)).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { signOut } from './support/signIn';
 test('signing out ends the login on the server', async ({ page }) => {
   const user = await openAppAsNewUser(page);
 
-  await signOut(page);
+  await Promise.all([page.waitForResponse('**/auth/signout'), signOut(page)]);
 
   await expect(getButton(page, 'Create account')).toBeVisible();
   await expect(callApi(user, 'GET', '/me')).rejects.toThrow('returned 401');
