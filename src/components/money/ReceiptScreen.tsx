@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks';
+import { useAnnouncement, useIsLargeText } from '../../hooks';
 import { tw } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { formatSpokenMoney } from '../../utils/money';
@@ -44,6 +44,7 @@ export function ReceiptScreen({
 }: ReceiptScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   useAnnouncement(`${headline}: ${formatSpokenMoney(amount, currency)}`);
 
   return (
@@ -59,7 +60,12 @@ export function ReceiptScreen({
           </>
         }
       >
-        <View style={tw`max-h-80 grow items-center justify-center py-4`}>
+        <View
+          style={tw.style(
+            'grow items-center justify-center py-4',
+            !isLargeText && 'max-h-80'
+          )}
+        >
           <IconBadge
             icon={isPending ? Clock : Check}
             color={isPending ? 'accent' : 'success'}

@@ -9,6 +9,7 @@ import {
   inputPresets,
   useFittedFontSize,
 } from '../../../components';
+import { useIsLargeText } from '../../../hooks';
 import { textStyles, tw } from '../../../theme';
 import { PersonAvatar, getPersonLabel } from '../../contacts';
 import type { Participant } from '../splitDraft';
@@ -44,12 +45,14 @@ export function ParticipantRow({
   const { t } = useTranslation('splits');
   const name = isOwner ? t('you') : getPersonLabel(participant);
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const hasWideInput = hasLongAmount || isLargeText;
   const showsAvatar =
     !onAmountTextChange ||
-    (!hasLongAmount && width >= MIN_WIDTH_FOR_AVATAR_AND_INPUT);
+    (!hasWideInput && width >= MIN_WIDTH_FOR_AVATAR_AND_INPUT);
   const { fontSize, onLayout } = useFittedFontSize(
     participant.amountText.length + PADDING_CHARACTER_COUNT,
-    textStyles.input.fontSize
+    textStyles[isLargeText ? 'title' : 'input'].fontSize
   );
 
   return (
@@ -80,6 +83,7 @@ export function ParticipantRow({
                 style={[
                   tw`h-11 rounded-control border bg-background px-2 text-right`,
                   hasLongAmount ? tw`w-28` : tw`w-22`,
+                  isLargeText && tw`h-14 w-52`,
                   error ? tw`border-danger` : tw`border-border`,
                   { fontSize },
                 ]}
@@ -101,7 +105,7 @@ export function ParticipantRow({
         <AppText
           variant="caption"
           color="danger"
-          style={tw`pb-1 pr-8 text-right`}
+          style={tw.style('pb-1', !isLargeText && 'pr-8 text-right')}
         >
           {error}
         </AppText>
