@@ -64,7 +64,7 @@ test('biometrics and app lock', async ({ page }) => {
   await getButton(page, 'Sign out and use password').click();
   await getButton(page, 'Sign in').click();
   await getButton(page, 'Sign in with Face ID').click();
-  await getText(page, /^We couldn't confirm it's you/).waitFor();
+  await getText(page, 'Try again or use your password.').waitFor();
   await captureScreen(page, 'sign-in-biometrics-failed');
 });
 
