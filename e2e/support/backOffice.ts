@@ -40,5 +40,6 @@ export async function resolveDispute(
 export async function approveStudentId(backOfficePage, user) {
   await openFirstRecord(backOfficePage, 'students/studentid', user, 'pending');
   await backOfficePage.getByRole('link', { name: 'Approve' }).click();
+  await backOfficePage.getByLabel('Reason').fill('The document matches.');
   await confirmAction(backOfficePage, 'Approve');
 }
