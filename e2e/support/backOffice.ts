@@ -19,27 +19,24 @@ async function openFirstRecord(backOfficePage, modelPath, user, state) {
   await backOfficePage.locator('#result_list tbody a').first().click();
 }
 
-async function confirmAction(backOfficePage, actionLabel) {
+async function performAction(backOfficePage, { actionLabel, note }) {
+  await backOfficePage.getByRole('link', { name: actionLabel }).click();
+  await backOfficePage.getByLabel('Reason').fill(note);
   await backOfficePage.getByRole('button', { name: actionLabel }).click();
   await backOfficePage.locator('.messagelist .success').waitFor();
 }
 
 /** Resolves the oldest open dispute of `user`. */
-export async function resolveDispute(
-  backOfficePage,
-  user,
-  { actionLabel, note }
-) {
+export async function resolveDispute(backOfficePage, user, action) {
   await openFirstRecord(backOfficePage, 'disputes/dispute', user, 'open');
-  await backOfficePage.getByRole('link', { name: actionLabel }).click();
-  await backOfficePage.getByLabel('Reason').fill(note);
-  await confirmAction(backOfficePage, actionLabel);
+  await performAction(backOfficePage, action);
 }
 
 /** Approves the pending student ID of `user`. */
 export async function approveStudentId(backOfficePage, user) {
   await openFirstRecord(backOfficePage, 'students/studentid', user, 'pending');
-  await backOfficePage.getByRole('link', { name: 'Approve' }).click();
-  await backOfficePage.getByLabel('Reason').fill('The document matches.');
-  await confirmAction(backOfficePage, 'Approve');
+  await performAction(backOfficePage, {
+    actionLabel: 'Approve',
+    note: 'The enrolment letter matches.',
+  });
 }
