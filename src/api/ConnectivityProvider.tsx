@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../services';
@@ -26,6 +26,7 @@ export function ConnectivityProvider({ children }: PropsWithChildren) {
     () => createTransport(server, setIsReachable),
     [server]
   );
+  const lastProbeAtMs = useRef(0);
   const isOffline = !hasNetwork || !isReachable;
 
   useEffect(() => networkMonitor.subscribe(setHasNetwork), [networkMonitor]);
@@ -36,8 +37,14 @@ export function ConnectivityProvider({ children }: PropsWithChildren) {
     }
     // The transport records whether each probe arrives.
     const api = createApiClient(server.apiUrl, transport);
-    const probeServer = () => api.GET('/support').catch(() => null);
-    probeServer();
+    function probeServer(): void {
+      lastProbeAtMs.current = Date.now();
+      api.GET('/support').catch(() => null);
+    }
+    // A probe that arrives triggers a refetch. If that fails again, probing at once would loop.
+    if (Date.now() - lastProbeAtMs.current >= PROBE_INTERVAL_MS) {
+      probeServer();
+    }
     const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [hasNetwork, isReachable, server, transport]);

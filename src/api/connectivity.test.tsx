@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../dev/testing';
+import { advanceTime, renderApp } from '../../dev/testing';
 import { changeAppState } from '../../dev/testing/appState';
 
 test('queries refetch on return to the foreground', async () => {
@@ -10,4 +10,22 @@ test('queries refetch on return to the foreground', async () => {
   await changeAppState('active');
 
   expect(screen.getByText('$250.00 AUD')).toBeVisible();
+});
+
+test('one unreachable endpoint causes at most one probe per interval', async () => {
+  const { api } = await renderApp();
+  await changeAppState('background');
+  api.setNetwork(({ path }, deliverRequest) =>
+    path === '/wallets/total'
+      ? new Promise((_, reject) => setTimeout(reject, 50))
+      : deliverRequest()
+  );
+  await changeAppState('active');
+  api.requests.length = 0;
+
+  for (let step = 0; step < 10; step += 1) {
+    await advanceTime(100);
+  }
+
+  expect(api.requests.filter(({ path }) => path === '/support')).toEqual([]);
 });
