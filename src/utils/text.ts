@@ -32,7 +32,7 @@ export function extractDigits(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '');
 }
 
-/** Joins `items` as "a, b and c". Hermes has no Intl.ListFormat. */
+/** Joins `items` as "a, b and c". Hermes has no list formatter. */
 export function formatList(items: readonly string[]): string {
   const leadingItems = items.slice(0, -1).join(', ');
   const lastItem = items[items.length - 1] ?? '';

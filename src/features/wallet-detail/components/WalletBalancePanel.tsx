@@ -12,7 +12,7 @@ import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { isOverdrawn } from '../../wallets';
 import type { Wallet } from '../../wallets';
-import { WalletActions } from './WalletActions';
+import { WalletQuickActions } from './WalletQuickActions';
 
 interface WalletBalancePanelProps {
   wallet: Wallet;
@@ -44,7 +44,7 @@ export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
           </AppText>
         )}
       </View>
-      <WalletActions wallet={wallet} />
+      <WalletQuickActions wallet={wallet} />
     </Surface>
   );
 }

@@ -16,11 +16,11 @@ import {
 } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
-interface WalletActionsProps {
+interface WalletQuickActionsProps {
   wallet: Wallet;
 }
 
-export function WalletActions({ wallet }: WalletActionsProps) {
+export function WalletQuickActions({ wallet }: WalletQuickActionsProps) {
   const { t } = useTranslation('walletDetail');
   const navigation = useNavigation();
   const wallets = useWallets().data;
