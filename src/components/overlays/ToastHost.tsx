@@ -8,8 +8,8 @@ import { createRequiredContext } from '../../utils/createRequiredContext';
 import { AppText } from '../AppText';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 
-// Clears the tab bar and a footer button.
-const BOTTOM_MARGIN = 84;
+// Clears the tab bar, and a footer of two single-line buttons at up to 200% text size.
+const BOTTOM_MARGIN = 152;
 
 export interface Toast {
   message: string;
