@@ -1,7 +1,11 @@
 import { test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser } from '../support/app';
 import { captureReadStates, openProfileLink } from '../support/profile';
-import { captureScreen } from '../support/screenshots';
+import {
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
 
 test('help', async ({ page }) => {
   await openAppAsNewUser(page);
@@ -17,4 +21,19 @@ test('help', async ({ page }) => {
   await captureScreen(page, 'help-pricing');
   await getText(page, /^Daily limits reset/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'help-pricing-limits');
+});
+
+test('help with contact details loading and failing', async ({ page }) => {
+  await failRequests(page, '/support');
+  await openAppAsNewUser(page);
+  await openProfileLink(page, 'Help');
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'help-contact-error', getButton(page, 'Retry'));
+  await stallRequests(page, '/support');
+  await getButton(page, 'Retry').click();
+  await captureScreen(
+    page,
+    'help-contact-loading',
+    page.getByRole('progressbar')
+  );
 });

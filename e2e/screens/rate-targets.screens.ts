@@ -1,8 +1,19 @@
 import { test } from '@playwright/test';
-import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
-import { captureReadStates } from '../support/profile';
+import {
+  getButton,
+  getField,
+  getText,
+  openApp,
+  openAppAsNewUser,
+} from '../support/app';
+import { captureReadStates, openProfileLink } from '../support/profile';
 import { createRateTarget, reachRateTargets } from '../support/rateTargets';
-import { EXTREME_USER, captureScreen } from '../support/screenshots';
+import {
+  EXTREME_USER,
+  TYPICAL_USER,
+  captureScreen,
+} from '../support/screenshots';
+import { callApi, createUser } from '../support/server';
 
 test('rate targets', async ({ page, context }) => {
   const user = await openAppAsNewUser(page, EXTREME_USER);
@@ -39,4 +50,16 @@ test('rate targets', async ({ page, context }) => {
   await context.setOffline(true);
   await getText(page, /^Reached/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'rate-targets-offline');
+});
+
+test('rate targets at the limit', async ({ page }) => {
+  const user = await createUser(TYPICAL_USER);
+  const { maxActiveCount } = await callApi(user, 'GET', '/rate-targets');
+  for (let index = 0; index < maxActiveCount; index += 1) {
+    await createRateTarget(user);
+  }
+  await openApp(page, user);
+  await openProfileLink(page, 'Target rates');
+  await getText(page, /^You can have \d+ targets/).waitFor();
+  await captureScreen(page, 'rate-targets-limit');
 });

@@ -131,6 +131,23 @@ test('send: error', async ({ page }) => {
   await captureScreen(page, 'send-recipients-error');
 });
 
+test('send: payees failing and loading again', async ({ page }) => {
+  const sender = await createUser();
+  await callApi(sender, 'POST', '/payees', BANK_PAYEE);
+  await openApp(page, sender);
+  await getButton(page, 'Send').click();
+  // Send links to Payees only once the query has data, so only a refetch can fail there.
+  await expect(getButton(page, 'Manage: Saved')).toBeVisible();
+  await failRequests(page, '/payees');
+  await getButton(page, 'Manage: Saved').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'send-payees-refresh-failed');
+  await stallRequests(page, '/payees');
+  await getButton(page, 'Retry').click();
+  await expect(getButton(page, 'Retry')).toBeDisabled();
+  await captureScreen(page, 'send-payees-retrying');
+});
+
 test('send: an unknown outcome', async ({ page }) => {
   const recipient = await createUser();
   await openAppAsNewUser(page, TYPICAL_USER);

@@ -126,6 +126,50 @@ test('splits: as a participant', async ({ page }) => {
   await captureScreen(page, 'splits-receipt');
 });
 
+test('splits: paying with an expired quote', async ({ page }) => {
+  const owner = await createUser({ legalName: 'Priya Sharma' });
+  const participant = await createUser(TYPICAL_USER);
+  await createSplit(owner, [participant, INVITEE]);
+  await page.clock.install();
+  await openApp(page, participant);
+  await getButton(page, /^Dinner in Shibuya/).click();
+  await getButton(page, 'Pay ¥6,000').click();
+  await getButton(page, /^From JPY wallet/).click();
+  await getButton(page, /^AUD/).click();
+  await expect(getButton(page, /^Confirm and pay \$/)).toBeEnabled();
+  await page.clock.fastForward(31_000);
+  await expect(getButton(page, 'Refresh rate')).toBeVisible();
+  await captureScreen(page, 'splits-pay-expired', getText(page, 'Expired'));
+});
+
+test('splits: an error toast above a two-button footer', async ({ page }) => {
+  const owner = await createUser({ legalName: 'Priya Sharma' });
+  const participant = await createUser(TYPICAL_USER);
+  const { shares } = await createSplit(owner, [participant, INVITEE]);
+  await failRequests(page, `/split-shares/${shares[1].id}/decline`);
+  await openApp(page, participant);
+  await getButton(page, /^Dinner in Shibuya/).click();
+  await getButton(page, 'Decline').click();
+  await getButton(page, 'Decline request').click();
+  await expect(getButton(page, 'Not now')).toBeHidden();
+  const toastBox = await page.getByRole('status').boundingBox();
+  const upperButtonBox = await getButton(page, 'Pay ¥6,000').boundingBox();
+  await captureScreen(page, 'splits-detail-decline-failed');
+  expect(toastBox.y + toastBox.height).toBeLessThan(upperButtonBox.y);
+});
+
+test('splits: summary loading and error', async ({ page }) => {
+  await failRequests(page, '/splits/summary');
+  await openAppAsNewUser(page);
+  await getButton(page, 'Split').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'splits-summary-error');
+  await stallRequests(page, '/splits/summary');
+  await getButton(page, 'Retry').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'splits-summary-loading');
+});
+
 test('splits: loading and error', async ({ page }) => {
   await stallRequests(page, '/split-shares');
   await openAppAsNewUser(page);

@@ -140,3 +140,34 @@ test('a trip loading and failing', async ({ page }) => {
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'trips-detail-loading');
 });
+
+test('a wrap-up loading', async ({ page }) => {
+  const user = await createUser(TYPICAL_USER);
+  const { id } = await createEndedTrip(user);
+  await stallRequests(page, `/trips/${id}/wrap-up`);
+  await openApp(page, user);
+  await getButton(page, /^Wrap up/).click();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'trips-wrap-up-loading');
+});
+
+test('a wrap-up offline', async ({ page, context }) => {
+  const user = await createUser(TYPICAL_USER);
+  await createEndedTrip(user);
+  await openApp(page, user);
+  await getButton(page, /^Wrap up/).click();
+  await getText(page, 'All settled').waitFor();
+  await context.setOffline(true);
+  await captureWhenVisible(page, /^You're offline/, 'trips-wrap-up-offline');
+});
+
+test('the trip form loading and failing', async ({ page }) => {
+  await failRequests(page, '/trips/options');
+  await openAppAsNewUser(page);
+  await getButton(page, /^Plan a trip/).click();
+  await captureWhenVisible(page, 'Retry', 'trips-form-load-error');
+  await stallRequests(page, '/trips/options');
+  await getButton(page, 'Retry').click();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(page, 'trips-form-loading');
+});

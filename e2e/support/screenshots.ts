@@ -32,14 +32,18 @@ export const TYPICAL_USER = {
   balances: { AUD: '1240.50', JPY: '86400', EUR: '310' },
 };
 
-/** Saves a picture for each display, and fails the test at its end for any defect found. */
-export async function captureScreen(page, name) {
+/**
+ * Saves a picture for each display, and fails the test at its end for any defect found.
+ * `scrollTarget` is a locator to scroll into view on each display.
+ */
+export async function captureScreen(page, name, scrollTarget?) {
   const defects: string[] = [];
   for (const { directory, width, height, fontScale } of DISPLAYS) {
     await page.setViewportSize({ width, height });
     await page.evaluate((scale) => window.setFontScale(scale), fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.evaluate(() => window.scaleText());
+    await scrollTarget?.scrollIntoViewIfNeeded();
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${directory}/${name}.png`,
     });
