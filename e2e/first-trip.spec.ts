@@ -5,6 +5,9 @@ import { submitLoad, submitPaymentSheet } from './support/loads';
 import { SERVER_URL } from './support/server';
 import { signUp } from './support/signUp';
 
+// The other tests reduce motion, which skips the sheets' animations and the receipts' confetti.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test('a new user signs up, loads, swaps, pays in Paris and earns cash back', async ({
   page,
   browser,

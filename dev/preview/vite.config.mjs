@@ -25,7 +25,11 @@ const compileFlowLibraries = {
       id: /node_modules\/react-native-(animatable|qrcode-svg|confetti-cannon)\/.*\.js/,
     },
     handler(code, id) {
-      const source = flowRemoveTypes(code, { all: true }).toString();
+      // Metro also drops fields such as `props: Props;`, which would reset `this.props`.
+      const source = flowRemoveTypes(code, {
+        all: true,
+        ignoreUninitializedFields: true,
+      }).toString();
       return transformWithOxc(source, id, { lang: 'jsx' });
     },
   },
