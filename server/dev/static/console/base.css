@@ -1,27 +1,6 @@
-@font-face {
-  font-family: Inter;
-  font-weight: 400;
-  src: url('../core/fonts/Inter-Regular.ttf');
-}
-@font-face {
-  font-family: Inter;
-  font-weight: 600;
-  src: url('../core/fonts/Inter-SemiBold.ttf');
-}
+@import url('../core/brand.css');
 
 :root {
-  color-scheme: dark;
-  --background: #1a1a1a;
-  --surface: #2a2a2a;
-  --surface-raised: #3a3a3a;
-  --border: #444444;
-  --text: #ffffff;
-  --text-muted: #a6a6a6;
-  --accent: #81b0ff;
-  --on-accent: #10203d;
-  --success: #66d98a;
-  --warning: #ffa733;
-  --danger: #ff8080;
   --virtual-card: linear-gradient(135deg, #12306e, #2458c4 60%, #4f8cf5);
   --physical-card: linear-gradient(135deg, #b8480a 40%, #ff9500);
 }

@@ -1,24 +1,7 @@
-@font-face {
-  font-family: Inter;
-  font-weight: 100 900;
-  font-display: swap;
-  src: url('inter-latin.woff2') format('woff2');
-}
+@import url('../core/brand.css');
 
 :root {
-  color-scheme: dark;
-  --background: #1a1a1a;
   --background-glow: #1c2b4b;
-  --surface: #2a2a2a;
-  --surface-raised: #3a3a3a;
-  --border: #444444;
-  --text: #ffffff;
-  --text-muted: #a6a6a6;
-  --accent: #81b0ff;
-  --on-accent: #10203d;
-  --success: #66d98a;
-  --warning: #ffa733;
-  --danger: #ff8080;
   --frozen-card: linear-gradient(135deg, #2b3240, #4d5870 60%, #76839e);
 }
 
