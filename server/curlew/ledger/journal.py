@@ -6,13 +6,18 @@ from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import F
+from django.db.models import DecimalField, F, UUIDField
+from django.db.models.expressions import Combinable
 from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.core.errors import ApiError
+from curlew.core.expressions import Constant
 from curlew.core.money import ZERO, has_wallet_precision
 from curlew.ledger.models import Account, Posting, Transaction, Wallet
+
+AMOUNT_OUTPUT_FIELD: DecimalField = DecimalField()
+ID_OUTPUT_FIELD: UUIDField = UUIDField()
 
 
 class InsufficientFundsError(ApiError):
@@ -28,8 +33,8 @@ def build_wallet_posting(
     """Add the signed `amount` to the wallet's balance, as part of `transaction`."""
     return Posting(
         account=Account.AVAILABLE,
-        wallet=wallet,
-        transaction=transaction,
+        wallet_id=wallet.id,
+        transaction_id=transaction.id if transaction else None,
         currency=wallet.currency,
         amount=amount,
     )
@@ -50,18 +55,22 @@ def _sum_account(postings: list[Posting], account: Account) -> Decimal:
     return sum((posting.amount for posting in postings if posting.account == account), ZERO)
 
 
+def _build_increment(field_name: str, amount: Decimal) -> Combinable:
+    return F(field_name) + Constant(amount, AMOUNT_OUTPUT_FIELD)
+
+
 def _update_wallet(wallet_id: uuid.UUID, postings: list[Posting], allow_overdraft: bool) -> None:
     balance_change = _sum_account(postings, Account.AVAILABLE)
     held_change = _sum_account(postings, Account.HELD)
 
-    changes: dict[str, Any] = {"balance": F("balance") + balance_change}
+    changes = {"balance": _build_increment("balance", balance_change), "updated_at": timezone.now()}
     if held_change:
-        changes["held_amount"] = F("held_amount") + held_change
+        changes["held_amount"] = _build_increment("held_amount", held_change)
 
     conditions: dict[str, Any] = {"id": wallet_id}
     if balance_change < 0 and not allow_overdraft:
         conditions["balance__gte"] = -balance_change
-    if Wallet.objects.filter(**conditions).update(**changes, updated_at=timezone.now()) == 0:
+    if Wallet.objects.filter(**conditions).update(**changes) == 0:
         raise InsufficientFundsError(postings[0].currency)
 
 
@@ -72,7 +81,9 @@ def post_entry(postings: Sequence[Posting], *, allow_overdraft: bool = False) ->
     postings are dropped. The Wallet instances in `postings` are not refreshed.
     """
     postings = [posting for posting in postings if posting.amount != 0]
-    entry_id = uuid.uuid4()
+    # With an expression in each row, `bulk_create` inserts through VALUES. Its default, UNNEST
+    # over one array per column, makes a short entry about 15% slower.
+    entry_id = Constant(uuid.uuid4(), ID_OUTPUT_FIELD)
     posted_at = timezone.now()
 
     postings_by_wallet_id: dict[uuid.UUID, list[Posting]] = defaultdict(list)
