@@ -1,9 +1,11 @@
-"""Outbox functions that deliver events to a user's signed-in devices."""
+"""Delivers events to a user's signed-in devices. These functions run in a worker."""
 
+from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
+from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.core.channel_groups import send_to_group
@@ -14,32 +16,52 @@ from curlew.outbox.services import enqueue_call
 from curlew.users.logins import get_login_group_name
 from curlew.users.models import DeviceLogin
 
+BATCH_SIZE = 20
 PUSH_LIFETIME = timedelta(days=1)
+# Shared, because a serializer takes longer to build its fields than to use them.
+INBOX_ITEM_SERIALIZER = NotificationSerializer()
 
 
-def _send_live_event(user_id: UUID | str, event: dict[str, Any]) -> None:
+def _send_live_event(login_ids: Iterable[UUID], event: dict[str, Any]) -> None:
     # Addressed by login, so that an ended login's socket gets nothing even before it is closed.
-    for login_id in DeviceLogin.objects.filter(user_id=user_id).values_list("id", flat=True):
+    for login_id in login_ids:
         send_to_group(get_login_group_name(login_id), {"type": "live.event", "event": event})
 
 
 def deliver_account_change(*, user_id: str) -> None:
-    _send_live_event(user_id, {"type": "account_changed"})
+    login_ids = DeviceLogin.objects.filter(user_id=user_id).values_list("id", flat=True)
+    _send_live_event(login_ids, {"type": "account_changed"})
 
 
-def deliver_notification(*, notification_id: str) -> None:
-    notification = Notification.objects.get(id=notification_id)
+def _send_to_devices(notification: Notification) -> None:
     user_id, category = notification.user_id, notification.category
     is_muted = MutedCategory.objects.filter(user_id=user_id, category=category).exists()
-    inbox_item = dict(NotificationSerializer(notification).data)
-    _send_live_event(
-        user_id, {"type": "notification", "notification": inbox_item, "isMuted": is_muted}
-    )
+    logins = DeviceLogin.objects.filter(user_id=user_id)
+    token_ids_by_login_id = dict(logins.values_list("id", "push_token"))
+
+    inbox_item = INBOX_ITEM_SERIALIZER.to_representation(notification)
+    event = {"type": "notification", "notification": inbox_item, "isMuted": is_muted}
+    _send_live_event(token_ids_by_login_id.keys(), event)
     if is_muted:
         return
     # One call per phone, so that a retry repeats nothing that was delivered.
-    for push_token in PushToken.objects.filter(login__user_id=user_id):
-        enqueue_call(deliver_push, notification_id=notification_id, token_id=str(push_token.id))
+    for token_id in token_ids_by_login_id.values():
+        if token_id is not None:
+            enqueue_call(deliver_push, notification_id=str(notification.id), token_id=str(token_id))
+
+
+@atomic
+def deliver_notification_batch() -> int:
+    """Deliver the oldest pending notifications that no other worker has, and return their count.
+
+    An exception leaves the whole batch pending.
+    """
+    pending = Notification.objects.filter(is_delivery_pending=True).order_by("created_at")
+    batch = list(pending.select_for_update(skip_locked=True)[:BATCH_SIZE])
+    for notification in batch:
+        _send_to_devices(notification)
+    delivered = Notification.objects.filter(id__in=[notification.id for notification in batch])
+    return delivered.update(is_delivery_pending=False)
 
 
 def deliver_push(*, notification_id: str, token_id: str) -> None:
@@ -56,7 +78,7 @@ def deliver_push(*, notification_id: str, token_id: str) -> None:
         body=notification.body,
         thread_name=notification.category,
         expires_at=expires_at,
-        app_data={"notification": NotificationSerializer(notification).data},
+        app_data={"notification": INBOX_ITEM_SERIALIZER.to_representation(notification)},
     )
     try:
         get_push_gateway().send_message(push_token=push_token.token, message=message)

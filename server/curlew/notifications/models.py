@@ -43,11 +43,18 @@ class Notification(BaseModel):
     subject_type = models.CharField(max_length=20, choices=SubjectType)
     subject_id = models.UUIDField(null=True)
     read_at = models.DateTimeField(null=True)
+    # True until a worker has sent the live event and enqueued the push messages.
+    is_delivery_pending = models.BooleanField(default=False)
 
     class Meta:
         indexes = [
             models.Index(fields=["user", "-created_at", "-id"], name="notification_inbox"),
             models.Index(fields=["user"], condition=Q(read_at=None), name="notification_unread"),
+            models.Index(
+                fields=["created_at"],
+                condition=Q(is_delivery_pending=True),
+                name="notification_pending",
+            ),
         ]
 
 
@@ -71,5 +78,5 @@ class MutedCategory(BaseModel):
 class PushToken(BaseModel):
     """The APNs address of a signed-in phone. It is deleted with its login."""
 
-    login = models.OneToOneField(DeviceLogin, on_delete=models.CASCADE, related_name="+")
+    login = models.OneToOneField(DeviceLogin, on_delete=models.CASCADE, related_name="push_token")
     token = models.CharField(max_length=200, unique=True)

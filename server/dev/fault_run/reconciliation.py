@@ -20,10 +20,11 @@ from dev.production_stack.stack import ProductionStack
 
 
 def count_pending_work() -> dict[str, int]:
-    # The outbox is counted last, because resolving a load or a payout adds to it.
+    # In this order, because resolving one kind of work adds to the kinds below it.
     return {
         "Pending loads": Load.objects.filter(state=LoadState.PENDING).count(),
         "Pending payouts": BankPayout.objects.filter(state=PayoutState.PENDING).count(),
+        "Pending notifications": Notification.objects.filter(is_delivery_pending=True).count(),
         "Undelivered outbox messages": OutboxMessage.objects.count(),
     }
 

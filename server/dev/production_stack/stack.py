@@ -12,6 +12,7 @@ import environ
 from django.conf import settings
 from django.db import connection
 
+from curlew.notifications.models import Notification
 from curlew.outbox.models import OutboxMessage
 from dev.production_stack.datastores import create_postgres, create_redis, is_postgres_ready
 from dev.production_stack.deployment import Deployment, Ports, deploy_server
@@ -96,10 +97,14 @@ def wait_until_serving(port: int) -> None:
     wait_until(lambda: is_url_healthy(readiness_url), f"{readiness_url}; see {LOG_DIRECTORY}")
 
 
-def wait_for_empty_outbox() -> None:
-    wait_until(
-        lambda: not OutboxMessage.objects.exists(), "an empty outbox", poll_interval_seconds=0.01
-    )
+def _is_delivery_complete() -> bool:
+    # The outbox is read last, because delivering a notification adds to it.
+    pending_notifications = Notification.objects.filter(is_delivery_pending=True)
+    return not pending_notifications.exists() and not OutboxMessage.objects.exists()
+
+
+def wait_for_deliveries() -> None:
+    wait_until(_is_delivery_complete, "the worker's deliveries", poll_interval_seconds=0.01)
 
 
 @contextmanager

@@ -6,8 +6,8 @@ def get_unread_count(api):
     return api.get("/api/v1/notifications/unread-count").json()["unreadCount"]
 
 
-def test_notifying_runs_two_statements(user, django_assert_num_queries):
-    with django_assert_num_queries(2):
+def test_notifying_runs_one_statement(user, django_assert_num_queries):
+    with django_assert_num_queries(1):
         notify_of_purchase(user)
 
 

@@ -7,7 +7,7 @@ from django.core.management import BaseCommand
 from dev.card_events import build_card_event
 from dev.production_stack.checks import Check, report_checks
 from dev.production_stack.client import receive_live_event
-from dev.production_stack.stack import ProductionStack, run_production_stack, wait_for_empty_outbox
+from dev.production_stack.stack import ProductionStack, run_production_stack, wait_for_deliveries
 from dev.production_stack.travellers import Traveller, sign_up_traveller
 from dev.testing.purchases import PARIS_RESTAURANT
 
@@ -28,7 +28,7 @@ def _send_dinner_event(traveller: Traveller, event_type: str) -> Any:
 
 
 def _check_purchase(stack: ProductionStack, traveller: Traveller) -> Iterator[Check]:
-    wait_for_empty_outbox()
+    wait_for_deliveries()
     with traveller.client.open_live_socket() as socket:
         reply = _send_dinner_event(traveller, "authorization")
         yield Check("Authorization approved", reply["approved"], True)
@@ -36,7 +36,7 @@ def _check_purchase(stack: ProductionStack, traveller: Traveller) -> Iterator[Ch
         yield Check("Live event", title, "EUR 40.00 at Chez Margot")
 
     _send_dinner_event(traveller, "capture")
-    wait_for_empty_outbox()
+    wait_for_deliveries()
     yield Check("Push message", stack.apns.requests[-1].body["aps"]["alert"]["title"], title)
     cashback = traveller.client.send_request("GET", "/cashback")
     yield Check("Pending cash back", cashback["pendingAUD"], "1.32")

@@ -1,0 +1,59 @@
+import pytest
+
+from curlew.notifications.delivery import BATCH_SIZE
+from curlew.notifications.models import PushToken
+from curlew.notifications.services import delivery_publisher
+from curlew.notifications.tasks import deliver_pending_notifications
+from curlew.notifications.tests.helpers import notify_of_purchase
+from curlew.outbox.models import OutboxMessage
+from dev.testing.concurrency import run_concurrently
+
+
+@pytest.fixture(autouse=True)
+def _register_phone(api):
+    PushToken.objects.create(login=api.device_login, token="a1" * 32)
+
+
+def count_enqueued_pushes():
+    return OutboxMessage.objects.filter(function_path__endswith=".deliver_push").count()
+
+
+def raise_connection_error(*args):
+    raise ConnectionError
+
+
+def test_delivery_is_requested_after_commit(user, django_capture_on_commit_callbacks):
+    with django_capture_on_commit_callbacks() as callbacks:
+        notify_of_purchase(user)
+
+    assert callbacks == [delivery_publisher.request_run]
+
+
+def test_backlog_larger_than_a_batch_is_delivered_in_one_run(user):
+    for _ in range(BATCH_SIZE + 1):
+        notify_of_purchase(user)
+
+    deliver_pending_notifications()
+
+    assert count_enqueued_pushes() == BATCH_SIZE + 1
+
+
+def test_failed_delivery_is_retried(user, monkeypatch):
+    notify_of_purchase(user)
+    with monkeypatch.context() as patch:
+        patch.setattr("curlew.notifications.delivery.send_to_group", raise_connection_error)
+        with pytest.raises(ConnectionError):
+            deliver_pending_notifications()
+
+    deliver_pending_notifications()
+
+    assert count_enqueued_pushes() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_workers_deliver_a_notification_once(user):
+    notify_of_purchase(user)
+
+    run_concurrently([deliver_pending_notifications] * 6)
+
+    assert count_enqueued_pushes() == 1
