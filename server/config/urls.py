@@ -4,6 +4,8 @@ from django.urls import URLPattern, URLResolver, include, path, re_path
 from curlew.account_security.views.freeze_page import serve_freeze_page
 
 API_APPS = [
+    # Django tries the apps in order, and card traffic is the most time-critical.
+    "purchases",
     "account_closure",
     "account_security",
     "cards",
@@ -17,7 +19,6 @@ API_APPS = [
     "onboarding",
     "payment_approvals",
     "pricing",
-    "purchases",
     "rate_targets",
     "rates",
     "sends",
@@ -30,8 +31,10 @@ API_APPS = [
     "users",
 ]
 
+api_patterns = [path("", include(f"curlew.{app_name}.urls")) for app_name in API_APPS]
+
 urlpatterns: list[URLPattern | URLResolver] = [
-    *(path("api/v1/", include(f"curlew.{app_name}.urls")) for app_name in API_APPS),
+    path("api/v1/", include(api_patterns)),
     path("admin/", admin.site.urls),
     # People type this address, so it also takes a trailing slash.
     re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),

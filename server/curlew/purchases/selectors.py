@@ -1,7 +1,7 @@
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import F, QuerySet, Sum
+from django.db.models import F, QuerySet
 from django.shortcuts import get_object_or_404
 
 from curlew.cards.models import Card
@@ -42,7 +42,6 @@ def compute_daily_spend_aud(*, card: Card) -> Decimal:
         card=card, type=EventType.INCREMENT, created_at__gte=start_of_today, decline_reason=""
     ).exclude(authorization_ref__in=purchases.values("authorization_ref"))
 
-    charged_aud = F("held_amount_aud") + F("captured_amount_aud")
-    purchase_sum = purchases.aggregate(aud=Sum(charged_aud, default=ZERO))
-    increment_sum = increments.aggregate(aud=Sum("billing_amount", default=ZERO))
-    return Decimal(purchase_sum["aud"] + increment_sum["aud"])
+    charges_aud = purchases.values_list(F("held_amount_aud") + F("captured_amount_aud"), flat=True)
+    increments_aud = increments.values_list("billing_amount", flat=True)
+    return sum(charges_aud.union(increments_aud, all=True), ZERO)

@@ -23,7 +23,17 @@ from curlew.purchases.selectors import list_approved_events
 from curlew.purchases.totals import PurchaseTotals, compute_totals
 from curlew.users.guards import lock_user
 
-CARD_FIELD_NAMES = [field.name for field in Card._meta.fields]
+# What an event's handler reads. Any other field of the card costs a query.
+CARD_FIELD_NAMES = [
+    "state",
+    "is_online_enabled",
+    "is_in_store_enabled",
+    "is_atm_enabled",
+    "daily_limit_aud",
+    "is_dcc_blocked",
+    "dcc_allowed_until",
+    "uses_other_wallets",
+]
 
 
 def _lock_card(card_ref: str) -> Card:

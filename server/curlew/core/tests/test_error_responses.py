@@ -31,6 +31,12 @@ def test_body_that_is_not_an_object_is_refused(api):
     assert api.post("/api/v1/quotes", [1]).json()["code"] == "validation_failed"
 
 
+def test_null_body_is_refused(api):
+    response = api.post("/api/v1/quotes", "null", content_type="application/json")
+
+    assert response.json()["fieldErrors"] == {"nonFieldErrors": ["The body must not be null."]}
+
+
 def test_field_errors_use_camel_case_names(api):
     response = api.post("/api/v1/quotes", {})
 

@@ -127,9 +127,13 @@ def test_refund_with_no_authorization_reference_is_credited(purchase, user):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_approved_authorization_takes_at_most_12_statements(paris_purchase):
+@pytest.mark.parametrize(("daily_limit_aud", "expected_count"), [(None, 11), (500, 12)])
+def test_statement_count_of_an_approval(paris_purchase, card, daily_limit_aud, expected_count):
+    card.daily_limit_aud = daily_limit_aud
+    card.save()
+
     with CaptureQueriesContext(connection) as queries:
         assert paris_purchase.send_event("authorization", "40") == APPROVAL
 
     assert (queries[0]["sql"], queries[-1]["sql"]) == ("BEGIN", "COMMIT")
-    assert len(queries) <= 12
+    assert len(queries) == expected_count
