@@ -47,6 +47,11 @@ def _compute_fingerprint(path: str, body: dict[str, Any]) -> str:
     return hashlib.sha256(canonical_request.encode()).hexdigest()
 
 
+def _require_same_request(record: IdempotencyRecord, fingerprint: str) -> None:
+    if record.request_fingerprint != fingerprint:
+        raise IdempotencyKeyReusedError
+
+
 def store_response(*, record: IdempotencyRecord, status_code: int, body: dict[str, Any]) -> None:
     record.status_code = status_code
     record.body = body
@@ -67,8 +72,7 @@ def find_stored_response(request: AuthenticatedRequest, body: dict[str, Any]) ->
     record = IdempotencyRecord.objects.filter(user=request.user, key=_read_key(request)).first()
     if record is None:
         return None
-    if record.request_fingerprint != _compute_fingerprint(request.path, body):
-        raise IdempotencyKeyReusedError
+    _require_same_request(record, _compute_fingerprint(request.path, body))
     return build_stored_response(record)
 
 
@@ -98,8 +102,7 @@ def perform_once(
         if is_created:
             perform(MoneyAction(record=record, is_stepped_up=is_stepped_up))
 
-    if record.request_fingerprint != fingerprint:
-        raise IdempotencyKeyReusedError
+    _require_same_request(record, fingerprint)
     return record, is_created
 
 
