@@ -34,6 +34,12 @@ class BankPayouts(Protocol):
 
     def fetch_payout_status(self, *, payout_id: str) -> PayoutStatus: ...
 
+    def cancel_payout(self, *, payout_id: str) -> PayoutStatus:
+        """Stop the payout if that is still possible, even if it has yet to be submitted.
+
+        The state is then "returned", and the partner never pays `payout_id`.
+        """
+
     def fetch_returned_payouts(self, *, returned_since: datetime) -> list[PayoutStatus]:
         """Return the payouts that came back after `returned_since`, settled ones included."""
 
@@ -63,6 +69,10 @@ class HttpBankPayouts:
 
     def fetch_payout_status(self, *, payout_id: str) -> PayoutStatus:
         return _parse_status(call_partner(PARTNER_NAME, "GET", f"/payouts/{payout_id}"))
+
+    def cancel_payout(self, *, payout_id: str) -> PayoutStatus:
+        reply = call_partner(PARTNER_NAME, "PUT", f"/payouts/{payout_id}/cancellation")
+        return _parse_status(reply)
 
     def fetch_returned_payouts(self, *, returned_since: datetime) -> list[PayoutStatus]:
         query = urlencode({"since": returned_since.isoformat()})

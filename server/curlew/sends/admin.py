@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
 from curlew.sends.models import BankPayout, PayoutState
-from curlew.sends.payouts import return_payout, settle_payout, sync_payout
+from curlew.sends.payouts import cancel_payout, settle_payout, sync_payout
 
 # Until then, only the partner's API resolves a payout.
 MANUAL_RESOLUTION_DELAY = timedelta(hours=1)
@@ -50,13 +50,10 @@ class BankPayoutAdmin(OperatorAdmin):
             reason_help_text="Quote the partner's confirmation that it paid this payout.",
         ),
         OperatorAction(
-            name="return",
-            label="Return to the wallet",
-            perform=lambda payout, reason: return_payout(payout_id=payout.id, reason="Not paid"),
+            name="cancel",
+            label="Cancel and return to the wallet",
+            perform=lambda payout, reason: cancel_payout(payout_id=payout.id),
             is_available=_is_overdue,
-            reason_help_text=(
-                "Quote the partner's confirmation that it has not paid this payout and never "
-                "will. The customer's wallet is credited at once."
-            ),
+            reason_help_text="The wallet is credited only if the partner can stop the payout.",
         ),
     ]

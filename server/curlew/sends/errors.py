@@ -30,6 +30,12 @@ class TooManyPayeesError(ApiError):
     message = "Your payee list is full. Remove a payee to add another."
 
 
+class PayoutNotCancelledError(ApiError):
+    code = "payout_not_cancelled"
+    message = "The partner has paid this payout or is paying it, so the wallet was not credited."
+    status_code = HTTPStatus.CONFLICT
+
+
 class NegativeAudBalanceError(ApiError):
     code = "negative_aud_balance"
 

@@ -17,6 +17,7 @@ from curlew.ledger.models import Account, TransactionKind, TransactionState
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.outbox.services import enqueue_call
+from curlew.sends.errors import PayoutNotCancelledError
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.sends.notifications import notify_payout_returned, notify_payout_settled
 from curlew.users.guards import lock_user
@@ -132,9 +133,6 @@ def sync_payout(*, payout_id: UUID) -> None:
         settle_payout(payout_id=payout.id)
     elif status.state == "returned":
         return_payout(payout_id=payout.id, reason=status.return_reason)
-    elif BankPayout.objects.filter(id=payout.id, state=PayoutState.RETURNED).exists():
-        # An operator returned it during the request, so no later run checks it again.
-        logger.error("Payout %s was reported as pending after its return", payout_id)
 
 
 def try_sync_payout(*, payout_id: str) -> None:
@@ -143,6 +141,14 @@ def try_sync_payout(*, payout_id: str) -> None:
         sync_payout(payout_id=UUID(payout_id))
     except PartnerUnavailableError:
         logger.warning("Partner gave no status for payout %s", payout_id, exc_info=True)
+
+
+def cancel_payout(*, payout_id: UUID) -> None:
+    """Credit the payout back only if the partner confirms that it will never pay it."""
+    status = get_bank_payouts().cancel_payout(payout_id=str(payout_id))
+    if status.state != "returned":
+        raise PayoutNotCancelledError
+    return_payout(payout_id=payout_id, reason="Not paid")
 
 
 def sync_returned_payouts() -> None:

@@ -54,6 +54,14 @@ class FakeBankPayouts:
             _set_state(record, "returned" if is_returned else "settled")
         return _build_status(record)
 
+    def cancel_payout(self, *, payout_id: str) -> PayoutStatus:
+        record, _ = PartnerRecord.objects.get_or_create(
+            collection=COLLECTION, key=payout_id, defaults={"fields": {"state": "pending"}}
+        )
+        if record.fields["state"] == "pending":
+            _set_state(record, "returned")
+        return _build_status(record)
+
     def fetch_returned_payouts(self, *, returned_since: datetime) -> list[PayoutStatus]:
         records = PartnerRecord.objects.filter(collection=COLLECTION)
         for record in records.filter(

@@ -39,6 +39,15 @@ def test_status_is_fetched_by_payout_id(partner_server):
     assert status == PayoutStatus("payout-1", "settled")
 
 
+def test_cancellation_names_the_payout_and_returns_its_status(partner_server):
+    partner_server.queue_response({"payoutId": "payout-1", "state": "returned"})
+
+    status = HttpBankPayouts().cancel_payout(payout_id="payout-1")
+
+    assert partner_server.requests[0].path == "/payouts/payout-1/cancellation"
+    assert status == PayoutStatus("payout-1", "returned")
+
+
 def test_returns_are_fetched_with_their_reasons(partner_server):
     partner_server.queue_response(
         [{"payoutId": "payout-1", "state": "returned", "returnReason": "No such account"}]

@@ -1,10 +1,12 @@
 import pytest
 
+from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.sends.admin import MANUAL_RESOLUTION_DELAY
 from curlew.sends.models import BankPayout
 from curlew.sends.payouts import settle_payout
 from curlew.sends.tests.helpers import add_bank_payee, post_send
+from dev.fakes.bank_payouts import FakeBankPayouts
 from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.operators import (
     fetch_listed_records,
@@ -49,17 +51,42 @@ def test_check_applies_the_status_from_the_partner(api):
     assert BankPayout.objects.get().state == "settled"
 
 
-def test_recent_payout_cannot_be_returned_manually(api):
-    assert run_operator_action(create_payout(api), "return").status_code == 403
+def test_recent_payout_cannot_be_cancelled(api):
+    assert run_operator_action(create_payout(api), "cancel").status_code == 403
 
 
-def test_overdue_payout_can_be_returned_to_the_wallet(api, user, clock):
+def test_cancelled_payout_returns_to_the_wallet(api, user, clock):
     payout = create_payout(api)
     clock.shift(MANUAL_RESOLUTION_DELAY)
 
-    run_operator_action(payout, "return")
+    run_operator_action(payout, "cancel")
 
     assert get_balance(user) == 100
+
+
+def test_cancelling_a_payout_that_the_bank_has_paid_credits_nothing(api, user, clock):
+    payout = create_payout(api)
+    # The fake pays at its first status request.
+    FakeBankPayouts().fetch_payout_status(payout_id=str(payout.id))
+    clock.shift(MANUAL_RESOLUTION_DELAY)
+
+    response = run_operator_action(payout, "cancel")
+
+    assert "the wallet was not credited" in response.text
+    assert get_balance(user) == 90
+
+
+def test_cancellation_with_no_reply_credits_nothing(api, user, clock, monkeypatch):
+    def raise_unavailable(self, *, payout_id):
+        raise PartnerUnavailableError
+
+    payout = create_payout(api)
+    monkeypatch.setattr(FakeBankPayouts, "cancel_payout", raise_unavailable)
+    clock.shift(MANUAL_RESOLUTION_DELAY)
+
+    run_operator_action(payout, "cancel")
+
+    assert get_balance(user) == 90
 
 
 def test_overdue_payout_can_be_recorded_as_settled(api, clock):

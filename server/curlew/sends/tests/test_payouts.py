@@ -7,7 +7,7 @@ from curlew.gateways.bank_payouts import BankDetails, PayoutStatus
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.sends.models import BankPayout
-from curlew.sends.payouts import create_bank_payout, return_payout, settle_payout
+from curlew.sends.payouts import cancel_payout, create_bank_payout, return_payout, settle_payout
 from curlew.sends.tasks import MAX_RUN_DURATION, resolve_pending_payouts
 from curlew.sends.tests.helpers import add_bank_payee, get_remaining_cap, post_send
 from dev.fakes.bank_payouts import (
@@ -195,13 +195,16 @@ def test_return_of_a_payout_made_outside_curlew_does_not_stop_the_task(api, monk
     assert get_payout_and_transaction_states() == ("settled", "settled")
 
 
-def test_submission_that_overlaps_an_operators_return_is_logged(api, monkeypatch, caplog):
-    def accept_after_return(self, *, payout_id, **details):
-        return_payout(payout_id=payout_id, reason="Not paid")
-        return PayoutStatus(payout_id=payout_id, state="pending")
+def test_submission_that_arrives_after_a_cancellation_is_not_paid(api, user, monkeypatch):
+    submit_payout = FakeBankPayouts.submit_payout
 
-    monkeypatch.setattr(FakeBankPayouts, "submit_payout", accept_after_return)
+    def submit_after_cancellation(self, *, payout_id, **details):
+        cancel_payout(payout_id=payout_id)
+        return submit_payout(self, payout_id=payout_id, **details)
+
+    monkeypatch.setattr(FakeBankPayouts, "submit_payout", submit_after_cancellation)
 
     send_40_to_bank(api)
 
-    assert "pending after its return" in caplog.text
+    assert PartnerRecord.objects.get(collection=COLLECTION).fields["state"] == "returned"
+    assert get_balance(user) == 100
