@@ -14,7 +14,14 @@
 
 #set document(title: "Curlew statement: " + statement.title, author: "Curlew")
 #set text(
-  font: ("Inter", "Noto Sans Thai", "Noto Sans CJK JP", "Noto Emoji"),
+  font: (
+    "Inter",
+    "Noto Sans Thai",
+    "Noto Sans Arabic",
+    "Noto Sans Devanagari",
+    "Noto Sans CJK JP",
+    "Noto Emoji",
+  ),
   size: 9pt,
   fill: colors.text,
   lang: "en",
