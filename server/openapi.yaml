@@ -4097,6 +4097,9 @@ components:
         publishedAt:
           type: string
           format: date-time
+        isStale:
+          type: boolean
+          description: Whether the rate is too old for a swap.
         decimalPlaces:
           type: integer
           description: The decimals of a merchant's price.
@@ -4108,6 +4111,7 @@ components:
       - countries
       - currency
       - decimalPlaces
+      - isStale
       - name
       - publishedAt
       - unitsPerAUD

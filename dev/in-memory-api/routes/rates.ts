@@ -38,6 +38,7 @@ export const rateRoutes = [
       countries: listCurrencyCountryCodes(currency),
       unitsPerAUD: getFixedRate('AUD', currency).toFixed(),
       publishedAt: getServerTime(state).toISOString(),
+      isStale: false,
       decimalPlaces: WALLET_CURRENCY_FORMATS[currency].decimalPlaces,
       walletDecimalPlaces: WALLET_CURRENCY_FORMATS[currency].decimalPlaces,
     }))

@@ -45,6 +45,10 @@ class RateTable:
         return self.compute_buy_amount(amount, currency, HOME_CURRENCY)
 
 
+def is_rate_stale(published_at: datetime) -> bool:
+    return timezone.now() - published_at > MAX_RATE_AGE
+
+
 def get_indicative_rates(currencies: Iterable[str] = WALLET_CURRENCIES) -> RateTable:
     """Return the latest rates of `currencies` and AUD, whatever their age."""
     foreign_currencies = set(currencies) - {HOME_CURRENCY}
@@ -61,6 +65,6 @@ def get_indicative_rates(currencies: Iterable[str] = WALLET_CURRENCIES) -> RateT
 def get_tradable_rates(currencies: Iterable[str] = WALLET_CURRENCIES) -> RateTable:
     """Return rates to move money at, or raise if one is older than MAX_RATE_AGE."""
     rate_table = get_indicative_rates(currencies)
-    if timezone.now() - rate_table.published_at > MAX_RATE_AGE:
+    if is_rate_stale(rate_table.published_at):
         raise RatesUnavailableError
     return rate_table

@@ -10,7 +10,7 @@ from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_DEC
 from curlew.rates.currency_locales import get_currency_name, group_countries_by_currency
 from curlew.rates.errors import RatesUnavailableError
 from curlew.rates.models import DailyRate, ExchangeRate
-from curlew.rates.rate_table import RATE_CONTEXT, get_indicative_rates
+from curlew.rates.rate_table import RATE_CONTEXT, get_indicative_rates, is_rate_stale
 
 # With fewer daily rates, an average says little about the current one.
 MIN_POINTS_FOR_AVERAGE = 3
@@ -23,6 +23,7 @@ class CurrencyRate:
     countries: list[str]
     units_per_aud: Decimal
     published_at: datetime
+    is_stale: bool
     decimal_places: int
     wallet_decimal_places: int | None
 
@@ -66,6 +67,7 @@ def list_currency_rates() -> list[CurrencyRate]:
             countries=countries_by_currency.get(rate.currency, []),
             units_per_aud=rate.units_per_aud,
             published_at=rate.published_at,
+            is_stale=is_rate_stale(rate.published_at),
             decimal_places=ISO_DECIMAL_PLACES[rate.currency],
             wallet_decimal_places=WALLET_DECIMAL_PLACES.get(rate.currency),
         )

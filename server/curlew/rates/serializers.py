@@ -29,6 +29,7 @@ class CurrencyRateSerializer(CamelCaseSerializer):
     )
     units_per_aud = RateField()
     published_at = serializers.DateTimeField()
+    is_stale = serializers.BooleanField(help_text="Whether the rate is too old for a swap.")
     decimal_places = serializers.IntegerField(help_text="The decimals of a merchant's price.")
     wallet_decimal_places = serializers.IntegerField(
         allow_null=True, help_text="Null for a currency with no wallet."

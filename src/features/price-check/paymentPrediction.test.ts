@@ -2,16 +2,12 @@ import Big from 'big.js';
 import { convertToAud, predictPayment } from './paymentPrediction';
 
 const UNITS_PER_AUD = { EUR: '0.6', JPY: '100', MXN: '12', USD: '0.7' };
-const RATES = Object.entries(UNITS_PER_AUD).map(([currency, unitsPerAUD]) => ({
-  currency,
-  unitsPerAUD,
-}));
 
 function getPrediction(
   amount,
   currency,
   balances,
-  { usesOtherWallets = false } = {}
+  { usesOtherWallets = false, staleCurrency = null } = {}
 ) {
   const wallets = Object.entries(balances).map(([walletCurrency, balance]) => ({
     currency: walletCurrency,
@@ -20,6 +16,13 @@ function getPrediction(
       .div(UNITS_PER_AUD[walletCurrency] ?? 1)
       .toFixed(2),
   }));
+  const rates = Object.entries(UNITS_PER_AUD).map(
+    ([rateCurrency, unitsPerAUD]) => ({
+      currency: rateCurrency,
+      unitsPerAUD,
+      isStale: rateCurrency === staleCurrency,
+    })
+  );
   const amountAUD = convertToAud(amount, {
     unitsPerAUD: UNITS_PER_AUD[currency],
   });
@@ -27,7 +30,7 @@ function getPrediction(
     { amount, currency, amountAUD },
     {
       wallets,
-      rates: RATES,
+      rates,
       usesOtherWallets,
     }
   );
@@ -114,3 +117,18 @@ describe('with "Use my other wallets"', () => {
     ).toEqual(Big('30'));
   });
 });
+
+test.each([
+  ['EUR', 'declined'],
+  ['USD', 'declined'],
+  ['JPY', 'fundingSwaps'],
+])(
+  'with a stale %s rate, a EUR price and only USD is %s',
+  (staleCurrency, expectedKind) => {
+    const options = { usesOtherWallets: true, staleCurrency };
+
+    expect(getPrediction('60', 'EUR', { USD: '700' }, options).kind).toBe(
+      expectedKind
+    );
+  }
+);

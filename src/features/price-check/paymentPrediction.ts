@@ -81,6 +81,17 @@ function listSourceWallets(
   ];
 }
 
+/** One stale rate, of `currency` or of any wallet that could buy it, stops every funding swap. */
+function hasStaleRate(funds: Funds, currency: WalletCurrency): boolean {
+  const currencies: string[] = [
+    currency,
+    ...listSourceWallets(funds, currency).map((wallet) => wallet.currency),
+  ];
+  return funds.rates.some(
+    (rate) => rate.isStale && currencies.includes(rate.currency)
+  );
+}
+
 /** Returns how much of `currency` the whole balance of `wallet` buys. */
 function computeBuyAmount(
   funds: Funds,
@@ -145,7 +156,10 @@ export function predictPayment(price: Price, funds: Funds): PaymentPrediction {
       return { kind: 'wallet', currency, remainingBalance: shortfall.abs() };
     }
   }
-  if (!funds.usesOtherWallets) {
+  if (
+    !funds.usesOtherWallets ||
+    hasStaleRate(funds, preferredCandidate.currency)
+  ) {
     return { kind: 'declined', missingAUD: audCandidate.shortfall };
   }
 

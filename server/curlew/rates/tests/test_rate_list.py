@@ -2,6 +2,9 @@ from datetime import datetime, timedelta
 
 from django.utils import timezone
 
+from curlew.rates.rate_table import MAX_RATE_AGE
+from dev.testing.api import create_api_client
+
 
 def get_rates_by_currency(api):
     return {rate["currency"]: rate for rate in api.get("/api/v1/rates").json()}
@@ -20,6 +23,7 @@ def test_rate_has_what_an_offline_price_check_needs(api):
         "countries": ["JP"],
         "unitsPerAUD": "100",
         "publishedAt": rate["publishedAt"],
+        "isStale": False,
         "decimalPlaces": 0,
         "walletDecimalPlaces": 0,
     }
@@ -37,6 +41,12 @@ def test_stale_rate_is_listed_with_its_publication_time(api, clock):
     published_at = datetime.fromisoformat(get_rates_by_currency(api)["EUR"]["publishedAt"])
 
     assert timezone.now() - published_at > timedelta(days=1)
+
+
+def test_rate_too_old_for_a_swap_is_marked_as_stale(user, clock):
+    clock.shift(2 * MAX_RATE_AGE)
+
+    assert get_rates_by_currency(create_api_client(user))["JPY"]["isStale"]
 
 
 def test_list_requires_a_token(anonymous_api):
