@@ -80,7 +80,11 @@ export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { CoverHost } from './overlays/CoverHost';
 export { OptionSheet } from './overlays/OptionSheet';
 export type { Option } from './overlays/OptionSheet';
-export { ToastProvider, useToast } from './overlays/ToastProvider';
+export {
+  ToastProvider,
+  useToast,
+  useToastMargin,
+} from './overlays/ToastProvider';
 export { useCopyText } from './overlays/useCopyText';
 export { EmptyState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';

@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import House from 'lucide-react-native/icons/house';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastMargin } from '../components';
 import { CardScreen } from '../features/cards';
 import { HomeScreen } from '../features/home';
 import { OffersScreen } from '../features/offers';
@@ -26,6 +28,8 @@ const TAB_ICONS = {
   Profile: User,
 };
 const TAB_BAR_HEIGHT = 58;
+// The tabs that show toasts have no footer, so a toast sits just above the tab bar.
+const TOAST_MARGIN = TAB_BAR_HEIGHT + 12;
 
 function buildTabOptions(
   routeName: keyof TabRoutes,
@@ -51,6 +55,7 @@ function buildTabOptions(
 export function TabNavigator() {
   const insets = useSafeAreaInsets();
   usePresentOpenApprovals();
+  useToastMargin(useIsFocused() ? TOAST_MARGIN : undefined);
   return (
     <Tab.Navigator
       screenOptions={({ route }) => buildTabOptions(route.name, insets.bottom)}

@@ -8,8 +8,8 @@ import { createRequiredContext } from '../../utils/createRequiredContext';
 import { AppText } from '../AppText';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 
-// Clears the tab bar, and a footer of two single-line buttons at up to 200% text size.
-const BOTTOM_MARGIN = 152;
+// Clears a footer of two single-line buttons at up to 200% text size.
+const DEFAULT_BOTTOM_MARGIN = 152;
 
 export interface Toast {
   message: string;
@@ -28,8 +28,14 @@ const [ToastDisplayContext, useToastDisplay] =
 
 export { ToastDisplayContext };
 
+interface ToastHostProps {
+  bottomMargin?: number;
+}
+
 /** Each native modal needs a host of its own. The one that mounted last draws the toast. */
-export function ToastHost() {
+export function ToastHost({
+  bottomMargin = DEFAULT_BOTTOM_MARGIN,
+}: ToastHostProps) {
   const hostId = useId();
   const insets = useSafeAreaInsets();
   const { toast, topHostId, registerHost } = useToastDisplay();
@@ -51,7 +57,7 @@ export function ToastHost() {
         role="status"
         style={[
           tw`max-w-full flex-row items-center gap-2 rounded-3xl bg-white px-4 py-2.5 shadow-lg`,
-          { marginBottom: BOTTOM_MARGIN },
+          { marginBottom: bottomMargin },
         ]}
       >
         <View>

@@ -16,11 +16,25 @@ interface ToastActions {
 const [ToastContext, useToast] =
   createRequiredContext<ToastActions>('ToastContext');
 
+const [SetToastMarginContext, useSetToastMargin] = createRequiredContext<
+  (bottomMargin?: number) => void
+>('SetToastMarginContext');
+
 export { useToast };
+
+/** Sets the toast's bottom margin while the caller is mounted. Undefined keeps the default. */
+export function useToastMargin(bottomMargin: number | undefined): void {
+  const setToastMargin = useSetToastMargin();
+  useEffect(() => {
+    setToastMargin(bottomMargin);
+    return () => setToastMargin(undefined);
+  }, [bottomMargin, setToastMargin]);
+}
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null);
   const [hostIds, setHostIds] = useState<string[]>([]);
+  const [bottomMargin, setBottomMargin] = useState<number>();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -51,8 +65,10 @@ export function ToastProvider({ children }: PropsWithChildren) {
       <ToastDisplayContext
         value={{ toast, topHostId: hostIds.at(-1), registerHost }}
       >
-        {children}
-        <ToastHost />
+        <SetToastMarginContext value={setBottomMargin}>
+          {children}
+        </SetToastMarginContext>
+        <ToastHost bottomMargin={bottomMargin} />
       </ToastDisplayContext>
     </ToastContext>
   );
