@@ -6,8 +6,8 @@ from django.contrib.admin.forms import AdminAuthenticationForm
 from django.db.transaction import atomic
 from django.http import HttpRequest
 from django.views.decorators.debug import sensitive_variables
-from django_otp.plugins.otp_totp.models import TOTPDevice
 
+from curlew.back_office.models import Authenticator
 from curlew.core.errors import ThrottledError
 from curlew.core.rate_limits import RateLimit, get_client_ip_address
 
@@ -16,9 +16,9 @@ IP_ADDRESS_ATTEMPT_LIMIT = RateLimit("operator_sign_in_ip_address", 50, timedelt
 
 
 @atomic
-def _match_authenticator(operator: Any, code: str) -> TOTPDevice | None:
+def _match_authenticator(operator: Any, code: str) -> Authenticator | None:
     # The lock keeps two concurrent sign-ins from using one code.
-    devices = TOTPDevice.objects.select_for_update().filter(user=operator, confirmed=True)
+    devices = Authenticator.objects.select_for_update().filter(user=operator, confirmed=True)
     return next((device for device in devices if device.verify_token(code)), None)
 
 

@@ -11,8 +11,8 @@ from django.contrib.contenttypes.models import ContentType
 from django.db.transaction import atomic
 from django.utils import timezone
 from django.views.decorators.debug import sensitive_variables
-from django_otp.plugins.otp_totp.models import TOTPDevice
 
+from curlew.back_office.models import Authenticator
 from curlew.users.models import User
 
 OPERATOR_GROUP_NAME = "Operators"
@@ -28,13 +28,15 @@ def sync_operator_group() -> Group:
 
 
 @atomic
-def replace_authenticator(*, operator: User) -> TOTPDevice:
+def replace_authenticator(*, operator: User) -> Authenticator:
     """Return a new authenticator. Sessions that the previous one verified end with it."""
-    TOTPDevice.objects.filter(user=operator).delete()
-    return TOTPDevice.objects.create(user=operator, name="Authenticator")
+    Authenticator.objects.filter(user=operator).delete()
+    authenticator = Authenticator(user=operator, name="Authenticator")
+    authenticator.save()
+    return authenticator
 
 
-def format_enrolment_instructions(authenticator: TOTPDevice) -> str:
+def format_enrolment_instructions(authenticator: Authenticator) -> str:
     """Return the authenticator's secret for a terminal, as a QR code and as a URL."""
     qr_code = StringIO()
     segno.make(authenticator.config_url).terminal(qr_code, compact=True)
@@ -44,7 +46,7 @@ def format_enrolment_instructions(authenticator: TOTPDevice) -> str:
 
 @sensitive_variables()
 @atomic
-def create_operator(*, email: str, password: str) -> TOTPDevice:
+def create_operator(*, email: str, password: str) -> Authenticator:
     """Create a member of the Operators group, and return their authenticator."""
     operator = User.objects.create(
         email=email.lower(), password=make_password(password), is_staff=True
@@ -58,4 +60,4 @@ def disable_operator(*, operator: User) -> None:
     """End the operator's access. The row stays, because the audit log refers to it."""
     operator.closed_at = timezone.now()
     operator.save(update_fields=["closed_at"])
-    TOTPDevice.objects.filter(user=operator).delete()
+    Authenticator.objects.filter(user=operator).delete()

@@ -21,8 +21,8 @@ def generate_operator_code() -> str:
 def create_dev_operator(*, email: str) -> None:
     """Create an operator with `OPERATOR_PASSWORD` and an authenticator of `OPERATOR_TOTP_KEY`."""
     authenticator = create_operator(email=email, password=OPERATOR_PASSWORD)
-    authenticator.key = base64.b32decode(OPERATOR_TOTP_KEY).hex()
-    authenticator.save(update_fields=["key"])
+    authenticator.encrypted_key = base64.b32decode(OPERATOR_TOTP_KEY).hex()
+    authenticator.save(update_fields=["encrypted_key"])
 
 
 def seed_operator() -> None:

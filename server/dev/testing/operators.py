@@ -4,8 +4,8 @@ from typing import Any
 from django.db.models import Model
 from django.test import Client
 from django_otp import DEVICE_ID_SESSION_KEY
-from django_otp.plugins.otp_totp.models import TOTPDevice
 
+from curlew.back_office.models import Authenticator
 from curlew.core.operator_admin import build_list_url
 from curlew.users.models import User
 
@@ -14,7 +14,7 @@ def create_operator_client() -> Client:
     """Return a back-office client whose operator has passed the second factor."""
     email = f"operator-{uuid.uuid4().hex[:12]}@example.com"
     operator = User.objects.create(email=email, is_staff=True, is_superuser=True)
-    device = TOTPDevice.objects.create(user=operator, name="Authenticator")
+    device = Authenticator.objects.create(user=operator, name="Authenticator")
     client = Client()
     client.force_login(operator)
     session = client.session

@@ -1,8 +1,8 @@
 import pytest
 from django.core.management import CommandError, call_command
-from django_otp.plugins.otp_totp.models import TOTPDevice
 
 from curlew.back_office.management.commands import create_operator
+from curlew.back_office.models import Authenticator
 from curlew.back_office.tests.helpers import OPERATOR_EMAIL, generate_code, is_signed_in, sign_in
 from dev.testing.factories import PASSWORD
 
@@ -19,7 +19,7 @@ def test_new_operator_gets_an_authenticator_qr_code(monkeypatch, capsys):
 
     output = capsys.readouterr().out
     assert "█" in output
-    assert TOTPDevice.objects.get().config_url in output
+    assert Authenticator.objects.get().config_url in output
 
 
 def test_weak_password_is_refused(monkeypatch):
@@ -55,7 +55,7 @@ def test_replaced_authenticator_cannot_sign_in(client, authenticator):
 def test_replacement_authenticator_signs_in(client, authenticator):
     call_command("replace_authenticator", OPERATOR_EMAIL)
 
-    sign_in(client, generate_code(TOTPDevice.objects.get()))
+    sign_in(client, generate_code(Authenticator.objects.get()))
 
     assert is_signed_in(client)
 

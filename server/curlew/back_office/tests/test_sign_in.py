@@ -1,6 +1,7 @@
 from django.test import Client
 
 from curlew.back_office.forms import EMAIL_ATTEMPT_LIMIT
+from curlew.back_office.models import Authenticator
 from curlew.back_office.tests.helpers import generate_code, is_signed_in, sign_in
 from dev.seeds import operator as dev_operator
 
@@ -48,7 +49,7 @@ def test_session_without_the_second_factor_is_refused(client, authenticator):
 
 
 def test_customer_cannot_sign_in(client, user):
-    authenticator = user.totpdevice_set.create()
+    authenticator = Authenticator.objects.create(user=user)
 
     sign_in(client, generate_code(authenticator), email=user.email)
 
