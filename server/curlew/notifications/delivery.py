@@ -1,5 +1,6 @@
 """Delivers events to a user's signed-in devices. These functions run in a worker."""
 
+import logging
 from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
@@ -15,6 +16,8 @@ from curlew.notifications.serializers import NotificationSerializer
 from curlew.outbox.services import enqueue_call
 from curlew.users.logins import get_login_group_name
 from curlew.users.models import DeviceLogin
+
+logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 20
 PUSH_LIFETIME = timedelta(days=1)
@@ -50,18 +53,28 @@ def _send_to_devices(notification: Notification) -> None:
             enqueue_call(deliver_push, notification_id=str(notification.id), token_id=str(token_id))
 
 
+def deliver_notification(*, notification_id: str) -> None:
+    _send_to_devices(Notification.objects.get(id=notification_id))
+
+
 @atomic
 def deliver_notification_batch() -> int:
-    """Deliver the oldest pending notifications that no other worker has, and return their count.
+    """Deliver the oldest pending notifications that no worker has locked; return their count.
 
-    An exception leaves the whole batch pending.
+    A notification that fails moves to the outbox, which retries it, and ends the batch.
     """
     pending = Notification.objects.filter(is_delivery_pending=True).order_by("created_at")
-    batch = list(pending.select_for_update(skip_locked=True)[:BATCH_SIZE])
-    for notification in batch:
-        _send_to_devices(notification)
-    delivered = Notification.objects.filter(id__in=[notification.id for notification in batch])
-    return delivered.update(is_delivery_pending=False)
+    processed_ids = []
+    for notification in pending.select_for_update(skip_locked=True)[:BATCH_SIZE]:
+        processed_ids.append(notification.id)
+        try:
+            _send_to_devices(notification)
+        except Exception:
+            logger.exception("Delivery of notification %s failed", notification.id)
+            enqueue_call(deliver_notification, notification_id=str(notification.id))
+            # If Redis is timing out, each further attempt would prolong the row locks.
+            break
+    return Notification.objects.filter(id__in=processed_ids).update(is_delivery_pending=False)
 
 
 def deliver_push(*, notification_id: str, token_id: str) -> None:

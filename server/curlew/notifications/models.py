@@ -43,7 +43,7 @@ class Notification(BaseModel):
     subject_type = models.CharField(max_length=20, choices=SubjectType)
     subject_id = models.UUIDField(null=True)
     read_at = models.DateTimeField(null=True)
-    # True until a worker has sent the live event and enqueued the push messages.
+    # True until a worker has delivered it, or has left its retry to the outbox.
     is_delivery_pending = models.BooleanField(default=False)
 
     class Meta:

@@ -23,7 +23,7 @@ from curlew.purchases.selectors import list_approved_events
 from curlew.purchases.totals import PurchaseTotals, compute_totals
 from curlew.users.guards import lock_user
 
-# What an event's handler reads. Any other field of the card costs a query.
+# What an event's handler reads. Other Card fields are deferred, and reading one runs a query.
 CARD_FIELD_NAMES = [
     "state",
     "is_online_enabled",

@@ -6,6 +6,8 @@ from curlew.notifications.services import delivery_publisher
 from curlew.notifications.tasks import deliver_pending_notifications
 from curlew.notifications.tests.helpers import notify_of_purchase
 from curlew.outbox.models import OutboxMessage
+from curlew.outbox.tasks import deliver_overdue_messages
+from dev.models import SentMessage
 from dev.testing.concurrency import run_concurrently
 
 
@@ -18,8 +20,13 @@ def count_enqueued_pushes():
     return OutboxMessage.objects.filter(function_path__endswith=".deliver_push").count()
 
 
-def raise_connection_error(*args):
-    raise ConnectionError
+def deliver_with_redis_down(monkeypatch):
+    def raise_connection_error(*args):
+        raise ConnectionError
+
+    with monkeypatch.context() as patch:
+        patch.setattr("curlew.notifications.delivery.send_to_group", raise_connection_error)
+        deliver_pending_notifications()
 
 
 def test_delivery_is_requested_after_commit(user, django_capture_on_commit_callbacks):
@@ -38,16 +45,22 @@ def test_backlog_larger_than_a_batch_is_delivered_in_one_run(user):
     assert count_enqueued_pushes() == BATCH_SIZE + 1
 
 
-def test_failed_delivery_is_retried(user, monkeypatch):
+def test_failed_delivery_is_retried_by_the_outbox(user, monkeypatch):
     notify_of_purchase(user)
-    with monkeypatch.context() as patch:
-        patch.setattr("curlew.notifications.delivery.send_to_group", raise_connection_error)
-        with pytest.raises(ConnectionError):
-            deliver_pending_notifications()
+    deliver_with_redis_down(monkeypatch)
 
-    deliver_pending_notifications()
+    deliver_overdue_messages()
 
-    assert count_enqueued_pushes() == 1
+    assert SentMessage.objects.filter(channel="push").count() == 1
+
+
+def test_failed_delivery_does_not_block_the_next_notification(user, monkeypatch):
+    notify_of_purchase(user)
+    notify_of_purchase(user, title="Second")
+
+    deliver_with_redis_down(monkeypatch)
+
+    assert user.notifications.get(is_delivery_pending=True).title == "Second"
 
 
 @pytest.mark.django_db(transaction=True)

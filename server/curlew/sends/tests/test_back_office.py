@@ -84,8 +84,9 @@ def test_cancellation_with_no_reply_credits_nothing(api, user, clock, monkeypatc
     monkeypatch.setattr(FakeBankPayouts, "cancel_payout", raise_unavailable)
     clock.shift(MANUAL_RESOLUTION_DELAY)
 
-    run_operator_action(payout, "cancel")
+    response = run_operator_action(payout, "cancel")
 
+    assert response.context["form"].non_field_errors() == [PartnerUnavailableError.message]
     assert get_balance(user) == 90
 
 
