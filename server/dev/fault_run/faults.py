@@ -6,6 +6,7 @@ from collections.abc import Callable
 from django.db import connection
 
 from curlew.gateways.http_client import TIMEOUT_SECONDS
+from curlew.ledger.models import Posting
 from dev.production_stack.partners import CHARGES_PATH, PAYOUTS_PATH
 from dev.production_stack.processes import wait_until
 from dev.production_stack.stack import ProductionStack, wait_until_serving
@@ -46,7 +47,13 @@ def kill_worker_during_payout(stack: ProductionStack) -> None:
 
 
 def crash_redis(stack: ProductionStack) -> None:
-    _crash_process(stack, "redis")
+    """Keep Redis down until the clients have moved money without it."""
+    redis = stack.processes["redis"]
+    redis.kill_process()
+    time.sleep(OUTAGE_SECONDS)
+    posting_count = Posting.objects.count()
+    wait_until(lambda: Posting.objects.count() > posting_count, "a posting while Redis is down")
+    redis.start_process()
 
 
 def crash_postgres(stack: ProductionStack) -> None:

@@ -18,6 +18,8 @@ from dev.production_stack.checks import Check
 from dev.production_stack.partners import MockPartners
 from dev.production_stack.stack import ProductionStack
 
+OUTAGE_EXCEPTION_TYPES = {"ConnectionError", "OperationalError", "PartnerUnavailableError"}
+
 
 def count_pending_work() -> dict[str, int]:
     # In this order, because resolving one kind of work adds to the kinds below it.
@@ -86,12 +88,29 @@ def _check_purchases(workloads: list[Workload]) -> Iterator[Check]:
     )
 
 
+def _check_notifications(stack: ProductionStack, workloads: list[Workload]) -> Iterator[Check]:
+    yield Check(
+        "Sends, in recipients' inboxes and clients",
+        Notification.objects.filter(title__contains=" sent you ").count(),
+        sum(workload.record.action_counts["sends"] for workload in workloads),
+    )
+    pushed_ids = {request.headers["apns-collapse-id"] for request in stack.apns.requests}
+    yield Check("Notifications pushed", len(pushed_ids), Notification.objects.count())
+
+
+def _list_unexpected_exception_types(log_lines: list[str]) -> list[str]:
+    exception_types = set(re.findall(r'"exception": "(\w+)', "".join(log_lines)))
+    return sorted(exception_types - OUTAGE_EXCEPTION_TYPES)
+
+
 def _check_logs(stack: ProductionStack) -> Iterator[Check]:
-    postgres_log = stack.processes["postgres"].log_path.read_text()
-    yield Check("Deadlocks", postgres_log.count("deadlock detected"), 0)
-    api_log = stack.processes["api"].log_path.read_text()
-    exception_types = set(re.findall(r'"exception": "(\w+)', api_log)) - {"OperationalError"}
-    yield Check("API exceptions other than a lost database", sorted(exception_types), [])
+    logs = {name: process.log_path.read_text() for name, process in stack.processes.items()}
+    yield Check("Deadlocks", logs["postgres"].count("deadlock detected"), 0)
+    api_lines = logs["api"].splitlines()
+    yield Check("Unexpected API exceptions", _list_unexpected_exception_types(api_lines), [])
+    # The worker's other lines are Celery's own, which logs errors as it reconnects.
+    task_lines = [line for line in logs["worker"].splitlines() if '"task": ' in line]
+    yield Check("Unexpected task exceptions", _list_unexpected_exception_types(task_lines), [])
 
 
 def reconcile_records(stack: ProductionStack, workloads: list[Workload]) -> Iterator[Check]:
@@ -102,7 +121,5 @@ def reconcile_records(stack: ProductionStack, workloads: list[Workload]) -> Iter
     yield from _check_loads(stack.partners, workloads)
     yield from _check_payouts(stack.partners, workloads)
     yield from _check_purchases(workloads)
-
-    pushed_ids = {request.headers["apns-collapse-id"] for request in stack.apns.requests}
-    yield Check("Notifications pushed", len(pushed_ids), Notification.objects.count())
+    yield from _check_notifications(stack, workloads)
     yield from _check_logs(stack)

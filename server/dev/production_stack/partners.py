@@ -1,4 +1,4 @@
-"""One loopback HTTP server that plays every partner, and keeps its own record of the money."""
+"""One loopback HTTP server that mocks every partner, and keeps its own record of the money."""
 
 import json
 import time
@@ -57,7 +57,7 @@ class MockPartners(ThreadingHTTPServer):
         return find_code(self._sms_texts_by_mobile.get(mobile, ""))
 
     def stall_next_reply(self, path: str) -> Event:
-        """Act on the next request to `path`, set the returned event, and reply too late."""
+        """Act on the next request to `path`, set the returned event, and let it time out."""
         return self._stall_events_by_path.setdefault(path, Event())
 
     def build_reply(self, method: str, path: str, body: Any, idempotency_key: str) -> Any:

@@ -61,6 +61,7 @@ def _check_main_flow(stack: ProductionStack) -> Iterator[Check]:
     yield Check("EUR after the purchase", Decimal(wallets["EUR"]["balance"]), bought_eur - 40)
     verification = stack.deployment.run_python("manage.py", "verify_ledger").strip()
     yield Check("verify_ledger", verification, "The ledger is consistent.")
+    yield Check("Retries", dict(traveller.client.retry_counts_by_cause), {})
 
 
 class Command(BaseCommand):
