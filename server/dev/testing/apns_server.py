@@ -46,6 +46,10 @@ class _ConnectionHandler(BaseRequestHandler):
                     content = b""
                 elif isinstance(event, DataReceived):
                     content += event.data
+                    # Reopens the flow control window, which would close after 64 KiB.
+                    self.connection.acknowledge_received_data(
+                        event.flow_controlled_length, event.stream_id
+                    )
                 elif isinstance(event, StreamEnded):
                     self._answer_request(event.stream_id, headers, content)
             self.request.sendall(self.connection.data_to_send())
