@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import {
   getButton,
   getField,
@@ -22,7 +22,8 @@ import { createUser, payWithCard } from '../support/server';
 import { addCountry, createEndedTrip, createTrip } from '../support/trips';
 
 async function captureWhenVisible(page, text, name) {
-  await getText(page, text).scrollIntoViewIfNeeded();
+  // A refetch can replace an error's element during the scroll.
+  await expect(() => getText(page, text).scrollIntoViewIfNeeded()).toPass();
   await captureScreen(page, name);
 }
 
