@@ -31,10 +31,8 @@ API_APPS = [
     "users",
 ]
 
-api_patterns = [path("", include(f"curlew.{app_name}.urls")) for app_name in API_APPS]
-
 urlpatterns: list[URLPattern | URLResolver] = [
-    path("api/v1/", include(api_patterns)),
+    *(path("api/v1/", include(f"curlew.{app_name}.urls")) for app_name in API_APPS),
     path("admin/", admin.site.urls),
     # People type this address, so it also takes a trailing slash.
     re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),

@@ -157,7 +157,7 @@ CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_IGNORE_RESULT = True
 # The number of tasks per database connection. By default, Celery opens one for every task.
 CELERY_DB_REUSE_MAX = 10_000
-# The outbox redelivers a task that was not published, so a request never waits for Redis.
+# The outbox redelivers a task that was not published, so a request does not retry it.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
     # With emulation, a worker that holds prefetched tasks exits when Redis restarts. A lost task

@@ -1,4 +1,4 @@
-"""Publishes a Celery task from a background thread, so that no request waits for the broker."""
+"""Publishes a Celery task from a background thread, so that the caller does not wait for it."""
 
 import logging
 import time

@@ -12,6 +12,7 @@ from django.utils import timezone
 from curlew.core.channel_groups import send_to_group
 from curlew.gateways.push import InvalidPushTokenError, PushMessage, get_push_gateway
 from curlew.notifications.models import MutedCategory, Notification, PushToken
+from curlew.notifications.selectors import list_pending_notifications
 from curlew.notifications.serializers import NotificationSerializer
 from curlew.outbox.services import enqueue_call
 from curlew.users.logins import get_login_group_name
@@ -54,6 +55,7 @@ def _send_to_devices(notification: Notification) -> None:
 
 
 def deliver_notification(*, notification_id: str) -> None:
+    """Retry, from the outbox, a notification that failed in its batch."""
     _send_to_devices(Notification.objects.get(id=notification_id))
 
 
@@ -63,9 +65,9 @@ def deliver_notification_batch() -> int:
 
     A notification that fails moves to the outbox, which retries it, and ends the batch.
     """
-    pending = Notification.objects.filter(is_delivery_pending=True).order_by("created_at")
+    batch = list_pending_notifications().select_for_update(skip_locked=True)[:BATCH_SIZE]
     processed_ids = []
-    for notification in pending.select_for_update(skip_locked=True)[:BATCH_SIZE]:
+    for notification in batch:
         processed_ids.append(notification.id)
         try:
             _send_to_devices(notification)

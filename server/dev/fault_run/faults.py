@@ -16,12 +16,19 @@ API_WORKER_KILL_COUNT = 5
 API_WORKER_KILL_INTERVAL_SECONDS = 2
 
 
-def _crash_process(stack: ProductionStack, process_name: str) -> None:
-    process = stack.processes[process_name]
-    process.kill_process()
+def _start_outage(stack: ProductionStack, process_name: str) -> None:
+    stack.processes[process_name].kill_process()
     time.sleep(OUTAGE_SECONDS)
-    process.start_process()
+
+
+def _end_outage(stack: ProductionStack, process_name: str) -> None:
+    stack.processes[process_name].start_process()
     wait_until_serving(stack.ports.api)
+
+
+def _crash_process(stack: ProductionStack, process_name: str) -> None:
+    _start_outage(stack, process_name)
+    _end_outage(stack, process_name)
 
 
 def _stall_partner(stack: ProductionStack, path: str) -> None:
@@ -48,12 +55,10 @@ def kill_worker_during_payout(stack: ProductionStack) -> None:
 
 def crash_redis(stack: ProductionStack) -> None:
     """Keep Redis down until the clients have moved money without it."""
-    redis = stack.processes["redis"]
-    redis.kill_process()
-    time.sleep(OUTAGE_SECONDS)
+    _start_outage(stack, "redis")
     posting_count = Posting.objects.count()
     wait_until(lambda: Posting.objects.count() > posting_count, "a posting while Redis is down")
-    redis.start_process()
+    _end_outage(stack, "redis")
 
 
 def crash_postgres(stack: ProductionStack) -> None:

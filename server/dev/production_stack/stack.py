@@ -12,7 +12,7 @@ import environ
 from django.conf import settings
 from django.db import connection
 
-from curlew.notifications.models import Notification
+from curlew.notifications.selectors import list_pending_notifications
 from curlew.outbox.models import OutboxMessage
 from dev.production_stack.datastores import create_postgres, create_redis, is_postgres_ready
 from dev.production_stack.deployment import Deployment, Ports, deploy_server
@@ -99,8 +99,7 @@ def wait_until_serving(port: int) -> None:
 
 def _is_delivery_complete() -> bool:
     # The outbox is read last, because delivering a notification adds to it.
-    pending_notifications = Notification.objects.filter(is_delivery_pending=True)
-    return not pending_notifications.exists() and not OutboxMessage.objects.exists()
+    return not list_pending_notifications().exists() and not OutboxMessage.objects.exists()
 
 
 def wait_for_deliveries() -> None:
