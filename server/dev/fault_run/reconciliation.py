@@ -11,6 +11,7 @@ from curlew.back_office.ledger_verification import find_ledger_violations
 from curlew.ledger.models import Account, Posting
 from curlew.loads.models import Load, LoadState
 from curlew.notifications.models import Notification
+from curlew.notifications.selectors import list_pending_notifications
 from curlew.outbox.models import OutboxMessage
 from curlew.sends.models import BankPayout, PayoutState
 from dev.fault_run.workload import Workload
@@ -18,7 +19,8 @@ from dev.production_stack.checks import Check
 from dev.production_stack.partners import MockPartners
 from dev.production_stack.stack import ProductionStack
 
-OUTAGE_EXCEPTION_TYPES = {"ConnectionError", "OperationalError", "PartnerUnavailableError"}
+EXPECTED_API_EXCEPTIONS = {"OperationalError"}
+EXPECTED_TASK_EXCEPTIONS = {"ConnectionError", "OperationalError", "PartnerUnavailableError"}
 
 
 def count_pending_work() -> dict[str, int]:
@@ -26,7 +28,7 @@ def count_pending_work() -> dict[str, int]:
     return {
         "Pending loads": Load.objects.filter(state=LoadState.PENDING).count(),
         "Pending payouts": BankPayout.objects.filter(state=PayoutState.PENDING).count(),
-        "Pending notifications": Notification.objects.filter(is_delivery_pending=True).count(),
+        "Pending notifications": list_pending_notifications().count(),
         "Undelivered outbox messages": OutboxMessage.objects.count(),
     }
 
@@ -98,19 +100,19 @@ def _check_notifications(stack: ProductionStack, workloads: list[Workload]) -> I
     yield Check("Notifications pushed", len(pushed_ids), Notification.objects.count())
 
 
-def _list_unexpected_exception_types(log_lines: list[str]) -> list[str]:
-    exception_types = set(re.findall(r'"exception": "(\w+)', "".join(log_lines)))
-    return sorted(exception_types - OUTAGE_EXCEPTION_TYPES)
+def _parse_exception_types(log_text: str) -> set[str]:
+    return set(re.findall(r'"exception": "(\w+)', log_text))
 
 
 def _check_logs(stack: ProductionStack) -> Iterator[Check]:
     logs = {name: process.log_path.read_text() for name, process in stack.processes.items()}
     yield Check("Deadlocks", logs["postgres"].count("deadlock detected"), 0)
-    api_lines = logs["api"].splitlines()
-    yield Check("Unexpected API exceptions", _list_unexpected_exception_types(api_lines), [])
+    api_types = _parse_exception_types(logs["api"])
+    yield Check("Unexpected API exceptions", sorted(api_types - EXPECTED_API_EXCEPTIONS), [])
     # The worker's other lines are Celery's own, which logs errors as it reconnects.
-    task_lines = [line for line in logs["worker"].splitlines() if '"task": ' in line]
-    yield Check("Unexpected task exceptions", _list_unexpected_exception_types(task_lines), [])
+    task_log = "".join(line for line in logs["worker"].splitlines() if '"task": ' in line)
+    task_types = _parse_exception_types(task_log)
+    yield Check("Unexpected task exceptions", sorted(task_types - EXPECTED_TASK_EXCEPTIONS), [])
 
 
 def reconcile_records(stack: ProductionStack, workloads: list[Workload]) -> Iterator[Check]:
