@@ -123,7 +123,7 @@ test.each([
   ['USD', 'declined'],
   ['JPY', 'fundingSwaps'],
 ])(
-  'with a stale %s rate, a EUR price and only USD is %s',
+  'a stale %s rate predicts %s for a EUR price paid from USD',
   (staleCurrency, expectedKind) => {
     const options = { usesOtherWallets: true, staleCurrency };
 

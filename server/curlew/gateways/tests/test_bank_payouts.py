@@ -39,13 +39,19 @@ def test_status_is_fetched_by_payout_id(partner_server):
     assert status == PayoutStatus("payout-1", "settled")
 
 
-def test_cancellation_names_the_payout_and_returns_its_status(partner_server):
+def cancel_payout(partner_server):
     partner_server.queue_response({"payoutId": "payout-1", "state": "returned"})
+    return HttpBankPayouts().cancel_payout(payout_id="payout-1")
 
-    status = HttpBankPayouts().cancel_payout(payout_id="payout-1")
+
+def test_cancellation_path_has_the_payout_id(partner_server):
+    cancel_payout(partner_server)
 
     assert partner_server.requests[0].path == "/payouts/payout-1/cancellation"
-    assert status == PayoutStatus("payout-1", "returned")
+
+
+def test_cancellation_returns_the_partners_status(partner_server):
+    assert cancel_payout(partner_server) == PayoutStatus("payout-1", "returned")
 
 
 def test_returns_are_fetched_with_their_reasons(partner_server):

@@ -54,7 +54,7 @@ def test_failed_delivery_is_retried_by_the_outbox(user, monkeypatch):
     assert SentMessage.objects.filter(channel="push").count() == 1
 
 
-def test_failed_delivery_does_not_block_the_next_notification(user, monkeypatch):
+def test_failed_delivery_leaves_only_the_rest_of_its_batch_pending(user, monkeypatch):
     notify_of_purchase(user)
     notify_of_purchase(user, title="Second")
 
