@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import type { LiveEvent } from '../../src/features/live-updates/liveConnection';
+import type { LiveEvent } from '../../src/features/notifications/liveConnection';
 import type { InMemoryApi } from '../in-memory-api/createInMemoryApi';
 import { waitUntilSettled } from './interactions';
 

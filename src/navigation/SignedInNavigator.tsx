@@ -1,10 +1,10 @@
 import { CurrentUserContext, useCurrentUserQuery } from '../features/account';
-import { useCardReadyToast } from '../features/onboarding';
 import {
   AccountLoadingScreen,
+  useCardReadyToast,
   useDeviceCredentialSync,
-} from '../features/sign-in';
-import { StepUpProvider } from '../features/step-up';
+} from '../features/auth';
+import { StepUpProvider } from '../features/device-auth';
 import { UnverifiedNavigator } from './UnverifiedNavigator';
 import { VerifiedNavigator } from './VerifiedNavigator';
 

@@ -1,14 +1,12 @@
 import {
-  SignUpCodeScreen,
-  SignUpScreen,
-  WelcomeScreen,
-} from '../features/onboarding';
-import {
   ForgotPasswordScreen,
   ResetPasswordScreen,
   SignInCodeScreen,
   SignInScreen,
-} from '../features/sign-in';
+  SignUpCodeScreen,
+  SignUpScreen,
+  WelcomeScreen,
+} from '../features/auth';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
 
 export function SignedOutNavigator() {

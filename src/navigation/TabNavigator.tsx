@@ -8,11 +8,11 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastMargin } from '../components';
-import { CardScreen } from '../features/cards';
+import { CardScreen, usePresentOpenApprovals } from '../features/cards';
 import { HomeScreen } from '../features/home';
 import { OffersScreen } from '../features/offers';
-import { usePresentOpenApprovals } from '../features/payment-approvals';
-import { ProfileScreen } from '../features/profile';
+import { ProfileScreen } from '../features/settings';
+import { RecentTransactions } from '../features/transactions';
 import { WalletsScreen } from '../features/wallets';
 import { i18n } from '../i18n';
 import { colors, fonts } from '../theme';
@@ -62,7 +62,9 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Wallets" component={WalletsScreen} />
-      <Tab.Screen name="Card" component={CardScreen} />
+      <Tab.Screen name="Card">
+        {(props) => <CardScreen {...props} Transactions={RecentTransactions} />}
+      </Tab.Screen>
       <Tab.Screen name="Offers" component={OffersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

@@ -3,7 +3,7 @@ import {
   SignUpDetailsScreen,
   SignUpDocumentScreen,
   VerificationScreen,
-} from '../features/onboarding';
+} from '../features/auth';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
 
 const ROUTE_NAMES_BY_STEP = {

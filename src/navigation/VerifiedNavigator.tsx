@@ -1,19 +1,17 @@
-import { usePrefetchSupportContact } from '../features/account';
+import { usePrefetchSupportContact } from '../features/help';
 import { NotificationsProvider } from '../features/notifications';
+import { StudentIdDataLoader } from '../features/offers';
 import { PriceCheckDataLoader } from '../features/price-check';
 import { SplitDataLoader } from '../features/splits';
-import { StudentIdDataLoader } from '../features/student-id';
-import { accountClosureScreens } from './groups/accountClosureScreens';
 import { cardScreens } from './groups/cardScreens';
+import { helpScreens } from './groups/helpScreens';
 import { loadScreens } from './groups/loadScreens';
 import { notificationScreens } from './groups/notificationScreens';
-import { helpScreens } from './groups/helpScreens';
 import { offerScreens } from './groups/offerScreens';
-import { personalDetailsScreens } from './groups/personalDetailsScreens';
-import { securityScreens } from './groups/securityScreens';
-import { sendScreens } from './groups/sendScreens';
-import { splitScreens } from './groups/splitScreens';
 import { rateScreens } from './groups/rateScreens';
+import { sendScreens } from './groups/sendScreens';
+import { settingsScreens } from './groups/settingsScreens';
+import { splitScreens } from './groups/splitScreens';
 import { transactionScreens } from './groups/transactionScreens';
 import { tripScreens } from './groups/tripScreens';
 import { walletScreens } from './groups/walletScreens';
@@ -36,9 +34,7 @@ function VerifiedStack() {
       {rateScreens}
       {offerScreens}
       {helpScreens}
-      {personalDetailsScreens}
-      {securityScreens}
-      {accountClosureScreens}
+      {settingsScreens}
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { parsePaymentPath } from '../features/payment-codes';
+import { parsePaymentPath } from '../features/send';
 import { DEEP_LINK_PREFIX } from '../utils/deepLinks';
 import type { StackRoute } from './routes';
 

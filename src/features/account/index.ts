@@ -5,8 +5,5 @@ export {
   useCurrentUser,
   useCurrentUserQuery,
 } from './hooks/useCurrentUser';
+export { usePricing } from './hooks/usePricing';
 export { useSignOut } from './hooks/useSignOut';
-export {
-  usePrefetchSupportContact,
-  useSupportContact,
-} from './hooks/useSupportContact';

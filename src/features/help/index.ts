@@ -1,4 +1,4 @@
 export { SupportContactRows } from './components/SupportContactRows';
-export { usePricing } from './hooks/usePricing';
+export { usePrefetchSupportContact } from './hooks/useSupportContact';
 export { HelpScreen } from './screens/HelpScreen';
 export { PricingScreen } from './screens/PricingScreen';

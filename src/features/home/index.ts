@@ -1,1 +1,2 @@
 export { HomeScreen } from './screens/HomeScreen';
+export { WalletDetailScreen } from './screens/WalletDetailScreen';

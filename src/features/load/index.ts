@@ -1,2 +1,3 @@
+export { FundingCardsScreen } from './screens/FundingCardsScreen';
 export { LoadReceiptScreen } from './screens/LoadReceiptScreen';
 export { LoadScreen } from './screens/LoadScreen';

@@ -14,3 +14,7 @@ export interface OfferFilters {
   /** "latitude,longitude" */
   near?: string;
 }
+
+export type StudentId = Schemas['StudentId'];
+
+export type FileSource = 'camera' | 'library' | 'documents';

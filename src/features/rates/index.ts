@@ -1,5 +1,5 @@
-export { RateChart } from './components/RateChart';
 export { RateChartPanel } from './components/RateChartPanel';
-export { useRateHistory } from './hooks/useRateHistory';
 export { usePrefetchRates, useRates } from './hooks/useRates';
-export type { CurrencyPair, CurrencyRate } from './types';
+export { CreateRateTargetScreen } from './screens/CreateRateTargetScreen';
+export { RateTargetsScreen } from './screens/RateTargetsScreen';
+export type { CurrencyRate } from './types';

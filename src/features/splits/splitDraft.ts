@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { Schemas, WalletCurrency } from '../../api';
 import { WALLET_CURRENCY_FORMATS } from '../../utils/currencies';
 import { parseAmount } from '../../utils/parseAmount';
-import type { Person } from '../contacts';
+import type { Person } from '../send';
 import type { Split } from './types';
 
 export interface Participant extends Person {

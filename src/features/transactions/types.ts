@@ -3,3 +3,7 @@ import type { Schemas } from '../../api';
 export type Transaction = Schemas['Transaction'];
 
 export type MerchantCategory = NonNullable<Transaction['merchantCategory']>;
+
+export type TransactionDetail = Schemas['TransactionDetail'];
+
+export type DeclineReason = NonNullable<TransactionDetail['declineReason']>;

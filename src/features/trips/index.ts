@@ -1,9 +1,8 @@
 export { CurrentTripPanel } from './components/CurrentTripPanel';
-export { OlderTripsButton } from './components/OlderTripsButton';
 export { TransactionTripRow } from './components/TransactionTripRow';
-export { buildTripOption } from './components/buildTripOption';
 export { useTripCurrency } from './hooks/useTripCurrency';
-export { useCurrentTrip, useTrips } from './hooks/useTrips';
+export { useCurrentTrip } from './hooks/useTrips';
+export { StatementsScreen } from './screens/StatementsScreen';
 export { TripDetailScreen } from './screens/TripDetailScreen';
 export { TripFormScreen } from './screens/TripFormScreen';
 export { TripsScreen } from './screens/TripsScreen';

@@ -1,8 +1,12 @@
+export { NegativeBalanceNotice } from './components/NegativeBalanceNotice';
+export { TopUpButton } from './components/TopUpButton';
 export { WalletAmountPanel } from './components/WalletAmountPanel';
 export { WalletPickerSheet } from './components/WalletPickerSheet';
 export { WalletRow } from './components/WalletRow';
 export { useOpenTopUp } from './hooks/useOpenTopUp';
 export { useTotalBalance, useWallets } from './hooks/useWallets';
+export { convertToAud, predictPayment } from './paymentPrediction';
+export type { Funds, PaymentPrediction, Price } from './paymentPrediction';
 export { WalletsScreen } from './screens/WalletsScreen';
 export {
   chooseForeignCurrency,

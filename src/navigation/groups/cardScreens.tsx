@@ -5,8 +5,8 @@ import {
   ChangePinScreen,
   DailyLimitScreen,
   OrderCardScreen,
+  PaymentApprovalScreen,
 } from '../../features/cards';
-import { PaymentApprovalScreen } from '../../features/payment-approvals';
 import { SLIDE_UP_OPTIONS, Stack } from '../Stack';
 
 export const cardScreens = (

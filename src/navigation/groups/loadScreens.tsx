@@ -1,6 +1,9 @@
 import { CashbackScreen } from '../../features/cashback';
-import { FundingCardsScreen } from '../../features/funding-cards';
-import { LoadReceiptScreen, LoadScreen } from '../../features/load';
+import {
+  FundingCardsScreen,
+  LoadReceiptScreen,
+  LoadScreen,
+} from '../../features/load';
 import { SLIDE_UP_OPTIONS, Stack } from '../Stack';
 
 export const loadScreens = (

@@ -1,9 +1,10 @@
-import { CardProgramScreen } from '../../features/card-program';
-import { OfferDetailScreen, OfferWebsiteScreen } from '../../features/offers';
 import {
+  CardProgramScreen,
+  OfferDetailScreen,
+  OfferWebsiteScreen,
   StudentApplicationScreen,
   StudentIdScreen,
-} from '../../features/student-id';
+} from '../../features/offers';
 import { SLIDE_UP_OPTIONS, Stack } from '../Stack';
 
 export const offerScreens = (

@@ -5,7 +5,7 @@ import {
 import {
   CreateRateTargetScreen,
   RateTargetsScreen,
-} from '../../features/rate-targets';
+} from '../../features/rates';
 import { SLIDE_UP_OPTIONS, Stack } from '../Stack';
 
 export const rateScreens = (

@@ -1,6 +1,8 @@
-import { AddPayeeScreen, PayeesScreen } from '../../features/payees';
-import { MyCodeScreen, ScanCodeScreen } from '../../features/payment-codes';
 import {
+  AddPayeeScreen,
+  MyCodeScreen,
+  PayeesScreen,
+  ScanCodeScreen,
   SendAmountScreen,
   SendByCodeScreen,
   SendReceiptScreen,

@@ -1,15 +1,19 @@
-import { ReportProblemScreen } from '../../features/disputes';
-import { TransactionDetailScreen } from '../../features/transaction-detail';
-import { TransactionsScreen } from '../../features/transactions';
+import {
+  ReportProblemScreen,
+  TransactionDetailScreen,
+  TransactionsScreen,
+} from '../../features/transactions';
+import { TransactionTripRow } from '../../features/trips';
 import { Stack } from '../Stack';
 
 export const transactionScreens = (
   <Stack.Group>
     <Stack.Screen name="Transactions" component={TransactionsScreen} />
-    <Stack.Screen
-      name="TransactionDetail"
-      component={TransactionDetailScreen}
-    />
+    <Stack.Screen name="TransactionDetail">
+      {(props) => (
+        <TransactionDetailScreen {...props} TripRow={TransactionTripRow} />
+      )}
+    </Stack.Screen>
     <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
   </Stack.Group>
 );

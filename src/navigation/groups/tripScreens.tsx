@@ -1,5 +1,5 @@
-import { StatementsScreen } from '../../features/statements';
 import {
+  StatementsScreen,
   TripDetailScreen,
   TripFormScreen,
   TripWrapUpScreen,

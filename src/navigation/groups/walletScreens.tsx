@@ -1,5 +1,5 @@
+import { WalletDetailScreen } from '../../features/home';
 import { SwapReceiptScreen, SwapScreen } from '../../features/swap';
-import { WalletDetailScreen } from '../../features/wallet-detail';
 import { SLIDE_UP_OPTIONS, Stack } from '../Stack';
 
 export const walletScreens = (

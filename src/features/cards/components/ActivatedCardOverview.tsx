@@ -4,7 +4,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RowGroup } from '../../../components';
-import { RecentTransactions } from '../../transactions';
 import type { Card } from '../hooks/useCards';
 import { FreezeRow } from './FreezeRow';
 import { PhysicalCardRow } from './PhysicalCardRow';
@@ -47,7 +46,6 @@ export function ActivatedCardOverview({ card }: ActivatedCardOverviewProps) {
           onPress={() => navigation.navigate('CancelCard', params)}
         />
       </RowGroup>
-      <RecentTransactions cardId={card.id} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow, MoneyRow, RowGroup } from '../../../components';
 import { tw } from '../../../theme';
-import { usePricing } from '../../help';
+import { usePricing } from '../../account';
 import { CardThumbnail } from './CardThumbnail';
 
 export function OrderSummary() {

@@ -5,7 +5,7 @@ import { readData, useApi, useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import { useAppState, useHasPassed } from '../../../hooks';
-import { useStepUp } from '../../step-up';
+import { useStepUp } from '../../device-auth';
 
 type CardSecrets = Schemas['RevealedCard'] & { deadlineMs: number };
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { readData, useApi } from '../../../api';
+import { useStepUp } from '../../device-auth';
 import { CARD_CHANGE_KEY } from '../../notifications';
-import { useStepUp } from '../../step-up';
 
 export function useChangePin(cardId: string) {
   const api = useApi();

@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys, readData, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
+import { useStepUp } from '../../device-auth';
 import { CARD_CHANGE_KEY } from '../../notifications';
-import { useStepUp } from '../../step-up';
 
 export function useOrderPhysicalCard() {
   const api = useApi();

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Snowflake from 'lucide-react-native/icons/snowflake';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Chip,
@@ -14,14 +15,20 @@ import {
 } from '../../../components';
 import type { TabRoutes } from '../../../navigation/routes';
 import { tw } from '../../../theme';
-import { findCardByType } from '../cardSelectors';
+import { findCardByType, isCardActivated } from '../cardSelectors';
 import { CardOverview } from '../components/CardOverview';
 import { useCards } from '../hooks/useCards';
+
+interface CardScreenProps extends BottomTabScreenProps<TabRoutes, 'Card'> {
+  /** Passed by the navigator, because `transactions` imports `cards`. */
+  Transactions: ComponentType<{ cardId: string }>;
+}
 
 export function CardScreen({
   navigation,
   route,
-}: BottomTabScreenProps<TabRoutes, 'Card'>) {
+  Transactions,
+}: CardScreenProps) {
   const { t } = useTranslation(['cards', 'common']);
   const rootNavigation = useNavigation();
   const cardsQuery = useCards();
@@ -70,6 +77,9 @@ export function CardScreen({
       >
         {() => <CardOverview card={selectedCard} />}
       </QueryContent>
+      {selectedCard && isCardActivated(selectedCard) && (
+        <Transactions key={selectedCard.id} cardId={selectedCard.id} />
+      )}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import {
   useCopyText,
 } from '../../../components';
 import { formatInternationalNumber } from '../../../utils/mobileNumbers';
-import { useSupportContact } from '../../account';
+import { useSupportContact } from '../hooks/useSupportContact';
 
 /** A panel that calls or emails support. It needs no signed-in user. */
 export function SupportContactRows() {

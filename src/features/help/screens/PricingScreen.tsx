@@ -7,9 +7,9 @@ import {
   SkeletonRows,
 } from '../../../components';
 import { tw } from '../../../theme';
+import { usePricing } from '../../account';
 import { FeesSection } from '../components/FeesSection';
 import { LimitsSection } from '../components/LimitsSection';
-import { usePricing } from '../hooks/usePricing';
 
 export function PricingScreen() {
   const { t } = useTranslation('help');

@@ -1,7 +1,7 @@
 import { listPageResults } from '../../../api';
 import { Screen } from '../../../components';
 import { UnresolvedActionNotices } from '../../money-actions';
-import { ConfirmMobilePrompt } from '../../personal-details';
+import { ConfirmMobilePrompt } from '../../settings';
 import { useTransactions } from '../../transactions';
 import { BalancePanel } from '../components/BalancePanel';
 import { HomeHeader } from '../components/HomeHeader';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow, MoneyRow, ReceiptScreen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { describeFundingCard } from '../../funding-cards';
 import { PushPermissionPrompt } from '../../notifications';
+import { describeFundingCard } from '../cardLabels';
 
 export function LoadReceiptScreen({
   navigation,

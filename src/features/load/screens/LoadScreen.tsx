@@ -7,15 +7,13 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
-import {
-  FundingCardPicker,
-  PaymentSheet,
-  useFundingCards,
-} from '../../funding-cards';
 import { MoneyActionButton } from '../../money-actions';
 import { AmountChips } from '../components/AmountChips';
+import { FundingCardPicker } from '../components/FundingCardPicker';
 import { Keypad } from '../components/Keypad';
 import { LoadAmountSummary } from '../components/LoadAmountSummary';
+import { PaymentSheet } from '../components/PaymentSheet';
+import { useFundingCards } from '../hooks/useFundingCards';
 import { useLoadAction } from '../hooks/useLoadAction';
 import { useLoadAmount } from '../hooks/useLoadAmount';
 import { useLoadLimits } from '../hooks/useLoadLimits';

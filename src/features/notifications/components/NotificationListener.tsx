@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { PushMessage } from '../../../services';
-import { useLiveUpdates } from '../../live-updates';
 import { useIsOwnCardChange } from '../hooks/useIsOwnCardChange';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useRefetchInbox } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';

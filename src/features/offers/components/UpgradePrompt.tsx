@@ -4,7 +4,8 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { IconBadge, ListRow, RowGroup } from '../../../components';
-import { StudentIdNotice, useCurrentStudentId } from '../../student-id';
+import { useCurrentStudentId } from '../hooks/useCurrentStudentId';
+import { StudentIdNotice } from './StudentIdNotice';
 import { UpgradeBanner } from './UpgradeBanner';
 
 interface UpgradePromptProps {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryContent, Screen } from '../../../components';
-import { useCardProgram } from '../../card-program';
 import { OfferListSkeleton } from '../components/OfferListSkeleton';
 import { OffersHeader } from '../components/OffersHeader';
 import { UpgradePrompt } from '../components/UpgradePrompt';
+import { useCardProgram } from '../hooks/useCardProgram';
 import { OfferListScreen } from './OfferListScreen';
 
 /** The Offers tab: the list for student and youth cards, else the upgrade prompt. */

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Footnote, Notice, RowGroup } from '../../../components';
 import { useCards } from '../../cards';
 import type { CurrencyRate } from '../../rates';
-import type { Wallet } from '../../wallets';
-import { predictPayment } from '../paymentPrediction';
-import type { Price } from '../paymentPrediction';
+import { predictPayment } from '../../wallets';
+import type { Price, Wallet } from '../../wallets';
 import { CashbackEstimateRow } from './CashbackEstimateRow';
 import { PredictionRow } from './PredictionRow';
 

@@ -11,7 +11,7 @@ import {
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { formatList } from '../../../utils/text';
-import type { PaymentPrediction } from '../paymentPrediction';
+import type { PaymentPrediction } from '../../wallets';
 
 interface PredictionRowProps {
   prediction: PaymentPrediction;

@@ -10,9 +10,8 @@ import {
 import { getTypingError, parseDecimalAmount } from '../../../utils/parseAmount';
 import type { ParsedAmount } from '../../../utils/parseAmount';
 import type { CurrencyRate } from '../../rates';
-import { useWallets } from '../../wallets';
+import { convertToAud, useWallets } from '../../wallets';
 import { usePriceCurrency } from '../hooks/usePriceCurrency';
-import { convertToAud } from '../paymentPrediction';
 import { AudValuePanel } from './AudValuePanel';
 import { PaymentPreview } from './PaymentPreview';
 import { ReferencePrices } from './ReferencePrices';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, ChipRow, Section, Touchable } from '../../../components';
 import { tw } from '../../../theme';
-import { PayeeAvatar } from '../../payees';
-import type { Payee } from '../../payees';
+import type { Payee } from '../payeeSelectors';
+import { PayeeAvatar } from './PayeeAvatar';
 
 interface RecentPayeesProps {
   payees: Payee[];

@@ -11,8 +11,9 @@ import {
   Section,
   SkeletonRows,
 } from '../../../components';
-import { PayeeRow, usePayees } from '../../payees';
-import type { Payee } from '../../payees';
+import { usePayees } from '../hooks/usePayees';
+import type { Payee } from '../payeeSelectors';
+import { PayeeRow } from './PayeeRow';
 import { RecentPayees } from './RecentPayees';
 
 interface RecipientSuggestionsProps {

@@ -12,14 +12,18 @@ import {
 } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { PayeeRow } from '../../payees';
-import type { Payee } from '../../payees';
-import { NegativeBalanceNotice } from '../../wallet-detail';
-import { WalletAmountPanel, findWallet, useWallets } from '../../wallets';
+import {
+  NegativeBalanceNotice,
+  TopUpButton,
+  WalletAmountPanel,
+  findWallet,
+  useWallets,
+} from '../../wallets';
 import { useSendAmount } from '../hooks/useSendAmount';
 import { useSendLimits } from '../hooks/useSendLimits';
+import type { Payee } from '../payeeSelectors';
 import { DailyCapPanel } from './DailyCapPanel';
-import { TopUpButton } from './TopUpButton';
+import { PayeeRow } from './PayeeRow';
 
 interface SendAmountFormProps {
   payee: Payee;

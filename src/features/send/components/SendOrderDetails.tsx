@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow, MoneyRow, RowGroup } from '../../../components';
 import { formatMobile } from '../../../utils/mobileNumbers';
-import { BankAccountRows } from '../../payees';
 import type { SendOrder } from '../hooks/useSendAction';
+import { BankAccountRows } from './BankAccountRows';
 
 interface SendOrderDetailsProps {
   order: SendOrder;

@@ -7,7 +7,7 @@ import {
 } from '../../../components';
 import type { ButtonProps } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { useAddPayee } from '../../payees';
+import { useAddPayee } from '../hooks/useAddPayee';
 
 export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
   const { t } = useTranslation('send');

@@ -14,12 +14,16 @@ import {
 import type { StackScreenProps } from '../../../navigation/routes';
 import { colors } from '../../../theme';
 import { formatMobile, normalizeMobile } from '../../../utils/mobileNumbers';
-import { ContactList, PersonRow, searchPeople } from '../../contacts';
-import { PayeeRow, listUnsavedPayees, usePayees } from '../../payees';
-import type { Payee } from '../../payees';
-import { MyCodeButton } from '../../payment-codes';
+import { ContactList } from '../components/ContactList';
+import { MyCodeButton } from '../components/MyCodeButton';
+import { PayeeRow } from '../components/PayeeRow';
+import { PersonRow } from '../components/PersonRow';
 import { RecipientSuggestions } from '../components/RecipientSuggestions';
+import { usePayees } from '../hooks/usePayees';
 import { useRecipientLookup } from '../hooks/useRecipientLookup';
+import { listUnsavedPayees } from '../payeeSelectors';
+import type { Payee } from '../payeeSelectors';
+import { searchPeople } from '../people';
 
 export function SendScreen({ navigation, route }: StackScreenProps<'Send'>) {
   const { t } = useTranslation(['send', 'contacts']);

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { Chip, ChipRow } from '../../../components';
-import { getPersonLabel } from '../../contacts';
+import { getPersonLabel } from '../../send';
 import type { SplitDraftEditor } from '../hooks/useSplitDraft';
 
 interface ParticipantChipsProps {

@@ -10,8 +10,8 @@ import {
   Section,
 } from '../../../components';
 import { normalizeMobile } from '../../../utils/mobileNumbers';
-import { ContactList, searchPeople } from '../../contacts';
-import type { Person } from '../../contacts';
+import { ContactList, searchPeople } from '../../send';
+import type { Person } from '../../send';
 import type { SplitDraftEditor } from '../hooks/useSplitDraft';
 import {
   useRecentParticipants,

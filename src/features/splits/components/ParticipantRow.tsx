@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
 import { textStyles, tw } from '../../../theme';
-import { PersonAvatar, getPersonLabel } from '../../contacts';
+import { PersonAvatar, getPersonLabel } from '../../send';
 import type { Participant } from '../splitDraft';
 
 // The input's horizontal padding, in characters.

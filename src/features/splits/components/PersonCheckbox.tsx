@@ -1,6 +1,6 @@
 import { SelectionMark, Touchable } from '../../../components';
-import { PersonRow } from '../../contacts';
-import type { Person } from '../../contacts';
+import { PersonRow } from '../../send';
+import type { Person } from '../../send';
 
 interface PersonCheckboxProps {
   person: Person;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow, Pill } from '../../../components';
 import { formatMoney } from '../../../utils/money';
-import { PersonAvatar } from '../../contacts';
+import { PersonAvatar } from '../../send';
 import {
   SHARE_STATE_COLORS,
   getParticipantLabel,

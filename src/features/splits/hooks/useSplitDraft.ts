@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { StackRoutes } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { useCurrentUser } from '../../account';
-import type { Person } from '../../contacts';
+import type { Person } from '../../send';
 import { computeEqualShares } from '../splitDraft';
 import type { SplitDraft } from '../splitDraft';
 

@@ -10,10 +10,15 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { MoneyActionButton } from '../../money-actions';
-import { FirstPaymentNotice, PaymentHeadline, TopUpButton } from '../../send';
+import { FirstPaymentNotice, PaymentHeadline } from '../../send';
 import { QuoteSummary, RefreshRateButton } from '../../swap';
-import { NegativeBalanceNotice } from '../../wallet-detail';
-import { findWallet, isOverdrawn, useWallets } from '../../wallets';
+import {
+  NegativeBalanceNotice,
+  TopUpButton,
+  findWallet,
+  isOverdrawn,
+  useWallets,
+} from '../../wallets';
 import { SourceWalletRow } from '../components/SourceWalletRow';
 import { usePayShareAction } from '../hooks/usePayShareAction';
 import { useShareFunding } from '../hooks/useShareFunding';

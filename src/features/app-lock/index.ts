@@ -1,1 +1,0 @@
-export { AppLockProvider } from './components/AppLockProvider';

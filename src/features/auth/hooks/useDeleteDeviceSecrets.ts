@@ -1,0 +1,13 @@
+import { useServices } from '../../../services';
+import { useEnrolmentStore } from '../../device-auth';
+import { deleteDeviceCredential } from '../deviceCredentials';
+
+/** Returns a function that deletes what outlives sign-out: the device credential and biometric key. */
+export function useDeleteDeviceSecrets(): (userId: string) => Promise<void> {
+  const { tokenStore } = useServices();
+  const { deleteEnrolment } = useEnrolmentStore();
+  return async (userId) => {
+    await deleteDeviceCredential(tokenStore, userId);
+    await deleteEnrolment();
+  };
+}

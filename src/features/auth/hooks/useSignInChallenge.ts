@@ -1,0 +1,20 @@
+import { hasErrorCode, readData, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useEnrolmentStore } from '../../device-auth';
+
+/** Returns a function that requests a challenge, and deletes the biometric key if it is revoked. */
+export function useSignInChallenge() {
+  const api = useApi();
+  const { deleteEnrolment } = useEnrolmentStore();
+
+  return async (body: Schemas['CreateSignInChallengeRequest']) => {
+    try {
+      return await readData(api.POST('/auth/biometric/challenge', { body }));
+    } catch (error) {
+      if (hasErrorCode(error, 'biometric_sign_in_unavailable')) {
+        await deleteEnrolment();
+      }
+      throw error;
+    }
+  };
+}

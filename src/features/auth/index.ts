@@ -1,0 +1,15 @@
+export { useCardReadyToast } from './hooks/useCardReadyToast';
+export { useDeleteDeviceSecrets } from './hooks/useDeleteDeviceSecrets';
+export { useDeviceCredentialSync } from './hooks/useDeviceCredentialSync';
+export { AccountLoadingScreen } from './screens/AccountLoadingScreen';
+export { CodeEntryScreen } from './screens/CodeEntryScreen';
+export { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
+export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+export { SignInCodeScreen } from './screens/SignInCodeScreen';
+export { SignInScreen } from './screens/SignInScreen';
+export { SignUpCodeScreen } from './screens/SignUpCodeScreen';
+export { SignUpDetailsScreen } from './screens/SignUpDetailsScreen';
+export { SignUpDocumentScreen } from './screens/SignUpDocumentScreen';
+export { SignUpScreen } from './screens/SignUpScreen';
+export { VerificationScreen } from './screens/VerificationScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen';

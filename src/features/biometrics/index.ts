@@ -1,3 +1,0 @@
-export { BiometricSettingsRows } from './components/BiometricSettingsRows';
-export { useBiometry } from './hooks/useBiometry';
-export { useEnrolment, useEnrolmentStore } from './hooks/useEnrolment';

@@ -1,2 +1,0 @@
-export { useCardProgram } from './hooks/useCardProgram';
-export { CardProgramScreen } from './screens/CardProgramScreen';

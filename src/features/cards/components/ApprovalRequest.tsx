@@ -1,0 +1,61 @@
+import Big from 'big.js';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  AppText,
+  IconBadge,
+  LargeAmount,
+  MoneyRow,
+  Notice,
+  Pill,
+  RowGroup,
+} from '../../../components';
+import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import type { TimedApproval } from '../hooks/usePaymentApproval';
+import { ApprovalCardRow } from './ApprovalCardRow';
+import { ApprovalCountdown } from './ApprovalCountdown';
+import { FreezeToggleNotice } from './FreezeToggleNotice';
+
+interface ApprovalRequestProps {
+  approval: TimedApproval;
+}
+
+export function ApprovalRequest({ approval }: ApprovalRequestProps) {
+  const { t } = useTranslation('paymentApprovals');
+  const isCardCheck = Big(approval.localAmount).eq(0);
+  const isForeignCurrency = approval.localCurrency !== HOME_CURRENCY;
+
+  return (
+    <>
+      <View style={tw`grow items-center justify-center pb-1`}>
+        <IconBadge icon={ShoppingBag} size={72} />
+        <AppText variant="section" style={tw`mt-3 text-center`}>
+          {approval.merchantName}
+        </AppText>
+        <LargeAmount
+          amount={approval.localAmount}
+          currency={approval.localCurrency}
+        />
+        {isCardCheck && <Pill label={t('cardCheck')} color="accent" />}
+      </View>
+      <FreezeToggleNotice
+        cardId={approval.cardId}
+        action="unfreeze"
+        actionLabel={t('frozenCard.action')}
+        color="warning"
+        title={t('frozenCard.title')}
+        message={t('frozenCard.message')}
+      />
+      <RowGroup>
+        <ApprovalCountdown approval={approval} />
+        {isForeignCurrency && !isCardCheck && (
+          <MoneyRow label={t('worth')} amount={approval.billingAmountAUD} />
+        )}
+        <ApprovalCardRow last4={approval.cardLast4} />
+      </RowGroup>
+      <Notice message={t('scamWarning')} />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components';
+import { useCard } from '../hooks/useCards';
+
+interface SecureCardNoticeProps {
+  cardId: string;
+}
+
+/** Leads to freezing or replacing the card. Renders nothing once the card is cancelled. */
+export function SecureCardNotice({ cardId }: SecureCardNoticeProps) {
+  const { t } = useTranslation('paymentApprovals', { keyPrefix: 'secureCard' });
+  const navigation = useNavigation();
+  const card = useCard(cardId);
+  if (card === undefined) {
+    return null;
+  }
+  return (
+    <Notice
+      color="warning"
+      title={t('title')}
+      message={t('message')}
+      action={{
+        label: t('action'),
+        onPress: () =>
+          navigation.dispatch(StackActions.replace('CancelCard', { cardId })),
+      }}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys, readData, useApi } from '../../../api';
+import { useStepUp } from '../../device-auth';
+import { addDeadline } from './usePaymentApproval';
+
+export type DecisionMutation = ReturnType<typeof useDecideApproval>;
+
+export function useDecideApproval(approvalId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const sendWithStepUp = useStepUp();
+  const params = { path: { id: approvalId } };
+  const queryKey = queryKeys.paymentApproval(approvalId);
+
+  const approvePayment = () =>
+    sendWithStepUp((stepUpProof) =>
+      readData(
+        api.POST('/payment-approvals/{id}/approve', {
+          params,
+          body: { stepUpProof },
+        })
+      )
+    );
+  const rejectPayment = () =>
+    readData(api.POST('/payment-approvals/{id}/reject', { params }));
+
+  return useMutation({
+    // A changed key resets the mutation, so one approval's error never shows on the next.
+    mutationKey: queryKey,
+    mutationFn: (decision: 'approve' | 'reject') =>
+      decision === 'approve' ? approvePayment() : rejectPayment(),
+    onSuccess: (approval) =>
+      queryClient.setQueryData(queryKey, addDeadline(approval)),
+    // After an error, the approval may have expired or been decided all the same.
+    onSettled() {
+      queryClient.invalidateQueries({ queryKey });
+      queryClient.invalidateQueries({
+        queryKey: queryKeys.openPaymentApprovals,
+      });
+    },
+  });
+}

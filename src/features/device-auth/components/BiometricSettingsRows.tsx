@@ -1,0 +1,81 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
+import { IconBadge, ListRow, SwitchRow, useToast } from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { useCurrentUser } from '../../account';
+import { useBiometry } from '../hooks/useBiometry';
+import { useDisableBiometrics } from '../hooks/useDisableBiometrics';
+import { useEnableBiometrics } from '../hooks/useEnableBiometrics';
+import { useEnrolment, useEnrolmentStore } from '../hooks/useEnrolment';
+import { PasswordSheet } from './PasswordSheet';
+
+/** The biometrics and app lock switches, for a RowGroup. */
+export function BiometricSettingsRows() {
+  const { t } = useTranslation('biometrics');
+  const { showErrorToast } = useToast();
+  const isOffline = useIsOffline();
+  const { id: userId } = useCurrentUser();
+  const { isUnavailable, name, icon } = useBiometry();
+  const { data: enrolment } = useEnrolment();
+  const { saveEnrolment } = useEnrolmentStore();
+  const enableBiometrics = useEnableBiometrics();
+  const disableBiometrics = useDisableBiometrics();
+  const passwordSheet = useDisclosure();
+  const isEnrolled = enrolment?.userId === userId;
+
+  function handleBiometricsChange(isOn: boolean): void {
+    if (isOn) {
+      passwordSheet.open();
+    } else {
+      disableBiometrics.mutate(undefined, { onError: showErrorToast });
+    }
+  }
+
+  function handlePasswordFinish(outcome: Promise<unknown>): void {
+    passwordSheet.close();
+    outcome.catch(showErrorToast);
+  }
+
+  // An enrolled user keeps the switches, to turn off a lock that the phone can no longer open.
+  if (isUnavailable && !isEnrolled) {
+    return (
+      <ListRow
+        title={t('unavailable.title')}
+        subtitle={t('unavailable.subtitle')}
+        leading={<IconBadge icon={icon} color="text-muted" />}
+      />
+    );
+  }
+  return (
+    <>
+      <SwitchRow
+        title={t('enrolment.title', { name })}
+        subtitle={t('enrolment.subtitle')}
+        leading={<IconBadge icon={icon} />}
+        isOn={isEnrolled}
+        isDisabled={isOffline || disableBiometrics.isPending}
+        onChange={handleBiometricsChange}
+      />
+      <SwitchRow
+        title={t('appLock.title')}
+        subtitle={t(
+          isEnrolled ? 'appLock.subtitle' : 'appLock.needsEnrolment',
+          { name }
+        )}
+        leading={<IconBadge icon={LockKeyhole} />}
+        isOn={isEnrolled && enrolment.isAppLockOn}
+        isDisabled={!isEnrolled}
+        onChange={(isAppLockOn) =>
+          saveEnrolment({ userId, isAppLockOn }).catch(showErrorToast)
+        }
+      />
+      {passwordSheet.isOpen && (
+        <PasswordSheet
+          sendRequest={enableBiometrics.mutateAsync}
+          onFinish={handlePasswordFinish}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard } from 'react-native';
+import {
+  BrandHeader,
+  Button,
+  Screen,
+  StatusMessage,
+} from '../../../components';
+import { useSignOut } from '../../account';
+import { useBiometry } from '../hooks/useBiometry';
+
+interface LockScreenProps {
+  onUnlock: () => void;
+}
+
+/** Android's Back would otherwise navigate behind the lock. */
+function handleBackPress(): boolean {
+  BackHandler.exitApp();
+  return true;
+}
+
+export function LockScreen({ onUnlock }: LockScreenProps) {
+  const { t } = useTranslation('appLock');
+  const { isUnavailable, name, icon } = useBiometry();
+  const signOut = useSignOut();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      handleBackPress
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Screen
+      header={<BrandHeader />}
+      footer={
+        <>
+          <Button
+            label={t('unlock', { name })}
+            icon={icon}
+            isDisabled={signOut.isPending}
+            onPress={onUnlock}
+          />
+          <Button
+            label={t('usePassword')}
+            variant="secondary"
+            isLoading={signOut.isPending}
+            requiresConnection
+            onPress={signOut.mutate}
+          />
+        </>
+      }
+    >
+      <StatusMessage
+        icon={LockKeyhole}
+        title={t('title')}
+        message={t(isUnavailable ? 'unavailableMessage' : 'message')}
+      />
+    </Screen>
+  );
+}

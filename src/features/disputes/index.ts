@@ -1,3 +1,0 @@
-export { DisputeNotice } from './components/DisputeNotice';
-export { ReportProblemButton } from './components/ReportProblemButton';
-export { ReportProblemScreen } from './screens/ReportProblemScreen';

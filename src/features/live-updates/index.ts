@@ -1,1 +1,0 @@
-export { useLiveUpdates } from './hooks/useLiveUpdates';

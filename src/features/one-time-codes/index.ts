@@ -1,2 +1,0 @@
-export { ResendCodeButton } from './components/ResendCodeButton';
-export { CodeEntryScreen } from './screens/CodeEntryScreen';

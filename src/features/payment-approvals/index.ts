@@ -1,2 +1,0 @@
-export { usePresentOpenApprovals } from './hooks/usePresentOpenApprovals';
-export { PaymentApprovalScreen } from './screens/PaymentApprovalScreen';

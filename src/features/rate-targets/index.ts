@@ -1,2 +1,0 @@
-export { CreateRateTargetScreen } from './screens/CreateRateTargetScreen';
-export { RateTargetsScreen } from './screens/RateTargetsScreen';

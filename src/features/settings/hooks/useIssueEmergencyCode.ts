@@ -1,0 +1,21 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys, readData, useApi } from '../../../api';
+import { useStepUp } from '../../device-auth';
+
+/** The code exists only in the mutation's `data`, which is discarded when its screen closes. */
+export function useIssueEmergencyCode() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const sendWithStepUp = useStepUp();
+  return useMutation({
+    mutationFn: () =>
+      sendWithStepUp((stepUpProof) =>
+        readData(api.POST('/me/emergency-code', { body: { stepUpProof } }))
+      ),
+    onSuccess() {
+      queryClient.invalidateQueries({
+        queryKey: queryKeys.emergencyCodeStatus,
+      });
+    },
+  });
+}

@@ -1,0 +1,30 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { queryKeys, readData, useSession } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useToast } from '../../../components';
+import { useCurrentUser } from '../../account';
+import { useDeleteDeviceSecrets } from '../../auth';
+
+/** The hook shows the toasts, because a live update can unmount the device's row before the reply. */
+export function useRemoveDevice({ id, isCurrent }: Schemas['Device']) {
+  const { t } = useTranslation('security');
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const user = useCurrentUser();
+  const deleteDeviceSecrets = useDeleteDeviceSecrets();
+  const { showToast, showErrorToast } = useToast();
+  return useMutation({
+    mutationFn: () =>
+      readData(
+        session.api.DELETE('/devices/{id}', { params: { path: { id } } })
+      ),
+    onSuccess() {
+      showToast(t('devices.removed'));
+      return isCurrent
+        ? deleteDeviceSecrets(user.id).finally(session.end)
+        : queryClient.invalidateQueries({ queryKey: queryKeys.devices });
+    },
+    onError: showErrorToast,
+  });
+}

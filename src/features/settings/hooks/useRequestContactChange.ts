@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+import { readData, useApi } from '../../../api';
+import { useStepUp } from '../../device-auth';
+import type { ContactDetail } from '../contactDetails';
+
+/** Has the server send a code to the new email or mobile. */
+export function useRequestContactChange() {
+  const api = useApi();
+  const sendWithStepUp = useStepUp();
+  return useMutation({
+    mutationFn: ({ contactKind, ...fields }: ContactDetail) =>
+      sendWithStepUp((stepUpProof) =>
+        readData(
+          api.POST(`/me/${contactKind}/change`, {
+            body: { ...fields, stepUpProof },
+          })
+        )
+      ),
+  });
+}

@@ -1,0 +1,14 @@
+export { ClosureOutcomeGate } from './components/ClosureOutcomeGate';
+export { ConfirmMobilePrompt } from './components/ConfirmMobilePrompt';
+export { ChangeAddressScreen } from './screens/ChangeAddressScreen';
+export { ChangeContactScreen } from './screens/ChangeContactScreen';
+export { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+export { CloseAccountScreen } from './screens/CloseAccountScreen';
+export { ClosureBankDetailsScreen } from './screens/ClosureBankDetailsScreen';
+export { ClosureReviewScreen } from './screens/ClosureReviewScreen';
+export { ConfirmMobileScreen } from './screens/ConfirmMobileScreen';
+export { ContactCodeScreen } from './screens/ContactCodeScreen';
+export { EmergencyCodeScreen } from './screens/EmergencyCodeScreen';
+export { PersonalDetailsScreen } from './screens/PersonalDetailsScreen';
+export { ProfileScreen } from './screens/ProfileScreen';
+export { SecurityScreen } from './screens/SecurityScreen';

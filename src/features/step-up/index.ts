@@ -1,3 +1,0 @@
-export { PasswordSheet } from './components/PasswordSheet';
-export { StepUpProvider, useStepUp } from './components/StepUpProvider';
-export type { StepUpProof } from './hooks/useBiometricProof';

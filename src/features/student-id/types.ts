@@ -1,5 +1,0 @@
-import type { Schemas } from '../../api';
-
-export type StudentId = Schemas['StudentId'];
-
-export type FileSource = 'camera' | 'library' | 'documents';

@@ -1,1 +1,0 @@
-export { TransactionDetailScreen } from './screens/TransactionDetailScreen';

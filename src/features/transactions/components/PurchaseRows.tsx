@@ -1,0 +1,70 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../../api';
+import { DetailRow, MoneyRow, RowGroup } from '../../../components';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney, formatRate } from '../../../utils/money';
+import { isVoided } from '../transactionAmounts';
+import type { TransactionDetail } from '../types';
+import { MerchantRows } from './MerchantRows';
+import { WalletAmountRow } from './WalletAmountRow';
+
+interface PurchaseRowsProps {
+  transaction: TransactionDetail;
+  purchase: Schemas['Purchase'];
+}
+
+/** Quotes the larger unit first: "1 AUD = 12,645 IDR" instead of "1 IDR = 0.000079 AUD". */
+function formatPurchaseRate(audPerUnit: string, currency: string): string {
+  const rate = Big(audPerUnit);
+  return rate.gt(0) && rate.lt(1)
+    ? formatRate(Big(1).div(rate), HOME_CURRENCY, currency)
+    : formatRate(rate, currency, HOME_CURRENCY);
+}
+
+export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
+  const { t } = useTranslation(['transactionDetail', 'common']);
+  const { rate } = transaction;
+  const localCurrency = transaction.localCurrency ?? transaction.currency;
+  const isCharged = !isVoided(transaction);
+
+  return (
+    <RowGroup>
+      <MerchantRows
+        transaction={transaction}
+        isOnline={purchase.paymentChannel === 'online'}
+      />
+      {purchase.paidFrom.map(({ amount, currency }, index) => (
+        <WalletAmountRow
+          key={index}
+          label={t(index === 0 ? 'rows.paidFrom' : 'rows.alsoPaidFrom')}
+          amount={amount}
+          currency={currency}
+        />
+      ))}
+      {isCharged && rate !== null && localCurrency !== HOME_CURRENCY && (
+        <>
+          {transaction.currency !== HOME_CURRENCY && (
+            <DetailRow
+              label={t('rows.worth')}
+              value={`${formatMoney(purchase.worthAUD, HOME_CURRENCY)} ${HOME_CURRENCY}`}
+            />
+          )}
+          <DetailRow
+            label={t('rows.rate')}
+            value={formatPurchaseRate(rate, localCurrency)}
+          />
+        </>
+      )}
+      {isCharged && <MoneyRow label={t('common:receipt.fee')} amount="0" />}
+      {Big(purchase.refundedAmount).gt(0) && (
+        <MoneyRow
+          label={t('rows.refunded')}
+          amount={purchase.refundedAmount}
+          currency={localCurrency}
+          color="success"
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
+import {
+  QueryContent,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+} from '../../../components';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { tw } from '../../../theme';
+import { CachedTransactionPanels } from '../components/CachedTransactionPanels';
+import { ReportProblemButton } from '../components/ReportProblemButton';
+import { TransactionPanels } from '../components/TransactionPanels';
+import { TransactionSummary } from '../components/TransactionSummary';
+import { useTransactionDetail } from '../hooks/useTransactionDetail';
+import { useCachedTransaction } from '../hooks/useTransactions';
+
+interface TransactionDetailScreenProps extends StackScreenProps<'TransactionDetail'> {
+  /** Passed by the navigator, because `trips` imports `transactions`. */
+  TripRow: ComponentType<{ transactionId: string; isSplit: boolean }>;
+}
+
+export function TransactionDetailScreen({
+  route,
+  TripRow,
+}: TransactionDetailScreenProps) {
+  const { transactionId } = route.params;
+  const detailQuery = useTransactionDetail(transactionId);
+  const cachedTransaction = useCachedTransaction(transactionId);
+  // The list's row fills the summary while the detail loads.
+  const summary = detailQuery.data ?? cachedTransaction;
+
+  if (detailQuery.isLoadingError && cachedTransaction) {
+    return (
+      <Screen query={detailQuery}>
+        <TransactionSummary transaction={cachedTransaction} />
+        <CachedTransactionPanels
+          transaction={cachedTransaction}
+          onRetry={detailQuery.refetch}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen query={detailQuery}>
+      {summary && <TransactionSummary transaction={summary} />}
+      <QueryContent
+        query={detailQuery}
+        skeleton={
+          <>
+            {!summary && (
+              <View style={tw`items-center gap-4 pb-10`}>
+                <Skeleton style={tw`size-18 rounded-full`} />
+                <Skeleton style={tw`h-4 w-28`} />
+                <Skeleton style={tw`h-12 w-44`} />
+              </View>
+            )}
+            <SkeletonRows />
+          </>
+        }
+      >
+        {(transaction) => (
+          <>
+            <TransactionPanels
+              transaction={transaction}
+              tripRow={
+                <TripRow
+                  transactionId={transaction.id}
+                  isSplit={transaction.splitId !== null}
+                />
+              }
+            />
+            <View style={tw`mt-auto`}>
+              <ReportProblemButton transaction={transaction} />
+            </View>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,2 +1,0 @@
-export { NegativeBalanceNotice } from './components/NegativeBalanceNotice';
-export { WalletDetailScreen } from './screens/WalletDetailScreen';
