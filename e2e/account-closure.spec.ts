@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser } from './support/app';
-import { confirmWithPassword } from './support/stepUp';
 import { openProfileLink, submitClosureBankDetails } from './support/profile';
 import { sendCardEvent } from './support/server';
+import { confirmWithPassword } from './support/stepUp';
 
 async function closeFundedAccount(page) {
   const user = await openAppAsNewUser(page, { balances: { AUD: '120.50' } });
@@ -20,7 +20,7 @@ test('closing an account sends its balance to the bank', async ({ page }) => {
   await expect(getText(page, '$120.50 AUD')).toBeVisible();
 });
 
-test('a closure whose reply is lost still shows its result', async ({
+test('a closure whose response is lost still shows its result', async ({
   page,
 }) => {
   await page.route('**/account-closure', async (route) => {

@@ -20,7 +20,7 @@ test('the youth card opens the offers list, without the student fares', async ({
   await expect(getButton(page, /^Student fares/)).toBeHidden();
 });
 
-test('a traveller over 30 is not offered the youth card', async ({ page }) => {
+test('a user over 30 is not offered the youth card', async ({ page }) => {
   await openCardType(page, '1980-03-14');
 
   await expect(getText(page, /outside this age range/)).toBeVisible();

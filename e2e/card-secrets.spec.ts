@@ -44,7 +44,7 @@ test('a biometric signature reveals the card with no password', async ({
   expect(await readRevealedDigits(page, 'Card number')).toHaveLength(16);
 });
 
-test('storage holds no card number, CVV or PIN after a funding card, a reveal and an activation', async ({
+test('storage contains no card number, CVV or PIN after a funding card, a reveal and an activation', async ({
   page,
 }) => {
   const user = await openAppAsNewUser(page);

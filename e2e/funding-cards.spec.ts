@@ -32,7 +32,7 @@ test('a mistyped card number is reported beside its field', async ({
   await expect(getText(page, 'Check the card number.')).toBeVisible();
 });
 
-test('a credit card is refused', async ({ page }) => {
+test('a credit card is rejected', async ({ page }) => {
   await openPaymentSheet(page);
 
   await submitPaymentSheet(page, CARD_NUMBERS.credit);

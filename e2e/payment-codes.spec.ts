@@ -4,7 +4,7 @@ import { scanCode } from './support/payments';
 import { decodeQrCode } from './support/qrCodes';
 import { confirmWithPassword } from './support/stepUp';
 
-test("scanning a friend's code pays them the amount in it", async ({
+test("scanning another user's code pays them the amount in it", async ({
   page,
   browser,
 }) => {

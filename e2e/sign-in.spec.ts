@@ -53,7 +53,7 @@ test('a forgotten password is reset with an emailed code and the ID number', asy
   await expect(getText(page, 'Hi, Mia')).toBeVisible();
 });
 
-test('a reset with the wrong ID number is refused', async ({ page }) => {
+test('a reset with the wrong ID number is rejected', async ({ page }) => {
   const user = await openWelcome(page);
 
   await resetPassword(page, user, 'PA7654321');

@@ -68,7 +68,7 @@ test.describe('creating a split of AUD 90 between three people', () => {
 test.describe('an address book of 2,000 contacts', () => {
   const contacts = Array.from({ length: 2_000 }, (_, index) => ({
     id: String(index),
-    name: `Traveller ${index}`,
+    name: `Contact ${index}`,
     phoneNumbers: [`0491${570_000 + index}`],
   }));
 
@@ -82,7 +82,7 @@ test.describe('an address book of 2,000 contacts', () => {
     await getButton(page, 'New split').click();
     await getButton(page, 'Add people').click();
     await getButton(page, /^Choose from contacts/).click();
-    await expect(getText(page, 'Traveller 0')).toBeVisible();
+    await expect(getText(page, 'Contact 0')).toBeVisible();
   });
 
   test('renders only the rows near the viewport', async ({ page }) => {
@@ -90,9 +90,9 @@ test.describe('an address book of 2,000 contacts', () => {
   });
 
   test('finds its last contact by search', async ({ page }) => {
-    await page.getByRole('searchbox').fill('traveller 1999');
+    await page.getByRole('searchbox').fill('contact 1999');
 
-    await expect(getText(page, 'Traveller 1999')).toBeVisible();
+    await expect(getText(page, 'Contact 1999')).toBeVisible();
   });
 });
 

@@ -69,7 +69,7 @@ test('an application that an operator approves opens the offers list', async ({
   await expect(getButton(page, /Ends /).first()).toBeVisible();
 });
 
-test('a document that the server cannot read is refused beside its field', async ({
+test('a document that the server cannot read is rejected beside its field', async ({
   page,
 }) => {
   await openApplication(page);

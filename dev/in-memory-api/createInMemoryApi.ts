@@ -1,5 +1,5 @@
 import type { ServerConnection } from '../../src/services';
-import { Refusal } from './defineRoute';
+import { HttpError } from './defineRoute';
 import type { Route } from './defineRoute';
 import { InMemorySocket } from './InMemorySocket';
 import * as routeGroups from './routes';
@@ -73,7 +73,7 @@ export function createInMemoryApi(): InMemoryApi {
       authorization !== null &&
       authorization !== `Bearer ${getCurrentTokens(state).accessToken}`
     ) {
-      throw new Refusal(
+      throw new HttpError(
         401,
         'not_authenticated',
         "You've been signed out. Sign in again."
@@ -84,7 +84,7 @@ export function createInMemoryApi(): InMemoryApi {
         candidate.method === method && candidate.pathPattern.test(path)
     );
     if (route === undefined) {
-      throw new Refusal(
+      throw new HttpError(
         501,
         'not_implemented',
         `The in-memory API has no route for ${method} ${path}.`
@@ -92,15 +92,15 @@ export function createInMemoryApi(): InMemoryApi {
     }
 
     const key = headers.get('Idempotency-Key');
-    if (key !== null && state.repliesByIdempotencyKey.has(key)) {
-      return state.repliesByIdempotencyKey.get(key);
+    if (key !== null && state.responsesByIdempotencyKey.has(key)) {
+      return state.responsesByIdempotencyKey.get(key);
     }
     const pathParameter = route.pathPattern.exec(path)?.[1] ?? '';
-    const reply = route.handleRequest({ body, pathParameter, query, state });
+    const response = route.handleRequest({ body, pathParameter, query, state });
     if (key !== null) {
-      state.repliesByIdempotencyKey.set(key, reply);
+      state.responsesByIdempotencyKey.set(key, response);
     }
-    return reply;
+    return response;
   }
 
   function handleRequest(request: ReceivedRequest): Response {
@@ -108,7 +108,7 @@ export function createInMemoryApi(): InMemoryApi {
     try {
       return buildJsonResponse(200, runRoute(request));
     } catch (error) {
-      if (!(error instanceof Refusal)) {
+      if (!(error instanceof HttpError)) {
         throw error;
       }
       const { status, code, message, fieldErrors } = error;
@@ -121,12 +121,12 @@ export function createInMemoryApi(): InMemoryApi {
     async fetch(sentRequest, init) {
       const request = await readRequest(sentRequest);
       const deliverRequest = () => handleRequest(request);
-      const abortion = new Promise<never>((_, reject) =>
+      const abortPromise = new Promise<never>((_, reject) =>
         init?.signal?.addEventListener('abort', reject)
       );
       return Promise.race([
         networkHandler?.(request, deliverRequest) ?? deliverRequest(),
-        abortion,
+        abortPromise,
       ]);
     },
     openWebSocket(url) {

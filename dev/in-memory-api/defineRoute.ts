@@ -39,8 +39,8 @@ export interface Route {
   handleRequest(request: RouteRequest): unknown;
 }
 
-/** A route throws this to reply with `{code, message}`. */
-export class Refusal extends Error {
+/** A route throws this to respond with `{code, message}`. */
+export class HttpError extends Error {
   readonly status: number;
   readonly code: string;
   readonly fieldErrors?: Record<string, string[]>;
@@ -58,7 +58,7 @@ export class Refusal extends Error {
   }
 }
 
-/** Defines a route whose request and reply are checked against the OpenAPI types. */
+/** Defines a route whose request and response are checked against the OpenAPI types. */
 export function defineRoute<
   Path extends keyof paths,
   RouteMethod extends Method,

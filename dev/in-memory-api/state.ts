@@ -11,7 +11,7 @@ export interface ApiState {
   fundingCards: Schemas['FundingCard'][];
   balances: Partial<Record<WalletCurrency, string>>;
   quotes: Schemas['Quote'][];
-  repliesByIdempotencyKey: Map<string, unknown>;
+  responsesByIdempotencyKey: Map<string, unknown>;
 }
 
 export function createApiState(): ApiState {
@@ -42,7 +42,7 @@ export function createApiState(): ApiState {
     fundingCards: [{ id: 'funding-card-0193', brand: 'visa', last4: '0193' }],
     balances: { AUD: '100' },
     quotes: [],
-    repliesByIdempotencyKey: new Map(),
+    responsesByIdempotencyKey: new Map(),
   };
 }
 

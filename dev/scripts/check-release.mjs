@@ -77,7 +77,7 @@ function checkBundle(platform) {
   assert.deepEqual(
     devSources,
     [],
-    `The ${platform} bundle holds dev files: ${devSources}`
+    `The ${platform} bundle contains dev files: ${devSources}`
   );
 
   execFileSync(HERMESC_PATH, [

@@ -32,7 +32,7 @@ export const SCRIPTED_NOTIFICATIONS = {
 
 interface ScriptedPushOptions {
   initialPermission?: PushPermission;
-  /** The user's answer to the system prompt. */
+  /** The user's choice in the system prompt. */
   promptResult?: 'granted' | 'denied';
 }
 

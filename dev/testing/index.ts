@@ -1,7 +1,7 @@
 export { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
-export { Refusal, defineRoute } from '../in-memory-api/defineRoute';
+export { HttpError, defineRoute } from '../in-memory-api/defineRoute';
 export { advanceTime, openTab, pressButton, typeText } from './interactions';
 export { sendLiveEvent } from './liveEvents';
-export { dropRequest, stallRequest, withholdReply } from './network';
+export { dropRequest, stallRequest, stallResponse } from './network';
 export { renderApp } from './renderApp';
 export { readStoredText, waitForCacheWrite } from './storage';

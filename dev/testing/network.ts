@@ -6,13 +6,13 @@ export function dropRequest(): Promise<Response> {
   return Promise.reject(new TypeError('Network request failed'));
 }
 
-/** The request never reaches the API and gets no reply. */
+/** The request never reaches the API and gets no response. */
 export function stallRequest(): Promise<Response> {
   return new Promise(() => {});
 }
 
-/** The API acts on the request, and its reply never arrives. */
-export function withholdReply(
+/** The API acts on the request, and its response never arrives. */
+export function stallResponse(
   _: ReceivedRequest,
   deliverRequest: () => Response
 ): Promise<Response> {

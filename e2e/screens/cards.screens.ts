@@ -83,7 +83,7 @@ test('card controls', async ({ page, context }) => {
   await getButton(page, /^Daily limit/).click();
   await getField(page, 'Limit in AUD').fill('1,250');
   await getButton(page, 'Save limit').click();
-  await captureScreen(page, 'cards-daily-limit-refused');
+  await captureScreen(page, 'cards-daily-limit-rejected');
   await getButton(page, 'Back').click();
   await toggleControl(page, 'Block AUD charges overseas');
   await getButton(page, 'Allow once').click();

@@ -17,7 +17,7 @@ test('adding a funding card', async ({ page, context }) => {
   await captureScreen(page, 'funding-cards-sheet-incomplete');
   await submitPaymentSheet(page, CARD_NUMBERS.credit);
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'funding-cards-sheet-refused');
+  await captureScreen(page, 'funding-cards-sheet-rejected');
   await submitPaymentSheet(page);
   await expect(getText(page, 'Mastercard debit')).toBeVisible();
   await captureScreen(page, 'funding-cards-full');

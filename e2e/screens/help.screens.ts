@@ -13,7 +13,7 @@ test('help', async ({ page }) => {
   await getButton(page, /^Call us/).waitFor();
   await captureScreen(page, 'help-topics');
   await getButton(page, 'What if I lose my phone?').click();
-  await captureScreen(page, 'help-answer');
+  await captureScreen(page, 'help-expanded');
   await getButton(page, 'Back').click();
 
   await captureReadStates(page, 'Fees and limits', '/pricing', 'help-pricing');

@@ -1,9 +1,9 @@
 import { test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
-import { confirmWithPassword } from '../support/stepUp';
 import { openProfileLink, signInAfterReset } from '../support/profile';
 import { EXTREME_USER, captureScreen } from '../support/screenshots';
 import { createUser } from '../support/server';
+import { confirmWithPassword } from '../support/stepUp';
 
 test('personal details', async ({ page }) => {
   const user = await openAppAsNewUser(page, {
@@ -34,7 +34,7 @@ test('personal details', async ({ page }) => {
   await getField(page, 'New email').fill(user.email);
   await getButton(page, 'Send code').click();
   await getText(page, /^That's already your email/).waitFor();
-  await captureScreen(page, 'personal-details-email-refused');
+  await captureScreen(page, 'personal-details-email-rejected');
   await getField(page, 'New email').fill(`new-${user.email}`);
   await getButton(page, 'Send code').click();
   await confirmWithPassword(page, user);

@@ -37,7 +37,7 @@ test('security', async ({ page, context }) => {
   await getField(page, 'New password').fill(NEW_PASSWORD);
   await getButton(page, 'Save').click();
   await getText(page, /isn't right/).waitFor();
-  await captureScreen(page, 'security-password-refused');
+  await captureScreen(page, 'security-password-rejected');
 });
 
 test('security after an emergency freeze', async ({ page, request }) => {

@@ -67,7 +67,7 @@ test('send: to an app user', async ({ page }) => {
   await getButton(page, 'Review').click();
   await getButton(page, /^Send Rp/).click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'send-review-refused');
+  await captureScreen(page, 'send-review-rejected');
   await getButton(page, 'Back').click();
   await getField(page, 'You send').fill('850,000');
   await getButton(page, 'Review').click();

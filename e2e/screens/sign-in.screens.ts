@@ -28,7 +28,7 @@ test('sign-in and password reset', async ({ page, context }) => {
   await context.setOffline(false);
   await submitCredentials(page, { ...user, password: 'incorrect' });
   await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'sign-in-refused');
+  await captureScreen(page, 'sign-in-rejected');
 
   await submitCredentials(page, user);
   await getField(page, '6-digit code').fill('000000');
@@ -76,7 +76,7 @@ test('a phone with no biometrics', async ({ page }) => {
   await captureScreen(page, 'sign-in-biometrics-unavailable');
 });
 
-test('app switcher cover over an open sheet', async ({ page }) => {
+test('privacy overlay above an open sheet', async ({ page }) => {
   await openAppAsNewUser(page);
   await getButton(page, 'Swap').click();
   await getButton(page, /^You get currency/).click();
@@ -84,5 +84,5 @@ test('app switcher cover over an open sheet', async ({ page }) => {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
-  await captureScreen(page, 'sign-in-privacy-cover');
+  await captureScreen(page, 'sign-in-privacy-overlay');
 });

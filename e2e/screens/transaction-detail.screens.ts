@@ -16,7 +16,7 @@ import {
   captureScreen,
   stallRequests,
 } from '../support/screenshots';
-import { openAppAsSeededTraveller } from '../support/seededUsers';
+import { openAppAsSeededTripUser } from '../support/seededUsers';
 import {
   callApi,
   callServer,
@@ -126,7 +126,7 @@ test('transaction detail of declines', async ({ page }) => {
 
 test('transaction detail of transfers', async ({ page }) => {
   const user = await createUser();
-  const friend = await createUser({ legalName: 'Jack Okafor' });
+  const otherUser = await createUser({ legalName: 'Jack Okafor' });
   await callApi(user, 'POST', '/loads', {
     amount: '900',
     fundingCardId: user.fundingCardId,
@@ -137,8 +137,8 @@ test('transaction detail of transfers', async ({ page }) => {
     sellAmount: '500',
   });
   await callApi(user, 'POST', '/swaps', { quoteId: quote.id });
-  await sendMoney(user, friend);
-  await sendMoney(friend, user);
+  await sendMoney(user, otherUser);
+  await sendMoney(otherUser, user);
   await sendToBank(user);
   await openHistory(page, user);
 
@@ -166,7 +166,7 @@ test('transaction detail of a returned payout', async ({ page }) => {
 test('transaction detail of a share and a cash back payout', async ({
   page,
 }) => {
-  await openAppAsSeededTraveller(page);
+  await openAppAsSeededTripUser(page);
   await getButton(page, 'See all: Recent').click();
   await captureScreen(page, 'transactions-several-days');
 

@@ -49,7 +49,7 @@ test('transactions', async ({ page, context }) => {
 });
 
 test('transactions empty', async ({ page, context }) => {
-  // No link opens an empty history, so an open one is refetched with an empty reply.
+  // No link opens an empty history, so an open one is refetched with an empty response.
   await openHistory(page, await createUser(TYPICAL_USER));
   await page.route('**/api/v1/transactions', (route) =>
     route.fulfill({ json: { results: [], nextCursor: null } })

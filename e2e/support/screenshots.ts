@@ -10,7 +10,7 @@ const DISPLAYS = [
   { directory: '390', width: 390, height: 844, fontScale: 1 },
 ];
 
-/** The longest name and amount that every screen must hold. */
+/** The longest name and amount that every screen must fit. */
 export const EXTREME_USER = {
   legalName: "Alexandria Nguyễn Thị O'Brien-Smith-Featherstonehaugh",
   balances: { AUD: '98765.43', IDR: '125000000', VND: '98000000' },
@@ -33,7 +33,7 @@ export const TYPICAL_USER = {
 };
 
 /**
- * Saves a picture for each display, and fails the test at its end for any defect found.
+ * Saves a screenshot for each display, and fails the test at its end for any defect found.
  * `scrollTarget` is a locator to scroll into view on each display.
  */
 export async function captureScreen(page, name, scrollTarget?) {
@@ -59,7 +59,7 @@ function matchApiPath(path) {
   return (url) => url.pathname.startsWith(`/api/v1${path}`);
 }
 
-/** Leaves requests to `path` and below unanswered, which shows loading states. */
+/** Leaves requests to `path` and below pending, which shows loading states. */
 export function stallRequests(page, path) {
   return page.route(matchApiPath(path), () => {});
 }

@@ -26,7 +26,7 @@ export function createApiClient(
 }
 
 /** Resolves to the body of a successful call, or rejects with an ApiError. */
-export async function readData<Data>(
+export async function unwrapResponse<Data>(
   call: Promise<ApiResult<Data>>
 ): Promise<Data> {
   const { data, error, response } = await call;

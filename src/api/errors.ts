@@ -1,7 +1,7 @@
 import { i18n } from '../i18n';
 import type { Schemas } from './types';
 
-/** The server refused a request. `message` is written for the user. */
+/** The server rejected a request. `message` is written for the user. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
@@ -15,7 +15,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No reply arrived from the server, which may still have acted on the request. */
+/** No response arrived from the server, which may still have acted on the request. */
 export class NetworkError extends Error {
   readonly reason: 'timeout' | 'unreachable';
 

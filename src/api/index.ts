@@ -5,7 +5,7 @@ export {
   useSession,
 } from './SessionProvider';
 export { ConnectivityProvider, useIsOffline } from './ConnectivityProvider';
-export { readData } from './client';
+export { unwrapResponse } from './client';
 export type { ApiClient } from './client';
 export {
   ApiError,

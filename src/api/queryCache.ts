@@ -13,7 +13,7 @@ type StoredQuery = DehydratedState['queries'][number];
 /** The `meta` of a query whose data is stored on the phone for offline use. */
 export const PERSISTED = { isPersisted: true };
 
-/** Changing this discards stored queries. Change it when a persisted reply changes shape. */
+/** Changing this discards stored queries. Change it when a persisted response changes shape. */
 const CACHE_FORMAT_VERSION = '1';
 const MAX_STORED_QUERIES_PER_RESOURCE = 25;
 const UNUSED_QUERY_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
@@ -28,7 +28,7 @@ export function createQueryClient(): QueryClient {
         retry: false,
         gcTime: UNUSED_QUERY_LIFETIME_MS,
       },
-      // Mutation variables can hold a password or a card number, so they are not kept.
+      // Mutation variables can contain a password or a card number, so they are not kept.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

@@ -1,6 +1,6 @@
 // A sign-out waits in the keychain until the server has ended its login.
 import type { TokenStore } from '../services';
-import { readData } from './client';
+import { unwrapResponse } from './client';
 import type { ApiClient } from './client';
 import { isLoginEnded } from './errors';
 
@@ -15,11 +15,11 @@ export function queueSignOut(
 
 async function endLogin(api: ApiClient, refreshToken: string): Promise<void> {
   try {
-    const { accessToken } = await readData(
+    const { accessToken } = await unwrapResponse(
       api.POST('/auth/refresh', { body: { refreshToken } })
     );
     const headers = { Authorization: `Bearer ${accessToken}` };
-    await readData(api.POST('/auth/signout', { headers }));
+    await unwrapResponse(api.POST('/auth/signout', { headers }));
   } catch (error) {
     if (!isLoginEnded(error)) {
       throw error;

@@ -1,7 +1,7 @@
-import { createMemoryStore } from '../../dev/stand-ins/memoryStore';
 import { createInMemoryApi } from '../../dev/in-memory-api/createInMemoryApi';
-import { Refusal, defineRoute } from '../../dev/in-memory-api/defineRoute';
-import { readData } from './client';
+import { HttpError, defineRoute } from '../../dev/in-memory-api/defineRoute';
+import { createMemoryStore } from '../../dev/stand-ins/memoryStore';
+import { unwrapResponse } from './client';
 import { CancelledError } from './errors';
 import { createSession } from './session';
 import { restoreTokens, saveTokens } from './sessionStorage';
@@ -25,11 +25,11 @@ function createTestSession() {
     onEnd,
   });
   const fetchUser = () =>
-    readData(session.api.GET('/me')).catch((error) => error);
+    unwrapResponse(session.api.GET('/me')).catch((error) => error);
   return { api, services, session, onEnd, fetchUser };
 }
 
-test('three requests that get 401 together share one refresh', async () => {
+test('three requests that get 401 together cause one refresh', async () => {
   const { api, fetchUser } = createTestSession();
   api.state.tokenGeneration += 1;
 
@@ -41,12 +41,12 @@ test('three requests that get 401 together share one refresh', async () => {
   ).toHaveLength(1);
 });
 
-test('a refused refresh ends the session', async () => {
+test('a rejected refresh ends the session', async () => {
   const { api, onEnd, fetchUser } = createTestSession();
   api.state.tokenGeneration += 1;
   api.addRoutes(
     defineRoute('post', '/auth/refresh', () => {
-      throw new Refusal(401, 'not_authenticated', 'Sign in again.');
+      throw new HttpError(401, 'not_authenticated', 'Sign in again.');
     })
   );
 
@@ -55,7 +55,7 @@ test('a refused refresh ends the session', async () => {
   expect(onEnd).toHaveBeenCalledTimes(1);
 });
 
-test('a refresh that gets no reply keeps the session', async () => {
+test('a refresh that gets no response keeps the session', async () => {
   const { api, onEnd, fetchUser } = createTestSession();
   api.state.tokenGeneration += 1;
   api.setNetwork(({ path }, deliverRequest) =>
@@ -94,7 +94,7 @@ test('a request times out after 15 seconds', async () => {
   expect(await result).toMatchObject({ reason: 'timeout' });
 });
 
-test('a reply that arrives after the session ends is discarded', async () => {
+test('a response that arrives after the session ends is discarded', async () => {
   const { api, session, fetchUser } = createTestSession();
   api.setNetwork((_, deliverRequest) => session.end().then(deliverRequest));
 

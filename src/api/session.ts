@@ -1,5 +1,5 @@
 import type { AppServices, KeyValueStore } from '../services';
-import { createApiClient, readData } from './client';
+import { createApiClient, unwrapResponse } from './client';
 import type { ApiClient } from './client';
 import { CancelledError, isLoginEnded } from './errors';
 import { queueSignOut } from './queuedSignOuts';
@@ -15,7 +15,7 @@ import type { Schemas } from './types';
 /** Why the app is signed out although the user did not ask for it. */
 export type SessionEndReason = 'revoked' | 'restoreFailed';
 
-/** One user's sign-in. Once it ends, its replies are discarded and its writes are ignored. */
+/** One user's sign-in. Once it ends, its responses are discarded and its writes are ignored. */
 export interface Session {
   api: ApiClient;
   /** The API with a timeout long enough for uploads and downloads. */
@@ -65,7 +65,7 @@ export function createSession({
 
   async function rotateTokens(): Promise<void> {
     try {
-      tokens = await readData(
+      tokens = await unwrapResponse(
         publicApi.POST('/auth/refresh', {
           body: { refreshToken: tokens.refreshToken },
         })

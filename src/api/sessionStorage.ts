@@ -7,7 +7,7 @@ type Stores = Pick<AppServices, 'cacheStore' | 'tokenStore'>;
 const TOKENS_KEY = 'tokens';
 const INSTALLATION_KEY = 'isInstalled';
 
-/** Cache keys with this prefix hold the signed-in user's data. */
+/** Cache keys with this prefix store the signed-in user's data. */
 export const SESSION_KEY_PREFIX = 'session/';
 
 async function removeItems(

@@ -4,13 +4,13 @@ import { NetworkError } from './errors';
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 
-/** Resolves to the server's reply, or rejects with a NetworkError. */
+/** Resolves to the server's response, or rejects with a NetworkError. */
 export type Transport = (
   request: Request,
   timeoutMs: number
 ) => Promise<Response>;
 
-/** The API never sends HTML, so an HTML reply comes from a captive portal or a proxy. */
+/** The API never sends HTML, so an HTML response comes from a captive portal or a proxy. */
 function isFromApi(response: Response): boolean {
   const contentType = response.headers.get('Content-Type') ?? '';
   return response.ok

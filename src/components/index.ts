@@ -77,7 +77,7 @@ export { ReceiptScreen } from './money/ReceiptScreen';
 export { useFittedFontSize } from './money/useFittedFontSize';
 export { BottomSheet } from './overlays/BottomSheet';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
-export { CoverHost } from './overlays/CoverHost';
+export { LockOverlayHost } from './overlays/LockOverlayHost';
 export { OptionSheet } from './overlays/OptionSheet';
 export type { Option } from './overlays/OptionSheet';
 export {

@@ -1,7 +1,7 @@
 export { useAnnouncement } from './useAnnouncement';
 export { useAppState } from './useAppState';
 export { useHasPassed, useMinutesSince, useSecondsUntil } from './useCountdown';
-export { CoverContext, useIsCovered } from './useCover';
+export { LockOverlayContext, useHasLockOverlay } from './useLockOverlay';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure } from './useDisclosure';
 export { useIsLargeText } from './useIsLargeText';

@@ -1,19 +1,19 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useIsCovered } from './useCover';
+import { useHasLockOverlay } from './useLockOverlay';
 
 /** Has the screen reader speak `message` when it appears or changes, but never behind the lock. */
 export function useAnnouncement(message: string | undefined): void {
-  const isCovered = useIsCovered();
+  const hasLockOverlay = useHasLockOverlay();
   const lastMessage = useRef<string>(undefined);
 
   useEffect(() => {
-    if (isCovered || message === lastMessage.current) {
+    if (hasLockOverlay || message === lastMessage.current) {
       return;
     }
     lastMessage.current = message;
     if (message) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [isCovered, message]);
+  }, [hasLockOverlay, message]);
 }

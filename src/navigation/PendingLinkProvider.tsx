@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
-import { useIsCovered } from '../hooks';
+import { useHasLockOverlay } from '../hooks';
 import { useServices } from '../services';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { parseLink } from './parseLink';
@@ -15,7 +15,7 @@ interface PendingLink {
 const [PendingLinkContext, usePendingLink] =
   createRequiredContext<PendingLink>('PendingLinkContext');
 
-/** Holds the latest link through sign-in, verification and the app lock. */
+/** Keeps the latest link through sign-in, verification and the app lock. */
 export function PendingLinkProvider({ children }: PropsWithChildren) {
   const { linkReceiver } = useServices();
   const [route, setRoute] = useState<StackRoute | null>(null);
@@ -35,15 +35,15 @@ export function PendingLinkProvider({ children }: PropsWithChildren) {
 /** Opens each link above the current screen. Render it after the navigator. */
 export function PendingLinkOpener() {
   const navigation = useNavigation();
-  const isCovered = useIsCovered();
+  const hasLockOverlay = useHasLockOverlay();
   const { route, setRoute } = usePendingLink();
 
   useEffect(() => {
-    if (route !== null && !isCovered) {
+    if (route !== null && !hasLockOverlay) {
       setRoute(null);
       navigation.dispatch(CommonActions.navigate(route.name, route.params));
     }
-  }, [isCovered, navigation, route, setRoute]);
+  }, [hasLockOverlay, navigation, route, setRoute]);
 
   return null;
 }

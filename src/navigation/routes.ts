@@ -44,7 +44,7 @@ export type StackRoutes = {
   // Transactions
   Transactions: { cardId?: string } | undefined;
   TransactionDetail: { transactionId: string };
-  ReportProblem: { transaction: Schemas['Transaction'] };
+  CreateDispute: { transaction: Schemas['Transaction'] };
 
   // Cards
   CardControls: { cardId: string };

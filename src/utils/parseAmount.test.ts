@@ -31,7 +31,7 @@ test.each([
   ['12 50', 'invalid'],
   ['1.2.3', 'invalid'],
   ['9'.repeat(30), 'tooLarge'],
-])('refuses %j in AUD as %s', (text, expectedErrorCode) => {
+])('rejects %j in AUD as %s', (text, expectedErrorCode) => {
   expect(parseAmount(text, 'AUD').errorCode).toBe(expectedErrorCode);
 });
 
@@ -42,7 +42,7 @@ test.each(['1,250', '1.250'])(
   }
 );
 
-test('refuses decimals in a currency that has none', () => {
+test('rejects decimals in a currency that has none', () => {
   expect(parseAmount('12.5', 'JPY').errorMessage).toBe(
     'JPY has no decimal places'
   );

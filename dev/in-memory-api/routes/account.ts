@@ -1,4 +1,4 @@
-import { Refusal, defineRoute } from '../defineRoute';
+import { HttpError, defineRoute } from '../defineRoute';
 import { getCurrentTokens } from '../state';
 
 export const accountRoutes = [
@@ -17,13 +17,13 @@ export const accountRoutes = [
     'get',
     '/idempotency-keys/{key}',
     ({ pathParameter: key, state }) => {
-      if (!state.repliesByIdempotencyKey.has(key)) {
-        throw new Refusal(404, 'not_found', "We couldn't find that.");
+      if (!state.responsesByIdempotencyKey.has(key)) {
+        throw new HttpError(404, 'not_found', "We couldn't find that.");
       }
       return {
         key,
         statusCode: 201,
-        body: state.repliesByIdempotencyKey.get(key),
+        body: state.responsesByIdempotencyKey.get(key),
       };
     }
   ),

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../src/api';
-import { Refusal, defineRoute } from '../defineRoute';
+import { HttpError, defineRoute } from '../defineRoute';
 import type { RouteRequest } from '../defineRoute';
 
 function updateCard(
@@ -8,7 +8,7 @@ function updateCard(
 ): Schemas['Card'] {
   const card = state.cards.find(({ id }) => id === cardId);
   if (card === undefined) {
-    throw new Refusal(404, 'not_found', "We couldn't find that.");
+    throw new HttpError(404, 'not_found', "We couldn't find that.");
   }
   return Object.assign(card, changes);
 }

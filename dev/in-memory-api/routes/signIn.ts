@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../src/api';
-import { Refusal, defineRoute } from '../defineRoute';
+import { HttpError, defineRoute } from '../defineRoute';
 import { getCurrentTokens } from '../state';
 import type { ApiState } from '../state';
 
@@ -31,7 +31,7 @@ export const signInRoutes = [
   defineRoute('post', '/auth/otp/resend', () => ONE_TIME_CODE),
   defineRoute('post', '/auth/otp/verify', ({ body, state }) => {
     if (body.code !== VALID_CODE) {
-      throw new Refusal(400, 'code_incorrect', "That code isn't right.");
+      throw new HttpError(400, 'code_incorrect', "That code isn't right.");
     }
     return buildLogin(state, getDeviceSecret(state));
   }),

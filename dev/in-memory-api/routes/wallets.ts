@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { Schemas, WalletCurrency } from '../../../src/api';
 import { WALLET_CURRENCY_FORMATS } from '../../../src/utils/currencies';
-import { Refusal, defineRoute } from '../defineRoute';
+import { HttpError, defineRoute } from '../defineRoute';
 import { convertAmount, getFixedRate } from '../rates';
 import { getServerTime } from '../state';
 import type { ApiState } from '../state';
@@ -69,7 +69,7 @@ export const walletRoutes = [
     const quote = state.quotes.find(({ id }) => id === body.quoteId)!;
     const createdAt = getServerTime(state).toISOString();
     if (quote.expiresAt <= createdAt) {
-      throw new Refusal(
+      throw new HttpError(
         422,
         'quote_expired',
         'That rate has expired. Refresh it to continue.'

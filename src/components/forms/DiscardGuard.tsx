@@ -8,7 +8,7 @@ interface DiscardGuardProps {
   hasUnsavedInput: boolean;
 }
 
-/** Asks before the user leaves a screen that holds unsaved input. */
+/** Asks before the user leaves a screen that has unsaved input. */
 export function DiscardGuard({ hasUnsavedInput }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

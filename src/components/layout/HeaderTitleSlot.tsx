@@ -6,7 +6,7 @@ import { tw } from '../../theme';
 /** What every header currently shows over its title, such as a notification banner. */
 export const HeaderOverlayContext = createContext<ReactNode>(null);
 
-/** The space between a header's buttons. It holds no control, so an overlay may cover it. */
+/** The space between a header's buttons. It contains no control, so an overlay may cover it. */
 export function HeaderTitleSlot({ children }: PropsWithChildren) {
   const overlay = useContext(HeaderOverlayContext);
   return (

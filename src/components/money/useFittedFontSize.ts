@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 
-// The mean advance of Inter Bold's digits and separators, rounded up, as a share of the font size.
+// The mean advance of Inter Bold's digits and separators, rounded up, as a fraction of the font size.
 const CHARACTER_WIDTH_RATIO = 0.66;
 
 /** Shrinks `maxFontSize` until `characterCount` digits fit the view that takes `onLayout`. */

@@ -16,7 +16,7 @@ import { tw } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
-import { CoverHost } from './CoverHost';
+import { LockOverlayHost } from './LockOverlayHost';
 import { ToastHost } from './ToastHost';
 
 const ANIMATION_DURATION_MS = 220;
@@ -58,7 +58,7 @@ export function BottomSheet({
   const { width, height } = useWindowDimensions();
   // The library treats a duration of 0 as unset.
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
-  // `onModalHide` precedes the native dismissal, during which iOS refuses to present a modal.
+  // `onModalHide` precedes the native dismissal, during which iOS cannot present a modal.
   const hiddenEventProps =
     Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
@@ -82,7 +82,7 @@ export function BottomSheet({
       style={tw`m-0`}
     >
       <KeyboardDismisser />
-      <CoverHost
+      <LockOverlayHost
         style={[tw`justify-end`, { paddingTop: insets.top + TOP_MARGIN }]}
       >
         <KeyboardAvoider
@@ -111,7 +111,7 @@ export function BottomSheet({
           <View style={{ height: insets.bottom }} />
         </KeyboardAvoider>
         <ToastHost />
-      </CoverHost>
+      </LockOverlayHost>
     </Modal>
   );
 }

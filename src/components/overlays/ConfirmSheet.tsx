@@ -27,7 +27,7 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
-  // Holds `onConfirm` as it was at the press, since closing can clear the state that it reads.
+  // Stores `onConfirm` as it was at the press, since closing can clear the state that it reads.
   const confirmedCallback = useRef<(() => void) | null>(null);
 
   function handleConfirm(): void {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryStore } from '../../../dev/stand-ins/memoryStore';
 import { createScriptedPush } from '../../../dev/stand-ins/scriptedPushService';
 import {
-  Refusal,
+  HttpError,
   advanceTime,
   defineRoute,
   renderApp,
@@ -69,7 +69,7 @@ test('Welcome explains a sign-out by the server', async () => {
   api.state.tokenGeneration += 1;
   api.addRoutes(
     defineRoute('post', '/auth/refresh', () => {
-      throw new Refusal(401, 'not_authenticated', 'Sign in again.');
+      throw new HttpError(401, 'not_authenticated', 'Sign in again.');
     })
   );
 

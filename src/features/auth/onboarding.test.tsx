@@ -4,8 +4,8 @@ import {
   createInMemoryApi,
   pressButton,
   renderApp,
+  stallResponse,
   typeText,
-  withholdReply,
 } from '../../../dev/testing';
 import type { Schemas } from '../../api';
 
@@ -79,13 +79,13 @@ describe('an interrupted sign-up', () => {
     }
   );
 
-  test('continues when only the reply to the ID was lost', async () => {
+  test('continues when only the response to the ID was lost', async () => {
     const { api } = await renderUnverifiedUser({
       signUpStep: 'identity_document',
     });
     api.setNetwork((request, deliverRequest) =>
       request.method === 'post'
-        ? withholdReply(request, deliverRequest)
+        ? stallResponse(request, deliverRequest)
         : deliverRequest()
     );
     await typeText('Passport number', 'PA1234567');

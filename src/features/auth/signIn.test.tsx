@@ -112,7 +112,7 @@ describe('after a second user signs in', () => {
   });
 
   test.each(['cacheStore', 'tokenStore'] as const)(
-    "%s holds none of the first user's details, balances or tokens",
+    "%s contains none of the first user's details, balances or tokens",
     async (storeName) => {
       const { services } = await prepareSecondUser();
 

@@ -11,7 +11,7 @@ import {
 import { changeAppState } from '../../../dev/testing/appState';
 
 const DISPLAYED_NUMBER = '4000 0012 3456 4821';
-const REPLY_DELAY_MS = 5_000;
+const RESPONSE_DELAY_MS = 5_000;
 
 async function openCardTab({ services = {}, cards = [buildCard()] } = {}) {
   const api = createInMemoryApi();
@@ -36,15 +36,15 @@ async function revealCard(options = {}) {
   expect(queryCardNumber()).toBeVisible();
 }
 
-async function receiveReplyInAppState(appState) {
+async function receiveResponseInAppState(appState) {
   const api = await openCardTab();
   api.setNetwork(async (_, deliverRequest) => {
-    await new Promise((resolve) => setTimeout(resolve, REPLY_DELAY_MS));
+    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
     return deliverRequest();
   });
   await pressButton(/^Show details/);
   await changeAppState(appState);
-  await advanceTime(REPLY_DELAY_MS);
+  await advanceTime(RESPONSE_DELAY_MS);
 }
 
 function queryCardNumber() {
@@ -88,22 +88,22 @@ test.each(['inactive', 'background'] as const)(
   }
 );
 
-test('a reply is not rendered while the app is inactive', async () => {
-  await receiveReplyInAppState('inactive');
+test('a response is not rendered while the app is inactive', async () => {
+  await receiveResponseInAppState('inactive');
 
   expect(queryCardNumber()).toBeNull();
 });
 
-test('a reply that arrives during the Face ID prompt shows once the app is active', async () => {
-  await receiveReplyInAppState('inactive');
+test('a response that arrives during the Face ID prompt shows once the app is active', async () => {
+  await receiveResponseInAppState('inactive');
 
   await changeAppState('active');
 
   expect(queryCardNumber()).toBeVisible();
 });
 
-test('a reply that arrives in the background is discarded', async () => {
-  await receiveReplyInAppState('background');
+test('a response that arrives in the background is discarded', async () => {
+  await receiveResponseInAppState('background');
 
   await changeAppState('active');
 

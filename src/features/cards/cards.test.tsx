@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import {
-  Refusal,
+  HttpError,
   advanceTime,
   createInMemoryApi,
   defineRoute,
@@ -110,7 +110,7 @@ test('a delivered card has a complete timeline when its shipping callback was lo
   expect(screen.queryByText('Not yet')).toBeNull();
 });
 
-test('activation refuses two different PINs', async () => {
+test('activation rejects two different PINs', async () => {
   await openUnactivatedCard({ state: 'ordered' });
   await pressButton('Activate card');
 
@@ -126,7 +126,7 @@ test('a control switches back when its save fails', async () => {
   const { api } = await openControls();
   api.addRoutes(
     defineRoute('patch', '/cards/{id}/controls', () => {
-      throw new Refusal(500, 'server_error', 'Try again shortly.');
+      throw new HttpError(500, 'server_error', 'Try again shortly.');
     })
   );
 
@@ -136,7 +136,7 @@ test('a control switches back when its save fails', async () => {
   expect(getSwitch(/^ATM/)).toBeChecked();
 });
 
-test('an ambiguous daily limit is refused with its cause', async () => {
+test('an ambiguous daily limit is rejected with its cause', async () => {
   await openControls();
   await pressButton(/^Daily limit/);
 

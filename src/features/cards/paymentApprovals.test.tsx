@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
-  Refusal,
+  HttpError,
   advanceTime,
   defineRoute,
   pressButton,
@@ -45,7 +45,7 @@ async function openChallenge() {
       ({ pathParameter }) => {
         const approval = getApproval(pathParameter);
         if (approval.state === 'approved') {
-          throw new Refusal(
+          throw new HttpError(
             409,
             'approval_already_decided',
             'Already approved.'
@@ -65,7 +65,7 @@ async function openChallenge() {
   return { api, approvals, sendChallenge };
 }
 
-test('an unanswered challenge expires after five minutes', async () => {
+test('an undecided challenge expires after five minutes', async () => {
   await openChallenge();
 
   jest.setSystemTime(Date.now() + 5 * 60_000);
@@ -120,7 +120,7 @@ test('a new challenge replaces a result that was left open', async () => {
   expect(screen.getByText('Hostel')).toBeVisible();
 });
 
-test('a refused decision shows the decision that another device made', async () => {
+test('a rejected decision shows the decision that another device made', async () => {
   const { approvals } = await openChallenge();
   Object.assign(approvals[0]!, { state: 'approved' });
 

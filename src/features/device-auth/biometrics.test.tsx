@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createScriptedBiometricSigner } from '../../../dev/stand-ins/scriptedBiometricSigner';
 import {
-  Refusal,
+  HttpError,
   defineRoute,
   pressButton,
   renderApp,
@@ -18,7 +18,7 @@ const REVOKED_KEY_ROUTE = defineRoute(
   'post',
   '/auth/biometric/challenge',
   () => {
-    throw new Refusal(
+    throw new HttpError(
       403,
       'biometric_sign_in_unavailable',
       'Use your password.'
@@ -62,7 +62,7 @@ test('a wrong password leaves no key on the phone', async () => {
   const { api, biometricSigner } = await signInOnFaceIdPhone();
   api.addRoutes(
     defineRoute('put', '/me/biometric-key', () => {
-      throw new Refusal(403, 'step_up_failed', "That password isn't right.");
+      throw new HttpError(403, 'step_up_failed', "That password isn't right.");
     })
   );
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { LOAD_LIMITS } from '../../../dev/in-memory-api/routes/loads';
 import {
-  Refusal,
+  HttpError,
   createInMemoryApi,
   defineRoute,
   openTab,
@@ -53,7 +53,7 @@ test('a load is possible while the limits are unavailable', async () => {
   const api = createInMemoryApi();
   api.addRoutes(
     defineRoute('get', '/loads/limits', () => {
-      throw new Refusal(500, 'server_error', 'Try again shortly.');
+      throw new HttpError(500, 'server_error', 'Try again shortly.');
     })
   );
   await openLoad(api);

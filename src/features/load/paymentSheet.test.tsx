@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
-  Refusal,
+  HttpError,
   createInMemoryApi,
   defineRoute,
   pressButton,
@@ -21,11 +21,11 @@ async function fillPaymentSheet() {
   return app;
 }
 
-async function submitRefusedCard() {
+async function submitRejectedCard() {
   const { api } = await fillPaymentSheet();
   api.addRoutes(
     defineRoute('post', '/funding-cards', () => {
-      throw new Refusal(422, 'card_not_supported', 'Use a debit card.');
+      throw new HttpError(422, 'card_not_supported', 'Use a debit card.');
     })
   );
   await pressButton('Save card');
@@ -40,14 +40,14 @@ test('an incomplete field shows its error', async () => {
   expect(screen.getByText('Enter it as MM/YY')).toBeOnTheScreen();
 });
 
-test("a refusal shows the server's message", async () => {
-  await submitRefusedCard();
+test("a rejection shows the server's message", async () => {
+  await submitRejectedCard();
 
   expect(screen.getByText('Use a debit card.')).toBeOnTheScreen();
 });
 
-test('a refusal keeps the input', async () => {
-  await submitRefusedCard();
+test('a rejection keeps the input', async () => {
+  await submitRejectedCard();
 
   expect(screen.getByLabelText('Card number')).toHaveDisplayValue(
     '4242 4242 4242 4242'

@@ -1,3 +1,3 @@
 export { MoneyActionButton } from './components/MoneyActionButton';
 export { UnresolvedActionNotices } from './components/UnresolvedActionNotices';
-export { isRefusal, useMoneyAction } from './hooks/useMoneyAction';
+export { isRejection, useMoneyAction } from './hooks/useMoneyAction';

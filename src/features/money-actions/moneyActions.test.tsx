@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
-  Refusal,
+  HttpError,
   advanceTime,
   defineRoute,
   pressButton,
@@ -8,7 +8,7 @@ import {
   typeText,
 } from '../../../dev/testing';
 
-const REPLY_DELAY_MS = 5_000;
+const RESPONSE_DELAY_MS = 5_000;
 
 async function prepareSwap() {
   const app = await renderApp();
@@ -25,10 +25,10 @@ function dropConnection() {
   return Promise.reject(new TypeError('Network request failed'));
 }
 
-function delaySwapReplies(api) {
+function delaySwapResponses(api) {
   api.setNetwork(({ path }, deliverRequest) => {
     const response = deliverRequest();
-    const delayMs = path === '/swaps' ? REPLY_DELAY_MS : 0;
+    const delayMs = path === '/swaps' ? RESPONSE_DELAY_MS : 0;
     return new Promise((resolve) =>
       setTimeout(() => resolve(response), delayMs)
     );
@@ -48,12 +48,12 @@ test('a double tap on Confirm sends one request', async () => {
   expect(listSwapRequests(api)).toHaveLength(1);
 });
 
-describe('a refusal', () => {
+describe('a rejection', () => {
   beforeEach(async () => {
     const { api } = await prepareSwap();
     api.addRoutes(
       defineRoute('post', '/swaps', () => {
-        throw new Refusal(422, 'insufficient_funds', 'Not enough AUD.');
+        throw new HttpError(422, 'insufficient_funds', 'Not enough AUD.');
       })
     );
     await pressButton('Confirm');
@@ -80,7 +80,7 @@ test('a timeout says that the outcome is being checked', async () => {
   ).toBeVisible();
 });
 
-test('a lost reply leads to the receipt', async () => {
+test('a lost response leads to the receipt', async () => {
   const { api } = await prepareSwap();
   api.setNetwork(({ path }, deliverRequest) => {
     const response = deliverRequest();
@@ -138,7 +138,7 @@ test('Home reports the outcome of an action that a restart interrupted', async (
 
 test('the screen cannot be closed while its request is in flight', async () => {
   const { api } = await prepareSwap();
-  delaySwapReplies(api);
+  delaySwapResponses(api);
   await pressButton('Confirm');
 
   await pressButton('Close');
@@ -146,13 +146,13 @@ test('the screen cannot be closed while its request is in flight', async () => {
   expect(screen.getByLabelText('You swap')).toBeVisible();
 });
 
-describe('a reply that arrives below another screen', () => {
+describe('a response that arrives below another screen', () => {
   beforeEach(async () => {
     const { api, openLink } = await prepareSwap();
-    delaySwapReplies(api);
+    delaySwapResponses(api);
     await pressButton('Confirm');
     await openLink('curlew://pay/61491570156');
-    await advanceTime(REPLY_DELAY_MS);
+    await advanceTime(RESPONSE_DELAY_MS);
   });
 
   test('leaves that screen in place', () => {
@@ -166,7 +166,7 @@ describe('a reply that arrives below another screen', () => {
   });
 });
 
-test('a throttled retry is not reported as a refusal of the action', async () => {
+test('a throttled retry is not reported as a rejection of the action', async () => {
   const { api } = await prepareSwap();
   api.setNetwork(({ path }, deliverRequest) =>
     path === '/swaps' ? dropConnection() : deliverRequest()
@@ -175,7 +175,7 @@ test('a throttled retry is not reported as a refusal of the action', async () =>
   api.setNetwork();
   api.addRoutes(
     defineRoute('post', '/swaps', () => {
-      throw new Refusal(429, 'throttled', 'Too many tries.');
+      throw new HttpError(429, 'throttled', 'Too many tries.');
     })
   );
 

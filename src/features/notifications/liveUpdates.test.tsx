@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import {
-  Refusal,
+  HttpError,
   advanceTime,
   createInMemoryApi,
   defineRoute,
@@ -139,7 +139,7 @@ test('a revoked login is signed out', async () => {
   const { api, services } = await renderApp();
   api.addRoutes(
     defineRoute('post', '/auth/refresh', () => {
-      throw new Refusal(401, 'not_authenticated', 'Sign in again.');
+      throw new HttpError(401, 'not_authenticated', 'Sign in again.');
     })
   );
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createScriptedPush } from '../../../dev/stand-ins/scriptedPushService';
 import {
-  Refusal,
+  HttpError,
   defineRoute,
   pressButton,
   renderApp,
@@ -34,7 +34,7 @@ test('a mandatory category has no switch', async () => {
   expect(screen.queryByRole('switch', { name: 'Security' })).toBeNull();
 });
 
-test('a switch changes before the server replies', async () => {
+test('a switch changes before the server responds', async () => {
   const { api } = await openPreferences();
   api.setNetwork(() => new Promise(() => {}));
 
@@ -50,7 +50,7 @@ describe('a failed update', () => {
     const { api } = await openPreferences();
     api.addRoutes(
       defineRoute('post', '/notification-preferences', () => {
-        throw new Refusal(500, 'server_error', 'Try again shortly.');
+        throw new HttpError(500, 'server_error', 'Try again shortly.');
       })
     );
     await pressButton('Card payments', 'switch');

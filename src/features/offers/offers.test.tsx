@@ -7,7 +7,7 @@ import {
 } from '../../../dev/in-memory-api/routes/offers';
 import { createStandInServices } from '../../../dev/stand-ins/createStandInServices';
 import {
-  Refusal,
+  HttpError,
   advanceTime,
   createInMemoryApi,
   defineRoute,
@@ -131,7 +131,7 @@ test('the upgrade prompt replaces the list when eligibility ends', async () => {
   api.state.user.cardProgram = 'standard';
   api.addRoutes(
     defineRoute('get', '/offers', () => {
-      throw new Refusal(403, 'upgrade_required', 'Upgrade required.');
+      throw new HttpError(403, 'upgrade_required', 'Upgrade required.');
     })
   );
 

@@ -4,7 +4,7 @@ import {
   buildStudentIdStatus,
 } from '../../../dev/in-memory-api/routes/students';
 import {
-  Refusal,
+  HttpError,
   advanceTime,
   defineRoute,
   openTab,
@@ -66,7 +66,7 @@ test('a photo from the camera is previewed', async () => {
   });
 });
 
-test('an application without a document is refused', async () => {
+test('an application without a document is rejected', async () => {
   await openApplication();
 
   await pressButton('Send application');
@@ -118,12 +118,12 @@ test('an upload outlasts the timeout of ordinary requests', async () => {
   expect(screen.getByRole('button', { name: 'Send application' })).toBeBusy();
 });
 
-test('a retry after a lost reply shows the pending application', async () => {
+test('a retry after a lost response shows the pending application', async () => {
   const { api } = await openApplication();
   await fillApplication();
   api.addRoutes(
     defineRoute('post', '/student-id', () => {
-      throw new Refusal(409, 'student_id_pending', 'Already in review.');
+      throw new HttpError(409, 'student_id_pending', 'Already in review.');
     }),
     defineRoute('get', '/student-id', () =>
       buildStudentIdStatus({ current: buildStudentId({ state: 'pending' }) })

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildRateHistory } from '../../../dev/in-memory-api/routes/rates';
 import {
-  Refusal,
+  HttpError,
   defineRoute,
   pressButton,
   renderApp,
@@ -10,7 +10,7 @@ import {
 async function openSwapWithFailingChart() {
   const { api } = await renderApp();
   const getHistory = jest.fn(() => {
-    throw new Refusal(500, 'server_error', 'Try again shortly.');
+    throw new HttpError(500, 'server_error', 'Try again shortly.');
   });
   api.addRoutes(defineRoute('get', '/rates/history', getHistory));
   await pressButton('Swap');

@@ -20,6 +20,6 @@ export function describePayeeAccount(payee: Payee): string {
   if (bsb !== null && accountNumber !== null) {
     return i18n.t('payees:bankDetails', { bsb: formatBsb(bsb), accountNumber });
   }
-  // `mobile` is null once the account no longer holds the number.
+  // `mobile` is null once the account no longer has the number.
   return mobile === null ? i18n.t('payees:appUser') : formatMobile(mobile);
 }

@@ -44,7 +44,7 @@ export function searchPeople<Item extends Searchable>(
   );
 }
 
-function listMobileHolders({ name, phoneNumbers }: Contact): Person[] {
+function listContactPeople({ name, phoneNumbers }: Contact): Person[] {
   return phoneNumbers
     .map(normalizeMobile)
     .filter((mobile) => mobile !== null)
@@ -65,7 +65,7 @@ export async function indexContacts(
   const contactsByMobile = new Map<string, IndexedContact>();
   for (let start = 0; start < contacts.length; start += INDEXING_BATCH_SIZE) {
     const batch = contacts.slice(start, start + INDEXING_BATCH_SIZE);
-    for (const person of batch.flatMap(listMobileHolders)) {
+    for (const person of batch.flatMap(listContactPeople)) {
       const searchKey = buildSearchKey(person);
       contactsByMobile.set(person.mobile, { ...person, searchKey });
     }

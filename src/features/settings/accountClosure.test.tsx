@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
-  Refusal,
+  HttpError,
   advanceTime,
   defineRoute,
   dropRequest,
@@ -9,7 +9,7 @@ import {
   readStoredText,
   renderApp,
   stallRequest,
-  withholdReply,
+  stallResponse,
 } from '../../../dev/testing';
 import { signInWithCode } from '../../../dev/testing/authentication';
 import { waitUntilSettled } from '../../../dev/testing/interactions';
@@ -27,7 +27,7 @@ function revokeLogin(api) {
   api.state.tokenGeneration += 1;
   api.addRoutes(
     defineRoute('post', '/auth/refresh', () => {
-      throw new Refusal(401, 'not_authenticated', 'Sign in again.');
+      throw new HttpError(401, 'not_authenticated', 'Sign in again.');
     })
   );
 }
@@ -46,7 +46,7 @@ async function openClosure(blockers = []) {
       outcomeToken: 'outcome-token',
     })),
     defineRoute('post', '/account-closure/outcome', () => {
-      throw new Refusal(404, 'not_found', "We couldn't find that.");
+      throw new HttpError(404, 'not_found', "We couldn't find that.");
     }),
     defineRoute('post', CLOSURE_PATH, () => {
       revokeLogin(app.api);
@@ -87,9 +87,9 @@ test('a blocker disables Continue', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
-test('the result shows when the reply is lost', async () => {
+test('the result shows when the response is lost', async () => {
   const { api } = await openClosure();
-  interceptRequests(api, CLOSURE_PATH, withholdReply);
+  interceptRequests(api, CLOSURE_PATH, stallResponse);
   await confirmClosure();
 
   await advanceTime(15_000);
@@ -98,9 +98,9 @@ test('the result shows when the reply is lost', async () => {
   expect(screen.getByText(CLOSED_TITLE)).toBeVisible();
 });
 
-test('the result shows when the live socket closes before the reply', async () => {
+test('the result shows when the live socket closes before the response', async () => {
   const { api } = await openClosure();
-  interceptRequests(api, CLOSURE_PATH, withholdReply);
+  interceptRequests(api, CLOSURE_PATH, stallResponse);
   await confirmClosure();
 
   await closeLiveSocket(api);
@@ -108,9 +108,9 @@ test('the result shows when the live socket closes before the reply', async () =
   expect(screen.getByText(CLOSED_TITLE)).toBeVisible();
 });
 
-test('the result shows when the app restarts before the reply', async () => {
+test('the result shows when the app restarts before the response', async () => {
   const { api, restartApp } = await openClosure();
-  interceptRequests(api, CLOSURE_PATH, withholdReply);
+  interceptRequests(api, CLOSURE_PATH, stallResponse);
   await confirmClosure();
 
   await restartApp();
@@ -153,7 +153,7 @@ describe('an outcome that cannot be read', () => {
 });
 
 describe("the account's keychain record", () => {
-  test('is deleted on the reply, even if the outcome cannot be read', async () => {
+  test('is deleted on the response, even if the outcome cannot be read', async () => {
     const { api, services } = await openClosure();
     interceptRequests(api, '/account-closure/outcome', dropRequest);
 
@@ -162,9 +162,9 @@ describe("the account's keychain record", () => {
     expect(await readStoredText(services.tokenStore)).not.toContain(EMAIL);
   });
 
-  test('is deleted on the outcome when the reply is lost', async () => {
+  test('is deleted on the outcome when the response is lost', async () => {
     const { api, services } = await openClosure();
-    interceptRequests(api, CLOSURE_PATH, withholdReply);
+    interceptRequests(api, CLOSURE_PATH, stallResponse);
     await confirmClosure();
 
     await closeLiveSocket(api);

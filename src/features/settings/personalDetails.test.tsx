@@ -31,7 +31,7 @@ describe('after a recent password reset', () => {
   });
 });
 
-test('a landline is refused as the new mobile', async () => {
+test('a landline is rejected as the new mobile', async () => {
   await openPersonalDetails();
   await pressButton(/Mobile/);
 

@@ -7,7 +7,7 @@ import {
   typeText,
 } from '../../../dev/testing';
 
-async function startSplitWithOneFriend(api = createInMemoryApi()) {
+async function startSplitWithOneContact(api = createInMemoryApi()) {
   await renderApp({ api });
   await pressButton('Split');
   await pressButton('New split');
@@ -18,7 +18,7 @@ async function startSplitWithOneFriend(api = createInMemoryApi()) {
 }
 
 test('a number typed in another notation is already in the split', async () => {
-  await startSplitWithOneFriend();
+  await startSplitWithOneContact();
 
   await typeText('Name or mobile', '+61 (4) 9157-0313');
 
@@ -26,7 +26,7 @@ test('a number typed in another notation is already in the split', async () => {
 });
 
 test('Done adds a number that was typed but not ticked', async () => {
-  await startSplitWithOneFriend();
+  await startSplitWithOneContact();
   await typeText('Name or mobile', '0491570737');
 
   await pressButton('Done');
@@ -43,7 +43,7 @@ test("no one can be added beyond the server's limit", async () => {
       maxTitleLength: 80,
     }))
   );
-  await startSplitWithOneFriend(api);
+  await startSplitWithOneContact(api);
 
   await typeText('Name or mobile', '0491 570 737');
 
@@ -57,7 +57,7 @@ test.each([
 ])(
   'a custom share of %s beside one of 45 shows "%s"',
   async (amountText, message) => {
-    await startSplitWithOneFriend();
+    await startSplitWithOneContact();
     await pressButton('Done');
     await pressButton('Custom');
 
@@ -68,7 +68,7 @@ test.each([
 );
 
 test('closing a split in progress asks before discarding it', async () => {
-  await startSplitWithOneFriend();
+  await startSplitWithOneContact();
   await pressButton('Done');
 
   await pressButton('Close');

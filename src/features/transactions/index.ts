@@ -3,6 +3,6 @@ export { HoldRow } from './components/HoldRow';
 export { RecentTransactions } from './components/RecentTransactions';
 export { TransactionList } from './components/TransactionList';
 export { useTransactions } from './hooks/useTransactions';
-export { ReportProblemScreen } from './screens/ReportProblemScreen';
+export { CreateDisputeScreen } from './screens/CreateDisputeScreen';
 export { TransactionDetailScreen } from './screens/TransactionDetailScreen';
 export { TransactionsScreen } from './screens/TransactionsScreen';

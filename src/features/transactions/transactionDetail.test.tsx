@@ -28,7 +28,7 @@ async function renderHomeWithTransaction(
   return renderApp({ api });
 }
 
-test('offline, a transaction that was never opened shows what its list holds', async () => {
+test('offline, a transaction that was never opened shows the fields from its list', async () => {
   const { api } = await renderHomeWithTransaction();
   api.setNetwork(dropRequest);
 

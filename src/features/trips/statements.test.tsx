@@ -1,24 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import {
-  Refusal,
+  HttpError,
   defineRoute,
   openTab,
   pressButton,
   renderApp,
 } from '../../../dev/testing';
 
-function defineRefusal(path, code, message) {
+function defineErrorRoute(path, code, message) {
   return defineRoute('get', path, () => {
-    throw new Refusal(422, code, message);
+    throw new HttpError(422, code, message);
   });
 }
 
-async function openStatements(refusalRoute) {
+async function openStatements(errorRoute) {
   const exportFile = jest.fn();
   const { api } = await renderApp({
     services: { fileExporter: { exportFile } },
   });
-  api.addRoutes(refusalRoute);
+  api.addRoutes(errorRoute);
   await openTab('Profile');
   await pressButton('Statements');
   return { exportFile };
@@ -26,7 +26,7 @@ async function openStatements(refusalRoute) {
 
 test('a statement that is too long cannot be downloaded', async () => {
   await openStatements(
-    defineRefusal(
+    defineErrorRoute(
       '/statements/file',
       'statement_too_long',
       'Choose CSV instead.'
@@ -37,15 +37,15 @@ test('a statement that is too long cannot be downloaded', async () => {
   expect(screen.getByRole('button', { name: 'Save or share' })).toBeDisabled();
 });
 
-describe('a refused download', () => {
-  const refusalRoute = defineRefusal(
+describe('a rejected download', () => {
+  const errorRoute = defineErrorRoute(
     '/statements/download',
     'throttled',
     'Try again later.'
   );
 
   test("shows the server's message", async () => {
-    await openStatements(refusalRoute);
+    await openStatements(errorRoute);
 
     await pressButton('Save or share');
 
@@ -53,7 +53,7 @@ describe('a refused download', () => {
   });
 
   test('is not saved as a file', async () => {
-    const { exportFile } = await openStatements(refusalRoute);
+    const { exportFile } = await openStatements(errorRoute);
 
     await pressButton('Save or share');
 

@@ -30,7 +30,7 @@ export const tripSchema = z
 
 export type TripFormValues = z.input<typeof tripSchema>;
 
-/** Holds every field of `trip`, because an update resets the fields that it omits. */
+/** Includes every field of `trip`, because an update resets the fields that it omits. */
 export function buildTripFormValues(trip: Trip | undefined): TripFormValues {
   return {
     countries: trip?.destinations.map(({ country }) => country) ?? [],

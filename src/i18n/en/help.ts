@@ -9,31 +9,31 @@ export const help = {
   topics: {
     lostPhone: {
       question: 'What if I lose my phone?',
-      answer:
+      explanation:
         "Enter your emergency code in any browser to freeze every card and sign out every device.\n\nNo code? Reset your password on another phone, then freeze your cards. You'll need your email and ID number, but not your SIM.",
       action: 'Emergency code',
     },
     lostCard: {
       question: 'My card is lost or stolen',
-      answer:
+      explanation:
         "Freeze it while you look. If it's gone for good, cancel and replace it: a new virtual card is ready straight away, and your money stays in your wallets.",
       action: 'Go to my cards',
     },
     holds: {
       question: 'Why is a payment pending?',
-      answer:
+      explanation:
         "The merchant is holding that money but hasn't collected it yet. Hotels and car hire can hold extra, sometimes for a few weeks. Whatever they don't collect returns to your wallet by itself.",
       action: 'See transactions',
     },
     declines: {
       question: 'Why was my card declined?',
-      answer:
+      explanation:
         "Usually the card is frozen, a card control blocked the payment, or your wallets didn't cover it. Open the payment to see the reason and the fix. If it isn't listed, it never reached us, so try another terminal.",
       action: 'See transactions',
     },
     dcc: {
       question: 'Pay in AUD or the local currency?',
-      answer:
+      explanation:
         'Choose the local currency. When a terminal or ATM overseas offers Australian dollars, it uses its own rate, which is usually worse. Card controls can block those charges for you.',
       action: 'Go to my cards',
     },

@@ -13,7 +13,7 @@ export const moneyActions = {
   unresolved: {
     checking: "We're checking whether this went through.",
     succeeded: 'This went through.',
-    refused: "This didn't go through. {{reason}}",
+    rejected: "This didn't go through. {{reason}}",
     notReceived: "This hasn't reached us, so no money has moved.",
   },
 } as const;

@@ -1,5 +1,5 @@
 import {
-  ReportProblemScreen,
+  CreateDisputeScreen,
   TransactionDetailScreen,
   TransactionsScreen,
 } from '../../features/transactions';
@@ -14,6 +14,6 @@ export const transactionScreens = (
         <TransactionDetailScreen {...props} TripRow={TransactionTripRow} />
       )}
     </Stack.Screen>
-    <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
+    <Stack.Screen name="CreateDispute" component={CreateDisputeScreen} />
   </Stack.Group>
 );

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { createRequiredContext } from '../../../utils/createRequiredContext';
 
@@ -11,7 +11,7 @@ export function useCurrentUserQuery(pollIntervalMs?: number) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.currentUser,
-    queryFn: () => readData(api.GET('/me')),
+    queryFn: () => unwrapResponse(api.GET('/me')),
     refetchInterval: pollIntervalMs,
     meta: PERSISTED,
   });

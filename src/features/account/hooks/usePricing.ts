@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function usePricing() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.pricing,
-    queryFn: () => readData(api.GET('/pricing')),
+    queryFn: () => unwrapResponse(api.GET('/pricing')),
     meta: PERSISTED,
   });
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { CancelledError, readData, useApi } from '../../../api';
+import { CancelledError, unwrapResponse, useApi } from '../../../api';
 import { useServices } from '../../../services';
 import { listDeviceCredentials } from '../deviceCredentials';
 import { useCompleteSignIn } from './useCompleteSignIn';
@@ -40,7 +40,7 @@ export function useBiometricSignIn() {
         signature,
       };
       await completeSignIn(
-        await readData(api.POST('/auth/biometric/signin', { body }))
+        await unwrapResponse(api.POST('/auth/biometric/signin', { body }))
       );
     },
   });

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useServices } from '../../../services';
 import { useEnrolmentStore } from '../../device-auth';
@@ -23,19 +23,19 @@ export function usePasswordSignIn() {
       const deviceSecret = (await listDeviceCredentials(tokenStore)).find(
         (credential) => credential.email === email
       )?.deviceSecret;
-      const reply = await readData(
+      const response = await unwrapResponse(
         api.POST('/auth/signin', {
           body: { email, password, hardwareId, deviceSecret },
         })
       );
-      if ('codeId' in reply) {
-        return reply;
+      if ('codeId' in response) {
+        return response;
       }
       if (deviceSecret !== undefined && (await readEnrolment()) !== null) {
         // Detects a key that was revoked by a password change on another device.
         await requestChallenge({ hardwareId, deviceSecret }).catch(() => null);
       }
-      await completeSignIn(reply);
+      await completeSignIn(response);
       return null;
     },
   });

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export function useSavePersonalDetails() {
@@ -7,7 +7,7 @@ export function useSavePersonalDetails() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: Schemas['SavePersonalDetailsRequest']) =>
-      readData(api.PUT('/me/personal-details', { body })),
+      unwrapResponse(api.PUT('/me/personal-details', { body })),
     onSuccess: (user) => queryClient.setQueryData(queryKeys.currentUser, user),
   });
 }

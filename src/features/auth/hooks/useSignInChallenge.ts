@@ -1,4 +1,4 @@
-import { hasErrorCode, readData, useApi } from '../../../api';
+import { hasErrorCode, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useEnrolmentStore } from '../../device-auth';
 
@@ -9,7 +9,9 @@ export function useSignInChallenge() {
 
   return async (body: Schemas['CreateSignInChallengeRequest']) => {
     try {
-      return await readData(api.POST('/auth/biometric/challenge', { body }));
+      return await unwrapResponse(
+        api.POST('/auth/biometric/challenge', { body })
+      );
     } catch (error) {
       if (hasErrorCode(error, 'biometric_sign_in_unavailable')) {
         await deleteEnrolment();

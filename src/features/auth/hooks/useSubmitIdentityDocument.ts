@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export function useSubmitIdentityDocument() {
@@ -7,9 +7,9 @@ export function useSubmitIdentityDocument() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: Schemas['SubmitIdentityDocumentRequest']) =>
-      readData(api.POST('/me/identity-document', { body })),
+      unwrapResponse(api.POST('/me/identity-document', { body })),
     onSuccess: (user) => queryClient.setQueryData(queryKeys.currentUser, user),
-    // If only the reply was lost, the server refuses a retry; the user's signUpStep shows that.
+    // If only the response was lost, the server rejects a retry; the user's signUpStep shows that.
     onError() {
       queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
     },

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useServices } from '../../../services';
 import { useCompleteSignIn } from './useCompleteSignIn';
@@ -14,7 +14,7 @@ export function useVerifyCode() {
       const { id, name } = await deviceInfoReader.getIdentity();
       const body = { ...submission, hardwareId: id, deviceName: name };
       await completeSignIn(
-        await readData(api.POST('/auth/otp/verify', { body }))
+        await unwrapResponse(api.POST('/auth/otp/verify', { body }))
       );
     },
   });

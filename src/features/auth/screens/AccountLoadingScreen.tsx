@@ -16,7 +16,7 @@ interface AccountLoadingScreenProps {
   onRetry: () => void;
 }
 
-/** Shown between sign-in and the first reply that says which screen the user needs. */
+/** Shown between sign-in and the first response that says which screen the user needs. */
 export function AccountLoadingScreen({
   error,
   onRetry,

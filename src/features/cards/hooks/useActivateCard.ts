@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { CARD_CHANGE_KEY } from '../../notifications';
 import { useCardCache } from './useCards';
@@ -10,7 +10,7 @@ export function useActivateCard(cardId: string) {
   return useMutation({
     mutationKey: CARD_CHANGE_KEY,
     mutationFn: (body: Schemas['ActivateCardRequest']) =>
-      readData(
+      unwrapResponse(
         api.POST('/cards/{id}/activate', {
           params: { path: { id: cardId } },
           body,

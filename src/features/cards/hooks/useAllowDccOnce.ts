@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { useToast } from '../../../components';
 import { useCardCache } from './useCards';
 
@@ -16,7 +16,7 @@ export function useAllowDccOnce() {
 
   return useMutation({
     mutationFn: (cardId: string) =>
-      readData(
+      unwrapResponse(
         api.POST('/cards/{id}/allow-dcc-once', {
           params: { path: { id: cardId } },
         })

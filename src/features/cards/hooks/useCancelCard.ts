@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import { CARD_CHANGE_KEY } from '../../notifications';
@@ -24,7 +24,7 @@ export function useCancelCard() {
   return useMutation({
     mutationKey: CARD_CHANGE_KEY,
     mutationFn: ({ card, reason }: Cancellation) =>
-      readData(
+      unwrapResponse(
         api.POST('/cards/{id}/cancel', {
           params: { path: { id: card.id } },
           body: { reason },

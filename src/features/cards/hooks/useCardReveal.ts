@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { readData, useApi, useIsOffline } from '../../../api';
+import { unwrapResponse, useApi, useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import { useAppState, useHasPassed } from '../../../hooks';
@@ -17,7 +17,7 @@ export interface CardReveal {
   hideSecrets: () => void;
 }
 
-/** Holds a card's number, expiry and CVV in component state, for as long as they may be shown. */
+/** Keeps a card's number, expiry and CVV in component state, for as long as they may be shown. */
 export function useCardReveal(cardId: string): CardReveal {
   const api = useApi();
   const sendWithStepUp = useStepUp();
@@ -25,18 +25,18 @@ export function useCardReveal(cardId: string): CardReveal {
   const [secrets, setSecrets] = useState<CardSecrets | null>(null);
 
   const { mutate, isPending } = useMutation({
-    // Resolves to nothing, so the mutation cache never holds the reply.
+    // Resolves to nothing, so the mutation cache never stores the response.
     async mutationFn() {
-      const reply = await sendWithStepUp((stepUpProof) =>
-        readData(
+      const response = await sendWithStepUp((stepUpProof) =>
+        unwrapResponse(
           api.POST('/cards/{id}/reveal', {
             params: { path: { id: cardId } },
             body: { stepUpProof },
           })
         )
       );
-      const deadlineMs = Date.now() + reply.displaySeconds * 1000;
-      setSecrets({ ...reply, deadlineMs });
+      const deadlineMs = Date.now() + response.displaySeconds * 1000;
+      setSecrets({ ...response, deadlineMs });
     },
     onError: showErrorToast,
   });
@@ -52,7 +52,7 @@ export function useCardReveal(cardId: string): CardReveal {
   }
 
   // iOS is inactive in the app switcher, so becoming inactive discards the secrets. It is also
-  // inactive until the Face ID prompt has closed, so a reply that arrives then is only withheld.
+  // inactive until the Face ID prompt has closed, so a response that arrives then is hidden, not discarded.
   const isInactive = appState === 'inactive';
   useEffect(() => {
     if (isInactive) {

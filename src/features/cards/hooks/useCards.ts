@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export type Card = Schemas['Card'] & {
@@ -21,7 +21,7 @@ export function useCards() {
   return useQuery({
     queryKey: queryKeys.cards,
     queryFn: async () =>
-      (await readData(api.GET('/cards'))).map(addAllowanceDeadline),
+      (await unwrapResponse(api.GET('/cards'))).map(addAllowanceDeadline),
     meta: PERSISTED,
   });
 }
@@ -31,12 +31,12 @@ export function useCard(cardId: string): Card | undefined {
   return useCards().data?.find(({ id }) => id === cardId);
 }
 
-/** Writes the replies of mutations to the `useCards` query, so they show with no refetch. */
+/** Writes the responses of mutations to the `useCards` query, so they show with no refetch. */
 export function useCardCache() {
   const queryClient = useQueryClient();
 
   async function updateCards(update: (cards?: Card[]) => Card[] | undefined) {
-    // A fetch that started before the mutation would overwrite its reply.
+    // A fetch that started before the mutation would overwrite its response.
     await queryClient.cancelQueries({
       queryKey: queryKeys.cards,
       predicate: (query) => query.state.data !== undefined,

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import { CARD_CHANGE_KEY } from '../../notifications';
 
@@ -10,7 +10,7 @@ export function useChangePin(cardId: string) {
     mutationKey: CARD_CHANGE_KEY,
     mutationFn: (pin: string) =>
       sendWithStepUp((stepUpProof) =>
-        readData(
+        unwrapResponse(
           api.PUT('/cards/{id}/pin', {
             params: { path: { id: cardId } },
             body: { pin, stepUpProof },

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import { addDeadline } from './usePaymentApproval';
 
@@ -14,7 +14,7 @@ export function useDecideApproval(approvalId: string) {
 
   const approvePayment = () =>
     sendWithStepUp((stepUpProof) =>
-      readData(
+      unwrapResponse(
         api.POST('/payment-approvals/{id}/approve', {
           params,
           body: { stepUpProof },
@@ -22,7 +22,7 @@ export function useDecideApproval(approvalId: string) {
       )
     );
   const rejectPayment = () =>
-    readData(api.POST('/payment-approvals/{id}/reject', { params }));
+    unwrapResponse(api.POST('/payment-approvals/{id}/reject', { params }));
 
   return useMutation({
     // A changed key resets the mutation, so one approval's error never shows on the next.

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import { CARD_CHANGE_KEY } from '../../notifications';
@@ -12,7 +12,7 @@ export function useOrderPhysicalCard() {
     mutationKey: CARD_CHANGE_KEY,
     mutationFn: (address: Schemas['AddressRequest']) =>
       sendWithStepUp((stepUpProof) =>
-        readData(
+        unwrapResponse(
           api.POST('/cards/physical', { body: { address, stepUpProof } })
         )
       ),

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export type TimedApproval = Schemas['PaymentApproval'] & {
@@ -21,7 +21,7 @@ export function usePaymentApproval(approvalId: string) {
   return useQuery({
     queryKey: queryKeys.paymentApproval(approvalId),
     queryFn: () =>
-      readData(
+      unwrapResponse(
         api.GET('/payment-approvals/{id}', {
           params: { path: { id: approvalId } },
         })

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { useToast } from '../../../components';
 import { useCardCache } from './useCards';
 
@@ -21,7 +21,7 @@ export function useSetCardFrozen() {
 
   return useMutation({
     mutationFn: ({ cardId, isFrozen }: FreezeRequest) =>
-      readData(
+      unwrapResponse(
         api.POST(isFrozen ? '/cards/{id}/freeze' : '/cards/{id}/unfreeze', {
           params: { path: { id: cardId } },
         })

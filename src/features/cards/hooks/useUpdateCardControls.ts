@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useCardCache } from './useCards';
 
@@ -7,10 +7,10 @@ export function useUpdateCardControls(cardId: string) {
   const api = useApi();
   const { storeCard } = useCardCache();
   return useMutation({
-    // Each reply holds every control, so updates run one at a time and the last reply is current.
+    // Each response lists every control, so updates run one at a time and the last response is current.
     scope: { id: `cardControls:${cardId}` },
     mutationFn: (body: Schemas['PatchedUpdateCardControlsRequest']) =>
-      readData(
+      unwrapResponse(
         api.PATCH('/cards/{id}/controls', {
           params: { path: { id: cardId } },
           body,

@@ -19,21 +19,21 @@ export function CancelCardScreen({
 }: StackScreenProps<'CancelCard'>) {
   const { t } = useTranslation('cards', { keyPrefix: 'cancellation' });
   const { cardId } = route.params;
-  const liveCard = useCard(cardId);
+  const openCard = useCard(cardId);
   const cancelCard = useCancelCard();
   const returnToCardTab = useReturnToCardTab();
   const confirmation = useDisclosure();
   const [reason, setReason] = useState<CancellationReason | null>(null);
 
   function handleConfirm(): void {
-    if (liveCard === undefined || reason === null) {
+    if (openCard === undefined || reason === null) {
       return;
     }
     cancelCard.mutate(
-      { card: liveCard, reason },
+      { card: openCard, reason },
       {
         onSuccess: () =>
-          liveCard.type === 'physical'
+          openCard.type === 'physical'
             ? navigation.replace('OrderCard')
             : returnToCardTab(),
       }
@@ -44,7 +44,7 @@ export function CancelCardScreen({
     <Screen
       title={t('title')}
       footer={
-        liveCard && (
+        openCard && (
           <>
             <ErrorNotice error={cancelCard.error} />
             <Button

@@ -3,7 +3,7 @@ import {
   CURSOR_PAGINATION,
   PERSISTED,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 
@@ -17,7 +17,9 @@ export function useCashbackEntries(filter: CashbackFilter) {
   return useInfiniteQuery({
     queryKey: queryKeys.cashbackEntries(state),
     queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/cashback', { params: { query: { state, cursor } } })),
+      unwrapResponse(
+        api.GET('/cashback', { params: { query: { state, cursor } } })
+      ),
     ...CURSOR_PAGINATION,
     meta: PERSISTED,
   });

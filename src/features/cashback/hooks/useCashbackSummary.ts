@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export type CashbackSummary = Omit<
@@ -13,7 +13,7 @@ export function useCashbackSummary() {
   return useQuery<CashbackSummary>({
     queryKey: queryKeys.cashbackSummary,
     queryFn: () =>
-      readData(api.GET('/cashback', { params: { query: { limit: 1 } } })),
+      unwrapResponse(api.GET('/cashback', { params: { query: { limit: 1 } } })),
     meta: PERSISTED,
   });
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useServices } from '../../../services';
 
@@ -15,7 +15,7 @@ export function useBiometricProof(): () => Promise<StepUpProof | null> {
     if (!(await biometricSigner.hasKey())) {
       return null;
     }
-    const challenge = await readData(api.POST('/step-up-challenges'));
+    const challenge = await unwrapResponse(api.POST('/step-up-challenges'));
     const signature = await biometricSigner.signPayload(
       challenge.payload,
       t('title')

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { useEnrolmentStore } from './useEnrolment';
 
 export function useDisableBiometrics() {
   const api = useApi();
   const { deleteEnrolment } = useEnrolmentStore();
   return useMutation({
-    mutationFn: () => readData(api.DELETE('/me/biometric-key')),
+    mutationFn: () => unwrapResponse(api.DELETE('/me/biometric-key')),
     onSuccess: deleteEnrolment,
   });
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { useServices } from '../../../services';
 import { useCurrentUser } from '../../account';
 import { useEnrolmentStore } from './useEnrolment';
@@ -12,7 +12,7 @@ export function useEnableBiometrics() {
   return useMutation({
     async mutationFn(password: string) {
       const publicKey = await biometricSigner.createKey();
-      await readData(
+      await unwrapResponse(
         api.PUT('/me/biometric-key', { body: { publicKey, password } })
       );
       await saveEnrolment({ userId, isAppLockOn: false });

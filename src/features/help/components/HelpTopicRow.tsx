@@ -21,7 +21,7 @@ interface HelpTopicRowProps {
   onActionPress: () => void;
 }
 
-/** A question that expands to its answer and one action. */
+/** A question that expands to its explanation and one action. */
 export function HelpTopicRow({
   topic,
   icon,
@@ -47,7 +47,7 @@ export function HelpTopicRow({
       {isExpanded && (
         <View style={tw`items-start`}>
           <AppText variant="paragraph" color="text-muted">
-            {t(`topics.${topic}.answer`)}
+            {t(`topics.${topic}.explanation`)}
           </AppText>
           <TextButton
             label={t(`topics.${topic}.action`)}

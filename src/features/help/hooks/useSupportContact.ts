@@ -3,13 +3,13 @@ import {
   usePrefetchQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { ApiClient } from '../../../api';
 
 function buildQueryOptions(api: ApiClient) {
   return queryOptions({
     queryKey: queryKeys.supportContact,
-    queryFn: () => readData(api.GET('/support')),
+    queryFn: () => unwrapResponse(api.GET('/support')),
     meta: PERSISTED,
   });
 }

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import type { FundingCard } from './useFundingCards';
 
@@ -9,7 +9,7 @@ export function useAddFundingCard() {
   const queryClient = useQueryClient();
 
   return async (credentials: Schemas['AddFundingCardRequest']) => {
-    const card = await readData(
+    const card = await unwrapResponse(
       api.POST('/funding-cards', { body: credentials })
     );
     queryClient.setQueryData<FundingCard[]>(

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export type FundingCard = Schemas['FundingCard'];
@@ -9,7 +9,7 @@ export function useFundingCards() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.fundingCards,
-    queryFn: () => readData(api.GET('/funding-cards')),
+    queryFn: () => unwrapResponse(api.GET('/funding-cards')),
     meta: PERSISTED,
   });
 }

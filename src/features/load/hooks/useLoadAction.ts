@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
@@ -10,7 +10,7 @@ export function useLoadAction(onSuccess: (load: Schemas['Load']) => void) {
   const api = useApi();
   return useMoneyAction({
     sendRequest: (body: Schemas['CreateLoadRequest'], { header }) =>
-      readData(api.POST('/loads', { params: { header }, body })),
+      unwrapResponse(api.POST('/loads', { params: { header }, body })),
     describeAction: ({ amount }) =>
       t('description', { amount: formatMoney(amount, HOME_CURRENCY) }),
     onSuccess,

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export type LoadLimits = Schemas['LoadLimits'];
@@ -8,7 +8,7 @@ export function useLoadLimits() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.loadLimits,
-    queryFn: () => readData(api.GET('/loads/limits')),
+    queryFn: () => unwrapResponse(api.GET('/loads/limits')),
     meta: PERSISTED,
   });
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import { useToast } from '../../../components';
 
 export function useRemoveFundingCard() {
@@ -11,7 +11,9 @@ export function useRemoveFundingCard() {
 
   return useMutation({
     mutationFn: (id: string) =>
-      readData(api.DELETE('/funding-cards/{id}', { params: { path: { id } } })),
+      unwrapResponse(
+        api.DELETE('/funding-cards/{id}', { params: { path: { id } } })
+      ),
     onSuccess: () => showToast(t('removal.done')),
     onError: showErrorToast,
     onSettled: () =>

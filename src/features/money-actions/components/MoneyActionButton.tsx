@@ -8,17 +8,17 @@ interface MoneyActionButtonProps extends ButtonProps {
   action: MoneyActionState;
 }
 
-/** The footer of a money flow: its button, with the action's progress or refusal above it. */
+/** The footer of a money flow: its button, with the action's progress or error above it. */
 export function MoneyActionButton({
   action,
   ...buttonProps
 }: MoneyActionButtonProps) {
   const { t } = useTranslation('moneyActions');
   const { status } = action;
-  const isUnanswered = status === 'checking' || status === 'notReceived';
-  useAnnouncement(isUnanswered ? t(`${status}.title`) : undefined);
+  const isUnresolved = status === 'checking' || status === 'notReceived';
+  useAnnouncement(isUnresolved ? t(`${status}.title`) : undefined);
 
-  if (isUnanswered) {
+  if (isUnresolved) {
     return (
       <>
         <Notice

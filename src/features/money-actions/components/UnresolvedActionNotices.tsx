@@ -11,7 +11,7 @@ import type { UnresolvedAction } from '../hooks/useUnresolvedActions';
 const OUTCOME_COLORS = {
   checking: 'accent',
   succeeded: 'success',
-  refused: 'danger',
+  rejected: 'danger',
   notReceived: 'warning',
 } as const;
 
@@ -23,7 +23,7 @@ function UnresolvedActionNotice({
   const { resolveAction } = useUnresolvedActionStore();
   const outcome = useActionOutcome(idempotencyKey);
   const reason =
-    outcome.status === 'refused' ? describeError(outcome.error) : undefined;
+    outcome.status === 'rejected' ? describeError(outcome.error) : undefined;
   const dismissAction = {
     label: t('common:actions.dismiss'),
     onPress: () => resolveAction(idempotencyKey),

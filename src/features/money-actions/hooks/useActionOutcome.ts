@@ -3,7 +3,7 @@ import {
   ApiError,
   hasErrorCode,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 import type { ApiClient, Schemas } from '../../../api';
@@ -12,7 +12,7 @@ const POLL_INTERVAL_MS = 3_000;
 
 export type FinalOutcome =
   | { status: 'succeeded'; result: unknown }
-  | { status: 'refused'; error: unknown };
+  | { status: 'rejected'; error: unknown };
 
 /** `notReceived` is not final: a delayed request can still arrive. */
 type ActionOutcome = FinalOutcome | { status: 'checking' | 'notReceived' };
@@ -20,7 +20,7 @@ type ActionOutcome = FinalOutcome | { status: 'checking' | 'notReceived' };
 export function isFinalOutcome(
   outcome: ActionOutcome | undefined
 ): outcome is FinalOutcome {
-  return outcome?.status === 'succeeded' || outcome?.status === 'refused';
+  return outcome?.status === 'succeeded' || outcome?.status === 'rejected';
 }
 
 async function fetchOutcome(
@@ -28,7 +28,7 @@ async function fetchOutcome(
   key: string
 ): Promise<ActionOutcome> {
   try {
-    const { statusCode, body } = await readData(
+    const { statusCode, body } = await unwrapResponse(
       api.GET('/idempotency-keys/{key}', { params: { path: { key } } })
     );
     if (statusCode === null) {
@@ -37,7 +37,7 @@ async function fetchOutcome(
     return statusCode < 400
       ? { status: 'succeeded', result: body }
       : {
-          status: 'refused',
+          status: 'rejected',
           error: new ApiError(statusCode, body as Schemas['Error']),
         };
   } catch (error) {
@@ -48,7 +48,7 @@ async function fetchOutcome(
   }
 }
 
-/** Asks the server what became of the action with `idempotencyKey`, until the answer is final. */
+/** Polls the outcome of the action with `idempotencyKey` until it is final. */
 export function useActionOutcome(
   idempotencyKey: string | undefined
 ): ActionOutcome {

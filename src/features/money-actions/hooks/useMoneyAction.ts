@@ -29,7 +29,7 @@ export interface MoneyActionState {
   status: 'idle' | 'submitting' | 'checking' | 'notReceived';
   /** True from confirmation until the outcome is known. The form stays unchanged meanwhile. */
   isLocked: boolean;
-  /** The server's refusal. A timeout is never an error, because its outcome is unknown. */
+  /** The server's rejection. A timeout is never an error, because its outcome is unknown. */
   error: unknown;
   /** Sends the confirmed request again with the same key. */
   retry: () => void;
@@ -47,7 +47,7 @@ interface Attempt<Variables> {
 }
 
 /** Returns whether `error` proves that the server did not perform the action. */
-export function isRefusal(error: unknown): boolean {
+export function isRejection(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     error.status < 500 &&
@@ -61,10 +61,10 @@ function isFinalError(error: unknown, isRetry: boolean): boolean {
   const isUnprocessed =
     error instanceof CancelledError ||
     (error instanceof ApiError && error.status === 429);
-  return isUnprocessed ? !isRetry : isRefusal(error);
+  return isUnprocessed ? !isRetry : isRejection(error);
 }
 
-/** Runs a money action under one idempotency key, and finds out its outcome if no reply arrives. */
+/** Runs a money action under one idempotency key, and finds out its outcome if no response arrives. */
 export function useMoneyAction<Variables, Result>({
   sendRequest,
   describeAction,
@@ -102,19 +102,19 @@ export function useMoneyAction<Variables, Result>({
       if (isStored && !isFinalError(attemptError, isRetry)) {
         throw attemptError;
       }
-      return { status: 'refused', error: attemptError };
+      return { status: 'rejected', error: attemptError };
     }
   }
 
   const request = useMutation({
     mutationFn: sendAttempt,
-    onSettled(reply, _, { idempotencyKey }) {
-      // An answer from before this request is out of date.
+    onSettled(response, _, { idempotencyKey }) {
+      // An outcome from before this request is out of date.
       queryClient.removeQueries({
         queryKey: queryKeys.actionOutcome(idempotencyKey),
       });
-      // Home reports an action that has no reply, or whose screen has closed.
-      if (reply === undefined || attemptRef.current === null) {
+      // Home reports an action that has no response, or whose screen has closed.
+      if (response === undefined || attemptRef.current === null) {
         queryClient.invalidateQueries();
       }
     },

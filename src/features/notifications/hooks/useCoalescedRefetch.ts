@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 const COALESCING_WINDOW_MS = 200;
 
 async function refetchQueries(queryClient: QueryClient): Promise<void> {
-  // Invalidation waits for a query's first fetch instead of restarting it, and that reply
+  // Invalidation waits for a query's first fetch instead of restarting it, and that response
   // can predate the event.
   const loadingQueries = queryClient.getQueryCache().findAll({
     fetchStatus: 'fetching',

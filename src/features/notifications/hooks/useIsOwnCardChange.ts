@@ -26,7 +26,7 @@ export function useIsOwnCardChange(): (notification: Notification) => boolean {
     [queryClient]
   );
 
-  // The notification can arrive before the reply.
+  // The notification can arrive before the response.
   return ({ subjectType }) =>
     subjectType === 'card' &&
     (queryClient.isMutating({ mutationKey: CARD_CHANGE_KEY }) > 0 ||

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { useToast } from '../../../components';
 import { useRefetchInbox } from './useNotifications';
 
@@ -8,7 +8,7 @@ export function useMarkAllRead() {
   const refetchInbox = useRefetchInbox();
   const { showErrorToast } = useToast();
   return useMutation({
-    mutationFn: () => readData(api.POST('/notifications/read')),
+    mutationFn: () => unwrapResponse(api.POST('/notifications/read')),
     onSuccess: refetchInbox,
     onError: showErrorToast,
   });

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 
@@ -7,7 +7,7 @@ export function useNotificationPreferences() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.notificationPreferences,
-    queryFn: () => readData(api.GET('/notification-preferences')),
+    queryFn: () => unwrapResponse(api.GET('/notification-preferences')),
     meta: PERSISTED,
   });
 }
@@ -19,10 +19,10 @@ export function useUpdateNotificationPreference() {
   const queryKey = queryKeys.notificationPreferences;
 
   return useMutation({
-    // Each reply lists every preference, so updates run one at a time.
+    // Each response lists every preference, so updates run one at a time.
     scope: { id: 'notificationPreferences' },
     mutationFn: (body: Schemas['UpdateNotificationPreferenceRequest']) =>
-      readData(api.POST('/notification-preferences', { body })),
+      unwrapResponse(api.POST('/notification-preferences', { body })),
     async onSuccess(preferences) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, preferences);

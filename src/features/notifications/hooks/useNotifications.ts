@@ -7,7 +7,7 @@ import {
   CURSOR_PAGINATION,
   PERSISTED,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 
@@ -16,7 +16,9 @@ export function useNotifications() {
   return useInfiniteQuery({
     queryKey: queryKeys.notifications,
     queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/notifications', { params: { query: { cursor } } })),
+      unwrapResponse(
+        api.GET('/notifications', { params: { query: { cursor } } })
+      ),
     ...CURSOR_PAGINATION,
     meta: PERSISTED,
   });
@@ -26,7 +28,7 @@ export function useHasUnread(): boolean {
   const api = useApi();
   const { data } = useQuery({
     queryKey: queryKeys.unreadCount,
-    queryFn: () => readData(api.GET('/notifications/unread-count')),
+    queryFn: () => unwrapResponse(api.GET('/notifications/unread-count')),
     meta: PERSISTED,
   });
   return data !== undefined && data.unreadCount > 0;

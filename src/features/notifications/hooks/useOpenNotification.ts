@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { getSubjectRoute } from '../subjectRoutes';
 import type { Notification } from '../types';
 import { useRefetchInbox } from './useNotifications';
@@ -13,7 +13,7 @@ export function useOpenNotification(): (notification: Notification) => void {
   // A failure is not reported: the subject still opens, and the item stays unread.
   const { mutate: markRead } = useMutation({
     mutationFn: (id: string) =>
-      readData(
+      unwrapResponse(
         api.POST('/notifications/{id}/read', { params: { path: { id } } })
       ),
     onSuccess: refetchInbox,

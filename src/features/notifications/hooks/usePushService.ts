@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { useServices } from '../../../services';
 import type { PushService } from '../../../services';
 import { createRequiredContext } from '../../../utils/createRequiredContext';
@@ -14,7 +14,7 @@ export function useCreatePushService(): PushService {
   return useMemo(
     () =>
       services.createPushService(async (token) => {
-        await readData(api.PUT('/push-token', { body: { token } }));
+        await unwrapResponse(api.PUT('/push-token', { body: { token } }));
       }),
     [api, services]
   );

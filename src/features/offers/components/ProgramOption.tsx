@@ -15,7 +15,7 @@ interface ProgramOptionProps extends PropsWithChildren {
   statusPill: ReactNode;
 }
 
-/** Describes a card type. `children` hold its action, or the reason that it has none. */
+/** Describes a card type. `children` are its action, or the reason that it has none. */
 export function ProgramOption({
   icon,
   color,

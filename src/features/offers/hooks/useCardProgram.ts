@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useCardProgram() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.cardProgram,
-    queryFn: () => readData(api.GET('/card-program')),
+    queryFn: () => unwrapResponse(api.GET('/card-program')),
     meta: PERSISTED,
   });
 }

@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useChooseYouthCard() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => readData(api.POST('/card-program/youth')),
+    mutationFn: () => unwrapResponse(api.POST('/card-program/youth')),
     onSuccess(status) {
       queryClient.setQueryData(queryKeys.cardProgram, status);
       queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });

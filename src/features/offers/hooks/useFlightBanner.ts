@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useFlightBanner() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.flightBanner,
-    queryFn: () => readData(api.GET('/offers/flight-banner')),
+    queryFn: () => unwrapResponse(api.GET('/offers/flight-banner')),
     meta: PERSISTED,
   });
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 /** Persisted, so that a code opened earlier can be shown at a counter with no signal. */
 export function useOffer(offerId: string) {
@@ -7,7 +7,9 @@ export function useOffer(offerId: string) {
   return useQuery({
     queryKey: queryKeys.offer(offerId),
     queryFn: () =>
-      readData(api.GET('/offers/{id}', { params: { path: { id: offerId } } })),
+      unwrapResponse(
+        api.GET('/offers/{id}', { params: { path: { id: offerId } } })
+      ),
     meta: PERSISTED,
   });
 }

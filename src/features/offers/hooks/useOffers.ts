@@ -5,7 +5,7 @@ import {
   PERSISTED,
   hasErrorCode,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 import { hasExpired } from '../offerExpiry';
@@ -23,7 +23,7 @@ export function useOffers(filters: OfferFilters, today: string) {
     ...(isPrivate ? { gcTime: 0 } : { meta: PERSISTED }),
     queryKey: queryKeys.offers(filters),
     queryFn: ({ pageParam: cursor }) =>
-      readData(
+      unwrapResponse(
         api.GET('/offers', { params: { query: { ...filters, cursor } } })
       ),
     select: (data) =>
@@ -32,7 +32,7 @@ export function useOffers(filters: OfferFilters, today: string) {
       ),
   });
 
-  // This refusal means that the cached card program is out of date.
+  // This error means that the cached card program is out of date.
   const isUpgradeRequired = hasErrorCode(offersQuery.error, 'upgrade_required');
   useEffect(() => {
     if (isUpgradeRequired) {

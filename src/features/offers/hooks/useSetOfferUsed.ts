@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import { mapPageResults } from '../offerPages';
 import type { Offer, OfferPages } from '../types';
 
@@ -10,7 +10,7 @@ export function useSetOfferUsed(offerId: string) {
 
   return useMutation({
     mutationFn: (isUsed: boolean) =>
-      readData(
+      unwrapResponse(
         isUsed
           ? api.POST('/offers/{id}/use', { params })
           : api.DELETE('/offers/{id}/use', { params })

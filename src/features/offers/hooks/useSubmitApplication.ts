@@ -1,5 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { hasErrorCode, queryKeys, readData, useSession } from '../../../api';
+import {
+  hasErrorCode,
+  queryKeys,
+  unwrapResponse,
+  useSession,
+} from '../../../api';
 import type { ApiClient } from '../../../api';
 import type { StudentApplication } from '../applicationSchema';
 
@@ -15,7 +20,7 @@ async function uploadApplication(
   formData.append('document', document.formDataPart);
 
   try {
-    await readData(
+    await unwrapResponse(
       api.POST('/student-id', {
         // The generated types describe a file as a string, so `body` only type-checks the fields.
         body: { ...textFields, photo: photo.name, document: document.name },
@@ -23,7 +28,7 @@ async function uploadApplication(
       })
     );
   } catch (error) {
-    // An earlier attempt arrived although its reply was lost.
+    // An earlier attempt arrived although its response was lost.
     if (!hasErrorCode(error, 'student_id_pending')) {
       throw error;
     }

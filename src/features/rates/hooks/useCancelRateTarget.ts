@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import { useToast } from '../../../components';
 
 export function useCancelRateTarget(id: string) {
@@ -10,12 +10,12 @@ export function useCancelRateTarget(id: string) {
   const { showToast, showErrorToast } = useToast();
   return useMutation({
     mutationFn: () =>
-      readData(
+      unwrapResponse(
         api.POST('/rate-targets/{id}/cancel', { params: { path: { id } } })
       ),
     onSuccess: () => showToast(t('cancel.done')),
     onError: showErrorToast,
-    // A refusal means that the target was reached meanwhile, which also changes the list.
+    // A rejection means that the target was reached meanwhile, which also changes the list.
     onSettled: () =>
       queryClient.invalidateQueries({ queryKey: queryKeys.rateTargets }),
   });

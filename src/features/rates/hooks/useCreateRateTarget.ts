@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useMoneyAction } from '../../money-actions';
 
@@ -11,7 +11,7 @@ export function useCreateRateTarget(onSuccess: () => void) {
   const api = useApi();
   return useMoneyAction({
     sendRequest: (body: RateTargetRequest, { header }) =>
-      readData(api.POST('/rate-targets', { params: { header }, body })),
+      unwrapResponse(api.POST('/rate-targets', { params: { header }, body })),
     describeAction: ({ fromCurrency, toCurrency }) =>
       t('description', { fromCurrency, toCurrency }),
     onSuccess,

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { CurrencyPair } from '../types';
 
 export const HISTORY_DAY_COUNT = 30;
@@ -9,7 +9,8 @@ export function useRateHistory({ fromCurrency, toCurrency }: CurrencyPair) {
   const query = { fromCurrency, toCurrency, days: HISTORY_DAY_COUNT };
   return useQuery({
     queryKey: queryKeys.rateHistory(query),
-    queryFn: () => readData(api.GET('/rates/history', { params: { query } })),
+    queryFn: () =>
+      unwrapResponse(api.GET('/rates/history', { params: { query } })),
     meta: PERSISTED,
   });
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export type RateTarget = Schemas['RateTarget'];
@@ -8,7 +8,7 @@ export function useRateTargets() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.rateTargets,
-    queryFn: () => readData(api.GET('/rate-targets')),
+    queryFn: () => unwrapResponse(api.GET('/rate-targets')),
     meta: PERSISTED,
   });
 }

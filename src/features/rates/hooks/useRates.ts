@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import {
   PERSISTED,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
   useIsOffline,
 } from '../../../api';
@@ -13,7 +13,7 @@ import { useAppState } from '../../../hooks';
 function buildRatesQuery(api: ApiClient) {
   return queryOptions({
     queryKey: queryKeys.rates,
-    queryFn: () => readData(api.GET('/rates')),
+    queryFn: () => unwrapResponse(api.GET('/rates')),
     meta: PERSISTED,
   });
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 
@@ -11,7 +11,7 @@ export function useAddPayee() {
   const { showToast } = useToast();
   return useMutation({
     mutationFn: (body: Schemas['CreatePayeeRequest']) =>
-      readData(api.POST('/payees', { body })),
+      unwrapResponse(api.POST('/payees', { body })),
     onSuccess() {
       queryClient.invalidateQueries({ queryKey: queryKeys.payees });
       showToast(t('add.done'));

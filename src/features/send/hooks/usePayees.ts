@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { PayeeLists } from '../payeeSelectors';
 
 export function usePayees() {
@@ -8,8 +8,8 @@ export function usePayees() {
     queryKey: queryKeys.payees,
     async queryFn(): Promise<PayeeLists> {
       const [saved, recent] = await Promise.all([
-        readData(api.GET('/payees')),
-        readData(api.GET('/payees/recent')),
+        unwrapResponse(api.GET('/payees')),
+        unwrapResponse(api.GET('/payees/recent')),
       ]);
       return { saved, recent };
     },

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { ApiClient } from '../../../api';
 
 function lookUpRecipient(api: ApiClient, mobile: string) {
-  return readData(api.POST('/recipient-lookups', { body: { mobile } }));
+  return unwrapResponse(api.POST('/recipient-lookups', { body: { mobile } }));
 }
 
 /** Looks up a number when the user chooses it. */

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import { useToast } from '../../../components';
 
 export function useRemovePayee() {
@@ -10,7 +10,7 @@ export function useRemovePayee() {
   const { showToast, showErrorToast } = useToast();
   return useMutation({
     mutationFn: (id: string) =>
-      readData(api.DELETE('/payees/{id}', { params: { path: { id } } })),
+      unwrapResponse(api.DELETE('/payees/{id}', { params: { path: { id } } })),
     onSuccess: () => showToast(t('remove.done')),
     onError: showErrorToast,
     onSettled: () =>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import type { StackRoutes } from '../../../navigation/routes';
 import { formatMoney } from '../../../utils/money';
@@ -17,7 +17,7 @@ export function useSendAction(
       { payee, currency, amount, reference }: SendOrder,
       { header, stepUpProof }
     ) =>
-      readData(
+      unwrapResponse(
         api.POST('/sends', {
           params: { header },
           // A number can move to another account after the review; a payee cannot.

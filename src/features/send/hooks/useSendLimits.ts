@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useSendLimits() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.sendLimits,
-    queryFn: () => readData(api.GET('/sends/limits')),
+    queryFn: () => unwrapResponse(api.GET('/sends/limits')),
   });
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useStepUp } from '../../device-auth';
 
@@ -10,7 +10,9 @@ export function useChangeAddress() {
   return useMutation({
     mutationFn: (address: Schemas['Address']) =>
       sendWithStepUp((stepUpProof) =>
-        readData(api.PUT('/me/address', { body: { address, stepUpProof } }))
+        unwrapResponse(
+          api.PUT('/me/address', { body: { address, stepUpProof } })
+        )
       ),
     onSuccess: (user) => queryClient.setQueryData(queryKeys.currentUser, user),
   });

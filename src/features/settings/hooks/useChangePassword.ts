@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export function useChangePassword() {
@@ -7,7 +7,7 @@ export function useChangePassword() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: Schemas['ChangePasswordRequest']) =>
-      readData(api.POST('/me/password', { body })),
+      unwrapResponse(api.POST('/me/password', { body })),
     onSuccess() {
       queryClient.invalidateQueries({ queryKey: queryKeys.devices });
     },

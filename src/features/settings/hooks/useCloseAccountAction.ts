@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { readData, useSession } from '../../../api';
+import { unwrapResponse, useSession } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useCurrentUser } from '../../account';
 import { useDeleteDeviceSecrets } from '../../auth';
-import { isRefusal, useMoneyAction } from '../../money-actions';
+import { isRejection, useMoneyAction } from '../../money-actions';
 import { useClosureAttemptStore } from './useClosureAttempt';
 
 interface ClosureVariables {
@@ -12,7 +12,7 @@ interface ClosureVariables {
 }
 
 /**
- * The session can end before the reply arrives, so the attempt is stored before each
+ * The session can end before the response arrives, so the attempt is stored before each
  * request, and ClosureOutcomeGate shows the result once the app is signed out.
  */
 export function useCloseAccountAction() {
@@ -29,14 +29,14 @@ export function useCloseAccountAction() {
     ) {
       await saveAttempt({ userId, outcomeToken });
       try {
-        return await readData(
+        return await unwrapResponse(
           session.api.POST('/account-closure', {
             params: { header },
             body: { bankDetails, stepUpProof },
           })
         );
       } catch (error) {
-        if (isRefusal(error)) {
+        if (isRejection(error)) {
           await deleteAttempt();
         }
         throw error;

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { hasErrorCode, queryKeys, readData, useApi } from '../../../api';
+import { hasErrorCode, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 const RETRY_INTERVAL_MS = 10_000;
 
@@ -9,7 +9,7 @@ export function useClosureOutcome(outcomeToken: string) {
   return useQuery({
     queryKey: queryKeys.closureOutcome,
     queryFn: () =>
-      readData(
+      unwrapResponse(
         api.POST('/account-closure/outcome', { body: { outcomeToken } })
       ).catch((error: unknown) =>
         hasErrorCode(error, 'not_found') ? null : Promise.reject(error)

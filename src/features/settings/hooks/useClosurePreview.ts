@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useClosurePreview() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.closurePreview,
-    queryFn: () => readData(api.GET('/account-closure/preview')),
+    queryFn: () => unwrapResponse(api.GET('/account-closure/preview')),
     // An earlier visit's amounts must not be shown for a decision that is final.
     gcTime: 0,
   });

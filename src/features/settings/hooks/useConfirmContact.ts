@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export function useConfirmContact(contactKind: 'email' | 'mobile') {
@@ -7,7 +7,7 @@ export function useConfirmContact(contactKind: 'email' | 'mobile') {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: Schemas['SubmitCodeRequest']) =>
-      readData(api.POST(`/me/${contactKind}/confirm`, { body })),
+      unwrapResponse(api.POST(`/me/${contactKind}/confirm`, { body })),
     onSuccess(user) {
       queryClient.setQueryData(queryKeys.currentUser, user);
       // A confirmed number also receives the share requests that were waiting for it.

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useDevices() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.devices,
-    queryFn: () => readData(api.GET('/devices')),
+    queryFn: () => unwrapResponse(api.GET('/devices')),
     meta: PERSISTED,
   });
 }

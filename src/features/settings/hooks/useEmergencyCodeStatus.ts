@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
-/** The status never holds the code. */
+/** The status never includes the code. */
 export function useEmergencyCodeStatus() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.emergencyCodeStatus,
-    queryFn: () => readData(api.GET('/me/emergency-code')),
+    queryFn: () => unwrapResponse(api.GET('/me/emergency-code')),
     meta: PERSISTED,
   });
 }

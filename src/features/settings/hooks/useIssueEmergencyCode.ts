@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import { useStepUp } from '../../device-auth';
 
 /** The code exists only in the mutation's `data`, which is discarded when its screen closes. */
@@ -10,7 +10,9 @@ export function useIssueEmergencyCode() {
   return useMutation({
     mutationFn: () =>
       sendWithStepUp((stepUpProof) =>
-        readData(api.POST('/me/emergency-code', { body: { stepUpProof } }))
+        unwrapResponse(
+          api.POST('/me/emergency-code', { body: { stepUpProof } })
+        )
       ),
     onSuccess() {
       queryClient.invalidateQueries({

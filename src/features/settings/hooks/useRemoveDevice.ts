@@ -1,12 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { queryKeys, readData, useSession } from '../../../api';
+import { queryKeys, unwrapResponse, useSession } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import { useCurrentUser } from '../../account';
 import { useDeleteDeviceSecrets } from '../../auth';
 
-/** The hook shows the toasts, because a live update can unmount the device's row before the reply. */
+/** The hook shows the toasts, because a live update can unmount the device's row before the response. */
 export function useRemoveDevice({ id, isCurrent }: Schemas['Device']) {
   const { t } = useTranslation('security');
   const session = useSession();
@@ -16,7 +16,7 @@ export function useRemoveDevice({ id, isCurrent }: Schemas['Device']) {
   const { showToast, showErrorToast } = useToast();
   return useMutation({
     mutationFn: () =>
-      readData(
+      unwrapResponse(
         session.api.DELETE('/devices/{id}', { params: { path: { id } } })
       ),
     onSuccess() {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import type { ContactDetail } from '../contactDetails';
 
@@ -10,7 +10,7 @@ export function useRequestContactChange() {
   return useMutation({
     mutationFn: ({ contactKind, ...fields }: ContactDetail) =>
       sendWithStepUp((stepUpProof) =>
-        readData(
+        unwrapResponse(
           api.POST(`/me/${contactKind}/change`, {
             body: { ...fields, stepUpProof },
           })

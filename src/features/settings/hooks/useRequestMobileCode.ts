@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 
 export function useRequestMobileCode() {
   const api = useApi();
   return useMutation({
-    mutationFn: () => readData(api.POST('/me/mobile/code')),
+    mutationFn: () => unwrapResponse(api.POST('/me/mobile/code')),
   });
 }

@@ -33,7 +33,7 @@ export function AccountClosedScreen({
   const { clearSessionEndReason } = useAuthentication();
   useAnnouncement(t('outcome.title'));
 
-  // If the closure's reply was lost, the keychain still holds the account's secrets.
+  // If the closure's response was lost, the keychain still contains the account's secrets.
   const deleteDeviceSecrets = useEffectEvent(useDeleteDeviceSecrets());
   useEffect(() => {
     deleteDeviceSecrets(userId);

@@ -4,7 +4,7 @@ import {
   useSplitSummary,
 } from '../hooks/useSplitQueries';
 
-/** Stores each list while it holds an open debt, so that its first use can be offline. */
+/** Stores each list while it contains an open debt, so that its first use can be offline. */
 export function SplitDataLoader() {
   const { owedByMe = [], owedToMe = [] } = useSplitSummary().data ?? {};
   useShareRequests({ isEnabled: owedByMe.length > 0 });

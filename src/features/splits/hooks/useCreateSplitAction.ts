@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import { formatMoney } from '../../../utils/money';
@@ -15,7 +15,7 @@ export function useCreateSplitAction(onSuccess: (split: Split) => void) {
   const { showToast } = useToast();
   return useMoneyAction({
     sendRequest: (body: Schemas['CreateSplitRequest'], { header }) =>
-      readData(api.POST('/splits', { params: { header }, body })),
+      unwrapResponse(api.POST('/splits', { params: { header }, body })),
     describeAction: ({ title, total, currency }) =>
       t('create.description', { title, amount: formatMoney(total, currency) }),
     onSuccess(split) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import type { StackRoutes } from '../../../navigation/routes';
 import { formatMoney } from '../../../utils/money';
@@ -13,7 +13,7 @@ export function usePayShareAction(
   const api = useApi();
   return useMoneyAction({
     sendRequest: ({ quoteId }: { quoteId?: string }, { header, stepUpProof }) =>
-      readData(
+      unwrapResponse(
         api.POST('/split-shares/{id}/pay', {
           params: { header, path: { id: share.id } },
           body: { quoteId, stepUpProof },

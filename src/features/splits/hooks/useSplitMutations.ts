@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import { useToast } from '../../../components';
 import type { Split } from '../types';
 
@@ -21,7 +21,7 @@ function useSplitMutation<Variables>(
       showToast(toastMessage);
     },
     onError: showErrorToast,
-    // A refusal also refetches: it usually means that someone else changed the split first.
+    // A rejection also refetches: it usually means that someone else changed the split first.
     onSettled() {
       queryClient.invalidateQueries();
     },
@@ -33,7 +33,7 @@ export function useRemindParticipants(splitId: string) {
   const { t } = useTranslation('splits');
   const api = useApi();
   return useSplitMutation(async (body: { shareId?: string }) => {
-    const { split } = await readData(
+    const { split } = await unwrapResponse(
       api.POST('/splits/{id}/remind', {
         params: { path: { id: splitId } },
         body,
@@ -53,7 +53,7 @@ export function useCancelSplit() {
   const { t } = useTranslation('splits');
   const api = useApi();
   return useSplitMutation(async (id: string) => ({
-    split: await readData(
+    split: await unwrapResponse(
       api.POST('/splits/{id}/cancel', { params: { path: { id } } })
     ),
     toastMessage: t('cancelSplit.done'),
@@ -64,7 +64,7 @@ export function useCancelShare() {
   const { t } = useTranslation('splits');
   const api = useApi();
   return useSplitMutation(async (id: string) => ({
-    split: await readData(
+    split: await unwrapResponse(
       api.POST('/split-shares/{id}/cancel', { params: { path: { id } } })
     ),
     toastMessage: t('cancelShare.done'),
@@ -75,7 +75,7 @@ export function useDeclineShare() {
   const { t } = useTranslation('splits');
   const api = useApi();
   return useSplitMutation(async (id: string) => ({
-    split: await readData(
+    split: await unwrapResponse(
       api.POST('/split-shares/{id}/decline', { params: { path: { id } } })
     ),
     toastMessage: t('decline.done'),

@@ -3,7 +3,7 @@ import {
   CURSOR_PAGINATION,
   PERSISTED,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 
@@ -17,7 +17,7 @@ export function useSplit(id: string) {
   return useQuery({
     queryKey: queryKeys.split(id),
     queryFn: () =>
-      readData(api.GET('/splits/{id}', { params: { path: { id } } })),
+      unwrapResponse(api.GET('/splits/{id}', { params: { path: { id } } })),
     meta: PERSISTED,
   });
 }
@@ -26,7 +26,7 @@ export function useSplitSummary() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.splitSummary,
-    queryFn: () => readData(api.GET('/splits/summary')),
+    queryFn: () => unwrapResponse(api.GET('/splits/summary')),
     meta: PERSISTED,
   });
 }
@@ -38,7 +38,9 @@ export function useOwnedSplits({ isOpenOnly, isEnabled }: DebtListOptions) {
     ...CURSOR_PAGINATION,
     queryKey: queryKeys.ownedSplits(state),
     queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/splits', { params: { query: { state, cursor } } })),
+      unwrapResponse(
+        api.GET('/splits', { params: { query: { state, cursor } } })
+      ),
     enabled: isEnabled,
     meta: PERSISTED,
   });
@@ -51,7 +53,7 @@ export function useShareRequests({ isOpenOnly, isEnabled }: DebtListOptions) {
     ...CURSOR_PAGINATION,
     queryKey: queryKeys.shareRequests(state),
     queryFn: ({ pageParam: cursor }) =>
-      readData(
+      unwrapResponse(
         api.GET('/split-shares', { params: { query: { state, cursor } } })
       ),
     enabled: isEnabled,
@@ -63,7 +65,7 @@ export function useSplitLimits() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.splitLimits,
-    queryFn: () => readData(api.GET('/splits/limits')),
+    queryFn: () => unwrapResponse(api.GET('/splits/limits')),
     meta: PERSISTED,
   });
 }
@@ -72,6 +74,6 @@ export function useRecentParticipants() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.recentParticipants,
-    queryFn: () => readData(api.GET('/splits/recent-participants')),
+    queryFn: () => unwrapResponse(api.GET('/splits/recent-participants')),
   });
 }

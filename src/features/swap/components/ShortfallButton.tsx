@@ -13,7 +13,7 @@ interface ShortfallButtonProps {
   onSellAll: () => void;
 }
 
-/** Offers to load what the AUD wallet lacks, or to sell all that another wallet holds. */
+/** Offers to load what the AUD wallet lacks, or to sell another wallet's whole balance. */
 export function ShortfallButton({
   wallet: { balance, currency },
   sellAmount,

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { ApiClient, Schemas } from '../../../api';
 import { useDebouncedValue, useHasPassed } from '../../../hooks';
 
@@ -22,7 +22,7 @@ async function fetchQuote(
 ): Promise<TimedQuote> {
   // Timed from the request, so that the countdown ends no later than the server's.
   const requestedAtMs = Date.now();
-  const quote = await readData(api.POST('/quotes', { body }));
+  const quote = await unwrapResponse(api.POST('/quotes', { body }));
   return { ...quote, deadlineMs: requestedAtMs + quote.lifetimeSeconds * 1000 };
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { readData, useApi } from '../../../api';
+import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { formatMoney } from '../../../utils/money';
 import { useMoneyAction } from '../../money-actions';
@@ -9,7 +9,7 @@ export function useSwapAction(onSuccess: (swap: Schemas['Swap']) => void) {
   const api = useApi();
   return useMoneyAction({
     sendRequest: (quote: Schemas['Quote'], { header }) =>
-      readData(
+      unwrapResponse(
         api.POST('/swaps', { params: { header }, body: { quoteId: quote.id } })
       ),
     describeAction: (quote) =>

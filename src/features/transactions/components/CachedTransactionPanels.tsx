@@ -10,7 +10,7 @@ interface CachedTransactionPanelsProps {
   onRetry: () => void;
 }
 
-/** What a cached list holds about a transaction whose detail failed to load. */
+/** The cached list's fields of a transaction whose detail failed to load. */
 export function CachedTransactionPanels({
   transaction,
   onRetry,

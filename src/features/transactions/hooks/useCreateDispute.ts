@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export function useCreateDispute(transactionId: string) {
@@ -7,7 +7,7 @@ export function useCreateDispute(transactionId: string) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: Schemas['CreateDisputeRequest']) =>
-      readData(
+      unwrapResponse(
         api.POST('/transactions/{id}/dispute', {
           params: { path: { id: transactionId } },
           body,

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useTransactionDetail(transactionId: string) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.transaction(transactionId),
     queryFn: () =>
-      readData(
+      unwrapResponse(
         api.GET('/transactions/{id}', {
           params: { path: { id: transactionId } },
         })

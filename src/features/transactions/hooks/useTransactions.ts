@@ -7,7 +7,7 @@ import {
   keepFirstPage,
   listPageResults,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 import type { CursorPage } from '../../../api';
@@ -29,7 +29,7 @@ export function useTransactions(filters: TransactionFilters = {}) {
     queryFn: ({ pageParam: cursor }) => {
       const bounds = period && getPeriodBounds(period);
       const query = { walletId, cardId, ...searchFilters, ...bounds, cursor };
-      return readData(api.GET('/transactions', { params: { query } }));
+      return unwrapResponse(api.GET('/transactions', { params: { query } }));
     },
     meta: isSearch ? undefined : PERSISTED,
   });

@@ -9,7 +9,7 @@ import {
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { CachedTransactionPanels } from '../components/CachedTransactionPanels';
-import { ReportProblemButton } from '../components/ReportProblemButton';
+import { DisputeButton } from '../components/DisputeButton';
 import { TransactionPanels } from '../components/TransactionPanels';
 import { TransactionSummary } from '../components/TransactionSummary';
 import { useTransactionDetail } from '../hooks/useTransactionDetail';
@@ -71,7 +71,7 @@ export function TransactionDetailScreen({
               }
             />
             <View style={tw`mt-auto`}>
-              <ReportProblemButton transaction={transaction} />
+              <DisputeButton transaction={transaction} />
             </View>
           </>
         )}

@@ -19,7 +19,7 @@ interface StatementContentsProps {
   request: StatementRequest;
 }
 
-/** Says what the statement holds, or why it cannot be downloaded. */
+/** Says what the statement contains, or why it cannot be downloaded. */
 export function StatementContents({ request }: StatementContentsProps) {
   const { t } = useTranslation('statements');
   const isOffline = useIsOffline();

@@ -1,5 +1,5 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { readData, useSession } from '../../../api';
+import { unwrapResponse, useSession } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useServices } from '../../../services';
 import type { StatementRequest } from '../types';
@@ -18,7 +18,7 @@ export function useExportStatement() {
   return useMutation({
     mutationKey: MUTATION_KEY,
     async mutationFn({ request, file }: StatementExport) {
-      const content = await readData(
+      const content = await unwrapResponse(
         fileTransferApi.GET('/statements/download', {
           params: { query: request },
           parseAs: 'blob',

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 /** Creates a trip, or replaces the whole trip `id`. */
@@ -9,8 +9,10 @@ export function useSaveTrip(id: string | undefined) {
   return useMutation({
     mutationFn: (body: Schemas['SaveTripRequest']) =>
       id === undefined
-        ? readData(api.POST('/trips', { body }))
-        : readData(api.PUT('/trips/{id}', { params: { path: { id } }, body })),
+        ? unwrapResponse(api.POST('/trips', { body }))
+        : unwrapResponse(
+            api.PUT('/trips/{id}', { params: { path: { id } }, body })
+          ),
     onSuccess(trip) {
       queryClient.setQueryData(queryKeys.trip(trip.id), trip);
       queryClient.invalidateQueries();

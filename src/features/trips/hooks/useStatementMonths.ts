@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 /** The months since sign-up, such as "2027-01", newest first. */
 export function useStatementMonths() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.statementMonths,
-    queryFn: async () => (await readData(api.GET('/statements/months'))).months,
+    queryFn: async () =>
+      (await unwrapResponse(api.GET('/statements/months'))).months,
     meta: PERSISTED,
   });
 }

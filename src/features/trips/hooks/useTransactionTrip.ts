@@ -1,12 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useTransactionTrip(transactionId: string) {
   const api = useApi();
   const params = { path: { id: transactionId } };
   return useQuery({
     queryKey: queryKeys.transactionTrip(transactionId),
-    queryFn: () => readData(api.GET('/transactions/{id}/trip', { params })),
+    queryFn: () =>
+      unwrapResponse(api.GET('/transactions/{id}/trip', { params })),
     meta: PERSISTED,
   });
 }
@@ -18,7 +19,7 @@ export function useAssignTrip(transactionId: string) {
   const params = { path: { id: transactionId } };
   return useMutation({
     mutationFn: (tripId: string | null) =>
-      readData(
+      unwrapResponse(
         api.PUT('/transactions/{id}/trip', { params, body: { tripId } })
       ),
     onSuccess(membership) {

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { TripDetail } from '../types';
 
 export function useTrip(id: string) {
@@ -11,7 +11,7 @@ export function useTrip(id: string) {
   return useQuery({
     queryKey: queryKeys.trip(id),
     queryFn: () =>
-      readData(api.GET('/trips/{id}', { params: { path: { id } } })),
+      unwrapResponse(api.GET('/trips/{id}', { params: { path: { id } } })),
     // Home has already stored the current trip, so it opens offline too.
     initialData: currentTrip?.id === id ? currentTrip : undefined,
     initialDataUpdatedAt: currentTripState?.dataUpdatedAt,

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryKeys, readData, useApi } from '../../../api';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useTripFormOptions() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.tripFormOptions,
-    queryFn: () => readData(api.GET('/trips/options')),
+    queryFn: () => unwrapResponse(api.GET('/trips/options')),
     staleTime: 'static',
   });
 }

@@ -3,7 +3,7 @@ import {
   CURSOR_PAGINATION,
   PERSISTED,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 
@@ -13,7 +13,7 @@ export function useTripTransactions(id: string) {
     ...CURSOR_PAGINATION,
     queryKey: queryKeys.transactions({ tripId: id }),
     queryFn: ({ pageParam: cursor }) =>
-      readData(
+      unwrapResponse(
         api.GET('/trips/{id}/transactions', {
           params: { path: { id }, query: { cursor } },
         })

@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useTripWrapUp(id: string) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.tripWrapUp(id),
     queryFn: () =>
-      readData(api.GET('/trips/{id}/wrap-up', { params: { path: { id } } })),
+      unwrapResponse(
+        api.GET('/trips/{id}/wrap-up', { params: { path: { id } } })
+      ),
     meta: PERSISTED,
   });
 }

@@ -3,7 +3,7 @@ import {
   CURSOR_PAGINATION,
   PERSISTED,
   queryKeys,
-  readData,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 
@@ -14,7 +14,7 @@ export function useTrips() {
     ...CURSOR_PAGINATION,
     queryKey: queryKeys.trips,
     queryFn: ({ pageParam: cursor }) =>
-      readData(api.GET('/trips', { params: { query: { cursor } } })),
+      unwrapResponse(api.GET('/trips', { params: { query: { cursor } } })),
     meta: PERSISTED,
   });
 }
@@ -24,7 +24,7 @@ export function useCurrentTrip() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.currentTrip,
-    queryFn: async () => (await readData(api.GET('/trips/current'))).trip,
+    queryFn: async () => (await unwrapResponse(api.GET('/trips/current'))).trip,
     meta: PERSISTED,
   });
 }

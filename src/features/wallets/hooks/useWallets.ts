@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, readData, useApi } from '../../../api';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useWallets() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.wallets,
-    queryFn: () => readData(api.GET('/wallets')),
+    queryFn: () => unwrapResponse(api.GET('/wallets')),
     meta: PERSISTED,
   });
 }
@@ -14,7 +14,7 @@ export function useTotalBalance() {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.totalBalance,
-    queryFn: () => readData(api.GET('/wallets/total')),
+    queryFn: () => unwrapResponse(api.GET('/wallets/total')),
     meta: PERSISTED,
   });
 }

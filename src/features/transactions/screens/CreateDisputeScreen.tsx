@@ -25,10 +25,10 @@ import { useCreateDispute } from '../hooks/useCreateDispute';
 import { getDisplayAmounts } from '../transactionAmounts';
 import { getTransactionTitle } from '../transactionLabels';
 
-export function ReportProblemScreen({
+export function CreateDisputeScreen({
   navigation,
   route,
-}: StackScreenProps<'ReportProblem'>) {
+}: StackScreenProps<'CreateDispute'>) {
   const { t } = useTranslation('disputes');
   const { transaction } = route.params;
   const { showToast } = useToast();

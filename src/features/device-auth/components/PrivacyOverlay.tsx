@@ -4,7 +4,7 @@ import { Logo } from '../../../components';
 import { tw } from '../../../theme';
 
 /** What the app switcher's snapshot shows in place of the screen. */
-export function PrivacyCover() {
+export function PrivacyOverlay() {
   const { t } = useTranslation();
   return (
     <View

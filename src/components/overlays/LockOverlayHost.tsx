@@ -2,31 +2,31 @@ import { useContext } from 'react';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { CoverContext } from '../../hooks';
+import { LockOverlayContext } from '../../hooks';
 import { tw } from '../../theme';
 
-interface CoverHostProps extends PropsWithChildren {
+interface LockOverlayHostProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
 /**
- * Draws the current cover over `children`, which stay mounted. A native modal is drawn above the
+ * Draws the current lock overlay over `children`, which stay mounted. A native modal is drawn above the
  * app's root view, so each modal needs a host of its own.
  */
-export function CoverHost({ style, children }: CoverHostProps) {
-  const cover = useContext(CoverContext);
+export function LockOverlayHost({ style, children }: LockOverlayHostProps) {
+  const overlay = useContext(LockOverlayContext);
   return (
     <>
       {/* A collapsable view would be recreated when `aria-hidden` changes, and drop the focus. */}
       <View
-        aria-hidden={cover !== null}
+        aria-hidden={overlay !== null}
         collapsable={false}
         pointerEvents="box-none"
         style={[tw`flex-1`, style]}
       >
         {children}
       </View>
-      {cover && <View style={tw`absolute inset-0 z-10`}>{cover}</View>}
+      {overlay && <View style={tw`absolute inset-0 z-10`}>{overlay}</View>}
     </>
   );
 }

@@ -4,12 +4,12 @@ import type { Schemas } from '../../../api';
 import { Button, ConfirmSheet } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 
-interface ReportProblemButtonProps {
+interface DisputeButtonProps {
   transaction: Schemas['TransactionDetail'];
 }
 
 /** Opens the dispute form, or Help. For a held or disputed purchase it first says why. */
-export function ReportProblemButton({ transaction }: ReportProblemButtonProps) {
+export function DisputeButton({ transaction }: DisputeButtonProps) {
   const { t } = useTranslation('disputes');
   const navigation = useNavigation();
   const explanationSheet = useDisclosure();
@@ -18,7 +18,7 @@ export function ReportProblemButton({ transaction }: ReportProblemButtonProps) {
 
   function handlePress(): void {
     if (purchase?.canDispute) {
-      navigation.navigate('ReportProblem', { transaction });
+      navigation.navigate('CreateDispute', { transaction });
     } else if (purchase?.dispute || purchase?.holdReleaseAt) {
       explanationSheet.open();
     } else {
