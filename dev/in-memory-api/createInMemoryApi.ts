@@ -16,7 +16,7 @@ export interface ReceivedRequest {
   body: unknown;
 }
 
-/** Stands between the app and the API. It calls `deliverRequest` to let the request arrive. */
+/** Intercepts `request`, which reaches the API only if the handler calls `deliverRequest`. */
 export type NetworkHandler = (
   request: ReceivedRequest,
   deliverRequest: () => Response
@@ -30,8 +30,8 @@ export interface InMemoryApi {
   sockets: InMemorySocket[];
   /** Adds routes that take precedence over the existing ones. */
   addRoutes(...routes: Route[]): void;
-  /** Simulates a faulty network, or with no argument restores a working one. */
-  setNetwork(handler?: NetworkHandler): void;
+  /** Passes requests to `path` (by default, all) through `handler`. No argument restores the network. */
+  setNetwork(handler?: NetworkHandler, path?: string): void;
 }
 
 function buildJsonResponse(status: number, body: unknown): Response {
@@ -59,7 +59,7 @@ export function createInMemoryApi(): InMemoryApi {
   const routes = Object.values(routeGroups).flat();
   const requests: ReceivedRequest[] = [];
   const sockets: InMemorySocket[] = [];
-  let networkHandler: NetworkHandler | undefined;
+  let network: { handler?: NetworkHandler; path?: string } = {};
 
   function runRoute({
     method,
@@ -121,11 +121,14 @@ export function createInMemoryApi(): InMemoryApi {
     async fetch(sentRequest, init) {
       const request = await readRequest(sentRequest);
       const deliverRequest = () => handleRequest(request);
+      const { handler, path = request.path } = network;
       const abortPromise = new Promise<never>((_, reject) =>
         init?.signal?.addEventListener('abort', reject)
       );
       return Promise.race([
-        networkHandler?.(request, deliverRequest) ?? deliverRequest(),
+        handler && path === request.path
+          ? handler(request, deliverRequest)
+          : deliverRequest(),
         abortPromise,
       ]);
     },
@@ -142,8 +145,8 @@ export function createInMemoryApi(): InMemoryApi {
     requests,
     sockets,
     addRoutes: (...newRoutes) => routes.unshift(...newRoutes),
-    setNetwork(handler) {
-      networkHandler = handler;
+    setNetwork(handler, path) {
+      network = { handler, path };
     },
   };
 }

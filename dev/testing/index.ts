@@ -2,6 +2,6 @@ export { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
 export { HttpError, defineRoute } from '../in-memory-api/defineRoute';
 export { advanceTime, openTab, pressButton, typeText } from './interactions';
 export { sendLiveEvent } from './liveEvents';
-export { dropRequest, stallRequest, stallResponse } from './network';
+export * from './network';
 export { renderApp } from './renderApp';
 export { readStoredText, waitForCacheWrite } from './storage';

@@ -1,5 +1,5 @@
 // Handlers for `api.setNetwork`.
-import type { ReceivedRequest } from '../in-memory-api/createInMemoryApi';
+import type { NetworkHandler } from '../in-memory-api/createInMemoryApi';
 
 /** The request fails at once, as it does with no connection. */
 export function dropRequest(): Promise<Response> {
@@ -11,11 +11,20 @@ export function stallRequest(): Promise<Response> {
   return new Promise(() => {});
 }
 
+/** The API acts on the request, and then the connection fails. */
+export const dropResponse: NetworkHandler = (_, deliverRequest) => {
+  deliverRequest();
+  return dropRequest();
+};
+
 /** The API acts on the request, and its response never arrives. */
-export function stallResponse(
-  _: ReceivedRequest,
-  deliverRequest: () => Response
-): Promise<Response> {
+export const stallResponse: NetworkHandler = (_, deliverRequest) => {
   deliverRequest();
   return stallRequest();
+};
+
+/** The API acts on the request at once, and its response arrives after `delayMs`. */
+export function delayResponse(delayMs: number): NetworkHandler {
+  return (_, deliverRequest) =>
+    new Promise((resolve) => setTimeout(resolve, delayMs, deliverRequest()));
 }

@@ -15,10 +15,9 @@ test('queries refetch on return to the foreground', async () => {
 test('one unreachable endpoint causes at most one probe per interval', async () => {
   const { api } = await renderApp();
   await changeAppState('background');
-  api.setNetwork(({ path }, deliverRequest) =>
-    path === '/wallets/total'
-      ? new Promise((_, reject) => setTimeout(reject, 50))
-      : deliverRequest()
+  api.setNetwork(
+    () => new Promise((_, reject) => setTimeout(reject, 50)),
+    '/wallets/total'
   );
   await changeAppState('active');
   api.requests.length = 0;

@@ -1,6 +1,7 @@
 import { createInMemoryApi } from '../../dev/in-memory-api/createInMemoryApi';
 import { HttpError, defineRoute } from '../../dev/in-memory-api/defineRoute';
 import { createMemoryStore } from '../../dev/stand-ins/memoryStore';
+import { dropRequest, stallRequest } from '../../dev/testing/network';
 import { unwrapResponse } from './client';
 import { CancelledError } from './errors';
 import { createSession } from './session';
@@ -58,11 +59,7 @@ test('a rejected refresh ends the session', async () => {
 test('a refresh that gets no response keeps the session', async () => {
   const { api, onEnd, fetchUser } = createTestSession();
   api.state.tokenGeneration += 1;
-  api.setNetwork(({ path }, deliverRequest) =>
-    path === '/auth/refresh'
-      ? Promise.reject(new TypeError())
-      : deliverRequest()
-  );
+  api.setNetwork(dropRequest, '/auth/refresh');
 
   expect(await fetchUser()).toMatchObject({ reason: 'unreachable' });
   expect(onEnd).not.toHaveBeenCalled();
@@ -86,7 +83,7 @@ test.each([200, 401])(
 
 test('a request times out after 15 seconds', async () => {
   const { api, fetchUser } = createTestSession();
-  api.setNetwork(() => new Promise(() => {}));
+  api.setNetwork(stallRequest);
 
   const result = fetchUser();
   await jest.advanceTimersByTimeAsync(15_000);

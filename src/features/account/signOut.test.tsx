@@ -5,6 +5,7 @@ import {
   HttpError,
   advanceTime,
   defineRoute,
+  dropRequest,
   renderApp,
 } from '../../../dev/testing';
 import { signOut } from '../../../dev/testing/authentication';
@@ -12,7 +13,7 @@ import { signOut } from '../../../dev/testing/authentication';
 const REVOCATION_TITLE = "You've been signed out";
 
 async function signOutOffline(api) {
-  api.setNetwork(() => Promise.reject(new TypeError('Network request failed')));
+  api.setNetwork(dropRequest);
   await signOut();
   api.setNetwork();
 }

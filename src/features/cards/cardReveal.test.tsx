@@ -4,6 +4,7 @@ import {
   advanceTime,
   createInMemoryApi,
   defineRoute,
+  delayResponse,
   openTab,
   pressButton,
   renderApp,
@@ -38,10 +39,7 @@ async function revealCard(options = {}) {
 
 async function receiveResponseInAppState(appState) {
   const api = await openCardTab();
-  api.setNetwork(async (_, deliverRequest) => {
-    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
-    return deliverRequest();
-  });
+  api.setNetwork(delayResponse(RESPONSE_DELAY_MS));
   await pressButton(/^Show details/);
   await changeAppState(appState);
   await advanceTime(RESPONSE_DELAY_MS);

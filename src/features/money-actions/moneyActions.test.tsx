@@ -3,8 +3,13 @@ import {
   HttpError,
   advanceTime,
   defineRoute,
+  delayResponse,
+  dropRequest,
+  dropResponse,
   pressButton,
   renderApp,
+  stallRequest,
+  stallResponse,
   typeText,
 } from '../../../dev/testing';
 
@@ -19,20 +24,6 @@ async function prepareSwap() {
 
 function listSwapRequests(api) {
   return api.requests.filter(({ path }) => path === '/swaps');
-}
-
-function dropConnection() {
-  return Promise.reject(new TypeError('Network request failed'));
-}
-
-function delaySwapResponses(api) {
-  api.setNetwork(({ path }, deliverRequest) => {
-    const response = deliverRequest();
-    const delayMs = path === '/swaps' ? RESPONSE_DELAY_MS : 0;
-    return new Promise((resolve) =>
-      setTimeout(() => resolve(response), delayMs)
-    );
-  });
 }
 
 test('a double tap on Confirm sends one request', async () => {
@@ -70,7 +61,7 @@ describe('a rejection', () => {
 
 test('a timeout says that the outcome is being checked', async () => {
   const { api } = await prepareSwap();
-  api.setNetwork(() => new Promise(() => {}));
+  api.setNetwork(stallRequest);
 
   await pressButton('Confirm');
   await advanceTime(15_000);
@@ -82,10 +73,7 @@ test('a timeout says that the outcome is being checked', async () => {
 
 test('a lost response leads to the receipt', async () => {
   const { api } = await prepareSwap();
-  api.setNetwork(({ path }, deliverRequest) => {
-    const response = deliverRequest();
-    return path === '/swaps' ? dropConnection() : response;
-  });
+  api.setNetwork(dropResponse, '/swaps');
 
   await pressButton('Confirm');
 
@@ -94,7 +82,7 @@ test('a lost response leads to the receipt', async () => {
 
 test('reconnecting reports a lost request and does not resend it', async () => {
   const { api } = await prepareSwap();
-  api.setNetwork(dropConnection);
+  api.setNetwork(dropRequest);
   await pressButton('Confirm');
 
   api.setNetwork();
@@ -107,13 +95,10 @@ test('reconnecting reports a lost request and does not resend it', async () => {
 test('a retry reuses the idempotency key', async () => {
   const { api } = await prepareSwap();
   const sentKeys = [];
-  api.setNetwork(({ path, headers }, deliverRequest) => {
-    if (path !== '/swaps') {
-      return deliverRequest();
-    }
+  api.setNetwork(({ headers }) => {
     sentKeys.push(headers.get('Idempotency-Key'));
-    return dropConnection();
-  });
+    return dropRequest();
+  }, '/swaps');
   await pressButton('Confirm');
 
   await pressButton('Try again');
@@ -123,10 +108,7 @@ test('a retry reuses the idempotency key', async () => {
 
 test('Home reports the outcome of an action that a restart interrupted', async () => {
   const { api, restartApp } = await prepareSwap();
-  api.setNetwork((_, deliverRequest) => {
-    deliverRequest();
-    return new Promise(() => {});
-  });
+  api.setNetwork(stallResponse);
   await pressButton('Confirm');
 
   api.setNetwork();
@@ -138,7 +120,7 @@ test('Home reports the outcome of an action that a restart interrupted', async (
 
 test('the screen cannot be closed while its request is in flight', async () => {
   const { api } = await prepareSwap();
-  delaySwapResponses(api);
+  api.setNetwork(delayResponse(RESPONSE_DELAY_MS), '/swaps');
   await pressButton('Confirm');
 
   await pressButton('Close');
@@ -149,7 +131,7 @@ test('the screen cannot be closed while its request is in flight', async () => {
 describe('a response that arrives below another screen', () => {
   beforeEach(async () => {
     const { api, openLink } = await prepareSwap();
-    delaySwapResponses(api);
+    api.setNetwork(delayResponse(RESPONSE_DELAY_MS), '/swaps');
     await pressButton('Confirm');
     await openLink('curlew://pay/61491570156');
     await advanceTime(RESPONSE_DELAY_MS);
@@ -168,9 +150,7 @@ describe('a response that arrives below another screen', () => {
 
 test('a throttled retry is not reported as a rejection of the action', async () => {
   const { api } = await prepareSwap();
-  api.setNetwork(({ path }, deliverRequest) =>
-    path === '/swaps' ? dropConnection() : deliverRequest()
-  );
+  api.setNetwork(dropRequest, '/swaps');
   await pressButton('Confirm');
   api.setNetwork();
   api.addRoutes(

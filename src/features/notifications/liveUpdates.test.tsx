@@ -4,6 +4,7 @@ import {
   advanceTime,
   createInMemoryApi,
   defineRoute,
+  delayResponse,
   renderApp,
   sendLiveEvent,
 } from '../../../dev/testing';
@@ -59,13 +60,7 @@ test('a burst of events causes one refetch', async () => {
 
 test('a first fetch that was in flight during an event is repeated', async () => {
   const api = createInMemoryApi();
-  api.setNetwork(({ path }, deliverRequest) => {
-    const response = deliverRequest();
-    const delayMs = path === '/wallets/total' ? 3_000 : 0;
-    return new Promise((resolve) =>
-      setTimeout(() => resolve(response), delayMs)
-    );
-  });
+  api.setNetwork(delayResponse(3_000), '/wallets/total');
   await renderApp({ api });
   api.state.balances.AUD = '250';
 

@@ -5,6 +5,7 @@ import {
   defineRoute,
   pressButton,
   renderApp,
+  stallRequest,
 } from '../../../dev/testing';
 
 async function openPreferences(pushOptions = {}) {
@@ -36,7 +37,7 @@ test('a mandatory category has no switch', async () => {
 
 test('a switch changes before the server responds', async () => {
   const { api } = await openPreferences();
-  api.setNetwork(() => new Promise(() => {}));
+  api.setNetwork(stallRequest);
 
   await pressButton('Card payments', 'switch');
 

@@ -67,14 +67,6 @@ async function confirmClosure() {
   await waitUntilSettled();
 }
 
-function interceptRequests(api, interceptedPath, handleRequest) {
-  api.setNetwork((request, deliverRequest) =>
-    request.path === interceptedPath
-      ? handleRequest(request, deliverRequest)
-      : deliverRequest()
-  );
-}
-
 async function closeLiveSocket(api) {
   api.sockets.at(-1).close(4401);
   await waitUntilSettled();
@@ -89,7 +81,7 @@ test('a blocker disables Continue', async () => {
 
 test('the result shows when the response is lost', async () => {
   const { api } = await openClosure();
-  interceptRequests(api, CLOSURE_PATH, stallResponse);
+  api.setNetwork(stallResponse, CLOSURE_PATH);
   await confirmClosure();
 
   await advanceTime(15_000);
@@ -100,7 +92,7 @@ test('the result shows when the response is lost', async () => {
 
 test('the result shows when the live socket closes before the response', async () => {
   const { api } = await openClosure();
-  interceptRequests(api, CLOSURE_PATH, stallResponse);
+  api.setNetwork(stallResponse, CLOSURE_PATH);
   await confirmClosure();
 
   await closeLiveSocket(api);
@@ -110,7 +102,7 @@ test('the result shows when the live socket closes before the response', async (
 
 test('the result shows when the app restarts before the response', async () => {
   const { api, restartApp } = await openClosure();
-  interceptRequests(api, CLOSURE_PATH, stallResponse);
+  api.setNetwork(stallResponse, CLOSURE_PATH);
   await confirmClosure();
 
   await restartApp();
@@ -121,7 +113,7 @@ test('the result shows when the app restarts before the response', async () => {
 
 test('a remote sign-out during a lost request is not reported as a closure', async () => {
   const { api } = await openClosure();
-  interceptRequests(api, CLOSURE_PATH, stallRequest);
+  api.setNetwork(stallRequest, CLOSURE_PATH);
   await confirmClosure();
 
   revokeLogin(api);
@@ -135,7 +127,7 @@ describe('an outcome that cannot be read', () => {
 
   beforeEach(async () => {
     ({ api } = await openClosure());
-    interceptRequests(api, '/account-closure/outcome', dropRequest);
+    api.setNetwork(dropRequest, '/account-closure/outcome');
     await confirmClosure();
   });
 
@@ -155,7 +147,7 @@ describe('an outcome that cannot be read', () => {
 describe("the account's keychain record", () => {
   test('is deleted on the response, even if the outcome cannot be read', async () => {
     const { api, services } = await openClosure();
-    interceptRequests(api, '/account-closure/outcome', dropRequest);
+    api.setNetwork(dropRequest, '/account-closure/outcome');
 
     await confirmClosure();
 
@@ -164,7 +156,7 @@ describe("the account's keychain record", () => {
 
   test('is deleted on the outcome when the response is lost', async () => {
     const { api, services } = await openClosure();
-    interceptRequests(api, CLOSURE_PATH, stallResponse);
+    api.setNetwork(stallResponse, CLOSURE_PATH);
     await confirmClosure();
 
     await closeLiveSocket(api);
@@ -174,7 +166,7 @@ describe("the account's keychain record", () => {
 
   test('stays when the session ends without a closure', async () => {
     const { api, services } = await openClosure();
-    interceptRequests(api, CLOSURE_PATH, stallRequest);
+    api.setNetwork(stallRequest, CLOSURE_PATH);
     await confirmClosure();
 
     revokeLogin(api);
