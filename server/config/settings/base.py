@@ -6,6 +6,7 @@ from typing import Any
 
 from corsheaders.defaults import default_headers
 
+from config.settings.outbox_tasks import OUTBOX_TASKS as OUTBOX_TASKS
 from config.settings.schedule import PERIODIC_TASKS
 
 BASE_DIR = Path(__file__).resolve().parents[2]

@@ -8,7 +8,8 @@ from curlew.core.models import BaseModel
 class OutboxMessage(BaseModel):
     """A function call that committed with a change and has not yet succeeded."""
 
-    function_path = models.CharField(max_length=200)
+    # A key of `settings.OUTBOX_TASKS`.
+    task_name = models.CharField(max_length=200)
     # Encrypted, because the arguments can hold a one-time code or an address.
     arguments_json = EncryptedTextField()
     attempt_count = models.PositiveIntegerField(default=0)

@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from typing import ParamSpec
 from uuid import UUID
 
+from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 
@@ -18,11 +19,19 @@ def _publish_after_commit(message_id: UUID) -> None:
     transaction.on_commit(lambda: deliver_message.delay(str(message_id)), robust=True)
 
 
+def _get_task_name(function: Callable[..., object]) -> str:
+    function_path = f"{function.__module__}.{function.__name__}"
+    for task_name, task_path in settings.OUTBOX_TASKS.items():
+        if task_path == function_path:
+            return task_name
+    raise LookupError(f"{function_path} is not in OUTBOX_TASKS")
+
+
 def _create_message(
     function: Callable[..., object], arguments: dict[str, object], expires_at: datetime | None
 ) -> None:
     message = OutboxMessage.objects.create(
-        function_path=f"{function.__module__}.{function.__name__}",
+        task_name=_get_task_name(function),
         arguments_json=json.dumps(arguments),
         expires_at=expires_at,
     )
@@ -34,8 +43,7 @@ def enqueue_call(
 ) -> None:
     """Call `function` in a worker after the current transaction commits, until it succeeds.
 
-    `function` is a module-level function that is safe to run twice, and its arguments are
-    JSON values.
+    `function` is listed in OUTBOX_TASKS and is idempotent, and its arguments are JSON values.
     """
     _create_message(function, {"args": args, "kwargs": kwargs}, expires_at=None)
 

@@ -3,6 +3,7 @@ import logging
 from datetime import timedelta
 
 from celery import shared_task
+from django.conf import settings
 from django.db.transaction import atomic
 from django.utils import timezone
 from django.utils.module_loading import import_string
@@ -23,6 +24,8 @@ def _claim_message(message_id: str) -> OutboxMessage | None:
     message = (
         OutboxMessage.objects.select_for_update(skip_locked=True)
         .filter(id=message_id, next_attempt_at__lte=now)
+        # Loading `arguments_json` decrypts it, and an error here would roll back the claim.
+        .defer("arguments_json")
         .first()
     )
     if message is not None:
@@ -39,14 +42,15 @@ def deliver_message(message_id: str) -> None:
     if message is None:
         return
     if message.expires_at is not None and message.expires_at <= timezone.now():
-        logger.warning("Outbox message %s expired in %s", message.id, message.function_path)
+        logger.warning("Outbox message %s expired in %s", message.id, message.task_name)
         message.delete()
         return
-    arguments = json.loads(message.arguments_json)
     try:
-        import_string(message.function_path)(*arguments["args"], **arguments["kwargs"])
+        function = import_string(settings.OUTBOX_TASKS[message.task_name])
+        arguments = json.loads(message.arguments_json)
+        function(*arguments["args"], **arguments["kwargs"])
     except Exception as error:
-        logger.exception("Outbox message %s failed in %s", message.id, message.function_path)
+        logger.exception("Outbox message %s failed in %s", message.id, message.task_name)
         OutboxMessage.objects.filter(id=message.id).update(last_error_type=type(error).__name__)
     else:
         message.delete()

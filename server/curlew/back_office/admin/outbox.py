@@ -12,13 +12,13 @@ class FailingMessageAdmin(OperatorAdmin):
     list_title = "Failing messages"
     # The arguments are omitted, because they can hold a one-time code.
     list_display = fields = readonly_fields = (
-        "function_path",
+        "task_name",
         "last_error_type",
         "attempt_count",
         "created_at",
         "next_attempt_at",
     )
-    list_filter = ["function_path"]
+    list_filter = ["task_name"]
     ordering = ["created_at"]
     operator_actions = [
         OperatorAction(
@@ -30,4 +30,5 @@ class FailingMessageAdmin(OperatorAdmin):
     ]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[OutboxMessage]:
-        return super().get_queryset(request).exclude(last_error_type="")
+        # Loading `arguments_json` raises if it cannot be decrypted.
+        return super().get_queryset(request).exclude(last_error_type="").defer("arguments_json")

@@ -1,4 +1,6 @@
 import pytest
+from cryptography.fernet import Fernet
+from django.test import override_settings
 
 from curlew.back_office.tests.helpers import list_records
 from curlew.core.operator_admin import build_list_url
@@ -55,6 +57,14 @@ def test_message_before_its_first_attempt_is_not_listed(operator_client):
 
 def test_message_page_omits_the_arguments(operator_client, failed_message):
     assert "Your code" not in operator_client.get(f"{MESSAGES_URL}{failed_message.id}/change/").text
+
+
+@pytest.mark.parametrize("path", ["", "{id}/change/", "{id}/actions/retry/"])
+def test_pages_of_an_undecryptable_message_open(operator_client, failed_message, path):
+    with override_settings(FIELD_ENCRYPTION_KEYS=[Fernet.generate_key()]):
+        failed_message.save()
+
+    assert operator_client.get(MESSAGES_URL + path.format(id=failed_message.id)).status_code == 200
 
 
 def test_retry_delivers_a_message_ahead_of_schedule(

@@ -17,7 +17,7 @@ def _register_phone(api):
 
 
 def count_enqueued_pushes():
-    return OutboxMessage.objects.filter(function_path__endswith=".deliver_push").count()
+    return OutboxMessage.objects.filter(task_name="deliver_push").count()
 
 
 def deliver_with_redis_down(monkeypatch):

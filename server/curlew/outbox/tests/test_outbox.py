@@ -3,6 +3,7 @@ from datetime import timedelta
 from smtplib import SMTPException
 
 import pytest
+from cryptography.fernet import Fernet
 from django.db import connection, transaction
 
 from curlew.gateways.mail import send_email
@@ -15,6 +16,10 @@ pytestmark = pytest.mark.django_db
 
 def enqueue_email():
     enqueue_call(send_email, email="mia@example.com", subject="Code", text="Your code is 123456")
+
+
+def get_last_error_type():
+    return OutboxMessage.objects.values_list("last_error_type", flat=True).get()
 
 
 def raise_smtp_error(*args, **kwargs):
@@ -50,6 +55,25 @@ def test_failed_message_is_retried_after_its_delay(mailoutbox, monkeypatch, cloc
     deliver_overdue_messages()
 
     assert len(mailoutbox) == 1
+
+
+def test_undecryptable_message_does_not_stop_the_sweep(mailoutbox, settings):
+    enqueue_email()
+    settings.FIELD_ENCRYPTION_KEYS = [Fernet.generate_key()]
+    enqueue_email()
+
+    deliver_overdue_messages()
+
+    assert (len(mailoutbox), get_last_error_type()) == (1, "InvalidToken")
+
+
+def test_unknown_task_name_does_not_stop_the_sweep(mailoutbox):
+    OutboxMessage.objects.create(task_name="unknown_task")
+    enqueue_email()
+
+    deliver_overdue_messages()
+
+    assert (len(mailoutbox), get_last_error_type()) == (1, "KeyError")
 
 
 def test_message_is_kept_when_the_broker_is_down(monkeypatch, django_capture_on_commit_callbacks):
