@@ -3,7 +3,7 @@ from django.db import connection
 from rest_framework.test import APIClient
 
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_traveller, set_rates
+from dev.testing.factories import create_user, fund_wallet, set_rates
 from dev.testing.operators import create_operator_client
 from dev.testing.partner_server import run_partner_server
 from dev.testing.purchases import create_card
@@ -36,11 +36,16 @@ def rates(db):
 
 @pytest.fixture
 def user(rates):
-    """A verified traveller with 21 empty wallets."""
-    yield create_traveller()
+    """A verified user with 21 empty wallets."""
+    yield create_user()
     # A test's transaction never commits, so the deferred ledger trigger is run here.
     if connection.in_atomic_block and not connection.needs_rollback:
         connection.check_constraints()
+
+
+@pytest.fixture
+def funded_aud_wallet(user):
+    fund_wallet(user, "100")
 
 
 @pytest.fixture
@@ -50,7 +55,7 @@ def api(user):
 
 @pytest.fixture
 def other_user(rates):
-    return create_traveller(legal_name="Jack O'Brien-Smith")
+    return create_user(legal_name="Jack O'Brien-Smith")
 
 
 @pytest.fixture

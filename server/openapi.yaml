@@ -31,7 +31,7 @@ paths:
                 $ref: '#/components/schemas/AccountClosure'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -57,7 +57,7 @@ paths:
                 $ref: '#/components/schemas/AccountClosure'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -77,7 +77,7 @@ paths:
                 $ref: '#/components/schemas/ClosurePreview'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -101,7 +101,7 @@ paths:
                 $ref: '#/components/schemas/StepUpChallenge'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -125,7 +125,7 @@ paths:
                 $ref: '#/components/schemas/Login'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -150,7 +150,7 @@ paths:
                 $ref: '#/components/schemas/OneTimeCode'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -175,7 +175,7 @@ paths:
                 $ref: '#/components/schemas/Login'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -199,7 +199,7 @@ paths:
                 $ref: '#/components/schemas/OneTimeCode'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -219,7 +219,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -243,7 +243,7 @@ paths:
                 $ref: '#/components/schemas/TokenPair'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -251,7 +251,7 @@ paths:
   /auth/signin:
     post:
       operationId: signIn
-      description: Replies 200 on a known device. Any other device gets 202 and needs
+      description: Returns 200 on a known device. Any other device gets 202 and needs
         `verifyCode`.
       tags:
       - auth
@@ -275,7 +275,7 @@ paths:
                 $ref: '#/components/schemas/OneTimeCode'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -291,7 +291,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -315,7 +315,7 @@ paths:
                 $ref: '#/components/schemas/OneTimeCode'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -335,7 +335,7 @@ paths:
                 $ref: '#/components/schemas/CardProgramStatus'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -355,7 +355,7 @@ paths:
                 $ref: '#/components/schemas/CardProgramStatus'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -379,7 +379,7 @@ paths:
                   $ref: '#/components/schemas/Card'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -412,7 +412,7 @@ paths:
                 $ref: '#/components/schemas/Card'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -439,7 +439,7 @@ paths:
                 $ref: '#/components/schemas/Card'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -476,7 +476,7 @@ paths:
                   $ref: '#/components/schemas/Card'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -508,7 +508,7 @@ paths:
                 $ref: '#/components/schemas/Card'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -535,7 +535,7 @@ paths:
                 $ref: '#/components/schemas/Card'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -564,7 +564,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -596,7 +596,7 @@ paths:
                 $ref: '#/components/schemas/RevealedCard'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -623,7 +623,7 @@ paths:
                 $ref: '#/components/schemas/Card'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -651,7 +651,7 @@ paths:
                 $ref: '#/components/schemas/Card'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -693,7 +693,7 @@ paths:
                 $ref: '#/components/schemas/CashbackPage'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -715,7 +715,7 @@ paths:
                   $ref: '#/components/schemas/Device'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -738,7 +738,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -760,7 +760,7 @@ paths:
                   $ref: '#/components/schemas/FundingCard'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -785,7 +785,7 @@ paths:
                 $ref: '#/components/schemas/FundingCard'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -808,7 +808,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -836,7 +836,7 @@ paths:
                   $ref: '#/components/schemas/Hold'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -862,7 +862,7 @@ paths:
                 $ref: '#/components/schemas/MoneyActionOutcome'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -870,8 +870,8 @@ paths:
   /loads:
     post:
       operationId: createLoad
-      description: Refused with `action_in_progress` for as long as the charge's outcome
-        is unknown.
+      description: Rejected with `action_in_progress` for as long as the charge's
+        outcome is unknown.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -897,7 +897,7 @@ paths:
                 $ref: '#/components/schemas/Load'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -917,7 +917,7 @@ paths:
                 $ref: '#/components/schemas/LoadLimits'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -937,7 +937,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -963,7 +963,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -986,7 +986,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1002,7 +1002,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1028,7 +1028,7 @@ paths:
                 $ref: '#/components/schemas/OneTimeCode'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1054,7 +1054,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1074,7 +1074,7 @@ paths:
                 $ref: '#/components/schemas/EmergencyCodeStatus'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1098,7 +1098,7 @@ paths:
                 $ref: '#/components/schemas/EmergencyCode'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1124,7 +1124,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1150,7 +1150,7 @@ paths:
                 $ref: '#/components/schemas/OneTimeCode'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1170,7 +1170,7 @@ paths:
                 $ref: '#/components/schemas/OneTimeCode'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1197,7 +1197,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1219,7 +1219,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1246,7 +1246,7 @@ paths:
                 $ref: '#/components/schemas/User'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1268,7 +1268,7 @@ paths:
                   $ref: '#/components/schemas/NotificationPreference'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1295,7 +1295,7 @@ paths:
                   $ref: '#/components/schemas/NotificationPreference'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1328,7 +1328,7 @@ paths:
                 $ref: '#/components/schemas/NotificationPage'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1351,7 +1351,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1367,7 +1367,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1387,7 +1387,7 @@ paths:
                 $ref: '#/components/schemas/UnreadCount'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1450,7 +1450,7 @@ paths:
                 $ref: '#/components/schemas/OfferPage'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1477,7 +1477,7 @@ paths:
                 $ref: '#/components/schemas/OfferDetail'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1504,7 +1504,7 @@ paths:
                 $ref: '#/components/schemas/OfferDetail'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1530,7 +1530,7 @@ paths:
                 $ref: '#/components/schemas/OfferDetail'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1550,7 +1550,7 @@ paths:
                 $ref: '#/components/schemas/FlightBanner'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1572,7 +1572,7 @@ paths:
                   $ref: '#/components/schemas/Payee'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1597,7 +1597,7 @@ paths:
                 $ref: '#/components/schemas/Payee'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1620,7 +1620,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1642,7 +1642,7 @@ paths:
                   $ref: '#/components/schemas/Payee'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1665,7 +1665,7 @@ paths:
                   $ref: '#/components/schemas/PaymentApproval'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1692,7 +1692,7 @@ paths:
                 $ref: '#/components/schemas/PaymentApproval'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1724,7 +1724,7 @@ paths:
                 $ref: '#/components/schemas/PaymentApproval'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1751,7 +1751,7 @@ paths:
                 $ref: '#/components/schemas/PaymentApproval'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1771,7 +1771,7 @@ paths:
                 $ref: '#/components/schemas/Pricing'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1793,7 +1793,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1819,7 +1819,7 @@ paths:
                 $ref: '#/components/schemas/Quote'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1839,7 +1839,7 @@ paths:
                 $ref: '#/components/schemas/RateTargetList'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1871,7 +1871,7 @@ paths:
                 $ref: '#/components/schemas/RateTarget'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1898,7 +1898,7 @@ paths:
                 $ref: '#/components/schemas/RateTarget'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -1920,7 +1920,7 @@ paths:
                   $ref: '#/components/schemas/CurrencyRate'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2004,7 +2004,7 @@ paths:
                 $ref: '#/components/schemas/RateHistory'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2012,8 +2012,8 @@ paths:
   /recipient-lookups:
     post:
       operationId: lookUpRecipient
-      description: Send with the reply's `id` as `payeeId`, so that the reviewed account
-        is the one paid.
+      description: Pass the response's `id` as a send's `payeeId`, to pay the account
+        that was reviewed.
       tags:
       - recipient-lookups
       requestBody:
@@ -2032,7 +2032,7 @@ paths:
                 $ref: '#/components/schemas/Payee'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2065,7 +2065,7 @@ paths:
                 $ref: '#/components/schemas/Payment'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2085,7 +2085,7 @@ paths:
                 $ref: '#/components/schemas/SendLimits'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2129,7 +2129,7 @@ paths:
                 $ref: '#/components/schemas/ShareRequestPage'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2156,7 +2156,7 @@ paths:
                 $ref: '#/components/schemas/Split'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2183,7 +2183,7 @@ paths:
                 $ref: '#/components/schemas/Split'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2221,7 +2221,7 @@ paths:
                 $ref: '#/components/schemas/SharePayment'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2264,7 +2264,7 @@ paths:
                 $ref: '#/components/schemas/SplitPage'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2296,7 +2296,7 @@ paths:
                 $ref: '#/components/schemas/Split'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2323,7 +2323,7 @@ paths:
                 $ref: '#/components/schemas/Split'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2350,7 +2350,7 @@ paths:
                 $ref: '#/components/schemas/Split'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2382,7 +2382,7 @@ paths:
                 $ref: '#/components/schemas/ReminderResult'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2402,7 +2402,7 @@ paths:
                 $ref: '#/components/schemas/SplitLimits'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2424,7 +2424,7 @@ paths:
                   $ref: '#/components/schemas/RecentParticipant'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2444,7 +2444,7 @@ paths:
                 $ref: '#/components/schemas/SplitSummary'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2490,7 +2490,7 @@ paths:
                 format: binary
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2498,8 +2498,8 @@ paths:
   /statements/file:
     get:
       operationId: getStatementFile
-      description: 'Call this before a download: a native downloader would save a
-        refusal as the file.'
+      description: 'Call this before a download: a native downloader would save an
+        error as the file.'
       parameters:
       - in: query
         name: format
@@ -2533,7 +2533,7 @@ paths:
                 $ref: '#/components/schemas/StatementFile'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2553,7 +2553,7 @@ paths:
                 $ref: '#/components/schemas/StatementMonths'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2573,7 +2573,7 @@ paths:
                 $ref: '#/components/schemas/StepUpChallenge'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2593,7 +2593,7 @@ paths:
                 $ref: '#/components/schemas/StudentIdStatus'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2618,7 +2618,7 @@ paths:
                 $ref: '#/components/schemas/StudentId'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2650,7 +2650,7 @@ paths:
                 format: binary
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2678,7 +2678,7 @@ paths:
                 format: binary
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2696,7 +2696,7 @@ paths:
                 $ref: '#/components/schemas/SupportContact'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2729,7 +2729,7 @@ paths:
                 $ref: '#/components/schemas/Swap'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2824,7 +2824,7 @@ paths:
                 $ref: '#/components/schemas/TransactionPage'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2851,7 +2851,7 @@ paths:
                 $ref: '#/components/schemas/TransactionDetail'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2884,7 +2884,7 @@ paths:
                 $ref: '#/components/schemas/Dispute'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2911,7 +2911,7 @@ paths:
                 $ref: '#/components/schemas/TransactionTrip'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2943,7 +2943,7 @@ paths:
                 $ref: '#/components/schemas/TransactionTrip'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -2976,7 +2976,7 @@ paths:
                 $ref: '#/components/schemas/TripPage'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3001,7 +3001,7 @@ paths:
                 $ref: '#/components/schemas/TripDetail'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3028,7 +3028,7 @@ paths:
                 $ref: '#/components/schemas/TripDetail'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3060,7 +3060,7 @@ paths:
                 $ref: '#/components/schemas/TripDetail'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3082,7 +3082,7 @@ paths:
         '204':
           description: No response body
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3121,7 +3121,7 @@ paths:
                 $ref: '#/components/schemas/TransactionPage'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3148,7 +3148,7 @@ paths:
                 $ref: '#/components/schemas/TripWrapUp'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3168,7 +3168,7 @@ paths:
                 $ref: '#/components/schemas/CurrentTrip'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3188,7 +3188,7 @@ paths:
                 $ref: '#/components/schemas/TripOptions'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3210,7 +3210,7 @@ paths:
                   $ref: '#/components/schemas/Wallet'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -3230,7 +3230,7 @@ paths:
                 $ref: '#/components/schemas/TotalBalance'
           description: ''
         default:
-          description: The request was refused.
+          description: The request was rejected.
           content:
             application/json:
               schema:
@@ -4254,7 +4254,7 @@ components:
       - state
     EmergencyCode:
       type: object
-      description: The only response that holds `code`.
+      description: The only response that contains `code`.
       properties:
         code:
           type: string
@@ -4907,7 +4907,7 @@ components:
       - results
     OneTimeCode:
       type: object
-      description: Identifies a code that was sent. It never holds the code.
+      description: Identifies a code that was sent. It never contains the code.
       properties:
         codeId:
           type: string
@@ -5011,7 +5011,7 @@ components:
           type: string
           nullable: true
           description: The number that the user found this account by, while the account
-            still holds it.
+            still owns it.
           readOnly: true
         bsb:
           type: string

@@ -58,7 +58,7 @@ def build_signature_headers(payload: str | bytes) -> dict[str, str]:
 
 
 def deliver_issuer_webhook(path: str, body: dict[str, Any]) -> Response:
-    """Sign `body` and call the view at `path`. The reply's body is in `response.data`.
+    """Sign `body` and call the view at `path`. The response's body is in `response.data`.
 
     The view is called directly, so this also works inside another request.
     """

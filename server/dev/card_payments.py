@@ -23,7 +23,7 @@ class PaymentDeclinedError(ApiError):
 
 
 def call_issuer_webhook(path: str, body: dict[str, Any]) -> Any:
-    """Return the body of the webhook's reply, or raise its refusal as an ApiError."""
+    """Return the body of the webhook's response, or raise its error as an ApiError."""
     response = deliver_issuer_webhook(path, body)
     if not is_success(response.status_code):
         raise ApiError(response.data["message"])

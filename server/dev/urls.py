@@ -6,7 +6,7 @@ from dev.views.card_events import CardEventsView
 from dev.views.cards import IssuedCardView
 from dev.views.identity_outcomes import IdentityOutcomesView
 from dev.views.inbox import InboxView
-from dev.views.offers import serve_offer_picture
+from dev.views.offers import serve_offer_image
 from dev.views.operators import OperatorsView
 from dev.views.payouts import SyncPayoutsView
 from dev.views.rate_targets import ReachRateTargetsView
@@ -23,7 +23,7 @@ urlpatterns = [
     path("dev/identity-outcomes", IdentityOutcomesView.as_view()),
     path("dev/inbox", InboxView.as_view()),
     path("dev/logins", LoginsView.as_view()),
-    path("dev/offer-pictures/<slug:palette>/<slug:icon>.png", serve_offer_picture),
+    path("dev/offer-pictures/<slug:palette>/<slug:icon>.png", serve_offer_image),
     path("dev/operators", OperatorsView.as_view()),
     path("dev/users", UsersView.as_view()),
     path("dev/users/<uuid:user_id>/payouts/sync", SyncPayoutsView.as_view()),

@@ -16,7 +16,7 @@ from curlew.loads.models import FundingCard
 from curlew.users.models import User
 from dev.fakes.funding_processor import SampleCard
 from dev.models import MobileAllocation
-from dev.testing.factories import create_traveller, fund_wallet
+from dev.testing.factories import create_user, fund_wallet
 
 FUNDING_CARD_CREDENTIALS = CardCredentials(number=SampleCard.APPROVED, expiry="12/49", cvv="123")
 
@@ -37,7 +37,7 @@ def create_dev_user(
     **user_fields: Any,
 ) -> DevUser:
     """Create a verified user with a virtual card, a funding card and `balances` by currency."""
-    user = create_traveller(
+    user = create_user(
         mobile=mobile or MobileAllocation.objects.create().mobile,
         mobile_confirmed_at=timezone.now() if is_mobile_confirmed else None,
         **user_fields,

@@ -55,7 +55,7 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "curlew.core.middleware.disable_caching_by_default",
-    "curlew.core.health_checks.answer_health_checks",
+    "curlew.core.health_checks.handle_health_checks",
     "curlew.core.middleware.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
@@ -65,7 +65,7 @@ MIDDLEWARE = [
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django_otp.middleware.OTPMiddleware",
-    "curlew.core.middleware.refuse_oversized_bodies",
+    "curlew.core.middleware.reject_oversized_bodies",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
@@ -135,7 +135,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "EXCEPTION_HANDLER": "curlew.core.error_responses.handle_api_exception",
     "NUM_PROXIES": 0,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
-    # A refusal can quote its input, and UTF-8 cannot encode a lone surrogate.
+    # An error can quote its input, and UTF-8 cannot encode a lone surrogate.
     "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
@@ -161,7 +161,7 @@ CELERY_DB_REUSE_MAX = 10_000
 # The outbox redelivers a task that was not published, so a request does not retry it.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
-    # With emulation, a worker that holds prefetched tasks exits when Redis restarts. A lost task
+    # With emulation, a worker with prefetched tasks exits when Redis restarts. A lost task
     # needs no redelivery by Redis: the outbox or the next periodic run repeats it.
     "ack_emulation": False,
     "max_retries": 0,

@@ -28,7 +28,7 @@ def require_variable(name: str) -> str:
 
 SECRET_KEY = require_variable("SECRET_KEY")
 SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
-# Tokens have their own key, so that a rotation of SECRET_KEY signs no traveller out.
+# Tokens have their own key, so that a rotation of SECRET_KEY signs no user out.
 SIMPLE_JWT = {**SIMPLE_JWT, "SIGNING_KEY": require_variable("TOKEN_SIGNING_KEY")}
 FIELD_ENCRYPTION_KEYS = require_variable("FIELD_ENCRYPTION_KEYS").split(",")
 ISSUER_WEBHOOK_SECRET = require_variable("ISSUER_WEBHOOK_SECRET")

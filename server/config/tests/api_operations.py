@@ -19,9 +19,9 @@ def _get_properties(schema):
     return schema.get("properties", {})
 
 
-def _holds_uuid(schema):
+def _contains_uuid(schema):
     is_uuid = schema.get("items", schema).get("format") == "uuid"
-    return is_uuid or any(map(_holds_uuid, _get_properties(schema).values()))
+    return is_uuid or any(map(_contains_uuid, _get_properties(schema).values()))
 
 
 @dataclass(frozen=True)
@@ -35,15 +35,15 @@ class Operation:
         return "security" not in self.definition
 
     def list_id_names(self):
-        """Return the path parameters, and the query parameters and body fields that hold an id."""
+        """Return the path parameters, and the query parameters and body fields with an id."""
         names = [
             parameter["name"]
             for parameter in self.definition.get("parameters", [])
-            if parameter["in"] == "path" or _holds_uuid(parameter["schema"])
+            if parameter["in"] == "path" or _contains_uuid(parameter["schema"])
         ]
         for body in self.definition.get("requestBody", {}).get("content", {}).values():
             fields = _get_properties(body["schema"])
-            names += [name for name, field in fields.items() if _holds_uuid(field)]
+            names += [name for name, field in fields.items() if _contains_uuid(field)]
         return names
 
 

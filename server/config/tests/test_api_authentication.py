@@ -36,12 +36,12 @@ def test_only_the_listed_operations_are_documented_as_public():
 
 
 @pytest.mark.parametrize("operation_id", PROTECTED_OPERATION_IDS)
-def test_missing_token_is_refused(anonymous_api, operation_id):
+def test_missing_token_is_rejected(anonymous_api, operation_id):
     assert call_operation(anonymous_api, operation_id).status_code == 401
 
 
 @pytest.mark.parametrize("operation_id", PROTECTED_OPERATION_IDS)
-def test_revoked_token_is_refused(api, operation_id):
+def test_revoked_token_is_rejected(api, operation_id):
     api.post("/api/v1/auth/signout")
 
     assert call_operation(api, operation_id).status_code == 401

@@ -1,4 +1,4 @@
-"""Every id that an operation in openapi.yaml takes is refused if it belongs to another user."""
+"""Every id that an operation in openapi.yaml takes is rejected if it belongs to another user."""
 
 import uuid
 
@@ -94,8 +94,8 @@ OTHER_FIELDS = {
     "requestMobileChange": {"mobile": "+61491570156"},
     "updateTrip": JAPAN_TRIP,
 }
-# Every other id is refused with 404 and `not_found`.
-REFUSALS_BY_ID_NAME = {
+# Every other id is rejected with 404 and `not_found`.
+ERRORS_BY_ID_NAME = {
     "codeId": (422, "code_request_ended"),
     "stepUpProof": (403, "step_up_failed"),
 }
@@ -152,10 +152,10 @@ def test_own_ids_are_accepted(records, operation_id):
     ("operation_id", "id_name"),
     [(operation_id, name) for operation_id, sources in ID_SOURCES.items() for name in sources],
 )
-def test_id_of_another_user_is_refused(records, other_records, operation_id, id_name):
+def test_id_of_another_user_is_rejected(records, other_records, operation_id, id_name):
     other_id = getattr(other_records, ID_SOURCES[operation_id][id_name])
 
     response = call_operation(records, operation_id, **{id_name: other_id})
 
-    expected_refusal = REFUSALS_BY_ID_NAME.get(id_name, (404, "not_found"))
-    assert (response.status_code, response.json()["code"]) == expected_refusal
+    expected_error = ERRORS_BY_ID_NAME.get(id_name, (404, "not_found"))
+    assert (response.status_code, response.json()["code"]) == expected_error

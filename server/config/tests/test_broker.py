@@ -10,7 +10,7 @@ from dev.production_stack.datastores import create_redis
 from dev.production_stack.processes import find_free_ports
 
 
-def test_publishing_times_out_when_redis_does_not_answer():
+def test_publishing_times_out_when_redis_does_not_respond():
     with socket.create_server(("127.0.0.1", 0)) as unresponsive_server:
         _, port = unresponsive_server.getsockname()
         connection = celery_app.connection_for_write(f"redis://127.0.0.1:{port}/0")

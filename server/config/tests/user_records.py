@@ -13,7 +13,7 @@ from curlew.students.tests.helpers import create_pending_id
 from curlew.swaps.tests.helpers import request_quote
 from curlew.trips.tests.helpers import create_trip
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_login, create_traveller, fund_wallet
+from dev.testing.factories import create_login, create_user, fund_wallet
 from dev.testing.purchases import PurchaseSimulator, create_card
 from dev.testing.request_bodies import STEP_UP
 
@@ -105,7 +105,7 @@ class UserRecords:
 
     @cached_property
     def payable_share(self):
-        create_equal_split(create_api_client(create_traveller()), "60", [self.user.mobile])
+        create_equal_split(create_api_client(create_user()), "60", [self.user.mobile])
         return self.user.split_shares.get(is_owner=False).id
 
     @cached_property

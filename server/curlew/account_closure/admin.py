@@ -9,18 +9,18 @@ from curlew.account_closure.models import AccountClosure, ClosedAccountBalance, 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import format_money
 from curlew.core.operator_admin import (
-    CustomerRecordAdmin,
     OperatorAction,
+    UserRecordAdmin,
     build_queue_ordering,
 )
 from curlew.ledger.models import Wallet
 
 
-def _holds_money(closure: AccountClosure) -> bool:
+def _has_positive_balance(closure: AccountClosure) -> bool:
     return any(wallet.balance > 0 for wallet in closure.user.wallets.all())
 
 
-def _owes_money(closure: AccountClosure) -> bool:
+def _has_negative_balance(closure: AccountClosure) -> bool:
     return any(wallet.balance < 0 for wallet in closure.user.wallets.all())
 
 
@@ -30,14 +30,14 @@ CHANGE_BANK_ACCOUNT = OperatorAction(
     perform=lambda closure, reason, bank_details: services.change_payout_account(
         closure=closure, bank_details=bank_details
     ),
-    is_available=_holds_money,
+    is_available=_has_positive_balance,
     reason_help_text="Say how you confirmed that the account is theirs. We email them the change.",
     form_class=ChangeBankAccountForm,
 )
 
 
 @admin.register(AccountClosure)
-class AccountClosureAdmin(CustomerRecordAdmin):
+class AccountClosureAdmin(UserRecordAdmin):
     list_display = ["user", "get_legal_name", "format_balances", "state", "created_at"]
     list_filter = ["state"]
     ordering = build_queue_ordering(ClosureState.AWAITING_APPROVAL)
@@ -94,21 +94,21 @@ class ClosedAccountBalanceAdmin(AccountClosureAdmin):
             name="pay-out",
             label="Pay out balance",
             perform=lambda closure, reason: services.pay_out_remaining_balance(closure=closure),
-            is_available=_holds_money,
+            is_available=_has_positive_balance,
         ),
         CHANGE_BANK_ACCOUNT,
         OperatorAction(
             name="record-repayment",
             label="Record debt as repaid",
             perform=lambda closure, reason: services.record_debt_repayment(closure=closure),
-            is_available=_owes_money,
+            is_available=_has_negative_balance,
             reason_help_text="Enter the reference of the customer's payment.",
         ),
         OperatorAction(
             name="write-off",
             label="Write off debt",
             perform=lambda closure, reason: services.write_off_debt(closure=closure),
-            is_available=_owes_money,
+            is_available=_has_negative_balance,
         ),
     ]
 

@@ -43,7 +43,7 @@ def _convert_wallet(wallet: Wallet, rates: RateTable) -> Decimal:
 
 
 def convert_balances_to_aud(*, user_id: UUID) -> Decimal:
-    """Return the AUD balance that results. The caller holds the user's lock."""
+    """Return the AUD balance that results. The caller locks the user."""
     all_wallets = lock_wallets(user_ids=[user_id], currencies=WALLET_CURRENCIES)
     wallets = [wallet for wallet in all_wallets if wallet.balance != 0]
     rates = get_tradable_rates(wallet.currency for wallet in wallets)

@@ -1,4 +1,4 @@
-"""A closed account has no device to notify, so its holder is told by e-mail."""
+"""A closed account has no device to notify, so its user is told by e-mail."""
 
 from curlew.account_closure.models import AccountClosure, ClosureState
 from curlew.core.currencies import HOME_CURRENCY

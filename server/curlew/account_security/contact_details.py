@@ -21,7 +21,7 @@ from curlew.users.guards import (
 from curlew.users.models import CodePurpose, DeviceLogin, OneTimeCode, User
 from curlew.users.one_time_codes import consume_code, issue_code, revoke_codes, verify_code
 from curlew.users.security_alerts import send_security_alert
-from curlew.users.selectors import find_mobile_holder
+from curlew.users.selectors import find_mobile_owner
 from curlew.users.step_up import StepUpProof, require_step_up
 
 
@@ -110,21 +110,21 @@ def request_mobile_change(
         return issue_code(purpose=CodePurpose.MOBILE_CONFIRMATION, user=user, mobile=mobile)
 
 
-def _release_mobile(former_holder: User) -> None:
-    former_holder.mobile_confirmed_at = None
-    former_holder.save(update_fields=["mobile_confirmed_at"])
-    if not former_holder.is_active:
+def _release_mobile(former_owner: User) -> None:
+    former_owner.mobile_confirmed_at = None
+    former_owner.save(update_fields=["mobile_confirmed_at"])
+    if not former_owner.is_active:
         return
     send_security_alert(
-        email=former_holder.email,
+        email=former_owner.email,
         subject="Your mobile number moved to another account",
         description=(
-            f"Another Curlew account confirmed the number ending in {former_holder.mobile[-3:]}, "
+            f"Another Curlew account confirmed the number ending in {former_owner.mobile[-3:]}, "
             "so money sent to that number no longer reaches you. Your balances and cards haven't "
             "changed. You can confirm your current number in the app."
         ),
     )
-    publish_account_change(user_id=former_holder.id)
+    publish_account_change(user_id=former_owner.id)
 
 
 def _assign_mobile(user: User, mobile: str) -> None:
@@ -147,19 +147,19 @@ def _assign_mobile(user: User, mobile: str) -> None:
 
 @sensitive_variables()
 def confirm_mobile(*, user: User, code_id: UUID, code: str) -> User:
-    """Give `user` the number that the code went to, and take it from its former holder."""
+    """Give `user` the number that the code went to, and take it from its former owner."""
     candidates = user.one_time_codes.filter(purpose=CodePurpose.MOBILE_CONFIRMATION)
     verified_code = verify_code(candidates=candidates, code_id=code_id, code=code)
     mobile = verified_code.mobile
-    expected_holder = find_mobile_holder(mobile) or user
+    expected_owner = find_mobile_owner(mobile) or user
 
     with atomic():
-        lock_users(user.id, expected_holder.id)
+        lock_users(user.id, expected_owner.id)
         user = lock_verified_user(user.id)
         consume_code(verified_code)
-        holder = find_mobile_holder(mobile)
-        if holder == expected_holder and holder != user:
-            _release_mobile(holder)
+        owner = find_mobile_owner(mobile)
+        if owner == expected_owner and owner != user:
+            _release_mobile(owner)
         _assign_mobile(user, mobile)
         attach_invited_shares(user=user)
     return user

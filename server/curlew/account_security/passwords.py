@@ -19,7 +19,7 @@ from curlew.users.models import CodePurpose, DeviceLogin, OneTimeCode, User
 from curlew.users.one_time_codes import consume_code, issue_code, revoke_codes, verify_code
 from curlew.users.passwords import reset_password_attempts
 from curlew.users.security_alerts import send_security_alert
-from curlew.users.selectors import find_customer_by_email
+from curlew.users.selectors import find_user_by_email
 from curlew.users.step_up import verify_password
 
 WAIVER_LIFETIME_HOURS = 24
@@ -53,7 +53,7 @@ def change_password(*, login: DeviceLogin, current_password: str, new_password: 
 
 def request_password_reset(*, email: str) -> OneTimeCode:
     """Mail a code to `email`. The work done is the same whether or not an account uses it."""
-    is_unknown_email = find_customer_by_email(email) is None
+    is_unknown_email = find_user_by_email(email) is None
     return issue_code(purpose=CodePurpose.PASSWORD_RESET, email=email, is_decoy=is_unknown_email)
 
 
@@ -76,7 +76,7 @@ def reset_password(
     """Set the password and revoke every device. A wrong `document_number` uses a code attempt."""
     candidates = OneTimeCode.objects.filter(purpose=CodePurpose.PASSWORD_RESET)
     verified_code = verify_code(candidates=candidates, code_id=code_id, code=code)
-    user = find_customer_by_email(verified_code.email)
+    user = find_user_by_email(verified_code.email)
     if user is None:
         raise CodeRequestEndedError
     password_hash = make_password(new_password)

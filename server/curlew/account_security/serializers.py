@@ -95,7 +95,7 @@ class IssueEmergencyCodeSerializer(StepUpSerializer):
 
 
 class EmergencyCodeSerializer(CamelCaseSerializer):
-    """The only response that holds `code`."""
+    """The only response that contains `code`."""
 
     code = serializers.CharField()
     page_url = serializers.URLField()

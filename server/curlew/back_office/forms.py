@@ -23,7 +23,7 @@ def _match_authenticator(operator: Any, code: str) -> Authenticator | None:
 
 
 class OperatorSignInForm(AdminAuthenticationForm):
-    """Takes both factors at once, so that a refusal does not reveal a correct password."""
+    """Takes both factors at once, so that an error does not reveal a correct password."""
 
     request: HttpRequest
     error_messages = {

@@ -1,4 +1,4 @@
-"""Checks the ledger's invariants on a live database. It takes no row locks."""
+"""Checks the ledger's invariants while the database is in use. It takes no row locks."""
 
 from dataclasses import dataclass
 from decimal import Decimal

@@ -6,7 +6,7 @@ from curlew.core.model_fields import EncryptedTextField
 class Authenticator(TOTPDevice):  # type: ignore[misc]
     """An operator's second factor. Its codes derive from `encrypted_key`, never from `key`."""
 
-    # In hexadecimal. django-otp's own `key` column is too short to hold a ciphertext.
+    # In hexadecimal. django-otp's own `key` column is too short for a ciphertext.
     encrypted_key = EncryptedTextField(default=default_key)
 
     @property

@@ -5,13 +5,13 @@ from curlew.cards.models import Card, CardState
 from curlew.users.guards import lock_user
 
 
-def require_live_card(card: Card) -> None:
+def require_uncancelled_card(card: Card) -> None:
     if card.state == CardState.CANCELLED:
         raise CardCancelledError
 
 
 def require_activated_card(card: Card) -> None:
-    require_live_card(card)
+    require_uncancelled_card(card)
     if not card.is_activated:
         raise CardNotActivatedError
 

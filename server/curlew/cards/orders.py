@@ -21,7 +21,7 @@ PHYSICAL_ORDER_WINDOW = timedelta(days=30)
 def create_ordered_card(
     *, user: User, card_type: CardType, address: dict[str, str] | None = None
 ) -> Card:
-    """Order a card with the controls of its predecessor. The caller holds the user's lock."""
+    """Order a card with the controls of its predecessor. The caller locks the user."""
     previous_cards = user.cards.filter(type=card_type).order_by("-created_at")
     controls = previous_cards.values(*CONTROL_FIELD_NAMES).first() or {}
     card = Card.objects.create(

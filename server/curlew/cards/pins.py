@@ -8,7 +8,7 @@ from django.utils.crypto import constant_time_compare
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.cards.errors import CardAlreadyActivatedError, PhysicalCardRequiredError
-from curlew.cards.guards import lock_card, require_activated_card, require_live_card
+from curlew.cards.guards import lock_card, require_activated_card, require_uncancelled_card
 from curlew.cards.models import Card, CardState, CardType
 from curlew.cards.notifications import notify_card_activated, notify_pin_changed
 from curlew.core.errors import InvalidFieldError
@@ -36,7 +36,7 @@ def _require_physical_card(card: Card) -> None:
 
 
 def _require_unactivated_card(card: Card) -> None:
-    require_live_card(card)
+    require_uncancelled_card(card)
     if card.is_activated:
         raise CardAlreadyActivatedError
 

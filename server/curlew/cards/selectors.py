@@ -7,7 +7,7 @@ from curlew.cards.models import Card, CardState
 from curlew.users.models import User
 
 
-def list_live_cards(*, user: User) -> QuerySet[Card]:
+def list_uncancelled_cards(*, user: User) -> QuerySet[Card]:
     """Return the cards of `user` that are not cancelled, the virtual card first."""
     return user.cards.exclude(state=CardState.CANCELLED).order_by("-type")
 

@@ -7,12 +7,12 @@ from typing import Any
 from django.db.transaction import atomic
 from django.utils import timezone
 
-from curlew.cards.guards import lock_card, require_activated_card, require_live_card
+from curlew.cards.guards import lock_card, require_activated_card, require_uncancelled_card
 from curlew.cards.issuer_requests import send_cancellation, send_order
 from curlew.cards.models import CancellationReason, Card, CardState, CardType
 from curlew.cards.notifications import notify_card_cancelled
 from curlew.cards.orders import create_ordered_card
-from curlew.cards.selectors import list_live_cards
+from curlew.cards.selectors import list_uncancelled_cards
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.card_issuer import get_card_issuer
 from curlew.gateways.http_client import PartnerUnavailableError
@@ -76,7 +76,7 @@ def freeze_all_cards(*, user: User) -> None:
 def update_card_controls(*, card: Card, controls: dict[str, Any]) -> None:
     """Apply `controls`, whose keys are any of CONTROL_FIELD_NAMES."""
     lock_card(card)
-    require_live_card(card)
+    require_uncancelled_card(card)
     _update_card(card, **controls)
 
 
@@ -89,7 +89,7 @@ def allow_dcc_once(*, card: Card) -> None:
 
 
 def mark_card_cancelled(*, card: Card, reason: str) -> None:
-    """Cancel `card` now and tell the issuer after commit. The caller holds the user's lock."""
+    """Cancel `card` now and tell the issuer after commit. The caller locks the user."""
     _update_card(
         card, state=CardState.CANCELLED, cancelled_at=timezone.now(), cancellation_reason=reason
     )
@@ -120,5 +120,5 @@ def cancel_card(*, card: Card, reason: str) -> None:
 def cancel_all_cards(*, user: User) -> None:
     """Cancel every card of a closing account, with no replacement."""
     lock_user(user.id)
-    for card in list_live_cards(user=user):
+    for card in list_uncancelled_cards(user=user):
         mark_card_cancelled(card=card, reason=CancellationReason.ACCOUNT_CLOSED)

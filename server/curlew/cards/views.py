@@ -16,7 +16,7 @@ from curlew.cards.orders import (
 )
 from curlew.cards.pins import activate_card, change_pin, validate_pin_change
 from curlew.cards.reveal import reveal_card
-from curlew.cards.selectors import get_card, list_live_cards
+from curlew.cards.selectors import get_card, list_uncancelled_cards
 from curlew.cards.serializers import (
     ActivateCardSerializer,
     CancelCardSerializer,
@@ -45,7 +45,7 @@ class CardsView(APIView):
     @extend_schema(operation_id="listCards", responses=CardSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
         """Lists the cards that are not cancelled: at most one of each type, virtual first."""
-        return Response(CardSerializer(list_live_cards(user=request.user), many=True).data)
+        return Response(CardSerializer(list_uncancelled_cards(user=request.user), many=True).data)
 
 
 class FreezeCardView(APIView):
@@ -106,7 +106,7 @@ class CancelCardView(APIView):
         """Cancels the card, replaces it if it is virtual, and returns what `listCards` returns."""
         card = get_card(user=request.user, card_id=id)
         cancel_card(card=card, **parse_input(CancelCardSerializer, request.data))
-        return Response(CardSerializer(list_live_cards(user=request.user), many=True).data)
+        return Response(CardSerializer(list_uncancelled_cards(user=request.user), many=True).data)
 
 
 class PhysicalCardView(APIView):

@@ -79,7 +79,7 @@ def set_purchase_cashback(*, transaction: Transaction, eligible_amount_aud: Deci
     """Make the cash back of the purchase `transaction` match `eligible_amount_aud`.
 
     `eligible_amount_aud` is the captured billing amount, net of refunds and upheld disputes. A
-    repeated call, or an ineligible merchant, changes nothing. The caller holds the locks of the
+    repeated call, or an ineligible merchant, changes nothing. The caller locks the
     user and the AUD wallet.
     """
     if not _is_cashback_eligible(transaction.merchant_country, transaction.merchant_category):

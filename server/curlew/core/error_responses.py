@@ -1,4 +1,4 @@
-"""Renders every refusal, DRF's and Django's included, as `{code, message, fieldErrors?}`."""
+"""Renders every error, DRF's and Django's included, as `{code, message, fieldErrors?}`."""
 
 from typing import Any
 

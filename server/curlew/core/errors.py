@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 
 class ApiError(Exception):
-    """A refusal that the API sends as `{code, message}`. The app shows `message` as is."""
+    """An error that the API sends as `{code, message}`. The app shows `message` as is."""
 
     code = "refused"
     message = "We couldn't do that."
@@ -15,7 +15,7 @@ class ApiError(Exception):
 
 
 class InvalidFieldError(ApiError):
-    """A refusal of one request field. `field_name` is camelCase, as on the wire."""
+    """An error in one request field. `field_name` is camelCase, as on the wire."""
 
     code = "validation_failed"
     status_code = HTTPStatus.BAD_REQUEST

@@ -25,8 +25,8 @@ def _build_readiness_response() -> JsonResponse:
     return JsonResponse({"status": "ok"})
 
 
-def answer_health_checks(get_response: RequestHandler) -> RequestHandler:
-    """Answer ahead of the host check and the HTTPS redirect: probes call an IP over HTTP."""
+def handle_health_checks(get_response: RequestHandler) -> RequestHandler:
+    """Respond before the host check and the HTTPS redirect: probes call an IP over HTTP."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         if request.path == LIVENESS_PATH:

@@ -1,4 +1,4 @@
-"""JSON log records that hold no secret, personal data or query string."""
+"""JSON log records that contain no secret, personal data or query string."""
 
 import logging
 import traceback

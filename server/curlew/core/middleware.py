@@ -25,7 +25,7 @@ def _choose_request_id(request: HttpRequest) -> str:
 
 
 def log_requests(get_response: RequestHandler) -> RequestHandler:
-    """Log each request by its route pattern, because a path or query can hold personal data."""
+    """Log each request by its route pattern, because a path or query can contain personal data."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         request_id = _choose_request_id(request)
@@ -58,8 +58,8 @@ def _is_body_oversized(request: HttpRequest) -> bool:
         return False
 
 
-def refuse_oversized_bodies(get_response: RequestHandler) -> RequestHandler:
-    """Refuse by Content-Length, unread. Django's limit covers neither files nor stream reads."""
+def reject_oversized_bodies(get_response: RequestHandler) -> RequestHandler:
+    """Reject by Content-Length, unread. Django's limit covers neither files nor stream reads."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         if _is_body_oversized(request):

@@ -8,7 +8,7 @@ ZERO = Decimal(0)
 
 
 def get_minor_unit(currency: str) -> Decimal:
-    """Return the smallest amount that a wallet in `currency` holds, such as 0.01."""
+    """Return the smallest amount of a wallet in `currency`, such as 0.01."""
     return Decimal(1).scaleb(-WALLET_DECIMAL_PLACES[currency])
 
 
@@ -25,7 +25,7 @@ def round_half_up(amount: Decimal, currency: str) -> Decimal:
 
 
 def has_wallet_precision(amount: Decimal, currency: str) -> bool:
-    """Return whether a wallet in `currency` exists and holds `amount` without rounding."""
+    """Return whether a wallet in `currency` exists and stores `amount` without rounding."""
     return currency in WALLET_DECIMAL_PLACES and amount == round_down(amount, currency)
 
 

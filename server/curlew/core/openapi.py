@@ -19,7 +19,7 @@ class ApiSchema(AutoSchema):
         if operation is not None:
             error_component = self.resolve_serializer(ErrorSerializer, "response")
             operation["responses"]["default"] = {
-                "description": "The request was refused.",
+                "description": "The request was rejected.",
                 "content": {"application/json": {"schema": error_component.ref}},
             }
         return operation

@@ -136,7 +136,7 @@ class OperatorAdmin(admin.ModelAdmin):
         return TemplateResponse(request, "admin/operator_action.html", context)
 
 
-class CustomerRecordAdmin(OperatorAdmin):
+class UserRecordAdmin(OperatorAdmin):
     """The admin of a model that has a `user`."""
 
     @admin.display(description="Legal name")

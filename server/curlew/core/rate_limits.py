@@ -1,4 +1,4 @@
-"""Fixed-window rate limits, counted in PostgreSQL so that they hold while Redis is down."""
+"""Fixed-window rate limits, counted in PostgreSQL so that they apply while Redis is down."""
 
 from dataclasses import dataclass
 from datetime import timedelta

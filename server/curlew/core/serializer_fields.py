@@ -20,7 +20,7 @@ SEPARATOR_PATTERN = r"[\s\-\u2010-\u2015]"
 
 
 class DecimalStringField(serializers.Field):
-    """A request string that matches `pattern`. A JSON number, being a binary float, is refused."""
+    """A request string that matches `pattern`. A JSON number, being a binary float, is rejected."""
 
     pattern: str
 
@@ -52,7 +52,7 @@ class AmountField(DecimalStringField):
 
 
 def validate_wallet_precision(field_name: str, amount: Decimal, currency: str) -> None:
-    """Refuse an `amount` that has more decimals than a wallet in `currency`."""
+    """Reject an `amount` that has more decimals than a wallet in `currency`."""
     if has_wallet_precision(amount, currency):
         return
     decimal_places = WALLET_DECIMAL_PLACES[currency]

@@ -45,7 +45,7 @@ class ErrorSerializer(CamelCaseSerializer):
 
 
 def require_fields(attrs: dict[str, Any], messages_by_field_name: dict[str, str]) -> None:
-    """Refuse each of the named fields that `attrs` lacks, with its message."""
+    """Reject each of the named fields that `attrs` lacks, with its message."""
     errors = {name: text for name, text in messages_by_field_name.items() if name not in attrs}
     if errors:
         raise serializers.ValidationError(errors)

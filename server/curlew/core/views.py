@@ -11,10 +11,10 @@ class PublicView(APIView):
 
 
 class FileView(APIView):
-    """An endpoint that replies with a file, and with JSON only to refuse."""
+    """An endpoint that responds with a file, and with JSON only for an error."""
 
     def perform_content_negotiation(
         self, request: Request, force: bool = False
     ) -> tuple[BaseRenderer, str]:
-        # The JSON renderer would answer `Accept: image/*` or `application/pdf` with 406.
+        # The JSON renderer would reject `Accept: image/*` or `application/pdf` with 406.
         return super().perform_content_negotiation(request, force=True)

@@ -44,11 +44,11 @@ class BankPayouts(Protocol):
         """Return the payouts that came back after `returned_since`, settled ones included."""
 
 
-def _parse_status(reply: dict[str, Any]) -> PayoutStatus:
+def _parse_status(response: dict[str, Any]) -> PayoutStatus:
     return PayoutStatus(
-        payout_id=reply["payoutId"],
-        state=reply["state"],
-        return_reason=reply.get("returnReason") or "",
+        payout_id=response["payoutId"],
+        state=response["state"],
+        return_reason=response.get("returnReason") or "",
     )
 
 
@@ -64,20 +64,22 @@ class HttpBankPayouts:
             "accountNumber": bank_details.account_number,
             "reference": reference,
         }
-        reply = call_partner(PARTNER_NAME, "POST", "/payouts", body=body, idempotency_key=payout_id)
-        return _parse_status(reply)
+        response = call_partner(
+            PARTNER_NAME, "POST", "/payouts", body=body, idempotency_key=payout_id
+        )
+        return _parse_status(response)
 
     def fetch_payout_status(self, *, payout_id: str) -> PayoutStatus:
         return _parse_status(call_partner(PARTNER_NAME, "GET", f"/payouts/{payout_id}"))
 
     def cancel_payout(self, *, payout_id: str) -> PayoutStatus:
-        reply = call_partner(PARTNER_NAME, "PUT", f"/payouts/{payout_id}/cancellation")
-        return _parse_status(reply)
+        response = call_partner(PARTNER_NAME, "PUT", f"/payouts/{payout_id}/cancellation")
+        return _parse_status(response)
 
     def fetch_returned_payouts(self, *, returned_since: datetime) -> list[PayoutStatus]:
         query = urlencode({"since": returned_since.isoformat()})
-        replies = call_partner(PARTNER_NAME, "GET", f"/returns?{query}")
-        return [_parse_status(reply) for reply in replies]
+        responses = call_partner(PARTNER_NAME, "GET", f"/returns?{query}")
+        return [_parse_status(response) for response in responses]
 
 
 def get_bank_payouts() -> BankPayouts:

@@ -39,13 +39,17 @@ class CardIssuer(Protocol):
 
     def cancel_card(self, *, issuer_ref: str, reason: str) -> None: ...
 
-    def answer_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
+    def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         """Report the cardholder's decision on a 3-D Secure challenge."""
 
 
 def _create_card(body: dict[str, Any], idempotency_key: str) -> IssuedCard:
-    reply = call_partner(PARTNER_NAME, "POST", "/cards", body=body, idempotency_key=idempotency_key)
-    return IssuedCard(issuer_ref=reply["cardRef"], last4=reply["last4"], expiry=reply["expiry"])
+    response = call_partner(
+        PARTNER_NAME, "POST", "/cards", body=body, idempotency_key=idempotency_key
+    )
+    return IssuedCard(
+        issuer_ref=response["cardRef"], last4=response["last4"], expiry=response["expiry"]
+    )
 
 
 class HttpCardIssuer:
@@ -60,8 +64,8 @@ class HttpCardIssuer:
 
     @sensitive_variables()
     def fetch_card_secrets(self, *, issuer_ref: str) -> CardSecrets:
-        reply = call_partner(PARTNER_NAME, "GET", f"/cards/{issuer_ref}/secrets")
-        return CardSecrets(number=reply["number"], cvv=reply["cvv"])
+        response = call_partner(PARTNER_NAME, "GET", f"/cards/{issuer_ref}/secrets")
+        return CardSecrets(number=response["number"], cvv=response["cvv"])
 
     @sensitive_variables()
     def activate_card(self, *, issuer_ref: str, pin: str) -> None:
@@ -75,7 +79,7 @@ class HttpCardIssuer:
         path = f"/cards/{issuer_ref}/cancellation"
         call_partner(PARTNER_NAME, "PUT", path, body={"reason": reason})
 
-    def answer_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
+    def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         path = f"/challenges/{challenge_ref}/decision"
         call_partner(PARTNER_NAME, "PUT", path, body={"approved": is_approved})
 

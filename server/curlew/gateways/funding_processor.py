@@ -66,15 +66,15 @@ class HttpFundingProcessor:
             "cvv": credentials.cvv,
             "cardholderName": cardholder_name,
         }
-        reply = call_partner(PARTNER_NAME, "POST", "/cards", body=body)
-        if reply["status"] == "declined":
-            return Decline(reason=reply["declineReason"])
+        response = call_partner(PARTNER_NAME, "POST", "/cards", body=body)
+        if response["status"] == "declined":
+            return Decline(reason=response["declineReason"])
         return TokenizedCard(
-            processor_ref=reply["cardRef"],
-            fingerprint=reply["fingerprint"],
-            brand=reply["brand"],
-            last4=reply["last4"],
-            is_debit=reply["funding"] == "debit",
+            processor_ref=response["cardRef"],
+            fingerprint=response["fingerprint"],
+            brand=response["brand"],
+            last4=response["last4"],
+            is_debit=response["funding"] == "debit",
         )
 
     def delete_card(self, *, processor_ref: str) -> None:
@@ -88,16 +88,16 @@ class HttpFundingProcessor:
             "amount": serialize_amount(amount, HOME_CURRENCY),
             "currency": HOME_CURRENCY,
         }
-        reply = call_partner(
+        response = call_partner(
             PARTNER_NAME, "POST", "/charges", body=body, idempotency_key=idempotency_key
         )
-        match reply:
+        match response:
             case {"status": "approved", "chargeRef": str(charge_ref)}:
                 return Charge(charge_ref=charge_ref)
             case {"status": "declined", "declineReason": str(reason)}:
                 return Decline(reason=reason)
             case _:
-                # Any other reply leaves the outcome unknown, which is not a decline.
+                # Any other response leaves the outcome unknown, which is not a decline.
                 raise PartnerUnavailableError
 
 

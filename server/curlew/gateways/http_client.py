@@ -10,12 +10,12 @@ from django.views.decorators.debug import sensitive_variables
 
 from curlew.core.errors import ApiError
 
-# Below the app's 15-second timeout, so the app receives the server's reply.
+# Below the app's 15-second timeout, so the app receives the server's response.
 TIMEOUT_SECONDS = 10
 
 
 class PartnerUnavailableError(ApiError):
-    """The partner gave no usable reply. It may or may not have acted on the request."""
+    """The partner gave no usable response. It may or may not have acted on the request."""
 
     code = "partner_unavailable"
     message = "We couldn't reach our partner. Try again shortly."
@@ -36,7 +36,7 @@ def call_partner(
     body: dict[str, Any] | None = None,
     idempotency_key: str | None = None,
 ) -> Any:
-    """Return the partner's JSON reply. Partners report a decline in a 2xx reply's body."""
+    """Return the partner's JSON response. Partners report a decline in a 2xx response's body."""
     endpoint = settings.PARTNER_ENDPOINTS[partner_name]
     headers = {"Authorization": f"Bearer {endpoint['secret']}"}
     if idempotency_key is not None:

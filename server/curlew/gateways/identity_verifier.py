@@ -57,13 +57,13 @@ class HttpIdentityVerifier:
                 "cardNumber": applicant.licence_card_number or None,
             },
         }
-        reply = call_partner(
+        response = call_partner(
             PARTNER_NAME, "POST", "/checks", body=body, idempotency_key=idempotency_key
         )
         return IdentityResult(
-            verifier_ref=reply["checkRef"],
-            outcome=IdentityOutcome(reply["outcome"]),
-            reason=reply.get("reason") or "",
+            verifier_ref=response["checkRef"],
+            outcome=IdentityOutcome(response["outcome"]),
+            reason=response.get("reason") or "",
         )
 
 

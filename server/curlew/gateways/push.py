@@ -14,7 +14,7 @@ class PushMessage:
     id: UUID
     title: str
     body: str
-    # The phone groups the alerts that share this name.
+    # The phone groups the alerts that have the same name.
     thread_name: str
     expires_at: datetime
     # Passed to the app when the user opens the alert.

@@ -12,7 +12,7 @@ from django.utils import timezone
 from curlew.gateways.http_client import TIMEOUT_SECONDS, PartnerUnavailableError
 from curlew.gateways.push import InvalidPushTokenError, PushMessage
 
-# APNs refuses a token older than 60 minutes, and renewals less than 20 minutes apart.
+# APNs rejects a token older than 60 minutes, and renewals less than 20 minutes apart.
 PROVIDER_TOKEN_LIFETIME = timedelta(minutes=40)
 # APNs treats frequent reconnection as a denial-of-service attack.
 CONNECTION_IDLE_TIMEOUT_SECONDS = 3600
@@ -80,4 +80,4 @@ class ApnsPushGateway:
             raise PartnerUnavailableError from error
         if reason in INVALID_TOKEN_REASONS:
             raise InvalidPushTokenError(reason)
-        raise PartnerUnavailableError(f"APNs replied {response.status_code} with reason {reason}")
+        raise PartnerUnavailableError(f"APNs returned {response.status_code} with reason {reason}")

@@ -28,15 +28,17 @@ def _parse_rates(rates: dict[str, str]) -> dict[str, Decimal]:
 
 class HttpRateFeed:
     def fetch_latest_rates(self) -> RateSnapshot:
-        reply = call_partner(PARTNER_NAME, "GET", "/rates/latest")
+        response = call_partner(PARTNER_NAME, "GET", "/rates/latest")
         return RateSnapshot(
-            published_at=datetime.fromisoformat(reply["publishedAt"]),
-            units_per_aud=_parse_rates(reply["unitsPerAUD"]),
+            published_at=datetime.fromisoformat(response["publishedAt"]),
+            units_per_aud=_parse_rates(response["unitsPerAUD"]),
         )
 
     def fetch_daily_rates(self) -> dict[date, dict[str, Decimal]]:
-        reply = call_partner(PARTNER_NAME, "GET", "/rates/daily")
-        return {date.fromisoformat(day["date"]): _parse_rates(day["unitsPerAUD"]) for day in reply}
+        response = call_partner(PARTNER_NAME, "GET", "/rates/daily")
+        return {
+            date.fromisoformat(day["date"]): _parse_rates(day["unitsPerAUD"]) for day in response
+        }
 
 
 def get_rate_feed() -> RateFeed:

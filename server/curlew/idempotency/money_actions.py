@@ -76,7 +76,7 @@ def find_stored_response(request: AuthenticatedRequest, body: dict[str, Any]) ->
     return build_stored_response(record)
 
 
-def perform_once(
+def run_idempotent_action(
     request: AuthenticatedRequest, body: dict[str, Any], perform: Callable[[MoneyAction], object]
 ) -> tuple[IdempotencyRecord, bool]:
     """Call `perform` in the transaction that records the request's key, unless the key is known.
@@ -116,5 +116,5 @@ def respond_idempotently(
     def perform_and_store(action: MoneyAction) -> None:
         store_response(record=action.record, status_code=HTTPStatus.CREATED, body=perform(action))
 
-    record, _ = perform_once(request, body, perform_and_store)
+    record, _ = run_idempotent_action(request, body, perform_and_store)
     return build_stored_response(record)

@@ -1,4 +1,4 @@
-"""Adds and removes saved cards. Only the processor holds their credentials."""
+"""Adds and removes saved cards. Only the processor stores their credentials."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -22,7 +22,7 @@ class CardBrand(models.TextChoices):
 
 
 class FundingCard(BaseModel):
-    """A debit card that the processor holds. A removed card's row stays for its loads."""
+    """A debit card that the processor stores. A removed card's row stays for its loads."""
 
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="funding_cards")
     processor_ref = models.CharField(max_length=100)

@@ -1,4 +1,4 @@
-"""A load takes two transactions, with the processor's charge between them and no lock held."""
+"""A load takes two transactions, so that the processor's charge runs outside every lock."""
 
 import logging
 from decimal import Decimal

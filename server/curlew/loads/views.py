@@ -12,7 +12,7 @@ from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
     MoneyAction,
     build_stored_response,
-    perform_once,
+    run_idempotent_action,
 )
 from curlew.loads.funding_cards import add_funding_card, remove_funding_card
 from curlew.loads.limits import get_load_limits
@@ -68,13 +68,13 @@ class LoadsView(APIView):
         responses={201: LoadSerializer},
     )
     def post(self, request: AuthenticatedRequest) -> Response:
-        """Refused with `action_in_progress` for as long as the charge's outcome is unknown."""
+        """Rejected with `action_in_progress` for as long as the charge's outcome is unknown."""
         body = parse_input(CreateLoadSerializer, request.data)
 
         def record_load(action: MoneyAction) -> None:
             create_pending_load(user=request.user, idempotency_record=action.record, **body)
 
-        record, is_first_request = perform_once(request, body, record_load)
+        record, is_first_request = run_idempotent_action(request, body, record_load)
         if is_first_request:
             charge_load(load=Load.objects.get(idempotency_record=record))
             record.refresh_from_db()

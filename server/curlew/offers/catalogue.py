@@ -19,7 +19,7 @@ from curlew.offers.search import build_search_text
 
 OFFER_ID_NAMESPACE = uuid.UUID("6f1d5c0e-4b7a-4f43-9a55-0c2f8f6b7d21")
 BATCH_SIZE = 1000
-MAX_PROBLEM_COUNT = 100
+MAX_ERROR_COUNT = 100
 
 COLUMNS = [field.name for field in Offer._meta.fields]
 COLUMN_LIST = ", ".join(COLUMNS)
@@ -89,13 +89,13 @@ def _stage_offers(cursor: CursorWrapper, offers: Iterator[NumberedOffer]) -> Non
 
 
 def _require_distinct_ids(cursor: CursorWrapper) -> None:
-    cursor.execute(FIND_DUPLICATES_SQL, [MAX_PROBLEM_COUNT])
-    problems = [
+    cursor.execute(FIND_DUPLICATES_SQL, [MAX_ERROR_COUNT])
+    errors = [
         f"Line {line_number}: offer_id {offer_id!r} is also on line {first_line_number}."
         for line_number, offer_id, first_line_number in cursor.fetchall()
     ]
-    if problems:
-        raise InvalidCatalogueError(*problems)
+    if errors:
+        raise InvalidCatalogueError(*errors)
 
 
 def upsert_offers(*, offers: Iterable[NumberedOffer]) -> UpsertResult:

@@ -10,14 +10,14 @@ from typing import cast
 
 from rest_framework.exceptions import ValidationError
 
-from curlew.offers.catalogue import MAX_PROBLEM_COUNT, NumberedOffer, build_offer
+from curlew.offers.catalogue import MAX_ERROR_COUNT, NumberedOffer, build_offer
 from curlew.offers.csv_rows import OPTIONAL_COLUMNS, REQUIRED_COLUMNS, OfferRowSerializer
 from curlew.offers.errors import InvalidCatalogueError
 from curlew.offers.models import Offer
 
 DELIMITERS = ",;\t"
 MAX_HEADER_LINE_NUMBER = 20
-# A title row can hold one word that is also a column name.
+# A title row can contain one word that is also a column name.
 MIN_HEADER_COLUMN_COUNT = 3
 NUMERIC_DAY_MONTH_PATTERN = re.compile(r"\d{1,2}\W\d")
 
@@ -70,7 +70,7 @@ def _find_header(lines: Iterator[str]) -> Header:
 
 def _validate_header(header: Header) -> None:
     columns = header.known_columns
-    problems = [
+    errors = [
         *(f"column {name} is missing." for name in REQUIRED_COLUMNS if name not in columns),
         *(
             f"column {name} is repeated."
@@ -78,8 +78,8 @@ def _validate_header(header: Header) -> None:
             if columns.count(name) > 1
         ),
     ]
-    if problems:
-        raise InvalidCatalogueError(*(f"Line {header.line_number}: {text}" for text in problems))
+    if errors:
+        raise InvalidCatalogueError(*(f"Line {header.line_number}: {text}" for text in errors))
 
 
 class CatalogueReader:
@@ -88,8 +88,8 @@ class CatalogueReader:
         _validate_header(self.header)
         self._lines = lines
         self._row_serializer = OfferRowSerializer()
-        self._problems: list[str] = []
-        self._ambiguous_date_problem: str | None = None
+        self._errors: list[str] = []
+        self._ambiguous_date_error: str | None = None
         self._is_day_first_confirmed = False
 
     def read_offers(self) -> Iterator[NumberedOffer]:
@@ -99,15 +99,15 @@ class CatalogueReader:
             has_rows = True
             if offer := self._parse_row(line_number, cells):
                 yield line_number, offer
-            if len(self._problems) >= MAX_PROBLEM_COUNT:
-                self._problems.append(f"Lines after {line_number} were not checked.")
+            if len(self._errors) >= MAX_ERROR_COUNT:
+                self._errors.append(f"Lines after {line_number} were not checked.")
                 break
         if not has_rows:
-            self._problems.append("The file has no rows below its header.")
-        if self._ambiguous_date_problem and not self._is_day_first_confirmed:
-            self._problems.append(self._ambiguous_date_problem)
-        if self._problems:
-            raise InvalidCatalogueError(*self._problems)
+            self._errors.append("The file has no rows below its header.")
+        if self._ambiguous_date_error and not self._is_day_first_confirmed:
+            self._errors.append(self._ambiguous_date_error)
+        if self._errors:
+            raise InvalidCatalogueError(*self._errors)
 
     def _read_rows(self) -> Iterator[tuple[int, list[str]]]:
         """Yield each non-empty row with its first line number. A quoted cell can span lines."""
@@ -122,12 +122,12 @@ class CatalogueReader:
                     yield line_number, cells
                 line_number = self.header.line_number + reader.line_num + 1
         except csv.Error as error:
-            self._problems.append(f"Line {line_number}: check the quotation marks ({error}).")
+            self._errors.append(f"Line {line_number}: check the quotation marks ({error}).")
 
     def _parse_row(self, line_number: int, cells: list[str]) -> Offer | None:
         column_count = len(self.header.columns)
         if len(cells) < column_count or any(cells[column_count:]):
-            self._problems.append(
+            self._errors.append(
                 f"Line {line_number}: has {len(cells)} cells, but the header has {column_count}."
             )
             return None
@@ -138,9 +138,7 @@ class CatalogueReader:
         except ValidationError as error:
             for column, messages in cast(dict[str, list[str]], error.detail).items():
                 cell_excerpt = row.get(column, "")[:60]
-                self._problems.append(
-                    f"Line {line_number}: {column} {cell_excerpt!r}: {messages[0]}"
-                )
+                self._errors.append(f"Line {line_number}: {column} {cell_excerpt!r}: {messages[0]}")
             return None
         self._record_date_order(line_number, row["expires_at"], fields["expires_at"])
         return build_offer(**fields)
@@ -151,8 +149,8 @@ class CatalogueReader:
             return
         if parsed_date.day > 12:
             self._is_day_first_confirmed = True
-        elif self._ambiguous_date_problem is None:
-            self._ambiguous_date_problem = (
+        elif self._ambiguous_date_error is None:
+            self._ambiguous_date_error = (
                 f"Line {line_number}: expires_at {date_text!r}: No date in the file shows whether "
                 f"the day or the month is first. Write dates like {parsed_date.isoformat()}."
             )

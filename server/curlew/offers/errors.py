@@ -10,7 +10,7 @@ class UpgradeRequiredError(ApiError):
 
 
 class InvalidCatalogueError(Exception):
-    """A CSV file that cannot be imported. The message lists each problem for the operator."""
+    """A CSV file that cannot be imported. The message lists each error for the operator."""
 
-    def __init__(self, *problems: str) -> None:
-        super().__init__("\n".join(["No offers were changed.", *problems]))
+    def __init__(self, *errors: str) -> None:
+        super().__init__("\n".join(["No offers were changed.", *errors]))

@@ -58,7 +58,7 @@ def enqueue_import(*, operator: User, file: File) -> OfferImport:
 
 @contextmanager
 def _lock_import(import_id: str) -> Iterator[None]:
-    """Hold a session lock, which needs no open transaction and ends if the worker crashes."""
+    """Take a session lock, which needs no open transaction and ends if the worker crashes."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_try_advisory_lock(hashtext(%s))", [import_id])
         (is_acquired,) = cursor.fetchone()

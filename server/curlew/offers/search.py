@@ -11,7 +11,7 @@ from curlew.offers.models import SEARCH_VECTOR, Offer
 
 WORD_PATTERN = re.compile(r"[^\W_]+")
 
-# Near this share of matches, both strategies read as many rows in a catalogue of 150,000.
+# Near this fraction of matches, both strategies read as many rows in a catalogue of 150,000.
 SAMPLE_SIZE = 1000
 MIN_COMMON_MATCH_COUNT = 8
 

@@ -1,8 +1,8 @@
 from django.contrib import admin
 
 from curlew.core.operator_admin import (
-    CustomerRecordAdmin,
     OperatorAction,
+    UserRecordAdmin,
     build_queue_ordering,
 )
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
@@ -13,7 +13,7 @@ APPROVABLE_STATES = (IdentityCheckState.MANUAL_REVIEW, IdentityCheckState.REJECT
 
 
 @admin.register(IdentityCheck)
-class IdentityCheckAdmin(CustomerRecordAdmin):
+class IdentityCheckAdmin(UserRecordAdmin):
     list_display = ["get_legal_name", "user", "state", "verifier_reason", "created_at"]
     list_filter = ["state"]
     list_select_related = ["user"]

@@ -29,7 +29,7 @@ MISSING_LICENCE_FIELD_MESSAGES = {
 
 
 class LegalNameField(serializers.CharField):
-    """Refuses, instead of removing, a character that no identity document has."""
+    """Rejects, instead of removing, a character that no identity document has."""
 
     default_error_messages = {"invalid": "Enter your name as it's shown on your ID."}
 

@@ -18,14 +18,14 @@ from curlew.users.errors import AccountClosedError, InvalidCredentialsError
 from curlew.users.guards import lock_user
 from curlew.users.models import CodePurpose, OneTimeCode, User
 from curlew.users.one_time_codes import consume_code, issue_code, verify_code
-from curlew.users.passwords import authenticate_customer
+from curlew.users.passwords import authenticate_user
 from curlew.users.security_alerts import send_security_alert
-from curlew.users.selectors import find_mobile_holder
+from curlew.users.selectors import find_mobile_owner
 
 
 def _issue_sign_in_code(user: User) -> OneTimeCode:
     # A number that another account has confirmed reaches someone else.
-    is_own_mobile = find_mobile_holder(user.mobile) in (user, None)
+    is_own_mobile = find_mobile_owner(user.mobile) in (user, None)
     return issue_code(
         purpose=CodePurpose.SIGN_IN,
         user=user,
@@ -42,10 +42,10 @@ def sign_in_with_password(
     device = find_known_device(hardware_id=hardware_id, device_secret=device_secret)
     if device is not None and device.user.email != email:
         device = None
-    authenticated_user = authenticate_customer(email=email, password=password, known_device=device)
+    authenticated_user = authenticate_user(email=email, password=password, known_device=device)
 
     with atomic():
-        # The password was checked with no lock held; it or the device may since be revoked.
+        # The password was checked before the lock; it or the device may since be revoked.
         user = lock_user(authenticated_user.id)
         if user.password != authenticated_user.password:
             raise InvalidCredentialsError

@@ -44,7 +44,7 @@ class SignInView(PublicView):
         responses={200: LoginSerializer, 202: OneTimeCodeSerializer},
     )
     def post(self, request: Request) -> Response:
-        """Replies 200 on a known device. Any other device gets 202 and needs `verifyCode`."""
+        """Returns 200 on a known device. Any other device gets 202 and needs `verifyCode`."""
         result = sign_in_with_password(**parse_input(SignInSerializer, request.data))
         if isinstance(result, OneTimeCode):
             return Response(OneTimeCodeSerializer(result).data, status=HTTPStatus.ACCEPTED)

@@ -10,7 +10,7 @@ class OutboxMessage(BaseModel):
 
     # A key of `settings.OUTBOX_TASKS`.
     task_name = models.CharField(max_length=200)
-    # Encrypted, because the arguments can hold a one-time code or an address.
+    # Encrypted, because the arguments can contain a one-time code or an address.
     arguments_json = EncryptedTextField()
     attempt_count = models.PositiveIntegerField(default=0)
     next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)

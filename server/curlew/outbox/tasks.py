@@ -19,7 +19,7 @@ BATCH_SIZE = 1000
 
 @atomic
 def _claim_message(message_id: str) -> OutboxMessage | None:
-    """Schedule a due message's retry, which hides it from other workers with no lock held."""
+    """Schedule a due message's retry, which hides it from other workers without a lock."""
     now = timezone.now()
     message = (
         OutboxMessage.objects.select_for_update(skip_locked=True)

@@ -16,16 +16,16 @@ from curlew.payment_approvals.errors import ApprovalAlreadyDecidedError, Approva
 from curlew.payment_approvals.models import ApprovalState, Decision, PaymentApproval
 from curlew.users.guards import lock_user
 
-# The issuer fails an unanswered challenge by itself, so expiry sends it nothing.
+# The issuer fails a challenge that gets no decision, so expiry sends it nothing.
 APPROVAL_LIFETIME = timedelta(minutes=5)
 
 
 def send_decision(*, approval_id: str) -> None:
     approval = PaymentApproval.objects.get(id=approval_id)
-    # The issuer refuses a late answer, which the outbox would otherwise retry indefinitely.
+    # The issuer rejects a late decision, which the outbox would otherwise retry indefinitely.
     if approval.expires_at <= timezone.now():
         return
-    get_card_issuer().answer_challenge(
+    get_card_issuer().respond_to_challenge(
         challenge_ref=approval.challenge_ref, is_approved=approval.decision == Decision.APPROVED
     )
 

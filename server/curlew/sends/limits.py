@@ -62,7 +62,7 @@ def require_non_negative_aud(user: User) -> None:
 
 
 def require_remaining_cap(user: User, amount_aud: Decimal) -> None:
-    """Raise unless `amount_aud` fits in today's cap. The caller holds the lock on `user`."""
+    """Raise unless `amount_aud` fits in today's cap. The caller locks `user`."""
     remaining_aud = _compute_remaining_cap(user)
     if amount_aud > remaining_aud:
         raise CapExceededError(

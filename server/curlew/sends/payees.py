@@ -28,9 +28,9 @@ def get_or_create_app_payee(*, user: User, recipient: User) -> Payee:
 
 @atomic
 def resolve_mobile(*, user: User, mobile: str) -> Payee | None:
-    """Return the payee for the account that holds `mobile`, or None if no account does.
+    """Return the payee for the account that owns `mobile`, or None if no account does.
 
-    Every request that reveals a number's holder goes through here. It counts toward
+    Every request that reveals a number's owner goes through here. It counts toward
     RECIPIENT_LOOKUP_LIMIT, unless `user` has already found that account by that number.
     """
     lock_verified_user(user.id)

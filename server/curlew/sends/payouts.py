@@ -118,7 +118,7 @@ def _request_status(payout: BankPayout) -> PayoutStatus:
 
 
 def sync_payout(*, payout_id: UUID) -> None:
-    """Submit a pending payout, or fetch its status once acknowledged, and apply the reply."""
+    """Submit a pending payout, or fetch its status once acknowledged, and apply the response."""
     payout = BankPayout.objects.get(id=payout_id)
     if payout.state != PayoutState.PENDING:
         return
@@ -136,7 +136,7 @@ def sync_payout(*, payout_id: UUID) -> None:
 
 
 def try_sync_payout(*, payout_id: str) -> None:
-    """Run `sync_payout`. With no reply, the payout stays pending for the periodic task."""
+    """Run `sync_payout`. With no response, the payout stays pending for the periodic task."""
     try:
         sync_payout(payout_id=UUID(payout_id))
     except PartnerUnavailableError:

@@ -69,7 +69,7 @@ class PayeeSerializer(CamelCaseSerializer):
     last_paid_at = serializers.DateTimeField(allow_null=True)
 
     def get_mobile(self, payee: Payee) -> str | None:
-        """The number that the user found this account by, while the account still holds it."""
+        """The number that the user found this account by, while the account still owns it."""
         recipient = payee.recipient
         if recipient is None or not recipient.is_mobile_confirmed:
             return None

@@ -35,7 +35,7 @@ class RecipientLookupsView(APIView):
         operation_id="lookUpRecipient", request=LookUpRecipientSerializer, responses=PayeeSerializer
     )
     def post(self, request: AuthenticatedRequest) -> Response:
-        """Send with the reply's `id` as `payeeId`, so that the reviewed account is the one paid."""
+        """Pass the response's `id` as a send's `payeeId`, to pay the account that was reviewed."""
         body = parse_input(LookUpRecipientSerializer, request.data)
         return Response(PayeeSerializer(look_up_recipient(user=request.user, **body)).data)
 
@@ -89,7 +89,7 @@ class SendsView(APIView):
         if stored_response := find_stored_response(request, body):
             return stored_response
 
-        # The look-up commits first, so that it counts even if the send is then refused.
+        # The look-up commits first, so that it counts even if the send is then rejected.
         if "mobile" in body:
             payee = look_up_recipient(user=request.user, mobile=body["mobile"])
         else:

@@ -50,7 +50,7 @@ def allocate_equal_shares(
 def allocate_custom_shares(
     *, total: Decimal, currency: str, participants: Sequence[ParticipantInput]
 ) -> dict[str, Decimal]:
-    """Return each number's share. A repeated number is refused, since its amount is ambiguous."""
+    """Return each number's share. A repeated number is rejected, since its amount is ambiguous."""
     amounts_by_mobile: dict[str, Decimal] = {}
     for index, participant in enumerate(participants):
         path = f"participants.{index}"

@@ -57,7 +57,7 @@ def _send_invite(share: SplitShare) -> None:
 def send_invites(shares: Iterable[SplitShare]) -> list[SplitShare]:
     """Send an invite for each of `shares` that the rate limits allow, and return those shares.
 
-    A throttled invite is skipped, not refused, so that other users' invites to a number cannot
+    A throttled invite is skipped, not rejected, so that other users' invites to a number cannot
     block a split.
     """
     invited_shares = []

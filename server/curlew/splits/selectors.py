@@ -90,7 +90,7 @@ def get_split_summary(*, user: User) -> SplitSummary:
 
 
 def _is_mobile_current(share: SplitShare) -> bool:
-    """Return False if the share's account has closed or no longer holds the share's number."""
+    """Return False if the share's account has closed or no longer owns the share's number."""
     participant = share.participant
     return participant is None or (
         participant.is_active

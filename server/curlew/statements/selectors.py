@@ -127,7 +127,7 @@ def count_statement_lines(*, user: User, period: StatementPeriod) -> int:
 
 
 def build_statement(*, user: User, period: StatementPeriod) -> Statement:
-    """Cover the AUD wallet, and each other wallet that held or moved money in `period`."""
+    """Cover the AUD wallet, and each other wallet with a balance or a posting in `period`."""
     rows = _list_opening_balances(user, period.dates)
     opening_balances = {row["currency"]: row["opening_balance"] for row in rows}
     lines_by_currency = _group_lines_by_currency(user, period.dates, opening_balances)

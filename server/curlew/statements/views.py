@@ -31,7 +31,7 @@ class StatementFileView(APIView):
         responses=StatementFileSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        """Call this before a download: a native downloader would save a refusal as the file."""
+        """Call this before a download: a native downloader would save an error as the file."""
         query = parse_input(GetStatementSerializer, request.query_params)
         file = prepare_statement_file(user=request.user, **query)
         return Response(StatementFileSerializer(file, context={"request": request}).data)

@@ -8,8 +8,8 @@ from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html
 
 from curlew.core.operator_admin import (
-    CustomerRecordAdmin,
     OperatorAction,
+    UserRecordAdmin,
     build_queue_ordering,
 )
 from curlew.students.models import StudentId, StudentIdState
@@ -26,7 +26,7 @@ def _is_pending(student_id: StudentId) -> bool:
 
 
 @admin.register(StudentId)
-class StudentIdAdmin(CustomerRecordAdmin):
+class StudentIdAdmin(UserRecordAdmin):
     list_display = ["user__legal_name", "institution", "valid_until", "state", "created_at"]
     list_filter = ["state"]
     list_select_related = ["user"]

@@ -39,7 +39,7 @@ def create_quote(
     sell_amount: Decimal | None = None,
     buy_amount: Decimal | None = None,
 ) -> Quote:
-    """Hold a rate for QUOTE_LIFETIME. Pass either `sell_amount` or `buy_amount`."""
+    """Fix a rate for QUOTE_LIFETIME. Pass either `sell_amount` or `buy_amount`."""
     require_verified_account(user)
     rates = get_tradable_rates([from_currency, to_currency])
     pair = {"from_currency": from_currency, "to_currency": to_currency}

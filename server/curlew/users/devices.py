@@ -1,4 +1,4 @@
-"""Known devices and the logins on them. Callers hold the user's lock for every write."""
+"""Known devices and the logins on them. Callers lock the user for every write."""
 
 import hashlib
 import secrets
@@ -9,7 +9,7 @@ from django.views.decorators.debug import sensitive_variables
 
 from curlew.users.logins import end_logins
 from curlew.users.models import Device, DeviceLogin, User
-from curlew.users.selectors import list_open_customers
+from curlew.users.selectors import list_open_users
 from curlew.users.tokens import TokenPair, issue_tokens
 
 
@@ -32,7 +32,7 @@ def find_known_device(*, hardware_id: str, device_secret: str) -> Device | None:
     return (
         Device.objects.select_related("user")
         .filter(hardware_id=hardware_id, secret_hash=hash_random_secret(device_secret))
-        .filter(user__in=list_open_customers())
+        .filter(user__in=list_open_users())
         .first()
     )
 

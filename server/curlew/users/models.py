@@ -51,7 +51,7 @@ class UserManager(BaseUserManager["User"]):
 
 
 class User(BaseModel, AbstractBaseUser, PermissionsMixin):
-    """A customer, or an operator if `is_staff`."""
+    """A user of the app, or an operator if `is_staff`."""
 
     email = models.EmailField(unique=True)
     mobile = models.CharField(max_length=16)
@@ -175,7 +175,7 @@ class OneTimeCode(BaseModel):
     email = models.EmailField(blank=True, db_index=True)
     mobile = models.CharField(max_length=16, blank=True)
     # A decoy hides whether an account uses `email`. The API treats it as any other code, but its
-    # mail holds an explanation instead of the code, and no entry matches it.
+    # mail contains an explanation instead of the code, and no entry matches it.
     is_decoy = models.BooleanField(default=False)
     code_hash = models.CharField(max_length=64)
     attempt_count = models.PositiveSmallIntegerField(default=0)

@@ -97,7 +97,7 @@ def resend_code(*, code_id: UUID) -> OneTimeCode:
     return one_time_code
 
 
-# durable=True refuses to run inside a transaction, whose rollback would undo the count.
+# durable=True raises inside a transaction, whose rollback would undo the count.
 @atomic(durable=True)
 def _record_code_attempt(candidates: QuerySet[OneTimeCode], code_id: UUID) -> OneTimeCode:
     one_time_code = _get_code(candidates.select_for_update(), code_id)

@@ -8,19 +8,19 @@ from django.views.decorators.debug import sensitive_variables
 from curlew.core.rate_limits import RateLimit
 from curlew.users.errors import InvalidCredentialsError
 from curlew.users.models import Device, User
-from curlew.users.selectors import find_customer_by_email
+from curlew.users.selectors import find_user_by_email
 from curlew.users.step_up import PASSWORD_ATTEMPT_LIMIT
 
 SIGN_IN_ATTEMPT_LIMIT = RateLimit("sign_in_password", 10, timedelta(minutes=15))
 
 
 @sensitive_variables()
-def authenticate_customer(*, email: str, password: str, known_device: Device | None) -> User:
-    """Return the customer with these credentials. `known_device` is one of that account's."""
+def authenticate_user(*, email: str, password: str, known_device: Device | None) -> User:
+    """Return the user with these credentials. `known_device` is one of that account's."""
     # A known device has its own counter, so guesses made elsewhere cannot lock it out.
     subject = known_device.id if known_device else email
     SIGN_IN_ATTEMPT_LIMIT.record_attempt(subject)
-    user = find_customer_by_email(email)
+    user = find_user_by_email(email)
     if user is None:
         # Hashing takes as long as checking, so the response time does not reveal the account.
         make_password(password)

@@ -110,7 +110,7 @@ class LoginSerializer(CamelCaseSerializer):
 
 
 class OneTimeCodeSerializer(CamelCaseSerializer):
-    """Identifies a code that was sent. It never holds the code."""
+    """Identifies a code that was sent. It never contains the code."""
 
     code_id = serializers.UUIDField(source="id")
     lifetime_seconds = serializers.SerializerMethodField()

@@ -36,7 +36,7 @@ def create_challenge(*, device: Device) -> StepUpChallenge:
 
 
 def parse_public_key(encoded_key: str) -> rsa.RSAPublicKey | None:
-    """Return the RSA key in base64 DER `encoded_key`, or None if it holds none."""
+    """Return the RSA key in base64 DER `encoded_key`, or None if it is invalid."""
     try:
         public_key = load_der_public_key(base64.b64decode(encoded_key))
     except (ValueError, UnsupportedAlgorithm):

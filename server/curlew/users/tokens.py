@@ -47,7 +47,7 @@ def rotate_tokens(*, refresh_token: str) -> TokenPair:
     """Exchange `refresh_token` for the next generation of tokens.
 
     A token stays valid until its successor is used, so a lost response can be retried. Use of
-    an older token shows that two parties hold this login, and ends it.
+    an older token shows that two parties use this login, and ends it.
     """
     claims = _decode_token(RefreshToken, refresh_token)
     with atomic():

@@ -34,7 +34,7 @@ class RefreshTokensView(PublicView):
         return Response(TokenPairSerializer(tokens).data)
 
     def get_authenticate_header(self, request: Request) -> str:
-        # Without this header DRF answers a revoked token with 403 instead of 401.
+        # Without this header DRF rejects a revoked token with 403 instead of 401.
         return "Bearer"
 
 

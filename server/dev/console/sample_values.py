@@ -4,19 +4,24 @@ from typing import Any
 
 from dev.fakes import bank_payouts
 from dev.fakes.funding_processor import INCORRECT_CVV, SampleCard
+from dev.seeds.main_user import (
+    MAIN_USER_EMAIL,
+    MAIN_USER_MOBILE,
+    OTHER_USER_EMAIL,
+    OTHER_USER_MOBILE,
+)
 from dev.seeds.operator import OPERATOR_EMAIL, OPERATOR_PASSWORD
 from dev.seeds.student import STUDENT_EMAIL
-from dev.seeds.traveller import FRIEND_EMAIL, FRIEND_MOBILE, TRAVELLER_EMAIL, TRAVELLER_MOBILE
 from dev.testing.factories import PASSWORD
 
 SAMPLE_VALUES: dict[str, Any] = {
     "app_logins": {
-        "Traveller": TRAVELLER_EMAIL,
-        "Friend": FRIEND_EMAIL,
+        "Traveller": MAIN_USER_EMAIL,
+        "Friend": OTHER_USER_EMAIL,
         "Student": STUDENT_EMAIL,
         "Password": PASSWORD,
-        "Traveller's mobile": TRAVELLER_MOBILE,
-        "Friend's mobile": FRIEND_MOBILE,
+        "Traveller's mobile": MAIN_USER_MOBILE,
+        "Friend's mobile": OTHER_USER_MOBILE,
     },
     "operator_login": {"E-mail": OPERATOR_EMAIL, "Password": OPERATOR_PASSWORD},
     "funding_cards": {

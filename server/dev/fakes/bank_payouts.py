@@ -11,7 +11,7 @@ COLLECTION = "bank_payouts"
 
 RETURNED_ACCOUNT_NUMBER = "99990001"
 RETURNED_AFTER_SETTLEMENT_ACCOUNT_NUMBER = "99990002"
-# The first submission is accepted, but its reply is lost.
+# The first submission is accepted, but its response is lost.
 TIMEOUT_ACCOUNT_NUMBER = "99990003"
 ALWAYS_PENDING_ACCOUNT_NUMBER = "99990004"
 

@@ -75,7 +75,7 @@ class FakeCardIssuer:
             collection=CANCELLED_CARDS, key=issuer_ref, defaults={"fields": {"reason": reason}}
         )
 
-    def answer_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
+    def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         PartnerRecord.objects.get_or_create(
             collection=CHALLENGE_DECISIONS,
             key=challenge_ref,

@@ -33,7 +33,7 @@ def _crash_process(stack: ProductionStack, process_name: str) -> None:
 
 def _stall_partner(stack: ProductionStack, path: str) -> None:
     """Return once a partner has acted on a request to `path`, whose caller is still waiting."""
-    wait_until(stack.partners.stall_next_reply(path).is_set, f"a request to {path}")
+    wait_until(stack.partners.stall_next_response(path).is_set, f"a request to {path}")
 
 
 def kill_api_workers(stack: ProductionStack) -> None:

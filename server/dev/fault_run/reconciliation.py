@@ -44,8 +44,8 @@ def _list_unmatched_items(first: Counter, second: Counter) -> list:
 
 def _find_wallet_mismatches(workloads: list[Workload]) -> Iterator[str]:
     for workload in workloads:
-        user_id = workload.traveller.id
-        for currency, wallet in workload.traveller.fetch_wallets().items():
+        user_id = workload.user.id
+        for currency, wallet in workload.user.fetch_wallets().items():
             actual = Decimal(wallet["balance"]), Decimal(wallet["heldAmount"])
             expected = (
                 sum(other.record.balance_changes[user_id, currency] for other in workloads),
@@ -82,7 +82,7 @@ def _check_purchases(workloads: list[Workload]) -> Iterator[Check]:
         _sum_account(Account.CARD_SETTLEMENT, "EUR"),
         sum(workload.record.spent_eur for workload in workloads),
     )
-    pages = [workload.traveller.client.send_request("GET", "/cashback") for workload in workloads]
+    pages = [workload.user.client.send_request("GET", "/cashback") for workload in workloads]
     yield Check(
         "AUD cash back, on server and clients",
         sum(Decimal(page["pendingAUD"]) for page in pages),

@@ -1,4 +1,4 @@
-"""One client's random money actions, and its own record of what the replies told it."""
+"""One client's random money actions, and its own record of what the responses told it."""
 
 import uuid
 from collections import Counter, defaultdict
@@ -10,8 +10,8 @@ from threading import Event
 from curlew.swaps.errors import QuoteExpiredError
 from dev.card_events import build_card_event
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
-from dev.production_stack.client import RefusedRequestError
-from dev.production_stack.travellers import Traveller
+from dev.production_stack.client import RejectedRequestError
+from dev.production_stack.users import StackUser
 from dev.testing.purchases import PARIS_RESTAURANT
 
 CENT = Decimal("0.01")
@@ -20,7 +20,7 @@ AUD_PER_EUR = Decimal("1.65")
 CASHBACK_RATE = Decimal("0.02")
 OPEN_ACCOUNT_NUMBER = "12345678"
 
-# The opening amounts cover MAX_ACTION_COUNT actions, so a refusal for funds or a cap is a fault.
+# The opening amounts cover MAX_ACTION_COUNT actions, so a funds or cap error is a fault.
 MAX_ACTION_COUNT = 500
 OPENING_LOAD_AUD = Decimal(7_000)
 OPENING_SWAP_AUD = Decimal(4_000)
@@ -53,8 +53,8 @@ class ClientRecord:
 
 
 class Workload:
-    def __init__(self, traveller: Traveller, recipients: list[Traveller], random: Random) -> None:
-        self.traveller = traveller
+    def __init__(self, user: StackUser, recipients: list[StackUser], random: Random) -> None:
+        self.user = user
         self.record = ClientRecord()
         self._recipients = recipients
         self._random = random
@@ -65,7 +65,7 @@ class Workload:
         self._swap_money(OPENING_SWAP_AUD, "AUD", "EUR")
         for account_number in [OPEN_ACCOUNT_NUMBER, RETURNED_ACCOUNT_NUMBER]:
             body = {"kind": "bank", "name": "Lan", "bsb": "062000", "accountNumber": account_number}
-            payee = self.traveller.client.send_request("POST", "/payees", body)
+            payee = self.user.client.send_request("POST", "/payees", body)
             self._payee_ids_by_account_number[account_number] = payee["id"]
 
     def run_actions(self, stop_event: Event) -> None:
@@ -83,17 +83,17 @@ class Workload:
             self._random.choice(actions)(amount)
 
     def _record_change(self, currency: str, amount: Decimal) -> None:
-        self.record.balance_changes[self.traveller.id, currency] += amount
+        self.record.balance_changes[self.user.id, currency] += amount
 
     def _load_money(self, amount: Decimal) -> None:
         key = str(uuid.uuid4())
-        self.traveller.load_money(amount, key)
+        self.user.load_money(amount, key)
         self._record_change("AUD", amount)
-        self.record.loads_by_key[f"{self.traveller.id}:{key}"] = amount
+        self.record.loads_by_key[f"{self.user.id}:{key}"] = amount
         self.record.action_counts["loads"] += 1
 
     def _swap_money(self, amount: Decimal, from_currency: str, to_currency: str) -> None:
-        swap = self.traveller.swap_money(amount, from_currency, to_currency)
+        swap = self.user.swap_money(amount, from_currency, to_currency)
         self._record_change(from_currency, -amount)
         self._record_change(to_currency, Decimal(swap["buyAmount"]))
         self.record.action_counts["swaps"] += 1
@@ -101,7 +101,7 @@ class Workload:
     def _swap_random_pair(self, amount: Decimal) -> None:
         try:
             self._swap_money(amount, *self._random.sample(CURRENCIES, 2))
-        except RefusedRequestError as error:
+        except RejectedRequestError as error:
             # An outage can outlast a quote.
             if error.code != QuoteExpiredError.code:
                 raise
@@ -110,7 +110,7 @@ class Workload:
     def _send_money(self, amount: Decimal) -> None:
         recipient, currency = self._random.choice(self._recipients), self._random.choice(CURRENCIES)
         body = {"mobile": recipient.mobile, "currency": currency, "amount": str(amount)}
-        self.traveller.client.post_money_action("/sends", body)
+        self.user.client.post_money_action("/sends", body)
         self._record_change(currency, -amount)
         self.record.balance_changes[recipient.id, currency] += amount
         self.record.action_counts["sends"] += 1
@@ -124,7 +124,7 @@ class Workload:
             "amount": str(amount),
             "reference": reference,
         }
-        self.traveller.client.post_money_action("/sends", body)
+        self.user.client.post_money_action("/sends", body)
         if account_number != RETURNED_ACCOUNT_NUMBER:
             self._record_change("AUD", -amount)
         self.record.payouts_by_reference[reference] = amount
@@ -136,7 +136,7 @@ class Workload:
         billing_amount = (amount * AUD_PER_EUR).quantize(CENT)
         for event_type in event_types:
             event = build_card_event(
-                card_ref=self.traveller.card_ref,
+                card_ref=self.user.card_ref,
                 event_type=event_type,
                 authorization_ref=authorization_ref,
                 local_amount=str(amount),
@@ -144,7 +144,7 @@ class Workload:
                 billing_amount=str(billing_amount),
                 merchant=PARIS_RESTAURANT,
             )
-            if decline_reason := self.traveller.client.send_card_event(event)["declineReason"]:
+            if decline_reason := self.user.client.send_card_event(event)["declineReason"]:
                 raise RuntimeError(f"Event {event['id']} was declined: {decline_reason}")
             self.record.action_counts["card events"] += 1
 

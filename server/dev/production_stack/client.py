@@ -24,14 +24,14 @@ RETRY_TIMEOUT_SECONDS = 240
 PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
 
 
-class RefusedRequestError(Exception):
+class RejectedRequestError(Exception):
     def __init__(self, response: httpx.Response) -> None:
         super().__init__(f"{response.request.method} {response.url.path} got {response.text}")
         self.code: str = response.json()["code"]
 
 
 class StackClient:
-    """Repeats each request, unchanged, until it is accepted or refused."""
+    """Repeats each request, unchanged, until it is accepted or rejected."""
 
     def __init__(self, stack: ProductionStack) -> None:
         self.access_token = ""
@@ -50,13 +50,13 @@ class StackClient:
         self._http.headers["Authorization"] = f"Bearer {access_token}"
 
     def send_request(self, method: str, path: str, body: Any = None, **options: Any) -> Any:
-        """Return the reply's body, or raise RefusedRequestError. `options` are those of httpx."""
+        """Return the response body, or raise RejectedRequestError. `options` go to httpx."""
         request = self._http.build_request(method, path, json=body, **options)
         response = wait_until(
             lambda: self._attempt_request(request), f"{method} {path}", RETRY_TIMEOUT_SECONDS
         )
         if not response.is_success:
-            raise RefusedRequestError(response)
+            raise RejectedRequestError(response)
         return response.json() if response.content else None
 
     def post_money_action(self, path: str, body: dict[str, Any], key: str | None = None) -> Any:
@@ -64,7 +64,7 @@ class StackClient:
         headers = {"Idempotency-Key": key or str(uuid.uuid4())}
         try:
             return self.send_request("POST", path, body, headers=headers)
-        except RefusedRequestError as error:
+        except RejectedRequestError as error:
             if error.code != StepUpRequiredError.code:
                 raise
         challenge = self.send_request("POST", "/step-up-challenges")

@@ -23,7 +23,7 @@ def _find_postgres_program(name: str) -> str:
 def create_postgres(*, data_directory: Path, port: int, log_path: Path) -> ManagedProcess:
     """Initialize a cluster with durable commits, and return its process, not yet started."""
     data_directory.mkdir()
-    # PostgreSQL refuses to run as root.
+    # PostgreSQL does not run as root.
     user_name = "nobody" if os.geteuid() == 0 else None
     if user_name is not None:
         shutil.chown(data_directory, user_name)

@@ -56,12 +56,12 @@ class MockPartners(ThreadingHTTPServer):
     def find_sms_code(self, mobile: str) -> str | None:
         return find_code(self._sms_texts_by_mobile.get(mobile, ""))
 
-    def stall_next_reply(self, path: str) -> Event:
+    def stall_next_response(self, path: str) -> Event:
         """Act on the next request to `path`, set the returned event, and let it time out."""
         return self._stall_events_by_path.setdefault(path, Event())
 
-    def build_reply(self, method: str, path: str, body: Any, idempotency_key: str) -> Any:
-        """Act on a request and return its reply, or None if no partner has the route."""
+    def build_response(self, method: str, path: str, body: Any, idempotency_key: str) -> Any:
+        """Act on a request and return its response, or None if no partner has the route."""
         _, partner_name, *segments = path.split("/")
         handle_route = {
             "bank_payouts": self._handle_bank_route,
@@ -69,11 +69,11 @@ class MockPartners(ThreadingHTTPServer):
             "funding_processor": self._handle_processor_route,
         }.get(partner_name, self._handle_other_route)
         with self._lock:
-            reply = handle_route([method, *segments], body, idempotency_key)
+            response = handle_route([method, *segments], body, idempotency_key)
         if stall_event := self._stall_events_by_path.pop(path, None):
             stall_event.set()
             time.sleep(TIMEOUT_SECONDS + 1)
-        return reply
+        return response
 
     def _handle_bank_route(self, route: list[str], body: Any, key: str) -> Any:
         match route:
@@ -152,24 +152,24 @@ class _RequestHandler(BaseHTTPRequestHandler):
     def log_request(self, *args: Any, **kwargs: Any) -> None:
         """Log errors only."""
 
-    def answer_request(self) -> None:
+    def respond_to_request(self) -> None:
         content_length = int(self.headers.get("Content-Length", 0))
         body = json.loads(self.rfile.read(content_length)) if content_length else None
         if self.headers["Authorization"] != f"Bearer {PARTNER_SECRET}":
             self.send_error(HTTPStatus.UNAUTHORIZED)
             return
         key = self.headers.get("Idempotency-Key", "")
-        reply = self.server.build_reply(self.command, urlsplit(self.path).path, body, key)
-        if reply is None:
+        response = self.server.build_response(self.command, urlsplit(self.path).path, body, key)
+        if response is None:
             self.send_error(HTTPStatus.NOT_FOUND)
             return
-        content = json.dumps(reply, default=str).encode()
+        content = json.dumps(response, default=str).encode()
         self.send_response(HTTPStatus.OK)
         self.send_header("Content-Length", str(len(content)))
         self.end_headers()
         self.wfile.write(content)
 
-    do_DELETE = do_GET = do_POST = do_PUT = answer_request  # noqa: N815
+    do_DELETE = do_GET = do_POST = do_PUT = respond_to_request  # noqa: N815
 
 
 @contextmanager

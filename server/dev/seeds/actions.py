@@ -45,7 +45,7 @@ def pay_merchant(account: DevUser, merchant: Merchant, amount: str) -> CardPayme
     return payment
 
 
-def send_to_friend(
+def send_to_dev_user(
     sender: DevUser, recipient: DevUser, *, amount: str, currency: str, reference: str
 ) -> None:
     order = PaymentOrder(

@@ -10,7 +10,7 @@ from django.utils import timezone
 from curlew.students.models import StudentId
 from curlew.students.services import approve_student_id, submit_student_id
 from curlew.users.models import User
-from dev.seeds.pictures import draw_portrait_png
+from dev.seeds.images import draw_portrait_png
 from dev.users import create_dev_user
 
 STUDENT_EMAIL = "student@example.com"

@@ -17,7 +17,7 @@ RECEIVE_BUFFER_SIZE = 65_536
 
 
 class MockApnsServer(ThreadingTCPServer):
-    """Records each request, and answers with `status_code` and, if set, `reason`."""
+    """Records each request, and responds with `status_code` and, if set, `reason`."""
 
     daemon_threads = True
 
@@ -51,17 +51,17 @@ class _ConnectionHandler(BaseRequestHandler):
                         event.flow_controlled_length, event.stream_id
                     )
                 elif isinstance(event, StreamEnded):
-                    self._answer_request(event.stream_id, headers, content)
+                    self._respond_to_request(event.stream_id, headers, content)
             self.request.sendall(self.connection.data_to_send())
 
-    def _answer_request(self, stream_id: int, headers: dict[str, str], content: bytes) -> None:
+    def _respond_to_request(self, stream_id: int, headers: dict[str, str], content: bytes) -> None:
         server = self.server
         server.requests.append(
             RecordedRequest(headers[":method"], headers[":path"], headers, json.loads(content))
         )
-        reply = json.dumps({"reason": server.reason}) if server.reason else ""
+        response = json.dumps({"reason": server.reason}) if server.reason else ""
         self.connection.send_headers(stream_id, [(":status", f"{server.status_code:d}")])
-        self.connection.send_data(stream_id, reply.encode(), end_stream=True)
+        self.connection.send_data(stream_id, response.encode(), end_stream=True)
 
 
 @contextmanager

@@ -26,14 +26,14 @@ _mobile_sequence = itertools.count(61_491_000_000)
 
 @cache
 def _hash_password() -> str:
-    # Cached, because Argon2 takes longer than the rest of `create_traveller`.
+    # Cached, because Argon2 takes longer than the rest of `create_user`.
     return make_password(PASSWORD)
 
 
-def create_traveller(**overrides: Any) -> User:
+def create_user(**overrides: Any) -> User:
     """Create a verified user with a confirmed mobile and empty wallets."""
     fields = {
-        "email": f"traveller-{uuid.uuid4().hex[:12]}@example.com",
+        "email": f"user-{uuid.uuid4().hex[:12]}@example.com",
         "password": _hash_password(),
         "mobile": f"+{next(_mobile_sequence)}",
         "mobile_confirmed_at": timezone.now(),

@@ -32,7 +32,7 @@ def find_code(text: str) -> str | None:
 
 
 def read_email_code(email: str) -> str | None:
-    """Return the code in the latest mail to `email`, or None if that mail holds none."""
+    """Return the code in the latest mail to `email`, or None if that mail has none."""
     return find_code(str(list_emails(email)[-1].body))
 
 

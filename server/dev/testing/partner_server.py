@@ -30,7 +30,7 @@ class QueuedResponse:
 
 
 class MockPartnerServer(ThreadingHTTPServer):
-    """Records each request and answers with the next queued response, or with 500."""
+    """Records each request and responds with the next queued response, or with 500."""
 
     def __init__(self) -> None:
         super().__init__(("127.0.0.1", 0), _RequestHandler)
@@ -54,7 +54,7 @@ class MockPartnerServer(ThreadingHTTPServer):
 class _RequestHandler(BaseHTTPRequestHandler):
     server: MockPartnerServer
 
-    def answer_request(self) -> None:
+    def respond_to_request(self) -> None:
         content = self.rfile.read(int(self.headers.get("Content-Length", 0)))
         body = json.loads(content) if content else None
         request = RecordedRequest(self.command, self.path, dict(self.headers), body)
@@ -69,7 +69,7 @@ class _RequestHandler(BaseHTTPRequestHandler):
             self.end_headers()
             self.wfile.write(response.content)
 
-    do_DELETE = do_GET = do_PATCH = do_POST = do_PUT = answer_request  # noqa: N815
+    do_DELETE = do_GET = do_PATCH = do_POST = do_PUT = respond_to_request  # noqa: N815
 
 
 @contextmanager

@@ -54,7 +54,7 @@ class PurchaseSimulator:
         )
 
     def send_event(self, event_type: str, amount: str, **options: Any) -> dict[str, Any]:
-        """Deliver an event and return the reply. `options` are those of `build_event`."""
+        """Deliver an event and return the response. `options` are those of `build_event`."""
         event = self.build_event(event_type, amount, **options)
         response = deliver_issuer_webhook(CARD_EVENTS_PATH, event)
         assert response.status_code == 200, response.data
@@ -70,8 +70,8 @@ class PurchaseSimulator:
 
 def is_purchase_approved(card: Card, **event_fields: Any) -> bool:
     """Request an authorization of AUD 10, by default in a store in Australia."""
-    reply = PurchaseSimulator(card, **event_fields).send_event("authorization", "10")
-    return bool(reply["approved"])
+    response = PurchaseSimulator(card, **event_fields).send_event("authorization", "10")
+    return bool(response["approved"])
 
 
 def start_paris_purchase(card: Card, **event_fields: Any) -> PurchaseSimulator:

@@ -3,13 +3,13 @@ from rest_framework.test import APIClient
 
 from curlew.cards.models import Card
 from curlew.payment_approvals.models import PaymentApproval
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 
 
 @pytest.fixture
 def ordered_card(db):
     return Card.objects.create(
-        user=create_traveller(), type="physical", state="ordered", issuer_ref="c1", last4="7310"
+        user=create_user(), type="physical", state="ordered", issuer_ref="c1", last4="7310"
     )
 
 

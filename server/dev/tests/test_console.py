@@ -8,7 +8,7 @@ from dev.fakes.identity_verifier import get_identity_outcome, set_identity_outco
 from dev.merchants import SAMPLE_PURCHASES
 from dev.models import SentMessage
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_traveller, get_balance
+from dev.testing.factories import create_user, get_balance
 from dev.users import create_dev_user
 
 
@@ -111,7 +111,7 @@ def test_identity_outcome_is_set_before_sign_up(submit_action):
     ("is_approved", "expected_state"), [("true", "verified"), ("false", "rejected")]
 )
 def test_identity_check_under_review_is_decided(submit_action, is_approved, expected_state):
-    applicant = create_traveller(kyc_state="pending")
+    applicant = create_user(kyc_state="pending")
     set_identity_outcome(applicant.email, "manual_review")
     check = start_identity_check(user=applicant)
     deliver_overdue_messages()
@@ -141,9 +141,9 @@ def test_inbox_highlights_a_one_time_code(client):
     assert '"one-time-code">042137<' in client.get("/dev/console/live-fragments").text
 
 
-def test_card_events_endpoint_returns_the_webhooks_reply(anonymous_api, account):
+def test_card_events_endpoint_returns_the_webhooks_response(anonymous_api, account):
     event = build_card_event(card_ref=account.card.issuer_ref, local_amount="10")
 
-    reply = anonymous_api.post("/dev/card-events", event).json()
+    response = anonymous_api.post("/dev/card-events", event).json()
 
-    assert reply == {"approved": True, "declineReason": None}
+    assert response == {"approved": True, "declineReason": None}

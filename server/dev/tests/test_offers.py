@@ -34,7 +34,7 @@ def test_seed_fills_the_flight_banner(api):
 
 
 def test_every_sample_icon_is_defined():
-    icons_svg = render_to_string("pictures/icons.svg")
+    icons_svg = render_to_string("images/icons.svg")
     icons = [row["icon"] for row in read_data_file("offers.csv")]
 
     assert [icon for icon in icons if f'id="{icon}"' not in icons_svg] == []

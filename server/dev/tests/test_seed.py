@@ -6,17 +6,17 @@ from curlew.cashback.models import CashbackEntry
 from curlew.ledger.models import Transaction
 from curlew.splits.models import SplitShare
 from curlew.users.models import User
+from dev.seeds.main_user import MAIN_USER_EMAIL, OTHER_USER_EMAIL, seed_main_user
 from dev.seeds.student import seed_student
-from dev.seeds.traveller import FRIEND_EMAIL, TRAVELLER_EMAIL, seed_traveller
 from dev.testing.factories import set_rates
 
 pytestmark = pytest.mark.django_db
 
 
-def create_seeded_traveller():
+def create_seeded_user():
     set_rates()
-    seed_traveller()
-    return User.objects.get(email=TRAVELLER_EMAIL)
+    seed_main_user()
+    return User.objects.get(email=MAIN_USER_EMAIL)
 
 
 def test_second_run_adds_no_user_or_transaction():
@@ -35,26 +35,26 @@ def test_student_has_a_mobile_that_is_reserved_for_fiction():
 
 
 def test_history_has_settled_pending_and_declined_purchases():
-    purchases = create_seeded_traveller().transactions.filter(kind="card_purchase")
+    purchases = create_seeded_user().transactions.filter(kind="card_purchase")
 
     assert {purchase.state for purchase in purchases} == {"settled", "pending", "declined"}
 
 
 def test_cashback_is_partly_paid():
-    entries = CashbackEntry.objects.filter(user=create_seeded_traveller())
+    entries = CashbackEntry.objects.filter(user=create_seeded_user())
 
     assert {entry.state for entry in entries} == {"paid", "pending"}
 
 
-def test_each_friend_owns_a_split_with_an_open_share():
-    create_seeded_traveller()
+def test_each_seeded_user_owns_a_split_with_an_open_share():
+    create_seeded_user()
 
     open_shares = SplitShare.objects.filter(state="requested")
-    assert {share.split.owner.email for share in open_shares} == {TRAVELLER_EMAIL, FRIEND_EMAIL}
+    assert {share.split.owner.email for share in open_shares} == {MAIN_USER_EMAIL, OTHER_USER_EMAIL}
 
 
 def test_trip_to_france_is_active_and_trip_to_japan_has_ended():
-    trips = create_seeded_traveller().trips.all()
+    trips = create_seeded_user().trips.all()
 
     assert {trip.name: trip.state for trip in trips} == {"France": "active", "Japan": "ended"}
 
@@ -63,6 +63,6 @@ def test_trip_to_france_is_active_and_trip_to_japan_has_ended():
 def test_no_transaction_is_dated_in_the_future(clock, now):
     clock.move_to(now)
 
-    create_seeded_traveller()
+    create_seeded_user()
 
     assert not Transaction.objects.filter(created_at__gt=timezone.now()).exists()

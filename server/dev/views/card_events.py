@@ -7,11 +7,11 @@ from dev.views.base import DevView
 
 
 class CardEventsView(DevView):
-    """Signs the request's body, delivers it to `webhook_path` and returns the reply."""
+    """Signs the request's body, delivers it to `webhook_path` and returns the response."""
 
     webhook_path = CARD_EVENTS_PATH
 
     def post(self, request: Request) -> Response:
         event = serializers.DictField().run_validation(request.data)
-        reply = deliver_issuer_webhook(self.webhook_path, event)
-        return Response(reply.data, status=reply.status_code)
+        response = deliver_issuer_webhook(self.webhook_path, event)
+        return Response(response.data, status=response.status_code)

@@ -7,7 +7,7 @@ from django.db import close_old_connections, connection, transaction
 
 @contextmanager
 def roll_back_afterwards() -> Iterator[None]:
-    # Not an atomic block, inside which a durable one would refuse to run.
+    # Not an atomic block, inside which a durable one would raise.
     savepoint_id = transaction.savepoint()
     try:
         yield

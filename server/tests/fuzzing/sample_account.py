@@ -12,8 +12,8 @@ from curlew.splits.models import ShareState, SplitShare
 from curlew.users.models import CardProgram, OneTimeCode, User
 from curlew.users.one_time_codes import RESEND_DELAY
 from dev.card_events import CHALLENGES_PATH, deliver_issuer_webhook
+from dev.seeds.main_user import MAIN_USER_EMAIL, seed_main_user
 from dev.seeds.offers import seed_offers
-from dev.seeds.traveller import TRAVELLER_EMAIL, seed_traveller
 from dev.testing.api import create_api_client
 from dev.testing.biometrics import BiometricKey
 from dev.testing.factories import PASSWORD, fund_wallet, set_rates
@@ -31,10 +31,10 @@ class SampleAccount:
     def __init__(self) -> None:
         set_rates(EUR="0.6")
         seed_offers()
-        seed_traveller()
+        seed_main_user()
         # Reading a one-time code runs the outbox, which would first deliver the whole history.
         OutboxMessage.objects.all().delete()
-        self.user = user = User.objects.get(email=TRAVELLER_EMAIL)
+        self.user = user = User.objects.get(email=MAIN_USER_EMAIL)
         self.update_user(card_program=CardProgram.YOUTH)
         fund_wallet(user, "100", "EUR")
         self.api = create_api_client(user)

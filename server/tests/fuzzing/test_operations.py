@@ -1,4 +1,4 @@
-"""No input causes a 500, and every reply matches openapi.yaml.
+"""No input causes a 500, and every response matches openapi.yaml.
 
 For a deeper run: `pytest tests/fuzzing --example-count 100 --seed 1`.
 """
@@ -12,10 +12,10 @@ from django.core.wsgi import get_wsgi_application
 from schemathesis import GenerationMode, checks
 
 from curlew.users.tokens import issue_tokens
-from tests.fuzzing.bad_values import (
-    BAD_JSON_VALUES,
-    BAD_PATH_PARAMETERS,
-    BAD_TEXTS,
+from tests.fuzzing.invalid_values import (
+    INVALID_JSON_VALUES,
+    INVALID_PATH_PARAMETERS,
+    INVALID_TEXTS,
     MALFORMED_BODIES,
     list_variants,
 )
@@ -60,7 +60,7 @@ def parametrize_operations(predicate=None):
 
 
 class OperationClient:
-    """Sends requests to one operation as the sample account, checks each reply, and undoes it."""
+    """Calls one operation as the sample account, checks each response, and rolls back."""
 
     def __init__(self, operation, account):
         self.operation = operation
@@ -104,26 +104,28 @@ def test_valid_input_is_accepted(client):
 
 
 @parametrize_operations(list_field_names)
-def test_bad_value_in_any_field_gets_a_documented_reply(client, operation, sample_variants):
-    bad_values = BAD_JSON_VALUES if get_media_type(operation) == JSON_MEDIA_TYPE else BAD_TEXTS
-    variants = list_variants(client.valid_fields, bad_values, list_field_names(operation))
+def test_invalid_value_in_any_field_gets_a_documented_response(client, operation, sample_variants):
+    invalid_values = (
+        INVALID_JSON_VALUES if get_media_type(operation) == JSON_MEDIA_TYPE else INVALID_TEXTS
+    )
+    variants = list_variants(client.valid_fields, invalid_values, list_field_names(operation))
 
     for fields in sample_variants(variants):
         client.send_fields(fields)
 
 
 @parametrize_operations(lambda operation: "{" in operation.path)
-def test_bad_path_parameter_is_not_found(client):
+def test_invalid_path_parameter_is_not_found(client):
     case = client.build_case(client.valid_fields)
 
-    for text in BAD_PATH_PARAMETERS:
+    for text in INVALID_PATH_PARAMETERS:
         case.path_parameters = client.build_path_parameters(text)
         assert client.send_case(case).status_code == 404
 
 
 @parametrize_operations(list_field_names)
 @pytest.mark.parametrize("mode", GenerationMode, ids=lambda mode: mode.value)
-def test_generated_input_gets_a_documented_reply(client, operation, mode, run_examples):
+def test_generated_input_gets_a_documented_response(client, operation, mode, run_examples):
     def send_whole_and_by_field(case):
         client.send_case(case)
         generated_fields = case.body if get_media_type(operation) == JSON_MEDIA_TYPE else None
@@ -138,7 +140,7 @@ def test_generated_input_gets_a_documented_reply(client, operation, mode, run_ex
 
 
 @parametrize_operations(lambda operation: get_media_type(operation) == JSON_MEDIA_TYPE)
-def test_malformed_body_is_refused(client):
+def test_malformed_body_is_rejected(client):
     case = client.build_case(client.valid_fields)
 
     for body in MALFORMED_BODIES:

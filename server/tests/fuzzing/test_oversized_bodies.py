@@ -12,7 +12,7 @@ GIBIBYTE = 2**30
     "path",
     ["/api/v1/auth/signup", "/api/v1/student-id", CARD_EVENTS_PATH, "/freeze", "/admin/login/"],
 )
-def test_oversized_body_is_refused_before_its_first_byte_is_read(api, path, content_type):
+def test_oversized_body_is_rejected_before_its_first_byte_is_read(api, path, content_type):
     body_stream = BytesIO(b"{}")
 
     response = api.request(

@@ -1,4 +1,4 @@
-"""The issuer's webhooks, which are outside openapi.yaml, never answer with a 500."""
+"""The issuer's webhooks, which are outside openapi.yaml, never return a 500."""
 
 import json
 from decimal import Decimal
@@ -17,9 +17,9 @@ from dev.card_events import (
     build_signature_headers,
 )
 from dev.testing.purchases import PARIS_RESTAURANT, start_paris_purchase
-from tests.fuzzing.bad_values import (
-    BAD_JSON_VALUES,
-    BAD_TEXTS,
+from tests.fuzzing.invalid_values import (
+    INVALID_JSON_VALUES,
+    INVALID_TEXTS,
     MALFORMED_BODIES,
     list_variants,
 )
@@ -48,11 +48,11 @@ def post_payload(client, path, payload, header_overrides=None):
 
 
 @pytest.fixture
-def check_bad_values(client, account, sample_variants):
-    """A function that checks that each variant is answered, and leaves `list_path` readable."""
+def check_invalid_values(client, account, sample_variants):
+    """A function that checks that each variant gets no 500, and leaves `list_path` readable."""
 
     def check_variants(path, valid_body, list_path):
-        for body in sample_variants(list_variants(valid_body, BAD_JSON_VALUES)):
+        for body in sample_variants(list_variants(valid_body, INVALID_JSON_VALUES)):
             with roll_back_afterwards():
                 response = post_payload(client, path, json.dumps(body))
                 assert response.status_code in (200, 204, 400, 404)
@@ -62,19 +62,19 @@ def check_bad_values(client, account, sample_variants):
 
 
 @pytest.mark.parametrize("event_type", ["authorization", "capture"])
-def test_bad_value_in_a_card_event_is_handled(check_bad_values, account, event_type):
+def test_invalid_value_in_a_card_event_is_handled(check_invalid_values, account, event_type):
     event = start_paris_purchase(account.card).build_event(event_type, "40")
 
-    check_bad_values(CARD_EVENTS_PATH, event, "/api/v1/transactions?limit=1")
+    check_invalid_values(CARD_EVENTS_PATH, event, "/api/v1/transactions?limit=1")
 
 
-def test_bad_value_in_a_challenge_is_handled(check_bad_values, account):
+def test_invalid_value_in_a_challenge_is_handled(check_invalid_values, account):
     challenge = account.build_payment_challenge()
 
-    check_bad_values(CHALLENGES_PATH, challenge, "/api/v1/payment-approvals")
+    check_invalid_values(CHALLENGES_PATH, challenge, "/api/v1/payment-approvals")
 
 
-def test_bad_value_in_a_delivery_is_handled(check_bad_values, account):
+def test_invalid_value_in_a_delivery_is_handled(check_invalid_values, account):
     delivery = {
         "cardRef": account.create_physical_card(CardState.ORDERED).issuer_ref,
         "status": "shipped",
@@ -82,18 +82,18 @@ def test_bad_value_in_a_delivery_is_handled(check_bad_values, account):
         "trackingNumber": "AP123",
     }
 
-    check_bad_values(DELIVERIES_PATH, delivery, "/api/v1/cards")
+    check_invalid_values(DELIVERIES_PATH, delivery, "/api/v1/cards")
 
 
 @pytest.mark.parametrize("path", WEBHOOK_PATHS)
-def test_malformed_body_is_refused(client, account, path):
+def test_malformed_body_is_rejected(client, account, path):
     for payload in MALFORMED_BODIES:
         assert post_payload(client, path, payload).status_code == 400
 
 
 @pytest.mark.parametrize("header_name", ["webhook-id", "webhook-timestamp", "webhook-signature"])
-def test_bad_signature_header_is_refused(client, account, header_name):
-    for text in BAD_TEXTS:
+def test_invalid_signature_header_is_rejected(client, account, header_name):
+    for text in INVALID_TEXTS:
         assert post_payload(client, CARD_EVENTS_PATH, "{}", {header_name: text}).status_code == 401
 
 

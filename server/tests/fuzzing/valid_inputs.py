@@ -1,4 +1,4 @@
-"""Input that each operation accepts. Bad values replace its fields, and so get past the others."""
+"""Valid input for each operation, in which the fuzzer replaces one field at a time."""
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
@@ -10,7 +10,7 @@ from curlew.idempotency.models import IdempotencyRecord
 from curlew.students.tests.helpers import create_pending_id, get_date_after
 from curlew.users.models import SignUpStep
 from dev.fakes.funding_processor import SampleCard
-from dev.seeds.traveller import FRIEND_MOBILE, TRAVELLER_EMAIL
+from dev.seeds.main_user import MAIN_USER_EMAIL, OTHER_USER_MOBILE
 from dev.testing.biometrics import BiometricKey
 from dev.testing.factories import PASSWORD, create_login
 from dev.testing.sign_in import DEVICE_NAME, HARDWARE_ID, sign_in_on_new_device
@@ -43,7 +43,7 @@ SPLIT = {
     "currency": "EUR",
     "mode": "custom",
     "participants": [
-        {"mobile": FRIEND_MOBILE, "amount": "20"},
+        {"mobile": OTHER_USER_MOBILE, "amount": "20"},
         {"mobile": NEW_MOBILE, "amount": "10"},
     ],
 }
@@ -111,19 +111,19 @@ FIXED_FIELDS: dict[str, dict] = {
     "createPayee": {"kind": "bank", "name": "Lan", "bsb": "062000", "accountNumber": "12345678"},
     "createQuote": PAIR | {"sellAmount": "10"},
     "createRateTarget": RATE_TARGET,
-    "createSend": {"mobile": FRIEND_MOBILE, "currency": "AUD", "amount": "10"},
+    "createSend": {"mobile": OTHER_USER_MOBILE, "currency": "AUD", "amount": "10"},
     "createSplit": SPLIT,
     "getRateHistory": PAIR | {"days": 30},
     "issueEmergencyCode": PROOF,
-    "lookUpRecipient": {"mobile": FRIEND_MOBILE},
+    "lookUpRecipient": {"mobile": OTHER_USER_MOBILE},
     "orderPhysicalCard": PROOF | {"address": ADDRESS},
     "registerPushToken": {"token": "ab" * 32},
     "requestEmailChange": PROOF | {"email": NEW_EMAIL},
     "requestMobileChange": PROOF | {"mobile": NEW_MOBILE},
-    "requestPasswordReset": {"email": TRAVELLER_EMAIL},
+    "requestPasswordReset": {"email": MAIN_USER_EMAIL},
     "revealCard": PROOF,
     "savePersonalDetails": {"legalName": "Mia Tran", "dob": "2004-03-14", "address": ADDRESS},
-    "signIn": {"email": TRAVELLER_EMAIL, "password": PASSWORD, "hardwareId": HARDWARE_ID},
+    "signIn": {"email": MAIN_USER_EMAIL, "password": PASSWORD, "hardwareId": HARDWARE_ID},
     "signUp": SIGN_UP,
     "submitIdentityDocument": LICENCE,
     "updateCardControls": {"dailyLimitAUD": "100"},
@@ -147,11 +147,11 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
     "getClosureOutcome": lambda account: {"outcomeToken": account.close_account()},
     "getStatementFile": lambda _: _build_statement_query(),
     "refreshTokens": lambda _: {
-        "refreshToken": sign_in_on_new_device(TRAVELLER_EMAIL)["refreshToken"]
+        "refreshToken": sign_in_on_new_device(MAIN_USER_EMAIL)["refreshToken"]
     },
     "resendCode": lambda account: account.request_email_code("/auth/signup", SIGN_UP),
     "resetPassword": lambda account: {
-        **account.request_email_code("/auth/password-reset", {"email": TRAVELLER_EMAIL}),
+        **account.request_email_code("/auth/password-reset", {"email": MAIN_USER_EMAIL}),
         **NEW_PASSWORD,
         "documentNumber": account.user.document_number,
     },

@@ -48,7 +48,7 @@ def test_approval_deducts_a_capture_that_posted_meanwhile(api, user, card):
     assert list_payout_amounts(user) == [5960]
 
 
-def test_second_approval_is_refused(api, user):
+def test_second_approval_is_rejected(api, user):
     fund_wallet(user, "6000")
     close_account(api)
     approve_closure_payout(closure=user.closure)
@@ -94,7 +94,7 @@ def test_late_payout_is_in_the_history_of_the_closure(api, user, card):
     assert "Pay out balance: Checked by phone" in response.text
 
 
-def test_payout_without_a_bank_account_is_refused(api, user, card):
+def test_payout_without_a_bank_account_is_rejected(api, user, card):
     api.post_money_action(CLOSURE_PATH, STEP_UP)
     PurchaseSimulator(card).send_event("refund", "30")
 
@@ -115,7 +115,7 @@ def test_returned_payout_is_paid_to_a_corrected_account(api, user):
     assert (payout.amount, payout.bsb, payout.account_number) == (100, "733000", "87654321")
 
 
-def test_invalid_bank_account_is_refused(api, user):
+def test_invalid_bank_account_is_rejected(api, user):
     fund_wallet(user, "6000")
     close_account(api)
     fields = NEW_BANK_ACCOUNT | {"bsb": "733"}

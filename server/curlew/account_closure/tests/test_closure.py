@@ -16,7 +16,7 @@ from curlew.splits.tests.helpers import create_equal_split
 from curlew.users.models import KycState
 from curlew.users.tokens import issue_tokens
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_login, create_traveller, fund_wallet, set_rates
+from dev.testing.factories import create_login, create_user, fund_wallet, set_rates
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator
 from dev.testing.records import get_nonzero_balances
 from dev.testing.request_bodies import STEP_UP
@@ -172,7 +172,7 @@ def test_closure_needs_an_idempotency_key(api):
     assert api.post(CLOSURE_PATH, STEP_UP).status_code == 400
 
 
-def test_missing_bank_details_are_refused_before_proof_is_requested(api, user):
+def test_missing_bank_details_are_rejected_before_proof_is_requested(api, user):
     fund_wallet(user, "0.01")
 
     response = api.post_money_action(CLOSURE_PATH, {})
@@ -185,7 +185,7 @@ def test_empty_account_closes_without_bank_details(api):
 
 
 def test_unverified_account_can_close(rates):
-    api = create_api_client(create_traveller(kyc_state=KycState.REJECTED))
+    api = create_api_client(create_user(kyc_state=KycState.REJECTED))
 
     assert api.post_money_action(CLOSURE_PATH, STEP_UP).json()["state"] == "completed"
 

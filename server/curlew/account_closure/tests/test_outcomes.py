@@ -27,14 +27,14 @@ def test_open_account_has_no_outcome(api):
     assert request_outcome(outcome_token).status_code == 404
 
 
-def test_altered_token_is_refused(api):
+def test_altered_token_is_rejected(api):
     outcome_token = get_preview(api)["outcomeToken"]
     close_account(api)
 
     assert request_outcome(f"{outcome_token}x").status_code == 404
 
 
-def test_expired_token_is_refused(api, clock):
+def test_expired_token_is_rejected(api, clock):
     outcome_token = get_preview(api)["outcomeToken"]
     close_account(api)
 

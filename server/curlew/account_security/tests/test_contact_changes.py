@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from curlew.account_security.tests.helpers import reset_password
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_email_subjects, read_email_code
 from dev.testing.request_bodies import ADDRESS, STEP_UP
 from dev.testing.sign_in import post_code, request_sign_in_code
@@ -40,15 +40,15 @@ def test_change_needs_step_up(api, request_change):
 
 
 @pytest.mark.parametrize("request_change", CHANGE_REQUESTS)
-def test_change_is_refused_after_a_password_reset(db, request_change):
-    api = create_api_client(create_traveller(password_reset_at=timezone.now()))
+def test_change_is_rejected_after_a_password_reset(db, request_change):
+    api = create_api_client(create_user(password_reset_at=timezone.now()))
 
     assert request_change(api).json()["code"] == "recent_password_reset"
 
 
 @pytest.mark.parametrize("request_change", CHANGE_REQUESTS)
-def test_change_is_refused_during_the_identity_check(db, request_change):
-    api = create_api_client(create_traveller(kyc_state="pending"))
+def test_change_is_rejected_during_the_identity_check(db, request_change):
+    api = create_api_client(create_user(kyc_state="pending"))
 
     assert request_change(api).json()["code"] == "kyc_pending"
 
@@ -83,7 +83,7 @@ def test_email_change_alerts_the_previous_address(api, user):
     assert list_email_subjects(user.email) == ["Your email address was changed"]
 
 
-def test_current_email_is_refused_before_step_up(api, user):
+def test_current_email_is_rejected_before_step_up(api, user):
     response = post_email_change(api, step_up={}, email=user.email.upper())
 
     assert list(response.json()["fieldErrors"]) == ["email"]
@@ -95,14 +95,14 @@ def test_taken_email_gets_a_code_id_but_no_code(api, other_user):
     assert code is None
 
 
-def test_email_taken_after_the_code_was_sent_is_refused(api):
+def test_email_taken_after_the_code_was_sent_is_rejected(api):
     code_id, code = request_email_code(api)
-    create_traveller(email=NEW_EMAIL)
+    create_user(email=NEW_EMAIL)
 
     assert confirm_email(api, code_id, code).json()["code"] == "code_request_ended"
 
 
-def test_email_code_of_another_user_is_refused(api, other_api):
+def test_email_code_of_another_user_is_rejected(api, other_api):
     response = confirm_email(other_api, *request_email_code(api))
 
     assert response.json()["code"] == "code_request_ended"

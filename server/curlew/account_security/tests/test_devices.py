@@ -86,11 +86,11 @@ def test_enrolment_needs_the_password(api, key):
 
 
 @pytest.mark.parametrize("public_key", ["abc", "AAAA", "é"])
-def test_malformed_key_is_refused(api, public_key):
+def test_malformed_key_is_rejected(api, public_key):
     assert list(enrol_key(api, public_key).json()["fieldErrors"]) == ["publicKey"]
 
 
-def test_key_below_2048_bits_is_refused(api):
+def test_key_below_2048_bits_is_rejected(api):
     assert enrol_key(api, BiometricKey(key_size=1024).public_key).status_code == 400
 
 

@@ -42,7 +42,7 @@ def test_code_has_five_groups_of_four_characters(code):
     assert re.fullmatch(r"[0-9A-Z]{4}(-[0-9A-Z]{4}){4}", code)
 
 
-def test_response_holds_the_page_url(api, settings):
+def test_response_contains_the_page_url(api, settings):
     settings.PUBLIC_URL = "https://curlew.example/"
 
     assert issue_code(api).json()["pageUrl"] == "https://curlew.example/freeze"
@@ -128,7 +128,7 @@ def test_incorrect_code_changes_nothing(api, code, incorrect_code):
     assert is_signed_in(api)
 
 
-def test_refused_input_is_kept_as_text(db):
+def test_rejected_input_is_kept_as_text(db):
     assert 'value="&quot;&lt;b&gt;x"' in submit_code('"<b>x').text
 
 
@@ -152,7 +152,7 @@ def test_used_code_stops_working_after_the_retry_window(code, clock):
     assert submit_code(code).status_code == 422
 
 
-def test_code_of_a_closed_account_is_refused(code):
+def test_code_of_a_closed_account_is_rejected(code):
     User.objects.update(closed_at=timezone.now())
 
     assert submit_code(code).status_code == 422

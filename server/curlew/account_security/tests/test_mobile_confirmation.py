@@ -8,7 +8,7 @@ from curlew.splits.tests.helpers import create_equal_split
 from curlew.users.selectors import find_recipient_by_mobile
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_email_subjects, list_emails, read_sms_code
 from dev.testing.request_bodies import STEP_UP
 from dev.testing.sign_in import request_sign_in_code
@@ -18,7 +18,7 @@ MOBILE = "+61491570006"
 
 @pytest.fixture
 def unconfirmed_user(rates):
-    return create_traveller(mobile=MOBILE, mobile_confirmed_at=None)
+    return create_user(mobile=MOBILE, mobile_confirmed_at=None)
 
 
 @pytest.fixture
@@ -64,7 +64,7 @@ def test_sign_in_code_cannot_confirm_the_mobile(unconfirmed_api, unconfirmed_use
     assert response.json()["code"] == "code_request_ended"
 
 
-def test_confirmation_code_of_another_user_is_refused(unconfirmed_api, api):
+def test_confirmation_code_of_another_user_is_rejected(unconfirmed_api, api):
     response = post_confirmation(api, *request_confirmation_code(unconfirmed_api))
 
     assert response.json()["code"] == "code_request_ended"
@@ -75,30 +75,30 @@ def test_confirmed_mobile_gets_no_further_code(api):
 
 
 def test_unverified_user_cannot_confirm_a_mobile(db):
-    api = create_api_client(create_traveller(kyc_state="pending", mobile_confirmed_at=None))
+    api = create_api_client(create_user(kyc_state="pending", mobile_confirmed_at=None))
 
     assert api.post("/api/v1/me/mobile/code").json()["code"] == "kyc_pending"
 
 
 def test_mobile_moves_to_the_last_confirmer(unconfirmed_api, unconfirmed_user):
-    create_traveller(mobile=MOBILE)
+    create_user(mobile=MOBILE)
 
     confirm_mobile(unconfirmed_api)
 
     assert find_recipient_by_mobile(MOBILE) == unconfirmed_user
 
 
-def test_former_holder_is_told_by_email(unconfirmed_api):
-    former_holder = create_traveller(mobile=MOBILE)
+def test_former_owner_is_told_by_email(unconfirmed_api):
+    former_owner = create_user(mobile=MOBILE)
 
     confirm_mobile(unconfirmed_api)
 
-    subjects = list_email_subjects(former_holder.email)
+    subjects = list_email_subjects(former_owner.email)
     assert subjects == ["Your mobile number moved to another account"]
 
 
 def test_mobile_of_a_closed_account_can_be_confirmed(unconfirmed_api):
-    create_traveller(mobile=MOBILE, closed_at=timezone.now())
+    create_user(mobile=MOBILE, closed_at=timezone.now())
 
     assert confirm_mobile(unconfirmed_api).json()["isMobileConfirmed"]
 
@@ -137,7 +137,7 @@ def test_sms_limit_covers_every_number_that_a_user_enters(api):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_confirmations_leave_one_holder(api, other_api):
+def test_concurrent_confirmations_leave_one_owner(api, other_api):
     confirmations = [
         partial(post_confirmation, client, *request_change_code(client, MOBILE))
         for client in (api, other_api)

@@ -28,7 +28,7 @@ def test_change_replaces_the_password(api, user):
     ("field_name", "value"),
     [("currentPassword", "incorrect"), ("newPassword", "short"), ("newPassword", PASSWORD)],
 )
-def test_invalid_field_is_refused(api, field_name, value):
+def test_invalid_field_is_rejected(api, field_name, value):
     assert list(change_password(api, **{field_name: value}).json()["fieldErrors"]) == [field_name]
 
 

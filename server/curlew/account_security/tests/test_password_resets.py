@@ -13,7 +13,7 @@ from curlew.account_security.tests.helpers import (
     reset_password,
 )
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.one_time_codes import build_incorrect_code, list_email_subjects, list_sms_texts
 from dev.testing.records import count_queries
 from dev.testing.sign_in import is_signed_in, post_code, post_sign_in, request_sign_in_code
@@ -49,7 +49,7 @@ def test_reset_needs_the_document_number_on_file(user, document_number):
 
 
 def test_reset_needs_no_document_number_before_one_is_on_file(db):
-    user = create_traveller(document_number="")
+    user = create_user(document_number="")
 
     assert reset_password(user, documentNumber="").status_code == 204
 
@@ -96,7 +96,7 @@ def test_unknown_email_runs_as_many_queries(user):
 
 @pytest.mark.parametrize("overrides", [{"is_staff": True}, {"closed_at": timezone.now()}])
 def test_operator_or_closed_account_gets_no_code(db, overrides):
-    _, code = request_reset_code(create_traveller(**overrides).email)
+    _, code = request_reset_code(create_user(**overrides).email)
 
     assert code is None
 

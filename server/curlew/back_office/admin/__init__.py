@@ -1,3 +1,3 @@
-from curlew.back_office.admin import audit_log, customers, ledger, outbox
+from curlew.back_office.admin import audit_log, ledger, outbox, users
 
-__all__ = ["audit_log", "customers", "ledger", "outbox"]
+__all__ = ["audit_log", "ledger", "outbox", "users"]

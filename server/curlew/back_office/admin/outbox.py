@@ -10,7 +10,7 @@ from curlew.outbox.services import retry_message
 @admin.register(OutboxMessage)
 class FailingMessageAdmin(OperatorAdmin):
     list_title = "Failing messages"
-    # The arguments are omitted, because they can hold a one-time code.
+    # The arguments are omitted, because they can contain a one-time code.
     list_display = fields = readonly_fields = (
         "task_name",
         "last_error_type",

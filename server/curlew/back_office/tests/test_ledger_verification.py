@@ -57,7 +57,7 @@ def test_held_amount_with_no_open_authorization_is_found(user):
 
 
 def test_currency_that_does_not_sum_to_zero_is_found():
-    # Rolled back, because the database refuses this posting at commit.
+    # Rolled back, because the database rejects this posting at commit.
     with transaction.atomic():
         Posting.objects.create(
             entry_id=uuid.uuid4(),

@@ -22,12 +22,12 @@ def test_new_operator_gets_an_authenticator_qr_code(monkeypatch, capsys):
     assert Authenticator.objects.get().config_url in output
 
 
-def test_weak_password_is_refused(monkeypatch):
+def test_weak_password_is_rejected(monkeypatch):
     with pytest.raises(CommandError):
         run_create_operator(monkeypatch, password="password")
 
 
-def test_email_of_a_customer_is_refused(monkeypatch, user):
+def test_email_of_a_user_is_rejected(monkeypatch, user):
     with pytest.raises(CommandError, match="already exists"):
         run_create_operator(monkeypatch, email=user.email.upper())
 

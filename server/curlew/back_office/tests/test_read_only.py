@@ -54,7 +54,7 @@ def test_no_list_has_a_bulk_action(superuser_request):
     assert not any(item.get_actions(superuser_request) for item in MODEL_ADMINS)
 
 
-def test_balance_posted_to_the_customer_page_is_refused(user):
+def test_balance_posted_to_the_user_page_is_rejected(user):
     fund_wallet(user, "100")
     form = {
         "wallets-TOTAL_FORMS": 1,

@@ -12,19 +12,19 @@ def test_password_and_code_sign_an_operator_in(client, authenticator):
     assert is_signed_in(client)
 
 
-def test_wrong_code_is_refused(client, authenticator):
+def test_wrong_code_is_rejected(client, authenticator):
     sign_in(client, "1234567")
 
     assert not is_signed_in(client)
 
 
-def test_wrong_password_is_refused(client, authenticator):
+def test_wrong_password_is_rejected(client, authenticator):
     sign_in(client, generate_code(authenticator), password="wrong-password")
 
     assert not is_signed_in(client)
 
 
-def test_refusal_does_not_reveal_a_correct_password(client, authenticator):
+def test_error_does_not_reveal_a_correct_password(client, authenticator):
     wrong_code_response = sign_in(client, "1234567")
     wrong_password_response = sign_in(client, "1234567", password="wrong-password")
 
@@ -42,13 +42,13 @@ def test_code_works_once(client, authenticator):
     assert not is_signed_in(client)
 
 
-def test_session_without_the_second_factor_is_refused(client, authenticator):
+def test_session_without_the_second_factor_is_rejected(client, authenticator):
     client.force_login(authenticator.user)
 
     assert not is_signed_in(client)
 
 
-def test_customer_cannot_sign_in(client, user):
+def test_user_cannot_sign_in(client, user):
     authenticator = Authenticator.objects.create(user=user)
 
     sign_in(client, generate_code(authenticator), email=user.email)

@@ -5,13 +5,9 @@ import pytest
 from curlew.cards.models import Card
 from curlew.cards.tests.helpers import activate_card, cancel_card, post_card_action, update_controls
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
-from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PARIS_RESTAURANT, is_purchase_approved
 
-
-@pytest.fixture(autouse=True)
-def _fund_aud_wallet(user):
-    fund_wallet(user, "100")
+pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
 def test_frozen_card_is_declined(api, virtual_card):

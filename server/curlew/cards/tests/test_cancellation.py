@@ -75,7 +75,7 @@ def test_cancelling_the_physical_card_keeps_the_virtual_card(api, virtual_card, 
     assert [card["id"] for card in remaining_cards] == [str(virtual_card.id)]
 
 
-def test_internal_cancellation_reason_is_refused(api, virtual_card):
+def test_internal_cancellation_reason_is_rejected(api, virtual_card):
     assert cancel_card(api, virtual_card, "account_closed").status_code == 400
 
 

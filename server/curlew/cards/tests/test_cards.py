@@ -62,12 +62,12 @@ def test_unfreeze_makes_the_card_active(api, virtual_card):
 
 
 @pytest.mark.parametrize("action", ["freeze", "unfreeze", "reveal", "allow-dcc-once"])
-def test_unactivated_card_is_refused(api, ordered_card, action):
+def test_unactivated_card_is_rejected(api, ordered_card, action):
     assert post_card_action(api, ordered_card, action).json()["code"] == "card_not_activated"
 
 
 @pytest.mark.parametrize("action", ["freeze", "unfreeze", "reveal", "allow-dcc-once"])
-def test_cancelled_card_is_refused(api, virtual_card, action):
+def test_cancelled_card_is_rejected(api, virtual_card, action):
     cancel_card(api, virtual_card)
 
     assert post_card_action(api, virtual_card, action).json()["code"] == "card_cancelled"

@@ -49,13 +49,13 @@ def test_null_removes_the_daily_limit(api, virtual_card):
 
 
 @pytest.mark.parametrize("amount", ["-5", "0", "NaN", "9" * 30, "10.005", "1,250", 250])
-def test_invalid_daily_limit_is_refused(api, virtual_card, amount):
+def test_invalid_daily_limit_is_rejected(api, virtual_card, amount):
     response = update_controls(api, virtual_card, dailyLimitAUD=amount)
 
     assert list(response.json()["fieldErrors"]) == ["dailyLimitAUD"]
 
 
-def test_controls_of_a_cancelled_card_are_refused(api, virtual_card):
+def test_controls_of_a_cancelled_card_are_rejected(api, virtual_card):
     cancel_card(api, virtual_card)
 
     assert update_controls(api, virtual_card, isAtmEnabled=False).json()["code"] == "card_cancelled"

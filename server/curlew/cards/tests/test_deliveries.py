@@ -87,7 +87,7 @@ def test_callback_for_a_virtual_card_is_not_found(virtual_card):
     assert report_status(virtual_card, "shipped").status_code == 404
 
 
-def test_unsigned_callback_is_refused(anonymous_api, ordered_card):
+def test_unsigned_callback_is_rejected(anonymous_api, ordered_card):
     callback = build_callback(ordered_card.issuer_ref, "shipped")
 
     assert anonymous_api.post(DELIVERIES_PATH, callback).json()["code"] == "invalid_signature"

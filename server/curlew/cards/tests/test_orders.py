@@ -14,7 +14,7 @@ from curlew.cards.tests.issuer_outage import simulate_issuer_outage
 from curlew.outbox.tasks import deliver_overdue_messages
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.request_bodies import ADDRESS
 
 OTHER_ADDRESS = ADDRESS | {"street": "9 Acacia Road"}
@@ -42,14 +42,14 @@ def test_order_requires_step_up(api):
     assert response.json()["code"] == "step_up_required"
 
 
-def test_invalid_address_is_refused_before_step_up(api):
+def test_invalid_address_is_rejected_before_step_up(api):
     response = api.post("/api/v1/cards/physical", {"address": ADDRESS | {"postcode": "800"}})
 
     assert list(response.json()["fieldErrors"]) == ["address.postcode"]
 
 
 def test_order_requires_a_verified_account(db):
-    api = create_api_client(create_traveller(kyc_state="pending"))
+    api = create_api_client(create_user(kyc_state="pending"))
 
     assert order_card(api).json()["code"] == "kyc_pending"
 
@@ -60,11 +60,11 @@ def test_retry_returns_the_same_card_without_step_up(api, ordered_card):
     assert response.json()["id"] == str(ordered_card.id)
 
 
-def test_second_order_to_another_address_is_refused(api, ordered_card):
+def test_second_order_to_another_address_is_rejected(api, ordered_card):
     assert order_card(api, OTHER_ADDRESS).json()["code"] == "physical_card_exists"
 
 
-def test_order_with_an_active_physical_card_is_refused(api, physical_card):
+def test_order_with_an_active_physical_card_is_rejected(api, physical_card):
     assert order_card(api).json()["code"] == "physical_card_exists"
 
 

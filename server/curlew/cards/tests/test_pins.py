@@ -35,7 +35,7 @@ def test_activation_makes_the_card_active_and_shows_last4(api, ordered_card):
     assert (card["state"], card["last4"]) == ("active", PHYSICAL_LAST4)
 
 
-def test_wrong_last4_is_refused(api, ordered_card):
+def test_wrong_last4_is_rejected(api, ordered_card):
     response = activate_card(api, ordered_card, last4=INCORRECT_LAST4)
 
     assert list(response.json()["fieldErrors"]) == ["last4"]
@@ -61,7 +61,7 @@ def test_activation_attempts_reset_after_24_hours(api, ordered_card, clock):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_attempt_limit_holds_under_concurrent_requests(api, ordered_card):
+def test_attempt_limit_is_enforced_under_concurrent_requests(api, ordered_card):
     responses = run_concurrently([partial(activate_card, api, ordered_card, INCORRECT_LAST4)] * 8)
 
     assert Counter(response.status_code for response in responses) == {400: 5, 429: 3}
@@ -102,12 +102,12 @@ def test_concurrent_activation_and_cancellation_end_cancelled(api, ordered_card)
 
 
 @pytest.mark.parametrize("pin", ["0000", "1212", "1234", "7890", "4321", "2580", PHYSICAL_LAST4])
-def test_activation_refuses_a_trivial_pin(api, ordered_card, pin):
+def test_activation_rejects_a_trivial_pin(api, ordered_card, pin):
     assert list(activate_card(api, ordered_card, pin=pin).json()["fieldErrors"]) == ["pin"]
 
 
 @pytest.mark.parametrize("pin", ["", "739", "73915", "73a1", "７３９１"])
-def test_activation_refuses_a_malformed_pin(api, ordered_card, pin):
+def test_activation_rejects_a_malformed_pin(api, ordered_card, pin):
     response = activate_card(api, ordered_card, pin=pin)
 
     assert response.json()["fieldErrors"] == {"pin": ["Enter 4 digits."]}
@@ -132,7 +132,7 @@ def test_pin_change_requires_step_up(api, physical_card):
     assert change_pin(api, physical_card, NEW_PIN, step_up={}).json()["code"] == "step_up_required"
 
 
-def test_pin_change_refuses_a_trivial_pin_before_step_up(api, physical_card):
+def test_pin_change_rejects_a_trivial_pin_before_step_up(api, physical_card):
     assert list(change_pin(api, physical_card, "1111", step_up={}).json()["fieldErrors"]) == ["pin"]
 
 

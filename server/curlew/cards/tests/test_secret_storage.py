@@ -26,7 +26,7 @@ def dump_table_text(model):
 
 
 def find_leaks(caplog, *secrets):
-    """Return the tables, and "log", that hold one of `secrets` outside a longer id or decimal."""
+    """Return the tables, and "log", with one of `secrets` outside a longer id or decimal."""
     pattern = re.compile(rf"(?<![\w.:-])({'|'.join(secrets)})(?![\w-]|\.\d)")
     texts = {model._meta.db_table: dump_table_text(model) for model in apps.get_models()}
     texts["log"] = caplog.text

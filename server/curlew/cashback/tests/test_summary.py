@@ -106,11 +106,11 @@ def test_state_filter_leaves_the_totals_unchanged(api, user):
     assert fetch_totals(api, state="paid") == fetch_totals(api)
 
 
-def test_unknown_state_is_refused(api):
+def test_unknown_state_is_rejected(api):
     assert list(fetch_cashback(api, state="settled")["fieldErrors"]) == ["state"]
 
 
-def test_next_page_holds_the_older_entries(api, user):
+def test_next_page_contains_the_older_entries(api, user):
     for billing_amount in ("50", "100", "150"):
         settle_purchase(user, billing_amount)
 

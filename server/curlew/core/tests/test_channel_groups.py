@@ -7,7 +7,7 @@ from curlew.core import channel_groups
 from curlew.core.channel_groups import send_to_group
 
 
-def test_messages_from_one_thread_share_an_event_loop(monkeypatch):
+def test_messages_from_one_thread_use_one_event_loop(monkeypatch):
     event_loops = []
 
     async def record_event_loop(group_name, message):

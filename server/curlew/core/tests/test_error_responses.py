@@ -1,37 +1,37 @@
-def test_missing_token_has_the_shared_error_body(anonymous_api):
+def test_missing_token_has_the_standard_error_body(anonymous_api):
     response = anonymous_api.get("/api/v1/me")
 
     assert response.status_code == 401
     assert set(response.json()) == {"code", "message"}
 
 
-def test_unknown_path_has_the_shared_error_body(api):
+def test_unknown_path_has_the_standard_error_body(api):
     assert api.get("/api/v1/unknown").json()["code"] == "not_found"
 
 
-def test_malformed_json_has_the_shared_error_body(api):
+def test_malformed_json_has_the_standard_error_body(api):
     response = api.post("/api/v1/quotes", "{", content_type="application/json")
 
     assert (response.status_code, response.json()["code"]) == (400, "parse_error")
 
 
-def test_deeply_nested_json_is_refused(api):
+def test_deeply_nested_json_is_rejected(api):
     response = api.post("/api/v1/quotes", "[" * 100_000, content_type="application/json")
 
     assert (response.status_code, response.json()["code"]) == (400, "parse_error")
 
 
-def test_refusal_can_quote_a_lone_surrogate(api):
+def test_error_can_quote_a_lone_surrogate(api):
     response = api.post("/api/v1/payees", r'{"kind": "\ud800"}', content_type="application/json")
 
     assert response.json()["code"] == "validation_failed"
 
 
-def test_body_that_is_not_an_object_is_refused(api):
+def test_body_that_is_not_an_object_is_rejected(api):
     assert api.post("/api/v1/quotes", [1]).json()["code"] == "validation_failed"
 
 
-def test_null_body_is_refused(api):
+def test_null_body_is_rejected(api):
     response = api.post("/api/v1/quotes", "null", content_type="application/json")
 
     assert response.json()["fieldErrors"] == {"nonFieldErrors": ["The body must not be null."]}

@@ -10,13 +10,13 @@ def post_files(api, *file_sizes):
     return api.post("/api/v1/student-id", {"files": files}, format="multipart")
 
 
-def test_oversized_json_body_is_refused(api, settings):
+def test_oversized_json_body_is_rejected(api, settings):
     response = api.post("/api/v1/quotes", {"fromCurrency": "A" * settings.MAX_BODY_BYTES})
 
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
-def test_oversized_upload_is_refused(api):
+def test_oversized_upload_is_rejected(api):
     assert post_files(api, 22 * MEBIBYTE).status_code == 413
 
 

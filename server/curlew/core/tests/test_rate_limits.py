@@ -21,7 +21,7 @@ def is_attempt_allowed(subject="mia"):
     return True
 
 
-def test_attempt_past_the_limit_is_refused():
+def test_attempt_past_the_limit_is_rejected():
     assert [is_attempt_allowed() for _ in range(3)] == [True, True, False]
 
 
@@ -41,7 +41,7 @@ def test_count_resets_after_the_window(clock):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_limit_holds_under_concurrent_attempts():
+def test_limit_is_enforced_under_concurrent_attempts():
     assert run_concurrently([is_attempt_allowed] * 10).count(True) == 2
 
 

@@ -9,18 +9,18 @@ TIMEOUT_SECONDS = 10
 
 
 class BlockingTask:
-    """A task whose broker does not reply until `broker_reply_event` is set."""
+    """A task whose broker does not response until `broker_response_event` is set."""
 
     name = "blocking_task"
 
     def __init__(self):
         self.publish_attempts = Queue()
-        self.broker_reply_event = threading.Event()
+        self.broker_response_event = threading.Event()
         self.broker_error = None
 
     def delay(self):
         self.publish_attempts.put(threading.current_thread())
-        self.broker_reply_event.wait(TIMEOUT_SECONDS)
+        self.broker_response_event.wait(TIMEOUT_SECONDS)
         if self.broker_error:
             raise self.broker_error
 
@@ -36,7 +36,7 @@ class BlockingTask:
 def task():
     task = BlockingTask()
     yield task
-    task.broker_reply_event.set()
+    task.broker_response_event.set()
 
 
 @pytest.fixture
@@ -57,7 +57,7 @@ def test_task_is_published_outside_the_calling_thread(task):
 def test_request_during_a_publish_is_not_lost(task, blocked_publisher):
     blocked_publisher.request_run()
 
-    task.broker_reply_event.set()
+    task.broker_response_event.set()
 
     assert task.wait_for_publish() is not None
 
@@ -66,7 +66,7 @@ def test_requests_during_a_publish_share_one_message(task, blocked_publisher):
     for _ in range(50):
         blocked_publisher.request_run()
 
-    task.broker_reply_event.set()
+    task.broker_response_event.set()
 
     task.wait_for_publish()
     assert task.wait_for_publish(timeout=3 * MIN_INTERVAL_SECONDS) is None
@@ -76,7 +76,7 @@ def test_broker_failure_is_logged(task, blocked_publisher, caplog):
     task.broker_error = ConnectionError()
     blocked_publisher.request_run()
 
-    task.broker_reply_event.set()
+    task.broker_response_event.set()
 
     task.wait_for_publish()
     assert "Publishing task blocking_task failed" in caplog.messages

@@ -6,7 +6,7 @@ from dev.testing.concurrency import run_concurrently
 from dev.testing.purchases import PurchaseSimulator
 
 
-def report_problem(api, transaction_id, **fields):
+def post_dispute(api, transaction_id, **fields):
     body = {"reason": "wrong_amount"} | fields
     return api.post(f"/api/v1/transactions/{transaction_id}/dispute", body)
 
@@ -17,19 +17,19 @@ def transaction_id(purchase):
 
 
 def test_report_opens_a_dispute(api, transaction_id):
-    dispute = report_problem(api, transaction_id, note="The bill was EUR 14.").json()
+    dispute = post_dispute(api, transaction_id, note="The bill was EUR 14.").json()
 
     assert (dispute["state"], dispute["note"]) == ("open", "The bill was EUR 14.")
 
 
-def test_second_report_is_refused(api, transaction_id):
-    report_problem(api, transaction_id)
+def test_second_report_is_rejected(api, transaction_id):
+    post_dispute(api, transaction_id)
 
-    assert report_problem(api, transaction_id).json()["code"] == "already_disputed"
+    assert post_dispute(api, transaction_id).json()["code"] == "already_disputed"
 
 
 def test_reason_other_requires_a_note(api, transaction_id):
-    response = report_problem(api, transaction_id, reason="other", note=" ")
+    response = post_dispute(api, transaction_id, reason="other", note=" ")
 
     assert response.json()["fieldErrors"] == {"note": ["Tell us what happened."]}
 
@@ -38,7 +38,7 @@ def test_hold_cannot_be_disputed(api, card):
     purchase = PurchaseSimulator(card)
     purchase.send_event("authorization", "10")
 
-    response = report_problem(api, purchase.get_record().transaction_id)
+    response = post_dispute(api, purchase.get_record().transaction_id)
 
     assert response.json()["code"] == "not_disputable"
 
@@ -46,15 +46,15 @@ def test_hold_cannot_be_disputed(api, card):
 def test_fully_refunded_purchase_cannot_be_disputed(api, purchase, transaction_id):
     purchase.send_event("refund", "40")
 
-    assert report_problem(api, transaction_id).json()["code"] == "not_disputable"
+    assert post_dispute(api, transaction_id).json()["code"] == "not_disputable"
 
 
 def test_load_cannot_be_disputed(api, card, user):
-    assert report_problem(api, user.transactions.get().id).json()["code"] == "not_disputable"
+    assert post_dispute(api, user.transactions.get().id).json()["code"] == "not_disputable"
 
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_reports_open_one_dispute(api, transaction_id):
-    responses = run_concurrently([partial(report_problem, api, transaction_id)] * 3)
+    responses = run_concurrently([partial(post_dispute, api, transaction_id)] * 3)
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]

@@ -3,11 +3,11 @@ import pytest
 from curlew.gateways.card_issuer import CardSecrets, HttpCardIssuer, IssuedCard
 from dev.testing.request_bodies import ADDRESS
 
-CARD_REPLY = {"cardRef": "card_1", "last4": "4821", "expiry": "01/31"}
+CARD_RESPONSE = {"cardRef": "card_1", "last4": "4821", "expiry": "01/31"}
 
 
 def test_created_card_is_parsed(partner_server):
-    partner_server.queue_response(CARD_REPLY)
+    partner_server.queue_response(CARD_RESPONSE)
 
     card = HttpCardIssuer().create_virtual_card(idempotency_key="key", cardholder_name="Mia Tran")
 
@@ -15,7 +15,7 @@ def test_created_card_is_parsed(partner_server):
 
 
 def test_physical_card_request_carries_the_address_and_key(partner_server):
-    partner_server.queue_response(CARD_REPLY)
+    partner_server.queue_response(CARD_RESPONSE)
 
     HttpCardIssuer().create_physical_card(
         idempotency_key="key", cardholder_name="Mia Tran", address=ADDRESS
@@ -58,7 +58,7 @@ def test_card_change_is_sent_as_a_put(partner_server, method_name, body, expecte
 def test_challenge_decision_is_sent(partner_server):
     partner_server.queue_response({})
 
-    HttpCardIssuer().answer_challenge(challenge_ref="3ds_1", is_approved=False)
+    HttpCardIssuer().respond_to_challenge(challenge_ref="3ds_1", is_approved=False)
 
     [request] = partner_server.requests
     assert (request.path, request.body) == ("/challenges/3ds_1/decision", {"approved": False})

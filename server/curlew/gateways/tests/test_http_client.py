@@ -5,7 +5,7 @@ from curlew.gateways import http_client
 from curlew.gateways.http_client import PartnerUnavailableError, call_partner
 
 
-def test_reply_is_returned_as_json(partner_server):
+def test_response_is_returned_as_json(partner_server):
     partner_server.queue_response({"state": "paid"})
 
     assert call_partner("bank_payouts", "GET", "/payouts/1") == {"state": "paid"}
@@ -35,7 +35,7 @@ def test_status_other_than_2xx_is_an_unknown_outcome(partner_server, status_code
         call_partner("bank_payouts", "POST", "/payouts")
 
 
-def test_reply_that_is_not_json_is_an_unknown_outcome(partner_server):
+def test_response_that_is_not_json_is_an_unknown_outcome(partner_server):
     partner_server.queue_response(b"<html>Maintenance</html>")
 
     with pytest.raises(PartnerUnavailableError):

@@ -24,7 +24,7 @@ def check_identity():
     return HttpIdentityVerifier().check_identity(idempotency_key="check-1", applicant=APPLICANT)
 
 
-def test_request_holds_the_applicant_and_the_idempotency_key(partner_server):
+def test_request_contains_the_applicant_and_the_idempotency_key(partner_server):
     partner_server.queue_response({"checkRef": "ref-1", "outcome": "approve"})
 
     check_identity()
@@ -40,7 +40,7 @@ def test_request_holds_the_applicant_and_the_idempotency_key(partner_server):
     }
 
 
-def test_reply_is_parsed(partner_server):
+def test_response_is_parsed(partner_server):
     partner_server.queue_response({"checkRef": "ref-1", "outcome": "reject", "reason": "Expired"})
 
     assert check_identity() == IdentityResult("ref-1", IdentityOutcome.REJECT, "Expired")

@@ -58,7 +58,7 @@ def test_message_is_addressed_to_the_device_and_app(apns_server):
     assert expected_headers.items() <= apns_server.requests[0].headers.items()
 
 
-def test_payload_holds_the_alert_and_the_app_data(apns_server):
+def test_payload_contains_the_alert_and_the_app_data(apns_server):
     send_message()
 
     assert apns_server.requests[0].body == {
@@ -112,7 +112,7 @@ def test_provider_token_is_renewed_after_its_lifetime(apns_server, clock):
         (503, None, PartnerUnavailableError),
     ],
 )
-def test_refusal_is_classified_by_its_reason(apns_server, status_code, reason, expected_error):
+def test_error_is_classified_by_its_reason(apns_server, status_code, reason, expected_error):
     apns_server.status_code, apns_server.reason = status_code, reason
 
     with pytest.raises(expected_error):

@@ -36,13 +36,13 @@ def test_retry_after_a_crash_needs_no_new_proof(send_with_proof):
     assert send_with_proof("10", key="key-1").status_code == 201
 
 
-def test_used_proof_is_refused_under_another_key(send_with_proof):
+def test_used_proof_is_rejected_under_another_key(send_with_proof):
     send_with_proof("10", key="key-1")
 
     assert send_with_proof("10", key="key-2").json()["code"] == "step_up_failed"
 
 
-def test_proof_of_a_refused_request_is_refused_for_another_amount(send_with_proof):
+def test_proof_of_a_rejected_request_is_rejected_for_another_amount(send_with_proof):
     send_with_proof("101", key="key-1")
 
     assert send_with_proof("10", key="key-1").json()["code"] == "step_up_failed"

@@ -12,7 +12,7 @@ def quote(api, user):
     return create_quote(api, "10")
 
 
-def test_request_without_a_key_is_refused(api, quote):
+def test_request_without_a_key_is_rejected(api, quote):
     response = api.post("/api/v1/swaps", {"quoteId": quote["id"]})
 
     assert (response.status_code, response.json()["code"]) == (400, "idempotency_key_required")
@@ -27,13 +27,13 @@ def test_replay_returns_the_stored_response_after_the_quote_expires(api, quote, 
     assert (replay_response.status_code, replay_response.json()) == (201, first_response.json())
 
 
-def test_key_is_shared_by_the_logins_of_a_user(api, user, quote):
+def test_key_applies_to_all_logins_of_a_user(api, user, quote):
     first_response = confirm_swap(api, quote, key="key-1")
 
     assert confirm_swap(create_api_client(user), quote, key="key-1").json() == first_response.json()
 
 
-def test_key_is_not_shared_between_users(api, quote, other_api, other_user):
+def test_key_is_scoped_to_its_user(api, quote, other_api, other_user):
     fund_wallet(other_user, "100")
     confirm_swap(api, quote, key="key-1")
 
@@ -42,7 +42,7 @@ def test_key_is_not_shared_between_users(api, quote, other_api, other_user):
     assert get_balance(other_user) == 80
 
 
-def test_key_with_a_different_request_is_refused(api, quote):
+def test_key_with_a_different_request_is_rejected(api, quote):
     confirm_swap(api, quote, key="key-1")
 
     response = confirm_swap(api, create_quote(api, "20"), key="key-1")
@@ -50,7 +50,7 @@ def test_key_with_a_different_request_is_refused(api, quote):
     assert (response.status_code, response.json()["code"]) == (422, "idempotency_key_reused")
 
 
-def test_refused_action_leaves_its_key_unused(api, user):
+def test_rejected_action_leaves_its_key_unused(api, user):
     quote = create_quote(api, "10")
     confirm_swap(api, quote, key="key-1")
     fund_wallet(user, "10")
@@ -58,7 +58,7 @@ def test_refused_action_leaves_its_key_unused(api, user):
     assert confirm_swap(api, quote, key="key-1").status_code == 201
 
 
-def test_outcome_holds_the_stored_response(api, quote):
+def test_outcome_contains_the_stored_response(api, quote):
     swap = confirm_swap(api, quote, key="key-1").json()
 
     outcome = api.get("/api/v1/idempotency-keys/key-1").json()

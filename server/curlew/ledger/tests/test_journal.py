@@ -40,14 +40,14 @@ def transfer_one_dollar(sender, recipient):
     )
 
 
-def test_debit_above_the_balance_is_refused(user):
+def test_debit_above_the_balance_is_rejected(user):
     fund_wallet(user, "10")
 
     with pytest.raises(InsufficientFundsError):
         debit_wallet(user, "10.01")
 
 
-def test_refused_entry_credits_nobody(user, other_user):
+def test_rejected_entry_credits_nobody(user, other_user):
     with pytest.raises(InsufficientFundsError):
         transfer_one_dollar(user, other_user)
 
@@ -80,7 +80,7 @@ def test_hold_moves_money_from_balance_to_held_amount(user):
     assert (wallet.balance, wallet.held_amount) == (150, 50)
 
 
-def test_amount_below_the_minor_unit_is_refused(user):
+def test_amount_below_the_minor_unit_is_rejected(user):
     with pytest.raises(ValueError, match="too many decimals for JPY"):
         debit_wallet(user, "0.5", "JPY")
 
@@ -93,7 +93,7 @@ def test_postings_are_inserted_without_unnest(user):
     assert "UNNEST" not in insert_sql
 
 
-def test_database_refuses_an_entry_that_is_unbalanced_in_a_currency(user):
+def test_database_rejects_an_entry_that_is_unbalanced_in_a_currency(user):
     postings = [
         build_wallet_posting(get_wallet(user_id=user.id, currency="AUD"), Decimal(5), None),
         build_system_posting(Account.EXCHANGE, Decimal(-5), "EUR"),
@@ -105,14 +105,14 @@ def test_database_refuses_an_entry_that_is_unbalanced_in_a_currency(user):
     assert get_balance(user) == 0
 
 
-def test_database_refuses_to_update_a_posting(user):
+def test_database_rejects_to_update_a_posting(user):
     fund_wallet(user, "10")
 
     with pytest.raises(DatabaseError, match="append-only"):
         Posting.objects.update(amount=0)
 
 
-def test_database_refuses_to_delete_a_posting(user):
+def test_database_rejects_to_delete_a_posting(user):
     fund_wallet(user, "10")
 
     with pytest.raises(DatabaseError, match="append-only"):

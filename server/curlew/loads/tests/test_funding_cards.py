@@ -16,7 +16,7 @@ from dev.fakes.funding_processor import (
 )
 from dev.models import PartnerRecord
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 
 MASTERCARD_NUMBER = "5200828282828210"
 AMEX_NUMBER = "378282246310005"
@@ -55,7 +55,7 @@ def test_expiry_is_accepted_in_common_notations(api, expiry):
         ("cvv", "12"),
     ],
 )
-def test_invalid_detail_is_refused_by_field(api, field_name, value):
+def test_invalid_detail_is_rejected_by_field(api, field_name, value):
     assert list(post_funding_card(api, **{field_name: value}).json()["fieldErrors"]) == [field_name]
 
 
@@ -108,7 +108,7 @@ def test_declined_attempts_are_throttled(api):
 
 
 def test_unverified_user_cannot_add_a_card(rates):
-    api = create_api_client(create_traveller(kyc_state="pending"))
+    api = create_api_client(create_user(kyc_state="pending"))
 
     assert post_funding_card(api).json()["code"] == "kyc_pending"
 

@@ -59,7 +59,7 @@ def test_response_is_the_receipt(api, user, card):
 
 
 @pytest.mark.parametrize("amount", ["9.99", "10000.01", "10.001", "-5", "0", "NaN", "9" * 30, 50])
-def test_invalid_amount_is_refused_and_stores_nothing(api, user, card, amount):
+def test_invalid_amount_is_rejected_and_stores_nothing(api, user, card, amount):
     assert create_load(api, card, amount).status_code == 400
     assert not user.loads.exists()
 
@@ -127,7 +127,7 @@ def test_limits_show_what_is_left_today(api, card):
     }
 
 
-def test_load_above_the_daily_cap_is_refused(api, card):
+def test_load_above_the_daily_cap_is_rejected(api, card):
     create_load(api, card, "9990")
 
     assert create_load(api, card, "10.01").json()["code"] == "cap_exceeded"
@@ -165,7 +165,7 @@ def test_20_concurrent_loads_with_one_key_charge_once(api, user, card):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_cap_holds_under_concurrent_loads(api, user, card):
+def test_cap_is_enforced_under_concurrent_loads(api, user, card):
     responses = run_concurrently([partial(create_load, api, card, "3000")] * 10)
 
     assert Counter(response.status_code for response in responses) == {201: 3, 422: 7}

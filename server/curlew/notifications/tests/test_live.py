@@ -106,7 +106,7 @@ async def test_events_of_another_user_do_not_arrive(open_socket, api, other_user
     assert await socket.receive_nothing()
 
 
-async def test_refresh_token_is_refused(open_socket, api):
+async def test_refresh_token_is_rejected(open_socket, api):
     socket = await open_socket()
 
     await socket.send_token(issue_tokens(api.device_login).refresh_token)
@@ -117,7 +117,7 @@ async def test_refresh_token_is_refused(open_socket, api):
 @pytest.mark.parametrize(
     "text", ["", "not JSON", "[]", '{"type": "authenticate", "accessToken": null}']
 )
-async def test_malformed_first_message_is_refused(open_socket, text):
+async def test_malformed_first_message_is_rejected(open_socket, text):
     socket = await open_socket()
 
     await socket.send_text(text)
@@ -125,7 +125,7 @@ async def test_malformed_first_message_is_refused(open_socket, text):
     assert await socket.receive_close_code() == 4401
 
 
-async def test_deeply_nested_first_message_is_refused(open_socket):
+async def test_deeply_nested_first_message_is_rejected(open_socket):
     socket = await open_socket()
 
     await socket.send_text("[" * 100_000)

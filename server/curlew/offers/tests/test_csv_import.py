@@ -120,7 +120,7 @@ def test_number_notation_is_parsed(import_csv, number_text):
     assert Offer.objects.get().discount_pct == 12.5
 
 
-def test_ambiguous_date_alone_is_refused(import_csv):
+def test_ambiguous_date_alone_is_rejected(import_csv):
     with pytest.raises(CommandError, match="Line 2: expires_at '01/02/2027': No date in the file"):
         import_csv(build_csv({"expires_at": "01/02/2027"}))
 
@@ -173,13 +173,13 @@ def test_line_numbers_count_title_rows_and_line_breaks_in_cells(import_csv):
         (build_csv({}, {}), "Line 3: offer_id '007' is also on line 2"),
     ],
 )
-def test_malformed_file_is_refused_with_the_cause(import_csv, text, expected_message):
+def test_malformed_file_is_rejected_with_the_cause(import_csv, text, expected_message):
     with pytest.raises(CommandError, match=expected_message):
         import_csv(text)
 
 
 @pytest.mark.parametrize("encoding", ["cp1252", "utf-16"])
-def test_other_encoding_is_refused_with_the_fix(import_csv, encoding):
+def test_other_encoding_is_rejected_with_the_fix(import_csv, encoding):
     with pytest.raises(CommandError, match='Save it as "CSV UTF-8"'):
         import_csv(CLEAN_CSV, encoding)
 
@@ -195,7 +195,7 @@ def test_invalid_row_after_a_full_batch_changes_nothing(import_csv):
     assert not Offer.objects.exists()
 
 
-def test_report_stops_after_100_problems(import_csv):
+def test_report_stops_after_100_errors(import_csv):
     with pytest.raises(CommandError, match="Lines after 101 were not checked"):
         import_csv(build_csv(*build_distinct_rows(150, title="")))
 

@@ -4,7 +4,7 @@ import pytest
 
 from curlew.offers.tests.helpers import create_offer, list_titles
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 
 OFFER_CALLS = [("get", "/{id}"), ("post", "/{id}/use"), ("delete", "/{id}/use")]
 ALL_CALLS = [("get", ""), ("get", "/flight-banner"), *OFFER_CALLS]
@@ -35,7 +35,7 @@ def test_expired_offer_is_not_found(student_api, method, path):
     assert send_request(student_api, method, path, offer).status_code == 404
 
 
-def test_each_program_lists_its_own_and_shared_offers(student_api, youth_api):
+def test_each_program_lists_its_own_and_common_offers(student_api, youth_api):
     for audience in ("student", "youth", "all"):
         create_offer(title=audience, audience=audience)
 
@@ -59,7 +59,7 @@ def test_turning_31_ends_access_before_the_nightly_task(youth_api, clock):
     ("now", "expected_count"), [("2027-01-31T12:59:00Z", 1), ("2027-01-31T13:00:00Z", 0)]
 )
 def test_offer_is_listed_until_midnight_in_sydney(db, clock, now, expected_count):
-    api = create_api_client(create_traveller(card_program="youth", dob=date(2005, 1, 1)))
+    api = create_api_client(create_user(card_program="youth", dob=date(2005, 1, 1)))
     create_offer(expires_at=date(2027, 1, 31))
     clock.move_to(now)
 

@@ -46,7 +46,7 @@ def test_offer_across_the_180th_meridian_is_near(student_api):
     assert list_titles(student_api, near="-16.8,179.95") == ["Taveuni"]
 
 
-def test_pages_hold_each_offer_of_one_venue_once(student_api):
+def test_pages_contain_each_offer_of_one_venue_once(student_api):
     offer_ids = [create_offer(**BONDI).id for _ in range(9)]
 
     assert sorted(list_ids_of_all_pages(student_api, near=SYDNEY)) == sorted(offer_ids)
@@ -60,7 +60,7 @@ def test_search_filters_nearby_offers(student_api):
 
 
 @pytest.mark.parametrize("near", ["Sydney", "-33.87", "91,0", "0,181", "nan,0", "1,2,3"])
-def test_invalid_location_is_refused(student_api, near):
+def test_invalid_location_is_rejected(student_api, near):
     response = student_api.get("/api/v1/offers", {"near": near})
 
     assert list(response.json()["fieldErrors"]) == ["near"]

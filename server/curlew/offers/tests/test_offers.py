@@ -49,7 +49,7 @@ def test_exclusives_can_be_listed_alone(student_api):
     assert list_titles(student_api, isExclusive="true") == ["Lounge"]
 
 
-def test_pages_hold_each_offer_once(student_api):
+def test_pages_contain_each_offer_once(student_api):
     offer_ids = [create_offer().id for _ in range(5)]
 
     assert list_ids_of_all_pages(student_api) == sorted(offer_ids)

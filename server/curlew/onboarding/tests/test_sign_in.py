@@ -5,7 +5,7 @@ import pytest
 from django.contrib.auth.hashers import get_hasher
 from django.utils import timezone
 
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_emails, list_sms_texts, read_email_code, read_sms_code
 from dev.testing.sign_in import (
     DEVICE_NAME,
@@ -49,9 +49,9 @@ def test_same_code_goes_to_email_and_mobile(user):
 
 
 def test_code_skips_a_mobile_that_another_account_confirmed(user):
-    former_holder = create_traveller(mobile=user.mobile, mobile_confirmed_at=None)
+    former_owner = create_user(mobile=user.mobile, mobile_confirmed_at=None)
 
-    post_sign_in(former_holder.email)
+    post_sign_in(former_owner.email)
 
     assert list_sms_texts(user.mobile) == []
 
@@ -122,7 +122,7 @@ def test_unknown_email_costs_as_many_password_hashes(user):
 
 @pytest.mark.parametrize("overrides", [{"is_staff": True}, {"closed_at": timezone.now()}])
 def test_operator_or_closed_account_cannot_sign_in(db, overrides):
-    response = post_sign_in(create_traveller(**overrides).email)
+    response = post_sign_in(create_user(**overrides).email)
 
     assert response.json()["code"] == "invalid_credentials"
 

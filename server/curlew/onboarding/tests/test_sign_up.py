@@ -5,7 +5,7 @@ import pytest
 from curlew.onboarding.tests.helpers import EMAIL, post_sign_up, request_sign_up_code
 from curlew.users.models import User
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_emails, list_sms_texts, read_email_code
 from dev.testing.records import count_queries
 from dev.testing.sign_in import post_code, post_sign_in
@@ -75,7 +75,7 @@ def test_second_sign_up_sets_its_own_password():
         ("password", "83920174655"),
     ],
 )
-def test_invalid_field_is_refused(field_name, value):
+def test_invalid_field_is_rejected(field_name, value):
     assert list(post_sign_up(**{field_name: value}).json()["fieldErrors"]) == [field_name]
 
 
@@ -109,7 +109,7 @@ def test_no_code_matches_a_sign_up_for_a_taken_email(user, monkeypatch):
 
 def test_code_does_not_open_an_account_that_took_the_email_later():
     code_id, code = request_sign_up_code()
-    create_traveller(email=EMAIL)
+    create_user(email=EMAIL)
 
     assert post_code(code_id, code).json()["code"] == "code_request_ended"
 

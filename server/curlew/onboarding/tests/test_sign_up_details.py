@@ -38,11 +38,11 @@ def test_legal_name_is_kept_whole(client, legal_name):
 
 
 @pytest.mark.parametrize("legal_name", [" ", "---", "R2D2", "<b>x</b>", "Mia\u202eTran"])
-def test_invalid_legal_name_is_refused(client, legal_name):
+def test_invalid_legal_name_is_rejected(client, legal_name):
     assert "legalName" in put_personal_details(client, legalName=legal_name).json()["fieldErrors"]
 
 
-def test_short_postcode_is_refused(client):
+def test_short_postcode_is_rejected(client):
     response = put_personal_details(client, address=ADDRESS | {"postcode": "305"})
 
     assert response.json()["fieldErrors"] == {"address.postcode": ["Enter all 4 digits"]}
@@ -77,7 +77,7 @@ def test_personal_details_are_final_after_the_document(client):
     assert put_personal_details(client, legalName="Mai Tran").json()["code"] == "invalid_state"
 
 
-def test_document_is_refused_before_personal_details(client):
+def test_document_is_rejected_before_personal_details(client):
     assert post_identity_document(client).json()["code"] == "invalid_state"
 
 

@@ -33,7 +33,7 @@ def reject_payment(api, approval):
 
 
 def deliver_issuer_decisions():
-    """Run the outbox, and return `is_approved` of each decision that the issuer holds."""
+    """Run the outbox, and return `is_approved` of each decision that the issuer received."""
     deliver_overdue_messages()
     records = PartnerRecord.objects.filter(collection=CHALLENGE_DECISIONS)
     return [record.fields["is_approved"] for record in records]
@@ -85,7 +85,7 @@ def test_repeated_challenge_notifies_once(user, card, approval):
     assert user.notifications.count() == 1
 
 
-def test_unsigned_challenge_is_refused(anonymous_api, card):
+def test_unsigned_challenge_is_rejected(anonymous_api, card):
     response = anonymous_api.post(CHALLENGES_PATH, build_challenge(card))
 
     assert response.json()["code"] == "invalid_signature"
@@ -111,7 +111,7 @@ def test_challenge_for_a_cancelled_card_is_rejected_at_once(api, card):
     assert deliver_issuer_decisions() == [False]
 
 
-def test_approval_after_the_card_is_cancelled_is_refused(api, card, approval):
+def test_approval_after_the_card_is_cancelled_is_rejected(api, card, approval):
     cancel_card(api, card)
 
     assert approve_payment(api, approval).json()["code"] == "card_cancelled"
@@ -190,7 +190,7 @@ def test_expired_approval_can_still_be_opened(api, approval, clock):
 
 
 @pytest.mark.parametrize("decide_payment", [approve_payment, reject_payment])
-def test_decision_after_5_minutes_is_refused(api, approval, clock, decide_payment):
+def test_decision_after_5_minutes_is_rejected(api, approval, clock, decide_payment):
     clock.shift(timedelta(minutes=5))
 
     assert decide_payment(api, approval).json()["code"] == "approval_expired"

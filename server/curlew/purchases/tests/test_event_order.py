@@ -8,7 +8,7 @@ import pytest
 from curlew.cashback.models import CashbackEntry
 from curlew.purchases.tests.helpers import APPROVAL
 from dev.card_events import CARD_EVENTS_PATH, deliver_issuer_webhook
-from dev.testing.factories import create_traveller, fund_wallet
+from dev.testing.factories import create_user, fund_wallet
 from dev.testing.purchases import PARIS_HOTEL, PurchaseSimulator, create_card
 
 FUNDED_CURRENCIES = ["AUD", "EUR", "IDR"]
@@ -69,7 +69,7 @@ def compute_outcome(user, events):
 def test_shuffled_and_repeated_events_end_like_ordered_ones(user, seed):
     random = Random(seed)
     event_options = generate_event_options(random, random.choice(list(DECIMAL_PLACES_BY_CURRENCY)))
-    reference_user = create_traveller()
+    reference_user = create_user()
     expected_outcome = compute_outcome(reference_user, build_events(reference_user, event_options))
 
     shuffled_events = repeat_and_shuffle_events(random, build_events(user, event_options))

@@ -11,7 +11,7 @@ from curlew.rates.rate_table import MAX_RATE_AGE
 from curlew.users.models import KycState
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import create_traveller, set_rates
+from dev.testing.factories import create_user, set_rates
 
 
 def test_new_target_is_listed_as_active(api):
@@ -28,7 +28,7 @@ def test_retry_with_the_same_key_creates_one_target(api):
 
 
 @pytest.mark.parametrize("target_rate", ["0.6", "0.59"])
-def test_target_that_is_already_met_is_refused_with_the_current_rate(api, target_rate):
+def test_target_that_is_already_met_is_rejected_with_the_current_rate(api, target_rate):
     error = create_target(api, targetRate=target_rate).json()
 
     assert error["code"] == "target_already_met"
@@ -51,20 +51,20 @@ def test_invalid_target_names_its_field(api, overrides):
     assert create_target(api, **overrides).json()["fieldErrors"].keys() == overrides.keys()
 
 
-def test_target_is_refused_while_rates_are_stale(api, clock):
+def test_target_is_rejected_while_rates_are_stale(api, clock):
     clock.shift(MAX_RATE_AGE + timedelta(seconds=1))
 
     assert create_target(api).json()["code"] == "rates_unavailable"
 
 
 def test_unverified_user_cannot_create_a_target(rates):
-    api = create_api_client(create_traveller(kyc_state=KycState.PENDING))
+    api = create_api_client(create_user(kyc_state=KycState.PENDING))
 
     assert create_target(api).json()["code"] == "kyc_pending"
 
 
 @pytest.mark.django_db(transaction=True)
-def test_active_target_limit_holds_under_concurrent_requests(api):
+def test_active_target_limit_is_enforced_under_concurrent_requests(api):
     responses = run_concurrently([partial(create_target, api)] * (MAX_ACTIVE_TARGET_COUNT + 2))
 
     error_codes = Counter(response.json().get("code") for response in responses)

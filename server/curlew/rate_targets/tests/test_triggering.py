@@ -12,10 +12,7 @@ from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet, get_balance, set_rates
 from dev.testing.records import get_nonzero_balances, update_record
 
-
-@pytest.fixture(autouse=True)
-def _fund_aud_wallet(user):
-    fund_wallet(user, "100")
+pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
 def check_targets_at(eur_rate):

@@ -7,17 +7,14 @@ from curlew.sends.models import BankPayout
 from curlew.sends.payouts import settle_payout
 from curlew.sends.tests.helpers import add_bank_payee, post_send
 from dev.fakes.bank_payouts import FakeBankPayouts
-from dev.testing.factories import fund_wallet, get_balance
+from dev.testing.factories import get_balance
 from dev.testing.operators import (
     fetch_listed_records,
     fetch_record_page,
     run_operator_action,
 )
 
-
-@pytest.fixture(autouse=True)
-def _fund_aud_wallet(user):
-    fund_wallet(user, "100")
+pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
 def create_payout(api, **fields):
@@ -33,7 +30,7 @@ def test_unresolved_payouts_are_listed_first_and_oldest_first(api):
     assert fetch_listed_records(BankPayout) == [oldest, newest, settled]
 
 
-def test_payout_is_found_by_the_email_of_its_customer(api, user):
+def test_payout_is_found_by_the_email_of_its_user(api, user):
     payout = create_payout(api)
 
     assert fetch_listed_records(BankPayout, q=user.email) == [payout]
@@ -76,7 +73,7 @@ def test_cancelling_a_payout_that_the_bank_has_paid_credits_nothing(api, user, c
     assert get_balance(user) == 90
 
 
-def test_cancellation_with_no_reply_credits_nothing(api, user, clock, monkeypatch):
+def test_cancellation_with_no_response_credits_nothing(api, user, clock, monkeypatch):
     def raise_unavailable(self, *, payout_id):
         raise PartnerUnavailableError
 

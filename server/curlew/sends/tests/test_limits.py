@@ -64,13 +64,13 @@ def test_bank_payout_counts_toward_the_cap(api):
     assert get_remaining_cap(api) == "3500.00"
 
 
-def test_bank_payout_above_the_cap_is_refused(api):
+def test_bank_payout_above_the_cap_is_rejected(api):
     response = post_send(api, "5000.01", payeeId=add_bank_payee(api).json()["id"])
 
     assert response.json()["code"] == "cap_exceeded"
 
 
-def test_refused_send_counts_toward_nothing(api, other_user):
+def test_rejected_send_counts_toward_nothing(api, other_user):
     post_send(api, "1000", mobile=other_user.mobile, proof=None)
 
     assert get_remaining_cap(api) == "5000.00"

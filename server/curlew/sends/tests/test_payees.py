@@ -3,13 +3,10 @@ from django.utils import timezone
 
 from curlew.sends import payees
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, add_app_payee, add_bank_payee, post_send
-from dev.testing.factories import create_traveller, fund_wallet, get_balance
+from dev.testing.factories import create_user, get_balance
 from dev.testing.records import update_record
 
-
-@pytest.fixture(autouse=True)
-def _fund_aud_wallet(user):
-    fund_wallet(user, "100")
+pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
 def list_names(api, path="/api/v1/payees"):
@@ -44,7 +41,7 @@ def test_account_number_loses_its_separators_and_keeps_leading_zeros(api):
         ("name", " "),
     ],
 )
-def test_invalid_bank_detail_is_refused_beside_its_field(api, field_name, value):
+def test_invalid_bank_detail_is_rejected_beside_its_field(api, field_name, value):
     assert list(add_bank_payee(api, **{field_name: value}).json()["fieldErrors"]) == [field_name]
 
 
@@ -66,27 +63,27 @@ def test_adding_a_bank_account_again_renames_it(api):
     assert list_names(api) == ["Lan Tran"]
 
 
-def test_payee_above_the_maximum_count_is_refused(api, monkeypatch):
+def test_payee_above_the_maximum_count_is_rejected(api, monkeypatch):
     monkeypatch.setattr(payees, "MAX_SAVED_PAYEE_COUNT", 1)
     add_bank_payee(api, accountNumber="1111")
 
     assert add_bank_payee(api, accountNumber="2222").json()["code"] == "too_many_payees"
 
 
-def test_new_payee_is_refused_after_a_password_reset(api, user):
+def test_new_payee_is_rejected_after_a_password_reset(api, user):
     update_record(user, password_reset_at=timezone.now())
 
     assert add_bank_payee(api).json()["code"] == "recent_password_reset"
 
 
-def test_payee_follows_the_account_when_its_number_changes_holder(api, other_user):
+def test_payee_follows_the_account_when_its_number_changes_owner(api, other_user):
     payee = add_app_payee(api, other_user.mobile).json()
     update_record(other_user, mobile_confirmed_at=None)
-    new_holder = create_traveller(mobile=other_user.mobile)
+    new_owner = create_user(mobile=other_user.mobile)
 
     post_send(api, "10", payeeId=payee["id"])
 
-    assert (get_balance(other_user), get_balance(new_holder)) == (10, 0)
+    assert (get_balance(other_user), get_balance(new_owner)) == (10, 0)
 
 
 def test_new_number_of_a_payee_is_not_revealed(api, other_user):
@@ -123,7 +120,7 @@ def test_recent_payees_omit_closed_accounts(api, other_user):
 @pytest.mark.parametrize("path", ["/api/v1/payees", "/api/v1/payees/recent"])
 def test_list_runs_a_fixed_number_of_queries(api, path, django_assert_num_queries):
     for _ in range(3):
-        post_send(api, "1", payeeId=add_app_payee(api, create_traveller().mobile).json()["id"])
+        post_send(api, "1", payeeId=add_app_payee(api, create_user().mobile).json()["id"])
 
     with django_assert_num_queries(2):
         api.get(path)

@@ -22,10 +22,7 @@ from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.records import list_notification_titles
 
-
-@pytest.fixture(autouse=True)
-def _fund_aud_wallet(user):
-    fund_wallet(user, "100")
+pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
 def send_40_to_bank(api, account_number="12345678", **fields):

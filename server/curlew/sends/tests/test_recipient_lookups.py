@@ -9,7 +9,7 @@ from curlew.sends.tests.helpers import (
     look_up_recipient,
     post_send,
 )
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.records import update_record
 
 
@@ -19,7 +19,7 @@ def test_lookup_shows_the_first_name_and_last_initial(api, other_user):
 
 @pytest.mark.parametrize("notation", ["0491 570 006", "+61 491 570 006", "(04) 9157-0006"])
 def test_lookup_accepts_any_notation(api, notation):
-    create_traveller(mobile="+61491570006")
+    create_user(mobile="+61491570006")
 
     assert look_up_recipient(api, notation).json()["mobile"] == "+61491570006"
 
@@ -30,12 +30,12 @@ def test_lookup_accepts_any_notation(api, notation):
     ids=["unconfirmed", "unverified", "closed"],
 )
 def test_account_that_cannot_receive_is_not_found(api, fields):
-    recipient = create_traveller(**fields)
+    recipient = create_user(**fields)
 
     assert look_up_recipient(api, recipient.mobile).json()["code"] == "recipient_not_found"
 
 
-def test_own_number_is_refused(api, user):
+def test_own_number_is_rejected(api, user):
     assert look_up_recipient(api, user.mobile).json()["code"] == "recipient_is_self"
 
 
@@ -85,7 +85,7 @@ def test_send_to_an_unregistered_number_counts_toward_the_limit(api, user, other
     assert look_up_recipient(api, other_user.mobile).status_code == 429
 
 
-def test_send_refused_for_insufficient_funds_counts_toward_the_limit(api, user, other_user):
+def test_send_rejected_for_insufficient_funds_counts_toward_the_limit(api, user, other_user):
     consume_lookups(user, remaining_count=1)
     post_send(api, "10", mobile=other_user.mobile)
 

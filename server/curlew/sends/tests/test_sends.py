@@ -5,13 +5,10 @@ from django.utils import timezone
 
 from curlew.ledger.models import Transaction
 from curlew.sends.tests.helpers import add_app_payee, add_bank_payee, post_send
-from dev.testing.factories import create_traveller, fund_wallet, get_balance
+from dev.testing.factories import create_user, fund_wallet, get_balance
 from dev.testing.records import update_record
 
-
-@pytest.fixture(autouse=True)
-def _fund_aud_wallet(user):
-    fund_wallet(user, "100")
+pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
 def test_send_moves_the_amount_in_its_currency(api, user, other_user):
@@ -22,7 +19,7 @@ def test_send_moves_the_amount_in_its_currency(api, user, other_user):
     assert (get_balance(user, "JPY"), get_balance(other_user, "JPY")) == (3800, 1200)
 
 
-def test_reply_is_a_receipt(api, user, other_user):
+def test_response_is_a_receipt(api, user, other_user):
     receipt = post_send(api, "12.5", mobile=other_user.mobile, reference="Taxi").json()
 
     debit = user.transactions.get(kind="send")
@@ -67,24 +64,24 @@ def test_send_above_the_balance_changes_nothing(api, user, other_user):
 
 
 @pytest.mark.parametrize("amount", ["-5", "0", "NaN", "1" * 30, "1.001", "12,50", 10.5])
-def test_invalid_amount_is_refused_and_stores_nothing(api, other_user, amount):
+def test_invalid_amount_is_rejected_and_stores_nothing(api, other_user, amount):
     response = post_send(api, amount, mobile=other_user.mobile)
 
     assert (response.status_code, list(response.json()["fieldErrors"])) == (400, ["amount"])
     assert not Transaction.objects.filter(kind="send").exists()
 
 
-def test_send_without_a_recipient_is_refused(api):
+def test_send_without_a_recipient_is_rejected(api):
     assert post_send(api, "10").status_code == 400
 
 
-def test_send_with_a_mobile_and_a_payee_is_refused(api, other_user):
+def test_send_with_a_mobile_and_a_payee_is_rejected(api, other_user):
     payee = add_bank_payee(api).json()
 
     assert post_send(api, "10", mobile=other_user.mobile, payeeId=payee["id"]).status_code == 400
 
 
-def test_payee_whose_account_closed_is_refused(api, other_user):
+def test_payee_whose_account_closed_is_rejected(api, other_user):
     payee = add_app_payee(api, other_user.mobile).json()
     update_record(other_user, closed_at=timezone.now())
 
@@ -103,7 +100,7 @@ def test_first_send_to_a_saved_bank_payee_requires_step_up(api):
     assert response.json()["code"] == "step_up_required"
 
 
-def test_wrong_password_is_refused(api, other_user):
+def test_wrong_password_is_rejected(api, other_user):
     response = post_send(api, "10", mobile=other_user.mobile, proof={"password": "wrong"})
 
     assert response.json()["code"] == "step_up_failed"
@@ -115,10 +112,10 @@ def test_second_send_to_a_recipient_requires_no_step_up(api, other_user):
     assert post_send(api, "10", mobile=other_user.mobile, proof=None).status_code == 201
 
 
-def test_new_holder_of_a_paid_number_requires_step_up(api, other_user):
+def test_new_owner_of_a_paid_number_requires_step_up(api, other_user):
     post_send(api, "10", mobile=other_user.mobile)
     update_record(other_user, mobile_confirmed_at=None)
-    create_traveller(mobile=other_user.mobile)
+    create_user(mobile=other_user.mobile)
 
     response = post_send(api, "10", mobile=other_user.mobile, proof=None)
 
@@ -131,7 +128,7 @@ def test_insufficient_funds_is_reported_before_step_up(api, other_user):
     assert response.json()["code"] == "insufficient_funds"
 
 
-def test_new_recipient_is_refused_after_a_password_reset(api, user, other_user):
+def test_new_recipient_is_rejected_after_a_password_reset(api, user, other_user):
     update_record(user, password_reset_at=timezone.now() - timedelta(hours=23))
 
     assert post_send(api, "10", mobile=other_user.mobile).json()["code"] == "recent_password_reset"
@@ -165,7 +162,7 @@ def test_retry_replays_the_receipt_after_the_recipient_closes(api, other_user):
     assert post_send(api, "10", mobile=other_user.mobile, key="key-1").json() == receipt
 
 
-def test_key_with_a_different_amount_is_refused(api, other_user):
+def test_key_with_a_different_amount_is_rejected(api, other_user):
     post_send(api, "10", mobile=other_user.mobile, key="key-1")
 
     response = post_send(api, "20", mobile=other_user.mobile, key="key-1")

@@ -78,12 +78,12 @@ def test_split_has_2_to_20_participants(api, other_participant_count, expected_s
     assert response.status_code == expected_status_code
 
 
-def test_total_too_small_for_every_share_is_refused(api):
+def test_total_too_small_for_every_share_is_rejected(api):
     assert list(create_equal_split(api, "0.02", MOBILES).json()["fieldErrors"]) == ["total"]
 
 
 @pytest.mark.parametrize("total", ["-5", "0", "NaN", "1" * 30, "90.001"])
-def test_invalid_total_is_refused(api, total):
+def test_invalid_total_is_rejected(api, total):
     assert list(create_equal_split(api, total, MOBILES).json()["fieldErrors"]) == ["total"]
 
 
@@ -96,13 +96,13 @@ def test_invalid_mobile_is_reported_by_index(api):
 @pytest.mark.parametrize(
     "participants", [None, MOBILES[0], MOBILES, [None], [{}], [{"mobile": MOBILES[0]}] * 101]
 )
-def test_malformed_participant_list_is_refused(api, participants):
+def test_malformed_participant_list_is_rejected(api, participants):
     response = create_equal_split(api, "90", [], participants=participants)
 
     assert response.json()["code"] == "validation_failed"
 
 
-def test_equal_split_with_amounts_is_refused(api):
+def test_equal_split_with_amounts_is_rejected(api):
     participants = [{"mobile": MOBILES[0], "amount": "60"}]
 
     assert create_equal_split(api, "90", [], participants=participants).status_code == 400
@@ -127,7 +127,7 @@ def test_custom_shares_must_equal_the_total(api, user):
 
 
 @pytest.mark.parametrize(("first_amount", "second_amount"), [("0", "90"), ("0.005", "89.995")])
-def test_invalid_custom_share_is_refused(api, first_amount, second_amount):
+def test_invalid_custom_share_is_rejected(api, first_amount, second_amount):
     shares = [(MOBILES[0], first_amount), (MOBILES[1], second_amount)]
 
     response = create_custom_split(api, "90", shares)
@@ -135,13 +135,13 @@ def test_invalid_custom_share_is_refused(api, first_amount, second_amount):
     assert list(response.json()["fieldErrors"]) == ["participants.0.amount"]
 
 
-def test_custom_share_without_an_amount_is_refused(api):
+def test_custom_share_without_an_amount_is_rejected(api):
     response = create_equal_split(api, "90", MOBILES, mode="custom")
 
     assert list(response.json()["fieldErrors"]) == ["participants.0.amount"]
 
 
-def test_repeated_number_in_a_custom_split_is_refused(api):
+def test_repeated_number_in_a_custom_split_is_rejected(api):
     response = create_custom_split(api, "90", [("0491 570 006", "45"), ("+61491570006", "45")])
 
     assert list(response.json()["fieldErrors"]) == ["participants.1.mobile"]
@@ -205,7 +205,7 @@ def test_title_cannot_reorder_or_break_the_request(api, other_user, title):
     assert other_user.notifications.get().body == "Your share of Dinner is AUD 45.00."
 
 
-def test_title_of_only_unprintable_characters_is_refused(api):
+def test_title_of_only_unprintable_characters_is_rejected(api):
     response = create_equal_split(api, "90", MOBILES, title="\u202e\x07")
 
     assert list(response.json()["fieldErrors"]) == ["title"]

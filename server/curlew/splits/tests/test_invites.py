@@ -14,7 +14,7 @@ from curlew.splits.tests.helpers import (
     list_share_values,
     remind_participants,
 )
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_sms_texts
 from dev.testing.rate_limits import consume_attempts
 from dev.testing.records import list_notification_titles
@@ -38,7 +38,7 @@ def test_foreign_number_is_invited_with_its_prefix(api):
 
 
 def test_unconfirmed_number_is_not_attached_to_its_account(api):
-    unconfirmed_user = create_traveller(mobile_confirmed_at=None)
+    unconfirmed_user = create_user(mobile_confirmed_at=None)
 
     create_equal_split(api, "90", [unconfirmed_user.mobile])
 
@@ -69,7 +69,7 @@ def test_reminders_count_toward_the_invite_limit(api, user):
 
 
 def test_share_attaches_to_the_account_that_confirms_its_number(api, split):
-    invitee = create_traveller(mobile=UNREGISTERED_MOBILE, legal_name="Priya Sharma")
+    invitee = create_user(mobile=UNREGISTERED_MOBILE, legal_name="Priya Sharma")
 
     attach_invited_shares(user=invitee)
 
@@ -77,7 +77,7 @@ def test_share_attaches_to_the_account_that_confirms_its_number(api, split):
 
 
 def test_invitee_is_notified_once(split):
-    invitee = create_traveller(mobile=UNREGISTERED_MOBILE)
+    invitee = create_user(mobile=UNREGISTERED_MOBILE)
 
     attach_invited_shares(user=invitee)
     attach_invited_shares(user=invitee)
@@ -87,7 +87,7 @@ def test_invitee_is_notified_once(split):
 
 @pytest.mark.parametrize("fields", [{"mobile_confirmed_at": None}, {"kyc_state": "pending"}])
 def test_share_does_not_attach_to_an_account_that_cannot_receive_requests(split, fields):
-    invitee = create_traveller(mobile=UNREGISTERED_MOBILE, **fields)
+    invitee = create_user(mobile=UNREGISTERED_MOBILE, **fields)
 
     attach_invited_shares(user=invitee)
 
@@ -96,7 +96,7 @@ def test_share_does_not_attach_to_an_account_that_cannot_receive_requests(split,
 
 def test_cancelled_share_does_not_attach(api, invited_share):
     cancel_share(api, invited_share)
-    invitee = create_traveller(mobile=UNREGISTERED_MOBILE)
+    invitee = create_user(mobile=UNREGISTERED_MOBILE)
 
     attach_invited_shares(user=invitee)
 

@@ -98,7 +98,7 @@ def test_split_says_whether_the_reader_has_paid_the_owner(user, other_api, split
     assert get_split(other_api, split)["hasPaidOwner"]
 
 
-def test_first_payment_is_refused_after_a_password_reset(other_api, other_user, share):
+def test_first_payment_is_rejected_after_a_password_reset(other_api, other_user, share):
     update_record(other_user, password_reset_at=timezone.now())
 
     assert pay_share(other_api, share).json()["code"] == "recent_password_reset"
@@ -117,7 +117,7 @@ def test_receipt_includes_the_swap(other_api, share):
     assert (swap["fromCurrency"], swap["sellAmount"]) == ("EUR", "18.00")
 
 
-def test_refused_payment_rolls_back_its_swap(other_api, other_user, share):
+def test_rejected_payment_rolls_back_its_swap(other_api, other_user, share):
     pay_share(other_api, share, quoteId=create_buy_quote(other_api)["id"], proof=None)
 
     assert (get_balance(other_user, "EUR"), get_balance(other_user, "AUD")) == (100, 100)
@@ -137,13 +137,13 @@ def test_quote_must_buy_exactly_the_share(other_api, share, terms):
     assert list(response.json()["fieldErrors"]) == ["quoteId"]
 
 
-def test_quote_from_an_empty_wallet_is_refused(other_api, share):
+def test_quote_from_an_empty_wallet_is_rejected(other_api, share):
     quote = create_buy_quote(other_api, from_currency="USD")
 
     assert pay_share(other_api, share, quoteId=quote["id"]).json()["code"] == "insufficient_funds"
 
 
-def test_expired_quote_is_refused(other_api, share, clock):
+def test_expired_quote_is_rejected(other_api, share, clock):
     quote = create_buy_quote(other_api)
     clock.shift(31)
 

@@ -20,7 +20,7 @@ from curlew.splits.tests.helpers import (
 )
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import START_TIMEOUT_SECONDS, run_concurrently
-from dev.testing.factories import create_traveller, fund_wallet, get_balance
+from dev.testing.factories import create_user, fund_wallet, get_balance
 from dev.testing.records import update_record
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -87,14 +87,14 @@ def test_concurrent_payments_of_one_share_debit_once(other_api, other_user, shar
     assert get_balance(other_user) == 270
 
 
-def test_cap_holds_under_concurrent_sends_and_share_payments(api, user):
+def test_cap_is_enforced_under_concurrent_sends_and_share_payments(api, user):
     fund_wallet(user, "20000")
     bank_payee = add_bank_payee(api).json()
     # Five first payments of 200 complete step-up, and leave 4,000 of the cap.
     post_send(api, "200", payeeId=bank_payee["id"])
     requests = []
     for _ in range(4):
-        owner = create_traveller()
+        owner = create_user()
         post_send(api, "200", mobile=owner.mobile)
         split = create_equal_split(create_api_client(owner), "2000", [user.mobile]).json()
         requests += [
@@ -130,7 +130,7 @@ def test_owners_inviting_the_same_numbers_in_opposite_order_do_not_deadlock(api,
 
 
 def test_share_attaches_when_its_number_is_confirmed_during_creation(api, monkeypatch):
-    invitee = create_traveller(mobile_confirmed_at=None)
+    invitee = create_user(mobile_confirmed_at=None)
 
     @atomic
     def confirm_mobile():

@@ -25,13 +25,13 @@ def test_reminder_repeats_the_invite_of_a_person_with_no_account(api, split):
     assert len(list_sms_texts(UNREGISTERED_MOBILE)) == 2
 
 
-def test_reply_says_who_can_still_be_reminded(api, split, share):
+def test_response_says_who_can_still_be_reminded(api, split, share):
     result = remind_participants(api, split, shareId=share["id"]).json()
 
     assert list_share_values(result["split"], "canRemind") == [False, False, True]
 
 
-def test_reply_says_when_the_next_reminder_is_allowed(api, split, clock):
+def test_response_says_when_the_next_reminder_is_allowed(api, split, clock):
     clock.move_to(timezone.now(), tick=False)
 
     result = remind_participants(api, split).json()
@@ -46,7 +46,7 @@ def test_reminder_to_all_skips_a_recently_reminded_share(api, split, share, invi
     assert remind_participants(api, split).json()["remindedShareIds"] == [invited_share["id"]]
 
 
-def test_second_reminder_within_24_hours_is_refused(api, split, clock):
+def test_second_reminder_within_24_hours_is_rejected(api, split, clock):
     remind_participants(api, split)
     clock.shift(timedelta(hours=23, minutes=59))
 

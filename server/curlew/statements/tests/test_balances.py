@@ -128,7 +128,7 @@ def test_trip_statement_covers_the_trip_days_in_the_trip_time_zone(api, user, cl
     ]
 
 
-def test_month_with_no_lines_lists_aud_and_the_wallets_that_hold_money(api, user, clock):
+def test_month_with_no_lines_lists_aud_and_the_wallets_with_a_balance(api, user, clock):
     fund_wallet(user, "1000", "JPY")
     clock.move_to(FEBRUARY_TIMESTAMP)
 

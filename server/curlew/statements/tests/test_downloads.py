@@ -46,18 +46,18 @@ def test_download_requires_a_token(anonymous_api):
 @pytest.mark.parametrize(
     "query", [{}, {"month": "2027-13"}, {"month": "0001-01"}, {"month": "2027-02"}]
 )
-def test_missing_invalid_or_future_month_is_refused(api, query):
+def test_missing_invalid_or_future_month_is_rejected(api, query):
     assert get_file(api, **query)["fieldErrors"].keys() == {"month"}
 
 
-def test_upcoming_trip_is_refused(api):
+def test_upcoming_trip_is_rejected(api):
     trip = create_trip(api, startDate="2027-01-09")
 
     assert get_file(api, tripId=trip["id"])["message"] == "That trip hasn't started yet."
 
 
 @pytest.mark.parametrize("endpoint", ["file", "download"])
-def test_statement_over_the_line_limit_is_refused(api, card, monkeypatch, endpoint):
+def test_statement_over_the_line_limit_is_rejected(api, card, monkeypatch, endpoint):
     monkeypatch.setitem(FILE_FORMATS, "pdf", replace(FILE_FORMATS["pdf"], max_line_count=1))
     pay_merchant(card, "Cafe")
 

@@ -15,11 +15,11 @@ from curlew.students.tests.helpers import (
 )
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.records import list_notification_titles
 
 
-def test_traveller_who_has_not_applied_has_no_id(api, other_api):
+def test_user_who_has_not_applied_has_no_id(api, other_api):
     create_approved_id(other_api)
 
     assert get_status(api)["current"] is None
@@ -97,14 +97,14 @@ def test_approved_renewal_replaces_the_id(api):
 
 
 @pytest.mark.parametrize("day_count", [-1, 9 * 365])
-def test_past_or_distant_valid_until_is_refused(api, day_count):
+def test_past_or_distant_valid_until_is_rejected(api, day_count):
     response = post_student_id(api, validUntil=get_date_after(day_count))
 
     assert list(response.json()["fieldErrors"]) == ["validUntil"]
 
 
 def test_unverified_user_cannot_apply(db):
-    api = create_api_client(create_traveller(kyc_state="pending"))
+    api = create_api_client(create_user(kyc_state="pending"))
 
     assert post_student_id(api).json()["code"] == "kyc_pending"
 

@@ -48,7 +48,7 @@ def test_staff_without_the_permission_cannot_open_the_document(operator_client, 
     assert response.status_code == 403
 
 
-def test_customer_session_cannot_open_the_document(client, api, other_user):
+def test_user_session_cannot_open_the_document(client, api, other_user):
     client.force_login(other_user)
 
     response = client.get(f"{QUEUE_URL}{create_pending_id(api).id}/document/")

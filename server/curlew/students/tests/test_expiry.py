@@ -13,7 +13,7 @@ from curlew.students.tests.helpers import (
     post_student_id,
     set_age,
 )
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 from dev.testing.records import list_notification_titles
 
 VALID_UNTIL = "2027-03-31"
@@ -100,7 +100,7 @@ def test_task_leaves_a_student_who_has_renewed(api, clock):
     ("dob", "expected_program"), [(date(1996, 3, 31), "standard"), (date(1996, 4, 1), "youth")]
 )
 def test_task_ends_the_youth_card_on_the_31st_birthday(dob, expected_program):
-    user = create_traveller(dob=dob, card_program="youth")
+    user = create_user(dob=dob, card_program="youth")
 
     expire_eligibility()
 

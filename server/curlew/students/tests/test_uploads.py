@@ -90,20 +90,20 @@ def test_pdf_is_served_as_a_pdf(api):
 
 
 @pytest.mark.parametrize("image_format", ["PDF", "GIF"])
-def test_photo_in_another_format_is_refused(api, image_format):
+def test_photo_in_another_format_is_rejected(api, image_format):
     response = post_student_id(api, photo=create_upload(image_format))
 
     assert list(response.json()["fieldErrors"]) == ["photo"]
 
 
-def test_web_page_named_as_a_pdf_is_refused(api):
+def test_web_page_named_as_a_pdf_is_rejected(api):
     response = post_student_id(api, document=ContentFile(b"<html></html>", name="enrolment.pdf"))
 
     assert list(response.json()["fieldErrors"]) == ["document"]
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF", "PDF"])
-def test_truncated_document_is_refused(api, image_format):
+def test_truncated_document_is_rejected(api, image_format):
     content = encode_image(Image.effect_noise((200, 200), 50), image_format).read()
 
     response = post_student_id(api, document=ContentFile(content[:-2000], name="enrolment"))
@@ -115,20 +115,20 @@ def test_file_of_exactly_10_mb_is_accepted(api):
     assert post_student_id(api, document=create_pdf(MAX_FILE_BYTES)).status_code == 201
 
 
-def test_file_above_10_mb_is_refused(api):
+def test_file_above_10_mb_is_rejected(api):
     response = post_student_id(api, document=create_pdf(MAX_FILE_BYTES + 1))
 
     assert response.json()["fieldErrors"] == {"document": ["Choose a file of up to 10 MB."]}
 
 
-def test_request_larger_than_two_files_is_refused(api):
+def test_request_larger_than_two_files_is_rejected(api):
     response = post_student_id(api, document=create_pdf(3 * MAX_FILE_BYTES))
 
     assert response.json()["code"] == "request_too_large"
 
 
 @pytest.mark.parametrize("side_length", [9_000, 14_000])
-def test_huge_pixel_count_is_refused_from_the_header_alone(api, side_length):
+def test_huge_pixel_count_is_rejected_from_the_header_alone(api, side_length):
     header = encode_image(Image.new("1", (side_length, side_length)), "PNG").read(100)
 
     response = post_student_id(api, photo=ContentFile(header, name="photo.png"))
@@ -136,7 +136,7 @@ def test_huge_pixel_count_is_refused_from_the_header_alone(api, side_length):
     assert response.json()["message"] == PIXEL_COUNT_MESSAGE
 
 
-def test_refused_uploads_count_toward_the_hourly_limit(api):
+def test_rejected_uploads_count_toward_the_hourly_limit(api):
     for _ in range(UPLOAD_LIMIT.max_attempts):
         post_student_id(api, photo=create_upload("GIF"))
 

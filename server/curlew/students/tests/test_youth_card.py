@@ -4,7 +4,7 @@ import pytest
 
 from curlew.students.tests.helpers import create_approved_id, get_program, set_age
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 
 pytestmark = pytest.mark.django_db
 
@@ -13,14 +13,14 @@ def choose_youth_card(api):
     return api.post("/api/v1/card-program/youth").json()
 
 
-def test_young_traveller_stays_on_the_standard_card_until_they_choose(api, user):
+def test_young_user_stays_on_the_standard_card_until_they_choose(api, user):
     set_age(user, 22)
 
     assert get_program(api) == "standard"
 
 
 @pytest.mark.parametrize("age", [16, 30])
-def test_traveller_aged_16_to_30_gets_the_youth_card(api, user, age):
+def test_user_aged_16_to_30_gets_the_youth_card(api, user, age):
     set_age(user, age)
 
     choose_youth_card(api)
@@ -29,14 +29,14 @@ def test_traveller_aged_16_to_30_gets_the_youth_card(api, user, age):
 
 
 @pytest.mark.parametrize("age", [15, 31])
-def test_traveller_outside_the_age_range_is_refused(api, user, age):
+def test_user_outside_the_age_range_is_rejected(api, user, age):
     set_age(user, age)
 
     assert choose_youth_card(api)["code"] == "youth_ineligible"
 
 
 def test_unverified_date_of_birth_does_not_qualify():
-    user = create_traveller(kyc_state="pending")
+    user = create_user(kyc_state="pending")
     set_age(user, 22)
 
     assert choose_youth_card(create_api_client(user))["code"] == "kyc_pending"
@@ -59,6 +59,6 @@ def test_student_cannot_change_to_the_youth_card(api, user):
 )
 def test_eligibility_ends_the_day_before_the_31st_birthday(clock, dob, expected_end_date):
     clock.move_to("2027-01-10T00:00:00Z")
-    api = create_api_client(create_traveller(dob=dob))
+    api = create_api_client(create_user(dob=dob))
 
     assert api.get("/api/v1/card-program").json()["youthUntil"] == expected_end_date

@@ -5,7 +5,7 @@ import pytest
 from curlew.rates.rate_table import MAX_RATE_AGE
 from curlew.swaps.tests.helpers import request_quote
 from dev.testing.api import create_api_client
-from dev.testing.factories import create_traveller, set_rates
+from dev.testing.factories import create_user, set_rates
 
 
 def test_buy_amount_rounds_down(api):
@@ -27,46 +27,46 @@ def test_quote_lasts_30_seconds(api):
 
 
 @pytest.mark.parametrize("amount", ["-5", "0", "NaN", "9" * 30, "1e3", "10.005", 10.5, None])
-def test_invalid_amount_is_refused(api, amount):
+def test_invalid_amount_is_rejected(api, amount):
     response = request_quote(api, sellAmount=amount)
 
     assert response.status_code == 400
     assert list(response.json()["fieldErrors"]) == ["sellAmount"]
 
 
-def test_decimals_in_a_yen_amount_are_refused(api):
+def test_decimals_in_a_yen_amount_are_rejected(api):
     response = request_quote(api, "JPY", "AUD", sellAmount="100.5")
 
     assert response.json()["message"] == "JPY amounts have no decimal places."
 
 
-def test_amount_that_buys_nothing_is_refused(api):
+def test_amount_that_buys_nothing_is_rejected(api):
     response = request_quote(api, "IDR", "AUD", sellAmount="1")
 
     assert response.json()["message"] == "That's too small to buy any AUD."
 
 
-def test_amount_that_overflows_the_other_side_is_refused(api):
+def test_amount_that_overflows_the_other_side_is_rejected(api):
     response = request_quote(api, "GBP", "VND", sellAmount="9" * 12)
 
     assert response.json()["message"] == "That's too large to swap."
 
 
-def test_same_currency_on_both_sides_is_refused(api):
+def test_same_currency_on_both_sides_is_rejected(api):
     assert request_quote(api, "AUD", "AUD", sellAmount="10").status_code == 400
 
 
-def test_amounts_on_both_sides_are_refused(api):
+def test_amounts_on_both_sides_are_rejected(api):
     assert request_quote(api, sellAmount="10", buyAmount="6").status_code == 400
 
 
-def test_stale_rates_refuse_a_quote(api, clock):
+def test_stale_rates_reject_a_quote(api, clock):
     clock.shift(MAX_RATE_AGE + timedelta(seconds=1))
 
     assert request_quote(api, sellAmount="10").json()["code"] == "rates_unavailable"
 
 
 def test_unverified_user_gets_no_quote(rates):
-    api = create_api_client(create_traveller(kyc_state="pending"))
+    api = create_api_client(create_user(kyc_state="pending"))
 
     assert request_quote(api, sellAmount="10").json()["code"] == "kyc_pending"

@@ -5,12 +5,9 @@ import pytest
 
 from curlew.swaps.tests.helpers import confirm_swap, create_quote
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import fund_wallet, get_balance, set_rates
+from dev.testing.factories import get_balance, set_rates
 
-
-@pytest.fixture(autouse=True)
-def _fund_aud_wallet(user):
-    fund_wallet(user, "100")
+pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
 def test_swap_moves_the_quoted_amounts(api, user):
@@ -35,7 +32,7 @@ def test_swap_above_the_balance_changes_nothing(api, user):
     assert (get_balance(user, "AUD"), get_balance(user, "EUR")) == (100, 0)
 
 
-def test_expired_quote_is_refused(api, clock):
+def test_expired_quote_is_rejected(api, clock):
     quote = create_quote(api, "50")
     clock.shift(31)
 

@@ -101,7 +101,7 @@ def test_date_range_includes_its_start_and_excludes_its_end(api, user, clock):
 @pytest.mark.parametrize(
     "query", [{"kind": "gift"}, {"walletId": "1"}, {"createdFrom": "today"}, {"search": "a\x00"}]
 )
-def test_invalid_filter_is_refused(api, query):
+def test_invalid_filter_is_rejected(api, query):
     assert api.get("/api/v1/transactions", query).status_code == 400
 
 
@@ -118,5 +118,5 @@ def test_list_runs_a_fixed_number_of_queries(api, card, django_assert_num_querie
         list_rows(api)
 
 
-def test_date_that_precedes_year_1_in_utc_is_refused(api):
+def test_date_that_precedes_year_1_in_utc_is_rejected(api):
     assert api.get("/api/v1/transactions", {"createdFrom": "0001-01-01"}).status_code == 400

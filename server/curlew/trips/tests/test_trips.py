@@ -60,7 +60,7 @@ def test_invalid_trip_names_its_field(api, overrides):
     assert create_trip(api, **overrides)["fieldErrors"].keys() == overrides.keys()
 
 
-def test_trip_in_the_same_country_on_a_shared_day_is_refused(api, trip):
+def test_trip_in_the_same_country_on_an_overlapping_day_is_rejected(api, trip):
     error = create_trip(api, countries=["KR", "JP"], startDate="2027-01-15", endDate="2027-01-20")
 
     assert error["code"] == "trip_overlap"
@@ -70,7 +70,7 @@ def test_trip_in_the_same_country_can_start_the_next_day(api, trip):
     assert "id" in create_trip(api, startDate="2027-01-16", endDate="2027-01-20")
 
 
-def test_trip_in_another_country_can_share_days(api, trip):
+def test_trip_in_another_country_can_overlap(api, trip):
     assert "id" in create_trip(api, countries=["KR"])
 
 

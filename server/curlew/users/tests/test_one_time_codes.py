@@ -30,7 +30,7 @@ def test_code_is_stored_hashed(user):
     assert code not in OneTimeCode.objects.values_list().get()
 
 
-def test_incorrect_code_is_refused(user):
+def test_incorrect_code_is_rejected(user):
     code_id, code = request_sign_in_code(user.email)
 
     assert post_code(code_id, build_incorrect_code(code)).json()["code"] == "code_incorrect"
@@ -64,7 +64,7 @@ def test_code_works_on_the_fifth_attempt(user):
     assert post_code(code_id, code).status_code == 200
 
 
-def test_code_is_refused_on_the_sixth_attempt(user):
+def test_code_is_rejected_on_the_sixth_attempt(user):
     code_id, code = request_sign_in_code(user.email)
     post_incorrect_codes(code_id, code, attempt_count=5)
 
@@ -105,14 +105,14 @@ def test_immediate_resend_is_throttled(user):
     assert resend_code(code_id).json()["code"] == "throttled"
 
 
-def test_resend_is_refused_an_hour_after_the_first_request(user, clock):
+def test_resend_is_rejected_an_hour_after_the_first_request(user, clock):
     code_id, _ = request_sign_in_code(user.email)
     clock.shift(timedelta(hours=1))
 
     assert resend_code(code_id).json()["code"] == "code_request_ended"
 
 
-def test_sends_and_resends_share_the_hourly_limit(user, clock):
+def test_sends_and_resends_count_toward_one_hourly_limit(user, clock):
     code_id, _ = request_sign_in_code(user.email)
     for _ in range(4):
         clock.shift(30)
@@ -139,7 +139,7 @@ def test_concurrent_uses_of_a_code_start_one_login(user):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_guesses_share_the_five_attempts(user):
+def test_concurrent_guesses_are_limited_to_five_attempts(user):
     code_id, code = request_sign_in_code(user.email)
 
     responses = run_concurrently([lambda: post_code(code_id, build_incorrect_code(code))] * 10)

@@ -2,10 +2,10 @@ import pytest
 from django.utils import timezone
 
 from curlew.users.selectors import find_recipient_by_mobile
-from dev.testing.factories import create_traveller
+from dev.testing.factories import create_user
 
 
-def test_confirmed_mobile_finds_its_holder(user):
+def test_confirmed_mobile_finds_its_owner(user):
     assert find_recipient_by_mobile(user.mobile) == user
 
 
@@ -20,4 +20,4 @@ def test_confirmed_mobile_finds_its_holder(user):
     ],
 )
 def test_ineligible_account_is_not_a_recipient(db, overrides):
-    assert find_recipient_by_mobile(create_traveller(**overrides).mobile) is None
+    assert find_recipient_by_mobile(create_user(**overrides).mobile) is None

@@ -29,7 +29,7 @@ def test_password_is_proof(api):
     assert send_proof(api, {"password": PASSWORD}).status_code == 200
 
 
-def test_incorrect_password_is_refused(api):
+def test_incorrect_password_is_rejected(api):
     assert send_proof(api, {"password": "incorrect"}).json()["code"] == "step_up_failed"
 
 
@@ -51,20 +51,20 @@ def test_signature_is_proof(api, key):
     assert send_proof(api, key.sign_challenge(create_challenge(api))).status_code == 200
 
 
-def test_signature_by_another_key_is_refused(api, key):
+def test_signature_by_another_key_is_rejected(api, key):
     proof = BiometricKey().sign_challenge(create_challenge(api))
 
     assert send_proof(api, proof).json()["code"] == "step_up_failed"
 
 
-def test_signature_is_refused_on_a_device_with_no_key(api):
+def test_signature_is_rejected_on_a_device_with_no_key(api):
     proof = BiometricKey().sign_challenge(create_challenge(api))
 
     assert send_proof(api, proof).json()["code"] == "step_up_failed"
 
 
 @pytest.mark.parametrize("signature", ["abc", "é", "AAAA"])
-def test_malformed_signature_is_refused(api, key, signature):
+def test_malformed_signature_is_rejected(api, key, signature):
     proof = {"challengeId": create_challenge(api)["id"], "signature": signature}
 
     assert send_proof(api, proof).json()["code"] == "step_up_failed"
@@ -84,7 +84,7 @@ def test_challenge_expires(api, key, clock):
     assert send_proof(api, proof).json()["code"] == "step_up_failed"
 
 
-def test_challenge_of_another_device_is_refused(api, key, user):
+def test_challenge_of_another_device_is_rejected(api, key, user):
     proof = key.sign_challenge(create_challenge(create_api_client(user)))
 
     assert send_proof(api, proof).json()["code"] == "step_up_failed"

@@ -16,7 +16,7 @@ from dev.production_stack.checks import Check, report_checks
 from dev.production_stack.client import receive_live_event
 from dev.production_stack.processes import wait_until
 from dev.production_stack.stack import ProductionStack, run_production_stack
-from dev.production_stack.travellers import Traveller, insert_traveller
+from dev.production_stack.users import StackUser, insert_user
 
 CLIENT_COUNT = 8
 FAULT_INTERVAL_SECONDS = 4
@@ -24,11 +24,11 @@ RECOVERY_TIMEOUT_SECONDS = 300
 
 
 def _prepare_workloads(stack: ProductionStack, random: Random) -> list[Workload]:
-    travellers = [insert_traveller(stack) for _ in range(CLIENT_COUNT)]
+    users = [insert_user(stack) for _ in range(CLIENT_COUNT)]
     workloads = []
-    for traveller in travellers:
-        recipients = [other for other in travellers if other is not traveller]
-        workload = Workload(traveller, recipients, Random(random.random()))
+    for user in users:
+        recipients = [other for other in users if other is not user]
+        workload = Workload(user, recipients, Random(random.random()))
         workload.prepare_account()
         workloads.append(workload)
     return workloads
@@ -39,7 +39,7 @@ def _format_counts(counters: list[Counter[str]]) -> str:
     return ", ".join(f"{count} {name}" for name, count in totals.most_common())
 
 
-def _check_live_socket(observer: Traveller, socket: ClientConnection) -> Check:
+def _check_live_socket(observer: StackUser, socket: ClientConnection) -> Check:
     card_id = observer.client.send_request("GET", "/cards")[0]["id"]
     observer.client.send_request("POST", f"/cards/{card_id}/freeze")
     event_type = None
@@ -68,7 +68,7 @@ class Command(BaseCommand):
         random = Random(seed)
         with run_production_stack() as stack:
             workloads = _prepare_workloads(stack, random)
-            observer = insert_traveller(stack)
+            observer = insert_user(stack)
             with observer.client.open_live_socket() as socket:
                 self._inject_faults_under_load(stack, workloads, random, round_count)
                 self._report_traffic(workloads)
@@ -102,7 +102,7 @@ class Command(BaseCommand):
 
     def _report_traffic(self, workloads: list[Workload]) -> None:
         action_counts = [workload.record.action_counts for workload in workloads]
-        retry_counts = [workload.traveller.client.retry_counts_by_cause for workload in workloads]
+        retry_counts = [workload.user.client.retry_counts_by_cause for workload in workloads]
         self.stdout.write(f"Actions: {_format_counts(action_counts)}")
         self.stdout.write(f"Retries: {_format_counts(retry_counts)}")
 

@@ -3,10 +3,10 @@ from typing import Any
 from django.core.management import BaseCommand
 
 from curlew.rates.tasks import refresh_rates
+from dev.seeds.main_user import seed_main_user
 from dev.seeds.offers import seed_offers
 from dev.seeds.operator import seed_operator
 from dev.seeds.student import seed_student
-from dev.seeds.traveller import seed_traveller
 
 
 class Command(BaseCommand):
@@ -15,6 +15,6 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         refresh_rates()
         seed_operator()
-        seed_traveller()
+        seed_main_user()
         seed_student()
         seed_offers()

@@ -2,43 +2,41 @@ import pytest
 
 from curlew.account_security.models import DocumentCheckWaiver
 from curlew.back_office.tests.helpers import OPERATOR_EMAIL, list_records
-from dev.testing.factories import create_traveller, fund_wallet
+from dev.testing.factories import create_user, fund_wallet
 from dev.testing.purchases import create_card
 
-CUSTOMERS_URL = "/admin/users/user/"
+USERS_URL = "/admin/users/user/"
 AUDIT_LOG_URL = "/admin/admin/logentry/"
 
 
 def waive_document_check(operator_client, user, reason="Passed a video call"):
-    url = f"{CUSTOMERS_URL}{user.id}/actions/waive-document-check/"
+    url = f"{USERS_URL}{user.id}/actions/waive-document-check/"
     return operator_client.post(url, {"reason": reason})
 
 
 @pytest.mark.parametrize("search_term", ["nguyễn", "MAI@example.com", "0491 570 006"])
-def test_customer_is_found_by_name_email_or_mobile(operator_client, other_user, search_term):
-    user = create_traveller(
-        legal_name="Nguyễn Thị Mai", email="mai@example.com", mobile="+61491570006"
-    )
+def test_user_is_found_by_name_email_or_mobile(operator_client, other_user, search_term):
+    user = create_user(legal_name="Nguyễn Thị Mai", email="mai@example.com", mobile="+61491570006")
 
-    assert list_records(operator_client, f"{CUSTOMERS_URL}?q={search_term}") == [user]
+    assert list_records(operator_client, f"{USERS_URL}?q={search_term}") == [user]
 
 
-def test_operators_are_not_listed_as_customers(operator_client):
-    assert list_records(operator_client, CUSTOMERS_URL) == []
+def test_operators_are_not_listed_as_users(operator_client):
+    assert list_records(operator_client, USERS_URL) == []
 
 
-def test_customer_page_shows_balances(operator_client, user):
+def test_user_page_shows_balances(operator_client, user):
     fund_wallet(user, "1250", "EUR")
 
-    assert "EUR 1,250.00" in operator_client.get(f"{CUSTOMERS_URL}{user.id}/change/").text
+    assert "EUR 1,250.00" in operator_client.get(f"{USERS_URL}{user.id}/change/").text
 
 
-def test_customer_page_omits_the_document_number(operator_client, user):
-    assert user.document_number not in operator_client.get(f"{CUSTOMERS_URL}{user.id}/change/").text
+def test_user_page_omits_the_document_number(operator_client, user):
+    assert user.document_number not in operator_client.get(f"{USERS_URL}{user.id}/change/").text
 
 
-def test_customers_cannot_be_filtered_by_password_hash(operator_client):
-    assert operator_client.get(f"{CUSTOMERS_URL}?password__startswith=a").status_code == 400
+def test_users_cannot_be_filtered_by_password_hash(operator_client):
+    assert operator_client.get(f"{USERS_URL}?password__startswith=a").status_code == 400
 
 
 def test_postings_are_listed_by_wallet(operator_client, user):
@@ -67,7 +65,7 @@ def test_operator_waives_the_document_check(operator_client, user):
     assert DocumentCheckWaiver.objects.filter(user=user).exists()
 
 
-def test_action_without_a_reason_is_refused(operator_client, user):
+def test_action_without_a_reason_is_rejected(operator_client, user):
     waive_document_check(operator_client, user, reason=" ")
 
     assert not DocumentCheckWaiver.objects.exists()
@@ -94,11 +92,11 @@ def test_markup_in_a_reference_stays_text(operator_client, user):
 
 
 @pytest.mark.parametrize(("card_type", "is_shown"), [("virtual", True), ("physical", False)])
-def test_customer_page_omits_only_the_digits_that_activate_a_card(
+def test_user_page_omits_only_the_digits_that_activate_a_card(
     operator_client, user, card_type, is_shown
 ):
     create_card(user, type=card_type, state="ordered", last4="4821")
 
-    page = operator_client.get(f"{CUSTOMERS_URL}{user.id}/change/").text
+    page = operator_client.get(f"{USERS_URL}{user.id}/change/").text
 
     assert (">4821<" in page) == is_shown

@@ -12,7 +12,7 @@ from dev.fakes.funding_processor import SampleCard
 from dev.production_stack.client import StackClient
 from dev.production_stack.processes import wait_until
 from dev.production_stack.stack import ProductionStack
-from dev.testing.factories import PASSWORD, create_login, create_traveller
+from dev.testing.factories import PASSWORD, create_login, create_user
 from dev.testing.purchases import create_card
 
 PERSONAL_DETAILS = {
@@ -30,7 +30,7 @@ DEBIT_CARD = {"number": SampleCard.APPROVED, "expiry": "12/49", "cvv": "123"}
 
 
 @dataclass(frozen=True)
-class Traveller:
+class StackUser:
     client: StackClient
     id: str
     mobile: str
@@ -74,9 +74,9 @@ def _confirm_mobile(stack: ProductionStack, client: StackClient, mobile: str) ->
     client.send_request("POST", "/me/mobile/confirm", {"codeId": code_id, "code": code})
 
 
-def _prepare_traveller(client: StackClient, user: User) -> Traveller:
+def _prepare_user(client: StackClient, user: User) -> StackUser:
     client.send_request("PUT", "/push-token", {"token": secrets.token_hex(32)})
-    return Traveller(
+    return StackUser(
         client=client,
         id=str(user.id),
         mobile=user.mobile,
@@ -86,7 +86,7 @@ def _prepare_traveller(client: StackClient, user: User) -> Traveller:
     )
 
 
-def sign_up_traveller(stack: ProductionStack, *, email: str, mobile: str) -> Traveller:
+def sign_up_user(stack: ProductionStack, *, email: str, mobile: str) -> StackUser:
     """Create a verified user as the app does, with codes by SMTP and SMS."""
     client = StackClient(stack)
     _create_account(stack, client, email, mobile)
@@ -94,13 +94,13 @@ def sign_up_traveller(stack: ProductionStack, *, email: str, mobile: str) -> Tra
     _confirm_mobile(stack, client, mobile)
     enrolment = {"publicKey": client.biometric_key.public_key, "password": PASSWORD}
     client.send_request("PUT", "/me/biometric-key", enrolment)
-    return _prepare_traveller(client, User.objects.get(email=email))
+    return _prepare_user(client, User.objects.get(email=email))
 
 
-def insert_traveller(stack: ProductionStack) -> Traveller:
-    """Create a verified user in the database, which is faster than `sign_up_traveller`."""
-    client, user = StackClient(stack), create_traveller()
+def insert_user(stack: ProductionStack) -> StackUser:
+    """Create a verified user in the database, which is faster than `sign_up_user`."""
+    client, user = StackClient(stack), create_user()
     create_card(user)
     client.set_access_token(issue_tokens(create_login(user)).access_token)
     user.devices.update(biometric_public_key=client.biometric_key.public_key)
-    return _prepare_traveller(client, user)
+    return _prepare_user(client, user)

@@ -13,7 +13,7 @@ from curlew.users.models import User
 
 
 class ReadOnlyInline(admin.TabularInline):
-    """A table that whoever can view the customer can read, and nobody can edit."""
+    """A read-only inline that needs only the view permission of its user."""
 
     def has_view_permission(self, request: HttpRequest, obj: User | None = None) -> bool:
         return True
@@ -66,7 +66,7 @@ class CardInline(ReadOnlyInline):
 
 
 @admin.register(User)
-class CustomerAdmin(OperatorAdmin):
+class UserAdmin(OperatorAdmin):
     list_title = "Customers"
     list_display = ["email", "legal_name", "mobile", "kyc_state", "created_at", "closed_at"]
     list_filter = ["kyc_state", "card_program"]

@@ -1,4 +1,4 @@
-"""Draws the sample pictures from the SVG templates in dev/templates/pictures."""
+"""Draws the sample images from the SVG templates in dev/templates/images."""
 
 from functools import cache
 
@@ -26,7 +26,7 @@ SVG_PAGE_SOURCE = b"""
 
 
 def _rasterize_template(template_name: str, **context: str) -> bytes:
-    svg = render_to_string(f"pictures/{template_name}", context)
+    svg = render_to_string(f"images/{template_name}", context)
     return typst.compile(
         SVG_PAGE_SOURCE, format="png", ppi=72, sys_inputs={"svg": svg}, ignore_system_fonts=True
     )

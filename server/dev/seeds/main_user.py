@@ -1,4 +1,4 @@
-"""Mia, who visited Japan last month and is now in France with her friend Jack.
+"""Mia, who visited Japan last month and is now in France with Jack.
 
 The clock is set to each event's time, so the services date every record themselves.
 """
@@ -32,16 +32,16 @@ from dev.seeds.actions import (
     load_money,
     pay_merchant,
     pay_own_share,
-    send_to_friend,
+    send_to_dev_user,
     split_payment,
 )
 from dev.users import DevUser, create_dev_user
 
-TRAVELLER_EMAIL = "mia@example.com"
-FRIEND_EMAIL = "jack@example.com"
+MAIN_USER_EMAIL = "mia@example.com"
+OTHER_USER_EMAIL = "jack@example.com"
 # From the range that is reserved for fiction.
-TRAVELLER_MOBILE = "+61491570006"
-FRIEND_MOBILE = "+61491570156"
+MAIN_USER_MOBILE = "+61491570006"
+OTHER_USER_MOBILE = "+61491570156"
 INVITED_MOBILE = "+61491570158"
 
 TOKYO = ZoneInfo("Asia/Tokyo")
@@ -118,7 +118,7 @@ def _seed_days_in_lyon(timeline: Timeline, mia: DevUser, jack: DevUser) -> None:
 
     timeline.set_time(-5, "20:45")
     dinner = pay_merchant(mia, BOUCHON_LUCIE, "96.00")
-    split = split_payment(dinner, "Dinner in Lyon", [FRIEND_MOBILE, INVITED_MOBILE])
+    split = split_payment(dinner, "Dinner in Lyon", [OTHER_USER_MOBILE, INVITED_MOBILE])
     timeline.set_time(-5, "21:10")
     pay_own_share(jack, split)
 
@@ -142,10 +142,10 @@ def _seed_days_in_paris(timeline: Timeline, mia: DevUser, jack: DevUser) -> None
     timeline.set_time(-1, "10:05")
     clothes_payment.send_event(EventType.REFUND, Decimal("29.00"))
     timeline.set_time(-1, "13:15")
-    send_to_friend(mia, jack, amount="13.00", currency="EUR", reference="Museum ticket")
+    send_to_dev_user(mia, jack, amount="13.00", currency="EUR", reference="Museum ticket")
     mark_all_notifications_read(user=mia.user)
     timeline.set_time(-1, "18:00")
-    split_payment(pay_merchant(jack, BATEAUX_LUMIERE, "38.00"), "Seine cruise", [TRAVELLER_MOBILE])
+    split_payment(pay_merchant(jack, BATEAUX_LUMIERE, "38.00"), "Seine cruise", [MAIN_USER_MOBILE])
 
     timeline.set_time(0, "08:40")
     load_money(mia, "500")
@@ -158,13 +158,15 @@ def _seed_days_in_paris(timeline: Timeline, mia: DevUser, jack: DevUser) -> None
 
 
 @atomic
-def seed_traveller() -> None:
-    if User.objects.filter(email__in=[TRAVELLER_EMAIL, FRIEND_EMAIL]).exists():
+def seed_main_user() -> None:
+    if User.objects.filter(email__in=[MAIN_USER_EMAIL, OTHER_USER_EMAIL]).exists():
         return
     last_day = _get_last_completed_day()
     with time_machine.travel(timezone.now() - timedelta(days=60)) as clock:
-        mia = create_dev_user(email=TRAVELLER_EMAIL, mobile=TRAVELLER_MOBILE, dob=date(2004, 3, 14))
-        jack = create_dev_user(email=FRIEND_EMAIL, mobile=FRIEND_MOBILE, legal_name="Jack O'Brien")
+        mia = create_dev_user(email=MAIN_USER_EMAIL, mobile=MAIN_USER_MOBILE, dob=date(2004, 3, 14))
+        jack = create_dev_user(
+            email=OTHER_USER_EMAIL, mobile=OTHER_USER_MOBILE, legal_name="Jack O'Brien"
+        )
         _seed_japan_trip(Timeline(clock, last_day, TOKYO), mia)
         _seed_days_in_lyon(Timeline(clock, last_day, PARIS), mia, jack)
         _seed_days_in_paris(Timeline(clock, last_day, PARIS), mia, jack)
