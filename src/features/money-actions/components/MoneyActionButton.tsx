@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice } from '../../../components';
 import type { ButtonProps } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
-import type { MoneyActionState } from '../hooks/useMoneyAction';
+import type { MoneyAction } from '../hooks/useMoneyAction';
 
 interface MoneyActionButtonProps extends ButtonProps {
-  action: MoneyActionState;
+  action: MoneyAction;
 }
 
 /** The footer of a money flow: its button, with the action's progress or error above it. */
@@ -38,11 +38,7 @@ export function MoneyActionButton({
   return (
     <>
       <ErrorNotice error={action.error} />
-      <Button
-        {...buttonProps}
-        isLoading={status === 'submitting'}
-        requiresConnection
-      />
+      <Button {...buttonProps} isLoading={action.isLocked} requiresConnection />
     </>
   );
 }

@@ -41,8 +41,7 @@ function UnresolvedActionNotice({
 
 /** Reports the money actions whose screen closed, or whose app restarted, before they finished. */
 export function UnresolvedActionNotices() {
-  const { data: actions = [] } = useUnresolvedActions();
-  return actions.map((action) => (
+  return useUnresolvedActions().map((action) => (
     <UnresolvedActionNotice key={action.idempotencyKey} {...action} />
   ));
 }

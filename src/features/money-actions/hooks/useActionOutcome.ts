@@ -7,12 +7,9 @@ import {
   useApi,
 } from '../../../api';
 import type { ApiClient, Schemas } from '../../../api';
+import type { FinalOutcome } from '../actionState';
 
 const POLL_INTERVAL_MS = 3_000;
-
-export type FinalOutcome =
-  | { status: 'succeeded'; result: unknown }
-  | { status: 'rejected'; error: unknown };
 
 /** `notReceived` is not final: a delayed request can still arrive. */
 type ActionOutcome = FinalOutcome | { status: 'checking' | 'notReceived' };

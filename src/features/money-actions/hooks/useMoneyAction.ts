@@ -1,12 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import uuid from 'react-native-uuid';
 import { ApiError, CancelledError, queryKeys } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import type { StepUpProof } from '../../device-auth';
+import { IDLE, reduceActionState } from '../actionState';
+import type { Attempt, FinalOutcome } from '../actionState';
 import { isFinalOutcome, useActionOutcome } from './useActionOutcome';
-import type { FinalOutcome } from './useActionOutcome';
 import { usePreventBack } from './usePreventBack';
 import { useUnresolvedActionStore } from './useUnresolvedActions';
 
@@ -15,36 +16,14 @@ interface RequestContext {
   stepUpProof?: StepUpProof;
 }
 
-interface MoneyActionOptions<Variables, Result> {
-  sendRequest: (
-    variables: Variables,
-    context: RequestContext
-  ) => Promise<Result>;
+interface MoneyActionOptions<Input, Result> {
+  sendRequest: (input: Input, context: RequestContext) => Promise<Result>;
   /** Names the action on Home if its outcome arrives later, such as "Load of $100.00". */
-  describeAction: (variables: Variables) => string;
+  describeAction: (input: Input) => string;
   onSuccess: (result: Result) => void;
 }
 
-export interface MoneyActionState {
-  status: 'idle' | 'submitting' | 'checking' | 'notReceived';
-  /** True from confirmation until the outcome is known. The form stays unchanged meanwhile. */
-  isLocked: boolean;
-  /** The server's rejection. A timeout is never an error, because its outcome is unknown. */
-  error: unknown;
-  /** Sends the confirmed request again with the same key. */
-  retry: () => void;
-}
-
-interface MoneyAction<Variables> extends MoneyActionState {
-  submit: (variables: Variables) => void;
-  clearError: () => void;
-}
-
-interface Attempt<Variables> {
-  idempotencyKey: string;
-  variables: Variables;
-  isRetry: boolean;
-}
+export type MoneyAction = ReturnType<typeof useMoneyAction<never, unknown>>;
 
 /** Returns whether `error` proves that the server did not perform the action. */
 export function isRejection(error: unknown): boolean {
@@ -56,7 +35,7 @@ export function isRejection(error: unknown): boolean {
 }
 
 /** Returns whether a request that failed with `error` leaves no doubt about its action. */
-function isFinalError(error: unknown, isRetry: boolean): boolean {
+function isFinalError(error: unknown, isRetry = false): boolean {
   // These precede the server's look-up of the key, so they say nothing about an earlier request.
   const isUnprocessed =
     error instanceof CancelledError ||
@@ -64,130 +43,102 @@ function isFinalError(error: unknown, isRetry: boolean): boolean {
   return isUnprocessed ? !isRetry : isRejection(error);
 }
 
-/** Runs a money action under one idempotency key, and finds out its outcome if no response arrives. */
-export function useMoneyAction<Variables, Result>({
+/** Runs the side effects of a money action. Its states and transitions are in actionState.ts. */
+export function useMoneyAction<Input, Result>({
   sendRequest,
   describeAction,
   onSuccess,
-}: MoneyActionOptions<Variables, Result>): MoneyAction<Variables> {
+}: MoneyActionOptions<Input, Result>) {
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const sendWithStepUp = useStepUp();
   const { addAction, resolveAction } = useUnresolvedActionStore();
-  // A ref, because the second press of a double tap arrives before the next render.
-  const attemptRef = useRef<Attempt<Variables> | null>(null);
-  const [error, setError] = useState<unknown>(null);
+  const [state, dispatch] = useReducer(reduceActionState<Input>, IDLE);
 
   /** Rejects only if the outcome is unknown. */
-  async function sendAttempt({
-    idempotencyKey,
-    variables,
-    isRetry,
-  }: Attempt<Variables>): Promise<FinalOutcome> {
+  async function sendAttempt(attempt: Attempt<Input>): Promise<FinalOutcome> {
+    const { idempotencyKey, input, isRetry } = attempt;
     const header = { 'Idempotency-Key': idempotencyKey };
     let isStored = isRetry;
     try {
       if (!isStored) {
-        await addAction({
-          idempotencyKey,
-          description: describeAction(variables),
-        });
+        await addAction({ idempotencyKey, description: describeAction(input) });
         isStored = true;
       }
       const result = await sendWithStepUp((stepUpProof) =>
-        sendRequest(variables, { header, stepUpProof })
+        sendRequest(input, { header, stepUpProof })
       );
       return { status: 'succeeded', result };
-    } catch (attemptError) {
-      if (isStored && !isFinalError(attemptError, isRetry)) {
-        throw attemptError;
+    } catch (error) {
+      if (isStored && !isFinalError(error, isRetry)) {
+        throw error;
       }
-      return { status: 'rejected', error: attemptError };
+      return { status: 'rejected', error };
     }
   }
 
-  const request = useMutation({
+  const { mutate: startRequest } = useMutation({
     mutationFn: sendAttempt,
-    onSettled(response, _, { idempotencyKey }) {
+    onSuccess: (outcome) => dispatch({ type: 'outcomeReceived', outcome }),
+    onError(_, { idempotencyKey }) {
       // An outcome from before this request is out of date.
-      queryClient.removeQueries({
-        queryKey: queryKeys.actionOutcome(idempotencyKey),
-      });
+      const queryKey = queryKeys.actionOutcome(idempotencyKey);
+      queryClient.removeQueries({ queryKey });
+      dispatch({ type: 'requestFailed' });
+    },
+    onSettled(outcome) {
       // Home reports an action that has no response, or whose screen has closed.
-      if (response === undefined || attemptRef.current === null) {
+      if (outcome === undefined || !navigation.isFocused()) {
         queryClient.invalidateQueries();
       }
     },
   });
-  const polledOutcome = useActionOutcome(
-    request.isError ? request.variables.idempotencyKey : undefined
-  );
-  const outcome = request.data ?? polledOutcome;
 
-  const finishAttempt = useEffectEvent((finalOutcome: FinalOutcome) => {
-    const attempt = attemptRef.current;
-    if (attempt === null) {
-      return;
+  // `submitting` sends the request. Back would show a filled-in form and invite a second payment.
+  usePreventBack(state.status === 'submitting');
+  useEffect(() => {
+    if (state.status === 'submitting') {
+      startRequest(state.attempt);
     }
-    attemptRef.current = null;
-    request.reset();
-    resolveAction(attempt.idempotencyKey);
-    if (finalOutcome.status === 'succeeded') {
-      onSuccess(finalOutcome.result as Result);
-    } else {
-      setError(finalOutcome.error);
+  }, [startRequest, state]);
+
+  // `checking` polls the server for the outcome.
+  const polledOutcome = useActionOutcome(
+    state.status === 'checking' ? state.attempt.idempotencyKey : undefined
+  );
+  useEffect(() => {
+    if (isFinalOutcome(polledOutcome)) {
+      dispatch({ type: 'outcomeReceived', outcome: polledOutcome });
+    }
+  }, [polledOutcome]);
+
+  // `finished` waits for focus, because `onSuccess` replaces the top screen with a receipt.
+  const showOutcome = useEffectEvent((key: string, outcome: FinalOutcome) => {
+    dispatch({ type: 'outcomeShown' });
+    resolveAction(key);
+    if (outcome.status === 'succeeded') {
+      onSuccess(outcome.result as Result);
     }
   });
-
-  // A receipt replaces the top screen, so it waits while a link or an approval covers this one.
   useEffect(() => {
-    if (isFocused && isFinalOutcome(outcome)) {
-      finishAttempt(outcome);
+    if (state.status === 'finished' && isFocused) {
+      showOutcome(state.attempt.idempotencyKey, state.outcome);
     }
-  }, [isFocused, outcome]);
-
-  useEffect(
-    () => () => {
-      if (attemptRef.current !== null) {
-        attemptRef.current = null;
-        queryClient.invalidateQueries({
-          queryKey: queryKeys.unresolvedActions,
-        });
-      }
-    },
-    [queryClient]
-  );
-
-  // Back would return to a filled-in form, and invite a second payment.
-  usePreventBack(request.isPending);
-
-  function startAttempt(attempt: Attempt<Variables>): void {
-    attemptRef.current = attempt;
-    setError(null);
-    request.mutate(attempt);
-  }
-
-  function getStatus(): MoneyActionState['status'] {
-    if (request.isError) {
-      return outcome.status === 'notReceived' ? 'notReceived' : 'checking';
-    }
-    return request.isIdle ? 'idle' : 'submitting';
-  }
+  }, [isFocused, state]);
 
   return {
-    status: getStatus(),
-    isLocked: !request.isIdle,
-    error,
-    submit(variables) {
-      if (attemptRef.current === null) {
-        startAttempt({ idempotencyKey: uuid.v4(), variables, isRetry: false });
-      }
+    status: (polledOutcome.status === 'notReceived' ? polledOutcome : state)
+      .status,
+    /** True from confirmation until the outcome shows. The form is read-only meanwhile. */
+    isLocked: 'attempt' in state,
+    /** The server's rejection. A timeout is never an error, because its outcome is unknown. */
+    error: state.status === 'rejected' ? state.error : null,
+    submit(input: Input) {
+      const attempt = { idempotencyKey: uuid.v4(), input };
+      dispatch({ type: 'submitted', attempt });
     },
-    retry() {
-      if (request.isError && attemptRef.current === request.variables) {
-        startAttempt({ ...request.variables, isRetry: true });
-      }
-    },
-    clearError: () => setError(null),
+    retry: () => dispatch({ type: 'retried' }),
+    clearError: () => dispatch({ type: 'errorCleared' }),
   };
 }

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { queryKeys, useSession } from '../../../api';
 
 const STORAGE_KEY = 'unresolvedActions';
@@ -9,10 +11,10 @@ export interface UnresolvedAction {
   description: string;
 }
 
-// Each update rewrites the whole list, so it waits for the one before it.
+// Each update rewrites the whole list, so updates run in sequence.
 let lastUpdate: Promise<unknown> = Promise.resolve();
 
-/** Keeps unresolved actions across restarts. It stores no request, so nothing can be resent. */
+/** Stores unresolved actions across restarts, without their request bodies: none is ever resent. */
 export function useUnresolvedActionStore() {
   const { storage } = useSession();
   const queryClient = useQueryClient();
@@ -39,7 +41,7 @@ export function useUnresolvedActionStore() {
 
   /** Deletes the action, and refetches everything that it may have changed. */
   async function resolveAction(idempotencyKey: string): Promise<void> {
-    // If storage fails, Home shows the outcome again.
+    // If the write fails, the action stays stored and Home reports its outcome again.
     await updateActions((actions) =>
       actions.filter((action) => action.idempotencyKey !== idempotencyKey)
     ).catch(() => {});
@@ -49,10 +51,16 @@ export function useUnresolvedActionStore() {
   return { listActions, addAction, resolveAction };
 }
 
-export function useUnresolvedActions() {
+export function useUnresolvedActions(): UnresolvedAction[] {
+  const { addListener } = useNavigation();
   const { listActions } = useUnresolvedActionStore();
-  return useQuery({
+  const { data: actions = [], refetch } = useQuery({
     queryKey: queryKeys.unresolvedActions,
-    queryFn: listActions,
+    queryFn: () => lastUpdate.then(listActions),
   });
+  useEffect(
+    () => addListener('focus', () => refetch()),
+    [addListener, refetch]
+  );
+  return actions;
 }
