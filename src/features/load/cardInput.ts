@@ -6,7 +6,7 @@ const MIN_NUMBER_LENGTH = 13;
 const MAX_NUMBER_LENGTH = 19;
 const CVV_LENGTH = 3;
 
-/** Checks only that each field is complete. The server checks the checksum and the date. */
+/** Validates only each field's format. The server validates the Luhn checksum and the expiry date. */
 export const cardCredentialsSchema = z.object({
   number: z
     .string()

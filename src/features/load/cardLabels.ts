@@ -1,12 +1,12 @@
 import { i18n } from '../../i18n';
 import type { FundingCard } from './hooks/useFundingCards';
 
-/** "Visa debit" */
+/** Returns a label such as "Visa debit". */
 export function getBrandName({ brand }: FundingCard): string {
   return i18n.t(`brands.${brand}`, { ns: 'fundingCards' });
 }
 
-/** "•••• 0193" */
+/** Returns a masked number such as "•••• 0193". */
 export function formatMaskedNumber({ last4 }: FundingCard): string {
   return i18n.t('card.maskedNumber', { last4 });
 }

@@ -13,11 +13,11 @@ interface FundingCardPickerProps {
   selectedCard: FundingCard | undefined;
   isDisabled: boolean;
   onSelect: (cardId: string) => void;
-  /** Called while no sheet is open, so it can open the payment sheet. */
+  /** Called after the picker's sheet has closed, because iOS presents one modal at a time. */
   onAddCard: () => void;
 }
 
-/** The card that pays, with a sheet to change it. With no card, it offers to add one. */
+/** Shows `selectedCard` and a sheet to change it, or an add button if `cards` is empty. */
 export function FundingCardPicker({
   cards,
   selectedCard,

@@ -11,7 +11,7 @@ interface KeypadProps {
   onKeyPress: (key: KeypadKey) => void;
 }
 
-/** Its keys grow with the space that the screen has left. */
+/** A numeric keypad whose rows stretch to fill the screen's remaining height. */
 export function Keypad({ isDisabled, onKeyPress }: KeypadProps) {
   const { t } = useTranslation('load');
   const spokenLabels: Partial<Record<KeypadKey, string>> = {

@@ -15,7 +15,7 @@ interface LoadAmountSummaryProps {
   violatedLimit: LimitName | undefined;
 }
 
-/** The amount, above its fee and what is left today, or else the limit that it violates. */
+/** Shows `amountText` with a caption: `violatedLimit` if set, else the fee and `remainingToday`. */
 export function LoadAmountSummary({
   amountText,
   limits,
@@ -34,7 +34,7 @@ export function LoadAmountSummary({
     t(`limits.${violatedLimit}`, {
       limit: formatDollars(limits[violatedLimit]),
     });
-  // Every amount starts below the minimum as it is typed, so that is only a hint.
+  // A partly typed amount is below `minAmount`, so that violation is not styled as an error.
   const isInvalid =
     violatedLimit !== undefined && violatedLimit !== 'minAmount';
   useAnnouncement(limitText);

@@ -11,7 +11,7 @@ import { CardCredentialFields } from './CardCredentialFields';
 
 interface PaymentSheetProps {
   isVisible: boolean;
-  /** Receives the saved card's id. `onClose` follows. */
+  /** Called with the saved card's id, before `onClose`. */
   onAdd: (cardId: string) => void;
   onClose: () => void;
 }
@@ -32,7 +32,7 @@ export function PaymentSheet({ isVisible, onAdd, onClose }: PaymentSheetProps) {
   });
 
   function handleClose(): void {
-    // The outcome of a request in flight is shown in this sheet.
+    // The sheet stays open while `isSubmitting`, because it shows the request's error.
     if (!isSubmitting) {
       onClose();
     }

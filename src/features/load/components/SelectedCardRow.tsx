@@ -20,7 +20,7 @@ interface SelectedCardRowProps {
   onAddPress: () => void;
 }
 
-/** Is a single row in every state, so that the controls below it stay on screen. */
+/** Renders one row while loading, failed, empty or loaded, so that the keypad stays on screen. */
 export function SelectedCardRow({
   card,
   isDisabled,

@@ -14,7 +14,7 @@ interface TypedAmountProps {
   isInvalid: boolean;
 }
 
-/** The amount as it is being typed, such as "$1,250.5". LargeAmount would complete its decimals. */
+/** Shows a partial amount such as "$1,250.5", which LargeAmount would pad to two decimals. */
 export function TypedAmount({ amountText, isInvalid }: TypedAmountProps) {
   const displayText = amountText.replace(/^\d+/, formatDollars);
   const spokenText = formatSpokenMoney(amountText, HOME_CURRENCY);

@@ -16,7 +16,7 @@ export function useAddFundingCard() {
       queryKeys.fundingCards,
       (cards = []) => [card, ...cards.filter(({ id }) => id !== card.id)]
     );
-    // The server drops a saved card that has the same number.
+    // Refetches the list, because the server removes any saved card with the same number.
     queryClient.invalidateQueries({ queryKey: queryKeys.fundingCards });
     return card;
   };

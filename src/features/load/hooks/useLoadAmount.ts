@@ -9,7 +9,7 @@ import type { LoadLimits } from './useLoadLimits';
 export type LimitName = 'minAmount' | 'maxAmount' | 'remainingToday';
 
 interface LoadAmountOptions {
-  /** The amount that the user lacks. It is the initial amount, raised to the minimum. */
+  /** If set, the initial amount is the larger of `shortfall` and `limits.minAmount`. */
   shortfall: string | undefined;
   limits: LoadLimits | undefined;
   onChange: () => void;
@@ -17,7 +17,7 @@ interface LoadAmountOptions {
 
 interface LoadAmount {
   amountText: string;
-  /** The amount as the API takes it, or undefined while it is zero. */
+  /** `amountText` as a decimal string for the API, or undefined while it is zero. */
   amount: string | undefined;
   violatedLimit: LimitName | undefined;
   pressKey: (key: KeypadKey) => void;
@@ -48,7 +48,7 @@ function findViolatedLimit(
   return amount.lt(limits.minAmount) ? 'minAmount' : undefined;
 }
 
-/** The amount on the keypad. Until `limits` are known, only the server checks it. */
+/** Tracks the keypad's amount. While `limits` is undefined, only the server validates it. */
 export function useLoadAmount({
   shortfall,
   limits,

@@ -17,7 +17,7 @@ export function LoadReceiptScreen({
       amount={load.amount}
       currency={HOME_CURRENCY}
       receipt={load}
-      // Alerts become useful once the card has money to spend.
+      // Push permission is requested here because purchase notifications start after a load.
       suggestion={<PushPermissionPrompt />}
       secondaryAction={{
         label: t('receipt.swap'),
