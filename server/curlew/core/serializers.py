@@ -1,4 +1,4 @@
-"""Base serializers. Fields are declared in snake_case and travel in camelCase."""
+"""Base serializers. Fields are declared in snake_case and serialized in camelCase."""
 
 from functools import cache
 from typing import Any
@@ -51,14 +51,10 @@ def require_fields(attrs: dict[str, Any], messages_by_field_name: dict[str, str]
         raise serializers.ValidationError(errors)
 
 
-@cache
-def _get_input_serializer(serializer_class: type[CamelCaseSerializer]) -> CamelCaseSerializer:
-    """Share one instance, because a new one deep-copies its fields. Validation stores nothing."""
-    return serializer_class()
-
-
 def parse_input(serializer_class: type[CamelCaseSerializer], data: Any) -> dict[str, Any]:
     """Validate a request body or query string, and return it with snake_case keys."""
     if data is None:
         raise serializers.ValidationError({"non_field_errors": "The body must not be null."})
-    return dict(_get_input_serializer(serializer_class).run_validation(data))
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

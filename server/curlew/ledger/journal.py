@@ -4,20 +4,14 @@ import uuid
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from decimal import Decimal
-from typing import Any
 
-from django.db.models import DecimalField, F, UUIDField
-from django.db.models.expressions import Combinable
+from django.db.models import F
 from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.core.errors import ApiError
-from curlew.core.expressions import Constant
 from curlew.core.money import ZERO, has_wallet_precision
 from curlew.ledger.models import Account, Posting, Transaction, Wallet
-
-AMOUNT_OUTPUT_FIELD: DecimalField = DecimalField()
-ID_OUTPUT_FIELD: UUIDField = UUIDField()
 
 
 class InsufficientFundsError(ApiError):
@@ -55,22 +49,17 @@ def _sum_account(postings: list[Posting], account: Account) -> Decimal:
     return sum((posting.amount for posting in postings if posting.account == account), ZERO)
 
 
-def _build_increment(field_name: str, amount: Decimal) -> Combinable:
-    return F(field_name) + Constant(amount, AMOUNT_OUTPUT_FIELD)
-
-
 def _update_wallet(wallet_id: uuid.UUID, postings: list[Posting], allow_overdraft: bool) -> None:
     balance_change = _sum_account(postings, Account.AVAILABLE)
-    held_change = _sum_account(postings, Account.HELD)
-
-    changes = {"balance": _build_increment("balance", balance_change), "updated_at": timezone.now()}
-    if held_change:
-        changes["held_amount"] = _build_increment("held_amount", held_change)
-
-    conditions: dict[str, Any] = {"id": wallet_id}
+    wallets = Wallet.objects.filter(id=wallet_id)
     if balance_change < 0 and not allow_overdraft:
-        conditions["balance__gte"] = -balance_change
-    if Wallet.objects.filter(**conditions).update(**changes) == 0:
+        wallets = wallets.filter(balance__gte=-balance_change)
+    updated_row_count = wallets.update(
+        balance=F("balance") + balance_change,
+        held_amount=F("held_amount") + _sum_account(postings, Account.HELD),
+        updated_at=timezone.now(),
+    )
+    if updated_row_count == 0:
         raise InsufficientFundsError(postings[0].currency)
 
 
@@ -81,9 +70,7 @@ def post_entry(postings: Sequence[Posting], *, allow_overdraft: bool = False) ->
     postings are dropped. The Wallet instances in `postings` are not refreshed.
     """
     postings = [posting for posting in postings if posting.amount != 0]
-    # With an expression in each row, `bulk_create` inserts through VALUES. Its default, UNNEST
-    # over one array per column, makes a short entry about 15% slower.
-    entry_id = Constant(uuid.uuid4(), ID_OUTPUT_FIELD)
+    entry_id = uuid.uuid4()
     posted_at = timezone.now()
 
     postings_by_wallet_id: dict[uuid.UUID, list[Posting]] = defaultdict(list)

@@ -1,8 +1,7 @@
 from decimal import Decimal
 
 import pytest
-from django.db import DatabaseError, IntegrityError, connection
-from django.test.utils import CaptureQueriesContext
+from django.db import DatabaseError, IntegrityError
 
 from curlew.ledger.journal import (
     InsufficientFundsError,
@@ -83,14 +82,6 @@ def test_hold_moves_money_from_balance_to_held_amount(user):
 def test_amount_below_the_minor_unit_is_rejected(user):
     with pytest.raises(ValueError, match="too many decimals for JPY"):
         debit_wallet(user, "0.5", "JPY")
-
-
-def test_postings_are_inserted_without_unnest(user):
-    with CaptureQueriesContext(connection) as queries:
-        debit_wallet(user, "20", allow_overdraft=True)
-
-    [insert_sql] = [query["sql"] for query in queries if query["sql"].startswith("INSERT")]
-    assert "UNNEST" not in insert_sql
 
 
 def test_database_rejects_an_entry_that_is_unbalanced_in_a_currency(user):
