@@ -6,7 +6,6 @@ from celery.schedules import crontab
 
 PERIODIC_TASKS: dict[str, timedelta | crontab] = {
     "curlew.outbox.tasks.deliver_overdue_messages": timedelta(seconds=15),
-    "curlew.notifications.tasks.deliver_pending_notifications": timedelta(seconds=15),
     "curlew.loads.tasks.resolve_pending_loads": timedelta(seconds=30),
     "curlew.sends.tasks.resolve_pending_payouts": timedelta(seconds=30),
     "curlew.rates.tasks.refresh_rates": timedelta(minutes=1),

@@ -1,22 +1,66 @@
+import select
 import socket
 from contextlib import suppress
+from functools import partial
 
 import pytest
-from kombu.exceptions import OperationalError
 
 from config import celery_app
-from curlew.outbox.tasks import deliver_overdue_messages
+from curlew.outbox.tasks import deliver_message
+from curlew.splits.tests.helpers import cancel_split, create_equal_split
 from dev.production_stack.datastores import create_redis
 from dev.production_stack.processes import find_free_ports
+from dev.testing.factories import create_user
 
 
-def test_publishing_times_out_when_redis_does_not_respond():
-    with socket.create_server(("127.0.0.1", 0)) as unresponsive_server:
-        _, port = unresponsive_server.getsockname()
-        connection = celery_app.connection_for_write(f"redis://127.0.0.1:{port}/0")
+@pytest.fixture
+def hung_redis(monkeypatch):
+    """The outbox's broker: a socket that accepts connections and never responds."""
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        _, port = server.getsockname()
+        with celery_app.connection_for_write(f"redis://127.0.0.1:{port}/0") as connection:
+            publish = partial(deliver_message.apply_async, connection=connection)
+            monkeypatch.setattr(deliver_message, "apply_async", publish)
+            yield server
 
-        with connection, pytest.raises(OperationalError):
-            deliver_overdue_messages.apply_async(connection=connection)
+
+def count_timeouts(hung_redis):
+    """Count the connections to `hung_redis`. The client closes each one at its first timeout."""
+    connection_count = 0
+    while select.select([hung_redis], [], [], 0)[0]:
+        hung_redis.accept()[0].close()
+        connection_count += 1
+    return connection_count
+
+
+@pytest.fixture
+def split_with_19_participants(api):
+    return create_equal_split(api, "200", [create_user().mobile for _ in range(19)]).json()
+
+
+@pytest.mark.django_db(transaction=True)
+def test_request_with_many_messages_waits_for_one_timeout(
+    api, split_with_19_participants, hung_redis
+):
+    response = cancel_split(api, split_with_19_participants)
+
+    assert (response.status_code, count_timeouts(hung_redis)) == (200, 1)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_request_with_two_transactions_waits_for_one_timeout(api, card, hung_redis):
+    # The cancellation and the replacement card each commit outbox messages.
+    response = api.post(f"/api/v1/cards/{card.id}/cancel", {"reason": "lost"})
+
+    assert (response.status_code, count_timeouts(hung_redis)) == (200, 1)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_next_request_publishes_again(api, card, hung_redis):
+    api.post(f"/api/v1/cards/{card.id}/freeze")
+    api.post(f"/api/v1/cards/{card.id}/unfreeze")
+
+    assert count_timeouts(hung_redis) == 2
 
 
 def test_connection_with_a_prefetched_task_closes_after_redis_crashes(tmp_path):

@@ -1,29 +1,21 @@
-"""Delivers events to a user's signed-in devices. These functions run in a worker."""
+"""Delivers events to a user's signed-in devices. These functions run from the outbox."""
 
-import logging
 from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.core.channel_groups import send_to_group
 from curlew.gateways.push import InvalidPushTokenError, PushMessage, get_push_gateway
 from curlew.notifications.models import MutedCategory, Notification, PushToken
-from curlew.notifications.selectors import list_pending_notifications
 from curlew.notifications.serializers import NotificationSerializer
 from curlew.outbox.services import enqueue_call
 from curlew.users.logins import get_login_group_name
 from curlew.users.models import DeviceLogin
 
-logger = logging.getLogger(__name__)
-
-BATCH_SIZE = 20
 PUSH_LIFETIME = timedelta(days=1)
-# Shared, because a serializer takes longer to build its fields than to use them.
-INBOX_ITEM_SERIALIZER = NotificationSerializer()
 
 
 def _send_live_event(login_ids: Iterable[UUID], event: dict[str, Any]) -> None:
@@ -37,13 +29,14 @@ def deliver_account_change(*, user_id: str) -> None:
     _send_live_event(login_ids, {"type": "account_changed"})
 
 
-def _send_to_devices(notification: Notification) -> None:
+def deliver_notification(*, notification_id: str) -> None:
+    notification = Notification.objects.get(id=notification_id)
     user_id, category = notification.user_id, notification.category
     is_muted = MutedCategory.objects.filter(user_id=user_id, category=category).exists()
     logins = DeviceLogin.objects.filter(user_id=user_id)
     token_ids_by_login_id = dict(logins.values_list("id", "push_token"))
 
-    inbox_item = INBOX_ITEM_SERIALIZER.to_representation(notification)
+    inbox_item = NotificationSerializer(notification).data
     event = {"type": "notification", "notification": inbox_item, "isMuted": is_muted}
     _send_live_event(token_ids_by_login_id.keys(), event)
     if is_muted:
@@ -52,31 +45,6 @@ def _send_to_devices(notification: Notification) -> None:
     for token_id in token_ids_by_login_id.values():
         if token_id is not None:
             enqueue_call(deliver_push, notification_id=str(notification.id), token_id=str(token_id))
-
-
-def deliver_notification(*, notification_id: str) -> None:
-    """Retry, from the outbox, a notification that failed in its batch."""
-    _send_to_devices(Notification.objects.get(id=notification_id))
-
-
-@atomic
-def deliver_notification_batch() -> int:
-    """Deliver the oldest pending notifications that no worker has locked; return their count.
-
-    A notification that fails moves to the outbox, which retries it, and ends the batch.
-    """
-    batch = list_pending_notifications().select_for_update(skip_locked=True)[:BATCH_SIZE]
-    processed_ids = []
-    for notification in batch:
-        processed_ids.append(notification.id)
-        try:
-            _send_to_devices(notification)
-        except Exception:
-            logger.exception("Delivery of notification %s failed", notification.id)
-            enqueue_call(deliver_notification, notification_id=str(notification.id))
-            # If Redis is timing out, each further attempt would prolong the row locks.
-            break
-    return Notification.objects.filter(id__in=processed_ids).update(is_delivery_pending=False)
 
 
 def deliver_push(*, notification_id: str, token_id: str) -> None:
@@ -93,7 +61,7 @@ def deliver_push(*, notification_id: str, token_id: str) -> None:
         body=notification.body,
         thread_name=notification.category,
         expires_at=expires_at,
-        app_data={"notification": INBOX_ITEM_SERIALIZER.to_representation(notification)},
+        app_data={"notification": NotificationSerializer(notification).data},
     )
     try:
         get_push_gateway().send_message(push_token=push_token.token, message=message)

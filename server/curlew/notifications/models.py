@@ -43,18 +43,11 @@ class Notification(BaseModel):
     subject_type = models.CharField(max_length=20, choices=SubjectType)
     subject_id = models.UUIDField(null=True)
     read_at = models.DateTimeField(null=True)
-    # True until a worker has delivered it, or has left its retry to the outbox.
-    is_delivery_pending = models.BooleanField(default=False)
 
     class Meta:
         indexes = [
             models.Index(fields=["user", "-created_at", "-id"], name="notification_inbox"),
             models.Index(fields=["user"], condition=Q(read_at=None), name="notification_unread"),
-            models.Index(
-                fields=["created_at"],
-                condition=Q(is_delivery_pending=True),
-                name="notification_pending",
-            ),
         ]
 
 

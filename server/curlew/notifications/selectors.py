@@ -1,8 +1,6 @@
 from dataclasses import dataclass
 
-from django.db.models import QuerySet
-
-from curlew.notifications.models import MANDATORY_CATEGORIES, Notification, NotificationCategory
+from curlew.notifications.models import MANDATORY_CATEGORIES, NotificationCategory
 from curlew.users.models import User
 
 # Counting stops here, so that a large unread inbox costs no more than a small one.
@@ -30,8 +28,3 @@ def list_preferences(*, user: User) -> list[NotificationPreference]:
         )
         for category in NotificationCategory
     ]
-
-
-def list_pending_notifications() -> QuerySet[Notification]:
-    """Return the notifications that no worker has processed, oldest first."""
-    return Notification.objects.filter(is_delivery_pending=True).order_by("created_at")

@@ -1,12 +1,11 @@
 from uuid import UUID
 
-from django.db.transaction import atomic, on_commit
+from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from curlew.core.errors import InvalidFieldError
-from curlew.core.task_publisher import CoalescingPublisher
-from curlew.notifications.delivery import deliver_account_change
+from curlew.notifications.delivery import deliver_account_change, deliver_notification
 from curlew.notifications.models import (
     MANDATORY_CATEGORIES,
     Notification,
@@ -14,12 +13,9 @@ from curlew.notifications.models import (
     PushToken,
     SubjectType,
 )
-from curlew.notifications.tasks import deliver_pending_notifications
 from curlew.outbox.services import enqueue_call
 from curlew.users.errors import LoginEndedError
 from curlew.users.models import DeviceLogin, User
-
-delivery_publisher = CoalescingPublisher(deliver_pending_notifications)
 
 
 def notify_user(
@@ -32,16 +28,15 @@ def notify_user(
     subject_id: UUID | None = None,
 ) -> None:
     """Add an inbox item, and after commit tell the user's devices, which then refetch."""
-    Notification.objects.create(
+    notification = Notification.objects.create(
         user_id=user_id,
         category=category,
         title=title,
         body=body,
         subject_type=subject_type,
         subject_id=subject_id,
-        is_delivery_pending=True,
     )
-    on_commit(delivery_publisher.request_run, robust=True)
+    enqueue_call(deliver_notification, notification_id=str(notification.id))
 
 
 def publish_account_change(*, user_id: UUID) -> None:

@@ -1,5 +1,7 @@
 import json
+import logging
 from collections.abc import Callable
+from contextvars import ContextVar
 from datetime import datetime, timedelta
 from typing import ParamSpec
 from uuid import UUID
@@ -8,15 +10,31 @@ from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 
+from curlew.core.request_ids import get_request_id
 from curlew.outbox.models import OutboxMessage
 from curlew.outbox.tasks import deliver_message
 
+logger = logging.getLogger(__name__)
+
 Parameters = ParamSpec("Parameters")
 
+# The id of the last request or task in which publishing failed.
+_failed_request_id: ContextVar[str | None] = ContextVar("failed_request_id", default=None)
 
-def _publish_after_commit(message_id: UUID) -> None:
-    # robust=True logs a broker failure; `deliver_overdue_messages` then finds the message.
-    transaction.on_commit(lambda: deliver_message.delay(str(message_id)), robust=True)
+
+def _publish_message(message_id: UUID) -> None:
+    """Publish a delivery task. If that fails, `deliver_overdue_messages` finds the message.
+
+    A request stops publishing after one failure, so it waits for at most one broker timeout.
+    """
+    request_id = get_request_id()
+    if request_id is not None and request_id == _failed_request_id.get():
+        return
+    try:
+        deliver_message.delay(str(message_id))
+    except Exception:
+        logger.exception("Publishing outbox message %s failed", message_id)
+        _failed_request_id.set(request_id)
 
 
 def _get_task_name(function: Callable[..., object]) -> str:
@@ -35,7 +53,7 @@ def _create_message(
         arguments_json=json.dumps(arguments),
         expires_at=expires_at,
     )
-    _publish_after_commit(message.id)
+    transaction.on_commit(lambda: _publish_message(message.id))
 
 
 def enqueue_call(
@@ -61,4 +79,4 @@ def enqueue_expiring_call(
 def retry_message(*, message_id: UUID) -> None:
     """Deliver a failed message now, ahead of its scheduled retry."""
     OutboxMessage.objects.filter(id=message_id).update(next_attempt_at=timezone.now())
-    _publish_after_commit(message_id)
+    transaction.on_commit(lambda: _publish_message(message_id))

@@ -11,7 +11,6 @@ from curlew.back_office.ledger_verification import find_ledger_violations
 from curlew.ledger.models import Account, Posting
 from curlew.loads.models import Load, LoadState
 from curlew.notifications.models import Notification
-from curlew.notifications.selectors import list_pending_notifications
 from curlew.outbox.models import OutboxMessage
 from curlew.sends.models import BankPayout, PayoutState
 from dev.fault_run.workload import Workload
@@ -28,7 +27,6 @@ def count_pending_work() -> dict[str, int]:
     return {
         "Pending loads": Load.objects.filter(state=LoadState.PENDING).count(),
         "Pending payouts": BankPayout.objects.filter(state=PayoutState.PENDING).count(),
-        "Pending notifications": list_pending_notifications().count(),
         "Undelivered outbox messages": OutboxMessage.objects.count(),
     }
 

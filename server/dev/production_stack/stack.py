@@ -12,7 +12,6 @@ import environ
 from django.conf import settings
 from django.db import connection
 
-from curlew.notifications.selectors import list_pending_notifications
 from curlew.outbox.models import OutboxMessage
 from dev.production_stack.datastores import create_postgres, create_redis, is_postgres_ready
 from dev.production_stack.deployment import Deployment, Ports, deploy_server
@@ -97,13 +96,12 @@ def wait_until_serving(port: int) -> None:
     wait_until(lambda: is_url_healthy(readiness_url), f"{readiness_url}; see {LOG_DIRECTORY}")
 
 
-def _is_delivery_complete() -> bool:
-    # The outbox is read last, because delivering a notification adds to it.
-    return not list_pending_notifications().exists() and not OutboxMessage.objects.exists()
+def _is_outbox_empty() -> bool:
+    return not OutboxMessage.objects.exists()
 
 
 def wait_for_deliveries() -> None:
-    wait_until(_is_delivery_complete, "the worker's deliveries", poll_interval_seconds=0.01)
+    wait_until(_is_outbox_empty, "the worker's deliveries", poll_interval_seconds=0.01)
 
 
 @contextmanager

@@ -7,7 +7,6 @@ from channels.db import database_sync_to_async
 from config.asgi import application
 from curlew.notifications import consumers
 from curlew.notifications.services import publish_account_change
-from curlew.notifications.tasks import deliver_pending_notifications
 from curlew.notifications.tests.helpers import (
     list_notifications,
     notify_of_purchase,
@@ -65,7 +64,6 @@ async def open_socket():
 @database_sync_to_async
 def run_and_deliver(function, *args, **kwargs):
     result = function(*args, **kwargs)
-    deliver_pending_notifications()
     deliver_overdue_messages()
     return result
 

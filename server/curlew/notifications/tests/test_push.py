@@ -5,7 +5,6 @@ import pytest
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.notifications.delivery import PUSH_LIFETIME
 from curlew.notifications.models import PushToken
-from curlew.notifications.tasks import deliver_pending_notifications
 from curlew.notifications.tests.helpers import notify_of_purchase, update_preference
 from curlew.outbox.tasks import RETRY_DELAYS, deliver_overdue_messages
 from dev.fakes.push import INVALID_PUSH_TOKEN, FakePushGateway
@@ -23,7 +22,6 @@ def register_token(api, token=TOKEN):
 
 def deliver_pushes():
     """Run the worker's tasks, and return the token of each push message sent so far."""
-    deliver_pending_notifications()
     deliver_overdue_messages()
     return sorted(SentMessage.objects.filter(channel="push").values_list("recipient", flat=True))
 
@@ -37,7 +35,6 @@ def _failed_push(api, user, clock, monkeypatch):
 
     register_token(api)
     notify_of_purchase(user)
-    deliver_pending_notifications()
     with monkeypatch.context() as patch:
         patch.setattr(FakePushGateway, "send_message", raise_unavailable)
         deliver_overdue_messages()
