@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from django.db.transaction import atomic
 from django.utils import timezone
+from django.views.decorators.debug import sensitive_variables
 
 from curlew.cards.errors import PhysicalCardExistsError
 from curlew.cards.issuer_requests import send_order
@@ -12,7 +13,8 @@ from curlew.cards.notifications import notify_card_ordered
 from curlew.core.errors import CapExceededError
 from curlew.outbox.services import enqueue_call
 from curlew.users.guards import lock_user, require_verified_account
-from curlew.users.models import User
+from curlew.users.models import DeviceLogin, User
+from curlew.users.step_up import StepUpProof, require_step_up
 
 MAX_PHYSICAL_ORDER_COUNT = 3
 PHYSICAL_ORDER_WINDOW = timedelta(days=30)
@@ -31,12 +33,12 @@ def create_ordered_card(
     return card
 
 
-def find_unshipped_card(*, user: User, address: dict[str, str]) -> Card | None:
+def _find_unshipped_card(user: User, address: dict[str, str]) -> Card | None:
     """Return the card that an earlier order to `address` created, if it has not shipped."""
     return user.cards.filter(state=CardState.ORDERED, delivery_address=address).first()
 
 
-def require_physical_order_allowed(*, user: User, address: dict[str, str]) -> None:
+def _require_physical_order_allowed(user: User, address: dict[str, str]) -> None:
     require_verified_account(user)
     # The card of a duplicate order to `address` does not count against that order.
     other_cards = user.cards.filter(type=CardType.PHYSICAL).exclude(
@@ -52,13 +54,23 @@ def require_physical_order_allowed(*, user: User, address: dict[str, str]) -> No
         )
 
 
-@atomic
-def order_physical_card(*, user: User, address: dict[str, str]) -> Card:
-    """Order a card to `address`, or return the card that a concurrent duplicate has ordered."""
-    user = lock_user(user.id)
-    if unshipped_card := find_unshipped_card(user=user, address=address):
+@sensitive_variables()
+def order_physical_card(
+    *, login: DeviceLogin, address: dict[str, str], step_up_proof: StepUpProof | None = None
+) -> Card:
+    """Order a card to `address`, or return the unshipped card of an earlier order to `address`."""
+    # A retry skips step-up, because the first request consumed the proof's challenge.
+    if unshipped_card := _find_unshipped_card(login.user, address):
         return unshipped_card
-    require_physical_order_allowed(user=user, address=address)
-    card = create_ordered_card(user=user, card_type=CardType.PHYSICAL, address=address)
-    notify_card_ordered(card, address)
+    _require_physical_order_allowed(login.user, address)
+    require_step_up(login=login, proof=step_up_proof)
+
+    with atomic():
+        # A concurrent order can have committed since the checks above.
+        user = lock_user(login.user_id)
+        if unshipped_card := _find_unshipped_card(user, address):
+            return unshipped_card
+        _require_physical_order_allowed(user, address)
+        card = create_ordered_card(user=user, card_type=CardType.PHYSICAL, address=address)
+        notify_card_ordered(card, address)
     return card

@@ -14,6 +14,8 @@ from curlew.cards.notifications import notify_card_activated, notify_pin_changed
 from curlew.core.errors import InvalidFieldError
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.card_issuer import get_card_issuer
+from curlew.users.models import DeviceLogin
+from curlew.users.step_up import StepUpProof, require_step_up
 
 ACTIVATION_ATTEMPT_LIMIT = RateLimit("card_activation", 5, timedelta(hours=24))
 
@@ -69,14 +71,12 @@ def activate_card(*, card: Card, last4: str, pin: str) -> None:
 
 
 @sensitive_variables()
-def validate_pin_change(*, card: Card, pin: str) -> None:
+def change_pin(
+    *, login: DeviceLogin, card: Card, pin: str, step_up_proof: StepUpProof | None = None
+) -> None:
     _require_physical_card(card)
     require_activated_card(card)
     _validate_pin_strength(pin=pin, last4=card.last4)
-
-
-@sensitive_variables()
-def change_pin(*, card: Card, pin: str) -> None:
-    validate_pin_change(card=card, pin=pin)
+    require_step_up(login=login, proof=step_up_proof)
     get_card_issuer().set_pin(issuer_ref=card.issuer_ref, pin=pin)
     notify_pin_changed(card)

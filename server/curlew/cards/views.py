@@ -8,13 +8,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from curlew.cards.deliveries import record_delivery_status
-from curlew.cards.guards import require_activated_card
-from curlew.cards.orders import (
-    find_unshipped_card,
-    order_physical_card,
-    require_physical_order_allowed,
-)
-from curlew.cards.pins import activate_card, change_pin, validate_pin_change
+from curlew.cards.orders import order_physical_card
+from curlew.cards.pins import activate_card, change_pin
 from curlew.cards.reveal import reveal_card
 from curlew.cards.selectors import get_card, list_uncancelled_cards
 from curlew.cards.serializers import (
@@ -38,7 +33,6 @@ from curlew.cards.services import (
 from curlew.core.serializers import parse_input
 from curlew.gateways.issuer_webhooks import IssuerWebhookView
 from curlew.users.authentication import AuthenticatedRequest
-from curlew.users.step_up import require_step_up
 
 
 class CardsView(APIView):
@@ -93,9 +87,8 @@ class RevealCardView(APIView):
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         card = get_card(user=request.user, card_id=id)
         body = parse_input(RevealCardSerializer, request.data)
-        require_activated_card(card)
-        require_step_up(login=request.auth, proof=body.get("step_up_proof"))
-        return Response(RevealedCardSerializer(reveal_card(card=card)).data)
+        revealed_card = reveal_card(login=request.auth, card=card, **body)
+        return Response(RevealedCardSerializer(revealed_card).data)
 
 
 class CancelCardView(APIView):
@@ -119,12 +112,7 @@ class PhysicalCardView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Until the card ships, a repeated order to the same address returns the same card."""
         body = parse_input(OrderPhysicalCardSerializer, request.data)
-        # A retry skips step-up, because the first request consumed the proof's challenge.
-        card = find_unshipped_card(user=request.user, address=body["address"])
-        if card is None:
-            require_physical_order_allowed(user=request.user, address=body["address"])
-            require_step_up(login=request.auth, proof=body.get("step_up_proof"))
-            card = order_physical_card(user=request.user, address=body["address"])
+        card = order_physical_card(login=request.auth, **body)
         return Response(CardSerializer(card).data, status=HTTPStatus.CREATED)
 
 
@@ -144,10 +132,7 @@ class CardPinView(APIView):
     @sensitive_variables()
     def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
         card = get_card(user=request.user, card_id=id)
-        body = parse_input(ChangePinSerializer, request.data)
-        validate_pin_change(card=card, pin=body["pin"])
-        require_step_up(login=request.auth, proof=body.get("step_up_proof"))
-        change_pin(card=card, pin=body["pin"])
+        change_pin(login=request.auth, card=card, **parse_input(ChangePinSerializer, request.data))
         return Response(status=HTTPStatus.NO_CONTENT)
 
 

@@ -4,6 +4,7 @@ from decimal import Decimal
 from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
+from django.views.decorators.debug import sensitive_variables
 
 from curlew.cards.guards import require_activated_card
 from curlew.cards.models import Card
@@ -15,6 +16,8 @@ from curlew.outbox.services import enqueue_call
 from curlew.payment_approvals.errors import ApprovalAlreadyDecidedError, ApprovalExpiredError
 from curlew.payment_approvals.models import ApprovalState, Decision, PaymentApproval
 from curlew.users.guards import lock_user
+from curlew.users.models import DeviceLogin
+from curlew.users.step_up import StepUpProof, require_step_up
 
 # The issuer fails a challenge that gets no decision, so expiry sends it nothing.
 APPROVAL_LIFETIME = timedelta(minutes=5)
@@ -81,7 +84,7 @@ def record_challenge(
         _record_decision(approval, Decision.REJECTED)
 
 
-def validate_decision(*, approval: PaymentApproval, decision: Decision) -> None:
+def _validate_decision(approval: PaymentApproval, decision: Decision) -> None:
     if approval.decision not in ("", decision):
         raise ApprovalAlreadyDecidedError(approval.decision)
     if approval.state == ApprovalState.EXPIRED:
@@ -97,6 +100,17 @@ def decide_approval(*, approval: PaymentApproval, decision: Decision) -> None:
     approval.refresh_from_db()
     if approval.decision == decision:
         return
-    validate_decision(approval=approval, decision=decision)
+    _validate_decision(approval, decision)
     _record_decision(approval, decision)
     publish_account_change(user_id=approval.card.user_id)
+
+
+@sensitive_variables()
+def approve_payment(
+    *, login: DeviceLogin, approval: PaymentApproval, step_up_proof: StepUpProof | None = None
+) -> None:
+    # A retry skips step-up, because the first request consumed the proof's challenge.
+    if approval.decision != Decision.APPROVED:
+        _validate_decision(approval, Decision.APPROVED)
+        require_step_up(login=login, proof=step_up_proof)
+        decide_approval(approval=approval, decision=Decision.APPROVED)

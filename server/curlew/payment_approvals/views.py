@@ -16,9 +16,8 @@ from curlew.payment_approvals.serializers import (
     PaymentApprovalSerializer,
     RecordPaymentChallengeSerializer,
 )
-from curlew.payment_approvals.services import decide_approval, record_challenge, validate_decision
+from curlew.payment_approvals.services import approve_payment, decide_approval, record_challenge
 from curlew.users.authentication import AuthenticatedRequest
-from curlew.users.step_up import require_step_up
 
 
 class PaymentApprovalsView(APIView):
@@ -48,11 +47,7 @@ class ApprovePaymentView(APIView):
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         approval = get_approval(user=request.user, approval_id=id)
         body = parse_input(ApprovePaymentSerializer, request.data)
-        # A retry skips step-up, because the first request consumed the proof's challenge.
-        if approval.decision != Decision.APPROVED:
-            validate_decision(approval=approval, decision=Decision.APPROVED)
-            require_step_up(login=request.auth, proof=body.get("step_up_proof"))
-            decide_approval(approval=approval, decision=Decision.APPROVED)
+        approve_payment(login=request.auth, approval=approval, **body)
         return Response(PaymentApprovalSerializer(approval).data)
 
 
