@@ -42,7 +42,7 @@ interface ScriptedPush extends Pick<AppServices, 'createPushService'> {
   /** Delivers a scripted message in the foreground, or with `isOpened` as a tapped one. */
   emitMessage(
     name: keyof typeof SCRIPTED_NOTIFICATIONS,
-    options?: { isOpened: boolean }
+    options?: { isOpened?: boolean; isOwnChange?: boolean }
   ): void;
 }
 
@@ -83,8 +83,9 @@ export function createScriptedPush({
       },
     }),
     hasToken: () => hasToken,
-    emitMessage(name, { isOpened } = { isOpened: false }) {
-      const message = { notification: SCRIPTED_NOTIFICATIONS[name], isOpened };
+    emitMessage(name, { isOpened = false, isOwnChange } = {}) {
+      const notification = SCRIPTED_NOTIFICATIONS[name];
+      const message = { notification, isOpened, isOwnChange };
       if (isOpened && handlers.size === 0) {
         launchMessage = message;
       }

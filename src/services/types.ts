@@ -57,8 +57,13 @@ export interface BiometricSigner {
   verifyPresence(promptMessage: string): Promise<boolean>;
 }
 
-export interface PushMessage {
+export interface NotificationMessage {
   notification: Schemas['Notification'];
+  /** Whether this login requested the change that `notification` reports. */
+  isOwnChange?: boolean;
+}
+
+export interface PushMessage extends NotificationMessage {
   /** Whether the user tapped the message, as opposed to it arriving in the foreground. */
   isOpened: boolean;
 }

@@ -7,6 +7,7 @@ from curlew.cards.models import Card, CardState, CardType
 from curlew.cards.notifications import notify_replacement_ready
 from curlew.gateways.card_issuer import IssuedCard, get_card_issuer
 from curlew.outbox.services import enqueue_call
+from curlew.users.models import DeviceLogin
 
 
 def send_cancellation(*, issuer_ref: str, reason: str) -> None:
@@ -27,23 +28,25 @@ def _create_card_at_issuer(card: Card) -> IssuedCard:
     )
 
 
-@atomic
-def _record_issued_card(card: Card, issued_card: IssuedCard) -> None:
-    lock_card(card)
-    if card.issuer_ref:
-        return
-    card.issuer_ref = issued_card.issuer_ref
-    card.last4 = issued_card.last4
-    card.expiry = issued_card.expiry
-    if card.state == CardState.CANCELLED:
-        enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=card.cancellation_reason)
-    elif card.type == CardType.VIRTUAL:
-        card.state = CardState.ACTIVE
-        notify_replacement_ready(card)
-    card.save(update_fields=["issuer_ref", "last4", "expiry", "state"])
+def issue_ordered_card(card: Card, origin_login: DeviceLogin | None = None) -> None:
+    issued_card = _create_card_at_issuer(card)
+    with atomic():
+        lock_card(card)
+        if card.issuer_ref:
+            return
+        card.issuer_ref = issued_card.issuer_ref
+        card.last4 = issued_card.last4
+        card.expiry = issued_card.expiry
+        if card.state == CardState.CANCELLED:
+            reason = card.cancellation_reason
+            enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=reason)
+        elif card.type == CardType.VIRTUAL:
+            card.state = CardState.ACTIVE
+            notify_replacement_ready(card, origin_login)
+        card.save(update_fields=["issuer_ref", "last4", "expiry", "state"])
 
 
 def send_order(*, card_id: str) -> None:
     card = Card.objects.select_related("user").get(id=card_id)
     if not card.issuer_ref:
-        _record_issued_card(card, _create_card_at_issuer(card))
+        issue_ordered_card(card)

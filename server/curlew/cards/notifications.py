@@ -1,9 +1,16 @@
 from curlew.cards.models import Card
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
+from curlew.users.models import DeviceLogin
 
 
-def _notify_cardholder(card: Card, category: NotificationCategory, title: str, body: str) -> None:
+def _notify_cardholder(
+    card: Card,
+    category: NotificationCategory,
+    title: str,
+    body: str,
+    login: DeviceLogin | None = None,
+) -> None:
     notify_user(
         user_id=card.user_id,
         category=category,
@@ -11,12 +18,13 @@ def _notify_cardholder(card: Card, category: NotificationCategory, title: str, b
         body=body,
         subject_type=SubjectType.CARD,
         subject_id=card.id,
+        origin_login=login,
     )
 
 
-def notify_card_ordered(card: Card, address: dict[str, str]) -> None:
+def notify_card_ordered(card: Card, address: dict[str, str], login: DeviceLogin) -> None:
     body = f"We'll post it to {address['street']}, {address['suburb']}."
-    _notify_cardholder(card, NotificationCategory.SECURITY, "Physical card ordered", body)
+    _notify_cardholder(card, NotificationCategory.SECURITY, "Physical card ordered", body, login)
 
 
 def notify_card_shipped(card: Card) -> None:
@@ -34,21 +42,21 @@ def notify_card_returned(card: Card) -> None:
     _notify_cardholder(card, NotificationCategory.ACCOUNT, "We couldn't deliver your card", body)
 
 
-def notify_card_activated(card: Card) -> None:
+def notify_card_activated(card: Card, login: DeviceLogin) -> None:
     body = f"Your physical card ending in {card.last4} is ready to use."
-    _notify_cardholder(card, NotificationCategory.SECURITY, "Card activated", body)
+    _notify_cardholder(card, NotificationCategory.SECURITY, "Card activated", body, login)
 
 
-def notify_pin_changed(card: Card) -> None:
+def notify_pin_changed(card: Card, login: DeviceLogin) -> None:
     body = f"Your card ending in {card.last4} has a new PIN. If this wasn't you, freeze it now."
-    _notify_cardholder(card, NotificationCategory.SECURITY, "PIN changed", body)
+    _notify_cardholder(card, NotificationCategory.SECURITY, "PIN changed", body, login)
 
 
-def notify_card_cancelled(card: Card) -> None:
+def notify_card_cancelled(card: Card, login: DeviceLogin) -> None:
     body = f"Your old {card.type} card can't be used any more. Your money stays in your wallets."
-    _notify_cardholder(card, NotificationCategory.SECURITY, "Card cancelled", body)
+    _notify_cardholder(card, NotificationCategory.SECURITY, "Card cancelled", body, login)
 
 
-def notify_replacement_ready(card: Card) -> None:
+def notify_replacement_ready(card: Card, login: DeviceLogin | None) -> None:
     body = f"Your new virtual card ending in {card.last4} is ready to use."
-    _notify_cardholder(card, NotificationCategory.ACCOUNT, "Card ready", body)
+    _notify_cardholder(card, NotificationCategory.ACCOUNT, "Card ready", body, login)

@@ -72,5 +72,5 @@ def order_physical_card(
             return unshipped_card
         _require_physical_order_allowed(user, address)
         card = create_ordered_card(user=user, card_type=CardType.PHYSICAL, address=address)
-        notify_card_ordered(card, address)
+        notify_card_ordered(card, address, login)
     return card

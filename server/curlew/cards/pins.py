@@ -51,7 +51,7 @@ def _verify_last4(card: Card, last4: str) -> None:
 
 
 @sensitive_variables()
-def activate_card(*, card: Card, last4: str, pin: str) -> None:
+def activate_card(*, login: DeviceLogin, card: Card, last4: str, pin: str) -> None:
     """Activate `card` if `last4` proves possession, whichever delivery callbacks have arrived."""
     _require_physical_card(card)
     _require_unactivated_card(card)
@@ -67,7 +67,7 @@ def activate_card(*, card: Card, last4: str, pin: str) -> None:
         card.state = CardState.ACTIVE
         card.activated_at = timezone.now()
         card.save(update_fields=["state", "activated_at"])
-        notify_card_activated(card)
+        notify_card_activated(card, login)
 
 
 @sensitive_variables()
@@ -79,4 +79,4 @@ def change_pin(
     _validate_pin_strength(pin=pin, last4=card.last4)
     require_step_up(login=login, proof=step_up_proof)
     get_card_issuer().set_pin(issuer_ref=card.issuer_ref, pin=pin)
-    notify_pin_changed(card)
+    notify_pin_changed(card, login)

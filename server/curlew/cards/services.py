@@ -8,7 +8,7 @@ from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.cards.guards import lock_card, require_activated_card, require_uncancelled_card
-from curlew.cards.issuer_requests import send_cancellation, send_order
+from curlew.cards.issuer_requests import issue_ordered_card, send_cancellation
 from curlew.cards.models import CancellationReason, Card, CardState, CardType
 from curlew.cards.notifications import notify_card_cancelled
 from curlew.cards.orders import create_ordered_card
@@ -19,7 +19,7 @@ from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.notifications.services import publish_account_change
 from curlew.outbox.services import enqueue_call
 from curlew.users.guards import lock_user
-from curlew.users.models import User
+from curlew.users.models import DeviceLogin, User
 
 DCC_ALLOWANCE_PERIOD = timedelta(minutes=10)
 # Each replacement is a new card at the issuer. Freezing has no limit.
@@ -98,14 +98,14 @@ def mark_card_cancelled(*, card: Card, reason: str) -> None:
         enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=reason)
 
 
-def cancel_card(*, card: Card, reason: str) -> None:
+def cancel_card(*, login: DeviceLogin, card: Card, reason: str) -> None:
     """Cancel `card` at once and, if it is virtual, replace it. A repeated call does nothing."""
     with atomic():
         lock_card(card)
         if card.state == CardState.CANCELLED:
             return
         mark_card_cancelled(card=card, reason=reason)
-        notify_card_cancelled(card)
+        notify_card_cancelled(card, login)
         if card.type == CardType.PHYSICAL:
             return
         VIRTUAL_REPLACEMENT_LIMIT.record_attempt(card.user_id)
@@ -113,7 +113,7 @@ def cancel_card(*, card: Card, reason: str) -> None:
 
     # The outbox retries the order. Sending it now as well puts a working card in the response.
     with suppress(PartnerUnavailableError):
-        send_order(card_id=str(replacement_card.id))
+        issue_ordered_card(replacement_card, origin_login=login)
 
 
 @atomic

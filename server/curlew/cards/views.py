@@ -98,7 +98,8 @@ class CancelCardView(APIView):
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Cancels the card, replaces it if it is virtual, and returns what `listCards` returns."""
         card = get_card(user=request.user, card_id=id)
-        cancel_card(card=card, **parse_input(CancelCardSerializer, request.data))
+        body = parse_input(CancelCardSerializer, request.data)
+        cancel_card(login=request.auth, card=card, **body)
         return Response(CardSerializer(list_uncancelled_cards(user=request.user), many=True).data)
 
 
@@ -123,7 +124,8 @@ class ActivateCardView(APIView):
     @sensitive_variables()
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         card = get_card(user=request.user, card_id=id)
-        activate_card(card=card, **parse_input(ActivateCardSerializer, request.data))
+        body = parse_input(ActivateCardSerializer, request.data)
+        activate_card(login=request.auth, card=card, **body)
         return Response(CardSerializer(card).data)
 
 

@@ -1,6 +1,5 @@
 """Delivers events to a user's signed-in devices. These functions run from the outbox."""
 
-from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -18,15 +17,14 @@ from curlew.users.models import DeviceLogin
 PUSH_LIFETIME = timedelta(days=1)
 
 
-def _send_live_event(login_ids: Iterable[UUID], event: dict[str, Any]) -> None:
+def _send_live_event(login_id: UUID, event: dict[str, Any]) -> None:
     # Addressed by login, so that an ended login's socket gets nothing even before it is closed.
-    for login_id in login_ids:
-        send_to_group(get_login_group_name(login_id), {"type": "live.event", "event": event})
+    send_to_group(get_login_group_name(login_id), {"type": "live.event", "event": event})
 
 
 def deliver_account_change(*, user_id: str) -> None:
-    login_ids = DeviceLogin.objects.filter(user_id=user_id).values_list("id", flat=True)
-    _send_live_event(login_ids, {"type": "account_changed"})
+    for login_id in DeviceLogin.objects.filter(user_id=user_id).values_list("id", flat=True):
+        _send_live_event(login_id, {"type": "account_changed"})
 
 
 def deliver_notification(*, notification_id: str) -> None:
@@ -38,7 +36,9 @@ def deliver_notification(*, notification_id: str) -> None:
 
     inbox_item = NotificationSerializer(notification).data
     event = {"type": "notification", "notification": inbox_item, "isMuted": is_muted}
-    _send_live_event(token_ids_by_login_id.keys(), event)
+    for login_id in token_ids_by_login_id:
+        is_own_change = login_id == notification.origin_login_id
+        _send_live_event(login_id, event | {"isOwnChange": is_own_change})
     if is_muted:
         return
     # One call per phone, so that a retry repeats nothing that was delivered.
@@ -61,7 +61,10 @@ def deliver_push(*, notification_id: str, token_id: str) -> None:
         body=notification.body,
         thread_name=notification.category,
         expires_at=expires_at,
-        app_data={"notification": NotificationSerializer(notification).data},
+        app_data={
+            "notification": NotificationSerializer(notification).data,
+            "isOwnChange": push_token.login_id == notification.origin_login_id,
+        },
     )
     try:
         get_push_gateway().send_message(push_token=push_token.token, message=message)

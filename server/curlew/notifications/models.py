@@ -43,6 +43,8 @@ class Notification(BaseModel):
     subject_type = models.CharField(max_length=20, choices=SubjectType)
     subject_id = models.UUIDField(null=True)
     read_at = models.DateTimeField(null=True)
+    # The login that requested the reported change. Its app shows no banner for this notification.
+    origin_login_id = models.UUIDField(null=True)
 
     class Meta:
         indexes = [

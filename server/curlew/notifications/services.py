@@ -26,6 +26,7 @@ def notify_user(
     body: str,
     subject_type: SubjectType,
     subject_id: UUID | None = None,
+    origin_login: DeviceLogin | None = None,
 ) -> None:
     """Add an inbox item, and after commit tell the user's devices, which then refetch."""
     notification = Notification.objects.create(
@@ -35,6 +36,7 @@ def notify_user(
         body=body,
         subject_type=subject_type,
         subject_id=subject_id,
+        origin_login_id=origin_login.id if origin_login else None,
     )
     enqueue_call(deliver_notification, notification_id=str(notification.id))
 

@@ -1,6 +1,5 @@
 export { InboxButton } from './components/InboxButton';
 export { NotificationsProvider } from './components/NotificationsProvider';
 export { PushPermissionPrompt } from './components/PushPermissionPrompt';
-export { CARD_CHANGE_KEY } from './hooks/useIsOwnCardChange';
 export { InboxScreen } from './screens/InboxScreen';
 export { NotificationPreferencesScreen } from './screens/NotificationPreferencesScreen';

@@ -1,5 +1,9 @@
-import type { Schemas, Session } from '../../api';
-import type { ServerConnection, Unsubscribe } from '../../services';
+import type { Session } from '../../api';
+import type {
+  NotificationMessage,
+  ServerConnection,
+  Unsubscribe,
+} from '../../services';
 
 const NOT_AUTHENTICATED_CLOSE_CODE = 4401;
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -9,11 +13,7 @@ const IDLE_TIMEOUT_MS = 60_000;
 
 export type LiveEvent =
   | { type: 'ready' | 'account_changed' }
-  | {
-      type: 'notification';
-      notification: Schemas['Notification'];
-      isMuted: boolean;
-    };
+  | ({ type: 'notification'; isMuted: boolean } & NotificationMessage);
 
 interface LiveConnectionOptions {
   server: ServerConnection;

@@ -57,9 +57,9 @@ function onMessage(handler: (message: PushMessage) => void): Unsubscribe {
     message: PushNotification | null,
     isOpened: boolean
   ): void {
-    const notification = message?.getData().notification;
+    const { notification, isOwnChange } = message?.getData() ?? {};
     if (notification) {
-      handler({ notification, isOpened });
+      handler({ notification, isOwnChange, isOpened });
     }
   }
 

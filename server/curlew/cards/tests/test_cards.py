@@ -1,7 +1,13 @@
 import pytest
 
 from curlew.cards.services import freeze_all_cards, issue_first_virtual_card
-from curlew.cards.tests.helpers import cancel_card, fetch_card, list_cards, post_card_action
+from curlew.cards.tests.helpers import (
+    cancel_card,
+    change_pin,
+    fetch_card,
+    list_cards,
+    post_card_action,
+)
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
 
 
@@ -83,3 +89,14 @@ def test_freeze_all_cards_skips_an_unactivated_card(api, user, ordered_card):
     freeze_all_cards(user=user)
 
     assert fetch_card(api, ordered_card)["state"] == "ordered"
+
+
+def test_each_card_change_records_the_login_that_requested_it(
+    api, user, virtual_card, physical_card
+):
+    change_pin(api, physical_card, "6048")
+    cancel_card(api, virtual_card)
+
+    # The order, the activation, the PIN change, the cancellation and the replacement.
+    origin_login_ids = list(user.notifications.values_list("origin_login_id", flat=True))
+    assert origin_login_ids == [api.device_login.id] * 5

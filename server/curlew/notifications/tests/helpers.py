@@ -2,13 +2,14 @@ from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
 
 
-def notify_of_purchase(user, title="EUR 40.00 at Chez Margot"):
+def notify_of_purchase(user, title="EUR 40.00 at Chez Margot", origin_login=None):
     notify_user(
         user_id=user.id,
         category=NotificationCategory.PURCHASES,
         title=title,
         body="Paid from your EUR wallet.",
         subject_type=SubjectType.TRANSACTION,
+        origin_login=origin_login,
     )
 
 

@@ -83,8 +83,17 @@ async def test_notification_arrives_as_the_inbox_lists_it(open_socket, api, user
     await run_and_deliver(notify_of_purchase, user)
 
     [inbox_item] = await run_and_deliver(list_notifications, api)
-    expected_event = {"type": "notification", "notification": inbox_item, "isMuted": False}
-    assert await socket.receive_event() == expected_event
+    expected_event = {"type": "notification", "isMuted": False, "isOwnChange": False}
+    assert await socket.receive_event() == expected_event | {"notification": inbox_item}
+
+
+async def test_only_the_origin_login_gets_an_own_change(open_socket, api, user):
+    second_api = await run_and_deliver(create_api_client, user)
+    sockets = [await open_socket(api), await open_socket(second_api)]
+
+    await run_and_deliver(notify_of_purchase, user, origin_login=api.device_login)
+
+    assert [(await socket.receive_event())["isOwnChange"] for socket in sockets] == [True, False]
 
 
 async def test_muted_notification_is_marked(open_socket, api, user):

@@ -1,4 +1,5 @@
 from functools import partial
+from unittest.mock import patch
 
 import pytest
 
@@ -48,6 +49,16 @@ def test_notification_is_pushed_to_each_of_the_users_phones(api, user):
     notify_of_purchase(user)
 
     assert deliver_pushes() == [TOKEN, OTHER_TOKEN]
+
+
+def test_push_to_the_origin_login_is_an_own_change(api, user):
+    register_token(api)
+    notify_of_purchase(user, origin_login=api.device_login)
+
+    with patch.object(FakePushGateway, "send_message") as send_message:
+        deliver_overdue_messages()
+
+    assert send_message.call_args.kwargs["message"].app_data["isOwnChange"]
 
 
 def test_muted_category_is_not_pushed(api, user):

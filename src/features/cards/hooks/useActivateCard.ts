@@ -1,14 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
-import { CARD_CHANGE_KEY } from '../../notifications';
 import { useCardCache } from './useCards';
 
 export function useActivateCard(cardId: string) {
   const api = useApi();
   const { storeCard } = useCardCache();
   return useMutation({
-    mutationKey: CARD_CHANGE_KEY,
     mutationFn: (body: Schemas['ActivateCardRequest']) =>
       unwrapResponse(
         api.POST('/cards/{id}/activate', {

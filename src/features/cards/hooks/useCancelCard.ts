@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
-import { CARD_CHANGE_KEY } from '../../notifications';
 import { useCardCache } from './useCards';
 import type { Card } from './useCards';
 
@@ -22,7 +21,6 @@ export function useCancelCard() {
   const { showToast } = useToast();
 
   return useMutation({
-    mutationKey: CARD_CHANGE_KEY,
     mutationFn: ({ card, reason }: Cancellation) =>
       unwrapResponse(
         api.POST('/cards/{id}/cancel', {

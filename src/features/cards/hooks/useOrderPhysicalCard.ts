@@ -2,14 +2,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useStepUp } from '../../device-auth';
-import { CARD_CHANGE_KEY } from '../../notifications';
 
 export function useOrderPhysicalCard() {
   const api = useApi();
   const queryClient = useQueryClient();
   const sendWithStepUp = useStepUp();
   return useMutation({
-    mutationKey: CARD_CHANGE_KEY,
     mutationFn: (address: Schemas['AddressRequest']) =>
       sendWithStepUp((stepUpProof) =>
         unwrapResponse(

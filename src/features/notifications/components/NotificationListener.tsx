@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { PushMessage } from '../../../services';
-import { useIsOwnCardChange } from '../hooks/useIsOwnCardChange';
+import type { NotificationMessage, PushMessage } from '../../../services';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useRefetchInbox } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
@@ -18,28 +17,25 @@ export function NotificationListener({ onAlert }: NotificationListenerProps) {
   const pushService = usePushService();
   const openNotification = useOpenNotification();
   const refetchInbox = useRefetchInbox();
-  const isOwnCardChange = useIsOwnCardChange();
 
-  function handleNotification(notification: Notification): void {
+  function handleNotification({
+    notification,
+    isOwnChange,
+  }: NotificationMessage): void {
     // A payment approval opens its own screen, and the user's own change has its toast.
-    if (
-      notification.subjectType !== 'payment_approval' &&
-      !isOwnCardChange(notification)
-    ) {
+    if (notification.subjectType !== 'payment_approval' && !isOwnChange) {
       onAlert(notification);
     }
   }
 
-  const handlePushMessage = useEffectEvent(
-    ({ notification, isOpened }: PushMessage) => {
-      if (isOpened) {
-        openNotification(notification);
-      } else {
-        refetchInbox();
-        handleNotification(notification);
-      }
+  const handlePushMessage = useEffectEvent((message: PushMessage) => {
+    if (message.isOpened) {
+      openNotification(message.notification);
+    } else {
+      refetchInbox();
+      handleNotification(message);
     }
-  );
+  });
 
   useLiveUpdates(handleNotification);
   usePushRegistration();

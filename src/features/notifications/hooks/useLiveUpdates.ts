@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useIsOffline, useSession } from '../../../api';
-import type { Schemas } from '../../../api';
 import { useAppState } from '../../../hooks';
 import { useServices } from '../../../services';
+import type { NotificationMessage } from '../../../services';
 import { openLiveConnection } from '../liveConnection';
 import type { LiveEvent } from '../liveConnection';
 import { useCoalescedRefetch } from './useCoalescedRefetch';
 
 /** Refetches on every server event, and passes on each notification that is not muted. */
 export function useLiveUpdates(
-  onNotification: (notification: Schemas['Notification']) => void
+  onNotification: (message: NotificationMessage) => void
 ): void {
   const { server } = useServices();
   const session = useSession();
@@ -21,7 +21,7 @@ export function useLiveUpdates(
     // This includes `ready`: the server does not replay the events of a disconnection.
     scheduleRefetch();
     if (event.type === 'notification' && !event.isMuted) {
-      onNotification(event.notification);
+      onNotification(event);
     }
   });
 
