@@ -3451,6 +3451,15 @@ components:
           allOf:
           - $ref: '#/components/schemas/CardControls'
           readOnly: true
+        dailyLimitRemainingAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null with no daily limit.
+        dailyLimitResetsAt:
+          type: string
+          format: date-time
+          readOnly: true
         dccAllowanceSeconds:
           type: integer
           description: The time left to use "Allow once", or 0.
@@ -3481,6 +3490,8 @@ components:
       required:
       - controls
       - createdAt
+      - dailyLimitRemainingAUD
+      - dailyLimitResetsAt
       - dccAllowanceSeconds
       - deliveredAt
       - deliveryAddress
@@ -4468,6 +4479,8 @@ components:
       - outcomeToken
     Hold:
       type: object
+      description: What a purchase holds in one wallet. An increment can add a hold
+        in the AUD wallet.
       properties:
         transactionId:
           type: string
@@ -5195,10 +5208,26 @@ components:
         heldAmount:
           type: string
           readOnly: true
+        fallbackHeldAmountAUD:
+          type: string
+          readOnly: true
+          description: Held in AUD beside a foreign `heldAmount`.
         holdReleaseAt:
           type: string
           format: date-time
           nullable: true
+        capturedAmount:
+          type: string
+          readOnly: true
+        operatorFee:
+          type: string
+          readOnly: true
+          description: Included in the price.
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineStep'
+          readOnly: true
         refundedAmount:
           type: string
           readOnly: true
@@ -5208,6 +5237,11 @@ components:
           readOnly: true
           nullable: true
           description: What to load after a decline for insufficient funds.
+        retry:
+          allOf:
+          - $ref: '#/components/schemas/RetryOutlook'
+          nullable: true
+          readOnly: true
         fundingSwaps:
           type: array
           items:
@@ -5222,14 +5256,19 @@ components:
           readOnly: true
       required:
       - canDispute
+      - capturedAmount
       - declineShortfallAUD
       - dispute
+      - fallbackHeldAmountAUD
       - fundingSwaps
       - heldAmount
       - holdReleaseAt
+      - operatorFee
       - paidFrom
       - paymentChannel
       - refundedAmount
+      - retry
+      - timeline
       - worthAUD
     Quote:
       type: object
@@ -5632,6 +5671,51 @@ components:
       - code
       - codeId
       - newPassword
+    RetryOutlook:
+      type: object
+      properties:
+        blocker:
+          enum:
+          - insufficient_funds
+          - card_frozen
+          - card_inactive
+          - card_cancelled
+          - online_disabled
+          - in_store_disabled
+          - atm_disabled
+          - daily_limit_exceeded
+          - dcc_blocked
+          - incorrect_pin
+          - pin_blocked
+          - incorrect_cvv
+          - incorrect_expiry
+          - card_expired
+          - suspected_fraud
+          - timeout
+          - other
+          - null
+          type: string
+          nullable: true
+          description: Null if the payment would be approved now. The issuer's own
+            reasons remain.
+        shortfallAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: What to load, if funds block it.
+        debtAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: The AUD overdraft, if funds block it.
+        canUseOtherWallets:
+          type: boolean
+          description: Whether turning on `usesOtherWallets` would get it approved.
+      required:
+      - blocker
+      - canUseOtherWallets
+      - debtAUD
+      - shortfallAUD
     RevealCardRequest:
       type: object
       properties:
@@ -6407,6 +6491,32 @@ components:
       - sellAmount
       - toCurrency
       - transactionId
+    TimelineStep:
+      type: object
+      properties:
+        type:
+          enum:
+          - held
+          - raised
+          - charged
+          - released
+          - charge_reversed
+          - refund_announced
+          - refund_cancelled
+          - refunded
+          - refund_reversed
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        amount:
+          type: string
+          readOnly: true
+          description: The size of the change, in the local currency.
+      required:
+      - amount
+      - occurredAt
+      - type
     TokenPair:
       type: object
       properties:
@@ -6541,6 +6651,14 @@ components:
           - atm_disabled
           - daily_limit_exceeded
           - dcc_blocked
+          - incorrect_pin
+          - pin_blocked
+          - incorrect_cvv
+          - incorrect_expiry
+          - card_expired
+          - suspected_fraud
+          - timeout
+          - other
           - null
           type: string
           nullable: true
@@ -6551,6 +6669,11 @@ components:
           type: boolean
           description: Whether a terminal or ATM abroad charged in AUD, at its own
             rate.
+          readOnly: true
+        isChargeReversed:
+          type: boolean
+          description: Whether the merchant has reversed some or all of a captured
+            amount.
           readOnly: true
         cashback:
           allOf:
@@ -6578,6 +6701,7 @@ components:
       - disputeState
       - id
       - isCash
+      - isChargeReversed
       - isDcc
       - kind
       - localAmount
@@ -6743,6 +6867,14 @@ components:
           - atm_disabled
           - daily_limit_exceeded
           - dcc_blocked
+          - incorrect_pin
+          - pin_blocked
+          - incorrect_cvv
+          - incorrect_expiry
+          - card_expired
+          - suspected_fraud
+          - timeout
+          - other
           - null
           type: string
           nullable: true
@@ -6753,6 +6885,11 @@ components:
           type: boolean
           description: Whether a terminal or ATM abroad charged in AUD, at its own
             rate.
+          readOnly: true
+        isChargeReversed:
+          type: boolean
+          description: Whether the merchant has reversed some or all of a captured
+            amount.
           readOnly: true
         cashback:
           allOf:
@@ -6784,9 +6921,20 @@ components:
           type: string
           format: uuid
           nullable: true
-          description: The purchase that this refund, funding swap or AUD shortfall
+          description: The purchase that this refund, funding swap or AUD fallback
             belongs to.
           readOnly: true
+        creditKind:
+          enum:
+          - refund
+          - dispute
+          - announced
+          - in_review
+          - null
+          type: string
+          nullable: true
+          description: 'On a refund row: its source or, if it is not settled, what
+            it waits for.'
         splitId:
           type: string
           format: uuid
@@ -6805,11 +6953,13 @@ components:
       - cashback
       - counterpartyName
       - createdAt
+      - creditKind
       - currency
       - declineReason
       - disputeState
       - id
       - isCash
+      - isChargeReversed
       - isDcc
       - kind
       - localAmount

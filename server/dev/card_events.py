@@ -2,6 +2,7 @@
 
 import json
 import uuid
+from datetime import datetime
 from typing import Any
 
 from django.conf import settings
@@ -21,6 +22,7 @@ def build_card_event(
     *,
     card_ref: str,
     local_amount: str,
+    event_id: str | None = None,
     event_type: str = "authorization",
     local_currency: str = "AUD",
     billing_amount: str | None = None,
@@ -28,22 +30,35 @@ def build_card_event(
     payment_channel: str = "in_store",
     is_final: bool = True,
     merchant: dict[str, str] | None = None,
+    occurred_at: datetime | None = None,
+    operator_fee: str | None = None,
+    allows_partial_approval: bool | None = None,
+    decline_reason: str | None = None,
+    request_id: str | None = None,
+    token_ref: str | None = None,
 ) -> dict[str, Any]:
     """Return a body for CARD_EVENTS_PATH. `billing_amount` defaults to `local_amount`."""
+    if authorization_ref is None:
+        authorization_ref = f"auth_{uuid.uuid4().hex}"
     event: dict[str, Any] = {
-        "id": f"evt_{uuid.uuid4().hex}",
+        "id": event_id or f"evt_{uuid.uuid4().hex}",
         "type": event_type,
         "cardRef": card_ref,
-        "authorizationRef": authorization_ref or f"auth_{uuid.uuid4().hex}",
+        "authorizationRef": authorization_ref,
         "localAmount": local_amount,
         "localCurrency": local_currency,
         "billingAmount": billing_amount or local_amount,
         "paymentChannel": payment_channel,
         "merchant": merchant or DEFAULT_MERCHANT,
+        "isFinal": is_final if event_type == "capture" else None,
+        "occurredAt": occurred_at.isoformat() if occurred_at else None,
+        "operatorFee": operator_fee,
+        "allowsPartialApproval": allows_partial_approval,
+        "declineReason": decline_reason,
+        "requestId": request_id,
+        "tokenRef": token_ref,
     }
-    if event_type == "capture":
-        event["isFinal"] = is_final
-    return event
+    return {name: value for name, value in event.items() if value is not None}
 
 
 def build_signature_headers(payload: str | bytes) -> dict[str, str]:

@@ -5,10 +5,12 @@ from decimal import Decimal
 from typing import Any
 
 from django.db import connection
-from django.db.models import F, OuterRef, QuerySet, Subquery, Sum, Value
+from django.db.models import Case, F, OuterRef, QuerySet, Subquery, Sum, Value, When
 from django.db.models.functions import Coalesce
+from django.db.models.lookups import Exact
 from django.db.transaction import atomic
 
+from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO
 from curlew.ledger.models import Account, Posting, Wallet
 from curlew.purchases.models import Purchase
@@ -41,10 +43,12 @@ def _select_posting_total(account: Account) -> QuerySet[Any, Any]:
 
 
 def _select_open_hold_total() -> QuerySet[Any, Any]:
-    purchases = Purchase.objects.filter(
-        user=OuterRef("user"), transaction__wallet=OuterRef("id"), hold_release_at__isnull=False
+    purchases = Purchase.objects.filter(user=OuterRef("user"), hold_release_at__isnull=False)
+    held_amount = Case(
+        When(transaction__wallet=OuterRef("id"), then="held_amount"),
+        When(Exact(Value(HOME_CURRENCY), OuterRef("currency")), then="fallback_held_amount_aud"),
     )
-    return purchases.values("user").annotate(total=Sum("held_amount")).values("total")
+    return purchases.values("user").annotate(total=Sum(held_amount)).values("total")
 
 
 def _select_wallet_mismatches(

@@ -1,6 +1,7 @@
 from django_otp.plugins.otp_totp.models import TOTPDevice, default_key
 
 from curlew.core.model_fields import EncryptedTextField
+from curlew.ledger.models import Wallet
 
 
 class Authenticator(TOTPDevice):  # type: ignore[misc]
@@ -12,3 +13,10 @@ class Authenticator(TOTPDevice):  # type: ignore[misc]
     @property
     def bin_key(self) -> bytes:
         return bytes.fromhex(self.encrypted_key)
+
+
+class OverdrawnWallet(Wallet):
+    class Meta:
+        proxy = True
+        verbose_name = "account in debt"
+        verbose_name_plural = "accounts in debt"

@@ -8,6 +8,7 @@ from django.db.models import Model
 from django.http import HttpRequest
 
 from curlew.account_closure.models import AccountClosure, ClosedAccountBalance, ClosureState
+from curlew.back_office.models import OverdrawnWallet
 from curlew.core.operator_admin import build_list_url
 from curlew.disputes.models import Dispute, DisputeState
 from curlew.loads.models import Load, LoadState
@@ -55,9 +56,14 @@ REVIEW_QUEUES = [
     ),
     Queue(
         "Excess refunds",
-        "Merchant refunds above the price paid",
+        "Refunds above the price paid, or with no known purchase",
         ExcessRefund,
         {"state__exact": ExcessRefundState.OPEN},
+    ),
+    Queue(
+        "Accounts in debt",
+        "Open accounts whose AUD wallet is below zero",
+        OverdrawnWallet,
     ),
     Queue(
         "Closure payouts",

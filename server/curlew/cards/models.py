@@ -1,8 +1,12 @@
+from decimal import Decimal
+
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from curlew.core.model_fields import WALLET_AMOUNT
 from curlew.core.models import BaseModel
+from curlew.core.money import ZERO
 from curlew.users.models import User
 
 
@@ -66,6 +70,10 @@ class Card(BaseModel):
     # Whether a purchase that would be declined swaps its shortfall from other wallets.
     uses_other_wallets = models.BooleanField(default=False)
 
+    # What issuer events counted toward the daily limit on `daily_spend_date`.
+    daily_spend_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+    daily_spend_date = models.DateField(null=True)
+
     # Physical cards only. The address is as AddressSerializer validates it.
     delivery_address = models.JSONField(null=True)
     tracking_number = models.CharField(max_length=100, blank=True)
@@ -91,6 +99,16 @@ class Card(BaseModel):
     @property
     def is_activated(self) -> bool:
         return self.state in ACTIVATED_STATES
+
+    @property
+    def spent_today_aud(self) -> Decimal:
+        return self.daily_spend_aud if self.daily_spend_date == timezone.localdate() else ZERO
+
+    @property
+    def daily_limit_remaining_aud(self) -> Decimal | None:
+        if self.daily_limit_aud is None:
+            return None
+        return max(self.daily_limit_aud - self.spent_today_aud, ZERO)
 
     @property
     def visible_last4(self) -> str | None:

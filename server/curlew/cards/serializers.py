@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -5,7 +6,7 @@ from rest_framework import serializers
 from curlew.cards.deliveries import DeliveryStatus
 from curlew.cards.models import CONTROL_FIELD_NAMES, CancellationReason, Card
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.dates import compute_seconds_until
+from curlew.core.dates import compute_seconds_until, get_start_of_tomorrow
 from curlew.core.serializer_fields import (
     AmountField,
     MoneyField,
@@ -45,6 +46,8 @@ class CardSerializer(OutputSerializer):
         source="visible_last4", allow_null=True, help_text="Null until the card is activated."
     )
     controls = CardControlsSerializer(source="*")
+    daily_limit_remaining_aud = MoneyField(allow_null=True, help_text="Null with no daily limit.")
+    daily_limit_resets_at = serializers.SerializerMethodField()
     dcc_allowance_seconds = serializers.SerializerMethodField()
     delivery_address = AddressSerializer(allow_null=True)
 
@@ -56,6 +59,8 @@ class CardSerializer(OutputSerializer):
             "state",
             "last4",
             "controls",
+            "daily_limit_remaining_aud",
+            "daily_limit_resets_at",
             "dcc_allowance_seconds",
             "delivery_address",
             "tracking_number",
@@ -63,6 +68,9 @@ class CardSerializer(OutputSerializer):
             "delivered_at",
             "created_at",
         ]
+
+    def get_daily_limit_resets_at(self, card: Card) -> datetime:
+        return get_start_of_tomorrow()
 
     def get_dcc_allowance_seconds(self, card: Card) -> int:
         """The time left to use "Allow once", or 0."""

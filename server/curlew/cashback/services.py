@@ -9,6 +9,7 @@ from curlew.cashback.models import CashbackEntry, CashbackState, MonthlyCashback
 from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
 from curlew.core.money import ZERO, format_money, round_down
 from curlew.ledger.models import Account, MerchantCategory, Transaction, TransactionKind
+from curlew.ledger.notifications import append_overdraft_advice
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.notifications.models import NotificationCategory, SubjectType
@@ -57,6 +58,36 @@ def _post_cashback(entry: CashbackEntry, amount_aud: Decimal) -> None:
     _add_to_monthly_total(entry, paid_aud=amount_aud)
 
 
+def _notify_about_cashback(user_id: UUID, *, title: str, body: str) -> None:
+    notify_user(
+        user_id=user_id,
+        category=NotificationCategory.CASHBACK,
+        title=title,
+        body=body,
+        subject_type=SubjectType.CASHBACK,
+    )
+
+
+def _notify_payment(user_id: UUID, amount_aud: Decimal) -> None:
+    body = f"We've added {format_money(amount_aud, HOME_CURRENCY)} to your AUD wallet."
+    _notify_about_cashback(user_id, title="Cash back paid", body=body)
+
+
+def _notify_adjustment(entry: CashbackEntry, difference_aud: Decimal) -> None:
+    if difference_aud > 0:
+        _notify_payment(entry.user_id, difference_aud)
+        return
+    body = (
+        f"You got money back from {entry.transaction.merchant_name}, so we've taken "
+        f"{format_money(-difference_aud, HOME_CURRENCY)} of cash back from your AUD wallet."
+    )
+    _notify_about_cashback(
+        entry.user_id,
+        title="Cash back reversed",
+        body=append_overdraft_advice(body, user_id=entry.user_id),
+    )
+
+
 def _get_or_build_entry(transaction: Transaction) -> CashbackEntry:
     """Return the entry of `transaction`, or an unsaved one for zero."""
     return CashbackEntry.objects.filter(transaction=transaction).first() or CashbackEntry(
@@ -95,6 +126,7 @@ def set_purchase_cashback(*, transaction: Transaction, eligible_amount_aud: Deci
     _add_to_monthly_total(entry, earned_aud=difference_aud)
     if entry.paid_at is not None:
         _post_cashback(entry, difference_aud)
+        _notify_adjustment(entry, difference_aud)
 
 
 @atomic
@@ -113,11 +145,4 @@ def pay_user_cashback(*, user_id: UUID) -> None:
         entry.save(update_fields=["state", "paid_at"])
         _post_cashback(entry, entry.amount_aud)
 
-    total_aud = sum((entry.amount_aud for entry in entries), ZERO)
-    notify_user(
-        user_id=user_id,
-        category=NotificationCategory.CASHBACK,
-        title="Cash back paid",
-        body=f"We've added {format_money(total_aud, HOME_CURRENCY)} to your AUD wallet.",
-        subject_type=SubjectType.CASHBACK,
-    )
+    _notify_payment(user_id, sum((entry.amount_aud for entry in entries), ZERO))

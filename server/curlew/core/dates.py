@@ -1,7 +1,7 @@
 """Countdowns, and calendar boundaries in Australia/Sydney, the server's TIME_ZONE."""
 
 import math
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 
 from django.utils import timezone
 
@@ -12,6 +12,10 @@ def get_start_of_day(day: date) -> datetime:
 
 def get_start_of_today() -> datetime:
     return get_start_of_day(timezone.localdate())
+
+
+def get_start_of_tomorrow() -> datetime:
+    return get_start_of_day(timezone.localdate() + timedelta(days=1))
 
 
 def compute_seconds_until(deadline: datetime) -> int:

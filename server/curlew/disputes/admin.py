@@ -1,11 +1,11 @@
 from django.contrib import admin
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import format_money
+from curlew.core.money import ZERO, format_money
 from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
 from curlew.disputes.models import Dispute, DisputeState
 from curlew.disputes.services import reject_dispute, uphold_dispute
-from curlew.purchases.notifications import describe_purchase
+from curlew.purchases.messages import describe_purchase
 
 RESOLUTION_HELP_TEXT = "The customer reads this. It is also kept in the history with your name."
 
@@ -57,4 +57,5 @@ class DisputeAdmin(OperatorAdmin):
     @admin.display(description="Captured and not refunded")
     def get_unrefunded_amount(self, dispute: Dispute) -> str:
         purchase = dispute.purchase
-        return format_money(purchase.net_spent_aud - purchase.held_amount_aud, HOME_CURRENCY)
+        unrefunded_aud = max(purchase.net_spent_aud - purchase.held_amount_aud, ZERO)
+        return format_money(unrefunded_aud, HOME_CURRENCY)

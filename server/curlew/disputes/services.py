@@ -10,9 +10,9 @@ from curlew.disputes.models import Dispute, DisputeState
 from curlew.disputes.selectors import has_dispute, is_disputable
 from curlew.ledger.notifications import notify_about_transaction
 from curlew.notifications.services import publish_account_change
+from curlew.purchases.messages import describe_credits
 from curlew.purchases.models import Purchase
-from curlew.purchases.notifications import describe_credits
-from curlew.purchases.services import credit_disputed_purchase
+from curlew.purchases.services import credit_disputed_purchase, mark_purchase_disputed
 from curlew.users.guards import lock_user, lock_verified_user
 from curlew.users.models import User
 
@@ -28,6 +28,7 @@ def open_dispute(*, user: User, transaction_id: UUID, reason: str, note: str = "
         raise NotDisputableError
 
     dispute = Dispute.objects.create(user=user, purchase=purchase, reason=reason, note=note)
+    mark_purchase_disputed(purchase=purchase)
     publish_account_change(user_id=user.id)
     return dispute
 

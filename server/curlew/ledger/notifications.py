@@ -1,4 +1,9 @@
+from uuid import UUID
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import format_money
 from curlew.ledger.models import Transaction, TransactionKind
+from curlew.ledger.selectors import get_wallet
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
 
@@ -17,3 +22,12 @@ def notify_about_transaction(transaction: Transaction, *, title: str, body: str)
         subject_type=SubjectType.TRANSACTION,
         subject_id=transaction.id,
     )
+
+
+def append_overdraft_advice(body: str, *, user_id: UUID) -> str:
+    """Return the notification text `body`, followed by what to load if AUD is negative."""
+    balance_aud = get_wallet(user_id=user_id, currency=HOME_CURRENCY).balance
+    if balance_aud >= 0:
+        return body
+    overdraft = format_money(-balance_aud, HOME_CURRENCY)
+    return f"{body} Your AUD wallet is now below zero. Load {overdraft} to fix it."

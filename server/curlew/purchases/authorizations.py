@@ -1,158 +1,123 @@
-"""Approves or declines an authorization or increment."""
+"""Decides a request from the issuer. Nothing here writes to the database."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 
-from django.utils import timezone
-
+from curlew.cards.models import Card
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO, round_up
-from curlew.ledger.models import TransactionState, Wallet
-from curlew.notifications.services import publish_account_change
-from curlew.purchases.controls import consume_dcc_allowance, find_control_violation
-from curlew.purchases.events import EventContext
-from curlew.purchases.funding_swaps import compute_missing_aud, plan_funding_swaps
-from curlew.purchases.holds import assign_wallet, update_hold
-from curlew.purchases.merchants import get_hold_lifetime
-from curlew.purchases.models import DeclineReason, EventType, FundingSwap
-from curlew.purchases.notifications import notify_decline, notify_hold_placed
-from curlew.purchases.records import adopt_earlier_refunds, build_purchase
-from curlew.purchases.totals import ZERO_AMOUNT, CardAmount, PurchaseTotals, compute_totals
-from curlew.swaps.pricing import SwapTerms
-from curlew.swaps.services import post_swap
+from curlew.core.money import ZERO, get_minor_unit
+from curlew.purchases.allocation import find_paying_currency, get_allocation
+from curlew.purchases.amounts import get_iso_minor_unit, get_wallet_currency
+from curlew.purchases.controls import find_control_violation
+from curlew.purchases.events import CardEvent, build_issuer_event
+from curlew.purchases.funds import Funding, Funds, Price, find_smallest_amount, load_funds
+from curlew.purchases.models import DeclineReason
+from curlew.purchases.records import PurchaseRecords
+from curlew.purchases.replay import (
+    MAX_LOCAL_AMOUNT,
+    compute_totals,
+    convert_event_amount,
+    list_effective_events,
+)
+from curlew.rates.rate_table import get_indicative_rates
 
 
 @dataclass(frozen=True)
 class Approval:
-    wallet: Wallet
-    funding_swaps: Sequence[SwapTerms] = ()
+    # The request, with lower amounts if it is approved in part.
+    event: CardEvent
+    funding: Funding
 
 
 @dataclass(frozen=True)
 class Decline:
     reason: DeclineReason
+    # For insufficient funds: the smallest load that would get the request approved.
     shortfall_aud: Decimal | None = None
 
 
-def _get_required_amount(context: EventContext, totals: PurchaseTotals) -> CardAmount:
-    """Return what a wallet must cover, the purchase's current hold included."""
-    event = context.event
-    if context.purchase is None:
-        # A reversal that arrived early must not change which wallet pays.
-        return event.amount
-    is_already_paid = event.type == EventType.AUTHORIZATION and totals.has_final_capture
-    return ZERO_AMOUNT if is_already_paid or not event.amount else totals.outstanding
+def _compute_price(event: CardEvent, card: Card, records: PurchaseRecords) -> Price:
+    """Return what `event` needs beyond what its purchase already holds or has captured.
+
+    A late request whose hold has since ended adds nothing to the totals, but still needs funds.
+    """
+    if not event.amount:
+        return Price(HOME_CURRENCY, ZERO, ZERO)
+    request = build_issuer_event(event, card, records.events)
+    events = list_effective_events([*records.events, request])
+    totals = compute_totals(events)
+    requested = convert_event_amount(request, events, totals.local_currency)
+
+    currency = find_paying_currency(records.purchase, totals)
+    if records.purchase is None or currency is None:
+        currency = get_wallet_currency(totals.local_currency)
+        required = max(totals.charged, requested)
+        return Price(currency, required.get_wallet_amount(currency), required.aud)
+
+    total_amount = max(totals.get_charged_amount(currency), requested.get_wallet_amount(currency))
+    amount = max(total_amount - get_allocation(records.purchase).total_amount, ZERO)
+    amount_aud = amount if currency == HOME_CURRENCY else requested.price_amount(amount).aud
+    return Price(currency, amount, amount_aud)
 
 
-def _list_candidate_wallets(context: EventContext) -> list[Wallet]:
-    """Return the wallets that may pay, in order of preference."""
-    if context.purchase is None:
-        return [context.preferred_wallet, context.aud_wallet]
-    current_wallet = context.wallets[context.purchase.transaction.currency]
-    if context.purchase.captured_local_amount > 0:
-        return [current_wallet]
-    # If a foreign wallet cannot cover an increment, the whole hold moves to AUD.
-    return [current_wallet, context.aud_wallet]
-
-
-def _compute_shortfall(context: EventContext, wallet: Wallet, required: CardAmount) -> Decimal:
-    """Return what `wallet` lacks to hold `required`, in its own currency."""
-    hold_increase = required.get_wallet_amount(wallet.currency)
-    if context.purchase is not None and context.purchase.transaction.wallet_id == wallet.id:
-        hold_increase -= context.purchase.held_amount
-    return max(hold_increase - wallet.balance, ZERO) if hold_increase > 0 else ZERO
-
-
-def _compute_shortfall_aud(context: EventContext, wallet: Wallet, required: CardAmount) -> Decimal:
-    shortfall = _compute_shortfall(context, wallet, required)
-    if wallet.currency == HOME_CURRENCY:
-        return shortfall
-    return round_up(shortfall * required.aud / required.local, HOME_CURRENCY)
-
-
-def _decide_with_other_wallets(
-    context: EventContext, wallet: Wallet, required: CardAmount, fallback_shortfall_aud: Decimal
+def _decide_whole_amount(
+    event: CardEvent, card: Card, records: PurchaseRecords, funds: Funds
 ) -> Approval | Decline:
-    """Approve with swaps into `wallet`, or decline with the smallest load that would be enough."""
-    shortfall = _compute_shortfall(context, wallet, required)
-    funding_swaps = plan_funding_swaps(
-        wallets=context.wallets.values(), to_currency=wallet.currency, shortfall=shortfall
-    )
-    if funding_swaps:
-        return Approval(wallet, funding_swaps)
-
-    missing_aud = compute_missing_aud(
-        wallets_by_currency=context.wallets, to_currency=wallet.currency, shortfall=shortfall
-    )
-    # The network's rate can be better than the swap rate, so paying from AUD can need less.
-    if missing_aud is None or fallback_shortfall_aud < missing_aud:
-        return Decline(DeclineReason.INSUFFICIENT_FUNDS, fallback_shortfall_aud)
-    return Decline(DeclineReason.INSUFFICIENT_FUNDS, missing_aud)
-
-
-def _decide_request(context: EventContext, totals: PurchaseTotals) -> Approval | Decline:
-    required = _get_required_amount(context, totals)
-    held_aud = context.purchase.held_amount_aud if context.purchase else ZERO
-    if reason := find_control_violation(context, required.aud - held_aud):
+    price = _compute_price(event, card, records)
+    if reason := find_control_violation(event, card, records.purchase, price.amount_aud):
         return Decline(reason)
-
-    wallets = _list_candidate_wallets(context)
-    for wallet in wallets:
-        if _compute_shortfall(context, wallet, required) == 0:
-            return Approval(wallet)
-
-    preferred_wallet, fallback_wallet = wallets[0], wallets[-1]
-    shortfall_aud = _compute_shortfall_aud(context, fallback_wallet, required)
-    if context.card.uses_other_wallets and totals.held:
-        return _decide_with_other_wallets(context, preferred_wallet, required, shortfall_aud)
-    return Decline(DeclineReason.INSUFFICIENT_FUNDS, shortfall_aud)
+    funding = funds.plan_funding(price)
+    return Approval(event, funding) if funding else Decline(DeclineReason.INSUFFICIENT_FUNDS)
 
 
-def _record_decline(context: EventContext, decline: Decline) -> None:
-    purchase = build_purchase(context, context.preferred_wallet)
-    purchase.transaction.state = TransactionState.DECLINED
-    purchase.transaction.decline_reason = decline.reason
-    purchase.transaction.save()
-    purchase.is_declined = True
-    purchase.decline_shortfall_aud = decline.shortfall_aud
-    purchase.save()
-    notify_decline(purchase)
+def _find_partial_approval(
+    event: CardEvent, card: Card, records: PurchaseRecords, funds: Funds
+) -> Approval | None:
+    """Return the approval of the largest part of `event` that passes, or None."""
 
+    def decide_part(local_amount: Decimal) -> Approval | Decline:
+        amount = event.amount.prorate_amount(local_amount)
+        part = replace(event, local_amount=amount.local, billing_amount=amount.aud)
+        return _decide_whole_amount(part, card, records, funds)
 
-def _place_hold(context: EventContext, totals: PurchaseTotals, approval: Approval) -> None:
-    user_id = context.card.user_id
-    swaps = [post_swap(user_id=user_id, terms=terms) for terms in approval.funding_swaps]
-
-    purchase = context.purchase
-    if purchase is None:
-        purchase = build_purchase(context, approval.wallet)
-        adopt_earlier_refunds(purchase, totals)
-    assign_wallet(purchase, approval.wallet)
-    purchase.hold_release_at = timezone.now() + get_hold_lifetime(purchase.mcc)
-    hold_increase = update_hold(purchase, totals)
-    FundingSwap.objects.bulk_create(
-        FundingSwap(purchase=purchase, transaction=swap.transaction) for swap in swaps
+    unit = get_iso_minor_unit(event.local_currency)
+    smallest_declined_amount = find_smallest_amount(
+        lambda local_amount: isinstance(decide_part(local_amount), Decline),
+        unit=unit,
+        max_amount=event.local_amount,
     )
-
-    if hold_increase > 0:
-        notify_hold_placed(
-            purchase, is_increment=context.purchase is not None, swaps=approval.funding_swaps
-        )
-    else:
-        publish_account_change(user_id=user_id)
+    decision = decide_part(smallest_declined_amount - unit)
+    return decision if isinstance(decision, Approval) and decision.event.billing_amount else None
 
 
-def apply_hold_request(context: EventContext) -> DeclineReason | None:
-    """Hold the funds and return None, or list the decline and return its reason."""
-    totals = compute_totals(context.purchase_events, context.local_currency)
-    decision = _decide_request(context, totals)
-    if isinstance(decision, Decline):
-        _record_decline(context, decision)
-        return decision.reason
+def decide_request(event: CardEvent, card: Card, records: PurchaseRecords) -> Approval | Decline:
+    price = _compute_price(event, card, records)
+    funds = load_funds(
+        records.wallets.values(),
+        price_currency=price.currency,
+        allows_swaps=card.uses_other_wallets,
+    )
+    decision = _decide_whole_amount(event, card, records, funds)
+    if isinstance(decision, Decline) and event.allows_partial_approval:
+        decision = _find_partial_approval(event, card, records, funds) or decision
+    if decision == Decline(DeclineReason.INSUFFICIENT_FUNDS):
+        return Decline(DeclineReason.INSUFFICIENT_FUNDS, funds.compute_shortfall_aud(price))
+    return decision
 
-    # A request for zero only checks the card.
-    if context.event.amount:
-        consume_dcc_allowance(context)
-        _place_hold(context, totals, decision)
-    return None
+
+def compute_available_amount(card: Card, records: PurchaseRecords, currency: str) -> Decimal:
+    """Return the largest payment in the wallet `currency` that the funds cover.
+
+    An inquiry carries no network rate, so the AUD wallet counts at the reference rate.
+    """
+    funds = load_funds(
+        records.wallets.values(), price_currency=currency, allows_swaps=card.uses_other_wallets
+    )
+    rates = get_indicative_rates([currency])
+
+    def is_unfunded(amount: Decimal) -> bool:
+        amount_aud = rates.compute_sell_amount(amount, HOME_CURRENCY, currency)
+        return funds.plan_funding(Price(currency, amount, amount_aud)) is None
+
+    unit = get_minor_unit(currency)
+    return find_smallest_amount(is_unfunded, unit=unit, max_amount=MAX_LOCAL_AMOUNT) - unit

@@ -1,13 +1,14 @@
-"""The card's state and controls, as reasons to decline an authorization or increment."""
+"""The card's state and controls, as reasons to decline a request."""
 
 from decimal import Decimal
 
 from django.utils import timezone
 
-from curlew.cards.models import CardState
-from curlew.purchases.events import EventContext
-from curlew.purchases.models import DeclineReason, PaymentChannel
-from curlew.purchases.selectors import compute_daily_spend_aud
+from curlew.cards.models import Card, CardState
+from curlew.core.dates import get_start_of_today
+from curlew.core.money import ZERO
+from curlew.purchases.events import CardEvent
+from curlew.purchases.models import DeclineReason, IssuerEvent, PaymentChannel, Purchase
 
 DECLINE_REASONS_BY_CARD_STATE: dict[str, DeclineReason] = {
     CardState.FROZEN: DeclineReason.CARD_FROZEN,
@@ -15,27 +16,20 @@ DECLINE_REASONS_BY_CARD_STATE: dict[str, DeclineReason] = {
 }
 
 
-def _requires_dcc_allowance(context: EventContext) -> bool:
-    # A card check converts nothing, and an existing purchase has already passed the block.
-    is_new_purchase = context.purchase is None and context.event.local_amount > 0
-    return context.card.is_dcc_blocked and context.event.is_dcc and is_new_purchase
+def _requires_dcc_allowance(event: CardEvent, card: Card, purchase: Purchase | None) -> bool:
+    # An open DCC hold has already passed the block.
+    has_dcc_hold = purchase is not None and purchase.is_dcc and purchase.held_amount > 0
+    return card.is_dcc_blocked and event.is_dcc and not has_dcc_hold
 
 
-def _has_dcc_allowance(context: EventContext) -> bool:
-    allowed_until = context.card.dcc_allowed_until
-    return allowed_until is not None and timezone.now() < allowed_until
+def _has_dcc_allowance(card: Card) -> bool:
+    return card.dcc_allowed_until is not None and timezone.now() < card.dcc_allowed_until
 
 
-def _exceeds_daily_limit(context: EventContext, requested_aud: Decimal) -> bool:
-    limit_aud = context.card.daily_limit_aud
-    if limit_aud is None or requested_aud <= 0:
-        return False
-    return compute_daily_spend_aud(card=context.card) + requested_aud > limit_aud
-
-
-def find_control_violation(context: EventContext, requested_aud: Decimal) -> DeclineReason | None:
-    """Return why the card may not spend `requested_aud` more on this purchase, or None."""
-    card, event = context.card, context.event
+def find_control_violation(
+    event: CardEvent, card: Card, purchase: Purchase | None, requested_aud: Decimal
+) -> DeclineReason | None:
+    """Return why `card` may not spend `requested_aud` more on `purchase`, or None."""
     if card.state != CardState.ACTIVE:
         return DECLINE_REASONS_BY_CARD_STATE.get(card.state, DeclineReason.CARD_INACTIVE)
     if event.payment_channel == PaymentChannel.ONLINE and not card.is_online_enabled:
@@ -44,15 +38,37 @@ def find_control_violation(context: EventContext, requested_aud: Decimal) -> Dec
         return DeclineReason.IN_STORE_DISABLED
     if event.is_cash and not card.is_atm_enabled:
         return DeclineReason.ATM_DISABLED
-    if _requires_dcc_allowance(context) and not _has_dcc_allowance(context):
+    if requested_aud == 0:
+        return None
+    if _requires_dcc_allowance(event, card, purchase) and not _has_dcc_allowance(card):
         return DeclineReason.DCC_BLOCKED
-    if _exceeds_daily_limit(context, requested_aud):
+    remaining_aud = card.daily_limit_remaining_aud
+    if remaining_aud is not None and requested_aud > remaining_aud:
         return DeclineReason.DAILY_LIMIT_EXCEEDED
     return None
 
 
-def consume_dcc_allowance(context: EventContext) -> None:
-    """End "Allow once" if the approved event needed it."""
-    if _requires_dcc_allowance(context):
-        context.card.dcc_allowed_until = None
-        context.card.save(update_fields=["dcc_allowed_until"])
+def consume_dcc_allowance(event: CardEvent, card: Card, purchase: Purchase | None) -> None:
+    """End "Allow once" if the approved `event` needed it."""
+    if _requires_dcc_allowance(event, card, purchase):
+        card.dcc_allowed_until = None
+        card.save(update_fields=["dcc_allowed_until"])
+
+
+def add_daily_spend(card: Card, events: list[IssuerEvent], change_aud: Decimal) -> Decimal:
+    """Count a change in a purchase's charge toward today's limit, and return the counted part.
+
+    A decrease frees only what the purchase's `events` have counted on `card` today.
+    """
+    start_of_today = get_start_of_today()
+    counted_changes_aud = [
+        event.daily_spend_change_aud
+        for event in events
+        if event.card_id == card.id and event.created_at >= start_of_today
+    ]
+    change_aud = max(change_aud, -sum(counted_changes_aud, ZERO))
+    if change_aud != 0:
+        card.daily_spend_aud = card.spent_today_aud + change_aud
+        card.daily_spend_date = timezone.localdate()
+        card.save(update_fields=["daily_spend_aud", "daily_spend_date"])
+    return change_aud

@@ -1,14 +1,33 @@
-"""An incoming issuer event, and the locked records that it applies to."""
+"""An incoming issuer event."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime, timedelta
 from decimal import Decimal
+
+from django.utils import timezone
 
 from curlew.cards.models import Card
 from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
-from curlew.ledger.models import MerchantCategory, Wallet
+from curlew.core.money import ZERO
+from curlew.ledger.models import MerchantCategory
+from curlew.purchases.amounts import CardAmount
 from curlew.purchases.merchants import Merchant, get_merchant_category, is_cash_mcc
-from curlew.purchases.models import IssuerEvent, PaymentChannel, Purchase
-from curlew.purchases.totals import CardAmount
+from curlew.purchases.models import EventType, IssuerEvent, PaymentChannel
+
+# Equal to the tolerance of a webhook's signature.
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+# The events which show that a purchase's first request has been made.
+OPENING_TYPES = (EventType.AUTHORIZATION, EventType.PURCHASE, EventType.ADVICE, EventType.DECLINE)
+
+
+def is_dcc_payment(local_currency: str, merchant_country: str, payment_channel: str) -> bool:
+    # An online shop abroad that lists its prices in AUD converts nothing.
+    return (
+        local_currency == HOME_CURRENCY
+        and merchant_country not in ("", HOME_COUNTRY)
+        and payment_channel != PaymentChannel.ONLINE
+    )
 
 
 @dataclass(frozen=True)
@@ -21,8 +40,15 @@ class CardEvent:
     local_currency: str
     billing_amount: Decimal
     payment_channel: str
-    is_final: bool
     merchant: Merchant
+    is_final: bool = False
+    occurred_at: datetime | None = None
+    operator_fee: Decimal = ZERO
+    allows_partial_approval: bool = False
+    token_ref: str = ""
+    # On a `decline` only.
+    request_id: str = ""
+    decline_reason: str = ""
 
     @property
     def amount(self) -> CardAmount:
@@ -34,43 +60,53 @@ class CardEvent:
 
     @property
     def is_dcc(self) -> bool:
-        # An online shop abroad that lists its prices in AUD converts nothing.
-        return (
-            self.local_currency == HOME_CURRENCY
-            and self.merchant.country not in ("", HOME_COUNTRY)
-            and self.payment_channel != PaymentChannel.ONLINE
-        )
+        return is_dcc_payment(self.local_currency, self.merchant.country, self.payment_channel)
 
     @property
     def merchant_category(self) -> MerchantCategory:
         # An ATM in a hotel can carry the hotel's code, and must not earn cash back.
         return MerchantCategory.OTHER if self.is_cash else get_merchant_category(self.merchant.mcc)
 
-
-@dataclass(frozen=True)
-class EventContext:
-    """What an event's handler reads. The user, the card and `wallets` are locked."""
-
-    event: CardEvent
-    card: Card
-    # None until an authorization, increment or capture above zero has been accepted.
-    purchase: Purchase | None
-    # The approved events with the same `authorization_ref`, and last `event` itself.
-    purchase_events: list[IssuerEvent]
-    # By currency, with the balances from before `event`.
-    wallets: dict[str, Wallet]
-
     @property
-    def local_currency(self) -> str:
-        if self.purchase is None:
-            return self.event.local_currency
-        return self.purchase.transaction.local_currency
+    def listed_at(self) -> datetime:
+        """The date of the history rows that this event creates, which is never in the future."""
+        now = timezone.now()
+        return min(self.occurred_at or now, now)
 
-    @property
-    def aud_wallet(self) -> Wallet:
-        return self.wallets[HOME_CURRENCY]
 
-    @property
-    def preferred_wallet(self) -> Wallet:
-        """The wallet of the event's currency, or the AUD wallet if there is none."""
-        return self.wallets.get(self.event.local_currency, self.aud_wallet)
+def _choose_replay_time(event: CardEvent, recorded_events: Sequence[IssuerEvent]) -> datetime:
+    """Return `event.occurred_at`, or a time that orders an undated `event` by its arrival.
+
+    A purchase's first request precedes the events that were delivered ahead of it. A time in the
+    future is ignored, because an expiry at that time would release every later hold.
+    """
+    now = timezone.now()
+    if event.occurred_at is not None and event.occurred_at <= now + MAX_CLOCK_SKEW:
+        return event.occurred_at
+
+    is_opened = any(other.type in OPENING_TYPES and other.amount for other in recorded_events)
+    if event.type in OPENING_TYPES and not is_opened:
+        return min([now, *(other.occurred_at - timedelta.resolution for other in recorded_events)])
+    return max([now, *(other.occurred_at + timedelta.resolution for other in recorded_events)])
+
+
+def build_issuer_event(
+    event: CardEvent, card: Card, recorded_events: Sequence[IssuerEvent]
+) -> IssuerEvent:
+    """Return the unsaved record of `event`. `recorded_events` have its `authorization_ref`."""
+    return IssuerEvent(
+        issuer_ref=event.id,
+        user_id=card.user_id,
+        card=card,
+        authorization_ref=event.authorization_ref,
+        type=event.type,
+        occurred_at=_choose_replay_time(event, recorded_events),
+        local_amount=event.local_amount,
+        local_currency=event.local_currency,
+        billing_amount=event.billing_amount,
+        operator_fee=min(event.operator_fee, event.local_amount),
+        is_final=event.is_final,
+        token_ref=event.token_ref,
+        request_ref=event.request_id,
+        issuer_decline_reason=event.decline_reason,
+    )

@@ -1,48 +1,75 @@
-"""An operator's decision on a refund above the purchase's price."""
+"""The operators' queue of refunds that are not credited automatically."""
 
-from django.db.transaction import atomic
+from collections.abc import Sequence
+from decimal import Decimal
+
+from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.errors import InvalidStateError
 from curlew.ledger.journal import build_system_posting, post_entry
-from curlew.ledger.models import Account, TransactionKind
-from curlew.ledger.selectors import get_wallet
-from curlew.ledger.services import create_transaction, post_transaction
-from curlew.purchases.models import ExcessRefund, ExcessRefundState, PurchaseCredit
-from curlew.purchases.notifications import notify_refund
-from curlew.purchases.records import get_merchant_details
-from curlew.users.guards import lock_user
+from curlew.ledger.models import Account
+from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount, sum_amounts
+from curlew.purchases.models import EventType, ExcessRefund, ExcessRefundState, IssuerEvent
+from curlew.purchases.records import PurchaseRecords
 
 
-def _close_excess_refund(excess_refund: ExcessRefund, state: ExcessRefundState) -> None:
-    lock_user(excess_refund.purchase.user_id)
-    open_refunds = ExcessRefund.objects.filter(id=excess_refund.id, state=ExcessRefundState.OPEN)
-    if open_refunds.update(state=state) == 0:
-        raise InvalidStateError
-
-
-@atomic
-def credit_excess_refund(*, excess_refund: ExcessRefund) -> None:
-    _close_excess_refund(excess_refund, ExcessRefundState.CREDITED)
-    purchase = excess_refund.purchase
-    transaction = create_transaction(
-        wallet=get_wallet(user_id=purchase.user_id, currency=HOME_CURRENCY),
-        kind=TransactionKind.REFUND,
-        amount=excess_refund.amount_aud,
-        **get_merchant_details(purchase),
-    )
-    PurchaseCredit.objects.create(purchase=purchase, transaction=transaction)
-    post_transaction(transaction, counter_account=Account.SUSPENSE)
-    notify_refund([transaction])
-
-
-@atomic
-def mark_excess_refund_returned(*, excess_refund: ExcessRefund) -> None:
-    """Record that the issuer has sent the money back to the merchant."""
-    _close_excess_refund(excess_refund, ExcessRefundState.RETURNED)
+def post_from_settlement(account: Account, amount: Decimal, currency: str) -> None:
     post_entry(
         [
-            build_system_posting(Account.SUSPENSE, -excess_refund.amount_aud, HOME_CURRENCY),
-            build_system_posting(Account.CARD_SETTLEMENT, excess_refund.amount_aud, HOME_CURRENCY),
+            build_system_posting(Account.CARD_SETTLEMENT, -amount, currency),
+            build_system_posting(account, amount, currency),
         ]
     )
+
+
+def sum_excess_refunds(refunds: Sequence[ExcessRefund], state: ExcessRefundState) -> CardAmount:
+    return sum_amounts(refund.amount for refund in refunds if refund.state == state)
+
+
+def sum_unreported_returns(
+    refunds: Sequence[ExcessRefund], events: Sequence[IssuerEvent]
+) -> CardAmount:
+    """Return what operators have sent back that no later `refund_reversal` has reported."""
+    return_times = [
+        refund.closed_at
+        for refund in refunds
+        if refund.state == ExcessRefundState.RETURNED and refund.closed_at
+    ]
+    if not return_times:
+        return ZERO_AMOUNT
+    returned = sum_excess_refunds(refunds, ExcessRefundState.RETURNED)
+    reported = sum_amounts(
+        event.amount
+        for event in events
+        if event.type == EventType.REFUND_REVERSAL and event.created_at >= min(return_times)
+    )
+    return returned - reported.limit_amount(returned)
+
+
+def close_excess_refund(refund: ExcessRefund, state: ExcessRefundState) -> None:
+    refund.state = state
+    refund.closed_at = timezone.now()
+    refund.save(update_fields=["state", "closed_at"])
+    post_from_settlement(Account.SUSPENSE, -refund.amount_aud, HOME_CURRENCY)
+
+
+def set_open_excess(
+    records: PurchaseRecords, refunds: Sequence[ExcessRefund], excess: CardAmount
+) -> None:
+    """Make `excess` the amount that waits for an operator.
+
+    Another amount gets another record, so that an operator decides only the amount that they saw.
+    """
+    if excess.aud == sum_excess_refunds(refunds, ExcessRefundState.OPEN).aud:
+        return
+    for refund in refunds:
+        if refund.state == ExcessRefundState.OPEN:
+            close_excess_refund(refund, ExcessRefundState.SUPERSEDED)
+    if excess.aud > 0:
+        ExcessRefund.objects.create(
+            **records.lookups,
+            purchase=records.purchase,
+            local_amount=excess.local,
+            amount_aud=excess.aud,
+        )
+        post_from_settlement(Account.SUSPENSE, excess.aud, HOME_CURRENCY)

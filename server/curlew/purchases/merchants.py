@@ -8,8 +8,9 @@ from pathlib import Path
 from curlew.ledger.models import MerchantCategory
 
 STANDARD_HOLD_LIFETIME = timedelta(days=10)
-# For accommodation and vehicle rental, which charge at the end of a stay.
+# For accommodation, cruises and vehicle rental, which charge at the end of a stay.
 EXTENDED_HOLD_LIFETIME = timedelta(days=31)
+CRUISE_MCC = "4411"
 VEHICLE_RENTAL_MCCS = {str(mcc) for mcc in (*range(3351, 3501), 7512, 7513, 7519)}
 
 
@@ -47,6 +48,7 @@ def is_cash_mcc(mcc: str) -> bool:
 
 def get_hold_lifetime(mcc: str) -> timedelta:
     """Return how long a hold lasts if the issuer neither captures nor expires it."""
-    if mcc in VEHICLE_RENTAL_MCCS or get_merchant_category(mcc) == MerchantCategory.ACCOMMODATION:
+    is_accommodation = get_merchant_category(mcc) == MerchantCategory.ACCOMMODATION
+    if is_accommodation or mcc == CRUISE_MCC or mcc in VEHICLE_RENTAL_MCCS:
         return EXTENDED_HOLD_LIFETIME
     return STANDARD_HOLD_LIFETIME

@@ -2,26 +2,51 @@ from decimal import Decimal
 
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from curlew.cards.models import Card
 from curlew.core.model_fields import LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
 from curlew.core.money import ZERO
 from curlew.ledger.models import Transaction
+from curlew.purchases.amounts import CardAmount, get_wallet_currency
 from curlew.users.models import User
 
 
 class EventType(models.TextChoices):
+    """Events with the same `occurred_at` are replayed in this order."""
+
     AUTHORIZATION = "authorization"
+    PURCHASE = "purchase"
     INCREMENT = "increment"
+    ADVICE = "advice"
+    CAPTURE = "capture"
     REVERSAL = "reversal"
     EXPIRY = "expiry"
-    CAPTURE = "capture"
+    CAPTURE_REVERSAL = "capture_reversal"
+    REFUND_AUTHORIZATION = "refund_authorization"
     REFUND = "refund"
+    REFUND_REVERSAL = "refund_reversal"
+    DECLINE = "decline"
+    BALANCE_INQUIRY = "balance_inquiry"
 
 
 # The events that ask for a decision. The others report what has already happened.
-HOLD_REQUEST_TYPES = (EventType.AUTHORIZATION, EventType.INCREMENT)
+REQUEST_TYPES = (
+    EventType.AUTHORIZATION,
+    EventType.PURCHASE,
+    EventType.INCREMENT,
+    EventType.BALANCE_INQUIRY,
+)
+HOLD_TYPES = (EventType.AUTHORIZATION, EventType.INCREMENT, EventType.ADVICE)
+CHARGE_TYPES = (*HOLD_TYPES, EventType.PURCHASE, EventType.CAPTURE)
+# The events that are matched to a purchase if they do not name one.
+MATCHED_TYPES = (
+    EventType.CAPTURE_REVERSAL,
+    EventType.REFUND_AUTHORIZATION,
+    EventType.REFUND,
+    EventType.REFUND_REVERSAL,
+)
 
 
 class PaymentChannel(models.TextChoices):
@@ -40,35 +65,95 @@ class DeclineReason(models.TextChoices):
     ATM_DISABLED = "atm_disabled", "ATM disabled"
     DAILY_LIMIT_EXCEEDED = "daily_limit_exceeded"
     DCC_BLOCKED = "dcc_blocked", "DCC blocked"
+    # The values of ISSUER_DECLINE_REASONS.
+    INCORRECT_PIN = "incorrect_pin", "Incorrect PIN"
+    PIN_BLOCKED = "pin_blocked", "PIN blocked"
+    INCORRECT_CVV = "incorrect_cvv", "Incorrect CVV"
+    INCORRECT_EXPIRY = "incorrect_expiry"
+    CARD_EXPIRED = "card_expired"
+    SUSPECTED_FRAUD = "suspected_fraud"
+    TIMEOUT = "timeout"
+    OTHER = "other"
+
+
+# The reasons that a `decline` event reports. Curlew cannot check whether they still apply.
+ISSUER_DECLINE_REASONS = (
+    DeclineReason.INCORRECT_PIN,
+    DeclineReason.PIN_BLOCKED,
+    DeclineReason.INCORRECT_CVV,
+    DeclineReason.INCORRECT_EXPIRY,
+    DeclineReason.CARD_EXPIRED,
+    DeclineReason.SUSPECTED_FRAUD,
+    DeclineReason.TIMEOUT,
+    DeclineReason.OTHER,
+)
+
+
+class NoEffectReason(models.TextChoices):
+    """Why an accepted event changed nothing when it arrived."""
+
+    CARD_CHECK = "card_check", "It only checked the card or its balance"
+    ALREADY_DECLINED = "already_declined", "Its request was already listed as declined"
+    NO_PURCHASE = "no_purchase", "No purchase had its reference yet"
+    TOTALS_UNCHANGED = "totals_unchanged", "Other events or a dispute had already covered it"
 
 
 class IssuerEvent(BaseModel):
-    """One message from the card issuer, with the reply that it got."""
+    """One message from the card issuer, with the response that it got."""
 
     issuer_ref = models.CharField(max_length=200, unique=True)
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+", db_index=False)
     card = models.ForeignKey(Card, on_delete=models.PROTECT, related_name="+", db_index=False)
     authorization_ref = models.CharField(max_length=200)
-    type = models.CharField(max_length=16, choices=EventType)
+    # The reference that the issuer sent, if the event was matched to another purchase.
+    original_ref = models.CharField(max_length=200, blank=True)
+    type = models.CharField(max_length=24, choices=EventType)
+    occurred_at = models.DateTimeField(default=timezone.now)
+    # After a partial approval, these are the approved amounts.
     local_amount = models.DecimalField(**LOCAL_AMOUNT)
     local_currency = models.CharField(max_length=3)
     billing_amount = models.DecimalField(**WALLET_AMOUNT)
+    # The ATM owner's part of `local_amount`.
+    operator_fee = models.DecimalField(**LOCAL_AMOUNT, default=ZERO)
     is_final = models.BooleanField(default=False)
+    # The phone wallet's token that paid.
+    token_ref = models.CharField(max_length=200, blank=True)
+    # On a `decline`: the `issuer_ref` of the request that it voids, and the issuer's reason.
+    request_ref = models.CharField(max_length=200, blank=True)
+    issuer_decline_reason = models.CharField(max_length=40, choices=DeclineReason, blank=True)
+
     decline_reason = models.CharField(max_length=40, choices=DeclineReason, blank=True)
+    is_partial_approval = models.BooleanField(default=False)
+    # On an approved `balance_inquiry`, in `wallet_currency`.
+    available_amount = models.DecimalField(**WALLET_AMOUNT, null=True)
+    # On a refund with no purchase: whether it fitted in the day's allowance for such refunds.
+    is_within_allowance = models.BooleanField(default=False)
+    daily_spend_change_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+    no_effect_reason = models.CharField(max_length=20, choices=NoEffectReason, blank=True)
 
     class Meta:
         indexes = [
             models.Index(fields=["user", "authorization_ref"], name="issuer_event_by_purchase"),
+            models.Index(fields=["original_ref"], name="issuer_event_by_original_ref"),
+            models.Index(fields=["request_ref"], name="issuer_event_by_request"),
             models.Index(
-                fields=["card", "created_at"],
-                condition=Q(type=EventType.INCREMENT),
-                name="issuer_event_increments",
+                fields=["user", "created_at"],
+                condition=Q(is_within_allowance=True),
+                name="issuer_event_allowed_refunds",
             ),
         ]
 
     @property
     def is_approved(self) -> bool:
         return not self.decline_reason
+
+    @property
+    def amount(self) -> CardAmount:
+        return CardAmount(self.local_amount, self.billing_amount)
+
+    @property
+    def wallet_currency(self) -> str:
+        return get_wallet_currency(self.local_currency)
 
 
 class Purchase(BaseModel):
@@ -96,25 +181,32 @@ class Purchase(BaseModel):
     is_declined = models.BooleanField(default=False)
     # Set on a decline for insufficient funds: the smallest load that would have covered it.
     decline_shortfall_aud = models.DecimalField(**WALLET_AMOUNT, null=True)
+    is_disputed = models.BooleanField(default=False)
+    # Whether any captured amount has been reversed.
+    is_charge_reversed = models.BooleanField(default=False)
 
-    # `held_amount` is in the wallet's currency. `hold_release_at` is null once the hold ends.
+    # `held_amount` is held in the transaction's wallet. `held_amount_aud` is the billing amount
+    # of the whole hold. `hold_release_at` is null once the hold ends.
     held_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
     held_amount_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
     hold_release_at = models.DateTimeField(null=True)
 
     captured_local_amount = models.DecimalField(**LOCAL_AMOUNT, default=ZERO)
     captured_amount_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
-    # Refunds and dispute credits together.
+    # The ATM owner's part of the price, in the local currency.
+    operator_fee = models.DecimalField(**LOCAL_AMOUNT, default=ZERO)
+    # Refunds and dispute credits together, up to the price.
     credited_local_amount = models.DecimalField(**LOCAL_AMOUNT, default=ZERO)
     credited_amount_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
-    # `held_amount_aud`, plus the share of `captured_amount_aud` that has not been credited.
+    # The part of `charged_amount_aud` that has not been credited.
     net_spent_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
 
-    # The part of the captures that a foreign wallet lacked, and the AUD that was taken for it.
-    shortfall_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
-    shortfall_amount_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
-    repaid_shortfall_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
-    repaid_shortfall_amount_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+    # The parts of the hold and the captures that a foreign wallet lacked, in its currency, and
+    # the AUD that was taken for them.
+    fallback_held_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+    fallback_held_amount_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+    fallback_debited_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+    fallback_debited_amount_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
 
     class Meta:
         constraints = [
@@ -138,6 +230,10 @@ class Purchase(BaseModel):
     def charged_amount_aud(self) -> Decimal:
         return self.held_amount_aud + self.captured_amount_aud
 
+    @property
+    def credited_amount(self) -> CardAmount:
+        return CardAmount(self.credited_local_amount, self.credited_amount_aud)
+
 
 class FundingSwap(BaseModel):
     """A swap that "Use my other wallets" made to cover a purchase."""
@@ -152,26 +248,66 @@ class FundingSwap(BaseModel):
         return -self.transaction.amount
 
 
-class PurchaseCredit(BaseModel):
-    """Links the history row of a refund or a dispute credit to its purchase."""
+class CreditKind(models.TextChoices):
+    # Settled. A REFUND row is negative if it takes a refund back.
+    REFUND = "refund"
+    DISPUTE = "dispute"
+    # Pending, or reversed if the money never came. These rows have no postings.
+    ANNOUNCED = "announced"
+    IN_REVIEW = "in_review"
 
-    purchase = models.ForeignKey(Purchase, on_delete=models.PROTECT, related_name="credits")
+
+class PurchaseCredit(BaseModel):
+    """Links the history row of a refund or a dispute credit to its issuer events."""
+
+    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+", db_index=False)
+    authorization_ref = models.CharField(max_length=200)
+    # Null while the refund matches no purchase.
+    purchase = models.ForeignKey(
+        Purchase, on_delete=models.PROTECT, null=True, related_name="credits"
+    )
     transaction = models.OneToOneField(
         Transaction, on_delete=models.PROTECT, related_name="purchase_credit"
     )
+    kind = models.CharField(max_length=10, choices=CreditKind)
+    # The part of a dispute credit that the merchant has since repaid, in the row's currency.
+    recovered_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+
+    class Meta:
+        indexes = [models.Index(fields=["user", "authorization_ref"], name="credit_by_purchase")]
 
 
 class ExcessRefundState(models.TextChoices):
     OPEN = "open"
     CREDITED = "credited"
     RETURNED = "returned"
+    # A later event raised the price or reversed the refund.
+    SUPERSEDED = "superseded"
 
 
 class ExcessRefund(BaseModel):
-    """The part of a merchant's refunds above the price, which waits for an operator."""
+    """A part of a merchant's refunds that is not credited automatically."""
 
-    purchase = models.ForeignKey(Purchase, on_delete=models.PROTECT, related_name="excess_refunds")
+    user = models.ForeignKey(
+        User, on_delete=models.PROTECT, related_name="excess_refunds", db_index=False
+    )
+    authorization_ref = models.CharField(max_length=200)
+    # Null while the refund matches no purchase.
+    purchase = models.ForeignKey(
+        Purchase, on_delete=models.PROTECT, null=True, related_name="excess_refunds"
+    )
+    local_amount = models.DecimalField(**LOCAL_AMOUNT, default=ZERO)
     amount_aud = models.DecimalField("amount (AUD)", **WALLET_AMOUNT)
     state = models.CharField(
         max_length=10, choices=ExcessRefundState, default=ExcessRefundState.OPEN
     )
+    closed_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["user", "authorization_ref"], name="excess_refund_by_purchase")
+        ]
+
+    @property
+    def amount(self) -> CardAmount:
+        return CardAmount(self.local_amount, self.amount_aud)

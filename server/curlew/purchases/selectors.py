@@ -1,47 +1,55 @@
+from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
-from curlew.cards.models import Card
-from curlew.core.dates import get_start_of_today
-from curlew.core.money import ZERO
-from curlew.purchases.models import EventType, IssuerEvent, Purchase
+from curlew.ledger.models import Wallet
+from curlew.purchases.allocation import get_allocation
+from curlew.purchases.models import IssuerEvent, Purchase
+from curlew.purchases.replay import list_effective_events
+from curlew.purchases.timeline import TimelineStep, build_timeline
 from curlew.users.models import User
 
 
-def list_approved_events(*, purchase: Purchase) -> list[IssuerEvent]:
-    return list(
-        IssuerEvent.objects.filter(
-            user_id=purchase.user_id,
-            authorization_ref=purchase.authorization_ref,
-            decline_reason="",
-        )
+@dataclass(frozen=True)
+class Hold:
+    """What a purchase holds in one wallet."""
+
+    purchase: Purchase
+    wallet: Wallet
+    amount: Decimal
+
+
+def list_issuer_events(*, user_id: UUID, authorization_ref: str) -> list[IssuerEvent]:
+    events = IssuerEvent.objects.filter(user_id=user_id, authorization_ref=authorization_ref)
+    return list(events.order_by("occurred_at"))
+
+
+def list_timeline_steps(*, purchase: Purchase) -> list[TimelineStep]:
+    if purchase.is_declined:
+        return []
+    events = list_issuer_events(
+        user_id=purchase.user_id, authorization_ref=purchase.authorization_ref
     )
+    return build_timeline(list_effective_events(events))
 
 
-def list_open_holds(*, user: User, wallet_id: UUID | None = None) -> QuerySet[Purchase]:
-    """Return the user's purchases that hold money, the next to be released first."""
-    purchases = user.purchases.filter(hold_release_at__isnull=False)
-    if wallet_id is not None:
-        wallet = get_object_or_404(user.wallets, id=wallet_id)
-        purchases = purchases.filter(transaction__wallet=wallet)
-    return purchases.select_related("transaction").order_by("hold_release_at", "id")
+def list_holds(*, user: User, purchases: QuerySet[Purchase]) -> list[Hold]:
+    """Return the open holds among the user's `purchases`, the next to be released first."""
+    wallets = {wallet.currency: wallet for wallet in user.wallets.all()}
+    held_purchases = purchases.filter(hold_release_at__isnull=False).select_related("transaction")
+    return [
+        Hold(purchase, wallets[currency], amount)
+        for purchase in held_purchases.order_by("hold_release_at", "id")
+        for currency, amount in get_allocation(purchase).held_by_currency.items()
+    ]
 
 
-def compute_daily_spend_aud(*, card: Card) -> Decimal:
-    """Return what counts toward the card's daily limit today.
-
-    That is what today's purchases hold or have captured, plus today's increments of older
-    purchases. A reversal frees the limit; a refund does not.
-    """
-    start_of_today = get_start_of_today()
-    purchases = card.purchases.filter(created_at__gte=start_of_today, is_declined=False)
-    increments = IssuerEvent.objects.filter(
-        card=card, type=EventType.INCREMENT, created_at__gte=start_of_today, decline_reason=""
-    ).exclude(authorization_ref__in=purchases.values("authorization_ref"))
-
-    charges_aud = purchases.values_list(F("held_amount_aud") + F("captured_amount_aud"), flat=True)
-    increments_aud = increments.values_list("billing_amount", flat=True)
-    return sum(charges_aud.union(increments_aud, all=True), ZERO)
+def list_open_holds(*, user: User, wallet_id: UUID | None = None) -> list[Hold]:
+    holds = list_holds(user=user, purchases=user.purchases.all())
+    if wallet_id is None:
+        return holds
+    wallet = get_object_or_404(user.wallets, id=wallet_id)
+    return [hold for hold in holds if hold.wallet == wallet]

@@ -7,13 +7,24 @@ from rest_framework import serializers
 from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES
 from curlew.core.errors import InvalidFieldError
 from curlew.core.model_fields import LOCAL_AMOUNT
-from curlew.core.money import round_half_up
-from curlew.core.serializer_fields import AmountField, MoneyField, WalletCurrencyField
+from curlew.core.money import ZERO, round_half_up
+from curlew.core.serializer_fields import (
+    AmountField,
+    MoneyField,
+    TimestampField,
+    WalletCurrencyField,
+)
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.core.text import convert_to_single_line
 from curlew.ledger.models import MerchantCategory
 from curlew.purchases.merchants import Merchant
-from curlew.purchases.models import HOLD_REQUEST_TYPES, EventType, PaymentChannel
+from curlew.purchases.models import (
+    ISSUER_DECLINE_REASONS,
+    REQUEST_TYPES,
+    DeclineReason,
+    EventType,
+    PaymentChannel,
+)
 
 MAX_MERCHANT_NAME_LENGTH = 200
 MAX_MERCHANT_CITY_LENGTH = 100
@@ -41,34 +52,62 @@ class MerchantField(serializers.Field):
         )
 
 
+def _build_optional_ref_field() -> serializers.CharField:
+    return serializers.CharField(max_length=200, required=False, allow_blank=True, allow_null=True)
+
+
 class ProcessCardEventSerializer(CamelCaseSerializer):
     id = serializers.CharField(max_length=200)
     type = serializers.ChoiceField(EventType.choices)
     card_ref = serializers.CharField(max_length=100)
-    authorization_ref = serializers.CharField(
-        max_length=200, default=None, allow_blank=True, allow_null=True
-    )
+    authorization_ref = _build_optional_ref_field()
     local_amount = AmountField(allow_zero=True)
     local_currency = serializers.RegexField("^[A-Z]{3}$")
     billing_amount = AmountField(allow_zero=True)
     payment_channel = serializers.ChoiceField(PaymentChannel.choices)
-    is_final = serializers.BooleanField(default=False)
     merchant = MerchantField()
+    is_final = serializers.BooleanField(required=False, allow_null=True)
+    occurred_at = TimestampField(required=False, allow_null=True)
+    operator_fee = AmountField(allow_zero=True, required=False, allow_null=True)
+    allows_partial_approval = serializers.BooleanField(required=False, allow_null=True)
+    token_ref = _build_optional_ref_field()
+    request_id = _build_optional_ref_field()
+    decline_reason = serializers.CharField(required=False, allow_blank=True, allow_null=True)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        # A refund or capture that names no authorization is a purchase of its own.
-        attrs["authorization_ref"] = attrs["authorization_ref"] or attrs["id"]
-        billing_amount = round_half_up(attrs["billing_amount"], HOME_CURRENCY)
-        local_amount = attrs["local_amount"].quantize(LOCAL_AMOUNT_PRECISION, ROUND_HALF_UP)
-        if local_amount == 0 and billing_amount > 0:
-            raise InvalidFieldError("localAmount", "localAmount is 0 but billingAmount is not.")
+        attrs = {name: value for name, value in attrs.items() if value not in (None, "")}
+        # An event that names no authorization starts a reference of its own.
+        attrs.setdefault("authorization_ref", attrs["id"])
+        return attrs | _normalize_amounts(attrs) | _normalize_decline(attrs)
 
-        if attrs["local_currency"] not in ISO_DECIMAL_PLACES:
-            if attrs["type"] in HOLD_REQUEST_TYPES:
-                raise InvalidFieldError("localCurrency", "localCurrency is not a known currency.")
-            # The money has already moved, so a new or withdrawn currency posts as AUD.
-            attrs["local_currency"], local_amount = HOME_CURRENCY, billing_amount
-        return attrs | {"local_amount": local_amount, "billing_amount": billing_amount}
+
+def _normalize_amounts(attrs: dict[str, Any]) -> dict[str, Any]:
+    currency = attrs["local_currency"]
+    billing_amount = round_half_up(attrs["billing_amount"], HOME_CURRENCY)
+    local_amount = attrs["local_amount"].quantize(LOCAL_AMOUNT_PRECISION, ROUND_HALF_UP)
+    if attrs["type"] == EventType.BALANCE_INQUIRY:
+        local_amount = billing_amount = ZERO
+    if local_amount == 0 and billing_amount > 0:
+        raise InvalidFieldError("localAmount", "localAmount is 0 but billingAmount is not.")
+
+    if currency not in ISO_DECIMAL_PLACES:
+        if attrs["type"] in REQUEST_TYPES:
+            raise InvalidFieldError("localCurrency", "localCurrency is not a known currency.")
+        # The money has already moved, so a new or withdrawn currency posts as AUD.
+        currency, local_amount = HOME_CURRENCY, billing_amount
+    return {
+        "local_currency": currency,
+        "local_amount": local_amount,
+        "billing_amount": billing_amount,
+    }
+
+
+def _normalize_decline(attrs: dict[str, Any]) -> dict[str, Any]:
+    if attrs["type"] != EventType.DECLINE:
+        return {"request_id": "", "decline_reason": ""}
+    # An unknown reason must not keep the request's hold in place.
+    is_known = attrs.get("decline_reason") in ISSUER_DECLINE_REASONS
+    return {} if is_known else {"decline_reason": DeclineReason.OTHER}
 
 
 class ListHoldsSerializer(CamelCaseSerializer):
@@ -76,15 +115,18 @@ class ListHoldsSerializer(CamelCaseSerializer):
 
 
 class HoldSerializer(CamelCaseSerializer):
-    transaction_id = serializers.UUIDField()
-    wallet_id = serializers.UUIDField(source="transaction.wallet_id")
-    merchant_name = serializers.CharField(source="transaction.merchant_name")
+    """What a purchase holds in one wallet. An increment can add a hold in the AUD wallet."""
+
+    transaction_id = serializers.UUIDField(source="purchase.transaction_id")
+    wallet_id = serializers.UUIDField(source="wallet.id")
+    merchant_name = serializers.CharField(source="purchase.transaction.merchant_name")
     merchant_category = serializers.ChoiceField(
-        MerchantCategory.choices, source="transaction.merchant_category"
+        MerchantCategory.choices, source="purchase.transaction.merchant_category"
     )
-    amount = MoneyField("transaction.currency", source="held_amount")
-    currency = WalletCurrencyField(source="transaction.currency")
+    amount = MoneyField("wallet.currency")
+    currency = WalletCurrencyField(source="wallet.currency")
     release_at = serializers.DateTimeField(
-        source="hold_release_at", help_text="The latest time at which the hold is released."
+        source="purchase.hold_release_at",
+        help_text="The latest time at which the hold is released.",
     )
-    created_at = serializers.DateTimeField()
+    created_at = serializers.DateTimeField(source="purchase.created_at")

@@ -8,6 +8,6 @@ from curlew.purchases.services import release_expired_hold
 
 @shared_task
 def release_expired_holds() -> None:
-    for purchase in Purchase.objects.filter(hold_release_at__lte=timezone.now()).only("user_id"):
+    for purchase in Purchase.objects.filter(hold_release_at__lte=timezone.now()):
         with isolate_failure(purchase.id):
             release_expired_hold(purchase=purchase)

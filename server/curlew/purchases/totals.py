@@ -1,125 +1,131 @@
-"""Derives a purchase's totals from its events, so that their order does not matter."""
+"""What each issuer event does to a purchase's totals."""
 
-from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
+from typing import assert_never
 
-from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES
-from curlew.core.money import ZERO, get_minor_unit, round_half_up
+from curlew.core.money import ZERO
+from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount
 from curlew.purchases.models import EventType, IssuerEvent
-from curlew.rates.rate_table import RATE_CONTEXT
-
-# Keeps a conversion at an implausible rate within the amount columns.
-MAX_LOCAL_AMOUNT = Decimal(10) ** 12
 
 
-@dataclass(frozen=True, order=True)
-class CardAmount:
-    """An amount in the merchant's currency, and what the card network bills for it in AUD."""
-
-    local: Decimal
-    aud: Decimal
-
-    def __add__(self, other: "CardAmount") -> "CardAmount":
-        return CardAmount(self.local + other.local, self.aud + other.aud)
-
-    def __bool__(self) -> bool:
-        return bool(self.local or self.aud)
-
-    def deduct_amount(self, other: "CardAmount") -> "CardAmount":
-        """Return the difference, with a floor of zero."""
-        if other.local >= self.local:
-            return ZERO_AMOUNT
-        return CardAmount(self.local - other.local, max(self.aud - other.aud, ZERO))
-
-    def compute_share(self, local: Decimal) -> "CardAmount":
-        """Return the part that is worth `local` at the same rate, from zero to the whole."""
-        if local >= self.local:
-            return self
-        if local <= 0:
-            return ZERO_AMOUNT
-        return CardAmount(local, round_half_up(self.aud * local / self.local, HOME_CURRENCY))
-
-    def compute_rate(self, local_currency: str) -> Decimal | None:
-        """Return AUD per local unit, or None if nothing is converted."""
-        if local_currency == HOME_CURRENCY or self.local == 0:
-            return None
-        return RATE_CONTEXT.divide(self.aud, self.local)
-
-    def get_wallet_amount(self, wallet_currency: str) -> Decimal:
-        """Return this amount for the AUD wallet, or for the wallet of the local currency."""
-        if wallet_currency == HOME_CURRENCY:
-            return self.aud
-        return round_half_up(self.local, wallet_currency)
-
-
-ZERO_AMOUNT = CardAmount(ZERO, ZERO)
-
-
-@dataclass(frozen=True)
+@dataclass
 class PurchaseTotals:
     local_currency: str
-    authorized: CardAmount
-    reversed: CardAmount
-    captured: CardAmount
-    refunded: CardAmount
-    has_final_capture: bool
-    has_expired: bool
+    held: CardAmount = ZERO_AMOUNT
+    # A refund that the merchant has announced and not yet sent.
+    announced: CardAmount = ZERO_AMOUNT
+    # The largest authorization or hold so far.
+    authorized: CardAmount = ZERO_AMOUNT
+    # The ATM owner's fee that was reported last.
+    operator_fee: Decimal = ZERO
+
+    # Gross sums, from which `captured` and `refunded` are derived.
+    captures: CardAmount = ZERO_AMOUNT
+    capture_reversals: CardAmount = ZERO_AMOUNT
+    refunds: CardAmount = ZERO_AMOUNT
+    refund_reversals: CardAmount = ZERO_AMOUNT
+    # The part of `refunds` that may be credited while there is no purchase.
+    allowed_refunds: CardAmount = ZERO_AMOUNT
+
+    # The local amounts of the current authorization that captures have used, and that an expiry
+    # or a final capture has released.
+    used_local: Decimal = ZERO
+    released_local: Decimal = ZERO
 
     @property
-    def outstanding(self) -> CardAmount:
-        """The authorized amount that is neither reversed nor captured."""
-        local = self.authorized.local - self.reversed.local - self.captured.local
-        return self.authorized.compute_share(local)
+    def captured(self) -> CardAmount:
+        """The net captures. Refund reversals above the refunds count as captures."""
+        net_captures = self.captures.deduct_amount(self.capture_reversals)
+        return net_captures + self.refund_reversals.deduct_amount(self.refunds)
 
     @property
-    def held(self) -> CardAmount:
-        return ZERO_AMOUNT if self.has_final_capture or self.has_expired else self.outstanding
+    def refunded(self) -> CardAmount:
+        """The net refunds. Capture reversals above the captures count as refunds."""
+        net_refunds = self.refunds.deduct_amount(self.refund_reversals)
+        return net_refunds + self.capture_reversals.deduct_amount(self.captures)
 
     @property
     def charged(self) -> CardAmount:
-        """What the purchase has taken from the user's balances, before refunds."""
+        """What the purchase takes from the user's balances, before refunds."""
         return self.captured + self.held
 
+    def get_charged_amount(self, wallet_currency: str) -> Decimal:
+        """Return `charged` for one wallet. Each part rounds on its own, as its postings do."""
+        captured_amount = self.captured.get_wallet_amount(wallet_currency)
+        return captured_amount + self.held.get_wallet_amount(wallet_currency)
 
-def convert_event_amount(
-    event: IssuerEvent, events: Sequence[IssuerEvent], local_currency: str
-) -> CardAmount:
-    """Return the amount of `event` in `local_currency`.
+    def apply_event(self, event: IssuerEvent, amount: CardAmount) -> None:
+        """Add `event`, whose amount in `local_currency` is `amount`."""
+        event_type = EventType(event.type)
+        match event_type:
+            case EventType.AUTHORIZATION:
+                self._apply_authorization(amount)
+            case EventType.INCREMENT:
+                self.held += amount
+            case EventType.ADVICE:
+                self.held = amount.prorate_amount(amount.local - self.used_local)
+            case EventType.REVERSAL:
+                self._apply_reversal(amount)
+            case EventType.EXPIRY:
+                self._release_hold()
+            case EventType.CAPTURE:
+                self._apply_capture(amount, is_final=event.is_final)
+            case EventType.PURCHASE:
+                self.captures += amount
+            case EventType.CAPTURE_REVERSAL:
+                self.capture_reversals += amount
+            case EventType.REFUND_AUTHORIZATION:
+                self.announced = amount
+            case EventType.REFUND:
+                self._apply_refund(amount, is_within_allowance=event.is_within_allowance)
+            case EventType.REFUND_REVERSAL:
+                self.refund_reversals += amount
+            case EventType.DECLINE | EventType.BALANCE_INQUIRY:
+                pass
+            case _:
+                assert_never(event_type)
+        self.authorized = max(self.authorized, self.held)
+        if event.operator_fee and event.local_currency == self.local_currency:
+            self.operator_fee = event.operator_fee
 
-    An event in another currency, such as an AUD refund of a EUR purchase, converts through its
-    billing amount at the rate of the first of `events` in `local_currency`, which later events
-    cannot change.
-    """
-    if event.local_currency == local_currency:
-        return CardAmount(event.local_amount, event.billing_amount)
-    reference = min(
-        (other for other in events if other.local_currency == local_currency),
-        key=lambda other: (other.local_amount == 0, other.created_at),
-    )
-    reference_aud = max(reference.billing_amount, get_minor_unit(HOME_CURRENCY))
-    local = min(event.billing_amount * reference.local_amount / reference_aud, MAX_LOCAL_AMOUNT)
-    minor_unit = Decimal(1).scaleb(-ISO_DECIMAL_PLACES[local_currency])
-    return CardAmount(local.quantize(minor_unit, ROUND_HALF_UP), event.billing_amount)
+    def _apply_authorization(self, amount: CardAmount) -> None:
+        """Hold the part of `amount` that the current authorization has not held or captured."""
+        if amount and self.authorized and not self.held:
+            # The earlier hold has ended, so this authorization reuses the reference.
+            self.used_local = self.released_local = ZERO
+        self.held += amount.prorate_amount(amount.local - self.held.local - self.used_local)
+        self.authorized = max(self.authorized, amount)
 
+    def _lower_hold(self, local: Decimal) -> Decimal:
+        """Lower the hold by `local`, and return the part of `local` that exceeded it."""
+        excess_local = max(local - self.held.local, ZERO)
+        self.held = self.held.prorate_amount(self.held.local - local)
+        return excess_local
 
-def compute_totals(events: Sequence[IssuerEvent], local_currency: str) -> PurchaseTotals:
-    """Sum the approved `events` of one purchase in `local_currency`."""
-    amounts: dict[str, list[CardAmount]] = defaultdict(list)
-    for event in events:
-        amounts[event.type].append(convert_event_amount(event, events, local_currency))
+    def _release_hold(self) -> None:
+        self.released_local += self.held.local
+        self.held = ZERO_AMOUNT
 
-    # An authorization that is sent again under a new event id must not be held twice.
-    authorization = max(amounts[EventType.AUTHORIZATION], default=ZERO_AMOUNT)
-    return PurchaseTotals(
-        local_currency=local_currency,
-        authorized=sum(amounts[EventType.INCREMENT], authorization),
-        reversed=sum(amounts[EventType.REVERSAL], ZERO_AMOUNT),
-        captured=sum(amounts[EventType.CAPTURE], ZERO_AMOUNT),
-        refunded=sum(amounts[EventType.REFUND], ZERO_AMOUNT),
-        has_final_capture=any(
-            event.type == EventType.CAPTURE and event.is_final for event in events
-        ),
-        has_expired=any(event.type == EventType.EXPIRY for event in events),
-    )
+    def _apply_capture(self, amount: CardAmount, *, is_final: bool) -> None:
+        excess_local = self._lower_hold(amount.local)
+        self.released_local = max(self.released_local - excess_local, ZERO)
+        self.used_local += amount.local
+        self.captures += amount
+        if is_final:
+            self._release_hold()
+
+    def _apply_reversal(self, amount: CardAmount) -> None:
+        """Lower the hold. An excess reverses captures, unless it only repeats a release."""
+        excess_local = self._lower_hold(amount.local)
+        if excess_local <= self.released_local:
+            self.released_local -= excess_local
+        else:
+            reversible_local = self.captures.local - self.capture_reversals.local
+            self.capture_reversals += amount.prorate_amount(min(excess_local, reversible_local))
+
+    def _apply_refund(self, amount: CardAmount, *, is_within_allowance: bool) -> None:
+        self.refunds += amount
+        self.announced = self.announced.prorate_amount(self.announced.local - amount.local)
+        if is_within_allowance:
+            self.allowed_refunds += amount

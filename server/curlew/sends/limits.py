@@ -1,14 +1,13 @@
 """The daily send cap and the negative-AUD rule, which sends and share payments have in common."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 
 from django.db.models import Sum
-from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.dates import get_start_of_day, get_start_of_today
+from curlew.core.dates import get_start_of_today, get_start_of_tomorrow
 from curlew.core.errors import CapExceededError
 from curlew.core.money import ZERO, format_money
 from curlew.ledger.models import TransactionState
@@ -51,7 +50,7 @@ def get_send_limits(*, user: User) -> SendLimits:
     require_verified_account(user)
     return SendLimits(
         remaining_today_aud=_compute_remaining_cap(user),
-        resets_at=get_start_of_day(timezone.localdate() + timedelta(days=1)),
+        resets_at=get_start_of_tomorrow(),
         shortfall_aud=_compute_aud_shortfall(user),
     )
 

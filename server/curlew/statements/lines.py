@@ -9,7 +9,7 @@ CREDIT_LABELS: dict[str, str] = {
     TransactionKind.SWAP: "Swap",
     TransactionKind.SEND: "Payment returned",
     TransactionKind.RECEIVE: "Money received",
-    TransactionKind.CARD_PURCHASE: "Hold released",
+    TransactionKind.CARD_PURCHASE: "Charge reversed",
     TransactionKind.REFUND: "Refund",
     TransactionKind.CASHBACK: "Cash back",
     TransactionKind.SPLIT_PAYMENT: "Split payment",
@@ -17,6 +17,7 @@ CREDIT_LABELS: dict[str, str] = {
 DEBIT_LABELS = CREDIT_LABELS | {
     TransactionKind.SEND: "Money sent",
     TransactionKind.CARD_PURCHASE: "Card purchase",
+    TransactionKind.REFUND: "Refund reversed",
     TransactionKind.CASHBACK: "Cash back reversed",
 }
 
@@ -27,6 +28,7 @@ class StatementLine:
 
     transaction: Transaction
     is_cash: bool
+    is_hold_change: bool
     posted_at: datetime
     currency: str
     amount: Decimal
@@ -35,7 +37,7 @@ class StatementLine:
     @property
     def type_label(self) -> str:
         if self.amount > 0:
-            return CREDIT_LABELS[self.transaction.kind]
+            return "Hold released" if self.is_hold_change else CREDIT_LABELS[self.transaction.kind]
         return "Cash withdrawal" if self.is_cash else DEBIT_LABELS[self.transaction.kind]
 
     @property

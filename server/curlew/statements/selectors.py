@@ -11,7 +11,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import F, Min, OuterRef, QuerySet, Subquery, Sum
+from django.db.models import F, Min, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
@@ -70,12 +70,15 @@ def _list_balance_changes(user: User, dates: DateRange) -> QuerySet[Posting, Any
     return (
         Posting.objects.filter(
             wallet__user=user,
-            account=Account.AVAILABLE,
             created_at__gte=dates.starts_at,
             created_at__lt=dates.ends_at,
         )
         .values("entry_id", "created_at", "currency", "transaction_id")
-        .annotate(net_amount=Sum("amount"), first_posting_id=Min("id"))
+        .annotate(
+            net_amount=Sum("amount", filter=Q(account=Account.AVAILABLE), default=ZERO),
+            held_change=Sum("amount", filter=Q(account=Account.HELD), default=ZERO),
+            first_posting_id=Min("id"),
+        )
         .exclude(net_amount=0)
         .order_by("first_posting_id")
     )
@@ -113,6 +116,7 @@ def _group_lines_by_currency(
             StatementLine(
                 transaction=transaction,
                 is_cash=transaction.is_cash,
+                is_hold_change=change["held_change"] != 0,
                 posted_at=change["created_at"].astimezone(dates.time_zone),
                 currency=currency,
                 amount=change["net_amount"],

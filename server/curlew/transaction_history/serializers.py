@@ -13,7 +13,10 @@ from curlew.disputes.models import DisputeState
 from curlew.disputes.selectors import is_disputable
 from curlew.disputes.serializers import DisputeSerializer
 from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind, TransactionState
-from curlew.purchases.models import DeclineReason, PaymentChannel, Purchase
+from curlew.purchases.declines import predict_retry
+from curlew.purchases.models import CreditKind, DeclineReason, PaymentChannel, Purchase
+from curlew.purchases.selectors import list_timeline_steps
+from curlew.purchases.timeline import StepType
 from curlew.transaction_history.selectors import find_split_id
 
 MAX_SEARCH_LENGTH = 100
@@ -66,6 +69,7 @@ class TransactionSerializer(CamelCaseSerializer):
     decline_reason = serializers.ChoiceField(DeclineReason.choices, allow_null=True)
     is_cash = serializers.SerializerMethodField()
     is_dcc = serializers.SerializerMethodField()
+    is_charge_reversed = serializers.SerializerMethodField()
     cashback = TransactionCashbackSerializer(source="cashback_entry", allow_null=True)
     dispute_state = serializers.ChoiceField(
         DisputeState.choices, source="purchase.dispute.state", allow_null=True
@@ -78,6 +82,10 @@ class TransactionSerializer(CamelCaseSerializer):
     def get_is_dcc(self, transaction: Transaction) -> bool:
         """Whether a terminal or ATM abroad charged in AUD, at its own rate."""
         return hasattr(transaction, "purchase") and transaction.purchase.is_dcc
+
+    def get_is_charge_reversed(self, transaction: Transaction) -> bool:
+        """Whether the merchant has reversed some or all of a captured amount."""
+        return hasattr(transaction, "purchase") and transaction.purchase.is_charge_reversed
 
     def to_representation(self, instance: Transaction) -> dict[str, Any]:
         fields = super().to_representation(instance)
@@ -109,6 +117,25 @@ class FundingSwapSerializer(CamelCaseSerializer):
     rate = RateField(source="transaction.rate")
 
 
+class TimelineStepSerializer(CamelCaseSerializer):
+    type = serializers.ChoiceField(StepType.choices)
+    occurred_at = serializers.DateTimeField()
+    amount = MoneyField("currency", help_text="The size of the change, in the local currency.")
+
+
+class RetryOutlookSerializer(CamelCaseSerializer):
+    blocker = serializers.ChoiceField(
+        DeclineReason.choices,
+        allow_null=True,
+        help_text="Null if the payment would be approved now. The issuer's own reasons remain.",
+    )
+    shortfall_aud = MoneyField(allow_null=True, help_text="What to load, if funds block it.")
+    debt_aud = MoneyField(allow_null=True, help_text="The AUD overdraft, if funds block it.")
+    can_use_other_wallets = serializers.BooleanField(
+        help_text="Whether turning on `usesOtherWallets` would get it approved."
+    )
+
+
 class PurchaseSerializer(CamelCaseSerializer):
     payment_channel = serializers.ChoiceField(PaymentChannel.choices)
     worth_aud = MoneyField(
@@ -116,7 +143,11 @@ class PurchaseSerializer(CamelCaseSerializer):
     )
     paid_from = serializers.SerializerMethodField()
     held_amount = MoneyField("transaction.currency")
+    fallback_held_amount_aud = MoneyField(help_text="Held in AUD beside a foreign `heldAmount`.")
     hold_release_at = serializers.DateTimeField(allow_null=True)
+    captured_amount = MoneyField("transaction.local_currency", source="captured_local_amount")
+    operator_fee = MoneyField("transaction.local_currency", help_text="Included in the price.")
+    timeline = serializers.SerializerMethodField()
     refunded_amount = MoneyField(
         "transaction.local_currency",
         source="credited_local_amount",
@@ -125,6 +156,7 @@ class PurchaseSerializer(CamelCaseSerializer):
     decline_shortfall_aud = MoneyField(
         allow_null=True, help_text="What to load after a decline for insufficient funds."
     )
+    retry = serializers.SerializerMethodField()
     funding_swaps = serializers.SerializerMethodField()
     dispute = DisputeSerializer(allow_null=True)
     can_dispute = serializers.SerializerMethodField()
@@ -134,8 +166,19 @@ class PurchaseSerializer(CamelCaseSerializer):
         transaction = purchase.transaction
         if transaction.state in (TransactionState.DECLINED, TransactionState.REVERSED):
             return []
-        payments = [transaction, *transaction.children.order_by("created_at")]
+        fallbacks = transaction.children.exclude(state=TransactionState.REVERSED)
+        payments = [transaction, *fallbacks.order_by("created_at")]
         return WalletPaymentSerializer(payments, many=True).data
+
+    @extend_schema_field(TimelineStepSerializer(many=True))
+    def get_timeline(self, purchase: Purchase) -> Any:
+        return TimelineStepSerializer(list_timeline_steps(purchase=purchase), many=True).data
+
+    @extend_schema_field(RetryOutlookSerializer(allow_null=True))
+    def get_retry(self, purchase: Purchase) -> Any:
+        if not purchase.is_declined:
+            return None
+        return RetryOutlookSerializer(predict_retry(purchase=purchase)).data
 
     @extend_schema_field(FundingSwapSerializer(many=True))
     def get_funding_swaps(self, purchase: Purchase) -> Any:
@@ -151,6 +194,12 @@ class TransactionDetailSerializer(TransactionSerializer):
     card = serializers.SerializerMethodField()
     purchase = PurchaseSerializer(allow_null=True)
     purchase_transaction_id = serializers.SerializerMethodField()
+    credit_kind = serializers.ChoiceField(
+        CreditKind.choices,
+        source="purchase_credit.kind",
+        allow_null=True,
+        help_text="On a refund row: its source or, if it is not settled, what it waits for.",
+    )
     split_id = serializers.SerializerMethodField()
     payout_return_reason = serializers.CharField(
         source="bank_payout.return_reason",
@@ -165,9 +214,10 @@ class TransactionDetailSerializer(TransactionSerializer):
         return TransactionCardSerializer(Card.objects.get(id=transaction.card_id)).data
 
     def get_purchase_transaction_id(self, transaction: Transaction) -> UUID | None:
-        """The purchase that this refund, funding swap or AUD shortfall belongs to."""
+        """The purchase that this refund, funding swap or AUD fallback belongs to."""
         if hasattr(transaction, "purchase_credit"):
-            return transaction.purchase_credit.purchase.transaction_id
+            purchase = transaction.purchase_credit.purchase
+            return purchase.transaction_id if purchase else None
         if hasattr(transaction, "funding_swap"):
             return transaction.funding_swap.purchase.transaction_id
         return transaction.parent_id if transaction.kind == TransactionKind.CARD_PURCHASE else None

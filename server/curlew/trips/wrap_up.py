@@ -9,7 +9,7 @@ from django.db.models import Q
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO
 from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
-from curlew.purchases.models import Purchase
+from curlew.purchases.selectors import Hold, list_holds
 from curlew.splits.models import ShareState, SplitState
 from curlew.trips.models import Trip
 from curlew.trips.selectors import WRAP_UP_PERIOD, list_trip_purchases
@@ -25,7 +25,7 @@ class UnsettledSplit:
 
 @dataclass(frozen=True)
 class TripWrapUp:
-    open_holds: list[Purchase]
+    open_holds: list[Hold]
     splits_to_collect: list[UnsettledSplit]
     splits_to_pay: list[UnsettledSplit]
     leftover_wallets: list[ValuedWallet]
@@ -33,11 +33,6 @@ class TripWrapUp:
     @property
     def leftover_aud(self) -> Decimal:
         return sum((wallet.balance_aud for wallet in self.leftover_wallets), ZERO)
-
-
-def _list_open_holds(trip: Trip) -> list[Purchase]:
-    held_purchases = list_trip_purchases(trip).filter(held_amount__gt=0)
-    return list(held_purchases.select_related("transaction").order_by("hold_release_at"))
 
 
 def _build_split_period_filter(trip: Trip) -> Q:
@@ -84,7 +79,7 @@ def _list_leftover_wallets(trip: Trip) -> list[ValuedWallet]:
 
 def build_trip_wrap_up(trip: Trip) -> TripWrapUp:
     return TripWrapUp(
-        open_holds=_list_open_holds(trip),
+        open_holds=list_holds(user=trip.user, purchases=list_trip_purchases(trip)),
         splits_to_collect=_list_splits_to_collect(trip),
         splits_to_pay=_list_splits_to_pay(trip),
         leftover_wallets=_list_leftover_wallets(trip),

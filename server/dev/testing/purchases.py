@@ -56,9 +56,14 @@ class PurchaseSimulator:
     def send_event(self, event_type: str, amount: str, **options: Any) -> dict[str, Any]:
         """Deliver an event and return the response. `options` are those of `build_event`."""
         event = self.build_event(event_type, amount, **options)
+        self.last_event_id = event["id"]
         response = deliver_issuer_webhook(CARD_EVENTS_PATH, event)
         assert response.status_code == 200, response.data
         return dict(response.data)
+
+    def send_unlinked_event(self, event_type: str, amount: str, **options: Any) -> dict[str, Any]:
+        """Deliver an event from the same merchant with no `authorizationRef`."""
+        return self.send_event(event_type, amount, authorization_ref="", **options)
 
     def settle_amount(self, amount: str) -> None:
         self.send_event("authorization", amount)

@@ -16,3 +16,13 @@ def get_balance_and_hold(user, currency="AUD"):
 def list_cashback(user):
     entries = CashbackEntry.objects.filter(user=user)
     return [(str(entry.amount_aud), entry.state) for entry in entries]
+
+
+def list_rows(user, kind):
+    """Return the state, amount and currency of each row of `kind`, oldest first."""
+    rows = user.transactions.filter(kind=kind).order_by("created_at", "amount")
+    return list(rows.values_list("state", "amount", "currency"))
+
+
+def list_open_excess_refunds(user):
+    return list(user.excess_refunds.filter(state="open").values_list("amount_aud", flat=True))

@@ -42,9 +42,34 @@ def test_atm_with_an_eligible_category_code_earns_no_cashback(card, user):
 def test_partial_refund_keeps_cashback_on_the_remaining_local_share(paris_purchase, user):
     paris_purchase.settle_amount("40")
 
-    paris_purchase.send_event("refund", "10", rate="2")
+    paris_purchase.send_event("refund", "10", rate="1.50")
 
     assert list_cashback(user) == [("0.99", "pending")]
+
+
+def test_cashback_stays_within_2_percent_after_a_refund_at_a_higher_rate(paris_purchase, user):
+    paris_purchase.settle_amount("40")
+
+    paris_purchase.send_event("refund", "10", rate="2")
+
+    assert list_cashback(user) == [("0.92", "pending")]
+
+
+def test_capture_reversal_lowers_the_cashback(paris_purchase, user):
+    paris_purchase.settle_amount("40")
+
+    paris_purchase.send_event("capture_reversal", "10")
+
+    assert list_cashback(user) == [("0.99", "pending")]
+
+
+def test_refund_reversal_restores_the_cashback(paris_purchase, user):
+    paris_purchase.settle_amount("40")
+    paris_purchase.send_event("refund", "40")
+
+    paris_purchase.send_event("refund_reversal", "40")
+
+    assert list_cashback(user) == [("1.32", "pending")]
 
 
 def test_full_refund_at_a_lower_rate_reverses_all_cashback(paris_purchase, user):

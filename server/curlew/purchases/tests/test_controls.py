@@ -59,21 +59,21 @@ def test_frozen_card_does_not_affect_the_other_card(card, user):
 def test_control_declines_only_its_channel(card, disabled_channel):
     update_record(card, **{f"is_{disabled_channel}_enabled": False})
 
-    replies = {
+    responses = {
         channel: authorize_amount(card, "10", payment_channel=channel)
         for channel in ["online", "in_store", "atm"]
     }
 
-    assert replies.pop(disabled_channel) == build_decline(f"{disabled_channel}_disabled")
-    assert list(replies.values()) == [APPROVAL, APPROVAL]
+    assert responses.pop(disabled_channel) == build_decline(f"{disabled_channel}_disabled")
+    assert list(responses.values()) == [APPROVAL, APPROVAL]
 
 
 def test_daily_limit_can_be_reached_but_not_exceeded(card):
     update_record(card, daily_limit_aud=50)
 
-    replies = [authorize_amount(card, amount) for amount in ["30", "20", "0.01"]]
+    responses = [authorize_amount(card, amount) for amount in ["30", "20", "0.01"]]
 
-    assert replies == [APPROVAL, APPROVAL, LIMIT_DECLINE]
+    assert responses == [APPROVAL, APPROVAL, LIMIT_DECLINE]
 
 
 def test_daily_limit_counts_the_aud_value_of_a_foreign_wallet_purchase(card, paris_purchase, user):
@@ -114,6 +114,47 @@ def test_daily_limit_counts_an_increment_of_an_older_purchase(card, purchase, cl
     purchase.send_event("increment", "50")
 
     assert authorize_amount(card, "1") == LIMIT_DECLINE
+
+
+def test_daily_limit_counts_a_reused_reference_of_an_older_purchase(card, purchase, clock):
+    update_record(card, daily_limit_aud=50)
+    purchase.settle_amount("1")
+    clock.shift(timedelta(days=2))
+    purchase.settle_amount("50")
+
+    assert purchase.send_event("authorization", "1") == LIMIT_DECLINE
+
+
+def test_daily_limit_counts_a_request_that_is_dated_yesterday(card):
+    update_record(card, daily_limit_aud=50)
+    authorize_amount(card, "50", occurred_at=timezone.now() - timedelta(days=1))
+
+    assert authorize_amount(card, "1") == LIMIT_DECLINE
+
+
+def test_release_of_an_older_hold_does_not_raise_the_daily_limit(card, purchase, clock):
+    update_record(card, daily_limit_aud=50)
+    purchase.send_event("authorization", "50")
+    clock.shift(timedelta(days=1))
+    purchase.send_event("reversal", "50")
+
+    assert authorize_amount(card, "50.01") == LIMIT_DECLINE
+
+
+def test_refund_does_not_free_the_daily_limit(card, purchase):
+    update_record(card, daily_limit_aud=50)
+    purchase.settle_amount("50")
+    purchase.send_event("refund", "50")
+
+    assert authorize_amount(card, "1") == LIMIT_DECLINE
+
+
+def test_card_shows_what_is_left_of_its_daily_limit(api, card):
+    update_record(card, daily_limit_aud=50)
+
+    authorize_amount(card, "30")
+
+    assert api.get("/api/v1/cards").json()[0]["dailyLimitRemainingAUD"] == "20.00"
 
 
 def test_daily_limit_resets_at_midnight_in_sydney(card, clock):
@@ -173,6 +214,14 @@ def test_allow_once_covers_the_increments_of_its_purchase(card):
     purchase.send_event("authorization", "10")
 
     assert purchase.send_event("increment", "10") == APPROVAL
+
+
+def test_allow_once_does_not_cover_a_reused_reference(card):
+    allow_dcc_once(card)
+    purchase = PurchaseSimulator(card, merchant=PARIS_RESTAURANT)
+    purchase.settle_amount("10")
+
+    assert purchase.send_event("authorization", "10") == DCC_DECLINE
 
 
 def test_allow_once_expires(card, clock):

@@ -196,7 +196,7 @@ def test_repeated_event_has_no_second_effect(purchase, user):
     assert get_balance_and_hold(user) == (150, 0)
 
 
-def test_repeated_event_gets_the_first_reply(purchase, user):
+def test_repeated_event_gets_the_first_response(purchase, user):
     event = purchase.build_event("authorization", "250")
     deliver_issuer_webhook(CARD_EVENTS_PATH, event)
     fund_wallet(user, "100")

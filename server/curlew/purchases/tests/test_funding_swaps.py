@@ -90,8 +90,8 @@ def test_decline_shortfall_is_the_smallest_sufficient_load(
 
     fund_wallet(user, str(get_decline_shortfall(user) + Decimal(difference)))
 
-    reply = start_paris_purchase(card).send_event("authorization", "333.33")
-    assert reply["approved"] is is_approved
+    response = start_paris_purchase(card).send_event("authorization", "333.33")
+    assert response["approved"] is is_approved
 
 
 def test_decline_shortfall_uses_the_network_rate_if_that_needs_less(card, user):

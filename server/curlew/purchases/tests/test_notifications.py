@@ -1,5 +1,11 @@
+from datetime import timedelta
+
+import pytest
+
+from curlew.cashback.tasks import pay_due_cashback
+from curlew.purchases.messages import DECLINE_MESSAGES
 from curlew.purchases.models import DeclineReason
-from curlew.purchases.notifications import DECLINE_MESSAGES
+from dev.testing.factories import fund_wallet
 
 
 def list_messages(user):
@@ -9,13 +15,17 @@ def list_messages(user):
 def test_authorized_and_captured_purchase_notifies_once(paris_purchase, user):
     paris_purchase.settle_amount("40")
 
-    assert list_messages(user) == [("EUR 40.00 at Chez Margot", "Paid from your AUD wallet.")]
+    assert list_messages(user) == [
+        ("EUR 40.00 at Chez Margot", "AUD 66.00 is on hold in your AUD wallet.")
+    ]
 
 
 def test_capture_with_no_authorization_notifies(paris_purchase, user):
     paris_purchase.send_event("capture", "40")
 
-    assert list_messages(user) == [("EUR 40.00 at Chez Margot", "Paid from your AUD wallet.")]
+    assert list_messages(user) == [
+        ("EUR 40.00 at Chez Margot", "Paid AUD 66.00 from your AUD wallet.")
+    ]
 
 
 def test_capture_that_overdraws_says_what_to_load(purchase, user):
@@ -46,3 +56,61 @@ def test_refund_names_the_credited_wallet(paris_purchase, user):
     paris_purchase.send_event("refund", "40")
 
     assert user.notifications.get().body == "We've added EUR 40.00 to your EUR wallet."
+
+
+def test_raised_hold_names_both_wallets(paris_purchase, user):
+    fund_wallet(user, "320", "EUR")
+    paris_purchase.send_event("authorization", "300")
+
+    paris_purchase.send_event("increment", "50")
+
+    assert list_messages(user)[-1] == (
+        "Hold raised to EUR 350.00 at Chez Margot",
+        "EUR 300.00 is on hold in your EUR wallet and AUD 82.50 is on hold in your AUD wallet.",
+    )
+
+
+@pytest.mark.parametrize(
+    ("amount", "rate", "expected_aud"),
+    [("30.00", "1.65", "49.50"), ("44.00", "1.65", "72.60"), ("40.00", "1.70", "68.00")],
+)
+def test_final_charge_that_differs_from_the_hold_notifies(
+    paris_purchase, user, amount, rate, expected_aud
+):
+    paris_purchase.send_event("authorization", "40")
+
+    paris_purchase.send_event("capture", amount, rate=rate)
+
+    assert list_messages(user)[-1] == (
+        f"Final charge: EUR {amount} at Chez Margot",
+        f"Paid AUD {expected_aud} from your AUD wallet. The hold was AUD 66.00 in your AUD wallet.",
+    )
+
+
+@pytest.mark.parametrize(
+    ("events", "expected_title"),
+    [
+        ([("capture_reversal", "40")], "Charge reversed"),
+        ([("refund_authorization", "40")], "Refund on its way"),
+        ([("refund_authorization", "40"), ("refund_authorization", "0")], "Refund cancelled"),
+        ([("refund", "40"), ("refund_reversal", "40")], "Refund reversed"),
+        ([("refund", "90")], "Checking a refund"),
+    ],
+)
+def test_event_after_the_capture_notifies(purchase, user, events, expected_title):
+    purchase.settle_amount("80")
+
+    for event_type, amount in events:
+        purchase.send_event(event_type, amount)
+
+    assert list_messages(user)[-1][0] == f"{expected_title}: Brunswick Books"
+
+
+def test_cashback_debit_notifies(paris_purchase, user, clock):
+    paris_purchase.settle_amount("40")
+    clock.shift(timedelta(days=31))
+    pay_due_cashback()
+
+    paris_purchase.send_event("refund", "40")
+
+    assert "AUD 1.32 of cash back" in dict(list_messages(user))["Cash back reversed"]

@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from curlew.core.currencies import ISO_DECIMAL_PLACES
-from curlew.purchases.tests.helpers import APPROVAL, build_decline, get_balance_and_hold
+from curlew.purchases.tests.helpers import build_decline, get_balance_and_hold
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator
 from dev.testing.records import get_nonzero_balances
@@ -87,21 +87,48 @@ def test_capture_that_no_wallet_covers_overdraws_aud(paris_purchase, user):
     assert get_nonzero_balances(user) == {"AUD": "-130", "EUR": "10"}
 
 
-def test_foreign_wallet_pays_while_aud_is_negative(purchase, paris_purchase, user):
-    purchase.send_event("capture", "220")
-    fund_wallet(user, "40", "EUR")
+@pytest.fixture
+def raised_hold(paris_purchase, user):
+    """A hold of EUR 300 and an increment of EUR 50, with EUR 320 in the wallet."""
+    fund_wallet(user, "320", "EUR")
+    paris_purchase.send_event("authorization", "300")
+    paris_purchase.send_event("increment", "50", rate="1.70")
+    return paris_purchase
 
-    assert paris_purchase.send_event("authorization", "40") == APPROVAL
+
+def test_increment_that_a_foreign_wallet_cannot_cover_is_held_from_aud(raised_hold, user):
+    assert get_balance_and_hold(user, "EUR") == (20, 300)
+    assert get_balance_and_hold(user, "AUD") == (115, 85)
 
 
-def test_increment_that_a_foreign_wallet_cannot_cover_moves_the_hold_to_aud(paris_purchase, user):
-    fund_wallet(user, "50", "EUR")
-    paris_purchase.send_event("authorization", "50")
+def test_capture_of_a_hold_from_two_wallets_takes_the_foreign_currency_first(raised_hold, user):
+    raised_hold.send_event("capture", "350")
 
-    paris_purchase.send_event("increment", "30")
+    assert get_balance_and_hold(user, "EUR") == (0, 0)
+    assert get_balance_and_hold(user, "AUD") == (Decimal("150.50"), 0)
 
-    assert get_balance_and_hold(user, "EUR") == (50, 0)
-    assert get_balance_and_hold(user, "AUD") == (68, 132)
+
+def test_reversal_of_a_hold_from_two_wallets_releases_aud_first(raised_hold, user):
+    raised_hold.send_event("reversal", "60")
+
+    assert get_balance_and_hold(user, "EUR") == (30, 290)
+    assert get_balance_and_hold(user, "AUD") == (200, 0)
+
+
+def test_increment_that_neither_wallet_covers_records_only_its_own_shortfall(raised_hold, user):
+    raised_hold.send_event("increment", "100")
+
+    assert user.purchases.get(is_declined=True).decline_shortfall_aud == 50
+
+
+def test_charges_in_two_currencies_are_paid_from_aud_at_their_billing_amounts(card, user):
+    fund_wallet(user, "100000", "IDR")
+    purchase = PurchaseSimulator(card, "IDR", "0.0001")
+    purchase.send_event("capture", "1", is_final=False)
+
+    purchase.send_event("capture", "150", local_currency="AUD", rate="1")
+
+    assert get_nonzero_balances(user) == {"AUD": "50", "IDR": "100000"}
 
 
 def test_capture_in_aud_of_a_hold_in_eur_debits_aud(paris_purchase, user):

@@ -20,11 +20,11 @@ def test_signed_event_is_accepted(client, payload):
     assert post_payload(client, payload, build_signature_headers(payload)).json() == APPROVAL
 
 
-def test_unsigned_event_is_refused(client, payload):
+def test_unsigned_event_is_rejected(client, payload):
     assert post_payload(client, payload, {}).status_code == 401
 
 
-def test_signature_of_another_body_is_refused(client, payload):
+def test_signature_of_another_body_is_rejected(client, payload):
     assert post_payload(client, payload, build_signature_headers("{}")).status_code == 401
 
 
@@ -37,17 +37,17 @@ def test_signature_of_another_body_is_refused(client, payload):
         {"webhook-timestamp": "1e400"},
     ],
 )
-def test_malformed_signature_header_is_refused(client, payload, malformed_headers):
+def test_malformed_signature_header_is_rejected(client, payload, malformed_headers):
     headers = build_signature_headers(payload) | malformed_headers
 
     assert post_payload(client, payload, headers).status_code == 401
 
 
-def test_body_that_is_not_utf_8_is_refused(client, payload):
+def test_body_that_is_not_utf_8_is_rejected(client, payload):
     assert post_payload(client, b"\xff", build_signature_headers(payload)).status_code == 401
 
 
-def test_signature_older_than_300_seconds_is_refused(client, payload, clock):
+def test_signature_older_than_300_seconds_is_rejected(client, payload, clock):
     headers = build_signature_headers(payload)
     clock.shift(301)
 
@@ -66,16 +66,16 @@ def test_signature_older_than_300_seconds_is_refused(client, payload, clock):
         {"cardRef": ""},
     ],
 )
-def test_invalid_authorization_is_refused(purchase, invalid_fields):
+def test_invalid_authorization_is_rejected(purchase, invalid_fields):
     event = purchase.build_event("authorization", "50") | invalid_fields
 
     assert deliver_issuer_webhook(CARD_EVENTS_PATH, event).status_code == 400
 
 
 def test_authorization_on_an_unknown_card_is_declined(purchase):
-    reply = purchase.send_event("authorization", "50", card_ref="card_unknown")
+    response = purchase.send_event("authorization", "50", card_ref="card_unknown")
 
-    assert reply == build_decline("unknown_card")
+    assert response == build_decline("unknown_card")
 
 
 def test_capture_on_an_unknown_card_is_not_acknowledged(purchase):
@@ -122,3 +122,10 @@ def test_refund_with_no_authorization_reference_is_credited(purchase, user):
     deliver_issuer_webhook(CARD_EVENTS_PATH, event)
 
     assert get_balance_and_hold(user) == (250, 0)
+
+
+def test_null_optional_fields_are_ignored(purchase):
+    names = ["isFinal", "occurredAt", "operatorFee", "allowsPartialApproval", "tokenRef"]
+    event = purchase.build_event("authorization", "50") | dict.fromkeys(names)
+
+    assert deliver_issuer_webhook(CARD_EVENTS_PATH, event).data == APPROVAL

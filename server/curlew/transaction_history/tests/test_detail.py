@@ -139,5 +139,5 @@ def test_detail_runs_a_fixed_number_of_queries(api, user, card, django_assert_nu
     purchase.settle_amount("229")
     transaction_id = purchase.get_record().transaction_id
 
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(7):
         api.get(f"/api/v1/transactions/{transaction_id}")

@@ -99,5 +99,5 @@ def test_wrap_up_runs_a_fixed_number_of_queries(
         split_dinner(api, other_user)
         split_dinner(other_api, user)
 
-    with django_assert_num_queries(8):
+    with django_assert_num_queries(9):
         get_wrap_up(api, trip)

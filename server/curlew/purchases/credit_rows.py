@@ -1,0 +1,118 @@
+"""Reads and writes the history rows of one purchase's refunds and dispute credits."""
+
+from collections import defaultdict
+from decimal import Decimal
+from typing import Any
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import ZERO
+from curlew.ledger.models import Account, Transaction, TransactionKind, TransactionState
+from curlew.ledger.services import post_transaction
+from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount
+from curlew.purchases.credit_limits import WalletAmounts
+from curlew.purchases.models import CreditKind, PurchaseCredit
+from curlew.purchases.records import PurchaseRecords
+from curlew.purchases.totals import PurchaseTotals
+
+SOURCE_ACCOUNTS = {CreditKind.REFUND: Account.CARD_SETTLEMENT, CreditKind.DISPUTE: Account.DISPUTES}
+
+
+class CreditRows:
+    """The rows under the reference of `records`. New ones get the Transaction fields `details`."""
+
+    def __init__(
+        self, records: PurchaseRecords, totals: PurchaseTotals, details: dict[str, Any]
+    ) -> None:
+        self._records = records
+        self._totals = totals
+        self._details = details
+        credits = PurchaseCredit.objects.filter(**records.lookups).select_related("transaction")
+        self.credits = list(credits.order_by("created_at"))
+        self.changed_credits: list[PurchaseCredit] = []
+
+    def sum_by_wallet(self, kind: CreditKind) -> WalletAmounts:
+        """Return the signed sums of the rows of `kind`. A wallet with no row has zero."""
+        amounts: WalletAmounts = defaultdict(lambda: ZERO_AMOUNT)
+        for row in (credit.transaction for credit in self.credits if credit.kind == kind):
+            if row.currency == HOME_CURRENCY:
+                local_amount = (row.local_amount or ZERO).copy_sign(row.amount)
+                amounts[row.currency] += CardAmount(local_amount, row.amount)
+            else:
+                amounts[row.currency] += CardAmount(row.amount, ZERO)
+        return amounts
+
+    def get_credit_rate(self, currency: str) -> Decimal:
+        """Return the AUD per unit at which the foreign wallet in `currency` was last credited."""
+        rows = (credit.transaction for credit in reversed(self.credits))
+        return next(row.rate or ZERO for row in rows if row.currency == currency and row.amount > 0)
+
+    def set_pending_amount(self, kind: CreditKind, currency: str, amount: CardAmount) -> None:
+        """Make the pending row of `kind` show `amount`, or reverse it if `amount` is zero."""
+        pending_credits = (
+            credit
+            for credit in self.credits
+            if credit.kind == kind and credit.transaction.state == TransactionState.PENDING
+        )
+        credit = next(pending_credits, None) or self._build_credit(kind)
+        wallet_amount = amount.get_wallet_amount(currency)
+        if wallet_amount == credit.transaction.amount:
+            return
+        if wallet_amount == 0:
+            self._save_credit(credit, TransactionState.REVERSED)
+        else:
+            self._set_amount(credit.transaction, currency, amount)
+            self._save_credit(credit, TransactionState.PENDING)
+
+    def post_credits(self, kind: CreditKind, amounts: WalletAmounts) -> None:
+        """Add each of the signed `amounts` to its wallet, as a settled row of `kind`."""
+        parent = None
+        for currency, amount in amounts.items():
+            if amount.get_wallet_amount(currency) == 0:
+                continue
+            is_credit = amount.get_wallet_amount(currency) > 0
+            credit = (self._find_ended_credit() if is_credit else None) or self._build_credit(kind)
+            credit.kind = kind
+            self._set_amount(credit.transaction, currency, amount)
+            if is_credit:
+                credit.transaction.parent, parent = parent, parent or credit.transaction
+            self._save_credit(credit, TransactionState.SETTLED)
+            post_transaction(
+                credit.transaction, counter_account=SOURCE_ACCOUNTS[kind], allow_overdraft=True
+            )
+
+    def _find_ended_credit(self) -> PurchaseCredit | None:
+        """Return a pending row that has just ended, so that its money arrives in the same row."""
+        for credit in self.changed_credits:
+            if credit.transaction.state == TransactionState.REVERSED:
+                return credit
+        return None
+
+    def _build_credit(self, kind: CreditKind) -> PurchaseCredit:
+        records = self._records
+        transaction = Transaction(
+            user_id=records.user_id, kind=TransactionKind.REFUND, amount=ZERO, **self._details
+        )
+        return PurchaseCredit(
+            **records.lookups, purchase=records.purchase, transaction=transaction, kind=kind
+        )
+
+    def _set_amount(self, transaction: Transaction, currency: str, amount: CardAmount) -> None:
+        totals = self._totals
+        transaction.wallet, transaction.currency = self._records.wallets[currency], currency
+        transaction.amount = amount.get_wallet_amount(currency)
+        transaction.local_amount = abs(amount.local) or None
+        if currency == HOME_CURRENCY:
+            transaction.local_currency = totals.local_currency if amount.local else ""
+            transaction.rate = abs(amount).compute_rate(totals.local_currency)
+        else:
+            rate_source = totals.refunded or totals.announced or totals.charged
+            transaction.local_currency = currency
+            transaction.rate = rate_source.compute_rate(totals.local_currency)
+
+    def _save_credit(self, credit: PurchaseCredit, state: TransactionState) -> None:
+        credit.transaction.state = state
+        credit.transaction.save()
+        credit.save()
+        for credits in (self.credits, self.changed_credits):
+            if credit not in credits:
+                credits.append(credit)

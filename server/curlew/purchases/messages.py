@@ -1,0 +1,139 @@
+"""What the user is told about their card's activity."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import ZERO, format_money
+from curlew.ledger.models import Transaction, TransactionState
+from curlew.purchases.allocation import Allocation, get_allocation
+from curlew.purchases.models import CreditKind, DeclineReason, Purchase, PurchaseCredit
+
+DECLINE_MESSAGES: dict[str, str] = {
+    DeclineReason.INSUFFICIENT_FUNDS: "You don't have enough. Load {shortfall} and try again.",
+    DeclineReason.CARD_FROZEN: "Your card is frozen. Unfreeze it and try again.",
+    DeclineReason.CARD_INACTIVE: "This card isn't activated yet. Activate it and try again.",
+    DeclineReason.CARD_CANCELLED: "This card was cancelled. Use your current card instead.",
+    DeclineReason.ONLINE_DISABLED: "Online payments are off. Turn them on in Card controls.",
+    DeclineReason.IN_STORE_DISABLED: "In-store payments are off. Turn them on in Card controls.",
+    DeclineReason.ATM_DISABLED: "Cash withdrawals are off. Turn them on in Card controls.",
+    DeclineReason.DAILY_LIMIT_EXCEEDED: "That's over your daily limit. Change it in Card controls.",
+    DeclineReason.DCC_BLOCKED: (
+        "They tried to charge you in AUD at their own rate. Try again in the local currency."
+    ),
+    DeclineReason.INCORRECT_PIN: "The PIN was wrong. Try again, or set a new one in the app.",
+    DeclineReason.PIN_BLOCKED: "Too many wrong PINs were entered. Set a new one in the app.",
+    DeclineReason.INCORRECT_CVV: "The security code was wrong. Check it and try again.",
+    DeclineReason.INCORRECT_EXPIRY: "The expiry date was wrong. Check it and try again.",
+    DeclineReason.CARD_EXPIRED: "This card has expired. Replace it in the app.",
+    DeclineReason.SUSPECTED_FRAUD: "It looked unusual. If it wasn't you, freeze your card.",
+    DeclineReason.TIMEOUT: "It took too long to go through. You weren't charged, so try again.",
+    DeclineReason.OTHER: "It didn't go through. Try again, or contact us if it keeps happening.",
+}
+DCC_ADVICE = "They charged you in AUD at their own rate. Choose the local currency next time."
+
+
+@dataclass(frozen=True)
+class Message:
+    transaction: Transaction
+    title: str
+    body: str
+    # Whether it reports a debit, which can have overdrawn the AUD wallet.
+    is_debit: bool = False
+
+
+def describe_purchase(purchase: Purchase) -> str:
+    """Return text such as "EUR 40.00 at Chez Margot"."""
+    transaction = purchase.transaction
+    price = format_money(transaction.local_amount or ZERO, transaction.local_currency)
+    return f"{price} at {transaction.merchant_name}"
+
+
+def _describe_wallet_amounts(amounts: dict[str, Decimal], preposition: str) -> str:
+    """Return text such as "EUR 40.00 from your EUR wallet and AUD 5.00 from your AUD wallet"."""
+    return " and ".join(
+        f"{format_money(abs(amount), currency)} {preposition} your {currency} wallet"
+        for currency, amount in amounts.items()
+    )
+
+
+def _describe_rows(transactions: Sequence[Transaction], preposition: str) -> str:
+    return _describe_wallet_amounts({row.currency: row.amount for row in transactions}, preposition)
+
+
+def describe_credits(transactions: Sequence[Transaction]) -> str:
+    return f"We've added {_describe_rows(transactions, 'to')}."
+
+
+def describe_decline(purchase: Purchase) -> Message:
+    shortfall = format_money(purchase.decline_shortfall_aud or ZERO, HOME_CURRENCY)
+    body = DECLINE_MESSAGES[purchase.transaction.decline_reason].format(shortfall=shortfall)
+    return Message(purchase.transaction, f"Declined: {describe_purchase(purchase)}", body)
+
+
+def _describe_debit(purchase: Purchase, title_prefix: str, sentence: str) -> Message:
+    sentences = [sentence]
+    swaps = purchase.funding_swaps.select_related("transaction").order_by("created_at")
+    if sales := [format_money(swap.sell_amount, swap.transaction.currency) for swap in swaps]:
+        sentences.append(f"We swapped {' and '.join(sales)} to cover it.")
+    if purchase.is_dcc:
+        sentences.append(DCC_ADVICE)
+    title = f"{title_prefix}{describe_purchase(purchase)}"
+    return Message(purchase.transaction, title, " ".join(sentences), is_debit=True)
+
+
+def _list_increases(before: dict[str, Decimal], after: dict[str, Decimal]) -> dict[str, Decimal]:
+    changes = {currency: amount - before.get(currency, ZERO) for currency, amount in after.items()}
+    return {currency: change for currency, change in changes.items() if change > 0}
+
+
+def describe_charge_change(purchase: Purchase, before: Allocation) -> list[Message]:
+    """Return a message if `purchase` now takes another amount from a wallet than `before`."""
+    after, transaction = get_allocation(purchase), purchase.transaction
+    if after.charged_by_currency == before.charged_by_currency:
+        return []
+
+    if _list_increases(before.debited_by_currency, after.debited_by_currency):
+        payment = f"Paid {_describe_wallet_amounts(after.debited_by_currency, 'from')}."
+        if not before.held_by_currency or after.held_by_currency:
+            return [_describe_debit(purchase, "", payment)]
+        hold = _describe_wallet_amounts(before.charged_by_currency, "in")
+        return [_describe_debit(purchase, "Final charge: ", f"{payment} The hold was {hold}.")]
+
+    if _list_increases(before.charged_by_currency, after.charged_by_currency):
+        hold = _describe_wallet_amounts(after.held_by_currency, "is on hold in")
+        title_prefix = "Hold raised to " if before.held_by_currency else ""
+        return [_describe_debit(purchase, title_prefix, f"{hold}.")]
+
+    returned = _list_increases(after.charged_by_currency, before.charged_by_currency)
+    is_reversal = after.debited_by_currency != before.debited_by_currency
+    title = f"{'Charge reversed' if is_reversal else 'Hold released'}: {transaction.merchant_name}"
+    return [Message(transaction, title, f"{_describe_wallet_amounts(returned, 'is back in')}.")]
+
+
+def _describe_unsettled_credit(credit: PurchaseCredit) -> Message:
+    row = credit.transaction
+    amount = format_money(row.amount, row.currency)
+    if row.state == TransactionState.REVERSED:
+        title, body = "Refund cancelled", f"The pending refund of {amount} won't arrive."
+    elif credit.kind == CreditKind.ANNOUNCED:
+        title, body = "Refund on its way", f"You can spend the {amount} once it arrives."
+    else:
+        title, body = "Checking a refund", f"We need to check {amount} before we can add it."
+    return Message(row, f"{title}: {row.merchant_name}", body)
+
+
+def describe_credit_changes(credits: Sequence[PurchaseCredit]) -> list[Message]:
+    rows = [credit.transaction for credit in credits if credit.kind == CreditKind.REFUND]
+    messages = []
+    if debits := [row for row in rows if row.amount < 0]:
+        title = f"Refund reversed: {debits[0].merchant_name}"
+        body = f"We've taken {_describe_rows(debits, 'back from')}."
+        messages.append(Message(debits[0], title, body, is_debit=True))
+    if refunds := [row for row in rows if row.amount > 0]:
+        title = f"Refund from {refunds[0].merchant_name}"
+        messages.append(Message(refunds[0], title, describe_credits(refunds)))
+    return messages + [
+        _describe_unsettled_credit(credit) for credit in credits if credit.kind != CreditKind.REFUND
+    ]
