@@ -133,7 +133,8 @@ paths:
   /auth/otp/resend:
     post:
       operationId: resendCode
-      description: Takes the `codeId` of any operation, and keeps it.
+      description: Takes the `codeId` of any operation. The new code has the same
+        `codeId`.
       tags:
       - auth
       requestBody:
@@ -3462,7 +3463,8 @@ components:
           readOnly: true
         dccAllowanceSeconds:
           type: integer
-          description: The time left to use "Allow once", or 0.
+          description: The seconds until the allowance of `allowDccOnce` expires,
+            or 0.
           readOnly: true
         deliveryAddress:
           allOf:
@@ -3751,8 +3753,8 @@ components:
       - message
     ClosurePreview:
       type: object
-      description: AUD values are at the latest rates. The closure uses the rates
-        of its own moment.
+      description: AUD values are at the latest rates. `closeAccount` uses the rates
+        current when it runs.
       properties:
         blockers:
           type: array
@@ -4714,7 +4716,7 @@ components:
       - title
     NotificationPage:
       type: object
-      description: One page of a growing list.
+      description: One page of a paginated list.
       properties:
         nextCursor:
           type: string
@@ -4902,7 +4904,7 @@ components:
       - usedAt
     OfferPage:
       type: object
-      description: One page of a growing list.
+      description: One page of a paginated list.
       properties:
         nextCursor:
           type: string
@@ -5896,7 +5898,7 @@ components:
       - title
     ShareRequestPage:
       type: object
-      description: One page of a growing list.
+      description: One page of a paginated list.
       properties:
         nextCursor:
           type: string
@@ -6081,7 +6083,7 @@ components:
       - minParticipantCount
     SplitPage:
       type: object
-      description: One page of a growing list.
+      description: One page of a paginated list.
       properties:
         nextCursor:
           type: string
@@ -6980,7 +6982,7 @@ components:
       - walletId
     TransactionPage:
       type: object
-      description: One page of a growing list.
+      description: One page of a paginated list.
       properties:
         nextCursor:
           type: string
@@ -7174,7 +7176,7 @@ components:
       - maxNameLength
     TripPage:
       type: object
-      description: One page of a growing list.
+      description: One page of a paginated list.
       properties:
         nextCursor:
           type: string

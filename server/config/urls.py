@@ -34,7 +34,7 @@ API_APPS = [
 urlpatterns: list[URLPattern | URLResolver] = [
     *(path("api/v1/", include(f"curlew.{app_name}.urls")) for app_name in API_APPS),
     path("admin/", admin.site.urls),
-    # People type this address, so it also takes a trailing slash.
+    # Users type this URL, so it also accepts a trailing slash.
     re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),
 ]
 

@@ -25,7 +25,7 @@ ISSUER_WEBHOOK_SECRET = "whsec_ZGV2ZWxvcG1lbnQtb25seS13ZWJob29rLWtleQ=="
 
 PUBLIC_URL = f"http://localhost:{env.int('API_PORT', default=8000)}"
 ALLOWED_HOSTS = ["localhost", "127.0.0.1", "[::1]"]
-# Every local client shares one IP address.
+# All local clients have the same IP address.
 ANONYMOUS_REQUESTS_PER_HOUR = 100_000
 
 SUPPORT_EMAIL = "help@curlew.example"

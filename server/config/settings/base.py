@@ -76,7 +76,7 @@ STATIC_URL = "static/"
 CORS_ALLOW_HEADERS = [*default_headers, "idempotency-key"]
 
 MAX_BODY_BYTES = 256 * 1024
-# Two files of 10 MiB, and the form around them.
+# Two files of 10 MiB, plus the multipart overhead.
 MAX_UPLOAD_BODY_BYTES = 21 * 1024 * 1024
 
 # psycopg prepares a statement after this many runs, which needs server-side binding.
@@ -113,7 +113,7 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
 
-# Only operators have sessions. One lasts a working day.
+# In seconds. Only operators have sessions.
 SESSION_COOKIE_AGE = 8 * 60 * 60
 LOGIN_REDIRECT_URL = "admin:index"
 OTP_TOTP_ISSUER = "Curlew back office"

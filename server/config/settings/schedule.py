@@ -1,4 +1,4 @@
-"""Periodic Celery tasks. Each is safe to run twice. Crontab times are in Australia/Sydney."""
+"""Periodic Celery tasks. Each is idempotent. Crontab times are in Australia/Sydney."""
 
 from datetime import timedelta
 

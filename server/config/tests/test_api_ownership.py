@@ -108,7 +108,7 @@ def _use_one_code(monkeypatch):
 
 @pytest.fixture(scope="module")
 def biometric_key():
-    """Both users enrol this key, so that only its owner makes a signed challenge invalid."""
+    """Both users enrol this key, so that only the ownership check rejects a signed challenge."""
     return BiometricKey()
 
 

@@ -85,7 +85,7 @@ class AccountClosureAdmin(UserRecordAdmin):
 
 @admin.register(ClosedAccountBalance)
 class ClosedAccountBalanceAdmin(AccountClosureAdmin):
-    """Lists by balance, so that no kind of late posting can miss this queue."""
+    """Lists the completed closures that have a non-zero wallet balance."""
 
     list_title = "Postings after closure"
     list_filter = []
@@ -117,5 +117,5 @@ class ClosedAccountBalanceAdmin(AccountClosureAdmin):
         return super().get_queryset(request).filter(has_balance, state=ClosureState.COMPLETED)
 
     def log_change(self, request: HttpRequest, obj: AccountClosure, message: str) -> LogEntry:
-        # A settled account leaves this list, so the entry links to the closure's own page.
+        # This admin omits zero balances, so the log entry links to the AccountClosure page.
         return super().log_change(request, AccountClosure.objects.get(id=obj.id), message)

@@ -1,4 +1,4 @@
-"""Empties every foreign wallet into the AUD wallet."""
+"""Converts the balance of every foreign wallet to AUD."""
 
 from decimal import Decimal
 from uuid import UUID
@@ -28,7 +28,7 @@ def _post_remainder(wallet: Wallet, remainder: Decimal) -> None:
 
 
 def _convert_wallet(wallet: Wallet, rates: RateTable) -> Decimal:
-    """Swap the whole cents of `wallet` to AUD, round the rest away, and return the AUD bought."""
+    """Swap `wallet` to AUD, post any remainder to Account.ROUNDING, and return the AUD bought."""
     terms = price_buy_amount(
         rates,
         from_currency=wallet.currency,
@@ -43,7 +43,7 @@ def _convert_wallet(wallet: Wallet, rates: RateTable) -> Decimal:
 
 
 def convert_balances_to_aud(*, user_id: UUID) -> Decimal:
-    """Return the AUD balance that results. The caller locks the user."""
+    """Return the new AUD balance. The caller locks the user."""
     all_wallets = lock_wallets(user_ids=[user_id], currencies=WALLET_CURRENCIES)
     wallets = [wallet for wallet in all_wallets if wallet.balance != 0]
     rates = get_tradable_rates(wallet.currency for wallet in wallets)

@@ -1,4 +1,4 @@
-"""Closing ends every login, so the app reads the outcome with a token that can do nothing else."""
+"""Closure ends every login, so the app reads its outcome with a single-purpose token."""
 
 from datetime import timedelta
 

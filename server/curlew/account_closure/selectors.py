@@ -66,7 +66,7 @@ def _list_blockers(user: User, wallets: list[ValuedWallet]) -> list[ClosureBlock
 
 
 def is_approval_required(*, user: User, payout_aud: Decimal) -> bool:
-    """Today's sends count, so that closing an account is no way around the daily send cap."""
+    """Return whether `payout_aud` exceeds today's remaining send cap, or zero if unverified."""
     if user.kyc_state != KycState.VERIFIED:
         return payout_aud > 0
     return payout_aud > get_send_limits(user=user).remaining_today_aud

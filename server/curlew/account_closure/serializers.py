@@ -15,7 +15,7 @@ class ClosureBlockerSerializer(CamelCaseSerializer):
 
 
 class ClosurePreviewSerializer(CamelCaseSerializer):
-    """AUD values are at the latest rates. The closure uses the rates of its own moment."""
+    """AUD values are at the latest rates. `closeAccount` uses the rates current when it runs."""
 
     blockers = ClosureBlockerSerializer(many=True)
     wallets = WalletSerializer(many=True)

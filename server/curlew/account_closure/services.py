@@ -113,7 +113,7 @@ def approve_closure_payout(*, closure: AccountClosure) -> None:
 
 @atomic
 def pay_out_remaining_balance(*, closure: AccountClosure) -> None:
-    """Pay what has posted since the closure completed, net of any debt."""
+    """Pay out the net balance that has posted since the closure completed."""
     _pay_out_balance(_lock_closure(closure))
 
 

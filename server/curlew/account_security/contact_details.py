@@ -78,7 +78,7 @@ def confirm_email_change(*, user: User, code_id: UUID, code: str) -> User:
         try:
             user.save(update_fields=["email"])
         except IntegrityError as error:
-            # Another account took the address after the code was sent.
+            # Another account registered this e-mail address after the code was sent.
             raise CodeRequestEndedError from error
         send_security_alert(
             email=previous_email,
@@ -147,7 +147,7 @@ def _assign_mobile(user: User, mobile: str) -> None:
 
 @sensitive_variables()
 def confirm_mobile(*, user: User, code_id: UUID, code: str) -> User:
-    """Give `user` the number that the code went to, and take it from its former owner."""
+    """Confirm the code's mobile number for `user`, and unconfirm it for its former owner."""
     candidates = user.one_time_codes.filter(purpose=CodePurpose.MOBILE_CONFIRMATION)
     verified_code = verify_code(candidates=candidates, code_id=code_id, code=code)
     mobile = verified_code.mobile

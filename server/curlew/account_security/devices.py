@@ -71,5 +71,5 @@ def sign_in_with_signature(
     verify_challenge_signature(device=device, challenge_id=challenge_id, signature=signature)
     with atomic():
         lock_user(device.user_id)
-        # Read again under the lock, because the device or its key may since be revoked.
+        # Read again under the lock, in case the device or its key was revoked concurrently.
         return start_known_device_login(device=_get_enrolled_device(hardware_id, device_secret))

@@ -27,10 +27,10 @@ from curlew.users.step_up import StepUpProof, require_step_up
 # Crockford's Base32. It omits I, L and O, so each can be read as the digit that it resembles.
 CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 HOMOGLYPH_TRANSLATION = str.maketrans("ILO", "110")
-# 100 bits.
+# 5 bits per character, so 100 bits of entropy.
 CODE_LENGTH = 20
 CODE_GROUP_LENGTH = 4
-# A used code works for this much longer, so that a double submit or a reload shows no failure.
+# A code stays valid for this period after its first use, so that a repeated POST succeeds.
 RETRY_WINDOW = timedelta(minutes=10)
 
 
@@ -45,7 +45,7 @@ def issue_emergency_code(*, login: DeviceLogin, step_up_proof: StepUpProof | Non
     """Return a new code, which replaces the user's earlier one. Only its hash is stored."""
     require_verified_account(login.user)
     if EmergencyCode.objects.filter(user=login.user, used_at=None).exists():
-        # Someone who took over the account by a reset must not void the owner's code.
+        # An attacker who reset the password must not be able to replace the existing code.
         require_no_recent_password_reset(login.user)
     require_step_up(login=login, proof=step_up_proof)
 
@@ -82,7 +82,7 @@ def _get_usable_code(code: str) -> EmergencyCode:
 def freeze_account(*, code: str) -> None:
     """Freeze every card, and revoke every login, device and one-time code, of the code's owner."""
     user = lock_user(_get_usable_code(code).user_id)
-    # Read again under the lock, because the code may since be used or replaced.
+    # Read again under the lock, in case the code was used or replaced concurrently.
     emergency_code = _get_usable_code(code)
     freeze_all_cards(user=user)
     revoke_devices(user.devices.all())

@@ -41,7 +41,7 @@ def change_password(*, login: DeviceLogin, current_password: str, new_password: 
         user.password = password_hash
         user.save(update_fields=["password"])
         end_logins(user.logins.exclude(id=login.id))
-        # A key enrolled with the old password would let its device sign straight back in.
+        # A key enrolled with the old password would still authenticate its device.
         user.devices.exclude(id=login.device_id).update(biometric_public_key="")
         revoke_codes(user=user)
         send_security_alert(
@@ -52,7 +52,7 @@ def change_password(*, login: DeviceLogin, current_password: str, new_password: 
 
 
 def request_password_reset(*, email: str) -> OneTimeCode:
-    """Mail a code to `email`. The work done is the same whether or not an account uses it."""
+    """Mail a code to `email`. Its timing does not reveal whether an account exists."""
     is_unknown_email = find_user_by_email(email) is None
     return issue_code(purpose=CodePurpose.PASSWORD_RESET, email=email, is_decoy=is_unknown_email)
 

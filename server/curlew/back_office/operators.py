@@ -19,7 +19,7 @@ OPERATOR_GROUP_NAME = "Operators"
 
 
 def sync_operator_group() -> Group:
-    """Grant the group every registered model. Each model's admin limits what that allows."""
+    """Grant the group the permissions of every registered model. Each admin restricts them."""
     models = [model for model in apps.get_models() if admin.site.is_registered(model)]
     content_types = ContentType.objects.get_for_models(*models, for_concrete_models=False)
     group, _ = Group.objects.get_or_create(name=OPERATOR_GROUP_NAME)
@@ -29,7 +29,7 @@ def sync_operator_group() -> Group:
 
 @atomic
 def replace_authenticator(*, operator: User) -> Authenticator:
-    """Return a new authenticator. Sessions that the previous one verified end with it."""
+    """Return a new authenticator, and invalidate the sessions that the previous one verified."""
     Authenticator.objects.filter(user=operator).delete()
     authenticator = Authenticator(user=operator, name="Authenticator")
     authenticator.save()

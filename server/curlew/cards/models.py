@@ -65,7 +65,7 @@ class Card(BaseModel):
     daily_limit_aud = models.DecimalField(**WALLET_AMOUNT, null=True)
     # Dynamic currency conversion (DCC): a terminal abroad that charges in AUD.
     is_dcc_blocked = models.BooleanField(default=False)
-    # Until then one DCC authorization passes the block, and clears this field.
+    # Before this time, one DCC authorization is allowed. That authorization clears the field.
     dcc_allowed_until = models.DateTimeField(null=True)
     # Whether a purchase that would be declined swaps its shortfall from other wallets.
     uses_other_wallets = models.BooleanField(default=False)

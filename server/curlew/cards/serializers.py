@@ -73,7 +73,7 @@ class CardSerializer(OutputSerializer):
         return get_start_of_tomorrow()
 
     def get_dcc_allowance_seconds(self, card: Card) -> int:
-        """The time left to use "Allow once", or 0."""
+        """The seconds until the allowance of `allowDccOnce` expires, or 0."""
         return compute_seconds_until(card.dcc_allowed_until) if card.dcc_allowed_until else 0
 
 

@@ -27,7 +27,7 @@ VIRTUAL_REPLACEMENT_LIMIT = RateLimit("virtual_card_replacement", 10, timedelta(
 
 
 def issue_first_virtual_card(*, user: User) -> Card:
-    """Create the card of a newly approved `user`. Calls the issuer, and is safe to run twice."""
+    """Create the card of a newly approved `user`. Calls the issuer, and is idempotent."""
     issued_card = get_card_issuer().create_virtual_card(
         idempotency_key=f"first-card:{user.id}", cardholder_name=user.legal_name
     )
@@ -82,18 +82,18 @@ def update_card_controls(*, card: Card, controls: dict[str, Any]) -> None:
 
 @atomic
 def allow_dcc_once(*, card: Card) -> None:
-    """Let one DCC authorization pass the card's block within DCC_ALLOWANCE_PERIOD."""
+    """Allow one DCC authorization on `card` within DCC_ALLOWANCE_PERIOD."""
     lock_card(card)
     require_activated_card(card)
     _update_card(card, dcc_allowed_until=timezone.now() + DCC_ALLOWANCE_PERIOD)
 
 
 def mark_card_cancelled(*, card: Card, reason: str) -> None:
-    """Cancel `card` now and tell the issuer after commit. The caller locks the user."""
+    """Cancel `card` now and at the issuer after commit. The caller locks the user."""
     _update_card(
         card, state=CardState.CANCELLED, cancelled_at=timezone.now(), cancellation_reason=reason
     )
-    # With no `issuer_ref` the order is still outstanding, and `send_order` tells the issuer.
+    # With no `issuer_ref` the order is pending, and `issue_ordered_card` enqueues the cancellation.
     if card.issuer_ref:
         enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=reason)
 
@@ -111,7 +111,7 @@ def cancel_card(*, login: DeviceLogin, card: Card, reason: str) -> None:
         VIRTUAL_REPLACEMENT_LIMIT.record_attempt(card.user_id)
         replacement_card = create_ordered_card(user=card.user, card_type=CardType.VIRTUAL)
 
-    # The outbox retries the order. Sending it now as well puts a working card in the response.
+    # Issued in the request, so that the response has an active card. The outbox retries a failure.
     with suppress(PartnerUnavailableError):
         issue_ordered_card(replacement_card, origin_login=login)
 

@@ -10,7 +10,7 @@ logger = logging.getLogger(__name__)
 def isolate_failure(record_id: UUID) -> Iterator[None]:
     """Log and suppress an exception, so that one record cannot block the rest of a periodic task.
 
-    The record stays due, and the task's next run tries it again.
+    The task's next run selects the record `record_id` again.
     """
     try:
         yield

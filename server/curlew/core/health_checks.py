@@ -15,7 +15,7 @@ READINESS_PATH = "/ready"
 
 
 def _build_readiness_response() -> JsonResponse:
-    """Check PostgreSQL only: money moves while Redis or a partner is down."""
+    """Check PostgreSQL only, because the API works while Redis or a partner is down."""
     try:
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")

@@ -59,7 +59,7 @@ def _is_body_oversized(request: HttpRequest) -> bool:
 
 
 def reject_oversized_bodies(get_response: RequestHandler) -> RequestHandler:
-    """Reject by Content-Length, unread. Django's limit covers neither files nor stream reads."""
+    """Reject an oversized Content-Length. Django's limit covers neither files nor stream reads."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         if _is_body_oversized(request):

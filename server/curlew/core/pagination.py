@@ -26,14 +26,14 @@ class Page(Generic[ModelT]):
 
 
 class PageQuerySerializer(CamelCaseSerializer):
-    """Query parameters of a growing list. A subclass adds the list's filters."""
+    """Query parameters of a paginated list. A subclass adds the list's filters."""
 
     cursor = serializers.CharField(required=False, max_length=500)
     limit = serializers.IntegerField(required=False, min_value=1, max_value=MAX_PAGE_SIZE)
 
 
 class PageSerializer(CamelCaseSerializer):
-    """One page of a growing list."""
+    """One page of a paginated list."""
 
     next_cursor = serializers.CharField(allow_null=True)
 

@@ -18,7 +18,7 @@ from rest_framework.views import APIView
 from curlew.core.errors import ThrottledError
 from curlew.core.models import RateLimitCounter
 
-# One subscriber can send from every address of a network of this size.
+# An ISP assigns one subscriber a whole IPv6 network with this prefix length.
 IPV6_PREFIX_LENGTH = 64
 
 
@@ -49,7 +49,7 @@ class RateLimit:
             counter.save()
 
     def reset_attempts(self, subject: object) -> None:
-        # Deleting the row would fail a concurrent `record_attempt` that lost the race to insert it.
+        # Deleting the row would fail a concurrent `record_attempt` whose INSERT conflicted with it.
         RateLimitCounter.objects.filter(key=self._build_key(subject)).update(attempt_count=0)
 
     def _build_key(self, subject: object) -> str:

@@ -118,7 +118,7 @@ class TimestampField(serializers.DateTimeField):
 
 
 class SingleLineField(serializers.CharField):
-    """User text that cannot break or reorder the message that quotes it."""
+    """User text with no line breaks, control characters or bidirectional overrides."""
 
     def to_internal_value(self, data: Any) -> str:
         text = convert_to_single_line(super().to_internal_value(data))

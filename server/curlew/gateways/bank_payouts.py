@@ -41,7 +41,7 @@ class BankPayouts(Protocol):
         """
 
     def fetch_returned_payouts(self, *, returned_since: datetime) -> list[PayoutStatus]:
-        """Return the payouts that came back after `returned_since`, settled ones included."""
+        """Return the payouts returned after `returned_since`, settled ones included."""
 
 
 def _parse_status(response: dict[str, Any]) -> PayoutStatus:

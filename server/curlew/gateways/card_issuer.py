@@ -23,7 +23,7 @@ class CardSecrets:
 
 
 class CardIssuer(Protocol):
-    """Every method is safe to repeat with the same arguments."""
+    """Every method is idempotent."""
 
     def create_virtual_card(self, *, idempotency_key: str, cardholder_name: str) -> IssuedCard: ...
 

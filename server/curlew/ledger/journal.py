@@ -95,7 +95,7 @@ def post_entry(postings: Sequence[Posting], *, allow_overdraft: bool = False) ->
 def lock_wallets(*, user_ids: Iterable[uuid.UUID], currencies: Iterable[str]) -> list[Wallet]:
     """Lock the users' wallets in `currencies`, in id order, and return their current rows.
 
-    A transaction calls this once, first, if it decides by a balance or posts several entries.
+    Call it once, before `post_entry`, in a transaction that reads a balance or posts twice.
     """
     wallets = Wallet.objects.filter(user_id__in=user_ids, currency__in=currencies)
     return list(wallets.order_by("id").select_for_update(no_key=True))

@@ -8,7 +8,7 @@ from curlew.users.models import User
 
 
 def create_wallets(*, user: User) -> None:
-    """Give `user` each wallet that they do not yet have."""
+    """Create the missing wallets of `user`."""
     wallets = [Wallet(user=user, currency=currency) for currency in WALLET_CURRENCIES]
     Wallet.objects.bulk_create(wallets, ignore_conflicts=True)
 

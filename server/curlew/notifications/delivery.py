@@ -18,7 +18,7 @@ PUSH_LIFETIME = timedelta(days=1)
 
 
 def _send_live_event(login_id: UUID, event: dict[str, Any]) -> None:
-    # Addressed by login, so that an ended login's socket gets nothing even before it is closed.
+    # The group is per login, so that an ended login's open socket receives nothing.
     send_to_group(get_login_group_name(login_id), {"type": "live.event", "event": event})
 
 
@@ -41,7 +41,7 @@ def deliver_notification(*, notification_id: str) -> None:
         _send_live_event(login_id, event | {"isOwnChange": is_own_change})
     if is_muted:
         return
-    # One call per phone, so that a retry repeats nothing that was delivered.
+    # One outbox message per token, so that a retry resends only the failed push.
     for token_id in token_ids_by_login_id.values():
         if token_id is not None:
             enqueue_call(deliver_push, notification_id=str(notification.id), token_id=str(token_id))

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from curlew.notifications.models import MANDATORY_CATEGORIES, NotificationCategory
 from curlew.users.models import User
 
-# Counting stops here, so that a large unread inbox costs no more than a small one.
+# Bounds the number of rows that `count_unread_notifications` reads.
 MAX_UNREAD_COUNT = 100
 
 

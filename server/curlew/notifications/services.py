@@ -28,7 +28,7 @@ def notify_user(
     subject_id: UUID | None = None,
     origin_login: DeviceLogin | None = None,
 ) -> None:
-    """Add an inbox item, and after commit tell the user's devices, which then refetch."""
+    """Create a Notification, and after commit send it as a live event and a push message."""
     notification = Notification.objects.create(
         user_id=user_id,
         category=category,
@@ -42,7 +42,7 @@ def notify_user(
 
 
 def publish_account_change(*, user_id: UUID) -> None:
-    """After commit, make the user's devices refetch, with no inbox item."""
+    """After commit, send an `account_changed` event to each login of `user_id`."""
     enqueue_call(deliver_account_change, user_id=str(user_id))
 
 
@@ -68,7 +68,7 @@ def set_category_muted(*, user: User, category: NotificationCategory, is_muted: 
 
 @atomic
 def register_push_token(*, login: DeviceLogin, token: str) -> None:
-    """Make `token` the only one of `login`, and take it from any earlier login on that phone."""
+    """Replace the push token of `login` with `token`, and detach `token` from any other login."""
     if not DeviceLogin.objects.select_for_update().filter(id=login.id).exists():
         raise LoginEndedError
     PushToken.objects.filter(login=login).exclude(token=token).delete()

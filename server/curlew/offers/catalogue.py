@@ -41,7 +41,7 @@ UPSERT_SQL = f"""
     WHERE offers_offer.* IS DISTINCT FROM excluded.*
 """
 
-# An offer, after the line number that error messages cite for it.
+# `(line_number, offer)`. Error messages cite the line number.
 NumberedOffer = tuple[int, Offer]
 
 
@@ -64,7 +64,7 @@ def build_offer(
     )
     if latitude is not None and longitude is not None:
         offer.position = convert_to_position(Coordinates(latitude, longitude))
-        # An offset below one metre gives offers at one venue distinct distances to page by.
+        # An offset below one metre makes each distance unique, as cursor pagination requires.
         offer.position[0] += offer.id.int / 2**128
     return offer
 
@@ -81,7 +81,7 @@ def _open_staging_table() -> Iterator[CursorWrapper]:
 
 def _stage_offers(cursor: CursorWrapper, offers: Iterator[NumberedOffer]) -> None:
     get_column_values = attrgetter(*COLUMNS)
-    # One COPY a batch leaves the connection free while `offers` reports its progress.
+    # One COPY per batch, because iterating `offers` saves progress on the same connection.
     while batch := list(islice(offers, BATCH_SIZE)):
         with cursor.copy(f"COPY staged_offer (line_number, {COLUMN_LIST}) FROM STDIN") as copy:
             for line_number, offer in batch:

@@ -63,7 +63,7 @@ def _lock_import(import_id: str) -> Iterator[None]:
         cursor.execute("SELECT pg_try_advisory_lock(hashtext(%s))", [import_id])
         (is_acquired,) = cursor.fetchone()
         if not is_acquired:
-            # The outbox redelivers a long call. Raising keeps it due, in case that worker exits.
+            # Returning would delete the outbox row, which is needed if the other worker crashes.
             raise RuntimeError(f"Offer import {import_id} is running in another worker")
         try:
             yield

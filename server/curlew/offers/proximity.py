@@ -1,4 +1,4 @@
-"""Nearest-first search. Cartesian positions have no seam at the date line or the poles."""
+"""Nearest-first search. Cartesian positions are continuous at the date line and the poles."""
 
 import math
 from typing import NamedTuple
@@ -39,7 +39,7 @@ def filter_by_proximity(offers: QuerySet[Offer], coordinates: Coordinates) -> Qu
     distance = Func(
         POSITION_CUBE, origin, function="", arg_joiner=" <-> ", output_field=FloatField()
     )
-    # The index bounds the scan by the box; the distance then trims the box's corners.
+    # The index selects by `bounding_box`, and `distance_metres` then applies the exact radius.
     return offers.annotate(distance_metres=distance, sort_key=F("distance_metres")).filter(
         is_in_bounding_box, distance_metres__lte=NEAR_RADIUS_METRES
     )

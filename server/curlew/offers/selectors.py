@@ -21,7 +21,7 @@ AUDIENCES_BY_PROGRAM = {
 
 
 def _list_available_offers(user: User) -> QuerySet[Offer]:
-    """The eligibility check of every offers call."""
+    """Return the unexpired offers for the card program of `user`, or raise if it has none."""
     require_verified_account(user)
     audiences = AUDIENCES_BY_PROGRAM.get(get_current_program(user))
     if audiences is None:
@@ -44,7 +44,7 @@ def list_offers(
 ) -> QuerySet[Offer]:
     """Return offers with a unique `sort_key`: the distance if `near` is given, else the id.
 
-    The id is a hash, so its order mixes partners and no large catalogue buries the others.
+    The id is a hash, so ordering by it interleaves the offers of all partners.
     """
     offers: QuerySet[Offer] = _list_available_offers(user).annotate(sort_key=F("id"))
     if category is not None:

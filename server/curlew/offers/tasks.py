@@ -5,14 +5,14 @@ from django.utils import timezone
 
 from curlew.offers.models import Offer
 
-# Until then, an offer that its partner extends keeps its "used" marks.
+# An expired offer that is re-imported within this period keeps its OfferUse rows.
 EXPIRED_OFFER_RETENTION = timedelta(days=30)
 BATCH_SIZE = 1000
 
 
 @shared_task
 def delete_expired_offers() -> None:
-    """Delete the rows that every list query would otherwise read and skip."""
+    """Delete the offers that expired more than EXPIRED_OFFER_RETENTION ago."""
     expired_offers = Offer.objects.filter(
         expires_at__lt=timezone.localdate() - EXPIRED_OFFER_RETENTION
     )

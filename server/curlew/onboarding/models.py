@@ -5,7 +5,7 @@ from curlew.users.models import OneTimeCode, User
 
 
 class SignUpAttempt(BaseModel):
-    """The first step of a sign-up, stored until its code proves the e-mail address."""
+    """The first step of a sign-up, stored until its code verifies the e-mail address."""
 
     one_time_code = models.OneToOneField(OneTimeCode, on_delete=models.CASCADE, related_name="+")
     mobile = models.CharField(max_length=16)

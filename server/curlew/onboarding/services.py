@@ -38,7 +38,7 @@ def _build_applicant(user: User) -> Applicant:
 
 
 def _lock_check(check: IdentityCheck) -> IdentityCheck:
-    """Return the current row of `check`. Its user's lock guards it."""
+    """Lock the user of `check`, and return its current row."""
     return lock_user(check.user_id).identity_check
 
 
@@ -49,7 +49,7 @@ def _save_decision(check: IdentityCheck, state: IdentityCheckState) -> None:
 
 
 def run_identity_check(*, check_id: str) -> None:
-    """Ask the verifier and apply its outcome. Runs from the outbox, and is safe to run twice."""
+    """Call the verifier for `check_id` and apply its outcome. Idempotent."""
     check = IdentityCheck.objects.select_related("user").get(id=check_id)
     result = get_identity_verifier().check_identity(
         idempotency_key=f"identity-check:{check.id}", applicant=_build_applicant(check.user)

@@ -24,7 +24,7 @@ from curlew.users.selectors import find_mobile_owner
 
 
 def _issue_sign_in_code(user: User) -> OneTimeCode:
-    # A number that another account has confirmed reaches someone else.
+    # No SMS is sent if another account has confirmed `user.mobile`.
     is_own_mobile = find_mobile_owner(user.mobile) in (user, None)
     return issue_code(
         purpose=CodePurpose.SIGN_IN,
@@ -45,7 +45,7 @@ def sign_in_with_password(
     authenticated_user = authenticate_user(email=email, password=password, known_device=device)
 
     with atomic():
-        # The password was checked before the lock; it or the device may since be revoked.
+        # The password can have changed, or the device been revoked, before the lock was taken.
         user = lock_user(authenticated_user.id)
         if user.password != authenticated_user.password:
             raise InvalidCredentialsError
@@ -71,7 +71,7 @@ def _send_new_device_alerts(user: User, device_name: str) -> None:
 def sign_in_with_code(
     *, code_id: UUID, code: str, hardware_id: str, device_name: str
 ) -> IssuedLogin:
-    """Make the device known. A sign-up code, which has no user yet, also creates the account."""
+    """Register the device `hardware_id` and start a login. A sign-up code also creates the user."""
     candidates = OneTimeCode.objects.filter(purpose__in=[CodePurpose.SIGN_UP, CodePurpose.SIGN_IN])
     verified_code = verify_code(candidates=candidates, code_id=code_id, code=code)
     if verified_code.user_id is None:

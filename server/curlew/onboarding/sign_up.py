@@ -18,7 +18,7 @@ from curlew.users.one_time_codes import consume_code, issue_code
 
 @sensitive_variables()
 def start_sign_up(*, email: str, mobile: str, password: str) -> OneTimeCode:
-    """Mail a code to `email`. The work done is the same whether or not an account uses it."""
+    """Mail a code to `email`. Its timing does not reveal whether an account exists."""
     password_hash = make_password(password)
     is_email_taken = User.objects.filter(email=email).exists()
     with atomic():
@@ -44,7 +44,7 @@ def create_account(
         defaults={"mobile": attempt.mobile, "password": attempt.password_hash},
     )
     if not is_created:
-        # Another account took the address after the code was sent.
+        # Another account registered this e-mail address after the code was sent.
         raise CodeRequestEndedError
     return start_new_device_login(user=user, hardware_id=hardware_id, device_name=device_name)
 

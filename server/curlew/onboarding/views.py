@@ -72,7 +72,7 @@ class ResendCodeView(PublicView):
         responses={202: OneTimeCodeSerializer},
     )
     def post(self, request: Request) -> Response:
-        """Takes the `codeId` of any operation, and keeps it."""
+        """Takes the `codeId` of any operation. The new code has the same `codeId`."""
         one_time_code = resend_code(**parse_input(ResendCodeSerializer, request.data))
         return Response(OneTimeCodeSerializer(one_time_code).data, status=HTTPStatus.ACCEPTED)
 

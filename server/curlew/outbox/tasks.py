@@ -19,7 +19,7 @@ BATCH_SIZE = 1000
 
 @atomic
 def _claim_message(message_id: str) -> OutboxMessage | None:
-    """Schedule a due message's retry, which hides it from other workers without a lock."""
+    """If the message is due, advance its `next_attempt_at` so that other workers skip it."""
     now = timezone.now()
     message = (
         OutboxMessage.objects.select_for_update(skip_locked=True)

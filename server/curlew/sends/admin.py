@@ -7,7 +7,7 @@ from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queu
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.sends.payouts import cancel_payout, settle_payout, sync_payout
 
-# Until then, only the partner's API resolves a payout.
+# The minimum age of a payout before an operator can resolve it.
 MANUAL_RESOLUTION_DELAY = timedelta(hours=1)
 
 

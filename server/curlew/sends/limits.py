@@ -24,7 +24,7 @@ DAILY_SEND_CAP_AUD = Decimal(5000)
 class SendLimits:
     remaining_today_aud: Decimal
     resets_at: datetime
-    # What brings a negative AUD wallet back to zero.
+    # The magnitude of a negative AUD balance, or zero.
     shortfall_aud: Decimal
     daily_cap_aud: Decimal = DAILY_SEND_CAP_AUD
     max_reference_length: int = MAX_REFERENCE_LENGTH

@@ -50,7 +50,7 @@ def resolve_mobile(*, user: User, mobile: str) -> Payee | None:
 
 
 def look_up_recipient(*, user: User, mobile: str) -> Payee:
-    """Return the payee for `mobile`. Call it outside a transaction, so that a miss counts."""
+    """Return the payee for `mobile`. Call it outside a transaction, so that a failure counts."""
     payee = resolve_mobile(user=user, mobile=mobile)
     if payee is None:
         raise RecipientNotFoundError

@@ -25,7 +25,7 @@ from curlew.users.models import User
 
 logger = logging.getLogger(__name__)
 
-# Each poll rereads this period of returns, so a shorter outage loses none.
+# Each poll fetches the returns of this period, so an outage shorter than it misses none.
 RETURN_LOOKBACK_PERIOD = timedelta(days=14)
 
 

@@ -1,4 +1,4 @@
-"""Payments to a payee, with the rules that guard money leaving an account."""
+"""Payments to a payee, and their cap, balance and step-up checks."""
 
 from dataclasses import dataclass
 from decimal import Decimal
@@ -58,7 +58,7 @@ class Payment:
 def lock_sender_and_recipient(*, sender_id: UUID, recipient_id: UUID) -> tuple[User, User]:
     """Lock both users, and raise unless the sender can send and the recipient can receive.
 
-    The recipient's lock keeps their account from closing while money is on its way to it.
+    The recipient's lock prevents a concurrent closure of their account.
     """
     users_by_id = lock_users(sender_id, recipient_id)
     sender, recipient = users_by_id[sender_id], users_by_id[recipient_id]
@@ -77,7 +77,7 @@ def _compute_cap_amount(order: PaymentOrder) -> Decimal:
 
 def _authorize_payment(sender: User, payee: Payee, order: PaymentOrder) -> Decimal:
     """Raise unless the locked `sender` may pay `order`, and return its AUD value for the cap."""
-    # `post_entry` enforces the balance. Checking it here avoids asking for proof in vain.
+    # `post_entry` enforces the balance. This earlier check precedes the step-up prompt.
     if get_wallet(user_id=sender.id, currency=order.currency).balance < order.amount:
         raise InsufficientFundsError(order.currency)
     amount_aud = _compute_cap_amount(order)

@@ -20,7 +20,7 @@ from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 from curlew.users.selectors import find_recipient_by_mobile
 
-# A split pushes its title to other users' phones, and costs its owner nothing.
+# Limits spam: each split sends its title to other users in a push message.
 SPLIT_CREATION_LIMIT = RateLimit("split_creation", 100, timedelta(days=1))
 
 
@@ -34,7 +34,7 @@ def _validate_source_transaction(owner: User, transaction_id: UUID) -> None:
 
 
 def _find_participant_id(owner: User, mobile: str) -> UUID | None:
-    # An open invite already tells the owner that the number has no account, so it costs no look-up.
+    # An open invite already reveals that `mobile` has no account, so no look-up is counted.
     has_open_invite = list_invited_shares(mobile=mobile).filter(split__owner=owner).exists()
     if has_open_invite and find_recipient_by_mobile(mobile) is None:
         return None

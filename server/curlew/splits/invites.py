@@ -23,8 +23,8 @@ INVITE_RETRY_PERIOD = timedelta(days=1)
 def lock_mobiles(mobiles: Iterable[str]) -> None:
     """Lock numbers until the transaction ends. Call it after locking users, before splits.
 
-    Without it, a share created while its number is being confirmed would never attach. A number
-    with no account has no row to lock, so the lock is advisory.
+    Without it, a share created while its number is being confirmed would get no participant.
+    A number with no account has no row to lock, so the lock is advisory.
     """
     with connection.cursor() as cursor:
         for mobile in sorted(mobiles):
@@ -61,7 +61,7 @@ def send_invites(shares: Iterable[SplitShare]) -> list[SplitShare]:
     block a split.
     """
     invited_shares = []
-    # Counting in number order keeps concurrent owners from deadlocking on the counters.
+    # Sorting by mobile number keeps concurrent owners from deadlocking on the counters.
     for share in sorted(shares, key=attrgetter("participant_mobile")):
         try:
             _send_invite(share)

@@ -132,7 +132,7 @@ class SplitShare(BaseModel):
 
     @property
     def next_reminder_at(self) -> datetime | None:
-        """The end of the REMINDER_INTERVAL that is running for a requested share, if any."""
+        """When a requested share's current REMINDER_INTERVAL ends, or None."""
         if self.state != ShareState.REQUESTED or self.reminded_at is None:
             return None
         next_reminder_at = self.reminded_at + REMINDER_INTERVAL

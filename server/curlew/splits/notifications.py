@@ -70,7 +70,7 @@ def notify_share_declined(share: SplitShare, participant: User) -> None:
 
 
 def publish_split_change(split: BillSplit) -> None:
-    """Make the devices of the owner and of every participant refetch."""
+    """Send `account_changed` to the owner and every participant of `split`."""
     participant_ids = split.shares.exclude(participant=None).values_list("participant", flat=True)
     for user_id in {split.owner_id, *participant_ids}:
         publish_account_change(user_id=user_id)

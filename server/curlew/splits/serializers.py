@@ -29,7 +29,7 @@ from curlew.swaps.serializers import SwapSerializer
 from curlew.users.models import User
 from curlew.users.serializers import StepUpSerializer
 
-# Bounds the parsing work. The participant limit applies after repeated numbers are merged.
+# Bounds the request's list. The participant limit applies after repeated numbers are merged.
 MAX_PARTICIPANT_ENTRY_COUNT = 100
 UNMASKED_DIGIT_COUNT = 3
 

@@ -50,7 +50,7 @@ class StatementLine:
 
     @property
     def foreign_amount(self) -> Decimal | None:
-        """The amount in `transaction.local_currency`, if this line is all of a conversion."""
+        """The amount in `transaction.local_currency`, if the line posts a whole conversion."""
         transaction = self.transaction
         is_whole = (self.amount, self.currency) == (transaction.amount, transaction.currency)
         is_conversion = transaction.local_currency != self.currency

@@ -91,7 +91,7 @@ def _sum_postings_since(account: Account, since: datetime) -> Coalesce:
 
 
 def _list_opening_balances(user: User, dates: DateRange) -> list[Any]:
-    # Counting back from the stored amounts reads no posting that precedes the period.
+    # Subtracting from the stored amounts avoids reading the postings before the period.
     rows = user.wallets.values(
         "currency",
         opening_balance=F("balance") - _sum_postings_since(Account.AVAILABLE, dates.starts_at),
@@ -131,7 +131,7 @@ def count_statement_lines(*, user: User, period: StatementPeriod) -> int:
 
 
 def build_statement(*, user: User, period: StatementPeriod) -> Statement:
-    """Cover the AUD wallet, and each other wallet with a balance or a posting in `period`."""
+    """Include the AUD wallet, and each other wallet with a balance or a posting in `period`."""
     rows = _list_opening_balances(user, period.dates)
     opening_balances = {row["currency"]: row["opening_balance"] for row in rows}
     lines_by_currency = _group_lines_by_currency(user, period.dates, opening_balances)

@@ -59,7 +59,7 @@ class StudentId(BaseModel):
 
     @property
     def current_state(self) -> StudentIdState:
-        """The state as of now. The stored `state` lags until the nightly task runs."""
+        """The state as of now. The stored `state` is stale until `expire_eligibility` runs."""
         if self.state in OPEN_STATES and self.expires_at <= timezone.now():
             return StudentIdState.EXPIRED
         return StudentIdState(self.state)

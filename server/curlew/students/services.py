@@ -120,7 +120,7 @@ def reject_student_id(*, student_id: StudentId, reason: str) -> None:
 
 @atomic
 def expire_user_eligibility(*, user_id: UUID) -> None:
-    """Store, and tell the user about, whatever has ended: a student ID or a card program."""
+    """Store the expiry of the user's student ID or card program, and notify the user."""
     user = lock_user(user_id)
     today = timezone.localdate()
     for student_id in user.student_ids.filter(state__in=OPEN_STATES, valid_until__lt=today):

@@ -10,7 +10,7 @@ from curlew.core.errors import InvalidFieldError
 
 MAX_FILE_MEGABYTES = 10
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
-# Admits the full output of a 64-megapixel phone camera.
+# Enough for an image from a 64-megapixel camera.
 MAX_PIXEL_COUNT = 65_000_000
 IMAGE_FORMATS = ["JPEG", "PNG", "HEIF"]
 
@@ -48,7 +48,7 @@ def _convert_to_8_bit(image: Image.Image) -> Image.Image:
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:
-    # A new canvas carries none of the source's metadata, and fills transparent areas.
+    # A new image has none of the source's metadata, and fills transparent areas.
     canvas = Image.new("RGB", image.size, "white")
     foreground = image.convert("RGBA")
     canvas.paste(foreground, mask=foreground)

@@ -1,4 +1,4 @@
-"""Collects what is still open at the end of a trip."""
+"""Collects a trip's open holds, unsettled splits and remaining foreign balances."""
 
 from dataclasses import dataclass
 from decimal import Decimal

@@ -1,4 +1,4 @@
-"""The card program in force today. `User.card_program` lags until the nightly task runs."""
+"""Today's card program. `User.card_program` is stale until `expire_eligibility` runs."""
 
 from datetime import date, timedelta
 

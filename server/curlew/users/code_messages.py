@@ -1,4 +1,4 @@
-"""The mail and SMS that carry one-time codes."""
+"""Sends one-time codes by mail and SMS."""
 
 from datetime import timedelta
 

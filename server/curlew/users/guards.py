@@ -60,7 +60,7 @@ def lock_verified_user(user_id: UUID) -> User:
 
 
 def lock_signed_in_user(login: DeviceLogin) -> User:
-    """Lock the user of `login`, and reject if the login ended while the request was in flight."""
+    """Lock the user of `login`, and raise if the login ended after it was authenticated."""
     user = lock_user(login.user_id)
     if not DeviceLogin.objects.filter(id=login.id).exists():
         raise LoginEndedError

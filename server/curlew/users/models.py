@@ -168,14 +168,14 @@ class OneTimeCode(BaseModel):
     """A code sent to `email`, `mobile` or both. Using the code deletes its row."""
 
     purpose = models.CharField(max_length=20, choices=CodePurpose)
-    # None when the requester has not proved who they are: sign-up and password reset.
+    # None for an unauthenticated request: sign-up and password reset.
     user = models.ForeignKey(
         User, on_delete=models.CASCADE, null=True, related_name="one_time_codes"
     )
     email = models.EmailField(blank=True, db_index=True)
     mobile = models.CharField(max_length=16, blank=True)
     # A decoy hides whether an account uses `email`. The API treats it as any other code, but its
-    # mail contains an explanation instead of the code, and no entry matches it.
+    # mail contains an explanation instead of the code, and no input matches it.
     is_decoy = models.BooleanField(default=False)
     code_hash = models.CharField(max_length=64)
     attempt_count = models.PositiveSmallIntegerField(default=0)

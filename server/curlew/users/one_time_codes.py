@@ -25,7 +25,7 @@ CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_CODE_ATTEMPTS = 5
 RESEND_DELAY = timedelta(seconds=30)
-# A resend repeats no password or step-up check, so the first request's proof lasts this long.
+# The period in which a code can be resent with no new password or step-up check.
 RESEND_WINDOW = timedelta(hours=1)
 HOURLY_SEND_LIMIT = RateLimit("code_sends_hourly", 5, timedelta(hours=1))
 DAILY_SEND_LIMIT = RateLimit("code_sends_daily", 15, timedelta(days=1))
@@ -38,7 +38,7 @@ def _hash_code(code_id: UUID, code: str) -> str:
 
 
 def _record_send(one_time_code: OneTimeCode) -> None:
-    # Counted per purpose, so that a stranger's reset requests cannot block sign-in codes.
+    # Counted per purpose, so that unauthenticated reset requests cannot block sign-in codes.
     subject = f"{one_time_code.purpose}:{one_time_code.user_id or one_time_code.email}"
     DAILY_SEND_LIMIT.record_attempt(subject)
     HOURLY_SEND_LIMIT.record_attempt(subject)

@@ -1,4 +1,4 @@
-"""Bearer tokens. Each names a DeviceLogin, so deleting that row revokes it at once."""
+"""Bearer tokens. Each references a DeviceLogin, so deleting that row revokes it at once."""
 
 from dataclasses import dataclass
 

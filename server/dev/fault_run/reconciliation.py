@@ -23,7 +23,7 @@ EXPECTED_TASK_EXCEPTIONS = {"ConnectionError", "OperationalError", "PartnerUnava
 
 
 def count_pending_work() -> dict[str, int]:
-    # In this order, because resolving one kind of work adds to the kinds below it.
+    # Counted in this order, because resolving a row of one kind creates rows of a later kind.
     return {
         "Pending loads": Load.objects.filter(state=LoadState.PENDING).count(),
         "Pending payouts": BankPayout.objects.filter(state=PayoutState.PENDING).count(),

@@ -1,4 +1,4 @@
-"""What a seeded user does, through the services that the API calls."""
+"""Actions of the seeded users, run through the services that the API calls."""
 
 import uuid
 from decimal import Decimal

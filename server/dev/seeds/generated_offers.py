@@ -26,7 +26,7 @@ def generate_brand_name(index: int) -> str:
 
 
 def generate_rows(indexes: range) -> Iterator[SampleRow]:
-    # Copies of the airfare offers would compete for the flight banner.
+    # `find_flight_offer` could select a generated copy of an airfare offer.
     templates = [row for row in read_data_file("offers.csv") if not row["is_flight"]]
     cities = list(get_city_centres())
     for index in indexes:

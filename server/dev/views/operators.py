@@ -10,7 +10,7 @@ from dev.views.base import DevView
 
 class OperatorsView(DevView):
     def post(self, request: Request) -> Response:
-        """Create an operator. An authenticator accepts a code once, so tests cannot share one."""
+        """Create an operator. An authenticator accepts a code once, so each test needs its own."""
         email = f"operator-{uuid.uuid4().hex[:12]}@curlew.example"
         create_dev_operator(email=email)
         body = {"email": email, "password": OPERATOR_PASSWORD, "code": generate_operator_code()}

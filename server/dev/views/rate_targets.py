@@ -16,7 +16,7 @@ from dev.views.base import DevView
 
 class ReachRateTargetsView(DevView):
     def post(self, request: Request, user_id: UUID) -> Response:
-        """Lower the targets to the current rates and check them. The shared rates do not move."""
+        """Lower the targets to the current rates and check them. The rate table is unchanged."""
         for target in list_active_targets(user=get_object_or_404(User, id=user_id)):
             rates = get_tradable_rates([target.from_currency, target.to_currency])
             target.target_rate = rates.get_rate(target.from_currency, target.to_currency)

@@ -1,4 +1,4 @@
-"""Stands in for an applicant, an operator and the calendar in end-to-end tests."""
+"""Submits, reviews and expires student IDs for end-to-end tests."""
 
 from http import HTTPStatus
 from uuid import UUID
@@ -49,7 +49,7 @@ class StudentIdView(DevView):
 
     @atomic
     def patch(self, request: Request, user_id: UUID) -> Response:
-        """Set the approved ID's `validUntil`, then do what the nightly task would."""
+        """Set the approved ID's `validUntil`, then run `expire_user_eligibility`."""
         valid_until = parse_input(UpdateStudentIdSerializer, request.data)["valid_until"]
         student_id = get_object_or_404(StudentId, user=user_id, state=StudentIdState.APPROVED)
         User.objects.filter(id=user_id).update(student_until=valid_until)

@@ -90,7 +90,7 @@ class UsersView(DevView):
 
 class LoginsView(DevView):
     def post(self, request: Request) -> Response:
-        """Sign a seeded user in. Tests that did so by code would replace each other's codes."""
+        """Sign in a seeded user. Parallel tests would replace each other's one-time codes."""
         _refresh_aging_rates()
         user = get_object_or_404(User, **parse_input(CreateDevLoginSerializer, request.data))
         return Response(_sign_in_user(user), status=HTTPStatus.CREATED)

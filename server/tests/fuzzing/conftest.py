@@ -19,17 +19,17 @@ def clock():
 
 
 @pytest.fixture(scope="module")
-def shared_account(django_db_setup, django_db_blocker, clock):
+def sample_account(django_db_setup, django_db_blocker, clock):
     with django_db_blocker.unblock(), transaction.atomic():
         yield SampleAccount()
         transaction.set_rollback(True)
 
 
 @pytest.fixture
-def account(shared_account, db, settings):
+def account(sample_account, db, settings):
     # A 500 then fails the test with its traceback.
     settings.DEBUG_PROPAGATE_EXCEPTIONS = True
-    return shared_account
+    return sample_account
 
 
 @pytest.fixture

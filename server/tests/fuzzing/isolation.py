@@ -6,7 +6,7 @@ from django.db import close_old_connections, connection, transaction
 
 
 @contextmanager
-def roll_back_afterwards() -> Iterator[None]:
+def roll_back_on_exit() -> Iterator[None]:
     # Not an atomic block, inside which a durable one would raise.
     savepoint_id = transaction.savepoint()
     try:

@@ -19,7 +19,7 @@ from tests.fuzzing.invalid_values import (
     MALFORMED_BODIES,
     list_variants,
 )
-from tests.fuzzing.isolation import keep_connection_open, roll_back_afterwards
+from tests.fuzzing.isolation import keep_connection_open, roll_back_on_exit
 from tests.fuzzing.valid_inputs import prepare_valid_input
 
 JSON_MEDIA_TYPE = "application/json"
@@ -82,7 +82,7 @@ class OperationClient:
         return self.operation.Case(path_parameters=self.path_parameters, **content)
 
     def send_case(self, case, **options):
-        with keep_connection_open(), roll_back_afterwards():
+        with keep_connection_open(), roll_back_on_exit():
             response = case.call(headers=self.headers, **options)
         case.validate_response(response, checks=RESPONSE_CHECKS)
         return response

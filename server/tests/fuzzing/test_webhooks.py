@@ -23,7 +23,7 @@ from tests.fuzzing.invalid_values import (
     MALFORMED_BODIES,
     list_variants,
 )
-from tests.fuzzing.isolation import roll_back_afterwards
+from tests.fuzzing.isolation import roll_back_on_exit
 
 WEBHOOK_PATHS = [CARD_EVENTS_PATH, CHALLENGES_PATH, DELIVERIES_PATH]
 
@@ -53,7 +53,7 @@ def check_invalid_values(client, account, sample_variants):
 
     def check_variants(path, valid_body, list_path):
         for body in sample_variants(list_variants(valid_body, INVALID_JSON_VALUES)):
-            with roll_back_afterwards():
+            with roll_back_on_exit():
                 response = post_payload(client, path, json.dumps(body))
                 assert response.status_code in (200, 204, 400, 404)
                 assert account.api.get(list_path).status_code == 200
@@ -108,7 +108,7 @@ def test_inconsistent_events_of_one_purchase_keep_the_ledger_consistent(
         "merchant": PARIS_RESTAURANT,
     }
 
-    @roll_back_afterwards()
+    @roll_back_on_exit()
     def send_events(fields_by_event):
         for fields in fields_by_event:
             payload = json.dumps(build_card_event(**purchase_fields, **fields))

@@ -27,7 +27,7 @@ def _render_page(
     return response
 
 
-# The code is the only credential, so a forged request gains nothing from the browser's cookies.
+# CSRF protection is unnecessary: the code is the only credential, and no cookie is read.
 @csrf_exempt
 @require_http_methods(["GET", "HEAD", "POST"])
 @sensitive_post_parameters()

@@ -4,17 +4,17 @@ from django.db import OperationalError, connection
 pytestmark = pytest.mark.django_db
 
 
-def fail_query(*args):
+def raise_operational_error(*args):
     raise OperationalError
 
 
 def test_liveness_does_not_depend_on_the_database(client):
-    with connection.execute_wrapper(fail_query):
+    with connection.execute_wrapper(raise_operational_error):
         assert client.get("/health").status_code == 200
 
 
 def test_readiness_fails_without_the_database(client):
-    with connection.execute_wrapper(fail_query):
+    with connection.execute_wrapper(raise_operational_error):
         assert client.get("/ready").status_code == 503
 
 
