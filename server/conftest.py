@@ -5,8 +5,9 @@ from rest_framework.test import APIClient
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_user, fund_wallet, set_rates
 from dev.testing.operators import create_operator_client
-from dev.testing.partner_server import run_partner_server
+from dev.testing.partner_server import MockPartnerServer
 from dev.testing.purchases import create_card
+from dev.testing.threaded_server import serve_in_thread
 
 
 def pytest_addoption(parser):
@@ -81,7 +82,7 @@ def operator_client(db):
 @pytest.fixture
 def partner_server(settings):
     """A mock server that every HTTP partner adapter calls, with the secret "partner-secret"."""
-    with run_partner_server() as server:
+    with serve_in_thread(MockPartnerServer()) as server:
         endpoint = {"url": server.url, "secret": "partner-secret"}
         settings.PARTNER_ENDPOINTS = dict.fromkeys(settings.PARTNER_BACKENDS, endpoint)
         yield server

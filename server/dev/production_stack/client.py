@@ -30,6 +30,15 @@ class RejectedRequestError(Exception):
         self.code: str = response.json()["code"]
 
 
+def create_http_client(stack: ProductionStack) -> httpx.Client:
+    return httpx.Client(
+        base_url=stack.api_url,
+        headers=PROXY_HEADERS,
+        timeout=REQUEST_TIMEOUT_SECONDS,
+        trust_env=False,
+    )
+
+
 class StackClient:
     """Repeats each request, unchanged, until it is accepted or rejected."""
 
@@ -38,12 +47,7 @@ class StackClient:
         self.biometric_key = BiometricKey()
         self.retry_counts_by_cause: Counter[str] = Counter()
         self._live_url = stack.live_url
-        self._http = httpx.Client(
-            base_url=stack.api_url,
-            headers=PROXY_HEADERS,
-            timeout=REQUEST_TIMEOUT_SECONDS,
-            trust_env=False,
-        )
+        self._http = create_http_client(stack)
 
     def set_access_token(self, access_token: str) -> None:
         self.access_token = access_token

@@ -3,13 +3,12 @@
 import json
 import time
 import uuid
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import suppress
 from dataclasses import dataclass
 from decimal import Decimal
 from http import HTTPStatus
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
-from threading import Event, Lock, Thread
+from threading import Event, Lock
 from typing import Any
 from urllib.parse import urlsplit
 
@@ -170,13 +169,3 @@ class _RequestHandler(BaseHTTPRequestHandler):
         self.wfile.write(content)
 
     do_DELETE = do_GET = do_POST = do_PUT = respond_to_request  # noqa: N815
-
-
-@contextmanager
-def run_mock_partners() -> Iterator[MockPartners]:
-    with MockPartners() as partners:
-        Thread(target=partners.serve_forever, daemon=True).start()
-        try:
-            yield partners
-        finally:
-            partners.shutdown()

@@ -16,7 +16,7 @@ from curlew.outbox.models import OutboxMessage
 from dev.production_stack.datastores import create_postgres, create_redis, is_postgres_ready
 from dev.production_stack.deployment import Deployment, Ports, deploy_server
 from dev.production_stack.mail_catcher import MailCatcher, run_mail_catcher
-from dev.production_stack.partners import MockPartners, run_mock_partners
+from dev.production_stack.partners import MockPartners
 from dev.production_stack.processes import (
     LOOPBACK_ADDRESS,
     ManagedProcess,
@@ -24,7 +24,8 @@ from dev.production_stack.processes import (
     is_url_healthy,
     wait_until,
 )
-from dev.testing.apns_server import MockApnsServer, run_apns_server
+from dev.testing.apns_server import MockApnsServer
+from dev.testing.threaded_server import serve_in_thread
 
 LOG_DIRECTORY = settings.BASE_DIR / ".local" / "production-stack"
 API_WORKER_COUNT = 2
@@ -135,8 +136,8 @@ def run_production_stack() -> Iterator[ProductionStack]:
         # PostgreSQL can run as another user, who must reach its data directory.
         directory.chmod(0o711)
 
-        partners = exit_stack.enter_context(run_mock_partners())
-        apns = exit_stack.enter_context(run_apns_server())
+        partners = exit_stack.enter_context(serve_in_thread(MockPartners()))
+        apns = exit_stack.enter_context(serve_in_thread(MockApnsServer()))
         ports = Ports(*find_free_ports(len(Ports._fields)))
         mail = exit_stack.enter_context(run_mail_catcher(ports.smtp))
         deployment = deploy_server(

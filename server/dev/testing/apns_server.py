@@ -1,17 +1,14 @@
 """A loopback server that speaks only HTTP/2, as APNs does, for testing the push adapter."""
 
 import json
-from collections.abc import Iterator
-from contextlib import contextmanager
 from http import HTTPStatus
 from socketserver import BaseRequestHandler, ThreadingTCPServer
-from threading import Thread
 
 from h2.config import H2Configuration
 from h2.connection import H2Connection
 from h2.events import DataReceived, RequestReceived, StreamEnded
 
-from dev.testing.partner_server import SHUTDOWN_POLL_SECONDS, RecordedRequest
+from dev.testing.partner_server import RecordedRequest
 
 RECEIVE_BUFFER_SIZE = 65_536
 
@@ -62,13 +59,3 @@ class _ConnectionHandler(BaseRequestHandler):
         response = json.dumps({"reason": server.reason}) if server.reason else ""
         self.connection.send_headers(stream_id, [(":status", f"{server.status_code:d}")])
         self.connection.send_data(stream_id, response.encode(), end_stream=True)
-
-
-@contextmanager
-def run_apns_server() -> Iterator[MockApnsServer]:
-    with MockApnsServer() as server:
-        Thread(target=server.serve_forever, args=[SHUTDOWN_POLL_SECONDS], daemon=True).start()
-        try:
-            yield server
-        finally:
-            server.shutdown()

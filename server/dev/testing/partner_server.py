@@ -3,15 +3,11 @@
 import json
 import time
 from collections import deque
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import suppress
 from dataclasses import dataclass
 from http import HTTPStatus
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
-from threading import Thread
 from typing import Any
-
-SHUTDOWN_POLL_SECONDS = 0.01
 
 
 @dataclass(frozen=True)
@@ -70,13 +66,3 @@ class _RequestHandler(BaseHTTPRequestHandler):
             self.wfile.write(response.content)
 
     do_DELETE = do_GET = do_PATCH = do_POST = do_PUT = respond_to_request  # noqa: N815
-
-
-@contextmanager
-def run_partner_server() -> Iterator[MockPartnerServer]:
-    with MockPartnerServer() as server:
-        Thread(target=server.serve_forever, args=[SHUTDOWN_POLL_SECONDS], daemon=True).start()
-        try:
-            yield server
-        finally:
-            server.shutdown()

@@ -10,7 +10,8 @@ from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption,
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.gateways.push import InvalidPushTokenError, PushMessage
 from curlew.gateways.push_apns import PROVIDER_TOKEN_LIFETIME, ApnsPushGateway
-from dev.testing.apns_server import run_apns_server
+from dev.testing.apns_server import MockApnsServer
+from dev.testing.threaded_server import serve_in_thread
 
 SIGNING_KEY = ec.generate_private_key(ec.SECP256R1())
 MESSAGE = PushMessage(
@@ -26,7 +27,7 @@ MESSAGE = PushMessage(
 @pytest.fixture
 def apns_server(settings):
     pem = SIGNING_KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
-    with run_apns_server() as server:
+    with serve_in_thread(MockApnsServer()) as server:
         settings.APNS_URL = server.url
         settings.APNS_TOPIC = "au.curlew.wallet"
         settings.APNS_TEAM_ID = "TEAM123456"

@@ -28,16 +28,11 @@ def deliver_pushes():
 
 
 @pytest.fixture
-def _failed_push(api, user, clock, monkeypatch):
+def _failed_push(api, user, clock):
     """A push message to TOKEN that failed once and is due for a retry."""
-
-    def raise_unavailable(self, **arguments):
-        raise PartnerUnavailableError
-
     register_token(api)
     notify_of_purchase(user)
-    with monkeypatch.context() as patch:
-        patch.setattr(FakePushGateway, "send_message", raise_unavailable)
+    with patch.object(FakePushGateway, "send_message", side_effect=PartnerUnavailableError):
         deliver_overdue_messages()
     clock.shift(RETRY_DELAYS[0])
 

@@ -1,6 +1,7 @@
 from contextlib import suppress
 from datetime import timedelta
 from smtplib import SMTPException
+from unittest.mock import Mock, patch
 
 import pytest
 from cryptography.fernet import Fernet
@@ -22,10 +23,6 @@ def get_last_error_type():
     return OutboxMessage.objects.values_list("last_error_type", flat=True).get()
 
 
-def raise_smtp_error(*args, **kwargs):
-    raise SMTPException
-
-
 def test_message_is_delivered_once(mailoutbox):
     enqueue_email()
 
@@ -45,10 +42,9 @@ def test_rolled_back_message_is_not_delivered(mailoutbox):
     assert mailoutbox == []
 
 
-def test_failed_message_is_retried_after_its_delay(mailoutbox, monkeypatch, clock):
+def test_failed_message_is_retried_after_its_delay(mailoutbox, clock):
     enqueue_email()
-    with monkeypatch.context() as patch:
-        patch.setattr("curlew.gateways.mail.send_mail", raise_smtp_error)
+    with patch("curlew.gateways.mail.send_mail", side_effect=SMTPException):
         deliver_overdue_messages()
     clock.shift(RETRY_DELAYS[0])
 
@@ -77,10 +73,7 @@ def test_unknown_task_name_does_not_stop_the_sweep(mailoutbox):
 
 
 def test_message_is_kept_when_the_broker_is_down(monkeypatch, django_capture_on_commit_callbacks):
-    def raise_connection_error(message_id):
-        raise ConnectionError
-
-    monkeypatch.setattr(deliver_message, "delay", raise_connection_error)
+    monkeypatch.setattr(deliver_message, "delay", Mock(side_effect=ConnectionError))
 
     with django_capture_on_commit_callbacks(execute=True):
         enqueue_email()
@@ -97,7 +90,7 @@ def test_arguments_are_encrypted_at_rest():
 
 
 def test_failing_message_is_deleted_after_its_lifetime(monkeypatch, clock):
-    monkeypatch.setattr("curlew.gateways.mail.send_mail", raise_smtp_error)
+    monkeypatch.setattr("curlew.gateways.mail.send_mail", Mock(side_effect=SMTPException))
     lifetime = timedelta(minutes=10)
     enqueue_expiring_call(lifetime, send_email, email="mia@example.com", subject="Hi", text="Hi")
     deliver_overdue_messages()
