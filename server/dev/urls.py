@@ -10,6 +10,7 @@ from dev.views.offers import serve_offer_image
 from dev.views.operators import OperatorsView
 from dev.views.payouts import SyncPayoutsView
 from dev.views.rate_targets import ReachRateTargetsView
+from dev.views.rates import RatesView
 from dev.views.students import ApproveStudentIdView, RejectStudentIdView, StudentIdView
 from dev.views.users import LoginsView, UsersView
 
@@ -25,6 +26,7 @@ urlpatterns = [
     path("dev/logins", LoginsView.as_view()),
     path("dev/offer-pictures/<slug:palette>/<slug:icon>.png", serve_offer_image),
     path("dev/operators", OperatorsView.as_view()),
+    path("dev/rates", RatesView.as_view()),
     path("dev/users", UsersView.as_view()),
     path("dev/users/<uuid:user_id>/payouts/sync", SyncPayoutsView.as_view()),
     path("dev/users/<uuid:user_id>/rate-targets/reach", ReachRateTargetsView.as_view()),

@@ -15,6 +15,7 @@ from curlew.loads.models import Load, LoadState
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.outbox.models import OutboxMessage
 from curlew.purchases.models import ExcessRefund, ExcessRefundState
+from curlew.rates.models import RateJump, RateJumpState
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.students.models import StudentId, StudentIdState
 
@@ -36,6 +37,12 @@ class QueueSummary:
 
 
 REVIEW_QUEUES = [
+    Queue(
+        "Rate jumps",
+        "Currencies paused after an unusual rate",
+        RateJump,
+        {"state__exact": RateJumpState.OPEN},
+    ),
     Queue(
         "Identity checks",
         "Sign-ups that the verifier couldn't pass",

@@ -6,6 +6,7 @@ from uuid import UUID
 from curlew.core.currencies import WALLET_CURRENCIES
 from curlew.core.money import ZERO
 from curlew.ledger.models import Wallet
+from curlew.rates.freshness import RateFreshness, combine_freshness
 from curlew.rates.rate_table import get_indicative_rates
 from curlew.users.models import User
 
@@ -19,7 +20,15 @@ class ValuedWallet:
     balance: Decimal
     held_amount: Decimal
     balance_aud: Decimal
+    # None if `balance_aud` needed no rate.
+    rate_freshness: RateFreshness | None
     updated_at: datetime
+
+
+@dataclass(frozen=True)
+class TotalBalance:
+    total_aud: Decimal
+    rate_freshness: RateFreshness | None
 
 
 def get_wallet(*, user_id: UUID, currency: str) -> Wallet:
@@ -41,11 +50,18 @@ def list_valued_wallets(*, user: User) -> list[ValuedWallet]:
             balance_aud=(
                 rates.convert_to_aud(wallet.balance, wallet.currency) if wallet.balance else ZERO
             ),
+            rate_freshness=rates.freshness_by_currency.get(wallet.currency),
             updated_at=wallet.updated_at,
         )
         for wallet in wallets
     ]
 
 
-def compute_total_balance_aud(*, user: User) -> Decimal:
-    return sum((wallet.balance_aud for wallet in list_valued_wallets(user=user)), ZERO)
+def compute_total_balance(*, user: User) -> TotalBalance:
+    wallets = list_valued_wallets(user=user)
+    return TotalBalance(
+        total_aud=sum((wallet.balance_aud for wallet in wallets), ZERO),
+        rate_freshness=combine_freshness(
+            [wallet.rate_freshness for wallet in wallets if wallet.rate_freshness]
+        ),
+    )

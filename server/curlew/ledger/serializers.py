@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from curlew.core.serializer_fields import MoneyField, WalletCurrencyField
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.rates.serializers import RateFreshnessSerializer
 
 
 class WalletSerializer(CamelCaseSerializer):
@@ -10,6 +11,7 @@ class WalletSerializer(CamelCaseSerializer):
     balance = MoneyField("currency")
     held_amount = MoneyField("currency")
     balance_aud = MoneyField()
+    rate_freshness = RateFreshnessSerializer(allow_null=True)
     updated_at = serializers.DateTimeField()
 
 
@@ -17,3 +19,4 @@ class TotalBalanceSerializer(CamelCaseSerializer):
     """The indicative value of all wallets at the reference rates."""
 
     total_aud = MoneyField()
+    rate_freshness = RateFreshnessSerializer(allow_null=True)

@@ -2,7 +2,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from curlew.ledger.selectors import compute_total_balance_aud, list_valued_wallets
+from curlew.ledger.selectors import compute_total_balance, list_valued_wallets
 from curlew.ledger.serializers import TotalBalanceSerializer, WalletSerializer
 from curlew.users.authentication import AuthenticatedRequest
 
@@ -17,5 +17,4 @@ class WalletsView(APIView):
 class TotalBalanceView(APIView):
     @extend_schema(operation_id="getTotalBalance", responses=TotalBalanceSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        total_aud = compute_total_balance_aud(user=request.user)
-        return Response(TotalBalanceSerializer({"total_aud": total_aud}).data)
+        return Response(TotalBalanceSerializer(compute_total_balance(user=request.user)).data)

@@ -1,18 +1,22 @@
 """Currency conversion at the reference rates."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from decimal import Context, Decimal
 
+from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES
 from curlew.core.money import round_down, round_up
-from curlew.rates.errors import RatesUnavailableError
-from curlew.rates.models import ExchangeRate
+from curlew.rates.errors import RatesUnavailableError, RateUnderReviewError
+from curlew.rates.freshness import RateFreshness, combine_freshness
+from curlew.rates.models import ExchangeRate, RateJump, RateJumpState
 
 MAX_RATE_AGE = timedelta(minutes=15)
+# Longer than the Easter weekend. A feed that reports a closed market for longer is faulty.
+MAX_CLOSING_RATE_AGE = timedelta(days=5)
 RATE_CONTEXT = Context(prec=16)
 
 
@@ -23,6 +27,13 @@ class RateTable:
     units_per_aud: dict[str, Decimal]
     # The publication time of the oldest rate in the table.
     published_at: datetime
+    # Has no entry for AUD.
+    freshness_by_currency: dict[str, RateFreshness] = field(default_factory=dict)
+
+    @property
+    def freshness(self) -> RateFreshness | None:
+        """None for a table that has only AUD."""
+        return combine_freshness(self.freshness_by_currency.values())
 
     def get_rate(self, from_currency: str, to_currency: str) -> Decimal:
         """Return the units of `to_currency` that one unit of `from_currency` buys."""
@@ -45,26 +56,58 @@ class RateTable:
         return self.compute_buy_amount(amount, currency, HOME_CURRENCY)
 
 
-def is_rate_stale(published_at: datetime) -> bool:
-    return timezone.now() - published_at > MAX_RATE_AGE
+@dataclass(frozen=True)
+class AcceptedRate:
+    currency: str
+    units_per_aud: Decimal
+    freshness: RateFreshness
+
+
+def _compute_expiry_time(rate: ExchangeRate) -> datetime:
+    if rate.close_confirmed_at is None:
+        return rate.published_at + MAX_RATE_AGE
+    return min(rate.close_confirmed_at + MAX_RATE_AGE, rate.published_at + MAX_CLOSING_RATE_AGE)
+
+
+def list_accepted_rates(currencies: Iterable[str]) -> list[AcceptedRate]:
+    """Return the rate of each foreign currency in `currencies` that has one, ordered by code."""
+    open_jumps = RateJump.objects.filter(currency=OuterRef("currency"), state=RateJumpState.OPEN)
+    rates = ExchangeRate.objects.filter(currency__in=set(currencies) - {HOME_CURRENCY})
+    return [
+        AcceptedRate(
+            currency=rate.currency,
+            units_per_aud=rate.units_per_aud,
+            freshness=RateFreshness(
+                published_at=rate.published_at,
+                expires_at=_compute_expiry_time(rate),
+                is_market_closed=rate.close_confirmed_at is not None,
+                is_under_review=rate.has_open_jump,
+            ),
+        )
+        for rate in rates.annotate(has_open_jump=Exists(open_jumps)).order_by("currency")
+    ]
 
 
 def get_indicative_rates(currencies: Iterable[str] = WALLET_CURRENCIES) -> RateTable:
-    """Return the latest rates of `currencies` and AUD, whatever their age."""
+    """Return the latest accepted rates of `currencies` and AUD, whatever their age."""
     foreign_currencies = set(currencies) - {HOME_CURRENCY}
-    rates = list(ExchangeRate.objects.filter(currency__in=foreign_currencies))
+    rates = list_accepted_rates(foreign_currencies)
     if len(rates) < len(foreign_currencies):
         raise RatesUnavailableError
     foreign_units_per_aud = {rate.currency: rate.units_per_aud for rate in rates}
     return RateTable(
         units_per_aud={HOME_CURRENCY: Decimal(1), **foreign_units_per_aud},
-        published_at=min((rate.published_at for rate in rates), default=timezone.now()),
+        published_at=min((rate.freshness.published_at for rate in rates), default=timezone.now()),
+        freshness_by_currency={rate.currency: rate.freshness for rate in rates},
     )
 
 
 def get_tradable_rates(currencies: Iterable[str] = WALLET_CURRENCIES) -> RateTable:
-    """Return rates to move money at, or raise if one is older than MAX_RATE_AGE."""
+    """Return rates to move money at, or raise if one is stale or has an open RateJump."""
     rate_table = get_indicative_rates(currencies)
-    if is_rate_stale(rate_table.published_at):
-        raise RatesUnavailableError
+    for currency, freshness in rate_table.freshness_by_currency.items():
+        if freshness.is_under_review:
+            raise RateUnderReviewError(currency)
+        if freshness.is_stale:
+            raise RatesUnavailableError
     return rate_table

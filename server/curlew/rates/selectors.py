@@ -9,8 +9,9 @@ from django.utils import timezone
 from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_DECIMAL_PLACES
 from curlew.rates.currency_locales import get_currency_name, group_countries_by_currency
 from curlew.rates.errors import RatesUnavailableError
-from curlew.rates.models import DailyRate, ExchangeRate
-from curlew.rates.rate_table import RATE_CONTEXT, get_indicative_rates, is_rate_stale
+from curlew.rates.freshness import RateFreshness
+from curlew.rates.models import DailyRate
+from curlew.rates.rate_table import RATE_CONTEXT, get_indicative_rates, list_accepted_rates
 
 # With fewer daily rates, an average says little about the current one.
 MIN_POINTS_FOR_AVERAGE = 3
@@ -22,8 +23,7 @@ class CurrencyRate:
     name: str
     countries: list[str]
     units_per_aud: Decimal
-    published_at: datetime
-    is_stale: bool
+    rate_freshness: RateFreshness
     decimal_places: int
     wallet_decimal_places: int | None
 
@@ -40,6 +40,7 @@ class RateHistory:
     to_currency: str
     current_rate: Decimal
     published_at: datetime
+    rate_freshness: RateFreshness | None
     points: list[RatePoint]
 
     @property
@@ -56,8 +57,8 @@ class RateHistory:
 
 def list_currency_rates() -> list[CurrencyRate]:
     """Return the latest rate of every foreign currency, whatever its age."""
-    exchange_rates = ExchangeRate.objects.exclude(currency=HOME_CURRENCY).order_by("currency")
-    if not exchange_rates:
+    rates = list_accepted_rates(ISO_DECIMAL_PLACES)
+    if not rates:
         raise RatesUnavailableError
     countries_by_currency = group_countries_by_currency(timezone.localdate())
     return [
@@ -66,12 +67,11 @@ def list_currency_rates() -> list[CurrencyRate]:
             name=get_currency_name(rate.currency),
             countries=countries_by_currency.get(rate.currency, []),
             units_per_aud=rate.units_per_aud,
-            published_at=rate.published_at,
-            is_stale=is_rate_stale(rate.published_at),
+            rate_freshness=rate.freshness,
             decimal_places=ISO_DECIMAL_PLACES[rate.currency],
             wallet_decimal_places=WALLET_DECIMAL_PLACES.get(rate.currency),
         )
-        for rate in exchange_rates
+        for rate in rates
     ]
 
 
@@ -98,5 +98,6 @@ def get_rate_history(*, from_currency: str, to_currency: str, days: int) -> Rate
         to_currency=to_currency,
         current_rate=rate_table.get_rate(from_currency, to_currency),
         published_at=rate_table.published_at,
+        rate_freshness=rate_table.freshness,
         points=_list_rate_points(from_currency, to_currency, days),
     )

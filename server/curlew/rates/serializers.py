@@ -21,6 +21,14 @@ class CurrencyPairSerializer(CamelCaseSerializer):
         return attrs
 
 
+class RateFreshnessSerializer(CamelCaseSerializer):
+    """The age of the rates behind a value. Durations start at the response, on any clock."""
+
+    age_seconds = serializers.IntegerField()
+    seconds_until_stale = serializers.IntegerField(help_text="0 if the rates cannot be traded.")
+    is_market_closed = serializers.BooleanField(help_text="Whether they are closing rates.")
+
+
 class CurrencyRateSerializer(CamelCaseSerializer):
     currency = serializers.CharField()
     name = serializers.CharField()
@@ -28,8 +36,11 @@ class CurrencyRateSerializer(CamelCaseSerializer):
         child=serializers.CharField(), help_text="ISO 3166 codes of the countries that use it."
     )
     units_per_aud = RateField()
-    published_at = serializers.DateTimeField()
-    is_stale = serializers.BooleanField(help_text="Whether the rate is too old for a swap.")
+    published_at = serializers.DateTimeField(source="rate_freshness.published_at")
+    is_stale = serializers.BooleanField(
+        source="rate_freshness.is_stale", help_text="Whether a swap cannot use the rate."
+    )
+    rate_freshness = RateFreshnessSerializer()
     decimal_places = serializers.IntegerField(help_text="The decimals of a merchant's price.")
     wallet_decimal_places = serializers.IntegerField(
         allow_null=True, help_text="Null for a currency with no wallet."
@@ -54,6 +65,7 @@ class RateHistorySerializer(CamelCaseSerializer):
     to_currency = WalletCurrencyField()
     current_rate = RateField()
     published_at = serializers.DateTimeField()
+    rate_freshness = RateFreshnessSerializer()
     points = RatePointSerializer(many=True)
     average_rate = RateField(allow_null=True)
     percent_above_average = serializers.SerializerMethodField()

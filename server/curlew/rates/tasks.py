@@ -1,14 +1,14 @@
 from celery import shared_task
 
 from curlew.gateways.rate_feed import get_rate_feed
+from curlew.rates.ingestion import ingest_daily_rates, ingest_snapshot
 from curlew.rates.models import DailyRate
-from curlew.rates.services import store_daily_rates, store_rates
 
 
 @shared_task
 def refresh_rates() -> None:
-    """Store the feed's latest rates. The first run also stores its recent history."""
+    """Ingest the feed's latest rates, and its history until more than one date is stored."""
     rate_feed = get_rate_feed()
-    if not DailyRate.objects.exists():
-        store_daily_rates(rates_by_date=rate_feed.fetch_daily_rates())
-    store_rates(snapshot=rate_feed.fetch_latest_rates())
+    ingest_snapshot(snapshot=rate_feed.fetch_latest_rates())
+    if DailyRate.objects.values("date").distinct().count() <= 1:
+        ingest_daily_rates(rates_by_date=rate_feed.fetch_daily_rates())

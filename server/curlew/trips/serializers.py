@@ -18,6 +18,7 @@ from curlew.core.serializers import CamelCaseSerializer
 from curlew.ledger.serializers import WalletSerializer
 from curlew.purchases.serializers import HoldSerializer
 from curlew.rates.currency_locales import COUNTRY_NAMES
+from curlew.rates.serializers import RateFreshnessSerializer
 from curlew.trips.destinations import TIME_ZONE_NAMES
 from curlew.trips.models import MAX_NAME_LENGTH, TripState
 from curlew.trips.spending import SPENDING_CATEGORIES
@@ -112,6 +113,7 @@ class DailyAllowanceSerializer(CamelCaseSerializer):
     amount_aud = MoneyField()
     local_amount = MoneyField("local_currency")
     local_currency = serializers.CharField()
+    rate_freshness = RateFreshnessSerializer(allow_null=True)
 
 
 class DaySpendingSerializer(CamelCaseSerializer):

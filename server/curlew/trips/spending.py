@@ -13,7 +13,8 @@ from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_DEC
 from curlew.core.money import ZERO, round_down
 from curlew.ledger.models import MerchantCategory
 from curlew.purchases.models import PaymentChannel
-from curlew.rates.models import ExchangeRate
+from curlew.rates.freshness import RateFreshness
+from curlew.rates.rate_table import list_accepted_rates
 from curlew.trips.destinations import get_destination
 from curlew.trips.models import Trip
 from curlew.trips.selectors import list_trip_purchases
@@ -52,6 +53,8 @@ class DailyAllowance:
     amount_aud: Decimal
     local_amount: Decimal
     local_currency: str
+    # None if `local_currency` is AUD.
+    rate_freshness: RateFreshness | None = None
 
 
 @dataclass(frozen=True)
@@ -131,13 +134,14 @@ def _compute_daily_allowance(total: TripTotal, country: str) -> DailyAllowance |
     amount_aud = round_down(max(total.remaining_aud, ZERO) / remaining_day_count, HOME_CURRENCY)
 
     currency = get_destination(country).currency or HOME_CURRENCY
-    rate = ExchangeRate.objects.filter(currency=currency).first()
-    if rate is None:
+    rates = list_accepted_rates([currency])
+    if not rates:
         return DailyAllowance(amount_aud, amount_aud, HOME_CURRENCY)
+    [rate] = rates
     decimal_places = WALLET_DECIMAL_PLACES.get(currency, ISO_DECIMAL_PLACES[currency])
     minor_unit = Decimal(1).scaleb(-decimal_places)
     local_amount = (amount_aud * rate.units_per_aud).quantize(minor_unit, ROUND_DOWN)
-    return DailyAllowance(amount_aud, local_amount, currency)
+    return DailyAllowance(amount_aud, local_amount, currency, rate.freshness)
 
 
 def _group_by_day(trip: Trip, purchases: list[PurchaseRow]) -> list[DaySpending]:

@@ -12,10 +12,12 @@ from threading import Event, Lock
 from typing import Any
 from urllib.parse import urlsplit
 
+from django.utils import timezone
+
 from curlew.gateways.http_client import TIMEOUT_SECONDS
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
 from dev.fakes.card_issuer import derive_card_secrets
-from dev.fakes.rate_feed import FakeRateFeed
+from dev.fakes.rate_feed import FakeRateFeed, read_sample_rates
 from dev.production_stack.processes import LOOPBACK_ADDRESS
 from dev.testing.one_time_codes import find_code
 
@@ -132,8 +134,7 @@ class MockPartners(ThreadingHTTPServer):
                 self._sms_texts_by_mobile[body["to"]] = body["text"]
                 return {}
             case ["GET", "rates", "latest"]:
-                snapshot = FakeRateFeed().fetch_latest_rates()
-                return {"publishedAt": snapshot.published_at, "unitsPerAUD": snapshot.units_per_aud}
+                return {"publishedAt": timezone.now(), "unitsPerAUD": read_sample_rates()}
             case ["GET", "rates", "daily"]:
                 rates_by_date = FakeRateFeed().fetch_daily_rates()
                 return [{"date": day, "unitsPerAUD": rates} for day, rates in rates_by_date.items()]

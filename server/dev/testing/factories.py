@@ -11,13 +11,14 @@ from django.contrib.auth.hashers import make_password
 from django.db.transaction import atomic
 from django.utils import timezone
 
+from curlew.gateways.rate_feed import RateSnapshot
 from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, create_wallets
 from curlew.rates.services import store_rates
 from curlew.users.models import Device, DeviceLogin, KycState, SignUpStep, User
-from dev.fakes.rate_feed import FakeRateFeed
+from dev.fakes.rate_feed import read_sample_rates
 
 PASSWORD = "wattle-harbour-42"
 
@@ -61,10 +62,9 @@ def create_login(user: User) -> DeviceLogin:
 
 
 def set_rates(**units_per_aud: str) -> None:
-    """Publish the sample rates as of now, with `units_per_aud` replacing some of them."""
-    snapshot = FakeRateFeed().fetch_latest_rates()
-    snapshot.units_per_aud.update({code: Decimal(rate) for code, rate in units_per_aud.items()})
-    store_rates(snapshot=snapshot)
+    """Store the sample rates as of now, unvalidated, with `units_per_aud` replacing some."""
+    overrides = {code: Decimal(rate) for code, rate in units_per_aud.items()}
+    store_rates(snapshot=RateSnapshot(timezone.now(), read_sample_rates() | overrides))
 
 
 @atomic

@@ -6,7 +6,7 @@ from curlew.back_office.models import OverdrawnWallet
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import format_money
 from curlew.core.operator_admin import UserRecordAdmin
-from curlew.ledger.selectors import compute_total_balance_aud
+from curlew.ledger.selectors import compute_total_balance
 
 
 @admin.register(OverdrawnWallet)
@@ -34,5 +34,5 @@ class OverdrawnWalletAdmin(UserRecordAdmin):
 
     @admin.display(description="Value of other wallets")
     def format_other_balances(self, wallet: OverdrawnWallet) -> str:
-        other_balances_aud = compute_total_balance_aud(user=wallet.user) - wallet.balance
+        other_balances_aud = compute_total_balance(user=wallet.user).total_aud - wallet.balance
         return format_money(other_balances_aud, HOME_CURRENCY)

@@ -5,21 +5,13 @@ import pytest
 from django.utils import timezone
 
 from curlew.rates.services import store_daily_rates
+from curlew.rates.tests.helpers import get_history, list_point_rates
 
 
 def store_past_rates(days_ago, **units_per_aud):
     rate_date = timezone.localdate() - timedelta(days=days_ago)
     rates = {currency: Decimal(rate) for currency, rate in units_per_aud.items()}
     store_daily_rates(rates_by_date={rate_date: rates})
-
-
-def get_history(api, from_currency="AUD", to_currency="EUR", **query):
-    pair = {"fromCurrency": from_currency, "toCurrency": to_currency}
-    return api.get("/api/v1/rates/history", pair | query).json()
-
-
-def list_point_rates(history):
-    return [point["rate"] for point in history["points"]]
 
 
 def test_points_run_from_the_oldest_rate_to_the_current_one(api):

@@ -3,11 +3,8 @@ from datetime import datetime, timedelta
 from django.utils import timezone
 
 from curlew.rates.rate_table import MAX_RATE_AGE
+from curlew.rates.tests.helpers import get_rates_by_currency
 from dev.testing.api import create_api_client
-
-
-def get_rates_by_currency(api):
-    return {rate["currency"]: rate for rate in api.get("/api/v1/rates").json()}
 
 
 def test_list_covers_about_150_currencies(api):
@@ -24,6 +21,7 @@ def test_rate_has_what_an_offline_price_check_needs(api):
         "unitsPerAUD": "100",
         "publishedAt": rate["publishedAt"],
         "isStale": False,
+        "rateFreshness": rate["rateFreshness"],
         "decimalPlaces": 0,
         "walletDecimalPlaces": 0,
     }

@@ -9,9 +9,9 @@ from curlew.core.money import get_minor_unit
 from curlew.rates.models import DailyRate
 from curlew.rates.rate_table import RateTable, get_tradable_rates
 from curlew.rates.tasks import refresh_rates
-from dev.fakes.rate_feed import FakeRateFeed
+from dev.fakes.rate_feed import read_sample_rates
 
-SAMPLE_RATES = RateTable(FakeRateFeed().fetch_latest_rates().units_per_aud, timezone.now())
+SAMPLE_RATES = RateTable(read_sample_rates(), timezone.now())
 currencies = st.sampled_from(WALLET_CURRENCIES)
 minor_unit_counts = st.integers(1, 10**10)
 

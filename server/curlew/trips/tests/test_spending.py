@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 
 from curlew.trips.tests.helpers import (
@@ -23,7 +25,14 @@ def test_allowance_divides_the_rest_of_the_budget_among_the_remaining_days(api, 
         "amountAUD": "120.00",
         "localAmount": "12000",
         "localCurrency": "JPY",
+        "rateFreshness": ANY,
     }
+
+
+def test_allowance_says_that_its_rate_is_stale(api, clock, trip):
+    clock.shift(3600)
+
+    assert get_trip(api, trip)["dailyAllowance"]["rateFreshness"]["secondsUntilStale"] == 0
 
 
 def test_allowance_of_an_upcoming_trip_covers_all_its_days_rounded_down(api, clock, trip):
