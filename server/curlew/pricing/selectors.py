@@ -5,6 +5,7 @@ from curlew.core.money import ZERO
 from curlew.loads.limits import DAILY_LOAD_CAP, LOAD_FEE, MAX_LOAD_AMOUNT, MIN_LOAD_AMOUNT
 from curlew.sends.limits import DAILY_SEND_CAP_AUD
 from curlew.splits.models import MAX_PARTICIPANT_COUNT
+from curlew.swaps.limits import DAILY_SWAP_CAP_AUD
 from curlew.swaps.services import QUOTE_LIFETIME
 
 
@@ -28,6 +29,7 @@ class AccountLimits:
     max_load_aud: Decimal = MAX_LOAD_AMOUNT
     daily_load_cap_aud: Decimal = DAILY_LOAD_CAP
     daily_send_cap_aud: Decimal = DAILY_SEND_CAP_AUD
+    daily_swap_cap_aud: Decimal = DAILY_SWAP_CAP_AUD
     max_split_participant_count: int = MAX_PARTICIPANT_COUNT
     quote_lifetime_seconds: int = int(QUOTE_LIFETIME.total_seconds())
 

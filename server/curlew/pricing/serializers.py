@@ -22,6 +22,7 @@ class AccountLimitsSerializer(CamelCaseSerializer):
     max_load_aud = MoneyField()
     daily_load_cap_aud = MoneyField()
     daily_send_cap_aud = MoneyField()
+    daily_swap_cap_aud = MoneyField()
     max_split_participant_count = serializers.IntegerField()
     quote_lifetime_seconds = serializers.IntegerField()
 

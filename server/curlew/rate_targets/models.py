@@ -44,3 +44,8 @@ class RateTarget(BaseModel):
                 name="rate_target_active_by_pair",
             ),
         ]
+
+    @property
+    def is_cap_exceeded(self) -> bool:
+        """Whether the target only notified because its swap was above the daily swap cap."""
+        return self.state == RateTargetState.NOTIFIED and self.sell_amount is not None

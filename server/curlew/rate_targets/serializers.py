@@ -43,6 +43,9 @@ class RateTargetSerializer(CamelCaseSerializer):
     target_rate = RateField()
     sell_amount = MoneyField("from_currency", allow_null=True)
     state = serializers.ChoiceField(RateTargetState.choices)
+    is_cap_exceeded = serializers.BooleanField(
+        help_text="Whether it is `notified` because its swap was above the daily swap cap."
+    )
     reached_rate = RateField(allow_null=True)
     transaction_id = serializers.UUIDField(allow_null=True, help_text="The swap, once it is made.")
     created_at = serializers.DateTimeField()

@@ -5,17 +5,18 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from curlew.core.errors import InvalidFieldError, InvalidStateError
+from curlew.core.errors import CapExceededError, InvalidFieldError, InvalidStateError
 from curlew.core.money import format_money, round_down
-from curlew.ledger.journal import lock_wallets
+from curlew.ledger.journal import InsufficientFundsError
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.rate_targets.errors import TargetAlreadyMetError, TooManyTargetsError
 from curlew.rate_targets.models import RateTarget, RateTargetState
 from curlew.rate_targets.selectors import list_active_targets
 from curlew.rates.rate_table import RateTable, get_tradable_rates
-from curlew.swaps.pricing import price_sell_amount
-from curlew.swaps.services import MAX_QUOTE_AMOUNT, post_swap
+from curlew.swaps.limits import DAILY_SWAP_CAP_AUD, OVER_CAP_MESSAGE, compute_cap_amount
+from curlew.swaps.pricing import SwapTerms, price_sell_amount
+from curlew.swaps.services import post_capped_swap
 from curlew.users.guards import lock_user, lock_verified_user
 from curlew.users.models import User
 
@@ -45,8 +46,11 @@ def _validate_sell_amount(target: RateTarget, sell_amount: Decimal) -> None:
     buy_amount = round_down(sell_amount * target.target_rate, target.to_currency)
     if buy_amount == 0:
         raise InvalidFieldError("sellAmount", f"That's too small to buy any {target.to_currency}.")
-    if buy_amount >= MAX_QUOTE_AMOUNT:
-        raise InvalidFieldError("sellAmount", "That's too large to swap.")
+    terms = SwapTerms(
+        target.from_currency, target.to_currency, target.target_rate, sell_amount, buy_amount
+    )
+    if compute_cap_amount(terms) > DAILY_SWAP_CAP_AUD:
+        raise InvalidFieldError("sellAmount", OVER_CAP_MESSAGE)
 
 
 @atomic
@@ -98,17 +102,19 @@ def cancel_rate_target(*, user: User, target_id: UUID) -> RateTarget:
 def _attempt_swap(
     target: RateTarget, sell_amount: Decimal, rates: RateTable
 ) -> tuple[RateTargetState, str]:
-    """Swap `sell_amount` if the wallet covers it. Return the final state and its description."""
+    """Swap `sell_amount` if the wallet and the cap allow. Return the final state and its text."""
     pair = {"from_currency": target.from_currency, "to_currency": target.to_currency}
-    wallets = lock_wallets(user_ids=[target.user_id], currencies=pair.values())
-    balances = {wallet.currency: wallet.balance for wallet in wallets}
+    terms = price_sell_amount(rates, **pair, sell_amount=sell_amount)
     sell_text = format_money(sell_amount, target.from_currency)
-    if balances[target.from_currency] < sell_amount:
+    try:
+        swap = post_capped_swap(user_id=target.user_id, terms=terms, reference="Rate target")
+    except InsufficientFundsError:
         outcome_text = f"You had less than {sell_text}, so we didn't swap anything."
         return RateTargetState.INSUFFICIENT_FUNDS, outcome_text
+    except CapExceededError:
+        outcome_text = f"{sell_text} would pass your daily swap limit, so we didn't swap anything."
+        return RateTargetState.NOTIFIED, outcome_text
 
-    terms = price_sell_amount(rates, **pair, sell_amount=sell_amount)
-    swap = post_swap(user_id=target.user_id, terms=terms, reference="Rate target")
     target.transaction = swap.transaction
     buy_text = format_money(terms.buy_amount, target.to_currency)
     return RateTargetState.SWAPPED, f"We swapped {sell_text} for {buy_text}."

@@ -11,7 +11,7 @@ from curlew.sends.services import Payment, PaymentOrder, lock_sender_and_recipie
 from curlew.splits.models import ShareState, SplitShare
 from curlew.splits.notifications import notify_share_paid
 from curlew.splits.services import lock_requested_share, resolve_share
-from curlew.swaps.services import Swap, post_swap, redeem_quote
+from curlew.swaps.services import Swap, post_capped_swap, redeem_quote
 from curlew.users.models import User
 
 
@@ -32,7 +32,7 @@ def _buy_share_amount(payer: User, share: SplitShare, quote_id: UUID) -> Swap:
     lock_wallets(
         user_ids=[payer.id, split.owner_id], currencies=[terms.from_currency, terms.to_currency]
     )
-    return post_swap(user_id=payer.id, terms=terms, reference=split.title)
+    return post_capped_swap(user_id=payer.id, terms=terms, reference=split.title)
 
 
 @atomic

@@ -7,21 +7,30 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from curlew.core.errors import InvalidFieldError
+from curlew.core.errors import InvalidFieldError, ThrottledError
+from curlew.core.rate_limits import RateLimit
 from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
 from curlew.ledger.models import Account, Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
 from curlew.notifications.services import publish_account_change
 from curlew.rates.rate_table import get_tradable_rates
-from curlew.swaps.errors import QuoteExpiredError, QuoteUsedError
-from curlew.swaps.models import Quote
+from curlew.swaps.errors import (
+    QuoteExpiredError,
+    QuotesThrottledError,
+    QuoteSupersededError,
+    QuoteUsedError,
+)
+from curlew.swaps.limits import compute_cap_amount, require_remaining_cap
+from curlew.swaps.models import Quote, SwapCapEntry
 from curlew.swaps.pricing import SwapTerms, price_buy_amount, price_sell_amount
 from curlew.users.guards import lock_verified_user, require_verified_account
 from curlew.users.models import User
 
 QUOTE_LIFETIME = timedelta(seconds=30)
 MAX_QUOTE_AMOUNT = Decimal(10) ** 12
+# The app requests a quote 300 ms after the last keystroke, so at most 50 times in this window.
+QUOTE_LIMIT = RateLimit("quotes", 60, timedelta(seconds=15))
 
 
 @dataclass(frozen=True)
@@ -41,6 +50,11 @@ def create_quote(
 ) -> Quote:
     """Fix a rate for QUOTE_LIFETIME. Pass either `sell_amount` or `buy_amount`."""
     require_verified_account(user)
+    try:
+        QUOTE_LIMIT.record_attempt(user.id)
+    except ThrottledError as error:
+        raise QuotesThrottledError from error
+
     rates = get_tradable_rates([from_currency, to_currency])
     pair = {"from_currency": from_currency, "to_currency": to_currency}
     if sell_amount is not None:
@@ -93,15 +107,37 @@ def post_swap(*, user_id: UUID, terms: SwapTerms, reference: str = "") -> Swap:
     return Swap(terms=terms, transaction=sell_transaction)
 
 
+@atomic
+def post_capped_swap(*, user_id: UUID, terms: SwapTerms, reference: str = "") -> Swap:
+    """Post a swap that the locked user requested, and count it toward their daily cap."""
+    # Posting first reports `insufficient_funds` for a swap above both the balance and the cap.
+    swap = post_swap(user_id=user_id, terms=terms, reference=reference)
+    amount_aud = compute_cap_amount(terms)
+    require_remaining_cap(user_id=user_id, amount_aud=amount_aud)
+    SwapCapEntry.objects.create(
+        user_id=user_id, transaction=swap.transaction, amount_aud=amount_aud
+    )
+    return swap
+
+
 def redeem_quote(*, user: User, quote_id: UUID) -> SwapTerms:
-    """Mark the user's unexpired quote as used, in the caller's transaction."""
+    """Mark the locked user's unexpired quote as used, in the caller's transaction.
+
+    Their other quotes expire, so that one rate movement cannot be traded more than once.
+    """
     quote = get_object_or_404(Quote.objects.select_for_update(), id=quote_id, user=user)
     if quote.used_at is not None:
         raise QuoteUsedError
-    if quote.expires_at <= timezone.now():
+    if quote.superseded_at is not None:
+        raise QuoteSupersededError
+    now = timezone.now()
+    if quote.expires_at <= now:
         raise QuoteExpiredError
-    quote.used_at = timezone.now()
+    quote.used_at = now
     quote.save(update_fields=["used_at"])
+    Quote.objects.filter(user=user, expires_at__gt=now, used_at=None, superseded_at=None).update(
+        superseded_at=now
+    )
     return SwapTerms(
         quote.from_currency, quote.to_currency, quote.rate, quote.sell_amount, quote.buy_amount
     )
@@ -110,6 +146,6 @@ def redeem_quote(*, user: User, quote_id: UUID) -> SwapTerms:
 @atomic
 def execute_quote(*, user: User, quote_id: UUID) -> Swap:
     lock_verified_user(user.id)
-    swap = post_swap(user_id=user.id, terms=redeem_quote(user=user, quote_id=quote_id))
+    swap = post_capped_swap(user_id=user.id, terms=redeem_quote(user=user, quote_id=quote_id))
     publish_account_change(user_id=user.id)
     return swap

@@ -8,6 +8,7 @@ def test_limits_are_listed(api):
         "maxLoadAUD": "10000.00",
         "dailyLoadCapAUD": "10000.00",
         "dailySendCapAUD": "5000.00",
+        "dailySwapCapAUD": "50000.00",
         "maxSplitParticipantCount": 20,
         "quoteLifetimeSeconds": 30,
     }

@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from curlew.sends.tests.helpers import get_remaining_cap, overdraw_aud_wallet, post_send
 from curlew.splits.tests.helpers import cancel_share, get_split, pay_share
-from curlew.swaps.tests.helpers import request_quote
+from curlew.swaps.tests.helpers import confirm_swap, request_quote
 from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.records import list_notification_titles, update_record
 
@@ -164,3 +164,11 @@ def test_negative_aud_wallet_blocks_a_payment_from_another_wallet(other_api, oth
     response = pay_share(other_api, share, quoteId=create_buy_quote(other_api)["id"])
 
     assert response.json()["code"] == "negative_aud_balance"
+
+
+def test_payment_through_a_quote_expires_the_other_quotes(other_api, share):
+    other_quote = create_buy_quote(other_api)
+
+    pay_share(other_api, share, quoteId=create_buy_quote(other_api)["id"])
+
+    assert confirm_swap(other_api, other_quote).json()["code"] == "quote_expired"
