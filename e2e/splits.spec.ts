@@ -9,6 +9,7 @@ import {
 import { addParticipants, createSplit } from './support/payments';
 import { callApi, createUser, payWithCard } from './support/server';
 import { confirmWithPassword } from './support/stepUp';
+import { swapOnOtherDevice } from './support/swaps';
 
 const INVITED_MOBILES = ['0491 570 313', '0491 570 737'];
 
@@ -167,6 +168,22 @@ test.describe('a split of ¥18,000 between two users', () => {
     expect(await callApi(participant, 'GET', '/wallets')).toContainEqual(
       expect.objectContaining({ currency: 'JPY', balance: '10000' })
     );
+  });
+
+  test('a quote that another device expired must be refreshed', async ({
+    page,
+  }) => {
+    await openAsParticipant(page);
+    await getButton(page, 'Pay ¥9,000').click();
+    await getButton(page, /^From JPY wallet/).click();
+    await getButton(page, /^AUD/).click();
+    await getText(page, 'Rate held for').waitFor();
+    await swapOnOtherDevice(participant);
+
+    await getButton(page, /^Confirm and pay \$/).click();
+    await confirmWithPassword(page, participant);
+
+    await expect(getButton(page, 'Refresh rate')).toBeVisible();
   });
 
   test('a participant can decline', async ({ page }) => {

@@ -1,9 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, openAppAsNewUser, openTab } from './support/app';
+import { acceptRateJump, openBackOffice } from './support/backOffice';
+import { publishRateJump, swapOnOtherDevice } from './support/swaps';
+
+let user;
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
-  await openAppAsNewUser(page, { balances: { AUD: '100' } });
+  user = await openAppAsNewUser(page, { balances: { AUD: '100' } });
   await getButton(page, 'Swap').click();
   await getField(page, 'You swap').fill('50');
   await expect(getButton(page, 'Confirm')).toBeEnabled();
@@ -29,4 +33,32 @@ test('acceptance 4: after 31 seconds a quote must be refreshed', async ({
 
   await expect(getButton(page, 'Confirm')).toBeDisabled();
   await expect(getButton(page, 'Refresh rate')).toBeVisible();
+});
+
+test('a quote that another device expired can be refreshed and confirmed', async ({
+  page,
+}) => {
+  await swapOnOtherDevice(user);
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByRole('alert')).toContainText('made another swap');
+
+  await getButton(page, 'Refresh rate').click();
+  await getButton(page, 'Confirm').click();
+
+  await expect(getButton(page, 'Done')).toBeVisible();
+});
+
+test('a currency is paused after a jump until an operator accepts it', async ({
+  page,
+  context,
+}) => {
+  await publishRateJump(user, 'ZAR');
+  await getButton(page, 'You get currency: EUR').click();
+  await getButton(page, /^ZAR/).click();
+  await expect(page.getByRole('alert')).toContainText('ZAR swaps are paused');
+
+  await acceptRateJump(await openBackOffice(context), 'ZAR');
+  await getButton(page, 'Refresh rate').click();
+
+  await expect(getButton(page, 'Confirm')).toBeEnabled();
 });

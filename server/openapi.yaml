@@ -3271,6 +3271,9 @@ components:
         dailySendCapAUD:
           type: string
           readOnly: true
+        dailySwapCapAUD:
+          type: string
+          readOnly: true
         maxSplitParticipantCount:
           type: integer
         quoteLifetimeSeconds:
@@ -3278,6 +3281,7 @@ components:
       required:
       - dailyLoadCapAUD
       - dailySendCapAUD
+      - dailySwapCapAUD
       - maxLoadAUD
       - maxSplitParticipantCount
       - minLoadAUD
@@ -4112,7 +4116,9 @@ components:
           format: date-time
         isStale:
           type: boolean
-          description: Whether the rate is too old for a swap.
+          description: Whether a swap cannot use the rate.
+        rateFreshness:
+          $ref: '#/components/schemas/RateFreshness'
         decimalPlaces:
           type: integer
           description: The decimals of a merchant's price.
@@ -4127,6 +4133,7 @@ components:
       - isStale
       - name
       - publishedAt
+      - rateFreshness
       - unitsPerAUD
       - walletDecimalPlaces
     CurrentTrip:
@@ -4151,10 +4158,15 @@ components:
           readOnly: true
         localCurrency:
           type: string
+        rateFreshness:
+          allOf:
+          - $ref: '#/components/schemas/RateFreshness'
+          nullable: true
       required:
       - amountAUD
       - localAmount
       - localCurrency
+      - rateFreshness
     DaySpending:
       type: object
       properties:
@@ -5351,6 +5363,23 @@ components:
       - rate
       - sellAmount
       - toCurrency
+    RateFreshness:
+      type: object
+      description: The age of the rates behind a value. Durations start at the response,
+        on any clock.
+      properties:
+        ageSeconds:
+          type: integer
+        secondsUntilStale:
+          type: integer
+          description: 0 if the rates cannot be traded.
+        isMarketClosed:
+          type: boolean
+          description: Whether they are closing rates.
+      required:
+      - ageSeconds
+      - isMarketClosed
+      - secondsUntilStale
     RateHistory:
       type: object
       description: Rates are the units of `toCurrency` that one unit of `fromCurrency`
@@ -5410,6 +5439,8 @@ components:
         publishedAt:
           type: string
           format: date-time
+        rateFreshness:
+          $ref: '#/components/schemas/RateFreshness'
         points:
           type: array
           items:
@@ -5431,6 +5462,7 @@ components:
       - percentAboveAverage
       - points
       - publishedAt
+      - rateFreshness
       - toCurrency
     RatePoint:
       type: object
@@ -5514,6 +5546,10 @@ components:
           - account_unavailable
           - cancelled
           type: string
+        isCapExceeded:
+          type: boolean
+          description: Whether it is `notified` because its swap was above the daily
+            swap cap.
         reachedRate:
           type: string
           readOnly: true
@@ -5535,6 +5571,7 @@ components:
       - endedAt
       - fromCurrency
       - id
+      - isCapExceeded
       - reachedRate
       - sellAmount
       - state
@@ -6536,7 +6573,12 @@ components:
         totalAUD:
           type: string
           readOnly: true
+        rateFreshness:
+          allOf:
+          - $ref: '#/components/schemas/RateFreshness'
+          nullable: true
       required:
+      - rateFreshness
       - totalAUD
     Transaction:
       type: object
@@ -7444,6 +7486,10 @@ components:
         balanceAUD:
           type: string
           readOnly: true
+        rateFreshness:
+          allOf:
+          - $ref: '#/components/schemas/RateFreshness'
+          nullable: true
         updatedAt:
           type: string
           format: date-time
@@ -7453,6 +7499,7 @@ components:
       - currency
       - heldAmount
       - id
+      - rateFreshness
       - updatedAt
     WalletPayment:
       type: object

@@ -10,6 +10,7 @@ export interface ApiState {
   cards: Schemas['Card'][];
   fundingCards: Schemas['FundingCard'][];
   balances: Partial<Record<WalletCurrency, string>>;
+  rateFreshness: Schemas['RateFreshness'];
   quotes: Schemas['Quote'][];
   responsesByIdempotencyKey: Map<string, unknown>;
 }
@@ -41,6 +42,11 @@ export function createApiState(): ApiState {
     cards: [buildCard()],
     fundingCards: [{ id: 'funding-card-0193', brand: 'visa', last4: '0193' }],
     balances: { AUD: '100' },
+    rateFreshness: {
+      ageSeconds: 0,
+      secondsUntilStale: 900,
+      isMarketClosed: false,
+    },
     quotes: [],
     responsesByIdempotencyKey: new Map(),
   };

@@ -6,12 +6,14 @@ import {
   captureScreen,
   failRequests,
 } from '../support/screenshots';
+import { publishRateJump, swapOnOtherDevice } from '../support/swaps';
 
 async function openQuote(page, userFields = TYPICAL_USER) {
-  await openAppAsNewUser(page, userFields);
+  const user = await openAppAsNewUser(page, userFields);
   await getButton(page, 'Swap').click();
   await getField(page, 'You swap').fill('500');
   await expect(getButton(page, 'Confirm')).toBeEnabled();
+  return user;
 }
 
 test('swap', async ({ page }) => {
@@ -50,6 +52,24 @@ test('swap input states', async ({ page }) => {
   await getField(page, 'You swap').fill('20');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'swap-error');
+});
+
+test('swap rejections', async ({ page }) => {
+  const user = await openQuote(page, EXTREME_USER);
+  await swapOnOtherDevice(user);
+  await getButton(page, 'Confirm').click();
+  await getText(page, /made another swap/).waitFor();
+  await captureScreen(page, 'swap-expired-by-other-device');
+  await getField(page, 'You swap').click();
+  await getField(page, 'You swap').fill('50000');
+  await getButton(page, 'Confirm').click();
+  await getText(page, /daily swap limit/).waitFor();
+  await captureScreen(page, 'swap-above-cap');
+  await publishRateJump(user, 'PHP');
+  await getButton(page, 'You get currency: EUR').click();
+  await getButton(page, /^PHP/).click();
+  await getText(page, /swaps are paused/).waitFor();
+  await captureScreen(page, 'swap-paused');
 });
 
 test('swap with an unknown outcome', async ({ page, context }) => {

@@ -13,8 +13,8 @@ export async function openBackOffice(context) {
   return page;
 }
 
-async function openFirstRecord(backOfficePage, modelPath, user, state) {
-  const query = new URLSearchParams({ q: user.email, state__exact: state });
+async function openFirstRecord(backOfficePage, modelPath, searchText, state) {
+  const query = new URLSearchParams({ q: searchText, state__exact: state });
   await backOfficePage.goto(`${SERVER_URL}/admin/${modelPath}/?${query}`);
   await backOfficePage.locator('#result_list tbody a').first().click();
 }
@@ -28,15 +28,28 @@ async function performAction(backOfficePage, { actionLabel, note }) {
 
 /** Resolves the oldest open dispute of `user`. */
 export async function resolveDispute(backOfficePage, user, action) {
-  await openFirstRecord(backOfficePage, 'disputes/dispute', user, 'open');
+  await openFirstRecord(backOfficePage, 'disputes/dispute', user.email, 'open');
   await performAction(backOfficePage, action);
 }
 
 /** Approves the pending student ID of `user`. */
 export async function approveStudentId(backOfficePage, user) {
-  await openFirstRecord(backOfficePage, 'students/studentid', user, 'pending');
+  await openFirstRecord(
+    backOfficePage,
+    'students/studentid',
+    user.email,
+    'pending'
+  );
   await performAction(backOfficePage, {
     actionLabel: 'Approve',
     note: 'The enrolment letter matches.',
+  });
+}
+
+export async function acceptRateJump(backOfficePage, currency) {
+  await openFirstRecord(backOfficePage, 'rates/ratejump', currency, 'open');
+  await performAction(backOfficePage, {
+    actionLabel: 'Accept the new rate',
+    note: 'The central bank publishes the same rate.',
   });
 }

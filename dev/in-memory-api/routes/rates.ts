@@ -7,10 +7,12 @@ import {
 import { defineRoute } from '../defineRoute';
 import { getFixedRate } from '../rates';
 import { getServerTime } from '../state';
+import type { ApiState } from '../state';
 
 const LISTED_CURRENCIES = ['EUR', 'JPY', 'USD'] as const;
 
 export function buildRateHistory(
+  state: ApiState,
   fromCurrency: WalletCurrency,
   toCurrency: WalletCurrency
 ): Schemas['RateHistory'] {
@@ -20,6 +22,7 @@ export function buildRateHistory(
     toCurrency,
     currentRate: rate.toFixed(),
     publishedAt: '2027-01-08T00:00:00Z',
+    rateFreshness: state.rateFreshness,
     points: [
       { date: '2027-01-06', rate: rate.times('0.98').toFixed() },
       { date: '2027-01-07', rate: rate.times('0.99').toFixed() },
@@ -38,14 +41,16 @@ export const rateRoutes = [
       countries: listCurrencyCountryCodes(currency),
       unitsPerAUD: getFixedRate('AUD', currency).toFixed(),
       publishedAt: getServerTime(state).toISOString(),
-      isStale: false,
+      isStale: state.rateFreshness.secondsUntilStale === 0,
+      rateFreshness: state.rateFreshness,
       decimalPlaces: WALLET_CURRENCY_FORMATS[currency].decimalPlaces,
       walletDecimalPlaces: WALLET_CURRENCY_FORMATS[currency].decimalPlaces,
     }))
   ),
 
-  defineRoute('get', '/rates/history', ({ query }) =>
+  defineRoute('get', '/rates/history', ({ query, state }) =>
     buildRateHistory(
+      state,
       query.get('fromCurrency') as WalletCurrency,
       query.get('toCurrency') as WalletCurrency
     )

@@ -28,6 +28,8 @@ function listWallets(state: ApiState): Schemas['Wallet'][] {
         balance,
         heldAmount: '0',
         balanceAUD: convertAmount(balance, currency, 'AUD'),
+        rateFreshness:
+          currency === 'AUD' || Big(balance).eq(0) ? null : state.rateFreshness,
         updatedAt: state.user.createdAt,
       };
     }
@@ -41,6 +43,9 @@ export const walletRoutes = [
     totalAUD: listWallets(state)
       .reduce((total, wallet) => total.plus(wallet.balanceAUD), Big(0))
       .toFixed(2),
+    rateFreshness: listWallets(state).some((wallet) => wallet.rateFreshness)
+      ? state.rateFreshness
+      : null,
   })),
 
   defineRoute('post', '/quotes', ({ body, state }) => {

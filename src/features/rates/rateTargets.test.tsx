@@ -1,5 +1,25 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp, typeText } from '../../../dev/testing';
+import {
+  defineRoute,
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing';
+
+const TARGET = {
+  id: 'target-1',
+  fromCurrency: 'AUD',
+  toCurrency: 'EUR',
+  targetRate: '0.62',
+  sellAmount: '50.00',
+  state: 'active',
+  isCapExceeded: false,
+  reachedRate: null,
+  transactionId: null,
+  createdAt: '2027-01-08T00:00:00Z',
+  endedAt: null,
+};
 
 async function openTargetForm() {
   const app = await renderApp();
@@ -7,6 +27,44 @@ async function openTargetForm() {
   await pressButton('Set a target');
   return app;
 }
+
+async function openTargets(targetLists) {
+  const { api } = await renderApp();
+  api.state.rateFreshness = {
+    ageSeconds: 3600,
+    secondsUntilStale: 0,
+    isMarketClosed: false,
+  };
+  api.addRoutes(
+    defineRoute('get', '/rate-targets', () => ({
+      active: [],
+      recentlyEnded: [],
+      maxActiveCount: 10,
+      maxPercentAboveRate: 50,
+      ...targetLists,
+    }))
+  );
+  await openTab('Profile');
+  await pressButton(/^Target rates/);
+}
+
+test('an active target shows the age of a stale rate', async () => {
+  await openTargets({ active: [TARGET] });
+
+  expect(screen.getByText('Rate from an hour ago')).toBeVisible();
+});
+
+test('a target that the daily cap stopped says so', async () => {
+  const outcome = {
+    state: 'notified',
+    isCapExceeded: true,
+    endedAt: TARGET.createdAt,
+  };
+
+  await openTargets({ recentlyEnded: [{ ...TARGET, ...outcome }] });
+
+  expect(screen.getByText(/^Over your daily swap limit/)).toBeVisible();
+});
 
 test('an automatic swap says that no money is reserved', async () => {
   await openTargetForm();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildRateHistory } from '../../../dev/in-memory-api/routes/rates';
+import { createApiState } from '../../../dev/in-memory-api/state';
 import {
   HttpError,
   defineRoute,
@@ -29,7 +30,7 @@ test('the chart has a text summary', async () => {
 
 test('a pair with one point of history has no chart', async () => {
   const { api } = await renderApp();
-  const history = buildRateHistory('AUD', 'EUR');
+  const history = buildRateHistory(api.state, 'AUD', 'EUR');
   api.addRoutes(
     defineRoute('get', '/rates/history', () => ({
       ...history,
@@ -50,7 +51,7 @@ test('a chart that fails is not requested again by itself', async () => {
 
 test('Retry loads a chart that failed', async () => {
   const getHistory = await openSwapWithFailingChart();
-  getHistory.mockReturnValue(buildRateHistory('AUD', 'EUR'));
+  getHistory.mockReturnValue(buildRateHistory(createApiState(), 'AUD', 'EUR'));
 
   await pressButton('Retry');
 

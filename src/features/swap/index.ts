@@ -1,5 +1,6 @@
 export { QuoteSummary } from './components/QuoteSummary';
 export { RefreshRateButton } from './components/RefreshRateButton';
 export { useQuote } from './hooks/useQuote';
+export type { QuoteRedemption } from './hooks/useQuote';
 export { SwapReceiptScreen } from './screens/SwapReceiptScreen';
 export { SwapScreen } from './screens/SwapScreen';

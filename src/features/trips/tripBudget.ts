@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type { Schemas } from '../../api';
 import type { ColorName } from '../../theme';
 import { HOME_CURRENCY } from '../../utils/currencies';
 import type { Amount } from '../../utils/money';
@@ -11,6 +12,7 @@ interface TripHeadline {
   color?: ColorName;
   /** Set if `currency` is foreign. */
   amountAUD?: string;
+  rateFreshness?: Schemas['RateFreshness'] | null;
 }
 
 /** Returns how far the trip is over its budget, or null if it is not. */
@@ -33,11 +35,13 @@ export function getTripHeadline(trip: TripDetail): TripHeadline {
   if (trip.dailyAllowance === null) {
     return { kind: 'spent', amount: trip.spentAUD, currency: HOME_CURRENCY };
   }
-  const { localAmount, localCurrency, amountAUD } = trip.dailyAllowance;
+  const { localAmount, localCurrency, amountAUD, rateFreshness } =
+    trip.dailyAllowance;
   return {
     kind: 'dailyAllowance',
     amount: localAmount,
     currency: localCurrency,
     amountAUD: localCurrency === HOME_CURRENCY ? undefined : amountAUD,
+    rateFreshness,
   };
 }

@@ -40,6 +40,11 @@ const JAPAN_TRIP = {
     amountAUD: '120.00',
     localAmount: '12000',
     localCurrency: 'JPY',
+    rateFreshness: {
+      ageSeconds: 3600,
+      secondsUntilStale: 0,
+      isMarketClosed: false,
+    },
   },
   cashbackAUD: '0.00',
   days: [{ date: '2027-01-08', spentAUD: '0.00' }],
@@ -78,6 +83,20 @@ test('the current trip opens offline although it was never opened online', async
   await pressButton(/^Japan/);
 
   expect(screen.getByText('≈ $120.00')).toBeVisible();
+});
+
+test('the allowance on Home shows the age of a stale rate', async () => {
+  await renderAppWithTrip(JAPAN_TRIP);
+
+  expect(screen.getByText('Rate from an hour ago')).toBeVisible();
+});
+
+test("a trip's allowance shows the age of a stale rate", async () => {
+  await renderAppWithTrip(JAPAN_TRIP);
+
+  await pressButton(/^Japan/);
+
+  expect(screen.getByText('Rate from an hour ago')).toBeVisible();
 });
 
 test('a trip over its budget shows the overspend instead of an allowance', async () => {

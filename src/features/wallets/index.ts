@@ -1,9 +1,12 @@
 export { NegativeBalanceNotice } from './components/NegativeBalanceNotice';
+export { RateAgeCaption } from './components/RateAgeCaption';
+export type { RateQueryState } from './components/RateAgeCaption';
 export { TopUpButton } from './components/TopUpButton';
 export { WalletAmountPanel } from './components/WalletAmountPanel';
 export { WalletPickerSheet } from './components/WalletPickerSheet';
 export { WalletRow } from './components/WalletRow';
 export { useOpenTopUp } from './hooks/useOpenTopUp';
+export { useRateAge } from './hooks/useRateAge';
 export { useTotalBalance, useWallets } from './hooks/useWallets';
 export { convertToAud, predictPayment } from './paymentPrediction';
 export type { Funds, PaymentPrediction, Price } from './paymentPrediction';

@@ -62,11 +62,12 @@ export const help = {
       maxLoadAUD: 'Largest load',
       dailyLoadCapAUD: 'Loads each day',
       dailySendCapAUD: 'Sends each day',
+      dailySwapCapAUD: 'Swaps each day',
     },
     participantLimit: 'People in a split',
     quoteLifetime: 'Swap rate held for',
     seconds: '{{seconds}} seconds',
     limitsNote:
-      'Daily limits reset at midnight in Sydney. Paying your share of a split counts as a send.',
+      "Daily limits reset at midnight in Sydney. Paying your share of a split counts as a send. Swaps that cover a card payment don't count.",
   },
 } as const;

@@ -7,6 +7,17 @@ export const wallets = {
   balance: 'Balance {{amount}}',
   chooseWallet: 'Choose a wallet',
   swap: 'Swap',
+  rateAge: {
+    open: 'Rate from {{age}}',
+    closed: 'Market closed · rate from {{age}}',
+    now: 'just now',
+    minutes_one: 'a minute ago',
+    minutes_other: '{{count}} minutes ago',
+    hours_one: 'an hour ago',
+    hours_other: '{{count}} hours ago',
+    days_one: 'a day ago',
+    days_other: '{{count}} days ago',
+  },
   noMatch: {
     title: 'No wallet for that',
     message: 'Your card still works there. It pays from AUD, with no fee.',

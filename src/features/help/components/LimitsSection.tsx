@@ -13,6 +13,7 @@ const AMOUNT_LIMIT_NAMES = [
   'maxLoadAUD',
   'dailyLoadCapAUD',
   'dailySendCapAUD',
+  'dailySwapCapAUD',
 ] as const;
 
 interface LimitsSectionProps {
@@ -21,10 +22,12 @@ interface LimitsSectionProps {
 
 export function LimitsSection({ limits }: LimitsSectionProps) {
   const { t } = useTranslation('help');
+  // Limits in stored query format 1 have no `dailySwapCapAUD`.
+  const limitNames = AMOUNT_LIMIT_NAMES.filter((name) => name in limits);
   return (
     <Section title={t('pricing.limitsTitle')}>
       <RowGroup>
-        {AMOUNT_LIMIT_NAMES.map((name) => (
+        {limitNames.map((name) => (
           <MoneyRow
             key={name}
             label={t(`pricing.limits.${name}`)}

@@ -10,6 +10,7 @@ import {
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { MonthlyCashbackPill } from '../../cashback';
+import { RateAgeCaption } from '../../wallets';
 import type { BalancesQuery } from '../hooks/useBalances';
 import { QuickActions } from './QuickActions';
 
@@ -32,7 +33,7 @@ export function BalancePanel({ query }: BalancePanelProps) {
           </View>
         }
       >
-        {({ totalAUD }) => (
+        {(total) => (
           <View style={tw`items-center`}>
             <AppText
               variant="paragraph"
@@ -42,10 +43,11 @@ export function BalancePanel({ query }: BalancePanelProps) {
               {t('totalBalance')}
             </AppText>
             <LargeAmount
-              amount={totalAUD}
+              amount={total.totalAUD}
               currency={HOME_CURRENCY}
               suffix={HOME_CURRENCY}
             />
+            <RateAgeCaption values={[total]} query={query} style={tw`mb-1`} />
             <MonthlyCashbackPill />
           </View>
         )}

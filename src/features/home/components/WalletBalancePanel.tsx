@@ -10,7 +10,7 @@ import {
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
-import { isOverdrawn } from '../../wallets';
+import { RateAgeCaption, isOverdrawn, useWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
 import { WalletQuickActions } from './WalletQuickActions';
 
@@ -20,6 +20,7 @@ interface WalletBalancePanelProps {
 
 export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
   const { t } = useTranslation('walletDetail');
+  const walletsQuery = useWallets();
   const { balance, balanceAUD, currency } = wallet;
 
   return (
@@ -43,6 +44,11 @@ export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
             {t('audValue', { amount: formatMoney(balanceAUD, HOME_CURRENCY) })}
           </AppText>
         )}
+        <RateAgeCaption
+          values={[wallet]}
+          query={walletsQuery}
+          style={tw`mt-1`}
+        />
       </View>
       <WalletQuickActions wallet={wallet} />
     </Surface>

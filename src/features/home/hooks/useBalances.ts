@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
+import type { Schemas } from '../../../api';
 import { useTotalBalance, useWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
 export interface BalancesQuery {
-  data: { totalAUD: string; wallets: Wallet[] } | undefined;
+  data: (Schemas['TotalBalance'] & { wallets: Wallet[] }) | undefined;
   error: unknown;
   dataUpdatedAt: number;
   isFetching: boolean;
@@ -20,7 +21,7 @@ export function useBalances(): BalancesQuery {
   const wallets = walletsQuery.data;
 
   return {
-    data: total && wallets && { totalAUD: total.totalAUD, wallets },
+    data: total && wallets && { ...total, wallets },
     error: totalQuery.error ?? walletsQuery.error,
     dataUpdatedAt: Math.min(
       totalQuery.dataUpdatedAt,

@@ -34,7 +34,7 @@ export function AudValuePanel({ price, rate }: AudValuePanelProps) {
       >
         {formatRate(rate.unitsPerAUD, HOME_CURRENCY, rate.currency)}
       </AppText>
-      <RateAgePill publishedAt={rate.publishedAt} />
+      <RateAgePill rate={rate} />
     </Surface>
   );
 }

@@ -1,34 +1,20 @@
-import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../components';
-import { useMinutesSince } from '../../../hooks';
-
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+import { useRates } from '../../rates';
+import type { CurrencyRate } from '../../rates';
+import { useRateAge } from '../../wallets';
 
 interface RateAgePillProps {
-  publishedAt: string;
+  rate: CurrencyRate;
 }
 
-export function RateAgePill({ publishedAt }: RateAgePillProps) {
-  const { t } = useTranslation('priceCheck');
-  const ageMinutes = useMinutesSince(Date.parse(publishedAt));
-
-  if (ageMinutes >= MINUTES_PER_DAY) {
-    const count = Math.floor(ageMinutes / MINUTES_PER_DAY);
-    return <Pill color="warning" label={t('rateAge.days', { count })} />;
-  }
-  if (ageMinutes >= MINUTES_PER_HOUR) {
-    const count = Math.floor(ageMinutes / MINUTES_PER_HOUR);
-    return <Pill color="accent" label={t('rateAge.hours', { count })} />;
-  }
-  return (
-    <Pill
-      color="accent"
-      label={
-        ageMinutes > 0
-          ? t('rateAge.minutes', { count: ageMinutes })
-          : t('rateAge.now')
-      }
-    />
-  );
+export function RateAgePill({ rate }: RateAgePillProps) {
+  const { dataUpdatedAt } = useRates();
+  // A rate in stored query format 1 has only `publishedAt`.
+  const freshness = rate.rateFreshness ?? {
+    ageSeconds: (dataUpdatedAt - Date.parse(rate.publishedAt)) / 1000,
+    secondsUntilStale: 0,
+    isMarketClosed: false,
+  };
+  const { label, isStale } = useRateAge([freshness], dataUpdatedAt);
+  return <Pill color={isStale ? 'warning' : 'accent'} label={label} />;
 }

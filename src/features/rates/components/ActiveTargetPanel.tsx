@@ -14,7 +14,7 @@ import {
 import { useDisclosure } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatMoney, formatRate, formatRateValue } from '../../../utils/money';
-import { findWallet, useWallets } from '../../wallets';
+import { RateAgeCaption, findWallet, useWallets } from '../../wallets';
 import { useCancelRateTarget } from '../hooks/useCancelRateTarget';
 import { useRateHistory } from '../hooks/useRateHistory';
 import type { RateTarget } from '../hooks/useRateTargets';
@@ -30,7 +30,8 @@ export function ActiveTargetPanel({ target }: ActiveTargetPanelProps) {
   const confirmation = useDisclosure();
   const cancellation = useCancelRateTarget(target.id);
   const { fromCurrency, toCurrency, targetRate, sellAmount } = target;
-  const currentRate = useRateHistory(target).data?.currentRate;
+  const historyQuery = useRateHistory(target);
+  const history = historyQuery.data;
   const wallet = findWallet(useWallets().data, fromCurrency);
 
   const rateText = formatRate(targetRate, fromCurrency, toCurrency);
@@ -50,7 +51,7 @@ export function ActiveTargetPanel({ target }: ActiveTargetPanelProps) {
     <RowGroup>
       <ListRow
         title={t('pair', { fromCurrency, toCurrency })}
-        subtitle={currentRate && describeProgress(currentRate)}
+        subtitle={history && describeProgress(history.currentRate)}
         leading={<CurrencyFlag currency={toCurrency} />}
         trailing={
           <TextButton
@@ -61,6 +62,13 @@ export function ActiveTargetPanel({ target }: ActiveTargetPanelProps) {
           />
         }
       />
+      {history && (
+        <RateAgeCaption
+          values={[history]}
+          query={historyQuery}
+          style={tw`pb-1`}
+        />
+      )}
       <DetailRow label={t('target')} value={rateText} valueColor="success" />
       <DetailRow
         label={t('whenReached')}

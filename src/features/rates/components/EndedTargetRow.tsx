@@ -9,10 +9,11 @@ import { formatRelativeDay } from '../../../utils/dates';
 import { formatMoney, formatRate } from '../../../utils/money';
 import type { RateTarget } from '../hooks/useRateTargets';
 
-const STATE_BADGES = {
+const OUTCOME_BADGES = {
   swapped: { icon: ArrowLeftRight, color: 'success' },
   notified: { icon: BellRing, color: 'success' },
   insufficient_funds: { icon: TriangleAlert, color: 'warning' },
+  cap_exceeded: { icon: TriangleAlert, color: 'warning' },
   account_unavailable: { icon: TriangleAlert, color: 'warning' },
   cancelled: { icon: X, color: 'text-muted' },
 } as const;
@@ -29,6 +30,7 @@ export function EndedTargetRow({ target }: EndedTargetRowProps) {
   if (state === 'active' || endedAt === null) {
     return null;
   }
+  const outcome = target.isCapExceeded ? 'cap_exceeded' : state;
 
   function handlePress(): void {
     if (transactionId === null) {
@@ -45,12 +47,12 @@ export function EndedTargetRow({ target }: EndedTargetRowProps) {
         fromCurrency,
         toCurrency
       )}
-      subtitle={t(`outcomes.${state}`, {
+      subtitle={t(`outcomes.${outcome}`, {
         amount: formatMoney(target.sellAmount ?? '0', fromCurrency),
         fromCurrency,
         day: formatRelativeDay(endedAt),
       })}
-      leading={<IconBadge {...STATE_BADGES[state]} />}
+      leading={<IconBadge {...OUTCOME_BADGES[outcome]} />}
       onPress={state === 'cancelled' ? undefined : handlePress}
     />
   );

@@ -5,13 +5,16 @@ import { AppText, Notice } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
+import { RateAgeCaption } from '../../wallets';
+import type { RateQueryState } from '../../wallets';
 import { PayoutPanel } from './PayoutPanel';
 
 interface PayoutPreviewProps {
   preview: Schemas['ClosurePreview'];
+  query: RateQueryState;
 }
 
-export function PayoutPreview({ preview }: PayoutPreviewProps) {
+export function PayoutPreview({ preview, query }: PayoutPreviewProps) {
   const { t } = useTranslation('accountClosure');
   const { payoutAUD, pendingCashbackAUD, requiresApproval, wallets } = preview;
   const hasForeignMoney = wallets.some(
@@ -32,6 +35,11 @@ export function PayoutPreview({ preview }: PayoutPreviewProps) {
             {t('payout.swapNote')}
           </AppText>
         )}
+        <RateAgeCaption
+          values={wallets}
+          query={query}
+          style={tw`mt-2 justify-center`}
+        />
       </PayoutPanel>
       {requiresApproval && <Notice message={t('payout.approval')} />}
       {Big(pendingCashbackAUD).gt(0) && (

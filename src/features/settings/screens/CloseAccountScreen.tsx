@@ -62,7 +62,7 @@ export function CloseAccountScreen({
                 ))}
               </Section>
             )}
-            <PayoutPreview preview={preview} />
+            <PayoutPreview preview={preview} query={previewQuery} />
             {preview.wallets.length > 0 && (
               <Section title={t('walletsTitle')}>
                 <RowGroup>

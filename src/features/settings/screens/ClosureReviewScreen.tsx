@@ -44,7 +44,7 @@ export function ClosureReviewScreen({
         message={t('review.finalMessage')}
       />
       <QueryContent query={previewQuery}>
-        {(preview) => <PayoutPreview preview={preview} />}
+        {(preview) => <PayoutPreview preview={preview} query={previewQuery} />}
       </QueryContent>
       {bankDetails && (
         <>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { WalletCurrency } from '../../../api';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { useQuote } from '../../swap';
+import type { QuoteRedemption } from '../../swap';
 import { findWallet, sortByValue, useWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
@@ -25,7 +26,11 @@ function chooseSourceCurrency(
 }
 
 /** The wallet that pays a share of `amount` in `currency`, and what the share costs it. */
-export function useShareFunding(amount: string, currency: WalletCurrency) {
+export function useShareFunding(
+  amount: string,
+  currency: WalletCurrency,
+  payAction: QuoteRedemption
+) {
   const { data: wallets = [] } = useWallets();
   const [sourceCurrency, selectSourceCurrency] = useState(() =>
     chooseSourceCurrency(wallets, amount, currency)
@@ -38,7 +43,8 @@ export function useShareFunding(amount: string, currency: WalletCurrency) {
           toCurrency: currency,
           buyAmount: amount,
         }
-      : null
+      : null,
+    payAction
   );
   const cost = needsQuote ? quoteState.quote?.sellAmount : amount;
   const balance = findWallet(wallets, sourceCurrency)?.balance;

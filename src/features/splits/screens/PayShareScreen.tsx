@@ -30,10 +30,10 @@ export function PayShareScreen({
   const { t } = useTranslation(['splits', 'common']);
   const { split, share } = route.params;
   const walletsQuery = useWallets();
-  const funding = useShareFunding(share.amount, split.currency);
   const payAction = usePayShareAction(route.params, (sharePayment) =>
     navigation.replace('ShareReceipt', { sharePayment })
   );
+  const funding = useShareFunding(share.amount, split.currency, payAction);
 
   const { sourceCurrency, cost, quoteState, isAboveBalance } = funding;
   const homeWallet = findWallet(walletsQuery.data, HOME_CURRENCY);

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { queryKeys, unwrapResponse, useApi } from '../../../api';
+import { hasErrorCode, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { ApiClient, Schemas } from '../../../api';
 import { useDebouncedValue, useHasPassed } from '../../../hooks';
 
@@ -16,6 +16,14 @@ export interface QuoteState {
   refresh: () => void;
 }
 
+/** The money action that redeems a quote. */
+export interface QuoteRedemption {
+  error: unknown;
+  clearError: () => void;
+}
+
+const UNUSABLE_QUOTE_CODES = ['quote_expired', 'quote_used'];
+
 async function fetchQuote(
   api: ApiClient,
   body: QuoteRequest
@@ -27,7 +35,10 @@ async function fetchQuote(
 }
 
 /** Quotes `request` once it stops changing. The rate changes only when the user refreshes it. */
-export function useQuote(request: QuoteRequest | null): QuoteState {
+export function useQuote(
+  request: QuoteRequest | null,
+  redemption: QuoteRedemption
+): QuoteState {
   const api = useApi();
   const serializedRequest = JSON.stringify(request);
   const isTyping = useDebouncedValue(serializedRequest) !== serializedRequest;
@@ -39,11 +50,25 @@ export function useQuote(request: QuoteRequest | null): QuoteState {
     gcTime: 0,
   });
 
+  // A swap on another phone expires the quote before its countdown ends.
+  const isRejected = UNUSABLE_QUOTE_CODES.some((code) =>
+    hasErrorCode(redemption.error, code)
+  );
+  const quote =
+    query.data && isRejected ? { ...query.data, deadlineMs: 0 } : query.data;
+
+  async function refreshQuote(): Promise<void> {
+    const { isSuccess } = await query.refetch();
+    if (isSuccess) {
+      redemption.clearError();
+    }
+  }
+
   return {
-    quote: query.data,
+    quote,
     isLoading: request !== null && (query.isPending || query.isFetching),
-    isExpired: useHasPassed(query.data?.deadlineMs),
+    isExpired: useHasPassed(quote?.deadlineMs),
     error: query.error,
-    refresh: query.refetch,
+    refresh: refreshQuote,
   };
 }

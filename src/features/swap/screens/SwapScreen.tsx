@@ -21,7 +21,7 @@ export function SwapScreen({ navigation, route }: StackScreenProps<'Swap'>) {
     navigation.replace('SwapReceipt', { swap })
   );
   const input = useSwapInput(route.params, swapAction.clearError);
-  const quoteState = useQuote(input.quoteRequest);
+  const quoteState = useQuote(input.quoteRequest, swapAction);
 
   const { quote } = quoteState;
   const wallet = findWallet(walletsQuery.data, input.currencies.sell);

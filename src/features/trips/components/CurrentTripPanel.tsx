@@ -9,6 +9,8 @@ import {
   RowGroup,
   Section,
 } from '../../../components';
+import { tw } from '../../../theme';
+import { RateAgeCaption } from '../../wallets';
 import { useCurrentTrip, useTrips } from '../hooks/useTrips';
 import { getTripHeadline } from '../tripBudget';
 import { TripTile } from './TripTile';
@@ -18,7 +20,8 @@ import { WrapUpRow } from './WrapUpRow';
 export function CurrentTripPanel() {
   const { t } = useTranslation(['trips', 'common']);
   const navigation = useNavigation();
-  const { data: currentTrip, isPending } = useCurrentTrip();
+  const currentTripQuery = useCurrentTrip();
+  const { data: currentTrip, isPending } = currentTripQuery;
   const tripsQuery = useTrips();
   const trips = listPageResults(tripsQuery.data);
   const nextTrip = trips.filter(({ state }) => state === 'upcoming').pop();
@@ -29,7 +32,8 @@ export function CurrentTripPanel() {
   };
 
   if (currentTrip) {
-    const { kind, amount, currency, color } = getTripHeadline(currentTrip);
+    const headline = getTripHeadline(currentTrip);
+    const { kind, amount, currency, color } = headline;
     return (
       <Section title={t(`home.${currentTrip.state}`)} action={seeAllAction}>
         <TripTile trip={currentTrip}>
@@ -41,6 +45,11 @@ export function CurrentTripPanel() {
               color={color}
             />
           )}
+          <RateAgeCaption
+            values={[headline]}
+            query={currentTripQuery}
+            style={tw`pb-2`}
+          />
         </TripTile>
         {currentTrip.state === 'ended' && (
           <RowGroup>

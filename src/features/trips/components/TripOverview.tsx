@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EmptyState, Section } from '../../../components';
 import { tw } from '../../../theme';
 import { TransactionList } from '../../transactions';
+import type { RateQueryState } from '../../wallets';
 import { useTripTransactions } from '../hooks/useTripTransactions';
 import type { TripDetail } from '../types';
 import { CategoryBreakdown } from './CategoryBreakdown';
@@ -13,9 +14,10 @@ import { TripSummaryPanel } from './TripSummaryPanel';
 
 interface TripOverviewProps {
   trip: TripDetail;
+  tripQuery: RateQueryState;
 }
 
-export function TripOverview({ trip }: TripOverviewProps) {
+export function TripOverview({ trip, tripQuery }: TripOverviewProps) {
   const { t } = useTranslation('trips');
   const transactionsQuery = useTripTransactions(trip.id);
   const hasStarted = trip.state !== 'upcoming';
@@ -26,7 +28,7 @@ export function TripOverview({ trip }: TripOverviewProps) {
       query={transactionsQuery}
       header={
         <View style={tw`gap-3`}>
-          <TripSummaryPanel trip={trip} />
+          <TripSummaryPanel trip={trip} query={tripQuery} />
           {hasStarted && hasSpending && <SpendingChartPanel trip={trip} />}
           {hasSpending && <CategoryBreakdown categories={trip.categories} />}
           {hasStarted && <TripLinks trip={trip} />}

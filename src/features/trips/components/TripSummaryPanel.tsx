@@ -12,6 +12,8 @@ import {
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
+import { RateAgeCaption } from '../../wallets';
+import type { RateQueryState } from '../../wallets';
 import { getTripHeadline } from '../tripBudget';
 import { formatTripSchedule } from '../tripLabels';
 import type { TripDetail } from '../types';
@@ -20,13 +22,15 @@ import { TripFlags } from './TripFlags';
 
 interface TripSummaryPanelProps {
   trip: TripDetail;
+  query: RateQueryState;
 }
 
-export function TripSummaryPanel({ trip }: TripSummaryPanelProps) {
+export function TripSummaryPanel({ trip, query }: TripSummaryPanelProps) {
   const { t } = useTranslation(['trips', 'wallets']);
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { kind, amountAUD, ...amountProps } = getTripHeadline(trip);
+  const { kind, amountAUD, rateFreshness, ...amountProps } =
+    getTripHeadline(trip);
 
   return (
     <Surface style={tw`py-1.5`}>
@@ -48,6 +52,11 @@ export function TripSummaryPanel({ trip }: TripSummaryPanelProps) {
         )}
       </View>
       <LargeAmount {...amountProps} align="left" />
+      <RateAgeCaption
+        values={[{ rateFreshness }]}
+        query={query}
+        style={tw`pb-2`}
+      />
       <BudgetProgress trip={trip} />
       {trip.budgetAUD === null && trip.state !== 'ended' && (
         <View style={tw`self-start`}>

@@ -10,18 +10,22 @@ import {
   MoneyText,
   RowAction,
 } from '../../../components';
+import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { HoldRow } from '../../transactions';
+import { RateAgeCaption } from '../../wallets';
+import type { RateQueryState } from '../../wallets';
 import { WrapUpSection } from './WrapUpSection';
 
 const SPLIT_COLORS = { toPay: 'warning', toCollect: 'accent' } as const;
 
 interface WrapUpChecklistProps {
   wrapUp: Schemas['TripWrapUp'];
+  query: RateQueryState;
 }
 
-export function WrapUpChecklist({ wrapUp }: WrapUpChecklistProps) {
+export function WrapUpChecklist({ wrapUp, query }: WrapUpChecklistProps) {
   const { t } = useTranslation(['trips', 'wallets']);
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -71,6 +75,11 @@ export function WrapUpChecklist({ wrapUp }: WrapUpChecklistProps) {
         rows={wrapUp.leftoverWallets.map(renderWallet)}
         emptyMessage={t('wrapUp.leftovers.empty')}
         hint={t('wrapUp.leftovers.hint')}
+      />
+      <RateAgeCaption
+        values={wrapUp.leftoverWallets}
+        query={query}
+        style={tw`px-4`}
       />
       <WrapUpSection
         title={t('wrapUp.splits.title')}

@@ -49,7 +49,7 @@ export function TripDetailScreen({
           </>
         }
       >
-        {(trip) => <TripOverview trip={trip} />}
+        {(trip) => <TripOverview trip={trip} tripQuery={tripQuery} />}
       </QueryContent>
     </Screen>
   );

@@ -16,7 +16,7 @@ export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
     <Screen title={t('wrapUp.title')} query={wrapUpQuery}>
       {trip && <WrapUpSummary trip={trip} />}
       <QueryContent query={wrapUpQuery}>
-        {(wrapUp) => <WrapUpChecklist wrapUp={wrapUp} />}
+        {(wrapUp) => <WrapUpChecklist wrapUp={wrapUp} query={wrapUpQuery} />}
       </QueryContent>
     </Screen>
   );

@@ -10,9 +10,11 @@ import {
   Section,
   SkeletonRows,
 } from '../../../components';
+import { tw } from '../../../theme';
 import { useWallets } from '../hooks/useWallets';
 import { partitionWallets, searchWallets } from '../walletSelectors';
 import type { Wallet } from '../walletSelectors';
+import { RateAgeCaption } from './RateAgeCaption';
 import { WalletRow } from './WalletRow';
 
 interface SearchableWalletListProps {
@@ -53,6 +55,11 @@ export function SearchableWalletList({ onSelect }: SearchableWalletListProps) {
     return (
       <>
         {fundedWallets.length > 0 && renderRows(fundedWallets)}
+        <RateAgeCaption
+          values={fundedWallets}
+          query={walletsQuery}
+          style={tw`px-4`}
+        />
         {emptyWallets.length > 0 && (
           <Section title={t('emptyWalletsTitle')}>
             {renderRows(emptyWallets)}
