@@ -15,8 +15,6 @@ from curlew.purchases.amounts import CardAmount
 from curlew.purchases.merchants import Merchant, get_merchant_category, is_cash_mcc
 from curlew.purchases.models import EventType, IssuerEvent, PaymentChannel
 
-# Equal to the tolerance of a webhook's signature.
-MAX_CLOCK_SKEW = timedelta(minutes=5)
 # The events which show that a purchase's first request has been made.
 OPENING_TYPES = (EventType.AUTHORIZATION, EventType.PURCHASE, EventType.ADVICE, EventType.DECLINE)
 
@@ -77,13 +75,11 @@ class CardEvent:
 def _choose_replay_time(event: CardEvent, recorded_events: Sequence[IssuerEvent]) -> datetime:
     """Return `event.occurred_at`, or a time that orders an undated `event` by its arrival.
 
-    A purchase's first request precedes the events that were delivered ahead of it. A time in the
-    future is ignored, because an expiry at that time would release every later hold.
+    A purchase's first request precedes the events that were delivered ahead of it.
     """
-    now = timezone.now()
-    if event.occurred_at is not None and event.occurred_at <= now + MAX_CLOCK_SKEW:
+    if event.occurred_at is not None:
         return event.occurred_at
-
+    now = timezone.now()
     is_opened = any(other.type in OPENING_TYPES and other.amount for other in recorded_events)
     if event.type in OPENING_TYPES and not is_opened:
         return min([now, *(other.occurred_at - timedelta.resolution for other in recorded_events)])

@@ -1,7 +1,9 @@
 import re
+from datetime import datetime, timedelta
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
 
 from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES
@@ -30,6 +32,9 @@ MAX_MERCHANT_NAME_LENGTH = 200
 MAX_MERCHANT_CITY_LENGTH = 100
 UNKNOWN_MERCHANT_NAME = "Unknown merchant"
 LOCAL_AMOUNT_PRECISION = Decimal(1).scaleb(-LOCAL_AMOUNT["decimal_places"])
+# The first equals the tolerance of a webhook's signature.
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+MAX_EVENT_AGE = timedelta(days=365)
 
 
 def _clean_text(value: object) -> str:
@@ -75,10 +80,19 @@ class ProcessCardEventSerializer(CamelCaseSerializer):
     decline_reason = serializers.CharField(required=False, allow_blank=True, allow_null=True)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        attrs["occurred_at"] = _discard_implausible_time(attrs.get("occurred_at"))
         attrs = {name: value for name, value in attrs.items() if value not in (None, "")}
         # An event that names no authorization starts a reference of its own.
         attrs.setdefault("authorization_ref", attrs["id"])
         return attrs | _normalize_amounts(attrs) | _normalize_decline(attrs)
+
+
+def _discard_implausible_time(occurred_at: datetime | None) -> datetime | None:
+    """An expiry that is dated in the future would release every hold that follows it."""
+    now = timezone.now()
+    if occurred_at is not None and now - MAX_EVENT_AGE <= occurred_at <= now + MAX_CLOCK_SKEW:
+        return occurred_at
+    return None
 
 
 def _normalize_amounts(attrs: dict[str, Any]) -> dict[str, Any]:

@@ -4,6 +4,7 @@ import json
 from decimal import Decimal
 
 import pytest
+from django.utils import timezone
 from hypothesis import strategies as st
 
 from curlew.back_office.ledger_verification import find_ledger_violations
@@ -61,9 +62,18 @@ def check_invalid_values(client, account, sample_variants):
     return check_variants
 
 
-@pytest.mark.parametrize("event_type", ["authorization", "capture"])
+@pytest.mark.parametrize("event_type", ["authorization", "capture", "decline"])
 def test_invalid_value_in_a_card_event_is_handled(check_invalid_values, account, event_type):
-    event = start_paris_purchase(account.card).build_event(event_type, "40")
+    event = start_paris_purchase(account.card).build_event(
+        event_type,
+        "40",
+        occurred_at=timezone.now(),
+        operator_fee="3",
+        allows_partial_approval=True,
+        decline_reason="timeout",
+        request_id="evt_1",
+        token_ref="token_1",
+    )
 
     check_invalid_values(CARD_EVENTS_PATH, event, "/api/v1/transactions?limit=1")
 

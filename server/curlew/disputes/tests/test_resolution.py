@@ -124,3 +124,20 @@ def test_queue_lists_open_disputes_first(dispute, card):
 
 def test_back_office_shows_the_note_as_text(dispute):
     assert "&lt;b&gt;x&lt;/b&gt;" in fetch_record_page(dispute)
+
+
+def test_reversed_refund_leaves_an_upheld_dispute_credited(dispute, purchase, user):
+    uphold_with_note(dispute=dispute)
+    purchase.send_event("refund", "40")
+
+    purchase.send_event("refund_reversal", "40")
+
+    assert get_nonzero_balances(user) == {"AUD": "200"}
+
+
+def test_capture_reversal_after_an_upheld_dispute_credits_nothing_more(dispute, purchase, user):
+    uphold_with_note(dispute=dispute)
+
+    purchase.send_event("capture_reversal", "40")
+
+    assert get_nonzero_balances(user) == {"AUD": "200"}

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 from django.utils import timezone
 
@@ -58,6 +58,12 @@ def test_expiry_dated_in_the_future_does_not_free_later_holds(purchase, user):
     purchase.send_event("increment", "50")
 
     assert get_balance_and_hold(user) == (150, 50)
+
+
+def test_event_dated_in_1970_is_dated_by_its_arrival(purchase):
+    purchase.send_event("capture", "50", occurred_at=datetime.fromtimestamp(0, UTC))
+
+    assert purchase.get_record().transaction.created_at.year == 2027
 
 
 def test_undated_events_at_one_instant_keep_their_arrival_order(purchase, user, clock):

@@ -39,6 +39,15 @@ def test_timeline_lists_what_happened_after_the_charge(purchase, fetch_detail):
     ]
 
 
+def test_timeline_shows_that_an_announced_refund_was_cancelled(purchase, fetch_detail):
+    purchase.send_event("purchase", "100")
+    purchase.send_event("refund_authorization", "40")
+
+    purchase.send_event("refund_authorization", "0")
+
+    assert list_steps(fetch_detail())[-1] == ("refund_cancelled", "40.00")
+
+
 def test_timeline_omits_repeated_and_declined_requests(purchase, fetch_detail):
     purchase.send_event("authorization", "100")
 

@@ -69,6 +69,20 @@ def test_smaller_capture_in_the_next_month_shows_as_a_release(api, card, clock):
     ]
 
 
+def test_reversals_of_a_charge_and_a_refund_have_their_own_labels(api, card, clock):
+    purchase = PurchaseSimulator(card)
+    purchase.settle_amount("50")
+    purchase.send_event("refund", "5")
+    clock.move_to(FEBRUARY_TIMESTAMP)
+    purchase.send_event("capture_reversal", "20")
+    purchase.send_event("refund_reversal", "5")
+
+    assert summarize_rows(api, month="2027-02")[1:-1] == [
+        ("Charge reversed", "20.00", "475.00"),
+        ("Refund reversed", "-5.00", "470.00"),
+    ]
+
+
 def test_past_month_keeps_the_hold_that_was_open_at_its_end(api, card, clock):
     purchase = PurchaseSimulator(card)
     purchase.send_event("authorization", "50")

@@ -105,6 +105,12 @@ def test_refund_after_the_trip_reduces_the_day_of_its_purchase(api, card, clock,
     assert get_nonzero_days(api, trip) == {"2027-01-08": "75.00"}
 
 
+def test_refund_with_no_reference_reduces_the_day_of_its_purchase(api, card, trip):
+    settle_tokyo_purchase(card, "10000").send_unlinked_event("refund", "2500")
+
+    assert get_nonzero_days(api, trip) == {"2027-01-08": "75.00"}
+
+
 def test_cashback_is_net_of_refunds(api, card, trip):
     settle_tokyo_purchase(card, "10000").send_event("refund", "2500")
 
