@@ -12,7 +12,7 @@ from django.conf import settings
 wsgi_app = "config.wsgi:application"
 bind = os.environ.get("BIND_ADDRESS", "127.0.0.1:8000")
 
-# Each worker keeps one PostgreSQL connection, with its prepared statements.
+# Each worker keeps one PostgreSQL connection.
 worker_class = "sync"
 workers = int(os.environ.get("WEB_CONCURRENCY", 2 * (os.cpu_count() or 1) + 1))
 

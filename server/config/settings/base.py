@@ -79,8 +79,8 @@ MAX_BODY_BYTES = 256 * 1024
 # Two files of 10 MiB, plus the multipart overhead.
 MAX_UPLOAD_BODY_BYTES = 21 * 1024 * 1024
 
-# psycopg prepares a statement after this many runs, which needs server-side binding.
-DATABASE_OPTIONS = {"server_side_binding": True, "prepare_threshold": 2, "connect_timeout": 3}
+# Server-side binding keeps parameter values out of the statements that PostgreSQL logs.
+DATABASE_OPTIONS = {"server_side_binding": True, "connect_timeout": 3}
 REDIS_TIMEOUT_SECONDS = 0.5
 
 TEMPLATES = [

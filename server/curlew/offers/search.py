@@ -1,4 +1,4 @@
-"""Word-prefix search whose cost does not grow with the catalogue."""
+"""Word-prefix search of offers."""
 
 import re
 
@@ -34,22 +34,17 @@ def build_search_condition(search: str) -> Q:
     return Q(*(Q(search_text__contains=f" {prefix}") for prefix in prefixes))
 
 
-def _is_common(offers: QuerySet[Offer], condition: Q) -> bool:
-    # Ids are hashes, so the first rows by id are a random sample.
-    sample = offers.order_by("id")[:SAMPLE_SIZE]
-    match_count: int = sample.aggregate(count=Count("id", filter=condition))["count"]
-    return match_count >= MIN_COMMON_MATCH_COUNT
-
-
 def filter_by_search(offers: QuerySet[Offer], search: str) -> QuerySet[Offer]:
-    """Scan in id order for a common `search`, which fills a page early; else use the GIN index.
+    """Scan in id order if `search` is common in a sample, and otherwise use the GIN index.
 
-    The planner cannot make this choice: it takes two common words for a common pair, and scans
-    the whole table when no offer has both.
+    Neither strategy scales alone: the index sorts every match, and the scan reads every row if
+    nothing matches. PostgreSQL cannot choose, because it assumes that two common words co-occur.
     """
     prefixes = _split_words(search)
     condition = build_search_condition(search)
-    if not prefixes or _is_common(offers, condition):
+    # Ids are hashes, so the first rows by id are a random sample.
+    sample = offers.order_by("id")[:SAMPLE_SIZE].aggregate(count=Count("id", filter=condition))
+    if not prefixes or sample["count"] >= MIN_COMMON_MATCH_COUNT:
         return offers.filter(condition)
 
     tsquery = " & ".join(f"{prefix}:*" for prefix in prefixes)

@@ -5,7 +5,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from curlew.core.pagination import PageQuerySerializer, paginate_queryset
-from curlew.core.query_plans import force_custom_query_plans
 from curlew.core.serializers import parse_input
 from curlew.transaction_history.selectors import (
     TransactionFilters,
@@ -28,9 +27,8 @@ class TransactionsView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         query = parse_input(ListTransactionsSerializer, request.query_params)
-        with force_custom_query_plans():
-            transactions = list_transactions(user=request.user, filters=TransactionFilters(**query))
-            page = paginate_queryset(request, transactions)
+        transactions = list_transactions(user=request.user, filters=TransactionFilters(**query))
+        page = paginate_queryset(request, transactions)
         return Response(TransactionPageSerializer(page).data)
 
 

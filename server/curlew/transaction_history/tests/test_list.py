@@ -113,8 +113,7 @@ def test_list_runs_a_fixed_number_of_queries(api, card, django_assert_num_querie
     for _ in range(3):
         start_paris_purchase(card).settle_amount("10")
 
-    # The login, the page, and three statements of `force_custom_query_plans`.
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(2):
         list_rows(api)
 
 
