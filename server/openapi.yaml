@@ -744,6 +744,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /error-reports:
+    post:
+      operationId: createErrorReport
+      tags:
+      - error-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ErrorReportRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /funding-cards:
     get:
       operationId: listFundingCards
@@ -4345,6 +4365,43 @@ components:
       required:
       - code
       - message
+    ErrorReportRequest:
+      type: object
+      properties:
+        platform:
+          enum:
+          - android
+          - ios
+          type: string
+        appVersion:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,4}(\.[0-9]{1,4}){1,2}(-[a-z0-9.]{1,20})?$
+        operation:
+          type: string
+          minLength: 1
+          description: What the app was doing.
+          pattern: ^[A-Za-z_]{1,60}$
+        errorName:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z_]{1,60}$
+        errorCode:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z_]{1,60}$
+        stack:
+          description: Up to 20 frames as `function@line:column`, separated by spaces.
+          oneOf:
+          - type: string
+            pattern: ^([A-Za-z0-9_]{1,60}@[0-9]{1,9}:[0-9]{1,9}( |$)){0,20}$
+          - type: string
+            maxLength: 0
+      required:
+      - appVersion
+      - operation
+      - platform
+      - stack
     Fees:
       type: object
       description: Curlew's own fees. An ATM's operator can add theirs.

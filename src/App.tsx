@@ -25,7 +25,7 @@ export function App({ services }: AppProps) {
           <StatusBar barStyle="light-content" />
           <ConnectivityProvider>
             <PendingLinkProvider>
-              <ErrorBoundary>
+              <ErrorBoundary errorReporter={services.errorReporter}>
                 <SessionProvider>
                   <AppNavigator />
                 </SessionProvider>

@@ -98,5 +98,9 @@ export function createBrowserServices(): AppServices {
     clipboardWriter: {
       copyText: (text) => navigator.clipboard.writeText(text),
     },
+    errorReporter: {
+      ...standIns.errorReporter,
+      sendReport: (report) => console.warn('Error report:', report),
+    },
   };
 }

@@ -57,6 +57,7 @@ export function createStandInServices(
     },
     fileExporter: { exportFile: async () => {} },
     clipboardWriter: { copyText: () => {} },
+    errorReporter: { sendReport: () => {}, flushReports: async () => {} },
     views: {
       CodeScanner: CodeScannerStandIn,
       CountryPicker: CountryPickerStandIn,

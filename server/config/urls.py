@@ -10,6 +10,7 @@ API_APPS = [
     "account_security",
     "cards",
     "cashback",
+    "core",
     "disputes",
     "idempotency",
     "ledger",

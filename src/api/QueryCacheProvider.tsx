@@ -1,6 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
+import { useServices } from '../services';
 import { createPersistOptions, createQueryClient } from './queryCache';
 import type { Session } from './session';
 
@@ -13,8 +14,11 @@ export function QueryCacheProvider({
   storage,
   children,
 }: QueryCacheProviderProps) {
-  const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(storage));
+  const { errorReporter } = useServices();
+  const [queryClient] = useState(() => createQueryClient(errorReporter));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(errorReporter, storage)
+  );
 
   useEffect(
     () => () => {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { PropsWithChildren } from 'react';
-import { useServices } from '../services';
+import { logError, useServices } from '../services';
 import { createRequiredContext } from '../utils/createRequiredContext';
 import { createApiClient } from './client';
 import type { ApiClient } from './client';
@@ -77,14 +77,19 @@ export function SessionProvider({ children }: PropsWithChildren) {
     restoreTokens(services)
       .then((tokens) => tokens && openSession(tokens))
       // Nothing is erased, so the next launch can still restore the session.
-      .catch(() => setSessionEndReason('restoreFailed'))
+      .catch((error) => {
+        logError(services.errorReporter, 'restoreSession', error);
+        setSessionEndReason('restoreFailed');
+      })
       .finally(() => setIsRestoring(false));
   }, [openSession, services]);
 
   // A failed sign-out stays queued for the next launch, reconnection or change of `session`.
   useEffect(() => {
     if (!isOffline) {
-      sendQueuedSignOuts(services.tokenStore, publicApi).catch(() => {});
+      sendQueuedSignOuts(services.tokenStore, publicApi).catch((error) =>
+        logError(services.errorReporter, 'sendQueuedSignOuts', error)
+      );
     }
   }, [isOffline, publicApi, services, session]);
 

@@ -1,10 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type {
   PersistQueryClientProviderProps,
   PersistedClient,
 } from '@tanstack/react-query-persist-client';
+import { logError } from '../services';
+import type { ErrorReporter } from '../services';
 import { keepFirstPage } from './pagination';
 import type { Session } from './session';
 
@@ -18,8 +20,14 @@ const CACHE_FORMAT_VERSION = '1';
 const MAX_STORED_QUERIES_PER_RESOURCE = 25;
 const UNUSED_QUERY_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error) => logError(errorReporter, 'query', error),
+    }),
+    mutationCache: new MutationCache({
+      onError: (error) => logError(errorReporter, 'mutation', error),
+    }),
     defaultOptions: {
       // With networkMode 'always', a request made offline fails instead of waiting to be resumed.
       queries: {
@@ -70,6 +78,7 @@ export function serializeCache(client: PersistedClient): string {
 }
 
 export function createPersistOptions(
+  errorReporter: ErrorReporter,
   storage?: Session['storage']
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
@@ -77,6 +86,11 @@ export function createPersistOptions(
       storage,
       key: 'queries',
       serialize: serializeCache,
+      // Called when a write fails. Returning undefined skips the retry.
+      retry({ error }) {
+        logError(errorReporter, 'persistQueries', error);
+        return undefined;
+      },
     }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,

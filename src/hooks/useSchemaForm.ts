@@ -9,6 +9,7 @@ import type {
 } from 'react-hook-form';
 import type { $ZodType } from 'zod/v4/core';
 import { ApiError } from '../api';
+import { logError, useServices } from '../services';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
   schema: $ZodType<Output, Input>;
@@ -33,6 +34,7 @@ export function useSchemaForm<
   defaultValues,
   onSubmit,
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
+  const { errorReporter } = useServices();
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
@@ -40,7 +42,8 @@ export function useSchemaForm<
   const [submitError, setSubmitError] = useState<unknown>(null);
   const isInFlight = useRef(false);
 
-  function showError(error: unknown): void {
+  function handleError(error: unknown): void {
+    logError(errorReporter, 'submitForm', error);
     const fieldErrors = Object.entries(
       error instanceof ApiError ? error.fieldErrors : {}
     ).filter(([fieldName]) => get(form.getValues(), fieldName) !== undefined);
@@ -60,7 +63,7 @@ export function useSchemaForm<
     setSubmitError(null);
     await form
       .handleSubmit((values) => onSubmit(values))()
-      .catch(showError);
+      .catch(handleError);
     isInFlight.current = false;
   }
 

@@ -147,6 +147,36 @@ export interface ClipboardWriter {
   copyText(text: string): void;
 }
 
+export interface ErrorReport extends Omit<
+  Schemas['ErrorReportRequest'],
+  'appVersion' | 'platform'
+> {
+  operation:
+    | 'checkBiometricKey'
+    | 'deleteExportedFiles'
+    | 'mutation'
+    | 'persistQueries'
+    | 'pickFile'
+    | 'query'
+    | 'readDeviceCredentials'
+    | 'refreshTokens'
+    | 'registerPushToken'
+    | 'render'
+    | 'resolveAction'
+    | 'restoreSession'
+    | 'sendQueuedSignOuts'
+    | 'submitForm'
+    | 'uncaughtError'
+    | 'unhandledRejection';
+}
+
+export interface ErrorReporter {
+  /** Sends in the background, and drops a report that fails. Only `logError` calls this. */
+  sendReport(report: ErrorReport): void;
+  /** Resolves once no report is in flight. */
+  flushReports(): Promise<unknown>;
+}
+
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface AppServices {
   server: ServerConnection;
@@ -164,6 +194,7 @@ export interface AppServices {
   filePicker: FilePicker;
   fileExporter: FileExporter;
   clipboardWriter: ClipboardWriter;
+  errorReporter: ErrorReporter;
   views: NativeViews;
   initialSafeAreaMetrics: Metrics | null;
 }

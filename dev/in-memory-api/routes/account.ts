@@ -2,6 +2,7 @@ import { HttpError, defineRoute } from '../defineRoute';
 import { getCurrentTokens } from '../state';
 
 export const accountRoutes = [
+  defineRoute('post', '/error-reports', () => {}),
   defineRoute('get', '/me', ({ state }) => state.user),
   defineRoute('get', '/support', () => ({
     email: 'help@curlew.example',

@@ -7,6 +7,7 @@ import pytest
 from config.tests.api_operations import OPERATIONS
 
 PUBLIC_OPERATION_IDS = {
+    "createErrorReport",
     "createSignInChallenge",
     "getClosureOutcome",
     "getSupportContact",

@@ -11,7 +11,7 @@ from pythonjsonlogger.json import JsonFormatter
 from curlew.core.request_ids import get_request_id
 
 # Every other `extra` is dropped: Django attaches the request, and Celery the task's arguments.
-ALLOWED_EXTRA_FIELDS = ("method", "route", "status_code", "duration_ms")
+ALLOWED_EXTRA_FIELDS = ("method", "route", "status_code", "duration_ms", "error_report")
 
 
 def has_exception(record: logging.LogRecord) -> bool:

@@ -12,6 +12,7 @@ from curlew.users.models import SignUpStep
 from dev.fakes.funding_processor import SampleCard
 from dev.seeds.main_user import MAIN_USER_EMAIL, OTHER_USER_MOBILE
 from dev.testing.biometrics import BiometricKey
+from dev.testing.error_reports import ERROR_REPORT
 from dev.testing.factories import PASSWORD, create_login
 from dev.testing.sign_in import DEVICE_NAME, HARDWARE_ID, sign_in_on_new_device
 from dev.testing.uploads import create_upload
@@ -108,6 +109,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "changePassword": NEW_PASSWORD | {"currentPassword": PASSWORD},
     "closeAccount": PROOF | {"bankDetails": BANK_DETAILS},
     "createDispute": {"reason": "other", "note": "The meal never came."},
+    "createErrorReport": ERROR_REPORT,
     "createPayee": {"kind": "bank", "name": "Lan", "bsb": "062000", "accountNumber": "12345678"},
     "createQuote": PAIR | {"sellAmount": "10"},
     "createRateTarget": RATE_TARGET,

@@ -4,6 +4,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { logError } from '../../services';
+import type { ErrorReporter } from '../../services';
 import { tw } from '../../theme';
 import { Button } from '../buttons/Button';
 import { BrandHeader } from '../layout/BrandHeader';
@@ -11,6 +13,10 @@ import { StatusMessage } from '../layout/StatusMessage';
 
 interface CrashScreenProps {
   onRestart: () => void;
+}
+
+interface ErrorBoundaryProps extends PropsWithChildren {
+  errorReporter: ErrorReporter;
 }
 
 interface ErrorBoundaryState {
@@ -41,15 +47,19 @@ function CrashScreen({ onRestart }: CrashScreenProps) {
   );
 }
 
-/** Replaces `children` after a render error, and mounts them afresh on request. */
+/** Reports a render error, and replaces `children` until the user restarts the app. */
 export class ErrorBoundary extends Component<
-  PropsWithChildren,
+  ErrorBoundaryProps,
   ErrorBoundaryState
 > {
   state = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logError(this.props.errorReporter, 'render', error);
   }
 
   render() {

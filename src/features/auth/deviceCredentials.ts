@@ -1,4 +1,5 @@
-import type { TokenStore } from '../../services';
+import { logError } from '../../services';
+import type { AppServices } from '../../services';
 
 const STORAGE_KEY = 'deviceCredentials';
 
@@ -11,47 +12,55 @@ interface DeviceCredential {
 }
 
 export async function listDeviceCredentials(
-  tokenStore: TokenStore
+  services: AppServices
 ): Promise<DeviceCredential[]> {
   // With an unreadable item, the phone signs in as a new device and then replaces the item.
-  const storedText = await tokenStore.getItem(STORAGE_KEY).catch(() => null);
+  const storedText = await services.tokenStore
+    .getItem(STORAGE_KEY)
+    .catch((error) => {
+      logError(services.errorReporter, 'readDeviceCredentials', error);
+      return null;
+    });
   return JSON.parse(storedText ?? '[]');
 }
 
 /** Replaces any credential that has the same `userId` or `email`. */
 export async function saveDeviceCredential(
-  tokenStore: TokenStore,
+  services: AppServices,
   credential: DeviceCredential
 ): Promise<void> {
-  const otherCredentials = (await listDeviceCredentials(tokenStore)).filter(
+  const otherCredentials = (await listDeviceCredentials(services)).filter(
     ({ userId, email }) =>
       userId !== credential.userId && email !== credential.email
   );
-  await tokenStore.setItem(
+  await services.tokenStore.setItem(
     STORAGE_KEY,
     JSON.stringify([...otherCredentials, credential])
   );
 }
 
 export async function deleteDeviceCredential(
-  tokenStore: TokenStore,
+  services: AppServices,
   userId: string
 ): Promise<void> {
-  const otherCredentials = (await listDeviceCredentials(tokenStore)).filter(
+  const otherCredentials = (await listDeviceCredentials(services)).filter(
     (credential) => credential.userId !== userId
   );
-  await tokenStore.setItem(STORAGE_KEY, JSON.stringify(otherCredentials));
+  await services.tokenStore.setItem(
+    STORAGE_KEY,
+    JSON.stringify(otherCredentials)
+  );
 }
 
 export async function updateDeviceCredentialEmail(
-  tokenStore: TokenStore,
+  services: AppServices,
   userId: string,
   email: string
 ): Promise<void> {
-  const credential = (await listDeviceCredentials(tokenStore)).find(
+  const credential = (await listDeviceCredentials(services)).find(
     (candidate) => candidate.userId === userId
   );
   if (credential !== undefined && credential.email !== email) {
-    await saveDeviceCredential(tokenStore, { ...credential, email });
+    await saveDeviceCredential(services, { ...credential, email });
   }
 }

@@ -1,5 +1,7 @@
 import type { Session } from '../../api';
+import { logError } from '../../services';
 import type {
+  ErrorReporter,
   NotificationMessage,
   ServerConnection,
   Unsubscribe,
@@ -16,6 +18,7 @@ export type LiveEvent =
   | ({ type: 'notification'; isMuted: boolean } & NotificationMessage);
 
 interface LiveConnectionOptions {
+  errorReporter: ErrorReporter;
   server: ServerConnection;
   session: Session;
   onEvent: (event: LiveEvent) => void;
@@ -32,6 +35,7 @@ function computeRetryDelayMs(retryCount: number): number {
 
 /** Keeps an authenticated WebSocket open until the returned function is called. */
 export function openLiveConnection({
+  errorReporter,
   server,
   session,
   onEvent,
@@ -61,7 +65,9 @@ export function openLiveConnection({
     closeSocket();
     if (closeCode === NOT_AUTHENTICATED_CLOSE_CODE) {
       // A revoked login ends the session. Any other failure recurs on the next attempt.
-      await session.refreshTokens().catch(() => {});
+      await session
+        .refreshTokens()
+        .catch((error) => logError(errorReporter, 'refreshTokens', error));
     }
     if (!isStopped) {
       retryTimer = setTimeout(openSocket, computeRetryDelayMs(retryCount));

@@ -3,12 +3,13 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import Config from 'react-native-config';
 import { getModel, getUniqueId, getVersion } from 'react-native-device-info';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import type { AppServices } from '../types';
+import type { AppServices, ServerConnection } from '../types';
 import { biometricSigner } from './biometricSigner';
 import { CodeScanner } from './CodeScanner';
 import { contactReader } from './contactReader';
 import { CountryPicker } from './CountryPicker';
 import { DatePicker } from './DatePicker';
+import { createErrorReporter } from './errorReporter';
 import { createFileExporter } from './fileExporter';
 import { filePicker } from './filePicker';
 import { createGeolocator } from './geolocator';
@@ -28,8 +29,15 @@ export function createNativeServices(): AppServices {
     );
   }
 
+  const server: ServerConnection = {
+    apiUrl,
+    fetch,
+    openWebSocket: (url) => new WebSocket(url),
+  };
+  const errorReporter = createErrorReporter(server, getVersion());
+
   return {
-    server: { apiUrl, fetch, openWebSocket: (url) => new WebSocket(url) },
+    server,
     tokenStore,
     // The default store is the one that the library excludes from iCloud backups.
     cacheStore: AsyncStorage,
@@ -45,8 +53,9 @@ export function createNativeServices(): AppServices {
     contactReader,
     geolocator: createGeolocator(),
     filePicker,
-    fileExporter: createFileExporter(),
+    fileExporter: createFileExporter(errorReporter),
     clipboardWriter: { copyText: (text) => Clipboard.setString(text) },
+    errorReporter,
     views: { CodeScanner, CountryPicker, DatePicker, Gradient, WebPage },
     initialSafeAreaMetrics: initialWindowMetrics,
   };

@@ -6,7 +6,8 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
-import type { FileExporter } from '../types';
+import { logError } from '../logger';
+import type { ErrorReporter, FileExporter } from '../types';
 
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
@@ -26,9 +27,11 @@ async function deleteExportedFiles(): Promise<void> {
   }
 }
 
-export function createFileExporter(): FileExporter {
+export function createFileExporter(errorReporter: ErrorReporter): FileExporter {
   // The receiving app reads a file after the share sheet closes, so it stays until the next launch.
-  deleteExportedFiles().catch(() => {});
+  deleteExportedFiles().catch((error) =>
+    logError(errorReporter, 'deleteExportedFiles', error)
+  );
   return {
     async exportFile({ fileName, mimeType, content }) {
       const filePath = `${EXPORT_DIRECTORY}/${fileName}`;

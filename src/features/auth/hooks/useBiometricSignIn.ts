@@ -10,14 +10,15 @@ import { useSignInChallenge } from './useSignInChallenge';
 export function useBiometricSignIn() {
   const { t } = useTranslation('signIn');
   const api = useApi();
-  const { biometricSigner, deviceInfoReader, tokenStore } = useServices();
+  const services = useServices();
+  const { biometricSigner, deviceInfoReader } = services;
   const requestChallenge = useSignInChallenge();
   const completeSignIn = useCompleteSignIn();
 
   return useMutation({
     async mutationFn(userId: string) {
       const { id: hardwareId } = await deviceInfoReader.getIdentity();
-      const deviceSecret = (await listDeviceCredentials(tokenStore)).find(
+      const deviceSecret = (await listDeviceCredentials(services)).find(
         (credential) => credential.userId === userId
       )?.deviceSecret;
       if (deviceSecret === undefined) {

@@ -8,14 +8,14 @@ import { saveDeviceCredential } from '../deviceCredentials';
 export function useCompleteSignIn(): (
   login: Schemas['Login']
 ) => Promise<void> {
-  const { tokenStore } = useServices();
+  const services = useServices();
   const { startSession } = useAuthentication();
   const { readEnrolment, deleteEnrolment } = useEnrolmentStore();
 
   return async ({ user, deviceSecret, ...tokens }) => {
     const isNewDevice = deviceSecret !== null;
     if (isNewDevice) {
-      await saveDeviceCredential(tokenStore, {
+      await saveDeviceCredential(services, {
         userId: user.id,
         email: user.email,
         deviceSecret,

@@ -4,10 +4,10 @@ import { deleteDeviceCredential } from '../deviceCredentials';
 
 /** Returns a function that deletes what outlives sign-out: the device credential and biometric key. */
 export function useDeleteDeviceSecrets(): (userId: string) => Promise<void> {
-  const { tokenStore } = useServices();
+  const services = useServices();
   const { deleteEnrolment } = useEnrolmentStore();
   return async (userId) => {
-    await deleteDeviceCredential(tokenStore, userId);
+    await deleteDeviceCredential(services, userId);
     await deleteEnrolment();
   };
 }

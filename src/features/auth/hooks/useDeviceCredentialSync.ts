@@ -7,10 +7,10 @@ import { updateDeviceCredentialEmail } from '../deviceCredentials';
 export function useDeviceCredentialSync(
   user: Schemas['User'] | undefined
 ): void {
-  const { tokenStore } = useServices();
+  const services = useServices();
   useEffect(() => {
     if (user !== undefined) {
-      updateDeviceCredentialEmail(tokenStore, user.id, user.email);
+      updateDeviceCredentialEmail(services, user.id, user.email);
     }
-  }, [tokenStore, user]);
+  }, [services, user]);
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useServices } from '../../../services';
+import { logError, useServices } from '../../../services';
 import { useEnrolmentStore } from '../../device-auth';
 import { listDeviceCredentials } from '../deviceCredentials';
 import { useCompleteSignIn } from './useCompleteSignIn';
@@ -12,15 +12,15 @@ type Credentials = Pick<Schemas['SignInRequest'], 'email' | 'password'>;
 /** Signs in on a known device and resolves to null. A new device gets the code that was sent. */
 export function usePasswordSignIn() {
   const api = useApi();
-  const { deviceInfoReader, tokenStore } = useServices();
+  const services = useServices();
   const { readEnrolment } = useEnrolmentStore();
   const requestChallenge = useSignInChallenge();
   const completeSignIn = useCompleteSignIn();
 
   return useMutation({
     async mutationFn({ email, password }: Credentials) {
-      const { id: hardwareId } = await deviceInfoReader.getIdentity();
-      const deviceSecret = (await listDeviceCredentials(tokenStore)).find(
+      const { id: hardwareId } = await services.deviceInfoReader.getIdentity();
+      const deviceSecret = (await listDeviceCredentials(services)).find(
         (credential) => credential.email === email
       )?.deviceSecret;
       const response = await unwrapResponse(
@@ -33,7 +33,9 @@ export function usePasswordSignIn() {
       }
       if (deviceSecret !== undefined && (await readEnrolment()) !== null) {
         // Detects a key that was revoked by a password change on another device.
-        await requestChallenge({ hardwareId, deviceSecret }).catch(() => null);
+        await requestChallenge({ hardwareId, deviceSecret }).catch((error) =>
+          logError(services.errorReporter, 'checkBiometricKey', error)
+        );
       }
       await completeSignIn(response);
       return null;

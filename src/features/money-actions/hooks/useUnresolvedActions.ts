@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryKeys, useSession } from '../../../api';
+import { logError, useServices } from '../../../services';
 
 const STORAGE_KEY = 'unresolvedActions';
 
@@ -16,6 +17,7 @@ let lastUpdate: Promise<unknown> = Promise.resolve();
 
 /** Stores unresolved actions across restarts, without their request bodies: none is ever resent. */
 export function useUnresolvedActionStore() {
+  const { errorReporter } = useServices();
   const { storage } = useSession();
   const queryClient = useQueryClient();
 
@@ -44,7 +46,7 @@ export function useUnresolvedActionStore() {
     // If the write fails, the action stays stored and Home reports its outcome again.
     await updateActions((actions) =>
       actions.filter((action) => action.idempotencyKey !== idempotencyKey)
-    ).catch(() => {});
+    ).catch((error) => logError(errorReporter, 'resolveAction', error));
     queryClient.invalidateQueries();
   }
 

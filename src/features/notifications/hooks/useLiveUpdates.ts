@@ -11,7 +11,7 @@ import { useCoalescedRefetch } from './useCoalescedRefetch';
 export function useLiveUpdates(
   onNotification: (message: NotificationMessage) => void
 ): void {
-  const { server } = useServices();
+  const { errorReporter, server } = useServices();
   const session = useSession();
   const isOffline = useIsOffline();
   const isInBackground = useAppState() === 'background';
@@ -32,9 +32,10 @@ export function useLiveUpdates(
       return;
     }
     return openLiveConnection({
+      errorReporter,
       server,
       session,
       onEvent: (event) => handleEvent(event),
     });
-  }, [isInBackground, isOffline, server, session]);
+  }, [errorReporter, isInBackground, isOffline, server, session]);
 }

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useIsOffline } from '../../../api';
+import { logError, useServices } from '../../../services';
 import { usePushPermission } from './usePushPermission';
 import { usePushService } from './usePushService';
 
 /** Sends the device token to the server at each launch and reconnection, because it can change. */
 export function usePushRegistration(): void {
+  const { errorReporter } = useServices();
   const pushService = usePushService();
   const isGranted = usePushPermission() === 'granted';
   const isOffline = useIsOffline();
@@ -15,9 +17,9 @@ export function usePushRegistration(): void {
         .getToken()
         .then((token) => pushService.register(token))
         // Until the next attempt, notifications still reach the inbox and the live connection.
-        .catch(() => {});
+        .catch((error) => logError(errorReporter, 'registerPushToken', error));
     }
-  }, [isGranted, isOffline, pushService]);
+  }, [errorReporter, isGranted, isOffline, pushService]);
 
   // After a sign-out with no connection, the server keeps sending until the app can tell it.
   useEffect(() => () => pushService.unregister(), [pushService]);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useServices } from '../../../services';
+import { logError, useServices } from '../../../services';
 import type { PickedFile } from '../../../services';
 import type { FileSource } from '../types';
 
@@ -10,7 +10,7 @@ export function usePickFile(
   maxFileBytes: number,
   onPick: (file: PickedFile) => void
 ) {
-  const { filePicker, permissionRequester } = useServices();
+  const { errorReporter, filePicker, permissionRequester } = useServices();
   const [failure, setFailure] = useState<PickFailure | null>(null);
   const pickersBySource = {
     camera: filePicker.takePhoto,
@@ -40,7 +40,10 @@ export function usePickFile(
 
   function pickFile(source: FileSource): void {
     setFailure(null);
-    openPicker(source).catch(() => setFailure('pickerFailed'));
+    openPicker(source).catch((error) => {
+      logError(errorReporter, 'pickFile', error);
+      setFailure('pickerFailed');
+    });
   }
 
   return { pickFile, failure };
