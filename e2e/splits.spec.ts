@@ -181,7 +181,6 @@ test.describe('a split of ¥18,000 between two users', () => {
     await swapOnOtherDevice(participant);
 
     await getButton(page, /^Confirm and pay \$/).click();
-    await confirmWithPassword(page, participant);
 
     await expect(getButton(page, 'Refresh rate')).toBeVisible();
   });
