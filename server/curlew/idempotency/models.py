@@ -11,7 +11,7 @@ class IdempotencyRecord(BaseModel):
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+", db_index=False)
     key = models.CharField(max_length=255)
     request_fingerprint = models.CharField(max_length=64)
-    # Both are null while the action waits for a partner.
+    # `status_code` and `body` are null until a partner call returns the action's outcome.
     status_code = models.PositiveSmallIntegerField(null=True)
     body = models.JSONField(null=True, encoder=DjangoJSONEncoder)
 

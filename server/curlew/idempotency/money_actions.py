@@ -34,7 +34,7 @@ class MoneyAction:
     is_stepped_up: bool
 
 
-def _read_key(request: AuthenticatedRequest) -> str:
+def _parse_key(request: AuthenticatedRequest) -> str:
     key = request.headers.get(IDEMPOTENCY_KEY_PARAMETER.name, "")
     if not re.fullmatch(KEY_PATTERN, key):
         raise InvalidIdempotencyKeyError
@@ -47,7 +47,7 @@ def _compute_fingerprint(path: str, body: dict[str, Any]) -> str:
     return hashlib.sha256(canonical_request.encode()).hexdigest()
 
 
-def _require_same_request(record: IdempotencyRecord, fingerprint: str) -> None:
+def _require_same_fingerprint(record: IdempotencyRecord, fingerprint: str) -> None:
     if record.request_fingerprint != fingerprint:
         raise IdempotencyKeyReusedError
 
@@ -67,12 +67,12 @@ def build_stored_response(record: IdempotencyRecord) -> Response:
 def find_stored_response(request: AuthenticatedRequest, body: dict[str, Any]) -> Response | None:
     """Return the response to replay, or None if the request's key is new.
 
-    A view calls this first if it has work to do outside the transaction that a replay must skip.
+    A view calls this before any work outside the action's transaction, so that a replay skips it.
     """
-    record = IdempotencyRecord.objects.filter(user=request.user, key=_read_key(request)).first()
+    record = IdempotencyRecord.objects.filter(user=request.user, key=_parse_key(request)).first()
     if record is None:
         return None
-    _require_same_request(record, _compute_fingerprint(request.path, body))
+    _require_same_fingerprint(record, _compute_fingerprint(request.path, body))
     return build_stored_response(record)
 
 
@@ -84,10 +84,10 @@ def run_idempotent_action(
     `body` is the validated request. If `perform` raises, the key rolls back with it. Returns the
     key's record and whether this call created it.
     """
-    key = _read_key(request)
+    key = _parse_key(request)
     fingerprint = _compute_fingerprint(request.path, body)
 
-    # A replay skips verification, because the proof's challenge can have expired since.
+    # A replay does not verify `proof`, whose challenge can have expired since the first request.
     proof = body.get("step_up_proof")
     is_stepped_up = False
     if proof and not IdempotencyRecord.objects.filter(user=request.user, key=key).exists():
@@ -102,7 +102,7 @@ def run_idempotent_action(
         if is_created:
             perform(MoneyAction(record=record, is_stepped_up=is_stepped_up))
 
-    _require_same_request(record, fingerprint)
+    _require_same_fingerprint(record, fingerprint)
     return record, is_created
 
 

@@ -1,6 +1,6 @@
 from curlew.core.errors import ApiError
 
-# The decline reason of a load that an operator found no charge for.
+# The `decline_reason` that is stored when an operator finds no charge in the processor's records.
 NOT_CHARGED_REASON = "not_charged"
 
 DECLINE_MESSAGES = {

@@ -39,7 +39,7 @@ def _mark_removed(funding_card: FundingCard) -> None:
 @atomic
 def _save_card(user: User, card: TokenizedCard) -> FundingCard:
     lock_verified_user(user.id)
-    # A renewed card keeps its number, so it replaces the saved one.
+    # A renewed card has the same `fingerprint` and a new expiry, so it replaces the saved card.
     for replaced_card in list_funding_cards(user=user).filter(fingerprint=card.fingerprint):
         _mark_removed(replaced_card)
     return FundingCard.objects.create(

@@ -22,7 +22,7 @@ class CardBrand(models.TextChoices):
 
 
 class FundingCard(BaseModel):
-    """A debit card that the processor stores. A removed card's row stays for its loads."""
+    """A debit card that the processor stores. Loads reference it, so removal is a soft delete."""
 
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="funding_cards")
     processor_ref = models.CharField(max_length=100)
@@ -63,7 +63,7 @@ class Load(BaseModel):
     state = models.CharField(max_length=10, choices=LoadState, default=LoadState.PENDING)
     charge_ref = models.TextField(blank=True)
     decline_reason = models.TextField(blank=True)
-    # Set at settlement: a load that moved no money is not in the user's history.
+    # Null unless `state` is SETTLED, so pending and declined loads are not in the user's history.
     transaction = models.OneToOneField(
         Transaction, on_delete=models.PROTECT, null=True, related_name="+"
     )
@@ -81,7 +81,7 @@ class Load(BaseModel):
 
     @property
     def processor_key(self) -> str:
-        """The request's Idempotency-Key, prefixed because two users can choose the same one."""
+        """The charge's idempotency key. `user_id` prefixes it because keys are unique per user."""
         return f"{self.user_id}:{self.idempotency_record.key}"
 
     @property

@@ -53,10 +53,10 @@ class CreateLoadSerializer(CamelCaseSerializer):
 class LoadSerializer(CamelCaseSerializer):
     """The receipt of a settled load. Every amount is in AUD."""
 
-    transaction_id = serializers.UUIDField(source="transaction.id")
-    receipt_number = serializers.CharField(source="transaction.receipt_number")
-    amount = MoneyField(source="transaction.amount")
+    transaction_id = serializers.UUIDField(source="load.transaction.id")
+    receipt_number = serializers.CharField(source="load.transaction.receipt_number")
+    amount = MoneyField(source="load.transaction.amount")
     fee = MoneyField()
     new_balance = MoneyField()
-    funding_card = FundingCardSerializer()
-    created_at = serializers.DateTimeField(source="transaction.created_at")
+    funding_card = FundingCardSerializer(source="load.funding_card")
+    created_at = serializers.DateTimeField(source="load.transaction.created_at")

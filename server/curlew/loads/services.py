@@ -2,7 +2,6 @@
 
 import logging
 from decimal import Decimal
-from http import HTTPStatus
 from uuid import UUID
 
 from django.db.transaction import atomic
@@ -10,22 +9,20 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.error_responses import serialize_error
 from curlew.core.errors import CapExceededError
 from curlew.core.money import format_money
 from curlew.gateways.funding_processor import Charge, Decline, get_funding_processor
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.idempotency.models import IdempotencyRecord
-from curlew.idempotency.money_actions import store_response
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.notifications import notify_about_transaction
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.errors import CardDeclinedError
-from curlew.loads.limits import LOAD_FEE, get_load_limits
+from curlew.loads.limits import get_load_limits
 from curlew.loads.models import FundingCard, Load, LoadState
+from curlew.loads.responses import store_load_response
 from curlew.loads.selectors import list_funding_cards
-from curlew.loads.serializers import LoadSerializer
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.users.guards import lock_user, lock_verified_user
@@ -60,7 +57,7 @@ def _request_charge(load: Load) -> Charge | Decline | None:
             amount=load.amount,
         )
     except PartnerUnavailableError:
-        logger.warning("Load %s stays pending: the processor gave no outcome", load.id)
+        logger.warning("Load %s stays pending: the funding processor is unavailable", load.id)
         return None
 
 
@@ -75,33 +72,13 @@ def _settle_load(load: Load, charge: Charge) -> None:
         amount=load.amount,
         counterparty_name=str(load.funding_card),
     )
-    load.save(update_fields=["state", "charge_ref", "transaction"])
     post_transaction(load.transaction, counter_account=Account.FUNDING)
-
-    wallet.refresh_from_db(fields=["balance"])
-    receipt = {
-        "transaction": load.transaction,
-        "funding_card": load.funding_card,
-        "fee": LOAD_FEE,
-        "new_balance": wallet.balance,
-    }
-    body = LoadSerializer(receipt).data
-    store_response(record=load.idempotency_record, status_code=HTTPStatus.CREATED, body=body)
     publish_account_change(user_id=load.user_id)
-
-
-def _decline_load(load: Load, decline: Decline) -> None:
-    load.state = LoadState.DECLINED
-    load.decline_reason = decline.reason
-    load.save(update_fields=["state", "decline_reason"])
-    error = CardDeclinedError(decline.reason)
-    body = serialize_error(error)
-    store_response(record=load.idempotency_record, status_code=error.status_code, body=body)
 
 
 @atomic
 def _record_outcome(load: Load, outcome: Charge | Decline) -> bool:
-    """Apply `outcome` and store the key's response. Return False if `load` already has one."""
+    """Settle or decline `load` by `outcome`. Return False if `load` is no longer pending."""
     lock_user(load.user_id)
     load.refresh_from_db(fields=["state"])
     if load.state != LoadState.PENDING:
@@ -109,25 +86,28 @@ def _record_outcome(load: Load, outcome: Charge | Decline) -> bool:
     if isinstance(outcome, Charge):
         _settle_load(load, outcome)
     else:
-        _decline_load(load, outcome)
+        load.state = LoadState.DECLINED
+        load.decline_reason = outcome.reason
+    load.save(update_fields=["state", "charge_ref", "decline_reason", "transaction"])
+    store_load_response(load=load)
     return True
 
 
 def charge_load(*, load: Load) -> None:
-    """Make the first attempt at a pending `load`, while its user waits for the response."""
+    """Send the first charge request of a pending `load`, during the user's API request."""
     if outcome := _request_charge(load):
         _record_outcome(load, outcome)
 
 
 def retry_load(*, load: Load) -> None:
-    """Repeat the request of a pending `load`. Its key keeps the card from being charged twice."""
+    """Repeat the charge request of a pending `load`. `processor_key` prevents a second charge."""
     if outcome := _request_charge(load):
         resolve_load(load=load, outcome=outcome)
 
 
 @atomic
 def resolve_load(*, load: Load, outcome: Charge | Decline) -> None:
-    """Record an `outcome` that became known after the response, and notify the user."""
+    """Record an `outcome` that arrived after the user's API request ended, and notify the user."""
     if not _record_outcome(load, outcome):
         return
     amount_text = format_money(load.amount, HOME_CURRENCY)

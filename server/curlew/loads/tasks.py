@@ -7,9 +7,9 @@ from curlew.gateways.http_client import TIMEOUT_SECONDS
 from curlew.loads.models import RETRY_PERIOD, Load, LoadState
 from curlew.loads.services import retry_load
 
-# Until then, the load's first request can still be in flight.
+# The first charge request of a load can be in flight for up to TIMEOUT_SECONDS.
 FIRST_RETRY_DELAY = timedelta(seconds=TIMEOUT_SECONDS)
-# Below the task's interval, so that runs do not accumulate while the processor times out.
+# Shorter than the task's interval, so that runs do not overlap while the processor times out.
 MAX_RUN_DURATION = timedelta(seconds=20)
 
 
@@ -19,7 +19,7 @@ def resolve_pending_loads() -> None:
     pending_loads = Load.objects.filter(
         state=LoadState.PENDING, created_at__range=(now - RETRY_PERIOD, now - FIRST_RETRY_DELAY)
     )
-    # In random order, so that loads that always time out cannot use up every run.
+    # In random order, so that loads that always time out cannot starve the others.
     for load in pending_loads.select_related("funding_card", "idempotency_record").order_by("?"):
         if timezone.now() >= now + MAX_RUN_DURATION:
             break
