@@ -39,8 +39,10 @@ paths:
   /account-closure/outcome:
     post:
       operationId: getClosureOutcome
-      description: Takes the `outcomeToken` of `previewAccountClosure`. An open account
-        gets 404.
+      description: |-
+        Takes the `outcomeToken` of `previewAccountClosure`. An open account gets 404.
+
+        Pass the closure request's `idempotencyKey` to cancel it first, which makes a 404 final.
       tags:
       - account-closure
       requestBody:
@@ -865,6 +867,37 @@ paths:
   /idempotency-keys/{key}:
     get:
       operationId: getMoneyActionOutcome
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      tags:
+      - idempotency-keys
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MoneyActionOutcome'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /idempotency-keys/{key}/cancel:
+    post:
+      operationId: cancelIdempotencyKey
+      description: |-
+        Cancels `key` if no action has used it, and returns its outcome either way.
+
+        A cancelled key's outcome, and its response to any later request, is 422
+        `idempotency_key_cancelled`.
       parameters:
       - in: path
         name: key
@@ -4546,6 +4579,10 @@ components:
           type: string
           minLength: 1
           maxLength: 200
+        idempotencyKey:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
       required:
       - outcomeToken
     Hold:

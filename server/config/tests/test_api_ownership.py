@@ -15,6 +15,8 @@ from dev.testing.request_bodies import ADDRESS
 CODE = "123456"
 # An offer belongs to the catalogue, and not to a user.
 CATALOGUE_OPERATION_IDS = {"getOffer", "markOfferUnused", "markOfferUsed"}
+# Keys are unique per user, so the key of another user is an unused key of the caller.
+CLIENT_KEY_OPERATION_IDS = {"cancelIdempotencyKey"}
 PROOF = {"stepUpProof": "step_up_proof"}
 # For each id of an operation, the attribute of UserRecords that supplies it.
 ID_SOURCES = {
@@ -137,7 +139,7 @@ def test_every_id_of_a_protected_operation_has_a_source():
         for operation_id, operation in OPERATIONS.items()
         if (id_names := operation.list_id_names())
         and not operation.is_public
-        and operation_id not in CATALOGUE_OPERATION_IDS
+        and operation_id not in CATALOGUE_OPERATION_IDS | CLIENT_KEY_OPERATION_IDS
     }
 
     assert {key: set(sources) for key, sources in ID_SOURCES.items()} == expected_names

@@ -4,6 +4,7 @@ from curlew.account_closure.models import ClosureState
 from curlew.account_closure.selectors import ClosureBlocker
 from curlew.core.serializer_fields import MoneyField
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.idempotency.money_actions import KEY_PATTERN
 from curlew.ledger.serializers import WalletSerializer
 from curlew.sends.serializers import BankDetailsSerializer
 from curlew.users.serializers import StepUpSerializer
@@ -32,6 +33,7 @@ class CloseAccountSerializer(StepUpSerializer):
 
 class GetClosureOutcomeSerializer(CamelCaseSerializer):
     outcome_token = serializers.CharField(max_length=200)
+    idempotency_key = serializers.RegexField(KEY_PATTERN, required=False)
 
 
 class AccountClosureSerializer(CamelCaseSerializer):

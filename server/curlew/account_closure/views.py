@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from curlew.account_closure.outcomes import get_closure_outcome
+from curlew.account_closure.outcomes import resolve_closure_outcome
 from curlew.account_closure.selectors import preview_closure
 from curlew.account_closure.serializers import (
     AccountClosureSerializer,
@@ -62,6 +62,9 @@ class ClosureOutcomeView(PublicView):
         responses=AccountClosureSerializer,
     )
     def post(self, request: Request) -> Response:
-        """Takes the `outcomeToken` of `previewAccountClosure`. An open account gets 404."""
-        closure = get_closure_outcome(**parse_input(GetClosureOutcomeSerializer, request.data))
-        return Response(AccountClosureSerializer(closure).data)
+        """Takes the `outcomeToken` of `previewAccountClosure`. An open account gets 404.
+
+        Pass the closure request's `idempotencyKey` to cancel it first, which makes a 404 final.
+        """
+        body = parse_input(GetClosureOutcomeSerializer, request.data)
+        return Response(AccountClosureSerializer(resolve_closure_outcome(**body)).data)

@@ -48,7 +48,8 @@ def _compute_fingerprint(path: str, body: dict[str, Any]) -> str:
 
 
 def _require_same_fingerprint(record: IdempotencyRecord, fingerprint: str) -> None:
-    if record.request_fingerprint != fingerprint:
+    # A cancelled key replays its stored rejection to every request.
+    if not record.is_cancelled and record.request_fingerprint != fingerprint:
         raise IdempotencyKeyReusedError
 
 

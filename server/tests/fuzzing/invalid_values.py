@@ -25,7 +25,7 @@ INVALID_TEXTS = [
     b64encode(b"p=9999-12-31T23:59:59-12:00&o=99999999999999999999").decode(),
 ]
 INVALID_JSON_VALUES = [*INVALID_TEXTS, "\ud800", None, True, -1, 10**30, [[]], {"": {}}]
-INVALID_PATH_PARAMETERS = ["a\x00b", "9" * 400, UNKNOWN_ID]
+INVALID_PATH_PARAMETERS = ["a\x00b", "9" * 400]
 MALFORMED_BODIES = [b"{", b"\xff\xfe", b"[]", b"null", b"9" * 5_000, b"[" * 100_000]
 
 

@@ -17,6 +17,7 @@ from tests.fuzzing.invalid_values import (
     INVALID_PATH_PARAMETERS,
     INVALID_TEXTS,
     MALFORMED_BODIES,
+    UNKNOWN_ID,
     list_variants,
 )
 from tests.fuzzing.isolation import keep_connection_open, roll_back_on_exit
@@ -51,6 +52,10 @@ def list_field_names(operation):
         body_schema = SCHEMA.raw_schema["components"]["schemas"][reference.rpartition("/")[2]]
         return list(body_schema["properties"])
     return [parameter.name for parameter in operation.query]
+
+
+def requires_existing_record(operation):
+    return "{" in operation.path and get_operation_id(operation) != "cancelIdempotencyKey"
 
 
 def parametrize_operations(predicate=None):
@@ -121,6 +126,13 @@ def test_invalid_path_parameter_is_not_found(client):
     for text in INVALID_PATH_PARAMETERS:
         case.path_parameters = client.build_path_parameters(text)
         assert client.send_case(case).status_code == 404
+
+
+@parametrize_operations(requires_existing_record)
+def test_unknown_id_in_the_path_is_not_found(client):
+    client.path_parameters = client.build_path_parameters(UNKNOWN_ID)
+
+    assert client.send_fields(client.valid_fields).status_code == 404
 
 
 @parametrize_operations(list_field_names)

@@ -81,6 +81,7 @@ PREPARATIONS: dict[str, Callable[[SampleAccount], None]] = {
 # By operation id, or else by the first segment of the path.
 PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "activateCard": lambda account: account.create_physical_card(CardState.INACTIVE).id,
+    "cancelIdempotencyKey": lambda _: "unused-key",
     "cancelShare": lambda account: account.requested_share.id,
     "changeCardPin": lambda account: account.create_physical_card(CardState.ACTIVE).id,
     "cards": lambda account: account.card.id,

@@ -1,0 +1,2 @@
+def post_cancellation(api, key):
+    return api.post(f"/api/v1/idempotency-keys/{key}/cancel")
