@@ -1,7 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
 import { avoidSydneyMidnight } from './support/dates';
-import { CARD_NUMBERS, addFundingCard, submitLoad } from './support/loads';
+import {
+  CARD_NUMBERS,
+  addFundingCard,
+  submitDelayedLoad,
+  submitLoad,
+} from './support/loads';
 
 test('acceptance 2: a load of AUD 100 is free, credited and settled', async ({
   page,
@@ -45,4 +50,36 @@ test('a load reduces what is left today', async ({ page }) => {
   await getButton(page, 'Load').click();
 
   await expect(getText(page, 'Fee $0.00 · $9,750 left today')).toBeVisible();
+});
+
+test('a delayed load is not charged after Home says that no money has moved', async ({
+  page,
+}) => {
+  await openAppAsNewUser(page);
+  await getButton(page, 'Load').click();
+  const deliverFirstLoad = await submitDelayedLoad(page, '100');
+  await page.reload();
+  await expect(getText(page, /no money has moved/)).toBeVisible();
+  await getButton(page, 'Load').click();
+  await submitLoad(page, '100');
+  await getButton(page, 'Done').click();
+
+  const lateResponse = await deliverFirstLoad();
+
+  expect((await lateResponse.json()).code).toBe('idempotency_key_cancelled');
+  await page.reload();
+  await expect(getButton(page, /^AUD/)).toContainText('$100.00');
+});
+
+test('Try again completes a load whose request was lost', async ({ page }) => {
+  await openAppAsNewUser(page);
+  await getButton(page, 'Load').click();
+  await page.route('**/api/v1/loads', (route) => route.abort(), { times: 1 });
+  await submitLoad(page, '100');
+
+  await getButton(page, 'Try again').click();
+
+  await expect(getText(page, 'New balance').locator('..')).toContainText(
+    '$100.00'
+  );
 });

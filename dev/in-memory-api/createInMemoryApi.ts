@@ -3,6 +3,7 @@ import { HttpError } from './defineRoute';
 import type { Route } from './defineRoute';
 import { InMemorySocket } from './InMemorySocket';
 import * as routeGroups from './routes';
+import { KEY_CANCELLED_ERROR } from './routes/account';
 import { createApiState, getCurrentTokens } from './state';
 import type { ApiState } from './state';
 
@@ -92,6 +93,9 @@ export function createInMemoryApi(): InMemoryApi {
     }
 
     const key = headers.get('Idempotency-Key');
+    if (key !== null && state.cancelledIdempotencyKeys.has(key)) {
+      throw KEY_CANCELLED_ERROR;
+    }
     if (key !== null && state.responsesByIdempotencyKey.has(key)) {
       return state.responsesByIdempotencyKey.get(key);
     }

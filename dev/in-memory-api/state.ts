@@ -13,6 +13,7 @@ export interface ApiState {
   rateFreshness: Schemas['RateFreshness'];
   quotes: Schemas['Quote'][];
   responsesByIdempotencyKey: Map<string, unknown>;
+  cancelledIdempotencyKeys: Set<string>;
 }
 
 export function createApiState(): ApiState {
@@ -49,6 +50,7 @@ export function createApiState(): ApiState {
     },
     quotes: [],
     responsesByIdempotencyKey: new Map(),
+    cancelledIdempotencyKeys: new Set(),
   };
 }
 

@@ -1,5 +1,8 @@
 // Handlers for `api.setNetwork`.
-import type { NetworkHandler } from '../in-memory-api/createInMemoryApi';
+import type {
+  InMemoryApi,
+  NetworkHandler,
+} from '../in-memory-api/createInMemoryApi';
 
 /** The request fails at once, as it does with no connection. */
 export function dropRequest(): Promise<Response> {
@@ -27,4 +30,18 @@ export const stallResponse: NetworkHandler = (_, deliverRequest) => {
 export function delayResponse(delayMs: number): NetworkHandler {
   return (_, deliverRequest) =>
     new Promise((resolve) => setTimeout(resolve, delayMs, deliverRequest()));
+}
+
+/** Stalls the next request to `path`, and returns a function that delivers it to the API late. */
+export function deferNextRequest(
+  api: InMemoryApi,
+  path: string
+): () => Response {
+  let deliverDeferredRequest: () => Response;
+  api.setNetwork((_, deliverRequest) => {
+    deliverDeferredRequest = deliverRequest;
+    api.setNetwork();
+    return stallRequest();
+  }, path);
+  return () => deliverDeferredRequest();
 }

@@ -4,6 +4,7 @@ import { openConnectedApp } from '../support/liveUpdates';
 import {
   CARD_NUMBERS,
   addFundingCard,
+  submitDelayedLoad,
   submitLoad,
   submitPaymentSheet,
 } from '../support/loads';
@@ -62,6 +63,20 @@ test('load with an unknown outcome', async ({ page }) => {
   await submitLoad(page, '100');
   await expect(getButton(page, 'Checking')).toBeVisible();
   await captureScreen(page, 'load-checking');
+});
+
+test('load that never arrives', async ({ page }) => {
+  await openAppAsNewUser(page, TYPICAL_USER);
+  await getButton(page, 'Load').click();
+  await submitDelayedLoad(page, '100');
+  await page.reload();
+  await expect(getButton(page, 'Dismiss')).toBeVisible();
+  await captureScreen(page, 'load-cancelled-on-home');
+  await getButton(page, 'Load').click();
+  await page.route('**/api/v1/loads', (route) => route.abort());
+  await submitLoad(page, '100');
+  await expect(getButton(page, 'Try again')).toBeEnabled();
+  await captureScreen(page, 'load-cancelled');
 });
 
 test('load loading and error', async ({ page }) => {

@@ -33,3 +33,12 @@ export async function submitLoad(page, dollars) {
   }
   await getButton(page, /^Load \$/).click();
 }
+
+/** Submits a load whose request stalls, and returns a function that delivers it to the server late. */
+export async function submitDelayedLoad(page, dollars) {
+  await page.route('**/api/v1/loads', () => {}, { times: 1 });
+  const requestPromise = page.waitForRequest('**/api/v1/loads');
+  await submitLoad(page, dollars);
+  const request = await requestPromise;
+  return () => page.request.fetch(request);
+}

@@ -1,6 +1,12 @@
 import { HttpError, defineRoute } from '../defineRoute';
 import { getCurrentTokens } from '../state';
 
+export const KEY_CANCELLED_ERROR = new HttpError(
+  422,
+  'idempotency_key_cancelled',
+  'This request was cancelled, so no money has moved.'
+);
+
 export const accountRoutes = [
   defineRoute('post', '/error-reports', () => {}),
   defineRoute('get', '/me', ({ state }) => state.user),
@@ -15,17 +21,16 @@ export const accountRoutes = [
     payload: 'payload',
   })),
   defineRoute(
-    'get',
-    '/idempotency-keys/{key}',
+    'post',
+    '/idempotency-keys/{key}/cancel',
     ({ pathParameter: key, state }) => {
-      if (!state.responsesByIdempotencyKey.has(key)) {
-        throw new HttpError(404, 'not_found', "We couldn't find that.");
+      if (state.responsesByIdempotencyKey.has(key)) {
+        const body = state.responsesByIdempotencyKey.get(key);
+        return { key, statusCode: 201, body };
       }
-      return {
-        key,
-        statusCode: 201,
-        body: state.responsesByIdempotencyKey.get(key),
-      };
+      state.cancelledIdempotencyKeys.add(key);
+      const { status, code, message } = KEY_CANCELLED_ERROR;
+      return { key, statusCode: status, body: { code, message } };
     }
   ),
 ];

@@ -1,23 +1,27 @@
 export interface Attempt<Input> {
   idempotencyKey: string;
   input: Input;
-  isRetry?: boolean;
 }
 
-export type FinalOutcome =
+export type ActionOutcome =
   | { status: 'succeeded'; result: unknown }
-  | { status: 'rejected'; error: unknown };
+  | { status: 'rejected'; error: unknown }
+  | { status: 'cancelled' };
 
+/**
+ * idle -> submitting -> checking, if the request fails -> finished -> the outcome's status.
+ * An outcome is final, so from there the user can submit again under a new key.
+ */
 type ActionState<Input> =
   | { status: 'idle' }
   | { status: 'submitting' | 'checking'; attempt: Attempt<Input> }
-  | { status: 'finished'; attempt: Attempt<Input>; outcome: FinalOutcome }
-  | FinalOutcome;
+  | { status: 'finished'; attempt: Attempt<Input>; outcome: ActionOutcome }
+  | ActionOutcome;
 
 type ActionEvent<Input> =
   | { type: 'submitted'; attempt: Attempt<Input> }
-  | { type: 'outcomeReceived'; outcome: FinalOutcome }
-  | { type: 'requestFailed' | 'retried' | 'outcomeShown' | 'errorCleared' };
+  | { type: 'outcomeReceived'; outcome: ActionOutcome }
+  | { type: 'requestFailed' | 'outcomeShown' | 'errorCleared' };
 
 export const IDLE = { status: 'idle' } as const;
 
@@ -33,15 +37,14 @@ export function reduceActionState<Input>(
   if (event.type === 'requestFailed' && state.status === 'submitting') {
     return { ...state, status: 'checking' };
   }
-  if (event.type === 'retried' && state.status === 'checking') {
-    const attempt = { ...state.attempt, isRetry: true };
-    return { status: 'submitting', attempt };
-  }
   if (event.type === 'outcomeReceived' && hasAttempt) {
     return { ...state, status: 'finished', outcome: event.outcome };
   }
   if (event.type === 'outcomeShown' && state.status === 'finished') {
     return state.outcome;
   }
-  return event.type === 'errorCleared' && !hasAttempt ? IDLE : state;
+  if (event.type === 'errorCleared' && !hasAttempt) {
+    return IDLE;
+  }
+  return state;
 }

@@ -2,18 +2,23 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   HttpError,
   advanceTime,
+  deferNextRequest,
   defineRoute,
   delayResponse,
   dropRequest,
   dropResponse,
   pressButton,
   renderApp,
+  sendLiveEvent,
   stallRequest,
   stallResponse,
   typeText,
 } from '../../../dev/testing';
 
 const RESPONSE_DELAY_MS = 5_000;
+const CANCEL_PATH = '/idempotency-keys/{key}/cancel';
+const CHECKING_TITLE = "We're checking whether this went through";
+const CANCELLED_TITLE = "This didn't go through";
 
 async function prepareSwap() {
   const app = await renderApp();
@@ -66,9 +71,7 @@ test('a timeout says that the outcome is being checked', async () => {
   await pressButton('Confirm');
   await advanceTime(15_000);
 
-  expect(
-    screen.getByText("We're checking whether this went through")
-  ).toBeVisible();
+  expect(screen.getByText(CHECKING_TITLE)).toBeVisible();
 });
 
 test('a lost response leads to the receipt', async () => {
@@ -88,22 +91,133 @@ test('reconnecting reports a lost request and does not resend it', async () => {
   api.setNetwork();
   await advanceTime(10_000);
 
-  expect(screen.getByText("This hasn't reached us")).toBeVisible();
+  expect(screen.getByText(CANCELLED_TITLE)).toBeVisible();
   expect(listSwapRequests(api)).toHaveLength(0);
 });
 
-test('a retry reuses the idempotency key', async () => {
+test('Try again swaps once, although the first request arrives late', async () => {
   const { api } = await prepareSwap();
-  const sentKeys = [];
-  api.setNetwork(({ headers }) => {
-    sentKeys.push(headers.get('Idempotency-Key'));
-    return dropRequest();
-  }, '/swaps');
+  const deliverFirstRequest = deferNextRequest(api, '/swaps');
   await pressButton('Confirm');
+  await advanceTime(15_000);
+  await screen.findByText(CANCELLED_TITLE);
 
   await pressButton('Try again');
+  const lateResponse = deliverFirstRequest();
 
-  expect(sentKeys).toEqual([sentKeys[0], sentKeys[0]]);
+  expect(screen.getByText('Added to your EUR wallet')).toBeVisible();
+  expect(lateResponse.status).toBe(422);
+});
+
+test('changing the form after a cancellation restores its own button', async () => {
+  const { api } = await prepareSwap();
+  api.setNetwork(dropRequest, '/swaps');
+  await pressButton('Confirm');
+  await screen.findByText(CANCELLED_TITLE);
+
+  await typeText('You swap', '20');
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+});
+
+describe('the outcome stays unknown', () => {
+  let api;
+
+  beforeEach(async () => {
+    ({ api } = await prepareSwap());
+  });
+
+  async function confirmAndPoll() {
+    await pressButton('Confirm');
+    await advanceTime(10_000);
+  }
+
+  test('while the cancellation gets no response', async () => {
+    api.setNetwork((request, deliverRequest) =>
+      request.path === '/swaps'
+        ? dropRequest()
+        : dropResponse(request, deliverRequest)
+    );
+
+    await confirmAndPoll();
+
+    expect(screen.getByText(CHECKING_TITLE)).toBeVisible();
+  });
+
+  test('while the cancellation is throttled', async () => {
+    api.setNetwork(dropRequest, '/swaps');
+    api.addRoutes(
+      defineRoute('post', CANCEL_PATH, () => {
+        throw new HttpError(429, 'throttled', 'Too many tries.');
+      })
+    );
+
+    await confirmAndPoll();
+
+    expect(screen.getByText(CHECKING_TITLE)).toBeVisible();
+  });
+});
+
+test('an action in progress is polled until it has an outcome', async () => {
+  const { api } = await prepareSwap();
+  const error = { code: 'card_declined', message: 'Your bank declined this.' };
+  const respondToCancellation = jest
+    .fn()
+    .mockReturnValue({ statusCode: null, body: null });
+  api.addRoutes(defineRoute('post', CANCEL_PATH, respondToCancellation));
+  api.setNetwork(dropRequest, '/swaps');
+  await pressButton('Confirm');
+
+  respondToCancellation.mockReturnValue({ statusCode: 422, body: error });
+  await advanceTime(3_000);
+
+  expect(await screen.findByText(error.message)).toBeVisible();
+});
+
+test('a live event does not cancel the key of a request in flight', async () => {
+  const { api } = await prepareSwap();
+  const deliverRequest = deferNextRequest(api, '/swaps');
+  await pressButton('Confirm');
+
+  await sendLiveEvent(api, { type: 'ready' });
+
+  expect(deliverRequest().ok).toBe(true);
+});
+
+test('Home cancels the key of a screen that closed while offline', async () => {
+  const { api } = await prepareSwap();
+  api.setNetwork(dropRequest);
+  await pressButton('Confirm');
+  await pressButton('Close');
+
+  api.setNetwork();
+  await advanceTime(10_000);
+
+  expect(screen.getByText(/no money has moved/)).toBeVisible();
+  expect(api.state.cancelledIdempotencyKeys.size).toBe(1);
+});
+
+test('Home claims no outcome while the server is unreachable', async () => {
+  const { api, restartApp } = await prepareSwap();
+  api.setNetwork(dropRequest);
+  await pressButton('Confirm');
+
+  await restartApp();
+
+  expect(screen.getByText(`${CHECKING_TITLE}.`)).toBeVisible();
+});
+
+test('Home resolves an action that an earlier release stored', async () => {
+  const { api, services, restartApp } = await renderApp();
+  await services.cacheStore.setItem(
+    'session/unresolvedActions',
+    '[{"idempotencyKey":"key-1","description":"Load of $100.00"}]'
+  );
+
+  await restartApp();
+
+  expect(screen.getByText(/no money has moved/)).toBeVisible();
+  expect([...api.state.cancelledIdempotencyKeys]).toEqual(['key-1']);
 });
 
 test('Home reports the outcome of an action that a restart interrupted', async () => {
@@ -146,22 +260,6 @@ describe('a response that arrives below another screen', () => {
 
     expect(screen.getByText('Added to your EUR wallet')).toBeVisible();
   });
-});
-
-test('a throttled retry is not reported as a rejection of the action', async () => {
-  const { api } = await prepareSwap();
-  api.setNetwork(dropRequest, '/swaps');
-  await pressButton('Confirm');
-  api.setNetwork();
-  api.addRoutes(
-    defineRoute('post', '/swaps', () => {
-      throw new HttpError(429, 'throttled', 'Too many tries.');
-    })
-  );
-
-  await pressButton('Try again');
-
-  expect(screen.getByText("This hasn't reached us")).toBeVisible();
 });
 
 test('an action that cannot be stored is not sent', async () => {

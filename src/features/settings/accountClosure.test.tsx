@@ -122,6 +122,26 @@ test('a remote sign-out during a lost request is not reported as a closure', asy
   expect(await screen.findByText('Create account')).toBeVisible();
 });
 
+test('the outcome request cancels the key of a lost closure request', async () => {
+  const { api } = await openClosure();
+  let closureKey;
+  api.setNetwork(({ headers }) => {
+    closureKey = headers.get('Idempotency-Key');
+    return stallRequest();
+  }, CLOSURE_PATH);
+  await confirmClosure();
+
+  revokeLogin(api);
+  await closeLiveSocket(api);
+
+  expect(api.requests).toContainEqual(
+    expect.objectContaining({
+      path: '/account-closure/outcome',
+      body: { outcomeToken: 'outcome-token', idempotencyKey: closureKey },
+    })
+  );
+});
+
 describe('an outcome that cannot be read', () => {
   let api;
 

@@ -5,15 +5,16 @@ export const moneyActions = {
     message:
       "You won't be charged twice. If you leave, the result will show on Home.",
   },
-  notReceived: {
+  cancelled: {
     button: 'Try again',
-    title: "This hasn't reached us",
-    message: "No money has moved so far. It's safe to try again.",
+    title: "This didn't go through",
+    message: "We cancelled it, so no money has moved. It's safe to try again.",
   },
   unresolved: {
     checking: "We're checking whether this went through.",
     succeeded: 'This went through.',
     rejected: "This didn't go through. {{reason}}",
-    notReceived: "This hasn't reached us, so no money has moved.",
+    cancelled:
+      "This didn't go through. We cancelled it, so no money has moved.",
   },
 } as const;

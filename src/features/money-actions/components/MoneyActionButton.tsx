@@ -10,35 +10,30 @@ interface MoneyActionButtonProps extends ButtonProps {
 
 /** The footer of a money flow: its button, with the action's progress or error above it. */
 export function MoneyActionButton({
-  action,
+  action: { status, error, isLocked },
+  label,
   ...buttonProps
 }: MoneyActionButtonProps) {
   const { t } = useTranslation('moneyActions');
-  const { status } = action;
-  const isUnresolved = status === 'checking' || status === 'notReceived';
-  useAnnouncement(isUnresolved ? t(`${status}.title`) : undefined);
+  const hasNotice = status === 'checking' || status === 'cancelled';
+  useAnnouncement(hasNotice ? t(`${status}.title`) : undefined);
 
-  if (isUnresolved) {
-    return (
-      <>
+  return (
+    <>
+      {hasNotice && (
         <Notice
           color="warning"
           title={t(`${status}.title`)}
           message={t(`${status}.message`)}
         />
-        <Button
-          label={t(`${status}.button`)}
-          isLoading={status === 'checking'}
-          requiresConnection
-          onPress={action.retry}
-        />
-      </>
-    );
-  }
-  return (
-    <>
-      <ErrorNotice error={action.error} />
-      <Button {...buttonProps} isLoading={action.isLocked} requiresConnection />
+      )}
+      <ErrorNotice error={error} />
+      <Button
+        {...buttonProps}
+        label={hasNotice ? t(`${status}.button`) : label}
+        isLoading={isLocked}
+        requiresConnection
+      />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api';
 import { Notice } from '../../../components';
-import { useActionOutcome } from '../hooks/useActionOutcome';
+import { useKeyCancellation } from '../hooks/useKeyCancellation';
+import { useIsSubmitting } from '../hooks/useMoneyAction';
 import {
   useUnresolvedActionStore,
   useUnresolvedActions,
@@ -12,7 +13,7 @@ const OUTCOME_COLORS = {
   checking: 'accent',
   succeeded: 'success',
   rejected: 'danger',
-  notReceived: 'warning',
+  cancelled: 'warning',
 } as const;
 
 function UnresolvedActionNotice({
@@ -21,9 +22,12 @@ function UnresolvedActionNotice({
 }: UnresolvedAction) {
   const { t } = useTranslation(['moneyActions', 'common']);
   const { resolveAction } = useUnresolvedActionStore();
-  const outcome = useActionOutcome(idempotencyKey);
+  // Home stays mounted below a money screen, and must not cancel the key that it is submitting.
+  const isSubmitting = useIsSubmitting(idempotencyKey);
+  const outcome = useKeyCancellation(isSubmitting ? undefined : idempotencyKey);
+  const status = outcome?.status ?? 'checking';
   const reason =
-    outcome.status === 'rejected' ? describeError(outcome.error) : undefined;
+    outcome?.status === 'rejected' ? describeError(outcome.error) : undefined;
   const dismissAction = {
     label: t('common:actions.dismiss'),
     onPress: () => resolveAction(idempotencyKey),
@@ -31,10 +35,10 @@ function UnresolvedActionNotice({
 
   return (
     <Notice
-      color={OUTCOME_COLORS[outcome.status]}
+      color={OUTCOME_COLORS[status]}
       title={description}
-      message={t(`unresolved.${outcome.status}`, { reason: reason ?? '' })}
-      action={outcome.status === 'checking' ? undefined : dismissAction}
+      message={t(`unresolved.${status}`, { reason: reason ?? '' })}
+      action={status === 'checking' ? undefined : dismissAction}
     />
   );
 }

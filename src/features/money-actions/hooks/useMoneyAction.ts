@@ -1,15 +1,21 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  useIsMutating,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import uuid from 'react-native-uuid';
-import { ApiError, CancelledError, queryKeys } from '../../../api';
+import { ApiError, CancelledError } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import type { StepUpProof } from '../../device-auth';
 import { IDLE, reduceActionState } from '../actionState';
-import type { Attempt, FinalOutcome } from '../actionState';
-import { isFinalOutcome, useActionOutcome } from './useActionOutcome';
+import type { Attempt, ActionOutcome } from '../actionState';
+import { useKeyCancellation } from './useKeyCancellation';
 import { usePreventBack } from './usePreventBack';
 import { useUnresolvedActionStore } from './useUnresolvedActions';
+
+const MUTATION_KEY = ['moneyAction'];
 
 interface RequestContext {
   header: { 'Idempotency-Key': string };
@@ -34,13 +40,14 @@ export function isRejection(error: unknown): boolean {
   );
 }
 
-/** Returns whether a request that failed with `error` leaves no doubt about its action. */
-function isFinalError(error: unknown, isRetry = false): boolean {
-  // These precede the server's look-up of the key, so they say nothing about an earlier request.
-  const isUnprocessed =
-    error instanceof CancelledError ||
-    (error instanceof ApiError && error.status === 429);
-  return isUnprocessed ? !isRetry : isRejection(error);
+/** Returns whether a screen is sending `idempotencyKey`, or is asking for its step-up proof. */
+export function useIsSubmitting(idempotencyKey: string): boolean {
+  const requestCount = useIsMutating({
+    mutationKey: MUTATION_KEY,
+    predicate: ({ state }) =>
+      (state.variables as Attempt<unknown>).idempotencyKey === idempotencyKey,
+  });
+  return requestCount > 0;
 }
 
 /** Runs the side effects of a money action. Its states and transitions are in actionState.ts. */
@@ -57,36 +64,34 @@ export function useMoneyAction<Input, Result>({
   const [state, dispatch] = useReducer(reduceActionState<Input>, IDLE);
 
   /** Rejects only if the outcome is unknown. */
-  async function sendAttempt(attempt: Attempt<Input>): Promise<FinalOutcome> {
-    const { idempotencyKey, input, isRetry } = attempt;
-    const header = { 'Idempotency-Key': idempotencyKey };
-    let isStored = isRetry;
+  async function sendAttempt({
+    idempotencyKey,
+    input,
+  }: Attempt<Input>): Promise<ActionOutcome> {
     try {
-      if (!isStored) {
-        await addAction({ idempotencyKey, description: describeAction(input) });
-        isStored = true;
-      }
+      await addAction({ idempotencyKey, description: describeAction(input) });
+    } catch (error) {
+      return { status: 'rejected', error };
+    }
+    try {
+      const header = { 'Idempotency-Key': idempotencyKey };
       const result = await sendWithStepUp((stepUpProof) =>
         sendRequest(input, { header, stepUpProof })
       );
       return { status: 'succeeded', result };
     } catch (error) {
-      if (isStored && !isFinalError(error, isRetry)) {
-        throw error;
+      if (isRejection(error) || error instanceof CancelledError) {
+        return { status: 'rejected', error };
       }
-      return { status: 'rejected', error };
+      throw error;
     }
   }
 
   const { mutate: startRequest } = useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: sendAttempt,
     onSuccess: (outcome) => dispatch({ type: 'outcomeReceived', outcome }),
-    onError(_, { idempotencyKey }) {
-      // An outcome from before this request is out of date.
-      const queryKey = queryKeys.actionOutcome(idempotencyKey);
-      queryClient.removeQueries({ queryKey });
-      dispatch({ type: 'requestFailed' });
-    },
+    onError: () => dispatch({ type: 'requestFailed' }),
     onSettled(outcome) {
       // Home reports an action that has no response, or whose screen has closed.
       if (outcome === undefined || !navigation.isFocused()) {
@@ -103,18 +108,18 @@ export function useMoneyAction<Input, Result>({
     }
   }, [startRequest, state]);
 
-  // `checking` polls the server for the outcome.
-  const polledOutcome = useActionOutcome(
+  // `checking` cancels the key, so that a delayed request cannot change the outcome.
+  const polledOutcome = useKeyCancellation(
     state.status === 'checking' ? state.attempt.idempotencyKey : undefined
   );
   useEffect(() => {
-    if (isFinalOutcome(polledOutcome)) {
+    if (polledOutcome !== null) {
       dispatch({ type: 'outcomeReceived', outcome: polledOutcome });
     }
   }, [polledOutcome]);
 
   // `finished` waits for focus, because `onSuccess` replaces the top screen with a receipt.
-  const showOutcome = useEffectEvent((key: string, outcome: FinalOutcome) => {
+  const showOutcome = useEffectEvent((key: string, outcome: ActionOutcome) => {
     dispatch({ type: 'outcomeShown' });
     resolveAction(key);
     if (outcome.status === 'succeeded') {
@@ -128,8 +133,7 @@ export function useMoneyAction<Input, Result>({
   }, [isFocused, state]);
 
   return {
-    status: (polledOutcome.status === 'notReceived' ? polledOutcome : state)
-      .status,
+    status: state.status,
     /** True from confirmation until the outcome shows. The form is read-only meanwhile. */
     isLocked: 'attempt' in state,
     /** The server's rejection. A timeout is never an error, because its outcome is unknown. */
@@ -138,7 +142,6 @@ export function useMoneyAction<Input, Result>({
       const attempt = { idempotencyKey: uuid.v4(), input };
       dispatch({ type: 'submitted', attempt });
     },
-    retry: () => dispatch({ type: 'retried' }),
     clearError: () => dispatch({ type: 'errorCleared' }),
   };
 }

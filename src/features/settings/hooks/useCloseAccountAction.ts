@@ -27,7 +27,8 @@ export function useCloseAccountAction() {
       { outcomeToken, bankDetails }: ClosureVariables,
       { header, stepUpProof }
     ) {
-      await saveAttempt({ userId, outcomeToken });
+      const idempotencyKey = header['Idempotency-Key'];
+      await saveAttempt({ userId, outcomeToken, idempotencyKey });
       try {
         return await unwrapResponse(
           session.api.POST('/account-closure', {

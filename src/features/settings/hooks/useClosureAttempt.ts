@@ -8,6 +8,7 @@ const STORAGE_KEY = 'closureAttempt';
 export interface ClosureAttempt {
   userId: string;
   outcomeToken: string;
+  idempotencyKey?: string;
 }
 
 export function useClosureAttemptStore() {

@@ -1,16 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 import { hasErrorCode, queryKeys, unwrapResponse, useApi } from '../../../api';
+import type { ClosureAttempt } from './useClosureAttempt';
 
 const RETRY_INTERVAL_MS = 10_000;
 
-/** The query's data is null if the server knows of no closure for `outcomeToken`. */
-export function useClosureOutcome(outcomeToken: string) {
+/** The query's data is null if the account is open, and `idempotencyKey` is then cancelled. */
+export function useClosureOutcome({
+  outcomeToken,
+  idempotencyKey,
+}: ClosureAttempt) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.closureOutcome,
     queryFn: () =>
       unwrapResponse(
-        api.POST('/account-closure/outcome', { body: { outcomeToken } })
+        api.POST('/account-closure/outcome', {
+          body: { outcomeToken, idempotencyKey },
+        })
       ).catch((error: unknown) =>
         hasErrorCode(error, 'not_found') ? null : Promise.reject(error)
       ),

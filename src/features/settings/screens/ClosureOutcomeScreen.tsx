@@ -17,12 +17,10 @@ interface ClosureOutcomeScreenProps {
   attempt: ClosureAttempt;
 }
 
-export function ClosureOutcomeScreen({
-  attempt: { userId, outcomeToken },
-}: ClosureOutcomeScreenProps) {
+export function ClosureOutcomeScreen({ attempt }: ClosureOutcomeScreenProps) {
   const { t } = useTranslation('accountClosure');
   const { deleteAttempt } = useClosureAttemptStore();
-  const { data: closure, errorUpdateCount } = useClosureOutcome(outcomeToken);
+  const { data: closure, errorUpdateCount } = useClosureOutcome(attempt);
 
   // With no closure, the session ended for another reason and the user can sign in again.
   const handleNoClosure = useEffectEvent(deleteAttempt);
@@ -36,7 +34,7 @@ export function ClosureOutcomeScreen({
     return (
       <AccountClosedScreen
         closure={closure}
-        userId={userId}
+        userId={attempt.userId}
         onDone={deleteAttempt}
       />
     );

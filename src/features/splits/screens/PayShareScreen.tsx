@@ -44,6 +44,12 @@ export function PayShareScreen({
     !quoteState.isExpired &&
     !(homeWallet && isOverdrawn(homeWallet));
 
+  // Clearing a cancelled attempt restores the button's label, which shows the new `cost`.
+  function refreshQuote(): void {
+    quoteState.refresh();
+    payAction.clearError();
+  }
+
   return (
     <Screen
       title={t('pay.title')}
@@ -52,7 +58,9 @@ export function PayShareScreen({
       footer={
         <>
           {!payAction.isLocked && !isInsufficient && (
-            <RefreshRateButton quoteState={quoteState} />
+            <RefreshRateButton
+              quoteState={{ ...quoteState, refresh: refreshQuote }}
+            />
           )}
           {isInsufficient && <TopUpButton currency={sourceCurrency} />}
           <MoneyActionButton
