@@ -1,9 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
 import { avoidSydneyMidnight } from './support/dates';
+import { openConnectedApp } from './support/liveUpdates';
 import {
   CARD_NUMBERS,
   addFundingCard,
+  createPendingLoad,
   submitDelayedLoad,
   submitLoad,
 } from './support/loads';
@@ -82,4 +84,18 @@ test('Try again completes a load whose request was lost', async ({ page }) => {
   await expect(getText(page, 'New balance').locator('..')).toContainText(
     '$100.00'
   );
+});
+
+test('Load warns about a load that another device left pending', async ({
+  page,
+}) => {
+  const user = await openConnectedApp(page);
+  await getButton(page, 'Load').click();
+  await expect(getText(page, /left today/)).toBeVisible();
+
+  await createPendingLoad(user, '100');
+
+  await expect(
+    getText(page, 'Your $100.00 load is still pending')
+  ).toBeVisible();
 });

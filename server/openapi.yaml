@@ -4687,7 +4687,8 @@ components:
       - transactionId
     LoadLimits:
       type: object
-      description: Every amount is in AUD.
+      description: Every amount is in AUD. A pending load, from any day or device,
+        may still be charged.
       properties:
         minAmount:
           type: string
@@ -4704,11 +4705,18 @@ components:
         fee:
           type: string
           readOnly: true
+        pendingCount:
+          type: integer
+        pendingAmount:
+          type: string
+          readOnly: true
       required:
       - dailyCap
       - fee
       - maxAmount
       - minAmount
+      - pendingAmount
+      - pendingCount
       - remainingToday
     Login:
       type: object

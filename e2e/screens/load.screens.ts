@@ -4,6 +4,7 @@ import { openConnectedApp } from '../support/liveUpdates';
 import {
   CARD_NUMBERS,
   addFundingCard,
+  createPendingLoad,
   submitDelayedLoad,
   submitLoad,
   submitPaymentSheet,
@@ -63,7 +64,22 @@ test('load with an unknown outcome', async ({ page }) => {
   await submitLoad(page, '100');
   await expect(getButton(page, 'Checking')).toBeVisible();
   await captureScreen(page, 'load-checking');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'load-checking-on-home');
 });
+
+for (const amounts of [['100'], ['9000', '888.88']]) {
+  test(`load with ${amounts.length} pending`, async ({ page }) => {
+    const user = await openConnectedApp(page);
+    await getButton(page, 'Load').click();
+    await getButton(page, '$100').click();
+    for (const amount of amounts) {
+      await createPendingLoad(user, amount);
+    }
+    await expect(getText(page, /still pending/)).toBeVisible();
+    await captureScreen(page, `load-${amounts.length}-pending`);
+  });
+}
 
 test('load that never arrives', async ({ page }) => {
   await openAppAsNewUser(page, TYPICAL_USER);

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { getButton, getField } from './app';
 import { callApi } from './server';
 
@@ -17,6 +18,16 @@ export function addFundingCard(user, number) {
     expiry: EXPIRY,
     cvv: CVV,
   });
+}
+
+/** Creates a load that stays pending until the server retries its charge. */
+export async function createPendingLoad(user, amount) {
+  const card = await addFundingCard(user, CARD_NUMBERS.timeoutAfterCharge);
+  const request = callApi(user, 'POST', '/loads', {
+    amount,
+    fundingCardId: card.id,
+  });
+  await expect(request).rejects.toThrow('action_in_progress');
 }
 
 export async function submitPaymentSheet(page, number = CARD_NUMBERS.approved) {

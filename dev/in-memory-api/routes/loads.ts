@@ -9,6 +9,8 @@ export const LOAD_LIMITS: Schemas['LoadLimits'] = {
   dailyCap: '10000.00',
   remainingToday: '10000.00',
   fee: '0.00',
+  pendingCount: 0,
+  pendingAmount: '0.00',
 };
 
 export const loadRoutes = [

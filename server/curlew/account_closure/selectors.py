@@ -8,7 +8,7 @@ from curlew.cashback.selectors import compute_cashback_totals
 from curlew.core.money import ZERO
 from curlew.disputes.models import DisputeState
 from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
-from curlew.loads.selectors import has_pending_loads
+from curlew.loads.selectors import list_pending_loads
 from curlew.sends.limits import get_send_limits
 from curlew.sends.selectors import has_pending_payouts
 from curlew.users.errors import RecentPasswordResetError
@@ -57,7 +57,7 @@ def _list_blockers(user: User, wallets: list[ValuedWallet]) -> list[ClosureBlock
     conditions = {
         ClosureBlocker.OPEN_HOLDS: any(wallet.held_amount > 0 for wallet in wallets),
         ClosureBlocker.OPEN_DISPUTES: user.disputes.filter(state=DisputeState.OPEN).exists(),
-        ClosureBlocker.PENDING_LOADS: has_pending_loads(user=user),
+        ClosureBlocker.PENDING_LOADS: list_pending_loads(user=user).exists(),
         ClosureBlocker.PENDING_PAYOUTS: has_pending_payouts(user=user),
         ClosureBlocker.NEGATIVE_BALANCE: any(wallet.balance < 0 for wallet in wallets),
         ClosureBlocker.RECENT_PASSWORD_RESET: get_reset_restriction_end(user) is not None,

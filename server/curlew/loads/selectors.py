@@ -1,6 +1,6 @@
 from django.db.models import QuerySet
 
-from curlew.loads.models import FundingCard, LoadState
+from curlew.loads.models import FundingCard, Load, LoadState
 from curlew.users.models import User
 
 
@@ -9,5 +9,5 @@ def list_funding_cards(*, user: User) -> QuerySet[FundingCard]:
     return user.funding_cards.filter(removed_at=None).order_by("-last_used_at")
 
 
-def has_pending_loads(*, user: User) -> bool:
-    return user.loads.filter(state=LoadState.PENDING).exists()
+def list_pending_loads(*, user: User) -> QuerySet[Load]:
+    return user.loads.filter(state=LoadState.PENDING)

@@ -26,13 +26,15 @@ class FundingCardSerializer(OutputSerializer):
 
 
 class LoadLimitsSerializer(CamelCaseSerializer):
-    """Every amount is in AUD."""
+    """Every amount is in AUD. A pending load, from any day or device, may still be charged."""
 
     min_amount = MoneyField()
     max_amount = MoneyField()
     daily_cap = MoneyField()
     remaining_today = MoneyField()
     fee = MoneyField()
+    pending_count = serializers.IntegerField()
+    pending_amount = MoneyField()
 
 
 class CreateLoadSerializer(CamelCaseSerializer):

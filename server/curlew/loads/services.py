@@ -19,7 +19,7 @@ from curlew.ledger.notifications import notify_about_transaction
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.errors import CardDeclinedError
-from curlew.loads.limits import get_load_limits
+from curlew.loads.limits import get_remaining_daily_amount
 from curlew.loads.models import FundingCard, Load, LoadState
 from curlew.loads.responses import store_load_response
 from curlew.loads.selectors import list_funding_cards
@@ -37,7 +37,7 @@ def create_pending_load(
 ) -> Load:
     lock_verified_user(user.id)
     funding_card = get_object_or_404(list_funding_cards(user=user), id=funding_card_id)
-    remaining_amount = get_load_limits(user=user).remaining_today
+    remaining_amount = get_remaining_daily_amount(user=user)
     if amount > remaining_amount:
         remaining_text = format_money(remaining_amount, HOME_CURRENCY)
         raise CapExceededError(
@@ -73,7 +73,6 @@ def _settle_load(load: Load, charge: Charge) -> None:
         counterparty_name=str(load.funding_card),
     )
     post_transaction(load.transaction, counter_account=Account.FUNDING)
-    publish_account_change(user_id=load.user_id)
 
 
 @atomic
@@ -90,6 +89,7 @@ def _record_outcome(load: Load, outcome: Charge | Decline) -> bool:
         load.decline_reason = outcome.reason
     load.save(update_fields=["state", "charge_ref", "decline_reason", "transaction"])
     store_load_response(load=load)
+    publish_account_change(user_id=load.user_id)
     return True
 
 
@@ -97,6 +97,9 @@ def charge_load(*, load: Load) -> None:
     """Send the first charge request of a pending `load`, during the user's API request."""
     if outcome := _request_charge(load):
         _record_outcome(load, outcome)
+    else:
+        # The user's other devices refetch `pendingCount` and warn against a second load.
+        publish_account_change(user_id=load.user_id)
 
 
 def retry_load(*, load: Load) -> None:

@@ -3,20 +3,33 @@ import { LOAD_LIMITS } from '../../../dev/in-memory-api/routes/loads';
 import {
   HttpError,
   createInMemoryApi,
+  deferNextRequest,
   defineRoute,
   openTab,
   pressButton,
   renderApp,
+  sendLiveEvent,
+  stallRequest,
 } from '../../../dev/testing';
 
 async function openLoad(api = createInMemoryApi()) {
-  await renderApp({ api });
+  const app = await renderApp({ api });
   await pressButton('Load');
+  return app;
 }
 
-async function pressKeys(...keyNames) {
-  for (const keyName of keyNames) {
-    await pressButton(keyName);
+function overrideLimits(api, overrides) {
+  api.addRoutes(
+    defineRoute('get', '/loads/limits', () => ({
+      ...LOAD_LIMITS,
+      ...overrides,
+    }))
+  );
+}
+
+async function pressButtons(...names) {
+  for (const name of names) {
+    await pressButton(name);
   }
 }
 
@@ -27,7 +40,7 @@ function getSubmitButton(amountText) {
 test('an amount below the minimum cannot be loaded', async () => {
   await openLoad();
 
-  await pressKeys('9', 'Decimal point', '9');
+  await pressButtons('9', 'Decimal point', '9');
 
   expect(screen.getByText('Load $10 or more')).toBeVisible();
   expect(getSubmitButton('$9.90')).toBeDisabled();
@@ -35,12 +48,7 @@ test('an amount below the minimum cannot be loaded', async () => {
 
 test('an amount above what is left today cannot be loaded', async () => {
   const api = createInMemoryApi();
-  api.addRoutes(
-    defineRoute('get', '/loads/limits', () => ({
-      ...LOAD_LIMITS,
-      remainingToday: '99.50',
-    }))
-  );
+  overrideLimits(api, { remainingToday: '99.50' });
   await openLoad(api);
 
   await pressButton('$100');
@@ -93,4 +101,42 @@ test('the card chosen with Change pays for the load', async () => {
   await pressButton('Load $50.00');
 
   expect(screen.getByText('Mastercard debit •••• 8210')).toBeVisible();
+});
+
+test('a delayed load is not charged after Home says that no money has moved', async () => {
+  const { api, restartApp } = await openLoad();
+  const deliverFirstLoad = deferNextRequest(api, '/loads');
+  await pressButtons('$50', 'Load $50.00');
+  await restartApp();
+  await screen.findByText(/no money has moved/);
+  await pressButtons('Load', '$50', 'Load $50.00');
+
+  deliverFirstLoad();
+
+  expect(Number(api.state.balances.AUD)).toBe(150);
+});
+
+test.each([
+  [1, 'Your $100.00 load is still pending'],
+  [2, '2 loads totalling $100.00 are still pending'],
+])('%i pending from another device shows "%s"', async (pendingCount, title) => {
+  const { api } = await openLoad();
+
+  overrideLimits(api, { pendingCount, pendingAmount: '100.00' });
+  await sendLiveEvent(api, { type: 'account_changed' });
+
+  expect(screen.getByText(title)).toBeVisible();
+});
+
+test('a cached pending load is not reported as still pending', async () => {
+  const api = createInMemoryApi();
+  overrideLimits(api, { pendingCount: 1, pendingAmount: '100.00' });
+  await openLoad(api);
+  await screen.findByText(/still pending/);
+  await pressButton('Close');
+  api.setNetwork(stallRequest, '/loads/limits');
+
+  await pressButton('Load');
+
+  expect(screen.queryByText(/still pending/)).toBeNull();
 });

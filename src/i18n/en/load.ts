@@ -8,6 +8,11 @@ export const load = {
     maxAmount: 'You can load up to {{limit}} at a time',
     remainingToday: 'You have {{limit}} left to load today',
   },
+  pending: {
+    title_one: 'Your {{amount}} load is still pending',
+    title_other: '{{count}} loads totalling {{amount}} are still pending',
+    message: 'Loading again is a separate charge to your card.',
+  },
   keypad: { decimalPoint: 'Decimal point', delete: 'Delete' },
   receipt: {
     headline: 'Added to your AUD wallet',

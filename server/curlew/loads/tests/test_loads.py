@@ -124,6 +124,8 @@ def test_limits_show_what_is_left_today(api, card):
         "dailyCap": "10000.00",
         "remainingToday": "9750.00",
         "fee": "0.00",
+        "pendingCount": 0,
+        "pendingAmount": "0.00",
     }
 
 

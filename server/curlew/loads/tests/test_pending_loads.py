@@ -12,7 +12,9 @@ from curlew.loads.tests.helpers import (
     create_load,
     get_remaining_amount,
 )
+from curlew.outbox.models import OutboxMessage
 from dev.fakes.funding_processor import FakeFundingProcessor, SampleCard
+from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import get_balance
 from dev.testing.operators import (
@@ -35,6 +37,11 @@ def pending_load(api, user, card, clock):
     return user.loads.get()
 
 
+def get_pending_totals(api):
+    limits = api.get("/api/v1/loads/limits").json()
+    return limits["pendingCount"], limits["pendingAmount"]
+
+
 def test_processor_timeout_is_reported_as_in_progress(api, card):
     assert create_load(api, card).json()["code"] == "action_in_progress"
 
@@ -45,6 +52,36 @@ def test_pending_load_credits_nothing(user, pending_load):
 
 def test_pending_load_counts_toward_the_cap(api, pending_load):
     assert get_remaining_amount(api) == "9900.00"
+
+
+def test_limits_total_the_pending_loads_of_every_device(user, card, pending_load):
+    second_device_api = create_api_client(user)
+
+    create_load(second_device_api, card, "50.25")
+
+    assert get_pending_totals(second_device_api) == (2, "150.25")
+
+
+def test_limits_include_a_load_that_is_pending_since_yesterday(api, pending_load, clock):
+    clock.shift(OPERATOR_DECISION_DELAY)
+
+    assert get_pending_totals(api) == (1, "100.00")
+
+
+def test_limits_exclude_the_pending_load_of_another_user(other_api, pending_load):
+    assert get_pending_totals(other_api) == (0, "0.00")
+
+
+@pytest.mark.parametrize(
+    "number", [SampleCard.APPROVED, SampleCard.DECLINED, SampleCard.TIMEOUT_AFTER_CHARGE]
+)
+def test_every_result_of_a_charge_makes_devices_refetch_once(api, number):
+    card = create_funding_card(api, number)
+    OutboxMessage.objects.all().delete()
+
+    create_load(api, card)
+
+    assert OutboxMessage.objects.get().task_name == "deliver_account_change"
 
 
 def test_retry_credits_the_wallet_without_a_second_charge(user, pending_load):

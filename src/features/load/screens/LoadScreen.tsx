@@ -13,6 +13,7 @@ import { FundingCardPicker } from '../components/FundingCardPicker';
 import { Keypad } from '../components/Keypad';
 import { LoadAmountSummary } from '../components/LoadAmountSummary';
 import { PaymentSheet } from '../components/PaymentSheet';
+import { PendingLoadNotice } from '../components/PendingLoadNotice';
 import { useFundingCards } from '../hooks/useFundingCards';
 import { useLoadAction } from '../hooks/useLoadAction';
 import { useLoadAmount } from '../hooks/useLoadAmount';
@@ -20,7 +21,7 @@ import { useLoadLimits } from '../hooks/useLoadLimits';
 
 export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
   const { t } = useTranslation(['load', 'common']);
-  const limits = useLoadLimits().data;
+  const { data: limits, isFetchedAfterMount, isSuccess } = useLoadLimits();
   const cards = useFundingCards().data;
   const paymentSheet = useDisclosure();
   const [selectedCardId, setSelectedCardId] = useState<string>();
@@ -34,6 +35,9 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
       onChange: loadAction.clearError,
     });
   const card = cards?.find(({ id }) => id === selectedCardId) ?? cards?.[0];
+  // A cached `pendingCount` can include a load that has finished since.
+  const hasPendingLoads =
+    isFetchedAfterMount && isSuccess && limits.pendingCount > 0;
 
   function handleCardSelect(cardId: string): void {
     setSelectedCardId(cardId);
@@ -74,6 +78,9 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
         />
       }
     >
+      {hasPendingLoads && !loadAction.isLocked && (
+        <PendingLoadNotice limits={limits} />
+      )}
       <View style={tw`grow gap-2`}>
         <View style={tw`grow-2 justify-center gap-2.5`}>
           <LoadAmountSummary
