@@ -1,3 +1,4 @@
+import equalShareCases from '../../../server/tests/shared_cases/equal_shares.json';
 import { computeEqualShares, computeRemainder } from './splitDraft';
 import { validateSplitDraft } from './validateSplitDraft';
 
@@ -22,15 +23,15 @@ function buildDraft({ amountTexts = ['', '', ''], ...fields }) {
   };
 }
 
-test.each([
-  ['AUD', '100', ['33.34', '33.33', '33.33']],
-  ['AUD', '0.05', ['0.02', '0.02', '0.01']],
-  ['JPY', '1,000', ['334', '333', '333']],
-])('%s %s splits equally into %j', (currency, totalText, expectedShares) => {
-  expect(computeEqualShares(buildDraft({ currency, totalText }))).toEqual(
-    expectedShares
-  );
-});
+test.each(equalShareCases)(
+  '$currency $total splits equally into $shares',
+  ({ currency, total, shares }) => {
+    const amountTexts = shares.map(() => '');
+    const draft = buildDraft({ currency, totalText: total, amountTexts });
+
+    expect(computeEqualShares(draft)).toEqual(shares);
+  }
+);
 
 test('the remainder is exact where binary floats are not', () => {
   const draft = buildDraft({

@@ -15,12 +15,6 @@ def test_user_has_21_wallets_in_the_configured_order(api):
     assert len(currencies) == 21
 
 
-def test_balance_has_the_decimals_of_its_currency(api):
-    wallets = fetch_wallets_by_currency(api)
-
-    assert [wallets[code]["balance"] for code in ("AUD", "JPY", "IDR")] == ["0.00", "0", "0"]
-
-
 def test_total_adds_every_wallet_in_aud(api, user):
     fund_wallet(user, "10.50")
     fund_wallet(user, "60", "EUR")

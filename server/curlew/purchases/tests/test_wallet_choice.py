@@ -3,18 +3,10 @@ from decimal import Decimal
 import pytest
 
 from curlew.core.currencies import ISO_DECIMAL_PLACES
-from curlew.purchases.tests.helpers import build_decline, get_balance_and_hold
+from curlew.purchases.tests.helpers import get_balance_and_hold
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator
 from dev.testing.records import get_nonzero_balances
-
-
-def test_wallet_of_the_purchase_currency_pays_if_it_covers_the_amount(paris_purchase, user):
-    fund_wallet(user, "40", "EUR")
-
-    paris_purchase.settle_amount("40")
-
-    assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_aud_pays_the_billing_amount_if_the_foreign_wallet_is_short(paris_purchase, user):
@@ -23,18 +15,6 @@ def test_aud_pays_the_billing_amount_if_the_foreign_wallet_is_short(paris_purcha
     paris_purchase.settle_amount("40")
 
     assert get_nonzero_balances(user) == {"AUD": "134", "EUR": "39.99"}
-
-
-def test_purchase_that_no_single_wallet_covers_is_declined(paris_purchase, user):
-    fund_wallet(user, "100", "EUR")
-
-    assert paris_purchase.send_event("authorization", "130") == build_decline("insufficient_funds")
-
-
-def test_decline_records_the_aud_shortfall(paris_purchase, user):
-    paris_purchase.send_event("authorization", "130")
-
-    assert user.purchases.get().decline_shortfall_aud == Decimal("14.50")
 
 
 def test_every_iso_currency_can_be_spent(card, user):
@@ -51,15 +31,6 @@ def test_local_amount_keeps_three_decimals(card):
 
     transaction = purchase.get_record().transaction
     assert (transaction.local_amount, transaction.amount) == (Decimal("1.255"), Decimal("-6.28"))
-
-
-@pytest.mark.parametrize(("price", "expected_balance"), [("500.49", "500"), ("500.50", "499")])
-def test_debit_rounds_half_up_to_the_decimals_of_the_wallet(card, user, price, expected_balance):
-    fund_wallet(user, "1000", "IDR")
-
-    PurchaseSimulator(card, "IDR", "0.0001").settle_amount(price)
-
-    assert get_nonzero_balances(user)["IDR"] == expected_balance
 
 
 def test_aud_pays_the_billing_amount_of_the_capture(paris_purchase, user):

@@ -25,20 +25,6 @@ def create_source_transaction(user, kind="card_purchase", state="settled"):
     return create_transaction(wallet=wallet, kind=kind, amount=Decimal(-90), state=state)
 
 
-@pytest.mark.parametrize(
-    ("currency", "total", "expected_amounts"),
-    [
-        ("AUD", "90", ["30.00", "30.00", "30.00"]),
-        ("AUD", "100", ["33.34", "33.33", "33.33"]),
-        ("JPY", "1000", ["334", "333", "333"]),
-    ],
-)
-def test_equal_split_puts_larger_shares_first(api, currency, total, expected_amounts):
-    split = create_equal_split(api, total, MOBILES, currency=currency).json()
-
-    assert list_share_values(split, "amount") == expected_amounts
-
-
 def test_share_of_the_owner_starts_as_paid(split):
     assert list_share_values(split, "state") == ["paid", "requested", "requested"]
 
