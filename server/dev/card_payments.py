@@ -40,7 +40,8 @@ def compute_billing_amount(amount: Decimal, currency: str) -> Decimal:
 class CardPayment:
     card: Card
     merchant: Merchant
-    authorization_ref: str = field(default_factory=lambda: f"auth_{uuid.uuid4().hex}")
+    # None sends events with no `authorizationRef`.
+    authorization_ref: str | None = field(default_factory=lambda: f"auth_{uuid.uuid4().hex}")
 
     @classmethod
     def from_purchase(cls, purchase: Purchase) -> "CardPayment":
@@ -55,29 +56,33 @@ class CardPayment:
         return cls(purchase.card, merchant, purchase.authorization_ref)
 
     def send_event(
-        self, event_type: str, amount: Decimal, *, is_final: bool = True, event_id: str = ""
-    ) -> None:
-        """Deliver an event for `amount` in the merchant's currency, and raise if it is declined."""
+        self, event_type: str, amount: Decimal, *, event_id: str = "", **event_fields: Any
+    ) -> dict[str, Any]:
+        """Deliver an event for `amount` in the merchant's currency, and return the response.
+
+        `event_fields` are those of `build_card_event`. Raises PaymentDeclinedError on a decline.
+        """
         merchant = self.merchant
         event = build_card_event(
             card_ref=self.card.issuer_ref,
             event_type=event_type,
-            authorization_ref=self.authorization_ref,
             local_amount=f"{amount:f}",
             local_currency=merchant.currency,
             billing_amount=str(compute_billing_amount(amount, merchant.currency)),
             payment_channel=merchant.payment_channel,
-            is_final=is_final,
             merchant={
                 "name": merchant.name,
                 "city": merchant.city,
                 "country": merchant.country,
                 "mcc": merchant.mcc,
             },
+            **event_fields,
         )
-        event["id"] = event_id or event["id"]
-        if decline_reason := call_issuer_webhook(CARD_EVENTS_PATH, event)["declineReason"]:
-            raise PaymentDeclinedError(decline_reason)
+        event |= {"id": event_id or event["id"], "authorizationRef": self.authorization_ref}
+        response: dict[str, Any] = call_issuer_webhook(CARD_EVENTS_PATH, event)
+        if response["declineReason"]:
+            raise PaymentDeclinedError(response["declineReason"])
+        return response
 
     def authorize_and_capture(self, amount: Decimal) -> None:
         self.send_event(EventType.AUTHORIZATION, amount)

@@ -3,7 +3,6 @@
 import uuid
 
 from django import forms
-from django.db.models import TextChoices
 from django.utils import timezone
 from django.utils.crypto import get_random_string
 
@@ -13,11 +12,10 @@ from curlew.core.money import format_money
 from curlew.gateways.identity_verifier import IdentityOutcome
 from curlew.onboarding.models import IdentityCheck
 from curlew.onboarding.services import approve_identity_check, reject_identity_check
-from curlew.purchases.models import EventType, IssuerEvent, Purchase
 from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH
-from dev.card_payments import CardPayment, call_issuer_webhook, compute_billing_amount
+from dev.card_payments import call_issuer_webhook, compute_billing_amount
 from dev.fakes.identity_verifier import set_identity_outcome
-from dev.merchants import CONTINENTAL_RAIL, SAMPLE_MERCHANTS_BY_NAME
+from dev.merchants import CONTINENTAL_RAIL
 
 CHALLENGE_MERCHANT = CONTINENTAL_RAIL
 
@@ -28,27 +26,7 @@ IDENTITY_OUTCOME_LABELS = {
 }
 
 
-class PaymentMode(TextChoices):
-    """How a new purchase starts. Every value except PAY is a single event's type."""
-
-    PAY = "pay", "Paid"
-    HOLD = "authorization", "Held"
-    CAPTURE = "capture", "Captured"
-    REFUND = "refund", "Refunded"
-
-
-class PurchaseEvent(TextChoices):
-    CAPTURE = "capture", "Final capture"
-    PARTIAL_CAPTURE = "partial_capture", "Partial capture"
-    INCREMENT = "increment"
-    REVERSAL = "reversal"
-    EXPIRY = "expiry"
-    REFUND = "refund"
-    AUTHORIZATION = "authorization", "Late authorization"
-    REPEAT = "repeat", "Repeat of last event"
-
-
-def _build_amount_field() -> forms.DecimalField:
+def build_amount_field() -> forms.DecimalField:
     return forms.DecimalField(min_value=0, max_digits=15, decimal_places=3)
 
 
@@ -56,48 +34,6 @@ class ActionForm(forms.Form):
     def perform_action(self) -> str:
         """Act on `cleaned_data` and return the message to show, or raise ApiError."""
         raise NotImplementedError
-
-
-class PaymentForm(ActionForm):
-    card = forms.ModelChoiceField(Card.objects.exclude(issuer_ref=""))
-    merchant = forms.ChoiceField(choices=[(name, name) for name in SAMPLE_MERCHANTS_BY_NAME])
-    amount = _build_amount_field()
-    mode = forms.TypedChoiceField(choices=PaymentMode.choices, coerce=PaymentMode)
-
-    def perform_action(self) -> str:
-        mode, amount = self.cleaned_data["mode"], self.cleaned_data["amount"]
-        merchant = SAMPLE_MERCHANTS_BY_NAME[self.cleaned_data["merchant"]]
-        payment = CardPayment(self.cleaned_data["card"], merchant)
-        if mode == PaymentMode.PAY:
-            payment.authorize_and_capture(amount)
-        else:
-            payment.send_event(mode, amount)
-        return f"{mode.label} {format_money(amount, merchant.currency)} at {merchant.name}."
-
-
-class PurchaseEventForm(ActionForm):
-    purchase = forms.ModelChoiceField(Purchase.objects.filter(is_declined=False))
-    event = forms.TypedChoiceField(choices=PurchaseEvent.choices, coerce=PurchaseEvent)
-    amount = _build_amount_field()
-
-    def perform_action(self) -> str:
-        event, amount = self.cleaned_data["event"], self.cleaned_data["amount"]
-        payment = CardPayment.from_purchase(self.cleaned_data["purchase"])
-        if event == PurchaseEvent.REPEAT:
-            self._repeat_last_event(payment)
-        elif event == PurchaseEvent.PARTIAL_CAPTURE:
-            payment.send_event(EventType.CAPTURE, amount, is_final=False)
-        else:
-            payment.send_event(event, amount)
-        return f"{event.label} sent for {payment.merchant.name}."
-
-    def _repeat_last_event(self, payment: CardPayment) -> None:
-        event = IssuerEvent.objects.filter(
-            user_id=payment.card.user_id, authorization_ref=payment.authorization_ref
-        ).latest("created_at")
-        payment.send_event(
-            event.type, event.local_amount, is_final=event.is_final, event_id=event.issuer_ref
-        )
 
 
 class DeliveryForm(ActionForm):
@@ -118,7 +54,7 @@ class DeliveryForm(ActionForm):
 
 class ChallengeForm(ActionForm):
     card = forms.ModelChoiceField(Card.objects.exclude(issuer_ref=""))
-    amount = _build_amount_field()
+    amount = build_amount_field()
 
     def perform_action(self) -> str:
         amount, currency = self.cleaned_data["amount"], CHALLENGE_MERCHANT.currency

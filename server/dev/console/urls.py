@@ -1,10 +1,10 @@
 from django.urls import path
 
-from dev.console import forms, views
+from dev.console import card_event_forms, forms, views
 
 ACTION_FORMS = {
-    "payments": forms.PaymentForm,
-    "purchase-events": forms.PurchaseEventForm,
+    "payments": card_event_forms.PaymentForm,
+    "purchase-events": card_event_forms.PurchaseEventForm,
     "deliveries": forms.DeliveryForm,
     "challenges": forms.ChallengeForm,
     "identity-outcomes": forms.IdentityOutcomeForm,

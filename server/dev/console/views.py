@@ -7,7 +7,9 @@ from django.urls import reverse
 from django.views.decorators.http import require_GET, require_POST
 
 from curlew.core.errors import ApiError
-from dev.console.forms import CHALLENGE_MERCHANT, IDENTITY_OUTCOME_LABELS, ActionForm, PurchaseEvent
+from curlew.purchases.models import ISSUER_DECLINE_REASONS, EventType
+from dev.console.card_event_forms import PURCHASE_EVENT_CHOICES
+from dev.console.forms import CHALLENGE_MERCHANT, IDENTITY_OUTCOME_LABELS, ActionForm
 from dev.console.sample_values import SAMPLE_VALUES
 from dev.console.selectors import (
     get_cardholder_context,
@@ -33,7 +35,9 @@ def show_console(request: HttpRequest) -> HttpResponse:
         **_get_live_context(),
         "suggested_emails": cardholders.values_list("email", flat=True)[:SUGGESTED_EMAIL_COUNT],
         "sample_purchases": SAMPLE_PURCHASES,
-        "purchase_events": PurchaseEvent.choices,
+        "event_types": EventType.choices,
+        "purchase_events": PURCHASE_EVENT_CHOICES,
+        "issuer_decline_reasons": ISSUER_DECLINE_REASONS,
         "challenge_merchant": CHALLENGE_MERCHANT,
         "identity_outcomes": IDENTITY_OUTCOME_LABELS.items(),
         "identity_checks": list_unapproved_identity_checks(),

@@ -1,8 +1,11 @@
+from datetime import datetime
+
 import pytest
 
 from curlew.cards.models import Card
 from curlew.onboarding.services import start_identity_check
 from curlew.outbox.tasks import deliver_overdue_messages
+from curlew.purchases.models import EventType, IssuerEvent
 from dev.card_events import build_card_event
 from dev.fakes.identity_verifier import get_identity_outcome, set_identity_outcome
 from dev.merchants import SAMPLE_PURCHASES
@@ -31,9 +34,9 @@ def submit_action(client):
 
 @pytest.fixture
 def submit_payment(submit_action, account):
-    def submit_payment(merchant="Chez Margot", amount="40", mode="pay"):
-        card_id = account.card.id
-        return submit_action("payments", card=card_id, merchant=merchant, amount=amount, mode=mode)
+    def submit_payment(merchant="Chez Margot", amount="40", mode="pay", **optional_fields):
+        fields = {"card": account.card.id, "merchant": merchant, "amount": amount, "mode": mode}
+        return submit_action("payments", **fields, **optional_fields)
 
     return submit_payment
 
@@ -56,6 +59,49 @@ def test_refund_with_no_purchase_credits_the_wallet(submit_payment, account):
     assert get_balance(account.user, "EUR") == 240
 
 
+def test_refund_with_no_reference_is_matched_to_its_purchase(submit_payment, account):
+    submit_payment(amount="40")
+
+    submit_payment(amount="40", mode="refund")
+
+    assert account.user.purchases.get().credited_local_amount == 40
+
+
+@pytest.mark.parametrize("event_type", EventType.values)
+def test_each_event_type_reaches_the_webhook(submit_payment, event_type):
+    submit_payment(mode=event_type)
+
+    assert IssuerEvent.objects.get().type == event_type
+
+
+def test_optional_fields_reach_the_webhook(submit_payment):
+    submit_payment(
+        mode="purchase", occurred_at="2027-01-04T20:15", operator_fee="3", token_ref="t1"
+    )
+
+    event = IssuerEvent.objects.get()
+    assert event.occurred_at == datetime.fromisoformat("2027-01-04T20:15+11:00")
+    assert (event.operator_fee, event.token_ref) == (3, "t1")
+
+
+def test_decline_voids_a_request_that_arrives_later(submit_payment):
+    submit_payment(mode="decline", request_id="evt_1", decline_reason="timeout")
+
+    assert submit_payment(mode="authorization", event_id="evt_1") == "Declined: timeout."
+
+
+def test_partial_approval_reports_the_approved_amount(submit_payment):
+    message = submit_payment("Brunswick Books", "600", "purchase", allows_partial_approval="on")
+
+    assert message == "Purchase at Brunswick Books: approved for 500.00."
+
+
+def test_balance_inquiry_reports_the_available_amount(submit_payment):
+    message = submit_payment("Brunswick Books", mode="balance_inquiry")
+
+    assert message == "Balance Inquiry at Brunswick Books: AUD 500.00 available."
+
+
 def test_invalid_amount_is_reported(submit_payment):
     assert submit_payment(amount="forty") == "Amount: Enter a number."
 
@@ -68,7 +114,10 @@ def test_invalid_amount_is_reported(submit_payment):
         ("authorization", "expiry", 200, 0),
         ("authorization", "partial_capture", 160, 30),
         ("authorization", "capture", 190, 0),
+        ("authorization", "advice", 190, 10),
+        ("authorization", "decline", 200, 0),
         ("capture", "authorization", 160, 0),
+        ("pay", "capture_reversal", 170, 0),
         ("pay", "refund", 170, 0),
         ("pay", "repeat", 160, 0),
     ],

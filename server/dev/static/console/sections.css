@@ -103,6 +103,22 @@ header {
   gap: 8px;
 }
 
+.purchase .amount-field {
+  flex: none;
+}
+
+.optional-fields {
+  flex-basis: 100%;
+
+  div {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(min(200px, 100%), 1fr));
+    align-items: end;
+    gap: 8px;
+    margin-top: 8px;
+  }
+}
+
 .country {
   display: grid;
   place-items: center;

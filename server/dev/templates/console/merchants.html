@@ -26,17 +26,22 @@
     {% endfor %}
   </div>
 
-  <form class="row" method="post" action="{% url 'console:payments' %}{{ selection }}#purchases" aria-labelledby="no-authorization">
+  <form class="row" method="post" action="{% url 'console:payments' %}{{ selection }}#purchases" aria-labelledby="no-reference">
     {% csrf_token %}
     <input type="hidden" name="card" value="{{ selected_card.id }}">
-    <h3 class="grow" id="no-authorization">With no authorization</h3>
+    <h3 class="grow" id="no-reference">With no reference</h3>
+    <select name="mode" aria-label="Event type">
+      {% for value, label in event_types %}
+        <option value="{{ value }}" {% if value == "refund" %}selected{% endif %}>{{ label }}</option>
+      {% endfor %}
+    </select>
     <select name="merchant" aria-label="Merchant">
       {% for sample in sample_purchases %}
         <option value="{{ sample.merchant.name }}">{{ sample.merchant.name }} ({{ sample.merchant.currency }})</option>
       {% endfor %}
     </select>
     <input name="amount" value="20" size="6" inputmode="decimal" aria-label="Amount" required>
-    <button name="mode" value="capture">Capture</button>
-    <button name="mode" value="refund">Refund</button>
+    <button>Send event</button>
+    {% include "console/optional_fields.html" %}
   </form>
 </section>
