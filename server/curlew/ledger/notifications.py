@@ -7,16 +7,23 @@ from curlew.ledger.selectors import get_wallet
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
 
-CARD_KINDS = (TransactionKind.CARD_PURCHASE, TransactionKind.REFUND)
+NOTIFICATION_CATEGORIES: dict[str, NotificationCategory] = {
+    TransactionKind.LOAD: NotificationCategory.PAYMENTS,
+    TransactionKind.SWAP: NotificationCategory.PAYMENTS,
+    TransactionKind.SEND: NotificationCategory.PAYMENTS,
+    TransactionKind.RECEIVE: NotificationCategory.PAYMENTS,
+    TransactionKind.CARD_PURCHASE: NotificationCategory.PURCHASES,
+    TransactionKind.REFUND: NotificationCategory.PURCHASES,
+    TransactionKind.CASHBACK: NotificationCategory.PAYMENTS,
+    TransactionKind.SPLIT_PAYMENT: NotificationCategory.PAYMENTS,
+}
 
 
 def notify_about_transaction(transaction: Transaction, *, title: str, body: str) -> None:
     """Send the user of `transaction` a notification that opens it."""
-    is_card_activity = transaction.kind in CARD_KINDS
-    category = NotificationCategory.PURCHASES if is_card_activity else NotificationCategory.PAYMENTS
     notify_user(
         user_id=transaction.user_id,
-        category=category,
+        category=NOTIFICATION_CATEGORIES[transaction.kind],
         title=title,
         body=body,
         subject_type=SubjectType.TRANSACTION,
