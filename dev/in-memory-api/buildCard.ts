@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import type { Schemas } from '../../src/api';
 
 /** Returns an active virtual card with the default controls, changed by `overrides`. */
@@ -17,6 +18,8 @@ export function buildCard(
       isDccBlocked: false,
       usesOtherWallets: false,
     },
+    dailyLimitRemainingAUD: null,
+    dailyLimitResetsAt: addDays(new Date(), 1).toISOString(),
     dccAllowanceSeconds: 0,
     deliveryAddress: null,
     trackingNumber: '',

@@ -7,6 +7,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { logError } from '../services';
 import type { ErrorReporter } from '../services';
+import { CACHE_FORMAT_VERSION, deserializeCache } from './cacheMigrations';
 import { keepFirstPage } from './pagination';
 import type { Session } from './session';
 
@@ -15,8 +16,6 @@ type StoredQuery = DehydratedState['queries'][number];
 /** The `meta` of a query whose data is stored on the phone for offline use. */
 export const PERSISTED = { isPersisted: true };
 
-/** Changing this discards stored queries. Change it when a persisted response changes shape. */
-const CACHE_FORMAT_VERSION = '1';
 const MAX_STORED_QUERIES_PER_RESOURCE = 25;
 const UNUSED_QUERY_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 
@@ -91,6 +90,7 @@ export function createPersistOptions(
         logError(errorReporter, 'persistQueries', error);
         return undefined;
       },
+      deserialize: deserializeCache,
     }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,

@@ -29,6 +29,7 @@ export const queryKeys = {
 
   // Transactions
   transactions: (filters: object) => ['transactions', filters],
+  transactionDetails: ['transaction'],
   transaction: (transactionId: string) => ['transaction', transactionId],
   holds: (walletId: string) => ['holds', walletId],
 

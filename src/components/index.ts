@@ -68,6 +68,7 @@ export type { ItemNeighbours } from './lists/PagedList';
 export { RowAction } from './lists/RowAction';
 export { RowGroup } from './lists/RowGroup';
 export { SwitchRow } from './lists/SwitchRow';
+export { TimelineRow } from './lists/TimelineRow';
 export { AmountPanel } from './money/AmountPanel';
 export type { AmountPanelProps } from './money/AmountPanel';
 export { LargeAmount } from './money/LargeAmount';

@@ -26,9 +26,33 @@ export function buildTransaction(
     declineReason: null,
     isCash: false,
     isDcc: false,
+    isChargeReversed: false,
     cashback: null,
     disputeState: null,
     createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+export function buildPurchase(
+  overrides: Partial<Schemas['Purchase']> = {}
+): Schemas['Purchase'] {
+  return {
+    paymentChannel: 'in_store',
+    worthAUD: '66.00',
+    paidFrom: [{ walletId: 'wallet-EUR', currency: 'EUR', amount: '-40.00' }],
+    heldAmount: '0.00',
+    fallbackHeldAmountAUD: '0.00',
+    holdReleaseAt: null,
+    capturedAmount: '40.00',
+    operatorFee: '0.00',
+    timeline: [],
+    refundedAmount: '0.00',
+    declineShortfallAUD: null,
+    retry: null,
+    fundingSwaps: [],
+    dispute: null,
+    canDispute: true,
     ...overrides,
   };
 }
@@ -40,19 +64,9 @@ export function buildTransactionDetail(
     ...buildTransaction(),
     receiptNumber: 'CP-7K2M-Q3AX',
     card: { id: 'card-1', type: 'virtual', last4: '4821' },
-    purchase: {
-      paymentChannel: 'in_store',
-      worthAUD: '66.00',
-      paidFrom: [{ walletId: 'wallet-EUR', currency: 'EUR', amount: '-40.00' }],
-      heldAmount: '0.00',
-      holdReleaseAt: null,
-      refundedAmount: '0.00',
-      declineShortfallAUD: null,
-      fundingSwaps: [],
-      dispute: null,
-      canDispute: true,
-    },
+    purchase: buildPurchase(),
     purchaseTransactionId: null,
+    creditKind: null,
     splitId: null,
     payoutReturnReason: null,
     ...overrides,

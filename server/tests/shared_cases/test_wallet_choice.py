@@ -20,12 +20,17 @@ def purchase(case, api, card, user):
     set_rates(**TABLE["unitsPerAUD"])
     stale_rate = ExchangeRate.objects.filter(currency=case.get("staleCurrency"))
     stale_rate.update(published_at=timezone.now() - timedelta(hours=1))
+    if spent_amount := case.get("spentTodayAUD"):
+        fund_wallet(user, spent_amount)
+        PurchaseSimulator(card).settle_amount(spent_amount)
     for currency, balance in case["balances"].items():
         if balance.startswith("-"):
             PurchaseSimulator(card).send_event("capture", balance.removeprefix("-"))
         else:
             fund_wallet(user, balance, currency)
     api.patch(f"/api/v1/cards/{card.id}/controls", case.get("controls", {}))
+    if case.get("isFrozen"):
+        api.post(f"/api/v1/cards/{card.id}/freeze")
 
     currency = case["price"]["currency"]
     return PurchaseSimulator(card, currency, str(1 / Decimal(TABLE["unitsPerAUD"][currency])))
@@ -41,6 +46,8 @@ def fetch_latest_outcome(api, user):
     purchase = api.get(f"/api/v1/transactions/{row['id']}").json()["purchase"]
     if shortfall := purchase["declineShortfallAUD"]:
         return {"declineReason": row["declineReason"], "loadAUD": format_amount(shortfall)}
+    if row["declineReason"]:
+        return {"declineReason": row["declineReason"]}
     if sold_currencies := [swap["fromCurrency"] for swap in purchase["fundingSwaps"]]:
         return {"walletCurrency": row["currency"], "soldCurrencies": sold_currencies}
     balance = get_balance(user, row["currency"])

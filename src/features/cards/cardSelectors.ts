@@ -25,3 +25,9 @@ export function getLatestDeliveryStep(card: Card): DeliveryStep {
   }
   return { name: 'ordered', occurredAt: card.createdAt };
 }
+
+/** Returns null with no daily limit, and for a cached `card` whose day has ended. */
+export function getDailyLimitRemainder(card: Card): string | null {
+  const hasReset = Date.now() >= Date.parse(card.dailyLimitResetsAt);
+  return hasReset ? null : card.dailyLimitRemainingAUD;
+}

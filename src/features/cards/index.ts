@@ -1,7 +1,10 @@
+export { getDailyLimitRemainder, isCardActivated } from './cardSelectors';
 export { FreezeToggleNotice } from './components/FreezeToggleNotice';
+export { OtherWalletsControl } from './components/OtherWalletsControl';
 export { VirtualCardRow } from './components/VirtualCardRow';
 export { useAllowDccOnce } from './hooks/useAllowDccOnce';
 export { useCard, useCards } from './hooks/useCards';
+export type { Card } from './hooks/useCards';
 export { usePresentOpenApprovals } from './hooks/usePresentOpenApprovals';
 export { useSetCardFrozen } from './hooks/useSetCardFrozen';
 export { ActivateCardScreen } from './screens/ActivateCardScreen';

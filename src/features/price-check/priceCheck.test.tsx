@@ -73,3 +73,68 @@ test('Load starts at the missing amount', async () => {
 
   expect(screen.getByRole('button', { name: 'Load $50.00' })).toBeEnabled();
 });
+
+describe('a price of AUD 50 that the wallets cover', () => {
+  const PAYING_WALLET_TEXT = 'Your AUD wallet pays';
+  const LIMITED_CARD = buildCard({
+    controls: { ...buildCard().controls, dailyLimitAUD: '80.00' },
+    dailyLimitRemainingAUD: '30.00',
+  });
+
+  function renderWithCards(cards) {
+    const api = createInMemoryApi();
+    api.state.cards = cards;
+    return renderApp({ api });
+  }
+
+  async function checkPrice() {
+    await openPriceCheck();
+    await typeText('Local price', '35');
+  }
+
+  test.each([
+    ['Virtual card is frozen', [buildCard({ state: 'frozen' })]],
+    ['Virtual card · $30.00 left today', [LIMITED_CARD]],
+    ['No active card', [buildCard({ type: 'physical', state: 'shipped' })]],
+  ])('warns "%s" and names no wallet', async (expectedText, cards) => {
+    await renderWithCards(cards);
+
+    await checkPrice();
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+    expect(screen.queryByText(PAYING_WALLET_TEXT)).toBeNull();
+  });
+
+  test('names the wallet and the frozen card if the other card can pay', async () => {
+    await renderWithCards([
+      buildCard(),
+      buildCard({ id: 'card-2', type: 'physical', state: 'frozen' }),
+    ]);
+
+    await checkPrice();
+
+    expect(screen.getByText(PAYING_WALLET_TEXT)).toBeVisible();
+    expect(screen.getByText('Physical card is frozen')).toBeVisible();
+  });
+
+  test('names the wallet after "Unfreeze"', async () => {
+    await renderWithCards([buildCard({ state: 'frozen' })]);
+    await checkPrice();
+
+    await pressButton('Unfreeze');
+
+    expect(screen.getByText(PAYING_WALLET_TEXT)).toBeVisible();
+  });
+
+  test('ignores a stored remainder after the daily limit has reset', async () => {
+    const { api, restartApp } = await renderWithCards([LIMITED_CARD]);
+    api.setNetwork(dropRequest);
+    await restartApp();
+    jest.setSystemTime(Date.parse(LIMITED_CARD.dailyLimitResetsAt));
+
+    await checkPrice();
+
+    expect(screen.getByText(PAYING_WALLET_TEXT)).toBeVisible();
+    expect(screen.getByText('$80 a day')).toBeVisible();
+  });
+});

@@ -1,65 +1,65 @@
-import Big from 'big.js';
 import type { Schemas } from '../../api';
-import { predictPayment } from '../wallets';
-import type { Funds } from '../wallets';
-import type { DeclineReason, TransactionDetail } from './types';
+import type { DeclineReason } from './types';
 
-/** `resolved` means that the cause of the decline no longer applies. */
 export type DeclineFix =
   | 'allowDccOnce'
+  | 'changeLimit'
+  | 'changePin'
   | 'load'
   | 'openCards'
   | 'openControls'
-  | 'resolved'
+  | 'openHelp'
   | 'unfreeze';
 
-const CONTROL_NAMES = {
-  online_disabled: 'isOnlineEnabled',
-  in_store_disabled: 'isInStoreEnabled',
-  atm_disabled: 'isAtmEnabled',
-} as const;
+/** The reasons that only the issuer checks, so the server cannot tell whether they still apply. */
+const ISSUER_REASONS = [
+  'incorrect_pin',
+  'pin_blocked',
+  'incorrect_cvv',
+  'incorrect_expiry',
+  'card_expired',
+  'suspected_fraud',
+  'timeout',
+  'other',
+] as const;
 
-/** Returns the fix for a decline for insufficient funds, given the current `funds`. */
-export function getFundsFix(
-  { localAmount, localCurrency, rate }: TransactionDetail,
-  funds: Funds
-): DeclineFix {
-  if (localAmount === null || localCurrency === null) {
-    return 'load';
-  }
-  const price = {
-    amount: localAmount,
-    currency: localCurrency,
-    // A price in AUD has no rate.
-    amountAUD: Big(localAmount).times(rate ?? 1),
-  };
-  return predictPayment(price, funds).kind === 'declined' ? 'load' : 'resolved';
+type IssuerReason = (typeof ISSUER_REASONS)[number];
+
+const FIXES_BY_BLOCKER: Record<DeclineReason, DeclineFix | null> = {
+  insufficient_funds: 'load',
+  card_frozen: 'unfreeze',
+  card_inactive: 'openCards',
+  card_cancelled: 'openCards',
+  online_disabled: 'openControls',
+  in_store_disabled: 'openControls',
+  atm_disabled: 'openControls',
+  daily_limit_exceeded: 'changeLimit',
+  dcc_blocked: 'allowDccOnce',
+  incorrect_pin: 'changePin',
+  pin_blocked: 'changePin',
+  incorrect_cvv: 'openCards',
+  incorrect_expiry: 'openCards',
+  card_expired: 'openHelp',
+  suspected_fraud: 'openHelp',
+  timeout: null,
+  other: 'openHelp',
+};
+
+export function isIssuerReason(reason: DeclineReason): reason is IssuerReason {
+  return ISSUER_REASONS.some((issuerReason) => issuerReason === reason);
 }
 
-/** Returns the fix for a decline by a card's state or controls. A cancelled `card` is undefined. */
-export function getCardFix(
-  reason: Exclude<DeclineReason, 'insufficient_funds'>,
-  card: Schemas['Card'] | undefined,
-  hasDccAllowance: boolean
-): DeclineFix {
-  if (card?.state === 'frozen') {
-    return 'unfreeze';
-  }
-  if (card?.state !== 'active') {
-    return 'openCards';
-  }
-  switch (reason) {
-    case 'online_disabled':
-    case 'in_store_disabled':
-    case 'atm_disabled':
-      return card.controls[CONTROL_NAMES[reason]] ? 'resolved' : 'openControls';
-    case 'daily_limit_exceeded':
-      return card.controls.dailyLimitAUD === null ? 'resolved' : 'openControls';
-    case 'dcc_blocked':
-      return card.controls.isDccBlocked && !hasDccAllowance
-        ? 'allowDccOnce'
-        : 'resolved';
-    default:
-      return 'resolved';
-  }
+/** Returns whether `reason` concerns a PIN, which a virtual `card` does not have. */
+export function isMissingPin(
+  reason: DeclineReason,
+  card: Schemas['TransactionCard']
+): boolean {
+  return FIXES_BY_BLOCKER[reason] === 'changePin' && card.type === 'virtual';
+}
+
+export function getDeclineFix(
+  blocker: DeclineReason,
+  card: Schemas['TransactionCard']
+): DeclineFix | null {
+  return isMissingPin(blocker, card) ? 'openCards' : FIXES_BY_BLOCKER[blocker];
 }

@@ -2,6 +2,7 @@ export { CATEGORY_BADGES, getCategoryName } from './categories';
 export { HoldRow } from './components/HoldRow';
 export { RecentTransactions } from './components/RecentTransactions';
 export { TransactionList } from './components/TransactionList';
+export { groupHoldsByPurchase } from './holds';
 export { useTransactions } from './hooks/useTransactions';
 export { CreateDisputeScreen } from './screens/CreateDisputeScreen';
 export { TransactionDetailScreen } from './screens/TransactionDetailScreen';

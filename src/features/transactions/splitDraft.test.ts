@@ -1,4 +1,7 @@
-import { buildTransactionDetail } from '../../../dev/in-memory-api/routes/transactions';
+import {
+  buildPurchase,
+  buildTransactionDetail,
+} from '../../../dev/in-memory-api/routes/transactions';
 import { buildSplitDraft } from './splitDraft';
 
 test('a purchase is split at its local price, whichever wallet paid', () => {
@@ -41,7 +44,7 @@ test.each([
   ['10.00', '30.00'],
   ['40.00', undefined],
 ])('after a refund of %s, the total is %s', (refundedAmount, expectedTotal) => {
-  const purchase = { ...buildTransactionDetail().purchase!, refundedAmount };
+  const purchase = buildPurchase({ refundedAmount });
 
   const splitDraft = buildSplitDraft(buildTransactionDetail({ purchase }));
 

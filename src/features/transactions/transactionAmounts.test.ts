@@ -1,5 +1,5 @@
 import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
-import { getDisplayAmounts } from './transactionAmounts';
+import { getAmountColor, getDisplayAmounts } from './transactionAmounts';
 
 const PAID_FROM_AUD = { amount: '-66.00', currency: 'AUD' } as const;
 
@@ -47,4 +47,11 @@ test('a declined purchase has one unsigned amount', () => {
   expect(getDisplayAmounts(decline)).toEqual({
     primary: { amount: '40.00', currency: 'EUR' },
   });
+});
+
+test('a pending refund is muted, unlike a credit that can be spent', () => {
+  const refund = buildTransaction({ kind: 'refund', amount: '40.00' });
+
+  expect(getAmountColor(refund)).toBe('success');
+  expect(getAmountColor({ ...refund, state: 'pending' })).toBe('text-muted');
 });

@@ -11,13 +11,21 @@ export function isCredit(transaction: Transaction): boolean {
   return Big(transaction.amount).gt(0);
 }
 
-/** Returns whether `transaction` has left the balance unchanged. */
 export function isVoided({ state }: Transaction): boolean {
   return state === 'declined' || state === 'reversed';
 }
 
+/** Returns whether `transaction` is a refund that is pending or was cancelled. */
+export function isUnpostedRefund({ kind, state }: Transaction): boolean {
+  return kind === 'refund' && state !== 'settled';
+}
+
+export function affectsBalance(transaction: Transaction): boolean {
+  return !isVoided(transaction) && !isUnpostedRefund(transaction);
+}
+
 export function getAmountColor(transaction: Transaction): ColorName {
-  if (isVoided(transaction)) {
+  if (!affectsBalance(transaction)) {
     return 'text-muted';
   }
   return isCredit(transaction) ? 'success' : 'text';
@@ -39,8 +47,8 @@ function getLocalMoney(transaction: Transaction): Money | undefined {
 
 /**
  * Returns the amount to show first, and its counterpart in another currency. A card transaction
- * shows the merchant's price first, unless `prefersWalletAmount` is set. A voided transaction
- * has one unsigned amount.
+ * shows the merchant's price first, unless `prefersWalletAmount` is set. A transaction that does
+ * not affect the balance has one unsigned amount.
  */
 export function getDisplayAmounts(
   transaction: Transaction,
@@ -53,7 +61,7 @@ export function getDisplayAmounts(
     prefersWalletAmount || kind === 'swap'
       ? [walletMoney, localMoney]
       : [localMoney, walletMoney];
-  if (isVoided(transaction)) {
+  if (!affectsBalance(transaction)) {
     return { primary: { ...primary, amount: primary.amount.replace('-', '') } };
   }
   return primary.currency === secondary.currency

@@ -21,6 +21,11 @@ test.each<[string, Partial<Transaction>]>([
 test.each<[string, Partial<Transaction>]>([
   ['Pending hold', { state: 'pending' }],
   ['Hold released', { state: 'reversed', isDcc: true }],
+  ['Charge reversed', { state: 'reversed', isChargeReversed: true }],
+  ['Partly reversed', { isCash: true, isChargeReversed: true }],
+  ['Refund pending', { kind: 'refund', amount: '40.00', state: 'pending' }],
+  ['Refund cancelled', { kind: 'refund', amount: '40.00', state: 'reversed' }],
+  ['Refund taken back', { kind: 'refund', amount: '-40.00' }],
   ['Cash withdrawal', { isCash: true }],
   ['Charged in AUD', { isCash: true, isDcc: true }],
   ['Under review', { disputeState: 'open', isDcc: true }],

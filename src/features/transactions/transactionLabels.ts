@@ -28,19 +28,36 @@ export function getTransactionTitle(transaction: Transaction): string {
       });
     case 'cashback':
       return t(isCredit(transaction) ? 'kinds.cashback' : 'cashbackReversal');
-    default:
+    case 'card_purchase':
+    case 'refund':
+    case 'send':
+    case 'receive':
+    case 'split_payment':
       return merchantName ?? counterpartyName ?? t(`kinds.${kind}`);
   }
 }
 
-function getStateName({ kind, state }: Transaction): string {
-  if (state === 'pending') {
-    return t(kind === 'card_purchase' ? 'pendingHold' : 'payoutPending');
+function getStateName({ isChargeReversed, kind, state }: Transaction): string {
+  if (state === 'settled' || state === 'declined') {
+    return t(`states.${state}`);
   }
-  if (state === 'reversed') {
-    return t(kind === 'card_purchase' ? 'holdReleased' : 'payoutReturned');
+  switch (kind) {
+    case 'card_purchase':
+      if (state === 'pending') {
+        return t('pendingHold');
+      }
+      return t(isChargeReversed ? 'chargeReversed' : 'holdReleased');
+    case 'refund':
+      return t(state === 'pending' ? 'refundPending' : 'refundCancelled');
+    case 'send':
+      return t(state === 'pending' ? 'payoutPending' : 'payoutReturned');
+    case 'load':
+    case 'swap':
+    case 'receive':
+    case 'split_payment':
+    case 'cashback':
+      return t(`states.${state}`);
   }
-  return t(`states.${state}`);
 }
 
 export function getStateLabel(transaction: Transaction): ColoredLabel {
@@ -57,14 +74,23 @@ function describeTransaction(transaction: Transaction): string | null {
   }
   switch (kind) {
     case 'card_purchase':
+      if (transaction.isChargeReversed) {
+        return t('partlyReversed');
+      }
       return transaction.isCash ? t('cashWithdrawal') : null;
+    case 'refund':
+      return isCredit(transaction)
+        ? (transaction.reference ?? t('kinds.refund'))
+        : t('refundTakenBack');
     case 'load':
       return transaction.counterpartyName;
     case 'cashback':
       return transaction.merchantName;
     case 'swap':
       return transaction.reference;
-    default:
+    case 'send':
+    case 'receive':
+    case 'split_payment':
       return transaction.reference ?? t(`kinds.${kind}`);
   }
 }

@@ -7,3 +7,7 @@ export type MerchantCategory = NonNullable<Transaction['merchantCategory']>;
 export type TransactionDetail = Schemas['TransactionDetail'];
 
 export type DeclineReason = NonNullable<TransactionDetail['declineReason']>;
+
+export type Purchase = Schemas['Purchase'];
+
+export type StepType = Schemas['TimelineStep']['type'];

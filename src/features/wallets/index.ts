@@ -8,8 +8,6 @@ export { WalletRow } from './components/WalletRow';
 export { useOpenTopUp } from './hooks/useOpenTopUp';
 export { useRateAge } from './hooks/useRateAge';
 export { useTotalBalance, useWallets } from './hooks/useWallets';
-export { convertToAud, predictPayment } from './paymentPrediction';
-export type { Funds, PaymentPrediction, Price } from './paymentPrediction';
 export { WalletsScreen } from './screens/WalletsScreen';
 export {
   chooseForeignCurrency,

@@ -57,6 +57,7 @@ export const cards = {
     title: 'Daily limit',
     none: 'No limit',
     set: 'Set',
+    remainder: '{{amount}} left today',
     resetTime: 'Resets at midnight in Sydney',
     introTitle: 'Set a daily limit',
     introMessage:

@@ -11,7 +11,38 @@ export const priceCheck = {
   declined: {
     title: "You're {{amount}} short",
     message: 'It would be declined',
+    debt: 'Your AUD wallet is {{amount}} below zero',
     action: 'Load',
+  },
+  noCard: {
+    title: 'No active card',
+    message: 'You need one to pay this',
+    action: 'See cards',
+  },
+  cards: {
+    change: 'Change',
+    remainder: '{{amount}} left today',
+    dailyLimit: '{{amount}} a day',
+    frozen: {
+      virtual: 'Virtual card is frozen',
+      physical: 'Physical card is frozen',
+      message: 'It would be declined',
+      action: 'Unfreeze',
+    },
+    inStoreOff: {
+      title: 'In store is off',
+      virtual: 'Virtual card would be declined',
+      physical: 'Physical card would be declined',
+    },
+    overLimit: {
+      title: 'Over your daily limit',
+      virtual: 'Virtual card · {{allowance}}',
+      physical: 'Physical card · {{allowance}}',
+    },
+    withinLimit: {
+      virtual: "This fits your virtual card's limit",
+      physical: "This fits your physical card's limit",
+    },
   },
   otherWalletsOff: {
     virtual:

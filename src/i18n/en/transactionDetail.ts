@@ -4,11 +4,16 @@ export const transactionDetail = {
     category: 'Category',
     location: 'Where',
     paidFrom: 'Paid from',
+    heldFrom: 'Held from',
+    takenFrom: 'Taken from',
     alsoPaidFrom: 'And from',
     addedTo: 'Added to',
     worth: 'Worth',
     rate: 'Rate',
+    operatorFee: "ATM owner's fee",
+    ownFee: 'Curlew fee',
     refunded: 'Refunded',
+    declineReason: 'Reason',
     sold: 'You swapped',
     bought: 'You got',
     sender: 'From',
@@ -18,6 +23,7 @@ export const transactionDetail = {
     card: 'Card',
   },
   walletAmount: '{{currency}} wallet · {{amount}}',
+  includedAmount: '{{amount}} included',
   onlineLocation: 'Online · {{location}}',
   detailUnavailable: "Can't show the rest",
   cashback: {
@@ -28,13 +34,80 @@ export const transactionDetail = {
     reversed: 'You got this payment back',
   },
   hold: {
-    title: '{{amount}} is on hold',
+    title_one: '{{amounts}} is on hold',
+    title_other: '{{amounts}} are on hold',
+    captured: '{{amount}} has been charged so far.',
+    fallback: 'Your {{currency}} wallet was short, so AUD covers the rest.',
     message:
       "The final amount can change. What isn't charged comes back by {{date}}.",
   },
   holdReleased: {
     title: "You weren't charged",
-    message: 'The money is back in your {{currency}} wallet.',
+    message: 'The hold has ended, and the money is yours to spend again.',
+  },
+  chargeReversed: {
+    title: 'This charge was reversed',
+    message: 'You got all of it back.',
+  },
+  partlyReversed: {
+    title: 'Part of this charge was reversed',
+    message:
+      'You got that part back. The amount above is what you paid in the end.',
+  },
+  fallback: {
+    title: 'Part of a larger payment',
+    message: 'Your {{currency}} wallet was short, so this part came from AUD.',
+  },
+  fallbackReturned: {
+    title: 'This part is back in your AUD wallet',
+    message: 'It was no longer needed for this payment in {{currency}}.',
+  },
+  timeline: {
+    steps: {
+      held: 'Held',
+      raised: 'Hold raised',
+      charged: 'Charged',
+      released: 'Returned to you',
+      charge_reversed: 'Charge reversed',
+      refund_announced: 'Refund announced',
+      refund_cancelled: 'Refund cancelled',
+      refunded: 'Refund sent',
+      refund_reversed: 'Refund taken back',
+    },
+    finalCharge: 'Final charge to come',
+    releaseDate: 'Or returned by {{date}}',
+    excessRefund:
+      "We check any refund above the price first. It's listed separately.",
+  },
+  refunds: {
+    announced: {
+      title: "You can't spend this yet",
+      message:
+        "The merchant has announced this refund but hasn't sent the money. We'll tell you when it arrives.",
+    },
+    excess: {
+      title: "We're checking this refund",
+      message:
+        "It's more than you paid, so you can't spend it yet. We'll tell you when the check is done.",
+    },
+    unmatched: {
+      title: "We're checking this refund",
+      message:
+        "It doesn't match a purchase, so you can't spend it yet. We'll tell you when the check is done.",
+    },
+    cancelled: {
+      title: 'The merchant cancelled this refund',
+      message: 'It never reached your wallet. Ask them if you still expect it.',
+    },
+    returned: {
+      title: 'This refund went back to the merchant',
+      message: 'It never reached your wallet. Ask them if you still expect it.',
+    },
+    takenBack: {
+      title: 'A refund was taken back',
+      message:
+        'The merchant reversed an earlier refund, or lowered the charge that it was for.',
+    },
   },
   dcc: {
     title: "Charged in AUD, at the merchant's rate",
@@ -75,7 +148,7 @@ export const transactionDetail = {
     },
     card_inactive: {
       title: "This card wasn't activated",
-      message: 'Activate it when it arrives, then pay again.',
+      message: "A card can't pay until it's activated, so you weren't charged.",
     },
     card_cancelled: {
       title: 'This card was cancelled',
@@ -96,20 +169,86 @@ export const transactionDetail = {
     },
     daily_limit_exceeded: {
       title: 'Over your daily limit',
-      message: "Raise this card's limit, or wait until midnight in Sydney.",
+      message: "Your card's limit stopped this, so you weren't charged.",
     },
     dcc_blocked: {
       title: 'They tried to charge you in AUD',
-      message:
-        'Their rate usually costs you more, so we blocked it. Pay again in the local currency, or allow AUD once.',
+      message: 'Their rate usually costs you more, so we blocked it.',
     },
+    incorrect_pin: {
+      title: 'The PIN was wrong',
+      message:
+        "You weren't charged. Try again, or set a new PIN if you've forgotten it. Too many wrong tries will block it.",
+    },
+    pin_blocked: {
+      title: 'Your PIN was blocked',
+      message:
+        "There were too many wrong tries. Set a new PIN, and contact us if it still doesn't work.",
+    },
+    incorrect_cvv: {
+      title: 'The CVV was wrong',
+      message:
+        "You weren't charged. Check the 3-digit code in your card's details, then pay again.",
+    },
+    incorrect_expiry: {
+      title: 'The expiry date was wrong',
+      message:
+        "You weren't charged. Check the date in your card's details, then pay again.",
+    },
+    card_expired: {
+      title: 'This card had expired',
+      message: 'Pay with another card, and contact us if you need a new one.',
+    },
+    suspected_fraud: {
+      title: 'This payment looked unusual',
+      message:
+        "It was stopped to protect your money. If it was you, contact us. If it wasn't, freeze your card first.",
+    },
+    timeout: {
+      title: 'The payment timed out',
+      message:
+        "It wasn't approved in time, so you weren't charged. Try paying again.",
+    },
+    other: {
+      title: 'The card issuer declined this',
+      message:
+        "They gave no reason, and you weren't charged. Try again, and contact us if it keeps happening.",
+    },
+  },
+  noPin:
+    "You weren't charged. A virtual card has no PIN, so use a physical card where one is needed.",
+  retry: {
+    checking: 'Checking whether you can pay again…',
+    unavailable: "We can't check whether you can pay again right now.",
+    approved: "That's sorted. You can pay again now.",
+    blockers: {
+      insufficient_funds: 'You need {{shortfall}} more to pay this now.',
+      card_frozen: 'This card is frozen right now.',
+      card_inactive: 'Activate this card when it arrives, then pay again.',
+      card_cancelled: "This card is cancelled, so it can't pay again.",
+      online_disabled: 'Online payments are off right now.',
+      in_store_disabled: 'In-store payments are off right now.',
+      atm_disabled: 'Cash withdrawals are off right now.',
+      daily_limit_exceeded:
+        "It's more than this card has left today. Raise its limit, which resets at midnight in Sydney.",
+      dcc_blocked: 'Pay again in the local currency, or allow AUD once.',
+    },
+    debt: {
+      title: 'Your AUD wallet is {{debt}} below zero',
+      message:
+        'Your other wallets have to keep that covered, so you need {{shortfall}} more to pay this now.',
+    },
+    otherWallets:
+      "Your wallets cover this together. Turn this on and pay again, and we'll swap what's missing.",
   },
   declineFixes: {
     load: 'Load {{shortfall}}',
     unfreeze: 'Unfreeze card',
     allowDccOnce: 'Allow once',
+    changeLimit: 'Change daily limit',
+    changePin: 'Change PIN',
     openControls: 'Open card controls',
     openCards: 'See your cards',
-    resolved: "That's sorted. You can pay again now.",
+    openHelp: 'Contact us',
   },
 } as const;

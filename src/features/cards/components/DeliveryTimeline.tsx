@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
-import { Surface } from '../../../components';
+import { RowGroup, TimelineRow } from '../../../components';
+import { formatDateTime } from '../../../utils/dates';
 import type { Card } from '../hooks/useCards';
-import { TimelineStep } from './TimelineStep';
 
 interface DeliveryTimelineProps {
   card: Card;
@@ -12,25 +12,34 @@ interface DeliveryTimelineProps {
 
 export function DeliveryTimeline({ card }: DeliveryTimelineProps) {
   const { t } = useTranslation('cards', { keyPrefix: 'delivery' });
+  const { createdAt, deliveredAt, shippedAt } = card;
+  // `shippedAt` stays null if the issuer's "shipped" callback was lost.
+  const isShipped = card.state !== 'ordered';
+  const shippingStatus = t(isShipped ? 'complete' : 'pending');
+
   return (
-    <Surface>
-      <TimelineStep
+    <RowGroup>
+      <TimelineRow
         isFirst
         icon={Check}
+        color="success"
         title={t('ordered')}
-        occurredAt={card.createdAt}
+        subtitle={formatDateTime(createdAt)}
       />
-      <TimelineStep
+      <TimelineRow
         icon={Truck}
+        color="success"
         title={t('shipped')}
-        occurredAt={card.shippedAt}
-        isComplete={card.state !== 'ordered'}
+        subtitle={shippedAt ? formatDateTime(shippedAt) : shippingStatus}
+        isComplete={isShipped}
       />
-      <TimelineStep
+      <TimelineRow
         icon={Mailbox}
+        color="success"
         title={t('delivered')}
-        occurredAt={card.deliveredAt}
+        subtitle={deliveredAt ? formatDateTime(deliveredAt) : t('pending')}
+        isComplete={deliveredAt !== null}
       />
-    </Surface>
+    </RowGroup>
   );
 }

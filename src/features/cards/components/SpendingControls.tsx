@@ -1,21 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Globe from 'lucide-react-native/icons/globe';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../../api';
-import {
-  IconBadge,
-  ListRow,
-  MoneyText,
-  RowAction,
-  RowGroup,
-  Section,
-} from '../../../components';
-import { HOME_CURRENCY } from '../../../utils/currencies';
+import { IconBadge, RowGroup, Section } from '../../../components';
 import type { Card } from '../hooks/useCards';
 import { ControlSwitchRow } from './ControlSwitchRow';
+import { DailyLimitRow } from './DailyLimitRow';
 
 interface SpendingControlsProps {
   card: Card;
@@ -23,10 +13,6 @@ interface SpendingControlsProps {
 
 export function SpendingControls({ card }: SpendingControlsProps) {
   const { t } = useTranslation('cards');
-  const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const { dailyLimitAUD } = card.controls;
-
   return (
     <Section title={t('controls.spendingTitle')}>
       <RowGroup>
@@ -51,26 +37,7 @@ export function SpendingControls({ card }: SpendingControlsProps) {
           subtitle={t('controls.atmSubtitle')}
           leading={<IconBadge icon={Banknote} color="success" />}
         />
-        <ListRow
-          title={t('dailyLimit.title')}
-          subtitle={t(
-            dailyLimitAUD === null ? 'dailyLimit.none' : 'dailyLimit.resetTime'
-          )}
-          leading={<IconBadge icon={Gauge} color="accommodation" />}
-          trailing={
-            dailyLimitAUD === null ? (
-              <RowAction label={t('dailyLimit.set')} />
-            ) : (
-              <MoneyText
-                amount={dailyLimitAUD}
-                currency={HOME_CURRENCY}
-                color="accent"
-              />
-            )
-          }
-          isDisabled={isOffline}
-          onPress={() => navigation.navigate('DailyLimit', { cardId: card.id })}
-        />
+        <DailyLimitRow card={card} />
       </RowGroup>
     </Section>
   );

@@ -1,4 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { AppText, IconBadge, RowGroup, Section } from '../../../components';
@@ -6,6 +5,7 @@ import { tw } from '../../../theme';
 import type { Card } from '../hooks/useCards';
 import { ControlSwitchRow } from './ControlSwitchRow';
 import { DccAllowance } from './DccAllowance';
+import { OtherWalletsControl } from './OtherWalletsControl';
 
 interface TravelControlsProps {
   card: Card;
@@ -28,17 +28,10 @@ export function TravelControls({ card }: TravelControlsProps) {
         </AppText>
         {card.controls.isDccBlocked && <DccAllowance card={card} />}
       </RowGroup>
-      <RowGroup>
-        <ControlSwitchRow
-          card={card}
-          controlName="usesOtherWallets"
-          title={t('controls.otherWallets')}
-          leading={<IconBadge icon={ArrowLeftRight} color="drinks" />}
-        />
-        <AppText variant="caption" color="text-muted" style={tw`pb-3`}>
-          {t('controls.otherWalletsExplanation')}
-        </AppText>
-      </RowGroup>
+      <OtherWalletsControl
+        card={card}
+        explanation={t('controls.otherWalletsExplanation')}
+      />
     </Section>
   );
 }

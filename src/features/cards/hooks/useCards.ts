@@ -42,6 +42,8 @@ export function useCardCache() {
       predicate: (query) => query.state.data !== undefined,
     });
     queryClient.setQueryData<Card[]>(queryKeys.cards, update);
+    // A declined purchase's `retry` depends on its card.
+    queryClient.invalidateQueries({ queryKey: queryKeys.transactionDetails });
   }
 
   return {

@@ -7,7 +7,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import { formatMoney } from '../../../utils/money';
-import { HoldRow } from '../../transactions';
+import { HoldRow, groupHoldsByPurchase } from '../../transactions';
 import type { Wallet } from '../../wallets';
 import { useHolds } from '../hooks/useHolds';
 
@@ -28,8 +28,8 @@ export function WalletHolds({ wallet }: WalletHoldsProps) {
       <QueryContent query={holdsQuery} skeleton={<SkeletonRows rowCount={1} />}>
         {(holds) => (
           <RowGroup>
-            {holds.map((hold) => (
-              <HoldRow key={hold.transactionId} hold={hold} />
+            {groupHoldsByPurchase(holds, wallet.id).map((item) => (
+              <HoldRow key={item.hold.transactionId} {...item} />
             ))}
           </RowGroup>
         )}

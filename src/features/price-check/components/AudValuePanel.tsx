@@ -4,7 +4,7 @@ import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney, formatRate } from '../../../utils/money';
 import type { CurrencyRate } from '../../rates';
-import { convertToAud } from '../../wallets';
+import { convertToAud } from '../paymentPrediction';
 import { RateAgePill } from './RateAgePill';
 
 interface AudValuePanelProps {

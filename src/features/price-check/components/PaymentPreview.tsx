@@ -1,47 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { Footnote, Notice, RowGroup } from '../../../components';
-import { useCards } from '../../cards';
+import type { Card } from '../../cards';
 import type { CurrencyRate } from '../../rates';
-import { predictPayment } from '../../wallets';
-import type { Price, Wallet } from '../../wallets';
+import type { Wallet } from '../../wallets';
+import { predictCardPayment } from '../cardPrediction';
+import type { Price } from '../paymentPrediction';
+import { CardCheckRow } from './CardCheckRow';
 import { CashbackEstimateRow } from './CashbackEstimateRow';
 import { PredictionRow } from './PredictionRow';
+import { WarningRow } from './WarningRow';
 
 interface PaymentPreviewProps {
   price: Price;
+  cards: readonly Card[];
   rates: readonly CurrencyRate[];
   wallets: readonly Wallet[];
 }
 
-export function PaymentPreview({ price, rates, wallets }: PaymentPreviewProps) {
+export function PaymentPreview({
+  price,
+  cards,
+  ...funds
+}: PaymentPreviewProps) {
   const { t } = useTranslation('priceCheck');
   const navigation = useNavigation();
-  const cards = (useCards().data ?? []).filter(
-    ({ state }) => state === 'active' || state === 'frozen'
+  const { cardChecks, optedOutCard, payment } = predictCardPayment(
+    price,
+    cards,
+    funds
   );
-
-  // "Use my other wallets" is set on each card, so one card can pay where the other is declined.
-  const usesOtherWallets = cards.some(
-    ({ controls }) => controls.usesOtherWallets
-  );
-  const optedOutCard = cards.find(({ controls }) => !controls.usesOtherWallets);
-  const prediction = predictPayment(price, {
-    rates,
-    wallets,
-    usesOtherWallets,
-  });
-  const needsOtherWallets =
-    predictPayment(price, { rates, wallets, usesOtherWallets: true }).kind ===
-    'fundingSwaps';
 
   return (
     <>
       <RowGroup>
-        <PredictionRow prediction={prediction} />
+        {payment && <PredictionRow prediction={payment} />}
+        {cardChecks.map((cardCheck) => (
+          <CardCheckRow key={cardCheck.card.id} {...cardCheck} />
+        ))}
+        {cardChecks.length === 0 && (
+          <WarningRow
+            icon={CreditCard}
+            title={t('noCard.title')}
+            subtitle={t('noCard.message')}
+            actionLabel={t('noCard.action')}
+            onActionPress={() =>
+              navigation.navigate('Tabs', { screen: 'Card' }, { pop: true })
+            }
+          />
+        )}
         <CashbackEstimateRow priceAUD={price.amountAUD} />
       </RowGroup>
-      {needsOtherWallets && optedOutCard && (
+      {optedOutCard && (
         <Notice
           message={t(`otherWalletsOff.${optedOutCard.type}`)}
           action={{

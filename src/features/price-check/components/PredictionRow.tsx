@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../../api';
-import {
-  CurrencyFlag,
-  IconBadge,
-  ListRow,
-  TextButton,
-} from '../../../components';
+import { CurrencyFlag, ListRow } from '../../../components';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { formatList } from '../../../utils/text';
-import type { PaymentPrediction } from '../../wallets';
+import type { PaymentPrediction } from '../paymentPrediction';
+import { WarningRow } from './WarningRow';
 
 interface PredictionRowProps {
   prediction: PaymentPrediction;
@@ -20,27 +15,21 @@ interface PredictionRowProps {
 export function PredictionRow({ prediction }: PredictionRowProps) {
   const { t } = useTranslation('priceCheck');
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
 
   if (prediction.kind === 'declined') {
+    const { debtAUD, missingAUD } = prediction;
     return (
-      <ListRow
+      <WarningRow
+        icon={TriangleAlert}
         title={t('declined.title', {
-          amount: formatMoney(prediction.missingAUD, HOME_CURRENCY),
+          amount: formatMoney(missingAUD, HOME_CURRENCY),
         })}
-        titleColor="warning"
-        subtitle={t('declined.message')}
-        leading={<IconBadge icon={TriangleAlert} color="warning" />}
-        trailing={
-          <TextButton
-            label={t('declined.action')}
-            isDisabled={isOffline}
-            onPress={() =>
-              navigation.navigate('Load', {
-                amount: prediction.missingAUD.toFixed(2),
-              })
-            }
-          />
+        subtitle={t(debtAUD.gt(0) ? 'declined.debt' : 'declined.message', {
+          amount: formatMoney(debtAUD, HOME_CURRENCY),
+        })}
+        actionLabel={t('declined.action')}
+        onActionPress={() =>
+          navigation.navigate('Load', { amount: missingAUD.toFixed(2) })
         }
       />
     );

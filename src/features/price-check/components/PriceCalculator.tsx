@@ -9,9 +9,11 @@ import {
 } from '../../../components';
 import { getTypingError, parseDecimalAmount } from '../../../utils/parseAmount';
 import type { ParsedAmount } from '../../../utils/parseAmount';
+import { useCards } from '../../cards';
 import type { CurrencyRate } from '../../rates';
-import { convertToAud, useWallets } from '../../wallets';
+import { useWallets } from '../../wallets';
 import { usePriceCurrency } from '../hooks/usePriceCurrency';
+import { convertToAud } from '../paymentPrediction';
 import { AudValuePanel } from './AudValuePanel';
 import { PaymentPreview } from './PaymentPreview';
 import { ReferencePrices } from './ReferencePrices';
@@ -33,12 +35,14 @@ export function PriceCalculator({ rates }: PriceCalculatorProps) {
   const { t } = useTranslation('priceCheck');
   const navigation = useNavigation();
   const walletsQuery = useWallets();
+  const cardsQuery = useCards();
   const currency = usePriceCurrency();
   const [priceText, setPriceText] = useState('');
 
   const rate = rates.find((candidate) => candidate.currency === currency);
   const parsedPrice = rate && parsePrice(priceText, rate);
   const price = parsedPrice?.amount;
+  const skeleton = <SkeletonRows rowCount={2} />;
 
   return (
     <>
@@ -59,20 +63,22 @@ export function PriceCalculator({ rates }: PriceCalculatorProps) {
       )}
       {rate && price === undefined && <ReferencePrices rate={rate} />}
       {rate && price !== undefined && (
-        <QueryContent
-          query={walletsQuery}
-          skeleton={<SkeletonRows rowCount={2} />}
-        >
+        <QueryContent query={walletsQuery} skeleton={skeleton}>
           {(wallets) => (
-            <PaymentPreview
-              price={{
-                amount: price,
-                currency,
-                amountAUD: convertToAud(price, rate),
-              }}
-              rates={rates}
-              wallets={wallets}
-            />
+            <QueryContent query={cardsQuery} skeleton={skeleton}>
+              {(cards) => (
+                <PaymentPreview
+                  price={{
+                    amount: price,
+                    currency,
+                    amountAUD: convertToAud(price, rate),
+                  }}
+                  cards={cards}
+                  rates={rates}
+                  wallets={wallets}
+                />
+              )}
+            </QueryContent>
           )}
         </QueryContent>
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MoneyRow, RowGroup, Section } from '../../../components';
 import { formatMoney } from '../../../utils/money';
 import type { CurrencyRate } from '../../rates';
-import { convertToAud } from '../../wallets';
+import { convertToAud } from '../paymentPrediction';
 
 const MULTIPLIERS = [1, 5, 10, 20, 50, 100, 500];
 

@@ -16,12 +16,18 @@ export function CachedTransactionPanels({
   onRetry,
 }: CachedTransactionPanelsProps) {
   const { t } = useTranslation(['transactionDetail', 'common']);
-  const { cashback, createdAt, kind, reference } = transaction;
+  const { cashback, createdAt, declineReason, kind, reference } = transaction;
 
   return (
     <>
       {cashback && <CashbackPanel cashback={cashback} />}
       <RowGroup>
+        {declineReason !== null && (
+          <DetailRow
+            label={t('rows.declineReason')}
+            value={t(`declines.${declineReason}.title`)}
+          />
+        )}
         {kind === 'card_purchase' && <MerchantRows transaction={transaction} />}
         {reference !== null && (
           <DetailRow label={t('rows.reference')} value={reference} />

@@ -8,7 +8,7 @@ import { useAllowDccOnce, useSetCardFrozen } from '../../cards';
 import type { DeclineFix } from '../declineFixes';
 
 interface DeclineFixButtonProps {
-  fix: Exclude<DeclineFix, 'resolved'>;
+  fix: DeclineFix;
   cardId: string;
   shortfallAUD: string;
 }
@@ -23,7 +23,7 @@ export function DeclineFixButton({
   const setCardFrozen = useSetCardFrozen();
   const allowDccOnce = useAllowDccOnce();
 
-  const propsByFix: Record<typeof fix, Omit<ButtonProps, 'label'>> = {
+  const propsByFix: Record<DeclineFix, Omit<ButtonProps, 'label'>> = {
     load: {
       requiresConnection: true,
       onPress: () => navigation.navigate('Load', { amount: shortfallAUD }),
@@ -40,6 +40,11 @@ export function DeclineFixButton({
       isLoading: allowDccOnce.isPending,
       onPress: () => allowDccOnce.mutate(cardId),
     },
+    changeLimit: {
+      onPress: () => navigation.navigate('DailyLimit', { cardId }),
+    },
+    changePin: { onPress: () => navigation.navigate('ChangePin', { cardId }) },
+    openHelp: { onPress: () => navigation.navigate('Help') },
     openControls: {
       onPress: () => navigation.navigate('CardControls', { cardId }),
     },

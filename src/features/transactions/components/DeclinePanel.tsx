@@ -1,50 +1,62 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Notice, Surface } from '../../../components';
+import type { Schemas } from '../../../api';
+import { AppText, Surface } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
-import { useDeclineFix } from '../hooks/useDeclineFix';
+import { OtherWalletsControl, useCard } from '../../cards';
+import { getDeclineFix, isMissingPin } from '../declineFixes';
+import { useRetryOutlook } from '../hooks/useTransactionDetail';
 import type { DeclineReason, TransactionDetail } from '../types';
 import { DeclineFixButton } from './DeclineFixButton';
+import { RetryNotice } from './RetryNotice';
 
 interface DeclinePanelProps {
   transaction: TransactionDetail;
   reason: DeclineReason;
-  cardId: string;
+  card: Schemas['TransactionCard'];
 }
 
-export function DeclinePanel({
-  transaction,
-  reason,
-  cardId,
-}: DeclinePanelProps) {
+/** Shows why the purchase was declined, what blocks a retry now, and the fix for that. */
+export function DeclinePanel({ transaction, reason, card }: DeclinePanelProps) {
   const { t } = useTranslation('transactionDetail');
-  const fix = useDeclineFix(transaction, reason);
-  const shortfallAUD = transaction.purchase?.declineShortfallAUD ?? '0';
+  const cardWithControls = useCard(card.id);
+  const outlook = useRetryOutlook(transaction.id);
+  const retry = outlook.status === 'current' ? outlook : undefined;
+  const fix = retry?.blocker && getDeclineFix(retry.blocker, card);
+  const declineShortfallAUD = transaction.purchase?.declineShortfallAUD ?? '0';
 
   return (
-    <Surface style={tw`gap-4`}>
-      <View style={tw`gap-1`}>
-        <AppText role="heading" variant="section">
-          {t(`declines.${reason}.title`)}
-        </AppText>
-        <AppText variant="paragraph" color="text-muted">
-          {t(`declines.${reason}.message`, {
-            shortfall: formatMoney(shortfallAUD, HOME_CURRENCY),
-          })}
-        </AppText>
-      </View>
-      {fix === 'resolved' && (
-        <Notice color="success" message={t('declineFixes.resolved')} />
-      )}
-      {fix && fix !== 'resolved' && (
-        <DeclineFixButton
-          fix={fix}
-          cardId={cardId}
-          shortfallAUD={shortfallAUD}
+    <>
+      <Surface style={tw`gap-3`}>
+        <View style={tw`gap-1`}>
+          <AppText role="heading" variant="section">
+            {t(`declines.${reason}.title`)}
+          </AppText>
+          <AppText variant="paragraph" color="text-muted">
+            {isMissingPin(reason, card)
+              ? t('noPin')
+              : t(`declines.${reason}.message`, {
+                  shortfall: formatMoney(declineShortfallAUD, HOME_CURRENCY),
+                })}
+          </AppText>
+        </View>
+        <RetryNotice outlook={outlook} />
+        {fix && (
+          <DeclineFixButton
+            fix={fix}
+            cardId={card.id}
+            shortfallAUD={retry.shortfallAUD ?? '0'}
+          />
+        )}
+      </Surface>
+      {retry?.canUseOtherWallets && cardWithControls && (
+        <OtherWalletsControl
+          card={cardWithControls}
+          explanation={t('retry.otherWallets')}
         />
       )}
-    </Surface>
+    </>
   );
 }

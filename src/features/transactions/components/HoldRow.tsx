@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '../../../api';
-import { IconBadge, ListRow, MoneyText } from '../../../components';
+import { AppText, IconBadge, ListRow, MoneyText } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
 import { CATEGORY_BADGES } from '../categories';
+import type { PurchaseHold } from '../holds';
 
-interface HoldRowProps {
-  hold: Schemas['Hold'];
-}
-
-export function HoldRow({ hold }: HoldRowProps) {
+export function HoldRow({ hold, otherWalletHold }: PurchaseHold) {
   const { t } = useTranslation('transactions');
   const navigation = useNavigation();
   const { transactionId } = hold;
@@ -20,7 +17,21 @@ export function HoldRow({ hold }: HoldRowProps) {
       maxTitleLines={2}
       subtitle={t('holdReleaseDate', { date: formatShortDate(hold.releaseAt) })}
       leading={<IconBadge {...CATEGORY_BADGES[hold.merchantCategory]} />}
-      trailing={<MoneyText amount={hold.amount} currency={hold.currency} />}
+      trailing={
+        <>
+          <MoneyText amount={hold.amount} currency={hold.currency} />
+          {otherWalletHold && (
+            <AppText variant="caption" color="text-muted">
+              {t('otherWalletHold', {
+                amount: formatMoney(
+                  otherWalletHold.amount,
+                  otherWalletHold.currency
+                ),
+              })}
+            </AppText>
+          )}
+        </>
+      }
       onPress={() =>
         navigation.navigate('TransactionDetail', { transactionId })
       }

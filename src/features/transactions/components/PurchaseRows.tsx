@@ -1,17 +1,16 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import type { Schemas } from '../../../api';
 import { DetailRow, MoneyRow, RowGroup } from '../../../components';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney, formatRate } from '../../../utils/money';
 import { isVoided } from '../transactionAmounts';
-import type { TransactionDetail } from '../types';
+import type { Purchase, TransactionDetail } from '../types';
 import { MerchantRows } from './MerchantRows';
 import { WalletAmountRow } from './WalletAmountRow';
 
 interface PurchaseRowsProps {
   transaction: TransactionDetail;
-  purchase: Schemas['Purchase'];
+  purchase: Purchase;
 }
 
 /** Quotes the larger unit first: "1 AUD = 12,645 IDR" instead of "1 IDR = 0.000079 AUD". */
@@ -27,6 +26,10 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
   const { rate } = transaction;
   const localCurrency = transaction.localCurrency ?? transaction.currency;
   const isCharged = !isVoided(transaction);
+  const hasOperatorFee = Big(purchase.operatorFee).gt(0);
+  const firstWalletLabel = t(
+    Big(purchase.capturedAmount).gt(0) ? 'rows.paidFrom' : 'rows.heldFrom'
+  );
 
   return (
     <RowGroup>
@@ -37,7 +40,7 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
       {purchase.paidFrom.map(({ amount, currency }, index) => (
         <WalletAmountRow
           key={index}
-          label={t(index === 0 ? 'rows.paidFrom' : 'rows.alsoPaidFrom')}
+          label={index === 0 ? firstWalletLabel : t('rows.alsoPaidFrom')}
           amount={amount}
           currency={currency}
         />
@@ -56,7 +59,20 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
           />
         </>
       )}
-      {isCharged && <MoneyRow label={t('common:receipt.fee')} amount="0" />}
+      {isCharged && hasOperatorFee && (
+        <DetailRow
+          label={t('rows.operatorFee')}
+          value={t('includedAmount', {
+            amount: formatMoney(purchase.operatorFee, localCurrency),
+          })}
+        />
+      )}
+      {isCharged && (
+        <MoneyRow
+          label={t(hasOperatorFee ? 'rows.ownFee' : 'common:receipt.fee')}
+          amount="0"
+        />
+      )}
       {Big(purchase.refundedAmount).gt(0) && (
         <MoneyRow
           label={t('rows.refunded')}

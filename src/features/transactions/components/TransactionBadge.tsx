@@ -8,7 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import { IconBadge } from '../../../components';
 import { CATEGORY_BADGES } from '../categories';
 import type { Badge } from '../categories';
-import { isCredit, isVoided } from '../transactionAmounts';
+import { affectsBalance, isCredit } from '../transactionAmounts';
 import type { Transaction } from '../types';
 
 const KIND_ICONS = {
@@ -43,7 +43,7 @@ export function TransactionBadge({ transaction, size }: TransactionBadgeProps) {
   return (
     <IconBadge
       icon={icon}
-      color={isVoided(transaction) ? 'text-muted' : color}
+      color={affectsBalance(transaction) ? color : 'text-muted'}
       size={size}
     />
   );

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { hasNotableTimeline } from '../purchaseTimeline';
 import { isVoided } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
 import { CashbackPanel } from './CashbackPanel';
@@ -6,12 +7,29 @@ import { DccNotice } from './DccNotice';
 import { DeclinePanel } from './DeclinePanel';
 import { DisputeNotice } from './DisputeNotice';
 import { FundingSwaps } from './FundingSwaps';
+import { PayoutNotice } from './PayoutNotice';
+import { PurchaseNotice } from './PurchaseNotice';
 import { PurchaseRows } from './PurchaseRows';
+import { PurchaseTimeline } from './PurchaseTimeline';
 import { ReceiptRows } from './ReceiptRows';
+import { RefundNotice } from './RefundNotice';
 import { RelatedLink } from './RelatedLink';
-import { StateNotice } from './StateNotice';
 import { SwapRows } from './SwapRows';
 import { TransferRows } from './TransferRows';
+
+type Panel = ComponentType<{ transaction: TransactionDetail }>;
+
+/** Each says where the money is while it is held or in transit, and after it has come back. */
+const STATE_NOTICES: Record<TransactionDetail['kind'], Panel | null> = {
+  card_purchase: PurchaseNotice,
+  refund: RefundNotice,
+  send: PayoutNotice,
+  load: null,
+  swap: null,
+  receive: null,
+  split_payment: null,
+  cashback: null,
+};
 
 interface TransactionPanelsProps {
   transaction: TransactionDetail;
@@ -22,24 +40,31 @@ export function TransactionPanels({
   transaction,
   tripRow,
 }: TransactionPanelsProps) {
-  const { cardId, cashback, declineReason, isDcc, purchase } = transaction;
+  const { card, cashback, declineReason, isDcc, purchase } = transaction;
   const isSwap = transaction.kind === 'swap';
+  const StateNotice = STATE_NOTICES[transaction.kind];
 
   return (
     <>
-      {declineReason !== null && cardId !== null && (
+      {declineReason !== null && card !== null && (
         <DeclinePanel
           transaction={transaction}
           reason={declineReason}
-          cardId={cardId}
+          card={card}
         />
       )}
       {purchase?.dispute && <DisputeNotice dispute={purchase.dispute} />}
-      <StateNotice transaction={transaction} />
-      {isDcc && cardId !== null && !isVoided(transaction) && (
-        <DccNotice cardId={cardId} />
+      {StateNotice && <StateNotice transaction={transaction} />}
+      {isDcc && card !== null && !isVoided(transaction) && (
+        <DccNotice cardId={card.id} />
       )}
       {cashback && <CashbackPanel cashback={cashback} />}
+      {purchase && hasNotableTimeline(purchase) && (
+        <PurchaseTimeline
+          purchase={purchase}
+          localCurrency={transaction.localCurrency ?? transaction.currency}
+        />
+      )}
 
       {purchase && (
         <PurchaseRows transaction={transaction} purchase={purchase} />

@@ -4,6 +4,7 @@ import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatSignedMoney } from '../../../utils/money';
 import {
+  affectsBalance,
   getAmountColor,
   getDisplayAmounts,
   isVoided,
@@ -30,7 +31,7 @@ export function TransactionRowAmounts({
     <>
       <MoneyText
         {...primary}
-        isSigned={!isVoided(transaction)}
+        isSigned={affectsBalance(transaction)}
         color={getAmountColor(transaction)}
         style={isVoided(transaction) && tw`line-through`}
       />

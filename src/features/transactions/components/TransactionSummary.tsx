@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { AppText, LargeAmount, Pill } from '../../../components';
 import { tw } from '../../../theme';
 import {
+  affectsBalance,
   getAmountColor,
   getDisplayAmounts,
-  isVoided,
 } from '../transactionAmounts';
 import { getStateLabel, getTransactionTitle } from '../transactionLabels';
 import type { Transaction } from '../types';
@@ -23,7 +23,7 @@ export function TransactionSummary({ transaction }: TransactionSummaryProps) {
       </AppText>
       <LargeAmount
         {...getDisplayAmounts(transaction).primary}
-        isSigned={!isVoided(transaction)}
+        isSigned={affectsBalance(transaction)}
         color={getAmountColor(transaction)}
       />
       <View style={tw`mt-1`}>

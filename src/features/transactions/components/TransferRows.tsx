@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow, MoneyRow, RowGroup } from '../../../components';
-import { isCredit } from '../transactionAmounts';
+import { isCredit, isUnpostedRefund } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
 import { WalletAmountRow } from './WalletAmountRow';
 
@@ -13,6 +13,7 @@ export function TransferRows({ transaction }: TransferRowsProps) {
   const { t } = useTranslation(['transactionDetail', 'transactions', 'common']);
   const { counterpartyName, kind, merchantName, reference } = transaction;
   const isIncoming = isCredit(transaction);
+  const debitLabel = t(kind === 'refund' ? 'rows.takenFrom' : 'rows.paidFrom');
 
   return (
     <RowGroup>
@@ -32,11 +33,13 @@ export function TransferRows({ transaction }: TransferRowsProps) {
       {reference !== null && (
         <DetailRow label={t('rows.reference')} value={reference} />
       )}
-      <WalletAmountRow
-        label={t(isIncoming ? 'rows.addedTo' : 'rows.paidFrom')}
-        amount={transaction.amount}
-        currency={transaction.currency}
-      />
+      {!isUnpostedRefund(transaction) && (
+        <WalletAmountRow
+          label={isIncoming ? t('rows.addedTo') : debitLabel}
+          amount={transaction.amount}
+          currency={transaction.currency}
+        />
+      )}
       <MoneyRow label={t('common:receipt.fee')} amount="0" />
     </RowGroup>
   );

@@ -1,9 +1,25 @@
-import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import {
+  PERSISTED,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+  useIsOffline,
+} from '../../../api';
+import type { Schemas } from '../../../api';
 
-export function useTransactionDetail(transactionId: string) {
+// A `retry` also changes with no live event: "Allow once" expires, and the daily limit resets.
+const RETRY_POLL_INTERVAL_MS = 15_000;
+const MAX_RETRY_AGE_MS = 2 * RETRY_POLL_INTERVAL_MS;
+
+export type RetryOutlook =
+  | { status: 'checking' }
+  | { status: 'unavailable' }
+  | ({ status: 'current' } & Schemas['RetryOutlook']);
+
+function useDetailQueryOptions(transactionId: string) {
   const api = useApi();
-  return useQuery({
+  return queryOptions({
     queryKey: queryKeys.transaction(transactionId),
     queryFn: () =>
       unwrapResponse(
@@ -13,4 +29,26 @@ export function useTransactionDetail(transactionId: string) {
       ),
     meta: PERSISTED,
   });
+}
+
+export function useTransactionDetail(transactionId: string) {
+  return useQuery(useDetailQueryOptions(transactionId));
+}
+
+/** Returns a declined purchase's `retry`, unless its response is invalidated or too old. */
+export function useRetryOutlook(transactionId: string): RetryOutlook {
+  const isOffline = useIsOffline();
+  const { data, isError, isStale } = useQuery({
+    ...useDetailQueryOptions(transactionId),
+    refetchInterval: RETRY_POLL_INTERVAL_MS,
+    staleTime: MAX_RETRY_AGE_MS,
+  });
+  const retry = data?.purchase?.retry;
+
+  if (isOffline || isError) {
+    return { status: 'unavailable' };
+  }
+  return retry && !isStale
+    ? { status: 'current', ...retry }
+    : { status: 'checking' };
 }

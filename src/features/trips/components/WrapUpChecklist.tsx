@@ -13,7 +13,7 @@ import {
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
-import { HoldRow } from '../../transactions';
+import { HoldRow, groupHoldsByPurchase } from '../../transactions';
 import { RateAgeCaption } from '../../wallets';
 import type { RateQueryState } from '../../wallets';
 import { WrapUpSection } from './WrapUpSection';
@@ -93,8 +93,8 @@ export function WrapUpChecklist({ wrapUp, query }: WrapUpChecklistProps) {
       />
       <WrapUpSection
         title={t('wrapUp.holds.title')}
-        rows={wrapUp.openHolds.map((hold) => (
-          <HoldRow key={hold.transactionId} hold={hold} />
+        rows={groupHoldsByPurchase(wrapUp.openHolds).map((item) => (
+          <HoldRow key={item.hold.transactionId} {...item} />
         ))}
         emptyMessage={t('wrapUp.holds.empty')}
         hint={t('wrapUp.holds.hint')}

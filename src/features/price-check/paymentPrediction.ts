@@ -1,6 +1,6 @@
-// Repeats the server's wallet choice (purchases/authorizations.py), so that it works offline.
+// Repeats the server's wallet choice (purchases/funds.py), so that it works offline.
 import Big from 'big.js';
-import type { Schemas, WalletCurrency } from '../../api';
+import type { WalletCurrency } from '../../api';
 import {
   HOME_CURRENCY,
   WALLET_CURRENCY_FORMATS,
@@ -8,12 +8,11 @@ import {
 } from '../../utils/currencies';
 import { roundDownToMinorUnit } from '../../utils/money';
 import type { Amount } from '../../utils/money';
-import { findWallet, sortByValue } from './walletSelectors';
-import type { Wallet } from './walletSelectors';
+import type { CurrencyRate } from '../rates';
+import { findWallet, sortByValue } from '../wallets';
+import type { Wallet } from '../wallets';
 
 const AUD_DECIMAL_PLACES = WALLET_CURRENCY_FORMATS.AUD.decimalPlaces;
-
-type CurrencyRate = Schemas['CurrencyRate'];
 
 export interface Price {
   amount: string;
@@ -36,7 +35,7 @@ export type PaymentPrediction =
       soldCurrencies: WalletCurrency[];
     }
   /** `missingAUD` is the smallest load that would get the purchase approved. */
-  | { kind: 'declined'; missingAUD: Big };
+  | { kind: 'declined'; missingAUD: Big; debtAUD: Big };
 
 /** What a wallet lacks to pay the price. It is zero or negative if the wallet covers it. */
 interface WalletShortfall {
@@ -50,6 +49,10 @@ export function convertToAud(price: Amount, rate: CurrencyRate): Big {
 
 function getBalance({ wallets }: Funds, currency: WalletCurrency): Big {
   return Big(findWallet(wallets, currency)?.balance ?? 0);
+}
+
+function getMinimum(first: Big, second: Big): Big {
+  return first.lt(second) ? first : second;
 }
 
 /** `rates` lists every wallet currency except AUD. */
@@ -96,7 +99,7 @@ function hasStaleRate(funds: Funds, currency: WalletCurrency): boolean {
 /** Returns how much of `currency` the whole balance of `wallet` buys. */
 function computeBuyAmount(
   funds: Funds,
-  wallet: Wallet,
+  wallet: { balance: Amount; currency: WalletCurrency },
   currency: WalletCurrency
 ): Big {
   return roundDownToMinorUnit(
@@ -146,12 +149,33 @@ function computeMissingAud(
     .minus(getBalance(funds, HOME_CURRENCY));
 }
 
-export function predictPayment(price: Price, funds: Funds): PaymentPrediction {
-  const audCandidate = getShortfall(funds, HOME_CURRENCY, price.amountAUD);
-  const preferredCandidate = isWalletCurrency(price.currency)
-    ? getShortfall(funds, price.currency, price.amount)
-    : audCandidate;
+/**
+ * Returns the smallest load that clears a negative AUD balance, or leaves all wallets worth zero
+ * after the payment. It is zero or negative if no load is needed.
+ */
+function computeUncoveredDebt(
+  funds: Funds,
+  { currency, shortfall }: WalletShortfall
+): Big {
+  const otherWallets = funds.wallets.filter(
+    (wallet) => wallet.currency !== currency
+  );
+  const totalAUD = [...otherWallets, { currency, balance: shortfall.neg() }]
+    .map((wallet) => computeBuyAmount(funds, wallet, HOME_CURRENCY))
+    .reduce((total, valueAUD) => total.plus(valueAUD));
+  return getMinimum(getBalance(funds, HOME_CURRENCY).neg(), totalAUD.neg());
+}
 
+function buildDecline(funds: Funds, missingAUD: Big): PaymentPrediction {
+  const debtAUD = getMinimum(getBalance(funds, HOME_CURRENCY), Big(0)).abs();
+  return { kind: 'declined', missingAUD, debtAUD };
+}
+
+function predictFunding(
+  funds: Funds,
+  preferredCandidate: WalletShortfall,
+  audCandidate: WalletShortfall
+): PaymentPrediction {
   for (const { currency, shortfall } of [preferredCandidate, audCandidate]) {
     if (shortfall.lte(0)) {
       return { kind: 'wallet', currency, remainingBalance: shortfall.abs() };
@@ -161,16 +185,26 @@ export function predictPayment(price: Price, funds: Funds): PaymentPrediction {
     !funds.usesOtherWallets ||
     hasStaleRate(funds, preferredCandidate.currency)
   ) {
-    return { kind: 'declined', missingAUD: audCandidate.shortfall };
+    return buildDecline(funds, audCandidate.shortfall);
   }
 
   const missingAUD = computeMissingAud(funds, preferredCandidate);
   return (
-    predictFundingSwaps(funds, preferredCandidate) ?? {
-      kind: 'declined',
-      missingAUD: missingAUD.lt(audCandidate.shortfall)
-        ? missingAUD
-        : audCandidate.shortfall,
-    }
+    predictFundingSwaps(funds, preferredCandidate) ??
+    buildDecline(funds, getMinimum(missingAUD, audCandidate.shortfall))
   );
+}
+
+export function predictPayment(price: Price, funds: Funds): PaymentPrediction {
+  const audCandidate = getShortfall(funds, HOME_CURRENCY, price.amountAUD);
+  const preferredCandidate = isWalletCurrency(price.currency)
+    ? getShortfall(funds, price.currency, price.amount)
+    : audCandidate;
+
+  const prediction = predictFunding(funds, preferredCandidate, audCandidate);
+  const missingAUD = prediction.kind === 'declined' ? prediction.missingAUD : 0;
+  const uncoveredDebtAUD = computeUncoveredDebt(funds, preferredCandidate);
+  return uncoveredDebtAUD.gt(missingAUD)
+    ? buildDecline(funds, uncoveredDebtAUD)
+    : prediction;
 }

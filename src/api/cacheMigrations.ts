@@ -1,0 +1,70 @@
+// Upgrades the responses that an earlier release stored, so that they still open offline.
+import type { InfiniteData } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type { CursorPage } from './pagination';
+import type { Schemas } from './types';
+
+/** Raise it, and add a migration, when a persisted response changes shape. */
+export const CACHE_FORMAT_VERSION = '2';
+
+type TransactionPages = InfiniteData<CursorPage<Schemas['Transaction']>>;
+
+function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {
+  return cards.map((card) => ({
+    ...card,
+    dailyLimitRemainingAUD: null,
+    dailyLimitResetsAt: new Date(0).toISOString(),
+  }));
+}
+
+function migrateTransactionPages(data: TransactionPages): TransactionPages {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    results: page.results.map((row) => ({ ...row, isChargeReversed: false })),
+  }));
+  return { ...data, pages };
+}
+
+function migrateTransactionDetail(
+  transaction: Schemas['TransactionDetail']
+): Schemas['TransactionDetail'] {
+  const { localAmount, purchase, state } = transaction;
+  return {
+    ...transaction,
+    creditKind: null,
+    isChargeReversed: false,
+    purchase: purchase && {
+      ...purchase,
+      capturedAmount: state === 'settled' && localAmount ? localAmount : '0',
+      fallbackHeldAmountAUD: '0',
+      operatorFee: '0',
+      retry: null,
+      timeline: [],
+    },
+  };
+}
+
+function migrateData(resource: unknown, data: unknown): unknown {
+  switch (resource) {
+    case 'cards':
+      return migrateCards(data as Schemas['Card'][]);
+    case 'transactions':
+      return migrateTransactionPages(data as TransactionPages);
+    case 'transaction':
+      return migrateTransactionDetail(data as Schemas['TransactionDetail']);
+    default:
+      return data;
+  }
+}
+
+/** Parses a stored cache and upgrades format 1. The persister discards any other old format. */
+export function deserializeCache(json: string): PersistedClient {
+  const client: PersistedClient = JSON.parse(json);
+  if (client.buster === '1') {
+    for (const { queryKey, state } of client.clientState.queries) {
+      state.data = migrateData(queryKey[0], state.data);
+    }
+    client.buster = '2';
+  }
+  return client;
+}

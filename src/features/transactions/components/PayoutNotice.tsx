@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components';
+import type { TransactionDetail } from '../types';
+
+interface PayoutNoticeProps {
+  transaction: TransactionDetail;
+}
+
+export function PayoutNotice({ transaction }: PayoutNoticeProps) {
+  const { t } = useTranslation('transactionDetail');
+  const { payoutReturnReason: reason, state } = transaction;
+
+  if (state === 'pending') {
+    return (
+      <Notice
+        title={t('payoutPending.title')}
+        message={t('payoutPending.message')}
+      />
+    );
+  }
+  if (state === 'reversed') {
+    return (
+      <Notice
+        color="warning"
+        title={
+          reason
+            ? t('payoutReturned.titleWithReason', { reason })
+            : t('payoutReturned.title')
+        }
+        message={t('payoutReturned.message')}
+      />
+    );
+  }
+  return null;
+}

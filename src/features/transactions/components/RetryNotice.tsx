@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
+import { isIssuerReason } from '../declineFixes';
+import type { RetryOutlook } from '../hooks/useTransactionDetail';
+
+interface RetryNoticeProps {
+  outlook: RetryOutlook;
+}
+
+export function RetryNotice({ outlook }: RetryNoticeProps) {
+  const { t } = useTranslation('transactionDetail', { keyPrefix: 'retry' });
+  if (outlook.status !== 'current') {
+    return <Notice message={t(outlook.status)} />;
+  }
+
+  const { blocker, debtAUD, shortfallAUD } = outlook;
+  if (blocker === null) {
+    return <Notice color="success" message={t('approved')} />;
+  }
+  if (isIssuerReason(blocker)) {
+    return null;
+  }
+  const shortfall = formatMoney(shortfallAUD ?? '0', HOME_CURRENCY);
+  if (debtAUD !== null) {
+    return (
+      <Notice
+        color="warning"
+        title={t('debt.title', { debt: formatMoney(debtAUD, HOME_CURRENCY) })}
+        message={t('debt.message', { shortfall })}
+      />
+    );
+  }
+  return (
+    <Notice color="warning" message={t(`blockers.${blocker}`, { shortfall })} />
+  );
+}
