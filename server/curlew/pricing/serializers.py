@@ -30,8 +30,3 @@ class AccountLimitsSerializer(CamelCaseSerializer):
 class PricingSerializer(CamelCaseSerializer):
     fees = FeesSerializer()
     limits = AccountLimitsSerializer()
-
-
-class SupportContactSerializer(CamelCaseSerializer):
-    email = serializers.EmailField()
-    phone = serializers.CharField()

@@ -2,7 +2,4 @@ from django.urls import path
 
 from curlew.pricing import views
 
-urlpatterns = [
-    path("pricing", views.PricingView.as_view()),
-    path("support", views.SupportContactView.as_view()),
-]
+urlpatterns = [path("pricing", views.PricingView.as_view())]
