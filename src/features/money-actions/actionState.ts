@@ -9,8 +9,10 @@ export type ActionOutcome =
   | { status: 'cancelled' };
 
 /**
- * idle -> submitting -> checking, if the request fails -> finished -> the outcome's status.
- * An outcome is final, so from there the user can submit again under a new key.
+ * idle -> submitting -> (checking) -> finished -> succeeded, rejected or cancelled
+ *
+ * `checking` follows a request that failed with no known outcome. `finished` has an outcome that
+ * the screen has not shown yet. Every outcome is final, so the next attempt takes a new key.
  */
 type ActionState<Input> =
   | { status: 'idle' }

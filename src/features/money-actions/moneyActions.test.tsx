@@ -120,6 +120,19 @@ test('changing the form after a cancellation restores its own button', async () 
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
 });
 
+test('a cancelled swap whose quote has expired is confirmed at a new rate', async () => {
+  const { api } = await prepareSwap();
+  deferNextRequest(api, '/swaps');
+  await pressButton('Confirm');
+  await advanceTime(31_000);
+  await screen.findByText(CANCELLED_TITLE);
+
+  await pressButton('Refresh rate');
+  await pressButton('Confirm');
+
+  expect(screen.getByText('Added to your EUR wallet')).toBeVisible();
+});
+
 describe('the outcome stays unknown', () => {
   let api;
 

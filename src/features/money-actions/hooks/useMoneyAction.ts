@@ -10,7 +10,7 @@ import { ApiError, CancelledError } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import type { StepUpProof } from '../../device-auth';
 import { IDLE, reduceActionState } from '../actionState';
-import type { Attempt, ActionOutcome } from '../actionState';
+import type { ActionOutcome, Attempt } from '../actionState';
 import { useKeyCancellation } from './useKeyCancellation';
 import { usePreventBack } from './usePreventBack';
 import { useUnresolvedActionStore } from './useUnresolvedActions';

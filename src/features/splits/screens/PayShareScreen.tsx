@@ -44,12 +44,6 @@ export function PayShareScreen({
     !quoteState.isExpired &&
     !(homeWallet && isOverdrawn(homeWallet));
 
-  // Clearing a cancelled attempt restores the button's label, which shows the new `cost`.
-  function refreshQuote(): void {
-    quoteState.refresh();
-    payAction.clearError();
-  }
-
   return (
     <Screen
       title={t('pay.title')}
@@ -58,9 +52,7 @@ export function PayShareScreen({
       footer={
         <>
           {!payAction.isLocked && !isInsufficient && (
-            <RefreshRateButton
-              quoteState={{ ...quoteState, refresh: refreshQuote }}
-            />
+            <RefreshRateButton quoteState={quoteState} />
           )}
           {isInsufficient && <TopUpButton currency={sourceCurrency} />}
           <MoneyActionButton
