@@ -5355,7 +5355,7 @@ components:
           description: What to load after a decline for insufficient funds.
         retry:
           allOf:
-          - $ref: '#/components/schemas/RetryOutlook'
+          - $ref: '#/components/schemas/RetryPrediction'
           nullable: true
           readOnly: true
         fundingSwaps:
@@ -5812,7 +5812,7 @@ components:
       - code
       - codeId
       - newPassword
-    RetryOutlook:
+    RetryPrediction:
       type: object
       properties:
         blocker:

@@ -53,11 +53,12 @@ class Allocation:
 
 
 @dataclass(frozen=True)
-class FundSource:
+class IncreaseSource:
     """Where an increase of a purchase comes from."""
 
     wallet: Wallet
-    is_approved_from_aud: bool
+    # Whether AUD covers the whole increase, whatever `wallet` has.
+    is_from_aud: bool
     # Its rate prices the part that AUD covers.
     event_amount: CardAmount
 
@@ -90,14 +91,16 @@ def find_paying_currency(purchase: Purchase | None, totals: PurchaseTotals) -> s
 
 def _resize_fallback(fallback: CardAmount, local: Decimal, rate_source: CardAmount) -> CardAmount:
     """Shrink `fallback` to `local` at its own rate, or grow it at the rate of `rate_source`."""
-    return fallback.prorate_amount(local) + rate_source.price_amount(local - fallback.local)
+    return fallback.prorate_amount(local) + rate_source.convert_at_rate(local - fallback.local)
 
 
-def allocate_totals(totals: PurchaseTotals, previous: Allocation, source: FundSource) -> Allocation:
+def allocate_totals(
+    totals: PurchaseTotals, previous: Allocation, source: IncreaseSource
+) -> Allocation:
     """Return the allocation of `totals` that follows `previous`.
 
-    An increase takes what a foreign wallet has and the rest from AUD, unless it is a hold that was
-    approved from AUD. A decrease goes back to AUD first.
+    An increase takes what a foreign wallet has, and the rest from AUD. A decrease goes back to
+    AUD first.
     """
     wallet = source.wallet
     total_held = totals.held.get_wallet_amount(wallet.currency)
@@ -105,16 +108,15 @@ def allocate_totals(totals: PurchaseTotals, previous: Allocation, source: FundSo
     if wallet.currency == HOME_CURRENCY:
         return Allocation(HOME_CURRENCY, total_held, total_debited)
 
+    held, debited = previous.held, previous.debited
+    if not source.is_from_aud:
+        debit_increase = max(total_debited - debited - previous.fallback_debited.local, ZERO)
+        debited += debit_increase
+        held = max(held - debit_increase, total_held - previous.fallback_held.local, ZERO)
+
     funds = wallet.balance + previous.wallet_amount
-    debit_increase = max(total_debited - previous.debited - previous.fallback_debited.local, ZERO)
-    debited = min(previous.debited + debit_increase, total_debited, funds)
-
-    held = max(previous.held - debit_increase, ZERO)
-    hold_increase = total_held - held - previous.fallback_held.local
-    if hold_increase > 0 and not source.is_approved_from_aud:
-        held += hold_increase
+    debited = min(debited, total_debited, funds)
     held = min(held, total_held, funds - debited)
-
     return Allocation(
         wallet.currency,
         held,

@@ -26,7 +26,7 @@ class CardAmount:
     def __bool__(self) -> bool:
         return bool(self.local or self.aud)
 
-    def deduct_amount(self, other: "CardAmount") -> "CardAmount":
+    def subtract_or_zero(self, other: "CardAmount") -> "CardAmount":
         """Return the difference, or zero at any rate if `other` covers the local amount."""
         if other.local >= self.local:
             return ZERO_AMOUNT
@@ -36,7 +36,7 @@ class CardAmount:
         """Return the lower `local` and the lower `aud` of this amount and `limit`."""
         return CardAmount(min(self.local, limit.local), min(self.aud, limit.aud))
 
-    def price_amount(self, local: Decimal) -> "CardAmount":
+    def convert_at_rate(self, local: Decimal) -> "CardAmount":
         """Return `local` at the rate of this amount, or zero if `local` is negative."""
         if local <= 0:
             return ZERO_AMOUNT
@@ -44,7 +44,7 @@ class CardAmount:
 
     def prorate_amount(self, local: Decimal) -> "CardAmount":
         """Return the part of this amount that is worth `local`, from zero to the whole."""
-        return self if local >= self.local else self.price_amount(local)
+        return self if local >= self.local else self.convert_at_rate(local)
 
     def compute_rate(self, local_currency: str) -> Decimal | None:
         """Return AUD per local unit, or None if nothing is converted."""

@@ -1,31 +1,30 @@
 """Decides a request from the issuer. Nothing here writes to the database."""
 
-from dataclasses import dataclass, replace
+from copy import copy
+from dataclasses import dataclass
 from decimal import Decimal
 
-from curlew.cards.models import Card
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, get_minor_unit
 from curlew.purchases.allocation import find_paying_currency, get_allocation
-from curlew.purchases.amounts import get_iso_minor_unit, get_wallet_currency
+from curlew.purchases.amounts import CardAmount, get_iso_minor_unit, get_wallet_currency
 from curlew.purchases.controls import find_control_violation
-from curlew.purchases.events import CardEvent, build_issuer_event
+from curlew.purchases.events import list_effective_events
 from curlew.purchases.funds import Funding, Funds, Price, find_smallest_amount, load_funds
-from curlew.purchases.models import DeclineReason
+from curlew.purchases.models import DeclineReason, IssuerEvent
 from curlew.purchases.records import PurchaseRecords
 from curlew.purchases.replay import (
     MAX_LOCAL_AMOUNT,
     compute_totals,
     convert_event_amount,
-    list_effective_events,
 )
 from curlew.rates.rate_table import get_indicative_rates
 
 
 @dataclass(frozen=True)
 class Approval:
-    # The request, with lower amounts if it is approved in part.
-    event: CardEvent
+    # Less than the request's amount if it is approved in part.
+    amount: CardAmount
     funding: Funding
 
 
@@ -36,49 +35,52 @@ class Decline:
     shortfall_aud: Decimal | None = None
 
 
-def _compute_price(event: CardEvent, card: Card, records: PurchaseRecords) -> Price:
+def _compute_price(event: IssuerEvent, records: PurchaseRecords) -> Price:
     """Return what `event` needs beyond what its purchase already holds or has captured.
 
     A late request whose hold has since ended adds nothing to the totals, but still needs funds.
     """
     if not event.amount:
         return Price(HOME_CURRENCY, ZERO, ZERO)
-    request = build_issuer_event(event, card, records.events)
-    events = list_effective_events([*records.events, request])
+    events = list_effective_events([*records.events, event])
     totals = compute_totals(events)
-    requested = convert_event_amount(request, events, totals.local_currency)
+    requested = convert_event_amount(event, events, totals.local_currency)
 
     currency = find_paying_currency(records.purchase, totals)
     if records.purchase is None or currency is None:
         currency = get_wallet_currency(totals.local_currency)
         required = max(totals.charged, requested)
-        return Price(currency, required.get_wallet_amount(currency), required.aud)
+        amount, amount_aud = required.get_wallet_amount(currency), required.aud
+    else:
+        total = max(totals.get_charged_amount(currency), requested.get_wallet_amount(currency))
+        amount = max(total - get_allocation(records.purchase).total_amount, ZERO)
+        amount_aud = amount if currency == HOME_CURRENCY else requested.convert_at_rate(amount).aud
 
-    total_amount = max(totals.get_charged_amount(currency), requested.get_wallet_amount(currency))
-    amount = max(total_amount - get_allocation(records.purchase).total_amount, ZERO)
-    amount_aud = amount if currency == HOME_CURRENCY else requested.price_amount(amount).aud
-    return Price(currency, amount, amount_aud)
+    if currency == event.local_currency:
+        return Price(currency, amount, amount_aud)
+    return Price(HOME_CURRENCY, amount_aud, amount_aud)
 
 
 def _decide_whole_amount(
-    event: CardEvent, card: Card, records: PurchaseRecords, funds: Funds
+    event: IssuerEvent, records: PurchaseRecords, funds: Funds
 ) -> Approval | Decline:
-    price = _compute_price(event, card, records)
-    if reason := find_control_violation(event, card, records.purchase, price.amount_aud):
+    price = _compute_price(event, records)
+    if reason := find_control_violation(event, records.purchase, price.amount_aud):
         return Decline(reason)
     funding = funds.plan_funding(price)
-    return Approval(event, funding) if funding else Decline(DeclineReason.INSUFFICIENT_FUNDS)
+    return Approval(event.amount, funding) if funding else Decline(DeclineReason.INSUFFICIENT_FUNDS)
 
 
 def _find_partial_approval(
-    event: CardEvent, card: Card, records: PurchaseRecords, funds: Funds
+    event: IssuerEvent, records: PurchaseRecords, funds: Funds
 ) -> Approval | None:
     """Return the approval of the largest part of `event` that passes, or None."""
 
     def decide_part(local_amount: Decimal) -> Approval | Decline:
         amount = event.amount.prorate_amount(local_amount)
-        part = replace(event, local_amount=amount.local, billing_amount=amount.aud)
-        return _decide_whole_amount(part, card, records, funds)
+        part = copy(event)
+        part.local_amount, part.billing_amount = amount.local, amount.aud
+        return _decide_whole_amount(part, records, funds)
 
     unit = get_iso_minor_unit(event.local_currency)
     smallest_declined_amount = find_smallest_amount(
@@ -87,31 +89,34 @@ def _find_partial_approval(
         max_amount=event.local_amount,
     )
     decision = decide_part(smallest_declined_amount - unit)
-    return decision if isinstance(decision, Approval) and decision.event.billing_amount else None
+    return decision if isinstance(decision, Approval) and decision.amount.aud else None
 
 
-def decide_request(event: CardEvent, card: Card, records: PurchaseRecords) -> Approval | Decline:
-    price = _compute_price(event, card, records)
+def decide_request(event: IssuerEvent, records: PurchaseRecords) -> Approval | Decline:
+    price = _compute_price(event, records)
     funds = load_funds(
         records.wallets.values(),
         price_currency=price.currency,
-        allows_swaps=card.uses_other_wallets,
+        allows_swaps=event.card.uses_other_wallets,
     )
-    decision = _decide_whole_amount(event, card, records, funds)
+    decision = _decide_whole_amount(event, records, funds)
     if isinstance(decision, Decline) and event.allows_partial_approval:
-        decision = _find_partial_approval(event, card, records, funds) or decision
+        decision = _find_partial_approval(event, records, funds) or decision
     if decision == Decline(DeclineReason.INSUFFICIENT_FUNDS):
         return Decline(DeclineReason.INSUFFICIENT_FUNDS, funds.compute_shortfall_aud(price))
     return decision
 
 
-def compute_available_amount(card: Card, records: PurchaseRecords, currency: str) -> Decimal:
-    """Return the largest payment in the wallet `currency` that the funds cover.
+def compute_available_amount(event: IssuerEvent, records: PurchaseRecords) -> Decimal:
+    """Return the largest payment in `event.wallet_currency` that the funds cover.
 
     An inquiry carries no network rate, so the AUD wallet counts at the reference rate.
     """
+    currency = event.wallet_currency
     funds = load_funds(
-        records.wallets.values(), price_currency=currency, allows_swaps=card.uses_other_wallets
+        records.wallets.values(),
+        price_currency=currency,
+        allows_swaps=event.card.uses_other_wallets,
     )
     rates = get_indicative_rates([currency])
 

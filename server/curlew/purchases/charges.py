@@ -18,10 +18,9 @@ from curlew.ledger.models import (
     TransactionState,
 )
 from curlew.ledger.selectors import get_wallet
-from curlew.purchases.allocation import Allocation, FundSource, allocate_totals, get_allocation
+from curlew.purchases.allocation import Allocation, IncreaseSource, allocate_totals, get_allocation
 from curlew.purchases.amounts import CardAmount, sum_amounts
-from curlew.purchases.events import is_dcc_payment
-from curlew.purchases.models import Purchase
+from curlew.purchases.models import Purchase, is_dcc_payment
 from curlew.purchases.records import get_merchant_details
 from curlew.purchases.totals import PurchaseTotals
 
@@ -104,7 +103,7 @@ def _post_difference(transaction: Transaction, before: Allocation, after: Alloca
     post_entry(postings, allow_overdraft=True)
 
 
-def update_charges(purchase: Purchase, totals: PurchaseTotals, source: FundSource) -> None:
+def update_charges(purchase: Purchase, totals: PurchaseTotals, source: IncreaseSource) -> None:
     """Post the change that makes `source` pay `totals`. The caller saves `purchase`."""
     transaction, wallet = purchase.transaction, source.wallet
     previous = get_allocation(purchase)

@@ -7,7 +7,6 @@ from django.utils import timezone
 from curlew.cards.models import Card, CardState
 from curlew.core.dates import get_start_of_today
 from curlew.core.money import ZERO
-from curlew.purchases.events import CardEvent
 from curlew.purchases.models import DeclineReason, IssuerEvent, PaymentChannel, Purchase
 
 DECLINE_REASONS_BY_CARD_STATE: dict[str, DeclineReason] = {
@@ -16,10 +15,10 @@ DECLINE_REASONS_BY_CARD_STATE: dict[str, DeclineReason] = {
 }
 
 
-def _requires_dcc_allowance(event: CardEvent, card: Card, purchase: Purchase | None) -> bool:
+def _requires_dcc_allowance(event: IssuerEvent, purchase: Purchase | None) -> bool:
     # An open DCC hold has already passed the block.
     has_dcc_hold = purchase is not None and purchase.is_dcc and purchase.held_amount > 0
-    return card.is_dcc_blocked and event.is_dcc and not has_dcc_hold
+    return event.card.is_dcc_blocked and event.is_dcc and not has_dcc_hold
 
 
 def _has_dcc_allowance(card: Card) -> bool:
@@ -27,9 +26,10 @@ def _has_dcc_allowance(card: Card) -> bool:
 
 
 def find_control_violation(
-    event: CardEvent, card: Card, purchase: Purchase | None, requested_aud: Decimal
+    event: IssuerEvent, purchase: Purchase | None, requested_aud: Decimal
 ) -> DeclineReason | None:
-    """Return why `card` may not spend `requested_aud` more on `purchase`, or None."""
+    """Return why the card of `event` may not spend `requested_aud` more on `purchase`, or None."""
+    card = event.card
     if card.state != CardState.ACTIVE:
         return DECLINE_REASONS_BY_CARD_STATE.get(card.state, DeclineReason.CARD_INACTIVE)
     if event.payment_channel == PaymentChannel.ONLINE and not card.is_online_enabled:
@@ -40,7 +40,7 @@ def find_control_violation(
         return DeclineReason.ATM_DISABLED
     if requested_aud == 0:
         return None
-    if _requires_dcc_allowance(event, card, purchase) and not _has_dcc_allowance(card):
+    if _requires_dcc_allowance(event, purchase) and not _has_dcc_allowance(card):
         return DeclineReason.DCC_BLOCKED
     remaining_aud = card.daily_limit_remaining_aud
     if remaining_aud is not None and requested_aud > remaining_aud:
@@ -48,11 +48,11 @@ def find_control_violation(
     return None
 
 
-def consume_dcc_allowance(event: CardEvent, card: Card, purchase: Purchase | None) -> None:
+def consume_dcc_allowance(event: IssuerEvent, purchase: Purchase | None) -> None:
     """End "Allow once" if the approved `event` needed it."""
-    if _requires_dcc_allowance(event, card, purchase):
-        card.dcc_allowed_until = None
-        card.save(update_fields=["dcc_allowed_until"])
+    if _requires_dcc_allowance(event, purchase):
+        event.card.dcc_allowed_until = None
+        event.card.save(update_fields=["dcc_allowed_until"])
 
 
 def add_daily_spend(card: Card, events: list[IssuerEvent], change_aud: Decimal) -> Decimal:

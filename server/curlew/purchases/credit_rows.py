@@ -54,6 +54,9 @@ class CreditRows:
             if credit.kind == kind and credit.transaction.state == TransactionState.PENDING
         )
         credit = next(pending_credits, None) or self._build_credit(kind)
+        # A refund that was matched late brings its own pending row.
+        for duplicate in list(pending_credits):
+            self._save_credit(duplicate, TransactionState.REVERSED)
         wallet_amount = amount.get_wallet_amount(currency)
         if wallet_amount == credit.transaction.amount:
             return
@@ -65,22 +68,23 @@ class CreditRows:
 
     def post_credits(self, kind: CreditKind, amounts: WalletAmounts) -> None:
         """Add each of the signed `amounts` to its wallet, as a settled row of `kind`."""
-        parent = None
+        first_credit_row = None
         for currency, amount in amounts.items():
             if amount.get_wallet_amount(currency) == 0:
                 continue
-            is_credit = amount.get_wallet_amount(currency) > 0
-            credit = (self._find_ended_credit() if is_credit else None) or self._build_credit(kind)
-            credit.kind = kind
+            credit = self._build_credit(kind)
+            if amount.get_wallet_amount(currency) > 0:
+                credit = self._find_just_reversed_credit() or credit
+                credit.kind = kind
+                credit.transaction.parent = first_credit_row
+                first_credit_row = first_credit_row or credit.transaction
             self._set_amount(credit.transaction, currency, amount)
-            if is_credit:
-                credit.transaction.parent, parent = parent, parent or credit.transaction
             self._save_credit(credit, TransactionState.SETTLED)
             post_transaction(
                 credit.transaction, counter_account=SOURCE_ACCOUNTS[kind], allow_overdraft=True
             )
 
-    def _find_ended_credit(self) -> PurchaseCredit | None:
+    def _find_just_reversed_credit(self) -> PurchaseCredit | None:
         """Return a pending row that has just ended, so that its money arrives in the same row."""
         for credit in self.changed_credits:
             if credit.transaction.state == TransactionState.REVERSED:

@@ -50,7 +50,7 @@ class RefundPlan:
 def _plan_refunds(
     records: PurchaseRecords, totals: PurchaseTotals, excess_refunds: list[ExcessRefund]
 ) -> RefundPlan:
-    if records.purchase is None:
+    if records.purchase is None or not totals.is_purchase:
         currency = get_wallet_currency(totals.local_currency)
         limits = split_by_wallet(totals.allowed_refunds, currency)
     else:
@@ -65,7 +65,7 @@ def _plan_refunds(
     return RefundPlan(currency, limits, total, automatic, approved, excess)
 
 
-def _recover_dispute_credits(rows: CreditRows, plan: RefundPlan) -> WalletAmounts:
+def _post_dispute_recoveries(rows: CreditRows, plan: RefundPlan) -> WalletAmounts:
     """Repay Curlew from refunds that a dispute has already credited, and return the rest."""
     disputed = rows.sum_by_wallet(CreditKind.DISPUTE)
     remainders = dict(plan.automatic)
@@ -122,7 +122,7 @@ def update_credits(
     rows.set_pending_amount(CreditKind.ANNOUNCED, plan.wallet_currency, totals.announced)
     rows.set_pending_amount(CreditKind.IN_REVIEW, HOME_CURRENCY, plan.excess)
 
-    targets = _recover_dispute_credits(rows, plan)
+    targets = _post_dispute_recoveries(rows, plan)
     targets[HOME_CURRENCY] += plan.operator_approved
     rows.post_credits(CreditKind.REFUND, _compute_changes(records, rows, targets))
 

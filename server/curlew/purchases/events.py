@@ -1,108 +1,60 @@
-"""An incoming issuer event."""
+"""Orders a purchase's issuer events by when they occurred."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
 
 from django.utils import timezone
 
-from curlew.cards.models import Card
-from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
-from curlew.core.money import ZERO
-from curlew.ledger.models import MerchantCategory
-from curlew.purchases.amounts import CardAmount
-from curlew.purchases.merchants import Merchant, get_merchant_category, is_cash_mcc
-from curlew.purchases.models import EventType, IssuerEvent, PaymentChannel
+from curlew.purchases.models import CHARGE_TYPES, REQUEST_TYPES, EventType, IssuerEvent
 
+# Among events with the same `occurred_at`, a release precedes a request, so that it frees no
+# hold that it may not have seen.
+TIE_RANKS = {event_type: rank for rank, event_type in enumerate(EventType.values)}
 # The events which show that a purchase's first request has been made.
 OPENING_TYPES = (EventType.AUTHORIZATION, EventType.PURCHASE, EventType.ADVICE, EventType.DECLINE)
 
 
-def is_dcc_payment(local_currency: str, merchant_country: str, payment_channel: str) -> bool:
-    # An online shop abroad that lists its prices in AUD converts nothing.
-    return (
-        local_currency == HOME_CURRENCY
-        and merchant_country not in ("", HOME_COUNTRY)
-        and payment_channel != PaymentChannel.ONLINE
-    )
+def infer_occurred_at(event_type: str, recorded_events: Sequence[IssuerEvent]) -> datetime:
+    """Return a time that places an undated event after the `recorded_events` of its reference.
 
-
-@dataclass(frozen=True)
-class CardEvent:
-    id: str
-    type: str
-    card_ref: str
-    authorization_ref: str
-    local_amount: Decimal
-    local_currency: str
-    billing_amount: Decimal
-    payment_channel: str
-    merchant: Merchant
-    is_final: bool = False
-    occurred_at: datetime | None = None
-    operator_fee: Decimal = ZERO
-    allows_partial_approval: bool = False
-    token_ref: str = ""
-    # On a `decline` only.
-    request_id: str = ""
-    decline_reason: str = ""
-
-    @property
-    def amount(self) -> CardAmount:
-        return CardAmount(self.local_amount, self.billing_amount)
-
-    @property
-    def is_cash(self) -> bool:
-        return self.payment_channel == PaymentChannel.ATM or is_cash_mcc(self.merchant.mcc)
-
-    @property
-    def is_dcc(self) -> bool:
-        return is_dcc_payment(self.local_currency, self.merchant.country, self.payment_channel)
-
-    @property
-    def merchant_category(self) -> MerchantCategory:
-        # An ATM in a hotel can carry the hotel's code, and must not earn cash back.
-        return MerchantCategory.OTHER if self.is_cash else get_merchant_category(self.merchant.mcc)
-
-    @property
-    def listed_at(self) -> datetime:
-        """The date of the history rows that this event creates, which is never in the future."""
-        now = timezone.now()
-        return min(self.occurred_at or now, now)
-
-
-def _choose_replay_time(event: CardEvent, recorded_events: Sequence[IssuerEvent]) -> datetime:
-    """Return `event.occurred_at`, or a time that orders an undated `event` by its arrival.
-
-    A purchase's first request precedes the events that were delivered ahead of it.
+    A purchase's first request is placed before them, because they overtook it.
     """
-    if event.occurred_at is not None:
-        return event.occurred_at
-    now = timezone.now()
-    is_opened = any(other.type in OPENING_TYPES and other.amount for other in recorded_events)
-    if event.type in OPENING_TYPES and not is_opened:
-        return min([now, *(other.occurred_at - timedelta.resolution for other in recorded_events)])
-    return max([now, *(other.occurred_at + timedelta.resolution for other in recorded_events)])
+    now, tick = timezone.now(), timedelta.resolution
+    is_opened = any(event.type in OPENING_TYPES and event.amount for event in recorded_events)
+    if event_type in OPENING_TYPES and not is_opened:
+        return min([now, *(event.occurred_at - tick for event in recorded_events)])
+    return max([now, *(event.occurred_at + tick for event in recorded_events)])
 
 
-def build_issuer_event(
-    event: CardEvent, card: Card, recorded_events: Sequence[IssuerEvent]
-) -> IssuerEvent:
-    """Return the unsaved record of `event`. `recorded_events` have its `authorization_ref`."""
-    return IssuerEvent(
-        issuer_ref=event.id,
-        user_id=card.user_id,
-        card=card,
-        authorization_ref=event.authorization_ref,
-        type=event.type,
-        occurred_at=_choose_replay_time(event, recorded_events),
-        local_amount=event.local_amount,
-        local_currency=event.local_currency,
-        billing_amount=event.billing_amount,
-        operator_fee=min(event.operator_fee, event.local_amount),
-        is_final=event.is_final,
-        token_ref=event.token_ref,
-        request_ref=event.request_id,
-        issuer_decline_reason=event.decline_reason,
+def get_sort_key(event: IssuerEvent) -> tuple[datetime, int, Decimal, str]:
+    return event.occurred_at, TIE_RANKS[event.type], event.billing_amount, event.issuer_ref
+
+
+def list_effective_events(events: Sequence[IssuerEvent]) -> list[IssuerEvent]:
+    """Return `events` in replay order, without declines and the requests that were declined."""
+    voided_refs = {event.request_ref for event in events}
+    effective_events = [
+        event
+        for event in sorted(events, key=get_sort_key)
+        if event.is_approved
+        and event.type != EventType.DECLINE
+        and not (event.type in REQUEST_TYPES and event.issuer_ref in voided_refs)
+    ]
+    # The first authorization wins every tie, because the other events presuppose it.
+    first_authorization = next(
+        (
+            event
+            for event in list_charges(effective_events)
+            if event.type == EventType.AUTHORIZATION
+        ),
+        None,
     )
+    return sorted(
+        effective_events, key=lambda event: (event.occurred_at, event is not first_authorization)
+    )
+
+
+def list_charges(events: Iterable[IssuerEvent]) -> list[IssuerEvent]:
+    """Return those of `events` that hold or debit an amount."""
+    return [event for event in events if event.type in CHARGE_TYPES and event.amount]

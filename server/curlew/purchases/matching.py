@@ -1,28 +1,31 @@
-"""Matches refunds that name no purchase to one, by merchant, currency and amount."""
+"""Matches refunds that name no purchase to one, by merchant, currency and amount.
+
+A match reads only the events that occurred before the refund, and is repeated when one of those
+arrives late, so the order of delivery does not matter.
+"""
 
 from collections import defaultdict
 from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
-from uuid import UUID
 
-from django.db.models import Sum
+from django.db.models import Q, Sum
 
 from curlew.core.dates import get_start_of_today
 from curlew.core.money import ZERO
-from curlew.core.search import normalize_search_text
-from curlew.ledger.models import Transaction
-from curlew.purchases.events import CardEvent
+from curlew.purchases.events import get_sort_key, list_charges, list_effective_events
 from curlew.purchases.models import (
     MATCHED_TYPES,
     EventType,
     ExcessRefund,
+    ExcessRefundState,
     IssuerEvent,
     Purchase,
     PurchaseCredit,
 )
 from curlew.purchases.records import PurchaseRecords
 from curlew.purchases.replay import compute_totals
+from curlew.purchases.selectors import list_issuer_events
 from curlew.purchases.totals import PurchaseTotals
 
 DAILY_UNMATCHED_REFUND_ALLOWANCE_AUD = Decimal(500)
@@ -32,6 +35,7 @@ class Match(NamedTuple):
     """A reference that can take an event. The greatest Match is the best."""
 
     is_announced: bool
+    is_captured: bool
     is_exact_amount: bool
     # Otherwise the dispute would credit what the refund has credited to an equal purchase.
     is_disputed: bool
@@ -39,42 +43,31 @@ class Match(NamedTuple):
     authorization_ref: str
 
 
-def _is_same_merchant(transaction: Transaction, event: CardEvent) -> bool:
-    merchant_name = normalize_search_text(event.merchant.name)
-    return normalize_search_text(transaction.merchant_name) == merchant_name
+def _has_charges(event: IssuerEvent, authorization_ref: str) -> bool:
+    events = list_issuer_events(user_id=event.user_id, authorization_ref=authorization_ref)
+    return bool(list_charges(list_effective_events(events)))
 
 
-def _list_merchant_purchases(user_id: UUID, event: CardEvent) -> list[Purchase]:
-    purchases = Purchase.objects.filter(
-        is_declined=False,
-        transaction__user_id=user_id,
-        transaction__local_currency=event.local_currency,
-        transaction__local_amount__gte=event.local_amount,
-        transaction__search_text__contains=normalize_search_text(event.merchant.name),
-    ).select_related("transaction")
-    return [purchase for purchase in purchases if _is_same_merchant(purchase.transaction, event)]
-
-
-def _list_unmatched_refs(user_id: UUID, event: CardEvent) -> list[str]:
-    credits = PurchaseCredit.objects.filter(user_id=user_id, purchase=None)
-    return [
-        credit.authorization_ref
-        for credit in credits.select_related("transaction")
-        if _is_same_merchant(credit.transaction, event)
-    ]
-
-
-def _group_events_by_ref(user_id: UUID, refs: list[str]) -> dict[str, list[IssuerEvent]]:
-    """Return the events of each of `refs`. The earliest reference and event come first."""
+def _list_merchant_histories(event: IssuerEvent) -> list[list[IssuerEvent]]:
+    """Return the effective events before `event` of each reference at its merchant."""
+    user_events = IssuerEvent.objects.filter(user_id=event.user_id)
+    refs = user_events.filter(merchant_key=event.merchant_key).values("authorization_ref")
     events_by_ref = defaultdict(list)
-    events = IssuerEvent.objects.filter(user_id=user_id, authorization_ref__in=refs)
-    for event in events.order_by("occurred_at"):
-        events_by_ref[event.authorization_ref].append(event)
-    return events_by_ref
+    for other in user_events.filter(authorization_ref__in=refs):
+        events_by_ref[other.authorization_ref].append(other)
+
+    sort_key = get_sort_key(event)
+    histories = [
+        [other for other in list_effective_events(events) if get_sort_key(other) < sort_key]
+        for events in events_by_ref.values()
+    ]
+    return [history for history in histories if history]
 
 
-def _compute_max_amount(event: CardEvent, totals: PurchaseTotals) -> Decimal:
+def _compute_max_amount(event: IssuerEvent, totals: PurchaseTotals) -> Decimal:
     """Return the largest local amount of an event like `event` that `totals` can take."""
+    if totals.local_currency != event.local_currency:
+        return ZERO
     unrefunded_local = totals.charged.local - totals.refunded.local
     match event.type:
         case EventType.REFUND:
@@ -85,83 +78,93 @@ def _compute_max_amount(event: CardEvent, totals: PurchaseTotals) -> Decimal:
             return totals.announced.local
         case EventType.REFUND_REVERSAL:
             return totals.refunded.local
-        case _:
+        case EventType.CAPTURE_REVERSAL:
             return unrefunded_local
+    raise ValueError(f"event.type {event.type} is not in MATCHED_TYPES")
 
 
-def find_matching_ref(user_id: UUID, event: CardEvent) -> str | None:
-    """Return the reference of the purchase, or the unmatched refund, that `event` continues."""
-    purchases = _list_merchant_purchases(user_id, event)
-    disputed_refs = {purchase.authorization_ref for purchase in purchases if purchase.is_disputed}
-    refs = [purchase.authorization_ref for purchase in purchases]
-    refs += _list_unmatched_refs(user_id, event)
-
+def _find_best_match(event: IssuerEvent) -> str | None:
+    disputed_refs = Purchase.objects.filter(
+        user_id=event.user_id, disputed_at__lte=event.created_at
+    ).values_list("authorization_ref", flat=True)
     matches = []
-    for ref, events in _group_events_by_ref(user_id, refs).items():
-        totals, started_at = compute_totals(events), events[0].occurred_at
+    for history in _list_merchant_histories(event):
+        totals, ref = compute_totals(history), history[0].authorization_ref
         max_amount = _compute_max_amount(event, totals)
-        is_fitting = max_amount > 0 and event.local_amount <= max_amount
-        is_same_currency = totals.local_currency == event.local_currency
-        if is_fitting and is_same_currency and started_at <= event.listed_at:
-            matches.append(
-                Match(
-                    is_announced=totals.announced.local == event.local_amount,
-                    is_exact_amount=max_amount == event.local_amount,
-                    is_disputed=ref in disputed_refs,
-                    started_at=started_at,
-                    authorization_ref=ref,
-                )
+        if max_amount > 0 and event.local_amount <= max_amount:
+            match = Match(
+                is_announced=event.local_amount == totals.announced.local,
+                is_captured=event.local_amount <= totals.captured.local - totals.refunded.local,
+                is_exact_amount=event.local_amount == max_amount,
+                is_disputed=ref in disputed_refs,
+                started_at=history[0].occurred_at,
+                authorization_ref=ref,
             )
+            matches.append(match)
     return max(matches).authorization_ref if matches else None
 
 
-def is_within_daily_allowance(user_id: UUID, refund_aud: Decimal) -> bool:
-    """Return whether an unmatched refund of `refund_aud` is credited without an operator."""
+def _choose_authorization_ref(event: IssuerEvent) -> str:
+    if _has_charges(event, event.sent_ref):
+        return event.sent_ref
+    # Events that the issuer sent under one reference stay together.
+    siblings = IssuerEvent.objects.filter(
+        user_id=event.user_id, sent_ref=event.sent_ref, type__in=MATCHED_TYPES
+    )
+    first_sibling = min(siblings, key=get_sort_key)
+    if first_sibling != event:
+        return first_sibling.authorization_ref
+    return _find_best_match(event) or event.sent_ref
+
+
+def _fits_daily_allowance(refund: IssuerEvent) -> bool:
     refunds = IssuerEvent.objects.filter(
-        user_id=user_id, is_within_allowance=True, created_at__gte=get_start_of_today()
+        user_id=refund.user_id, is_within_allowance=True, created_at__gte=get_start_of_today()
     )
     credited_aud: Decimal = refunds.aggregate(total=Sum("billing_amount", default=ZERO))["total"]
-    return credited_aud + refund_aud <= DAILY_UNMATCHED_REFUND_ALLOWANCE_AUD
+    return credited_aud + refund.billing_amount <= DAILY_UNMATCHED_REFUND_ALLOWANCE_AUD
 
 
-def _move_events(events: list[IssuerEvent], records: PurchaseRecords) -> None:
-    for event in events:
-        sent_ref = event.original_ref or event.authorization_ref
-        event.authorization_ref = records.authorization_ref
-        event.original_ref = "" if sent_ref == records.authorization_ref else sent_ref
-        event.is_within_allowance = False
-        event.save()
-    records.events += events
+def _move_unmatched_rows(event: IssuerEvent, previous_ref: str) -> None:
+    """If `event` was the last under `previous_ref`, move its rows instead of reversing them."""
+    lookups = {"user_id": event.user_id, "authorization_ref": previous_ref}
+    if not IssuerEvent.objects.filter(**lookups, type__in=MATCHED_TYPES).exists():
+        for model in (PurchaseCredit, ExcessRefund):
+            rows = model.objects.filter(**lookups, purchase=None)
+            rows.update(authorization_ref=event.authorization_ref)
 
 
-def restore_named_refunds(records: PurchaseRecords) -> set[str]:
-    """Take back the events that named this purchase before it arrived and matched another.
-
-    Return the references that they leave.
-    """
-    events = list(
-        IssuerEvent.objects.filter(user_id=records.user_id, original_ref=records.authorization_ref)
+def _list_dependent_events(records: PurchaseRecords) -> list[IssuerEvent]:
+    """Return the events whose match can depend on `records.events`, earliest first."""
+    follows_at_merchant = Q(
+        merchant_key__in={event.merchant_key for event in records.events},
+        occurred_at__gte=min(event.occurred_at for event in records.events),
     )
-    previous_refs = {event.authorization_ref for event in events}
-    _move_events(events, records)
-    return previous_refs
+    events = IssuerEvent.objects.filter(
+        follows_at_merchant | Q(sent_ref=records.authorization_ref),
+        user_id=records.user_id,
+        type__in=MATCHED_TYPES,
+    )
+    # Another purchase must not be credited with a refund that an operator has sent back.
+    returns = ExcessRefund.objects.filter(user_id=records.user_id, state=ExcessRefundState.RETURNED)
+    events = events.exclude(authorization_ref__in=returns.values("authorization_ref"))
+    return sorted(events, key=get_sort_key)
 
 
-def apply_prior_refunds(records: PurchaseRecords, charge_event: CardEvent) -> None:
-    """Move to `records` the unmatched refunds that occurred after it but were delivered first."""
-    user_id = records.user_id
-    started_at = min(event.occurred_at for event in records.events)
-    refs = _list_unmatched_refs(user_id, charge_event)
-    for ref, events in _group_events_by_ref(user_id, refs).items():
-        totals, refund = compute_totals(records.events), compute_totals(events)
-        refund_local = refund.refunded.local + refund.announced.local
-        if (
-            ref != records.authorization_ref
-            and refund.local_currency == totals.local_currency
-            and 0 < refund_local <= totals.charged.local - totals.refunded.local
-            and started_at <= events[0].occurred_at
-        ):
-            _move_events([event for event in events if event.type in MATCHED_TYPES], records)
-            for model in (PurchaseCredit, ExcessRefund):
-                rows = model.objects.filter(user_id=user_id, authorization_ref=ref)
-                rows.update(authorization_ref=records.authorization_ref)
+def match_refunds(records: PurchaseRecords) -> set[str]:
+    """Redo the matches that depend on the saved `records.events`; return the changed references."""
+    changed_refs = set()
+    for event in _list_dependent_events(records):
+        previous_ref, was_within_allowance = event.authorization_ref, event.is_within_allowance
+        event.authorization_ref = _choose_authorization_ref(event)
+        if event.type != EventType.REFUND or _has_charges(event, event.authorization_ref):
+            event.is_within_allowance = None
+        elif event.is_within_allowance is None:
+            event.is_within_allowance = _fits_daily_allowance(event)
+
+        is_moved = event.authorization_ref != previous_ref
+        if is_moved or event.is_within_allowance != was_within_allowance:
+            event.save(update_fields=["authorization_ref", "is_within_allowance"])
+            _move_unmatched_rows(event, previous_ref)
+            changed_refs |= {previous_ref, event.authorization_ref}
+    return changed_refs

@@ -1,26 +1,18 @@
 """What a merchant category code (MCC) means for a purchase."""
 
 import csv
-from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
 
+from curlew.core.search import normalize_search_text
 from curlew.ledger.models import MerchantCategory
 
+MAX_MERCHANT_KEY_LENGTH = 200
 STANDARD_HOLD_LIFETIME = timedelta(days=10)
 # For accommodation, cruises and vehicle rental, which charge at the end of a stay.
 EXTENDED_HOLD_LIFETIME = timedelta(days=31)
 CRUISE_MCC = "4411"
 VEHICLE_RENTAL_MCCS = {str(mcc) for mcc in (*range(3351, 3501), 7512, 7513, 7519)}
-
-
-@dataclass(frozen=True)
-class Merchant:
-    name: str
-    city: str
-    # ISO 3166-1 alpha-2. This and `mcc` are blank if the issuer sent no valid value.
-    country: str
-    mcc: str
 
 
 def _read_category_names() -> dict[str, str]:
@@ -40,6 +32,11 @@ def get_merchant_category(mcc: str) -> MerchantCategory:
     if category_name in MerchantCategory.values:
         return MerchantCategory(category_name)
     return MerchantCategory.OTHER
+
+
+def build_merchant_key(merchant_name: str) -> str:
+    # Normalization can expand one character into many.
+    return normalize_search_text(merchant_name)[:MAX_MERCHANT_KEY_LENGTH]
 
 
 def is_cash_mcc(mcc: str) -> bool:

@@ -1,15 +1,14 @@
 """Loads and builds the rows of one purchase."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from curlew.cards.models import Card
 from curlew.core.currencies import WALLET_CURRENCIES
 from curlew.ledger.journal import lock_wallets
 from curlew.ledger.models import Transaction, TransactionKind, Wallet
 from curlew.purchases.amounts import get_wallet_currency
-from curlew.purchases.events import CardEvent
 from curlew.purchases.models import IssuerEvent, Purchase
 
 
@@ -23,7 +22,7 @@ class PurchaseRecords:
     events: list[IssuerEvent]
     # None until an event has held or debited money.
     purchase: Purchase | None
-    # All of the user's wallets, by currency. Postings do not refresh their balances.
+    # All of the user's wallets by currency, with the balances from before `update_purchase`.
     wallets: dict[str, Wallet]
 
     @property
@@ -32,13 +31,17 @@ class PurchaseRecords:
         return {"user_id": self.user_id, "authorization_ref": self.authorization_ref}
 
 
-def load_records(user_id: UUID, authorization_ref: str, wallets: list[Wallet]) -> PurchaseRecords:
+def load_records(
+    user_id: UUID, authorization_ref: str, wallets: Iterable[Wallet]
+) -> PurchaseRecords:
     lookups: dict[str, Any] = {"user_id": user_id, "authorization_ref": authorization_ref}
-    events = list(IssuerEvent.objects.filter(**lookups))
     purchases = Purchase.objects.filter(**lookups, is_declined=False)
-    purchase = purchases.select_related("transaction__wallet").first() if events else None
-    wallets_by_currency = {wallet.currency: wallet for wallet in wallets}
-    return PurchaseRecords(user_id, authorization_ref, events, purchase, wallets_by_currency)
+    return PurchaseRecords(
+        **lookups,
+        events=list(IssuerEvent.objects.filter(**lookups)),
+        purchase=purchases.select_related("transaction__wallet").first(),
+        wallets={wallet.currency: wallet for wallet in wallets},
+    )
 
 
 def lock_records(user_id: UUID, authorization_ref: str) -> PurchaseRecords:
@@ -47,34 +50,23 @@ def lock_records(user_id: UUID, authorization_ref: str) -> PurchaseRecords:
     return load_records(user_id, authorization_ref, wallets)
 
 
-def build_merchant_details(event: CardEvent, card: Card) -> dict[str, Any]:
-    """Return the Transaction fields that describe the card and the merchant of `event`."""
+def get_merchant_details(source: IssuerEvent | Transaction) -> dict[str, Any]:
+    """Return the Transaction fields that describe the card and the merchant of `source`."""
     return {
-        "card_id": card.id,
-        "merchant_name": event.merchant.name,
-        "merchant_category": event.merchant_category,
-        "merchant_city": event.merchant.city,
-        "merchant_country": event.merchant.country,
+        "card_id": source.card_id,
+        "merchant_name": source.merchant_name,
+        "merchant_category": source.merchant_category,
+        "merchant_city": source.merchant_city,
+        "merchant_country": source.merchant_country,
     }
 
 
-def get_merchant_details(transaction: Transaction) -> dict[str, Any]:
-    """Return the fields of `transaction` that the other rows of its purchase repeat."""
-    return {
-        "card_id": transaction.card_id,
-        "merchant_name": transaction.merchant_name,
-        "merchant_category": transaction.merchant_category,
-        "merchant_city": transaction.merchant_city,
-        "merchant_country": transaction.merchant_country,
-    }
-
-
-def build_purchase(event: CardEvent, card: Card, records: PurchaseRecords) -> Purchase:
+def build_purchase(event: IssuerEvent, records: PurchaseRecords) -> Purchase:
     """Return an unsaved purchase and its unsaved transaction, so that each is written once."""
     wallet = records.wallets[get_wallet_currency(event.local_currency)]
     transaction = Transaction(
         created_at=event.listed_at,
-        user_id=card.user_id,
+        user_id=event.user_id,
         wallet=wallet,
         currency=wallet.currency,
         kind=TransactionKind.CARD_PURCHASE,
@@ -82,16 +74,16 @@ def build_purchase(event: CardEvent, card: Card, records: PurchaseRecords) -> Pu
         local_amount=event.local_amount,
         local_currency=event.local_currency,
         rate=event.amount.compute_rate(event.local_currency),
-        **build_merchant_details(event, card),
+        **get_merchant_details(event),
     )
     return Purchase(
         transaction=transaction,
         created_at=transaction.created_at,
-        user_id=card.user_id,
-        card=card,
+        user_id=event.user_id,
+        card_id=event.card_id,
         authorization_ref=event.authorization_ref,
         payment_channel=event.payment_channel,
-        mcc=event.merchant.mcc,
+        mcc=event.mcc,
         is_cash=event.is_cash,
         is_dcc=event.is_dcc,
     )

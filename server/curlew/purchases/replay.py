@@ -1,5 +1,6 @@
 """Replays a purchase's events as they occurred, so that their delivery order does not matter."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from copy import copy
 from decimal import ROUND_HALF_UP, Decimal
@@ -7,48 +8,38 @@ from decimal import ROUND_HALF_UP, Decimal
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import get_minor_unit
 from curlew.purchases.amounts import CardAmount, get_iso_minor_unit, sum_amounts
-from curlew.purchases.models import CHARGE_TYPES, HOLD_TYPES, REQUEST_TYPES, EventType, IssuerEvent
+from curlew.purchases.events import list_charges, list_effective_events
+from curlew.purchases.models import HOLD_TYPES, EventType, IssuerEvent
 from curlew.purchases.totals import PurchaseTotals
 
 # Keeps a conversion at an implausible rate within the amount columns.
 MAX_LOCAL_AMOUNT = Decimal(10) ** 12
+# A currency with less of the billed total has too coarse a rate to convert the rest.
+MIN_CURRENCY_FRACTION = Decimal("0.1")
 
 
-def list_effective_events(events: Sequence[IssuerEvent]) -> list[IssuerEvent]:
-    """Return `events` in replay order, without declines and the requests that were declined."""
-    voided_refs = {event.request_ref for event in events}
-    effective_events = [
-        event
-        for event in events
-        if event.is_approved
-        and event.type != EventType.DECLINE
-        and not (event.type in REQUEST_TYPES and event.issuer_ref in voided_refs)
-    ]
-    return sorted(
-        effective_events,
-        key=lambda event: (event.occurred_at, EventType.values.index(event.type), event.issuer_ref),
-    )
+def _list_current_charges(events: Sequence[IssuerEvent]) -> list[IssuerEvent]:
+    """Return the captures, and the holds that no final capture has replaced."""
+    charges: list[IssuerEvent] = []
+    for event in list_charges(events):
+        if event.type == EventType.CAPTURE and event.is_final:
+            charges = [charge for charge in charges if charge.type not in HOLD_TYPES]
+        charges.append(event)
+    return charges
 
 
 def _choose_currency(events: Sequence[IssuerEvent]) -> str:
-    """Return the currency of the captures and of the holds that no final capture has ended.
-
-    If those differ, return AUD, in which every event has an exact amount.
-    """
-    priced_events = [event for event in events if event.amount]
-    hold_currencies: set[str] = set()
-    capture_currencies: set[str] = set()
-    for event in priced_events:
-        if event.type in HOLD_TYPES:
-            hold_currencies.add(event.local_currency)
-        elif event.type in CHARGE_TYPES:
-            capture_currencies.add(event.local_currency)
-        if event.type == EventType.CAPTURE and event.is_final:
-            hold_currencies.clear()
-
-    charge_currencies = hold_currencies | capture_currencies
-    currencies = charge_currencies or {event.local_currency for event in priced_events}
-    return currencies.pop() if len(currencies) == 1 else HOME_CURRENCY
+    """Return the foreign currency in which most is charged, else AUD."""
+    billed_aud: dict[str, Decimal] = defaultdict(Decimal)
+    for event in _list_current_charges(events) or events:
+        billed_aud[event.local_currency] += event.billing_amount
+    min_aud = MIN_CURRENCY_FRACTION * sum(billed_aud.values())
+    candidates = [
+        (amount_aud, currency)
+        for currency, amount_aud in billed_aud.items()
+        if currency != HOME_CURRENCY and amount_aud >= min_aud
+    ]
+    return max(candidates)[1] if candidates else HOME_CURRENCY
 
 
 def convert_event_amount(
@@ -65,8 +56,8 @@ def convert_event_amount(
         return CardAmount(event.billing_amount, event.billing_amount)
     charges = sum_amounts(
         other.amount
-        for other in events
-        if other.type in CHARGE_TYPES and other.local_currency == local_currency
+        for other in list_charges(events) or events
+        if other.local_currency == local_currency
     )
     charges_aud = max(charges.aud, get_minor_unit(HOME_CURRENCY))
     local = min(event.billing_amount * charges.local / charges_aud, MAX_LOCAL_AMOUNT)

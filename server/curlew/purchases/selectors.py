@@ -7,8 +7,8 @@ from django.shortcuts import get_object_or_404
 
 from curlew.ledger.models import Wallet
 from curlew.purchases.allocation import get_allocation
+from curlew.purchases.events import list_effective_events
 from curlew.purchases.models import IssuerEvent, Purchase
-from curlew.purchases.replay import list_effective_events
 from curlew.purchases.timeline import TimelineStep, build_timeline
 from curlew.users.models import User
 

@@ -19,7 +19,6 @@ from curlew.core.serializer_fields import (
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.core.text import convert_to_single_line
 from curlew.ledger.models import MerchantCategory
-from curlew.purchases.merchants import Merchant
 from curlew.purchases.models import (
     ISSUER_DECLINE_REASONS,
     REQUEST_TYPES,
@@ -32,7 +31,7 @@ MAX_MERCHANT_NAME_LENGTH = 200
 MAX_MERCHANT_CITY_LENGTH = 100
 UNKNOWN_MERCHANT_NAME = "Unknown merchant"
 LOCAL_AMOUNT_PRECISION = Decimal(1).scaleb(-LOCAL_AMOUNT["decimal_places"])
-# The first equals the tolerance of a webhook's signature.
+# MAX_CLOCK_SKEW equals the tolerance of a webhook's signature.
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 MAX_EVENT_AGE = timedelta(days=365)
 
@@ -44,51 +43,58 @@ def _clean_text(value: object) -> str:
 class MerchantField(serializers.Field):
     """Accepts any value, because a merchant's text must never fail a capture."""
 
-    def run_validation(self, data: Any = None) -> Merchant:
+    def run_validation(self, data: Any = None) -> dict[str, str]:
         fields = data if isinstance(data, dict) else {}
         name = _clean_text(fields.get("name"))[:MAX_MERCHANT_NAME_LENGTH]
         country = _clean_text(fields.get("country")).upper()
         mcc = _clean_text(fields.get("mcc"))
-        return Merchant(
-            name=name or UNKNOWN_MERCHANT_NAME,
-            city=_clean_text(fields.get("city"))[:MAX_MERCHANT_CITY_LENGTH],
-            country=country if re.fullmatch("[A-Z]{2}", country) else "",
-            mcc=mcc.zfill(4) if re.fullmatch("[0-9]{1,4}", mcc) else "",
-        )
+        return {
+            "merchant_name": name or UNKNOWN_MERCHANT_NAME,
+            "merchant_city": _clean_text(fields.get("city"))[:MAX_MERCHANT_CITY_LENGTH],
+            "merchant_country": country if re.fullmatch("[A-Z]{2}", country) else "",
+            "mcc": mcc.zfill(4) if re.fullmatch("[0-9]{1,4}", mcc) else "",
+        }
 
 
-def _build_optional_ref_field() -> serializers.CharField:
-    return serializers.CharField(max_length=200, required=False, allow_blank=True, allow_null=True)
+def _build_optional_text_field(source: str | None = None) -> serializers.CharField:
+    return serializers.CharField(
+        source=source, max_length=200, required=False, allow_blank=True, allow_null=True
+    )
 
 
 class ProcessCardEventSerializer(CamelCaseSerializer):
-    id = serializers.CharField(max_length=200)
+    """Its validated data are the arguments of `process_card_event`."""
+
+    id = serializers.CharField(source="issuer_ref", max_length=200)
     type = serializers.ChoiceField(EventType.choices)
     card_ref = serializers.CharField(max_length=100)
-    authorization_ref = _build_optional_ref_field()
+    authorization_ref = _build_optional_text_field("sent_ref")
     local_amount = AmountField(allow_zero=True)
     local_currency = serializers.RegexField("^[A-Z]{3}$")
     billing_amount = AmountField(allow_zero=True)
     payment_channel = serializers.ChoiceField(PaymentChannel.choices)
-    merchant = MerchantField()
+    merchant = MerchantField(source="*")
     is_final = serializers.BooleanField(required=False, allow_null=True)
     occurred_at = TimestampField(required=False, allow_null=True)
     operator_fee = AmountField(allow_zero=True, required=False, allow_null=True)
     allows_partial_approval = serializers.BooleanField(required=False, allow_null=True)
-    token_ref = _build_optional_ref_field()
-    request_id = _build_optional_ref_field()
-    decline_reason = serializers.CharField(required=False, allow_blank=True, allow_null=True)
+    token_ref = _build_optional_text_field()
+    request_id = _build_optional_text_field("request_ref")
+    decline_reason = _build_optional_text_field("issuer_decline_reason")
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         attrs["occurred_at"] = _discard_implausible_time(attrs.get("occurred_at"))
         attrs = {name: value for name, value in attrs.items() if value not in (None, "")}
         # An event that names no authorization starts a reference of its own.
-        attrs.setdefault("authorization_ref", attrs["id"])
+        attrs.setdefault("sent_ref", attrs["issuer_ref"])
         return attrs | _normalize_amounts(attrs) | _normalize_decline(attrs)
 
 
 def _discard_implausible_time(occurred_at: datetime | None) -> datetime | None:
-    """An expiry that is dated in the future would release every hold that follows it."""
+    """Return None for a time outside MAX_EVENT_AGE and MAX_CLOCK_SKEW.
+
+    An expiry that is dated in the future would release every hold that follows it.
+    """
     now = timezone.now()
     if occurred_at is not None and now - MAX_EVENT_AGE <= occurred_at <= now + MAX_CLOCK_SKEW:
         return occurred_at
@@ -118,10 +124,10 @@ def _normalize_amounts(attrs: dict[str, Any]) -> dict[str, Any]:
 
 def _normalize_decline(attrs: dict[str, Any]) -> dict[str, Any]:
     if attrs["type"] != EventType.DECLINE:
-        return {"request_id": "", "decline_reason": ""}
+        return {"request_ref": "", "issuer_decline_reason": ""}
     # An unknown reason must not keep the request's hold in place.
-    is_known = attrs.get("decline_reason") in ISSUER_DECLINE_REASONS
-    return {} if is_known else {"decline_reason": DeclineReason.OTHER}
+    is_known = attrs.get("issuer_decline_reason") in ISSUER_DECLINE_REASONS
+    return {} if is_known else {"issuer_decline_reason": DeclineReason.OTHER}
 
 
 class ListHoldsSerializer(CamelCaseSerializer):

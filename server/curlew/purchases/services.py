@@ -10,6 +10,7 @@ from curlew.core.money import ZERO
 from curlew.ledger.models import Transaction
 from curlew.purchases.credits import post_dispute_credits
 from curlew.purchases.excess_refunds import close_excess_refund
+from curlew.purchases.matching import match_refunds
 from curlew.purchases.models import (
     EventType,
     ExcessRefund,
@@ -19,7 +20,7 @@ from curlew.purchases.models import (
 )
 from curlew.purchases.records import PurchaseRecords, lock_records
 from curlew.purchases.replay import compute_totals
-from curlew.purchases.updates import update_purchase
+from curlew.purchases.updates import update_purchase, update_references
 from curlew.users.guards import lock_user
 
 
@@ -49,13 +50,15 @@ def release_expired_hold(*, purchase: Purchase) -> None:
 
 
 def mark_purchase_disputed(*, purchase: Purchase) -> None:
-    Purchase.objects.filter(id=purchase.id).update(is_disputed=True)
+    Purchase.objects.filter(id=purchase.id).update(disputed_at=timezone.now())
 
 
 @atomic
 def credit_disputed_purchase(*, purchase: Purchase) -> list[Transaction]:
     """Credit what the merchant has not refunded, and return the new history rows."""
     records = _lock_user_records(purchase.user_id, purchase.authorization_ref)
+    update_references(purchase.user_id, match_refunds(records))
+    records = lock_records(purchase.user_id, purchase.authorization_ref)
     # The issuer can have declined the purchase since it was disputed.
     if records.purchase is None or records.purchase != purchase:
         return []

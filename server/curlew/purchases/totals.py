@@ -36,19 +36,24 @@ class PurchaseTotals:
     @property
     def captured(self) -> CardAmount:
         """The net captures. Refund reversals above the refunds count as captures."""
-        net_captures = self.captures.deduct_amount(self.capture_reversals)
-        return net_captures + self.refund_reversals.deduct_amount(self.refunds)
+        net_captures = self.captures.subtract_or_zero(self.capture_reversals)
+        return net_captures + self.refund_reversals.subtract_or_zero(self.refunds)
 
     @property
     def refunded(self) -> CardAmount:
         """The net refunds. Capture reversals above the captures count as refunds."""
-        net_refunds = self.refunds.deduct_amount(self.refund_reversals)
-        return net_refunds + self.capture_reversals.deduct_amount(self.captures)
+        net_refunds = self.refunds.subtract_or_zero(self.refund_reversals)
+        return net_refunds + self.capture_reversals.subtract_or_zero(self.captures)
 
     @property
     def charged(self) -> CardAmount:
         """What the purchase takes from the user's balances, before refunds."""
         return self.captured + self.held
+
+    @property
+    def is_purchase(self) -> bool:
+        """False for an unmatched refund, and for events that overtook their authorization."""
+        return bool(self.authorized or self.captures or self.captured)
 
     def get_charged_amount(self, wallet_currency: str) -> Decimal:
         """Return `charged` for one wallet. Each part rounds on its own, as its postings do."""
@@ -78,7 +83,7 @@ class PurchaseTotals:
             case EventType.REFUND_AUTHORIZATION:
                 self.announced = amount
             case EventType.REFUND:
-                self._apply_refund(amount, is_within_allowance=event.is_within_allowance)
+                self._apply_refund(amount, is_within_allowance=bool(event.is_within_allowance))
             case EventType.REFUND_REVERSAL:
                 self.refund_reversals += amount
             case EventType.DECLINE | EventType.BALANCE_INQUIRY:
@@ -91,8 +96,9 @@ class PurchaseTotals:
 
     def _apply_authorization(self, amount: CardAmount) -> None:
         """Hold the part of `amount` that the current authorization has not held or captured."""
-        if amount and self.authorized and not self.held:
-            # The earlier hold has ended, so this authorization reuses the reference.
+        has_earlier_hold_ended = self.authorized.local > 0 and self.held.local == 0
+        if has_earlier_hold_ended and amount.local > 0:
+            # The reference is being reused, so its earlier captures cover none of `amount`.
             self.used_local = self.released_local = ZERO
         self.held += amount.prorate_amount(amount.local - self.held.local - self.used_local)
         self.authorized = max(self.authorized, amount)

@@ -10,7 +10,6 @@ from curlew.core.money import serialize_amount
 from curlew.core.serializers import parse_input
 from curlew.gateways.issuer_webhooks import IssuerWebhookView
 from curlew.purchases.errors import UnknownCardError
-from curlew.purchases.events import CardEvent
 from curlew.purchases.models import REQUEST_TYPES, IssuerEvent
 from curlew.purchases.processing import process_card_event
 from curlew.purchases.selectors import list_open_holds
@@ -36,12 +35,12 @@ def _serialize_outcome(event: IssuerEvent) -> dict[str, Any]:
 class CardEventWebhookView(IssuerWebhookView):
     @extend_schema(exclude=True)
     def post(self, request: Request) -> Response:
-        event = CardEvent(**parse_input(ProcessCardEventSerializer, request.data))
+        body = parse_input(ProcessCardEventSerializer, request.data)
         try:
-            return Response(_serialize_outcome(process_card_event(event=event)))
+            return Response(_serialize_outcome(process_card_event(**body)))
         except UnknownCardError as error:
             # A request needs a decision. For any other event, 404 makes the issuer retry.
-            if event.type not in REQUEST_TYPES:
+            if body["type"] not in REQUEST_TYPES:
                 raise
             return Response({"approved": False, "declineReason": error.code})
 

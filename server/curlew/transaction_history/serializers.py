@@ -123,7 +123,7 @@ class TimelineStepSerializer(CamelCaseSerializer):
     amount = MoneyField("currency", help_text="The size of the change, in the local currency.")
 
 
-class RetryOutlookSerializer(CamelCaseSerializer):
+class RetryPredictionSerializer(CamelCaseSerializer):
     blocker = serializers.ChoiceField(
         DeclineReason.choices,
         allow_null=True,
@@ -174,11 +174,11 @@ class PurchaseSerializer(CamelCaseSerializer):
     def get_timeline(self, purchase: Purchase) -> Any:
         return TimelineStepSerializer(list_timeline_steps(purchase=purchase), many=True).data
 
-    @extend_schema_field(RetryOutlookSerializer(allow_null=True))
+    @extend_schema_field(RetryPredictionSerializer(allow_null=True))
     def get_retry(self, purchase: Purchase) -> Any:
         if not purchase.is_declined:
             return None
-        return RetryOutlookSerializer(predict_retry(purchase=purchase)).data
+        return RetryPredictionSerializer(predict_retry(purchase=purchase)).data
 
     @extend_schema_field(FundingSwapSerializer(many=True))
     def get_funding_swaps(self, purchase: Purchase) -> Any:

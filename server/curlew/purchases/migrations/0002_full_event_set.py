@@ -7,7 +7,10 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-    dependencies = [("purchases", "0001_initial")]
+    dependencies = [
+        ("purchases", "0001_initial"),
+        migrations.swappable_dependency(settings.AUTH_USER_MODEL),
+    ]
 
     operations = [
         migrations.RenameField(
@@ -100,11 +103,6 @@ class Migration(migrations.Migration):
         ),
         migrations.AddField(
             model_name="issuerevent",
-            name="is_within_allowance",
-            field=models.BooleanField(default=False),
-        ),
-        migrations.AddField(
-            model_name="issuerevent",
             name="issuer_decline_reason",
             field=models.CharField(
                 blank=True,
@@ -156,11 +154,6 @@ class Migration(migrations.Migration):
         ),
         migrations.AddField(
             model_name="issuerevent",
-            name="original_ref",
-            field=models.CharField(blank=True, max_length=200),
-        ),
-        migrations.AddField(
-            model_name="issuerevent",
             name="request_ref",
             field=models.CharField(blank=True, max_length=200),
         ),
@@ -188,11 +181,6 @@ class Migration(migrations.Migration):
             model_name="purchase",
             name="operator_fee",
             field=models.DecimalField(decimal_places=3, default=Decimal("0"), max_digits=19),
-        ),
-        migrations.AddField(
-            model_name="purchase",
-            name="is_disputed",
-            field=models.BooleanField(default=False),
         ),
         migrations.AddField(
             model_name="purchasecredit",
@@ -251,28 +239,6 @@ class Migration(migrations.Migration):
             ),
         ),
         migrations.AlterField(
-            model_name="issuerevent",
-            name="type",
-            field=models.CharField(
-                choices=[
-                    ("authorization", "Authorization"),
-                    ("purchase", "Purchase"),
-                    ("increment", "Increment"),
-                    ("advice", "Advice"),
-                    ("capture", "Capture"),
-                    ("reversal", "Reversal"),
-                    ("expiry", "Expiry"),
-                    ("capture_reversal", "Capture Reversal"),
-                    ("refund_authorization", "Refund Authorization"),
-                    ("refund", "Refund"),
-                    ("refund_reversal", "Refund Reversal"),
-                    ("decline", "Decline"),
-                    ("balance_inquiry", "Balance Inquiry"),
-                ],
-                max_length=24,
-            ),
-        ),
-        migrations.AlterField(
             model_name="purchasecredit",
             name="purchase",
             field=models.ForeignKey(
@@ -290,11 +256,105 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="issuerevent",
-            index=models.Index(fields=["original_ref"], name="issuer_event_by_original_ref"),
+            index=models.Index(
+                condition=models.Q(("type", "decline")),
+                fields=["request_ref"],
+                name="issuer_event_by_request",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="purchasecredit",
+            index=models.Index(fields=["user", "authorization_ref"], name="credit_by_purchase"),
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="sent_ref",
+            field=models.CharField(default="", max_length=200),
+            preserve_default=False,
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="merchant_name",
+            field=models.CharField(default="", max_length=200),
+            preserve_default=False,
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="merchant_key",
+            field=models.CharField(default="", max_length=200),
+            preserve_default=False,
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="payment_channel",
+            field=models.CharField(
+                choices=[("in_store", "In Store"), ("online", "Online"), ("atm", "ATM")],
+                default="",
+                max_length=10,
+            ),
+            preserve_default=False,
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="allows_partial_approval",
+            field=models.BooleanField(default=False),
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="is_within_allowance",
+            field=models.BooleanField(null=True),
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="mcc",
+            field=models.CharField(blank=True, max_length=4, verbose_name="merchant category code"),
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="merchant_city",
+            field=models.CharField(blank=True, max_length=100),
+        ),
+        migrations.AddField(
+            model_name="issuerevent",
+            name="merchant_country",
+            field=models.CharField(blank=True, max_length=2),
+        ),
+        migrations.AddField(
+            model_name="purchase",
+            name="disputed_at",
+            field=models.DateTimeField(null=True),
+        ),
+        migrations.AlterField(
+            model_name="issuerevent",
+            name="type",
+            field=models.CharField(
+                choices=[
+                    ("purchase", "Purchase"),
+                    ("reversal", "Reversal"),
+                    ("expiry", "Expiry"),
+                    ("increment", "Increment"),
+                    ("advice", "Advice"),
+                    ("capture", "Capture"),
+                    ("authorization", "Authorization"),
+                    ("capture_reversal", "Capture Reversal"),
+                    ("refund_authorization", "Refund Authorization"),
+                    ("refund", "Refund"),
+                    ("refund_reversal", "Refund Reversal"),
+                    ("decline", "Decline"),
+                    ("balance_inquiry", "Balance Inquiry"),
+                ],
+                max_length=24,
+            ),
         ),
         migrations.AddIndex(
             model_name="issuerevent",
-            index=models.Index(fields=["request_ref"], name="issuer_event_by_request"),
+            index=models.Index(fields=["sent_ref"], name="issuer_event_by_sent_ref"),
+        ),
+        migrations.AddIndex(
+            model_name="issuerevent",
+            index=models.Index(
+                fields=["user", "merchant_key", "occurred_at"], name="issuer_event_by_merchant"
+            ),
         ),
         migrations.AddIndex(
             model_name="issuerevent",
@@ -303,9 +363,5 @@ class Migration(migrations.Migration):
                 fields=["user", "created_at"],
                 name="issuer_event_allowed_refunds",
             ),
-        ),
-        migrations.AddIndex(
-            model_name="purchasecredit",
-            index=models.Index(fields=["user", "authorization_ref"], name="credit_by_purchase"),
         ),
     ]

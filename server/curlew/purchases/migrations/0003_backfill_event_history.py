@@ -11,6 +11,7 @@ from django.db.models import F, OuterRef, Subquery, Sum
 from django.utils import timezone
 
 from curlew.core.money import round_half_up
+from curlew.purchases.merchants import build_merchant_key
 
 # Stored totals were computed as if a purchase's events had occurred in this order.
 RANKS_BY_EVENT_TYPE = {"authorization": 0, "increment": 1, "reversal": 2, "capture": 3, "expiry": 3}
@@ -19,7 +20,7 @@ RANKS_BY_EVENT_TYPE = {"authorization": 0, "increment": 1, "reversal": 2, "captu
 def date_events(apps: Any, schema_editor: Any) -> None:
     """Date each event by its arrival, or just before an event of a later rank that preceded it."""
     events = apps.get_model("purchases", "IssuerEvent").objects
-    events.update(occurred_at=F("created_at"))
+    events.update(occurred_at=F("created_at"), sent_ref=F("authorization_ref"))
     ranked_events = events.filter(type__in=RANKS_BY_EVENT_TYPE, decline_reason="").order_by(
         "user_id", "authorization_ref", "created_at"
     )
@@ -33,7 +34,8 @@ def date_events(apps: Any, schema_editor: Any) -> None:
 
 def copy_purchase_references(apps: Any, schema_editor: Any) -> None:
     purchases = apps.get_model("purchases", "Purchase").objects
-    purchases.filter(dispute__isnull=False).update(is_disputed=True)
+    dispute = apps.get_model("disputes", "Dispute").objects.filter(purchase_id=OuterRef("id"))
+    purchases.exclude(dispute=None).update(disputed_at=Subquery(dispute.values("created_at")))
     purchase = purchases.filter(id=OuterRef("purchase_id"))
     for model_name in ("PurchaseCredit", "ExcessRefund"):
         apps.get_model("purchases", model_name).objects.update(
@@ -51,12 +53,14 @@ def link_unmatched_refunds(apps: Any, schema_editor: Any) -> None:
         candidates = events.filter(
             user_id=row.user_id,
             type="refund",
-            is_within_allowance=False,
+            is_within_allowance=None,
             local_amount=row.local_amount,
             local_currency=row.local_currency,
             created_at__lte=row.created_at,
         )
-        event = candidates.latest("created_at")
+        event = candidates.order_by("created_at").last()
+        if event is None:
+            continue
         event.is_within_allowance = True
         event.save(update_fields=["is_within_allowance"])
         lookups = {"user_id": row.user_id, "authorization_ref": event.authorization_ref}
@@ -67,6 +71,24 @@ def link_unmatched_refunds(apps: Any, schema_editor: Any) -> None:
             kind="refund",
             created_at=row.created_at,
         )
+
+
+def copy_merchants(apps: Any, schema_editor: Any) -> None:
+    """Give each event the merchant of a row under its reference. One with no row needs none."""
+    events = apps.get_model("purchases", "IssuerEvent").objects
+    unmatched_credits = apps.get_model("purchases", "PurchaseCredit").objects.filter(purchase=None)
+    purchases = apps.get_model("purchases", "Purchase").objects.order_by("-is_declined")
+    for records in (unmatched_credits, purchases):
+        for record in records.select_related("transaction").iterator():
+            row = record.transaction
+            events.filter(user_id=row.user_id, authorization_ref=record.authorization_ref).update(
+                merchant_name=row.merchant_name,
+                merchant_key=build_merchant_key(row.merchant_name),
+                merchant_city=row.merchant_city,
+                merchant_country=row.merchant_country,
+                mcc=getattr(record, "mcc", ""),
+                payment_channel=getattr(record, "payment_channel", "online"),
+            )
 
 
 def _list_refund_events(apps: Any, purchase: Any) -> Any:
@@ -156,6 +178,7 @@ class Migration(migrations.Migration):
             date_events,
             copy_purchase_references,
             link_unmatched_refunds,
+            copy_merchants,
             mark_dispute_credits,
             complete_excess_refunds,
             count_daily_spend,

@@ -47,6 +47,15 @@ def test_issuer_decline_finds_its_request_with_no_reference(purchase, user):
     assert get_balance_and_hold(user) == (200, 0)
 
 
+def test_refund_of_a_voided_request_counts_as_unmatched(purchase, user):
+    purchase.send_event("authorization", "100", event_id="request")
+    purchase.send_event("refund", "100")
+
+    decline_last_request(purchase, "100", request_id="request")
+
+    assert get_balance_and_hold(user) == (300, 0)
+
+
 def test_issuer_decline_does_not_void_a_capture(purchase, user):
     purchase.send_event("capture", "100")
 

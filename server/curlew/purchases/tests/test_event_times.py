@@ -1,5 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
+import pytest
 from django.utils import timezone
 
 from curlew.purchases.tests.helpers import get_balance_and_hold
@@ -73,6 +74,25 @@ def test_undated_events_at_one_instant_keep_their_arrival_order(purchase, user, 
         purchase.send_event(event_type, "50")
 
     assert get_balance_and_hold(user) == (150, 50)
+
+
+@pytest.mark.parametrize("release_type", ["reversal", "expiry"])
+def test_release_does_not_free_a_second_request_with_the_same_time(purchase, user, release_type):
+    occurred_at = build_time(hours=-1)
+
+    for event_type in ["authorization", release_type, "authorization"]:
+        purchase.send_event(event_type, "50", occurred_at=occurred_at)
+
+    assert get_balance_and_hold(user) == (150, 50)
+
+
+def test_reversal_frees_the_first_authorization_with_the_same_time(purchase, user):
+    occurred_at = build_time(hours=-1)
+
+    for event_type in ["authorization", "reversal"]:
+        purchase.send_event(event_type, "50", occurred_at=occurred_at)
+
+    assert get_balance_and_hold(user) == (200, 0)
 
 
 def test_reversal_of_a_declined_authorization_does_not_free_its_retry(purchase, user):

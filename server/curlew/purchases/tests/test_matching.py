@@ -1,6 +1,7 @@
 """Refunds that name no purchase."""
 
 from datetime import timedelta
+from itertools import permutations
 
 import pytest
 from django.utils import timezone
@@ -86,6 +87,37 @@ def test_refund_prefers_the_disputed_one_of_equal_purchases(card):
     bookings[0].send_unlinked_event("refund", "40")
 
     assert list_refunded_amounts(bookings) == [40, 0]
+
+
+def test_refund_prefers_a_captured_purchase_to_a_newer_hold(booking, card):
+    start_paris_purchase(card, merchant=PARIS_HOTEL).send_event("authorization", "40")
+
+    booking.send_unlinked_event("refund", "40")
+
+    assert list_refunded_amounts([booking]) == [40]
+
+
+def test_refund_that_names_a_declined_attempt_is_matched(booking, card):
+    attempt = start_paris_purchase(card, merchant=PARIS_HOTEL)
+    attempt.send_event("authorization", "5000")
+
+    attempt.send_event("refund", "40")
+
+    assert list_refunded_amounts([booking]) == [40]
+
+
+@pytest.mark.parametrize("indexes", list(permutations(range(3))))
+def test_second_refund_waits_in_every_delivery_order(purchase, user, indexes):
+    events = [("capture", "auth_1"), ("refund", ""), ("refund", "auth_1")]
+    started_at = timezone.now() - timedelta(days=1)
+
+    for index in indexes:
+        event_type, ref = events[index]
+        occurred_at = started_at + timedelta(hours=index)
+        purchase.send_event(event_type, "100", authorization_ref=ref, occurred_at=occurred_at)
+
+    assert get_nonzero_balances(user) == {"AUD": "200"}
+    assert list_open_excess_refunds(user) == [100]
 
 
 def test_merchant_name_matches_without_case_and_accents(booking):

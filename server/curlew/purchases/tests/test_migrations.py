@@ -1,12 +1,12 @@
-"""Purchases that were open in format 1 finish correctly."""
+"""Purchases that were open at migration 0001 finish correctly."""
 
 import pytest
 from django.db.models import Sum
 
 from curlew.back_office.ledger_verification import find_ledger_violations
-from curlew.disputes.services import open_dispute, uphold_dispute
 from curlew.ledger.models import Posting
 from curlew.purchases.models import ExcessRefund, PurchaseCredit
+from curlew.purchases.services import credit_disputed_purchase
 from curlew.purchases.tests.helpers import (
     build_decline,
     get_balance_and_hold,
@@ -20,8 +20,8 @@ from dev.testing.records import get_nonzero_balances, update_record
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
-def migrate_through_format_1(user, events_with_no_effect=()):
-    """Reduce the database to what format 1 stored, and migrate it again.
+def rerun_migrations(user, events_with_no_effect=()):
+    """Reduce the database to what migration 0001 stored, and migrate it again.
 
     `events_with_no_effect` are `(type, AUD amount)` pairs that followed the user's last event.
     """
@@ -47,7 +47,7 @@ def migrate_through_format_1(user, events_with_no_effect=()):
 def test_hold_keeps_a_reversal_that_arrived_before_it(purchase, user):
     purchase.send_event("reversal", "20")
     purchase.send_event("authorization", "50")
-    migrate_through_format_1(user)
+    rerun_migrations(user)
 
     purchase.send_event("increment", "10")
 
@@ -56,7 +56,7 @@ def test_hold_keeps_a_reversal_that_arrived_before_it(purchase, user):
 
 def test_events_that_had_no_effect_gain_none(purchase, user):
     purchase.settle_amount("50")
-    migrate_through_format_1(user, [("authorization", 50), ("increment", 30), ("reversal", 20)])
+    rerun_migrations(user, [("authorization", 50), ("increment", 30), ("reversal", 20)])
 
     purchase.send_event("refund", "10")
 
@@ -68,7 +68,7 @@ def test_rest_of_a_refund_returns_what_each_wallet_paid(paris_purchase, user):
     paris_purchase.send_event("authorization", "40")
     paris_purchase.send_event("capture", "50")
     paris_purchase.send_event("refund", "4")
-    migrate_through_format_1(user)
+    rerun_migrations(user)
 
     paris_purchase.send_event("refund", "46")
 
@@ -77,20 +77,29 @@ def test_rest_of_a_refund_returns_what_each_wallet_paid(paris_purchase, user):
 
 def test_refund_that_preceded_its_purchase_is_not_credited_again(purchase, user):
     purchase.send_event("refund", "50")
-    migrate_through_format_1(user)
+    rerun_migrations(user)
 
     purchase.settle_amount("50")
 
     assert get_balance_and_hold(user) == (200, 0)
 
 
+def test_dispute_does_not_credit_an_unmatched_refund_again(purchase, user):
+    purchase.settle_amount("50")
+    purchase.send_unlinked_event("refund", "50", merchant={"name": "Not matched yet"})
+    user.transactions.filter(kind="refund").update(merchant_name="Brunswick Books")
+    rerun_migrations(user)
+
+    credit_disputed_purchase(purchase=purchase.get_record())
+
+    assert get_balance_and_hold(user) == (200, 0)
+
+
 def test_refund_repays_the_rest_of_an_upheld_dispute(purchase, user):
     purchase.settle_amount("50")
-    transaction_id = purchase.get_record().transaction_id
-    dispute = open_dispute(user=user, transaction_id=transaction_id, reason="other")
-    uphold_dispute(dispute=dispute, resolution_note="Not delivered")
+    credit_disputed_purchase(purchase=purchase.get_record())
     purchase.send_event("refund", "20")
-    migrate_through_format_1(user)
+    rerun_migrations(user)
 
     purchase.send_event("refund", "30")
 
@@ -102,7 +111,7 @@ def test_operator_credits_an_open_excess_refund(paris_purchase, user):
     fund_wallet(user, "40", "EUR")
     paris_purchase.settle_amount("40")
     paris_purchase.send_event("refund", "50")
-    migrate_through_format_1(user)
+    rerun_migrations(user)
 
     run_operator_action(ExcessRefund.objects.get(), "credit")
 
@@ -113,6 +122,6 @@ def test_operator_credits_an_open_excess_refund(paris_purchase, user):
 def test_daily_limit_still_counts_the_purchases_of_today(purchase, card, user):
     update_record(card, daily_limit_aud=50)
     purchase.send_event("authorization", "50")
-    migrate_through_format_1(user)
+    rerun_migrations(user)
 
     assert purchase.send_event("increment", "1") == build_decline("daily_limit_exceeded")

@@ -3,6 +3,8 @@
 A step is `(event type, amount, expected balance, expected hold)`.
 """
 
+from decimal import Decimal
+
 import pytest
 
 from curlew.purchases.tests.helpers import APPROVAL, build_decline, get_balance_and_hold
@@ -118,14 +120,14 @@ def test_fuel_advice_above_the_balance_overdraws_aud(
     assert get_balance_and_hold(user) == (expected_balance_aud, 0)
 
 
-@pytest.mark.parametrize("step", [1, -1], ids=["request first", "decline first"])
-def test_issuer_decline_voids_its_request_in_either_order(purchase, user, currency, step):
+@pytest.mark.parametrize("direction", [1, -1], ids=["request first", "decline first"])
+def test_issuer_decline_voids_its_request_in_either_order(purchase, user, currency, direction):
     events = [
         {"event_type": "authorization", "event_id": "request"},
         {"event_type": "decline", "request_id": "request", "decline_reason": "timeout"},
     ]
 
-    for options in events[::step]:
+    for options in events[::direction]:
         purchase.send_event(amount="100", **options)
 
     assert get_balance_and_hold(user, currency) == (200, 0)
@@ -143,7 +145,7 @@ def test_decline_of_an_increment_that_never_arrived_keeps_the_hold(purchase, use
 def test_partial_approval_holds_the_whole_balance(purchase, user, currency):
     response = purchase.send_event("authorization", "250", allows_partial_approval=True)
 
-    assert float(response["approvedAmount"]) == 200
+    assert Decimal(response["approvedAmount"]) == 200
     assert get_balance_and_hold(user, currency) == (0, 200)
 
 

@@ -92,7 +92,17 @@ def test_increment_that_neither_wallet_covers_records_only_its_own_shortfall(rai
     assert user.purchases.get(is_declined=True).decline_shortfall_aud == 50
 
 
-def test_charges_in_two_currencies_are_paid_from_aud_at_their_billing_amounts(card, user):
+@pytest.mark.parametrize("event_type", ["increment", "capture"])
+def test_extra_charge_in_aud_leaves_the_euros_that_have_paid(paris_purchase, user, event_type):
+    fund_wallet(user, "320", "EUR")
+    paris_purchase.settle_amount("300")
+
+    paris_purchase.send_event(event_type, "10", local_currency="AUD", rate="1")
+
+    assert get_nonzero_balances(user) == {"AUD": "190", "EUR": "20"}
+
+
+def test_tiny_foreign_charge_sets_no_rate_for_a_large_one_in_aud(card, user):
     fund_wallet(user, "100000", "IDR")
     purchase = PurchaseSimulator(card, "IDR", "0.0001")
     purchase.send_event("capture", "1", is_final=False)

@@ -7,7 +7,7 @@ import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { OtherWalletsControl, useCard } from '../../cards';
 import { getDeclineFix, isMissingPin } from '../declineFixes';
-import { useRetryOutlook } from '../hooks/useTransactionDetail';
+import { useRetryPrediction } from '../hooks/useTransactionDetail';
 import type { DeclineReason, TransactionDetail } from '../types';
 import { DeclineFixButton } from './DeclineFixButton';
 import { RetryNotice } from './RetryNotice';
@@ -22,7 +22,7 @@ interface DeclinePanelProps {
 export function DeclinePanel({ transaction, reason, card }: DeclinePanelProps) {
   const { t } = useTranslation('transactionDetail');
   const cardWithControls = useCard(card.id);
-  const outlook = useRetryOutlook(transaction.id);
+  const outlook = useRetryPrediction(transaction.id);
   const retry = outlook.status === 'current' ? outlook : undefined;
   const fix = retry?.blocker && getDeclineFix(retry.blocker, card);
   const declineShortfallAUD = transaction.purchase?.declineShortfallAUD ?? '0';

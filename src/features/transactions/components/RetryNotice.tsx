@@ -3,10 +3,10 @@ import { Notice } from '../../../components';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { isIssuerReason } from '../declineFixes';
-import type { RetryOutlook } from '../hooks/useTransactionDetail';
+import type { RetryPrediction } from '../hooks/useTransactionDetail';
 
 interface RetryNoticeProps {
-  outlook: RetryOutlook;
+  outlook: RetryPrediction;
 }
 
 export function RetryNotice({ outlook }: RetryNoticeProps) {

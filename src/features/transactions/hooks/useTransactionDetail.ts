@@ -12,10 +12,10 @@ import type { Schemas } from '../../../api';
 const RETRY_POLL_INTERVAL_MS = 15_000;
 const MAX_RETRY_AGE_MS = 2 * RETRY_POLL_INTERVAL_MS;
 
-export type RetryOutlook =
+export type RetryPrediction =
   | { status: 'checking' }
   | { status: 'unavailable' }
-  | ({ status: 'current' } & Schemas['RetryOutlook']);
+  | ({ status: 'current' } & Schemas['RetryPrediction']);
 
 function useDetailQueryOptions(transactionId: string) {
   const api = useApi();
@@ -36,7 +36,7 @@ export function useTransactionDetail(transactionId: string) {
 }
 
 /** Returns a declined purchase's `retry`, unless its response is invalidated or too old. */
-export function useRetryOutlook(transactionId: string): RetryOutlook {
+export function useRetryPrediction(transactionId: string): RetryOutlook {
   const isOffline = useIsOffline();
   const { data, isError, isStale } = useQuery({
     ...useDetailQueryOptions(transactionId),
