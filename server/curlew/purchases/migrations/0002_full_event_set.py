@@ -137,7 +137,7 @@ class Migration(migrations.Migration):
                     ("card_check", "It only checked the card or its balance"),
                     ("already_declined", "Its request was already listed as declined"),
                     ("no_purchase", "No purchase had its reference yet"),
-                    ("totals_unchanged", "Other events or a dispute had already covered it"),
+                    ("totals_unchanged", "The purchase's amounts stayed the same"),
                 ],
                 max_length=20,
             ),
