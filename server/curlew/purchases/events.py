@@ -6,8 +6,24 @@ from decimal import Decimal
 
 from django.utils import timezone
 
-from curlew.purchases.models import CHARGE_TYPES, REQUEST_TYPES, EventType, IssuerEvent
+from curlew.purchases.models import EventType, IssuerEvent
 
+# The events that ask for a decision. The others report what has already happened.
+REQUEST_TYPES = (
+    EventType.AUTHORIZATION,
+    EventType.PURCHASE,
+    EventType.INCREMENT,
+    EventType.BALANCE_INQUIRY,
+)
+HOLD_TYPES = (EventType.AUTHORIZATION, EventType.INCREMENT, EventType.ADVICE)
+CHARGE_TYPES = (*HOLD_TYPES, EventType.PURCHASE, EventType.CAPTURE)
+# The events that are matched to a purchase if they do not name one.
+MATCHED_TYPES = (
+    EventType.CAPTURE_REVERSAL,
+    EventType.REFUND_AUTHORIZATION,
+    EventType.REFUND,
+    EventType.REFUND_REVERSAL,
+)
 # Among events with the same `occurred_at`, a release precedes a request, so that it frees no
 # hold that it may not have seen.
 TIE_RANKS = {event_type: rank for rank, event_type in enumerate(EventType.values)}

@@ -13,9 +13,8 @@ from django.db.models import Q, Sum
 
 from curlew.core.dates import get_start_of_today
 from curlew.core.money import ZERO
-from curlew.purchases.events import get_sort_key, list_charges, list_effective_events
+from curlew.purchases.events import MATCHED_TYPES, get_sort_key, list_charges, list_effective_events
 from curlew.purchases.models import (
-    MATCHED_TYPES,
     EventType,
     ExcessRefund,
     ExcessRefundState,

@@ -34,24 +34,6 @@ class EventType(models.TextChoices):
     BALANCE_INQUIRY = "balance_inquiry"
 
 
-# The events that ask for a decision. The others report what has already happened.
-REQUEST_TYPES = (
-    EventType.AUTHORIZATION,
-    EventType.PURCHASE,
-    EventType.INCREMENT,
-    EventType.BALANCE_INQUIRY,
-)
-HOLD_TYPES = (EventType.AUTHORIZATION, EventType.INCREMENT, EventType.ADVICE)
-CHARGE_TYPES = (*HOLD_TYPES, EventType.PURCHASE, EventType.CAPTURE)
-# The events that are matched to a purchase if they do not name one.
-MATCHED_TYPES = (
-    EventType.CAPTURE_REVERSAL,
-    EventType.REFUND_AUTHORIZATION,
-    EventType.REFUND,
-    EventType.REFUND_REVERSAL,
-)
-
-
 class PaymentChannel(models.TextChoices):
     IN_STORE = "in_store"
     ONLINE = "online"

@@ -13,17 +13,11 @@ from curlew.purchases.authorizations import Decline, compute_available_amount, d
 from curlew.purchases.controls import add_daily_spend, consume_dcc_allowance
 from curlew.purchases.declines import record_decline, record_issuer_decline
 from curlew.purchases.errors import UnknownCardError
-from curlew.purchases.events import infer_occurred_at
+from curlew.purchases.events import REQUEST_TYPES, infer_occurred_at
 from curlew.purchases.funds import Funding
 from curlew.purchases.matching import match_refunds
 from curlew.purchases.merchants import build_merchant_key
-from curlew.purchases.models import (
-    REQUEST_TYPES,
-    EventType,
-    FundingSwap,
-    IssuerEvent,
-    NoEffectReason,
-)
+from curlew.purchases.models import EventType, FundingSwap, IssuerEvent, NoEffectReason
 from curlew.purchases.records import PurchaseRecords, build_purchase, load_records, lock_records
 from curlew.purchases.replay import compute_totals
 from curlew.purchases.updates import update_purchase, update_references

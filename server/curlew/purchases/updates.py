@@ -14,10 +14,16 @@ from curlew.purchases.allocation import IncreaseSource, find_paying_currency, ge
 from curlew.purchases.amounts import CardAmount, get_wallet_currency
 from curlew.purchases.charges import update_charges
 from curlew.purchases.credits import update_credits
-from curlew.purchases.events import list_charges, list_effective_events
+from curlew.purchases.events import (
+    CHARGE_TYPES,
+    HOLD_TYPES,
+    MATCHED_TYPES,
+    list_charges,
+    list_effective_events,
+)
 from curlew.purchases.merchants import get_hold_lifetime
 from curlew.purchases.messages import describe_charge_change, describe_credit_changes
-from curlew.purchases.models import CHARGE_TYPES, HOLD_TYPES, MATCHED_TYPES, IssuerEvent, Purchase
+from curlew.purchases.models import IssuerEvent, Purchase
 from curlew.purchases.notifications import send_messages
 from curlew.purchases.records import (
     PurchaseRecords,

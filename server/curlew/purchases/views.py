@@ -10,7 +10,8 @@ from curlew.core.money import serialize_amount
 from curlew.core.serializers import parse_input
 from curlew.gateways.issuer_webhooks import IssuerWebhookView
 from curlew.purchases.errors import UnknownCardError
-from curlew.purchases.models import REQUEST_TYPES, IssuerEvent
+from curlew.purchases.events import REQUEST_TYPES
+from curlew.purchases.models import IssuerEvent
 from curlew.purchases.processing import process_card_event
 from curlew.purchases.selectors import list_open_holds
 from curlew.purchases.serializers import (
