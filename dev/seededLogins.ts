@@ -1,4 +1,4 @@
 // The accounts that server/dev/seeds creates.
 
-export const TRIP_USER_EMAIL = 'mia@example.com';
+export const MAIN_USER_EMAIL = 'mia@example.com';
 export const STUDENT_EMAIL = 'student@example.com';

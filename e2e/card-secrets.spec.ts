@@ -70,7 +70,7 @@ test('storage contains no card number, CVV or PIN after a funding card, a reveal
     / |"last4":"\d{4}"/g,
     ''
   );
-  // Short secrets are matched as JSON strings, since ids and timestamps contain any few digits.
+  // `shortSecrets` are matched with their quotes, because their digits also occur in ids.
   const shortSecrets = [CVV, revealedCvv, PIN].map((digits) => `"${digits}"`);
   for (const secret of [
     CARD_NUMBERS.approved,

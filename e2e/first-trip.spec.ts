@@ -45,7 +45,7 @@ test('a new user signs up, loads, swaps, pays in Paris and earns cash back', asy
 
   await expect(getButton(page, /^Chez Margot/)).toContainText('−€40.00');
   await expect(getButton(page, /^EUR/)).toContainText('€10.00');
-  // The amount follows the day's rate.
+  // The amount depends on the day's rate.
   await getText(page, /^\$1\.\d\d cash back this month$/).click();
   await expect(getButton(page, /^Chez Margot Pending/)).toContainText(
     /\+\$1\.\d\d/

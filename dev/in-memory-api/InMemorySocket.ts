@@ -1,4 +1,4 @@
-/** The part of WebSocket that the app uses. A test plays the server by calling the handlers. */
+/** The subset of WebSocket that the app uses. Tests call its handlers to simulate the server. */
 export class InMemorySocket {
   readonly url: string;
   readonly sentMessages: unknown[] = [];

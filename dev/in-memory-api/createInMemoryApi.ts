@@ -31,7 +31,7 @@ export interface InMemoryApi {
   sockets: InMemorySocket[];
   /** Adds routes that take precedence over the existing ones. */
   addRoutes(...routes: Route[]): void;
-  /** Passes requests to `path` (by default, all) through `handler`. No argument restores the network. */
+  /** Passes requests to `path` (default: all) through `handler`. No argument removes the handler. */
   setNetwork(handler?: NetworkHandler, path?: string): void;
 }
 

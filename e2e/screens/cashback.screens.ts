@@ -9,12 +9,12 @@ import {
   failRequests,
   stallRequests,
 } from '../support/screenshots';
-import { openAppAsSeededTripUser } from '../support/seededUsers';
+import { openAppAsSeededMainUser } from '../support/seededUsers';
 import { createUser, payWithCard, sendCardEvent } from '../support/server';
 import { openTransaction } from '../support/transactions';
 
 test('cash back', async ({ page }) => {
-  await openAppAsSeededTripUser(page);
+  await openAppAsSeededMainUser(page);
   await getButton(page, /cash back this month/).click();
   await expect(getButton(page, /^Chez Margot Pending/)).toBeVisible();
   await captureScreen(page, 'cashback-full');

@@ -3,12 +3,12 @@ import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openTab } from '../support/app';
 import {
   openAppAsSeededStudent,
-  openAppAsSeededTripUser,
+  openAppAsSeededMainUser,
 } from '../support/seededUsers';
 
 const OUTPUT_DIRECTORY = '.local/screenshots/readme';
 
-// The seeded trip user is in France.
+// The seeded main user is in France.
 test.use({ deviceScaleFactor: 2, timezoneId: 'Europe/Paris' });
 
 function saveScreenshot(page, name) {
@@ -21,8 +21,8 @@ test('README screenshot of Welcome', async ({ page }) => {
   await saveScreenshot(page, 'welcome');
 });
 
-test('README screenshots of the trip user', async ({ page }) => {
-  await openAppAsSeededTripUser(page);
+test('README screenshots of the main user', async ({ page }) => {
+  await openAppAsSeededMainUser(page);
   await expect(getButton(page, /^France/)).toBeVisible();
   await page.waitForLoadState('networkidle');
   await saveScreenshot(page, 'home');

@@ -16,7 +16,7 @@ import {
   captureScreen,
   stallRequests,
 } from '../support/screenshots';
-import { openAppAsSeededTripUser } from '../support/seededUsers';
+import { openAppAsSeededMainUser } from '../support/seededUsers';
 import {
   callApi,
   callServer,
@@ -166,7 +166,7 @@ test('transaction detail of a returned payout', async ({ page }) => {
 test('transaction detail of a share and a cash back payout', async ({
   page,
 }) => {
-  await openAppAsSeededTripUser(page);
+  await openAppAsSeededMainUser(page);
   await getButton(page, 'See all: Recent').click();
   await captureScreen(page, 'transactions-several-days');
 

@@ -17,7 +17,7 @@ import {
   failRequests,
   stallRequests,
 } from '../support/screenshots';
-import { openAppAsSeededTripUser } from '../support/seededUsers';
+import { openAppAsSeededMainUser } from '../support/seededUsers';
 import { createUser, payWithCard } from '../support/server';
 import { addCountry, createEndedTrip, createTrip } from '../support/trips';
 
@@ -28,8 +28,8 @@ async function captureWhenVisible(page, text, name) {
 }
 
 test('a trip under way', async ({ page, context }) => {
-  // Only the seeded trip user has purchases on earlier days.
-  await openAppAsSeededTripUser(page);
+  // Only the seeded main user has purchases on earlier days.
+  await openAppAsSeededMainUser(page);
   await captureWhenVisible(page, 'Your trip', 'trips-home-active');
   await getButton(page, 'See all: Your trip').click();
   await captureWhenVisible(page, 'Past trips', 'trips-list');
@@ -123,7 +123,7 @@ test('trips loading and failing', async ({ page }) => {
 });
 
 test('a trip loading and failing', async ({ page }) => {
-  await openAppAsSeededTripUser(page);
+  await openAppAsSeededMainUser(page);
   await getButton(page, 'See all: Your trip').click();
   await failRequests(page, '/trips/');
   await getButton(page, /^France/).click();

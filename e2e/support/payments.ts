@@ -8,7 +8,7 @@ export const BANK_PAYEE = {
   accountNumber: '12345678',
 };
 
-/** Hands `text` to the scanner's stand-in, as if the camera had read it. */
+/** Passes `text` to the scanner's stand-in, as if the camera had read it. */
 export async function scanCode(page, text) {
   await getField(page, 'Code contents').fill(text);
   await getButton(page, 'Simulate scan').click();

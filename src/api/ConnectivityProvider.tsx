@@ -35,13 +35,13 @@ export function ConnectivityProvider({ children }: PropsWithChildren) {
     if (isReachable || !hasNetwork) {
       return;
     }
-    // The transport records whether each probe arrives.
+    // `transport` sets `isReachable` from the result of each probe.
     const api = createApiClient(server.apiUrl, transport);
     function probeServer(): void {
       lastProbeAtMs.current = Date.now();
       api.GET('/support').catch(() => null);
     }
-    // A probe that arrives triggers a refetch. If that fails again, probing at once would loop.
+    // A successful probe triggers a refetch. If that fails, an immediate probe would loop.
     if (Date.now() - lastProbeAtMs.current >= PROBE_INTERVAL_MS) {
       probeServer();
     }

@@ -25,7 +25,7 @@ export class NetworkError extends Error {
   }
 }
 
-/** The user abandoned the request, or its session ended. Nothing is shown for it. */
+/** The user cancelled the request, or its session ended. No message is shown. */
 export class CancelledError extends Error {}
 
 export function hasErrorCode(error: unknown, code: string): boolean {

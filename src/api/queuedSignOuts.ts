@@ -1,4 +1,4 @@
-// A sign-out waits in the keychain until the server has ended its login.
+// A signed-out session's refresh token stays in the keychain until the server has revoked it.
 import type { TokenStore } from '../services';
 import { unwrapResponse } from './client';
 import type { ApiClient } from './client';

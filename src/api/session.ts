@@ -25,9 +25,9 @@ export interface Session {
   getAccessToken(): string;
   /** Renews the tokens, and ends the session if the server has revoked them. */
   refreshTokens(): Promise<void>;
-  /** Erases the session from this phone, without telling the server. */
+  /** Erases the session's tokens and storage, and sends no request. */
   end(): Promise<void>;
-  /** Ends the session at once, and its login on the server as soon as that is reachable. */
+  /** Calls `end`, and queues a request that revokes the login once the server is reachable. */
   signOut(): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useHasLockOverlay } from './useLockOverlay';
 
-/** Has the screen reader speak `message` when it appears or changes, but never behind the lock. */
+/** Announces `message` to screen readers when it changes, unless the lock overlay is shown. */
 export function useAnnouncement(message: string | undefined): void {
   const hasLockOverlay = useHasLockOverlay();
   const lastMessage = useRef<string>(undefined);

@@ -40,7 +40,7 @@ function buildTabOptions(
     headerShown: false,
     title: i18n.t(`tabs.${routeName}`),
     tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
-    // Five labels have no room to grow. iOS shows a large one on a long press.
+    // Five scaled labels would not fit. iOS shows an enlarged label on a long press.
     tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors['text-muted'],
     tabBarLabelStyle: {

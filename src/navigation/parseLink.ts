@@ -6,7 +6,7 @@ const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 const TRANSACTION_PATH = new RegExp(`^transactions/(${UUID_PATTERN})$`);
 const SPLIT_PATH = new RegExp(`^splits/(${UUID_PATTERN})$`);
 
-/** Anyone can write a link, so it opens nothing unless all its parameters are valid. */
+/** Returns null unless every parameter of `url` is valid, because links are untrusted input. */
 export function parseLink(url: string): StackRoute | null {
   if (!url.startsWith(DEEP_LINK_PREFIX)) {
     return null;

@@ -79,7 +79,7 @@ export interface PushService {
   requestPermission(): Promise<boolean>;
   /** Resolves to the device token from the system's push channel. Needs the permission. */
   getToken(): Promise<string>;
-  /** Has the server deliver the signed-in user's messages to `token`. */
+  /** Registers `token` with the server for the signed-in user's messages. */
   register(token: string): Promise<void>;
   /** Stops delivery to this phone until the next `getToken`. It needs no connection. */
   unregister(): void;

@@ -31,7 +31,7 @@ export function roundDownToMinorUnit(
   return Big(amount).round(decimalPlaces, Big.roundDown);
 }
 
-/** Formats the size of `amount` with no sign or symbol, such as "1,240.50". It never rounds. */
+/** Formats the absolute value of `amount` with no symbol, such as "1,240.50". It never rounds. */
 export function formatAmount(amount: Amount, currency: string): string {
   const size = Big(amount).abs();
   // The server sends other currencies with their own number of decimals.

@@ -91,7 +91,7 @@ export function parseAmount(
   );
 }
 
-/** Returns the error to show while the user types. An empty or zero amount is only unfinished. */
+/** Returns the error to show while the user types, or undefined for an empty or zero amount. */
 export function getTypingError({
   errorCode,
   errorMessage,

@@ -14,7 +14,7 @@ interface CodeFieldProps {
   error?: string;
 }
 
-/** A one-time code, shown a digit to a box. One input covers the boxes, so paste and autofill work. */
+/** A one-time code, one box per digit. A single input overlays them, so paste and autofill work. */
 export function CodeField({
   label,
   value,

@@ -8,7 +8,7 @@ interface DiscardGuardProps {
   hasUnsavedInput: boolean;
 }
 
-/** Asks before the user leaves a screen that has unsaved input. */
+/** Asks for confirmation before the screen closes while `hasUnsavedInput` is true. */
 export function DiscardGuard({ hasUnsavedInput }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -16,7 +16,7 @@ interface FormScreenProps<Input extends FieldValues, Output> extends Omit<
   submitLabel: string;
   /** Shown below the submit button. */
   secondaryAction?: ReactNode;
-  /** False for a form so short that leaving it needs no question. */
+  /** False skips the confirmation before unsaved input is discarded. */
   confirmsDiscard?: boolean;
 }
 

@@ -10,7 +10,7 @@ interface BrandPanelProps extends ViewProps {
   gradient?: keyof typeof gradients;
 }
 
-/** A gradient with the brand's arcs: the ground of cards, banners and the student ID. */
+/** A gradient with the brand's arcs: the background of cards, banners and the student ID. */
 export function BrandPanel({
   gradient = 'virtualCard',
   style,

@@ -16,7 +16,7 @@ export interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
   header?: ReactNode;
   /** Pinned to the bottom of the screen, above the keyboard. */
   footer?: ReactNode;
-  /** The screen's main query. It enables pull to refresh and dates "Last updated". */
+  /** The screen's main query. It enables pull to refresh, and gives the "Last updated" time. */
   query?: RefreshableQuery;
   /** False when the content scrolls by itself, as a PagedList does. */
   isScrollable?: boolean;

@@ -11,10 +11,10 @@ import { HeaderTitleSlot } from './HeaderTitleSlot';
 
 export interface ScreenHeaderProps {
   title?: string;
-  /** `tab` has a large title, `close` suits a flow that slides up, and `plain` has no way back. */
+  /** `tab` has a large title, `close` has a close button, and `plain` has no back button. */
   headerVariant?: 'back' | 'close' | 'plain' | 'tab';
   headerAction?: ReactNode;
-  /** Replaces going back one screen. */
+  /** Replaces the default, `navigation.goBack()`. */
   onBack?: () => void;
 }
 

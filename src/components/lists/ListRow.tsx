@@ -44,7 +44,7 @@ export function ListRow({
           isLargeText ? 'gap-y-1' : 'justify-end'
         )}
       >
-        {/* A trailing element that leaves the text less than its basis wraps below it. */}
+        {/* `trailing` wraps below the text if the text would be narrower than its flex basis. */}
         <View
           style={tw.style(
             'shrink grow',

@@ -3,7 +3,7 @@ import { tw } from '../../theme';
 import { Surface } from '../layout/Surface';
 
 interface RowGroupProps extends PropsWithChildren {
-  /** In a virtualized list, each row draws its own slice of the panel. */
+  /** In a virtualized list, each row has its own RowGroup; these flags round the outer corners. */
   isFirst?: boolean;
   isLast?: boolean;
 }

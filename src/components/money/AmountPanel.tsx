@@ -23,7 +23,7 @@ export interface AmountPanelProps {
   isDisabled?: boolean;
   autoFocus?: boolean;
   onAmountTextChange: (text: string) => void;
-  /** Without it, the currency is fixed. */
+  /** If undefined, the currency cannot be changed. */
   onCurrencyPress?: () => void;
 }
 

@@ -24,7 +24,7 @@ interface ReceiptScreenProps extends PropsWithChildren {
   amount: string;
   currency: string;
   receipt: { receiptNumber: string; createdAt: string };
-  /** True if the money has left but has not yet arrived. */
+  /** True if the wallet is debited and the recipient is not yet credited. */
   isPending?: boolean;
   /** Shown below the details. */
   suggestion?: ReactNode;

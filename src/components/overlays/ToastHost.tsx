@@ -8,7 +8,7 @@ import { createRequiredContext } from '../../utils/createRequiredContext';
 import { AppText } from '../AppText';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 
-// Clears a footer of two single-line buttons at up to 200% text size.
+// Keeps the toast above a footer of two single-line buttons, at up to 200% text size.
 const DEFAULT_BOTTOM_MARGIN = 152;
 
 export interface Toast {

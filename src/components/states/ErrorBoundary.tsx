@@ -23,7 +23,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Not a Screen, which needs the query cache that the error has unmounted. */
+/** Does not use `Screen`, which needs the query cache that the error has unmounted. */
 function CrashScreen({ onRestart }: CrashScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

@@ -3,10 +3,10 @@ import type { AppServices } from '../../services';
 
 const STORAGE_KEY = 'deviceCredentials';
 
-/** Proves that one account has entered a code on this phone. It outlives sign-out. */
+/** Lets `userId` sign in on this phone with no one-time code. It is kept after sign-out. */
 interface DeviceCredential {
   userId: string;
-  /** Finds the credential at sign-in, before the user's id is known. */
+  /** The lookup key at sign-in, when `userId` is not yet known. */
   email: string;
   deviceSecret: string;
 }

@@ -1,4 +1,4 @@
-// `today` is the ISO calendar date in Sydney, where an offer's last day ends.
+// `today` is the ISO calendar date in Sydney, because offers expire at midnight there.
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../../i18n';

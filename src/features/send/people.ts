@@ -18,7 +18,7 @@ export interface IndexedContact extends Person {
 interface Searchable {
   mobile: string | null;
   name: string | null;
-  /** Saves computing the key on every search of a long list. */
+  /** Precomputed, so that a search does not normalize every name again. */
   searchKey?: string;
 }
 

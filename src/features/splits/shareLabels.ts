@@ -17,7 +17,7 @@ export function getParticipantLabel(share: Share): string {
   if (share.name !== null) {
     return share.name;
   }
-  // Only the owner receives whole numbers.
+  // The server sends `participantMobile` only to the split's owner.
   return share.participantMobile === null
     ? i18n.t('splits:maskedMobile', { digits: share.mobileLastDigits })
     : formatMobile(share.participantMobile);

@@ -7,7 +7,7 @@ const BIOMETRY_TYPES = {
   Biometrics: 'biometrics',
 } as const;
 
-// The phone's passcode is no substitute, because a thief may have watched it being typed.
+// The phone's passcode is not accepted, because a thief may have watched it being typed.
 const biometrics = new ReactNativeBiometrics({ allowDeviceCredentials: false });
 
 // The library rejects after a lockout, and on Android after a new fingerprint invalidates the key.

@@ -4,7 +4,7 @@ import { useServices } from '../../../services';
 import { useEnrolmentStore } from '../../device-auth';
 import { saveDeviceCredential } from '../deviceCredentials';
 
-/** Returns the last step of every sign-in, which updates the keychain and starts the session. */
+/** Returns a function that updates the keychain after a sign-in, and starts the session. */
 export function useCompleteSignIn(): (
   login: Schemas['Login']
 ) => Promise<void> {

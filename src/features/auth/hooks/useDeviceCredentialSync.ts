@@ -3,7 +3,7 @@ import type { Schemas } from '../../../api';
 import { useServices } from '../../../services';
 import { updateDeviceCredentialEmail } from '../deviceCredentials';
 
-/** Keeps this phone a known device when the email of `user` changes. */
+/** Copies `user.email` to the device credential, so that the next sign-in finds it. */
 export function useDeviceCredentialSync(
   user: Schemas['User'] | undefined
 ): void {

@@ -9,7 +9,7 @@ import { useSignInChallenge } from './useSignInChallenge';
 
 type Credentials = Pick<Schemas['SignInRequest'], 'email' | 'password'>;
 
-/** Signs in on a known device and resolves to null. A new device gets the code that was sent. */
+/** Resolves to null once signed in, or to the sent code's id if this device must be verified. */
 export function usePasswordSignIn() {
   const api = useApi();
   const services = useServices();
@@ -32,7 +32,7 @@ export function usePasswordSignIn() {
         return response;
       }
       if (deviceSecret !== undefined && (await readEnrolment()) !== null) {
-        // Detects a key that was revoked by a password change on another device.
+        // Deletes the biometric key if a password change on another device has revoked it.
         await requestChallenge({ hardwareId, deviceSecret }).catch((error) =>
           logError(services.errorReporter, 'checkBiometricKey', error)
         );

@@ -9,7 +9,7 @@ export function useSubmitIdentityDocument() {
     mutationFn: (body: Schemas['SubmitIdentityDocumentRequest']) =>
       unwrapResponse(api.POST('/me/identity-document', { body })),
     onSuccess: (user) => queryClient.setQueryData(queryKeys.currentUser, user),
-    // If only the response was lost, the server rejects a retry; the user's signUpStep shows that.
+    // The request may have succeeded with its response lost, so `signUpStep` is refetched.
     onError() {
       queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
     },

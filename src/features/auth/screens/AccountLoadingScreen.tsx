@@ -16,7 +16,7 @@ interface AccountLoadingScreenProps {
   onRetry: () => void;
 }
 
-/** Shown between sign-in and the first response that says which screen the user needs. */
+/** Shown after sign-in until the current user has loaded. */
 export function AccountLoadingScreen({
   error,
   onRetry,

@@ -45,7 +45,7 @@ export function SignUpDocumentScreen({
     name: 'documentType',
   });
 
-  // A resumed sign-up starts on this screen, where `goBack` has nowhere to go.
+  // Does not use `goBack`, because a resumed sign-up has no previous screen.
   function handleEditDetails(): void {
     navigation.popTo('SignUpDetails');
   }

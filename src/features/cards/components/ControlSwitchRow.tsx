@@ -12,7 +12,7 @@ interface ControlSwitchRowProps {
   leading: ReactNode;
 }
 
-/** A switch that saves its control. It moves at once, and moves back if the save fails. */
+/** A switch that updates its control optimistically, and reverts if the request fails. */
 export function ControlSwitchRow({
   card,
   controlName,

@@ -11,7 +11,7 @@ import {
 } from '../cardSelectors';
 import { useCards } from '../hooks/useCards';
 
-/** The next step towards a working physical card: order, track or activate it. */
+/** A row that orders, tracks or activates the physical card, depending on its state. */
 export function PhysicalCardRow() {
   const { t } = useTranslation('cards');
   const navigation = useNavigation();

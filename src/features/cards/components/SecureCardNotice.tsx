@@ -7,7 +7,7 @@ interface SecureCardNoticeProps {
   cardId: string;
 }
 
-/** Leads to freezing or replacing the card. Renders nothing once the card is cancelled. */
+/** Links to the card's freeze and replace actions. Renders nothing for a cancelled card. */
 export function SecureCardNotice({ cardId }: SecureCardNoticeProps) {
   const { t } = useTranslation('paymentApprovals', { keyPrefix: 'secureCard' });
   const navigation = useNavigation();

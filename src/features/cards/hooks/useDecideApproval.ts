@@ -31,7 +31,7 @@ export function useDecideApproval(approvalId: string) {
       decision === 'approve' ? approvePayment() : rejectPayment(),
     onSuccess: (approval) =>
       queryClient.setQueryData(queryKey, addDeadline(approval)),
-    // After an error, the approval may have expired or been decided all the same.
+    // Also refetches after an error, because the approval may have expired or been decided.
     onSettled() {
       queryClient.invalidateQueries({ queryKey });
       queryClient.invalidateQueries({

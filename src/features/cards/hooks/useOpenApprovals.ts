@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryKeys, unwrapResponse, useApi } from '../../../api';
 
-/** The approvals that await a decision, the first to expire first. */
+/** The undecided approvals, in ascending order of expiry time. */
 export function useOpenApprovals() {
   const api = useApi();
   return useQuery({

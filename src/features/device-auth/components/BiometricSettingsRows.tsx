@@ -37,7 +37,7 @@ export function BiometricSettingsRows() {
     outcome.catch(showErrorToast);
   }
 
-  // An enrolled user keeps the switches, to turn off a lock that the phone can no longer open.
+  // While `isEnrolled`, the switches stay visible, so the app lock can still be turned off.
   if (isUnavailable && !isEnrolled) {
     return (
       <ListRow

@@ -31,7 +31,7 @@ export function StepUpProvider({ children }: PropsWithChildren) {
   function sendWithPassword<Result>(
     request: GuardedRequest<Result>
   ): Promise<Result> {
-    // The password being typed is meant for the request that opened the sheet.
+    // A second request is cancelled, so that it cannot use the password typed for the first.
     if (isPrompting.current) {
       return Promise.reject(
         new CancelledError('Another step-up is in progress.')

@@ -4,7 +4,7 @@ import { useAuthentication } from '../../../api';
 import { useEnrolment } from './useEnrolment';
 
 const BACKGROUND_TIMEOUT_MS = 60_000;
-// Long enough to find a document, yet a phone left in a picker still locks.
+// Applies while a system prompt or picker is open, where finding a file can take minutes.
 const SYSTEM_DIALOG_TIMEOUT_MS = 10 * 60_000;
 
 interface AppLock {
@@ -18,7 +18,7 @@ interface BackgroundPeriod {
   timeoutMs: number;
 }
 
-/** A clock that was set back hides how much time has passed, so that counts as a timeout. */
+/** A negative elapsed time means that the clock was set back, and counts as a timeout. */
 function hasTimedOut({ startTimeMs, timeoutMs }: BackgroundPeriod): boolean {
   const elapsedMs = Date.now() - startTimeMs;
   return elapsedMs < 0 || elapsedMs >= timeoutMs;
@@ -30,7 +30,7 @@ export function useAppLock(isSystemDialogOpen: () => boolean): AppLock {
   const [status, setStatus] = useState<AppLock['status']>(
     isSessionRestored ? 'unknown' : 'unlocked'
   );
-  // A setting that cannot be read counts as on.
+  // If the enrolment cannot be read, the lock is enabled.
   const isEnabled =
     session !== null &&
     (enrolmentQuery.data?.isAppLockOn ?? enrolmentQuery.isError);

@@ -5,7 +5,7 @@ import { useServices } from '../../../services';
 
 export type StepUpProof = Schemas['StepUpProofRequest'];
 
-/** Returns a function that resolves to a signed challenge, or to null if biometrics give none. */
+/** Returns a function that resolves to a signed challenge, or to null if signing is not possible. */
 export function useBiometricProof(): () => Promise<StepUpProof | null> {
   const { t } = useTranslation('stepUp');
   const api = useApi();

@@ -14,7 +14,7 @@ interface HomeSectionsProps {
 
 export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
   const isFunded = wallets.some(hasMoney);
-  // A trip's budget ranks above recent transactions; a prompt to plan one ranks below them.
+  // CurrentTripPanel renders above the transactions if there is a current trip, else below them.
   const hasCurrentTrip = Boolean(useCurrentTrip().data);
 
   return (

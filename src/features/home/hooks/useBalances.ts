@@ -29,7 +29,7 @@ export function useBalances(): BalancesQuery {
     ),
     isFetching: totalQuery.isFetching || walletsQuery.isFetching,
     isRefetchError: totalQuery.isRefetchError || walletsQuery.isRefetchError,
-    // Home's other queries usually fail together with these two.
+    // Refetches every query, because Home's other queries usually fail for the same reason.
     refetch: () => queryClient.invalidateQueries(),
   };
 }

@@ -17,7 +17,7 @@ interface NotificationBannerProps {
   onOpen: () => void;
 }
 
-/** Takes the place of the focused screen's title, so it covers and moves no control. */
+/** Replaces the focused screen's title, so that it neither hides nor shifts a control. */
 export function NotificationBanner({
   notification,
   onOpen,

@@ -8,7 +8,7 @@ import {
 import { NotificationBanner } from './NotificationBanner';
 import { NotificationListener } from './NotificationListener';
 
-/** Gives the screens below it live updates, push and the notification banner. */
+/** Provides live updates, push and the notification banner to `children`. */
 export function NotificationsProvider({ children }: PropsWithChildren) {
   const pushService = useCreatePushService();
   const { notification, showBanner, hideBanner } = useBannerState();

@@ -7,7 +7,7 @@ import {
   useRequestPushPermission,
 } from '../hooks/usePushPermission';
 
-/** Leads to the system prompt, which iOS shows only once. It is hidden once permission is granted or denied. */
+/** Opens the system prompt, which iOS shows only once. Hidden once the user has decided. */
 export function PushPermissionPrompt() {
   const { t } = useTranslation('notifications');
   const permission = usePushPermission();

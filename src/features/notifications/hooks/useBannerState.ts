@@ -6,7 +6,7 @@ const DISPLAY_DURATION_MS = 6_000;
 
 interface BannerState {
   notification: Notification | undefined;
-  /** Ignores a notification that it has had before, because push and socket both deliver it. */
+  /** Ignores a repeated `notification.id`, because push and the WebSocket both deliver it. */
   showBanner: (notification: Notification) => void;
   hideBanner: () => void;
 }

@@ -10,7 +10,7 @@ export function useOpenNotification(): (notification: Notification) => void {
   const api = useApi();
   const navigation = useNavigation();
   const refetchInbox = useRefetchInbox();
-  // A failure is not reported: the subject still opens, and the item stays unread.
+  // A failure shows no message: the subject still opens, and the item stays unread.
   const { mutate: markRead } = useMutation({
     mutationFn: (id: string) =>
       unwrapResponse(

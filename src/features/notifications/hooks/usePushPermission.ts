@@ -3,7 +3,7 @@ import { queryKeys } from '../../../api';
 import type { PushPermission } from '../../../services';
 import { usePushService } from './usePushService';
 
-/** Is read again on return to the foreground, so it follows the phone's settings. */
+/** Refetches on return to the foreground, because the phone's settings can change it. */
 export function usePushPermission(): PushPermission | undefined {
   const pushService = usePushService();
   return useQuery({

@@ -21,6 +21,6 @@ export function usePushRegistration(): void {
     }
   }, [errorReporter, isGranted, isOffline, pushService]);
 
-  // After a sign-out with no connection, the server keeps sending until the app can tell it.
+  // After an offline sign-out, the server sends pushes until the queued sign-out reaches it.
   useEffect(() => () => pushService.unregister(), [pushService]);
 }

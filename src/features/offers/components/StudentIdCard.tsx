@@ -41,7 +41,7 @@ export function StudentIdCard({ studentId }: StudentIdCardProps) {
             source={{ uri: studentId.portraitDataUri }}
             style={tw`size-22 rounded-full border-2 border-white`}
           />
-          {/* The name wraps below the portrait if less than its basis is left beside it. */}
+          {/* The name wraps below the portrait if it would be narrower than its flex basis. */}
           <View
             style={[
               tw`shrink grow gap-0.5`,

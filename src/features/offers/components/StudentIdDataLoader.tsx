@@ -1,6 +1,6 @@
 import { useStudentIdStatus } from '../hooks/useStudentIdStatus';
 
-/** Keeps the stored ID current, so that its first use after approval can be offline. */
+/** Prefetches the student ID, so that it is available offline once it is approved. */
 export function StudentIdDataLoader() {
   useStudentIdStatus();
   return null;

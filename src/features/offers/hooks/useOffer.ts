@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
-/** Persisted, so that a code opened earlier can be shown at a counter with no signal. */
+/** Persisted, so that the code of an offer that was opened earlier is available offline. */
 export function useOffer(offerId: string) {
   const api = useApi();
   return useQuery({

@@ -5,7 +5,7 @@ import { useCoarseLocation } from './useCoarseLocation';
 
 export type OfferFilterState = ReturnType<typeof useOfferFilters>;
 
-/** The search field and the chips. They all combine, with one category at most. */
+/** The state of the search field and filter chips. An offer must match every active filter. */
 export function useOfferFilters() {
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<OfferCategory>();
@@ -21,7 +21,7 @@ export function useOfferFilters() {
     near: location.near,
   };
 
-  /** A denied or failed location request stops showing once the user filters another way. */
+  /** Clears a denied or failed location request when another filter changes. */
   function dismissLocationFailure(): void {
     if (!isNearSelected) {
       location.clearPosition();

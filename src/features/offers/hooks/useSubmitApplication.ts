@@ -28,7 +28,7 @@ async function uploadApplication(
       })
     );
   } catch (error) {
-    // An earlier attempt arrived although its response was lost.
+    // `student_id_pending` means that an earlier attempt succeeded and its response was lost.
     if (!hasErrorCode(error, 'student_id_pending')) {
       throw error;
     }

@@ -15,7 +15,7 @@ interface ContactAccessPromptProps {
   contactsState: ContactsState;
 }
 
-/** Offers access to contacts, or says why there are none. Renders nothing once there are some. */
+/** Requests access to contacts, or explains an empty list. Renders nothing if contacts exist. */
 export function ContactAccessPrompt({
   contactsState: { access, contacts, isLoading, error, requestAccess },
 }: ContactAccessPromptProps) {

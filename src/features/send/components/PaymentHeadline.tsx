@@ -10,7 +10,7 @@ interface PaymentHeadlineProps {
   currency: string;
 }
 
-/** Who is about to be paid, and how much. */
+/** The recipient and amount of a payment under review. */
 export function PaymentHeadline({
   avatar,
   headline,

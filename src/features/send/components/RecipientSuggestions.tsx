@@ -20,7 +20,7 @@ interface RecipientSuggestionsProps {
   onSelect: (payee: Payee) => void;
 }
 
-/** What Send offers before the user searches. */
+/** The Send screen's content while its search field is empty. */
 export function RecipientSuggestions({ onSelect }: RecipientSuggestionsProps) {
   const { t } = useTranslation(['send', 'payees']);
   const navigation = useNavigation();

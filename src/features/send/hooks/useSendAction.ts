@@ -20,7 +20,7 @@ export function useSendAction(
       unwrapResponse(
         api.POST('/sends', {
           params: { header },
-          // A number can move to another account after the review; a payee cannot.
+          // Sends `payeeId`, because a mobile number can move to another account after the review.
           body: { payeeId: payee.id, currency, amount, reference, stepUpProof },
         })
       ),

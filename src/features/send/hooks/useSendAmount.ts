@@ -6,7 +6,7 @@ import { getTypingError, parseAmount } from '../../../utils/parseAmount';
 import { findWallet, useWallets } from '../../wallets';
 import { useSendLimits } from './useSendLimits';
 
-/** Has no field while the amount is unfinished. */
+/** Every field is undefined while the typed amount is empty or zero. */
 interface SendAmount {
   amount?: string;
   error?: string;

@@ -62,7 +62,7 @@ export function MyCodeScreen({ navigation }: StackScreenProps<'MyCode'>) {
       }
     >
       <PaymentCodePanel name={legalName} request={request} />
-      {/* Other people look at this screen, so it omits the balance. */}
+      {/* The balance is hidden, because the payer sees this screen. */}
       <WalletAmountPanel
         label={t('myCode.amount')}
         currency={currency}

@@ -24,7 +24,7 @@ export function SendReviewScreen({
     navigation.replace('SendReceipt', { payment });
   });
 
-  // Going back to the filled-in form would invite a second payment while the first may succeed.
+  // While the outcome is unknown, the earlier steps are closed to prevent a duplicate payment.
   const isOutcomeUnknown = sendAction.status === 'checking';
   useEffect(() => {
     if (isOutcomeUnknown) {

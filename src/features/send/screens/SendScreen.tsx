@@ -48,7 +48,7 @@ export function SendScreen({ navigation, route }: StackScreenProps<'Send'>) {
   function handleSelect(payee: Payee): void {
     const currency = route.params?.currency;
     navigation.navigate('SendAmount', { payee, currency });
-    // A look-up that is still pending must not replace this choice.
+    // Prevents a pending lookup from replacing the selected payee.
     lookup.reset();
   }
 

@@ -28,7 +28,7 @@ export function IssuedEmergencyCode({
   const { t } = useTranslation(['security', 'common']);
   const { legalName } = useCurrentUser();
   const copyText = useCopyText();
-  // The code is of no use without the page's address, so they are copied and shared together.
+  // `message` includes the freeze page's URL, because the code is entered there.
   const message = t('emergencyCode.issued.sharedText', {
     name: legalName,
     code,

@@ -4,7 +4,7 @@ import { useServices } from '../../../services';
 
 const STORAGE_KEY = 'closureAttempt';
 
-/** A closure request whose outcome the user has not seen. It outlives the session, which closing ends. */
+/** A closure request whose outcome is not yet shown. It is stored outside the session's storage. */
 export interface ClosureAttempt {
   userId: string;
   outcomeToken: string;

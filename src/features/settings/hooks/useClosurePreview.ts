@@ -6,7 +6,7 @@ export function useClosurePreview() {
   return useQuery({
     queryKey: queryKeys.closurePreview,
     queryFn: () => unwrapResponse(api.GET('/account-closure/preview')),
-    // An earlier visit's amounts must not be shown for a decision that is final.
+    // Never cached, because the user must not confirm a closure with stale amounts.
     gcTime: 0,
   });
 }

@@ -10,7 +10,7 @@ export function useConfirmContact(contactKind: 'email' | 'mobile') {
       unwrapResponse(api.POST(`/me/${contactKind}/confirm`, { body })),
     onSuccess(user) {
       queryClient.setQueryData(queryKeys.currentUser, user);
-      // A confirmed number also receives the share requests that were waiting for it.
+      // Confirming a mobile number also links the share requests that were sent to it.
       queryClient.invalidateQueries();
     },
   });

@@ -3,7 +3,7 @@ import { unwrapResponse, useApi } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import type { ContactDetail } from '../contactDetails';
 
-/** Has the server send a code to the new email or mobile. */
+/** Requests a one-time code for the new email or mobile number. */
 export function useRequestContactChange() {
   const api = useApi();
   const sendWithStepUp = useStepUp();

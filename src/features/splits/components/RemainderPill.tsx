@@ -10,7 +10,7 @@ interface RemainderPillProps {
   draft: SplitDraft;
 }
 
-/** How far the custom shares are from the total. */
+/** Shows the total minus the sum of the custom shares. */
 export function RemainderPill({ draft }: RemainderPillProps) {
   const { t } = useTranslation('splits');
   const remainder = computeRemainder(draft);

@@ -4,7 +4,7 @@ import {
   useSplitSummary,
 } from '../hooks/useSplitQueries';
 
-/** Stores each list while it contains an open debt, so that its first use can be offline. */
+/** Prefetches each list that contains an open debt, so that it is available offline. */
 export function SplitDataLoader() {
   const { owedByMe = [], owedToMe = [] } = useSplitSummary().data ?? {};
   useShareRequests({ isEnabled: owedByMe.length > 0 });

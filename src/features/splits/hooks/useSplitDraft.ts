@@ -43,7 +43,7 @@ export function useSplitDraft(
     onChange();
   }
 
-  // Custom shares start from the equal ones, so that only the exceptions need typing.
+  // Switching to a custom split fills each amount with the equal share.
   function selectMode(mode: SplitDraft['mode']): void {
     const hasTypedShares = participants.some(({ amountText }) => amountText);
     if (mode === 'equal' || hasTypedShares) {

@@ -33,7 +33,7 @@ export function CreateSplitScreen({
   const { isLocked } = createAction;
   const errors = validateSplitDraft(draft, limits);
   const visibleErrors = submittedDraft ? errors : null;
-  // The next edit hides it, so that the footer leaves room to type.
+  // The next edit hides `footerError`, so that the footer leaves room for the fields.
   const footerError =
     submittedDraft === draft ? errors?.participants : undefined;
   const totalError =

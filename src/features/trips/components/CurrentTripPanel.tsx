@@ -16,7 +16,7 @@ import { getTripHeadline } from '../tripBudget';
 import { TripTile } from './TripTile';
 import { WrapUpRow } from './WrapUpRow';
 
-/** Home's trip: the current one, else the next one, else a row that invites planning one. */
+/** Shows the current trip, else the next one, else a row that creates a trip. */
 export function CurrentTripPanel() {
   const { t } = useTranslation(['trips', 'common']);
   const navigation = useNavigation();

@@ -24,7 +24,7 @@ interface DestinationsFieldProps {
   options: TripFormOptions;
 }
 
-/** Edits the form's `countries`, and keeps its `timeZone` within them. */
+/** Edits the form's `countries`, and keeps its `timeZone` among their time zones. */
 export function DestinationsField({ options }: DestinationsFieldProps) {
   const { t } = useTranslation('trips');
   const { CountryPicker } = useServices().views;

@@ -7,7 +7,7 @@ export function useTripCurrency(): string | undefined {
   if (trip?.state !== 'active') {
     return undefined;
   }
-  // On a trip to several countries, the allowance follows the latest purchase.
+  // On a trip to several countries, the allowance is in the latest purchase's currency.
   const currency =
     trip.dailyAllowance?.localCurrency ?? trip.destinations[0]?.currency;
   return currency && currency !== HOME_CURRENCY ? currency : undefined;

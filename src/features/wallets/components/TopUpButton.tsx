@@ -8,7 +8,7 @@ interface TopUpButtonProps {
   currency: WalletCurrency;
 }
 
-/** The top-up's receipt returns to the payment. */
+/** Opens Load or Swap for `currency`. Closing that flow's receipt returns to this screen. */
 export function TopUpButton({ currency }: TopUpButtonProps) {
   const { t } = useTranslation('send', { keyPrefix: 'topUp' });
   const openTopUp = useOpenTopUp(currency);

@@ -14,7 +14,7 @@ interface WalletAmountPanelProps extends Omit<
 > {
   currency: WalletCurrency;
   showsBalance?: boolean;
-  /** Without it, the wallet is fixed. */
+  /** If undefined, the wallet cannot be changed. */
   onCurrencyChange?: (currency: WalletCurrency) => void;
 }
 
