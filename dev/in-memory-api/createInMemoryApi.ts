@@ -1,5 +1,5 @@
 import type { ServerConnection } from '../../src/services';
-import { HttpError } from './defineRoute';
+import { HttpError, throwNotAuthenticated } from './defineRoute';
 import type { Route } from './defineRoute';
 import { InMemorySocket } from './InMemorySocket';
 import * as routeGroups from './routes';
@@ -74,11 +74,7 @@ export function createInMemoryApi(): InMemoryApi {
       authorization !== null &&
       authorization !== `Bearer ${getCurrentTokens(state).accessToken}`
     ) {
-      throw new HttpError(
-        401,
-        'not_authenticated',
-        "You've been signed out. Sign in again."
-      );
+      throwNotAuthenticated();
     }
     const route = routes.find(
       (candidate) =>

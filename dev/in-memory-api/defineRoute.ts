@@ -58,6 +58,18 @@ export class HttpError extends Error {
   }
 }
 
+export function throwNotAuthenticated(): never {
+  throw new HttpError(401, 'not_authenticated', 'Sign in again.');
+}
+
+export function throwNotFound(): never {
+  throw new HttpError(404, 'not_found', "We couldn't find that.");
+}
+
+export function throwServerError(): never {
+  throw new HttpError(500, 'server_error', 'Try again shortly.');
+}
+
 /** Defines a route whose request and response are checked against the OpenAPI types. */
 export function defineRoute<
   Path extends keyof paths,

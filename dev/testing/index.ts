@@ -1,5 +1,5 @@
 export { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
-export { HttpError, defineRoute } from '../in-memory-api/defineRoute';
+export * from '../in-memory-api/defineRoute';
 export { advanceTime, openTab, pressButton, typeText } from './interactions';
 export { sendLiveEvent } from './liveEvents';
 export * from './network';

@@ -1,5 +1,8 @@
 import { createInMemoryApi } from '../../dev/in-memory-api/createInMemoryApi';
-import { HttpError, defineRoute } from '../../dev/in-memory-api/defineRoute';
+import {
+  defineRoute,
+  throwNotAuthenticated,
+} from '../../dev/in-memory-api/defineRoute';
 import { createMemoryStore } from '../../dev/stand-ins/memoryStore';
 import { dropRequest, stallRequest } from '../../dev/testing/network';
 import { unwrapResponse } from './client';
@@ -45,11 +48,7 @@ test('three requests that get 401 together cause one refresh', async () => {
 test('a rejected refresh ends the session', async () => {
   const { api, onEnd, fetchUser } = createTestSession();
   api.state.tokenGeneration += 1;
-  api.addRoutes(
-    defineRoute('post', '/auth/refresh', () => {
-      throw new HttpError(401, 'not_authenticated', 'Sign in again.');
-    })
-  );
+  api.addRoutes(defineRoute('post', '/auth/refresh', throwNotAuthenticated));
 
   await fetchUser();
 

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../src/api';
-import { HttpError, defineRoute } from '../defineRoute';
+import { defineRoute, throwNotFound } from '../defineRoute';
 import type { RouteRequest } from '../defineRoute';
 
 function updateCard(
@@ -8,7 +8,7 @@ function updateCard(
 ): Schemas['Card'] {
   const card = state.cards.find(({ id }) => id === cardId);
   if (card === undefined) {
-    throw new HttpError(404, 'not_found', "We couldn't find that.");
+    throwNotFound();
   }
   return Object.assign(card, changes);
 }

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryStore } from '../../../dev/stand-ins/memoryStore';
 import { createScriptedPush } from '../../../dev/stand-ins/scriptedPushService';
 import {
-  HttpError,
   advanceTime,
   defineRoute,
   dropRequest,
   renderApp,
+  throwNotAuthenticated,
 } from '../../../dev/testing';
 import { signOut } from '../../../dev/testing/authentication';
 
@@ -68,11 +68,7 @@ test("Welcome does not explain the user's own sign-out", async () => {
 test('Welcome explains a sign-out by the server', async () => {
   const { api, restartApp } = await renderApp();
   api.state.tokenGeneration += 1;
-  api.addRoutes(
-    defineRoute('post', '/auth/refresh', () => {
-      throw new HttpError(401, 'not_authenticated', 'Sign in again.');
-    })
-  );
+  api.addRoutes(defineRoute('post', '/auth/refresh', throwNotAuthenticated));
 
   await restartApp();
 

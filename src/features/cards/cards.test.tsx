@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import {
-  HttpError,
   advanceTime,
   createInMemoryApi,
   defineRoute,
@@ -10,6 +9,7 @@ import {
   pressButton,
   renderApp,
   stallRequest,
+  throwServerError,
   typeText,
 } from '../../../dev/testing';
 
@@ -124,11 +124,7 @@ test('activation rejects two different PINs', async () => {
 
 test('a control switches back when its save fails', async () => {
   const { api } = await openControls();
-  api.addRoutes(
-    defineRoute('patch', '/cards/{id}/controls', () => {
-      throw new HttpError(500, 'server_error', 'Try again shortly.');
-    })
-  );
+  api.addRoutes(defineRoute('patch', '/cards/{id}/controls', throwServerError));
 
   await pressButton(/^ATM/, 'switch');
 

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import {
-  HttpError,
   advanceTime,
   createInMemoryApi,
   defineRoute,
   delayResponse,
   renderApp,
   sendLiveEvent,
+  throwNotAuthenticated,
 } from '../../../dev/testing';
 import { changeAppState } from '../../../dev/testing/appState';
 
@@ -132,11 +132,7 @@ test('an expired token is refreshed before the next connection', async () => {
 
 test('a revoked login is signed out', async () => {
   const { api, services } = await renderApp();
-  api.addRoutes(
-    defineRoute('post', '/auth/refresh', () => {
-      throw new HttpError(401, 'not_authenticated', 'Sign in again.');
-    })
-  );
+  api.addRoutes(defineRoute('post', '/auth/refresh', throwNotAuthenticated));
 
   api.sockets[0]!.close(NOT_AUTHENTICATED_CLOSE_CODE);
   await advanceTime(100);

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createScriptedPush } from '../../../dev/stand-ins/scriptedPushService';
 import {
-  HttpError,
   defineRoute,
   pressButton,
   renderApp,
   stallRequest,
+  throwServerError,
 } from '../../../dev/testing';
 
 async function openPreferences(pushOptions = {}) {
@@ -50,9 +50,7 @@ describe('a failed update', () => {
   beforeEach(async () => {
     const { api } = await openPreferences();
     api.addRoutes(
-      defineRoute('post', '/notification-preferences', () => {
-        throw new HttpError(500, 'server_error', 'Try again shortly.');
-      })
+      defineRoute('post', '/notification-preferences', throwServerError)
     );
     await pressButton('Card payments', 'switch');
   });

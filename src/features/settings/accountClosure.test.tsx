@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  HttpError,
   advanceTime,
   defineRoute,
   dropRequest,
@@ -10,6 +9,8 @@ import {
   renderApp,
   stallRequest,
   stallResponse,
+  throwNotAuthenticated,
+  throwNotFound,
 } from '../../../dev/testing';
 import { signInWithCode } from '../../../dev/testing/authentication';
 import { waitUntilSettled } from '../../../dev/testing/interactions';
@@ -25,11 +26,7 @@ const CLOSURE = {
 
 function revokeLogin(api) {
   api.state.tokenGeneration += 1;
-  api.addRoutes(
-    defineRoute('post', '/auth/refresh', () => {
-      throw new HttpError(401, 'not_authenticated', 'Sign in again.');
-    })
-  );
+  api.addRoutes(defineRoute('post', '/auth/refresh', throwNotAuthenticated));
 }
 
 async function openClosure(blockers = []) {
@@ -45,9 +42,7 @@ async function openClosure(blockers = []) {
       requiresBankDetails: false,
       outcomeToken: 'outcome-token',
     })),
-    defineRoute('post', '/account-closure/outcome', () => {
-      throw new HttpError(404, 'not_found', "We couldn't find that.");
-    }),
+    defineRoute('post', '/account-closure/outcome', throwNotFound),
     defineRoute('post', CLOSURE_PATH, () => {
       revokeLogin(app.api);
       app.api.addRoutes(

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import {
-  HttpError,
   createInMemoryApi,
   defineRoute,
   dropRequest,
   dropResponse,
   renderApp,
   stallRequest,
+  throwServerError,
 } from '../../../dev/testing';
 import { submitCredentials } from '../../../dev/testing/authentication';
 import { createErrorReporter } from './errorReporter';
@@ -79,11 +79,7 @@ test('a report whose response is lost is not retried', async () => {
 
 test('an error response is ignored', async () => {
   const { api, sendReport } = createTestReporter();
-  api.addRoutes(
-    defineRoute('post', PATH, () => {
-      throw new HttpError(500, 'server_error', 'Try again shortly.');
-    })
-  );
+  api.addRoutes(defineRoute('post', PATH, throwServerError));
 
   await expect(sendReport()).resolves.toBeUndefined();
 });
