@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 import { getButton, getField, getText, openApp, openTab } from '../support/app';
+import { createSplit } from '../support/payments';
 import { createRateTarget } from '../support/rateTargets';
 import { TYPICAL_USER, captureScreen } from '../support/screenshots';
 import { createUser } from '../support/server';
@@ -80,4 +81,16 @@ test('a closed market', async ({ page }) => {
   await getField(page, 'You swap').fill('500');
   await getText(page, 'Rate held for').waitFor();
   await captureRateAge(page, 'closed-swap');
+});
+
+test('a closed market in a share payment', async ({ page }) => {
+  await createSplit(await createUser(), [user]);
+  await overrideRateFreshness(page, CLOSING_RATES);
+  await openApp(page, user);
+  await getButton(page, /^Dinner in Shibuya/).click();
+  await getButton(page, 'Pay ¥9,000').click();
+  await getButton(page, /^From JPY wallet/).click();
+  await getButton(page, /^AUD/).click();
+  await getText(page, 'Rate held for').waitFor();
+  await captureRateAge(page, 'closed-share');
 });

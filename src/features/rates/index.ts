@@ -1,3 +1,4 @@
+export { PairRateAgeCaption } from './components/PairRateAgeCaption';
 export { RateChartPanel } from './components/RateChartPanel';
 export { usePrefetchRates, useRates } from './hooks/useRates';
 export { CreateRateTargetScreen } from './screens/CreateRateTargetScreen';

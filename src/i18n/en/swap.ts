@@ -6,7 +6,7 @@ export const swap = {
   reverse: 'Reverse currencies',
   rate: 'Rate',
   ratePlaceholder: 'Enter an amount',
-  rateLoading: 'Getting a live rate',
+  rateLoading: 'Getting your rate',
   rateHeldFor: 'Rate held for',
   secondsLeft: '{{seconds}} s',
   rateExpired: 'Expired',

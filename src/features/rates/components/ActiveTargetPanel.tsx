@@ -14,11 +14,12 @@ import {
 import { useDisclosure } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatMoney, formatRate, formatRateValue } from '../../../utils/money';
-import { RateAgeCaption, findWallet, useWallets } from '../../wallets';
+import { findWallet, useWallets } from '../../wallets';
 import { useCancelRateTarget } from '../hooks/useCancelRateTarget';
 import { useRateHistory } from '../hooks/useRateHistory';
 import type { RateTarget } from '../hooks/useRateTargets';
 import { formatPercentToTarget } from '../targetRates';
+import { PairRateAgeCaption } from './PairRateAgeCaption';
 
 interface ActiveTargetPanelProps {
   target: RateTarget;
@@ -30,8 +31,7 @@ export function ActiveTargetPanel({ target }: ActiveTargetPanelProps) {
   const confirmation = useDisclosure();
   const cancellation = useCancelRateTarget(target.id);
   const { fromCurrency, toCurrency, targetRate, sellAmount } = target;
-  const historyQuery = useRateHistory(target);
-  const history = historyQuery.data;
+  const currentRate = useRateHistory(target).data?.currentRate;
   const wallet = findWallet(useWallets().data, fromCurrency);
 
   const rateText = formatRate(targetRate, fromCurrency, toCurrency);
@@ -51,7 +51,7 @@ export function ActiveTargetPanel({ target }: ActiveTargetPanelProps) {
     <RowGroup>
       <ListRow
         title={t('pair', { fromCurrency, toCurrency })}
-        subtitle={history && describeProgress(history.currentRate)}
+        subtitle={currentRate && describeProgress(currentRate)}
         leading={<CurrencyFlag currency={toCurrency} />}
         trailing={
           <TextButton
@@ -62,13 +62,7 @@ export function ActiveTargetPanel({ target }: ActiveTargetPanelProps) {
           />
         }
       />
-      {history && (
-        <RateAgeCaption
-          values={[history]}
-          query={historyQuery}
-          style={tw`pb-1`}
-        />
-      )}
+      <PairRateAgeCaption pair={target} style={tw`pb-1`} />
       <DetailRow label={t('target')} value={rateText} valueColor="success" />
       <DetailRow
         label={t('whenReached')}

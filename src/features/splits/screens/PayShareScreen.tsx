@@ -7,9 +7,11 @@ import {
   Screen,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { MoneyActionButton } from '../../money-actions';
+import { PairRateAgeCaption } from '../../rates';
 import { FirstPaymentNotice, PaymentHeadline } from '../../send';
 import { QuoteSummary, RefreshRateButton } from '../../swap';
 import {
@@ -88,6 +90,9 @@ export function PayShareScreen({
         }}
       />
       {funding.needsQuote && <QuoteSummary quoteState={quoteState} />}
+      {quoteState.quote && (
+        <PairRateAgeCaption pair={quoteState.quote} style={tw`px-4`} />
+      )}
       <RowGroup>
         <DetailRow label={t('pay.purpose')} value={split.title} />
         {!funding.needsQuote && (
