@@ -184,6 +184,13 @@ def test_jump_page_shows_the_change(rates):
     assert "JPY 100 to 120 per AUD (+20.0%)" in fetch_record_page(list_open_jumps()[0])
 
 
+def test_jump_page_shows_the_opening_rate_that_small_steps_left(rates):
+    publish_rates(JPY="109")
+    publish_rates(JPY="111")
+
+    assert "2027-01-05: 100" in fetch_record_page(list_open_jumps()[0])
+
+
 def test_accepted_jump_trades_at_the_latest_rate_of_the_feed(api):
     publish_rates(JPY="120")
     publish_rates(JPY="120.5")
