@@ -29,6 +29,15 @@ describe('offline, a cache in format 1', () => {
     expect(screen.getByText('€40.00 is on hold')).toBeVisible();
   });
 
+  test('shows the age of a rate that has no freshness', async () => {
+    jest.setSystemTime(Date.parse('2027-01-08T12:30:00Z'));
+    await openTab('Wallets');
+
+    await pressButton('Price check');
+
+    expect(screen.getByText('Rate from 3 hours ago')).toBeVisible();
+  });
+
   test('checks a price against a daily limit that has no remainder', async () => {
     await openTab('Wallets');
     await pressButton('Price check');

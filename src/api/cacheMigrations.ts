@@ -7,6 +7,7 @@ import type { Schemas } from './types';
 /** Raise it, and add a migration, when a persisted response changes shape. */
 export const CACHE_FORMAT_VERSION = '2';
 
+type StoredRate = Schemas['CurrencyRate'] | Schemas['RateHistory'];
 type TransactionPages = InfiniteData<CursorPage<Schemas['Transaction']>>;
 
 function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {
@@ -44,7 +45,22 @@ function migrateTransactionDetail(
   };
 }
 
-function migrateData(resource: unknown, data: unknown): unknown {
+function migrateRate(rate: StoredRate, receivedAtMs: number): StoredRate {
+  const rateFreshness = {
+    ageSeconds: Math.floor(
+      (receivedAtMs - Date.parse(rate.publishedAt)) / 1000
+    ),
+    secondsUntilStale: 0,
+    isMarketClosed: false,
+  };
+  return { ...rate, rateFreshness };
+}
+
+function migrateData(
+  resource: unknown,
+  data: unknown,
+  receivedAtMs: number
+): unknown {
   switch (resource) {
     case 'cards':
       return migrateCards(data as Schemas['Card'][]);
@@ -52,6 +68,12 @@ function migrateData(resource: unknown, data: unknown): unknown {
       return migrateTransactionPages(data as TransactionPages);
     case 'transaction':
       return migrateTransactionDetail(data as Schemas['TransactionDetail']);
+    case 'rates':
+      return (data as StoredRate[]).map((rate) =>
+        migrateRate(rate, receivedAtMs)
+      );
+    case 'rateHistory':
+      return migrateRate(data as StoredRate, receivedAtMs);
     default:
       return data;
   }
@@ -62,7 +84,7 @@ export function deserializeCache(json: string): PersistedClient {
   const client: PersistedClient = JSON.parse(json);
   if (client.buster === '1') {
     for (const { queryKey, state } of client.clientState.queries) {
-      state.data = migrateData(queryKey[0], state.data);
+      state.data = migrateData(queryKey[0], state.data, state.dataUpdatedAt);
     }
     client.buster = '2';
   }

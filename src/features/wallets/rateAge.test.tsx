@@ -113,17 +113,3 @@ test("the age is right when the phone's clock is 2 hours wrong", async () => {
 
   expect(screen.getByText(STALE_LABEL)).toBeVisible();
 });
-
-test('a rate that was stored without its freshness shows its age', async () => {
-  const api = createApiWithRates();
-  delete api.state.rateFreshness;
-  const { restartApp } = await renderApp({ api });
-  api.setNetwork(dropRequest);
-  await restartApp();
-  await skipHours(3);
-
-  await openTab('Wallets');
-  await pressButton('Price check');
-
-  expect(screen.getByText(STALE_LABEL)).toBeVisible();
-});

@@ -9,12 +9,6 @@ interface RateAgePillProps {
 
 export function RateAgePill({ rate }: RateAgePillProps) {
   const { dataUpdatedAt } = useRates();
-  // A rate in stored query format 1 has only `publishedAt`.
-  const freshness = rate.rateFreshness ?? {
-    ageSeconds: (dataUpdatedAt - Date.parse(rate.publishedAt)) / 1000,
-    secondsUntilStale: 0,
-    isMarketClosed: false,
-  };
-  const { label, isStale } = useRateAge([freshness], dataUpdatedAt);
+  const { label, isStale } = useRateAge([rate.rateFreshness], dataUpdatedAt);
   return <Pill color={isStale ? 'warning' : 'accent'} label={label} />;
 }
