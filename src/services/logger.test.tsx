@@ -1,6 +1,11 @@
 import { createMemoryStore } from '../../dev/stand-ins/memoryStore';
 import { createScriptedPush } from '../../dev/stand-ins/scriptedPushService';
-import { renderApp, waitForCacheWrite } from '../../dev/testing';
+import {
+  pressButton,
+  renderApp,
+  typeText,
+  waitForCacheWrite,
+} from '../../dev/testing';
 import { submitCredentials } from '../../dev/testing/authentication';
 import { ApiError, CancelledError, NetworkError } from '../api/errors';
 import { logError } from './logger';
@@ -121,6 +126,17 @@ describe('the app reports', () => {
     await waitForCacheWrite();
 
     expect(listNativeFailures()).toContain('persistQueries');
+  });
+
+  test('a money action that cannot be stored', async () => {
+    const { services } = await renderApp({ services: { errorReporter } });
+    await pressButton('Swap');
+    await typeText('You swap', '50');
+    services.cacheStore.setItem = rejectNativeCall;
+
+    await pressButton('Confirm');
+
+    expect(listNativeFailures()).toContain('storeAction');
   });
 
   test('a native failure inside a query', async () => {

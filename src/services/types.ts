@@ -165,6 +165,7 @@ export interface ErrorReport extends Omit<
     | 'resolveAction'
     | 'restoreSession'
     | 'sendQueuedSignOuts'
+    | 'storeAction'
     | 'submitForm'
     | 'uncaughtError'
     | 'unhandledRejection';

@@ -7,6 +7,7 @@ import {
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import uuid from 'react-native-uuid';
 import { ApiError, CancelledError } from '../../../api';
+import { logError, useServices } from '../../../services';
 import { useStepUp } from '../../device-auth';
 import type { StepUpProof } from '../../device-auth';
 import { IDLE, reduceActionState } from '../actionState';
@@ -59,6 +60,7 @@ export function useMoneyAction<Input, Result>({
   const queryClient = useQueryClient();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const { errorReporter } = useServices();
   const sendWithStepUp = useStepUp();
   const { addAction, resolveAction } = useUnresolvedActionStore();
   const [state, dispatch] = useReducer(reduceActionState<Input>, IDLE);
@@ -71,6 +73,7 @@ export function useMoneyAction<Input, Result>({
     try {
       await addAction({ idempotencyKey, description: describeAction(input) });
     } catch (error) {
+      logError(errorReporter, 'storeAction', error);
       return { status: 'rejected', error };
     }
     try {
