@@ -48,23 +48,19 @@ class CreditRows:
 
     def set_pending_amount(self, kind: CreditKind, currency: str, amount: CardAmount) -> None:
         """Make the pending row of `kind` show `amount`, or reverse it if `amount` is zero."""
-        pending_credits = (
+        pending_credits = [
             credit
             for credit in self.credits
             if credit.kind == kind and credit.transaction.state == TransactionState.PENDING
-        )
-        credit = next(pending_credits, None) or self._build_credit(kind)
-        # A refund that was matched late brings its own pending row.
-        for duplicate in list(pending_credits):
-            self._save_credit(duplicate, TransactionState.REVERSED)
+        ]
         wallet_amount = amount.get_wallet_amount(currency)
-        if wallet_amount == credit.transaction.amount:
-            return
-        if wallet_amount == 0:
+        if wallet_amount > 0:
+            credit = pending_credits.pop() if pending_credits else self._reuse_or_build_credit(kind)
+            if credit.transaction.amount != wallet_amount or credit in self.changed_credits:
+                self._set_amount(credit.transaction, currency, amount)
+                self._save_credit(credit, TransactionState.PENDING)
+        for credit in pending_credits:
             self._save_credit(credit, TransactionState.REVERSED)
-        else:
-            self._set_amount(credit.transaction, currency, amount)
-            self._save_credit(credit, TransactionState.PENDING)
 
     def post_credits(self, kind: CreditKind, amounts: WalletAmounts) -> None:
         """Add each of the signed `amounts` to its wallet, as a settled row of `kind`."""
@@ -72,10 +68,10 @@ class CreditRows:
         for currency, amount in amounts.items():
             if amount.get_wallet_amount(currency) == 0:
                 continue
-            credit = self._build_credit(kind)
-            if amount.get_wallet_amount(currency) > 0:
-                credit = self._find_just_reversed_credit() or credit
-                credit.kind = kind
+            if amount.get_wallet_amount(currency) < 0:
+                credit = self._build_credit(kind)
+            else:
+                credit = self._reuse_or_build_credit(kind)
                 credit.transaction.parent = first_credit_row
                 first_credit_row = first_credit_row or credit.transaction
             self._set_amount(credit.transaction, currency, amount)
@@ -84,12 +80,13 @@ class CreditRows:
                 credit.transaction, counter_account=SOURCE_ACCOUNTS[kind], allow_overdraft=True
             )
 
-    def _find_just_reversed_credit(self) -> PurchaseCredit | None:
-        """Return a pending row that has just ended, so that its money arrives in the same row."""
+    def _reuse_or_build_credit(self, kind: CreditKind) -> PurchaseCredit:
+        """Prefer a pending row that was just reversed, so that one refund stays one row."""
         for credit in self.changed_credits:
             if credit.transaction.state == TransactionState.REVERSED:
+                credit.kind = kind
                 return credit
-        return None
+        return self._build_credit(kind)
 
     def _build_credit(self, kind: CreditKind) -> PurchaseCredit:
         records = self._records

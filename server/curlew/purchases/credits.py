@@ -1,6 +1,7 @@
 """Makes a purchase's credits equal its totals. Refunds and a dispute together credit it once."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 from typing import Any
 
 from curlew.core.currencies import HOME_CURRENCY
@@ -65,22 +66,31 @@ def _plan_refunds(
     return RefundPlan(currency, limits, total, automatic, approved, excess)
 
 
-def _post_dispute_recoveries(rows: CreditRows, plan: RefundPlan) -> WalletAmounts:
-    """Repay Curlew from refunds that a dispute has already credited, and return the rest."""
-    disputed = rows.sum_by_wallet(CreditKind.DISPUTE)
-    remainders = dict(plan.automatic)
-    for credit in (credit for credit in rows.credits if credit.kind == CreditKind.DISPUTE):
-        currency = credit.transaction.currency
-        refund = plan.automatic.get(currency, ZERO_AMOUNT)
-        # Negative if a capture was reversed after the dispute had credited it.
-        undisputed = plan.limits.get(currency, ZERO_AMOUNT) - disputed[currency]
-        remainders[currency] = refund.limit_amount(undisputed)
+def _compute_recovery(credit: PurchaseCredit, plan: RefundPlan) -> Decimal:
+    """Return the part of the dispute `credit` that the merchant has since refunded or reversed."""
+    currency, credited_amount = credit.transaction.currency, credit.transaction.amount
+    refunded_amount = plan.automatic.get(currency, ZERO_AMOUNT).get_wallet_amount(currency)
+    paid_amount = plan.limits.get(currency, ZERO_AMOUNT).get_wallet_amount(currency)
+    later_refunds = refunded_amount - credit.prior_refund_amount
+    overpayment = refunded_amount + credited_amount - paid_amount
+    return min(max(later_refunds, overpayment, ZERO), credited_amount)
 
-        recovered_amount = (refund - remainders[currency]).get_wallet_amount(currency)
-        post_from_settlement(Account.DISPUTES, recovered_amount - credit.recovered_amount, currency)
+
+def _post_dispute_recoveries(rows: CreditRows, plan: RefundPlan) -> WalletAmounts:
+    """Repay the disputes account, and return how much less each wallet is refunded for that."""
+    disputed = rows.sum_by_wallet(CreditKind.DISPUTE)
+    recoveries = {}
+    for credit in (credit for credit in rows.credits if credit.kind == CreditKind.DISPUTE):
+        row, recovered_amount = credit.transaction, _compute_recovery(credit, plan)
+        change = recovered_amount - credit.recovered_amount
+        post_from_settlement(Account.DISPUTES, change, row.currency)
         credit.recovered_amount = recovered_amount
         credit.save(update_fields=["recovered_amount"])
-    return remainders
+        recoveries[row.currency] = CardAmount(
+            disputed[row.currency].local * recovered_amount / row.amount,
+            disputed[row.currency].aud * recovered_amount / row.amount,
+        )
+    return recoveries
 
 
 def _compute_changes(
@@ -122,8 +132,10 @@ def update_credits(
     rows.set_pending_amount(CreditKind.ANNOUNCED, plan.wallet_currency, totals.announced)
     rows.set_pending_amount(CreditKind.IN_REVIEW, HOME_CURRENCY, plan.excess)
 
-    targets = _post_dispute_recoveries(rows, plan)
+    targets = dict(plan.automatic)
     targets[HOME_CURRENCY] += plan.operator_approved
+    for currency, recovery in _post_dispute_recoveries(rows, plan).items():
+        targets[currency] = targets.get(currency, ZERO_AMOUNT) - recovery
     rows.post_credits(CreditKind.REFUND, _compute_changes(records, rows, targets))
 
     if purchase := records.purchase:
@@ -149,4 +161,8 @@ def post_dispute_credits(
     rows.post_credits(
         CreditKind.DISPUTE, {currency: debits[currency] - refunds[currency] for currency in debits}
     )
+    for credit in rows.changed_credits:
+        currency = credit.transaction.currency
+        credit.prior_refund_amount = refunds[currency].get_wallet_amount(currency)
+        credit.save(update_fields=["prior_refund_amount"])
     return rows.changed_credits

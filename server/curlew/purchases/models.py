@@ -297,7 +297,9 @@ class PurchaseCredit(BaseModel):
         Transaction, on_delete=models.PROTECT, related_name="purchase_credit"
     )
     kind = models.CharField(max_length=10, choices=CreditKind)
-    # The part of a dispute credit that the merchant has since repaid, in the row's currency.
+    # On a dispute credit, in the row's currency: what the merchant had refunded before it, and
+    # the part of it that later refunds have repaid.
+    prior_refund_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
     recovered_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
 
     class Meta:

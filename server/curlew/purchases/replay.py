@@ -8,7 +8,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import get_minor_unit
 from curlew.purchases.amounts import CardAmount, get_iso_minor_unit, sum_amounts
-from curlew.purchases.events import HOLD_TYPES, list_charges, list_effective_events
+from curlew.purchases.events import HOLD_TYPES, MATCHED_TYPES, list_charges, list_effective_events
 from curlew.purchases.models import EventType, IssuerEvent
 from curlew.purchases.totals import PurchaseTotals
 
@@ -28,10 +28,14 @@ def _list_current_charges(events: Sequence[IssuerEvent]) -> list[IssuerEvent]:
     return charges
 
 
+def _list_credits(events: Sequence[IssuerEvent]) -> list[IssuerEvent]:
+    return [event for event in events if event.type in MATCHED_TYPES]
+
+
 def _choose_currency(events: Sequence[IssuerEvent]) -> str:
     """Return the foreign currency in which most is charged, else AUD."""
     billed_aud: dict[str, Decimal] = defaultdict(Decimal)
-    for event in _list_current_charges(events) or events:
+    for event in _list_current_charges(events) or _list_credits(events):
         billed_aud[event.local_currency] += event.billing_amount
     min_aud = MIN_CURRENCY_FRACTION * sum(billed_aud.values())
     candidates = [
@@ -56,7 +60,7 @@ def convert_event_amount(
         return CardAmount(event.billing_amount, event.billing_amount)
     charges = sum_amounts(
         other.amount
-        for other in list_charges(events) or events
+        for other in list_charges(events) or _list_credits(events)
         if other.local_currency == local_currency
     )
     charges_aud = max(charges.aud, get_minor_unit(HOME_CURRENCY))

@@ -79,7 +79,7 @@ class PurchaseTotals:
             case EventType.PURCHASE:
                 self.captures += amount
             case EventType.CAPTURE_REVERSAL:
-                self.capture_reversals += amount
+                self._reverse_captures(amount)
             case EventType.REFUND_AUTHORIZATION:
                 self.announced = amount
             case EventType.REFUND:
@@ -121,6 +121,10 @@ class PurchaseTotals:
         if is_final:
             self._release_hold()
 
+    def _reverse_captures(self, amount: CardAmount) -> None:
+        self.used_local = max(self.used_local - amount.local, ZERO)
+        self.capture_reversals += amount
+
     def _apply_reversal(self, amount: CardAmount) -> None:
         """Lower the hold. An excess reverses captures, unless it only repeats a release."""
         excess_local = self._lower_hold(amount.local)
@@ -128,7 +132,7 @@ class PurchaseTotals:
             self.released_local -= excess_local
         else:
             reversible_local = self.captures.local - self.capture_reversals.local
-            self.capture_reversals += amount.prorate_amount(min(excess_local, reversible_local))
+            self._reverse_captures(amount.prorate_amount(min(excess_local, reversible_local)))
 
     def _apply_refund(self, amount: CardAmount, *, is_within_allowance: bool) -> None:
         self.refunds += amount

@@ -141,3 +141,12 @@ def test_capture_reversal_after_an_upheld_dispute_credits_nothing_more(dispute, 
     purchase.send_event("capture_reversal", "40")
 
     assert get_nonzero_balances(user) == {"AUD": "200"}
+
+
+def test_refund_that_repaid_a_dispute_does_not_pay_for_a_later_charge(dispute, purchase, user):
+    uphold_with_note(dispute=dispute)
+    purchase.send_event("refund", "40")
+
+    purchase.settle_amount("40")
+
+    assert get_nonzero_balances(user) == {"AUD": "134"}

@@ -184,6 +184,11 @@ class Migration(migrations.Migration):
         ),
         migrations.AddField(
             model_name="purchasecredit",
+            name="prior_refund_amount",
+            field=models.DecimalField(decimal_places=2, default=Decimal("0"), max_digits=18),
+        ),
+        migrations.AddField(
+            model_name="purchasecredit",
             name="recovered_amount",
             field=models.DecimalField(decimal_places=2, default=Decimal("0"), max_digits=18),
         ),

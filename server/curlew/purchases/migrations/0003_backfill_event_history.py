@@ -117,6 +117,9 @@ def mark_dispute_credits(apps: Any, schema_editor: Any) -> None:
     for credit in credits.filter(transaction_id__in=row_ids):
         purchase, row = credit.purchase, credit.transaction
         credit.kind = "dispute"
+        credit.prior_refund_amount = purchase.credits.filter(
+            transaction__currency=row.currency, transaction__created_at__lt=row.created_at
+        ).aggregate(total=Sum("transaction__amount", default=0))["total"]
         # A repayment was posted wholly in the currency of the purchase's wallet.
         if row.currency == purchase.transaction.currency:
             refunds = _list_refund_events(apps, purchase).filter(created_at__gt=row.created_at)
@@ -124,7 +127,7 @@ def mark_dispute_credits(apps: Any, schema_editor: Any) -> None:
             refunded_amount = round_half_up(_sum_refunds(refunds, row.currency, rate), row.currency)
             fallback_amount = sum(child.local_amount for child in row.children.all())
             credit.recovered_amount = min(refunded_amount, row.amount + fallback_amount)
-        credit.save(update_fields=["kind", "recovered_amount"])
+        credit.save(update_fields=["kind", "prior_refund_amount", "recovered_amount"])
 
 
 def complete_excess_refunds(apps: Any, schema_editor: Any) -> None:

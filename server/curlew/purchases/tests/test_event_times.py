@@ -52,6 +52,13 @@ def test_authorization_dated_after_a_forced_capture_holds_the_rest(purchase, use
     assert get_balance_and_hold(user) == (50, 149)
 
 
+def test_reversed_capture_does_not_cover_a_later_authorization(purchase, user):
+    for index, event_type in enumerate(["capture", "capture_reversal", "authorization"]):
+        purchase.send_event(event_type, "50", occurred_at=build_time(hours=index - 3))
+
+    assert get_balance_and_hold(user) == (150, 50)
+
+
 def test_expiry_dated_in_the_future_does_not_free_later_holds(purchase, user):
     purchase.send_event("authorization", "100")
     purchase.send_event("expiry", "100", occurred_at=build_time(days=365))

@@ -128,6 +128,22 @@ def test_announced_refund_arrives_in_its_pending_row(purchase, user):
     assert list_rows(user, "refund") == [("settled", 40, "AUD")]
 
 
+def test_announced_refund_waits_for_an_operator_in_its_pending_row(purchase, user):
+    purchase.send_event("refund_authorization", "600")
+
+    purchase.send_event("refund", "600")
+
+    assert list_rows(user, "refund") == [("pending", 600, "AUD")]
+
+
+def test_stray_expiry_does_not_change_the_currency_of_a_refund(paris_purchase, user):
+    paris_purchase.send_event("expiry", "100")
+
+    paris_purchase.send_event("refund", "100", local_currency="AUD", rate="1")
+
+    assert get_nonzero_balances(user) == {"AUD": "300"}
+
+
 def test_announcement_of_zero_cancels_the_pending_refund(purchase, user):
     purchase.settle_amount("80")
     purchase.send_event("refund_authorization", "40")
