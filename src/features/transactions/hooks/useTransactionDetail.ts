@@ -36,7 +36,7 @@ export function useTransactionDetail(transactionId: string) {
 }
 
 /** Returns a declined purchase's `retry`, unless its response is invalidated or too old. */
-export function useRetryPrediction(transactionId: string): RetryOutlook {
+export function useRetryPrediction(transactionId: string): RetryPrediction {
   const isOffline = useIsOffline();
   const { data, isError, isStale } = useQuery({
     ...useDetailQueryOptions(transactionId),
