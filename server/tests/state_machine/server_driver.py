@@ -1,35 +1,34 @@
-"""Performs the reference model's actions through the server's services and periodic tasks."""
+"""Sends card events to the signed webhook, and performs other actions through the services."""
 
 import uuid
-from collections.abc import Callable, Sequence
-from dataclasses import asdict, dataclass
+from collections.abc import Callable
+from dataclasses import asdict
+from datetime import datetime
 from decimal import Decimal
-from functools import wraps
+from typing import Any
 
 from django.db.transaction import atomic
-from django.utils import timezone
 
-from curlew.cards.models import Card
-from curlew.cards.services import freeze_card, unfreeze_card
+from curlew.cards.services import freeze_card, unfreeze_card, update_card_controls
 from curlew.cashback.tasks import pay_due_cashback
 from curlew.core.errors import ApiError
+from curlew.disputes.models import Dispute
 from curlew.disputes.services import open_dispute, reject_dispute, uphold_dispute
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.gateways.funding_processor import CardCredentials
 from curlew.gateways.rate_feed import RateSnapshot
 from curlew.idempotency.models import IdempotencyRecord
-from curlew.idempotency.money_actions import build_stored_response
 from curlew.loads.funding_cards import add_funding_card
-from curlew.loads.models import FundingCard
 from curlew.loads.services import charge_load, create_pending_load
 from curlew.loads.tasks import resolve_pending_loads
-from curlew.purchases.events import CardEvent
-from curlew.purchases.merchants import Merchant
-from curlew.purchases.models import Purchase
-from curlew.purchases.services import process_card_event
+from curlew.purchases.models import ExcessRefund, IssuerEvent
+from curlew.purchases.services import decide_excess_refund
 from curlew.purchases.tasks import release_expired_holds
-from curlew.rates.services import store_rates
-from curlew.sends.models import Payee
+from curlew.rate_targets.services import create_rate_target
+from curlew.rate_targets.tasks import check_rate_targets
+from curlew.rates.ingestion import ingest_snapshot
+from curlew.rates.jumps import accept_jump
+from curlew.rates.models import RateJump
 from curlew.sends.payees import add_bank_payee, get_or_create_app_payee
 from curlew.sends.payouts import sync_payout
 from curlew.sends.services import PaymentOrder, send_money
@@ -37,17 +36,17 @@ from curlew.sends.tasks import resolve_pending_payouts
 from curlew.splits.creation import create_split
 from curlew.splits.models import SplitMode, SplitShare
 from curlew.splits.payments import pay_share
-from curlew.splits.services import cancel_share
+from curlew.swaps.models import Quote
 from curlew.swaps.services import create_quote, execute_quote
-from curlew.users.models import User
+from dev.card_events import CARD_EVENTS_PATH, deliver_issuer_webhook
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
 from dev.fakes.funding_processor import SampleCard
 from dev.users import create_dev_user
-from tests.state_machine import model_cards
-from tests.state_machine.model import Exchange
-from tests.state_machine.model_cards import Account
-from tests.state_machine.model_money import ACCEPTED
+from tests.state_machine.amounts import Amounts, Rates
+from tests.state_machine.issuer import CardEvent, Merchant
 
+# The outcome of an action that was not rejected. Any other outcome is the API's error code.
+ACCEPTED = "accepted"
 CARD_NUMBERS_BY_CHARGE_OUTCOME = {
     "approved": SampleCard.APPROVED,
     "declined": SampleCard.DECLINED,
@@ -55,167 +54,136 @@ CARD_NUMBERS_BY_CHARGE_OUTCOME = {
 }
 
 
-@dataclass(frozen=True)
-class Customer:
-    """The server's records for one Account of the model."""
-
-    user: User
-    card: Card
-    funding_cards_by_outcome: dict[str, FundingCard]
-    bank_payee: Payee
-    returning_bank_payee: Payee
+def attempt_action(action: Callable[..., Any], *args: Any) -> tuple[str, Any]:
+    """Call `action`, and return its outcome and its result."""
+    try:
+        return ACCEPTED, action(*args)
+    except ApiError as error:
+        return error.code, None
 
 
-def create_customer(name: str, balances: dict[str, Decimal]) -> Customer:
-    dev_user = create_dev_user(legal_name=name, balances=balances)
-    user = dev_user.user
-    return Customer(
-        user=user,
-        card=dev_user.card,
-        funding_cards_by_outcome={
+def publish_rates(rates: Rates, published_at: datetime, *, is_market_closed: bool = False) -> None:
+    ingest_snapshot(snapshot=RateSnapshot(published_at, rates, is_market_closed))
+    check_rate_targets()
+
+
+def accept_rate_jump(currency: str) -> None:
+    accept_jump(jump=RateJump.objects.get(currency=currency, state="open"))
+    check_rate_targets()
+
+
+def poll_partners() -> None:
+    resolve_pending_loads()
+    resolve_pending_payouts()
+
+
+def run_hourly_tasks() -> None:
+    release_expired_holds()
+    pay_due_cashback()
+
+
+def review_dispute(dispute: Dispute, is_upheld: bool) -> None:
+    apply_decision = uphold_dispute if is_upheld else reject_dispute
+    apply_decision(dispute=Dispute.objects.get(id=dispute.id), resolution_note="Checked.")
+
+
+def review_excess_refund(refund_id: uuid.UUID, state: str) -> None:
+    decide_excess_refund(excess_refund=ExcessRefund.objects.get(id=refund_id), state=state)
+
+
+def get_no_effect_reason(event_id: str) -> str:
+    return IssuerEvent.objects.get(issuer_ref=event_id).no_effect_reason
+
+
+class UserDriver:
+    """Creates a user, and acts as that user or as the issuer of their card."""
+
+    def __init__(self, name: str, balances: Amounts) -> None:
+        dev_user = create_dev_user(legal_name=name, balances=balances)
+        self.user, self._card = dev_user.user, dev_user.card
+        self._funding_cards_by_outcome = {
             outcome: add_funding_card(
-                user=user, credentials=CardCredentials(number, "12/49", "123")
+                user=self.user, credentials=CardCredentials(number, "12/49", "123")
             )
             for outcome, number in CARD_NUMBERS_BY_CHARGE_OUTCOME.items()
-        },
-        bank_payee=add_bank_payee(user=user, bank_details=BankDetails(name, "062000", "12345678")),
-        returning_bank_payee=add_bank_payee(
-            user=user, bank_details=BankDetails(name, "062000", RETURNED_ACCOUNT_NUMBER)
-        ),
-    )
+        }
+        self._bank_payee, self._returning_bank_payee = (
+            add_bank_payee(user=self.user, bank_details=BankDetails(name, "062000", number))
+            for number in ["12345678", RETURNED_ACCOUNT_NUMBER]
+        )
 
+    def deliver_card_event(self, merchant: Merchant, event: CardEvent) -> dict[str, Any]:
+        body = {
+            "id": event.id,
+            "type": event.type,
+            "cardRef": self._card.issuer_ref,
+            "authorizationRef": event.reference,
+            "localAmount": str(event.local_amount),
+            "localCurrency": event.local_currency,
+            "billingAmount": str(event.billing_amount),
+            "paymentChannel": merchant.channel,
+            "isFinal": event.is_final,
+            "allowsPartialApproval": event.allows_partial_approval,
+            "merchant": {"name": merchant.name, "country": merchant.country, "mcc": merchant.mcc},
+        }
+        if event.is_dated:
+            body["occurredAt"] = event.occurred_at.isoformat()
+        if event.request_id:
+            body |= {"requestId": event.request_id, "declineReason": "timeout"}
+        response = deliver_issuer_webhook(CARD_EVENTS_PATH, body)
+        assert response.status_code == 200, response.data
+        return dict(response.data)
 
-def return_outcome(action: Callable[..., str | None]) -> Callable[..., str]:
-    """Make `action` return the code that it raises or returns, and otherwise ACCEPTED."""
+    def set_card_controls(self, controls: Any) -> None:
+        fields = asdict(controls)
+        set_card_state = freeze_card if fields.pop("is_frozen") else unfreeze_card
+        set_card_state(card=self._card)
+        update_card_controls(card=self._card, controls=fields)
 
-    @wraps(action)
-    def run_action(*args: object) -> str:
-        try:
-            return action(*args) or ACCEPTED
-        except ApiError as error:
-            return error.code
+    def open_dispute(self, transaction_id: uuid.UUID) -> Dispute:
+        return open_dispute(user=self.user, transaction_id=transaction_id, reason="not_received")
 
-    return run_action
-
-
-class ServerDriver:
-    def __init__(self, customers: Sequence[Customer]) -> None:
-        self._customers = {customer.user.legal_name: customer for customer in customers}
-        # In the order of the model's `shares`.
-        self._shares: list[SplitShare] = []
-
-    def get_user(self, account: Account) -> User:
-        return self._customers[account.name].user
-
-    def publish_rates(self, units_per_aud: dict[str, Decimal]) -> None:
-        store_rates(snapshot=RateSnapshot(timezone.now(), units_per_aud))
-
-    def run_partner_polling_tasks(self) -> None:
-        resolve_pending_loads()
-        resolve_pending_payouts()
-
-    def run_hourly_tasks(self) -> None:
-        release_expired_holds()
-        pay_due_cashback()
-
-    @return_outcome
-    def load_money(self, account: Account, amount: Decimal, charge_outcome: str) -> str | None:
-        customer = self._customers[account.name]
+    def load_money(self, amount: Decimal, charge_outcome: str) -> None:
         with atomic():
-            record = IdempotencyRecord.objects.create(user=customer.user, key=uuid.uuid4().hex)
+            record = IdempotencyRecord.objects.create(user=self.user, key=uuid.uuid4().hex)
             load = create_pending_load(
-                user=customer.user,
+                user=self.user,
                 idempotency_record=record,
                 amount=amount,
-                funding_card_id=customer.funding_cards_by_outcome[charge_outcome].id,
+                funding_card_id=self._funding_cards_by_outcome[charge_outcome].id,
             )
         charge_load(load=load)
-        return build_stored_response(record).data.get("code")
 
-    @return_outcome
-    def swap_money(self, account: Account, exchange: Exchange) -> None:
-        user = self.get_user(account)
-        execute_quote(user=user, quote_id=create_quote(user=user, **asdict(exchange)).id)
-
-    @return_outcome
-    def send_money(
-        self, sender: Account, recipient: Account, currency: str, amount: Decimal
-    ) -> None:
-        payee = get_or_create_app_payee(
-            user=self.get_user(sender), recipient=self.get_user(recipient)
-        )
+    def send_money(self, recipient: "UserDriver", currency: str, amount: Decimal) -> None:
+        payee = get_or_create_app_payee(user=self.user, recipient=recipient.user)
         send_money(payee=payee, order=PaymentOrder(amount, currency, "", is_stepped_up=True))
 
-    @return_outcome
-    def pay_bank_account(self, sender: Account, amount: Decimal, is_returned: bool) -> None:
-        customer = self._customers[sender.name]
-        payee = customer.returning_bank_payee if is_returned else customer.bank_payee
+    def pay_bank_account(self, amount: Decimal, is_returned: bool) -> None:
+        payee = self._returning_bank_payee if is_returned else self._bank_payee
         payment = send_money(payee=payee, order=PaymentOrder(amount, "AUD", "", is_stepped_up=True))
         sync_payout(payout_id=payment.debit.bank_payout.id)
 
-    @return_outcome
-    def split_bill(self, owner: Account, currency: str, total: Decimal) -> None:
-        others = [customer for name, customer in self._customers.items() if name != owner.name]
-        customers = [self._customers[owner.name], *others]
+    def split_bill(self, payer: "UserDriver", currency: str, total: Decimal) -> SplitShare:
+        """Split `total` equally with `payer`, and return the payer's share."""
         split = create_split(
-            owner=self.get_user(owner),
+            owner=self.user,
             title="Dinner",
             total=total,
             currency=currency,
             mode=SplitMode.EQUAL,
-            participants=[{"mobile": customer.user.mobile} for customer in customers],
+            participants=[{"mobile": self.user.mobile}, {"mobile": payer.user.mobile}],
         )
-        self._shares += split.shares.filter(is_owner=False)
+        return split.shares.get(is_owner=False)
 
-    @return_outcome
-    def pay_share(self, share_index: int, wallet: str) -> None:
-        share = self._shares[share_index]
-        quote_id = None
-        if wallet != share.split.currency:
-            exchange = Exchange(wallet, share.split.currency, buy_amount=share.amount)
-            quote_id = create_quote(user=share.participant, **asdict(exchange)).id
-        pay_share(user=share.participant, share_id=share.id, quote_id=quote_id, is_stepped_up=True)
+    def pay_share(self, share: SplitShare, quote: Quote | None) -> None:
+        quote_id = quote.id if quote else None
+        pay_share(user=self.user, share_id=share.id, quote_id=quote_id, is_stepped_up=True)
 
-    @return_outcome
-    def cancel_share(self, share_index: int) -> None:
-        share = self._shares[share_index]
-        cancel_share(owner=share.split.owner, share_id=share.id)
+    def create_quote(self, terms: dict[str, Any]) -> Quote:
+        return create_quote(user=self.user, **terms)
 
-    @return_outcome
-    def set_card_frozen(self, account: Account, is_frozen: bool) -> None:
-        change_card = freeze_card if is_frozen else unfreeze_card
-        change_card(card=self._customers[account.name].card)
+    def execute_quote(self, quote: Quote) -> None:
+        execute_quote(user=self.user, quote_id=quote.id)
 
-    @return_outcome
-    def process_card_event(self, event: model_cards.CardEvent) -> str:
-        purchase, merchant = event.purchase, event.purchase.merchant
-        server_event = CardEvent(
-            id=event.id,
-            type=event.type,
-            card_ref=self._customers[purchase.account.name].card.issuer_ref,
-            authorization_ref=purchase.reference,
-            local_amount=event.price.local,
-            local_currency=merchant.currency,
-            billing_amount=event.price.aud,
-            payment_channel="in_store",
-            is_final=event.is_final,
-            merchant=Merchant(merchant.name, city="", country=merchant.country, mcc=merchant.mcc),
-        )
-        return process_card_event(event=server_event).decline_reason
-
-    @return_outcome
-    def open_dispute(self, purchase: model_cards.Purchase) -> None:
-        open_dispute(
-            user=self.get_user(purchase.account),
-            transaction_id=_get_purchase_record(purchase).transaction_id,
-            reason="not_received",
-        )
-
-    @return_outcome
-    def resolve_dispute(self, purchase: model_cards.Purchase, is_upheld: bool) -> None:
-        decide_dispute = uphold_dispute if is_upheld else reject_dispute
-        decide_dispute(dispute=_get_purchase_record(purchase).dispute, resolution_note="Checked.")
-
-
-def _get_purchase_record(purchase: model_cards.Purchase) -> Purchase:
-    return Purchase.objects.get(authorization_ref=purchase.reference, is_declined=False)
+    def create_rate_target(self, terms: dict[str, Any]) -> None:
+        create_rate_target(user=self.user, **terms)
