@@ -15,6 +15,9 @@ from curlew.purchases.amounts import CardAmount, get_wallet_currency
 from curlew.purchases.merchants import MAX_MERCHANT_KEY_LENGTH, get_merchant_category, is_cash_mcc
 from curlew.users.models import User
 
+# Starts the `issuer_ref` of an expiry that Curlew records itself.
+HOLD_TIMEOUT_PREFIX = "hold-timeout:"
+
 
 class EventType(models.TextChoices):
     """Events with the same `occurred_at` are replayed in this order; see `TIE_RANKS`."""
@@ -179,7 +182,9 @@ class IssuerEvent(BaseModel):
 
     @property
     def listed_at(self) -> datetime:
-        """The date of the history rows that this event creates, which is never in the future."""
+        """The date that the user sees for this event, which is never in the future."""
+        if self.issuer_ref.startswith(HOLD_TIMEOUT_PREFIX):
+            return self.created_at
         return min(self.occurred_at, self.created_at)
 
 

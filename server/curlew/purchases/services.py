@@ -1,5 +1,6 @@
 """Changes to a purchase that no issuer event causes. Each runs under its user's lock."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from django.db.transaction import atomic
@@ -12,6 +13,7 @@ from curlew.purchases.credits import post_dispute_credits
 from curlew.purchases.excess_refunds import close_excess_refund
 from curlew.purchases.matching import match_refunds
 from curlew.purchases.models import (
+    HOLD_TIMEOUT_PREFIX,
     EventType,
     ExcessRefund,
     ExcessRefundState,
@@ -38,9 +40,11 @@ def release_expired_hold(*, purchase: Purchase) -> None:
         return
     expiry = IssuerEvent.objects.create(
         **records.lookups,
-        issuer_ref=f"hold-timeout:{purchase.id}:{release_at.isoformat()}",
+        issuer_ref=f"{HOLD_TIMEOUT_PREFIX}{purchase.id}:{release_at.isoformat()}",
         card_id=purchase.card_id,
         type=EventType.EXPIRY,
+        # Dated now, it would also free a request that has occurred and not yet arrived.
+        occurred_at=max(event.occurred_at for event in records.events) + timedelta.resolution,
         local_amount=ZERO,
         local_currency=purchase.transaction.local_currency,
         billing_amount=ZERO,

@@ -54,7 +54,7 @@ def _compute_changes(before: PurchaseTotals, after: PurchaseTotals) -> dict[Step
 def build_timeline(events: Sequence[IssuerEvent]) -> list[TimelineStep]:
     """Return the steps of the effective `events`. A final capture can make two."""
     return [
-        TimelineStep(step_type, event.occurred_at, amount, after.local_currency)
+        TimelineStep(step_type, event.listed_at, amount, after.local_currency)
         for event, (before, after) in zip(events, pairwise(replay_events(events)), strict=True)
         for step_type, amount in _compute_changes(before, after).items()
         if amount > 0

@@ -2,6 +2,7 @@ from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
+from django.utils import timezone
 
 from curlew.purchases.tasks import release_expired_holds
 from curlew.purchases.tests.helpers import get_balance_and_hold
@@ -110,6 +111,16 @@ def test_hold_that_an_increment_reopens_is_released_again(purchase, user, clock)
         release_expired_holds()
 
     assert get_balance_and_hold(user) == (200, 0)
+
+
+def test_timeout_does_not_free_an_increment_that_arrives_after_it(purchase, user, clock):
+    purchase.send_event("authorization", "100")
+    clock.shift(timedelta(days=10))
+    release_expired_holds()
+
+    purchase.send_event("increment", "50", occurred_at=timezone.now() - timedelta(seconds=5))
+
+    assert get_balance_and_hold(user) == (150, 50)
 
 
 def test_hold_that_a_capture_in_another_currency_reopens_is_released(paris_purchase, user, clock):

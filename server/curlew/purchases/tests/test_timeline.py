@@ -1,4 +1,9 @@
+from datetime import date
+
 import pytest
+
+from curlew.purchases.selectors import list_timeline_steps
+from curlew.purchases.tasks import release_expired_holds
 
 
 @pytest.fixture
@@ -46,6 +51,16 @@ def test_timeline_shows_that_an_announced_refund_was_cancelled(purchase, fetch_d
     purchase.send_event("refund_authorization", "0")
 
     assert list_steps(fetch_detail())[-1] == ("refund_cancelled", "40.00")
+
+
+def test_timeout_is_dated_by_the_release_of_its_hold(purchase, clock):
+    purchase.send_event("authorization", "100")
+    clock.move_to("2027-01-16T12:00Z")
+
+    release_expired_holds()
+
+    _, release_step = list_timeline_steps(purchase=purchase.get_record())
+    assert release_step.occurred_at.date() == date(2027, 1, 16)
 
 
 def test_timeline_omits_repeated_and_declined_requests(purchase, fetch_detail):
