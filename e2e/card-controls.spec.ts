@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getField, getText } from './support/app';
-import { openCardTab, toggleControl } from './support/cards';
-import { BANGKOK_BAR_IN_AUD } from './support/purchases';
+import { getButton, getText } from './support/app';
+import { openCardTab, saveDailyLimit, toggleControl } from './support/cards';
+import { BANGKOK_BAR_IN_AUD, updateCardControls } from './support/purchases';
 import { sendCardEvent } from './support/server';
 
 async function openControls(page, userFields?) {
@@ -24,13 +24,21 @@ test('a payment above the daily limit is declined', async ({ page }) => {
   const user = await openControls(page);
 
   await getButton(page, /^Daily limit/).click();
-  await getField(page, 'Limit in AUD').fill('65,99');
-  await getButton(page, 'Save limit').click();
+  await saveDailyLimit(page, '65,99');
   await expect(getText(page, '$65.99')).toBeVisible();
 
   expect(await sendCardEvent(user)).toMatchObject({
     declineReason: 'daily_limit_exceeded',
   });
+});
+
+test('a payment lowers what is left of the daily limit', async ({ page }) => {
+  const user = await openControls(page);
+  await updateCardControls(user, { dailyLimitAUD: '100' });
+
+  await sendCardEvent(user);
+
+  await expect(getText(page, '$34.00 left today')).toBeVisible();
 });
 
 test('the DCC block declines an AUD charge abroad', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText } from './support/app';
+import { saveDailyLimit, toggleControl } from './support/cards';
 import { BANGKOK_BAR_IN_AUD, updateCardControls } from './support/purchases';
 import {
   callApi,
@@ -61,6 +62,47 @@ test('unfreezing from a decline lets the card pay', async ({ page }) => {
   await openTransaction(page, user, /^Chez Margot Declined/);
 
   await getButton(page, 'Unfreeze card').click();
+
+  await expect(getText(page, RESOLVED_MESSAGE)).toBeVisible();
+  expect(await sendCardEvent(user)).toMatchObject({ approved: true });
+});
+
+test('after unfreezing, a decline asks for the funds that are still missing', async ({
+  page,
+}) => {
+  const user = await createUser({ balances: { AUD: '20' } });
+  await callApi(user, 'POST', `/cards/${user.cardId}/freeze`);
+  await sendCardEvent(user);
+  await openTransaction(page, user, /^Chez Margot Declined/);
+
+  await getButton(page, 'Unfreeze card').click();
+
+  await expect(getButton(page, 'Load $46.00')).toBeVisible();
+});
+
+test('raising the daily limit from a decline lets the card pay', async ({
+  page,
+}) => {
+  const user = await createUser({ balances: { EUR: '100' } });
+  await updateCardControls(user, { dailyLimitAUD: '50' });
+  await sendCardEvent(user);
+  await openTransaction(page, user, /^Chez Margot Declined/);
+
+  await getButton(page, 'Change daily limit').click();
+  await saveDailyLimit(page, '66');
+
+  await expect(getText(page, RESOLVED_MESSAGE)).toBeVisible();
+  expect(await sendCardEvent(user)).toMatchObject({ approved: true });
+});
+
+test('"Use my other wallets" on a decline lets the card pay', async ({
+  page,
+}) => {
+  const user = await createUser({ balances: { JPY: '50000' } });
+  await sendCardEvent(user);
+  await openTransaction(page, user, /^Chez Margot Declined/);
+
+  await toggleControl(page, 'Use my other wallets');
 
   await expect(getText(page, RESOLVED_MESSAGE)).toBeVisible();
   expect(await sendCardEvent(user)).toMatchObject({ approved: true });

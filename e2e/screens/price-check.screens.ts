@@ -1,14 +1,26 @@
 import { test } from '@playwright/test';
-import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
+import {
+  getButton,
+  getField,
+  getText,
+  openAppAsNewUser,
+  openTab,
+} from '../support/app';
+import { activateCard, openCardTab, orderPhysicalCard } from '../support/cards';
 import { DAY_MS } from '../support/dates';
 import { choosePriceCurrency, openPriceCheck } from '../support/priceCheck';
-import { updateCardControls } from '../support/purchases';
+import {
+  SYDNEY_DINNER,
+  createEventSender,
+  updateCardControls,
+} from '../support/purchases';
 import {
   TYPICAL_USER,
   captureScreen,
   failRequests,
   stallRequests,
 } from '../support/screenshots';
+import { callApi, payWithCard } from '../support/server';
 
 test('price check', async ({ page, context }) => {
   const user = await openAppAsNewUser(page, TYPICAL_USER);
@@ -35,6 +47,46 @@ test('price check', async ({ page, context }) => {
   await choosePriceCurrency(page, 'Indonesia', 'IDR');
   await priceField.fill('125,000,000');
   await captureScreen(page, 'price-check-offline-long');
+});
+
+test('price check warnings', async ({ page }) => {
+  const user = await openCardTab(page, { balances: { EUR: '310' } });
+  async function captureWarning(text, stateName) {
+    await getText(page, text).waitFor();
+    await captureScreen(page, `price-check-${stateName}`, getText(page, text));
+  }
+  await updateCardControls(user, { dailyLimitAUD: '200' });
+  await payWithCard(user);
+  await openPriceCheck(page);
+  await getField(page, 'Local price').fill('40');
+  await captureWarning('$134.00 left today', 'within-limit');
+  await getField(page, 'Local price').fill('120');
+  await captureWarning('Over your daily limit', 'over-limit');
+  await updateCardControls(user, { isInStoreEnabled: false });
+  await captureWarning('In store is off', 'in-store-off');
+  await callApi(user, 'POST', `/cards/${user.cardId}/freeze`);
+  await captureWarning('Virtual card is frozen', 'frozen');
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Card');
+  await activateCard(page, await orderPhysicalCard(page, user));
+  await openPriceCheck(page);
+  await getField(page, 'Local price').fill('120');
+  await captureWarning('Your EUR wallet pays', 'two-cards');
+  await createEventSender(user, SYDNEY_DINNER)('capture', '300.00');
+  await captureWarning(/below zero$/, 'debt');
+});
+
+test('price check with no card', async ({ page }) => {
+  await page.route('**/api/v1/cards', (route) => route.fulfill({ json: [] }));
+  await openAppAsNewUser(page, TYPICAL_USER);
+  await openPriceCheck(page);
+  await getField(page, 'Local price').fill('4800');
+  await captureScreen(
+    page,
+    'price-check-no-card',
+    getText(page, 'No active card')
+  );
 });
 
 test('price check with no stored rates', async ({ page }) => {

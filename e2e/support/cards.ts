@@ -23,6 +23,11 @@ export async function toggleControl(page, name) {
   await response;
 }
 
+export async function saveDailyLimit(page, limitText) {
+  await getField(page, 'Limit in AUD').fill(limitText);
+  await getButton(page, 'Save limit').click();
+}
+
 export async function revealCard(page, user) {
   await getButton(page, /^Show details/).click();
   await confirmWithPassword(page, user);

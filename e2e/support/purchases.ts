@@ -1,5 +1,7 @@
 // The constants are fields of issuer events, for `sendCardEvent` and `payWithCard`.
-import { callApi } from './server';
+import { randomUUID } from 'node:crypto';
+import Big from 'big.js';
+import { callApi, sendCardEvent } from './server';
 
 export const PARIS_HOTEL = {
   localAmount: '150.00',
@@ -60,4 +62,20 @@ export const TOKYO_ATM = {
 
 export function updateCardControls(user, controls) {
   return callApi(user, 'PATCH', `/cards/${user.cardId}/controls`, controls);
+}
+
+/** Returns a function that sends events under one `authorizationRef`, at the rate of `purchase`. */
+export function createEventSender(user, purchase) {
+  const authorizationRef = randomUUID();
+  const rate = Big(purchase.billingAmount).div(purchase.localAmount);
+  return (type, localAmount = purchase.localAmount, fields = {}) =>
+    sendCardEvent(user, {
+      ...purchase,
+      authorizationRef,
+      type,
+      localAmount,
+      billingAmount: rate.times(localAmount).toFixed(2),
+      isFinal: type === 'capture',
+      ...fields,
+    });
 }
