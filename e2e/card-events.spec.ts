@@ -149,7 +149,7 @@ test('a withdrawal that would leave a debt uncovered explains the debt', async (
   await openTransaction(page, user, /Declined · low balance/);
 
   await expect(
-    getText(page, /^Your other wallets have to keep that covered/)
+    getText(page, /^You can only spend what's left after covering that/)
   ).toBeVisible();
   await expect(getButton(page, 'Load $1,999.00')).toBeVisible();
 });

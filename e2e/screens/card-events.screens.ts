@@ -164,6 +164,7 @@ test('what blocks a retry', async ({ page, context }) => {
   await captureDetail(page, /low balance/, 'decline-other-wallets');
   await updateCardControls(user, { dailyLimitAUD: null });
   await createEventSender(user, SYDNEY_DINNER)('capture', '999.00');
+  await openHistory(page, user);
   await captureDetail(page, /daily limit/, 'decline-debt');
   await context.setOffline(true);
   await captureDetail(page, /daily limit/, 'decline-offline');

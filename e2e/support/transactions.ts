@@ -1,4 +1,4 @@
-import { getButton, openApp } from './app';
+import { getButton, getText, openApp } from './app';
 import { captureScreen } from './screenshots';
 
 export async function openHistory(page, user) {
@@ -15,6 +15,7 @@ export async function openTransaction(page, user, rowName) {
 export async function captureDetail(page, rowName, stateName) {
   await getButton(page, rowName).click();
   await getButton(page, 'Report a problem').waitFor();
+  await getText(page, /^Checking whether/).waitFor({ state: 'hidden' });
   await captureScreen(page, `transaction-detail-${stateName}`);
   await getButton(page, 'Back').click();
 }

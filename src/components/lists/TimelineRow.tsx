@@ -15,28 +15,30 @@ interface TimelineRowProps extends Pick<
   /** False mutes a step that has not happened yet. */
   isComplete?: boolean;
   isFirst?: boolean;
+  isLast?: boolean;
 }
 
-/** A step in a RowGroup, with a line from the step above. */
+/** A step in a RowGroup, with lines to the steps above and below. */
 export function TimelineRow({
   icon,
   color,
   isComplete = true,
   isFirst = false,
+  isLast = false,
   ...rowProps
 }: TimelineRowProps) {
   return (
     <View accessible>
-      {!isFirst && (
-        <View
-          style={tw`absolute -top-1.5 left-[19px] h-3 w-0.5 rounded-full bg-white/25`}
-        />
-      )}
       <ListRow
         {...rowProps}
         titleColor={isComplete ? 'text' : 'text-muted'}
         leading={
-          <IconBadge icon={icon} color={isComplete ? color : 'text-muted'} />
+          // The negative margin extends the lines through the row's padding.
+          <View style={tw`-my-2.5 items-center gap-1 self-stretch`}>
+            <View style={tw.style('w-0.5 grow', !isFirst && 'bg-white/25')} />
+            <IconBadge icon={icon} color={isComplete ? color : 'text-muted'} />
+            <View style={tw.style('w-0.5 grow', !isLast && 'bg-white/25')} />
+          </View>
         }
       />
     </View>

@@ -15,13 +15,12 @@ export function isVoided({ state }: Transaction): boolean {
   return state === 'declined' || state === 'reversed';
 }
 
-/** Returns whether `transaction` is a refund that is pending or was cancelled. */
-export function isUnpostedRefund({ kind, state }: Transaction): boolean {
-  return kind === 'refund' && state !== 'settled';
+export function isPendingRefund({ kind, state }: Transaction): boolean {
+  return kind === 'refund' && state === 'pending';
 }
 
 export function affectsBalance(transaction: Transaction): boolean {
-  return !isVoided(transaction) && !isUnpostedRefund(transaction);
+  return !isVoided(transaction) && !isPendingRefund(transaction);
 }
 
 export function getAmountColor(transaction: Transaction): ColorName {

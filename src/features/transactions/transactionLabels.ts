@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 import type { ColorName } from '../../theme';
-import { isCredit } from './transactionAmounts';
+import { isCredit, isPendingRefund } from './transactionAmounts';
 import type { Transaction } from './types';
 
 interface ColoredLabel {
@@ -108,6 +108,9 @@ export function getTransactionSubtitle(
   }
   if (isDcc && state !== 'reversed') {
     return { label: t('chargedInAud'), color: 'warning' };
+  }
+  if (isPendingRefund(transaction)) {
+    return getStateLabel(transaction);
   }
   const label = describeTransaction(transaction);
   return label === null ? undefined : { label, color: 'text-muted' };

@@ -26,7 +26,7 @@ export const priceCheck = {
     frozen: {
       virtual: 'Virtual card is frozen',
       physical: 'Physical card is frozen',
-      message: 'It would be declined',
+      message: 'That card would be declined',
       action: 'Unfreeze',
     },
     inStoreOff: {

@@ -38,8 +38,8 @@ export const transactionDetail = {
     title_other: '{{amounts}} are on hold',
     captured: '{{amount}} has been charged so far.',
     fallback: 'Your {{currency}} wallet was short, so AUD covers the rest.',
-    message:
-      "The final amount can change. What isn't charged comes back by {{date}}.",
+    notCaptured: 'The final amount can change.',
+    releaseDate: "What isn't charged comes back by {{date}}.",
   },
   holdReleased: {
     title: "You weren't charged",
@@ -222,7 +222,7 @@ export const transactionDetail = {
     unavailable: "We can't check whether you can pay again right now.",
     approved: "That's sorted. You can pay again now.",
     blockers: {
-      insufficient_funds: 'You need {{shortfall}} more to pay this now.',
+      insufficient_funds: 'Your balance is too low right now.',
       card_frozen: 'This card is frozen right now.',
       card_inactive: 'Activate this card when it arrives, then pay again.',
       card_cancelled: "This card is cancelled, so it can't pay again.",
@@ -230,13 +230,13 @@ export const transactionDetail = {
       in_store_disabled: 'In-store payments are off right now.',
       atm_disabled: 'Cash withdrawals are off right now.',
       daily_limit_exceeded:
-        "It's more than this card has left today. Raise its limit, which resets at midnight in Sydney.",
+        "It's more than this card has left today. Its limit resets at midnight in Sydney.",
       dcc_blocked: 'Pay again in the local currency, or allow AUD once.',
     },
     debt: {
       title: 'Your AUD wallet is {{debt}} below zero',
       message:
-        'Your other wallets have to keep that covered, so you need {{shortfall}} more to pay this now.',
+        "You can only spend what's left after covering that, so you need {{shortfall}} more.",
     },
     otherWallets:
       "Your wallets cover this together. Turn this on and pay again, and we'll swap what's missing.",

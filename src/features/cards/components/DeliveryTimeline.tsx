@@ -34,6 +34,7 @@ export function DeliveryTimeline({ card }: DeliveryTimelineProps) {
         isComplete={isShipped}
       />
       <TimelineRow
+        isLast
         icon={Mailbox}
         color="success"
         title={t('delivered')}

@@ -27,12 +27,13 @@ function HoldNotice({ transaction, purchase, releaseAt }: HoldNoticeProps) {
     .filter((part) => Big(part.amount).gt(0))
     .map((part) => formatMoney(part.amount, part.currency));
   const sentences = [
-    Big(capturedAmount).gt(0) &&
-      t('captured', {
-        amount: formatMoney(capturedAmount, localCurrency ?? currency),
-      }),
     Big(fallbackHeldAmountAUD).gt(0) && t('fallback', { currency }),
-    t('message', { date: formatShortDate(releaseAt) }),
+    Big(capturedAmount).gt(0)
+      ? t('captured', {
+          amount: formatMoney(capturedAmount, localCurrency ?? currency),
+        })
+      : t('notCaptured'),
+    t('releaseDate', { date: formatShortDate(releaseAt) }),
   ];
 
   return (

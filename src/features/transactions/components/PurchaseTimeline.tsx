@@ -49,6 +49,7 @@ export function PurchaseTimeline({
             key={index}
             {...STEP_BADGES[type]}
             isFirst={index === 0}
+            isLast={index === timeline.length - 1 && holdReleaseAt === null}
             title={t(`steps.${type}`)}
             subtitle={formatRecentTime(occurredAt)}
             trailing={
@@ -64,6 +65,7 @@ export function PurchaseTimeline({
           <TimelineRow
             {...STEP_BADGES.charged}
             isComplete={false}
+            isLast
             title={t('finalCharge')}
             subtitle={t('releaseDate', {
               date: formatShortDate(holdReleaseAt),

@@ -22,17 +22,16 @@ export function RetryNotice({ outlook }: RetryNoticeProps) {
   if (isIssuerReason(blocker)) {
     return null;
   }
-  const shortfall = formatMoney(shortfallAUD ?? '0', HOME_CURRENCY);
-  if (debtAUD !== null) {
+  if (debtAUD !== null && shortfallAUD !== null) {
     return (
       <Notice
         color="warning"
         title={t('debt.title', { debt: formatMoney(debtAUD, HOME_CURRENCY) })}
-        message={t('debt.message', { shortfall })}
+        message={t('debt.message', {
+          shortfall: formatMoney(shortfallAUD, HOME_CURRENCY),
+        })}
       />
     );
   }
-  return (
-    <Notice color="warning" message={t(`blockers.${blocker}`, { shortfall })} />
-  );
+  return <Notice color="warning" message={t(`blockers.${blocker}`)} />;
 }

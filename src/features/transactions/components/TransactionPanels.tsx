@@ -58,13 +58,13 @@ export function TransactionPanels({
       {isDcc && card !== null && !isVoided(transaction) && (
         <DccNotice cardId={card.id} />
       )}
-      {cashback && <CashbackPanel cashback={cashback} />}
       {purchase && hasNotableTimeline(purchase) && (
         <PurchaseTimeline
           purchase={purchase}
           localCurrency={transaction.localCurrency ?? transaction.currency}
         />
       )}
+      {cashback && <CashbackPanel cashback={cashback} />}
 
       {purchase && (
         <PurchaseRows transaction={transaction} purchase={purchase} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow, MoneyRow, RowGroup } from '../../../components';
-import { isCredit, isUnpostedRefund } from '../transactionAmounts';
+import { affectsBalance, isCredit } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
 import { WalletAmountRow } from './WalletAmountRow';
 
@@ -8,12 +8,24 @@ interface TransferRowsProps {
   transaction: TransactionDetail;
 }
 
-/** The details of a load, send, share payment, refund or cash back payment. */
+function getWalletRowName(transaction: TransactionDetail) {
+  const { kind, state } = transaction;
+  if (isCredit(transaction)) {
+    return 'addedTo';
+  }
+  if (kind === 'refund') {
+    return 'takenFrom';
+  }
+  return kind === 'card_purchase' && state === 'pending'
+    ? 'heldFrom'
+    : 'paidFrom';
+}
+
+/** The details of any transaction except a swap and a purchase's main row. */
 export function TransferRows({ transaction }: TransferRowsProps) {
   const { t } = useTranslation(['transactionDetail', 'transactions', 'common']);
   const { counterpartyName, kind, merchantName, reference } = transaction;
   const isIncoming = isCredit(transaction);
-  const debitLabel = t(kind === 'refund' ? 'rows.takenFrom' : 'rows.paidFrom');
 
   return (
     <RowGroup>
@@ -33,14 +45,16 @@ export function TransferRows({ transaction }: TransferRowsProps) {
       {reference !== null && (
         <DetailRow label={t('rows.reference')} value={reference} />
       )}
-      {!isUnpostedRefund(transaction) && (
-        <WalletAmountRow
-          label={isIncoming ? t('rows.addedTo') : debitLabel}
-          amount={transaction.amount}
-          currency={transaction.currency}
-        />
+      {affectsBalance(transaction) && (
+        <>
+          <WalletAmountRow
+            label={t(`rows.${getWalletRowName(transaction)}`)}
+            amount={transaction.amount}
+            currency={transaction.currency}
+          />
+          <MoneyRow label={t('common:receipt.fee')} amount="0" />
+        </>
       )}
-      <MoneyRow label={t('common:receipt.fee')} amount="0" />
     </RowGroup>
   );
 }
