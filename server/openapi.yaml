@@ -3514,9 +3514,10 @@ components:
           readOnly: true
           nullable: true
           description: Null with no daily limit.
-        dailyLimitResetsAt:
-          type: string
-          format: date-time
+        dailyLimitResetSeconds:
+          type: integer
+          description: The seconds until `dailyLimitRemainingAUD` resets, or 0 with
+            no daily limit.
           readOnly: true
         dccAllowanceSeconds:
           type: integer
@@ -3550,7 +3551,7 @@ components:
       - controls
       - createdAt
       - dailyLimitRemainingAUD
-      - dailyLimitResetsAt
+      - dailyLimitResetSeconds
       - dccAllowanceSeconds
       - deliveredAt
       - deliveryAddress

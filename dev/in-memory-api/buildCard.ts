@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import type { Schemas } from '../../src/api';
 
 /** Returns an active virtual card with the default controls, changed by `overrides`. */
@@ -19,7 +18,7 @@ export function buildCard(
       usesOtherWallets: false,
     },
     dailyLimitRemainingAUD: null,
-    dailyLimitResetsAt: addDays(new Date(), 1).toISOString(),
+    dailyLimitResetSeconds: 0,
     dccAllowanceSeconds: 0,
     deliveryAddress: null,
     trackingNumber: '',

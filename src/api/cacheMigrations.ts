@@ -14,7 +14,8 @@ function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {
   return cards.map((card) => ({
     ...card,
     dailyLimitRemainingAUD: null,
-    dailyLimitResetsAt: new Date(0).toISOString(),
+    dailyLimitResetSeconds: 0,
+    dailyLimitResetDeadlineMs: 0,
   }));
 }
 

@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -47,7 +46,7 @@ class CardSerializer(OutputSerializer):
     )
     controls = CardControlsSerializer(source="*")
     daily_limit_remaining_aud = MoneyField(allow_null=True, help_text="Null with no daily limit.")
-    daily_limit_resets_at = serializers.SerializerMethodField()
+    daily_limit_reset_seconds = serializers.SerializerMethodField()
     dcc_allowance_seconds = serializers.SerializerMethodField()
     delivery_address = AddressSerializer(allow_null=True)
 
@@ -60,7 +59,7 @@ class CardSerializer(OutputSerializer):
             "last4",
             "controls",
             "daily_limit_remaining_aud",
-            "daily_limit_resets_at",
+            "daily_limit_reset_seconds",
             "dcc_allowance_seconds",
             "delivery_address",
             "tracking_number",
@@ -69,8 +68,9 @@ class CardSerializer(OutputSerializer):
             "created_at",
         ]
 
-    def get_daily_limit_resets_at(self, card: Card) -> datetime:
-        return get_start_of_tomorrow()
+    def get_daily_limit_reset_seconds(self, card: Card) -> int:
+        """The seconds until `dailyLimitRemainingAUD` resets, or 0 with no daily limit."""
+        return compute_seconds_until(get_start_of_tomorrow()) if card.daily_limit_aud else 0
 
     def get_dcc_allowance_seconds(self, card: Card) -> int:
         """The seconds until the allowance of `allowDccOnce` expires, or 0."""

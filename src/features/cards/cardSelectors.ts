@@ -28,6 +28,6 @@ export function getLatestDeliveryStep(card: Card): DeliveryStep {
 
 /** Returns null with no daily limit, and for a cached `card` whose day has ended. */
 export function getDailyLimitRemainder(card: Card): string | null {
-  const hasReset = Date.now() >= Date.parse(card.dailyLimitResetsAt);
+  const hasReset = Date.now() >= card.dailyLimitResetDeadlineMs;
   return hasReset ? null : card.dailyLimitRemainingAUD;
 }

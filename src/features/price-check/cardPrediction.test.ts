@@ -6,12 +6,13 @@ import { convertToAud } from './paymentPrediction';
 
 function buildCaseCard({ controls = {}, isFrozen, spentTodayAUD = '0' }) {
   const { dailyLimitAUD = null } = controls;
-  return buildCard({
+  const card = buildCard({
     state: isFrozen ? 'frozen' : 'active',
     controls: { ...buildCard().controls, ...controls },
     dailyLimitRemainingAUD:
       dailyLimitAUD && Big(dailyLimitAUD).minus(spentTodayAUD).toFixed(2),
   });
+  return { ...card, dailyLimitResetDeadlineMs: Infinity };
 }
 
 function predictCase({ price, balances, staleCurrency, ...cardFields }) {

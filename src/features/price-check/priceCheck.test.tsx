@@ -79,6 +79,7 @@ describe('a price of AUD 50 that the wallets cover', () => {
   const LIMITED_CARD = buildCard({
     controls: { ...buildCard().controls, dailyLimitAUD: '80.00' },
     dailyLimitRemainingAUD: '30.00',
+    dailyLimitResetSeconds: 3600,
   });
 
   function renderWithCards(cards) {
@@ -126,11 +127,20 @@ describe('a price of AUD 50 that the wallets cover', () => {
     expect(screen.getByText(PAYING_WALLET_TEXT)).toBeVisible();
   });
 
+  test("uses a current remainder when the phone's clock is 2 hours ahead", async () => {
+    jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+    await renderWithCards([LIMITED_CARD]);
+
+    await checkPrice();
+
+    expect(screen.getByText('Over your daily limit')).toBeVisible();
+  });
+
   test('ignores a stored remainder after the daily limit has reset', async () => {
     const { api, restartApp } = await renderWithCards([LIMITED_CARD]);
     api.setNetwork(dropRequest);
     await restartApp();
-    jest.setSystemTime(Date.parse(LIMITED_CARD.dailyLimitResetsAt));
+    jest.setSystemTime(Date.now() + HOUR_MS);
 
     await checkPrice();
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from curlew.cards.serializers import CardSerializer
 from curlew.purchases.tests.helpers import APPROVAL, build_decline
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator, create_card
@@ -155,6 +156,14 @@ def test_card_shows_what_is_left_of_its_daily_limit(api, card):
     authorize_amount(card, "30")
 
     assert api.get("/api/v1/cards").json()[0]["dailyLimitRemainingAUD"] == "20.00"
+
+
+def test_card_shows_the_seconds_until_its_daily_limit_resets(card, clock):
+    update_record(card, daily_limit_aud=50)
+    card.refresh_from_db()
+    clock.move_to("2027-01-31T12:59:00Z", tick=False)
+
+    assert CardSerializer(card).data["dailyLimitResetSeconds"] == 60
 
 
 def test_daily_limit_resets_at_midnight_in_sydney(card, clock):

@@ -5,13 +5,19 @@ import type { Schemas } from '../../../api';
 export type Card = Schemas['Card'] & {
   /** When "Allow once" ends on the phone's clock, or 0 if it is not in effect. */
   dccAllowanceDeadlineMs: number;
+  /** When the daily limit resets on the phone's clock, or 0 with no limit. */
+  dailyLimitResetDeadlineMs: number;
 };
 
-function addAllowanceDeadline(card: Schemas['Card']): Card {
-  const allowanceMs = card.dccAllowanceSeconds * 1000;
+function computeDeadlineMs(secondsLeft: number): number {
+  return secondsLeft > 0 ? Date.now() + secondsLeft * 1000 : 0;
+}
+
+function addDeadlines(card: Schemas['Card']): Card {
   return {
     ...card,
-    dccAllowanceDeadlineMs: allowanceMs > 0 ? Date.now() + allowanceMs : 0,
+    dccAllowanceDeadlineMs: computeDeadlineMs(card.dccAllowanceSeconds),
+    dailyLimitResetDeadlineMs: computeDeadlineMs(card.dailyLimitResetSeconds),
   };
 }
 
@@ -21,7 +27,7 @@ export function useCards() {
   return useQuery({
     queryKey: queryKeys.cards,
     queryFn: async () =>
-      (await unwrapResponse(api.GET('/cards'))).map(addAllowanceDeadline),
+      (await unwrapResponse(api.GET('/cards'))).map(addDeadlines),
     meta: PERSISTED,
   });
 }
@@ -48,11 +54,11 @@ export function useCardCache() {
 
   return {
     storeCards: (cards: Schemas['Card'][]) =>
-      updateCards(() => cards.map(addAllowanceDeadline)),
+      updateCards(() => cards.map(addDeadlines)),
     storeCard: (card: Schemas['Card']) =>
       updateCards((cards) =>
         cards?.map((cachedCard) =>
-          cachedCard.id === card.id ? addAllowanceDeadline(card) : cachedCard
+          cachedCard.id === card.id ? addDeadlines(card) : cachedCard
         )
       ),
   };
