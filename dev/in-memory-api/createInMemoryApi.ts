@@ -9,7 +9,7 @@ import type { ApiState } from './state';
 
 const API_URL = 'https://curlew.test/api/v1';
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
   method: string;
   path: string;
   query: URLSearchParams;

@@ -10,7 +10,7 @@ interface LockOverlayHostProps extends PropsWithChildren {
 }
 
 /**
- * Draws the current lock overlay over `children`, which stay mounted. A native modal is drawn above the
+ * Draws the lock overlay over `children`, which stay mounted. A native modal is drawn above the
  * app's root view, so each modal needs a host of its own.
  */
 export function LockOverlayHost({ style, children }: LockOverlayHostProps) {

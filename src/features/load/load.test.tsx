@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { LOAD_LIMITS } from '../../../dev/in-memory-api/routes/loads';
 import {
-  HttpError,
   createInMemoryApi,
   deferNextRequest,
   defineRoute,
@@ -10,6 +9,7 @@ import {
   renderApp,
   sendLiveEvent,
   stallRequest,
+  throwServerError,
 } from '../../../dev/testing';
 
 async function openLoad(api = createInMemoryApi()) {
@@ -59,11 +59,7 @@ test('an amount above what is left today cannot be loaded', async () => {
 
 test('a load is possible while the limits are unavailable', async () => {
   const api = createInMemoryApi();
-  api.addRoutes(
-    defineRoute('get', '/loads/limits', () => {
-      throw new HttpError(500, 'server_error', 'Try again shortly.');
-    })
-  );
+  api.addRoutes(defineRoute('get', '/loads/limits', throwServerError));
   await openLoad(api);
 
   await pressButton('$100');

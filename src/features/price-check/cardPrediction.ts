@@ -30,7 +30,7 @@ function findBlocker(card: Card, priceAUD: Big): CardCheck['blocker'] {
   return maxAUD !== null && priceAUD.gt(maxAUD) ? 'daily_limit_exceeded' : null;
 }
 
-/** Predicts an in-store payment of `price`. Controls are set on each card, so the two can differ. */
+/** Predicts an in-store payment of `price`. Each of `cards` has its own controls. */
 export function predictCardPayment(
   price: Price,
   cards: readonly Card[],

@@ -2,17 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { buildRateHistory } from '../../../dev/in-memory-api/routes/rates';
 import { createApiState } from '../../../dev/in-memory-api/state';
 import {
-  HttpError,
   defineRoute,
   pressButton,
   renderApp,
+  throwServerError,
 } from '../../../dev/testing';
 
 async function openSwapWithFailingChart() {
   const { api } = await renderApp();
-  const getHistory = jest.fn(() => {
-    throw new HttpError(500, 'server_error', 'Try again shortly.');
-  });
+  const getHistory = jest.fn(throwServerError);
   api.addRoutes(defineRoute('get', '/rates/history', getHistory));
   await pressButton('Swap');
   return getHistory;

@@ -23,7 +23,6 @@ export const send = {
     capNote: 'Resets to {{cap}} at {{time}}',
     submit: 'Review',
   },
-  topUp: { load: 'Load money', swap: 'Swap to {{currency}}' },
   lookUp: {
     failedTitle: "We can't pay this code",
     chooseRecipient: 'Choose someone else',

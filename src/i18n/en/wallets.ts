@@ -7,6 +7,7 @@ export const wallets = {
   balance: 'Balance {{amount}}',
   chooseWallet: 'Choose a wallet',
   swap: 'Swap',
+  topUp: { load: 'Load money', swap: 'Swap to {{currency}}' },
   rateAge: {
     open: 'Rate from {{age}}',
     closed: 'Market closed · rate from {{age}}',

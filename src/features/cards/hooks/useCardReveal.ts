@@ -52,7 +52,7 @@ export function useCardReveal(cardId: string): CardReveal {
   }
 
   // iOS is inactive in the app switcher, so becoming inactive discards the secrets. It is also
-  // inactive until the Face ID prompt has closed, so a response that arrives then is hidden, not discarded.
+  // inactive until the Face ID prompt has closed, so a response that arrives then is only hidden.
   const isInactive = appState === 'inactive';
   useEffect(() => {
     if (isInactive) {

@@ -7,7 +7,7 @@ export function useUpdateCardControls(cardId: string) {
   const api = useApi();
   const { storeCard } = useCardCache();
   return useMutation({
-    // Each response lists every control, so updates run one at a time and the last response is current.
+    // Each response lists every control, so updates run one at a time and the last is current.
     scope: { id: `cardControls:${cardId}` },
     mutationFn: (body: Schemas['PatchedUpdateCardControlsRequest']) =>
       unwrapResponse(

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useIsOffline } from '../../../api';
 import { IconBadge, ListRow, TextButton } from '../../../components';
 
-export interface WarningRowProps {
+interface WarningRowProps {
   icon: LucideIcon;
   title: string;
   subtitle: string;

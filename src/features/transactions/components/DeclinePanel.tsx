@@ -22,8 +22,8 @@ interface DeclinePanelProps {
 export function DeclinePanel({ transaction, reason, card }: DeclinePanelProps) {
   const { t } = useTranslation('transactionDetail');
   const cardWithControls = useCard(card.id);
-  const outlook = useRetryPrediction(transaction.id);
-  const retry = outlook.status === 'current' ? outlook : undefined;
+  const prediction = useRetryPrediction(transaction.id);
+  const retry = prediction.status === 'current' ? prediction : undefined;
   const fix = retry?.blocker && getDeclineFix(retry.blocker, card);
   const declineShortfallAUD = transaction.purchase?.declineShortfallAUD ?? '0';
 
@@ -42,7 +42,7 @@ export function DeclinePanel({ transaction, reason, card }: DeclinePanelProps) {
                 })}
           </AppText>
         </View>
-        <RetryNotice outlook={outlook} />
+        <RetryNotice prediction={prediction} />
         {fix && (
           <DeclineFixButton
             fix={fix}

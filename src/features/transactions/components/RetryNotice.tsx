@@ -6,16 +6,16 @@ import { isIssuerReason } from '../declineFixes';
 import type { RetryPrediction } from '../hooks/useTransactionDetail';
 
 interface RetryNoticeProps {
-  outlook: RetryPrediction;
+  prediction: RetryPrediction;
 }
 
-export function RetryNotice({ outlook }: RetryNoticeProps) {
+export function RetryNotice({ prediction }: RetryNoticeProps) {
   const { t } = useTranslation('transactionDetail', { keyPrefix: 'retry' });
-  if (outlook.status !== 'current') {
-    return <Notice message={t(outlook.status)} />;
+  if (prediction.status !== 'current') {
+    return <Notice message={t(prediction.status)} />;
   }
 
-  const { blocker, debtAUD, shortfallAUD } = outlook;
+  const { blocker, debtAUD, shortfallAUD } = prediction;
   if (blocker === null) {
     return <Notice color="success" message={t('approved')} />;
   }

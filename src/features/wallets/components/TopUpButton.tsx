@@ -10,7 +10,7 @@ interface TopUpButtonProps {
 
 /** Opens Load or Swap for `currency`. Closing that flow's receipt returns to this screen. */
 export function TopUpButton({ currency }: TopUpButtonProps) {
-  const { t } = useTranslation('send', { keyPrefix: 'topUp' });
+  const { t } = useTranslation('wallets', { keyPrefix: 'topUp' });
   const openTopUp = useOpenTopUp(currency);
   const isHomeWallet = currency === HOME_CURRENCY;
 
