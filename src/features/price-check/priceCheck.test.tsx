@@ -81,6 +81,9 @@ describe('a price of AUD 50 that the wallets cover', () => {
     dailyLimitRemainingAUD: '30.00',
     dailyLimitResetSeconds: 3600,
   });
+  const ONLINE_ONLY_CARD = buildCard({
+    controls: { ...buildCard().controls, isInStoreEnabled: false },
+  });
 
   function renderWithCards(cards) {
     const api = createInMemoryApi();
@@ -95,6 +98,7 @@ describe('a price of AUD 50 that the wallets cover', () => {
 
   test.each([
     ['Virtual card is frozen', [buildCard({ state: 'frozen' })]],
+    ['In store is off', [ONLINE_ONLY_CARD]],
     ['Virtual card · $30.00 left today', [LIMITED_CARD]],
     ['No active card', [buildCard({ type: 'physical', state: 'shipped' })]],
   ])('warns "%s" and names no wallet', async (expectedText, cards) => {
