@@ -67,6 +67,22 @@ test('a purchase that has a split opens it instead of starting another', async (
   expect(screen.queryByText('Split this')).toBeNull();
 });
 
+test('a hold in two wallets says which part AUD covers', async () => {
+  await renderHomeWithTransaction({
+    state: 'pending',
+    purchase: buildPurchase({
+      heldAmount: '300.00',
+      fallbackHeldAmountAUD: '10.00',
+      holdReleaseAt: new Date().toISOString(),
+    }),
+  });
+
+  await pressButton(/Chez Margot/);
+
+  expect(screen.getByText('€300.00 and $10.00 are on hold')).toBeVisible();
+  expect(screen.getByText(/^AUD covers what your EUR wallet/)).toBeVisible();
+});
+
 describe('the timeline', () => {
   async function openPurchase(steps: [StepType, string][], fields = {}) {
     const occurredAt = new Date().toISOString();
@@ -125,7 +141,6 @@ describe('a refund', () => {
 
   test.each<[RegExp, Partial<TransactionDetail>]>([
     [/hasn't sent the money/, { creditKind: 'announced', state: 'pending' }],
-    [/merchant cancelled/, { creditKind: 'announced', state: 'reversed' }],
     [/doesn't match a purchase/, { creditKind: 'in_review', state: 'pending' }],
     [/went back to the/, { creditKind: 'in_review', state: 'reversed' }],
     [/was taken back/, { creditKind: 'refund', amount: '-40.00' }],
@@ -133,6 +148,14 @@ describe('a refund', () => {
     await openRefund(fields);
 
     expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('that is reversed may have repaid a dispute instead of being cancelled', async () => {
+    await openRefund({ creditKind: 'announced', state: 'reversed' });
+
+    expect(
+      screen.getByText(/cancelled it, or we'd already paid/)
+    ).toBeVisible();
   });
 
   test('is not shown as added to a wallet while it is pending', async () => {

@@ -37,7 +37,7 @@ export const transactionDetail = {
     title_one: '{{amounts}} is on hold',
     title_other: '{{amounts}} are on hold',
     captured: '{{amount}} has been charged so far.',
-    fallback: 'Your {{currency}} wallet was short, so AUD covers the rest.',
+    fallback: "AUD covers what your {{currency}} wallet couldn't.",
     notCaptured: 'The final amount can change.',
     releaseDate: "What isn't charged comes back by {{date}}.",
   },
@@ -56,7 +56,7 @@ export const transactionDetail = {
   },
   fallback: {
     title: 'Part of a larger payment',
-    message: 'Your {{currency}} wallet was short, so this part came from AUD.',
+    message: "AUD covered this part, as your {{currency}} wallet couldn't.",
   },
   fallbackReturned: {
     title: 'This part is back in your AUD wallet',
@@ -96,8 +96,9 @@ export const transactionDetail = {
         "It doesn't match a purchase, so you can't spend it yet. We'll tell you when the check is done.",
     },
     cancelled: {
-      title: 'The merchant cancelled this refund',
-      message: 'It never reached your wallet. Ask them if you still expect it.',
+      title: "This refund won't reach your wallet",
+      message:
+        "Either the merchant cancelled it, or we'd already paid you back after you reported the payment.",
     },
     returned: {
       title: 'This refund went back to the merchant',
