@@ -114,6 +114,14 @@ test.describe('with AUD 200', () => {
     await expect(getText(page, '¥220 included')).toBeVisible();
   });
 
+  test('a partial approval says that more was asked for', async ({ page }) => {
+    await sendEvent('purchase', '90000.00', { allowsPartialApproval: true });
+
+    await openTransaction(page, user, /Hôtel du Canal/);
+
+    await expect(getText(page, 'Approved in part')).toBeVisible();
+  });
+
   test('a partly reversed charge shows what came back', async ({ page }) => {
     await sendEvent('purchase', '103.00');
     await sendEvent('capture_reversal', '40.00');

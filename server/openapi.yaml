@@ -5340,6 +5340,9 @@ components:
           type: string
           readOnly: true
           description: Included in the price.
+        isPartiallyApproved:
+          type: boolean
+          description: Whether a request was approved for less than its amount.
         timeline:
           type: array
           items:
@@ -5380,6 +5383,7 @@ components:
       - fundingSwaps
       - heldAmount
       - holdReleaseAt
+      - isPartiallyApproved
       - operatorFee
       - paidFrom
       - paymentChannel

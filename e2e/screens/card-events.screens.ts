@@ -96,6 +96,16 @@ test('reversed charges', async ({ page }) => {
   await captureScreen(page, 'transactions-reversals');
 });
 
+test('partial approval', async ({ page }) => {
+  const user = await createUser({ balances: { EUR: '25' } });
+  await createEventSender(user, PARIS_DINNER)('purchase', '40.00', {
+    allowsPartialApproval: true,
+  });
+  await openHistory(page, user);
+
+  await captureDetail(page, /Chez Margot/, 'partial-approval');
+});
+
 test('refunds that have not reached the wallet or have left it', async ({
   page,
 }) => {

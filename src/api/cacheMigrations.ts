@@ -39,6 +39,7 @@ function migrateTransactionDetail(
       ...purchase,
       capturedAmount: state === 'settled' && localAmount ? localAmount : '0',
       fallbackHeldAmountAUD: '0',
+      isPartiallyApproved: false,
       operatorFee: '0',
       retry: null,
       timeline: [],

@@ -45,6 +45,7 @@ export function buildPurchase(
     fallbackHeldAmountAUD: '0.00',
     holdReleaseAt: null,
     capturedAmount: '40.00',
+    isPartiallyApproved: false,
     operatorFee: '0.00',
     timeline: [],
     refundedAmount: '0.00',

@@ -124,7 +124,8 @@ def update_charges(purchase: Purchase, totals: PurchaseTotals, source: IncreaseS
     purchase.fallback_held_amount_aud = allocation.fallback_held.aud
     purchase.fallback_debited_amount = allocation.fallback_debited.local
     purchase.fallback_debited_amount_aud = allocation.fallback_debited.aud
-    purchase.is_charge_reversed = bool(totals.captures and totals.capture_reversals)
+    purchase.is_charge_reversed = totals.is_charge_reversed
+    purchase.is_partially_approved = totals.is_partially_approved
     purchase.is_dcc = is_dcc_payment(
         transaction.local_currency, transaction.merchant_country, purchase.payment_channel
     )

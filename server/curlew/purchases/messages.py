@@ -31,6 +31,7 @@ DECLINE_MESSAGES: dict[str, str] = {
     DeclineReason.TIMEOUT: "It took too long to go through. You weren't charged, so try again.",
     DeclineReason.OTHER: "It didn't go through. Try again, or contact us if it keeps happening.",
 }
+PARTIAL_APPROVAL_ADVICE = "Your card covered only part of what they asked for."
 DCC_ADVICE = "They charged you in AUD at their own rate. Choose the local currency next time."
 
 
@@ -77,6 +78,8 @@ def _describe_debit(purchase: Purchase, title: str, sentence: str) -> Message:
     swaps = purchase.funding_swaps.select_related("transaction").order_by("created_at")
     if sales := [format_money(swap.sell_amount, swap.transaction.currency) for swap in swaps]:
         sentences.append(f"We swapped {' and '.join(sales)} to cover it.")
+    if purchase.is_partially_approved:
+        sentences.append(PARTIAL_APPROVAL_ADVICE)
     if purchase.is_dcc:
         sentences.append(DCC_ADVICE)
     return Message(purchase.transaction, title, " ".join(sentences), is_debit=True)

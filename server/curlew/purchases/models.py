@@ -214,7 +214,7 @@ class Purchase(BaseModel):
     # Set on a decline for insufficient funds: the smallest load that would have covered it.
     decline_shortfall_aud = models.DecimalField(**WALLET_AMOUNT, null=True)
     disputed_at = models.DateTimeField(null=True)
-    # Whether any captured amount has been reversed.
+    is_partially_approved = models.BooleanField(default=False)
     is_charge_reversed = models.BooleanField(default=False)
 
     # `held_amount` is held in the transaction's wallet. `held_amount_aud` is the billing amount

@@ -19,6 +19,9 @@ class PurchaseTotals:
     authorized: CardAmount = ZERO_AMOUNT
     # The ATM owner's fee that was reported last.
     operator_fee: Decimal = ZERO
+    is_partially_approved: bool = False
+    # Whether a capture has been reversed, with no capture since.
+    is_charge_reversed: bool = False
 
     # Gross sums, from which `captured` and `refunded` are derived.
     captures: CardAmount = ZERO_AMOUNT
@@ -62,7 +65,7 @@ class PurchaseTotals:
 
     def apply_event(self, event: IssuerEvent, amount: CardAmount) -> None:
         """Add `event`, whose amount in `local_currency` is `amount`."""
-        event_type = EventType(event.type)
+        event_type, previous_captures = EventType(event.type), self.captures
         match event_type:
             case EventType.AUTHORIZATION:
                 self._apply_authorization(amount)
@@ -91,6 +94,9 @@ class PurchaseTotals:
             case _:
                 assert_never(event_type)
         self.authorized = max(self.authorized, self.held)
+        self.is_partially_approved |= event.is_partial_approval
+        if self.captures != previous_captures:
+            self.is_charge_reversed = False
         if event.operator_fee and event.local_currency == self.local_currency:
             self.operator_fee = event.operator_fee
 
@@ -124,6 +130,7 @@ class PurchaseTotals:
     def _reverse_captures(self, amount: CardAmount) -> None:
         self.used_local = max(self.used_local - amount.local, ZERO)
         self.capture_reversals += amount
+        self.is_charge_reversed = bool(self.captures)
 
     def _apply_reversal(self, amount: CardAmount) -> None:
         """Lower the hold. An excess reverses captures, unless it only repeats a release."""

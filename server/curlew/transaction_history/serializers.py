@@ -147,6 +147,9 @@ class PurchaseSerializer(CamelCaseSerializer):
     hold_release_at = serializers.DateTimeField(allow_null=True)
     captured_amount = MoneyField("transaction.local_currency", source="captured_local_amount")
     operator_fee = MoneyField("transaction.local_currency", help_text="Included in the price.")
+    is_partially_approved = serializers.BooleanField(
+        help_text="Whether a request was approved for less than its amount."
+    )
     timeline = serializers.SerializerMethodField()
     refunded_amount = MoneyField(
         "transaction.local_currency",

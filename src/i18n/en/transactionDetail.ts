@@ -116,6 +116,11 @@ export const transactionDetail = {
       'Their rate usually costs you more. Next time a terminal or ATM asks, choose the local currency.',
     action: 'Block this in card controls',
   },
+  partialApproval: {
+    title: 'Approved in part',
+    message:
+      'They asked for more than your balance or daily limit allowed. If anything is left to pay, use another payment method.',
+  },
   payoutPending: {
     title: 'On its way to their bank',
     message: "We'll tell you when it arrives.",

@@ -174,6 +174,11 @@ class Migration(migrations.Migration):
         ),
         migrations.AddField(
             model_name="purchase",
+            name="is_partially_approved",
+            field=models.BooleanField(default=False),
+        ),
+        migrations.AddField(
+            model_name="purchase",
             name="is_charge_reversed",
             field=models.BooleanField(default=False),
         ),

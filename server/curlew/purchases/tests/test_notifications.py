@@ -114,3 +114,9 @@ def test_cashback_debit_notifies(paris_purchase, user, clock):
     paris_purchase.send_event("refund", "40")
 
     assert "AUD 1.32 of cash back" in dict(list_messages(user))["Cash back reversed"]
+
+
+def test_partial_approval_says_that_only_a_part_was_covered(purchase, user):
+    purchase.send_event("purchase", "250", allows_partial_approval=True)
+
+    assert "only part of what they asked for" in user.notifications.get().body

@@ -87,3 +87,10 @@ def test_reversed_row_says_whether_it_had_been_charged(
     purchase.send_event("reversal", "50")
 
     assert fetch_detail()["isChargeReversed"] is expected
+
+
+def test_charge_that_is_presented_again_is_not_reversed(purchase, fetch_detail):
+    for event_type in ["capture", "capture_reversal", "capture"]:
+        purchase.send_event(event_type, "40")
+
+    assert fetch_detail()["isChargeReversed"] is False

@@ -1,4 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components';
 import { hasNotableTimeline } from '../purchaseTimeline';
 import { isVoided } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
@@ -40,6 +42,7 @@ export function TransactionPanels({
   transaction,
   tripRow,
 }: TransactionPanelsProps) {
+  const { t } = useTranslation('transactionDetail');
   const { card, cashback, declineReason, isDcc, purchase } = transaction;
   const isSwap = transaction.kind === 'swap';
   const StateNotice = STATE_NOTICES[transaction.kind];
@@ -55,6 +58,13 @@ export function TransactionPanels({
       )}
       {purchase?.dispute && <DisputeNotice dispute={purchase.dispute} />}
       {StateNotice && <StateNotice transaction={transaction} />}
+      {purchase?.isPartiallyApproved && !isVoided(transaction) && (
+        <Notice
+          color="warning"
+          title={t('partialApproval.title')}
+          message={t('partialApproval.message')}
+        />
+      )}
       {isDcc && card !== null && !isVoided(transaction) && (
         <DccNotice cardId={card.id} />
       )}
