@@ -37,7 +37,9 @@ def infer_occurred_at(event_type: str, recorded_events: Sequence[IssuerEvent]) -
     A purchase's first request is placed before them, because they overtook it.
     """
     now, tick = timezone.now(), timedelta.resolution
-    is_opened = any(event.type in OPENING_TYPES and event.amount for event in recorded_events)
+    # Events with no amount count only on their own, as a card check and its release.
+    counted_events = [event for event in recorded_events if event.amount] or recorded_events
+    is_opened = any(event.type in OPENING_TYPES for event in counted_events)
     if event_type in OPENING_TYPES and not is_opened:
         return min([now, *(event.occurred_at - tick for event in recorded_events)])
     return max([now, *(event.occurred_at + tick for event in recorded_events)])

@@ -109,3 +109,13 @@ def test_reversal_of_a_declined_authorization_does_not_free_its_retry(purchase, 
     purchase.send_event("authorization", "150")
 
     assert get_balance_and_hold(user) == (50, 150)
+
+
+@pytest.mark.parametrize("release_type", ["capture", "expiry"])
+def test_release_of_a_card_check_does_not_free_the_next_request(purchase, user, release_type):
+    purchase.send_event("authorization", "0")
+    purchase.send_event(release_type, "0")
+
+    purchase.send_event("authorization", "150")
+
+    assert get_balance_and_hold(user) == (50, 150)
