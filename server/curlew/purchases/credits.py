@@ -66,26 +66,30 @@ def _plan_refunds(
     return RefundPlan(currency, limits, total, automatic, approved, excess)
 
 
-def _compute_recovery(credit: PurchaseCredit, plan: RefundPlan) -> Decimal:
-    """Return the part of the dispute `credit` that the merchant has since refunded or reversed."""
+def _post_recovery(credit: PurchaseCredit, plan: RefundPlan, debits: dict[str, Decimal]) -> None:
+    """Repay the part of the dispute `credit` that the merchant has since refunded or reversed."""
     currency, credited_amount = credit.transaction.currency, credit.transaction.amount
     refunded_amount = plan.automatic.get(currency, ZERO_AMOUNT).get_wallet_amount(currency)
-    paid_amount = plan.limits.get(currency, ZERO_AMOUNT).get_wallet_amount(currency)
-    later_refunds = refunded_amount - credit.prior_refund_amount
-    overpayment = refunded_amount + credited_amount - paid_amount
-    return min(max(later_refunds, overpayment, ZERO), credited_amount)
+    # It never rises again, so a later capture does not undo what a reversal has repaid.
+    credit.prior_refund_amount = min(
+        credit.prior_refund_amount, debits.get(currency, ZERO) - credited_amount
+    )
+    recovered_amount = min(max(refunded_amount - credit.prior_refund_amount, ZERO), credited_amount)
+    post_from_settlement(Account.DISPUTES, recovered_amount - credit.recovered_amount, currency)
+    credit.recovered_amount = recovered_amount
+    credit.save(update_fields=["prior_refund_amount", "recovered_amount"])
 
 
-def _post_dispute_recoveries(rows: CreditRows, plan: RefundPlan) -> WalletAmounts:
+def _post_dispute_recoveries(
+    records: PurchaseRecords, rows: CreditRows, plan: RefundPlan
+) -> WalletAmounts:
     """Repay the disputes account, and return how much less each wallet is refunded for that."""
+    debits = get_allocation(records.purchase).debited_by_currency if records.purchase else {}
     disputed = rows.sum_by_wallet(CreditKind.DISPUTE)
     recoveries = {}
     for credit in (credit for credit in rows.credits if credit.kind == CreditKind.DISPUTE):
-        row, recovered_amount = credit.transaction, _compute_recovery(credit, plan)
-        change = recovered_amount - credit.recovered_amount
-        post_from_settlement(Account.DISPUTES, change, row.currency)
-        credit.recovered_amount = recovered_amount
-        credit.save(update_fields=["recovered_amount"])
+        _post_recovery(credit, plan, debits)
+        row, recovered_amount = credit.transaction, credit.recovered_amount
         recoveries[row.currency] = CardAmount(
             disputed[row.currency].local * recovered_amount / row.amount,
             disputed[row.currency].aud * recovered_amount / row.amount,
@@ -134,7 +138,7 @@ def update_credits(
 
     targets = dict(plan.automatic)
     targets[HOME_CURRENCY] += plan.operator_approved
-    for currency, recovery in _post_dispute_recoveries(rows, plan).items():
+    for currency, recovery in _post_dispute_recoveries(records, rows, plan).items():
         targets[currency] = targets.get(currency, ZERO_AMOUNT) - recovery
     rows.post_credits(CreditKind.REFUND, _compute_changes(records, rows, targets))
 
@@ -161,8 +165,12 @@ def post_dispute_credits(
     rows.post_credits(
         CreditKind.DISPUTE, {currency: debits[currency] - refunds[currency] for currency in debits}
     )
+
+    # `_post_recovery` compares automatic refunds, so an operator's credits are left out here too.
+    plan = _plan_refunds(records, totals, list(ExcessRefund.objects.filter(**records.lookups)))
+    automatic, _ = allocate_refund(plan.total - plan.operator_approved, allocation.currency, debits)
     for credit in rows.changed_credits:
         currency = credit.transaction.currency
-        credit.prior_refund_amount = refunds[currency].get_wallet_amount(currency)
+        credit.prior_refund_amount = automatic[currency].get_wallet_amount(currency)
         credit.save(update_fields=["prior_refund_amount"])
     return rows.changed_credits

@@ -302,8 +302,8 @@ class PurchaseCredit(BaseModel):
         Transaction, on_delete=models.PROTECT, related_name="purchase_credit"
     )
     kind = models.CharField(max_length=10, choices=CreditKind)
-    # On a dispute credit, in the row's currency: what the merchant had refunded before it, and
-    # the part of it that later refunds have repaid.
+    # On a dispute credit, in the row's currency: the automatic refunds before it, minus the
+    # disputed captures that were reversed after it. Refunds above that are `recovered_amount`.
     prior_refund_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
     recovered_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
 

@@ -150,3 +150,44 @@ def test_refund_that_repaid_a_dispute_does_not_pay_for_a_later_charge(dispute, p
     purchase.settle_amount("40")
 
     assert get_nonzero_balances(user) == {"AUD": "134"}
+
+
+@pytest.mark.parametrize("reversal_type", ["capture_reversal", "reversal"])
+def test_reversal_that_repaid_a_dispute_does_not_pay_for_a_later_charge(
+    dispute, purchase, user, reversal_type
+):
+    uphold_with_note(dispute=dispute)
+    purchase.send_event(reversal_type, "40")
+
+    purchase.send_event("capture", "20")
+
+    assert get_nonzero_balances(user) == {"AUD": "167"}
+
+
+def test_credit_of_a_reversed_capture_does_not_pay_for_an_open_hold(dispute, purchase, user):
+    uphold_with_note(dispute=dispute)
+    purchase.send_event("authorization", "20")
+
+    purchase.send_event("capture_reversal", "40")
+
+    assert get_nonzero_balances(user) == {"AUD": "167"}
+
+
+def test_reversal_of_a_later_capture_leaves_an_upheld_dispute_credited(dispute, purchase, user):
+    uphold_with_note(dispute=dispute)
+    purchase.send_event("capture", "20")
+
+    purchase.send_event("capture_reversal", "20")
+
+    assert get_nonzero_balances(user) == {"AUD": "200"}
+
+
+def test_refund_repays_a_dispute_that_followed_an_operator_credit(purchase, user):
+    purchase.send_event("refund", "60")
+    run_operator_action(ExcessRefund.objects.get(), "credit")
+    purchase.send_event("capture", "40")
+    uphold_with_note(dispute=create_dispute(purchase))
+
+    purchase.send_event("refund", "20")
+
+    assert get_nonzero_balances(user) == {"AUD": "200"}
