@@ -40,8 +40,8 @@ def compute_billing_amount(amount: Decimal, currency: str) -> Decimal:
 class CardPayment:
     card: Card
     merchant: Merchant
-    # None sends events with no `authorizationRef`.
-    authorization_ref: str | None = field(default_factory=lambda: f"auth_{uuid.uuid4().hex}")
+    # Empty for events that name no purchase.
+    authorization_ref: str = field(default_factory=lambda: f"auth_{uuid.uuid4().hex}")
 
     @classmethod
     def from_purchase(cls, purchase: Purchase) -> "CardPayment":
@@ -55,9 +55,7 @@ class CardPayment:
         )
         return cls(purchase.card, merchant, purchase.authorization_ref)
 
-    def send_event(
-        self, event_type: str, amount: Decimal, *, event_id: str = "", **event_fields: Any
-    ) -> dict[str, Any]:
+    def send_event(self, event_type: str, amount: Decimal, **event_fields: Any) -> dict[str, Any]:
         """Deliver an event for `amount` in the merchant's currency, and return the response.
 
         `event_fields` are those of `build_card_event`. Raises PaymentDeclinedError on a decline.
@@ -66,6 +64,7 @@ class CardPayment:
         event = build_card_event(
             card_ref=self.card.issuer_ref,
             event_type=event_type,
+            authorization_ref=self.authorization_ref,
             local_amount=f"{amount:f}",
             local_currency=merchant.currency,
             billing_amount=str(compute_billing_amount(amount, merchant.currency)),
@@ -78,7 +77,6 @@ class CardPayment:
             },
             **event_fields,
         )
-        event |= {"id": event_id or event["id"], "authorizationRef": self.authorization_ref}
         response: dict[str, Any] = call_issuer_webhook(CARD_EVENTS_PATH, event)
         if response["declineReason"]:
             raise PaymentDeclinedError(response["declineReason"])

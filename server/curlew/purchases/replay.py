@@ -32,7 +32,7 @@ def _list_credits(events: Sequence[IssuerEvent]) -> list[IssuerEvent]:
     return [event for event in events if event.type in MATCHED_TYPES]
 
 
-def _choose_currency(events: Sequence[IssuerEvent]) -> str:
+def _choose_local_currency(events: Sequence[IssuerEvent]) -> str:
     """Return the foreign currency in which most is charged, else AUD."""
     billed_aud: dict[str, Decimal] = defaultdict(Decimal)
     for event in _list_current_charges(events) or _list_credits(events):
@@ -71,7 +71,7 @@ def convert_event_amount(
 
 def replay_events(events: Sequence[IssuerEvent]) -> list[PurchaseTotals]:
     """Return the empty totals, and then the totals after each of the effective `events`."""
-    totals = PurchaseTotals(_choose_currency(events))
+    totals = PurchaseTotals(_choose_local_currency(events))
     history = [copy(totals)]
     for event in events:
         totals.apply_event(event, convert_event_amount(event, events, totals.local_currency))

@@ -35,7 +35,7 @@ from curlew.purchases.replay import compute_totals, convert_event_amount
 from curlew.purchases.totals import PurchaseTotals
 
 
-def _choose_currency(records: PurchaseRecords, totals: PurchaseTotals) -> str:
+def _choose_wallet_currency(records: PurchaseRecords, totals: PurchaseTotals) -> str:
     """Return the wallet for a charge that needed no approval."""
     currency = get_wallet_currency(totals.local_currency)
     is_covered = totals.get_charged_amount(currency) <= records.wallets[currency].balance
@@ -58,11 +58,10 @@ def _choose_source(
             chosen_currency = HOME_CURRENCY
 
     currency = find_paying_currency(purchase, totals) or chosen_currency
-    if currency is None:
-        currency = (
-            _choose_currency(records, totals) if totals.charged else purchase.transaction.currency
-        )
-    return IncreaseSource(records.wallets[currency], chosen_currency == HOME_CURRENCY, event_amount)
+    if currency is None and totals.charged:
+        currency = _choose_wallet_currency(records, totals)
+    wallet = records.wallets[currency or purchase.transaction.currency]
+    return IncreaseSource(wallet, chosen_currency == HOME_CURRENCY, event_amount)
 
 
 def _compute_uncredited_aud(purchase: Purchase, price: CardAmount) -> Decimal:

@@ -6,7 +6,6 @@ from datetime import datetime, timedelta
 from decimal import Context, Decimal
 
 from django.db.models import Exists, OuterRef
-from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES
 from curlew.core.money import round_down, round_up
@@ -25,8 +24,6 @@ class RateTable:
     """Buy amounts round down and sell amounts round up, so that a round trip never gains."""
 
     units_per_aud: dict[str, Decimal]
-    # The publication time of the oldest rate in the table.
-    published_at: datetime
     # Has no entry for AUD.
     freshness_by_currency: dict[str, RateFreshness] = field(default_factory=dict)
 
@@ -97,7 +94,6 @@ def get_indicative_rates(currencies: Iterable[str] = WALLET_CURRENCIES) -> RateT
     foreign_units_per_aud = {rate.currency: rate.units_per_aud for rate in rates}
     return RateTable(
         units_per_aud={HOME_CURRENCY: Decimal(1), **foreign_units_per_aud},
-        published_at=min((rate.freshness.published_at for rate in rates), default=timezone.now()),
         freshness_by_currency={rate.currency: rate.freshness for rate in rates},
     )
 

@@ -1,6 +1,6 @@
 from collections import defaultdict
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from decimal import Decimal
 from statistics import mean
 
@@ -39,7 +39,6 @@ class RateHistory:
     from_currency: str
     to_currency: str
     current_rate: Decimal
-    published_at: datetime
     rate_freshness: RateFreshness | None
     points: list[RatePoint]
 
@@ -97,7 +96,6 @@ def get_rate_history(*, from_currency: str, to_currency: str, days: int) -> Rate
         from_currency=from_currency,
         to_currency=to_currency,
         current_rate=rate_table.get_rate(from_currency, to_currency),
-        published_at=rate_table.published_at,
         rate_freshness=rate_table.freshness,
         points=_list_rate_points(from_currency, to_currency, days),
     )

@@ -64,7 +64,7 @@ class RateHistorySerializer(CamelCaseSerializer):
     from_currency = WalletCurrencyField()
     to_currency = WalletCurrencyField()
     current_rate = RateField()
-    published_at = serializers.DateTimeField()
+    published_at = serializers.DateTimeField(source="rate_freshness.published_at")
     rate_freshness = RateFreshnessSerializer()
     points = RatePointSerializer(many=True)
     average_rate = RateField(allow_null=True)

@@ -63,7 +63,7 @@ class PaymentForm(CardEventForm):
         card, mode, amount = (self.cleaned_data[name] for name in ("card", "mode", "amount"))
         merchant = SAMPLE_MERCHANTS_BY_NAME[self.cleaned_data["merchant"]]
         if mode != PAY_MODE:
-            return self.send_event(CardPayment(card, merchant, authorization_ref=None), mode)
+            return self.send_event(CardPayment(card, merchant, authorization_ref=""), mode)
         CardPayment(card, merchant).authorize_and_capture(amount)
         return f"Paid {format_money(amount, merchant.currency)} at {merchant.name}."
 

@@ -96,14 +96,14 @@ def test_database_rejects_an_entry_that_is_unbalanced_in_a_currency(user):
     assert get_balance(user) == 0
 
 
-def test_database_rejects_to_update_a_posting(user):
+def test_database_rejects_an_update_of_a_posting(user):
     fund_wallet(user, "10")
 
     with pytest.raises(DatabaseError, match="append-only"):
         Posting.objects.update(amount=0)
 
 
-def test_database_rejects_to_delete_a_posting(user):
+def test_database_rejects_a_deletion_of_a_posting(user):
     fund_wallet(user, "10")
 
     with pytest.raises(DatabaseError, match="append-only"):

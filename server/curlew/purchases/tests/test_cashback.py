@@ -39,7 +39,7 @@ def test_atm_with_an_eligible_category_code_earns_no_cashback(card, user):
     assert list_cashback(user) == []
 
 
-def test_partial_refund_keeps_cashback_on_the_remaining_local_share(paris_purchase, user):
+def test_partial_refund_keeps_cashback_on_the_remaining_local_amount(paris_purchase, user):
     paris_purchase.settle_amount("40")
 
     paris_purchase.send_event("refund", "10", rate="1.50")

@@ -120,7 +120,7 @@ def test_operator_cannot_credit_an_amount_that_has_since_changed(excess_refund, 
     assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
-def test_suspense_account_holds_exactly_the_open_excess(excess_refund, purchase):
+def test_suspense_balance_equals_the_open_excess(excess_refund, purchase):
     purchase.send_event("refund_reversal", "4")
 
     suspense_postings = Posting.objects.filter(account="suspense")

@@ -1,6 +1,5 @@
 from decimal import Decimal
 
-from django.utils import timezone
 from hypothesis import given
 from hypothesis import strategies as st
 
@@ -11,7 +10,7 @@ from curlew.rates.rate_table import RateTable, get_tradable_rates
 from curlew.rates.tasks import refresh_rates
 from dev.fakes.rate_feed import read_sample_rates
 
-SAMPLE_RATES = RateTable(read_sample_rates(), timezone.now())
+SAMPLE_RATES = RateTable(read_sample_rates())
 currencies = st.sampled_from(WALLET_CURRENCIES)
 minor_unit_counts = st.integers(1, 10**10)
 
