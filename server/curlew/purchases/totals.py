@@ -130,7 +130,7 @@ class PurchaseTotals:
     def _reverse_captures(self, amount: CardAmount) -> None:
         self.used_local = max(self.used_local - amount.local, ZERO)
         self.capture_reversals += amount
-        self.is_charge_reversed = bool(self.captures)
+        self.is_charge_reversed |= bool(self.captures and amount)
 
     def _apply_reversal(self, amount: CardAmount) -> None:
         """Lower the hold. An excess reverses captures, unless it only repeats a release."""

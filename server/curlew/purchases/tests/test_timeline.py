@@ -94,3 +94,11 @@ def test_charge_that_is_presented_again_is_not_reversed(purchase, fetch_detail):
         purchase.send_event(event_type, "40")
 
     assert fetch_detail()["isChargeReversed"] is False
+
+
+def test_capture_reversal_of_zero_does_not_mark_the_charge_as_reversed(purchase, fetch_detail):
+    purchase.send_event("capture", "40")
+
+    purchase.send_event("capture_reversal", "0")
+
+    assert fetch_detail()["isChargeReversed"] is False
