@@ -115,9 +115,9 @@ test.describe('with AUD 200', () => {
   });
 
   test('a partial approval says that more was asked for', async ({ page }) => {
-    await sendEvent('purchase', '90000.00', { allowsPartialApproval: true });
+    await sendEvent('purchase', '250.00', { allowsPartialApproval: true });
 
-    await openTransaction(page, user, /Hôtel du Canal/);
+    await openTransaction(page, user, /Harbour Grill.*minus 200\.00/);
 
     await expect(getText(page, 'Approved in part')).toBeVisible();
   });
