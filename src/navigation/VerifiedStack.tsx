@@ -1,0 +1,175 @@
+import {
+  ActivateCardScreen,
+  CancelCardScreen,
+  CardControlsScreen,
+  ChangePinScreen,
+  DailyLimitScreen,
+  OrderCardScreen,
+  PaymentApprovalScreen,
+} from '../features/cards';
+import { CashbackScreen } from '../features/cashback';
+import { HelpScreen, PricingScreen } from '../features/help';
+import { WalletDetailScreen } from '../features/home';
+import {
+  FundingCardsScreen,
+  LoadReceiptScreen,
+  LoadScreen,
+} from '../features/load';
+import {
+  InboxScreen,
+  NotificationPreferencesScreen,
+} from '../features/notifications';
+import {
+  CardProgramScreen,
+  OfferDetailScreen,
+  OfferWebsiteScreen,
+  StudentApplicationScreen,
+  StudentIdScreen,
+} from '../features/offers';
+import { PriceCheckScreen, PriceCurrencyScreen } from '../features/price-check';
+import { CreateRateTargetScreen, RateTargetsScreen } from '../features/rates';
+import {
+  AddPayeeScreen,
+  MyCodeScreen,
+  PayeesScreen,
+  ScanCodeScreen,
+  SendAmountScreen,
+  SendByCodeScreen,
+  SendReceiptScreen,
+  SendReviewScreen,
+  SendScreen,
+} from '../features/send';
+import {
+  ChangeAddressScreen,
+  ChangeContactScreen,
+  ChangePasswordScreen,
+  CloseAccountScreen,
+  ClosureBankDetailsScreen,
+  ClosureReviewScreen,
+  ConfirmMobileScreen,
+  ContactCodeScreen,
+  EmergencyCodeScreen,
+  PersonalDetailsScreen,
+  SecurityScreen,
+} from '../features/settings';
+import {
+  CreateSplitScreen,
+  PayShareScreen,
+  ShareReceiptScreen,
+  SplitDetailScreen,
+  SplitsScreen,
+} from '../features/splits';
+import { SwapReceiptScreen, SwapScreen } from '../features/swap';
+import {
+  CreateDisputeScreen,
+  TransactionDetailScreen,
+  TransactionsScreen,
+} from '../features/transactions';
+import {
+  StatementsScreen,
+  TransactionTripRow,
+  TripDetailScreen,
+  TripFormScreen,
+  TripWrapUpScreen,
+  TripsScreen,
+} from '../features/trips';
+import { DEFAULT_SCREEN_OPTIONS, SLIDE_UP_OPTIONS, Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+const pushedScreens = (
+  <Stack.Group>
+    <Stack.Screen name="WalletDetail" component={WalletDetailScreen} />
+    <Stack.Screen name="FundingCards" component={FundingCardsScreen} />
+    <Stack.Screen name="Cashback" component={CashbackScreen} />
+    <Stack.Screen name="SendAmount" component={SendAmountScreen} />
+    <Stack.Screen
+      name="SendByCode"
+      component={SendByCodeScreen}
+      // A second link opens its own screen, instead of changing the recipient of an open form.
+      getId={({ params }) => JSON.stringify(params)}
+    />
+    <Stack.Screen name="SendReview" component={SendReviewScreen} />
+    <Stack.Screen name="Payees" component={PayeesScreen} />
+    <Stack.Screen name="AddPayee" component={AddPayeeScreen} />
+    <Stack.Screen name="MyCode" component={MyCodeScreen} />
+    <Stack.Screen name="Splits" component={SplitsScreen} />
+    <Stack.Screen name="SplitDetail" component={SplitDetailScreen} />
+    <Stack.Screen name="Inbox" component={InboxScreen} />
+    <Stack.Screen
+      name="NotificationPreferences"
+      component={NotificationPreferencesScreen}
+    />
+    <Stack.Screen name="CardControls" component={CardControlsScreen} />
+    <Stack.Screen name="DailyLimit" component={DailyLimitScreen} />
+    <Stack.Screen name="OrderCard" component={OrderCardScreen} />
+    <Stack.Screen name="ActivateCard" component={ActivateCardScreen} />
+    <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+    <Stack.Screen name="CancelCard" component={CancelCardScreen} />
+    <Stack.Screen name="Transactions" component={TransactionsScreen} />
+    <Stack.Screen name="TransactionDetail">
+      {(props) => (
+        <TransactionDetailScreen {...props} TripRow={TransactionTripRow} />
+      )}
+    </Stack.Screen>
+    <Stack.Screen name="CreateDispute" component={CreateDisputeScreen} />
+    <Stack.Screen name="Trips" component={TripsScreen} />
+    <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+    <Stack.Screen name="TripWrapUp" component={TripWrapUpScreen} />
+    <Stack.Screen name="Statements" component={StatementsScreen} />
+    <Stack.Screen name="PriceCheck" component={PriceCheckScreen} />
+    <Stack.Screen name="RateTargets" component={RateTargetsScreen} />
+    <Stack.Screen name="CardProgram" component={CardProgramScreen} />
+    <Stack.Screen name="StudentId" component={StudentIdScreen} />
+    <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
+    <Stack.Screen name="Help" component={HelpScreen} />
+    <Stack.Screen name="Pricing" component={PricingScreen} />
+    <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+    <Stack.Screen name="ChangeAddress" component={ChangeAddressScreen} />
+    <Stack.Screen name="ChangeContact" component={ChangeContactScreen} />
+    <Stack.Screen name="ConfirmMobile" component={ConfirmMobileScreen} />
+    <Stack.Screen name="ContactCode" component={ContactCodeScreen} />
+    <Stack.Screen name="Security" component={SecurityScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="EmergencyCode" component={EmergencyCodeScreen} />
+    <Stack.Screen name="CloseAccount" component={CloseAccountScreen} />
+    <Stack.Screen
+      name="ClosureBankDetails"
+      component={ClosureBankDetailsScreen}
+    />
+    <Stack.Screen name="ClosureReview" component={ClosureReviewScreen} />
+  </Stack.Group>
+);
+
+const slideUpScreens = (
+  <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
+    <Stack.Screen name="Swap" component={SwapScreen} />
+    <Stack.Screen name="SwapReceipt" component={SwapReceiptScreen} />
+    <Stack.Screen name="Load" component={LoadScreen} />
+    <Stack.Screen name="LoadReceipt" component={LoadReceiptScreen} />
+    <Stack.Screen name="Send" component={SendScreen} />
+    <Stack.Screen name="SendReceipt" component={SendReceiptScreen} />
+    <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
+    <Stack.Screen name="CreateSplit" component={CreateSplitScreen} />
+    <Stack.Screen name="PayShare" component={PayShareScreen} />
+    <Stack.Screen name="ShareReceipt" component={ShareReceiptScreen} />
+    <Stack.Screen name="PaymentApproval" component={PaymentApprovalScreen} />
+    <Stack.Screen name="TripForm" component={TripFormScreen} />
+    <Stack.Screen name="PriceCurrency" component={PriceCurrencyScreen} />
+    <Stack.Screen name="CreateRateTarget" component={CreateRateTargetScreen} />
+    <Stack.Screen
+      name="StudentApplication"
+      component={StudentApplicationScreen}
+    />
+    <Stack.Screen name="OfferWebsite" component={OfferWebsiteScreen} />
+  </Stack.Group>
+);
+
+export function VerifiedStack() {
+  return (
+    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {pushedScreens}
+      {slideUpScreens}
+    </Stack.Navigator>
+  );
+}
