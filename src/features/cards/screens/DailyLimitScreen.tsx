@@ -1,27 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
-import { Button, FormScreen, ScreenIntro, useToast } from '../../../components';
+import {
+  Button,
+  FormScreen,
+  ScreenIntro,
+  homeAmountSchema,
+  useToast,
+} from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { HOME_CURRENCY } from '../../../utils/currencies';
-import { parseAmount } from '../../../utils/parseAmount';
 import { DailyLimitField } from '../components/DailyLimitField';
 import { useCard } from '../hooks/useCards';
 import { useUpdateCardControls } from '../hooks/useUpdateCardControls';
 
-const dailyLimitSchema = z.object({
-  dailyLimitAUD: z.pipe(
-    z.string(),
-    z.transform((input: string, context) => {
-      const { amount, errorMessage } = parseAmount(input, HOME_CURRENCY);
-      if (amount === undefined) {
-        context.issues.push({ code: 'custom', input, message: errorMessage });
-        return z.NEVER;
-      }
-      return amount;
-    })
-  ),
-});
+const dailyLimitSchema = z.object({ dailyLimitAUD: homeAmountSchema });
 
 export function DailyLimitScreen({
   navigation,
