@@ -2,15 +2,13 @@ from django.urls import include, path
 
 from config import urls as production_urls
 from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH
-from dev.views.card_events import CardEventsView
-from dev.views.cards import IssuedCardView
+from dev.views.cards import CardEventsView, IssuedCardView
 from dev.views.identity_outcomes import IdentityOutcomesView
 from dev.views.inbox import InboxView
 from dev.views.offers import serve_offer_image
 from dev.views.operators import OperatorsView
 from dev.views.payouts import SyncPayoutsView
-from dev.views.rate_targets import ReachRateTargetsView
-from dev.views.rates import RatesView
+from dev.views.rates import RatesView, ReachRateTargetsView
 from dev.views.students import ApproveStudentIdView, RejectStudentIdView, StudentIdView
 from dev.views.users import LoginsView, UsersView
 

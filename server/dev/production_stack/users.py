@@ -14,17 +14,9 @@ from dev.production_stack.processes import wait_until
 from dev.production_stack.stack import ProductionStack
 from dev.testing.factories import PASSWORD, create_login, create_user
 from dev.testing.purchases import create_card
+from dev.testing.request_bodies import ADDRESS
 
-PERSONAL_DETAILS = {
-    "legalName": "Mia Tran",
-    "dob": "1990-03-14",
-    "address": {
-        "street": "12 Wattle St",
-        "suburb": "Brunswick",
-        "state": "VIC",
-        "postcode": "3056",
-    },
-}
+PERSONAL_DETAILS = {"legalName": "Mia Tran", "dob": "1990-03-14", "address": ADDRESS}
 PASSPORT = {"documentType": "passport", "documentNumber": "PA1234567"}
 DEBIT_CARD = {"number": SampleCard.APPROVED, "expiry": "12/49", "cvv": "123"}
 

@@ -3,6 +3,7 @@ from rest_framework.test import APIClient
 
 from curlew.cards.models import Card
 from curlew.payment_approvals.models import PaymentApproval
+from curlew.payment_approvals.tests.helpers import build_challenge
 from dev.testing.factories import create_user
 
 
@@ -28,15 +29,6 @@ def test_delivery_reaches_its_webhook(ordered_card):
 
 
 def test_challenge_reaches_its_webhook(ordered_card):
-    body = {
-        "challengeRef": "challenge_1",
-        "cardRef": "c1",
-        "merchant": {"name": "Continental Rail"},
-        "localAmount": "89.00",
-        "localCurrency": "EUR",
-        "billingAmount": "146.85",
-    }
-
-    APIClient().post("/dev/card-challenges", body, format="json")
+    APIClient().post("/dev/card-challenges", build_challenge(ordered_card), format="json")
 
     assert PaymentApproval.objects.get().card == ordered_card

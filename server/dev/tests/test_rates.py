@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from curlew.rate_targets.tests.helpers import create_target
+from curlew.rate_targets.tests.helpers import create_target, list_targets
 from curlew.rates.tasks import refresh_rates
 from curlew.rates.tests.helpers import get_history, get_quote_outcome, publish_rates
 from dev.fakes.rate_feed import JUMP_DURATION, MARKET_CLOSE_DURATION
@@ -28,6 +28,14 @@ def test_posted_rate_triggers_a_target(api, user):
     publish_rates(EUR="0.62")
 
     assert user.rate_targets.get().state == "notified"
+
+
+def test_reaching_a_target_ends_it(anonymous_api, api, user):
+    create_target(api)
+
+    anonymous_api.post(f"/dev/users/{user.id}/rate-targets/reach")
+
+    assert [target["state"] for target in list_targets(api)["recentlyEnded"]] == ["notified"]
 
 
 def test_refresh_keeps_a_posted_rate_fresh(api, clock):

@@ -74,12 +74,6 @@ def test_confirmed_mobile_gets_no_further_code(api):
     assert api.post("/api/v1/me/mobile/code").json()["code"] == "invalid_state"
 
 
-def test_unverified_user_cannot_confirm_a_mobile(db):
-    api = create_api_client(create_user(kyc_state="pending", mobile_confirmed_at=None))
-
-    assert api.post("/api/v1/me/mobile/code").json()["code"] == "kyc_pending"
-
-
 def test_mobile_moves_to_the_last_confirmer(unconfirmed_api, unconfirmed_user):
     create_user(mobile=MOBILE)
 

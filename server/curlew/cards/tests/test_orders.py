@@ -12,9 +12,7 @@ from curlew.cards.tests.helpers import (
 )
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
 from curlew.outbox.tasks import deliver_overdue_messages
-from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import create_user
 from dev.testing.request_bodies import ADDRESS
 
 OTHER_ADDRESS = ADDRESS | {"street": "9 Acacia Road"}
@@ -46,12 +44,6 @@ def test_invalid_address_is_rejected_before_step_up(api):
     response = api.post("/api/v1/cards/physical", {"address": ADDRESS | {"postcode": "800"}})
 
     assert list(response.json()["fieldErrors"]) == ["address.postcode"]
-
-
-def test_order_requires_a_verified_account(db):
-    api = create_api_client(create_user(kyc_state="pending"))
-
-    assert order_card(api).json()["code"] == "kyc_pending"
 
 
 def test_retry_returns_the_same_card_without_step_up(api, ordered_card):

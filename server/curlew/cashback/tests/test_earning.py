@@ -44,23 +44,19 @@ def test_pending_cashback_moves_no_money(user):
     assert get_balance(user) == 0
 
 
-def test_repeated_amount_changes_nothing(api, user):
-    set_eligible_amount(settle_purchase(user, "100"), "100")
-
-    assert list_amounts_and_states(api) == [("2.00", "pending")]
-
-
-def test_partial_refund_recalculates_the_entry(api, user):
-    set_eligible_amount(settle_purchase(user, "100"), "40")
-
-    assert list_amounts_and_states(api) == [("0.80", "pending")]
-
-
-@pytest.mark.parametrize("remaining_amount", ["0", "-10"])
-def test_full_refund_reverses_the_entry(api, user, remaining_amount):
+@pytest.mark.parametrize(
+    ("remaining_amount", "expected_entry"),
+    [
+        ("100", ("2.00", "pending")),
+        ("40", ("0.80", "pending")),
+        ("0", ("0.00", "reversed")),
+        ("-10", ("0.00", "reversed")),
+    ],
+)
+def test_entry_follows_the_unrefunded_amount(api, user, remaining_amount, expected_entry):
     set_eligible_amount(settle_purchase(user, "100"), remaining_amount)
 
-    assert list_amounts_and_states(api) == [("0.00", "reversed")]
+    assert list_amounts_and_states(api) == [expected_entry]
 
 
 def test_capture_after_a_full_refund_makes_the_entry_pending_again(api, user):

@@ -1,3 +1,6 @@
+import pytest
+
+
 def test_missing_token_has_the_standard_error_body(anonymous_api):
     response = anonymous_api.get("/api/v1/me")
 
@@ -9,14 +12,9 @@ def test_unknown_path_has_the_standard_error_body(api):
     assert api.get("/api/v1/unknown").json()["code"] == "not_found"
 
 
-def test_malformed_json_has_the_standard_error_body(api):
-    response = api.post("/api/v1/quotes", "{", content_type="application/json")
-
-    assert (response.status_code, response.json()["code"]) == (400, "parse_error")
-
-
-def test_deeply_nested_json_is_rejected(api):
-    response = api.post("/api/v1/quotes", "[" * 100_000, content_type="application/json")
+@pytest.mark.parametrize("body", ["{", "[" * 100_000], ids=["unclosed", "deeply nested"])
+def test_malformed_json_has_the_standard_error_body(api, body):
+    response = api.post("/api/v1/quotes", body, content_type="application/json")
 
     assert (response.status_code, response.json()["code"]) == (400, "parse_error")
 

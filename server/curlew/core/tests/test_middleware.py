@@ -17,7 +17,9 @@ def test_oversized_json_body_is_rejected(api, settings):
 
 
 def test_oversized_upload_is_rejected(api):
-    assert post_files(api, 22 * MEBIBYTE).status_code == 413
+    response = post_files(api, 22 * MEBIBYTE)
+
+    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
 def test_two_files_of_the_maximum_size_reach_the_view(api):

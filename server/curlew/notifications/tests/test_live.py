@@ -17,6 +17,7 @@ from curlew.users.tokens import issue_tokens
 from dev.testing.api import create_api_client
 
 RECEIVE_TIMEOUT_SECONDS = 10
+DEEPLY_NESTED_JSON = pytest.param("[" * 100_000, id="deeply nested")
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -122,20 +123,13 @@ async def test_refresh_token_is_rejected(open_socket, api):
 
 
 @pytest.mark.parametrize(
-    "text", ["", "not JSON", "[]", '{"type": "authenticate", "accessToken": null}']
+    "text",
+    ["", "not JSON", "[]", '{"type": "authenticate", "accessToken": null}', DEEPLY_NESTED_JSON],
 )
 async def test_malformed_first_message_is_rejected(open_socket, text):
     socket = await open_socket()
 
     await socket.send_text(text)
-
-    assert await socket.receive_close_code() == 4401
-
-
-async def test_deeply_nested_first_message_is_rejected(open_socket):
-    socket = await open_socket()
-
-    await socket.send_text("[" * 100_000)
 
     assert await socket.receive_close_code() == 4401
 

@@ -8,10 +8,8 @@ from curlew.rate_targets.services import MAX_ACTIVE_TARGET_COUNT
 from curlew.rate_targets.tasks import check_rate_targets
 from curlew.rate_targets.tests.helpers import cancel_target, create_target, list_targets
 from curlew.rates.rate_table import MAX_RATE_AGE
-from curlew.users.models import KycState
-from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import create_user, set_rates
+from dev.testing.factories import set_rates
 
 
 def test_new_target_is_listed_as_active(api):
@@ -55,12 +53,6 @@ def test_target_is_rejected_while_rates_are_stale(api, clock):
     clock.shift(MAX_RATE_AGE + timedelta(seconds=1))
 
     assert create_target(api).json()["code"] == "rates_unavailable"
-
-
-def test_unverified_user_cannot_create_a_target(rates):
-    api = create_api_client(create_user(kyc_state=KycState.PENDING))
-
-    assert create_target(api).json()["code"] == "kyc_pending"
 
 
 @pytest.mark.django_db(transaction=True)

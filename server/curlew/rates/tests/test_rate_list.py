@@ -48,10 +48,6 @@ def test_rate_too_old_for_a_swap_is_marked_as_stale(user, clock):
     assert get_rates_by_currency(create_api_client(user))["JPY"]["isStale"]
 
 
-def test_list_requires_a_token(anonymous_api):
-    assert anonymous_api.get("/api/v1/rates").status_code == 401
-
-
 def test_list_runs_a_fixed_number_of_queries(api, django_assert_num_queries):
     with django_assert_num_queries(2):
         get_rates_by_currency(api)

@@ -10,7 +10,6 @@ from curlew.sends.tests.helpers import (
     post_send,
 )
 from dev.testing.factories import create_user
-from dev.testing.records import update_record
 
 
 def test_lookup_shows_the_first_name_and_last_initial(api, other_user):
@@ -37,12 +36,6 @@ def test_account_that_cannot_receive_is_not_found(api, fields):
 
 def test_own_number_is_rejected(api, user):
     assert look_up_recipient(api, user.mobile).json()["code"] == "recipient_is_self"
-
-
-def test_unverified_user_cannot_look_up(api, user, other_user):
-    update_record(user, kyc_state="pending")
-
-    assert look_up_recipient(api, other_user.mobile).json()["code"] == "kyc_pending"
 
 
 def test_lookup_does_not_save_a_payee(api, other_user):

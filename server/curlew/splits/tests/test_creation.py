@@ -15,7 +15,6 @@ from curlew.splits.tests.helpers import (
     list_share_values,
 )
 from dev.testing.rate_limits import consume_attempts
-from dev.testing.records import update_record
 
 MOBILES = build_unregistered_mobiles(2)
 
@@ -145,12 +144,6 @@ def test_retry_with_the_same_key_creates_one_split(api):
     create_equal_split(api, "90", MOBILES, key="key-1")
 
     assert BillSplit.objects.count() == 1
-
-
-def test_unverified_user_cannot_split(api, user):
-    update_record(user, kyc_state="pending")
-
-    assert create_equal_split(api, "90", MOBILES).json()["code"] == "kyc_pending"
 
 
 def test_each_new_number_counts_toward_the_lookup_limit(api, user):

@@ -35,13 +35,6 @@ def test_user_outside_the_age_range_is_rejected(api, user, age):
     assert choose_youth_card(api)["code"] == "youth_ineligible"
 
 
-def test_unverified_date_of_birth_does_not_qualify():
-    user = create_user(kyc_state="pending")
-    set_age(user, 22)
-
-    assert choose_youth_card(create_api_client(user))["code"] == "kyc_pending"
-
-
 def test_student_cannot_change_to_the_youth_card(api, user):
     set_age(user, 22)
     create_approved_id(api)

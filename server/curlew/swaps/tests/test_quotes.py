@@ -4,8 +4,7 @@ import pytest
 
 from curlew.rates.rate_table import MAX_RATE_AGE
 from curlew.swaps.tests.helpers import request_quote
-from dev.testing.api import create_api_client
-from dev.testing.factories import create_user, set_rates
+from dev.testing.factories import set_rates
 
 
 def test_buy_amount_rounds_down(api):
@@ -34,22 +33,16 @@ def test_invalid_amount_is_rejected(api, amount):
     assert list(response.json()["fieldErrors"]) == ["sellAmount"]
 
 
-def test_decimals_in_a_yen_amount_are_rejected(api):
-    response = request_quote(api, "JPY", "AUD", sellAmount="100.5")
-
-    assert response.json()["message"] == "JPY amounts have no decimal places."
-
-
-def test_amount_that_buys_nothing_is_rejected(api):
-    response = request_quote(api, "IDR", "AUD", sellAmount="1")
-
-    assert response.json()["message"] == "That's too small to buy any AUD."
-
-
-def test_amount_that_overflows_the_other_side_is_rejected(api):
-    response = request_quote(api, "GBP", "VND", sellAmount="9" * 12)
-
-    assert response.json()["message"] == "That's too large to swap."
+@pytest.mark.parametrize(
+    ("currencies", "amount", "expected_message"),
+    [
+        (("JPY", "AUD"), "100.5", "JPY amounts have no decimal places."),
+        (("IDR", "AUD"), "1", "That's too small to buy any AUD."),
+        (("GBP", "VND"), "9" * 12, "That's too large to swap."),
+    ],
+)
+def test_amount_that_its_pair_cannot_trade_is_rejected(api, currencies, amount, expected_message):
+    assert request_quote(api, *currencies, sellAmount=amount).json()["message"] == expected_message
 
 
 def test_same_currency_on_both_sides_is_rejected(api):
@@ -64,9 +57,3 @@ def test_stale_rates_reject_a_quote(api, clock):
     clock.shift(MAX_RATE_AGE + timedelta(seconds=1))
 
     assert request_quote(api, sellAmount="10").json()["code"] == "rates_unavailable"
-
-
-def test_unverified_user_gets_no_quote(rates):
-    api = create_api_client(create_user(kyc_state="pending"))
-
-    assert request_quote(api, sellAmount="10").json()["code"] == "kyc_pending"

@@ -1,0 +1,33 @@
+"""These operations are rejected until the user's identity check has passed."""
+
+import pytest
+
+from curlew.cards.tests.helpers import order_card
+from curlew.loads.tests.helpers import post_funding_card
+from curlew.rate_targets.tests.helpers import create_target
+from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, look_up_recipient
+from curlew.splits.tests.helpers import create_equal_split
+from curlew.students.tests.helpers import post_student_id
+from curlew.swaps.tests.helpers import request_quote
+from dev.testing.factories import create_user
+from dev.testing.records import update_record
+
+YOUTH_DOB = "2005-01-01"
+REQUESTS_BY_OPERATION_ID = {
+    "addFundingCard": post_funding_card,
+    "chooseYouthCard": lambda api: api.post("/api/v1/card-program/youth"),
+    "createQuote": lambda api: request_quote(api, sellAmount="10"),
+    "createRateTarget": create_target,
+    "createSplit": lambda api: create_equal_split(api, "90", [UNREGISTERED_MOBILE]),
+    "lookUpRecipient": lambda api: look_up_recipient(api, create_user().mobile),
+    "orderPhysicalCard": order_card,
+    "requestMobileConfirmation": lambda api: api.post("/api/v1/me/mobile/code"),
+    "submitStudentId": post_student_id,
+}
+
+
+@pytest.mark.parametrize("operation_id", REQUESTS_BY_OPERATION_ID)
+def test_unverified_user_is_rejected(api, user, operation_id):
+    update_record(user, kyc_state="pending", mobile_confirmed_at=None, dob=YOUTH_DOB)
+
+    assert REQUESTS_BY_OPERATION_ID[operation_id](api).json()["code"] == "kyc_pending"
