@@ -1,10 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText } from './support/app';
+import { signInAfterReset } from './support/profile';
 import { createUser } from './support/server';
 import {
-  NEW_PASSWORD,
   enableBiometrics,
-  enterSentCode,
   resetPassword,
   signIn,
   signOut,
@@ -43,12 +42,7 @@ test('Face ID signs in without the password', async ({ page }) => {
 test('a forgotten password is reset with an emailed code and the ID number', async ({
   page,
 }) => {
-  const user = await openWelcome(page);
-
-  await resetPassword(page, user);
-  await enterSentCode(page, user.email, () =>
-    submitCredentials(page, { ...user, password: NEW_PASSWORD })
-  );
+  await signInAfterReset(page, await createUser({ legalName: 'Mia Tran' }));
 
   await expect(getText(page, 'Hi, Mia')).toBeVisible();
 });

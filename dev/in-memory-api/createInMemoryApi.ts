@@ -29,6 +29,7 @@ export interface InMemoryApi {
   /** The requests that arrived, oldest first. */
   requests: ReceivedRequest[];
   sockets: InMemorySocket[];
+  listRequests(path: string): ReceivedRequest[];
   /** Adds routes that take precedence over the existing ones. */
   addRoutes(...routes: Route[]): void;
   /** Passes requests to `path` (default: all) through `handler`. No argument removes the handler. */
@@ -111,8 +112,8 @@ export function createInMemoryApi(): InMemoryApi {
       if (!(error instanceof HttpError)) {
         throw error;
       }
-      const { status, code, message, fieldErrors } = error;
-      return buildJsonResponse(status, { code, message, fieldErrors });
+      const { status, code, message } = error;
+      return buildJsonResponse(status, { code, message });
     }
   }
 
@@ -144,6 +145,7 @@ export function createInMemoryApi(): InMemoryApi {
     state,
     requests,
     sockets,
+    listRequests: (path) => requests.filter((request) => request.path === path),
     addRoutes: (...newRoutes) => routes.unshift(...newRoutes),
     setNetwork(handler, path) {
       network = { handler, path };

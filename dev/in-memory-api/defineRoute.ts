@@ -43,18 +43,11 @@ export interface Route {
 export class HttpError extends Error {
   readonly status: number;
   readonly code: string;
-  readonly fieldErrors?: Record<string, string[]>;
 
-  constructor(
-    status: number,
-    code: string,
-    message: string,
-    fieldErrors?: Record<string, string[]>
-  ) {
+  constructor(status: number, code: string, message: string) {
     super(message);
     this.status = status;
     this.code = code;
-    this.fieldErrors = fieldErrors;
   }
 }
 

@@ -6,12 +6,14 @@ import type { AppServices } from '../../src/services';
 import { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
 import type { InMemoryApi } from '../in-memory-api/createInMemoryApi';
 import { getCurrentTokens } from '../in-memory-api/state';
+import type { ApiState } from '../in-memory-api/state';
 import { createStandInServices } from '../stand-ins/createStandInServices';
 import { waitUntilSettled } from './interactions';
 import './modalDismissal';
 
 interface RenderAppOptions {
   api?: InMemoryApi;
+  state?: Partial<ApiState>;
   services?: Partial<AppServices>;
   isSignedIn?: boolean;
 }
@@ -24,12 +26,14 @@ interface RenderedApp {
   restartApp(): Promise<void>;
 }
 
-/** Renders the whole app against the in-memory API. */
+/** Renders the whole app against the in-memory API, with `state` overriding its defaults. */
 export async function renderApp({
   api = createInMemoryApi(),
+  state,
   services: overrides,
   isSignedIn = true,
 }: RenderAppOptions = {}): Promise<RenderedApp> {
+  Object.assign(api.state, state);
   const linkListeners = new Set<(url: string) => void>();
   const services: AppServices = {
     ...createStandInServices({ id: 'device-1', name: 'Test phone' }),

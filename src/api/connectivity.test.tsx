@@ -26,5 +26,5 @@ test('one unreachable endpoint causes at most one probe per interval', async () 
     await advanceTime(100);
   }
 
-  expect(api.requests.filter(({ path }) => path === '/support')).toEqual([]);
+  expect(api.listRequests('/support')).toEqual([]);
 });

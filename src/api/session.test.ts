@@ -40,9 +40,7 @@ test('three requests that get 401 together cause one refresh', async () => {
   const users = await Promise.all([fetchUser(), fetchUser(), fetchUser()]);
 
   expect(users).toEqual([api.state.user, api.state.user, api.state.user]);
-  expect(
-    api.requests.filter(({ path }) => path === '/auth/refresh')
-  ).toHaveLength(1);
+  expect(api.listRequests('/auth/refresh')).toHaveLength(1);
 });
 
 test('a rejected refresh ends the session', async () => {

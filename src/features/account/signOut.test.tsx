@@ -18,17 +18,13 @@ async function signOutOffline(api) {
   api.setNetwork();
 }
 
-function countSignOutRequests(api) {
-  return api.requests.filter(({ path }) => path === '/auth/signout').length;
-}
-
 test('an offline sign-out reaches the server on reconnection', async () => {
   const { api } = await renderApp();
   await signOutOffline(api);
 
   await advanceTime(5_000);
 
-  expect(countSignOutRequests(api)).toBe(1);
+  expect(api.listRequests('/auth/signout')).toHaveLength(1);
 });
 
 test('an offline sign-out reaches the server after a restart', async () => {
@@ -37,7 +33,7 @@ test('an offline sign-out reaches the server after a restart', async () => {
 
   await restartApp();
 
-  expect(countSignOutRequests(api)).toBe(1);
+  expect(api.listRequests('/auth/signout')).toHaveLength(1);
 });
 
 test('an offline sign-out stops push on the phone', async () => {

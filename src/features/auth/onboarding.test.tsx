@@ -110,9 +110,7 @@ describe('identity document', () => {
 
     await pressButton('Verify and get my card');
 
-    const request = api.requests.find(
-      ({ path }) => path === '/me/identity-document'
-    );
+    const request = api.listRequests('/me/identity-document')[0];
     expect(request?.body).toEqual({
       documentType: 'driver_licence',
       documentNumber: '12345678',

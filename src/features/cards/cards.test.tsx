@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import {
   advanceTime,
-  createInMemoryApi,
   defineRoute,
   dropRequest,
   openTab,
@@ -16,9 +15,7 @@ import {
 const PHYSICAL_CARD = { id: 'card-2', type: 'physical' } as const;
 
 async function openCardTab(cards = [buildCard()]) {
-  const api = createInMemoryApi();
-  api.state.cards = cards;
-  const app = await renderApp({ api });
+  const app = await renderApp({ state: { cards } });
   await openTab('Card');
   return app;
 }

@@ -60,10 +60,13 @@ test('the lock prompts without a tap', async () => {
   expect(screen.getByText('Hi, Mia')).toBeVisible();
 });
 
-test('a minute in the background locks the app', async () => {
+test.each([
+  ['a minute', MINUTE_MS],
+  ['setting the clock back', -MINUTE_MS],
+])('%s in the background locks the app', async (_, elapsedMs) => {
   await renderWithAppLock();
 
-  await returnFromBackground(MINUTE_MS);
+  await returnFromBackground(elapsedMs);
 
   expect(screen.getByText(LOCK_TITLE)).toBeVisible();
 });
@@ -157,14 +160,6 @@ test.each(['inactive', 'background'] as const)(
     expect(screen.queryByText('Hi, Mia')).toBeNull();
   }
 );
-
-test('setting the clock back in the background locks the app', async () => {
-  await renderWithAppLock();
-
-  await returnFromBackground(-MINUTE_MS);
-
-  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
-});
 
 test('a notification is not announced behind the lock', async () => {
   const { api } = await renderWithAppLock();

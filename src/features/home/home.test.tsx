@@ -34,9 +34,7 @@ async function restartBehindCaptivePortal() {
 }
 
 async function listTopCurrencies(balances) {
-  const api = createInMemoryApi();
-  api.state.balances = balances;
-  await renderApp({ api });
+  await renderApp({ state: { balances } });
   return screen.getAllByText(/^[A-Z]{3}$/).map(({ props }) => props.children);
 }
 

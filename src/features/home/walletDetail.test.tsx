@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createInMemoryApi,
-  pressButton,
-  renderApp,
-} from '../../../dev/testing';
+import { pressButton, renderApp } from '../../../dev/testing';
 
 test('Swap on an overdrawn AUD wallet swaps into it', async () => {
-  const api = createInMemoryApi();
-  api.state.balances = { AUD: '-20', JPY: '5000' };
-  await renderApp({ api });
+  await renderApp({ state: { balances: { AUD: '-20', JPY: '5000' } } });
   await pressButton('AUD');
 
   await pressButton('Swap');

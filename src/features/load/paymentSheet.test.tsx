@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   HttpError,
-  createInMemoryApi,
   defineRoute,
   pressButton,
   readStoredText,
@@ -10,9 +9,7 @@ import {
 } from '../../../dev/testing';
 
 async function fillPaymentSheet() {
-  const api = createInMemoryApi();
-  api.state.fundingCards = [];
-  const app = await renderApp({ api });
+  const app = await renderApp({ state: { fundingCards: [] } });
   await pressButton('Load');
   await pressButton('Add a debit card');
   await typeText('Card number', '4242424242424242');

@@ -27,10 +27,6 @@ async function prepareSwap() {
   return app;
 }
 
-function listSwapRequests(api) {
-  return api.requests.filter(({ path }) => path === '/swaps');
-}
-
 test('a double tap on Confirm sends one request', async () => {
   const { api } = await prepareSwap();
   const confirmButton = screen.getByRole('button', { name: 'Confirm' });
@@ -41,7 +37,7 @@ test('a double tap on Confirm sends one request', async () => {
   });
   await advanceTime(1_000);
 
-  expect(listSwapRequests(api)).toHaveLength(1);
+  expect(api.listRequests('/swaps')).toHaveLength(1);
 });
 
 describe('a rejection', () => {
@@ -92,7 +88,7 @@ test('reconnecting reports a lost request and does not resend it', async () => {
   await advanceTime(10_000);
 
   expect(screen.getByText(CANCELLED_TITLE)).toBeVisible();
-  expect(listSwapRequests(api)).toHaveLength(0);
+  expect(api.listRequests('/swaps')).toHaveLength(0);
 });
 
 test('Try again swaps once, although the first request arrives late', async () => {
@@ -281,5 +277,5 @@ test('an action that cannot be stored is not sent', async () => {
 
   await pressButton('Confirm');
 
-  expect(listSwapRequests(api)).toHaveLength(0);
+  expect(api.listRequests('/swaps')).toHaveLength(0);
 });

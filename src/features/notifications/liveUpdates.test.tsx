@@ -14,10 +14,6 @@ const ABNORMAL_CLOSE_CODE = 1006;
 const NOT_AUTHENTICATED_CLOSE_CODE = 4401;
 const HEARTBEAT_MESSAGE = { data: '{"type": "heartbeat"}' };
 
-function countRequests(api, path) {
-  return api.requests.filter((request) => request.path === path).length;
-}
-
 function queryTotal(amountText) {
   return screen.queryByText(`${amountText} AUD`);
 }
@@ -48,14 +44,14 @@ test.each(['ready', 'account_changed'] as const)(
 
 test('a burst of events causes one refetch', async () => {
   const { api } = await renderApp();
-  const initialCount = countRequests(api, '/wallets');
+  const initialCount = api.listRequests('/wallets').length;
 
   for (let index = 0; index < 20; index += 1) {
     api.sockets[0]!.onmessage!({ data: '{"type": "account_changed"}' });
   }
   await advanceTime(1_000);
 
-  expect(countRequests(api, '/wallets')).toBe(initialCount + 1);
+  expect(api.listRequests('/wallets')).toHaveLength(initialCount + 1);
 });
 
 test('a first fetch that was in flight during an event is repeated', async () => {
@@ -160,10 +156,10 @@ test('a heartbeat keeps the socket open', async () => {
 
 test('a heartbeat causes no refetch', async () => {
   const { api } = await renderApp();
-  const initialCount = countRequests(api, '/wallets');
+  const initialCount = api.listRequests('/wallets').length;
 
   api.sockets[0]!.onmessage!(HEARTBEAT_MESSAGE);
   await advanceTime(1_000);
 
-  expect(countRequests(api, '/wallets')).toBe(initialCount);
+  expect(api.listRequests('/wallets')).toHaveLength(initialCount);
 });

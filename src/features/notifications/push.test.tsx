@@ -18,9 +18,7 @@ async function openLoadReceipt(pushOptions) {
 }
 
 function listRegisteredTokens(api) {
-  return api.requests
-    .filter(({ path }) => path === '/push-token')
-    .map(({ body }) => body.token);
+  return api.listRequests('/push-token').map(({ body }) => body.token);
 }
 
 test('no token is registered before the user asks for notifications', async () => {

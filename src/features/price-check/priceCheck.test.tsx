@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import {
-  createInMemoryApi,
   dropRequest,
   openTab,
   pressButton,
@@ -49,14 +48,13 @@ test('the cash back on AUD 14.50 is 29 cents', async () => {
 });
 
 test('a card that does not use other wallets is named', async () => {
-  const api = createInMemoryApi();
   const controls = { ...buildCard().controls, usesOtherWallets: true };
-  api.state.balances = { AUD: '100', USD: '70' };
-  api.state.cards = [
+  const balances = { AUD: '100', USD: '70' };
+  const cards = [
     buildCard({ controls }),
     buildCard({ id: 'card-2', type: 'physical' }),
   ];
-  await renderApp({ api });
+  await renderApp({ state: { balances, cards } });
   await openPriceCheck();
 
   await typeText('Local price', '100');
@@ -86,9 +84,7 @@ describe('a price of AUD 50 that the wallets cover', () => {
   });
 
   function renderWithCards(cards) {
-    const api = createInMemoryApi();
-    api.state.cards = cards;
-    return renderApp({ api });
+    return renderApp({ state: { cards } });
   }
 
   async function checkPrice() {

@@ -90,7 +90,9 @@ test('a typed amount is not sent once the automatic swap is turned off', async (
 
   await pressButton('Set target');
 
-  expect(
-    api.requests.find(({ path }) => path === '/rate-targets').body
-  ).toEqual({ fromCurrency: 'AUD', toCurrency: 'EUR', targetRate: '0.606' });
+  expect(api.listRequests('/rate-targets')[0].body).toEqual({
+    fromCurrency: 'AUD',
+    toCurrency: 'EUR',
+    targetRate: '0.606',
+  });
 });

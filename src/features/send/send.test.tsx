@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
-  createInMemoryApi,
   pressButton,
   renderApp,
   stallRequest,
@@ -9,9 +8,7 @@ import {
 } from '../../../dev/testing';
 
 async function openSendAmount(balances = { AUD: '100' }) {
-  const api = createInMemoryApi();
-  api.state.balances = balances;
-  await renderApp({ api });
+  const { api } = await renderApp({ state: { balances } });
   await pressButton('Send');
   await typeText('Name or mobile', '0491570156');
   await pressButton(/^Send to 0491 570 156/);
@@ -30,7 +27,7 @@ test('a send names the reviewed payee, not the typed number', async () => {
 
   await pressButton('Send $20.00');
 
-  expect(api.requests.find(({ path }) => path === '/sends').body).toEqual({
+  expect(api.listRequests('/sends')[0].body).toEqual({
     payeeId: 'payee-1',
     currency: 'AUD',
     amount: '20.00',

@@ -1,34 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
-  createInMemoryApi,
   pressButton,
   renderApp,
   typeText,
 } from '../../../dev/testing';
 
 async function openSwap(balances = { AUD: '100' }) {
-  const api = createInMemoryApi();
-  api.state.balances = balances;
-  const app = await renderApp({ api });
+  const app = await renderApp({ state: { balances } });
   await pressButton('Swap');
   return app;
 }
 
-test('typing the sell amount quotes the buy amount', async () => {
+test.each([
+  ['You swap', '12,50', 'You get', '7.50'],
+  ['You swap', '5000', 'You get', '3,000.00'],
+  ['You get', '30', 'You swap', '50.00'],
+])('"%s" %s quotes "%s" %s', async (label, text, quotedLabel, expectedText) => {
   await openSwap();
 
-  await typeText('You swap', '12,50');
+  await typeText(label, text);
 
-  expect(screen.getByLabelText('You get')).toHaveDisplayValue('7.50');
-});
-
-test('typing the buy amount quotes the sell amount', async () => {
-  await openSwap();
-
-  await typeText('You get', '30');
-
-  expect(screen.getByLabelText('You swap')).toHaveDisplayValue('50.00');
+  expect(screen.getByLabelText(quotedLabel)).toHaveDisplayValue(expectedText);
 });
 
 test('an amount above the balance cannot be confirmed', async () => {
@@ -38,14 +31,6 @@ test('an amount above the balance cannot be confirmed', async () => {
 
   expect(screen.getByText("That's more than your AUD balance")).toBeVisible();
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
-});
-
-test('a quoted amount is shown with thousands separators', async () => {
-  await openSwap();
-
-  await typeText('You swap', '5000');
-
-  expect(screen.getByLabelText('You get')).toHaveDisplayValue('3,000.00');
 });
 
 test('a quoted amount is edited without separators', async () => {

@@ -8,20 +8,13 @@ function buildDays(amounts) {
   }));
 }
 
-test('an active trip selects its latest bar with spending', () => {
-  const days = buildDays(['90', '10', '0']);
+test.each([
+  ['active', 'latest bar with spending', ['90', '10', '0']],
+  ['ended', 'highest bar', ['9', '90', '10']],
+])('an %s trip selects its %s', (state, _, amounts) => {
+  const series = buildSpendingSeries({ days: buildDays(amounts), state });
 
-  expect(
-    buildSpendingSeries({ days, state: 'active' }).defaultBar.startDate
-  ).toBe('2027-01-02');
-});
-
-test('an ended trip selects its highest bar', () => {
-  const days = buildDays(['9', '90', '10']);
-
-  expect(
-    buildSpendingSeries({ days, state: 'ended' }).defaultBar.startDate
-  ).toBe('2027-01-02');
+  expect(series.defaultBar.startDate).toBe('2027-01-02');
 });
 
 test('a long trip is summed by week', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { createApiState } from '../../../dev/in-memory-api/state';
 import {
   advanceTime,
-  createInMemoryApi,
   dropRequest,
   openTab,
   pressButton,
@@ -14,15 +14,10 @@ const STALE_RATES = { ageSeconds: 3 * 3600, secondsUntilStale: 0 };
 const CLOSING_RATES = { ageSeconds: 26 * 3600, isMarketClosed: true };
 const STALE_LABEL = 'Rate from 3 hours ago';
 
-function createApiWithRates(rateFreshness = {}) {
-  const api = createInMemoryApi();
-  api.state.balances = { EUR: '60' };
-  Object.assign(api.state.rateFreshness, rateFreshness);
-  return api;
-}
-
-function renderAppWithRates(rateFreshness = {}) {
-  return renderApp({ api: createApiWithRates(rateFreshness) });
+function renderAppWithRates(overrides = {}, state = {}) {
+  const rateFreshness = { ...createApiState().rateFreshness, ...overrides };
+  const balances = { EUR: '60' };
+  return renderApp({ state: { balances, rateFreshness, ...state } });
 }
 
 async function skipHours(hourCount) {
@@ -43,10 +38,7 @@ test('the total balance shows the age of a stale rate', async () => {
 });
 
 test('a total of only AUD shows no age', async () => {
-  const api = createApiWithRates(STALE_RATES);
-  api.state.balances = { AUD: '100' };
-
-  await renderApp({ api });
+  await renderAppWithRates(STALE_RATES, { balances: { AUD: '100' } });
 
   expect(screen.queryByText(/rate from/i)).toBeNull();
 });
@@ -104,9 +96,7 @@ test('a stored rate goes stale while its refetch gets no response', async () => 
 });
 
 test("the age is right when the phone's clock is 2 hours wrong", async () => {
-  const api = createApiWithRates(STALE_RATES);
-  api.state.clockOffsetMs = 2 * HOUR_MS;
-  await renderApp({ api });
+  await renderAppWithRates(STALE_RATES, { clockOffsetMs: 2 * HOUR_MS });
 
   await openTab('Wallets');
   await pressButton('Price check');
