@@ -2,7 +2,7 @@ export { getDailyLimitRemainder, isCardActivated } from './cardSelectors';
 export { FreezeToggleNotice } from './components/FreezeToggleNotice';
 export { OtherWalletsControl } from './components/OtherWalletsControl';
 export { VirtualCardRow } from './components/VirtualCardRow';
-export { useAllowDccOnce } from './hooks/useAllowDccOnce';
+export { useAllowDccOnce } from './hooks/useCardControls';
 export { useCard, useCards } from './hooks/useCards';
 export type { Card } from './hooks/useCards';
 export { usePresentOpenApprovals } from './hooks/usePresentOpenApprovals';

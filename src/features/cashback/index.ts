@@ -1,3 +1,3 @@
 export { MonthlyCashbackPill } from './components/MonthlyCashbackPill';
-export { useCashbackSummary } from './hooks/useCashbackSummary';
+export { useCashbackSummary } from './hooks/useCashback';
 export { CashbackScreen } from './screens/CashbackScreen';

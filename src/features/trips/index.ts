@@ -1,7 +1,6 @@
 export { CurrentTripPanel } from './components/CurrentTripPanel';
 export { TransactionTripRow } from './components/TransactionTripRow';
-export { useTripCurrency } from './hooks/useTripCurrency';
-export { useCurrentTrip } from './hooks/useTrips';
+export { useCurrentTrip, useTripCurrency } from './hooks/useTrips';
 export { StatementsScreen } from './screens/StatementsScreen';
 export { TripDetailScreen } from './screens/TripDetailScreen';
 export { TripFormScreen } from './screens/TripFormScreen';

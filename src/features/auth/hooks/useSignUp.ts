@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { unwrapResponse, useApi } from '../../../api';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export function useSignUp() {
@@ -7,5 +7,29 @@ export function useSignUp() {
   return useMutation({
     mutationFn: (body: Schemas['SignUpRequest']) =>
       unwrapResponse(api.POST('/auth/signup', { body })),
+  });
+}
+
+export function useSavePersonalDetails() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schemas['SavePersonalDetailsRequest']) =>
+      unwrapResponse(api.PUT('/me/personal-details', { body })),
+    onSuccess: (user) => queryClient.setQueryData(queryKeys.currentUser, user),
+  });
+}
+
+export function useSubmitIdentityDocument() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schemas['SubmitIdentityDocumentRequest']) =>
+      unwrapResponse(api.POST('/me/identity-document', { body })),
+    onSuccess: (user) => queryClient.setQueryData(queryKeys.currentUser, user),
+    // The request may have succeeded with its response lost, so `signUpStep` is refetched.
+    onError() {
+      queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+    },
   });
 }

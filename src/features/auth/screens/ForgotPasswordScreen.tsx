@@ -11,7 +11,7 @@ import {
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { RecoveryHelp } from '../components/RecoveryHelp';
-import { useRequestPasswordReset } from '../hooks/useRequestPasswordReset';
+import { useRequestPasswordReset } from '../hooks/usePasswordReset';
 
 const resetRequestSchema = z.object({ email: emailSchema });
 

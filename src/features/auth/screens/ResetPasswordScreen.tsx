@@ -17,7 +17,7 @@ import { i18n } from '../../../i18n';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { RecoveryHelp } from '../components/RecoveryHelp';
 import { ResendCodeButton } from '../components/ResendCodeButton';
-import { useResetPassword } from '../hooks/useResetPassword';
+import { useResetPassword } from '../hooks/usePasswordReset';
 
 const resetSchema = z.object({
   code: z

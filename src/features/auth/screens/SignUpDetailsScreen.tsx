@@ -14,7 +14,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { formatIsoDate } from '../../../utils/dates';
 import { useCurrentUser, useSignOut } from '../../account';
 import { SignUpHeader } from '../components/SignUpHeader';
-import { useSavePersonalDetails } from '../hooks/useSavePersonalDetails';
+import { useSavePersonalDetails } from '../hooks/useSignUp';
 import { personalDetailsSchema } from '../signUpSchemas';
 
 const INITIAL_PICKER_DATE = '2000-01-01';

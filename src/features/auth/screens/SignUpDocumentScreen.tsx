@@ -19,7 +19,7 @@ import { formatLongDate } from '../../../utils/dates';
 import { useCurrentUser } from '../../account';
 import { LicenceFields } from '../components/LicenceFields';
 import { SignUpHeader } from '../components/SignUpHeader';
-import { useSubmitIdentityDocument } from '../hooks/useSubmitIdentityDocument';
+import { useSubmitIdentityDocument } from '../hooks/useSignUp';
 import { identityDocumentSchema } from '../signUpSchemas';
 
 const EMPTY_DOCUMENT = {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useIsOffline } from '../../../api';
 import { SwitchRow, useToast } from '../../../components';
 import type { Card } from '../hooks/useCards';
-import { useUpdateCardControls } from '../hooks/useUpdateCardControls';
+import { useUpdateCardControls } from '../hooks/useCardControls';
 
 interface ControlSwitchRowProps {
   card: Card;

@@ -4,7 +4,7 @@ import { Button, Notice } from '../../../components';
 import { useSecondsUntil } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatCountdown } from '../../../utils/dates';
-import { useAllowDccOnce } from '../hooks/useAllowDccOnce';
+import { useAllowDccOnce } from '../hooks/useCardControls';
 import type { Card } from '../hooks/useCards';
 
 interface DccAllowanceProps {

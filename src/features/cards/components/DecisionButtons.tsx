@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button, ErrorNotice } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
 import { tw } from '../../../theme';
-import type { DecisionMutation } from '../hooks/useDecideApproval';
+import type { DecisionMutation } from '../hooks/usePaymentApproval';
 
 const DECISIONS = [
   { decision: 'reject', variant: 'danger' },

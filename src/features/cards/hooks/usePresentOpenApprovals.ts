@@ -4,7 +4,7 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useAppState } from '../../../hooks';
 import type { StackRoutes } from '../../../navigation/routes';
-import { useOpenApprovals } from './useOpenApprovals';
+import { useOpenApprovals } from './usePaymentApproval';
 
 function getShownApprovalId({ routes }: NavigationState): string | undefined {
   const route = routes.find(({ name }) => name === 'PaymentApproval');

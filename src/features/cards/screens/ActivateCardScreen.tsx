@@ -8,7 +8,7 @@ import {
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { FOUR_DIGIT_INPUT_PROPS, PinFields } from '../components/PinFields';
-import { useActivateCard } from '../hooks/useActivateCard';
+import { useActivateCard } from '../hooks/usePhysicalCard';
 import { useReturnToCardTab } from '../hooks/useReturnToCardTab';
 import { activationSchema } from '../pinSchemas';
 

@@ -5,7 +5,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { CardRow } from '../components/CardRow';
 import { PinFields } from '../components/PinFields';
 import { useCard } from '../hooks/useCards';
-import { useChangePin } from '../hooks/useChangePin';
+import { useChangePin } from '../hooks/usePhysicalCard';
 import { pinChangeSchema } from '../pinSchemas';
 
 export function ChangePinScreen({

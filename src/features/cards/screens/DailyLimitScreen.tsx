@@ -11,7 +11,7 @@ import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { DailyLimitField } from '../components/DailyLimitField';
 import { useCard } from '../hooks/useCards';
-import { useUpdateCardControls } from '../hooks/useUpdateCardControls';
+import { useUpdateCardControls } from '../hooks/useCardControls';
 
 const dailyLimitSchema = z.object({ dailyLimitAUD: homeAmountSchema });
 

@@ -11,7 +11,7 @@ import {
 import { useSchemaForm } from '../../../hooks';
 import { useCurrentUser } from '../../account';
 import { OrderSummary } from '../components/OrderSummary';
-import { useOrderPhysicalCard } from '../hooks/useOrderPhysicalCard';
+import { useOrderPhysicalCard } from '../hooks/usePhysicalCard';
 import { useReturnToCardTab } from '../hooks/useReturnToCardTab';
 
 const orderSchema = z.object({ address: addressSchema });

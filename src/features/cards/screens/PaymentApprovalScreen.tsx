@@ -7,8 +7,10 @@ import { tw } from '../../../theme';
 import { ApprovalRequest } from '../components/ApprovalRequest';
 import { ApprovalResult } from '../components/ApprovalResult';
 import { DecisionButtons } from '../components/DecisionButtons';
-import { useDecideApproval } from '../hooks/useDecideApproval';
-import { usePaymentApproval } from '../hooks/usePaymentApproval';
+import {
+  useDecideApproval,
+  usePaymentApproval,
+} from '../hooks/usePaymentApproval';
 
 export function PaymentApprovalScreen({
   navigation,

@@ -5,7 +5,7 @@ import { AppText, LargeAmount, MoneyText, Surface } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
 import { colors, tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import type { CashbackSummary } from '../hooks/useCashbackSummary';
+import type { CashbackSummary } from '../hooks/useCashback';
 
 const SUBTOTAL_NAMES = ['thisMonthAUD', 'pendingAUD', 'paidAUD'] as const;
 

@@ -4,7 +4,7 @@ import { AppText, IconBadge, Surface } from '../../../components';
 import { tw } from '../../../theme';
 import { CATEGORY_BADGES, getCategoryName } from '../../transactions';
 import { formatCashbackRate } from '../formatCashbackRate';
-import type { CashbackSummary } from '../hooks/useCashbackSummary';
+import type { CashbackSummary } from '../hooks/useCashback';
 
 interface EligibleCategoriesPanelProps {
   summary: CashbackSummary;

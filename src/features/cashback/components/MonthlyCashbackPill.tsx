@@ -6,7 +6,7 @@ import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { formatCashbackRate } from '../formatCashbackRate';
-import { useCashbackSummary } from '../hooks/useCashbackSummary';
+import { useCashbackSummary } from '../hooks/useCashback';
 
 /** Opens Cash back. Until the user has earned any, it shows the rate instead of a zero. */
 export function MonthlyCashbackPill() {

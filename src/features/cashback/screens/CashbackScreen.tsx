@@ -20,10 +20,9 @@ import { EligibleCategoriesPanel } from '../components/EligibleCategoriesPanel';
 import {
   CASHBACK_FILTERS,
   useCashbackEntries,
-} from '../hooks/useCashbackEntries';
-import type { CashbackFilter } from '../hooks/useCashbackEntries';
-import { useCashbackSummary } from '../hooks/useCashbackSummary';
-import type { CashbackSummary } from '../hooks/useCashbackSummary';
+  useCashbackSummary,
+} from '../hooks/useCashback';
+import type { CashbackFilter, CashbackSummary } from '../hooks/useCashback';
 
 export function CashbackScreen() {
   const { t } = useTranslation('cashback');

@@ -5,8 +5,10 @@ import { IconBadge, ListRow, SwitchRow, useToast } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { useCurrentUser } from '../../account';
 import { useBiometry } from '../hooks/useBiometry';
-import { useDisableBiometrics } from '../hooks/useDisableBiometrics';
-import { useEnableBiometrics } from '../hooks/useEnableBiometrics';
+import {
+  useDisableBiometrics,
+  useEnableBiometrics,
+} from '../hooks/useBiometricKey';
 import { useEnrolment, useEnrolmentStore } from '../hooks/useEnrolment';
 import { PasswordSheet } from './PasswordSheet';
 

@@ -6,7 +6,7 @@ import { AppText, BottomSheet, Button, ErrorNotice } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import { colors, tw } from '../../../theme';
 import { cardCredentialsSchema } from '../cardInput';
-import { useAddFundingCard } from '../hooks/useAddFundingCard';
+import { useAddFundingCard } from '../hooks/useFundingCards';
 import { CardCredentialFields } from './CardCredentialFields';
 
 interface PaymentSheetProps {

@@ -9,7 +9,7 @@ import {
   getBrandName,
 } from '../cardLabels';
 import type { FundingCard } from '../hooks/useFundingCards';
-import { useRemoveFundingCard } from '../hooks/useRemoveFundingCard';
+import { useRemoveFundingCard } from '../hooks/useFundingCards';
 import { FundingCardBadge } from './FundingCardBadge';
 
 interface RemovableCardRowProps {

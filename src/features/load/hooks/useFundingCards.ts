@@ -1,6 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
+import { useToast } from '../../../components';
 
 export type FundingCard = Schemas['FundingCard'];
 
@@ -11,5 +13,42 @@ export function useFundingCards() {
     queryKey: queryKeys.fundingCards,
     queryFn: () => unwrapResponse(api.GET('/funding-cards')),
     meta: PERSISTED,
+  });
+}
+
+/** Not a `useMutation`, which would keep the card's credentials in the mutation cache. */
+export function useAddFundingCard() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return async (credentials: Schemas['AddFundingCardRequest']) => {
+    const card = await unwrapResponse(
+      api.POST('/funding-cards', { body: credentials })
+    );
+    queryClient.setQueryData<FundingCard[]>(
+      queryKeys.fundingCards,
+      (cards = []) => [card, ...cards.filter(({ id }) => id !== card.id)]
+    );
+    // Refetches the list, because the server removes any saved card with the same number.
+    queryClient.invalidateQueries({ queryKey: queryKeys.fundingCards });
+    return card;
+  };
+}
+
+export function useRemoveFundingCard() {
+  const { t } = useTranslation('fundingCards');
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast, showErrorToast } = useToast();
+
+  return useMutation({
+    mutationFn: (id: string) =>
+      unwrapResponse(
+        api.DELETE('/funding-cards/{id}', { params: { path: { id } } })
+      ),
+    onSuccess: () => showToast(t('removal.done')),
+    onError: showErrorToast,
+    onSettled: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.fundingCards }),
   });
 }

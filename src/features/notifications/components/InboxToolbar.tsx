@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import { Section } from '../../../components';
-import { useMarkAllRead } from '../hooks/useMarkAllRead';
-import { useHasUnread } from '../hooks/useNotifications';
+import { useHasUnread, useMarkAllRead } from '../hooks/useNotifications';
 
 export function InboxToolbar() {
   const { t } = useTranslation('notifications');

@@ -1,5 +1,6 @@
 import {
   useInfiniteQuery,
+  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -10,6 +11,7 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
+import { useToast } from '../../../components';
 
 export function useNotifications() {
   const api = useApi();
@@ -41,4 +43,15 @@ export function useRefetchInbox(): () => Promise<unknown> {
       queryClient.invalidateQueries({ queryKey: queryKeys.notifications }),
       queryClient.invalidateQueries({ queryKey: queryKeys.unreadCount }),
     ]);
+}
+
+export function useMarkAllRead() {
+  const api = useApi();
+  const refetchInbox = useRefetchInbox();
+  const { showErrorToast } = useToast();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.POST('/notifications/read')),
+    onSuccess: refetchInbox,
+    onError: showErrorToast,
+  });
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, BrandPanel, Skeleton, Touchable } from '../../../components';
 import { colors, tw } from '../../../theme';
-import { useFlightBanner } from '../hooks/useFlightBanner';
+import { useFlightBanner } from '../hooks/useOffers';
 import { hasExpired } from '../offerExpiry';
 
 interface FlightBannerProps {

@@ -6,7 +6,7 @@ import { useIsOffline } from '../../../api';
 import { AppText, Button, TextButton, useToast } from '../../../components';
 import { addOpacity, colors, tw } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
-import { useSetOfferUsed } from '../hooks/useSetOfferUsed';
+import { useSetOfferUsed } from '../hooks/useOffer';
 import type { Offer } from '../types';
 
 interface OfferUsageControlProps {

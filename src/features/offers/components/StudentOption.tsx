@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
-import { useCurrentStudentId } from '../hooks/useCurrentStudentId';
+import { useCurrentStudentId } from '../hooks/useStudentIdStatus';
 import { ProgramOption } from './ProgramOption';
 import { StudentIdStatePill } from './StudentIdStatePill';
 

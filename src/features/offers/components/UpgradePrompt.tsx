@@ -4,7 +4,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { IconBadge, ListRow, RowGroup } from '../../../components';
-import { useCurrentStudentId } from '../hooks/useCurrentStudentId';
+import { useCurrentStudentId } from '../hooks/useStudentIdStatus';
 import { StudentIdNotice } from './StudentIdNotice';
 import { UpgradeBanner } from './UpgradeBanner';
 

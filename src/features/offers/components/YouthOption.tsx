@@ -8,7 +8,7 @@ import {
   Pill,
   useToast,
 } from '../../../components';
-import { useChooseYouthCard } from '../hooks/useChooseYouthCard';
+import { useChooseYouthCard } from '../hooks/useCardProgram';
 import { ProgramOption } from './ProgramOption';
 
 interface YouthOptionProps {

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 
 export function useCardProgram() {
@@ -7,5 +7,17 @@ export function useCardProgram() {
     queryKey: queryKeys.cardProgram,
     queryFn: () => unwrapResponse(api.GET('/card-program')),
     meta: PERSISTED,
+  });
+}
+
+export function useChooseYouthCard() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.POST('/card-program/youth')),
+    onSuccess(status) {
+      queryClient.setQueryData(queryKeys.cardProgram, status);
+      queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+    },
   });
 }

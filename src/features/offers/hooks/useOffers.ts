@@ -1,4 +1,8 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
   CURSOR_PAGINATION,
@@ -41,4 +45,13 @@ export function useOffers(filters: OfferFilters, today: string) {
   }, [isUpgradeRequired, queryClient]);
 
   return offersQuery;
+}
+
+export function useFlightBanner() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.flightBanner,
+    queryFn: () => unwrapResponse(api.GET('/offers/flight-banner')),
+    meta: PERSISTED,
+  });
 }

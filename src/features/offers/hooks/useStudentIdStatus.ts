@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import { useHasPassed } from '../../../hooks';
+import type { StudentId } from '../types';
 
 export function useStudentIdStatus() {
   const api = useApi();
@@ -8,4 +10,15 @@ export function useStudentIdStatus() {
     queryFn: () => unwrapResponse(api.GET('/student-id')),
     meta: PERSISTED,
   });
+}
+
+/** Returns the valid ID, else the latest application. A cached one also expires while offline. */
+export function useCurrentStudentId(): StudentId | undefined {
+  const studentId = useStudentIdStatus().data?.current ?? undefined;
+  const hasExpired = useHasPassed(studentId && Date.parse(studentId.expiresAt));
+
+  if (studentId && hasExpired && studentId.state !== 'rejected') {
+    return { ...studentId, state: 'expired', qrCodeValue: null };
+  }
+  return studentId;
 }

@@ -5,8 +5,10 @@ import { StudentIdCard } from '../components/StudentIdCard';
 import { StudentIdIntro } from '../components/StudentIdIntro';
 import { StudentIdNotice } from '../components/StudentIdNotice';
 import { StudentIdSkeleton } from '../components/StudentIdSkeleton';
-import { useCurrentStudentId } from '../hooks/useCurrentStudentId';
-import { useStudentIdStatus } from '../hooks/useStudentIdStatus';
+import {
+  useCurrentStudentId,
+  useStudentIdStatus,
+} from '../hooks/useStudentIdStatus';
 
 export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
   const { t } = useTranslation('studentId');

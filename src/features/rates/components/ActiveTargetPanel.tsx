@@ -15,7 +15,7 @@ import { useDisclosure } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatMoney, formatRate, formatRateValue } from '../../../utils/money';
 import { findWallet, useWallets } from '../../wallets';
-import { useCancelRateTarget } from '../hooks/useCancelRateTarget';
+import { useCancelRateTarget } from '../hooks/useRateTargets';
 import { useRateHistory } from '../hooks/useRateHistory';
 import type { RateTarget } from '../hooks/useRateTargets';
 import { formatPercentToTarget } from '../targetRates';

@@ -9,7 +9,7 @@ import {
 } from '../targetRates';
 import type { ParsedTargetRate } from '../targetRates';
 import type { CurrencyPair } from '../types';
-import type { RateTargetRequest } from './useCreateRateTarget';
+import type { RateTargetRequest } from './useRateTargets';
 import { useRateHistory } from './useRateHistory';
 
 interface RateTargetInputState {

@@ -5,7 +5,7 @@ import { MoneyActionButton } from '../../money-actions';
 import { AutomaticSwapFields } from '../components/AutomaticSwapFields';
 import { RateChart } from '../components/RateChart';
 import { TargetRateFields } from '../components/TargetRateFields';
-import { useCreateRateTarget } from '../hooks/useCreateRateTarget';
+import { useCreateRateTarget } from '../hooks/useRateTargets';
 import { useRateTargetInput } from '../hooks/useRateTargetInput';
 
 export function CreateRateTargetScreen({

@@ -5,7 +5,7 @@ import { useIsOffline } from '../../../api';
 import { ConfirmSheet, IconButton } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { tw } from '../../../theme';
-import { useRemovePayee } from '../hooks/useRemovePayee';
+import { useRemovePayee } from '../hooks/usePayees';
 import type { Payee } from '../payeeSelectors';
 import { PayeeRow } from './PayeeRow';
 

@@ -1,5 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useToast } from '../../../components';
 import type { PayeeLists } from '../payeeSelectors';
 
 export function usePayees() {
@@ -14,5 +17,35 @@ export function usePayees() {
       return { saved, recent };
     },
     meta: PERSISTED,
+  });
+}
+
+export function useAddPayee() {
+  const { t } = useTranslation('payees');
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast } = useToast();
+  return useMutation({
+    mutationFn: (body: Schemas['CreatePayeeRequest']) =>
+      unwrapResponse(api.POST('/payees', { body })),
+    onSuccess() {
+      queryClient.invalidateQueries({ queryKey: queryKeys.payees });
+      showToast(t('add.done'));
+    },
+  });
+}
+
+export function useRemovePayee() {
+  const { t } = useTranslation('payees');
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast, showErrorToast } = useToast();
+  return useMutation({
+    mutationFn: (id: string) =>
+      unwrapResponse(api.DELETE('/payees/{id}', { params: { path: { id } } })),
+    onSuccess: () => showToast(t('remove.done')),
+    onError: showErrorToast,
+    onSettled: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.payees }),
   });
 }

@@ -5,7 +5,7 @@ import { FormScreen, FormTextField, TilePicker } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { BankAccountFields } from '../components/BankAccountFields';
-import { useAddPayee } from '../hooks/useAddPayee';
+import { useAddPayee } from '../hooks/usePayees';
 import { payeeSchema } from '../payeeSchema';
 
 const KIND_OPTIONS = [

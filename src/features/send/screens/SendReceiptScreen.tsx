@@ -7,7 +7,7 @@ import {
 } from '../../../components';
 import type { ButtonProps } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { useAddPayee } from '../hooks/useAddPayee';
+import { useAddPayee } from '../hooks/usePayees';
 
 export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
   const { t } = useTranslation('send');

@@ -10,7 +10,7 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { formatRecentTime, formatShortDate } from '../../../utils/dates';
-import { useRemoveDevice } from '../hooks/useRemoveDevice';
+import { useRemoveDevice } from '../hooks/useDevices';
 
 interface DeviceRowProps {
   device: Schemas['Device'];

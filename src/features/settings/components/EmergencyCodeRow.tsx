@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, Pill } from '../../../components';
-import { useEmergencyCodeStatus } from '../hooks/useEmergencyCodeStatus';
+import { useEmergencyCodeStatus } from '../hooks/useEmergencyCode';
 
 export function EmergencyCodeRow() {
   const { t } = useTranslation('security');

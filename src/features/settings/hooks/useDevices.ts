@@ -1,5 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  PERSISTED,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+  useSession,
+} from '../../../api';
+import type { Schemas } from '../../../api';
+import { useToast } from '../../../components';
+import { useCurrentUser } from '../../account';
+import { useDeleteDeviceSecrets } from '../../auth';
 
 export function useDevices() {
   const api = useApi();
@@ -7,5 +18,28 @@ export function useDevices() {
     queryKey: queryKeys.devices,
     queryFn: () => unwrapResponse(api.GET('/devices')),
     meta: PERSISTED,
+  });
+}
+
+/** The hook shows the toasts, because a live update can unmount the device's row before the response. */
+export function useRemoveDevice({ id, isCurrent }: Schemas['Device']) {
+  const { t } = useTranslation('security');
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const user = useCurrentUser();
+  const deleteDeviceSecrets = useDeleteDeviceSecrets();
+  const { showToast, showErrorToast } = useToast();
+  return useMutation({
+    mutationFn: () =>
+      unwrapResponse(
+        session.api.DELETE('/devices/{id}', { params: { path: { id } } })
+      ),
+    onSuccess() {
+      showToast(t('devices.removed'));
+      return isCurrent
+        ? deleteDeviceSecrets(user.id).finally(session.end)
+        : queryClient.invalidateQueries({ queryKey: queryKeys.devices });
+    },
+    onError: showErrorToast,
   });
 }

@@ -11,7 +11,7 @@ import {
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useCurrentUser } from '../../account';
-import { useChangeAddress } from '../hooks/useChangeAddress';
+import { useChangeAddress } from '../hooks/useContactDetails';
 
 const formSchema = z.object({ address: addressSchema });
 

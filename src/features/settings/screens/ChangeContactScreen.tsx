@@ -9,7 +9,7 @@ import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useCurrentUser } from '../../account';
 import { contactDetailSchema, formatContact } from '../contactDetails';
-import { useRequestContactChange } from '../hooks/useRequestContactChange';
+import { useRequestContactChange } from '../hooks/useContactDetails';
 
 export function ChangeContactScreen({
   navigation,

@@ -15,7 +15,7 @@ import {
 import type { StackScreenProps } from '../../../navigation/routes';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import { useCurrentUser } from '../../account';
-import { useRequestMobileCode } from '../hooks/useRequestMobileCode';
+import { useRequestMobileCode } from '../hooks/useContactDetails';
 
 export function ConfirmMobileScreen({
   navigation,

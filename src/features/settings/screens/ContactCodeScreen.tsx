@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { CodeEntryScreen } from '../../auth';
-import { useConfirmContact } from '../hooks/useConfirmContact';
+import { useConfirmContact } from '../hooks/useContactDetails';
 
 // This screen and the one that requested the code.
 const FLOW_SCREEN_COUNT = 2;

@@ -15,8 +15,10 @@ import { useCurrentUser } from '../../account';
 import { EmergencyCodeNotice } from '../components/EmergencyCodeNotice';
 import { EmergencyCodeSteps } from '../components/EmergencyCodeSteps';
 import { IssuedEmergencyCode } from '../components/IssuedEmergencyCode';
-import { useEmergencyCodeStatus } from '../hooks/useEmergencyCodeStatus';
-import { useIssueEmergencyCode } from '../hooks/useIssueEmergencyCode';
+import {
+  useEmergencyCodeStatus,
+  useIssueEmergencyCode,
+} from '../hooks/useEmergencyCode';
 
 export function EmergencyCodeScreen({
   navigation,

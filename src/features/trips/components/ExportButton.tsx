@@ -1,8 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice } from '../../../components';
-import { useExportStatement } from '../hooks/useExportStatement';
-import { isTooLongError, useStatementFile } from '../hooks/useStatementFile';
+import {
+  isTooLongError,
+  useExportStatement,
+  useStatementFile,
+} from '../hooks/useStatements';
 import type { StatementRequest } from '../types';
 
 interface ExportButtonProps {

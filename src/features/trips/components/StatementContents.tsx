@@ -12,7 +12,7 @@ import {
   Surface,
 } from '../../../components';
 import { colors, tw } from '../../../theme';
-import { isTooLongError, useStatementFile } from '../hooks/useStatementFile';
+import { isTooLongError, useStatementFile } from '../hooks/useStatements';
 import type { StatementRequest } from '../types';
 
 interface StatementContentsProps {

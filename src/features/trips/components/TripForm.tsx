@@ -10,8 +10,7 @@ import {
   useToast,
 } from '../../../components';
 import { useDisclosure, useSchemaForm } from '../../../hooks';
-import { useDeleteTrip } from '../hooks/useDeleteTrip';
-import { useSaveTrip } from '../hooks/useSaveTrip';
+import { useDeleteTrip, useSaveTrip } from '../hooks/useTrips';
 import { buildTripFormValues, tripSchema } from '../tripSchema';
 import type { Trip, TripFormOptions } from '../types';
 import { DestinationsField } from './DestinationsField';

@@ -5,7 +5,7 @@ import { EmptyState, Section } from '../../../components';
 import { tw } from '../../../theme';
 import { TransactionList } from '../../transactions';
 import type { RateQueryState } from '../../wallets';
-import { useTripTransactions } from '../hooks/useTripTransactions';
+import { useTripTransactions } from '../hooks/useTrip';
 import type { TripDetail } from '../types';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { SpendingChartPanel } from './SpendingChartPanel';

@@ -7,7 +7,7 @@ import { IconBadge } from '../../../components';
 import type { Option } from '../../../components';
 import { buildTripOption } from '../components/buildTripOption';
 import type { PeriodKind } from '../types';
-import { useStatementMonths } from './useStatementMonths';
+import { useStatementMonths } from './useStatements';
 import { useTrips } from './useTrips';
 
 export type StatementPeriod = ReturnType<typeof useStatementPeriod>;

@@ -1,5 +1,15 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {
+  CURSOR_PAGINATION,
+  PERSISTED,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { TripDetail } from '../types';
 
 export function useTrip(id: string) {
@@ -15,6 +25,33 @@ export function useTrip(id: string) {
     // Home has already stored the current trip, so it opens offline too.
     initialData: currentTrip?.id === id ? currentTrip : undefined,
     initialDataUpdatedAt: currentTripState?.dataUpdatedAt,
+    meta: PERSISTED,
+  });
+}
+
+export function useTripTransactions(id: string) {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: queryKeys.transactions({ tripId: id }),
+    queryFn: ({ pageParam: cursor }) =>
+      unwrapResponse(
+        api.GET('/trips/{id}/transactions', {
+          params: { path: { id }, query: { cursor } },
+        })
+      ),
+    meta: PERSISTED,
+  });
+}
+
+export function useTripWrapUp(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.tripWrapUp(id),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/trips/{id}/wrap-up', { params: { path: { id } } })
+      ),
     meta: PERSISTED,
   });
 }

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {
   CURSOR_PAGINATION,
   PERSISTED,
@@ -6,6 +11,8 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
+import type { Schemas } from '../../../api';
+import { HOME_CURRENCY } from '../../../utils/currencies';
 
 /** The user's trips, latest end date first. */
 export function useTrips() {
@@ -26,5 +33,56 @@ export function useCurrentTrip() {
     queryKey: queryKeys.currentTrip,
     queryFn: async () => (await unwrapResponse(api.GET('/trips/current'))).trip,
     meta: PERSISTED,
+  });
+}
+
+/** Returns the foreign currency of the trip under way, or undefined if there is none. */
+export function useTripCurrency(): string | undefined {
+  const trip = useCurrentTrip().data;
+  if (trip?.state !== 'active') {
+    return undefined;
+  }
+  // On a trip to several countries, the allowance is in the latest purchase's currency.
+  const currency =
+    trip.dailyAllowance?.localCurrency ?? trip.destinations[0]?.currency;
+  return currency && currency !== HOME_CURRENCY ? currency : undefined;
+}
+
+export function useTripFormOptions() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.tripFormOptions,
+    queryFn: () => unwrapResponse(api.GET('/trips/options')),
+    staleTime: 'static',
+  });
+}
+
+/** Creates a trip, or replaces the whole trip `id`. */
+export function useSaveTrip(id: string | undefined) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Schemas['SaveTripRequest']) =>
+      id === undefined
+        ? unwrapResponse(api.POST('/trips', { body }))
+        : unwrapResponse(
+            api.PUT('/trips/{id}', { params: { path: { id } }, body })
+          ),
+    onSuccess(trip) {
+      queryClient.setQueryData(queryKeys.trip(trip.id), trip);
+      queryClient.invalidateQueries();
+    },
+  });
+}
+
+export function useDeleteTrip() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) =>
+      unwrapResponse(api.DELETE('/trips/{id}', { params: { path: { id } } })),
+    onSuccess() {
+      queryClient.invalidateQueries();
+    },
   });
 }

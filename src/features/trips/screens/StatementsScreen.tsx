@@ -6,7 +6,7 @@ import { ExportButton } from '../components/ExportButton';
 import { FormatPicker } from '../components/FormatPicker';
 import { PeriodPicker } from '../components/PeriodPicker';
 import { StatementContents } from '../components/StatementContents';
-import { useIsExporting } from '../hooks/useExportStatement';
+import { useIsExporting } from '../hooks/useStatements';
 import { useStatementPeriod } from '../hooks/useStatementPeriod';
 import type { StatementFormat } from '../types';
 

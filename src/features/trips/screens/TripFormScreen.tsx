@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent, Screen, useToast } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { TripForm } from '../components/TripForm';
-import { useTripFormOptions } from '../hooks/useTripFormOptions';
+import { useTripFormOptions } from '../hooks/useTrips';
 import type { Trip } from '../types';
 
 export function TripFormScreen({

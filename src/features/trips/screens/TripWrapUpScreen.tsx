@@ -3,8 +3,7 @@ import { QueryContent, Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { WrapUpChecklist } from '../components/WrapUpChecklist';
 import { WrapUpSummary } from '../components/WrapUpSummary';
-import { useTrip } from '../hooks/useTrip';
-import { useTripWrapUp } from '../hooks/useTripWrapUp';
+import { useTrip, useTripWrapUp } from '../hooks/useTrip';
 
 export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
   const { t } = useTranslation('trips');

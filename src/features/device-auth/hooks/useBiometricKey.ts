@@ -21,3 +21,12 @@ export function useEnableBiometrics() {
     onError: deleteEnrolment,
   });
 }
+
+export function useDisableBiometrics() {
+  const api = useApi();
+  const { deleteEnrolment } = useEnrolmentStore();
+  return useMutation({
+    mutationFn: () => unwrapResponse(api.DELETE('/me/biometric-key')),
+    onSuccess: deleteEnrolment,
+  });
+}

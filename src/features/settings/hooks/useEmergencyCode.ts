@@ -1,6 +1,16 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, unwrapResponse, useApi } from '../../../api';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import { useStepUp } from '../../device-auth';
+
+/** The status never includes the code. */
+export function useEmergencyCodeStatus() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.emergencyCodeStatus,
+    queryFn: () => unwrapResponse(api.GET('/me/emergency-code')),
+    meta: PERSISTED,
+  });
+}
 
 /** The code exists only in the mutation's `data`, which is discarded when its screen closes. */
 export function useIssueEmergencyCode() {

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import {
   CURSOR_PAGINATION,
   PERSISTED,
@@ -6,6 +6,23 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
+import type { Schemas } from '../../../api';
+
+export type CashbackSummary = Omit<
+  Schemas['CashbackPage'],
+  'nextCursor' | 'results'
+>;
+
+/** The user's cash back totals, with the rate and the eligible categories. */
+export function useCashbackSummary() {
+  const api = useApi();
+  return useQuery<CashbackSummary>({
+    queryKey: queryKeys.cashbackSummary,
+    queryFn: () =>
+      unwrapResponse(api.GET('/cashback', { params: { query: { limit: 1 } } })),
+    meta: PERSISTED,
+  });
+}
 
 export const CASHBACK_FILTERS = ['all', 'pending', 'paid'] as const;
 

@@ -9,3 +9,11 @@ export function useRequestPasswordReset() {
       unwrapResponse(api.POST('/auth/password-reset', { body })),
   });
 }
+
+export function useResetPassword() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body: Schemas['ResetPasswordRequest']) =>
+      unwrapResponse(api.POST('/auth/password-reset/confirm', { body })),
+  });
+}

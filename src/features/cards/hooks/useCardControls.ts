@@ -1,8 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { unwrapResponse, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import { useCardCache } from './useCards';
+
+export function useUpdateCardControls(cardId: string) {
+  const api = useApi();
+  const { storeCard } = useCardCache();
+  return useMutation({
+    // Each response lists every control, so updates run one at a time and the last is current.
+    scope: { id: `cardControls:${cardId}` },
+    mutationFn: (body: Schemas['PatchedUpdateCardControlsRequest']) =>
+      unwrapResponse(
+        api.PATCH('/cards/{id}/controls', {
+          params: { path: { id: cardId } },
+          body,
+        })
+      ),
+    onSuccess: storeCard,
+  });
+}
 
 /**
  * Lets one payment with dynamic currency conversion (DCC) pass a card's block, and reports
