@@ -124,10 +124,11 @@ def other_records(other_api, biometric_key):
     return UserRecords(other_api, biometric_key)
 
 
-def call_operation(records, operation_id, **id_overrides):
+def call_operation(records, operation_id, omitted_name=None, **id_overrides):
     operation = OPERATIONS[operation_id]
     ids = {name: getattr(records, source) for name, source in ID_SOURCES[operation_id].items()}
     fields = OTHER_FIELDS.get(operation_id, {}) | ids | id_overrides
+    fields.pop(omitted_name, None)
     send_request = getattr(records.api, operation.method)
     headers = {"Idempotency-Key": str(uuid.uuid4())}
     return send_request(operation.path.format_map(fields), fields, headers=headers)
@@ -161,3 +162,12 @@ def test_id_of_another_user_is_rejected(records, other_records, operation_id, id
 
     expected_error = ERRORS_BY_ID_NAME.get(id_name, (404, "not_found"))
     assert (response.status_code, response.json()["code"]) == expected_error
+
+
+@pytest.mark.parametrize(
+    "operation_id", [key for key, sources in ID_SOURCES.items() if "stepUpProof" in sources]
+)
+def test_missing_step_up_proof_is_rejected(records, operation_id):
+    response = call_operation(records, operation_id, omitted_name="stepUpProof")
+
+    assert response.json()["code"] == "step_up_required"
