@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 import { getButton } from '../support/app';
 import { BANK_PAYEE, sendMoney } from '../support/payments';
@@ -7,6 +6,7 @@ import {
   PARIS_HOTEL,
   TOKYO_ATM,
   TOKYO_TRAIN,
+  createEventSender,
   updateCardControls,
 } from '../support/purchases';
 import {
@@ -18,12 +18,14 @@ import {
 } from '../support/screenshots';
 import { openAppAsSeededMainUser } from '../support/seededUsers';
 import {
+  PARIS_DINNER,
   callApi,
   callServer,
   createUser,
   payWithCard,
   sendCardEvent,
 } from '../support/server';
+import { swapOnOtherDevice } from '../support/swaps';
 import { captureDetail, openHistory } from '../support/transactions';
 
 // The server's fake bank returns every payout to this account.
@@ -55,9 +57,9 @@ test('transaction detail of purchases', async ({ page }) => {
     type: 'refund',
     authorizationRef,
   });
-  const releasedHold = { authorizationRef: randomUUID() };
-  await sendCardEvent(user, releasedHold);
-  await sendCardEvent(user, { ...releasedHold, type: 'reversal' });
+  const sendDinnerEvent = createEventSender(user, PARIS_DINNER);
+  await sendDinnerEvent('authorization');
+  await sendDinnerEvent('reversal');
   await openHistory(page, user);
 
   await captureDetail(page, /^Chez Margot \d/, 'settled');
@@ -75,17 +77,9 @@ test('transaction detail of purchases that used several wallets', async ({
   const user = await createUser({
     balances: { AUD: '40', EUR: '30', JPY: '86400' },
   });
-  const tippedDinner = { authorizationRef: randomUUID() };
-  await sendCardEvent(user, {
-    ...tippedDinner,
-    localAmount: '30.00',
-    billingAmount: '49.50',
-  });
-  await sendCardEvent(user, {
-    ...tippedDinner,
-    type: 'capture',
-    isFinal: true,
-  });
+  const sendDinnerEvent = createEventSender(user, PARIS_DINNER);
+  await sendDinnerEvent('authorization', '30.00');
+  await sendDinnerEvent('capture');
   await updateCardControls(user, { usesOtherWallets: true });
   await payWithCard(user, PARIS_HOTEL);
   await openHistory(page, user);
@@ -124,12 +118,7 @@ test('transaction detail of transfers', async ({ page }) => {
     amount: '900',
     fundingCardId: user.fundingCardId,
   });
-  const quote = await callApi(user, 'POST', '/quotes', {
-    fromCurrency: 'AUD',
-    toCurrency: 'EUR',
-    sellAmount: '500',
-  });
-  await callApi(user, 'POST', '/swaps', { quoteId: quote.id });
+  await swapOnOtherDevice(user, { toCurrency: 'EUR', sellAmount: '500' });
   await sendMoney(user, otherUser);
   await sendMoney(otherUser, user);
   await sendToBank(user);

@@ -1,10 +1,11 @@
 import { callApi, callServer } from './server';
 
-export async function swapOnOtherDevice(user) {
+export async function swapOnOtherDevice(user, fields = {}) {
   const quote = await callApi(user, 'POST', '/quotes', {
     fromCurrency: 'AUD',
     toCurrency: 'USD',
     sellAmount: '1',
+    ...fields,
   });
   await callApi(user, 'POST', '/swaps', { quoteId: quote.id });
 }

@@ -68,11 +68,14 @@ test('a throttled quote is explained and can be requested again', async () => {
   expect(screen.getByRole('button', { name: 'Refresh rate' })).toBeEnabled();
 });
 
-test('a swap above the daily cap is explained and keeps its amount', async () => {
-  await openSwapWithRejection('/swaps', 422, 'cap_exceeded');
+test.each(['cap_exceeded', 'insufficient_funds'])(
+  'a swap rejected with %s is explained and keeps its amount',
+  async (code) => {
+    await openSwapWithRejection('/swaps', 422, code);
 
-  await pressButton('Confirm');
+    await pressButton('Confirm');
 
-  expect(screen.getByText(SERVER_MESSAGE)).toBeVisible();
-  expect(screen.getByLabelText('You swap')).toHaveDisplayValue('50.00');
-});
+    expect(screen.getByText(SERVER_MESSAGE)).toBeVisible();
+    expect(screen.getByLabelText('You swap')).toHaveDisplayValue('50.00');
+  }
+);
