@@ -136,7 +136,7 @@ class RateRules(BaseMachine):
         return quote
 
     def _choose_plausible_rates(self) -> Rates:
-        """Any two results for the same `base_rates` are within 10% of each other."""
-        percent = self.generator.randint(96, 104)
+        """Any two results for the same `base_rates` differ by less than half of a jump."""
+        percent = self.generator.randint(98, 102)
         rates = {code: round(rate * percent / 100, 8) for code, rate in self.base_rates.items()}
         return rates | {"AUD": Decimal(1)}
