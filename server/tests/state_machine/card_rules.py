@@ -6,7 +6,7 @@ from decimal import Decimal
 
 import pytest
 
-from tests.state_machine.accounts import Account
+from tests.state_machine.accounts import Account, CardControls
 from tests.state_machine.amounts import ROUNDING_TOLERANCE_AUD, Rates, convert_to_aud
 from tests.state_machine.deliveries import Delivery, classify_delivery
 from tests.state_machine.event_properties import EVENT_PROPERTIES
@@ -43,6 +43,10 @@ class CardRules(BaseMachine):
         self.purchases: list[tuple[Account, PurchaseLog]] = []
         # Each has the event as it was sent, also after a partial approval.
         self.deliveries: list[Delivery] = []
+        # Funding swaps are rare unless this control is on while every wallet still has funds.
+        account = self.accounts[0]
+        account.controls = CardControls(uses_other_wallets=True)
+        account.driver.set_card_controls(account.controls)
 
     def set_card_controls(self):
         account = self.choose_account()
