@@ -80,10 +80,10 @@ def get_allocation(purchase: Purchase) -> Allocation:
 def find_paying_currency(purchase: Purchase | None, totals: PurchaseTotals) -> str | None:
     """Return the currency of the wallet that `purchase` keeps, or None if it must choose one.
 
-    It chooses again once it has nothing in its wallet, or if a foreign wallet no longer has its
+    It chooses again once it holds and debits nothing, or if a foreign wallet no longer has its
     currency, as when a hotel holds EUR and then charges in AUD.
     """
-    if purchase is None or get_allocation(purchase).wallet_amount == 0:
+    if purchase is None or get_allocation(purchase).total_amount == 0:
         return None
     currency = purchase.transaction.currency
     return currency if currency in (HOME_CURRENCY, totals.local_currency) else None

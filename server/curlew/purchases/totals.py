@@ -122,8 +122,8 @@ class PurchaseTotals:
     def _apply_capture(self, amount: CardAmount, *, is_final: bool) -> None:
         excess_local = self._lower_hold(amount.local)
         self.released_local = max(self.released_local - excess_local, ZERO)
-        self.used_local += amount.local
         self.captures += amount
+        self.used_local = min(self.used_local + amount.local, self.captured.local)
         if is_final:
             self._release_hold()
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from decimal import Decimal
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -86,8 +87,10 @@ def _update_dates(purchase: Purchase, totals: PurchaseTotals, cause: IssuerEvent
 
 def _get_credit_details(records: PurchaseRecords, cause: IssuerEvent | None) -> dict[str, Any]:
     """Return the Transaction fields of new refund rows."""
-    source = records.purchase.transaction if records.purchase else records.events[0]
-    details = get_merchant_details(source)
+    if records.purchase is None:
+        details = get_merchant_details(max(records.events, key=attrgetter("created_at")))
+    else:
+        details = get_merchant_details(records.purchase.transaction)
     if cause is not None and cause.type in MATCHED_TYPES:
         details["created_at"] = cause.listed_at
     return details

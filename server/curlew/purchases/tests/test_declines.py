@@ -1,7 +1,10 @@
 """The issuer's own declines, and what a declined purchase says about a retry."""
 
+from datetime import timedelta
+
 import pytest
 
+from curlew.purchases.tasks import release_expired_holds
 from curlew.purchases.tests.helpers import build_decline, get_balance_and_hold, list_rows
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator
@@ -54,6 +57,17 @@ def test_refund_of_a_voided_request_counts_as_unmatched(purchase, user):
     decline_last_request(purchase, "100", request_id="request")
 
     assert get_balance_and_hold(user) == (300, 0)
+
+
+def test_refund_of_a_voided_request_names_its_merchant_after_a_hold_timeout(purchase, user, clock):
+    purchase.send_event("authorization", "100")
+    clock.shift(timedelta(days=10))
+    release_expired_holds()
+    decline_last_request(purchase, "100")
+
+    purchase.send_event("refund", "100")
+
+    assert user.transactions.get(kind="refund").merchant_name == "Brunswick Books"
 
 
 def test_issuer_decline_does_not_void_a_capture(purchase, user):

@@ -59,6 +59,15 @@ def test_reversed_capture_does_not_cover_a_later_authorization(purchase, user):
     assert get_balance_and_hold(user) == (150, 50)
 
 
+def test_capture_covers_only_what_an_earlier_reversal_leaves_of_it(purchase, user):
+    purchase.send_event("capture_reversal", "50", occurred_at=build_time(hours=-3))
+    purchase.send_event("capture", "100", occurred_at=build_time(hours=-2))
+
+    purchase.send_event("authorization", "100", occurred_at=build_time(hours=-1))
+
+    assert get_balance_and_hold(user) == (100, 50)
+
+
 def test_expiry_dated_in_the_future_does_not_free_later_holds(purchase, user):
     purchase.send_event("authorization", "100")
     purchase.send_event("expiry", "100", occurred_at=build_time(days=365))

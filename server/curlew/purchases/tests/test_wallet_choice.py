@@ -102,6 +102,14 @@ def test_extra_charge_in_aud_leaves_the_euros_that_have_paid(paris_purchase, use
     assert get_nonzero_balances(user) == {"AUD": "190", "EUR": "20"}
 
 
+def test_increment_needs_only_its_own_amount_if_aud_has_paid_the_rest(paris_purchase, user):
+    fund_wallet(user, "100", "EUR")
+    paris_purchase.send_event("authorization", "100")
+    paris_purchase.send_event("capture", "165", local_currency="AUD", rate="1", is_final=False)
+
+    assert paris_purchase.send_event("increment", "10")["approved"]
+
+
 def test_tiny_foreign_charge_sets_no_rate_for_a_large_one_in_aud(card, user):
     fund_wallet(user, "100000", "IDR")
     purchase = PurchaseSimulator(card, "IDR", "0.0001")
