@@ -5,6 +5,6 @@ const serverDirectory = path.join(__dirname, 'server', path.sep);
 const escapedServerDirectory = serverDirectory.replace(/\W/g, '\\$&');
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  // The server's virtual environment holds thousands of files that Metro would watch.
+  // The server's virtual environment contains thousands of files that Metro would watch.
   resolver: { blockList: [new RegExp(`^${escapedServerDirectory}`)] },
 });

@@ -32,9 +32,9 @@ class Funding:
 def find_smallest_amount(
     predicate: Callable[[Decimal], bool], *, unit: Decimal, max_amount: Decimal
 ) -> Decimal:
-    """Return the first multiple of `unit` from which `predicate` holds, by bisection.
+    """Return the first multiple of `unit` from which `predicate` is true, by bisection.
 
-    If it holds for none up to `max_amount`, return the next multiple.
+    If it is true for none up to `max_amount`, return the next multiple.
     """
     unit_counts = range(int(max_amount / unit) + 1)
     return unit * bisect_left(unit_counts, True, key=lambda count: predicate(unit * count))

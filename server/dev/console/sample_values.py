@@ -29,7 +29,7 @@ SAMPLE_VALUES: dict[str, Any] = {
         "Declines": SampleCard.DECLINED,
         "Insufficient funds": SampleCard.INSUFFICIENT_FUNDS,
         "Charges, times out": SampleCard.TIMEOUT_AFTER_CHARGE,
-        "Credit card, refused": SampleCard.CREDIT,
+        "Credit card, rejected": SampleCard.CREDIT,
         "Incorrect CVV": INCORRECT_CVV,
     },
     "bank_accounts": {

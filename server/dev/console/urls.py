@@ -14,7 +14,7 @@ ACTION_FORMS = {
 app_name = "console"
 urlpatterns = [
     path("", views.show_console, name="page"),
-    path("console/live-fragments", views.show_live_fragments, name="live-fragments"),
+    path("console/polled-fragments", views.show_polled_fragments, name="polled-fragments"),
     *(
         path(f"console/{name}", views.submit_action, {"form_class": form_class}, name=name)
         for name, form_class in ACTION_FORMS.items()

@@ -23,7 +23,7 @@ from dev.seeds.operator import generate_operator_code
 SUGGESTED_EMAIL_COUNT = 50
 
 
-def _get_live_context() -> dict[str, Any]:
+def _get_polled_context() -> dict[str, Any]:
     return {"inbox_items": list_inbox_items(), "operator_code": generate_operator_code()}
 
 
@@ -32,7 +32,7 @@ def show_console(request: HttpRequest) -> HttpResponse:
     cardholders = list_cardholders()
     context = {
         **SAMPLE_VALUES,
-        **_get_live_context(),
+        **_get_polled_context(),
         "suggested_emails": cardholders.values_list("email", flat=True)[:SUGGESTED_EMAIL_COUNT],
         "sample_purchases": SAMPLE_PURCHASES,
         "event_types": EventType.choices,
@@ -50,8 +50,8 @@ def show_console(request: HttpRequest) -> HttpResponse:
 
 
 @require_GET
-def show_live_fragments(request: HttpRequest) -> HttpResponse:
-    return render(request, "console/live_fragments.html", _get_live_context())
+def show_polled_fragments(request: HttpRequest) -> HttpResponse:
+    return render(request, "console/polled_fragments.html", _get_polled_context())
 
 
 @require_POST

@@ -187,7 +187,7 @@ def test_page_reports_an_unknown_cardholder(client):
 def test_inbox_highlights_a_one_time_code(client):
     SentMessage.objects.create(channel="sms", recipient="+61491570006", body="Your code is 042137.")
 
-    assert '"one-time-code">042137<' in client.get("/dev/console/live-fragments").text
+    assert '"one-time-code">042137<' in client.get("/dev/console/polled-fragments").text
 
 
 def test_card_events_endpoint_returns_the_webhooks_response(anonymous_api, account):

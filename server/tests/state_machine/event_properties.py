@@ -1,4 +1,4 @@
-"""What holds for each card event that the webhook acknowledges."""
+"""What must be true of each card event that the webhook acknowledges."""
 
 from decimal import Decimal
 

@@ -120,7 +120,7 @@ class BaseMachine:
     def finish_step(
         self, name: str, outcome: str, *inputs: object, quoted_rates: Rates | None = None
     ) -> None:
-        """Observe every account after an action, and check what holds for any action."""
+        """Observe every account after an action, and check what must be true of any action."""
         self.trace.append(f"{name}({', '.join(map(str, inputs))}): {outcome}")
         self.step_counts[name, outcome] += 1
         for account in self.accounts:

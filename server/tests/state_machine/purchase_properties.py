@@ -1,4 +1,4 @@
-"""What holds for a purchase after every step. `snapshot` has only that merchant's records."""
+"""What must be true of a purchase after every step. `snapshot` has only that merchant's records."""
 
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal

@@ -64,7 +64,7 @@ def run_example(drivers, generator):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_money_properties_hold_after_every_step(pytestconfig):
+def test_money_properties_pass_after_every_step(pytestconfig):
     drivers = [UserDriver(name, balances) for name, balances in OPENING_BALANCES_BY_NAME.items()]
     generator = InputGenerator(pytestconfig.getoption("seed"))
     step_counts, case_counts = Counter(), Counter()

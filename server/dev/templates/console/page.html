@@ -8,7 +8,7 @@
     <link rel="icon" href="{% static 'core/logo.svg' %}">
     <link rel="stylesheet" href="{% static 'console/base.css' %}">
     <link rel="stylesheet" href="{% static 'console/sections.css' %}">
-    <script defer src="{% static 'console/live-fragments.js' %}" data-url="{% url 'console:live-fragments' %}"></script>
+    <script defer src="{% static 'console/polled-fragments.js' %}" data-url="{% url 'console:polled-fragments' %}"></script>
   </head>
   <body>
     <header class="row">

@@ -8,7 +8,7 @@ from curlew.back_office.ledger_verification import find_ledger_violations
 class Command(BaseCommand):
     help = (
         "Check that each currency sums to zero, each wallet equals its postings, and held amounts "
-        "equal open authorizations. Safe on a live database."
+        "equal open authorizations. Safe while the server runs."
     )
 
     def handle(self, *args: Any, **options: Any) -> None:
