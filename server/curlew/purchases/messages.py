@@ -73,12 +73,12 @@ def describe_decline(purchase: Purchase) -> Message:
     return Message(purchase.transaction, f"Declined: {describe_purchase(purchase)}", body)
 
 
-def _describe_debit(purchase: Purchase, title: str, sentence: str) -> Message:
+def _describe_debit(purchase: Purchase, before: Allocation, title: str, sentence: str) -> Message:
     sentences = [sentence]
     swaps = purchase.funding_swaps.select_related("transaction").order_by("created_at")
     if sales := [format_money(swap.sell_amount, swap.transaction.currency) for swap in swaps]:
         sentences.append(f"We swapped {' and '.join(sales)} to cover it.")
-    if purchase.is_partially_approved:
+    if purchase.is_partially_approved and not before.charged_by_currency:
         sentences.append(PARTIAL_APPROVAL_ADVICE)
     if purchase.is_dcc:
         sentences.append(DCC_ADVICE)
@@ -100,15 +100,15 @@ def describe_charge_change(purchase: Purchase, before: Allocation) -> list[Messa
     if _list_increases(before.debited_by_currency, after.debited_by_currency):
         payment = f"Paid {_describe_wallet_amounts(after.debited_by_currency, 'from')}."
         if not before.held_by_currency or after.held_by_currency:
-            return [_describe_debit(purchase, summary, payment)]
+            return [_describe_debit(purchase, before, summary, payment)]
         hold = _describe_wallet_amounts(before.charged_by_currency, "in")
         body = f"{payment} The hold was {hold}."
-        return [_describe_debit(purchase, f"Final charge: {summary}", body)]
+        return [_describe_debit(purchase, before, f"Final charge: {summary}", body)]
 
     if _list_increases(before.charged_by_currency, after.charged_by_currency):
         hold = _describe_wallet_amounts(after.held_by_currency, "is on hold in")
         title = f"Hold raised: {transaction.merchant_name}" if before.held_by_currency else summary
-        return [_describe_debit(purchase, title, f"{hold}.")]
+        return [_describe_debit(purchase, before, title, f"{hold}.")]
 
     returned = _list_increases(after.charged_by_currency, before.charged_by_currency)
     is_reversal = after.debited_by_currency != before.debited_by_currency

@@ -1,5 +1,6 @@
 """What must be true of each card event that the webhook acknowledges."""
 
+from collections import defaultdict
 from decimal import Decimal
 
 from tests.state_machine.accounts import DailyTotals, get_sydney_date
@@ -130,12 +131,12 @@ def check_debit_stays_in_its_wallet(delivery: Delivery) -> None:
     """No wallet pays more than the event's amount, as it would if an earlier debit moved to it."""
     event, log = delivery.event, delivery.log
     if event.type != "decline" and log.has_one_purchase() and not log.is_overtaken(event):
-        max_debit_aud = event.billing_amount + delivery.tolerance_aud
+        max_debits_aud = defaultdict(lambda: event.billing_amount + delivery.tolerance_aud)
         if len({other.local_currency for other in log.approved_events}) > 1:
             # The exception: a currency with under a tenth of the billed total is paid from AUD.
-            max_debit_aud += (delivery.prior_debit_aud + event.billing_amount) / 10
+            max_debits_aud["AUD"] += (delivery.prior_debit_aud + event.billing_amount) / 10
         for currency, change in delivery.account.compute_row_change("card_purchase").items():
-            assert -change / delivery.rates[currency] <= max_debit_aud
+            assert -change / delivery.rates[currency] <= max_debits_aud[currency]
 
 
 def check_reversal_returns_money(delivery: Delivery) -> None:

@@ -114,3 +114,11 @@ def test_partial_approval_says_that_only_a_part_was_covered(purchase, user):
     purchase.send_event("purchase", "250", allows_partial_approval=True)
 
     assert "only part of what they asked for" in user.notifications.get().body
+
+
+def test_final_charge_does_not_repeat_the_partial_approval(purchase, user):
+    purchase.send_event("authorization", "250", allows_partial_approval=True)
+
+    purchase.send_event("capture", "40")
+
+    assert "only part" not in list_messages(user)[-1][1]
