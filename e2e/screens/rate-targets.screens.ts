@@ -32,12 +32,12 @@ test('rate targets', async ({ page, context }) => {
   await captureScreen(page, 'rate-targets-form-error');
   await getButton(page, '+2%').click();
   await page.getByRole('switch').click();
-  await getField(page, 'Amount to swap').fill('99000');
+  await getField(page, 'Amount to swap').fill('49000');
   await captureScreen(page, 'rate-targets-form-swap');
 
   await createRateTarget(user);
   await createRateTarget(user, { sellAmount: '500' });
-  await createRateTarget(user, { sellAmount: '500000' });
+  await createRateTarget(user, { sellAmount: '50000' });
   await reachRateTargets(user);
   await createRateTarget(user);
   await getButton(page, 'Set target').click();
