@@ -4811,6 +4811,26 @@ components:
           format: uuid
           readOnly: true
           nullable: true
+        resources:
+          type: array
+          items:
+            enum:
+            - account
+            - security
+            - ledger
+            - funding_cards
+            - cards
+            - payment_approvals
+            - payees
+            - splits
+            - notifications
+            - card_program
+            - offers
+            - trips
+            - rate_targets
+            type: string
+          readOnly: true
+          description: What changed with this notification.
         readAt:
           type: string
           format: date-time
@@ -4826,6 +4846,7 @@ components:
       - createdAt
       - id
       - readAt
+      - resources
       - subjectId
       - subjectType
       - title

@@ -21,5 +21,7 @@ export {
 export type { CursorPage } from './pagination';
 export { PERSISTED } from './queryCache';
 export { queryKeys } from './queryKeys';
+export { invalidateResources } from './resources';
+export type { Resource } from './resources';
 export type { Session } from './session';
 export type { Schemas, WalletCurrency } from './types';

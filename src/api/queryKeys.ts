@@ -1,4 +1,4 @@
-/** The first element of a key names its resource, so `[resource]` matches all its queries. */
+/** The first element of a key is the query's name, which has a row in resources.ts. */
 export const queryKeys = {
   // Account
   currentUser: ['currentUser'],
@@ -29,7 +29,6 @@ export const queryKeys = {
 
   // Transactions
   transactions: (filters: object) => ['transactions', filters],
-  transactionDetails: ['transaction'],
   transaction: (transactionId: string) => ['transaction', transactionId],
   holds: (walletId: string) => ['holds', walletId],
 

@@ -8,6 +8,7 @@ from django.utils import timezone
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.core.errors import InvalidFieldError, InvalidStateError
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.splits.services import attach_invited_shares
 from curlew.users.errors import CodeRequestEndedError
@@ -46,7 +47,7 @@ def change_address(
             subject="Your home address was changed",
             description="The home address on your Curlew account was changed.",
         )
-        publish_account_change(user_id=user.id)
+        publish_account_change(user_id=user.id, resources=[Resource.ACCOUNT])
     return user
 
 
@@ -85,7 +86,7 @@ def confirm_email_change(*, user: User, code_id: UUID, code: str) -> User:
             subject="Your email address was changed",
             description=f"Your Curlew account now uses {user.email} instead of this address.",
         )
-        publish_account_change(user_id=user.id)
+        publish_account_change(user_id=user.id, resources=[Resource.ACCOUNT])
     return user
 
 
@@ -124,7 +125,7 @@ def _release_mobile(former_owner: User) -> None:
             "changed. You can confirm your current number in the app."
         ),
     )
-    publish_account_change(user_id=former_owner.id)
+    publish_account_change(user_id=former_owner.id, resources=[Resource.ACCOUNT])
 
 
 def _assign_mobile(user: User, mobile: str) -> None:
@@ -142,7 +143,7 @@ def _assign_mobile(user: User, mobile: str) -> None:
     except IntegrityError as error:
         # Another account confirmed `mobile` concurrently. The rollback keeps the code for a retry.
         raise InvalidStateError("We couldn't confirm that number. Try the code again.") from error
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.ACCOUNT])
 
 
 @sensitive_variables()

@@ -7,6 +7,7 @@ from django.views.decorators.debug import sensitive_variables
 
 from curlew.account_security.errors import BiometricSignInUnavailableError
 from curlew.core.errors import NotFoundError
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.users.devices import (
     IssuedLogin,
@@ -27,7 +28,7 @@ def remove_device(*, login: DeviceLogin, device_id: UUID) -> None:
     if not devices.exists():
         raise NotFoundError
     revoke_devices(devices)
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.SECURITY])
 
 
 @sensitive_variables()

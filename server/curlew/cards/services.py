@@ -16,6 +16,7 @@ from curlew.cards.selectors import list_uncancelled_cards
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.card_issuer import get_card_issuer
 from curlew.gateways.http_client import PartnerUnavailableError
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.outbox.services import enqueue_call
 from curlew.users.guards import lock_user
@@ -48,7 +49,7 @@ def _update_card(card: Card, **changes: Any) -> None:
     for field_name, value in changes.items():
         setattr(card, field_name, value)
     card.save(update_fields=changes.keys())
-    publish_account_change(user_id=card.user_id)
+    publish_account_change(user_id=card.user_id, resources=[Resource.CARDS])
 
 
 @atomic
@@ -69,7 +70,7 @@ def unfreeze_card(*, card: Card) -> None:
 def freeze_all_cards(*, user: User) -> None:
     lock_user(user.id)
     user.cards.filter(state=CardState.ACTIVE).update(state=CardState.FROZEN)
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.CARDS])
 
 
 @atomic

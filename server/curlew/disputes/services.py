@@ -9,6 +9,7 @@ from curlew.disputes.errors import AlreadyDisputedError, NotDisputableError
 from curlew.disputes.models import Dispute, DisputeState
 from curlew.disputes.selectors import has_dispute, is_disputable
 from curlew.ledger.notifications import notify_about_transaction
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.purchases.messages import describe_credits
 from curlew.purchases.models import Purchase
@@ -29,7 +30,7 @@ def open_dispute(*, user: User, transaction_id: UUID, reason: str, note: str = "
 
     dispute = Dispute.objects.create(user=user, purchase=purchase, reason=reason, note=note)
     mark_purchase_disputed(purchase=purchase)
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.LEDGER])
     return dispute
 
 

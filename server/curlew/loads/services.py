@@ -23,7 +23,7 @@ from curlew.loads.limits import get_remaining_daily_amount
 from curlew.loads.models import FundingCard, Load, LoadState
 from curlew.loads.responses import store_load_response
 from curlew.loads.selectors import list_funding_cards
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.users.guards import lock_user, lock_verified_user
 from curlew.users.models import User
@@ -89,7 +89,7 @@ def _record_outcome(load: Load, outcome: Charge | Decline) -> bool:
         load.decline_reason = outcome.reason
     load.save(update_fields=["state", "charge_ref", "decline_reason", "transaction"])
     store_load_response(load=load)
-    publish_account_change(user_id=load.user_id)
+    publish_account_change(user_id=load.user_id, resources=[Resource.LEDGER])
     return True
 
 
@@ -99,7 +99,7 @@ def charge_load(*, load: Load) -> None:
         _record_outcome(load, outcome)
     else:
         # The user's other devices refetch `pendingCount` and warn against a second load.
-        publish_account_change(user_id=load.user_id)
+        publish_account_change(user_id=load.user_id, resources=[Resource.LEDGER])
 
 
 def retry_load(*, load: Load) -> None:

@@ -1,5 +1,6 @@
 """Delivers events to a user's signed-in devices. These functions run from the outbox."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -8,7 +9,7 @@ from django.utils import timezone
 
 from curlew.core.channel_groups import send_to_group
 from curlew.gateways.push import InvalidPushTokenError, PushMessage, get_push_gateway
-from curlew.notifications.models import MutedCategory, Notification, PushToken
+from curlew.notifications.models import MutedCategory, Notification, PushToken, Resource
 from curlew.notifications.serializers import NotificationSerializer
 from curlew.outbox.services import enqueue_call
 from curlew.users.logins import get_login_group_name
@@ -22,9 +23,9 @@ def _send_live_event(login_id: UUID, event: dict[str, Any]) -> None:
     send_to_group(get_login_group_name(login_id), {"type": "live.event", "event": event})
 
 
-def deliver_account_change(*, user_id: str) -> None:
+def deliver_account_change(*, user_id: str, resources: Sequence[str] = Resource.values) -> None:
     for login_id in DeviceLogin.objects.filter(user_id=user_id).values_list("id", flat=True):
-        _send_live_event(login_id, {"type": "account_changed"})
+        _send_live_event(login_id, {"type": "account_changed", "resources": resources})
 
 
 def deliver_notification(*, notification_id: str) -> None:

@@ -33,6 +33,40 @@ class SubjectType(models.TextChoices):
     SECURITY = "security"
 
 
+class Resource(models.TextChoices):
+    """A part of a user's data. A live event names those that the app must fetch again."""
+
+    ACCOUNT = "account"
+    SECURITY = "security"
+    # Wallets, holds, transactions, and what derives from them: limits, cash back and spending.
+    LEDGER = "ledger"
+    FUNDING_CARDS = "funding_cards"
+    CARDS = "cards"
+    PAYMENT_APPROVALS = "payment_approvals"
+    PAYEES = "payees"
+    SPLITS = "splits"
+    NOTIFICATIONS = "notifications"
+    CARD_PROGRAM = "card_program"
+    OFFERS = "offers"
+    TRIPS = "trips"
+    RATE_TARGETS = "rate_targets"
+
+
+# What a notification about each subject reports as changed, besides the inbox.
+SUBJECT_RESOURCES: dict[str, list[Resource]] = {
+    SubjectType.TRANSACTION: [Resource.LEDGER],
+    SubjectType.LOAD: [Resource.LEDGER],
+    SubjectType.CARD: [Resource.CARDS],
+    SubjectType.SPLIT: [Resource.SPLITS],
+    SubjectType.CASHBACK: [Resource.LEDGER],
+    SubjectType.STUDENT_ID: [Resource.CARD_PROGRAM],
+    SubjectType.CARD_PROGRAM: [Resource.CARD_PROGRAM],
+    SubjectType.RATE_TARGET: [Resource.RATE_TARGETS],
+    SubjectType.PAYMENT_APPROVAL: [Resource.PAYMENT_APPROVALS],
+    SubjectType.SECURITY: [Resource.ACCOUNT, Resource.SECURITY],
+}
+
+
 class Notification(BaseModel):
     user = models.ForeignKey(
         User, on_delete=models.CASCADE, related_name="notifications", db_index=False
@@ -51,6 +85,10 @@ class Notification(BaseModel):
             models.Index(fields=["user", "-created_at", "-id"], name="notification_inbox"),
             models.Index(fields=["user"], condition=Q(read_at=None), name="notification_unread"),
         ]
+
+    @property
+    def resources(self) -> list[Resource]:
+        return [Resource.NOTIFICATIONS, *SUBJECT_RESOURCES[self.subject_type]]
 
 
 class MutedCategory(BaseModel):

@@ -2,11 +2,16 @@ from rest_framework import serializers
 
 from curlew.core.pagination import PageSerializer
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
-from curlew.notifications.models import Notification, NotificationCategory
+from curlew.notifications.models import Notification, NotificationCategory, Resource
 from curlew.notifications.selectors import MAX_UNREAD_COUNT
 
 
 class NotificationSerializer(OutputSerializer):
+    resources = serializers.ListField(
+        child=serializers.ChoiceField(Resource.choices),
+        help_text="What changed with this notification.",
+    )
+
     class Meta:
         model = Notification
         fields = [
@@ -16,6 +21,7 @@ class NotificationSerializer(OutputSerializer):
             "body",
             "subject_type",
             "subject_id",
+            "resources",
             "read_at",
             "created_at",
         ]

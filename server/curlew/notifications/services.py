@@ -11,6 +11,7 @@ from curlew.notifications.models import (
     Notification,
     NotificationCategory,
     PushToken,
+    Resource,
     SubjectType,
 )
 from curlew.outbox.services import enqueue_call
@@ -41,20 +42,24 @@ def notify_user(
     enqueue_call(deliver_notification, notification_id=str(notification.id))
 
 
-def publish_account_change(*, user_id: UUID) -> None:
-    """After commit, send an `account_changed` event to each login of `user_id`."""
-    enqueue_call(deliver_account_change, user_id=str(user_id))
+def publish_account_change(*, user_id: UUID, resources: list[Resource]) -> None:
+    """After commit, tell each login of `user_id` that `resources` have changed."""
+    enqueue_call(deliver_account_change, user_id=str(user_id), resources=resources)
 
 
+@atomic
 def mark_notification_read(*, user: User, notification_id: UUID) -> None:
     notification = get_object_or_404(user.notifications, id=notification_id)
     if notification.read_at is None:
         notification.read_at = timezone.now()
         notification.save(update_fields=["read_at"])
+        publish_account_change(user_id=user.id, resources=[Resource.NOTIFICATIONS])
 
 
+@atomic
 def mark_all_notifications_read(*, user: User) -> None:
-    user.notifications.filter(read_at=None).update(read_at=timezone.now())
+    if user.notifications.filter(read_at=None).update(read_at=timezone.now()):
+        publish_account_change(user_id=user.id, resources=[Resource.NOTIFICATIONS])
 
 
 def set_category_muted(*, user: User, category: NotificationCategory, is_muted: bool) -> None:

@@ -10,7 +10,7 @@ from curlew.cards.guards import require_activated_card
 from curlew.cards.models import Card
 from curlew.core.money import format_money
 from curlew.gateways.card_issuer import get_card_issuer
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.outbox.services import enqueue_call
 from curlew.payment_approvals.errors import ApprovalAlreadyDecidedError, ApprovalExpiredError
@@ -102,7 +102,7 @@ def decide_approval(*, approval: PaymentApproval, decision: Decision) -> None:
         return
     _validate_decision(approval, decision)
     _record_decision(approval, decision)
-    publish_account_change(user_id=approval.card.user_id)
+    publish_account_change(user_id=approval.card.user_id, resources=[Resource.PAYMENT_APPROVALS])
 
 
 @sensitive_variables()

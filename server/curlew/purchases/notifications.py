@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from curlew.ledger.notifications import append_overdraft_advice, notify_about_transaction
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.purchases.messages import Message
 
@@ -14,4 +15,4 @@ def send_messages(user_id: UUID, messages: Sequence[Message]) -> None:
             body = append_overdraft_advice(body, user_id=user_id)
         notify_about_transaction(message.transaction, title=message.title, body=body)
     if not messages:
-        publish_account_change(user_id=user_id)
+        publish_account_change(user_id=user_id, resources=[Resource.LEDGER])

@@ -8,7 +8,7 @@ from django.utils import timezone
 from curlew.core.errors import CapExceededError, InvalidFieldError, InvalidStateError
 from curlew.core.money import format_money, round_down
 from curlew.ledger.journal import InsufficientFundsError
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.rate_targets.errors import TargetAlreadyMetError, TooManyTargetsError
 from curlew.rate_targets.models import RateTarget, RateTargetState
@@ -77,7 +77,7 @@ def create_rate_target(
     if sell_amount is not None:
         _validate_sell_amount(target, sell_amount)
     target.save()
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.RATE_TARGETS])
     return target
 
 
@@ -95,7 +95,7 @@ def cancel_rate_target(*, user: User, target_id: UUID) -> RateTarget:
     if target.state != RateTargetState.ACTIVE:
         raise InvalidStateError("That target has already been reached, so it can't be cancelled.")
     _end_target(target, RateTargetState.CANCELLED)
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.RATE_TARGETS])
     return target
 
 

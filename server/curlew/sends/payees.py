@@ -7,6 +7,7 @@ from django.db.transaction import atomic
 
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.bank_payouts import BankDetails
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.sends.errors import RecipientIsSelfError, RecipientNotFoundError, TooManyPayeesError
 from curlew.sends.models import Payee, PayeeKind
@@ -64,7 +65,7 @@ def _save_payee(user: User, payee: Payee) -> Payee:
         raise TooManyPayeesError
     payee.is_saved = True
     payee.save(update_fields=["is_saved"])
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.PAYEES])
     return payee
 
 
@@ -93,4 +94,4 @@ def remove_payee(*, user: User, payee_id: UUID) -> None:
     """Delete a saved or recent payee. The next payment to them counts as a first payment."""
     lock_user(user.id)
     get_payee(user=user, payee_id=payee_id).delete()
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.PAYEES])

@@ -13,6 +13,7 @@ from curlew.ledger.journal import InsufficientFundsError, build_wallet_posting, 
 from curlew.ledger.models import Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.rates.rate_table import get_indicative_rates
 from curlew.sends.errors import RecipientUnavailableError
@@ -167,7 +168,7 @@ def send_money(*, payee: Payee, order: PaymentOrder) -> Payment:
         payment = _send_to_bank(payee.user_id, payee.id, order)
     else:
         payment = _send_to_user(payee.user_id, payee.recipient_id, order)
-    publish_account_change(user_id=payee.user_id)
+    publish_account_change(user_id=payee.user_id, resources=[Resource.LEDGER, Resource.PAYEES])
     if payment.credit is not None:
         notify_money_received(payment.credit)
     return payment

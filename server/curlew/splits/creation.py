@@ -9,6 +9,7 @@ from django.shortcuts import get_object_or_404
 from curlew.core.errors import InvalidFieldError
 from curlew.core.rate_limits import RateLimit
 from curlew.ledger.models import TransactionKind, TransactionState
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.sends.payees import resolve_mobile
 from curlew.splits.allocation import ParticipantInput, allocate_custom_shares, allocate_equal_shares
@@ -95,5 +96,5 @@ def create_split(
         if not share.is_owner:
             notify_share_requested(share)
     send_invites(share for share in shares if share.participant_id is None)
-    publish_account_change(user_id=owner.id)
+    publish_account_change(user_id=owner.id, resources=[Resource.SPLITS])
     return split

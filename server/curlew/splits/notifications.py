@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from curlew.core.money import format_money
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.splits.models import BillSplit, SplitShare
 from curlew.users.models import User
@@ -73,4 +73,4 @@ def publish_split_change(split: BillSplit) -> None:
     """Send `account_changed` to the owner and every participant of `split`."""
     participant_ids = split.shares.exclude(participant=None).values_list("participant", flat=True)
     for user_id in {split.owner_id, *participant_ids}:
-        publish_account_change(user_id=user_id)
+        publish_account_change(user_id=user_id, resources=[Resource.SPLITS])

@@ -5,6 +5,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from curlew.core.errors import ThrottledError
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.splits.errors import ReminderTooSoonError
 from curlew.splits.invites import send_invites
@@ -39,5 +40,5 @@ def remind_participants(*, owner: User, split_id: UUID, share_id: UUID | None = 
     if not reminded_share_ids:
         raise ThrottledError("We can't send any more texts for now. Try again tomorrow.")
     split.shares.filter(id__in=reminded_share_ids).update(reminded_at=timezone.now())
-    publish_account_change(user_id=owner.id)
+    publish_account_change(user_id=owner.id, resources=[Resource.SPLITS])
     return reminded_share_ids

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from curlew.core.errors import InvalidStateError
 from curlew.core.rate_limits import RateLimit
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.students.errors import (
     StudentCardActiveError,
@@ -48,7 +48,7 @@ def choose_youth_card(*, user: User) -> User:
         raise YouthIneligibleError
     user.card_program = CardProgram.YOUTH
     user.save(update_fields=["card_program"])
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.CARD_PROGRAM])
     return user
 
 
@@ -68,7 +68,7 @@ def submit_student_id(
         expire_user_eligibility(user_id=user.id)
         if user.student_ids.filter(state=StudentIdState.PENDING).exists():
             raise StudentIdPendingError
-        publish_account_change(user_id=user.id)
+        publish_account_change(user_id=user.id, resources=[Resource.CARD_PROGRAM])
         return StudentId.objects.create(
             user=user,
             institution=institution,

@@ -13,6 +13,7 @@ from curlew.ledger.journal import build_system_posting, build_wallet_posting, po
 from curlew.ledger.models import Account, Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.rates.rate_table import get_tradable_rates
 from curlew.swaps.errors import (
@@ -147,5 +148,5 @@ def redeem_quote(*, user: User, quote_id: UUID) -> SwapTerms:
 def execute_quote(*, user: User, quote_id: UUID) -> Swap:
     lock_verified_user(user.id)
     swap = post_capped_swap(user_id=user.id, terms=redeem_quote(user=user, quote_id=quote_id))
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.LEDGER])
     return swap

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.db.transaction import atomic
 
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.trips.destinations import get_destination
 from curlew.trips.errors import NotAPurchaseError, TripOverlapError
@@ -44,7 +45,7 @@ def _save_trip(trip: Trip, details: TripDetails) -> Trip:
     trip.time_zone = details.time_zone or get_destination(details.countries[0]).default_time_zone
     _require_no_overlap(trip)
     trip.save()
-    publish_account_change(user_id=trip.user_id)
+    publish_account_change(user_id=trip.user_id, resources=[Resource.TRIPS])
     return trip
 
 
@@ -64,7 +65,7 @@ def update_trip(*, user: User, trip_id: UUID, details: TripDetails) -> Trip:
 def delete_trip(*, user: User, trip_id: UUID) -> None:
     lock_user(user.id)
     get_trip(user=user, trip_id=trip_id).delete()
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.TRIPS])
 
 
 @atomic
@@ -76,5 +77,5 @@ def assign_purchase(*, user: User, transaction_id: UUID, trip_id: UUID | None) -
         raise NotAPurchaseError
     trip = get_trip(user=user, trip_id=trip_id) if trip_id else None
     TripAssignment.objects.update_or_create(purchase=purchase, defaults={"trip": trip})
-    publish_account_change(user_id=user.id)
+    publish_account_change(user_id=user.id, resources=[Resource.TRIPS])
     return trip

@@ -10,6 +10,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from curlew.core.serializers import CamelCaseSerializer, parse_input
+from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.students.models import StudentId, StudentIdState
 from curlew.students.serializers import StudentIdSerializer, validate_valid_until
@@ -56,7 +57,7 @@ class StudentIdView(DevView):
         student_id.valid_until = valid_until
         student_id.save(update_fields=["valid_until"])
         expire_user_eligibility(user_id=user_id)
-        publish_account_change(user_id=user_id)
+        publish_account_change(user_id=user_id, resources=[Resource.CARD_PROGRAM])
         return Response(StudentIdSerializer(student_id).data)
 
 

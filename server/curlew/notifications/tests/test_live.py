@@ -73,9 +73,11 @@ async def test_account_change_reaches_every_device_of_the_user(open_socket, api,
     second_api = await run_and_deliver(create_api_client, user)
     sockets = [await open_socket(api), await open_socket(second_api)]
 
-    await run_and_deliver(publish_account_change, user_id=user.id)
+    await run_and_deliver(publish_account_change, user_id=user.id, resources=["ledger"])
 
-    assert [await socket.receive_event() for socket in sockets] == [{"type": "account_changed"}] * 2
+    assert [await socket.receive_event() for socket in sockets] == [
+        {"type": "account_changed", "resources": ["ledger"]}
+    ] * 2
 
 
 async def test_notification_arrives_as_the_inbox_lists_it(open_socket, api, user):

@@ -1,5 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { Schemas } from '../../../api';
 
 export type Card = Schemas['Card'] & {
@@ -37,7 +43,7 @@ export function useCard(cardId: string): Card | undefined {
   return useCards().data?.find(({ id }) => id === cardId);
 }
 
-/** Writes the responses of mutations to the `useCards` query, so they show with no refetch. */
+/** Writes the responses of mutations to the `useCards` query, so they show at once. */
 export function useCardCache() {
   const queryClient = useQueryClient();
 
@@ -49,7 +55,7 @@ export function useCardCache() {
     });
     queryClient.setQueryData<Card[]>(queryKeys.cards, update);
     // A declined purchase's `retry` depends on its card.
-    queryClient.invalidateQueries({ queryKey: queryKeys.transactionDetails });
+    invalidateResources(queryClient, ['cards']);
   }
 
   return {

@@ -1,5 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { Schemas } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import type { ContactDetail } from '../contactDetails';
@@ -51,7 +56,7 @@ export function useConfirmContact(contactKind: 'email' | 'mobile') {
     onSuccess(user) {
       queryClient.setQueryData(queryKeys.currentUser, user);
       // Confirming a mobile number also links the share requests that were sent to it.
-      queryClient.invalidateQueries();
+      invalidateResources(queryClient, ['splits']);
     },
   });
 }

@@ -1,6 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import { useToast } from '../../../components';
 import type { Split } from '../types';
 
@@ -23,7 +28,7 @@ function useSplitMutation<Variables>(
     onError: showErrorToast,
     // A rejection also refetches: it usually means that someone else changed the split first.
     onSettled() {
-      queryClient.invalidateQueries();
+      invalidateResources(queryClient, ['splits']);
     },
   });
 }

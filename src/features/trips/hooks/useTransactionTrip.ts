@@ -1,5 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 
 export function useTransactionTrip(transactionId: string) {
   const api = useApi();
@@ -27,7 +33,7 @@ export function useAssignTrip(transactionId: string) {
         queryKeys.transactionTrip(transactionId),
         membership
       );
-      queryClient.invalidateQueries();
+      invalidateResources(queryClient, ['trips']);
     },
   });
 }

@@ -7,6 +7,7 @@ import {
 import {
   CURSOR_PAGINATION,
   PERSISTED,
+  invalidateResources,
   queryKeys,
   unwrapResponse,
   useApi,
@@ -70,7 +71,7 @@ export function useSaveTrip(id: string | undefined) {
           ),
     onSuccess(trip) {
       queryClient.setQueryData(queryKeys.trip(trip.id), trip);
-      queryClient.invalidateQueries();
+      invalidateResources(queryClient, ['trips']);
     },
   });
 }
@@ -82,7 +83,7 @@ export function useDeleteTrip() {
     mutationFn: (id: string) =>
       unwrapResponse(api.DELETE('/trips/{id}', { params: { path: { id } } })),
     onSuccess() {
-      queryClient.invalidateQueries();
+      invalidateResources(queryClient, ['trips']);
     },
   });
 }

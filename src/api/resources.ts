@@ -1,0 +1,109 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+import type { queryKeys } from './queryKeys';
+import type { Schemas } from './types';
+
+/** A part of the user's data, as a live event names it. */
+export type Resource = Schemas['Notification']['resources'][number];
+
+type QueryName = keyof typeof queryKeys;
+
+/** The resources whose change outdates each query. No live event reaches a query with none. */
+const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
+  // Account
+  currentUser: ['account', 'card_program'],
+  supportContact: [],
+  biometricEnrolment: [],
+  biometryType: [],
+
+  // Profile
+  devices: ['security'],
+  emergencyCodeStatus: ['security'],
+  pricing: [],
+  closurePreview: ['ledger', 'payees', 'splits'],
+  closureAttempt: [],
+  closureOutcome: [],
+
+  // Wallets and swaps
+  wallets: ['ledger'],
+  totalBalance: ['ledger'],
+  quote: [],
+  unresolvedActions: [],
+  actionOutcome: [],
+
+  // Loads and cash back
+  fundingCards: ['funding_cards'],
+  loadLimits: ['account', 'ledger'],
+  cashbackSummary: ['ledger'],
+  cashbackEntries: ['ledger'],
+
+  // Transactions
+  transactions: ['ledger'],
+  transaction: ['cards', 'ledger', 'splits'],
+  holds: ['ledger'],
+
+  // Cards
+  cards: ['cards', 'ledger'],
+  openPaymentApprovals: ['payment_approvals'],
+  paymentApproval: ['payment_approvals'],
+
+  // Sends
+  payees: ['payees'],
+  sendLimits: ['account', 'ledger'],
+  recipient: [],
+  contacts: [],
+  cameraPermission: [],
+
+  // Splits
+  split: ['splits'],
+  splitSummary: ['splits'],
+  splitLimits: ['splits'],
+  ownedSplits: ['splits'],
+  shareRequests: ['splits'],
+  recentParticipants: ['splits'],
+
+  // Notifications
+  notifications: ['notifications'],
+  unreadCount: ['notifications'],
+  notificationPreferences: ['notifications'],
+  pushPermission: [],
+
+  // Students and offers
+  cardProgram: ['card_program'],
+  studentId: ['card_program'],
+  offers: ['card_program', 'offers'],
+  offer: ['card_program', 'offers'],
+  flightBanner: ['card_program'],
+
+  // Trips
+  trips: ['ledger', 'trips'],
+  currentTrip: ['ledger', 'trips'],
+  trip: ['ledger', 'trips'],
+  tripWrapUp: ['ledger', 'splits', 'trips'],
+  tripFormOptions: [],
+  transactionTrip: ['trips'],
+  statementMonths: ['ledger'],
+  statementFile: [],
+
+  // Rates
+  rates: [],
+  rateHistory: [],
+  rateTargets: ['rate_targets'],
+  priceCurrency: [],
+};
+
+function listQueryResources({ queryKey: [queryName] }: Query): Resource[] {
+  return QUERY_RESOURCES[queryName as QueryName];
+}
+
+/** Marks the queries of `resources` as stale, and refetches those in use. */
+export async function invalidateResources(
+  queryClient: QueryClient,
+  resources: Resource[]
+): Promise<void> {
+  await queryClient.invalidateQueries({
+    predicate: (query) =>
+      listQueryResources(query).some((resource) =>
+        resources.includes(resource)
+      ),
+  });
+}
