@@ -44,7 +44,7 @@ def test_migration_enqueues_only_pending_notifications(user):
     with migrate_from("notifications", "0004_pending_delivery") as apps:
         for is_pending in [True, True, False]:
             apps.get_model("notifications", "Notification").objects.create(
-                user_id=user.id, is_delivery_pending=is_pending
+                user_id=user.id, subject_type="card", is_delivery_pending=is_pending
             )
 
     deliver_overdue_messages()

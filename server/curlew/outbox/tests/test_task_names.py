@@ -15,7 +15,7 @@ KEYWORDS_BY_TASK_NAME = {
     "cancel_card": {"issuer_ref", "reason"},
     "close_login_sockets": {"login_id"},
     "delete_funding_card": {"processor_ref"},
-    "deliver_account_change": {"user_id"},
+    "deliver_account_change": {"user_id", "resources"},
     "deliver_notification": {"notification_id"},
     "deliver_push": {"notification_id", "token_id"},
     "import_offers": {"import_id"},
