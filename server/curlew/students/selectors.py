@@ -3,8 +3,8 @@ from datetime import date
 
 from django.utils import timezone
 
+from curlew.core.uploads import MAX_FILE_BYTES
 from curlew.students.models import StudentId, StudentIdState
-from curlew.students.uploads import MAX_FILE_BYTES
 from curlew.users.card_programs import (
     MAX_YOUTH_AGE,
     MIN_YOUTH_AGE,

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from curlew.core.errors import InvalidStateError
 from curlew.core.rate_limits import RateLimit
+from curlew.core.uploads import create_portrait, sanitize_document, sanitize_photo
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.students.errors import (
@@ -15,7 +16,6 @@ from curlew.students.errors import (
     YouthIneligibleError,
 )
 from curlew.students.models import OPEN_STATES, StudentId, StudentIdState
-from curlew.students.uploads import create_portrait, sanitize_document, sanitize_photo
 from curlew.users.card_programs import get_current_program, is_youth_eligible
 from curlew.users.guards import lock_user, lock_verified_user, require_verified_account
 from curlew.users.models import CardProgram, User
@@ -59,8 +59,8 @@ def submit_student_id(
     require_verified_account(user)
     UPLOAD_LIMIT.record_attempt(user.id)
     # Decoding is slow, so it precedes the lock that the user's payments also take.
-    sanitized_photo = sanitize_photo(photo)
-    sanitized_document = sanitize_document(document)
+    sanitized_photo = sanitize_photo(photo, field_name="photo")
+    sanitized_document = sanitize_document(document, field_name="document")
     portrait = create_portrait(sanitized_photo)
 
     with atomic():

@@ -5,9 +5,9 @@ import pytest
 from django.core.files.base import ContentFile
 from PIL import ExifTags, Image
 
+from curlew.core.uploads import MAX_FILE_BYTES, PIXEL_COUNT_MESSAGE, PORTRAIT_SIZE
 from curlew.students.services import UPLOAD_LIMIT
 from curlew.students.tests.helpers import create_pending_id, post_student_id
-from curlew.students.uploads import MAX_FILE_BYTES, PIXEL_COUNT_MESSAGE, PORTRAIT_SIZE
 from dev.testing.uploads import create_upload, encode_image
 
 FILE_FIELDS = ["photo", "document"]

@@ -21,10 +21,10 @@ JPEG_QUALITY = 85
 
 # Pillow and libheif raise these for unknown, truncated and corrupt files.
 DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
-UNREADABLE_FILE_MESSAGES = {
-    "photo": "We couldn't open that photo. Choose a JPEG, PNG or HEIC file.",
-    "document": "We couldn't open that document. Choose a PDF, JPEG, PNG or HEIC file.",
-}
+UNREADABLE_PHOTO_MESSAGE = "We couldn't open that photo. Choose a JPEG, PNG or HEIC file."
+UNREADABLE_DOCUMENT_MESSAGE = (
+    "We couldn't open that document. Choose a PDF, JPEG, PNG or HEIC file."
+)
 PIXEL_COUNT_MESSAGE = "That picture's resolution is too high. Choose a smaller one."
 
 register_heif_opener()
@@ -57,7 +57,9 @@ def _encode_jpeg(image: Image.Image) -> bytes:
     return output.getvalue()
 
 
-def _sanitize_image(content: bytes, field_name: str, max_size: tuple[int, int]) -> ContentFile:
+def _sanitize_image(
+    content: bytes, field_name: str, max_size: tuple[int, int], unreadable_message: str
+) -> bytes:
     """Return `content` as an upright JPEG that fits `max_size` and has no metadata."""
     try:
         # Image.open reads only the header, so an oversized image is never decoded.
@@ -66,23 +68,25 @@ def _sanitize_image(content: bytes, field_name: str, max_size: tuple[int, int]) 
                 raise InvalidFieldError(field_name, PIXEL_COUNT_MESSAGE)
             reduced_image = _convert_to_8_bit(image)
             reduced_image.thumbnail(max_size)
-            jpeg = _encode_jpeg(ImageOps.exif_transpose(reduced_image))
+            return _encode_jpeg(ImageOps.exif_transpose(reduced_image))
     except Image.DecompressionBombError as error:
         raise InvalidFieldError(field_name, PIXEL_COUNT_MESSAGE) from error
     except DECODING_ERRORS as error:
-        raise InvalidFieldError(field_name, UNREADABLE_FILE_MESSAGES[field_name]) from error
-    return ContentFile(jpeg, name=f"{field_name}.jpg")
+        raise InvalidFieldError(field_name, unreadable_message) from error
 
 
-def sanitize_photo(upload: File) -> ContentFile:
-    return _sanitize_image(_read_upload(upload, "photo"), "photo", MAX_PHOTO_SIZE)
+def sanitize_photo(upload: File, field_name: str) -> ContentFile:
+    content = _read_upload(upload, field_name)
+    jpeg = _sanitize_image(content, field_name, MAX_PHOTO_SIZE, UNREADABLE_PHOTO_MESSAGE)
+    return ContentFile(jpeg, name="photo.jpg")
 
 
-def sanitize_document(upload: File) -> ContentFile:
-    content = _read_upload(upload, "document")
+def sanitize_document(upload: File, field_name: str) -> ContentFile:
+    content = _read_upload(upload, field_name)
     if _is_pdf(content):
         return ContentFile(content, name="document.pdf")
-    return _sanitize_image(content, "document", MAX_DOCUMENT_SIZE)
+    jpeg = _sanitize_image(content, field_name, MAX_DOCUMENT_SIZE, UNREADABLE_DOCUMENT_MESSAGE)
+    return ContentFile(jpeg, name="document.jpg")
 
 
 def create_portrait(sanitized_photo: ContentFile) -> bytes:
