@@ -16,6 +16,7 @@ from curlew.core.serializers import CamelCaseSerializer, require_fields
 from curlew.ledger.models import TransactionState
 from curlew.sends.models import MAX_ACCOUNT_NAME_LENGTH, MAX_REFERENCE_LENGTH, Payee, PayeeKind
 from curlew.sends.serializer_fields import AccountNumberField, BsbField
+from curlew.swaps.serializers import SwapSerializer
 from curlew.users.serializers import StepUpSerializer
 
 # The fields that each kind of payee requires, with the message for a missing one.
@@ -86,7 +87,15 @@ class SendLimitsSerializer(CamelCaseSerializer):
     max_bank_reference_length = serializers.IntegerField()
 
 
-class CreateSendSerializer(StepUpSerializer):
+class FundedPaymentSerializer(StepUpSerializer):
+    quote_id = serializers.UUIDField(
+        required=False,
+        help_text="To pay from another wallet: a quote whose `buyAmount` is what the wallet in "
+        "the payment's currency lacks, or the whole payment.",
+    )
+
+
+class CreateSendSerializer(FundedPaymentSerializer):
     """Takes exactly one of `mobile` and `payeeId`."""
 
     mobile = MobileField(required=False)
@@ -115,5 +124,6 @@ class PaymentSerializer(CamelCaseSerializer):
     amount = MoneyField("debit.currency")
     fee = MoneyField("debit.currency")
     new_balance = MoneyField("debit.currency")
+    swap = SwapSerializer(allow_null=True)
     reference = serializers.CharField(source="debit.reference")
     created_at = serializers.DateTimeField(source="debit.created_at")

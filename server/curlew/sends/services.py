@@ -9,7 +9,12 @@ from django.db.transaction import atomic
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError
 from curlew.core.money import ZERO, get_minor_unit
-from curlew.ledger.journal import InsufficientFundsError, build_wallet_posting, post_entry
+from curlew.ledger.journal import (
+    InsufficientFundsError,
+    build_wallet_posting,
+    lock_wallets,
+    post_entry,
+)
 from curlew.ledger.models import Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
@@ -23,6 +28,7 @@ from curlew.sends.notifications import notify_money_received
 from curlew.sends.payees import get_or_create_app_payee
 from curlew.sends.payouts import create_bank_payout
 from curlew.sends.selectors import get_payee
+from curlew.swaps.services import Swap, post_capped_swap, redeem_quote
 from curlew.users.errors import StepUpRequiredError
 from curlew.users.guards import (
     lock_users,
@@ -40,6 +46,8 @@ class PaymentOrder:
     reference: str
     # Whether the request carried valid step-up proof.
     is_stepped_up: bool
+    # A quote that buys, from another wallet, what the `currency` wallet lacks or all of `amount`.
+    quote_id: UUID | None = None
 
 
 @dataclass(frozen=True)
@@ -48,6 +56,8 @@ class Payment:
     debit: Transaction
     # The recipient's row. None for a bank payout.
     credit: Transaction | None
+    # The swap of the order's quote, if it had one.
+    swap: Swap | None
     new_balance: Decimal
     fee: Decimal = ZERO
 
@@ -68,6 +78,22 @@ def lock_sender_and_recipient(*, sender_id: UUID, recipient_id: UUID) -> tuple[U
     if not recipient.can_move_money:
         raise RecipientUnavailableError
     return sender, recipient
+
+
+def _post_funding_swap(sender: User, payee: Payee, order: PaymentOrder) -> Swap | None:
+    """Redeem the quote of `order`. A later rejection of the payment rolls the swap back."""
+    if order.quote_id is None:
+        return None
+    terms = redeem_quote(user=sender, quote_id=order.quote_id)
+    # The swap and the payment are two entries, so their wallets are locked together first.
+    lock_wallets(
+        user_ids=[sender.id, payee.recipient_id or sender.id],
+        currencies=[terms.from_currency, order.currency],
+    )
+    shortfall = order.amount - get_wallet(user_id=sender.id, currency=order.currency).balance
+    if terms.to_currency != order.currency or terms.buy_amount not in (shortfall, order.amount):
+        raise InvalidFieldError("quoteId", "That rate no longer matches what you need to pay.")
+    return post_capped_swap(user_id=sender.id, terms=terms, reference=order.reference)
 
 
 def _compute_cap_amount(order: PaymentOrder) -> Decimal:
@@ -91,13 +117,17 @@ def _authorize_payment(sender: User, payee: Payee, order: PaymentOrder) -> Decim
 
 
 def _record_payment(
-    payee: Payee, amount_aud: Decimal, debit: Transaction, credit: Transaction | None = None
+    payee: Payee,
+    amount_aud: Decimal,
+    swap: Swap | None,
+    debit: Transaction,
+    credit: Transaction | None = None,
 ) -> Payment:
     SendCapEntry.objects.create(user_id=debit.user_id, transaction=debit, amount_aud=amount_aud)
     payee.last_paid_at = debit.created_at
     payee.save(update_fields=["last_paid_at"])
     new_balance = get_wallet(user_id=debit.user_id, currency=debit.currency).balance
-    return Payment(payee=payee, debit=debit, credit=credit, new_balance=new_balance)
+    return Payment(payee=payee, debit=debit, credit=credit, swap=swap, new_balance=new_balance)
 
 
 @atomic(savepoint=False)
@@ -111,6 +141,7 @@ def pay_user(
 ) -> Payment:
     """Move money between the two users that `lock_sender_and_recipient` returned."""
     payee = get_or_create_app_payee(user=sender, recipient=recipient)
+    swap = _post_funding_swap(sender, payee, order)
     amount_aud = _authorize_payment(sender, payee, order)
 
     from_wallet = get_wallet(user_id=sender.id, currency=order.currency)
@@ -135,7 +166,7 @@ def pay_user(
             build_wallet_posting(to_wallet, order.amount, credit),
         ]
     )
-    return _record_payment(payee, amount_aud, debit, credit)
+    return _record_payment(payee, amount_aud, swap, debit, credit)
 
 
 def _send_to_user(sender_id: UUID, recipient_id: UUID, order: PaymentOrder) -> Payment:
@@ -154,11 +185,12 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
     sender = lock_verified_user(sender_id)
     require_non_negative_aud(sender)
     payee = get_payee(user=sender, payee_id=payee_id)
+    swap = _post_funding_swap(sender, payee, order)
     amount_aud = _authorize_payment(sender, payee, order)
     payout = create_bank_payout(
         user=sender, amount=order.amount, bank_details=payee.bank_details, reference=order.reference
     )
-    return _record_payment(payee, amount_aud, payout.transaction)
+    return _record_payment(payee, amount_aud, swap, payout.transaction)
 
 
 @atomic

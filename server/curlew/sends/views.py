@@ -101,6 +101,7 @@ class SendsView(APIView):
                 currency=body["currency"],
                 reference=body.get("reference", ""),
                 is_stepped_up=action.is_stepped_up,
+                quote_id=body.get("quote_id"),
             )
             return PaymentSerializer(send_money(payee=payee, order=order)).data
 

@@ -15,7 +15,7 @@ from curlew.core.serializer_fields import (
     validate_wallet_precision,
 )
 from curlew.core.serializers import CamelCaseSerializer
-from curlew.sends.serializers import PaymentSerializer
+from curlew.sends.serializers import FundedPaymentSerializer, PaymentSerializer
 from curlew.splits.allocation import PARTICIPANT_COUNT_MESSAGE
 from curlew.splits.models import (
     MAX_TITLE_LENGTH,
@@ -27,7 +27,6 @@ from curlew.splits.models import (
 )
 from curlew.swaps.serializers import SwapSerializer
 from curlew.users.models import User
-from curlew.users.serializers import StepUpSerializer
 
 # Bounds the request's list. The participant limit applies after repeated numbers are merged.
 MAX_PARTICIPANT_ENTRY_COUNT = 100
@@ -208,13 +207,11 @@ class ReminderResultSerializer(CamelCaseSerializer):
     split = SplitSerializer()
 
 
-class PayShareSerializer(StepUpSerializer):
-    """To pay from another wallet, pass a quote whose `buyAmount` is exactly the share."""
-
-    quote_id = serializers.UUIDField(required=False)
+class PayShareSerializer(FundedPaymentSerializer):
+    """Pays the share's current amount."""
 
 
 class SharePaymentSerializer(CamelCaseSerializer):
     share = ShareRequestSerializer()
     payment = PaymentSerializer()
-    swap = SwapSerializer(allow_null=True)
+    swap = SwapSerializer(source="payment.swap", allow_null=True)
