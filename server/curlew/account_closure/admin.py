@@ -33,6 +33,7 @@ CHANGE_BANK_ACCOUNT = OperatorAction(
     is_available=_has_positive_balance,
     reason_help_text="Say how you confirmed that the account is theirs. We email them the change.",
     form_class=ChangeBankAccountForm,
+    requires_approval=True,
 )
 
 
@@ -103,12 +104,14 @@ class ClosedAccountBalanceAdmin(AccountClosureAdmin):
             perform=lambda closure, reason: services.record_debt_repayment(closure=closure),
             is_available=_has_negative_balance,
             reason_help_text="Enter the reference of the customer's payment.",
+            requires_approval=True,
         ),
         OperatorAction(
             name="write-off",
             label="Write off debt",
             perform=lambda closure, reason: services.write_off_debt(closure=closure),
             is_available=_has_negative_balance,
+            requires_approval=True,
         ),
     ]
 

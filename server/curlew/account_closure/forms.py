@@ -17,8 +17,6 @@ class ChangeBankAccountForm(ReasonForm):
     bsb = forms.CharField(label="BSB")
     account_number = forms.CharField()
 
-    field_order = BANK_FIELD_NAMES
-
     def clean(self) -> dict[str, Any]:
         if self.errors:
             return self.cleaned_data

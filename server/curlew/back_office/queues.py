@@ -9,6 +9,7 @@ from django.http import HttpRequest
 
 from curlew.account_closure.models import AccountClosure, ClosedAccountBalance, ClosureState
 from curlew.back_office.models import OverdrawnWallet
+from curlew.core.models import ApprovalRequest, ApprovalRequestState
 from curlew.core.operator_admin import build_list_url
 from curlew.disputes.models import Dispute, DisputeState
 from curlew.loads.models import Load, LoadState
@@ -37,6 +38,12 @@ class QueueSummary:
 
 
 REVIEW_QUEUES = [
+    Queue(
+        "Approval requests",
+        "Actions that need a second operator",
+        ApprovalRequest,
+        {"state__exact": ApprovalRequestState.PENDING},
+    ),
     Queue(
         "Rate jumps",
         "Currencies paused after an unusual rate",

@@ -44,6 +44,7 @@ class LoadAdmin(OperatorAdmin):
             perform=_record_charge,
             is_available=lambda load: load.needs_operator,
             reason_help_text="Enter the charge's reference from the processor's records.",
+            get_credit_aud=lambda load: load.amount,
         ),
         OperatorAction(
             name="record-no-charge",

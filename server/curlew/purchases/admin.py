@@ -62,6 +62,7 @@ class ExcessRefundAdmin(IssuerEventsAdmin):
                 excess_refund=record, state=ExcessRefundState.CREDITED
             ),
             is_available=_is_open,
+            get_credit_aud=lambda excess_refund: excess_refund.amount_aud,
         ),
         OperatorAction(
             name="mark-returned",

@@ -55,5 +55,6 @@ class BankPayoutAdmin(OperatorAdmin):
             perform=lambda payout, reason: cancel_payout(payout_id=payout.id),
             is_available=_is_overdue,
             reason_help_text="The wallet is credited only if the partner can stop the payout.",
+            get_credit_aud=lambda payout: payout.amount,
         ),
     ]

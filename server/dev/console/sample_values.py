@@ -10,7 +10,7 @@ from dev.seeds.main_user import (
     OTHER_USER_EMAIL,
     OTHER_USER_MOBILE,
 )
-from dev.seeds.operator import OPERATOR_EMAIL, OPERATOR_PASSWORD
+from dev.seeds.operator import OPERATOR_EMAILS, OPERATOR_PASSWORD
 from dev.seeds.student import STUDENT_EMAIL
 from dev.testing.factories import PASSWORD
 
@@ -23,7 +23,11 @@ SAMPLE_VALUES: dict[str, Any] = {
         "Traveller's mobile": MAIN_USER_MOBILE,
         "Friend's mobile": OTHER_USER_MOBILE,
     },
-    "operator_login": {"E-mail": OPERATOR_EMAIL, "Password": OPERATOR_PASSWORD},
+    "operator_login": {
+        "Operator": OPERATOR_EMAILS[0],
+        "Second operator": OPERATOR_EMAILS[1],
+        "Password": OPERATOR_PASSWORD,
+    },
     "funding_cards": {
         "Approves": SampleCard.APPROVED,
         "Declines": SampleCard.DECLINED,

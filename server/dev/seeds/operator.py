@@ -1,4 +1,4 @@
-"""The back-office login for development."""
+"""The back-office logins for development."""
 
 import base64
 
@@ -7,7 +7,8 @@ import pyotp
 from curlew.back_office.operators import create_operator, sync_operator_group
 from curlew.users.models import User
 
-OPERATOR_EMAIL = "operator@curlew.example"
+# Two, because some actions need a second operator.
+OPERATOR_EMAILS = ["operator@curlew.example", "approver@curlew.example"]
 OPERATOR_PASSWORD = "banksia-lookout-17"
 # Base 32, as authenticator apps take it.
 OPERATOR_TOTP_KEY = "MN2XE3DFO4WWIZLWFVXXAZLSMF2G64RB"
@@ -25,7 +26,8 @@ def create_dev_operator(*, email: str) -> None:
     authenticator.save(update_fields=["encrypted_key"])
 
 
-def seed_operator() -> None:
+def seed_operators() -> None:
     sync_operator_group()
-    if not User.objects.filter(email=OPERATOR_EMAIL).exists():
-        create_dev_operator(email=OPERATOR_EMAIL)
+    for email in OPERATOR_EMAILS:
+        if not User.objects.filter(email=email).exists():
+            create_dev_operator(email=email)

@@ -11,7 +11,12 @@ from curlew.core.errors import InvalidStateError
 from curlew.ledger.models import Account, Posting
 from curlew.sends.payouts import return_payout
 from dev.testing.factories import fund_wallet
-from dev.testing.operators import create_operator_client, fetch_listed_records, run_operator_action
+from dev.testing.operators import (
+    create_operator_client,
+    fetch_listed_records,
+    run_approved_action,
+    run_operator_action,
+)
 from dev.testing.purchases import PARIS_RESTAURANT, PurchaseSimulator, start_paris_purchase
 from dev.testing.records import get_nonzero_balances
 from dev.testing.request_bodies import STEP_UP
@@ -108,7 +113,9 @@ def test_returned_payout_is_paid_to_a_corrected_account(api, user):
     close_account(api)
     return_payout(payout_id=user.bank_payouts.get().id, reason="No such account")
 
-    run_balance_action("change-bank-account", **NEW_BANK_ACCOUNT)
+    run_approved_action(
+        ClosedAccountBalance.objects.get(), "change-bank-account", **NEW_BANK_ACCOUNT
+    )
     run_balance_action("pay-out")
 
     payout = user.bank_payouts.latest("created_at")
@@ -133,7 +140,7 @@ def test_debt_is_cleared_by_a_journal_entry(api, user, card, action_name, accoun
     close_account(api)
     PurchaseSimulator(card).send_event("capture", "40")
 
-    run_balance_action(action_name)
+    run_approved_action(ClosedAccountBalance.objects.get(), action_name)
 
     assert get_nonzero_balances(user) == {}
     assert Posting.objects.get(account=account).amount == -40

@@ -18,6 +18,7 @@ from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import get_balance
 from dev.testing.operators import (
+    approve_pending_request,
     fetch_listed_records,
     fetch_record_page,
     run_operator_action,
@@ -160,7 +161,20 @@ def test_back_office_shows_the_processor_key(user, pending_load):
 
 
 def test_operator_cannot_decide_while_retries_run(pending_load):
-    assert run_operator_action(pending_load, "record-no-charge").status_code == 403
+    run_operator_action(pending_load, "record-no-charge")
+
+    assert Load.objects.get().state == "pending"
+
+
+def test_credit_of_a_large_load_waits_for_a_second_operator(api, user, card, clock):
+    create_load(api, card, "600")
+    clock.shift(OPERATOR_DECISION_DELAY)
+
+    run_operator_action(user.loads.get(), "record-charge")
+    assert get_balance(user) == 0
+
+    approve_pending_request(user.loads.get())
+    assert get_balance(user) == 600
 
 
 def test_operator_credits_a_load_that_was_charged(user, pending_load, clock):

@@ -5,6 +5,7 @@ from django.db.models import Sum
 
 from curlew.ledger.models import Posting
 from curlew.purchases.models import ExcessRefund
+from curlew.purchases.services import decide_excess_refund
 from curlew.purchases.tests.helpers import get_balance_and_hold, list_open_excess_refunds, list_rows
 from dev.testing.factories import fund_wallet
 from dev.testing.operators import fetch_listed_records, fetch_record_page, run_operator_action
@@ -102,10 +103,10 @@ def test_refund_reversal_takes_back_what_an_operator_credited(excess_refund, pur
     assert get_nonzero_balances(user) == {"AUD": "150"}
 
 
-@pytest.mark.parametrize(("action", "expected_balance"), [("credit", 750), ("mark-returned", 150)])
-def test_late_capture_does_not_credit_a_decided_refund(purchase, user, action, expected_balance):
+@pytest.mark.parametrize(("state", "expected_balance"), [("credited", 750), ("returned", 150)])
+def test_late_capture_does_not_credit_a_decided_refund(purchase, user, state, expected_balance):
     purchase.send_event("refund", "600")
-    run_operator_action(ExcessRefund.objects.get(), action)
+    decide_excess_refund(excess_refund=ExcessRefund.objects.get(), state=state)
 
     purchase.send_event("capture", "50")
 

@@ -7,8 +7,9 @@ from curlew.sends.models import BankPayout
 from curlew.sends.payouts import settle_payout
 from curlew.sends.tests.helpers import add_bank_payee, post_send
 from dev.fakes.bank_payouts import FakeBankPayouts
-from dev.testing.factories import get_balance
+from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.operators import (
+    approve_pending_request,
     fetch_listed_records,
     fetch_record_page,
     run_operator_action,
@@ -17,8 +18,8 @@ from dev.testing.operators import (
 pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
-def create_payout(api, **fields):
-    receipt = post_send(api, "10", payeeId=add_bank_payee(api).json()["id"], **fields).json()
+def create_payout(api, amount="10", **fields):
+    receipt = post_send(api, amount, payeeId=add_bank_payee(api).json()["id"], **fields).json()
     deliver_overdue_messages()
     return BankPayout.objects.get(transaction_id=receipt["transactionId"])
 
@@ -48,8 +49,22 @@ def test_check_applies_the_status_from_the_partner(api):
     assert BankPayout.objects.get().state == "settled"
 
 
-def test_recent_payout_cannot_be_cancelled(api):
-    assert run_operator_action(create_payout(api), "cancel").status_code == 403
+def test_recent_payout_cannot_be_cancelled(api, user):
+    run_operator_action(create_payout(api), "cancel")
+
+    assert get_balance(user) == 90
+
+
+def test_cancellation_of_a_large_payout_waits_for_a_second_operator(api, user, clock):
+    fund_wallet(user, "500")
+    payout = create_payout(api, "600")
+    clock.shift(MANUAL_RESOLUTION_DELAY)
+
+    run_operator_action(payout, "cancel")
+    assert get_balance(user) == 0
+
+    approve_pending_request(payout)
+    assert get_balance(user) == 600
 
 
 def test_cancelled_payout_returns_to_the_wallet(api, user, clock):

@@ -5,7 +5,7 @@ from django.core.management import BaseCommand
 from curlew.rates.tasks import refresh_rates
 from dev.seeds.main_user import seed_main_user
 from dev.seeds.offers import seed_offers
-from dev.seeds.operator import seed_operator
+from dev.seeds.operator import seed_operators
 from dev.seeds.student import seed_student
 
 
@@ -14,7 +14,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         refresh_rates()
-        seed_operator()
+        seed_operators()
         seed_main_user()
         seed_student()
         seed_offers()

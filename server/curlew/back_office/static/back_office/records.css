@@ -106,6 +106,16 @@ td[class*='balance'] {
   margin-bottom: 6px;
 }
 
+.operator-action .help {
+  margin: 0;
+}
+
+.notice {
+  padding: 12px 16px;
+  border-radius: var(--control-radius);
+  background: var(--message-warning-bg);
+}
+
 .aligned label {
   width: 200px;
   padding-top: 6px;

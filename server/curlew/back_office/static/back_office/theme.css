@@ -92,7 +92,18 @@
   overflow-wrap: anywhere;
 }
 
-#content :is(input[type='text'], input[type='password'], textarea) {
+#content
+  :is(
+    input:is(
+      [type='text'],
+      [type='password'],
+      [type='email'],
+      [type='number'],
+      [type='date']
+    ),
+    select,
+    textarea
+  ) {
   box-sizing: border-box;
   max-width: 100%;
   min-height: 44px;

@@ -7,3 +7,12 @@
   {% endfor %}
   {{ block.super }}
 {% endblock %}
+
+{% block form_top %}
+  {% for pending_request in pending_requests %}
+    <p class="notice">
+      <a href="{% url 'admin:core_approvalrequest_change' pending_request.pk %}">{{ pending_request.action_label }}</a>
+      is waiting for a second operator.
+    </p>
+  {% endfor %}
+{% endblock %}
