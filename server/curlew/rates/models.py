@@ -60,7 +60,7 @@ class ExchangeRate(models.Model):
 
 
 class DailyRate(models.Model):
-    """The last reference rate of a wallet currency on a date."""
+    """The last reference rate of a currency on a date."""
 
     currency = models.CharField(max_length=3)
     date = models.DateField()

@@ -74,6 +74,14 @@ def list_currency_rates() -> list[CurrencyRate]:
     ]
 
 
+def get_daily_units_per_aud(*, currency: str, day: date) -> Decimal:
+    """Return the last rate on or before `day`, or else the earliest rate that is stored."""
+    rates = DailyRate.objects.filter(currency=currency).order_by("date")
+    if rate := rates.filter(date__lte=day).last() or rates.first():
+        return rate.units_per_aud
+    return get_indicative_rates([currency]).units_per_aud[currency]
+
+
 def _list_rate_points(from_currency: str, to_currency: str, day_count: int) -> list[RatePoint]:
     daily_rates = DailyRate.objects.filter(
         currency__in=[from_currency, to_currency],

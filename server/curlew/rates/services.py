@@ -6,7 +6,6 @@ from decimal import Decimal
 from django.db.transaction import atomic
 from django.utils import timezone
 
-from curlew.core.currencies import WALLET_CURRENCIES
 from curlew.gateways.rate_feed import RateSnapshot
 from curlew.rates.models import DailyRate, ExchangeRate
 
@@ -17,7 +16,6 @@ def store_daily_rates(*, rates_by_date: dict[date, dict[str, Decimal]]) -> None:
             DailyRate(currency=currency, date=rate_date, units_per_aud=rate)
             for rate_date, rates in rates_by_date.items()
             for currency, rate in rates.items()
-            if currency in WALLET_CURRENCIES
         ],
         update_conflicts=True,
         unique_fields=["currency", "date"],
