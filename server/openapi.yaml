@@ -4798,6 +4798,8 @@ components:
           - load
           - card
           - split
+          - group
+          - group_invitation
           - cashback
           - student_id
           - card_program
@@ -4823,6 +4825,7 @@ components:
             - payment_approvals
             - payees
             - splits
+            - groups
             - notifications
             - card_program
             - offers

@@ -25,6 +25,8 @@ class SubjectType(models.TextChoices):
     LOAD = "load"
     CARD = "card"
     SPLIT = "split"
+    GROUP = "group"
+    GROUP_INVITATION = "group_invitation"
     CASHBACK = "cashback"
     STUDENT_ID = "student_id"
     CARD_PROGRAM = "card_program"
@@ -45,6 +47,8 @@ class Resource(models.TextChoices):
     PAYMENT_APPROVALS = "payment_approvals"
     PAYEES = "payees"
     SPLITS = "splits"
+    # Groups, their invitations, and group and personal expenses.
+    GROUPS = "groups"
     NOTIFICATIONS = "notifications"
     CARD_PROGRAM = "card_program"
     OFFERS = "offers"
@@ -58,6 +62,8 @@ SUBJECT_RESOURCES: dict[str, list[Resource]] = {
     SubjectType.LOAD: [Resource.LEDGER],
     SubjectType.CARD: [Resource.CARDS],
     SubjectType.SPLIT: [Resource.SPLITS],
+    SubjectType.GROUP: [Resource.GROUPS],
+    SubjectType.GROUP_INVITATION: [Resource.GROUPS],
     SubjectType.CASHBACK: [Resource.LEDGER],
     SubjectType.STUDENT_ID: [Resource.CARD_PROGRAM],
     SubjectType.CARD_PROGRAM: [Resource.CARD_PROGRAM],
