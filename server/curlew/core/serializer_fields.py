@@ -15,6 +15,7 @@ from curlew.core.money import has_wallet_precision, serialize_amount
 from curlew.core.text import convert_to_single_line
 
 AMOUNT_PATTERN = r"^[0-9]{1,12}(\.[0-9]{1,6})?$"
+RATE_PATTERN = r"^[0-9]{1,8}(\.[0-9]{1,20})?$"
 # Whitespace, the ASCII hyphen, and the Unicode hyphens and dashes of pasted text.
 SEPARATOR_PATTERN = r"[\s\-\u2010-\u2015]"
 
@@ -49,6 +50,12 @@ class AmountField(DecimalStringField):
         if amount == 0 and not self.allow_zero:
             self.fail("zero")
         return amount
+
+
+@extend_schema_field({"type": "string", "pattern": RATE_PATTERN})
+class RateInputField(DecimalStringField):
+    pattern = RATE_PATTERN
+    default_error_messages = {"invalid": "Enter a rate like 0.625."}
 
 
 def validate_wallet_precision(field_name: str, amount: Decimal, currency: str) -> None:

@@ -1,13 +1,12 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.serializer_fields import (
     AmountField,
-    DecimalStringField,
     MoneyField,
     RateField,
+    RateInputField,
     WalletCurrencyField,
     validate_wallet_precision,
 )
@@ -15,19 +14,11 @@ from curlew.core.serializers import CamelCaseSerializer
 from curlew.rate_targets.models import RateTargetState
 from curlew.rates.serializers import CurrencyPairSerializer
 
-RATE_PATTERN = r"^[0-9]{1,8}(\.[0-9]{1,20})?$"
-
-
-@extend_schema_field({"type": "string", "pattern": RATE_PATTERN})
-class TargetRateField(DecimalStringField):
-    pattern = RATE_PATTERN
-    default_error_messages = {"invalid": "Enter a rate like 0.625."}
-
 
 class CreateRateTargetSerializer(CurrencyPairSerializer):
     """With `sellAmount` the target swaps that amount once. Without it, it only notifies."""
 
-    target_rate = TargetRateField(help_text="Units of `toCurrency` per unit of `fromCurrency`.")
+    target_rate = RateInputField(help_text="Units of `toCurrency` per unit of `fromCurrency`.")
     sell_amount = AmountField(required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

@@ -1,4 +1,7 @@
-{% extends "account_security/freeze_base.html" %}
+{% extends "core/public_page.html" %}
+{% load static %}
+
+{% block head %}<link rel="stylesheet" href="{% static 'account_security/freeze.css' %}">{% endblock %}
 
 {% block title %}Emergency freeze{% endblock %}
 

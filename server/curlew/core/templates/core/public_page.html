@@ -6,7 +6,8 @@
     <meta name="color-scheme" content="dark">
     <title>{% block title %}{% endblock %} · Curlew</title>
     <link rel="icon" href="{% static 'core/logo.svg' %}">
-    <link rel="stylesheet" href="{% static 'account_security/freeze.css' %}">
+    <link rel="stylesheet" href="{% static 'core/public_page.css' %}">
+    {% block head %}{% endblock %}
   </head>
   <body>
     <header class="brand">
