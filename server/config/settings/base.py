@@ -6,8 +6,10 @@ from typing import Any
 
 from corsheaders.defaults import default_headers
 
+from config.settings.outbox_tasks import OUTBOX_TASK_OPTIONS as OUTBOX_TASK_OPTIONS
 from config.settings.outbox_tasks import OUTBOX_TASKS as OUTBOX_TASKS
-from config.settings.schedule import PERIODIC_TASKS
+from config.settings.schedule import build_beat_schedule
+from config.settings.task_queues import TaskQueue
 
 BASE_DIR = Path(__file__).resolve().parents[2]
 
@@ -170,7 +172,6 @@ CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
 }
 # A worker reconnects for as long as Redis is down.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-CELERY_BEAT_SCHEDULE = {
-    task_name: {"task": task_name, "schedule": schedule}
-    for task_name, schedule in PERIODIC_TASKS.items()
-}
+# A worker that is started without `--queues` reads all of these.
+CELERY_TASK_QUEUES = {queue.value: {"routing_key": queue.value} for queue in TaskQueue}
+CELERY_BEAT_SCHEDULE = build_beat_schedule()

@@ -4,19 +4,53 @@ A function can move or be renamed. Changing a task's name or keyword arguments n
 migration for the queued rows.
 """
 
+from config.settings.task_queues import TaskQueue, build_task_options
+
+# A function belongs in the queue of the partner that it calls.
+OUTBOX_TASKS_BY_QUEUE = {
+    TaskQueue.BANK: {
+        "sync_payout": "curlew.sends.payouts.try_sync_payout",
+    },
+    TaskQueue.BATCH: {
+        "import_offers": "curlew.offers.imports.run_import",
+    },
+    TaskQueue.IDENTITY: {
+        "run_identity_check": "curlew.onboarding.services.run_identity_check",
+    },
+    TaskQueue.ISSUER: {
+        "activate_account": "curlew.onboarding.services.activate_account",
+        "cancel_card": "curlew.cards.issuer_requests.send_cancellation",
+        "order_card": "curlew.cards.issuer_requests.send_order",
+        "send_payment_decision": "curlew.payment_approvals.services.send_decision",
+    },
+    TaskQueue.LIVE: {
+        "close_login_sockets": "curlew.users.logins.close_login_sockets",
+        "deliver_account_change": "curlew.notifications.delivery.deliver_account_change",
+        "deliver_notification": "curlew.notifications.delivery.deliver_notification",
+    },
+    TaskQueue.MAIL: {
+        "send_code_email": "curlew.users.code_messages.send_code_email",
+        "send_email": "curlew.gateways.mail.send_email",
+    },
+    TaskQueue.PROCESSOR: {
+        "delete_funding_card": "curlew.loads.funding_cards.delete_processor_card",
+    },
+    TaskQueue.PUSH: {
+        "deliver_push": "curlew.notifications.delivery.deliver_push",
+    },
+    TaskQueue.SMS: {
+        "send_code_sms": "curlew.users.code_messages.send_code_sms",
+        "send_sms": "curlew.gateways.sms.send_sms",
+    },
+}
+
 OUTBOX_TASKS = {
-    "activate_account": "curlew.onboarding.services.activate_account",
-    "cancel_card": "curlew.cards.issuer_requests.send_cancellation",
-    "close_login_sockets": "curlew.users.logins.close_login_sockets",
-    "delete_funding_card": "curlew.loads.funding_cards.delete_processor_card",
-    "deliver_account_change": "curlew.notifications.delivery.deliver_account_change",
-    "deliver_notification": "curlew.notifications.delivery.deliver_notification",
-    "deliver_push": "curlew.notifications.delivery.deliver_push",
-    "import_offers": "curlew.offers.imports.run_import",
-    "order_card": "curlew.cards.issuer_requests.send_order",
-    "run_identity_check": "curlew.onboarding.services.run_identity_check",
-    "send_email": "curlew.gateways.mail.send_email",
-    "send_payment_decision": "curlew.payment_approvals.services.send_decision",
-    "send_sms": "curlew.gateways.sms.send_sms",
-    "sync_payout": "curlew.sends.payouts.try_sync_payout",
+    task_name: function_path
+    for tasks in OUTBOX_TASKS_BY_QUEUE.values()
+    for task_name, function_path in tasks.items()
+}
+OUTBOX_TASK_OPTIONS = {
+    task_name: build_task_options(queue)
+    for queue, tasks in OUTBOX_TASKS_BY_QUEUE.items()
+    for task_name in tasks
 }

@@ -4,7 +4,6 @@ from collections.abc import Callable
 from contextvars import ContextVar
 from datetime import datetime, timedelta
 from typing import ParamSpec
-from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
@@ -22,7 +21,7 @@ Parameters = ParamSpec("Parameters")
 _failed_request_id: ContextVar[str | None] = ContextVar("failed_request_id", default=None)
 
 
-def _publish_message(message_id: UUID) -> None:
+def _publish_message(message: OutboxMessage) -> None:
     """Publish a delivery task. If that fails, `deliver_overdue_messages` finds the message.
 
     A request stops publishing after one failure, so it waits for at most one broker timeout.
@@ -31,9 +30,10 @@ def _publish_message(message_id: UUID) -> None:
     if request_id is not None and request_id == _failed_request_id.get():
         return
     try:
-        deliver_message.delay(str(message_id))
+        options = settings.OUTBOX_TASK_OPTIONS[message.task_name]
+        deliver_message.apply_async(args=(str(message.id),), **options)
     except Exception:
-        logger.exception("Publishing outbox message %s failed", message_id)
+        logger.exception("Publishing outbox message %s failed", message.id)
         _failed_request_id.set(request_id)
 
 
@@ -53,7 +53,7 @@ def _create_message(
         arguments_json=json.dumps(arguments),
         expires_at=expires_at,
     )
-    transaction.on_commit(lambda: _publish_message(message.id))
+    transaction.on_commit(lambda: _publish_message(message))
 
 
 def enqueue_call(
@@ -76,7 +76,7 @@ def enqueue_expiring_call(
     _create_message(function, {"args": args, "kwargs": kwargs}, timezone.now() + lifetime)
 
 
-def retry_message(*, message_id: UUID) -> None:
+def retry_message(*, message: OutboxMessage) -> None:
     """Deliver a failed message now, ahead of its scheduled retry."""
-    OutboxMessage.objects.filter(id=message_id).update(next_attempt_at=timezone.now())
-    transaction.on_commit(lambda: _publish_message(message_id))
+    OutboxMessage.objects.filter(id=message.id).update(next_attempt_at=timezone.now())
+    transaction.on_commit(lambda: _publish_message(message))

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from celery import shared_task
 from django.conf import settings
+from django.db.models import QuerySet
 from django.db.transaction import atomic
 from django.utils import timezone
 from django.utils.module_loading import import_string
@@ -14,16 +15,18 @@ logger = logging.getLogger(__name__)
 
 # The delay before each retry; the last one repeats. The first exceeds every partner timeout.
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (30, 60, 120, 300, 900, 3600)]
-BATCH_SIZE = 1000
+# Below OUTBOX_SWEEP_INTERVAL, so that sweeps do not accumulate while a partner times out.
+MAX_SWEEP_DURATION = timedelta(seconds=10)
 
 
 @atomic
-def _claim_message(message_id: str) -> OutboxMessage | None:
-    """If the message is due, advance its `next_attempt_at` so that other workers skip it."""
+def _claim_message(messages: QuerySet[OutboxMessage]) -> OutboxMessage | None:
+    """Advance `next_attempt_at` of the oldest due message, so that other workers skip it."""
     now = timezone.now()
     message = (
-        OutboxMessage.objects.select_for_update(skip_locked=True)
-        .filter(id=message_id, next_attempt_at__lte=now)
+        messages.select_for_update(skip_locked=True)
+        .filter(next_attempt_at__lte=now)
+        .order_by("next_attempt_at")
         # Loading `arguments_json` decrypts it, and an error here would roll back the claim.
         .defer("arguments_json")
         .first()
@@ -36,11 +39,7 @@ def _claim_message(message_id: str) -> OutboxMessage | None:
     return message
 
 
-@shared_task
-def deliver_message(message_id: str) -> None:
-    message = _claim_message(message_id)
-    if message is None:
-        return
+def _call_function(message: OutboxMessage) -> None:
     if message.expires_at is not None and message.expires_at <= timezone.now():
         logger.warning("Outbox message %s expired in %s", message.id, message.task_name)
         message.delete()
@@ -57,12 +56,22 @@ def deliver_message(message_id: str) -> None:
 
 
 @shared_task
-def deliver_overdue_messages() -> None:
-    """Deliver every due message, oldest first, including those that a delivery enqueues."""
-    while message_ids := list(
-        OutboxMessage.objects.filter(next_attempt_at__lte=timezone.now())
-        .order_by("next_attempt_at")
-        .values_list("id", flat=True)[:BATCH_SIZE]
-    ):
-        for message_id in message_ids:
-            deliver_message(str(message_id))
+def deliver_message(message_id: str) -> None:
+    if message := _claim_message(OutboxMessage.objects.filter(id=message_id)):
+        _call_function(message)
+
+
+@shared_task
+def deliver_overdue_messages(queue_name: str | None = None) -> None:
+    """Deliver the due messages of `queue_name`, or of every queue, oldest first."""
+    # By exclusion, so that a message with an unknown task name is claimed and fails visibly.
+    messages = OutboxMessage.objects.exclude(
+        task_name__in=[
+            task_name
+            for task_name, options in settings.OUTBOX_TASK_OPTIONS.items()
+            if queue_name not in (None, options["queue"])
+        ]
+    )
+    deadline = timezone.now() + MAX_SWEEP_DURATION
+    while timezone.now() < deadline and (message := _claim_message(messages)):
+        _call_function(message)

@@ -35,6 +35,23 @@ DECOY_TEXTS: dict[str, str] = {
 }
 
 
+def _find_current_code(code_id: str, code_hash: str) -> OneTimeCode | None:
+    """Return None if the code was replaced, used or revoked while its message was queued."""
+    return OneTimeCode.objects.filter(id=code_id, code_hash=code_hash).first()
+
+
+@sensitive_variables()
+def send_code_email(*, code_id: str, code_hash: str, subject: str, text: str) -> None:
+    if one_time_code := _find_current_code(code_id, code_hash):
+        send_email(email=one_time_code.email, subject=subject, text=text)
+
+
+@sensitive_variables()
+def send_code_sms(*, code_id: str, code_hash: str, text: str) -> None:
+    if one_time_code := _find_current_code(code_id, code_hash):
+        send_sms(mobile=one_time_code.mobile, text=text)
+
+
 @sensitive_variables()
 def send_code_messages(*, one_time_code: OneTimeCode, code: str, lifetime: timedelta) -> None:
     text = (
@@ -42,20 +59,29 @@ def send_code_messages(*, one_time_code: OneTimeCode, code: str, lifetime: timed
         f"It works for {lifetime // timedelta(minutes=1)} minutes. "
         "Never share it, even with us."
     )
+    code_id, code_hash = str(one_time_code.id), one_time_code.code_hash
     if one_time_code.email:
         subject = f"{code} is your Curlew code"
         enqueue_expiring_call(
-            lifetime, send_email, email=one_time_code.email, subject=subject, text=text
+            lifetime,
+            send_code_email,
+            code_id=code_id,
+            code_hash=code_hash,
+            subject=subject,
+            text=text,
         )
     if one_time_code.mobile:
-        enqueue_expiring_call(lifetime, send_sms, mobile=one_time_code.mobile, text=text)
+        enqueue_expiring_call(
+            lifetime, send_code_sms, code_id=code_id, code_hash=code_hash, text=text
+        )
 
 
 def send_decoy_message(*, one_time_code: OneTimeCode, lifetime: timedelta) -> None:
     enqueue_expiring_call(
         lifetime,
-        send_email,
-        email=one_time_code.email,
+        send_code_email,
+        code_id=str(one_time_code.id),
+        code_hash=one_time_code.code_hash,
         subject="About your Curlew request",
         text=f"{DECOY_TEXTS[one_time_code.purpose]}\n\nFor help, email {settings.SUPPORT_EMAIL}.",
     )

@@ -24,7 +24,7 @@ class FailingMessageAdmin(OperatorAdmin):
         OperatorAction(
             name="retry",
             label="Retry now",
-            perform=lambda message, reason: retry_message(message_id=message.id),
+            perform=lambda message, reason: retry_message(message=message),
             is_available=lambda message: True,
         ),
     ]

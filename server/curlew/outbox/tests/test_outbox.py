@@ -1,16 +1,23 @@
 from contextlib import suppress
 from datetime import timedelta
 from smtplib import SMTPException
-from unittest.mock import Mock, patch
+from unittest.mock import ANY, Mock, patch
 
 import pytest
+from celery.exceptions import SoftTimeLimitExceeded
 from cryptography.fernet import Fernet
 from django.db import connection, transaction
 
 from curlew.gateways.mail import send_email
+from curlew.gateways.sms import send_sms
 from curlew.outbox.models import OutboxMessage
 from curlew.outbox.services import enqueue_call, enqueue_expiring_call
-from curlew.outbox.tasks import RETRY_DELAYS, deliver_message, deliver_overdue_messages
+from curlew.outbox.tasks import (
+    MAX_SWEEP_DURATION,
+    RETRY_DELAYS,
+    deliver_message,
+    deliver_overdue_messages,
+)
 
 pytestmark = pytest.mark.django_db
 
@@ -73,12 +80,59 @@ def test_unknown_task_name_does_not_stop_the_sweep(mailoutbox):
 
 
 def test_message_is_kept_when_the_broker_is_down(monkeypatch, django_capture_on_commit_callbacks):
-    monkeypatch.setattr(deliver_message, "delay", Mock(side_effect=ConnectionError))
+    monkeypatch.setattr(deliver_message, "apply_async", Mock(side_effect=ConnectionError))
 
     with django_capture_on_commit_callbacks(execute=True):
         enqueue_email()
 
     assert OutboxMessage.objects.count() == 1
+
+
+def test_message_is_published_to_its_partners_queue_with_time_limits(
+    django_capture_on_commit_callbacks,
+):
+    with (
+        patch.object(deliver_message, "apply_async") as apply_async,
+        django_capture_on_commit_callbacks(execute=True),
+    ):
+        enqueue_email()
+
+    apply_async.assert_called_once_with(args=ANY, queue="mail", soft_time_limit=45, time_limit=55)
+
+
+def test_sweep_of_one_queue_leaves_the_other_queues_messages():
+    enqueue_email()
+    enqueue_call(send_sms, mobile="+61491570006", text="Hi")
+
+    deliver_overdue_messages(queue_name="sms")
+
+    assert OutboxMessage.objects.values_list("task_name", "attempt_count").get() == (
+        "send_email",
+        0,
+    )
+
+
+def test_sweep_ends_at_its_deadline_while_a_partner_times_out(clock):
+    def time_out_mail(**arguments):
+        clock.shift(MAX_SWEEP_DURATION)
+        raise TimeoutError
+
+    enqueue_email()
+    enqueue_email()
+
+    with patch("curlew.gateways.mail.send_mail", side_effect=time_out_mail) as send_mail:
+        deliver_overdue_messages()
+
+    assert send_mail.call_count == 1
+
+
+def test_message_that_exceeds_its_time_limit_is_kept_as_failing():
+    enqueue_email()
+
+    with patch("curlew.gateways.mail.send_mail", side_effect=SoftTimeLimitExceeded):
+        deliver_overdue_messages()
+
+    assert get_last_error_type() == "SoftTimeLimitExceeded"
 
 
 def test_arguments_are_encrypted_at_rest():

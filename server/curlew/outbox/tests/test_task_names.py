@@ -21,6 +21,8 @@ KEYWORDS_BY_TASK_NAME = {
     "import_offers": {"import_id"},
     "order_card": {"card_id"},
     "run_identity_check": {"check_id"},
+    "send_code_email": {"code_id", "code_hash", "subject", "text"},
+    "send_code_sms": {"code_id", "code_hash", "text"},
     "send_email": {"email", "subject", "text"},
     "send_payment_decision": {"approval_id"},
     "send_sms": {"mobile", "text"},

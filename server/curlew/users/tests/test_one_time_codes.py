@@ -8,6 +8,7 @@ from curlew.users.models import OneTimeCode
 from dev.testing.concurrency import run_concurrently
 from dev.testing.one_time_codes import (
     build_incorrect_code,
+    find_code,
     list_emails,
     list_sms_texts,
     read_email_code,
@@ -78,6 +79,35 @@ def test_resend_replaces_the_code(user, clock):
     resend_code(code_id)
 
     assert post_code(code_id, first_code).json()["code"] == "code_incorrect"
+
+
+def test_queued_mail_of_a_resent_code_is_not_sent(user, clock):
+    code_id = post_sign_in(user.email).json()["codeId"]
+    clock.shift(30)
+
+    resend_code(code_id)
+
+    [email] = list_emails(user.email)
+    assert post_code(code_id, find_code(email.body)).status_code == 200
+
+
+def test_queued_sms_of_a_resent_code_is_not_sent(user, clock):
+    code_id = post_sign_in(user.email).json()["codeId"]
+    clock.shift(30)
+
+    resend_code(code_id)
+
+    [text] = list_sms_texts(user.mobile)
+    assert post_code(code_id, find_code(text)).status_code == 200
+
+
+def test_queued_mail_of_an_earlier_request_is_not_sent(user):
+    post_sign_in(user.email)
+
+    code_id = post_sign_in(user.email).json()["codeId"]
+
+    [email] = list_emails(user.email)
+    assert post_code(code_id, find_code(email.body)).status_code == 200
 
 
 def test_resend_restores_the_attempts(user, clock):
