@@ -4030,6 +4030,11 @@ components:
       properties:
         stepUpProof:
           $ref: '#/components/schemas/StepUpProofRequest'
+        quoteId:
+          type: string
+          format: uuid
+          description: 'To pay from another wallet: a quote whose `buyAmount` is what
+            the wallet in the payment''s currency lacks, or the whole payment.'
         mobile:
           type: string
           minLength: 1
@@ -4783,6 +4788,7 @@ components:
           - cashback
           - rates
           - account
+          - support
           - security
           type: string
           readOnly: true
@@ -4805,6 +4811,7 @@ components:
           - card_program
           - rate_target
           - payment_approval
+          - support_case
           - security
           type: string
           readOnly: true
@@ -4829,6 +4836,7 @@ components:
             - notifications
             - card_program
             - offers
+            - support
             - trips
             - rate_targets
             type: string
@@ -4880,6 +4888,7 @@ components:
           - cashback
           - rates
           - account
+          - support
           - security
           type: string
         isMuted:
@@ -5139,14 +5148,15 @@ components:
           type: boolean
     PayShareRequest:
       type: object
-      description: To pay from another wallet, pass a quote whose `buyAmount` is exactly
-        the share.
+      description: Pays the share's current amount.
       properties:
         stepUpProof:
           $ref: '#/components/schemas/StepUpProofRequest'
         quoteId:
           type: string
           format: uuid
+          description: 'To pay from another wallet: a quote whose `buyAmount` is what
+            the wallet in the payment''s currency lacks, or the whole payment.'
     Payee:
       type: object
       description: '`isNew` is true until the first payment, which takes step-up proof.'
@@ -5241,6 +5251,10 @@ components:
         newBalance:
           type: string
           readOnly: true
+        swap:
+          allOf:
+          - $ref: '#/components/schemas/Swap'
+          nullable: true
         reference:
           type: string
         createdAt:
@@ -5256,6 +5270,7 @@ components:
       - receiptNumber
       - reference
       - state
+      - swap
       - transactionId
     PaymentApproval:
       type: object
@@ -7465,6 +7480,7 @@ components:
           - cashback
           - rates
           - account
+          - support
           - security
           type: string
         isMuted:

@@ -37,6 +37,7 @@ INSTALLED_APPS = [
     "curlew.splits",
     "curlew.statements",
     "curlew.students",
+    "curlew.support",
     "curlew.swaps",
     "curlew.transaction_history",
     "curlew.trips",

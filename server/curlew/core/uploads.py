@@ -16,7 +16,6 @@ IMAGE_FORMATS = ["JPEG", "PNG", "HEIF"]
 
 MAX_PHOTO_SIZE = (1200, 1200)
 MAX_DOCUMENT_SIZE = (3000, 3000)
-PORTRAIT_SIZE = (288, 288)
 JPEG_QUALITY = 85
 
 # Pillow and libheif raise these for unknown, truncated and corrupt files.
@@ -89,6 +88,6 @@ def sanitize_document(upload: File, field_name: str) -> ContentFile:
     return ContentFile(jpeg, name="document.jpg")
 
 
-def create_portrait(sanitized_photo: ContentFile) -> bytes:
-    with Image.open(sanitized_photo) as image:
-        return _encode_jpeg(ImageOps.fit(image, PORTRAIT_SIZE))
+def create_thumbnail(sanitized_image: ContentFile, size: tuple[int, int]) -> bytes:
+    with Image.open(sanitized_image) as image:
+        return _encode_jpeg(ImageOps.fit(image, size))

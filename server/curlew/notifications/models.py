@@ -12,6 +12,7 @@ class NotificationCategory(models.TextChoices):
     CASHBACK = "cashback"
     RATES = "rates"
     ACCOUNT = "account"
+    SUPPORT = "support"
     SECURITY = "security"
 
 
@@ -32,6 +33,7 @@ class SubjectType(models.TextChoices):
     CARD_PROGRAM = "card_program"
     RATE_TARGET = "rate_target"
     PAYMENT_APPROVAL = "payment_approval"
+    SUPPORT_CASE = "support_case"
     SECURITY = "security"
 
 
@@ -52,6 +54,7 @@ class Resource(models.TextChoices):
     NOTIFICATIONS = "notifications"
     CARD_PROGRAM = "card_program"
     OFFERS = "offers"
+    SUPPORT = "support"
     TRIPS = "trips"
     RATE_TARGETS = "rate_targets"
 
@@ -69,6 +72,7 @@ SUBJECT_RESOURCES: dict[str, list[Resource]] = {
     SubjectType.CARD_PROGRAM: [Resource.CARD_PROGRAM],
     SubjectType.RATE_TARGET: [Resource.RATE_TARGETS],
     SubjectType.PAYMENT_APPROVAL: [Resource.PAYMENT_APPROVALS],
+    SubjectType.SUPPORT_CASE: [Resource.SUPPORT],
     SubjectType.SECURITY: [Resource.ACCOUNT, Resource.SECURITY],
 }
 

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from curlew.core.errors import InvalidStateError
 from curlew.core.rate_limits import RateLimit
-from curlew.core.uploads import create_portrait, sanitize_document, sanitize_photo
+from curlew.core.uploads import create_thumbnail, sanitize_document, sanitize_photo
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.students.errors import (
@@ -21,6 +21,7 @@ from curlew.users.guards import lock_user, lock_verified_user, require_verified_
 from curlew.users.models import CardProgram, User
 
 UPLOAD_LIMIT = RateLimit("student_id_upload", 20, timedelta(hours=1))
+PORTRAIT_SIZE = (288, 288)
 
 PROGRAM_CHANGE_MESSAGES = {
     CardProgram.YOUTH: "You still get youth offers, and your cards work as before.",
@@ -61,7 +62,7 @@ def submit_student_id(
     # Decoding is slow, so it precedes the lock that the user's payments also take.
     sanitized_photo = sanitize_photo(photo, field_name="photo")
     sanitized_document = sanitize_document(document, field_name="document")
-    portrait = create_portrait(sanitized_photo)
+    portrait = create_thumbnail(sanitized_photo, PORTRAIT_SIZE)
 
     with atomic():
         lock_verified_user(user.id)

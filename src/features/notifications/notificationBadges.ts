@@ -1,6 +1,7 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import User from 'lucide-react-native/icons/user';
@@ -14,5 +15,6 @@ export const NOTIFICATION_BADGES = {
   cashback: { icon: BadgePercent, color: 'success' },
   rates: { icon: TrendingUp, color: 'drinks' },
   account: { icon: User, color: 'accent' },
+  support: { icon: MessagesSquare, color: 'transport' },
   security: { icon: ShieldCheck, color: 'warning' },
 } as const;

@@ -49,6 +49,7 @@ export const notifications = {
       title: 'Your account',
       description: 'Card delivery and student ID',
     },
+    support: { title: 'Messages', description: 'Replies from support' },
     security: { title: 'Security', description: 'Sign-ins and approvals' },
   },
 } as const;
