@@ -15,6 +15,7 @@ from curlew.users.devices import (
     revoke_devices,
     start_known_device_login,
 )
+from curlew.users.errors import LoginEndedError
 from curlew.users.guards import lock_signed_in_user, lock_user
 from curlew.users.models import Device, DeviceLogin, StepUpChallenge
 from curlew.users.security_alerts import send_security_alert
@@ -61,7 +62,10 @@ def _get_enrolled_device(hardware_id: str, device_secret: str) -> Device:
 
 @sensitive_variables()
 def create_sign_in_challenge(*, hardware_id: str, device_secret: str) -> StepUpChallenge:
-    return create_challenge(device=_get_enrolled_device(hardware_id, device_secret))
+    try:
+        return create_challenge(device=_get_enrolled_device(hardware_id, device_secret))
+    except LoginEndedError as error:
+        raise BiometricSignInUnavailableError from error
 
 
 @sensitive_variables()

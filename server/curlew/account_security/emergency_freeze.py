@@ -12,15 +12,16 @@ from django.views.decorators.debug import sensitive_variables
 from curlew.account_security.errors import UnknownEmergencyCodeError
 from curlew.account_security.models import EmergencyCode
 from curlew.cards.services import freeze_all_cards
-from curlew.users.devices import hash_random_secret, revoke_devices
+from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.services import notify_user
+from curlew.users.devices import end_all_logins, hash_random_secret
 from curlew.users.guards import (
     lock_signed_in_user,
     lock_user,
     require_no_recent_password_reset,
     require_verified_account,
 )
-from curlew.users.models import DeviceLogin
-from curlew.users.one_time_codes import revoke_codes
+from curlew.users.models import DeviceLogin, User
 from curlew.users.security_alerts import send_security_alert
 from curlew.users.step_up import StepUpProof, require_step_up
 
@@ -30,7 +31,7 @@ HOMOGLYPH_TRANSLATION = str.maketrans("ILO", "110")
 # 5 bits per character, so 100 bits of entropy.
 CODE_LENGTH = 20
 CODE_GROUP_LENGTH = 4
-# A code stays valid for this period after its first use, so that a repeated POST succeeds.
+# For this period a used code is still recognized, so that a repeated POST shows no error.
 RETRY_WINDOW = timedelta(minutes=10)
 
 
@@ -77,20 +78,7 @@ def _get_usable_code(code: str) -> EmergencyCode:
         raise UnknownEmergencyCodeError from error
 
 
-@sensitive_variables()
-@atomic
-def freeze_account(*, code: str) -> None:
-    """Freeze every card, and revoke every login, device and one-time code, of the code's owner."""
-    user = lock_user(_get_usable_code(code).user_id)
-    # Read again under the lock, in case the code was used or replaced concurrently.
-    emergency_code = _get_usable_code(code)
-    freeze_all_cards(user=user)
-    revoke_devices(user.devices.all())
-    revoke_codes(user=user)
-    if emergency_code.used_at is not None:
-        return
-    emergency_code.used_at = timezone.now()
-    emergency_code.save(update_fields=["used_at"])
+def _send_freeze_alerts(user: User) -> None:
     send_security_alert(
         email=user.email,
         subject="Your cards are frozen",
@@ -100,3 +88,27 @@ def freeze_account(*, code: str) -> None:
             "create a new emergency code."
         ),
     )
+    notify_user(
+        user_id=user.id,
+        category=NotificationCategory.SECURITY,
+        title="Your cards were frozen",
+        body="Your emergency code froze every card and signed out every device. Create a new code.",
+        subject_type=SubjectType.SECURITY,
+    )
+
+
+@sensitive_variables()
+@atomic
+def freeze_account(*, code: str) -> bool:
+    """Freeze the cards and end the logins of the code's owner. Return False if `code` is used."""
+    user = lock_user(_get_usable_code(code).user_id)
+    # Read again under the lock, in case the code was used or replaced concurrently.
+    emergency_code = _get_usable_code(code)
+    if emergency_code.used_at is not None:
+        return False
+    emergency_code.used_at = timezone.now()
+    emergency_code.save(update_fields=["used_at"])
+    freeze_all_cards(user=user)
+    end_all_logins(user=user)
+    _send_freeze_alerts(user)
+    return True

@@ -10,14 +10,18 @@ from django.utils.crypto import constant_time_compare
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.account_security.models import DocumentCheckWaiver
+from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError
-from curlew.users.devices import revoke_devices
+from curlew.core.money import format_money
+from curlew.notifications.models import Resource
+from curlew.notifications.services import publish_account_change
+from curlew.users.devices import end_all_logins
 from curlew.users.errors import AccountClosedError, CodeRequestEndedError, StepUpFailedError
-from curlew.users.guards import lock_signed_in_user, lock_user
+from curlew.users.guards import RESTRICTION_CAP_AUD, lock_signed_in_user, lock_user
+from curlew.users.lockouts import clear_lockout
 from curlew.users.logins import end_logins
 from curlew.users.models import CodePurpose, DeviceLogin, OneTimeCode, User
 from curlew.users.one_time_codes import consume_code, issue_code, revoke_codes, verify_code
-from curlew.users.passwords import reset_password_attempts
 from curlew.users.security_alerts import send_security_alert
 from curlew.users.selectors import find_user_by_email
 from curlew.users.step_up import verify_password
@@ -89,17 +93,29 @@ def reset_password(
         user.password_reset_at = timezone.now()
         user.save(update_fields=["password", "password_reset_at"])
         DocumentCheckWaiver.objects.filter(user=user).delete()
-        revoke_devices(user.devices.all())
-        revoke_codes(user=user)
-        reset_password_attempts(user=user)
+        end_all_logins(user=user)
         send_security_alert(
             email=user.email,
             subject="Your password was reset",
             description=(
                 "Your Curlew password was reset, and every device was signed out. For 24 hours "
-                "you can't pay someone new, change your contact details or close your account."
+                "loads and online spending are each limited to "
+                f"{format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)}, and you can't pay someone "
+                "new, change your PIN or contact details, post a card to a new address or close "
+                "your account."
             ),
         )
+    # Outside the transaction, because `issue_code` locks these counters before a code's row.
+    clear_lockout(user=user)
+
+
+@atomic
+def lift_reset_restriction(*, user: User) -> None:
+    """End the restriction that the last password reset of `user` started."""
+    user = lock_user(user.id)
+    user.password_reset_at = None
+    user.save(update_fields=["password_reset_at"])
+    publish_account_change(user_id=user.id, resources=[Resource.ACCOUNT, Resource.LEDGER])
 
 
 @atomic

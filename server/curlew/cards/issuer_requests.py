@@ -41,7 +41,7 @@ def issue_ordered_card(card: Card, origin_login: DeviceLogin | None = None) -> N
             reason = card.cancellation_reason
             enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=reason)
         elif card.type == CardType.VIRTUAL:
-            card.state = CardState.ACTIVE
+            card.state = CardState.FROZEN if card.starts_frozen else CardState.ACTIVE
             notify_replacement_ready(card, origin_login)
         card.save(update_fields=["issuer_ref", "last4", "expiry", "state"])
 

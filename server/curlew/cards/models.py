@@ -53,6 +53,8 @@ class Card(BaseModel):
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="cards")
     type = models.CharField(max_length=10, choices=CardType)
     state = models.CharField(max_length=10, choices=CardState)
+    # Whether all cards were frozen while this virtual card was still being issued.
+    starts_frozen = models.BooleanField(db_default=False, default=False)
 
     # Blank until the issuer has created an ordered card.
     issuer_ref = models.CharField(max_length=100, blank=True, db_index=True)

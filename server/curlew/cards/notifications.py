@@ -58,5 +58,6 @@ def notify_card_cancelled(card: Card, login: DeviceLogin) -> None:
 
 
 def notify_replacement_ready(card: Card, login: DeviceLogin | None) -> None:
-    body = f"Your new virtual card ending in {card.last4} is ready to use."
+    state_text = "frozen until you unfreeze it" if card.starts_frozen else "ready to use"
+    body = f"Your new virtual card ending in {card.last4} is {state_text}."
     _notify_cardholder(card, NotificationCategory.ACCOUNT, "Card ready", body, login)

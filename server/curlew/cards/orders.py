@@ -12,7 +12,11 @@ from curlew.cards.models import CONTROL_FIELD_NAMES, Card, CardState, CardType
 from curlew.cards.notifications import notify_card_ordered
 from curlew.core.errors import CapExceededError
 from curlew.outbox.services import enqueue_call
-from curlew.users.guards import lock_user, require_verified_account
+from curlew.users.guards import (
+    lock_signed_in_user,
+    require_no_recent_password_reset,
+    require_verified_account,
+)
 from curlew.users.models import DeviceLogin, User
 from curlew.users.step_up import StepUpProof, require_step_up
 
@@ -40,6 +44,8 @@ def _find_unshipped_card(user: User, address: dict[str, str]) -> Card | None:
 
 def _require_physical_order_allowed(user: User, address: dict[str, str]) -> None:
     require_verified_account(user)
+    if address != user.address:
+        require_no_recent_password_reset(user)
     # The card of a duplicate order to `address` does not count against that order.
     other_cards = user.cards.filter(type=CardType.PHYSICAL).exclude(
         state=CardState.ORDERED, delivery_address=address
@@ -67,7 +73,7 @@ def order_physical_card(
 
     with atomic():
         # A concurrent order can have committed since the checks above.
-        user = lock_user(login.user_id)
+        user = lock_signed_in_user(login)
         if unshipped_card := _find_unshipped_card(user, address):
             return unshipped_card
         _require_physical_order_allowed(user, address)

@@ -14,6 +14,7 @@ from curlew.cards.notifications import notify_card_activated, notify_pin_changed
 from curlew.core.errors import InvalidFieldError
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.card_issuer import get_card_issuer
+from curlew.users.guards import require_no_recent_password_reset
 from curlew.users.models import DeviceLogin
 from curlew.users.step_up import StepUpProof, require_step_up
 
@@ -76,6 +77,7 @@ def change_pin(
 ) -> None:
     _require_physical_card(card)
     require_activated_card(card)
+    require_no_recent_password_reset(login.user)
     _validate_pin_strength(pin=pin, last4=card.last4)
     require_step_up(login=login, proof=step_up_proof)
     get_card_issuer().set_pin(issuer_ref=card.issuer_ref, pin=pin)

@@ -19,7 +19,7 @@ from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.outbox.services import enqueue_call
-from curlew.users.guards import lock_user
+from curlew.users.guards import lock_signed_in_user, lock_user
 from curlew.users.models import DeviceLogin, User
 
 DCC_ALLOWANCE_PERIOD = timedelta(minutes=10)
@@ -60,7 +60,8 @@ def freeze_card(*, card: Card) -> None:
 
 
 @atomic
-def unfreeze_card(*, card: Card) -> None:
+def unfreeze_card(*, login: DeviceLogin, card: Card) -> None:
+    lock_signed_in_user(login)
     lock_card(card)
     require_activated_card(card)
     _update_card(card, state=CardState.ACTIVE)
@@ -70,6 +71,7 @@ def unfreeze_card(*, card: Card) -> None:
 def freeze_all_cards(*, user: User) -> None:
     lock_user(user.id)
     user.cards.filter(state=CardState.ACTIVE).update(state=CardState.FROZEN)
+    user.cards.filter(state=CardState.ORDERED, type=CardType.VIRTUAL).update(starts_frozen=True)
     publish_account_change(user_id=user.id, resources=[Resource.CARDS])
 
 
@@ -102,6 +104,7 @@ def mark_card_cancelled(*, card: Card, reason: str) -> None:
 def cancel_card(*, login: DeviceLogin, card: Card, reason: str) -> None:
     """Cancel `card` at once and, if it is virtual, replace it. A repeated call does nothing."""
     with atomic():
+        lock_signed_in_user(login)
         lock_card(card)
         if card.state == CardState.CANCELLED:
             return

@@ -54,7 +54,7 @@ class UnfreezeCardView(APIView):
     @extend_schema(operation_id="unfreezeCard", request=None, responses=CardSerializer)
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         card = get_card(user=request.user, card_id=id)
-        unfreeze_card(card=card)
+        unfreeze_card(login=request.auth, card=card)
         return Response(CardSerializer(card).data)
 
 

@@ -48,6 +48,21 @@ class RateLimit:
             counter.attempt_count += 1
             counter.save()
 
+    def try_attempt(self, subject: object) -> bool:
+        """Like `record_attempt`, but return False instead of raising."""
+        try:
+            self.record_attempt(subject)
+        except ThrottledError:
+            return False
+        return True
+
+    def is_exhausted(self, subject: object) -> bool:
+        return RateLimitCounter.objects.filter(
+            key=self._build_key(subject),
+            attempt_count__gte=self.max_attempts,
+            expires_at__gt=timezone.now(),
+        ).exists()
+
     def reset_attempts(self, subject: object) -> None:
         # Deleting the row would fail a concurrent `record_attempt` whose INSERT conflicted with it.
         RateLimitCounter.objects.filter(key=self._build_key(subject)).update(attempt_count=0)

@@ -5,10 +5,13 @@ import secrets
 from dataclasses import dataclass, field
 
 from django.db.models import QuerySet
+from django.db.transaction import atomic
 from django.views.decorators.debug import sensitive_variables
 
+from curlew.users.guards import lock_user
 from curlew.users.logins import end_logins
 from curlew.users.models import Device, DeviceLogin, User
+from curlew.users.one_time_codes import revoke_codes
 from curlew.users.selectors import list_open_users
 from curlew.users.tokens import TokenPair, issue_tokens
 
@@ -39,8 +42,18 @@ def find_known_device(*, hardware_id: str, device_secret: str) -> Device | None:
 
 def revoke_devices(devices: QuerySet[Device]) -> None:
     """End the logins of `devices`, and delete their secrets and biometric keys."""
-    end_logins(DeviceLogin.objects.filter(device__in=devices))
-    devices.delete()
+    # Locked before the cascade, so that no row that references a device commits after it.
+    device_ids = list(devices.select_for_update().values_list("id", flat=True))
+    end_logins(DeviceLogin.objects.filter(device__in=device_ids))
+    Device.objects.filter(id__in=device_ids).delete()
+
+
+@atomic
+def end_all_logins(*, user: User) -> None:
+    """Revoke every login, device secret, biometric key and one-time code of `user`."""
+    user = lock_user(user.id)
+    revoke_devices(user.devices.all())
+    revoke_codes(user=user)
 
 
 def start_known_device_login(*, device: Device) -> IssuedLogin:

@@ -1,6 +1,7 @@
 """Account-state checks that services run before they act."""
 
 from datetime import datetime, timedelta
+from decimal import Decimal
 from uuid import UUID
 
 from django.utils import timezone
@@ -15,6 +16,8 @@ from curlew.users.errors import (
 from curlew.users.models import DeviceLogin, KycState, User
 
 PASSWORD_RESET_RESTRICTION_PERIOD = timedelta(hours=24)
+# Loads and online spending each have this cap for the whole period.
+RESTRICTION_CAP_AUD = Decimal(500)
 
 
 def require_verified_account(user: User) -> None:

@@ -22,7 +22,9 @@ def close_login_sockets(*, login_id: str) -> None:
 @atomic
 def end_logins(logins: QuerySet[DeviceLogin]) -> None:
     """Revoke the tokens, WebSockets and push tokens of `logins`."""
-    login_ids = list(logins.values_list("id", flat=True))
+    # Locked before the cascade, so that no row that references a login commits after it.
+    locked_logins = logins.select_for_update(of=["self"]).order_by("id")
+    login_ids = list(locked_logins.values_list("id", flat=True))
     DeviceLogin.objects.filter(id__in=login_ids).delete()
     for login_id in login_ids:
         enqueue_call(close_login_sockets, login_id=str(login_id))

@@ -29,6 +29,7 @@ RESEND_DELAY = timedelta(seconds=30)
 RESEND_WINDOW = timedelta(hours=1)
 HOURLY_SEND_LIMIT = RateLimit("code_sends_hourly", 5, timedelta(hours=1))
 DAILY_SEND_LIMIT = RateLimit("code_sends_daily", 15, timedelta(days=1))
+FALLBACK_GUESS_LIMIT = RateLimit("fallback_code_guesses", 10, timedelta(days=1))
 
 
 @sensitive_variables()
@@ -37,9 +38,15 @@ def _hash_code(code_id: UUID, code: str) -> str:
     return salted_hmac(f"one_time_code.{code_id}", code, algorithm="sha256").hexdigest()
 
 
-def _record_send(one_time_code: OneTimeCode) -> None:
+def build_send_subject(purpose: str, requester: UUID | str) -> str:
+    """Return the send limits' subject. `requester` is a user's id, or else an e-mail address."""
     # Counted per purpose, so that unauthenticated reset requests cannot block sign-in codes.
-    subject = f"{one_time_code.purpose}:{one_time_code.user_id or one_time_code.email}"
+    return f"{purpose}:{requester}"
+
+
+def _record_send(one_time_code: OneTimeCode) -> None:
+    requester = one_time_code.user_id or one_time_code.email
+    subject = build_send_subject(one_time_code.purpose, requester)
     DAILY_SEND_LIMIT.record_attempt(subject)
     HOURLY_SEND_LIMIT.record_attempt(subject)
 

@@ -9,7 +9,6 @@ from curlew.core.rate_limits import RateLimit
 from curlew.users.errors import InvalidCredentialsError
 from curlew.users.models import Device, User
 from curlew.users.selectors import find_user_by_email
-from curlew.users.step_up import PASSWORD_ATTEMPT_LIMIT
 
 SIGN_IN_ATTEMPT_LIMIT = RateLimit("sign_in_password", 10, timedelta(minutes=15))
 
@@ -29,8 +28,3 @@ def authenticate_user(*, email: str, password: str, known_device: Device | None)
         raise InvalidCredentialsError
     SIGN_IN_ATTEMPT_LIMIT.reset_attempts(subject)
     return user
-
-
-def reset_password_attempts(*, user: User) -> None:
-    SIGN_IN_ATTEMPT_LIMIT.reset_attempts(user.email)
-    PASSWORD_ATTEMPT_LIMIT.reset_attempts(user.id)

@@ -10,11 +10,12 @@ from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
 from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import padding, rsa
 from cryptography.hazmat.primitives.serialization import load_der_public_key
+from django.db.transaction import atomic
 from django.utils import timezone
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.core.rate_limits import RateLimit
-from curlew.users.errors import StepUpFailedError, StepUpRequiredError
+from curlew.users.errors import LoginEndedError, StepUpFailedError, StepUpRequiredError
 from curlew.users.models import Device, DeviceLogin, StepUpChallenge, User
 
 CHALLENGE_LIFETIME = timedelta(minutes=2)
@@ -27,7 +28,10 @@ class StepUpProof(TypedDict, total=False):
     signature: str
 
 
+@atomic
 def create_challenge(*, device: Device) -> StepUpChallenge:
+    if not Device.objects.select_for_update().filter(id=device.id).exists():
+        raise LoginEndedError
     return StepUpChallenge.objects.create(
         device=device,
         payload=secrets.token_urlsafe(32),

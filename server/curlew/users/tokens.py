@@ -37,8 +37,10 @@ def _decode_token(token_class: type[Token], encoded_token: str) -> Token:
 
 def authenticate_access_token(access_token: str) -> DeviceLogin:
     login_id = _decode_token(AccessToken, access_token)[LOGIN_ID_CLAIM]
+    # The device is read now, because a concurrent request can delete it during this one.
+    logins = DeviceLogin.objects.select_related("user", "device")
     try:
-        return DeviceLogin.objects.select_related("user").get(id=login_id, user__closed_at=None)
+        return logins.get(id=login_id, user__closed_at=None)
     except DeviceLogin.DoesNotExist as error:
         raise LoginEndedError from error
 

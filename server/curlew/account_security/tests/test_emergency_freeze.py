@@ -8,7 +8,11 @@ from django.utils import timezone
 from curlew.account_security.models import EmergencyCode
 from curlew.account_security.tests.helpers import EMERGENCY_CODE_PATH, post_sign_in_challenge
 from curlew.cards.services import issue_first_virtual_card
+from curlew.cards.tests.helpers import cancel_card, post_card_action
+from curlew.cards.tests.issuer_outage import simulate_issuer_outage
+from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.users.models import User
+from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
 from dev.testing.one_time_codes import list_email_subjects
 from dev.testing.request_bodies import STEP_UP
@@ -141,6 +145,47 @@ def test_double_submit_sends_one_alert(user, code):
     assert list_email_subjects(user.email).count("Your cards are frozen") == 1
 
 
+def test_used_code_does_not_freeze_a_recovered_card(user, card, code):
+    submit_code(code)
+    post_card_action(create_api_client(user), card, "unfreeze")
+
+    submit_code(code)
+
+    assert user.cards.get().state == "active"
+
+
+def test_used_code_does_not_end_a_new_login(user, code):
+    submit_code(code)
+    new_device_api = create_api_client(user)
+
+    submit_code(code)
+
+    assert is_signed_in(new_device_api)
+
+
+def test_page_says_that_a_used_code_changed_nothing(code):
+    submit_code(code)
+
+    assert "changed nothing" in submit_code(code).text
+
+
+def test_replacement_that_was_being_issued_starts_frozen(api, user, code):
+    card = issue_first_virtual_card(user=user)
+    with simulate_issuer_outage():
+        cancel_card(api, card)
+
+    submit_code(code)
+    deliver_overdue_messages()
+
+    assert user.cards.exclude(id=card.id).get().state == "frozen"
+
+
+def test_freeze_is_listed_in_the_inbox(user, code):
+    submit_code(code)
+
+    assert user.notifications.get().title == "Your cards were frozen"
+
+
 def test_used_code_stops_working_after_the_retry_window(code, clock):
     submit_code(code)
     clock.shift(timedelta(minutes=10))
@@ -160,11 +205,20 @@ def test_page_is_the_same_for_every_account(code, other_api):
     assert submit_code(code).text == submit_code(other_code).text
 
 
-def test_page_is_throttled(code):
+def test_unknown_codes_are_throttled(db):
     for _ in range(10):
         submit_code("incorrect")
 
-    assert submit_code(code).status_code == 429
+    assert submit_code("incorrect").status_code == 429
+
+
+def test_valid_code_works_from_a_throttled_ip_address(api, code):
+    for _ in range(11):
+        submit_code("incorrect")
+
+    submit_code(code)
+
+    assert not is_signed_in(api)
 
 
 def test_page_is_not_cached(client):

@@ -1,6 +1,7 @@
 """The web page that takes an emergency code. It needs no JavaScript and no cookie."""
 
 from datetime import timedelta
+from http import HTTPStatus
 
 from django.http import HttpRequest, HttpResponse
 from django.views.decorators.csrf import csrf_exempt
@@ -8,11 +9,12 @@ from django.views.decorators.debug import sensitive_post_parameters, sensitive_v
 from django.views.decorators.http import require_http_methods
 
 from curlew.account_security.emergency_freeze import freeze_account
-from curlew.core.errors import ApiError
+from curlew.account_security.errors import UnknownEmergencyCodeError
 from curlew.core.public_pages import render_public_page
 from curlew.core.rate_limits import RateLimit, get_client_ip_address
 
-FREEZE_ATTEMPT_LIMIT = RateLimit("emergency_freeze", 10, timedelta(minutes=10))
+# Only unknown codes count, so that nobody on a shared IP address can block a valid one.
+UNKNOWN_CODE_LIMIT = RateLimit("emergency_freeze", 10, timedelta(minutes=10))
 FORM_TEMPLATE = "account_security/freeze_form.html"
 
 
@@ -26,10 +28,13 @@ def serve_freeze_page(request: HttpRequest) -> HttpResponse:
         return render_public_page(request, FORM_TEMPLATE)
     code = request.POST.get("code", "")
     try:
-        FREEZE_ATTEMPT_LIMIT.record_attempt(get_client_ip_address(request))
-        freeze_account(code=code)
-    except ApiError as error:
+        is_first_use = freeze_account(code=code)
+    except UnknownEmergencyCodeError as error:
+        is_within_limit = UNKNOWN_CODE_LIMIT.try_attempt(get_client_ip_address(request))
+        status = error.status_code if is_within_limit else HTTPStatus.TOO_MANY_REQUESTS
         return render_public_page(
-            request, FORM_TEMPLATE, error.status_code, code=code, error_message=error.message
+            request, FORM_TEMPLATE, status, code=code, error_message=error.message
         )
-    return render_public_page(request, "account_security/freeze_done.html")
+    return render_public_page(
+        request, "account_security/freeze_done.html", is_first_use=is_first_use
+    )

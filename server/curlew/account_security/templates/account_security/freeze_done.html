@@ -3,15 +3,20 @@
 
 {% block head %}<link rel="stylesheet" href="{% static 'account_security/freeze.css' %}">{% endblock %}
 
-{% block title %}Your cards are frozen{% endblock %}
+{% block title %}Your cards {{ is_first_use|yesno:"are,were" }} frozen{% endblock %}
 
 {% block content %}
-  <div class="frozen-card" aria-hidden="true">
-    {% include "account_security/icon.html" with name="snowflake" %}
-    Frozen
-  </div>
-  <h1>Your cards are frozen</h1>
-  <p class="summary">Every device is signed out, and new card payments will be declined.</p>
+  {% if is_first_use %}
+    <div class="frozen-card" aria-hidden="true">
+      {% include "account_security/icon.html" with name="snowflake" %}
+      Frozen
+    </div>
+    <h1>Your cards are frozen</h1>
+    <p class="summary">Every device is signed out, and new card payments will be declined.</p>
+  {% else %}
+    <h1>Your cards were frozen</h1>
+    <p class="summary">This code has already frozen your cards and signed out every device. Entering it again changed nothing.</p>
+  {% endif %}
 
   <h2>When you have a phone you trust</h2>
   <ol class="list">
