@@ -58,3 +58,9 @@ class ServerError(ApiError):
     code = "server_error"
     message = "Something went wrong on our side. Try again shortly."
     status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+
+
+class ServerBusyError(ApiError):
+    code = "server_busy"
+    message = "We're busy right now. Try again in a few seconds."
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE

@@ -1,17 +1,21 @@
 """Checks uploads by their content. A file's name and declared type are never used."""
 
+import math
 from io import BytesIO
 
 from django.core.files.base import ContentFile, File
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
+from curlew.core.concurrency_limits import ConcurrencyLimit
 from curlew.core.errors import InvalidFieldError
 
 MAX_FILE_MEGABYTES = 10
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
-# Enough for an image from a 64-megapixel camera.
-MAX_PIXEL_COUNT = 65_000_000
+# An image at either pixel limit takes up to 350 MB to decode.
+MAX_CAMERA_PIXEL_COUNT = 51_000_000
+MAX_OTHER_PIXEL_COUNT = 25_000_000
+DECODING_LIMIT = ConcurrencyLimit("image_decoding", slot_count=3)
 IMAGE_FORMATS = ["JPEG", "PNG", "HEIF"]
 
 MAX_PHOTO_SIZE = (1200, 1200)
@@ -39,11 +43,29 @@ def _is_pdf(content: bytes) -> bool:
     return content.startswith(b"%PDF-") and b"%%EOF" in content
 
 
+def _get_max_pixel_count(image: Image.Image) -> int:
+    # Cameras write neither PNG nor progressive JPEG, which take the most memory per pixel.
+    if image.format == "PNG" or image.info.get("progressive"):
+        return MAX_OTHER_PIXEL_COUNT
+    return MAX_CAMERA_PIXEL_COUNT
+
+
 def _convert_to_8_bit(image: Image.Image) -> Image.Image:
     if image.mode != "I;16":
         return image
     # Image.convert alone clips 16-bit greyscale, which turns a scan white.
     return image.point(lambda level: level / 256).convert("L")
+
+
+def _reduce_image(image: Image.Image, max_size: tuple[int, int]) -> Image.Image:
+    scale = min(max_size[0] / image.width, max_size[1] / image.height)
+    # A JPEG is then decoded at as little as an eighth of its width. `thumbnail` alone asks for
+    # twice `max_size` on both sides, and so decodes almost every photo whole.
+    image.draft(None, (math.ceil(image.width * scale), math.ceil(image.height * scale)))
+    reduced_image = _convert_to_8_bit(image)
+    reduced_image.thumbnail(max_size)
+    ImageOps.exif_transpose(reduced_image, in_place=True)
+    return reduced_image
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:
@@ -63,12 +85,11 @@ def _sanitize_image(
     try:
         # Image.open reads only the header, so an oversized image is never decoded.
         with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as image:
-            if image.width * image.height > MAX_PIXEL_COUNT:
+            if image.width * image.height > _get_max_pixel_count(image):
                 raise InvalidFieldError(field_name, PIXEL_COUNT_MESSAGE)
-            reduced_image = _convert_to_8_bit(image)
-            reduced_image.thumbnail(max_size)
-            return _encode_jpeg(ImageOps.exif_transpose(reduced_image))
-    except Image.DecompressionBombError as error:
+            with DECODING_LIMIT.acquire_slot():
+                return _encode_jpeg(_reduce_image(image, max_size))
+    except (Image.DecompressionBombError, MemoryError) as error:
         raise InvalidFieldError(field_name, PIXEL_COUNT_MESSAGE) from error
     except DECODING_ERRORS as error:
         raise InvalidFieldError(field_name, unreadable_message) from error

@@ -10,15 +10,21 @@ from typing import Any
 from django.conf import settings
 from django.utils import dateformat
 
+from curlew.core.concurrency_limits import ConcurrencyLimit
 from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.errors import ServerBusyError
 from curlew.core.money import format_money
 from curlew.rates.currency_locales import get_currency_name
+from curlew.statements.errors import StatementTooLongError
 from curlew.statements.lines import StatementLine
 from curlew.statements.selectors import Statement, WalletStatement
 from curlew.trips.models import Trip
 from curlew.trips.spending import compute_trip_spending
 
 TYPESETTER_TIMEOUT_SECONDS = 25
+TYPESETTER_LIMIT = ConcurrencyLimit("typesetter", slot_count=2)
+# The total for all lines. At this and MAX_PDF_LINES, the typesetter takes up to 350 MB.
+MAX_CHARACTER_COUNT = 150_000
 
 
 def _format_amount(amount: Decimal, currency: str) -> str:
@@ -91,12 +97,28 @@ def _format_statement(statement: Statement) -> dict[str, Any]:
     }
 
 
-def render_pdf(statement: Statement) -> bytes:
+def _count_characters(formatted_statement: dict[str, Any]) -> int:
+    lines = (line for wallet in formatted_statement["wallets"] for line in wallet["lines"])
+    return sum(len(line["description"]) + len(line["details"]) for line in lines)
+
+
+def _run_typesetter(formatted_statement: dict[str, Any]) -> bytes:
     # Typst caches its recent documents, at about 90 MB per 1,000 lines. A child process releases
     # that memory when it exits, where a web worker would keep it.
-    return subprocess.check_output(
-        [sys.executable, "-m", "curlew.statements.typesetter"],
-        input=json.dumps(_format_statement(statement)).encode(),
-        cwd=settings.BASE_DIR,
-        timeout=TYPESETTER_TIMEOUT_SECONDS,
-    )
+    try:
+        return subprocess.check_output(
+            [sys.executable, "-m", "curlew.statements.typesetter"],
+            input=json.dumps(formatted_statement).encode(),
+            cwd=settings.BASE_DIR,
+            timeout=TYPESETTER_TIMEOUT_SECONDS,
+        )
+    except subprocess.TimeoutExpired as error:
+        raise ServerBusyError from error
+
+
+def render_pdf(statement: Statement) -> bytes:
+    formatted_statement = _format_statement(statement)
+    if _count_characters(formatted_statement) > MAX_CHARACTER_COUNT:
+        raise StatementTooLongError("This statement is too long for a PDF. Choose CSV instead.")
+    with TYPESETTER_LIMIT.acquire_slot():
+        return _run_typesetter(formatted_statement)

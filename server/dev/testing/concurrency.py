@@ -1,9 +1,12 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from contextlib import contextmanager
+from threading import Barrier, Event
 from typing import TypeVar
 
 from django.db import connection
+
+from curlew.core.concurrency_limits import ConcurrencyLimit
 
 ResultT = TypeVar("ResultT")
 
@@ -27,3 +30,23 @@ def run_concurrently(functions: Sequence[Callable[[], ResultT]]) -> list[ResultT
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+@contextmanager
+def occupy_slots(limit: ConcurrencyLimit, slot_count: int) -> Iterator[None]:
+    """Keep `slot_count` slots of `limit` acquired by other database connections."""
+    acquired_barrier = Barrier(slot_count + 1, timeout=START_TIMEOUT_SECONDS)
+    release_event = Event()
+
+    def occupy_slot() -> None:
+        with limit.acquire_slot():
+            acquired_barrier.wait()
+            release_event.wait()
+
+    with ThreadPoolExecutor(1) as executor:
+        executor.submit(run_concurrently, [occupy_slot] * slot_count)
+        try:
+            acquired_barrier.wait()
+            yield
+        finally:
+            release_event.set()

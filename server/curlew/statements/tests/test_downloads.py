@@ -2,9 +2,12 @@ from dataclasses import replace
 
 import pytest
 
+from curlew.statements import pdf_rendering
+from curlew.statements.pdf_rendering import TYPESETTER_LIMIT
 from curlew.statements.services import DOWNLOAD_LIMIT, FILE_FORMATS
 from curlew.statements.tests.helpers import download_statement, pay_merchant
 from curlew.trips.tests.helpers import create_trip
+from dev.testing.concurrency import occupy_slots
 from dev.testing.rate_limits import consume_attempts
 
 
@@ -63,6 +66,26 @@ def test_statement_over_the_line_limit_is_rejected(api, card, monkeypatch, endpo
         "code": "statement_too_long",
         "message": "This statement has 2 lines, and a PDF holds up to 1. Choose CSV instead.",
     }
+
+
+def test_pdf_over_the_character_limit_is_rejected(api, card, monkeypatch):
+    monkeypatch.setattr(pdf_rendering, "MAX_CHARACTER_COUNT", 100)
+    pay_merchant(card, "X" * 101)
+
+    assert download_statement(api, "pdf").json()["code"] == "statement_too_long"
+
+
+def test_pdf_is_rejected_while_every_typesetter_slot_is_occupied(api):
+    with occupy_slots(TYPESETTER_LIMIT, TYPESETTER_LIMIT.slot_count):
+        response = download_statement(api, "pdf")
+
+    assert (response.status_code, response.json()["code"]) == (503, "server_busy")
+
+
+def test_typesetter_timeout_is_reported_as_busy(api, monkeypatch):
+    monkeypatch.setattr(pdf_rendering, "TYPESETTER_TIMEOUT_SECONDS", 0)
+
+    assert download_statement(api, "pdf").json()["code"] == "server_busy"
 
 
 def test_downloads_are_throttled(api, user):
