@@ -85,6 +85,8 @@ MAX_UPLOAD_BODY_BYTES = 21 * 1024 * 1024
 # Server-side binding keeps parameter values out of the statements that PostgreSQL logs.
 DATABASE_OPTIONS = {"server_side_binding": True, "connect_timeout": 3}
 REDIS_TIMEOUT_SECONDS = 0.5
+# The number of concurrent calls to each partner from one host. 0 sets no limit.
+PARTNER_CONCURRENCY = 0
 
 TEMPLATES = [
     {

@@ -99,6 +99,9 @@ PARTNER_ENDPOINTS = {
     for partner_name in PARTNER_BACKENDS
 }
 
+# config/gunicorn.py sets this for the API. A Celery worker is limited by its own pool.
+PARTNER_CONCURRENCY = env.int("PARTNER_CONCURRENCY", default=0)
+
 PARTNER_BACKENDS["push_gateway"] = "curlew.gateways.push_apns.ApnsPushGateway"
 APNS_URL = require_variable("APNS_URL")
 APNS_TOPIC = env.str("APNS_TOPIC", default="au.curlew.wallet")

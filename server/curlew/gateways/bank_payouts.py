@@ -1,3 +1,4 @@
+import logging
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -7,9 +8,15 @@ from urllib.parse import urlencode
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import serialize_amount
 from curlew.gateways.backends import load_partner_backend
-from curlew.gateways.http_client import call_partner
+from curlew.gateways.http_client import (
+    PartnerUnavailableError,
+    call_partner,
+    reject_malformed_response,
+)
 
 PARTNER_NAME = "bank_payouts"
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -44,6 +51,7 @@ class BankPayouts(Protocol):
         """Return the payouts returned after `returned_since`, settled ones included."""
 
 
+@reject_malformed_response()
 def _parse_status(response: dict[str, Any]) -> PayoutStatus:
     return PayoutStatus(
         payout_id=response["payoutId"],
@@ -79,7 +87,16 @@ class HttpBankPayouts:
     def fetch_returned_payouts(self, *, returned_since: datetime) -> list[PayoutStatus]:
         query = urlencode({"since": returned_since.isoformat()})
         responses = call_partner(PARTNER_NAME, "GET", f"/returns?{query}")
-        return [_parse_status(response) for response in responses]
+        if not isinstance(responses, list | None):
+            raise PartnerUnavailableError
+        statuses = []
+        for index, response in enumerate(responses or []):
+            match response:
+                case {"payoutId": str(), "state": "returned"}:
+                    statuses.append(_parse_status(response))
+                case _:
+                    logger.error("Skipped the malformed returned payout at index %d", index)
+        return statuses
 
 
 def get_bank_payouts() -> BankPayouts:

@@ -4,7 +4,7 @@ from typing import Any, Protocol
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.gateways.backends import load_partner_backend
-from curlew.gateways.http_client import call_partner
+from curlew.gateways.http_client import call_partner, reject_malformed_response
 
 PARTNER_NAME = "card_issuer"
 
@@ -43,6 +43,7 @@ class CardIssuer(Protocol):
         """Report the cardholder's decision on a 3-D Secure challenge."""
 
 
+@reject_malformed_response()
 def _create_card(body: dict[str, Any], idempotency_key: str) -> IssuedCard:
     response = call_partner(
         PARTNER_NAME, "POST", "/cards", body=body, idempotency_key=idempotency_key
@@ -63,6 +64,7 @@ class HttpCardIssuer:
         return _create_card(body, idempotency_key)
 
     @sensitive_variables()
+    @reject_malformed_response()
     def fetch_card_secrets(self, *, issuer_ref: str) -> CardSecrets:
         response = call_partner(PARTNER_NAME, "GET", f"/cards/{issuer_ref}/secrets")
         return CardSecrets(number=response["number"], cvv=response["cvv"])

@@ -7,7 +7,11 @@ from django.views.decorators.debug import sensitive_variables
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import serialize_amount
 from curlew.gateways.backends import load_partner_backend
-from curlew.gateways.http_client import PartnerUnavailableError, call_partner
+from curlew.gateways.http_client import (
+    PartnerUnavailableError,
+    call_partner,
+    reject_malformed_response,
+)
 
 PARTNER_NAME = "funding_processor"
 
@@ -57,6 +61,7 @@ class FundingProcessor(Protocol):
 
 class HttpFundingProcessor:
     @sensitive_variables()
+    @reject_malformed_response()
     def tokenize_card(
         self, *, credentials: CardCredentials, cardholder_name: str
     ) -> TokenizedCard | Decline:

@@ -1,5 +1,7 @@
 """The HTTP client that every production partner adapter uses."""
 
+from collections.abc import Iterator
+from contextlib import AbstractContextManager, contextmanager, nullcontext
 from functools import cache
 from http import HTTPStatus
 from typing import Any
@@ -8,10 +10,13 @@ import httpx
 from django.conf import settings
 from django.views.decorators.debug import sensitive_variables
 
-from curlew.core.errors import ApiError
+from curlew.core.concurrency_limits import ConcurrencyLimit
+from curlew.core.errors import ApiError, ServerBusyError
 
 # Below the app's 15-second timeout, so the app receives the server's response.
 TIMEOUT_SECONDS = 10
+# What reading a JSON value of an unexpected shape raises.
+PARSE_ERRORS = (AttributeError, KeyError, TypeError, ValueError)
 
 
 class PartnerUnavailableError(ApiError):
@@ -20,6 +25,21 @@ class PartnerUnavailableError(ApiError):
     code = "partner_unavailable"
     message = "We couldn't reach our partner. Try again shortly."
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+@contextmanager
+def reject_malformed_response() -> Iterator[None]:
+    """Raise PartnerUnavailableError if the decorated function cannot read a partner's response."""
+    try:
+        yield
+    except PARSE_ERRORS as error:
+        raise PartnerUnavailableError from error
+
+
+def _limit_concurrency(partner_name: str) -> AbstractContextManager[None]:
+    if not settings.PARTNER_CONCURRENCY:
+        return nullcontext()
+    return ConcurrencyLimit(partner_name, settings.PARTNER_CONCURRENCY).acquire_slot()
 
 
 @cache
@@ -36,13 +56,16 @@ def call_partner(
     body: dict[str, Any] | None = None,
     idempotency_key: str | None = None,
 ) -> Any:
-    """Return the partner's JSON response. Partners report a decline in a 2xx response's body."""
+    """Return the JSON of a 2xx response, or None if it is empty. A decline is also a 2xx."""
     endpoint = settings.PARTNER_ENDPOINTS[partner_name]
+    url = endpoint["url"] + path
     headers = {"Authorization": f"Bearer {endpoint['secret']}"}
     if idempotency_key is not None:
         headers["Idempotency-Key"] = idempotency_key
     try:
-        response = _get_client().request(method, endpoint["url"] + path, json=body, headers=headers)
-        return response.raise_for_status().json()
-    except (httpx.HTTPError, ValueError) as error:
+        with _limit_concurrency(partner_name):
+            response = _get_client().request(method, url, json=body, headers=headers)
+        response.raise_for_status()
+        return response.json() if response.content.strip() else None
+    except (httpx.HTTPError, ServerBusyError, ValueError) as error:
         raise PartnerUnavailableError from error

@@ -6,7 +6,7 @@ from typing import Protocol
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.gateways.backends import load_partner_backend
-from curlew.gateways.http_client import call_partner
+from curlew.gateways.http_client import call_partner, reject_malformed_response
 
 PARTNER_NAME = "identity_verifier"
 
@@ -44,6 +44,7 @@ class IdentityVerifier(Protocol):
 
 class HttpIdentityVerifier:
     @sensitive_variables()
+    @reject_malformed_response()
     def check_identity(self, *, idempotency_key: str, applicant: Applicant) -> IdentityResult:
         body = {
             "email": applicant.email,

@@ -25,9 +25,13 @@ class InvalidPushTokenError(Exception):
     """The token will never be accepted again, as when the app was uninstalled."""
 
 
+class PushConfigurationError(Exception):
+    """The push service rejected the request for a reason that the server's settings can cause."""
+
+
 class PushGateway(Protocol):
     def send_message(self, *, push_token: str, message: PushMessage) -> None:
-        """Raise InvalidPushTokenError, or PartnerUnavailableError if a retry can succeed."""
+        """Raise InvalidPushTokenError, or another error if a retry can succeed."""
 
 
 def get_push_gateway() -> PushGateway:

@@ -1,5 +1,6 @@
 """The Apple Push Notification service: HTTP/2 requests authorized by a provider token."""
 
+import logging
 from datetime import timedelta
 from functools import cache
 from http import HTTPStatus
@@ -10,13 +11,17 @@ from django.conf import settings
 from django.utils import timezone
 
 from curlew.gateways.http_client import TIMEOUT_SECONDS, PartnerUnavailableError
-from curlew.gateways.push import InvalidPushTokenError, PushMessage
+from curlew.gateways.push import InvalidPushTokenError, PushConfigurationError, PushMessage
 
 # APNs rejects a token older than 60 minutes, and renewals less than 20 minutes apart.
 PROVIDER_TOKEN_LIFETIME = timedelta(minutes=40)
 # APNs treats frequent reconnection as a denial-of-service attack.
 CONNECTION_IDLE_TIMEOUT_SECONDS = 3600
-INVALID_TOKEN_REASONS = {"BadDeviceToken", "DeviceTokenNotForTopic", "ExpiredToken", "Unregistered"}
+# These include DeviceTokenNotForTopic and BadDeviceToken, which every valid token gets if
+# APNS_TOPIC is wrong or APNS_URL names the other environment.
+CONFIGURATION_ERROR_STATUSES = {HTTPStatus.BAD_REQUEST, HTTPStatus.FORBIDDEN}
+
+logger = logging.getLogger(__name__)
 
 
 class ProviderToken:
@@ -78,6 +83,9 @@ class ApnsPushGateway:
             reason = response.json().get("reason")
         except (httpx.HTTPError, ValueError) as error:
             raise PartnerUnavailableError from error
-        if reason in INVALID_TOKEN_REASONS:
+        if response.status_code == HTTPStatus.GONE:
             raise InvalidPushTokenError(reason)
+        if response.status_code in CONFIGURATION_ERROR_STATUSES:
+            logger.error("APNs rejected a message with %s; check the APNS_* settings", reason)
+            raise PushConfigurationError(reason)
         raise PartnerUnavailableError(f"APNs returned {response.status_code} with reason {reason}")

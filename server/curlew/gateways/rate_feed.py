@@ -7,11 +7,14 @@ from typing import Any, Protocol
 from django.utils import timezone
 
 from curlew.gateways.backends import load_partner_backend
-from curlew.gateways.http_client import PartnerUnavailableError, call_partner
+from curlew.gateways.http_client import (
+    PARSE_ERRORS,
+    PartnerUnavailableError,
+    call_partner,
+    reject_malformed_response,
+)
 
 PARTNER_NAME = "rate_feed"
-# What reading a JSON value of an unexpected shape raises.
-PARSE_ERRORS = (AttributeError, KeyError, TypeError, ValueError)
 
 logger = logging.getLogger(__name__)
 
@@ -45,6 +48,7 @@ def parse_rates(values_by_currency: dict[str, object]) -> dict[str, Decimal]:
     return {currency: _parse_rate(value) for currency, value in values_by_currency.items()}
 
 
+@reject_malformed_response()
 def _parse_snapshot(response: Any) -> RateSnapshot:
     published_at = datetime.fromisoformat(response["publishedAt"])
     if timezone.is_naive(published_at):
@@ -58,11 +62,7 @@ def _parse_snapshot(response: Any) -> RateSnapshot:
 
 class HttpRateFeed:
     def fetch_latest_rates(self) -> RateSnapshot:
-        response = call_partner(PARTNER_NAME, "GET", "/rates/latest")
-        try:
-            return _parse_snapshot(response)
-        except PARSE_ERRORS as error:
-            raise PartnerUnavailableError from error
+        return _parse_snapshot(call_partner(PARTNER_NAME, "GET", "/rates/latest"))
 
     def fetch_daily_rates(self) -> dict[date, dict[str, Decimal]]:
         days = call_partner(PARTNER_NAME, "GET", "/rates/daily")

@@ -3,6 +3,7 @@ from datetime import timedelta
 from celery import shared_task
 from django.utils import timezone
 
+from curlew.core.batches import isolate_failure
 from curlew.gateways.http_client import TIMEOUT_SECONDS
 from curlew.loads.models import RETRY_PERIOD, Load, LoadState
 from curlew.loads.services import retry_load
@@ -23,4 +24,5 @@ def resolve_pending_loads() -> None:
     for load in pending_loads.select_related("funding_card", "idempotency_record").order_by("?"):
         if timezone.now() >= now + MAX_RUN_DURATION:
             break
-        retry_load(load=load)
+        with isolate_failure(load.id):
+            retry_load(load=load)

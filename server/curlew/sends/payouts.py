@@ -9,6 +9,7 @@ from uuid import UUID
 from django.db.transaction import atomic
 from django.utils import timezone
 
+from curlew.core.batches import isolate_failure
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.gateways.bank_payouts import BankDetails, PayoutStatus, get_bank_payouts
 from curlew.gateways.http_client import PartnerUnavailableError
@@ -163,4 +164,5 @@ def sync_returned_payouts() -> None:
             reasons_by_id[UUID(status.payout_id)] = status.return_reason
     payouts = BankPayout.objects.filter(id__in=reasons_by_id).exclude(state=PayoutState.RETURNED)
     for payout in payouts:
-        return_payout(payout_id=payout.id, reason=reasons_by_id[payout.id])
+        with isolate_failure(payout.id):
+            return_payout(payout_id=payout.id, reason=reasons_by_id[payout.id])

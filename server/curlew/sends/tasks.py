@@ -5,7 +5,7 @@ from celery import shared_task
 from django.db.models import F
 from django.utils import timezone
 
-from curlew.gateways.http_client import PartnerUnavailableError
+from curlew.core.batches import isolate_failure
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.sends.payouts import sync_returned_payouts, try_sync_payout
 
@@ -21,8 +21,8 @@ def resolve_pending_payouts() -> None:
     deadline = timezone.now() + MAX_RUN_DURATION
     try:
         sync_returned_payouts()
-    except PartnerUnavailableError:
-        logger.warning("Partner gave no list of returned payouts", exc_info=True)
+    except Exception:
+        logger.exception("Fetching the returned payouts failed")
 
     payout_ids = (
         BankPayout.objects.filter(state=PayoutState.PENDING)
@@ -32,4 +32,5 @@ def resolve_pending_payouts() -> None:
     for payout_id in payout_ids:
         if timezone.now() >= deadline:
             break
-        try_sync_payout(payout_id=str(payout_id))
+        with isolate_failure(payout_id):
+            try_sync_payout(payout_id=str(payout_id))

@@ -1,7 +1,10 @@
 from datetime import UTC, datetime
 from decimal import Decimal
 
+import pytest
+
 from curlew.gateways.bank_payouts import BankDetails, HttpBankPayouts, PayoutStatus
+from curlew.gateways.http_client import PartnerUnavailableError
 
 
 def submit_payout(partner_server):
@@ -65,3 +68,38 @@ def test_returns_are_fetched_with_their_reasons(partner_server):
 
     assert partner_server.requests[0].path == "/returns?since=2027-01-01T00%3A00%3A00%2B00%3A00"
     assert statuses == [PayoutStatus("payout-1", "returned", "No such account")]
+
+
+def fetch_returned_ids():
+    statuses = HttpBankPayouts().fetch_returned_payouts(returned_since=datetime.now(UTC))
+    return [status.payout_id for status in statuses]
+
+
+@pytest.mark.parametrize(
+    "row",
+    [
+        None,
+        {},
+        {"payoutId": None, "state": "returned"},
+        {"payoutId": 7, "state": "returned"},
+        {"payoutId": "payout-0", "state": "settled"},
+    ],
+)
+def test_malformed_return_is_skipped_alone(partner_server, row):
+    partner_server.queue_response([row, {"payoutId": "payout-1", "state": "returned"}])
+
+    assert fetch_returned_ids() == ["payout-1"]
+
+
+def test_empty_response_lists_no_returns(partner_server):
+    partner_server.queue_response(b"", status_code=204)
+
+    assert fetch_returned_ids() == []
+
+
+@pytest.mark.parametrize("body", [b"", {}, []])
+def test_response_with_no_status_is_an_unknown_outcome(partner_server, body):
+    partner_server.queue_response(body)
+
+    with pytest.raises(PartnerUnavailableError):
+        HttpBankPayouts().fetch_payout_status(payout_id="payout-1")

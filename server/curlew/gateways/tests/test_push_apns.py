@@ -8,7 +8,7 @@ from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 from curlew.gateways.http_client import PartnerUnavailableError
-from curlew.gateways.push import InvalidPushTokenError, PushMessage
+from curlew.gateways.push import InvalidPushTokenError, PushConfigurationError, PushMessage
 from curlew.gateways.push_apns import PROVIDER_TOKEN_LIFETIME, ApnsPushGateway
 from dev.testing.apns_server import MockApnsServer
 from dev.testing.threaded_server import serve_in_thread
@@ -107,8 +107,9 @@ def test_provider_token_is_renewed_after_its_lifetime(apns_server, clock):
     ("status_code", "reason", "expected_error"),
     [
         (410, "Unregistered", InvalidPushTokenError),
-        (400, "BadDeviceToken", InvalidPushTokenError),
-        (403, "InvalidProviderToken", PartnerUnavailableError),
+        (400, "BadDeviceToken", PushConfigurationError),
+        (400, "DeviceTokenNotForTopic", PushConfigurationError),
+        (403, "InvalidProviderToken", PushConfigurationError),
         (429, "TooManyRequests", PartnerUnavailableError),
         (503, None, PartnerUnavailableError),
     ],
@@ -118,3 +119,12 @@ def test_error_is_classified_by_its_reason(apns_server, status_code, reason, exp
 
     with pytest.raises(expected_error):
         send_message()
+
+
+def test_configuration_error_is_logged_with_its_reason(apns_server, caplog):
+    apns_server.status_code, apns_server.reason = 400, "TopicDisallowed"
+
+    with pytest.raises(PushConfigurationError):
+        send_message()
+
+    assert "TopicDisallowed; check the APNS_* settings" in caplog.text

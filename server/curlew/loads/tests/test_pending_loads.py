@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 from django.utils import timezone
 
@@ -125,6 +127,17 @@ def test_retries_end_before_the_processor_expires_the_key(user, pending_load, cl
     resolve_pending_loads()
 
     assert user.loads.get().state == "pending"
+
+
+def test_load_that_fails_to_settle_does_not_block_the_others(api, card, clock):
+    create_load(api, card)
+    create_load(api, card)
+    clock.shift(FIRST_RETRY_DELAY)
+
+    with patch("curlew.loads.services.notify_about_transaction", side_effect=[RuntimeError, None]):
+        resolve_pending_loads()
+
+    assert sorted(Load.objects.values_list("state", flat=True)) == ["pending", "settled"]
 
 
 def test_run_ends_within_its_interval_while_the_processor_times_out(api, card, clock, monkeypatch):

@@ -4,6 +4,7 @@ from unittest.mock import patch
 import pytest
 
 from curlew.gateways.http_client import PartnerUnavailableError
+from curlew.gateways.push import PushConfigurationError
 from curlew.notifications.delivery import PUSH_LIFETIME
 from curlew.notifications.models import PushToken
 from curlew.notifications.tests.helpers import notify_of_purchase, update_preference
@@ -89,6 +90,26 @@ def test_token_that_the_gateway_reports_invalid_is_deleted(api, user):
     deliver_pushes()
 
     assert not PushToken.objects.exists()
+
+
+@pytest.fixture
+def _misconfigured_push(api, user):
+    register_token(api)
+    notify_of_purchase(user)
+    with patch.object(FakePushGateway, "send_message", side_effect=PushConfigurationError):
+        deliver_overdue_messages()
+
+
+@pytest.mark.usefixtures("_misconfigured_push")
+def test_push_is_delivered_once_the_configuration_is_corrected(clock):
+    clock.shift(RETRY_DELAYS[0])
+
+    assert deliver_pushes() == [TOKEN]
+
+
+@pytest.mark.usefixtures("_misconfigured_push")
+def test_configuration_error_is_shown_to_operators(operator_client):
+    assert "PushConfigurationError" in operator_client.get("/admin/outbox/outboxmessage/").text
 
 
 def test_token_must_be_hexadecimal(api):

@@ -1,4 +1,5 @@
 from decimal import Decimal
+from unittest.mock import patch
 
 import pytest
 from django.db import connection
@@ -134,6 +135,31 @@ def test_payout_that_always_times_out_does_not_block_the_others(api, clock, monk
     resolve_pending_payouts()
 
     assert BankPayout.objects.get(account_number="12345678").state == "settled"
+
+
+def test_payout_that_fails_to_settle_does_not_block_the_others(api):
+    send_40_to_bank(api, "11112222")
+    send_40_to_bank(api, "33334444")
+
+    with patch("curlew.sends.payouts.notify_payout_settled", side_effect=[RuntimeError, None]):
+        resolve_pending_payouts()
+
+    assert sorted(BankPayout.objects.values_list("state", flat=True)) == ["pending", "settled"]
+
+
+def test_return_that_fails_does_not_block_the_others(api):
+    send_40_to_bank(api, "11112222")
+    send_40_to_bank(api, "33334444")
+    resolve_pending_payouts()
+    returns = [PayoutStatus(str(payout.id), "returned") for payout in BankPayout.objects.all()]
+
+    with (
+        patch.object(FakeBankPayouts, "fetch_returned_payouts", return_value=returns),
+        patch("curlew.sends.payouts.notify_payout_returned", side_effect=[RuntimeError, None]),
+    ):
+        resolve_pending_payouts()
+
+    assert sorted(BankPayout.objects.values_list("state", flat=True)) == ["returned", "settled"]
 
 
 def test_bank_payee_takes_only_aud(api, user):
