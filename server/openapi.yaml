@@ -2755,6 +2755,199 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /support-attachments/{id}:
+    get:
+      operationId: getSupportAttachment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - support-attachments
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /support-cases:
+    get:
+      operationId: listSupportCases
+      description: Lists the cases by their latest message, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - support-cases
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportCasePage'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSupportCase
+      tags:
+      - support-cases
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CreateSupportCaseRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateSupportCaseRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportCase'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /support-cases/{id}/messages:
+    get:
+      operationId: listSupportMessages
+      description: Lists the messages newest first, with their case.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - support-cases
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportMessagePage'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSupportMessage
+      description: A message reopens a closed case.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - support-cases
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CreateSupportMessageRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateSupportMessageRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportMessage'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /support-messages/{id}/read:
+    post:
+      operationId: markSupportMessageRead
+      description: Marks the message and the earlier ones of its case as read.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - support-messages
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /swaps:
     post:
       operationId: createSwap
@@ -3444,6 +3637,29 @@ components:
           description: Null removes it from every trip.
       required:
       - tripId
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        contentType:
+          type: string
+        byteCount:
+          type: integer
+        thumbnailDataUri:
+          type: string
+          nullable: true
+          description: Null for a PDF.
+          readOnly: true
+      required:
+      - byteCount
+      - contentType
+      - fileName
+      - id
+      - thumbnailDataUri
     BankDetailsRequest:
       type: object
       description: An Australian bank account. Spaces and hyphens in a request's numbers
@@ -4147,6 +4363,46 @@ components:
       - participants
       - title
       - total
+    CreateSupportCaseRequest:
+      type: object
+      properties:
+        topic:
+          enum:
+          - card
+          - payment
+          - transfer
+          - identity
+          - account
+          - other
+          type: string
+        text:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        attachments:
+          type: array
+          items:
+            type: string
+            format: binary
+          description: PDF, JPEG, PNG or HEIC.
+          maxItems: 5
+      required:
+      - text
+      - topic
+    CreateSupportMessageRequest:
+      type: object
+      description: '`text` is required unless the message has an attachment.'
+      properties:
+        text:
+          type: string
+          maxLength: 4000
+        attachments:
+          type: array
+          items:
+            type: string
+            format: binary
+          description: PDF, JPEG, PNG or HEIC.
+          maxItems: 5
     CreateSwapRequest:
       type: object
       properties:
@@ -4751,6 +5007,16 @@ components:
           minLength: 1
       required:
       - mobile
+    MessageLimits:
+      type: object
+      properties:
+        maxAttachmentCount:
+          type: integer
+        maxFileBytes:
+          type: integer
+      required:
+      - maxAttachmentCount
+      - maxFileBytes
     MoneyActionOutcome:
       type: object
       description: The stored response. `statusCode` and `body` are null while the
@@ -6588,6 +6854,70 @@ components:
       - institution
       - photo
       - validUntil
+    SupportCase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        topic:
+          enum:
+          - card
+          - payment
+          - transfer
+          - identity
+          - account
+          - other
+          - dispute
+          - fraud
+          type: string
+        subject:
+          type: string
+        state:
+          enum:
+          - open
+          - awaiting_response
+          - closed
+          type: string
+        nextUpdateOn:
+          type: string
+          format: date
+          nullable: true
+        unreadCount:
+          type: integer
+        preview:
+          type: string
+          description: The start of the latest message's text, which can be empty.
+          readOnly: true
+        lastMessageAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - lastMessageAt
+      - nextUpdateOn
+      - number
+      - preview
+      - state
+      - subject
+      - topic
+      - unreadCount
+    SupportCasePage:
+      type: object
+      description: One page of a paginated list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupportCase'
+      required:
+      - nextCursor
+      - results
     SupportContact:
       type: object
       properties:
@@ -6596,9 +6926,56 @@ components:
           format: email
         phone:
           type: string
+        messageLimits:
+          $ref: '#/components/schemas/MessageLimits'
       required:
       - email
+      - messageLimits
       - phone
+    SupportMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          enum:
+          - user
+          - operator
+          - system
+          type: string
+        text:
+          type: string
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - attachments
+      - author
+      - createdAt
+      - id
+      - text
+    SupportMessagePage:
+      type: object
+      description: One page of a paginated list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        supportCase:
+          $ref: '#/components/schemas/SupportCase'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SupportMessage'
+      required:
+      - nextCursor
+      - results
+      - supportCase
     Swap:
       type: object
       properties:

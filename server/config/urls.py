@@ -26,6 +26,7 @@ API_APPS = [
     "splits",
     "statements",
     "students",
+    "support",
     "swaps",
     "transaction_history",
     "trips",

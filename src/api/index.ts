@@ -13,6 +13,7 @@ export {
   describeError,
   hasErrorCode,
 } from './errors';
+export { buildMultipartBody } from './multipart';
 export {
   CURSOR_PAGINATION,
   keepFirstPage,

@@ -65,6 +65,11 @@ export const queryKeys = {
   offer: (offerId: string) => ['offer', offerId],
   flightBanner: ['flightBanner'],
 
+  // Messages
+  supportCases: ['supportCases'],
+  supportMessages: (caseId: string) => ['supportMessages', caseId],
+  supportPhoto: (attachmentId: string) => ['supportPhoto', attachmentId],
+
   // Trips
   trips: ['trips'],
   currentTrip: ['currentTrip'],

@@ -74,6 +74,11 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   offer: ['card_program', 'offers'],
   flightBanner: ['card_program'],
 
+  // Messages
+  supportCases: ['support'],
+  supportMessages: ['support'],
+  supportPhoto: [],
+
   // Trips
   trips: ['ledger', 'trips'],
   currentTrip: ['ledger', 'trips'],

@@ -15,6 +15,12 @@ export { inputPresets } from './fields/inputPresets';
 export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
 export { TilePicker } from './fields/TilePicker';
+export { CameraDeniedNotice } from './files/CameraDeniedNotice';
+export { FileField } from './files/FileField';
+export { FileSourceButtons } from './files/FileSourceButtons';
+export { PickedFileList } from './files/PickedFileList';
+export { usePickFile } from './files/usePickFile';
+export type { FileSource } from './files/usePickFile';
 export {
   EMPTY_ADDRESS,
   STATE_OPTIONS,
@@ -23,6 +29,7 @@ export {
 } from './forms/addressSchema';
 export { DiscardGuard } from './forms/DiscardGuard';
 export {
+  attachmentsSchema,
   buildRequiredTextSchema,
   currentPasswordSchema,
   emailSchema,
@@ -31,6 +38,7 @@ export {
   newPasswordSchema,
 } from './forms/fieldSchemas';
 export { FormAddressFields } from './forms/FormAddressFields';
+export { FormAttachmentsField } from './forms/FormAttachmentsField';
 export { FormDateField } from './forms/FormDateField';
 export { FormScreen } from './forms/FormScreen';
 export { FormSelectField } from './forms/FormSelectField';

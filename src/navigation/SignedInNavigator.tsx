@@ -5,6 +5,7 @@ import {
   useDeviceCredentialSync,
 } from '../features/auth';
 import { StepUpProvider } from '../features/device-auth';
+import { NotificationsProvider } from '../features/notifications';
 import { UnverifiedNavigator } from './UnverifiedNavigator';
 import { VerifiedNavigator } from './VerifiedNavigator';
 
@@ -28,7 +29,9 @@ export function SignedInNavigator() {
         {user.kycState === 'verified' ? (
           <VerifiedNavigator />
         ) : (
-          <UnverifiedNavigator />
+          <NotificationsProvider>
+            <UnverifiedNavigator />
+          </NotificationsProvider>
         )}
       </StepUpProvider>
     </CurrentUserContext>

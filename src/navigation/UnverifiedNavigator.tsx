@@ -4,6 +4,7 @@ import {
   SignUpDocumentScreen,
   VerificationScreen,
 } from '../features/auth';
+import { messageScreens } from './messageScreens';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
 
 const ROUTE_NAMES_BY_STEP = {
@@ -21,7 +22,10 @@ export function UnverifiedNavigator() {
       screenOptions={DEFAULT_SCREEN_OPTIONS}
     >
       {signUpStep === 'complete' ? (
-        <Stack.Screen name="Verification" component={VerificationScreen} />
+        <>
+          <Stack.Screen name="Verification" component={VerificationScreen} />
+          {messageScreens}
+        </>
       ) : (
         <>
           <Stack.Screen name="SignUpDetails" component={SignUpDetailsScreen} />

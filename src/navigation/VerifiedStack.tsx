@@ -73,6 +73,7 @@ import {
   TripWrapUpScreen,
   TripsScreen,
 } from '../features/trips';
+import { messageScreens } from './messageScreens';
 import { DEFAULT_SCREEN_OPTIONS, SLIDE_UP_OPTIONS, Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -169,6 +170,7 @@ export function VerifiedStack() {
     <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {pushedScreens}
+      {messageScreens}
       {slideUpScreens}
     </Stack.Navigator>
   );

@@ -117,6 +117,13 @@ export type StackRoutes = {
   ClosureBankDetails: undefined;
   ClosureReview: { bankDetails?: Schemas['BankDetailsRequest'] };
 
+  // Messages
+  SupportCases: undefined;
+  SupportCase: { caseId: string };
+  NewMessage:
+    { topic?: Schemas['CreateSupportCaseRequest']['topic'] } | undefined;
+  SupportPhoto: { attachment: Schemas['Attachment'] };
+
   // Trips
   Trips: undefined;
   TripDetail: { tripId: string };

@@ -163,9 +163,11 @@ export interface ErrorReport extends Omit<
     | 'registerPushToken'
     | 'render'
     | 'resolveAction'
+    | 'restoreDraft'
     | 'restoreSession'
     | 'sendQueuedSignOuts'
     | 'storeAction'
+    | 'storeDraft'
     | 'submitForm'
     | 'uncaughtError'
     | 'unhandledRejection';

@@ -10,10 +10,6 @@ export const KEY_CANCELLED_ERROR = new HttpError(
 export const accountRoutes = [
   defineRoute('post', '/error-reports', () => {}),
   defineRoute('get', '/me', ({ state }) => state.user),
-  defineRoute('get', '/support', () => ({
-    email: 'help@curlew.example',
-    phone: '+61255501234',
-  })),
   defineRoute('post', '/auth/refresh', ({ state }) => getCurrentTokens(state)),
   defineRoute('post', '/auth/signout', () => {}),
   defineRoute('post', '/step-up-challenges', () => ({

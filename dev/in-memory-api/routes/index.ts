@@ -12,6 +12,7 @@ export { signInRoutes } from './signIn';
 export { splitRoutes } from './splits';
 export { statementRoutes } from './statements';
 export { studentRoutes } from './students';
+export { supportRoutes } from './support';
 export { transactionRoutes } from './transactions';
 export { tripRoutes } from './trips';
 export { walletRoutes } from './wallets';

@@ -10,6 +10,8 @@ from curlew.rate_targets.tests.helpers import create_target
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, add_bank_payee
 from curlew.splits.tests.helpers import create_equal_split
 from curlew.students.tests.helpers import create_pending_id
+from curlew.support.models import Attachment, SupportMessage
+from curlew.support.tests.helpers import create_case_with_attachment
 from curlew.swaps.tests.helpers import request_quote
 from curlew.trips.tests.helpers import create_trip
 from dev.testing.api import create_api_client
@@ -116,6 +118,18 @@ class UserRecords:
     @cached_property
     def student_id(self):
         return create_pending_id(self.api).id
+
+    @cached_property
+    def support_case(self):
+        return create_case_with_attachment(self.api).id
+
+    @cached_property
+    def support_message(self):
+        return SupportMessage.objects.get(case_id=self.support_case).id
+
+    @cached_property
+    def support_attachment(self):
+        return Attachment.objects.get(message_id=self.support_message).id
 
     @cached_property
     def trip(self):

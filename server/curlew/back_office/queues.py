@@ -19,6 +19,7 @@ from curlew.purchases.models import ExcessRefund, ExcessRefundState
 from curlew.rates.models import RateJump, RateJumpState
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.students.models import StudentId, StudentIdState
+from curlew.support.models import CaseState, SupportCase
 
 
 @dataclass(frozen=True)
@@ -49,6 +50,12 @@ REVIEW_QUEUES = [
         "Currencies paused after an unusual rate",
         RateJump,
         {"state__exact": RateJumpState.OPEN},
+    ),
+    Queue(
+        "Messages",
+        "Customers who are waiting for a reply",
+        SupportCase,
+        {"state__exact": CaseState.AWAITING_RESPONSE},
     ),
     Queue(
         "Identity checks",

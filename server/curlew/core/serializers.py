@@ -44,11 +44,6 @@ class ErrorSerializer(CamelCaseSerializer):
     )
 
 
-class SupportContactSerializer(CamelCaseSerializer):
-    email = serializers.EmailField()
-    phone = serializers.CharField()
-
-
 def require_fields(attrs: dict[str, Any], messages_by_field_name: dict[str, str]) -> None:
     """Reject each of the named fields that `attrs` lacks, with its message."""
     errors = {name: text for name, text in messages_by_field_name.items() if name not in attrs}

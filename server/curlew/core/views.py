@@ -1,11 +1,6 @@
-from django.conf import settings
-from drf_spectacular.utils import extend_schema
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
-
-from curlew.core.serializers import SupportContactSerializer
 
 
 class PublicView(APIView):
@@ -23,10 +18,3 @@ class FileView(APIView):
     ) -> tuple[BaseRenderer, str]:
         # The JSON renderer would reject `Accept: image/*` or `application/pdf` with 406.
         return super().perform_content_negotiation(request, force=True)
-
-
-class SupportContactView(PublicView):
-    @extend_schema(operation_id="getSupportContact", responses=SupportContactSerializer)
-    def get(self, request: Request) -> Response:
-        contact = {"email": settings.SUPPORT_EMAIL, "phone": settings.SUPPORT_PHONE}
-        return Response(SupportContactSerializer(contact).data)

@@ -28,7 +28,7 @@ def notify_about_case(case: SupportCase, *, title: str, body: str) -> None:
 
 def mail_operator_message(case: SupportCase, text: str) -> None:
     """Include `text` only for a closed account, which cannot sign in: mail is less private."""
-    body = "Open Curlew and go to Help, then Messages, to read it." if case.user.is_active else text
+    body = "Open Messages in the Curlew app to read it." if case.user.is_active else text
     enqueue_call(
         send_email,
         email=case.user.email,

@@ -8,6 +8,7 @@ from django.utils import timezone
 from curlew.cards.models import CardState
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.students.tests.helpers import create_pending_id, get_date_after
+from curlew.support.tests.helpers import create_case_with_attachment
 from curlew.users.models import SignUpStep
 from dev.fakes.funding_processor import SampleCard
 from dev.seeds.main_user import MAIN_USER_EMAIL, OTHER_USER_MOBILE
@@ -65,6 +66,10 @@ def _build_student_id() -> dict:
     }
 
 
+def _create_support_message(account: SampleAccount):
+    return create_case_with_attachment(account.api).messages.get()
+
+
 def _build_statement_query() -> dict:
     return {"format": "csv", "month": f"{timezone.localdate():%Y-%m}"}
 
@@ -96,6 +101,9 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "split-shares": lambda account: account.owed_share.id,
     "splits": lambda account: account.requested_share.split_id,
     "student-id": lambda account: create_pending_id(account.api).id,
+    "support-attachments": lambda account: _create_support_message(account).attachments.get().id,
+    "support-cases": lambda account: _create_support_message(account).case_id,
+    "support-messages": lambda account: _create_support_message(account).id,
     "transactions": lambda account: account.purchase.transaction_id,
     "trips": lambda account: account.trip.id,
 }
@@ -116,6 +124,8 @@ FIXED_FIELDS: dict[str, dict] = {
     "createRateTarget": RATE_TARGET,
     "createSend": {"mobile": OTHER_USER_MOBILE, "currency": "AUD", "amount": "10"},
     "createSplit": SPLIT,
+    "createSupportCase": {"topic": "card", "text": "An ATM kept my card."},
+    "createSupportMessage": {"text": "Any news?"},
     "getRateHistory": PAIR | {"days": 30},
     "issueEmergencyCode": PROOF,
     "lookUpRecipient": {"mobile": OTHER_USER_MOBILE},

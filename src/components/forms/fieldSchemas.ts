@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { i18n } from '../../i18n';
+import type { PickedFile } from '../../services';
 import { HOME_CURRENCY } from '../../utils/currencies';
 import { normalizeMobile } from '../../utils/mobileNumbers';
 import { parseAmount } from '../../utils/parseAmount';
@@ -40,3 +41,5 @@ export const homeAmountSchema = z.pipe(
     return amount;
   })
 );
+
+export const attachmentsSchema = z.array(z.custom<PickedFile>());

@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   renderApp,
+  typeText,
 } from '../../../dev/testing';
 
 async function callSupport(services = {}) {
@@ -39,4 +40,16 @@ test('the number shows when Help is first opened offline', async () => {
   await pressButton('Help');
 
   expect(screen.getByText('+61 2 5550 1234')).toBeVisible();
+});
+
+test('a topic can be found and read offline', async () => {
+  const { api } = await renderApp();
+  api.setNetwork(dropRequest);
+  await openTab('Profile');
+  await pressButton('Help');
+
+  await typeText('Search help', 'blocked pin');
+  await pressButton(/^I forgot my PIN/);
+
+  expect(screen.getByText(/You don't need the old one/)).toBeVisible();
 });

@@ -19,6 +19,10 @@ export function getSubjectRoute({
       return subjectId
         ? { name: 'PaymentApproval', params: { approvalId: subjectId } }
         : { name: 'Inbox' };
+    case 'support_case':
+      return subjectId
+        ? { name: 'SupportCase', params: { caseId: subjectId } }
+        : { name: 'SupportCases' };
     case 'card':
       return {
         name: 'Tabs',

@@ -16,5 +16,3 @@ export interface OfferFilters {
 }
 
 export type StudentId = Schemas['StudentId'];
-
-export type FileSource = 'camera' | 'library' | 'documents';

@@ -4,6 +4,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileText from 'lucide-react-native/icons/file-text';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plane from 'lucide-react-native/icons/plane';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
@@ -38,6 +39,7 @@ export const PROFILE_SECTIONS = [
     links: [
       { routeName: 'Pricing', icon: BadgeDollarSign },
       { routeName: 'Help', icon: LifeBuoy },
+      { routeName: 'SupportCases', icon: MessagesSquare },
     ],
   },
 ] as const;

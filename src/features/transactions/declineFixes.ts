@@ -8,7 +8,7 @@ export type DeclineFix =
   | 'load'
   | 'openCards'
   | 'openControls'
-  | 'openHelp'
+  | 'contactSupport'
   | 'unfreeze';
 
 /** The reasons that only the issuer checks, so the server cannot tell whether they still apply. */
@@ -39,10 +39,10 @@ const FIXES_BY_BLOCKER: Record<DeclineReason, DeclineFix | null> = {
   pin_blocked: 'changePin',
   incorrect_cvv: 'openCards',
   incorrect_expiry: 'openCards',
-  card_expired: 'openHelp',
-  suspected_fraud: 'openHelp',
+  card_expired: 'contactSupport',
+  suspected_fraud: 'contactSupport',
   timeout: null,
-  other: 'openHelp',
+  other: 'contactSupport',
 };
 
 export function isIssuerReason(reason: DeclineReason): reason is IssuerReason {

@@ -90,6 +90,20 @@ export const common = {
     noDecimals: '{{currency}} has no decimal places',
     tooLarge: "That's too large",
   },
+  files: {
+    sources: { camera: 'Camera', library: 'Photos', documents: 'Files' },
+    sourceButton: '{{label}}: {{source}}',
+    limits: 'Up to {{maxCount}} photos or PDFs, {{maxSize}} each',
+    remove: 'Remove {{name}}',
+    kilobytes: '{{size}} KB',
+    megabytes: '{{size}} MB',
+    tooLarge: "That file's too large. Choose one up to {{maxSize}}",
+    pickerFailed: "We couldn't open that. Try again, or add it another way",
+    cameraDenied: {
+      title: 'Camera access is off',
+      message: 'You can still choose a picture from your photos.',
+    },
+  },
   address: {
     street: 'Street address',
     streetRequired: 'Enter your street address',

@@ -12,6 +12,7 @@ export { fundingCards } from './fundingCards';
 export { help } from './help';
 export { home } from './home';
 export { load } from './load';
+export { messages } from './messages';
 export { moneyActions } from './moneyActions';
 export { notifications } from './notifications';
 export { offers } from './offers';

@@ -23,6 +23,7 @@ export const profile = {
     Statements: 'Statements',
     Pricing: 'Fees and limits',
     Help: 'Help',
+    SupportCases: 'Messages',
   },
   signOut: {
     title: 'Sign out',

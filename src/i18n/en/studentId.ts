@@ -80,16 +80,7 @@ export const studentId = {
       hint: 'A PDF or picture, up to {{maxSize}}',
       required: 'Add your enrolment document',
     },
-    sources: { camera: 'Camera', library: 'Photos', documents: 'Files' },
-    sourceButton: '{{label}}: {{source}}',
     preview: 'Preview of your photo',
     ready: 'Ready to send',
-    megabytes: '{{megabytes}} MB',
-    tooLarge: "That file's too large. Choose one up to {{maxSize}}",
-    pickerFailed: "We couldn't open that. Try again, or add it another way",
-    cameraDenied: {
-      title: 'Camera access is off',
-      message: 'You can still choose a picture from your photos.',
-    },
   },
 } as const;

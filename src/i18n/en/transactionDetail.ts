@@ -255,6 +255,6 @@ export const transactionDetail = {
     changePin: 'Change PIN',
     openControls: 'Open card controls',
     openCards: 'See your cards',
-    openHelp: 'Contact us',
+    contactSupport: 'Contact us',
   },
 } as const;

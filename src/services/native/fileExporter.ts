@@ -6,19 +6,14 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import { readAsDataUri } from '../../utils/files';
 import { logError } from '../logger';
 import type { ErrorReporter, FileExporter } from '../types';
 
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
-function encodeBase64(content: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () =>
-      resolve(String(reader.result).replace(/^data:.*?base64,/, ''));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(content);
-  });
+async function encodeBase64(content: Blob): Promise<string> {
+  return (await readAsDataUri(content)).replace(/^data:.*?base64,/, '');
 }
 
 async function deleteExportedFiles(): Promise<void> {

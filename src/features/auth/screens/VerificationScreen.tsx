@@ -15,7 +15,7 @@ import {
   useCurrentUser,
   useCurrentUserQuery,
 } from '../../account';
-import { SupportContactRows } from '../../help';
+import { MessageRows, SupportContactRows } from '../../help';
 import { VerificationSteps } from '../components/VerificationSteps';
 
 const POLL_INTERVAL_MS = 1_500;
@@ -56,6 +56,7 @@ export function VerificationScreen() {
         <VerificationSteps />
       ) : (
         <Section title={t('verification.contactSupport')}>
+          <MessageRows topic="identity" />
           <SupportContactRows />
         </Section>
       )}

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
@@ -12,25 +12,26 @@ import {
   Touchable,
 } from '../../../components';
 import { colors, tw } from '../../../theme';
-import type { ColorName } from '../../../theme';
+import { HELP_TOPICS } from '../helpTopics';
+import type { HelpTopicName } from '../helpTopics';
 
 interface HelpTopicRowProps {
-  topic: 'dcc' | 'declines' | 'holds' | 'lostCard' | 'lostPhone';
-  icon: LucideIcon;
-  color: ColorName;
-  onActionPress: () => void;
+  topic: HelpTopicName;
 }
 
 /** A question that expands to its explanation and one action. */
-export function HelpTopicRow({
-  topic,
-  icon,
-  color,
-  onActionPress,
-}: HelpTopicRowProps) {
+export function HelpTopicRow({ topic }: HelpTopicRowProps) {
   const { t } = useTranslation('help');
+  const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const { color, icon, route } = HELP_TOPICS[topic];
+
+  function handleActionPress(): void {
+    navigation.dispatch(
+      CommonActions.navigate(route.name, route.params, { pop: true })
+    );
+  }
 
   return (
     <>
@@ -51,7 +52,7 @@ export function HelpTopicRow({
           </AppText>
           <TextButton
             label={t(`topics.${topic}.action`)}
-            onPress={onActionPress}
+            onPress={handleActionPress}
           />
         </View>
       )}

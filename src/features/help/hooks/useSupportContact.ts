@@ -18,6 +18,10 @@ export function useSupportContact() {
   return useQuery(buildQueryOptions(useApi()));
 }
 
+export function useMessageLimits() {
+  return useSupportContact().data?.messageLimits;
+}
+
 /** Stores the contact details in advance, so that a user with no mobile data can still call. */
 export function usePrefetchSupportContact(): void {
   usePrefetchQuery(buildQueryOptions(useApi()));

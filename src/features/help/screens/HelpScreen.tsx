@@ -1,58 +1,56 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowGroup, Screen, Section } from '../../../components';
-import type { StackScreenProps } from '../../../navigation/routes';
+import {
+  EmptyState,
+  RowGroup,
+  Screen,
+  SearchField,
+  Section,
+} from '../../../components';
+import { EmergencyActions } from '../components/EmergencyActions';
 import { HelpTopicRow } from '../components/HelpTopicRow';
+import { MessageRows } from '../components/MessageRows';
 import { SupportContactRows } from '../components/SupportContactRows';
+import { searchHelpTopics } from '../helpTopics';
 
-export function HelpScreen({ navigation }: StackScreenProps<'Help'>) {
+export function HelpScreen() {
   const { t } = useTranslation('help');
-  const openCards = () => navigation.popTo('Tabs', { screen: 'Card' });
-  const openTransactions = () => navigation.navigate('Transactions');
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText.trim() !== '';
+  const topicNames = searchHelpTopics(searchText);
+  const contactSection = (
+    <Section title={t('contact.title')}>
+      <MessageRows />
+      <SupportContactRows />
+    </Section>
+  );
 
   return (
     <Screen title={t('title')}>
-      <Section title={t('topicsTitle')}>
-        <RowGroup>
-          <HelpTopicRow
-            topic="lostPhone"
-            icon={Smartphone}
-            color="warning"
-            onActionPress={() => navigation.navigate('EmergencyCode')}
-          />
-          <HelpTopicRow
-            topic="lostCard"
-            icon={CreditCard}
-            color="accent"
-            onActionPress={openCards}
-          />
-          <HelpTopicRow
-            topic="holds"
-            icon={Hourglass}
-            color="accommodation"
-            onActionPress={openTransactions}
-          />
-          <HelpTopicRow
-            topic="declines"
-            icon={CircleX}
-            color="danger"
-            onActionPress={openTransactions}
-          />
-          <HelpTopicRow
-            topic="dcc"
-            icon={ArrowLeftRight}
-            color="transport"
-            onActionPress={openCards}
-          />
-        </RowGroup>
-      </Section>
-      <Section title={t('contact.title')}>
-        <SupportContactRows />
-      </Section>
+      <SearchField
+        placeholder={t('search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {!isSearching && <EmergencyActions />}
+      {!isSearching && contactSection}
+      {topicNames.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          title={t('noMatch.title')}
+          message={t('noMatch.message')}
+        />
+      ) : (
+        <Section title={t('topicsTitle')}>
+          <RowGroup>
+            {topicNames.map((name) => (
+              <HelpTopicRow key={name} topic={name} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {isSearching && contactSection}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { tw } from '../../../theme';
 import { getSydneyDate } from '../../../utils/dates';
 import { applicationSchema } from '../applicationSchema';
 import { useSubmitApplication } from '../hooks/useSubmitApplication';
-import { FormFileField } from './FormFileField';
+import { ApplicationFileField } from './ApplicationFileField';
 
 interface ApplicationFormProps {
   status: Schemas['StudentIdStatus'];
@@ -77,12 +77,12 @@ export function ApplicationForm({ status, onSubmitted }: ApplicationFormProps) {
         minDate={getSydneyDate()}
         maxDate={status.maxValidUntil}
       />
-      <FormFileField
+      <ApplicationFileField
         name="photo"
         sources={['camera', 'library']}
         maxFileBytes={status.maxFileBytes}
       />
-      <FormFileField
+      <ApplicationFileField
         name="document"
         sources={['camera', 'library', 'documents']}
         maxFileBytes={status.maxFileBytes}

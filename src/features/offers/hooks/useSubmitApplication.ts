@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import {
+  buildMultipartBody,
   hasErrorCode,
   queryKeys,
   unwrapResponse,
@@ -10,22 +11,11 @@ import type { StudentApplication } from '../applicationSchema';
 
 async function uploadApplication(
   api: ApiClient,
-  { photo, document, ...textFields }: StudentApplication
+  application: StudentApplication
 ): Promise<void> {
-  const formData = new FormData();
-  for (const [name, value] of Object.entries(textFields)) {
-    formData.append(name, value);
-  }
-  formData.append('photo', photo.formDataPart);
-  formData.append('document', document.formDataPart);
-
   try {
     await unwrapResponse(
-      api.POST('/student-id', {
-        // The generated types describe a file as a string, so `body` only type-checks the fields.
-        body: { ...textFields, photo: photo.name, document: document.name },
-        bodySerializer: () => formData,
-      })
+      api.POST('/student-id', buildMultipartBody(application))
     );
   } catch (error) {
     // `student_id_pending` means that an earlier attempt succeeded and its response was lost.

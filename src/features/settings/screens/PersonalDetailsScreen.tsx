@@ -81,7 +81,7 @@ export function PersonalDetailsScreen({
       </Section>
       <TextButton
         label={t('identityHelp')}
-        onPress={() => navigation.navigate('Help')}
+        onPress={() => navigation.navigate('NewMessage', { topic: 'account' })}
       />
     </Screen>
   );

@@ -44,7 +44,9 @@ export function DeclineFixButton({
       onPress: () => navigation.navigate('DailyLimit', { cardId }),
     },
     changePin: { onPress: () => navigation.navigate('ChangePin', { cardId }) },
-    openHelp: { onPress: () => navigation.navigate('Help') },
+    contactSupport: {
+      onPress: () => navigation.navigate('NewMessage', { topic: 'payment' }),
+    },
     openControls: {
       onPress: () => navigation.navigate('CardControls', { cardId }),
     },

@@ -1,15 +1,19 @@
 import { useState } from 'react';
-import { logError, useServices } from '../../../services';
-import type { PickedFile } from '../../../services';
-import type { FileSource } from '../types';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { logError, useServices } from '../../services';
+import type { PickedFile } from '../../services';
+import { formatFileSize } from '../../utils/files';
 
+export type FileSource = 'camera' | 'library' | 'documents';
 type PickFailure = 'cameraDenied' | 'pickerFailed' | 'tooLarge';
 
-/** Calls `onPick` with a file of up to `maxFileBytes`. `failure` describes the last attempt. */
+/** Calls `onPick` with a file of up to `maxFileBytes`. The other results describe the last attempt. */
 export function usePickFile(
-  maxFileBytes: number,
-  onPick: (file: PickedFile) => void
+  onPick: (file: PickedFile) => void,
+  maxFileBytes = Infinity
 ) {
+  const { t } = useTranslation();
   const { errorReporter, filePicker, permissionRequester } = useServices();
   const [failure, setFailure] = useState<PickFailure | null>(null);
   const pickersBySource = {
@@ -39,6 +43,7 @@ export function usePickFile(
   }
 
   function pickFile(source: FileSource): void {
+    Keyboard.dismiss();
     setFailure(null);
     openPicker(source).catch((error) => {
       logError(errorReporter, 'pickFile', error);
@@ -46,5 +51,12 @@ export function usePickFile(
     });
   }
 
-  return { pickFile, failure };
+  return {
+    pickFile,
+    isCameraDenied: failure === 'cameraDenied',
+    errorMessage:
+      failure === 'tooLarge' || failure === 'pickerFailed'
+        ? t(`files.${failure}`, { maxSize: formatFileSize(maxFileBytes) })
+        : undefined,
+  };
 }

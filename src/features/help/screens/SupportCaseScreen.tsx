@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, QueryContent, Screen, Skeleton } from '../../../components';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { tw } from '../../../theme';
+import { CaseStatus } from '../components/CaseStatus';
+import { MessageComposer } from '../components/MessageComposer';
+import { MessageList } from '../components/MessageList';
+import { useMarkMessageRead } from '../hooks/useMarkMessageRead';
+import { useSendMessage, useSupportMessages } from '../hooks/useSupportCases';
+
+const THREAD_SKELETON = (
+  <>
+    <Skeleton style={tw`h-16 w-3/4 self-end`} />
+    <Skeleton style={tw`h-24 w-4/5`} />
+    <Skeleton style={tw`h-11 w-1/2 self-end`} />
+  </>
+);
+
+export function SupportCaseScreen({ route }: StackScreenProps<'SupportCase'>) {
+  const { t } = useTranslation('messages');
+  const { caseId } = route.params;
+  const messagesQuery = useSupportMessages(caseId);
+  const sendMessage = useSendMessage(caseId);
+  const { supportCase, results } = messagesQuery.data?.pages[0] ?? {};
+  useMarkMessageRead(supportCase?.unreadCount ? results?.[0]?.id : undefined);
+
+  const listHeader = (
+    <AppText variant="caption" color="text-muted" style={tw`px-4 text-center`}>
+      {t('thread.intro')}
+    </AppText>
+  );
+
+  return (
+    <Screen
+      title={supportCase?.subject ?? t('list.title')}
+      query={messagesQuery}
+      isScrollable={false}
+      footer={
+        supportCase && (
+          <MessageComposer draftId={caseId} sendMessage={sendMessage} />
+        )
+      }
+    >
+      {supportCase && (
+        <View
+          style={tw`max-w-full self-center rounded-2xl bg-surface px-3.5 py-1.5`}
+        >
+          <CaseStatus supportCase={supportCase} />
+        </View>
+      )}
+      <QueryContent query={messagesQuery} skeleton={THREAD_SKELETON}>
+        {() => <MessageList query={messagesQuery} header={listHeader} />}
+      </QueryContent>
+    </Screen>
+  );
+}
