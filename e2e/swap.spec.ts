@@ -48,6 +48,24 @@ test('a quote that another device expired can be refreshed and confirmed', async
   await expect(getButton(page, 'Done')).toBeVisible();
 });
 
+test('the error of a quote that expired during Confirm clears on refresh', async ({
+  page,
+}) => {
+  await page.route('**/api/v1/swaps', async (route) => {
+    await page.clock.fastForward(3_000);
+    const json = { code: 'quote_expired', message: 'That rate has expired.' };
+    await route.fulfill({ status: 422, json });
+  });
+  await page.clock.fastForward(27_000);
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByRole('alert')).toContainText('expired');
+
+  await getButton(page, 'Refresh rate').click();
+
+  await expect(getButton(page, 'Confirm')).toBeEnabled();
+  await expect(page.getByText('That rate has expired.')).toBeHidden();
+});
+
 test('a currency is paused after a jump until an operator accepts it', async ({
   page,
   context,

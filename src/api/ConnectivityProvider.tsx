@@ -1,14 +1,11 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../services';
 import { createRequiredContext } from '../utils/createRequiredContext';
-import { createApiClient } from './client';
-import { createTransport } from './transport';
+import { createConnectivityMonitor } from './connectivityMonitor';
 import type { Transport } from './transport';
-
-const PROBE_INTERVAL_MS = 4_000;
 
 const [TransportContext, useTransport] =
   createRequiredContext<Transport>('TransportContext');
@@ -17,49 +14,38 @@ const [OfflineContext, useIsOffline] =
 
 export { useIsOffline, useTransport };
 
-/** The app is offline while the phone has no network or the last request did not reach the API. */
 export function ConnectivityProvider({ children }: PropsWithChildren) {
   const { networkMonitor, server } = useServices();
-  const [hasNetwork, setHasNetwork] = useState(true);
-  const [isReachable, setIsReachable] = useState(true);
-  const transport = useMemo(
-    () => createTransport(server, setIsReachable),
+  const [isOffline, setIsOffline] = useState(false);
+  const monitor = useMemo(
+    () => createConnectivityMonitor(server, setIsOffline),
     [server]
   );
-  const lastProbeAtMs = useRef(0);
-  const isOffline = !hasNetwork || !isReachable;
 
-  useEffect(() => networkMonitor.subscribe(setHasNetwork), [networkMonitor]);
-
-  useEffect(() => {
-    if (isReachable || !hasNetwork) {
-      return;
-    }
-    // `transport` sets `isReachable` from the result of each probe.
-    const api = createApiClient(server.apiUrl, transport);
-    function probeServer(): void {
-      lastProbeAtMs.current = Date.now();
-      api.GET('/support').catch(() => null);
-    }
-    // A successful probe triggers a refetch. If that fails, an immediate probe would loop.
-    if (Date.now() - lastProbeAtMs.current >= PROBE_INTERVAL_MS) {
-      probeServer();
-    }
-    const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [hasNetwork, isReachable, server, transport]);
+  useEffect(
+    () => networkMonitor.subscribe(monitor.setHasNetwork),
+    [monitor, networkMonitor]
+  );
 
   // React Query refetches on reconnection and on return to the foreground.
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      focusManager.setFocused(appState !== 'background')
-    );
-    return () => subscription.remove();
-  }, []);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      focusManager.setFocused(appState !== 'background');
+      if (appState === 'background') {
+        monitor.pauseProbes();
+      } else {
+        monitor.resumeProbes();
+      }
+    });
+    return () => {
+      subscription.remove();
+      monitor.pauseProbes();
+    };
+  }, [monitor]);
 
   return (
-    <TransportContext value={transport}>
+    <TransportContext value={monitor.transport}>
       <OfflineContext value={isOffline}>{children}</OfflineContext>
     </TransportContext>
   );

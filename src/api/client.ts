@@ -1,6 +1,7 @@
 import createClient from 'openapi-fetch';
 import type { Client } from 'openapi-fetch';
 import { ApiError } from './errors';
+import { addIdempotencyKeys } from './idempotencyKeys';
 import type { paths } from './schema';
 import { REQUEST_TIMEOUT_MS } from './transport';
 import type { Transport } from './transport';
@@ -19,9 +20,10 @@ export function createApiClient(
   transport: Transport,
   timeoutMs = REQUEST_TIMEOUT_MS
 ): ApiClient {
+  const sendRequest = addIdempotencyKeys(apiUrl, transport);
   return createClient<paths>({
     baseUrl: apiUrl,
-    fetch: (request) => transport(request, timeoutMs),
+    fetch: (request) => sendRequest(request, timeoutMs),
   });
 }
 

@@ -25,6 +25,9 @@ export class NetworkError extends Error {
   }
 }
 
+/** A write got no response. Repeating it is safe, and reports its true outcome. */
+export class UnconfirmedWriteError extends NetworkError {}
+
 /** The user cancelled the request, or its session ended. No message is shown. */
 export class CancelledError extends Error {}
 
@@ -44,6 +47,9 @@ export function describeError(error: unknown): string | undefined {
   }
   if (error instanceof ApiError) {
     return error.message;
+  }
+  if (error instanceof UnconfirmedWriteError) {
+    return i18n.t('errors.unconfirmedWrite');
   }
   return i18n.t(
     error instanceof NetworkError

@@ -21,7 +21,7 @@ function createTestSession() {
     tokenStore: createMemoryStore(),
   };
   const onEnd = jest.fn();
-  const transport = createTransport(api.connection, () => {});
+  const transport = createTransport(api.connection);
   const session = createSession({
     services,
     transport,

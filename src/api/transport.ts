@@ -18,10 +18,7 @@ function isFromApi(response: Response): boolean {
     : contentType.includes('json');
 }
 
-export function createTransport(
-  server: ServerConnection,
-  onReachabilityChange: (isReachable: boolean) => void
-): Transport {
+export function createTransport(server: ServerConnection): Transport {
   return async (request, timeoutMs) => {
     const abortController = new AbortController();
     const timer = setTimeout(() => abortController.abort(), timeoutMs);
@@ -33,9 +30,7 @@ export function createTransport(
     if (abortController.signal.aborted) {
       throw new NetworkError('timeout');
     }
-    const isReachable = response !== null && isFromApi(response);
-    onReachabilityChange(isReachable);
-    if (!isReachable) {
+    if (response === null || !isFromApi(response)) {
       throw new NetworkError('unreachable');
     }
     return response;

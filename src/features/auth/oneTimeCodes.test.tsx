@@ -45,6 +45,7 @@ test('a code whose request timed out can be submitted again', async () => {
   await typeText('6-digit code', VALID_CODE);
   await advanceTime(15_000);
   api.setNetwork();
+  await advanceTime(4_000);
 
   await pressButton('Continue');
 

@@ -7,6 +7,7 @@ import {
   HttpError,
   advanceTime,
   defineRoute,
+  dropResponse,
   openTab,
   pressButton,
   renderApp,
@@ -121,16 +122,35 @@ test('an upload outlasts the timeout of ordinary requests', async () => {
 test('a retry after a lost response shows the pending application', async () => {
   const { api } = await openApplication();
   await fillApplication();
+  const application = buildStudentId({ state: 'pending' });
+  const submitApplication = jest.fn(() => application);
   api.addRoutes(
-    defineRoute('post', '/student-id', () => {
-      throw new HttpError(409, 'student_id_pending', 'Already in review.');
-    }),
+    defineRoute('post', '/student-id', submitApplication),
     defineRoute('get', '/student-id', () =>
-      buildStudentIdStatus({ current: buildStudentId({ state: 'pending' }) })
+      buildStudentIdStatus({ current: application })
     )
   );
+  api.setNetwork(dropResponse, '/student-id');
+  await pressButton('Send application');
+  api.setNetwork();
+  await advanceTime(5_000);
 
   await pressButton('Send application');
 
   expect(screen.getByText('Pending')).toBeVisible();
+  expect(submitApplication).toHaveBeenCalledTimes(1);
+});
+
+test('an application that arrives while another is in review is reported as rejected', async () => {
+  const { api } = await openApplication();
+  await fillApplication();
+  api.addRoutes(
+    defineRoute('post', '/student-id', () => {
+      throw new HttpError(409, 'student_id_pending', 'Already in review.');
+    })
+  );
+
+  await pressButton('Send application');
+
+  expect(screen.getByText('Already in review.')).toBeVisible();
 });

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
   HttpError,
+  advanceTime,
   defineRoute,
+  delayResponse,
   pressButton,
   renderApp,
   typeText,
@@ -59,6 +61,19 @@ describe('when another phone has expired the quote', () => {
 
     expect(getConfirmButton()).toBeDisabled();
   });
+});
+
+test('the rejection of a quote that expired during Confirm clears on refresh', async () => {
+  const api = await openSwapWithRejection('/swaps', 422, 'quote_expired');
+  await advanceTime(28_000);
+  api.setNetwork(delayResponse(3_000), '/swaps');
+  await pressButton('Confirm');
+  await advanceTime(3_000);
+
+  await pressButton('Refresh rate');
+
+  expect(screen.queryByText(SERVER_MESSAGE)).toBeNull();
+  expect(getConfirmButton()).toBeEnabled();
 });
 
 test('a throttled quote is explained and can be requested again', async () => {

@@ -12,7 +12,7 @@ export function createErrorReporter(
   appVersion: string
 ): ErrorReporter {
   // With its own transport, a failed report does not mark the app as offline.
-  const transport = createTransport(server, () => {});
+  const transport = createTransport(server);
   const api = createApiClient(server.apiUrl, transport);
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   const sentReports = new Set<string>();

@@ -1,0 +1,72 @@
+import uuid from 'react-native-uuid';
+import { NetworkError, UnconfirmedWriteError } from './errors';
+import type { Transport } from './transport';
+
+const KEY_HEADER = 'Idempotency-Key';
+
+/** POST requests that only fetch a value or a token, so that a lost response needs no care. */
+const READ_ONLY_PATH =
+  /\/(challenge|outcome|quotes|recipient-lookups|refresh|reveal|signin|step-up-challenges)$/;
+
+/** Errors that tell the user about the earlier attempt, and so finish its key. */
+const FINAL_ERROR_CODES = ['idempotency_key_reused', 'outcome_unknown'];
+
+/** Returns the first two segments of `path`, such as "/cards/42" for "/cards/42/freeze". */
+function getResourcePath(path: string): string {
+  return path.split('/').slice(0, 3).join('/');
+}
+
+async function isFinalError(response: Response): Promise<boolean> {
+  const { code } = await response.clone().json();
+  return FINAL_ERROR_CODES.includes(code);
+}
+
+/**
+ * Gives every write an Idempotency-Key, unless it has one. If no response arrives, the next attempt
+ * takes the same key, whatever its body: the server then replays the first response, or reports
+ * that the first attempt succeeded with other input, or runs the write if it never arrived.
+ */
+export function addIdempotencyKeys(
+  apiUrl: string,
+  transport: Transport
+): Transport {
+  const unconfirmedWrites = new Map<string, { path: string; key: string }>();
+
+  /** After freeze, unfreeze, the next freeze is a new action and not a retry. */
+  function deleteResourceKeys(path: string): void {
+    unconfirmedWrites.forEach((write, operation) => {
+      if (getResourcePath(write.path) === getResourcePath(path)) {
+        unconfirmedWrites.delete(operation);
+      }
+    });
+  }
+
+  return async (request, timeoutMs) => {
+    const { headers, method } = request;
+    const path = request.url.slice(apiUrl.length);
+    if (method === 'GET' || READ_ONLY_PATH.test(path) || headers.has(KEY_HEADER)) {
+      return transport(request, timeoutMs);
+    }
+
+    const operation = `${method} ${path}`;
+    const key = unconfirmedWrites.get(operation)?.key ?? uuid.v4();
+    headers.set(KEY_HEADER, key);
+    const response = await transport(request, timeoutMs).catch((error) => {
+      if (!(error instanceof NetworkError)) {
+        throw error;
+      }
+      // Another PUT or PATCH overwrites this one, so it must run under a new key.
+      if (method === 'POST' || method === 'DELETE') {
+        unconfirmedWrites.set(operation, { path, key });
+      }
+      throw new UnconfirmedWriteError(error.reason);
+    });
+
+    if (response.ok) {
+      deleteResourceKeys(path);
+    } else if (unconfirmedWrites.has(operation) && (await isFinalError(response))) {
+      unconfirmedWrites.delete(operation);
+    }
+    return response;
+  };
+}
