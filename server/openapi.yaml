@@ -5033,8 +5033,8 @@ components:
           readOnly: true
           nullable: true
         body:
-          readOnly: true
           nullable: true
+          readOnly: true
       required:
       - body
       - key

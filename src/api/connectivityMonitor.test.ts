@@ -35,19 +35,22 @@ test('a connection that responds to nothing is offline after 6 seconds', async (
 test.each([
   ['a slow request', 3_000, REQUEST_TIMEOUT_MS],
   ['a long upload', 5_000, FILE_TRANSFER_TIMEOUT_MS],
-])('%s stays online at a round trip of %i ms', async (_, roundTripMs, timeoutMs) => {
-  const { api, onChange, startRequest } = createTestMonitor();
-  api.setNetwork((request, deliverRequest) =>
-    request.path === '/me'
-      ? stallRequest()
-      : delayResponse(roundTripMs)(request, deliverRequest)
-  );
+])(
+  '%s stays online at a round trip of %i ms',
+  async (_, roundTripMs, timeoutMs) => {
+    const { api, onChange, startRequest } = createTestMonitor();
+    api.setNetwork((request, deliverRequest) =>
+      request.path === '/me'
+        ? stallRequest()
+        : delayResponse(roundTripMs)(request, deliverRequest)
+    );
 
-  startRequest(timeoutMs);
-  await jest.advanceTimersByTimeAsync(2 * timeoutMs);
+    startRequest(timeoutMs);
+    await jest.advanceTimersByTimeAsync(2 * timeoutMs);
 
-  expect(onChange).not.toHaveBeenCalledWith(true);
-});
+    expect(onChange).not.toHaveBeenCalledWith(true);
+  }
+);
 
 test('a very slow connection stays online once its latency is measured', async () => {
   const { api, onChange, startRequest } = createTestMonitor();

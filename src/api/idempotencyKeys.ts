@@ -44,7 +44,11 @@ export function addIdempotencyKeys(
   return async (request, timeoutMs) => {
     const { headers, method } = request;
     const path = request.url.slice(apiUrl.length);
-    if (method === 'GET' || READ_ONLY_PATH.test(path) || headers.has(KEY_HEADER)) {
+    if (
+      method === 'GET' ||
+      READ_ONLY_PATH.test(path) ||
+      headers.has(KEY_HEADER)
+    ) {
       return transport(request, timeoutMs);
     }
 
@@ -64,7 +68,10 @@ export function addIdempotencyKeys(
 
     if (response.ok) {
       deleteResourceKeys(path);
-    } else if (unconfirmedWrites.has(operation) && (await isFinalError(response))) {
+    } else if (
+      unconfirmedWrites.has(operation) &&
+      (await isFinalError(response))
+    ) {
       unconfirmedWrites.delete(operation);
     }
     return response;

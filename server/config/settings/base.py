@@ -71,6 +71,8 @@ MIDDLEWARE = [
     "curlew.core.middleware.reject_oversized_bodies",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # Last, so that it stores a response as the view rendered it.
+    "curlew.idempotency.middleware.replay_repeated_writes",
 ]
 
 ROOT_URLCONF = "config.urls"

@@ -22,6 +22,7 @@ PERIODIC_TASKS: dict[str, timedelta | crontab] = {
     "curlew.sends.tasks.resolve_pending_payouts": timedelta(seconds=30),
     "curlew.rates.tasks.refresh_rates": timedelta(minutes=1),
     "curlew.rate_targets.tasks.check_rate_targets": timedelta(minutes=1),
+    "curlew.idempotency.tasks.delete_expired_responses": timedelta(minutes=10),
     "curlew.purchases.tasks.release_expired_holds": crontab(minute="10"),
     "curlew.cashback.tasks.pay_due_cashback": crontab(minute="20"),
     "curlew.users.tasks.delete_expired_credentials": crontab(minute="30"),

@@ -4,7 +4,7 @@ from curlew.account_closure.models import ClosureState
 from curlew.account_closure.selectors import ClosureBlocker
 from curlew.core.serializer_fields import MoneyField
 from curlew.core.serializers import CamelCaseSerializer
-from curlew.idempotency.money_actions import KEY_PATTERN
+from curlew.idempotency.responses import KEY_PATTERN
 from curlew.ledger.serializers import WalletSerializer
 from curlew.sends.serializers import BankDetailsSerializer
 from curlew.users.serializers import StepUpSerializer

@@ -21,6 +21,7 @@ from curlew.gateways.bank_payouts import BankDetails
 from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
     MoneyAction,
+    MoneyActionView,
     respond_idempotently,
 )
 from curlew.users.authentication import AuthenticatedRequest
@@ -32,7 +33,7 @@ class ClosurePreviewView(APIView):
         return Response(ClosurePreviewSerializer(preview_closure(user=request.user)).data)
 
 
-class AccountClosureView(APIView):
+class AccountClosureView(MoneyActionView):
     @extend_schema(
         operation_id="closeAccount",
         parameters=[IDEMPOTENCY_KEY_PARAMETER],
@@ -55,6 +56,7 @@ class AccountClosureView(APIView):
 
 class ClosureOutcomeView(PublicView):
     throttle_classes = [IpAddressThrottle]
+    skips_replay_middleware = True
 
     @extend_schema(
         operation_id="getClosureOutcome",

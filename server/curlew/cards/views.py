@@ -43,6 +43,9 @@ class CardsView(APIView):
 
 
 class FreezeCardView(APIView):
+    # A retry freezes the card even if another phone has unfrozen it since.
+    skips_replay_middleware = True
+
     @extend_schema(operation_id="freezeCard", request=None, responses=CardSerializer)
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         card = get_card(user=request.user, card_id=id)
@@ -80,6 +83,9 @@ class AllowDccOnceView(APIView):
 
 
 class RevealCardView(APIView):
+    # A card's number and CVV are never stored.
+    skips_replay_middleware = True
+
     @extend_schema(
         operation_id="revealCard", request=RevealCardSerializer, responses=RevealedCardSerializer
     )

@@ -34,6 +34,8 @@ class ErrorReportSerializer(CamelCaseSerializer):
 
 
 class ErrorReportView(PublicView):
+    skips_replay_middleware = True
+
     @extend_schema(
         operation_id="createErrorReport", request=ErrorReportSerializer, responses={204: None}
     )

@@ -1,7 +1,9 @@
+import json
 from typing import Any, TypedDict
 
 from cryptography.fernet import Fernet, MultiFernet
 from django.conf import settings
+from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 
 
@@ -29,3 +31,14 @@ class EncryptedTextField(models.TextField):
 
     def from_db_value(self, value: str | None, *_: Any) -> str | None:
         return _build_cipher().decrypt(value).decode() if value else value
+
+
+class EncryptedJsonField(EncryptedTextField):
+    def get_prep_value(self, value: Any) -> Any:
+        if value is None:
+            return None
+        return super().get_prep_value(json.dumps(value, cls=DjangoJSONEncoder))
+
+    def from_db_value(self, value: str | None, *_: Any) -> Any:
+        plaintext = super().from_db_value(value)
+        return None if plaintext is None else json.loads(plaintext)

@@ -18,6 +18,9 @@ class InvalidSignatureError(ApiError):
 class IssuerWebhookView(PublicView):
     # An endpoint that the card issuer calls with a Standard Webhooks signature.
 
+    # A replay would skip the signature check. Each event has its own id instead.
+    skips_replay_middleware = True
+
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
         webhook = Webhook(settings.ISSUER_WEBHOOK_SECRET)

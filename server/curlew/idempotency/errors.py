@@ -11,7 +11,10 @@ class InvalidIdempotencyKeyError(ApiError):
 
 class IdempotencyKeyReusedError(ApiError):
     code = "idempotency_key_reused"
-    message = "This Idempotency-Key was already used with a different request."
+    message = (
+        "Your earlier attempt went through with what you entered then, "
+        "so these changes weren't saved."
+    )
 
 
 class IdempotencyKeyCancelledError(ApiError):
@@ -23,3 +26,15 @@ class ActionInProgressError(ApiError):
     code = "action_in_progress"
     message = "We're still checking whether this went through."
     status_code = HTTPStatus.CONFLICT
+
+
+class OutcomeUnknownError(ApiError):
+    code = "outcome_unknown"
+    message = "We can't tell whether your earlier attempt went through. Check before you try again."
+    status_code = HTTPStatus.CONFLICT
+
+
+class ResponseExpiredError(ApiError):
+    code = "response_expired"
+    message = "This has already gone through. You can find it in your transactions."
+    status_code = HTTPStatus.GONE

@@ -1,24 +1,43 @@
-from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
+from django.db.models import Q
 
+from curlew.core.model_fields import EncryptedJsonField
 from curlew.core.models import BaseModel
 from curlew.users.models import User
 
 
 class IdempotencyRecord(BaseModel):
-    """A money action's key and response. It commits with the action's postings."""
+    """A write's Idempotency-Key and response."""
 
-    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="+", db_index=False)
+    # None for a request that takes no token.
+    user = models.ForeignKey(
+        User, on_delete=models.PROTECT, null=True, related_name="+", db_index=False
+    )
     key = models.CharField(max_length=255)
+    # A money action's record commits with its postings, and is never deleted.
+    is_money_action = models.BooleanField(default=True)
     # Empty if the key was cancelled before any request claimed it.
     request_fingerprint = models.CharField(max_length=64)
-    # `status_code` and `body` are null until a partner call returns the action's outcome.
+    # Null while the request is in progress.
     status_code = models.PositiveSmallIntegerField(null=True)
-    body = models.JSONField(null=True, encoder=DjangoJSONEncoder)
+    # Encrypted, because a response can contain bank details, tokens or an emergency code.
+    body = EncryptedJsonField(null=True)
+    # When `delete_expired_responses` removes `body`. Null if it has nothing to remove.
+    expires_at = models.DateTimeField(null=True)
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["user", "key"], name="idempotency_key_unique_per_user")
+            models.UniqueConstraint(fields=["user", "key"], name="idempotency_key_unique_per_user"),
+            models.UniqueConstraint(
+                fields=["key"], condition=Q(user=None), name="idempotency_key_unique_anonymous"
+            ),
+        ]
+        indexes = [
+            models.Index(
+                fields=["expires_at"],
+                condition=Q(expires_at__isnull=False),
+                name="idempotency_record_expiry",
+            )
         ]
 
     @property

@@ -1,8 +1,5 @@
 """Runs a money action at most once per Idempotency-Key, and replays its response."""
 
-import hashlib
-import json
-import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from http import HTTPStatus
@@ -11,19 +8,23 @@ from typing import Any
 from django.db import transaction
 from drf_spectacular.utils import OpenApiParameter
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
-from curlew.idempotency.errors import (
-    ActionInProgressError,
-    IdempotencyKeyReusedError,
-    InvalidIdempotencyKeyError,
-)
+from curlew.idempotency.fingerprints import compute_fingerprint
 from curlew.idempotency.models import IdempotencyRecord
+from curlew.idempotency.responses import (
+    KEY_HEADER,
+    KEY_PATTERN,
+    build_stored_response,
+    parse_key,
+    require_same_request,
+    store_response,
+)
 from curlew.users.authentication import AuthenticatedRequest
 from curlew.users.step_up import require_step_up
 
-KEY_PATTERN = r"^[A-Za-z0-9_.:-]{1,255}$"
 IDEMPOTENCY_KEY_PARAMETER = OpenApiParameter(
-    "Idempotency-Key", str, OpenApiParameter.HEADER, required=True, pattern=KEY_PATTERN
+    KEY_HEADER, str, OpenApiParameter.HEADER, required=True, pattern=KEY_PATTERN
 )
 
 
@@ -34,35 +35,9 @@ class MoneyAction:
     is_stepped_up: bool
 
 
-def _parse_key(request: AuthenticatedRequest) -> str:
-    key = request.headers.get(IDEMPOTENCY_KEY_PARAMETER.name, "")
-    if not re.fullmatch(KEY_PATTERN, key):
-        raise InvalidIdempotencyKeyError
-    return key
-
-
-def _compute_fingerprint(path: str, body: dict[str, Any]) -> str:
-    fields = {name: value for name, value in body.items() if name != "step_up_proof"}
-    canonical_request = json.dumps([path, fields], sort_keys=True, default=str)
-    return hashlib.sha256(canonical_request.encode()).hexdigest()
-
-
-def _require_same_fingerprint(record: IdempotencyRecord, fingerprint: str) -> None:
-    # A cancelled key replays its stored rejection to every request.
-    if not record.is_cancelled and record.request_fingerprint != fingerprint:
-        raise IdempotencyKeyReusedError
-
-
-def store_response(*, record: IdempotencyRecord, status_code: int, body: dict[str, Any]) -> None:
-    record.status_code = status_code
-    record.body = body
-    record.save(update_fields=["status_code", "body"])
-
-
-def build_stored_response(record: IdempotencyRecord) -> Response:
-    if record.status_code is None:
-        raise ActionInProgressError
-    return Response(record.body, status=record.status_code)
+class MoneyActionView(APIView):
+    # A money action records its key itself, in the transaction of its postings.
+    skips_replay_middleware = True
 
 
 def find_stored_response(request: AuthenticatedRequest, body: dict[str, Any]) -> Response | None:
@@ -70,10 +45,10 @@ def find_stored_response(request: AuthenticatedRequest, body: dict[str, Any]) ->
 
     A view calls this before any work outside the action's transaction, so that a replay skips it.
     """
-    record = IdempotencyRecord.objects.filter(user=request.user, key=_parse_key(request)).first()
+    record = IdempotencyRecord.objects.filter(user=request.user, key=parse_key(request)).first()
     if record is None:
         return None
-    _require_same_fingerprint(record, _compute_fingerprint(request.path, body))
+    require_same_request(record, request.path, body)
     return build_stored_response(record)
 
 
@@ -85,8 +60,8 @@ def run_idempotent_action(
     `body` is the validated request. If `perform` raises, the key rolls back with it. Returns the
     key's record and whether this call created it.
     """
-    key = _parse_key(request)
-    fingerprint = _compute_fingerprint(request.path, body)
+    key = parse_key(request)
+    fingerprint = compute_fingerprint(request.path, body)
 
     # A replay does not verify `proof`, whose challenge can have expired since the first request.
     proof = body.get("step_up_proof")
@@ -103,7 +78,7 @@ def run_idempotent_action(
         if is_created:
             perform(MoneyAction(record=record, is_stepped_up=is_stepped_up))
 
-    _require_same_fingerprint(record, fingerprint)
+    require_same_request(record, request.path, body)
     return record, is_created
 
 

@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 from curlew.core.errors import NotFoundError
 from curlew.idempotency.cancellations import cancel_key
 from curlew.idempotency.models import IdempotencyRecord
-from curlew.idempotency.money_actions import KEY_PATTERN
+from curlew.idempotency.responses import KEY_PATTERN
 from curlew.idempotency.serializers import MoneyActionOutcomeSerializer
 from curlew.users.authentication import AuthenticatedRequest
 
@@ -27,6 +27,8 @@ class MoneyActionOutcomeView(APIView):
 
 
 class CancelIdempotencyKeyView(APIView):
+    skips_replay_middleware = True
+
     @extend_schema(
         operation_id="cancelIdempotencyKey", request=None, responses=MoneyActionOutcomeSerializer
     )

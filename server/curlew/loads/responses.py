@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.error_responses import serialize_error
-from curlew.idempotency.money_actions import store_response
+from curlew.idempotency.responses import store_response
 from curlew.ledger.selectors import get_wallet
 from curlew.loads.errors import CardDeclinedError
 from curlew.loads.limits import LOAD_FEE

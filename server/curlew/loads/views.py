@@ -11,9 +11,10 @@ from curlew.gateways.funding_processor import CardCredentials
 from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
     MoneyAction,
-    build_stored_response,
+    MoneyActionView,
     run_idempotent_action,
 )
+from curlew.idempotency.responses import build_stored_response
 from curlew.loads.funding_cards import add_funding_card, remove_funding_card
 from curlew.loads.limits import get_load_limits
 from curlew.loads.models import Load
@@ -60,7 +61,7 @@ class LoadLimitsView(APIView):
         return Response(LoadLimitsSerializer(get_load_limits(user=request.user)).data)
 
 
-class LoadsView(APIView):
+class LoadsView(MoneyActionView):
     @extend_schema(
         operation_id="createLoad",
         parameters=[IDEMPOTENCY_KEY_PARAMETER],

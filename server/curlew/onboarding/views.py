@@ -37,6 +37,7 @@ class SignUpView(PublicView):
 
 class SignInView(PublicView):
     throttle_classes = [IpAddressThrottle]
+    skips_replay_middleware = True
 
     @extend_schema(
         operation_id="signIn",

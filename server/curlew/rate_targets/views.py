@@ -9,6 +9,7 @@ from curlew.core.serializers import parse_input
 from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
     MoneyAction,
+    MoneyActionView,
     respond_idempotently,
 )
 from curlew.rate_targets.selectors import list_active_targets, list_recently_ended_targets
@@ -26,7 +27,7 @@ from curlew.rate_targets.services import (
 from curlew.users.authentication import AuthenticatedRequest
 
 
-class RateTargetsView(APIView):
+class RateTargetsView(MoneyActionView):
     @extend_schema(operation_id="listRateTargets", responses=RateTargetListSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
         target_list = {

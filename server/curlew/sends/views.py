@@ -11,6 +11,7 @@ from curlew.gateways.bank_payouts import BankDetails
 from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
     MoneyAction,
+    MoneyActionView,
     find_stored_response,
     respond_idempotently,
 )
@@ -31,6 +32,8 @@ from curlew.users.authentication import AuthenticatedRequest
 
 
 class RecipientLookupsView(APIView):
+    skips_replay_middleware = True
+
     @extend_schema(
         operation_id="lookUpRecipient", request=LookUpRecipientSerializer, responses=PayeeSerializer
     )
@@ -77,7 +80,7 @@ class SendLimitsView(APIView):
         return Response(SendLimitsSerializer(get_send_limits(user=request.user)).data)
 
 
-class SendsView(APIView):
+class SendsView(MoneyActionView):
     @extend_schema(
         operation_id="createSend",
         parameters=[IDEMPOTENCY_KEY_PARAMETER],

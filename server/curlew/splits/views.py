@@ -10,6 +10,7 @@ from curlew.core.serializers import parse_input
 from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
     MoneyAction,
+    MoneyActionView,
     respond_idempotently,
 )
 from curlew.splits.creation import create_split
@@ -48,7 +49,7 @@ def _serialize_split(viewer: User, split_id: UUID) -> dict[str, Any]:
     return SplitSerializer(split, context={"viewer": viewer}).data
 
 
-class SplitsView(APIView):
+class SplitsView(MoneyActionView):
     @extend_schema(
         operation_id="listSplits", parameters=[ListSplitsSerializer], responses=SplitPageSerializer
     )
@@ -141,7 +142,7 @@ class ShareRequestsView(APIView):
         return Response(ShareRequestPageSerializer(paginate_queryset(request, shares)).data)
 
 
-class PayShareView(APIView):
+class PayShareView(MoneyActionView):
     @extend_schema(
         operation_id="payShare",
         parameters=[IDEMPOTENCY_KEY_PARAMETER],

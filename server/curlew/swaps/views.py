@@ -9,6 +9,7 @@ from curlew.core.serializers import parse_input
 from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
     MoneyAction,
+    MoneyActionView,
     respond_idempotently,
 )
 from curlew.swaps.serializers import (
@@ -22,6 +23,8 @@ from curlew.users.authentication import AuthenticatedRequest
 
 
 class QuotesView(APIView):
+    skips_replay_middleware = True
+
     @extend_schema(
         operation_id="createQuote", request=CreateQuoteSerializer, responses={201: QuoteSerializer}
     )
@@ -30,7 +33,7 @@ class QuotesView(APIView):
         return Response(QuoteSerializer(quote).data, status=HTTPStatus.CREATED)
 
 
-class SwapsView(APIView):
+class SwapsView(MoneyActionView):
     @extend_schema(
         operation_id="createSwap",
         parameters=[IDEMPOTENCY_KEY_PARAMETER],

@@ -45,6 +45,14 @@ def authenticate_access_token(access_token: str) -> DeviceLogin:
         raise LoginEndedError from error
 
 
+def is_current_refresh_token(refresh_token: str) -> bool:
+    """Return whether the login of `refresh_token` has neither ended nor rotated its tokens."""
+    claims = _decode_token(RefreshToken, refresh_token)
+    return DeviceLogin.objects.filter(
+        id=claims[LOGIN_ID_CLAIM], refresh_generation=claims[GENERATION_CLAIM]
+    ).exists()
+
+
 def rotate_tokens(*, refresh_token: str) -> TokenPair:
     """Exchange `refresh_token` for the next generation of tokens.
 

@@ -26,6 +26,8 @@ class CurrentUserView(APIView):
 
 
 class RefreshTokensView(PublicView):
+    skips_replay_middleware = True
+
     @extend_schema(
         operation_id="refreshTokens", request=RefreshTokensSerializer, responses=TokenPairSerializer
     )
@@ -46,6 +48,8 @@ class SignOutView(APIView):
 
 
 class StepUpChallengesView(APIView):
+    skips_replay_middleware = True
+
     @extend_schema(
         operation_id="createStepUpChallenge",
         request=None,

@@ -46,7 +46,8 @@ export const common = {
     readFailedTitle: "We couldn't load this",
     timeout: 'That took too long. Check your connection and try again.',
     unreachable: "We can't reach Curlew. Check your connection and try again.",
-    unconfirmedWrite: "We didn't hear back, so we can't tell if that went through. It's safe to try again.",
+    unconfirmedWrite:
+      "We didn't hear back, so we can't tell if that went through. It's safe to try again.",
     unexpected: 'Something went wrong. Try again.',
   },
   crash: {

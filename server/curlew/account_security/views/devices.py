@@ -59,6 +59,7 @@ class BiometricKeyView(APIView):
 
 class SignInChallengeView(PublicView):
     throttle_classes = [IpAddressThrottle]
+    skips_replay_middleware = True
 
     @extend_schema(
         operation_id="createSignInChallenge",
@@ -73,6 +74,7 @@ class SignInChallengeView(PublicView):
 
 class BiometricSignInView(PublicView):
     throttle_classes = [IpAddressThrottle]
+    skips_replay_middleware = True
 
     @extend_schema(
         operation_id="signInWithBiometrics",
