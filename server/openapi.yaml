@@ -746,6 +746,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /disputes:
+    get:
+      operationId: listDisputes
+      parameters:
+      - in: query
+        name: caseId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - disputes
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Dispute'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /disputes/{id}:
+    get:
+      operationId: getDispute
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - disputes
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DisputeDetail'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /error-reports:
     post:
       operationId: createErrorReport
@@ -3029,6 +3085,7 @@ paths:
           - receive
           - card_purchase
           - refund
+          - dispute_credit
           - cashback
           - split_payment
           type: string
@@ -3120,6 +3177,9 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/CreateDisputeRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CreateDisputeRequest'
         required: true
       security:
       - bearerToken: []
@@ -3128,7 +3188,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Dispute'
+                $ref: '#/components/schemas/DisputeDetail'
           description: ''
         default:
           description: The request was rejected.
@@ -4060,7 +4120,8 @@ components:
       - wallets
     CreateDisputeRequest:
       type: object
-      description: '`note` is required if `reason` is `other`.'
+      description: The reason `other` requires `note`, and `hold_not_released` requires
+        `attachments`.
       properties:
         reason:
           enum:
@@ -4071,11 +4132,23 @@ components:
           - not_as_described
           - refund_missing
           - cash_not_dispensed
+          - hold_not_released
           - other
           type: string
         note:
           type: string
           maxLength: 1000
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+          description: In the local currency. Defaults to all that can be reported.
+        attachments:
+          type: array
+          items:
+            type: string
+            format: binary
+          description: PDF, JPEG, PNG or HEIC.
+          maxItems: 5
       required:
       - reason
     CreateLoadRequest:
@@ -4556,6 +4629,20 @@ components:
         id:
           type: string
           format: uuid
+        caseId:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        nextUpdateOn:
+          type: string
+          format: date
+          nullable: true
+        transactionId:
+          type: string
+          format: uuid
+        merchantName:
+          type: string
         reason:
           enum:
           - unrecognized
@@ -4565,10 +4652,31 @@ components:
           - not_as_described
           - refund_missing
           - cash_not_dispensed
+          - hold_not_released
           - other
           type: string
         note:
           type: string
+        amount:
+          type: string
+          readOnly: true
+          description: What the user reported.
+        currency:
+          type: string
+        chargedAmount:
+          type: string
+          readOnly: true
+          description: 'While it is open: the captured part of the claim now.'
+        heldAmount:
+          type: string
+          readOnly: true
+          description: 'While it is open: the hold that joins the claim if captured.'
+        creditedAmount:
+          type: string
+          readOnly: true
+        localCurrency:
+          type: string
+          description: The purchase's currency now.
         state:
           enum:
           - open
@@ -4585,13 +4693,154 @@ components:
           format: date-time
           nullable: true
       required:
+      - amount
+      - caseId
+      - chargedAmount
       - createdAt
+      - creditedAmount
+      - currency
+      - heldAmount
       - id
+      - localCurrency
+      - merchantName
+      - nextUpdateOn
       - note
+      - number
       - reason
       - resolutionNote
       - resolvedAt
       - state
+      - transactionId
+    DisputeDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        caseId:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        nextUpdateOn:
+          type: string
+          format: date
+          nullable: true
+        transactionId:
+          type: string
+          format: uuid
+        merchantName:
+          type: string
+        reason:
+          enum:
+          - unrecognized
+          - duplicate_charge
+          - wrong_amount
+          - not_received
+          - not_as_described
+          - refund_missing
+          - cash_not_dispensed
+          - hold_not_released
+          - other
+          type: string
+        note:
+          type: string
+        amount:
+          type: string
+          readOnly: true
+          description: What the user reported.
+        currency:
+          type: string
+        chargedAmount:
+          type: string
+          readOnly: true
+          description: 'While it is open: the captured part of the claim now.'
+        heldAmount:
+          type: string
+          readOnly: true
+          description: 'While it is open: the hold that joins the claim if captured.'
+        creditedAmount:
+          type: string
+          readOnly: true
+        localCurrency:
+          type: string
+          description: The purchase's currency now.
+        state:
+          enum:
+          - open
+          - upheld
+          - rejected
+          type: string
+        resolutionNote:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/DisputeStep'
+          readOnly: true
+      required:
+      - amount
+      - caseId
+      - chargedAmount
+      - createdAt
+      - creditedAmount
+      - currency
+      - heldAmount
+      - id
+      - localCurrency
+      - merchantName
+      - nextUpdateOn
+      - note
+      - number
+      - reason
+      - resolutionNote
+      - resolvedAt
+      - state
+      - timeline
+      - transactionId
+    DisputeStep:
+      type: object
+      properties:
+        type:
+          enum:
+          - reported
+          - filed
+          - evidence_required
+          - won
+          - lost
+          - upheld
+          - rejected
+          - held
+          - raised
+          - charged
+          - released
+          - charge_reversed
+          - refund_announced
+          - refund_cancelled
+          - refunded
+          - refund_reversed
+          type: string
+        occurredAt:
+          type: string
+          format: date-time
+        amount:
+          type: string
+          readOnly: true
+          nullable: true
+        currency:
+          type: string
+      required:
+      - amount
+      - currency
+      - occurredAt
+      - type
     EmergencyCode:
       type: object
       description: The only response that contains `code`.
@@ -5676,14 +5925,24 @@ components:
           allOf:
           - $ref: '#/components/schemas/Dispute'
           nullable: true
+          readOnly: true
+        disputeCreditAmount:
+          type: string
+          description: The part of `refundedAmount` that Curlew paid, not the merchant.
+          readOnly: true
         canDispute:
           type: boolean
+          readOnly: true
+        reportableAmount:
+          type: string
+          description: The largest amount of a new dispute, in the local currency.
           readOnly: true
       required:
       - canDispute
       - capturedAmount
       - declineShortfallAUD
       - dispute
+      - disputeCreditAmount
       - fallbackHeldAmountAUD
       - fundingSwaps
       - heldAmount
@@ -5693,6 +5952,7 @@ components:
       - paidFrom
       - paymentChannel
       - refundedAmount
+      - reportableAmount
       - retry
       - timeline
       - worthAUD
@@ -7130,6 +7390,7 @@ components:
           - receive
           - card_purchase
           - refund
+          - dispute_credit
           - cashback
           - split_payment
           type: string
@@ -7346,6 +7607,7 @@ components:
           - receive
           - card_purchase
           - refund
+          - dispute_credit
           - cashback
           - split_payment
           type: string
@@ -7495,6 +7757,7 @@ components:
           enum:
           - refund
           - dispute
+          - recovery
           - announced
           - in_review
           - null

@@ -15,6 +15,7 @@ from standardwebhooks.webhooks import Webhook
 CARD_EVENTS_PATH = "/api/v1/webhooks/issuer"
 DELIVERIES_PATH = "/api/v1/webhooks/issuer/deliveries"
 CHALLENGES_PATH = "/api/v1/webhooks/issuer/challenges"
+DISPUTES_PATH = "/api/v1/webhooks/issuer/disputes"
 DEFAULT_MERCHANT = {"name": "Brunswick Books", "city": "Melbourne", "country": "AU", "mcc": "5942"}
 
 

@@ -38,9 +38,16 @@ function migrateTransactionDetail(
     purchase: purchase && {
       ...purchase,
       capturedAmount: state === 'settled' && localAmount ? localAmount : '0',
+      dispute: purchase.dispute && {
+        ...purchase.dispute,
+        creditedAmount: '0',
+        nextUpdateOn: null,
+      },
+      disputeCreditAmount: '0',
       fallbackHeldAmountAUD: '0',
       isPartiallyApproved: false,
       operatorFee: '0',
+      reportableAmount: localAmount ?? '0',
       retry: null,
       timeline: [],
     },

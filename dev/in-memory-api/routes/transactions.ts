@@ -53,7 +53,9 @@ export function buildPurchase(
     retry: null,
     fundingSwaps: [],
     dispute: null,
+    disputeCreditAmount: '0.00',
     canDispute: true,
+    reportableAmount: '40.00',
     ...overrides,
   };
 }

@@ -22,6 +22,7 @@ OUTBOX_TASKS_BY_QUEUE = {
         "cancel_card": "curlew.cards.issuer_requests.send_cancellation",
         "order_card": "curlew.cards.issuer_requests.send_order",
         "send_payment_decision": "curlew.payment_approvals.services.send_decision",
+        "submit_chargeback": "curlew.disputes.chargebacks.submit_chargeback",
     },
     TaskQueue.LIVE: {
         "close_login_sockets": "curlew.users.logins.close_login_sockets",

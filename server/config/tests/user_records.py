@@ -89,6 +89,18 @@ class UserRecords:
         return purchase.get_record().transaction_id
 
     @cached_property
+    def dispute(self):
+        return self._post_dispute()["id"]
+
+    @cached_property
+    def dispute_case(self):
+        return self._post_dispute()["caseId"]
+
+    def _post_dispute(self):
+        path = f"/api/v1/transactions/{self.purchase}/dispute"
+        return self.api.post(path, {"reason": "wrong_amount"}).json()
+
+    @cached_property
     def quote(self):
         """Buys the AUD 30 of `payable_share`."""
         return request_quote(self.api, "EUR", "AUD", buyAmount="30").json()["id"]

@@ -76,6 +76,12 @@ REVIEW_QUEUES = [
         {"state__exact": DisputeState.OPEN},
     ),
     Queue(
+        "Dispute evidence",
+        "Filed disputes that the issuer needs more for",
+        Dispute,
+        {"requires_evidence": "True"},
+    ),
+    Queue(
         "Excess refunds",
         "Refunds above the price paid, or with no known purchase",
         ExcessRefund,

@@ -11,4 +11,9 @@ class AlreadyDisputedError(ApiError):
 
 class NotDisputableError(ApiError):
     code = "not_disputable"
-    message = "You can report a card payment once it has settled, unless it was fully refunded."
+    message = "You can only report a card payment whose money hasn't come back."
+
+
+class NoHoldError(ApiError):
+    code = "no_hold"
+    message = "Nothing is on hold for this payment any more."

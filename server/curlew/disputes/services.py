@@ -1,63 +1,122 @@
+"""Opens disputes."""
+
+from collections.abc import Sequence
+from datetime import date, timedelta
+from decimal import Decimal
 from uuid import UUID
 
 from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from curlew.core.errors import InvalidStateError
-from curlew.disputes.errors import AlreadyDisputedError, NotDisputableError
-from curlew.disputes.models import Dispute, DisputeState
-from curlew.disputes.selectors import has_dispute, is_disputable
-from curlew.ledger.notifications import notify_about_transaction
+from curlew.core.errors import NotFoundError
+from curlew.disputes.amounts import (
+    compute_reportable_amount,
+    is_disputable,
+    validate_partial_amount,
+)
+from curlew.disputes.errors import AlreadyDisputedError, NoHoldError, NotDisputableError
+from curlew.disputes.models import Dispute, DisputeReason, DisputeState
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
-from curlew.purchases.messages import describe_credits
+from curlew.purchases.messages import describe_purchase
 from curlew.purchases.models import Purchase
-from curlew.purchases.services import credit_disputed_purchase, mark_purchase_disputed
+from curlew.purchases.services import record_dispute_state
+from curlew.support.models import Attachment, CaseTopic, SupportCase
+from curlew.support.services import open_case
 from curlew.users.guards import lock_user, lock_verified_user
 from curlew.users.models import User
 
+REVIEW_PERIOD = timedelta(days=21)
+HOLD_REVIEW_PERIOD = timedelta(days=2)
+
+
+def compute_first_update_date(reason: str = DisputeReason.UNRECOGNIZED) -> date:
+    period = HOLD_REVIEW_PERIOD if reason == DisputeReason.HOLD_NOT_RELEASED else REVIEW_PERIOD
+    return timezone.localdate() + period
+
+
+def _build_dispute(purchase: Purchase, reason: str, amount: Decimal | None = None) -> Dispute:
+    """Return an unsaved dispute of `amount`, by default of all that can be reported."""
+    currency = purchase.transaction.local_currency
+    held_amount = purchase.uncredited_price - purchase.uncredited_captures
+    is_hold_release = reason == DisputeReason.HOLD_NOT_RELEASED
+    max_amount = held_amount if is_hold_release else compute_reportable_amount(purchase)
+    if max_amount == 0:
+        raise NoHoldError
+    amount = amount or max_amount
+    validate_partial_amount(amount, max_amount, currency)
+
+    # An amount that fits in the captures refers to them, so releasing the hold does not lower it.
+    is_captured = amount <= max_amount - held_amount
+    price = purchase.uncredited_captures if is_captured else purchase.uncredited_price
+    undisputed = purchase.charged_amount.prorate_amount(price - amount)
+    return Dispute(
+        user_id=purchase.user_id,
+        purchase=purchase,
+        reason=reason,
+        amount=amount,
+        undisputed_amount=undisputed.local,
+        undisputed_amount_aud=undisputed.aud,
+        currency=currency,
+    )
+
+
+def _save_disputes(case: SupportCase, disputes: list[Dispute]) -> None:
+    case.disputes.add(*disputes, bulk=False)
+    for dispute in disputes:
+        record_dispute_state(purchase=dispute.purchase, state=DisputeState.OPEN)
+    publish_account_change(user_id=case.user_id, resources=[Resource.LEDGER])
+
 
 @atomic
-def open_dispute(*, user: User, transaction_id: UUID, reason: str, note: str = "") -> Dispute:
+def open_dispute(
+    *,
+    user: User,
+    transaction_id: UUID,
+    reason: str,
+    note: str = "",
+    amount: Decimal | None = None,
+    attachments: Sequence[Attachment] = (),
+) -> Dispute:
+    """Open a dispute in a new case, whose first message has `note` and `attachments`."""
     lock_verified_user(user.id)
     transaction = get_object_or_404(user.transactions, id=transaction_id)
     purchase = Purchase.objects.filter(transaction=transaction).first()
-    if purchase is not None and has_dispute(purchase):
-        raise AlreadyDisputedError
     if purchase is None or not is_disputable(purchase):
-        raise NotDisputableError
+        raise AlreadyDisputedError if purchase and purchase.dispute_state else NotDisputableError
 
-    dispute = Dispute.objects.create(user=user, purchase=purchase, reason=reason, note=note)
-    mark_purchase_disputed(purchase=purchase)
-    publish_account_change(user_id=user.id, resources=[Resource.LEDGER])
+    dispute = _build_dispute(purchase, reason, amount)
+    dispute.note = note
+    case = open_case(
+        user=user,
+        topic=CaseTopic.DISPUTE,
+        subject=describe_purchase(purchase),
+        next_update_on=compute_first_update_date(reason),
+        text=note,
+        attachments=attachments,
+    )
+    _save_disputes(case, [dispute])
     return dispute
 
 
-def _resolve_dispute(dispute: Dispute, state: DisputeState, resolution_note: str) -> None:
-    lock_user(dispute.user_id)
-    row_count = Dispute.objects.filter(id=dispute.id, state=DisputeState.OPEN).update(
-        state=state, resolution_note=resolution_note, resolved_at=timezone.now()
-    )
-    if row_count == 0:
-        raise InvalidStateError
-
-
-def _notify_resolution(dispute: Dispute, body: str) -> None:
-    transaction = dispute.purchase.transaction
-    title = f"Your report about {transaction.merchant_name}"
-    notify_about_transaction(transaction, title=title, body=body)
-
-
 @atomic
-def uphold_dispute(*, dispute: Dispute, resolution_note: str) -> None:
-    _resolve_dispute(dispute, DisputeState.UPHELD, resolution_note)
-    transactions = credit_disputed_purchase(purchase=dispute.purchase)
-    outcome = describe_credits(transactions) if transactions else "They've already refunded you."
-    _notify_resolution(dispute, f"We found in your favour. {outcome}")
-
-
-@atomic
-def reject_dispute(*, dispute: Dispute, resolution_note: str) -> None:
-    _resolve_dispute(dispute, DisputeState.REJECTED, resolution_note)
-    _notify_resolution(dispute, f"We looked into it and can't refund it. {resolution_note}")
+def open_disputes(
+    *,
+    user: User,
+    case: SupportCase,
+    transaction_ids: Sequence[UUID],
+    reason: str = DisputeReason.UNRECOGNIZED,
+) -> list[Dispute]:
+    """Dispute each whole payment under `case`, skipping those that can no longer be reported."""
+    lock_user(user.id)
+    if user.transactions.filter(id__in=transaction_ids).count() != len(set(transaction_ids)):
+        raise NotFoundError
+    purchases = user.purchases.filter(transaction_id__in=transaction_ids)
+    disputes = [
+        _build_dispute(purchase, reason)
+        for purchase in purchases.select_related("transaction")
+        if is_disputable(purchase)
+    ]
+    _save_disputes(case, disputes)
+    return disputes

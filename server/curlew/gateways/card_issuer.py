@@ -1,8 +1,12 @@
+from base64 import b64encode
 from dataclasses import dataclass, field
+from decimal import Decimal
 from typing import Any, Protocol
 
 from django.views.decorators.debug import sensitive_variables
 
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import serialize_amount
 from curlew.gateways.backends import load_partner_backend
 from curlew.gateways.http_client import call_partner, reject_malformed_response
 
@@ -41,6 +45,18 @@ class CardIssuer(Protocol):
 
     def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         """Report the cardholder's decision on a 3-D Secure challenge."""
+
+    def create_dispute(
+        self, *, idempotency_key: str, capture_ref: str, reason: str, amount_aud: Decimal
+    ) -> str:
+        """Create an unsubmitted dispute of the event `capture_ref`, and return its reference."""
+
+    def upload_dispute_evidence(
+        self, *, dispute_ref: str, evidence_id: str, content_type: str, content: bytes
+    ) -> None: ...
+
+    def submit_dispute(self, *, idempotency_key: str, dispute_ref: str, explanation: str) -> None:
+        """Send the dispute to the network. It takes no more evidence until it requires some."""
 
 
 @reject_malformed_response()
@@ -84,6 +100,29 @@ class HttpCardIssuer:
     def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         path = f"/challenges/{challenge_ref}/decision"
         call_partner(PARTNER_NAME, "PUT", path, body={"approved": is_approved})
+
+    @reject_malformed_response()
+    def create_dispute(
+        self, *, idempotency_key: str, capture_ref: str, reason: str, amount_aud: Decimal
+    ) -> str:
+        amount = serialize_amount(amount_aud, HOME_CURRENCY)
+        body = {"captureId": capture_ref, "reason": reason, "amount": amount}
+        response = call_partner(
+            PARTNER_NAME, "POST", "/disputes", body=body, idempotency_key=idempotency_key
+        )
+        return str(response["disputeRef"])
+
+    @sensitive_variables()
+    def upload_dispute_evidence(
+        self, *, dispute_ref: str, evidence_id: str, content_type: str, content: bytes
+    ) -> None:
+        path = f"/disputes/{dispute_ref}/evidence/{evidence_id}"
+        body = {"contentType": content_type, "content": b64encode(content).decode()}
+        call_partner(PARTNER_NAME, "PUT", path, body=body)
+
+    def submit_dispute(self, *, idempotency_key: str, dispute_ref: str, explanation: str) -> None:
+        path, body = f"/disputes/{dispute_ref}/submissions", {"explanation": explanation}
+        call_partner(PARTNER_NAME, "POST", path, body=body, idempotency_key=idempotency_key)
 
 
 def get_card_issuer() -> CardIssuer:

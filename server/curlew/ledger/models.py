@@ -46,6 +46,7 @@ class TransactionKind(models.TextChoices):
     RECEIVE = "receive"
     CARD_PURCHASE = "card_purchase"
     REFUND = "refund"
+    DISPUTE_CREDIT = "dispute_credit"
     CASHBACK = "cashback"
     SPLIT_PAYMENT = "split_payment"
 
@@ -72,6 +73,8 @@ RECEIPT_PREFIXES: dict[str, str] = {
     TransactionKind.RECEIVE: "RC",
     TransactionKind.CARD_PURCHASE: "CP",
     TransactionKind.REFUND: "RF",
+    # Earlier dispute credits had the kind REFUND, and a receipt number never changes.
+    TransactionKind.DISPUTE_CREDIT: "RF",
     TransactionKind.CASHBACK: "CB",
     TransactionKind.SPLIT_PAYMENT: "SP",
 }

@@ -14,6 +14,7 @@ NOTIFICATION_CATEGORIES: dict[str, NotificationCategory] = {
     TransactionKind.RECEIVE: NotificationCategory.PAYMENTS,
     TransactionKind.CARD_PURCHASE: NotificationCategory.PURCHASES,
     TransactionKind.REFUND: NotificationCategory.PURCHASES,
+    TransactionKind.DISPUTE_CREDIT: NotificationCategory.PURCHASES,
     TransactionKind.CASHBACK: NotificationCategory.PAYMENTS,
     TransactionKind.SPLIT_PAYMENT: NotificationCategory.PAYMENTS,
 }

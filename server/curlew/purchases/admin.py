@@ -1,3 +1,5 @@
+from collections.abc import Iterable
+
 from django.contrib import admin
 from django.utils import timezone
 from django.utils.html import format_html_join
@@ -5,28 +7,37 @@ from django.utils.html import format_html_join
 from curlew.core.money import format_money
 from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
 from curlew.purchases.messages import describe_purchase
-from curlew.purchases.models import ExcessRefund, ExcessRefundState, Purchase, PurchaseCredit
+from curlew.purchases.models import (
+    ExcessRefund,
+    ExcessRefundState,
+    IssuerEvent,
+    Purchase,
+    PurchaseCredit,
+)
 from curlew.purchases.selectors import list_issuer_events
 from curlew.purchases.services import decide_excess_refund
+
+
+def render_issuer_events(events: Iterable[IssuerEvent]) -> str:
+    rows = [
+        (
+            f"{timezone.localtime(event.occurred_at):%Y-%m-%d %H:%M}",
+            event.get_type_display(),
+            format_money(event.local_amount, event.local_currency),
+            event.billing_amount,
+            event.get_decline_reason_display() or event.get_no_effect_reason_display(),
+        )
+        for event in events
+    ]
+    return format_html_join("", "<div>{}: {} {}, billed as AUD {} <em>{}</em></div>", rows)
 
 
 class IssuerEventsAdmin(OperatorAdmin):
     @admin.display(description="Issuer events")
     def render_events(self, record: Purchase | ExcessRefund) -> str:
-        events = list_issuer_events(
-            user_id=record.user_id, authorization_ref=record.authorization_ref
+        return render_issuer_events(
+            list_issuer_events(user_id=record.user_id, authorization_ref=record.authorization_ref)
         )
-        rows = [
-            (
-                f"{timezone.localtime(event.occurred_at):%Y-%m-%d %H:%M}",
-                event.get_type_display(),
-                format_money(event.local_amount, event.local_currency),
-                event.billing_amount,
-                event.get_decline_reason_display() or event.get_no_effect_reason_display(),
-            )
-            for event in events
-        ]
-        return format_html_join("", "<div>{}: {} {}, billed as AUD {} <em>{}</em></div>", rows)
 
 
 @admin.register(Purchase)

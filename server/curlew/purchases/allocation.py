@@ -65,7 +65,7 @@ class IncreaseSource:
 
 def get_allocation(purchase: Purchase) -> Allocation:
     currency = purchase.transaction.currency
-    captured = CardAmount(purchase.captured_local_amount, purchase.captured_amount_aud)
+    captured = purchase.captured_amount
     return Allocation(
         currency,
         held=purchase.held_amount,

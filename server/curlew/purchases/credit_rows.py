@@ -1,8 +1,11 @@
 """Reads and writes the history rows of one purchase's refunds and dispute credits."""
 
 from collections import defaultdict
+from datetime import timedelta
 from decimal import Decimal
 from typing import Any
+
+from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO
@@ -17,6 +20,18 @@ from curlew.purchases.totals import PurchaseTotals
 SOURCE_ACCOUNTS = {CreditKind.REFUND: Account.CARD_SETTLEMENT, CreditKind.DISPUTE: Account.DISPUTES}
 
 
+def sum_by_wallet(credits: list[PurchaseCredit], *kinds: CreditKind) -> WalletAmounts:
+    """Return the signed sums of the `credits` of `kinds`. A wallet with no row has zero."""
+    amounts: WalletAmounts = defaultdict(lambda: ZERO_AMOUNT)
+    for row in (credit.transaction for credit in credits if credit.kind in kinds):
+        if row.currency == HOME_CURRENCY:
+            local_amount = (row.local_amount or ZERO).copy_sign(row.amount)
+            amounts[row.currency] += CardAmount(local_amount, row.amount)
+        else:
+            amounts[row.currency] += CardAmount(row.amount, ZERO)
+    return amounts
+
+
 class CreditRows:
     """The rows under the reference of `records`. New ones get the Transaction fields `details`."""
 
@@ -29,17 +44,6 @@ class CreditRows:
         credits = PurchaseCredit.objects.filter(**records.lookups).select_related("transaction")
         self.credits = list(credits.order_by("created_at"))
         self.changed_credits: list[PurchaseCredit] = []
-
-    def sum_by_wallet(self, kind: CreditKind) -> WalletAmounts:
-        """Return the signed sums of the rows of `kind`. A wallet with no row has zero."""
-        amounts: WalletAmounts = defaultdict(lambda: ZERO_AMOUNT)
-        for row in (credit.transaction for credit in self.credits if credit.kind == kind):
-            if row.currency == HOME_CURRENCY:
-                local_amount = (row.local_amount or ZERO).copy_sign(row.amount)
-                amounts[row.currency] += CardAmount(local_amount, row.amount)
-            else:
-                amounts[row.currency] += CardAmount(row.amount, ZERO)
-        return amounts
 
     def get_credit_rate(self, currency: str) -> Decimal:
         """Return the AUD per unit at which the foreign wallet in `currency` was last credited."""
@@ -62,14 +66,16 @@ class CreditRows:
         for credit in pending_credits:
             self._save_credit(credit, TransactionState.REVERSED)
 
-    def post_credits(self, kind: CreditKind, amounts: WalletAmounts) -> None:
-        """Add each of the signed `amounts` to its wallet, as a settled row of `kind`."""
+    def post_credits(
+        self, kind: CreditKind, amounts: WalletAmounts, debit_kind: CreditKind = CreditKind.REFUND
+    ) -> None:
+        """Post each of `amounts` as a settled row of `kind`, or of `debit_kind` if negative."""
         first_credit_row = None
         for currency, amount in amounts.items():
             if amount.get_wallet_amount(currency) == 0:
                 continue
             if amount.get_wallet_amount(currency) < 0:
-                credit = self._build_credit(kind)
+                credit = self._build_credit(debit_kind)
             else:
                 credit = self._reuse_or_build_credit(kind)
                 credit.transaction.parent = first_credit_row
@@ -90,11 +96,21 @@ class CreditRows:
 
     def _build_credit(self, kind: CreditKind) -> PurchaseCredit:
         records = self._records
+        is_dispute_row = kind in (CreditKind.DISPUTE, CreditKind.RECOVERY)
         transaction = Transaction(
-            user_id=records.user_id, kind=TransactionKind.REFUND, amount=ZERO, **self._details
+            user_id=records.user_id,
+            kind=TransactionKind.DISPUTE_CREDIT if is_dispute_row else TransactionKind.REFUND,
+            amount=ZERO,
+            **self._details,
         )
+        # `created_at` orders the credits, so it must rise even if the clock does not.
+        next_times = [credit.created_at + timedelta.resolution for credit in self.credits]
         return PurchaseCredit(
-            **records.lookups, purchase=records.purchase, transaction=transaction, kind=kind
+            **records.lookups,
+            created_at=max([timezone.now(), *next_times]),
+            purchase=records.purchase,
+            transaction=transaction,
+            kind=kind,
         )
 
     def _set_amount(self, transaction: Transaction, currency: str, amount: CardAmount) -> None:

@@ -1,4 +1,4 @@
-"""Makes a purchase's credits equal its totals. Refunds and a dispute together credit it once."""
+"""Makes a purchase's credits equal its totals. Refunds and disputes together credit it once."""
 
 from dataclasses import dataclass
 from decimal import Decimal
@@ -6,19 +6,16 @@ from typing import Any
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_half_up
-from curlew.ledger.models import Account
 from curlew.ledger.selectors import get_wallet
 from curlew.purchases.allocation import get_allocation
-from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount, get_wallet_currency
+from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount, get_wallet_currency, sum_amounts
 from curlew.purchases.credit_limits import (
     WalletAmounts,
     allocate_refund,
     split_by_wallet,
-    sum_local_amounts,
 )
-from curlew.purchases.credit_rows import CreditRows
+from curlew.purchases.credit_rows import CreditRows, sum_by_wallet
 from curlew.purchases.excess_refunds import (
-    post_from_settlement,
     set_open_excess,
     sum_excess_refunds,
     sum_unreported_returns,
@@ -31,6 +28,7 @@ from curlew.purchases.models import (
     PurchaseCredit,
 )
 from curlew.purchases.records import PurchaseRecords, get_merchant_details
+from curlew.purchases.recoveries import post_recoveries, sum_recoveries, sum_unrecovered_credits
 from curlew.purchases.totals import PurchaseTotals
 
 
@@ -66,37 +64,6 @@ def _plan_refunds(
     return RefundPlan(currency, limits, total, automatic, approved, excess)
 
 
-def _post_recovery(credit: PurchaseCredit, plan: RefundPlan, debits: dict[str, Decimal]) -> None:
-    """Repay the part of the dispute `credit` that the merchant has since refunded or reversed."""
-    currency, credited_amount = credit.transaction.currency, credit.transaction.amount
-    refunded_amount = plan.automatic.get(currency, ZERO_AMOUNT).get_wallet_amount(currency)
-    # It never rises again, so a later capture does not undo what a reversal has repaid.
-    credit.prior_refund_amount = min(
-        credit.prior_refund_amount, debits.get(currency, ZERO) - credited_amount
-    )
-    recovered_amount = min(max(refunded_amount - credit.prior_refund_amount, ZERO), credited_amount)
-    post_from_settlement(Account.DISPUTES, recovered_amount - credit.recovered_amount, currency)
-    credit.recovered_amount = recovered_amount
-    credit.save(update_fields=["prior_refund_amount", "recovered_amount"])
-
-
-def _post_dispute_recoveries(
-    records: PurchaseRecords, rows: CreditRows, plan: RefundPlan
-) -> WalletAmounts:
-    """Repay the disputes account, and return how much less each wallet is refunded for that."""
-    debits = get_allocation(records.purchase).debited_by_currency if records.purchase else {}
-    disputed = rows.sum_by_wallet(CreditKind.DISPUTE)
-    recoveries = {}
-    for credit in (credit for credit in rows.credits if credit.kind == CreditKind.DISPUTE):
-        _post_recovery(credit, plan, debits)
-        row, recovered_amount = credit.transaction, credit.recovered_amount
-        recoveries[row.currency] = CardAmount(
-            disputed[row.currency].local * recovered_amount / row.amount,
-            disputed[row.currency].aud * recovered_amount / row.amount,
-        )
-    return recoveries
-
-
 def _compute_changes(
     records: PurchaseRecords, rows: CreditRows, targets: WalletAmounts
 ) -> WalletAmounts:
@@ -104,7 +71,7 @@ def _compute_changes(
 
     If a foreign wallet has spent what it must give back, AUD covers it.
     """
-    credited = rows.sum_by_wallet(CreditKind.REFUND)
+    credited = sum_by_wallet(rows.credits, CreditKind.REFUND, CreditKind.RECOVERY)
     changes: WalletAmounts = {}
     aud_change = targets[HOME_CURRENCY] - credited[HOME_CURRENCY]
     for currency in sorted({*targets, *credited} - {HOME_CURRENCY}):
@@ -117,6 +84,21 @@ def _compute_changes(
             aud_change -= CardAmount(missing_amount, missing_aud)
         changes[currency] = CardAmount(max(change, -balance), ZERO)
     return changes | {HOME_CURRENCY: aud_change}
+
+
+def _post_refunds(records: PurchaseRecords, rows: CreditRows, plan: RefundPlan) -> None:
+    """Credit the refunds of `plan`, less the part that repays dispute credits."""
+    debits = get_allocation(records.purchase).debited_by_currency if records.purchase else {}
+    has_recovered = post_recoveries(rows.credits, plan.automatic, debits)
+    targets = dict(plan.automatic)
+    targets[HOME_CURRENCY] += plan.operator_approved
+    for currency, recovery in sum_recoveries(rows.credits).items():
+        targets[currency] = targets.get(currency, ZERO_AMOUNT) - recovery
+    rows.post_credits(
+        CreditKind.REFUND,
+        _compute_changes(records, rows, targets),
+        debit_kind=CreditKind.RECOVERY if has_recovered else CreditKind.REFUND,
+    )
 
 
 def update_credits(
@@ -135,16 +117,11 @@ def update_credits(
     set_open_excess(records, excess_refunds, plan.excess)
     rows.set_pending_amount(CreditKind.ANNOUNCED, plan.wallet_currency, totals.announced)
     rows.set_pending_amount(CreditKind.IN_REVIEW, HOME_CURRENCY, plan.excess)
-
-    targets = dict(plan.automatic)
-    targets[HOME_CURRENCY] += plan.operator_approved
-    for currency, recovery in _post_dispute_recoveries(records, rows, plan).items():
-        targets[currency] = targets.get(currency, ZERO_AMOUNT) - recovery
-    rows.post_credits(CreditKind.REFUND, _compute_changes(records, rows, targets))
+    _post_refunds(records, rows, plan)
 
     if purchase := records.purchase:
-        disputed_local = sum_local_amounts(rows.sum_by_wallet(CreditKind.DISPUTE))
-        credited = (plan.total + CardAmount(disputed_local, ZERO)).limit_amount(totals.charged)
+        dispute_credits = sum_amounts(sum_unrecovered_credits(rows.credits).values())
+        credited = (plan.total + dispute_credits).limit_amount(totals.charged)
         purchase.credited_local_amount, purchase.credited_amount_aud = credited.local, credited.aud
         for model in (PurchaseCredit, ExcessRefund):
             model.objects.filter(**records.lookups, purchase=None).update(purchase=purchase)
@@ -152,25 +129,31 @@ def update_credits(
 
 
 def post_dispute_credits(
-    records: PurchaseRecords, purchase: Purchase, totals: PurchaseTotals
+    records: PurchaseRecords, purchase: Purchase, totals: PurchaseTotals, local_amount: Decimal
 ) -> list[PurchaseCredit]:
-    """Credit each wallet the captures that the merchant has not refunded; return the new rows."""
-    if purchase.captured_local_amount <= purchase.credited_local_amount:
-        return []
+    """Credit up to `local_amount` of the uncredited captures, AUD first; return the new rows."""
     allocation = get_allocation(purchase)
     debits = split_by_wallet(totals.captured, allocation.currency, allocation.fallback_debited)
-    refunds, _ = allocate_refund(purchase.credited_amount, allocation.currency, debits)
-
-    rows = CreditRows(records, totals, get_merchant_details(purchase.transaction))
-    rows.post_credits(
-        CreditKind.DISPUTE, {currency: debits[currency] - refunds[currency] for currency in debits}
-    )
-
-    # `_post_recovery` compares automatic refunds, so an operator's credits are left out here too.
     plan = _plan_refunds(records, totals, list(ExcessRefund.objects.filter(**records.lookups)))
+    refunds, _ = allocate_refund(plan.total, allocation.currency, debits)
+    rows = CreditRows(records, totals, get_merchant_details(purchase.transaction))
+    unrecovered, recoveries = sum_unrecovered_credits(rows.credits), sum_recoveries(rows.credits)
+    uncredited = {
+        currency: debit.subtract_or_zero(refunds[currency] + unrecovered[currency])
+        for currency, debit in debits.items()
+    }
+    amount = sum_amounts(uncredited.values()).prorate_amount(local_amount)
+    amounts, _ = allocate_refund(amount, allocation.currency, uncredited)
+    rows.post_credits(CreditKind.DISPUTE, amounts)
+
+    # `post_recoveries` compares automatic refunds, so an operator's credits are left out here too.
     automatic, _ = allocate_refund(plan.total - plan.operator_approved, allocation.currency, debits)
     for credit in rows.changed_credits:
         currency = credit.transaction.currency
-        credit.prior_refund_amount = automatic[currency].get_wallet_amount(currency)
-        credit.save(update_fields=["prior_refund_amount"])
+        credit.recovered_amount = recoveries.get(currency, ZERO_AMOUNT).get_wallet_amount(currency)
+        refunded_amount = automatic[currency].get_wallet_amount(currency)
+        credit.prior_refund_amount = refunded_amount - credit.recovered_amount
+        creditable_amount = uncredited[currency].get_wallet_amount(currency)
+        credit.uncredited_amount = creditable_amount - credit.transaction.amount
+        credit.save()
     return rows.changed_credits

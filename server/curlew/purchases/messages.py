@@ -128,8 +128,12 @@ def _describe_unsettled_credit(credit: PurchaseCredit) -> Message:
     return Message(row, f"{title}: {row.merchant_name}", body)
 
 
+def _list_rows(credits: Sequence[PurchaseCredit], kind: CreditKind) -> list[Transaction]:
+    return [credit.transaction for credit in credits if credit.kind == kind]
+
+
 def describe_credit_changes(credits: Sequence[PurchaseCredit]) -> list[Message]:
-    rows = [credit.transaction for credit in credits if credit.kind == CreditKind.REFUND]
+    rows = _list_rows(credits, CreditKind.REFUND)
     messages = []
     if debits := [row for row in rows if row.amount < 0]:
         title = f"Refund reversed: {debits[0].merchant_name}"
@@ -138,6 +142,14 @@ def describe_credit_changes(credits: Sequence[PurchaseCredit]) -> list[Message]:
     if refunds := [row for row in rows if row.amount > 0]:
         title = f"Refund from {refunds[0].merchant_name}"
         messages.append(Message(refunds[0], title, describe_credits(refunds)))
+    if recoveries := _list_rows(credits, CreditKind.RECOVERY):
+        title = f"Dispute credit reversed: {recoveries[0].merchant_name}"
+        body = (
+            f"They reversed the charge, so we've taken {_describe_rows(recoveries, 'back from')}."
+        )
+        messages.append(Message(recoveries[0], title, body, is_debit=True))
     return messages + [
-        _describe_unsettled_credit(credit) for credit in credits if credit.kind != CreditKind.REFUND
+        _describe_unsettled_credit(credit)
+        for credit in credits
+        if credit.transaction.state != TransactionState.SETTLED
     ]

@@ -213,7 +213,6 @@ class Purchase(BaseModel):
     is_declined = models.BooleanField(default=False)
     # Set on a decline for insufficient funds: the smallest load that would have covered it.
     decline_shortfall_aud = models.DecimalField(**WALLET_AMOUNT, null=True)
-    disputed_at = models.DateTimeField(null=True)
     is_partially_approved = models.BooleanField(default=False)
     is_charge_reversed = models.BooleanField(default=False)
 
@@ -232,6 +231,12 @@ class Purchase(BaseModel):
     credited_amount_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
     # The part of `charged_amount_aud` that has not been credited.
     net_spent_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+
+    # The time of the first dispute and the state of the latest, so that lists need no join.
+    disputed_at = models.DateTimeField(null=True)
+    dispute_state = models.CharField(max_length=10, blank=True)
+    # The part of `uncredited_captures` whose dispute was rejected. It cannot be reported again.
+    rejected_local_amount = models.DecimalField(**LOCAL_AMOUNT, default=ZERO)
 
     # The parts of the hold and the captures that a foreign wallet lacked, in its currency, and
     # the AUD that was taken for them.
@@ -263,8 +268,34 @@ class Purchase(BaseModel):
         return self.held_amount_aud + self.captured_amount_aud
 
     @property
+    def captured_amount(self) -> CardAmount:
+        return CardAmount(self.captured_local_amount, self.captured_amount_aud)
+
+    @property
+    def charged_amount(self) -> CardAmount:
+        if self.hold_release_at is None:
+            return self.captured_amount
+        return CardAmount(self.transaction.local_amount or ZERO, self.charged_amount_aud)
+
+    @property
     def credited_amount(self) -> CardAmount:
         return CardAmount(self.credited_local_amount, self.credited_amount_aud)
+
+    @property
+    def uncredited_captures(self) -> Decimal:
+        return self._subtract_credits(self.captured_amount)
+
+    @property
+    def uncredited_price(self) -> Decimal:
+        return self._subtract_credits(self.charged_amount)
+
+    def limit_rejected_amount(self) -> None:
+        self.rejected_local_amount = min(self.rejected_local_amount, self.uncredited_captures)
+
+    def _subtract_credits(self, amount: CardAmount) -> Decimal:
+        """Return the local rest of `amount`, or zero if its wallet has had all of it back."""
+        rest = amount.subtract_or_zero(self.credited_amount)
+        return rest.local if rest.get_wallet_amount(self.transaction.currency) else ZERO
 
 
 class FundingSwap(BaseModel):
@@ -284,6 +315,8 @@ class CreditKind(models.TextChoices):
     # Settled. A REFUND row is negative if it takes a refund back.
     REFUND = "refund"
     DISPUTE = "dispute"
+    # Settled and negative: it takes a dispute credit back, because the charge was reversed.
+    RECOVERY = "recovery"
     # Pending, or reversed if the money never came. These rows have no postings.
     ANNOUNCED = "announced"
     IN_REVIEW = "in_review"
@@ -306,6 +339,8 @@ class PurchaseCredit(BaseModel):
     # disputed captures that were reversed after it. Refunds above that are `recovered_amount`.
     prior_refund_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
     recovered_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
+    # On a dispute credit: the part of the wallet's debit that it left the user to pay.
+    uncredited_amount = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
 
     class Meta:
         indexes = [models.Index(fields=["user", "authorization_ref"], name="credit_by_purchase")]

@@ -5,10 +5,13 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
+from curlew.core.money import ZERO
 from curlew.ledger.models import Wallet
 from curlew.purchases.allocation import get_allocation
+from curlew.purchases.credit_limits import sum_local_amounts
 from curlew.purchases.events import list_effective_events
 from curlew.purchases.models import IssuerEvent, Purchase
+from curlew.purchases.recoveries import sum_unrecovered_credits
 from curlew.purchases.timeline import TimelineStep, build_timeline
 from curlew.users.models import User
 
@@ -34,6 +37,14 @@ def list_timeline_steps(*, purchase: Purchase) -> list[TimelineStep]:
         user_id=purchase.user_id, authorization_ref=purchase.authorization_ref
     )
     return build_timeline(list_effective_events(events))
+
+
+def compute_dispute_credit(*, purchase: Purchase) -> Decimal:
+    """Return the part of `purchase.credited_local_amount` that the merchant has not paid."""
+    if not purchase.dispute_state:
+        return ZERO
+    credits = list(purchase.credits.select_related("transaction").order_by("created_at"))
+    return min(sum_local_amounts(sum_unrecovered_credits(credits)), purchase.credited_local_amount)
 
 
 def list_holds(*, user: User, purchases: QuerySet[Purchase]) -> list[Hold]:

@@ -1,6 +1,7 @@
 """Changes to a purchase that no issuer event causes. Each runs under its user's lock."""
 
 from datetime import timedelta
+from decimal import Decimal
 from uuid import UUID
 
 from django.db.transaction import atomic
@@ -31,16 +32,10 @@ def _lock_user_records(user_id: UUID, authorization_ref: str) -> PurchaseRecords
     return lock_records(user_id, authorization_ref)
 
 
-@atomic
-def release_expired_hold(*, purchase: Purchase) -> None:
-    """Record the expiry that the issuer never sent, if the hold is still overdue."""
-    records = _lock_user_records(purchase.user_id, purchase.authorization_ref)
-    release_at = records.purchase.hold_release_at if records.purchase else None
-    if release_at is None or release_at > timezone.now():
-        return
+def _record_expiry(records: PurchaseRecords, purchase: Purchase) -> None:
     expiry = IssuerEvent.objects.create(
         **records.lookups,
-        issuer_ref=f"{HOLD_TIMEOUT_PREFIX}{purchase.id}:{release_at.isoformat()}",
+        issuer_ref=f"{HOLD_TIMEOUT_PREFIX}{purchase.id}:{len(records.events)}",
         card_id=purchase.card_id,
         type=EventType.EXPIRY,
         # Dated now, it would also free a request that has occurred and not yet arrived.
@@ -53,21 +48,47 @@ def release_expired_hold(*, purchase: Purchase) -> None:
     update_purchase(records)
 
 
-def mark_purchase_disputed(*, purchase: Purchase) -> None:
-    Purchase.objects.filter(id=purchase.id).update(disputed_at=timezone.now())
+@atomic
+def release_expired_hold(*, purchase: Purchase) -> None:
+    """Record the expiry that the issuer never sent, if the hold is still overdue."""
+    records = _lock_user_records(purchase.user_id, purchase.authorization_ref)
+    release_at = records.purchase.hold_release_at if records.purchase else None
+    if release_at is not None and release_at <= timezone.now():
+        _record_expiry(records, purchase)
 
 
 @atomic
-def credit_disputed_purchase(*, purchase: Purchase) -> list[Transaction]:
-    """Credit what the merchant has not refunded, and return the new history rows."""
+def release_hold(*, purchase: Purchase) -> None:
+    """Release the hold before its expiry. A later capture is still debited."""
+    _record_expiry(_lock_user_records(purchase.user_id, purchase.authorization_ref), purchase)
+
+
+def lock_purchase(purchase: Purchase) -> Purchase:
+    """Lock and reload `purchase`, with every refund that matches it applied."""
     records = _lock_user_records(purchase.user_id, purchase.authorization_ref)
     update_references(purchase.user_id, match_refunds(records))
+    return Purchase.objects.select_related("transaction").get(id=purchase.id)
+
+
+def record_dispute_state(*, purchase: Purchase, state: str) -> None:
+    """Store the `state` of the locked purchase's latest dispute."""
+    purchase.dispute_state = state
+    purchase.disputed_at = purchase.disputed_at or timezone.now()
+    purchase.save(update_fields=["dispute_state", "disputed_at"])
+
+
+def add_rejected_amount(*, purchase: Purchase, local_amount: Decimal) -> None:
+    purchase.rejected_local_amount += local_amount
+    purchase.limit_rejected_amount()
+    purchase.save(update_fields=["rejected_local_amount"])
+
+
+def credit_disputed_purchase(*, purchase: Purchase, local_amount: Decimal) -> list[Transaction]:
+    """Credit up to `local_amount` of the locked `purchase`, and return the new history rows."""
     records = lock_records(purchase.user_id, purchase.authorization_ref)
-    # The issuer can have declined the purchase since it was disputed.
-    if records.purchase is None or records.purchase != purchase:
-        return []
-    credits = post_dispute_credits(records, records.purchase, compute_totals(records.events))
+    credits = post_dispute_credits(records, purchase, compute_totals(records.events), local_amount)
     update_purchase(records)
+    purchase.refresh_from_db()
     return [credit.transaction for credit in credits]
 
 

@@ -30,6 +30,7 @@ class StepType(models.TextChoices):
 class TimelineStep:
     type: StepType
     occurred_at: datetime
+    arrived_at: datetime
     amount: Decimal
     currency: str
 
@@ -54,7 +55,7 @@ def _compute_changes(before: PurchaseTotals, after: PurchaseTotals) -> dict[Step
 def build_timeline(events: Sequence[IssuerEvent]) -> list[TimelineStep]:
     """Return the steps of the effective `events`. A final capture can make two."""
     return [
-        TimelineStep(step_type, event.listed_at, amount, after.local_currency)
+        TimelineStep(step_type, event.listed_at, event.created_at, amount, after.local_currency)
         for event, (before, after) in zip(events, pairwise(replay_events(events)), strict=True)
         for step_type, amount in _compute_changes(before, after).items()
         if amount > 0

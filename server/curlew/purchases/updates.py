@@ -122,6 +122,7 @@ def update_purchase(
     source = _choose_source(records, purchase, totals, cause, approved_currency)
     update_charges(purchase, totals, source)
     credits = update_credits(records, totals, credit_details)
+    purchase.limit_rejected_amount()
     purchase.net_spent_aud = _compute_uncredited_aud(purchase, totals.charged)
     purchase.save()
     if totals.captured or previous.debited_by_currency:

@@ -11,6 +11,7 @@ CREDIT_LABELS: dict[str, str] = {
     TransactionKind.RECEIVE: "Money received",
     TransactionKind.CARD_PURCHASE: "Charge reversed",
     TransactionKind.REFUND: "Refund",
+    TransactionKind.DISPUTE_CREDIT: "Dispute credit",
     TransactionKind.CASHBACK: "Cash back",
     TransactionKind.SPLIT_PAYMENT: "Split payment",
 }
@@ -18,6 +19,7 @@ DEBIT_LABELS = CREDIT_LABELS | {
     TransactionKind.SEND: "Money sent",
     TransactionKind.CARD_PURCHASE: "Card purchase",
     TransactionKind.REFUND: "Refund reversed",
+    TransactionKind.DISPUTE_CREDIT: "Dispute credit reversed",
     TransactionKind.CASHBACK: "Cash back reversed",
 }
 

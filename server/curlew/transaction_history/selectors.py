@@ -25,7 +25,7 @@ class TransactionFilters:
 
 def join_row_details(transactions: QuerySet[Transaction]) -> QuerySet[Transaction]:
     """Join what TransactionSerializer reads, so that a page is one query."""
-    return transactions.select_related("cashback_entry", "purchase__dispute")
+    return transactions.select_related("cashback_entry", "purchase")
 
 
 def list_transactions(*, user: User, filters: TransactionFilters) -> QuerySet[Transaction]:

@@ -6,16 +6,17 @@ from rest_framework import serializers
 
 from curlew.cards.models import Card, CardType
 from curlew.cashback.models import CashbackState
+from curlew.core.money import serialize_amount
 from curlew.core.pagination import PageSerializer
 from curlew.core.serializer_fields import MoneyField, RateField, TimestampField, WalletCurrencyField
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.disputes.amounts import compute_reportable_amount, is_disputable
 from curlew.disputes.models import DisputeState
-from curlew.disputes.selectors import is_disputable
 from curlew.disputes.serializers import DisputeSerializer
 from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind, TransactionState
 from curlew.purchases.declines import predict_retry
 from curlew.purchases.models import CreditKind, DeclineReason, PaymentChannel, Purchase
-from curlew.purchases.selectors import list_timeline_steps
+from curlew.purchases.selectors import compute_dispute_credit, list_timeline_steps
 from curlew.purchases.timeline import StepType
 from curlew.transaction_history.selectors import find_split_id
 
@@ -72,7 +73,7 @@ class TransactionSerializer(CamelCaseSerializer):
     is_charge_reversed = serializers.SerializerMethodField()
     cashback = TransactionCashbackSerializer(source="cashback_entry", allow_null=True)
     dispute_state = serializers.ChoiceField(
-        DisputeState.choices, source="purchase.dispute.state", allow_null=True
+        DisputeState.choices, source="purchase.dispute_state", allow_null=True
     )
     created_at = serializers.DateTimeField()
 
@@ -161,8 +162,10 @@ class PurchaseSerializer(CamelCaseSerializer):
     )
     retry = serializers.SerializerMethodField()
     funding_swaps = serializers.SerializerMethodField()
-    dispute = DisputeSerializer(allow_null=True)
+    dispute = serializers.SerializerMethodField()
+    dispute_credit_amount = serializers.SerializerMethodField()
     can_dispute = serializers.SerializerMethodField()
+    reportable_amount = serializers.SerializerMethodField()
 
     @extend_schema_field(WalletPaymentSerializer(many=True))
     def get_paid_from(self, purchase: Purchase) -> Any:
@@ -188,8 +191,24 @@ class PurchaseSerializer(CamelCaseSerializer):
         swaps = purchase.funding_swaps.select_related("transaction").order_by("created_at")
         return FundingSwapSerializer(swaps, many=True).data
 
+    @extend_schema_field(DisputeSerializer(allow_null=True))
+    def get_dispute(self, purchase: Purchase) -> Any:
+        if not purchase.dispute_state:
+            return None
+        return DisputeSerializer(purchase.disputes.select_related("case").latest()).data
+
+    def get_dispute_credit_amount(self, purchase: Purchase) -> str:
+        """The part of `refundedAmount` that Curlew paid, not the merchant."""
+        amount = compute_dispute_credit(purchase=purchase)
+        return serialize_amount(amount, purchase.transaction.local_currency)
+
     def get_can_dispute(self, purchase: Purchase) -> bool:
         return is_disputable(purchase)
+
+    def get_reportable_amount(self, purchase: Purchase) -> str:
+        """The largest amount of a new dispute, in the local currency."""
+        amount = compute_reportable_amount(purchase)
+        return serialize_amount(amount, purchase.transaction.local_currency)
 
 
 class TransactionDetailSerializer(TransactionSerializer):

@@ -9,10 +9,11 @@ from django.utils.crypto import get_random_string
 from curlew.cards.deliveries import DeliveryStatus
 from curlew.cards.models import Card, CardType
 from curlew.core.money import format_money
+from curlew.disputes.models import Chargeback, ChargebackState
 from curlew.gateways.identity_verifier import IdentityOutcome
 from curlew.onboarding.models import IdentityCheck
 from curlew.onboarding.services import approve_identity_check, reject_identity_check
-from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH
+from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH, DISPUTES_PATH
 from dev.card_payments import call_issuer_webhook, compute_billing_amount
 from dev.fakes.identity_verifier import set_identity_outcome
 from dev.merchants import CONTINENTAL_RAIL
@@ -50,6 +51,23 @@ class DeliveryForm(ActionForm):
         }
         call_issuer_webhook(DELIVERIES_PATH, body)
         return f"Card ending {card.last4} reported as {status}."
+
+
+class ChargebackEventForm(ActionForm):
+    chargeback = forms.ModelChoiceField(Chargeback.objects.all())
+    type = forms.ChoiceField(choices=ChargebackState.choices)
+    amount = build_amount_field()
+
+    def perform_action(self) -> str:
+        state = ChargebackState(self.cleaned_data["type"])
+        body = {
+            "id": f"evt_{uuid.uuid4().hex}",
+            "disputeRef": self.cleaned_data["chargeback"].issuer_ref,
+            "type": state,
+            "recoveredAmount": f"{self.cleaned_data['amount']:f}",
+        }
+        call_issuer_webhook(DISPUTES_PATH, body)
+        return f"Dispute reported as {state.label.lower()}."
 
 
 class ChallengeForm(ActionForm):

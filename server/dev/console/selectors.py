@@ -7,6 +7,7 @@ from typing import Any
 from django.db.models import F, Max, QuerySet
 
 from curlew.cards.models import Card, CardState
+from curlew.disputes.models import Chargeback
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.payment_approvals.models import PaymentApproval
 from curlew.users.models import User
@@ -55,6 +56,7 @@ def get_cardholder_context(*, user: User, card_id: str | None) -> dict[str, Any]
     selected_card = next((card for card in cards if str(card.id) == card_id), default_card)
     purchases = selected_card.purchases.select_related("transaction").order_by("-created_at")
     approvals = PaymentApproval.objects.filter(card=selected_card).order_by("-created_at")
+    chargebacks = Chargeback.objects.filter(dispute__user=user, issuer_ref__isnull=False)
     return {
         "cardholder": user,
         "wallets": user.wallets.exclude(balance=0, held_amount=0).order_by("currency"),
@@ -64,5 +66,6 @@ def get_cardholder_context(*, user: User, card_id: str | None) -> dict[str, Any]
             (card for card in cards if card.state in IN_DELIVERY_STATES), None
         ),
         "purchases": purchases[:RECENT_ROW_COUNT],
+        "chargebacks": chargebacks.order_by("-created_at")[:RECENT_ROW_COUNT],
         "latest_approval": approvals.first(),
     }

@@ -5,6 +5,7 @@ from dev.console import card_event_forms, forms, views
 ACTION_FORMS = {
     "payments": card_event_forms.PaymentForm,
     "purchase-events": card_event_forms.PurchaseEventForm,
+    "chargeback-events": forms.ChargebackEventForm,
     "deliveries": forms.DeliveryForm,
     "challenges": forms.ChallengeForm,
     "identity-outcomes": forms.IdentityOutcomeForm,

@@ -1,5 +1,6 @@
 import hashlib
 import uuid
+from decimal import Decimal
 
 from django.utils import timezone
 
@@ -81,3 +82,16 @@ class FakeCardIssuer:
             key=challenge_ref,
             defaults={"fields": {"is_approved": is_approved}},
         )
+
+    def create_dispute(
+        self, *, idempotency_key: str, capture_ref: str, reason: str, amount_aud: Decimal
+    ) -> str:
+        return f"dispute_{idempotency_key}"
+
+    def upload_dispute_evidence(
+        self, *, dispute_ref: str, evidence_id: str, content_type: str, content: bytes
+    ) -> None:
+        """Accept and discard `content`."""
+
+    def submit_dispute(self, *, idempotency_key: str, dispute_ref: str, explanation: str) -> None:
+        """Accept the dispute. The dev console reports its outcome."""

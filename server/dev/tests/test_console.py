@@ -11,7 +11,9 @@ from dev.fakes.identity_verifier import get_identity_outcome, set_identity_outco
 from dev.merchants import SAMPLE_PURCHASES
 from dev.models import SentMessage
 from dev.testing.api import create_api_client
+from dev.testing.disputes import create_chargeback, create_dispute
 from dev.testing.factories import create_user, get_balance
+from dev.testing.purchases import start_paris_purchase
 from dev.users import create_dev_user
 
 
@@ -196,3 +198,13 @@ def test_card_events_endpoint_returns_the_webhooks_response(anonymous_api, accou
     response = anonymous_api.post("/dev/card-events", event).json()
 
     assert response == {"approved": True, "declineReason": None}
+
+
+def test_filed_dispute_can_be_won(submit_action, account):
+    purchase = start_paris_purchase(account.card)
+    purchase.settle_amount("40")
+    chargeback = create_chargeback(create_dispute(purchase))
+
+    submit_action("chargeback-events", chargeback=chargeback.id, type="won", amount="66")
+
+    assert get_balance(account.user, "EUR") == 200

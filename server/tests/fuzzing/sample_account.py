@@ -4,6 +4,8 @@ from django.utils import timezone
 
 from curlew.account_closure.outcomes import create_outcome_token
 from curlew.cards.models import CardState, CardType
+from curlew.disputes.models import Dispute
+from curlew.disputes.services import open_dispute
 from curlew.offers.models import Offer
 from curlew.outbox.models import OutboxMessage
 from curlew.payment_approvals.models import PaymentApproval
@@ -87,6 +89,11 @@ class SampleAccount:
     def create_payment_approval(self) -> PaymentApproval:
         deliver_issuer_webhook(CHALLENGES_PATH, self.build_payment_challenge())
         return PaymentApproval.objects.get()
+
+    def create_dispute(self) -> Dispute:
+        settled_purchases = self.user.purchases.filter(transaction__state="settled")
+        transaction_id = settled_purchases.latest("created_at").transaction_id
+        return open_dispute(user=self.user, transaction_id=transaction_id, reason="wrong_amount")
 
     def release_holds(self) -> None:
         self.user.purchases.exclude(hold_release_at=None).update(hold_release_at=timezone.now())

@@ -14,9 +14,11 @@ from dev.card_events import (
     CARD_EVENTS_PATH,
     CHALLENGES_PATH,
     DELIVERIES_PATH,
+    DISPUTES_PATH,
     build_card_event,
     build_signature_headers,
 )
+from dev.testing.disputes import create_chargeback
 from dev.testing.purchases import PARIS_RESTAURANT, start_paris_purchase
 from tests.fuzzing.invalid_values import (
     INVALID_JSON_VALUES,
@@ -26,7 +28,7 @@ from tests.fuzzing.invalid_values import (
 )
 from tests.fuzzing.isolation import roll_back_on_exit
 
-WEBHOOK_PATHS = [CARD_EVENTS_PATH, CHALLENGES_PATH, DELIVERIES_PATH]
+WEBHOOK_PATHS = [CARD_EVENTS_PATH, CHALLENGES_PATH, DELIVERIES_PATH, DISPUTES_PATH]
 
 amounts = st.one_of(
     st.sampled_from(["0", "0.001", "0.01", "40", "66", "999999999999.99"]),
@@ -93,6 +95,19 @@ def test_invalid_value_in_a_delivery_is_handled(check_invalid_values, account):
     }
 
     check_invalid_values(DELIVERIES_PATH, delivery, "/api/v1/cards")
+
+
+def test_invalid_value_in_a_dispute_event_is_handled(check_invalid_values, account):
+    dispute = account.create_dispute()
+    event = {
+        "id": "evt_1",
+        "disputeRef": create_chargeback(dispute).issuer_ref,
+        "type": "won",
+        "recoveredAmount": "1.00",
+        "occurredAt": "2027-01-08T00:00:00Z",
+    }
+
+    check_invalid_values(DISPUTES_PATH, event, f"/api/v1/disputes/{dispute.id}")
 
 
 @pytest.mark.parametrize("path", WEBHOOK_PATHS)

@@ -91,6 +91,7 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "changeCardPin": lambda account: account.create_physical_card(CardState.ACTIVE).id,
     "cards": lambda account: account.card.id,
     "devices": lambda account: create_login(account.user).device_id,
+    "disputes": lambda account: account.create_dispute().id,
     "funding-cards": lambda account: account.funding_card.id,
     "idempotency-keys": lambda account: IdempotencyRecord.objects.filter(user=account.user)[0].key,
     "notifications": lambda account: account.user.notifications.first().id,
@@ -117,7 +118,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "changeCardPin": PROOF | {"pin": "7392"},
     "changePassword": NEW_PASSWORD | {"currentPassword": PASSWORD},
     "closeAccount": PROOF | {"bankDetails": BANK_DETAILS},
-    "createDispute": {"reason": "other", "note": "The meal never came."},
+    "createDispute": {"reason": "other", "note": "The meal never came.", "amount": "1"},
     "createErrorReport": ERROR_REPORT,
     "createPayee": {"kind": "bank", "name": "Lan", "bsb": "062000", "accountNumber": "12345678"},
     "createQuote": PAIR | {"sellAmount": "10"},
@@ -159,6 +160,7 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
     "enrolBiometricKey": lambda _: {"publicKey": BiometricKey().public_key, "password": PASSWORD},
     "getClosureOutcome": lambda account: {"outcomeToken": account.close_account()},
     "getStatementFile": lambda _: _build_statement_query(),
+    "listDisputes": lambda account: {"caseId": str(account.create_dispute().case_id)},
     "refreshTokens": lambda _: {
         "refreshToken": sign_in_on_new_device(MAIN_USER_EMAIL)["refreshToken"]
     },

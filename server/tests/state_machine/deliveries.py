@@ -7,6 +7,7 @@ from typing import Any
 from tests.state_machine.accounts import Account
 from tests.state_machine.amounts import ZERO, Rates, convert_to_aud
 from tests.state_machine.issuer import CREDIT_TYPES, SPENDING_REQUEST_TYPES, CardEvent, PurchaseLog
+from tests.state_machine.snapshots import CREDIT_ROW_KINDS
 
 
 @dataclass(frozen=True)
@@ -32,7 +33,7 @@ class Delivery:
         """What this step took from the available balances and from the refunds in the queue."""
         before, after = self.account.before, self.account.after
         queue_change_aud = after.sum_excess_refunds("open") - before.sum_excess_refunds("open")
-        balance_change = self.account.compute_row_change("card_purchase", "refund")
+        balance_change = self.account.compute_row_change("card_purchase", *CREDIT_ROW_KINDS)
         return -convert_to_aud(balance_change, self.rates) - queue_change_aud
 
     @property
@@ -57,7 +58,7 @@ def classify_delivery(delivery: Delivery) -> dict[str, object]:
     is_unlinked_credit = event.type in CREDIT_TYPES and not event.reference and event.local_amount
     is_unmatched = event in log.list_unmatched_credits()
     is_queued = after.sum_excess_refunds("open") > before.sum_excess_refunds("open")
-    credit_aud = convert_to_aud(account.compute_row_change("refund"), delivery.rates)
+    credit_aud = convert_to_aud(account.compute_row_change(*CREDIT_ROW_KINDS), delivery.rates)
     return {
         "approval_after_hold_ended": is_approval and before.holds and not before.sum_holds(),
         "approval_in_debt": is_approval and before.get_balance("AUD") < 0,

@@ -15,6 +15,7 @@ from tests.state_machine.deliveries import Delivery
 from tests.state_machine.issuer import CREDIT_TYPES, DECLINABLE_TYPES, HOLD_TYPES, sum_local_amounts
 from tests.state_machine.purchase_properties import compute_uncovered_credits
 from tests.state_machine.server_driver import get_no_effect_reason
+from tests.state_machine.snapshots import CREDIT_ROW_KINDS
 
 DAILY_UNMATCHED_REFUND_LIMIT_AUD = 500
 
@@ -67,7 +68,7 @@ def check_approval_does_not_overdraw(delivery: Delivery) -> None:
     if not delivery.is_spending_approval or delivery.debit_aud <= 0:
         return
     # A request can reveal that an earlier refund was too large. Taking that back may overdraw.
-    credit_change = account.compute_row_change("refund", "cashback")
+    credit_change = account.compute_row_change(*CREDIT_ROW_KINDS, "cashback")
     withdrawn_credits = subtract_amounts(credit_change, select_positive(credit_change))
     balances = subtract_amounts(account.after.balances, withdrawn_credits)
     assert balances.get("AUD", ZERO) >= min(account.before.get_balance("AUD"), ZERO)

@@ -20,7 +20,7 @@ from tests.state_machine.issuer import (
     PurchaseLog,
     sum_billing_amounts,
 )
-from tests.state_machine.snapshots import Snapshot
+from tests.state_machine.snapshots import CREDIT_ROW_KINDS, Snapshot
 
 MAX_CASHBACK_RATE = Decimal("0.02")
 MAX_HOLD_LIFETIME = timedelta(days=31)
@@ -28,13 +28,15 @@ MAX_HOLD_LIFETIME = timedelta(days=31)
 
 def compute_uncovered_credits(log: PurchaseLog, snapshot: Snapshot) -> Amounts:
     """Return, by wallet, the automatic credits above what is held or captured."""
-    net_credits = snapshot.sum_rows("card_purchase", "refund")
+    net_credits = snapshot.sum_rows("card_purchase", *CREDIT_ROW_KINDS)
     return select_positive(subtract_amounts(net_credits, log.excess_credits))
 
 
 def _compute_paid_aud(snapshot: Snapshot, rates: Rates) -> Decimal:
     """Return what the user has paid for good: debits without holds, minus every credit."""
-    net_credits = add_amounts(snapshot.sum_rows("card_purchase", "refund"), snapshot.sum_holds())
+    net_credits = add_amounts(
+        snapshot.sum_rows("card_purchase", *CREDIT_ROW_KINDS), snapshot.sum_holds()
+    )
     return -convert_to_aud(net_credits, rates)
 
 
@@ -59,7 +61,9 @@ def check_credits_within_debits(log: PurchaseLog, snapshot: Snapshot, rates: Rat
 
 def check_cashback_within_net_spending(log: PurchaseLog, snapshot: Snapshot, rates: Rates) -> None:
     # An excess or unmatched refund returns no purchase's price, so it does not lower the spending.
-    net_credits = subtract_amounts(snapshot.sum_rows("card_purchase", "refund"), log.excess_credits)
+    net_credits = subtract_amounts(
+        snapshot.sum_rows("card_purchase", *CREDIT_ROW_KINDS), log.excess_credits
+    )
     unmatched_aud = sum_billing_amounts(log.list_unmatched_credits(), *CREDIT_TYPES)
     net_spending_aud = max(unmatched_aud - convert_to_aud(net_credits, rates), 0)
     max_cashback_aud = (net_spending_aud + log.compute_tolerance_aud(rates)) * MAX_CASHBACK_RATE

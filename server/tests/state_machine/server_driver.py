@@ -5,6 +5,7 @@ from collections.abc import Callable
 from dataclasses import asdict
 from datetime import datetime
 from decimal import Decimal
+from functools import partial
 from typing import Any
 
 from django.db.transaction import atomic
@@ -12,8 +13,10 @@ from django.db.transaction import atomic
 from curlew.cards.services import freeze_card, unfreeze_card, update_card_controls
 from curlew.cashback.tasks import pay_due_cashback
 from curlew.core.errors import ApiError
+from curlew.disputes.amounts import get_credit_unit
+from curlew.disputes.decisions import reject_dispute, release_disputed_hold, uphold_dispute
 from curlew.disputes.models import Dispute
-from curlew.disputes.services import open_dispute, reject_dispute, uphold_dispute
+from curlew.disputes.services import open_dispute
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.gateways.funding_processor import CardCredentials
 from curlew.gateways.rate_feed import RateSnapshot
@@ -41,6 +44,7 @@ from curlew.swaps.services import create_quote, execute_quote
 from dev.card_events import CARD_EVENTS_PATH, deliver_issuer_webhook
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
 from dev.fakes.funding_processor import SampleCard
+from dev.testing.factories import create_login
 from dev.users import create_dev_user
 from tests.state_machine.amounts import Amounts, Rates
 from tests.state_machine.issuer import CardEvent, Merchant
@@ -82,9 +86,21 @@ def run_hourly_tasks() -> None:
     pay_due_cashback()
 
 
-def review_dispute(dispute: Dispute, is_upheld: bool) -> None:
-    apply_decision = uphold_dispute if is_upheld else reject_dispute
-    apply_decision(dispute=Dispute.objects.get(id=dispute.id), resolution_note="Checked.")
+def _compute_part(amount: Decimal, currency: str, percent: int) -> Decimal | None:
+    """Return a creditable `percent` of `amount`, or None for all of it."""
+    unit = get_credit_unit(currency)
+    return None if percent == 100 else max((amount * percent / 100).quantize(unit), unit)
+
+
+def review_dispute(dispute: Dispute, decision: str, percent: int) -> None:
+    dispute = Dispute.objects.get(id=dispute.id)
+    amount = _compute_part(dispute.charged_amount, dispute.local_currency, percent)
+    decisions = {
+        "uphold": partial(uphold_dispute, amount=amount),
+        "reject": reject_dispute,
+        "release_hold": release_disputed_hold,
+    }
+    decisions[decision](dispute=dispute, resolution_note="Checked.")
 
 
 def review_excess_refund(refund_id: uuid.UUID, state: str) -> None:
@@ -101,6 +117,7 @@ class UserDriver:
     def __init__(self, name: str, balances: Amounts) -> None:
         dev_user = create_dev_user(legal_name=name, balances=balances)
         self.user, self._card = dev_user.user, dev_user.card
+        self._login = create_login(self.user)
         self._funding_cards_by_outcome = {
             outcome: add_funding_card(
                 user=self.user, credentials=CardCredentials(number, "12/49", "123")
@@ -136,12 +153,17 @@ class UserDriver:
 
     def set_card_controls(self, controls: Any) -> None:
         fields = asdict(controls)
-        set_card_state = freeze_card if fields.pop("is_frozen") else unfreeze_card
-        set_card_state(card=self._card)
+        if fields.pop("is_frozen"):
+            freeze_card(card=self._card)
+        else:
+            unfreeze_card(login=self._login, card=self._card)
         update_card_controls(card=self._card, controls=fields)
 
-    def open_dispute(self, transaction_id: uuid.UUID) -> Dispute:
-        return open_dispute(user=self.user, transaction_id=transaction_id, reason="not_received")
+    def open_dispute(self, row: Any, percent: int) -> Dispute:
+        amount = _compute_part(row.local_amount, row.local_currency, percent)
+        return open_dispute(
+            user=self.user, transaction_id=row.id, reason="not_received", amount=amount
+        )
 
     def load_money(self, amount: Decimal, charge_outcome: str) -> None:
         with atomic():

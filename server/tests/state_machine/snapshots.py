@@ -15,6 +15,8 @@ from curlew.purchases.models import PurchaseCredit
 from curlew.users.models import User
 from tests.state_machine.amounts import ZERO, Amounts, sum_amounts
 
+CREDIT_ROW_KINDS = ("refund", "dispute_credit")
+
 
 class HistoryRow(NamedTuple):
     id: UUID

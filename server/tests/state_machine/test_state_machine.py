@@ -6,6 +6,7 @@ import pytest
 import time_machine
 
 from tests.state_machine.card_rules import CardRules
+from tests.state_machine.dispute_rules import DisputeRules
 from tests.state_machine.generator import InputGenerator
 from tests.state_machine.machine import START_TIME, check_ledger, roll_back_changes
 from tests.state_machine.operator_rules import OperatorRules
@@ -26,8 +27,9 @@ RULE_WEIGHTS = {
     CardRules.continue_purchase: 12,
     CardRules.repeat_event: 2,
     CardRules.set_card_controls: 3,
-    OperatorRules.open_dispute: 4,
-    OperatorRules.review_dispute: 3,
+    DisputeRules.open_dispute: 4,
+    DisputeRules.review_dispute: 4,
+    DisputeRules.uphold_part_then_repay: 1,
     OperatorRules.review_excess_refund: 3,
     RateRules.advance_clock: 4,
     RateRules.publish_invalid_rate: 1,
@@ -42,7 +44,7 @@ RULE_WEIGHTS = {
 }
 
 
-class MoneyStateMachine(OperatorRules, TransferRules):
+class MoneyStateMachine(DisputeRules, TransferRules):
     pass
 
 

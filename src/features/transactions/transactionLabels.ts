@@ -30,6 +30,7 @@ export function getTransactionTitle(transaction: Transaction): string {
       return t(isCredit(transaction) ? 'kinds.cashback' : 'cashbackReversal');
     case 'card_purchase':
     case 'refund':
+    case 'dispute_credit':
     case 'send':
     case 'receive':
     case 'split_payment':
@@ -56,6 +57,7 @@ function getStateName({ isChargeReversed, kind, state }: Transaction): string {
     case 'receive':
     case 'split_payment':
     case 'cashback':
+    case 'dispute_credit':
       return t(`states.${state}`);
   }
 }
@@ -82,6 +84,10 @@ function describeTransaction(transaction: Transaction): string | null {
       return isCredit(transaction)
         ? (transaction.reference ?? t('kinds.refund'))
         : t('refundTakenBack');
+    case 'dispute_credit':
+      return t(
+        isCredit(transaction) ? 'kinds.dispute_credit' : 'disputeCreditReversal'
+      );
     case 'load':
       return transaction.counterpartyName;
     case 'cashback':

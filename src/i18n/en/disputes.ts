@@ -10,6 +10,7 @@ export const disputes = {
     not_as_described: "It wasn't as described",
     refund_missing: "My refund hasn't arrived",
     cash_not_dispensed: "The ATM didn't give me the cash",
+    hold_not_released: "A hold hasn't been released",
     other: 'Something else',
   },
   note: 'What happened?',

@@ -13,6 +13,7 @@ export const transactionDetail = {
     operatorFee: "ATM owner's fee",
     ownFee: 'Curlew fee',
     refunded: 'Refunded',
+    disputeCredit: 'Credited by Curlew',
     declineReason: 'Reason',
     sold: 'You swapped',
     bought: 'You got',
@@ -103,6 +104,16 @@ export const transactionDetail = {
     returned: {
       title: 'This refund went back to the merchant',
       message: 'It never reached your wallet. Ask them if you still expect it.',
+    },
+    dispute: {
+      title: 'Curlew paid you this',
+      message:
+        "It's for a payment you reported. If the merchant returns the same money later, you won't get it twice.",
+    },
+    recovery: {
+      title: 'We took our credit back',
+      message:
+        'The merchant reversed the charge you reported, so that money has come back from them instead.',
     },
     takenBack: {
       title: 'A refund was taken back',

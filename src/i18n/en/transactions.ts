@@ -19,6 +19,7 @@ export const transactions = {
     receive: 'Received',
     split_payment: 'Split bill',
     refund: 'Refund',
+    dispute_credit: 'Dispute credit',
     cashback: 'Cash back',
   },
   states: {
@@ -30,6 +31,7 @@ export const transactions = {
   swapTo: 'Swap to {{currency}}',
   swapFrom: 'Swap from {{currency}}',
   cashbackReversal: 'Cash back reversed',
+  disputeCreditReversal: 'Dispute credit reversed',
   cashWithdrawal: 'Cash withdrawal',
   pendingHold: 'Pending hold',
   holdReleased: 'Hold released',

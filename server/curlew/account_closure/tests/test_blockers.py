@@ -3,11 +3,11 @@ from decimal import Decimal
 from django.utils import timezone
 
 from curlew.account_closure.tests.helpers import close_account, get_preview
-from curlew.disputes.models import Dispute, DisputeReason
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.models import FundingCard, Load
 from curlew.sends.payouts import create_bank_payout
+from dev.testing.disputes import create_dispute
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator
 
@@ -27,8 +27,9 @@ def test_open_hold_blocks_closure(api, user, card):
 
 def test_open_dispute_blocks_closure(api, user, card):
     fund_wallet(user, "100")
-    PurchaseSimulator(card).send_event("capture", "40")
-    Dispute.objects.create(user=user, purchase=user.purchases.get(), reason=DisputeReason.OTHER)
+    purchase = PurchaseSimulator(card)
+    purchase.send_event("capture", "40")
+    create_dispute(purchase)
 
     assert_blocked_by(api, "open_disputes")
 

@@ -6,8 +6,8 @@ from itertools import permutations
 import pytest
 from django.utils import timezone
 
-from curlew.disputes.services import open_dispute, uphold_dispute
 from curlew.purchases.tests.helpers import list_cashback, list_open_excess_refunds, list_rows
+from dev.testing.disputes import create_dispute, uphold_amount
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PARIS_HOTEL, create_card, start_paris_purchase
 from dev.testing.records import get_nonzero_balances
@@ -17,11 +17,6 @@ def book_hotel(card, amount="40", **event_fields):
     booking = start_paris_purchase(card, merchant=PARIS_HOTEL, **event_fields)
     booking.settle_amount(amount)
     return booking
-
-
-def dispute_booking(booking):
-    record = booking.get_record()
-    return open_dispute(user=record.user, transaction_id=record.transaction_id, reason="other")
 
 
 def list_refunded_amounts(bookings):
@@ -56,16 +51,16 @@ def test_five_cancelled_bookings_keep_no_cashback(card, user):
 
 
 def test_dispute_does_not_credit_a_matched_refund_again(booking, user):
-    dispute = dispute_booking(booking)
-    booking.send_unlinked_event("refund", "40")
+    dispute = create_dispute(booking)
+    booking.send_unlinked_event("refund", "30")
 
-    uphold_dispute(dispute=dispute, resolution_note="Cancelled")
+    uphold_amount(dispute)
 
     assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
 def test_refund_after_an_upheld_dispute_is_not_credited_again(booking, user):
-    uphold_dispute(dispute=dispute_booking(booking), resolution_note="Cancelled")
+    uphold_amount(create_dispute(booking))
 
     booking.send_unlinked_event("refund", "40")
 
@@ -82,7 +77,7 @@ def test_refund_prefers_the_purchase_of_its_exact_amount(card):
 
 def test_refund_prefers_the_disputed_one_of_equal_purchases(card):
     bookings = [book_hotel(card), book_hotel(card)]
-    dispute_booking(bookings[0])
+    create_dispute(bookings[0])
 
     bookings[0].send_unlinked_event("refund", "40")
 

@@ -2,11 +2,12 @@
 
 import pytest
 from django.db.models import Sum
+from django.db.transaction import atomic
 
 from curlew.back_office.ledger_verification import find_ledger_violations
 from curlew.ledger.models import Posting
 from curlew.purchases.models import ExcessRefund, PurchaseCredit
-from curlew.purchases.services import credit_disputed_purchase
+from curlew.purchases.services import credit_disputed_purchase, lock_purchase
 from curlew.purchases.tests.helpers import (
     build_decline,
     get_balance_and_hold,
@@ -42,6 +43,12 @@ def rerun_migrations(user, events_with_no_effect=()):
                 billing_amount=amount,
             )
     assert find_ledger_violations() == []
+
+
+@atomic
+def credit_whole_purchase(purchase):
+    record = lock_purchase(purchase.get_record())
+    credit_disputed_purchase(purchase=record, local_amount=record.captured_local_amount)
 
 
 def test_hold_keeps_a_reversal_that_arrived_before_it(purchase, user):
@@ -90,14 +97,14 @@ def test_dispute_does_not_credit_an_unmatched_refund_again(purchase, user):
     user.transactions.filter(kind="refund").update(merchant_name="Brunswick Books")
     rerun_migrations(user)
 
-    credit_disputed_purchase(purchase=purchase.get_record())
+    credit_whole_purchase(purchase)
 
     assert get_balance_and_hold(user) == (200, 0)
 
 
 def test_refund_repays_the_rest_of_an_upheld_dispute(purchase, user):
     purchase.settle_amount("50")
-    credit_disputed_purchase(purchase=purchase.get_record())
+    credit_whole_purchase(purchase)
     purchase.send_event("refund", "20")
     rerun_migrations(user)
 

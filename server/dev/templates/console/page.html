@@ -27,6 +27,7 @@
         {% querystring email=cardholder.email card=selected_card.id as selection %}
         {% include "console/merchants.html" %}
         {% include "console/purchases.html" %}
+        {% include "console/chargebacks.html" %}
         <div class="columns">
           {% include "console/challenge.html" %}
           {% include "console/delivery.html" %}

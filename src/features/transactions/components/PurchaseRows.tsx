@@ -27,6 +27,9 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
   const localCurrency = transaction.localCurrency ?? transaction.currency;
   const isCharged = !isVoided(transaction);
   const hasOperatorFee = Big(purchase.operatorFee).gt(0);
+  const merchantRefund = Big(purchase.refundedAmount).minus(
+    purchase.disputeCreditAmount
+  );
   const firstWalletLabel = t(
     Big(purchase.capturedAmount).gt(0) ? 'rows.paidFrom' : 'rows.heldFrom'
   );
@@ -73,10 +76,18 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
           amount="0"
         />
       )}
-      {Big(purchase.refundedAmount).gt(0) && (
+      {merchantRefund.gt(0) && (
         <MoneyRow
           label={t('rows.refunded')}
-          amount={purchase.refundedAmount}
+          amount={merchantRefund.toFixed()}
+          currency={localCurrency}
+          color="success"
+        />
+      )}
+      {Big(purchase.disputeCreditAmount).gt(0) && (
+        <MoneyRow
+          label={t('rows.disputeCredit')}
+          amount={purchase.disputeCreditAmount}
           currency={localCurrency}
           color="success"
         />

@@ -4,7 +4,14 @@ import { isCredit, isVoided } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
 
 type NoticeName =
-  'announced' | 'cancelled' | 'excess' | 'returned' | 'takenBack' | 'unmatched';
+  | 'announced'
+  | 'cancelled'
+  | 'dispute'
+  | 'excess'
+  | 'recovery'
+  | 'returned'
+  | 'takenBack'
+  | 'unmatched';
 
 interface RefundNoticeProps {
   transaction: TransactionDetail;
@@ -19,14 +26,16 @@ function getNoticeName(transaction: TransactionDetail): NoticeName | null {
         return 'returned';
       }
       return transaction.purchaseTransactionId ? 'excess' : 'unmatched';
-    case 'refund':
     case 'dispute':
+    case 'recovery':
+      return transaction.creditKind;
+    case 'refund':
     case null:
       return isCredit(transaction) ? null : 'takenBack';
   }
 }
 
-/** Explains a refund that has not reached the wallet, or has left it again. */
+/** Explains a dispute credit, or a refund that has not reached the wallet or has left it. */
 export function RefundNotice({ transaction }: RefundNoticeProps) {
   const { t } = useTranslation('transactionDetail', { keyPrefix: 'refunds' });
   const name = getNoticeName(transaction);

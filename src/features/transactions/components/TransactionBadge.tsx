@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Plus from 'lucide-react-native/icons/plus';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import { IconBadge } from '../../../components';
@@ -18,6 +19,7 @@ const KIND_ICONS = {
   receive: ArrowDownLeft,
   split_payment: Users,
   refund: Undo2,
+  dispute_credit: ShieldCheck,
   cashback: BadgePercent,
 };
 

@@ -25,6 +25,7 @@ type Panel = ComponentType<{ transaction: TransactionDetail }>;
 const STATE_NOTICES: Record<TransactionDetail['kind'], Panel | null> = {
   card_purchase: PurchaseNotice,
   refund: RefundNotice,
+  dispute_credit: RefundNotice,
   send: PayoutNotice,
   load: null,
   swap: null,

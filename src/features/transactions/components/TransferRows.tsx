@@ -13,7 +13,7 @@ function getWalletRowName(transaction: TransactionDetail) {
   if (isCredit(transaction)) {
     return 'addedTo';
   }
-  if (kind === 'refund') {
+  if (kind === 'refund' || kind === 'dispute_credit') {
     return 'takenFrom';
   }
   return kind === 'card_purchase' && state === 'pending'
