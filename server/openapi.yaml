@@ -2298,6 +2298,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /split-shares/{id}/mark-paid:
+    post:
+      operationId: markSharePaid
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - split-shares
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /split-shares/{id}/mark-repaid:
+    post:
+      operationId: markShareRepaid
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - split-shares
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /split-shares/{id}/pay:
     post:
       operationId: payShare
@@ -2329,6 +2383,80 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SharePayment'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /split-shares/{id}/repay:
+    post:
+      operationId: repayShare
+      description: Sends a share's `repaymentDue` from the split's owner to its participant.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - split-shares
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayShareRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /split-shares/{id}/replace:
+    post:
+      operationId: replaceParticipant
+      description: Cancels a requested or declined share, and requests its amount
+        from another person.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - split-shares
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SplitPersonRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
           description: ''
         default:
           description: The request was rejected.
@@ -2490,6 +2618,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ReminderResult'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/{id}/shares:
+    post:
+      operationId: addParticipant
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - splits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddParticipantRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
           description: ''
         default:
           description: The request was rejected.
@@ -3623,6 +3784,26 @@ components:
       - cvv
       - expiry
       - number
+    AddParticipantRequest:
+      type: object
+      description: |-
+        `amount` comes out of the split's `unassignedAmount`, then out of the owner's share.
+
+        An equal split needs no `amount`: the person takes over a declined or cancelled share, or the
+        total is divided again.
+      properties:
+        mobile:
+          type: string
+          minLength: 1
+        name:
+          type: string
+          description: Shown in the split until the number has an account.
+          maxLength: 60
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+      required:
+      - mobile
     Address:
       type: object
       properties:
@@ -3720,6 +3901,22 @@ components:
       - fileName
       - id
       - thumbnailDataUri
+    BankDetails:
+      type: object
+      description: An Australian bank account. Spaces and hyphens in a request's numbers
+        are ignored.
+      properties:
+        accountName:
+          type: string
+          maxLength: 120
+        bsb:
+          type: string
+        accountNumber:
+          type: string
+      required:
+      - accountName
+      - accountNumber
+      - bsb
     BankDetailsRequest:
       type: object
       description: An Australian bank account. Spaces and hyphens in a request's numbers
@@ -4186,6 +4383,10 @@ components:
         accountNumber:
           type: string
           minLength: 1
+        allowsRename:
+          type: boolean
+          description: Without it, a bank account that is saved under another name
+            gets a 409.
       required:
       - kind
     CreateQuoteRequest:
@@ -5663,7 +5864,6 @@ components:
           type: boolean
     PayShareRequest:
       type: object
-      description: Pays the share's current amount.
       properties:
         stepUpProof:
           $ref: '#/components/schemas/StepUpProofRequest'
@@ -5672,6 +5872,11 @@ components:
           format: uuid
           description: 'To pay from another wallet: a quote whose `buyAmount` is what
             the wallet in the payment''s currency lacks, or the whole payment.'
+        expectedAmount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+          description: The amount that the user reviewed. If it has changed, nothing
+            is paid.
     Payee:
       type: object
       description: '`isNew` is true until the first payment, which takes step-up proof.'
@@ -5702,6 +5907,9 @@ components:
           type: boolean
         isNew:
           type: boolean
+        isClosed:
+          type: boolean
+          description: Whether their Curlew account has closed.
         lastPaidAt:
           type: string
           format: date-time
@@ -5710,6 +5918,7 @@ components:
       - accountNumber
       - bsb
       - id
+      - isClosed
       - isNew
       - isSaved
       - kind
@@ -6522,7 +6731,10 @@ components:
           type: integer
         maxBankReferenceLength:
           type: integer
+        bankReferenceCharacters:
+          type: string
       required:
+      - bankReferenceCharacters
       - dailyCapAUD
       - isAUDNegative
       - maxBankReferenceLength
@@ -6733,10 +6945,21 @@ components:
         total:
           type: string
           readOnly: true
+        refundedAmount:
+          type: string
+          readOnly: true
+          description: How far `total` fell with its purchase.
         paidAmount:
           type: string
           readOnly: true
         outstandingAmount:
+          type: string
+          readOnly: true
+        unassignedAmount:
+          type: string
+          readOnly: true
+          description: Left by declined and cancelled shares.
+        repaymentDue:
           type: string
           readOnly: true
         mode:
@@ -6759,6 +6982,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SplitShare'
+          readOnly: true
         createdAt:
           type: string
           format: date-time
@@ -6772,11 +6996,14 @@ components:
       - outstandingAmount
       - ownerName
       - paidAmount
+      - refundedAmount
+      - repaymentDue
       - shares
       - sourceTransactionId
       - state
       - title
       - total
+      - unassignedAmount
     SplitLimits:
       type: object
       properties:
@@ -6786,7 +7013,10 @@ components:
           type: integer
         maxTitleLength:
           type: integer
+        maxNameLength:
+          type: integer
       required:
+      - maxNameLength
       - maxParticipantCount
       - maxTitleLength
       - minParticipantCount
@@ -6810,9 +7040,25 @@ components:
         mobile:
           type: string
           minLength: 1
+        name:
+          type: string
+          description: Shown in the split until the number has an account.
+          maxLength: 60
         amount:
           type: string
           pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+      required:
+      - mobile
+    SplitPersonRequest:
+      type: object
+      properties:
+        mobile:
+          type: string
+          minLength: 1
+        name:
+          type: string
+          description: Shown in the split until the number has an account.
+          maxLength: 60
       required:
       - mobile
     SplitShare:
@@ -6827,7 +7073,9 @@ components:
         name:
           type: string
           nullable: true
-          description: Null until they have an account.
+          description: Null for an invitee who was not named.
+        hasAccount:
+          type: boolean
         participantMobile:
           type: string
           nullable: true
@@ -6851,6 +7099,15 @@ components:
           - declined
           - cancelled
           type: string
+        isPaidInCash:
+          type: boolean
+        repaymentDue:
+          type: string
+          readOnly: true
+          description: What the owner owes back, since the share fell after payment.
+        repaidAmount:
+          type: string
+          readOnly: true
         paidTxnId:
           type: string
           format: uuid
@@ -6872,15 +7129,19 @@ components:
       required:
       - amount
       - canRemind
+      - hasAccount
       - id
       - invitedAt
       - isMine
       - isOwner
+      - isPaidInCash
       - mobileLastDigits
       - name
       - nextReminderAt
       - paidTxnId
       - participantMobile
+      - repaidAmount
+      - repaymentDue
       - splitId
       - state
     SplitSummary:
@@ -7772,12 +8033,17 @@ components:
           description: The split of this share payment, or the one that was created
             from this purchase.
           readOnly: true
+        bankDetails:
+          allOf:
+          - $ref: '#/components/schemas/BankDetails'
+          nullable: true
         payoutReturnReason:
           type: string
           nullable: true
           description: Why the payee's bank returned this send.
       required:
       - amount
+      - bankDetails
       - card
       - cardId
       - cashback

@@ -2,6 +2,7 @@ from django.contrib import admin
 from django.urls import URLPattern, URLResolver, include, path, re_path
 
 from curlew.account_security.views.freeze_page import serve_freeze_page
+from curlew.splits.invite_page import serve_invite_page
 
 API_APPS = [
     # Django tries the apps in order, and card traffic is the most time-critical.
@@ -38,6 +39,7 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("admin/", admin.site.urls),
     # Users type this URL, so it also accepts a trailing slash.
     re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),
+    path("invites/<slug:token>", serve_invite_page, name="share_invite"),
 ]
 
 handler404 = "curlew.core.error_responses.respond_not_found"

@@ -30,6 +30,7 @@ ANONYMOUS_REQUESTS_PER_HOUR = 100_000
 
 SUPPORT_EMAIL = "help@curlew.example"
 SUPPORT_PHONE = "+61255501234"
+APP_DOWNLOAD_URL = "https://curlew.example/app"
 
 DATABASES = {"default": env.db_url("DATABASE_URL", default="postgres://localhost:5432/curlew")}
 # The dev server runs under ASGI, where persistent connections exhaust PostgreSQL.

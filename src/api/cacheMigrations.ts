@@ -1,6 +1,7 @@
 // Upgrades the responses that an earlier release stored, so that they still open offline.
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import Big from 'big.js';
 import type { CursorPage } from './pagination';
 import type { Schemas } from './types';
 
@@ -8,6 +9,7 @@ import type { Schemas } from './types';
 export const CACHE_FORMAT_VERSION = '2';
 
 type StoredRate = Schemas['CurrencyRate'] | Schemas['RateHistory'];
+type SplitPages = InfiniteData<CursorPage<Schemas['Split']>>;
 type TransactionPages = InfiniteData<CursorPage<Schemas['Transaction']>>;
 
 function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {
@@ -33,6 +35,7 @@ function migrateTransactionDetail(
   const { localAmount, purchase, state } = transaction;
   return {
     ...transaction,
+    bankDetails: null,
     creditKind: null,
     isChargeReversed: false,
     purchase: purchase && {
@@ -52,6 +55,34 @@ function migrateTransactionDetail(
       timeline: [],
     },
   };
+}
+
+function migrateSplit(split: Schemas['Split']): Schemas['Split'] {
+  const { total, paidAmount, outstandingAmount, shares } = split;
+  return {
+    ...split,
+    refundedAmount: '0',
+    repaymentDue: '0',
+    unassignedAmount: Big(total)
+      .minus(paidAmount)
+      .minus(outstandingAmount)
+      .toFixed(),
+    shares: shares.map((share) => ({
+      ...share,
+      hasAccount: share.name !== null,
+      isPaidInCash: false,
+      repaidAmount: '0',
+      repaymentDue: '0',
+    })),
+  };
+}
+
+function migrateSplitPages(data: SplitPages): SplitPages {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    results: page.results.map(migrateSplit),
+  }));
+  return { ...data, pages };
 }
 
 function migrateRate(rate: StoredRate, receivedAtMs: number): StoredRate {
@@ -77,6 +108,10 @@ function migrateData(
       return migrateTransactionPages(data as TransactionPages);
     case 'transaction':
       return migrateTransactionDetail(data as Schemas['TransactionDetail']);
+    case 'split':
+      return migrateSplit(data as Schemas['Split']);
+    case 'ownedSplits':
+      return migrateSplitPages(data as SplitPages);
     case 'rates':
       return (data as StoredRate[]).map((rate) =>
         migrateRate(rate, receivedAtMs)

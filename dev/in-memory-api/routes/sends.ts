@@ -1,9 +1,10 @@
 import type { Schemas } from '../../../src/api';
 import { defineRoute } from '../defineRoute';
 import { getServerTime } from '../state';
-import { addToBalance } from './wallets';
+import type { ApiState } from '../state';
+import { addToBalance, redeemQuote } from './wallets';
 
-const PAYEE: Schemas['Payee'] = {
+export const PAYEE: Schemas['Payee'] = {
   id: 'payee-1',
   kind: 'app_user',
   name: 'Jack O.',
@@ -12,8 +13,32 @@ const PAYEE: Schemas['Payee'] = {
   accountNumber: null,
   isSaved: false,
   isNew: false,
+  isClosed: false,
   lastPaidAt: null,
 };
+
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+
+export function postPayment(
+  state: ApiState,
+  { currency, amount, reference = '', quoteId }: Schemas['CreateSendRequest']
+): Schemas['Payment'] {
+  const swap = quoteId === undefined ? null : redeemQuote(state, quoteId);
+  addToBalance(state, currency, `-${amount}`);
+  return {
+    transactionId: 'transaction-1',
+    receiptNumber: 'SN-7K2M-Q3AX',
+    state: 'settled',
+    payee: PAYEE,
+    currency,
+    amount,
+    fee: '0',
+    newBalance: state.balances[currency]!,
+    swap,
+    reference,
+    createdAt: getServerTime(state).toISOString(),
+  };
+}
 
 export const sendRoutes = [
   defineRoute('get', '/payees', () => []),
@@ -31,23 +56,9 @@ export const sendRoutes = [
       shortfallAUD: isAUDNegative ? balance.slice(1) : '0.00',
       maxReferenceLength: 140,
       maxBankReferenceLength: 18,
+      bankReferenceCharacters: `${LETTERS}${LETTERS.toUpperCase()}0123456789 '#/.-`,
     };
   }),
 
-  defineRoute('post', '/sends', ({ body, state }) => {
-    const { currency, amount, reference = '' } = body;
-    addToBalance(state, currency, `-${amount}`);
-    return {
-      transactionId: 'transaction-1',
-      receiptNumber: 'SN-7K2M-Q3AX',
-      state: 'settled' as const,
-      payee: PAYEE,
-      currency,
-      amount,
-      fee: '0',
-      newBalance: state.balances[currency]!,
-      reference,
-      createdAt: getServerTime(state).toISOString(),
-    };
-  }),
+  defineRoute('post', '/sends', ({ body, state }) => postPayment(state, body)),
 ];

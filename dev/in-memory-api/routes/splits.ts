@@ -16,5 +16,6 @@ export const splitRoutes = [
     minParticipantCount: 2,
     maxParticipantCount: 20,
     maxTitleLength: 80,
+    maxNameLength: 60,
   })),
 ];

@@ -36,6 +36,26 @@ function listWallets(state: ApiState): Schemas['Wallet'][] {
   );
 }
 
+export function redeemQuote(state: ApiState, quoteId: string): Schemas['Swap'] {
+  const quote = state.quotes.find(({ id }) => id === quoteId)!;
+  const createdAt = getServerTime(state).toISOString();
+  if (quote.expiresAt <= createdAt) {
+    throw new HttpError(
+      422,
+      'quote_expired',
+      'That rate has expired. Refresh it to continue.'
+    );
+  }
+  addToBalance(state, quote.fromCurrency, `-${quote.sellAmount}`);
+  addToBalance(state, quote.toCurrency, quote.buyAmount);
+  return {
+    ...quote,
+    transactionId: 'transaction-1',
+    receiptNumber: 'SW-7K2M-Q3AX',
+    createdAt,
+  };
+}
+
 export const walletRoutes = [
   defineRoute('get', '/wallets', ({ state }) => listWallets(state)),
 
@@ -70,23 +90,7 @@ export const walletRoutes = [
     return quote;
   }),
 
-  defineRoute('post', '/swaps', ({ body, state }) => {
-    const quote = state.quotes.find(({ id }) => id === body.quoteId)!;
-    const createdAt = getServerTime(state).toISOString();
-    if (quote.expiresAt <= createdAt) {
-      throw new HttpError(
-        422,
-        'quote_expired',
-        'That rate has expired. Refresh it to continue.'
-      );
-    }
-    addToBalance(state, quote.fromCurrency, `-${quote.sellAmount}`);
-    addToBalance(state, quote.toCurrency, quote.buyAmount);
-    return {
-      ...quote,
-      transactionId: 'transaction-1',
-      receiptNumber: 'SW-7K2M-Q3AX',
-      createdAt,
-    };
-  }),
+  defineRoute('post', '/swaps', ({ body, state }) =>
+    redeemQuote(state, body.quoteId)
+  ),
 ];

@@ -40,6 +40,7 @@ REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": env.int("PROXY_COUNT", defaul
 
 SUPPORT_EMAIL = require_variable("SUPPORT_EMAIL")
 SUPPORT_PHONE = require_variable("SUPPORT_PHONE")
+APP_DOWNLOAD_URL = env.str("APP_DOWNLOAD_URL", default="")
 
 database = env.db_url_config(require_variable("DATABASE_URL"))
 database["OPTIONS"] = {**DATABASE_OPTIONS, **database.get("OPTIONS", {})}

@@ -8,7 +8,7 @@ from curlew.notifications.tests.helpers import list_notifications, notify_of_pur
 from curlew.payment_approvals.tests.helpers import list_approvals, send_challenge
 from curlew.rate_targets.tests.helpers import create_target
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, add_bank_payee
-from curlew.splits.tests.helpers import create_equal_split
+from curlew.splits.tests.helpers import create_equal_split, create_overpaid_share
 from curlew.students.tests.helpers import create_pending_id
 from curlew.support.models import Attachment, SupportMessage
 from curlew.support.tests.helpers import create_case_with_attachment
@@ -116,6 +116,11 @@ class UserRecords:
     @cached_property
     def receivable_share(self):
         return self.user.splits.get(id=self.split).shares.get(is_owner=False).id
+
+    @cached_property
+    def overpaid_share(self):
+        """Is due AUD 30 back."""
+        return create_overpaid_share(self.api, create_user().mobile)["id"]
 
     @cached_property
     def payable_share(self):

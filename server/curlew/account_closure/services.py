@@ -22,6 +22,7 @@ from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.funding_cards import remove_funding_card
 from curlew.loads.selectors import list_funding_cards
 from curlew.sends.models import BankPayout
+from curlew.sends.payees import publish_payee_closure
 from curlew.sends.payouts import create_bank_payout
 from curlew.splits.services import withdraw_from_open_splits
 from curlew.users.devices import revoke_devices
@@ -69,6 +70,7 @@ def close_account(
     for funding_card in list_funding_cards(user=user):
         remove_funding_card(user=user, funding_card_id=funding_card.id)
     withdraw_from_open_splits(user=user)
+    publish_payee_closure(recipient=user)
     revoke_devices(user.devices.all())
 
     balance_aud = convert_balances_to_aud(user_id=user.id)

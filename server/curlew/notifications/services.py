@@ -47,6 +47,12 @@ def publish_account_change(*, user_id: UUID, resources: list[Resource]) -> None:
     enqueue_call(deliver_account_change, user_id=str(user_id), resources=resources)
 
 
+def redact_notifications(*, user_id: UUID, subject_id: UUID, body: str) -> None:
+    """Replace the body and the link of the notifications about a subject that the user has lost."""
+    notifications = Notification.objects.filter(user_id=user_id, subject_id=subject_id)
+    notifications.update(body=body, subject_id=None)
+
+
 @atomic
 def mark_notification_read(*, user: User, notification_id: UUID) -> None:
     notification = get_object_or_404(user.notifications, id=notification_id)

@@ -11,6 +11,7 @@ from django.utils import timezone
 from curlew.cashback.services import set_purchase_cashback
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_down
+from curlew.ledger.purchase_prices import get_purchase_price
 from curlew.purchases.allocation import IncreaseSource, find_paying_currency, get_allocation
 from curlew.purchases.amounts import CardAmount, get_wallet_currency
 from curlew.purchases.charges import update_charges
@@ -26,6 +27,7 @@ from curlew.purchases.merchants import get_hold_lifetime
 from curlew.purchases.messages import describe_charge_change, describe_credit_changes
 from curlew.purchases.models import IssuerEvent, Purchase
 from curlew.purchases.notifications import send_messages
+from curlew.purchases.price_changes import report_price_change
 from curlew.purchases.records import (
     PurchaseRecords,
     build_purchase,
@@ -118,6 +120,7 @@ def update_purchase(
         return bool(credits)
 
     previous = get_allocation(purchase)
+    previous_price = None if purchase._state.adding else get_purchase_price(purchase.transaction)
     _update_dates(purchase, totals, cause)
     source = _choose_source(records, purchase, totals, cause, approved_currency)
     update_charges(purchase, totals, source)
@@ -125,6 +128,8 @@ def update_purchase(
     purchase.limit_rejected_amount()
     purchase.net_spent_aud = _compute_uncredited_aud(purchase, totals.charged)
     purchase.save()
+    if previous_price and (price := get_purchase_price(purchase.transaction)) != previous_price:
+        report_price_change(price)
     if totals.captured or previous.debited_by_currency:
         set_purchase_cashback(
             transaction=purchase.transaction,

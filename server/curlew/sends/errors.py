@@ -30,6 +30,14 @@ class TooManyPayeesError(ApiError):
     message = "Your payee list is full. Remove a payee to add another."
 
 
+class PayeeNameConflictError(ApiError):
+    code = "payee_name_conflict"
+    status_code = HTTPStatus.CONFLICT
+
+    def __init__(self, saved_name: str) -> None:
+        super().__init__(f"You've already saved this account as “{saved_name}”.")
+
+
 class PayoutNotCancelledError(ApiError):
     code = "payout_not_cancelled"
     message = "The partner has paid this payout or is paying it, so the wallet was not credited."

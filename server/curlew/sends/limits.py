@@ -13,7 +13,12 @@ from curlew.core.money import ZERO, format_money
 from curlew.ledger.models import TransactionState
 from curlew.ledger.selectors import get_wallet
 from curlew.sends.errors import NegativeAudBalanceError
-from curlew.sends.models import MAX_BANK_REFERENCE_LENGTH, MAX_REFERENCE_LENGTH, SendCapEntry
+from curlew.sends.models import (
+    BANK_REFERENCE_CHARACTERS,
+    MAX_BANK_REFERENCE_LENGTH,
+    MAX_REFERENCE_LENGTH,
+    SendCapEntry,
+)
 from curlew.users.guards import require_verified_account
 from curlew.users.models import User
 
@@ -29,6 +34,7 @@ class SendLimits:
     daily_cap_aud: Decimal = DAILY_SEND_CAP_AUD
     max_reference_length: int = MAX_REFERENCE_LENGTH
     max_bank_reference_length: int = MAX_BANK_REFERENCE_LENGTH
+    bank_reference_characters: str = BANK_REFERENCE_CHARACTERS
 
     @property
     def is_aud_negative(self) -> bool:

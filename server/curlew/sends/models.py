@@ -1,3 +1,5 @@
+import string
+
 from django.db import models
 from django.db.models import Q
 
@@ -10,6 +12,8 @@ from curlew.users.models import User
 MAX_ACCOUNT_NAME_LENGTH = 120
 MAX_REFERENCE_LENGTH = 140
 MAX_BANK_REFERENCE_LENGTH = 18
+# The character set of Australia's direct entry system (BECS).
+BANK_REFERENCE_CHARACTERS = f"{string.ascii_letters}{string.digits} +-@:;=^_$?!%&'()*.#/,[]"
 
 
 class PayeeKind(models.TextChoices):
@@ -27,9 +31,7 @@ class Payee(BaseModel):
     last_paid_at = models.DateTimeField(null=True)
 
     # Money goes to `recipient`. `mobile` only records the number that `user` found them by.
-    recipient = models.ForeignKey(
-        User, on_delete=models.CASCADE, null=True, related_name="+", db_index=False
-    )
+    recipient = models.ForeignKey(User, on_delete=models.CASCADE, null=True, related_name="+")
     mobile = models.CharField(max_length=16, blank=True)
 
     bsb = models.CharField("BSB", max_length=6, blank=True)
@@ -60,6 +62,10 @@ class Payee(BaseModel):
     @property
     def is_new(self) -> bool:
         return self.last_paid_at is None
+
+    @property
+    def is_closed(self) -> bool:
+        return self.recipient is not None and not self.recipient.is_active
 
     @property
     def bank_details(self) -> BankDetails:

@@ -9,7 +9,12 @@ from curlew.core.rate_limits import RateLimit
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
-from curlew.sends.errors import RecipientIsSelfError, RecipientNotFoundError, TooManyPayeesError
+from curlew.sends.errors import (
+    PayeeNameConflictError,
+    RecipientIsSelfError,
+    RecipientNotFoundError,
+    TooManyPayeesError,
+)
 from curlew.sends.models import Payee, PayeeKind
 from curlew.sends.selectors import get_payee
 from curlew.users.guards import lock_user, lock_verified_user, require_no_recent_password_reset
@@ -77,15 +82,20 @@ def add_app_payee(*, user: User, mobile: str) -> Payee:
 
 
 @atomic
-def add_bank_payee(*, user: User, bank_details: BankDetails) -> Payee:
-    """Save a bank account as a payee, or rename it if `user` already has it."""
+def add_bank_payee(*, user: User, bank_details: BankDetails, allows_rename: bool = False) -> Payee:
+    """Save a bank account as a payee. Changing the name of a saved one takes `allows_rename`."""
     user = lock_verified_user(user.id)
-    payee, _ = user.payees.update_or_create(
+    payee, _ = user.payees.get_or_create(
         kind=PayeeKind.BANK,
         bsb=bank_details.bsb,
         account_number=bank_details.account_number,
         defaults={"name": bank_details.account_name},
     )
+    if payee.name != bank_details.account_name:
+        if not allows_rename:
+            raise PayeeNameConflictError(payee.name)
+        payee.name = bank_details.account_name
+        payee.save(update_fields=["name"])
     return _save_payee(user, payee)
 
 
@@ -95,3 +105,10 @@ def remove_payee(*, user: User, payee_id: UUID) -> None:
     lock_user(user.id)
     get_payee(user=user, payee_id=payee_id).delete()
     publish_account_change(user_id=user.id, resources=[Resource.PAYEES])
+
+
+def publish_payee_closure(*, recipient: User) -> None:
+    """Tell the devices of each user who lists `recipient` that the payee has closed."""
+    payees = Payee.objects.filter(recipient=recipient).exclude(is_saved=False, last_paid_at=None)
+    for user_id in payees.values_list("user_id", flat=True):
+        publish_account_change(user_id=user_id, resources=[Resource.PAYEES])

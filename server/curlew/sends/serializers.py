@@ -50,6 +50,10 @@ class CreatePayeeSerializer(CamelCaseSerializer):
     name = SingleLineField(required=False, max_length=MAX_ACCOUNT_NAME_LENGTH)
     bsb = BsbField(required=False)
     account_number = AccountNumberField(required=False)
+    allows_rename = serializers.BooleanField(
+        required=False,
+        help_text="Without it, a bank account that is saved under another name gets a 409.",
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         require_fields(attrs, REQUIRED_PAYEE_FIELDS[attrs["kind"]])
@@ -67,6 +71,7 @@ class PayeeSerializer(CamelCaseSerializer):
     account_number = OptionalTextField()
     is_saved = serializers.BooleanField()
     is_new = serializers.BooleanField()
+    is_closed = serializers.BooleanField(help_text="Whether their Curlew account has closed.")
     last_paid_at = serializers.DateTimeField(allow_null=True)
 
     def get_mobile(self, payee: Payee) -> str | None:
@@ -85,6 +90,7 @@ class SendLimitsSerializer(CamelCaseSerializer):
     shortfall_aud = MoneyField()
     max_reference_length = serializers.IntegerField()
     max_bank_reference_length = serializers.IntegerField()
+    bank_reference_characters = serializers.CharField()
 
 
 class FundedPaymentSerializer(StepUpSerializer):

@@ -23,7 +23,12 @@ from curlew.notifications.services import publish_account_change
 from curlew.rates.rate_table import get_indicative_rates
 from curlew.sends.errors import RecipientUnavailableError
 from curlew.sends.limits import require_non_negative_aud, require_remaining_cap
-from curlew.sends.models import MAX_BANK_REFERENCE_LENGTH, Payee, SendCapEntry
+from curlew.sends.models import (
+    BANK_REFERENCE_CHARACTERS,
+    MAX_BANK_REFERENCE_LENGTH,
+    Payee,
+    SendCapEntry,
+)
 from curlew.sends.notifications import notify_money_received
 from curlew.sends.payees import get_or_create_app_payee
 from curlew.sends.payouts import create_bank_payout
@@ -181,6 +186,10 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
         raise InvalidFieldError(
             "reference", f"Banks allow up to {MAX_BANK_REFERENCE_LENGTH} characters."
         )
+    if not set(order.reference).issubset(BANK_REFERENCE_CHARACTERS):
+        raise InvalidFieldError(
+            "reference", "Banks only allow English letters, numbers and simple punctuation."
+        )
 
     sender = lock_verified_user(sender_id)
     require_non_negative_aud(sender)
@@ -193,6 +202,15 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
     return _record_payment(payee, amount_aud, swap, payout.transaction)
 
 
+def announce_payment(payment: Payment) -> None:
+    """Update the sender's devices, and notify a recipient who has an account."""
+    publish_account_change(
+        user_id=payment.debit.user_id, resources=[Resource.LEDGER, Resource.PAYEES]
+    )
+    if payment.credit is not None:
+        notify_money_received(payment.credit)
+
+
 @atomic
 def send_money(*, payee: Payee, order: PaymentOrder) -> Payment:
     """Pay `payee` from a wallet of the user that `payee` belongs to."""
@@ -200,7 +218,5 @@ def send_money(*, payee: Payee, order: PaymentOrder) -> Payment:
         payment = _send_to_bank(payee.user_id, payee.id, order)
     else:
         payment = _send_to_user(payee.user_id, payee.recipient_id, order)
-    publish_account_change(user_id=payee.user_id, resources=[Resource.LEDGER, Resource.PAYEES])
-    if payment.credit is not None:
-        notify_money_received(payment.credit)
+    announce_payment(payment)
     return payment

@@ -55,7 +55,11 @@ class PayeesView(APIView):
         body = parse_input(CreatePayeeSerializer, request.data)
         if body["kind"] == PayeeKind.BANK:
             bank_details = BankDetails(body["name"], body["bsb"], body["account_number"])
-            payee = add_bank_payee(user=request.user, bank_details=bank_details)
+            payee = add_bank_payee(
+                user=request.user,
+                bank_details=bank_details,
+                allows_rename=body.get("allows_rename", False),
+            )
         else:
             payee = add_app_payee(user=request.user, mobile=body["mobile"])
         return Response(PayeeSerializer(payee).data, status=HTTPStatus.CREATED)

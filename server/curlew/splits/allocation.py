@@ -16,6 +16,7 @@ PARTICIPANT_COUNT_MESSAGE = (
 
 class ParticipantInput(TypedDict):
     mobile: str
+    name: NotRequired[str]
     amount: NotRequired[Decimal]
 
 

@@ -4,11 +4,8 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db.transaction import atomic
-from django.shortcuts import get_object_or_404
 
-from curlew.core.errors import InvalidFieldError
 from curlew.core.rate_limits import RateLimit
-from curlew.ledger.models import TransactionKind, TransactionState
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.sends.payees import resolve_mobile
@@ -17,21 +14,13 @@ from curlew.splits.invites import lock_mobiles, send_invites
 from curlew.splits.models import BillSplit, ShareState, SplitMode, SplitShare
 from curlew.splits.notifications import notify_share_requested
 from curlew.splits.selectors import list_invited_shares
+from curlew.splits.source_purchases import validate_source_purchase
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 from curlew.users.selectors import find_recipient_by_mobile
 
-# Limits spam: each split sends its title to other users in a push message.
+# Limits spam: each split and each added person sends its title to other users in a push message.
 SPLIT_CREATION_LIMIT = RateLimit("split_creation", 100, timedelta(days=1))
-
-
-def _validate_source_transaction(owner: User, transaction_id: UUID) -> None:
-    transaction = get_object_or_404(owner.transactions, id=transaction_id)
-    is_charged = transaction.state in (TransactionState.PENDING, TransactionState.SETTLED)
-    if transaction.kind != TransactionKind.CARD_PURCHASE or not is_charged:
-        raise InvalidFieldError(
-            "sourceTransactionId", "You can only split a card purchase that went through."
-        )
 
 
 def _find_participant_id(owner: User, mobile: str) -> UUID | None:
@@ -43,15 +32,34 @@ def _find_participant_id(owner: User, mobile: str) -> UUID | None:
     return payee.recipient_id if payee else None
 
 
-def _build_share(split: BillSplit, sort_index: int, mobile: str, amount: Decimal) -> SplitShare:
-    share = SplitShare(split=split, sort_index=sort_index, participant_mobile=mobile, amount=amount)
+def build_share(
+    split: BillSplit, *, sort_index: int, mobile: str, name: str, base_amount: Decimal
+) -> SplitShare:
+    """Return an unsaved share. The caller has locked the split's owner and `mobile`."""
+    share = SplitShare(
+        split=split,
+        sort_index=sort_index,
+        participant_mobile=mobile,
+        base_amount=base_amount,
+        amount=split.prorate_amount(base_amount),
+    )
     if mobile == split.owner.mobile:
         share.participant = split.owner
         share.is_owner = True
         share.state = ShareState.PAID
     else:
         share.participant_id = _find_participant_id(split.owner, mobile)
+        share.invitee_name = "" if share.has_account else name
     return share
+
+
+def request_shares(shares: Sequence[SplitShare]) -> None:
+    """Save the new `shares`, and send each participant a notification or an invite."""
+    SplitShare.objects.bulk_create(shares)
+    for share in shares:
+        if not share.is_owner:
+            notify_share_requested(share)
+    send_invites(share for share in shares if not share.has_account)
 
 
 @atomic
@@ -69,7 +77,9 @@ def create_split(
     owner = lock_verified_user(owner.id)
     SPLIT_CREATION_LIMIT.record_attempt(owner.id)
     if source_transaction_id is not None:
-        _validate_source_transaction(owner, source_transaction_id)
+        validate_source_purchase(
+            owner=owner, transaction_id=source_transaction_id, total=total, currency=currency
+        )
 
     if mode == SplitMode.CUSTOM:
         amounts_by_mobile = allocate_custom_shares(
@@ -88,13 +98,18 @@ def create_split(
         mode=mode,
         source_transaction_id=source_transaction_id,
     )
-    shares = SplitShare.objects.bulk_create(
-        _build_share(split, index, mobile, amount)
-        for index, (mobile, amount) in enumerate(amounts_by_mobile.items())
+    names_by_mobile = {entry["mobile"]: entry.get("name", "") for entry in participants}
+    request_shares(
+        [
+            build_share(
+                split,
+                sort_index=index,
+                mobile=mobile,
+                name=names_by_mobile[mobile],
+                base_amount=amount,
+            )
+            for index, (mobile, amount) in enumerate(amounts_by_mobile.items())
+        ]
     )
-    for share in shares:
-        if not share.is_owner:
-            notify_share_requested(share)
-    send_invites(share for share in shares if share.participant_id is None)
     publish_account_change(user_id=owner.id, resources=[Resource.SPLITS])
     return split

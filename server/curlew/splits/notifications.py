@@ -2,8 +2,9 @@ from uuid import UUID
 
 from curlew.core.money import format_money
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
-from curlew.notifications.services import notify_user, publish_account_change
-from curlew.splits.models import BillSplit, SplitShare
+from curlew.notifications.services import notify_user, publish_account_change, redact_notifications
+from curlew.splits.invites import send_amount_change_text, send_cancellation_text
+from curlew.splits.models import BillSplit, ShareState, SplitShare
 from curlew.users.models import User
 
 
@@ -11,20 +12,20 @@ def _format_share_amount(share: SplitShare) -> str:
     return format_money(share.amount, share.split.currency)
 
 
-def _notify_about_split(user_id: UUID, split: BillSplit, *, title: str, body: str) -> None:
+def _notify_about_split(user_id: UUID, split_id: UUID | None, *, title: str, body: str) -> None:
     notify_user(
         user_id=user_id,
         category=NotificationCategory.SPLITS,
         title=title,
         body=body,
         subject_type=SubjectType.SPLIT,
-        subject_id=split.id,
+        subject_id=split_id,
     )
 
 
 def _notify_participant(share: SplitShare, *, title: str, body: str) -> None:
     if share.participant_id is not None:
-        _notify_about_split(share.participant_id, share.split, title=title, body=body)
+        _notify_about_split(share.participant_id, share.split_id, title=title, body=body)
 
 
 def notify_share_requested(share: SplitShare) -> None:
@@ -43,18 +44,62 @@ def notify_share_reminder(share: SplitShare) -> None:
     )
 
 
-def notify_share_cancelled(share: SplitShare) -> None:
+def notify_share_cancelled(share: SplitShare, *, title: str) -> None:
+    """Tell the participant, and remove the split's details from their inbox."""
+    send_cancellation_text(share)
+    if share.participant_id is None:
+        return
+    redact_notifications(
+        user_id=share.participant_id, subject_id=share.split_id, body="This request was cancelled."
+    )
+    body = f"You no longer owe {share.split.owner.public_name} {_format_share_amount(share)}."
+    _notify_about_split(share.participant_id, None, title=title, body=body)
+
+
+def notify_share_amount_changed(share: SplitShare, *, title: str) -> None:
+    split = share.split
+    body = f"Your share is now {format_money(share.current_amount, split.currency)}."
+    if share.repayment_due:
+        amount_text = format_money(share.repayment_due, split.currency)
+        body += f" We've asked {split.owner.public_name} to pay you back {amount_text}."
+    _notify_participant(share, title=title, body=body)
+    if share.state == ShareState.REQUESTED:
+        send_amount_change_text(share)
+
+
+def notify_total_changed(split: BillSplit, *, title: str) -> None:
+    body = f"The bill that you split is now {format_money(split.total, split.currency)}."
+    if split.repayment_due:
+        amount_text = format_money(split.repayment_due, split.currency)
+        body += f" Pay back {amount_text} to those who already paid."
+    if split.unassigned_amount:
+        body += (
+            f" No one is being asked for {format_money(split.unassigned_amount, split.currency)}."
+        )
+    _notify_about_split(split.owner_id, split.id, title=title, body=body)
+
+
+def notify_share_marked_paid(share: SplitShare) -> None:
     _notify_participant(
         share,
-        title=f"{share.split.owner.public_name} cancelled a request",
+        title=f"{share.split.owner.public_name} marked your share as paid",
         body=f"You no longer owe {_format_share_amount(share)} for {share.split.title}.",
+    )
+
+
+def notify_share_marked_repaid(share: SplitShare) -> None:
+    amount_text = format_money(share.repayment_due, share.split.currency)
+    _notify_participant(
+        share,
+        title=f"{share.split.owner.public_name} says they paid you back",
+        body=f"{amount_text} for {share.split.title}, outside Curlew.",
     )
 
 
 def notify_share_paid(share: SplitShare, participant: User) -> None:
     _notify_about_split(
         share.split.owner_id,
-        share.split,
+        share.split_id,
         title=f"{participant.public_name} paid their share",
         body=f"{_format_share_amount(share)} for {share.split.title} is in your wallet.",
     )
@@ -63,7 +108,7 @@ def notify_share_paid(share: SplitShare, participant: User) -> None:
 def notify_share_declined(share: SplitShare, participant: User) -> None:
     _notify_about_split(
         share.split.owner_id,
-        share.split,
+        share.split_id,
         title=f"{participant.public_name} declined your request",
         body=f"Their share of {share.split.title} was {_format_share_amount(share)}.",
     )

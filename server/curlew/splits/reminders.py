@@ -9,8 +9,9 @@ from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.splits.errors import ReminderTooSoonError
 from curlew.splits.invites import send_invites
+from curlew.splits.models import ShareState
 from curlew.splits.notifications import notify_share_reminder
-from curlew.splits.services import lock_open_split, lock_requested_share
+from curlew.splits.services import lock_open_split, lock_share
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 
@@ -26,7 +27,7 @@ def remind_participants(*, owner: User, split_id: UUID, share_id: UUID | None = 
     if share_id is None:
         shares = list(split.shares.all())
     else:
-        shares = [lock_requested_share(get_object_or_404(split.shares, id=share_id))]
+        shares = [lock_share(get_object_or_404(split.shares, id=share_id), ShareState.REQUESTED)]
     due_shares = [share for share in shares if share.can_remind]
     if not due_shares:
         raise ReminderTooSoonError

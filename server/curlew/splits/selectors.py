@@ -6,7 +6,7 @@ from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet, Sum
 from django.shortcuts import get_object_or_404
 
 from curlew.sends.models import Payee
-from curlew.splits.models import BillSplit, ShareState, SplitShare, SplitState
+from curlew.splits.models import ACTIVE_SHARE_FILTER, BillSplit, ShareState, SplitShare, SplitState
 from curlew.users.models import User
 
 SUMMARY_REQUEST_COUNT = 3
@@ -48,9 +48,14 @@ def _select_splits(viewer: User) -> QuerySet[BillSplit]:
 
 
 def get_split(*, user: User, split_id: UUID) -> BillSplit:
-    """Return a split that `user` owns or has a share in."""
-    has_share = Exists(user.split_shares.filter(split=OuterRef("id")))
+    """Return a split that `user` owns, or has a share in that is not cancelled."""
+    has_share = Exists(list_share_requests(user=user).filter(split=OuterRef("id")))
     return get_object_or_404(_select_splits(user), Q(owner=user) | Q(has_share), id=split_id)
+
+
+def get_owned_share(*, owner: User, share_id: UUID) -> SplitShare:
+    """Return a share in one of the splits of `owner`."""
+    return get_object_or_404(SplitShare, id=share_id, split__owner=owner)
 
 
 def list_owned_splits(*, user: User, state: SplitState | None = None) -> QuerySet[BillSplit]:
@@ -59,9 +64,18 @@ def list_owned_splits(*, user: User, state: SplitState | None = None) -> QuerySe
 
 
 def list_share_requests(*, user: User, state: ShareState | None = None) -> QuerySet[SplitShare]:
-    """Return the shares of `user` in other users' splits."""
-    shares = user.split_shares.filter(is_owner=False).select_related("split__owner")
+    """Return the shares of `user` in other users' splits. Cancelling a share ends its access."""
+    shares = user.split_shares.filter(is_owner=False).exclude(state=ShareState.CANCELLED)
+    shares = shares.select_related("split__owner")
     return shares.filter(state=state) if state else shares
+
+
+def find_active_split_id(*, transaction_id: UUID) -> UUID | None:
+    """Return the split of a purchase in which another person has been asked to pay, or has paid."""
+    shares = SplitShare.objects.filter(
+        ACTIVE_SHARE_FILTER, is_owner=False, split__source_transaction_id=transaction_id
+    )
+    return shares.order_by("-created_at").values_list("split_id", flat=True).first()
 
 
 def list_invited_shares(*, mobile: str) -> QuerySet[SplitShare]:
@@ -69,6 +83,12 @@ def list_invited_shares(*, mobile: str) -> QuerySet[SplitShare]:
     return SplitShare.objects.filter(
         participant=None, participant_mobile=mobile, state=ShareState.REQUESTED
     )
+
+
+def find_invited_share(*, token: str) -> SplitShare | None:
+    """Return the share whose invite has `token`, while it is requested."""
+    shares = SplitShare.objects.filter(invite_token=token, state=ShareState.REQUESTED)
+    return shares.select_related("split__owner").first()
 
 
 def _sum_by_currency(shares: QuerySet[SplitShare]) -> list[OutstandingTotal]:

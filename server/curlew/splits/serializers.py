@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.errors import InvalidFieldError
@@ -18,6 +19,7 @@ from curlew.core.serializers import CamelCaseSerializer
 from curlew.sends.serializers import FundedPaymentSerializer, PaymentSerializer
 from curlew.splits.allocation import PARTICIPANT_COUNT_MESSAGE
 from curlew.splits.models import (
+    MAX_NAME_LENGTH,
     MAX_TITLE_LENGTH,
     BillSplit,
     ShareState,
@@ -33,9 +35,26 @@ MAX_PARTICIPANT_ENTRY_COUNT = 100
 UNMASKED_DIGIT_COUNT = 3
 
 
-class SplitParticipantSerializer(CamelCaseSerializer):
+class SplitPersonSerializer(CamelCaseSerializer):
     mobile = MobileField()
+    name = SingleLineField(
+        required=False,
+        allow_blank=True,
+        max_length=MAX_NAME_LENGTH,
+        help_text="Shown in the split until the number has an account.",
+    )
+
+
+class SplitParticipantSerializer(SplitPersonSerializer):
     amount = AmountField(required=False)
+
+
+class AddParticipantSerializer(SplitParticipantSerializer):
+    """`amount` comes out of the split's `unassignedAmount`, then out of the owner's share.
+
+    An equal split needs no `amount`: the person takes over a declined or cancelled share, or the
+    total is divided again.
+    """
 
 
 class CreateSplitSerializer(CamelCaseSerializer):
@@ -80,14 +99,22 @@ class SplitShareSerializer(ViewerSerializer):
     id = serializers.UUIDField()
     split_id = serializers.UUIDField()
     name = serializers.CharField(
-        source="participant_name", allow_null=True, help_text="Null until they have an account."
+        source="participant_name",
+        allow_null=True,
+        help_text="Null for an invitee who was not named.",
     )
+    has_account = serializers.BooleanField()
     participant_mobile = serializers.SerializerMethodField()
     mobile_last_digits = serializers.SerializerMethodField()
     is_mine = serializers.SerializerMethodField()
     is_owner = serializers.BooleanField()
     amount = MoneyField("split.currency")
     state = serializers.ChoiceField(ShareState.choices)
+    is_paid_in_cash = serializers.BooleanField()
+    repayment_due = MoneyField(
+        "split.currency", help_text="What the owner owes back, since the share fell after payment."
+    )
+    repaid_amount = MoneyField("split.currency")
     paid_txn_id = serializers.SerializerMethodField()
     invited_at = serializers.DateTimeField(allow_null=True)
     can_remind = serializers.SerializerMethodField()
@@ -129,12 +156,15 @@ class SplitSerializer(ViewerSerializer):
     )
     currency = WalletCurrencyField()
     total = MoneyField("currency")
+    refunded_amount = MoneyField("currency", help_text="How far `total` fell with its purchase.")
     paid_amount = MoneyField("currency")
     outstanding_amount = MoneyField("currency")
+    unassigned_amount = MoneyField("currency", help_text="Left by declined and cancelled shares.")
+    repayment_due = MoneyField("currency")
     mode = serializers.ChoiceField(SplitMode.choices)
     state = serializers.ChoiceField(SplitState.choices)
     source_transaction_id = serializers.SerializerMethodField()
-    shares = SplitShareSerializer(many=True)
+    shares = serializers.SerializerMethodField()
     created_at = serializers.DateTimeField()
 
     def get_is_mine(self, split: BillSplit) -> bool:
@@ -142,6 +172,13 @@ class SplitSerializer(ViewerSerializer):
 
     def get_source_transaction_id(self, split: BillSplit) -> UUID | None:
         return split.source_transaction_id if self.get_is_mine(split) else None
+
+    @extend_schema_field(SplitShareSerializer(many=True))
+    def get_shares(self, split: BillSplit) -> Any:
+        shares = list(split.shares.all())
+        if not self.get_is_mine(split):
+            shares = [share for share in shares if share.state != ShareState.CANCELLED]
+        return SplitShareSerializer(shares, many=True, context=self.context).data
 
 
 class ListSplitsSerializer(PageQuerySerializer):
@@ -194,6 +231,7 @@ class SplitLimitsSerializer(CamelCaseSerializer):
     min_participant_count = serializers.IntegerField()
     max_participant_count = serializers.IntegerField()
     max_title_length = serializers.IntegerField()
+    max_name_length = serializers.IntegerField()
 
 
 class RemindParticipantsSerializer(CamelCaseSerializer):
@@ -208,7 +246,10 @@ class ReminderResultSerializer(CamelCaseSerializer):
 
 
 class PayShareSerializer(FundedPaymentSerializer):
-    """Pays the share's current amount."""
+    expected_amount = AmountField(
+        required=False,
+        help_text="The amount that the user reviewed. If it has changed, nothing is paid.",
+    )
 
 
 class SharePaymentSerializer(CamelCaseSerializer):

@@ -13,9 +13,16 @@ from curlew.idempotency.money_actions import (
     MoneyActionView,
     respond_idempotently,
 )
+from curlew.sends.serializers import PaymentSerializer
 from curlew.splits.creation import create_split
-from curlew.splits.models import MAX_PARTICIPANT_COUNT, MAX_TITLE_LENGTH, MIN_PARTICIPANT_COUNT
-from curlew.splits.payments import pay_share
+from curlew.splits.models import (
+    MAX_NAME_LENGTH,
+    MAX_PARTICIPANT_COUNT,
+    MAX_TITLE_LENGTH,
+    MIN_PARTICIPANT_COUNT,
+)
+from curlew.splits.participants import add_participant, mark_share_paid, replace_participant
+from curlew.splits.payments import mark_share_repaid, pay_share, repay_share
 from curlew.splits.reminders import remind_participants
 from curlew.splits.selectors import (
     get_split,
@@ -25,6 +32,7 @@ from curlew.splits.selectors import (
     list_share_requests,
 )
 from curlew.splits.serializers import (
+    AddParticipantSerializer,
     CreateSplitSerializer,
     ListShareRequestsSerializer,
     ListSplitsSerializer,
@@ -36,6 +44,7 @@ from curlew.splits.serializers import (
     ShareRequestPageSerializer,
     SplitLimitsSerializer,
     SplitPageSerializer,
+    SplitPersonSerializer,
     SplitSerializer,
     SplitSummarySerializer,
 )
@@ -95,6 +104,7 @@ class SplitLimitsView(APIView):
             "min_participant_count": MIN_PARTICIPANT_COUNT,
             "max_participant_count": MAX_PARTICIPANT_COUNT,
             "max_title_length": MAX_TITLE_LENGTH,
+            "max_name_length": MAX_NAME_LENGTH,
         }
         return Response(SplitLimitsSerializer(limits).data)
 
@@ -158,6 +168,7 @@ class PayShareView(MoneyActionView):
                 share_id=id,
                 quote_id=body.get("quote_id"),
                 is_stepped_up=action.is_stepped_up,
+                expected_amount=body.get("expected_amount"),
             )
             return SharePaymentSerializer(share_payment).data
 
@@ -175,4 +186,63 @@ class CancelShareView(APIView):
     @extend_schema(operation_id="cancelShare", request=None, responses=SplitSerializer)
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         share = cancel_share(owner=request.user, share_id=id)
+        return Response(_serialize_split(request.user, share.split_id))
+
+
+class AddParticipantView(APIView):
+    @extend_schema(
+        operation_id="addParticipant", request=AddParticipantSerializer, responses=SplitSerializer
+    )
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        body = parse_input(AddParticipantSerializer, request.data)
+        add_participant(owner=request.user, split_id=id, **body)
+        return Response(_serialize_split(request.user, id))
+
+
+class ReplaceParticipantView(APIView):
+    @extend_schema(
+        operation_id="replaceParticipant", request=SplitPersonSerializer, responses=SplitSerializer
+    )
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Cancels a requested or declined share, and requests its amount from another person."""
+        body = parse_input(SplitPersonSerializer, request.data)
+        share = replace_participant(owner=request.user, share_id=id, **body)
+        return Response(_serialize_split(request.user, share.split_id))
+
+
+class MarkSharePaidView(APIView):
+    @extend_schema(operation_id="markSharePaid", request=None, responses=SplitSerializer)
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        share = mark_share_paid(owner=request.user, share_id=id)
+        return Response(_serialize_split(request.user, share.split_id))
+
+
+class RepayShareView(APIView):
+    @extend_schema(
+        operation_id="repayShare",
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
+        request=PayShareSerializer,
+        responses={201: PaymentSerializer},
+    )
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Sends a share's `repaymentDue` from the split's owner to its participant."""
+        body = parse_input(PayShareSerializer, request.data)
+
+        def perform_repayment(action: MoneyAction) -> dict[str, Any]:
+            payment = repay_share(
+                owner=request.user,
+                share_id=id,
+                quote_id=body.get("quote_id"),
+                is_stepped_up=action.is_stepped_up,
+                expected_amount=body.get("expected_amount"),
+            )
+            return PaymentSerializer(payment).data
+
+        return respond_idempotently(request, body, perform_repayment)
+
+
+class MarkShareRepaidView(APIView):
+    @extend_schema(operation_id="markShareRepaid", request=None, responses=SplitSerializer)
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        share = mark_share_repaid(owner=request.user, share_id=id)
         return Response(_serialize_split(request.user, share.split_id))

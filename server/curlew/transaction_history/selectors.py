@@ -6,7 +6,7 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from curlew.ledger.models import Transaction
-from curlew.splits.models import SplitState
+from curlew.splits.selectors import find_active_split_id
 from curlew.transaction_history.search import filter_by_search
 from curlew.users.models import User
 
@@ -62,10 +62,9 @@ def get_transaction(*, user: User, transaction_id: UUID) -> Transaction:
 
 
 def find_split_id(transaction: Transaction) -> UUID | None:
-    """Return the split that `transaction` paid a share of, or its latest uncancelled split."""
+    """Return the split that `transaction` paid a share of, or the one that shares it."""
     if hasattr(transaction, "paid_share"):
         return transaction.paid_share.split_id
     if hasattr(transaction, "received_share"):
         return transaction.received_share.split_id
-    splits = transaction.splits.exclude(state=SplitState.CANCELLED)
-    return splits.order_by("-created_at").values_list("id", flat=True).first()
+    return find_active_split_id(transaction_id=transaction.id)

@@ -18,6 +18,7 @@ from curlew.purchases.declines import predict_retry
 from curlew.purchases.models import CreditKind, DeclineReason, PaymentChannel, Purchase
 from curlew.purchases.selectors import compute_dispute_credit, list_timeline_steps
 from curlew.purchases.timeline import StepType
+from curlew.sends.serializers import BankDetailsSerializer
 from curlew.transaction_history.selectors import find_split_id
 
 MAX_SEARCH_LENGTH = 100
@@ -223,6 +224,7 @@ class TransactionDetailSerializer(TransactionSerializer):
         help_text="On a refund row: its source or, if it is not settled, what it waits for.",
     )
     split_id = serializers.SerializerMethodField()
+    bank_details = BankDetailsSerializer(source="bank_payout.bank_details", allow_null=True)
     payout_return_reason = serializers.CharField(
         source="bank_payout.return_reason",
         allow_null=True,

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from curlew.cards.models import CardState
 from curlew.idempotency.models import IdempotencyRecord
+from curlew.splits.tests.helpers import create_overpaid_share
 from curlew.students.tests.helpers import create_pending_id, get_date_after
 from curlew.support.tests.helpers import create_case_with_attachment
 from curlew.users.models import SignUpStep
@@ -39,6 +40,7 @@ LICENCE = {
 }
 PAIR = {"fromCurrency": "AUD", "toCurrency": "EUR"}
 RATE_TARGET = PAIR | {"targetRate": "0.62", "sellAmount": "10"}
+SPLIT_PERSON = {"mobile": "+61491570737", "name": "Priya"}
 SPLIT = {
     "title": "Dinner",
     "total": "30",
@@ -99,6 +101,10 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "payees": lambda account: account.user.payees.get().id,
     "payment-approvals": lambda account: account.create_payment_approval().id,
     "rate-targets": lambda account: account.post_request("/rate-targets", RATE_TARGET)["id"],
+    "markSharePaid": lambda account: account.requested_share.id,
+    "markShareRepaid": lambda account: create_overpaid_share(account.api, OTHER_USER_MOBILE)["id"],
+    "repayShare": lambda account: create_overpaid_share(account.api, OTHER_USER_MOBILE)["id"],
+    "replaceParticipant": lambda account: account.requested_share.id,
     "split-shares": lambda account: account.owed_share.id,
     "splits": lambda account: account.requested_share.split_id,
     "student-id": lambda account: create_pending_id(account.api).id,
@@ -127,6 +133,9 @@ FIXED_FIELDS: dict[str, dict] = {
     "createSplit": SPLIT,
     "createSupportCase": {"topic": "card", "text": "An ATM kept my card."},
     "createSupportMessage": {"text": "Any news?"},
+    "addParticipant": SPLIT_PERSON,
+    "repayShare": PROOF,
+    "replaceParticipant": SPLIT_PERSON,
     "getRateHistory": PAIR | {"days": 30},
     "issueEmergencyCode": PROOF,
     "lookUpRecipient": {"mobile": OTHER_USER_MOBILE},

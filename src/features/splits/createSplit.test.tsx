@@ -41,6 +41,7 @@ test("no one can be added beyond the server's limit", async () => {
       minParticipantCount: 2,
       maxParticipantCount: 2,
       maxTitleLength: 80,
+      maxNameLength: 60,
     }))
   );
   await startSplitWithOneContact(api);

@@ -38,7 +38,8 @@ def test_payout_is_found_by_the_email_of_its_user(api, user):
 
 
 def test_reference_is_shown_as_text(api):
-    payout = create_payout(api, reference="<b>x</b>")
+    payout = create_payout(api)
+    BankPayout.objects.update(reference="<b>x</b>")
 
     assert "&lt;b&gt;x&lt;/b&gt;" in fetch_record_page(payout)
 

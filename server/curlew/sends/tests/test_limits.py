@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from curlew.sends.models import BANK_REFERENCE_CHARACTERS
 from curlew.sends.tests.helpers import (
     add_bank_payee,
     get_remaining_cap,
@@ -28,6 +29,7 @@ def test_limits_start_at_the_whole_cap(api, clock):
         "shortfallAUD": "0.00",
         "maxReferenceLength": 140,
         "maxBankReferenceLength": 18,
+        "bankReferenceCharacters": BANK_REFERENCE_CHARACTERS,
     }
 
 

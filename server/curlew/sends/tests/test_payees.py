@@ -56,11 +56,32 @@ def test_account_name_is_kept_whole(api, name):
     assert add_bank_payee(api, name=name).json()["name"] == name
 
 
-def test_adding_a_bank_account_again_renames_it(api):
+def test_bank_account_saved_under_another_name_is_a_conflict(api):
     add_bank_payee(api, name="Mum")
-    add_bank_payee(api, name="Lan Tran")
+
+    assert add_bank_payee(api, name="Lan Tran").json() == {
+        "code": "payee_name_conflict",
+        "message": "You've already saved this account as “Mum”.",
+    }
+
+
+def test_bank_account_is_renamed_on_request(api):
+    add_bank_payee(api, name="Mum")
+    add_bank_payee(api, name="Lan Tran", allowsRename=True)
 
     assert list_names(api) == ["Lan Tran"]
+
+
+def test_bank_account_saved_again_under_its_name_is_the_same_payee(api):
+    assert add_bank_payee(api).json() == add_bank_payee(api).json()
+
+
+def test_saved_payee_is_marked_once_their_account_closes(api, other_user):
+    add_app_payee(api, other_user.mobile)
+
+    update_record(other_user, closed_at=timezone.now())
+
+    assert api.get("/api/v1/payees").json()[0]["isClosed"]
 
 
 def test_payee_above_the_maximum_count_is_rejected(api, monkeypatch):

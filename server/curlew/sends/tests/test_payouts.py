@@ -231,3 +231,12 @@ def test_submission_that_arrives_after_a_cancellation_is_not_paid(api, user, mon
 
     assert PartnerRecord.objects.get(collection=COLLECTION).fields["state"] == "returned"
     assert get_balance(user) == 100
+
+
+@pytest.mark.parametrize("reference", ["Rent 🏠", "Café", "家賃", "<b>x</b>"])
+def test_reference_with_a_character_that_banks_drop_is_rejected(api, reference):
+    assert list(send_40_to_bank(api, reference=reference).json()["fieldErrors"]) == ["reference"]
+
+
+def test_reference_can_have_simple_punctuation(api):
+    assert send_40_to_bank(api, reference="Mia's inv. #4/27").status_code == 201

@@ -32,6 +32,7 @@ def test_response_is_a_receipt(api, user, other_user):
         "amount": "12.50",
         "fee": "0.00",
         "newBalance": "87.50",
+        "swap": None,
         "reference": "Taxi",
         "createdAt": timezone.localtime(debit.created_at).isoformat(),
     }

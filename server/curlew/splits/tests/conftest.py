@@ -1,7 +1,9 @@
 import pytest
 
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE
-from curlew.splits.tests.helpers import create_equal_split
+from curlew.splits.tests.helpers import create_equal_split, pay_share
+from dev.testing.factories import fund_wallet
+from dev.testing.purchases import PurchaseSimulator
 
 
 @pytest.fixture
@@ -19,3 +21,19 @@ def share(split):
 @pytest.fixture
 def invited_share(split):
     return split["shares"][2]
+
+
+@pytest.fixture
+def paid_share(other_api, other_user, share):
+    fund_wallet(other_user, "30")
+    pay_share(other_api, share)
+    return share
+
+
+@pytest.fixture
+def purchase(user, card):
+    """An authorization of AUD 90, which leaves `user` with AUD 110."""
+    fund_wallet(user, "200")
+    simulator = PurchaseSimulator(card)
+    simulator.send_event("authorization", "90")
+    return simulator

@@ -15,6 +15,11 @@ def create_custom_split(api, total, mobile_amount_pairs, **fields):
     return create_equal_split(api, total, [], mode="custom", participants=participants, **fields)
 
 
+def split_purchase(api, purchase, total, mobiles, **fields):
+    transaction_id = str(purchase.get_record().transaction_id)
+    return create_equal_split(api, total, mobiles, sourceTransactionId=transaction_id, **fields)
+
+
 def get_split(api, split):
     return api.get(f"/api/v1/splits/{split['id']}").json()
 
@@ -37,12 +42,40 @@ def cancel_share(api, share):
     return api.post(f"/api/v1/split-shares/{share['id']}/cancel")
 
 
+def add_participant(api, split, mobile, **body):
+    return api.post(f"/api/v1/splits/{split['id']}/shares", {"mobile": mobile, **body})
+
+
+def replace_participant(api, share, mobile, **body):
+    return api.post(f"/api/v1/split-shares/{share['id']}/replace", {"mobile": mobile, **body})
+
+
+def mark_share_paid(api, share):
+    return api.post(f"/api/v1/split-shares/{share['id']}/mark-paid")
+
+
+def repay_share(api, share, **body):
+    body["stepUpProof"] = STEP_UP_PROOF
+    return api.post_money_action(f"/api/v1/split-shares/{share['id']}/repay", body)
+
+
+def mark_share_repaid(api, share):
+    return api.post(f"/api/v1/split-shares/{share['id']}/mark-repaid")
+
+
 def cancel_split(api, split):
     return api.post(f"/api/v1/splits/{split['id']}/cancel")
 
 
 def remind_participants(api, split, **body):
     return api.post(f"/api/v1/splits/{split['id']}/remind", body)
+
+
+def create_overpaid_share(api, mobile):
+    """Return a share of `mobile` that was paid, and then fell by AUD 30."""
+    split = create_equal_split(api, "180", [mobile]).json()
+    mark_share_paid(api, split["shares"][1])
+    return add_participant(api, split, "+61491570313").json()["shares"][1]
 
 
 def build_unregistered_mobiles(count):

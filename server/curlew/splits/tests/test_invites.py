@@ -9,6 +9,7 @@ from curlew.splits.invites import (
 from curlew.splits.services import attach_invited_shares
 from curlew.splits.tests.helpers import (
     cancel_share,
+    cancel_split,
     create_equal_split,
     get_split,
     list_share_values,
@@ -20,11 +21,64 @@ from dev.testing.rate_limits import consume_attempts
 from dev.testing.records import list_notification_titles
 
 
+def get_invite_url():
+    return list_sms_texts(UNREGISTERED_MOBILE)[0].split()[-1]
+
+
 def test_invite_names_the_owner_and_the_amount_but_not_the_title(split):
     assert list_sms_texts(UNREGISTERED_MOBILE) == [
         "Mia T. split a bill with you on Curlew. Your share is AUD 30.00. "
-        "To see it, get the Curlew app and confirm this number."
+        f"See it and pay: {get_invite_url()}"
     ]
+
+
+def test_invite_link_shows_the_share_without_sign_in(client, split):
+    assert "AUD 30.00" in client.get(get_invite_url()).text
+
+
+def test_invite_page_shows_the_title_as_text(api, client):
+    create_equal_split(api, "90", [UNREGISTERED_MOBILE], title="<b>x</b>")
+
+    assert "&lt;b&gt;x&lt;/b&gt;" in client.get(get_invite_url()).text
+
+
+def test_invite_link_survives_a_reminder(api, client, split):
+    remind_participants(api, split)
+
+    assert client.get(get_invite_url()).status_code == 200
+
+
+def test_invite_link_ends_with_the_request(api, client, invited_share):
+    cancel_share(api, invited_share)
+
+    assert client.get(get_invite_url()).status_code == 404
+
+
+def test_invitee_gets_a_text_about_a_cancellation(api, split):
+    cancel_split(api, split)
+
+    assert list_sms_texts(UNREGISTERED_MOBILE)[1:] == [
+        "The Curlew request from Mia T. for AUD 30.00 was cancelled. There's nothing to pay."
+    ]
+
+
+def test_cancellation_sends_no_text_if_the_invite_was_not_sent(api, user):
+    consume_attempts(INVITES_PER_OWNER_LIMIT, user.id)
+
+    cancel_split(api, create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json())
+
+    assert list_sms_texts(UNREGISTERED_MOBILE) == []
+
+
+def test_owners_name_for_a_participant_shows_only_while_they_have_no_account(api, other_user):
+    participants = [
+        {"mobile": UNREGISTERED_MOBILE, "name": "Nguyễn Thị Mai"},
+        {"mobile": other_user.mobile, "name": "Jacko"},
+    ]
+
+    split = create_equal_split(api, "90", [], participants=participants).json()
+
+    assert list_share_values(split, "name") == ["Nguyễn Thị Mai", "Jack O."]
 
 
 def test_participant_with_an_account_gets_no_invite(split, other_user):

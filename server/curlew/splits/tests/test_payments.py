@@ -2,7 +2,7 @@ import pytest
 from django.utils import timezone
 
 from curlew.sends.tests.helpers import get_remaining_cap, overdraw_aud_wallet, post_send
-from curlew.splits.tests.helpers import cancel_share, get_split, pay_share
+from curlew.splits.tests.helpers import cancel_share, create_equal_split, get_split, pay_share
 from curlew.swaps.tests.helpers import confirm_swap, request_quote
 from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.records import list_notification_titles, update_record
@@ -111,6 +111,15 @@ def test_payment_through_a_quote_debits_only_the_other_wallet(user, other_api, o
     assert get_balance(user) == 30
 
 
+def test_only_the_shortfall_is_swapped(api, other_api, other_user):
+    fund_wallet(other_user, "4000", "JPY")
+    share = create_equal_split(api, "9000", [other_user.mobile], currency="JPY").json()["shares"][1]
+
+    pay_share(other_api, share, quoteId=create_buy_quote(other_api, "500", "AUD", "JPY")["id"])
+
+    assert (get_balance(other_user, "JPY"), get_balance(other_user)) == (0, 95)
+
+
 def test_receipt_includes_the_swap(other_api, share):
     swap = pay_share(other_api, share, quoteId=create_buy_quote(other_api)["id"]).json()["swap"]
 
@@ -131,7 +140,7 @@ def test_quote_can_be_resent_with_step_up_proof(other_api, share):
 
 
 @pytest.mark.parametrize("terms", [{"buy_amount": "29.99"}, {"to_currency": "USD"}])
-def test_quote_must_buy_exactly_the_share(other_api, share, terms):
+def test_quote_must_buy_the_shortfall_or_the_whole_share(other_api, share, terms):
     response = pay_share(other_api, share, quoteId=create_buy_quote(other_api, **terms)["id"])
 
     assert list(response.json()["fieldErrors"]) == ["quoteId"]

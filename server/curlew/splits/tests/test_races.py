@@ -17,6 +17,8 @@ from curlew.splits.tests.helpers import (
     get_split,
     pay_share,
     remind_participants,
+    repay_share,
+    split_purchase,
 )
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import START_TIMEOUT_SECONDS, run_concurrently
@@ -85,6 +87,41 @@ def test_concurrent_payments_of_one_share_debit_once(other_api, other_user, shar
     run_concurrently([partial(pay_share, other_api, share)] * 5)
 
     assert get_balance(other_user) == 270
+
+
+def test_concurrent_splits_of_one_purchase_create_one(api, other_user, purchase):
+    responses = run_concurrently(
+        [partial(split_purchase, api, purchase, "90", [other_user.mobile])] * 4
+    )
+
+    assert Counter(response.status_code for response in responses) == {201: 1, 409: 3}
+
+
+def test_refund_during_a_payment_makes_the_payment_due_back(
+    api, other_api, other_user, purchase, monkeypatch
+):
+    fund_wallet(other_user, "45")
+    split = split_purchase(api, purchase, "90", [other_user.mobile]).json()
+
+    run_interleaved(
+        monkeypatch,
+        (payments, "pay_user"),
+        first=partial(pay_share, other_api, split["shares"][1]),
+        second=partial(purchase.send_event, "reversal", "90"),
+    )
+
+    assert get_split(api, split)["repaymentDue"] == "45.00"
+
+
+def test_concurrent_repayments_of_one_share_pay_once(api, other_api, other_user, purchase):
+    fund_wallet(other_user, "45")
+    share = split_purchase(api, purchase, "90", [other_user.mobile]).json()["shares"][1]
+    pay_share(other_api, share)
+    purchase.send_event("reversal", "90")
+
+    run_concurrently([partial(repay_share, api, share)] * 4)
+
+    assert get_balance(other_user) == 45
 
 
 def test_cap_is_enforced_under_concurrent_sends_and_share_payments(api, user):

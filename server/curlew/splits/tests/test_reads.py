@@ -109,6 +109,7 @@ def test_limits_are_reported(api):
         "minParticipantCount": 2,
         "maxParticipantCount": 20,
         "maxTitleLength": 80,
+        "maxNameLength": 60,
     }
 
 

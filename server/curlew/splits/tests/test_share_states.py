@@ -1,5 +1,3 @@
-import pytest
-
 from curlew.splits.services import withdraw_from_open_splits
 from curlew.splits.tests.helpers import (
     cancel_share,
@@ -7,17 +5,8 @@ from curlew.splits.tests.helpers import (
     decline_share,
     get_split,
     list_share_values,
-    pay_share,
 )
-from dev.testing.factories import fund_wallet
 from dev.testing.records import list_notification_titles
-
-
-@pytest.fixture
-def paid_share(other_api, other_user, share):
-    fund_wallet(other_user, "30")
-    pay_share(other_api, share)
-    return share
 
 
 def test_participant_can_decline_their_share(other_api, share):
@@ -85,10 +74,10 @@ def test_only_the_owner_can_cancel_a_split(other_api, split):
     assert cancel_split(other_api, split).status_code == 404
 
 
-def test_withdrawal_cancels_the_open_splits_of_the_user(user, other_api, split):
+def test_withdrawal_cancels_the_open_splits_of_the_user(api, user, split):
     withdraw_from_open_splits(user=user)
 
-    assert get_split(other_api, split)["state"] == "cancelled"
+    assert get_split(api, split)["state"] == "cancelled"
 
 
 def test_withdrawal_declines_the_requested_shares_of_the_user(api, other_user, split):

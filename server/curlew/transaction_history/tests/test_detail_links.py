@@ -52,3 +52,11 @@ def test_returned_payout_shows_its_reason(api, payout):
 
 def test_pending_payout_has_no_return_reason(api, payout):
     assert get_latest_detail(api, kind="send")["payoutReturnReason"] is None
+
+
+def test_payout_shows_its_bank_account(api, payout):
+    assert get_latest_detail(api, kind="send")["bankDetails"] == {
+        "accountName": "Lan Tran",
+        "bsb": "062000",
+        "accountNumber": "12345678",
+    }
