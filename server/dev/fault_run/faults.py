@@ -9,26 +9,28 @@ from curlew.gateways.http_client import TIMEOUT_SECONDS
 from curlew.ledger.models import Posting
 from dev.production_stack.partners import CHARGES_PATH, PAYOUTS_PATH
 from dev.production_stack.processes import wait_until
-from dev.production_stack.stack import ProductionStack, wait_until_serving
+from dev.production_stack.stack import WORKER_COMMANDS, ProductionStack, wait_until_serving
 
 OUTAGE_SECONDS = 3
 API_WORKER_KILL_COUNT = 5
 API_WORKER_KILL_INTERVAL_SECONDS = 2
 
 
-def _start_outage(stack: ProductionStack, process_name: str) -> None:
-    stack.processes[process_name].kill_process()
+def _start_outage(stack: ProductionStack, *process_names: str) -> None:
+    for name in process_names:
+        stack.processes[name].kill_process()
     time.sleep(OUTAGE_SECONDS)
 
 
-def _end_outage(stack: ProductionStack, process_name: str) -> None:
-    stack.processes[process_name].start_process()
+def _end_outage(stack: ProductionStack, *process_names: str) -> None:
+    for name in process_names:
+        stack.processes[name].start_process()
     wait_until_serving(stack.ports.api)
 
 
-def _crash_process(stack: ProductionStack, process_name: str) -> None:
-    _start_outage(stack, process_name)
-    _end_outage(stack, process_name)
+def _crash_processes(stack: ProductionStack, *process_names: str) -> None:
+    _start_outage(stack, *process_names)
+    _end_outage(stack, *process_names)
 
 
 def _stall_partner(stack: ProductionStack, path: str) -> None:
@@ -39,18 +41,19 @@ def _stall_partner(stack: ProductionStack, path: str) -> None:
 def kill_api_workers(stack: ProductionStack) -> None:
     for _ in range(API_WORKER_KILL_COUNT):
         stack.processes["api"].kill_children()
+        stack.processes["webhooks"].kill_children()
         wait_until_serving(stack.ports.api)
         time.sleep(API_WORKER_KILL_INTERVAL_SECONDS)
 
 
 def kill_api_during_charge(stack: ProductionStack) -> None:
     _stall_partner(stack, CHARGES_PATH)
-    _crash_process(stack, "api")
+    _crash_processes(stack, "api")
 
 
-def kill_worker_during_payout(stack: ProductionStack) -> None:
+def kill_workers_during_payout(stack: ProductionStack) -> None:
     _stall_partner(stack, PAYOUTS_PATH)
-    _crash_process(stack, "worker")
+    _crash_processes(stack, *WORKER_COMMANDS)
 
 
 def crash_redis(stack: ProductionStack) -> None:
@@ -64,7 +67,7 @@ def crash_redis(stack: ProductionStack) -> None:
 def crash_postgres(stack: ProductionStack) -> None:
     # This process's own connection would break too. The next query opens a new one.
     connection.close()
-    _crash_process(stack, "postgres")
+    _crash_processes(stack, "postgres")
 
 
 def time_out_partners(stack: ProductionStack) -> None:
@@ -76,7 +79,7 @@ def time_out_partners(stack: ProductionStack) -> None:
 FAULTS: list[Callable[[ProductionStack], None]] = [
     kill_api_workers,
     kill_api_during_charge,
-    kill_worker_during_payout,
+    kill_workers_during_payout,
     crash_redis,
     crash_postgres,
     time_out_partners,

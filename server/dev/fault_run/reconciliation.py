@@ -16,7 +16,7 @@ from curlew.sends.models import BankPayout, PayoutState
 from dev.fault_run.workload import Workload
 from dev.production_stack.checks import Check
 from dev.production_stack.partners import MockPartners
-from dev.production_stack.stack import ProductionStack
+from dev.production_stack.stack import WORKER_COMMANDS, ProductionStack
 
 EXPECTED_API_EXCEPTIONS = {"OperationalError"}
 EXPECTED_TASK_EXCEPTIONS = {"ConnectionError", "OperationalError", "PartnerUnavailableError"}
@@ -105,10 +105,11 @@ def _parse_exception_types(log_text: str) -> set[str]:
 def _check_logs(stack: ProductionStack) -> Iterator[Check]:
     logs = {name: process.log_path.read_text() for name, process in stack.processes.items()}
     yield Check("Deadlocks", logs["postgres"].count("deadlock detected"), 0)
-    api_types = _parse_exception_types(logs["api"])
+    api_types = _parse_exception_types(logs["api"] + logs["webhooks"])
     yield Check("Unexpected API exceptions", sorted(api_types - EXPECTED_API_EXCEPTIONS), [])
-    # The worker's other lines are Celery's own, which logs errors as it reconnects.
-    task_log = "".join(line for line in logs["worker"].splitlines() if '"task": ' in line)
+    # A worker's other lines are Celery's own, which logs errors as it reconnects.
+    worker_lines = (line for name in WORKER_COMMANDS for line in logs[name].splitlines())
+    task_log = "".join(line for line in worker_lines if '"task": ' in line)
     task_types = _parse_exception_types(task_log)
     yield Check("Unexpected task exceptions", sorted(task_types - EXPECTED_TASK_EXCEPTIONS), [])
 

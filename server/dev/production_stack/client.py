@@ -47,6 +47,7 @@ class StackClient:
         self.biometric_key = BiometricKey()
         self.retry_counts_by_cause: Counter[str] = Counter()
         self._live_url = stack.live_url
+        self._webhooks_url = stack.webhooks_url
         self._http = create_http_client(stack)
 
     def set_access_token(self, access_token: str) -> None:
@@ -63,6 +64,9 @@ class StackClient:
             raise RejectedRequestError(response)
         return response.json() if response.content else None
 
+    def post_once(self, path: str, body: Any, **options: Any) -> httpx.Response:
+        return self._http.post(path, json=body, **options)
+
     def post_money_action(self, path: str, body: dict[str, Any], key: str | None = None) -> Any:
         """POST with `key` or a new Idempotency-Key, and add biometric proof if asked for it."""
         headers = {"Idempotency-Key": key or str(uuid.uuid4())}
@@ -78,7 +82,9 @@ class StackClient:
     def send_card_event(self, event: dict[str, Any], path: str = "/webhooks/issuer") -> Any:
         payload = json.dumps(event)
         headers = {"Content-Type": "application/json", **build_signature_headers(payload)}
-        return self.send_request("POST", path, content=payload, headers=headers)
+        return self.send_request(
+            "POST", self._webhooks_url + path, content=payload, headers=headers
+        )
 
     @contextmanager
     def open_live_socket(self) -> Iterator[ClientConnection]:

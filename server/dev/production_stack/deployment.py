@@ -22,6 +22,7 @@ DEPLOYED_PACKAGES = ["config", "curlew"]
 
 class Ports(NamedTuple):
     api: int
+    webhooks: int
     live: int
     postgres: int
     redis: int
@@ -64,6 +65,9 @@ def deploy_server(directory: Path, *, ports: Ports, partners_url: str, apns_url:
         "TMPDIR": str(directory),
         "DJANGO_SETTINGS_MODULE": "config.settings.production",
         "BIND_ADDRESS": f"{host}:{ports.api}",
+        "WEB_CONCURRENCY": "3",
+        "WEBHOOK_BIND_ADDRESS": f"{host}:{ports.webhooks}",
+        "WEBHOOK_CONCURRENCY": "2",
         "SECRET_KEY": secrets.token_urlsafe(50),
         # These three match this process, so that its tokens, rows and webhooks are valid there.
         "TOKEN_SIGNING_KEY": settings.SECRET_KEY,

@@ -20,6 +20,7 @@ from dev.fakes.card_issuer import derive_card_secrets
 from dev.fakes.rate_feed import FakeRateFeed, read_sample_rates
 from dev.production_stack.processes import LOOPBACK_ADDRESS
 from dev.testing.one_time_codes import find_code
+from dev.testing.request_gate import RequestGate
 
 PARTNER_SECRET = "partner-secret"
 CHARGES_PATH = "/funding_processor/charges"
@@ -50,6 +51,8 @@ class MockPartners(ThreadingHTTPServer):
         self.url = f"http://{LOOPBACK_ADDRESS}:{self.server_port}"
         self.charges_by_key: dict[str, Decimal] = {}
         self.payouts_by_key: dict[str, Payout] = {}
+        self.decided_challenge_refs: set[str] = set()
+        self.processor_gate = RequestGate()
         self._sms_texts_by_mobile: dict[str, str] = {}
         self._stall_events_by_path: dict[str, Event] = {}
         self._lock = Lock()
@@ -69,6 +72,8 @@ class MockPartners(ThreadingHTTPServer):
             "card_issuer": self._handle_issuer_route,
             "funding_processor": self._handle_processor_route,
         }.get(partner_name, self._handle_other_route)
+        if partner_name == "funding_processor":
+            self.processor_gate.wait_until_open()
         with self._lock:
             response = handle_route([method, *segments], body, idempotency_key)
         if stall_event := self._stall_events_by_path.pop(path, None):
@@ -104,7 +109,10 @@ class MockPartners(ThreadingHTTPServer):
             case ["GET", "cards", card_ref, "secrets"]:
                 secrets = derive_card_secrets(card_ref)
                 return {"number": secrets.number, "cvv": secrets.cvv}
-            case ["PUT", "cards" | "challenges", _, _]:
+            case ["PUT", "challenges", challenge_ref, "decision"]:
+                self.decided_challenge_refs.add(challenge_ref)
+                return {}
+            case ["PUT", "cards", _, _]:
                 return {}
         return None
 

@@ -9,9 +9,11 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import environ
+from celery import Celery
 from django.conf import settings
 from django.db import connection
 
+from config.settings.task_queues import TaskQueue
 from curlew.outbox.models import OutboxMessage
 from dev.production_stack.datastores import create_postgres, create_redis, is_postgres_ready
 from dev.production_stack.deployment import Deployment, Ports, deploy_server
@@ -28,9 +30,13 @@ from dev.testing.apns_server import MockApnsServer
 from dev.testing.threaded_server import serve_in_thread
 
 LOG_DIRECTORY = settings.BASE_DIR / ".local" / "production-stack"
-API_WORKER_COUNT = 2
-API_COMMAND = f"gunicorn --config python:config.gunicorn --workers {API_WORKER_COUNT}"
-CELERY_CONCURRENCY = 2
+WEBHOOKS_COMMAND = "gunicorn --config python:config.gunicorn_webhooks"
+WORKER_COMMANDS = {
+    f"worker-{queue}": (
+        f"celery --app config worker --queues {queue} --hostname {queue}@%h --concurrency 2"
+    )
+    for queue in TaskQueue
+}
 FETCH_RATES_SCRIPT = "from curlew.rates.tasks import refresh_rates; refresh_rates()"
 
 
@@ -41,12 +47,18 @@ class ProductionStack:
     partners: MockPartners
     apns: MockApnsServer
     mail: MailCatcher
-    # By name: postgres, redis, api, live, worker and beat. Each logs to LOG_DIRECTORY.
+    # A client of the stack's broker.
+    celery: Celery
+    # By name: postgres, redis, api, webhooks, live, beat and those of WORKER_COMMANDS.
     processes: dict[str, ManagedProcess]
 
     @property
     def api_url(self) -> str:
         return f"http://{LOOPBACK_ADDRESS}:{self.ports.api}/api/v1"
+
+    @property
+    def webhooks_url(self) -> str:
+        return f"http://{LOOPBACK_ADDRESS}:{self.ports.webhooks}/api/v1"
 
     @property
     def live_url(self) -> str:
@@ -70,10 +82,11 @@ def _create_datastores(directory: Path, ports: Ports) -> dict[str, ManagedProces
 
 def _create_servers(deployment: Deployment, ports: Ports) -> dict[str, ManagedProcess]:
     commands = {
-        "api": API_COMMAND,
+        "api": "gunicorn --config python:config.gunicorn",
+        "webhooks": WEBHOOKS_COMMAND,
         "live": f"uvicorn config.asgi:application --host {LOOPBACK_ADDRESS} --port {ports.live}",
-        "worker": f"celery --app config.celery worker --concurrency {CELERY_CONCURRENCY}",
-        "beat": "celery --app config.celery beat",
+        "beat": "celery --app config beat",
+        **WORKER_COMMANDS,
     }
     return {
         name: deployment.create_process(command, log_path=LOG_DIRECTORY / f"{name}.log")
@@ -97,12 +110,19 @@ def wait_until_serving(port: int) -> None:
     wait_until(lambda: is_url_healthy(readiness_url), f"{readiness_url}; see {LOG_DIRECTORY}")
 
 
+def _wait_for_workers(celery: Celery) -> None:
+    wait_until(
+        lambda: len(celery.control.ping()) == len(WORKER_COMMANDS),
+        f"the workers; see {LOG_DIRECTORY}",
+    )
+
+
 def _is_outbox_empty() -> bool:
     return not OutboxMessage.objects.exists()
 
 
 def wait_for_deliveries() -> None:
-    wait_until(_is_outbox_empty, "the worker's deliveries", poll_interval_seconds=0.01)
+    wait_until(_is_outbox_empty, "the workers' deliveries", poll_interval_seconds=0.01)
 
 
 @contextmanager
@@ -152,6 +172,9 @@ def run_production_stack() -> Iterator[ProductionStack]:
 
         servers = _create_servers(deployment, ports)
         _start_processes(exit_stack, servers)
-        wait_until_serving(ports.api)
-        wait_until_serving(ports.live)
-        yield ProductionStack(ports, deployment, partners, apns, mail, datastores | servers)
+        for port in [ports.api, ports.webhooks, ports.live]:
+            wait_until_serving(port)
+        celery = Celery(broker=deployment.environment["REDIS_URL"], set_as_current=False)
+        exit_stack.callback(celery.close)
+        _wait_for_workers(celery)
+        yield ProductionStack(ports, deployment, partners, apns, mail, celery, datastores | servers)

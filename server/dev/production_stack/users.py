@@ -25,6 +25,7 @@ DEBIT_CARD = {"number": SampleCard.APPROVED, "expiry": "12/49", "cvv": "123"}
 class StackUser:
     client: StackClient
     id: str
+    email: str
     mobile: str
     card_ref: str
     funding_card_id: str
@@ -71,6 +72,7 @@ def _prepare_user(client: StackClient, user: User) -> StackUser:
     return StackUser(
         client=client,
         id=str(user.id),
+        email=user.email,
         mobile=user.mobile,
         # The API never shows the issuer's reference.
         card_ref=user.cards.get().issuer_ref,

@@ -1,6 +1,7 @@
 """A loopback server that speaks only HTTP/2, as APNs does, for testing the push adapter."""
 
 import json
+from contextlib import suppress
 from http import HTTPStatus
 from socketserver import BaseRequestHandler, ThreadingTCPServer
 
@@ -9,6 +10,7 @@ from h2.connection import H2Connection
 from h2.events import DataReceived, RequestReceived, StreamEnded
 
 from dev.testing.partner_server import RecordedRequest
+from dev.testing.request_gate import RequestGate
 
 RECEIVE_BUFFER_SIZE = 65_536
 
@@ -25,6 +27,7 @@ class MockApnsServer(ThreadingTCPServer):
         self.connection_count = 0
         self.status_code: int = HTTPStatus.OK
         self.reason: str | None = None
+        self.gate = RequestGate()
 
 
 class _ConnectionHandler(BaseRequestHandler):
@@ -33,6 +36,11 @@ class _ConnectionHandler(BaseRequestHandler):
     server: MockApnsServer
 
     def handle(self) -> None:
+        # A client that timed out has already closed the connection.
+        with suppress(ConnectionError):
+            self._serve_streams()
+
+    def _serve_streams(self) -> None:
         self.server.connection_count += 1
         self.connection = H2Connection(H2Configuration(client_side=False))
         self.connection.initiate_connection()
@@ -53,6 +61,7 @@ class _ConnectionHandler(BaseRequestHandler):
 
     def _respond_to_request(self, stream_id: int, headers: dict[str, str], content: bytes) -> None:
         server = self.server
+        server.gate.wait_until_open()
         server.requests.append(
             RecordedRequest(headers[":method"], headers[":path"], headers, json.loads(content))
         )

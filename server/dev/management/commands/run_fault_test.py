@@ -1,7 +1,9 @@
 import time
 from collections import Counter
+from collections.abc import Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
+from functools import partial
 from random import Random
 from threading import Event
 from typing import Any
@@ -9,7 +11,9 @@ from typing import Any
 from django.core.management import BaseCommand, CommandParser
 from websockets.sync.client import ClientConnection
 
+from dev.fault_run.apns_hang import check_apns_hang
 from dev.fault_run.faults import FAULTS
+from dev.fault_run.processor_hang import check_processor_hang
 from dev.fault_run.reconciliation import count_pending_work, reconcile_records
 from dev.fault_run.workload import Workload
 from dev.production_stack.checks import Check, report_checks
@@ -18,6 +22,7 @@ from dev.production_stack.processes import wait_until
 from dev.production_stack.stack import ProductionStack, run_production_stack
 from dev.production_stack.users import StackUser, insert_user
 
+SCENARIO_NAMES = ["crashes", "processor-hang", "apns-hang"]
 CLIENT_COUNT = 8
 FAULT_INTERVAL_SECONDS = 4
 RECOVERY_TIMEOUT_SECONDS = 300
@@ -51,33 +56,47 @@ def _check_live_socket(observer: StackUser, socket: ClientConnection) -> Check:
 class Command(BaseCommand):
     help = (
         "Start a production stack, crash its processes and stall its partners while clients move "
-        "money, and then reconcile the server with the clients and the partners."
+        "money, and then reconcile the server with the clients and the partners. The hang "
+        "scenarios time other work while one partner gives no response."
     )
 
     def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument(
+            "--scenarios", nargs="+", choices=SCENARIO_NAMES, default=SCENARIO_NAMES
+        )
         parser.add_argument("--seed", type=int, default=0)
         parser.add_argument(
             "--round-count",
             type=int,
             choices=range(1, 4),
             default=1,
-            help="How many times each fault is injected.",
+            help="How many times each crash is injected.",
         )
 
-    def handle(self, *args: Any, seed: int, round_count: int, **options: Any) -> None:
-        random = Random(seed)
-        with run_production_stack() as stack:
-            workloads = _prepare_workloads(stack, random)
-            observer = insert_user(stack)
-            with observer.client.open_live_socket() as socket:
-                self._inject_faults_under_load(stack, workloads, random, round_count)
-                self._report_traffic(workloads)
-                self._wait_for_recovery()
-                checks = [
-                    *reconcile_records(stack, workloads),
-                    _check_live_socket(observer, socket),
-                ]
-        report_checks(checks, self.stdout)
+    def handle(
+        self, *args: Any, scenarios: list[str], seed: int, round_count: int, **options: Any
+    ) -> None:
+        functions_by_scenario: dict[str, Callable[[ProductionStack], Iterator[Check]]] = {
+            "crashes": partial(self._check_crashes, random=Random(seed), round_count=round_count),
+            "processor-hang": check_processor_hang,
+            "apns-hang": check_apns_hang,
+        }
+        for scenario in scenarios:
+            self.stdout.write(f"Running {scenario}")
+            with run_production_stack() as stack:
+                report_checks(functions_by_scenario[scenario](stack), self.stdout)
+
+    def _check_crashes(
+        self, stack: ProductionStack, random: Random, round_count: int
+    ) -> Iterator[Check]:
+        workloads = _prepare_workloads(stack, random)
+        observer = insert_user(stack)
+        with observer.client.open_live_socket() as socket:
+            self._inject_faults_under_load(stack, workloads, random, round_count)
+            self._report_traffic(workloads)
+            self._wait_for_recovery()
+            yield from reconcile_records(stack, workloads)
+            yield _check_live_socket(observer, socket)
 
     def _inject_faults_under_load(
         self, stack: ProductionStack, workloads: list[Workload], random: Random, round_count: int
