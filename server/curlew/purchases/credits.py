@@ -108,9 +108,10 @@ def update_credits(
 
     New rows get the Transaction fields `details`. The caller saves `records.purchase`.
     """
-    rows = CreditRows(records, totals, details)
-    if not (rows.credits or totals.refunded or totals.announced):
+    credits = PurchaseCredit.objects.filter(**records.lookups)
+    if not (totals.refunded or totals.announced or credits.exists()):
         return []
+    rows = CreditRows(records, totals, details)
     excess_refunds = list(ExcessRefund.objects.filter(**records.lookups))
     plan = _plan_refunds(records, totals, excess_refunds)
 

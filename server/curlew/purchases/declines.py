@@ -51,6 +51,8 @@ def _is_already_listed(decline_event: IssuerEvent, events: list[IssuerEvent]) ->
 
 def record_issuer_decline(event: IssuerEvent) -> None:
     """List the `decline` `event`, in the row of its purchase if it voided the only charge."""
+    # The reloaded events must include the decline.
+    event.save()
     records = lock_records(event.user_id, event.authorization_ref)
     if _is_already_listed(event, records.events):
         event.no_effect_reason = NoEffectReason.ALREADY_DECLINED

@@ -9,7 +9,7 @@ from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
 
-from django.db.models import Q, Sum
+from django.db.models import Q, QuerySet, Sum
 
 from curlew.core.dates import get_start_of_today
 from curlew.core.money import ZERO
@@ -133,27 +133,32 @@ def _move_unmatched_rows(event: IssuerEvent, previous_ref: str) -> None:
             rows.update(authorization_ref=event.authorization_ref)
 
 
-def _list_dependent_events(records: PurchaseRecords) -> list[IssuerEvent]:
-    """Return the events whose match can depend on `records.events`, earliest first."""
+def filter_dependent_events(records: PurchaseRecords) -> QuerySet[IssuerEvent]:
+    """Return the saved events whose match can depend on `records.events`."""
     follows_at_merchant = Q(
         merchant_key__in={event.merchant_key for event in records.events},
         occurred_at__gte=min(event.occurred_at for event in records.events),
     )
-    events = IssuerEvent.objects.filter(
+    return IssuerEvent.objects.filter(
         follows_at_merchant | Q(sent_ref=records.authorization_ref),
         user_id=records.user_id,
         type__in=MATCHED_TYPES,
     )
+
+
+def _list_events_to_match(records: PurchaseRecords) -> list[IssuerEvent]:
     # Another purchase must not be credited with a refund that an operator has sent back.
     returns = ExcessRefund.objects.filter(user_id=records.user_id, state=ExcessRefundState.RETURNED)
-    events = events.exclude(authorization_ref__in=returns.values("authorization_ref"))
+    events = filter_dependent_events(records).exclude(
+        authorization_ref__in=returns.values("authorization_ref")
+    )
     return sorted(events, key=get_sort_key)
 
 
 def match_refunds(records: PurchaseRecords) -> set[str]:
     """Redo the matches that depend on the saved `records.events`; return the changed references."""
     changed_refs = set()
-    for event in _list_dependent_events(records):
+    for event in _list_events_to_match(records):
         previous_ref, was_within_allowance = event.authorization_ref, event.is_within_allowance
         event.authorization_ref = _choose_authorization_ref(event)
         if event.type != EventType.REFUND or _has_charges(event, event.authorization_ref):

@@ -40,8 +40,8 @@ class Message:
     transaction: Transaction
     title: str
     body: str
-    # Whether it reports a debit, which can have overdrawn the AUD wallet.
-    is_debit: bool = False
+    # Whether it reports a debit of the AUD wallet, which can have overdrawn it.
+    is_aud_debit: bool = False
 
 
 def describe_purchase(purchase: Purchase) -> str:
@@ -75,14 +75,16 @@ def describe_decline(purchase: Purchase) -> Message:
 
 def _describe_debit(purchase: Purchase, before: Allocation, title: str, sentence: str) -> Message:
     sentences = [sentence]
-    swaps = purchase.funding_swaps.select_related("transaction").order_by("created_at")
-    if sales := [format_money(swap.sell_amount, swap.transaction.currency) for swap in swaps]:
+    swaps = purchase.funding_swaps.order_by("created_at")
+    swap_debits = swaps.values_list("transaction__amount", "transaction__currency")
+    if sales := [format_money(-amount, currency) for amount, currency in swap_debits]:
         sentences.append(f"We swapped {' and '.join(sales)} to cover it.")
     if purchase.is_partially_approved and not before.charged_by_currency:
         sentences.append(PARTIAL_APPROVAL_ADVICE)
     if purchase.is_dcc:
         sentences.append(DCC_ADVICE)
-    return Message(purchase.transaction, title, " ".join(sentences), is_debit=True)
+    is_aud_debit = HOME_CURRENCY in get_allocation(purchase).charged_by_currency
+    return Message(purchase.transaction, title, " ".join(sentences), is_aud_debit)
 
 
 def _list_increases(before: dict[str, Decimal], after: dict[str, Decimal]) -> dict[str, Decimal]:
@@ -138,7 +140,8 @@ def describe_credit_changes(credits: Sequence[PurchaseCredit]) -> list[Message]:
     if debits := [row for row in rows if row.amount < 0]:
         title = f"Refund reversed: {debits[0].merchant_name}"
         body = f"We've taken {_describe_rows(debits, 'back from')}."
-        messages.append(Message(debits[0], title, body, is_debit=True))
+        is_aud_debit = any(row.currency == HOME_CURRENCY for row in debits)
+        messages.append(Message(debits[0], title, body, is_aud_debit))
     if refunds := [row for row in rows if row.amount > 0]:
         title = f"Refund from {refunds[0].merchant_name}"
         messages.append(Message(refunds[0], title, describe_credits(refunds)))

@@ -11,7 +11,7 @@ def send_messages(user_id: UUID, messages: Sequence[Message]) -> None:
     """Notify the user of each of `messages`. With none, only make their devices refetch."""
     for message in messages:
         body = message.body
-        if message.is_debit:
+        if message.is_aud_debit:
             body = append_overdraft_advice(body, user_id=user_id)
         notify_about_transaction(message.transaction, title=message.title, body=body)
     if not messages:

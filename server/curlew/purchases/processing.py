@@ -13,9 +13,9 @@ from curlew.purchases.authorizations import Decline, compute_available_amount, d
 from curlew.purchases.controls import add_daily_spend, consume_dcc_allowance
 from curlew.purchases.declines import record_decline, record_issuer_decline
 from curlew.purchases.errors import UnknownCardError
-from curlew.purchases.events import REQUEST_TYPES, infer_occurred_at
+from curlew.purchases.events import MATCHED_TYPES, REQUEST_TYPES, infer_occurred_at
 from curlew.purchases.funds import Funding
-from curlew.purchases.matching import match_refunds
+from curlew.purchases.matching import filter_dependent_events, match_refunds
 from curlew.purchases.merchants import build_merchant_key
 from curlew.purchases.models import EventType, FundingSwap, IssuerEvent, NoEffectReason
 from curlew.purchases.records import PurchaseRecords, build_purchase, load_records, lock_records
@@ -51,11 +51,17 @@ def _post_funding_swaps(event: IssuerEvent, records: PurchaseRecords, funding: F
     records.wallets[funding.wallet_currency].refresh_from_db()
 
 
+def _rematch_refunds(event: IssuerEvent, records: PurchaseRecords) -> set[str]:
+    if event.type not in MATCHED_TYPES and not filter_dependent_events(records).exists():
+        return set()
+    event.save()
+    return match_refunds(records)
+
+
 def _apply_event(event: IssuerEvent, records: PurchaseRecords, funding: Funding | None) -> None:
     """Add the accepted `event` to its purchase. `funding` is that of an approved request."""
-    event.save()
     records.events.append(event)
-    if rematched_refs := match_refunds(records):
+    if rematched_refs := _rematch_refunds(event, records):
         event.refresh_from_db(fields=["authorization_ref", "is_within_allowance"])
         records = load_records(event.user_id, event.authorization_ref, records.wallets.values())
 
@@ -77,8 +83,8 @@ def _handle_request(event: IssuerEvent, records: PurchaseRecords) -> None:
     issuer_declines = IssuerEvent.objects.filter(
         user_id=event.user_id, type=EventType.DECLINE, request_ref=event.issuer_ref
     )
-    if issuer_decline := issuer_declines.first():
-        event.decline_reason = issuer_decline.issuer_decline_reason
+    if reason := issuer_declines.values_list("issuer_decline_reason", flat=True).first():
+        event.decline_reason = reason
         return
 
     decision = decide_request(event, records)

@@ -4,6 +4,7 @@ import pytest
 
 from curlew.purchases.tests.helpers import APPROVAL, build_decline, get_balance_and_hold
 from dev.card_events import CARD_EVENTS_PATH, build_signature_headers, deliver_issuer_webhook
+from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator
 
 
@@ -129,3 +130,12 @@ def test_null_optional_fields_are_ignored(purchase):
     event = purchase.build_event("authorization", "50") | dict.fromkeys(names)
 
     assert deliver_issuer_webhook(CARD_EVENTS_PATH, event).data == APPROVAL
+
+
+def test_first_authorization_runs_a_fixed_number_of_queries(
+    user, paris_purchase, django_assert_num_queries
+):
+    fund_wallet(user, "100", "EUR")
+
+    with django_assert_num_queries(19):
+        paris_purchase.send_event("authorization", "40")
