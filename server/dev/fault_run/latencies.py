@@ -1,8 +1,6 @@
 """What the hang scenarios share: their users, and the comparison with a healthy baseline."""
 
-import time
 import uuid
-from collections.abc import Callable
 
 from curlew.users.models import User
 from dev.card_events import build_card_event
@@ -32,12 +30,6 @@ def authorize_purchase(user: StackUser) -> None:
     )
     if decline_reason := user.client.send_card_event(event)["declineReason"]:
         raise RuntimeError(f"Event {event['id']} was declined: {decline_reason}")
-
-
-def measure_duration_ms(function: Callable[[], object]) -> float:
-    start_time = time.perf_counter()
-    function()
-    return (time.perf_counter() - start_time) * 1000
 
 
 def check_slowdown(name: str, *, healthy_ms: float, hung_ms: float, max_ratio: float) -> Check:

@@ -13,10 +13,9 @@ from dev.fault_run.latencies import (
     authorize_purchase,
     check_slowdown,
     insert_funded_users,
-    measure_duration_ms,
 )
 from dev.production_stack.checks import Check
-from dev.production_stack.processes import wait_until
+from dev.production_stack.processes import measure_duration_ms, wait_until
 from dev.production_stack.stack import ProductionStack, wait_for_deliveries
 from dev.production_stack.users import StackUser
 

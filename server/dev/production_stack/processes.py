@@ -35,6 +35,12 @@ def wait_until(
     return result
 
 
+def measure_duration_ms(function: Callable[[], object]) -> float:
+    start_time = time.perf_counter()
+    function()
+    return (time.perf_counter() - start_time) * 1000
+
+
 def is_url_healthy(url: str) -> bool:
     try:
         return httpx.get(url, trust_env=False).is_success

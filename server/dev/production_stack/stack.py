@@ -112,7 +112,7 @@ def wait_until_serving(port: int) -> None:
 
 def _wait_for_workers(celery: Celery) -> None:
     wait_until(
-        lambda: len(celery.control.ping()) == len(WORKER_COMMANDS),
+        lambda: len(celery.control.ping() or []) == len(WORKER_COMMANDS),
         f"the workers; see {LOG_DIRECTORY}",
     )
 
