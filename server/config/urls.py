@@ -1,6 +1,7 @@
 from django.contrib import admin
 from django.urls import URLPattern, URLResolver, include, path, re_path
 
+from curlew.account_closure.bank_details_page import serve_bank_details_page
 from curlew.account_security.views.freeze_page import serve_freeze_page
 from curlew.splits.invite_page import serve_invite_page
 
@@ -37,6 +38,7 @@ API_APPS = [
 urlpatterns: list[URLPattern | URLResolver] = [
     *(path("api/v1/", include(f"curlew.{app_name}.urls")) for app_name in API_APPS),
     path("admin/", admin.site.urls),
+    path("bank-details/<str:token>", serve_bank_details_page, name="closure_bank_details"),
     # Users type this URL, so it also accepts a trailing slash.
     re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),
     path("invites/<slug:token>", serve_invite_page, name="share_invite"),

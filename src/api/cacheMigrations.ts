@@ -37,6 +37,7 @@ function migrateTransactionDetail(
     ...transaction,
     bankDetails: null,
     creditKind: null,
+    payoutReviewReason: null,
     isChargeReversed: false,
     purchase: purchase && {
       ...purchase,

@@ -36,9 +36,23 @@ export function postPayment(
     newBalance: state.balances[currency]!,
     swap,
     reference,
+    reviewReason: null,
     createdAt: getServerTime(state).toISOString(),
   };
 }
+
+export const SEND_LIMITS: Schemas['SendLimits'] = {
+  dailyCapAUD: '5000.00',
+  remainingTodayAUD: '5000.00',
+  resetsAt: '2027-01-08T13:00:00Z',
+  isAUDNegative: false,
+  shortfallAUD: '0.00',
+  reviewThresholdAUD: null,
+  reviewReason: 'We check large transfers funded by a new card.',
+  maxReferenceLength: 140,
+  maxBankReferenceLength: 18,
+  bankReferenceCharacters: `${LETTERS}${LETTERS.toUpperCase()}0123456789 '#/.-`,
+};
 
 export const sendRoutes = [
   defineRoute('get', '/payees', () => []),
@@ -49,14 +63,9 @@ export const sendRoutes = [
     const balance = state.balances.AUD ?? '0';
     const isAUDNegative = balance.startsWith('-');
     return {
-      dailyCapAUD: '5000.00',
-      remainingTodayAUD: '5000.00',
-      resetsAt: '2027-01-08T13:00:00Z',
+      ...SEND_LIMITS,
       isAUDNegative,
       shortfallAUD: isAUDNegative ? balance.slice(1) : '0.00',
-      maxReferenceLength: 140,
-      maxBankReferenceLength: 18,
-      bankReferenceCharacters: `${LETTERS}${LETTERS.toUpperCase()}0123456789 '#/.-`,
     };
   }),
 

@@ -73,6 +73,7 @@ export function buildTransactionDetail(
     splitId: null,
     bankDetails: null,
     payoutReturnReason: null,
+    payoutReviewReason: null,
     ...overrides,
   };
 }

@@ -23,6 +23,7 @@ PERIODIC_TASKS: dict[str, timedelta | crontab] = {
     "curlew.rates.tasks.refresh_rates": timedelta(minutes=1),
     "curlew.rate_targets.tasks.check_rate_targets": timedelta(minutes=1),
     "curlew.idempotency.tasks.delete_expired_responses": timedelta(minutes=10),
+    "curlew.account_closure.tasks.request_missing_bank_details": timedelta(minutes=1),
     "curlew.purchases.tasks.release_expired_holds": crontab(minute="10"),
     "curlew.cashback.tasks.pay_due_cashback": crontab(minute="20"),
     "curlew.users.tasks.delete_expired_credentials": crontab(minute="30"),

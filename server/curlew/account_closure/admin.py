@@ -8,12 +8,10 @@ from curlew.account_closure.forms import ChangeBankAccountForm
 from curlew.account_closure.models import AccountClosure, ClosedAccountBalance, ClosureState
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import format_money
-from curlew.core.operator_admin import (
-    OperatorAction,
-    UserRecordAdmin,
-    build_queue_ordering,
-)
+from curlew.core.operator_admin import OperatorAction, build_queue_ordering
+from curlew.gateways.bank_payouts import BankDetails
 from curlew.ledger.models import Wallet
+from curlew.sends.admin import PayoutReviewAdmin
 
 
 def _has_positive_balance(closure: AccountClosure) -> bool:
@@ -27,8 +25,8 @@ def _has_negative_balance(closure: AccountClosure) -> bool:
 CHANGE_BANK_ACCOUNT = OperatorAction(
     name="change-bank-account",
     label="Change bank account",
-    perform=lambda closure, reason, bank_details: services.change_payout_account(
-        closure=closure, bank_details=bank_details
+    perform=lambda closure, reason, **fields: services.change_payout_account(
+        closure=closure, bank_details=BankDetails(**fields)
     ),
     is_available=_has_positive_balance,
     reason_help_text="Say how you confirmed that the account is theirs. We email them the change.",
@@ -38,7 +36,7 @@ CHANGE_BANK_ACCOUNT = OperatorAction(
 
 
 @admin.register(AccountClosure)
-class AccountClosureAdmin(UserRecordAdmin):
+class AccountClosureAdmin(PayoutReviewAdmin):
     list_display = ["user", "get_legal_name", "format_balances", "state", "created_at"]
     list_filter = ["state"]
     ordering = build_queue_ordering(ClosureState.AWAITING_APPROVAL)
@@ -51,7 +49,10 @@ class AccountClosureAdmin(UserRecordAdmin):
         "account_name",
         "bsb",
         "account_number",
+        "bank_details_requested_at",
+        "bank_details_changed_at",
         "describe_latest_payout",
+        "render_new_card_loads",
         "closing_balance_aud",
         "created_at",
     )
@@ -89,6 +90,13 @@ class ClosedAccountBalanceAdmin(AccountClosureAdmin):
     """Lists the completed closures that have a non-zero wallet balance."""
 
     list_title = "Postings after closure"
+    list_display = [
+        "user",
+        "get_legal_name",
+        "format_balances",
+        "bank_details_requested_at",
+        "bank_details_changed_at",
+    ]
     list_filter = []
     operator_actions = [
         OperatorAction(

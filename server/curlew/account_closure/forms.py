@@ -1,29 +1,31 @@
-from typing import Any
-
 from django import forms
 
+from curlew.core.form_fields import ApiRuleField
 from curlew.core.operator_admin import ReasonForm
-from curlew.core.serializers import convert_to_camel_case
-from curlew.gateways.bank_payouts import BankDetails
-from curlew.sends.serializers import BankDetailsSerializer
+from curlew.core.serializer_fields import SingleLineField
+from curlew.sends.models import MAX_ACCOUNT_NAME_LENGTH
+from curlew.sends.serializer_fields import AccountNumberField, BsbField
+from curlew.users.serializers import DocumentNumberField
 
-BANK_FIELD_NAMES = ["account_name", "bsb", "account_number"]
+DIGITS_INPUT = forms.TextInput(attrs={"inputmode": "numeric", "autocomplete": "off"})
 
 
-class ChangeBankAccountForm(ReasonForm):
-    """Cleans to `reason` and `bank_details`, by the rules that the API applies."""
+class BankAccountForm(forms.Form):
+    account_name = ApiRuleField(SingleLineField(max_length=MAX_ACCOUNT_NAME_LENGTH))
+    bsb = ApiRuleField(BsbField(), label="BSB", widget=DIGITS_INPUT)
+    account_number = ApiRuleField(AccountNumberField(), widget=DIGITS_INPUT)
 
-    account_name = forms.CharField()
-    bsb = forms.CharField(label="BSB")
-    account_number = forms.CharField()
 
-    def clean(self) -> dict[str, Any]:
-        if self.errors:
-            return self.cleaned_data
-        serializer = BankDetailsSerializer(
-            data={convert_to_camel_case(name): self.cleaned_data[name] for name in BANK_FIELD_NAMES}
-        )
-        if not serializer.is_valid():
-            raise forms.ValidationError(list(serializer.errors.values()))
-        bank_details = BankDetails(**serializer.validated_data)
-        return {"reason": self.cleaned_data["reason"], "bank_details": bank_details}
+class ChangeBankAccountForm(BankAccountForm, ReasonForm):
+    """An operator's form."""
+
+
+class SubmitBankAccountForm(BankAccountForm):
+    """The form that the user of a closed account opens from an e-mail."""
+
+    document_number = ApiRuleField(
+        DocumentNumberField(),
+        label="Passport or licence number",
+        help_text="The ID you signed up with, so we know it's you.",
+        widget=forms.TextInput(attrs={"autocomplete": "off", "autocapitalize": "characters"}),
+    )

@@ -17,10 +17,15 @@ class AccountClosure(BaseModel):
     user = models.OneToOneField(User, on_delete=models.PROTECT, related_name="closure")
     state = models.CharField(max_length=20, choices=ClosureState, db_index=True)
     closing_balance_aud = models.DecimalField("closing balance (AUD)", **WALLET_AMOUNT)
+    # Text for the user. Blank unless a new card funded the closing balance.
+    review_reason = models.TextField(blank=True)
     # Blank if the account closed with no money due.
     account_name = models.CharField(max_length=MAX_ACCOUNT_NAME_LENGTH, blank=True)
     bsb = models.CharField("BSB", max_length=6, blank=True)
     account_number = models.CharField(max_length=9, blank=True)
+    bank_details_changed_at = models.DateTimeField(null=True)
+    # When the one valid link to the bank details page was mailed. Null if there is none.
+    bank_details_requested_at = models.DateTimeField(null=True)
 
     def __str__(self) -> str:
         return f"Closed account of {self.user.legal_name or self.user.email}"

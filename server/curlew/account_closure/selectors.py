@@ -9,7 +9,8 @@ from curlew.core.money import ZERO
 from curlew.disputes.models import DisputeState
 from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
 from curlew.loads.selectors import list_pending_loads
-from curlew.sends.limits import get_send_limits
+from curlew.sends.limits import compute_remaining_cap
+from curlew.sends.review_rules import get_review_reason
 from curlew.sends.selectors import has_pending_payouts
 from curlew.users.errors import RecentPasswordResetError
 from curlew.users.guards import get_reset_restriction_end
@@ -45,6 +46,7 @@ class ClosurePreview:
     wallets: list[ValuedWallet]
     payout_aud: Decimal
     requires_approval: bool
+    review_reason: str
     pending_cashback_aud: Decimal
     outcome_token: str
 
@@ -65,21 +67,23 @@ def _list_blockers(user: User, wallets: list[ValuedWallet]) -> list[ClosureBlock
     return [blocker for blocker, is_blocking in conditions.items() if is_blocking]
 
 
-def is_approval_required(*, user: User, payout_aud: Decimal) -> bool:
-    """Return whether `payout_aud` exceeds today's remaining send cap, or zero if unverified."""
-    if user.kyc_state != KycState.VERIFIED:
-        return payout_aud > 0
-    return payout_aud > get_send_limits(user=user).remaining_today_aud
+def is_approval_required(*, user: User, payout_aud: Decimal, review_reason: str) -> bool:
+    cap_aud = compute_remaining_cap(user) if user.kyc_state == KycState.VERIFIED else ZERO
+    return payout_aud > cap_aud or bool(review_reason)
 
 
 def preview_closure(*, user: User) -> ClosurePreview:
     wallets = list_valued_wallets(user=user)
     payout_aud = max(sum((wallet.balance_aud for wallet in wallets), ZERO), ZERO)
+    review_reason = get_review_reason(user=user, amount=payout_aud, balance_aud=payout_aud)
     return ClosurePreview(
         blockers=_list_blockers(user, wallets),
         wallets=[wallet for wallet in wallets if wallet.balance or wallet.held_amount],
         payout_aud=payout_aud,
-        requires_approval=is_approval_required(user=user, payout_aud=payout_aud),
+        requires_approval=is_approval_required(
+            user=user, payout_aud=payout_aud, review_reason=review_reason
+        ),
+        review_reason=review_reason,
         pending_cashback_aud=compute_cashback_totals(user=user).pending_aud,
         outcome_token=create_outcome_token(user=user),
     )

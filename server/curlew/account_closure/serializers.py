@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from curlew.account_closure.models import ClosureState
 from curlew.account_closure.selectors import ClosureBlocker
-from curlew.core.serializer_fields import MoneyField
+from curlew.core.serializer_fields import MoneyField, OptionalTextField
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.idempotency.responses import KEY_PATTERN
 from curlew.ledger.serializers import WalletSerializer
@@ -22,6 +22,7 @@ class ClosurePreviewSerializer(CamelCaseSerializer):
     wallets = WalletSerializer(many=True)
     payout_aud = MoneyField()
     requires_approval = serializers.BooleanField()
+    review_reason = OptionalTextField()
     requires_bank_details = serializers.BooleanField()
     pending_cashback_aud = MoneyField()
     outcome_token = serializers.CharField()
@@ -39,4 +40,5 @@ class GetClosureOutcomeSerializer(CamelCaseSerializer):
 class AccountClosureSerializer(CamelCaseSerializer):
     state = serializers.ChoiceField(ClosureState.choices)
     payout_aud = MoneyField(source="closing_balance_aud")
+    review_reason = OptionalTextField()
     closed_at = serializers.DateTimeField(source="created_at")

@@ -2,11 +2,13 @@ from dataclasses import asdict
 from decimal import Decimal
 
 from django.db.transaction import atomic
+from django.utils import timezone
 
 from curlew.account_closure.conversion import convert_balances_to_aud
 from curlew.account_closure.emails import (
     send_bank_account_change_email,
     send_closure_email,
+    send_debt_cleared_email,
     send_payout_email,
 )
 from curlew.account_closure.errors import ClosureBlockedError
@@ -24,6 +26,7 @@ from curlew.loads.selectors import list_funding_cards
 from curlew.sends.models import BankPayout
 from curlew.sends.payees import publish_payee_closure
 from curlew.sends.payouts import create_bank_payout
+from curlew.sends.review_rules import get_review_reason
 from curlew.splits.services import withdraw_from_open_splits
 from curlew.users.devices import revoke_devices
 from curlew.users.errors import StepUpRequiredError
@@ -74,11 +77,15 @@ def close_account(
     revoke_devices(user.devices.all())
 
     balance_aud = convert_balances_to_aud(user_id=user.id)
-    requires_approval = is_approval_required(user=user, payout_aud=balance_aud)
+    review_reason = get_review_reason(user=user, amount=balance_aud, balance_aud=balance_aud)
+    requires_approval = is_approval_required(
+        user=user, payout_aud=balance_aud, review_reason=review_reason
+    )
     closure = AccountClosure.objects.create(
         user=user,
         state=ClosureState.AWAITING_APPROVAL if requires_approval else ClosureState.COMPLETED,
         closing_balance_aud=balance_aud,
+        review_reason=review_reason,
         **(asdict(bank_details) if bank_details else {}),
     )
     if balance_aud > 0 and not requires_approval:
@@ -100,6 +107,8 @@ def _pay_out_balance(closure: AccountClosure) -> None:
     balance_aud = convert_balances_to_aud(user_id=closure.user_id)
     if balance_aud > 0:
         send_payout_email(_create_payout(closure, balance_aud))
+        closure.bank_details_requested_at = None
+        closure.save(update_fields=["bank_details_requested_at"])
 
 
 @atomic
@@ -125,6 +134,8 @@ def change_payout_account(*, closure: AccountClosure, bank_details: BankDetails)
     closure.account_name = bank_details.account_name
     closure.bsb = bank_details.bsb
     closure.account_number = bank_details.account_number
+    closure.bank_details_changed_at = timezone.now()
+    closure.bank_details_requested_at = None
     closure.save()
     send_bank_account_change_email(closure)
 
@@ -142,6 +153,7 @@ def _clear_debt(closure: AccountClosure, source: Account, reference: str) -> Non
         reference=reference,
     )
     post_transaction(transaction, counter_account=source)
+    send_debt_cleared_email(closure, debt_aud)
 
 
 @atomic

@@ -93,8 +93,14 @@ REVIEW_QUEUES = [
         OverdrawnWallet,
     ),
     Queue(
+        "Payouts in review",
+        "Large bank transfers funded by a new card",
+        BankPayout,
+        {"state__exact": PayoutState.IN_REVIEW},
+    ),
+    Queue(
         "Closure payouts",
-        "Final payouts above the daily send limit",
+        "Final payouts above the daily limit, or funded by a new card",
         AccountClosure,
         {"state__exact": ClosureState.AWAITING_APPROVAL},
     ),

@@ -32,9 +32,9 @@ def build_list_url(model: type[Model], **filters: Any) -> str:
     return reverse(f"admin:{options.app_label}_{options.model_name}_changelist", query=filters)
 
 
-def build_queue_ordering(open_state: str) -> tuple[OrderBy, str]:
-    """List the records in `open_state` first, oldest first. The others follow, newest first."""
-    open_since = Case(When(state=open_state, then="created_at"))
+def build_queue_ordering(*open_states: str) -> tuple[OrderBy, str]:
+    """List the records in `open_states` first, oldest first. The others follow, newest first."""
+    open_since = Case(When(state__in=open_states, then="created_at"))
     return open_since.asc(nulls_last=True), "-created_at"
 
 

@@ -1,14 +1,29 @@
 from datetime import timedelta
+from typing import Any
 
 from django.contrib import admin
 from django.utils import timezone
+from django.utils.html import format_html_join
 
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import format_money
+from curlew.core.operator_admin import OperatorAction, UserRecordAdmin, build_queue_ordering
 from curlew.sends.models import BankPayout, PayoutState
-from curlew.sends.payouts import cancel_payout, settle_payout, sync_payout
+from curlew.sends.payouts import (
+    cancel_payout,
+    reject_payout,
+    release_payout,
+    settle_payout,
+    sync_payout,
+)
+from curlew.sends.review_rules import list_new_card_loads
 
 # The minimum age of a payout before an operator can resolve it.
 MANUAL_RESOLUTION_DELAY = timedelta(hours=1)
+
+
+def _is_in_review(payout: BankPayout) -> bool:
+    return payout.state == PayoutState.IN_REVIEW
 
 
 def _is_pending(payout: BankPayout) -> bool:
@@ -16,11 +31,28 @@ def _is_pending(payout: BankPayout) -> bool:
 
 
 def _is_overdue(payout: BankPayout) -> bool:
-    return _is_pending(payout) and timezone.now() >= payout.created_at + MANUAL_RESOLUTION_DELAY
+    pending_since = payout.released_at or payout.created_at
+    return _is_pending(payout) and timezone.now() >= pending_since + MANUAL_RESOLUTION_DELAY
+
+
+class PayoutReviewAdmin(UserRecordAdmin):
+    """The admin of a record that pays a user's money to a bank account."""
+
+    @admin.display(description="Loads from new cards")
+    def render_new_card_loads(self, record: Any) -> str:
+        rows = [
+            (
+                f"{timezone.localtime(load.created_at):%Y-%m-%d %H:%M}",
+                format_money(load.amount, HOME_CURRENCY),
+                load.funding_card,
+            )
+            for load in list_new_card_loads(user=record.user, as_of=record.created_at)
+        ]
+        return format_html_join("", "<div>{}: {} from {}</div>", rows) or "None"
 
 
 @admin.register(BankPayout)
-class BankPayoutAdmin(OperatorAdmin):
+class BankPayoutAdmin(PayoutReviewAdmin):
     list_display = [
         "transaction",
         "state",
@@ -34,8 +66,42 @@ class BankPayoutAdmin(OperatorAdmin):
     list_filter = ["state", ("acknowledged_at", admin.EmptyFieldListFilter)]
     list_select_related = ["transaction", "user"]
     search_fields = ["=id", "=user__email", "=account_number"]
-    ordering = build_queue_ordering(PayoutState.PENDING)
+    ordering = build_queue_ordering(PayoutState.IN_REVIEW, PayoutState.PENDING)
+    fields = readonly_fields = (
+        "state",
+        "user",
+        "get_legal_name",
+        "amount",
+        "account_name",
+        "bsb",
+        "account_number",
+        "reference",
+        "render_new_card_loads",
+        "transaction",
+        "id",
+        "created_at",
+        "released_at",
+        "acknowledged_at",
+        "last_checked_at",
+        "settled_at",
+        "returned_at",
+        "return_reason",
+    )
     operator_actions = [
+        OperatorAction(
+            name="release",
+            label="Release to the bank",
+            perform=lambda payout, reason: release_payout(payout_id=payout.id),
+            is_available=_is_in_review,
+            reason_help_text="Say how you confirmed that the card is the customer's own.",
+        ),
+        OperatorAction(
+            name="return",
+            label="Return to the wallet",
+            perform=lambda payout, reason: reject_payout(payout_id=payout.id),
+            is_available=_is_in_review,
+            reason_help_text="If you suspect fraud, suspend the account first.",
+        ),
         OperatorAction(
             name="check",
             label="Check with the partner",

@@ -19,6 +19,7 @@ from curlew.sends.models import (
     MAX_REFERENCE_LENGTH,
     SendCapEntry,
 )
+from curlew.sends.review_rules import REVIEW_REASON, compute_review_threshold
 from curlew.users.guards import require_verified_account
 from curlew.users.models import User
 
@@ -31,6 +32,8 @@ class SendLimits:
     resets_at: datetime
     # The magnitude of a negative AUD balance, or zero.
     shortfall_aud: Decimal
+    review_threshold_aud: Decimal | None
+    review_reason: str = REVIEW_REASON
     daily_cap_aud: Decimal = DAILY_SEND_CAP_AUD
     max_reference_length: int = MAX_REFERENCE_LENGTH
     max_bank_reference_length: int = MAX_BANK_REFERENCE_LENGTH
@@ -41,34 +44,37 @@ class SendLimits:
         return self.shortfall_aud > 0
 
 
-def _compute_remaining_cap(user: User) -> Decimal:
+def compute_remaining_cap(user: User) -> Decimal:
     entries = SendCapEntry.objects.filter(user=user, created_at__gte=get_start_of_today())
     unreturned_entries = entries.exclude(transaction__state=TransactionState.REVERSED)
     sent_aud: Decimal = unreturned_entries.aggregate(total=Sum("amount_aud", default=ZERO))["total"]
     return max(DAILY_SEND_CAP_AUD - sent_aud, ZERO)
 
 
-def _compute_aud_shortfall(user: User) -> Decimal:
-    return max(-get_wallet(user_id=user.id, currency=HOME_CURRENCY).balance, ZERO)
+def get_aud_balance(user: User) -> Decimal:
+    return get_wallet(user_id=user.id, currency=HOME_CURRENCY).balance
 
 
 def get_send_limits(*, user: User) -> SendLimits:
     require_verified_account(user)
+    balance_aud = get_aud_balance(user)
     return SendLimits(
-        remaining_today_aud=_compute_remaining_cap(user),
+        remaining_today_aud=compute_remaining_cap(user),
         resets_at=get_start_of_tomorrow(),
-        shortfall_aud=_compute_aud_shortfall(user),
+        shortfall_aud=max(-balance_aud, ZERO),
+        review_threshold_aud=compute_review_threshold(user=user, balance_aud=balance_aud),
     )
 
 
 def require_non_negative_aud(user: User) -> None:
-    if shortfall := _compute_aud_shortfall(user):
-        raise NegativeAudBalanceError(shortfall)
+    balance_aud = get_aud_balance(user)
+    if balance_aud < 0:
+        raise NegativeAudBalanceError(-balance_aud)
 
 
 def require_remaining_cap(user: User, amount_aud: Decimal) -> None:
     """Raise unless `amount_aud` fits in today's cap. The caller locks `user`."""
-    remaining_aud = _compute_remaining_cap(user)
+    remaining_aud = compute_remaining_cap(user)
     if amount_aud > remaining_aud:
         raise CapExceededError(
             f"That's over your daily limit of {format_money(DAILY_SEND_CAP_AUD, HOME_CURRENCY)}. "

@@ -3,8 +3,10 @@ import string
 from django.db import models
 from django.db.models import Q
 
+from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.model_fields import WALLET_AMOUNT
 from curlew.core.models import BaseModel
+from curlew.core.money import format_money
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.ledger.models import Transaction
 from curlew.users.models import User
@@ -84,6 +86,8 @@ class SendCapEntry(BaseModel):
 
 
 class PayoutState(models.TextChoices):
+    # Debited from the wallet, and not submitted to the partner.
+    IN_REVIEW = "in_review", "In review"
     PENDING = "pending"
     SETTLED = "settled"
     RETURNED = "returned"
@@ -103,6 +107,9 @@ class BankPayout(BaseModel):
     reference = models.CharField(max_length=MAX_BANK_REFERENCE_LENGTH, blank=True)
 
     state = models.CharField(max_length=10, choices=PayoutState, default=PayoutState.PENDING)
+    # Text for the user. Blank if the payout needed no review, or has been released.
+    review_reason = models.TextField(blank=True)
+    released_at = models.DateTimeField(null=True)
     # Null until the partner confirms that it has the payout.
     acknowledged_at = models.DateTimeField(null=True)
     last_checked_at = models.DateTimeField(null=True)
@@ -121,6 +128,9 @@ class BankPayout(BaseModel):
         constraints = [
             models.CheckConstraint(condition=Q(amount__gt=0), name="bank_payout_amount_positive")
         ]
+
+    def __str__(self) -> str:
+        return f"{format_money(self.amount, HOME_CURRENCY)} to {self.account_name}"
 
     @property
     def bank_details(self) -> BankDetails:

@@ -14,6 +14,15 @@ def notify_money_received(credit: Transaction) -> None:
     )
 
 
+def notify_payout_released(payout: BankPayout) -> None:
+    amount_text = format_money(payout.amount, HOME_CURRENCY)
+    notify_about_transaction(
+        payout.transaction,
+        title="Bank transfer on its way",
+        body=f"We've finished our check and sent {amount_text} to {payout.account_name}.",
+    )
+
+
 def notify_payout_settled(payout: BankPayout) -> None:
     amount_text = format_money(payout.amount, HOME_CURRENCY)
     notify_about_transaction(
@@ -25,11 +34,15 @@ def notify_payout_settled(payout: BankPayout) -> None:
 
 def notify_payout_returned(payout: BankPayout) -> None:
     amount_text = format_money(payout.amount, HOME_CURRENCY)
+    advice = (
+        "We checked this transfer and couldn't send it. Message us if you need help."
+        if payout.review_reason
+        else "Check the BSB and account number before you try again."
+    )
     notify_about_transaction(
         payout.transaction,
         title="Bank transfer returned",
         body=(
-            f"The {amount_text} you sent to {payout.account_name} is back in your wallet. "
-            "Check the BSB and account number before you try again."
+            f"The {amount_text} you sent to {payout.account_name} is back in your wallet. {advice}"
         ),
     )

@@ -11,6 +11,7 @@ from django.utils import timezone
 
 from curlew.core.batches import isolate_failure
 from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.errors import InvalidStateError
 from curlew.gateways.bank_payouts import BankDetails, PayoutStatus, get_bank_payouts
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
@@ -20,7 +21,11 @@ from curlew.ledger.services import create_transaction, post_transaction
 from curlew.outbox.services import enqueue_call
 from curlew.sends.errors import PayoutNotCancelledError
 from curlew.sends.models import BankPayout, PayoutState
-from curlew.sends.notifications import notify_payout_returned, notify_payout_settled
+from curlew.sends.notifications import (
+    notify_payout_released,
+    notify_payout_returned,
+    notify_payout_settled,
+)
 from curlew.users.guards import lock_user
 from curlew.users.models import User
 
@@ -32,11 +37,17 @@ RETURN_LOOKBACK_PERIOD = timedelta(days=14)
 
 @atomic(savepoint=False)
 def create_bank_payout(
-    *, user: User, amount: Decimal, bank_details: BankDetails, reference: str = ""
+    *,
+    user: User,
+    amount: Decimal,
+    bank_details: BankDetails,
+    reference: str = "",
+    review_reason: str = "",
 ) -> BankPayout:
     """Debit `amount` from the AUD wallet, and submit the payout to the partner after commit.
 
-    The caller locks `user` and applies any cap or step-up rule.
+    A payout with a `review_reason` waits for `release_payout` instead. The caller locks `user`
+    and applies any cap or step-up rule.
     """
     wallet = get_wallet(user_id=user.id, currency=HOME_CURRENCY)
     transaction = create_transaction(
@@ -56,8 +67,11 @@ def create_bank_payout(
         bsb=bank_details.bsb,
         account_number=bank_details.account_number,
         reference=reference,
+        state=PayoutState.IN_REVIEW if review_reason else PayoutState.PENDING,
+        review_reason=review_reason,
     )
-    enqueue_call(try_sync_payout, payout_id=str(payout.id))
+    if payout.state == PayoutState.PENDING:
+        enqueue_call(try_sync_payout, payout_id=str(payout.id))
     return payout
 
 
@@ -85,7 +99,7 @@ def settle_payout(*, payout_id: UUID) -> None:
 
 @atomic
 def return_payout(*, payout_id: UUID, reason: str) -> None:
-    """Credit a pending or settled payout back to its wallet, at most once."""
+    """Credit a payout back to its wallet, at most once."""
     payout = _lock_payout(payout_id)
     if payout.state == PayoutState.RETURNED:
         return
@@ -104,6 +118,32 @@ def return_payout(*, payout_id: UUID, reason: str) -> None:
         ]
     )
     notify_payout_returned(payout)
+
+
+def _lock_payout_in_review(payout_id: UUID) -> BankPayout:
+    payout = _lock_payout(payout_id)
+    if payout.state != PayoutState.IN_REVIEW:
+        raise InvalidStateError("Another operator has already reviewed this payout.")
+    return payout
+
+
+@atomic
+def release_payout(*, payout_id: UUID) -> None:
+    payout = _lock_payout_in_review(payout_id)
+    if not payout.user.can_move_money:
+        raise InvalidStateError("This account is suspended. Restore it, or return the payout.")
+    payout.state = PayoutState.PENDING
+    payout.review_reason = ""
+    payout.released_at = timezone.now()
+    payout.save(update_fields=["state", "review_reason", "released_at"])
+    enqueue_call(try_sync_payout, payout_id=str(payout.id))
+    notify_payout_released(payout)
+
+
+@atomic
+def reject_payout(*, payout_id: UUID) -> None:
+    _lock_payout_in_review(payout_id)
+    return_payout(payout_id=payout_id, reason="Not released after review")
 
 
 def _request_status(payout: BankPayout) -> PayoutStatus:

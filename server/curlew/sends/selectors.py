@@ -25,4 +25,4 @@ def list_recent_payees(*, user: User) -> QuerySet[Payee]:
 
 
 def has_pending_payouts(*, user: User) -> bool:
-    return user.bank_payouts.filter(state=PayoutState.PENDING).exists()
+    return user.bank_payouts.filter(state__in=[PayoutState.IN_REVIEW, PayoutState.PENDING]).exists()

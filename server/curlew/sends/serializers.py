@@ -88,6 +88,10 @@ class SendLimitsSerializer(CamelCaseSerializer):
     resets_at = serializers.DateTimeField()
     is_aud_negative = serializers.BooleanField()
     shortfall_aud = MoneyField()
+    review_threshold_aud = MoneyField(
+        allow_null=True, help_text="A larger bank payout waits for an operator. Null if none does."
+    )
+    review_reason = serializers.CharField()
     max_reference_length = serializers.IntegerField()
     max_bank_reference_length = serializers.IntegerField()
     bank_reference_characters = serializers.CharField()
@@ -132,4 +136,5 @@ class PaymentSerializer(CamelCaseSerializer):
     new_balance = MoneyField("debit.currency")
     swap = SwapSerializer(allow_null=True)
     reference = serializers.CharField(source="debit.reference")
+    review_reason = OptionalTextField()
     created_at = serializers.DateTimeField(source="debit.created_at")

@@ -22,7 +22,7 @@ from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.rates.rate_table import get_indicative_rates
 from curlew.sends.errors import RecipientUnavailableError
-from curlew.sends.limits import require_non_negative_aud, require_remaining_cap
+from curlew.sends.limits import get_aud_balance, require_non_negative_aud, require_remaining_cap
 from curlew.sends.models import (
     BANK_REFERENCE_CHARACTERS,
     MAX_BANK_REFERENCE_LENGTH,
@@ -32,6 +32,7 @@ from curlew.sends.models import (
 from curlew.sends.notifications import notify_money_received
 from curlew.sends.payees import get_or_create_app_payee
 from curlew.sends.payouts import create_bank_payout
+from curlew.sends.review_rules import get_review_reason
 from curlew.sends.selectors import get_payee
 from curlew.swaps.services import Swap, post_capped_swap, redeem_quote
 from curlew.users.errors import StepUpRequiredError
@@ -69,6 +70,10 @@ class Payment:
     @property
     def amount(self) -> Decimal:
         return -self.debit.amount
+
+    @property
+    def review_reason(self) -> str:
+        return "" if self.credit else self.debit.bank_payout.review_reason
 
 
 def lock_sender_and_recipient(*, sender_id: UUID, recipient_id: UUID) -> tuple[User, User]:
@@ -196,8 +201,15 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
     payee = get_payee(user=sender, payee_id=payee_id)
     swap = _post_funding_swap(sender, payee, order)
     amount_aud = _authorize_payment(sender, payee, order)
+    review_reason = get_review_reason(
+        user=sender, amount=order.amount, balance_aud=get_aud_balance(sender)
+    )
     payout = create_bank_payout(
-        user=sender, amount=order.amount, bank_details=payee.bank_details, reference=order.reference
+        user=sender,
+        amount=order.amount,
+        bank_details=payee.bank_details,
+        reference=order.reference,
+        review_reason=review_reason,
     )
     return _record_payment(payee, amount_aud, swap, payout.transaction)
 

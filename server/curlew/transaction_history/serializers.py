@@ -230,6 +230,11 @@ class TransactionDetailSerializer(TransactionSerializer):
         allow_null=True,
         help_text="Why the payee's bank returned this send.",
     )
+    payout_review_reason = serializers.CharField(
+        source="bank_payout.review_reason",
+        allow_null=True,
+        help_text="Set if this send waits for an operator, or an operator has returned it.",
+    )
 
     @extend_schema_field(TransactionCardSerializer(allow_null=True))
     def get_card(self, transaction: Transaction) -> Any:

@@ -4,6 +4,7 @@ export { BankAccountWarning } from './components/BankAccountWarning';
 export { ContactList } from './components/ContactList';
 export { FirstPaymentNotice } from './components/FirstPaymentNotice';
 export { PaymentHeadline } from './components/PaymentHeadline';
+export { PayoutReviewNotice } from './components/PayoutReviewNotice';
 export { PersonAvatar } from './components/PersonAvatar';
 export { PersonRow } from './components/PersonRow';
 export { bankAccountSchema } from './payeeSchema';

@@ -21,6 +21,7 @@ const CLOSED_TITLE = 'Your account is closed';
 const CLOSURE = {
   state: 'completed',
   payoutAUD: '0.00',
+  reviewReason: null,
   closedAt: '2027-01-08T00:00:00Z',
 } as const;
 
@@ -39,6 +40,7 @@ async function openClosure(blockers = []) {
       payoutAUD: '0.00',
       pendingCashbackAUD: '0.00',
       requiresApproval: false,
+      reviewReason: null,
       requiresBankDetails: false,
       outcomeToken: 'outcome-token',
     })),

@@ -58,6 +58,26 @@ test("a returned payout gives the bank's reason", async () => {
   ).toBeVisible();
 });
 
+test.each([
+  ['pending', /^A new card funded it\. We'll tell you/],
+  ['reversed', /^A new card funded it\. We couldn't approve/],
+] as const)(
+  'a %s payout gives the reason for its review',
+  async (state, text) => {
+    await renderHomeWithTransaction({
+      kind: 'send',
+      state,
+      purchase: null,
+      counterpartyName: 'Harbour Hostel',
+      payoutReviewReason: 'A new card funded it.',
+    });
+
+    await pressButton(/Harbour Hostel/);
+
+    expect(screen.getByText(text)).toBeVisible();
+  }
+);
+
 test('a purchase that has a split opens it instead of starting another', async () => {
   await renderHomeWithTransaction({ splitId: 'split-1' });
 

@@ -35,14 +35,23 @@ export const send = {
     wallet: '{{currency}} wallet',
     reference: 'Reference',
     arrival: 'Arrives',
-    arrivals: { app_user: 'Instantly', bank: 'Once their bank accepts it' },
+    arrivals: {
+      app_user: 'Instantly',
+      bank: 'Once their bank accepts it',
+      afterReview: 'After our check',
+    },
     firstPayment:
       "It's your first payment to them, so we'll check it's you. Only pay people you trust.",
     submit: 'Send {{amount}}',
   },
+  payoutReview: {
+    title: 'Our team checks this transfer first',
+    message: "{{reason}} We'll tell you when that's done.",
+  },
   receipt: {
     settled: 'Sent to {{name}}',
     pending: 'On its way to {{name}}',
+    inReview: 'Waiting to go to {{name}}',
     status: 'Status',
     pendingStatus: 'Pending',
     newBalance: 'New balance',

@@ -136,6 +136,15 @@ export const transactionDetail = {
     title: 'On its way to their bank',
     message: "We'll tell you when it arrives.",
   },
+  payoutInReview: {
+    title: 'Our team is checking this transfer',
+    message: "{{reason}} We'll tell you when that's done.",
+  },
+  payoutRejected: {
+    title: "We didn't send this transfer",
+    message:
+      "{{reason}} We couldn't approve this one, so the money is in your AUD wallet again.",
+  },
   payoutReturned: {
     title: 'The bank sent this back',
     titleWithReason: 'The bank sent this back: {{reason}}',

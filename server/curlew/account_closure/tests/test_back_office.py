@@ -11,9 +11,11 @@ from curlew.core.errors import InvalidStateError
 from curlew.ledger.models import Account, Posting
 from curlew.sends.payouts import return_payout
 from dev.testing.factories import fund_wallet
+from dev.testing.one_time_codes import list_email_subjects
 from dev.testing.operators import (
     create_operator_client,
     fetch_listed_records,
+    get_flash_message,
     run_approved_action,
     run_operator_action,
 )
@@ -120,6 +122,33 @@ def test_returned_payout_is_paid_to_a_corrected_account(api, user):
 
     payout = user.bank_payouts.latest("created_at")
     assert (payout.amount, payout.bsb, payout.account_number) == (100, "733000", "87654321")
+
+
+def test_one_operator_cannot_change_the_bank_account(api, user):
+    fund_wallet(user, "6000")
+    close_account(api)
+
+    run_operator_action(user.closure, "change-bank-account", **NEW_BANK_ACCOUNT)
+    run_operator_action(user.closure, "approve")
+
+    assert user.bank_payouts.get().account_number == "12345678"
+
+
+def test_action_on_a_record_that_left_the_queue_says_so(api, user, card):
+    close_account(api)
+    PurchaseSimulator(card).send_event("refund", "30")
+    run_balance_action("pay-out")
+
+    assert "has already acted on it" in get_flash_message(run_balance_action("pay-out"))
+
+
+def test_user_is_told_that_their_debt_is_cleared(api, user, card):
+    close_account(api)
+    PurchaseSimulator(card).send_event("capture", "40")
+
+    run_approved_action(ClosedAccountBalance.objects.get(), "write-off")
+
+    assert list_email_subjects(user.email)[-1] == "You don't owe us anything"
 
 
 def test_invalid_bank_account_is_rejected(api, user):

@@ -6,10 +6,12 @@ import { BankAccountRows } from './BankAccountRows';
 
 interface SendOrderDetailsProps {
   order: SendOrder;
+  needsReview: boolean;
 }
 
 export function SendOrderDetails({
   order: { payee, currency, reference },
+  needsReview,
 }: SendOrderDetailsProps) {
   const { t } = useTranslation(['send', 'common']);
   return (
@@ -33,7 +35,7 @@ export function SendOrderDetails({
       <MoneyRow label={t('common:receipt.fee')} amount="0" />
       <DetailRow
         label={t('review.arrival')}
-        value={t(`review.arrivals.${payee.kind}`)}
+        value={t(`review.arrivals.${needsReview ? 'afterReview' : payee.kind}`)}
       />
     </RowGroup>
   );

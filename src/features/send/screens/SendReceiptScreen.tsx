@@ -7,6 +7,7 @@ import {
 } from '../../../components';
 import type { ButtonProps } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { PayoutReviewNotice } from '../components/PayoutReviewNotice';
 import { useAddPayee } from '../hooks/usePayees';
 
 export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
@@ -14,7 +15,7 @@ export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
   const { showErrorToast } = useToast();
   const addPayee = useAddPayee();
   const { payment } = route.params;
-  const { payee, state, currency, reference } = payment;
+  const { payee, state, currency, reference, reviewReason } = payment;
   const isPending = state === 'pending';
 
   function buildSaveAction(): ButtonProps | undefined {
@@ -33,11 +34,14 @@ export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
 
   return (
     <ReceiptScreen
-      headline={t(`receipt.${state}`, { name: payee.name })}
+      headline={t(`receipt.${reviewReason ? 'inReview' : state}`, {
+        name: payee.name,
+      })}
       amount={payment.amount}
       currency={currency}
       receipt={payment}
       isPending={isPending}
+      suggestion={reviewReason && <PayoutReviewNotice reason={reviewReason} />}
       secondaryAction={buildSaveAction()}
     >
       {isPending && (

@@ -9,8 +9,10 @@ import { BankAccountWarning } from '../components/BankAccountWarning';
 import { FirstPaymentNotice } from '../components/FirstPaymentNotice';
 import { PayeeAvatar } from '../components/PayeeAvatar';
 import { PaymentHeadline } from '../components/PaymentHeadline';
+import { PayoutReviewNotice } from '../components/PayoutReviewNotice';
 import { SendOrderDetails } from '../components/SendOrderDetails';
 import { useSendAction } from '../hooks/useSendAction';
+import { useReviewReason } from '../hooks/useSendLimits';
 
 export function SendReviewScreen({
   navigation,
@@ -19,6 +21,7 @@ export function SendReviewScreen({
   const { t } = useTranslation('send');
   const order = route.params;
   const { payee, amount, currency } = order;
+  const reviewReason = useReviewReason(order);
   const sendAction = useSendAction((payment) => {
     navigation.dispatch(closeEarlierSteps);
     navigation.replace('SendReceipt', { payment });
@@ -49,8 +52,9 @@ export function SendReviewScreen({
         amount={amount}
         currency={currency}
       />
+      {reviewReason && <PayoutReviewNotice reason={reviewReason} />}
       {payee.kind === 'bank' && <BankAccountWarning />}
-      <SendOrderDetails order={order} />
+      <SendOrderDetails order={order} needsReview={reviewReason !== null} />
       {payee.isNew && <FirstPaymentNotice />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { AppText, Notice } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
+import { PayoutReviewNotice } from '../../send';
 import { RateAgeCaption } from '../../wallets';
 import type { RateQueryState } from '../../wallets';
 import { PayoutPanel } from './PayoutPanel';
@@ -16,7 +17,13 @@ interface PayoutPreviewProps {
 
 export function PayoutPreview({ preview, query }: PayoutPreviewProps) {
   const { t } = useTranslation('accountClosure');
-  const { payoutAUD, pendingCashbackAUD, requiresApproval, wallets } = preview;
+  const {
+    payoutAUD,
+    pendingCashbackAUD,
+    requiresApproval,
+    reviewReason,
+    wallets,
+  } = preview;
   const hasForeignMoney = wallets.some(
     ({ currency }) => currency !== HOME_CURRENCY
   );
@@ -41,7 +48,10 @@ export function PayoutPreview({ preview, query }: PayoutPreviewProps) {
           style={tw`mt-2 justify-center`}
         />
       </PayoutPanel>
-      {requiresApproval && <Notice message={t('payout.approval')} />}
+      {reviewReason && <PayoutReviewNotice reason={reviewReason} />}
+      {requiresApproval && !reviewReason && (
+        <Notice message={t('payout.approval')} />
+      )}
       {Big(pendingCashbackAUD).gt(0) && (
         <Notice
           color="success"

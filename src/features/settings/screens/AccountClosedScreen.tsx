@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import { useDeleteDeviceSecrets } from '../../auth';
+import { PayoutReviewNotice } from '../../send';
 import { PayoutPanel } from '../components/PayoutPanel';
 
 interface AccountClosedScreenProps {
@@ -60,6 +61,9 @@ export function AccountClosedScreen({
           label={t(`outcome.payout.${closure.state}`)}
           amount={closure.payoutAUD}
         />
+      )}
+      {closure.reviewReason && (
+        <PayoutReviewNotice reason={closure.reviewReason} />
       )}
       <RowGroup>
         <ListRow

@@ -8,8 +8,18 @@ interface PayoutNoticeProps {
 
 export function PayoutNotice({ transaction }: PayoutNoticeProps) {
   const { t } = useTranslation('transactionDetail');
-  const { payoutReturnReason: reason, state } = transaction;
+  const { payoutReturnReason: reason, payoutReviewReason, state } = transaction;
 
+  if (payoutReviewReason) {
+    const key = state === 'pending' ? 'payoutInReview' : 'payoutRejected';
+    return (
+      <Notice
+        color={state === 'pending' ? 'accent' : 'warning'}
+        title={t(`${key}.title`)}
+        message={t(`${key}.message`, { reason: payoutReviewReason })}
+      />
+    );
+  }
   if (state === 'pending') {
     return (
       <Notice

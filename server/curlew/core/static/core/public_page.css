@@ -67,6 +67,66 @@ h2 {
   font-size: 13px;
 }
 
+form {
+  display: grid;
+  gap: 8px;
+  margin: 24px 0 28px;
+}
+
+label {
+  font-size: 14px;
+  font-weight: 500;
+}
+
+label:not(:first-child) {
+  margin-top: 8px;
+}
+
+input,
+button {
+  width: 100%;
+  min-height: 54px;
+  border-radius: 12px;
+  font: inherit;
+}
+
+input {
+  padding: 0 14px;
+  border: 1px solid var(--border);
+  background: var(--surface);
+  color: inherit;
+}
+
+input::placeholder {
+  color: var(--text-muted);
+}
+
+input[aria-invalid] {
+  border-color: var(--danger);
+}
+
+.error {
+  color: var(--danger);
+  font-size: 14px;
+}
+
+button {
+  margin-top: 12px;
+  border: 0;
+  background: var(--accent);
+  color: var(--on-accent);
+  font-weight: 600;
+  cursor: pointer;
+}
+
+button:hover {
+  filter: brightness(1.08);
+}
+
+button:active {
+  filter: brightness(0.88);
+}
+
 .list {
   display: grid;
   gap: 16px;

@@ -1,0 +1,168 @@
+from functools import partial
+
+import pytest
+
+from curlew.core.errors import InvalidStateError
+from curlew.loads.tests.helpers import create_funding_card, create_load
+from curlew.outbox.tasks import deliver_overdue_messages
+from curlew.sends.admin import MANUAL_RESOLUTION_DELAY
+from curlew.sends.models import BankPayout
+from curlew.sends.payouts import reject_payout, release_payout
+from curlew.sends.review_rules import NEW_CARD_PERIOD, REVIEW_REASON
+from curlew.sends.tasks import resolve_pending_payouts
+from curlew.sends.tests.helpers import add_bank_payee, post_send
+from dev.testing.api import create_api_client
+from dev.testing.concurrency import run_concurrently
+from dev.testing.factories import fund_wallet, get_balance
+from dev.testing.operators import fetch_listed_records, fetch_record_page, run_operator_action
+from dev.testing.records import list_notification_titles
+
+
+def send_to_bank(api, amount):
+    return post_send(api, amount, payeeId=add_bank_payee(api).json()["id"]).json()
+
+
+def is_held_for_review(api, amount):
+    return send_to_bank(api, amount)["reviewReason"] is not None
+
+
+def fetch_review_reason(api, payout):
+    return api.get(f"/api/v1/transactions/{payout.transaction_id}").json()["payoutReviewReason"]
+
+
+@pytest.fixture
+def new_card(api):
+    """A funding card that was added now, and has loaded AUD 10,000."""
+    funding_card = create_funding_card(api)
+    create_load(api, funding_card, "10000")
+    return funding_card
+
+
+@pytest.fixture
+def payout(api, new_card):
+    send_to_bank(api, "5000")
+    return BankPayout.objects.get()
+
+
+@pytest.mark.parametrize(("amount", "is_held"), [("1000", False), ("1000.01", True)])
+def test_payout_above_1000_from_a_new_card_is_held(api, new_card, amount, is_held):
+    assert is_held_for_review(api, amount) == is_held
+
+
+def test_smaller_payouts_are_added_together(api, new_card):
+    assert [is_held_for_review(api, "400") for _ in range(4)] == [False, False, True, True]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_payouts_are_added_together(user, new_card):
+    requests = [partial(is_held_for_review, create_api_client(user), "600") for _ in range(2)]
+
+    assert sorted(run_concurrently(requests)) == [False, True]
+
+
+def test_removing_the_card_does_not_avoid_the_review(api, new_card):
+    api.delete(f"/api/v1/funding-cards/{new_card['id']}")
+
+    assert is_held_for_review(api, "2000")
+
+
+def test_card_is_not_new_after_a_day(api, new_card, clock):
+    clock.shift(NEW_CARD_PERIOD)
+
+    assert not is_held_for_review(api, "2000")
+
+
+def test_renewed_card_is_not_new(api, clock):
+    create_funding_card(api)
+    clock.shift(NEW_CARD_PERIOD)
+    create_load(api, create_funding_card(api), "3000")
+
+    assert not is_held_for_review(api, "2000")
+
+
+def test_new_card_that_loaded_nothing_holds_nothing(api, user):
+    fund_wallet(user, "3000")
+    create_funding_card(api)
+
+    assert not is_held_for_review(api, "2000")
+
+
+@pytest.mark.parametrize(("amount", "is_held"), [("2000", False), ("2000.01", True)])
+def test_small_load_holds_only_a_payout_that_needs_it(api, user, amount, is_held):
+    fund_wallet(user, "2000")
+    create_load(api, create_funding_card(api), "900")
+
+    assert is_held_for_review(api, amount) == is_held
+
+
+def test_limits_give_the_threshold_and_the_reason(api, new_card):
+    send_to_bank(api, "400")
+
+    limits = api.get("/api/v1/sends/limits").json()
+
+    assert (limits["reviewThresholdAUD"], limits["reviewReason"]) == ("600.00", REVIEW_REASON)
+
+
+def test_held_payout_is_debited(user, payout):
+    assert get_balance(user) == 5000
+
+
+def test_held_payout_does_not_reach_the_partner(payout):
+    deliver_overdue_messages()
+    resolve_pending_payouts()
+
+    assert BankPayout.objects.get().acknowledged_at is None
+
+
+def test_transaction_detail_gives_the_reason(api, payout):
+    assert fetch_review_reason(api, payout) == REVIEW_REASON
+
+
+def test_held_payout_is_queued(payout):
+    assert fetch_listed_records(BankPayout, state__exact="in_review") == [payout]
+
+
+def test_operator_sees_the_loads_that_funded_it(payout):
+    assert "AUD 10,000.00 from Visa" in fetch_record_page(payout)
+
+
+def test_released_payout_reaches_the_partner(payout):
+    run_operator_action(payout, "release")
+    deliver_overdue_messages()
+
+    assert BankPayout.objects.get().acknowledged_at is not None
+
+
+def test_user_is_told_of_the_release(api, user, payout):
+    run_operator_action(payout, "release")
+
+    assert list_notification_titles(user) == ["Bank transfer on its way"]
+    assert fetch_review_reason(api, payout) is None
+
+
+def test_time_in_review_does_not_make_a_payout_overdue(payout, clock):
+    clock.shift(MANUAL_RESOLUTION_DELAY)
+    run_operator_action(payout, "release")
+
+    run_operator_action(payout, "settle")
+
+    assert BankPayout.objects.get().state == "pending"
+
+
+def test_returned_payout_is_credited(user, payout):
+    run_operator_action(payout, "return")
+
+    assert get_balance(user) == 10000
+
+
+def test_user_is_told_that_the_review_returned_it(user, payout):
+    run_operator_action(payout, "return")
+
+    assert "We checked this transfer" in user.notifications.get().body
+
+
+def test_released_payout_cannot_be_returned_by_a_second_review(payout):
+    release_payout(payout_id=payout.id)
+
+    with pytest.raises(InvalidStateError):
+        reject_payout(payout_id=payout.id)
