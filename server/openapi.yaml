@@ -3716,12 +3716,16 @@ components:
         payoutAUD:
           type: string
           readOnly: true
+        reviewReason:
+          type: string
+          nullable: true
         closedAt:
           type: string
           format: date-time
       required:
       - closedAt
       - payoutAUD
+      - reviewReason
       - state
     AccountLimits:
       type: object
@@ -4276,6 +4280,7 @@ components:
           - pending_payouts
           - negative_balance
           - recent_password_reset
+          - account_suspended
           type: string
         message:
           type: string
@@ -4300,6 +4305,9 @@ components:
           readOnly: true
         requiresApproval:
           type: boolean
+        reviewReason:
+          type: string
+          nullable: true
         requiresBankDetails:
           type: boolean
         pendingCashbackAUD:
@@ -4314,6 +4322,7 @@ components:
       - pendingCashbackAUD
       - requiresApproval
       - requiresBankDetails
+      - reviewReason
       - wallets
     CreateDisputeRequest:
       type: object
@@ -5981,6 +5990,9 @@ components:
           nullable: true
         reference:
           type: string
+        reviewReason:
+          type: string
+          nullable: true
         createdAt:
           type: string
           format: date-time
@@ -5993,6 +6005,7 @@ components:
       - payee
       - receiptNumber
       - reference
+      - reviewReason
       - state
       - swap
       - transactionId
@@ -6597,6 +6610,7 @@ components:
         blocker:
           enum:
           - insufficient_funds
+          - account_suspended
           - card_frozen
           - card_inactive
           - card_cancelled
@@ -6727,6 +6741,13 @@ components:
         shortfallAUD:
           type: string
           readOnly: true
+        reviewThresholdAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: A larger bank payout waits for an operator. Null if none does.
+        reviewReason:
+          type: string
         maxReferenceLength:
           type: integer
         maxBankReferenceLength:
@@ -6741,6 +6762,8 @@ components:
       - maxReferenceLength
       - remainingTodayAUD
       - resetsAt
+      - reviewReason
+      - reviewThresholdAUD
       - shortfallAUD
     SharePayment:
       type: object
@@ -7237,6 +7260,7 @@ components:
           - approved
           - rejected
           - expired
+          - revoked
           type: string
         legalName:
           type: string
@@ -7732,6 +7756,7 @@ components:
         declineReason:
           enum:
           - insufficient_funds
+          - account_suspended
           - card_frozen
           - card_inactive
           - card_cancelled
@@ -7949,6 +7974,7 @@ components:
         declineReason:
           enum:
           - insufficient_funds
+          - account_suspended
           - card_frozen
           - card_inactive
           - card_cancelled
@@ -8041,6 +8067,11 @@ components:
           type: string
           nullable: true
           description: Why the payee's bank returned this send.
+        payoutReviewReason:
+          type: string
+          nullable: true
+          description: Set if this send waits for an operator, or an operator has
+            returned it.
       required:
       - amount
       - bankDetails
@@ -8066,6 +8097,7 @@ components:
       - merchantName
       - parentId
       - payoutReturnReason
+      - payoutReviewReason
       - purchase
       - purchaseTransactionId
       - rate
@@ -8445,6 +8477,9 @@ components:
           - rejected
           type: string
           readOnly: true
+        isSuspended:
+          type: boolean
+          readOnly: true
         cardProgram:
           enum:
           - standard
@@ -8471,6 +8506,7 @@ components:
       - email
       - id
       - isMobileConfirmed
+      - isSuspended
       - kycState
       - legalName
       - mobile

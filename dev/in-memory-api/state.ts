@@ -36,6 +36,7 @@ export function createApiState(): ApiState {
       residencyCountry: 'AU',
       signUpStep: 'complete',
       kycState: 'verified',
+      isSuspended: false,
       cardProgram: 'standard',
       restrictedUntil: null,
       createdAt: '2027-01-01T00:00:00Z',

@@ -103,6 +103,8 @@ function migrateData(
   receivedAtMs: number
 ): unknown {
   switch (resource) {
+    case 'currentUser':
+      return { ...(data as Schemas['User']), isSuspended: false };
     case 'cards':
       return migrateCards(data as Schemas['Card'][]);
     case 'transactions':

@@ -110,6 +110,8 @@ LANGUAGE_CODE = "en-au"
 USE_I18N = False
 
 AUTH_USER_MODEL = "users.User"
+# `email` is unique among open accounts, and `get_by_natural_key` reads only those.
+SILENCED_SYSTEM_CHECKS = ["auth.E003"]
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
     {

@@ -1,6 +1,7 @@
-"""These operations are rejected until the user's identity check has passed."""
+"""These operations are rejected for an unverified or suspended user."""
 
 import pytest
+from django.utils import timezone
 
 from curlew.cards.tests.helpers import order_card
 from curlew.loads.tests.helpers import post_funding_card
@@ -31,3 +32,10 @@ def test_unverified_user_is_rejected(api, user, operation_id):
     update_record(user, kyc_state="pending", mobile_confirmed_at=None, dob=YOUTH_DOB)
 
     assert REQUESTS_BY_OPERATION_ID[operation_id](api).json()["code"] == "kyc_pending"
+
+
+@pytest.mark.parametrize("operation_id", REQUESTS_BY_OPERATION_ID)
+def test_suspended_user_is_rejected(api, user, operation_id):
+    update_record(user, suspended_at=timezone.now(), mobile_confirmed_at=None, dob=YOUTH_DOB)
+
+    assert REQUESTS_BY_OPERATION_ID[operation_id](api).json()["code"] == "account_suspended"

@@ -12,7 +12,7 @@ from curlew.loads.selectors import list_pending_loads
 from curlew.sends.limits import compute_remaining_cap
 from curlew.sends.review_rules import get_review_reason
 from curlew.sends.selectors import has_pending_payouts
-from curlew.users.errors import RecentPasswordResetError
+from curlew.users.errors import AccountSuspendedError, RecentPasswordResetError
 from curlew.users.guards import get_reset_restriction_end
 from curlew.users.models import KycState, User
 
@@ -38,6 +38,7 @@ class ClosureBlocker(models.TextChoices):
         "Your AUD wallet is below zero. Load or swap money into it first.",
     )
     RECENT_PASSWORD_RESET = RecentPasswordResetError.code, RecentPasswordResetError.message
+    ACCOUNT_SUSPENDED = AccountSuspendedError.code, AccountSuspendedError.message
 
 
 @dataclass(frozen=True)
@@ -57,6 +58,7 @@ class ClosurePreview:
 
 def _list_blockers(user: User, wallets: list[ValuedWallet]) -> list[ClosureBlocker]:
     conditions = {
+        ClosureBlocker.ACCOUNT_SUSPENDED: user.is_suspended,
         ClosureBlocker.OPEN_HOLDS: any(wallet.held_amount > 0 for wallet in wallets),
         ClosureBlocker.OPEN_DISPUTES: user.disputes.filter(state=DisputeState.OPEN).exists(),
         ClosureBlocker.PENDING_LOADS: list_pending_loads(user=user).exists(),

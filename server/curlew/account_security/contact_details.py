@@ -22,7 +22,7 @@ from curlew.users.guards import (
 from curlew.users.models import CodePurpose, DeviceLogin, OneTimeCode, User
 from curlew.users.one_time_codes import consume_code, issue_code, revoke_codes, verify_code
 from curlew.users.security_alerts import send_security_alert
-from curlew.users.selectors import find_mobile_owner
+from curlew.users.selectors import find_mobile_owner, is_email_taken
 from curlew.users.step_up import StepUpProof, require_step_up
 
 
@@ -58,11 +58,10 @@ def request_email_change(
     if email == login.user.email:
         raise InvalidFieldError("email", "That's already your email address.")
     _authorize_change(login, step_up_proof)
-    is_email_taken = User.objects.filter(email=email).exists()
     with atomic():
         user = lock_signed_in_user(login)
         return issue_code(
-            purpose=CodePurpose.EMAIL_CHANGE, user=user, email=email, is_decoy=is_email_taken
+            purpose=CodePurpose.EMAIL_CHANGE, user=user, email=email, is_decoy=is_email_taken(email)
         )
 
 

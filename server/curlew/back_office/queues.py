@@ -20,6 +20,7 @@ from curlew.rates.models import RateJump, RateJumpState
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.students.models import StudentId, StudentIdState
 from curlew.support.models import CaseState, SupportCase
+from curlew.users.models import User
 
 
 @dataclass(frozen=True)
@@ -28,7 +29,7 @@ class Queue:
     description: str
     model: type[Model]
     # Field lookups, which the list page also accepts as its query string.
-    filters: dict[str, str] = field(default_factory=dict)
+    filters: dict[str, str | bool] = field(default_factory=dict)
 
 
 @dataclass(frozen=True)
@@ -62,6 +63,18 @@ REVIEW_QUEUES = [
         "Sign-ups that the verifier couldn't pass",
         IdentityCheck,
         {"state__exact": IdentityCheckState.MANUAL_REVIEW},
+    ),
+    Queue(
+        "Rejected identity checks",
+        "Open accounts that can't be used until a check passes",
+        IdentityCheck,
+        {"state__exact": IdentityCheckState.REJECTED, "user__closed_at__isnull": True},
+    ),
+    Queue(
+        "Suspended accounts",
+        "Customers who can't move money until they are restored",
+        User,
+        {"suspended_at__isnull": False},
     ),
     Queue(
         "Student IDs",

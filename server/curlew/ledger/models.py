@@ -187,6 +187,7 @@ class Account(models.TextChoices):
     CASHBACK = "cashback"
     DISPUTES = "disputes"
     ROUNDING = "rounding"
+    CORRECTIONS = "corrections"
     WRITE_OFFS = "write_offs", "Write-offs"
     # Money received whose owner an operator has yet to decide.
     SUSPENSE = "suspense"

@@ -9,7 +9,7 @@ from curlew.offers.models import Audience, Offer, OfferUse
 from curlew.offers.proximity import Coordinates, filter_by_proximity
 from curlew.offers.search import build_search_condition, filter_by_search
 from curlew.users.card_programs import get_current_program
-from curlew.users.guards import require_verified_account
+from curlew.users.guards import require_verified_identity
 from curlew.users.models import CardProgram, User
 
 STUDENT_FLIGHT_DISCOUNT_PCT = 15
@@ -22,7 +22,7 @@ AUDIENCES_BY_PROGRAM = {
 
 def _list_available_offers(user: User) -> QuerySet[Offer]:
     """Return the unexpired offers for the card program of `user`, or raise if it has none."""
-    require_verified_account(user)
+    require_verified_identity(user)
     audiences = AUDIENCES_BY_PROGRAM.get(get_current_program(user))
     if audiences is None:
         raise UpgradeRequiredError

@@ -15,7 +15,7 @@ APPROVABLE_STATES = (IdentityCheckState.MANUAL_REVIEW, IdentityCheckState.REJECT
 @admin.register(IdentityCheck)
 class IdentityCheckAdmin(UserRecordAdmin):
     list_display = ["get_legal_name", "user", "state", "verifier_reason", "created_at"]
-    list_filter = ["state"]
+    list_filter = ["state", "user__closed_at"]
     list_select_related = ["user"]
     search_fields = ["user__email", "user__legal_name", "verifier_ref"]
     ordering = build_queue_ordering(IdentityCheckState.MANUAL_REVIEW)

@@ -14,16 +14,16 @@ from curlew.users.errors import CodeRequestEndedError
 from curlew.users.guards import lock_user
 from curlew.users.models import CodePurpose, OneTimeCode, SignUpStep, User
 from curlew.users.one_time_codes import consume_code, issue_code
+from curlew.users.selectors import is_email_taken
 
 
 @sensitive_variables()
 def start_sign_up(*, email: str, mobile: str, password: str) -> OneTimeCode:
     """Mail a code to `email`. Its timing does not reveal whether an account exists."""
     password_hash = make_password(password)
-    is_email_taken = User.objects.filter(email=email).exists()
     with atomic():
         one_time_code = issue_code(
-            purpose=CodePurpose.SIGN_UP, email=email, is_decoy=is_email_taken
+            purpose=CodePurpose.SIGN_UP, email=email, is_decoy=is_email_taken(email)
         )
         SignUpAttempt.objects.create(
             one_time_code=one_time_code, mobile=mobile, password_hash=password_hash
@@ -41,6 +41,7 @@ def create_account(
     consume_code(verified_code)
     user, is_created = User.objects.get_or_create(
         email=verified_code.email,
+        closed_at=None,
         defaults={"mobile": attempt.mobile, "password": attempt.password_hash},
     )
     if not is_created:

@@ -30,6 +30,8 @@ def find_control_violation(
 ) -> DeclineReason | None:
     """Return why the card of `event` may not spend `requested_aud` more on `purchase`, or None."""
     card = event.card
+    if card.user.is_suspended:
+        return DeclineReason.ACCOUNT_SUSPENDED
     if card.state != CardState.ACTIVE:
         return DECLINE_REASONS_BY_CARD_STATE.get(card.state, DeclineReason.CARD_INACTIVE)
     if event.payment_channel == PaymentChannel.ONLINE and not card.is_online_enabled:

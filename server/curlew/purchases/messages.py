@@ -12,6 +12,7 @@ from curlew.purchases.models import CreditKind, DeclineReason, Purchase, Purchas
 
 DECLINE_MESSAGES: dict[str, str] = {
     DeclineReason.INSUFFICIENT_FUNDS: "You don't have enough. Load {shortfall} and try again.",
+    DeclineReason.ACCOUNT_SUSPENDED: "Your account is suspended. Message us to sort it out.",
     DeclineReason.CARD_FROZEN: "Your card is frozen. Unfreeze it and try again.",
     DeclineReason.CARD_INACTIVE: "This card isn't activated yet. Activate it and try again.",
     DeclineReason.CARD_CANCELLED: "This card was cancelled. Use your current card instead.",

@@ -54,6 +54,7 @@ def is_dcc_payment(local_currency: str, merchant_country: str, payment_channel: 
 
 class DeclineReason(models.TextChoices):
     INSUFFICIENT_FUNDS = "insufficient_funds"
+    ACCOUNT_SUSPENDED = "account_suspended"
     CARD_FROZEN = "card_frozen"
     CARD_INACTIVE = "card_inactive"
     CARD_CANCELLED = "card_cancelled"

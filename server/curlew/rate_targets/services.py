@@ -127,7 +127,7 @@ def trigger_rate_target(*, user_id: UUID, target_id: UUID) -> None:
     target = user.rate_targets.select_for_update().get(id=target_id)
     rates = get_tradable_rates([target.from_currency, target.to_currency])
     rate = rates.get_rate(target.from_currency, target.to_currency)
-    if target.state != RateTargetState.ACTIVE or rate < target.target_rate:
+    if target.state != RateTargetState.ACTIVE or rate < target.target_rate or user.is_suspended:
         return
 
     if not user.can_move_money:

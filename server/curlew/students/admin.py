@@ -13,7 +13,7 @@ from curlew.core.operator_admin import (
     build_queue_ordering,
 )
 from curlew.students.models import StudentId, StudentIdState
-from curlew.students.services import approve_student_id, reject_student_id
+from curlew.students.services import approve_student_id, reject_student_id, revoke_student_id
 
 IMAGE_PREVIEW_HTML = (
     '<a href="{url}" target="_blank">'
@@ -61,6 +61,15 @@ class StudentIdAdmin(UserRecordAdmin):
             ),
             is_available=_is_pending,
             reason_help_text="The applicant sees this, so say what to fix.",
+        ),
+        OperatorAction(
+            name="revoke",
+            label="Revoke",
+            perform=lambda student_id, reason: revoke_student_id(
+                student_id=student_id, reason=reason
+            ),
+            is_available=lambda student_id: student_id.current_state == StudentIdState.APPROVED,
+            reason_help_text="The customer sees this. Their QR code and student offers end now.",
         ),
     ]
 

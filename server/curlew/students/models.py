@@ -14,6 +14,7 @@ class StudentIdState(models.TextChoices):
     APPROVED = "approved"
     REJECTED = "rejected"
     EXPIRED = "expired"
+    REVOKED = "revoked"
 
 
 # The states that become EXPIRED after `valid_until`.

@@ -81,10 +81,10 @@ def submit_student_id(
         )
 
 
-def _require_pending(student_id: StudentId) -> None:
+def _require_state(student_id: StudentId, state: StudentIdState) -> None:
     """Reload `student_id`, which another operator may have reviewed before the user's lock."""
     student_id.refresh_from_db()
-    if student_id.current_state != StudentIdState.PENDING:
+    if student_id.current_state != state:
         raise InvalidStateError(f"This student ID is already {student_id.current_state}.")
 
 
@@ -92,7 +92,7 @@ def _require_pending(student_id: StudentId) -> None:
 def approve_student_id(*, student_id: StudentId) -> None:
     """Move the applicant to the student card. `student_id` replaces any earlier ID."""
     user = lock_verified_user(student_id.user_id)
-    _require_pending(student_id)
+    _require_state(student_id, StudentIdState.PENDING)
     user.student_ids.filter(state=StudentIdState.APPROVED).update(state=StudentIdState.EXPIRED)
     student_id.state = StudentIdState.APPROVED
     student_id.reviewed_at = timezone.now()
@@ -111,12 +111,25 @@ def approve_student_id(*, student_id: StudentId) -> None:
 @atomic
 def reject_student_id(*, student_id: StudentId, reason: str) -> None:
     lock_user(student_id.user_id)
-    _require_pending(student_id)
+    _require_state(student_id, StudentIdState.PENDING)
     student_id.state = StudentIdState.REJECTED
     student_id.rejection_reason = reason
     student_id.reviewed_at = timezone.now()
     student_id.save(update_fields=["state", "rejection_reason", "reviewed_at"])
     _notify_applicant(student_id, title="We couldn't approve your student ID", body=reason)
+
+
+@atomic
+def revoke_student_id(*, student_id: StudentId, reason: str) -> None:
+    user = lock_user(student_id.user_id)
+    _require_state(student_id, StudentIdState.APPROVED)
+    student_id.state = StudentIdState.REVOKED
+    student_id.rejection_reason = reason
+    student_id.save(update_fields=["state", "rejection_reason"])
+    user.student_until = None
+    user.save(update_fields=["student_until"])
+    _notify_applicant(student_id, title="We've cancelled your student ID", body=reason)
+    expire_user_eligibility(user_id=user.id)
 
 
 @atomic

@@ -28,6 +28,12 @@ class AccountClosedError(ApiError):
     status_code = HTTPStatus.FORBIDDEN
 
 
+class AccountSuspendedError(ApiError):
+    code = "account_suspended"
+    message = "Your account is suspended. Message us from Help and we'll sort it out with you."
+    status_code = HTTPStatus.FORBIDDEN
+
+
 class RecentPasswordResetError(ApiError):
     code = "recent_password_reset"
     message = "For your safety, this is paused for 24 hours after a password reset."

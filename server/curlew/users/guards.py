@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from curlew.users.errors import (
     AccountClosedError,
+    AccountSuspendedError,
     KycPendingError,
     KycRejectedError,
     LoginEndedError,
@@ -20,13 +21,20 @@ PASSWORD_RESET_RESTRICTION_PERIOD = timedelta(hours=24)
 RESTRICTION_CAP_AUD = Decimal(500)
 
 
-def require_verified_account(user: User) -> None:
+def require_verified_identity(user: User) -> None:
+    """Guard what a suspended user can still do, such as reporting a payment."""
     if user.closed_at is not None:
         raise AccountClosedError
     if user.kyc_state == KycState.PENDING:
         raise KycPendingError
     if user.kyc_state == KycState.REJECTED:
         raise KycRejectedError
+
+
+def require_verified_account(user: User) -> None:
+    require_verified_identity(user)
+    if user.is_suspended:
+        raise AccountSuspendedError
 
 
 def get_reset_restriction_end(user: User) -> datetime | None:

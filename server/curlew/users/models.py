@@ -47,13 +47,13 @@ class AustralianState(models.TextChoices):
 
 class UserManager(BaseUserManager["User"]):
     def get_by_natural_key(self, username: str | None) -> "User":
-        return self.get(email=(username or "").lower())
+        return self.get(email=(username or "").lower(), closed_at=None)
 
 
 class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     """A user of the app, or an operator if `is_staff`."""
 
-    email = models.EmailField(unique=True)
+    email = models.EmailField(db_index=True)
     mobile = models.CharField(max_length=16)
     mobile_confirmed_at = models.DateTimeField(null=True)
 
@@ -76,6 +76,7 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     # The last valid day of the approved student ID.
     student_until = models.DateField(null=True)
     password_reset_at = models.DateTimeField(null=True)
+    suspended_at = models.DateTimeField(null=True)
     closed_at = models.DateTimeField(null=True)
     is_staff = models.BooleanField(default=False)
 
@@ -86,6 +87,10 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     class Meta:
         constraints = [
             models.CheckConstraint(condition=Q(email=Lower("email")), name="user_email_lowercase"),
+            # A closed account keeps its address, and a new account can use it too.
+            models.UniqueConstraint(
+                fields=["email"], condition=Q(closed_at=None), name="user_unique_open_email"
+            ),
             models.UniqueConstraint(
                 fields=["mobile"],
                 condition=Q(mobile_confirmed_at__isnull=False),
@@ -101,8 +106,12 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
         return self.closed_at is None
 
     @property
+    def is_suspended(self) -> bool:
+        return self.suspended_at is not None
+
+    @property
     def can_move_money(self) -> bool:
-        return self.is_active and self.kyc_state == KycState.VERIFIED
+        return self.is_active and not self.is_suspended and self.kyc_state == KycState.VERIFIED
 
     @property
     def address_lines(self) -> list[str]:

@@ -12,6 +12,11 @@ def find_user_by_email(email: str) -> User | None:
     return list_open_users().filter(email=email.lower()).first()
 
 
+def is_email_taken(email: str) -> bool:
+    """Return whether an open account, of a user or an operator, has `email`."""
+    return User.objects.filter(email=email.lower(), closed_at=None).exists()
+
+
 def find_recipient_by_mobile(mobile: str) -> User | None:
     """Return the verified, open account that confirmed the E.164 number `mobile`."""
     return (

@@ -57,6 +57,7 @@ class AddressSerializer(CamelCaseSerializer):
 class UserSerializer(OutputSerializer):
     address = AddressSerializer(allow_null=True)
     is_mobile_confirmed = serializers.BooleanField()
+    is_suspended = serializers.BooleanField()
     residency_country = serializers.SerializerMethodField()
     card_program = serializers.SerializerMethodField()
     restricted_until = serializers.SerializerMethodField()
@@ -74,6 +75,7 @@ class UserSerializer(OutputSerializer):
             "residency_country",
             "sign_up_step",
             "kyc_state",
+            "is_suspended",
             "card_program",
             "restricted_until",
             "created_at",

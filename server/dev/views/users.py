@@ -17,6 +17,7 @@ from curlew.rates.tasks import refresh_rates
 from curlew.students.services import approve_student_id
 from curlew.users.card_programs import add_years
 from curlew.users.models import CardProgram, User
+from curlew.users.selectors import is_email_taken, list_open_users
 from curlew.users.tokens import issue_tokens
 from dev.seeds.student import submit_sample_student_id
 from dev.testing.factories import PASSWORD, create_login
@@ -36,7 +37,7 @@ class CreateDevUserSerializer(CamelCaseSerializer):
     balances = serializers.DictField(child=AmountField(), default=dict)
 
     def validate_email(self, email: str) -> str:
-        if User.objects.filter(email=email.lower()).exists():
+        if is_email_taken(email):
             raise serializers.ValidationError(f"A user with email {email} exists.")
         return email.lower()
 
@@ -92,5 +93,7 @@ class LoginsView(DevView):
     def post(self, request: Request) -> Response:
         """Sign in a seeded user. Parallel tests would replace each other's one-time codes."""
         _refresh_aging_rates()
-        user = get_object_or_404(User, **parse_input(CreateDevLoginSerializer, request.data))
+        user = get_object_or_404(
+            list_open_users(), **parse_input(CreateDevLoginSerializer, request.data)
+        )
         return Response(_sign_in_user(user), status=HTTPStatus.CREATED)

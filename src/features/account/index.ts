@@ -1,5 +1,6 @@
 export { SessionEndNotice } from './components/SessionEndNotice';
 export { SignOutButton } from './components/SignOutButton';
+export { SuspensionNotice } from './components/SuspensionNotice';
 export {
   CurrentUserContext,
   useCurrentUser,

@@ -81,3 +81,18 @@ test('a new upload starts from the details of the expired ID', async () => {
 
   expect(screen.getByLabelText('ID number')).toHaveDisplayValue('S20418837');
 });
+
+test('a revoked ID gives the reason and offers a new application', async () => {
+  await renderWithStatus({
+    current: buildStudentId({
+      state: 'revoked',
+      qrCodeValue: null,
+      rejectionReason: 'Your enrolment has ended.',
+    }),
+  });
+
+  await openStudentId();
+
+  expect(screen.getByText('Your enrolment has ended.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Apply again' })).toBeEnabled();
+});

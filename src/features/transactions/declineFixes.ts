@@ -27,6 +27,7 @@ type IssuerReason = (typeof ISSUER_REASONS)[number];
 
 const FIXES_BY_BLOCKER: Record<DeclineReason, DeclineFix | null> = {
   insufficient_funds: 'load',
+  account_suspended: 'contactSupport',
   card_frozen: 'unfreeze',
   card_inactive: 'openCards',
   card_cancelled: 'openCards',

@@ -68,6 +68,7 @@ test.each([
       kind: 'send',
       state,
       purchase: null,
+      merchantName: null,
       counterpartyName: 'Harbour Hostel',
       payoutReviewReason: 'A new card funded it.',
     });

@@ -33,6 +33,7 @@ export { splits } from './splits';
 export { statements } from './statements';
 export { stepUp } from './stepUp';
 export { studentId } from './studentId';
+export { suspension } from './suspension';
 export { swap } from './swap';
 export { transactionDetail } from './transactionDetail';
 export { transactions } from './transactions';

@@ -19,6 +19,7 @@ export const studentId = {
     approved: 'Approved',
     rejected: 'Not approved',
     expired: 'Expired',
+    revoked: 'Cancelled',
   },
   intro: {
     title: 'Pay student prices',
@@ -44,6 +45,11 @@ export const studentId = {
     title: 'Your student ID has expired',
     message: 'Still studying? Upload a current enrolment document to renew it.',
     action: 'Upload a new document',
+  },
+  revoked: {
+    title: "We've cancelled your student ID",
+    message: 'Still studying? Apply again with a current enrolment document.',
+    action: 'Apply again',
   },
   renewal: {
     action: 'Renew or update',

@@ -168,6 +168,10 @@ export const transactionDetail = {
       title: 'Insufficient funds',
       message: "You were {{shortfall}} short, so you weren't charged.",
     },
+    account_suspended: {
+      title: 'Your account was suspended',
+      message: "A suspended account can't pay, so you weren't charged.",
+    },
     card_frozen: {
       title: 'Your card was frozen',
       message: "A frozen card declines every payment, so you weren't charged.",
@@ -249,6 +253,7 @@ export const transactionDetail = {
     approved: "That's sorted. You can pay again now.",
     blockers: {
       insufficient_funds: 'Your balance is too low right now.',
+      account_suspended: 'Your account is suspended right now.',
       card_frozen: 'This card is frozen right now.',
       card_inactive: 'Activate this card when it arrives, then pay again.',
       card_cancelled: "This card is cancelled, so it can't pay again.",

@@ -47,6 +47,7 @@ export const transactions = {
   chargedInAud: 'Charged in AUD',
   declineReasons: {
     insufficient_funds: 'Declined · low balance',
+    account_suspended: 'Declined · account suspended',
     card_frozen: 'Declined · card frozen',
     card_inactive: 'Declined · not activated',
     card_cancelled: 'Declined · card cancelled',

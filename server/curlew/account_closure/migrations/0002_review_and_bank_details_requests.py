@@ -4,25 +4,24 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('account_closure', '0001_initial'),
+        ("account_closure", "0001_initial"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='accountclosure',
-            name='bank_details_changed_at',
+            model_name="accountclosure",
+            name="bank_details_changed_at",
             field=models.DateTimeField(null=True),
         ),
         migrations.AddField(
-            model_name='accountclosure',
-            name='bank_details_requested_at',
+            model_name="accountclosure",
+            name="bank_details_requested_at",
             field=models.DateTimeField(null=True),
         ),
         migrations.AddField(
-            model_name='accountclosure',
-            name='review_reason',
+            model_name="accountclosure",
+            name="review_reason",
             field=models.TextField(blank=True),
         ),
     ]

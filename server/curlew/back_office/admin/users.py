@@ -1,14 +1,22 @@
+from typing import Any
+
 from django.contrib import admin
 from django.db.models import Exists, OuterRef, QuerySet
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
+from django.urls import reverse
 from django.utils.html import format_html
 
-from curlew.account_security.passwords import waive_reset_document_check
+from curlew.back_office.admin.user_actions import USER_ACTIONS
+from curlew.back_office.record_links import list_record_links
+from curlew.back_office.site import BackOfficeSite
 from curlew.cards.models import Card
 from curlew.core.mobile_numbers import normalize_mobile
 from curlew.core.money import format_money
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_list_url
+from curlew.core.operator_admin import OperatorAdmin, build_list_url
 from curlew.ledger.models import Posting, Transaction, Wallet
+from curlew.payment_approvals.models import PaymentApproval
+from curlew.users.guards import get_reset_restriction_end
+from curlew.users.lockouts import is_locked_out
 from curlew.users.models import User
 
 
@@ -57,47 +65,65 @@ class WalletInline(ReadOnlyInline):
 
 class CardInline(ReadOnlyInline):
     model = Card
-    fields = readonly_fields = ("type", "get_last4", "state", "created_at")
+    fields = readonly_fields = ("type", "get_last4", "state", "created_at", "render_links")
     ordering = ["-created_at"]
 
     @admin.display(description="Last 4 digits")
     def get_last4(self, card: Card) -> str:
         return card.visible_last4 or self.get_empty_value_display()
 
+    @admin.display(description="Records")
+    def render_links(self, card: Card) -> str:
+        return format_html(
+            '<a href="{}">Transactions</a> · <a href="{}">Payment approvals</a>',
+            build_list_url(Transaction, card_id=card.id),
+            build_list_url(PaymentApproval, card=card.id),
+        )
+
 
 @admin.register(User)
 class UserAdmin(OperatorAdmin):
+    admin_site: BackOfficeSite
     list_title = "Customers"
     list_display = ["email", "legal_name", "mobile", "kyc_state", "created_at", "closed_at"]
-    list_filter = ["kyc_state", "card_program"]
+    list_filter = ["kyc_state", "card_program", "suspended_at"]
     ordering = ["-created_at"]
     search_fields = ["email", "legal_name", "mobile"]
     search_help_text = "Name, email or mobile."
     # Document numbers are omitted, because they authorize a password reset.
     fields = readonly_fields = (
+        "describe_status",
         "legal_name",
         "email",
         "mobile",
         "mobile_confirmed_at",
         "dob",
         "format_address",
+        "document_type",
         "kyc_state",
         "card_program",
         "created_at",
         "password_reset_at",
+        "suspended_at",
         "closed_at",
-        "render_transactions_link",
+        "render_accounts_link",
     )
     inlines = [WalletInline, CardInline]
-    operator_actions = [
-        OperatorAction(
-            name="waive-document-check",
-            label="Allow reset without ID number",
-            perform=lambda user, reason: waive_reset_document_check(user=user),
-            is_available=lambda user: user.is_active and bool(user.document_type),
-            reason_help_text="Say how you confirmed who they are. We email them the next step.",
-        ),
-    ]
+    operator_actions = USER_ACTIONS
+    change_form_template = "admin/user_record.html"
+
+    def get_success_url(self, record: User) -> str:
+        return reverse("admin:users_user_change", args=[record.id])
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        context["record_links"] = [
+            link
+            for model_admin in self.admin_site.list_viewable_admins(request)
+            for link in list_record_links(request, model_admin, context["original"])
+        ]
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[User]:
         return super().get_queryset(request).filter(is_staff=False)
@@ -116,7 +142,19 @@ class UserAdmin(OperatorAdmin):
     def format_address(self, user: User) -> str:
         return ", ".join(user.address_lines)
 
-    @admin.display(description="Ledger")
-    def render_transactions_link(self, user: User) -> str:
-        url = build_list_url(Transaction, user=user.id)
-        return format_html('<a href="{}">All transactions</a>', url)
+    @admin.display(description="Status")
+    def describe_status(self, user: User) -> str:
+        if not user.is_active:
+            return "Closed"
+        conditions = {
+            "Suspended": user.is_suspended,
+            "Locked out": is_locked_out(user),
+            "Restricted after a password reset": get_reset_restriction_end(user) is not None,
+        }
+        return " · ".join(label for label, applies in conditions.items() if applies) or "Open"
+
+    @admin.display(description="Accounts with this email")
+    def render_accounts_link(self, user: User) -> str:
+        account_count = User.objects.filter(email=user.email, is_staff=False).count()
+        url = build_list_url(User, email=user.email)
+        return format_html('<a href="{}">{}</a>', url, account_count)

@@ -1,13 +1,16 @@
 import pytest
 from cryptography.fernet import Fernet
 from django.test import override_settings
+from django.utils import timezone
 
 from curlew.back_office.tests.helpers import list_records
 from curlew.core.operator_admin import build_list_url
 from curlew.gateways.sms import send_sms
+from curlew.onboarding.models import IdentityCheck
 from curlew.outbox.models import OutboxMessage
 from curlew.outbox.services import enqueue_call
 from curlew.outbox.tasks import deliver_overdue_messages
+from dev.testing.factories import create_user
 
 MESSAGES_URL = "/admin/outbox/outboxmessage/"
 
@@ -43,6 +46,23 @@ def test_staff_outside_the_operators_group_see_no_queue(operator_client, authent
     authenticator.user.groups.clear()
 
     assert get_summaries_by_title(operator_client) == {}
+
+
+def test_rejected_identity_checks_of_open_accounts_are_queued(operator_client):
+    check = IdentityCheck.objects.create(user=create_user(), state="rejected")
+    IdentityCheck.objects.create(user=create_user(closed_at=timezone.now()), state="rejected")
+
+    summary = get_summaries_by_title(operator_client)["Rejected identity checks"]
+
+    assert (summary.open_count, list_records(operator_client, summary.url)) == (1, [check])
+
+
+def test_suspended_accounts_are_queued(operator_client, user):
+    suspended_user = create_user(suspended_at=timezone.now())
+
+    summary = get_summaries_by_title(operator_client)["Suspended accounts"]
+
+    assert list_records(operator_client, summary.url) == [suspended_user]
 
 
 def test_failed_message_is_counted(operator_client, failed_message):

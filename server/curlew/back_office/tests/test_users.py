@@ -2,8 +2,11 @@ import pytest
 
 from curlew.account_security.models import DocumentCheckWaiver
 from curlew.back_office.tests.helpers import OPERATOR_EMAIL, list_records
+from curlew.loads.tests.helpers import create_funding_card, create_load
+from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.splits.tests.helpers import create_equal_split
 from dev.testing.factories import create_user, fund_wallet
-from dev.testing.purchases import create_card
+from dev.testing.purchases import create_card, start_paris_purchase
 
 USERS_URL = "/admin/users/user/"
 AUDIT_LOG_URL = "/admin/admin/logentry/"
@@ -100,3 +103,37 @@ def test_user_page_omits_only_the_digits_that_activate_a_card(
     page = operator_client.get(f"{USERS_URL}{user.id}/change/").text
 
     assert (">4821<" in page) == is_shown
+
+
+@pytest.fixture
+def record_links(operator_client, user, api, card, other_user):
+    create_load(api, create_funding_card(api))
+    post_send(api, "10", payeeId=add_bank_payee(api).json()["id"])
+    create_equal_split(api, "90", [other_user.mobile])
+    start_paris_purchase(card).settle_amount("20")
+    fund_wallet(other_user, "5")
+    return operator_client.get(f"{USERS_URL}{user.id}/change/").context["record_links"]
+
+
+def test_user_page_links_to_each_kind_of_record(record_links):
+    assert {link.title for link in record_links} >= {
+        "Bank payouts",
+        "Bill splits",
+        "Devices",
+        "Funding cards",
+        "Loads",
+        "Notifications",
+        "Payees",
+        "Purchases",
+        "Transactions",
+    }
+
+
+def test_each_link_lists_the_records_that_it_counts(operator_client, record_links):
+    row_counts = [len(list_records(operator_client, link.url)) for link in record_links]
+
+    assert row_counts == [link.row_count for link in record_links]
+
+
+def test_devices_cannot_be_filtered_by_secret_hash(operator_client):
+    assert operator_client.get("/admin/users/device/?secret_hash__startswith=a").status_code == 400

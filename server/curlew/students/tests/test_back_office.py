@@ -1,7 +1,12 @@
 import pytest
 
 from curlew.students.models import StudentId
-from curlew.students.tests.helpers import create_approved_id, create_pending_id, get_status
+from curlew.students.tests.helpers import (
+    create_approved_id,
+    create_pending_id,
+    get_program,
+    get_status,
+)
 from curlew.users.models import User
 from dev.testing.operators import fetch_listed_records, run_operator_action
 from dev.testing.uploads import create_upload
@@ -71,3 +76,27 @@ def test_applicant_sees_the_reason_for_a_rejection(api):
 
     current = get_status(api)["current"]
     assert (current["state"], current["rejectionReason"]) == ("rejected", "Blurred")
+
+
+@pytest.fixture
+def revoked_id(api):
+    run_operator_action(create_approved_id(api), "revoke", "Your enrolment has ended.")
+    return get_status(api)["current"]
+
+
+def test_revoked_id_has_no_qr_code(revoked_id):
+    assert (revoked_id["state"], revoked_id["qrCodeValue"]) == ("revoked", None)
+
+
+def test_revocation_ends_the_student_program(api, revoked_id):
+    assert get_program(api) == "standard"
+
+
+def test_user_is_told_the_reason_for_a_revocation(user, revoked_id):
+    assert user.notifications.filter(body="Your enrolment has ended.").exists()
+
+
+def test_user_can_apply_again_after_a_revocation(api, revoked_id):
+    create_approved_id(api)
+
+    assert get_program(api) == "student"

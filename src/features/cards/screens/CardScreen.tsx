@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import type { TabRoutes } from '../../../navigation/routes';
 import { tw } from '../../../theme';
+import { SuspensionNotice } from '../../account';
 import { findCardByType, isCardActivated } from '../cardSelectors';
 import { CardOverview } from '../components/CardOverview';
 import { useCards } from '../hooks/useCards';
@@ -53,6 +54,7 @@ export function CardScreen({
       }
       query={cardsQuery}
     >
+      <SuspensionNotice />
       {cards.length > 1 && (
         <ChipRow>
           {cards.map((card) => (

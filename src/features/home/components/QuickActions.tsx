@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuickAction } from '../../../components';
 import { tw } from '../../../theme';
+import { useCurrentUser } from '../../account';
 
 const ACTIONS = [
   { name: 'load', icon: Plus, routeName: 'Load' },
@@ -18,6 +19,7 @@ const ACTIONS = [
 export function QuickActions() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const { isSuspended } = useCurrentUser();
 
   return (
     <View style={tw`flex-row justify-center`}>
@@ -27,6 +29,7 @@ export function QuickActions() {
           icon={icon}
           label={t(`actions.${name}`)}
           isPrimary={name === 'load'}
+          isDisabled={isSuspended && name !== 'split'}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}

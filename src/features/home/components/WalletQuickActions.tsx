@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { QuickAction } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { useCurrentUser } from '../../account';
 import {
   chooseForeignCurrency,
   isOverdrawn,
@@ -23,6 +24,7 @@ interface WalletQuickActionsProps {
 export function WalletQuickActions({ wallet }: WalletQuickActionsProps) {
   const { t } = useTranslation('walletDetail');
   const navigation = useNavigation();
+  const { isSuspended } = useCurrentUser();
   const wallets = useWallets().data;
   const { balance, currency } = wallet;
   const isHomeWallet = currency === HOME_CURRENCY;
@@ -43,18 +45,19 @@ export function WalletQuickActions({ wallet }: WalletQuickActionsProps) {
         icon={Plus}
         label={t(isHomeWallet ? 'actions.load' : 'actions.topUp')}
         isPrimary
+        isDisabled={isSuspended}
         onPress={openTopUp}
       />
       <QuickAction
         icon={ArrowLeftRight}
         label={t('actions.swap')}
-        isDisabled={Big(balance).eq(0)}
+        isDisabled={isSuspended || Big(balance).eq(0)}
         onPress={handleSwap}
       />
       <QuickAction
         icon={ArrowUpRight}
         label={t('actions.send')}
-        isDisabled={Big(balance).lte(0)}
+        isDisabled={isSuspended || Big(balance).lte(0)}
         onPress={() => navigation.navigate('Send', { currency })}
       />
     </View>

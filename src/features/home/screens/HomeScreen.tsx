@@ -1,5 +1,6 @@
 import { listPageResults } from '../../../api';
 import { Screen } from '../../../components';
+import { SuspensionNotice } from '../../account';
 import { UnresolvedActionNotices } from '../../money-actions';
 import { ConfirmMobilePrompt } from '../../settings';
 import { useTransactions } from '../../transactions';
@@ -16,6 +17,7 @@ export function HomeScreen() {
 
   return (
     <Screen header={<HomeHeader />} query={balancesQuery}>
+      <SuspensionNotice />
       <UnresolvedActionNotices />
       <BalancePanel query={balancesQuery} />
       <ConfirmMobilePrompt />

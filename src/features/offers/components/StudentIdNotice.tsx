@@ -19,7 +19,8 @@ export function StudentIdNotice({
     return null;
   }
 
-  const keyPrefix = isRenewal ? (`renewal.${state}` as const) : state;
+  const keyPrefix =
+    isRenewal && state !== 'revoked' ? (`renewal.${state}` as const) : state;
   return (
     <Notice
       color={STATE_COLORS[state]}

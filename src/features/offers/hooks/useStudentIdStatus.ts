@@ -16,8 +16,10 @@ export function useStudentIdStatus() {
 export function useCurrentStudentId(): StudentId | undefined {
   const studentId = useStudentIdStatus().data?.current ?? undefined;
   const hasExpired = useHasPassed(studentId && Date.parse(studentId.expiresAt));
+  const canExpire =
+    studentId?.state === 'pending' || studentId?.state === 'approved';
 
-  if (studentId && hasExpired && studentId.state !== 'rejected') {
+  if (canExpire && hasExpired) {
     return { ...studentId, state: 'expired', qrCodeValue: null };
   }
   return studentId;

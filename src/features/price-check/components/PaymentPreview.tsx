@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { Footnote, Notice, RowGroup } from '../../../components';
+import { SuspensionNotice, useCurrentUser } from '../../account';
 import type { Card } from '../../cards';
 import type { CurrencyRate } from '../../rates';
 import type { Wallet } from '../../wallets';
@@ -26,6 +27,10 @@ export function PaymentPreview({
 }: PaymentPreviewProps) {
   const { t } = useTranslation('priceCheck');
   const navigation = useNavigation();
+  const { isSuspended } = useCurrentUser();
+  if (isSuspended) {
+    return <SuspensionNotice />;
+  }
   const { cardChecks, optedOutCard, payment } = predictCardPayment(
     price,
     cards,

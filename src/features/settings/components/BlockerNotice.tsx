@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { Notice } from '../../../components';
+import { SuspensionNotice } from '../../account';
 import { ResetRestrictionNotice } from './ResetRestrictionNotice';
 
 interface BlockerNoticeProps {
@@ -12,6 +13,9 @@ interface BlockerNoticeProps {
 export function BlockerNotice({ blocker }: BlockerNoticeProps) {
   const { t } = useTranslation('accountClosure');
   const navigation = useNavigation();
+  if (blocker.code === 'account_suspended') {
+    return <SuspensionNotice />;
+  }
   if (blocker.code === 'recent_password_reset') {
     return <ResetRestrictionNotice restrictedAction="closure" />;
   }

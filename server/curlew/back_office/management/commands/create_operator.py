@@ -7,7 +7,7 @@ from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.core.validators import validate_email
 
 from curlew.back_office.operators import create_operator, format_enrolment_instructions
-from curlew.users.models import User
+from curlew.users.selectors import is_email_taken
 
 
 class Command(BaseCommand):
@@ -17,7 +17,7 @@ class Command(BaseCommand):
         parser.add_argument("email", type=str.lower)
 
     def handle(self, *args: Any, email: str, **options: Any) -> None:
-        if User.objects.filter(email=email).exists():
+        if is_email_taken(email):
             raise CommandError(f"A user with email {email} already exists.")
         password = getpass("Password: ")
         if getpass("Password (again): ") != password:

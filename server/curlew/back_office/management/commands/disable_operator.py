@@ -13,7 +13,7 @@ class Command(BaseCommand):
         parser.add_argument("email", type=str.lower)
 
     def handle(self, *args: Any, email: str, **options: Any) -> None:
-        operator = User.objects.filter(email=email, is_staff=True).first()
+        operator = User.objects.filter(email=email, is_staff=True, closed_at=None).first()
         if operator is None:
             raise CommandError(f"No operator has email {email}.")
         disable_operator(operator=operator)

@@ -1,6 +1,5 @@
 .title-row,
-.title-row form,
-.record-links {
+.title-row form {
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
@@ -34,8 +33,7 @@
   background: var(--surface);
 }
 
-.queue:hover,
-.record-links a:hover {
+.queue:hover {
   background: var(--surface-raised);
 }
 
@@ -56,10 +54,4 @@
 
 .has-open-items .queue-count {
   color: var(--warning);
-}
-
-.record-links a {
-  padding: 14px 16px;
-  border-radius: var(--control-radius);
-  background: var(--surface);
 }

@@ -110,6 +110,23 @@ td[class*='balance'] {
   margin: 0;
 }
 
+.record-links {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-bottom: 20px;
+}
+
+.record-links a {
+  padding: 14px 16px;
+  border-radius: var(--control-radius);
+  background: var(--surface);
+}
+
+.record-links a:hover {
+  background: var(--surface-raised);
+}
+
 .notice {
   padding: 12px 16px;
   border-radius: var(--control-radius);

@@ -1,0 +1,195 @@
+"""What an operator can do to a user's account. Each function tells the user."""
+
+from datetime import date
+from decimal import Decimal
+
+from django.db import IntegrityError
+from django.db.transaction import atomic
+from django.utils import timezone
+from django.views.decorators.debug import sensitive_variables
+
+from curlew.account_security.passwords import lift_reset_restriction
+from curlew.cards.services import freeze_all_cards
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.errors import InvalidStateError
+from curlew.core.money import format_money
+from curlew.ledger.models import Account, TransactionKind
+from curlew.ledger.notifications import append_overdraft_advice, notify_about_transaction
+from curlew.ledger.selectors import get_wallet
+from curlew.ledger.services import create_transaction, post_transaction
+from curlew.notifications.models import NotificationCategory, Resource, SubjectType
+from curlew.notifications.services import notify_user, publish_account_change
+from curlew.students.services import expire_user_eligibility
+from curlew.users.devices import end_all_logins
+from curlew.users.errors import AccountClosedError
+from curlew.users.guards import lock_user
+from curlew.users.lockouts import clear_lockout
+from curlew.users.models import User
+from curlew.users.one_time_codes import revoke_codes
+from curlew.users.security_alerts import send_security_alert
+
+EMAIL_TAKEN_MESSAGE = "An open account already has this email address."
+
+
+def _alert_user(user: User, title: str, body: str) -> None:
+    send_security_alert(email=user.email, subject=title, description=body)
+    notify_user(
+        user_id=user.id,
+        category=NotificationCategory.SECURITY,
+        title=title,
+        body=body,
+        subject_type=SubjectType.SECURITY,
+    )
+
+
+def _lock_open_user(user: User) -> User:
+    user = lock_user(user.id)
+    if not user.is_active:
+        raise AccountClosedError
+    return user
+
+
+@sensitive_variables()
+def _update_user(user: User, **changes: object) -> User:
+    user = _lock_open_user(user)
+    for field_name, value in changes.items():
+        setattr(user, field_name, value)
+    user.save()
+    # A name or a suspension shows in cards, limits, offers and more.
+    publish_account_change(user_id=user.id, resources=list(Resource))
+    return user
+
+
+@atomic
+def freeze_cards(*, user: User) -> None:
+    freeze_all_cards(user=user)
+    _alert_user(
+        user,
+        "We've frozen your cards",
+        "Our team froze your Curlew cards. You can unfreeze or replace them in the app.",
+    )
+
+
+@atomic
+def sign_out_user(*, user: User) -> None:
+    end_all_logins(user=user)
+    _alert_user(
+        user,
+        "We've signed you out everywhere",
+        "Our team signed out every device. To sign in again, use your password and a new code.",
+    )
+
+
+@atomic
+def suspend_account(*, user: User) -> None:
+    if _lock_open_user(user).is_suspended:
+        raise InvalidStateError("Another operator has already suspended this account.")
+    _alert_user(
+        _update_user(user, suspended_at=timezone.now()),
+        "Your account is suspended",
+        "For now you can't use your cards or move money, and your balances stay in your wallets. "
+        "Message us in the app and we'll sort it out with you.",
+    )
+
+
+@atomic
+def restore_account(*, user: User) -> None:
+    if not _lock_open_user(user).is_suspended:
+        raise InvalidStateError("Another operator has already restored this account.")
+    _alert_user(
+        _update_user(user, suspended_at=None),
+        "Your account is active again",
+        "We've lifted the suspension, so you can pay and move money as before.",
+    )
+
+
+@atomic
+def unlock_sign_in(*, user: User) -> None:
+    clear_lockout(user=user)
+    _alert_user(
+        user,
+        "You can try signing in again",
+        "There had been too many attempts on your Curlew account, and our team has cleared them.",
+    )
+
+
+@atomic
+def lift_restriction(*, user: User) -> None:
+    lift_reset_restriction(user=user)
+    _alert_user(
+        user,
+        "Your usual limits are back",
+        "Our team lifted the limits that followed your password reset.",
+    )
+
+
+@atomic
+def correct_email(*, user: User, email: str) -> None:
+    previous_user = _lock_open_user(user)
+    revoke_codes(user=previous_user)
+    try:
+        user = _update_user(user, email=email)
+    except IntegrityError as error:
+        raise InvalidStateError(EMAIL_TAKEN_MESSAGE) from error
+    title = "We've changed your email address"
+    # The previous mailbox can be a stranger's, so its mail omits the new address.
+    send_security_alert(
+        email=previous_user.email,
+        subject=title,
+        description="Your Curlew account no longer uses this address.",
+    )
+    _alert_user(user, title, f"Sign in to Curlew with {email} from now on.")
+
+
+@atomic
+def correct_name(*, user: User, legal_name: str) -> None:
+    _alert_user(
+        _update_user(user, legal_name=legal_name),
+        "We've corrected your name",
+        f"The name on your Curlew account is now {legal_name}.",
+    )
+
+
+@atomic
+def correct_dob(*, user: User, dob: date) -> None:
+    _alert_user(
+        _update_user(user, dob=dob),
+        "We've corrected your date of birth",
+        "You can check it in the app, under Personal details.",
+    )
+    expire_user_eligibility(user_id=user.id)
+
+
+@sensitive_variables()
+@atomic
+def correct_document(*, user: User, **document_fields: str) -> None:
+    _alert_user(
+        _update_user(user, **document_fields),
+        "We've corrected your ID details",
+        "If you ever reset your password, use the corrected ID number.",
+    )
+
+
+@atomic
+def correct_balance(*, user: User, currency: str, amount: Decimal, reference: str) -> None:
+    """Add the signed `amount` to a wallet, with a new journal entry. Only AUD can go below zero."""
+    user = lock_user(user.id)
+    transaction = create_transaction(
+        wallet=get_wallet(user_id=user.id, currency=currency),
+        kind=TransactionKind.RECEIVE if amount > 0 else TransactionKind.SEND,
+        amount=amount,
+        counterparty_name="Curlew",
+        reference=reference,
+    )
+    post_transaction(
+        transaction, counter_account=Account.CORRECTIONS, allow_overdraft=currency == HOME_CURRENCY
+    )
+
+    title = "We've corrected your balance"
+    amount_text = format_money(abs(amount), currency)
+    change_text = f"added {amount_text} to" if amount > 0 else f"taken {amount_text} from"
+    body = f"We've {change_text} your {currency} wallet ({reference})."
+    send_security_alert(email=user.email, subject=title, description=body)
+    notify_about_transaction(
+        transaction, title=title, body=append_overdraft_advice(body, user_id=user.id)
+    )
