@@ -135,14 +135,17 @@ def _list_rows(credits: Sequence[PurchaseCredit], kind: CreditKind) -> list[Tran
     return [credit.transaction for credit in credits if credit.kind == kind]
 
 
+def _has_aud_row(transactions: Sequence[Transaction]) -> bool:
+    return any(row.currency == HOME_CURRENCY for row in transactions)
+
+
 def describe_credit_changes(credits: Sequence[PurchaseCredit]) -> list[Message]:
     rows = _list_rows(credits, CreditKind.REFUND)
     messages = []
     if debits := [row for row in rows if row.amount < 0]:
         title = f"Refund reversed: {debits[0].merchant_name}"
         body = f"We've taken {_describe_rows(debits, 'back from')}."
-        is_aud_debit = any(row.currency == HOME_CURRENCY for row in debits)
-        messages.append(Message(debits[0], title, body, is_aud_debit))
+        messages.append(Message(debits[0], title, body, is_aud_debit=_has_aud_row(debits)))
     if refunds := [row for row in rows if row.amount > 0]:
         title = f"Refund from {refunds[0].merchant_name}"
         messages.append(Message(refunds[0], title, describe_credits(refunds)))
@@ -151,7 +154,7 @@ def describe_credit_changes(credits: Sequence[PurchaseCredit]) -> list[Message]:
         body = (
             f"They reversed the charge, so we've taken {_describe_rows(recoveries, 'back from')}."
         )
-        messages.append(Message(recoveries[0], title, body, is_debit=True))
+        messages.append(Message(recoveries[0], title, body, is_aud_debit=_has_aud_row(recoveries)))
     return messages + [
         _describe_unsettled_credit(credit)
         for credit in credits
