@@ -81,3 +81,19 @@ test('a removed payee leaves the list', async ({ page }) => {
 
   await expect(getText(page, 'No payees yet')).toBeVisible();
 });
+
+test('a form scrolls to its first error on every submission', async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.setViewportSize({ width: 320, height: 360 });
+  await getButton(page, 'Send').click();
+  await getButton(page, /^New bank account/).click();
+  await getButton(page, 'Save payee').click();
+  await getText(page, 'Enter 4 to 9 digits').scrollIntoViewIfNeeded();
+  await expect(getField(page, 'Account name')).not.toBeInViewport();
+
+  await getButton(page, 'Save payee').click();
+
+  await expect(getField(page, 'Account name')).toBeInViewport();
+});

@@ -6,7 +6,7 @@ import {
   openApp,
   openAppAsNewUser,
 } from './support/app';
-import { addParticipants, createSplit } from './support/payments';
+import { addParticipants, createSplit, sendRequests } from './support/payments';
 import { callApi, createUser, payWithCard } from './support/server';
 import { confirmWithPassword } from './support/stepUp';
 import { swapOnOtherDevice } from './support/swaps';
@@ -28,7 +28,7 @@ test.describe('creating a split of AUD 90 between three people', () => {
   });
 
   test('acceptance 8: each equal share is 30.00', async ({ page }) => {
-    await getButton(page, 'Send requests').click();
+    await sendRequests(page);
 
     await expect(getText(page, '3 people · split equally')).toBeVisible();
     await expect(listVisibleTexts(page, /^\$30\.00($| ·)/)).toHaveCount(3);
@@ -40,9 +40,24 @@ test.describe('creating a split of AUD 90 between three people', () => {
     await getButton(page, 'Custom').click();
     await getField(page, 'Share for 0491 570 737').fill('20');
 
-    await getButton(page, 'Send requests').click();
+    await getButton(page, 'Review').click();
 
     await expect(getText(page, 'Shares must equal total')).toBeVisible();
+  });
+
+  test('Review scrolls to an empty share that is off screen', async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await getButton(page, 'Custom').click();
+    await getField(page, 'Share for You').fill('60');
+    await getField(page, 'Share for 0491 570 737').fill('');
+    await getField(page, 'Bill total').click();
+    await expect(getField(page, 'Share for 0491 570 737')).not.toBeInViewport();
+
+    await getButton(page, 'Review').click();
+
+    await expect(getText(page, 'Enter an amount')).toBeInViewport();
   });
 
   test('custom shares that add up are requested', async ({ page }) => {
@@ -50,7 +65,7 @@ test.describe('creating a split of AUD 90 between three people', () => {
     await getField(page, 'Share for You').fill('40');
     await getField(page, 'Share for 0491 570 737').fill('20');
 
-    await getButton(page, 'Send requests').click();
+    await sendRequests(page);
 
     await expect(getText(page, '$50.00 to go')).toBeVisible();
   });
@@ -60,7 +75,7 @@ test.describe('creating a split of AUD 90 between three people', () => {
   }) => {
     await getButton(page, 'Leave me out').click();
 
-    await getButton(page, 'Send requests').click();
+    await sendRequests(page);
 
     await expect(getText(page, '$90.00 to go')).toBeVisible();
   });
@@ -105,7 +120,7 @@ test('"Split this" fills in a split from a card purchase', async ({ page }) => {
 
   await getButton(page, /^Split this/).click();
   await addParticipants(page, [INVITED_MOBILES[0]]);
-  await getButton(page, 'Send requests').click();
+  await sendRequests(page);
 
   await expect(getText(page, '€20.00 to go')).toBeVisible();
   await expect(getButton(page, 'View the purchase')).toBeVisible();

@@ -1,5 +1,6 @@
 import type { Schemas, WalletCurrency } from '../../src/api';
 import { buildCard } from './buildCard';
+import { buildSplit } from './buildSplit';
 
 export interface ApiState {
   /** How far the server's clock is ahead of the phone's. */
@@ -12,6 +13,8 @@ export interface ApiState {
   balances: Partial<Record<WalletCurrency, string>>;
   rateFreshness: Schemas['RateFreshness'];
   quotes: Schemas['Quote'][];
+  /** Null once the user has lost access to it. */
+  split: Schemas['Split'] | null;
   responsesByIdempotencyKey: Map<string, unknown>;
   cancelledIdempotencyKeys: Set<string>;
 }
@@ -50,6 +53,7 @@ export function createApiState(): ApiState {
       isMarketClosed: false,
     },
     quotes: [],
+    split: buildSplit(),
     responsesByIdempotencyKey: new Map(),
     cancelledIdempotencyKeys: new Set(),
   };

@@ -81,7 +81,7 @@ test('card controls', async ({ page, context }) => {
   await getButton(page, 'Save limit').click();
   await expect(getText(page, '$250.00')).toBeVisible();
   await getButton(page, /^Daily limit/).click();
-  await getField(page, 'Limit in AUD').fill('1,250');
+  await getField(page, 'Limit in AUD').fill('1.250');
   await getButton(page, 'Save limit').click();
   await captureScreen(page, 'cards-daily-limit-rejected');
   await getButton(page, 'Back').click();

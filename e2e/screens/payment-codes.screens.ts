@@ -7,6 +7,8 @@ import {
   failRequests,
   stallRequests,
 } from '../support/screenshots';
+import { createUser } from '../support/server';
+import { confirmWithPassword } from '../support/stepUp';
 
 test('payment codes', async ({ page }) => {
   await openAppAsNewUser(page, EXTREME_USER);
@@ -24,6 +26,25 @@ test('payment codes', async ({ page }) => {
   await scanCode(page, 'curlew://pay/61491571266');
   await expect(getButton(page, 'Choose someone else')).toBeVisible();
   await captureScreen(page, 'payment-codes-no-account');
+});
+
+test('a payment code in baht, paid from AUD', async ({ page }) => {
+  const { mobile } = await createUser({ legalName: 'Priya Sharma' });
+  const payer = await openAppAsNewUser(page, { balances: { AUD: '400' } });
+  await getButton(page, 'Scan to pay').click();
+  await scanCode(
+    page,
+    `curlew://pay/${mobile.slice(1)}?amount=300.00&currency=THB`
+  );
+  await expect(getButton(page, 'Swap to THB')).toBeVisible();
+  await captureScreen(page, 'payment-codes-foreign-amount');
+  await getButton(page, 'Review').click();
+  await expect(getButton(page, 'Send ฿300.00')).toBeEnabled();
+  await captureScreen(page, 'payment-codes-foreign-review');
+  await getButton(page, 'Send ฿300.00').click();
+  await confirmWithPassword(page, payer);
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'payment-codes-foreign-receipt');
 });
 
 test('payment codes with no camera and no confirmed mobile', async ({

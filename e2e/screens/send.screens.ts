@@ -63,13 +63,9 @@ test('send: to an app user', async ({ page }) => {
   await getButton(page, /^IDR/).click();
   await getField(page, 'You send').fill('125,000,000');
   await getField(page, 'Reference (optional)').fill('Villa in Ubud');
-  await captureScreen(page, 'send-amount');
-  await getButton(page, 'Review').click();
-  await getButton(page, /^Send Rp/).click();
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'send-review-rejected');
-  await getButton(page, 'Back').click();
+  await captureScreen(page, 'send-amount-above-cap-foreign');
   await getField(page, 'You send').fill('850,000');
+  await captureScreen(page, 'send-amount');
   await getButton(page, 'Review').click();
   await captureScreen(page, 'send-review');
   await getButton(page, /^Send Rp/).click();
@@ -108,6 +104,32 @@ test('send: to a bank account', async ({ page }) => {
   await confirmWithPassword(page, sender);
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'send-bank-receipt');
+});
+
+test('send: a saved bank account, under another name', async ({ page }) => {
+  const sender = await openAppAsNewUser(page, EXTREME_USER);
+  const { id: payeeId } = await callApi(sender, 'POST', '/payees', BANK_PAYEE);
+  await getButton(page, 'Send').click();
+  await getButton(page, /^New bank account/).click();
+  await fillBankAccount(page, 'Mum');
+  await getButton(page, 'Save payee').click();
+  await expect(getButton(page, 'Rename payee')).toBeVisible();
+  await captureScreen(page, 'send-add-payee-rename');
+  await getButton(page, 'Rename payee').click();
+  await getField(page, 'You send').fill('3000');
+  await getField(page, 'Reference (optional)').fill('Café');
+  await captureScreen(page, 'send-bank-reference-invalid');
+  await getField(page, 'Reference (optional)').fill('Cafe');
+  await getButton(page, 'Review').click();
+  await callApi(sender, 'POST', '/sends', {
+    payeeId,
+    currency: 'AUD',
+    amount: '3000',
+    stepUpProof: { password: sender.password },
+  });
+  await getButton(page, 'Send $3,000.00').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'send-review-rejected');
 });
 
 test('send: loading, then with a negative AUD wallet', async ({ page }) => {

@@ -31,7 +31,7 @@ test('splits: creating', async ({ page }) => {
   await expect(getText(page, 'No one owes you')).toBeVisible();
   await captureScreen(page, 'splits-list-empty');
   await getButton(page, 'New split').click();
-  await getButton(page, 'Send requests').click();
+  await getButton(page, 'Review').click();
   await captureScreen(page, 'splits-create-invalid');
   await getField(page, 'Bill total').fill('100');
   await getField(page, "What's it for?").fill('Fish and chips');
@@ -44,14 +44,23 @@ test('splits: creating', async ({ page }) => {
   await captureScreen(page, 'splits-create-contacts');
   await getButton(page, 'Done').click();
   await captureScreen(page, 'splits-create-equal');
+  await getButton(page, 'Review').click();
+  await getField(page, `Name for ${INVITEE.mobile}`).fill('Noah');
+  await captureScreen(page, 'splits-review');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Custom').click();
   await getField(page, 'Share for Priya Sharma').fill('20');
   await captureScreen(page, 'splits-create-custom');
   await getButton(page, 'Bill total currency: AUD').click();
   await getButton(page, /^IDR/).click();
+  await captureScreen(
+    page,
+    'splits-create-currency-changed',
+    getField(page, 'Bill total')
+  );
   await getField(page, 'Bill total').fill('125,000,000');
   await getField(page, 'Share for You').fill('62,500,000');
-  await getButton(page, 'Send requests').click();
+  await getButton(page, 'Review').click();
   await page.setViewportSize({ width: 320, height: 568 });
   await getButton(page, 'Add people').scrollIntoViewIfNeeded();
   await captureScreen(page, 'splits-create-custom-invalid');

@@ -43,7 +43,7 @@ test('swap input states', async ({ page }) => {
   await openQuote(page);
   await page.clock.fastForward(31_000);
   await captureScreen(page, 'swap-expired');
-  await getField(page, 'You swap').fill('1,250');
+  await getField(page, 'You swap').fill('1.250');
   await captureScreen(page, 'swap-ambiguous-amount');
   await getField(page, 'You swap').fill('2000');
   await expect(getButton(page, /^Load .* first$/)).toBeVisible();

@@ -55,3 +55,9 @@ export function createSplit(owner, participants, fields = {}) {
     ...fields,
   });
 }
+
+/** Reviews and sends the split that is being created. */
+export async function sendRequests(page) {
+  await getButton(page, 'Review').click();
+  await getButton(page, 'Send requests').click();
+}

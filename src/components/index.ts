@@ -62,12 +62,14 @@ export {
   HeaderTitleSlot,
 } from './layout/HeaderTitleSlot';
 export { BrandHeader } from './layout/BrandHeader';
+export { useFieldError } from './layout/FormScrollView';
 export { Screen } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
 export { ScreenIntro } from './layout/ScreenIntro';
 export { Section } from './layout/Section';
 export { StatusMessage } from './layout/StatusMessage';
 export { Surface } from './layout/Surface';
+export { BankAccountRows } from './lists/BankAccountRows';
 export { DetailRow } from './lists/DetailRow';
 export { Footnote } from './lists/Footnote';
 export { ListRow } from './lists/ListRow';

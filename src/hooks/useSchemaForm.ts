@@ -38,6 +38,8 @@ export function useSchemaForm<
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
+    // FormScrollView shows the first error. Focus would scroll to the first text input instead.
+    shouldFocusError: false,
   });
   const [submitError, setSubmitError] = useState<unknown>(null);
   const isInFlight = useRef(false);

@@ -53,10 +53,13 @@ import {
   SecurityScreen,
 } from '../features/settings';
 import {
+  AddParticipantScreen,
   CreateSplitScreen,
   PayShareScreen,
+  RepayShareScreen,
   ShareReceiptScreen,
   SplitDetailScreen,
+  SplitReviewScreen,
   SplitsScreen,
 } from '../features/splits';
 import { SwapReceiptScreen, SwapScreen } from '../features/swap';
@@ -94,6 +97,7 @@ const pushedScreens = (
     <Stack.Screen name="AddPayee" component={AddPayeeScreen} />
     <Stack.Screen name="MyCode" component={MyCodeScreen} />
     <Stack.Screen name="Splits" component={SplitsScreen} />
+    <Stack.Screen name="SplitReview" component={SplitReviewScreen} />
     <Stack.Screen name="SplitDetail" component={SplitDetailScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
     <Stack.Screen
@@ -152,6 +156,8 @@ const slideUpScreens = (
     <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
     <Stack.Screen name="CreateSplit" component={CreateSplitScreen} />
     <Stack.Screen name="PayShare" component={PayShareScreen} />
+    <Stack.Screen name="RepayShare" component={RepayShareScreen} />
+    <Stack.Screen name="AddParticipant" component={AddParticipantScreen} />
     <Stack.Screen name="ShareReceipt" component={ShareReceiptScreen} />
     <Stack.Screen name="PaymentApproval" component={PaymentApprovalScreen} />
     <Stack.Screen name="TripForm" component={TripFormScreen} />

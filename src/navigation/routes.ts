@@ -32,6 +32,7 @@ export type StackRoutes = {
         fromCurrency?: WalletCurrency;
         toCurrency?: WalletCurrency;
         sellAmount?: string;
+        buyAmount?: string;
       }
     | undefined;
   SwapReceipt: { swap: Schemas['Swap'] };
@@ -82,8 +83,14 @@ export type StackRoutes = {
         currency: WalletCurrency;
       }
     | undefined;
+  SplitReview: { request: Schemas['CreateSplitRequest'] };
   SplitDetail: { splitId: string };
+  AddParticipant: {
+    split: Schemas['Split'];
+    replacedShare?: Schemas['SplitShare'];
+  };
   PayShare: { split: Schemas['Split']; share: Schemas['SplitShare'] };
+  RepayShare: { split: Schemas['Split']; share: Schemas['SplitShare'] };
   ShareReceipt: { sharePayment: Schemas['SharePayment'] };
 
   // Notifications

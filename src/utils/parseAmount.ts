@@ -55,9 +55,9 @@ export function parseDecimalAmount(
   }
 
   // In "1.250" the separator marks thousands for yen and decimals for dinars. For a currency
-  // with two decimals, either is as likely as a typing slip.
+  // with two decimals, either is as likely as a typing slip. "1,250" is how the app prints it.
   const hasThreeDigitSuffix = THOUSANDS_OR_DECIMALS.test(numberText);
-  if (hasThreeDigitSuffix && decimalPlaces === 2) {
+  if (hasThreeDigitSuffix && decimalPlaces === 2 && numberText.includes('.')) {
     return buildError('ambiguous');
   }
   const value =

@@ -1,4 +1,6 @@
-import { defineRoute } from '../defineRoute';
+import { buildSplit } from '../buildSplit';
+import { defineRoute, throwNotFound } from '../defineRoute';
+import { postPayment } from './sends';
 
 const EMPTY_PAGE = { results: [], nextCursor: null };
 
@@ -12,10 +14,27 @@ export const splitRoutes = [
     owedByMe: [],
     owedToMe: [],
   })),
+  defineRoute('post', '/splits', () => buildSplit()),
+  defineRoute('post', '/splits/{id}/shares', () => buildSplit()),
+  defineRoute('post', '/split-shares/{id}/replace', () => buildSplit()),
+  defineRoute('post', '/split-shares/{id}/mark-paid', () => buildSplit()),
+  defineRoute('post', '/split-shares/{id}/mark-repaid', () => buildSplit()),
+  defineRoute('post', '/split-shares/{id}/repay', ({ body, state }) =>
+    postPayment(state, {
+      ...body,
+      amount: body.expectedAmount!,
+      currency: 'JPY',
+    })
+  ),
   defineRoute('get', '/splits/limits', () => ({
     minParticipantCount: 2,
     maxParticipantCount: 20,
     maxTitleLength: 80,
     maxNameLength: 60,
   })),
+  defineRoute(
+    'get',
+    '/splits/{id}',
+    ({ state }) => state.split ?? throwNotFound()
+  ),
 ];

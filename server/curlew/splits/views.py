@@ -217,7 +217,7 @@ class MarkSharePaidView(APIView):
         return Response(_serialize_split(request.user, share.split_id))
 
 
-class RepayShareView(APIView):
+class RepayShareView(MoneyActionView):
     @extend_schema(
         operation_id="repayShare",
         parameters=[IDEMPOTENCY_KEY_PARAMETER],

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks';
 import { tw } from '../../theme';
 import { extractDigits } from '../../utils/text';
 import { AppText } from '../AppText';
+import { useFieldError } from '../layout/FormScrollView';
 import { AppTextInput } from './AppTextInput';
 
 export const ONE_TIME_CODE_LENGTH = 6;
@@ -21,9 +21,9 @@ export function CodeField({
   onChangeText,
   error,
 }: CodeFieldProps) {
-  useAnnouncement(error);
+  const fieldRef = useFieldError(error);
   return (
-    <View style={tw`gap-2`}>
+    <View ref={fieldRef} style={tw`gap-2`}>
       <View style={tw`flex-row gap-2`}>
         {Array.from({ length: ONE_TIME_CODE_LENGTH }, (_, index) => (
           <View

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks';
 import { tw } from '../../theme';
 import { AppText } from '../AppText';
+import { useFieldError } from '../layout/FormScrollView';
 
 export interface FieldProps {
   label: string;
@@ -22,10 +22,10 @@ export function FieldLayout({
   isFocused = false,
   children,
 }: FieldLayoutProps) {
-  useAnnouncement(error);
+  const fieldRef = useFieldError(error);
   const message = error ?? hint;
   return (
-    <View style={tw`gap-1.5`}>
+    <View ref={fieldRef} style={tw`gap-1.5`}>
       <AppText aria-hidden variant="label">
         {label}
       </AppText>

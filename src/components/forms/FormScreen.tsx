@@ -28,11 +28,12 @@ export function FormScreen<Input extends FieldValues, Output>({
   confirmsDiscard = true,
   ...screenProps
 }: FormScreenProps<Input, Output>) {
-  const { isDirty, isSubmitSuccessful } = form.formState;
+  const { isDirty, isSubmitSuccessful, submitCount } = form.formState;
   return (
     <FormProvider {...form}>
       <Screen
         {...screenProps}
+        submitCount={submitCount}
         footer={
           <>
             <ErrorNotice error={submitError} />

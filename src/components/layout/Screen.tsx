@@ -1,17 +1,20 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tw } from '../../theme';
 import { ConnectionBanner } from '../states/ConnectionBanner';
 import type { RefreshableQuery } from '../states/ConnectionBanner';
+import { FormScrollView } from './FormScrollView';
+import type { FormScrollProps } from './FormScrollView';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScreenHeader } from './ScreenHeader';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
-export interface ScreenProps extends PropsWithChildren, ScreenHeaderProps {
+export interface ScreenProps
+  extends PropsWithChildren, ScreenHeaderProps, FormScrollProps {
   /** Replaces the standard header. */
   header?: ReactNode;
   /** Pinned to the bottom of the screen, above the keyboard. */
@@ -27,6 +30,7 @@ export function Screen({
   footer,
   query,
   isScrollable = true,
+  submitCount,
   children,
   ...headerProps
 }: ScreenProps) {
@@ -44,13 +48,13 @@ export function Screen({
         {header ?? <ScreenHeader {...headerProps} />}
         <ConnectionBanner query={query} />
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
+            submitCount={submitCount}
             refreshControl={query && refreshControl}
             contentContainerStyle={tw`grow gap-3 px-5 pb-5`}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={tw`flex-1 gap-3 px-5`}>{children}</View>
         )}

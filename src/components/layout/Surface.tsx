@@ -1,9 +1,12 @@
+import type { ComponentPropsWithRef } from 'react';
 import { View } from 'react-native';
-import type { ViewProps } from 'react-native';
 import { tw } from '../../theme';
 
 /** A rounded, padded panel. */
-export function Surface({ style, ...viewProps }: ViewProps) {
+export function Surface({
+  style,
+  ...viewProps
+}: ComponentPropsWithRef<typeof View>) {
   return (
     <View style={[tw`rounded-card bg-surface p-4`, style]} {...viewProps} />
   );

@@ -8,7 +8,9 @@ import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../buttons/Touchable';
 import { CurrencyFlag } from '../graphics/CurrencyFlag';
+import { useFieldError } from '../layout/FormScrollView';
 import { Surface } from '../layout/Surface';
+import { Notice } from '../states/Notice';
 import { AmountInput } from './AmountInput';
 
 export interface AmountPanelProps {
@@ -20,6 +22,7 @@ export interface AmountPanelProps {
   formattedText?: string;
   amountColor?: ColorName;
   error?: string;
+  warning?: string;
   isDisabled?: boolean;
   autoFocus?: boolean;
   onAmountTextChange: (text: string) => void;
@@ -36,6 +39,7 @@ export function AmountPanel({
   formattedText = amountText,
   amountColor,
   error,
+  warning,
   isDisabled,
   autoFocus,
   onAmountTextChange,
@@ -43,7 +47,8 @@ export function AmountPanel({
 }: AmountPanelProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
-  useAnnouncement(error);
+  const fieldRef = useFieldError(error);
+  useAnnouncement(warning);
   const currencyLabel = (
     <>
       <CurrencyFlag currency={currency} size={28} />
@@ -52,7 +57,7 @@ export function AmountPanel({
   );
 
   return (
-    <Surface style={tw`gap-2`}>
+    <Surface ref={fieldRef} style={tw`gap-2`}>
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <AppText aria-hidden variant="caption" color="text-muted">
           {label}
@@ -91,6 +96,7 @@ export function AmountPanel({
           {error}
         </AppText>
       )}
+      {warning !== undefined && <Notice color="warning" message={warning} />}
     </Surface>
   );
 }

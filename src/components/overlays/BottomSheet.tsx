@@ -2,19 +2,15 @@ import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  Platform,
-  ScrollView,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { Keyboard, Platform, View, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks';
 import { tw } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
+import { FormScrollView } from '../layout/FormScrollView';
+import type { FormScrollProps } from '../layout/FormScrollView';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { LockOverlayHost } from './LockOverlayHost';
 import { ToastHost } from './ToastHost';
@@ -22,7 +18,7 @@ import { ToastHost } from './ToastHost';
 const ANIMATION_DURATION_MS = 220;
 const TOP_MARGIN = 24;
 
-export interface BottomSheetProps extends PropsWithChildren {
+export interface BottomSheetProps extends PropsWithChildren, FormScrollProps {
   isVisible: boolean;
   title: string;
   /** Called when the user asks to close the sheet, Android's Back included. */
@@ -51,6 +47,7 @@ export function BottomSheet({
   footer,
   isFullHeight = false,
   isScrollable = true,
+  submitCount,
   children,
 }: BottomSheetProps) {
   const { t } = useTranslation();
@@ -98,12 +95,12 @@ export function BottomSheet({
             <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
           </View>
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
+              submitCount={submitCount}
               contentContainerStyle={tw`gap-3 px-5 pb-4 pt-1`}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={tw`flex-1 gap-3 px-5 pb-2 pt-1`}>{children}</View>
           )}

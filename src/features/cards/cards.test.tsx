@@ -133,7 +133,7 @@ test('an ambiguous daily limit is rejected with its cause', async () => {
   await openControls();
   await pressButton(/^Daily limit/);
 
-  await typeText('Limit in AUD', '1,250');
+  await typeText('Limit in AUD', '1.250');
   await pressButton('Save limit');
 
   expect(screen.getByText(/thousands or decimals/)).toBeVisible();

@@ -1,3 +1,5 @@
 export { MoneyActionButton } from './components/MoneyActionButton';
 export { UnresolvedActionNotices } from './components/UnresolvedActionNotices';
 export { isRejection, useMoneyAction } from './hooks/useMoneyAction';
+export { closeSteps, useCloseEarlierSteps } from './hooks/useCloseEarlierSteps';
+export type { MoneyAction } from './hooks/useMoneyAction';

@@ -1,12 +1,16 @@
 export { BankAccountFields } from './components/BankAccountFields';
-export { BankAccountRows } from './components/BankAccountRows';
 export { BankAccountWarning } from './components/BankAccountWarning';
 export { ContactList } from './components/ContactList';
-export { FirstPaymentNotice } from './components/FirstPaymentNotice';
+export { PaymentFundingRows } from './components/PaymentFundingRows';
 export { PaymentHeadline } from './components/PaymentHeadline';
 export { PayoutReviewNotice } from './components/PayoutReviewNotice';
+export { PaymentReceiptRows } from './components/PaymentReceiptRows';
+export { PaymentReview } from './components/PaymentReview';
 export { PersonAvatar } from './components/PersonAvatar';
 export { PersonRow } from './components/PersonRow';
+export { usePayees } from './hooks/usePayees';
+export { usePaymentFunding } from './hooks/usePaymentFunding';
+export { useRecipient } from './hooks/useRecipientLookup';
 export { bankAccountSchema } from './payeeSchema';
 export { parsePaymentPath } from './paymentCode';
 export { getPersonLabel, searchPeople } from './people';

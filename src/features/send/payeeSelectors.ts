@@ -17,6 +17,9 @@ export function listUnsavedPayees({ recent }: PayeeLists): Payee[] {
 
 export function describePayeeAccount(payee: Payee): string {
   const { bsb, accountNumber, mobile } = payee;
+  if (payee.isClosed) {
+    return i18n.t('payees:closed');
+  }
   if (bsb !== null && accountNumber !== null) {
     return i18n.t('payees:bankDetails', { bsb: formatBsb(bsb), accountNumber });
   }

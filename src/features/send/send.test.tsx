@@ -79,18 +79,76 @@ test('an amount above the AUD balance leads to Load', async () => {
   expect(screen.getByRole('heading', { name: 'Load' })).toBeVisible();
 });
 
-test('a send from an empty foreign wallet can be reviewed after a swap', async () => {
-  await openSendAmount();
+test('"Swap to EUR" carries the missing amount', async () => {
+  await openSendAmount({ AUD: '100', EUR: '12' });
   await pressButton('You send currency: AUD');
   await pressButton(/^EUR/);
   await typeText('You send', '30');
 
   await pressButton('Swap to EUR');
-  await typeText('You get', '30');
-  await pressButton('Confirm');
-  await pressButton('Done');
 
-  expect(screen.getByRole('button', { name: 'Review' })).toBeEnabled();
+  expect(screen.getByLabelText('You get')).toHaveDisplayValue('18.00');
+});
+
+test('the daily cap stops a foreign amount before Review', async () => {
+  await openSendAmount({ AUD: '0', JPY: '900000' });
+  await pressButton('You send currency: AUD');
+  await pressButton(/^JPY/);
+
+  await typeText('You send', '500001');
+
+  expect(screen.getByText("That's more than you can send today")).toBeVisible();
+});
+
+describe('digits that survive a change of currency', () => {
+  const WARNING = 'Check the amount: 30 is now in EUR, not AUD.';
+
+  beforeEach(async () => {
+    await openSendAmount();
+    await typeText('You send', '30');
+    await pressButton('You send currency: AUD');
+    await pressButton(/^EUR/);
+  });
+
+  test('get a warning', () => {
+    expect(screen.getByText(WARNING)).toBeVisible();
+  });
+
+  test('lose the warning once they are edited', async () => {
+    await typeText('You send', '18');
+
+    expect(screen.queryByText(/^Check the amount/)).toBeNull();
+  });
+});
+
+describe('a payment code for ¥300, with only AUD', () => {
+  let api;
+
+  beforeEach(async () => {
+    const app = await renderApp();
+    api = app.api;
+    await app.openLink('curlew://pay/61491570156?amount=300&currency=JPY');
+  });
+
+  test('cannot change its currency', () => {
+    expect(screen.queryByLabelText('You send currency: JPY')).toBeNull();
+  });
+
+  test('is paid in yen through a quote from AUD', async () => {
+    await pressButton('Review');
+
+    await pressButton('Send ¥300');
+
+    expect(api.state.balances).toEqual({ AUD: '97', JPY: '0' });
+  });
+
+  test('cannot be paid at an expired rate', async () => {
+    await pressButton('Review');
+
+    await advanceTime(31_000);
+
+    expect(screen.getByRole('button', { name: 'Send ¥300' })).toBeDisabled();
+  });
 });
 
 test('a negative AUD wallet blocks a send from another wallet', async () => {

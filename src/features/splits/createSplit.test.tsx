@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { PAYEE } from '../../../dev/in-memory-api/routes/sends';
 import {
+  HttpError,
   createInMemoryApi,
   defineRoute,
   pressButton,
@@ -15,6 +17,13 @@ async function startSplitWithOneContact(api = createInMemoryApi()) {
   await pressButton('Add people');
   await typeText('Name or mobile', '0491 570 313');
   await pressButton(/0491 570 313/, 'checkbox');
+}
+
+async function openReview(api = createInMemoryApi()) {
+  await startSplitWithOneContact(api);
+  await pressButton('Done');
+  await typeText("What's it for?", 'Taxi');
+  await pressButton('Review');
 }
 
 test('a number typed in another notation is already in the split', async () => {
@@ -75,4 +84,58 @@ test('closing a split in progress asks before discarding it', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard what you entered?')).toBeVisible();
+});
+
+test('shares that add up beside an empty one are not reported as complete', async () => {
+  await startSplitWithOneContact();
+  await pressButton('Done');
+  await pressButton('Custom');
+  await typeText('Share for You', '90');
+
+  await typeText('Share for 0491 570 313', '');
+
+  expect(screen.getByText('Everyone needs a share')).toBeVisible();
+});
+
+test('Add people lists a saved payee', async () => {
+  const api = createInMemoryApi();
+  api.addRoutes(defineRoute('get', '/payees', () => [PAYEE]));
+
+  await startSplitWithOneContact(api);
+
+  expect(screen.getByRole('checkbox', { name: /Jack O\./ })).toBeEnabled();
+});
+
+test('the review names the owner of a typed number', async () => {
+  await openReview();
+
+  expect(screen.getByText('Jack O.')).toBeVisible();
+});
+
+test('a number with no account is sent with the name typed in the review', async () => {
+  const api = createInMemoryApi();
+  api.addRoutes(
+    defineRoute('post', '/recipient-lookups', () => {
+      throw new HttpError(404, 'recipient_not_found', 'No account.');
+    })
+  );
+  await openReview(api);
+  await typeText('Name for 0491 570 313', 'Priya');
+
+  await pressButton('Send requests');
+
+  const { body } = api.listRequests('/splits').find((request) => request.body);
+  expect(body.participants[1]).toEqual({
+    mobile: '+61491570313',
+    name: 'Priya',
+  });
+});
+
+test('Back from a new split skips its form', async () => {
+  await openReview();
+  await pressButton('Send requests');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'New split' })).toBeVisible();
 });

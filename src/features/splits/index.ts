@@ -1,7 +1,12 @@
 export { OpenShareRequests } from './components/OpenShareRequests';
 export { SplitDataLoader } from './components/SplitDataLoader';
+export { ParticipantPickerSheet } from './components/ParticipantPickerSheet';
+export { ReviewedPersonRow } from './components/ReviewedPersonRow';
+export { AddParticipantScreen } from './screens/AddParticipantScreen';
 export { CreateSplitScreen } from './screens/CreateSplitScreen';
 export { PayShareScreen } from './screens/PayShareScreen';
+export { RepayShareScreen } from './screens/RepayShareScreen';
 export { ShareReceiptScreen } from './screens/ShareReceiptScreen';
 export { SplitDetailScreen } from './screens/SplitDetailScreen';
+export { SplitReviewScreen } from './screens/SplitReviewScreen';
 export { SplitsScreen } from './screens/SplitsScreen';

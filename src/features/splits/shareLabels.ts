@@ -1,6 +1,8 @@
+import Big from 'big.js';
 import { i18n } from '../../i18n';
 import type { ColorName } from '../../theme';
 import { formatMobile } from '../../utils/mobileNumbers';
+import { formatMoney } from '../../utils/money';
 import type { Share } from './types';
 
 export const SHARE_STATE_COLORS: Record<Share['state'], ColorName> = {
@@ -24,11 +26,29 @@ export function getParticipantLabel(share: Share): string {
 }
 
 /** The server skips the SMS invite when the owner has sent too many. */
-export function isInviteUnsent({ name, invitedAt }: Share): boolean {
-  return name === null && invitedAt === null;
+export function isInviteUnsent({ hasAccount, invitedAt }: Share): boolean {
+  return !hasAccount && invitedAt === null;
 }
 
-export function getShareNote(share: Share): string | undefined {
+function getPaidShareNote(share: Share, currency: string): string | undefined {
+  if (Big(share.repaymentDue).gt(0)) {
+    const amount = formatMoney(share.repaymentDue, currency);
+    return i18n.t('splits:detail.notes.repaymentDue', { amount });
+  }
+  if (Big(share.repaidAmount).gt(0)) {
+    const amount = formatMoney(share.repaidAmount, currency);
+    return i18n.t('splits:detail.notes.repaid', { amount });
+  }
+  return share.isPaidInCash ? i18n.t('splits:detail.notes.cash') : undefined;
+}
+
+export function getShareNote(
+  share: Share,
+  currency: string
+): string | undefined {
+  if (share.state === 'paid') {
+    return getPaidShareNote(share, currency);
+  }
   if (share.state !== 'requested') {
     return undefined;
   }
@@ -38,7 +58,5 @@ export function getShareNote(share: Share): string | undefined {
   if (isInviteUnsent(share)) {
     return i18n.t('splits:detail.notes.notInvited');
   }
-  return share.name === null
-    ? i18n.t('splits:detail.notes.invited')
-    : undefined;
+  return share.hasAccount ? undefined : i18n.t('splits:detail.notes.invited');
 }

@@ -19,28 +19,33 @@ export interface SplitDraft {
   sourceTransactionId?: string;
 }
 
-/**
- * Previews the server's equal shares, which differ by at most one minor unit, larger first.
- * Returns none while the total is invalid.
- */
+/** Previews the server's equal shares, which differ by at most one minor unit, larger first. */
+export function divideEqually(
+  total: string,
+  currency: WalletCurrency,
+  shareCount: number
+): string[] {
+  const { decimalPlaces } = WALLET_CURRENCY_FORMATS[currency];
+  let remainder = Big(total);
+  return Array.from({ length: shareCount }, (_, index) => {
+    const share = remainder
+      .div(shareCount - index)
+      .round(decimalPlaces, Big.roundUp);
+    remainder = remainder.minus(share);
+    return share.toFixed(decimalPlaces);
+  });
+}
+
+/** Returns no shares while the total is invalid. */
 export function computeEqualShares({
   totalText,
   currency,
   participants,
 }: SplitDraft): string[] {
   const { amount: total } = parseAmount(totalText, currency);
-  if (total === undefined) {
-    return [];
-  }
-  const { decimalPlaces } = WALLET_CURRENCY_FORMATS[currency];
-  let remainder = Big(total);
-  return participants.map((_, index) => {
-    const share = remainder
-      .div(participants.length - index)
-      .round(decimalPlaces, Big.roundUp);
-    remainder = remainder.minus(share);
-    return share.toFixed(decimalPlaces);
-  });
+  return total === undefined
+    ? []
+    : divideEqually(total, currency, participants.length);
 }
 
 /** Returns the total minus the valid custom shares, or undefined while the total is invalid. */
@@ -62,7 +67,8 @@ export function computeRemainder({
 
 /** `draft` must have passed `validateSplitDraft`. */
 export function buildSplitRequest(
-  draft: SplitDraft
+  draft: SplitDraft,
+  maxNameLength?: number
 ): Schemas['CreateSplitRequest'] {
   const { currency, mode, participants, sourceTransactionId } = draft;
   const readAmount = (text: string) => parseAmount(text, currency).amount ?? '';
@@ -71,11 +77,11 @@ export function buildSplitRequest(
     total: readAmount(draft.totalText),
     currency,
     mode,
-    participants: participants.map(({ mobile, amountText }) =>
-      mode === 'custom'
-        ? { mobile, amount: readAmount(amountText) }
-        : { mobile }
-    ),
+    participants: participants.map(({ mobile, name, amountText }) => ({
+      mobile,
+      name: name?.slice(0, maxNameLength),
+      amount: mode === 'custom' ? readAmount(amountText) : undefined,
+    })),
     sourceTransactionId,
   };
 }

@@ -32,6 +32,9 @@ export function buildSplitDraft(
     const total = netAmount.toFixed(decimalPlaces);
     return { ...source, total, currency: localCurrency };
   }
-  const total = netAmount.times(purchase.worthAUD).div(localAmount).toFixed(2);
+  const total = netAmount
+    .times(purchase.worthAUD)
+    .div(localAmount)
+    .toFixed(2, Big.roundDown);
   return { ...source, total, currency: HOME_CURRENCY };
 }

@@ -149,3 +149,12 @@ test('removing a destination drops its time zone', async () => {
 
   expect(screen.getByLabelText('Time zone: Tokyo')).toBeVisible();
 });
+
+test('a split starts in the currency of the trip under way', async () => {
+  await renderAppWithTrip(JAPAN_TRIP);
+  await pressButton('Split');
+
+  await pressButton('New split');
+
+  expect(screen.getByLabelText('Bill total currency: JPY')).toBeVisible();
+});

@@ -3,6 +3,7 @@ export const payees = {
   saved: 'Saved',
   recent: 'Recent',
   appUser: 'Curlew account',
+  closed: 'Account closed',
   bankDetails: '{{bsb}} · {{accountNumber}}',
   bankWarning: {
     title: 'Check the numbers',
@@ -16,6 +17,8 @@ export const payees = {
   add: {
     title: 'Add payee',
     submit: 'Save payee',
+    rename: 'Rename payee',
+    keepName: 'Keep the saved name',
     done: 'Payee saved',
     kind: 'Type of payee',
     kinds: { app_user: 'On Curlew', bank: 'Bank account' },

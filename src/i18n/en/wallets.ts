@@ -6,6 +6,8 @@ export const wallets = {
   approximately: '≈ {{amount}}',
   balance: 'Balance {{amount}}',
   chooseWallet: 'Choose a wallet',
+  currencyChanged:
+    'Check the amount: {{amountText}} is now in {{currency}}, not {{previousCurrency}}.',
   swap: 'Swap',
   topUp: { load: 'Load money', swap: 'Swap to {{currency}}' },
   rateAge: {

@@ -56,6 +56,7 @@ export function PasswordSheet({ sendRequest, onFinish }: PasswordSheetProps) {
     <BottomSheet
       isVisible={isVisible}
       title={t('title')}
+      submitCount={form.formState.submitCount}
       onClose={handleClose}
       onHidden={() =>
         onFinish(settledRequest.current ?? Promise.reject(new CancelledError()))

@@ -42,6 +42,7 @@ export function PaymentSheet({ isVisible, onAdd, onClose }: PaymentSheetProps) {
     <BottomSheet
       isVisible={isVisible}
       title={t('add')}
+      submitCount={form.formState.submitCount}
       onClose={handleClose}
       footer={
         <>

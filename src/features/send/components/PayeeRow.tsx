@@ -10,13 +10,15 @@ interface PayeeRowProps {
   onPress?: () => void;
 }
 
-export function PayeeRow({ payee, ...rowProps }: PayeeRowProps) {
+export function PayeeRow({ payee, trailing, onPress }: PayeeRowProps) {
   return (
     <ListRow
       title={payee.name}
       subtitle={describePayeeAccount(payee)}
+      subtitleColor={payee.isClosed ? 'danger' : undefined}
       leading={<PayeeAvatar payee={payee} />}
-      {...rowProps}
+      trailing={trailing}
+      onPress={payee.isClosed ? undefined : onPress}
     />
   );
 }

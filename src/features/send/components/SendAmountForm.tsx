@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { WalletCurrency } from '../../../api';
 import {
   Button,
+  Notice,
   QueryContent,
   RowGroup,
   Screen,
@@ -12,6 +13,7 @@ import {
 } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
 import {
   NegativeBalanceNotice,
   TopUpButton,
@@ -28,6 +30,7 @@ import { PayeeRow } from './PayeeRow';
 interface SendAmountFormProps {
   payee: Payee;
   initialCurrency?: WalletCurrency;
+  /** The amount that a payment code asks for. It fixes the currency. */
   initialAmount?: string;
 }
 
@@ -46,10 +49,21 @@ export function SendAmountForm({
   );
   const [amountText, setAmountText] = useState(initialAmount);
   const [referenceText, setReferenceText] = useState('');
-  const { amount, error, isAboveBalance } = useSendAmount(amountText, currency);
+  const { amount, error, shortfall, sourceCurrency } = useSendAmount(
+    amountText,
+    currency
+  );
 
   const limits = limitsQuery.data;
-  const canReview = amount !== undefined && !limits?.isAUDNegative;
+  const hasFixedCurrency = isBank || initialAmount !== '';
+  const invalidCharacter = [...referenceText].find(
+    (character) =>
+      isBank && limits && !limits.bankReferenceCharacters.includes(character)
+  );
+  const canReview =
+    amount !== undefined &&
+    invalidCharacter === undefined &&
+    !limits?.isAUDNegative;
   const maxReferenceLength = isBank
     ? limits?.maxBankReferenceLength
     : limits?.maxReferenceLength;
@@ -67,7 +81,9 @@ export function SendAmountForm({
       query={walletsQuery}
       footer={
         <>
-          {isAboveBalance && <TopUpButton currency={currency} />}
+          {shortfall !== undefined && (
+            <TopUpButton currency={currency} amount={shortfall} />
+          )}
           <Button
             label={t('amount.submit')}
             isDisabled={!canReview}
@@ -90,8 +106,16 @@ export function SendAmountForm({
         error={error}
         autoFocus={initialAmount === ''}
         onAmountTextChange={setAmountText}
-        onCurrencyChange={isBank ? undefined : setCurrency}
+        onCurrencyChange={hasFixedCurrency ? undefined : setCurrency}
       />
+      {shortfall !== undefined && sourceCurrency !== undefined && (
+        <Notice
+          message={t('amount.shortfallSwap', {
+            amount: formatMoney(shortfall, currency),
+            sourceCurrency,
+          })}
+        />
+      )}
       <TextField
         label={t('amount.reference')}
         hint={
@@ -99,7 +123,13 @@ export function SendAmountForm({
             ? t('amount.bankReferenceHint', { maxLength: maxReferenceLength })
             : t('amount.referenceHint')
         }
+        error={
+          invalidCharacter &&
+          t('amount.invalidCharacter', { character: invalidCharacter })
+        }
         value={referenceText}
+        // On iOS this keyboard also types straight quotes, which banks carry.
+        keyboardType={isBank ? 'ascii-capable' : 'default'}
         maxLength={maxReferenceLength}
         returnKeyType="next"
         onChangeText={setReferenceText}
@@ -109,7 +139,9 @@ export function SendAmountForm({
         query={limitsQuery}
         skeleton={<Skeleton style={tw`h-24`} />}
       >
-        {(loadedLimits) => <DailyCapPanel limits={loadedLimits} />}
+        {(loadedLimits) => (
+          <DailyCapPanel limits={loadedLimits} currency={currency} />
+        )}
       </QueryContent>
     </Screen>
   );

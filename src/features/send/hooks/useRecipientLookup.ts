@@ -15,11 +15,12 @@ export function useRecipientLookup() {
 }
 
 /** Looks up `mobile` once per screen, so that the payee cannot change while it is shown. */
-export function useRecipient(mobile: string) {
+export function useRecipient(mobile: string, isEnabled = true) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.recipient(mobile),
     queryFn: () => lookUpRecipient(api, mobile),
+    enabled: isEnabled,
     staleTime: 'static',
     gcTime: 0,
   });

@@ -5,7 +5,7 @@ import type { StackRoutes } from '../../../navigation/routes';
 import { formatMoney } from '../../../utils/money';
 import { useMoneyAction } from '../../money-actions';
 
-export type SendOrder = StackRoutes['SendReview'];
+export type SendOrder = StackRoutes['SendReview'] & { quoteId?: string };
 
 export function useSendAction(
   onSuccess: (payment: Schemas['Payment']) => void
@@ -13,15 +13,12 @@ export function useSendAction(
   const { t } = useTranslation('send');
   const api = useApi();
   return useMoneyAction({
-    sendRequest: (
-      { payee, currency, amount, reference }: SendOrder,
-      { header, stepUpProof }
-    ) =>
+    sendRequest: ({ payee, ...fields }: SendOrder, { header, stepUpProof }) =>
       unwrapResponse(
         api.POST('/sends', {
           params: { header },
           // Sends `payeeId`, because a mobile number can move to another account after the review.
-          body: { payeeId: payee.id, currency, amount, reference, stepUpProof },
+          body: { payeeId: payee.id, ...fields, stepUpProof },
         })
       ),
     describeAction: ({ payee, amount, currency }) =>

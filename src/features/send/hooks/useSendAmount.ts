@@ -1,45 +1,55 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { WalletCurrency } from '../../../api';
-import { HOME_CURRENCY } from '../../../utils/currencies';
 import { getTypingError, parseAmount } from '../../../utils/parseAmount';
-import { findWallet, useWallets } from '../../wallets';
+import { useWallets } from '../../wallets';
+import { findOtherWallet, findShortfall } from '../paymentFunding';
 import { useSendLimits } from './useSendLimits';
+import { useUnitsPerAUD } from './useUnitsPerAUD';
 
 /** Every field is undefined while the typed amount is empty or zero. */
 interface SendAmount {
   amount?: string;
   error?: string;
-  isAboveBalance?: boolean;
+  /** What the wallet lacks. */
+  shortfall?: string;
+  /** The other wallet that can cover `shortfall`. */
+  sourceCurrency?: WalletCurrency;
 }
 
-/** Parses `amountText`, and checks it against the wallet's balance and the daily cap. */
+/** Parses `amountText`, and checks it against the daily cap and the user's wallets. */
 export function useSendAmount(
   amountText: string,
   currency: WalletCurrency
 ): SendAmount {
   const { t } = useTranslation('send');
-  const wallet = findWallet(useWallets().data, currency);
+  const { data: wallets } = useWallets();
   const { data: limits } = useSendLimits();
+  const unitsPerAUD = useUnitsPerAUD(currency);
   const parsedAmount = parseAmount(amountText, currency);
   const { amount } = parsedAmount;
+
+  // Until the rate loads, only the quote and the server check an amount.
+  function isWorthMore(value: string, limitAUD: string): boolean {
+    return (
+      unitsPerAUD !== undefined &&
+      Big(value).div(unitsPerAUD).round(2, Big.roundDown).gt(limitAUD)
+    );
+  }
 
   if (amount === undefined) {
     return { error: getTypingError(parsedAmount) };
   }
-  if (wallet && Big(amount).gt(wallet.balance)) {
-    return {
-      error: t('amount.aboveBalance', { currency }),
-      isAboveBalance: true,
-    };
-  }
-  // The cap is in AUD. For other currencies the server checks it, at its own rate.
-  if (
-    limits &&
-    currency === HOME_CURRENCY &&
-    Big(amount).gt(limits.remainingTodayAUD)
-  ) {
+  if (limits && isWorthMore(amount, limits.remainingTodayAUD)) {
     return { error: t('amount.aboveCap') };
   }
-  return { amount };
+  const shortfall = findShortfall(wallets, amount, currency);
+  if (shortfall === undefined) {
+    return { amount };
+  }
+  const otherWallet = findOtherWallet(wallets, currency);
+  if (!otherWallet || isWorthMore(shortfall, otherWallet.balanceAUD)) {
+    return { shortfall, error: t('amount.aboveBalance', { currency }) };
+  }
+  return { amount, shortfall, sourceCurrency: otherWallet.currency };
 }

@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import {
-  DetailRow,
-  MoneyRow,
-  ReceiptScreen,
-  useToast,
-} from '../../../components';
+import { DetailRow, ReceiptScreen, useToast } from '../../../components';
 import type { ButtonProps } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { PayoutReviewNotice } from '../components/PayoutReviewNotice';
+import { PaymentReceiptRows } from '../components/PaymentReceiptRows';
 import { useAddPayee } from '../hooks/usePayees';
 
 export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
@@ -54,11 +50,7 @@ export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
       {reference !== '' && (
         <DetailRow label={t('review.reference')} value={reference} />
       )}
-      <MoneyRow
-        label={t('receipt.newBalance')}
-        amount={payment.newBalance}
-        currency={currency}
-      />
+      <PaymentReceiptRows payment={payment} />
     </ReceiptScreen>
   );
 }

@@ -1,18 +1,17 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components';
+import { BankAccountRows, DetailRow } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { formatMobile } from '../../../utils/mobileNumbers';
 import { formatMoney } from '../../../utils/money';
-import { MoneyActionButton } from '../../money-actions';
-import { closeEarlierSteps } from '../closeEarlierSteps';
+import { closeSteps, useCloseEarlierSteps } from '../../money-actions';
 import { BankAccountWarning } from '../components/BankAccountWarning';
-import { FirstPaymentNotice } from '../components/FirstPaymentNotice';
 import { PayeeAvatar } from '../components/PayeeAvatar';
-import { PaymentHeadline } from '../components/PaymentHeadline';
+import { PaymentReview } from '../components/PaymentReview';
 import { PayoutReviewNotice } from '../components/PayoutReviewNotice';
-import { SendOrderDetails } from '../components/SendOrderDetails';
 import { useSendAction } from '../hooks/useSendAction';
 import { useReviewReason } from '../hooks/useSendLimits';
+
+const EARLIER_STEPS = ['Send', 'SendAmount', 'SendByCode'] as const;
 
 export function SendReviewScreen({
   navigation,
@@ -20,42 +19,52 @@ export function SendReviewScreen({
 }: StackScreenProps<'SendReview'>) {
   const { t } = useTranslation('send');
   const order = route.params;
-  const { payee, amount, currency } = order;
+  const { payee, amount, currency, reference } = order;
   const reviewReason = useReviewReason(order);
   const sendAction = useSendAction((payment) => {
-    navigation.dispatch(closeEarlierSteps);
+    navigation.dispatch(closeSteps(EARLIER_STEPS));
     navigation.replace('SendReceipt', { payment });
   });
-
-  // While the outcome is unknown, the earlier steps are closed to prevent a duplicate payment.
-  const isOutcomeUnknown = sendAction.status === 'checking';
-  useEffect(() => {
-    if (isOutcomeUnknown) {
-      navigation.dispatch(closeEarlierSteps);
-    }
-  }, [isOutcomeUnknown, navigation]);
+  useCloseEarlierSteps(sendAction, EARLIER_STEPS);
 
   return (
-    <Screen
+    <PaymentReview
       title={t('review.title')}
-      footer={
-        <MoneyActionButton
-          action={sendAction}
-          label={t('review.submit', { amount: formatMoney(amount, currency) })}
-          onPress={() => sendAction.submit(order)}
-        />
+      avatar={<PayeeAvatar payee={payee} size={64} />}
+      headline={t('review.headline', { name: payee.name })}
+      amount={amount}
+      currency={currency}
+      notice={
+        <>
+          {reviewReason && <PayoutReviewNotice reason={reviewReason} />}
+          {payee.kind === 'bank' && <BankAccountWarning />}
+        </>
       }
+      isFirstPayment={payee.isNew}
+      action={sendAction}
+      submitLabel={t('review.submit', {
+        amount: formatMoney(amount, currency),
+      })}
+      onSubmit={(quoteId) => sendAction.submit({ ...order, quoteId })}
     >
-      <PaymentHeadline
-        avatar={<PayeeAvatar payee={payee} size={64} />}
-        headline={t('review.headline', { name: payee.name })}
-        amount={amount}
-        currency={currency}
+      {payee.mobile !== null && (
+        <DetailRow
+          label={t('review.mobile')}
+          value={formatMobile(payee.mobile)}
+        />
+      )}
+      {payee.bsb !== null && payee.accountNumber !== null && (
+        <BankAccountRows bsb={payee.bsb} accountNumber={payee.accountNumber} />
+      )}
+      {reference !== '' && (
+        <DetailRow label={t('review.reference')} value={reference} />
+      )}
+      <DetailRow
+        label={t('review.arrival')}
+        value={t(
+          `review.arrivals.${reviewReason ? 'afterReview' : payee.kind}`
+        )}
       />
-      {reviewReason && <PayoutReviewNotice reason={reviewReason} />}
-      {payee.kind === 'bank' && <BankAccountWarning />}
-      <SendOrderDetails order={order} needsReview={reviewReason !== null} />
-      {payee.isNew && <FirstPaymentNotice />}
-    </Screen>
+    </PaymentReview>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  BankAccountRows,
   DetailRow,
   Notice,
   QueryContent,
@@ -8,7 +9,7 @@ import {
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { MoneyActionButton } from '../../money-actions';
-import { BankAccountRows, BankAccountWarning } from '../../send';
+import { BankAccountWarning } from '../../send';
 import { PayoutPreview } from '../components/PayoutPreview';
 import { useCloseAccountAction } from '../hooks/useCloseAccountAction';
 import { useClosurePreview } from '../hooks/useClosurePreview';

@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { AppText, IconBadge, ListRow, MoneyText } from '../../../components';
 import { formatRelativeDay } from '../../../utils/dates';
-import { getSplitStatus } from '../splitStatus';
+import { describePeople, getSplitStatus } from '../splitStatus';
 import type { Split } from '../types';
 
 interface OwnedSplitRowProps {
@@ -20,7 +20,7 @@ export function OwnedSplitRow({ split }: OwnedSplitRowProps) {
       title={split.title}
       maxTitleLines={2}
       subtitle={t('peopleAndDate', {
-        personCount: split.shares.length,
+        people: describePeople(split),
         date: formatRelativeDay(split.createdAt),
       })}
       leading={

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
 import Ban from 'lucide-react-native/icons/ban';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import {
@@ -25,12 +27,17 @@ export function OwnerActionRows({ split }: OwnerActionRowsProps) {
   const cancelSplit = useCancelSplit();
   const transactionId = split.sourceTransactionId;
   const isOpen = split.state === 'open';
-  if (transactionId === null && !isOpen) {
-    return null;
-  }
 
   return (
     <RowGroup>
+      {Big(split.total).gt(0) && (
+        <ListRow
+          title={t('add.title')}
+          leading={<IconBadge icon={UserPlus} />}
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('AddParticipant', { split })}
+        />
+      )}
       {transactionId !== null && (
         <ListRow
           title={t('detail.viewPurchase')}

@@ -10,53 +10,60 @@ import {
   Section,
 } from '../../../components';
 import { normalizeMobile } from '../../../utils/mobileNumbers';
+import { useCurrentUser } from '../../account';
 import { ContactList, searchPeople } from '../../send';
 import type { Person } from '../../send';
-import type { SplitDraftEditor } from '../hooks/useSplitDraft';
-import {
-  useRecentParticipants,
-  useSplitLimits,
-} from '../hooks/useSplitQueries';
+import { useKnownPeople } from '../hooks/useKnownPeople';
 import { ParticipantChips } from './ParticipantChips';
 import { PersonCheckbox } from './PersonCheckbox';
 
 interface ParticipantPickerSheetProps {
   isVisible: boolean;
-  editor: SplitDraftEditor;
+  title: string;
+  selectedPeople: readonly Person[];
+  /** If set, no one else can be selected, and the sheet shows it as the reason. */
+  limitMessage?: string;
+  onToggle: (person: Person) => void;
   onClose: () => void;
 }
 
-/** Chooses participants from recent people, contacts and typed numbers. */
+/** Chooses people from recent participants, payees, contacts and typed numbers. */
 export function ParticipantPickerSheet({
   isVisible,
-  editor,
+  title,
+  selectedPeople,
+  limitMessage,
+  onToggle,
   onClose,
 }: ParticipantPickerSheetProps) {
   const { t } = useTranslation(['splits', 'contacts', 'common']);
+  const user = useCurrentUser();
   const [searchText, setSearchText] = useState('');
-  const { data: recentPeople = [] } = useRecentParticipants();
-  const maxCount = useSplitLimits().data?.maxParticipantCount ?? Infinity;
+  const knownMatches = searchPeople(useKnownPeople(), searchText);
 
-  const isFull = editor.draft.participants.length >= maxCount;
-  const recentMatches = searchPeople(recentPeople, searchText);
+  const isFull = limitMessage !== undefined;
   const typedMobile = normalizeMobile(searchText);
   const typedPerson = typedMobile ? { mobile: typedMobile, name: null } : null;
 
+  function isSelected(person: Person): boolean {
+    return selectedPeople.some(({ mobile }) => mobile === person.mobile);
+  }
+
   function handleToggle(person: Person): void {
-    editor.toggleParticipant(person);
+    onToggle(person);
     setSearchText('');
   }
 
   // Typing a whole number and pressing Done adds it, as ticking it would.
   function handleDone(): void {
-    if (typedPerson && !isFull && !editor.hasParticipant(typedPerson)) {
-      editor.toggleParticipant(typedPerson);
+    if (typedPerson && !isFull && !isSelected(typedPerson)) {
+      onToggle(typedPerson);
     }
     onClose();
   }
 
   function renderPerson(person: Person) {
-    const isChecked = editor.hasParticipant(person);
+    const isChecked = isSelected(person);
     return (
       <PersonCheckbox
         person={person}
@@ -68,11 +75,11 @@ export function ParticipantPickerSheet({
   }
 
   function renderHeader() {
-    if (recentMatches.length > 0) {
+    if (knownMatches.length > 0) {
       return (
-        <Section title={t('picker.recent')}>
+        <Section title={t('picker.known')}>
           <RowGroup>
-            {recentMatches.map((person) => (
+            {knownMatches.map((person) => (
               <Fragment key={person.mobile}>{renderPerson(person)}</Fragment>
             ))}
           </RowGroup>
@@ -93,7 +100,7 @@ export function ParticipantPickerSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={t('create.addPeople')}
+      title={title}
       isFullHeight
       isScrollable={false}
       footer={<Button label={t('common:actions.done')} onPress={handleDone} />}
@@ -105,8 +112,11 @@ export function ParticipantPickerSheet({
         value={searchText}
         onChangeText={setSearchText}
       />
-      <ParticipantChips editor={editor} />
-      {isFull && <Notice message={t('picker.full', { maxCount })} />}
+      <ParticipantChips
+        people={selectedPeople.filter(({ mobile }) => mobile !== user.mobile)}
+        onRemove={onToggle}
+      />
+      {isFull && <Notice message={limitMessage} />}
       <ContactList
         searchText={searchText}
         header={header}

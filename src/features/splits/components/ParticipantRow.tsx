@@ -7,6 +7,7 @@ import {
   IconButton,
   ListRow,
   inputPresets,
+  useFieldError,
   useFittedFontSize,
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
@@ -26,7 +27,6 @@ interface ParticipantRowProps {
   error?: string;
   /** Widens the input in place of the avatar. */
   hasLongAmount?: boolean;
-  isDisabled: boolean;
   /** Makes the share editable, for a custom split. */
   onAmountTextChange?: (text: string) => void;
   onRemove: () => void;
@@ -38,12 +38,12 @@ export function ParticipantRow({
   shareText,
   error,
   hasLongAmount = false,
-  isDisabled,
   onAmountTextChange,
   onRemove,
 }: ParticipantRowProps) {
   const { t } = useTranslation('splits');
   const name = isOwner ? t('you') : getPersonLabel(participant);
+  const fieldRef = useFieldError(error);
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const hasWideInput = hasLongAmount || isLargeText;
@@ -56,7 +56,7 @@ export function ParticipantRow({
   );
 
   return (
-    <View>
+    <View ref={fieldRef}>
       <ListRow
         title={name}
         subtitle={shareText}
@@ -76,7 +76,6 @@ export function ParticipantRow({
                 placeholder="0"
                 returnKeyType="done"
                 selectTextOnFocus
-                readOnly={isDisabled}
                 allowFontScaling={false}
                 onChangeText={onAmountTextChange}
                 onLayout={onLayout}
@@ -95,7 +94,6 @@ export function ParticipantRow({
               label={
                 isOwner ? t('create.removeMe') : t('create.remove', { name })
               }
-              isDisabled={isDisabled}
               onPress={onRemove}
             />
           </View>

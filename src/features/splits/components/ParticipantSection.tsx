@@ -14,6 +14,7 @@ import { useDisclosure } from '../../../hooks';
 import { formatMoney } from '../../../utils/money';
 import { getTypingError, parseAmount } from '../../../utils/parseAmount';
 import type { SplitDraftEditor } from '../hooks/useSplitDraft';
+import { useSplitLimits } from '../hooks/useSplitQueries';
 import { computeEqualShares } from '../splitDraft';
 import type { Participant } from '../splitDraft';
 import type { SplitDraftErrors } from '../validateSplitDraft';
@@ -26,16 +27,15 @@ const MAX_SHORT_AMOUNT_LENGTH = 7;
 interface ParticipantSectionProps {
   editor: SplitDraftEditor;
   shareErrors: SplitDraftErrors['shares'];
-  isDisabled: boolean;
 }
 
 export function ParticipantSection({
   editor,
   shareErrors,
-  isDisabled,
 }: ParticipantSectionProps) {
   const { t } = useTranslation('splits');
   const picker = useDisclosure();
+  const maxCount = useSplitLimits().data?.maxParticipantCount ?? Infinity;
   const { draft, owner } = editor;
   const equalShares = computeEqualShares(draft);
 
@@ -65,7 +65,6 @@ export function ParticipantSection({
             key={mode}
             label={t(`create.modes.${mode}`)}
             isSelected={mode === draft.mode}
-            isDisabled={isDisabled}
             onPress={() => editor.selectMode(mode)}
           />
         ))}
@@ -76,7 +75,6 @@ export function ParticipantSection({
             key={participant.mobile}
             participant={participant}
             isOwner={participant.mobile === owner.mobile}
-            isDisabled={isDisabled}
             onRemove={() => editor.toggleParticipant(participant)}
             {...buildShareProps(participant, index)}
           />
@@ -86,7 +84,6 @@ export function ParticipantSection({
           titleColor="accent"
           leading={<IconBadge icon={Plus} />}
           trailing={null}
-          isDisabled={isDisabled}
           onPress={handleAddPeople}
         />
         {!editor.hasParticipant(owner) && (
@@ -95,14 +92,20 @@ export function ParticipantSection({
             titleColor="accent"
             leading={<IconBadge icon={User} />}
             trailing={null}
-            isDisabled={isDisabled}
             onPress={() => editor.toggleParticipant(owner)}
           />
         )}
       </RowGroup>
       <ParticipantPickerSheet
         isVisible={picker.isOpen}
-        editor={editor}
+        title={t('create.addPeople')}
+        selectedPeople={draft.participants}
+        limitMessage={
+          draft.participants.length >= maxCount
+            ? t('picker.full', { maxCount })
+            : undefined
+        }
+        onToggle={editor.toggleParticipant}
         onClose={picker.close}
       />
     </Section>

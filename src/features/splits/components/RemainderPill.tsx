@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Pill } from '../../../components';
 import { tw } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
+import { parseAmount } from '../../../utils/parseAmount';
 import { computeRemainder } from '../splitDraft';
 import type { SplitDraft } from '../splitDraft';
 
@@ -19,6 +20,9 @@ export function RemainderPill({ draft }: RemainderPillProps) {
   }
 
   const amount = formatMoney(remainder.abs(), draft.currency);
+  const hasInvalidShare = draft.participants.some(
+    ({ amountText }) => parseAmount(amountText, draft.currency).errorCode
+  );
   return (
     <View aria-live="polite" style={tw`items-center`}>
       {remainder.gt(0) && (
@@ -27,7 +31,10 @@ export function RemainderPill({ draft }: RemainderPillProps) {
       {remainder.lt(0) && (
         <Pill color="danger" label={t('create.overallocated', { amount })} />
       )}
-      {remainder.eq(0) && (
+      {remainder.eq(0) && hasInvalidShare && (
+        <Pill color="warning" label={t('create.missingShare')} />
+      )}
+      {remainder.eq(0) && !hasInvalidShare && (
         <Pill color="success" label={t('create.fullyAllocated')} />
       )}
     </View>

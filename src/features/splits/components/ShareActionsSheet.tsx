@@ -1,13 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Bell from 'lucide-react-native/icons/bell';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet, Button, RowGroup } from '../../../components';
+import { useIsOffline } from '../../../api';
+import {
+  BottomSheet,
+  ConfirmSheet,
+  IconBadge,
+  ListRow,
+  RowGroup,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks';
 import {
   useCancelShare,
+  useMarkSharePaid,
+  useMarkShareRepaid,
   useRemindParticipants,
 } from '../hooks/useSplitMutations';
-import { isInviteUnsent } from '../shareLabels';
+import { listShareActions } from '../shareActions';
+import type { ShareAction } from '../shareActions';
+import { getParticipantLabel } from '../shareLabels';
 import type { Share, Split } from '../types';
 import { NextReminderNotice } from './NextReminderNotice';
 import { ShareRow } from './ShareRow';
+
+const ACTION_BADGES: Record<
+  ShareAction,
+  { icon: LucideIcon; color?: 'danger' }
+> = {
+  invite: { icon: Bell },
+  remind: { icon: Bell },
+  markPaid: { icon: Banknote },
+  replace: { icon: UserPen },
+  cancel: { icon: Ban, color: 'danger' },
+  remove: { icon: Ban, color: 'danger' },
+  repay: { icon: Undo2 },
+  markRepaid: { icon: Banknote },
+};
 
 interface ShareActionsSheetProps {
   isVisible: boolean;
@@ -16,7 +50,6 @@ interface ShareActionsSheetProps {
   onClose: () => void;
 }
 
-/** What the owner can do about a requested share. */
 export function ShareActionsSheet({
   isVisible,
   split,
@@ -24,50 +57,88 @@ export function ShareActionsSheet({
   onClose,
 }: ShareActionsSheetProps) {
   const { t } = useTranslation('splits');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const confirmation = useDisclosure();
   const remindParticipants = useRemindParticipants(split.id);
   const cancelShare = useCancelShare();
+  const markPaid = useMarkSharePaid();
+  const markRepaid = useMarkShareRepaid();
+  const selectedAction = useRef<ShareAction>(null);
+  const [cashAction, setCashAction] = useState<'markPaid' | 'markRepaid'>(
+    'markPaid'
+  );
 
-  function handleRemind(): void {
-    remindParticipants.mutate({ shareId: share.id });
+  function performAction(action: ShareAction): void {
+    switch (action) {
+      case 'invite':
+      case 'remind':
+        return remindParticipants.mutate({ shareId: share.id });
+      case 'cancel':
+      case 'remove':
+        return cancelShare.mutate(share.id);
+      case 'replace':
+        return navigation.navigate('AddParticipant', {
+          split,
+          replacedShare: share,
+        });
+      case 'repay':
+        return navigation.navigate('RepayShare', { split, share });
+      case 'markPaid':
+      case 'markRepaid':
+        setCashAction(action);
+        return confirmation.open();
+    }
+  }
+
+  function handleSelect(action: ShareAction): void {
+    selectedAction.current = action;
     onClose();
   }
 
-  function handleCancel(): void {
-    cancelShare.mutate(share.id);
-    onClose();
+  function handleHidden(): void {
+    if (selectedAction.current) {
+      performAction(selectedAction.current);
+      selectedAction.current = null;
+    }
   }
 
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={split.title}
-      onClose={onClose}
-      footer={
-        <>
-          {share.canRemind && (
-            <Button
-              label={t(
-                isInviteUnsent(share) ? 'remind.invite' : 'remind.share'
-              )}
-              isLoading={remindParticipants.isPending}
-              requiresConnection
-              onPress={handleRemind}
+    <>
+      <BottomSheet
+        isVisible={isVisible}
+        title={split.title}
+        onClose={onClose}
+        onHidden={handleHidden}
+      >
+        <RowGroup>
+          <ShareRow share={share} currency={split.currency} />
+        </RowGroup>
+        <NextReminderNotice shares={[share]} />
+        <RowGroup>
+          {listShareActions(share).map((action) => (
+            <ListRow
+              key={action}
+              title={t(`shareActions.${action}`)}
+              titleColor={ACTION_BADGES[action].color}
+              leading={<IconBadge {...ACTION_BADGES[action]} />}
+              trailing={null}
+              isDisabled={isOffline}
+              onPress={() => handleSelect(action)}
             />
-          )}
-          <Button
-            label={t('cancelShare.button')}
-            variant="danger"
-            isLoading={cancelShare.isPending}
-            requiresConnection
-            onPress={handleCancel}
-          />
-        </>
-      }
-    >
-      <RowGroup>
-        <ShareRow share={share} currency={split.currency} />
-      </RowGroup>
-      <NextReminderNotice shares={[share]} />
-    </BottomSheet>
+          ))}
+        </RowGroup>
+      </BottomSheet>
+      <ConfirmSheet
+        isVisible={confirmation.isOpen}
+        title={t(`${cashAction}.title`, { name: getParticipantLabel(share) })}
+        message={t('cashRecordMessage')}
+        confirmLabel={t(`${cashAction}.confirm`)}
+        onConfirm={() =>
+          (cashAction === 'markPaid' ? markPaid : markRepaid).mutate(share.id)
+        }
+        onClose={confirmation.close}
+      />
+    </>
   );
 }

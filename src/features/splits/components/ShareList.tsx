@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, Section } from '../../../components';
 import { useDisclosure } from '../../../hooks';
+import { listShareActions } from '../shareActions';
+import { describePeople } from '../splitStatus';
 import type { Share, Split } from '../types';
 import { ShareActionsSheet } from './ShareActionsSheet';
 import { ShareRow } from './ShareRow';
@@ -18,16 +20,20 @@ export function ShareList({ split }: ShareListProps) {
   const [selectedShareId, setSelectedShareId] = useState<string>();
   const selectedShare = split.shares.find(({ id }) => id === selectedShareId);
 
-  function buildPressHandler({ id, state, paidTxnId }: Share) {
-    if (paidTxnId !== null) {
-      return () =>
-        navigation.navigate('TransactionDetail', { transactionId: paidTxnId });
-    }
-    if (split.isMine && state === 'requested') {
+  function hasActions(share: Share): boolean {
+    return split.isMine && listShareActions(share).length > 0;
+  }
+
+  function buildPressHandler(share: Share) {
+    const transactionId = share.paidTxnId;
+    if (hasActions(share)) {
       return () => {
-        setSelectedShareId(id);
+        setSelectedShareId(share.id);
         actionsSheet.open();
       };
+    }
+    if (transactionId !== null) {
+      return () => navigation.navigate('TransactionDetail', { transactionId });
     }
     return undefined;
   }
@@ -35,7 +41,7 @@ export function ShareList({ split }: ShareListProps) {
   return (
     <Section
       title={t(`detail.people.${split.mode}`, {
-        personCount: split.shares.length,
+        people: describePeople(split),
       })}
     >
       <RowGroup>
@@ -50,7 +56,7 @@ export function ShareList({ split }: ShareListProps) {
       </RowGroup>
       {selectedShare && (
         <ShareActionsSheet
-          isVisible={actionsSheet.isOpen && selectedShare.state === 'requested'}
+          isVisible={actionsSheet.isOpen && hasActions(selectedShare)}
           split={split}
           share={selectedShare}
           onClose={actionsSheet.close}

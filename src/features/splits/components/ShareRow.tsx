@@ -18,7 +18,7 @@ interface ShareRowProps {
 export function ShareRow({ share, currency, onPress }: ShareRowProps) {
   const { t } = useTranslation('splits');
   const amount = formatMoney(share.amount, currency);
-  const note = getShareNote(share);
+  const note = getShareNote(share, currency);
 
   return (
     <ListRow

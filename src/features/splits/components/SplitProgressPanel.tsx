@@ -27,6 +27,13 @@ export function SplitProgressPanel({ split }: SplitProgressPanelProps) {
         {title}
       </AppText>
       <LargeAmount amount={total} currency={currency} />
+      {Big(split.refundedAmount).gt(0) && (
+        <AppText variant="caption" color="text-muted" style={tw`text-center`}>
+          {t('detail.refunded', {
+            amount: formatMoney(split.refundedAmount, currency),
+          })}
+        </AppText>
+      )}
       {!split.isMine && (
         <AppText variant="label" style={tw`text-center`}>
           {t('detail.paidBy', { name: split.ownerName })}
@@ -34,7 +41,9 @@ export function SplitProgressPanel({ split }: SplitProgressPanelProps) {
       )}
       <View style={tw`mt-3 gap-2`}>
         <ProgressBar
-          fraction={Big(paidAmount).div(total).toNumber()}
+          fraction={
+            Big(total).eq(0) ? 0 : Big(paidAmount).div(total).toNumber()
+          }
           color="success"
         />
         <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>

@@ -16,7 +16,7 @@ export function usePayShareAction(
       unwrapResponse(
         api.POST('/split-shares/{id}/pay', {
           params: { header, path: { id: share.id } },
-          body: { quoteId, stepUpProof },
+          body: { expectedAmount: share.amount, quoteId, stepUpProof },
         })
       ),
     describeAction: () =>

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import type { StackRoutes } from '../../../navigation/routes';
-import { HOME_CURRENCY } from '../../../utils/currencies';
+import { HOME_CURRENCY, isWalletCurrency } from '../../../utils/currencies';
 import { useCurrentUser } from '../../account';
 import type { Person } from '../../send';
+import { useTripCurrency } from '../../trips';
 import { computeEqualShares } from '../splitDraft';
 import type { SplitDraft } from '../splitDraft';
 
@@ -18,15 +19,19 @@ export interface SplitDraftEditor {
 }
 
 export function useSplitDraft(
-  params: StackRoutes['CreateSplit'],
-  onChange: () => void
+  params: StackRoutes['CreateSplit']
 ): SplitDraftEditor {
   const user = useCurrentUser();
   const owner = { mobile: user.mobile, name: user.legalName, amountText: '' };
+  const tripCurrency = useTripCurrency();
+  const defaultCurrency =
+    tripCurrency && isWalletCurrency(tripCurrency)
+      ? tripCurrency
+      : HOME_CURRENCY;
   const [initialDraft] = useState<SplitDraft>({
     title: params?.title ?? '',
     totalText: params?.total ?? '',
-    currency: params?.currency ?? HOME_CURRENCY,
+    currency: params?.currency ?? defaultCurrency,
     mode: 'equal',
     participants: [owner],
     sourceTransactionId: params?.transactionId,
@@ -40,7 +45,6 @@ export function useSplitDraft(
 
   function updateDraft(changes: Partial<SplitDraft>): void {
     setDraft({ ...draft, ...changes });
-    onChange();
   }
 
   // Switching to a custom split fills each amount with the equal share.

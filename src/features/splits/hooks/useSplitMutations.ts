@@ -6,6 +6,7 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
+import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import type { Split } from '../types';
 
@@ -15,7 +16,8 @@ interface SplitChange {
 }
 
 function useSplitMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<SplitChange>
+  mutationFn: (variables: Variables) => Promise<SplitChange>,
+  { showsErrorToast = true } = {}
 ) {
   const queryClient = useQueryClient();
   const { showToast, showErrorToast } = useToast();
@@ -25,7 +27,7 @@ function useSplitMutation<Variables>(
       queryClient.setQueryData(queryKeys.split(split.id), split);
       showToast(toastMessage);
     },
-    onError: showErrorToast,
+    onError: showsErrorToast ? showErrorToast : undefined,
     // A rejection also refetches: it usually means that someone else changed the split first.
     onSettled() {
       invalidateResources(queryClient, ['splits']);
@@ -85,4 +87,42 @@ export function useDeclineShare() {
     ),
     toastMessage: t('decline.done'),
   }));
+}
+
+export function useMarkSharePaid() {
+  const { t } = useTranslation('splits');
+  const api = useApi();
+  return useSplitMutation(async (id: string) => ({
+    split: await unwrapResponse(
+      api.POST('/split-shares/{id}/mark-paid', { params: { path: { id } } })
+    ),
+    toastMessage: t('markPaid.done'),
+  }));
+}
+
+export function useMarkShareRepaid() {
+  const { t } = useTranslation('splits');
+  const api = useApi();
+  return useSplitMutation(async (id: string) => ({
+    split: await unwrapResponse(
+      api.POST('/split-shares/{id}/mark-repaid', { params: { path: { id } } })
+    ),
+    toastMessage: t('markRepaid.done'),
+  }));
+}
+
+export function useAddParticipant(splitId: string, replacedShareId?: string) {
+  const { t } = useTranslation('splits');
+  const api = useApi();
+  const path = replacedShareId
+    ? '/split-shares/{id}/replace'
+    : '/splits/{id}/shares';
+  const params = { path: { id: replacedShareId ?? splitId } };
+  return useSplitMutation(
+    async (body: Schemas['AddParticipantRequest']) => ({
+      split: await unwrapResponse(api.POST(path, { params, body })),
+      toastMessage: t('add.done'),
+    }),
+    { showsErrorToast: false }
+  );
 }

@@ -1,15 +1,19 @@
-import { useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
-import { DiscardGuard, Notice, Screen, TextField } from '../../../components';
+import {
+  Button,
+  DiscardGuard,
+  Notice,
+  Screen,
+  TextField,
+} from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { getTypingError, parseAmount } from '../../../utils/parseAmount';
-import { MoneyActionButton } from '../../money-actions';
 import { WalletAmountPanel } from '../../wallets';
 import { ParticipantSection } from '../components/ParticipantSection';
 import { RemainderPill } from '../components/RemainderPill';
-import { useCreateSplitAction } from '../hooks/useCreateSplitAction';
 import { useSplitDraft } from '../hooks/useSplitDraft';
 import { useSplitLimits } from '../hooks/useSplitQueries';
 import { buildSplitRequest } from '../splitDraft';
@@ -22,15 +26,12 @@ export function CreateSplitScreen({
 }: StackScreenProps<'CreateSplit'>) {
   const { t } = useTranslation('splits');
   const { data: limits } = useSplitLimits();
-  const createAction = useCreateSplitAction((split) =>
-    navigation.replace('SplitDetail', { splitId: split.id })
-  );
-  const editor = useSplitDraft(route.params, createAction.clearError);
-  const titleInputRef = useRef<TextInput>(null);
+  const isFocused = useIsFocused();
+  const editor = useSplitDraft(route.params);
+  const [submitCount, setSubmitCount] = useState(0);
   const [submittedDraft, setSubmittedDraft] = useState<SplitDraft>();
 
   const { draft, updateDraft } = editor;
-  const { isLocked } = createAction;
   const errors = validateSplitDraft(draft, limits);
   const visibleErrors = submittedDraft ? errors : null;
   // The next edit hides `footerError`, so that the footer leaves room for the fields.
@@ -43,11 +44,11 @@ export function CreateSplitScreen({
 
   function handleSubmit(): void {
     setSubmittedDraft(draft);
+    setSubmitCount(submitCount + 1);
     if (errors === null) {
-      createAction.submit(buildSplitRequest(draft));
-    } else if (errors.title !== undefined) {
-      // The field can be scrolled out of view, above a long list of participants.
-      titleInputRef.current?.focus();
+      navigation.navigate('SplitReview', {
+        request: buildSplitRequest(draft, limits?.maxNameLength),
+      });
     }
   }
 
@@ -55,15 +56,16 @@ export function CreateSplitScreen({
     <Screen
       title={t('newSplit')}
       headerVariant="close"
+      submitCount={submitCount}
       footer={
         <>
           {draft.mode === 'custom' && <RemainderPill draft={draft} />}
           {footerError !== undefined && (
             <Notice color="danger" message={footerError} />
           )}
-          <MoneyActionButton
-            action={createAction}
+          <Button
             label={t('create.submit')}
+            requiresConnection
             onPress={handleSubmit}
           />
         </>
@@ -75,27 +77,20 @@ export function CreateSplitScreen({
         amountText={draft.totalText}
         error={totalError}
         showsBalance={false}
-        isDisabled={isLocked}
         onAmountTextChange={(totalText) => updateDraft({ totalText })}
         onCurrencyChange={(currency) => updateDraft({ currency })}
       />
       <TextField
-        ref={titleInputRef}
         label={t('create.titleLabel')}
         placeholder={t('create.titlePlaceholder')}
         value={draft.title}
         error={visibleErrors?.title}
         maxLength={limits?.maxTitleLength}
         returnKeyType="done"
-        readOnly={isLocked}
         onChangeText={(title) => updateDraft({ title })}
       />
-      <ParticipantSection
-        editor={editor}
-        shareErrors={visibleErrors?.shares}
-        isDisabled={isLocked}
-      />
-      <DiscardGuard hasUnsavedInput={editor.isDirty && !isLocked} />
+      <ParticipantSection editor={editor} shareErrors={visibleErrors?.shares} />
+      <DiscardGuard hasUnsavedInput={editor.isDirty && isFocused} />
     </Screen>
   );
 }

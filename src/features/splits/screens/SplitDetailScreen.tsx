@@ -1,22 +1,33 @@
+import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../api';
 import {
   QueryContent,
   Screen,
   Skeleton,
   SkeletonRows,
+  StatusMessage,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { OwnerActionRows } from '../components/OwnerActionRows';
 import { RemindAllButton } from '../components/RemindAllButton';
+import { RepayButton } from '../components/RepayButton';
 import { ShareList } from '../components/ShareList';
 import { ShareResponseButtons } from '../components/ShareResponseButtons';
 import { SplitProgressPanel } from '../components/SplitProgressPanel';
 import { useSplit } from '../hooks/useSplitQueries';
+import { listShareActions } from '../shareActions';
 import type { Split } from '../types';
 
 function renderFooter(split: Split) {
   if (split.isMine) {
+    const overpaidShare = split.shares.find((share) =>
+      listShareActions(share).includes('repay')
+    );
+    if (overpaidShare) {
+      return <RepayButton split={split} share={overpaidShare} />;
+    }
     return split.state === 'open' && <RemindAllButton split={split} />;
   }
   const unpaidShare = split.shares.find(
@@ -31,6 +42,19 @@ export function SplitDetailScreen({ route }: StackScreenProps<'SplitDetail'>) {
   const { t } = useTranslation('splits');
   const splitQuery = useSplit(route.params.splitId);
 
+  // Access ends with the user's request, so a stored copy of the split is not shown.
+  if (hasErrorCode(splitQuery.error, 'not_found')) {
+    return (
+      <Screen title={t('detail.title')}>
+        <StatusMessage
+          icon={Ban}
+          color="text-muted"
+          title={t('detail.unavailable.title')}
+          message={t('detail.unavailable.message')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('detail.title')}

@@ -42,8 +42,8 @@ function buildInitialState(
   const buy = params?.toCurrency ?? chooseOtherCurrency(sell);
   return {
     currencies: { sell, buy },
-    typedSide: 'sell',
-    typedText: params?.sellAmount ?? '',
+    typedSide: params?.buyAmount === undefined ? 'sell' : 'buy',
+    typedText: params?.buyAmount ?? params?.sellAmount ?? '',
   };
 }
 

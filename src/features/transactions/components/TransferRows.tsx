@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { DetailRow, MoneyRow, RowGroup } from '../../../components';
+import {
+  BankAccountRows,
+  DetailRow,
+  MoneyRow,
+  RowGroup,
+} from '../../../components';
 import { affectsBalance, isCredit } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
 import { WalletAmountRow } from './WalletAmountRow';
@@ -38,6 +43,9 @@ export function TransferRows({ transaction }: TransferRowsProps) {
           label={t(isIncoming ? 'rows.sender' : 'rows.recipient')}
           value={counterpartyName}
         />
+      )}
+      {transaction.bankDetails && (
+        <BankAccountRows {...transaction.bankDetails} />
       )}
       {merchantName !== null && (
         <DetailRow label={t('rows.merchant')} value={merchantName} />

@@ -6,12 +6,14 @@ import { useOpenTopUp } from '../hooks/useOpenTopUp';
 
 interface TopUpButtonProps {
   currency: WalletCurrency;
+  /** What the wallet lacks. The flow opens with it filled in. */
+  amount: string;
 }
 
 /** Opens Load or Swap for `currency`. Closing that flow's receipt returns to this screen. */
-export function TopUpButton({ currency }: TopUpButtonProps) {
+export function TopUpButton({ currency, amount }: TopUpButtonProps) {
   const { t } = useTranslation('wallets', { keyPrefix: 'topUp' });
-  const openTopUp = useOpenTopUp(currency);
+  const openTopUp = useOpenTopUp(currency, amount);
   const isHomeWallet = currency === HOME_CURRENCY;
 
   return (

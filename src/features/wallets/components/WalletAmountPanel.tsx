@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WalletCurrency } from '../../../api';
 import { AmountPanel } from '../../../components';
@@ -10,12 +11,18 @@ import { WalletPickerSheet } from './WalletPickerSheet';
 
 interface WalletAmountPanelProps extends Omit<
   AmountPanelProps,
-  'caption' | 'onCurrencyPress'
+  'caption' | 'warning' | 'onCurrencyPress'
 > {
   currency: WalletCurrency;
   showsBalance?: boolean;
   /** If undefined, the wallet cannot be changed. */
   onCurrencyChange?: (currency: WalletCurrency) => void;
+}
+
+interface CurrencyChange {
+  previousCurrency: WalletCurrency;
+  currency: WalletCurrency;
+  amountText: string;
 }
 
 /** An amount in a wallet that the user picks, with that wallet's balance. */
@@ -26,7 +33,23 @@ export function WalletAmountPanel({
 }: WalletAmountPanelProps) {
   const { t } = useTranslation('wallets');
   const picker = useDisclosure();
-  const wallet = findWallet(useWallets().data, panelProps.currency);
+  const { currency, amountText } = panelProps;
+  const wallet = findWallet(useWallets().data, currency);
+  const [change, setChange] = useState<CurrencyChange>();
+  // The same digits in another currency are another amount, so they warn until they are edited.
+  const hasUneditedAmount =
+    change?.currency === currency && change.amountText === amountText;
+
+  function handleSelect(newCurrency: WalletCurrency): void {
+    if (newCurrency !== currency && amountText !== '') {
+      setChange({
+        previousCurrency: currency,
+        currency: newCurrency,
+        amountText,
+      });
+    }
+    onCurrencyChange?.(newCurrency);
+  }
 
   return (
     <>
@@ -39,12 +62,15 @@ export function WalletAmountPanel({
               })
             : undefined
         }
+        warning={
+          hasUneditedAmount ? t('currencyChanged', { ...change }) : undefined
+        }
         onCurrencyPress={onCurrencyChange && picker.open}
       />
       {onCurrencyChange && (
         <WalletPickerSheet
           isVisible={picker.isOpen}
-          onSelect={onCurrencyChange}
+          onSelect={handleSelect}
           onClose={picker.close}
         />
       )}

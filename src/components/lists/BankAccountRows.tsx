@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { DetailRow } from '../../../components';
-import { formatBsb } from '../../../utils/bankAccounts';
+import { formatBsb } from '../../utils/bankAccounts';
+import { DetailRow } from './DetailRow';
 
 interface BankAccountRowsProps {
   bsb: string;
