@@ -1,16 +1,19 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getField, getText } from './support/app';
+import { getButton, getText } from './support/app';
 import {
   TRACKING_NUMBER,
   activateCard,
-  cancelCard,
+  checkPayment,
   enterPin,
+  fillHotelAddress,
   getIssuedCard,
   openCardTab,
   orderPhysicalCard,
   sendDeliveryStatus,
+  startCardReport,
 } from './support/cards';
-import { sendCardEvent } from './support/server';
+import { TOKYO_TRAIN } from './support/purchases';
+import { payWithCard, sendCardEvent } from './support/server';
 import { confirmWithPassword } from './support/stepUp';
 
 test('acceptance 7: a frozen card shows "Frozen" and declines an authorization', async ({
@@ -62,37 +65,55 @@ test('the password confirms a new PIN', async ({ page }) => {
   await expect(getText(page, 'PIN changed')).toBeVisible();
 });
 
-test.describe('after a stolen virtual card is replaced', () => {
-  let user;
+test('securing a virtual card replaces it and opens one case', async ({
+  page,
+}) => {
+  const user = await openCardTab(page);
+  await payWithCard(user);
+  await sendCardEvent(user, TOKYO_TRAIN);
 
-  test.beforeEach(async ({ page }) => {
-    user = await openCardTab(page);
-    await getButton(page, /^Lost or stolen/).click();
-    await cancelCard(page, 'Someone has its details');
-    await expect(getButton(page, /^Show details/)).toBeVisible();
+  await startCardReport(page, 'Someone has its details');
+  await checkPayment(page, /Chez Margot/);
+  await checkPayment(page, /Narita Express/);
+  await getButton(page, 'Report 2 and replace card').click();
+  await getButton(page, 'Cancel card').click();
+
+  await test.step('the case covers both payments', async () => {
+    await getButton(page, /^Case \d+/).click();
+    await expect(getText(page, /the 2 payments you reported/)).toBeVisible();
   });
 
-  test('the stolen card is declined', async () => {
+  await test.step("the Card tab keeps the old card's payments", async () => {
+    await getButton(page, 'Back').click();
+    await expect(getButton(page, /^Chez Margot/)).toBeVisible();
+  });
+
+  await test.step('the old card is declined', async () => {
     expect(await sendCardEvent(user)).toMatchObject({
       declineReason: 'card_cancelled',
     });
   });
 
-  test('the replacement pays at once', async () => {
+  await test.step('the replacement pays at once', async () => {
     const replacement = await getIssuedCard(user, 'virtual');
-
     expect(await sendCardEvent(replacement)).toMatchObject({ approved: true });
   });
 });
 
-test('cancelling a physical card opens the prefilled order form', async ({
+test('a card that an ATM kept is replaced at a hotel overseas', async ({
   page,
 }) => {
   const user = await openCardTab(page);
-  await orderPhysicalCard(page, user);
+  await activateCard(page, await orderPhysicalCard(page, user));
 
-  await getButton(page, /^Card hasn't arrived/).click();
-  await cancelCard(page, 'It never arrived');
+  await startCardReport(page, 'An ATM kept it');
+  await getText(page, 'No payments to check').waitFor();
+  await getButton(page, 'Continue').click();
+  await fillHotelAddress(page);
+  await getButton(page, 'Replace card').click();
+  await confirmWithPassword(page, user);
+  await getButton(page, 'Done').click();
 
-  await expect(getField(page, 'Street address')).toHaveValue(/\w/);
+  await expect(getText(page, /^Sakura Ryokan, .+, Japan$/)).toBeVisible();
+  await expect(getText(page, /^Expected by/)).toBeVisible();
 });

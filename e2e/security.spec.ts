@@ -6,7 +6,7 @@ import {
   openAppAsNewUser,
   openTab,
 } from './support/app';
-import { cancelCard, getIssuedCard } from './support/cards';
+import { getIssuedCard, replaceVirtualCard } from './support/cards';
 import {
   issueEmergencyCode,
   openProfileLink,
@@ -58,8 +58,7 @@ test('the owner of a stolen phone freezes the account and recovers it', async ({
 
   await test.step('the replacement card pays', async () => {
     await openTab(otherPage, 'Card');
-    await getButton(otherPage, /^Lost or stolen/).click();
-    await cancelCard(otherPage, 'I lost my phone');
+    await replaceVirtualCard(otherPage, 'I lost my phone');
     await expect(
       otherPage.getByRole('switch', { name: /^Freeze card/ })
     ).not.toBeChecked();

@@ -572,6 +572,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /cards/{id}/report:
+    get:
+      operationId: previewCardReport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardReportPreview'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: reportCard
+      description: Cancels and replaces the card, and disputes the payments in one
+        case. All or nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportCardRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardReport'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /cards/{id}/reveal:
     post:
       operationId: revealCard
@@ -652,6 +713,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Card'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/physical/options:
+    get:
+      operationId: getCardOrderOptions
+      description: Describes a physical card order that is placed now.
+      tags:
+      - cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderOptions'
           description: ''
         default:
           description: The request was rejected.
@@ -3207,6 +3289,7 @@ paths:
         schema:
           type: string
           format: uuid
+        description: Includes the cards that it replaced, and any with no replacement.
       - in: query
         name: category
         schema:
@@ -3236,6 +3319,11 @@ paths:
           type: string
           minLength: 1
           maxLength: 500
+      - in: query
+        name: isDisputable
+        schema:
+          type: boolean
+        description: False applies no filter.
       - in: query
         name: kind
         schema:
@@ -3947,6 +4035,9 @@ components:
           enum:
           - lost
           - stolen
+          - fraud
+          - skimmed
+          - kept_by_atm
           - damaged
           - not_received
           type: string
@@ -4003,9 +4094,15 @@ components:
           readOnly: true
         deliveryAddress:
           allOf:
-          - $ref: '#/components/schemas/Address'
+          - $ref: '#/components/schemas/DeliveryAddress'
           readOnly: true
           nullable: true
+        expectedOn:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: Null for a virtual card.
         trackingNumber:
           type: string
           readOnly: true
@@ -4032,6 +4129,7 @@ components:
       - dccAllowanceSeconds
       - deliveredAt
       - deliveryAddress
+      - expectedOn
       - id
       - last4
       - shippedAt
@@ -4098,6 +4196,31 @@ components:
       - program
       - studentUntil
       - youthUntil
+    CardReport:
+      type: object
+      properties:
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/Card'
+          description: What `listCards` returns.
+        supportCase:
+          allOf:
+          - $ref: '#/components/schemas/SupportCase'
+          nullable: true
+          description: Null if nothing is disputed.
+      required:
+      - cards
+      - supportCase
+    CardReportPreview:
+      type: object
+      properties:
+        nextUpdateOn:
+          type: string
+          format: date
+          description: That of a case opened now.
+      required:
+      - nextUpdateOn
     CashbackEntry:
       type: object
       properties:
@@ -4777,6 +4900,61 @@ components:
       required:
       - date
       - spentAUD
+    DeliveryAddress:
+      type: object
+      description: With no `country` it is in Australia, where `state` and `postcode`
+        are those of Address.
+      properties:
+        country:
+          type: string
+          description: ISO 3166-1 alpha-2.
+        hotel:
+          type: string
+          maxLength: 80
+        street:
+          type: string
+          maxLength: 120
+        suburb:
+          type: string
+          maxLength: 60
+        state:
+          type: string
+          maxLength: 60
+        postcode:
+          type: string
+          maxLength: 12
+      required:
+      - street
+      - suburb
+    DeliveryAddressRequest:
+      type: object
+      description: With no `country` it is in Australia, where `state` and `postcode`
+        are those of Address.
+      properties:
+        country:
+          type: string
+          minLength: 1
+          description: ISO 3166-1 alpha-2.
+        hotel:
+          type: string
+          maxLength: 80
+        street:
+          type: string
+          minLength: 1
+          maxLength: 120
+        suburb:
+          type: string
+          minLength: 1
+          maxLength: 60
+        state:
+          type: string
+          maxLength: 60
+        postcode:
+          type: string
+          maxLength: 12
+      required:
+      - street
+      - suburb
     Destination:
       type: object
       properties:
@@ -5810,13 +5988,31 @@ components:
       - codeId
       - lifetimeSeconds
       - resendDelaySeconds
+    OrderOptions:
+      type: object
+      properties:
+        domesticExpectedOn:
+          type: string
+          format: date
+        overseasExpectedOn:
+          type: string
+          format: date
+        nextOrderAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the order cap ends. Null if it is not reached.
+      required:
+      - domesticExpectedOn
+      - nextOrderAt
+      - overseasExpectedOn
     OrderPhysicalCardRequest:
       type: object
       properties:
         stepUpProof:
           $ref: '#/components/schemas/StepUpProofRequest'
         address:
-          $ref: '#/components/schemas/AddressRequest'
+          $ref: '#/components/schemas/DeliveryAddressRequest'
       required:
       - address
     OutstandingTotal:
@@ -6542,6 +6738,34 @@ components:
       required:
       - remindedShareIds
       - split
+    ReportCardRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - lost
+          - stolen
+          - fraud
+          - skimmed
+          - kept_by_atm
+          - damaged
+          - not_received
+          type: string
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        transactionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        address:
+          allOf:
+          - $ref: '#/components/schemas/DeliveryAddressRequest'
+          nullable: true
+          description: Required for a physical card only. Null declines a replacement.
+      required:
+      - reason
     RequestEmailChangeRequest:
       type: object
       properties:

@@ -21,6 +21,7 @@ export function buildCard(
     dailyLimitResetSeconds: 0,
     dccAllowanceSeconds: 0,
     deliveryAddress: null,
+    expectedOn: null,
     trackingNumber: '',
     shippedAt: null,
     deliveredAt: null,

@@ -26,14 +26,8 @@ test('virtual card', async ({ page, context }) => {
   await captureScreen(page, 'cards-virtual');
   await revealCard(page, user);
   await captureScreen(page, 'cards-revealed');
-  await getButton(page, /^Lost or stolen/).click();
-  await getButton(page, 'Someone has its details').click();
-  await captureScreen(page, 'cards-cancel-virtual');
-  await getButton(page, 'Cancel and replace').click();
-  await captureScreen(page, 'cards-cancel-confirmation');
-  await getButton(page, 'Keep card').click();
-  await getButton(page, 'Freeze instead').click();
-  await getButton(page, 'Back').click();
+  await page.getByRole('switch', { name: /^Freeze card/ }).click();
+  await getText(page, 'Card frozen').waitFor();
   await captureScreen(page, 'cards-frozen');
   await context.setOffline(true);
   await captureScreen(page, 'cards-offline');
@@ -67,8 +61,6 @@ test('physical card', async ({ page }) => {
   await payWithCard(card, EXTREME_PURCHASE);
   await getButton(page, /^Ubud/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'cards-physical');
-  await getButton(page, /^Lost or stolen/).click();
-  await captureScreen(page, 'cards-cancel-physical');
 });
 
 test('card controls', async ({ page, context }) => {

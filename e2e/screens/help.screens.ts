@@ -12,8 +12,13 @@ test('help', async ({ page }) => {
   await openProfileLink(page, 'Help');
   await getButton(page, /^Call us/).waitFor();
   await captureScreen(page, 'help-topics');
-  await getButton(page, 'What if I lose my phone?').click();
+  await captureScreen(page, 'help-answers', getButton(page, /^Pay in AUD/));
+  const searchField = page.getByRole('searchbox', { name: 'Search help' });
+  await searchField.fill('atm');
+  await getButton(page, 'An ATM kept my card').click();
   await captureScreen(page, 'help-expanded');
+  await searchField.fill('insurance');
+  await captureScreen(page, 'help-no-match');
   await getButton(page, 'Back').click();
 
   await captureReadStates(page, 'Fees and limits', '/pricing', 'help-pricing');

@@ -46,6 +46,29 @@ export async function approveStudentId(backOfficePage, user) {
   });
 }
 
+export function openQueuedCase(backOfficePage, user) {
+  return openFirstRecord(
+    backOfficePage,
+    'support/supportcase',
+    user.email,
+    'awaiting_response'
+  );
+}
+
+/** Responds on the page that `openQueuedCase` opened. */
+export async function respondToCase(backOfficePage, text) {
+  await backOfficePage.getByLabel('Reply').fill(text);
+  await backOfficePage.getByRole('button', { name: 'Send reply' }).click();
+  await backOfficePage.locator('.messagelist .success').waitFor();
+}
+
+export function closeCase(backOfficePage) {
+  return performAction(backOfficePage, {
+    actionLabel: 'Close case',
+    note: 'Resolved.',
+  });
+}
+
 export async function acceptRateJump(backOfficePage, currency) {
   await openFirstRecord(backOfficePage, 'rates/ratejump', currency, 'open');
   await performAction(backOfficePage, {

@@ -73,10 +73,31 @@ export async function activateCard(page, { last4 }) {
   await expect(getButton(page, /^Change PIN/)).toBeVisible();
 }
 
-export async function cancelCard(page, reasonLabel) {
+export async function startCardReport(page, reasonLabel) {
+  await getButton(page, /^Secure your card/).click();
   await getButton(page, reasonLabel).click();
-  await getButton(page, 'Cancel and replace').click();
+  await getButton(page, /continue$/i).click();
+}
+
+export async function replaceVirtualCard(page, reasonLabel) {
+  await startCardReport(page, reasonLabel);
+  await getButton(page, 'Replace card').click();
   await getButton(page, 'Cancel card').click();
+  await getButton(page, 'Done').click();
+}
+
+export function checkPayment(page, name) {
+  return page.getByRole('checkbox', { name }).click();
+}
+
+export async function fillHotelAddress(page) {
+  await getButton(page, 'Overseas').click();
+  await getButton(page, /^Country/).click();
+  await getButton(page, 'Japan').click();
+  await getButton(page, 'Japan').waitFor({ state: 'hidden' });
+  await getField(page, 'Hotel or host').fill('Sakura Ryokan');
+  await getField(page, 'Street address').fill('2-6-2 Iriya, Taitō');
+  await getField(page, 'City').fill('Tokyo');
 }
 
 /** Sends a 3-D Secure challenge, by default for a EUR 89 rail ticket. */

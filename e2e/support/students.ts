@@ -8,7 +8,7 @@ const CURRENT_YEAR = new Date().getFullYear();
 
 export const YOUTH_DOB = `${CURRENT_YEAR - 22}-03-14`;
 
-const PHOTO_FILE = {
+export const PHOTO_FILE = {
   name: 'portrait.png',
   mimeType: 'image/png',
   buffer: drawGreyPng(),

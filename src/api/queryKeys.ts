@@ -34,6 +34,8 @@ export const queryKeys = {
 
   // Cards
   cards: ['cards'],
+  cardOrderOptions: ['cardOrderOptions'],
+  cardReportPreview: (cardId: string) => ['cardReportPreview', cardId],
   openPaymentApprovals: ['openPaymentApprovals'],
   paymentApproval: (approvalId: string) => ['paymentApproval', approvalId],
 

@@ -44,6 +44,8 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   // Cards
   cards: ['cards', 'ledger'],
   openPaymentApprovals: ['payment_approvals'],
+  cardOrderOptions: ['cards'],
+  cardReportPreview: [],
   paymentApproval: ['payment_approvals'],
 
   // Sends

@@ -12,6 +12,7 @@ export { AppTextInput } from './fields/AppTextInput';
 export { CodeField, ONE_TIME_CODE_LENGTH } from './fields/CodeField';
 export { FieldLayout } from './fields/FieldLayout';
 export { inputPresets } from './fields/inputPresets';
+export { PickerField } from './fields/PickerField';
 export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
 export { TilePicker } from './fields/TilePicker';

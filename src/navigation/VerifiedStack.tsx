@@ -1,11 +1,13 @@
 import {
   ActivateCardScreen,
-  CancelCardScreen,
   CardControlsScreen,
+  CardSecuredScreen,
   ChangePinScreen,
   DailyLimitScreen,
   OrderCardScreen,
   PaymentApprovalScreen,
+  ReplaceCardScreen,
+  SecureCardScreen,
 } from '../features/cards';
 import { CashbackScreen } from '../features/cashback';
 import { HelpScreen, PricingScreen } from '../features/help';
@@ -65,6 +67,7 @@ import {
 import { SwapReceiptScreen, SwapScreen } from '../features/swap';
 import {
   CreateDisputeScreen,
+  ReportPaymentsScreen,
   TransactionDetailScreen,
   TransactionsScreen,
 } from '../features/transactions';
@@ -109,7 +112,8 @@ const pushedScreens = (
     <Stack.Screen name="OrderCard" component={OrderCardScreen} />
     <Stack.Screen name="ActivateCard" component={ActivateCardScreen} />
     <Stack.Screen name="ChangePin" component={ChangePinScreen} />
-    <Stack.Screen name="CancelCard" component={CancelCardScreen} />
+    <Stack.Screen name="ReportPayments" component={ReportPaymentsScreen} />
+    <Stack.Screen name="ReplaceCard" component={ReplaceCardScreen} />
     <Stack.Screen name="Transactions" component={TransactionsScreen} />
     <Stack.Screen name="TransactionDetail">
       {(props) => (
@@ -160,6 +164,8 @@ const slideUpScreens = (
     <Stack.Screen name="AddParticipant" component={AddParticipantScreen} />
     <Stack.Screen name="ShareReceipt" component={ShareReceiptScreen} />
     <Stack.Screen name="PaymentApproval" component={PaymentApprovalScreen} />
+    <Stack.Screen name="SecureCard" component={SecureCardScreen} />
+    <Stack.Screen name="CardSecured" component={CardSecuredScreen} />
     <Stack.Screen name="TripForm" component={TripFormScreen} />
     <Stack.Screen name="PriceCurrency" component={PriceCurrencyScreen} />
     <Stack.Screen name="CreateRateTarget" component={CreateRateTargetScreen} />

@@ -53,7 +53,21 @@ export type StackRoutes = {
   OrderCard: undefined;
   ActivateCard: { cardId: string };
   ChangePin: { cardId: string };
-  CancelCard: { cardId: string };
+  SecureCard: { cardId: string; transactionId?: string } | undefined;
+  ReportPayments: {
+    card: Schemas['Card'];
+    reason: Schemas['ReportCardRequest']['reason'];
+    transactionId?: string;
+  };
+  ReplaceCard: {
+    card: Schemas['Card'];
+    reason: Schemas['ReportCardRequest']['reason'];
+    transactionIds: string[];
+  };
+  CardSecured: {
+    cardType: Schemas['Card']['type'];
+    supportCase: Schemas['SupportCase'] | null;
+  };
   PaymentApproval: { approvalId: string };
 
   // Sends

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../src/api';
+import { buildCard } from '../buildCard';
 import { defineRoute, throwNotFound } from '../defineRoute';
 import type { RouteRequest } from '../defineRoute';
 
@@ -21,6 +22,18 @@ export const cardRoutes = [
   defineRoute('post', '/cards/{id}/unfreeze', (request) =>
     updateCard(request, { state: 'active' })
   ),
+  defineRoute('get', '/cards/physical/options', () => ({
+    domesticExpectedOn: '2099-01-12',
+    overseasExpectedOn: '2099-01-15',
+    nextOrderAt: null,
+  })),
+  defineRoute('get', '/cards/{id}/report', () => ({
+    nextUpdateOn: '2099-01-26',
+  })),
+  defineRoute('post', '/cards/{id}/report', ({ state }) => {
+    state.cards = [buildCard({ id: 'card-3', state: 'ordered', last4: null })];
+    return { cards: state.cards, supportCase: null };
+  }),
   defineRoute('post', '/cards/{id}/allow-dcc-once', (request) =>
     updateCard(request, { dccAllowanceSeconds: 600 })
   ),

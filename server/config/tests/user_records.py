@@ -41,6 +41,12 @@ class UserRecords:
         return create_card(self.user, type="physical").id
 
     @cached_property
+    def physical_card_purchases(self):
+        purchase = PurchaseSimulator(self.user.cards.get(id=self.physical_card))
+        purchase.settle_amount("10")
+        return [purchase.get_record().transaction_id]
+
+    @cached_property
     def delivered_card(self):
         fields = {"type": "physical", "state": CardState.INACTIVE, "last4": PHYSICAL_LAST4}
         return create_card(self.user, **fields).id

@@ -1,9 +1,11 @@
+from datetime import date
 from decimal import Decimal
 
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
+from curlew.cards.delivery_dates import compute_expected_date
 from curlew.core.model_fields import WALLET_AMOUNT
 from curlew.core.models import BaseModel
 from curlew.core.money import ZERO
@@ -31,6 +33,9 @@ ACTIVATED_STATES = (CardState.ACTIVE, CardState.FROZEN)
 class CancellationReason(models.TextChoices):
     LOST = "lost"
     STOLEN = "stolen"
+    FRAUD = "fraud"
+    SKIMMED = "skimmed"
+    KEPT_BY_ATM = "kept_by_atm", "Kept by an ATM"
     DAMAGED = "damaged"
     NOT_RECEIVED = "not_received"
     RETURNED_TO_SENDER = "returned_to_sender"
@@ -76,7 +81,7 @@ class Card(BaseModel):
     daily_spend_aud = models.DecimalField(**WALLET_AMOUNT, default=ZERO)
     daily_spend_date = models.DateField(null=True)
 
-    # Physical cards only. The address is as AddressSerializer validates it.
+    # Physical cards only. The address is as DeliveryAddressSerializer validates it.
     delivery_address = models.JSONField(null=True)
     tracking_number = models.CharField(max_length=100, blank=True)
     shipped_at = models.DateTimeField(null=True)
@@ -101,6 +106,15 @@ class Card(BaseModel):
     @property
     def is_activated(self) -> bool:
         return self.state in ACTIVATED_STATES
+
+    @property
+    def expected_on(self) -> date | None:
+        if self.delivery_address is None:
+            return None
+        return compute_expected_date(
+            ordered_on=timezone.localdate(self.created_at),
+            is_overseas="country" in self.delivery_address,
+        )
 
     @property
     def spent_today_aud(self) -> Decimal:

@@ -23,7 +23,8 @@ def _notify_cardholder(
 
 
 def notify_card_ordered(card: Card, address: dict[str, str], login: DeviceLogin) -> None:
-    body = f"We'll post it to {address['street']}, {address['suburb']}."
+    destination = f"{address['street']}, {address['suburb']}"
+    body = f"We'll post it to {destination}. Expect it by {card.expected_on:%-d %B}."
     _notify_cardholder(card, NotificationCategory.SECURITY, "Physical card ordered", body, login)
 
 

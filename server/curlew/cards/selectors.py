@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from curlew.cards.models import Card, CardState
@@ -14,3 +14,15 @@ def list_uncancelled_cards(*, user: User) -> QuerySet[Card]:
 
 def get_card(*, user: User, card_id: UUID) -> Card:
     return get_object_or_404(Card, id=card_id, user=user)
+
+
+def list_history_card_ids(*, card: Card) -> list[UUID]:
+    """Return `card`, and the cancelled cards whose payments are listed with it.
+
+    These are the earlier cards of its type, and those of the other type if that has no card left.
+    """
+    cards = Card.objects.filter(user_id=card.user_id)
+    current_types = cards.exclude(state=CardState.CANCELLED).values("type")
+    is_predecessor = Q(type=card.type, created_at__lte=card.created_at)
+    history = cards.filter(is_predecessor | ~Q(type__in=current_types))
+    return list(history.values_list("id", flat=True))

@@ -4,23 +4,30 @@ from rest_framework import serializers
 
 from curlew.cards.deliveries import DeliveryStatus
 from curlew.cards.models import CONTROL_FIELD_NAMES, CancellationReason, Card
-from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
 from curlew.core.dates import compute_seconds_until, get_start_of_tomorrow
 from curlew.core.serializer_fields import (
     AmountField,
     MoneyField,
+    SingleLineField,
     TimestampField,
     validate_wallet_precision,
 )
-from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
+from curlew.core.serializers import CamelCaseSerializer, OutputSerializer, parse_input
+from curlew.rates.currency_locales import COUNTRY_NAMES
 from curlew.users.serializers import AddressSerializer, StepUpSerializer
 
 REPORTABLE_REASONS = [
     CancellationReason.LOST.value,
     CancellationReason.STOLEN.value,
+    CancellationReason.FRAUD.value,
+    CancellationReason.SKIMMED.value,
+    CancellationReason.KEPT_BY_ATM.value,
     CancellationReason.DAMAGED.value,
     CancellationReason.NOT_RECEIVED.value,
 ]
+# Countries under broad sanctions, and territories with no courier service.
+UNDELIVERABLE_COUNTRIES = {"BY", "CU", "IR", "KP", "RU", "SY", "AQ", "BV", "GS", "HM", "TF", "UM"}
 
 
 class FourDigitField(serializers.RegexField):
@@ -28,6 +35,38 @@ class FourDigitField(serializers.RegexField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(r"^[0-9]{4}$", **kwargs)
+
+
+class DeliveryAddressSerializer(CamelCaseSerializer):
+    """With no `country` it is in Australia, where `state` and `postcode` are those of Address."""
+
+    country = serializers.CharField(required=False, help_text="ISO 3166-1 alpha-2.")
+    hotel = SingleLineField(max_length=80, required=False, allow_blank=True)
+    street = SingleLineField(max_length=120)
+    suburb = SingleLineField(max_length=60)
+    state = SingleLineField(max_length=60, required=False, allow_blank=True)
+    postcode = SingleLineField(max_length=12, required=False, allow_blank=True)
+
+    def validate_country(self, country: str) -> str:
+        if country not in COUNTRY_NAMES or country in UNDELIVERABLE_COUNTRIES:
+            raise serializers.ValidationError("We can't send a card to that country.")
+        return country
+
+    def validate(self, attrs: dict[str, str]) -> dict[str, str]:
+        # Omitting blanks and the home country makes the home address equal `User.address`.
+        address = {name: value for name, value in attrs.items() if value}
+        if address.get("country", HOME_COUNTRY) == HOME_COUNTRY:
+            address.pop("country", None)
+            parse_input(AddressSerializer, attrs)
+        return address
+
+
+class OrderOptionsSerializer(CamelCaseSerializer):
+    domestic_expected_on = serializers.DateField()
+    overseas_expected_on = serializers.DateField()
+    next_order_at = serializers.DateTimeField(
+        allow_null=True, help_text="When the order cap ends. Null if it is not reached."
+    )
 
 
 class CardControlsSerializer(OutputSerializer):
@@ -48,7 +87,8 @@ class CardSerializer(OutputSerializer):
     daily_limit_remaining_aud = MoneyField(allow_null=True, help_text="Null with no daily limit.")
     daily_limit_reset_seconds = serializers.SerializerMethodField()
     dcc_allowance_seconds = serializers.SerializerMethodField()
-    delivery_address = AddressSerializer(allow_null=True)
+    delivery_address = DeliveryAddressSerializer(allow_null=True)
+    expected_on = serializers.DateField(allow_null=True, help_text="Null for a virtual card.")
 
     class Meta:
         model = Card
@@ -62,6 +102,7 @@ class CardSerializer(OutputSerializer):
             "daily_limit_reset_seconds",
             "dcc_allowance_seconds",
             "delivery_address",
+            "expected_on",
             "tracking_number",
             "shipped_at",
             "delivered_at",
@@ -110,7 +151,7 @@ class CancelCardSerializer(CamelCaseSerializer):
 
 
 class OrderPhysicalCardSerializer(StepUpSerializer):
-    address = AddressSerializer()
+    address = DeliveryAddressSerializer()
 
 
 class ActivateCardSerializer(CamelCaseSerializer):

@@ -101,23 +101,30 @@ def mark_card_cancelled(*, card: Card, reason: str) -> None:
         enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=reason)
 
 
-def cancel_card(*, login: DeviceLogin, card: Card, reason: str) -> None:
-    """Cancel `card` at once and, if it is virtual, replace it. A repeated call does nothing."""
-    with atomic():
-        lock_signed_in_user(login)
-        lock_card(card)
-        if card.state == CardState.CANCELLED:
-            return
-        mark_card_cancelled(card=card, reason=reason)
-        notify_card_cancelled(card, login)
-        if card.type == CardType.PHYSICAL:
-            return
-        VIRTUAL_REPLACEMENT_LIMIT.record_attempt(card.user_id)
-        replacement_card = create_ordered_card(user=card.user, card_type=CardType.VIRTUAL)
+@atomic
+def record_cancellation(*, login: DeviceLogin, card: Card, reason: str) -> Card | None:
+    """Cancel `card`, and return the replacement of a virtual one. A repeated call does nothing."""
+    lock_signed_in_user(login)
+    lock_card(card)
+    if card.state == CardState.CANCELLED:
+        return None
+    mark_card_cancelled(card=card, reason=reason)
+    notify_card_cancelled(card, login)
+    if card.type == CardType.PHYSICAL:
+        return None
+    VIRTUAL_REPLACEMENT_LIMIT.record_attempt(card.user_id)
+    return create_ordered_card(user=card.user, card_type=CardType.VIRTUAL)
 
-    # Issued in the request, so that the response has an active card. The outbox retries a failure.
+
+def try_issue_replacement(*, login: DeviceLogin, card: Card) -> None:
+    """Call the issuer now, so that the response has the card. The outbox retries a failure."""
     with suppress(PartnerUnavailableError):
-        issue_ordered_card(replacement_card, origin_login=login)
+        issue_ordered_card(card, origin_login=login)
+
+
+def cancel_card(*, login: DeviceLogin, card: Card, reason: str) -> None:
+    if replacement := record_cancellation(login=login, card=card, reason=reason):
+        try_issue_replacement(login=login, card=replacement)
 
 
 @atomic

@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from curlew.cards.deliveries import record_delivery_status
-from curlew.cards.orders import order_physical_card
+from curlew.cards.orders import get_order_options, order_physical_card
 from curlew.cards.pins import activate_card, change_pin
 from curlew.cards.reveal import reveal_card
 from curlew.cards.selectors import get_card, list_uncancelled_cards
@@ -17,6 +17,7 @@ from curlew.cards.serializers import (
     CancelCardSerializer,
     CardSerializer,
     ChangePinSerializer,
+    OrderOptionsSerializer,
     OrderPhysicalCardSerializer,
     RecordCardDeliverySerializer,
     RevealCardSerializer,
@@ -107,6 +108,13 @@ class CancelCardView(APIView):
         body = parse_input(CancelCardSerializer, request.data)
         cancel_card(login=request.auth, card=card, **body)
         return Response(CardSerializer(list_uncancelled_cards(user=request.user), many=True).data)
+
+
+class OrderOptionsView(APIView):
+    @extend_schema(operation_id="getCardOrderOptions", responses=OrderOptionsSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """Describes a physical card order that is placed now."""
+        return Response(OrderOptionsSerializer(get_order_options(user=request.user)).data)
 
 
 class PhysicalCardView(APIView):

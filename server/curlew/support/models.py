@@ -100,6 +100,9 @@ class Attachment(BaseModel):
     class Meta:
         ordering = ["created_at"]
 
+    def __str__(self) -> str:
+        return self.file_name
+
     @property
     def content_type(self) -> str:
         return "application/pdf" if self.thumbnail is None else "image/jpeg"

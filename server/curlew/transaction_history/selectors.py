@@ -5,6 +5,8 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
+from curlew.cards.selectors import list_history_card_ids
+from curlew.disputes.selectors import list_disputable_purchases
 from curlew.ledger.models import Transaction
 from curlew.splits.selectors import find_active_split_id
 from curlew.transaction_history.search import filter_by_search
@@ -15,6 +17,7 @@ from curlew.users.models import User
 class TransactionFilters:
     wallet_id: UUID | None = None
     card_id: UUID | None = None
+    is_disputable: bool = False
     kind: str | None = None
     state: str | None = None
     category: str | None = None
@@ -37,7 +40,9 @@ def list_transactions(*, user: User, filters: TransactionFilters) -> QuerySet[Tr
         transactions = transactions.filter(wallet=wallet)
     if filters.card_id is not None:
         card = get_object_or_404(user.cards, id=filters.card_id)
-        transactions = transactions.filter(card_id=card.id)
+        transactions = transactions.filter(card_id__in=list_history_card_ids(card=card))
+    if filters.is_disputable:
+        transactions = transactions.filter(purchase__in=list_disputable_purchases(user=user))
 
     lookups = {
         "kind": filters.kind,

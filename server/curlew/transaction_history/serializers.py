@@ -26,7 +26,11 @@ MAX_SEARCH_LENGTH = 100
 
 class ListTransactionsSerializer(CamelCaseSerializer):
     wallet_id = serializers.UUIDField(required=False)
-    card_id = serializers.UUIDField(required=False)
+    card_id = serializers.UUIDField(
+        required=False,
+        help_text="Includes the cards that it replaced, and any with no replacement.",
+    )
+    is_disputable = serializers.BooleanField(required=False, help_text="False applies no filter.")
     kind = serializers.ChoiceField(TransactionKind.choices, required=False)
     state = serializers.ChoiceField(TransactionState.choices, required=False)
     category = serializers.ChoiceField(MerchantCategory.choices, required=False)

@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from django.utils import timezone
 
 from curlew.cards.models import CardState
+from curlew.cards.tests.helpers import HOTEL_ADDRESS
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.splits.tests.helpers import create_overpaid_share
 from curlew.students.tests.helpers import create_pending_id, get_date_after
@@ -105,6 +106,7 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "markShareRepaid": lambda account: create_overpaid_share(account.api, OTHER_USER_MOBILE)["id"],
     "repayShare": lambda account: create_overpaid_share(account.api, OTHER_USER_MOBILE)["id"],
     "replaceParticipant": lambda account: account.requested_share.id,
+    "reportCard": lambda account: account.create_physical_card(CardState.ACTIVE).id,
     "split-shares": lambda account: account.owed_share.id,
     "splits": lambda account: account.requested_share.split_id,
     "student-id": lambda account: create_pending_id(account.api).id,
@@ -141,6 +143,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "lookUpRecipient": {"mobile": OTHER_USER_MOBILE},
     "orderPhysicalCard": PROOF | {"address": ADDRESS},
     "registerPushToken": {"token": "ab" * 32},
+    "reportCard": PROOF | {"reason": "skimmed", "transactionIds": [], "address": HOTEL_ADDRESS},
     "requestEmailChange": PROOF | {"email": NEW_EMAIL},
     "requestMobileChange": PROOF | {"mobile": NEW_MOBILE},
     "requestPasswordReset": {"email": MAIN_USER_EMAIL},

@@ -25,6 +25,8 @@ interface PagedListProps<Item> {
   emptyState: ReactElement;
   /** Scrolls with the list. */
   header?: ReactElement;
+  /** Follows the last item that has loaded. */
+  footer?: ReactElement;
   /** The shape of the first page while it loads. Defaults to list rows. */
   skeleton?: ReactElement;
 }
@@ -35,6 +37,7 @@ export function PagedList<Item extends { id: string | number }>({
   renderItem,
   emptyState,
   header,
+  footer,
   skeleton,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
@@ -75,6 +78,7 @@ export function PagedList<Item extends { id: string | number }>({
                 onPress={handleEndReached}
               />
             )}
+            {footer}
           </View>
         }
         onEndReached={handleEndReached}

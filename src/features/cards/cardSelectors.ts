@@ -1,10 +1,5 @@
 import type { Card } from './hooks/useCards';
 
-interface DeliveryStep {
-  name: 'ordered' | 'shipped' | 'delivered';
-  occurredAt: string;
-}
-
 export function isCardActivated({ state }: Card): boolean {
   return state === 'active' || state === 'frozen';
 }
@@ -14,16 +9,6 @@ export function findCardByType(
   type: Card['type']
 ): Card | undefined {
   return cards?.find((card) => card.type === type);
-}
-
-export function getLatestDeliveryStep(card: Card): DeliveryStep {
-  if (card.deliveredAt !== null) {
-    return { name: 'delivered', occurredAt: card.deliveredAt };
-  }
-  if (card.shippedAt !== null) {
-    return { name: 'shipped', occurredAt: card.shippedAt };
-  }
-  return { name: 'ordered', occurredAt: card.createdAt };
 }
 
 /** Returns null with no daily limit, and for a cached `card` whose day has ended. */

@@ -136,6 +136,6 @@ test('a rejected challenge leads to replacing the card', async () => {
   await pressButton('Freeze or replace card');
 
   expect(
-    screen.getByRole('button', { name: 'Cancel and replace' })
+    screen.getByRole('button', { name: 'Freeze card and continue' })
   ).toBeOnTheScreen();
 });

@@ -28,7 +28,7 @@ interface HelpTopic {
 }
 
 const CARD_TAB: StackRoute = { name: 'Tabs', params: { screen: 'Card' } };
-const SECURE_CARD: StackRoute = CARD_TAB;
+const SECURE_CARD: StackRoute = { name: 'SecureCard' };
 const TRANSACTIONS: StackRoute = { name: 'Transactions' };
 const EMERGENCY_CODE: StackRoute = { name: 'EmergencyCode' };
 

@@ -5,5 +5,6 @@ export { TransactionList } from './components/TransactionList';
 export { groupHoldsByPurchase } from './holds';
 export { useTransactions } from './hooks/useTransactions';
 export { CreateDisputeScreen } from './screens/CreateDisputeScreen';
+export { ReportPaymentsScreen } from './screens/ReportPaymentsScreen';
 export { TransactionDetailScreen } from './screens/TransactionDetailScreen';
 export { TransactionsScreen } from './screens/TransactionsScreen';

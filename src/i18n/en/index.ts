@@ -26,6 +26,7 @@ export { priceCheck } from './priceCheck';
 export { profile } from './profile';
 export { rates } from './rates';
 export { rateTargets } from './rateTargets';
+export { secureCard } from './secureCard';
 export { security } from './security';
 export { send } from './send';
 export { signIn } from './signIn';

@@ -5,6 +5,13 @@ from dev.testing.request_bodies import ADDRESS, STEP_UP
 
 PHYSICAL_LAST4 = "4821"
 PIN = "7391"
+HOTEL_ADDRESS = {
+    "country": "JP",
+    "hotel": "Sakura Ryokan",
+    "street": "2-6-2 Iriya, Taitō",
+    "suburb": "Tokyo",
+    "postcode": "110-0013",
+}
 
 
 def list_cards(api):

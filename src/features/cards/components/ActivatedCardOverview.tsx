@@ -40,10 +40,10 @@ export function ActivatedCardOverview({ card }: ActivatedCardOverviewProps) {
           />
         )}
         <ListRow
-          title={t('cancellation.title')}
-          subtitle={t('cancellation.subtitle')}
+          title={t('secure.title')}
+          subtitle={t('secure.subtitle')}
           leading={<IconBadge icon={ShieldAlert} color="danger" />}
-          onPress={() => navigation.navigate('CancelCard', params)}
+          onPress={() => navigation.navigate('SecureCard', params)}
         />
       </RowGroup>
     </>

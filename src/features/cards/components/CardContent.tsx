@@ -1,10 +1,8 @@
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryContent } from '../../../components';
+import { QueryContent } from '../../../components';
 import { useCard, useCards } from '../hooks/useCards';
 import type { Card } from '../hooks/useCards';
-import { useReturnToCardTab } from '../hooks/useReturnToCardTab';
+import { CancelledCardState } from './CancelledCardState';
 
 interface CardContentProps {
   cardId: string;
@@ -13,25 +11,11 @@ interface CardContentProps {
 
 /** QueryContent for one card. An old transaction can link to a card that is now cancelled. */
 export function CardContent({ cardId, children }: CardContentProps) {
-  const { t } = useTranslation('cards', { keyPrefix: 'notFound' });
   const cardsQuery = useCards();
   const card = useCard(cardId);
-  const returnToCardTab = useReturnToCardTab();
-
   return (
     <QueryContent query={cardsQuery}>
-      {() =>
-        card ? (
-          children(card)
-        ) : (
-          <EmptyState
-            icon={CreditCard}
-            title={t('title')}
-            message={t('message')}
-            action={{ label: t('action'), onPress: returnToCardTab }}
-          />
-        )
-      }
+      {() => (card ? children(card) : <CancelledCardState />)}
     </QueryContent>
   );
 }

@@ -12,6 +12,7 @@ import {
   RowGroup,
   useCopyText,
 } from '../../../components';
+import { formatDeliveryAddress } from '../deliveryLabels';
 import type { Card } from '../hooks/useCards';
 import { DeliveryTimeline } from './DeliveryTimeline';
 
@@ -41,7 +42,7 @@ export function DeliveryOverview({ card }: DeliveryOverviewProps) {
         {card.deliveryAddress && (
           <ListRow
             title={t('delivery.address')}
-            subtitle={t('common:address.singleLine', card.deliveryAddress)}
+            subtitle={formatDeliveryAddress(card.deliveryAddress)}
             leading={<IconBadge icon={MapPin} />}
           />
         )}
@@ -58,7 +59,7 @@ export function DeliveryOverview({ card }: DeliveryOverviewProps) {
           title={t('delivery.notReceived')}
           subtitle={t('delivery.notReceivedSubtitle')}
           leading={<IconBadge icon={MailX} color="danger" />}
-          onPress={() => navigation.navigate('CancelCard', params)}
+          onPress={() => navigation.navigate('SecureCard', params)}
         />
       </RowGroup>
     </>

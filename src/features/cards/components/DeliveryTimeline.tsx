@@ -4,6 +4,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { RowGroup, TimelineRow } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
+import { describeExpectedDate } from '../deliveryLabels';
 import type { Card } from '../hooks/useCards';
 
 interface DeliveryTimelineProps {
@@ -38,7 +39,9 @@ export function DeliveryTimeline({ card }: DeliveryTimelineProps) {
         icon={Mailbox}
         color="success"
         title={t('delivered')}
-        subtitle={deliveredAt ? formatDateTime(deliveredAt) : t('pending')}
+        subtitle={
+          deliveredAt ? formatDateTime(deliveredAt) : describeExpectedDate(card)
+        }
         isComplete={deliveredAt !== null}
       />
     </RowGroup>

@@ -1,25 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ListRow, MoneyRow, RowGroup } from '../../../components';
-import { tw } from '../../../theme';
+import { ListRow, MoneyText, RowGroup } from '../../../components';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatShortDate } from '../../../utils/dates';
 import { usePricing } from '../../account';
 import { CardThumbnail } from './CardThumbnail';
 
-export function OrderSummary() {
-  const { t } = useTranslation('cards', { keyPrefix: 'order' });
+interface OrderSummaryProps {
+  /** Undefined until it has loaded. */
+  expectedOn: string | undefined;
+}
+
+export function OrderSummary({ expectedOn }: OrderSummaryProps) {
+  const { t } = useTranslation('cards');
   const feeAmount = usePricing().data?.fees.physicalCardAUD;
   return (
-    <View style={tw`pt-2`}>
-      <RowGroup>
-        <ListRow
-          title={t('productName')}
-          subtitle={t('productDescription')}
-          leading={<CardThumbnail type="physical" />}
-        />
-        {feeAmount !== undefined && (
-          <MoneyRow label={t('fee')} amount={feeAmount} />
-        )}
-      </RowGroup>
-    </View>
+    <RowGroup>
+      <ListRow
+        title={t('order.fee')}
+        subtitle={
+          expectedOn &&
+          t('delivery.expectedBy', { date: formatShortDate(expectedOn) })
+        }
+        leading={<CardThumbnail type="physical" />}
+        trailing={
+          feeAmount && <MoneyText amount={feeAmount} currency={HOME_CURRENCY} />
+        }
+      />
+    </RowGroup>
   );
 }

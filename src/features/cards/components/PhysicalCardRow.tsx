@@ -4,11 +4,8 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RowAction } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
-import {
-  findCardByType,
-  getLatestDeliveryStep,
-  isCardActivated,
-} from '../cardSelectors';
+import { findCardByType, isCardActivated } from '../cardSelectors';
+import { describeExpectedDate } from '../deliveryLabels';
 import { useCards } from '../hooks/useCards';
 
 /** A row that orders, tracks or activates the physical card, depending on its state. */
@@ -32,14 +29,17 @@ export function PhysicalCardRow() {
   }
 
   const params = { cardId: card.id };
-  const step = getLatestDeliveryStep(card);
-  const hasShipped = step.name !== 'ordered';
+  const hasShipped = card.state !== 'ordered';
   return (
     <ListRow
       title={t('names.physical')}
-      subtitle={t(`delivery.${step.name}On`, {
-        date: formatShortDate(step.occurredAt),
-      })}
+      subtitle={
+        card.deliveredAt
+          ? t('delivery.deliveredOn', {
+              date: formatShortDate(card.deliveredAt),
+            })
+          : describeExpectedDate(card)
+      }
       leading={<IconBadge icon={Truck} color="warning" />}
       trailing={
         <RowAction

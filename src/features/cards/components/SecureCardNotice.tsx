@@ -23,7 +23,7 @@ export function SecureCardNotice({ cardId }: SecureCardNoticeProps) {
       action={{
         label: t('action'),
         onPress: () =>
-          navigation.dispatch(StackActions.replace('CancelCard', { cardId })),
+          navigation.dispatch(StackActions.replace('SecureCard', { cardId })),
       }}
     />
   );

@@ -1,15 +1,25 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import { useCardCache } from './useCards';
+
+export function useCardOrderOptions() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.cardOrderOptions,
+    queryFn: () => unwrapResponse(api.GET('/cards/physical/options')),
+    // Its dates change with no live event.
+    staleTime: 0,
+  });
+}
 
 export function useOrderPhysicalCard() {
   const api = useApi();
   const queryClient = useQueryClient();
   const sendWithStepUp = useStepUp();
   return useMutation({
-    mutationFn: (address: Schemas['AddressRequest']) =>
+    mutationFn: (address: Schemas['DeliveryAddressRequest']) =>
       sendWithStepUp((stepUpProof) =>
         unwrapResponse(
           api.POST('/cards/physical', { body: { address, stepUpProof } })

@@ -16,7 +16,7 @@ import {
 import type { TabRoutes } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { SuspensionNotice } from '../../account';
-import { findCardByType, isCardActivated } from '../cardSelectors';
+import { findCardByType } from '../cardSelectors';
 import { CardOverview } from '../components/CardOverview';
 import { useCards } from '../hooks/useCards';
 
@@ -79,7 +79,7 @@ export function CardScreen({
       >
         {() => <CardOverview card={selectedCard} />}
       </QueryContent>
-      {selectedCard && isCardActivated(selectedCard) && (
+      {selectedCard && (
         <Transactions key={selectedCard.id} cardId={selectedCard.id} />
       )}
     </Screen>

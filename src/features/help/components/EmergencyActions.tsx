@@ -14,9 +14,7 @@ export function EmergencyActions() {
           title={t('secureCard')}
           subtitle={t('secureCardSubtitle')}
           leading={<IconBadge icon={ShieldAlert} color="danger" />}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Card' }, { pop: true })
-          }
+          onPress={() => navigation.navigate('SecureCard')}
         />
         <ListRow
           title={t('removeDevice')}
