@@ -1416,6 +1416,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/password/verify:
+    post:
+      operationId: verifyPassword
+      description: Opens the app lock on a phone with no biometric key. It counts
+        as a step-up attempt.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyPasswordRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/personal-details:
     put:
       operationId: savePersonalDetails
@@ -5973,11 +5997,21 @@ components:
       - results
     OneTimeCode:
       type: object
-      description: Identifies a code that was sent. It never contains the code.
+      description: |-
+        Identifies a code that was sent. It never contains the code.
+
+        `isFallback` means that the account's attempt limits are exhausted. A sign-in code was then
+        sent only if the password was correct, and a reset code may be one that was mailed minutes
+        ago. Such a code cannot be resent: repeat the request that returned it.
       properties:
         codeId:
           type: string
           format: uuid
+        isSentToMobile:
+          type: boolean
+          readOnly: true
+        isFallback:
+          type: boolean
         lifetimeSeconds:
           type: integer
           readOnly: true
@@ -5986,6 +6020,8 @@ components:
           readOnly: true
       required:
       - codeId
+      - isFallback
+      - isSentToMobile
       - lifetimeSeconds
       - resendDelaySeconds
     OrderOptions:
@@ -6842,6 +6878,7 @@ components:
           - in_store_disabled
           - atm_disabled
           - daily_limit_exceeded
+          - recent_password_reset
           - dcc_blocked
           - incorrect_pin
           - pin_blocked
@@ -7988,6 +8025,7 @@ components:
           - in_store_disabled
           - atm_disabled
           - daily_limit_exceeded
+          - recent_password_reset
           - dcc_blocked
           - incorrect_pin
           - pin_blocked
@@ -8206,6 +8244,7 @@ components:
           - in_store_disabled
           - atm_disabled
           - daily_limit_exceeded
+          - recent_password_reset
           - dcc_blocked
           - incorrect_pin
           - pin_blocked
@@ -8715,9 +8754,15 @@ components:
           type: string
           format: date-time
           nullable: true
-          description: After a password reset, when new recipients, contact changes
-            and closure resume.
+          description: When the restriction after a password reset ends. Null if none
+            applies.
           readOnly: true
+        restrictionCapAUD:
+          type: string
+          readOnly: true
+          default: 500
+          description: Until `restrictedUntil`, the cap on loads and the cap on online
+            spending.
         createdAt:
           type: string
           format: date-time
@@ -8736,6 +8781,7 @@ components:
       - mobile
       - residencyCountry
       - restrictedUntil
+      - restrictionCapAUD
       - signUpStep
     VerifyCodeRequest:
       type: object
@@ -8760,6 +8806,15 @@ components:
       - codeId
       - deviceName
       - hardwareId
+    VerifyPasswordRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
     Wallet:
       type: object
       properties:

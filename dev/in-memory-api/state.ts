@@ -42,6 +42,7 @@ export function createApiState(): ApiState {
       isSuspended: false,
       cardProgram: 'standard',
       restrictedUntil: null,
+      restrictionCapAUD: '500.00',
       createdAt: '2027-01-01T00:00:00Z',
     },
     cards: [buildCard()],

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { HttpError, defineRoute } from '../in-memory-api/defineRoute';
 import { VALID_CODE } from '../in-memory-api/routes/signIn';
 import {
   openTab,
@@ -8,6 +9,18 @@ import {
 } from './interactions';
 
 const PASSWORD = 'a long test password';
+
+export const REVOKED_KEY_ROUTE = defineRoute(
+  'post',
+  '/auth/biometric/challenge',
+  () => {
+    throw new HttpError(
+      403,
+      'biometric_sign_in_unavailable',
+      'Use your password.'
+    );
+  }
+);
 
 /** Submits the Sign in form, starting from Welcome. */
 export async function submitCredentials(email: string): Promise<void> {

@@ -12,6 +12,10 @@ type StoredRate = Schemas['CurrencyRate'] | Schemas['RateHistory'];
 type SplitPages = InfiniteData<CursorPage<Schemas['Split']>>;
 type TransactionPages = InfiniteData<CursorPage<Schemas['Transaction']>>;
 
+function migrateUser(user: Schemas['User']): Schemas['User'] {
+  return { ...user, isSuspended: false, restrictionCapAUD: '500.00' };
+}
+
 function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {
   return cards.map((card) => ({
     ...card,
@@ -104,7 +108,7 @@ function migrateData(
 ): unknown {
   switch (resource) {
     case 'currentUser':
-      return { ...(data as Schemas['User']), isSuspended: false };
+      return migrateUser(data as Schemas['User']);
     case 'cards':
       return migrateCards(data as Schemas['Card'][]);
     case 'transactions':

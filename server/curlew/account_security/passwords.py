@@ -11,17 +11,19 @@ from django.views.decorators.debug import sensitive_variables
 
 from curlew.account_security.models import DocumentCheckWaiver
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.errors import InvalidFieldError
+from curlew.core.errors import InvalidFieldError, ThrottledError
 from curlew.core.money import format_money
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.users.devices import end_all_logins
 from curlew.users.errors import AccountClosedError, CodeRequestEndedError, StepUpFailedError
+from curlew.users.fallback_codes import issue_fallback_reset_code, verify_fallback_reset_code
 from curlew.users.guards import RESTRICTION_CAP_AUD, lock_signed_in_user, lock_user
 from curlew.users.lockouts import clear_lockout
 from curlew.users.logins import end_logins
 from curlew.users.models import CodePurpose, DeviceLogin, OneTimeCode, User
 from curlew.users.one_time_codes import consume_code, issue_code, revoke_codes, verify_code
+from curlew.users.passwords import reject_email_as_password
 from curlew.users.security_alerts import send_security_alert
 from curlew.users.selectors import find_user_by_email
 from curlew.users.step_up import verify_password
@@ -38,6 +40,9 @@ def change_password(*, login: DeviceLogin, current_password: str, new_password: 
         raise InvalidFieldError("currentPassword", error.message) from error
     if new_password == current_password:
         raise InvalidFieldError("newPassword", "Choose a password that's different from this one.")
+    reject_email_as_password(
+        field_name="newPassword", password=new_password, email=login.user.email
+    )
     password_hash = make_password(new_password)
 
     with atomic():
@@ -58,15 +63,39 @@ def change_password(*, login: DeviceLogin, current_password: str, new_password: 
 def request_password_reset(*, email: str) -> OneTimeCode:
     """Mail a code to `email`. Its timing does not reveal whether an account exists."""
     is_unknown_email = find_user_by_email(email) is None
-    return issue_code(purpose=CodePurpose.PASSWORD_RESET, email=email, is_decoy=is_unknown_email)
+    try:
+        return issue_code(
+            purpose=CodePurpose.PASSWORD_RESET, email=email, is_decoy=is_unknown_email
+        )
+    except ThrottledError:
+        return issue_fallback_reset_code(email=email, is_decoy=is_unknown_email)
+
+
+@sensitive_variables()
+def _is_document_match(user: User, document_number: str) -> bool:
+    waivers = DocumentCheckWaiver.objects.filter(user=user, expires_at__gt=timezone.now())
+    if not user.document_number or waivers.exists():
+        return True
+    return constant_time_compare(document_number, user.document_number)
+
+
+@sensitive_variables()
+def _verify_reset_code(code_id: UUID, code: str, document_number: str) -> OneTimeCode:
+    candidates = OneTimeCode.objects.filter(purpose=CodePurpose.PASSWORD_RESET)
+    fallback_code = candidates.filter(id=code_id, is_fallback=True).first()
+    if fallback_code is None:
+        return verify_code(candidates=candidates, code_id=code_id, code=code)
+    user = find_user_by_email(fallback_code.email)
+    is_document_match = user is not None and _is_document_match(user, document_number)
+    verify_fallback_reset_code(
+        one_time_code=fallback_code, code=code, is_document_match=is_document_match
+    )
+    return fallback_code
 
 
 @sensitive_variables()
 def _verify_document_number(user: User, document_number: str) -> None:
-    waivers = DocumentCheckWaiver.objects.filter(user=user, expires_at__gt=timezone.now())
-    if not user.document_number or waivers.exists():
-        return
-    if not constant_time_compare(document_number, user.document_number):
+    if not _is_document_match(user, document_number):
         raise InvalidFieldError(
             "documentNumber",
             "Enter the number of the ID you signed up with. If you don't have it, contact support.",
@@ -78,11 +107,11 @@ def reset_password(
     *, code_id: UUID, code: str, new_password: str, document_number: str = ""
 ) -> None:
     """Set the password and revoke every device. A wrong `document_number` uses a code attempt."""
-    candidates = OneTimeCode.objects.filter(purpose=CodePurpose.PASSWORD_RESET)
-    verified_code = verify_code(candidates=candidates, code_id=code_id, code=code)
+    verified_code = _verify_reset_code(code_id, code, document_number)
     user = find_user_by_email(verified_code.email)
     if user is None:
         raise CodeRequestEndedError
+    reject_email_as_password(field_name="newPassword", password=new_password, email=user.email)
     password_hash = make_password(new_password)
 
     with atomic():

@@ -6,6 +6,7 @@ from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.users.models import Device
 from curlew.users.serializers import (
     AddressSerializer,
+    DeviceCredentialsSerializer,
     DocumentNumberField,
     LowercaseEmailField,
     NewPasswordField,
@@ -41,6 +42,10 @@ class ChangePasswordSerializer(CamelCaseSerializer):
     new_password = NewPasswordField()
 
 
+class VerifyPasswordSerializer(CamelCaseSerializer):
+    password = PasswordField()
+
+
 class RequestPasswordResetSerializer(CamelCaseSerializer):
     email = LowercaseEmailField()
 
@@ -59,12 +64,11 @@ class EnrolBiometricKeySerializer(CamelCaseSerializer):
     password = PasswordField()
 
 
-class CreateSignInChallengeSerializer(CamelCaseSerializer):
-    hardware_id = serializers.CharField(max_length=100)
-    device_secret = serializers.CharField(max_length=100)
+class CreateSignInChallengeSerializer(DeviceCredentialsSerializer):
+    pass
 
 
-class SignInWithBiometricsSerializer(CreateSignInChallengeSerializer):
+class SignInWithBiometricsSerializer(DeviceCredentialsSerializer):
     """`signature` is base64 RSASSA-PKCS1-v1_5 with SHA-256 over the challenge's `payload`."""
 
     challenge_id = serializers.UUIDField()

@@ -18,4 +18,5 @@ urlpatterns = [
     path("me/mobile/code", contact_details.RequestMobileConfirmationView.as_view()),
     path("me/mobile/confirm", contact_details.ConfirmMobileView.as_view()),
     path("me/password", passwords.ChangePasswordView.as_view()),
+    path("me/password/verify", passwords.VerifyPasswordView.as_view()),
 ]

@@ -85,7 +85,10 @@ def get_client_ip_address(request: HttpRequest) -> str:
 class IpAddressThrottle(BaseThrottle):
     """Limits the requests that one IP address makes to endpoints that take no token."""
 
+    def get_subject(self, request: Request) -> object:
+        return get_client_ip_address(request)
+
     def allow_request(self, request: Request, view: APIView) -> bool:
         limit = RateLimit("ip_address", settings.ANONYMOUS_REQUESTS_PER_HOUR, timedelta(hours=1))
-        limit.record_attempt(get_client_ip_address(request))
+        limit.record_attempt(self.get_subject(request))
         return True

@@ -1,18 +1,27 @@
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 
 from django.db.models import Count, Sum
 
+from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.dates import get_start_of_today
-from curlew.core.money import ZERO
+from curlew.core.errors import CapExceededError
+from curlew.core.money import ZERO, format_money
 from curlew.loads.models import LoadState
 from curlew.loads.selectors import list_pending_loads
+from curlew.users.guards import RESTRICTION_CAP_AUD, get_reset_restriction_start
 from curlew.users.models import User
 
 MIN_LOAD_AMOUNT = Decimal(10)
 MAX_LOAD_AMOUNT = Decimal(10_000)
 DAILY_LOAD_CAP = Decimal(10_000)
 LOAD_FEE = ZERO
+
+DAILY_MESSAGE = "That's over your daily limit. You have {remainder} left today."
+RESTRICTION_MESSAGE = (
+    "Loads are limited for 24 hours after a password reset. You have {remainder} left until then."
+)
 
 
 @dataclass(frozen=True)
@@ -26,16 +35,32 @@ class LoadLimits:
     fee: Decimal = LOAD_FEE
 
 
-def get_remaining_daily_amount(*, user: User) -> Decimal:
-    """Pending loads count toward DAILY_LOAD_CAP, because each can still settle."""
-    todays_loads = user.loads.filter(created_at__gte=get_start_of_today())
-    counted_loads = todays_loads.exclude(state=LoadState.DECLINED)
-    loaded_amount: Decimal = counted_loads.aggregate(total=Sum("amount", default=ZERO))["total"]
-    return max(DAILY_LOAD_CAP - loaded_amount, ZERO)
+def _compute_remainder(user: User, cap: Decimal, start_time: datetime) -> Decimal:
+    """Pending loads count toward `cap`, because each can still settle."""
+    loads = user.loads.filter(created_at__gte=start_time).exclude(state=LoadState.DECLINED)
+    loaded_amount: Decimal = loads.aggregate(total=Sum("amount", default=ZERO))["total"]
+    return max(cap - loaded_amount, ZERO)
+
+
+def _find_lowest_remainder(user: User) -> tuple[Decimal, str]:
+    """Return what `user` can still load, and the message of the cap that sets that amount."""
+    remainders = [(_compute_remainder(user, DAILY_LOAD_CAP, get_start_of_today()), DAILY_MESSAGE)]
+    if start_time := get_reset_restriction_start(user):
+        remainder = _compute_remainder(user, RESTRICTION_CAP_AUD, start_time)
+        remainders.append((remainder, RESTRICTION_MESSAGE))
+    return min(remainders)
+
+
+def require_remaining_cap(user: User, amount: Decimal) -> None:
+    """Raise unless `amount` fits in every load cap. The caller locks `user`."""
+    remainder, message = _find_lowest_remainder(user)
+    if amount > remainder:
+        raise CapExceededError(message.format(remainder=format_money(remainder, HOME_CURRENCY)))
 
 
 def get_load_limits(*, user: User) -> LoadLimits:
     pending_totals = list_pending_loads(user=user).aggregate(
         pending_count=Count("id"), pending_amount=Sum("amount", default=ZERO)
     )
-    return LoadLimits(remaining_today=get_remaining_daily_amount(user=user), **pending_totals)
+    remainder, _ = _find_lowest_remainder(user)
+    return LoadLimits(remaining_today=remainder, **pending_totals)

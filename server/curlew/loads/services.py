@@ -9,7 +9,6 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.errors import CapExceededError
 from curlew.core.money import format_money
 from curlew.gateways.funding_processor import Charge, Decline, get_funding_processor
 from curlew.gateways.http_client import PartnerUnavailableError
@@ -19,7 +18,7 @@ from curlew.ledger.notifications import notify_about_transaction
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.errors import CardDeclinedError
-from curlew.loads.limits import get_remaining_daily_amount
+from curlew.loads.limits import require_remaining_cap
 from curlew.loads.models import FundingCard, Load, LoadState
 from curlew.loads.responses import store_load_response
 from curlew.loads.selectors import list_funding_cards
@@ -35,14 +34,9 @@ logger = logging.getLogger(__name__)
 def create_pending_load(
     *, user: User, idempotency_record: IdempotencyRecord, amount: Decimal, funding_card_id: UUID
 ) -> Load:
-    lock_verified_user(user.id)
+    user = lock_verified_user(user.id)
     funding_card = get_object_or_404(list_funding_cards(user=user), id=funding_card_id)
-    remaining_amount = get_remaining_daily_amount(user=user)
-    if amount > remaining_amount:
-        remaining_text = format_money(remaining_amount, HOME_CURRENCY)
-        raise CapExceededError(
-            f"That's over your daily limit. You have {remaining_text} left today."
-        )
+    require_remaining_cap(user, amount)
     return Load.objects.create(
         user=user, funding_card=funding_card, idempotency_record=idempotency_record, amount=amount
     )

@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db.transaction import atomic
 from django.views.decorators.debug import sensitive_variables
 
+from curlew.core.errors import ThrottledError
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.onboarding.sign_up import create_account
@@ -15,6 +16,7 @@ from curlew.users.devices import (
     start_new_device_login,
 )
 from curlew.users.errors import AccountClosedError, InvalidCredentialsError
+from curlew.users.fallback_codes import issue_fallback_sign_in_code
 from curlew.users.guards import lock_user
 from curlew.users.models import CodePurpose, OneTimeCode, User
 from curlew.users.one_time_codes import consume_code, issue_code, verify_code
@@ -42,7 +44,12 @@ def sign_in_with_password(
     device = find_known_device(hardware_id=hardware_id, device_secret=device_secret)
     if device is not None and device.user.email != email:
         device = None
-    authenticated_user = authenticate_user(email=email, password=password, known_device=device)
+    try:
+        authenticated_user = authenticate_user(email=email, password=password, known_device=device)
+    except ThrottledError:
+        if device is not None:
+            raise
+        return issue_fallback_sign_in_code(email=email, password=password)
 
     with atomic():
         # The password can have changed, or the device been revoked, before the lock was taken.

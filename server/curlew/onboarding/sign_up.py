@@ -14,12 +14,14 @@ from curlew.users.errors import CodeRequestEndedError
 from curlew.users.guards import lock_user
 from curlew.users.models import CodePurpose, OneTimeCode, SignUpStep, User
 from curlew.users.one_time_codes import consume_code, issue_code
+from curlew.users.passwords import reject_email_as_password
 from curlew.users.selectors import is_email_taken
 
 
 @sensitive_variables()
 def start_sign_up(*, email: str, mobile: str, password: str) -> OneTimeCode:
     """Mail a code to `email`. Its timing does not reveal whether an account exists."""
+    reject_email_as_password(field_name="password", password=password, email=email)
     password_hash = make_password(password)
     with atomic():
         one_time_code = issue_code(

@@ -22,6 +22,7 @@ from curlew.users.authentication import AuthenticatedRequest
 from curlew.users.models import OneTimeCode
 from curlew.users.one_time_codes import resend_code
 from curlew.users.serializers import LoginSerializer, OneTimeCodeSerializer, UserSerializer
+from curlew.users.throttles import SignInThrottle
 
 
 class SignUpView(PublicView):
@@ -36,7 +37,7 @@ class SignUpView(PublicView):
 
 
 class SignInView(PublicView):
-    throttle_classes = [IpAddressThrottle]
+    throttle_classes = [SignInThrottle]
     skips_replay_middleware = True
 
     @extend_schema(

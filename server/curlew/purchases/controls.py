@@ -2,12 +2,15 @@
 
 from decimal import Decimal
 
+from django.contrib.postgres.aggregates import BoolOr
+from django.db.models import Q, Sum
 from django.utils import timezone
 
 from curlew.cards.models import Card, CardState
 from curlew.core.dates import get_start_of_today
 from curlew.core.money import ZERO
 from curlew.purchases.models import DeclineReason, IssuerEvent, PaymentChannel, Purchase
+from curlew.users.guards import RESTRICTION_CAP_AUD, get_reset_restriction_start
 
 DECLINE_REASONS_BY_CARD_STATE: dict[str, DeclineReason] = {
     CardState.FROZEN: DeclineReason.CARD_FROZEN,
@@ -23,6 +26,29 @@ def _requires_dcc_allowance(event: IssuerEvent, purchase: Purchase | None) -> bo
 
 def _has_dcc_allowance(card: Card) -> bool:
     return card.dcc_allowed_until is not None and timezone.now() < card.dcc_allowed_until
+
+
+def _exceeds_restriction_cap(
+    event: IssuerEvent, purchase: Purchase | None, requested_aud: Decimal
+) -> bool:
+    """Return whether online spending on all of the user's cards would exceed its cap."""
+    start_time = get_reset_restriction_start(event.card.user)
+    channels = (event.payment_channel, purchase.payment_channel if purchase else None)
+    if start_time is None or PaymentChannel.ONLINE not in channels:
+        return False
+    # Summed per purchase, so that releasing a hold from before `start_time` frees nothing.
+    increases_aud = (
+        IssuerEvent.objects.filter(user_id=event.card.user_id, created_at__gte=start_time)
+        .values("authorization_ref")
+        .annotate(
+            change_aud=Sum("daily_spend_change_aud"),
+            is_online=BoolOr(Q(payment_channel=PaymentChannel.ONLINE)),
+        )
+        .filter(is_online=True, change_aud__gt=0)
+        .values_list("change_aud", flat=True)
+    )
+    spent_aud: Decimal = sum(increases_aud, ZERO)
+    return spent_aud + requested_aud > RESTRICTION_CAP_AUD
 
 
 def find_control_violation(
@@ -47,6 +73,8 @@ def find_control_violation(
     remaining_aud = card.daily_limit_remaining_aud
     if remaining_aud is not None and requested_aud > remaining_aud:
         return DeclineReason.DAILY_LIMIT_EXCEEDED
+    if _exceeds_restriction_cap(event, purchase, requested_aud):
+        return DeclineReason.RECENT_PASSWORD_RESET
     return None
 
 

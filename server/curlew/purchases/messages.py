@@ -9,6 +9,7 @@ from curlew.core.money import ZERO, format_money
 from curlew.ledger.models import Transaction, TransactionState
 from curlew.purchases.allocation import Allocation, get_allocation
 from curlew.purchases.models import CreditKind, DeclineReason, Purchase, PurchaseCredit
+from curlew.users.guards import RESTRICTION_CAP_AUD
 
 DECLINE_MESSAGES: dict[str, str] = {
     DeclineReason.INSUFFICIENT_FUNDS: "You don't have enough. Load {shortfall} and try again.",
@@ -20,6 +21,10 @@ DECLINE_MESSAGES: dict[str, str] = {
     DeclineReason.IN_STORE_DISABLED: "In-store payments are off. Turn them on in Card controls.",
     DeclineReason.ATM_DISABLED: "Cash withdrawals are off. Turn them on in Card controls.",
     DeclineReason.DAILY_LIMIT_EXCEEDED: "That's over your daily limit. Change it in Card controls.",
+    DeclineReason.RECENT_PASSWORD_RESET: (
+        f"Online spending is limited to {format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)} for "
+        "24 hours after a password reset. Contact us if it can't wait."
+    ),
     DeclineReason.DCC_BLOCKED: (
         "They tried to charge you in AUD at their own rate. Try again in the local currency."
     ),

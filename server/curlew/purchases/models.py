@@ -62,6 +62,7 @@ class DeclineReason(models.TextChoices):
     IN_STORE_DISABLED = "in_store_disabled"
     ATM_DISABLED = "atm_disabled", "ATM disabled"
     DAILY_LIMIT_EXCEEDED = "daily_limit_exceeded"
+    RECENT_PASSWORD_RESET = "recent_password_reset"
     DCC_BLOCKED = "dcc_blocked", "DCC blocked"
     # The values of ISSUER_DECLINE_REASONS.
     INCORRECT_PIN = "incorrect_pin", "Incorrect PIN"

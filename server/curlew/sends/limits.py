@@ -1,15 +1,16 @@
 """The daily send cap and the negative-AUD rule, which sends and share payments have in common."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 
 from django.db.models import Sum
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.dates import get_start_of_today, get_start_of_tomorrow
-from curlew.core.errors import CapExceededError
+from curlew.core.errors import CapExceededError, ThrottledError
 from curlew.core.money import ZERO, format_money
+from curlew.core.rate_limits import RateLimit
 from curlew.ledger.models import TransactionState
 from curlew.ledger.selectors import get_wallet
 from curlew.sends.errors import NegativeAudBalanceError
@@ -24,6 +25,11 @@ from curlew.users.guards import require_verified_account
 from curlew.users.models import User
 
 DAILY_SEND_CAP_AUD = Decimal(5000)
+# A send below this amount costs its sender almost nothing, so it could be used as spam.
+SMALL_SEND_THRESHOLD_AUD = Decimal(1)
+# Both are counted per pair of sender and recipient.
+SMALL_SEND_LIMIT = RateLimit("small_sends_per_recipient", 10, timedelta(days=1))
+SEND_NOTIFICATION_LIMIT = RateLimit("send_notifications_per_recipient", 20, timedelta(days=1))
 
 
 @dataclass(frozen=True)
@@ -79,4 +85,14 @@ def require_remaining_cap(user: User, amount_aud: Decimal) -> None:
         raise CapExceededError(
             f"That's over your daily limit of {format_money(DAILY_SEND_CAP_AUD, HOME_CURRENCY)}. "
             f"You have {format_money(remaining_aud, HOME_CURRENCY)} left to send today."
+        )
+
+
+def record_send_to_user(sender: User, recipient: User, amount_aud: Decimal) -> None:
+    """Count a small send, or raise if `recipient` has had too many from `sender`."""
+    is_small = amount_aud < SMALL_SEND_THRESHOLD_AUD
+    if is_small and not SMALL_SEND_LIMIT.try_attempt((sender.id, recipient.id)):
+        raise ThrottledError(
+            "You've sent this person a lot of small amounts. Send at least "
+            f"{format_money(SMALL_SEND_THRESHOLD_AUD, HOME_CURRENCY)}, or try again tomorrow."
         )

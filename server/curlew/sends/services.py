@@ -22,7 +22,13 @@ from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.rates.rate_table import get_indicative_rates
 from curlew.sends.errors import RecipientUnavailableError
-from curlew.sends.limits import get_aud_balance, require_non_negative_aud, require_remaining_cap
+from curlew.sends.limits import (
+    SEND_NOTIFICATION_LIMIT,
+    get_aud_balance,
+    record_send_to_user,
+    require_non_negative_aud,
+    require_remaining_cap,
+)
 from curlew.sends.models import (
     BANK_REFERENCE_CHARACTERS,
     MAX_BANK_REFERENCE_LENGTH,
@@ -181,6 +187,7 @@ def pay_user(
 
 def _send_to_user(sender_id: UUID, recipient_id: UUID, order: PaymentOrder) -> Payment:
     sender, recipient = lock_sender_and_recipient(sender_id=sender_id, recipient_id=recipient_id)
+    record_send_to_user(sender, recipient, _compute_cap_amount(order))
     return pay_user(sender=sender, recipient=recipient, order=order)
 
 
@@ -214,13 +221,20 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
     return _record_payment(payee, amount_aud, swap, payout.transaction)
 
 
+def _notify_recipient(sender_id: UUID, credit: Transaction) -> None:
+    if SEND_NOTIFICATION_LIMIT.try_attempt((sender_id, credit.user_id)):
+        notify_money_received(credit)
+    else:
+        publish_account_change(user_id=credit.user_id, resources=[Resource.LEDGER])
+
+
 def announce_payment(payment: Payment) -> None:
     """Update the sender's devices, and notify a recipient who has an account."""
     publish_account_change(
         user_id=payment.debit.user_id, resources=[Resource.LEDGER, Resource.PAYEES]
     )
     if payment.credit is not None:
-        notify_money_received(payment.credit)
+        _notify_recipient(payment.debit.user_id, payment.credit)
 
 
 @atomic

@@ -17,9 +17,9 @@ from curlew.core.rate_limits import RateLimit
 from curlew.gateways.sms import send_sms
 from curlew.outbox.services import enqueue_expiring_call
 from curlew.splits.models import SplitShare
+from curlew.users.text_limits import TEXTS_PER_MOBILE_LIMIT
 
 INVITES_PER_OWNER_LIMIT = RateLimit("split_invite_owner", 25, timedelta(days=1))
-INVITES_PER_MOBILE_LIMIT = RateLimit("split_invite_mobile", 5, timedelta(days=1))
 INVITE_RETRY_PERIOD = timedelta(days=1)
 INVITE_TOKEN_BYTE_COUNT = 12
 
@@ -48,7 +48,7 @@ def send_limited_text(*, sender_id: UUID, mobile: str, text: str) -> bool:
     try:
         with atomic():
             INVITES_PER_OWNER_LIMIT.record_attempt(sender_id)
-            INVITES_PER_MOBILE_LIMIT.record_attempt(mobile)
+            TEXTS_PER_MOBILE_LIMIT.record_attempt(mobile)
     except ThrottledError:
         return False
     _enqueue_text(mobile, text)

@@ -45,6 +45,11 @@ def get_reset_restriction_end(user: User) -> datetime | None:
     return ends_at if timezone.now() < ends_at else None
 
 
+def get_reset_restriction_start(user: User) -> datetime | None:
+    """Return when the current restriction began, or None if none applies now."""
+    return user.password_reset_at if get_reset_restriction_end(user) else None
+
+
 def require_no_recent_password_reset(user: User) -> None:
     if get_reset_restriction_end(user) is not None:
         raise RecentPasswordResetError

@@ -1,10 +1,10 @@
 """The rate limits that can keep a user from signing in or recovering their account."""
 
 from curlew.core.rate_limits import RateLimit
+from curlew.users.fallback_codes import FALLBACK_GUESS_LIMIT
 from curlew.users.models import CodePurpose, User
 from curlew.users.one_time_codes import (
     DAILY_SEND_LIMIT,
-    FALLBACK_GUESS_LIMIT,
     HOURLY_SEND_LIMIT,
     build_send_subject,
 )

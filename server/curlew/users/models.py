@@ -186,6 +186,8 @@ class OneTimeCode(BaseModel):
     # A decoy hides whether an account uses `email`. The API treats it as any other code, but its
     # mail contains an explanation instead of the code, and no input matches it.
     is_decoy = models.BooleanField(default=False)
+    # Issued past a limit that anyone can exhaust; see `fallback_codes`. It cannot be resent.
+    is_fallback = models.BooleanField(db_default=False, default=False)
     code_hash = models.CharField(max_length=64)
     attempt_count = models.PositiveSmallIntegerField(default=0)
     sent_at = models.DateTimeField(db_index=True)

@@ -20,6 +20,7 @@ from curlew.users.errors import (
     CodeRequestEndedError,
 )
 from curlew.users.models import CodePurpose, OneTimeCode, User
+from curlew.users.text_limits import try_code_text
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
@@ -29,7 +30,6 @@ RESEND_DELAY = timedelta(seconds=30)
 RESEND_WINDOW = timedelta(hours=1)
 HOURLY_SEND_LIMIT = RateLimit("code_sends_hourly", 5, timedelta(hours=1))
 DAILY_SEND_LIMIT = RateLimit("code_sends_daily", 15, timedelta(days=1))
-FALLBACK_GUESS_LIMIT = RateLimit("fallback_code_guesses", 10, timedelta(days=1))
 
 
 @sensitive_variables()
@@ -44,15 +44,24 @@ def build_send_subject(purpose: str, requester: UUID | str) -> str:
     return f"{purpose}:{requester}"
 
 
-def _record_send(one_time_code: OneTimeCode) -> None:
+def record_send(one_time_code: OneTimeCode) -> None:
     requester = one_time_code.user_id or one_time_code.email
     subject = build_send_subject(one_time_code.purpose, requester)
     DAILY_SEND_LIMIT.record_attempt(subject)
     HOURLY_SEND_LIMIT.record_attempt(subject)
 
 
+def _drop_throttled_mobile(one_time_code: OneTimeCode) -> None:
+    if not one_time_code.mobile or try_code_text(one_time_code):
+        return
+    if not one_time_code.email:
+        raise ThrottledError("We can't send more texts to that number for now. Try again tomorrow.")
+    one_time_code.mobile = ""
+
+
 @sensitive_variables()
-def _send_new_code(one_time_code: OneTimeCode) -> None:
+def send_new_code(one_time_code: OneTimeCode) -> None:
+    _drop_throttled_mobile(one_time_code)
     code = pyotp.HOTP(pyotp.random_base32(), digits=CODE_LENGTH).at(0)
     one_time_code.code_hash = _hash_code(one_time_code.id, code)
     one_time_code.attempt_count = 0
@@ -84,32 +93,46 @@ def issue_code(
     one_time_code = OneTimeCode(
         purpose=purpose, user=user, email=email, mobile=mobile, is_decoy=is_decoy
     )
-    _record_send(one_time_code)
-    same_requester = Q(user=user) if user else Q(email=email)
-    OneTimeCode.objects.filter(same_requester, purpose=purpose).delete()
-    _send_new_code(one_time_code)
+    record_send(one_time_code)
+    # Anyone can request a reset code, so it must not replace the one that the owner requested.
+    if purpose != CodePurpose.PASSWORD_RESET:
+        same_requester = Q(user=user) if user else Q(email=email)
+        OneTimeCode.objects.filter(same_requester, purpose=purpose, is_fallback=False).delete()
+    send_new_code(one_time_code)
     return one_time_code
 
 
 @atomic
 def resend_code(*, code_id: UUID) -> OneTimeCode:
     """Send a new code under the same `code_id`. The previous code stops working."""
-    candidates = OneTimeCode.objects.filter(created_at__gt=timezone.now() - RESEND_WINDOW)
+    candidates = OneTimeCode.objects.filter(
+        created_at__gt=timezone.now() - RESEND_WINDOW, is_fallback=False
+    )
     # The counters are locked before the code's row, in the same order as in `issue_code`.
-    _record_send(_get_code(candidates, code_id))
+    record_send(_get_code(candidates, code_id))
     one_time_code = _get_code(candidates.select_for_update(), code_id)
     if timezone.now() < one_time_code.sent_at + RESEND_DELAY:
         raise ThrottledError("We've just sent a code. Give it a moment to arrive.")
-    _send_new_code(one_time_code)
+    send_new_code(one_time_code)
     return one_time_code
+
+
+def require_unexpired_code(one_time_code: OneTimeCode) -> None:
+    if one_time_code.sent_at + CODE_LIFETIME <= timezone.now():
+        raise CodeExpiredError
+
+
+@sensitive_variables()
+def is_code_match(one_time_code: OneTimeCode, code: str) -> bool:
+    is_equal = constant_time_compare(one_time_code.code_hash, _hash_code(one_time_code.id, code))
+    return is_equal and not one_time_code.is_decoy
 
 
 # durable=True raises inside a transaction, whose rollback would undo the count.
 @atomic(durable=True)
 def _record_code_attempt(candidates: QuerySet[OneTimeCode], code_id: UUID) -> OneTimeCode:
     one_time_code = _get_code(candidates.select_for_update(), code_id)
-    if one_time_code.sent_at + CODE_LIFETIME <= timezone.now():
-        raise CodeExpiredError
+    require_unexpired_code(one_time_code)
     if one_time_code.attempt_count >= MAX_CODE_ATTEMPTS:
         raise CodeAttemptsExceededError
     one_time_code.attempt_count += 1
@@ -121,8 +144,7 @@ def _record_code_attempt(candidates: QuerySet[OneTimeCode], code_id: UUID) -> On
 def verify_code(*, candidates: QuerySet[OneTimeCode], code_id: UUID, code: str) -> OneTimeCode:
     """Count an attempt on the row `code_id` of `candidates`, and return it if `code` matches."""
     one_time_code = _record_code_attempt(candidates, code_id)
-    is_match = constant_time_compare(one_time_code.code_hash, _hash_code(code_id, code))
-    if is_match and not one_time_code.is_decoy:
+    if is_code_match(one_time_code, code):
         return one_time_code
     if one_time_code.attempt_count >= MAX_CODE_ATTEMPTS:
         raise CodeAttemptsExceededError
@@ -138,5 +160,5 @@ def consume_code(one_time_code: OneTimeCode) -> None:
 
 def revoke_codes(*, user: User) -> None:
     """Delete every unused code that could change or open the account of `user`."""
-    is_reset_code = Q(purpose=CodePurpose.PASSWORD_RESET, email=user.email)
-    OneTimeCode.objects.filter(Q(user=user) | is_reset_code).delete()
+    purposes = [CodePurpose.PASSWORD_RESET, CodePurpose.SIGN_IN]
+    OneTimeCode.objects.filter(Q(user=user) | Q(purpose__in=purposes, email=user.email)).delete()

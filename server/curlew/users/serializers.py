@@ -1,18 +1,22 @@
+import math
 import re
 from datetime import datetime
 from typing import Any
 
 from django.contrib.auth.password_validation import validate_password
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.currencies import HOME_COUNTRY
-from curlew.core.serializer_fields import SingleLineField
+from curlew.core.serializer_fields import MoneyField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.users.card_programs import get_current_program
-from curlew.users.guards import get_reset_restriction_end
+from curlew.users.guards import RESTRICTION_CAP_AUD, get_reset_restriction_end
 from curlew.users.models import AustralianState, CardProgram, OneTimeCode, StepUpChallenge, User
 from curlew.users.one_time_codes import CODE_LENGTH, CODE_LIFETIME, RESEND_DELAY
+
+MIN_AUSTRALIAN_POSTCODE = "0200"
 
 
 class PasswordField(serializers.CharField):
@@ -23,6 +27,12 @@ class PasswordField(serializers.CharField):
 class NewPasswordField(PasswordField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(validators=[validate_password], **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        password = super().to_internal_value(data)
+        if password.isspace():
+            raise serializers.ValidationError("Choose a password that isn't only spaces.")
+        return password
 
 
 class LowercaseEmailField(serializers.EmailField):
@@ -53,6 +63,11 @@ class AddressSerializer(CamelCaseSerializer):
         r"^[0-9]{4}$", error_messages={"invalid": "Enter all 4 digits"}
     )
 
+    def validate_postcode(self, postcode: str) -> str:
+        if postcode < MIN_AUSTRALIAN_POSTCODE:
+            raise serializers.ValidationError("Check the postcode")
+        return postcode
+
 
 class UserSerializer(OutputSerializer):
     address = AddressSerializer(allow_null=True)
@@ -61,6 +76,10 @@ class UserSerializer(OutputSerializer):
     residency_country = serializers.SerializerMethodField()
     card_program = serializers.SerializerMethodField()
     restricted_until = serializers.SerializerMethodField()
+    restriction_cap_aud = MoneyField(
+        default=RESTRICTION_CAP_AUD,
+        help_text="Until `restrictedUntil`, the cap on loads and the cap on online spending.",
+    )
 
     class Meta:
         model = User
@@ -78,6 +97,7 @@ class UserSerializer(OutputSerializer):
             "is_suspended",
             "card_program",
             "restricted_until",
+            "restriction_cap_aud",
             "created_at",
         ]
 
@@ -89,8 +109,13 @@ class UserSerializer(OutputSerializer):
         return get_current_program(user)
 
     def get_restricted_until(self, user: User) -> datetime | None:
-        """After a password reset, when new recipients, contact changes and closure resume."""
+        """When the restriction after a password reset ends. Null if none applies."""
         return get_reset_restriction_end(user)
+
+
+class DeviceCredentialsSerializer(CamelCaseSerializer):
+    hardware_id = serializers.CharField(max_length=100)
+    device_secret = serializers.CharField(max_length=100)
 
 
 class RefreshTokensSerializer(CamelCaseSerializer):
@@ -112,14 +137,24 @@ class LoginSerializer(CamelCaseSerializer):
 
 
 class OneTimeCodeSerializer(CamelCaseSerializer):
-    """Identifies a code that was sent. It never contains the code."""
+    """Identifies a code that was sent. It never contains the code.
+
+    `isFallback` means that the account's attempt limits are exhausted. A sign-in code was then
+    sent only if the password was correct, and a reset code may be one that was mailed minutes
+    ago. Such a code cannot be resent: repeat the request that returned it.
+    """
 
     code_id = serializers.UUIDField(source="id")
+    is_sent_to_mobile = serializers.SerializerMethodField()
+    is_fallback = serializers.BooleanField()
     lifetime_seconds = serializers.SerializerMethodField()
     resend_delay_seconds = serializers.SerializerMethodField()
 
+    def get_is_sent_to_mobile(self, one_time_code: OneTimeCode) -> bool:
+        return bool(one_time_code.mobile)
+
     def get_lifetime_seconds(self, one_time_code: OneTimeCode) -> int:
-        return int(CODE_LIFETIME.total_seconds())
+        return math.ceil((one_time_code.sent_at + CODE_LIFETIME - timezone.now()).total_seconds())
 
     def get_resend_delay_seconds(self, one_time_code: OneTimeCode) -> int:
         return int(RESEND_DELAY.total_seconds())

@@ -124,6 +124,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "cancelCard": {"reason": "lost"},
     "changeAddress": PROOF | {"address": ADDRESS},
     "changeCardPin": PROOF | {"pin": "7392"},
+    "verifyPassword": {"password": PASSWORD},
     "changePassword": NEW_PASSWORD | {"currentPassword": PASSWORD},
     "closeAccount": PROOF | {"bankDetails": BANK_DETAILS},
     "createDispute": {"reason": "other", "note": "The meal never came.", "amount": "1"},

@@ -1,3 +1,4 @@
+export { ResetRestrictionNotice } from './components/ResetRestrictionNotice';
 export { SessionEndNotice } from './components/SessionEndNotice';
 export { SignOutButton } from './components/SignOutButton';
 export { SuspensionNotice } from './components/SuspensionNotice';
@@ -7,4 +8,5 @@ export {
   useCurrentUserQuery,
 } from './hooks/useCurrentUser';
 export { usePricing } from './hooks/usePricing';
+export { useRestrictionEnd } from './hooks/useRestrictionEnd';
 export { useSignOut } from './hooks/useSignOut';

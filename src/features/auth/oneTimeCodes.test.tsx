@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { VALID_CODE } from '../../../dev/in-memory-api/routes/signIn';
+import {
+  ONE_TIME_CODE,
+  VALID_CODE,
+} from '../../../dev/in-memory-api/routes/signIn';
 import {
   advanceTime,
+  defineRoute,
   pressButton,
   renderApp,
   stallRequest,
@@ -9,8 +13,14 @@ import {
 } from '../../../dev/testing';
 import { submitCredentials } from '../../../dev/testing/authentication';
 
-async function openCodeEntry() {
+async function openCodeEntry(codeFields = {}) {
   const app = await renderApp({ isSignedIn: false });
+  app.api.addRoutes(
+    defineRoute('post', '/auth/signin', () => ({
+      ...ONE_TIME_CODE,
+      ...codeFields,
+    }))
+  );
   await submitCredentials('mia@example.com');
   return app;
 }
@@ -67,4 +77,33 @@ test('resending restarts the countdown', async () => {
   await pressButton('Send a new code');
 
   expect(screen.getByText('You can get a new code in 30 s')).toBeVisible();
+});
+
+test('a mobile that got no text is not named', async () => {
+  await openCodeEntry({ isSentToMobile: false });
+
+  expect(screen.getByText(/sent a code to mia@example\.com\.$/)).toBeVisible();
+});
+
+test('the mobile is named once a new code goes to it', async () => {
+  await openCodeEntry({ isSentToMobile: false });
+  await advanceTime(30_000);
+
+  await pressButton('Send a new code');
+
+  expect(screen.getByText(/and your mobile\.$/)).toBeVisible();
+});
+
+test('a fallback code is not described as sent', async () => {
+  await openCodeEntry({ isSentToMobile: false, isFallback: true });
+
+  expect(screen.getByText(/^If that password was right/)).toBeVisible();
+});
+
+test('a fallback code offers no resend', async () => {
+  await openCodeEntry({ isSentToMobile: false, isFallback: true });
+
+  await advanceTime(30_000);
+
+  expect(screen.queryByText('Send a new code')).toBeNull();
 });

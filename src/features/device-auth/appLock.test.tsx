@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { ONE_TIME_CODE } from '../../../dev/in-memory-api/routes/signIn';
 import { createScriptedBiometricSigner } from '../../../dev/stand-ins/scriptedBiometricSigner';
 import { SCRIPTED_NOTIFICATIONS } from '../../../dev/stand-ins/scriptedPushService';
 import {
+  HttpError,
+  defineRoute,
   openTab,
   pressButton,
   renderApp,
@@ -11,8 +14,11 @@ import {
 } from '../../../dev/testing';
 import { changeAppState } from '../../../dev/testing/appState';
 import {
+  REVOKED_KEY_ROUTE,
   enableBiometrics,
+  openSecurity,
   signInWithCode,
+  signOut,
   submitCredentials,
 } from '../../../dev/testing/authentication';
 import type { AppServices } from '../../services';
@@ -184,4 +190,86 @@ test('a link opens nothing behind the lock', async () => {
   expect(
     screen.queryByLabelText('You send', { includeHiddenElements: true })
   ).toBeNull();
+});
+
+test('the lock stays on after a password change on another device', async () => {
+  const { api } = await renderWithAppLock();
+  await signOut();
+  api.addRoutes(REVOKED_KEY_ROUTE);
+  await submitCredentials('mia@example.com');
+
+  await returnFromBackground(MINUTE_MS);
+
+  expect(screen.getByLabelText('Your password')).toBeVisible();
+});
+
+describe('after a password reset', () => {
+  /** Ends on the lock, with a face that the phone would recognize. */
+  async function restartAfterReset() {
+    const app = await renderWithAppLock();
+    await signOut();
+    app.api.addRoutes(defineRoute('post', '/auth/signin', () => ONE_TIME_CODE));
+    await signInWithCode('mia@example.com');
+    app.biometricSigner.setIsRecognized(true);
+    await app.restartApp();
+    return app;
+  }
+
+  async function submitPassword(): Promise<void> {
+    await typeText('Your password', 'a long test password');
+    await pressButton('Unlock');
+  }
+
+  test('biometrics do not open the lock', async () => {
+    await restartAfterReset();
+
+    expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  });
+
+  test('the password opens the lock', async () => {
+    await restartAfterReset();
+
+    await submitPassword();
+
+    expect(screen.getByText('Hi, Mia')).toBeVisible();
+  });
+
+  test('an incorrect password is rejected', async () => {
+    const { api } = await restartAfterReset();
+    api.addRoutes(
+      defineRoute('post', '/me/password/verify', () => {
+        throw new HttpError(
+          403,
+          'step_up_failed',
+          "That password isn't right."
+        );
+      })
+    );
+
+    await submitPassword();
+
+    expect(screen.getByText("That password isn't right.")).toBeVisible();
+  });
+
+  test('the lock can be turned off', async () => {
+    await restartAfterReset();
+    await submitPassword();
+    await openSecurity();
+    await pressButton(/^App lock/, 'switch');
+
+    await returnFromBackground(MINUTE_MS);
+
+    expect(screen.queryByText(LOCK_TITLE)).toBeNull();
+  });
+
+  test('the lock takes biometrics once they are set up again', async () => {
+    const { biometricSigner } = await restartAfterReset();
+    await submitPassword();
+    await enableBiometrics();
+    biometricSigner.setIsRecognized(false);
+
+    await returnFromBackground(MINUTE_MS);
+
+    expect(screen.getByText('Unlock with Face ID')).toBeVisible();
+  });
 });

@@ -7,24 +7,13 @@ import {
   renderApp,
 } from '../../../dev/testing';
 import {
+  REVOKED_KEY_ROUTE,
   enableBiometrics,
   openSecurity,
   signInWithCode,
   signOut,
   submitCredentials,
 } from '../../../dev/testing/authentication';
-
-const REVOKED_KEY_ROUTE = defineRoute(
-  'post',
-  '/auth/biometric/challenge',
-  () => {
-    throw new HttpError(
-      403,
-      'biometric_sign_in_unavailable',
-      'Use your password.'
-    );
-  }
-);
 
 async function signInOnFaceIdPhone() {
   const biometricSigner = createScriptedBiometricSigner();

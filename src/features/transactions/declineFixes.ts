@@ -35,6 +35,7 @@ const FIXES_BY_BLOCKER: Record<DeclineReason, DeclineFix | null> = {
   in_store_disabled: 'openControls',
   atm_disabled: 'openControls',
   daily_limit_exceeded: 'changeLimit',
+  recent_password_reset: 'contactSupport',
   dcc_blocked: 'allowDccOnce',
   incorrect_pin: 'changePin',
   pin_blocked: 'changePin',

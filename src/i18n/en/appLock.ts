@@ -6,4 +6,10 @@ export const appLock = {
   prompt: 'Unlock Curlew',
   unlock: 'Unlock with {{name}}',
   usePassword: 'Sign out and use password',
+  password: {
+    message: 'Enter your password. You can turn {{name}} back on in Security.',
+    label: 'Your password',
+    submit: 'Unlock',
+    signOut: 'Sign out',
+  },
 } as const;

@@ -11,6 +11,7 @@ export const biometrics = {
   appLock: {
     title: 'App lock',
     subtitle: 'Ask for {{name}} when you open Curlew',
+    usesPassword: 'Asks for your password until you turn on {{name}}',
     needsEnrolment: 'Turn on {{name}} first',
   },
   unavailable: {

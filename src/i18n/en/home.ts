@@ -5,6 +5,18 @@ export const home = {
   scanCode: 'Scan to pay',
   actions: { load: 'Load', swap: 'Swap', send: 'Send', split: 'Split' },
   wallets: 'Wallets',
+  frozenCards: {
+    titles: {
+      all: 'Your cards are frozen',
+      virtual: 'Your virtual card is frozen',
+      physical: 'Your physical card is frozen',
+    },
+    message_one: 'New payments are declined until you unfreeze or replace it.',
+    message_other:
+      'New payments are declined until you unfreeze or replace them.',
+    action_one: 'Manage card',
+    action_other: 'Manage cards',
+  },
   empty: {
     title: 'Load money to get started',
     message: "It's free and lands straight away.",

@@ -3,7 +3,15 @@ export const security = {
   signInTitle: 'Signing in',
   lostPhoneTitle: 'If you lose your phone',
   restriction: {
-    title: 'Paused until {{time}}',
+    pausedTitle: 'Paused until {{time}}',
+    cappedTitle: 'Lower limits until {{time}}',
+    spending:
+      'After a password reset, you can load {{cap}} and spend {{cap}} online. Shops and ATMs have no extra limit.',
+    load: 'You can load {{cap}} after a password reset.',
+    pinChange:
+      "For your safety, your PIN can't be changed for 24 hours after a password reset.",
+    delivery:
+      'For your safety, we only post cards to your home address for 24 hours after a password reset.',
     contactChange:
       "For your safety, contact details can't be changed for 24 hours after a password reset.",
     emergencyCode:

@@ -12,8 +12,15 @@ export const signIn = {
   },
   code: {
     title: "Confirm it's you",
-    message:
-      'This phone is new to us, so we sent a code to {{email}} and your mobile.',
+    sentTo: {
+      email: 'This phone is new to us, so we sent a code to {{email}}.',
+      emailAndMobile:
+        'This phone is new to us, so we sent a code to {{email}} and your mobile.',
+    },
+    fallbackMessage:
+      'If that password was right, a code is on its way to {{email}}.',
+    fallbackHelp:
+      "There have been a lot of sign-in attempts with this email, so we can't say whether the password was right. No code? Go back and check it, or reset it.",
     help: 'No texts while overseas? The code in the email is the same one.',
   },
   forgotPassword: {
@@ -22,12 +29,16 @@ export const signIn = {
     message:
       "We'll email you a code, so you don't need your SIM. Have the ID you signed up with handy.",
     consequences:
-      "A reset signs you out on every device. For the next 24 hours you can't pay someone new or change your contact details.",
+      "A reset signs you out on every device. For the next 24 hours you can't pay someone new or change your PIN or contact details, and loads and online spending are limited.",
     submit: 'Email me a code',
   },
   reset: {
     title: 'Check your email',
     message: 'If {{email}} has an account, a 6-digit code is on its way.',
+    fallbackMessage:
+      'If {{email}} has an account, use the 6-digit code in our latest email.',
+    fallbackHelp:
+      "There have been a lot of requests, so it may have arrived a few minutes ago. If it doesn't work, go back and ask again.",
     newPassword: 'New password',
     documentNumber: 'Passport or licence number',
     documentNumberHint: 'From the ID you signed up with',

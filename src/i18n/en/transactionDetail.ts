@@ -201,6 +201,11 @@ export const transactionDetail = {
       title: 'Over your daily limit',
       message: "Your card's limit stopped this, so you weren't charged.",
     },
+    recent_password_reset: {
+      title: 'Over your safety limit',
+      message:
+        "Online spending is limited for 24 hours after a password reset. You weren't charged.",
+    },
     dcc_blocked: {
       title: 'They tried to charge you in AUD',
       message: 'Their rate usually costs you more, so we blocked it.',
@@ -262,6 +267,8 @@ export const transactionDetail = {
       atm_disabled: 'Cash withdrawals are off right now.',
       daily_limit_exceeded:
         "It's more than this card has left today. Its limit resets at midnight in Sydney.",
+      recent_password_reset:
+        "That limit still applies. If this can't wait, contact us and we can lift it.",
       dcc_blocked: 'Pay again in the local currency, or allow AUD once.',
     },
     debt: {

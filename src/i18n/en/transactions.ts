@@ -55,6 +55,7 @@ export const transactions = {
     in_store_disabled: 'Declined · in store is off',
     atm_disabled: 'Declined · ATMs are off',
     daily_limit_exceeded: 'Declined · daily limit',
+    recent_password_reset: 'Declined · safety limit',
     dcc_blocked: 'Declined · charged in AUD',
     incorrect_pin: 'Declined · wrong PIN',
     pin_blocked: 'Declined · PIN blocked',

@@ -17,6 +17,10 @@ def change_password(api, **overrides):
     return api.post("/api/v1/me/password", body | overrides)
 
 
+def verify_password(api, password):
+    return api.post("/api/v1/me/password/verify", {"password": password})
+
+
 def test_change_replaces_the_password(api, user):
     change_password(api)
 
@@ -26,10 +30,35 @@ def test_change_replaces_the_password(api, user):
 
 @pytest.mark.parametrize(
     ("field_name", "value"),
-    [("currentPassword", "incorrect"), ("newPassword", "short"), ("newPassword", PASSWORD)],
+    [
+        ("currentPassword", "incorrect"),
+        ("newPassword", "short"),
+        ("newPassword", " " * 12),
+        ("newPassword", PASSWORD),
+    ],
 )
 def test_invalid_field_is_rejected(api, field_name, value):
     assert list(change_password(api, **{field_name: value}).json()["fieldErrors"]) == [field_name]
+
+
+def test_own_email_address_is_rejected_as_the_new_password(api, user):
+    assert list(change_password(api, newPassword=user.email).json()["fieldErrors"]) == [
+        "newPassword"
+    ]
+
+
+@pytest.mark.parametrize(
+    ("password", "expected_status_code"), [(PASSWORD, 204), ("incorrect", 403)]
+)
+def test_password_can_be_verified(api, password, expected_status_code):
+    assert verify_password(api, password).status_code == expected_status_code
+
+
+def test_password_verification_is_throttled(api):
+    for _ in range(5):
+        verify_password(api, "incorrect")
+
+    assert verify_password(api, PASSWORD).json()["code"] == "throttled"
 
 
 def test_change_ends_only_the_other_logins(api, enrolled_login):

@@ -20,11 +20,11 @@ from curlew.account_security.serializers import (
     EnrolBiometricKeySerializer,
     SignInWithBiometricsSerializer,
 )
-from curlew.core.rate_limits import IpAddressThrottle
 from curlew.core.serializers import parse_input
 from curlew.core.views import PublicView
 from curlew.users.authentication import AuthenticatedRequest
 from curlew.users.serializers import LoginSerializer, StepUpChallengeSerializer
+from curlew.users.throttles import SignInThrottle
 
 
 class DevicesView(APIView):
@@ -58,7 +58,7 @@ class BiometricKeyView(APIView):
 
 
 class SignInChallengeView(PublicView):
-    throttle_classes = [IpAddressThrottle]
+    throttle_classes = [SignInThrottle]
     skips_replay_middleware = True
 
     @extend_schema(
@@ -73,7 +73,7 @@ class SignInChallengeView(PublicView):
 
 
 class BiometricSignInView(PublicView):
-    throttle_classes = [IpAddressThrottle]
+    throttle_classes = [SignInThrottle]
     skips_replay_middleware = True
 
     @extend_schema(

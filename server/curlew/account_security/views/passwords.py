@@ -14,12 +14,14 @@ from curlew.account_security.serializers import (
     ChangePasswordSerializer,
     RequestPasswordResetSerializer,
     ResetPasswordSerializer,
+    VerifyPasswordSerializer,
 )
 from curlew.core.rate_limits import IpAddressThrottle
 from curlew.core.serializers import parse_input
 from curlew.core.views import PublicView
 from curlew.users.authentication import AuthenticatedRequest
 from curlew.users.serializers import OneTimeCodeSerializer
+from curlew.users.step_up import verify_password
 
 
 class ChangePasswordView(APIView):
@@ -28,6 +30,18 @@ class ChangePasswordView(APIView):
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         change_password(login=request.auth, **parse_input(ChangePasswordSerializer, request.data))
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class VerifyPasswordView(APIView):
+    skips_replay_middleware = True
+
+    @extend_schema(
+        operation_id="verifyPassword", request=VerifyPasswordSerializer, responses={204: None}
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Opens the app lock on a phone with no biometric key. It counts as a step-up attempt."""
+        verify_password(user=request.user, **parse_input(VerifyPasswordSerializer, request.data))
         return Response(status=HTTPStatus.NO_CONTENT)
 
 

@@ -73,6 +73,8 @@ def test_second_sign_up_sets_its_own_password():
         ("password", "short"),
         ("password", "qwertyuiop"),
         ("password", "83920174655"),
+        ("password", " " * 12),
+        ("password", "Mia@Example.com"),
     ],
 )
 def test_invalid_field_is_rejected(field_name, value):

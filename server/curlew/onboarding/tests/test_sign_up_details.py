@@ -42,6 +42,13 @@ def test_invalid_legal_name_is_rejected(client, legal_name):
     assert "legalName" in put_personal_details(client, legalName=legal_name).json()["fieldErrors"]
 
 
+@pytest.mark.parametrize("postcode", ["0000", "0199"])
+def test_unassigned_postcode_is_rejected(client, postcode):
+    response = put_personal_details(client, address=ADDRESS | {"postcode": postcode})
+
+    assert list(response.json()["fieldErrors"]) == ["address.postcode"]
+
+
 def test_short_postcode_is_rejected(client):
     response = put_personal_details(client, address=ADDRESS | {"postcode": "305"})
 

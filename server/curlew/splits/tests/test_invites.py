@@ -3,7 +3,6 @@ import pytest
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE
 from curlew.splits.invites import (
     INVITE_RETRY_PERIOD,
-    INVITES_PER_MOBILE_LIMIT,
     INVITES_PER_OWNER_LIMIT,
 )
 from curlew.splits.services import attach_invited_shares
@@ -15,6 +14,7 @@ from curlew.splits.tests.helpers import (
     list_share_values,
     remind_participants,
 )
+from curlew.users.text_limits import TEXTS_PER_MOBILE_LIMIT
 from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_sms_texts
 from dev.testing.rate_limits import consume_attempts
@@ -100,10 +100,10 @@ def test_unconfirmed_number_is_not_attached_to_its_account(api):
 
 
 def test_invites_to_one_number_are_limited(api):
-    for _ in range(INVITES_PER_MOBILE_LIMIT.max_attempts + 1):
+    for _ in range(TEXTS_PER_MOBILE_LIMIT.max_attempts + 1):
         create_equal_split(api, "90", [UNREGISTERED_MOBILE])
 
-    assert len(list_sms_texts(UNREGISTERED_MOBILE)) == INVITES_PER_MOBILE_LIMIT.max_attempts
+    assert len(list_sms_texts(UNREGISTERED_MOBILE)) == TEXTS_PER_MOBILE_LIMIT.max_attempts
 
 
 def test_split_is_created_without_its_throttled_invite(api, user):

@@ -13,7 +13,7 @@ export function BiometricSignInButton() {
 
   return (
     <>
-      {enrolment && !isUnavailable && (
+      {enrolment && !enrolment.isKeyDeleted && !isUnavailable && (
         <Button
           label={t('biometrics.submit', { name })}
           variant="secondary"

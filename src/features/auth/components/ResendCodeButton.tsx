@@ -16,7 +16,7 @@ import { useResendCode } from '../hooks/useResendCode';
 interface ResendCodeButtonProps {
   oneTimeCode: Schemas['OneTimeCode'];
   /** Called once a new code has replaced the previous one. */
-  onResent: () => void;
+  onResent: (newCode: Schemas['OneTimeCode']) => void;
 }
 
 function computeResendTime({
@@ -25,7 +25,7 @@ function computeResendTime({
   return Date.now() + resendDelaySeconds * 1000;
 }
 
-/** Counts down the server's resend delay, then offers a new code. */
+/** Counts down the server's resend delay, then offers a new code. A fallback code cannot be resent. */
 export function ResendCodeButton({
   oneTimeCode,
   onResent,
@@ -42,9 +42,12 @@ export function ResendCodeButton({
   function handleResent(newCode: Schemas['OneTimeCode']): void {
     setResendTimeMs(computeResendTime(newCode));
     showToast(t('resent'));
-    onResent();
+    onResent(newCode);
   }
 
+  if (oneTimeCode.isFallback) {
+    return null;
+  }
   return (
     <View>
       <View style={tw`min-h-11 items-start justify-center`}>

@@ -1,6 +1,6 @@
 import { useAuthentication } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useServices } from '../../../services';
+import { logError, useServices } from '../../../services';
 import { useEnrolmentStore } from '../../device-auth';
 import { saveDeviceCredential } from '../deviceCredentials';
 
@@ -10,7 +10,7 @@ export function useCompleteSignIn(): (
 ) => Promise<void> {
   const services = useServices();
   const { startSession } = useAuthentication();
-  const { readEnrolment, deleteEnrolment } = useEnrolmentStore();
+  const { readEnrolment, deleteKey, deleteEnrolment } = useEnrolmentStore();
 
   return async ({ user, deviceSecret, ...tokens }) => {
     const isNewDevice = deviceSecret !== null;
@@ -21,9 +21,15 @@ export function useCompleteSignIn(): (
         deviceSecret,
       });
     }
-    // The server has no biometric key for a new device, and another account's must not be used.
-    if (isNewDevice || (await readEnrolment())?.userId !== user.id) {
+    // An unreadable enrolment is deleted, as another account's is.
+    const enrolment = await readEnrolment().catch((error) =>
+      logError(services.errorReporter, 'checkBiometricKey', error)
+    );
+    if (enrolment?.userId !== user.id) {
       await deleteEnrolment();
+    } else if (isNewDevice) {
+      // The server has no biometric key for a new device.
+      await deleteKey();
     }
     await startSession(tokens);
   };

@@ -5,7 +5,7 @@ import { useEnrolmentStore } from '../../device-auth';
 /** Returns a function that requests a challenge, and deletes the biometric key if it is revoked. */
 export function useSignInChallenge() {
   const api = useApi();
-  const { deleteEnrolment } = useEnrolmentStore();
+  const { deleteKey } = useEnrolmentStore();
 
   return async (body: Schemas['CreateSignInChallengeRequest']) => {
     try {
@@ -14,7 +14,7 @@ export function useSignInChallenge() {
       );
     } catch (error) {
       if (hasErrorCode(error, 'biometric_sign_in_unavailable')) {
-        await deleteEnrolment();
+        await deleteKey();
       }
       throw error;
     }

@@ -18,6 +18,7 @@ interface CodeEntryScreenProps extends PropsWithChildren {
   oneTimeCode: Schemas['OneTimeCode'];
   /** Sends the code to the server. The screen shows the error if it rejects. */
   onSubmit: (body: Schemas['SubmitCodeRequest']) => Promise<unknown>;
+  onResent?: (newCode: Schemas['OneTimeCode']) => void;
   /** Replaces the standard header. */
   header?: ReactNode;
 }
@@ -27,6 +28,7 @@ export function CodeEntryScreen({
   message,
   oneTimeCode,
   onSubmit,
+  onResent,
   header,
   children,
 }: CodeEntryScreenProps) {
@@ -34,6 +36,11 @@ export function CodeEntryScreen({
   const entry = useCodeEntry((code) =>
     onSubmit({ codeId: oneTimeCode.codeId, code })
   );
+
+  function handleResent(newCode: Schemas['OneTimeCode']): void {
+    entry.clearCode();
+    onResent?.(newCode);
+  }
 
   return (
     <Screen
@@ -58,7 +65,7 @@ export function CodeEntryScreen({
         error={entry.fieldError}
         onChangeText={entry.changeCode}
       />
-      <ResendCodeButton oneTimeCode={oneTimeCode} onResent={entry.clearCode} />
+      <ResendCodeButton oneTimeCode={oneTimeCode} onResent={handleResent} />
       {children}
     </Screen>
   );

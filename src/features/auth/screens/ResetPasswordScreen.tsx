@@ -6,6 +6,7 @@ import {
   CodeField,
   FormScreen,
   FormTextField,
+  Notice,
   ONE_TIME_CODE_LENGTH,
   ScreenIntro,
   inputPresets,
@@ -59,7 +60,10 @@ export function ResetPasswordScreen({
     <FormScreen schemaForm={schemaForm} submitLabel={t('reset.submit')}>
       <ScreenIntro
         title={t('reset.title')}
-        message={t('reset.message', { email })}
+        message={t(
+          oneTimeCode.isFallback ? 'reset.fallbackMessage' : 'reset.message',
+          { email }
+        )}
       />
       <View>
         <CodeField
@@ -73,6 +77,7 @@ export function ResetPasswordScreen({
           onResent={() => schemaForm.form.resetField('code')}
         />
       </View>
+      {oneTimeCode.isFallback && <Notice message={t('reset.fallbackHelp')} />}
       <FormTextField
         {...inputPresets.newPassword}
         name="newPassword"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen, ScreenIntro, useToast } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { ResetRestrictionNotice } from '../../account';
 import { CardRow } from '../components/CardRow';
 import { PinFields } from '../components/PinFields';
 import { useCard } from '../hooks/useCards';
@@ -31,6 +32,7 @@ export function ChangePinScreen({
   return (
     <FormScreen schemaForm={schemaForm} submitLabel={t('submit')}>
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
+      <ResetRestrictionNotice restrictedAction="pinChange" />
       {card && <CardRow card={card} />}
       <PinFields onSubmit={schemaForm.submit} />
     </FormScreen>

@@ -4,8 +4,11 @@ import { LockOverlayHost } from '../../../components';
 import { LockOverlayContext, useAppState } from '../../../hooks';
 import { ServicesContext, useServices } from '../../../services';
 import { useAppLock } from '../hooks/useAppLock';
+import { useEnrolment } from '../hooks/useEnrolment';
+import { useLockedInput } from '../hooks/useLockedInput';
 import { useUnlockPrompt } from '../hooks/useUnlockPrompt';
 import { LockScreen } from '../screens/LockScreen';
+import { PasswordLockScreen } from '../screens/PasswordLockScreen';
 import { trackSystemDialogs } from '../trackSystemDialogs';
 import { PrivacyOverlay } from './PrivacyOverlay';
 
@@ -18,11 +21,18 @@ export function AppLockProvider({ children }: PropsWithChildren) {
   );
   const appState = useAppState();
   const { status, unlock } = useAppLock(isSystemDialogOpen);
-  const showUnlockPrompt = useUnlockPrompt(status === 'locked', unlock);
+  const isLocked = status === 'locked';
+  const needsPassword = useEnrolment().data?.isKeyDeleted ?? false;
+  const showUnlockPrompt = useUnlockPrompt(isLocked && !needsPassword, unlock);
+  useLockedInput(isLocked);
 
   function renderOverlay(): ReactElement | null {
-    if (status === 'locked') {
-      return <LockScreen onUnlock={showUnlockPrompt} />;
+    if (isLocked) {
+      return needsPassword ? (
+        <PasswordLockScreen onVerified={unlock} />
+      ) : (
+        <LockScreen onUnlock={showUnlockPrompt} />
+      );
     }
     const isOutOfForeground =
       appState === 'inactive' || appState === 'background';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import { IconBadge, ListRow, SwitchRow, useToast } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { useCurrentUser } from '../../account';
 import { useBiometry } from '../hooks/useBiometry';
 import {
   useDisableBiometrics,
@@ -17,14 +16,17 @@ export function BiometricSettingsRows() {
   const { t } = useTranslation('biometrics');
   const { showErrorToast } = useToast();
   const isOffline = useIsOffline();
-  const { id: userId } = useCurrentUser();
   const { isUnavailable, name, icon } = useBiometry();
   const { data: enrolment } = useEnrolment();
   const { saveEnrolment } = useEnrolmentStore();
   const enableBiometrics = useEnableBiometrics();
   const disableBiometrics = useDisableBiometrics();
   const passwordSheet = useDisclosure();
-  const isEnrolled = enrolment?.userId === userId;
+  const isEnrolled = Boolean(enrolment && !enrolment.isKeyDeleted);
+  const isAppLockOn = enrolment?.isAppLockOn ?? false;
+  const subtitleWithoutKey = isAppLockOn
+    ? 'appLock.usesPassword'
+    : 'appLock.needsEnrolment';
 
   function handleBiometricsChange(isOn: boolean): void {
     if (isOn) {
@@ -34,13 +36,19 @@ export function BiometricSettingsRows() {
     }
   }
 
+  function handleAppLockChange(isOn: boolean): void {
+    if (enrolment) {
+      saveEnrolment({ ...enrolment, isAppLockOn: isOn }).catch(showErrorToast);
+    }
+  }
+
   function handlePasswordFinish(outcome: Promise<unknown>): void {
     passwordSheet.close();
     outcome.catch(showErrorToast);
   }
 
-  // While `isEnrolled`, the switches stay visible, so the app lock can still be turned off.
-  if (isUnavailable && !isEnrolled) {
+  // A switch that is on stays visible, so that it can be turned off.
+  if (isUnavailable && !isEnrolled && !isAppLockOn) {
     return (
       <ListRow
         title={t('unavailable.title')}
@@ -61,16 +69,13 @@ export function BiometricSettingsRows() {
       />
       <SwitchRow
         title={t('appLock.title')}
-        subtitle={t(
-          isEnrolled ? 'appLock.subtitle' : 'appLock.needsEnrolment',
-          { name }
-        )}
+        subtitle={t(isEnrolled ? 'appLock.subtitle' : subtitleWithoutKey, {
+          name,
+        })}
         leading={<IconBadge icon={LockKeyhole} />}
-        isOn={isEnrolled && enrolment.isAppLockOn}
-        isDisabled={!isEnrolled}
-        onChange={(isAppLockOn) =>
-          saveEnrolment({ userId, isAppLockOn }).catch(showErrorToast)
-        }
+        isOn={isAppLockOn}
+        isDisabled={!isEnrolled && !isAppLockOn}
+        onChange={handleAppLockChange}
       />
       {passwordSheet.isOpen && (
         <PasswordSheet

@@ -8,25 +8,26 @@ export function useEnableBiometrics() {
   const api = useApi();
   const { biometricSigner } = useServices();
   const { id: userId } = useCurrentUser();
-  const { saveEnrolment, deleteEnrolment } = useEnrolmentStore();
+  const { readEnrolment, saveEnrolment, deleteKey } = useEnrolmentStore();
   return useMutation({
     async mutationFn(password: string) {
       const publicKey = await biometricSigner.createKey();
       await unwrapResponse(
         api.PUT('/me/biometric-key', { body: { publicKey, password } })
       );
-      await saveEnrolment({ userId, isAppLockOn: false });
+      const isAppLockOn = (await readEnrolment())?.isAppLockOn ?? false;
+      await saveEnrolment({ userId, isAppLockOn });
     },
     // Step-up would otherwise prompt for a key that the server never accepted.
-    onError: deleteEnrolment,
+    onError: deleteKey,
   });
 }
 
 export function useDisableBiometrics() {
   const api = useApi();
-  const { deleteEnrolment } = useEnrolmentStore();
+  const { deleteKey } = useEnrolmentStore();
   return useMutation({
     mutationFn: () => unwrapResponse(api.DELETE('/me/biometric-key')),
-    onSuccess: deleteEnrolment,
+    onSuccess: deleteKey,
   });
 }

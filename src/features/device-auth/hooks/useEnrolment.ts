@@ -11,6 +11,8 @@ const STORAGE_KEY = 'biometricEnrolment';
 interface Enrolment {
   userId: string;
   isAppLockOn: boolean;
+  /** The app lock outlives the key, and then takes the password. */
+  isKeyDeleted?: boolean;
 }
 
 export function useEnrolmentStore() {
@@ -26,6 +28,15 @@ export function useEnrolmentStore() {
     queryClient.setQueryData(queryKeys.biometricEnrolment, enrolment);
   }
 
+  /** Deletes the key, and keeps the app lock setting. */
+  async function deleteKey(): Promise<void> {
+    await biometricSigner.deleteKey();
+    const enrolment = await readEnrolment();
+    if (enrolment !== null) {
+      await saveEnrolment({ ...enrolment, isKeyDeleted: true });
+    }
+  }
+
   /** Deletes the key too. */
   async function deleteEnrolment(): Promise<void> {
     await biometricSigner.deleteKey();
@@ -33,7 +44,7 @@ export function useEnrolmentStore() {
     queryClient.setQueryData(queryKeys.biometricEnrolment, null);
   }
 
-  return { readEnrolment, saveEnrolment, deleteEnrolment };
+  return { readEnrolment, saveEnrolment, deleteKey, deleteEnrolment };
 }
 
 export function useEnrolment() {

@@ -1,7 +1,5 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard } from 'react-native';
 import {
   BrandHeader,
   Button,
@@ -15,25 +13,10 @@ interface LockScreenProps {
   onUnlock: () => void;
 }
 
-/** Android's Back would otherwise navigate behind the lock. */
-function handleBackPress(): boolean {
-  BackHandler.exitApp();
-  return true;
-}
-
 export function LockScreen({ onUnlock }: LockScreenProps) {
   const { t } = useTranslation('appLock');
   const { isUnavailable, name, icon } = useBiometry();
   const signOut = useSignOut();
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      handleBackPress
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <Screen

@@ -1,9 +1,11 @@
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { ResetRestrictionNotice } from '../../account';
 import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
 import { CurrentTripPanel, useCurrentTrip } from '../../trips';
 import { NegativeBalanceNotice, findWallet, hasMoney } from '../../wallets';
 import type { Wallet } from '../../wallets';
+import { FrozenCardNotice } from './FrozenCardNotice';
 import { GetStarted } from './GetStarted';
 import { TopWallets } from './TopWallets';
 
@@ -19,6 +21,8 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
 
   return (
     <>
+      <FrozenCardNotice />
+      <ResetRestrictionNotice restrictedAction="spending" />
       <NegativeBalanceNotice wallet={findWallet(wallets, HOME_CURRENCY)} />
       <OpenShareRequests />
       {isFunded ? (

@@ -7,6 +7,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
+import { ResetRestrictionNotice } from '../../account';
 import { MoneyActionButton } from '../../money-actions';
 import { AmountChips } from '../components/AmountChips';
 import { FundingCardPicker } from '../components/FundingCardPicker';
@@ -78,6 +79,7 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
         />
       }
     >
+      <ResetRestrictionNotice restrictedAction="load" />
       {hasPendingLoads && !loadAction.isLocked && (
         <PendingLoadNotice limits={limits} />
       )}

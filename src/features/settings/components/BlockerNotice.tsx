@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { Notice } from '../../../components';
-import { SuspensionNotice } from '../../account';
-import { ResetRestrictionNotice } from './ResetRestrictionNotice';
+import { ResetRestrictionNotice, SuspensionNotice } from '../../account';
 
 interface BlockerNoticeProps {
   blocker: Schemas['ClosureBlocker'];

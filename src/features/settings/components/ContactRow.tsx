@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { IconBadge, ListRow } from '../../../components';
-import { useCurrentUser } from '../../account';
+import { useRestrictionEnd } from '../../account';
 
 interface ContactRowProps {
   icon: LucideIcon;
@@ -16,7 +16,7 @@ export function ContactRow({
   value,
   onChangePress,
 }: ContactRowProps) {
-  const canChange = useCurrentUser().restrictedUntil === null;
+  const canChange = useRestrictionEnd() === null;
   return (
     <ListRow
       title={value}

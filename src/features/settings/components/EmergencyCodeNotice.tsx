@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { Notice } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
-import { ResetRestrictionNotice } from './ResetRestrictionNotice';
+import { ResetRestrictionNotice } from '../../account';
 
 interface EmergencyCodeNoticeProps {
   status: Schemas['EmergencyCodeStatus'];

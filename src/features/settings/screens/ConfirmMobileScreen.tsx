@@ -14,14 +14,15 @@ import {
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { formatMobile } from '../../../utils/mobileNumbers';
-import { useCurrentUser } from '../../account';
+import { useCurrentUser, useRestrictionEnd } from '../../account';
 import { useRequestMobileCode } from '../hooks/useContactDetails';
 
 export function ConfirmMobileScreen({
   navigation,
 }: StackScreenProps<'ConfirmMobile'>) {
   const { t } = useTranslation(['personalDetails', 'common']);
-  const { mobile, restrictedUntil } = useCurrentUser();
+  const { mobile } = useCurrentUser();
+  const restrictionEnd = useRestrictionEnd();
   const requestCode = useRequestMobileCode();
   const recipient = formatMobile(mobile);
 
@@ -60,7 +61,7 @@ export function ConfirmMobileScreen({
           title={recipient}
           leading={<IconBadge icon={Smartphone} />}
           trailing={
-            restrictedUntil === null && (
+            restrictionEnd === null && (
               <TextButton
                 label={t('common:actions.change')}
                 spokenLabel={t('mobile.changeTitle')}

@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { useCurrentUser } from '../../account';
+import { useRestrictionEnd } from '../../account';
 import { EmergencyCodeNotice } from '../components/EmergencyCodeNotice';
 import { EmergencyCodeSteps } from '../components/EmergencyCodeSteps';
 import { IssuedEmergencyCode } from '../components/IssuedEmergencyCode';
@@ -24,7 +24,7 @@ export function EmergencyCodeScreen({
   navigation,
 }: StackScreenProps<'EmergencyCode'>) {
   const { t } = useTranslation('security');
-  const { restrictedUntil } = useCurrentUser();
+  const restrictionEnd = useRestrictionEnd();
   const statusQuery = useEmergencyCodeStatus();
   const issueCode = useIssueEmergencyCode();
   const confirmation = useDisclosure();
@@ -39,7 +39,7 @@ export function EmergencyCodeScreen({
   }
 
   const hasActiveCode = statusQuery.data?.state === 'active';
-  const isRestricted = hasActiveCode && restrictedUntil !== null;
+  const isRestricted = hasActiveCode && restrictionEnd !== null;
   return (
     <Screen
       title={t('emergencyCode.title')}

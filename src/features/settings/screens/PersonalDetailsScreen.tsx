@@ -15,10 +15,13 @@ import {
 import type { StackScreenProps } from '../../../navigation/routes';
 import { formatLongDate } from '../../../utils/dates';
 import { formatMobile } from '../../../utils/mobileNumbers';
-import { useCurrentUser, useCurrentUserQuery } from '../../account';
+import {
+  ResetRestrictionNotice,
+  useCurrentUser,
+  useCurrentUserQuery,
+} from '../../account';
 import { ConfirmMobilePrompt } from '../components/ConfirmMobilePrompt';
 import { ContactRow } from '../components/ContactRow';
-import { ResetRestrictionNotice } from '../components/ResetRestrictionNotice';
 
 export function PersonalDetailsScreen({
   navigation,

@@ -1,0 +1,77 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import {
+  BrandHeader,
+  Button,
+  ErrorNotice,
+  FormTextField,
+  Screen,
+  StatusMessage,
+  currentPasswordSchema,
+  inputPresets,
+} from '../../../components';
+import { useSchemaForm } from '../../../hooks';
+import { useSignOut } from '../../account';
+import { useBiometry } from '../hooks/useBiometry';
+import { useVerifyPassword } from '../hooks/useVerifyPassword';
+
+const unlockSchema = z.object({ password: currentPasswordSchema });
+
+interface PasswordLockScreenProps {
+  onVerified: () => void;
+}
+
+/** The app lock on a phone whose biometric key has been deleted. */
+export function PasswordLockScreen({ onVerified }: PasswordLockScreenProps) {
+  const { t } = useTranslation('appLock');
+  const { name } = useBiometry();
+  const signOut = useSignOut();
+  const verifyPassword = useVerifyPassword();
+  const { form, submit, isSubmitting, submitError } = useSchemaForm({
+    schema: unlockSchema,
+    defaultValues: { password: '' },
+    async onSubmit({ password }) {
+      await verifyPassword.mutateAsync(password);
+      onVerified();
+    },
+  });
+
+  return (
+    <Screen
+      header={<BrandHeader />}
+      footer={
+        <FormProvider {...form}>
+          <FormTextField
+            {...inputPresets.currentPassword}
+            name="password"
+            label={t('password.label')}
+            onSubmitEditing={submit}
+          />
+          <ErrorNotice error={submitError} />
+          <Button
+            label={t('password.submit')}
+            isLoading={isSubmitting}
+            isDisabled={signOut.isPending}
+            requiresConnection
+            onPress={submit}
+          />
+          <Button
+            label={t('password.signOut')}
+            variant="secondary"
+            isLoading={signOut.isPending}
+            requiresConnection
+            onPress={signOut.mutate}
+          />
+        </FormProvider>
+      }
+    >
+      <StatusMessage
+        icon={LockKeyhole}
+        title={t('title')}
+        message={t('password.message', { name })}
+      />
+    </Screen>
+  );
+}
