@@ -4,14 +4,13 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db import connection
 from django.db.models import Case, F, OuterRef, QuerySet, Subquery, Sum, Value, When
 from django.db.models.functions import Coalesce
 from django.db.models.lookups import Exact
-from django.db.transaction import atomic
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO
+from curlew.core.snapshots import read_one_snapshot
 from curlew.ledger.models import Account, Posting, Wallet
 from curlew.purchases.models import Purchase
 
@@ -76,11 +75,7 @@ def build_violation_queries() -> dict[str, QuerySet[Any, Any]]:
 
 def find_ledger_violations() -> list[LedgerViolation]:
     """Return every violation in one snapshot, or as the caller's open transaction sees them."""
-    is_own_transaction = not connection.in_atomic_block
-    with atomic():
-        if is_own_transaction:
-            with connection.cursor() as cursor:
-                cursor.execute("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")
+    with read_one_snapshot():
         return [
             LedgerViolation(invariant, str(subject), expected, actual)
             for invariant, rows in build_violation_queries().items()
