@@ -29,7 +29,7 @@ def has_wallet_precision(amount: Decimal, currency: str) -> bool:
     return currency in WALLET_DECIMAL_PLACES and amount == round_down(amount, currency)
 
 
-def _get_display_decimal_places(amount: Decimal, currency: str) -> int:
+def get_display_decimal_places(amount: Decimal, currency: str) -> int:
     if has_wallet_precision(amount, currency):
         return WALLET_DECIMAL_PLACES[currency]
     return ISO_DECIMAL_PLACES[currency]
@@ -37,9 +37,9 @@ def _get_display_decimal_places(amount: Decimal, currency: str) -> int:
 
 def serialize_amount(amount: Decimal, currency: str) -> str:
     """Return `amount` as the API sends it, such as "1250.00"."""
-    return f"{amount:z.{_get_display_decimal_places(amount, currency)}f}"
+    return f"{amount:z.{get_display_decimal_places(amount, currency)}f}"
 
 
 def format_money(amount: Decimal, currency: str) -> str:
     """Return `amount` as messages show it, such as "AUD 1,250.00"."""
-    return f"{currency} {amount:z,.{_get_display_decimal_places(amount, currency)}f}"
+    return f"{currency} {amount:z,.{get_display_decimal_places(amount, currency)}f}"

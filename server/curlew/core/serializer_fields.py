@@ -8,10 +8,15 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES, WALLET_DECIMAL_PLACES
+from curlew.core.currencies import (
+    HOME_CURRENCY,
+    ISO_DECIMAL_PLACES,
+    WALLET_CURRENCIES,
+    WALLET_DECIMAL_PLACES,
+)
 from curlew.core.errors import InvalidFieldError
 from curlew.core.mobile_numbers import normalize_mobile
-from curlew.core.money import has_wallet_precision, serialize_amount
+from curlew.core.money import serialize_amount
 from curlew.core.text import convert_to_single_line
 
 AMOUNT_PATTERN = r"^[0-9]{1,12}(\.[0-9]{1,6})?$"
@@ -58,13 +63,22 @@ class RateInputField(DecimalStringField):
     default_error_messages = {"invalid": "Enter a rate like 0.625."}
 
 
+def _validate_precision(
+    field_name: str, amount: Decimal, currency: str, decimal_places: int
+) -> None:
+    if amount != round(amount, decimal_places):
+        limit_text = f"at most {decimal_places}" if decimal_places else "no"
+        raise InvalidFieldError(field_name, f"{currency} amounts have {limit_text} decimal places.")
+
+
 def validate_wallet_precision(field_name: str, amount: Decimal, currency: str) -> None:
     """Reject an `amount` that has more decimals than a wallet in `currency`."""
-    if has_wallet_precision(amount, currency):
-        return
-    decimal_places = WALLET_DECIMAL_PLACES[currency]
-    limit_text = f"at most {decimal_places}" if decimal_places else "no"
-    raise InvalidFieldError(field_name, f"{currency} amounts have {limit_text} decimal places.")
+    _validate_precision(field_name, amount, currency, WALLET_DECIMAL_PLACES[currency])
+
+
+def validate_price_precision(field_name: str, amount: Decimal, currency: str) -> None:
+    """Reject an `amount` that has more decimals than a merchant's price in `currency`."""
+    _validate_precision(field_name, amount, currency, ISO_DECIMAL_PLACES[currency])
 
 
 @extend_schema_field(OpenApiTypes.STR)

@@ -1,10 +1,10 @@
 """A card purchase's price, for the apps that share it and sit below `purchases`."""
 
 from dataclasses import dataclass
-from decimal import Decimal
+from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
-from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES
+from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_CURRENCIES
 from curlew.core.money import ZERO, round_half_up
 from curlew.ledger.models import Transaction, TransactionState
 
@@ -14,10 +14,20 @@ class PurchasePrice:
     """What a purchase costs after refunds and dispute credits. Zero if reversed or declined."""
 
     transaction_id: UUID
-    # The merchant's currency if it has a wallet, else AUD.
-    currency: str
-    amount: Decimal
+    local_currency: str
+    local_amount: Decimal
     amount_aud: Decimal
+
+    @property
+    def currency(self) -> str:
+        """The merchant's currency if it has a wallet, else AUD."""
+        return self.local_currency if self.local_currency in WALLET_CURRENCIES else HOME_CURRENCY
+
+    @property
+    def amount(self) -> Decimal:
+        if self.currency != self.local_currency:
+            return self.amount_aud
+        return round_half_up(self.local_amount, self.currency)
 
     def find_amount(self, currency: str) -> Decimal | None:
         """Return the price in `currency`, or None if the purchase was not priced in it."""
@@ -27,10 +37,9 @@ class PurchasePrice:
 def get_purchase_price(transaction: Transaction) -> PurchasePrice:
     """Return the price of `transaction`, which must have a `purchase`."""
     purchase, currency = transaction.purchase, transaction.local_currency
-    amount_aud = purchase.net_spent_aud
-    if currency not in WALLET_CURRENCIES:
-        return PurchasePrice(transaction.id, HOME_CURRENCY, amount_aud, amount_aud)
     if transaction.state in (TransactionState.DECLINED, TransactionState.REVERSED):
         return PurchasePrice(transaction.id, currency, ZERO, ZERO)
     amount = (transaction.local_amount or ZERO) - purchase.credited_local_amount
-    return PurchasePrice(transaction.id, currency, round_half_up(amount, currency), amount_aud)
+    # A price can have more decimals than its currency, as fuel does.
+    amount = amount.quantize(Decimal(1).scaleb(-ISO_DECIMAL_PLACES[currency]), ROUND_HALF_UP)
+    return PurchasePrice(transaction.id, currency, amount, purchase.net_spent_aud)

@@ -1,11 +1,12 @@
-"""Turns a request's participants into one amount per mobile number."""
+"""Divides a total into shares, and a split's participants into one amount per mobile number."""
 
 from collections.abc import Sequence
 from decimal import Decimal
+from fractions import Fraction
 from typing import NotRequired, TypedDict
 
 from curlew.core.errors import InvalidFieldError
-from curlew.core.money import get_minor_unit
+from curlew.core.money import get_display_decimal_places
 from curlew.core.serializer_fields import validate_wallet_precision
 from curlew.splits.models import MAX_PARTICIPANT_COUNT, MIN_PARTICIPANT_COUNT
 
@@ -25,15 +26,27 @@ def _validate_participant_count(participant_count: int) -> None:
         raise InvalidFieldError("participants", PARTICIPANT_COUNT_MESSAGE)
 
 
+def divide_by_weights(
+    total: Decimal, currency: str, weights: Sequence[Decimal], first_index: int = 0
+) -> list[Decimal]:
+    """Return amounts in proportion to `weights` that sum to `total`.
+
+    The odd minor units go to the largest remainders, and between equal ones from `first_index` on.
+    """
+    minor_unit = Decimal(1).scaleb(-get_display_decimal_places(total, currency))
+    total_unit_count, share_count = int(total / minor_unit), len(weights)
+    quotas = [total_unit_count * Fraction(weight) / Fraction(sum(weights)) for weight in weights]
+    unit_counts = [int(quota) for quota in quotas]
+    indexes = [(first_index + offset) % share_count for offset in range(share_count)]
+    indexes.sort(key=lambda index: quotas[index] % 1, reverse=True)
+    for index in indexes[: total_unit_count - sum(unit_counts)]:
+        unit_counts[index] += 1
+    return [unit_count * minor_unit for unit_count in unit_counts]
+
+
 def divide_equally(total: Decimal, currency: str, share_count: int) -> list[Decimal]:
     """Return amounts that sum to `total` and differ by at most one minor unit, larger first."""
-    minor_unit = get_minor_unit(currency)
-    unit_count, larger_share_count = divmod(int(total / minor_unit), share_count)
-    amount = unit_count * minor_unit
-    return [
-        amount + minor_unit if index < larger_share_count else amount
-        for index in range(share_count)
-    ]
+    return divide_by_weights(total, currency, [Decimal(1)] * share_count)
 
 
 def allocate_equal_shares(

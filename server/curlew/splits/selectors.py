@@ -70,11 +70,15 @@ def list_share_requests(*, user: User, state: ShareState | None = None) -> Query
     return shares.filter(state=state) if state else shares
 
 
-def find_active_split_id(*, transaction_id: UUID) -> UUID | None:
-    """Return the split of a purchase in which another person has been asked to pay, or has paid."""
-    shares = SplitShare.objects.filter(
+def list_active_purchase_shares(*, transaction_id: UUID | OuterRef) -> QuerySet[SplitShare]:
+    """Return the shares of a purchase that other people have been asked to pay, or have paid."""
+    return SplitShare.objects.filter(
         ACTIVE_SHARE_FILTER, is_owner=False, split__source_transaction_id=transaction_id
     )
+
+
+def find_active_split_id(*, transaction_id: UUID) -> UUID | None:
+    shares = list_active_purchase_shares(transaction_id=transaction_id)
     return shares.order_by("-created_at").values_list("split_id", flat=True).first()
 
 
