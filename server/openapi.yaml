@@ -904,6 +904,154 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /expenses:
+    get:
+      operationId: listExpenses
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        description: Without it, the list is of the caller's personal expenses.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - expenses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpensePage'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createExpense
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateExpenseRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /expenses/{id}:
+    get:
+      operationId: getExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateExpenseRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Expense'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteExpense
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: version
+        schema:
+          type: integer
+      tags:
+      - expenses
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /funding-cards:
     get:
       operationId: listFundingCards
@@ -968,6 +1116,615 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /group-members/{id}:
+    patch:
+      operationId: updateGroupMember
+      description: Renames a guest or an invitee, or invites a number to take over
+        their history.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - group-members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateMemberRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeGroupMember
+      description: To leave a group, pass its `myMemberId`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - group-members
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /group-members/{id}/link:
+    post:
+      operationId: replaceGuestLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - group-members
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: revokeGuestLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - group-members
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /group-members/{id}/remind:
+    post:
+      operationId: remindGroupMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - group-members
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /group-payments/{id}/reject:
+    post:
+      operationId: rejectGroupPayment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - group-payments
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups:
+    get:
+      operationId: getGroupOverview
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupOverview'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createGroup
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateGroupRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}:
+    get:
+      operationId: getGroup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupDetail'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: renameGroup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RenameGroupRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}/accept:
+    post:
+      operationId: acceptGroupInvitation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}/changes:
+    get:
+      operationId: listGroupChanges
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: query
+        name: expenseId
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupChangePage'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}/decline:
+    post:
+      operationId: declineGroupInvitation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}/export:
+    get:
+      operationId: exportGroup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}/members:
+    post:
+      operationId: addGroupMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberInputRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}/payments:
+    get:
+      operationId: listGroupPayments
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupPaymentPage'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: recordGroupPayment
+      description: Records a payment that was made outside Curlew. No money moves.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordGroupPaymentRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupPayment'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}/sends:
+    post:
+      operationId: sendGroupPayment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendGroupPaymentRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{id}/trip:
+    get:
+      operationId: getGroupTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupTrip'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: assignGroupTrip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignTripRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupTrip'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/limits:
+    get:
+      operationId: getGroupLimits
+      tags:
+      - groups
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupLimits'
+          description: ''
         default:
           description: The request was rejected.
           content:
@@ -4460,10 +5217,15 @@ components:
         pendingCashbackAUD:
           type: string
           readOnly: true
+        groupBalances:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupBalance'
         outcomeToken:
           type: string
       required:
       - blockers
+      - groupBalances
       - outcomeToken
       - payoutAUD
       - pendingCashbackAUD
@@ -4504,6 +5266,94 @@ components:
           maxItems: 5
       required:
       - reason
+    CreateExpenseRequest:
+      type: object
+      description: |-
+        By default the caller paid in cash, and every current member has an equal share.
+
+        `mode` defaults to `amounts` or `weights` if a share has that field.
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        currency:
+          type: string
+          minLength: 1
+          description: AUD, or any currency of `listRates`.
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+        date:
+          type: string
+          format: date
+        paymentMethod:
+          enum:
+          - card
+          - cash
+          type: string
+        unitsPerAUD:
+          type: string
+          pattern: ^[0-9]{1,8}(\.[0-9]{1,20})?$
+          description: Overrides the rate of `date`.
+        payerMemberId:
+          type: string
+          format: uuid
+        mode:
+          enum:
+          - equal
+          - weights
+          - amounts
+          type: string
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. A repeat creates nothing and returns
+            the current expense.
+        groupId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Without it, the expense is personal.
+        sourceTransactionId:
+          type: string
+          format: uuid
+          description: The caller's card purchase. `amount` and `currency` must be
+            its whole price.
+      required:
+      - amount
+      - category
+      - currency
+      - date
+      - id
+      - title
+    CreateGroupRequest:
+      type: object
+      description: The caller is added as the first member. Repeated numbers are merged.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberInputRequest'
+      required:
+      - members
+      - name
     CreateLoadRequest:
       type: object
       properties:
@@ -4924,6 +5774,18 @@ components:
       required:
       - date
       - spentAUD
+    DayTotal:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        totalAUD:
+          type: string
+          readOnly: true
+      required:
+      - date
+      - totalAUD
     DeliveryAddress:
       type: object
       description: With no `country` it is in Australia, where `state` and `postcode`
@@ -5358,6 +6220,143 @@ components:
       - operation
       - platform
       - stack
+    Expense:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        groupId:
+          type: string
+          format: uuid
+          nullable: true
+        version:
+          type: integer
+        title:
+          type: string
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+        date:
+          type: string
+          format: date
+        paymentMethod:
+          enum:
+          - card
+          - cash
+          type: string
+        amount:
+          type: string
+          readOnly: true
+          description: Zero after a purchase's whole refund or reversal.
+        currency:
+          type: string
+        amountAUD:
+          type: string
+          readOnly: true
+        unitsPerAUD:
+          type: string
+          readOnly: true
+        rateSource:
+          enum:
+          - purchase
+          - daily
+          - custom
+          type: string
+        payerMemberId:
+          type: string
+          format: uuid
+          nullable: true
+        mode:
+          enum:
+          - equal
+          - weights
+          - amounts
+          type: string
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExpenseShare'
+        isAuthor:
+          type: boolean
+          readOnly: true
+        sourceTransactionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null unless the reader made the purchase.
+          readOnly: true
+        isDeleted:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - amountAUD
+      - category
+      - createdAt
+      - currency
+      - date
+      - groupId
+      - id
+      - isAuthor
+      - isDeleted
+      - mode
+      - payerMemberId
+      - paymentMethod
+      - rateSource
+      - shares
+      - sourceTransactionId
+      - title
+      - unitsPerAUD
+      - version
+    ExpensePage:
+      type: object
+      description: One page of a paginated list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayTotal'
+          description: The whole total of each date in `results`.
+      required:
+      - days
+      - nextCursor
+      - results
+    ExpenseShare:
+      type: object
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        weight:
+          type: string
+          readOnly: true
+          description: As entered, if the expense's mode is `weights`.
+        amount:
+          type: string
+          readOnly: true
+        amountAUD:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - amountAUD
+      - memberId
+      - weight
     Fees:
       type: object
       description: Curlew's own fees. An ATM's operator can add theirs.
@@ -5395,6 +6394,33 @@ components:
       - physicalCardAUD
       - sendAUD
       - swapAUD
+    FieldChange:
+      type: object
+      description: '`before` and `after` are display texts. A mobile number is its
+        last digits, or blank.'
+      properties:
+        field:
+          enum:
+          - name
+          - mobile
+          - title
+          - amount
+          - rate
+          - category
+          - date
+          - payer
+          - payment_method
+          - mode
+          - shares
+          type: string
+        before:
+          type: string
+        after:
+          type: string
+      required:
+      - after
+      - before
+      - field
     FlightBanner:
       type: object
       properties:
@@ -5508,6 +6534,386 @@ components:
           pattern: ^[A-Za-z0-9_.:-]{1,255}$
       required:
       - outcomeToken
+    Group:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        myMemberId:
+          type: string
+          format: uuid
+        myBalanceAUD:
+          type: string
+          readOnly: true
+        expenseCount:
+          type: integer
+        totalAUD:
+          type: string
+          readOnly: true
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupMember'
+        suggestedPayments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedPayment'
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - expenseCount
+      - id
+      - members
+      - myBalanceAUD
+      - myMemberId
+      - name
+      - suggestedPayments
+      - totalAUD
+      - updatedAt
+    GroupBalance:
+      type: object
+      description: 'The reader''s balance in a group: positive if they are owed money.'
+      properties:
+        groupId:
+          type: string
+          format: uuid
+        groupName:
+          type: string
+        balanceAUD:
+          type: string
+          readOnly: true
+      required:
+      - balanceAUD
+      - groupId
+      - groupName
+    GroupChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - group_renamed
+          - member_added
+          - member_edited
+          - member_joined
+          - member_declined
+          - member_left
+          - member_removed
+          - member_restored
+          - expense_added
+          - expense_edited
+          - expense_repriced
+          - expense_deleted
+          - payment_added
+          - payment_rejected
+          type: string
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/MemberReference'
+          nullable: true
+          description: Null for `expense_repriced` and `member_restored`.
+        subjectName:
+          type: string
+          description: The name of the group, the member or a payment's sender, or
+            an expense's title.
+        amountAUD:
+          type: string
+          readOnly: true
+          nullable: true
+        expenseId:
+          type: string
+          format: uuid
+          nullable: true
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/GroupPayment'
+          nullable: true
+        fieldChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldChange'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actor
+      - amountAUD
+      - createdAt
+      - expenseId
+      - fieldChanges
+      - id
+      - kind
+      - payment
+      - subjectName
+    GroupChangePage:
+      type: object
+      description: One page of a paginated list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupChange'
+      required:
+      - nextCursor
+      - results
+    GroupDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        myMemberId:
+          type: string
+          format: uuid
+        myBalanceAUD:
+          type: string
+          readOnly: true
+        expenseCount:
+          type: integer
+        totalAUD:
+          type: string
+          readOnly: true
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupMember'
+        suggestedPayments:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuggestedPayment'
+        updatedAt:
+          type: string
+          format: date-time
+        removedMembers:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberReference'
+        expenses:
+          allOf:
+          - $ref: '#/components/schemas/ExpensePage'
+          description: The first page of `listExpenses`.
+        shareablePurchases:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareablePurchase'
+          description: The reader's recent card purchases that are in no group or
+            split.
+        exportFileName:
+          type: string
+          readOnly: true
+      required:
+      - expenseCount
+      - expenses
+      - exportFileName
+      - id
+      - members
+      - myBalanceAUD
+      - myMemberId
+      - name
+      - removedMembers
+      - shareablePurchases
+      - suggestedPayments
+      - totalAUD
+      - updatedAt
+    GroupInvitation:
+      type: object
+      description: '`inviterName` is null if the reader had left, and their balance
+        has changed since.'
+      properties:
+        groupId:
+          type: string
+          format: uuid
+        groupName:
+          type: string
+        balanceAUD:
+          type: string
+          readOnly: true
+        inviterName:
+          type: string
+          nullable: true
+        memberCount:
+          type: integer
+          readOnly: true
+      required:
+      - balanceAUD
+      - groupId
+      - groupName
+      - inviterName
+      - memberCount
+    GroupLimits:
+      type: object
+      properties:
+        minMemberCount:
+          type: integer
+        maxMemberCount:
+          type: integer
+        maxExpenseCount:
+          type: integer
+        maxExpenseAUD:
+          type: string
+          readOnly: true
+        maxNameLength:
+          type: integer
+        maxTitleLength:
+          type: integer
+        maxWeight:
+          type: integer
+      required:
+      - maxExpenseAUD
+      - maxExpenseCount
+      - maxMemberCount
+      - maxNameLength
+      - maxTitleLength
+      - maxWeight
+      - minMemberCount
+    GroupMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        state:
+          enum:
+          - guest
+          - invited
+          - active
+          - removed
+          type: string
+        balanceAUD:
+          type: string
+          readOnly: true
+          description: Positive if the member is owed money.
+        invitedAccountName:
+          type: string
+          nullable: true
+          description: Whom the invitation reached, which reveals a mistyped number.
+          readOnly: true
+        mobileLastDigits:
+          type: string
+          nullable: true
+        linkUrl:
+          type: string
+          nullable: true
+        nextReminderAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - balanceAUD
+      - id
+      - invitedAccountName
+      - linkUrl
+      - mobileLastDigits
+      - name
+      - nextReminderAt
+      - state
+    GroupOverview:
+      type: object
+      description: The AUD totals cover joined groups, and open one-off splits at
+        the latest rates.
+      properties:
+        netAUD:
+          type: string
+          readOnly: true
+          description: Positive if the reader is owed more than they owe.
+        owedToMeAUD:
+          type: string
+          readOnly: true
+        owedByMeAUD:
+          type: string
+          readOnly: true
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/Group'
+          description: Most recently changed first.
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupInvitation'
+      required:
+      - groups
+      - invitations
+      - netAUD
+      - owedByMeAUD
+      - owedToMeAUD
+    GroupPayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromMember:
+          $ref: '#/components/schemas/MemberReference'
+        toMember:
+          $ref: '#/components/schemas/MemberReference'
+        amountAUD:
+          type: string
+          readOnly: true
+        isFromWallet:
+          type: boolean
+        transactionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null unless the reader sent the payment from a wallet.
+          readOnly: true
+        canReject:
+          type: boolean
+          readOnly: true
+        rejectedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amountAUD
+      - canReject
+      - createdAt
+      - fromMember
+      - id
+      - isFromWallet
+      - rejectedAt
+      - toMember
+      - transactionId
+    GroupPaymentPage:
+      type: object
+      description: One page of a paginated list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupPayment'
+      required:
+      - nextCursor
+      - results
+    GroupTrip:
+      type: object
+      properties:
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/TripReference'
+          nullable: true
+      required:
+      - trip
     Hold:
       type: object
       description: What a purchase holds in one wallet. An increment can add a hold
@@ -5668,6 +7074,31 @@ components:
           minLength: 1
       required:
       - mobile
+    MemberInputRequest:
+      type: object
+      description: The account that owns `mobile` is invited. Anyone else is a guest.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        mobile:
+          type: string
+          nullable: true
+          minLength: 1
+      required:
+      - name
+    MemberReference:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     MessageLimits:
       type: object
       properties:
@@ -6103,6 +7534,70 @@ components:
           type: boolean
         usesOtherWallets:
           type: boolean
+    PatchedUpdateExpenseRequest:
+      type: object
+      description: '`version` is required. Any other field that is omitted keeps its
+        value.'
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        currency:
+          type: string
+          minLength: 1
+          description: AUD, or any currency of `listRates`.
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+        date:
+          type: string
+          format: date
+        paymentMethod:
+          enum:
+          - card
+          - cash
+          type: string
+        unitsPerAUD:
+          type: string
+          pattern: ^[0-9]{1,8}(\.[0-9]{1,20})?$
+          description: Overrides the rate of `date`.
+        payerMemberId:
+          type: string
+          format: uuid
+        mode:
+          enum:
+          - equal
+          - weights
+          - amounts
+          type: string
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareInputRequest'
+        version:
+          type: integer
+          description: That of the copy which the user edited.
+    PatchedUpdateMemberRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        mobile:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Null ends the invitation.
     PayShareRequest:
       type: object
       properties:
@@ -6735,6 +8230,24 @@ components:
       required:
       - mobile
       - name
+    RecordGroupPaymentRequest:
+      type: object
+      description: '`amountAUD` is at most what the sender owes, and at most what
+        the recipient is owed.'
+      properties:
+        toMemberId:
+          type: string
+          format: uuid
+        amountAUD:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        fromMemberId:
+          type: string
+          format: uuid
+      required:
+      - amountAUD
+      - fromMemberId
+      - toMemberId
     RefreshTokensRequest:
       type: object
       properties:
@@ -6774,6 +8287,15 @@ components:
       required:
       - remindedShareIds
       - split
+    RenameGroupRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - name
     ReportCardRequest:
       type: object
       properties:
@@ -6985,6 +8507,27 @@ components:
       - countries
       - endDate
       - startDate
+    SendGroupPaymentRequest:
+      type: object
+      description: '`amountAUD` is at most that of the suggested payment from the
+        caller to `toMemberId`.'
+      properties:
+        toMemberId:
+          type: string
+          format: uuid
+        amountAUD:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        quoteId:
+          type: string
+          format: uuid
+          description: 'To pay from another wallet: a quote whose `buyAmount` is what
+            the wallet in the payment''s currency lacks, or the whole payment.'
+      required:
+      - amountAUD
+      - toMemberId
     SendLimits:
       type: object
       properties:
@@ -7026,6 +8569,23 @@ components:
       - reviewReason
       - reviewThresholdAUD
       - shortfallAUD
+    ShareInputRequest:
+      type: object
+      description: A member whose `weight` or `amount` is zero has no share.
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        weight:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,2})?$
+          description: Defaults to 1. A JSON number is accepted too.
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+      required:
+      - memberId
     SharePayment:
       type: object
       properties:
@@ -7115,6 +8675,41 @@ components:
       required:
       - nextCursor
       - results
+    ShareablePurchase:
+      type: object
+      properties:
+        transactionId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+        amount:
+          type: string
+          readOnly: true
+        currency:
+          type: string
+        amountAUD:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - amountAUD
+      - category
+      - createdAt
+      - currency
+      - title
+      - transactionId
     SignInRequest:
       type: object
       description: '`deviceSecret` is the one that this account''s last code on this
@@ -7660,6 +9255,22 @@ components:
       - institution
       - photo
       - validUntil
+    SuggestedPayment:
+      type: object
+      properties:
+        fromMemberId:
+          type: string
+          format: uuid
+        toMemberId:
+          type: string
+          format: uuid
+        amountAUD:
+          type: string
+          readOnly: true
+      required:
+      - amountAUD
+      - fromMemberId
+      - toMemberId
     SupportCase:
       type: object
       properties:
@@ -8322,6 +9933,12 @@ components:
           description: The split of this share payment, or the one that was created
             from this purchase.
           readOnly: true
+        expenseId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The group expense that shares this purchase.
+          readOnly: true
         bankDetails:
           allOf:
           - $ref: '#/components/schemas/BankDetails'
@@ -8347,6 +9964,7 @@ components:
       - currency
       - declineReason
       - disputeState
+      - expenseId
       - id
       - isCash
       - isChargeReversed
@@ -8608,6 +10226,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/UnsettledSplit'
+        groupBalances:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupBalance'
         leftoverWallets:
           type: array
           items:
@@ -8616,6 +10238,7 @@ components:
           type: string
           readOnly: true
       required:
+      - groupBalances
       - leftoverAUD
       - leftoverWallets
       - openHolds

@@ -3,6 +3,7 @@ from django.urls import URLPattern, URLResolver, include, path, re_path
 
 from curlew.account_closure.bank_details_page import serve_bank_details_page
 from curlew.account_security.views.freeze_page import serve_freeze_page
+from curlew.groups.views.guest_page import serve_guest_page
 from curlew.splits.invite_page import serve_invite_page
 
 API_APPS = [
@@ -14,6 +15,7 @@ API_APPS = [
     "cashback",
     "core",
     "disputes",
+    "groups",
     "idempotency",
     "ledger",
     "loads",
@@ -41,6 +43,7 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("bank-details/<str:token>", serve_bank_details_page, name="closure_bank_details"),
     # Users type this URL, so it also accepts a trailing slash.
     re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),
+    path("guest/<slug:token>", serve_guest_page, name="guest_page"),
     path("invites/<slug:token>", serve_invite_page, name="share_invite"),
 ]
 

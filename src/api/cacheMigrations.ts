@@ -42,6 +42,7 @@ function migrateTransactionDetail(
     bankDetails: null,
     creditKind: null,
     payoutReviewReason: null,
+    expenseId: null,
     isChargeReversed: false,
     purchase: purchase && {
       ...purchase,
@@ -119,6 +120,8 @@ function migrateData(
       return migrateSplit(data as Schemas['Split']);
     case 'ownedSplits':
       return migrateSplitPages(data as SplitPages);
+    case 'tripWrapUp':
+      return { ...(data as Schemas['TripWrapUp']), groupBalances: [] };
     case 'rates':
       return (data as StoredRate[]).map((rate) =>
         migrateRate(rate, receivedAtMs)

@@ -71,6 +71,7 @@ export function buildTransactionDetail(
     purchaseTransactionId: null,
     creditKind: null,
     splitId: null,
+    expenseId: null,
     bankDetails: null,
     payoutReturnReason: null,
     payoutReviewReason: null,

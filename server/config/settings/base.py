@@ -21,6 +21,7 @@ INSTALLED_APPS = [
     "curlew.cashback",
     "curlew.core",
     "curlew.disputes",
+    "curlew.groups",
     "curlew.idempotency",
     "curlew.ledger",
     "curlew.loads",

@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from curlew.cards.tests.helpers import order_card
+from curlew.groups.tests.helpers import post_expense, post_group
 from curlew.loads.tests.helpers import post_funding_card
 from curlew.rate_targets.tests.helpers import create_target
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, look_up_recipient
@@ -17,6 +18,8 @@ YOUTH_DOB = "2005-01-01"
 REQUESTS_BY_OPERATION_ID = {
     "addFundingCard": post_funding_card,
     "chooseYouthCard": lambda api: api.post("/api/v1/card-program/youth"),
+    "createExpense": post_expense,
+    "createGroup": lambda api: post_group(api, [{"name": "Sam"}]),
     "createQuote": lambda api: request_quote(api, sellAmount="10"),
     "createRateTarget": create_target,
     "createSplit": lambda api: create_equal_split(api, "90", [UNREGISTERED_MOBILE]),

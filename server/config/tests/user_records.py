@@ -1,8 +1,10 @@
+import uuid
 from functools import cached_property
 
 from curlew.account_security.tests.helpers import enrol_key
 from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import PHYSICAL_LAST4
+from curlew.groups.tests.helpers import create_joined_group, post_expense, post_group
 from curlew.loads.tests.helpers import create_funding_card
 from curlew.notifications.tests.helpers import list_notifications, notify_of_purchase
 from curlew.payment_approvals.tests.helpers import list_approvals, send_challenge
@@ -68,6 +70,57 @@ class UserRecords:
     @cached_property
     def funding_card(self):
         return create_funding_card(self.api)["id"]
+
+    @cached_property
+    def _group_response(self):
+        member_api = create_api_client(create_user(legal_name="Lan"))
+        return create_joined_group(self.api, member_api)
+
+    @cached_property
+    def _expense_response(self):
+        """The user owes its AUD 30 to the group's other user."""
+        shares = [{"memberId": self._group_response["myMemberId"]}]
+        fields = {"payer": "Lan", "amount": "30", "shares": shares}
+        return post_expense(self.api, self._group_response, **fields).json()
+
+    @property
+    def group(self):
+        return self._group_response["id"]
+
+    @property
+    def guest(self):
+        return self._group_response["members"][-1]["id"]
+
+    @property
+    def expense(self):
+        return self._expense_response["id"]
+
+    @property
+    def creditor_member(self):
+        return self._expense_response["payerMemberId"]
+
+    @property
+    def debtor_member(self):
+        return self._expense_response["shares"][0]["memberId"]
+
+    @property
+    def expense_shares(self):
+        return [{"memberId": self.debtor_member}]
+
+    @property
+    def unused_id(self):
+        return uuid.uuid4()
+
+    @cached_property
+    def group_invitation(self):
+        members = [{"name": "Invitee", "mobile": self.user.mobile}]
+        return post_group(create_api_client(create_user()), members).json()["id"]
+
+    @cached_property
+    def group_payment(self):
+        body = {"fromMemberId": self.debtor_member, "toMemberId": self.creditor_member}
+        path = f"/api/v1/groups/{self.group}/payments"
+        return self.api.post(path, body | {"amountAUD": "30"}).json()["id"]
 
     @cached_property
     def idempotency_key(self):

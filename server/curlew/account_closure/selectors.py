@@ -7,6 +7,8 @@ from curlew.account_closure.outcomes import create_outcome_token
 from curlew.cashback.selectors import compute_cashback_totals
 from curlew.core.money import ZERO
 from curlew.disputes.models import DisputeState
+from curlew.groups.models import GroupMember
+from curlew.groups.selectors import list_unsettled_memberships
 from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
 from curlew.loads.selectors import list_pending_loads
 from curlew.sends.limits import compute_remaining_cap
@@ -49,6 +51,8 @@ class ClosurePreview:
     requires_approval: bool
     review_reason: str
     pending_cashback_aud: Decimal
+    # Not a blocker, because any member of a group could then prevent the closure.
+    group_balances: list[GroupMember]
     outcome_token: str
 
     @property
@@ -87,5 +91,6 @@ def preview_closure(*, user: User) -> ClosurePreview:
         ),
         review_reason=review_reason,
         pending_cashback_aud=compute_cashback_totals(user=user).pending_aud,
+        group_balances=list(list_unsettled_memberships(user=user)),
         outcome_token=create_outcome_token(user=user),
     )

@@ -4,6 +4,7 @@ from curlew.account_closure.models import ClosureState
 from curlew.account_closure.selectors import ClosureBlocker
 from curlew.core.serializer_fields import MoneyField, OptionalTextField
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.groups.serializers.groups import GroupBalanceSerializer
 from curlew.idempotency.responses import KEY_PATTERN
 from curlew.ledger.serializers import WalletSerializer
 from curlew.sends.serializers import BankDetailsSerializer
@@ -25,6 +26,7 @@ class ClosurePreviewSerializer(CamelCaseSerializer):
     review_reason = OptionalTextField()
     requires_bank_details = serializers.BooleanField()
     pending_cashback_aud = MoneyField()
+    group_balances = GroupBalanceSerializer(many=True)
     outcome_token = serializers.CharField()
 
 

@@ -18,6 +18,7 @@ from curlew.cards.services import cancel_all_cards
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError, InvalidStateError
 from curlew.gateways.bank_payouts import BankDetails
+from curlew.groups.services import withdraw_from_groups
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
@@ -73,6 +74,7 @@ def close_account(
     for funding_card in list_funding_cards(user=user):
         remove_funding_card(user=user, funding_card_id=funding_card.id)
     withdraw_from_open_splits(user=user)
+    withdraw_from_groups(user=user)
     publish_payee_closure(recipient=user)
     revoke_devices(user.devices.all())
 

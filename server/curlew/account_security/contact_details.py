@@ -8,6 +8,7 @@ from django.utils import timezone
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.core.errors import InvalidFieldError, InvalidStateError
+from curlew.groups.invitations import invite_to_guest_groups
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.splits.services import attach_invited_shares
@@ -162,4 +163,5 @@ def confirm_mobile(*, user: User, code_id: UUID, code: str) -> User:
             _release_mobile(owner)
         _assign_mobile(user, mobile)
         attach_invited_shares(user=user)
+        invite_to_guest_groups(user=user)
     return user

@@ -3,10 +3,12 @@
 from decimal import Decimal
 from uuid import UUID
 
+from django.db.models import Q
 from django.shortcuts import get_object_or_404
 
 from curlew.core.errors import InvalidFieldError
 from curlew.core.money import ZERO, format_money
+from curlew.ledger.models import Transaction
 from curlew.ledger.purchase_prices import PurchasePrice, get_purchase_price
 from curlew.splits.errors import PurchaseAlreadySplitError
 from curlew.splits.models import BillSplit, SplitState
@@ -21,12 +23,13 @@ def require_unshared_purchase(*, transaction_id: UUID, split_id: UUID | None = N
     """Raise if the purchase is shared anywhere but in the split `split_id`."""
     if find_active_split_id(transaction_id=transaction_id) not in (None, split_id):
         raise PurchaseAlreadySplitError
+    group_expense_filter = Q(expenses__isnull=False, expenses__deleted_at=None)
+    if Transaction.objects.filter(group_expense_filter, id=transaction_id).exists():
+        raise PurchaseAlreadySplitError("This purchase is already shared with a group.")
 
 
-def validate_source_purchase(
-    *, owner: User, transaction_id: UUID, total: Decimal, currency: str
-) -> None:
-    """Raise unless `owner` can split `total` of their purchase `transaction_id`."""
+def get_shareable_price(*, owner: User, transaction_id: UUID) -> PurchasePrice:
+    """Return the price of a purchase by `owner`, or raise if it is zero or already shared."""
     transaction = get_object_or_404(
         owner.transactions.select_related("purchase"), id=transaction_id
     )
@@ -37,6 +40,14 @@ def validate_source_purchase(
             "You can only split a card purchase that went through and wasn't refunded.",
         )
     require_unshared_purchase(transaction_id=transaction_id)
+    return price
+
+
+def validate_source_purchase(
+    *, owner: User, transaction_id: UUID, total: Decimal, currency: str
+) -> None:
+    """Raise unless `owner` can split `total` of their purchase `transaction_id`."""
+    price = get_shareable_price(owner=owner, transaction_id=transaction_id)
     max_total = price.find_amount(currency)
     if max_total is None:
         raise InvalidFieldError("currency", f"Split this purchase in {price.currency}.")

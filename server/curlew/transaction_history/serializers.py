@@ -228,6 +228,7 @@ class TransactionDetailSerializer(TransactionSerializer):
         help_text="On a refund row: its source or, if it is not settled, what it waits for.",
     )
     split_id = serializers.SerializerMethodField()
+    expense_id = serializers.SerializerMethodField()
     bank_details = BankDetailsSerializer(source="bank_payout.bank_details", allow_null=True)
     payout_return_reason = serializers.CharField(
         source="bank_payout.return_reason",
@@ -258,3 +259,7 @@ class TransactionDetailSerializer(TransactionSerializer):
     def get_split_id(self, transaction: Transaction) -> UUID | None:
         """The split of this share payment, or the one that was created from this purchase."""
         return find_split_id(transaction)
+
+    def get_expense_id(self, transaction: Transaction) -> UUID | None:
+        """The group expense that shares this purchase."""
+        return transaction.expenses.filter(deleted_at=None).values_list("id", flat=True).first()

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from curlew.core.model_fields import WALLET_AMOUNT
 from curlew.core.models import BaseModel
+from curlew.groups.models import GroupMember
 from curlew.purchases.models import Purchase
 from curlew.trips.date_range import DateRange
 from curlew.trips.destinations import Destination, get_destination
@@ -90,3 +91,12 @@ class TripAssignment(BaseModel):
     )
     # Null keeps the purchase out of every trip.
     trip = models.ForeignKey(Trip, on_delete=models.CASCADE, null=True, related_name="assignments")
+
+
+class GroupAssignment(BaseModel):
+    """A member's choice of trip for their group. The other members have their own trips."""
+
+    member = models.OneToOneField(
+        GroupMember, on_delete=models.CASCADE, related_name="trip_assignment"
+    )
+    trip = models.ForeignKey(Trip, on_delete=models.CASCADE, related_name="group_assignments")

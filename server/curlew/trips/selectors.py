@@ -11,6 +11,7 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from curlew.groups.access import get_membership
 from curlew.ledger.models import Transaction
 from curlew.purchases.models import Purchase, PurchaseCredit
 from curlew.transaction_history.selectors import join_row_details
@@ -96,3 +97,8 @@ def find_matching_trip(purchase: Purchase) -> Trip | None:
 def find_purchase_trip(purchase: Purchase) -> Trip | None:
     assignment = TripAssignment.objects.filter(purchase=purchase).select_related("trip").first()
     return assignment.trip if assignment else find_matching_trip(purchase)
+
+
+def find_group_trip(*, user: User, group_id: UUID) -> Trip | None:
+    member = get_membership(user=user, group_id=group_id)
+    return user.trips.filter(group_assignments__member=member).first()

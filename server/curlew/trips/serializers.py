@@ -15,6 +15,7 @@ from curlew.core.serializer_fields import (
     validate_wallet_precision,
 )
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.groups.serializers.groups import GroupBalanceSerializer
 from curlew.ledger.serializers import WalletSerializer
 from curlew.purchases.serializers import HoldSerializer
 from curlew.rates.currency_locales import COUNTRY_NAMES
@@ -163,6 +164,10 @@ class TransactionTripSerializer(CamelCaseSerializer):
     )
 
 
+class GroupTripSerializer(CamelCaseSerializer):
+    trip = TripReferenceSerializer(allow_null=True)
+
+
 class UnsettledSplitSerializer(CamelCaseSerializer):
     split_id = serializers.UUIDField()
     title = serializers.CharField()
@@ -174,5 +179,6 @@ class TripWrapUpSerializer(CamelCaseSerializer):
     open_holds = HoldSerializer(many=True)
     splits_to_collect = UnsettledSplitSerializer(many=True)
     splits_to_pay = UnsettledSplitSerializer(many=True)
+    group_balances = GroupBalanceSerializer(many=True)
     leftover_wallets = WalletSerializer(many=True)
     leftover_aud = MoneyField()

@@ -5,11 +5,12 @@ from uuid import UUID
 
 from django.db.transaction import atomic
 
+from curlew.groups.access import get_membership
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.trips.destinations import get_destination
 from curlew.trips.errors import NotAPurchaseError, TripOverlapError
-from curlew.trips.models import Trip, TripAssignment
+from curlew.trips.models import GroupAssignment, Trip, TripAssignment
 from curlew.trips.selectors import find_approved_purchase, get_trip, list_trips_during
 from curlew.users.guards import lock_user
 from curlew.users.models import User
@@ -77,5 +78,18 @@ def assign_purchase(*, user: User, transaction_id: UUID, trip_id: UUID | None) -
         raise NotAPurchaseError
     trip = get_trip(user=user, trip_id=trip_id) if trip_id else None
     TripAssignment.objects.update_or_create(purchase=purchase, defaults={"trip": trip})
+    publish_account_change(user_id=user.id, resources=[Resource.TRIPS])
+    return trip
+
+
+@atomic
+def assign_group(*, user: User, group_id: UUID, trip_id: UUID | None) -> Trip | None:
+    """Link a group to one of the user's trips, or to none if `trip_id` is None."""
+    lock_user(user.id)
+    member = get_membership(user=user, group_id=group_id)
+    trip = get_trip(user=user, trip_id=trip_id) if trip_id else None
+    GroupAssignment.objects.filter(member=member).delete()
+    if trip is not None:
+        GroupAssignment.objects.create(member=member, trip=trip)
     publish_account_change(user_id=user.id, resources=[Resource.TRIPS])
     return trip

@@ -10,4 +10,5 @@ urlpatterns = [
     path("trips/<uuid:id>/transactions", views.TripTransactionsView.as_view()),
     path("trips/<uuid:id>/wrap-up", views.TripWrapUpView.as_view()),
     path("transactions/<uuid:id>/trip", views.TransactionTripView.as_view()),
+    path("groups/<uuid:id>/trip", views.GroupTripView.as_view()),
 ]

@@ -13,6 +13,7 @@ from curlew.trips.models import MAX_NAME_LENGTH
 from curlew.trips.selectors import (
     find_approved_purchase,
     find_current_trip,
+    find_group_trip,
     find_purchase_trip,
     get_trip,
     list_trip_transactions,
@@ -22,6 +23,7 @@ from curlew.trips.serializers import (
     MAX_DAY_COUNT,
     AssignTripSerializer,
     CurrentTripSerializer,
+    GroupTripSerializer,
     SaveTripSerializer,
     TransactionTripSerializer,
     TripDetailSerializer,
@@ -31,6 +33,7 @@ from curlew.trips.serializers import (
 )
 from curlew.trips.services import (
     TripDetails,
+    assign_group,
     assign_purchase,
     create_trip,
     delete_trip,
@@ -136,3 +139,18 @@ class TransactionTripView(APIView):
         body = parse_input(AssignTripSerializer, request.data)
         trip = assign_purchase(user=request.user, transaction_id=id, **body)
         return Response(TransactionTripSerializer({"trip": trip, "is_assignable": True}).data)
+
+
+class GroupTripView(APIView):
+    @extend_schema(operation_id="getGroupTrip", responses=GroupTripSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        trip = find_group_trip(user=request.user, group_id=id)
+        return Response(GroupTripSerializer({"trip": trip}).data)
+
+    @extend_schema(
+        operation_id="assignGroupTrip", request=AssignTripSerializer, responses=GroupTripSerializer
+    )
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        body = parse_input(AssignTripSerializer, request.data)
+        trip = assign_group(user=request.user, group_id=id, **body)
+        return Response(GroupTripSerializer({"trip": trip}).data)

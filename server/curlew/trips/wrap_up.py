@@ -1,4 +1,4 @@
-"""Collects a trip's open holds, unsettled splits and remaining foreign balances."""
+"""Collects a trip's open holds, unsettled splits and groups, and remaining foreign balances."""
 
 from dataclasses import dataclass
 from decimal import Decimal
@@ -8,6 +8,8 @@ from django.db.models import Q
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO
+from curlew.groups.models import GroupMember
+from curlew.groups.selectors import list_unsettled_memberships
 from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
 from curlew.purchases.selectors import Hold, list_holds
 from curlew.splits.models import ShareState, SplitState
@@ -28,6 +30,7 @@ class TripWrapUp:
     open_holds: list[Hold]
     splits_to_collect: list[UnsettledSplit]
     splits_to_pay: list[UnsettledSplit]
+    group_balances: list[GroupMember]
     leftover_wallets: list[ValuedWallet]
 
     @property
@@ -78,9 +81,11 @@ def _list_leftover_wallets(trip: Trip) -> list[ValuedWallet]:
 
 
 def build_trip_wrap_up(trip: Trip) -> TripWrapUp:
+    memberships = list_unsettled_memberships(user=trip.user)
     return TripWrapUp(
         open_holds=list_holds(user=trip.user, purchases=list_trip_purchases(trip)),
         splits_to_collect=_list_splits_to_collect(trip),
         splits_to_pay=_list_splits_to_pay(trip),
+        group_balances=list(memberships.filter(trip_assignment__trip=trip)),
         leftover_wallets=_list_leftover_wallets(trip),
     )

@@ -35,6 +35,7 @@ from dev.seeds.actions import (
     send_to_dev_user,
     split_payment,
 )
+from dev.seeds.groups import seed_group
 from dev.users import DevUser, create_dev_user
 
 MAIN_USER_EMAIL = "mia@example.com"
@@ -126,6 +127,7 @@ def _seed_days_in_lyon(timeline: Timeline, mia: DevUser, jack: DevUser) -> None:
     pay_merchant(mia, CONTINENTAL_RAIL, "59.00")
     timeline.set_time(-3, "09:50")
     pay_merchant(mia, AUBERGE_DU_RHONE, "168.00")
+    seed_group(trip=mia.user.trips.latest("start_date"), other_user=jack.user)
 
 
 def _seed_days_in_paris(timeline: Timeline, mia: DevUser, jack: DevUser) -> None:

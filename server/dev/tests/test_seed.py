@@ -53,6 +53,13 @@ def test_each_seeded_user_owns_a_split_with_an_open_share():
     assert {share.split.owner.email for share in open_shares} == {MAIN_USER_EMAIL, OTHER_USER_EMAIL}
 
 
+def test_main_user_owes_money_in_the_group_of_the_active_trip():
+    member = create_seeded_user().group_members.get()
+
+    assert member.balance_aud < 0
+    assert member.trip_assignment.trip.state == "active"
+
+
 def test_trip_to_france_is_active_and_trip_to_japan_has_ended():
     trips = create_seeded_user().trips.all()
 

@@ -6,6 +6,8 @@ from curlew.account_closure.outcomes import create_outcome_token
 from curlew.cards.models import CardState, CardType
 from curlew.disputes.models import Dispute
 from curlew.disputes.services import open_dispute
+from curlew.groups.services import create_group
+from curlew.groups.tests.helpers import DINNER
 from curlew.offers.models import Offer
 from curlew.outbox.models import OutboxMessage
 from curlew.payment_approvals.models import PaymentApproval
@@ -50,6 +52,9 @@ class SampleAccount:
         open_shares = SplitShare.objects.filter(state=ShareState.REQUESTED)
         self.owed_share = open_shares.get(participant=user)
         self.requested_share = open_shares.get(split__owner=user)
+        self.group = user.group_members.get().group
+        # The user owes money to `creditor_member`.
+        self.own_member, self.creditor_member, self.guest, _ = self.group.all_members
 
     def update_user(self, **fields) -> None:
         User.objects.filter(id=self.user.id).update(**fields)
@@ -94,6 +99,25 @@ class SampleAccount:
         settled_purchases = self.user.purchases.filter(transaction__state="settled")
         transaction_id = settled_purchases.latest("created_at").transaction_id
         return open_dispute(user=self.user, transaction_id=transaction_id, reason="wrong_amount")
+
+    def create_group_invitation(self):
+        members = [{"name": "Mia", "mobile": self.user.mobile}]
+        return create_group(user=self.creditor_member.user, name="Flat", members=members).group_id
+
+    def build_expense(self) -> dict:
+        members = [self.own_member, self.guest]
+        return DINNER | {
+            "date": str(timezone.localdate()),
+            "payerMemberId": str(self.guest.id),
+            "shares": [{"memberId": str(member.id), "weight": "2"} for member in members],
+        }
+
+    def build_group_payment(self) -> dict:
+        return {
+            "fromMemberId": str(self.own_member.id),
+            "toMemberId": str(self.creditor_member.id),
+            "amountAUD": "10",
+        }
 
     def release_holds(self) -> None:
         self.user.purchases.exclude(hold_release_at=None).update(hold_release_at=timezone.now())

@@ -1,5 +1,6 @@
 """Valid input for each operation, in which the fuzzer replaces one field at a time."""
 
+import uuid
 from collections.abc import Callable
 from dataclasses import dataclass, field
 
@@ -42,6 +43,7 @@ LICENCE = {
 PAIR = {"fromCurrency": "AUD", "toCurrency": "EUR"}
 RATE_TARGET = PAIR | {"targetRate": "0.62", "sellAmount": "10"}
 SPLIT_PERSON = {"mobile": "+61491570737", "name": "Priya"}
+GROUP = {"name": "Flat", "members": [{"name": "Lan", "mobile": NEW_MOBILE}]}
 SPLIT = {
     "title": "Dinner",
     "total": "30",
@@ -88,14 +90,24 @@ PREPARATIONS: dict[str, Callable[[SampleAccount], None]] = {
 
 # By operation id, or else by the first segment of the path.
 PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
+    "acceptGroupInvitation": lambda account: account.create_group_invitation(),
     "activateCard": lambda account: account.create_physical_card(CardState.INACTIVE).id,
     "cancelIdempotencyKey": lambda _: "unused-key",
     "cancelShare": lambda account: account.requested_share.id,
     "changeCardPin": lambda account: account.create_physical_card(CardState.ACTIVE).id,
+    "declineGroupInvitation": lambda account: account.create_group_invitation(),
+    "remindGroupMember": lambda account: account.own_member.id,
+    "removeGroupMember": lambda account: account.post_request("/groups", GROUP)["myMemberId"],
     "cards": lambda account: account.card.id,
     "devices": lambda account: create_login(account.user).device_id,
     "disputes": lambda account: account.create_dispute().id,
+    "expenses": lambda account: account.group.expenses.earliest("sort_key").id,
     "funding-cards": lambda account: account.funding_card.id,
+    "group-members": lambda account: account.guest.id,
+    "group-payments": lambda account: account.post_request(
+        f"/groups/{account.group.id}/payments", account.build_group_payment()
+    )["id"],
+    "groups": lambda account: account.group.id,
     "idempotency-keys": lambda account: IdempotencyRecord.objects.filter(user=account.user)[0].key,
     "notifications": lambda account: account.user.notifications.first().id,
     "offers": lambda account: account.offer.id,
@@ -120,6 +132,7 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
 FIXED_FIELDS: dict[str, dict] = {
     "activateCard": {"last4": "4821", "pin": "7392"},
     "addFundingCard": {"number": SampleCard.APPROVED.value, "expiry": "12/49", "cvv": "737"},
+    "addGroupMember": {"name": "Lan", "mobile": NEW_MOBILE},
     "approvePayment": PROOF,
     "cancelCard": {"reason": "lost"},
     "changeAddress": PROOF | {"address": ADDRESS},
@@ -129,6 +142,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "closeAccount": PROOF | {"bankDetails": BANK_DETAILS},
     "createDispute": {"reason": "other", "note": "The meal never came.", "amount": "1"},
     "createErrorReport": ERROR_REPORT,
+    "createGroup": GROUP,
     "createPayee": {"kind": "bank", "name": "Lan", "bsb": "062000", "accountNumber": "12345678"},
     "createQuote": PAIR | {"sellAmount": "10"},
     "createRateTarget": RATE_TARGET,
@@ -137,6 +151,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "createSupportCase": {"topic": "card", "text": "An ATM kept my card."},
     "createSupportMessage": {"text": "Any news?"},
     "addParticipant": SPLIT_PERSON,
+    "renameGroup": {"name": "Flat"},
     "repayShare": PROOF,
     "replaceParticipant": SPLIT_PERSON,
     "getRateHistory": PAIR | {"days": 30},
@@ -154,15 +169,22 @@ FIXED_FIELDS: dict[str, dict] = {
     "signUp": SIGN_UP,
     "submitIdentityDocument": LICENCE,
     "updateCardControls": {"dailyLimitAUD": "100"},
+    "updateGroupMember": {"name": "Lan", "mobile": NEW_MOBILE},
     "updateNotificationPreference": {"category": "rates", "isMuted": True},
 }
 
 FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
+    "assignGroupTrip": lambda account: {"tripId": str(account.trip.id)},
     "assignTransactionTrip": lambda account: {"tripId": str(account.trip.id)},
     "confirmEmailChange": lambda account: account.request_email_code(
         "/me/email/change", FIXED_FIELDS["requestEmailChange"]
     ),
     "confirmMobile": lambda account: account.request_mobile_code(),
+    "createExpense": lambda account: {
+        **account.build_expense(),
+        "id": str(uuid.uuid4()),
+        "groupId": str(account.group.id),
+    },
     "createLoad": lambda account: {"amount": "10", "fundingCardId": str(account.funding_card.id)},
     "createSignInChallenge": lambda account: account.sign_biometric_challenge(),
     "createSwap": lambda account: {
@@ -174,6 +196,8 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
     "getClosureOutcome": lambda account: {"outcomeToken": account.close_account()},
     "getStatementFile": lambda _: _build_statement_query(),
     "listDisputes": lambda account: {"caseId": str(account.create_dispute().case_id)},
+    "listExpenses": lambda account: {"groupId": str(account.group.id)},
+    "recordGroupPayment": lambda account: account.build_group_payment(),
     "refreshTokens": lambda _: {
         "refreshToken": sign_in_on_new_device(MAIN_USER_EMAIL)["refreshToken"]
     },
@@ -183,8 +207,10 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
         **NEW_PASSWORD,
         "documentNumber": account.user.document_number,
     },
+    "sendGroupPayment": lambda account: account.build_group_payment() | PROOF,
     "signInWithBiometrics": lambda account: account.sign_biometric_challenge(),
     "submitStudentId": lambda _: _build_student_id(),
+    "updateExpense": lambda account: account.build_expense() | {"version": 1},
     "updateTrip": lambda _: _build_trip(),
     "verifyCode": lambda account: account.request_email_code("/auth/signup", SIGN_UP) | DEVICE,
 }

@@ -46,6 +46,9 @@ class Account:
     # Charged loads and returned payouts of which the server learns at its next poll.
     unreported_credit_aud: Decimal = ZERO
 
+    def __str__(self) -> str:
+        return self.driver.user.legal_name
+
     def refresh_snapshots(self) -> None:
         self.before, self.after = self.after, take_snapshot(self.driver.user)
 

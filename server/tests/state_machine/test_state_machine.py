@@ -8,6 +8,7 @@ import time_machine
 from tests.state_machine.card_rules import CardRules
 from tests.state_machine.dispute_rules import DisputeRules
 from tests.state_machine.generator import InputGenerator
+from tests.state_machine.group_rules import GroupRules
 from tests.state_machine.machine import START_TIME, check_ledger, roll_back_changes
 from tests.state_machine.operator_rules import OperatorRules
 from tests.state_machine.rate_rules import RateRules
@@ -41,10 +42,16 @@ RULE_WEIGHTS = {
     TransferRules.send_money: 1,
     TransferRules.pay_bank_account: 1,
     TransferRules.pay_share_twice: 1,
+    GroupRules.add_expense_twice: 1.5,
+    GroupRules.share_purchase: 1.5,
+    GroupRules.edit_expense_on_two_phones: 0.5,
+    GroupRules.delete_expense_twice: 0.5,
+    GroupRules.send_suggested_payment_twice: 1,
+    GroupRules.record_suggested_payment: 1,
 }
 
 
-class MoneyStateMachine(DisputeRules, TransferRules):
+class MoneyStateMachine(DisputeRules, GroupRules):
     pass
 
 
@@ -59,6 +66,7 @@ def run_example(drivers, generator):
             for apply_rule in rules:
                 apply_rule(machine)
                 check_ledger()
+                machine.check_group()
         except Exception as error:
             error.add_note("\n".join(["Steps of this example:", *machine.trace]))
             raise

@@ -1,0 +1,63 @@
+from decimal import Decimal
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import format_money
+from curlew.groups.models import ChangeKind, Group, GroupChange, GroupMember
+from curlew.notifications.models import NotificationCategory, Resource, SubjectType
+from curlew.notifications.services import notify_user, publish_account_change
+
+CHANGE_TITLES: dict[str, str] = {
+    ChangeKind.MEMBER_JOINED: "{subject} joined {group}",
+    ChangeKind.MEMBER_DECLINED: "{subject} declined to join {group}",
+    ChangeKind.EXPENSE_ADDED: "{actor} added {subject} ({amount})",
+    ChangeKind.EXPENSE_EDITED: "{actor} changed {subject}",
+    ChangeKind.EXPENSE_REPRICED: "{subject} now costs {amount}",
+    ChangeKind.EXPENSE_DELETED: "{actor} deleted {subject}",
+    ChangeKind.PAYMENT_ADDED: "{actor} recorded a payment of {amount}",
+    ChangeKind.PAYMENT_REJECTED: "{actor} rejected a payment of {amount}",
+}
+
+
+def format_aud(amount: Decimal) -> str:
+    """Return the magnitude of `amount`, such as "AUD 12.50"."""
+    return format_money(abs(amount), HOME_CURRENCY)
+
+
+def describe_balance(member: GroupMember) -> str:
+    if member.balance_aud == 0:
+        return f"You're settled up in {member.group.name}."
+    prefix = "You're owed" if member.balance_aud > 0 else "You owe"
+    return f"{prefix} {format_aud(member.balance_aud)} in {member.group.name}."
+
+
+def notify_member(member: GroupMember, *, title: str, body: str) -> None:
+    """Notify the user of `member`, if it has one."""
+    if member.user_id is not None:
+        notify_user(
+            user_id=member.user_id,
+            category=NotificationCategory.SPLITS,
+            title=title,
+            body=body,
+            subject_type=SubjectType.GROUP if member.is_active else SubjectType.GROUP_INVITATION,
+            subject_id=member.group_id,
+        )
+
+
+def notify_of_change(member: GroupMember, change: GroupChange) -> None:
+    title = CHANGE_TITLES[change.kind].format(
+        actor=change.actor,
+        subject=change.subject_name,
+        group=change.group.name,
+        amount=None if change.amount_aud is None else format_aud(change.amount_aud),
+    )
+    notify_member(member, title=title, body=describe_balance(member))
+
+
+def publish_to_member(member: GroupMember) -> None:
+    if member.user_id is not None:
+        publish_account_change(user_id=member.user_id, resources=[Resource.GROUPS])
+
+
+def publish_to_group(group: Group) -> None:
+    for member in group.current_members:
+        publish_to_member(member)

@@ -1,0 +1,257 @@
+"""Creates groups, and adds, edits and removes their members. Any active member can."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from typing import NotRequired, TypedDict, Unpack
+from uuid import UUID
+
+from django.db.transaction import atomic
+
+from curlew.core.errors import InvalidFieldError, InvalidStateError
+from curlew.core.rate_limits import RateLimit
+from curlew.groups.access import (
+    find_user_member,
+    lock_actor_and_member,
+    lock_group,
+    lock_membership,
+)
+from curlew.groups.changes import FieldTexts, build_member_change, list_field_changes, record_change
+from curlew.groups.errors import MemberHasBalanceError, TooManyMembersError
+from curlew.groups.invitations import (
+    convert_to_guest,
+    generate_link_token,
+    invite_mobile,
+    require_room_for_group,
+)
+from curlew.groups.models import (
+    MAX_MEMBER_COUNT,
+    MIN_MEMBER_COUNT,
+    ChangedField,
+    ChangeKind,
+    Group,
+    GroupChange,
+    GroupMember,
+    MemberState,
+)
+from curlew.groups.notifications import (
+    describe_balance,
+    format_aud,
+    notify_member,
+    publish_to_group,
+    publish_to_member,
+)
+from curlew.splits.invites import lock_mobiles
+from curlew.users.guards import lock_verified_user
+from curlew.users.models import User
+from curlew.users.selectors import find_recipient_by_mobile
+
+# Limits spam: an invitation sends the group's name to another user in a push message.
+MEMBER_CHANGE_LIMIT = RateLimit("group_member_change", 200, timedelta(days=1))
+
+
+class MemberInput(TypedDict):
+    name: str
+    mobile: NotRequired[str | None]
+
+
+class MemberFields(TypedDict, total=False):
+    name: str
+    mobile: str | None
+
+
+def _require_distinct_name(member: GroupMember, field_name: str) -> None:
+    """Reject a repeated name on a member whom no number identifies."""
+    other_members = [other for other in member.group.current_members if other != member]
+    is_repeated = any(other.name.casefold() == member.name.casefold() for other in other_members)
+    if is_repeated and not member.mobile:
+        message = f"There's already a {member.name} in this group. Add a surname or an initial."
+        raise InvalidFieldError(field_name, message)
+
+
+def _append_member(group: Group) -> GroupMember:
+    member = GroupMember(group=group, sort_index=len(group.all_members))
+    group.all_members.append(member)
+    return member
+
+
+def _find_removed_member(group: Group, mobile: str | None) -> GroupMember | None:
+    owner = find_recipient_by_mobile(mobile) if mobile else None
+    member = find_user_member(group, owner.id) if owner else None
+    return member if member in group.removed_members else None
+
+
+def _add_member(group: Group, inviter: User, name: str, mobile: str | None = None) -> GroupMember:
+    MEMBER_CHANGE_LIMIT.record_attempt(inviter.id)
+    member = _find_removed_member(group, mobile) or _append_member(group)
+    member.name, member.state, member.user = name, MemberState.GUEST, None
+    if mobile:
+        invite_mobile(member, inviter=inviter, mobile=mobile)
+    else:
+        member.link_token = generate_link_token()
+        member.save()
+    return member
+
+
+def _merge_repeated_mobiles(user: User, members: Sequence[MemberInput]) -> list[MemberInput]:
+    seen_mobiles, unique_members = {user.mobile}, []
+    for member in members:
+        mobile = member.get("mobile")
+        if mobile not in seen_mobiles:
+            unique_members.append(member)
+        if mobile:
+            seen_mobiles.add(mobile)
+    return unique_members
+
+
+@atomic
+def create_group(*, user: User, name: str, members: Sequence[MemberInput]) -> GroupMember:
+    """Create a group of `user` and `members`, and return the user's membership."""
+    user = lock_verified_user(user.id)
+    require_room_for_group(user)
+    members = _merge_repeated_mobiles(user, members)
+    if not MIN_MEMBER_COUNT <= len(members) + 1 <= MAX_MEMBER_COUNT:
+        message = f"A group needs {MIN_MEMBER_COUNT} to {MAX_MEMBER_COUNT} people, including you."
+        raise InvalidFieldError("members", message)
+    lock_mobiles(mobile for member in members if (mobile := member.get("mobile")))
+
+    group = Group.objects.create(name=name)
+    creator = _append_member(group)
+    creator.name, creator.state, creator.user = user.public_name, MemberState.ACTIVE, user
+    creator.save()
+    for member in members:
+        _require_distinct_name(_add_member(group, user, **member), "members")
+    publish_to_member(creator)
+    return creator
+
+
+@atomic
+def rename_group(*, user: User, group_id: UUID, name: str) -> GroupMember:
+    actor = lock_membership(user=user, group_id=group_id)
+    group = actor.group
+    change = GroupChange(
+        group=group,
+        kind=ChangeKind.GROUP_RENAMED,
+        actor=actor,
+        subject_name=name,
+        field_changes=list_field_changes(
+            {ChangedField.NAME: group.name}, {ChangedField.NAME: name}
+        ),
+    )
+    if change.field_changes:
+        group.name = name
+        record_change(change)
+    return actor
+
+
+@atomic
+def add_member(*, user: User, group_id: UUID, name: str, mobile: str | None = None) -> GroupMember:
+    """Add a guest, or invite `mobile`. Return the user's membership."""
+    user = lock_verified_user(user.id)
+    lock_mobiles([mobile] if mobile else [])
+    actor = lock_membership(user=user, group_id=group_id)
+    if len(actor.group.current_members) >= MAX_MEMBER_COUNT:
+        raise TooManyMembersError
+    member = _add_member(actor.group, user, name, mobile)
+    _require_distinct_name(member, "name")
+    record_change(build_member_change(ChangeKind.MEMBER_ADDED, member, actor))
+    return actor
+
+
+def _require_not_joined(member: GroupMember) -> None:
+    if member.state not in (MemberState.GUEST, MemberState.INVITED):
+        raise InvalidStateError(f"{member.name} is no longer a guest.")
+
+
+def _describe_member(member: GroupMember) -> FieldTexts:
+    return {ChangedField.NAME: member.name, ChangedField.MOBILE: member.mobile_last_digits}
+
+
+@atomic
+def update_member(*, user: User, member_id: UUID, **fields: Unpack[MemberFields]) -> GroupMember:
+    """Edit a guest or an invitee. The previous number loses its invitation and its link."""
+    user = lock_verified_user(user.id)
+    MEMBER_CHANGE_LIMIT.record_attempt(user.id)
+    mobile = fields.get("mobile") or ""
+    lock_mobiles([mobile] if mobile else [])
+    actor, member = lock_actor_and_member(user=user, member_id=member_id)
+    _require_not_joined(member)
+
+    previous_texts = _describe_member(member)
+    member.name = fields.get("name", member.name)
+    if "mobile" in fields and mobile != member.mobile:
+        if member.mobile or member.user_id:
+            convert_to_guest(member)
+        if mobile:
+            invite_mobile(member, inviter=user, mobile=mobile)
+    if "name" in fields:
+        _require_distinct_name(member, "name")
+    member.save()
+    change = build_member_change(ChangeKind.MEMBER_EDITED, member, actor)
+    change.field_changes = list_field_changes(previous_texts, _describe_member(member))
+    record_change(change)
+    return actor
+
+
+@atomic
+def replace_guest_link(*, user: User, member_id: UUID, is_enabled: bool) -> GroupMember:
+    """Revoke the member's web link, and issue a new one if `is_enabled`."""
+    actor, member = lock_actor_and_member(user=user, member_id=member_id)
+    _require_not_joined(member)
+    member.link_token = generate_link_token() if is_enabled else ""
+    member.save(update_fields=["link_token"])
+    publish_to_group(actor.group)
+    return actor
+
+
+def _require_zero_balance(member: GroupMember, actor: GroupMember) -> None:
+    if member.balance_aud == 0:
+        return
+    if member == actor:
+        raise MemberHasBalanceError(f"{describe_balance(member)} Settle up before you leave.")
+    verb = "is owed" if member.balance_aud > 0 else "owes"
+    raise MemberHasBalanceError(
+        f"{member.name} {verb} {format_aud(member.balance_aud)}. Settle up before you remove them."
+    )
+
+
+def _end_access_if_abandoned(group: Group) -> None:
+    """End the links and invitations of a group that has no active member left to revoke them."""
+    if not any(member.is_active for member in group.current_members):
+        for member in group.current_members:
+            convert_to_guest(member)
+
+
+@atomic
+def remove_member(*, user: User, member_id: UUID) -> None:
+    """Remove a member, who can be the user. A second removal has no effect."""
+    actor, member = lock_actor_and_member(user=user, member_id=member_id)
+    if member.state == MemberState.REMOVED:
+        return
+    _require_zero_balance(member, actor)
+    if not member.is_active:
+        convert_to_guest(member)
+    member.state = MemberState.REMOVED
+    member.save(update_fields=["state"])
+
+    if member == actor:
+        publish_to_member(member)
+        record_change(build_member_change(ChangeKind.MEMBER_LEFT, member, actor))
+    else:
+        title = f"{actor.name} removed you from {member.group.name}"
+        notify_member(member, title=title, body="You had nothing left to settle.")
+        record_change(build_member_change(ChangeKind.MEMBER_REMOVED, member, actor))
+    _end_access_if_abandoned(actor.group)
+
+
+@atomic
+def withdraw_from_groups(*, user: User) -> None:
+    """Turn a closing `user` into a guest in each group, so that their balances stay listed."""
+    members = user.group_members.order_by("group_id")
+    for group_id in members.values_list("group_id", flat=True):
+        group = lock_group(group_id)
+        member = find_user_member(group, user.id)
+        if member is not None and member in group.current_members:
+            convert_to_guest(member)
+            record_change(build_member_change(ChangeKind.MEMBER_LEFT, member, actor=member))
+            _end_access_if_abandoned(group)
+    members.update(user=None)
