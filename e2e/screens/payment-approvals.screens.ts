@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText } from '../support/app';
+import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
 import { openCardTab, sendChallenge } from '../support/cards';
 import {
   captureScreen,
@@ -13,11 +13,13 @@ test('payment approval', async ({ page, context }) => {
   await page.clock.install();
   const user = await openCardTab(page);
   await sendChallenge(user);
-  await expect(getButton(page, 'Approve')).toBeVisible();
+  await expect(getButton(page, 'Approve')).toBeEnabled();
   await captureScreen(page, 'payment-approvals-request');
   await getButton(page, 'Approve').click();
+  await getField(page, 'Your password').waitFor();
+  await captureScreen(page, 'payment-approvals-step-up');
   await confirmWithPassword(page, user);
-  await expect(getButton(page, 'Done')).toBeVisible();
+  await expect(getText(page, 'Payment approved')).toBeVisible();
   await captureScreen(page, 'payment-approvals-approved');
 
   await callApi(user, 'POST', `/cards/${user.cardId}/freeze`);
@@ -43,6 +45,37 @@ test('payment approval', async ({ page, context }) => {
   await page.clock.fastForward('05:01');
   await expect(getText(page, 'Request expired')).toBeVisible();
   await captureScreen(page, 'payment-approvals-expired');
+});
+
+test('payment approval with a warning, and an issuer that is down', async ({
+  page,
+}) => {
+  const user = await openAppAsNewUser(page, { balances: { AUD: '500' } });
+  await callApi(user, 'PATCH', `/cards/${user.cardId}/controls`, {
+    dailyLimitAUD: '100',
+  });
+  await sendChallenge(user);
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'payment-approvals-on-home');
+  await getButton(page, 'Review payment').click();
+  await expect(getButton(page, 'Approve')).toBeEnabled();
+  await captureScreen(page, 'payment-approvals-over-limit');
+
+  const [approval] = await callApi(user, 'GET', '/payment-approvals');
+  const delivery = { deliveryState: 'sending', secondsRemaining: 1 };
+  await page.route('**/api/v1/payment-approvals/**', async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), ...delivery };
+    await route.fulfill({ response, json });
+  });
+  await callApi(user, 'POST', `/payment-approvals/${approval.id}/approve`, {
+    stepUpProof: { password: user.password },
+  });
+  await getText(page, 'Sending your approval').waitFor();
+  await captureScreen(page, 'payment-approvals-sending');
+  delivery.deliveryState = 'failed';
+  await getText(page, "Your approval didn't get through").waitFor();
+  await captureScreen(page, 'payment-approvals-failed');
 });
 
 test('payment approval that does not load', async ({ page }) => {

@@ -46,7 +46,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   openPaymentApprovals: ['payment_approvals'],
   cardOrderOptions: ['cards'],
   cardReportPreview: [],
-  paymentApproval: ['payment_approvals'],
+  paymentApproval: ['account', 'cards', 'ledger', 'payment_approvals'],
 
   // Sends
   payees: ['payees'],

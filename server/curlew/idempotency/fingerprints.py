@@ -24,7 +24,7 @@ def _encode_value(value: object) -> str:
 
 
 @sensitive_variables()
-def compute_fingerprint(target: str, body: Any, secret: str | None = None) -> str:
+def compute_fingerprint(target: str, body: Any, secret: str | bytes | None = None) -> str:
     if isinstance(body, dict):
         body = {name: value for name, value in body.items() if name not in PROOF_FIELD_NAMES}
     canonical_request = json.dumps([target, body], sort_keys=True, default=_encode_value)

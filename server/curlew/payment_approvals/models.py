@@ -19,6 +19,12 @@ class ApprovalState(models.TextChoices):
     EXPIRED = "expired"
 
 
+class DeliveryState(models.TextChoices):
+    SENDING = "sending"
+    DELIVERED = "delivered"
+    FAILED = "failed"
+
+
 class PaymentApproval(BaseModel):
     """A 3-D Secure challenge. It moves no money: the merchant's authorization follows it."""
 
@@ -31,6 +37,8 @@ class PaymentApproval(BaseModel):
     expires_at = models.DateTimeField()
     decision = models.CharField(max_length=10, choices=Decision, blank=True)
     decided_at = models.DateTimeField(null=True)
+    # When the issuer acknowledged the decision.
+    delivered_at = models.DateTimeField(null=True)
 
     class Meta:
         indexes = [
@@ -40,7 +48,19 @@ class PaymentApproval(BaseModel):
         ]
 
     @property
+    def has_expired(self) -> bool:
+        return self.expires_at <= timezone.now()
+
+    @property
     def state(self) -> ApprovalState:
         if self.decision:
             return ApprovalState(self.decision)
-        return ApprovalState.PENDING if timezone.now() < self.expires_at else ApprovalState.EXPIRED
+        return ApprovalState.EXPIRED if self.has_expired else ApprovalState.PENDING
+
+    @property
+    def delivery_state(self) -> DeliveryState | None:
+        if not self.decision:
+            return None
+        if self.delivered_at is not None:
+            return DeliveryState.DELIVERED
+        return DeliveryState.FAILED if self.has_expired else DeliveryState.SENDING

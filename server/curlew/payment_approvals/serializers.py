@@ -1,15 +1,25 @@
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.currencies import ISO_DECIMAL_PLACES
 from curlew.core.dates import compute_seconds_until
 from curlew.core.serializer_fields import AmountField, MoneyField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
-from curlew.payment_approvals.models import ApprovalState, PaymentApproval
+from curlew.payment_approvals.models import ApprovalState, DeliveryState, PaymentApproval
+from curlew.payment_approvals.selectors import predict_decline_reason
+from curlew.purchases.models import DeclineReason
 from curlew.users.serializers import StepUpSerializer
 
 
 class PaymentApprovalSerializer(OutputSerializer):
+    """`state` is the user's decision, and `deliveryState` says whether the issuer has it.
+
+    `declineReason` names the card control that would decline a pending payment even if approved.
+    """
+
     state = serializers.ChoiceField(ApprovalState.choices)
+    delivery_state = serializers.ChoiceField(DeliveryState.choices, allow_null=True)
+    decline_reason = serializers.SerializerMethodField()
     card_id = serializers.UUIDField()
     card_last4 = serializers.CharField(source="card.visible_last4", allow_null=True)
     local_amount = MoneyField("local_currency")
@@ -21,6 +31,8 @@ class PaymentApprovalSerializer(OutputSerializer):
         fields = [
             "id",
             "state",
+            "delivery_state",
+            "decline_reason",
             "card_id",
             "card_last4",
             "merchant_name",
@@ -32,9 +44,13 @@ class PaymentApprovalSerializer(OutputSerializer):
             "created_at",
         ]
 
+    @extend_schema_field(serializers.ChoiceField(DeclineReason.choices, allow_null=True))
+    def get_decline_reason(self, approval: PaymentApproval) -> DeclineReason | None:
+        return predict_decline_reason(approval)
+
     def get_seconds_remaining(self, approval: PaymentApproval) -> int:
-        """0 once the approval is decided or expired."""
-        return 0 if approval.decision else compute_seconds_until(approval.expires_at)
+        """0 once the issuer has the decision, or the approval has expired."""
+        return 0 if approval.delivered_at else compute_seconds_until(approval.expires_at)
 
 
 class ApprovePaymentSerializer(StepUpSerializer):

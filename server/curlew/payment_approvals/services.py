@@ -23,14 +23,44 @@ from curlew.users.step_up import StepUpProof, require_step_up
 APPROVAL_LIFETIME = timedelta(minutes=5)
 
 
-def send_decision(*, approval_id: str) -> None:
-    approval = PaymentApproval.objects.get(id=approval_id)
-    # The issuer rejects a late decision, which the outbox would otherwise retry indefinitely.
-    if approval.expires_at <= timezone.now():
-        return
-    get_card_issuer().respond_to_challenge(
-        challenge_ref=approval.challenge_ref, is_approved=approval.decision == Decision.APPROVED
+def _notify_cardholder(approval: PaymentApproval, *, title: str, advice: str) -> None:
+    amount_text = format_money(approval.local_amount, approval.local_currency)
+    notify_user(
+        user_id=approval.card.user_id,
+        category=NotificationCategory.SECURITY,
+        title=title,
+        body=f"{amount_text} at {approval.merchant_name}. {advice}",
+        subject_type=SubjectType.PAYMENT_APPROVAL,
+        subject_id=approval.id,
     )
+
+
+def _publish_change(approval: PaymentApproval) -> None:
+    publish_account_change(user_id=approval.card.user_id, resources=[Resource.PAYMENT_APPROVALS])
+
+
+@atomic
+def _record_delivery(approval: PaymentApproval) -> None:
+    approval.delivered_at = timezone.now()
+    approval.save(update_fields=["delivered_at"])
+    _publish_change(approval)
+
+
+def send_decision(*, approval_id: str) -> None:
+    approval = PaymentApproval.objects.select_related("card").get(id=approval_id)
+    is_approved = approval.decision == Decision.APPROVED
+    # The issuer rejects a late decision, which the outbox would otherwise retry indefinitely.
+    if not approval.has_expired:
+        get_card_issuer().respond_to_challenge(
+            challenge_ref=approval.challenge_ref, is_approved=is_approved
+        )
+        _record_delivery(approval)
+    elif is_approved and approval.delivered_at is None:
+        _notify_cardholder(
+            approval,
+            title="Your approval didn't get through",
+            advice="If the checkout failed, pay again.",
+        )
 
 
 def _record_decision(approval: PaymentApproval, decision: Decision) -> None:
@@ -38,18 +68,6 @@ def _record_decision(approval: PaymentApproval, decision: Decision) -> None:
     approval.decided_at = timezone.now()
     approval.save(update_fields=["decision", "decided_at"])
     enqueue_call(send_decision, approval_id=str(approval.id))
-
-
-def _notify_approval_requested(approval: PaymentApproval) -> None:
-    amount_text = format_money(approval.local_amount, approval.local_currency)
-    notify_user(
-        user_id=approval.card.user_id,
-        category=NotificationCategory.SECURITY,
-        title="Approve your online payment",
-        body=f"{amount_text} at {approval.merchant_name}. If this isn't you, reject it.",
-        subject_type=SubjectType.PAYMENT_APPROVAL,
-        subject_id=approval.id,
-    )
 
 
 @atomic
@@ -79,7 +97,9 @@ def record_challenge(
         return
     # A frozen card still gets the prompt: its authorization is then declined with a reason.
     if card.is_activated:
-        _notify_approval_requested(approval)
+        _notify_cardholder(
+            approval, title="Approve your online payment", advice="If this isn't you, reject it."
+        )
     else:
         _record_decision(approval, Decision.REJECTED)
 
@@ -102,7 +122,7 @@ def decide_approval(*, approval: PaymentApproval, decision: Decision) -> None:
         return
     _validate_decision(approval, decision)
     _record_decision(approval, decision)
-    publish_account_change(user_id=approval.card.user_id, resources=[Resource.PAYMENT_APPROVALS])
+    _publish_change(approval)
 
 
 @sensitive_variables()

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import type { InMemoryApi } from '../../../dev/in-memory-api/createInMemoryApi';
+import { createScriptedBiometricSigner } from '../../../dev/stand-ins/scriptedBiometricSigner';
 import {
   HttpError,
   advanceTime,
@@ -10,10 +12,16 @@ import {
 import { changeAppState } from '../../../dev/testing/appState';
 import type { Schemas } from '../../api';
 
+type ApprovalOverrides = Partial<Schemas['PaymentApproval']>;
+
+const SENDING = { state: 'approved', deliveryState: 'sending' } as const;
+
 function buildApproval(merchantName: string): Schemas['PaymentApproval'] {
   return {
     id: `approval-${merchantName}`,
     state: 'pending',
+    deliveryState: null,
+    declineReason: null,
     cardId: 'card-1',
     cardLast4: '4821',
     merchantName,
@@ -27,8 +35,8 @@ function buildApproval(merchantName: string): Schemas['PaymentApproval'] {
 }
 
 /** Renders the app, and delivers a challenge from the merchant "Rail". */
-async function openChallenge() {
-  const { api } = await renderApp();
+async function openChallenge(overrides: ApprovalOverrides = {}, services = {}) {
+  const { api } = await renderApp({ services });
   const approvals: Schemas['PaymentApproval'][] = [];
   const getApproval = (approvalId: string) =>
     approvals.find(({ id }) => id === approvalId)!;
@@ -38,6 +46,16 @@ async function openChallenge() {
     ),
     defineRoute('get', '/payment-approvals/{id}', ({ pathParameter }) =>
       getApproval(pathParameter)
+    ),
+    defineRoute(
+      'post',
+      '/payment-approvals/{id}/approve',
+      ({ body, pathParameter }) => {
+        if (body.stepUpProof === undefined) {
+          throw new HttpError(403, 'step_up_required', "Confirm it's you.");
+        }
+        return Object.assign(getApproval(pathParameter), SENDING);
+      }
     ),
     defineRoute(
       'post',
@@ -56,12 +74,17 @@ async function openChallenge() {
     )
   );
 
-  async function sendChallenge(merchantName: string) {
-    approvals.push(buildApproval(merchantName));
+  async function sendChallenge(
+    merchantName: string,
+    fields?: ApprovalOverrides
+  ) {
+    approvals.push({ ...buildApproval(merchantName), ...fields });
     await sendLiveEvent(api, { type: 'account_changed' });
   }
 
-  await sendChallenge('Rail');
+  await sendChallenge('Rail', overrides);
+  // The buttons are disabled at first.
+  await advanceTime(2_000);
   return { api, approvals, sendChallenge };
 }
 
@@ -122,7 +145,10 @@ test('a new challenge replaces a result that was left open', async () => {
 
 test('a rejected decision shows the decision that another device made', async () => {
   const { approvals } = await openChallenge();
-  Object.assign(approvals[0]!, { state: 'approved' });
+  Object.assign(approvals[0]!, {
+    state: 'approved',
+    deliveryState: 'delivered',
+  });
 
   await pressButton('Reject');
 
@@ -138,4 +164,90 @@ test('a rejected challenge leads to replacing the card', async () => {
   expect(
     screen.getByRole('button', { name: 'Freeze card and continue' })
   ).toBeOnTheScreen();
+});
+
+test('a double tap on Done does not approve the next challenge', async () => {
+  const { api, sendChallenge } = await openChallenge();
+  await sendChallenge('Hostel');
+  await pressButton('Reject');
+
+  await pressButton('Done');
+  await pressButton('Approve');
+
+  expect(
+    api.listRequests('/payment-approvals/approval-Hostel/approve')
+  ).toEqual([]);
+});
+
+test('the biometric prompt names the merchant and the amount', async () => {
+  const biometricSigner = createScriptedBiometricSigner();
+  const signPayload = jest.spyOn(biometricSigner, 'signPayload');
+  await openChallenge({}, { biometricSigner });
+  await biometricSigner.createKey();
+
+  await pressButton('Approve');
+
+  expect(signPayload).toHaveBeenCalledWith('payload', 'Approve €89.00 at Rail');
+});
+
+test('a closed challenge opens again from Home', async () => {
+  await openChallenge();
+  await pressButton('Close');
+
+  await pressButton('Review payment');
+
+  expect(screen.getByText('Rail')).toBeVisible();
+});
+
+test('a closed challenge leaves Home when it expires', async () => {
+  await openChallenge({ secondsRemaining: 10 });
+  await pressButton('Close');
+
+  await advanceTime(10_000);
+
+  expect(screen.queryByText('€89.00 at Rail')).toBeNull();
+});
+
+test('a control that would decline the payment is named before approval', async () => {
+  await openChallenge({ declineReason: 'online_disabled' });
+
+  expect(screen.getByText('Online payments are off')).toBeVisible();
+});
+
+describe('an approval that the issuer does not have yet', () => {
+  let api: InMemoryApi;
+  let approval: Schemas['PaymentApproval'];
+
+  function publishChange(changes: ApprovalOverrides): Promise<void> {
+    Object.assign(approval, changes);
+    return sendLiveEvent(api, {
+      type: 'account_changed',
+      resources: ['payment_approvals'],
+    });
+  }
+
+  beforeEach(async () => {
+    const challenge = await openChallenge();
+    api = challenge.api;
+    approval = challenge.approvals[0]!;
+    await publishChange({ ...SENDING, secondsRemaining: 10 });
+  });
+
+  test('shows as sending', () => {
+    expect(screen.getByText('Sending your approval')).toBeVisible();
+  });
+
+  test('shows as approved once it is delivered', async () => {
+    await publishChange({ deliveryState: 'delivered' });
+
+    expect(screen.getByText('Payment approved')).toBeVisible();
+  });
+
+  test('shows as failed at its deadline', async () => {
+    Object.assign(approval, { deliveryState: 'failed' });
+
+    await advanceTime(11_000);
+
+    expect(screen.getByText("Your approval didn't get through")).toBeVisible();
+  });
 });

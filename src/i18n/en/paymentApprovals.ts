@@ -10,10 +10,24 @@ export const paymentApprovals = {
     "Only approve a payment that you started. We'll never call or text to ask you to.",
   approve: 'Approve',
   reject: 'Reject',
-  frozenCard: {
-    title: 'This card is frozen',
+  stepUpTitle: 'Approve {{amount}} at {{merchant}}',
+  waiting: {
+    title: 'A payment needs your approval',
+    message: '{{amount}} at {{merchant}}',
+    action: 'Review payment',
+  },
+  warnings: {
     message: 'Even an approved payment is declined.',
-    action: 'Unfreeze card',
+    card_frozen: { title: 'This card is frozen', action: 'Unfreeze card' },
+    online_disabled: {
+      title: 'Online payments are off',
+      action: 'Open card controls',
+    },
+    daily_limit_exceeded: {
+      title: "This is over your card's daily limit",
+      action: 'Change daily limit',
+    },
+    otherTitle: "This card can't pay this right now",
   },
   secureCard: {
     title: "Wasn't you?",
@@ -21,9 +35,19 @@ export const paymentApprovals = {
     action: 'Freeze or replace card',
   },
   results: {
-    approved: {
+    sending: {
+      title: 'Sending your approval',
+      message:
+        "Keep the checkout open. We'll tell you if it doesn't get through.",
+    },
+    delivered: {
       title: 'Payment approved',
       message: 'Go back to the checkout to finish.',
+    },
+    failed: {
+      title: "Your approval didn't get through",
+      message:
+        "The card network didn't confirm it in time. If the checkout failed, pay again.",
     },
     rejected: {
       title: 'Payment rejected',

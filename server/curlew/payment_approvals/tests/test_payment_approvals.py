@@ -3,33 +3,22 @@ from functools import partial
 
 import pytest
 
-from curlew.cards.services import freeze_card, issue_first_virtual_card
-from curlew.cards.tests.helpers import cancel_card
+from curlew.cards.services import freeze_card
+from curlew.cards.tests.helpers import cancel_card, update_controls
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.payment_approvals.tests.helpers import (
-    APPROVALS_PATH,
+    approve_payment,
     build_challenge,
+    fetch_approval,
     list_approvals,
+    reject_payment,
     send_challenge,
 )
 from dev.card_events import CHALLENGES_PATH
 from dev.fakes.card_issuer import CHALLENGE_DECISIONS
 from dev.models import PartnerRecord
 from dev.testing.concurrency import run_concurrently
-from dev.testing.request_bodies import STEP_UP
-
-
-def fetch_approval(api, approval):
-    return api.get(f"{APPROVALS_PATH}/{approval['id']}")
-
-
-def approve_payment(api, approval, step_up=STEP_UP):
-    return api.post(f"{APPROVALS_PATH}/{approval['id']}/approve", step_up)
-
-
-def reject_payment(api, approval):
-    return api.post(f"{APPROVALS_PATH}/{approval['id']}/reject")
 
 
 def deliver_issuer_decisions():
@@ -37,17 +26,6 @@ def deliver_issuer_decisions():
     deliver_overdue_messages()
     records = PartnerRecord.objects.filter(collection=CHALLENGE_DECISIONS)
     return [record.fields["is_approved"] for record in records]
-
-
-@pytest.fixture
-def card(user):
-    return issue_first_virtual_card(user=user)
-
-
-@pytest.fixture
-def approval(api, card):
-    send_challenge(card)
-    return list_approvals(api)[0]
 
 
 def test_challenge_is_listed_with_its_merchant_and_amounts(approval):
@@ -95,12 +73,27 @@ def test_challenge_for_an_unknown_card_is_not_found(card):
     assert send_challenge(card, cardRef="card_unknown").status_code == 404
 
 
-def test_challenge_for_a_frozen_card_is_listed(api, card):
+def test_challenge_for_a_frozen_card_is_listed_with_a_warning(api, card):
     freeze_card(card=card)
 
     send_challenge(card)
 
-    assert len(list_approvals(api)) == 1
+    assert list_approvals(api)[0]["declineReason"] == "card_frozen"
+
+
+@pytest.mark.parametrize(
+    ("controls", "expected_reason"),
+    [
+        ({"isOnlineEnabled": False}, "online_disabled"),
+        ({"dailyLimitAUD": "146"}, "daily_limit_exceeded"),
+        ({"dailyLimitAUD": "147"}, None),
+        ({"isInStoreEnabled": False, "isDccBlocked": True}, None),
+    ],
+)
+def test_decline_reason_follows_the_card_controls(api, card, approval, controls, expected_reason):
+    update_controls(api, card, **controls)
+
+    assert fetch_approval(api, approval).json()["declineReason"] == expected_reason
 
 
 def test_challenge_for_a_cancelled_card_is_rejected_at_once(api, card):

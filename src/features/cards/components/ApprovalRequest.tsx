@@ -16,7 +16,7 @@ import { HOME_CURRENCY } from '../../../utils/currencies';
 import type { TimedApproval } from '../hooks/usePaymentApproval';
 import { ApprovalCardRow } from './ApprovalCardRow';
 import { ApprovalCountdown } from './ApprovalCountdown';
-import { FreezeToggleNotice } from './FreezeToggleNotice';
+import { ApprovalWarning } from './ApprovalWarning';
 
 interface ApprovalRequestProps {
   approval: TimedApproval;
@@ -40,14 +40,7 @@ export function ApprovalRequest({ approval }: ApprovalRequestProps) {
         />
         {isCardCheck && <Pill label={t('cardCheck')} color="accent" />}
       </View>
-      <FreezeToggleNotice
-        cardId={approval.cardId}
-        action="unfreeze"
-        actionLabel={t('frozenCard.action')}
-        color="warning"
-        title={t('frozenCard.title')}
-        message={t('frozenCard.message')}
-      />
+      <ApprovalWarning approval={approval} />
       <RowGroup>
         <ApprovalCountdown approval={approval} />
         {isForeignCurrency && !isCardCheck && (

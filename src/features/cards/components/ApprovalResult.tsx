@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -14,18 +16,31 @@ import { ApprovalCardRow } from './ApprovalCardRow';
 import { SecureCardNotice } from './SecureCardNotice';
 
 const RESULT_BADGES = {
-  approved: { icon: Check, color: 'success' },
+  sending: { icon: Hourglass, color: 'accent' },
+  delivered: { icon: Check, color: 'success' },
+  failed: { icon: CircleAlert, color: 'danger' },
   rejected: { icon: X, color: 'danger' },
   expired: { icon: TimerOff, color: 'warning' },
 } as const;
 
 interface ApprovalResultProps {
   approval: TimedApproval;
-  result: keyof typeof RESULT_BADGES;
 }
 
-export function ApprovalResult({ approval, result }: ApprovalResultProps) {
+function getResult({
+  state,
+  deliveryState,
+}: TimedApproval): keyof typeof RESULT_BADGES {
+  if (state === 'approved') {
+    return deliveryState ?? 'sending';
+  }
+  // A rejection needs no delivery, because the issuer fails a payment that gets no decision.
+  return state === 'rejected' ? 'rejected' : 'expired';
+}
+
+export function ApprovalResult({ approval }: ApprovalResultProps) {
   const { t } = useTranslation('paymentApprovals');
+  const result = getResult(approval);
   const title = t(`results.${result}.title`);
   useAnnouncement(title);
 
@@ -36,7 +51,9 @@ export function ApprovalResult({ approval, result }: ApprovalResultProps) {
         title={title}
         message={t(`results.${result}.message`)}
       />
-      {result !== 'approved' && <SecureCardNotice cardId={approval.cardId} />}
+      {approval.state !== 'approved' && (
+        <SecureCardNotice cardId={approval.cardId} />
+      )}
       <RowGroup>
         <DetailRow label={t('merchant')} value={approval.merchantName} />
         <MoneyRow

@@ -1,22 +1,32 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorNotice } from '../../../components';
-import { useIsLargeText } from '../../../hooks';
+import { useHasPassed, useIsLargeText } from '../../../hooks';
 import { tw } from '../../../theme';
-import type { DecisionMutation } from '../hooks/usePaymentApproval';
+import type {
+  DecisionMutation,
+  TimedApproval,
+} from '../hooks/usePaymentApproval';
 
 const DECISIONS = [
   { decision: 'reject', variant: 'danger' },
   { decision: 'approve', variant: 'primary' },
 ] as const;
 
+// A request can appear under a finger, such as between the taps of a double tap on Done.
+const INPUT_DELAY_MS = 1_500;
+
 interface DecisionButtonsProps {
+  approval: TimedApproval;
   mutation: DecisionMutation;
 }
 
-export function DecisionButtons({ mutation }: DecisionButtonsProps) {
+export function DecisionButtons({ approval, mutation }: DecisionButtonsProps) {
   const { t } = useTranslation('paymentApprovals');
   const isSideBySide = !useIsLargeText();
+  const [enableTimeMs] = useState(() => Date.now() + INPUT_DELAY_MS);
+  const isEnabled = useHasPassed(enableTimeMs) && !mutation.isPending;
   return (
     <>
       <ErrorNotice error={mutation.error} />
@@ -26,10 +36,12 @@ export function DecisionButtons({ mutation }: DecisionButtonsProps) {
             <Button
               label={t(decision)}
               variant={variant}
-              isDisabled={mutation.isPending}
-              isLoading={mutation.isPending && mutation.variables === decision}
+              isDisabled={!isEnabled}
+              isLoading={
+                mutation.isPending && mutation.variables.decision === decision
+              }
               requiresConnection
-              onPress={() => mutation.mutate(decision)}
+              onPress={() => mutation.mutate({ approval, decision })}
             />
           </View>
         ))}

@@ -1,6 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
+import { formatMoney } from '../../../utils/money';
 import { useStepUp } from '../../device-auth';
 
 export type TimedApproval = Schemas['PaymentApproval'] & {
@@ -8,10 +10,13 @@ export type TimedApproval = Schemas['PaymentApproval'] & {
   deadlineMs: number;
 };
 
-function addDeadline(approval: Schemas['PaymentApproval']): TimedApproval {
+export function addDeadline(
+  approval: Schemas['PaymentApproval'],
+  receivedAtMs = Date.now()
+): TimedApproval {
   return {
     ...approval,
-    deadlineMs: Date.now() + approval.secondsRemaining * 1000,
+    deadlineMs: receivedAtMs + approval.secondsRemaining * 1000,
   };
 }
 
@@ -25,6 +30,10 @@ export function usePaymentApproval(approvalId: string) {
           params: { path: { id: approvalId } },
         })
       ).then(addDeadline),
+    staleTime: 0,
+    // A live event reports a delivery. A failure is only known at the deadline.
+    refetchInterval: ({ state: { data } }) =>
+      data?.deliveryState === 'sending' && (data.secondsRemaining + 1) * 1000,
   });
 }
 
@@ -37,23 +46,34 @@ export function useOpenApprovals() {
   });
 }
 
+interface DecisionRequest {
+  approval: TimedApproval;
+  decision: 'approve' | 'reject';
+}
+
 export type DecisionMutation = ReturnType<typeof useDecideApproval>;
 
 export function useDecideApproval(approvalId: string) {
+  const { t } = useTranslation('paymentApprovals');
   const api = useApi();
   const queryClient = useQueryClient();
   const sendWithStepUp = useStepUp();
   const params = { path: { id: approvalId } };
   const queryKey = queryKeys.paymentApproval(approvalId);
 
-  const approvePayment = () =>
-    sendWithStepUp((stepUpProof) =>
-      unwrapResponse(
-        api.POST('/payment-approvals/{id}/approve', {
-          params,
-          body: { stepUpProof },
-        })
-      )
+  const approvePayment = (approval: TimedApproval) =>
+    sendWithStepUp(
+      (stepUpProof) =>
+        unwrapResponse(
+          api.POST('/payment-approvals/{id}/approve', {
+            params,
+            body: { stepUpProof },
+          })
+        ),
+      t('stepUpTitle', {
+        amount: formatMoney(approval.localAmount, approval.localCurrency),
+        merchant: approval.merchantName,
+      })
     );
   const rejectPayment = () =>
     unwrapResponse(api.POST('/payment-approvals/{id}/reject', { params }));
@@ -61,8 +81,8 @@ export function useDecideApproval(approvalId: string) {
   return useMutation({
     // A changed key resets the mutation, so one approval's error never shows on the next.
     mutationKey: queryKey,
-    mutationFn: (decision: 'approve' | 'reject') =>
-      decision === 'approve' ? approvePayment() : rejectPayment(),
+    mutationFn: ({ approval, decision }: DecisionRequest) =>
+      decision === 'approve' ? approvePayment(approval) : rejectPayment(),
     onSuccess: (approval) =>
       queryClient.setQueryData(queryKey, addDeadline(approval)),
     // Also refetches after an error, because the approval may have expired or been decided.

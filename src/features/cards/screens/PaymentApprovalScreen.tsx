@@ -36,10 +36,7 @@ export function PaymentApprovalScreen({
           />
         }
       >
-        <ApprovalResult
-          approval={approval}
-          result={approval.state === 'pending' ? 'expired' : approval.state}
-        />
+        <ApprovalResult approval={approval} />
       </Screen>
     );
   }
@@ -48,7 +45,15 @@ export function PaymentApprovalScreen({
     <Screen
       title={t('title')}
       headerVariant="close"
-      footer={approval && <DecisionButtons mutation={decideApproval} />}
+      footer={
+        approval && (
+          <DecisionButtons
+            key={approval.id}
+            approval={approval}
+            mutation={decideApproval}
+          />
+        )
+      }
     >
       <QueryContent
         query={approvalQuery}

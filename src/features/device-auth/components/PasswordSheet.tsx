@@ -18,13 +18,18 @@ const passwordSchema = z.object({
 });
 
 export interface PasswordSheetProps {
+  title: string;
   sendRequest: (password: string) => Promise<unknown>;
   /** Receives the settled request, once the sheet has closed. */
   onFinish: (outcome: Promise<unknown>) => void;
 }
 
 /** Asks for the password until the server accepts it or the user closes the sheet. */
-export function PasswordSheet({ sendRequest, onFinish }: PasswordSheetProps) {
+export function PasswordSheet({
+  title,
+  sendRequest,
+  onFinish,
+}: PasswordSheetProps) {
   const { t } = useTranslation(['stepUp', 'common']);
   const [isVisible, setIsVisible] = useState(true);
   const settledRequest = useRef<Promise<unknown> | null>(null);
@@ -55,7 +60,7 @@ export function PasswordSheet({ sendRequest, onFinish }: PasswordSheetProps) {
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={t('title')}
+      title={title}
       submitCount={form.formState.submitCount}
       onClose={handleClose}
       onHidden={() =>

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CancelledError, hasErrorCode } from '../../../api';
 import { createRequiredContext } from '../../../utils/createRequiredContext';
 import { useBiometricProof } from '../hooks/useBiometricProof';
@@ -14,7 +15,9 @@ type GuardedRequest<Result> = (stepUpProof?: StepUpProof) => Promise<Result>;
  * signature, or failing that the password. Rejects with CancelledError if the user gives neither.
  */
 type SendWithStepUp = <Result>(
-  request: GuardedRequest<Result>
+  request: GuardedRequest<Result>,
+  /** Says in the prompt what the user is confirming. */
+  title?: string
 ) => Promise<Result>;
 
 const [StepUpContext, useStepUp] =
@@ -23,13 +26,15 @@ const [StepUpContext, useStepUp] =
 export { useStepUp };
 
 export function StepUpProvider({ children }: PropsWithChildren) {
+  const { t } = useTranslation('stepUp');
   const createBiometricProof = useBiometricProof();
   const [passwordPrompt, setPasswordPrompt] =
     useState<PasswordSheetProps | null>(null);
   const isPrompting = useRef(false);
 
   function sendWithPassword<Result>(
-    request: GuardedRequest<Result>
+    request: GuardedRequest<Result>,
+    title: string
   ): Promise<Result> {
     // A second request is cancelled, so that it cannot use the password typed for the first.
     if (isPrompting.current) {
@@ -40,6 +45,7 @@ export function StepUpProvider({ children }: PropsWithChildren) {
     isPrompting.current = true;
     return new Promise((resolve) => {
       setPasswordPrompt({
+        title,
         sendRequest: (password) => request({ password }),
         onFinish(outcome) {
           isPrompting.current = false;
@@ -51,23 +57,24 @@ export function StepUpProvider({ children }: PropsWithChildren) {
   }
 
   async function sendWithProof<Result>(
-    request: GuardedRequest<Result>
+    request: GuardedRequest<Result>,
+    title: string
   ): Promise<Result> {
-    const biometricProof = await createBiometricProof();
+    const biometricProof = await createBiometricProof(title);
     if (biometricProof === null) {
-      return sendWithPassword(request);
+      return sendWithPassword(request, title);
     }
     return request(biometricProof).catch((error: unknown) =>
       hasErrorCode(error, 'step_up_failed')
-        ? sendWithPassword(request)
+        ? sendWithPassword(request, title)
         : Promise.reject(error)
     );
   }
 
-  const sendWithStepUp: SendWithStepUp = (request) =>
+  const sendWithStepUp: SendWithStepUp = (request, title = t('title')) =>
     request().catch((error: unknown) =>
       hasErrorCode(error, 'step_up_required')
-        ? sendWithProof(request)
+        ? sendWithProof(request, title)
         : Promise.reject(error)
     );
 

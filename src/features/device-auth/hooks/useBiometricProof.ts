@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useServices } from '../../../services';
@@ -6,19 +5,20 @@ import { useServices } from '../../../services';
 export type StepUpProof = Schemas['StepUpProofRequest'];
 
 /** Returns a function that resolves to a signed challenge, or to null if signing is not possible. */
-export function useBiometricProof(): () => Promise<StepUpProof | null> {
-  const { t } = useTranslation('stepUp');
+export function useBiometricProof(): (
+  title: string
+) => Promise<StepUpProof | null> {
   const api = useApi();
   const { biometricSigner } = useServices();
 
-  return async () => {
+  return async (title) => {
     if (!(await biometricSigner.hasKey())) {
       return null;
     }
     const challenge = await unwrapResponse(api.POST('/step-up-challenges'));
     const signature = await biometricSigner.signPayload(
       challenge.payload,
-      t('title')
+      title
     );
     return signature === null ? null : { challengeId: challenge.id, signature };
   };

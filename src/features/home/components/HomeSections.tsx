@@ -1,5 +1,6 @@
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { ResetRestrictionNotice } from '../../account';
+import { OpenApprovalNotices } from '../../cards';
 import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
 import { CurrentTripPanel, useCurrentTrip } from '../../trips';
@@ -21,6 +22,7 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
 
   return (
     <>
+      <OpenApprovalNotices />
       <FrozenCardNotice />
       <ResetRestrictionNotice restrictedAction="spending" />
       <NegativeBalanceNotice wallet={findWallet(wallets, HOME_CURRENCY)} />
