@@ -43,6 +43,11 @@ export function createConnectivityMonitor(
     scheduleProbe();
   }
 
+  function getProbeAgeMs(): number {
+    // The phone's clock can move backwards.
+    return Math.abs(Date.now() - lastProbeAtMs);
+  }
+
   function scheduleProbe(): void {
     clearTimeout(probeTimer);
     if (offlineSinceMs === null || !hasNetwork || isPaused) {
@@ -53,7 +58,8 @@ export function createConnectivityMonitor(
       Math.max((Date.now() - offlineSinceMs) / 4, MIN_PROBE_INTERVAL_MS),
       MAX_PROBE_INTERVAL_MS
     );
-    probeTimer = setTimeout(sendProbe, lastProbeAtMs + intervalMs - Date.now());
+    const delayMs = Math.max(intervalMs - getProbeAgeMs(), 0);
+    probeTimer = setTimeout(sendProbe, delayMs);
   }
 
   function sendProbe(): void {
@@ -70,8 +76,7 @@ export function createConnectivityMonitor(
 
   /** Tells a slow endpoint or a long transfer from a dead connection. */
   function probeUnlessRecent(): void {
-    const isRecent = Date.now() - lastProbeAtMs < PROBE_DELAY_MS;
-    if (offlineSinceMs === null && !isRecent) {
+    if (offlineSinceMs === null && getProbeAgeMs() >= PROBE_DELAY_MS) {
       sendProbe();
     }
   }
