@@ -2052,6 +2052,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/emergency-code/confirm:
+    post:
+      operationId: confirmEmergencyCode
+      description: Records that `code` has reached the user. A code works whether
+        or not it is confirmed.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmEmergencyCodeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/identity-document:
     post:
       operationId: submitIdentityDocument
@@ -5233,6 +5257,15 @@ components:
       - requiresBankDetails
       - reviewReason
       - wallets
+    ConfirmEmergencyCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
     CreateDisputeRequest:
       type: object
       description: The reason `other` requires `note`, and `hold_not_released` requires
@@ -6133,6 +6166,7 @@ components:
         state:
           enum:
           - not_issued
+          - unconfirmed
           - active
           - used
           type: string
@@ -6980,9 +7014,12 @@ components:
       - walletId
     IssueEmergencyCodeRequest:
       type: object
+      description: With `requiresConfirmation`, the state is `unconfirmed` until `confirmEmergencyCode`.
       properties:
         stepUpProof:
           $ref: '#/components/schemas/StepUpProofRequest'
+        requiresConfirmation:
+          type: boolean
     Load:
       type: object
       description: The receipt of a settled load. Every amount is in AUD.
@@ -7738,6 +7775,10 @@ components:
       - transactionId
     PaymentApproval:
       type: object
+      description: |-
+        `state` is the user's decision, and `deliveryState` says whether the issuer has it.
+
+        `declineReason` names the card control that would decline a pending payment even if approved.
       properties:
         id:
           type: string
@@ -7750,6 +7791,40 @@ components:
           - rejected
           - expired
           type: string
+          readOnly: true
+        deliveryState:
+          enum:
+          - sending
+          - delivered
+          - failed
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        declineReason:
+          enum:
+          - insufficient_funds
+          - account_suspended
+          - card_frozen
+          - card_inactive
+          - card_cancelled
+          - online_disabled
+          - in_store_disabled
+          - atm_disabled
+          - daily_limit_exceeded
+          - recent_password_reset
+          - dcc_blocked
+          - incorrect_pin
+          - pin_blocked
+          - incorrect_cvv
+          - incorrect_expiry
+          - card_expired
+          - suspected_fraud
+          - timeout
+          - other
+          - null
+          type: string
+          nullable: true
           readOnly: true
         cardId:
           type: string
@@ -7775,7 +7850,7 @@ components:
           readOnly: true
         secondsRemaining:
           type: integer
-          description: 0 once the approval is decided or expired.
+          description: 0 once the issuer has the decision, or the approval has expired.
           readOnly: true
         expiresAt:
           type: string
@@ -7790,6 +7865,8 @@ components:
       - cardId
       - cardLast4
       - createdAt
+      - declineReason
+      - deliveryState
       - expiresAt
       - id
       - localAmount

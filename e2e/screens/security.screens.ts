@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
+import { dropNextResponse } from '../support/offline';
 import {
   captureReadStates,
   issueEmergencyCode,
@@ -13,6 +14,7 @@ import {
 } from '../support/screenshots';
 import { callApi, createUser } from '../support/server';
 import { NEW_PASSWORD, signIn } from '../support/signIn';
+import { confirmWithPassword } from '../support/stepUp';
 
 test('security', async ({ page, context }) => {
   const user = await openAppAsNewUser(page);
@@ -56,6 +58,20 @@ test('security after an emergency freeze', async ({ page, request }) => {
   await getButton(page, "I've saved it").click();
   await getButton(page, /^Emergency code/).click();
   await captureScreen(page, 'security-code-restricted');
+});
+
+test('an emergency code whose response is lost', async ({ page }) => {
+  const user = await openAppAsNewUser(page);
+  await openProfileLink(page, 'Security');
+  await getButton(page, /^Emergency code/).click();
+  await dropNextResponse(page, '/me/emergency-code');
+  await getButton(page, 'Create my code').click();
+  await confirmWithPassword(page, user);
+  await getText(page, 'You may not have a working code').waitFor();
+  await captureScreen(page, 'security-code-unconfirmed');
+
+  await getButton(page, 'Create my code').click();
+  await getText(page, 'Save this code now').waitFor();
 });
 
 test('security with two devices', async ({ page }) => {

@@ -10,3 +10,16 @@ export async function restartOffline(page, resourceNames) {
   );
   await page.reload();
 }
+
+/** Lets the next successful POST to `path` reach the server, and drops its response. */
+export function dropNextResponse(page, path) {
+  let isDropped = false;
+  return page.route(`**/api/v1${path}`, async (route) => {
+    if (isDropped || route.request().method() !== 'POST') {
+      return route.fallback();
+    }
+    const response = await route.fetch();
+    isDropped = response.ok();
+    return isDropped ? route.abort() : route.fulfill({ response });
+  });
+}

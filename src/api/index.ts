@@ -10,6 +10,7 @@ export type { ApiClient } from './client';
 export {
   ApiError,
   CancelledError,
+  UnconfirmedWriteError,
   describeError,
   hasErrorCode,
 } from './errors';

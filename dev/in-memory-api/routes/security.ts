@@ -21,6 +21,7 @@ export const securityRoutes = [
     issuedAt: null,
     usedAt: null,
   })),
+  defineRoute('post', '/me/emergency-code/confirm', () => {}),
   defineRoute('post', '/me/emergency-code', () => ({
     code: EMERGENCY_CODE,
     pageUrl: FREEZE_PAGE_URL,

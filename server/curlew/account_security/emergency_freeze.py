@@ -12,8 +12,9 @@ from django.views.decorators.debug import sensitive_variables
 from curlew.account_security.errors import UnknownEmergencyCodeError
 from curlew.account_security.models import EmergencyCode
 from curlew.cards.services import freeze_all_cards
-from curlew.notifications.models import NotificationCategory, SubjectType
-from curlew.notifications.services import notify_user
+from curlew.core.errors import InvalidStateError
+from curlew.notifications.models import NotificationCategory, Resource, SubjectType
+from curlew.notifications.services import notify_user, publish_account_change
 from curlew.users.devices import end_all_logins, hash_random_secret
 from curlew.users.guards import (
     lock_signed_in_user,
@@ -42,7 +43,12 @@ def _hash_code(code: str) -> str:
 
 
 @sensitive_variables()
-def issue_emergency_code(*, login: DeviceLogin, step_up_proof: StepUpProof | None = None) -> str:
+def issue_emergency_code(
+    *,
+    login: DeviceLogin,
+    requires_confirmation: bool = False,
+    step_up_proof: StepUpProof | None = None,
+) -> str:
     """Return a new code, which replaces the user's earlier one. Only its hash is stored."""
     require_verified_account(login.user)
     if EmergencyCode.objects.filter(user=login.user, used_at=None).exists():
@@ -55,7 +61,10 @@ def issue_emergency_code(*, login: DeviceLogin, step_up_proof: StepUpProof | Non
     with atomic():
         user = lock_signed_in_user(login)
         EmergencyCode.objects.filter(user=user).delete()
-        EmergencyCode.objects.create(user=user, code_hash=_hash_code(code))
+        EmergencyCode.objects.create(
+            user=user, code_hash=_hash_code(code), is_confirmed=not requires_confirmation
+        )
+        publish_account_change(user_id=user.id, resources=[Resource.SECURITY])
         send_security_alert(
             email=user.email,
             subject="You have a new emergency code",
@@ -65,6 +74,15 @@ def issue_emergency_code(*, login: DeviceLogin, step_up_proof: StepUpProof | Non
             ),
         )
     return code
+
+
+@sensitive_variables()
+@atomic
+def confirm_emergency_code(*, user: User, code: str) -> None:
+    codes = EmergencyCode.objects.filter(user=user, code_hash=_hash_code(code), used_at=None)
+    if codes.update(is_confirmed=True) == 0:
+        raise InvalidStateError("A newer code was created on another phone.")
+    publish_account_change(user_id=user.id, resources=[Resource.SECURITY])
 
 
 @sensitive_variables()

@@ -16,4 +16,6 @@ class EmergencyCode(BaseModel):
 
     user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="+")
     code_hash = models.CharField(max_length=64, unique=True)
+    # False until the app confirms that the response with the code has arrived.
+    is_confirmed = models.BooleanField(default=True)
     used_at = models.DateTimeField(null=True)

@@ -10,6 +10,7 @@ from curlew.users.models import Device, DeviceLogin, User
 
 class EmergencyCodeState(TextChoices):
     NOT_ISSUED = "not_issued"
+    UNCONFIRMED = "unconfirmed"
     ACTIVE = "active"
     USED = "used"
 
@@ -39,12 +40,20 @@ def get_freeze_page_url() -> str:
     return build_public_url("emergency_freeze")
 
 
+def _get_code_state(emergency_code: EmergencyCode) -> EmergencyCodeState:
+    if emergency_code.used_at is not None:
+        return EmergencyCodeState.USED
+    if not emergency_code.is_confirmed:
+        return EmergencyCodeState.UNCONFIRMED
+    return EmergencyCodeState.ACTIVE
+
+
 def get_emergency_code_status(*, user: User) -> EmergencyCodeStatus:
     emergency_code = EmergencyCode.objects.filter(user=user).first()
     if emergency_code is None:
         return EmergencyCodeStatus(EmergencyCodeState.NOT_ISSUED, get_freeze_page_url())
     return EmergencyCodeStatus(
-        state=EmergencyCodeState.USED if emergency_code.used_at else EmergencyCodeState.ACTIVE,
+        state=_get_code_state(emergency_code),
         page_url=get_freeze_page_url(),
         issued_at=emergency_code.created_at,
         used_at=emergency_code.used_at,

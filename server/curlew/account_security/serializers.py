@@ -95,7 +95,13 @@ class EmergencyCodeStatusSerializer(CamelCaseSerializer):
 
 
 class IssueEmergencyCodeSerializer(StepUpSerializer):
-    pass
+    """With `requiresConfirmation`, the state is `unconfirmed` until `confirmEmergencyCode`."""
+
+    requires_confirmation = serializers.BooleanField(required=False)
+
+
+class ConfirmEmergencyCodeSerializer(CamelCaseSerializer):
+    code = serializers.CharField(max_length=40)
 
 
 class EmergencyCodeSerializer(CamelCaseSerializer):

@@ -14,6 +14,7 @@ urlpatterns = [
     path("me/email/change", contact_details.RequestEmailChangeView.as_view()),
     path("me/email/confirm", contact_details.ConfirmEmailChangeView.as_view()),
     path("me/emergency-code", emergency_code.EmergencyCodeView.as_view()),
+    path("me/emergency-code/confirm", emergency_code.ConfirmEmergencyCodeView.as_view()),
     path("me/mobile/change", contact_details.RequestMobileChangeView.as_view()),
     path("me/mobile/code", contact_details.RequestMobileConfirmationView.as_view()),
     path("me/mobile/confirm", contact_details.ConfirmMobileView.as_view()),

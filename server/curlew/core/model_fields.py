@@ -34,10 +34,6 @@ class EncryptedTextField(models.TextField):
 
 
 class EncryptedJsonField(EncryptedTextField):
-    # django-stubs reads the type of the model attribute from these.
-    _pyi_private_set_type: Any
-    _pyi_private_get_type: Any
-
     def get_prep_value(self, value: Any) -> Any:
         if value is None:
             return None

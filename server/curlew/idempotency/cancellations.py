@@ -21,10 +21,9 @@ def cancel_key(
     two. The other waits for that transaction and then reads its record.
     """
     error = IdempotencyKeyCancelledError()
+    rejection = {"status_code": error.status_code, "body": serialize_error(error)}
     record, is_created = IdempotencyRecord.objects.get_or_create(
-        user_id=user_id,
-        key=key,
-        defaults={"status_code": error.status_code, "body": serialize_error(error)},
+        user_id=user_id, key=key, defaults=rejection
     )
     if is_created:
         # Only inserts count, so polling is never throttled. ThrottledError rolls `record` back.

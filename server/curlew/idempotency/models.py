@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.db import models
 from django.db.models import Q
 
@@ -21,7 +23,7 @@ class IdempotencyRecord(BaseModel):
     # Null while the request is in progress.
     status_code = models.PositiveSmallIntegerField(null=True)
     # Encrypted, because a response can contain bank details, tokens or an emergency code.
-    body = EncryptedJsonField(null=True)
+    body: Any = EncryptedJsonField(null=True)
     # When `delete_expired_responses` removes `body`. Null if it has nothing to remove.
     expires_at = models.DateTimeField(null=True)
 

@@ -179,6 +179,9 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
     "confirmEmailChange": lambda account: account.request_email_code(
         "/me/email/change", FIXED_FIELDS["requestEmailChange"]
     ),
+    "confirmEmergencyCode": lambda account: {
+        "code": account.post_request("/me/emergency-code", PROOF)["code"]
+    },
     "confirmMobile": lambda account: account.request_mobile_code(),
     "createExpense": lambda account: {
         **account.build_expense(),

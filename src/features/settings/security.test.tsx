@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { EMERGENCY_CODE } from '../../../dev/in-memory-api/routes/security';
-import { pressButton, readStoredText, renderApp } from '../../../dev/testing';
+import {
+  HttpError,
+  defineRoute,
+  dropRequest,
+  dropResponse,
+  pressButton,
+  readStoredText,
+  renderApp,
+} from '../../../dev/testing';
 import {
   openSecurity,
   signInWithCode,
@@ -36,6 +44,48 @@ test("the emergency code is copied with its page's address", async () => {
   const [copiedText] = copyText.mock.lastCall;
   expect(copiedText).toContain(EMERGENCY_CODE);
   expect(copiedText).toContain('https://curlew.test/freeze');
+});
+
+test('a replacement whose response is lost does not leave the old code shown as ready', async () => {
+  const { api } = await renderApp();
+  api.addRoutes(
+    defineRoute('get', '/me/emergency-code', () => ({
+      state: 'active' as const,
+      pageUrl: 'https://curlew.test/freeze',
+      issuedAt: '2027-01-01T00:00:00Z',
+      usedAt: null,
+    }))
+  );
+  await openSecurity();
+  await pressButton(/^Emergency code/);
+  api.setNetwork(dropResponse);
+
+  await pressButton('Replace my code');
+  await pressButton('Replace code');
+
+  expect(screen.getByText('You may not have a working code')).toBeVisible();
+});
+
+test('an emergency code shows even if its confirmation is lost', async () => {
+  const { api } = await renderApp();
+  api.setNetwork(dropRequest, '/me/emergency-code/confirm');
+
+  await issueEmergencyCode();
+
+  expect(screen.getByText('Save this code now')).toBeVisible();
+});
+
+test('an emergency code that another phone has replaced does not show', async () => {
+  const { api } = await renderApp();
+  api.addRoutes(
+    defineRoute('post', '/me/emergency-code/confirm', () => {
+      throw new HttpError(409, 'invalid_state', 'A newer code exists.');
+    })
+  );
+
+  await issueEmergencyCode();
+
+  expect(screen.getByText('A newer code exists.')).toBeVisible();
 });
 
 describe('removing this phone', () => {

@@ -45,7 +45,12 @@ export const security = {
   emergencyCode: {
     title: 'Emergency code',
     subtitle: 'Freeze from any browser',
-    states: { not_issued: 'Set up', active: 'Ready', used: 'Used' },
+    states: {
+      not_issued: 'Set up',
+      unconfirmed: 'Check',
+      active: 'Ready',
+      used: 'Used',
+    },
     introTitle: 'No phone? No panic',
     introMessage: 'One code freezes your cards from anywhere.',
     steps: {
@@ -64,6 +69,9 @@ export const security = {
     },
     activeTitle: 'Your code is ready',
     activeMessage: 'Created on {{date}}. Use it at {{pageUrl}}',
+    unconfirmedTitle: 'You may not have a working code',
+    unconfirmedMessage:
+      "A new code stops the old one working. If you didn't see yours, create it again.",
     usedTitle: 'Your last code was used',
     usedMessage:
       'It froze your cards on {{date}}. Each code works once, so create a new one.',

@@ -10,9 +10,18 @@ interface EmergencyCodeNoticeProps {
 
 /** Describes the user's latest code. Renders nothing if none was issued. */
 export function EmergencyCodeNotice({
-  status: { issuedAt, usedAt, pageUrl },
+  status: { state, issuedAt, usedAt, pageUrl },
 }: EmergencyCodeNoticeProps) {
   const { t } = useTranslation('security');
+  if (state === 'unconfirmed') {
+    return (
+      <Notice
+        color="warning"
+        title={t('emergencyCode.unconfirmedTitle')}
+        message={t('emergencyCode.unconfirmedMessage')}
+      />
+    );
+  }
   if (issuedAt === null) {
     return null;
   }

@@ -1,5 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  UnconfirmedWriteError,
+  hasErrorCode,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
+import type { Schemas } from '../../../api';
 import { useStepUp } from '../../device-auth';
 
 /** The status never includes the code. */
@@ -17,17 +25,44 @@ export function useIssueEmergencyCode() {
   const api = useApi();
   const queryClient = useQueryClient();
   const sendWithStepUp = useStepUp();
+  const queryKey = queryKeys.emergencyCodeStatus;
+
+  async function confirmCode(code: string): Promise<void> {
+    try {
+      await unwrapResponse(
+        api.POST('/me/emergency-code/confirm', { body: { code } })
+      );
+    } catch (error) {
+      // An unconfirmed code still works, so only a replaced one must not be shown.
+      if (hasErrorCode(error, 'invalid_state')) {
+        throw error;
+      }
+    }
+  }
+
   return useMutation({
-    mutationFn: () =>
-      sendWithStepUp((stepUpProof) =>
+    async mutationFn() {
+      const emergencyCode = await sendWithStepUp((stepUpProof) =>
         unwrapResponse(
-          api.POST('/me/emergency-code', { body: { stepUpProof } })
+          api.POST('/me/emergency-code', {
+            body: { requiresConfirmation: true, stepUpProof },
+          })
         )
-      ),
-    onSuccess() {
-      queryClient.invalidateQueries({
-        queryKey: queryKeys.emergencyCodeStatus,
-      });
+      );
+      await confirmCode(emergencyCode.code);
+      return emergencyCode;
+    },
+    onError(error) {
+      // The old code may have stopped working, and the status cannot be refetched offline.
+      if (error instanceof UnconfirmedWriteError) {
+        queryClient.setQueryData<Schemas['EmergencyCodeStatus']>(
+          queryKey,
+          (status) => status && { ...status, state: 'unconfirmed' }
+        );
+      }
+    },
+    onSettled() {
+      queryClient.invalidateQueries({ queryKey });
     },
   });
 }
