@@ -97,11 +97,27 @@ export function createInMemoryApi(): InMemoryApi {
       return state.responsesByIdempotencyKey.get(key);
     }
     const pathParameter = route.pathPattern.exec(path)?.[1] ?? '';
-    const response = route.handleRequest({ body, pathParameter, query, state });
+    const readRoute = (otherPath: string) =>
+      runRoute({
+        method: 'get',
+        path: otherPath,
+        query,
+        headers: new Headers(),
+        body,
+      });
+    const response = route.handleRequest({
+      body,
+      pathParameter,
+      query,
+      readRoute,
+      state,
+    });
     if (key !== null) {
       state.responsesByIdempotencyKey.set(key, response);
     }
-    return response;
+    return headers.get('Prefer') === 'include-balances'
+      ? { ...(response as object), home: readRoute('/home') }
+      : response;
   }
 
   function handleRequest(request: ReceivedRequest): Response {

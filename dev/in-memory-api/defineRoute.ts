@@ -31,6 +31,8 @@ export interface RouteRequest<Body = unknown> {
   pathParameter: string;
   query: URLSearchParams;
   state: ApiState;
+  /** Returns the response of the GET route for `path`. */
+  readRoute(path: string): unknown;
 }
 
 export interface Route {

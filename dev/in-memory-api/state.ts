@@ -12,6 +12,7 @@ export interface ApiState {
   fundingCards: Schemas['FundingCard'][];
   balances: Partial<Record<WalletCurrency, string>>;
   rateFreshness: Schemas['RateFreshness'];
+  resourceVersions: Schemas['Home']['resourceVersions'];
   quotes: Schemas['Quote'][];
   /** Null once the user has lost access to it. */
   split: Schemas['Split'] | null;
@@ -48,6 +49,7 @@ export function createApiState(): ApiState {
     cards: [buildCard()],
     fundingCards: [{ id: 'funding-card-0193', brand: 'visa', last4: '0193' }],
     balances: { AUD: '100' },
+    resourceVersions: {},
     rateFreshness: {
       ageSeconds: 0,
       secondsUntilStale: 900,

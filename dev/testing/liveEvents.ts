@@ -1,13 +1,27 @@
 import { act } from '@testing-library/react-native';
-import type { LiveEvent } from '../../src/features/notifications/liveConnection';
+import type { Resource } from '../../src/api';
+import type { NotificationMessage } from '../../src/services';
 import type { InMemoryApi } from '../in-memory-api/createInMemoryApi';
 import { waitUntilSettled } from './interactions';
 
-/** Delivers `event` on the app's current socket, as the server would. */
+type UnversionedEvent =
+  | { type: 'ready' }
+  | { type: 'account_changed'; resources: Resource[] }
+  | ({ type: 'notification'; isMuted: boolean } & NotificationMessage);
+
+let eventCount = 0;
+
+/** Delivers `event` on the app's current socket, with the versions that the server would add. */
 export async function sendLiveEvent(
   api: InMemoryApi,
-  event: LiveEvent
+  event: UnversionedEvent
 ): Promise<void> {
-  act(() => api.sockets.at(-1)?.onmessage?.({ data: JSON.stringify(event) }));
+  eventCount += 1;
+  const versionFields =
+    event.type === 'ready'
+      ? { resourceVersions: api.state.resourceVersions }
+      : { version: `event-${eventCount}` };
+  const data = JSON.stringify({ ...event, ...versionFields });
+  act(() => api.sockets.at(-1)?.onmessage?.({ data }));
   await waitUntilSettled();
 }

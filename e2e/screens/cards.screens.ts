@@ -15,6 +15,7 @@ import {
   TYPICAL_USER,
   captureScreen,
   failRequests,
+  replaceHomeSection,
   stallRequests,
 } from '../support/screenshots';
 import { callApi, payWithCard } from '../support/server';
@@ -92,18 +93,18 @@ test('card controls', async ({ page, context }) => {
 });
 
 test('card tab with no usable card', async ({ page }) => {
-  await stallRequests(page, '/cards');
+  await stallRequests(page, 'cards');
   const user = await openCardTab(page);
   await captureScreen(page, 'cards-loading');
-  await failRequests(page, '/cards');
+  await failRequests(page, 'cards');
   await page.reload();
   await openTab(page, 'Card');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'cards-error');
   const [card] = await callApi(user, 'GET', '/cards');
-  await page.route('**/api/v1/cards', (route) =>
-    route.fulfill({ json: [{ ...card, state: 'ordered', last4: null }] })
-  );
+  await replaceHomeSection(page, 'cards', [
+    { ...card, state: 'ordered', last4: null },
+  ]);
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'cards-issuing');
 });

@@ -21,7 +21,7 @@ test('home', async ({ page, context }) => {
   await captureScreen(page, 'home-full');
   await context.setOffline(true);
   await captureScreen(page, 'home-offline');
-  await failRequests(page, '/wallets');
+  await failRequests(page, 'wallets');
   await context.setOffline(false);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'home-refresh-failed');
@@ -46,11 +46,11 @@ test('home with long values', async ({ page }) => {
 });
 
 test('home loading and error', async ({ page }) => {
-  await stallRequests(page, '/wallets');
+  await stallRequests(page, 'wallets');
   await openAppAsNewUser(page);
   await expect(getButton(page, 'Swap')).toBeVisible();
   await captureScreen(page, 'home-loading');
-  await failRequests(page, '/wallets');
+  await failRequests(page, 'wallets');
   await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'home-error');

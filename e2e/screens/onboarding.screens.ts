@@ -4,6 +4,7 @@ import {
   EXTREME_USER,
   captureScreen,
   failRequests,
+  replaceHomeSection,
   stallRequests,
 } from '../support/screenshots';
 import { receiveCode } from '../support/server';
@@ -72,17 +73,15 @@ test('approved sign-up', async ({ page }) => {
 });
 
 test('launch failures', async ({ page }) => {
-  await stallRequests(page, '/me');
+  await stallRequests(page, 'currentUser');
   await openAppAsNewUser(page);
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'onboarding-launch-loading');
-  await failRequests(page, '/me');
+  await failRequests(page, 'currentUser');
   await page.reload();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'onboarding-launch-error');
-  await page.route('**/api/v1/me', (route) =>
-    route.fulfill({ json: { kycState: 'verified' } })
-  );
+  await replaceHomeSection(page, 'currentUser', { kycState: 'verified' });
   await getButton(page, 'Retry').click();
   await getButton(page, 'Restart Curlew').waitFor();
   await captureScreen(page, 'onboarding-launch-crash');

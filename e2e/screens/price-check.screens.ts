@@ -18,6 +18,7 @@ import {
   TYPICAL_USER,
   captureScreen,
   failRequests,
+  replaceHomeSection,
   stallRequests,
 } from '../support/screenshots';
 import { callApi, payWithCard } from '../support/server';
@@ -78,7 +79,7 @@ test('price check warnings', async ({ page }) => {
 });
 
 test('price check with no card', async ({ page }) => {
-  await page.route('**/api/v1/cards', (route) => route.fulfill({ json: [] }));
+  await replaceHomeSection(page, 'cards', []);
   await openAppAsNewUser(page, TYPICAL_USER);
   await openPriceCheck(page);
   await getField(page, 'Local price').fill('4800');

@@ -168,12 +168,12 @@ test('splits: an error toast above a two-button footer', async ({ page }) => {
 });
 
 test('splits: summary loading and error', async ({ page }) => {
-  await failRequests(page, '/splits/summary');
+  await failRequests(page, 'splitSummary');
   await openAppAsNewUser(page);
   await getButton(page, 'Split').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'splits-summary-error');
-  await stallRequests(page, '/splits/summary');
+  await stallRequests(page, 'splitSummary');
   await getButton(page, 'Retry').click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'splits-summary-loading');

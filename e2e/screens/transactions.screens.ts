@@ -12,10 +12,11 @@ import {
   failRequests,
   stallRequests,
 } from '../support/screenshots';
+import { openAppAsSeededMainUser } from '../support/seededUsers';
 import { createUser, payWithCard, sendCardEvent } from '../support/server';
 import { openHistory } from '../support/transactions';
 
-test('transactions', async ({ page, context }) => {
+test('transactions', async ({ page }) => {
   const user = await createUser(TYPICAL_USER);
   await payWithCard(user, TOKYO_TRAIN);
   await payWithCard(user, BANGKOK_BAR_IN_AUD);
@@ -35,28 +36,34 @@ test('transactions', async ({ page, context }) => {
   await searchField.fill('Reykjavik');
   await expect(getText(page, 'Nothing matches')).toBeVisible();
   await captureScreen(page, 'transactions-no-match');
+});
+
+test('transactions with no response', async ({ page, context }) => {
+  await openAppAsSeededMainUser(page);
+  await getButton(page, 'See all: Recent').click();
+  const searchField = page.getByRole('searchbox');
   await stallRequests(page, '/transactions');
-  await searchField.fill('Paris');
+  await searchField.fill('Reykjavik');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'transactions-loading');
   await failRequests(page, '/transactions');
-  await searchField.fill('Tokyo');
+  await searchField.fill('Oslo');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'transactions-error');
   await context.setOffline(true);
   await getButton(page, 'Clear filters').click();
   await captureScreen(page, 'transactions-offline');
+  await searchField.fill('Kyoto');
+  await expect(getText(page, /saved on this phone/)).toBeVisible();
+  await captureScreen(page, 'transactions-offline-search');
 });
 
-test('transactions empty', async ({ page, context }) => {
-  // No link opens an empty history, so an open one is refetched with an empty response.
-  await openHistory(page, await createUser(TYPICAL_USER));
+test('transactions empty', async ({ page }) => {
+  // No link opens an empty history, so its response is replaced.
   await page.route('**/api/v1/transactions', (route) =>
     route.fulfill({ json: { results: [], nextCursor: null } })
   );
-  await context.setOffline(true);
-  await expect(getText(page, /^You're offline/)).toBeVisible();
-  await context.setOffline(false);
+  await openHistory(page, await createUser(TYPICAL_USER));
   await expect(getText(page, 'No transactions yet')).toBeVisible();
   await captureScreen(page, 'transactions-empty');
 });

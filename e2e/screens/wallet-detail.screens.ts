@@ -6,6 +6,7 @@ import {
   EXTREME_USER,
   captureScreen,
   failRequests,
+  replaceHomeSection,
   stallRequests,
 } from '../support/screenshots';
 import { createUser, payWithCard, sendCardEvent } from '../support/server';
@@ -25,6 +26,11 @@ test('wallet detail', async ({ page, context }) => {
     type: 'capture',
     localCurrency: 'CHF',
     isFinal: true,
+  });
+  // With Home's rows, a wallet would show neither a skeleton nor an error.
+  await replaceHomeSection(page, 'recentTransactions', {
+    results: [],
+    hasOlderRows: true,
   });
   await openApp(page, user);
   await openTab(page, 'Wallets');

@@ -26,7 +26,7 @@ test('wallets with long values', async ({ page }) => {
 });
 
 test('wallets loading', async ({ page }) => {
-  await stallRequests(page, '/wallets');
+  await stallRequests(page, 'wallets');
   await openAppAsNewUser(page);
   await openTab(page, 'Wallets');
   await expect(page.getByRole('progressbar')).toBeVisible();
@@ -34,7 +34,7 @@ test('wallets loading', async ({ page }) => {
 });
 
 test('wallets error', async ({ page }) => {
-  await failRequests(page, '/wallets');
+  await failRequests(page, 'wallets');
   await openAppAsNewUser(page);
   await openTab(page, 'Wallets');
   await expect(getButton(page, 'Retry')).toBeVisible();

@@ -1,11 +1,11 @@
-import { openApp } from './app';
+import { getButton, openApp } from './app';
 import { createUser } from './server';
 
 async function waitForLiveConnection(page) {
   const socket = await page.waitForEvent('websocket');
   await socket.waitForEvent('framereceived');
-  // The refetch that follows `ready`. After it, only an event can update the screen.
-  await page.waitForResponse('**/me');
+  // Home's last request. After it, only an event can update the screen.
+  await getButton(page, /^Plan a trip/).waitFor();
 }
 
 /** Opens the app as a new user, and returns that user once live events can arrive. */

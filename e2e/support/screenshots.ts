@@ -55,21 +55,31 @@ export async function captureScreen(page, name, scrollTarget?) {
   expect.soft(defects, `Defects on ${name}`).toEqual([]);
 }
 
-function matchApiPath(path) {
-  return (url) => url.pathname.startsWith(`/api/v1${path}`);
+/** `target` is the start of an API path, or the name of a section of `GET /home`. */
+function matchRequests(target) {
+  return (url) =>
+    url.pathname.startsWith(`/api/v1${target}`) ||
+    url.searchParams.has('sections', target);
 }
 
-/** Leaves requests to `path` and below pending, which shows loading states. */
-export function stallRequests(page, path) {
-  return page.route(matchApiPath(path), () => {});
+export function replaceHomeSection(page, name, data) {
+  return page.route(matchRequests(name), async (route) => {
+    const home = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...home, [name]: data } });
+  });
 }
 
-export function failRequests(page, path) {
+/** Leaves the requests for `target` pending, which shows loading states. */
+export function stallRequests(page, target) {
+  return page.route(matchRequests(target), () => {});
+}
+
+export function failRequests(page, target) {
   const json = {
     code: 'server_error',
     message: 'Something went wrong on our side. Try again shortly.',
   };
-  return page.route(matchApiPath(path), (route) =>
+  return page.route(matchRequests(target), (route) =>
     route.fulfill({ status: 500, json })
   );
 }

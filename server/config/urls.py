@@ -16,6 +16,7 @@ API_APPS = [
     "core",
     "disputes",
     "groups",
+    "home",
     "idempotency",
     "ledger",
     "loads",

@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useServices } from '../services';
+import { isHomeSection } from './homeSections';
 import { createPersistOptions, createQueryClient } from './queryCache';
 import type { Session } from './session';
 
@@ -32,6 +33,10 @@ export function QueryCacheProvider({
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}
+      // Home is fetched at every start, however recent its stored copy is.
+      onSuccess={() =>
+        queryClient.invalidateQueries({ predicate: isHomeSection })
+      }
     >
       {children}
     </PersistQueryClientProvider>

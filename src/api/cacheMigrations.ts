@@ -1,13 +1,17 @@
 // Upgrades the responses that an earlier release stored, so that they still open offline.
+import { hashKey } from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import Big from 'big.js';
+import { listPageResults } from './pagination';
 import type { CursorPage } from './pagination';
+import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
 /** Raise it, and add a migration, when a persisted response changes shape. */
 export const CACHE_FORMAT_VERSION = '2';
 
+type StoredQuery = PersistedClient['clientState']['queries'][number];
 type StoredRate = Schemas['CurrencyRate'] | Schemas['RateHistory'];
 type SplitPages = InfiniteData<CursorPage<Schemas['Split']>>;
 type TransactionPages = InfiniteData<CursorPage<Schemas['Transaction']>>;
@@ -133,6 +137,31 @@ function migrateData(
   }
 }
 
+/** Copies the history's first page and a wallet's holds to the queries that Home now reads. */
+function listHomeSections(queries: StoredQuery[]): StoredQuery[] {
+  const sections: StoredQuery[] = [];
+  const history = queries.find(
+    ({ queryHash }) => queryHash === hashKey(queryKeys.transactions({}))
+  );
+  if (history) {
+    const pages = history.state.data as TransactionPages;
+    const data = { results: listPageResults(pages), hasOlderRows: true };
+    sections.push({
+      ...history,
+      queryKey: queryKeys.recentTransactions,
+      state: { ...history.state, data },
+    });
+  }
+  const holds = queries.find(({ queryKey }) => queryKey[0] === 'holds');
+  if (holds) {
+    sections.push({ ...holds, queryKey: queryKeys.holds });
+  }
+  return sections.map((query) => ({
+    ...query,
+    queryHash: hashKey(query.queryKey),
+  }));
+}
+
 /** Parses a stored cache and upgrades format 1. The persister discards any other old format. */
 export function deserializeCache(json: string): PersistedClient {
   const client: PersistedClient = JSON.parse(json);
@@ -140,6 +169,9 @@ export function deserializeCache(json: string): PersistedClient {
     for (const { queryKey, state } of client.clientState.queries) {
       state.data = migrateData(queryKey[0], state.data, state.dataUpdatedAt);
     }
+    client.clientState.queries.push(
+      ...listHomeSections(client.clientState.queries)
+    );
     client.buster = '2';
   }
   return client;

@@ -16,14 +16,22 @@ export {
 } from './errors';
 export { buildMultipartBody } from './multipart';
 export {
+  HOME_SECTION,
+  fetchHomeSection,
+  isHomeSection,
+  storeBalances,
+} from './homeSections';
+export { applyResourceVersions, invalidateResources } from './invalidation';
+export type { ResourceVersions } from './invalidation';
+export {
   CURSOR_PAGINATION,
   keepFirstPage,
   listPageResults,
 } from './pagination';
 export type { CursorPage } from './pagination';
-export { PERSISTED } from './queryCache';
+export { PERSISTED, STALE_TIMES_MS } from './queryCache';
 export { queryKeys } from './queryKeys';
-export { invalidateResources } from './resources';
 export type { Resource } from './resources';
 export type { Session } from './session';
 export type { Schemas, WalletCurrency } from './types';
+export { useHomeSection } from './useHomeSection';

@@ -9,6 +9,8 @@ import { logError } from '../services';
 import type { ErrorReporter } from '../services';
 import { CACHE_FORMAT_VERSION, deserializeCache } from './cacheMigrations';
 import { keepFirstPage } from './pagination';
+import { queryKeys } from './queryKeys';
+import { listQueryResources } from './resources';
 import type { Session } from './session';
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -16,11 +18,18 @@ type StoredQuery = DehydratedState['queries'][number];
 /** The `meta` of a query whose data is stored on the phone for offline use. */
 export const PERSISTED = { isPersisted: true };
 
-const MAX_STORED_QUERIES_PER_RESOURCE = 25;
+/** How long a response is used with no refetch, unless a live event or a write outdates it. */
+export const STALE_TIMES_MS = {
+  short: 5 * 60 * 1000,
+  hour: 60 * 60 * 1000,
+  day: 24 * 60 * 60 * 1000,
+};
+
+const MAX_STORED_QUERIES_PER_NAME = 25;
 const UNUSED_QUERY_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 
 export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError: (error) => logError(errorReporter, 'query', error),
     }),
@@ -33,12 +42,17 @@ export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: false,
+        // A query that no live event reaches is stale at once.
+        staleTime: ({ queryKey }) =>
+          listQueryResources(queryKey).length > 0 ? STALE_TIMES_MS.short : 0,
         gcTime: UNUSED_QUERY_LIFETIME_MS,
       },
       // Mutation variables can contain a password or a card number, so they are not kept.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  queryClient.setQueryDefaults(queryKeys.resourceVersions, { meta: PERSISTED });
+  return queryClient;
 }
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
@@ -62,15 +76,15 @@ function trimQuery(query: StoredQuery): StoredQuery {
 
 /** Serializes the cache at a size that does not grow with the user's history. */
 export function serializeCache(client: PersistedClient): string {
-  const countsByResource = new Map<unknown, number>();
+  const countsByName = new Map<unknown, number>();
   const queries = [...client.clientState.queries]
     .sort(
       (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt
     )
-    .filter(({ queryKey: [resource] }) => {
-      const count = (countsByResource.get(resource) ?? 0) + 1;
-      countsByResource.set(resource, count);
-      return count <= MAX_STORED_QUERIES_PER_RESOURCE;
+    .filter(({ queryKey: [name] }) => {
+      const count = (countsByName.get(name) ?? 0) + 1;
+      countsByName.set(name, count);
+      return count <= MAX_STORED_QUERIES_PER_NAME;
     })
     .map(trimQuery);
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });

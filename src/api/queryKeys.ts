@@ -28,9 +28,10 @@ export const queryKeys = {
   cashbackEntries: (state?: string) => ['cashbackEntries', state],
 
   // Transactions
+  recentTransactions: ['recentTransactions'],
   transactions: (filters: object) => ['transactions', filters],
   transaction: (transactionId: string) => ['transaction', transactionId],
-  holds: (walletId: string) => ['holds', walletId],
+  holds: ['holds'],
 
   // Cards
   cards: ['cards'],
@@ -59,6 +60,7 @@ export const queryKeys = {
   unreadCount: ['unreadCount'],
   notificationPreferences: ['notificationPreferences'],
   pushPermission: ['pushPermission'],
+  resourceVersions: ['resourceVersions'],
 
   // Students and offers
   cardProgram: ['cardProgram'],
@@ -75,6 +77,7 @@ export const queryKeys = {
   // Trips
   trips: ['trips'],
   currentTrip: ['currentTrip'],
+  nextTrip: ['nextTrip'],
   trip: (tripId: string) => ['trip', tripId],
   tripWrapUp: (tripId: string) => ['tripWrapUp', tripId],
   tripFormOptions: ['tripFormOptions'],

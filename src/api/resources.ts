@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import type { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
@@ -37,6 +37,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   cashbackEntries: ['ledger'],
 
   // Transactions
+  recentTransactions: ['ledger'],
   transactions: ['ledger'],
   transaction: ['cards', 'ledger', 'splits'],
   holds: ['ledger'],
@@ -68,6 +69,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   unreadCount: ['notifications'],
   notificationPreferences: ['notifications'],
   pushPermission: [],
+  resourceVersions: [],
 
   // Students and offers
   cardProgram: ['card_program'],
@@ -84,6 +86,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   // Trips
   trips: ['ledger', 'trips'],
   currentTrip: ['ledger', 'trips'],
+  nextTrip: ['ledger', 'trips'],
   trip: ['ledger', 'trips'],
   tripWrapUp: ['ledger', 'splits', 'trips'],
   tripFormOptions: [],
@@ -98,19 +101,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   priceCurrency: [],
 };
 
-function listQueryResources({ queryKey: [queryName] }: Query): Resource[] {
-  return QUERY_RESOURCES[queryName as QueryName];
-}
-
-/** Marks the queries of `resources` as stale, and refetches those in use. */
-export async function invalidateResources(
-  queryClient: QueryClient,
-  resources: Resource[]
-): Promise<void> {
-  await queryClient.invalidateQueries({
-    predicate: (query) =>
-      listQueryResources(query).some((resource) =>
-        resources.includes(resource)
-      ),
-  });
+export function listQueryResources([queryName]: QueryKey): Resource[] {
+  // A stored cache can have a query that this release no longer uses.
+  return QUERY_RESOURCES[queryName as QueryName] ?? [];
 }

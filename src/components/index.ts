@@ -75,7 +75,7 @@ export { DetailRow } from './lists/DetailRow';
 export { Footnote } from './lists/Footnote';
 export { ListRow } from './lists/ListRow';
 export { PagedList } from './lists/PagedList';
-export type { ItemNeighbours } from './lists/PagedList';
+export type { ItemNeighbours, PagedQuery } from './lists/PagedList';
 export { RowAction } from './lists/RowAction';
 export { RowGroup } from './lists/RowGroup';
 export { SwitchRow } from './lists/SwitchRow';
@@ -98,6 +98,7 @@ export {
   useToastMargin,
 } from './overlays/ToastProvider';
 export { useCopyText } from './overlays/useCopyText';
+export type { RefreshableQuery } from './states/ConnectionBanner';
 export { EmptyState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
 export { ErrorNotice } from './states/ErrorNotice';

@@ -12,7 +12,7 @@ import { CardScreen, usePresentOpenApprovals } from '../features/cards';
 import { HomeScreen } from '../features/home';
 import { OffersScreen } from '../features/offers';
 import { ProfileScreen } from '../features/settings';
-import { RecentTransactions } from '../features/transactions';
+import { CardTransactions } from '../features/transactions';
 import { WalletsScreen } from '../features/wallets';
 import { i18n } from '../i18n';
 import { colors, fonts } from '../theme';
@@ -63,7 +63,7 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Wallets" component={WalletsScreen} />
       <Tab.Screen name="Card">
-        {(props) => <CardScreen {...props} Transactions={RecentTransactions} />}
+        {(props) => <CardScreen {...props} Transactions={CardTransactions} />}
       </Tab.Screen>
       <Tab.Screen name="Offers" component={OffersScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />

@@ -1,18 +1,18 @@
 import { usePrefetchSupportContact } from '../features/help';
 import { NotificationsProvider } from '../features/notifications';
-import { StudentIdDataLoader } from '../features/offers';
-import { PriceCheckDataLoader } from '../features/price-check';
-import { SplitDataLoader } from '../features/splits';
+import { usePrefetchStudentId } from '../features/offers';
+import { usePrefetchPriceCheck } from '../features/price-check';
+import { usePrefetchSplits } from '../features/splits';
 import { PendingLinkOpener } from './PendingLinkProvider';
 import { VerifiedStack } from './VerifiedStack';
 
 export function VerifiedNavigator() {
+  usePrefetchPriceCheck();
+  usePrefetchSplits();
+  usePrefetchStudentId();
   usePrefetchSupportContact();
   return (
     <NotificationsProvider>
-      <PriceCheckDataLoader />
-      <SplitDataLoader />
-      <StudentIdDataLoader />
       <VerifiedStack />
       <PendingLinkOpener />
     </NotificationsProvider>

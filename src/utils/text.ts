@@ -1,10 +1,23 @@
 import { i18n } from '../i18n';
 
+// Letters that Unicode does not decompose, and the apostrophe that phone keyboards type.
+const CHARACTER_REPLACEMENTS: Record<string, string> = {
+  'æ': 'ae',
+  'đ': 'd',
+  'ð': 'd',
+  'ı': 'i',
+  'ł': 'l',
+  'ø': 'o',
+  'œ': 'oe',
+  '’': "'",
+};
+
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replace(/[^ -~]/g, (letter) => CHARACTER_REPLACEMENTS[letter] ?? letter)
     .trim();
 }
 

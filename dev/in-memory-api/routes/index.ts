@@ -1,6 +1,7 @@
 export { accountRoutes } from './account';
 export { cardRoutes } from './cards';
 export { cashbackRoutes } from './cashback';
+export { homeRoutes } from './home';
 export { loadRoutes } from './loads';
 export { notificationRoutes } from './notifications';
 export { offerRoutes } from './offers';

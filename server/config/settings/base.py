@@ -22,6 +22,7 @@ INSTALLED_APPS = [
     "curlew.core",
     "curlew.disputes",
     "curlew.groups",
+    "curlew.home",
     "curlew.idempotency",
     "curlew.ledger",
     "curlew.loads",
@@ -63,6 +64,7 @@ MIDDLEWARE = [
     "curlew.core.middleware.log_requests",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
+    "django.middleware.gzip.GZipMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -72,6 +74,7 @@ MIDDLEWARE = [
     "curlew.core.middleware.reject_oversized_bodies",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "curlew.home.middleware.include_balances",
     # Last, so that it stores a response as the view rendered it.
     "curlew.idempotency.middleware.replay_repeated_writes",
 ]
@@ -79,7 +82,7 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 STATIC_URL = "static/"
-CORS_ALLOW_HEADERS = [*default_headers, "idempotency-key"]
+CORS_ALLOW_HEADERS = [*default_headers, "idempotency-key", "prefer"]
 
 MAX_BODY_BYTES = 256 * 1024
 # Two files of 10 MiB, plus the multipart overhead.

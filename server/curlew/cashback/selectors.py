@@ -1,10 +1,12 @@
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from decimal import Decimal
+from typing import Any
 
 from django.db.models import Q, QuerySet, Sum
 from django.utils import timezone
 
 from curlew.cashback.models import CashbackEntry, MonthlyCashbackTotal
+from curlew.cashback.services import CASHBACK_CATEGORIES, CASHBACK_PENDING_DAYS, CASHBACK_RATE
 from curlew.core.money import ZERO
 from curlew.users.models import User
 
@@ -37,3 +39,12 @@ def compute_cashback_totals(*, user: User) -> CashbackTotals:
         paid_aud=sums["paid"],
         this_month_aud=sums["earned_this_month"],
     )
+
+
+def get_cashback_summary(*, user: User) -> dict[str, Any]:
+    return {
+        **asdict(compute_cashback_totals(user=user)),
+        "rate": CASHBACK_RATE,
+        "pending_days": CASHBACK_PENDING_DAYS,
+        "eligible_categories": CASHBACK_CATEGORIES,
+    }

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from curlew.cashback.models import CashbackEntry, CashbackState
 from curlew.core.pagination import PageQuerySerializer, PageSerializer
 from curlew.core.serializer_fields import MoneyField, RateField
-from curlew.core.serializers import OutputSerializer
+from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.ledger.models import MerchantCategory
 
 
@@ -34,10 +34,9 @@ class CashbackEntrySerializer(OutputSerializer):
         ]
 
 
-class CashbackPageSerializer(PageSerializer):
-    """The totals are net of refunds, and ignore the page and the `state` filter."""
+class CashbackSummarySerializer(CamelCaseSerializer):
+    """The totals are net of refunds."""
 
-    results = CashbackEntrySerializer(many=True)
     lifetime_aud = MoneyField()
     pending_aud = MoneyField()
     paid_aud = MoneyField()
@@ -47,3 +46,9 @@ class CashbackPageSerializer(PageSerializer):
     eligible_categories = serializers.ListField(
         child=serializers.ChoiceField(MerchantCategory.choices)
     )
+
+
+class CashbackPageSerializer(PageSerializer, CashbackSummarySerializer):
+    """The totals ignore the page and the `state` filter."""
+
+    results = CashbackEntrySerializer(many=True)

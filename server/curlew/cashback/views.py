@@ -1,12 +1,9 @@
-from dataclasses import asdict
-
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from curlew.cashback.selectors import compute_cashback_totals, list_cashback_entries
+from curlew.cashback.selectors import get_cashback_summary, list_cashback_entries
 from curlew.cashback.serializers import CashbackPageSerializer, ListCashbackSerializer
-from curlew.cashback.services import CASHBACK_CATEGORIES, CASHBACK_PENDING_DAYS, CASHBACK_RATE
 from curlew.core.pagination import paginate_queryset
 from curlew.core.serializers import parse_input
 from curlew.users.authentication import AuthenticatedRequest
@@ -22,12 +19,5 @@ class CashbackView(APIView):
         query = parse_input(ListCashbackSerializer, request.query_params)
         entries = list_cashback_entries(user=request.user, state=query.get("state"))
         page = paginate_queryset(request, entries)
-        cashback_page = {
-            "results": page.results,
-            "next_cursor": page.next_cursor,
-            **asdict(compute_cashback_totals(user=request.user)),
-            "rate": CASHBACK_RATE,
-            "pending_days": CASHBACK_PENDING_DAYS,
-            "eligible_categories": CASHBACK_CATEGORIES,
-        }
+        cashback_page = vars(page) | get_cashback_summary(user=request.user)
         return Response(CashbackPageSerializer(cashback_page).data)

@@ -6,8 +6,10 @@ from typing import Any
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 
+from curlew.notifications.versions import get_resource_versions
 from curlew.users.errors import LoginEndedError
 from curlew.users.logins import get_login_group_name
+from curlew.users.models import DeviceLogin
 from curlew.users.tokens import authenticate_access_token
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -60,8 +62,9 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
         self.timeout_task.cancel()
 
         access_token = _parse_access_token(text_data or "")
-        if access_token and await self._join_login_group(access_token):
-            await self.send_json({"type": "ready"})
+        if access_token and (login := await self._join_login_group(access_token)):
+            versions = await database_sync_to_async(get_resource_versions)(user_id=login.user_id)
+            await self.send_json({"type": "ready", "resourceVersions": versions})
             self.heartbeat_task = asyncio.create_task(self._send_heartbeats())
         else:
             await self.close(CloseCode.NOT_AUTHENTICATED)
@@ -72,18 +75,18 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
     async def login_ended(self, message: dict[str, Any]) -> None:
         await self.close(CloseCode.NOT_AUTHENTICATED)
 
-    async def _join_login_group(self, access_token: str) -> bool:
-        """Return whether `access_token` belongs to a current login."""
+    async def _join_login_group(self, access_token: str) -> DeviceLogin | None:
+        """Return the login of `access_token`, or None if it has ended."""
         authenticate = database_sync_to_async(authenticate_access_token)
         try:
-            login = await authenticate(access_token)
+            login: DeviceLogin = await authenticate(access_token)
             self.group_name = get_login_group_name(login.id)
             await self.channel_layer.group_add(self.group_name, self.channel_name)
             # A `login.ended` message sent before `group_add` was not received.
             await authenticate(access_token)
         except LoginEndedError:
-            return False
-        return True
+            return None
+        return login
 
     async def _close_after_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)

@@ -101,6 +101,19 @@ class Notification(BaseModel):
         return [Resource.NOTIFICATIONS, *SUBJECT_RESOURCES[self.subject_type]]
 
 
+class ResourceVersion(BaseModel):
+    """Identifies the last delivered change of one of a user's resources."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
+    resource = models.CharField(max_length=32)
+    version = models.CharField(max_length=8)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "resource"], name="resource_version_unique")
+        ]
+
+
 class MutedCategory(BaseModel):
     """A category whose notifications reach the user's inbox with no alert."""
 

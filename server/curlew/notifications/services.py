@@ -68,6 +68,7 @@ def mark_all_notifications_read(*, user: User) -> None:
         publish_account_change(user_id=user.id, resources=[Resource.NOTIFICATIONS])
 
 
+@atomic
 def set_category_muted(*, user: User, category: NotificationCategory, is_muted: bool) -> None:
     if not is_muted:
         user.muted_categories.filter(category=category).delete()
@@ -75,6 +76,7 @@ def set_category_muted(*, user: User, category: NotificationCategory, is_muted: 
         raise InvalidFieldError("category", "Security alerts stay on to protect your account.")
     else:
         user.muted_categories.get_or_create(category=category)
+    publish_account_change(user_id=user.id, resources=[Resource.NOTIFICATIONS])
 
 
 @atomic

@@ -51,6 +51,14 @@ def find_current_trip(*, user: User) -> Trip | None:
     return max(trips, key=lambda trip: trip.dates.ends_at, default=None)
 
 
+def find_next_trip(*, user: User) -> Trip | None:
+    trips = user.trips.filter(start_date__gte=timezone.now().date() - MAX_DATE_DIFFERENCE)
+    upcoming_trips = (
+        trip for trip in trips.order_by("start_date", "id") if trip.state == TripState.UPCOMING
+    )
+    return next(upcoming_trips, None)
+
+
 def list_trip_purchases(trip: Trip) -> QuerySet[Purchase]:
     matching_purchases = Purchase.objects.filter(
         user_id=trip.user_id,

@@ -35,7 +35,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl();
+  const refreshControl = useRefreshControl(query);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaPadding = {
     paddingTop: insets.top,

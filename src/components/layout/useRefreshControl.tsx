@@ -3,16 +3,28 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import type { RefreshControlProps } from 'react-native';
+import { isHomeSection } from '../../api';
 import { colors } from '../../theme';
 
-/** Returns a pull-to-refresh control that refetches every query in use. */
-export function useRefreshControl(): ReactElement<RefreshControlProps> {
+/** Returns a pull-to-refresh control that refetches Home, `mainQuery` and stale queries in use. */
+export function useRefreshControl(mainQuery?: {
+  refetch: () => unknown;
+}): ReactElement<RefreshControlProps> {
   const queryClient = useQueryClient();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
-    await queryClient.invalidateQueries();
+    await Promise.all([
+      mainQuery?.refetch(),
+      queryClient.refetchQueries(
+        {
+          type: 'active',
+          predicate: (query) => isHomeSection(query) || query.isStale(),
+        },
+        { cancelRefetch: false }
+      ),
+    ]);
     setIsRefreshing(false);
   }
 

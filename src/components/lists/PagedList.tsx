@@ -19,8 +19,19 @@ export interface ItemNeighbours<Item> {
   nextItem: Item | undefined;
 }
 
+export type PagedQuery<Item> = Pick<
+  UseInfiniteQueryResult<InfiniteData<CursorPage<Item>>>,
+  | 'data'
+  | 'error'
+  | 'fetchNextPage'
+  | 'hasNextPage'
+  | 'isFetchNextPageError'
+  | 'isFetchingNextPage'
+  | 'refetch'
+>;
+
 interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<CursorPage<Item>>>;
+  query: PagedQuery<Item>;
   renderItem: (item: Item, neighbours: ItemNeighbours<Item>) => ReactElement;
   emptyState: ReactElement;
   /** Scrolls with the list. */
@@ -41,7 +52,7 @@ export function PagedList<Item extends { id: string | number }>({
   skeleton,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
-  const refreshControl = useRefreshControl();
+  const refreshControl = useRefreshControl(query);
   const items = useMemo(() => listPageResults(query.data), [query.data]);
 
   function handleEndReached(): void {

@@ -99,8 +99,10 @@ describe('the phone stays a known device', () => {
 describe('after a second user signs in', () => {
   test("the first user's data does not show while requests are pending", async () => {
     const { api } = await prepareSecondUser();
-    api.setNetwork(({ method, path }, deliverRequest) =>
-      method === 'post' || path === '/me' ? deliverRequest() : stallRequest()
+    api.setNetwork(({ method, query }, deliverRequest) =>
+      method === 'post' || query.get('sections') === 'currentUser'
+        ? deliverRequest()
+        : stallRequest()
     );
 
     await signInWithCode(SECOND_USER.email);

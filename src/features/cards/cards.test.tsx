@@ -123,9 +123,10 @@ test('an ambiguous daily limit is rejected with its cause', async () => {
 test('the daily limit can be removed', async () => {
   const { api } = await openControls({ dailyLimitAUD: '250.00' });
   api.addRoutes(
-    defineRoute('patch', '/cards/{id}/controls', ({ body, state }) =>
-      buildCard({ controls: { ...state.cards[0]!.controls, ...body } })
-    )
+    defineRoute('patch', '/cards/{id}/controls', ({ body, state }) => {
+      Object.assign(state.cards[0]!.controls, body);
+      return state.cards[0]!;
+    })
   );
 
   await pressButton(/^Daily limit/);

@@ -79,7 +79,10 @@ async function openChallenge(overrides: ApprovalOverrides = {}, services = {}) {
     fields?: ApprovalOverrides
   ) {
     approvals.push({ ...buildApproval(merchantName), ...fields });
-    await sendLiveEvent(api, { type: 'account_changed' });
+    await sendLiveEvent(api, {
+      type: 'account_changed',
+      resources: ['payment_approvals'],
+    });
   }
 
   await sendChallenge('Rail', overrides);
@@ -101,7 +104,10 @@ test('a closed challenge stays closed after a refetch', async () => {
   const { api } = await openChallenge();
   await pressButton('Close');
 
-  await sendLiveEvent(api, { type: 'account_changed' });
+  await sendLiveEvent(api, {
+    type: 'account_changed',
+    resources: ['payment_approvals'],
+  });
 
   expect(screen.queryByText('Rail')).toBeNull();
 });

@@ -18,8 +18,10 @@ const serveCaptivePortal = () =>
 
 async function renderWithWalletsTimedOut() {
   const api = createInMemoryApi();
-  api.setNetwork(({ path }, deliverRequest) =>
-    path.startsWith('/wallets') ? stallRequest() : deliverRequest()
+  api.setNetwork(({ query }, deliverRequest) =>
+    query.getAll('sections').includes('wallets')
+      ? stallRequest()
+      : deliverRequest()
   );
   const app = await renderApp({ api });
   await advanceTime(15_000);

@@ -119,7 +119,7 @@ test.each([
   const { api } = await openLoad();
 
   overrideLimits(api, { pendingCount, pendingAmount: '100.00' });
-  await sendLiveEvent(api, { type: 'account_changed' });
+  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
 
   expect(screen.getByText(title)).toBeVisible();
 });

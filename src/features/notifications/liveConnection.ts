@@ -1,4 +1,4 @@
-import type { Session } from '../../api';
+import type { Resource, ResourceVersions, Session } from '../../api';
 import { logError } from '../../services';
 import type {
   ErrorReporter,
@@ -14,8 +14,13 @@ const MAX_RETRY_DELAY_MS = 30_000;
 const IDLE_TIMEOUT_MS = 60_000;
 
 export type LiveEvent =
-  | { type: 'ready' | 'account_changed' }
-  | ({ type: 'notification'; isMuted: boolean } & NotificationMessage);
+  | { type: 'ready'; resourceVersions: ResourceVersions }
+  | { type: 'account_changed'; resources: Resource[]; version: string }
+  | ({
+      type: 'notification';
+      isMuted: boolean;
+      version: string;
+    } & NotificationMessage);
 
 interface LiveConnectionOptions {
   errorReporter: ErrorReporter;

@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   advanceTime,
-  createInMemoryApi,
   defineRoute,
   delayResponse,
   renderApp,
@@ -30,37 +29,49 @@ test('the access token is sent in the first message and not in the URL', async (
   ]);
 });
 
-test.each(['ready', 'account_changed'] as const)(
-  'the %s event refetches the balance',
-  async (type) => {
-    const { api } = await renderApp();
-    api.state.balances.AUD = '250';
+test('a ledger change refetches the balance', async () => {
+  const { api } = await renderApp();
+  api.state.balances.AUD = '250';
 
-    await sendLiveEvent(api, { type });
+  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
 
-    expect(queryTotal('$250.00')).toBeVisible();
-  }
-);
+  expect(queryTotal('$250.00')).toBeVisible();
+});
+
+test('a new connection refetches what changed while there was none', async () => {
+  const { api } = await renderApp();
+  api.state.balances.AUD = '250';
+  api.state.resourceVersions = { ledger: 'changed' };
+
+  await sendLiveEvent(api, { type: 'ready' });
+
+  expect(queryTotal('$250.00')).toBeVisible();
+});
 
 test('a burst of events causes one refetch', async () => {
   const { api } = await renderApp();
-  const initialCount = api.listRequests('/wallets').length;
+  const initialCount = api.listRequests('/home').length;
 
   for (let index = 0; index < 20; index += 1) {
-    api.sockets[0]!.onmessage!({ data: '{"type": "account_changed"}' });
+    const event = {
+      type: 'account_changed',
+      resources: ['ledger'],
+      version: index,
+    };
+    api.sockets[0]!.onmessage!({ data: JSON.stringify(event) });
   }
   await advanceTime(1_000);
 
-  expect(api.listRequests('/wallets')).toHaveLength(initialCount + 1);
+  expect(api.listRequests('/home')).toHaveLength(initialCount + 1);
 });
 
-test('a first fetch that was in flight during an event is repeated', async () => {
-  const api = createInMemoryApi();
-  api.setNetwork(delayResponse(3_000), '/wallets/total');
-  await renderApp({ api });
+test('a fetch that was in flight during an event is repeated', async () => {
+  const { api, restartApp } = await renderApp();
+  api.setNetwork(delayResponse(2_000), '/home');
+  await restartApp();
   api.state.balances.AUD = '250';
 
-  await sendLiveEvent(api, { type: 'account_changed' });
+  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
   await advanceTime(7_000);
 
   expect(queryTotal('$250.00')).toBeVisible();
@@ -156,10 +167,10 @@ test('a heartbeat keeps the socket open', async () => {
 
 test('a heartbeat causes no refetch', async () => {
   const { api } = await renderApp();
-  const initialCount = api.listRequests('/wallets').length;
+  const initialCount = api.listRequests('/home').length;
 
   api.sockets[0]!.onmessage!(HEARTBEAT_MESSAGE);
   await advanceTime(1_000);
 
-  expect(api.listRequests('/wallets')).toHaveLength(initialCount);
+  expect(api.listRequests('/home')).toHaveLength(initialCount);
 });

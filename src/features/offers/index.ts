@@ -1,4 +1,4 @@
-export { StudentIdDataLoader } from './components/StudentIdDataLoader';
+export { usePrefetchStudentId } from './hooks/useStudentIdStatus';
 export { CardProgramScreen } from './screens/CardProgramScreen';
 export { OfferDetailScreen } from './screens/OfferDetailScreen';
 export { OffersScreen } from './screens/OffersScreen';

@@ -37,7 +37,10 @@ test('an ID opens offline although it was never opened since its approval', asyn
     current: buildStudentId({ state: 'pending' }),
   });
   api.addRoutes(defineStatusRoute({ current: buildStudentId() }));
-  await sendLiveEvent(api, { type: 'account_changed' });
+  await sendLiveEvent(api, {
+    type: 'account_changed',
+    resources: ['card_program'],
+  });
   api.setNetwork(dropRequest);
   await restartApp();
 

@@ -1,3 +1,3 @@
-export { PriceCheckDataLoader } from './components/PriceCheckDataLoader';
+export { usePrefetchPriceCheck } from './hooks/usePrefetchPriceCheck';
 export { PriceCheckScreen } from './screens/PriceCheckScreen';
 export { PriceCurrencyScreen } from './screens/PriceCurrencyScreen';

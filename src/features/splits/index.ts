@@ -1,8 +1,8 @@
 export { OpenShareRequests } from './components/OpenShareRequests';
-export { SplitDataLoader } from './components/SplitDataLoader';
 export { ParticipantPickerSheet } from './components/ParticipantPickerSheet';
 export { ReviewedPersonRow } from './components/ReviewedPersonRow';
 export { AddParticipantScreen } from './screens/AddParticipantScreen';
+export { usePrefetchSplits } from './hooks/usePrefetchSplits';
 export { CreateSplitScreen } from './screens/CreateSplitScreen';
 export { PayShareScreen } from './screens/PayShareScreen';
 export { RepayShareScreen } from './screens/RepayShareScreen';

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  dropRequest,
+  openTab,
   pressButton,
   renderApp,
   typeText,
@@ -91,4 +93,18 @@ test('refreshing an expired quote enables Confirm', async () => {
   await pressButton('Refresh rate');
 
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+});
+
+test('the wallets show a swap whose response was the last to arrive', async () => {
+  const { api } = await openSwap();
+  await typeText('You swap', '50');
+  api.setNetwork((request, deliverRequest) =>
+    request.path === '/swaps' ? deliverRequest() : dropRequest()
+  );
+  await pressButton('Confirm');
+
+  await pressButton('Done');
+  await openTab('Wallets');
+
+  expect(screen.getByText('€30.00')).toBeVisible();
 });

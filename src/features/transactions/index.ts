@@ -1,9 +1,13 @@
 export { CATEGORY_BADGES, getCategoryName } from './categories';
+export { CardTransactions } from './components/CardTransactions';
 export { HoldRow } from './components/HoldRow';
 export { RecentTransactions } from './components/RecentTransactions';
 export { TransactionList } from './components/TransactionList';
 export { groupHoldsByPurchase } from './holds';
-export { useTransactions } from './hooks/useTransactions';
+export {
+  useRecentTransactions,
+  useTransactions,
+} from './hooks/useTransactions';
 export { CreateDisputeScreen } from './screens/CreateDisputeScreen';
 export { ReportPaymentsScreen } from './screens/ReportPaymentsScreen';
 export { TransactionDetailScreen } from './screens/TransactionDetailScreen';

@@ -237,6 +237,7 @@ describe('a decline', () => {
     const { api } = await openDecline();
     await pressButton('Back');
     api.setNetwork(dropRequest);
+    jest.setSystemTime(Date.now() + 31_000);
 
     await pressButton(/Chez Margot/);
 
@@ -248,7 +249,7 @@ describe('a decline', () => {
     const { api } = await openDecline();
     api.setNetwork(stallRequest);
 
-    await sendLiveEvent(api, { type: 'account_changed' });
+    await sendLiveEvent(api, { type: 'account_changed', resources: ['cards'] });
 
     expect(screen.getByText(/^Checking whether/)).toBeVisible();
     expect(screen.queryByText(APPROVED_TEXT)).toBeNull();

@@ -1,8 +1,13 @@
+import { isBefore } from 'date-fns/isBefore';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
+import { normalizeSearchText } from '../../utils/text';
 import type { MerchantCategory, Transaction } from './types';
+
+// A word of one or two ASCII characters matches only the start of a word.
+const PREFIX_PATTERN = /^[!-~]{1,2}$/;
 
 type Period = 'last7Days' | 'last30Days' | 'thisMonth' | 'lastMonth';
 
@@ -40,4 +45,51 @@ export function getPeriodBounds(period: Period): {
         createdBefore: monthStart.toISOString(),
       };
   }
+}
+
+function isInPeriod({ createdAt }: Transaction, period: Period): boolean {
+  const { createdFrom, createdBefore } = getPeriodBounds(period);
+  return (
+    !isBefore(createdAt, createdFrom) &&
+    (!createdBefore || isBefore(createdAt, createdBefore))
+  );
+}
+
+function matchesSearch(row: Transaction, search: string): boolean {
+  const text = [
+    row.merchantName,
+    row.merchantCity,
+    row.counterpartyName,
+    row.reference,
+  ].join(' ');
+  const words = ` ${normalizeSearchText(text)}`;
+  return normalizeSearchText(search)
+    .split(/\s+/)
+    .every((word) =>
+      words.includes(PREFIX_PATTERN.test(word) ? ` ${word}` : word)
+    );
+}
+
+/** Filters a stored row as `GET /transactions` does. */
+export function matchesFilters(
+  row: Transaction,
+  {
+    walletId,
+    cardId,
+    kind,
+    state,
+    category,
+    period,
+    search,
+  }: TransactionFilters
+): boolean {
+  return (
+    (walletId ? row.walletId === walletId : row.parentId === null) &&
+    (!cardId || row.cardId === cardId) &&
+    (!kind || row.kind === kind) &&
+    (!state || row.state === state) &&
+    (!category || row.merchantCategory === category) &&
+    (!period || isInPeriod(row, period)) &&
+    (!search || matchesSearch(row, search))
+  );
 }

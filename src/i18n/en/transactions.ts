@@ -1,6 +1,8 @@
 export const transactions = {
   title: 'Transactions',
   cardTitle: 'Card transactions',
+  partialList:
+    "These are the transactions saved on this phone. There may be more once you're back online.",
   recentTitle: 'Recent',
   search: 'Name or city',
   cashbackEarned: '{{amount}} back',

@@ -1,5 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  HOME_SECTION,
+  fetchHomeSection,
+  queryKeys,
+  useApi,
+} from '../../../api';
 import type { Schemas } from '../../../api';
 import { createRequiredContext } from '../../../utils/createRequiredContext';
 
@@ -10,9 +15,9 @@ export const [CurrentUserContext, useCurrentUser] =
 export function useCurrentUserQuery(pollIntervalMs?: number) {
   const api = useApi();
   return useQuery({
+    ...HOME_SECTION,
     queryKey: queryKeys.currentUser,
-    queryFn: () => unwrapResponse(api.GET('/me')),
+    queryFn: ({ client }) => fetchHomeSection(api, client, 'currentUser'),
     refetchInterval: pollIntervalMs,
-    meta: PERSISTED,
   });
 }

@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
-  PERSISTED,
+  HOME_SECTION,
+  fetchHomeSection,
   invalidateResources,
   queryKeys,
-  unwrapResponse,
   useApi,
 } from '../../../api';
 import type { Schemas } from '../../../api';
@@ -31,10 +31,10 @@ function addDeadlines(card: Schemas['Card']): Card {
 export function useCards() {
   const api = useApi();
   return useQuery({
+    ...HOME_SECTION,
     queryKey: queryKeys.cards,
-    queryFn: async () =>
-      (await unwrapResponse(api.GET('/cards'))).map(addDeadlines),
-    meta: PERSISTED,
+    queryFn: async ({ client }) =>
+      (await fetchHomeSection(api, client, 'cards')).map(addDeadlines),
   });
 }
 

@@ -1,4 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  HOME_SECTION,
+  fetchHomeSection,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import { useTranslation } from 'react-i18next';
 import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
@@ -41,8 +48,11 @@ export function usePaymentApproval(approvalId: string) {
 export function useOpenApprovals() {
   const api = useApi();
   return useQuery({
+    ...HOME_SECTION,
     queryKey: queryKeys.openPaymentApprovals,
-    queryFn: () => unwrapResponse(api.GET('/payment-approvals')),
+    queryFn: ({ client }) =>
+      fetchHomeSection(api, client, 'openPaymentApprovals'),
+    meta: { ...HOME_SECTION.meta, isPersisted: false },
   });
 }
 

@@ -1,27 +1,19 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import {
   CURSOR_PAGINATION,
   PERSISTED,
   queryKeys,
   unwrapResponse,
   useApi,
+  useHomeSection,
 } from '../../../api';
 import type { Schemas } from '../../../api';
 
-export type CashbackSummary = Omit<
-  Schemas['CashbackPage'],
-  'nextCursor' | 'results'
->;
+export type CashbackSummary = Schemas['CashbackSummary'];
 
 /** The user's cash back totals, with the rate and the eligible categories. */
 export function useCashbackSummary() {
-  const api = useApi();
-  return useQuery<CashbackSummary>({
-    queryKey: queryKeys.cashbackSummary,
-    queryFn: () =>
-      unwrapResponse(api.GET('/cashback', { params: { query: { limit: 1 } } })),
-    meta: PERSISTED,
-  });
+  return useHomeSection('cashbackSummary');
 }
 
 export const CASHBACK_FILTERS = ['all', 'pending', 'paid'] as const;

@@ -17,7 +17,7 @@ interface WalletHoldsProps {
 
 export function WalletHolds({ wallet }: WalletHoldsProps) {
   const { t } = useTranslation('walletDetail');
-  const holdsQuery = useHolds(wallet.id);
+  const holdsQuery = useHolds();
 
   return (
     <Section

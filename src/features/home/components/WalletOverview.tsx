@@ -2,13 +2,14 @@ import Big from 'big.js';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, Section } from '../../../components';
+import { EmptyState, Screen, Section } from '../../../components';
 import { tw } from '../../../theme';
-import { HOME_CURRENCY } from '../../../utils/currencies';
+import { HOME_CURRENCY, getCurrencyName } from '../../../utils/currencies';
 import { RateChartPanel } from '../../rates';
 import { TransactionList, useTransactions } from '../../transactions';
-import { NegativeBalanceNotice } from '../../wallets';
+import { NegativeBalanceNotice, useWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
+import { joinQueryStates } from '../joinQueryStates';
 import { WalletBalancePanel } from './WalletBalancePanel';
 import { WalletHolds } from './WalletHolds';
 
@@ -19,34 +20,41 @@ interface WalletOverviewProps {
 export function WalletOverview({ wallet }: WalletOverviewProps) {
   const { t } = useTranslation('walletDetail');
   const transactionsQuery = useTransactions({ walletId: wallet.id });
+  const walletsQuery = useWallets();
 
   return (
-    <TransactionList
-      query={transactionsQuery}
-      prefersWalletAmount
-      header={
-        <View style={tw`gap-3`}>
-          <WalletBalancePanel wallet={wallet} />
-          <NegativeBalanceNotice wallet={wallet} />
-          {Big(wallet.heldAmount).gt(0) && <WalletHolds wallet={wallet} />}
-          {wallet.currency !== HOME_CURRENCY && (
-            <Section title={t('exchangeRate')}>
-              <RateChartPanel
-                fromCurrency={HOME_CURRENCY}
-                toCurrency={wallet.currency}
-              />
-            </Section>
-          )}
-          <Section title={t('transactions')} />
-        </View>
-      }
-      emptyState={
-        <EmptyState
-          icon={ReceiptText}
-          title={t('empty.title', { currency: wallet.currency })}
-          message={t('empty.message')}
-        />
-      }
-    />
+    <Screen
+      title={getCurrencyName(wallet.currency)}
+      query={joinQueryStates(walletsQuery, transactionsQuery)}
+      isScrollable={false}
+    >
+      <TransactionList
+        query={transactionsQuery}
+        prefersWalletAmount
+        header={
+          <View style={tw`gap-3`}>
+            <WalletBalancePanel wallet={wallet} />
+            <NegativeBalanceNotice wallet={wallet} />
+            {Big(wallet.heldAmount).gt(0) && <WalletHolds wallet={wallet} />}
+            {wallet.currency !== HOME_CURRENCY && (
+              <Section title={t('exchangeRate')}>
+                <RateChartPanel
+                  fromCurrency={HOME_CURRENCY}
+                  toCurrency={wallet.currency}
+                />
+              </Section>
+            )}
+            <Section title={t('transactions')} />
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            icon={ReceiptText}
+            title={t('empty.title', { currency: wallet.currency })}
+            message={t('empty.message')}
+          />
+        }
+      />
+    </Screen>
   );
 }

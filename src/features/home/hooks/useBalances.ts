@@ -1,15 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { isHomeSection } from '../../../api';
 import type { Schemas } from '../../../api';
+import type { RefreshableQuery } from '../../../components';
 import { useTotalBalance, useWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
+import { joinQueryStates } from '../joinQueryStates';
 
-export interface BalancesQuery {
+export interface BalancesQuery extends RefreshableQuery {
   data: (Schemas['TotalBalance'] & { wallets: Wallet[] }) | undefined;
   error: unknown;
-  dataUpdatedAt: number;
-  isFetching: boolean;
-  isRefetchError: boolean;
-  refetch: () => void;
 }
 
 /** Joins the total and the wallets, so that Home has one skeleton, one error and one Retry. */
@@ -21,15 +20,9 @@ export function useBalances(): BalancesQuery {
   const wallets = walletsQuery.data;
 
   return {
+    ...joinQueryStates(totalQuery, walletsQuery),
     data: total && wallets && { ...total, wallets },
     error: totalQuery.error ?? walletsQuery.error,
-    dataUpdatedAt: Math.min(
-      totalQuery.dataUpdatedAt,
-      walletsQuery.dataUpdatedAt
-    ),
-    isFetching: totalQuery.isFetching || walletsQuery.isFetching,
-    isRefetchError: totalQuery.isRefetchError || walletsQuery.isRefetchError,
-    // Refetches every query, because Home's other queries usually fail for the same reason.
-    refetch: () => queryClient.invalidateQueries(),
+    refetch: () => queryClient.invalidateQueries({ predicate: isHomeSection }),
   };
 }

@@ -1,12 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import { useHomeSection } from '../../../api';
 
-/** Also returns the holds of other wallets, where a purchase in `walletId` can have a second one. */
-export function useHolds(walletId: string) {
-  const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.holds(walletId),
-    queryFn: () => unwrapResponse(api.GET('/holds')),
-    meta: PERSISTED,
-  });
+/** The open holds of every wallet. */
+export function useHolds() {
+  return useHomeSection('holds');
 }

@@ -1,18 +1,20 @@
-import { listPageResults } from '../../../api';
 import { Screen } from '../../../components';
 import { SuspensionNotice } from '../../account';
 import { UnresolvedActionNotices } from '../../money-actions';
 import { ConfirmMobilePrompt } from '../../settings';
-import { useTransactions } from '../../transactions';
+import { useRecentTransactions } from '../../transactions';
 import { BalancePanel } from '../components/BalancePanel';
 import { HomeHeader } from '../components/HomeHeader';
 import { HomeSections } from '../components/HomeSections';
 import { HomeSkeleton } from '../components/HomeSkeleton';
 import { useBalances } from '../hooks/useBalances';
+import { useHolds } from '../hooks/useHolds';
 
 export function HomeScreen() {
   const balancesQuery = useBalances();
-  const transactions = listPageResults(useTransactions().data);
+  const transactions = useRecentTransactions().data?.results ?? [];
+  // Fetched with the balances, so that a wallet's page agrees with them offline.
+  useHolds();
   const { data: balances, error } = balancesQuery;
 
   return (

@@ -17,12 +17,11 @@ export function WalletDetailScreen({
   const walletsQuery = useWallets();
   const wallet = findWallet(walletsQuery.data, currency);
 
+  if (wallet) {
+    return <WalletOverview wallet={wallet} />;
+  }
   return (
-    <Screen
-      title={getCurrencyName(currency)}
-      query={walletsQuery}
-      isScrollable={false}
-    >
+    <Screen title={getCurrencyName(currency)} query={walletsQuery}>
       <QueryContent
         query={walletsQuery}
         skeleton={
@@ -32,7 +31,7 @@ export function WalletDetailScreen({
           </>
         }
       >
-        {() => wallet && <WalletOverview wallet={wallet} />}
+        {() => null}
       </QueryContent>
     </Screen>
   );

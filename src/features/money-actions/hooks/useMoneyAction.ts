@@ -6,12 +6,14 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import uuid from 'react-native-uuid';
-import { ApiError, CancelledError } from '../../../api';
+import { ApiError, CancelledError, storeBalances } from '../../../api';
+import type { Schemas } from '../../../api';
 import { logError, useServices } from '../../../services';
 import { useStepUp } from '../../device-auth';
 import type { StepUpProof } from '../../device-auth';
 import { IDLE, reduceActionState } from '../actionState';
 import type { ActionOutcome, Attempt } from '../actionState';
+import { refetchAfterAction } from '../refetchAfterAction';
 import { useKeyCancellation } from './useKeyCancellation';
 import { usePreventBack } from './usePreventBack';
 import { useUnresolvedActionStore } from './useUnresolvedActions';
@@ -77,10 +79,17 @@ export function useMoneyAction<Input, Result>({
       return { status: 'rejected', error };
     }
     try {
-      const header = { 'Idempotency-Key': idempotencyKey };
+      const header = {
+        'Idempotency-Key': idempotencyKey,
+        'Prefer': 'include-balances',
+      };
       const result = await sendWithStepUp((stepUpProof) =>
         sendRequest(input, { header, stepUpProof })
       );
+      const home = (result as { home?: Schemas['Home'] } | undefined)?.home;
+      if (home) {
+        storeBalances(queryClient, home);
+      }
       return { status: 'succeeded', result };
     } catch (error) {
       if (isRejection(error) || error instanceof CancelledError) {
@@ -98,7 +107,7 @@ export function useMoneyAction<Input, Result>({
     onSettled(outcome) {
       // Home reports an action that has no response, or whose screen has closed.
       if (outcome === undefined || !navigation.isFocused()) {
-        queryClient.invalidateQueries();
+        refetchAfterAction(queryClient);
       }
     },
   });

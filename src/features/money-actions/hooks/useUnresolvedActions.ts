@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryKeys, useSession } from '../../../api';
 import { logError, useServices } from '../../../services';
+import { refetchAfterAction } from '../refetchAfterAction';
 
 const STORAGE_KEY = 'unresolvedActions';
 
@@ -47,7 +48,7 @@ export function useUnresolvedActionStore() {
     await updateActions((actions) =>
       actions.filter((action) => action.idempotencyKey !== idempotencyKey)
     ).catch((error) => logError(errorReporter, 'resolveAction', error));
-    queryClient.invalidateQueries();
+    refetchAfterAction(queryClient);
   }
 
   return { listActions, addAction, resolveAction };

@@ -1,7 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { invalidateResources } from '../../../api';
 import type { NotificationMessage, PushMessage } from '../../../services';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { useRefetchInbox } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { usePushService } from '../hooks/usePushService';
@@ -16,7 +17,7 @@ interface NotificationListenerProps {
 export function NotificationListener({ onAlert }: NotificationListenerProps) {
   const pushService = usePushService();
   const openNotification = useOpenNotification();
-  const refetchInbox = useRefetchInbox();
+  const queryClient = useQueryClient();
 
   function handleNotification({
     notification,
@@ -32,7 +33,7 @@ export function NotificationListener({ onAlert }: NotificationListenerProps) {
     if (message.isOpened) {
       openNotification(message.notification);
     } else {
-      refetchInbox();
+      invalidateResources(queryClient, message.notification.resources);
       handleNotification(message);
     }
   });

@@ -1,13 +1,14 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useIsOffline, useSession } from '../../../api';
 import { useAppState } from '../../../hooks';
 import { useServices } from '../../../services';
 import type { NotificationMessage } from '../../../services';
+import { applyLiveEvent } from '../applyLiveEvent';
 import { openLiveConnection } from '../liveConnection';
 import type { LiveEvent } from '../liveConnection';
-import { useCoalescedRefetch } from './useCoalescedRefetch';
 
-/** Refetches on every server event, and passes on each notification that is not muted. */
+/** Refetches what each live event outdates, and passes on each notification that is not muted. */
 export function useLiveUpdates(
   onNotification: (message: NotificationMessage) => void
 ): void {
@@ -15,11 +16,10 @@ export function useLiveUpdates(
   const session = useSession();
   const isOffline = useIsOffline();
   const isInBackground = useAppState() === 'background';
-  const scheduleRefetch = useCoalescedRefetch();
+  const queryClient = useQueryClient();
 
   const handleEvent = useEffectEvent((event: LiveEvent) => {
-    // This includes `ready`: the server does not replay the events of a disconnection.
-    scheduleRefetch();
+    applyLiveEvent(queryClient, event);
     if (event.type === 'notification' && !event.isMuted) {
       onNotification(event);
     }

@@ -1,15 +1,16 @@
 import {
   useInfiniteQuery,
   useMutation,
-  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import {
   CURSOR_PAGINATION,
   PERSISTED,
+  invalidateResources,
   queryKeys,
   unwrapResponse,
   useApi,
+  useHomeSection,
 } from '../../../api';
 import { useToast } from '../../../components';
 
@@ -27,22 +28,13 @@ export function useNotifications() {
 }
 
 export function useHasUnread(): boolean {
-  const api = useApi();
-  const { data } = useQuery({
-    queryKey: queryKeys.unreadCount,
-    queryFn: () => unwrapResponse(api.GET('/notifications/unread-count')),
-    meta: PERSISTED,
-  });
+  const { data } = useHomeSection('unreadCount');
   return data !== undefined && data.unreadCount > 0;
 }
 
 export function useRefetchInbox(): () => Promise<unknown> {
   const queryClient = useQueryClient();
-  return () =>
-    Promise.all([
-      queryClient.invalidateQueries({ queryKey: queryKeys.notifications }),
-      queryClient.invalidateQueries({ queryKey: queryKeys.unreadCount }),
-    ]);
+  return () => invalidateResources(queryClient, ['notifications']);
 }
 
 export function useMarkAllRead() {

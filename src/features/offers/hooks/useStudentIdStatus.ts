@@ -1,15 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  STALE_TIMES_MS,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import { useHasPassed } from '../../../hooks';
 import type { StudentId } from '../types';
 
-export function useStudentIdStatus() {
+export function useStudentIdStatus(staleTime = STALE_TIMES_MS.short) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.studentId,
     queryFn: () => unwrapResponse(api.GET('/student-id')),
+    staleTime,
     meta: PERSISTED,
   });
+}
+
+/** Stores the student ID, so that it is available offline once it is approved. */
+export function usePrefetchStudentId(): void {
+  useStudentIdStatus(Infinity);
 }
 
 /** Returns the valid ID, else the latest application. A cached one also expires while offline. */

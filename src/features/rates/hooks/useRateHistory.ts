@@ -1,5 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  STALE_TIMES_MS,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { CurrencyPair } from '../types';
 
 export const HISTORY_DAY_COUNT = 30;
@@ -11,6 +17,7 @@ export function useRateHistory({ fromCurrency, toCurrency }: CurrencyPair) {
     queryKey: queryKeys.rateHistory(query),
     queryFn: () =>
       unwrapResponse(api.GET('/rates/history', { params: { query } })),
+    staleTime: STALE_TIMES_MS.short,
     meta: PERSISTED,
   });
 }

@@ -2,14 +2,17 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import {
   CURSOR_PAGINATION,
   PERSISTED,
+  STALE_TIMES_MS,
   queryKeys,
   unwrapResponse,
   useApi,
+  useHomeSection,
 } from '../../../api';
 
 interface DebtListOptions {
   isOpenOnly?: boolean;
   isEnabled: boolean;
+  staleTime?: number;
 }
 
 export function useSplit(id: string) {
@@ -23,15 +26,14 @@ export function useSplit(id: string) {
 }
 
 export function useSplitSummary() {
-  const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.splitSummary,
-    queryFn: () => unwrapResponse(api.GET('/splits/summary')),
-    meta: PERSISTED,
-  });
+  return useHomeSection('splitSummary');
 }
 
-export function useOwnedSplits({ isOpenOnly, isEnabled }: DebtListOptions) {
+export function useOwnedSplits({
+  isOpenOnly,
+  isEnabled,
+  staleTime = STALE_TIMES_MS.short,
+}: DebtListOptions) {
   const state = isOpenOnly ? 'open' : undefined;
   const api = useApi();
   return useInfiniteQuery({
@@ -42,11 +44,16 @@ export function useOwnedSplits({ isOpenOnly, isEnabled }: DebtListOptions) {
         api.GET('/splits', { params: { query: { state, cursor } } })
       ),
     enabled: isEnabled,
+    staleTime,
     meta: PERSISTED,
   });
 }
 
-export function useShareRequests({ isOpenOnly, isEnabled }: DebtListOptions) {
+export function useShareRequests({
+  isOpenOnly,
+  isEnabled,
+  staleTime = STALE_TIMES_MS.short,
+}: DebtListOptions) {
   const state = isOpenOnly ? 'requested' : undefined;
   const api = useApi();
   return useInfiniteQuery({
@@ -57,6 +64,7 @@ export function useShareRequests({ isOpenOnly, isEnabled }: DebtListOptions) {
         api.GET('/split-shares', { params: { query: { state, cursor } } })
       ),
     enabled: isEnabled,
+    staleTime,
     meta: PERSISTED,
   });
 }

@@ -1,18 +1,17 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, PagedList, RowGroup } from '../../../components';
-import type { ItemNeighbours } from '../../../components';
+import { AppText, Footnote, PagedList, RowGroup } from '../../../components';
+import type { ItemNeighbours, PagedQuery } from '../../../components';
 import { tw } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
-import type { TransactionPages } from '../hooks/useTransactions';
 import type { Transaction } from '../types';
 import { NoTransactions } from './NoTransactions';
 import { TransactionRow } from './TransactionRow';
 
 interface TransactionListProps {
-  query: UseInfiniteQueryResult<TransactionPages>;
+  query: PagedQuery<Transaction> & { isPartial?: boolean };
   emptyState?: ReactElement;
   /** Scrolls with the list. */
   header?: ReactElement;
@@ -30,6 +29,8 @@ export function TransactionList({
   header,
   prefersWalletAmount,
 }: TransactionListProps) {
+  const { t } = useTranslation('transactions');
+
   function renderTransaction(
     transaction: Transaction,
     { previousItem, nextItem }: ItemNeighbours<Transaction>
@@ -65,6 +66,9 @@ export function TransactionList({
     <PagedList
       query={query}
       header={header}
+      footer={
+        query.isPartial ? <Footnote text={t('partialList')} /> : undefined
+      }
       emptyState={emptyState}
       renderItem={renderTransaction}
     />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import type { InfiniteData } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -9,17 +10,36 @@ import {
   queryKeys,
   unwrapResponse,
   useApi,
+  useHomeSection,
 } from '../../../api';
-import type { CursorPage } from '../../../api';
-import { getPeriodBounds, hasActiveFilter } from '../transactionFilters';
+import type { CursorPage, Schemas } from '../../../api';
+import {
+  getPeriodBounds,
+  hasActiveFilter,
+  matchesFilters,
+} from '../transactionFilters';
 import type { TransactionFilters } from '../transactionFilters';
 import type { Transaction } from '../types';
 
 export type TransactionPages = InfiniteData<CursorPage<Transaction>>;
 
+function listRowsBefore(
+  recent: Schemas['RecentTransactions'],
+  rows: Transaction[]
+): Transaction[] {
+  const recentIds = new Set(recent.results.map(({ id }) => id));
+  return recent.hasOlderRows ? rows.filter(({ id }) => !recentIds.has(id)) : [];
+}
+
+/** The newest rows of all wallets, which Home keeps current. */
+export function useRecentTransactions() {
+  return useHomeSection('recentTransactions');
+}
+
 /** The whole history of the account, a wallet or a card is persisted. Searches are not. */
-export function useTransactions(filters: TransactionFilters = {}) {
+function useTransactionPages(filters: TransactionFilters) {
   const api = useApi();
+  const isFocused = useIsFocused();
   const { walletId, cardId, period, ...searchFilters } = filters;
   const isSearch = hasActiveFilter({ period, ...searchFilters });
 
@@ -31,34 +51,68 @@ export function useTransactions(filters: TransactionFilters = {}) {
       const query = { walletId, cardId, ...searchFilters, ...bounds, cursor };
       return unwrapResponse(api.GET('/transactions', { params: { query } }));
     },
+    // A list that is out of sight is refetched when its screen returns.
+    subscribed: isFocused,
     meta: isSearch ? undefined : PERSISTED,
   });
+}
+
+export type TransactionsQuery = ReturnType<typeof useTransactions>;
+
+/** Until the server responds, Home's rows stand in for a list that is missing or older. */
+export function useTransactions(filters: TransactionFilters = {}) {
+  const pagesQuery = useTransactionPages(filters);
+  const { data: recent, dataUpdatedAt } = useRecentTransactions();
+  const isOutdated =
+    pagesQuery.isStale && pagesQuery.dataUpdatedAt < dataUpdatedAt;
+  if (!recent || !isOutdated) {
+    return { ...pagesQuery, isPartial: false };
+  }
+
+  const recentRows = recent.results.filter((row) =>
+    matchesFilters(row, filters)
+  );
+  const olderRows = listRowsBefore(recent, listPageResults(pagesQuery.data));
+  const results = [...recentRows, ...olderRows];
+  const isUnknown = results.length === 0 && recent.hasOlderRows;
+  return {
+    ...pagesQuery,
+    data: isUnknown
+      ? undefined
+      : { pages: [{ results, nextCursor: null }], pageParams: [undefined] },
+    dataUpdatedAt:
+      olderRows.length > 0 ? pagesQuery.dataUpdatedAt : dataUpdatedAt,
+    hasNextPage: false,
+    isRefetchError: pagesQuery.isError && !isUnknown,
+    /** Whether the request failed and the server can have more rows. */
+    isPartial: pagesQuery.isError && recent.hasOlderRows && !isUnknown,
+  };
 }
 
 /** Returns the transaction from any cached list, with no request. */
 export function useCachedTransaction(
   transactionId: string
 ): Transaction | undefined {
-  return useQueryClient()
+  const recentRows = useRecentTransactions().data?.results ?? [];
+  const listedRows = useQueryClient()
     .getQueriesData<TransactionPages>({ queryKey: queryKeys.transactions({}) })
-    .flatMap(([, pages]) => listPageResults(pages))
-    .find(({ id }) => id === transactionId);
+    .flatMap(([, pages]) => listPageResults(pages));
+  return [...recentRows, ...listedRows].find(({ id }) => id === transactionId);
 }
 
-/**
- * Drops the history's later pages on unmount. RecentTransactions keeps that query active, and
- * each refetch requests every cached page.
- */
+/** Drops the history's later pages on unmount, because a refetch requests every cached page. */
 export function useTrimHistoryOnUnmount(cardId: string | undefined): void {
   const queryClient = useQueryClient();
   useEffect(() => {
     const queryKey = queryKeys.transactions({ cardId });
     return () => {
-      queryClient.setQueryData<TransactionPages>(
-        queryKey,
-        (pages) => pages && keepFirstPage(pages),
-        { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt }
-      );
+      const query = queryClient
+        .getQueryCache()
+        .find<TransactionPages>({ queryKey });
+      // `setQueryData` would also mark an invalidated list as fresh.
+      if (query?.state.data) {
+        query.setState({ data: keepFirstPage(query.state.data) });
+      }
     };
   }, [cardId, queryClient]);
 }

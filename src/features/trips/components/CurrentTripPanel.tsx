@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
-import { listPageResults } from '../../../api';
 import {
   IconBadge,
   ListRow,
@@ -11,7 +10,7 @@ import {
 } from '../../../components';
 import { tw } from '../../../theme';
 import { RateAgeCaption } from '../../wallets';
-import { useCurrentTrip, useTrips } from '../hooks/useTrips';
+import { useCurrentTrip, useNextTrip } from '../hooks/useTrips';
 import { getTripHeadline } from '../tripBudget';
 import { TripTile } from './TripTile';
 import { WrapUpRow } from './WrapUpRow';
@@ -22,10 +21,9 @@ export function CurrentTripPanel() {
   const navigation = useNavigation();
   const currentTripQuery = useCurrentTrip();
   const { data: currentTrip, isPending } = currentTripQuery;
-  const tripsQuery = useTrips();
-  const trips = listPageResults(tripsQuery.data);
-  const nextTrip = trips.filter(({ state }) => state === 'upcoming').pop();
-  const hasNoTrips = tripsQuery.isSuccess && trips.length === 0;
+  const nextTripQuery = useNextTrip();
+  const nextTrip = nextTripQuery.data?.trip;
+  const hasNoTrips = nextTripQuery.data?.hasTrips === false;
   const seeAllAction = {
     label: t('common:actions.seeAll'),
     onPress: () => navigation.navigate('Trips'),
@@ -59,7 +57,7 @@ export function CurrentTripPanel() {
       </Section>
     );
   }
-  if (isPending || tripsQuery.isPending) {
+  if (isPending || nextTripQuery.isPending) {
     return null;
   }
   if (nextTrip) {

@@ -6,11 +6,14 @@ import {
 } from '@tanstack/react-query';
 import {
   CURSOR_PAGINATION,
+  HOME_SECTION,
   PERSISTED,
+  fetchHomeSection,
   invalidateResources,
   queryKeys,
   unwrapResponse,
   useApi,
+  useHomeSection,
 } from '../../../api';
 import type { Schemas } from '../../../api';
 import { HOME_CURRENCY } from '../../../utils/currencies';
@@ -31,10 +34,15 @@ export function useTrips() {
 export function useCurrentTrip() {
   const api = useApi();
   return useQuery({
+    ...HOME_SECTION,
     queryKey: queryKeys.currentTrip,
-    queryFn: async () => (await unwrapResponse(api.GET('/trips/current'))).trip,
-    meta: PERSISTED,
+    queryFn: async ({ client }) =>
+      (await fetchHomeSection(api, client, 'currentTrip')).trip,
   });
+}
+
+export function useNextTrip() {
+  return useHomeSection('nextTrip');
 }
 
 /** Returns the foreign currency of the trip under way, or undefined if there is none. */

@@ -1,20 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import { useHomeSection } from '../../../api';
 
 export function useWallets() {
-  const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.wallets,
-    queryFn: () => unwrapResponse(api.GET('/wallets')),
-    meta: PERSISTED,
-  });
+  return useHomeSection('wallets');
 }
 
 export function useTotalBalance() {
-  const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.totalBalance,
-    queryFn: () => unwrapResponse(api.GET('/wallets/total')),
-    meta: PERSISTED,
-  });
+  return useHomeSection('totalBalance');
 }

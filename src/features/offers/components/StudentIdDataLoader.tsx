@@ -1,7 +1,0 @@
-import { useStudentIdStatus } from '../hooks/useStudentIdStatus';
-
-/** Prefetches the student ID, so that it is available offline once it is approved. */
-export function StudentIdDataLoader() {
-  useStudentIdStatus();
-  return null;
-}

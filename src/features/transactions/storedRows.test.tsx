@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
+import {
+  advanceTime,
+  createInMemoryApi,
+  defineRoute,
+  dropRequest,
+  openTab,
+  pressButton,
+  renderApp,
+  sendLiveEvent,
+  typeText,
+} from '../../../dev/testing';
+import searchTable from '../../../server/tests/shared_cases/transaction_search.json';
+import { formatRecentTime } from '../../utils/dates';
+import { matchesFilters } from './transactionFilters';
+
+const DINNER = buildTransaction();
+const MUSEUM = buildTransaction({ id: 'museum', merchantName: 'Musée Rodin' });
+const RAMEN = buildTransaction({
+  id: 'ramen',
+  merchantName: 'Ichiran',
+  walletId: 'wallet-JPY',
+});
+const HOUR_MS = 60 * 60 * 1000;
+
+function setRows(api, results) {
+  api.addRoutes(
+    defineRoute('get', '/transactions', ({ query }) =>
+      query.has('cursor')
+        ? { results: [], nextCursor: null }
+        : { results, nextCursor: 'older' }
+    )
+  );
+}
+
+async function renderWithRows(rows) {
+  const api = createInMemoryApi();
+  setRows(api, rows);
+  return renderApp({ api, state: { balances: { EUR: '100' } } });
+}
+
+async function restartOffline({ api, restartApp }) {
+  api.setNetwork(dropRequest);
+  await restartApp();
+}
+
+async function openEuroWallet() {
+  await openTab('Wallets');
+  await pressButton(/^EUR/);
+}
+
+test.each(searchTable.cases)(
+  'a stored row matches "$search" as on the server',
+  ({ search, expectedNames }) => {
+    const matches = searchTable.merchants.filter(({ name, city }) =>
+      matchesFilters(
+        buildTransaction({ merchantName: name, merchantCity: city }),
+        { search }
+      )
+    );
+
+    expect(matches.map(({ name }) => name)).toEqual(expectedNames);
+  }
+);
+
+describe('offline', () => {
+  test('a wallet that was never opened lists its own rows from Home', async () => {
+    await restartOffline(await renderWithRows([DINNER, RAMEN]));
+
+    await openEuroWallet();
+
+    expect(screen.getByText('Chez Margot')).toBeVisible();
+    expect(screen.queryByText('Ichiran')).toBeNull();
+  });
+
+  test('a search finds stored rows, and says that there can be more', async () => {
+    await restartOffline(await renderWithRows([DINNER, MUSEUM]));
+    await pressButton(/^See all: Recent/);
+
+    await typeText('Name or city', 'musee');
+
+    expect(screen.getByText('Musée Rodin')).toBeVisible();
+    expect(screen.queryByText('Chez Margot')).toBeNull();
+    expect(screen.getByText(/saved on this phone/)).toBeVisible();
+  });
+
+  describe('a wallet that was opened an hour before a purchase', () => {
+    let openedAt;
+
+    beforeEach(async () => {
+      const app = await renderWithRows([DINNER]);
+      await openEuroWallet();
+      openedAt = new Date();
+      await pressButton('Back');
+      jest.setSystemTime(Date.now() + HOUR_MS);
+      setRows(app.api, [MUSEUM]);
+      await sendLiveEvent(app.api, {
+        type: 'account_changed',
+        resources: ['ledger'],
+      });
+      await advanceTime(1_000);
+      await restartOffline(app);
+      await openEuroWallet();
+    });
+
+    test('lists the purchase with its earlier rows', () => {
+      expect(screen.getByText('Musée Rodin')).toBeVisible();
+      expect(screen.getByText('Chez Margot')).toBeVisible();
+    });
+
+    test('has the age of its earlier rows', () => {
+      expect(
+        screen.getByText(`Last updated ${formatRecentTime(openedAt)}`, {
+          exact: false,
+        })
+      ).toBeVisible();
+    });
+  });
+});
