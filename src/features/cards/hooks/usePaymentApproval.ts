@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import {
   HOME_SECTION,
   fetchHomeSection,
@@ -6,8 +7,6 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
-import { useTranslation } from 'react-i18next';
-import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { formatMoney } from '../../../utils/money';
 import { useStepUp } from '../../device-auth';
