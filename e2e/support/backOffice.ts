@@ -13,13 +13,27 @@ export async function openBackOffice(context) {
   return page;
 }
 
-async function openFirstRecord(backOfficePage, modelPath, searchText, state) {
+export async function openFirstRecord(
+  backOfficePage,
+  modelPath,
+  searchText,
+  state
+) {
   const query = new URLSearchParams({ q: searchText, state__exact: state });
   await backOfficePage.goto(`${SERVER_URL}/admin/${modelPath}/?${query}`);
   await backOfficePage.locator('#result_list tbody a').first().click();
 }
 
-async function performAction(backOfficePage, { actionLabel, note }) {
+export function openUserPage(backOfficePage, user) {
+  return backOfficePage.goto(
+    `${SERVER_URL}/admin/users/user/${user.id}/change/`
+  );
+}
+
+export async function performAction(
+  backOfficePage,
+  { actionLabel, note = 'Checked by phone' }
+) {
   await backOfficePage.getByRole('link', { name: actionLabel }).click();
   await backOfficePage.getByLabel('Reason').fill(note);
   await backOfficePage.getByRole('button', { name: actionLabel }).click();

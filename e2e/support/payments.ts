@@ -1,5 +1,6 @@
+import { expect } from '@playwright/test';
 import { getButton, getField } from './app';
-import { callApi } from './server';
+import { callApi, callServer, createUser } from './server';
 
 export const BANK_PAYEE = {
   kind: 'bank',
@@ -42,6 +43,44 @@ export function sendMoney(sender, recipient) {
     amount: '20.00',
     stepUpProof: { password: sender.password },
   });
+}
+
+/** Creates a user with BANK_PAYEE, and AUD 4,000 from a card that was added just now. */
+export async function createUserWithNewCardLoad() {
+  const user = await createUser();
+  const { fundingCardId } = user;
+  await callApi(user, 'POST', '/loads', { amount: '4000', fundingCardId });
+  await callApi(user, 'POST', '/payees', BANK_PAYEE);
+  return user;
+}
+
+export async function reviewBankPayout(page, amountText) {
+  await getButton(page, 'Send').click();
+  await getButton(page, /^Harbour Hostel/).click();
+  await getField(page, 'You send').fill(amountText);
+  await getButton(page, 'Review').click();
+}
+
+/** Closes the account of `user` with a payout that is returned, and returns the link mailed then. */
+export async function closeWithReturnedPayout(user) {
+  await callApi(user, 'POST', '/account-closure', {
+    bankDetails: {
+      accountName: 'Mia Tran',
+      bsb: '062000',
+      accountNumber: '99990001',
+    },
+    stepUpProof: { password: user.password },
+  });
+  const findLink = async () => {
+    await callServer('POST', `/dev/users/${user.id}/payouts/sync`);
+    const [mail] = await callServer(
+      'GET',
+      `/dev/inbox?recipient=${user.email}`
+    );
+    return mail?.body.match(/http\S+\/bank-details\/\S+/)?.[0];
+  };
+  await expect.poll(findLink).toBeDefined();
+  return findLink();
 }
 
 /** Creates an equal split, by default of ¥18,000, between `owner` and `participants`. */

@@ -55,6 +55,15 @@ export async function captureScreen(page, name, scrollTarget?) {
   expect.soft(defects, `Defects on ${name}`).toEqual([]);
 }
 
+/** Saves the whole of a page that the server renders. */
+export async function captureWebPage(page, name, width = 390) {
+  await page.setViewportSize({ width, height: 844 });
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/web/${name}.png`,
+    fullPage: true,
+  });
+}
+
 /** `target` is the start of an API path, or the name of a section of `GET /home`. */
 function matchRequests(target) {
   return (url) =>
