@@ -1759,6 +1759,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /home:
+    get:
+      operationId: getHome
+      parameters:
+      - in: query
+        name: sections
+        schema:
+          type: array
+          items:
+            enum:
+            - currentUser
+            - wallets
+            - totalBalance
+            - holds
+            - recentTransactions
+            - cashbackSummary
+            - cards
+            - openPaymentApprovals
+            - splitSummary
+            - currentTrip
+            - nextTrip
+            - unreadCount
+            type: string
+        description: Defaults to all of them.
+      tags:
+      - home
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /idempotency-keys/{key}:
     get:
       operationId: getMoneyActionOutcome
@@ -5084,16 +5125,57 @@ components:
       - txnId
     CashbackPage:
       type: object
-      description: The totals are net of refunds, and ignore the page and the `state`
-        filter.
+      description: The totals ignore the page and the `state` filter.
       properties:
         nextCursor:
           type: string
           nullable: true
+        lifetimeAUD:
+          type: string
+          readOnly: true
+        pendingAUD:
+          type: string
+          readOnly: true
+        paidAUD:
+          type: string
+          readOnly: true
+        thisMonthAUD:
+          type: string
+          readOnly: true
+        rate:
+          type: string
+          readOnly: true
+          description: A fraction of the AUD billing amount, such as "0.02".
+        pendingDays:
+          type: integer
+        eligibleCategories:
+          type: array
+          items:
+            enum:
+            - food
+            - drinks
+            - transport
+            - accommodation
+            - other
+            type: string
         results:
           type: array
           items:
             $ref: '#/components/schemas/CashbackEntry'
+      required:
+      - eligibleCategories
+      - lifetimeAUD
+      - nextCursor
+      - paidAUD
+      - pendingAUD
+      - pendingDays
+      - rate
+      - results
+      - thisMonthAUD
+    CashbackSummary:
+      type: object
+      description: The totals are net of refunds.
+      properties:
         lifetimeAUD:
           type: string
           readOnly: true
@@ -5125,12 +5207,10 @@ components:
       required:
       - eligibleCategories
       - lifetimeAUD
-      - nextCursor
       - paidAUD
       - pendingAUD
       - pendingDays
       - rate
-      - results
       - thisMonthAUD
     CategorySpending:
       type: object
@@ -7012,6 +7092,49 @@ components:
       - releaseAt
       - transactionId
       - walletId
+    Home:
+      type: object
+      description: Has `resourceVersions`, and the requested sections.
+      properties:
+        resourceVersions:
+          type: object
+          additionalProperties:
+            type: string
+          description: The `version` of each resource's last live event.
+        currentUser:
+          $ref: '#/components/schemas/User'
+        wallets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Wallet'
+        totalBalance:
+          $ref: '#/components/schemas/TotalBalance'
+        holds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Hold'
+        recentTransactions:
+          $ref: '#/components/schemas/RecentTransactions'
+        cashbackSummary:
+          $ref: '#/components/schemas/CashbackSummary'
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/Card'
+        openPaymentApprovals:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentApproval'
+        splitSummary:
+          $ref: '#/components/schemas/SplitSummary'
+        currentTrip:
+          $ref: '#/components/schemas/CurrentTrip'
+        nextTrip:
+          $ref: '#/components/schemas/NextTrip'
+        unreadCount:
+          $ref: '#/components/schemas/UnreadCount'
+      required:
+      - resourceVersions
     IssueEmergencyCodeRequest:
       type: object
       description: With `requiresConfirmation`, the state is `unconfirmed` until `confirmEmergencyCode`.
@@ -7168,6 +7291,19 @@ components:
       - body
       - key
       - statusCode
+    NextTrip:
+      type: object
+      properties:
+        trip:
+          allOf:
+          - $ref: '#/components/schemas/Trip'
+          nullable: true
+          description: The upcoming trip that starts first.
+        hasTrips:
+          type: boolean
+      required:
+      - hasTrips
+      - trip
     Notification:
       type: object
       properties:
@@ -8307,6 +8443,19 @@ components:
       required:
       - mobile
       - name
+    RecentTransactions:
+      type: object
+      description: The newest rows of all wallets, including those that have a `parentId`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        hasOlderRows:
+          type: boolean
+      required:
+      - hasOlderRows
+      - results
     RecordGroupPaymentRequest:
       type: object
       description: '`amountAUD` is at most what the sender owes, and at most what
