@@ -9,7 +9,7 @@ import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
 /** Raise it, and add a migration, when a persisted response changes shape. */
-export const CACHE_FORMAT_VERSION = '2';
+export const CACHE_FORMAT_VERSION = '3';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 type StoredRate = Schemas['CurrencyRate'] | Schemas['RateHistory'];
@@ -172,7 +172,7 @@ export function deserializeCache(json: string): PersistedClient {
     client.clientState.queries.push(
       ...listHomeSections(client.clientState.queries)
     );
-    client.buster = '2';
+    client.buster = CACHE_FORMAT_VERSION;
   }
   return client;
 }
