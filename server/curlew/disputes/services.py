@@ -24,7 +24,7 @@ from curlew.purchases.models import Purchase
 from curlew.purchases.services import record_dispute_state
 from curlew.support.models import Attachment, CaseTopic, SupportCase
 from curlew.support.services import open_case
-from curlew.users.guards import lock_user, lock_verified_user
+from curlew.users.guards import lock_user, require_verified_identity
 from curlew.users.models import User
 
 REVIEW_PERIOD = timedelta(days=21)
@@ -80,7 +80,7 @@ def open_dispute(
     attachments: Sequence[Attachment] = (),
 ) -> Dispute:
     """Open a dispute in a new case, whose first message has `note` and `attachments`."""
-    lock_verified_user(user.id)
+    require_verified_identity(lock_user(user.id))
     transaction = get_object_or_404(user.transactions, id=transaction_id)
     purchase = Purchase.objects.filter(transaction=transaction).first()
     if purchase is None or not is_disputable(purchase):

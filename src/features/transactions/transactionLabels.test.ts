@@ -29,7 +29,7 @@ test.each<[string, Partial<Transaction>]>([
   ['Cash withdrawal', { isCash: true }],
   ['Charged in AUD', { isCash: true, isDcc: true }],
   ['Under review', { disputeState: 'open', isDcc: true }],
-  ['On its way', { kind: 'send', state: 'pending' }],
+  ['Transfer pending', { kind: 'send', state: 'pending' }],
   ['Returned', { kind: 'send', state: 'reversed' }],
   ['Dinner', { kind: 'split_payment', reference: 'Dinner' }],
 ])('the subtitle is "%s" for %j', (expectedLabel, fields) => {

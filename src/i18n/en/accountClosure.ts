@@ -40,7 +40,8 @@ export const accountClosure = {
   },
   outcome: {
     title: 'Your account is closed',
-    message: 'Thanks for travelling with Curlew.',
+    message:
+      'Thanks for travelling with Curlew. You can sign up again for your next trip.',
     payout: {
       completed: 'On its way to your bank',
       awaiting_approval: 'Goes to your bank once our team checks it',

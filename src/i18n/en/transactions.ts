@@ -44,7 +44,7 @@ export const transactions = {
   refundPending: 'Refund pending',
   refundCancelled: 'Refund cancelled',
   refundTakenBack: 'Refund taken back',
-  payoutPending: 'On its way',
+  payoutPending: 'Transfer pending',
   payoutReturned: 'Returned',
   chargedInAud: 'Charged in AUD',
   declineReasons: {

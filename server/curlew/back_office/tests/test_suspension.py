@@ -6,6 +6,7 @@ from curlew.loads.tests.helpers import create_funding_card, create_load
 from curlew.rate_targets.tasks import check_rate_targets
 from curlew.rate_targets.tests.helpers import create_target
 from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.support.tests.helpers import post_case
 from curlew.swaps.tests.helpers import request_quote
 from dev.testing.factories import set_rates
 from dev.testing.operators import run_operator_action
@@ -65,6 +66,21 @@ def test_suspended_account_cannot_be_paid(api, other_user):
     suspend_account(user=other_user)
 
     assert post_send(api, "10", mobile=other_user.mobile).json()["code"] == "recipient_unavailable"
+
+
+def test_suspended_user_can_message_support(user, api):
+    suspend_account(user=user)
+
+    assert post_case(api).status_code == 201
+
+
+def test_suspended_user_can_report_a_payment(user, api, card):
+    purchase = PurchaseSimulator(card)
+    purchase.settle_amount("30")
+    suspend_account(user=user)
+    path = f"/api/v1/transactions/{purchase.get_record().transaction_id}/dispute"
+
+    assert api.post(path, {"reason": "wrong_amount"}).status_code == 201
 
 
 def test_closure_is_rejected(user, api):

@@ -4,20 +4,67 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('purchases', '0006_account_suspended_reason'),
+        ("purchases", "0006_account_suspended_reason"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='issuerevent',
-            name='decline_reason',
-            field=models.CharField(blank=True, choices=[('insufficient_funds', 'Insufficient Funds'), ('account_suspended', 'Account Suspended'), ('card_frozen', 'Card Frozen'), ('card_inactive', 'Card Inactive'), ('card_cancelled', 'Card Cancelled'), ('online_disabled', 'Online Disabled'), ('in_store_disabled', 'In Store Disabled'), ('atm_disabled', 'ATM disabled'), ('daily_limit_exceeded', 'Daily Limit Exceeded'), ('recent_password_reset', 'Recent Password Reset'), ('dcc_blocked', 'DCC blocked'), ('incorrect_pin', 'Incorrect PIN'), ('pin_blocked', 'PIN blocked'), ('incorrect_cvv', 'Incorrect CVV'), ('incorrect_expiry', 'Incorrect Expiry'), ('card_expired', 'Card Expired'), ('suspected_fraud', 'Suspected Fraud'), ('timeout', 'Timeout'), ('other', 'Other')], max_length=40),
+            model_name="issuerevent",
+            name="decline_reason",
+            field=models.CharField(
+                blank=True,
+                choices=[
+                    ("insufficient_funds", "Insufficient Funds"),
+                    ("account_suspended", "Account Suspended"),
+                    ("card_frozen", "Card Frozen"),
+                    ("card_inactive", "Card Inactive"),
+                    ("card_cancelled", "Card Cancelled"),
+                    ("online_disabled", "Online Disabled"),
+                    ("in_store_disabled", "In Store Disabled"),
+                    ("atm_disabled", "ATM disabled"),
+                    ("daily_limit_exceeded", "Daily Limit Exceeded"),
+                    ("recent_password_reset", "Recent Password Reset"),
+                    ("dcc_blocked", "DCC blocked"),
+                    ("incorrect_pin", "Incorrect PIN"),
+                    ("pin_blocked", "PIN blocked"),
+                    ("incorrect_cvv", "Incorrect CVV"),
+                    ("incorrect_expiry", "Incorrect Expiry"),
+                    ("card_expired", "Card Expired"),
+                    ("suspected_fraud", "Suspected Fraud"),
+                    ("timeout", "Timeout"),
+                    ("other", "Other"),
+                ],
+                max_length=40,
+            ),
         ),
         migrations.AlterField(
-            model_name='issuerevent',
-            name='issuer_decline_reason',
-            field=models.CharField(blank=True, choices=[('insufficient_funds', 'Insufficient Funds'), ('account_suspended', 'Account Suspended'), ('card_frozen', 'Card Frozen'), ('card_inactive', 'Card Inactive'), ('card_cancelled', 'Card Cancelled'), ('online_disabled', 'Online Disabled'), ('in_store_disabled', 'In Store Disabled'), ('atm_disabled', 'ATM disabled'), ('daily_limit_exceeded', 'Daily Limit Exceeded'), ('recent_password_reset', 'Recent Password Reset'), ('dcc_blocked', 'DCC blocked'), ('incorrect_pin', 'Incorrect PIN'), ('pin_blocked', 'PIN blocked'), ('incorrect_cvv', 'Incorrect CVV'), ('incorrect_expiry', 'Incorrect Expiry'), ('card_expired', 'Card Expired'), ('suspected_fraud', 'Suspected Fraud'), ('timeout', 'Timeout'), ('other', 'Other')], max_length=40),
+            model_name="issuerevent",
+            name="issuer_decline_reason",
+            field=models.CharField(
+                blank=True,
+                choices=[
+                    ("insufficient_funds", "Insufficient Funds"),
+                    ("account_suspended", "Account Suspended"),
+                    ("card_frozen", "Card Frozen"),
+                    ("card_inactive", "Card Inactive"),
+                    ("card_cancelled", "Card Cancelled"),
+                    ("online_disabled", "Online Disabled"),
+                    ("in_store_disabled", "In Store Disabled"),
+                    ("atm_disabled", "ATM disabled"),
+                    ("daily_limit_exceeded", "Daily Limit Exceeded"),
+                    ("recent_password_reset", "Recent Password Reset"),
+                    ("dcc_blocked", "DCC blocked"),
+                    ("incorrect_pin", "Incorrect PIN"),
+                    ("pin_blocked", "PIN blocked"),
+                    ("incorrect_cvv", "Incorrect CVV"),
+                    ("incorrect_expiry", "Incorrect Expiry"),
+                    ("card_expired", "Card Expired"),
+                    ("suspected_fraud", "Suspected Fraud"),
+                    ("timeout", "Timeout"),
+                    ("other", "Other"),
+                ],
+                max_length=40,
+            ),
         ),
     ]

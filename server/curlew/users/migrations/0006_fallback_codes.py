@@ -4,15 +4,14 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('users', '0005_suspension_and_open_email'),
+        ("users", "0005_suspension_and_open_email"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='onetimecode',
-            name='is_fallback',
+            model_name="onetimecode",
+            name="is_fallback",
             field=models.BooleanField(db_default=False, default=False),
         ),
     ]

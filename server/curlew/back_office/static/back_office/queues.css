@@ -27,6 +27,7 @@
 
 .queue {
   display: grid;
+  align-content: start;
   gap: 4px;
   padding: 20px;
   border-radius: var(--card-radius);
