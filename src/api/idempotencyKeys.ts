@@ -4,9 +4,9 @@ import type { Transport } from './transport';
 
 const KEY_HEADER = 'Idempotency-Key';
 
-/** POST requests that only fetch a value or a token, so that a lost response needs no care. */
+/** POST requests that only fetch a value or a token, and so have no outcome to confirm. */
 const READ_ONLY_PATH =
-  /\/(challenge|outcome|quotes|recipient-lookups|refresh|reveal|signin|step-up-challenges)$/;
+  /\/(challenge|outcome|password\/verify|quotes|recipient-lookups|refresh|reveal|signin|step-up-challenges)$/;
 
 /** Errors that tell the user about the earlier attempt, and so finish its key. */
 const FINAL_ERROR_CODES = ['idempotency_key_reused', 'outcome_unknown'];

@@ -27,6 +27,7 @@ export const paymentApprovals = {
       title: "This is over your card's daily limit",
       action: 'Change daily limit',
     },
+    restrictionTitle: 'This is over your limit after a password reset',
     otherTitle: "This card can't pay this right now",
   },
   secureCard: {

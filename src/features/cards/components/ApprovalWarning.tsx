@@ -47,6 +47,8 @@ export function ApprovalWarning({
           }}
         />
       );
+    case 'recent_password_reset':
+      return <Notice {...noticeProps} title={t('restrictionTitle')} />;
     default:
       return <Notice {...noticeProps} title={t('otherTitle')} />;
   }

@@ -18,7 +18,7 @@ const passwordSchema = z.object({
 });
 
 export interface PasswordSheetProps {
-  title: string;
+  title?: string;
   sendRequest: (password: string) => Promise<unknown>;
   /** Receives the settled request, once the sheet has closed. */
   onFinish: (outcome: Promise<unknown>) => void;
@@ -60,7 +60,7 @@ export function PasswordSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={title}
+      title={title ?? t('title')}
       submitCount={form.formState.submitCount}
       onClose={handleClose}
       onHidden={() =>
