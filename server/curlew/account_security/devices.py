@@ -38,6 +38,7 @@ def enrol_biometric_key(*, login: DeviceLogin, public_key: str, password: str) -
     with atomic():
         user = lock_signed_in_user(login)
         Device.objects.filter(id=login.device_id).update(biometric_public_key=public_key)
+        publish_account_change(user_id=user.id, resources=[Resource.SECURITY])
         send_security_alert(
             email=user.email,
             subject="Biometric sign-in was turned on",
@@ -48,8 +49,10 @@ def enrol_biometric_key(*, login: DeviceLogin, public_key: str, password: str) -
         )
 
 
+@atomic
 def remove_biometric_key(*, login: DeviceLogin) -> None:
     Device.objects.filter(id=login.device_id).update(biometric_public_key="")
+    publish_account_change(user_id=login.user_id, resources=[Resource.SECURITY])
 
 
 @sensitive_variables()

@@ -53,6 +53,7 @@ def change_password(*, login: DeviceLogin, current_password: str, new_password: 
         # A key enrolled with the old password would still authenticate its device.
         user.devices.exclude(id=login.device_id).update(biometric_public_key="")
         revoke_codes(user=user)
+        publish_account_change(user_id=user.id, resources=[Resource.SECURITY])
         send_security_alert(
             email=user.email,
             subject="Your password was changed",

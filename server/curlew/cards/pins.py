@@ -14,7 +14,7 @@ from curlew.cards.notifications import notify_card_activated, notify_pin_changed
 from curlew.core.errors import InvalidFieldError
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.card_issuer import get_card_issuer
-from curlew.users.guards import require_no_recent_password_reset
+from curlew.users.guards import lock_signed_in_user, require_no_recent_password_reset
 from curlew.users.models import DeviceLogin
 from curlew.users.step_up import StepUpProof, require_step_up
 
@@ -63,6 +63,7 @@ def activate_card(*, login: DeviceLogin, card: Card, last4: str, pin: str) -> No
     get_card_issuer().activate_card(issuer_ref=card.issuer_ref, pin=pin)
 
     with atomic():
+        lock_signed_in_user(login)
         lock_card(card)
         _require_unactivated_card(card)
         card.state = CardState.ACTIVE

@@ -268,7 +268,7 @@ export const transactionDetail = {
       daily_limit_exceeded:
         "It's more than this card has left today. Its limit resets at midnight in Sydney.",
       recent_password_reset:
-        "That limit still applies. If this can't wait, contact us and we can lift it.",
+        "That limit still applies. If this can't wait, contact us.",
       dcc_blocked: 'Pay again in the local currency, or allow AUD once.',
     },
     debt: {

@@ -14,7 +14,9 @@ from curlew.account_security.tests.helpers import (
     post_sign_in_challenge,
     request_reset_code,
 )
+from curlew.cards.pins import activate_card
 from curlew.cards.services import unfreeze_card
+from curlew.cards.tests.helpers import PHYSICAL_LAST4, PIN, create_physical_card
 from curlew.users.errors import LoginEndedError
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
@@ -109,3 +111,11 @@ def test_request_authenticated_before_the_freeze_cannot_unfreeze(api, user, card
 
     with pytest.raises(LoginEndedError):
         unfreeze_card(login=api.device_login, card=card)
+
+
+def test_request_authenticated_before_the_freeze_cannot_activate_a_card(api, user):
+    card = create_physical_card(api)
+    prepare_freeze(user)()
+
+    with pytest.raises(LoginEndedError):
+        activate_card(login=api.device_login, card=card, last4=PHYSICAL_LAST4, pin=PIN)
