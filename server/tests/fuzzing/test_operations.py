@@ -73,6 +73,8 @@ class OperationClient:
         self.valid_fields = valid_input.fields
         self.path_parameters = self.build_path_parameters(valid_input.path_parameter)
         self.headers = {
+            # The WSGI transport does not decompress a response.
+            "Accept-Encoding": "identity",
             "Authorization": f"Bearer {issue_tokens(account.api.device_login).access_token}",
             "Idempotency-Key": "key-1",
         }

@@ -14,7 +14,7 @@ import {
   Screen,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { useCurrentUser } from '../../account';
+import { ResetRestrictionNotice, useCurrentUser } from '../../account';
 import { deliverySchema } from '../deliverySchema';
 import type { DeliveryValues } from '../deliverySchema';
 import { useCardOrderOptions } from '../hooks/usePhysicalCard';
@@ -82,6 +82,7 @@ export function DeliveryForm({
       secondaryAction={secondaryAction}
     >
       {children}
+      <ResetRestrictionNotice restrictedAction="delivery" />
       <ChipRow>
         {DESTINATIONS.map(({ name, icon }) => (
           <Chip
