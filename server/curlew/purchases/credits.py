@@ -54,8 +54,10 @@ def _plan_refunds(
         limits = split_by_wallet(totals.allowed_refunds, currency)
     else:
         allocation = get_allocation(records.purchase)
-        currency = allocation.currency
-        limits = split_by_wallet(totals.charged, currency, allocation.fallback)
+        currency, charged = allocation.currency, totals.charged
+        if currency != HOME_CURRENCY:
+            charged = CardAmount(totals.get_charged_amount(currency), charged.aud)
+        limits = split_by_wallet(charged, currency, allocation.fallback)
 
     returned = sum_unreported_returns(excess_refunds, records.events)
     total = totals.refunded - returned.limit_amount(totals.refunded)

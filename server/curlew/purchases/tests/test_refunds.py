@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from curlew.purchases.tests.helpers import list_rows
-from dev.testing.factories import fund_wallet
+from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.purchases import PurchaseSimulator, create_card
 from dev.testing.records import get_nonzero_balances, update_record
 
@@ -168,3 +168,14 @@ def test_reversal_of_an_unknown_refund_is_debited(purchase, user):
     purchase.send_event("refund_reversal", "230")
 
     assert get_nonzero_balances(user) == {"AUD": "-30"}
+
+
+def test_refund_is_limited_to_the_separately_rounded_capture_and_hold(user, card):
+    fund_wallet(user, "100", "USD")
+    purchase = PurchaseSimulator(card, "USD", "1.5")
+    purchase.send_event("authorization", "20.008")
+    purchase.send_event("capture", "10.004", is_final=False)
+
+    purchase.send_event("refund", "20.008")
+
+    assert get_balance(user, "USD") == 100
