@@ -3,6 +3,7 @@
 import uuid
 from collections import Counter
 from decimal import Decimal
+from operator import attrgetter
 
 from curlew.groups.expenses import create_expense, delete_expense, update_expense
 from curlew.groups.invitations import accept_invitation
@@ -128,7 +129,9 @@ class GroupRules(TransferRules):
 
     def share_purchase(self):
         account = self.choose_account()
-        for purchase in list_shareable_purchases(user=account.driver.user)[:2]:
+        purchases = list_shareable_purchases(user=account.driver.user)
+        # The server breaks ties by a random id, which would make a seed's run vary.
+        for purchase in sorted(purchases, key=attrgetter("created_at", "title", "amount"))[-2:]:
             fields = {
                 "id": uuid.uuid4(),
                 "source_transaction_id": purchase.transaction_id,
