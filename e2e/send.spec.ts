@@ -58,6 +58,17 @@ test.describe('a send to a new bank account', () => {
 
     await expect(getText(page, 'On its way to Harbour Hostel')).toBeVisible();
   });
+
+  test('shows the account in its transaction', async ({ page }) => {
+    await getButton(page, 'Send $40.00').click();
+    await confirmWithPassword(page, sender);
+    await getButton(page, 'Done').click();
+
+    await getButton(page, /^Harbour Hostel/).click();
+
+    await expect(getText(page, '062-000')).toBeVisible();
+    await expect(getText(page, BANK_PAYEE.accountNumber)).toBeVisible();
+  });
 });
 
 test('an app user can be saved as a payee', async ({ page }) => {

@@ -1,6 +1,7 @@
 import pytest
 from django.utils import timezone
 
+from curlew.outbox.models import OutboxMessage
 from curlew.sends import payees
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, add_app_payee, add_bank_payee, post_send
 from dev.testing.factories import create_user, get_balance
@@ -82,6 +83,15 @@ def test_saved_payee_is_marked_once_their_account_closes(api, other_user):
     update_record(other_user, closed_at=timezone.now())
 
     assert api.get("/api/v1/payees").json()[0]["isClosed"]
+
+
+def test_closure_updates_the_devices_of_a_user_who_saved_the_payee(api, other_user):
+    add_app_payee(api, other_user.mobile)
+    OutboxMessage.objects.all().delete()
+
+    payees.publish_payee_closure(recipient=other_user)
+
+    assert OutboxMessage.objects.get().task_name == "deliver_account_change"
 
 
 def test_payee_above_the_maximum_count_is_rejected(api, monkeypatch):
