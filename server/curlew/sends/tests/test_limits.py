@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import ANY
 
 import pytest
 
@@ -30,6 +31,8 @@ def test_limits_start_at_the_whole_cap(api, clock):
         "maxReferenceLength": 140,
         "maxBankReferenceLength": 18,
         "bankReferenceCharacters": BANK_REFERENCE_CHARACTERS,
+        "reviewThresholdAUD": None,
+        "reviewReason": ANY,
     }
 
 

@@ -33,6 +33,7 @@ def test_response_is_a_receipt(api, user, other_user):
         "fee": "0.00",
         "newBalance": "87.50",
         "swap": None,
+        "reviewReason": None,
         "reference": "Taxi",
         "createdAt": timezone.localtime(debit.created_at).isoformat(),
     }
