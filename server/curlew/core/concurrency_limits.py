@@ -1,34 +1,49 @@
 """Limits on how many of a host's processes do one kind of slow or memory-heavy work."""
 
 import socket
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
 
 from django.db import connection
 
 from curlew.core.errors import ServerBusyError
 
+# Long enough for healthy work to release its slot, so that an ordinary burst is served.
+MAX_WAIT_SECONDS = 2
+POLL_INTERVAL_SECONDS = 0.05
 
-@dataclass(frozen=True)
+
 class ConcurrencyLimit:
-    name: str
-    slot_count: int
+    def __init__(self, name: str, slot_count: int) -> None:
+        self.name = name
+        self.slot_count = slot_count
+        self._is_saturated = False
 
     @contextmanager
     def acquire_slot(self) -> Iterator[None]:
-        """Run the block in a free slot, or raise ServerBusyError without waiting.
+        """Run the block in a slot, or raise ServerBusyError if none is free in MAX_WAIT_SECONDS.
 
         A slot is a PostgreSQL session lock, so a process that is killed releases its slot.
         """
-        lock_name = self._lock_free_slot()
+        lock_name = self._wait_for_slot()
+        self._is_saturated = lock_name is None
+        if lock_name is None:
+            raise ServerBusyError
         try:
             yield
         finally:
             with connection.cursor() as cursor:
                 cursor.execute("SELECT pg_advisory_unlock(hashtext(%s))", [lock_name])
 
-    def _lock_free_slot(self) -> str:
+    def _wait_for_slot(self) -> str | None:
+        # Waiting occupies a worker, so a process whose last attempt failed does not wait again.
+        deadline = time.monotonic() + (0 if self._is_saturated else MAX_WAIT_SECONDS)
+        while (lock_name := self._lock_free_slot()) is None and time.monotonic() < deadline:
+            time.sleep(POLL_INTERVAL_SECONDS)
+        return lock_name
+
+    def _lock_free_slot(self) -> str | None:
         with connection.cursor() as cursor:
             for slot_index in range(self.slot_count):
                 lock_name = f"{self.name}:{socket.gethostname()}:{slot_index}"
@@ -36,4 +51,4 @@ class ConcurrencyLimit:
                 (is_acquired,) = cursor.fetchone()
                 if is_acquired:
                     return lock_name
-        raise ServerBusyError
+        return None

@@ -36,10 +36,15 @@ def reject_malformed_response() -> Iterator[None]:
         raise PartnerUnavailableError from error
 
 
+@cache
+def _get_concurrency_limit(partner_name: str) -> ConcurrencyLimit:
+    return ConcurrencyLimit(partner_name, settings.PARTNER_CONCURRENCY)
+
+
 def _limit_concurrency(partner_name: str) -> AbstractContextManager[None]:
     if not settings.PARTNER_CONCURRENCY:
         return nullcontext()
-    return ConcurrencyLimit(partner_name, settings.PARTNER_CONCURRENCY).acquire_slot()
+    return _get_concurrency_limit(partner_name).acquire_slot()
 
 
 @cache

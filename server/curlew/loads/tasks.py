@@ -4,12 +4,13 @@ from celery import shared_task
 from django.utils import timezone
 
 from curlew.core.batches import isolate_failure
+from curlew.core.concurrency_limits import MAX_WAIT_SECONDS
 from curlew.gateways.http_client import TIMEOUT_SECONDS
 from curlew.loads.models import RETRY_PERIOD, Load, LoadState
 from curlew.loads.services import retry_load
 
-# The first charge request of a load can be in flight for up to TIMEOUT_SECONDS.
-FIRST_RETRY_DELAY = timedelta(seconds=TIMEOUT_SECONDS)
+# The first charge request of a load can wait for a slot and then time out.
+FIRST_RETRY_DELAY = timedelta(seconds=MAX_WAIT_SECONDS + TIMEOUT_SECONDS)
 # Shorter than the task's interval, so that runs do not overlap while the processor times out.
 MAX_RUN_DURATION = timedelta(seconds=20)
 

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Barrier, Event
 from typing import TypeVar
+from unittest.mock import patch
 
 from django.db import connection
 
@@ -34,7 +35,7 @@ def run_concurrently(functions: Sequence[Callable[[], ResultT]]) -> list[ResultT
 
 @contextmanager
 def occupy_slots(limit: ConcurrencyLimit, slot_count: int) -> Iterator[None]:
-    """Keep `slot_count` slots of `limit` acquired by other database connections."""
+    """Keep `slot_count` slots of `limit` acquired by other connections, and disable waiting."""
     acquired_barrier = Barrier(slot_count + 1, timeout=START_TIMEOUT_SECONDS)
     release_event = Event()
 
@@ -43,7 +44,8 @@ def occupy_slots(limit: ConcurrencyLimit, slot_count: int) -> Iterator[None]:
             acquired_barrier.wait()
             release_event.wait()
 
-    with ThreadPoolExecutor(1) as executor:
+    no_wait = patch("curlew.core.concurrency_limits.MAX_WAIT_SECONDS", 0)
+    with no_wait, ThreadPoolExecutor(1) as executor:
         executor.submit(run_concurrently, [occupy_slot] * slot_count)
         try:
             acquired_barrier.wait()

@@ -1,4 +1,6 @@
+import time
 from contextlib import suppress
+from unittest.mock import patch
 
 import pytest
 
@@ -21,6 +23,30 @@ def has_free_slot():
 def test_work_is_admitted_up_to_the_slot_count(occupied_count, expected):
     with occupy_slots(LIMIT, occupied_count):
         assert has_free_slot() == expected
+
+
+def test_burst_of_short_work_waits_for_slots():
+    limit = ConcurrencyLimit("burst", slot_count=2)
+
+    def run_work():
+        with limit.acquire_slot():
+            time.sleep(0.1)
+            return "finished"
+
+    assert run_concurrently([run_work] * 4) == ["finished"] * 4
+
+
+def test_process_does_not_wait_again_after_a_rejection():
+    with occupy_slots(LIMIT, 2):
+        has_free_slot()
+
+        with (
+            patch("curlew.core.concurrency_limits.MAX_WAIT_SECONDS", 1),
+            patch("time.sleep") as sleep,
+        ):
+            has_free_slot()
+
+    sleep.assert_not_called()
 
 
 def test_failed_work_releases_its_slot():
