@@ -77,6 +77,13 @@ test('an action that is repeated after its opposite has a new key', async () => 
   expect(await getNextKey('POST /cards/1/unfreeze')).not.toBe(key);
 });
 
+test('a record that is created again after its deletion has a new key', async () => {
+  const { key } = await sendRequest('POST /payees', 'lost');
+  await sendRequest('DELETE /payees/1');
+
+  expect(await getNextKey('POST /payees')).not.toBe(key);
+});
+
 test('a change of settings after a lost response has a new key', async () => {
   const { key } = await sendRequest('PATCH /cards/1/controls', 'lost');
 

@@ -11,9 +11,9 @@ const READ_ONLY_PATH =
 /** Errors that tell the user about the earlier attempt, and so finish its key. */
 const FINAL_ERROR_CODES = ['idempotency_key_reused', 'outcome_unknown'];
 
-/** Returns the first two segments of `path`, such as "/cards/42" for "/cards/42/freeze". */
+/** Returns up to two segments of `path`, such as "/cards/42/" for "/cards/42/freeze". */
 function getResourcePath(path: string): string {
-  return path.split('/').slice(0, 3).join('/');
+  return `${path.split('/').slice(0, 3).join('/')}/`;
 }
 
 async function isFinalError(response: Response): Promise<boolean> {
@@ -32,10 +32,10 @@ export function addIdempotencyKeys(
 ): Transport {
   const unconfirmedWrites = new Map<string, { path: string; key: string }>();
 
-  /** After freeze, unfreeze, the next freeze is a new action and not a retry. */
+  /** After a payee is added and removed, adding it again is a new action and not a retry. */
   function deleteResourceKeys(path: string): void {
     unconfirmedWrites.forEach((write, operation) => {
-      if (getResourcePath(write.path) === getResourcePath(path)) {
+      if (getResourcePath(path).startsWith(getResourcePath(write.path))) {
         unconfirmedWrites.delete(operation);
       }
     });

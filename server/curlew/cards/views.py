@@ -44,7 +44,6 @@ class CardsView(APIView):
 
 
 class FreezeCardView(APIView):
-    # A retry freezes the card even if another phone has unfrozen it since.
     skips_replay_middleware = True
 
     @extend_schema(operation_id="freezeCard", request=None, responses=CardSerializer)
@@ -55,6 +54,8 @@ class FreezeCardView(APIView):
 
 
 class UnfreezeCardView(APIView):
+    skips_replay_middleware = True
+
     @extend_schema(operation_id="unfreezeCard", request=None, responses=CardSerializer)
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         card = get_card(user=request.user, card_id=id)
@@ -76,6 +77,8 @@ class CardControlsView(APIView):
 
 
 class AllowDccOnceView(APIView):
+    skips_replay_middleware = True
+
     @extend_schema(operation_id="allowDccOnce", request=None, responses=CardSerializer)
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         card = get_card(user=request.user, card_id=id)

@@ -1,6 +1,7 @@
 """Makes every API write that carries an Idempotency-Key safe to retry.
 
-A view that must run for every request sets `skips_replay_middleware = True`.
+A view that must run for every request sets `skips_replay_middleware = True`. That includes a write
+that is safe to repeat and whose effect can end, such as a freeze: its replay could be untrue.
 """
 
 from typing import Any

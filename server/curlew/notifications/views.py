@@ -50,6 +50,8 @@ class MarkReadView(APIView):
 
 
 class MarkAllReadView(APIView):
+    skips_replay_middleware = True
+
     @extend_schema(operation_id="markAllNotificationsRead", request=None, responses={204: None})
     def post(self, request: AuthenticatedRequest) -> Response:
         mark_all_notifications_read(user=request.user)
@@ -57,6 +59,8 @@ class MarkAllReadView(APIView):
 
 
 class PreferencesView(APIView):
+    skips_replay_middleware = True
+
     @extend_schema(
         operation_id="listNotificationPreferences",
         responses=NotificationPreferenceSerializer(many=True),

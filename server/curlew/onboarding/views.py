@@ -67,6 +67,7 @@ class VerifyCodeView(PublicView):
 
 class ResendCodeView(PublicView):
     throttle_classes = [IpAddressThrottle]
+    skips_replay_middleware = True
 
     @extend_schema(
         operation_id="resendCode",

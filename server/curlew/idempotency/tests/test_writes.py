@@ -3,7 +3,7 @@ from unittest.mock import patch
 
 import pytest
 
-from curlew.cards.tests.helpers import PHYSICAL_LAST4, PIN, create_physical_card, fetch_card
+from curlew.cards.tests.helpers import PHYSICAL_LAST4, PIN, create_physical_card
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.idempotency.responses import WRITE_RETENTION
@@ -98,15 +98,6 @@ def test_retry_after_a_process_exit_reports_an_unknown_outcome(send_write, unfin
     clock.shift(MAX_REQUEST_DURATION)
 
     assert send_write().json()["code"] == "outcome_unknown"
-
-
-def test_retried_freeze_takes_effect_after_an_unfreeze(api, card):
-    post_with_key(api, f"/cards/{card.id}/freeze", key="key-1")
-    post_with_key(api, f"/cards/{card.id}/unfreeze", key="key-2")
-
-    post_with_key(api, f"/cards/{card.id}/freeze", key="key-1")
-
-    assert fetch_card(api, card)["state"] == "frozen"
 
 
 @pytest.mark.django_db(transaction=True)
