@@ -17,5 +17,5 @@ class StudentCardActiveError(ApiError):
 
 class StudentIdPendingError(ApiError):
     code = "student_id_pending"
-    message = "We're already reviewing your student ID. We'll let you know when it's done."
+    message = "We're already reviewing your student ID. You can send changes once that's done."
     status_code = HTTPStatus.CONFLICT

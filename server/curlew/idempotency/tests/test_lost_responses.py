@@ -1,12 +1,14 @@
 """Each write is sent twice with one key, as the app does when the first response is lost."""
 
 import pytest
+from django.test.client import encode_multipart
 
 from curlew.account_security.tests.helpers import NEW_PASSWORD, request_reset_code
 from curlew.cards.tests.helpers import PHYSICAL_LAST4, PIN, create_physical_card
 from curlew.idempotency.tests.helpers import post_with_key
 from curlew.onboarding.tests.helpers import request_sign_up_code
 from curlew.students.tests.helpers import get_date_after
+from curlew.support.models import SupportCase
 from dev.testing.factories import PASSWORD
 from dev.testing.one_time_codes import read_email_code
 from dev.testing.purchases import PurchaseSimulator
@@ -22,7 +24,7 @@ def post_twice(client, path, body):
     return post_with_key(client, path, body)
 
 
-def post_application(api, id_number="S20418837", photo_size=(60, 80)):
+def post_application(api, id_number="S20418837", photo_size=(60, 80), **options):
     body = {
         "institution": "Southern Coast University",
         "idNumber": id_number,
@@ -30,7 +32,14 @@ def post_application(api, id_number="S20418837", photo_size=(60, 80)):
         "photo": create_upload("JPEG", photo_size),
         "document": create_upload("JPEG"),
     }
-    return post_with_key(api, "/student-id", body, format="multipart")
+    return post_with_key(api, "/student-id", body, format="multipart", **options)
+
+
+def post_support_case(api, boundary):
+    attachments = [create_upload("JPEG"), create_upload("PNG")]
+    body = encode_multipart(boundary, {"topic": "other", "text": "Hi", "attachments": attachments})
+    content_type = f"multipart/form-data; boundary={boundary}"
+    return post_with_key(api, "/support-cases", body, content_type=content_type)
 
 
 def test_retried_emergency_code_replacement_returns_a_working_code(api, client):
@@ -109,3 +118,21 @@ def test_corrected_student_application_is_reported_as_not_saved(api, correction)
     post_application(api)
 
     assert post_application(api, **correction).json()["code"] == "idempotency_key_reused"
+
+
+def test_rejected_correction_says_when_it_can_be_sent(api):
+    post_application(api)
+
+    response = post_application(api, id_number="S20418838", key="key-2")
+
+    assert "You can send changes once" in response.json()["message"]
+
+
+def test_retried_upload_is_replayed_whatever_its_multipart_boundary(api, settings):
+    # A photo from a camera is large enough for Django to store it in a temporary file.
+    settings.FILE_UPLOAD_MAX_MEMORY_SIZE = 0
+    post_support_case(api, boundary="first")
+
+    response = post_support_case(api, boundary="second")
+
+    assert response.json()["id"] == str(SupportCase.objects.get().id)
