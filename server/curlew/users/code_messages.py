@@ -21,8 +21,7 @@ ACTION_TEXTS: dict[str, str] = {
 DECOY_TEXTS: dict[str, str] = {
     CodePurpose.SIGN_UP: (
         "Someone tried to create a Curlew account with this address, but it already has one. "
-        "If that was you, sign in instead. You can reset your password from the sign-in screen. "
-        "If you closed that account, sign up with a different address."
+        "If that was you, sign in instead. You can reset your password from the sign-in screen."
     ),
     CodePurpose.PASSWORD_RESET: (
         "Someone asked to reset a Curlew password for this address, but no open account uses "
