@@ -5,6 +5,7 @@ import {
   HttpError,
   advanceTime,
   defineRoute,
+  dropRequest,
   pressButton,
   renderApp,
   sendLiveEvent,
@@ -255,5 +256,34 @@ describe('an approval that the issuer does not have yet', () => {
     await advanceTime(11_000);
 
     expect(screen.getByText("Your approval didn't get through")).toBeVisible();
+  });
+});
+
+describe('an approval that has no response by its deadline', () => {
+  let challenge: Awaited<ReturnType<typeof openChallenge>>;
+
+  beforeEach(async () => {
+    challenge = await openChallenge({ secondsRemaining: 10 });
+    challenge.api.setNetwork(dropRequest);
+    await pressButton('Approve');
+    await advanceTime(10_000);
+  });
+
+  test('shows as unknown', () => {
+    expect(
+      screen.getByText("We can't tell if your approval got through")
+    ).toBeVisible();
+  });
+
+  test('shows its outcome once the connection returns', async () => {
+    Object.assign(challenge.approvals[0]!, {
+      state: 'approved',
+      deliveryState: 'delivered',
+    });
+
+    challenge.api.setNetwork();
+    await advanceTime(5_000);
+
+    expect(await screen.findByText('Payment approved')).toBeVisible();
   });
 });

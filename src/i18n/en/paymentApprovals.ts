@@ -50,6 +50,10 @@ export const paymentApprovals = {
       message:
         "The card network didn't confirm it in time. If the checkout failed, pay again.",
     },
+    unconfirmed: {
+      title: "We can't tell if your approval got through",
+      message: 'Check with the merchant before you pay again.',
+    },
     rejected: {
       title: 'Payment rejected',
       message: "We've stopped it. Nothing was paid.",

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import X from 'lucide-react-native/icons/x';
@@ -19,12 +20,15 @@ const RESULT_BADGES = {
   sending: { icon: Hourglass, color: 'accent' },
   delivered: { icon: Check, color: 'success' },
   failed: { icon: CircleAlert, color: 'danger' },
+  unconfirmed: { icon: CloudOff, color: 'warning' },
   rejected: { icon: X, color: 'danger' },
   expired: { icon: TimerOff, color: 'warning' },
 } as const;
 
 interface ApprovalResultProps {
   approval: TimedApproval;
+  /** Whether `approval` predates a request to approve it that got no response. */
+  isUnconfirmed: boolean;
 }
 
 function getResult({
@@ -38,9 +42,12 @@ function getResult({
   return state === 'rejected' ? 'rejected' : 'expired';
 }
 
-export function ApprovalResult({ approval }: ApprovalResultProps) {
+export function ApprovalResult({
+  approval,
+  isUnconfirmed,
+}: ApprovalResultProps) {
   const { t } = useTranslation('paymentApprovals');
-  const result = getResult(approval);
+  const result = isUnconfirmed ? 'unconfirmed' : getResult(approval);
   const title = t(`results.${result}.title`);
   useAnnouncement(title);
 
@@ -51,7 +58,7 @@ export function ApprovalResult({ approval }: ApprovalResultProps) {
         title={title}
         message={t(`results.${result}.message`)}
       />
-      {approval.state !== 'approved' && (
+      {(result === 'rejected' || result === 'expired') && (
         <SecureCardNotice cardId={approval.cardId} />
       )}
       <RowGroup>

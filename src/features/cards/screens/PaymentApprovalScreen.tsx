@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UnconfirmedWriteError } from '../../../api';
 import { Button, QueryContent, Screen, Skeleton } from '../../../components';
 import { useHasPassed } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -24,6 +25,10 @@ export function PaymentApprovalScreen({
   // A decision in flight may have reached the server in time.
   const hasTimedOut =
     useHasPassed(approval?.deadlineMs) && !decideApproval.isPending;
+  const isUnconfirmed =
+    decideApproval.error instanceof UnconfirmedWriteError &&
+    decideApproval.variables?.decision === 'approve' &&
+    approvalQuery.dataUpdatedAt < decideApproval.submittedAt;
 
   if (approval && (approval.state !== 'pending' || hasTimedOut)) {
     return (
@@ -36,7 +41,7 @@ export function PaymentApprovalScreen({
           />
         }
       >
-        <ApprovalResult approval={approval} />
+        <ApprovalResult approval={approval} isUnconfirmed={isUnconfirmed} />
       </Screen>
     );
   }
