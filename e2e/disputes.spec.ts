@@ -1,73 +1,62 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getField, getText } from './support/app';
-import { openBackOffice, resolveDispute } from './support/backOffice';
+import { getButton, getText } from './support/app';
+import { openBackOffice, runDisputeAction } from './support/backOffice';
+import {
+  BILL_FILE,
+  fillOverchargeReport,
+  sendIssuerOutcome,
+  sendReport,
+} from './support/disputes';
 import { createUser, payWithCard, sendCardEvent } from './support/server';
+import { attachFile } from './support/students';
 import { openTransaction } from './support/transactions';
 
-async function startReport(page, user) {
-  await openTransaction(page, user, /^Chez Margot/);
-  await getButton(page, 'Report a problem').click();
+async function expectEuroBalance(page, balance) {
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^EUR/)).toContainText(balance);
 }
 
-async function reportDuplicateCharge(page) {
+test('an overcharge that is filed and won returns only that part', async ({
+  page,
+  context,
+}) => {
   const user = await createUser({ balances: { EUR: '100' } });
   await payWithCard(user);
-  await startReport(page, user);
-  await getButton(page, /^What went wrong/).click();
-  await getButton(page, 'I was charged twice').click();
-  await getField(page, 'What happened?').fill('I also paid in cash.');
-  await getButton(page, 'Send report').click();
-  await expect(getText(page, "We're looking into this")).toBeVisible();
-  return user;
-}
+  await openTransaction(page, user, /^Chez Margot/);
+  await getButton(page, 'Report a problem').click();
+  await fillOverchargeReport(page);
+  await sendReport(page);
 
-test('a reported purchase is listed as under review', async ({ page }) => {
-  await reportDuplicateCharge(page);
+  const operatorPage = await openBackOffice(context);
+  await runDisputeAction(operatorPage, user, {
+    actionLabel: 'File with the issuer',
+    note: 'The bill shows EUR 14.',
+  });
+  await expect(getText(page, 'Sent to the card network')).toBeVisible();
+  await sendIssuerOutcome(operatorPage, user, 'Win');
 
-  await getButton(page, 'Back').click();
-
-  await expect(getButton(page, /^Chez Margot Under review/)).toBeVisible();
+  await expect(getText(page, 'Resolved in your favour')).toBeVisible();
+  await expectEuroBalance(page, '€86.00');
 });
 
-test('a dispute that an operator upholds credits the wallet', async ({
+test('an operator releases a hold after seeing the final bill', async ({
   page,
   context,
 }) => {
-  const user = await reportDuplicateCharge(page);
-
-  await resolveDispute(await openBackOffice(context), user, {
-    actionLabel: 'Uphold and credit',
-    note: 'The restaurant confirmed the cash payment.',
-  });
-
-  await expect(getText(page, 'We upheld your report')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await expect(getButton(page, /^EUR/)).toContainText('€100.00');
-});
-
-test("a rejected dispute shows the operator's reason", async ({
-  page,
-  context,
-}) => {
-  const user = await reportDuplicateCharge(page);
-  const note = 'The restaurant has no record of a cash payment.';
-
-  await resolveDispute(await openBackOffice(context), user, {
-    actionLabel: 'Reject',
-    note,
-  });
-
-  await expect(getText(page, note)).toBeVisible();
-});
-
-test('reporting a pending hold leads to Help', async ({ page }) => {
   const user = await createUser({ balances: { EUR: '100' } });
   await sendCardEvent(user);
-  await startReport(page, user);
+  await openTransaction(page, user, /^Chez Margot/);
+  await getButton(page, 'Already paid? Send your bill').click();
+  await attachFile(page, 'Final bill: Files', BILL_FILE);
+  await expect(getButton(page, 'Remove bill.pdf')).toBeVisible();
+  await sendReport(page, 'Send bill');
 
-  await getButton(page, 'Get help').click();
+  await runDisputeAction(await openBackOffice(context), user, {
+    actionLabel: 'Release the hold',
+    note: 'Your bill is paid in full.',
+  });
 
-  await expect(
-    page.getByRole('heading', { name: 'Help', exact: true })
-  ).toBeVisible();
+  await expect(getText(page, 'Resolved in your favour')).toBeVisible();
+  await expectEuroBalance(page, '€100.00');
 });

@@ -6167,6 +6167,10 @@ components:
           type: string
           format: date-time
           nullable: true
+        requiresEvidence:
+          type: boolean
+          description: Whether it is open, and the issuer waits for more evidence.
+          readOnly: true
         timeline:
           type: array
           items:
@@ -6187,6 +6191,7 @@ components:
       - note
       - number
       - reason
+      - requiresEvidence
       - resolutionNote
       - resolvedAt
       - state

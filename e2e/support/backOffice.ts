@@ -40,8 +40,8 @@ export async function performAction(
   await backOfficePage.locator('.messagelist .success').waitFor();
 }
 
-/** Resolves the oldest open dispute of `user`. */
-export async function resolveDispute(backOfficePage, user, action) {
+/** Acts on the oldest open dispute of `user`. */
+export async function runDisputeAction(backOfficePage, user, action) {
   await openFirstRecord(backOfficePage, 'disputes/dispute', user.email, 'open');
   await performAction(backOfficePage, action);
 }

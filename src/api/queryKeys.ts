@@ -32,6 +32,8 @@ export const queryKeys = {
   transactions: (filters: object) => ['transactions', filters],
   transaction: (transactionId: string) => ['transaction', transactionId],
   holds: ['holds'],
+  dispute: (disputeId: string) => ['dispute', disputeId],
+  caseDisputes: (caseId: string) => ['caseDisputes', caseId],
 
   // Cards
   cards: ['cards'],

@@ -41,6 +41,8 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   transactions: ['ledger'],
   transaction: ['cards', 'ledger', 'splits'],
   holds: ['ledger'],
+  dispute: ['ledger', 'support'],
+  caseDisputes: ['ledger'],
 
   // Cards
   cards: ['cards', 'ledger'],

@@ -67,6 +67,8 @@ import {
 import { SwapReceiptScreen, SwapScreen } from '../features/swap';
 import {
   CreateDisputeScreen,
+  DisputeScreen,
+  ReleaseHoldScreen,
   ReportPaymentsScreen,
   TransactionDetailScreen,
   TransactionsScreen,
@@ -121,6 +123,12 @@ const pushedScreens = (
       )}
     </Stack.Screen>
     <Stack.Screen name="CreateDispute" component={CreateDisputeScreen} />
+    <Stack.Screen name="ReleaseHold" component={ReleaseHoldScreen} />
+    <Stack.Screen
+      name="Dispute"
+      component={DisputeScreen}
+      getId={({ params }) => params.disputeId}
+    />
     <Stack.Screen name="Trips" component={TripsScreen} />
     <Stack.Screen name="TripDetail" component={TripDetailScreen} />
     <Stack.Screen name="TripWrapUp" component={TripWrapUpScreen} />

@@ -4,6 +4,7 @@ import {
   SupportCasesScreen,
   SupportPhotoScreen,
 } from '../features/help';
+import { CaseDisputes } from '../features/transactions';
 import { Stack } from './Stack';
 
 /** Every signed-in user can reach these, verified or not. */
@@ -13,10 +14,11 @@ export const messageScreens = (
     <Stack.Screen name="NewMessage" component={NewMessageScreen} />
     <Stack.Screen
       name="SupportCase"
-      component={SupportCaseScreen}
       // Another case opens its own screen, instead of inheriting this one's draft.
       getId={({ params }) => params.caseId}
-    />
+    >
+      {(props) => <SupportCaseScreen {...props} CaseDisputes={CaseDisputes} />}
+    </Stack.Screen>
     <Stack.Screen name="SupportPhoto" component={SupportPhotoScreen} />
   </Stack.Group>
 );

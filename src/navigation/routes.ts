@@ -45,7 +45,9 @@ export type StackRoutes = {
   // Transactions
   Transactions: { cardId?: string } | undefined;
   TransactionDetail: { transactionId: string };
-  CreateDispute: { transaction: Schemas['Transaction'] };
+  CreateDispute: { transaction: Schemas['Transaction']; maxAmount: string };
+  ReleaseHold: { transaction: Schemas['Transaction'] };
+  Dispute: { disputeId: string };
 
   // Cards
   CardControls: { cardId: string };

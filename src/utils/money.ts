@@ -13,7 +13,7 @@ export type Amount = string | Big;
 const MINUS_SIGN = '−';
 const RATE_SIGNIFICANT_DIGITS = 5;
 
-function countDecimalPlaces(decimalText: string): number {
+export function countDecimalPlaces(decimalText: string): number {
   return decimalText.split('.')[1]?.length ?? 0;
 }
 

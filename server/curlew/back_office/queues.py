@@ -95,6 +95,12 @@ REVIEW_QUEUES = [
         {"requires_evidence": "True"},
     ),
     Queue(
+        "Dispute updates",
+        "Holds to release, and promised updates that are due",
+        Dispute,
+        {"is_update_due": "True"},
+    ),
+    Queue(
         "Excess refunds",
         "Refunds above the price paid, or with no known purchase",
         ExcessRefund,

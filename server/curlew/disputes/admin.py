@@ -1,9 +1,10 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 
 from django.contrib import admin
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.http import HttpRequest
+from django.urls import reverse
 from django.utils import timezone
 from django.utils.html import format_html_join
 
@@ -14,12 +15,15 @@ from curlew.disputes.models import Chargeback, ChargebackState, Dispute, Dispute
 from curlew.disputes.operator_actions import DISPUTE_ACTIONS
 from curlew.disputes.selectors import (
     FILING_PERIOD,
+    list_attachments,
     list_purchase_events,
     list_related_refunds,
     list_unfiled_captures,
 )
 from curlew.purchases.admin import render_issuer_events
 from curlew.purchases.selectors import compute_dispute_credit
+
+UPDATE_LEAD_TIME = timedelta(days=2)
 
 
 def _format_date(instant: datetime) -> str:
@@ -58,6 +62,7 @@ class DisputeAdmin(UserRecordAdmin):
         "describe_merchant",
         "reason",
         "note",
+        "render_attachments",
         "render_amounts",
         "render_related_refunds",
         "render_events",
@@ -75,8 +80,12 @@ class DisputeAdmin(UserRecordAdmin):
         chargebacks = Chargeback.objects.filter(
             dispute=OuterRef("id"), state=ChargebackState.EVIDENCE_REQUIRED
         )
+        due_date = timezone.localdate() + UPDATE_LEAD_TIME
         disputes: QuerySet[Dispute] = super().get_queryset(request)
-        return disputes.alias(requires_evidence=Exists(chargebacks))
+        return disputes.alias(
+            requires_evidence=Exists(chargebacks),
+            is_update_due=Q(state=DisputeState.OPEN, case__next_update_on__lte=due_date),
+        )
 
     @admin.display(description="Reported")
     def format_reported_amount(self, dispute: Dispute) -> str:
@@ -91,6 +100,14 @@ class DisputeAdmin(UserRecordAdmin):
         row = dispute.purchase.transaction
         name = ", ".join(filter(None, [row.merchant_name, row.merchant_city, row.merchant_country]))
         return f"{name} ({dispute.purchase.get_payment_channel_display()})"
+
+    @admin.display(description="Evidence")
+    def render_attachments(self, dispute: Dispute) -> str:
+        rows = [
+            (reverse("admin:support_attachment", args=[attachment.id]), attachment)
+            for attachment in list_attachments(dispute)
+        ]
+        return format_html_join("", '<div><a href="{}">{}</a></div>', rows) or "None"
 
     @admin.display(description="Amounts")
     def render_amounts(self, dispute: Dispute) -> str:

@@ -22,7 +22,11 @@ from curlew.disputes.models import (
     Dispute,
     DisputeState,
 )
-from curlew.disputes.selectors import compute_fileable_amount, list_unfiled_captures
+from curlew.disputes.selectors import (
+    compute_fileable_amount,
+    list_evidence_requests,
+    list_unfiled_captures,
+)
 from curlew.gateways.card_issuer import get_card_issuer
 from curlew.ledger.models import Account
 from curlew.outbox.services import enqueue_call
@@ -127,12 +131,14 @@ def file_dispute(
 def send_evidence(*, dispute: Dispute, explanation: str, attachments: Iterable[Attachment]) -> None:
     """Submit again each chargeback for which the issuer requires evidence."""
     dispute = lock_dispute(dispute)
-    chargebacks = dispute.chargebacks.filter(state=ChargebackState.EVIDENCE_REQUIRED)
+    chargebacks = list_evidence_requests(dispute)
     if not chargebacks:
         raise InvalidStateError
     for chargeback in chargebacks:
         _enqueue_submission(chargeback, explanation, attachments)
     chargebacks.update(state=ChargebackState.SENDING)
+    if dispute.is_open:
+        send_update(dispute, "We're sending the card network more evidence.")
 
 
 def _convert_recovery(chargeback: Chargeback) -> Decimal:

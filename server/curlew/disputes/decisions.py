@@ -1,5 +1,6 @@
 """Decides disputes, and tells their users."""
 
+from datetime import date
 from decimal import Decimal
 
 from django.db.transaction import atomic
@@ -127,6 +128,13 @@ def release_disputed_hold(*, dispute: Dispute, resolution_note: str) -> None:
         _resolve_dispute(dispute, DisputeState.UPHELD, outcome, resolution_note)
     else:
         send_update(dispute, f"{outcome} {resolution_note}")
+
+
+@atomic
+def postpone_decision(*, dispute: Dispute, note: str, next_update_on: date) -> None:
+    dispute = _lock_open_dispute(dispute)
+    set_next_update(case=dispute.case, next_update_on=next_update_on)
+    send_update(dispute, f"We'll update you again by {next_update_on:%-d %B}. {note}")
 
 
 def credit_recovery(dispute: Dispute, recovered_amount: Decimal) -> None:

@@ -2,6 +2,8 @@ from decimal import Decimal
 from typing import Any, cast
 
 from django import forms
+from django.core.validators import MinValueValidator
+from django.utils import timezone
 
 from curlew.core.errors import InvalidFieldError
 from curlew.core.money import format_money, serialize_amount
@@ -59,3 +61,11 @@ class EvidenceForm(ReasonForm):
 class FilingForm(EvidenceForm, AmountForm):
     def get_max_amount(self) -> Decimal:
         return compute_fileable_amount(self.record)
+
+
+class PostponementForm(ReasonForm):
+    next_update_on = forms.DateField(
+        label="Next update by",
+        validators=[MinValueValidator(timezone.localdate)],
+        widget=forms.DateInput(attrs={"type": "date"}),
+    )

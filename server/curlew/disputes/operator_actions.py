@@ -4,13 +4,14 @@ from curlew.core.operator_admin import OperatorAction
 from curlew.disputes.chargebacks import file_dispute, send_evidence
 from curlew.disputes.decisions import (
     close_repaid_dispute,
+    postpone_decision,
     reject_dispute,
     release_disputed_hold,
     uphold_dispute,
 )
-from curlew.disputes.forms import AmountForm, EvidenceForm, FilingForm
-from curlew.disputes.models import ChargebackState, Dispute
-from curlew.disputes.selectors import compute_fileable_amount
+from curlew.disputes.forms import AmountForm, EvidenceForm, FilingForm, PostponementForm
+from curlew.disputes.models import Dispute
+from curlew.disputes.selectors import compute_fileable_amount, list_evidence_requests
 from curlew.purchases.selectors import compute_dispute_credit
 
 RESOLUTION_HELP_TEXT = "The customer reads the reason. It is kept in the history with your name."
@@ -76,10 +77,18 @@ DISPUTE_ACTIONS = [
         perform=lambda dispute, reason, **fields: send_evidence(
             dispute=dispute, explanation=reason, **fields
         ),
-        is_available=lambda dispute: dispute.chargebacks.filter(
-            state=ChargebackState.EVIDENCE_REQUIRED
-        ).exists(),
+        is_available=lambda dispute: list_evidence_requests(dispute).exists(),
         reason_help_text=FILING_HELP_TEXT,
         form_class=EvidenceForm,
+    ),
+    OperatorAction(
+        name="postpone",
+        label="Send an update",
+        perform=lambda dispute, reason, **fields: postpone_decision(
+            dispute=dispute, note=reason, **fields
+        ),
+        is_available=lambda dispute: dispute.is_open,
+        reason_help_text=RESOLUTION_HELP_TEXT,
+        form_class=PostponementForm,
     ),
 ]

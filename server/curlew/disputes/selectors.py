@@ -7,7 +7,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from curlew.core.money import ZERO
-from curlew.disputes.models import Chargeback, Dispute, DisputeState
+from curlew.disputes.models import Chargeback, ChargebackState, Dispute, DisputeState
 from curlew.ledger.models import TransactionState
 from curlew.purchases.amounts import CardAmount, sum_amounts
 from curlew.purchases.events import MATCHED_TYPES, list_effective_events
@@ -43,6 +43,10 @@ def list_disputable_purchases(*, user: User) -> QuerySet[Purchase]:
 
 def list_attachments(dispute: Dispute) -> QuerySet[Attachment]:
     return Attachment.objects.filter(message__case_id=dispute.case_id)
+
+
+def list_evidence_requests(dispute: Dispute) -> QuerySet[Chargeback]:
+    return dispute.chargebacks.filter(state=ChargebackState.EVIDENCE_REQUIRED)
 
 
 def list_purchase_events(dispute: Dispute) -> list[IssuerEvent]:

@@ -21,6 +21,7 @@ from curlew.disputes.models import (
     DisputeReason,
     DisputeState,
 )
+from curlew.disputes.selectors import list_evidence_requests
 from curlew.disputes.timeline import DisputeStepType, build_timeline
 from curlew.purchases.timeline import StepType
 from curlew.support.serializer_fields import AttachmentsField
@@ -83,7 +84,12 @@ class DisputeStepSerializer(CamelCaseSerializer):
 
 
 class DisputeDetailSerializer(DisputeSerializer):
+    requires_evidence = serializers.SerializerMethodField()
     timeline = serializers.SerializerMethodField()
+
+    def get_requires_evidence(self, dispute: Dispute) -> bool:
+        """Whether it is open, and the issuer waits for more evidence."""
+        return dispute.is_open and list_evidence_requests(dispute).exists()
 
     @extend_schema_field(DisputeStepSerializer(many=True))
     def get_timeline(self, dispute: Dispute) -> Any:

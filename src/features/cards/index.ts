@@ -1,6 +1,5 @@
 export { getDailyLimitRemainder, isCardActivated } from './cardSelectors';
 export { CancellationSheet } from './components/CancellationSheet';
-export { FreezeToggleNotice } from './components/FreezeToggleNotice';
 export { FrozenBanner } from './components/FrozenBanner';
 export { OpenApprovalNotices } from './components/OpenApprovalNotices';
 export { OtherWalletsControl } from './components/OtherWalletsControl';

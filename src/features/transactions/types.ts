@@ -11,3 +11,5 @@ export type DeclineReason = NonNullable<TransactionDetail['declineReason']>;
 export type Purchase = Schemas['Purchase'];
 
 export type StepType = Schemas['TimelineStep']['type'];
+export type Dispute = Schemas['Dispute'];
+export type DisputeReason = Dispute['reason'];

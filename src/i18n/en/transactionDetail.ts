@@ -41,6 +41,7 @@ export const transactionDetail = {
     fallback: "AUD covers what your {{currency}} wallet couldn't.",
     notCaptured: 'The final amount can change.',
     releaseDate: "What isn't charged comes back by {{date}}.",
+    requestRelease: 'Already paid? Send your bill',
   },
   holdReleased: {
     title: "You weren't charged",

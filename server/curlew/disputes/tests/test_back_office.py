@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 import pytest
 
 from curlew.disputes.decisions import reject_dispute
 from curlew.disputes.models import Dispute
+from curlew.support.attachments import build_attachments
 from dev.testing.disputes import create_dispute
 from dev.testing.factories import fund_wallet
 from dev.testing.operators import (
@@ -12,6 +15,7 @@ from dev.testing.operators import (
 )
 from dev.testing.purchases import PurchaseSimulator, start_paris_purchase
 from dev.testing.records import get_nonzero_balances
+from dev.testing.uploads import create_upload
 
 
 @pytest.fixture
@@ -103,3 +107,25 @@ def test_credits_of_one_purchase_count_together_toward_the_limit(large_purchase,
         run_operator_action(create_dispute(large_purchase, "200"), "uphold", amount="200")
 
     assert get_nonzero_balances(user) == {"AUD": "200", "EUR": "200"}
+
+
+@pytest.mark.parametrize(("day_count", "expected_count"), [(18, 0), (19, 1)])
+def test_dispute_is_queued_two_days_before_its_update(dispute, clock, day_count, expected_count):
+    clock.shift(timedelta(days=day_count))
+
+    assert len(fetch_listed_records(Dispute, is_update_due="True")) == expected_count
+
+
+def test_operator_promises_a_later_update(dispute, user):
+    run_operator_action(dispute, "postpone", "They haven't replied.", next_update_on="2027-02-10")
+
+    assert str(user.support_cases.get().next_update_on) == "2027-02-10"
+    assert "by 10 February" in user.notifications.latest("created_at").body
+
+
+def test_page_links_to_the_evidence(purchase):
+    [attachment] = build_attachments([create_upload("PDF")])
+
+    page = fetch_record_page(create_dispute(purchase, attachments=[attachment]))
+
+    assert f"/attachments/{attachment.id}/" in page

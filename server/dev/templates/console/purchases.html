@@ -10,7 +10,7 @@
               <h3>{{ transaction.merchant_name }} <span class="badge {{ transaction.state }}">{{ transaction.get_state_display }}</span></h3>
               <p class="caption">
                 {{ transaction.local_amount|format_money:transaction.local_currency }}
-                {% if purchase.credited_local_amount %}· {{ purchase.credited_local_amount|serialize_amount:transaction.local_currency }} refunded{% endif %}
+                {% if purchase.credited_local_amount %}· {{ purchase.credited_local_amount|serialize_amount:transaction.local_currency }} credited{% endif %}
                 · {{ transaction.created_at|timesince }} ago
               </p>
             </div>

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, QueryContent, Screen, Skeleton } from '../../../components';
@@ -17,7 +18,15 @@ const THREAD_SKELETON = (
   </>
 );
 
-export function SupportCaseScreen({ route }: StackScreenProps<'SupportCase'>) {
+interface SupportCaseScreenProps extends StackScreenProps<'SupportCase'> {
+  /** Passed by the navigator, because `transactions` imports `help`. */
+  CaseDisputes: ComponentType<{ caseId: string }>;
+}
+
+export function SupportCaseScreen({
+  route,
+  CaseDisputes,
+}: SupportCaseScreenProps) {
   const { t } = useTranslation('messages');
   const { caseId } = route.params;
   const messagesQuery = useSupportMessages(caseId);
@@ -25,10 +34,19 @@ export function SupportCaseScreen({ route }: StackScreenProps<'SupportCase'>) {
   const { supportCase, results } = messagesQuery.data?.pages[0] ?? {};
   useMarkMessageRead(supportCase?.unreadCount ? results?.[0]?.id : undefined);
 
+  const isReport =
+    supportCase?.topic === 'dispute' || supportCase?.topic === 'fraud';
   const listHeader = (
-    <AppText variant="caption" color="text-muted" style={tw`px-4 text-center`}>
-      {t('thread.intro')}
-    </AppText>
+    <>
+      {isReport && <CaseDisputes caseId={caseId} />}
+      <AppText
+        variant="caption"
+        color="text-muted"
+        style={tw`px-4 text-center`}
+      >
+        {t('thread.intro')}
+      </AppText>
+    </>
   );
 
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
@@ -18,6 +19,7 @@ interface HoldNoticeProps extends PurchaseNoticeProps {
 
 function HoldNotice({ transaction, purchase, releaseAt }: HoldNoticeProps) {
   const { t } = useTranslation('transactionDetail', { keyPrefix: 'hold' });
+  const navigation = useNavigation();
   const { currency, localCurrency } = transaction;
   const { capturedAmount, fallbackHeldAmountAUD, heldAmount } = purchase;
   const amountTexts = [
@@ -35,6 +37,10 @@ function HoldNotice({ transaction, purchase, releaseAt }: HoldNoticeProps) {
       : t('notCaptured'),
     t('releaseDate', { date: formatShortDate(releaseAt) }),
   ];
+  const releaseAction = {
+    label: t('requestRelease'),
+    onPress: () => navigation.navigate('ReleaseHold', { transaction }),
+  };
 
   return (
     <Notice
@@ -43,6 +49,7 @@ function HoldNotice({ transaction, purchase, releaseAt }: HoldNoticeProps) {
         amounts: formatList(amountTexts),
       })}
       message={sentences.filter(Boolean).join(' ')}
+      action={purchase.canDispute ? releaseAction : undefined}
     />
   );
 }

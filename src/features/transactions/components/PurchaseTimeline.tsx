@@ -17,7 +17,7 @@ import type { Badge } from '../categories';
 import { hasExcessRefund } from '../purchaseTimeline';
 import type { Purchase, StepType } from '../types';
 
-const STEP_BADGES: Record<StepType, Badge> = {
+export const PURCHASE_STEP_BADGES: Record<StepType, Badge> = {
   held: { icon: Hourglass, color: 'warning' },
   raised: { icon: ArrowUp, color: 'warning' },
   charged: { icon: Check, color: 'accent' },
@@ -47,7 +47,7 @@ export function PurchaseTimeline({
         {timeline.map(({ amount, occurredAt, type }, index) => (
           <TimelineRow
             key={index}
-            {...STEP_BADGES[type]}
+            {...PURCHASE_STEP_BADGES[type]}
             isFirst={index === 0}
             isLast={index === timeline.length - 1 && holdReleaseAt === null}
             title={t(`steps.${type}`)}
@@ -63,7 +63,7 @@ export function PurchaseTimeline({
         ))}
         {holdReleaseAt !== null && (
           <TimelineRow
-            {...STEP_BADGES.charged}
+            {...PURCHASE_STEP_BADGES.charged}
             isComplete={false}
             isLast
             title={t('finalCharge')}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
@@ -44,7 +45,9 @@ export function TransactionPanels({
   tripRow,
 }: TransactionPanelsProps) {
   const { t } = useTranslation('transactionDetail');
+  const navigation = useNavigation();
   const { card, cashback, declineReason, isDcc, purchase } = transaction;
+  const dispute = purchase?.dispute;
   const isSwap = transaction.kind === 'swap';
   const StateNotice = STATE_NOTICES[transaction.kind];
 
@@ -57,7 +60,14 @@ export function TransactionPanels({
           card={card}
         />
       )}
-      {purchase?.dispute && <DisputeNotice dispute={purchase.dispute} />}
+      {dispute && (
+        <DisputeNotice
+          dispute={dispute}
+          onOpen={() =>
+            navigation.navigate('Dispute', { disputeId: dispute.id })
+          }
+        />
+      )}
       {StateNotice && <StateNotice transaction={transaction} />}
       {purchase?.isPartiallyApproved && !isVoided(transaction) && (
         <Notice

@@ -1,65 +1,60 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  FormAttachmentsField,
   FormScreen,
   FormSelectField,
   FormTextField,
-  ListRow,
-  MoneyText,
   Notice,
-  RowGroup,
-  useToast,
+  inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
-import { formatRelativeDay } from '../../../utils/dates';
-import { FreezeToggleNotice } from '../../cards';
-import { TransactionBadge } from '../components/TransactionBadge';
+import { formatMoney } from '../../../utils/money';
+import { useCard } from '../../cards';
+import { useMessageLimits } from '../../help';
+import { DisputedTransactionRow } from '../components/DisputedTransactionRow';
+import { DisputeNoteField } from '../components/DisputeNoteField';
 import {
   CASH_REASONS,
   PURCHASE_REASONS,
-  disputeSchema,
+  buildDisputeSchema,
 } from '../disputeSchema';
-import { useCreateDispute } from '../hooks/useCreateDispute';
-import { getDisplayAmounts } from '../transactionAmounts';
-import { getTransactionTitle } from '../transactionLabels';
+import { useCreateDispute } from '../hooks/useDisputes';
 
 export function CreateDisputeScreen({
   navigation,
   route,
 }: StackScreenProps<'CreateDispute'>) {
   const { t } = useTranslation('disputes');
-  const { transaction } = route.params;
-  const { showToast } = useToast();
-  const createDispute = useCreateDispute(transaction.id);
+  const { maxAmount, transaction } = route.params;
+  const transactionId = transaction.id;
+  const cardId = useCard(transaction.cardId ?? '')?.id;
+  const currency = transaction.localCurrency ?? transaction.currency;
+  const messageLimits = useMessageLimits();
+  const createDispute = useCreateDispute(transactionId);
   const schemaForm = useSchemaForm({
-    schema: disputeSchema,
-    defaultValues: { note: '' },
+    schema: buildDisputeSchema(maxAmount, currency),
+    defaultValues: { amount: '', note: '', attachments: [] },
     async onSubmit(values) {
-      await createDispute.mutateAsync(values);
-      showToast(t('submitted'));
-      navigation.goBack();
+      const { id } = await createDispute.mutateAsync(values);
+      navigation.replace('Dispute', { disputeId: id });
     },
   });
-  const reason = useWatch({ control: schemaForm.form.control, name: 'reason' });
+  const { amount, attachments, note, reason } = useWatch({
+    control: schemaForm.form.control,
+  });
   const reasons = transaction.isCash ? CASH_REASONS : PURCHASE_REASONS;
+  const isOvercharge = reason === 'wrong_amount';
 
   return (
     <FormScreen
       title={t('title')}
       schemaForm={schemaForm}
       submitLabel={t('submit')}
+      confirmsDiscard={Boolean(amount || note || attachments?.length)}
     >
-      <RowGroup>
-        <ListRow
-          title={getTransactionTitle(transaction)}
-          maxTitleLines={2}
-          subtitle={formatRelativeDay(transaction.createdAt)}
-          leading={<TransactionBadge transaction={transaction} />}
-          trailing={<MoneyText {...getDisplayAmounts(transaction).primary} />}
-        />
-      </RowGroup>
+      <DisputedTransactionRow transaction={transaction} />
       <FormSelectField
         name="reason"
         label={t('reasonTitle')}
@@ -68,27 +63,45 @@ export function CreateDisputeScreen({
           label: t(`reasons.${value}`),
         }))}
       />
-      {reason === 'unrecognized' && transaction.cardId !== null && (
-        <FreezeToggleNotice
-          cardId={transaction.cardId}
-          action="freeze"
-          actionLabel={t('freeze.action')}
+      {reason === 'unrecognized' && cardId !== undefined && (
+        <Notice
           color="warning"
-          title={t('freeze.title')}
-          message={t('freeze.message')}
+          title={t('secureCard.title')}
+          message={t('secureCard.message')}
+          action={{
+            label: t('secureCard.action'),
+            onPress: () =>
+              navigation.replace('SecureCard', { cardId, transactionId }),
+          }}
         />
       )}
       <FormTextField
-        name="note"
-        label={t('note')}
-        hint={t('noteHint')}
-        multiline
-        autoCorrect
-        autoCapitalize="sentences"
-        textAlignVertical="top"
-        style={tw`min-h-28 py-3`}
+        {...inputPresets.amount}
+        name="amount"
+        label={t('amount.label', { currency })}
+        hint={t(isOvercharge ? 'amount.overchargeHint' : 'amount.hint')}
+        placeholder={
+          isOvercharge
+            ? undefined
+            : t('amount.all', { amount: formatMoney(maxAmount, currency) })
+        }
+        nextFieldName="note"
       />
-      <Notice title={t('nextSteps.title')} message={t('nextSteps.message')} />
+      <DisputeNoteField />
+      <FormAttachmentsField
+        name="attachments"
+        label={t('evidence')}
+        hint={t('evidenceHint')}
+        limits={messageLimits}
+      />
+      <Notice
+        title={t('nextSteps.title')}
+        message={t(
+          transaction.state === 'pending'
+            ? 'nextSteps.pendingMessage'
+            : 'nextSteps.message'
+        )}
+      />
     </FormScreen>
   );
 }
