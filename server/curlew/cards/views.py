@@ -53,9 +53,8 @@ class FreezeCardView(APIView):
         return Response(CardSerializer(card).data)
 
 
+# Unlike a freeze, a repeated key is replayed, so that it cannot undo a later freeze.
 class UnfreezeCardView(APIView):
-    skips_replay_middleware = True
-
     @extend_schema(operation_id="unfreezeCard", request=None, responses=CardSerializer)
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         card = get_card(user=request.user, card_id=id)
