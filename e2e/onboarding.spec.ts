@@ -1,6 +1,20 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getText, openTab } from './support/app';
-import { createAccount, fillPersonalDetails, signUp } from './support/signUp';
+import {
+  openBackOffice,
+  openFirstRecord,
+  openQueuedCase,
+  performAction,
+  respondToCase,
+} from './support/backOffice';
+import { sendMessage } from './support/messages';
+import { callServer } from './support/server';
+import {
+  createAccount,
+  fillPersonalDetails,
+  signUp,
+  submitPassport,
+} from './support/signUp';
 
 const WALLET_COUNT = 21;
 const ZERO_BALANCE = /^\D+0(\.00)?\D*$/;
@@ -18,13 +32,43 @@ test('acceptance 1: sign-up ends on Home with a virtual card and 21 empty wallet
   );
 });
 
-test('a rejected identity check shows how to contact support', async ({
+test('a rejected applicant messages support, resubmits and is approved by an operator', async ({
   page,
+  context,
 }) => {
-  await signUp(page, 'reject');
+  const backOfficePage = await openBackOffice(context);
+  const email = await signUp(page, 'reject');
 
-  await expect(getText(page, "We couldn't verify your identity")).toBeVisible();
-  await expect(getText(page, 'Contact support')).toBeVisible();
+  await test.step('support responds to a message', async () => {
+    await getButton(page, /^Message us/).click();
+    await sendMessage(page, 'My passport is new.');
+    await getText(page, /Waiting for us/).waitFor();
+    await openQueuedCase(backOfficePage, { email });
+    await respondToCase(backOfficePage, 'Please enter its number again.');
+    await expect(getText(page, /^Curlew support ·/)).toBeVisible();
+    await getButton(page, 'Back').click();
+  });
+
+  await test.step('the resubmission goes to review', async () => {
+    await callServer('POST', '/dev/identity-outcomes', {
+      email,
+      outcome: 'manual_review',
+    });
+    await getButton(page, 'Correct my details').click();
+    await getButton(page, 'Continue').click();
+    await submitPassport(page);
+    await expect(getText(page, /^This can take a few days/)).toBeVisible();
+  });
+
+  await openFirstRecord(
+    backOfficePage,
+    'onboarding/identitycheck',
+    email,
+    'manual_review'
+  );
+  await performAction(backOfficePage, { actionLabel: 'Approve' });
+
+  await expect(getButton(page, /^Virtual card/)).toBeVisible();
 });
 
 test('an applicant under 16 is told the minimum age', async ({ page }) => {

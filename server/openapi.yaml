@@ -2120,6 +2120,8 @@ paths:
   /me/identity-document:
     post:
       operationId: submitIdentityDocument
+      description: A rejected user can repeat it while `remainingResubmissionCount`
+        is above 0.
       tags:
       - me
       requestBody:
@@ -2265,7 +2267,8 @@ paths:
   /me/personal-details:
     put:
       operationId: savePersonalDetails
-      description: Can be repeated until `submitIdentityDocument` succeeds.
+      description: Can be repeated until `submitIdentityDocument` succeeds, and before
+        a resubmission.
       tags:
       - me
       requestBody:
@@ -10594,6 +10597,19 @@ components:
           - rejected
           type: string
           readOnly: true
+        kycReviewReason:
+          enum:
+          - manual_check
+          - duplicate_identity
+          - null
+          type: string
+          nullable: true
+          readOnly: true
+        remainingResubmissionCount:
+          type: integer
+          readOnly: true
+          description: How many more times a rejected user can submit their details.
+            Otherwise 0.
         isSuspended:
           type: boolean
           readOnly: true
@@ -10630,9 +10646,11 @@ components:
       - id
       - isMobileConfirmed
       - isSuspended
+      - kycReviewReason
       - kycState
       - legalName
       - mobile
+      - remainingResubmissionCount
       - residencyCountry
       - restrictedUntil
       - restrictionCapAUD

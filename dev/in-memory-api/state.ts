@@ -40,6 +40,8 @@ export function createApiState(): ApiState {
       residencyCountry: 'AU',
       signUpStep: 'complete',
       kycState: 'verified',
+      kycReviewReason: null,
+      remainingResubmissionCount: 0,
       isSuspended: false,
       cardProgram: 'standard',
       restrictedUntil: null,

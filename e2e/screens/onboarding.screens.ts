@@ -1,22 +1,28 @@
 import { test } from '@playwright/test';
 import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
+import { openBackOffice, openFirstRecord } from '../support/backOffice';
 import {
   EXTREME_USER,
   captureScreen,
+  captureWebPage,
   failRequests,
   replaceHomeSection,
   stallRequests,
 } from '../support/screenshots';
 import { receiveCode } from '../support/server';
 import {
+  APPLICANT_PASSWORD,
   createApplicantEmail,
   fillCredentials,
   fillPersonalDetails,
+  generatePassportNumber,
   signUp,
   submitPassport,
 } from '../support/signUp';
+import { confirmWithPassword } from '../support/stepUp';
 
 const BACKDROP_POSITION = { x: 100, y: 100 };
+const DESKTOP_WIDTH = 1280;
 
 test('sign-up', async ({ page, context }) => {
   const email = await createApplicantEmail('manual_review');
@@ -34,6 +40,8 @@ test('sign-up', async ({ page, context }) => {
     getButton(page, 'Continue').click()
   );
 
+  await getField(page, '6-digit code').waitFor();
+  await page.reload();
   await getField(page, '6-digit code').fill(code.slice(0, 4));
   await captureScreen(page, 'onboarding-2-code');
   await getField(page, '6-digit code').fill(code);
@@ -51,19 +59,57 @@ test('sign-up', async ({ page, context }) => {
   await captureScreen(page, 'onboarding-4-passport');
   await submitPassport(page);
 
+  await getText(page, /^This can take a few days/).waitFor();
+  await captureScreen(page, 'onboarding-in-review');
+  await context.setOffline(true);
+  await captureScreen(page, 'onboarding-in-review-offline');
+});
+
+test('pending identity check', async ({ page }) => {
+  await page.clock.install();
+  await replaceHomeSection(page, 'currentUser', {
+    email: 'mia@example.com',
+    signUpStep: 'complete',
+    kycState: 'pending',
+  });
+  await openAppAsNewUser(page);
   await getText(page, 'Verification pending').waitFor();
   await captureScreen(page, 'onboarding-pending');
   await page.clock.fastForward(60_000);
-  await getText(page, /@/).waitFor();
+  await getText(page, 'Contact support').waitFor();
   await captureScreen(page, 'onboarding-pending-delayed');
-  await context.setOffline(true);
-  await captureScreen(page, 'onboarding-pending-offline');
 });
 
-test('rejected sign-up', async ({ page }) => {
+test('rejected sign-up and its closure', async ({ page }) => {
   await signUp(page, 'reject');
   await getText(page, 'Contact support').waitFor();
   await captureScreen(page, 'onboarding-rejected');
+  await getButton(page, 'Close this account').click();
+  await getText(page, "You can't undo this").waitFor();
+  await captureScreen(page, 'onboarding-closure');
+  await getButton(page, 'Close my account').click();
+  await confirmWithPassword(page, { password: APPLICANT_PASSWORD });
+  await getText(page, 'Your account is closed').waitFor();
+});
+
+test('duplicate identity', async ({ page, context }) => {
+  const passportNumber = generatePassportNumber();
+  await signUp(page, 'manual_review', passportNumber);
+  await getText(page, 'Contact support').waitFor();
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Create account').waitFor();
+  const email = await signUp(page, 'approve', passportNumber);
+  await getText(page, 'This ID already has a Curlew account').waitFor();
+  await captureScreen(page, 'onboarding-duplicate');
+
+  const backOfficePage = await openBackOffice(context);
+  await openFirstRecord(
+    backOfficePage,
+    'onboarding/identitycheck',
+    email,
+    'manual_review'
+  );
+  await captureWebPage(backOfficePage, 'back-office-identity', DESKTOP_WIDTH);
 });
 
 test('approved sign-up', async ({ page }) => {

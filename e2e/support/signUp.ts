@@ -1,8 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { getButton, getField } from './app';
 import { pickDate } from './datePicker';
 import { callServer } from './server';
 import { enterSentCode } from './signIn';
+
+export const APPLICANT_PASSWORD = 'a long test password';
 
 /** Returns an unused email whose identity check ends in `outcome`. */
 export async function createApplicantEmail(outcome = 'approve') {
@@ -14,7 +16,7 @@ export async function createApplicantEmail(outcome = 'approve') {
 export async function fillCredentials(page, email) {
   await getField(page, 'Email').fill(email);
   await getField(page, 'Mobile number').fill('0491 570 006');
-  await getField(page, 'Password').fill('a long test password');
+  await getField(page, 'Password').fill(APPLICANT_PASSWORD);
 }
 
 /** Completes steps 1 and 2 on a fresh install. */
@@ -40,15 +42,27 @@ export async function fillPersonalDetails(
   await getButton(page, 'VIC').click();
 }
 
-export async function submitPassport(page) {
-  await getField(page, 'Passport number').fill('PA1234567');
+/** Returns an unused number, because a duplicate identity goes to review. */
+export function generatePassportNumber() {
+  return `PB${randomInt(10_000_000, 100_000_000)}`;
+}
+
+export async function submitPassport(
+  page,
+  passportNumber = generatePassportNumber()
+) {
+  await getField(page, 'Passport number').fill(passportNumber);
   await getButton(page, 'Verify and get my card').click();
 }
 
-export async function signUp(page, outcome = 'approve') {
+export async function signUp(
+  page,
+  outcome = 'approve',
+  passportNumber = generatePassportNumber()
+) {
   const email = await createAccount(page, outcome);
   await fillPersonalDetails(page);
   await getButton(page, 'Continue').click();
-  await submitPassport(page);
+  await submitPassport(page, passportNumber);
   return email;
 }

@@ -17,7 +17,13 @@ type SplitPages = InfiniteData<CursorPage<Schemas['Split']>>;
 type TransactionPages = InfiniteData<CursorPage<Schemas['Transaction']>>;
 
 function migrateUser(user: Schemas['User']): Schemas['User'] {
-  return { ...user, isSuspended: false, restrictionCapAUD: '500.00' };
+  return {
+    ...user,
+    isSuspended: false,
+    kycReviewReason: null,
+    remainingResubmissionCount: 0,
+    restrictionCapAUD: '500.00',
+  };
 }
 
 function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {

@@ -4,6 +4,7 @@ import {
   SignUpDocumentScreen,
   VerificationScreen,
 } from '../features/auth';
+import { CloseUnverifiedAccountScreen } from '../features/settings';
 import { messageScreens } from './messageScreens';
 import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
 
@@ -13,20 +14,26 @@ const ROUTE_NAMES_BY_STEP = {
   complete: 'Verification',
 } as const;
 
-/** The rest of sign-up. It opens at the step that the server has recorded. */
+/** The rest of sign-up. It opens at the step that the server has recorded, or at a rejection. */
 export function UnverifiedNavigator() {
-  const { signUpStep } = useCurrentUser();
+  const { signUpStep, kycState, remainingResubmissionCount } = useCurrentUser();
+  const step = kycState === 'rejected' ? 'complete' : signUpStep;
   return (
     <Stack.Navigator
-      initialRouteName={ROUTE_NAMES_BY_STEP[signUpStep]}
+      initialRouteName={ROUTE_NAMES_BY_STEP[step]}
       screenOptions={DEFAULT_SCREEN_OPTIONS}
     >
-      {signUpStep === 'complete' ? (
+      {step === 'complete' && (
         <>
           <Stack.Screen name="Verification" component={VerificationScreen} />
+          <Stack.Screen
+            name="CloseUnverifiedAccount"
+            component={CloseUnverifiedAccountScreen}
+          />
           {messageScreens}
         </>
-      ) : (
+      )}
+      {(step !== 'complete' || remainingResubmissionCount > 0) && (
         <>
           <Stack.Screen name="SignUpDetails" component={SignUpDetailsScreen} />
           <Stack.Screen

@@ -15,11 +15,12 @@ export type StackRoutes = {
 
   // Onboarding
   Welcome: undefined;
-  SignUp: undefined;
+  SignUp: { email: string; mobile: string } | undefined;
   SignUpCode: { email: string; oneTimeCode: Schemas['OneTimeCode'] };
   SignUpDetails: undefined;
   SignUpDocument: undefined;
   Verification: undefined;
+  CloseUnverifiedAccount: undefined;
   SignIn: { email: string } | undefined;
   SignInCode: { email: string; oneTimeCode: Schemas['OneTimeCode'] };
   ForgotPassword: { email: string };

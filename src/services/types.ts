@@ -167,6 +167,7 @@ export interface ErrorReport extends Omit<
     | 'restoreSession'
     | 'sendQueuedSignOuts'
     | 'storeAction'
+    | 'storeSignUpAttempt'
     | 'storeDraft'
     | 'submitForm'
     | 'uncaughtError'

@@ -60,9 +60,9 @@ REVIEW_QUEUES = [
     ),
     Queue(
         "Identity checks",
-        "Sign-ups that the verifier couldn't pass",
+        "Sign-ups that the verifier couldn't pass, or whose ID already has an account",
         IdentityCheck,
-        {"state__exact": IdentityCheckState.MANUAL_REVIEW},
+        {"state__exact": IdentityCheckState.MANUAL_REVIEW, "user__closed_at__isnull": True},
     ),
     Queue(
         "Rejected identity checks",

@@ -19,6 +19,7 @@ from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
+from curlew.onboarding.identities import list_duplicate_accounts, lock_identity
 from curlew.students.services import expire_user_eligibility
 from curlew.users.devices import end_all_logins
 from curlew.users.errors import AccountClosedError
@@ -57,6 +58,20 @@ def _update_user(user: User, **changes: object) -> User:
     user.save()
     # A name or a suspension shows in cards, limits, offers and more.
     publish_account_change(user_id=user.id, resources=list(Resource))
+    return user
+
+
+@sensitive_variables()
+def _update_identity(user: User, **changes: object) -> User:
+    """Apply `changes`, and raise if they give `user` the identity of another open account."""
+    known_duplicates = list_duplicate_accounts(_lock_open_user(user))
+    user = _update_user(user, **changes)
+    lock_identity(user)
+    for duplicate in list_duplicate_accounts(user):
+        if duplicate not in known_duplicates:
+            raise InvalidStateError(
+                f"The open account of {duplicate.email} has this ID number and date of birth."
+            )
     return user
 
 
@@ -153,7 +168,7 @@ def correct_name(*, user: User, legal_name: str) -> None:
 @atomic
 def correct_dob(*, user: User, dob: date) -> None:
     _alert_user(
-        _update_user(user, dob=dob),
+        _update_identity(user, dob=dob),
         "We've corrected your date of birth",
         "You can check it in the app, under Personal details.",
     )
@@ -164,7 +179,7 @@ def correct_dob(*, user: User, dob: date) -> None:
 @atomic
 def correct_document(*, user: User, **document_fields: str) -> None:
     _alert_user(
-        _update_user(user, **document_fields),
+        _update_identity(user, **document_fields),
         "We've corrected your ID details",
         "If you ever reset your password, use the corrected ID number.",
     )

@@ -1,20 +1,38 @@
 from django.contrib import admin
+from django.urls import reverse
+from django.utils.html import format_html_join
 
 from curlew.core.operator_admin import (
     OperatorAction,
     UserRecordAdmin,
     build_queue_ordering,
 )
+from curlew.onboarding.identities import has_operator_rejection, list_duplicate_accounts
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
-from curlew.onboarding.services import approve_identity_check, reject_identity_check
-from curlew.users.models import DocumentType
+from curlew.onboarding.services import (
+    approve_identity_check,
+    dismiss_identity_check,
+    reject_identity_check,
+)
+from curlew.users.models import MAX_KYC_RESUBMISSIONS, DocumentType
 
-APPROVABLE_STATES = (IdentityCheckState.MANUAL_REVIEW, IdentityCheckState.REJECTED)
+APPROVABLE_STATES = (
+    IdentityCheckState.MANUAL_REVIEW,
+    IdentityCheckState.REJECTED,
+    IdentityCheckState.DISMISSED,
+)
 
 
 @admin.register(IdentityCheck)
 class IdentityCheckAdmin(UserRecordAdmin):
-    list_display = ["get_legal_name", "user", "state", "verifier_reason", "created_at"]
+    list_display = [
+        "get_legal_name",
+        "user",
+        "state",
+        "get_review_reason",
+        "verifier_reason",
+        "created_at",
+    ]
     list_filter = ["state", "user__closed_at"]
     list_select_related = ["user"]
     search_fields = ["user__email", "user__legal_name", "verifier_ref"]
@@ -22,6 +40,10 @@ class IdentityCheckAdmin(UserRecordAdmin):
     fields = readonly_fields = (
         "user",
         "state",
+        "get_review_reason",
+        "format_duplicate_accounts",
+        "format_operator_rejection",
+        "format_resubmissions",
         "get_legal_name",
         "format_dob",
         "format_address",
@@ -44,7 +66,40 @@ class IdentityCheckAdmin(UserRecordAdmin):
             perform=lambda check, reason: reject_identity_check(check=check),
             is_available=lambda check: check.state == IdentityCheckState.MANUAL_REVIEW,
         ),
+        OperatorAction(
+            name="dismiss",
+            label="Dismiss from queue",
+            perform=lambda check, reason: dismiss_identity_check(check=check),
+            is_available=lambda check: check.state == IdentityCheckState.REJECTED,
+        ),
     ]
+
+    @admin.display(description="Review reason")
+    def get_review_reason(self, check: IdentityCheck) -> str:
+        return check.user.get_kyc_review_reason_display() or self.get_empty_value_display()
+
+    @admin.display(description="Open accounts with this ID")
+    def format_duplicate_accounts(self, check: IdentityCheck) -> str:
+        links = (
+            (
+                reverse("admin:users_user_change", args=[user.id]),
+                user,
+                user.legal_name,
+                user.kyc_state,
+            )
+            for user in list_duplicate_accounts(check.user)
+        )
+        return format_html_join(", ", '<a href="{}">{}</a> ({}, {})', links) or "None"
+
+    @admin.display(description="ID rejected by an operator")
+    def format_operator_rejection(self, check: IdentityCheck) -> str:
+        if check.is_rejected_by_operator:
+            return "Yes, see History"
+        return "Yes, on another account" if has_operator_rejection(check.user) else "No"
+
+    @admin.display(description="Resubmissions")
+    def format_resubmissions(self, check: IdentityCheck) -> str:
+        return f"{check.user.kyc_resubmission_count} of {MAX_KYC_RESUBMISSIONS}"
 
     @admin.display(description="Date of birth")
     def format_dob(self, check: IdentityCheck) -> str:

@@ -7,17 +7,42 @@ from curlew.cards.services import cancel_all_cards, issue_first_virtual_card
 from curlew.core.errors import InvalidStateError
 from curlew.gateways.identity_verifier import Applicant, IdentityOutcome, get_identity_verifier
 from curlew.ledger.services import create_wallets
-from curlew.notifications.models import NotificationCategory, SubjectType
-from curlew.notifications.services import notify_user
+from curlew.notifications.models import Resource
+from curlew.notifications.services import publish_account_change
+from curlew.onboarding.identities import (
+    has_operator_rejection,
+    list_duplicate_accounts,
+    lock_identity,
+)
+from curlew.onboarding.messages import (
+    send_approval_messages,
+    send_rejection_messages,
+    send_review_messages,
+)
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.outbox.services import enqueue_call
 from curlew.users.errors import AccountClosedError
 from curlew.users.guards import lock_user
-from curlew.users.models import KycState, User
+from curlew.users.models import KycReviewReason, KycState, SignUpStep, User
 
 
 def start_identity_check(*, user: User) -> IdentityCheck:
-    check = IdentityCheck.objects.create(user=user)
+    """Queue the first check of `user`, or restart their rejected one."""
+    if user.kyc_state == KycState.REJECTED:
+        user.kyc_state = KycState.PENDING
+        user.kyc_review_reason = ""
+        user.kyc_resubmission_count += 1
+        user.save(update_fields=["kyc_state", "kyc_review_reason", "kyc_resubmission_count"])
+        publish_account_change(user_id=user.id, resources=[Resource.ACCOUNT])
+    check, _ = IdentityCheck.objects.update_or_create(
+        user=user,
+        defaults={
+            "state": IdentityCheckState.PENDING,
+            "verifier_ref": "",
+            "verifier_reason": "",
+            "decided_at": None,
+        },
+    )
     enqueue_call(run_identity_check, check_id=str(check.id))
     return check
 
@@ -38,65 +63,103 @@ def _build_applicant(user: User) -> Applicant:
 
 
 def _lock_check(check: IdentityCheck) -> IdentityCheck:
-    """Lock the user of `check`, and return its current row."""
-    return lock_user(check.user_id).identity_check
+    """Lock the open account of `check`, and return the check's current row."""
+    user = lock_user(check.user_id)
+    if not user.is_active:
+        raise AccountClosedError
+    return user.identity_check
 
 
 def _save_decision(check: IdentityCheck, state: IdentityCheckState) -> None:
     check.state = state
     check.decided_at = timezone.now()
-    check.save(update_fields=["state", "decided_at"])
+    check.save()
+
+
+def _approve_check(check: IdentityCheck) -> None:
+    check.is_rejected_by_operator = False
+    _save_decision(check, IdentityCheckState.APPROVED)
+    enqueue_call(activate_account, user_id=str(check.user_id))
+
+
+def _reject_check(check: IdentityCheck) -> None:
+    _save_decision(check, IdentityCheckState.REJECTED)
+    check.user.kyc_state = KycState.REJECTED
+    check.user.save(update_fields=["kyc_state"])
+    send_rejection_messages(check.user)
+
+
+def _request_review(check: IdentityCheck, reason: KycReviewReason) -> None:
+    check.state = IdentityCheckState.MANUAL_REVIEW
+    check.save()
+    check.user.kyc_review_reason = reason
+    check.user.save(update_fields=["kyc_review_reason"])
+    send_review_messages(check.user)
+
+
+def _apply_outcome(check: IdentityCheck, outcome: IdentityOutcome) -> None:
+    lock_identity(check.user)
+    # A rejection comes first, so that unverified details do not reveal who has an account.
+    if outcome == IdentityOutcome.REJECT:
+        _reject_check(check)
+    elif list_duplicate_accounts(check.user):
+        _request_review(check, KycReviewReason.DUPLICATE_IDENTITY)
+    elif outcome == IdentityOutcome.APPROVE and not has_operator_rejection(check.user):
+        _approve_check(check)
+    else:
+        _request_review(check, KycReviewReason.MANUAL_CHECK)
 
 
 def run_identity_check(*, check_id: str) -> None:
     """Call the verifier for `check_id` and apply its outcome. Idempotent."""
     check = IdentityCheck.objects.select_related("user").get(id=check_id)
+    if check.state != IdentityCheckState.PENDING:
+        return
+    submission_index = check.user.kyc_resubmission_count
     result = get_identity_verifier().check_identity(
-        idempotency_key=f"identity-check:{check.id}", applicant=_build_applicant(check.user)
+        idempotency_key=f"identity-check:{check.id}:{submission_index}",
+        applicant=_build_applicant(check.user),
     )
     with atomic():
-        check = _lock_check(check)
-        if check.state != IdentityCheckState.PENDING or not check.user.is_active:
+        user = lock_user(check.user_id)
+        check = user.identity_check
+        is_superseded = user.kyc_resubmission_count != submission_index
+        if check.state != IdentityCheckState.PENDING or is_superseded or not user.is_active:
             return
         check.verifier_ref = result.verifier_ref
         check.verifier_reason = result.reason
-        check.save(update_fields=["verifier_ref", "verifier_reason"])
-        if result.outcome == IdentityOutcome.APPROVE:
-            approve_identity_check(check=check)
-        elif result.outcome == IdentityOutcome.REJECT:
-            reject_identity_check(check=check)
-        else:
-            check.state = IdentityCheckState.MANUAL_REVIEW
-            check.save(update_fields=["state"])
+        _apply_outcome(check, result.outcome)
 
 
 @atomic
 def approve_identity_check(*, check: IdentityCheck) -> None:
-    """Approve `check`, even after a rejection. The account is activated after commit."""
+    """Approve `check` as an operator, even after a rejection. Activation follows the commit."""
     check = _lock_check(check)
-    if not check.user.is_active:
-        raise AccountClosedError
     if check.state == IdentityCheckState.APPROVED:
         raise InvalidStateError
-    _save_decision(check, IdentityCheckState.APPROVED)
-    enqueue_call(activate_account, user_id=str(check.user_id))
+    if check.user.sign_up_step != SignUpStep.COMPLETE:
+        raise InvalidStateError("The customer has edited their details and not yet resubmitted.")
+    _approve_check(check)
 
 
 @atomic
 def reject_identity_check(*, check: IdentityCheck) -> None:
+    """Reject `check` as an operator. Only an operator can then approve a resubmission."""
     check = _lock_check(check)
-    if check.state in (IdentityCheckState.APPROVED, IdentityCheckState.REJECTED):
+    if check.state not in (IdentityCheckState.PENDING, IdentityCheckState.MANUAL_REVIEW):
         raise InvalidStateError
-    _save_decision(check, IdentityCheckState.REJECTED)
-    check.user.kyc_state = KycState.REJECTED
-    check.user.save(update_fields=["kyc_state"])
-    notify_user(
-        user_id=check.user_id,
-        category=NotificationCategory.ACCOUNT,
-        title="We couldn't verify your identity",
-        body="Contact support and we'll sort it out with you.",
-        subject_type=SubjectType.SECURITY,
-    )
+    check.is_rejected_by_operator = True
+    _reject_check(check)
+
+
+@atomic
+def dismiss_identity_check(*, check: IdentityCheck) -> None:
+    """Remove a rejected `check` from the queue. Nothing changes for its user."""
+    check = _lock_check(check)
+    if check.state != IdentityCheckState.REJECTED:
+        raise InvalidStateError
+    check.state = IdentityCheckState.DISMISSED
+    check.save(update_fields=["state"])
 
 
 def activate_account(*, user_id: str) -> None:
@@ -118,12 +181,6 @@ def activate_account(*, user_id: str) -> None:
         if user.kyc_state == KycState.VERIFIED:
             return
         user.kyc_state = KycState.VERIFIED
-        user.save(update_fields=["kyc_state"])
-        notify_user(
-            user_id=user.id,
-            category=NotificationCategory.ACCOUNT,
-            title="Card ready",
-            body=f"Your virtual card ending in {card.last4} is ready to use.",
-            subject_type=SubjectType.CARD,
-            subject_id=card.id,
-        )
+        user.kyc_review_reason = ""
+        user.save(update_fields=["kyc_state", "kyc_review_reason"])
+        send_approval_messages(user, card)

@@ -52,8 +52,8 @@ def create_account(
     return start_new_device_login(user=user, hardware_id=hardware_id, device_name=device_name)
 
 
-def _require_incomplete_sign_up(user: User) -> None:
-    if user.sign_up_step == SignUpStep.COMPLETE:
+def _require_editable_details(user: User) -> None:
+    if user.sign_up_step == SignUpStep.COMPLETE and user.remaining_resubmission_count == 0:
         raise InvalidStateError("You've already sent us your details.")
 
 
@@ -62,7 +62,7 @@ def save_personal_details(
     *, user: User, legal_name: str, dob: date, address: dict[str, str]
 ) -> User:
     user = lock_user(user.id)
-    _require_incomplete_sign_up(user)
+    _require_editable_details(user)
     user.legal_name = legal_name
     user.dob = dob
     user.address = address
@@ -82,7 +82,7 @@ def submit_identity_document(
     licence_card_number: str = "",
 ) -> User:
     user = lock_user(user.id)
-    _require_incomplete_sign_up(user)
+    _require_editable_details(user)
     if user.sign_up_step == SignUpStep.PERSONAL_DETAILS:
         raise InvalidStateError("Tell us your name, date of birth and address first.")
     user.document_type = document_type

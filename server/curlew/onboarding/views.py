@@ -87,7 +87,7 @@ class PersonalDetailsView(APIView):
         responses=UserSerializer,
     )
     def put(self, request: AuthenticatedRequest) -> Response:
-        """Can be repeated until `submitIdentityDocument` succeeds."""
+        """Can be repeated until `submitIdentityDocument` succeeds, and before a resubmission."""
         body = parse_input(SavePersonalDetailsSerializer, request.data)
         return Response(UserSerializer(save_personal_details(user=request.user, **body)).data)
 
@@ -99,5 +99,6 @@ class IdentityDocumentView(APIView):
         responses=UserSerializer,
     )
     def post(self, request: AuthenticatedRequest) -> Response:
+        """A rejected user can repeat it while `remainingResubmissionCount` is above 0."""
         body = parse_input(SubmitIdentityDocumentSerializer, request.data)
         return Response(UserSerializer(submit_identity_document(user=request.user, **body)).data)

@@ -8,11 +8,18 @@ from django.utils import timezone
 from curlew.core.model_fields import EncryptedTextField
 from curlew.core.models import BaseModel
 
+MAX_KYC_RESUBMISSIONS = 3
+
 
 class KycState(models.TextChoices):
     PENDING = "pending"
     VERIFIED = "verified"
     REJECTED = "rejected"
+
+
+class KycReviewReason(models.TextChoices):
+    MANUAL_CHECK = "manual_check"
+    DUPLICATE_IDENTITY = "duplicate_identity"
 
 
 class CardProgram(models.TextChoices):
@@ -58,7 +65,7 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     mobile_confirmed_at = models.DateTimeField(null=True)
 
     legal_name = models.CharField(max_length=120, blank=True)
-    dob = models.DateField("date of birth", null=True)
+    dob = models.DateField("date of birth", null=True, db_index=True)
     # {"street", "suburb", "state", "postcode"}, as AddressSerializer validates it.
     address = models.JSONField(null=True)
     document_type = models.CharField(max_length=16, choices=DocumentType, blank=True)
@@ -70,6 +77,16 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
         max_length=20, choices=SignUpStep, default=SignUpStep.PERSONAL_DETAILS
     )
     kyc_state = models.CharField(max_length=10, choices=KycState, default=KycState.PENDING)
+    # Why the latest submission went to an operator. It is kept if they reject it.
+    kyc_review_reason = models.CharField(
+        "review reason",
+        max_length=20,
+        choices=KycReviewReason,
+        blank=True,
+        db_default="",
+        default="",
+    )
+    kyc_resubmission_count = models.PositiveSmallIntegerField(db_default=0, default=0)
     card_program = models.CharField(
         max_length=10, choices=CardProgram, default=CardProgram.STANDARD
     )
@@ -112,6 +129,12 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     @property
     def can_move_money(self) -> bool:
         return self.is_active and not self.is_suspended and self.kyc_state == KycState.VERIFIED
+
+    @property
+    def remaining_resubmission_count(self) -> int:
+        if self.kyc_state != KycState.REJECTED:
+            return 0
+        return max(MAX_KYC_RESUBMISSIONS - self.kyc_resubmission_count, 0)
 
     @property
     def address_lines(self) -> list[str]:

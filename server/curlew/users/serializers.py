@@ -13,7 +13,14 @@ from curlew.core.serializer_fields import MoneyField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.users.card_programs import get_current_program
 from curlew.users.guards import RESTRICTION_CAP_AUD, get_reset_restriction_end
-from curlew.users.models import AustralianState, CardProgram, OneTimeCode, StepUpChallenge, User
+from curlew.users.models import (
+    AustralianState,
+    CardProgram,
+    KycReviewReason,
+    OneTimeCode,
+    StepUpChallenge,
+    User,
+)
 from curlew.users.one_time_codes import CODE_LENGTH, CODE_LIFETIME, RESEND_DELAY
 
 MIN_AUSTRALIAN_POSTCODE = "0200"
@@ -72,6 +79,10 @@ class AddressSerializer(CamelCaseSerializer):
 class UserSerializer(OutputSerializer):
     address = AddressSerializer(allow_null=True)
     is_mobile_confirmed = serializers.BooleanField()
+    kyc_review_reason = serializers.SerializerMethodField()
+    remaining_resubmission_count = serializers.IntegerField(
+        help_text="How many more times a rejected user can submit their details. Otherwise 0."
+    )
     is_suspended = serializers.BooleanField()
     residency_country = serializers.SerializerMethodField()
     card_program = serializers.SerializerMethodField()
@@ -94,6 +105,8 @@ class UserSerializer(OutputSerializer):
             "residency_country",
             "sign_up_step",
             "kyc_state",
+            "kyc_review_reason",
+            "remaining_resubmission_count",
             "is_suspended",
             "card_program",
             "restricted_until",
@@ -103,6 +116,10 @@ class UserSerializer(OutputSerializer):
 
     def get_residency_country(self, user: User) -> str:
         return HOME_COUNTRY
+
+    @extend_schema_field(serializers.ChoiceField(KycReviewReason.choices, allow_null=True))
+    def get_kyc_review_reason(self, user: User) -> str | None:
+        return user.kyc_review_reason or None
 
     @extend_schema_field(serializers.ChoiceField(CardProgram.choices))
     def get_card_program(self, user: User) -> CardProgram:

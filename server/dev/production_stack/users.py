@@ -16,8 +16,7 @@ from dev.testing.factories import PASSWORD, create_login, create_user
 from dev.testing.purchases import create_card
 from dev.testing.request_bodies import ADDRESS
 
-PERSONAL_DETAILS = {"legalName": "Mia Tran", "dob": "1990-03-14", "address": ADDRESS}
-PASSPORT = {"documentType": "passport", "documentNumber": "PA1234567"}
+PERSONAL_DETAILS = {"legalName": "Mia Tran", "dob": "1992-07-21", "address": ADDRESS}
 DEBIT_CARD = {"number": SampleCard.APPROVED, "expiry": "12/49", "cvv": "123"}
 
 
@@ -44,6 +43,11 @@ class StackUser:
         return self.client.post_money_action("/swaps", {"quoteId": quote["id"]})
 
 
+def generate_passport() -> dict[str, str]:
+    """Return an unused passport, because a duplicate identity goes to review."""
+    return {"documentType": "passport", "documentNumber": f"PB{secrets.token_hex(4)}"}
+
+
 def _create_account(stack: ProductionStack, client: StackClient, email: str, mobile: str) -> None:
     credentials = {"email": email, "mobile": mobile, "password": PASSWORD}
     code_id = client.send_request("POST", "/auth/signup", credentials)["codeId"]
@@ -57,7 +61,7 @@ def _create_account(stack: ProductionStack, client: StackClient, email: str, mob
 
 def _verify_identity(client: StackClient) -> None:
     client.send_request("PUT", "/me/personal-details", PERSONAL_DETAILS)
-    client.send_request("POST", "/me/identity-document", PASSPORT)
+    client.send_request("POST", "/me/identity-document", generate_passport())
     wait_until(lambda: client.send_request("GET", "/me")["kycState"] == "verified", "verification")
 
 

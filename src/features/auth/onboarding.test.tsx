@@ -4,6 +4,7 @@ import {
   createInMemoryApi,
   pressButton,
   renderApp,
+  sendLiveEvent,
   stallResponse,
   typeText,
 } from '../../../dev/testing';
@@ -166,4 +167,80 @@ describe('verification', () => {
       expect(screen.getByText('Create account')).toBeVisible();
     }
   );
+});
+
+describe('a manual review', () => {
+  const IN_REVIEW = { kycReviewReason: 'manual_check' } as const;
+
+  test('says that it can take days', async () => {
+    await renderUnverifiedUser(IN_REVIEW);
+
+    expect(screen.getByText(/^This can take a few days/)).toBeVisible();
+  });
+
+  test('does not poll', async () => {
+    const { api } = await renderUnverifiedUser(IN_REVIEW);
+    const requestCount = api.listRequests('/home').length;
+
+    await advanceTime(60_000);
+
+    expect(api.listRequests('/home')).toHaveLength(requestCount);
+  });
+
+  test('ends with a live event', async () => {
+    const { api } = await renderUnverifiedUser(IN_REVIEW);
+    api.state.user.kycState = 'verified';
+
+    await sendLiveEvent(api, {
+      type: 'account_changed',
+      resources: ['account'],
+    });
+
+    expect(screen.getByText('Hi, Mia')).toBeVisible();
+  });
+
+  test('of a duplicate identity says why', async () => {
+    await renderUnverifiedUser({ kycReviewReason: 'duplicate_identity' });
+
+    expect(
+      screen.getByText('This ID already has a Curlew account')
+    ).toBeVisible();
+  });
+});
+
+describe('a rejected user', () => {
+  const REJECTED = {
+    kycState: 'rejected',
+    remainingResubmissionCount: 3,
+  } as const;
+
+  test('resubmits their details as a new pending check', async () => {
+    await renderUnverifiedUser(REJECTED);
+    await advanceTime(60_000);
+    await pressButton('Correct my details');
+    await pressButton('Continue');
+    await typeText('Passport number', 'PA7654321');
+
+    await pressButton('Verify and get my card');
+
+    expect(screen.getByText('Verification pending')).toBeVisible();
+  });
+
+  test('can leave a correction unfinished', async () => {
+    await renderUnverifiedUser(REJECTED);
+    await pressButton('Correct my details');
+    await pressButton('Continue');
+
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(screen.getByText('Contact support')).toBeVisible();
+  });
+
+  test('is offered no correction past the limit', async () => {
+    await renderUnverifiedUser({ ...REJECTED, remainingResubmissionCount: 0 });
+
+    expect(screen.getByText(/^You've used all your tries/)).toBeVisible();
+    expect(screen.queryByText('Correct my details')).toBeNull();
+  });
 });

@@ -4,6 +4,7 @@ export { ChangeAddressScreen } from './screens/ChangeAddressScreen';
 export { ChangeContactScreen } from './screens/ChangeContactScreen';
 export { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 export { CloseAccountScreen } from './screens/CloseAccountScreen';
+export { CloseUnverifiedAccountScreen } from './screens/CloseUnverifiedAccountScreen';
 export { ClosureBankDetailsScreen } from './screens/ClosureBankDetailsScreen';
 export { ClosureReviewScreen } from './screens/ClosureReviewScreen';
 export { ConfirmMobileScreen } from './screens/ConfirmMobileScreen';

@@ -1,5 +1,7 @@
 export const accountClosure = {
   title: 'Close account',
+  unverifiedMessage:
+    'This closes the account for {{email}}. It has no money or cards, and you can sign up again later.',
   payout: {
     label: 'Goes to your bank',
     estimateLabel: 'Goes to your bank · estimate',

@@ -64,18 +64,37 @@ export const onboarding = {
     delayed: {
       title: "We're still checking",
       message:
-        'Some IDs need a closer look. You can close the app and check back later.',
+        "This is taking longer than usual. You can close the app, and we'll email {{email}} with the result.",
+    },
+    inReview: {
+      title: 'Your ID is in review',
+      message:
+        "This can take a few days. You can close the app, and we'll email {{email}} with the result.",
+    },
+    correctable: {
+      title: "We couldn't verify your identity",
+      message_one:
+        'It can be as small as a typo. You can correct your details once more.',
+      message_other:
+        'It can be as small as a typo. You can correct your details up to {{count}} times.',
     },
     rejected: {
       title: "We couldn't verify your identity",
       message:
-        "It can be as small as a typo. Get in touch and we'll sort it out with you.",
+        "You've used all your tries. Message us and we'll sort it out with you.",
+    },
+    duplicate: {
+      title: 'This ID already has a Curlew account',
+      message:
+        "If it's yours, sign out and sign in to that one. If it isn't, or you can't get into it, message us.",
     },
     steps: {
       received: 'Details received',
       checking: 'Checking your ID',
       card: 'Next, your virtual card',
     },
+    correctDetails: 'Correct my details',
+    closeAccount: 'Close this account',
     contactSupport: 'Contact support',
   },
   cardReady: 'Card ready',

@@ -11,6 +11,7 @@ from curlew.outbox.models import OutboxMessage
 from curlew.outbox.services import enqueue_call
 from curlew.outbox.tasks import deliver_overdue_messages
 from dev.testing.factories import create_user
+from dev.testing.operators import run_operator_action
 
 MESSAGES_URL = "/admin/outbox/outboxmessage/"
 
@@ -55,6 +56,18 @@ def test_rejected_identity_checks_of_open_accounts_are_queued(operator_client):
     summary = get_summaries_by_title(operator_client)["Rejected identity checks"]
 
     assert (summary.open_count, list_records(operator_client, summary.url)) == (1, [check])
+
+
+def test_dismissed_identity_check_leaves_the_queue(operator_client, user):
+    run_operator_action(IdentityCheck.objects.create(user=user, state="rejected"), "dismiss")
+
+    assert get_summaries_by_title(operator_client)["Rejected identity checks"].open_count == 0
+
+
+def test_identity_review_of_a_closed_account_is_not_queued(operator_client):
+    IdentityCheck.objects.create(user=create_user(closed_at=timezone.now()), state="manual_review")
+
+    assert get_summaries_by_title(operator_client)["Identity checks"].open_count == 0
 
 
 def test_suspended_accounts_are_queued(operator_client, user):

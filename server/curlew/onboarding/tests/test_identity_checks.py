@@ -12,19 +12,17 @@ from curlew.onboarding.models import IdentityCheck
 from curlew.onboarding.services import activate_account, reject_identity_check, run_identity_check
 from curlew.onboarding.tests.helpers import (
     EMAIL,
-    create_applicant_client,
+    complete_sign_up,
+    decide_check,
     fetch_user,
-    post_identity_document,
-    put_personal_details,
 )
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.users.models import User
 from dev.fakes.card_issuer import FakeCardIssuer
-from dev.fakes.identity_verifier import FakeIdentityVerifier, set_identity_outcome
+from dev.fakes.identity_verifier import FakeIdentityVerifier
 from dev.testing.operators import (
     fetch_listed_records,
     fetch_record_page,
-    run_operator_action,
 )
 
 pytestmark = pytest.mark.usefixtures("rates")
@@ -35,27 +33,42 @@ PARTNER_METHODS = [
 ]
 
 
-def complete_sign_up(outcome=None):
-    if outcome is not None:
-        set_identity_outcome(EMAIL, outcome)
-    client = create_applicant_client()
-    put_personal_details(client)
-    post_identity_document(client)
-    deliver_overdue_messages()
-    return client
-
-
-def decide_check(action_name):
-    run_operator_action(IdentityCheck.objects.get(), action_name, "Sighted the passport")
-    deliver_overdue_messages()
-
-
 @pytest.mark.parametrize(
     ("outcome", "expected_state"),
     [("approve", "verified"), ("reject", "rejected"), ("manual_review", "pending")],
 )
 def test_verifier_outcome_sets_the_kyc_state(outcome, expected_state):
     assert fetch_user(complete_sign_up(outcome))["kycState"] == expected_state
+
+
+@pytest.mark.parametrize(
+    ("outcome", "expected_subject"),
+    [
+        ("approve", "We've verified your identity"),
+        ("reject", "We couldn't verify your identity"),
+        ("manual_review", "Your ID is in review"),
+    ],
+)
+def test_verifier_outcome_is_emailed(mailoutbox, outcome, expected_subject):
+    complete_sign_up(outcome)
+
+    assert (mailoutbox[-1].to, mailoutbox[-1].subject) == ([EMAIL], expected_subject)
+
+
+@pytest.mark.parametrize(
+    ("action_name", "expected_subject"),
+    [("approve", "We've verified your identity"), ("reject", "We couldn't verify your identity")],
+)
+def test_operator_decision_is_emailed(mailoutbox, action_name, expected_subject):
+    complete_sign_up("manual_review")
+
+    decide_check(action_name)
+
+    assert (mailoutbox[-1].to, mailoutbox[-1].subject) == ([EMAIL], expected_subject)
+
+
+def test_manual_review_is_reported_to_the_app():
+    assert fetch_user(complete_sign_up("manual_review"))["kycReviewReason"] == "manual_check"
 
 
 def test_approval_creates_21_empty_wallets():

@@ -3,6 +3,7 @@ import type { Schemas } from '../../../api';
 import { logError, useServices } from '../../../services';
 import { useEnrolmentStore } from '../../device-auth';
 import { saveDeviceCredential } from '../deviceCredentials';
+import { deleteSignUpAttempt } from '../signUpAttempt';
 
 /** Returns a function that updates the keychain after a sign-in, and starts the session. */
 export function useCompleteSignIn(): (
@@ -31,6 +32,7 @@ export function useCompleteSignIn(): (
       // The server has no biometric key for a new device.
       await deleteKey();
     }
+    await deleteSignUpAttempt(services);
     await startSession(tokens);
   };
 }

@@ -1,8 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { useServices } from '../../../services';
 import { SignUpHeader } from '../components/SignUpHeader';
 import { useVerifyCode } from '../hooks/useVerifyCode';
+import { deleteSignUpAttempt } from '../signUpAttempt';
 import { CodeEntryScreen } from './CodeEntryScreen';
 
 export function SignUpCodeScreen({
@@ -12,6 +15,17 @@ export function SignUpCodeScreen({
   const { t } = useTranslation('onboarding');
   const { email, oneTimeCode } = route.params;
   const verifyCode = useVerifyCode();
+  const services = useServices();
+
+  // Going back abandons the attempt.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        deleteSignUpAttempt(services)
+      ),
+    [navigation, services]
+  );
+
   return (
     <CodeEntryScreen
       header={<SignUpHeader step="code" />}

@@ -23,10 +23,12 @@ export function SignUpDetailsScreen({
   navigation,
 }: StackScreenProps<'SignUpDetails'>) {
   const { t } = useTranslation(['onboarding', 'common']);
-  const { legalName, dob, address } = useCurrentUser();
+  const { legalName, dob, address, kycState } = useCurrentUser();
   const saveDetails = useSavePersonalDetails();
   const signOut = useSignOut();
   const exitSheet = useDisclosure();
+  const handleBack =
+    kycState === 'rejected' ? navigation.goBack : exitSheet.open;
   const schemaForm = useSchemaForm({
     schema: personalDetailsSchema,
     defaultValues: {
@@ -42,7 +44,7 @@ export function SignUpDetailsScreen({
 
   return (
     <FormScreen
-      header={<SignUpHeader step="details" onBack={exitSheet.open} />}
+      header={<SignUpHeader step="details" onBack={handleBack} />}
       schemaForm={schemaForm}
       submitLabel={t('common:actions.continue')}
     >

@@ -7,19 +7,32 @@ import {
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { useServices } from '../../../services';
 import { SignUpHeader } from '../components/SignUpHeader';
 import { useSignUp } from '../hooks/useSignUp';
+import { saveSignUpAttempt } from '../signUpAttempt';
 import { credentialsSchema } from '../signUpSchemas';
 
-export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>) {
+export function SignUpScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SignUp'>) {
   const { t } = useTranslation(['onboarding', 'signIn', 'common']);
+  const services = useServices();
   const signUp = useSignUp();
   const schemaForm = useSchemaForm({
     schema: credentialsSchema,
-    defaultValues: { email: '', mobile: '', password: '' },
+    defaultValues: { email: '', mobile: '', password: '', ...route.params },
     async onSubmit(values) {
       const oneTimeCode = await signUp.mutateAsync(values);
-      navigation.navigate('SignUpCode', { email: values.email, oneTimeCode });
+      const { email, mobile } = values;
+      await saveSignUpAttempt(services, {
+        email,
+        mobile,
+        oneTimeCode,
+        startedAtMs: Date.now(),
+      });
+      navigation.navigate('SignUpCode', { email, oneTimeCode });
     },
   });
 

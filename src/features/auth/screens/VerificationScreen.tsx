@@ -1,15 +1,21 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
-import { useState } from 'react';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import {
   BrandHeader,
+  Button,
+  IconBadge,
+  ListRow,
+  Notice,
+  RowGroup,
   Screen,
   Section,
   StatusMessage,
 } from '../../../components';
-import { useAnnouncement, useHasPassed } from '../../../hooks';
+import { useAnnouncement } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
 import {
   SignOutButton,
   useCurrentUser,
@@ -17,48 +23,76 @@ import {
 } from '../../account';
 import { MessageRows, SupportContactRows } from '../../help';
 import { VerificationSteps } from '../components/VerificationSteps';
+import { useVerificationStatus } from '../hooks/useVerificationStatus';
 
 const POLL_INTERVAL_MS = 1_500;
-const SLOW_POLL_INTERVAL_MS = 10_000;
-const EXPECTED_CHECK_DURATION_MS = 60_000;
 
 const STATUS_BADGES = {
   pending: { icon: UserRoundSearch, color: 'accent' },
   delayed: { icon: Hourglass, color: 'warning' },
+  inReview: { icon: Hourglass, color: 'warning' },
+  correctable: { icon: ShieldAlert, color: 'danger' },
   rejected: { icon: ShieldAlert, color: 'danger' },
 } as const;
 
-/** Polls until the identity check is approved. Support can also approve a rejected one. */
-export function VerificationScreen() {
-  const { t } = useTranslation('onboarding');
-  const { kycState } = useCurrentUser();
-  const [deadlineMs] = useState(() => Date.now() + EXPECTED_CHECK_DURATION_MS);
-  const pendingStatus = useHasPassed(deadlineMs) ? 'delayed' : 'pending';
-  const status = kycState === 'rejected' ? 'rejected' : pendingStatus;
+/** Polls only in a check's first minute. A later outcome arrives as a live event. */
+export function VerificationScreen({
+  navigation,
+}: StackScreenProps<'Verification'>) {
+  const { t } = useTranslation('onboarding', { keyPrefix: 'verification' });
+  const { email, kycReviewReason, remainingResubmissionCount } =
+    useCurrentUser();
+  const status = useVerificationStatus();
   const userQuery = useCurrentUserQuery(
-    status === 'pending' ? POLL_INTERVAL_MS : SLOW_POLL_INTERVAL_MS
+    status === 'pending' ? POLL_INTERVAL_MS : undefined
   );
-  const title = t(`verification.${status}.title`);
+  const title = t(`${status}.title`);
   useAnnouncement(title);
 
   return (
     <Screen
       header={<BrandHeader />}
       query={userQuery}
-      footer={<SignOutButton />}
+      footer={
+        <>
+          {status === 'correctable' && (
+            <Button
+              label={t('correctDetails')}
+              onPress={() => navigation.navigate('SignUpDetails')}
+            />
+          )}
+          <SignOutButton />
+        </>
+      }
     >
       <StatusMessage
         {...STATUS_BADGES[status]}
         title={title}
-        message={t(`verification.${status}.message`)}
+        message={t(`${status}.message`, {
+          email,
+          count: remainingResubmissionCount,
+        })}
       />
+      {kycReviewReason === 'duplicate_identity' && (
+        <Notice title={t('duplicate.title')} message={t('duplicate.message')} />
+      )}
       {status === 'pending' ? (
         <VerificationSteps />
       ) : (
-        <Section title={t('verification.contactSupport')}>
-          <MessageRows topic="identity" />
-          <SupportContactRows />
-        </Section>
+        <>
+          <Section title={t('contactSupport')}>
+            <MessageRows topic="identity" />
+            <SupportContactRows />
+          </Section>
+          <RowGroup>
+            <ListRow
+              title={t('closeAccount')}
+              titleColor="danger"
+              leading={<IconBadge icon={UserX} color="danger" />}
+              onPress={() => navigation.navigate('CloseUnverifiedAccount')}
+            />
+          </RowGroup>
+        </>
       )}
     </Screen>
   );

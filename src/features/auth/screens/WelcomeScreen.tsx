@@ -10,6 +10,7 @@ import { useServices } from '../../../services';
 import { gradients, tw } from '../../../theme';
 import { SessionEndNotice } from '../../account';
 import { WelcomeCards } from '../components/WelcomeCards';
+import { useResumeSignUp } from '../hooks/useResumeSignUp';
 
 const MIN_REGULAR_WIDTH = 360;
 const BENEFITS = [
@@ -27,6 +28,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
   };
+  useResumeSignUp();
 
   return (
     <View style={[tw`flex-1 bg-background`, safeAreaPadding]}>
