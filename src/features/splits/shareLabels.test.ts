@@ -25,3 +25,9 @@ test('an invitee whose number is withheld is labelled by its last digits', () =>
     getParticipantLabel({ ...INVITED_SHARE, participantMobile: null })
   ).toBe('Mobile ending 158');
 });
+
+test('a share that fell twice notes what was repaid and what is due', () => {
+  const share = { state: 'paid', repaidAmount: '10', repaymentDue: '5' };
+
+  expect(getShareNote(share, 'EUR')).toBe('€10.00 paid back, €5.00 owed back');
+});

@@ -31,13 +31,15 @@ export function isInviteUnsent({ hasAccount, invitedAt }: Share): boolean {
 }
 
 function getPaidShareNote(share: Share, currency: string): string | undefined {
-  if (Big(share.repaymentDue).gt(0)) {
-    const amount = formatMoney(share.repaymentDue, currency);
-    return i18n.t('splits:detail.notes.repaymentDue', { amount });
-  }
-  if (Big(share.repaidAmount).gt(0)) {
-    const amount = formatMoney(share.repaidAmount, currency);
-    return i18n.t('splits:detail.notes.repaid', { amount });
+  const notes = (['repaidAmount', 'repaymentDue'] as const)
+    .filter((field) => Big(share[field]).gt(0))
+    .map((field) =>
+      i18n.t(`splits:detail.notes.${field}`, {
+        amount: formatMoney(share[field], currency),
+      })
+    );
+  if (notes.length > 0) {
+    return notes.join(', ');
   }
   return share.isPaidInCash ? i18n.t('splits:detail.notes.cash') : undefined;
 }

@@ -60,7 +60,7 @@ export const splits = {
     lookup: {
       pending: 'Looking up this number',
       failed: "We couldn't check whose number this is",
-      noAccount: "Not on Curlew. We'll text them a link",
+      noAccount: "Not on Curlew. We'll text them",
     },
     name: 'Name for {{mobile}}',
     namePlaceholder: 'Optional',
@@ -117,7 +117,7 @@ export const splits = {
       reminded: 'Reminded',
       cash: 'In cash',
       repaymentDue: '{{amount}} owed back',
-      repaid: '{{amount}} paid back',
+      repaidAmount: '{{amount}} paid back',
     },
     unavailable: {
       title: "You're not in this split",
