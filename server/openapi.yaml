@@ -4492,6 +4492,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /trips/{id}/groups:
+    get:
+      operationId: listTripGroups
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/GroupBalance'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /trips/{id}/transactions:
     get:
       operationId: listTripTransactions

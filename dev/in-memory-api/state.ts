@@ -16,6 +16,10 @@ export interface ApiState {
   quotes: Schemas['Quote'][];
   /** Null once the user has lost access to it. */
   split: Schemas['Split'] | null;
+  groups: Schemas['Group'][];
+  groupInvitations: Schemas['GroupInvitation'][];
+  expenses: Schemas['Expense'][];
+  shareablePurchases: Schemas['ShareablePurchase'][];
   responsesByIdempotencyKey: Map<string, unknown>;
   cancelledIdempotencyKeys: Set<string>;
 }
@@ -59,6 +63,10 @@ export function createApiState(): ApiState {
     },
     quotes: [],
     split: buildSplit(),
+    groups: [],
+    groupInvitations: [],
+    expenses: [],
+    shareablePurchases: [],
     responsesByIdempotencyKey: new Map(),
     cancelledIdempotencyKeys: new Set(),
   };

@@ -95,6 +95,7 @@ export function createBrowserServices(): AppServices {
     biometricSigner: browserBiometricSigner,
     filePicker: browserFilePicker,
     fileExporter: browserFileExporter,
+    textSharer: { shareText: (text) => navigator.clipboard.writeText(text) },
     clipboardWriter: {
       copyText: (text) => navigator.clipboard.writeText(text),
     },

@@ -56,6 +56,7 @@ export function createStandInServices(
       pickDocument: async () => ({ status: 'cancelled' }),
     },
     fileExporter: { exportFile: async () => {} },
+    textSharer: { shareText: async () => {} },
     clipboardWriter: { copyText: () => {} },
     errorReporter: { sendReport: () => {}, flushReports: async () => {} },
     views: {

@@ -57,6 +57,16 @@ export const queryKeys = {
   shareRequests: (state?: string) => ['shareRequests', state],
   recentParticipants: ['recentParticipants'],
 
+  // Groups
+  groupOverview: ['groupOverview'],
+  groupLimits: ['groupLimits'],
+  groupChanges: (filters: object) => ['groupChanges', filters],
+  groupPayments: (groupId: string) => ['groupPayments', groupId],
+  groupTrip: (groupId: string) => ['groupTrip', groupId],
+  expenses: (groupId: string | null) => ['expenses', groupId],
+  expense: (expenseId: string) => ['expense', expenseId],
+  storedValue: (storageKey: string) => ['storedValue', storageKey],
+
   // Notifications
   notifications: ['notifications'],
   unreadCount: ['unreadCount'],
@@ -82,6 +92,7 @@ export const queryKeys = {
   nextTrip: ['nextTrip'],
   trip: (tripId: string) => ['trip', tripId],
   tripWrapUp: (tripId: string) => ['tripWrapUp', tripId],
+  tripGroups: (tripId: string) => ['tripGroups', tripId],
   tripFormOptions: ['tripFormOptions'],
   transactionTrip: (transactionId: string) => [
     'transactionTrip',

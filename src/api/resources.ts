@@ -19,7 +19,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   devices: ['security'],
   emergencyCodeStatus: ['security'],
   pricing: [],
-  closurePreview: ['ledger', 'payees', 'splits'],
+  closurePreview: ['groups', 'ledger', 'payees', 'splits'],
   closureAttempt: [],
   closureOutcome: [],
 
@@ -39,7 +39,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   // Transactions
   recentTransactions: ['ledger'],
   transactions: ['ledger'],
-  transaction: ['cards', 'ledger', 'splits'],
+  transaction: ['cards', 'groups', 'ledger', 'splits'],
   holds: ['ledger'],
   dispute: ['ledger', 'support'],
   caseDisputes: ['ledger'],
@@ -66,6 +66,17 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   shareRequests: ['splits'],
   recentParticipants: ['splits'],
 
+  // Groups
+  groupOverview: ['groups', 'splits'],
+  groupLimits: [],
+  groupChanges: ['groups'],
+  groupPayments: ['groups'],
+  groupTrip: ['trips'],
+  // A group's first page includes the purchases that are not yet shared.
+  expenses: ['groups', 'ledger', 'splits'],
+  expense: ['groups'],
+  storedValue: [],
+
   // Notifications
   notifications: ['notifications'],
   unreadCount: ['notifications'],
@@ -90,7 +101,8 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   currentTrip: ['ledger', 'trips'],
   nextTrip: ['ledger', 'trips'],
   trip: ['ledger', 'trips'],
-  tripWrapUp: ['ledger', 'splits', 'trips'],
+  tripWrapUp: ['groups', 'ledger', 'splits', 'trips'],
+  tripGroups: ['groups', 'trips'],
   tripFormOptions: [],
   transactionTrip: ['trips'],
   statementMonths: ['ledger'],

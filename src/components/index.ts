@@ -82,6 +82,7 @@ export { SwitchRow } from './lists/SwitchRow';
 export { TimelineRow } from './lists/TimelineRow';
 export { AmountPanel } from './money/AmountPanel';
 export type { AmountPanelProps } from './money/AmountPanel';
+export { DebtAmount } from './money/DebtAmount';
 export { LargeAmount } from './money/LargeAmount';
 export { MoneyRow } from './money/MoneyRow';
 export { MoneyText } from './money/MoneyText';

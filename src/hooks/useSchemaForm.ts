@@ -23,6 +23,7 @@ export interface SchemaForm<Input extends FieldValues, Output> {
   isSubmitting: boolean;
   /** The failure of `onSubmit`, unless it is shown beside a field. */
   submitError: unknown;
+  clearSubmitError: () => void;
 }
 
 /** A form that validates with `schema`, and shows the server's field errors beside its fields. */
@@ -74,5 +75,6 @@ export function useSchemaForm<
     submit,
     isSubmitting: form.formState.isSubmitting,
     submitError,
+    clearSubmitError: () => setSubmitError(null),
   };
 }

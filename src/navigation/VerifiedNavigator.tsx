@@ -1,3 +1,4 @@
+import { useExpenseSender, usePrefetchGroups } from '../features/groups';
 import { usePrefetchSupportContact } from '../features/help';
 import { NotificationsProvider } from '../features/notifications';
 import { usePrefetchStudentId } from '../features/offers';
@@ -7,6 +8,8 @@ import { PendingLinkOpener } from './PendingLinkProvider';
 import { VerifiedStack } from './VerifiedStack';
 
 export function VerifiedNavigator() {
+  useExpenseSender();
+  usePrefetchGroups();
   usePrefetchPriceCheck();
   usePrefetchSplits();
   usePrefetchStudentId();

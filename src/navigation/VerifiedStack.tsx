@@ -10,6 +10,7 @@ import {
   SecureCardScreen,
 } from '../features/cards';
 import { CashbackScreen } from '../features/cashback';
+import { SplitOverviewScreen } from '../features/groups';
 import { HelpScreen, PricingScreen } from '../features/help';
 import { WalletDetailScreen } from '../features/home';
 import {
@@ -62,7 +63,6 @@ import {
   ShareReceiptScreen,
   SplitDetailScreen,
   SplitReviewScreen,
-  SplitsScreen,
 } from '../features/splits';
 import { SwapReceiptScreen, SwapScreen } from '../features/swap';
 import {
@@ -81,6 +81,7 @@ import {
   TripWrapUpScreen,
   TripsScreen,
 } from '../features/trips';
+import { groupScreens } from './groupScreens';
 import { messageScreens } from './messageScreens';
 import { DEFAULT_SCREEN_OPTIONS, SLIDE_UP_OPTIONS, Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -101,7 +102,7 @@ const pushedScreens = (
     <Stack.Screen name="Payees" component={PayeesScreen} />
     <Stack.Screen name="AddPayee" component={AddPayeeScreen} />
     <Stack.Screen name="MyCode" component={MyCodeScreen} />
-    <Stack.Screen name="Splits" component={SplitsScreen} />
+    <Stack.Screen name="Splits" component={SplitOverviewScreen} />
     <Stack.Screen name="SplitReview" component={SplitReviewScreen} />
     <Stack.Screen name="SplitDetail" component={SplitDetailScreen} />
     <Stack.Screen name="Inbox" component={InboxScreen} />
@@ -190,6 +191,7 @@ export function VerifiedStack() {
     <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {pushedScreens}
+      {groupScreens}
       {messageScreens}
       {slideUpScreens}
     </Stack.Navigator>

@@ -110,6 +110,39 @@ export type StackRoutes = {
   RepayShare: { split: Schemas['Split']; share: Schemas['SplitShare'] };
   ShareReceipt: { sharePayment: Schemas['SharePayment'] };
 
+  // Groups
+  CreateGroup: undefined;
+  Group: { groupId: string };
+  GroupSettings: { groupId: string };
+  GroupChanges: { groupId: string; expenseId?: string };
+  Members: { groupId: string };
+  Member: { groupId: string; memberId: string };
+  AddMembers: { group: Schemas['Group'] };
+  InviteGuest: { member: Schemas['GroupMember'] };
+  SharePurchases: { groupId: string };
+  SettleUp: { groupId: string };
+  PayMember: {
+    group: Schemas['Group'];
+    suggestion: Schemas['SuggestedPayment'];
+  };
+  RecordPayment: {
+    group: Schemas['Group'];
+    suggestion: Schemas['SuggestedPayment'];
+  };
+
+  // Expenses
+  PersonalExpenses: undefined;
+  /** A null `groupId` starts a personal expense. With no parameters, the last group is selected. */
+  AddExpense:
+    | { groupId: string | null; purchase?: Schemas['ShareablePurchase'] }
+    | undefined;
+  QueuedExpense: { request: Schemas['CreateExpenseRequest'] };
+  ExpenseDetail: { expenseId: string; cachedExpense?: Schemas['Expense'] };
+  EditExpense: {
+    expense: Schemas['Expense'];
+    removedMembers: Schemas['MemberReference'][];
+  };
+
   // Notifications
   Inbox: undefined;
   NotificationPreferences: undefined;

@@ -143,6 +143,11 @@ export interface FileExporter {
   }): Promise<void>;
 }
 
+export interface TextSharer {
+  /** Opens the system's share sheet. It also resolves if the user cancels. */
+  shareText(text: string): Promise<unknown>;
+}
+
 export interface ClipboardWriter {
   copyText(text: string): void;
 }
@@ -197,6 +202,7 @@ export interface AppServices {
   geolocator: Geolocator;
   filePicker: FilePicker;
   fileExporter: FileExporter;
+  textSharer: TextSharer;
   clipboardWriter: ClipboardWriter;
   errorReporter: ErrorReporter;
   views: NativeViews;

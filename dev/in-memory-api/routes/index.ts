@@ -2,6 +2,7 @@ export { accountRoutes } from './account';
 export { cardRoutes } from './cards';
 export { cashbackRoutes } from './cashback';
 export { disputeRoutes } from './disputes';
+export { groupRoutes } from './groups';
 export { homeRoutes } from './home';
 export { loadRoutes } from './loads';
 export { notificationRoutes } from './notifications';

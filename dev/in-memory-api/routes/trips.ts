@@ -3,6 +3,7 @@ import { defineRoute } from '../defineRoute';
 export const tripRoutes = [
   defineRoute('get', '/trips', () => ({ results: [], nextCursor: null })),
   defineRoute('get', '/trips/current', () => ({ trip: null })),
+  defineRoute('get', '/trips/{id}/groups', () => []),
   defineRoute('get', '/transactions/{id}/trip', () => ({
     trip: null,
     isAssignable: true,

@@ -82,6 +82,7 @@ ID_SOURCES = {
     "listHolds": {"walletId": "wallet"},
     "listSupportMessages": {"id": "support_case"},
     "listTransactions": {"cardId": "virtual_card", "walletId": "wallet"},
+    "listTripGroups": {"id": "trip"},
     "listTripTransactions": {"id": "trip"},
     "markNotificationRead": {"id": "notification"},
     "markSupportMessageRead": {"id": "support_message"},

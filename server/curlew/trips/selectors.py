@@ -11,7 +11,8 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from curlew.groups.access import get_membership
+from curlew.groups.access import get_membership, list_memberships
+from curlew.groups.models import GroupMember
 from curlew.ledger.models import Transaction
 from curlew.purchases.models import Purchase, PurchaseCredit
 from curlew.transaction_history.selectors import join_row_details
@@ -110,3 +111,8 @@ def find_purchase_trip(purchase: Purchase) -> Trip | None:
 def find_group_trip(*, user: User, group_id: UUID) -> Trip | None:
     member = get_membership(user=user, group_id=group_id)
     return user.trips.filter(group_assignments__member=member).first()
+
+
+def list_trip_memberships(trip: Trip) -> QuerySet[GroupMember]:
+    memberships = list_memberships(user=trip.user)
+    return memberships.filter(trip_assignment__trip=trip).order_by("group__name")

@@ -7,6 +7,7 @@ urlpatterns = [
     path("trips/current", views.CurrentTripView.as_view()),
     path("trips/options", views.TripOptionsView.as_view()),
     path("trips/<uuid:id>", views.TripView.as_view()),
+    path("trips/<uuid:id>/groups", views.TripGroupsView.as_view()),
     path("trips/<uuid:id>/transactions", views.TripTransactionsView.as_view()),
     path("trips/<uuid:id>/wrap-up", views.TripWrapUpView.as_view()),
     path("transactions/<uuid:id>/trip", views.TransactionTripView.as_view()),

@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 
 from curlew.core.pagination import PageQuerySerializer, paginate_queryset
 from curlew.core.serializers import parse_input
+from curlew.groups.serializers.groups import GroupBalanceSerializer
 from curlew.transaction_history.serializers import TransactionPageSerializer
 from curlew.trips.destinations import list_destinations
 from curlew.trips.models import MAX_NAME_LENGTH
@@ -16,6 +17,7 @@ from curlew.trips.selectors import (
     find_group_trip,
     find_purchase_trip,
     get_trip,
+    list_trip_memberships,
     list_trip_transactions,
 )
 from curlew.trips.serializers import (
@@ -113,6 +115,13 @@ class TripTransactionsView(APIView):
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         transactions = list_trip_transactions(get_trip(user=request.user, trip_id=id))
         return Response(TransactionPageSerializer(paginate_queryset(request, transactions)).data)
+
+
+class TripGroupsView(APIView):
+    @extend_schema(operation_id="listTripGroups", responses=GroupBalanceSerializer(many=True))
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        memberships = list_trip_memberships(get_trip(user=request.user, trip_id=id))
+        return Response(GroupBalanceSerializer(memberships, many=True).data)
 
 
 class TripWrapUpView(APIView):

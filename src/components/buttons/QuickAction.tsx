@@ -11,20 +11,23 @@ interface QuickActionProps {
   onPress: () => void;
   isPrimary?: boolean;
   isDisabled?: boolean;
+  /** False keeps the button enabled while the app is offline. */
+  requiresConnection?: boolean;
 }
 
-/** A round button below a balance. It starts a money flow, so it is disabled offline. */
+/** A round button below a balance. */
 export function QuickAction({
   icon: Icon,
   label,
   onPress,
   isPrimary = false,
   isDisabled = false,
+  requiresConnection = true,
 }: QuickActionProps) {
   const isOffline = useIsOffline();
   return (
     <Touchable
-      isDisabled={isDisabled || isOffline}
+      isDisabled={isDisabled || (requiresConnection && isOffline)}
       onPress={onPress}
       style={tw`max-w-20 flex-1 items-center gap-1.5`}
     >

@@ -18,6 +18,8 @@ interface FormScreenProps<Input extends FieldValues, Output> extends Omit<
   secondaryAction?: ReactNode;
   /** False skips the confirmation before unsaved input is discarded. */
   confirmsDiscard?: boolean;
+  /** False lets the form be submitted while the app is offline. */
+  requiresConnection?: boolean;
 }
 
 /** A screen around one `useSchemaForm` form, with its submit button pinned to the bottom. */
@@ -26,6 +28,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   submitLabel,
   secondaryAction,
   confirmsDiscard = true,
+  requiresConnection = true,
   ...screenProps
 }: FormScreenProps<Input, Output>) {
   const { isDirty, isSubmitSuccessful, submitCount } = form.formState;
@@ -40,7 +43,7 @@ export function FormScreen<Input extends FieldValues, Output>({
             <Button
               label={submitLabel}
               isLoading={isSubmitting}
-              requiresConnection
+              requiresConnection={requiresConnection}
               onPress={submit}
             />
             {secondaryAction}

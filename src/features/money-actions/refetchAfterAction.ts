@@ -2,7 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import { invalidateResources, queryKeys } from '../../api';
 import type { Resource } from '../../api';
 
-const MONEY_ACTION_RESOURCES: Resource[] = ['ledger', 'payees', 'splits'];
+const MONEY_ACTION_RESOURCES: Resource[] = [
+  'groups',
+  'ledger',
+  'payees',
+  'splits',
+];
 
 /** Refetches the unresolved actions, and everything that a money action can change. */
 export function refetchAfterAction(queryClient: QueryClient): void {

@@ -15,6 +15,12 @@ export function getSubjectRoute({
       return subjectId
         ? { name: 'SplitDetail', params: { splitId: subjectId } }
         : { name: 'Splits' };
+    case 'group':
+      return subjectId
+        ? { name: 'Group', params: { groupId: subjectId } }
+        : { name: 'Splits' };
+    case 'group_invitation':
+      return { name: 'Splits' };
     case 'payment_approval':
       return subjectId
         ? { name: 'PaymentApproval', params: { approvalId: subjectId } }

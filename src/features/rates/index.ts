@@ -1,3 +1,4 @@
+export { CurrencyPicker } from './components/CurrencyPicker';
 export { PairRateAgeCaption } from './components/PairRateAgeCaption';
 export { RateChartPanel } from './components/RateChartPanel';
 export { useRates } from './hooks/useRates';

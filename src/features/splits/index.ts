@@ -1,12 +1,14 @@
+export { DebtOverview } from './components/DebtOverview';
 export { OpenShareRequests } from './components/OpenShareRequests';
 export { ParticipantPickerSheet } from './components/ParticipantPickerSheet';
+export { RemainderPill } from './components/RemainderPill';
 export { ReviewedPersonRow } from './components/ReviewedPersonRow';
-export { AddParticipantScreen } from './screens/AddParticipantScreen';
 export { usePrefetchSplits } from './hooks/usePrefetchSplits';
+export { useSplitSummary } from './hooks/useSplitQueries';
+export { AddParticipantScreen } from './screens/AddParticipantScreen';
 export { CreateSplitScreen } from './screens/CreateSplitScreen';
 export { PayShareScreen } from './screens/PayShareScreen';
 export { RepayShareScreen } from './screens/RepayShareScreen';
 export { ShareReceiptScreen } from './screens/ShareReceiptScreen';
 export { SplitDetailScreen } from './screens/SplitDetailScreen';
 export { SplitReviewScreen } from './screens/SplitReviewScreen';
-export { SplitsScreen } from './screens/SplitsScreen';

@@ -5,6 +5,7 @@ export { TopUpButton } from './components/TopUpButton';
 export { WalletAmountPanel } from './components/WalletAmountPanel';
 export { WalletPickerSheet } from './components/WalletPickerSheet';
 export { WalletRow } from './components/WalletRow';
+export { useCurrencyChangeWarning } from './hooks/useCurrencyChangeWarning';
 export { useOpenTopUp } from './hooks/useOpenTopUp';
 export { useRateAge } from './hooks/useRateAge';
 export { useTotalBalance, useWallets } from './hooks/useWallets';

@@ -125,6 +125,11 @@ export const common = {
     maskedNumber: '•••• {{last4}}',
     endingIn: 'ending in {{last4}}',
   },
+  debtStatuses: {
+    creditor: "you're owed",
+    debtor: 'you owe',
+    settled: 'settled up',
+  },
   receipt: { fee: 'Fee', date: 'Date', number: 'Receipt number' },
   spokenMoney: { negative: 'minus {{money}}' },
 } as const;

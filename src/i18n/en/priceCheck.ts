@@ -57,12 +57,4 @@ export const priceCheck = {
   },
   disclaimer:
     'No fee, though the rate may move a little. If the terminal asks, choose {{currency}}, not AUD.',
-  picker: {
-    title: 'Currency',
-    search: 'Currency or country',
-    noMatch: {
-      title: 'No currency matches',
-      message: 'Try a country, or a code like MXN.',
-    },
-  },
 } as const;

@@ -30,6 +30,10 @@ export const profile = {
     confirmTitle: 'Sign out of this phone?',
     confirmMessage:
       "Your cards keep working. You'll need a connection to sign in again.",
+    unsentExpenses_one:
+      "An expense on this phone hasn't been sent. Signing out deletes it.",
+    unsentExpenses_other:
+      "{{count}} expenses on this phone haven't been sent. Signing out deletes them.",
   },
   closeAccount: 'Close account',
   version: 'Curlew {{version}}',

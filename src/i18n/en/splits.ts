@@ -1,5 +1,6 @@
 export const splits = {
   title: 'Splits',
+  oneOffTitle: 'One-off splits',
   newSplit: 'New split',
   you: 'You',
   maskedMobile: 'Mobile ending {{digits}}',

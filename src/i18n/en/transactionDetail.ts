@@ -159,6 +159,8 @@ export const transactionDetail = {
   links: {
     createSplit: 'Split this',
     createSplitHint: 'Ask friends for their share',
+    expense: 'See the shared expense',
+    expenseHint: "Who's in, and each person's share",
     split: 'See the split',
     splitHint: "Who's paid and who hasn't",
     purchase: 'See the purchase',

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Share } from 'react-native';
 import Config from 'react-native-config';
 import { getModel, getUniqueId, getVersion } from 'react-native-device-info';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
@@ -54,6 +55,7 @@ export function createNativeServices(): AppServices {
     geolocator: createGeolocator(),
     filePicker,
     fileExporter: createFileExporter(errorReporter),
+    textSharer: { shareText: (message) => Share.share({ message }) },
     clipboardWriter: { copyText: (text) => Clipboard.setString(text) },
     errorReporter,
     views: { CodeScanner, CountryPicker, DatePicker, Gradient, WebPage },

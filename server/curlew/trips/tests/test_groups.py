@@ -41,6 +41,14 @@ def test_deleting_the_trip_keeps_the_group(api, group, linked_trip):
     assert get_group(api, group) == group
 
 
+def test_trip_lists_only_its_linked_groups_even_if_settled(api, group, linked_trip):
+    create_joined_group(api)
+
+    assert api.get(f"/api/v1/trips/{linked_trip['id']}/groups").json() == [
+        {"groupId": group["id"], "groupName": "Japan crew", "balanceAUD": "0.00"}
+    ]
+
+
 def test_wrap_up_lists_the_balance_of_linked_groups_only(api, group, linked_trip):
     post_expense(api, group)
     post_expense(api, create_joined_group(api))

@@ -30,6 +30,7 @@ export function QuickActions() {
           label={t(`actions.${name}`)}
           isPrimary={name === 'load'}
           isDisabled={isSuspended && name !== 'split'}
+          requiresConnection={name !== 'split'}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}

@@ -1,5 +1,6 @@
 import { Screen } from '../../../components';
 import { SuspensionNotice } from '../../account';
+import { RejectedExpensesNotice } from '../../groups';
 import { UnresolvedActionNotices } from '../../money-actions';
 import { ConfirmMobilePrompt } from '../../settings';
 import { useRecentTransactions } from '../../transactions';
@@ -22,6 +23,7 @@ export function HomeScreen() {
       <SuspensionNotice />
       <UnresolvedActionNotices />
       <BalancePanel query={balancesQuery} />
+      <RejectedExpensesNotice />
       <ConfirmMobilePrompt />
       {balances && (
         <HomeSections

@@ -5,10 +5,12 @@ import { ConfirmSheet, IconBadge, ListRow } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { colors } from '../../../theme';
 import { useSignOut } from '../../account';
+import { useExpenseQueue } from '../../groups';
 
 export function SignOutRow() {
   const { t } = useTranslation('profile');
   const signOut = useSignOut();
+  const { queuedExpenses } = useExpenseQueue();
   const confirmation = useDisclosure();
   return (
     <>
@@ -25,7 +27,11 @@ export function SignOutRow() {
       <ConfirmSheet
         isVisible={confirmation.isOpen}
         title={t('signOut.confirmTitle')}
-        message={t('signOut.confirmMessage')}
+        message={
+          queuedExpenses.length > 0
+            ? t('signOut.unsentExpenses', { count: queuedExpenses.length })
+            : t('signOut.confirmMessage')
+        }
         confirmLabel={t('signOut.title')}
         isDestructive
         requiresConnection={false}

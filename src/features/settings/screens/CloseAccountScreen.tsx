@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
+import { GroupDebtNotice } from '../../groups';
 import { WalletRow } from '../../wallets';
 import { BlockerNotice } from '../components/BlockerNotice';
 import { ClosureEffects } from '../components/ClosureEffects';
@@ -62,6 +63,9 @@ export function CloseAccountScreen({
                 ))}
               </Section>
             )}
+            {preview.groupBalances.map((balance) => (
+              <GroupDebtNotice key={balance.groupId} balance={balance} />
+            ))}
             <PayoutPreview preview={preview} query={previewQuery} />
             {preview.wallets.length > 0 && (
               <Section title={t('walletsTitle')}>

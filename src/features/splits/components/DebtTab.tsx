@@ -3,20 +3,13 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
-import {
-  AppText,
-  MoneyText,
-  SelectableTile,
-  useFittedFontSize,
-} from '../../../components';
+import { AppText, MoneyText, SelectableTile } from '../../../components';
 import { colors, tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { formatMoney } from '../../../utils/money';
 import type { DebtDirection } from '../types';
 
 const ICONS = { owedByMe: ArrowUpRight, owedToMe: ArrowDownLeft };
 const ZERO_TOTAL = { amount: '0', currency: HOME_CURRENCY };
-const MAX_AMOUNT_FONT_SIZE = 24;
 
 interface DebtTabProps {
   direction: DebtDirection;
@@ -33,38 +26,26 @@ export function DebtTab({
   onPress,
 }: DebtTabProps) {
   const { t } = useTranslation('splits');
-  const [firstTotal = ZERO_TOTAL, ...otherTotals] = totals;
-  const { fontSize, onLayout } = useFittedFontSize(
-    formatMoney(firstTotal.amount, firstTotal.currency).length,
-    MAX_AMOUNT_FONT_SIZE
-  );
+  const hasDebts = totals.length > 0;
   const Icon = ICONS[direction];
   const labelColor = isSelected ? 'accent' : 'text-muted';
 
   return (
     <SelectableTile role="tab" isSelected={isSelected} onPress={onPress}>
-      <View onLayout={onLayout} style={tw`flex-row items-center gap-1`}>
+      <View style={tw`flex-row items-center gap-1`}>
         <Icon size={16} color={colors[labelColor]} />
         <AppText variant="label" color={labelColor} style={tw`shrink`}>
           {t(`directions.${direction}`)}
         </AppText>
       </View>
-      <MoneyText
-        {...firstTotal}
-        variant="title"
-        color={totals.length > 0 ? 'text' : 'text-muted'}
-        style={{ fontSize }}
-      />
-      {otherTotals.length > 0 && (
-        <AppText variant="caption" color="text-muted" numberOfLines={2}>
-          {otherTotals
-            .map(
-              ({ amount, currency }) =>
-                `+\u00a0${formatMoney(amount, currency)}`
-            )
-            .join(' ')}
-        </AppText>
-      )}
+      {(hasDebts ? totals : [ZERO_TOTAL]).map((total) => (
+        <MoneyText
+          key={total.currency}
+          {...total}
+          variant="section"
+          color={hasDebts ? 'text' : 'text-muted'}
+        />
+      ))}
     </SelectableTile>
   );
 }

@@ -1,28 +1,28 @@
+import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '../../../components';
 import { tw } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
-import { parseAmount } from '../../../utils/parseAmount';
-import { computeRemainder } from '../splitDraft';
-import type { SplitDraft } from '../splitDraft';
 
 interface RemainderPillProps {
-  draft: SplitDraft;
+  /** The total minus the sum of the shares. Nothing renders while it is undefined. */
+  remainder: Big | undefined;
+  currency: string;
+  hasInvalidShare: boolean;
 }
 
-/** Shows the total minus the sum of the custom shares. */
-export function RemainderPill({ draft }: RemainderPillProps) {
+export function RemainderPill({
+  remainder,
+  currency,
+  hasInvalidShare,
+}: RemainderPillProps) {
   const { t } = useTranslation('splits');
-  const remainder = computeRemainder(draft);
   if (remainder === undefined) {
     return null;
   }
 
-  const amount = formatMoney(remainder.abs(), draft.currency);
-  const hasInvalidShare = draft.participants.some(
-    ({ amountText }) => parseAmount(amountText, draft.currency).errorCode
-  );
+  const amount = formatMoney(remainder.abs(), currency);
   return (
     <View aria-live="polite" style={tw`items-center`}>
       {remainder.gt(0) && (

@@ -16,7 +16,7 @@ import { ParticipantSection } from '../components/ParticipantSection';
 import { RemainderPill } from '../components/RemainderPill';
 import { useSplitDraft } from '../hooks/useSplitDraft';
 import { useSplitLimits } from '../hooks/useSplitQueries';
-import { buildSplitRequest } from '../splitDraft';
+import { buildSplitRequest, computeRemainder } from '../splitDraft';
 import type { SplitDraft } from '../splitDraft';
 import { validateSplitDraft } from '../validateSplitDraft';
 
@@ -59,7 +59,16 @@ export function CreateSplitScreen({
       submitCount={submitCount}
       footer={
         <>
-          {draft.mode === 'custom' && <RemainderPill draft={draft} />}
+          {draft.mode === 'custom' && (
+            <RemainderPill
+              remainder={computeRemainder(draft)}
+              currency={draft.currency}
+              hasInvalidShare={draft.participants.some(
+                ({ amountText }) =>
+                  parseAmount(amountText, draft.currency).errorCode
+              )}
+            />
+          )}
           {footerError !== undefined && (
             <Notice color="danger" message={footerError} />
           )}

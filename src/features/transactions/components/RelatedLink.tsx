@@ -10,7 +10,7 @@ import { buildSplitDraft } from '../splitDraft';
 import type { TransactionDetail } from '../types';
 
 interface LinkRowProps {
-  name: 'createSplit' | 'purchase' | 'split';
+  name: 'createSplit' | 'expense' | 'purchase' | 'split';
   icon: LucideIcon;
   onPress: () => void;
   isDisabled?: boolean;
@@ -34,14 +34,23 @@ function LinkRow({ name, icon, ...rowProps }: LinkRowProps) {
   );
 }
 
-/** Opens the transaction's split or original purchase, or else starts a split of it. */
+/** Opens the transaction's expense, split or original purchase, or else starts a split of it. */
 export function RelatedLink({ transaction }: RelatedLinkProps) {
   const navigation = useNavigation();
   const pushTransactionDetail = usePushTransactionDetail();
   const isOffline = useIsOffline();
-  const { purchaseTransactionId, splitId } = transaction;
+  const { expenseId, purchaseTransactionId, splitId } = transaction;
   const splitDraft = buildSplitDraft(transaction);
 
+  if (expenseId !== null) {
+    return (
+      <LinkRow
+        name="expense"
+        icon={Users}
+        onPress={() => navigation.navigate('ExpenseDetail', { expenseId })}
+      />
+    );
+  }
   if (splitId !== null) {
     return (
       <LinkRow

@@ -1,22 +1,13 @@
 import Luggage from 'lucide-react-native/icons/luggage';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { listPageResults, useIsOffline } from '../../../api';
-import {
-  IconBadge,
-  ListRow,
-  OptionSheet,
-  RowGroup,
-  useToast,
-} from '../../../components';
+import { IconBadge, ListRow, RowGroup, useToast } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { useAssignTrip, useTransactionTrip } from '../hooks/useTransactionTrip';
 import { useTrips } from '../hooks/useTrips';
-import { buildTripOption } from './buildTripOption';
-import { OlderTripsButton } from './OlderTripsButton';
+import type { Trip } from '../types';
 import { TripFlags } from './TripFlags';
-
-const NO_TRIP_VALUE = 'none';
+import { TripPickerSheet } from './TripPickerSheet';
 
 interface TransactionTripRowProps {
   transactionId: string;
@@ -40,21 +31,12 @@ export function TransactionTripRow({
     return null;
   }
   const { trip } = membership;
-  const selectedValue = trip?.id ?? NO_TRIP_VALUE;
   const includedHint = t(
     isSplit ? 'membership.splitHint' : 'membership.includedHint'
   );
-  const noTripOption = {
-    value: NO_TRIP_VALUE,
-    label: t('membership.none'),
-    leading: <IconBadge icon={X} color="text-muted" />,
-  };
 
-  function handleSelect(value: string): void {
-    if (value === selectedValue) {
-      return;
-    }
-    assignment.mutate(value === NO_TRIP_VALUE ? null : value, {
+  function handleSelect(selectedTrip: Trip | null): void {
+    assignment.mutate(selectedTrip?.id ?? null, {
       onSuccess: ({ trip: newTrip }) =>
         showToast(
           newTrip
@@ -82,12 +64,9 @@ export function TransactionTripRow({
         isDisabled={isOffline || assignment.isPending}
         onPress={sheet.open}
       />
-      <OptionSheet
+      <TripPickerSheet
         isVisible={sheet.isOpen}
-        title={t('membership.title')}
-        options={[...trips.map(buildTripOption), noTripOption]}
-        selectedValue={selectedValue}
-        footer={<OlderTripsButton />}
+        selectedTripId={trip?.id}
         onSelect={handleSelect}
         onClose={sheet.close}
       />

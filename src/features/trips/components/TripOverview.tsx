@@ -9,6 +9,7 @@ import { useTripTransactions } from '../hooks/useTrip';
 import type { TripDetail } from '../types';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { SpendingChartPanel } from './SpendingChartPanel';
+import { TripGroups } from './TripGroups';
 import { TripLinks } from './TripLinks';
 import { TripSummaryPanel } from './TripSummaryPanel';
 
@@ -29,6 +30,7 @@ export function TripOverview({ trip, tripQuery }: TripOverviewProps) {
       header={
         <View style={tw`gap-3`}>
           <TripSummaryPanel trip={trip} query={tripQuery} />
+          <TripGroups tripId={trip.id} />
           {hasStarted && hasSpending && <SpendingChartPanel trip={trip} />}
           {hasSpending && <CategoryBreakdown categories={trip.categories} />}
           {hasStarted && <TripLinks trip={trip} />}

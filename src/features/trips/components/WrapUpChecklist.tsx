@@ -16,6 +16,7 @@ import { formatMoney } from '../../../utils/money';
 import { HoldRow, groupHoldsByPurchase } from '../../transactions';
 import { RateAgeCaption } from '../../wallets';
 import type { RateQueryState } from '../../wallets';
+import { GroupBalanceRow } from './GroupBalanceRow';
 import { WrapUpSection } from './WrapUpSection';
 
 const SPLIT_COLORS = { toPay: 'warning', toCollect: 'accent' } as const;
@@ -84,6 +85,9 @@ export function WrapUpChecklist({ wrapUp, query }: WrapUpChecklistProps) {
       <WrapUpSection
         title={t('wrapUp.splits.title')}
         rows={[
+          ...wrapUp.groupBalances.map((balance) => (
+            <GroupBalanceRow key={balance.groupId} balance={balance} />
+          )),
           ...wrapUp.splitsToPay.map((split) => renderSplit(split, 'toPay')),
           ...wrapUp.splitsToCollect.map((split) =>
             renderSplit(split, 'toCollect')

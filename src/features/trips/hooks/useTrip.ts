@@ -55,3 +55,15 @@ export function useTripWrapUp(id: string) {
     meta: PERSISTED,
   });
 }
+
+export function useTripGroups(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.tripGroups(id),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/trips/{id}/groups', { params: { path: { id } } })
+      ),
+    meta: PERSISTED,
+  });
+}

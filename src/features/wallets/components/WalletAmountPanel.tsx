@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WalletCurrency } from '../../../api';
 import { AmountPanel } from '../../../components';
 import type { AmountPanelProps } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { formatMoney } from '../../../utils/money';
+import { useCurrencyChangeWarning } from '../hooks/useCurrencyChangeWarning';
 import { useWallets } from '../hooks/useWallets';
 import { findWallet } from '../walletSelectors';
 import { WalletPickerSheet } from './WalletPickerSheet';
@@ -19,12 +19,6 @@ interface WalletAmountPanelProps extends Omit<
   onCurrencyChange?: (currency: WalletCurrency) => void;
 }
 
-interface CurrencyChange {
-  previousCurrency: WalletCurrency;
-  currency: WalletCurrency;
-  amountText: string;
-}
-
 /** An amount in a wallet that the user picks, with that wallet's balance. */
 export function WalletAmountPanel({
   showsBalance = true,
@@ -35,19 +29,13 @@ export function WalletAmountPanel({
   const picker = useDisclosure();
   const { currency, amountText } = panelProps;
   const wallet = findWallet(useWallets().data, currency);
-  const [change, setChange] = useState<CurrencyChange>();
-  // The same digits in another currency are another amount, so they warn until they are edited.
-  const hasUneditedAmount =
-    change?.currency === currency && change.amountText === amountText;
+  const { warning, recordCurrencyChange } = useCurrencyChangeWarning(
+    currency,
+    amountText
+  );
 
   function handleSelect(newCurrency: WalletCurrency): void {
-    if (newCurrency !== currency && amountText !== '') {
-      setChange({
-        previousCurrency: currency,
-        currency: newCurrency,
-        amountText,
-      });
-    }
+    recordCurrencyChange(newCurrency);
     onCurrencyChange?.(newCurrency);
   }
 
@@ -62,9 +50,7 @@ export function WalletAmountPanel({
               })
             : undefined
         }
-        warning={
-          hasUneditedAmount ? t('currencyChanged', { ...change }) : undefined
-        }
+        warning={warning}
         onCurrencyPress={onCurrencyChange && picker.open}
       />
       {onCurrencyChange && (

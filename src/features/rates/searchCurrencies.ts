@@ -1,31 +1,36 @@
 import { getCountryName } from '../../utils/countries';
 import { isWalletCurrency } from '../../utils/currencies';
 import { matchesSearchText } from '../../utils/text';
-import type { CurrencyRate } from '../rates';
+import type { CurrencyRate } from './types';
 
-/** Returns `rates` with `selectedCurrency` first, then the other wallet currencies. */
+export type CurrencyOption = Pick<
+  CurrencyRate,
+  'countries' | 'currency' | 'name'
+>;
+
+/** Returns `options` with `selectedCurrency` first, then the other wallet currencies. */
 export function sortByRelevance(
-  rates: readonly CurrencyRate[],
+  options: readonly CurrencyOption[],
   selectedCurrency: string
-): CurrencyRate[] {
-  const selectedRates = rates.filter(
+): CurrencyOption[] {
+  const selectedOptions = options.filter(
     ({ currency }) => currency === selectedCurrency
   );
-  const walletRates = rates.filter(({ currency }) =>
+  const walletOptions = options.filter(({ currency }) =>
     isWalletCurrency(currency)
   );
-  return [...new Set([...selectedRates, ...walletRates, ...rates])];
+  return [...new Set([...selectedOptions, ...walletOptions, ...options])];
 }
 
 /** Returns the matches by code or name, followed by those that match only by country. */
 export function searchCurrencies(
-  rates: readonly CurrencyRate[],
+  options: readonly CurrencyOption[],
   searchText: string
-): CurrencyRate[] {
-  const nameMatches = rates.filter(({ currency, name }) =>
+): CurrencyOption[] {
+  const nameMatches = options.filter(({ currency, name }) =>
     matchesSearchText(searchText, [currency, name])
   );
-  const countryMatches = rates.filter(({ countries }) =>
+  const countryMatches = options.filter(({ countries }) =>
     matchesSearchText(searchText, countries.map(getCountryName))
   );
   return [...new Set([...nameMatches, ...countryMatches])];

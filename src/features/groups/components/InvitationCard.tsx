@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../../api';
+import {
+  Avatar,
+  Button,
+  ConfirmSheet,
+  ListRow,
+  Notice,
+  RowGroup,
+  SwitchRow,
+  useToast,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { tw } from '../../../theme';
+import { getDebtStatus } from '../../../utils/debts';
+import { useCurrentTrip } from '../../trips';
+import {
+  useAcceptInvitation,
+  useAssignGroupTrip,
+  useDeclineInvitation,
+} from '../hooks/useGroupMutations';
+import { describeMyBalance } from '../memberLabels';
+
+interface InvitationCardProps {
+  invitation: Schemas['GroupInvitation'];
+}
+
+export function InvitationCard({ invitation }: InvitationCardProps) {
+  const { t } = useTranslation(['groups', 'splits']);
+  const { groupId, groupName, inviterName, memberCount } = invitation;
+  const navigation = useNavigation();
+  const { showErrorToast } = useToast();
+  const confirmation = useDisclosure();
+  const trip = useCurrentTrip().data;
+  const [linksTrip, setLinksTrip] = useState(true);
+  const acceptance = useAcceptInvitation(groupId);
+  const refusal = useDeclineInvitation(groupId);
+  const { mutateAsync: assignTrip } = useAssignGroupTrip();
+  const people = t('splits:people', { count: memberCount });
+
+  function handleAccepted(): void {
+    navigation.navigate('Group', { groupId });
+    if (trip && linksTrip) {
+      assignTrip({ groupId, tripId: trip.id }).catch(showErrorToast);
+    }
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={groupName}
+        subtitle={
+          inviterName
+            ? t('invitation.invitedBy', { name: inviterName, people })
+            : t('invitation.restored')
+        }
+        leading={<Avatar name={groupName} />}
+      />
+      {getDebtStatus(invitation.balanceAUD) !== 'settled' && (
+        <Notice message={describeMyBalance(invitation)} />
+      )}
+      {trip && (
+        <SwitchRow
+          title={t('invitation.linkTrip', { name: trip.name })}
+          isOn={linksTrip}
+          onChange={setLinksTrip}
+        />
+      )}
+      <View style={tw`flex-row gap-3 py-2.5`}>
+        <View style={tw`grow`}>
+          <Button
+            label={t('invitation.decline')}
+            variant="secondary"
+            isDisabled={acceptance.isPending}
+            isLoading={refusal.isPending}
+            requiresConnection
+            onPress={confirmation.open}
+          />
+        </View>
+        <View style={tw`grow`}>
+          <Button
+            label={t('invitation.accept')}
+            isDisabled={refusal.isPending}
+            isLoading={acceptance.isPending}
+            requiresConnection
+            onPress={() =>
+              acceptance.mutateAsync().then(handleAccepted, showErrorToast)
+            }
+          />
+        </View>
+      </View>
+      <ConfirmSheet
+        isVisible={confirmation.isOpen}
+        title={t('invitation.declineTitle')}
+        message={t('invitation.declineMessage', { name: groupName })}
+        confirmLabel={t('invitation.declineConfirm')}
+        isDestructive
+        onConfirm={() => refusal.mutateAsync().catch(showErrorToast)}
+        onClose={confirmation.close}
+      />
+    </RowGroup>
+  );
+}

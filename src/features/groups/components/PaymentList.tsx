@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../../api';
+import {
+  ConfirmSheet,
+  PagedList,
+  RowGroup,
+  Section,
+  SkeletonRows,
+  useToast,
+} from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import { tw } from '../../../theme';
+import { useRejectPayment } from '../hooks/useGroupMutations';
+import { useGroupPayments } from '../hooks/useGroupQueries';
+import { formatAbsoluteAUD } from '../memberLabels';
+import type { Group } from '../types';
+import { PaymentRow } from './PaymentRow';
+
+interface PaymentListProps extends PropsWithChildren {
+  group: Group;
+}
+
+/** The payments made so far, below `children`. Its Screen sets `isScrollable={false}`. */
+export function PaymentList({ group, children }: PaymentListProps) {
+  const { t } = useTranslation('groups');
+  const { showErrorToast } = useToast();
+  const paymentsQuery = useGroupPayments(group.id);
+  const { mutate: rejectPayment } = useRejectPayment();
+  const confirmation = useDisclosure();
+  const [selectedPayment, setSelectedPayment] =
+    useState<Schemas['GroupPayment']>();
+
+  function handleReject(payment: Schemas['GroupPayment']): void {
+    setSelectedPayment(payment);
+    confirmation.open();
+  }
+
+  return (
+    <>
+      <PagedList
+        query={paymentsQuery}
+        header={<View style={tw`gap-3 pb-3`}>{children}</View>}
+        skeleton={<SkeletonRows rowCount={1} />}
+        emptyState={<View />}
+        renderItem={(payment, { previousItem, nextItem }) => (
+          <View>
+            {!previousItem && <Section title={t('payments.title')} />}
+            <RowGroup isFirst={!previousItem} isLast={!nextItem}>
+              <PaymentRow
+                group={group}
+                payment={payment}
+                onReject={() => handleReject(payment)}
+              />
+            </RowGroup>
+          </View>
+        )}
+      />
+      {selectedPayment && (
+        <ConfirmSheet
+          isVisible={confirmation.isOpen}
+          title={t('payments.rejectTitle')}
+          message={t('payments.rejectMessage', {
+            amount: formatAbsoluteAUD(selectedPayment.amountAUD),
+          })}
+          confirmLabel={t('payments.rejectConfirm')}
+          isDestructive
+          onConfirm={() =>
+            rejectPayment(selectedPayment.id, { onError: showErrorToast })
+          }
+          onClose={confirmation.close}
+        />
+      )}
+    </>
+  );
+}

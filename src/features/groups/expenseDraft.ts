@@ -1,0 +1,140 @@
+// The values of the expense form, and what they parse to.
+import Big from 'big.js';
+import { parseDecimalAmount } from '../../utils/parseAmount';
+import type { ParsedAmount } from '../../utils/parseAmount';
+import type { Expense, Group, ShareMode } from './types';
+
+export const DEFAULT_WEIGHT_TEXT = '1';
+
+const WEIGHT_PATTERN = /^\d*[.,]?\d{0,2}$/;
+const RATE_PATTERN = /^\d*\.?\d+$/;
+
+export interface DraftCurrency {
+  code: string;
+  decimalPlaces: number;
+  /** The expense's own rate if `isRateFixed`, else the latest rate that the phone has. */
+  unitsPerAUD: string | null;
+  isRateFixed: boolean;
+}
+
+export interface DraftShare {
+  memberId: string;
+  /** An amount in the `amounts` mode, else a weight. It is empty for a member with no share. */
+  text: string;
+}
+
+export interface ExpenseDraft {
+  amount: string;
+  currency: DraftCurrency;
+  category: Expense['category'];
+  /** Empty to use the category's name. */
+  title: string;
+  groupId: string | null;
+  payerMemberId: string | null;
+  paymentMethod: Expense['paymentMethod'];
+  date: string;
+  /** Empty unless the user overrides the rate. */
+  unitsPerAUD: string;
+  mode: ShareMode;
+  shares: DraftShare[];
+}
+
+/** Returns the values for an expense that the user paid and all of `group` shares equally. */
+export function buildDefaultSharing(
+  group: Group | undefined
+): Pick<ExpenseDraft, 'groupId' | 'mode' | 'payerMemberId' | 'shares'> {
+  return {
+    groupId: group?.id ?? null,
+    payerMemberId: group?.myMemberId ?? null,
+    mode: 'equal',
+    shares: (group?.members ?? []).map(({ id }) => ({
+      memberId: id,
+      text: DEFAULT_WEIGHT_TEXT,
+    })),
+  };
+}
+
+export function parseDraftAmount(
+  text: string,
+  { code, decimalPlaces }: DraftCurrency
+): ParsedAmount {
+  return parseDecimalAmount(text, code, decimalPlaces);
+}
+
+/** Returns the amount or weight in `text`: zero if it is empty, and null if it is invalid. */
+export function parseShare(
+  text: string,
+  { mode, currency }: ExpenseDraft
+): Big | null {
+  if (mode !== 'amounts') {
+    return WEIGHT_PATTERN.test(text) ? Big(`0${text.replace(',', '.')}`) : null;
+  }
+  const { amount, errorCode } = parseDraftAmount(text, currency);
+  if (errorCode === 'empty' || errorCode === 'zero') {
+    return Big(0);
+  }
+  return amount === undefined ? null : Big(amount);
+}
+
+export function sumShares(draft: ExpenseDraft): Big {
+  return draft.shares.reduce(
+    (sum, { text }) => sum.plus(parseShare(text, draft) ?? 0),
+    Big(0)
+  );
+}
+
+export function hasInvalidShare(draft: ExpenseDraft): boolean {
+  return draft.shares.some(({ text }) => parseShare(text, draft) === null);
+}
+
+/** Returns the amount minus the sum of the shares, or undefined while the amount is invalid. */
+export function computeRemainder(draft: ExpenseDraft): Big | undefined {
+  const { amount } = parseDraftAmount(draft.amount, draft.currency);
+  return amount === undefined ? undefined : Big(amount).minus(sumShares(draft));
+}
+
+/** Returns the part of the amount that `weight` takes. The server assigns the odd cents. */
+export function estimateShareAmount(weight: Big, draft: ExpenseDraft): string {
+  const { amount = '0' } = parseDraftAmount(draft.amount, draft.currency);
+  return weight
+    .times(amount)
+    .div(sumShares(draft))
+    .toFixed(draft.currency.decimalPlaces);
+}
+
+/** Returns the initial shares of `mode`. Members who had no share stay out, unless all had none. */
+export function convertShares(
+  draft: ExpenseDraft,
+  mode: ShareMode
+): DraftShare[] {
+  const includesEveryone = sumShares(draft).eq(0);
+  return draft.shares.map(({ memberId, text }) => {
+    const isIncluded = includesEveryone || parseShare(text, draft)?.gt(0);
+    return {
+      memberId,
+      text: isIncluded && mode !== 'amounts' ? DEFAULT_WEIGHT_TEXT : '',
+    };
+  });
+}
+
+/** A comma marks decimals or thousands, so it returns the reading that is nearest the known rate. */
+export function parseCustomRate({
+  unitsPerAUD,
+  currency,
+}: ExpenseDraft): string | undefined {
+  const text = unitsPerAUD.trim();
+  const getDistance = (rate: Big) =>
+    rate.minus(currency.unitsPerAUD ?? 0).abs();
+  const [nearestRate] = [text.replace(',', '.'), text.replace(/,/g, '')]
+    .filter((candidate) => RATE_PATTERN.test(candidate))
+    .map((candidate) => Big(candidate))
+    .sort((first, second) => getDistance(first).cmp(getDistance(second)));
+  return nearestRate?.gt(0) ? nearestRate.toFixed() : undefined;
+}
+
+/** Returns undefined if the amount is invalid or no rate is known. */
+export function estimateAmountAUD(draft: ExpenseDraft): Big | undefined {
+  const { amount } = parseDraftAmount(draft.amount, draft.currency);
+  const rate = parseCustomRate(draft) ?? draft.currency.unitsPerAUD;
+  return amount && rate ? Big(amount).div(rate).round(2) : undefined;
+}

@@ -1,0 +1,53 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  CURSOR_PAGINATION,
+  PERSISTED,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
+import type { ApiClient, Schemas } from '../../../api';
+
+type GroupDetail = Omit<Schemas['GroupDetail'], 'expenses'>;
+type ExpensePage = Schemas['ExpensePage'] & { groupDetail?: GroupDetail };
+
+async function fetchExpensePage(
+  api: ApiClient,
+  groupId?: string,
+  cursor?: string
+): Promise<ExpensePage> {
+  if (groupId === undefined || cursor !== undefined) {
+    return unwrapResponse(
+      api.GET('/expenses', { params: { query: { groupId, cursor } } })
+    );
+  }
+  const { expenses, ...groupDetail } = await unwrapResponse(
+    api.GET('/groups/{id}', { params: { path: { id: groupId } } })
+  );
+  return { ...expenses, groupDetail };
+}
+
+/** A group's expenses and details, in one request, or the personal expenses if `groupId` is null. */
+export function useExpenses(groupId: string | null) {
+  const api = useApi();
+  const expensesQuery = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
+    queryKey: queryKeys.expenses(groupId),
+    queryFn: ({ pageParam: cursor }) =>
+      fetchExpensePage(api, groupId ?? undefined, cursor),
+    meta: PERSISTED,
+  });
+  return {
+    expensesQuery,
+    groupDetail: expensesQuery.data?.pages[0]?.groupDetail,
+  };
+}
+
+export function useExpense(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.expense(id),
+    queryFn: () =>
+      unwrapResponse(api.GET('/expenses/{id}', { params: { path: { id } } })),
+  });
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Share from 'lucide-react-native/icons/share';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../../components';
+import type { Group, SuggestedPayment } from '../types';
+import { useRemindMember } from './useGroupMutations';
+import { useShareGuestLink } from './useShareGuestLink';
+
+export interface SuggestionAction {
+  label: string;
+  icon: LucideIcon;
+  onSelect: () => void;
+}
+
+export function canPayFromWallet(
+  group: Group,
+  suggestion: SuggestedPayment
+): boolean {
+  const recipient = group.members.find(
+    ({ id }) => id === suggestion.toMemberId
+  );
+  return (
+    suggestion.fromMemberId === group.myMemberId &&
+    recipient?.state === 'active'
+  );
+}
+
+/** Returns what the user can do about `suggestion`, with the main action first. */
+export function useSuggestionActions(
+  group: Group,
+  suggestion: SuggestedPayment
+): SuggestionAction[] {
+  const { t } = useTranslation('groups');
+  const navigation = useNavigation();
+  const { showToast, showErrorToast } = useToast();
+  const { fromMemberId } = suggestion;
+  const { mutateAsync: remindSender } = useRemindMember(fromMemberId);
+  const { mutate: shareLink } = useShareGuestLink(group, fromMemberId);
+  const sender = group.members.find(({ id }) => id === fromMemberId);
+  const isMine = fromMemberId === group.myMemberId;
+
+  const actions: SuggestionAction[] = [];
+  if (canPayFromWallet(group, suggestion)) {
+    actions.push({
+      label: t('settleUp.fromAnyWallet'),
+      icon: Wallet,
+      onSelect: () => navigation.navigate('PayMember', { group, suggestion }),
+    });
+  } else if (sender?.state === 'guest') {
+    actions.push({
+      label: t('guestLink.share'),
+      icon: Share,
+      onSelect: shareLink,
+    });
+  } else if (!isMine && sender?.nextReminderAt === null) {
+    actions.push({
+      label: t('settleUp.remind'),
+      icon: Bell,
+      onSelect: () =>
+        remindSender().then(
+          () => showToast(t('settleUp.reminded')),
+          showErrorToast
+        ),
+    });
+  }
+  actions.push({
+    label: t(isMine ? 'settleUp.paidAnotherWay' : 'settleUp.markPaid'),
+    icon: HandCoins,
+    onSelect: () => navigation.navigate('RecordPayment', { group, suggestion }),
+  });
+  return actions;
+}

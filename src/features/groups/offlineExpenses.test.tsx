@@ -1,0 +1,272 @@
+import { screen } from '@testing-library/react-native';
+import { buildGroup } from '../../../dev/in-memory-api/buildGroup';
+import {
+  advanceTime,
+  dropRequest,
+  dropResponse,
+  openTab,
+  pressButton,
+  readStoredText,
+  renderApp,
+  sendLiveEvent,
+  typeText,
+} from '../../../dev/testing';
+import {
+  addExpense,
+  openGroup,
+  renderAppWithGroup,
+} from '../../../dev/testing/groups';
+
+const RECONNECTION_SECONDS = 12;
+
+let app;
+
+async function restartOffline() {
+  app.api.setNetwork(dropRequest);
+  await app.restartApp();
+}
+
+async function restoreNetwork() {
+  app.api.setNetwork();
+  for (let second = 0; second < RECONNECTION_SECONDS; second += 1) {
+    await advanceTime(1_000);
+  }
+}
+
+function respondWithError(status, message) {
+  const headers = { 'Content-Type': 'application/json' };
+  return () =>
+    new Response(JSON.stringify({ code: 'failed', message }), {
+      status,
+      headers,
+    });
+}
+
+function listSentBodies() {
+  return app.api.listRequests('/expenses').map(({ body }) => body);
+}
+
+function listSavedTitles() {
+  return app.api.state.expenses.map(({ title }) => title);
+}
+
+describe('an expense added offline, to a group that was never opened', () => {
+  beforeEach(async () => {
+    app = await renderAppWithGroup();
+    await restartOffline();
+    await openGroup();
+    await addExpense('Taxi');
+  });
+
+  test('shows as waiting', () => {
+    expect(screen.getByRole('button', { name: /Taxi/ })).toHaveTextContent(
+      /Waiting to send/
+    );
+  });
+
+  test('is sent once, after a restart and a reconnection', async () => {
+    await app.restartApp();
+    await restoreNetwork();
+    await app.restartApp();
+
+    expect(listSentBodies()).toMatchObject([{ title: 'Taxi' }]);
+  });
+
+  test('is sent before a later expense', async () => {
+    await addExpense('Ramen');
+
+    await restoreNetwork();
+
+    expect(listSentBodies()).toMatchObject([
+      { title: 'Taxi' },
+      { title: 'Ramen' },
+    ]);
+  });
+
+  test('can be corrected before it is sent', async () => {
+    await pressButton(/Taxi/);
+    await typeText('Amount', '42');
+    await pressButton('Save');
+
+    await restoreNetwork();
+
+    expect(listSentBodies()).toMatchObject([{ amount: '42.00' }]);
+  });
+
+  test('is reported as uncounted on Settle up', async () => {
+    await pressButton('Settle up');
+
+    expect(screen.getByText(/isn't counted here yet/)).toBeVisible();
+  });
+
+  test('is rejected with a reason if the user was removed meanwhile', async () => {
+    app.api.state.groups = [];
+
+    await restoreNetwork();
+
+    expect(
+      screen.getByText("Not added. You're no longer in that group.")
+    ).toBeVisible();
+  });
+
+  describe('at sign-out', () => {
+    beforeEach(async () => {
+      await app.restartApp();
+      await openTab('Profile');
+      await pressButton('Sign out');
+    });
+
+    test('is named in the confirmation', () => {
+      expect(screen.getByText(/Signing out deletes it/)).toBeOnTheScreen();
+    });
+
+    test('is erased, so that the next user cannot send it', async () => {
+      await pressButton('Sign out');
+
+      expect(await readStoredText(app.services.cacheStore)).not.toContain(
+        'Taxi'
+      );
+    });
+  });
+});
+
+describe('an expense whose response was lost', () => {
+  beforeEach(async () => {
+    app = await renderAppWithGroup({ state: { expenses: [] } });
+    await openGroup();
+    app.api.setNetwork(dropResponse, '/expenses');
+    await addExpense('Taxi');
+  });
+
+  test('is saved once', async () => {
+    await app.restartApp();
+    await restoreNetwork();
+
+    expect(listSavedTitles()).toEqual(['Taxi']);
+  });
+
+  test('is listed once while it is both saved and queued', async () => {
+    await sendLiveEvent(app.api, {
+      type: 'account_changed',
+      resources: ['groups'],
+    });
+
+    expect(screen.getAllByText('Taxi')).toHaveLength(1);
+  });
+
+  test('cannot be edited or discarded', async () => {
+    await pressButton(/Taxi/);
+
+    expect(screen.getByText('On its way')).toBeVisible();
+  });
+});
+
+test('an expense is retried after a server error', async () => {
+  app = await renderAppWithGroup({ state: { expenses: [] } });
+  await openGroup();
+  app.api.setNetwork(respondWithError(503, 'Try again.'), '/expenses');
+  await addExpense('Taxi');
+
+  await restoreNetwork();
+
+  expect(listSavedTitles()).toEqual(['Taxi']);
+});
+
+describe('a rejected expense', () => {
+  const REASON = 'Sam is no longer in this group.';
+
+  beforeEach(async () => {
+    app = await renderAppWithGroup({ state: { expenses: [] } });
+    await openGroup();
+    app.api.setNetwork(respondWithError(400, REASON), '/expenses');
+    await addExpense('Taxi');
+    app.api.setNetwork();
+  });
+
+  test('is reported on Home after a restart', async () => {
+    await app.restartApp();
+
+    expect(screen.getByText(REASON)).toBeVisible();
+  });
+
+  test('does not block a later expense', async () => {
+    await addExpense('Ramen');
+
+    expect(listSavedTitles()).toEqual(['Ramen']);
+  });
+
+  test('is sent again without the removed member', async () => {
+    app.api.state.groups[0].members.pop();
+    await sendLiveEvent(app.api, {
+      type: 'account_changed',
+      resources: ['groups'],
+    });
+
+    await pressButton(/Taxi/);
+    await pressButton('Save');
+
+    expect(listSentBodies()[0].shares).toMatchObject([
+      { memberId: 'mia' },
+      { memberId: 'jack' },
+    ]);
+  });
+
+  test('can be discarded', async () => {
+    await pressButton(/Taxi/);
+    await pressButton('Discard expense');
+    await pressButton('Discard');
+
+    expect(screen.getByText('No expenses yet')).toBeVisible();
+  });
+});
+
+test('a failed write to storage keeps the form open', async () => {
+  app = await renderAppWithGroup();
+  await openGroup();
+  jest
+    .spyOn(app.services.cacheStore, 'setItem')
+    .mockRejectedValue(new Error('The disk is full.'));
+
+  await addExpense('Taxi');
+
+  expect(screen.getByText('Something went wrong. Try again.')).toBeVisible();
+});
+
+test('a group that was joined on another device is available offline', async () => {
+  app = await renderApp();
+  app.api.state.groups = [buildGroup()];
+  app.api.state.resourceVersions = { groups: 'changed' };
+  await app.restartApp();
+
+  await restartOffline();
+  await openGroup();
+
+  expect(screen.getByRole('button', { name: 'Add' })).toBeEnabled();
+});
+
+describe('offline, in a group that was opened before', () => {
+  beforeEach(async () => {
+    app = await renderAppWithGroup();
+    await openGroup();
+    await restartOffline();
+    await openGroup();
+  });
+
+  test.each(['Pay Jack $60.00', 'I paid another way'])(
+    '%s is disabled',
+    async (name) => {
+      await pressButton('Settle up');
+
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    }
+  );
+
+  test.each(['Edit expense', 'Delete expense'])(
+    '%s is disabled',
+    async (name) => {
+      await pressButton(/Izakaya/);
+
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    }
+  );
+});
