@@ -32,6 +32,7 @@ function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {
     dailyLimitRemainingAUD: null,
     dailyLimitResetSeconds: 0,
     dailyLimitResetDeadlineMs: 0,
+    expectedOn: null,
   }));
 }
 

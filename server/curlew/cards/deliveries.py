@@ -14,6 +14,8 @@ from curlew.cards.notifications import (
     notify_card_shipped,
 )
 from curlew.cards.services import mark_card_cancelled
+from curlew.notifications.models import Resource
+from curlew.notifications.services import publish_account_change
 
 
 class DeliveryStatus(models.TextChoices):
@@ -58,3 +60,5 @@ def record_delivery_status(
             _record_return(card)
     card.tracking_number = tracking_number or card.tracking_number
     card.save(update_fields=["state", "shipped_at", "delivered_at", "tracking_number"])
+    # A late or repeated callback sends no notification, but can bring the tracking number.
+    publish_account_change(user_id=card.user_id, resources=[Resource.CARDS])

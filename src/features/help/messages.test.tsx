@@ -3,6 +3,7 @@ import {
   buildSupportCase,
   buildSupportMessage,
 } from '../../../dev/in-memory-api/routes/support';
+import { SCRIPTED_NOTIFICATIONS } from '../../../dev/stand-ins/scriptedPushService';
 import {
   advanceTime,
   createInMemoryApi,
@@ -74,6 +75,32 @@ test('a response appears while the thread is open', async () => {
 
   expect(screen.getByText(RESPONSE.text)).toBeVisible();
 });
+
+test.each([
+  ['case-1', 0],
+  ['case-2', 1],
+])(
+  'in the thread of case-1, a response in %s shows %i banners',
+  async (subjectId, expectedCount) => {
+    const { api } = await renderThread();
+    const notification = {
+      ...SCRIPTED_NOTIFICATIONS.cardReady,
+      title: 'Curlew support replied',
+      subjectType: 'support_case',
+      subjectId,
+    } as const;
+
+    await sendLiveEvent(api, {
+      type: 'notification',
+      notification,
+      isMuted: false,
+    });
+
+    expect(
+      screen.queryAllByRole('link', { name: notification.title })
+    ).toHaveLength(expectedCount);
+  }
+);
 
 test('opening an unread thread marks its newest message as read', async () => {
   const { api } = await renderThread(

@@ -1,4 +1,5 @@
 import pytest
+from django.utils import timezone
 
 from curlew.outbox.models import OutboxMessage
 from curlew.support.models import MAX_MESSAGE_LENGTH
@@ -32,6 +33,12 @@ def test_an_unverified_user_can_open_a_case(api, user, kyc_state):
     update_record(user, kyc_state=kyc_state)
 
     assert post_case(api, topic="identity").status_code == 201
+
+
+def test_a_suspended_user_can_open_a_case(api, user):
+    update_record(user, suspended_at=timezone.now())
+
+    assert post_case(api, topic="account").status_code == 201
 
 
 def test_a_user_cannot_open_a_case_as_a_fraud_report(api):

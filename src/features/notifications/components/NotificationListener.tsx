@@ -1,6 +1,8 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { invalidateResources } from '../../../api';
+import type { StackRoute } from '../../../navigation/routes';
 import type { NotificationMessage, PushMessage } from '../../../services';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOpenNotification } from '../hooks/useOpenNotification';
@@ -18,13 +20,24 @@ export function NotificationListener({ onAlert }: NotificationListenerProps) {
   const pushService = usePushService();
   const openNotification = useOpenNotification();
   const queryClient = useQueryClient();
+  const navigationContainer = useContext(NavigationContainerRefContext);
+
+  function isThreadOpen({ subjectId }: Notification): boolean {
+    const route = navigationContainer?.getCurrentRoute() as
+      StackRoute | undefined;
+    return route?.name === 'SupportCase' && route.params?.caseId === subjectId;
+  }
 
   function handleNotification({
     notification,
     isOwnChange,
   }: NotificationMessage): void {
     // A payment approval opens its own screen, and the user's own change has its toast.
-    if (notification.subjectType !== 'payment_approval' && !isOwnChange) {
+    if (
+      notification.subjectType !== 'payment_approval' &&
+      !isOwnChange &&
+      !isThreadOpen(notification)
+    ) {
       onAlert(notification);
     }
   }

@@ -69,10 +69,14 @@ export function useTransactions(filters: TransactionFilters = {}) {
     return { ...pagesQuery, isPartial: false };
   }
 
-  const recentRows = recent.results.filter((row) =>
-    matchesFilters(row, filters)
-  );
-  const olderRows = listRowsBefore(recent, listPageResults(pagesQuery.data));
+  const listedRows = listPageResults(pagesQuery.data);
+  // A card's list also has the rows of the cards that it replaced.
+  const listedCardIds = new Set(listedRows.map(({ cardId }) => cardId));
+  const recentRows = recent.results.filter((row) => {
+    const cardId = listedCardIds.has(row.cardId) ? undefined : filters.cardId;
+    return matchesFilters(row, { ...filters, cardId });
+  });
+  const olderRows = listRowsBefore(recent, listedRows);
   const results = [...recentRows, ...olderRows];
   const isUnknown = results.length === 0 && recent.hasOlderRows;
   return {

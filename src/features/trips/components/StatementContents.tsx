@@ -12,6 +12,7 @@ import {
   Surface,
 } from '../../../components';
 import { colors, tw } from '../../../theme';
+import { MessageRows } from '../../help';
 import { isTooLongError, useStatementFile } from '../hooks/useStatements';
 import type { StatementRequest } from '../types';
 
@@ -39,7 +40,12 @@ export function StatementContents({ request }: StatementContentsProps) {
     return <Notice message={t('offline')} />;
   }
   if (isTooLongError(fileQuery.error)) {
-    return <ErrorNotice error={fileQuery.error} />;
+    return (
+      <>
+        <ErrorNotice error={fileQuery.error} />
+        <MessageRows topic="account" />
+      </>
+    );
   }
   return (
     <Section title={t('contents.title')}>
