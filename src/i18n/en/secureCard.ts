@@ -41,7 +41,7 @@ export const secureCard = {
   },
   address: {
     title: 'Where should it go?',
-    message: 'We cancel your old card as we order the new one.',
+    message: 'Your old card is cancelled with this order.',
   },
   continueWith: 'Continue with {{paymentCount}} to report',
   replace: 'Replace card',

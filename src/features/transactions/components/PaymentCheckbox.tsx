@@ -29,14 +29,16 @@ export function PaymentCheckbox({
   const { amount, currency } = getDisplayAmounts(transaction).primary;
   const details = [
     transaction.merchantCity,
-    formatRelativeDay(transaction.createdAt),
-    transaction.state === 'pending' && t('states.pending'),
+    transaction.state === 'pending'
+      ? t('states.pending')
+      : formatRelativeDay(transaction.createdAt),
   ];
 
   return (
     <Touchable role="checkbox" aria-checked={isChecked} {...touchableProps}>
       <ListRow
         title={getTransactionTitle(transaction)}
+        maxTitleLines={2}
         subtitle={details.filter(Boolean).join(' · ')}
         leading={<TransactionBadge transaction={transaction} />}
         trailing={
