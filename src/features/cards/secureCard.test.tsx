@@ -3,7 +3,9 @@ import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import type { InMemoryApi } from '../../../dev/in-memory-api/createInMemoryApi';
 import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
 import {
+  advanceTime,
   defineRoute,
+  delayResponse,
   openTab,
   pressButton,
   renderApp,
@@ -103,6 +105,21 @@ test('a physical card is reported with the confirmed address', async () => {
   expect(listReports(api)).toMatchObject([
     { body: { address: api.state.user.address } },
   ]);
+});
+
+test('declining a replacement does not ask about an edited address', async () => {
+  const api = await openFlow('physical');
+  // With no delay, the response would precede the render of the pending state.
+  api.setNetwork(delayResponse(200), '/cards/card-1/report');
+  await continueToAddress();
+  await typeText('Street address', '9 Acacia Road');
+
+  await pressButton('Cancel without a new card');
+  await pressButton('Cancel card');
+  await advanceTime(200);
+  await pressButton('Done');
+
+  expect(screen.getByRole('heading', { name: 'Card' })).toBeVisible();
 });
 
 test('an overseas address is kept while the other destination is selected', async () => {

@@ -118,3 +118,17 @@ describe('offline', () => {
     });
   });
 });
+
+test("the Card tab keeps a cancelled card's rows offline", async () => {
+  const { api } = await renderWithRows([
+    buildTransaction({ cardId: 'cancelled-card' }),
+  ]);
+  await openTab('Card');
+  await openTab('Home');
+  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
+  api.setNetwork(dropRequest);
+
+  await openTab('Card');
+
+  expect(screen.getByRole('button', { name: /^Chez Margot/ })).toBeVisible();
+});

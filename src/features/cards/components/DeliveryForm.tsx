@@ -31,6 +31,7 @@ interface DeliveryFormProps extends PropsWithChildren {
   submitLabel: string;
   /** Also offered when the order cap allows no order. */
   secondaryAction?: ReactNode;
+  confirmsDiscard?: boolean;
   onSubmit: (address: Schemas['DeliveryAddressRequest']) => Promise<unknown>;
 }
 
@@ -38,6 +39,7 @@ interface DeliveryFormProps extends PropsWithChildren {
 export function DeliveryForm({
   submitLabel,
   secondaryAction,
+  confirmsDiscard,
   onSubmit,
   children,
 }: DeliveryFormProps) {
@@ -80,6 +82,7 @@ export function DeliveryForm({
       schemaForm={schemaForm}
       submitLabel={submitLabel}
       secondaryAction={secondaryAction}
+      confirmsDiscard={confirmsDiscard}
     >
       {children}
       <ResetRestrictionNotice restrictedAction="delivery" />

@@ -37,6 +37,7 @@ export function ReplaceCardScreen({ route }: StackScreenProps<'ReplaceCard'>) {
             onPress={confirmation.open}
           />
         }
+        confirmsDiscard={!reportCard.isPending}
         onSubmit={(address) => reportCard.mutateAsync({ ...report, address })}
       >
         <ScreenIntro
