@@ -42,7 +42,9 @@ export function RefundNotice({ transaction }: RefundNoticeProps) {
   return (
     name && (
       <Notice
-        color={isVoided(transaction) ? 'accent' : 'warning'}
+        color={
+          name === 'dispute' || isVoided(transaction) ? 'accent' : 'warning'
+        }
         title={t(`${name}.title`)}
         message={t(`${name}.message`)}
       />
