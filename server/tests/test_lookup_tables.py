@@ -5,8 +5,8 @@ import pytest
 from curlew.ledger.models import RECEIPT_PREFIXES, TransactionKind
 from curlew.ledger.notifications import NOTIFICATION_CATEGORIES
 from curlew.notifications.models import SUBJECT_RESOURCES, SubjectType
+from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.messages import DECLINE_MESSAGES
-from curlew.purchases.models import DeclineReason
 from curlew.statements.lines import CREDIT_LABELS, DEBIT_LABELS
 
 

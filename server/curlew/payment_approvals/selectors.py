@@ -7,7 +7,8 @@ from django.utils import timezone
 from curlew.cards.models import ACTIVATED_STATES
 from curlew.payment_approvals.models import ApprovalState, PaymentApproval
 from curlew.purchases.controls import find_control_violation
-from curlew.purchases.models import DeclineReason, IssuerEvent, PaymentChannel
+from curlew.purchases.decline_reasons import DeclineReason
+from curlew.purchases.models import IssuerEvent, PaymentChannel
 from curlew.users.models import User
 
 

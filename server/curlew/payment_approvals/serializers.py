@@ -7,7 +7,7 @@ from curlew.core.serializer_fields import AmountField, MoneyField, SingleLineFie
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.payment_approvals.models import ApprovalState, DeliveryState, PaymentApproval
 from curlew.payment_approvals.selectors import predict_decline_reason
-from curlew.purchases.models import DeclineReason
+from curlew.purchases.decline_reasons import DeclineReason
 from curlew.users.serializers import StepUpSerializer
 
 

@@ -9,9 +9,10 @@ from curlew.core.money import ZERO, get_minor_unit
 from curlew.purchases.allocation import find_paying_currency, get_allocation
 from curlew.purchases.amounts import CardAmount, get_iso_minor_unit, get_wallet_currency
 from curlew.purchases.controls import find_control_violation
+from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.events import list_effective_events
 from curlew.purchases.funds import Funding, Funds, Price, find_smallest_amount, load_funds
-from curlew.purchases.models import DeclineReason, IssuerEvent
+from curlew.purchases.models import IssuerEvent
 from curlew.purchases.records import PurchaseRecords
 from curlew.purchases.replay import (
     MAX_LOCAL_AMOUNT,

@@ -9,7 +9,8 @@ from django.utils import timezone
 from curlew.cards.models import Card, CardState
 from curlew.core.dates import get_start_of_today
 from curlew.core.money import ZERO
-from curlew.purchases.models import DeclineReason, IssuerEvent, PaymentChannel, Purchase
+from curlew.purchases.decline_reasons import DeclineReason
+from curlew.purchases.models import IssuerEvent, PaymentChannel, Purchase
 from curlew.users.guards import RESTRICTION_CAP_AUD, get_reset_restriction_start
 
 DECLINE_REASONS_BY_CARD_STATE: dict[str, DeclineReason] = {

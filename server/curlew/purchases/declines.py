@@ -8,16 +8,10 @@ from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_half_up
 from curlew.ledger.models import TransactionState
 from curlew.purchases.authorizations import Approval, Decline, decide_request
+from curlew.purchases.decline_reasons import ISSUER_DECLINE_REASONS, DeclineReason
 from curlew.purchases.events import list_charges, list_effective_events
 from curlew.purchases.messages import describe_decline
-from curlew.purchases.models import (
-    ISSUER_DECLINE_REASONS,
-    DeclineReason,
-    EventType,
-    IssuerEvent,
-    NoEffectReason,
-    Purchase,
-)
+from curlew.purchases.models import EventType, IssuerEvent, NoEffectReason, Purchase
 from curlew.purchases.notifications import send_messages
 from curlew.purchases.records import build_purchase, load_records, lock_records
 

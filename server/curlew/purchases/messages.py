@@ -8,7 +8,8 @@ from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, format_money
 from curlew.ledger.models import Transaction, TransactionState
 from curlew.purchases.allocation import Allocation, get_allocation
-from curlew.purchases.models import CreditKind, DeclineReason, Purchase, PurchaseCredit
+from curlew.purchases.decline_reasons import DeclineReason
+from curlew.purchases.models import CreditKind, Purchase, PurchaseCredit
 from curlew.users.guards import RESTRICTION_CAP_AUD
 
 DECLINE_MESSAGES: dict[str, str] = {

@@ -19,8 +19,9 @@ from curlew.core.serializer_fields import (
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.core.text import convert_to_single_line
 from curlew.ledger.models import MerchantCategory
+from curlew.purchases.decline_reasons import ISSUER_DECLINE_REASONS, DeclineReason
 from curlew.purchases.events import REQUEST_TYPES
-from curlew.purchases.models import ISSUER_DECLINE_REASONS, DeclineReason, EventType, PaymentChannel
+from curlew.purchases.models import EventType, PaymentChannel
 
 MAX_MERCHANT_NAME_LENGTH = 200
 MAX_MERCHANT_CITY_LENGTH = 100

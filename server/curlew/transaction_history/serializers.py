@@ -14,8 +14,9 @@ from curlew.disputes.amounts import compute_reportable_amount, is_disputable
 from curlew.disputes.models import DisputeState
 from curlew.disputes.serializers import DisputeSerializer
 from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind, TransactionState
+from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.declines import predict_retry
-from curlew.purchases.models import CreditKind, DeclineReason, PaymentChannel, Purchase
+from curlew.purchases.models import CreditKind, PaymentChannel, Purchase
 from curlew.purchases.selectors import compute_dispute_credit, list_timeline_steps
 from curlew.purchases.timeline import StepType
 from curlew.sends.serializers import BankDetailsSerializer

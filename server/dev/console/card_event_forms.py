@@ -7,8 +7,9 @@ from django.db.models import QuerySet
 
 from curlew.cards.models import Card
 from curlew.core.money import format_money
+from curlew.purchases.decline_reasons import ISSUER_DECLINE_REASONS
 from curlew.purchases.events import REQUEST_TYPES
-from curlew.purchases.models import ISSUER_DECLINE_REASONS, EventType, IssuerEvent, Purchase
+from curlew.purchases.models import EventType, IssuerEvent, Purchase
 from dev.card_payments import CardPayment
 from dev.console.forms import ActionForm, build_amount_field
 from dev.merchants import SAMPLE_MERCHANTS_BY_NAME

@@ -7,7 +7,8 @@ from django.urls import reverse
 from django.views.decorators.http import require_GET, require_POST
 
 from curlew.core.errors import ApiError
-from curlew.purchases.models import ISSUER_DECLINE_REASONS, EventType
+from curlew.purchases.decline_reasons import ISSUER_DECLINE_REASONS
+from curlew.purchases.models import EventType
 from dev.console.card_event_forms import PURCHASE_EVENT_CHOICES
 from dev.console.forms import CHALLENGE_MERCHANT, IDENTITY_OUTCOME_LABELS, ActionForm
 from dev.console.sample_values import SAMPLE_VALUES
