@@ -112,6 +112,14 @@ describe('a card purchase', () => {
     ]);
   });
 
+  test('keeps its row once it is shared', async () => {
+    app.api.state.shareablePurchases = [];
+
+    await pressButton('Share Fuglen, ¥720');
+
+    expect(screen.getByText('Shared')).toBeVisible();
+  });
+
   test('is not suggested again after a dismissal and a restart', async () => {
     await pressButton("Don't suggest these again");
     await app.restartApp();

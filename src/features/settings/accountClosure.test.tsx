@@ -30,12 +30,13 @@ function revokeLogin(api) {
   api.addRoutes(defineRoute('post', '/auth/refresh', throwNotAuthenticated));
 }
 
-async function openClosure(blockers = []) {
+async function openClosure(blockers = [], groupBalances = []) {
   const app = await renderApp({ isSignedIn: false });
   await signInWithCode(EMAIL);
   app.api.addRoutes(
     defineRoute('get', '/account-closure/preview', () => ({
       blockers,
+      groupBalances,
       wallets: [],
       payoutAUD: '0.00',
       pendingCashbackAUD: '0.00',
@@ -74,6 +75,16 @@ test('a blocker disables Continue', async () => {
 
   expect(screen.getByText('A payment is pending.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('a group balance shows as a warning', async () => {
+  await openClosure(
+    [],
+    [{ groupId: 'group-1', groupName: 'Japan crew', balanceAUD: '-60.00' }]
+  );
+
+  expect(screen.getByText('You owe $60.00 in Japan crew')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
 });
 
 test('the result shows when the response is lost', async () => {

@@ -22,15 +22,35 @@ import type { Group, ShareablePurchase } from '../types';
 interface ShareablePurchaseRowProps {
   group: Group;
   purchase: ShareablePurchase;
+  isShared: boolean;
+  onShare: () => void;
+}
+
+function SharingStatus({ transactionId }: ShareablePurchase) {
+  const { t } = useTranslation('expenses');
+  const { queuedExpenses } = useExpenseQueue();
+  const expense = queuedExpenses.find(
+    ({ request }) => request.sourceTransactionId === transactionId
+  );
+  if (expense === undefined) {
+    return <Pill label={t('purchases.shared')} color="success" />;
+  }
+  return expense.state === 'rejected' ? (
+    <Pill label={t('purchases.rejected')} color="danger" />
+  ) : (
+    <Pill label={t('purchases.queued')} color="text-muted" />
+  );
 }
 
 export function ShareablePurchaseRow({
   group,
   purchase,
+  isShared,
+  onShare,
 }: ShareablePurchaseRowProps) {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
-  const { showToast, showErrorToast } = useToast();
+  const { showErrorToast } = useToast();
   const lookUpCurrency = useCurrencyLookup();
   const { enqueueExpense } = useExpenseQueue();
   const { title, currency } = purchase;
@@ -48,9 +68,13 @@ export function ShareablePurchaseRow({
         sourceTransactionId: purchase.transactionId,
       });
     },
-    onSuccess: () => showToast(t('queue.saved')),
+    onSuccess: onShare,
     onError: showErrorToast,
   });
+
+  function openForm(): void {
+    navigation.navigate('AddExpense', { groupId: group.id, purchase });
+  }
 
   return (
     <View style={tw`flex-row items-center gap-3`}>
@@ -64,19 +88,21 @@ export function ShareablePurchaseRow({
           })}
           leading={<IconBadge {...CATEGORY_BADGES[purchase.category]} />}
           trailing={null}
-          onPress={() =>
-            navigation.navigate('AddExpense', { groupId: group.id, purchase })
-          }
+          onPress={isShared ? undefined : openForm}
         />
       </View>
-      <Touchable
-        aria-label={t('purchases.shareLabel', { title, amount })}
-        isDisabled={sharing.isPending}
-        onPress={sharing.mutate}
-        style={tw`min-h-11 justify-center`}
-      >
-        <Pill label={t('purchases.share')} color="accent" />
-      </Touchable>
+      {isShared ? (
+        <SharingStatus {...purchase} />
+      ) : (
+        <Touchable
+          aria-label={t('purchases.shareLabel', { title, amount })}
+          isDisabled={sharing.isPending}
+          onPress={sharing.mutate}
+          style={tw`min-h-11 justify-center`}
+        >
+          <Pill label={t('purchases.share')} color="accent" />
+        </Touchable>
+      )}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function EditExpenseScreen({
   const { t } = useTranslation('expenses');
   const [baseExpense, setBaseExpense] = useState(route.params.expense);
   const { data: latestExpense = baseExpense } = useExpense(baseExpense.id);
-  const { mutateAsync: updateExpense } = useUpdateExpense(baseExpense.id);
+  const update = useUpdateExpense(baseExpense.id);
   const group = useGroup(baseExpense.groupId);
   const lookUpCurrency = useCurrencyLookup();
 
@@ -37,10 +37,15 @@ export function EditExpenseScreen({
 
   const baseDraft = buildDraft(baseExpense);
   const schemaForm = useExpenseForm(baseDraft, async (draft) => {
-    await updateExpense(buildExpenseUpdate(baseExpense, baseDraft, draft));
+    await update.mutateAsync(buildExpenseUpdate(baseExpense, baseDraft, draft));
     navigation.goBack();
   });
   const { form, clearSubmitError } = schemaForm;
+  // The user's own update raises the version too.
+  const hasConflict =
+    latestExpense.version > baseExpense.version &&
+    !update.isPending &&
+    !update.isSuccess;
 
   function handleMerge(): void {
     const draft = mergeDrafts(
@@ -62,7 +67,7 @@ export function EditExpenseScreen({
       isAuthor={baseExpense.isAuthor}
       removedMembers={route.params.removedMembers}
       notice={
-        latestExpense.version > baseExpense.version && (
+        hasConflict && (
           <ConflictNotice
             isDeleted={latestExpense.isDeleted}
             onMerge={handleMerge}

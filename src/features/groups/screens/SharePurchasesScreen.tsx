@@ -1,4 +1,5 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -15,6 +16,7 @@ import { ShareablePurchaseRow } from '../components/ShareablePurchaseRow';
 import { useExpenses } from '../hooks/useExpenseQueries';
 import { useGroup } from '../hooks/useGroupQueries';
 import { useShareablePurchases } from '../hooks/useShareablePurchases';
+import type { ShareablePurchase } from '../types';
 
 export function SharePurchasesScreen({
   navigation,
@@ -27,9 +29,22 @@ export function SharePurchasesScreen({
   const { expensesQuery } = useExpenses(groupId);
   const { purchases, suggestedPurchases, dismissPurchases } =
     useShareablePurchases(groupId);
+  // A shared row stays, or a double tap would share the purchase that moves into its position.
+  const [sharedPurchases, setSharedPurchases] = useState<ShareablePurchase[]>(
+    []
+  );
   if (group === undefined) {
     return <GroupFallbackScreen groupId={groupId} />;
   }
+
+  const sharedIds = sharedPurchases.map(({ transactionId }) => transactionId);
+  const listedPurchases = purchases
+    .filter(({ transactionId }) => !sharedIds.includes(transactionId))
+    .concat(sharedPurchases)
+    .sort(
+      (first, second) =>
+        Date.parse(second.createdAt) - Date.parse(first.createdAt)
+    );
 
   return (
     <Screen
@@ -49,7 +64,7 @@ export function SharePurchasesScreen({
     >
       <QueryContent query={expensesQuery}>
         {() =>
-          purchases.length === 0 ? (
+          listedPurchases.length === 0 ? (
             <EmptyState
               icon={CreditCard}
               title={t('purchases.emptyTitle')}
@@ -59,11 +74,15 @@ export function SharePurchasesScreen({
             <>
               <Notice message={t('purchases.hint', { name: group.name })} />
               <RowGroup>
-                {purchases.map((purchase) => (
+                {listedPurchases.map((purchase) => (
                   <ShareablePurchaseRow
                     key={purchase.transactionId}
                     group={group}
                     purchase={purchase}
+                    isShared={sharedPurchases.includes(purchase)}
+                    onShare={() =>
+                      setSharedPurchases((others) => [...others, purchase])
+                    }
                   />
                 ))}
               </RowGroup>
