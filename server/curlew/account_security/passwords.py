@@ -69,7 +69,7 @@ def request_password_reset(*, email: str) -> OneTimeCode:
             purpose=CodePurpose.PASSWORD_RESET, email=email, is_decoy=is_unknown_email
         )
     except ThrottledError:
-        return issue_fallback_reset_code(email=email, is_decoy=is_unknown_email)
+        return issue_fallback_reset_code(email=email)
 
 
 @sensitive_variables()

@@ -82,6 +82,10 @@ def get_client_ip_address(request: HttpRequest) -> str:
     return str(ipv4_address or IPv6Network((address, IPV6_PREFIX_LENGTH), strict=False))
 
 
+def get_anonymous_request_limit() -> RateLimit:
+    return RateLimit("ip_address", settings.ANONYMOUS_REQUESTS_PER_HOUR, timedelta(hours=1))
+
+
 class IpAddressThrottle(BaseThrottle):
     """Limits the requests that one IP address makes to endpoints that take no token."""
 
@@ -89,6 +93,5 @@ class IpAddressThrottle(BaseThrottle):
         return get_client_ip_address(request)
 
     def allow_request(self, request: Request, view: APIView) -> bool:
-        limit = RateLimit("ip_address", settings.ANONYMOUS_REQUESTS_PER_HOUR, timedelta(hours=1))
-        limit.record_attempt(self.get_subject(request))
+        get_anonymous_request_limit().record_attempt(self.get_subject(request))
         return True

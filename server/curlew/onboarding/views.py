@@ -19,10 +19,11 @@ from curlew.onboarding.serializers import (
 from curlew.onboarding.sign_in import sign_in_with_code, sign_in_with_password
 from curlew.onboarding.sign_up import save_personal_details, start_sign_up, submit_identity_document
 from curlew.users.authentication import AuthenticatedRequest
+from curlew.users.fallback_codes import issue_fallback_sign_in_code
 from curlew.users.models import OneTimeCode
 from curlew.users.one_time_codes import resend_code
 from curlew.users.serializers import LoginSerializer, OneTimeCodeSerializer, UserSerializer
-from curlew.users.throttles import SignInThrottle
+from curlew.users.throttles import record_recovery_request
 
 
 class SignUpView(PublicView):
@@ -37,7 +38,6 @@ class SignUpView(PublicView):
 
 
 class SignInView(PublicView):
-    throttle_classes = [SignInThrottle]
     skips_replay_middleware = True
 
     @extend_schema(
@@ -47,20 +47,24 @@ class SignInView(PublicView):
     )
     def post(self, request: Request) -> Response:
         """Returns 200 on a known device. Any other device gets 202 and needs `verifyCode`."""
-        result = sign_in_with_password(**parse_input(SignInSerializer, request.data))
+        is_within_limit = record_recovery_request(request)
+        body = parse_input(SignInSerializer, request.data)
+        if is_within_limit:
+            result = sign_in_with_password(**body)
+        else:
+            result = issue_fallback_sign_in_code(email=body["email"], password=body["password"])
         if isinstance(result, OneTimeCode):
             return Response(OneTimeCodeSerializer(result).data, status=HTTPStatus.ACCEPTED)
         return Response(LoginSerializer(result).data)
 
 
 class VerifyCodeView(PublicView):
-    throttle_classes = [IpAddressThrottle]
-
     @extend_schema(
         operation_id="verifyCode", request=VerifyCodeSerializer, responses=LoginSerializer
     )
     def post(self, request: Request) -> Response:
         """Takes the code of `signUp` or `signIn`."""
+        record_recovery_request(request)
         login = sign_in_with_code(**parse_input(VerifyCodeSerializer, request.data))
         return Response(LoginSerializer(login).data)
 

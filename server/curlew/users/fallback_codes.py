@@ -1,7 +1,7 @@
-"""Sign-in and reset codes for an e-mail address whose limits are exhausted.
+"""Sign-in and reset codes for an e-mail address or IP address whose limits are exhausted.
 
-Anyone who knows the address can exhaust them, so rejecting further requests would lock its owner
-out. Those requests are served instead, with responses that do not confirm a guess.
+A stranger can exhaust them, so rejecting further requests would lock the account's owner out.
+Those requests are served instead, with responses that do not confirm a guess.
 """
 
 from contextlib import suppress
@@ -24,15 +24,16 @@ from curlew.users.one_time_codes import (
     send_new_code,
 )
 from curlew.users.passwords import find_user_by_credentials
+from curlew.users.selectors import find_user_by_email
 
 # A requester therefore gets a code with at least half of its lifetime left.
 FALLBACK_SEND_LIMIT = RateLimit("fallback_code_sends", 1, CODE_LIFETIME / 2)
 FALLBACK_GUESS_LIMIT = RateLimit("fallback_code_guesses", 25, timedelta(days=1))
 
 
-def _build_fallback_code(purpose: CodePurpose, email: str, *, is_decoy: bool) -> OneTimeCode:
-    return OneTimeCode(
-        purpose=purpose, email=email, is_decoy=is_decoy, is_fallback=True, sent_at=timezone.now()
+def _create_unsent_decoy(purpose: CodePurpose, email: str) -> OneTimeCode:
+    return OneTimeCode.objects.create(
+        purpose=purpose, email=email, is_decoy=True, is_fallback=True, sent_at=timezone.now()
     )
 
 
@@ -44,18 +45,17 @@ def issue_fallback_sign_in_code(*, email: str, password: str) -> OneTimeCode:
     with suppress(ThrottledError), atomic():
         # The password can have changed before the lock was taken.
         if user is not None and lock_user(user.id).password == user.password:
-            one_time_code = _build_fallback_code(CodePurpose.SIGN_IN, email, is_decoy=False)
-            one_time_code.user = user
+            one_time_code = OneTimeCode(
+                purpose=CodePurpose.SIGN_IN, user=user, email=email, is_fallback=True
+            )
             record_send(one_time_code)
             send_new_code(one_time_code)
             return one_time_code
-    decoy = _build_fallback_code(CodePurpose.SIGN_IN, email, is_decoy=True)
-    decoy.save()
-    return decoy
+    return _create_unsent_decoy(CodePurpose.SIGN_IN, email)
 
 
 @atomic
-def issue_fallback_reset_code(*, email: str, is_decoy: bool) -> OneTimeCode:
+def issue_fallback_reset_code(*, email: str) -> OneTimeCode:
     """Return the code that all requesters for `email` have in common, mailing it if it is new."""
     codes = OneTimeCode.objects.filter(
         purpose=CodePurpose.PASSWORD_RESET, email=email, is_fallback=True
@@ -63,7 +63,9 @@ def issue_fallback_reset_code(*, email: str, is_decoy: bool) -> OneTimeCode:
     is_new_code_due = FALLBACK_SEND_LIMIT.try_attempt(email)
     if not is_new_code_due and (latest_code := codes.order_by("sent_at").last()):
         return latest_code
-    one_time_code = _build_fallback_code(CodePurpose.PASSWORD_RESET, email, is_decoy=is_decoy)
+    if find_user_by_email(email) is None:
+        return _create_unsent_decoy(CodePurpose.PASSWORD_RESET, email)
+    one_time_code = OneTimeCode(purpose=CodePurpose.PASSWORD_RESET, email=email, is_fallback=True)
     send_new_code(one_time_code)
     return one_time_code
 

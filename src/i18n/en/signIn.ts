@@ -20,7 +20,7 @@ export const signIn = {
     fallbackMessage:
       'If that password was right, a code is on its way to {{email}}.',
     fallbackHelp:
-      "There have been a lot of sign-in attempts with this email, so we can't say whether the password was right. No code? Go back and check it, or reset it.",
+      "There have been a lot of sign-in attempts with this email or network, so we can't say whether the password was right. No code? Go back and check it, or reset it.",
     help: 'No texts while overseas? The code in the email is the same one.',
   },
   forgotPassword: {

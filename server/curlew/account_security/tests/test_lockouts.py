@@ -19,6 +19,7 @@ from curlew.users.fallback_codes import FALLBACK_GUESS_LIMIT, FALLBACK_SEND_LIMI
 from curlew.users.lockouts import clear_lockout, is_locked_out
 from curlew.users.one_time_codes import CODE_LIFETIME, HOURLY_SEND_LIMIT, MAX_CODE_ATTEMPTS
 from curlew.users.passwords import SIGN_IN_ATTEMPT_LIMIT
+from curlew.users.throttles import FALLBACK_REQUEST_LIMIT
 from dev.testing.concurrency import run_concurrently
 from dev.testing.one_time_codes import build_incorrect_code, list_emails
 from dev.testing.rate_limits import consume_attempts
@@ -112,7 +113,36 @@ def test_device_of_another_account_counts_toward_its_address(
 ):
     response = post_sign_in(other_user.email, deviceSecret=enrolled_login["deviceSecret"])
 
-    assert response.json()["code"] == "throttled"
+    assert response.json()["isFallback"]
+
+
+def test_new_device_signs_in_from_an_exhausted_address(user, exhausted_ip_address):
+    assert post_code(*request_sign_in_code(user.email)).status_code == 200
+
+
+def test_owner_resets_the_password_from_an_exhausted_address(user, exhausted_ip_address):
+    assert reset_password(user).status_code == 204
+
+
+def test_exhausted_address_cannot_confirm_a_password(user, exhausted_ip_address):
+    expected_response = omit_code_id(post_sign_in(user.email, password="incorrect"))
+
+    assert omit_code_id(post_sign_in(user.email)) == expected_response
+
+
+def test_flood_blocks_an_address_for_one_minute(user, exhausted_ip_address, clock):
+    consume_attempts(FALLBACK_REQUEST_LIMIT, OWNER_IP_ADDRESS)
+    assert "another Wi-Fi network" in post_sign_in(user.email).json()["message"]
+
+    clock.shift(timedelta(minutes=1))
+
+    assert post_sign_in(user.email).status_code == 202
+
+
+def test_reset_request_past_the_limit_sends_no_mail_to_an_unknown_email(exhausted_ip_address):
+    post_reset_request(UNKNOWN_EMAIL)
+
+    assert list_emails(UNKNOWN_EMAIL) == []
 
 
 def test_response_past_the_limit_does_not_confirm_a_password(throttled_user):

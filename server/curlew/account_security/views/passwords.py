@@ -16,12 +16,13 @@ from curlew.account_security.serializers import (
     ResetPasswordSerializer,
     VerifyPasswordSerializer,
 )
-from curlew.core.rate_limits import IpAddressThrottle
 from curlew.core.serializers import parse_input
 from curlew.core.views import PublicView
 from curlew.users.authentication import AuthenticatedRequest
+from curlew.users.fallback_codes import issue_fallback_reset_code
 from curlew.users.serializers import OneTimeCodeSerializer
 from curlew.users.step_up import verify_password
+from curlew.users.throttles import record_recovery_request
 
 
 class ChangePasswordView(APIView):
@@ -46,25 +47,26 @@ class VerifyPasswordView(APIView):
 
 
 class RequestPasswordResetView(PublicView):
-    throttle_classes = [IpAddressThrottle]
-
     @extend_schema(
         operation_id="requestPasswordReset",
         request=RequestPasswordResetSerializer,
         responses={202: OneTimeCodeSerializer},
     )
     def post(self, request: Request) -> Response:
+        is_within_limit = record_recovery_request(request)
         body = parse_input(RequestPasswordResetSerializer, request.data)
-        one_time_code = request_password_reset(**body)
+        if is_within_limit:
+            one_time_code = request_password_reset(**body)
+        else:
+            one_time_code = issue_fallback_reset_code(**body)
         return Response(OneTimeCodeSerializer(one_time_code).data, status=HTTPStatus.ACCEPTED)
 
 
 class ResetPasswordView(PublicView):
-    throttle_classes = [IpAddressThrottle]
-
     @extend_schema(
         operation_id="resetPassword", request=ResetPasswordSerializer, responses={204: None}
     )
     def post(self, request: Request) -> Response:
+        record_recovery_request(request)
         reset_password(**parse_input(ResetPasswordSerializer, request.data))
         return Response(status=HTTPStatus.NO_CONTENT)

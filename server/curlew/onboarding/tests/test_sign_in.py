@@ -5,6 +5,7 @@ import pytest
 from django.contrib.auth.hashers import get_hasher
 from django.utils import timezone
 
+from curlew.users.throttles import FALLBACK_REQUEST_LIMIT
 from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_emails, list_sms_texts, read_email_code, read_sms_code
 from dev.testing.sign_in import (
@@ -171,6 +172,7 @@ def test_guesses_on_a_known_device_are_throttled(user, device_secret):
 )
 def test_public_endpoint_is_throttled_by_ip_address(anonymous_api, settings, path):
     settings.ANONYMOUS_REQUESTS_PER_HOUR = 1
-    anonymous_api.post(f"/api/v1/auth/{path}")
+    for _ in range(1 + FALLBACK_REQUEST_LIMIT.max_attempts):
+        anonymous_api.post(f"/api/v1/auth/{path}")
 
     assert anonymous_api.post(f"/api/v1/auth/{path}").json()["code"] == "throttled"
