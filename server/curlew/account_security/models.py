@@ -1,7 +1,10 @@
 from django.db import models
+from django.utils.crypto import salted_hmac
 
 from curlew.core.models import BaseModel
 from curlew.users.models import User
+
+TEMPORARY_NUMBER_LENGTH = 12
 
 
 class DocumentCheckWaiver(BaseModel):
@@ -9,6 +12,12 @@ class DocumentCheckWaiver(BaseModel):
 
     user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="+")
     expires_at = models.DateTimeField()
+
+    @property
+    def temporary_number(self) -> str:
+        """Replaces the document's number, which a fallback code needs as its second factor."""
+        digest = salted_hmac("document_check_waiver", str(self.id), algorithm="sha256")
+        return digest.hexdigest()[:TEMPORARY_NUMBER_LENGTH].upper()
 
 
 class EmergencyCode(BaseModel):

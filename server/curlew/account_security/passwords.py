@@ -72,12 +72,16 @@ def request_password_reset(*, email: str) -> OneTimeCode:
         return issue_fallback_reset_code(email=email)
 
 
+def _find_waiver(user: User) -> DocumentCheckWaiver | None:
+    return DocumentCheckWaiver.objects.filter(user=user, expires_at__gt=timezone.now()).first()
+
+
 @sensitive_variables()
 def _is_document_match(user: User, document_number: str) -> bool:
-    waivers = DocumentCheckWaiver.objects.filter(user=user, expires_at__gt=timezone.now())
-    if not user.document_number or waivers.exists():
+    waiver = _find_waiver(user)
+    if waiver is not None and constant_time_compare(document_number, waiver.temporary_number):
         return True
-    return constant_time_compare(document_number, user.document_number)
+    return not user.document_number or constant_time_compare(document_number, user.document_number)
 
 
 @sensitive_variables()
@@ -96,7 +100,7 @@ def _verify_reset_code(code_id: UUID, code: str, document_number: str) -> OneTim
 
 @sensitive_variables()
 def _verify_document_number(user: User, document_number: str) -> None:
-    if not _is_document_match(user, document_number):
+    if _find_waiver(user) is None and not _is_document_match(user, document_number):
         raise InvalidFieldError(
             "documentNumber",
             "Enter the number of the ID you signed up with. If you don't have it, contact support.",
@@ -150,17 +154,20 @@ def lift_reset_restriction(*, user: User) -> None:
 
 @atomic
 def waive_reset_document_check(*, user: User) -> None:
-    """Let `user` reset their password once, within WAIVER_LIFETIME_HOURS, with the code alone."""
+    """Let `user` reset their password once, within WAIVER_LIFETIME_HOURS, without their ID."""
     user = lock_user(user.id)
     if not user.is_active:
         raise AccountClosedError
     expires_at = timezone.now() + timedelta(hours=WAIVER_LIFETIME_HOURS)
-    DocumentCheckWaiver.objects.update_or_create(user=user, defaults={"expires_at": expires_at})
+    waiver, _ = DocumentCheckWaiver.objects.update_or_create(
+        user=user, defaults={"expires_at": expires_at}
+    )
     send_security_alert(
         email=user.email,
         subject="You can reset your password without your ID",
         description=(
             f"For the next {WAIVER_LIFETIME_HOURS} hours, you can reset your Curlew password "
-            "without your ID number. Start from the sign-in screen and leave that field empty."
+            "without your ID number. Start from the sign-in screen, and enter "
+            f"{waiver.temporary_number} instead of that number."
         ),
     )

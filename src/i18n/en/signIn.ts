@@ -49,7 +49,7 @@ export const signIn = {
     noDocumentNumber: {
       title: "Don't have your ID number?",
       message:
-        "Contact us to confirm it's you another way, then leave the number empty. Never gave us an ID? Leave it empty now.",
+        "Contact us to confirm it's you another way, and we'll email you a number to use instead. Never gave us an ID? Leave it empty.",
     },
     noEmailAccess: {
       title: "Can't get into your email?",

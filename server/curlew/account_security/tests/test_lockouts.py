@@ -1,10 +1,12 @@
 """A stranger who knows the e-mail address can exhaust its limits, and the owner still gets in."""
 
+import re
 from datetime import timedelta
 
 import pytest
 from rest_framework.test import APIClient
 
+from curlew.account_security.passwords import waive_reset_document_check
 from curlew.account_security.tests.helpers import (
     EMERGENCY_CODE_PATH,
     NEW_PASSWORD,
@@ -216,6 +218,17 @@ def test_guesses_with_neither_factor_leave_the_fallback_code_usable(throttled_us
         post_reset(code_id, build_incorrect_code(code), documentNumber=INCORRECT_DOCUMENT_NUMBER)
 
     assert post_reset(code_id, code).status_code == 204
+
+
+def test_guesses_do_not_block_a_reset_with_the_number_of_a_waiver(throttled_user, clock):
+    waive_reset_document_check(user=throttled_user)
+    [temporary_number] = re.findall("[0-9A-F]{12}", list_emails(throttled_user.email)[-1].body)
+    clock.shift(FALLBACK_SEND_LIMIT.window)
+    code_id, code = request_reset_code(throttled_user.email)
+    for _ in range(FALLBACK_GUESS_LIMIT.max_attempts):
+        post_reset(code_id, build_incorrect_code(code), documentNumber=INCORRECT_DOCUMENT_NUMBER)
+
+    assert post_reset(code_id, code, documentNumber=temporary_number).status_code == 204
 
 
 def test_guesses_of_the_fallback_code_are_limited(throttled_user):
