@@ -21,18 +21,17 @@ def exhausted_limit(db):
     consume_attempts(TEXTS_PER_MOBILE_LIMIT, MOBILE)
 
 
-def test_four_accounts_get_the_limit_of_the_number_and_one_text_each(db):
+def test_four_accounts_together_send_five_confirmation_codes(db):
     clients = [create_api_client(create_unconfirmed_user()) for _ in range(4)]
 
     status_codes = [client.post(CODE_PATH).status_code for client in clients * 5]
 
-    assert status_codes == [202] * 9 + [429] * 11
+    assert status_codes == [202] * 5 + [429] * 15
 
 
-def test_codes_and_invites_count_toward_one_limit(api):
-    unconfirmed_api = create_api_client(create_unconfirmed_user())
+def test_sign_in_codes_and_invites_count_toward_one_limit(api):
     for _ in range(TEXTS_PER_MOBILE_LIMIT.max_attempts):
-        unconfirmed_api.post(CODE_PATH)
+        post_sign_in(create_unconfirmed_user().email)
 
     split = create_equal_split(api, "90", [MOBILE]).json()
 
