@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 from django.contrib import admin
 from django.contrib.admin.models import LogEntry
 from django.db.models import Exists, OuterRef, QuerySet
@@ -11,6 +13,7 @@ from curlew.core.money import format_money
 from curlew.core.operator_admin import OperatorAction, build_queue_ordering
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.ledger.models import Wallet
+from curlew.ledger.selectors import compute_total_balance
 from curlew.sends.admin import PayoutReviewAdmin
 
 
@@ -20,6 +23,10 @@ def _has_positive_balance(closure: AccountClosure) -> bool:
 
 def _has_negative_balance(closure: AccountClosure) -> bool:
     return any(wallet.balance < 0 for wallet in closure.user.wallets.all())
+
+
+def _compute_debt_aud(closure: AccountClosure) -> Decimal:
+    return -compute_total_balance(user=closure.user).total_aud
 
 
 CHANGE_BANK_ACCOUNT = OperatorAction(
@@ -113,6 +120,7 @@ class ClosedAccountBalanceAdmin(AccountClosureAdmin):
             is_available=_has_negative_balance,
             reason_help_text="Enter the reference of the customer's payment.",
             requires_approval=True,
+            get_credit_aud=_compute_debt_aud,
         ),
         OperatorAction(
             name="write-off",
@@ -120,6 +128,7 @@ class ClosedAccountBalanceAdmin(AccountClosureAdmin):
             perform=lambda closure, reason: services.write_off_debt(closure=closure),
             is_available=_has_negative_balance,
             requires_approval=True,
+            get_credit_aud=_compute_debt_aud,
         ),
     ]
 

@@ -13,6 +13,7 @@ from curlew.sends.payouts import return_payout
 from dev.testing.factories import fund_wallet
 from dev.testing.one_time_codes import list_email_subjects
 from dev.testing.operators import (
+    approve_pending_request,
     create_operator_client,
     fetch_listed_records,
     get_flash_message,
@@ -173,3 +174,15 @@ def test_debt_is_cleared_by_a_journal_entry(api, user, card, action_name, accoun
 
     assert get_nonzero_balances(user) == {}
     assert Posting.objects.get(account=account).amount == -40
+
+
+@pytest.mark.parametrize("action_name", ["record-repayment", "write-off"])
+def test_debt_that_grew_after_the_request_is_not_cleared(api, user, card, action_name):
+    close_account(api)
+    PurchaseSimulator(card).send_event("capture", "40")
+    run_balance_action(action_name)
+    PurchaseSimulator(card).send_event("capture", "900")
+
+    approve_pending_request(ClosedAccountBalance.objects.get())
+
+    assert get_nonzero_balances(user) == {"AUD": "-940"}
