@@ -135,8 +135,8 @@ def reset_password(
                 "Your Curlew password was reset, and every device was signed out. For 24 hours "
                 "loads and online spending are each limited to "
                 f"{format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)}, and you can't pay someone "
-                "new, change your PIN or contact details, post a card to a new address or close "
-                "your account."
+                "new, use a new phone wallet, change your PIN or contact details, post a card to a "
+                "new address or close your account."
             ),
         )
     # Outside the transaction, because `issue_code` locks these counters before a code's row.

@@ -52,6 +52,16 @@ def _exceeds_restriction_cap(
     return spent_aud + requested_aud > RESTRICTION_CAP_AUD
 
 
+def _is_restricted_token(event: IssuerEvent) -> bool:
+    """Return whether `event` is from a phone wallet that had not paid before the restriction."""
+    start_time = get_reset_restriction_start(event.card.user)
+    if start_time is None or not event.token_ref:
+        return False
+    return not IssuerEvent.objects.filter(
+        user_id=event.card.user_id, token_ref=event.token_ref, created_at__lt=start_time
+    ).exists()
+
+
 def find_control_violation(
     event: IssuerEvent, purchase: Purchase | None, requested_aud: Decimal
 ) -> DeclineReason | None:
@@ -74,7 +84,7 @@ def find_control_violation(
     remaining_aud = card.daily_limit_remaining_aud
     if remaining_aud is not None and requested_aud > remaining_aud:
         return DeclineReason.DAILY_LIMIT_EXCEEDED
-    if _exceeds_restriction_cap(event, purchase, requested_aud):
+    if _is_restricted_token(event) or _exceeds_restriction_cap(event, purchase, requested_aud):
         return DeclineReason.RECENT_PASSWORD_RESET
     return None
 

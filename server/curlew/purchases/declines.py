@@ -58,7 +58,7 @@ def record_issuer_decline(event: IssuerEvent) -> None:
     record_decline(purchase, Decline(DeclineReason(event.issuer_decline_reason)))
 
 
-def _build_retry_event(purchase: Purchase) -> IssuerEvent:
+def _build_retry_event(purchase: Purchase, events: list[IssuerEvent]) -> IssuerEvent:
     transaction = purchase.transaction
     local_amount = transaction.local_amount or ZERO
     rate = Decimal(1) if transaction.rate is None else transaction.rate
@@ -73,14 +73,15 @@ def _build_retry_event(purchase: Purchase) -> IssuerEvent:
         payment_channel=purchase.payment_channel,
         merchant_country=transaction.merchant_country,
         mcc=purchase.mcc,
+        token_ref=next((event.token_ref for event in events if event.token_ref), ""),
     )
 
 
 def predict_retry(*, purchase: Purchase) -> RetryPrediction:
     """Decide the declined `purchase` again, with the current card and balances."""
-    event = _build_retry_event(purchase)
     wallets = purchase.user.wallets.all()
     records = load_records(purchase.user_id, purchase.authorization_ref, wallets)
+    event = _build_retry_event(purchase, records.events)
     decision = decide_request(event, records)
     if isinstance(decision, Approval):
         reason = purchase.transaction.decline_reason

@@ -23,8 +23,9 @@ DECLINE_MESSAGES: dict[str, str] = {
     DeclineReason.ATM_DISABLED: "Cash withdrawals are off. Turn them on in Card controls.",
     DeclineReason.DAILY_LIMIT_EXCEEDED: "That's over your daily limit. Change it in Card controls.",
     DeclineReason.RECENT_PASSWORD_RESET: (
-        f"Online spending is limited to {format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)} for "
-        "24 hours after a password reset. Contact us if it can't wait."
+        "For 24 hours after a password reset, a new phone wallet can't pay and online spending is "
+        f"limited to {format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)}. "
+        "Contact us if it can't wait."
     ),
     DeclineReason.DCC_BLOCKED: (
         "They tried to charge you in AUD at their own rate. Try again in the local currency."

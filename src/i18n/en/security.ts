@@ -6,7 +6,7 @@ export const security = {
     pausedTitle: 'Paused until {{time}}',
     cappedTitle: 'Lower limits until {{time}}',
     spending:
-      'After a password reset, you can load {{cap}} and spend {{cap}} online. Shops and ATMs have no extra limit.',
+      "After a password reset, you can load {{cap}} and spend {{cap}} online. Shops and ATMs have no extra limit, but a new phone wallet can't pay yet.",
     load: 'You can load {{cap}} after a password reset.',
     pinChange:
       "For your safety, your PIN can't be changed for 24 hours after a password reset.",

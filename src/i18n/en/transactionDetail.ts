@@ -207,7 +207,7 @@ export const transactionDetail = {
     recent_password_reset: {
       title: 'Over your safety limit',
       message:
-        "Online spending is limited for 24 hours after a password reset. You weren't charged.",
+        "For 24 hours after a password reset, online spending is limited and a new phone wallet can't pay. You weren't charged.",
     },
     dcc_blocked: {
       title: 'They tried to charge you in AUD',

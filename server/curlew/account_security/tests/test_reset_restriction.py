@@ -46,6 +46,10 @@ def is_approved_online(card, amount):
     return start_online_purchase(card).send_event("authorization", amount)["approved"]
 
 
+def is_approved_by_phone(card):
+    return PurchaseSimulator(card).send_event("authorization", "900", token_ref="tok_1")["approved"]
+
+
 def test_loads_up_to_the_cap_are_accepted(restriction, load_amount):
     load_amount("300")
 
@@ -176,6 +180,24 @@ def test_decline_reports_that_the_restriction_still_applies(user, card, restrict
     prediction = predict_retry(purchase=user.purchases.get())
 
     assert prediction.blocker == "recent_password_reset"
+
+
+def test_new_phone_wallet_is_declined_on_every_attempt(card, restriction):
+    assert [is_approved_by_phone(card), is_approved_by_phone(card)] == [False, False]
+
+
+def test_phone_wallet_that_paid_before_the_reset_still_pays(user, card):
+    is_approved_by_phone(card)
+
+    start_restriction(user)
+
+    assert is_approved_by_phone(card)
+
+
+def test_phone_wallet_decline_reports_that_the_restriction_still_applies(user, card, restriction):
+    is_approved_by_phone(card)
+
+    assert predict_retry(purchase=user.purchases.get()).blocker == "recent_password_reset"
 
 
 def test_online_cap_ends_after_24_hours(card, restriction, clock):
