@@ -5,6 +5,7 @@ import {
   getText,
   openAppAsNewUser,
   openTab,
+  readStoredTokens,
 } from './support/app';
 import { getIssuedCard, replaceVirtualCard } from './support/cards';
 import {
@@ -24,12 +25,6 @@ test.beforeEach(async ({ browser }) => {
 });
 
 test.afterEach(() => otherPage.close());
-
-function readStoredTokens(page) {
-  return page.evaluate(() =>
-    JSON.parse(localStorage.getItem('keychain:tokens'))
-  );
-}
 
 test('the owner of a stolen phone freezes the account and recovers it', async ({
   page,

@@ -1,7 +1,8 @@
 import { test } from '@playwright/test';
-import { getButton, getField, getText } from '../support/app';
+import { getButton, getField, getText, readStoredTokens } from '../support/app';
+import { activateCard, getIssuedCard } from '../support/cards';
 import { openProfileLink, signInAfterReset } from '../support/profile';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWebPage } from '../support/screenshots';
 import { callApi, createUser, sendCardEvent } from '../support/server';
 import {
   NEW_PASSWORD,
@@ -10,6 +11,7 @@ import {
   signOut,
   submitCredentials,
 } from '../support/signIn';
+import { confirmWithPassword } from '../support/stepUp';
 
 /** Repeats a request, whether or not the server rejects it. */
 function repeatRequest(requestCount, path, body) {
@@ -24,6 +26,11 @@ test('the day after a freeze and a reset', async ({ page, request }) => {
     stepUpProof: { password: user.password },
   });
   await request.post(pageUrl, { form: { code } });
+  await page.goto(pageUrl);
+  await getField(page, 'Emergency code').fill(code);
+  await getButton(page, 'Freeze all cards').click();
+  await getText(page, 'Your cards were frozen').waitFor();
+  await captureWebPage(page, 'freeze-code-used');
   await signInAfterReset(page, user);
   await getText(page, 'Your virtual card is frozen').waitFor();
   await captureScreen(page, 'recovery-home');
@@ -53,6 +60,22 @@ test('the day after a freeze and a reset', async ({ page, request }) => {
   await getButton(page, /Southern Air.*safety limit/).click();
   await getText(page, /^That limit still applies/).waitFor();
   await captureScreen(page, 'recovery-decline');
+});
+
+test('card forms after a reset', async ({ page }) => {
+  const user = await createUser();
+  await signInAfterReset(page, user);
+  await page.getByRole('tab', { name: 'Card' }).click();
+  await getButton(page, 'Order physical card').click();
+  await captureScreen(page, 'recovery-card-order');
+
+  await getButton(page, 'Order card').click();
+  await confirmWithPassword(page, { password: NEW_PASSWORD });
+  await getButton(page, 'Activate card').waitFor();
+  const tokens = await readStoredTokens(page);
+  await activateCard(page, await getIssuedCard(tokens, 'physical'));
+  await getButton(page, /^Change PIN/).click();
+  await captureScreen(page, 'recovery-pin');
 });
 
 test('code screens after many attempts by a stranger', async ({ page }) => {

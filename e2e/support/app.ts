@@ -40,3 +40,9 @@ export function getText(page, text) {
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
+
+export function readStoredTokens(page) {
+  return page.evaluate(() =>
+    JSON.parse(localStorage.getItem('keychain:tokens'))
+  );
+}

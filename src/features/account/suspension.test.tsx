@@ -31,6 +31,15 @@ test('the Card tab explains a suspension', async () => {
   expect(screen.getByText(TITLE)).toBeVisible();
 });
 
+test('the card order form explains a suspension', async () => {
+  await renderSuspendedApp();
+  await openTab('Card');
+
+  await pressButton(/For ATMs and chip readers/);
+
+  expect(screen.getByText(TITLE)).toBeVisible();
+});
+
 test('the price check predicts no payment during a suspension', async () => {
   await renderSuspendedApp();
   await openTab('Wallets');

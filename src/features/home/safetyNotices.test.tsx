@@ -2,14 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import {
   createInMemoryApi,
+  openTab,
   pressButton,
   renderApp,
 } from '../../../dev/testing';
 
 const FUTURE_TIME = '2099-01-09T00:00:00Z';
 
-async function renderWithRestriction(restrictedUntil: string) {
+async function renderWithRestriction(
+  restrictedUntil: string,
+  card = buildCard()
+) {
   const api = createInMemoryApi();
+  api.state.cards = [card];
   api.state.user = {
     ...api.state.user,
     restrictedUntil,
@@ -53,6 +58,33 @@ test('Load states the cap before an amount is typed', async () => {
   await pressButton('Load');
 
   expect(screen.getByText(/^You can load \$750/)).toBeVisible();
+});
+
+test('the PIN form says that a change has to wait', async () => {
+  await renderWithRestriction(FUTURE_TIME, buildCard({ type: 'physical' }));
+  await openTab('Card');
+
+  await pressButton(/^Change PIN/);
+
+  expect(screen.getByText(/your PIN can't be changed/)).toBeVisible();
+});
+
+test('the PIN form takes no PIN that the server would reject', async () => {
+  await renderWithRestriction(FUTURE_TIME, buildCard({ type: 'physical' }));
+  await openTab('Card');
+
+  await pressButton(/^Change PIN/);
+
+  expect(screen.queryByLabelText('New PIN')).toBeNull();
+});
+
+test('the card order form says that only the home address works', async () => {
+  await renderWithRestriction(FUTURE_TIME);
+  await openTab('Card');
+
+  await pressButton(/For ATMs and chip readers/);
+
+  expect(screen.getByText(/only post cards to your home/)).toBeVisible();
 });
 
 test('a cached restriction that has ended is not shown', async () => {

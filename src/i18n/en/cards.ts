@@ -136,6 +136,7 @@ export const cards = {
     mismatch: "Those PINs don't match",
     submit: 'Save PIN',
     changed: 'PIN changed',
+    messageUs: "Can't wait? Message us",
   },
   secure: {
     title: 'Secure your card',

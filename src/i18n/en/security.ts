@@ -5,6 +5,7 @@ export const security = {
   restriction: {
     pausedTitle: 'Paused until {{time}}',
     cappedTitle: 'Lower limits until {{time}}',
+    deliveryTitle: 'Home address only until {{time}}',
     spending:
       "After a password reset, you can load {{cap}} and spend {{cap}} online. Shops and ATMs have no extra limit, but a new phone wallet can't pay yet.",
     load: 'You can load {{cap}} after a password reset.',

@@ -5,15 +5,18 @@ import { formatDollars } from '../../../utils/money';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useRestrictionEnd } from '../hooks/useRestrictionEnd';
 
+const TITLE_KEYS = {
+  closure: 'pausedTitle',
+  contactChange: 'pausedTitle',
+  delivery: 'deliveryTitle',
+  emergencyCode: 'pausedTitle',
+  load: 'cappedTitle',
+  pinChange: 'pausedTitle',
+  spending: 'cappedTitle',
+} as const;
+
 interface ResetRestrictionNoticeProps {
-  restrictedAction:
-    | 'closure'
-    | 'contactChange'
-    | 'delivery'
-    | 'emergencyCode'
-    | 'load'
-    | 'pinChange'
-    | 'spending';
+  restrictedAction: keyof typeof TITLE_KEYS;
 }
 
 /** Says until when a password reset restricts the account. Renders nothing if it does not. */
@@ -26,12 +29,10 @@ export function ResetRestrictionNotice({
   if (restrictionEnd === null) {
     return null;
   }
-  const isCapped =
-    restrictedAction === 'load' || restrictedAction === 'spending';
   return (
     <Notice
       color="warning"
-      title={t(isCapped ? 'cappedTitle' : 'pausedTitle', {
+      title={t(TITLE_KEYS[restrictedAction], {
         time: formatRecentTime(restrictionEnd),
       })}
       message={t(restrictedAction, { cap: formatDollars(restrictionCapAUD) })}

@@ -14,7 +14,11 @@ import {
   Screen,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { ResetRestrictionNotice, useCurrentUser } from '../../account';
+import {
+  ResetRestrictionNotice,
+  SuspensionNotice,
+  useCurrentUser,
+} from '../../account';
 import { deliverySchema } from '../deliverySchema';
 import type { DeliveryValues } from '../deliverySchema';
 import { useCardOrderOptions } from '../hooks/usePhysicalCard';
@@ -85,6 +89,7 @@ export function DeliveryForm({
       confirmsDiscard={confirmsDiscard}
     >
       {children}
+      <SuspensionNotice />
       <ResetRestrictionNotice restrictedAction="delivery" />
       <ChipRow>
         {DESTINATIONS.map(({ name, icon }) => (

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { FormScreen, ScreenIntro, useToast } from '../../../components';
+import {
+  Button,
+  FormScreen,
+  Screen,
+  ScreenIntro,
+  useToast,
+} from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { ResetRestrictionNotice } from '../../account';
+import { ResetRestrictionNotice, useRestrictionEnd } from '../../account';
 import { CardRow } from '../components/CardRow';
 import { PinFields } from '../components/PinFields';
 import { useCard } from '../hooks/useCards';
@@ -16,6 +22,7 @@ export function ChangePinScreen({
   const { t } = useTranslation('cards', { keyPrefix: 'pin' });
   const { showToast } = useToast();
   const card = useCard(route.params.cardId);
+  const restrictionEnd = useRestrictionEnd();
   const changePin = useChangePin(route.params.cardId);
 
   const schemaForm = useSchemaForm({
@@ -29,10 +36,27 @@ export function ChangePinScreen({
     },
   });
 
+  if (restrictionEnd !== null) {
+    return (
+      <Screen
+        footer={
+          <Button
+            label={t('messageUs')}
+            variant="secondary"
+            onPress={() =>
+              navigation.navigate('NewMessage', { topic: 'account' })
+            }
+          />
+        }
+      >
+        {card && <CardRow card={card} />}
+        <ResetRestrictionNotice restrictedAction="pinChange" />
+      </Screen>
+    );
+  }
   return (
     <FormScreen schemaForm={schemaForm} submitLabel={t('submit')}>
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
-      <ResetRestrictionNotice restrictedAction="pinChange" />
       {card && <CardRow card={card} />}
       <PinFields onSubmit={schemaForm.submit} />
     </FormScreen>
