@@ -18,7 +18,12 @@ from curlew.notifications.services import publish_account_change
 from curlew.users.devices import end_all_logins
 from curlew.users.errors import AccountClosedError, CodeRequestEndedError, StepUpFailedError
 from curlew.users.fallback_codes import issue_fallback_reset_code, verify_fallback_reset_code
-from curlew.users.guards import RESTRICTION_CAP_AUD, lock_signed_in_user, lock_user
+from curlew.users.guards import (
+    RESTRICTION_CAP_AUD,
+    get_reset_restriction_start,
+    lock_signed_in_user,
+    lock_user,
+)
 from curlew.users.lockouts import clear_lockout
 from curlew.users.logins import end_logins
 from curlew.users.models import CodePurpose, DeviceLogin, OneTimeCode, User
@@ -124,8 +129,10 @@ def reset_password(
         _verify_document_number(user, document_number)
         consume_code(verified_code)
         user.password = password_hash
+        # Otherwise each repeated reset would renew the caps.
+        user.restriction_started_at = get_reset_restriction_start(user)
         user.password_reset_at = timezone.now()
-        user.save(update_fields=["password", "password_reset_at"])
+        user.save(update_fields=["password", "restriction_started_at", "password_reset_at"])
         DocumentCheckWaiver.objects.filter(user=user).delete()
         end_all_logins(user=user)
         send_security_alert(

@@ -47,7 +47,9 @@ def get_reset_restriction_end(user: User) -> datetime | None:
 
 def get_reset_restriction_start(user: User) -> datetime | None:
     """Return when the current restriction began, or None if none applies now."""
-    return user.password_reset_at if get_reset_restriction_end(user) else None
+    if get_reset_restriction_end(user) is None:
+        return None
+    return user.restriction_started_at or user.password_reset_at
 
 
 def require_no_recent_password_reset(user: User) -> None:

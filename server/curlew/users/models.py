@@ -93,6 +93,8 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     # The last valid day of the approved student ID.
     student_until = models.DateField(null=True)
     password_reset_at = models.DateTimeField(null=True)
+    # Set if the latest reset extended a restriction: the start of that restriction.
+    restriction_started_at = models.DateTimeField(null=True)
     suspended_at = models.DateTimeField(null=True)
     closed_at = models.DateTimeField(null=True)
     is_staff = models.BooleanField(default=False)

@@ -7,6 +7,7 @@ import pytest
 from django.utils import timezone
 
 from curlew.account_security.passwords import lift_reset_restriction
+from curlew.account_security.tests.helpers import reset_password
 from curlew.cards.tests.helpers import change_pin, order_card
 from curlew.loads.tests.helpers import create_funding_card, create_load, get_remaining_amount
 from curlew.purchases.declines import predict_retry
@@ -204,6 +205,20 @@ def test_online_cap_ends_after_24_hours(card, restriction, clock):
     clock.shift(timedelta(hours=24))
 
     assert is_approved_online(card, "501")
+
+
+@pytest.mark.parametrize(("interval_hours", "is_approved"), [(1, False), (24, True)])
+def test_another_reset_renews_the_cap_only_after_the_restriction(
+    user, card, clock, interval_hours, is_approved
+):
+    reset_password(user)
+    start_online_purchase(card).settle_amount("500")
+
+    for _ in range(2):
+        clock.shift(timedelta(hours=interval_hours))
+        reset_password(user)
+
+    assert is_approved_online(card, "1") == is_approved
 
 
 def test_lifted_restriction_no_longer_applies(user, card, restriction):
