@@ -139,6 +139,10 @@ def approve_identity_check(*, check: IdentityCheck) -> None:
         raise InvalidStateError
     if check.user.sign_up_step != SignUpStep.COMPLETE:
         raise InvalidStateError("The customer has edited their details and not yet resubmitted.")
+    # A rejected user could otherwise change the approved details until the activation.
+    check.user.kyc_state = KycState.PENDING
+    check.user.save(update_fields=["kyc_state"])
+    publish_account_change(user_id=check.user_id, resources=[Resource.ACCOUNT])
     _approve_check(check)
 
 

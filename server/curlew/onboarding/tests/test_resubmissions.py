@@ -19,6 +19,7 @@ from curlew.users.models import MAX_KYC_RESUBMISSIONS, User
 from dev.fakes.identity_verifier import FakeIdentityVerifier
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_user
+from dev.testing.operators import run_operator_action
 from dev.testing.request_bodies import STEP_UP
 
 pytestmark = pytest.mark.usefixtures("rates")
@@ -92,6 +93,12 @@ def test_edited_details_cannot_be_approved_before_their_submission(rejected_api)
     decide_check("approve")
 
     assert fetch_kyc_status(rejected_api) == ("rejected", None)
+
+
+def test_approved_details_cannot_change_before_the_activation(rejected_api):
+    run_operator_action(IdentityCheck.objects.get(), "approve")
+
+    assert put_personal_details(rejected_api, legalName="Jack Wilson").status_code == 409
 
 
 def test_outcome_of_a_superseded_submission_is_ignored():
