@@ -9,8 +9,10 @@ from django.utils import timezone
 from curlew.account_security.passwords import lift_reset_restriction
 from curlew.account_security.tests.helpers import reset_password
 from curlew.cards.tests.helpers import change_pin, order_card
+from curlew.groups.tests.helpers import JACK, create_joined_group, post_expense, send_payment
 from curlew.loads.tests.helpers import create_funding_card, create_load, get_remaining_amount
 from curlew.purchases.declines import predict_retry
+from curlew.splits.tests.helpers import create_overpaid_share, repay_share
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.purchases import PurchaseSimulator, create_card
@@ -225,6 +227,19 @@ def test_lifted_restriction_no_longer_applies(user, card, restriction):
     lift_reset_restriction(user=user)
 
     assert is_approved_online(card, "501")
+
+
+def test_group_payment_to_a_new_recipient_is_rejected(api, other_api, restriction):
+    group = create_joined_group(api, other_api)
+    post_expense(other_api, group)
+
+    assert send_payment(api, group, JACK, "30").json()["code"] == "recent_password_reset"
+
+
+def test_share_repayment_to_a_new_recipient_is_rejected(api, other_user, restriction):
+    share = create_overpaid_share(api, other_user.mobile)
+
+    assert repay_share(api, share).json()["code"] == "recent_password_reset"
 
 
 def test_pin_change_is_rejected(api, user, restriction):

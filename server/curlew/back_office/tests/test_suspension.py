@@ -2,10 +2,12 @@ import pytest
 
 from curlew.account_closure.tests.helpers import close_account
 from curlew.back_office.user_services import restore_account, suspend_account
+from curlew.groups.tests.helpers import JACK, create_joined_group, post_expense, send_payment
 from curlew.loads.tests.helpers import create_funding_card, create_load
 from curlew.rate_targets.tasks import check_rate_targets
 from curlew.rate_targets.tests.helpers import create_target
 from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.splits.tests.helpers import create_overpaid_share, repay_share
 from curlew.support.tests.helpers import post_case
 from curlew.swaps.tests.helpers import request_quote
 from dev.testing.factories import set_rates
@@ -60,6 +62,21 @@ def test_bank_payout_is_rejected(user, api):
     suspend_account(user=user)
 
     assert post_send(api, "10", payeeId=payee["id"]).json()["code"] == "account_suspended"
+
+
+def test_group_payment_is_rejected(user, api, other_api):
+    group = create_joined_group(api, other_api)
+    post_expense(other_api, group)
+    suspend_account(user=user)
+
+    assert send_payment(api, group, JACK, "30").json()["code"] == "account_suspended"
+
+
+def test_share_repayment_is_rejected(user, api, other_user):
+    share = create_overpaid_share(api, other_user.mobile)
+    suspend_account(user=user)
+
+    assert repay_share(api, share).json()["code"] == "account_suspended"
 
 
 def test_suspended_account_cannot_be_paid(api, other_user):
