@@ -156,9 +156,9 @@ class LoginSerializer(CamelCaseSerializer):
 class OneTimeCodeSerializer(CamelCaseSerializer):
     """Identifies a code that was sent. It never contains the code.
 
-    `isFallback` means that the account's attempt limits are exhausted. A sign-in code was then
-    sent only if the password was correct, and a reset code may be one that was mailed minutes
-    ago. Such a code cannot be resent: repeat the request that returned it.
+    `isFallback` means that the limits of the account or the IP address are exhausted. A sign-in
+    code was then sent only if the password was correct, and a reset code may be one that was
+    mailed minutes ago. Such a code cannot be resent: repeat the request that returned it.
     """
 
     code_id = serializers.UUIDField(source="id")

@@ -86,8 +86,8 @@ def test_rate_limit_is_counted_per_ip_address(anonymous_api):
     assert send_report(anonymous_api, ip_address="203.0.113.2").status_code == 204
 
 
-def test_reports_do_not_count_towards_the_sign_in_limit(anonymous_api, settings):
+def test_reports_do_not_count_towards_the_sign_up_limit(anonymous_api, settings):
     settings.ANONYMOUS_REQUESTS_PER_HOUR = 1
     send_report(anonymous_api, ip_address="127.0.0.1")
 
-    assert anonymous_api.post("/api/v1/auth/signin", {}).status_code == 400
+    assert anonymous_api.post("/api/v1/auth/signup", {}).status_code == 400

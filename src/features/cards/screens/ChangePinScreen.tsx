@@ -39,6 +39,7 @@ export function ChangePinScreen({
   if (restrictionEnd !== null) {
     return (
       <Screen
+        title={t('title')}
         footer={
           <Button
             label={t('messageUs')}
