@@ -1,4 +1,5 @@
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
 from django.utils import timezone
@@ -153,9 +154,9 @@ def test_the_home_address_works_after_a_password_reset(api, user, physical_card)
 
 
 def test_a_failure_while_disputing_cancels_nothing(api, card, transaction_ids, monkeypatch):
-    monkeypatch.setattr("curlew.disputes.card_reports.open_disputes", None)
+    monkeypatch.setattr("curlew.disputes.card_reports.open_disputes", Mock(side_effect=OSError))
 
-    with pytest.raises(TypeError):
+    with pytest.raises(OSError):
         report_card(api, card, transactionIds=transaction_ids)
 
     assert [item["id"] for item in list_cards(api)] == [str(card.id)]
