@@ -27,6 +27,7 @@ test('virtual card', async ({ page, context }) => {
   await captureScreen(page, 'cards-virtual');
   await revealCard(page, user);
   await captureScreen(page, 'cards-revealed');
+  await getButton(page, 'Hide card details').click();
   await page.getByRole('switch', { name: /^Freeze card/ }).click();
   await getText(page, 'Card frozen').waitFor();
   await captureScreen(page, 'cards-frozen');

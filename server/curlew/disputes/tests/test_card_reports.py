@@ -154,9 +154,11 @@ def test_the_home_address_works_after_a_password_reset(api, user, physical_card)
 
 
 def test_a_failure_while_disputing_cancels_nothing(api, card, transaction_ids, monkeypatch):
-    monkeypatch.setattr("curlew.disputes.card_reports.open_disputes", Mock(side_effect=OSError))
+    monkeypatch.setattr(
+        "curlew.disputes.card_reports.open_disputes", Mock(side_effect=RuntimeError)
+    )
 
-    with pytest.raises(OSError):
+    with pytest.raises(RuntimeError):
         report_card(api, card, transactionIds=transaction_ids)
 
     assert [item["id"] for item in list_cards(api)] == [str(card.id)]
