@@ -136,7 +136,7 @@ test.describe('a group with a guest', () => {
   let group;
 
   test.beforeEach(async ({ page }) => {
-    mia = await createUser();
+    mia = await createUser({ balances: { EUR: '100' } });
     group = await createGroup(mia, []);
     await openGroup(page, mia, group);
   });
@@ -164,6 +164,22 @@ test.describe('a group with a guest', () => {
 
     await expect(getButton(samPage, /^Izakaya/)).toContainText('−$25.00');
     await samPage.close();
+  });
+
+  test('a shared purchase links to its expense instead of offering a split', async ({
+    page,
+  }) => {
+    await payWithCard(mia);
+    await getButton(page, /^1 purchase to share/).click();
+    await getButton(page, /^Chez Margot/).click();
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Back').click();
+
+    await getButton(page, /You paid €40\.00/).click();
+    await getButton(page, /^See the purchase/).click();
+
+    await expect(getButton(page, /^See the shared expense/)).toBeVisible();
+    await expect(getButton(page, /^Split this/)).toBeHidden();
   });
 
   test('the export is a CSV of its expenses', async ({ page }) => {

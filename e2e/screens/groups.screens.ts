@@ -105,10 +105,12 @@ test('groups: a group and a new expense', async ({ page }) => {
   await expect(getText(page, 'Izakaya')).toBeVisible();
   await captureScreen(page, 'groups-group');
   await getButton(page, /purchases to share/).click();
-  await captureScreen(page, 'groups-purchases');
   await getButton(page, /^Chez Margot/).click();
   await captureScreen(page, 'groups-add-purchase');
   await getButton(page, 'Close').click();
+  await getButton(page, /^Share Narita Express/).click();
+  await expect(getText(page, 'Shared')).toBeVisible();
+  await captureScreen(page, 'groups-purchases');
   await getButton(page, 'Back').click();
   await getButton(page, 'Add').click();
   await getField(page, 'Amount').fill('2400');
@@ -214,7 +216,9 @@ test('groups: the trip and account closure', async ({ page }) => {
   await openApp(page, mia);
   await getButton(page, /^Japan/).click();
   await captureScreen(page, 'groups-trip', getButton(page, /^Japan crew/));
-  await getButton(page, 'Back').click();
+  await getButton(page, /^Wrap up your trip/).click();
+  await captureScreen(page, 'groups-wrap-up', getButton(page, /^Japan crew/));
+  await page.goto('/');
   await openTab(page, 'Profile');
   await getButton(page, 'Close account').click();
   await expect(getButton(page, 'Settle up')).toBeVisible();

@@ -29,7 +29,7 @@ export function QuickAction({
     <Touchable
       isDisabled={isDisabled || (requiresConnection && isOffline)}
       onPress={onPress}
-      style={tw`max-w-20 flex-1 items-center gap-1.5`}
+      style={tw`max-w-24 flex-1 items-center gap-1.5`}
     >
       <View
         style={tw.style(

@@ -17,6 +17,17 @@ const INVITATION = {
   inviterName: 'Jack O.',
   memberCount: 3,
 };
+const NOTIFICATION = {
+  id: 'notification-1',
+  category: 'splits',
+  title: 'Jack O. added Izakaya',
+  body: 'You owe AUD 60.00 in Japan crew.',
+  subjectType: 'group',
+  subjectId: GROUP_ID,
+  resources: ['groups'],
+  readAt: '2027-01-07T00:00:00Z',
+  createdAt: '2027-01-07T00:00:00Z',
+};
 const PURCHASE = {
   transactionId: 'transaction-1',
   title: 'Fuglen',
@@ -63,6 +74,21 @@ describe("a group's link", () => {
 
     expect(screen.getByText("You're not in this group")).toBeVisible();
   });
+});
+
+test("a group's notification opens the group", async () => {
+  const { api } = await renderAppWithGroup();
+  api.addRoutes(
+    defineRoute('get', '/notifications', () => ({
+      results: [NOTIFICATION],
+      nextCursor: null,
+    }))
+  );
+  await pressButton(/^Inbox/);
+
+  await pressButton(/Jack O. added Izakaya/);
+
+  expect(screen.getByText('1 expense · $180.00 in all')).toBeVisible();
 });
 
 describe('a new group', () => {

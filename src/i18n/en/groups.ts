@@ -27,7 +27,7 @@ export const groups = {
   invitation: {
     invitedBy: '{{name}} invited you · {{people}}',
     restored: 'Your balance changed after you left',
-    linkTrip: 'Add to {{name}}',
+    linkTrip: 'Add to my trip',
     accept: 'Join',
     decline: 'Decline',
     declineTitle: 'Decline this invitation?',
@@ -57,7 +57,7 @@ export const groups = {
   newMembers: {
     title: "Who's with you",
     invite: 'Invite people',
-    inviteHint: 'From your contacts, or by mobile number',
+    inviteHint: 'By contact or mobile number',
     addGuest: 'Add a guest',
     addGuestHint: 'Just a name. They need no account',
     guestName: "Guest's name",
@@ -113,7 +113,7 @@ export const groups = {
   },
   guestInvitation: {
     title: 'Invite to Curlew',
-    hint: 'When they join, their history becomes theirs',
+    hint: 'They keep their history',
     changeMobile: 'Invite a different number',
     withdraw: 'Withdraw the invitation',
     withdrawn: 'Invitation withdrawn',
@@ -127,7 +127,7 @@ export const groups = {
     changesHint: 'Every edit, deletion and payment',
     purchasesHint: 'Your recent card purchases',
     export: 'Export to CSV',
-    exportHint: "Every expense, with each person's share",
+    exportHint: 'Every expense and share',
   },
   changes: {
     title: 'Changes',
@@ -153,7 +153,8 @@ export const groups = {
       payment_rejected:
         '{{actor}} rejected a payment from {{subject}} to {{recipient}}',
     },
-    fieldChange: '{{field}}: {{before}} → {{after}}',
+    newValue: '{{field}}: {{value}}',
+    oldValue: 'Was {{value}}',
     blankValue: 'none',
     fields: {
       name: 'Name',

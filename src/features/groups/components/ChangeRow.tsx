@@ -53,16 +53,22 @@ export function ChangeRow({ group, change, onPress }: ChangeRowProps) {
       />
       {change.fieldChanges.length > 0 && (
         <View
-          style={tw`mb-2.5 ml-13 gap-1.5 rounded-control bg-background p-3`}
+          style={tw`mb-2.5 ml-13 gap-2.5 rounded-control bg-background p-3`}
         >
           {change.fieldChanges.map(({ field, before, after }) => (
-            <AppText key={field} variant="caption">
-              {t('changes.fieldChange', {
-                field: t(`changes.fields.${field}`),
-                before: before || t('changes.blankValue'),
-                after: after || t('changes.blankValue'),
-              })}
-            </AppText>
+            <View key={field}>
+              <AppText variant="caption">
+                {t('changes.newValue', {
+                  field: t(`changes.fields.${field}`),
+                  value: after || t('changes.blankValue'),
+                })}
+              </AppText>
+              <AppText variant="caption" color="text-muted">
+                {t('changes.oldValue', {
+                  value: before || t('changes.blankValue'),
+                })}
+              </AppText>
+            </View>
           ))}
         </View>
       )}

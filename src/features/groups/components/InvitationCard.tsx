@@ -13,7 +13,7 @@ import {
   SwitchRow,
   useToast,
 } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { useDisclosure, useIsLargeText } from '../../../hooks';
 import { tw } from '../../../theme';
 import { getDebtStatus } from '../../../utils/debts';
 import { useCurrentTrip } from '../../trips';
@@ -39,6 +39,7 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
   const acceptance = useAcceptInvitation(groupId);
   const refusal = useDeclineInvitation(groupId);
   const { mutateAsync: assignTrip } = useAssignGroupTrip();
+  const buttonStyle = useIsLargeText() ? tw`w-full` : tw`flex-1`;
   const people = t('splits:people', { count: memberCount });
 
   function handleAccepted(): void {
@@ -64,13 +65,14 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
       )}
       {trip && (
         <SwitchRow
-          title={t('invitation.linkTrip', { name: trip.name })}
+          title={t('invitation.linkTrip')}
+          subtitle={trip.name}
           isOn={linksTrip}
           onChange={setLinksTrip}
         />
       )}
-      <View style={tw`flex-row gap-3 py-2.5`}>
-        <View style={tw`grow`}>
+      <View style={tw`flex-row flex-wrap gap-3 py-2.5`}>
+        <View style={buttonStyle}>
           <Button
             label={t('invitation.decline')}
             variant="secondary"
@@ -80,7 +82,7 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
             onPress={confirmation.open}
           />
         </View>
-        <View style={tw`grow`}>
+        <View style={buttonStyle}>
           <Button
             label={t('invitation.accept')}
             isDisabled={refusal.isPending}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isToday } from 'date-fns/isToday';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, Surface } from '../../../components';
@@ -18,13 +19,16 @@ export function PurchasePrompt({ groupId }: PurchasePromptProps) {
   if (oldestPurchase === undefined) {
     return null;
   }
+  const { createdAt } = oldestPurchase;
   return (
     <Surface style={tw`bg-accent-tint py-1.5`}>
       <ListRow
         title={t('purchases.prompt', { count: suggestedPurchases.length })}
-        subtitle={t('purchases.promptHint', {
-          date: formatShortDate(oldestPurchase.createdAt),
-        })}
+        subtitle={
+          isToday(createdAt)
+            ? t('purchases.promptHintToday')
+            : t('purchases.promptHint', { date: formatShortDate(createdAt) })
+        }
         leading={<IconBadge icon={CreditCard} />}
         onPress={() => navigation.navigate('SharePurchases', { groupId })}
       />

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../../components';
-import { getCategoryName } from '../../../transactions';
 import type { ExpenseDraft } from '../../expenseDraft';
 
 const CATEGORIES: ExpenseDraft['category'][] = [
@@ -12,13 +12,14 @@ const CATEGORIES: ExpenseDraft['category'][] = [
 ];
 
 export function CategoryField() {
+  const { t } = useTranslation('expenses');
   const { field } = useController<ExpenseDraft>({ name: 'category' });
   return (
     <ChipRow>
       {CATEGORIES.map((category) => (
         <Chip
           key={category}
-          label={getCategoryName(category)}
+          label={t(`form.categories.${category}`)}
           isSelected={category === field.value}
           onPress={() => field.onChange(category)}
         />

@@ -29,7 +29,10 @@ export function ShareToggle({ group, share, onChange }: ShareToggleProps) {
       onPress={() =>
         onChange({ memberId, text: isIncluded ? '' : DEFAULT_WEIGHT_TEXT })
       }
-      style={tw.style('items-center px-1', isLargeText ? 'w-1/2' : 'w-1/4')}
+      style={tw.style(
+        'max-w-1/2 items-center px-1',
+        isLargeText ? 'min-w-1/2' : 'min-w-1/4'
+      )}
     >
       <View
         style={tw.style(
