@@ -72,7 +72,6 @@ export const studentId = {
     institutionRequired: 'Enter your school, TAFE or university',
     idNumberRequired: 'Enter your student number',
     validUntilRequired: 'Choose when your enrolment ends',
-    fileErrorSummary: 'Check your photo and enrolment document',
     submit: 'Send application',
   },
   files: {

@@ -8,7 +8,6 @@ import {
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { tw } from '../../../theme';
 import { getSydneyDate } from '../../../utils/dates';
 import { applicationSchema } from '../applicationSchema';
 import { useSubmitApplication } from '../hooks/useSubmitApplication';
@@ -39,7 +38,6 @@ export function ApplicationForm({ status, onSubmitted }: ApplicationFormProps) {
       });
     },
   });
-  const { errors } = schemaForm.form.formState;
 
   return (
     <FormScreen
@@ -47,14 +45,6 @@ export function ApplicationForm({ status, onSubmitted }: ApplicationFormProps) {
       headerVariant="close"
       schemaForm={schemaForm}
       submitLabel={t('application.submit')}
-      secondaryAction={
-        // On a small phone, the file fields and their errors can be out of view.
-        (errors.photo || errors.document) && (
-          <AppText variant="caption" color="danger" style={tw`text-center`}>
-            {t('application.fileErrorSummary')}
-          </AppText>
-        )
-      }
     >
       <AppText variant="paragraph" color="text-muted">
         {t('application.intro')}
