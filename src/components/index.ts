@@ -88,6 +88,8 @@ export { MoneyRow } from './money/MoneyRow';
 export { MoneyText } from './money/MoneyText';
 export { ReceiptScreen } from './money/ReceiptScreen';
 export { useFittedFontSize } from './money/useFittedFontSize';
+export { ActionSheet } from './overlays/ActionSheet';
+export type { SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { LockOverlayHost } from './overlays/LockOverlayHost';

@@ -1,7 +1,6 @@
 export { BankAccountFields } from './components/BankAccountFields';
 export { BankAccountWarning } from './components/BankAccountWarning';
 export { ContactList } from './components/ContactList';
-export { PaymentFundingRows } from './components/PaymentFundingRows';
 export { PaymentHeadline } from './components/PaymentHeadline';
 export { PayoutReviewNotice } from './components/PayoutReviewNotice';
 export { PaymentReceiptRows } from './components/PaymentReceiptRows';
@@ -9,7 +8,6 @@ export { PaymentReview } from './components/PaymentReview';
 export { PersonAvatar } from './components/PersonAvatar';
 export { PersonRow } from './components/PersonRow';
 export { usePayees } from './hooks/usePayees';
-export { usePaymentFunding } from './hooks/usePaymentFunding';
 export { useRecipient } from './hooks/useRecipientLookup';
 export { bankAccountSchema } from './payeeSchema';
 export { parsePaymentPath } from './paymentCode';

@@ -1,23 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import {
   AppText,
-  AppTextInput,
   IconButton,
   ListRow,
-  inputPresets,
   useFieldError,
-  useFittedFontSize,
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { textStyles, tw } from '../../../theme';
+import { tw } from '../../../theme';
 import { PersonAvatar, getPersonLabel } from '../../send';
 import type { Participant } from '../splitDraft';
-
-// The input's horizontal padding, in characters.
-const PADDING_CHARACTER_COUNT = 2;
-const MIN_WIDTH_FOR_AVATAR_AND_INPUT = 360;
+import { ShareInput, useFitsAvatar } from './ShareInput';
 
 interface ParticipantRowProps {
   participant: Participant;
@@ -25,8 +19,7 @@ interface ParticipantRowProps {
   /** The formatted share of an equal split. */
   shareText?: string;
   error?: string;
-  /** Widens the input in place of the avatar. */
-  hasLongAmount?: boolean;
+  totalText: string;
   /** Makes the share editable, for a custom split. */
   onAmountTextChange?: (text: string) => void;
   onRemove: () => void;
@@ -37,23 +30,15 @@ export function ParticipantRow({
   isOwner,
   shareText,
   error,
-  hasLongAmount = false,
+  totalText,
   onAmountTextChange,
   onRemove,
 }: ParticipantRowProps) {
   const { t } = useTranslation('splits');
   const name = isOwner ? t('you') : getPersonLabel(participant);
   const fieldRef = useFieldError(error);
-  const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const hasWideInput = hasLongAmount || isLargeText;
-  const showsAvatar =
-    !onAmountTextChange ||
-    (!hasWideInput && width >= MIN_WIDTH_FOR_AVATAR_AND_INPUT);
-  const { fontSize, onLayout } = useFittedFontSize(
-    participant.amountText.length + PADDING_CHARACTER_COUNT,
-    textStyles[isLargeText ? 'title' : 'input'].fontSize
-  );
+  const showsAvatar = useFitsAvatar(totalText) || !onAmountTextChange;
 
   return (
     <View ref={fieldRef}>
@@ -68,24 +53,12 @@ export function ParticipantRow({
         trailing={
           <View style={tw`-mr-3 flex-row items-center`}>
             {onAmountTextChange && (
-              <AppTextInput
-                {...inputPresets.amount}
-                aria-label={t('create.shareOf', { name })}
-                accessibilityHint={error}
+              <ShareInput
+                label={t('create.shareOf', { name })}
                 value={participant.amountText}
-                placeholder="0"
-                returnKeyType="done"
-                selectTextOnFocus
-                allowFontScaling={false}
+                totalText={totalText}
+                error={error}
                 onChangeText={onAmountTextChange}
-                onLayout={onLayout}
-                style={[
-                  tw`h-11 rounded-control border bg-background px-2 text-right`,
-                  hasLongAmount ? tw`w-28` : tw`w-22`,
-                  isLargeText && tw`h-14 w-52`,
-                  error ? tw`border-danger` : tw`border-border`,
-                  { fontSize },
-                ]}
               />
             )}
             <IconButton

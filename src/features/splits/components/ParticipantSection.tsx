@@ -22,7 +22,6 @@ import { ParticipantPickerSheet } from './ParticipantPickerSheet';
 import { ParticipantRow } from './ParticipantRow';
 
 const MODES = ['equal', 'custom'] as const;
-const MAX_SHORT_AMOUNT_LENGTH = 7;
 
 interface ParticipantSectionProps {
   editor: SplitDraftEditor;
@@ -47,7 +46,6 @@ export function ParticipantSection({
     const parsedShare = parseAmount(participant.amountText, draft.currency);
     return {
       error: shareErrors?.[index] ?? getTypingError(parsedShare),
-      hasLongAmount: draft.totalText.length > MAX_SHORT_AMOUNT_LENGTH,
       onAmountTextChange: (text: string) => editor.typeShare(participant, text),
     };
   }
@@ -74,6 +72,7 @@ export function ParticipantSection({
           <ParticipantRow
             key={participant.mobile}
             participant={participant}
+            totalText={draft.totalText}
             isOwner={participant.mobile === owner.mobile}
             onRemove={() => editor.toggleParticipant(participant)}
             {...buildShareProps(participant, index)}

@@ -1,20 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserPen from 'lucide-react-native/icons/user-pen';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
-import {
-  BottomSheet,
-  ConfirmSheet,
-  IconBadge,
-  ListRow,
-  RowGroup,
-} from '../../../components';
+import { ActionSheet, ConfirmSheet, RowGroup } from '../../../components';
+import type { SheetAction } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import {
   useCancelShare,
@@ -31,7 +25,7 @@ import { ShareRow } from './ShareRow';
 
 const ACTION_BADGES: Record<
   ShareAction,
-  { icon: LucideIcon; color?: 'danger' }
+  Pick<SheetAction, 'color' | 'icon'>
 > = {
   invite: { icon: Bell },
   remind: { icon: Bell },
@@ -64,7 +58,6 @@ export function ShareActionsSheet({
   const cancelShare = useCancelShare();
   const markPaid = useMarkSharePaid();
   const markRepaid = useMarkShareRepaid();
-  const selectedAction = useRef<ShareAction>(null);
   const [cashAction, setCashAction] = useState<'markPaid' | 'markRepaid'>(
     'markPaid'
   );
@@ -91,44 +84,24 @@ export function ShareActionsSheet({
     }
   }
 
-  function handleSelect(action: ShareAction): void {
-    selectedAction.current = action;
-    onClose();
-  }
-
-  function handleHidden(): void {
-    if (selectedAction.current) {
-      performAction(selectedAction.current);
-      selectedAction.current = null;
-    }
-  }
-
   return (
     <>
-      <BottomSheet
+      <ActionSheet
         isVisible={isVisible}
         title={split.title}
+        actions={listShareActions(share).map((action) => ({
+          ...ACTION_BADGES[action],
+          label: t(`shareActions.${action}`),
+          onSelect: () => performAction(action),
+        }))}
+        isDisabled={isOffline}
         onClose={onClose}
-        onHidden={handleHidden}
       >
         <RowGroup>
           <ShareRow share={share} currency={split.currency} />
         </RowGroup>
         <NextReminderNotice shares={[share]} />
-        <RowGroup>
-          {listShareActions(share).map((action) => (
-            <ListRow
-              key={action}
-              title={t(`shareActions.${action}`)}
-              titleColor={ACTION_BADGES[action].color}
-              leading={<IconBadge {...ACTION_BADGES[action]} />}
-              trailing={null}
-              isDisabled={isOffline}
-              onPress={() => handleSelect(action)}
-            />
-          ))}
-        </RowGroup>
-      </BottomSheet>
+      </ActionSheet>
       <ConfirmSheet
         isVisible={confirmation.isOpen}
         title={t(`${cashAction}.title`, { name: getParticipantLabel(share) })}

@@ -1,26 +1,19 @@
 import Big from 'big.js';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AmountPanel,
   Button,
   ErrorNotice,
-  IconBadge,
-  ListRow,
   Notice,
-  RowGroup,
   Screen,
-  TextButton,
 } from '../../../components';
-import { useDisclosure } from '../../../hooks';
 import { i18n } from '../../../i18n';
 import type { StackRoutes, StackScreenProps } from '../../../navigation/routes';
 import { formatMoney } from '../../../utils/money';
 import { getTypingError, parseAmount } from '../../../utils/parseAmount';
 import type { Person } from '../../send';
-import { ParticipantPickerSheet } from '../components/ParticipantPickerSheet';
-import { ReviewedPersonRow } from '../components/ReviewedPersonRow';
+import { PersonField } from '../components/PersonField';
 import { useAddParticipant } from '../hooks/useSplitMutations';
 import { useSplitLimits } from '../hooks/useSplitQueries';
 import { getParticipantLabel } from '../shareLabels';
@@ -45,10 +38,9 @@ export function AddParticipantScreen({
   navigation,
   route,
 }: StackScreenProps<'AddParticipant'>) {
-  const { t } = useTranslation(['splits', 'common']);
+  const { t } = useTranslation('splits');
   const { split, replacedShare } = route.params;
   const { data: limits } = useSplitLimits();
-  const picker = useDisclosure();
   const addParticipant = useAddParticipant(split.id, replacedShare?.id);
   const [person, setPerson] = useState<Person>();
   const [typedName, setTypedName] = useState('');
@@ -62,7 +54,6 @@ export function AddParticipantScreen({
     setPerson(selectedPerson);
     setTypedName('');
     addParticipant.reset();
-    picker.close();
   }
 
   function handleSubmit({ mobile, name }: Person): void {
@@ -93,30 +84,14 @@ export function AddParticipantScreen({
         </>
       }
     >
-      <RowGroup>
-        {person ? (
-          <ReviewedPersonRow
-            person={person}
-            typedName={typedName}
-            trailing={
-              <TextButton
-                label={t('common:actions.change')}
-                isDisabled={isPending}
-                onPress={picker.open}
-              />
-            }
-            isDisabled={isPending}
-            onNameChange={setTypedName}
-          />
-        ) : (
-          <ListRow
-            title={t('add.choose')}
-            titleColor="accent"
-            leading={<IconBadge icon={Plus} />}
-            onPress={picker.open}
-          />
-        )}
-      </RowGroup>
+      <PersonField
+        label={t('add.choose')}
+        person={person}
+        typedName={typedName}
+        isDisabled={isPending}
+        onSelect={handleSelect}
+        onNameChange={setTypedName}
+      />
       {needsAmount && (
         <AmountPanel
           label={t('add.amount')}
@@ -128,13 +103,6 @@ export function AddParticipantScreen({
         />
       )}
       <Notice message={describeEffect(route.params)} />
-      <ParticipantPickerSheet
-        isVisible={picker.isOpen}
-        title={t('add.choose')}
-        selectedPeople={[]}
-        onToggle={handleSelect}
-        onClose={picker.close}
-      />
     </Screen>
   );
 }
