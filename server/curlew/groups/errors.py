@@ -46,6 +46,12 @@ class PaymentExceedsDebtError(ApiError):
     status_code = HTTPStatus.CONFLICT
 
 
+class DuplicatePaymentError(ApiError):
+    code = "duplicate_payment"
+    message = "That payment is already in the group. Check the balances."
+    status_code = HTTPStatus.CONFLICT
+
+
 class PaymentNotRejectableError(ApiError):
     code = "payment_not_rejectable"
     message = "Only a payment made another way can be rejected, by whoever received or recorded it."

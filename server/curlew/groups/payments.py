@@ -1,5 +1,6 @@
 """Settles balances, by a send or by recording a payment that was made outside Curlew."""
 
+from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -14,6 +15,7 @@ from curlew.groups.access import get_member, get_membership, lock_actor_and_memb
 from curlew.groups.balances import apply_balance_changes
 from curlew.groups.changes import record_change
 from curlew.groups.errors import (
+    DuplicatePaymentError,
     MemberNotActiveError,
     PaymentExceedsDebtError,
     PaymentNotRejectableError,
@@ -35,6 +37,8 @@ from curlew.sends.services import (
 )
 from curlew.splits.errors import ReminderTooSoonError
 from curlew.users.models import User
+
+DUPLICATE_PAYMENT_PERIOD = timedelta(days=1)
 
 
 def _post_payment(payment: GroupPayment, actor: GroupMember) -> None:
@@ -120,6 +124,24 @@ def send_payment(
     return payment
 
 
+def _require_no_duplicate(payment: GroupPayment) -> None:
+    """Reject a repeat of a recent payment, unless that payment is still suggested.
+
+    The balances alone allow a repeat if both members also settle with someone else.
+    """
+    if payment.amount_aud <= _get_suggested_amount(payment.from_member, payment.to_member):
+        return
+    duplicates = payment.group.payments.filter(
+        from_member=payment.from_member,
+        to_member=payment.to_member,
+        amount_aud=payment.amount_aud,
+        rejected_at=None,
+        created_at__gt=timezone.now() - DUPLICATE_PAYMENT_PERIOD,
+    )
+    if duplicates.exists():
+        raise DuplicatePaymentError
+
+
 @atomic
 def record_payment(
     *, user: User, group_id: UUID, from_member_id: UUID, to_member_id: UUID, amount_aud: Decimal
@@ -138,6 +160,7 @@ def record_payment(
         to_member=to_member,
         amount_aud=amount_aud,
     )
+    _require_no_duplicate(payment)
     _post_payment(payment, actor)
     return payment
 

@@ -4,6 +4,8 @@ from curlew.groups.tests.helpers import (
     JACK,
     MIA,
     SAM,
+    add_member,
+    build_equal_shares,
     get_balances,
     get_group,
     get_latest_notification,
@@ -144,6 +146,21 @@ def test_recipient_is_notified_of_a_recorded_payment(user, recorded_payment):
 
 def test_payment_that_both_sides_record_counts_once(api, group, recorded_payment):
     assert record_payment(api, group, JACK, MIA, "30").json()["code"] == "payment_exceeds_debt"
+
+
+def test_payment_counts_once_while_both_sides_still_have_a_balance(api, other_api, group):
+    group = add_member(api, group, name="Priya").json()
+    post_expense(api, group, payer="Priya", shares=build_equal_shares(group, SAM))
+    record_payment(other_api, group, SAM, MIA, "30")
+
+    assert record_payment(api, group, SAM, MIA, "30").json()["code"] == "duplicate_payment"
+
+
+def test_debt_can_be_recorded_in_equal_parts(api, group):
+    for _ in range(2):
+        record_payment(api, group, SAM, MIA, "15")
+
+    assert get_balances(api, group)[SAM] == "0.00"
 
 
 def test_rejecting_twice_restores_the_debt_once(api, group, recorded_payment):
