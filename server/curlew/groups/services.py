@@ -6,6 +6,7 @@ from typing import NotRequired, TypedDict, Unpack
 from uuid import UUID
 
 from django.db.transaction import atomic
+from django.utils import timezone
 
 from curlew.core.errors import InvalidFieldError, InvalidStateError
 from curlew.core.rate_limits import RateLimit
@@ -47,6 +48,7 @@ from curlew.users.selectors import find_recipient_by_mobile
 
 # Limits spam: an invitation sends the group's name to another user in a push message.
 MEMBER_CHANGE_LIMIT = RateLimit("group_member_change", 200, timedelta(days=1))
+PAYMENT_REVIEW_PERIOD = timedelta(days=7)
 
 
 class MemberInput(TypedDict):
@@ -214,6 +216,21 @@ def _require_zero_balance(member: GroupMember, actor: GroupMember) -> None:
     )
 
 
+def _require_no_payment_to_review(member: GroupMember) -> None:
+    """Stop a debtor from recording a false payment and removing the member who can reject it."""
+    payments = member.group.payments.exclude(author=member).filter(
+        to_member=member,
+        transaction=None,
+        rejected_at=None,
+        created_at__gt=timezone.now() - PAYMENT_REVIEW_PERIOD,
+    )
+    if payments.exists():
+        raise InvalidStateError(
+            f"{member.name} has {PAYMENT_REVIEW_PERIOD.days} days to check a payment that was "
+            "recorded for them. Until then, only they can choose to leave."
+        )
+
+
 def _end_access_if_abandoned(group: Group) -> None:
     """End the links and invitations of a group that has no active member left to revoke them."""
     if not any(member.is_active for member in group.current_members):
@@ -230,6 +247,8 @@ def remove_member(*, user: User, member_id: UUID) -> None:
     _require_zero_balance(member, actor)
     if not member.is_active:
         convert_to_guest(member)
+    elif member != actor:
+        _require_no_payment_to_review(member)
     member.state = MemberState.REMOVED
     member.save(update_fields=["state"])
 

@@ -1,4 +1,7 @@
+import pytest
+
 from curlew.account_closure.tests.helpers import close_account, get_preview
+from curlew.groups.services import PAYMENT_REVIEW_PERIOD
 from curlew.groups.tests.helpers import (
     JACK,
     MIA,
@@ -21,6 +24,14 @@ from curlew.groups.tests.helpers import (
     reject_payment,
 )
 from curlew.splits.models import REMINDER_INTERVAL
+
+
+@pytest.fixture
+def settled_group(other_api, group, expense):
+    """Jack has recorded that he and Sam repaid Mia."""
+    for name in [JACK, SAM]:
+        record_payment(other_api, group, name, MIA, "30")
+    return group
 
 
 def remind_member(api, group, name):
@@ -96,6 +107,22 @@ def test_leaving_after_a_false_payment_does_not_clear_the_debt(api, other_api, g
     reject_payment(api, payment)
 
     assert get_overview(other_api)["invitations"][0]["balanceAUD"] == "-30.00"
+
+
+def test_recipient_of_a_recorded_payment_cannot_be_removed_at_once(other_api, settled_group):
+    response = other_api.delete(get_member_path(settled_group, MIA))
+
+    assert response.json()["message"].startswith("Mia T. has 7 days to check a payment")
+
+
+def test_recipient_can_be_removed_after_the_review_period(other_api, settled_group, clock):
+    clock.shift(PAYMENT_REVIEW_PERIOD)
+
+    assert other_api.delete(get_member_path(settled_group, MIA)).status_code == 204
+
+
+def test_recipient_of_a_recorded_payment_can_leave_at_once(api, settled_group):
+    assert api.delete(get_member_path(settled_group, MIA)).status_code == 204
 
 
 def test_user_who_is_added_again_is_the_same_member(api, other_api, other_user, group):
