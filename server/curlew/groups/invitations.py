@@ -10,7 +10,12 @@ from curlew.groups.access import find_user_member, list_memberships, lock_group
 from curlew.groups.changes import build_member_change, list_field_changes, record_change
 from curlew.groups.errors import TooManyGroupsError
 from curlew.groups.models import ChangedField, ChangeKind, Group, GroupMember, MemberState
-from curlew.groups.notifications import notify_member, publish_to_group, publish_to_member
+from curlew.groups.notifications import (
+    notify_member,
+    publish_to_group,
+    publish_to_member,
+    redact_invitation,
+)
 from curlew.sends.payees import resolve_mobile
 from curlew.splits.invites import lock_mobiles, send_limited_text
 from curlew.users.guards import lock_verified_user
@@ -32,6 +37,7 @@ def require_room_for_group(user: User) -> None:
 
 def convert_to_guest(member: GroupMember) -> None:
     """End all access through the member's account, number and link. Their history stays."""
+    redact_invitation(member)
     publish_to_member(member)
     member.state, member.user = MemberState.GUEST, None
     member.mobile = member.link_token = ""

@@ -4,7 +4,7 @@ from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import format_money
 from curlew.groups.models import ChangeKind, Group, GroupChange, GroupMember
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
-from curlew.notifications.services import notify_user, publish_account_change
+from curlew.notifications.services import notify_user, publish_account_change, redact_notifications
 
 CHANGE_TITLES: dict[str, str] = {
     ChangeKind.MEMBER_JOINED: "{subject} joined {group}",
@@ -51,6 +51,18 @@ def notify_of_change(member: GroupMember, change: GroupChange) -> None:
         amount=None if change.amount_aud is None else format_aud(change.amount_aud),
     )
     notify_member(member, title=title, body=describe_balance(member))
+
+
+def redact_invitation(member: GroupMember) -> None:
+    """Remove the group's name and the balance from the inbox of an invitee."""
+    if member.user_id is not None:
+        redact_notifications(
+            user_id=member.user_id,
+            subject_type=SubjectType.GROUP_INVITATION,
+            subject_id=member.group_id,
+            title="Group invitation",
+            body="This invitation has ended.",
+        )
 
 
 def publish_to_member(member: GroupMember) -> None:

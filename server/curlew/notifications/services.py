@@ -47,10 +47,15 @@ def publish_account_change(*, user_id: UUID, resources: list[Resource]) -> None:
     enqueue_call(deliver_account_change, user_id=str(user_id), resources=resources)
 
 
-def redact_notifications(*, user_id: UUID, subject_id: UUID, body: str) -> None:
-    """Replace the body and the link of the notifications about a subject that the user has lost."""
-    notifications = Notification.objects.filter(user_id=user_id, subject_id=subject_id)
-    notifications.update(body=body, subject_id=None)
+def redact_notifications(
+    *, user_id: UUID, subject_type: SubjectType, subject_id: UUID, title: str, body: str
+) -> None:
+    """Replace the text and the link of the notifications about a subject that the user has lost."""
+    notifications = Notification.objects.filter(
+        user_id=user_id, subject_type=subject_type, subject_id=subject_id
+    )
+    if notifications.update(title=title, body=body, subject_id=None):
+        publish_account_change(user_id=user_id, resources=[Resource.NOTIFICATIONS])
 
 
 @atomic

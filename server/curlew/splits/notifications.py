@@ -50,7 +50,11 @@ def notify_share_cancelled(share: SplitShare, *, title: str) -> None:
     if share.participant_id is None:
         return
     redact_notifications(
-        user_id=share.participant_id, subject_id=share.split_id, body="This request was cancelled."
+        user_id=share.participant_id,
+        subject_type=SubjectType.SPLIT,
+        subject_id=share.split_id,
+        title=f"{share.split.owner.public_name} split a bill with you",
+        body="This request was cancelled.",
     )
     body = f"You no longer owe {share.split.owner.public_name} {_format_share_amount(share)}."
     _notify_about_split(share.participant_id, None, title=title, body=body)

@@ -118,6 +118,14 @@ def test_correcting_a_number_ends_its_invitation(invited_group, api, other_api, 
     assert accept_invitation(other_api, invited_group).status_code == 404
 
 
+def test_correcting_a_number_removes_the_group_from_its_inbox(invited_group, api, other_api):
+    api.post(f"{get_member_path(invited_group, 'Jacko')}/remind")
+
+    api.patch(get_member_path(invited_group, "Jacko"), {"mobile": UNREGISTERED_MOBILE})
+
+    assert invited_group["name"] not in other_api.get("/api/v1/notifications").text
+
+
 def test_guest_is_texted_their_link_without_the_group_name(guest_group):
     link_url = get_member(guest_group, SAM)["linkUrl"]
 

@@ -1,4 +1,5 @@
 from curlew.splits.tests.helpers import (
+    add_participant,
     cancel_share,
     cancel_split,
     decline_share,
@@ -20,6 +21,14 @@ def test_cancelled_request_is_not_listed(api, other_api, share):
 
 
 def test_inbox_of_a_cancelled_participant_loses_the_title(api, other_api, split, share):
+    cancel_share(api, share)
+
+    assert split["title"] not in other_api.get("/api/v1/notifications").text
+
+
+def test_inbox_loses_the_title_of_a_split_that_had_changed(api, other_api, split, share):
+    add_participant(api, split, "+61491570313")
+
     cancel_share(api, share)
 
     assert split["title"] not in other_api.get("/api/v1/notifications").text
