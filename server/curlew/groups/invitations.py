@@ -1,11 +1,13 @@
 """Links a member to an account. Only the account that confirmed the invited number can accept."""
 
 import secrets
+from datetime import timedelta
 from uuid import UUID
 
 from django.db.transaction import atomic
 
 from curlew.core.errors import InvalidFieldError, NotFoundError
+from curlew.core.rate_limits import RateLimit
 from curlew.groups.access import find_user_member, list_memberships, lock_group
 from curlew.groups.changes import build_member_change, list_field_changes, record_change
 from curlew.groups.errors import TooManyGroupsError
@@ -24,6 +26,8 @@ from curlew.users.selectors import find_recipient_by_mobile
 
 MAX_GROUP_COUNT = 100
 LINK_TOKEN_BYTE_COUNT = 16
+# Counted per pair of sender and invitee. Each notification has a group name that the sender chose.
+INVITEE_NOTIFICATION_LIMIT = RateLimit("group_invitee_notification", 5, timedelta(days=1))
 
 
 def generate_link_token() -> str:
@@ -54,6 +58,9 @@ def _invite_user(member: GroupMember, user_id: UUID) -> None:
         removed_member.save(update_fields=["user"])
     member.state, member.user_id = MemberState.INVITED, user_id
     member.save()
+
+
+def _notify_of_invitation(member: GroupMember) -> None:
     notify_member(
         member,
         title=f"{member.inviter_name} invited you to {member.group.name}",
@@ -73,6 +80,10 @@ def invite_mobile(guest: GroupMember, *, inviter: User, mobile: str) -> None:
     payee = resolve_mobile(user=inviter, mobile=mobile)
     if payee is not None and payee.recipient_id is not None:
         _invite_user(guest, payee.recipient_id)
+        if INVITEE_NOTIFICATION_LIMIT.try_attempt((inviter.id, guest.user_id)):
+            _notify_of_invitation(guest)
+        else:
+            publish_to_member(guest)
         return
     guest.link_token = guest.link_token or generate_link_token()
     guest.save()
@@ -97,6 +108,7 @@ def invite_to_guest_groups(*, user: User) -> None:
             is_match = member.state == MemberState.GUEST and member.mobile == user.mobile
             if is_match and not _has_current_user(group, user.id):
                 _invite_user(member, user.id)
+                _notify_of_invitation(member)
                 publish_to_group(group)
 
 

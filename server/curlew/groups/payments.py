@@ -20,6 +20,7 @@ from curlew.groups.errors import (
     PaymentExceedsDebtError,
     PaymentNotRejectableError,
 )
+from curlew.groups.invitations import INVITEE_NOTIFICATION_LIMIT
 from curlew.groups.models import ChangeKind, GroupChange, GroupMember, GroupPayment
 from curlew.groups.notifications import (
     describe_balance,
@@ -28,6 +29,7 @@ from curlew.groups.notifications import (
     publish_to_group,
 )
 from curlew.groups.suggestions import suggest_payments
+from curlew.sends.limits import record_send_to_user
 from curlew.sends.services import (
     Payment,
     PaymentOrder,
@@ -36,6 +38,7 @@ from curlew.sends.services import (
     pay_user,
 )
 from curlew.splits.errors import ReminderTooSoonError
+from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 
 DUPLICATE_PAYMENT_PERIOD = timedelta(days=1)
@@ -102,6 +105,7 @@ def send_payment(
     if _get_recipient_id(to_member) != recipient_id:
         raise InvalidStateError
     _require_amount_within(amount_aud, _get_suggested_amount(actor, to_member))
+    record_send_to_user(sender, recipient, amount_aud)
 
     order = PaymentOrder(
         amount=amount_aud,
@@ -147,6 +151,7 @@ def record_payment(
     *, user: User, group_id: UUID, from_member_id: UUID, to_member_id: UUID, amount_aud: Decimal
 ) -> GroupPayment:
     """Record a payment from any debtor to any creditor that takes neither balance past zero."""
+    lock_verified_user(user.id)
     actor = lock_membership(user=user, group_id=group_id)
     from_member = get_member(actor.group, from_member_id)
     to_member = get_member(actor.group, to_member_id)
@@ -182,6 +187,7 @@ def reject_payment(*, user: User, payment_id: UUID) -> GroupMember:
 @atomic
 def remind_member(*, user: User, member_id: UUID) -> GroupMember:
     """Notify a member who owes money, and return the user's membership."""
+    lock_verified_user(user.id)
     actor, member = lock_actor_and_member(user=user, member_id=member_id)
     if member.user_id is None:
         raise MemberNotActiveError(f"{member.name} is a guest. Share their link instead.")
@@ -189,6 +195,8 @@ def remind_member(*, user: User, member_id: UUID) -> GroupMember:
         raise InvalidStateError(f"{member.name} doesn't owe anything now.")
     if member.next_reminder_at is not None:
         raise ReminderTooSoonError
+    if not member.is_active:
+        INVITEE_NOTIFICATION_LIMIT.record_attempt((user.id, member.user_id))
     member.reminded_at = timezone.now()
     member.save(update_fields=["reminded_at"])
     notify_member(member, title=f"Reminder from {actor.name}", body=describe_balance(member))

@@ -62,6 +62,10 @@ def add_member(api, group, **body):
     return api.post(f"/api/v1/groups/{group['id']}/members", body)
 
 
+def remind_member(api, group, name):
+    return api.post(f"{get_member_path(group, name)}/remind")
+
+
 def open_guest_link(member, **query):
     return Client().get(urlsplit(member["linkUrl"]).path, query)
 

@@ -14,6 +14,7 @@ from curlew.groups.tests.helpers import (
     open_guest_link,
     post_expense,
     post_group,
+    remind_member,
 )
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE
 from dev.testing.api import create_api_client
@@ -119,7 +120,7 @@ def test_correcting_a_number_ends_its_invitation(invited_group, api, other_api, 
 
 
 def test_correcting_a_number_removes_the_group_from_its_inbox(invited_group, api, other_api):
-    api.post(f"{get_member_path(invited_group, 'Jacko')}/remind")
+    remind_member(api, invited_group, "Jacko")
 
     api.patch(get_member_path(invited_group, "Jacko"), {"mobile": UNREGISTERED_MOBILE})
 

@@ -22,6 +22,7 @@ from curlew.groups.tests.helpers import (
     post_group,
     record_payment,
     reject_payment,
+    remind_member,
 )
 from curlew.splits.models import REMINDER_INTERVAL
 
@@ -32,10 +33,6 @@ def settled_group(other_api, group, expense):
     for name in [JACK, SAM]:
         record_payment(other_api, group, name, MIA, "30")
     return group
-
-
-def remind_member(api, group, name):
-    return api.post(f"{get_member_path(group, name)}/remind")
 
 
 def test_new_member_has_no_share_in_earlier_expenses(api, group, expense):
