@@ -2,11 +2,13 @@
 
 import csv
 import io
+from collections import defaultdict
 from collections.abc import Mapping
 from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 from django.utils.text import slugify
 
@@ -16,9 +18,8 @@ from curlew.core.money import ZERO
 from curlew.core.rate_limits import RateLimit
 from curlew.core.snapshots import read_one_snapshot
 from curlew.groups.access import get_membership
-from curlew.groups.balances import compute_balance_changes
-from curlew.groups.models import Expense, Group, GroupPayment
-from curlew.groups.selectors import list_group_expenses, list_payments
+from curlew.groups.models import Expense, ExpenseShare, Group, GroupPayment
+from curlew.groups.selectors import list_payments
 from curlew.users.models import User
 
 COLUMNS = [
@@ -26,19 +27,36 @@ COLUMNS = [
     "Units per AUD", "Amount (AUD)",
 ]  # fmt: skip
 EXPORT_LIMIT = RateLimit("group_export", 30, timedelta(hours=1))
+ZERO_CELL = build_amount_cell(ZERO, HOME_CURRENCY)
 
 # Keyed by a name in COLUMNS or by a member's id, since two members can have one name.
 Row = dict[str | UUID, str | Decimal]
 
 
-def _build_member_cells(group: Group, amounts_aud: Mapping[UUID, Decimal]) -> Row:
-    return {
-        member.id: build_amount_cell(amounts_aud.get(member.id, ZERO), HOME_CURRENCY)
-        for member in group.all_members
+def _load_balance_changes(expenses: QuerySet[Expense]) -> dict[UUID, dict[UUID, Decimal]]:
+    """Return, by expense id and member id, the AUD that each expense adds to a balance.
+
+    Shares are read as tuples, because a full group has 100,000.
+    """
+    changes: dict[UUID, dict[UUID, Decimal]] = {
+        expense.id: defaultdict(Decimal, {expense.payer_member_id: expense.amount_aud})
+        for expense in expenses
+        if expense.payer_member_id is not None
     }
+    shares = ExpenseShare.objects.filter(expense__in=expenses).order_by()
+    share_rows = shares.values_list("expense_id", "member_id", "amount_aud")
+    for expense_id, member_id, amount_aud in share_rows.iterator():
+        changes[expense_id][member_id] -= amount_aud
+    return changes
 
 
-def _build_expense_row(group: Group, expense: Expense) -> Row:
+def _build_member_cells(group: Group, amounts_aud: Mapping[UUID, Decimal]) -> Row:
+    return {member.id: amounts_aud.get(member.id, ZERO_CELL) for member in group.all_members}
+
+
+def _build_expense_row(
+    group: Group, expense: Expense, balance_changes: Mapping[UUID, Decimal]
+) -> Row:
     return {
         "Date": expense.date.isoformat(),
         "Type": "Expense",
@@ -50,7 +68,7 @@ def _build_expense_row(group: Group, expense: Expense) -> Row:
         "Currency": expense.currency,
         "Units per AUD": Decimal(f"{expense.units_per_aud.normalize():f}"),
         "Amount (AUD)": expense.amount_aud,
-        **_build_member_cells(group, compute_balance_changes(expense, expense.shares.all())),
+        **_build_member_cells(group, balance_changes),
     }
 
 
@@ -71,7 +89,9 @@ def _build_payment_row(group: Group, payment: GroupPayment) -> Row:
 
 
 def _render_csv(group: Group) -> bytes:
-    expenses = list_group_expenses(group).select_related("payer_member").order_by("sort_key")
+    expenses = group.expenses.filter(deleted_at=None).select_related("payer_member")
+    expenses = expenses.order_by("sort_key")
+    changes = _load_balance_changes(expenses)
     payments = list_payments(group).filter(rejected_at=None).order_by("created_at")
     balances = {member.id: member.balance_aud for member in group.all_members}
     header: Row = {name: name for name in COLUMNS}
@@ -80,7 +100,9 @@ def _render_csv(group: Group) -> bytes:
     output = io.StringIO()
     writer = csv.DictWriter(output, list(header), quoting=csv.QUOTE_NONNUMERIC)
     writer.writerow(header)
-    writer.writerows(_build_expense_row(group, expense) for expense in expenses)
+    writer.writerows(
+        _build_expense_row(group, expense, changes[expense.id]) for expense in expenses
+    )
     writer.writerows(_build_payment_row(group, payment) for payment in payments)
     writer.writerow({"Type": "Balance", **_build_member_cells(group, balances)})
     return output.getvalue().encode(CSV_ENCODING)

@@ -6,6 +6,7 @@ from curlew.groups.tests.helpers import (
     JACK,
     MIA,
     SAM,
+    build_equal_shares,
     delete_expense,
     get_balances,
     post_expense,
@@ -39,6 +40,14 @@ def test_expense_row_has_its_local_amount_rate_and_effect_on_each_member(api, gr
         JACK: "-30.00",
         SAM: "60.00",
     }
+
+
+def test_unaffected_member_has_a_zero_cell(api, group):
+    post_expense(api, group, shares=build_equal_shares(group, MIA))
+
+    row = export_rows(api, group)[0]
+
+    assert (row[MIA], row[JACK]) == ("0.00", "0.00")
 
 
 def test_member_columns_sum_to_the_balances(api, group, expense):
