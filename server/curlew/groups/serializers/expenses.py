@@ -33,6 +33,10 @@ MAX_YEARS_FROM_TODAY = 7
 MAX_SHARE_COUNT = 2 * MAX_MEMBER_COUNT
 
 
+def _build_choice_errors(values: list[str]) -> dict[str, Any]:
+    return {"invalid_choice": f"Choose one of: {', '.join(values)}."}
+
+
 class ShareInputSerializer(CamelCaseSerializer):
     """A member whose `weight` or `amount` is zero has no share."""
 
@@ -52,12 +56,16 @@ class ExpenseFieldsSerializer(CamelCaseSerializer):
     title = SingleLineField(max_length=MAX_TITLE_LENGTH)
     amount = AmountField()
     currency = serializers.CharField(help_text="AUD, or any currency of `listRates`.")
-    category = serializers.ChoiceField(MerchantCategory.choices)
+    category = serializers.ChoiceField(
+        MerchantCategory.choices, error_messages=_build_choice_errors(MerchantCategory.values)
+    )
     date = serializers.DateField()
     payment_method = serializers.ChoiceField(PaymentMethod.choices, required=False)
     units_per_aud = RateInputField(required=False, help_text="Overrides the rate of `date`.")
     payer_member_id = serializers.UUIDField(required=False)
-    mode = serializers.ChoiceField(ShareMode.choices, required=False)
+    mode = serializers.ChoiceField(
+        ShareMode.choices, required=False, error_messages=_build_choice_errors(ShareMode.values)
+    )
     shares: serializers.ListSerializer = serializers.ListSerializer(
         child=ShareInputSerializer(), required=False, max_length=MAX_SHARE_COUNT
     )

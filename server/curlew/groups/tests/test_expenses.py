@@ -57,6 +57,19 @@ def test_invalid_expense_is_not_stored(api, group, fields):
     assert not Expense.objects.exists()
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_values"),
+    [
+        ({"mode": "custom"}, "equal, weights, amounts"),
+        ({"category": "hotel"}, "food, drinks, transport, accommodation, other"),
+    ],
+)
+def test_error_of_an_unknown_value_lists_the_valid_ones(api, group, fields, expected_values):
+    response = post_expense(api, group, **fields)
+
+    assert response.json()["message"] == f"Choose one of: {expected_values}."
+
+
 def test_member_with_a_share_is_notified(other_user, expense):
     assert get_latest_notification(other_user) == (
         "Mia T. added Dinner (AUD 90.00)",
