@@ -82,16 +82,16 @@ def _find_removed_member(group: Group, mobile: str | None) -> GroupMember | None
     return member if member in group.removed_members else None
 
 
-def _add_member(group: Group, inviter: User, name: str, mobile: str | None = None) -> GroupMember:
+def _save_added_member(
+    member: GroupMember, inviter: User, name: str, mobile: str | None = None
+) -> None:
     MEMBER_CHANGE_LIMIT.record_attempt(inviter.id)
-    member = _find_removed_member(group, mobile) or _append_member(group)
     member.name, member.state, member.user = name, MemberState.GUEST, None
     if mobile:
         invite_mobile(member, inviter=inviter, mobile=mobile)
     else:
         member.link_token = generate_link_token()
         member.save()
-    return member
 
 
 def _merge_repeated_mobiles(user: User, members: Sequence[MemberInput]) -> list[MemberInput]:
@@ -120,8 +120,11 @@ def create_group(*, user: User, name: str, members: Sequence[MemberInput]) -> Gr
     creator = _append_member(group)
     creator.name, creator.state, creator.user = user.public_name, MemberState.ACTIVE, user
     creator.save()
-    for member in members:
-        _require_distinct_name(_add_member(group, user, **member), "members")
+    inputs = {_append_member(group): member_input for member_input in members}
+    # `send_limited_text` must be called in order of number.
+    for added_member in sorted(inputs, key=lambda member: inputs[member].get("mobile") or ""):
+        _save_added_member(added_member, user, **inputs[added_member])
+        _require_distinct_name(added_member, "members")
     publish_to_member(creator)
     return creator
 
@@ -153,7 +156,8 @@ def add_member(*, user: User, group_id: UUID, name: str, mobile: str | None = No
     actor = lock_membership(user=user, group_id=group_id)
     if len(actor.group.current_members) >= MAX_MEMBER_COUNT:
         raise TooManyMembersError
-    member = _add_member(actor.group, user, name, mobile)
+    member = _find_removed_member(actor.group, mobile) or _append_member(actor.group)
+    _save_added_member(member, user, name, mobile)
     _require_distinct_name(member, "name")
     record_change(build_member_change(ChangeKind.MEMBER_ADDED, member, actor))
     return actor

@@ -10,6 +10,12 @@ def build_guests(count):
     return [{"name": f"Guest {index}"} for index in range(count)]
 
 
+DESCENDING_MEMBERS = [
+    {"name": SAM, "mobile": "+61491570737"},
+    {"name": "Priya", "mobile": "+61491570313"},
+]
+
+
 def test_caller_is_the_first_member(api):
     group = post_group(api, [{"name": SAM}]).json()
 
@@ -36,6 +42,23 @@ def test_listed_caller_is_not_added_twice(api, user):
     group = post_group(api, [{"name": "Me", "mobile": user.mobile}, {"name": SAM}]).json()
 
     assert [member["name"] for member in group["members"]] == [MIA, SAM]
+
+
+def test_members_keep_the_order_of_the_request(api):
+    members = post_group(api, DESCENDING_MEMBERS).json()["members"]
+
+    assert [member["name"] for member in members[1:]] == [SAM, "Priya"]
+
+
+def test_texts_take_their_rate_limit_locks_in_order_of_number(api, monkeypatch):
+    mobiles = []
+    monkeypatch.setattr(
+        "curlew.groups.invitations.send_limited_text", lambda mobile, **_: mobiles.append(mobile)
+    )
+
+    post_group(api, DESCENDING_MEMBERS)
+
+    assert mobiles == ["+61491570313", "+61491570737"]
 
 
 def test_two_guests_need_different_names(api):
