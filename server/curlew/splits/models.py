@@ -207,6 +207,13 @@ class SplitShare(BaseModel):
         return max(self.amount - self.repaid_amount - self.current_amount, ZERO)
 
     @property
+    def underpaid_amount(self) -> Decimal:
+        """How far `current_amount` has risen above what the owner kept of a paid share."""
+        if self.state != ShareState.PAID or self.is_owner:
+            return ZERO
+        return max(self.current_amount - (self.amount - self.repaid_amount), ZERO)
+
+    @property
     def next_reminder_at(self) -> datetime | None:
         """When a requested share's current REMINDER_INTERVAL ends, or None."""
         if self.state != ShareState.REQUESTED or self.reminded_at is None:

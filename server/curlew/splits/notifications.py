@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from curlew.core.money import format_money
+from curlew.core.money import ZERO, format_money
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change, redact_notifications
 from curlew.splits.invites import send_amount_change_text, send_cancellation_text
@@ -66,6 +66,9 @@ def notify_share_amount_changed(share: SplitShare, *, title: str) -> None:
     if share.repayment_due:
         amount_text = format_money(share.repayment_due, split.currency)
         body += f" We've asked {split.owner.public_name} to pay you back {amount_text}."
+    if share.underpaid_amount:
+        amount_text = format_money(share.underpaid_amount, split.currency)
+        body += f" You can send {split.owner.public_name} the {amount_text} that's left."
     _notify_participant(share, title=title, body=body)
     if share.state == ShareState.REQUESTED:
         send_amount_change_text(share)
@@ -76,6 +79,9 @@ def notify_total_changed(split: BillSplit, *, title: str) -> None:
     if split.repayment_due:
         amount_text = format_money(split.repayment_due, split.currency)
         body += f" Pay back {amount_text} to those who already paid."
+    if underpaid_amount := sum((share.underpaid_amount for share in split.assigned_shares), ZERO):
+        amount_text = format_money(underpaid_amount, split.currency)
+        body += f" We've told those who already paid that {amount_text} is left."
     if split.unassigned_amount:
         body += (
             f" No one is being asked for {format_money(split.unassigned_amount, split.currency)}."

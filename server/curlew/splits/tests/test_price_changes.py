@@ -24,6 +24,15 @@ def split(api, other_user, purchase):
     return split_purchase(api, purchase, "90", [other_user.mobile, UNREGISTERED_MOBILE]).json()
 
 
+@pytest.fixture
+def underpaid_share(api, purchase, paid_share):
+    """A share of AUD 30, of which AUD 10 was repaid for a refund that was then reversed."""
+    refund_purchase(purchase, "30")
+    repay_share(api, paid_share)
+    purchase.send_event("refund_reversal", "30")
+    return paid_share
+
+
 def refund_purchase(purchase, amount):
     purchase.send_event("capture", "90")
     purchase.send_event("refund", amount)
@@ -176,6 +185,14 @@ def test_reversed_refund_leaves_no_repayment_due(api, purchase, split, paid_shar
     purchase.send_event("refund_reversal", "30")
 
     assert get_split(api, split)["repaymentDue"] == "0.00"
+
+
+def test_participant_is_told_what_a_reversed_refund_leaves_unpaid(other_user, underpaid_share):
+    assert "send Mia T. the AUD 10.00 that's left" in get_latest_split_message(other_user)
+
+
+def test_owner_is_told_what_a_reversed_refund_leaves_unpaid(user, underpaid_share):
+    assert "already paid that AUD 10.00 is left" in get_latest_split_message(user)
 
 
 def test_invitee_who_paid_in_cash_cannot_be_sent_a_repayment(api, purchase, invited_share):
