@@ -23,6 +23,7 @@ def require_unshared_purchase(*, transaction_id: UUID, split_id: UUID | None = N
     """Raise if the purchase is shared anywhere but in the split `split_id`."""
     if find_active_split_id(transaction_id=transaction_id) not in (None, split_id):
         raise PurchaseAlreadySplitError
+    # `groups` is a higher layer. A flag stored here instead could disagree with its expenses.
     group_expense_filter = Q(expenses__isnull=False, expenses__deleted_at=None)
     if Transaction.objects.filter(group_expense_filter, id=transaction_id).exists():
         raise PurchaseAlreadySplitError("This purchase is already shared with a group.")

@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 import pytest
 
 from curlew.groups.shared_purchases import SHAREABLE_PURCHASE_PERIOD
@@ -17,6 +19,7 @@ from curlew.groups.tests.helpers import (
     post_group,
     share_latest_purchase,
 )
+from curlew.purchases.services import credit_disputed_purchase
 from curlew.splits.tests.helpers import create_equal_split
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator, start_paris_purchase
@@ -217,3 +220,9 @@ def test_shared_hold_follows_its_outcome(api, group, card, event_type, amount, e
     purchase.send_event(event_type, amount)
 
     assert get_group(api, group)["totalAUD"] == expected_aud
+
+
+def test_dispute_credit_lowers_the_balances(api, group, purchase, shared_expense):
+    credit_disputed_purchase(purchase=purchase.get_record(), local_amount=Decimal(20))
+
+    assert get_balances(api, group) == {MIA: "44.00", JACK: "-22.00", SAM: "-22.00"}

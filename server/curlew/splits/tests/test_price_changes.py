@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
@@ -73,7 +75,7 @@ def test_reversal_cancels_the_split(api, purchase, split):
 def test_upheld_dispute_cancels_the_split(api, purchase, split):
     purchase.send_event("capture", "90")
 
-    credit_disputed_purchase(purchase=purchase.get_record())
+    credit_disputed_purchase(purchase=purchase.get_record(), local_amount=Decimal(90))
 
     assert get_split(api, split)["state"] == "cancelled"
 
