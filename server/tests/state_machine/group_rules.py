@@ -95,6 +95,7 @@ class GroupRules(TransferRules):
         super().__init__(*args)
         self.group_driver = GroupDriver(*self.accounts)
         self.member_ids = [member.id for member in self.group_driver.get_group().all_members]
+        self.count_cases(group_payment_sent=False)
 
     def check_group(self):
         """The stored totals are those of the history, also after card events and disputes."""
@@ -159,6 +160,7 @@ class GroupRules(TransferRules):
             assert self._run_group_step(delete, self.choose_account(), expense)[1] == {}
 
     def send_suggested_payment_twice(self):
+        self._add_debt_between_users()
         suggestions = self.group_driver.list_suggestions()
         accounts_by_user = {account.driver.user: account for account in self.accounts}
         for payment in suggestions:
@@ -185,6 +187,18 @@ class GroupRules(TransferRules):
         if self.generator.choose_flag(0.5):
             self._run_group_step(driver.reject_group_payment, account, payment)
             assert driver.get_balances() == balances
+
+    def _add_debt_between_users(self) -> None:
+        """Random expenses alone seldom lead to a suggestion that involves no guest."""
+        payer = self.choose_account()
+        debtor = self.get_other_account(payer).driver.user
+        fields = {
+            "id": uuid.uuid4(),
+            "amount": Decimal(TYPICAL_EXPENSE_AUD),
+            "currency": "AUD",
+            "shares": [{"member_id": self.group_driver.get_group().members.get(user=debtor).id}],
+        }
+        self._run_group_step(self.group_driver.create_expense, payer, fields)
 
     def _choose_shares(self) -> list[dict]:
         member_ids = self.generator.sample(self.member_ids, self.generator.randint(1, 3))
