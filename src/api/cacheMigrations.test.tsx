@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { buildTransaction } from '../../dev/in-memory-api/routes/transactions';
 import { createMemoryStore } from '../../dev/stand-ins/memoryStore';
 import {
   createInMemoryApi,
+  defineRoute,
   dropRequest,
   openTab,
   pressButton,
@@ -9,14 +11,48 @@ import {
   typeText,
 } from '../../dev/testing';
 import storedCache from '../../dev/testing/queryCacheFormat1.json';
+import { deserializeCache } from './cacheMigrations';
+
+async function renderWithStoredCache(api) {
+  const cacheStore = createMemoryStore();
+  await cacheStore.setItem('session/queries', JSON.stringify(storedCache));
+  await renderApp({ api, services: { cacheStore } });
+}
+
+test('online, Home replaces the rows of a cache in format 1', async () => {
+  const api = createInMemoryApi();
+  const results = [buildTransaction({ merchantName: 'Musée Rodin' })];
+  api.addRoutes(
+    defineRoute('get', '/transactions', () => ({ results, nextCursor: null }))
+  );
+
+  await renderWithStoredCache(api);
+
+  expect(screen.getByText('Musée Rodin')).toBeVisible();
+});
+
+test('the holds that format 1 stored for each wallet are merged', () => {
+  const holds = [{ walletId: 'wallet-EUR' }, { walletId: 'wallet-JPY' }];
+  const queries = holds.map((hold) => ({
+    queryKey: ['holds', hold.walletId],
+    state: { data: [hold], dataUpdatedAt: 1 },
+  }));
+
+  const { clientState } = deserializeCache(
+    JSON.stringify({ buster: '1', clientState: { queries } })
+  );
+
+  expect(clientState.queries.at(-1)).toMatchObject({
+    queryKey: ['holds'],
+    state: { data: holds },
+  });
+});
 
 describe('offline, a cache in format 1', () => {
   beforeEach(async () => {
-    const cacheStore = createMemoryStore();
-    await cacheStore.setItem('session/queries', JSON.stringify(storedCache));
     const api = createInMemoryApi();
     api.setNetwork(dropRequest);
-    await renderApp({ api, services: { cacheStore } });
+    await renderWithStoredCache(api);
   });
 
   test('keeps the balance', () => {

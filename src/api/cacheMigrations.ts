@@ -1,6 +1,6 @@
 // Upgrades the responses that an earlier release stored, so that they still open offline.
 import { hashKey } from '@tanstack/react-query';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import Big from 'big.js';
 import { listPageResults } from './pagination';
@@ -13,8 +13,21 @@ export const CACHE_FORMAT_VERSION = '3';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 type StoredRate = Schemas['CurrencyRate'] | Schemas['RateHistory'];
-type SplitPages = InfiniteData<CursorPage<Schemas['Split']>>;
-type TransactionPages = InfiniteData<CursorPage<Schemas['Transaction']>>;
+type Pages<Item> = InfiniteData<CursorPage<Item>>;
+
+function migratePages<Item>(
+  data: unknown,
+  migrateItem: (item: Item) => Item
+): Pages<Item> {
+  const { pages, pageParams } = data as Pages<Item>;
+  return {
+    pageParams,
+    pages: pages.map((page) => ({
+      ...page,
+      results: page.results.map(migrateItem),
+    })),
+  };
+}
 
 function migrateUser(user: Schemas['User']): Schemas['User'] {
   return {
@@ -36,12 +49,10 @@ function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {
   }));
 }
 
-function migrateTransactionPages(data: TransactionPages): TransactionPages {
-  const pages = data.pages.map((page) => ({
-    ...page,
-    results: page.results.map((row) => ({ ...row, isChargeReversed: false })),
-  }));
-  return { ...data, pages };
+function migrateTransaction(
+  transaction: Schemas['Transaction']
+): Schemas['Transaction'] {
+  return { ...transaction, isChargeReversed: false };
 }
 
 function migrateTransactionDetail(
@@ -94,14 +105,6 @@ function migrateSplit(split: Schemas['Split']): Schemas['Split'] {
   };
 }
 
-function migrateSplitPages(data: SplitPages): SplitPages {
-  const pages = data.pages.map((page) => ({
-    ...page,
-    results: page.results.map(migrateSplit),
-  }));
-  return { ...data, pages };
-}
-
 function migrateRate(rate: StoredRate, receivedAtMs: number): StoredRate {
   const rateFreshness = {
     ageSeconds: Math.floor(
@@ -114,23 +117,23 @@ function migrateRate(rate: StoredRate, receivedAtMs: number): StoredRate {
 }
 
 function migrateData(
-  resource: unknown,
+  queryName: unknown,
   data: unknown,
   receivedAtMs: number
 ): unknown {
-  switch (resource) {
+  switch (queryName) {
     case 'currentUser':
       return migrateUser(data as Schemas['User']);
     case 'cards':
       return migrateCards(data as Schemas['Card'][]);
     case 'transactions':
-      return migrateTransactionPages(data as TransactionPages);
+      return migratePages(data, migrateTransaction);
     case 'transaction':
       return migrateTransactionDetail(data as Schemas['TransactionDetail']);
     case 'split':
       return migrateSplit(data as Schemas['Split']);
     case 'ownedSplits':
-      return migrateSplitPages(data as SplitPages);
+      return migratePages(data, migrateSplit);
     case 'tripWrapUp':
       return { ...(data as Schemas['TripWrapUp']), groupBalances: [] };
     case 'rates':
@@ -144,41 +147,63 @@ function migrateData(
   }
 }
 
-/** Copies the history's first page and a wallet's holds to the queries that Home now reads. */
-function listHomeSections(queries: StoredQuery[]): StoredQuery[] {
-  const sections: StoredQuery[] = [];
-  const history = queries.find(
-    ({ queryHash }) => queryHash === hashKey(queryKeys.transactions({}))
+/** The result is invalidated, because its new fields have defaults and not the server's values. */
+function migrateQuery(query: StoredQuery): StoredQuery {
+  const { queryKey, state } = query;
+  const data = migrateData(queryKey[0], state.data, state.dataUpdatedAt);
+  return { ...query, state: { ...state, data, isInvalidated: true } };
+}
+
+function copyQuery(
+  source: StoredQuery,
+  queryKey: QueryKey,
+  data: unknown
+): StoredQuery {
+  const queryHash = hashKey(queryKey);
+  const state = { ...source.state, data };
+  // `queryType` is omitted, or a copy of an infinite query would be fetched as pages.
+  return { ...source, queryKey, queryHash, queryType: undefined, state };
+}
+
+/** In format 1, Home read the first page of the history. */
+function buildRecentTransactions(queries: StoredQuery[]): StoredQuery[] {
+  const historyHash = hashKey(queryKeys.transactions({}));
+  return queries
+    .filter(({ queryHash }) => queryHash === historyHash)
+    .map((history) =>
+      copyQuery(history, queryKeys.recentTransactions, {
+        results: listPageResults(history.state.data as Pages<unknown>),
+        hasOlderRows: true,
+      })
+    );
+}
+
+/** Format 1 has a query for each wallet. The merged one has the age of the oldest. */
+function mergeHolds(queries: StoredQuery[]): StoredQuery[] {
+  const walletQueries = queries
+    .filter(({ queryKey: [queryName] }) => queryName === 'holds')
+    .sort(
+      (first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt
+    );
+  const holds = walletQueries.flatMap(({ queryKey: [, walletId], state }) =>
+    (state.data as Schemas['Hold'][]).filter(
+      (hold) => hold.walletId === walletId
+    )
   );
-  if (history) {
-    const pages = history.state.data as TransactionPages;
-    const data = { results: listPageResults(pages), hasOlderRows: true };
-    sections.push({
-      ...history,
-      queryKey: queryKeys.recentTransactions,
-      state: { ...history.state, data },
-    });
-  }
-  const holds = queries.find(({ queryKey }) => queryKey[0] === 'holds');
-  if (holds) {
-    sections.push({ ...holds, queryKey: queryKeys.holds });
-  }
-  return sections.map((query) => ({
-    ...query,
-    queryHash: hashKey(query.queryKey),
-  }));
+  const [oldestQuery] = walletQueries;
+  return oldestQuery ? [copyQuery(oldestQuery, queryKeys.holds, holds)] : [];
 }
 
 /** Parses a stored cache and upgrades format 1. The persister discards any other old format. */
 export function deserializeCache(json: string): PersistedClient {
   const client: PersistedClient = JSON.parse(json);
   if (client.buster === '1') {
-    for (const { queryKey, state } of client.clientState.queries) {
-      state.data = migrateData(queryKey[0], state.data, state.dataUpdatedAt);
-    }
-    client.clientState.queries.push(
-      ...listHomeSections(client.clientState.queries)
-    );
+    const queries = client.clientState.queries.map(migrateQuery);
+    client.clientState.queries = [
+      ...queries,
+      ...buildRecentTransactions(queries),
+      ...mergeHolds(queries),
+    ];
     client.buster = CACHE_FORMAT_VERSION;
   }
   return client;
