@@ -7,18 +7,31 @@ import type { Resource } from './resources';
 export type ResourceVersions = Partial<Record<Resource, string>>;
 
 // Long enough to merge a burst of live events, or a write's response and its own live event.
-const INVALIDATION_WINDOW_MS = 200;
+const REFETCH_WINDOW_MS = 200;
 
-const invalidateInBatch = createBatcher(
-  INVALIDATION_WINDOW_MS,
-  async (queryClient, queryLists: Query[][]) => {
+const refetchInBatch = createBatcher(
+  REFETCH_WINDOW_MS,
+  (queryClient, queryLists: Query[][]) => {
     const queries = new Set(queryLists.flat());
-    const predicate = (query: Query) => queries.has(query);
-    // The response to a request in flight can predate the change.
-    await queryClient.cancelQueries({ predicate });
-    await queryClient.invalidateQueries({ predicate });
+    // A screen that opened during the window has already started its refetch.
+    return queryClient.refetchQueries(
+      { type: 'active', stale: true, predicate: (query) => queries.has(query) },
+      { cancelRefetch: false }
+    );
   }
 );
+
+/** Marks `queries` as stale at once, so that a cache with new versions never stores them as fresh. */
+function invalidateQueries(
+  queryClient: QueryClient,
+  queries: Query[]
+): Promise<void> {
+  const predicate = (query: Query) => queries.includes(query);
+  // The response to a request in flight can predate the change.
+  queryClient.cancelQueries({ predicate });
+  queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  return refetchInBatch(queryClient, queries);
+}
 
 function findQueries(queryClient: QueryClient, resources: Resource[]): Query[] {
   return queryClient.getQueryCache().findAll({
@@ -32,7 +45,7 @@ export function invalidateResources(
   queryClient: QueryClient,
   resources: Resource[]
 ): Promise<void> {
-  return invalidateInBatch(queryClient, findQueries(queryClient, resources));
+  return invalidateQueries(queryClient, findQueries(queryClient, resources));
 }
 
 /**
@@ -58,6 +71,6 @@ export function applyResourceVersions(
     ({ queryKey: [queryName] }) => !currentQueryNames.includes(queryName)
   );
   if (outdatedQueries.length > 0) {
-    invalidateInBatch(queryClient, outdatedQueries);
+    invalidateQueries(queryClient, outdatedQueries);
   }
 }
