@@ -27,6 +27,7 @@ export type PagedQuery<Item> = Pick<
   | 'hasNextPage'
   | 'isFetchNextPageError'
   | 'isFetchingNextPage'
+  | 'isRefetching'
   | 'refetch'
 >;
 
@@ -53,12 +54,19 @@ export function PagedList<Item extends { id: string | number }>({
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(query);
+  // Read during render, so that React Query renders again when it changes.
+  const { isRefetching } = query;
   const items = useMemo(() => listPageResults(query.data), [query.data]);
 
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
+  async function handleEndReached(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) {
+      return;
     }
+    // `fetchNextPage` would cancel the refetch, and mark the outdated pages as fresh.
+    if (isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    query.fetchNextPage();
   }
 
   return (

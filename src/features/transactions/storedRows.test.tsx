@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
 import {
   advanceTime,
   createInMemoryApi,
   defineRoute,
+  delayResponse,
   dropRequest,
   openTab,
   pressButton,
@@ -11,7 +12,9 @@ import {
   sendLiveEvent,
   typeText,
 } from '../../../dev/testing';
+import { changeAppState } from '../../../dev/testing/appState';
 import searchTable from '../../../server/tests/shared_cases/transaction_search.json';
+import { STALE_TIMES_MS } from '../../api';
 import { formatRecentTime } from '../../utils/dates';
 import { matchesFilters } from './transactionFilters';
 
@@ -63,6 +66,58 @@ test.each(searchTable.cases)(
     expect(matches.map(({ name }) => name)).toEqual(expectedNames);
   }
 );
+
+describe('the end of a wallet list', () => {
+  // Longer than the screen, so that the second page waits for a scroll.
+  const FIRST_PAGE = [
+    DINNER,
+    ...Array.from({ length: 29 }, (_, index) =>
+      buildTransaction({ id: `metro-${index}`, merchantName: 'Métro' })
+    ),
+  ];
+  let api;
+
+  function listCursors() {
+    return api.requests
+      .filter(({ path }) => path === '/transactions')
+      .map(({ query }) => query.get('cursor'));
+  }
+
+  async function scrollToEnd() {
+    fireEvent(screen.getByText('Chez Margot'), 'endReached');
+    await advanceTime(3_000);
+  }
+
+  beforeEach(async () => {
+    api = createInMemoryApi();
+    setRows(api, FIRST_PAGE);
+    await renderApp({ api, state: { balances: { EUR: '100' } } });
+    await openEuroWallet();
+  });
+
+  test('loads the next page after Home has become newer than the list', async () => {
+    await changeAppState('background');
+    await changeAppState('active');
+    await advanceTime(STALE_TIMES_MS.short);
+
+    await scrollToEnd();
+
+    expect(listCursors()).toEqual([null, 'older']);
+  });
+
+  test('does not cancel a refetch', async () => {
+    setRows(api, [MUSEUM, ...FIRST_PAGE]);
+    api.setNetwork(delayResponse(1_000));
+    await sendLiveEvent(api, {
+      type: 'account_changed',
+      resources: ['ledger'],
+    });
+
+    await scrollToEnd();
+
+    expect(screen.getByText('Musée Rodin')).toBeVisible();
+  });
+});
 
 describe('offline', () => {
   test('a wallet that was never opened lists its own rows from Home', async () => {

@@ -9,6 +9,7 @@ import { RateChartPanel } from '../../rates';
 import { TransactionList, useTransactions } from '../../transactions';
 import { NegativeBalanceNotice, useWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
+import { useHolds } from '../hooks/useHolds';
 import { joinQueryStates } from '../joinQueryStates';
 import { WalletBalancePanel } from './WalletBalancePanel';
 import { WalletHolds } from './WalletHolds';
@@ -21,11 +22,18 @@ export function WalletOverview({ wallet }: WalletOverviewProps) {
   const { t } = useTranslation('walletDetail');
   const transactionsQuery = useTransactions({ walletId: wallet.id });
   const walletsQuery = useWallets();
+  const holdsQuery = useHolds();
+  const hasHolds = Big(wallet.heldAmount).gt(0);
+  const shownQueries = [
+    walletsQuery,
+    transactionsQuery,
+    ...(hasHolds ? [holdsQuery] : []),
+  ];
 
   return (
     <Screen
       title={getCurrencyName(wallet.currency)}
-      query={joinQueryStates(walletsQuery, transactionsQuery)}
+      query={joinQueryStates(...shownQueries)}
       isScrollable={false}
     >
       <TransactionList
@@ -35,7 +43,7 @@ export function WalletOverview({ wallet }: WalletOverviewProps) {
           <View style={tw`gap-3`}>
             <WalletBalancePanel wallet={wallet} />
             <NegativeBalanceNotice wallet={wallet} />
-            {Big(wallet.heldAmount).gt(0) && <WalletHolds wallet={wallet} />}
+            {hasHolds && <WalletHolds wallet={wallet} />}
             {wallet.currency !== HOME_CURRENCY && (
               <Section title={t('exchangeRate')}>
                 <RateChartPanel

@@ -63,9 +63,9 @@ export type TransactionsQuery = ReturnType<typeof useTransactions>;
 export function useTransactions(filters: TransactionFilters = {}) {
   const pagesQuery = useTransactionPages(filters);
   const { data: recent, dataUpdatedAt } = useRecentTransactions();
-  const isOutdated =
-    pagesQuery.isStale && pagesQuery.dataUpdatedAt < dataUpdatedAt;
-  if (!recent || !isOutdated) {
+  const lacksResponse =
+    !pagesQuery.data || pagesQuery.isRefetching || pagesQuery.isRefetchError;
+  if (!recent || !lacksResponse || pagesQuery.dataUpdatedAt >= dataUpdatedAt) {
     return { ...pagesQuery, isPartial: false };
   }
 
