@@ -124,6 +124,17 @@ test.each([
   expect(screen.getByText(title)).toBeVisible();
 });
 
+test('a pending load is reported again when Load reopens', async () => {
+  const api = createInMemoryApi();
+  overrideLimits(api, { pendingCount: 1, pendingAmount: '100.00' });
+  await openLoad(api);
+  await pressButton('Close');
+
+  await pressButton('Load');
+
+  expect(screen.getByText(/still pending/)).toBeVisible();
+});
+
 test('a cached pending load is not reported as still pending', async () => {
   const api = createInMemoryApi();
   overrideLimits(api, { pendingCount: 1, pendingAmount: '100.00' });

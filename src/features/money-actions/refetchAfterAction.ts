@@ -3,9 +3,11 @@ import { invalidateResources, queryKeys } from '../../api';
 import type { Resource } from '../../api';
 
 const MONEY_ACTION_RESOURCES: Resource[] = [
+  'funding_cards',
   'groups',
   'ledger',
   'payees',
+  'rate_targets',
   'splits',
 ];
 

@@ -46,6 +46,7 @@ async function openTargets(targetLists) {
   );
   await openTab('Profile');
   await pressButton(/^Target rates/);
+  return api;
 }
 
 test('an active target shows the age of a stale rate', async () => {
@@ -95,4 +96,21 @@ test('a typed amount is not sent once the automatic swap is turned off', async (
     toCurrency: 'EUR',
     targetRate: '0.606',
   });
+});
+
+test('a new target is listed with no live event', async () => {
+  const active = [];
+  const api = await openTargets({ active });
+  api.addRoutes(
+    defineRoute('post', '/rate-targets', () => {
+      active.push(TARGET);
+      return TARGET;
+    })
+  );
+  await pressButton('New target');
+  await typeText('When 1 AUD buys', '0.72');
+
+  await pressButton('Set target');
+
+  expect(screen.getByText('AUD to EUR')).toBeVisible();
 });

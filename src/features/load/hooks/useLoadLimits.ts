@@ -9,6 +9,8 @@ export function useLoadLimits() {
   return useQuery({
     queryKey: queryKeys.loadLimits,
     queryFn: () => unwrapResponse(api.GET('/loads/limits')),
+    // The Load screen warns of a pending load only from a response that follows its mount.
+    staleTime: 0,
     meta: PERSISTED,
   });
 }

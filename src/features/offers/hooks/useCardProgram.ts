@@ -1,5 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 
 export function useCardProgram() {
   const api = useApi();
@@ -17,7 +23,7 @@ export function useChooseYouthCard() {
     mutationFn: () => unwrapResponse(api.POST('/card-program/youth')),
     onSuccess(status) {
       queryClient.setQueryData(queryKeys.cardProgram, status);
-      queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+      invalidateResources(queryClient, ['card_program']);
     },
   });
 }
