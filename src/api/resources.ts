@@ -38,7 +38,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
 
   // Transactions
   recentTransactions: ['ledger'],
-  transactions: ['ledger'],
+  transactions: ['ledger', 'trips'],
   transaction: ['cards', 'groups', 'ledger', 'splits'],
   holds: ['ledger'],
   dispute: ['ledger', 'support'],
@@ -59,7 +59,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   cameraPermission: [],
 
   // Splits
-  split: ['splits'],
+  split: ['payees', 'splits'],
   splitSummary: ['splits'],
   splitLimits: ['splits'],
   ownedSplits: ['splits'],

@@ -29,6 +29,8 @@ from curlew.disputes.selectors import (
 )
 from curlew.gateways.card_issuer import get_card_issuer
 from curlew.ledger.models import Account
+from curlew.notifications.models import Resource
+from curlew.notifications.services import publish_account_change
 from curlew.outbox.services import enqueue_call
 from curlew.purchases.excess_refunds import post_from_settlement
 from curlew.support.models import Attachment
@@ -179,6 +181,8 @@ def process_chargeback_event(
             "occurred_at": min(occurred_at or timezone.now(), timezone.now()),
         },
     )
+    # The dispute's timeline lists every event, even one that sends the user no update.
+    publish_account_change(user_id=dispute.user_id, resources=[Resource.SUPPORT])
     if not is_created or _is_superseded(event):
         return
 

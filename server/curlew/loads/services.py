@@ -83,7 +83,10 @@ def _record_outcome(load: Load, outcome: Charge | Decline) -> bool:
         load.decline_reason = outcome.reason
     load.save(update_fields=["state", "charge_ref", "decline_reason", "transaction"])
     store_load_response(load=load)
-    publish_account_change(user_id=load.user_id, resources=[Resource.LEDGER])
+    # Funding cards are listed in the order of `last_used_at`.
+    publish_account_change(
+        user_id=load.user_id, resources=[Resource.FUNDING_CARDS, Resource.LEDGER]
+    )
     return True
 
 

@@ -115,6 +115,7 @@ def _attempt_swap(
         outcome_text = f"{sell_text} would pass your daily swap limit, so we didn't swap anything."
         return RateTargetState.NOTIFIED, outcome_text
 
+    publish_account_change(user_id=target.user_id, resources=[Resource.LEDGER])
     target.transaction = swap.transaction
     buy_text = format_money(terms.buy_amount, target.to_currency)
     return RateTargetState.SWAPPED, f"We swapped {sell_text} for {buy_text}."

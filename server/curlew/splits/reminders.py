@@ -5,12 +5,10 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from curlew.core.errors import ThrottledError
-from curlew.notifications.models import Resource
-from curlew.notifications.services import publish_account_change
 from curlew.splits.errors import ReminderTooSoonError
 from curlew.splits.invites import send_invites
 from curlew.splits.models import ShareState
-from curlew.splits.notifications import notify_share_reminder
+from curlew.splits.notifications import notify_share_reminder, publish_split_change
 from curlew.splits.services import lock_open_split, lock_share
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
@@ -41,5 +39,5 @@ def remind_participants(*, owner: User, split_id: UUID, share_id: UUID | None = 
     if not reminded_share_ids:
         raise ThrottledError("We can't send any more texts for now. Try again tomorrow.")
     split.shares.filter(id__in=reminded_share_ids).update(reminded_at=timezone.now())
-    publish_account_change(user_id=owner.id, resources=[Resource.SPLITS])
+    publish_split_change(split)
     return reminded_share_ids

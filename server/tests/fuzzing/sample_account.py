@@ -16,7 +16,7 @@ from curlew.splits.models import ShareState, SplitShare
 from curlew.users.models import CardProgram, OneTimeCode, User
 from curlew.users.one_time_codes import RESEND_DELAY
 from dev.card_events import CHALLENGES_PATH, deliver_issuer_webhook
-from dev.seeds.main_user import MAIN_USER_EMAIL, seed_main_user
+from dev.seeds.main_user import MAIN_USER_EMAIL, OTHER_USER_MOBILE, seed_main_user
 from dev.seeds.offers import seed_offers
 from dev.testing.api import create_api_client
 from dev.testing.biometrics import BiometricKey
@@ -42,12 +42,15 @@ class SampleAccount:
         self.update_user(card_program=CardProgram.YOUTH)
         fund_wallet(user, "100", "EUR")
         self.api = create_api_client(user)
+        self.other_api = create_api_client(User.objects.get(mobile=OTHER_USER_MOBILE))
 
         self.card = user.cards.get()
         self.funding_card = user.funding_cards.get()
         self.wallet = user.wallets.get(currency="EUR")
         self.trip = user.trips.earliest("start_date")
         self.purchase = user.purchases.latest("created_at")
+        settled_purchases = user.purchases.filter(transaction__state="settled")
+        self.settled_purchase = settled_purchases.latest("created_at")
         self.offer = Offer.objects.filter(audience="all").earliest("title")
         open_shares = SplitShare.objects.filter(state=ShareState.REQUESTED)
         self.owed_share = open_shares.get(participant=user)
@@ -96,8 +99,7 @@ class SampleAccount:
         return PaymentApproval.objects.get()
 
     def create_dispute(self) -> Dispute:
-        settled_purchases = self.user.purchases.filter(transaction__state="settled")
-        transaction_id = settled_purchases.latest("created_at").transaction_id
+        transaction_id = self.settled_purchase.transaction_id
         return open_dispute(user=self.user, transaction_id=transaction_id, reason="wrong_amount")
 
     def create_group_invitation(self):
