@@ -12,9 +12,10 @@ import {
   failRequests,
   stallRequests,
 } from '../support/screenshots';
-import { openAppAsSeededMainUser } from '../support/seededUsers';
 import { createUser, payWithCard, sendCardEvent } from '../support/server';
 import { openHistory } from '../support/transactions';
+
+const HOME_ROW_COUNT = 30;
 
 test('transactions', async ({ page }) => {
   const user = await createUser(TYPICAL_USER);
@@ -39,8 +40,13 @@ test('transactions', async ({ page }) => {
 });
 
 test('transactions with no response', async ({ page, context }) => {
-  await openAppAsSeededMainUser(page);
-  await getButton(page, 'See all: Recent').click();
+  const user = await createUser(TYPICAL_USER);
+  // With no row beyond those of Home, a search would need no response.
+  for (let index = 0; index < HOME_ROW_COUNT; index += 1) {
+    await sendCardEvent(user, { localAmount: '3.00', billingAmount: '4.95' });
+  }
+  await payWithCard(user, TOKYO_TRAIN);
+  await openHistory(page, user);
   const searchField = page.getByRole('searchbox');
   await stallRequests(page, '/transactions');
   await searchField.fill('Reykjavik');
@@ -53,7 +59,7 @@ test('transactions with no response', async ({ page, context }) => {
   await context.setOffline(true);
   await getButton(page, 'Clear filters').click();
   await captureScreen(page, 'transactions-offline');
-  await searchField.fill('Kyoto');
+  await searchField.fill('Narita');
   await expect(getText(page, /saved on this phone/)).toBeVisible();
   await captureScreen(page, 'transactions-offline-search');
 });

@@ -140,6 +140,19 @@ describe('offline', () => {
     expect(screen.getByText(/saved on this phone/)).toBeVisible();
   });
 
+  test('a search finds a stored row that is older than those of Home', async () => {
+    const app = await renderWithRows([DINNER]);
+    await pressButton(/^See all: Recent/);
+    setRows(app.api, [MUSEUM]);
+    await app.restartApp();
+    await restartOffline(app);
+    await pressButton(/^See all: Recent/);
+
+    await typeText('Name or city', 'margot');
+
+    expect(screen.getByText('Chez Margot')).toBeVisible();
+  });
+
   describe('a wallet that was opened an hour before a purchase', () => {
     let openedAt;
 

@@ -31,6 +31,18 @@ function listRowsBefore(
   return recent.hasOlderRows ? rows.filter(({ id }) => !recentIds.has(id)) : [];
 }
 
+function createRowMatcher(
+  filters: TransactionFilters,
+  listedRows: Transaction[]
+): (row: Transaction) => boolean {
+  // A card's list also has the rows of the cards that it replaced.
+  const listedCardIds = new Set(listedRows.map(({ cardId }) => cardId));
+  return (row) => {
+    const cardId = listedCardIds.has(row.cardId) ? undefined : filters.cardId;
+    return matchesFilters(row, { ...filters, cardId });
+  };
+}
+
 /** The newest rows of all wallets, which Home keeps current. */
 export function useRecentTransactions() {
   return useHomeSection('recentTransactions');
@@ -61,6 +73,7 @@ export type TransactionsQuery = ReturnType<typeof useTransactions>;
 
 /** Until the server responds, Home's rows stand in for a list that is missing or older. */
 export function useTransactions(filters: TransactionFilters = {}) {
+  const queryClient = useQueryClient();
   const pagesQuery = useTransactionPages(filters);
   const { data: recent, dataUpdatedAt } = useRecentTransactions();
   const lacksResponse =
@@ -69,15 +82,17 @@ export function useTransactions(filters: TransactionFilters = {}) {
     return { ...pagesQuery, isPartial: false };
   }
 
-  const listedRows = listPageResults(pagesQuery.data);
-  // A card's list also has the rows of the cards that it replaced.
-  const listedCardIds = new Set(listedRows.map(({ cardId }) => cardId));
-  const recentRows = recent.results.filter((row) => {
-    const cardId = listedCardIds.has(row.cardId) ? undefined : filters.cardId;
-    return matchesFilters(row, { ...filters, cardId });
-  });
-  const olderRows = listRowsBefore(recent, listedRows);
-  const results = [...recentRows, ...olderRows];
+  // A search with no response also covers the cached pages of the list that it narrows.
+  const { walletId, cardId } = filters;
+  const cachedList = pagesQuery.data
+    ? pagesQuery
+    : queryClient.getQueryState<TransactionPages>(
+        queryKeys.transactions({ walletId, cardId })
+      );
+  const listedRows = listPageResults(cachedList?.data);
+  const isMatch = createRowMatcher(filters, listedRows);
+  const olderRows = listRowsBefore(recent, listedRows).filter(isMatch);
+  const results = [...recent.results.filter(isMatch), ...olderRows];
   const isUnknown = results.length === 0 && recent.hasOlderRows;
   return {
     ...pagesQuery,
@@ -85,7 +100,9 @@ export function useTransactions(filters: TransactionFilters = {}) {
       ? undefined
       : { pages: [{ results, nextCursor: null }], pageParams: [undefined] },
     dataUpdatedAt:
-      olderRows.length > 0 ? pagesQuery.dataUpdatedAt : dataUpdatedAt,
+      cachedList && olderRows.length > 0
+        ? cachedList.dataUpdatedAt
+        : dataUpdatedAt,
     hasNextPage: false,
     isRefetchError: pagesQuery.isError && !isUnknown,
     /** Whether the request failed and the server can have more rows. */
