@@ -44,7 +44,7 @@ export function ShareInputRow({
           onChangeText={(text) => onChange({ memberId, text })}
           style={tw.style(
             'min-h-11 rounded-control border border-border bg-background px-3 text-right',
-            mode === 'weights' ? 'w-20' : 'w-28',
+            mode === 'weights' ? 'w-20' : 'w-26',
             isInvalid && 'border-danger text-danger'
           )}
         />
