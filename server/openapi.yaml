@@ -7356,7 +7356,6 @@ components:
           - cashback
           - rates
           - account
-          - support
           - security
           type: string
           readOnly: true
@@ -7456,7 +7455,6 @@ components:
           - cashback
           - rates
           - account
-          - support
           - security
           type: string
         isMuted:
@@ -9810,10 +9808,10 @@ components:
           - receive
           - card_purchase
           - refund
-          - dispute_credit
           - cashback
           - split_payment
           type: string
+          readOnly: true
         state:
           enum:
           - pending
@@ -9925,6 +9923,11 @@ components:
           description: Whether the merchant has reversed some or all of a captured
             amount.
           readOnly: true
+        isDisputeCredit:
+          type: boolean
+          description: Whether this `refund` row is Curlew's credit for a dispute,
+            or its reversal.
+          readOnly: true
         cashback:
           allOf:
           - $ref: '#/components/schemas/TransactionCashback'
@@ -9953,6 +9956,7 @@ components:
       - isCash
       - isChargeReversed
       - isDcc
+      - isDisputeCredit
       - kind
       - localAmount
       - localCurrency
@@ -10029,10 +10033,10 @@ components:
           - receive
           - card_purchase
           - refund
-          - dispute_credit
           - cashback
           - split_payment
           type: string
+          readOnly: true
         state:
           enum:
           - pending
@@ -10143,6 +10147,11 @@ components:
           type: boolean
           description: Whether the merchant has reversed some or all of a captured
             amount.
+          readOnly: true
+        isDisputeCredit:
+          type: boolean
+          description: Whether this `refund` row is Curlew's credit for a dispute,
+            or its reversal.
           readOnly: true
         cashback:
           allOf:
@@ -10232,6 +10241,7 @@ components:
       - isCash
       - isChargeReversed
       - isDcc
+      - isDisputeCredit
       - kind
       - localAmount
       - localCurrency
@@ -10567,7 +10577,6 @@ components:
           - cashback
           - rates
           - account
-          - support
           - security
           type: string
         isMuted:

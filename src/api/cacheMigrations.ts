@@ -52,7 +52,7 @@ function migrateCards(cards: Schemas['Card'][]): Schemas['Card'][] {
 function migrateTransaction(
   transaction: Schemas['Transaction']
 ): Schemas['Transaction'] {
-  return { ...transaction, isChargeReversed: false };
+  return { ...transaction, isChargeReversed: false, isDisputeCredit: false };
 }
 
 function migrateTransactionDetail(
@@ -66,6 +66,7 @@ function migrateTransactionDetail(
     payoutReviewReason: null,
     expenseId: null,
     isChargeReversed: false,
+    isDisputeCredit: false,
     purchase: purchase && {
       ...purchase,
       capturedAmount: state === 'settled' && localAmount ? localAmount : '0',

@@ -27,6 +27,7 @@ export function buildTransaction(
     isCash: false,
     isDcc: false,
     isChargeReversed: false,
+    isDisputeCredit: false,
     cashback: null,
     disputeState: null,
     createdAt: new Date().toISOString(),

@@ -12,7 +12,6 @@ class NotificationCategory(models.TextChoices):
     CASHBACK = "cashback"
     RATES = "rates"
     ACCOUNT = "account"
-    SUPPORT = "support"
     SECURITY = "security"
 
 

@@ -18,7 +18,7 @@ def notify_about_case(case: SupportCase, *, title: str, body: str) -> None:
     """Send a notification that opens the thread of `case`."""
     notify_user(
         user_id=case.user_id,
-        category=NotificationCategory.SUPPORT,
+        category=NotificationCategory.ACCOUNT,
         title=title,
         body=build_preview(body),
         subject_type=SubjectType.SUPPORT_CASE,

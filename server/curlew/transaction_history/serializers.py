@@ -23,6 +23,8 @@ from curlew.sends.serializers import BankDetailsSerializer
 from curlew.transaction_history.selectors import find_split_id
 
 MAX_SEARCH_LENGTH = 100
+# Version 0.1.0 of the app crashes on a row of any other kind.
+RESPONSE_KINDS = [kind for kind in TransactionKind.values if kind != TransactionKind.DISPUTE_CREDIT]
 
 
 class ListTransactionsSerializer(CamelCaseSerializer):
@@ -55,7 +57,7 @@ class TransactionSerializer(CamelCaseSerializer):
     )
     wallet_id = serializers.UUIDField()
     card_id = serializers.UUIDField(allow_null=True)
-    kind = serializers.ChoiceField(TransactionKind.choices)
+    kind = serializers.SerializerMethodField()
     state = serializers.ChoiceField(TransactionState.choices)
     amount = MoneyField("currency", help_text="Negative when money leaves the wallet.")
     currency = WalletCurrencyField()
@@ -77,11 +79,21 @@ class TransactionSerializer(CamelCaseSerializer):
     is_cash = serializers.SerializerMethodField()
     is_dcc = serializers.SerializerMethodField()
     is_charge_reversed = serializers.SerializerMethodField()
+    is_dispute_credit = serializers.SerializerMethodField()
     cashback = TransactionCashbackSerializer(source="cashback_entry", allow_null=True)
     dispute_state = serializers.ChoiceField(
         DisputeState.choices, source="purchase.dispute_state", allow_null=True
     )
     created_at = serializers.DateTimeField()
+
+    @extend_schema_field(serializers.ChoiceField(RESPONSE_KINDS))
+    def get_kind(self, transaction: Transaction) -> str:
+        is_dispute_credit = self.get_is_dispute_credit(transaction)
+        return TransactionKind.REFUND if is_dispute_credit else transaction.kind
+
+    def get_is_dispute_credit(self, transaction: Transaction) -> bool:
+        """Whether this `refund` row is Curlew's credit for a dispute, or its reversal."""
+        return transaction.kind == TransactionKind.DISPUTE_CREDIT
 
     def get_is_cash(self, transaction: Transaction) -> bool:
         return hasattr(transaction, "purchase") and transaction.purchase.is_cash

@@ -1,7 +1,6 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import User from 'lucide-react-native/icons/user';
@@ -15,6 +14,5 @@ export const NOTIFICATION_BADGES = {
   cashback: { icon: BadgePercent, color: 'success' },
   rates: { icon: TrendingUp, color: 'drinks' },
   account: { icon: User, color: 'accent' },
-  support: { icon: MessagesSquare, color: 'transport' },
   security: { icon: ShieldCheck, color: 'warning' },
 } as const;

@@ -171,7 +171,8 @@ test.each<[string, Partial<TransactionDetail>]>([
   [
     'credit',
     {
-      kind: 'dispute_credit',
+      kind: 'refund',
+      isDisputeCredit: true,
       creditKind: 'dispute',
       amount: '10.00',
       purchase: null,
@@ -179,7 +180,12 @@ test.each<[string, Partial<TransactionDetail>]>([
   ],
   [
     'reversed credit',
-    { kind: 'dispute_credit', creditKind: 'recovery', purchase: null },
+    {
+      kind: 'refund',
+      isDisputeCredit: true,
+      creditKind: 'recovery',
+      purchase: null,
+    },
   ],
   [
     'purchase',

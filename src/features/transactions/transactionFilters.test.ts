@@ -1,4 +1,5 @@
-import { getPeriodBounds } from './transactionFilters';
+import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
+import { getPeriodBounds, matchesFilters } from './transactionFilters';
 
 beforeEach(() => jest.setSystemTime(new Date(2027, 2, 31, 15, 30)));
 
@@ -13,4 +14,13 @@ test('on 31 March, last month is February', () => {
     createdFrom: new Date(2027, 1, 1).toISOString(),
     createdBefore: new Date(2027, 2, 1).toISOString(),
   });
+});
+
+test.each([
+  ['dispute_credit', true],
+  ['refund', false],
+] as const)('the %s filter matches a dispute credit: %s', (kind, expected) => {
+  const row = buildTransaction({ kind: 'refund', isDisputeCredit: true });
+
+  expect(matchesFilters(row, { kind })).toBe(expected);
 });

@@ -4,6 +4,8 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
 import { normalizeSearchText } from '../../utils/text';
+import { getDisplayKind } from './transactionKinds';
+import type { DisplayKind } from './transactionKinds';
 import type { MerchantCategory, Transaction } from './types';
 
 // A word of one or two ASCII characters matches only the start of a word.
@@ -14,7 +16,7 @@ type Period = 'last7Days' | 'last30Days' | 'thisMonth' | 'lastMonth';
 export interface TransactionFilters {
   walletId?: string;
   cardId?: string;
-  kind?: Transaction['kind'];
+  kind?: DisplayKind;
   state?: Transaction['state'];
   category?: MerchantCategory;
   period?: Period;
@@ -86,7 +88,7 @@ export function matchesFilters(
   return (
     (walletId ? row.walletId === walletId : row.parentId === null) &&
     (!cardId || row.cardId === cardId) &&
-    (!kind || row.kind === kind) &&
+    (!kind || getDisplayKind(row) === kind) &&
     (!state || row.state === state) &&
     (!category || row.merchantCategory === category) &&
     (!period || isInPeriod(row, period)) &&

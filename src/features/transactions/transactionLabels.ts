@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import type { ColorName } from '../../theme';
 import { isCredit, isPendingRefund } from './transactionAmounts';
+import { getDisplayKind } from './transactionKinds';
 import type { Transaction } from './types';
 
 interface ColoredLabel {
@@ -30,7 +31,6 @@ export function getTransactionTitle(transaction: Transaction): string {
       return t(isCredit(transaction) ? 'kinds.cashback' : 'cashbackReversal');
     case 'card_purchase':
     case 'refund':
-    case 'dispute_credit':
     case 'send':
     case 'receive':
     case 'split_payment':
@@ -57,7 +57,6 @@ function getStateName({ isChargeReversed, kind, state }: Transaction): string {
     case 'receive':
     case 'split_payment':
     case 'cashback':
-    case 'dispute_credit':
       return t(`states.${state}`);
   }
 }
@@ -70,8 +69,8 @@ export function getStateLabel(transaction: Transaction): ColoredLabel {
 }
 
 function describeTransaction(transaction: Transaction): string | null {
-  const { kind, state } = transaction;
-  if (state !== 'settled') {
+  const kind = getDisplayKind(transaction);
+  if (transaction.state !== 'settled') {
     return getStateName(transaction);
   }
   switch (kind) {

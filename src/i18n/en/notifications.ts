@@ -47,9 +47,8 @@ export const notifications = {
     },
     account: {
       title: 'Your account',
-      description: 'Card delivery and student ID',
+      description: 'Support, card delivery, student ID',
     },
-    support: { title: 'Messages', description: 'Replies from support' },
     security: { title: 'Security', description: 'Sign-ins and approvals' },
   },
 } as const;

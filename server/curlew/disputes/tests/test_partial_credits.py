@@ -23,8 +23,8 @@ def two_wallet_purchase(card, user):
     return purchase
 
 
-def get_latest_row(api):
-    return api.get("/api/v1/transactions").json()["results"][0]
+def list_rows(api, **filters):
+    return api.get("/api/v1/transactions", filters).json()["results"]
 
 
 def test_upholding_credits_only_the_reported_amount(purchase, user):
@@ -113,10 +113,18 @@ def test_rest_can_be_upheld_after_a_credit_was_repaid(purchase, user, event_type
     assert get_nonzero_balances(user) == {"AUD": "200"}
 
 
-def test_credit_is_not_listed_as_a_refund(api, purchase):
+@pytest.mark.parametrize(("kind", "expected"), [("dispute_credit", True), ("refund", False)])
+def test_credit_is_listed_apart_from_refunds(api, purchase, kind, expected):
+    purchase.send_event("refund", "5")
     uphold_amount(create_dispute(purchase, "10"))
 
-    assert get_latest_row(api)["kind"] == "dispute_credit"
+    assert [row["isDisputeCredit"] for row in list_rows(api, kind=kind)] == [expected]
+
+
+def test_credit_has_a_kind_that_version_0_1_0_can_render(api, purchase):
+    uphold_amount(create_dispute(purchase, "10"))
+
+    assert list_rows(api)[0]["kind"] == "refund"
 
 
 def test_purchase_separates_the_credit_from_refunds(api, purchase):

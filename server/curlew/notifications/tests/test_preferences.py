@@ -13,6 +13,12 @@ def list_muted_categories(api):
     return [item["category"] for item in list_preferences(api) if item["isMuted"]]
 
 
+def test_categories_are_those_that_version_0_1_0_can_render(api):
+    expected = ["purchases", "payments", "splits", "cashback", "rates", "account", "security"]
+
+    assert [preference["category"] for preference in list_preferences(api)] == expected
+
+
 def test_no_category_starts_muted(api):
     assert list_muted_categories(api) == []
 

@@ -10,6 +10,7 @@ import { IconBadge } from '../../../components';
 import { CATEGORY_BADGES } from '../categories';
 import type { Badge } from '../categories';
 import { affectsBalance, isCredit } from '../transactionAmounts';
+import { getDisplayKind } from '../transactionKinds';
 import type { Transaction } from '../types';
 
 const KIND_ICONS = {
@@ -29,9 +30,10 @@ interface TransactionBadgeProps {
 }
 
 function getBadge(transaction: Transaction): Badge {
-  if (transaction.kind !== 'card_purchase') {
+  const kind = getDisplayKind(transaction);
+  if (kind !== 'card_purchase') {
     return {
-      icon: KIND_ICONS[transaction.kind],
+      icon: KIND_ICONS[kind],
       color: isCredit(transaction) ? 'success' : 'accent',
     };
   }

@@ -26,7 +26,6 @@ type Panel = ComponentType<{ transaction: TransactionDetail }>;
 const STATE_NOTICES: Record<TransactionDetail['kind'], Panel | null> = {
   card_purchase: PurchaseNotice,
   refund: RefundNotice,
-  dispute_credit: RefundNotice,
   send: PayoutNotice,
   load: null,
   swap: null,

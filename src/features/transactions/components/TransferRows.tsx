@@ -6,6 +6,7 @@ import {
   RowGroup,
 } from '../../../components';
 import { affectsBalance, isCredit } from '../transactionAmounts';
+import { getDisplayKind } from '../transactionKinds';
 import type { TransactionDetail } from '../types';
 import { WalletAmountRow } from './WalletAmountRow';
 
@@ -18,7 +19,7 @@ function getWalletRowName(transaction: TransactionDetail) {
   if (isCredit(transaction)) {
     return 'addedTo';
   }
-  if (kind === 'refund' || kind === 'dispute_credit') {
+  if (kind === 'refund') {
     return 'takenFrom';
   }
   return kind === 'card_purchase' && state === 'pending'
@@ -29,14 +30,14 @@ function getWalletRowName(transaction: TransactionDetail) {
 /** The details of any transaction except a swap and a purchase's main row. */
 export function TransferRows({ transaction }: TransferRowsProps) {
   const { t } = useTranslation(['transactionDetail', 'transactions', 'common']);
-  const { counterpartyName, kind, merchantName, reference } = transaction;
+  const { counterpartyName, merchantName, reference } = transaction;
   const isIncoming = isCredit(transaction);
 
   return (
     <RowGroup>
       <DetailRow
         label={t('rows.kind')}
-        value={t(`transactions:kinds.${kind}`)}
+        value={t(`transactions:kinds.${getDisplayKind(transaction)}`)}
       />
       {counterpartyName !== null && (
         <DetailRow
