@@ -80,7 +80,10 @@ def _reject_remaining_amount(dispute: Dispute) -> None:
 def uphold_dispute(
     *, dispute: Dispute, resolution_note: str, amount: Decimal | None = None
 ) -> None:
-    """Credit the local `amount`, by default all of `dispute.charged_amount`. Reject the rest."""
+    """Credit the local `amount`, by default all of `dispute.charged_amount`. Reject the rest.
+
+    A dispute of a whole purchase that is upheld in full stays open while a hold remains.
+    """
     dispute = _lock_open_dispute(dispute)
     max_amount = dispute.charged_amount
     if max_amount == 0:
@@ -90,8 +93,12 @@ def uphold_dispute(
 
     finding = "We found in your favour." if amount == max_amount else "We upheld part of it."
     outcome = f"{finding} {_credit_dispute(dispute, amount)}"
-    _reject_remaining_amount(dispute)
-    _resolve_dispute(dispute, DisputeState.UPHELD, outcome, resolution_note)
+    if amount == max_amount and dispute.undisputed_amount == 0 and dispute.held_amount > 0:
+        outcome += " Your report stays open for the part that's still on hold."
+        send_update(dispute, f"{outcome} {resolution_note}")
+    else:
+        _reject_remaining_amount(dispute)
+        _resolve_dispute(dispute, DisputeState.UPHELD, outcome, resolution_note)
 
 
 @atomic
@@ -142,6 +149,8 @@ def credit_recovery(dispute: Dispute, recovered_amount: Decimal) -> None:
     amount = max(min(recovered_amount - dispute.credited_amount, dispute.charged_amount), ZERO)
     if amount == 0:
         return
+    if not dispute.is_open:
+        add_rejected_amount(purchase=dispute.purchase, local_amount=-amount)
     outcome = f"The card network found in your favour. {_credit_dispute(dispute, amount)}"
     if dispute.is_open and dispute.claimed_amount > 0:
         send_update(dispute, f"{outcome} We're still looking into the rest.")

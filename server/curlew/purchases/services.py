@@ -78,7 +78,8 @@ def record_dispute_state(*, purchase: Purchase, state: str) -> None:
 
 
 def add_rejected_amount(*, purchase: Purchase, local_amount: Decimal) -> None:
-    purchase.rejected_local_amount += local_amount
+    """A negative `local_amount` overturns a rejection."""
+    purchase.rejected_local_amount = max(purchase.rejected_local_amount + local_amount, ZERO)
     purchase.limit_rejected_amount()
     purchase.save(update_fields=["rejected_local_amount"])
 

@@ -75,11 +75,24 @@ def test_dispute_follows_a_capture_in_another_currency(api, hold):
     assert (body["chargedAmount"], body["localCurrency"]) == ("16.50", "AUD")
 
 
-def test_capture_after_an_upheld_dispute_is_credited_at_its_own_rate(partial_capture, user):
-    uphold_amount(create_dispute(partial_capture))
+@pytest.mark.parametrize(
+    ("reported_amount", "upheld_amount", "expected_state"),
+    [(None, None, "open"), (None, "4", "upheld"), ("4", None, "upheld")],
+)
+def test_only_a_whole_purchase_upheld_in_full_stays_open_for_its_hold(
+    partial_capture, user, reported_amount, upheld_amount, expected_state
+):
+    uphold_amount(create_dispute(partial_capture, reported_amount), upheld_amount)
+
+    assert user.disputes.get().state == expected_state
+
+
+def test_capture_after_a_credit_is_credited_at_its_own_rate(partial_capture, user):
+    dispute = create_dispute(partial_capture)
+    uphold_amount(dispute)
     partial_capture.send_event("capture", "30", rate="1.7")
 
-    uphold_amount(create_dispute(partial_capture))
+    uphold_amount(dispute)
 
     assert get_nonzero_balances(user) == {"AUD": "200"}
 

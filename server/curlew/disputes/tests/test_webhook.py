@@ -10,7 +10,12 @@ from curlew.disputes.models import Dispute
 from curlew.ledger.models import Account, Posting
 from dev.card_events import DISPUTES_PATH
 from dev.testing.concurrency import run_concurrently
-from dev.testing.disputes import create_chargeback, send_chargeback_event, uphold_amount
+from dev.testing.disputes import (
+    create_chargeback,
+    create_dispute,
+    send_chargeback_event,
+    uphold_amount,
+)
 from dev.testing.operators import fetch_listed_records
 from dev.testing.records import get_nonzero_balances
 
@@ -77,6 +82,15 @@ def test_win_after_a_rejection_reaches_the_user(send_event, dispute, user):
     send_event("won", recoveredAmount="66")
 
     assert get_outcome(user) == ("upheld", "200")
+
+
+def test_win_after_a_rejection_leaves_a_later_capture_reportable(send_event, dispute, purchase):
+    reject_dispute(dispute=dispute, resolution_note="The receipt matches.")
+    purchase.send_event("capture", "25")
+
+    send_event("won", recoveredAmount="66")
+
+    assert create_dispute(purchase).amount == 25
 
 
 def test_win_after_a_refund_credits_only_the_rest(send_event, purchase, user):
