@@ -43,6 +43,21 @@ class AmountForm(ReasonForm):
         return f"{amount}. {super().format_audit_note()}"
 
 
+class UpholdForm(AmountForm):
+    """Upholding rejects the rest of the claim, so the operator must have seen all of it."""
+
+    reviewed_amount = forms.DecimalField(label="", required=False, widget=forms.HiddenInput)
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.fields["reviewed_amount"].initial = self.get_max_amount()
+
+    def clean(self) -> None:
+        reviewed_amount = self.cleaned_data.pop("reviewed_amount", None)
+        if reviewed_amount is not None and reviewed_amount < self.get_max_amount():
+            raise forms.ValidationError("The claim has grown since. Review the dispute again.")
+
+
 class EvidenceForm(ReasonForm):
     attachments = forms.ModelMultipleChoiceField(
         Attachment.objects.none(),

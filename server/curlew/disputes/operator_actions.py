@@ -9,7 +9,7 @@ from curlew.disputes.decisions import (
     release_disputed_hold,
     uphold_dispute,
 )
-from curlew.disputes.forms import AmountForm, EvidenceForm, FilingForm, PostponementForm
+from curlew.disputes.forms import EvidenceForm, FilingForm, PostponementForm, UpholdForm
 from curlew.disputes.models import Dispute
 from curlew.disputes.selectors import compute_fileable_amount, list_evidence_requests
 from curlew.purchases.selectors import compute_dispute_credit
@@ -33,7 +33,7 @@ DISPUTE_ACTIONS = [
         ),
         is_available=lambda dispute: dispute.is_open and dispute.charged_amount > 0,
         reason_help_text=RESOLUTION_HELP_TEXT,
-        form_class=AmountForm,
+        form_class=UpholdForm,
         get_credit_aud=_compute_total_credit_aud,
     ),
     OperatorAction(

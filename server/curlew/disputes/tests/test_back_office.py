@@ -8,6 +8,8 @@ from curlew.support.attachments import build_attachments
 from dev.testing.disputes import create_dispute
 from dev.testing.factories import fund_wallet
 from dev.testing.operators import (
+    approve_pending_request,
+    build_action_url,
     fetch_listed_records,
     fetch_record_page,
     run_approved_action,
@@ -97,9 +99,26 @@ def test_credit_above_aud_500_waits_for_a_second_operator(large_purchase, user):
 
 
 def test_second_operator_releases_the_credit(large_purchase, user):
-    run_approved_action(create_dispute(large_purchase), "uphold", amount="400")
+    run_approved_action(
+        create_dispute(large_purchase), "uphold", amount="400", reviewed_amount="400"
+    )
 
     assert get_nonzero_balances(user) == {"AUD": "200", "EUR": "400"}
+
+
+def test_approval_does_not_reject_a_capture_that_followed_the_request(
+    large_purchase, operator_client, user
+):
+    dispute = create_dispute(large_purchase)
+    form = operator_client.get(build_action_url(dispute, "uphold")).context["form"]
+    run_operator_action(
+        dispute, "uphold", amount="400", reviewed_amount=form["reviewed_amount"].value()
+    )
+    large_purchase.send_event("capture", "50")
+
+    approve_pending_request(dispute)
+
+    assert user.disputes.get().state == "open"
 
 
 def test_credits_of_one_purchase_count_together_toward_the_limit(large_purchase, user):
