@@ -68,14 +68,26 @@ def _sum_chargebacks(chargebacks: QuerySet[Chargeback]) -> Decimal:
     return sum((chargeback.local_amount for chargeback in chargebacks), ZERO)
 
 
+def _list_unreversed_captures(events: list[IssuerEvent]) -> list[IssuerEvent]:
+    """Return the captures in `events` that no later event reverses in full, the latest first."""
+    captures: list[IssuerEvent] = []
+    for event in events:
+        if event.type in (EventType.CAPTURE, EventType.PURCHASE):
+            captures.insert(0, event)
+        elif event.type == EventType.CAPTURE_REVERSAL:
+            matches = [item for item in captures if item.local_amount == event.local_amount]
+            if matches:
+                captures.remove(matches[0])
+    return captures
+
+
 def list_unfiled_captures(dispute: Dispute) -> dict[IssuerEvent, CardAmount]:
     """Return what `dispute` can still be filed against in each capture, the latest first."""
     events, now = list_effective_events(list_purchase_events(dispute)), timezone.now()
     amounts = {
         event: convert_event_amount(event, events, dispute.local_currency)
-        for event in reversed(events)
-        if event.type in (EventType.CAPTURE, EventType.PURCHASE)
-        and event.occurred_at >= now - FILING_PERIOD
+        for event in _list_unreversed_captures(events)
+        if event.occurred_at >= now - FILING_PERIOD
         and event.created_at <= (dispute.resolved_at or now)
     }
     return {

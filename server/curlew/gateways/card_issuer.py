@@ -8,7 +8,11 @@ from django.views.decorators.debug import sensitive_variables
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import serialize_amount
 from curlew.gateways.backends import load_partner_backend
-from curlew.gateways.http_client import call_partner, reject_malformed_response
+from curlew.gateways.http_client import (
+    PartnerUnavailableError,
+    call_partner,
+    reject_malformed_response,
+)
 
 PARTNER_NAME = "card_issuer"
 
@@ -101,7 +105,6 @@ class HttpCardIssuer:
         path = f"/challenges/{challenge_ref}/decision"
         call_partner(PARTNER_NAME, "PUT", path, body={"approved": is_approved})
 
-    @reject_malformed_response()
     def create_dispute(
         self, *, idempotency_key: str, capture_ref: str, reason: str, amount_aud: Decimal
     ) -> str:
@@ -110,7 +113,10 @@ class HttpCardIssuer:
         response = call_partner(
             PARTNER_NAME, "POST", "/disputes", body=body, idempotency_key=idempotency_key
         )
-        return str(response["disputeRef"])
+        match response:
+            case {"disputeRef": str(dispute_ref)} if dispute_ref:
+                return dispute_ref
+        raise PartnerUnavailableError
 
     @sensitive_variables()
     def upload_dispute_evidence(

@@ -81,6 +81,15 @@ def test_filing_is_not_claimed_while_the_issuer_fails(api, dispute, issuer):
     assert dispute.chargebacks.get().state == "sending"
 
 
+@pytest.mark.parametrize("response", [{"disputeRef": None}, {"disputeRef": ""}, {}], ids=str)
+def test_response_with_no_reference_stores_none(dispute, issuer, response):
+    issuer.queue_response(response)
+
+    run_issuer_action(dispute)
+
+    assert dispute.chargebacks.get().issuer_ref is None
+
+
 @pytest.mark.parametrize("fault", [{"status_code": 500}, {"delay_seconds": 1.5}], ids=str)
 @pytest.mark.parametrize("request_index", range(len(FILING_RESPONSES)))
 def test_retry_repeats_only_the_request_that_failed_or_timed_out(
@@ -148,6 +157,16 @@ def test_credit_that_the_merchant_has_repaid_cannot_be_filed(dispute, purchase):
     run_issuer_action(dispute)
 
     assert list_filed_amounts(dispute) == []
+
+
+def test_reversed_capture_is_not_filed(purchase):
+    purchase.send_event("capture", "10")
+    purchase.send_event("capture_reversal", "10")
+    dispute = create_dispute(purchase)
+
+    run_issuer_action(dispute, amount="40")
+
+    assert list_filed_amounts(dispute) == [(40, 40)]
 
 
 def test_hold_cannot_be_filed(hold):
