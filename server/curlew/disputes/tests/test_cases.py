@@ -8,6 +8,7 @@ from curlew.disputes.services import open_disputes
 from curlew.support.models import CaseTopic
 from curlew.support.services import add_user_message, open_case
 from dev.testing.disputes import create_dispute, uphold_amount
+from dev.testing.operators import fetch_record_page
 from dev.testing.purchases import start_paris_purchase
 
 
@@ -25,6 +26,12 @@ def test_one_case_has_settled_and_pending_payments(api, user, purchase, hold):
 
     amounts = [(dispute["chargedAmount"], dispute["heldAmount"]) for dispute in disputes]
     assert amounts == [("0.00", "40.00"), ("40.00", "0.00")]
+
+
+def test_case_page_links_to_each_dispute(user, purchase, hold):
+    page = fetch_record_page(report_payments(user, purchase, hold))
+
+    assert [f"/{dispute.id}/change/" in page for dispute in user.disputes.all()] == [True, True]
 
 
 def test_payment_that_was_released_meanwhile_is_skipped(user, purchase, hold):

@@ -5,6 +5,19 @@
   max-width: 760px;
 }
 
+.thread-dispute {
+  display: flex;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 14px 16px;
+  border-radius: var(--card-radius);
+  background: var(--surface);
+}
+
+.thread-dispute span {
+  color: var(--text-muted);
+}
+
 .thread-message {
   justify-self: start;
   box-sizing: border-box;

@@ -9,6 +9,12 @@
 {% block content %}
   {{ block.super }}
   <section class="thread" aria-label="Messages">
+    {% for dispute in original.disputes.all %}
+      <a class="thread-dispute" href="{% url 'admin:disputes_dispute_change' dispute.pk %}">
+        {{ dispute }} <span>{{ dispute.get_state_display }}</span>
+      </a>
+    {% endfor %}
+
     {% for message in thread %}
       <article class="thread-message {{ message.author }}">
         <header>
