@@ -101,4 +101,6 @@ class StudentIdAdmin(UserRecordAdmin):
         if not self.has_view_permission(request):
             raise PermissionDenied
         student_id = get_object_or_404(StudentId, id=id)
-        return FileResponse(getattr(student_id, field_name).open("rb"))
+        file = getattr(student_id, field_name)
+        # A PDF is stored unchanged and can contain scripts, so it must not open on this origin.
+        return FileResponse(file.open("rb"), as_attachment=file.name.endswith(".pdf"))

@@ -15,6 +15,7 @@ from curlew.core.operator_admin import (
     UserRecordAdmin,
     build_queue_ordering,
 )
+from curlew.support.attachments import build_file_response
 from curlew.support.models import MAX_MESSAGE_LENGTH, Attachment, CaseState, SupportCase
 from curlew.support.notifications import build_preview
 from curlew.support.operator_actions import close_case_with_notice, respond_to_case
@@ -102,5 +103,4 @@ class SupportCaseAdmin(UserRecordAdmin):
     def serve_attachment(self, request: HttpRequest, id: UUID) -> FileResponse:
         if not self.has_view_permission(request):
             raise PermissionDenied
-        attachment = get_object_or_404(Attachment, id=id)
-        return FileResponse(attachment.file.open("rb"), filename=attachment.file_name)
+        return build_file_response(get_object_or_404(Attachment, id=id))

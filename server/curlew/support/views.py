@@ -13,6 +13,7 @@ from curlew.core.pagination import PageQuerySerializer, paginate_queryset
 from curlew.core.parsers import DepthLimitedJsonParser
 from curlew.core.serializers import parse_input
 from curlew.core.views import FileView, PublicView
+from curlew.support.attachments import build_file_response
 from curlew.support.selectors import (
     get_attachment,
     get_case,
@@ -109,5 +110,4 @@ class AttachmentView(FileView):
         },
     )
     def get(self, request: AuthenticatedRequest, id: UUID) -> FileResponse:
-        attachment = get_attachment(user=request.user, attachment_id=id)
-        return FileResponse(attachment.file.open("rb"), filename=attachment.file_name)
+        return build_file_response(get_attachment(user=request.user, attachment_id=id))

@@ -45,6 +45,12 @@ def test_operator_opens_the_document(operator_client, api):
     assert response.getvalue().startswith(b"%PDF-")
 
 
+def test_pdf_is_downloaded_instead_of_displayed(operator_client, api):
+    response = operator_client.get(f"{QUEUE_URL}{create_pending_id(api).id}/document/")
+
+    assert response["Content-Disposition"].startswith("attachment;")
+
+
 def test_staff_without_the_permission_cannot_open_the_document(operator_client, api):
     User.objects.filter(is_staff=True).update(is_superuser=False)
 

@@ -110,5 +110,11 @@ def test_an_operator_opens_an_attachment(api, operator_client):
     assert response.getvalue().startswith(b"%PDF-")
 
 
+def test_a_pdf_is_downloaded_instead_of_displayed(api, operator_client):
+    response = operator_client.get(get_attachment_url(create_case_with_attachment(api)))
+
+    assert response["Content-Disposition"].startswith("attachment;")
+
+
 def test_an_attachment_needs_an_operator_session(api, client):
     assert client.get(get_attachment_url(create_case_with_attachment(api))).status_code == 302
