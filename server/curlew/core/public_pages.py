@@ -1,5 +1,7 @@
 """Web pages that take no sign-in. Their templates extend core/public_page.html."""
 
+from collections.abc import Callable
+from functools import wraps
 from http import HTTPStatus
 
 from django.conf import settings
@@ -16,3 +18,16 @@ def render_public_page(
     response = render(request, template_name, context, status=status)
     response["Content-Security-Policy"] = CONTENT_SECURITY_POLICY
     return response
+
+
+def protect_url_token(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
+    """Keep the URL of `view`, which is a credential, out of search indexes and Referer headers."""
+
+    @wraps(view)
+    def serve_page(request: HttpRequest, token: str) -> HttpResponse:
+        response = view(request, token)
+        response["Referrer-Policy"] = "no-referrer"
+        response["X-Robots-Tag"] = "noindex"
+        return response
+
+    return serve_page

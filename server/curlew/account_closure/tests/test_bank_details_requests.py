@@ -107,6 +107,12 @@ def test_second_return_mails_a_new_link(client, user, link):
     assert [client.get(path).status_code for path in collect_links(user)] == [404, 200]
 
 
+def test_link_is_not_leaked(client, link):
+    response = client.get(link)
+
+    assert (response["Referrer-Policy"], response["X-Robots-Tag"]) == ("no-referrer", "noindex")
+
+
 def test_link_works_once(client, link):
     client.post(link, FORM)
 

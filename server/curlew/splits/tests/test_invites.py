@@ -42,6 +42,12 @@ def test_invite_page_shows_the_title_as_text(api, client):
     assert "&lt;b&gt;x&lt;/b&gt;" in client.get(get_invite_url()).text
 
 
+def test_invite_link_is_not_leaked(client, split):
+    response = client.get(get_invite_url())
+
+    assert (response["Referrer-Policy"], response["X-Robots-Tag"]) == ("no-referrer", "noindex")
+
+
 def test_invite_link_survives_a_reminder(api, client, split):
     remind_participants(api, split)
 

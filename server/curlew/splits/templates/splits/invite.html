@@ -3,10 +3,7 @@
 
 {% block title %}Your share{% endblock %}
 
-{% block head %}
-  <meta name="robots" content="noindex">
-  <link rel="stylesheet" href="{% static 'splits/invite.css' %}">
-{% endblock %}
+{% block head %}<link rel="stylesheet" href="{% static 'splits/invite.css' %}">{% endblock %}
 
 {% block content %}
   <h1>{{ share.split.owner.public_name }} split a bill with you</h1>
@@ -33,7 +30,7 @@
   </ol>
 
   {% if app_download_url %}
-    <a class="download" href="{{ app_download_url }}" rel="noreferrer">Get Curlew</a>
+    <a class="download" href="{{ app_download_url }}">Get Curlew</a>
   {% endif %}
   <p class="caption alternative">Or pay {{ share.split.owner.public_name }} in cash, and they can mark it as paid.</p>
 {% endblock %}
