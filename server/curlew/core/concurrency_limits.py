@@ -5,8 +5,7 @@ import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from django.db import connection
-
+from curlew.core.advisory_locks import release_session_lock, try_acquire_session_lock
 from curlew.core.errors import ServerBusyError
 
 # Long enough for healthy work to release its slot, so that an ordinary burst is served.
@@ -33,8 +32,7 @@ class ConcurrencyLimit:
         try:
             yield
         finally:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT pg_advisory_unlock(hashtext(%s))", [lock_name])
+            release_session_lock(lock_name)
 
     def _wait_for_slot(self) -> str | None:
         # Waiting occupies a worker, so a process whose last attempt failed does not wait again.
@@ -44,11 +42,8 @@ class ConcurrencyLimit:
         return lock_name
 
     def _lock_free_slot(self) -> str | None:
-        with connection.cursor() as cursor:
-            for slot_index in range(self.slot_count):
-                lock_name = f"{self.name}:{socket.gethostname()}:{slot_index}"
-                cursor.execute("SELECT pg_try_advisory_lock(hashtext(%s))", [lock_name])
-                (is_acquired,) = cursor.fetchone()
-                if is_acquired:
-                    return lock_name
+        for slot_index in range(self.slot_count):
+            lock_name = f"{self.name}:{socket.gethostname()}:{slot_index}"
+            if try_acquire_session_lock(lock_name):
+                return lock_name
         return None

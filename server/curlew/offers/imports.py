@@ -6,9 +6,9 @@ from contextlib import contextmanager
 from typing import IO
 
 from django.core.files import File
-from django.db import connection
 from django.db.transaction import atomic
 
+from curlew.core.advisory_locks import release_session_lock, try_acquire_session_lock
 from curlew.offers.catalogue import upsert_offers
 from curlew.offers.csv_reader import CatalogueReader
 from curlew.offers.errors import InvalidCatalogueError
@@ -58,17 +58,13 @@ def enqueue_import(*, operator: User, file: File) -> OfferImport:
 
 @contextmanager
 def _lock_import(import_id: str) -> Iterator[None]:
-    """Take a session lock, which needs no open transaction and ends if the worker crashes."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_try_advisory_lock(hashtext(%s))", [import_id])
-        (is_acquired,) = cursor.fetchone()
-        if not is_acquired:
-            # Returning would delete the outbox row, which is needed if the other worker crashes.
-            raise RuntimeError(f"Offer import {import_id} is running in another worker")
-        try:
-            yield
-        finally:
-            cursor.execute("SELECT pg_advisory_unlock(hashtext(%s))", [import_id])
+    if not try_acquire_session_lock(import_id):
+        # Returning would delete the outbox row, which is needed if the other worker crashes.
+        raise RuntimeError(f"Offer import {import_id} is running in another worker")
+    try:
+        yield
+    finally:
+        release_session_lock(import_id)
 
 
 def _import_uploaded_file(offer_import: OfferImport) -> None:

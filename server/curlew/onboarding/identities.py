@@ -1,16 +1,15 @@
 """Finds the accounts that share an identity: a document number and a date of birth."""
 
-from django.db import connection
 from django.views.decorators.debug import sensitive_variables
 
+from curlew.core.advisory_locks import acquire_transaction_lock
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.users.models import User
 
 
 def lock_identity(user: User) -> None:
     """Serialize decisions on `user.dob` until the transaction ends. Call `lock_user` first."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [f"identity:{user.dob}"])
+    acquire_transaction_lock(f"identity:{user.dob}")
 
 
 @sensitive_variables()
