@@ -16,11 +16,12 @@ from curlew.core.money import format_money
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.users.devices import end_all_logins
-from curlew.users.errors import AccountClosedError, CodeRequestEndedError, StepUpFailedError
+from curlew.users.errors import CodeRequestEndedError, StepUpFailedError
 from curlew.users.fallback_codes import issue_fallback_reset_code, verify_fallback_reset_code
 from curlew.users.guards import (
     RESTRICTION_CAP_AUD,
     get_reset_restriction_start,
+    lock_open_user,
     lock_signed_in_user,
     lock_user,
 )
@@ -162,9 +163,7 @@ def lift_reset_restriction(*, user: User) -> None:
 @atomic
 def waive_reset_document_check(*, user: User) -> None:
     """Let `user` reset their password once, within WAIVER_LIFETIME_HOURS, without their ID."""
-    user = lock_user(user.id)
-    if not user.is_active:
-        raise AccountClosedError
+    user = lock_open_user(user.id)
     expires_at = timezone.now() + timedelta(hours=WAIVER_LIFETIME_HOURS)
     waiver, _ = DocumentCheckWaiver.objects.update_or_create(
         user=user, defaults={"expires_at": expires_at}

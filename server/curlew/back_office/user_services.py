@@ -17,13 +17,13 @@ from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.notifications import append_overdraft_advice, notify_about_transaction
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
-from curlew.notifications.models import NotificationCategory, Resource, SubjectType
-from curlew.notifications.services import notify_user, publish_account_change
+from curlew.notifications.alerts import alert_user
+from curlew.notifications.models import Resource
+from curlew.notifications.services import publish_account_change
 from curlew.onboarding.identities import list_duplicate_accounts, lock_identity
 from curlew.students.services import expire_user_eligibility
 from curlew.users.devices import end_all_logins
-from curlew.users.errors import AccountClosedError
-from curlew.users.guards import lock_user
+from curlew.users.guards import lock_open_user, lock_user
 from curlew.users.lockouts import clear_lockout
 from curlew.users.models import User
 from curlew.users.one_time_codes import revoke_codes
@@ -32,53 +32,33 @@ from curlew.users.security_alerts import send_security_alert
 EMAIL_TAKEN_MESSAGE = "An open account already has this email address."
 
 
-def _alert_user(user: User, title: str, body: str) -> None:
-    send_security_alert(email=user.email, subject=title, description=body)
-    notify_user(
-        user_id=user.id,
-        category=NotificationCategory.SECURITY,
-        title=title,
-        body=body,
-        subject_type=SubjectType.SECURITY,
-    )
-
-
-def _lock_open_user(user: User) -> User:
-    user = lock_user(user.id)
-    if not user.is_active:
-        raise AccountClosedError
-    return user
-
-
 @sensitive_variables()
-def _update_user(user: User, **changes: object) -> User:
-    user = _lock_open_user(user)
+def _update_user(user: User, **changes: object) -> None:
+    """Apply `changes` to the locked `user`."""
     for field_name, value in changes.items():
         setattr(user, field_name, value)
     user.save()
     # A name or a suspension shows in cards, limits, offers and more.
     publish_account_change(user_id=user.id, resources=list(Resource))
-    return user
 
 
 @sensitive_variables()
-def _update_identity(user: User, **changes: object) -> User:
-    """Apply `changes`, and raise if they give `user` the identity of another open account."""
-    known_duplicates = list_duplicate_accounts(_lock_open_user(user))
-    user = _update_user(user, **changes)
+def _update_identity(user: User, **changes: object) -> None:
+    """Apply `changes`, and raise if the locked `user` gets the identity of another open account."""
+    known_duplicates = list_duplicate_accounts(user)
+    _update_user(user, **changes)
     lock_identity(user)
     for duplicate in list_duplicate_accounts(user):
         if duplicate not in known_duplicates:
             raise InvalidStateError(
                 f"The open account of {duplicate.email} has this ID number and date of birth."
             )
-    return user
 
 
 @atomic
 def freeze_cards(*, user: User) -> None:
     freeze_all_cards(user=user)
-    _alert_user(
+    alert_user(
         user,
         "We've frozen your cards",
         "Our team froze your Curlew cards. You can unfreeze or replace them in the app.",
@@ -88,7 +68,7 @@ def freeze_cards(*, user: User) -> None:
 @atomic
 def sign_out_user(*, user: User) -> None:
     end_all_logins(user=user)
-    _alert_user(
+    alert_user(
         user,
         "We've signed you out everywhere",
         "Our team signed out every device. To sign in again, use your password and a new code.",
@@ -97,10 +77,12 @@ def sign_out_user(*, user: User) -> None:
 
 @atomic
 def suspend_account(*, user: User) -> None:
-    if _lock_open_user(user).is_suspended:
+    user = lock_open_user(user.id)
+    if user.is_suspended:
         raise InvalidStateError("Another operator has already suspended this account.")
-    _alert_user(
-        _update_user(user, suspended_at=timezone.now()),
+    _update_user(user, suspended_at=timezone.now())
+    alert_user(
+        user,
         "Your account is suspended",
         "For now you can't use your cards or move money, and your balances stay in your wallets. "
         "Message us in the app and we'll sort it out with you.",
@@ -109,10 +91,12 @@ def suspend_account(*, user: User) -> None:
 
 @atomic
 def restore_account(*, user: User) -> None:
-    if not _lock_open_user(user).is_suspended:
+    user = lock_open_user(user.id)
+    if not user.is_suspended:
         raise InvalidStateError("Another operator has already restored this account.")
-    _alert_user(
-        _update_user(user, suspended_at=None),
+    _update_user(user, suspended_at=None)
+    alert_user(
+        user,
         "Your account is active again",
         "We've lifted the suspension, so you can pay and move money as before.",
     )
@@ -121,7 +105,7 @@ def restore_account(*, user: User) -> None:
 @atomic
 def unlock_sign_in(*, user: User) -> None:
     clear_lockout(user=user)
-    _alert_user(
+    alert_user(
         user,
         "You can try signing in again",
         "There had been too many attempts on your Curlew account, and our team has cleared them.",
@@ -131,7 +115,7 @@ def unlock_sign_in(*, user: User) -> None:
 @atomic
 def lift_restriction(*, user: User) -> None:
     lift_reset_restriction(user=user)
-    _alert_user(
+    alert_user(
         user,
         "Your usual limits are back",
         "Our team lifted the limits that followed your password reset.",
@@ -140,26 +124,29 @@ def lift_restriction(*, user: User) -> None:
 
 @atomic
 def correct_email(*, user: User, email: str) -> None:
-    previous_user = _lock_open_user(user)
-    revoke_codes(user=previous_user)
+    user = lock_open_user(user.id)
+    previous_email = user.email
+    revoke_codes(user=user)
     try:
-        user = _update_user(user, email=email)
+        _update_user(user, email=email)
     except IntegrityError as error:
         raise InvalidStateError(EMAIL_TAKEN_MESSAGE) from error
     title = "We've changed your email address"
     # The previous mailbox can be a stranger's, so its mail omits the new address.
     send_security_alert(
-        email=previous_user.email,
+        email=previous_email,
         subject=title,
         description="Your Curlew account no longer uses this address.",
     )
-    _alert_user(user, title, f"Sign in to Curlew with {email} from now on.")
+    alert_user(user, title, f"Sign in to Curlew with {email} from now on.")
 
 
 @atomic
 def correct_name(*, user: User, legal_name: str) -> None:
-    _alert_user(
-        _update_user(user, legal_name=legal_name),
+    user = lock_open_user(user.id)
+    _update_user(user, legal_name=legal_name)
+    alert_user(
+        user,
         "We've corrected your name",
         f"The name on your Curlew account is now {legal_name}.",
     )
@@ -167,8 +154,10 @@ def correct_name(*, user: User, legal_name: str) -> None:
 
 @atomic
 def correct_dob(*, user: User, dob: date) -> None:
-    _alert_user(
-        _update_identity(user, dob=dob),
+    user = lock_open_user(user.id)
+    _update_identity(user, dob=dob)
+    alert_user(
+        user,
         "We've corrected your date of birth",
         "You can check it in the app, under Personal details.",
     )
@@ -178,8 +167,10 @@ def correct_dob(*, user: User, dob: date) -> None:
 @sensitive_variables()
 @atomic
 def correct_document(*, user: User, **document_fields: str) -> None:
-    _alert_user(
-        _update_identity(user, **document_fields),
+    user = lock_open_user(user.id)
+    _update_identity(user, **document_fields)
+    alert_user(
+        user,
         "We've corrected your ID details",
         "If you ever reset your password, use the corrected ID number.",
     )

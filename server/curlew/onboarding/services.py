@@ -21,8 +21,7 @@ from curlew.onboarding.messages import (
 )
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.outbox.services import enqueue_call
-from curlew.users.errors import AccountClosedError
-from curlew.users.guards import lock_user
+from curlew.users.guards import lock_open_user, lock_user
 from curlew.users.models import KycReviewReason, KycState, SignUpStep, User
 
 
@@ -64,10 +63,7 @@ def _build_applicant(user: User) -> Applicant:
 
 def _lock_check(check: IdentityCheck) -> IdentityCheck:
     """Lock the open account of `check`, and return the check's current row."""
-    user = lock_user(check.user_id)
-    if not user.is_active:
-        raise AccountClosedError
-    return user.identity_check
+    return lock_open_user(check.user_id).identity_check
 
 
 def _save_decision(check: IdentityCheck, state: IdentityCheckState) -> None:

@@ -6,8 +6,7 @@ from django.db.transaction import atomic
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.core.errors import ThrottledError
-from curlew.notifications.models import NotificationCategory, SubjectType
-from curlew.notifications.services import notify_user
+from curlew.notifications.alerts import alert_user
 from curlew.onboarding.sign_up import create_account
 from curlew.users.devices import (
     IssuedLogin,
@@ -15,13 +14,12 @@ from curlew.users.devices import (
     start_known_device_login,
     start_new_device_login,
 )
-from curlew.users.errors import AccountClosedError, InvalidCredentialsError
+from curlew.users.errors import InvalidCredentialsError
 from curlew.users.fallback_codes import issue_fallback_sign_in_code
-from curlew.users.guards import lock_user
+from curlew.users.guards import lock_open_user, lock_user
 from curlew.users.models import CodePurpose, OneTimeCode, User
 from curlew.users.one_time_codes import consume_code, issue_code, verify_code
 from curlew.users.passwords import authenticate_user
-from curlew.users.security_alerts import send_security_alert
 from curlew.users.selectors import find_mobile_owner
 
 
@@ -61,19 +59,6 @@ def sign_in_with_password(
         return _issue_sign_in_code(user)
 
 
-def _send_new_device_alerts(user: User, device_name: str) -> None:
-    title = "New device signed in"
-    description = f'A device named "{device_name}" signed in to your Curlew account.'
-    send_security_alert(email=user.email, subject=title, description=description)
-    notify_user(
-        user_id=user.id,
-        category=NotificationCategory.SECURITY,
-        title=title,
-        body=description,
-        subject_type=SubjectType.SECURITY,
-    )
-
-
 @sensitive_variables()
 def sign_in_with_code(
     *, code_id: UUID, code: str, hardware_id: str, device_name: str
@@ -87,9 +72,8 @@ def sign_in_with_code(
         )
 
     with atomic():
-        user = lock_user(verified_code.user_id)
-        if not user.is_active:
-            raise AccountClosedError
+        user = lock_open_user(verified_code.user_id)
         consume_code(verified_code)
-        _send_new_device_alerts(user, device_name)
+        body = f'A device named "{device_name}" signed in to your Curlew account.'
+        alert_user(user, "New device signed in", body)
         return start_new_device_login(user=user, hardware_id=hardware_id, device_name=device_name)

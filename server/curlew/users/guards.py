@@ -71,6 +71,13 @@ def lock_users(*user_ids: UUID) -> dict[UUID, User]:
     return {user_id: lock_user(user_id) for user_id in sorted(set(user_ids))}
 
 
+def lock_open_user(user_id: UUID) -> User:
+    user = lock_user(user_id)
+    if not user.is_active:
+        raise AccountClosedError
+    return user
+
+
 def lock_verified_user(user_id: UUID) -> User:
     user = lock_user(user_id)
     require_verified_account(user)
