@@ -67,8 +67,10 @@ def change_password(*, login: DeviceLogin, current_password: str, new_password: 
         )
 
 
-def request_password_reset(*, email: str) -> OneTimeCode:
+def request_password_reset(*, email: str, is_within_request_limit: bool) -> OneTimeCode:
     """Mail a code to `email`. Its timing does not reveal whether an account exists."""
+    if not is_within_request_limit:
+        return issue_fallback_reset_code(email=email)
     is_unknown_email = find_user_by_email(email) is None
     try:
         return issue_code(
@@ -84,10 +86,13 @@ def _find_waiver(user: User) -> DocumentCheckWaiver | None:
 
 @sensitive_variables()
 def _is_document_match(user: User, document_number: str) -> bool:
-    waiver = _find_waiver(user)
-    if waiver is not None and constant_time_compare(document_number, waiver.temporary_number):
-        return True
     return not user.document_number or constant_time_compare(document_number, user.document_number)
+
+
+@sensitive_variables()
+def _is_waiver_match(user: User, document_number: str) -> bool:
+    waiver = _find_waiver(user)
+    return waiver is not None and constant_time_compare(document_number, waiver.temporary_number)
 
 
 @sensitive_variables()
@@ -97,7 +102,9 @@ def _verify_reset_code(code_id: UUID, code: str, document_number: str) -> OneTim
     if fallback_code is None:
         return verify_code(candidates=candidates, code_id=code_id, code=code)
     user = find_user_by_email(fallback_code.email)
-    is_document_match = user is not None and _is_document_match(user, document_number)
+    is_document_match = user is not None and (
+        _is_waiver_match(user, document_number) or _is_document_match(user, document_number)
+    )
     verify_fallback_reset_code(
         one_time_code=fallback_code, code=code, is_document_match=is_document_match
     )

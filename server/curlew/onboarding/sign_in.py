@@ -36,9 +36,16 @@ def _issue_sign_in_code(user: User) -> OneTimeCode:
 
 @sensitive_variables()
 def sign_in_with_password(
-    *, email: str, password: str, hardware_id: str, device_secret: str = ""
+    *,
+    email: str,
+    password: str,
+    hardware_id: str,
+    is_within_request_limit: bool,
+    device_secret: str = "",
 ) -> IssuedLogin | OneTimeCode:
     """Start a login on a known device. On any other device, send a code instead."""
+    if not is_within_request_limit:
+        return issue_fallback_sign_in_code(email=email, password=password)
     device = find_known_device(hardware_id=hardware_id, device_secret=device_secret)
     if device is not None and device.user.email != email:
         device = None

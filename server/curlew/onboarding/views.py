@@ -19,7 +19,6 @@ from curlew.onboarding.serializers import (
 from curlew.onboarding.sign_in import sign_in_with_code, sign_in_with_password
 from curlew.onboarding.sign_up import save_personal_details, start_sign_up, submit_identity_document
 from curlew.users.authentication import AuthenticatedRequest
-from curlew.users.fallback_codes import issue_fallback_sign_in_code
 from curlew.users.models import OneTimeCode
 from curlew.users.one_time_codes import resend_code
 from curlew.users.serializers import LoginSerializer, OneTimeCodeSerializer, UserSerializer
@@ -49,10 +48,7 @@ class SignInView(PublicView):
         """Returns 200 on a known device. Any other device gets 202 and needs `verifyCode`."""
         is_within_limit = record_recovery_request(request)
         body = parse_input(SignInSerializer, request.data)
-        if is_within_limit:
-            result = sign_in_with_password(**body)
-        else:
-            result = issue_fallback_sign_in_code(email=body["email"], password=body["password"])
+        result = sign_in_with_password(**body, is_within_request_limit=is_within_limit)
         if isinstance(result, OneTimeCode):
             return Response(OneTimeCodeSerializer(result).data, status=HTTPStatus.ACCEPTED)
         return Response(LoginSerializer(result).data)

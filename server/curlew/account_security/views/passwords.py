@@ -19,7 +19,6 @@ from curlew.account_security.serializers import (
 from curlew.core.serializers import parse_input
 from curlew.core.views import PublicView
 from curlew.users.authentication import AuthenticatedRequest
-from curlew.users.fallback_codes import issue_fallback_reset_code
 from curlew.users.serializers import OneTimeCodeSerializer
 from curlew.users.step_up import verify_password
 from curlew.users.throttles import record_recovery_request
@@ -55,10 +54,7 @@ class RequestPasswordResetView(PublicView):
     def post(self, request: Request) -> Response:
         is_within_limit = record_recovery_request(request)
         body = parse_input(RequestPasswordResetSerializer, request.data)
-        if is_within_limit:
-            one_time_code = request_password_reset(**body)
-        else:
-            one_time_code = issue_fallback_reset_code(**body)
+        one_time_code = request_password_reset(**body, is_within_request_limit=is_within_limit)
         return Response(OneTimeCodeSerializer(one_time_code).data, status=HTTPStatus.ACCEPTED)
 
 
