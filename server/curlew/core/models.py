@@ -1,4 +1,5 @@
 import uuid
+from typing import cast
 
 from django.conf import settings
 from django.contrib.contenttypes.models import ContentType
@@ -73,3 +74,7 @@ class ApprovalRequest(BaseModel):
 
     def __str__(self) -> str:
         return f"{self.action_label}: {self.record_label}"
+
+    @property
+    def record_model(self) -> type[models.Model]:
+        return cast(type[models.Model], self.record_type.model_class())

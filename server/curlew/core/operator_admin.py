@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
@@ -30,6 +31,15 @@ def build_list_url(model: type[Model], **filters: Any) -> str:
     """Return the URL of the back-office list of `model`, narrowed by the lookups in `filters`."""
     options = model._meta
     return reverse(f"admin:{options.app_label}_{options.model_name}_changelist", query=filters)
+
+
+def build_record_url(model: type[Model], record_id: object) -> str:
+    options = model._meta
+    return reverse(f"admin:{options.app_label}_{options.model_name}_change", args=[record_id])
+
+
+def format_timestamp(instant: datetime) -> str:
+    return f"{timezone.localtime(instant):%Y-%m-%d %H:%M}"
 
 
 def build_queue_ordering(*open_states: str) -> tuple[OrderBy, str]:

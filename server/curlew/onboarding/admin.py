@@ -1,11 +1,11 @@
 from django.contrib import admin
-from django.urls import reverse
 from django.utils.html import format_html_join
 
 from curlew.core.operator_admin import (
     OperatorAction,
     UserRecordAdmin,
     build_queue_ordering,
+    build_record_url,
 )
 from curlew.onboarding.identities import has_operator_rejection, list_duplicate_accounts
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
@@ -14,7 +14,7 @@ from curlew.onboarding.services import (
     dismiss_identity_check,
     reject_identity_check,
 )
-from curlew.users.models import MAX_KYC_RESUBMISSIONS, DocumentType
+from curlew.users.models import MAX_KYC_RESUBMISSIONS, DocumentType, User
 
 APPROVABLE_STATES = (
     IdentityCheckState.MANUAL_REVIEW,
@@ -41,7 +41,7 @@ class IdentityCheckAdmin(UserRecordAdmin):
         "user",
         "state",
         "get_review_reason",
-        "format_duplicate_accounts",
+        "render_duplicate_accounts",
         "format_operator_rejection",
         "format_resubmissions",
         "get_legal_name",
@@ -79,14 +79,9 @@ class IdentityCheckAdmin(UserRecordAdmin):
         return check.user.get_kyc_review_reason_display() or self.get_empty_value_display()
 
     @admin.display(description="Open accounts with this ID")
-    def format_duplicate_accounts(self, check: IdentityCheck) -> str:
+    def render_duplicate_accounts(self, check: IdentityCheck) -> str:
         links = (
-            (
-                reverse("admin:users_user_change", args=[user.id]),
-                user,
-                user.legal_name,
-                user.kyc_state,
-            )
+            (build_record_url(User, user.id), user, user.legal_name, user.kyc_state)
             for user in list_duplicate_accounts(check.user)
         )
         return format_html_join(", ", '<a href="{}">{}</a> ({}, {})', links) or "None"

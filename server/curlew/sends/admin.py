@@ -7,7 +7,12 @@ from django.utils.html import format_html_join
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import format_money
-from curlew.core.operator_admin import OperatorAction, UserRecordAdmin, build_queue_ordering
+from curlew.core.operator_admin import (
+    OperatorAction,
+    UserRecordAdmin,
+    build_queue_ordering,
+    format_timestamp,
+)
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.sends.payouts import (
     cancel_payout,
@@ -42,7 +47,7 @@ class PayoutReviewAdmin(UserRecordAdmin):
     def render_new_card_loads(self, record: Any) -> str:
         rows = [
             (
-                f"{timezone.localtime(load.created_at):%Y-%m-%d %H:%M}",
+                format_timestamp(load.created_at),
                 format_money(load.amount, HOME_CURRENCY),
                 load.funding_card,
             )

@@ -8,7 +8,7 @@ from django_otp import DEVICE_ID_SESSION_KEY
 
 from curlew.back_office.models import Authenticator
 from curlew.core.approvals import list_pending_requests
-from curlew.core.operator_admin import build_list_url
+from curlew.core.operator_admin import build_list_url, build_record_url
 from curlew.users.models import User
 
 
@@ -51,7 +51,7 @@ def get_flash_message(response: Any) -> str:
 
 
 def fetch_record_page(record: Model) -> str:
-    return create_operator_client().get(f"{build_list_url(type(record))}{record.pk}/change/").text
+    return create_operator_client().get(build_record_url(type(record), record.pk)).text
 
 
 def fetch_listed_records(model: type[Model], **filters: str) -> list[Model]:

@@ -3,7 +3,6 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import Exists, OuterRef, QuerySet
 from django.http import HttpRequest, HttpResponse
-from django.urls import reverse
 from django.utils.html import format_html
 
 from curlew.back_office.admin.user_actions import USER_ACTIONS
@@ -12,7 +11,7 @@ from curlew.back_office.site import BackOfficeSite
 from curlew.cards.models import Card
 from curlew.core.mobile_numbers import normalize_mobile
 from curlew.core.money import format_money
-from curlew.core.operator_admin import OperatorAdmin, build_list_url
+from curlew.core.operator_admin import OperatorAdmin, build_list_url, build_record_url
 from curlew.ledger.models import Posting, Transaction, Wallet
 from curlew.payment_approvals.models import PaymentApproval
 from curlew.users.guards import get_reset_restriction_end
@@ -113,7 +112,7 @@ class UserAdmin(OperatorAdmin):
     change_form_template = "admin/user_record.html"
 
     def get_success_url(self, record: User) -> str:
-        return reverse("admin:users_user_change", args=[record.id])
+        return build_record_url(User, record.id)
 
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
