@@ -19,10 +19,10 @@ from curlew.groups.notifications import (
     redact_invitation,
 )
 from curlew.sends.payees import resolve_mobile
-from curlew.splits.invites import lock_mobiles, send_limited_text
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 from curlew.users.selectors import find_recipient_by_mobile
+from curlew.users.sms_invites import lock_mobiles, try_send_invite_sms
 
 MAX_GROUP_COUNT = 100
 LINK_TOKEN_BYTE_COUNT = 16
@@ -92,7 +92,7 @@ def invite_mobile(guest: GroupMember, *, inviter: User, mobile: str) -> None:
         f"{inviter.public_name} added you to a group on Curlew. "
         f"See your balance, no account needed: {guest.link_url}"
     )
-    send_limited_text(sender_id=inviter.id, mobile=mobile, text=text)
+    try_send_invite_sms(sender_id=inviter.id, mobile=mobile, text=text)
 
 
 @atomic

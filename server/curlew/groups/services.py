@@ -41,10 +41,10 @@ from curlew.groups.notifications import (
     publish_to_group,
     publish_to_member,
 )
-from curlew.splits.invites import lock_mobiles
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 from curlew.users.selectors import find_recipient_by_mobile
+from curlew.users.sms_invites import lock_mobiles
 
 # Limits spam: an invitation sends the group's name to another user in a push message.
 MEMBER_CHANGE_LIMIT = RateLimit("group_member_change", 200, timedelta(days=1))
@@ -121,7 +121,7 @@ def create_group(*, user: User, name: str, members: Sequence[MemberInput]) -> Gr
     creator.name, creator.state, creator.user = user.public_name, MemberState.ACTIVE, user
     creator.save()
     inputs = {_append_member(group): member_input for member_input in members}
-    # `send_limited_text` must be called in order of number.
+    # `try_send_invite_sms` must be called in order of number.
     for added_member in sorted(inputs, key=lambda member: inputs[member].get("mobile") or ""):
         _save_added_member(added_member, user, **inputs[added_member])
         _require_distinct_name(added_member, "members")

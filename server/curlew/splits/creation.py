@@ -10,7 +10,7 @@ from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.sends.payees import resolve_mobile
 from curlew.splits.allocation import ParticipantInput, allocate_custom_shares, allocate_equal_shares
-from curlew.splits.invites import lock_mobiles, send_invites
+from curlew.splits.invites import send_invites
 from curlew.splits.models import BillSplit, ShareState, SplitMode, SplitShare
 from curlew.splits.notifications import notify_share_requested
 from curlew.splits.selectors import list_invited_shares
@@ -18,6 +18,7 @@ from curlew.splits.source_purchases import validate_source_purchase
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 from curlew.users.selectors import find_recipient_by_mobile
+from curlew.users.sms_invites import lock_mobiles
 
 # Limits spam: each split and each added person sends its title to other users in a push message.
 SPLIT_CREATION_LIMIT = RateLimit("split_creation", 100, timedelta(days=1))

@@ -3,7 +3,7 @@ from uuid import UUID
 from curlew.core.money import ZERO, format_money
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change, redact_notifications
-from curlew.splits.invites import send_amount_change_text, send_cancellation_text
+from curlew.splits.invites import send_amount_change_sms, send_cancellation_sms
 from curlew.splits.models import BillSplit, ShareState, SplitShare
 from curlew.users.models import User
 
@@ -46,7 +46,7 @@ def notify_share_reminder(share: SplitShare) -> None:
 
 def notify_share_cancelled(share: SplitShare, *, title: str) -> None:
     """Tell the participant, and remove the split's details from their inbox."""
-    send_cancellation_text(share)
+    send_cancellation_sms(share)
     if share.participant_id is None:
         return
     redact_notifications(
@@ -71,7 +71,7 @@ def notify_share_amount_changed(share: SplitShare, *, title: str) -> None:
         body += f" You can send {split.owner.public_name} the {amount_text} that's left."
     _notify_participant(share, title=title, body=body)
     if share.state == ShareState.REQUESTED:
-        send_amount_change_text(share)
+        send_amount_change_sms(share)
 
 
 def notify_total_changed(split: BillSplit, *, title: str) -> None:

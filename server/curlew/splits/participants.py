@@ -12,7 +12,6 @@ from curlew.core.serializer_fields import validate_wallet_precision
 from curlew.splits.allocation import PARTICIPANT_COUNT_MESSAGE, divide_equally
 from curlew.splits.creation import SPLIT_CREATION_LIMIT, build_share, request_shares
 from curlew.splits.errors import NoAmountLeftError
-from curlew.splits.invites import lock_mobiles
 from curlew.splits.models import (
     MAX_PARTICIPANT_COUNT,
     UNPAID_SHARE_STATES,
@@ -34,6 +33,7 @@ from curlew.splits.services import (
 from curlew.splits.source_purchases import require_unshared_purchase
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
+from curlew.users.sms_invites import lock_mobiles
 
 
 def _validate_assignment(split: BillSplit, mobile: str, base_amount: Decimal) -> None:

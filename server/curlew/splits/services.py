@@ -7,7 +7,6 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 
 from curlew.splits.errors import ShareNotOpenError, SplitNotOpenError
-from curlew.splits.invites import lock_mobiles
 from curlew.splits.models import UNPAID_SHARE_STATES, BillSplit, ShareState, SplitShare, SplitState
 from curlew.splits.notifications import (
     notify_share_cancelled,
@@ -18,6 +17,7 @@ from curlew.splits.notifications import (
 from curlew.splits.selectors import get_owned_share, list_invited_shares
 from curlew.users.models import User
 from curlew.users.selectors import find_recipient_by_mobile
+from curlew.users.sms_invites import lock_mobiles
 
 
 def select_splits_for_update() -> QuerySet[BillSplit]:

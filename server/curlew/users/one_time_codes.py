@@ -20,7 +20,7 @@ from curlew.users.errors import (
     CodeRequestEndedError,
 )
 from curlew.users.models import CodePurpose, OneTimeCode, User
-from curlew.users.text_limits import try_code_text
+from curlew.users.sms_limits import try_record_code_sms
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=10)
@@ -52,7 +52,7 @@ def record_send(one_time_code: OneTimeCode) -> None:
 
 
 def _drop_throttled_mobile(one_time_code: OneTimeCode) -> None:
-    if not one_time_code.mobile or try_code_text(one_time_code):
+    if not one_time_code.mobile or try_record_code_sms(one_time_code):
         return
     if not one_time_code.email:
         raise ThrottledError("We can't send more texts to that number for now. Try again tomorrow.")

@@ -53,7 +53,7 @@ def test_members_keep_the_order_of_the_request(api):
 def test_texts_take_their_rate_limit_locks_in_order_of_number(api, monkeypatch):
     mobiles = []
     monkeypatch.setattr(
-        "curlew.groups.invitations.send_limited_text", lambda mobile, **_: mobiles.append(mobile)
+        "curlew.groups.invitations.try_send_invite_sms", lambda mobile, **_: mobiles.append(mobile)
     )
 
     post_group(api, DESCENDING_MEMBERS)

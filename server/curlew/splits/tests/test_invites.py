@@ -1,10 +1,6 @@
 import pytest
 
 from curlew.sends.tests.helpers import UNREGISTERED_MOBILE
-from curlew.splits.invites import (
-    INVITE_RETRY_PERIOD,
-    INVITES_PER_OWNER_LIMIT,
-)
 from curlew.splits.services import attach_invited_shares
 from curlew.splits.tests.helpers import (
     cancel_share,
@@ -14,7 +10,8 @@ from curlew.splits.tests.helpers import (
     list_share_values,
     remind_participants,
 )
-from curlew.users.text_limits import TEXTS_PER_MOBILE_LIMIT
+from curlew.users.sms_invites import INVITE_RETRY_PERIOD, INVITES_PER_SENDER_LIMIT
+from curlew.users.sms_limits import SMS_PER_MOBILE_LIMIT
 from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_sms_texts
 from dev.testing.rate_limits import consume_attempts
@@ -69,7 +66,7 @@ def test_invitee_gets_a_text_about_a_cancellation(api, split):
 
 
 def test_cancellation_sends_no_text_if_the_invite_was_not_sent(api, user):
-    consume_attempts(INVITES_PER_OWNER_LIMIT, user.id)
+    consume_attempts(INVITES_PER_SENDER_LIMIT, user.id)
 
     cancel_split(api, create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json())
 
@@ -106,14 +103,14 @@ def test_unconfirmed_number_is_not_attached_to_its_account(api):
 
 
 def test_invites_to_one_number_are_limited(api):
-    for _ in range(TEXTS_PER_MOBILE_LIMIT.max_attempts + 1):
+    for _ in range(SMS_PER_MOBILE_LIMIT.max_attempts + 1):
         create_equal_split(api, "90", [UNREGISTERED_MOBILE])
 
-    assert len(list_sms_texts(UNREGISTERED_MOBILE)) == TEXTS_PER_MOBILE_LIMIT.max_attempts
+    assert len(list_sms_texts(UNREGISTERED_MOBILE)) == SMS_PER_MOBILE_LIMIT.max_attempts
 
 
 def test_split_is_created_without_its_throttled_invite(api, user):
-    consume_attempts(INVITES_PER_OWNER_LIMIT, user.id)
+    consume_attempts(INVITES_PER_SENDER_LIMIT, user.id)
 
     split = create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json()
 
@@ -122,7 +119,7 @@ def test_split_is_created_without_its_throttled_invite(api, user):
 
 
 def test_reminders_count_toward_the_invite_limit(api, user):
-    consume_attempts(INVITES_PER_OWNER_LIMIT, user.id)
+    consume_attempts(INVITES_PER_SENDER_LIMIT, user.id)
     split = create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json()
 
     assert remind_participants(api, split).json()["code"] == "throttled"

@@ -1,7 +1,7 @@
 import pytest
 
 from curlew.splits.tests.helpers import create_equal_split
-from curlew.users.text_limits import TEXTS_PER_MOBILE_LIMIT
+from curlew.users.sms_limits import SMS_PER_MOBILE_LIMIT
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_user
 from dev.testing.one_time_codes import list_sms_texts, read_sms_code
@@ -18,7 +18,7 @@ def create_unconfirmed_user():
 
 @pytest.fixture
 def exhausted_limit(db):
-    consume_attempts(TEXTS_PER_MOBILE_LIMIT, MOBILE)
+    consume_attempts(SMS_PER_MOBILE_LIMIT, MOBILE)
 
 
 def test_four_accounts_together_send_five_confirmation_codes(db):
@@ -30,7 +30,7 @@ def test_four_accounts_together_send_five_confirmation_codes(db):
 
 
 def test_sign_in_codes_and_invites_count_toward_one_limit(api):
-    for _ in range(TEXTS_PER_MOBILE_LIMIT.max_attempts):
+    for _ in range(SMS_PER_MOBILE_LIMIT.max_attempts):
         post_sign_in(create_unconfirmed_user().email)
 
     split = create_equal_split(api, "90", [MOBILE]).json()
