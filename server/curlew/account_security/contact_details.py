@@ -8,6 +8,7 @@ from django.utils import timezone
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.core.errors import InvalidFieldError, InvalidStateError
+from curlew.core.mobile_numbers import get_last_digits
 from curlew.groups.invitations import invite_to_guest_groups
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
@@ -120,7 +121,8 @@ def _release_mobile(former_owner: User) -> None:
         email=former_owner.email,
         subject="Your mobile number moved to another account",
         description=(
-            f"Another Curlew account confirmed the number ending in {former_owner.mobile[-3:]}, "
+            "Another Curlew account confirmed the number ending in "
+            f"{get_last_digits(former_owner.mobile)}, "
             "so money sent to that number no longer reaches you. Your balances and cards haven't "
             "changed. You can confirm your current number in the app."
         ),
@@ -134,7 +136,9 @@ def _assign_mobile(user: User, mobile: str) -> None:
         send_security_alert(
             email=user.email,
             subject="Your mobile number was changed",
-            description=f"Your Curlew account now uses the number ending in {mobile[-3:]}.",
+            description=(
+                f"Your Curlew account now uses the number ending in {get_last_digits(mobile)}."
+            ),
         )
     user.mobile = mobile
     user.mobile_confirmed_at = timezone.now()

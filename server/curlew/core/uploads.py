@@ -1,6 +1,7 @@
 """Checks uploads by their content. A file's name and declared type are never used."""
 
 import math
+from base64 import b64encode
 from io import BytesIO
 
 from django.core.files.base import ContentFile, File
@@ -112,3 +113,7 @@ def sanitize_document(upload: File, field_name: str) -> ContentFile:
 def create_thumbnail(sanitized_image: ContentFile, size: tuple[int, int]) -> bytes:
     with Image.open(sanitized_image) as image:
         return _encode_jpeg(ImageOps.fit(image, size))
+
+
+def encode_data_uri(jpeg: bytes | memoryview) -> str:
+    return f"data:image/jpeg;base64,{b64encode(jpeg).decode()}"

@@ -1,3 +1,5 @@
+from django.http import HttpResponse
+from django.utils.http import content_disposition_header
 from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.views import APIView
@@ -18,3 +20,10 @@ class FileView(APIView):
     ) -> tuple[BaseRenderer, str]:
         # The JSON renderer would reject `Accept: image/*` or `application/pdf` with 406.
         return super().perform_content_negotiation(request, force=True)
+
+
+def build_download_response(content: bytes, *, file_name: str, media_type: str) -> HttpResponse:
+    disposition = content_disposition_header(as_attachment=True, filename=file_name)
+    return HttpResponse(
+        content, content_type=media_type, headers={"Content-Disposition": disposition}
+    )

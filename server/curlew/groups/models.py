@@ -5,12 +5,13 @@ from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 
+from curlew.core.mobile_numbers import get_last_digits
 from curlew.core.model_fields import EXCHANGE_RATE, LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
 from curlew.core.money import ZERO
 from curlew.core.public_urls import build_public_url
 from curlew.ledger.models import MerchantCategory, Transaction
-from curlew.splits.models import REMINDER_INTERVAL
+from curlew.splits.models import get_reminder_interval_end
 from curlew.users.models import User
 
 MIN_MEMBER_COUNT = 2
@@ -18,7 +19,6 @@ MAX_MEMBER_COUNT = 20
 MAX_EXPENSE_COUNT = 5_000
 MAX_NAME_LENGTH = 60
 MAX_TITLE_LENGTH = 80
-UNMASKED_DIGIT_COUNT = 3
 
 
 class Group(BaseModel):
@@ -103,7 +103,7 @@ class GroupMember(BaseModel):
 
     @property
     def mobile_last_digits(self) -> str:
-        return self.mobile[-UNMASKED_DIGIT_COUNT:]
+        return get_last_digits(self.mobile)
 
     @property
     def link_url(self) -> str:
@@ -111,10 +111,7 @@ class GroupMember(BaseModel):
 
     @property
     def next_reminder_at(self) -> datetime | None:
-        """When the current REMINDER_INTERVAL ends, or None."""
-        if self.reminded_at is None or self.reminded_at + REMINDER_INTERVAL <= timezone.now():
-            return None
-        return self.reminded_at + REMINDER_INTERVAL
+        return get_reminder_interval_end(self.reminded_at)
 
 
 class ShareMode(models.TextChoices):

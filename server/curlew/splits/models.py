@@ -45,6 +45,14 @@ ACTIVE_SHARE_FILTER = Q(
 )
 
 
+def get_reminder_interval_end(reminded_at: datetime | None) -> datetime | None:
+    """Return when the REMINDER_INTERVAL from `reminded_at` ends, or None if none applies now."""
+    if reminded_at is None:
+        return None
+    ends_at = reminded_at + REMINDER_INTERVAL
+    return ends_at if timezone.now() < ends_at else None
+
+
 class BillSplit(BaseModel):
     """A bill that `owner` paid. A transaction locks this row before it changes a share."""
 
@@ -216,10 +224,9 @@ class SplitShare(BaseModel):
     @property
     def next_reminder_at(self) -> datetime | None:
         """When a requested share's current REMINDER_INTERVAL ends, or None."""
-        if self.state != ShareState.REQUESTED or self.reminded_at is None:
+        if self.state != ShareState.REQUESTED:
             return None
-        next_reminder_at = self.reminded_at + REMINDER_INTERVAL
-        return next_reminder_at if next_reminder_at > timezone.now() else None
+        return get_reminder_interval_end(self.reminded_at)
 
     @property
     def can_remind(self) -> bool:

@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.errors import InvalidFieldError
+from curlew.core.mobile_numbers import get_last_digits
 from curlew.core.pagination import PageQuerySerializer, PageSerializer
 from curlew.core.serializer_fields import (
     AmountField,
@@ -28,11 +29,10 @@ from curlew.splits.models import (
     SplitState,
 )
 from curlew.swaps.serializers import SwapSerializer
-from curlew.users.models import User
+from curlew.users.serializers import ViewerSerializer
 
 # Bounds the request's list. The participant limit applies after repeated numbers are merged.
 MAX_PARTICIPANT_ENTRY_COUNT = 100
-UNMASKED_DIGIT_COUNT = 3
 
 
 class SplitPersonSerializer(CamelCaseSerializer):
@@ -86,15 +86,6 @@ class CreateSplitSerializer(CamelCaseSerializer):
         return attrs
 
 
-class ViewerSerializer(CamelCaseSerializer):
-    # The base of outputs that depend on who reads them. It takes `context={"viewer": user}`.
-
-    @property
-    def viewer(self) -> User:
-        viewer: User = self.context["viewer"]
-        return viewer
-
-
 class SplitShareSerializer(ViewerSerializer):
     id = serializers.UUIDField()
     split_id = serializers.UUIDField()
@@ -125,7 +116,7 @@ class SplitShareSerializer(ViewerSerializer):
         return share.participant_mobile if self._is_viewed_by_owner(share) else None
 
     def get_mobile_last_digits(self, share: SplitShare) -> str:
-        return share.participant_mobile[-UNMASKED_DIGIT_COUNT:]
+        return get_last_digits(share.participant_mobile)
 
     def get_is_mine(self, share: SplitShare) -> bool:
         return share.participant_id == self.viewer.id

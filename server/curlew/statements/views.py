@@ -1,12 +1,11 @@
 from django.http import HttpResponse
-from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from curlew.core.serializers import parse_input
-from curlew.core.views import FileView
+from curlew.core.views import FileView, build_download_response
 from curlew.statements.periods import list_statement_months
 from curlew.statements.serializers import (
     GetStatementSerializer,
@@ -49,9 +48,8 @@ class StatementDownloadView(FileView):
     def get(self, request: AuthenticatedRequest) -> HttpResponse:
         query = parse_input(GetStatementSerializer, request.query_params)
         file = prepare_statement_file(user=request.user, **query)
-        disposition = content_disposition_header(as_attachment=True, filename=file.file_name)
-        return HttpResponse(
+        return build_download_response(
             render_statement_file(file),
-            content_type=file.file_format.media_type,
-            headers={"Content-Disposition": disposition},
+            file_name=file.file_name,
+            media_type=file.file_format.media_type,
         )

@@ -1,4 +1,3 @@
-import base64
 from datetime import date
 
 from django.utils import timezone
@@ -7,6 +6,7 @@ from rest_framework import serializers
 from curlew.core.public_urls import build_public_url
 from curlew.core.serializer_fields import OptionalTextField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.core.uploads import encode_data_uri
 from curlew.students.models import StudentId, StudentIdState
 from curlew.students.selectors import get_max_valid_until
 from curlew.users.models import CardProgram
@@ -56,7 +56,7 @@ class StudentIdSerializer(CamelCaseSerializer):
         return student_id.id_number if student_id.current_state == StudentIdState.APPROVED else None
 
     def get_portrait_data_uri(self, student_id: StudentId) -> str:
-        return f"data:image/jpeg;base64,{base64.b64encode(student_id.portrait).decode()}"
+        return encode_data_uri(student_id.portrait)
 
     def get_photo_url(self, student_id: StudentId) -> str:
         """Takes the bearer token."""

@@ -1,14 +1,13 @@
-import math
 import re
 from datetime import datetime
 from typing import Any
 
 from django.contrib.auth.password_validation import validate_password
-from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.currencies import HOME_COUNTRY
+from curlew.core.dates import compute_seconds_until
 from curlew.core.serializer_fields import MoneyField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.users.card_programs import get_current_program
@@ -74,6 +73,15 @@ class AddressSerializer(CamelCaseSerializer):
         if postcode < MIN_AUSTRALIAN_POSTCODE:
             raise serializers.ValidationError("Check the postcode")
         return postcode
+
+
+class ViewerSerializer(CamelCaseSerializer):
+    # The base of outputs that depend on who reads them. It takes `context={"viewer": user}`.
+
+    @property
+    def viewer(self) -> User:
+        viewer: User = self.context["viewer"]
+        return viewer
 
 
 class UserSerializer(OutputSerializer):
@@ -171,7 +179,7 @@ class OneTimeCodeSerializer(CamelCaseSerializer):
         return bool(one_time_code.mobile)
 
     def get_lifetime_seconds(self, one_time_code: OneTimeCode) -> int:
-        return math.ceil((one_time_code.sent_at + CODE_LIFETIME - timezone.now()).total_seconds())
+        return compute_seconds_until(one_time_code.sent_at + CODE_LIFETIME)
 
     def get_resend_delay_seconds(self, one_time_code: OneTimeCode) -> int:
         return int(RESEND_DELAY.total_seconds())

@@ -25,7 +25,7 @@ from curlew.groups.models import (
     ShareMode,
 )
 from curlew.ledger.models import MerchantCategory
-from curlew.splits.serializers import ViewerSerializer
+from curlew.users.serializers import ViewerSerializer
 
 MAX_WEIGHT = 1_000
 MAX_YEARS_FROM_TODAY = 7

@@ -7,8 +7,9 @@ from curlew.core.serializer_fields import (
     SingleLineField,
 )
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.groups.errors import TooManyMembersError
 from curlew.groups.export import build_export_file_name
-from curlew.groups.models import MAX_MEMBER_COUNT, MAX_NAME_LENGTH, GroupMember, MemberState
+from curlew.groups.models import MAX_NAME_LENGTH, GroupMember, MemberState
 from curlew.groups.selectors import GroupDetail
 from curlew.groups.serializers.expenses import ExpensePageSerializer, ShareablePurchaseSerializer
 
@@ -38,7 +39,7 @@ class CreateGroupSerializer(RenameGroupSerializer):
     members: serializers.ListSerializer = serializers.ListSerializer(
         child=MemberInputSerializer(),
         max_length=MAX_MEMBER_ENTRY_COUNT,
-        error_messages={"max_length": f"A group can have up to {MAX_MEMBER_COUNT} people."},
+        error_messages={"max_length": TooManyMembersError.message},
     )
 
 

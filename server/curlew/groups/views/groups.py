@@ -2,7 +2,6 @@ from http import HTTPStatus
 from uuid import UUID
 
 from django.http import HttpResponse
-from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
@@ -10,7 +9,7 @@ from rest_framework.views import APIView
 
 from curlew.core.pagination import paginate_queryset
 from curlew.core.serializers import parse_input
-from curlew.core.views import FileView
+from curlew.core.views import FileView, build_download_response
 from curlew.groups import models
 from curlew.groups.access import get_membership
 from curlew.groups.expenses import MAX_EXPENSE_AUD
@@ -106,7 +105,4 @@ class GroupExportView(FileView):
     @extend_schema(operation_id="exportGroup", responses={(200, "text/csv"): OpenApiTypes.BINARY})
     def get(self, request: AuthenticatedRequest, id: UUID) -> HttpResponse:
         file_name, content = export_group(user=request.user, group_id=id)
-        disposition = content_disposition_header(as_attachment=True, filename=file_name)
-        return HttpResponse(
-            content, content_type="text/csv", headers={"Content-Disposition": disposition}
-        )
+        return build_download_response(content, file_name=file_name, media_type="text/csv")
