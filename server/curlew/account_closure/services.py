@@ -18,7 +18,7 @@ from curlew.cards.services import cancel_all_cards
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError, InvalidStateError
 from curlew.gateways.bank_payouts import BankDetails
-from curlew.groups.services import withdraw_from_groups
+from curlew.groups.removals import withdraw_from_groups
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction

@@ -20,13 +20,9 @@ from curlew.groups.errors import (
     PaymentExceedsDebtError,
     PaymentNotRejectableError,
 )
-from curlew.groups.invitations import INVITEE_NOTIFICATION_LIMIT
 from curlew.groups.models import ChangeKind, GroupChange, GroupMember, GroupPayment
 from curlew.groups.notifications import (
-    describe_balance,
     format_aud,
-    notify_member,
-    publish_to_group,
 )
 from curlew.groups.suggestions import suggest_payments
 from curlew.sends.limits import record_send_to_user
@@ -37,7 +33,6 @@ from curlew.sends.services import (
     lock_sender_and_recipient,
     pay_user,
 )
-from curlew.splits.errors import ReminderTooSoonError
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 
@@ -181,24 +176,4 @@ def reject_payment(*, user: User, payment_id: UUID) -> GroupMember:
             raise PaymentNotRejectableError
         payment.rejected_at = timezone.now()
         _post_payment(payment, actor)
-    return actor
-
-
-@atomic
-def remind_member(*, user: User, member_id: UUID) -> GroupMember:
-    """Notify a member who owes money, and return the user's membership."""
-    lock_verified_user(user.id)
-    actor, member = lock_actor_and_member(user=user, member_id=member_id)
-    if member.user_id is None:
-        raise MemberNotActiveError(f"{member.name} is a guest. Share their link instead.")
-    if member.balance_aud >= 0:
-        raise InvalidStateError(f"{member.name} doesn't owe anything now.")
-    if member.next_reminder_at is not None:
-        raise ReminderTooSoonError
-    if not member.is_active:
-        INVITEE_NOTIFICATION_LIMIT.record_attempt((user.id, member.user_id))
-    member.reminded_at = timezone.now()
-    member.save(update_fields=["reminded_at"])
-    notify_member(member, title=f"Reminder from {actor.name}", body=describe_balance(member))
-    publish_to_group(actor.group)
     return actor

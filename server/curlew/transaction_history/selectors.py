@@ -73,3 +73,7 @@ def find_split_id(transaction: Transaction) -> UUID | None:
     if hasattr(transaction, "received_share"):
         return transaction.received_share.split_id
     return find_active_split_id(transaction_id=transaction.id)
+
+
+def find_expense_id(transaction: Transaction) -> UUID | None:
+    return transaction.expenses.filter(deleted_at=None).values_list("id", flat=True).first()

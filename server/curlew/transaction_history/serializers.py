@@ -20,7 +20,7 @@ from curlew.purchases.models import CreditKind, PaymentChannel, Purchase
 from curlew.purchases.selectors import compute_dispute_credit, list_timeline_steps
 from curlew.purchases.timeline import StepType
 from curlew.sends.serializers import BankDetailsSerializer
-from curlew.transaction_history.selectors import find_split_id
+from curlew.transaction_history.selectors import find_expense_id, find_split_id
 
 MAX_SEARCH_LENGTH = 100
 # Version 0.1.0 of the app crashes on a row of any other kind.
@@ -275,4 +275,4 @@ class TransactionDetailSerializer(TransactionSerializer):
 
     def get_expense_id(self, transaction: Transaction) -> UUID | None:
         """The group expense that shares this purchase."""
-        return transaction.expenses.filter(deleted_at=None).values_list("id", flat=True).first()
+        return find_expense_id(transaction)

@@ -1,7 +1,7 @@
 import pytest
 
 from curlew.account_closure.tests.helpers import close_account, get_preview
-from curlew.groups.services import PAYMENT_REVIEW_PERIOD
+from curlew.groups.removals import PAYMENT_REVIEW_PERIOD
 from curlew.groups.tests.helpers import (
     JACK,
     MIA,

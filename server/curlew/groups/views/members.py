@@ -7,13 +7,14 @@ from rest_framework.views import APIView
 
 from curlew.core.serializers import parse_input
 from curlew.groups.invitations import accept_invitation, decline_invitation
-from curlew.groups.payments import remind_member
+from curlew.groups.reminders import remind_member
+from curlew.groups.removals import remove_member
 from curlew.groups.serializers.groups import (
     GroupSerializer,
     MemberInputSerializer,
     UpdateMemberSerializer,
 )
-from curlew.groups.services import add_member, remove_member, replace_guest_link, update_member
+from curlew.groups.services import add_member, replace_guest_link, update_member
 from curlew.groups.views.groups import respond_with_group
 from curlew.users.authentication import AuthenticatedRequest
 
