@@ -132,7 +132,7 @@ def correct_email(*, user: User, email: str) -> None:
     except IntegrityError as error:
         raise InvalidStateError(EMAIL_TAKEN_MESSAGE) from error
     title = "We've changed your email address"
-    # The previous mailbox can be a stranger's, so its mail omits the new address.
+    # The previous mailbox can be a third party's, so its mail omits the new address.
     send_security_alert(
         email=previous_email,
         subject=title,

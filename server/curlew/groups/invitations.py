@@ -34,7 +34,7 @@ def generate_link_token() -> str:
     return secrets.token_hex(LINK_TOKEN_BYTE_COUNT)
 
 
-def require_room_for_group(user: User) -> None:
+def require_group_capacity(user: User) -> None:
     if list_memberships(user=user).count() >= MAX_GROUP_COUNT:
         raise TooManyGroupsError
 
@@ -121,7 +121,7 @@ def accept_invitation(*, user: User, group_id: UUID) -> GroupMember:
         raise NotFoundError
     if member.is_active:
         return member
-    require_room_for_group(user)
+    require_group_capacity(user)
 
     # Members pay this account from now on, so they must see its verified name.
     previous_name, member.name = member.name, user.public_name

@@ -29,9 +29,9 @@ from curlew.sends.limits import record_send_to_user
 from curlew.sends.services import (
     Payment,
     PaymentOrder,
-    announce_payment,
     lock_sender_and_recipient,
     pay_user,
+    publish_payment,
 )
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
@@ -74,7 +74,7 @@ def _get_suggested_amount(from_member: GroupMember, to_member: GroupMember) -> D
 
 
 def _get_recipient_id(member: GroupMember) -> UUID:
-    # An invitee can be a stranger whose number was typed by mistake.
+    # An invitee can be the owner of a mistyped number.
     if member.user_id is None or not member.is_active:
         raise MemberNotActiveError(
             f"{member.name} hasn't joined this group. Pay them another way, then record it here."
@@ -110,7 +110,7 @@ def send_payment(
         quote_id=quote_id,
     )
     payment = pay_user(sender=sender, recipient=recipient, order=order)
-    announce_payment(payment)
+    publish_payment(payment)
     group_payment = GroupPayment(
         group=actor.group,
         author=actor,

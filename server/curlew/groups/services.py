@@ -20,7 +20,7 @@ from curlew.groups.invitations import (
     convert_to_guest,
     generate_link_token,
     invite_mobile,
-    require_room_for_group,
+    require_group_capacity,
 )
 from curlew.groups.models import (
     MAX_MEMBER_COUNT,
@@ -103,7 +103,7 @@ def _merge_repeated_mobiles(user: User, members: Sequence[MemberInput]) -> list[
 def create_group(*, user: User, name: str, members: Sequence[MemberInput]) -> GroupMember:
     """Create a group of `user` and `members`, and return the user's membership."""
     user = lock_verified_user(user.id)
-    require_room_for_group(user)
+    require_group_capacity(user)
     members = _merge_repeated_mobiles(user, members)
     if not MIN_MEMBER_COUNT <= len(members) + 1 <= MAX_MEMBER_COUNT:
         message = f"A group needs {MIN_MEMBER_COUNT} to {MAX_MEMBER_COUNT} people, including you."

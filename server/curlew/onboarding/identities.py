@@ -1,4 +1,4 @@
-"""Finds the accounts that share an identity: a document number and a date of birth."""
+"""Finds the accounts with the same identity: a document number and a date of birth."""
 
 from django.views.decorators.debug import sensitive_variables
 

@@ -14,12 +14,12 @@ from curlew.onboarding.identities import (
     list_duplicate_accounts,
     lock_identity,
 )
-from curlew.onboarding.messages import (
-    send_approval_messages,
-    send_rejection_messages,
-    send_review_messages,
-)
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
+from curlew.onboarding.notifications import (
+    notify_of_approval,
+    notify_of_rejection,
+    notify_of_review,
+)
 from curlew.outbox.services import enqueue_call
 from curlew.users.guards import lock_open_user, lock_user
 from curlew.users.models import KycReviewReason, KycState, SignUpStep, User
@@ -82,7 +82,7 @@ def _reject_check(check: IdentityCheck) -> None:
     _save_decision(check, IdentityCheckState.REJECTED)
     check.user.kyc_state = KycState.REJECTED
     check.user.save(update_fields=["kyc_state"])
-    send_rejection_messages(check.user)
+    notify_of_rejection(check.user)
 
 
 def _request_review(check: IdentityCheck, reason: KycReviewReason) -> None:
@@ -90,7 +90,7 @@ def _request_review(check: IdentityCheck, reason: KycReviewReason) -> None:
     check.save()
     check.user.kyc_review_reason = reason
     check.user.save(update_fields=["kyc_review_reason"])
-    send_review_messages(check.user)
+    notify_of_review(check.user)
 
 
 def _apply_outcome(check: IdentityCheck, outcome: IdentityOutcome) -> None:
@@ -183,4 +183,4 @@ def activate_account(*, user_id: str) -> None:
         user.kyc_state = KycState.VERIFIED
         user.kyc_review_reason = ""
         user.save(update_fields=["kyc_state", "kyc_review_reason"])
-        send_approval_messages(user, card)
+        notify_of_approval(user, card)

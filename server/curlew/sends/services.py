@@ -228,7 +228,7 @@ def _notify_recipient(sender_id: UUID, credit: Transaction) -> None:
         publish_account_change(user_id=credit.user_id, resources=[Resource.LEDGER])
 
 
-def announce_payment(payment: Payment) -> None:
+def publish_payment(payment: Payment) -> None:
     """Update the sender's devices, and notify a recipient who has an account."""
     publish_account_change(
         user_id=payment.debit.user_id, resources=[Resource.LEDGER, Resource.PAYEES]
@@ -244,5 +244,5 @@ def send_money(*, payee: Payee, order: PaymentOrder) -> Payment:
         payment = _send_to_bank(payee.user_id, payee.id, order)
     else:
         payment = _send_to_user(payee.user_id, payee.recipient_id, order)
-    announce_payment(payment)
+    publish_payment(payment)
     return payment

@@ -14,9 +14,9 @@ from curlew.sends.errors import RecipientUnavailableError
 from curlew.sends.services import (
     Payment,
     PaymentOrder,
-    announce_payment,
     lock_sender_and_recipient,
     pay_user,
+    publish_payment,
 )
 from curlew.splits.errors import NoRepaymentDueError, ShareAmountChangedError
 from curlew.splits.models import ShareState, SplitShare
@@ -121,7 +121,7 @@ def repay_share(
     )
     payment = pay_user(sender=sender, recipient=recipient, order=order)
     _record_repayment(share)
-    announce_payment(payment)
+    publish_payment(payment)
     return payment
 
 

@@ -1,4 +1,4 @@
-"""Brings a split's shares in line with a new total or a new division."""
+"""Recalculates a split's shares after its total or its participants change."""
 
 from decimal import Decimal
 from operator import attrgetter

@@ -1,4 +1,4 @@
-"""Keeps the shares of a card purchase within its price. Callers hold the cardholder's lock."""
+"""Keeps the shares of a card purchase within its price. Callers lock the cardholder."""
 
 from decimal import Decimal
 from uuid import UUID

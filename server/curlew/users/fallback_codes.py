@@ -1,6 +1,6 @@
 """Sign-in and reset codes for an e-mail address or IP address whose limits are exhausted.
 
-A stranger can exhaust them, so rejecting further requests would lock the account's owner out.
+An attacker can exhaust them, so rejecting further requests would lock the account's owner out.
 Those requests are served instead, with responses that do not confirm a guess.
 """
 
@@ -77,7 +77,7 @@ def verify_fallback_reset_code(
     """Raise one error for every mismatch. Call it outside a transaction, so that guesses count."""
     require_unexpired_code(one_time_code)
     matches = [is_code_match(one_time_code, code), is_document_match]
-    # A guess with neither factor is not counted, so a stranger cannot exhaust the limit.
+    # A guess with neither factor is not counted, so an attacker cannot exhaust the limit.
     is_counted = any(matches) and FALLBACK_GUESS_LIMIT.try_attempt(one_time_code.email)
     if not (is_counted and all(matches)):
         raise CodeIncorrectError("That code or ID number isn't right. Check both and try again.")

@@ -17,7 +17,7 @@ class SignInIdentitySerializer(DeviceCredentialsSerializer):
 
 
 class SignInThrottle(IpAddressThrottle):
-    """Counts a known device apart from its IP address, which strangers can share and exhaust."""
+    """Counts a known device separately from its IP address, whose limit others can exhaust."""
 
     @sensitive_variables()
     def get_subject(self, request: Request) -> object:
@@ -33,7 +33,7 @@ class SignInThrottle(IpAddressThrottle):
 def record_recovery_request(request: Request) -> bool:
     """Count a sign-in or reset request, and return whether it is within the hourly limit.
 
-    A stranger on a shared IP address can exhaust that limit, so a request past it is still
+    Another client at the same IP address can exhaust that limit, so a request past it is still
     served. The caller then issues only fallback codes.
     """
     subject = SignInThrottle().get_subject(request)

@@ -1,4 +1,4 @@
-"""What the hang scenarios share: their users, and the comparison with a healthy baseline."""
+"""The users of the hang scenarios, and the comparison with a healthy baseline."""
 
 import uuid
 

@@ -85,7 +85,7 @@ def test_address_cannot_have_two_open_accounts(new_api):
     assert code is None
 
 
-def test_back_office_sign_in_with_the_shared_address_is_rejected(client, new_api):
+def test_back_office_sign_in_with_the_reused_address_is_rejected(client, new_api):
     form = {"username": EMAIL, "password": "incorrect", "code": "000000"}
 
     assert client.post("/admin/login/", form).context["form"].errors

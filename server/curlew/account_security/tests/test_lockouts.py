@@ -1,4 +1,4 @@
-"""A stranger who knows the e-mail address can exhaust its limits, and the owner still gets in."""
+"""An attacker can exhaust the rate limits of an e-mail address, and its owner still signs in."""
 
 import re
 from datetime import timedelta
@@ -75,12 +75,12 @@ def exhausted_ip_address(enrolled_login, settings):
 
 
 @pytest.mark.parametrize(
-    "stranger_ip_addresses",
+    "attacker_ip_addresses",
     [[OWNER_IP_ADDRESS] * HOUR_COUNT, [f"203.0.113.{index}" for index in range(HOUR_COUNT)]],
     ids=["same_address", "other_addresses"],
 )
-def test_owner_recovers_after_49_hours_of_guesses(frozen_user, clock, stranger_ip_addresses):
-    for ip_address in stranger_ip_addresses:
+def test_owner_recovers_after_49_hours_of_guesses(frozen_user, clock, attacker_ip_addresses):
+    for ip_address in attacker_ip_addresses:
         clock.shift(timedelta(hours=1))
         exhaust_limits(frozen_user.email, ip_address)
     reset_code = request_reset_code(frozen_user.email)

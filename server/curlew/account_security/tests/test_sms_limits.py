@@ -38,14 +38,14 @@ def test_sign_in_codes_and_invites_count_toward_one_limit(api):
     assert split["shares"][1]["invitedAt"] is None
 
 
-def test_holder_can_confirm_the_number_past_the_limit(exhausted_limit):
+def test_owner_can_confirm_the_number_past_the_limit(exhausted_limit):
     api = create_api_client(create_unconfirmed_user())
     body = {"codeId": api.post(CODE_PATH).json()["codeId"], "code": read_sms_code(MOBILE)}
 
     assert api.post("/api/v1/me/mobile/confirm", body).json()["isMobileConfirmed"]
 
 
-def test_confirmed_owner_gets_sign_in_texts_past_the_limit(exhausted_limit):
+def test_confirmed_owner_gets_a_sign_in_sms_past_the_limit(exhausted_limit):
     post_sign_in(create_user(mobile=MOBILE).email)
 
     assert len(list_sms_texts(MOBILE)) == 1

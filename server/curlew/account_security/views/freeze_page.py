@@ -13,9 +13,9 @@ from curlew.account_security.errors import UnknownEmergencyCodeError
 from curlew.core.public_pages import render_public_page
 from curlew.core.rate_limits import RateLimit, get_client_ip_address
 
-# Only unknown codes count, so that nobody on a shared IP address can block a valid one.
+# Only unknown codes count, so that no client at the same IP address can block a valid one.
 UNKNOWN_CODE_LIMIT = RateLimit("emergency_freeze", 10, timedelta(minutes=10))
-FORM_TEMPLATE = "account_security/freeze_form.html"
+FORM_TEMPLATE_NAME = "account_security/freeze_form.html"
 
 
 # CSRF protection is unnecessary: the code is the only credential, and no cookie is read.
@@ -25,7 +25,7 @@ FORM_TEMPLATE = "account_security/freeze_form.html"
 @sensitive_variables()
 def serve_freeze_page(request: HttpRequest) -> HttpResponse:
     if request.method != "POST":
-        return render_public_page(request, FORM_TEMPLATE)
+        return render_public_page(request, FORM_TEMPLATE_NAME)
     code = request.POST.get("code", "")
     try:
         is_first_use = freeze_account(code=code)
@@ -33,7 +33,7 @@ def serve_freeze_page(request: HttpRequest) -> HttpResponse:
         is_within_limit = UNKNOWN_CODE_LIMIT.try_attempt(get_client_ip_address(request))
         status = error.status_code if is_within_limit else HTTPStatus.TOO_MANY_REQUESTS
         return render_public_page(
-            request, FORM_TEMPLATE, status, code=code, error_message=error.message
+            request, FORM_TEMPLATE_NAME, status, code=code, error_message=error.message
         )
     return render_public_page(
         request, "account_security/freeze_done.html", is_first_use=is_first_use

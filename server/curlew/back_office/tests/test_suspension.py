@@ -18,7 +18,7 @@ from dev.testing.records import get_nonzero_balances, list_notification_titles
 pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
-def test_app_learns_of_the_suspension(user, api):
+def test_current_user_reports_the_suspension(user, api):
     run_operator_action(user, "suspend")
 
     assert api.get("/api/v1/me").json()["isSuspended"]

@@ -50,7 +50,7 @@ def test_members_keep_the_order_of_the_request(api):
     assert [member["name"] for member in members[1:]] == [SAM, "Priya"]
 
 
-def test_texts_take_their_rate_limit_locks_in_order_of_number(api, monkeypatch):
+def test_sms_invites_take_their_rate_limit_locks_in_order_of_number(api, monkeypatch):
     mobiles = []
     monkeypatch.setattr(
         "curlew.groups.invitations.try_send_invite_sms", lambda mobile, **_: mobiles.append(mobile)

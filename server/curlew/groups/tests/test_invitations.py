@@ -127,7 +127,7 @@ def test_correcting_a_number_removes_the_group_from_its_inbox(invited_group, api
     assert invited_group["name"] not in other_api.get("/api/v1/notifications").text
 
 
-def test_guest_is_texted_their_link_without_the_group_name(guest_group):
+def test_sms_invite_has_the_guest_link_but_not_the_group_name(guest_group):
     link_url = get_member(guest_group, SAM)["linkUrl"]
 
     assert list_sms_texts(UNREGISTERED_MOBILE) == [
@@ -135,7 +135,7 @@ def test_guest_is_texted_their_link_without_the_group_name(guest_group):
     ]
 
 
-def test_correcting_a_number_revokes_the_link_that_was_texted_to_it(guest_group, api):
+def test_correcting_a_number_revokes_the_link_that_was_sent_to_it(guest_group, api):
     api.patch(get_member_path(guest_group, SAM), {"mobile": "+64 21 123 4567"})
 
     assert open_guest_link(get_member(guest_group, SAM)).status_code == 404

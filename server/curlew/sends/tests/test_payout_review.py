@@ -22,7 +22,7 @@ def send_to_bank(api, amount):
     return post_send(api, amount, payeeId=add_bank_payee(api).json()["id"]).json()
 
 
-def is_held_for_review(api, amount):
+def is_payout_reviewed(api, amount):
     return send_to_bank(api, amount)["reviewReason"] is not None
 
 
@@ -44,18 +44,18 @@ def payout(api, new_card):
     return BankPayout.objects.get()
 
 
-@pytest.mark.parametrize(("amount", "is_held"), [("1000", False), ("1000.01", True)])
-def test_payout_above_1000_from_a_new_card_is_held(api, new_card, amount, is_held):
-    assert is_held_for_review(api, amount) == is_held
+@pytest.mark.parametrize(("amount", "is_reviewed"), [("1000", False), ("1000.01", True)])
+def test_payout_above_1000_from_a_new_card_is_reviewed(api, new_card, amount, is_reviewed):
+    assert is_payout_reviewed(api, amount) == is_reviewed
 
 
 def test_smaller_payouts_are_added_together(api, new_card):
-    assert [is_held_for_review(api, "400") for _ in range(4)] == [False, False, True, True]
+    assert [is_payout_reviewed(api, "400") for _ in range(4)] == [False, False, True, True]
 
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_payouts_are_added_together(user, new_card):
-    requests = [partial(is_held_for_review, create_api_client(user), "600") for _ in range(2)]
+    requests = [partial(is_payout_reviewed, create_api_client(user), "600") for _ in range(2)]
 
     assert sorted(run_concurrently(requests)) == [False, True]
 
@@ -63,13 +63,13 @@ def test_concurrent_payouts_are_added_together(user, new_card):
 def test_removing_the_card_does_not_avoid_the_review(api, new_card):
     api.delete(f"/api/v1/funding-cards/{new_card['id']}")
 
-    assert is_held_for_review(api, "2000")
+    assert is_payout_reviewed(api, "2000")
 
 
 def test_card_is_not_new_after_a_day(api, new_card, clock):
     clock.shift(NEW_CARD_PERIOD)
 
-    assert not is_held_for_review(api, "2000")
+    assert not is_payout_reviewed(api, "2000")
 
 
 def test_renewed_card_is_not_new(api, clock):
@@ -77,22 +77,22 @@ def test_renewed_card_is_not_new(api, clock):
     clock.shift(NEW_CARD_PERIOD)
     create_load(api, create_funding_card(api), "3000")
 
-    assert not is_held_for_review(api, "2000")
+    assert not is_payout_reviewed(api, "2000")
 
 
-def test_new_card_that_loaded_nothing_holds_nothing(api, user):
+def test_new_card_that_loaded_nothing_causes_no_review(api, user):
     fund_wallet(user, "3000")
     create_funding_card(api)
 
-    assert not is_held_for_review(api, "2000")
+    assert not is_payout_reviewed(api, "2000")
 
 
-@pytest.mark.parametrize(("amount", "is_held"), [("2000", False), ("2000.01", True)])
-def test_small_load_holds_only_a_payout_that_needs_it(api, user, amount, is_held):
+@pytest.mark.parametrize(("amount", "is_reviewed"), [("2000", False), ("2000.01", True)])
+def test_payout_is_reviewed_only_if_it_needs_a_small_load(api, user, amount, is_reviewed):
     fund_wallet(user, "2000")
     create_load(api, create_funding_card(api), "900")
 
-    assert is_held_for_review(api, amount) == is_held
+    assert is_payout_reviewed(api, amount) == is_reviewed
 
 
 def test_limits_give_the_threshold_and_the_reason(api, new_card):
@@ -103,11 +103,11 @@ def test_limits_give_the_threshold_and_the_reason(api, new_card):
     assert (limits["reviewThresholdAUD"], limits["reviewReason"]) == ("600.00", REVIEW_REASON)
 
 
-def test_held_payout_is_debited(user, payout):
+def test_payout_in_review_is_debited(user, payout):
     assert get_balance(user) == 5000
 
 
-def test_held_payout_does_not_reach_the_partner(payout):
+def test_payout_in_review_does_not_reach_the_partner(payout):
     deliver_overdue_messages()
     resolve_pending_payouts()
 
@@ -118,7 +118,7 @@ def test_transaction_detail_gives_the_reason(api, payout):
     assert fetch_review_reason(api, payout) == REVIEW_REASON
 
 
-def test_held_payout_is_queued(payout):
+def test_payout_in_review_is_queued(payout):
     assert fetch_listed_records(BankPayout, state__exact="in_review") == [payout]
 
 

@@ -57,7 +57,7 @@ def test_invite_link_ends_with_the_request(api, client, invited_share):
     assert client.get(get_invite_url()).status_code == 404
 
 
-def test_invitee_gets_a_text_about_a_cancellation(api, split):
+def test_invitee_gets_an_sms_about_a_cancellation(api, split):
     cancel_split(api, split)
 
     assert list_sms_texts(UNREGISTERED_MOBILE)[1:] == [
@@ -65,7 +65,7 @@ def test_invitee_gets_a_text_about_a_cancellation(api, split):
     ]
 
 
-def test_cancellation_sends_no_text_if_the_invite_was_not_sent(api, user):
+def test_cancellation_sends_no_sms_if_the_invite_was_not_sent(api, user):
     consume_attempts(INVITES_PER_SENDER_LIMIT, user.id)
 
     cancel_split(api, create_equal_split(api, "90", [UNREGISTERED_MOBILE]).json())

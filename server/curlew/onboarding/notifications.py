@@ -20,7 +20,7 @@ def _send_outcome_email(user: User, subject: str, body: str) -> None:
     enqueue_call(send_email, email=user.email, subject=subject, text=text)
 
 
-def _send_unverified_messages(user: User, title: str, body: str) -> None:
+def _notify_unverified_user(user: User, title: str, body: str) -> None:
     if user.kyc_review_reason == KycReviewReason.DUPLICATE_IDENTITY:
         body = f"{DUPLICATE_EXPLANATION} {body}"
     _send_outcome_email(user, title, body)
@@ -33,22 +33,22 @@ def _send_unverified_messages(user: User, title: str, body: str) -> None:
     )
 
 
-def send_review_messages(user: User) -> None:
-    _send_unverified_messages(
+def notify_of_review(user: User) -> None:
+    _notify_unverified_user(
         user, "Your ID is in review", "We'll email you as soon as we've decided."
     )
 
 
-def send_rejection_messages(user: User) -> None:
+def notify_of_rejection(user: User) -> None:
     next_step = "correct your details" if user.remaining_resubmission_count else "ask us for help"
-    _send_unverified_messages(
+    _notify_unverified_user(
         user,
         "We couldn't verify your identity",
         f"Open Curlew to {next_step}, or to close this account.",
     )
 
 
-def send_approval_messages(user: User, card: Card) -> None:
+def notify_of_approval(user: User, card: Card) -> None:
     body = f"Your virtual card ending in {card.last4} is ready to use."
     _send_outcome_email(user, "We've verified your identity", f"Welcome to Curlew. {body}")
     publish_account_change(user_id=user.id, resources=[Resource.ACCOUNT])
