@@ -17,3 +17,9 @@ def migrate_from(app_label: str, migration_name: str) -> Iterator[Apps]:
         yield MigrationExecutor(connection).migrate([(app_label, migration_name)]).apps
     finally:
         call_command("migrate", verbosity=0)
+
+
+def reapply_migrations(app_label: str, migration_name: str) -> None:
+    """Revert the existing rows to `migration_name`, and migrate them forward."""
+    with migrate_from(app_label, migration_name):
+        pass

@@ -3,7 +3,7 @@ import pytest
 from curlew.account_closure.tests.helpers import close_account, get_preview, list_payout_amounts
 from curlew.loads.tests.helpers import create_funding_card, create_load
 from curlew.sends.review_rules import REVIEW_REASON
-from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.sends.tests.helpers import post_bank_send
 from dev.testing.one_time_codes import list_emails
 
 
@@ -32,13 +32,13 @@ def test_closure_email_gives_the_reason(api, user):
 
 
 def test_earlier_payouts_are_added_to_the_closing_balance(api, user):
-    post_send(api, "900", payeeId=add_bank_payee(api).json()["id"])
+    post_bank_send(api, "900")
     user.bank_payouts.update(state="settled")
 
     assert close_account(api).json()["state"] == "awaiting_approval"
 
 
 def test_payout_in_review_blocks_closure(api):
-    post_send(api, "1500", payeeId=add_bank_payee(api).json()["id"])
+    post_bank_send(api, "1500")
 
     assert [blocker["code"] for blocker in get_preview(api)["blockers"]] == ["pending_payouts"]

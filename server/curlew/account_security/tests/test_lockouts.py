@@ -132,9 +132,15 @@ def test_exhausted_address_cannot_confirm_a_password(user, exhausted_ip_address)
     assert omit_code_id(post_sign_in(user.email)) == expected_response
 
 
-def test_flood_blocks_an_address_for_one_minute(user, exhausted_ip_address, clock):
+def test_flood_blocks_an_address(user, exhausted_ip_address):
     consume_attempts(FALLBACK_REQUEST_LIMIT, OWNER_IP_ADDRESS)
+
     assert "another Wi-Fi network" in post_sign_in(user.email).json()["message"]
+
+
+def test_block_after_a_flood_ends_in_one_minute(user, exhausted_ip_address, clock):
+    consume_attempts(FALLBACK_REQUEST_LIMIT, OWNER_IP_ADDRESS)
+    post_sign_in(user.email)
 
     clock.shift(timedelta(minutes=1))
 

@@ -33,11 +33,18 @@ def test_user_signs_in_with_the_corrected_email(user):
     assert sign_in_on_new_device(NEW_EMAIL)["user"]["id"] == str(user.id)
 
 
-def test_both_addresses_are_told_and_only_the_new_one_is_named(user):
+def test_mail_to_the_new_address_names_it(user):
     run_approved_action(user, "correct-email", email=NEW_EMAIL)
 
-    [previous_mail], [new_mail] = list_emails(user.email), list_emails(NEW_EMAIL)
-    assert (NEW_EMAIL in previous_mail.body, NEW_EMAIL in new_mail.body) == (False, True)
+    [mail] = list_emails(NEW_EMAIL)
+    assert NEW_EMAIL in mail.body
+
+
+def test_mail_to_the_previous_address_omits_the_new_one(user):
+    run_approved_action(user, "correct-email", email=NEW_EMAIL)
+
+    [mail] = list_emails(user.email)
+    assert NEW_EMAIL not in mail.body
 
 
 def test_email_correction_revokes_codes_sent_to_the_previous_address(user):

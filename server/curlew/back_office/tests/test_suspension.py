@@ -6,7 +6,7 @@ from curlew.groups.tests.helpers import JACK, create_joined_group, post_expense,
 from curlew.loads.tests.helpers import create_funding_card, create_load
 from curlew.rate_targets.tasks import check_rate_targets
 from curlew.rate_targets.tests.helpers import create_target
-from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.sends.tests.helpers import add_bank_payee, post_bank_send, post_send
 from curlew.splits.tests.helpers import create_overpaid_share, repay_share
 from curlew.support.tests.helpers import post_case
 from curlew.swaps.tests.helpers import request_quote
@@ -108,7 +108,7 @@ def test_closure_is_rejected(user, api):
 
 def test_payout_in_review_cannot_be_released(user, api):
     create_load(api, create_funding_card(api), "2000")
-    post_send(api, "2000", payeeId=add_bank_payee(api).json()["id"])
+    post_bank_send(api, "2000")
     suspend_account(user=user)
 
     run_operator_action(user.bank_payouts.get(), "release")

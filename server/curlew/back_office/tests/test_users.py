@@ -4,7 +4,7 @@ from curlew.account_security.models import DocumentCheckWaiver
 from curlew.back_office.tests.helpers import OPERATOR_EMAIL, list_records
 from curlew.groups.tests.helpers import create_joined_group
 from curlew.loads.tests.helpers import create_funding_card, create_load
-from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.sends.tests.helpers import post_bank_send
 from curlew.splits.tests.helpers import create_equal_split
 from curlew.support.tests.helpers import post_case
 from dev.testing.factories import create_user, fund_wallet
@@ -110,7 +110,7 @@ def test_user_page_omits_only_the_digits_that_activate_a_card(
 @pytest.fixture
 def record_links(operator_client, user, api, card, other_user, other_api):
     create_load(api, create_funding_card(api))
-    post_send(api, "10", payeeId=add_bank_payee(api).json()["id"])
+    post_bank_send(api, "10")
     create_equal_split(api, "90", [other_user.mobile])
     start_paris_purchase(card).settle_amount("20")
     create_joined_group(api, other_api)

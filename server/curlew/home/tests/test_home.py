@@ -3,14 +3,13 @@ import json
 from datetime import timedelta
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from curlew.notifications.tests.helpers import notify_of_purchase
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.swaps.tests.helpers import request_quote
 from dev.testing.factories import fund_wallet
+from dev.testing.records import count_queries
 
 PATHS_BY_SECTION = {
     "currentUser": "me",
@@ -82,16 +81,14 @@ def test_next_trip_is_the_upcoming_one_that_starts_first(api):
     assert get_home(api)["nextTrip"]["trip"]["name"] == "Japan"
 
 
-def test_query_count_does_not_grow_with_history(api, user, django_assert_num_queries):
+def test_query_count_does_not_grow_with_history(api, user):
     fund_wallet(user, "1")
-    with CaptureQueriesContext(connection) as queries:
-        get_home(api)
-    query_count = len(queries)
+    expected_count = count_queries(get_home, api=api)
+
     for _ in range(10):
         fund_wallet(user, "1")
 
-    with django_assert_num_queries(query_count):
-        get_home(api)
+    assert count_queries(get_home, api=api) == expected_count
 
 
 def test_only_a_changed_resource_gets_a_new_version(api, user):

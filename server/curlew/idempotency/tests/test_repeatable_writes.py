@@ -43,13 +43,13 @@ def test_mark_all_read_covers_newer_notifications(api, user):
     assert not Notification.objects.filter(read_at=None).exists()
 
 
-def test_notification_preference_can_be_changed_back(api):
+def test_notification_preference_can_be_changed_back(api, user):
     path = "/notification-preferences"
     post_with_key(api, path, {"category": "payments", "isMuted": True})
 
     response = post_with_key(api, path, {"category": "payments", "isMuted": False})
 
-    assert response.status_code == 200
+    assert (response.status_code, user.muted_categories.count()) == (200, 0)
 
 
 def test_resend_replaces_an_expired_code(anonymous_api, clock):

@@ -8,17 +8,11 @@ from curlew.onboarding.tests.helpers import (
     fetch_kyc_status,
     submit_details,
 )
-from dev.testing.migrations import migrate_from
+from dev.testing.migrations import migrate_from, reapply_migrations
 
 pytestmark = [pytest.mark.django_db(transaction=True), pytest.mark.usefixtures("rates")]
 
 PREVIOUS_MIGRATION = ("users", "0006_fallback_codes")
-
-
-def reapply_migrations():
-    """Drop the review columns of the existing rows, and migrate them forward."""
-    with migrate_from(*PREVIOUS_MIGRATION):
-        pass
 
 
 def test_earlier_account_counts_as_a_duplicate():
@@ -33,7 +27,7 @@ def test_earlier_account_counts_as_a_duplicate():
 def test_earlier_manual_review_gets_a_reason():
     client = complete_sign_up("manual_review")
 
-    reapply_migrations()
+    reapply_migrations(*PREVIOUS_MIGRATION)
 
     assert fetch_kyc_status(client) == ("pending", "manual_check")
 
@@ -41,7 +35,7 @@ def test_earlier_manual_review_gets_a_reason():
 def test_earlier_operator_rejection_sends_a_resubmission_to_review():
     client = complete_sign_up("manual_review")
     decide_check("reject")
-    reapply_migrations()
+    reapply_migrations(*PREVIOUS_MIGRATION)
 
     submit_details(client)
 

@@ -30,6 +30,10 @@ def add_bank_payee(api, **overrides):
     return api.post("/api/v1/payees", body | overrides)
 
 
+def post_bank_send(api, amount, **options):
+    return post_send(api, amount, payeeId=add_bank_payee(api).json()["id"], **options)
+
+
 def get_remaining_cap(api):
     return api.get("/api/v1/sends/limits").json()["remainingTodayAUD"]
 

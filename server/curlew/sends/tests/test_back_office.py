@@ -5,7 +5,7 @@ from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.sends.admin import MANUAL_RESOLUTION_DELAY
 from curlew.sends.models import BankPayout
 from curlew.sends.payouts import settle_payout
-from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.sends.tests.helpers import post_bank_send
 from dev.fakes.bank_payouts import FakeBankPayouts
 from dev.testing.factories import fund_wallet, get_balance
 from dev.testing.operators import (
@@ -19,7 +19,7 @@ pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
 
 
 def create_payout(api, amount="10", **fields):
-    receipt = post_send(api, amount, payeeId=add_bank_payee(api).json()["id"], **fields).json()
+    receipt = post_bank_send(api, amount, **fields).json()
     deliver_overdue_messages()
     return BankPayout.objects.get(transaction_id=receipt["transactionId"])
 

@@ -1,6 +1,6 @@
 import pytest
 
-from curlew.sends.tests.helpers import add_bank_payee, get_remaining_cap, post_send
+from curlew.sends.tests.helpers import get_remaining_cap, post_bank_send, post_send
 from curlew.swaps.tests.helpers import request_quote
 from dev.testing.factories import fund_wallet, get_balance
 
@@ -66,6 +66,6 @@ def test_bank_transfer_takes_its_shortfall_from_another_wallet(api, user):
     fund_wallet(user, "60", "EUR")
     quote = request_quote(api, "EUR", "AUD", buyAmount="50").json()
 
-    post_send(api, "150", payeeId=add_bank_payee(api).json()["id"], quoteId=quote["id"])
+    post_bank_send(api, "150", quoteId=quote["id"])
 
     assert (get_balance(user), get_balance(user, "EUR")) == (0, 30)

@@ -5,9 +5,9 @@ import pytest
 
 from curlew.sends.models import BANK_REFERENCE_CHARACTERS
 from curlew.sends.tests.helpers import (
-    add_bank_payee,
     get_remaining_cap,
     overdraw_aud_wallet,
+    post_bank_send,
     post_send,
 )
 from dev.testing.factories import fund_wallet
@@ -64,13 +64,13 @@ def test_send_worth_less_than_a_cent_counts_as_one_cent(api, user, other_user):
 
 
 def test_bank_payout_counts_toward_the_cap(api):
-    post_send(api, "1500", payeeId=add_bank_payee(api).json()["id"])
+    post_bank_send(api, "1500")
 
     assert get_remaining_cap(api) == "3500.00"
 
 
 def test_bank_payout_above_the_cap_is_rejected(api):
-    response = post_send(api, "5000.01", payeeId=add_bank_payee(api).json()["id"])
+    response = post_bank_send(api, "5000.01")
 
     assert response.json()["code"] == "cap_exceeded"
 

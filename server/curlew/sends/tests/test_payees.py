@@ -3,7 +3,13 @@ from django.utils import timezone
 
 from curlew.outbox.models import OutboxMessage
 from curlew.sends import payees
-from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, add_app_payee, add_bank_payee, post_send
+from curlew.sends.tests.helpers import (
+    UNREGISTERED_MOBILE,
+    add_app_payee,
+    add_bank_payee,
+    post_bank_send,
+    post_send,
+)
 from dev.testing.factories import create_user, get_balance
 from dev.testing.records import update_record
 
@@ -135,7 +141,7 @@ def test_removed_payee_leaves_the_saved_and_recent_lists(api):
 
 def test_recent_payees_appear_once_with_the_latest_first(api, other_user):
     post_send(api, "1", mobile=other_user.mobile)
-    post_send(api, "1", payeeId=add_bank_payee(api).json()["id"])
+    post_bank_send(api, "1")
     post_send(api, "1", mobile=other_user.mobile)
 
     assert list_names(api, "/api/v1/payees/recent") == ["Jack O.", "Lan Tran"]

@@ -10,7 +10,7 @@ from curlew.sends.models import BankPayout
 from curlew.sends.payouts import reject_payout, release_payout
 from curlew.sends.review_rules import NEW_CARD_PERIOD, REVIEW_REASON
 from curlew.sends.tasks import resolve_pending_payouts
-from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.sends.tests.helpers import post_bank_send
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import fund_wallet, get_balance
@@ -18,12 +18,8 @@ from dev.testing.operators import fetch_listed_records, fetch_record_page, run_o
 from dev.testing.records import list_notification_titles
 
 
-def send_to_bank(api, amount):
-    return post_send(api, amount, payeeId=add_bank_payee(api).json()["id"]).json()
-
-
 def is_payout_reviewed(api, amount):
-    return send_to_bank(api, amount)["reviewReason"] is not None
+    return post_bank_send(api, amount).json()["reviewReason"] is not None
 
 
 def fetch_review_reason(api, payout):
@@ -40,7 +36,7 @@ def new_card(api):
 
 @pytest.fixture
 def payout(api, new_card):
-    send_to_bank(api, "5000")
+    post_bank_send(api, "5000")
     return BankPayout.objects.get()
 
 
@@ -96,7 +92,7 @@ def test_payout_is_reviewed_only_if_it_needs_a_small_load(api, user, amount, is_
 
 
 def test_limits_give_the_threshold_and_the_reason(api, new_card):
-    send_to_bank(api, "400")
+    post_bank_send(api, "400")
 
     limits = api.get("/api/v1/sends/limits").json()
 
@@ -133,10 +129,15 @@ def test_released_payout_reaches_the_partner(payout):
     assert BankPayout.objects.get().acknowledged_at is not None
 
 
-def test_user_is_told_of_the_release(api, user, payout):
+def test_user_is_told_of_the_release(user, payout):
     run_operator_action(payout, "release")
 
     assert list_notification_titles(user) == ["Bank transfer on its way"]
+
+
+def test_release_clears_the_review_reason(api, payout):
+    run_operator_action(payout, "release")
+
     assert fetch_review_reason(api, payout) is None
 
 

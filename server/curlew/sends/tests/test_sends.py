@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from curlew.ledger.models import Transaction
-from curlew.sends.tests.helpers import add_app_payee, add_bank_payee, post_send
+from curlew.sends.tests.helpers import add_app_payee, add_bank_payee, post_bank_send, post_send
 from dev.testing.factories import create_user, fund_wallet, get_balance
 from dev.testing.records import update_record
 
@@ -97,7 +97,7 @@ def test_first_send_to_a_recipient_requires_step_up(api, user, other_user):
 
 
 def test_first_send_to_a_saved_bank_payee_requires_step_up(api):
-    response = post_send(api, "10", payeeId=add_bank_payee(api).json()["id"], proof=None)
+    response = post_bank_send(api, "10", proof=None)
 
     assert response.json()["code"] == "step_up_required"
 

@@ -2,7 +2,7 @@ import pytest
 
 from curlew.sends.models import BankPayout
 from curlew.sends.payouts import return_payout
-from curlew.sends.tests.helpers import add_bank_payee, post_send
+from curlew.sends.tests.helpers import post_bank_send
 from curlew.splits.tests.helpers import cancel_split, create_equal_split, pay_share
 from curlew.transaction_history.tests.helpers import get_latest_detail
 from dev.testing.factories import fund_wallet
@@ -21,7 +21,7 @@ def split(api, purchase, other_user):
 @pytest.fixture
 def payout(api, user):
     fund_wallet(user, "100")
-    post_send(api, "40", payeeId=add_bank_payee(api).json()["id"])
+    post_bank_send(api, "40")
     return BankPayout.objects.get()
 
 
