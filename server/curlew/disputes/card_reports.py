@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from django.db.transaction import atomic
-from django.template.defaultfilters import pluralize
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.cards.models import CancellationReason, Card
@@ -44,9 +43,10 @@ def _report_payments(
         next_update_on=next_update_on,
     )
     open_disputes(user=user, case=case, transaction_ids=transaction_ids)
+    payments = "payment" if count == 1 else f"{count} payments"
     text = (
         f"We've cancelled your {card.type} card. Reason: {CancellationReason(reason).label}.\n\n"
-        f"We're looking into the {count} payment{pluralize(count)} you reported, and will update "
+        f"We're looking into the {payments} you reported, and will update "
         f"you by {next_update_on:%-d %B}. If you have a police report, attach it here."
     )
     add_system_message(case=case, text=text)

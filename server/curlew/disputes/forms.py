@@ -51,6 +51,7 @@ class UpholdForm(AmountForm):
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
         self.fields["reviewed_amount"].initial = self.get_max_amount()
+        self.fields["amount"].help_text += " The rest is rejected, and can't be reported again."
 
     def clean(self) -> None:
         reviewed_amount = self.cleaned_data.pop("reviewed_amount", None)
