@@ -1,8 +1,10 @@
 export { DebtOverview } from './components/DebtOverview';
 export { OpenShareRequests } from './components/OpenShareRequests';
 export { ParticipantPickerSheet } from './components/ParticipantPickerSheet';
+export { PersonField } from './components/PersonField';
 export { RemainderPill } from './components/RemainderPill';
 export { ReviewedPersonRow } from './components/ReviewedPersonRow';
+export { ShareInput, useFitsAvatar } from './components/ShareInput';
 export { usePrefetchSplits } from './hooks/usePrefetchSplits';
 export { useSplitSummary } from './hooks/useSplitQueries';
 export { AddParticipantScreen } from './screens/AddParticipantScreen';

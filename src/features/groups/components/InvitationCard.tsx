@@ -37,7 +37,7 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
   const trip = useCurrentTrip().data;
   const [linksTrip, setLinksTrip] = useState(true);
   const acceptance = useAcceptInvitation(groupId);
-  const refusal = useDeclineInvitation(groupId);
+  const rejection = useDeclineInvitation(groupId);
   const { mutateAsync: assignTrip } = useAssignGroupTrip();
   const buttonStyle = useIsLargeText() ? tw`w-full` : tw`flex-1`;
   const people = t('splits:people', { count: memberCount });
@@ -77,7 +77,7 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
             label={t('invitation.decline')}
             variant="secondary"
             isDisabled={acceptance.isPending}
-            isLoading={refusal.isPending}
+            isLoading={rejection.isPending}
             requiresConnection
             onPress={confirmation.open}
           />
@@ -85,7 +85,7 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
         <View style={buttonStyle}>
           <Button
             label={t('invitation.accept')}
-            isDisabled={refusal.isPending}
+            isDisabled={rejection.isPending}
             isLoading={acceptance.isPending}
             requiresConnection
             onPress={() =>
@@ -100,7 +100,7 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
         message={t('invitation.declineMessage', { name: groupName })}
         confirmLabel={t('invitation.declineConfirm')}
         isDestructive
-        onConfirm={() => refusal.mutateAsync().catch(showErrorToast)}
+        onConfirm={() => rejection.mutateAsync().catch(showErrorToast)}
         onClose={confirmation.close}
       />
     </RowGroup>

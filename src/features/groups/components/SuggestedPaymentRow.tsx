@@ -1,17 +1,9 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
-import {
-  BottomSheet,
-  IconBadge,
-  ListRow,
-  MoneyText,
-  RowGroup,
-} from '../../../components';
+import { ActionSheet, ListRow, MoneyText } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { useSuggestionActions } from '../hooks/useSuggestionActions';
-import type { SuggestionAction } from '../hooks/useSuggestionActions';
 import { getPaymentRole, getShortLabel } from '../memberLabels';
 import type { Group, SuggestedPayment } from '../types';
 import { MemberAvatar } from './MemberAvatar';
@@ -29,24 +21,12 @@ export function SuggestedPaymentRow({
   const isOffline = useIsOffline();
   const sheet = useDisclosure();
   const actions = useSuggestionActions(group, suggestion);
-  const selectedAction = useRef<SuggestionAction>(null);
   const { fromMemberId, toMemberId, amountAUD } = suggestion;
   const role = getPaymentRole(group, fromMemberId, toMemberId);
   const title = t(`settleUp.suggestionTitles.${role}`, {
     sender: getShortLabel(group, fromMemberId),
     recipient: getShortLabel(group, toMemberId),
   });
-
-  function handleSelect(action: SuggestionAction): void {
-    selectedAction.current = action;
-    sheet.close();
-  }
-
-  // iOS cannot present the share sheet until this one is gone.
-  function handleHidden(): void {
-    selectedAction.current?.onSelect();
-    selectedAction.current = null;
-  }
 
   return (
     <>
@@ -58,23 +38,13 @@ export function SuggestedPaymentRow({
         trailing={<MoneyText amount={amountAUD} currency={HOME_CURRENCY} />}
         onPress={isOffline ? undefined : sheet.open}
       />
-      <BottomSheet
+      <ActionSheet
         isVisible={sheet.isOpen}
         title={title}
+        actions={actions}
+        isDisabled={isOffline}
         onClose={sheet.close}
-        onHidden={handleHidden}
-      >
-        <RowGroup>
-          {actions.map((action) => (
-            <ListRow
-              key={action.label}
-              title={action.label}
-              leading={<IconBadge icon={action.icon} />}
-              onPress={() => handleSelect(action)}
-            />
-          ))}
-        </RowGroup>
-      </BottomSheet>
+      />
     </>
   );
 }

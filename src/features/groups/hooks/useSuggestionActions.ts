@@ -1,20 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
+import type { SheetAction } from '../../../components';
 import type { Group, SuggestedPayment } from '../types';
 import { useRemindMember } from './useGroupMutations';
 import { useShareGuestLink } from './useShareGuestLink';
-
-export interface SuggestionAction {
-  label: string;
-  icon: LucideIcon;
-  onSelect: () => void;
-}
 
 export function canPayFromWallet(
   group: Group,
@@ -33,7 +27,7 @@ export function canPayFromWallet(
 export function useSuggestionActions(
   group: Group,
   suggestion: SuggestedPayment
-): SuggestionAction[] {
+): SheetAction[] {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const { showToast, showErrorToast } = useToast();
@@ -43,7 +37,7 @@ export function useSuggestionActions(
   const sender = group.members.find(({ id }) => id === fromMemberId);
   const isMine = fromMemberId === group.myMemberId;
 
-  const actions: SuggestionAction[] = [];
+  const actions: SheetAction[] = [];
   if (canPayFromWallet(group, suggestion)) {
     actions.push({
       label: t('settleUp.fromAnyWallet'),

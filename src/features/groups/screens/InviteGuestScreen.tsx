@@ -1,20 +1,9 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ErrorNotice,
-  IconBadge,
-  ListRow,
-  Notice,
-  RowGroup,
-  Screen,
-  TextButton,
-} from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { Button, ErrorNotice, Notice, Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import type { Person } from '../../send';
-import { ParticipantPickerSheet, ReviewedPersonRow } from '../../splits';
+import { PersonField } from '../../splits';
 import { useUpdateMember } from '../hooks/useGroupMutations';
 
 /** Gives a guest a mobile number, whose account can then join as that guest. */
@@ -22,17 +11,11 @@ export function InviteGuestScreen({
   navigation,
   route,
 }: StackScreenProps<'InviteGuest'>) {
-  const { t } = useTranslation(['groups', 'common']);
+  const { t } = useTranslation('groups');
   const { member } = route.params;
-  const picker = useDisclosure();
   const { mutate: updateMember, isPending, error } = useUpdateMember(member.id);
   const [person, setPerson] = useState<Person>();
   const [typedName, setTypedName] = useState(member.name);
-
-  function handleSelect(selectedPerson: Person): void {
-    setPerson(selectedPerson);
-    picker.close();
-  }
 
   function handleSubmit({ mobile }: Person): void {
     updateMember(
@@ -58,38 +41,15 @@ export function InviteGuestScreen({
         </>
       }
     >
-      <RowGroup>
-        {person ? (
-          <ReviewedPersonRow
-            person={person}
-            typedName={typedName}
-            trailing={
-              <TextButton
-                label={t('common:actions.change')}
-                isDisabled={isPending}
-                onPress={picker.open}
-              />
-            }
-            isDisabled={isPending}
-            onNameChange={setTypedName}
-          />
-        ) : (
-          <ListRow
-            title={t('guestInvitation.choose')}
-            titleColor="accent"
-            leading={<IconBadge icon={Plus} />}
-            onPress={picker.open}
-          />
-        )}
-      </RowGroup>
-      <Notice message={t('guestInvitation.effect', { name: member.name })} />
-      <ParticipantPickerSheet
-        isVisible={picker.isOpen}
-        title={t('guestInvitation.choose')}
-        selectedPeople={[]}
-        onToggle={handleSelect}
-        onClose={picker.close}
+      <PersonField
+        label={t('guestInvitation.choose')}
+        person={person}
+        typedName={typedName}
+        isDisabled={isPending}
+        onSelect={setPerson}
+        onNameChange={setTypedName}
       />
+      <Notice message={t('guestInvitation.effect', { name: member.name })} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AppTextInput, ListRow, inputPresets } from '../../../../components';
-import { tw } from '../../../../theme';
+import { ListRow } from '../../../../components';
+import { ShareInput, useFitsAvatar } from '../../../splits';
 import { parseShare } from '../../expenseDraft';
 import type { DraftShare } from '../../expenseDraft';
 import { useDraft } from '../../hooks/useExpenseForm';
@@ -24,6 +24,7 @@ export function ShareInputRow({
 }: ShareInputRowProps) {
   const { t } = useTranslation('expenses');
   const draft = useDraft();
+  const fitsAvatar = useFitsAvatar(draft.amount);
   const { memberId } = share;
   const name = getMemberLabel(group, memberId);
   const isInvalid = parseShare(share.text, draft) === null;
@@ -32,21 +33,14 @@ export function ShareInputRow({
       title={name}
       maxTitleLines={2}
       subtitle={mode === 'weights' ? describeShare(share, draft) : undefined}
-      leading={<MemberAvatar group={group} memberId={memberId} />}
+      leading={fitsAvatar && <MemberAvatar group={group} memberId={memberId} />}
       trailing={
-        <AppTextInput
-          {...inputPresets.amount}
-          aria-label={t(`shares.inputs.${mode}`, { name })}
+        <ShareInput
+          label={t(`shares.inputs.${mode}`, { name })}
           value={share.text}
-          placeholder="0"
-          returnKeyType="done"
-          selectTextOnFocus
+          totalText={draft.amount}
+          error={isInvalid ? t('form.errors.shareInvalid') : undefined}
           onChangeText={(text) => onChange({ memberId, text })}
-          style={tw.style(
-            'min-h-11 rounded-control border border-border bg-background px-3 text-right',
-            mode === 'weights' ? 'w-20' : 'w-26',
-            isInvalid && 'border-danger text-danger'
-          )}
         />
       }
     />
