@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildGroup } from '../../../dev/in-memory-api/buildGroup';
 import {
   advanceTime,
+  defineRoute,
   dropRequest,
   dropResponse,
   openTab,
@@ -9,8 +10,10 @@ import {
   readStoredText,
   renderApp,
   sendLiveEvent,
+  throwNotAuthenticated,
   typeText,
 } from '../../../dev/testing';
+import { signInWithCode } from '../../../dev/testing/authentication';
 import {
   addExpense,
   openGroup,
@@ -109,6 +112,34 @@ describe('an expense added offline, to a group that was never opened', () => {
     ).toBeVisible();
   });
 
+  describe('after the server has ended the session', () => {
+    beforeEach(async () => {
+      app.api.state.tokenGeneration += 1;
+      app.api.addRoutes(
+        defineRoute('post', '/auth/refresh', throwNotAuthenticated)
+      );
+      await restoreNetwork();
+    });
+
+    test('is sent when its user signs in again', async () => {
+      await signInWithCode('mia@example.com');
+
+      expect(listSavedTitles()).toContain('Taxi');
+    });
+
+    test('is not sent by another user', async () => {
+      Object.assign(app.api.state.user, {
+        id: 'user-2',
+        legalName: 'Jack Lee',
+      });
+
+      await signInWithCode('jack@example.com');
+
+      expect(screen.getByText('Hi, Jack')).toBeVisible();
+      expect(listSavedTitles()).not.toContain('Taxi');
+    });
+  });
+
   describe('at sign-out', () => {
     beforeEach(async () => {
       await app.restartApp();
@@ -120,7 +151,7 @@ describe('an expense added offline, to a group that was never opened', () => {
       expect(screen.getByText(/Signing out deletes it/)).toBeOnTheScreen();
     });
 
-    test('is erased, so that the next user cannot send it', async () => {
+    test('is erased', async () => {
       await pressButton('Sign out');
 
       expect(await readStoredText(app.services.cacheStore)).not.toContain(

@@ -1,9 +1,11 @@
+import { useCurrentUser } from '../../account';
 import type { ExpenseRequest } from '../types';
 import { useStoredValue } from './useStoredValue';
 
 const STORAGE_KEY = 'queuedExpenses';
 
 export interface QueuedExpense {
+  userId: string;
   request: ExpenseRequest;
   /** An `unconfirmed` request may have reached the server, which ignores the body of a repeat. */
   state: 'waiting' | 'unconfirmed' | 'rejected';
@@ -16,9 +18,11 @@ export function isEditable(expense: QueuedExpense): boolean {
 
 /** Every new expense is stored here, online or not, until `useExpenseSender` has sent it. */
 export function useExpenseQueue() {
-  const { value: queuedExpenses, updateValue: updateQueue } = useStoredValue<
+  const { id: userId } = useCurrentUser();
+  // The server can end a session at any time, which must not lose the unsent expenses.
+  const { value: storedExpenses, updateValue: updateQueue } = useStoredValue<
     QueuedExpense[]
-  >(STORAGE_KEY, []);
+  >(STORAGE_KEY, [], { outlivesSession: true });
 
   /** Replaces the expense `id`, or deletes it if `getReplacement` returns null. */
   async function updateExpense(
@@ -36,16 +40,22 @@ export function useExpenseQueue() {
   }
 
   return {
-    queuedExpenses,
+    queuedExpenses: storedExpenses.filter(
+      (expense) => expense.userId === userId
+    ),
     updateExpense,
     enqueueExpense: (request: ExpenseRequest) =>
-      updateQueue((queue) => [...queue, { request, state: 'waiting' }]),
+      updateQueue((queue) => [...queue, { userId, request, state: 'waiting' }]),
     requeueExpense: (request: ExpenseRequest) =>
       updateExpense(request.id, (expense) =>
-        isEditable(expense) ? { request, state: 'waiting' } : expense
+        isEditable(expense) ? { userId, request, state: 'waiting' } : expense
       ),
     discardExpense: (id: string) =>
       updateExpense(id, (expense) => (isEditable(expense) ? null : expense)),
+    discardAllExpenses: () =>
+      updateQueue((queue) =>
+        queue.filter((expense) => expense.userId !== userId)
+      ),
   };
 }
 

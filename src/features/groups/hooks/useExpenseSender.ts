@@ -36,8 +36,8 @@ export function useExpenseSender(): void {
   const nextId = nextExpense?.request.id;
 
   async function sendExpense(id: string): Promise<void> {
-    const expense = await updateExpense(id, ({ request }) => ({
-      request,
+    const expense = await updateExpense(id, (queuedExpense) => ({
+      ...queuedExpense,
       state: 'unconfirmed',
     }));
     if (expense === undefined) {

@@ -1,9 +1,16 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { queryKeys, useSession } from '../../../api';
+import { useServices } from '../../../services';
 
-/** A JSON value in the session's storage, which survives a restart and is erased at sign-out. */
-export function useStoredValue<Value>(storageKey: string, defaultValue: Value) {
-  const { storage } = useSession();
+/** A JSON value that survives a restart. It is erased with the session, unless `outlivesSession`. */
+export function useStoredValue<Value>(
+  storageKey: string,
+  defaultValue: Value,
+  { outlivesSession = false } = {}
+) {
+  const { cacheStore } = useServices();
+  const session = useSession();
+  const storage = outlivesSession ? cacheStore : session.storage;
   const queryClient = useQueryClient();
   const queryKey = queryKeys.storedValue(storageKey);
 

@@ -10,8 +10,15 @@ import { useExpenseQueue } from '../../groups';
 export function SignOutRow() {
   const { t } = useTranslation('profile');
   const signOut = useSignOut();
-  const { queuedExpenses } = useExpenseQueue();
+  const { queuedExpenses, discardAllExpenses } = useExpenseQueue();
   const confirmation = useDisclosure();
+
+  async function handleConfirm(): Promise<void> {
+    // A failed write is logged by its mutation, and must not prevent the sign-out.
+    await discardAllExpenses().catch(() => {});
+    signOut.mutate();
+  }
+
   return (
     <>
       <ListRow
@@ -35,7 +42,7 @@ export function SignOutRow() {
         confirmLabel={t('signOut.title')}
         isDestructive
         requiresConnection={false}
-        onConfirm={signOut.mutate}
+        onConfirm={handleConfirm}
         onClose={confirmation.close}
       />
     </>
