@@ -192,6 +192,39 @@ describe('an expense whose response was lost', () => {
   });
 });
 
+test('a saved expense stays listed if the connection fails before the refetch', async () => {
+  app = await renderAppWithGroup();
+  await openGroup();
+  app.api.setNetwork((_, deliverRequest) => {
+    app.api.setNetwork(dropRequest);
+    return deliverRequest();
+  }, '/expenses');
+
+  await addExpense('Taxi');
+
+  expect(screen.getByRole('button', { name: /Taxi/ })).toHaveTextContent(
+    /You paid \$24\.00/
+  );
+});
+
+test('a group that is opened offline shows the newest stored balance', async () => {
+  app = await renderAppWithGroup();
+  await openGroup();
+  await pressButton('Back');
+  app.api.state.groups = [
+    buildGroup({ totalAUD: '204.00', updatedAt: '2027-01-08T00:00:00Z' }),
+  ];
+  await sendLiveEvent(app.api, {
+    type: 'account_changed',
+    resources: ['groups'],
+  });
+
+  await restartOffline();
+  await openGroup();
+
+  expect(screen.getByText(/\$204\.00 in all/)).toBeVisible();
+});
+
 test('an expense is retried after a server error', async () => {
   app = await renderAppWithGroup({ state: { expenses: [] } });
   await openGroup();

@@ -1,12 +1,15 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import {
   CURSOR_PAGINATION,
   PERSISTED,
+  listPageResults,
   queryKeys,
   unwrapResponse,
   useApi,
 } from '../../../api';
 import type { ApiClient, Schemas } from '../../../api';
+import type { Expense } from '../types';
 
 type GroupDetail = Omit<Schemas['GroupDetail'], 'expenses'>;
 type ExpensePage = Schemas['ExpensePage'] & { groupDetail?: GroupDetail };
@@ -41,6 +44,33 @@ export function useExpenses(groupId: string | null) {
     expensesQuery,
     groupDetail: expensesQuery.data?.pages[0]?.groupDetail,
   };
+}
+
+/** Inserts a new `expense` into its cached list, which then shows it even if no refetch succeeds. */
+export function insertCachedExpense(
+  queryClient: QueryClient,
+  expense: Expense
+): void {
+  const queryKey = queryKeys.expenses(expense.groupId);
+  const { data, dataUpdatedAt } =
+    queryClient.getQueryState<InfiniteData<ExpensePage>>(queryKey) ?? {};
+  const [firstPage, ...otherPages] = data?.pages ?? [];
+  const isListed = listPageResults(data).some(({ id }) => id === expense.id);
+  if (firstPage === undefined || isListed || expense.isDeleted) {
+    return;
+  }
+  const results = [
+    ...firstPage.results.filter(({ date }) => date > expense.date),
+    expense,
+    ...firstPage.results.filter(({ date }) => date <= expense.date),
+  ];
+  // The cached total of that day excludes `expense`.
+  const days = firstPage.days.filter(({ date }) => date !== expense.date);
+  queryClient.setQueryData(
+    queryKey,
+    { ...data, pages: [{ ...firstPage, results, days }, ...otherPages] },
+    { updatedAt: dataUpdatedAt }
+  );
 }
 
 export function useExpense(id: string) {

@@ -10,6 +10,7 @@ import {
   useIsOffline,
 } from '../../../api';
 import { i18n } from '../../../i18n';
+import { insertCachedExpense } from './useExpenseQueries';
 import { useExpenseQueue } from './useExpenseQueue';
 
 /** Returns why the server rejected an expense, or undefined if a retry can still succeed. */
@@ -46,9 +47,10 @@ export function useExpenseSender(): void {
     try {
       // The server deduplicates by `id`. A new key keeps the client from reusing another expense's.
       const headers = { 'Idempotency-Key': uuid.v4() };
-      await unwrapResponse(
+      const savedExpense = await unwrapResponse(
         api.POST('/expenses', { body: expense.request, headers })
       );
+      insertCachedExpense(queryClient, savedExpense);
     } catch (error) {
       const rejectionReason = getRejectionReason(error);
       if (rejectionReason === undefined) {
@@ -61,7 +63,7 @@ export function useExpenseSender(): void {
       }));
       return;
     }
-    // The queued row stays on screen until the list has the saved one.
+    // Settle up warns of a queued expense, so it stays queued while the balances are refetched.
     await invalidateResources(queryClient, ['groups']);
     await updateExpense(id, () => null);
   }

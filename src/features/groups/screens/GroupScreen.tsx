@@ -19,6 +19,10 @@ export function GroupScreen({ navigation, route }: StackScreenProps<'Group'>) {
     return <GroupFallbackScreen groupId={groupId} />;
   }
 
+  // The two queries are refetched separately, so either can have the newer balance.
+  const isDetailNewer =
+    groupDetail !== undefined &&
+    Date.parse(groupDetail.updatedAt) > Date.parse(group.updatedAt);
   return (
     <Screen
       title={group.name}
@@ -42,7 +46,7 @@ export function GroupScreen({ navigation, route }: StackScreenProps<'Group'>) {
           />
         }
       >
-        <GroupPanel group={groupDetail ?? group} />
+        <GroupPanel group={isDetailNewer ? groupDetail : group} />
         <PurchasePrompt groupId={groupId} />
       </ExpenseList>
     </Screen>
