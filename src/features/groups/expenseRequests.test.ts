@@ -46,6 +46,18 @@ test('a merged amount keeps the currency in which it was typed', () => {
   expect(draft).toMatchObject({ amount: '900', currency: { code: 'JPY' } });
 });
 
+test('a merge drops a custom rate that was typed for another currency', () => {
+  const latestDraft = { ...DRAFT, currency: { ...YEN, code: 'KRW' } };
+
+  const draft = mergeDrafts(
+    DRAFT,
+    { ...DRAFT, unitsPerAUD: '92' },
+    latestDraft
+  );
+
+  expect(draft.unitsPerAUD).toBe('');
+});
+
 test.each([
   ['10,500', '10400', '10500'],
   ['1,085', '1.09', '1.085'],

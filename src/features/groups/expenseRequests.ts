@@ -186,10 +186,14 @@ export function mergeDrafts(
 ): ExpenseDraft {
   const changes = pickChangedFields(initialDraft, editedDraft);
   const { amount, currency, mode, shares } = editedDraft;
-  return {
+  const draft = {
     ...latestDraft,
     ...changes,
     ...(changes.amount || changes.currency ? { amount, currency } : {}),
     ...(changes.mode || changes.shares ? { mode, shares } : {}),
   };
+  // A custom rate is only valid for the currency that it was typed for.
+  return draft.currency.code === currency.code
+    ? draft
+    : { ...draft, unitsPerAUD: '' };
 }
