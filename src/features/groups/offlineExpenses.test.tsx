@@ -96,6 +96,10 @@ describe('an expense added offline, to a group that was never opened', () => {
     expect(listSentBodies()).toMatchObject([{ amount: '42.00' }]);
   });
 
+  test('is reported as uncounted below the balance', () => {
+    expect(screen.getByText('Not counting 1 unsent expense')).toBeVisible();
+  });
+
   test('is reported as uncounted on Settle up', async () => {
     await pressButton('Settle up');
 

@@ -40,6 +40,8 @@ export const groups = {
     message: 'Ask someone in it to invite you.',
   },
   group: {
+    unsent_one: 'Not counting {{count}} unsent expense',
+    unsent_other: 'Not counting {{count}} unsent expenses',
     summary_one: '{{count}} expense · {{total}} in all',
     summary_other: '{{count}} expenses · {{total}} in all',
     add: 'Add',

@@ -3,8 +3,10 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
 import { QuickAction } from '../../../components';
 import { getDebtStatus } from '../../../utils/debts';
+import { useQueuedExpenses } from '../hooks/useExpenseQueue';
 import { formatAbsoluteAUD } from '../memberLabels';
 import type { Group } from '../types';
 import { DebtPanel } from './DebtPanel';
@@ -17,14 +19,20 @@ export function GroupPanel({ group }: GroupPanelProps) {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const { id: groupId, myBalanceAUD } = group;
+  const isOffline = useIsOffline();
+  const queuedCount = useQueuedExpenses(groupId).length;
   return (
     <DebtPanel
       label={t(`debtStatuses.${getDebtStatus(myBalanceAUD)}`)}
       balanceAUD={myBalanceAUD}
-      caption={t('group.summary', {
-        count: group.expenseCount,
-        total: formatAbsoluteAUD(group.totalAUD),
-      })}
+      caption={
+        isOffline && queuedCount > 0
+          ? t('group.unsent', { count: queuedCount })
+          : t('group.summary', {
+              count: group.expenseCount,
+              total: formatAbsoluteAUD(group.totalAUD),
+            })
+      }
     >
       <QuickAction
         icon={Plus}
