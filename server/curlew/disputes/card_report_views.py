@@ -5,14 +5,13 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from curlew.cards.models import CardType
 from curlew.cards.selectors import get_card, list_uncancelled_cards
-from curlew.core.errors import InvalidFieldError
 from curlew.core.serializers import parse_input
 from curlew.disputes.card_report_serializers import (
     CardReportPreviewSerializer,
     CardReportSerializer,
     ReportCardSerializer,
+    validate_replacement_address,
 )
 from curlew.disputes.card_reports import report_card
 from curlew.disputes.services import compute_first_update_date
@@ -36,11 +35,7 @@ class CardReportView(APIView):
         user = request.user
         card = get_card(user=user, card_id=id)
         body = parse_input(ReportCardSerializer, request.data)
-        if card.type == CardType.PHYSICAL and "address" not in body:
-            raise InvalidFieldError("address", "Tell us where to send your new card.")
-        if card.type == CardType.VIRTUAL and body.get("address"):
-            raise InvalidFieldError("address", "A virtual card doesn't need an address.")
-
+        validate_replacement_address(card, body)
         case = report_card(login=request.auth, card=card, **body)
         report = {
             "cards": list_uncancelled_cards(user=user),

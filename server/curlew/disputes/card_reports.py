@@ -11,10 +11,10 @@ from curlew.cards.orders import authorize_physical_order, place_physical_order
 from curlew.cards.selectors import list_history_card_ids
 from curlew.cards.services import record_cancellation, try_issue_replacement
 from curlew.core.errors import NotFoundError
-from curlew.disputes.selectors import list_disputable_purchases
-from curlew.disputes.services import compute_first_update_date, open_disputes
-from curlew.support.models import CaseTopic, SupportCase
-from curlew.support.services import add_system_message, open_case
+from curlew.disputes.amounts import is_disputable
+from curlew.disputes.services import open_fraud_case
+from curlew.support.models import SupportCase
+from curlew.support.services import add_system_message
 from curlew.users.models import DeviceLogin
 from curlew.users.step_up import StepUpProof
 
@@ -30,24 +30,21 @@ def _report_payments(
 ) -> SupportCase | None:
     """Open a case, or if no payment is left to dispute, return the latest case of any of them."""
     user = card.user
-    count = list_disputable_purchases(user=user).filter(transaction_id__in=transaction_ids).count()
-    if count == 0:
-        cases = user.support_cases.filter(disputes__purchase__transaction_id__in=transaction_ids)
+    purchases = user.purchases.filter(transaction_id__in=transaction_ids)
+    disputable_purchases = list(filter(is_disputable, purchases.select_related("transaction")))
+    if not disputable_purchases:
+        cases = user.support_cases.filter(disputes__purchase__in=purchases)
         return cases.order_by("created_at").last()
 
-    next_update_on = compute_first_update_date()
-    case = open_case(
-        user=user,
-        topic=CaseTopic.FRAUD,
-        subject=f"Fraud on your {card.type} card",
-        next_update_on=next_update_on,
+    case = open_fraud_case(
+        user=user, subject=f"Fraud on your {card.type} card", purchases=disputable_purchases
     )
-    open_disputes(user=user, case=case, transaction_ids=transaction_ids)
-    payments = "payment" if count == 1 else f"{count} payments"
+    payment_count = len(disputable_purchases)
+    payments_text = "payment" if payment_count == 1 else f"{payment_count} payments"
     text = (
         f"We've cancelled your {card.type} card. Reason: {CancellationReason(reason).label}.\n\n"
-        f"We're looking into the {payments} you reported, and will update "
-        f"you by {next_update_on:%-d %B}. If you have a police report, attach it here."
+        f"We're looking into the {payments_text} you reported, and will update you by "
+        f"{case.next_update_on:%-d %B}. If you have a police report, attach it here."
     )
     add_system_message(case=case, text=text)
     return case

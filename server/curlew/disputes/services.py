@@ -9,7 +9,6 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from curlew.core.errors import NotFoundError
 from curlew.disputes.amounts import (
     compute_reportable_amount,
     is_disputable,
@@ -101,22 +100,14 @@ def open_dispute(
 
 
 @atomic
-def open_disputes(
-    *,
-    user: User,
-    case: SupportCase,
-    transaction_ids: Sequence[UUID],
-    reason: str = DisputeReason.UNRECOGNIZED,
-) -> list[Dispute]:
-    """Dispute each whole payment under `case`, skipping those that can no longer be reported."""
-    lock_user(user.id)
-    if user.transactions.filter(id__in=transaction_ids).count() != len(set(transaction_ids)):
-        raise NotFoundError
-    purchases = user.purchases.filter(transaction_id__in=transaction_ids)
-    disputes = [
-        _build_dispute(purchase, reason)
-        for purchase in purchases.select_related("transaction")
-        if is_disputable(purchase)
-    ]
+def open_fraud_case(*, user: User, subject: str, purchases: Sequence[Purchase]) -> SupportCase:
+    """Dispute each of the disputable `purchases` in full, in one case. The caller locks `user`."""
+    case = open_case(
+        user=user,
+        topic=CaseTopic.FRAUD,
+        subject=subject,
+        next_update_on=compute_first_update_date(),
+    )
+    disputes = [_build_dispute(purchase, DisputeReason.UNRECOGNIZED) for purchase in purchases]
     _save_disputes(case, disputes)
-    return disputes
+    return case

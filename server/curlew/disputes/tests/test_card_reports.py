@@ -51,7 +51,7 @@ def list_disputable_ids(api, card):
     return {row["id"] for row in page["results"]}
 
 
-def test_settled_and_pending_payments_share_one_case(api, user, card, transaction_ids):
+def test_settled_and_pending_payments_are_in_one_case(api, user, card, transaction_ids):
     report_card(api, card, transactionIds=transaction_ids)
 
     disputes = user.support_cases.get().disputes.all()
@@ -155,7 +155,7 @@ def test_the_home_address_works_after_a_password_reset(api, user, physical_card)
 
 def test_a_failure_while_disputing_cancels_nothing(api, card, transaction_ids, monkeypatch):
     monkeypatch.setattr(
-        "curlew.disputes.card_reports.open_disputes", Mock(side_effect=RuntimeError)
+        "curlew.disputes.card_reports.open_fraud_case", Mock(side_effect=RuntimeError)
     )
 
     with pytest.raises(RuntimeError):

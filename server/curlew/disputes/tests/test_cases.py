@@ -2,21 +2,23 @@ import pytest
 
 from curlew.core.errors import NotFoundError
 from curlew.disputes.amounts import is_disputable
+from curlew.disputes.card_reports import report_card
 from curlew.disputes.decisions import reject_dispute
 from curlew.disputes.selectors import list_disputable_purchases
-from curlew.disputes.services import open_disputes
-from curlew.support.models import CaseTopic
-from curlew.support.services import add_user_message, open_case
+from curlew.support.services import add_user_message
 from dev.testing.disputes import create_dispute, uphold_amount
+from dev.testing.factories import create_login
 from dev.testing.operators import fetch_record_page
-from dev.testing.purchases import start_paris_purchase
+from dev.testing.purchases import create_card, start_paris_purchase
 
 
 def report_payments(user, *purchases):
-    case = open_case(user=user, topic=CaseTopic.FRAUD, subject="Card ending 4821")
-    transaction_ids = [purchase.get_record().transaction_id for purchase in purchases]
-    open_disputes(user=user, case=case, transaction_ids=transaction_ids)
-    return case
+    return report_card(
+        login=create_login(user),
+        card=user.cards.get(),
+        reason="fraud",
+        transaction_ids=[purchase.get_record().transaction_id for purchase in purchases],
+    )
 
 
 def test_one_case_has_settled_and_pending_payments(api, user, purchase, hold):
@@ -41,6 +43,8 @@ def test_payment_that_was_released_meanwhile_is_skipped(user, purchase, hold):
 
 
 def test_payment_of_another_user_is_not_found(other_user, purchase):
+    create_card(other_user)
+
     with pytest.raises(NotFoundError):
         report_payments(other_user, purchase)
 
