@@ -1,8 +1,13 @@
-"""Rounding and formatting of wallet amounts. Every amount is a Decimal."""
+"""Rounding and formatting of amounts. Every amount is a Decimal."""
 
 from decimal import ROUND_DOWN, ROUND_HALF_UP, ROUND_UP, Decimal
 
-from curlew.core.currencies import ISO_DECIMAL_PLACES, WALLET_DECIMAL_PLACES
+from curlew.core.currencies import (
+    HOME_CURRENCY,
+    ISO_DECIMAL_PLACES,
+    WALLET_CURRENCIES,
+    WALLET_DECIMAL_PLACES,
+)
 
 ZERO = Decimal(0)
 
@@ -10,6 +15,16 @@ ZERO = Decimal(0)
 def get_minor_unit(currency: str) -> Decimal:
     """Return the smallest amount of a wallet in `currency`, such as 0.01."""
     return Decimal(1).scaleb(-WALLET_DECIMAL_PLACES[currency])
+
+
+def get_wallet_currency(local_currency: str) -> str:
+    """Return `local_currency` if it has a wallet, else AUD."""
+    return local_currency if local_currency in WALLET_CURRENCIES else HOME_CURRENCY
+
+
+def get_iso_minor_unit(local_currency: str) -> Decimal:
+    """Return the smallest amount of a merchant's price in `local_currency`."""
+    return Decimal(1).scaleb(-ISO_DECIMAL_PLACES[local_currency])
 
 
 def round_down(amount: Decimal, currency: str) -> Decimal:

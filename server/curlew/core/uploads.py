@@ -5,6 +5,7 @@ from base64 import b64encode
 from io import BytesIO
 
 from django.core.files.base import ContentFile, File
+from django.http import FileResponse
 from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
@@ -117,3 +118,15 @@ def create_thumbnail(sanitized_image: ContentFile, size: tuple[int, int]) -> byt
 
 def encode_data_uri(jpeg: bytes | memoryview) -> str:
     return f"data:image/jpeg;base64,{b64encode(jpeg).decode()}"
+
+
+def build_upload_response(file: File, file_name: str = "") -> FileResponse:
+    """Return the stored result of `sanitize_photo` or `sanitize_document`."""
+    # A PDF is stored unchanged and can contain scripts, so it must not open on this origin.
+    is_pdf = str(file.name).endswith(".pdf")
+    return FileResponse(
+        file.open("rb"),
+        filename=file_name,
+        content_type="application/pdf" if is_pdf else "image/jpeg",
+        as_attachment=is_pdf,
+    )

@@ -4,9 +4,8 @@ from decimal import Decimal
 
 from curlew.core.currencies import WALLET_CURRENCIES
 from curlew.core.errors import InvalidFieldError
-from curlew.core.money import format_money, get_minor_unit
+from curlew.core.money import format_money, get_iso_minor_unit, get_minor_unit
 from curlew.disputes.models import DisputeState
-from curlew.purchases.amounts import get_iso_minor_unit
 from curlew.purchases.models import Purchase
 
 

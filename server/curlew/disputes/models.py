@@ -5,8 +5,7 @@ from django.db.models import Q
 
 from curlew.core.model_fields import LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
-from curlew.core.money import ZERO
-from curlew.purchases.amounts import get_iso_minor_unit
+from curlew.core.money import ZERO, get_iso_minor_unit
 from curlew.purchases.models import IssuerEvent, Purchase
 from curlew.support.models import Attachment, SupportCase
 from curlew.users.models import User

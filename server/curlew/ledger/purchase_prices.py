@@ -4,8 +4,8 @@ from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
-from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_CURRENCIES
-from curlew.core.money import ZERO, round_half_up
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import ZERO, get_iso_minor_unit, get_wallet_currency, round_half_up
 from curlew.ledger.models import Transaction, TransactionState
 
 
@@ -20,8 +20,7 @@ class PurchasePrice:
 
     @property
     def currency(self) -> str:
-        """The merchant's currency if it has a wallet, else AUD."""
-        return self.local_currency if self.local_currency in WALLET_CURRENCIES else HOME_CURRENCY
+        return get_wallet_currency(self.local_currency)
 
     @property
     def amount(self) -> Decimal:
@@ -41,5 +40,5 @@ def get_purchase_price(transaction: Transaction) -> PurchasePrice:
         return PurchasePrice(transaction.id, currency, ZERO, ZERO)
     amount = (transaction.local_amount or ZERO) - purchase.credited_local_amount
     # A price can have more decimals than its currency, as fuel does.
-    amount = amount.quantize(Decimal(1).scaleb(-ISO_DECIMAL_PLACES[currency]), ROUND_HALF_UP)
+    amount = amount.quantize(get_iso_minor_unit(currency), ROUND_HALF_UP)
     return PurchasePrice(transaction.id, currency, amount, purchase.net_spent_aud)

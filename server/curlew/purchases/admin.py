@@ -1,11 +1,15 @@
 from collections.abc import Iterable
 
 from django.contrib import admin
-from django.utils import timezone
 from django.utils.html import format_html_join
 
 from curlew.core.money import format_money
-from curlew.core.operator_admin import OperatorAction, OperatorAdmin, build_queue_ordering
+from curlew.core.operator_admin import (
+    OperatorAction,
+    OperatorAdmin,
+    build_queue_ordering,
+    format_timestamp,
+)
 from curlew.purchases.messages import describe_purchase
 from curlew.purchases.models import (
     ExcessRefund,
@@ -21,7 +25,7 @@ from curlew.purchases.services import decide_excess_refund
 def render_issuer_events(events: Iterable[IssuerEvent]) -> str:
     rows = [
         (
-            f"{timezone.localtime(event.occurred_at):%Y-%m-%d %H:%M}",
+            format_timestamp(event.occurred_at),
             event.get_type_display(),
             format_money(event.local_amount, event.local_currency),
             event.billing_amount,

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
 
-from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_CURRENCIES
+from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_half_up
 from curlew.rates.rate_table import RATE_CONTEXT
 
@@ -64,12 +64,3 @@ ZERO_AMOUNT = CardAmount(ZERO, ZERO)
 
 def sum_amounts(amounts: Iterable[CardAmount]) -> CardAmount:
     return sum(amounts, ZERO_AMOUNT)
-
-
-def get_wallet_currency(local_currency: str) -> str:
-    """Return `local_currency` if it has a wallet, else AUD."""
-    return local_currency if local_currency in WALLET_CURRENCIES else HOME_CURRENCY
-
-
-def get_iso_minor_unit(local_currency: str) -> Decimal:
-    return Decimal(1).scaleb(-ISO_DECIMAL_PLACES[local_currency])

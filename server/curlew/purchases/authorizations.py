@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO, get_minor_unit
+from curlew.core.money import ZERO, get_iso_minor_unit, get_minor_unit, get_wallet_currency
 from curlew.purchases.allocation import find_paying_currency, get_allocation
-from curlew.purchases.amounts import CardAmount, get_iso_minor_unit, get_wallet_currency
+from curlew.purchases.amounts import CardAmount
 from curlew.purchases.controls import find_control_violation
 from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.events import list_effective_events

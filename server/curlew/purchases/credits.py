@@ -5,10 +5,10 @@ from decimal import Decimal
 from typing import Any
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO, round_half_up
+from curlew.core.money import ZERO, get_wallet_currency, round_half_up
 from curlew.ledger.selectors import get_wallet
 from curlew.purchases.allocation import get_allocation
-from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount, get_wallet_currency, sum_amounts
+from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount, sum_amounts
 from curlew.purchases.credit_limits import (
     WalletAmounts,
     allocate_refund,

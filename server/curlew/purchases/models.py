@@ -9,9 +9,9 @@ from curlew.cards.models import Card
 from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
 from curlew.core.model_fields import LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
-from curlew.core.money import ZERO
+from curlew.core.money import ZERO, get_wallet_currency
 from curlew.ledger.models import MerchantCategory, Transaction
-from curlew.purchases.amounts import CardAmount, get_wallet_currency
+from curlew.purchases.amounts import CardAmount
 from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.merchants import MAX_MERCHANT_KEY_LENGTH, get_merchant_category, is_cash_mcc
 from curlew.users.models import User

@@ -6,9 +6,9 @@ from typing import Any
 from uuid import UUID
 
 from curlew.core.currencies import WALLET_CURRENCIES
+from curlew.core.money import get_wallet_currency
 from curlew.ledger.journal import lock_wallets
 from curlew.ledger.models import Transaction, TransactionKind, Wallet
-from curlew.purchases.amounts import get_wallet_currency
 from curlew.purchases.models import IssuerEvent, Purchase
 
 

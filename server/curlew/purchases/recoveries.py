@@ -2,9 +2,9 @@
 
 from decimal import Decimal
 
-from curlew.core.money import ZERO
+from curlew.core.money import ZERO, get_iso_minor_unit
 from curlew.ledger.models import Account
-from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount, get_iso_minor_unit
+from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount
 from curlew.purchases.credit_limits import WalletAmounts
 from curlew.purchases.credit_rows import sum_by_wallet
 from curlew.purchases.excess_refunds import post_from_settlement

@@ -6,8 +6,8 @@ from copy import copy
 from decimal import ROUND_HALF_UP, Decimal
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import get_minor_unit
-from curlew.purchases.amounts import CardAmount, get_iso_minor_unit, sum_amounts
+from curlew.core.money import get_iso_minor_unit, get_minor_unit
+from curlew.purchases.amounts import CardAmount, sum_amounts
 from curlew.purchases.events import HOLD_TYPES, MATCHED_TYPES, list_charges, list_effective_events
 from curlew.purchases.models import EventType, IssuerEvent
 from curlew.purchases.totals import PurchaseTotals

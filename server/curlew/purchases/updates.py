@@ -10,10 +10,10 @@ from django.utils import timezone
 
 from curlew.cashback.services import set_purchase_cashback
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO, round_down
+from curlew.core.money import ZERO, get_wallet_currency, round_down
 from curlew.ledger.purchase_prices import get_purchase_price
 from curlew.purchases.allocation import IncreaseSource, find_paying_currency, get_allocation
-from curlew.purchases.amounts import CardAmount, get_wallet_currency
+from curlew.purchases.amounts import CardAmount
 from curlew.purchases.charges import update_charges
 from curlew.purchases.credits import update_credits
 from curlew.purchases.events import (

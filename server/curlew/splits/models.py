@@ -38,11 +38,10 @@ class ShareState(models.TextChoices):
     CANCELLED = "cancelled"
 
 
+ACTIVE_SHARE_STATES = (ShareState.REQUESTED, ShareState.PAID)
 UNPAID_SHARE_STATES = (ShareState.REQUESTED, ShareState.DECLINED)
 # Selects the shares whose `is_active` is true.
-ACTIVE_SHARE_FILTER = Q(
-    state__in=[ShareState.REQUESTED, ShareState.PAID], amount__gt=F("repaid_amount")
-)
+ACTIVE_SHARE_FILTER = Q(state__in=ACTIVE_SHARE_STATES, amount__gt=F("repaid_amount"))
 
 
 def get_reminder_interval_end(reminded_at: datetime | None) -> datetime | None:
@@ -195,8 +194,7 @@ class SplitShare(BaseModel):
     @property
     def is_active(self) -> bool:
         """Whether the share is requested, or is paid and has not been repaid in full."""
-        is_requested_or_paid = self.state in (ShareState.REQUESTED, ShareState.PAID)
-        return is_requested_or_paid and self.amount > self.repaid_amount
+        return self.state in ACTIVE_SHARE_STATES and self.amount > self.repaid_amount
 
     @property
     def is_paid_in_cash(self) -> bool:

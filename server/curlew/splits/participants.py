@@ -13,6 +13,7 @@ from curlew.splits.allocation import PARTICIPANT_COUNT_MESSAGE, divide_equally
 from curlew.splits.creation import SPLIT_CREATION_LIMIT, build_share, request_shares
 from curlew.splits.errors import NoAmountLeftError
 from curlew.splits.models import (
+    ACTIVE_SHARE_STATES,
     MAX_PARTICIPANT_COUNT,
     UNPAID_SHARE_STATES,
     BillSplit,
@@ -42,7 +43,7 @@ def _validate_assignment(split: BillSplit, mobile: str, base_amount: Decimal) ->
         require_unshared_purchase(transaction_id=split.source_transaction_id, split_id=split.id)
     if mobile == split.owner.mobile:
         raise InvalidFieldError("mobile", "That's your own number.")
-    shares = split.shares.filter(state__in=[ShareState.REQUESTED, ShareState.PAID])
+    shares = split.shares.filter(state__in=ACTIVE_SHARE_STATES)
     if shares.filter(participant_mobile=mobile).exists():
         raise InvalidFieldError("mobile", "This person is already in the split.")
     if shares.count() >= MAX_PARTICIPANT_COUNT:

@@ -12,6 +12,7 @@ from curlew.core.operator_admin import (
     UserRecordAdmin,
     build_queue_ordering,
 )
+from curlew.core.uploads import build_upload_response
 from curlew.students.models import StudentId, StudentIdState
 from curlew.students.services import approve_student_id, reject_student_id, revoke_student_id
 
@@ -101,6 +102,4 @@ class StudentIdAdmin(UserRecordAdmin):
         if not self.has_view_permission(request):
             raise PermissionDenied
         student_id = get_object_or_404(StudentId, id=id)
-        file = getattr(student_id, field_name)
-        # A PDF is stored unchanged and can contain scripts, so it must not open on this origin.
-        return FileResponse(file.open("rb"), as_attachment=file.name.endswith(".pdf"))
+        return build_upload_response(getattr(student_id, field_name))

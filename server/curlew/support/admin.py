@@ -6,7 +6,7 @@ from django.contrib import admin
 from django.core.exceptions import PermissionDenied
 from django.http import FileResponse, HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404
-from django.urls import URLPattern, path, reverse
+from django.urls import URLPattern, path
 from django.utils import timezone
 
 from curlew.core.operator_admin import (
@@ -14,8 +14,9 @@ from curlew.core.operator_admin import (
     ReasonForm,
     UserRecordAdmin,
     build_queue_ordering,
+    build_record_url,
 )
-from curlew.support.attachments import build_file_response
+from curlew.core.uploads import build_upload_response
 from curlew.support.models import MAX_MESSAGE_LENGTH, Attachment, CaseState, SupportCase
 from curlew.support.notifications import build_preview
 from curlew.support.operator_actions import close_case_with_notice, respond_to_case
@@ -82,7 +83,7 @@ class SupportCaseAdmin(UserRecordAdmin):
         return [action for action in actions if action.form_class is not ResponseForm]
 
     def get_success_url(self, record: SupportCase) -> str:
-        return reverse("admin:support_supportcase_change", args=[record.id])
+        return build_record_url(SupportCase, record.id)
 
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
@@ -103,4 +104,5 @@ class SupportCaseAdmin(UserRecordAdmin):
     def serve_attachment(self, request: HttpRequest, id: UUID) -> FileResponse:
         if not self.has_view_permission(request):
             raise PermissionDenied
-        return build_file_response(get_object_or_404(Attachment, id=id))
+        attachment = get_object_or_404(Attachment, id=id)
+        return build_upload_response(attachment.file, attachment.file_name)

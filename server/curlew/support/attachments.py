@@ -2,7 +2,6 @@ from collections.abc import Sequence
 from pathlib import PurePath
 
 from django.core.files import File
-from django.http import FileResponse
 
 from curlew.core.text import convert_to_single_line
 from curlew.core.uploads import create_thumbnail, sanitize_document
@@ -27,13 +26,3 @@ def _build_attachment(upload: File) -> Attachment:
 def build_attachments(uploads: Sequence[File]) -> list[Attachment]:
     """Return unsaved rows for `uploads`. Decoding is slow, so call this before taking a lock."""
     return [_build_attachment(upload) for upload in uploads]
-
-
-def build_file_response(attachment: Attachment) -> FileResponse:
-    return FileResponse(
-        attachment.file.open("rb"),
-        filename=attachment.file_name,
-        content_type=attachment.content_type,
-        # A PDF is stored unchanged and can contain scripts, so it must not open on this origin.
-        as_attachment=attachment.content_type == "application/pdf",
-    )

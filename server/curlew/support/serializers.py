@@ -1,4 +1,3 @@
-import base64
 from typing import Any
 
 from rest_framework import serializers
@@ -6,6 +5,7 @@ from rest_framework import serializers
 from curlew.core.errors import InvalidFieldError
 from curlew.core.pagination import PageSerializer
 from curlew.core.serializers import CamelCaseSerializer
+from curlew.core.uploads import encode_data_uri
 from curlew.support.models import (
     MAX_MESSAGE_LENGTH,
     REPORT_TOPICS,
@@ -94,9 +94,7 @@ class AttachmentSerializer(CamelCaseSerializer):
 
     def get_thumbnail_data_uri(self, attachment: Attachment) -> str | None:
         """Null for a PDF."""
-        if attachment.thumbnail is None:
-            return None
-        return f"data:image/jpeg;base64,{base64.b64encode(attachment.thumbnail).decode()}"
+        return None if attachment.thumbnail is None else encode_data_uri(attachment.thumbnail)
 
 
 class SupportMessageSerializer(CamelCaseSerializer):

@@ -12,8 +12,8 @@ from rest_framework.views import APIView
 from curlew.core.pagination import PageQuerySerializer, paginate_queryset
 from curlew.core.parsers import DepthLimitedJsonParser
 from curlew.core.serializers import parse_input
+from curlew.core.uploads import build_upload_response
 from curlew.core.views import FileView, PublicView
-from curlew.support.attachments import build_file_response
 from curlew.support.selectors import (
     get_attachment,
     get_case,
@@ -110,4 +110,5 @@ class AttachmentView(FileView):
         },
     )
     def get(self, request: AuthenticatedRequest, id: UUID) -> FileResponse:
-        return build_file_response(get_attachment(user=request.user, attachment_id=id))
+        attachment = get_attachment(user=request.user, attachment_id=id)
+        return build_upload_response(attachment.file, attachment.file_name)
