@@ -4,6 +4,7 @@ from functools import cached_property
 from curlew.account_security.tests.helpers import enrol_key
 from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import PHYSICAL_LAST4
+from curlew.disputes.tests.helpers import post_dispute
 from curlew.groups.tests.helpers import create_joined_group, post_expense, post_group
 from curlew.loads.tests.helpers import create_funding_card
 from curlew.notifications.tests.helpers import list_notifications, notify_of_purchase
@@ -149,15 +150,11 @@ class UserRecords:
 
     @cached_property
     def dispute(self):
-        return self._post_dispute()["id"]
+        return post_dispute(self.api, self.purchase).json()["id"]
 
     @cached_property
     def dispute_case(self):
-        return self._post_dispute()["caseId"]
-
-    def _post_dispute(self):
-        path = f"/api/v1/transactions/{self.purchase}/dispute"
-        return self.api.post(path, {"reason": "wrong_amount"}).json()
+        return post_dispute(self.api, self.purchase).json()["caseId"]
 
     @cached_property
     def quote(self):

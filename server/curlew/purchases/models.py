@@ -260,9 +260,9 @@ class Purchase(BaseModel):
         self.rejected_local_amount = min(self.rejected_local_amount, self.uncredited_captures)
 
     def _subtract_credits(self, amount: CardAmount) -> Decimal:
-        """Return the local rest of `amount`, or zero if its wallet has had all of it back."""
-        rest = amount.subtract_or_zero(self.credited_amount)
-        return rest.local if rest.get_wallet_amount(self.transaction.currency) else ZERO
+        """Return the uncredited local part of `amount`, or zero if its wallet is fully credited."""
+        remainder = amount.subtract_or_zero(self.credited_amount)
+        return remainder.local if remainder.get_wallet_amount(self.transaction.currency) else ZERO
 
 
 class FundingSwap(BaseModel):

@@ -19,7 +19,7 @@ from curlew.core.operator_admin import (
 from curlew.core.uploads import build_upload_response
 from curlew.support.models import MAX_MESSAGE_LENGTH, Attachment, CaseState, SupportCase
 from curlew.support.notifications import build_preview
-from curlew.support.operator_actions import close_case_with_notice, respond_to_case
+from curlew.support.operator_messages import close_case_with_notice, respond_to_case
 from curlew.support.selectors import list_messages
 from curlew.users.models import User
 

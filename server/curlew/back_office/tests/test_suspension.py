@@ -2,6 +2,7 @@ import pytest
 
 from curlew.account_closure.tests.helpers import close_account
 from curlew.back_office.user_services import restore_account, suspend_account
+from curlew.disputes.tests.helpers import post_dispute
 from curlew.groups.tests.helpers import JACK, create_joined_group, post_expense, send_payment
 from curlew.loads.tests.helpers import create_funding_card, create_load
 from curlew.rate_targets.tasks import check_rate_targets
@@ -95,9 +96,8 @@ def test_suspended_user_can_report_a_payment(user, api, card):
     purchase = PurchaseSimulator(card)
     purchase.settle_amount("30")
     suspend_account(user=user)
-    path = f"/api/v1/transactions/{purchase.get_record().transaction_id}/dispute"
 
-    assert api.post(path, {"reason": "wrong_amount"}).status_code == 201
+    assert post_dispute(api, purchase.get_record().transaction_id).status_code == 201
 
 
 def test_closure_is_rejected(user, api):

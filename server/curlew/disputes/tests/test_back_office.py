@@ -139,6 +139,11 @@ def test_operator_promises_a_later_update(dispute, user):
     run_operator_action(dispute, "postpone", "They haven't replied.", next_update_on="2027-02-10")
 
     assert str(user.support_cases.get().next_update_on) == "2027-02-10"
+
+
+def test_user_is_told_of_a_later_update(dispute, user):
+    run_operator_action(dispute, "postpone", next_update_on="2027-02-10")
+
     assert "by 10 February" in user.notifications.latest("created_at").body
 
 

@@ -68,8 +68,11 @@ def test_evidence_is_uploaded_as_jpeg_before_the_submission(chargeback, issuer):
     assert submission.path == "/disputes/dp_1/submissions"
 
 
-def test_user_is_told_of_the_filing_and_the_next_update(chargeback, user):
+def test_user_is_told_of_the_filing(chargeback, user):
     assert "card network" in user.notifications.latest("created_at").body
+
+
+def test_filing_sets_the_next_update_30_days_ahead(chargeback, user):
     assert str(user.support_cases.get().next_update_on) == "2027-02-04"
 
 

@@ -1,5 +1,6 @@
 import pytest
 
+from curlew.disputes.tests.helpers import post_dispute
 from curlew.purchases.tests.helpers import get_balance_and_hold
 from dev.testing.disputes import create_dispute
 from dev.testing.operators import run_operator_action
@@ -7,9 +8,8 @@ from dev.testing.uploads import create_upload
 
 
 def request_release(api, purchase, **fields):
-    path = f"/api/v1/transactions/{purchase.get_record().transaction_id}/dispute"
     body = {"reason": "hold_not_released", "attachments": [create_upload("PDF")]} | fields
-    return api.post(path, body, format="multipart").json()
+    return post_dispute(api, purchase.get_record().transaction_id, **body).json()
 
 
 @pytest.fixture

@@ -3,18 +3,9 @@ from functools import partial
 import pytest
 from django.core.files.base import ContentFile
 
+from curlew.disputes.tests.helpers import post_dispute
 from dev.testing.concurrency import run_concurrently
 from dev.testing.uploads import create_upload
-
-
-def post_dispute(api, transaction_id, **fields):
-    body = {"reason": "wrong_amount"} | fields
-    return api.post(f"/api/v1/transactions/{transaction_id}/dispute", body)
-
-
-def post_attachments(api, transaction_id, *attachments):
-    body = {"reason": "wrong_amount", "attachments": attachments}
-    return api.post(f"/api/v1/transactions/{transaction_id}/dispute", body, format="multipart")
 
 
 @pytest.fixture
@@ -67,14 +58,16 @@ def test_dispute_has_the_number_and_next_update_of_its_case(api, transaction_id,
 
 
 def test_photos_and_pdfs_join_the_case(api, transaction_id, user):
-    post_attachments(api, transaction_id, create_upload("PNG"), create_upload("PDF"))
+    post_dispute(api, transaction_id, attachments=[create_upload("PNG"), create_upload("PDF")])
 
     attachments = user.support_cases.get().messages.get().attachments.all()
     assert [item.content_type for item in attachments] == ["image/jpeg", "application/pdf"]
 
 
 def test_unreadable_attachment_opens_no_dispute(api, transaction_id, user):
-    response = post_attachments(api, transaction_id, ContentFile(b"<html>", name="bill.pdf"))
+    response = post_dispute(
+        api, transaction_id, attachments=[ContentFile(b"<html>", name="bill.pdf")]
+    )
 
     assert (list(response.json()["fieldErrors"]), user.disputes.count()) == (["attachments"], 0)
 

@@ -22,7 +22,7 @@ def download_attachment(api, attachment):
     return api.get(f"/api/v1/support-attachments/{attachment['id']}")
 
 
-def test_a_pdf_downloads_unchanged(api, case):
+def test_pdf_downloads_unchanged(api, case):
     content = create_upload("PDF").read()
     attachment = attach_file(api, case, ContentFile(content, name="bill.pdf"))
 
@@ -31,7 +31,7 @@ def test_a_pdf_downloads_unchanged(api, case):
     assert (response["Content-Type"], response.getvalue()) == ("application/pdf", content)
 
 
-def test_a_heic_photo_downloads_as_a_jpeg(api, case):
+def test_heic_photo_downloads_as_a_jpeg(api, case):
     attachment = attach_file(api, case, create_upload("HEIF"))
 
     content = download_attachment(api, attachment).getvalue()
@@ -39,20 +39,20 @@ def test_a_heic_photo_downloads_as_a_jpeg(api, case):
     assert Image.open(BytesIO(content)).format == "JPEG"
 
 
-def test_a_photo_embeds_its_thumbnail(api, case):
+def test_photo_embeds_its_thumbnail(api, case):
     data_uri = attach_file(api, case, create_upload("PNG"))["thumbnailDataUri"]
 
     jpeg = base64.b64decode(data_uri.removeprefix("data:image/jpeg;base64,"))
     assert Image.open(BytesIO(jpeg)).size == THUMBNAIL_SIZE
 
 
-def test_the_extension_follows_the_content(api, case):
+def test_extension_follows_the_content(api, case):
     attachment = attach_file(api, case, create_named_upload("PDF", "Hôtel bill.html"))
 
     assert attachment["fileName"] == "Hôtel bill.pdf"
 
 
-def test_a_long_file_name_is_shortened(api, case):
+def test_long_file_name_is_shortened(api, case):
     attachment = attach_file(api, case, create_named_upload("PDF", "a" * 200 + ".pdf"))
 
     assert attachment["fileName"] == "a" * (MAX_FILE_NAME_LENGTH - 4) + ".pdf"
@@ -66,7 +66,7 @@ def test_attachments_keep_their_order(api, case):
     assert [attachment["fileName"] for attachment in attachments] == ["c.pdf", "a.pdf", "b.pdf"]
 
 
-def test_an_unreadable_file_rejects_the_whole_message(api, case):
+def test_unreadable_file_rejects_the_whole_message(api, case):
     uploads = [create_upload("PNG"), ContentFile(b"<html>", name="photo.jpg")]
 
     response = post_message(api, case, text="See these.", attachments=uploads)

@@ -2,9 +2,8 @@ from datetime import date
 
 from django.utils import timezone
 
-from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.support.models import CaseState, SupportCase
-from curlew.support.operator_actions import CLOSING_TEXT
+from curlew.support.operator_messages import CLOSING_TEXT
 from curlew.support.services import set_next_update
 from curlew.support.tests.helpers import (
     create_case_with_attachment,
@@ -12,6 +11,7 @@ from curlew.support.tests.helpers import (
     post_message,
     respond_as_operator,
 )
+from dev.testing.one_time_codes import list_emails
 from dev.testing.operators import fetch_listed_records, fetch_record_page, run_operator_action
 from dev.testing.records import update_record
 from dev.testing.uploads import create_upload
@@ -25,17 +25,17 @@ def get_attachment_url(case):
     return f"/admin/support/supportcase/attachments/{case.messages.get().attachments.get().id}/"
 
 
-def test_a_new_case_is_queued(case):
+def test_new_case_is_queued(case):
     assert list_queued_cases() == [case]
 
 
-def test_a_response_removes_the_case_from_the_queue(case):
+def test_response_removes_the_case_from_the_queue(case):
     respond_as_operator(case)
 
     assert list_queued_cases() == []
 
 
-def test_a_message_sent_while_the_operator_was_typing_keeps_the_case_queued(api, case):
+def test_message_sent_while_the_operator_was_typing_keeps_the_case_queued(api, case):
     thread_loaded_at = timezone.now().isoformat()
     post_message(api, case, text="My phone is nearly flat too.")
 
@@ -44,7 +44,7 @@ def test_a_message_sent_while_the_operator_was_typing_keeps_the_case_queued(api,
     assert list_queued_cases() == [case]
 
 
-def test_the_user_reads_the_response_and_its_attachment(api, case):
+def test_user_reads_the_response_and_its_attachment(api, case):
     respond_as_operator(case, "Here is the form.", attachment=create_upload("PDF"))
 
     message = fetch_thread(api, case)["results"][0]
@@ -52,7 +52,7 @@ def test_the_user_reads_the_response_and_its_attachment(api, case):
     assert message["attachments"][0]["contentType"] == "application/pdf"
 
 
-def test_a_response_sends_a_notification_that_opens_the_thread(api, case):
+def test_response_sends_a_notification_that_opens_the_thread(api, case):
     respond_as_operator(case, "It's on its way.")
 
     [notification] = api.get("/api/v1/notifications").json()["results"]
@@ -63,21 +63,19 @@ def test_a_response_sends_a_notification_that_opens_the_thread(api, case):
     )
 
 
-def test_the_mail_about_a_response_omits_its_text(case, mailoutbox):
+def test_mail_about_a_response_omits_its_text(user, case):
     respond_as_operator(case, "It's on its way.")
-    deliver_overdue_messages()
 
-    [mail] = mailoutbox
+    [mail] = list_emails(user.email)
     assert "It's on its way." not in mail.body
 
 
-def test_a_closed_account_gets_the_response_by_mail(user, case, mailoutbox):
+def test_closed_account_gets_the_response_by_mail(user, case):
     update_record(user, closed_at=timezone.now())
 
     respond_as_operator(case, "It's on its way.")
-    deliver_overdue_messages()
 
-    assert "It's on its way." in mailoutbox[0].body
+    assert "It's on its way." in list_emails(user.email)[0].body
 
 
 def test_closing_a_case_says_so_in_the_thread(api, case):
@@ -90,7 +88,7 @@ def test_closing_a_case_says_so_in_the_thread(api, case):
     )
 
 
-def test_a_case_with_a_promised_update_cannot_be_closed(case):
+def test_case_with_a_promised_update_cannot_be_closed(case):
     set_next_update(case=case, next_update_on=date(2027, 1, 26))
 
     run_operator_action(case, "close")
@@ -104,17 +102,17 @@ def test_markup_in_a_message_stays_text(api, case):
     assert "&lt;b&gt;x&lt;/b&gt;" in fetch_record_page(case)
 
 
-def test_an_operator_opens_an_attachment(api, operator_client):
+def test_operator_opens_an_attachment(api, operator_client):
     response = operator_client.get(get_attachment_url(create_case_with_attachment(api)))
 
     assert response.getvalue().startswith(b"%PDF-")
 
 
-def test_a_pdf_is_downloaded_instead_of_displayed(api, operator_client):
+def test_pdf_is_downloaded_instead_of_displayed(api, operator_client):
     response = operator_client.get(get_attachment_url(create_case_with_attachment(api)))
 
     assert response["Content-Disposition"].startswith("attachment;")
 
 
-def test_an_attachment_needs_an_operator_session(api, client):
+def test_attachment_needs_an_operator_session(api, client):
     assert client.get(get_attachment_url(create_case_with_attachment(api))).status_code == 302

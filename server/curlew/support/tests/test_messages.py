@@ -17,7 +17,7 @@ from dev.testing.rate_limits import consume_attempts
 from dev.testing.records import update_record
 
 
-def test_a_new_case_is_listed_as_awaiting_a_response(api):
+def test_new_case_is_listed_as_awaiting_a_response(api):
     post_case(api, topic="payment", text="I was charged twice.")
 
     [case] = list_cases(api)
@@ -29,27 +29,27 @@ def test_a_new_case_is_listed_as_awaiting_a_response(api):
 
 
 @pytest.mark.parametrize("kyc_state", ["pending", "rejected"])
-def test_an_unverified_user_can_open_a_case(api, user, kyc_state):
+def test_unverified_user_can_open_a_case(api, user, kyc_state):
     update_record(user, kyc_state=kyc_state)
 
     assert post_case(api, topic="identity").status_code == 201
 
 
-def test_a_suspended_user_can_open_a_case(api, user):
+def test_suspended_user_can_open_a_case(api, user):
     update_record(user, suspended_at=timezone.now())
 
     assert post_case(api, topic="account").status_code == 201
 
 
-def test_a_user_cannot_open_a_case_as_a_fraud_report(api):
+def test_user_cannot_open_a_case_as_a_fraud_report(api):
     assert list(post_case(api, topic="fraud").json()["fieldErrors"]) == ["topic"]
 
 
-def test_the_cases_of_another_user_are_not_listed(case, other_api):
+def test_cases_of_another_user_are_not_listed(case, other_api):
     assert list_cases(other_api) == []
 
 
-def test_the_case_with_the_latest_message_is_listed_first(api, case):
+def test_case_with_the_latest_message_is_listed_first(api, case):
     post_case(api)
 
     post_message(api, case, text="Any news?")
@@ -58,17 +58,17 @@ def test_the_case_with_the_latest_message_is_listed_first(api, case):
 
 
 @pytest.mark.parametrize("text", ["", " \n ", "x" * (MAX_MESSAGE_LENGTH + 1)])
-def test_an_empty_or_overlong_message_is_rejected(api, case, text):
+def test_empty_or_overlong_message_is_rejected(api, case, text):
     assert list(post_message(api, case, text=text).json()["fieldErrors"]) == ["text"]
 
 
-def test_a_line_break_counts_as_one_character(api, case):
+def test_line_break_counts_as_one_character(api, case):
     text = "a\r\n" + "b" * (MAX_MESSAGE_LENGTH - 2)
 
     assert post_message(api, case, text=text).status_code == 201
 
 
-def test_a_message_reopens_a_closed_case(api, case):
+def test_message_reopens_a_closed_case(api, case):
     close_case(case=case)
 
     post_message(api, case, text="It happened again.")
@@ -76,7 +76,7 @@ def test_a_message_reopens_a_closed_case(api, case):
     assert list_cases(api)[0]["state"] == "awaiting_response"
 
 
-def test_a_message_updates_the_other_devices_of_its_user(api, case):
+def test_message_updates_the_other_devices_of_its_user(api, case):
     OutboxMessage.objects.all().delete()
 
     post_message(api, case, text="Any news?")
@@ -84,7 +84,7 @@ def test_a_message_updates_the_other_devices_of_its_user(api, case):
     assert "support" in OutboxMessage.objects.get().arguments_json
 
 
-def test_a_thread_pages_from_its_newest_message(api, case):
+def test_thread_pages_from_its_newest_message(api, case):
     post_message(api, case, text="Second")
     post_message(api, case, text="Third")
 

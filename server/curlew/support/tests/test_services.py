@@ -12,7 +12,7 @@ def test_each_case_has_its_own_number(user, case):
     assert second_case.number == case.number + 1
 
 
-def test_a_case_opened_with_only_a_file_has_a_first_message(user):
+def test_case_opened_with_only_a_file_has_a_first_message(user):
     attachments = build_attachments([create_upload("PDF")])
 
     case = open_case(user=user, topic=CaseTopic.DISPUTE, subject="Fuglen", attachments=attachments)
@@ -20,14 +20,14 @@ def test_a_case_opened_with_only_a_file_has_a_first_message(user):
     assert case.messages.get().attachments.get().file.read().startswith(b"%PDF-")
 
 
-def test_a_system_message_leaves_the_case_awaiting_a_response(case):
+def test_system_message_leaves_the_case_awaiting_a_response(case):
     add_system_message(case=case, text="The payment has settled.")
 
     case.refresh_from_db()
     assert case.state == CaseState.AWAITING_RESPONSE
 
 
-def test_a_closed_case_promises_no_update(case):
+def test_closed_case_promises_no_update(case):
     set_next_update(case=case, next_update_on=date(2027, 1, 26))
 
     close_case(case=case)

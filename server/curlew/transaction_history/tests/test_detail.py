@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from curlew.disputes.tests.helpers import post_dispute
 from curlew.transaction_history.tests.helpers import get_latest_detail
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator, create_card
@@ -106,7 +107,7 @@ def test_settled_purchase_can_be_disputed(api, purchase):
 def test_reported_purchase_shows_its_dispute(api, purchase):
     purchase.settle_amount("40")
     transaction_id = purchase.get_record().transaction_id
-    api.post(f"/api/v1/transactions/{transaction_id}/dispute", {"reason": "wrong_amount"})
+    post_dispute(api, transaction_id)
 
     detail = get_latest_detail(api)
 
@@ -116,7 +117,7 @@ def test_reported_purchase_shows_its_dispute(api, purchase):
 def test_reported_purchase_cannot_be_disputed_again(api, purchase):
     purchase.settle_amount("40")
     transaction_id = purchase.get_record().transaction_id
-    api.post(f"/api/v1/transactions/{transaction_id}/dispute", {"reason": "wrong_amount"})
+    post_dispute(api, transaction_id)
 
     assert get_latest_detail(api)["purchase"]["canDispute"] is False
 
