@@ -10208,9 +10208,9 @@ components:
         expenseId:
           type: string
           format: uuid
+          readOnly: true
           nullable: true
           description: The group expense that shares this purchase.
-          readOnly: true
         bankDetails:
           allOf:
           - $ref: '#/components/schemas/BankDetails'

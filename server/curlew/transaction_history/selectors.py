@@ -2,11 +2,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
 from curlew.cards.selectors import list_history_card_ids
 from curlew.disputes.selectors import list_disputable_purchases
+from curlew.groups.models import Expense
 from curlew.ledger.models import Transaction
 from curlew.splits.selectors import find_active_split_id
 from curlew.transaction_history.search import filter_by_search
@@ -56,6 +57,8 @@ def list_transactions(*, user: User, filters: TransactionFilters) -> QuerySet[Tr
 
 
 def get_transaction(*, user: User, transaction_id: UUID) -> Transaction:
+    """Return the transaction with `expense_id`, that of the group expense which shares it."""
+    expenses = Expense.objects.filter(source_transaction=OuterRef("id"), deleted_at=None)
     transactions = join_row_details(user.transactions.all()).select_related(
         "bank_payout",
         "funding_swap__purchase",
@@ -63,6 +66,7 @@ def get_transaction(*, user: User, transaction_id: UUID) -> Transaction:
         "purchase_credit__purchase",
         "received_share",
     )
+    transactions = transactions.annotate(expense_id=Subquery(expenses.values("id")))
     return get_object_or_404(transactions, id=transaction_id)
 
 
@@ -73,7 +77,3 @@ def find_split_id(transaction: Transaction) -> UUID | None:
     if hasattr(transaction, "received_share"):
         return transaction.received_share.split_id
     return find_active_split_id(transaction_id=transaction.id)
-
-
-def find_expense_id(transaction: Transaction) -> UUID | None:
-    return transaction.expenses.filter(deleted_at=None).values_list("id", flat=True).first()

@@ -20,7 +20,7 @@ from curlew.purchases.models import CreditKind, PaymentChannel, Purchase
 from curlew.purchases.selectors import compute_dispute_credit, list_timeline_steps
 from curlew.purchases.timeline import StepType
 from curlew.sends.serializers import BankDetailsSerializer
-from curlew.transaction_history.selectors import find_expense_id, find_split_id
+from curlew.transaction_history.selectors import find_split_id
 
 MAX_SEARCH_LENGTH = 100
 # Version 0.1.0 of the app crashes on a row of any other kind.
@@ -241,7 +241,9 @@ class TransactionDetailSerializer(TransactionSerializer):
         help_text="On a refund row: its source or, if it is not settled, what it waits for.",
     )
     split_id = serializers.SerializerMethodField()
-    expense_id = serializers.SerializerMethodField()
+    expense_id = serializers.UUIDField(
+        read_only=True, allow_null=True, help_text="The group expense that shares this purchase."
+    )
     bank_details = BankDetailsSerializer(source="bank_payout.bank_details", allow_null=True)
     payout_return_reason = serializers.CharField(
         source="bank_payout.return_reason",
@@ -272,7 +274,3 @@ class TransactionDetailSerializer(TransactionSerializer):
     def get_split_id(self, transaction: Transaction) -> UUID | None:
         """The split of this share payment, or the one that was created from this purchase."""
         return find_split_id(transaction)
-
-    def get_expense_id(self, transaction: Transaction) -> UUID | None:
-        """The group expense that shares this purchase."""
-        return find_expense_id(transaction)
