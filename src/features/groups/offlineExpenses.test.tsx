@@ -142,6 +142,16 @@ describe('an expense added offline, to a group that was never opened', () => {
       expect(screen.getByText('Hi, Jack')).toBeVisible();
       expect(listSavedTitles()).not.toContain('Taxi');
     });
+
+    test('is erased when another user signs in', async () => {
+      app.api.state.user.id = 'user-2';
+
+      await signInWithCode('jack@example.com');
+
+      expect(await readStoredText(app.services.cacheStore)).not.toContain(
+        'Taxi'
+      );
+    });
   });
 
   describe('at sign-out', () => {

@@ -43,6 +43,9 @@ export function useExpenseQueue() {
     queuedExpenses: storedExpenses.filter(
       (expense) => expense.userId === userId
     ),
+    hasOtherUsersExpenses: storedExpenses.some(
+      (expense) => expense.userId !== userId
+    ),
     updateExpense,
     enqueueExpense: (request: ExpenseRequest) =>
       updateQueue((queue) => [...queue, { userId, request, state: 'waiting' }]),
@@ -52,10 +55,7 @@ export function useExpenseQueue() {
       ),
     discardExpense: (id: string) =>
       updateExpense(id, (expense) => (isEditable(expense) ? null : expense)),
-    discardAllExpenses: () =>
-      updateQueue((queue) =>
-        queue.filter((expense) => expense.userId !== userId)
-      ),
+    discardAllExpenses: () => updateQueue(() => []),
   };
 }
 

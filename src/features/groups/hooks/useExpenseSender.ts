@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import uuid from 'react-native-uuid';
 import {
   ApiError,
@@ -32,7 +32,12 @@ export function useExpenseSender(): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
-  const { queuedExpenses, updateExpense } = useExpenseQueue();
+  const {
+    discardAllExpenses,
+    hasOtherUsersExpenses,
+    queuedExpenses,
+    updateExpense,
+  } = useExpenseQueue();
   const nextExpense = queuedExpenses.find(({ state }) => state !== 'rejected');
   const nextId = nextExpense?.request.id;
 
@@ -74,6 +79,14 @@ export function useExpenseSender(): void {
     networkMode: 'online',
     retry: (_failureCount, error) => !(error instanceof CancelledError),
   });
+
+  // Nothing of an earlier user stays on the phone once another has signed in.
+  const discardExpenses = useEffectEvent(discardAllExpenses);
+  useEffect(() => {
+    if (hasOtherUsersExpenses) {
+      discardExpenses();
+    }
+  }, [hasOtherUsersExpenses]);
 
   useEffect(() => {
     if (nextId !== undefined && !isOffline && !isPending) {
