@@ -5,10 +5,8 @@ export { HoldRow } from './components/HoldRow';
 export { RecentTransactions } from './components/RecentTransactions';
 export { TransactionList } from './components/TransactionList';
 export { groupHoldsByPurchase } from './holds';
-export {
-  useRecentTransactions,
-  useTransactions,
-} from './hooks/useTransactions';
+export { useRecentTransactions } from './hooks/useRecentTransactions';
+export { useTransactions } from './hooks/useTransactions';
 export { CreateDisputeScreen } from './screens/CreateDisputeScreen';
 export { DisputeScreen } from './screens/DisputeScreen';
 export { ReleaseHoldScreen } from './screens/ReleaseHoldScreen';

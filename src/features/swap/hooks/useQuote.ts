@@ -17,7 +17,7 @@ export interface QuoteState {
 }
 
 /** The money action that redeems a quote. */
-export interface QuoteRedemption {
+interface QuoteRedemption {
   error: unknown;
   clearError: () => void;
 }

@@ -1,4 +1,4 @@
-import { useRecentTransactions } from '../hooks/useTransactions';
+import { useRecentTransactions } from '../hooks/useRecentTransactions';
 import { TransactionSection } from './TransactionSection';
 
 export function RecentTransactions() {

@@ -12,8 +12,8 @@ import { CachedTransactionPanels } from '../components/CachedTransactionPanels';
 import { DisputeButton } from '../components/DisputeButton';
 import { TransactionPanels } from '../components/TransactionPanels';
 import { TransactionSummary } from '../components/TransactionSummary';
+import { useCachedTransaction } from '../hooks/useCachedTransaction';
 import { useTransactionDetail } from '../hooks/useTransactionDetail';
-import { useCachedTransaction } from '../hooks/useTransactions';
 
 interface TransactionDetailScreenProps extends StackScreenProps<'TransactionDetail'> {
   /** Passed by the navigator, because `trips` imports `transactions`. */

@@ -13,10 +13,8 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { NoTransactions } from '../components/NoTransactions';
 import { TransactionFilterChips } from '../components/TransactionFilterChips';
 import { TransactionList } from '../components/TransactionList';
-import {
-  useTransactions,
-  useTrimHistoryOnUnmount,
-} from '../hooks/useTransactions';
+import { useTrimHistoryOnUnmount } from '../hooks/useTransactionPages';
+import { useTransactions } from '../hooks/useTransactions';
 import { hasActiveFilter } from '../transactionFilters';
 import type { TransactionFilters } from '../transactionFilters';
 

@@ -1,0 +1,6 @@
+import { useHomeSection } from '../../../api';
+
+/** The newest rows of all wallets, which Home keeps current. */
+export function useRecentTransactions() {
+  return useHomeSection('recentTransactions');
+}
