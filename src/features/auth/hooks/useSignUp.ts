@@ -1,5 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { Schemas } from '../../../api';
 
 export function useSignUp() {
@@ -29,7 +34,7 @@ export function useSubmitIdentityDocument() {
     onSuccess: (user) => queryClient.setQueryData(queryKeys.currentUser, user),
     // The request may have succeeded with its response lost, so `signUpStep` is refetched.
     onError() {
-      queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
+      invalidateResources(queryClient, ['account']);
     },
   });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   HOME_SECTION,
   fetchHomeSection,
+  invalidateResources,
   queryKeys,
   unwrapResponse,
   useApi,
@@ -96,10 +97,7 @@ export function useDecideApproval(approvalId: string) {
       queryClient.setQueryData(queryKey, addDeadline(approval)),
     // Also refetches after an error, because the approval may have expired or been decided.
     onSettled() {
-      queryClient.invalidateQueries({ queryKey });
-      queryClient.invalidateQueries({
-        queryKey: queryKeys.openPaymentApprovals,
-      });
+      invalidateResources(queryClient, ['payment_approvals']);
     },
   });
 }

@@ -1,5 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { Schemas } from '../../../api';
 import { useStepUp } from '../../device-auth';
 import { useCardCache } from './useCards';
@@ -25,8 +30,7 @@ export function useOrderPhysicalCard() {
           api.POST('/cards/physical', { body: { address, stepUpProof } })
         )
       ),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.cards }),
+    onSuccess: () => invalidateResources(queryClient, ['cards']),
   });
 }
 

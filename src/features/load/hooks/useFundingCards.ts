@@ -1,6 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 
@@ -30,7 +36,7 @@ export function useAddFundingCard() {
       (cards = []) => [card, ...cards.filter(({ id }) => id !== card.id)]
     );
     // Refetches the list, because the server removes any saved card with the same number.
-    queryClient.invalidateQueries({ queryKey: queryKeys.fundingCards });
+    invalidateResources(queryClient, ['funding_cards']);
     return card;
   };
 }
@@ -48,7 +54,6 @@ export function useRemoveFundingCard() {
       ),
     onSuccess: () => showToast(t('removal.done')),
     onError: showErrorToast,
-    onSettled: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.fundingCards }),
+    onSettled: () => invalidateResources(queryClient, ['funding_cards']),
   });
 }

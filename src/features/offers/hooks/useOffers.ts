@@ -40,6 +40,7 @@ export function useOffers(filters: OfferFilters, today: string) {
   const isUpgradeRequired = hasErrorCode(offersQuery.error, 'upgrade_required');
   useEffect(() => {
     if (isUpgradeRequired) {
+      // `invalidateResources` would also repeat the request that failed.
       queryClient.invalidateQueries({ queryKey: queryKeys.cardProgram });
     }
   }, [isUpgradeRequired, queryClient]);

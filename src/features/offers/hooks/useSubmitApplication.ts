@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import {
   buildMultipartBody,
-  queryKeys,
+  invalidateResources,
   unwrapResponse,
   useSession,
 } from '../../../api';
@@ -15,7 +15,6 @@ export function useSubmitApplication() {
       unwrapResponse(
         fileTransferApi.POST('/student-id', buildMultipartBody(application))
       ),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.studentId }),
+    onSuccess: () => invalidateResources(queryClient, ['card_program']),
   });
 }

@@ -1,6 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import { useMoneyAction } from '../../money-actions';
@@ -44,7 +50,6 @@ export function useCancelRateTarget(id: string) {
     onSuccess: () => showToast(t('cancel.done')),
     onError: showErrorToast,
     // A rejection means that the target was reached meanwhile, which also changes the list.
-    onSettled: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.rateTargets }),
+    onSettled: () => invalidateResources(queryClient, ['rate_targets']),
   });
 }

@@ -1,6 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  invalidateResources,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import type { PayeeLists } from '../payeeSelectors';
@@ -29,7 +35,7 @@ export function useAddPayee() {
     mutationFn: (body: Schemas['CreatePayeeRequest']) =>
       unwrapResponse(api.POST('/payees', { body })),
     onSuccess() {
-      queryClient.invalidateQueries({ queryKey: queryKeys.payees });
+      invalidateResources(queryClient, ['payees']);
       showToast(t('add.done'));
     },
   });
@@ -45,7 +51,6 @@ export function useRemovePayee() {
       unwrapResponse(api.DELETE('/payees/{id}', { params: { path: { id } } })),
     onSuccess: () => showToast(t('remove.done')),
     onError: showErrorToast,
-    onSettled: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.payees }),
+    onSettled: () => invalidateResources(queryClient, ['payees']),
   });
 }

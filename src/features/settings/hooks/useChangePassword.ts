@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, unwrapResponse, useApi } from '../../../api';
+import { invalidateResources, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 
 export function useChangePassword() {
@@ -9,7 +9,7 @@ export function useChangePassword() {
     mutationFn: (body: Schemas['ChangePasswordRequest']) =>
       unwrapResponse(api.POST('/me/password', { body })),
     onSuccess() {
-      queryClient.invalidateQueries({ queryKey: queryKeys.devices });
+      invalidateResources(queryClient, ['security']);
     },
   });
 }

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   PERSISTED,
+  invalidateResources,
   queryKeys,
   unwrapResponse,
   useApi,
@@ -38,7 +39,7 @@ export function useRemoveDevice({ id, isCurrent }: Schemas['Device']) {
       showToast(t('devices.removed'));
       return isCurrent
         ? deleteDeviceSecrets(user.id).finally(session.end)
-        : queryClient.invalidateQueries({ queryKey: queryKeys.devices });
+        : invalidateResources(queryClient, ['security']);
     },
     onError: showErrorToast,
   });

@@ -3,6 +3,7 @@ import {
   PERSISTED,
   UnconfirmedWriteError,
   hasErrorCode,
+  invalidateResources,
   queryKeys,
   unwrapResponse,
   useApi,
@@ -25,7 +26,6 @@ export function useIssueEmergencyCode() {
   const api = useApi();
   const queryClient = useQueryClient();
   const sendWithStepUp = useStepUp();
-  const queryKey = queryKeys.emergencyCodeStatus;
 
   async function confirmCode(code: string): Promise<void> {
     try {
@@ -56,13 +56,13 @@ export function useIssueEmergencyCode() {
       // The old code may have stopped working, and the status cannot be refetched offline.
       if (error instanceof UnconfirmedWriteError) {
         queryClient.setQueryData<Schemas['EmergencyCodeStatus']>(
-          queryKey,
+          queryKeys.emergencyCodeStatus,
           (status) => status && { ...status, state: 'unconfirmed' }
         );
       }
     },
     onSettled() {
-      queryClient.invalidateQueries({ queryKey });
+      invalidateResources(queryClient, ['security']);
     },
   });
 }
