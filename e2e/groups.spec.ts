@@ -8,6 +8,7 @@ import {
   openGroup,
   selectCurrency,
 } from './support/groups';
+import { selectPerson } from './support/payments';
 import { callApi, createUser, payWithCard } from './support/server';
 import { confirmWithPassword } from './support/stepUp';
 import { createTrip } from './support/trips';
@@ -41,8 +42,7 @@ test('four people record 30 expenses in three currencies, and all end at zero', 
       await getField(page, 'Group name').fill('Japan crew');
       await getButton(page, /^Invite people/).click();
       for (const { mobile } of [jack, priya]) {
-        await page.getByRole('searchbox').fill(mobile);
-        await page.getByRole('checkbox').click();
+        await selectPerson(page, mobile);
       }
       await getButton(page, 'Done').click();
       await getButton(page, /^Add a guest/).click();
@@ -151,8 +151,7 @@ test.describe('a group with a guest', () => {
     await getButton(page, /^Sam/).click();
     await getButton(page, /^Invite to Curlew/).click();
     await getButton(page, 'Choose their number').click();
-    await page.getByRole('searchbox').fill(sam.mobile);
-    await page.getByRole('checkbox').click();
+    await selectPerson(page, sam.mobile);
     await getButton(page, 'Send invitation').click();
     await expect(getText(page, 'Invitation sent to Sam L.')).toBeVisible();
 

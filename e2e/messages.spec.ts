@@ -7,6 +7,7 @@ import {
   respondToCase,
 } from './support/backOffice';
 import { attachToMessage, sendMessage } from './support/messages';
+import { dropNextResponse } from './support/offline';
 import { openProfileLink } from './support/profile';
 import { callApi } from './support/server';
 import { DOCUMENT_FILE } from './support/students';
@@ -49,13 +50,9 @@ test('a message sent again after a lost response opens one case', async ({
   page,
 }) => {
   const user = await openNewMessage(page);
-  await page.route('**/api/v1/support-cases', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  await dropNextResponse(page, '/support-cases');
   await sendMessage(page, 'An ATM kept my card.');
   await page.getByRole('alert').waitFor();
-  await page.unrouteAll({ behavior: 'wait' });
 
   await getButton(page, 'Send message').click();
   await getText(page, 'Waiting for us').waitFor();

@@ -18,10 +18,6 @@ test('after a purchase and an offline restart, its wallet has the row and the ho
   await getButton(page, /^EUR/).click();
 
   await expect(getButton(page, /^Chez Margot/)).toHaveCount(2);
-  await page.screenshot({ path: '/tmp/revtraffic-o1.png' });
-  await getButton(page, /^Chez Margot/)
-    .last()
-    .scrollIntoViewIfNeeded();
 });
 
 test('a swap shows on Home when the network is lost on its receipt', async ({
@@ -33,15 +29,16 @@ test('a swap shows on Home when the network is lost on its receipt', async ({
   await page.route('**/api/v1/**', (route) =>
     route.request().method() === 'GET' ? route.abort() : route.fallback()
   );
+  const failedRefetch = page.waitForEvent('requestfailed', (request) =>
+    request.url().includes('/home')
+  );
 
   await getButton(page, 'Confirm').click();
   await getButton(page, 'Done').click();
+  await failedRefetch;
 
-  await page.waitForTimeout(1500);
   await expect(getButton(page, /^AUD/).first()).toContainText('$60.00');
   await expect(getButton(page, /^Swap to EUR/)).toBeVisible();
   await getButton(page, /^EUR/).first().click();
-  await getButton(page, /^Swap from AUD/)
-    .last()
-    .scrollIntoViewIfNeeded();
+  await expect(getButton(page, /^Swap from AUD/).last()).toBeVisible();
 });

@@ -7,7 +7,7 @@ import {
   createGroup,
   openGroup,
 } from '../support/groups';
-import { createSplit } from '../support/payments';
+import { createSplit, selectPerson } from '../support/payments';
 import { TOKYO_TRAIN } from '../support/purchases';
 import {
   EXTREME_USER,
@@ -89,8 +89,7 @@ test('groups: overview, a new group and personal expenses', async ({
   await captureScreen(page, 'groups-create-invalid');
   await getField(page, 'Group name').fill('Osaka weekend');
   await getButton(page, /^Invite people/).click();
-  await page.getByRole('searchbox').fill(jack.mobile);
-  await page.getByRole('checkbox').click();
+  await selectPerson(page, jack.mobile);
   await getButton(page, 'Done').click();
   await getButton(page, /^Add a guest/).click();
   await getField(page, "Guest's name").fill('Sam');

@@ -12,7 +12,7 @@ test('help', async ({ page }) => {
   await openProfileLink(page, 'Help');
   await getButton(page, /^Call us/).waitFor();
   await captureScreen(page, 'help-topics');
-  await captureScreen(page, 'help-answers', getButton(page, /^Pay in AUD/));
+  await captureScreen(page, 'help-last-topics', getButton(page, /^Pay in AUD/));
   const searchField = page.getByRole('searchbox', { name: 'Search help' });
   await searchField.fill('atm');
   await getButton(page, 'An ATM kept my card').click();

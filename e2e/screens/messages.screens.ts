@@ -8,6 +8,7 @@ import {
 import { attachToMessage, sendMessage } from '../support/messages';
 import { captureReadStates, openProfileLink } from '../support/profile';
 import {
+  captureBackOffice,
   captureScreen,
   failRequests,
   stallRequests,
@@ -39,7 +40,6 @@ test('thread', async ({ page, context }) => {
   await getButton(page, 'Back').click();
 
   const backOfficePage = await openBackOffice(context);
-  await backOfficePage.setViewportSize({ width: 1200, height: 800 });
   await openQueuedCase(backOfficePage, user);
   await callApi(user, 'POST', '/support-cases', {
     topic: 'account',
@@ -49,10 +49,7 @@ test('thread', async ({ page, context }) => {
     backOfficePage,
     "Thanks for the bill. We've released the hold, so the money is back in your wallet."
   );
-  await backOfficePage.screenshot({
-    path: '.local/screenshots/back-office/case.png',
-    fullPage: true,
-  });
+  await captureBackOffice(backOfficePage, 'case');
   await getText(page, '1 new').waitFor();
   await captureScreen(page, 'messages-list');
   await getButton(page, /^A payment or ATM/).click();

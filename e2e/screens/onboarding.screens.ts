@@ -3,8 +3,8 @@ import { getButton, getField, getText, openAppAsNewUser } from '../support/app';
 import { openBackOffice, openFirstRecord } from '../support/backOffice';
 import {
   EXTREME_USER,
+  captureBackOffice,
   captureScreen,
-  captureWebPage,
   failRequests,
   replaceHomeSection,
   stallRequests,
@@ -22,7 +22,6 @@ import {
 import { confirmWithPassword } from '../support/stepUp';
 
 const BACKDROP_POSITION = { x: 100, y: 100 };
-const DESKTOP_WIDTH = 1280;
 
 test('sign-up', async ({ page, context }) => {
   const email = await createApplicantEmail('manual_review');
@@ -109,7 +108,7 @@ test('duplicate identity', async ({ page, context }) => {
     email,
     'manual_review'
   );
-  await captureWebPage(backOfficePage, 'back-office-identity', DESKTOP_WIDTH);
+  await captureBackOffice(backOfficePage, 'identity');
 });
 
 test('approved sign-up', async ({ page }) => {

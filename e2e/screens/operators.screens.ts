@@ -15,13 +15,12 @@ import {
 import { openProfileLink } from '../support/profile';
 import {
   TYPICAL_USER,
+  captureBackOffice,
   captureScreen,
   captureWebPage,
 } from '../support/screenshots';
 import { createUser, sendCardEvent } from '../support/server';
 import { confirmWithPassword } from '../support/stepUp';
-
-const DESKTOP_WIDTH = 1280;
 
 test('a suspended account with a revoked student ID', async ({
   page,
@@ -41,7 +40,7 @@ test('a suspended account with a revoked student ID', async ({
   });
   await openUserPage(backOfficePage, user);
   await performAction(backOfficePage, { actionLabel: 'Suspend account' });
-  await captureWebPage(backOfficePage, 'back-office-user', DESKTOP_WIDTH);
+  await captureBackOffice(backOfficePage, 'user');
   await sendCardEvent(user);
 
   await openApp(page, user);
@@ -74,14 +73,14 @@ test('a payout in review', async ({ page, context }) => {
   await captureScreen(page, 'payout-review-detail');
 
   const backOfficePage = await openBackOffice(context);
-  await captureWebPage(backOfficePage, 'back-office-queues', DESKTOP_WIDTH);
+  await captureBackOffice(backOfficePage, 'queues');
   await openFirstRecord(
     backOfficePage,
     'sends/bankpayout',
     user.email,
     'in_review'
   );
-  await captureWebPage(backOfficePage, 'back-office-payout', DESKTOP_WIDTH);
+  await captureBackOffice(backOfficePage, 'payout');
   await performAction(backOfficePage, { actionLabel: 'Return to the wallet' });
   await getText(page, "We didn't send this transfer").waitFor();
   await captureScreen(page, 'payout-review-returned');
@@ -103,7 +102,7 @@ test('a correction that needs a second operator', async ({
   await requesterPage.getByLabel('Amount').fill('7.50');
   await requesterPage.getByLabel('Reference').fill('ATM fee charged twice');
   await requesterPage.getByLabel('Reason').fill('The ATM owner confirmed it.');
-  await captureWebPage(requesterPage, 'back-office-correction', DESKTOP_WIDTH);
+  await captureBackOffice(requesterPage, 'correction');
   await getButton(requesterPage, 'Correct balance').click();
   await requesterPage.locator('.messagelist').waitFor();
 
@@ -114,7 +113,7 @@ test('a correction that needs a second operator', async ({
     user.email,
     'pending'
   );
-  await captureWebPage(approverPage, 'back-office-approval', DESKTOP_WIDTH);
+  await captureBackOffice(approverPage, 'approval');
   await performAction(approverPage, { actionLabel: 'Approve and run' });
   await approverPage.context().close();
 });

@@ -78,7 +78,9 @@ test('card forms after a reset', async ({ page }) => {
   await captureScreen(page, 'recovery-pin');
 });
 
-test('code screens after many attempts by a stranger', async ({ page }) => {
+test('code screens after a third party reaches the rate limits', async ({
+  page,
+}) => {
   const user = await createUser();
   const { email } = user;
   await repeatRequest(10, '/auth/signin', {

@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openApp } from '../support/app';
-import { createSplit } from '../support/payments';
+import { createSplit, selectPerson } from '../support/payments';
 import { createEventSender } from '../support/purchases';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, captureWebPage } from '../support/screenshots';
 import {
   PARIS_DINNER,
   callApi,
-  callServer,
   createUser,
+  readInbox,
 } from '../support/server';
 import { confirmWithPassword } from '../support/stepUp';
 
@@ -46,8 +46,7 @@ test('split changes: a refund, cash and a new person', async ({ page }) => {
   await getButton(page, 'Mark as paid').click();
   await getButton(page, 'Add a person').click();
   await getButton(page, 'Choose a person').click();
-  await page.getByRole('searchbox').fill('0491 571 804');
-  await page.getByRole('checkbox').click();
+  await selectPerson(page, '0491 571 804');
   await getField(page, 'Name for 0491 571 804').fill('Noah Kim');
   await captureScreen(page, 'splits-add-person');
   await getButton(page, 'Send request').click();
@@ -78,15 +77,12 @@ test('split changes: the page of an invite', async ({ page }) => {
   const owner = await createUser({ legalName: 'Priya Sharma' });
   const invitee = await createUser({ isMobileConfirmed: false });
   const { id } = await createSplit(owner, [invitee]);
-  const inboxPath = `/dev/inbox?recipient=${encodeURIComponent(invitee.mobile)}`;
-  await expect.poll(() => callServer('GET', inboxPath)).toHaveLength(1);
-  const [{ body }] = await callServer('GET', inboxPath);
+  await expect.poll(() => readInbox(invitee.mobile)).toHaveLength(1);
+  const [{ body }] = await readInbox(invitee.mobile);
   await page.goto(body.split(' ').at(-1));
   await expect(getText(page, 'JPY 9,000')).toBeVisible();
-  await page.screenshot({ path: '.local/screenshots/390/splits-invite.png' });
+  await captureWebPage(page, 'splits-invite');
   await callApi(owner, 'POST', `/splits/${id}/cancel`);
   await page.reload();
-  await page.screenshot({
-    path: '.local/screenshots/390/splits-invite-ended.png',
-  });
+  await captureWebPage(page, 'splits-invite-ended');
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { getButton, getField } from './app';
-import { callApi, callServer, createUser } from './server';
+import { callApi, callServer, createUser, readInbox } from './server';
 
 export const BANK_PAYEE = {
   kind: 'bank',
@@ -26,12 +26,17 @@ export async function fillBankAccount(page, accountName = BANK_PAYEE.name) {
   await getField(page, 'Account number').fill(BANK_PAYEE.accountNumber);
 }
 
+/** Selects `mobile` in the open sheet of people. */
+export async function selectPerson(page, mobile) {
+  await page.getByRole('searchbox').fill(mobile);
+  await page.getByRole('checkbox').click();
+}
+
 /** Adds each of `mobiles` to the split that is being created. */
 export async function addParticipants(page, mobiles) {
   await getButton(page, 'Add people').click();
   for (const mobile of mobiles) {
-    await page.getByRole('searchbox').fill(mobile);
-    await page.getByRole('checkbox').click();
+    await selectPerson(page, mobile);
   }
   await getButton(page, 'Done').click();
 }
@@ -73,10 +78,7 @@ export async function closeWithReturnedPayout(user) {
   });
   const findLink = async () => {
     await callServer('POST', `/dev/users/${user.id}/payouts/sync`);
-    const [mail] = await callServer(
-      'GET',
-      `/dev/inbox?recipient=${user.email}`
-    );
+    const [mail] = await readInbox(user.email);
     return mail?.body.match(/http\S+\/bank-details\/\S+/)?.[0];
   };
   await expect.poll(findLink).toBeDefined();

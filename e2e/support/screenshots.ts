@@ -3,6 +3,7 @@ import { findLayoutDefects, findWcagViolations } from './screenChecks';
 
 const OUTPUT_DIRECTORY = '.local/screenshots';
 const LAYOUT_DELAY_MS = 300;
+const DESKTOP_WIDTH = 1280;
 // The last display is the default one, so a test continues on it.
 const DISPLAYS = [
   { directory: '320', width: 320, height: 568, fontScale: 1 },
@@ -62,6 +63,10 @@ export async function captureWebPage(page, name, width = 390) {
     path: `${OUTPUT_DIRECTORY}/web/${name}.png`,
     fullPage: true,
   });
+}
+
+export function captureBackOffice(page, name) {
+  return captureWebPage(page, `back-office-${name}`, DESKTOP_WIDTH);
 }
 
 /** `target` is the start of an API path, or the name of a section of `GET /home`. */

@@ -63,13 +63,18 @@ export async function payWithCard(user, purchase = {}) {
   return authorizationRef;
 }
 
+/** Returns the mail or SMS sent to `recipient`, newest first. */
+export function readInbox(recipient) {
+  return callServer(
+    'GET',
+    `/dev/inbox?recipient=${encodeURIComponent(recipient)}`
+  );
+}
+
 /** Runs `requestCode`, and returns the one-time code that it sends to `recipient`. */
 export async function receiveCode(recipient, requestCode) {
   const listCodes = async () => {
-    const messages = await callServer(
-      'GET',
-      `/dev/inbox?recipient=${encodeURIComponent(recipient)}`
-    );
+    const messages = await readInbox(recipient);
     return messages.flatMap(({ body }) => body.match(/\b\d{6}\b/) ?? []);
   };
   const previousCount = (await listCodes()).length;
