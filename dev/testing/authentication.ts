@@ -8,7 +8,7 @@ import {
   waitUntilSettled,
 } from './interactions';
 
-const PASSWORD = 'a long test password';
+export const PASSWORD = 'a long test password';
 
 export const REVOKED_KEY_ROUTE = defineRoute(
   'post',

@@ -25,3 +25,10 @@ export async function sendLiveEvent(
   act(() => api.sockets.at(-1)?.onmessage?.({ data }));
   await waitUntilSettled();
 }
+
+export function publishAccountChange(
+  api: InMemoryApi,
+  resource: Resource
+): Promise<void> {
+  return sendLiveEvent(api, { type: 'account_changed', resources: [resource] });
+}

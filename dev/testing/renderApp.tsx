@@ -10,6 +10,7 @@ import type { ApiState } from '../in-memory-api/state';
 import { createStandInServices } from '../stand-ins/createStandInServices';
 import { waitUntilSettled } from './interactions';
 import './modalDismissal';
+import { dropRequest } from './network';
 
 interface RenderAppOptions {
   api?: InMemoryApi;
@@ -24,6 +25,8 @@ interface RenderedApp {
   openLink(url: string): Promise<void>;
   /** Starts the app again with only what it stored. */
   restartApp(): Promise<void>;
+  /** Restarts the app with a network that drops every request. */
+  restartOffline(): Promise<void>;
 }
 
 /** Renders the whole app against the in-memory API, with `state` overriding its defaults. */
@@ -58,6 +61,14 @@ export async function renderApp({
     await waitUntilSettled();
   }
 
+  async function restartApp(): Promise<void> {
+    // The query cache is written at most once a second.
+    await waitUntilSettled();
+    await waitUntilSettled();
+    screen.unmount();
+    await startApp();
+  }
+
   await startApp();
   return {
     api,
@@ -66,12 +77,10 @@ export async function renderApp({
       act(() => linkListeners.forEach((listener) => listener(url)));
       await waitUntilSettled();
     },
-    async restartApp() {
-      // The query cache is written at most once a second.
-      await waitUntilSettled();
-      await waitUntilSettled();
-      screen.unmount();
-      await startApp();
+    restartApp,
+    restartOffline() {
+      api.setNetwork(dropRequest);
+      return restartApp();
     },
   };
 }

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, dropRequest, renderApp } from '../../dev/testing';
+import { advanceTime, renderApp } from '../../dev/testing';
 
 test('unmounting an idle app keeps the stored queries', async () => {
-  const { api, restartApp } = await renderApp();
+  const { restartOffline } = await renderApp();
   // Once its throttle interval has passed, the persister writes the next change at once.
   await advanceTime(3_000);
-  api.setNetwork(dropRequest);
 
-  await restartApp();
+  await restartOffline();
 
   expect(screen.getByText('$100.00 AUD')).toBeVisible();
 });

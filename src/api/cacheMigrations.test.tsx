@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildTransaction } from '../../dev/in-memory-api/routes/transactions';
 import { createMemoryStore } from '../../dev/stand-ins/memoryStore';
 import {
+  buildPage,
   createInMemoryApi,
   defineRoute,
   dropRequest,
@@ -22,9 +23,7 @@ async function renderWithStoredCache(api) {
 test('online, Home replaces the rows of a cache in format 1', async () => {
   const api = createInMemoryApi();
   const results = [buildTransaction({ merchantName: 'Musée Rodin' })];
-  api.addRoutes(
-    defineRoute('get', '/transactions', () => ({ results, nextCursor: null }))
-  );
+  api.addRoutes(defineRoute('get', '/transactions', () => buildPage(results)));
 
   await renderWithStoredCache(api);
 

@@ -12,7 +12,7 @@ test('queries refetch on return to the foreground', async () => {
   expect(screen.getByText('$250.00 AUD')).toBeVisible();
 });
 
-test('a healthy start sends no probe', async () => {
+test('an online start sends no probe', async () => {
   const { api } = await renderApp();
 
   await advanceTime(10_000);

@@ -4,6 +4,7 @@ import {
   createInMemoryApi,
   delayResponse,
   openTab,
+  publishAccountChange,
   renderApp,
   sendLiveEvent,
 } from '../../dev/testing';
@@ -65,17 +66,14 @@ describe('after every tab was visited', () => {
 
   test('a ledger change reads only Home', async () => {
     const paths = await recordReads(app.api, () =>
-      sendLiveEvent(app.api, { type: 'account_changed', resources: ['ledger'] })
+      publishAccountChange(app.api, 'ledger')
     );
 
     expect(paths).toEqual(['/home']);
   });
 
   test('the Card tab reads its rows when it returns after a ledger change', async () => {
-    await sendLiveEvent(app.api, {
-      type: 'account_changed',
-      resources: ['ledger'],
-    });
+    await publishAccountChange(app.api, 'ledger');
 
     expect(await recordReads(app.api, () => openTab('Card'))).toEqual([
       '/transactions',
@@ -101,10 +99,7 @@ describe('after every tab was visited', () => {
 test('an inbox change reads only the unread count', async () => {
   const { api } = await renderApp();
 
-  await sendLiveEvent(api, {
-    type: 'account_changed',
-    resources: ['notifications'],
-  });
+  await publishAccountChange(api, 'notifications');
 
   expect(api.requests.at(-1).query.getAll('sections')).toEqual(['unreadCount']);
 });

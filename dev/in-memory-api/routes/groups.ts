@@ -1,10 +1,9 @@
 import Big from 'big.js';
 import type { Schemas } from '../../../src/api';
 import { buildExpense } from '../buildGroup';
+import { buildPage } from '../buildPage';
 import { HttpError, defineRoute, throwNotFound } from '../defineRoute';
 import type { ApiState } from '../state';
-
-const EMPTY_PAGE = { results: [], nextCursor: null };
 
 function getGroup(state: ApiState, groupId: string): Schemas['Group'] {
   return state.groups.find(({ id }) => id === groupId) ?? throwNotFound();
@@ -57,8 +56,8 @@ export const groupRoutes = [
     exportFileName: 'japan-crew.csv',
   })),
 
-  defineRoute('get', '/groups/{id}/changes', () => EMPTY_PAGE),
-  defineRoute('get', '/groups/{id}/payments', () => EMPTY_PAGE),
+  defineRoute('get', '/groups/{id}/changes', () => buildPage()),
+  defineRoute('get', '/groups/{id}/payments', () => buildPage()),
   defineRoute('get', '/groups/{id}/trip', () => ({ trip: null })),
 
   defineRoute('get', '/expenses', ({ query, state }) =>

@@ -1,10 +1,8 @@
+import { buildPage } from '../buildPage';
 import { defineRoute } from '../defineRoute';
 
 export const notificationRoutes = [
-  defineRoute('get', '/notifications', () => ({
-    results: [],
-    nextCursor: null,
-  })),
+  defineRoute('get', '/notifications', () => buildPage()),
   defineRoute('get', '/notifications/unread-count', () => ({ unreadCount: 0 })),
   defineRoute('post', '/notifications/{id}/read', () => {}),
   defineRoute('get', '/notification-preferences', () => [

@@ -1,12 +1,11 @@
+import { buildPage } from '../buildPage';
 import { buildSplit } from '../buildSplit';
 import { defineRoute, throwNotFound } from '../defineRoute';
 import { postPayment } from './sends';
 
-const EMPTY_PAGE = { results: [], nextCursor: null };
-
 export const splitRoutes = [
-  defineRoute('get', '/splits', () => EMPTY_PAGE),
-  defineRoute('get', '/split-shares', () => EMPTY_PAGE),
+  defineRoute('get', '/splits', () => buildPage()),
+  defineRoute('get', '/split-shares', () => buildPage()),
   defineRoute('get', '/splits/recent-participants', () => []),
   defineRoute('get', '/splits/summary', () => ({
     openRequestCount: 0,

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../src/api';
+import { buildPage } from '../buildPage';
 import { defineRoute } from '../defineRoute';
 
 export function buildSupportCase(
@@ -40,10 +41,7 @@ export const supportRoutes = [
       maxFileBytes: 10 * 1024 * 1024,
     },
   })),
-  defineRoute('get', '/support-cases', () => ({
-    results: [],
-    nextCursor: null,
-  })),
+  defineRoute('get', '/support-cases', () => buildPage()),
   defineRoute('post', '/support-cases', () => buildSupportCase()),
   defineRoute('get', '/support-cases/{id}/messages', () => ({
     supportCase: buildSupportCase(),

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../src/api';
+import { buildPage } from '../buildPage';
 import { defineRoute } from '../defineRoute';
 
 /** Returns a settled EUR 40 dinner in Paris, with `overrides` applied. */
@@ -81,9 +82,6 @@ export function buildTransactionDetail(
 }
 
 export const transactionRoutes = [
-  defineRoute('get', '/transactions', () => ({
-    results: [],
-    nextCursor: null,
-  })),
+  defineRoute('get', '/transactions', () => buildPage()),
   defineRoute('get', '/holds', () => []),
 ];

@@ -3,8 +3,8 @@ import {
   createInMemoryApi,
   openTab,
   pressButton,
+  publishAccountChange,
   renderApp,
-  sendLiveEvent,
   typeText,
 } from '../../../dev/testing';
 
@@ -16,10 +16,15 @@ function renderSuspendedApp() {
   return renderApp({ api });
 }
 
-test('Home explains a suspension and disables Load', async () => {
+test('Home explains a suspension', async () => {
   await renderSuspendedApp();
 
   expect(screen.getByText(TITLE)).toBeVisible();
+});
+
+test('a suspension disables Load', async () => {
+  await renderSuspendedApp();
+
   expect(screen.getByRole('button', { name: 'Load' })).toBeDisabled();
 });
 
@@ -55,7 +60,7 @@ test('a restored account loses the suspension notice', async () => {
   const { api } = await renderSuspendedApp();
   api.state.user.isSuspended = false;
 
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['account'] });
+  await publishAccountChange(api, 'account');
 
   expect(screen.queryByText(TITLE)).toBeNull();
 });

@@ -3,8 +3,8 @@ import {
   advanceTime,
   createInMemoryApi,
   pressButton,
+  publishAccountChange,
   renderApp,
-  sendLiveEvent,
   stallResponse,
   typeText,
 } from '../../../dev/testing';
@@ -191,10 +191,7 @@ describe('a manual review', () => {
     const { api } = await renderUnverifiedUser(IN_REVIEW);
     api.state.user.kycState = 'verified';
 
-    await sendLiveEvent(api, {
-      type: 'account_changed',
-      resources: ['account'],
-    });
+    await publishAccountChange(api, 'account');
 
     expect(screen.getByText('Hi, Mia')).toBeVisible();
   });

@@ -79,7 +79,7 @@ test('resending restarts the countdown', async () => {
   expect(screen.getByText('You can get a new code in 30 s')).toBeVisible();
 });
 
-test('a mobile that got no text is not named', async () => {
+test('a mobile that got no SMS is not named', async () => {
   await openCodeEntry({ isSentToMobile: false });
 
   expect(screen.getByText(/sent a code to mia@example\.com\.$/)).toBeVisible();

@@ -6,9 +6,9 @@ import {
   renderApp,
   typeText,
 } from '../../../dev/testing';
+import { PASSWORD } from '../../../dev/testing/authentication';
 
 const EMAIL = 'mia@example.com';
-const PASSWORD = 'a long test password';
 
 async function openCodeStep() {
   const app = await renderApp({ isSignedIn: false });

@@ -3,7 +3,6 @@ import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import {
   advanceTime,
   defineRoute,
-  dropRequest,
   openTab,
   pressButton,
   renderApp,
@@ -60,10 +59,9 @@ test('a card does not look frozen before the server confirms it', async () => {
 });
 
 test('an offline start shows the cached card with freezing disabled', async () => {
-  const { api, restartApp } = await openCardTab();
-  api.setNetwork(dropRequest);
+  const { restartOffline } = await openCardTab();
 
-  await restartApp();
+  await restartOffline();
   await openTab('Card');
 
   expect(getSwitch(/^Freeze card/)).toBeDisabled();

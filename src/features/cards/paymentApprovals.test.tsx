@@ -7,8 +7,8 @@ import {
   defineRoute,
   dropRequest,
   pressButton,
+  publishAccountChange,
   renderApp,
-  sendLiveEvent,
 } from '../../../dev/testing';
 import { changeAppState } from '../../../dev/testing/appState';
 import type { Schemas } from '../../api';
@@ -80,10 +80,7 @@ async function openChallenge(overrides: ApprovalOverrides = {}, services = {}) {
     fields?: ApprovalOverrides
   ) {
     approvals.push({ ...buildApproval(merchantName), ...fields });
-    await sendLiveEvent(api, {
-      type: 'account_changed',
-      resources: ['payment_approvals'],
-    });
+    await publishAccountChange(api, 'payment_approvals');
   }
 
   await sendChallenge('Rail', overrides);
@@ -105,10 +102,7 @@ test('a closed challenge stays closed after a refetch', async () => {
   const { api } = await openChallenge();
   await pressButton('Close');
 
-  await sendLiveEvent(api, {
-    type: 'account_changed',
-    resources: ['payment_approvals'],
-  });
+  await publishAccountChange(api, 'payment_approvals');
 
   expect(screen.queryByText('Rail')).toBeNull();
 });
@@ -227,10 +221,7 @@ describe('an approval that the issuer does not have yet', () => {
 
   function publishChange(changes: ApprovalOverrides): Promise<void> {
     Object.assign(approval, changes);
-    return sendLiveEvent(api, {
-      type: 'account_changed',
-      resources: ['payment_approvals'],
-    });
+    return publishAccountChange(api, 'payment_approvals');
   }
 
   beforeEach(async () => {

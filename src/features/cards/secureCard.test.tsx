@@ -4,6 +4,7 @@ import type { InMemoryApi } from '../../../dev/in-memory-api/createInMemoryApi';
 import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
 import {
   advanceTime,
+  buildPage,
   defineRoute,
   delayResponse,
   openTab,
@@ -22,13 +23,12 @@ function listReports(api: InMemoryApi) {
 async function openFlow(type: 'virtual' | 'physical') {
   const { api } = await renderApp({ state: { cards: [buildCard({ type })] } });
   api.addRoutes(
-    defineRoute('get', '/transactions', () => ({
-      results: [
+    defineRoute('get', '/transactions', () =>
+      buildPage([
         buildTransaction({ id: 'gadgets', merchantName: 'Gadget Outlet' }),
         buildTransaction({ id: 'coffee', merchantName: 'Fuglen' }),
-      ],
-      nextCursor: null,
-    }))
+      ])
+    )
   );
   await openTab('Profile');
   await pressButton('Help');

@@ -3,7 +3,6 @@ import { EMPTY_CASHBACK_PAGE } from '../../../dev/in-memory-api/routes/cashback'
 import {
   createInMemoryApi,
   defineRoute,
-  dropRequest,
   pressButton,
   renderApp,
 } from '../../../dev/testing';
@@ -50,10 +49,9 @@ test('Home shows the rate until the user has earned cash back', async () => {
 });
 
 test("Home shows this month's cash back after an offline start", async () => {
-  const { api, restartApp } = await renderAppWithCashback();
-  api.setNetwork(dropRequest);
+  const { restartOffline } = await renderAppWithCashback();
 
-  await restartApp();
+  await restartOffline();
 
   expect(screen.getByText('$1.32 cash back this month')).toBeVisible();
 });

@@ -14,6 +14,7 @@ import {
 } from '../../../dev/testing';
 import { changeAppState } from '../../../dev/testing/appState';
 import {
+  PASSWORD,
   REVOKED_KEY_ROUTE,
   enableBiometrics,
   openSecurity,
@@ -216,7 +217,7 @@ describe('after a password reset', () => {
   }
 
   async function submitPassword(): Promise<void> {
-    await typeText('Your password', 'a long test password');
+    await typeText('Your password', PASSWORD);
     await pressButton('Unlock');
   }
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { GROUP_ID, buildGroup } from '../../../dev/in-memory-api/buildGroup';
 import {
   HttpError,
+  buildPage,
   defineRoute,
   pressButton,
   renderApp,
@@ -79,10 +80,7 @@ describe("a group's link", () => {
 test("a group's notification opens the group", async () => {
   const { api } = await renderAppWithGroup();
   api.addRoutes(
-    defineRoute('get', '/notifications', () => ({
-      results: [NOTIFICATION],
-      nextCursor: null,
-    }))
+    defineRoute('get', '/notifications', () => buildPage([NOTIFICATION]))
   );
   await pressButton(/^Inbox/);
 

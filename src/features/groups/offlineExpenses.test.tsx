@@ -7,9 +7,9 @@ import {
   dropResponse,
   openTab,
   pressButton,
+  publishAccountChange,
   readStoredText,
   renderApp,
-  sendLiveEvent,
   throwNotAuthenticated,
   typeText,
 } from '../../../dev/testing';
@@ -23,11 +23,6 @@ import {
 const RECONNECTION_SECONDS = 12;
 
 let app;
-
-async function restartOffline() {
-  app.api.setNetwork(dropRequest);
-  await app.restartApp();
-}
 
 async function restoreNetwork() {
   app.api.setNetwork();
@@ -56,7 +51,7 @@ function listSavedTitles() {
 describe('an expense added offline, to a group that was never opened', () => {
   beforeEach(async () => {
     app = await renderAppWithGroup();
-    await restartOffline();
+    await app.restartOffline();
     await openGroup();
     await addExpense('Taxi');
   });
@@ -191,10 +186,7 @@ describe('an expense whose response was lost', () => {
   });
 
   test('is listed once while it is both saved and queued', async () => {
-    await sendLiveEvent(app.api, {
-      type: 'account_changed',
-      resources: ['groups'],
-    });
+    await publishAccountChange(app.api, 'groups');
 
     expect(screen.getAllByText('Taxi')).toHaveLength(1);
   });
@@ -228,12 +220,9 @@ test('a group that is opened offline shows the newest stored balance', async () 
   app.api.state.groups = [
     buildGroup({ totalAUD: '204.00', updatedAt: '2027-01-08T00:00:00Z' }),
   ];
-  await sendLiveEvent(app.api, {
-    type: 'account_changed',
-    resources: ['groups'],
-  });
+  await publishAccountChange(app.api, 'groups');
 
-  await restartOffline();
+  await app.restartOffline();
   await openGroup();
 
   expect(screen.getByText(/\$204\.00 in all/)).toBeVisible();
@@ -275,10 +264,7 @@ describe('a rejected expense', () => {
 
   test('is sent again without the removed member', async () => {
     app.api.state.groups[0].members.pop();
-    await sendLiveEvent(app.api, {
-      type: 'account_changed',
-      resources: ['groups'],
-    });
+    await publishAccountChange(app.api, 'groups');
 
     await pressButton(/Taxi/);
     await pressButton('Save');
@@ -316,7 +302,7 @@ test('a group that was joined on another device is available offline', async () 
   app.api.state.resourceVersions = { groups: 'changed' };
   await app.restartApp();
 
-  await restartOffline();
+  await app.restartOffline();
   await openGroup();
 
   expect(screen.getByRole('button', { name: 'Add' })).toBeEnabled();
@@ -326,7 +312,7 @@ describe('offline, in a group that was opened before', () => {
   beforeEach(async () => {
     app = await renderAppWithGroup();
     await openGroup();
-    await restartOffline();
+    await app.restartOffline();
     await openGroup();
   });
 

@@ -6,12 +6,13 @@ import {
 import { SCRIPTED_NOTIFICATIONS } from '../../../dev/stand-ins/scriptedPushService';
 import {
   advanceTime,
+  buildPage,
   createInMemoryApi,
   defineRoute,
   delayResponse,
-  dropRequest,
   openTab,
   pressButton,
+  publishAccountChange,
   renderApp,
   sendLiveEvent,
   throwServerError,
@@ -48,10 +49,7 @@ async function renderThread(
   const api = createInMemoryApi();
   api.addRoutes(
     threadRoute,
-    defineRoute('get', '/support-cases', () => ({
-      results: [buildSupportCase()],
-      nextCursor: null,
-    }))
+    defineRoute('get', '/support-cases', () => buildPage([buildSupportCase()]))
   );
   const app = await renderApp({ api, services });
   await openThread();
@@ -71,7 +69,7 @@ test('a response appears while the thread is open', async () => {
   const { api } = await renderThread();
   api.addRoutes(defineThread([RESPONSE]));
 
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['support'] });
+  await publishAccountChange(api, 'support');
 
   expect(screen.getByText(RESPONSE.text)).toBeVisible();
 });
@@ -125,10 +123,9 @@ test('earlier messages load on request', async () => {
 });
 
 test('a thread opens after a restart with no connection', async () => {
-  const { api, restartApp } = await renderThread(defineThread([RESPONSE]));
-  api.setNetwork(dropRequest);
+  const { restartOffline } = await renderThread(defineThread([RESPONSE]));
 
-  await restartApp();
+  await restartOffline();
   await openThread();
 
   expect(screen.getByText(RESPONSE.text)).toBeVisible();
@@ -222,7 +219,7 @@ test('a user whose identity check failed gets responses live', async () => {
   await sendMessage('My passport is new.');
   api.addRoutes(defineThread([RESPONSE]));
 
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['support'] });
+  await publishAccountChange(api, 'support');
 
   expect(screen.getByText(RESPONSE.text)).toBeVisible();
 });

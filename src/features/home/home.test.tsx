@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
 import {
   advanceTime,
+  buildPage,
   createInMemoryApi,
   defineRoute,
   pressButton,
@@ -94,9 +95,7 @@ test('Home lists five transactions at most', async () => {
   const results = Array.from({ length: 6 }, (_, index) =>
     buildTransaction({ id: `transaction-${index}` })
   );
-  api.addRoutes(
-    defineRoute('get', '/transactions', () => ({ results, nextCursor: null }))
-  );
+  api.addRoutes(defineRoute('get', '/transactions', () => buildPage(results)));
 
   await renderApp({ api });
 

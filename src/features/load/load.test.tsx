@@ -6,8 +6,8 @@ import {
   defineRoute,
   openTab,
   pressButton,
+  publishAccountChange,
   renderApp,
-  sendLiveEvent,
   stallRequest,
   throwServerError,
 } from '../../../dev/testing';
@@ -119,7 +119,7 @@ test.each([
   const { api } = await openLoad();
 
   overrideLimits(api, { pendingCount, pendingAmount: '100.00' });
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
+  await publishAccountChange(api, 'ledger');
 
   expect(screen.getByText(title)).toBeVisible();
 });

@@ -3,6 +3,7 @@ import {
   advanceTime,
   defineRoute,
   delayResponse,
+  publishAccountChange,
   renderApp,
   sendLiveEvent,
   throwNotAuthenticated,
@@ -33,7 +34,7 @@ test('a ledger change refetches the balance', async () => {
   const { api } = await renderApp();
   api.state.balances.AUD = '250';
 
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
+  await publishAccountChange(api, 'ledger');
 
   expect(queryTotal('$250.00')).toBeVisible();
 });
@@ -71,7 +72,7 @@ test('a fetch that was in flight during an event is repeated', async () => {
   await restartApp();
   api.state.balances.AUD = '250';
 
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
+  await publishAccountChange(api, 'ledger');
   await advanceTime(7_000);
 
   expect(queryTotal('$250.00')).toBeVisible();

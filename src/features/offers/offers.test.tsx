@@ -11,7 +11,6 @@ import {
   advanceTime,
   createInMemoryApi,
   defineRoute,
-  dropRequest,
   openTab,
   pressButton,
   readStoredText,
@@ -93,9 +92,8 @@ test('Retry finds a position that was unavailable', async () => {
 });
 
 test('a cached offer is hidden offline once it has expired', async () => {
-  const { api, restartApp } = await openOffers();
-  api.setNetwork(dropRequest);
-  await restartApp();
+  const { restartOffline } = await openOffers();
+  await restartOffline();
   jest.setSystemTime(OFFER_EXPIRY_TIME);
 
   await openTab('Offers');
@@ -115,10 +113,9 @@ test('an open offer hides its code when it expires', async () => {
 });
 
 test('a code that was opened earlier shows offline', async () => {
-  const { api, restartApp } = await openOffers();
+  const { restartOffline } = await openOffers();
   await pressButton(/Harbour Hostels/);
-  api.setNetwork(dropRequest);
-  await restartApp();
+  await restartOffline();
 
   await openTab('Offers');
   await pressButton(/Harbour Hostels/);

@@ -10,8 +10,8 @@ import {
   dropRequest,
   openTab,
   pressButton,
+  publishAccountChange,
   renderApp,
-  sendLiveEvent,
 } from '../../../dev/testing';
 import type { Schemas } from '../../api';
 
@@ -33,16 +33,12 @@ async function openStudentId(): Promise<void> {
 }
 
 test('an ID opens offline although it was never opened since its approval', async () => {
-  const { api, restartApp } = await renderWithStatus({
+  const { api, restartOffline } = await renderWithStatus({
     current: buildStudentId({ state: 'pending' }),
   });
   api.addRoutes(defineStatusRoute({ current: buildStudentId() }));
-  await sendLiveEvent(api, {
-    type: 'account_changed',
-    resources: ['card_program'],
-  });
-  api.setNetwork(dropRequest);
-  await restartApp();
+  await publishAccountChange(api, 'card_program');
+  await restartOffline();
 
   await openStudentId();
 

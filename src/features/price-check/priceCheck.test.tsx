@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCard } from '../../../dev/in-memory-api/buildCard';
 import {
-  dropRequest,
   openTab,
   pressButton,
   renderApp,
@@ -28,9 +27,8 @@ test('the last currency is remembered after a restart', async () => {
 });
 
 test('a stored rate shows its age', async () => {
-  const { api, restartApp } = await renderApp();
-  api.setNetwork(dropRequest);
-  await restartApp();
+  const { restartOffline } = await renderApp();
+  await restartOffline();
 
   jest.setSystemTime(Date.now() + 5 * HOUR_MS);
   await openPriceCheck();
@@ -137,9 +135,8 @@ describe('a price of AUD 50 that the wallets cover', () => {
   });
 
   test('ignores a stored remainder after the daily limit has reset', async () => {
-    const { api, restartApp } = await renderWithCards([LIMITED_CARD]);
-    api.setNetwork(dropRequest);
-    await restartApp();
+    const { restartOffline } = await renderWithCards([LIMITED_CARD]);
+    await restartOffline();
     jest.setSystemTime(Date.now() + HOUR_MS);
 
     await checkPrice();

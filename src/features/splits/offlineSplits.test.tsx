@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import {
+  buildPage,
   createInMemoryApi,
   defineRoute,
-  dropRequest,
   openTab,
   pressButton,
   renderApp,
@@ -29,14 +29,10 @@ describe('when Splits is first opened offline', () => {
         owedByMe: [{ amount: REQUEST.amount, currency: REQUEST.currency }],
         owedToMe: [],
       })),
-      defineRoute('get', '/split-shares', () => ({
-        results: [REQUEST],
-        nextCursor: null,
-      }))
+      defineRoute('get', '/split-shares', () => buildPage([REQUEST]))
     );
-    const { restartApp } = await renderApp({ api });
-    api.setNetwork(dropRequest);
-    await restartApp();
+    const { restartOffline } = await renderApp({ api });
+    await restartOffline();
     await openTab('Profile');
     await pressButton('Splits');
   });

@@ -6,8 +6,8 @@ import {
 } from '../../../dev/in-memory-api/buildSplit';
 import {
   pressButton,
+  publishAccountChange,
   renderApp,
-  sendLiveEvent,
   typeText,
 } from '../../../dev/testing';
 
@@ -42,7 +42,7 @@ test('a split that the user has lost access to is no longer shown', async () => 
   const api = await openSplit({ isMine: false });
   api.state.split = null;
 
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['splits'] });
+  await publishAccountChange(api, 'splits');
 
   expect(screen.queryByText('Dinner in Shibuya')).toBeNull();
   expect(screen.getByText("You're not in this split")).toBeVisible();

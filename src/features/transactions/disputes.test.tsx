@@ -1,39 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { buildDispute } from '../../../dev/in-memory-api/routes/disputes';
 import { buildSupportCase } from '../../../dev/in-memory-api/routes/support';
+import { buildPurchase } from '../../../dev/in-memory-api/routes/transactions';
 import {
-  buildPurchase,
-  buildTransactionDetail,
-} from '../../../dev/in-memory-api/routes/transactions';
-import {
-  createInMemoryApi,
   defineRoute,
   dropRequest,
   pressButton,
-  renderApp,
-  sendLiveEvent,
-  throwServerError,
+  publishAccountChange,
   typeText,
 } from '../../../dev/testing';
+import { renderAppWithTransaction } from '../../../dev/testing/transactions';
 import type { Schemas } from '../../api';
 import type { TransactionDetail } from './types';
 
 const REPORT_PATH = '/transactions/transaction-1/dispute';
 
 async function openTransaction(fields: Partial<TransactionDetail> = {}) {
-  const api = createInMemoryApi();
-  const transaction = buildTransactionDetail({
-    cardId: api.state.cards[0]!.id,
-    ...fields,
-  });
-  api.addRoutes(
-    defineRoute('get', '/transactions', () => ({
-      results: [transaction],
-      nextCursor: null,
-    })),
-    defineRoute('get', '/transactions/{id}', () => transaction)
-  );
-  const app = await renderApp({ api });
+  const app = await renderAppWithTransaction(fields);
   await pressButton(/Chez Margot/);
   return app;
 }
@@ -74,7 +57,7 @@ test('a sent report shows its number and the date of the next update', async () 
 
 test('a report that fails keeps its input', async () => {
   const { api } = await openTransaction();
-  api.setNetwork(throwServerError, REPORT_PATH);
+  api.setNetwork(dropRequest, REPORT_PATH);
 
   await reportOvercharge();
 
@@ -96,7 +79,7 @@ test('a later capture appears while the dispute is open', async () => {
   const { api } = await openDispute();
   api.addRoutes(defineDispute({ chargedAmount: '35.00' }));
 
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
+  await publishAccountChange(api, 'ledger');
 
   expect(screen.getByText('€35.00')).toBeVisible();
 });
@@ -126,10 +109,9 @@ test.each([
 );
 
 test('a dispute opens after a restart with no connection', async () => {
-  const { api, restartApp } = await openDispute();
-  api.setNetwork(dropRequest);
+  const { restartOffline } = await openDispute();
 
-  await restartApp();
+  await restartOffline();
   await pressButton(/Chez Margot/);
   await pressButton('See your report');
 

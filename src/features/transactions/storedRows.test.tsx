@@ -8,8 +8,8 @@ import {
   dropRequest,
   openTab,
   pressButton,
+  publishAccountChange,
   renderApp,
-  sendLiveEvent,
   typeText,
 } from '../../../dev/testing';
 import { changeAppState } from '../../../dev/testing/appState';
@@ -41,11 +41,6 @@ async function renderWithRows(rows) {
   const api = createInMemoryApi();
   setRows(api, rows);
   return renderApp({ api, state: { balances: { EUR: '100' } } });
-}
-
-async function restartOffline({ api, restartApp }) {
-  api.setNetwork(dropRequest);
-  await restartApp();
 }
 
 async function openEuroWallet() {
@@ -108,10 +103,7 @@ describe('the end of a wallet list', () => {
   test('does not cancel a refetch', async () => {
     setRows(api, [MUSEUM, ...FIRST_PAGE]);
     api.setNetwork(delayResponse(1_000));
-    await sendLiveEvent(api, {
-      type: 'account_changed',
-      resources: ['ledger'],
-    });
+    await publishAccountChange(api, 'ledger');
 
     await scrollToEnd();
 
@@ -121,7 +113,8 @@ describe('the end of a wallet list', () => {
 
 describe('offline', () => {
   test('a wallet that was never opened lists its own rows from Home', async () => {
-    await restartOffline(await renderWithRows([DINNER, RAMEN]));
+    const { restartOffline } = await renderWithRows([DINNER, RAMEN]);
+    await restartOffline();
 
     await openEuroWallet();
 
@@ -129,15 +122,22 @@ describe('offline', () => {
     expect(screen.queryByText('Ichiran')).toBeNull();
   });
 
-  test('a search finds stored rows, and says that there can be more', async () => {
-    await restartOffline(await renderWithRows([DINNER, MUSEUM]));
-    await pressButton(/^See all: Recent/);
+  describe('a search', () => {
+    beforeEach(async () => {
+      const { restartOffline } = await renderWithRows([DINNER, MUSEUM]);
+      await restartOffline();
+      await pressButton(/^See all: Recent/);
+      await typeText('Name or city', 'musee');
+    });
 
-    await typeText('Name or city', 'musee');
+    test('finds only the matching stored rows', () => {
+      expect(screen.getByText('Musée Rodin')).toBeVisible();
+      expect(screen.queryByText('Chez Margot')).toBeNull();
+    });
 
-    expect(screen.getByText('Musée Rodin')).toBeVisible();
-    expect(screen.queryByText('Chez Margot')).toBeNull();
-    expect(screen.getByText(/saved on this phone/)).toBeVisible();
+    test('says that the server can have more rows', () => {
+      expect(screen.getByText(/saved on this phone/)).toBeVisible();
+    });
   });
 
   test('a search finds a stored row that is older than those of Home', async () => {
@@ -145,7 +145,7 @@ describe('offline', () => {
     await pressButton(/^See all: Recent/);
     setRows(app.api, [MUSEUM]);
     await app.restartApp();
-    await restartOffline(app);
+    await app.restartOffline();
     await pressButton(/^See all: Recent/);
 
     await typeText('Name or city', 'margot');
@@ -163,12 +163,9 @@ describe('offline', () => {
       await pressButton('Back');
       jest.setSystemTime(Date.now() + HOUR_MS);
       setRows(app.api, [MUSEUM]);
-      await sendLiveEvent(app.api, {
-        type: 'account_changed',
-        resources: ['ledger'],
-      });
+      await publishAccountChange(app.api, 'ledger');
       await advanceTime(1_000);
-      await restartOffline(app);
+      await app.restartOffline();
       await openEuroWallet();
     });
 
@@ -193,7 +190,7 @@ test("the Card tab keeps a cancelled card's rows offline", async () => {
   ]);
   await openTab('Card');
   await openTab('Home');
-  await sendLiveEvent(api, { type: 'account_changed', resources: ['ledger'] });
+  await publishAccountChange(api, 'ledger');
   api.setNetwork(dropRequest);
 
   await openTab('Card');

@@ -1,40 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildPurchase,
-  buildTransactionDetail,
-} from '../../../dev/in-memory-api/routes/transactions';
+import { buildPurchase } from '../../../dev/in-memory-api/routes/transactions';
 import {
   advanceTime,
-  createInMemoryApi,
-  defineRoute,
   dropRequest,
   pressButton,
-  renderApp,
-  sendLiveEvent,
+  publishAccountChange,
   stallRequest,
 } from '../../../dev/testing';
+import { renderAppWithTransaction } from '../../../dev/testing/transactions';
 import type { StepType, TransactionDetail } from './types';
 
-async function renderHomeWithTransaction(
-  fields: Partial<TransactionDetail> = {}
-) {
-  const api = createInMemoryApi();
-  const transaction = buildTransactionDetail({
-    cardId: api.state.cards[0]!.id,
-    ...fields,
-  });
-  api.addRoutes(
-    defineRoute('get', '/transactions', () => ({
-      results: [transaction],
-      nextCursor: null,
-    })),
-    defineRoute('get', '/transactions/{id}', () => transaction)
-  );
-  return renderApp({ api });
-}
-
 test('offline, a transaction that was never opened shows the fields from its list', async () => {
-  const { api } = await renderHomeWithTransaction();
+  const { api } = await renderAppWithTransaction();
   api.setNetwork(dropRequest);
 
   await pressButton(/Chez Margot/);
@@ -44,7 +21,7 @@ test('offline, a transaction that was never opened shows the fields from its lis
 });
 
 test("a returned payout gives the bank's reason", async () => {
-  await renderHomeWithTransaction({
+  await renderAppWithTransaction({
     kind: 'send',
     state: 'reversed',
     purchase: null,
@@ -64,7 +41,7 @@ test.each([
 ] as const)(
   'a %s payout gives the reason for its review',
   async (state, text) => {
-    await renderHomeWithTransaction({
+    await renderAppWithTransaction({
       kind: 'send',
       state,
       purchase: null,
@@ -80,7 +57,7 @@ test.each([
 );
 
 test('a purchase that has a split opens it instead of starting another', async () => {
-  await renderHomeWithTransaction({ splitId: 'split-1' });
+  await renderAppWithTransaction({ splitId: 'split-1' });
 
   await pressButton(/Chez Margot/);
 
@@ -89,7 +66,7 @@ test('a purchase that has a split opens it instead of starting another', async (
 });
 
 test('a hold in two wallets says which part AUD covers', async () => {
-  await renderHomeWithTransaction({
+  await renderAppWithTransaction({
     state: 'pending',
     purchase: buildPurchase({
       heldAmount: '300.00',
@@ -112,7 +89,7 @@ describe('the timeline', () => {
       amount,
       occurredAt,
     }));
-    await renderHomeWithTransaction({
+    await renderAppWithTransaction({
       purchase: buildPurchase({ timeline, ...fields }),
     });
     await pressButton(/Chez Margot/);
@@ -151,7 +128,7 @@ describe('the timeline', () => {
 
 describe('a refund', () => {
   async function openRefund(fields: Partial<TransactionDetail>) {
-    await renderHomeWithTransaction({
+    await renderAppWithTransaction({
       kind: 'refund',
       amount: '40.00',
       purchase: null,
@@ -198,7 +175,7 @@ describe('a decline', () => {
       canUseOtherWallets: false,
       ...retryFields,
     };
-    const { api } = await renderHomeWithTransaction({
+    const { api } = await renderAppWithTransaction({
       state: 'declined',
       declineReason: 'card_frozen',
       purchase: buildPurchase({ retry }),
@@ -249,7 +226,7 @@ describe('a decline', () => {
     const { api } = await openDecline();
     api.setNetwork(stallRequest);
 
-    await sendLiveEvent(api, { type: 'account_changed', resources: ['cards'] });
+    await publishAccountChange(api, 'cards');
 
     expect(screen.getByText(/^Checking whether/)).toBeVisible();
     expect(screen.queryByText(APPROVED_TEXT)).toBeNull();

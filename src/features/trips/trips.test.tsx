@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import {
   createInMemoryApi,
   defineRoute,
-  dropRequest,
   openTab,
   pressButton,
   renderApp,
@@ -76,9 +75,8 @@ async function startTripTo(...countryNames) {
 }
 
 test('the current trip opens offline although it was never opened online', async () => {
-  const { api, restartApp } = await renderAppWithTrip(JAPAN_TRIP);
-  api.setNetwork(dropRequest);
-  await restartApp();
+  const { restartOffline } = await renderAppWithTrip(JAPAN_TRIP);
+  await restartOffline();
 
   await pressButton(/^Japan/);
 

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { createApiState } from '../../../dev/in-memory-api/state';
 import {
   advanceTime,
-  dropRequest,
   openTab,
   pressButton,
   renderApp,
@@ -77,10 +76,9 @@ test('an old response no longer says that the market is closed', async () => {
 });
 
 test('a recent rate shows its age offline', async () => {
-  const { api, restartApp } = await renderAppWithRates({ ageSeconds: 120 });
-  api.setNetwork(dropRequest);
+  const { restartOffline } = await renderAppWithRates({ ageSeconds: 120 });
 
-  await restartApp();
+  await restartOffline();
 
   expect(screen.getByText('Rate from 2 minutes ago')).toBeVisible();
 });
