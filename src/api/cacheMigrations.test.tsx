@@ -30,7 +30,7 @@ test('online, Home replaces the rows of a cache in format 1', async () => {
   expect(screen.getByText('Musée Rodin')).toBeVisible();
 });
 
-test('the holds that format 1 stored for each wallet are merged', () => {
+test('the holds that format 1 stored for each wallet become one query', () => {
   const holds = [{ walletId: 'wallet-EUR' }, { walletId: 'wallet-JPY' }];
   const queries = holds.map((hold) => ({
     queryKey: ['holds', hold.walletId],
@@ -41,10 +41,9 @@ test('the holds that format 1 stored for each wallet are merged', () => {
     JSON.stringify({ buster: '1', clientState: { queries } })
   );
 
-  expect(clientState.queries.at(-1)).toMatchObject({
-    queryKey: ['holds'],
-    state: { data: holds },
-  });
+  expect(clientState.queries).toMatchObject([
+    { queryKey: ['holds'], state: { data: holds } },
+  ]);
 });
 
 describe('offline, a cache in format 1', () => {

@@ -74,7 +74,7 @@ export function createConnectivityMonitor(
     );
   }
 
-  /** Tells a slow endpoint or a long transfer from a dead connection. */
+  /** Distinguishes a slow endpoint or a long transfer from a lost connection. */
   function probeUnlessRecent(): void {
     if (offlineSinceMs === null && getProbeAgeMs() >= PROBE_DELAY_MS) {
       sendProbe();
