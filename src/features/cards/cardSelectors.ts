@@ -4,6 +4,11 @@ export function isCardActivated({ state }: Card): boolean {
   return state === 'active' || state === 'frozen';
 }
 
+/** A physical card can also be lost before its activation. */
+export function isCardReportable(card: Card): boolean {
+  return card.type === 'physical' || isCardActivated(card);
+}
+
 export function findCardByType(
   cards: Card[] | undefined,
   type: Card['type']

@@ -49,7 +49,7 @@ export const HELP_TOPICS: Record<HelpTopicName, HelpTopic> = {
 };
 
 const TOPIC_NAMES = Object.keys(HELP_TOPICS) as HelpTopicName[];
-// The explanations share too many common words to tell topics apart.
+// The explanations share too many common words to distinguish the topics.
 const SEARCHED_FIELDS = ['question', 'keywords'] as const;
 
 function splitWords(text: string): string[] {

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { isInviteUnsent } from './shareLabels';
-import type { Share } from './types';
+import type { Share, Split } from './types';
 
 export type ShareAction =
   | 'invite'
@@ -26,4 +26,9 @@ export function listShareActions(share: Share): ShareAction[] {
     return share.hasAccount ? ['repay', 'markRepaid'] : ['markRepaid'];
   }
   return [];
+}
+
+/** Returns the first share that the owner can repay from a wallet. */
+export function findRepayableShare({ shares }: Split): Share | undefined {
+  return shares.find((share) => listShareActions(share).includes('repay'));
 }

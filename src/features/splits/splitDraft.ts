@@ -65,6 +65,15 @@ export function computeRemainder({
   );
 }
 
+export function hasInvalidShare({
+  currency,
+  participants,
+}: SplitDraft): boolean {
+  return participants.some(
+    ({ amountText }) => parseAmount(amountText, currency).errorCode
+  );
+}
+
 /** `draft` must have passed `validateSplitDraft`. */
 export function buildSplitRequest(
   draft: SplitDraft,

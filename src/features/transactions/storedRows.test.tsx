@@ -13,10 +13,8 @@ import {
   typeText,
 } from '../../../dev/testing';
 import { changeAppState } from '../../../dev/testing/appState';
-import searchTable from '../../../server/tests/shared_cases/transaction_search.json';
 import { STALE_TIMES_MS } from '../../api';
 import { formatRecentTime } from '../../utils/dates';
-import { matchesFilters } from './transactionFilters';
 
 const DINNER = buildTransaction();
 const MUSEUM = buildTransaction({ id: 'museum', merchantName: 'Musée Rodin' });
@@ -47,20 +45,6 @@ async function openEuroWallet() {
   await openTab('Wallets');
   await pressButton(/^EUR/);
 }
-
-test.each(searchTable.cases)(
-  'a stored row matches "$search" as on the server',
-  ({ search, expectedNames }) => {
-    const matches = searchTable.merchants.filter(({ name, city }) =>
-      matchesFilters(
-        buildTransaction({ merchantName: name, merchantCity: city }),
-        { search }
-      )
-    );
-
-    expect(matches.map(({ name }) => name)).toEqual(expectedNames);
-  }
-);
 
 describe('the end of a wallet list', () => {
   // Longer than the screen, so that the second page waits for a scroll.

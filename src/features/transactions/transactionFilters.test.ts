@@ -1,4 +1,5 @@
 import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
+import searchTable from '../../../server/tests/shared_cases/transaction_search.json';
 import { getPeriodBounds, matchesFilters } from './transactionFilters';
 
 beforeEach(() => jest.setSystemTime(new Date(2027, 2, 31, 15, 30)));
@@ -24,3 +25,17 @@ test.each([
 
   expect(matchesFilters(row, { kind })).toBe(expected);
 });
+
+test.each(searchTable.cases)(
+  'a stored row matches "$search" as on the server',
+  ({ search, expectedNames }) => {
+    const matches = searchTable.merchants.filter(({ name, city }) =>
+      matchesFilters(
+        buildTransaction({ merchantName: name, merchantCity: city }),
+        { search }
+      )
+    );
+
+    expect(matches.map(({ name }) => name)).toEqual(expectedNames);
+  }
+);

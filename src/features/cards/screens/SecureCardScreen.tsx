@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { QueryContent, Screen, Section } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { isCardActivated } from '../cardSelectors';
+import { isCardReportable } from '../cardSelectors';
 import { CancelledCardState } from '../components/CancelledCardState';
 import { CardRow } from '../components/CardRow';
 import { ReportStart } from '../components/ReportStart';
@@ -16,7 +16,7 @@ export function SecureCardScreen({
   const { cardId, transactionId } = route.params ?? {};
   const cardsQuery = useCards();
   const cards = (cardsQuery.data ?? [])
-    .filter((card) => card.type === 'physical' || isCardActivated(card))
+    .filter(isCardReportable)
     .filter((card) => cardId === undefined || card.id === cardId);
   const [firstCard] = cards;
 

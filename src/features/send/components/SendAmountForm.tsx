@@ -21,6 +21,7 @@ import {
   findWallet,
   useWallets,
 } from '../../wallets';
+import { findInvalidCharacter } from '../bankReference';
 import { useSendAmount } from '../hooks/useSendAmount';
 import { useSendLimits } from '../hooks/useSendLimits';
 import type { Payee } from '../payeeSelectors';
@@ -56,10 +57,9 @@ export function SendAmountForm({
 
   const limits = limitsQuery.data;
   const hasFixedCurrency = isBank || initialAmount !== '';
-  const invalidCharacter = [...referenceText].find(
-    (character) =>
-      isBank && limits && !limits.bankReferenceCharacters.includes(character)
-  );
+  const invalidCharacter = isBank
+    ? findInvalidCharacter(referenceText, limits)
+    : undefined;
   const canReview =
     amount !== undefined &&
     invalidCharacter === undefined &&

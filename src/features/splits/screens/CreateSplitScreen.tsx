@@ -16,7 +16,11 @@ import { ParticipantSection } from '../components/ParticipantSection';
 import { RemainderPill } from '../components/RemainderPill';
 import { useSplitDraft } from '../hooks/useSplitDraft';
 import { useSplitLimits } from '../hooks/useSplitQueries';
-import { buildSplitRequest, computeRemainder } from '../splitDraft';
+import {
+  buildSplitRequest,
+  computeRemainder,
+  hasInvalidShare,
+} from '../splitDraft';
 import type { SplitDraft } from '../splitDraft';
 import { validateSplitDraft } from '../validateSplitDraft';
 
@@ -63,10 +67,7 @@ export function CreateSplitScreen({
             <RemainderPill
               remainder={computeRemainder(draft)}
               currency={draft.currency}
-              hasInvalidShare={draft.participants.some(
-                ({ amountText }) =>
-                  parseAmount(amountText, draft.currency).errorCode
-              )}
+              hasInvalidShare={hasInvalidShare(draft)}
             />
           )}
           {footerError !== undefined && (

@@ -17,16 +17,14 @@ import { ShareList } from '../components/ShareList';
 import { ShareResponseButtons } from '../components/ShareResponseButtons';
 import { SplitProgressPanel } from '../components/SplitProgressPanel';
 import { useSplit } from '../hooks/useSplitQueries';
-import { listShareActions } from '../shareActions';
+import { findRepayableShare } from '../shareActions';
 import type { Split } from '../types';
 
 function renderFooter(split: Split) {
   if (split.isMine) {
-    const overpaidShare = split.shares.find((share) =>
-      listShareActions(share).includes('repay')
-    );
-    if (overpaidShare) {
-      return <RepayButton split={split} share={overpaidShare} />;
+    const repayableShare = findRepayableShare(split);
+    if (repayableShare) {
+      return <RepayButton split={split} share={repayableShare} />;
     }
     return split.state === 'open' && <RemindAllButton split={split} />;
   }
