@@ -226,3 +226,15 @@ test("another member's expense has a read-only rate", async () => {
   expect(screen.getByText('1 AUD = 100.00 JPY')).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Rate/ })).toBeNull();
 });
+
+test('the remainder in a currency with no wallet keeps its decimal places', async () => {
+  const expense = { ...buildExpense(), amount: '90.50', currency: 'TRY' };
+  await renderAppWithGroup({ state: { expenses: [expense] } });
+  await openGroup();
+  await pressButton(/Izakaya/);
+  await pressButton('Edit expense');
+
+  await selectShareMode('By amounts');
+
+  expect(screen.getByText(/^TRY\s90\.50 left to share/)).toBeVisible();
+});

@@ -244,3 +244,14 @@ describe('a decline', () => {
     expect(screen.getByRole('button', { name })).toBeVisible();
   });
 });
+
+test('a refund in a currency with no wallet keeps its decimal places', async () => {
+  await renderAppWithTransaction({
+    localCurrency: 'KWD',
+    purchase: buildPurchase({ refundedAmount: '1.250' }),
+  });
+
+  await pressButton(/Chez Margot/);
+
+  expect(screen.getByText(/KWD\s1\.250/)).toBeVisible();
+});

@@ -9,12 +9,15 @@ interface RemainderPillProps {
   /** The total minus the sum of the shares. Nothing renders while it is undefined. */
   remainder: Big | undefined;
   currency: string;
+  /** Only a currency with no wallet needs it. */
+  decimalPlaces?: number;
   hasInvalidShare: boolean;
 }
 
 export function RemainderPill({
   remainder,
   currency,
+  decimalPlaces,
   hasInvalidShare,
 }: RemainderPillProps) {
   const { t } = useTranslation('splits');
@@ -22,7 +25,7 @@ export function RemainderPill({
     return null;
   }
 
-  const amount = formatMoney(remainder.abs(), currency);
+  const amount = formatMoney(remainder.abs().toFixed(decimalPlaces), currency);
   return (
     <View aria-live="polite" style={tw`items-center`}>
       {remainder.gt(0) && (

@@ -2,7 +2,11 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { DetailRow, MoneyRow, RowGroup } from '../../../components';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { formatMoney, formatRate } from '../../../utils/money';
+import {
+  countDecimalPlaces,
+  formatMoney,
+  formatRate,
+} from '../../../utils/money';
 import { isVoided } from '../transactionAmounts';
 import type { Purchase, TransactionDetail } from '../types';
 import { MerchantRows } from './MerchantRows';
@@ -79,7 +83,9 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
       {merchantRefund.gt(0) && (
         <MoneyRow
           label={t('rows.refunded')}
-          amount={merchantRefund.toFixed()}
+          amount={merchantRefund.toFixed(
+            countDecimalPlaces(purchase.refundedAmount)
+          )}
           currency={localCurrency}
           color="success"
         />

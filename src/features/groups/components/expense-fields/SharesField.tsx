@@ -66,6 +66,7 @@ export function SharesField({ group }: SharesFieldProps) {
           <RemainderPill
             remainder={computeRemainder(draft)}
             currency={draft.currency.code}
+            decimalPlaces={draft.currency.decimalPlaces}
             hasInvalidShare={hasInvalidShare(draft)}
           />
         )}
