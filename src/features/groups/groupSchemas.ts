@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { buildRequiredTextSchema, homeAmountSchema } from '../../components';
 import { i18n } from '../../i18n';
 import type { Person } from '../send';
-import { formatAbsoluteAUD } from './memberLabels';
+import { formatAbsoluteAUD } from './balances';
 
 const t = i18n.getFixedT(null, 'groups');
 

@@ -1,10 +1,4 @@
-import Big from 'big.js';
-import type { Schemas } from '../../api';
 import { i18n } from '../../i18n';
-import { HOME_CURRENCY } from '../../utils/currencies';
-import { getDebtStatus } from '../../utils/debts';
-import { formatMoney } from '../../utils/money';
-import type { Amount } from '../../utils/money';
 import type { Member, MemberDirectory } from './types';
 
 const t = i18n.getFixedT(null, 'groups');
@@ -57,30 +51,4 @@ export function describeMemberState({
   return state === 'guest' && mobileLastDigits
     ? t('members.guestWithMobile', { digits: mobileLastDigits })
     : t(`members.states.${state}`);
-}
-
-export function formatAbsoluteAUD(amountAUD: Amount): string {
-  return formatMoney(Big(amountAUD).abs(), HOME_CURRENCY);
-}
-
-export function describeMyBalance({
-  balanceAUD,
-  groupName,
-}: Schemas['GroupBalance']): string {
-  return t(`myBalances.${getDebtStatus(balanceAUD)}`, {
-    amount: formatAbsoluteAUD(balanceAUD),
-    name: groupName,
-  });
-}
-
-/** Returns the user's role in a payment between two members. */
-export function getPaymentRole(
-  { myMemberId }: MemberDirectory,
-  fromMemberId: string,
-  toMemberId: string
-) {
-  if (fromMemberId === myMemberId) {
-    return 'sender';
-  }
-  return toMemberId === myMemberId ? 'recipient' : 'observer';
 }

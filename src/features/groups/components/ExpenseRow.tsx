@@ -6,6 +6,7 @@ import { HOME_CURRENCY } from '../../../utils/currencies';
 import { DEBT_COLORS, getDebtStatus } from '../../../utils/debts';
 import { formatMoney } from '../../../utils/money';
 import { CATEGORY_BADGES } from '../../transactions';
+import { computeBalanceChange } from '../balances';
 import { getShortLabel } from '../memberLabels';
 import type { Expense, MemberDirectory } from '../types';
 import { ConvertedAmount } from './ConvertedAmount';
@@ -21,16 +22,10 @@ interface ExpenseRowProps {
   group: MemberDirectory | undefined;
 }
 
-/** What `expense` adds to the user's balance. */
 function BalanceChange({ expense, myMemberId }: BalanceChangeProps) {
   const { t } = useTranslation('expenses');
   const isPayer = expense.payerMemberId === myMemberId;
-  const myShare = expense.shares.find(
-    ({ memberId }) => memberId === myMemberId
-  );
-  const changeAUD = Big(isPayer ? expense.amountAUD : 0).minus(
-    myShare?.amountAUD ?? 0
-  );
+  const changeAUD = computeBalanceChange(expense, myMemberId);
   const status = getDebtStatus(changeAUD);
 
   if (status === 'settled') {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { Notice } from '../../../components';
-import { describeMyBalance } from '../memberLabels';
+import { describeMyBalance } from '../balances';
 
 interface GroupDebtNoticeProps {
   balance: Schemas['GroupBalance'];

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import { QuickAction } from '../../../components';
 import { getDebtStatus } from '../../../utils/debts';
+import { formatAbsoluteAUD } from '../balances';
 import { useQueuedExpenses } from '../hooks/useExpenseQueue';
-import { formatAbsoluteAUD } from '../memberLabels';
 import type { Group } from '../types';
 import { DebtPanel } from './DebtPanel';
 

@@ -17,12 +17,12 @@ import { useDisclosure, useIsLargeText } from '../../../hooks';
 import { tw } from '../../../theme';
 import { getDebtStatus } from '../../../utils/debts';
 import { useCurrentTrip } from '../../trips';
+import { describeMyBalance } from '../balances';
 import {
   useAcceptInvitation,
   useAssignGroupTrip,
   useDeclineInvitation,
 } from '../hooks/useGroupMutations';
-import { describeMyBalance } from '../memberLabels';
 
 interface InvitationCardProps {
   invitation: Schemas['GroupInvitation'];

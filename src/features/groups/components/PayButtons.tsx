@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
-import { canPayFromWallet } from '../hooks/useSuggestionActions';
-import { formatAbsoluteAUD, getShortLabel } from '../memberLabels';
+import { canPayFromWallet, formatAbsoluteAUD } from '../balances';
+import { getShortLabel } from '../memberLabels';
 import type { Group, SuggestedPayment } from '../types';
 
 interface PayButtonsProps {

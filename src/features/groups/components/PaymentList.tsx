@@ -13,9 +13,9 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { tw } from '../../../theme';
+import { formatAbsoluteAUD } from '../balances';
 import { useRejectPayment } from '../hooks/useGroupMutations';
 import { useGroupPayments } from '../hooks/useGroupQueries';
-import { formatAbsoluteAUD } from '../memberLabels';
 import type { Group } from '../types';
 import { PaymentRow } from './PaymentRow';
 

@@ -13,7 +13,8 @@ import {
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatRelativeDay } from '../../../utils/dates';
-import { getPaymentRole, getShortLabel } from '../memberLabels';
+import { getPaymentRole } from '../balances';
+import { getShortLabel } from '../memberLabels';
 import type { Group } from '../types';
 
 interface PaymentRowProps {

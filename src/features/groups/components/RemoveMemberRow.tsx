@@ -11,8 +11,8 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { getDebtStatus } from '../../../utils/debts';
+import { formatAbsoluteAUD } from '../balances';
 import { useRemoveMember } from '../hooks/useGroupMutations';
-import { formatAbsoluteAUD } from '../memberLabels';
 import type { Member } from '../types';
 
 interface RemoveMemberRowProps {

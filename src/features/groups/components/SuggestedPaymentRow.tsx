@@ -3,8 +3,9 @@ import { useIsOffline } from '../../../api';
 import { ActionSheet, ListRow, MoneyText } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { getPaymentRole } from '../balances';
 import { useSuggestionActions } from '../hooks/useSuggestionActions';
-import { getPaymentRole, getShortLabel } from '../memberLabels';
+import { getShortLabel } from '../memberLabels';
 import type { Group, SuggestedPayment } from '../types';
 import { MemberAvatar } from './MemberAvatar';
 

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useCurrentUser } from '../../account';
 import type { ExpenseRequest } from '../types';
 import { useStoredValue } from './useStoredValue';
@@ -65,4 +66,15 @@ export function useQueuedExpenses(groupId: string | null): QueuedExpense[] {
   return queuedExpenses.filter(
     ({ request }) => (request.groupId ?? null) === groupId
   );
+}
+
+/** The queue outlives its session, so it is erased when a different user signs in. */
+export function useDiscardOtherUsersExpenses(): void {
+  const { discardAllExpenses, hasOtherUsersExpenses } = useExpenseQueue();
+  const discardExpenses = useEffectEvent(discardAllExpenses);
+  useEffect(() => {
+    if (hasOtherUsersExpenses) {
+      discardExpenses();
+    }
+  }, [hasOtherUsersExpenses]);
 }

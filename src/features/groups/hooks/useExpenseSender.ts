@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import uuid from 'react-native-uuid';
 import {
   ApiError,
@@ -11,7 +11,10 @@ import {
 } from '../../../api';
 import { i18n } from '../../../i18n';
 import { insertCachedExpense } from './useExpenseQueries';
-import { useExpenseQueue } from './useExpenseQueue';
+import {
+  useDiscardOtherUsersExpenses,
+  useExpenseQueue,
+} from './useExpenseQueue';
 
 /** Returns why the server rejected an expense, or undefined if a retry can still succeed. */
 function getRejectionReason(error: unknown): string | undefined {
@@ -32,14 +35,10 @@ export function useExpenseSender(): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
-  const {
-    discardAllExpenses,
-    hasOtherUsersExpenses,
-    queuedExpenses,
-    updateExpense,
-  } = useExpenseQueue();
+  const { queuedExpenses, updateExpense } = useExpenseQueue();
   const nextExpense = queuedExpenses.find(({ state }) => state !== 'rejected');
   const nextId = nextExpense?.request.id;
+  useDiscardOtherUsersExpenses();
 
   async function sendExpense(id: string): Promise<void> {
     const expense = await updateExpense(id, (queuedExpense) => ({
@@ -79,14 +78,6 @@ export function useExpenseSender(): void {
     networkMode: 'online',
     retry: (_failureCount, error) => !(error instanceof CancelledError),
   });
-
-  // Nothing of an earlier user stays on the phone once another has signed in.
-  const discardExpenses = useEffectEvent(discardAllExpenses);
-  useEffect(() => {
-    if (hasOtherUsersExpenses) {
-      discardExpenses();
-    }
-  }, [hasOtherUsersExpenses]);
 
   useEffect(() => {
     if (nextId !== undefined && !isOffline && !isPending) {

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useMoneyAction } from '../../money-actions';
-import { formatAbsoluteAUD, getMemberName } from '../memberLabels';
+import { formatAbsoluteAUD } from '../balances';
+import { getMemberName } from '../memberLabels';
 import type { Group } from '../types';
 
 export function usePayMemberAction(

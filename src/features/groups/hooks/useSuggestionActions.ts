@@ -6,22 +6,10 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
 import type { SheetAction } from '../../../components';
+import { canPayFromWallet } from '../balances';
 import type { Group, SuggestedPayment } from '../types';
 import { useRemindMember } from './useGroupMutations';
 import { useShareGuestLink } from './useShareGuestLink';
-
-export function canPayFromWallet(
-  group: Group,
-  suggestion: SuggestedPayment
-): boolean {
-  const recipient = group.members.find(
-    ({ id }) => id === suggestion.toMemberId
-  );
-  return (
-    suggestion.fromMemberId === group.myMemberId &&
-    recipient?.state === 'active'
-  );
-}
 
 /** Returns what the user can do about `suggestion`, with the main action first. */
 export function useSuggestionActions(

@@ -4,36 +4,16 @@ import uuid from 'react-native-uuid';
 import { useIsOffline } from '../../../api';
 import { Screen, useToast } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { HOME_CURRENCY } from '../../../utils/currencies';
-import { useTripCurrency } from '../../trips';
 import { ExpenseForm } from '../components/ExpenseForm';
 import type { ExpenseDraft } from '../expenseDraft';
-import {
-  buildEmptyDraft,
-  buildExpenseRequest,
-  buildPurchaseDraft,
-} from '../expenseRequests';
-import { useCurrencyLookup } from '../hooks/useCurrencyLookup';
+import { buildExpenseRequest } from '../expenseRequests';
 import { useExpenseForm } from '../hooks/useExpenseForm';
 import { useExpenseQueue } from '../hooks/useExpenseQueue';
-import { useGroups } from '../hooks/useGroupQueries';
-import { useStoredValue } from '../hooks/useStoredValue';
-
-interface LastSelection {
-  groupId: string | null;
-  currency: string;
-}
+import { useInitialDraft, useLastSelection } from '../hooks/useInitialDraft';
 
 interface NewExpenseFormProps {
   initialDraft: ExpenseDraft;
   sourceTransactionId?: string;
-}
-
-function useLastSelection() {
-  return useStoredValue<LastSelection>('lastExpenseSelection', {
-    groupId: null,
-    currency: HOME_CURRENCY,
-  });
 }
 
 function NewExpenseForm({
@@ -73,32 +53,14 @@ export function AddExpenseScreen({
   route: { params },
 }: StackScreenProps<'AddExpense'>) {
   const { t } = useTranslation('expenses');
-  const groups = useGroups();
-  const tripCurrency = useTripCurrency();
-  const lookUpCurrency = useCurrencyLookup();
-  const { value: lastSelection, isLoading } = useLastSelection();
-  if (isLoading) {
+  const initialDraft = useInitialDraft(params);
+  if (initialDraft === undefined) {
     return <Screen title={t('add')} headerVariant="close" />;
   }
-
-  const group = params
-    ? groups.find(({ id }) => id === params.groupId)
-    : (groups.find(({ id }) => id === lastSelection.groupId) ?? groups[0]);
-  const purchase = params?.purchase;
-  const initialDraft = purchase
-    ? buildPurchaseDraft(
-        purchase,
-        group,
-        lookUpCurrency(purchase.currency, purchase.amount)
-      )
-    : buildEmptyDraft(
-        group,
-        lookUpCurrency(tripCurrency ?? lastSelection.currency)
-      );
   return (
     <NewExpenseForm
       initialDraft={initialDraft}
-      sourceTransactionId={purchase?.transactionId}
+      sourceTransactionId={params?.purchase?.transactionId}
     />
   );
 }

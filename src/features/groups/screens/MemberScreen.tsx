@@ -5,13 +5,14 @@ import { AppText, EmptyState, Pill, Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { DEBT_COLORS, getDebtStatus } from '../../../utils/debts';
+import { formatAbsoluteAUD } from '../balances';
 import { GroupFallbackScreen } from '../components/GroupFallbackScreen';
 import { GuestDetailRows } from '../components/GuestDetailRows';
 import { GuestLinkSection } from '../components/GuestLinkSection';
 import { MemberAvatar } from '../components/MemberAvatar';
 import { RemoveMemberRow } from '../components/RemoveMemberRow';
 import { useGroup } from '../hooks/useGroupQueries';
-import { describeMemberState, formatAbsoluteAUD } from '../memberLabels';
+import { describeMemberState } from '../memberLabels';
 
 export function MemberScreen({
   navigation,

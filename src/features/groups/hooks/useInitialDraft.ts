@@ -1,0 +1,46 @@
+import type { StackRoutes } from '../../../navigation/routes';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { useTripCurrency } from '../../trips';
+import type { ExpenseDraft } from '../expenseDraft';
+import { buildEmptyDraft, buildPurchaseDraft } from '../expenseRequests';
+import { useCurrencyLookup } from './useCurrencyLookup';
+import { useGroups } from './useGroupQueries';
+import { useStoredValue } from './useStoredValue';
+
+interface LastSelection {
+  groupId: string | null;
+  currency: string;
+}
+
+export function useLastSelection() {
+  return useStoredValue<LastSelection>('lastExpenseSelection', {
+    groupId: null,
+    currency: HOME_CURRENCY,
+  });
+}
+
+/** Returns the values that a new expense starts with, or undefined while the last selection loads. */
+export function useInitialDraft(
+  params: StackRoutes['AddExpense']
+): ExpenseDraft | undefined {
+  const groups = useGroups();
+  const tripCurrency = useTripCurrency();
+  const lookUpCurrency = useCurrencyLookup();
+  const { value: lastSelection, isLoading } = useLastSelection();
+  if (isLoading) {
+    return undefined;
+  }
+
+  const group = params
+    ? groups.find(({ id }) => id === params.groupId)
+    : (groups.find(({ id }) => id === lastSelection.groupId) ?? groups[0]);
+  const purchase = params?.purchase;
+  if (purchase) {
+    const currency = lookUpCurrency(purchase.currency, purchase.amount);
+    return buildPurchaseDraft(purchase, group, currency);
+  }
+  return buildEmptyDraft(
+    group,
+    lookUpCurrency(tripCurrency ?? lastSelection.currency)
+  );
+}
