@@ -33,10 +33,16 @@ async function openSend(savedPayee) {
   await pressButton('Send');
 }
 
-test('a closed payee is marked and cannot be chosen', async () => {
+test('a closed payee is marked as closed', async () => {
   await openSend({ ...PAYEE, isClosed: true });
 
   expect(screen.getByText('Account closed')).toBeVisible();
+});
+
+test('a closed payee cannot be selected', async () => {
+  await openSend({ ...PAYEE, isClosed: true });
+
+  expect(screen.getByText('Jack O.')).toBeVisible();
   expect(screen.queryByRole('button', { name: /Jack O\./ })).toBeNull();
 });
 
