@@ -1,4 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import {
+  SCRIPTED_NOTIFICATIONS,
+  createScriptedPush,
+} from '../../dev/stand-ins/scriptedPushService';
 import {
   advanceTime,
   createInMemoryApi,
@@ -51,6 +55,24 @@ test('a socket that opens before Home responds causes no second read', async () 
     await restartApp();
     await sendLiveEvent(api, { type: 'ready' });
     await advanceTime(3_000);
+  });
+
+  expect(paths).toEqual(['/home']);
+});
+
+test('a push that follows its live event causes no second read', async () => {
+  const { createPushService, emitMessage } = createScriptedPush();
+  const { api } = await renderApp({ services: { createPushService } });
+  const notification = SCRIPTED_NOTIFICATIONS.cardReady;
+
+  const paths = await recordReads(api, async () => {
+    await sendLiveEvent(api, {
+      type: 'notification',
+      notification,
+      isMuted: false,
+    });
+    await act(async () => emitMessage('cardReady'));
+    await advanceTime(1_000);
   });
 
   expect(paths).toEqual(['/home']);

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.utils import timezone
 
@@ -11,7 +11,7 @@ from curlew.core.channel_groups import send_to_group
 from curlew.gateways.push import InvalidPushTokenError, PushMessage, get_push_gateway
 from curlew.notifications.models import MutedCategory, Notification, PushToken, Resource
 from curlew.notifications.serializers import NotificationSerializer
-from curlew.notifications.versions import create_version
+from curlew.notifications.versions import set_version
 from curlew.outbox.services import enqueue_call
 from curlew.users.logins import get_login_group_name
 from curlew.users.models import DeviceLogin
@@ -25,8 +25,9 @@ def _send_live_event(login_id: UUID, event: dict[str, Any]) -> None:
 
 
 def deliver_account_change(*, user_id: str, resources: Sequence[str] = Resource.values) -> None:
-    version = create_version(user_id=UUID(user_id), resources=resources)
-    event = {"type": "account_changed", "resources": resources, "version": version}
+    version = uuid4()
+    set_version(user_id=UUID(user_id), resources=resources, version=version)
+    event = {"type": "account_changed", "resources": resources, "version": str(version)}
     for login_id in DeviceLogin.objects.filter(user_id=user_id).values_list("id", flat=True):
         _send_live_event(login_id, event)
 
@@ -38,11 +39,11 @@ def deliver_notification(*, notification_id: str) -> None:
     logins = DeviceLogin.objects.filter(user_id=user_id)
     token_ids_by_login_id = dict(logins.values_list("id", "push_token"))
 
+    set_version(user_id=user_id, resources=notification.resources, version=notification.id)
     event = {
         "type": "notification",
         "notification": NotificationSerializer(notification).data,
         "isMuted": is_muted,
-        "version": create_version(user_id=user_id, resources=notification.resources),
     }
     for login_id in token_ids_by_login_id:
         is_own_change = login_id == notification.origin_login_id

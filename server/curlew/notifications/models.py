@@ -105,7 +105,7 @@ class ResourceVersion(BaseModel):
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
     resource = models.CharField(max_length=32)
-    version = models.CharField(max_length=8)
+    version = models.UUIDField()
 
     class Meta:
         constraints = [

@@ -19,7 +19,6 @@ export type LiveEvent =
   | ({
       type: 'notification';
       isMuted: boolean;
-      version: string;
     } & NotificationMessage);
 
 interface LiveConnectionOptions {

@@ -1,9 +1,9 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect, useEffectEvent } from 'react';
-import { invalidateResources } from '../../../api';
 import type { StackRoute } from '../../../navigation/routes';
 import type { NotificationMessage, PushMessage } from '../../../services';
+import { applyNotification } from '../applyLiveEvent';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
@@ -46,7 +46,7 @@ export function NotificationListener({ onAlert }: NotificationListenerProps) {
     if (message.isOpened) {
       openNotification(message.notification);
     } else {
-      invalidateResources(queryClient, message.notification.resources);
+      applyNotification(queryClient, message.notification);
       handleNotification(message);
     }
   });
