@@ -66,9 +66,9 @@ def test_sign_in_is_throttled(client, authenticator):
 
 
 def test_dev_operator_can_sign_in(client, db):
-    dev_operator.seed_operator()
+    dev_operator.seed_operators()
 
     code = dev_operator.generate_operator_code()
-    sign_in(client, code, dev_operator.OPERATOR_EMAIL, dev_operator.OPERATOR_PASSWORD)
+    sign_in(client, code, dev_operator.OPERATOR_EMAILS[0], dev_operator.OPERATOR_PASSWORD)
 
     assert is_signed_in(client)
