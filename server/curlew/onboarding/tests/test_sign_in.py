@@ -158,21 +158,22 @@ def test_guesses_on_a_known_device_are_throttled(user, device_secret):
 
 
 @pytest.mark.parametrize(
-    "path",
-    [
-        "signup",
-        "signin",
-        "otp/verify",
-        "otp/resend",
-        "password-reset",
-        "password-reset/confirm",
-        "biometric/challenge",
-        "biometric/signin",
-    ],
+    "path", ["signup", "otp/resend", "biometric/challenge", "biometric/signin"]
 )
 def test_public_endpoint_is_throttled_by_ip_address(anonymous_api, settings, path):
     settings.ANONYMOUS_REQUESTS_PER_HOUR = 1
-    for _ in range(1 + FALLBACK_REQUEST_LIMIT.max_attempts):
-        anonymous_api.post(f"/api/v1/auth/{path}")
+    anonymous_api.post(f"/api/v1/auth/{path}")
 
     assert anonymous_api.post(f"/api/v1/auth/{path}").json()["code"] == "throttled"
+
+
+@pytest.mark.parametrize(
+    "path", ["signin", "otp/verify", "password-reset", "password-reset/confirm"]
+)
+def test_recovery_endpoint_is_throttled_only_past_the_fallback_limit(anonymous_api, settings, path):
+    settings.ANONYMOUS_REQUESTS_PER_HOUR = 1
+    served_count = 1 + FALLBACK_REQUEST_LIMIT.max_attempts
+
+    responses = [anonymous_api.post(f"/api/v1/auth/{path}") for _ in range(served_count + 1)]
+
+    assert [response.status_code for response in responses] == [400] * served_count + [429]
