@@ -39,6 +39,19 @@ const PURCHASE = {
   createdAt: '2027-01-07T03:00:00Z',
 };
 
+test('Split is headed by the net amount of all groups', async () => {
+  const groups = [
+    buildGroup({ myBalanceAUD: '-300.00' }),
+    buildGroup({ id: 'group-2', name: 'Flat', myBalanceAUD: '43.00' }),
+  ];
+  await renderAppWithGroup({ state: { groups } });
+
+  await pressButton('Split');
+
+  expect(screen.getByText('Overall, you owe')).toBeVisible();
+  expect(screen.getByText('$257.00')).toBeVisible();
+});
+
 test("an expense's row shows the user's share", async () => {
   await renderAppWithGroup();
 

@@ -15,6 +15,18 @@ async function callSupport(services = {}) {
   await pressButton(/^Call us/);
 }
 
+test('the emergency actions precede the contacts and the topics', async () => {
+  await renderApp();
+  await openTab('Profile');
+
+  await pressButton('Help');
+
+  const [firstHeading] = screen.getAllByRole('heading', {
+    name: /In an emergency|Talk to us|Quick answers/,
+  });
+  expect(firstHeading).toHaveTextContent('In an emergency');
+});
+
 test('Call us dials the configured number', async () => {
   jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
 
