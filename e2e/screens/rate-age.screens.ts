@@ -12,7 +12,7 @@ const CLOSING_RATES = { ageSeconds: 20 * 3600, isMarketClosed: true };
 /** Changes `rateFreshness` in this page's responses, because tests share the server's rates. */
 function overrideRateFreshness(page, overrides) {
   return page.route(
-    /\/api\/v1\/(wallets|rates|trips|account-closure)/,
+    /\/api\/v1\/(home|rates|trips|account-closure)/,
     async (route) => {
       const response = await route.fetch();
       const json = JSON.parse(await response.text(), (key, value) =>
