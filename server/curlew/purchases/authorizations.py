@@ -12,7 +12,7 @@ from curlew.purchases.controls import find_control_violation
 from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.events import list_effective_events
 from curlew.purchases.funds import Funding, Funds, Price, find_smallest_amount, load_funds
-from curlew.purchases.models import IssuerEvent
+from curlew.purchases.models import EventType, IssuerEvent
 from curlew.purchases.records import PurchaseRecords
 from curlew.purchases.replay import (
     MAX_LOCAL_AMOUNT,
@@ -53,8 +53,11 @@ def _compute_price(event: IssuerEvent, records: PurchaseRecords) -> Price:
         required = max(totals.charged, requested)
         amount, amount_aud = required.get_wallet_amount(currency), required.aud
     else:
-        total = max(totals.get_charged_amount(currency), requested.get_wallet_amount(currency))
-        amount = max(total - get_allocation(records.purchase).total_amount, ZERO)
+        requested_amount = requested.get_wallet_amount(currency)
+        total = max(totals.get_charged_amount(currency), requested_amount)
+        # Nothing that is already held or captured covers a `purchase`.
+        min_amount = requested_amount if event.type == EventType.PURCHASE else ZERO
+        amount = max(total - get_allocation(records.purchase).total_amount, min_amount)
         amount_aud = amount if currency == HOME_CURRENCY else requested.convert_at_rate(amount).aud
 
     if currency == event.local_currency:

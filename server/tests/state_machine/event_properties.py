@@ -136,6 +136,13 @@ def check_debit_stays_in_its_wallet(delivery: Delivery) -> None:
         if len({other.local_currency for other in log.approved_events}) > 1:
             # The exception: a currency with under a tenth of the billed total is paid from AUD.
             max_debits_aud["AUD"] += (delivery.prior_debit_aud + event.billing_amount) / 10
+            # A refund reversal is no part of that total, even if it reverses no refund.
+            if not sum_local_amounts(log.approved_events, "refund"):
+                max_debits_aud["AUD"] += sum(
+                    other.billing_amount
+                    for other in log.approved_events
+                    if other.type == "refund_reversal"
+                )
         for currency, change in delivery.account.compute_row_change("card_purchase").items():
             assert -change / delivery.rates[currency] <= max_debits_aud[currency]
 

@@ -77,6 +77,16 @@ def test_daily_limit_can_be_reached_but_not_exceeded(card):
     assert responses == [APPROVAL, APPROVAL, LIMIT_DECLINE]
 
 
+def test_daily_limit_applies_to_a_whole_purchase_after_an_excess_reversal(card):
+    purchase = PurchaseSimulator(card)
+    purchase.settle_amount("10")
+    purchase.send_event("capture_reversal", "30")
+    purchase.send_event("refund_reversal", "30")
+    update_record(card, daily_limit_aud=50, daily_spend_aud=0)
+
+    assert purchase.send_event("purchase", "60") == LIMIT_DECLINE
+
+
 def test_daily_limit_counts_the_aud_value_of_a_foreign_wallet_purchase(card, paris_purchase, user):
     update_record(card, daily_limit_aud=70)
     fund_wallet(user, "40", "EUR")
