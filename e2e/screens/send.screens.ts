@@ -162,6 +162,7 @@ test('send: payees failing and loading again', async ({ page }) => {
   await expect(getButton(page, 'Manage: Saved')).toBeVisible();
   await failRequests(page, '/payees');
   await getButton(page, 'Manage: Saved').click();
+  await callApi(sender, 'POST', '/payees', { ...BANK_PAYEE, bsb: '062001' });
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'send-payees-refresh-failed');
   await stallRequests(page, '/payees');
