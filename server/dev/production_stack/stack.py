@@ -111,10 +111,12 @@ def wait_until_serving(port: int) -> None:
 
 
 def _wait_for_workers(celery: Celery) -> None:
-    wait_until(
-        lambda: len(celery.control.ping() or []) == len(WORKER_COMMANDS),
-        f"the workers; see {LOG_DIRECTORY}",
-    )
+    # A pooled connection would keep an unread response, which blocks a forked client process.
+    with celery.connection_for_write() as broker:
+        wait_until(
+            lambda: len(celery.control.ping(connection=broker) or []) == len(WORKER_COMMANDS),
+            f"the workers; see {LOG_DIRECTORY}",
+        )
 
 
 def _is_outbox_empty() -> bool:

@@ -31,12 +31,16 @@ def _hash_password() -> str:
     return make_password(PASSWORD)
 
 
+def generate_mobile() -> str:
+    return f"+{next(_mobile_sequence)}"
+
+
 def create_user(**overrides: Any) -> User:
     """Create a verified user with a confirmed mobile and empty wallets."""
     fields = {
         "email": f"user-{uuid.uuid4().hex[:12]}@example.com",
         "password": _hash_password(),
-        "mobile": f"+{next(_mobile_sequence)}",
+        "mobile": generate_mobile(),
         "mobile_confirmed_at": timezone.now(),
         "legal_name": "Mia Tran",
         "dob": date(1990, 3, 14),
