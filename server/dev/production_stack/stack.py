@@ -84,7 +84,11 @@ def _create_servers(deployment: Deployment, ports: Ports) -> dict[str, ManagedPr
     commands = {
         "api": "gunicorn --config python:config.gunicorn",
         "webhooks": WEBHOOKS_COMMAND,
-        "live": f"uvicorn config.asgi:application --host {LOOPBACK_ADDRESS} --port {ports.live}",
+        # Without `--workers`, uvicorn would also read gunicorn's WEB_CONCURRENCY.
+        "live": (
+            "uvicorn config.asgi:application --workers 1 "
+            f"--host {LOOPBACK_ADDRESS} --port {ports.live}"
+        ),
         "beat": "celery --app config beat",
         **WORKER_COMMANDS,
     }
