@@ -10,8 +10,8 @@ from curlew.payment_approvals.selectors import list_open_approvals
 from curlew.purchases.selectors import list_open_holds
 from curlew.splits.selectors import get_split_summary
 from curlew.transaction_history.selectors import join_row_details
-from curlew.trips.selectors import find_current_trip, find_next_trip
-from curlew.trips.spending import compute_trip_spending, compute_trip_totals
+from curlew.trips.selectors import find_next_trip
+from curlew.trips.spending import compute_current_trip_spending, compute_trip_totals
 from curlew.users.models import User
 
 RECENT_TRANSACTION_COUNT = 30
@@ -31,8 +31,7 @@ def _get_recent_transactions(*, user: User) -> dict[str, Any]:
 
 
 def _get_current_trip(*, user: User) -> dict[str, Any]:
-    trip = find_current_trip(user=user)
-    return {"trip": compute_trip_spending(trip) if trip else None}
+    return {"trip": compute_current_trip_spending(user=user)}
 
 
 def _get_next_trip(*, user: User) -> dict[str, Any]:

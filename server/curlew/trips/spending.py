@@ -17,7 +17,8 @@ from curlew.rates.freshness import RateFreshness
 from curlew.rates.rate_table import list_accepted_rates
 from curlew.trips.destinations import get_destination
 from curlew.trips.models import Trip
-from curlew.trips.selectors import list_trip_purchases
+from curlew.trips.selectors import find_current_trip, list_trip_purchases
+from curlew.users.models import User
 
 CASH_CATEGORY = "cash"
 SPENDING_CATEGORIES = [*MerchantCategory.values, CASH_CATEGORY]
@@ -180,3 +181,8 @@ def compute_trip_spending(trip: Trip) -> TripSpending:
         days=_group_by_day(trip, purchases),
         categories=_group_by_category(purchases),
     )
+
+
+def compute_current_trip_spending(*, user: User) -> TripSpending | None:
+    trip = find_current_trip(user=user)
+    return compute_trip_spending(trip) if trip else None

@@ -13,7 +13,6 @@ from curlew.trips.destinations import list_destinations
 from curlew.trips.models import MAX_NAME_LENGTH
 from curlew.trips.selectors import (
     find_approved_purchase,
-    find_current_trip,
     find_group_trip,
     find_purchase_trip,
     get_trip,
@@ -41,7 +40,11 @@ from curlew.trips.services import (
     delete_trip,
     update_trip,
 )
-from curlew.trips.spending import compute_trip_spending, compute_trip_totals
+from curlew.trips.spending import (
+    compute_current_trip_spending,
+    compute_trip_spending,
+    compute_trip_totals,
+)
 from curlew.trips.wrap_up import build_trip_wrap_up
 from curlew.users.authentication import AuthenticatedRequest
 
@@ -81,8 +84,7 @@ class TripOptionsView(APIView):
 class CurrentTripView(APIView):
     @extend_schema(operation_id="getCurrentTrip", responses=CurrentTripSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        trip = find_current_trip(user=request.user)
-        spending = compute_trip_spending(trip) if trip else None
+        spending = compute_current_trip_spending(user=request.user)
         return Response(CurrentTripSerializer({"trip": spending}).data)
 
 
