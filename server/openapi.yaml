@@ -9874,6 +9874,17 @@ components:
           - null
           type: string
           nullable: true
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          - null
+          type: string
+          nullable: true
+          description: The user's own category, or else `merchantCategory`.
         merchantCity:
           type: string
           nullable: true
@@ -9886,6 +9897,13 @@ components:
         reference:
           type: string
           nullable: true
+        note:
+          type: string
+          nullable: true
+        isWork:
+          type: boolean
+        receiptCount:
+          type: integer
         declineReason:
           enum:
           - insufficient_funds
@@ -9947,6 +9965,7 @@ components:
       - amount
       - cardId
       - cashback
+      - category
       - counterpartyName
       - createdAt
       - currency
@@ -9957,6 +9976,7 @@ components:
       - isChargeReversed
       - isDcc
       - isDisputeCredit
+      - isWork
       - kind
       - localAmount
       - localCurrency
@@ -9964,8 +9984,10 @@ components:
       - merchantCity
       - merchantCountry
       - merchantName
+      - note
       - parentId
       - rate
+      - receiptCount
       - reference
       - state
       - walletId
@@ -10099,6 +10121,17 @@ components:
           - null
           type: string
           nullable: true
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          - null
+          type: string
+          nullable: true
+          description: The user's own category, or else `merchantCategory`.
         merchantCity:
           type: string
           nullable: true
@@ -10111,6 +10144,13 @@ components:
         reference:
           type: string
           nullable: true
+        note:
+          type: string
+          nullable: true
+        isWork:
+          type: boolean
+        receiptCount:
+          type: integer
         declineReason:
           enum:
           - insufficient_funds
@@ -10230,6 +10270,7 @@ components:
       - card
       - cardId
       - cashback
+      - category
       - counterpartyName
       - createdAt
       - creditKind
@@ -10242,6 +10283,7 @@ components:
       - isChargeReversed
       - isDcc
       - isDisputeCredit
+      - isWork
       - kind
       - localAmount
       - localCurrency
@@ -10249,12 +10291,14 @@ components:
       - merchantCity
       - merchantCountry
       - merchantName
+      - note
       - parentId
       - payoutReturnReason
       - payoutReviewReason
       - purchase
       - purchaseTransactionId
       - rate
+      - receiptCount
       - receiptNumber
       - reference
       - splitId

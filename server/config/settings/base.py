@@ -16,6 +16,7 @@ BASE_DIR = Path(__file__).resolve().parents[2]
 INSTALLED_APPS = [
     "curlew.account_closure",
     "curlew.account_security",
+    "curlew.annotations",
     "curlew.back_office",
     "curlew.cards",
     "curlew.cashback",

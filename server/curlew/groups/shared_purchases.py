@@ -40,7 +40,7 @@ def _describe_purchase(transaction: Transaction) -> ShareablePurchase:
     return ShareablePurchase(
         transaction_id=transaction.id,
         title=transaction.merchant_name[:MAX_TITLE_LENGTH] or "Card purchase",
-        category=transaction.merchant_category or MerchantCategory.OTHER,
+        category=transaction.category or MerchantCategory.OTHER,
         amount=price.local_amount,
         currency=price.local_currency,
         amount_aud=price.amount_aud,

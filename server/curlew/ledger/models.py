@@ -2,7 +2,8 @@ import base64
 
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models import Q
+from django.db.models import Q, Value
+from django.db.models.functions import Coalesce, NullIf
 from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
@@ -94,7 +95,22 @@ class SearchTextField(models.TextField):
         return search_text
 
 
-class Transaction(BaseModel):
+MAX_NOTE_LENGTH = 500
+
+
+class AnnotatedModel(BaseModel):
+    """What one user has added to a record. The `annotations` app writes it, under their lock."""
+
+    note = models.CharField(max_length=MAX_NOTE_LENGTH, blank=True, default="", db_default="")
+    is_work = models.BooleanField(default=False, db_default=False)
+    # Stored, so that a list reads no ReceiptFile.
+    receipt_count = models.PositiveSmallIntegerField(default=0, db_default=0)
+
+    class Meta:
+        abstract = True
+
+
+class Transaction(AnnotatedModel):
     """A row of the user's history. It describes money that its postings move."""
 
     user = models.ForeignKey(
@@ -118,9 +134,21 @@ class Transaction(BaseModel):
     # Not a foreign key, because the cards app is in a higher layer.
     card_id = models.UUIDField(null=True)
     merchant_name = models.CharField(max_length=200, blank=True)
+    # The card network's, which alone decides cash back.
     merchant_category = models.CharField(max_length=16, choices=MerchantCategory, blank=True)
     merchant_city = models.CharField(max_length=100, blank=True)
     merchant_country = models.CharField(max_length=2, blank=True)
+
+    # The user's choice, if any.
+    custom_category = models.CharField(
+        max_length=16, choices=MerchantCategory, blank=True, default="", db_default=""
+    )
+    # What lists, filters and totals use.
+    category = models.GeneratedField(
+        expression=Coalesce(NullIf("custom_category", Value("")), "merchant_category"),
+        output_field=models.CharField(max_length=16),
+        db_persist=True,
+    )
 
     # The person, bank payee or funding card on the other side.
     counterparty_name = models.CharField(max_length=200, blank=True)
@@ -147,9 +175,14 @@ class Transaction(BaseModel):
                 name="transaction_by_state",
             ),
             models.Index(
-                fields=["user", "merchant_category", "-created_at", "-id"],
-                condition=~Q(merchant_category=""),
+                fields=["user", "category", "-created_at", "-id"],
+                condition=~Q(category=""),
                 name="transaction_by_category",
+            ),
+            models.Index(
+                fields=["user", "-created_at", "-id"],
+                condition=Q(is_work=True),
+                name="transaction_for_work",
             ),
             models.Index(
                 fields=["card_id", "-created_at", "-id"],

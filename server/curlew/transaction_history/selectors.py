@@ -48,7 +48,7 @@ def list_transactions(*, user: User, filters: TransactionFilters) -> QuerySet[Tr
     lookups = {
         "kind": filters.kind,
         "state": filters.state,
-        "merchant_category": filters.category,
+        "category": filters.category,
         "created_at__gte": filters.created_from,
         "created_at__lt": filters.created_before,
     }

@@ -71,10 +71,18 @@ class TransactionSerializer(CamelCaseSerializer):
     )
     merchant_name = serializers.CharField(allow_null=True)
     merchant_category = serializers.ChoiceField(MerchantCategory.choices, allow_null=True)
+    category = serializers.ChoiceField(
+        MerchantCategory.choices,
+        allow_null=True,
+        help_text="The user's own category, or else `merchantCategory`.",
+    )
     merchant_city = serializers.CharField(allow_null=True)
     merchant_country = serializers.CharField(allow_null=True)
     counterparty_name = serializers.CharField(allow_null=True)
     reference = serializers.CharField(allow_null=True)
+    note = serializers.CharField(allow_null=True)
+    is_work = serializers.BooleanField()
+    receipt_count = serializers.IntegerField()
     decline_reason = serializers.ChoiceField(DeclineReason.choices, allow_null=True)
     is_cash = serializers.SerializerMethodField()
     is_dcc = serializers.SerializerMethodField()
