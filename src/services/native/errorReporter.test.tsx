@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import {
   createInMemoryApi,
   defineRoute,
@@ -36,7 +37,7 @@ test('a report is posted with the platform and app version', async () => {
   await sendReport();
 
   expect(api.requests.map(({ path, body }) => [path, body])).toEqual([
-    [PATH, { ...REPORT, platform: 'ios', appVersion: '1.2.3' }],
+    [PATH, { ...REPORT, platform: Platform.OS, appVersion: '1.2.3' }],
   ]);
 });
 

@@ -1,0 +1,2 @@
+export { mockServer } from './modules/networking';
+export * from './stubs';
