@@ -2,6 +2,7 @@
 import { hashKey } from '@tanstack/react-query';
 import type { QueryKey } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { migrateFormat1Response } from './format1Responses';
 import { listPageResults } from './pagination';
 import { queryKeys } from './queryKeys';
 import { migrateResponse } from './responseMigrations';
@@ -9,14 +10,17 @@ import type { Pages } from './responseMigrations';
 import type { Schemas } from './types';
 
 /** Raise it, and add a migration, when a persisted response changes shape. */
-export const CACHE_FORMAT_VERSION = '3';
+export const CACHE_FORMAT_VERSION = '4';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 /** The result is invalidated, because its new fields have defaults and not the server's values. */
-function migrateQuery(query: StoredQuery): StoredQuery {
+function migrateQuery(
+  query: StoredQuery,
+  migrateData: typeof migrateFormat1Response
+): StoredQuery {
   const { queryKey, state } = query;
-  const data = migrateResponse(queryKey[0], state.data, state.dataUpdatedAt);
+  const data = migrateData(queryKey[0], state.data, state.dataUpdatedAt);
   return { ...query, state: { ...state, data, isInvalidated: true } };
 }
 
@@ -64,16 +68,29 @@ function mergeHolds(queries: StoredQuery[]): StoredQuery[] {
   return oldestQuery ? [copyQuery(oldestQuery, queryKeys.holds, holds)] : [];
 }
 
-/** Parses a stored cache and upgrades format 1. The persister discards any other old format. */
+function migrateFormat1Queries(storedQueries: StoredQuery[]): StoredQuery[] {
+  const queries = storedQueries.map((query) =>
+    migrateQuery(query, migrateFormat1Response)
+  );
+  return [
+    ...queries.filter((query) => !isHoldsQuery(query)),
+    ...buildRecentTransactions(queries),
+    ...mergeHolds(queries),
+  ];
+}
+
+/** Parses a stored cache and upgrades formats 1 and 3. The persister discards other old ones. */
 export function deserializeCache(json: string): PersistedClient {
   const client: PersistedClient = JSON.parse(json);
+  const { clientState } = client;
   if (client.buster === '1') {
-    const queries = client.clientState.queries.map(migrateQuery);
-    client.clientState.queries = [
-      ...queries.filter((query) => !isHoldsQuery(query)),
-      ...buildRecentTransactions(queries),
-      ...mergeHolds(queries),
-    ];
+    clientState.queries = migrateFormat1Queries(clientState.queries);
+    client.buster = '3';
+  }
+  if (client.buster === '3') {
+    clientState.queries = clientState.queries.map((query) =>
+      migrateQuery(query, migrateResponse)
+    );
     client.buster = CACHE_FORMAT_VERSION;
   }
   return client;
