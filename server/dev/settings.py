@@ -64,6 +64,7 @@ PARTNER_BACKENDS = {
     "identity_verifier": "dev.fakes.identity_verifier.FakeIdentityVerifier",
     "push_gateway": "dev.fakes.push.FakePushGateway",
     "rate_feed": "dev.fakes.rate_feed.FakeRateFeed",
+    "settlement_reports": "dev.fakes.settlement_reports.FakeSettlementReports",
     "sms_gateway": "dev.fakes.sms.FakeSmsGateway",
 }
 PARTNER_ENDPOINTS: dict[str, dict[str, str]] = {}

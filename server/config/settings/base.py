@@ -36,6 +36,7 @@ INSTALLED_APPS = [
     "curlew.purchases",
     "curlew.rate_targets",
     "curlew.rates",
+    "curlew.reconciliation",
     "curlew.sends",
     "curlew.splits",
     "curlew.statements",

@@ -103,6 +103,9 @@ PARTNER_ENDPOINTS = {
 # config/gunicorn.py sets this for the API. A Celery worker is limited by its own pool.
 PARTNER_CONCURRENCY = env.int("PARTNER_CONCURRENCY", default=0)
 
+# It calls the endpoints of the issuer, the processor and the bank.
+PARTNER_BACKENDS["settlement_reports"] = "curlew.gateways.settlement_reports.HttpSettlementReports"
+
 PARTNER_BACKENDS["push_gateway"] = "curlew.gateways.push_apns.ApnsPushGateway"
 APNS_URL = require_variable("APNS_URL")
 APNS_TOPIC = env.str("APNS_TOPIC", default="au.curlew.wallet")

@@ -9,7 +9,7 @@ from config.settings.outbox_tasks import OUTBOX_TASKS_BY_QUEUE
 from config.settings.task_queues import TaskQueue, build_task_options
 
 OUTBOX_SWEEP_INTERVAL = timedelta(seconds=15)
-# Any other periodic task runs in TaskQueue.BATCH, and so must not call a partner.
+# Any other periodic task runs in TaskQueue.BATCH, and so must not keep calling a failed partner.
 PERIODIC_TASK_QUEUES = {
     "curlew.loads.tasks.resolve_pending_loads": TaskQueue.PROCESSOR,
     "curlew.sends.tasks.resolve_pending_payouts": TaskQueue.BANK,
@@ -32,6 +32,8 @@ PERIODIC_TASKS: dict[str, timedelta | crontab] = {
     "curlew.swaps.tasks.delete_expired_quotes": crontab(hour="3", minute="30"),
     "curlew.offers.tasks.delete_expired_offers": crontab(hour="3", minute="45"),
     "curlew.back_office.tasks.verify_ledger": crontab(hour="4", minute="0"),
+    # A day's report is compared once, by the first of these runs that finds it complete.
+    "curlew.reconciliation.tasks.reconcile_settlements": crontab(hour="6,12,18", minute="0"),
 }
 
 

@@ -17,6 +17,12 @@ from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.outbox.models import OutboxMessage
 from curlew.purchases.models import ExcessRefund, ExcessRefundState
 from curlew.rates.models import RateJump, RateJumpState
+from curlew.reconciliation.models import (
+    MismatchState,
+    ReportState,
+    SettlementMismatch,
+    SettlementReport,
+)
 from curlew.sends.models import BankPayout, PayoutState
 from curlew.students.models import StudentId, StudentIdState
 from curlew.support.models import CaseState, SupportCase
@@ -128,6 +134,12 @@ REVIEW_QUEUES = [
         "Closed accounts that hold or owe money",
         ClosedAccountBalance,
     ),
+    Queue(
+        "Settlement mismatches",
+        "Differences between a partner's reports and the ledger",
+        SettlementMismatch,
+        {"state__exact": MismatchState.OPEN},
+    ),
 ]
 
 PARTNER_QUEUES = [
@@ -142,6 +154,12 @@ PARTNER_QUEUES = [
         "Bank transfers that haven't settled",
         BankPayout,
         {"state__exact": PayoutState.PENDING},
+    ),
+    Queue(
+        "Pending reports",
+        "Settlement reports that a partner hasn't completed",
+        SettlementReport,
+        {"state__exact": ReportState.PENDING},
     ),
     Queue(
         "Failing messages",

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from dev.console import card_event_forms, forms, views
+from dev.console import card_event_forms, forms, reconciliation_forms, views
 
 ACTION_FORMS = {
     "payments": card_event_forms.PaymentForm,
@@ -10,6 +10,7 @@ ACTION_FORMS = {
     "challenges": forms.ChallengeForm,
     "identity-outcomes": forms.IdentityOutcomeForm,
     "identity-decisions": forms.IdentityDecisionForm,
+    "reconciliations": reconciliation_forms.ReconciliationForm,
 }
 
 app_name = "console"

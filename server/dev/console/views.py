@@ -9,8 +9,10 @@ from django.views.decorators.http import require_GET, require_POST
 from curlew.core.errors import ApiError
 from curlew.purchases.decline_reasons import ISSUER_DECLINE_REASONS
 from curlew.purchases.models import EventType
+from curlew.reconciliation.models import Partner
 from dev.console.card_event_forms import PURCHASE_EVENT_CHOICES
 from dev.console.forms import CHALLENGE_MERCHANT, IDENTITY_OUTCOME_LABELS, ActionForm
+from dev.console.reconciliation_forms import PLANTED_KIND_CHOICES
 from dev.console.sample_values import SAMPLE_VALUES
 from dev.console.selectors import (
     get_cardholder_context,
@@ -42,6 +44,8 @@ def show_console(request: HttpRequest) -> HttpResponse:
         "challenge_merchant": CHALLENGE_MERCHANT,
         "identity_outcomes": IDENTITY_OUTCOME_LABELS.items(),
         "identity_checks": list_unapproved_identity_checks(),
+        "partners": Partner.choices,
+        "planted_kinds": PLANTED_KIND_CHOICES,
     }
     if email := request.GET.get("email"):
         cardholders = cardholders.filter(email=email.lower())

@@ -5,12 +5,13 @@ import time
 import uuid
 from contextlib import suppress
 from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
 from http import HTTPStatus
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from threading import Event, Lock
 from typing import Any
-from urllib.parse import urlsplit
+from urllib.parse import parse_qs, urlsplit
 
 from django.utils import timezone
 
@@ -19,6 +20,7 @@ from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
 from dev.fakes.card_issuer import derive_card_secrets
 from dev.fakes.rate_feed import FakeRateFeed, read_sample_rates
 from dev.production_stack.processes import LOOPBACK_ADDRESS
+from dev.production_stack.settlements import MockSettlements
 from dev.testing.one_time_codes import find_code
 from dev.testing.request_gate import RequestGate
 
@@ -52,6 +54,7 @@ class MockPartners(ThreadingHTTPServer):
         self.charges_by_key: dict[str, Decimal] = {}
         self.payouts_by_key: dict[str, Payout] = {}
         self.decided_challenge_refs: set[str] = set()
+        self.settlements = MockSettlements()
         self.processor_gate = RequestGate()
         self._sms_texts_by_mobile: dict[str, str] = {}
         self._stall_events_by_path: dict[str, Event] = {}
@@ -64,9 +67,14 @@ class MockPartners(ThreadingHTTPServer):
         """Act on the next request to `path`, set the returned event, and let it time out."""
         return self._stall_events_by_path.setdefault(path, Event())
 
-    def build_response(self, method: str, path: str, body: Any, idempotency_key: str) -> Any:
+    def build_response(self, method: str, url: str, body: Any, idempotency_key: str) -> Any:
         """Act on a request and return its response, or None if no partner has the route."""
+        _, _, path, query, _ = urlsplit(url)
         _, partner_name, *segments = path.split("/")
+        if segments[0] == "settlements":
+            [cursor] = parse_qs(query).get("cursor", ["0"])
+            report_date = date.fromisoformat(segments[1])
+            return self.settlements.build_page(partner_name, report_date, int(cursor))
         handle_route = {
             "bank_payouts": self._handle_bank_route,
             "card_issuer": self._handle_issuer_route,
@@ -92,6 +100,10 @@ class MockPartners(ThreadingHTTPServer):
                 payout = self.payouts_by_key[payout_id]
                 is_returned = payout.account_number == RETURNED_ACCOUNT_NUMBER
                 payout.state = "returned" if is_returned else "settled"
+                if not is_returned:
+                    self.settlements.record_event(
+                        "bank_payouts", payout_id, "capture", -payout.amount
+                    )
                 return payout.serialize_status()
             case ["GET", "returns"]:
                 payouts = self.payouts_by_key.values()
@@ -167,7 +179,7 @@ class _RequestHandler(BaseHTTPRequestHandler):
             self.send_error(HTTPStatus.UNAUTHORIZED)
             return
         key = self.headers.get("Idempotency-Key", "")
-        response = self.server.build_response(self.command, urlsplit(self.path).path, body, key)
+        response = self.server.build_response(self.command, self.path, body, key)
         if response is None:
             self.send_error(HTTPStatus.NOT_FOUND)
             return

@@ -41,6 +41,7 @@
         {% include "console/inbox_items.html" %}
       </section>
       {% include "console/identity.html" %}
+      {% include "console/reconciliation.html" %}
       {% include "console/sample_values.html" %}
     </aside>
   </body>

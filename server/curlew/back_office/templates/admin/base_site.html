@@ -21,6 +21,7 @@
       <a href="{% url 'admin:index' %}">Queues</a>
       <a href="{% url 'admin:users_user_changelist' %}">Customers</a>
       <a href="{% url 'admin:ledger_transaction_changelist' %}">Transactions</a>
+      <a href="{% url 'admin:reconciliation_ledgerbalance_changelist' %}">Balances</a>
       <a href="{% url 'admin:admin_logentry_changelist' %}">Audit log</a>
     </nav>
   {% endif %}

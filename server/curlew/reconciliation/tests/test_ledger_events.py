@@ -1,0 +1,106 @@
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+from django.db.models import Sum
+from django.utils import timezone
+
+from curlew.gateways.bank_payouts import BankDetails
+from curlew.ledger.models import Account, Posting
+from curlew.reconciliation.ledger_events import find_ledger_events, iterate_ledger_events
+from curlew.reconciliation.models import Partner
+from curlew.sends.payouts import create_bank_payout, return_payout, settle_payout
+from dev.testing.disputes import create_chargeback, create_dispute, send_chargeback_event
+from dev.testing.factories import fund_wallet
+from dev.testing.purchases import PurchaseSimulator
+
+
+def list_due_events(partner):
+    period = timezone.now() - timedelta(days=1), timezone.now()
+    return [event for events in iterate_ledger_events(partner, *period) for event in events]
+
+
+def list_due_amounts(partner):
+    return sorted(event.amount for event in list_due_events(partner))
+
+
+@pytest.fixture
+def payout(user, funded_aud_wallet):
+    bank_details = BankDetails("Mia Tran", "062000", "12345678")
+    return create_bank_payout(user=user, amount=Decimal(30), bank_details=bank_details)
+
+
+CARD_SEQUENCES = [
+    ([("authorization", "40")], []),
+    ([("authorization", "40"), ("reversal", "40")], []),
+    ([("authorization", "40"), ("capture", "44")], [-44]),
+    ([("capture", "40"), ("authorization", "40")], [-40]),
+    ([("purchase", "40"), ("capture_reversal", "10")], [-40, 10]),
+    ([("purchase", "40"), ("reversal", "10")], [-40, 10]),
+    ([("purchase", "4000")], []),
+    ([("capture", "40"), ("refund_authorization", "15"), ("refund", "15")], [-40, 15]),
+    ([("capture", "40"), ("refund", "15"), ("refund_reversal", "15")], [-40, -15, 15]),
+    ([("capture", "40"), ("refund", "90")], [-40, 90]),
+    ([("refund", "25")], [25]),
+]
+
+
+@pytest.mark.parametrize(("events", "expected_amounts"), CARD_SEQUENCES)
+def test_card_events_equal_the_settlement_account(user, card, events, expected_amounts):
+    fund_wallet(user, "500")
+    purchase = PurchaseSimulator(card)
+    for event_type, amount in events:
+        purchase.send_event(event_type, amount)
+
+    postings = Posting.objects.filter(account=Account.CARD_SETTLEMENT)
+    assert list_due_amounts(Partner.CARD_ISSUER) == expected_amounts
+    assert postings.aggregate(total=Sum("amount", default=0))["total"] == -sum(expected_amounts)
+
+
+def test_purchase_from_a_foreign_wallet_settles_at_its_billing_amount(user, purchase):
+    fund_wallet(user, "100", "EUR")
+
+    purchase.settle_amount("40")
+
+    assert list_due_amounts(Partner.CARD_ISSUER) == [-66]
+
+
+def test_lost_dispute_takes_back_what_an_earlier_win_recovered(purchase, capture_id):
+    chargeback = create_chargeback(create_dispute(purchase))
+
+    send_chargeback_event(chargeback, "won", recoveredAmount="50")
+    send_chargeback_event(chargeback, "lost")
+
+    assert list_due_amounts(Partner.CARD_ISSUER) == [-66, -50, 50]
+
+
+def test_pending_payout_is_not_yet_due(payout):
+    assert list_due_amounts(Partner.BANK_PAYOUTS) == []
+
+
+def test_pending_payout_matches_its_line(reports, payout):
+    reports.partner = Partner.BANK_PAYOUTS
+    reports.add_line("-30", payout.id)
+
+    assert reports.reconcile() == []
+
+
+def test_payout_returned_after_settlement_has_two_events(payout):
+    settle_payout(payout_id=payout.id)
+    return_payout(payout_id=payout.id, reason="Account closed")
+
+    events = {event.id: event.amount for event in list_due_events(Partner.BANK_PAYOUTS)}
+
+    assert events == {str(payout.id): -30, f"{payout.id}:return": 30}
+
+
+def test_payment_of_a_payout_that_was_credited_back_is_extra(reports, payout):
+    return_payout(payout_id=payout.id, reason="Not paid")
+    reports.partner = Partner.BANK_PAYOUTS
+    reports.add_line("-30", payout.id)
+
+    assert reports.reconcile() == [("extra", -30, None)]
+
+
+def test_payout_id_that_is_no_uuid_names_no_event(payout):
+    assert find_ledger_events(Partner.BANK_PAYOUTS, ["manual-transfer-7"]) == {}
