@@ -9,7 +9,7 @@ import { getCurrentTokens } from '../in-memory-api/state';
 import type { ApiState } from '../in-memory-api/state';
 import { createStandInServices } from '../stand-ins/createStandInServices';
 import { waitUntilSettled } from './interactions';
-import './modalDismissal';
+import './modalPresentation';
 import { dropRequest } from './network';
 
 interface RenderAppOptions {

@@ -100,6 +100,7 @@ export {
   useToast,
   useToastMargin,
 } from './overlays/ToastProvider';
+export { SheetQueueProvider } from './overlays/SheetQueueProvider';
 export { useCopyText } from './overlays/useCopyText';
 export type { RefreshableQuery } from './states/ConnectionBanner';
 export { EmptyState } from './states/EmptyState';

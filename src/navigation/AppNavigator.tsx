@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAuthentication, useIsOffline } from '../api';
-import { ToastProvider } from '../components';
+import { SheetQueueProvider, ToastProvider } from '../components';
 import { AppLockProvider } from '../features/device-auth';
 import { ClosureOutcomeGate } from '../features/settings';
 import { useAnnouncement } from '../hooks';
@@ -30,13 +30,15 @@ export function AppNavigator() {
     <NavigationContainer theme={NAVIGATION_THEME}>
       <AppLockProvider>
         <ToastProvider>
-          {session ? (
-            <SignedInNavigator />
-          ) : (
-            <ClosureOutcomeGate>
-              <SignedOutNavigator />
-            </ClosureOutcomeGate>
-          )}
+          <SheetQueueProvider>
+            {session ? (
+              <SignedInNavigator />
+            ) : (
+              <ClosureOutcomeGate>
+                <SignedOutNavigator />
+              </ClosureOutcomeGate>
+            )}
+          </SheetQueueProvider>
         </ToastProvider>
       </AppLockProvider>
     </NavigationContainer>

@@ -10,7 +10,7 @@ export interface SheetAction {
   label: string;
   icon: LucideIcon;
   color?: 'danger';
-  /** Called once the sheet is gone, so that iOS can present another one. */
+  /** Called once the sheet is gone, so that it can navigate or open a system picker. */
   onSelect: () => void;
 }
 

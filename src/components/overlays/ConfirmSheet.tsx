@@ -12,7 +12,7 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   requiresConnection?: boolean;
-  /** Called after the sheet has closed, so it can open another sheet or navigate. */
+  /** Called after the sheet has closed, so it can navigate. */
   onConfirm: () => void;
   onClose: () => void;
 }

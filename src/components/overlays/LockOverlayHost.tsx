@@ -1,19 +1,14 @@
 import { useContext } from 'react';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { LockOverlayContext } from '../../hooks';
 import { tw } from '../../theme';
-
-interface LockOverlayHostProps extends PropsWithChildren {
-  style?: StyleProp<ViewStyle>;
-}
 
 /**
  * Draws the lock overlay over `children`, which stay mounted. A native modal is drawn above the
  * app's root view, so each modal needs a host of its own.
  */
-export function LockOverlayHost({ style, children }: LockOverlayHostProps) {
+export function LockOverlayHost({ children }: PropsWithChildren) {
   const overlay = useContext(LockOverlayContext);
   return (
     <>
@@ -22,7 +17,7 @@ export function LockOverlayHost({ style, children }: LockOverlayHostProps) {
         aria-hidden={overlay !== null}
         collapsable={false}
         pointerEvents="box-none"
-        style={[tw`flex-1`, style]}
+        style={tw`flex-1`}
       >
         {children}
       </View>

@@ -1,17 +1,12 @@
-import { render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, typeText } from '../../../dev/testing';
-import { ToastProvider } from '../../components';
+import { renderComponent } from '../../../dev/testing/renderComponent';
 import { CountryPicker } from './CountryPicker';
 
 async function openPicker() {
   const onPick = jest.fn();
-  render(
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <ToastProvider>
-        <CountryPicker isVisible onPick={onPick} onClose={() => {}} />
-      </ToastProvider>
-    </SafeAreaInsetsContext>
+  await renderComponent(
+    <CountryPicker isVisible onPick={onPick} onClose={() => {}} />
   );
   await advanceTime(1_000);
   return onPick;

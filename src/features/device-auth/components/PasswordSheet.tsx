@@ -60,6 +60,7 @@ export function PasswordSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
+      canInterrupt
       title={title ?? t('title')}
       submitCount={form.formState.submitCount}
       onClose={handleClose}
