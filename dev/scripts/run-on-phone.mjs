@@ -11,7 +11,7 @@ const { ANDROID_HOME, API_PORT, METRO_PORT } = getDevEnvironment();
 function runCommand(command, commandArguments) {
   const { status, error } = spawnSync(command, commandArguments, {
     stdio: 'inherit',
-    env: { ...process.env, ENVFILE: ENV_FILE },
+    env: { ...process.env, APP_LINK_HOST: 'localhost', ENVFILE: ENV_FILE },
   });
   if (status !== 0) {
     console.error(error?.message ?? `${command} exited with status ${status}.`);
