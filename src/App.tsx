@@ -6,6 +6,7 @@ import { ErrorBoundary } from './components';
 import { i18n } from './i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import { PendingLinkProvider } from './navigation/PendingLinkProvider';
+import { UpdateGate } from './navigation/UpdateGate';
 import { ServicesContext } from './services';
 import type { AppServices } from './services';
 import { tw } from './theme';
@@ -26,9 +27,11 @@ export function App({ services }: AppProps) {
           <ConnectivityProvider>
             <PendingLinkProvider>
               <ErrorBoundary errorReporter={services.errorReporter}>
-                <SessionProvider>
-                  <AppNavigator />
-                </SessionProvider>
+                <UpdateGate>
+                  <SessionProvider>
+                    <AppNavigator />
+                  </SessionProvider>
+                </UpdateGate>
               </ErrorBoundary>
             </PendingLinkProvider>
           </ConnectivityProvider>

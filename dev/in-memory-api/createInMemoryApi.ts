@@ -135,6 +135,7 @@ export function createInMemoryApi(): InMemoryApi {
 
   const connection: ServerConnection = {
     apiUrl: API_URL,
+    appVersion: '1.2.3',
     async fetch(sentRequest, init) {
       const request = await readRequest(sentRequest);
       const deliverRequest = () => handleRequest(request);

@@ -1,10 +1,10 @@
+import { version } from '../../package.json';
 import type {
   AppServices,
   KeyValueStore,
   LinkReceiver,
   NetworkMonitor,
 } from '../../src/services';
-import { DEEP_LINK_PREFIX } from '../../src/utils/deepLinks';
 import { createStandInServices } from '../stand-ins/createStandInServices';
 import { createScriptedPush } from '../stand-ins/scriptedPushService';
 import { browserBiometricSigner } from './browserBiometricSigner';
@@ -35,11 +35,10 @@ const browserNetworkMonitor: NetworkMonitor = {
   },
 };
 
-/** Opening the preview at /splits/ID stands in for the link curlew://splits/ID. */
+/** Opening the preview at /splits/ID stands in for that https link. */
 const browserLinkReceiver: LinkReceiver = {
   subscribe(listener) {
-    const { pathname, search } = window.location;
-    listener(DEEP_LINK_PREFIX + pathname.slice(1) + search);
+    listener(window.location.href);
     window.history.replaceState(null, '', '/');
     return () => {};
   },
@@ -74,6 +73,7 @@ export function createBrowserServices(): AppServices {
     ...standIns,
     server: {
       apiUrl: `${window.location.origin}/api/v1`,
+      appVersion: version,
       fetch: (request, init) => window.fetch(request, init),
       openWebSocket: (url) => new WebSocket(url),
     },
@@ -92,6 +92,7 @@ export function createBrowserServices(): AppServices {
         standIns.contactReader.listContacts(),
     },
     createPushService: push.createPushService,
+    unregisterPush: push.unregisterPush,
     biometricSigner: browserBiometricSigner,
     filePicker: browserFilePicker,
     fileExporter: browserFileExporter,

@@ -1,4 +1,3 @@
-import { version } from '../../package.json';
 import type { AppServices, DeviceIdentity } from '../../src/services';
 import { CountryPickerStandIn } from './CountryPickerStandIn';
 import { CodeScannerStandIn } from './CodeScannerStandIn';
@@ -32,7 +31,6 @@ export function createStandInServices(
     linkReceiver: { subscribe: () => () => {} },
     deviceInfoReader: {
       getIdentity: async () => device,
-      getAppVersion: () => version,
     },
     biometricSigner: {
       getBiometryType: async () => null,
@@ -44,6 +42,7 @@ export function createStandInServices(
       verifyPresence: async () => false,
     },
     createPushService: createScriptedPush().createPushService,
+    unregisterPush: () => {},
     permissionRequester: {
       requestPermission: async () => true,
       openSettings: async () => {},

@@ -38,7 +38,10 @@ interface ScriptedPushOptions {
   promptResult?: 'granted' | 'denied';
 }
 
-interface ScriptedPush extends Pick<AppServices, 'createPushService'> {
+interface ScriptedPush extends Pick<
+  AppServices,
+  'createPushService' | 'unregisterPush'
+> {
   /** Returns whether the system would deliver messages to this phone. */
   hasToken(): boolean;
   /** Delivers a scripted message in the foreground, or with `isOpened` as a tapped one. */
@@ -72,9 +75,6 @@ export function createScriptedPush({
         return SCRIPTED_PUSH_TOKEN;
       },
       register: sendToken,
-      unregister() {
-        hasToken = false;
-      },
       onMessage(handler) {
         handlers.add(handler);
         if (launchMessage) {
@@ -84,6 +84,9 @@ export function createScriptedPush({
         return () => handlers.delete(handler);
       },
     }),
+    unregisterPush() {
+      hasToken = false;
+    },
     hasToken: () => hasToken,
     emitMessage(name, { isOpened = false, isOwnChange } = {}) {
       const notification = SCRIPTED_NOTIFICATIONS[name];

@@ -40,6 +40,7 @@ API_APPS = [
 
 urlpatterns: list[URLPattern | URLResolver] = [
     *(path("api/v1/", include(f"curlew.{app_name}.urls")) for app_name in API_APPS),
+    path("", include("curlew.core.app_links")),
     path("admin/", admin.site.urls),
     path("bank-details/<str:token>", serve_bank_details_page, name="closure_bank_details"),
     # Users type this URL, so it also accepts a trailing slash.

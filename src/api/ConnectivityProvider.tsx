@@ -11,14 +11,17 @@ const [TransportContext, useTransport] =
   createRequiredContext<Transport>('TransportContext');
 const [OfflineContext, useIsOffline] =
   createRequiredContext<boolean>('OfflineContext');
+const [UpdateRequiredContext, useIsUpdateRequired] =
+  createRequiredContext<boolean>('UpdateRequiredContext');
 
-export { useIsOffline, useTransport };
+export { useIsOffline, useIsUpdateRequired, useTransport };
 
 export function ConnectivityProvider({ children }: PropsWithChildren) {
   const { networkMonitor, server } = useServices();
   const [isOffline, setIsOffline] = useState(false);
+  const [isUpdateRequired, setIsUpdateRequired] = useState(false);
   const monitor = useMemo(
-    () => createConnectivityMonitor(server, setIsOffline),
+    () => createConnectivityMonitor(server, setIsOffline, setIsUpdateRequired),
     [server]
   );
 
@@ -46,7 +49,11 @@ export function ConnectivityProvider({ children }: PropsWithChildren) {
 
   return (
     <TransportContext value={monitor.transport}>
-      <OfflineContext value={isOffline}>{children}</OfflineContext>
+      <OfflineContext value={isOffline}>
+        <UpdateRequiredContext value={isUpdateRequired}>
+          {children}
+        </UpdateRequiredContext>
+      </OfflineContext>
     </TransportContext>
   );
 }

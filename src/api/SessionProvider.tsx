@@ -65,6 +65,8 @@ export function SessionProvider({ children }: PropsWithChildren) {
           transport,
           initialTokens,
           onEnd(reason) {
+            // After an offline sign-out, the server pushes until the queued sign-out reaches it.
+            services.unregisterPush();
             setSessionEndReason(reason);
             setSession(null);
           },

@@ -12,7 +12,7 @@ const HOUR_MS = 60 * 60 * 1000;
 function createTestMonitor() {
   const api = createInMemoryApi();
   const onChange = jest.fn();
-  const monitor = createConnectivityMonitor(api.connection, onChange);
+  const monitor = createConnectivityMonitor(api.connection, onChange, () => {});
   function startRequest(timeoutMs = REQUEST_TIMEOUT_MS): void {
     const request = new Request(`${api.connection.apiUrl}/me`);
     monitor.transport(request, timeoutMs).catch(() => {});

@@ -26,7 +26,8 @@ interface ConnectivityMonitor {
  */
 export function createConnectivityMonitor(
   server: ServerConnection,
-  onChange: (isOffline: boolean) => void
+  onChange: (isOffline: boolean) => void,
+  onUpdateRequiredChange: (isUpdateRequired: boolean) => void
 ): ConnectivityMonitor {
   const sendRequest = createTransport(server);
   let offlineSinceMs: number | null = null;
@@ -68,7 +69,11 @@ export function createConnectivityMonitor(
     scheduleProbe();
     const request = new Request(`${server.apiUrl}/support`, { method: 'HEAD' });
     transport(request, REQUEST_TIMEOUT_MS).then(
-      () => (latencyMs = Date.now() - sentAtMs),
+      () => {
+        latencyMs = Date.now() - sentAtMs;
+        // Only a probe ends this state: another response can be to a request from before it.
+        onUpdateRequiredChange(false);
+      },
       // `transport` has recorded the failure.
       () => {}
     );
@@ -79,6 +84,13 @@ export function createConnectivityMonitor(
     if (offlineSinceMs === null && getProbeAgeMs() >= PROBE_DELAY_MS) {
       sendProbe();
     }
+  }
+
+  function recordResponse(sentAtMs: number): void {
+    responseCount += 1;
+    latencyMs = Math.min(latencyMs, Date.now() - sentAtMs);
+    hasNetwork = true;
+    setOffline(false);
   }
 
   const transport: Transport = async (request, timeoutMs) => {
@@ -101,14 +113,15 @@ export function createConnectivityMonitor(
 
     try {
       const response = await sendRequest(request, timeoutMs);
-      responseCount += 1;
-      latencyMs = Math.min(latencyMs, Date.now() - sentAtMs);
-      hasNetwork = true;
-      setOffline(false);
+      recordResponse(sentAtMs);
       return response;
     } catch (error) {
-      if (error instanceof NetworkError && error.reason === 'timeout') {
+      const reason = error instanceof NetworkError && error.reason;
+      if (reason === 'timeout') {
         probeUnlessRecent();
+      } else if (reason === 'updateRequired') {
+        recordResponse(sentAtMs);
+        onUpdateRequiredChange(true);
       } else {
         setOffline(true);
       }

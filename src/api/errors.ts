@@ -15,9 +15,12 @@ export class ApiError extends Error {
   }
 }
 
-/** No response arrived from the server, which may still have acted on the request. */
+/**
+ * The request has no known outcome, and the server may have acted on it. That includes
+ * `updateRequired`, because the phone can repeat a request whose first attempt was served.
+ */
 export class NetworkError extends Error {
-  readonly reason: 'timeout' | 'unreachable';
+  readonly reason: 'timeout' | 'unreachable' | 'updateRequired';
 
   constructor(reason: NetworkError['reason']) {
     super(`The request failed: ${reason}.`);

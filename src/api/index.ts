@@ -4,7 +4,11 @@ export {
   useAuthentication,
   useSession,
 } from './SessionProvider';
-export { ConnectivityProvider, useIsOffline } from './ConnectivityProvider';
+export {
+  ConnectivityProvider,
+  useIsOffline,
+  useIsUpdateRequired,
+} from './ConnectivityProvider';
 export { unwrapResponse } from './client';
 export type { ApiClient } from './client';
 export {

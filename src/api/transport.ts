@@ -4,6 +4,8 @@ import { NetworkError } from './errors';
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 
+const UPGRADE_REQUIRED_STATUS = 426;
+
 /** Resolves to the server's response, or rejects with a NetworkError. */
 export type Transport = (
   request: Request,
@@ -20,6 +22,7 @@ function isFromApi(response: Response): boolean {
 
 export function createTransport(server: ServerConnection): Transport {
   return async (request, timeoutMs) => {
+    request.headers.set('App-Version', server.appVersion);
     const abortController = new AbortController();
     const timer = setTimeout(() => abortController.abort(), timeoutMs);
     const response = await server
@@ -32,6 +35,9 @@ export function createTransport(server: ServerConnection): Transport {
     }
     if (response === null || !isFromApi(response)) {
       throw new NetworkError('unreachable');
+    }
+    if (response.status === UPGRADE_REQUIRED_STATUS) {
+      throw new NetworkError('updateRequired');
     }
     return response;
   };

@@ -68,6 +68,7 @@ export { Screen } from './layout/Screen';
 export { ScreenHeader } from './layout/ScreenHeader';
 export { ScreenIntro } from './layout/ScreenIntro';
 export { Section } from './layout/Section';
+export { StandaloneScreen } from './layout/StandaloneScreen';
 export { StatusMessage } from './layout/StatusMessage';
 export { Surface } from './layout/Surface';
 export { BankAccountRows } from './lists/BankAccountRows';

@@ -17,12 +17,13 @@ const [PendingLinkContext, usePendingLink] =
 
 /** Keeps the latest link through sign-in, verification and the app lock. */
 export function PendingLinkProvider({ children }: PropsWithChildren) {
-  const { linkReceiver } = useServices();
+  const { linkReceiver, server } = useServices();
   const [route, setRoute] = useState<StackRoute | null>(null);
 
   useEffect(
-    () => linkReceiver.subscribe((url) => setRoute(parseLink(url))),
-    [linkReceiver]
+    () =>
+      linkReceiver.subscribe((url) => setRoute(parseLink(url, server.apiUrl))),
+    [linkReceiver, server]
   );
 
   return (

@@ -3,6 +3,7 @@ import { pressButton, renderApp } from '../../dev/testing';
 import { signInWithCode, signOut } from '../../dev/testing/authentication';
 import { parseLink } from './parseLink';
 
+const API_URL = 'https://curlew.test/api/v1';
 const UUID = '3f2b8c1e-7a4d-4e9b-b1c2-5d6e7f8a9b0c';
 
 test.each([
@@ -10,7 +11,7 @@ test.each([
   [`splits/${UUID}`, 'SplitDetail', { splitId: UUID }],
   ['pay/61491570156', 'SendByCode', { mobile: '+61491570156' }],
 ])('%s opens %s', (path, name, params) => {
-  expect(parseLink(`curlew://${path}`)).toEqual({ name, params });
+  expect(parseLink(`curlew://${path}`, API_URL)).toEqual({ name, params });
 });
 
 test.each([
@@ -20,7 +21,26 @@ test.each([
   `splits/${UUID}/cancel`,
   'transactions/../me',
 ])('"%s" opens nothing', (path) => {
-  expect(parseLink(`curlew://${path}`)).toBeNull();
+  expect(parseLink(`curlew://${path}`, API_URL)).toBeNull();
+});
+
+test.each([
+  'https://example.com/pay/61491570156',
+  'https://curlew.test.example.com/pay/61491570156',
+  'https://curlew.test@example.com/pay/61491570156',
+  'http://curlew.test/pay/61491570156',
+])('%s has another origin, and opens nothing', (url) => {
+  expect(parseLink(url, API_URL)).toBeNull();
+});
+
+test('an https payment link opens Send with its amount', async () => {
+  const { openLink } = await renderApp();
+
+  await openLink(
+    'https://curlew.test/pay/61491570156?amount=5.00&currency=AUD'
+  );
+
+  expect(screen.getByLabelText('You send')).toHaveDisplayValue('5.00');
 });
 
 test('a link opens above the current screen', async () => {

@@ -1,5 +1,5 @@
 import { parsePaymentPath } from '../features/send';
-import { DEEP_LINK_PREFIX } from '../utils/deepLinks';
+import { getLinkPath } from '../utils/deepLinks';
 import type { StackRoute } from './routes';
 
 const UUID_PATTERN = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
@@ -8,11 +8,11 @@ const SPLIT_PATH = new RegExp(`^splits/(${UUID_PATTERN})$`);
 const GROUP_PATH = new RegExp(`^groups/(${UUID_PATTERN})$`);
 
 /** Returns null unless every parameter of `url` is valid, because links are untrusted input. */
-export function parseLink(url: string): StackRoute | null {
-  if (!url.startsWith(DEEP_LINK_PREFIX)) {
+export function parseLink(url: string, apiUrl: string): StackRoute | null {
+  const path = getLinkPath(url, apiUrl);
+  if (path === null) {
     return null;
   }
-  const path = url.slice(DEEP_LINK_PREFIX.length);
   const [, transactionId] = TRANSACTION_PATH.exec(path) ?? [];
   if (transactionId !== undefined) {
     return { name: 'TransactionDetail', params: { transactionId } };

@@ -7,6 +7,8 @@ export type Unsubscribe = () => void;
 export interface ServerConnection {
   /** The API's base address, ending in `/api/v1`. */
   apiUrl: string;
+  /** Sent with each request, so that the server can require an update. */
+  appVersion: string;
   fetch(request: Request, init?: RequestInit): Promise<Response>;
   openWebSocket(url: string): WebSocket;
 }
@@ -40,7 +42,6 @@ export interface DeviceIdentity {
 
 export interface DeviceInfoReader {
   getIdentity(): Promise<DeviceIdentity>;
-  getAppVersion(): string;
 }
 
 export type BiometryType = 'faceId' | 'touchId' | 'biometrics';
@@ -81,8 +82,6 @@ export interface PushService {
   getToken(): Promise<string>;
   /** Registers `token` with the server for the signed-in user's messages. */
   register(token: string): Promise<void>;
-  /** Stops delivery to this phone until the next `getToken`. It needs no connection. */
-  unregister(): void;
   /** The first handler also receives the tapped message that launched the app. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
 }
@@ -197,6 +196,8 @@ export interface AppServices {
   biometricSigner: BiometricSigner;
   /** Called once per session. `sendToken` is that session's request behind `register`. */
   createPushService(sendToken: PushService['register']): PushService;
+  /** Stops push delivery to this phone until the next `getToken`. It needs no connection. */
+  unregisterPush(): void;
   permissionRequester: PermissionRequester;
   contactReader: ContactReader;
   geolocator: Geolocator;

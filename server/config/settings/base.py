@@ -68,6 +68,7 @@ MIDDLEWARE = [
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "corsheaders.middleware.CorsMiddleware",
+    "curlew.core.app_versions.reject_outdated_apps",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
@@ -84,7 +85,12 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 STATIC_URL = "static/"
-CORS_ALLOW_HEADERS = [*default_headers, "idempotency-key", "prefer"]
+CORS_ALLOW_HEADERS = [*default_headers, "app-version", "idempotency-key", "prefer"]
+
+# The oldest app that the API serves, such as "1.4.0". An empty value sets no minimum.
+MINIMUM_APP_VERSION = ""
+# The SHA-256 fingerprints of the certificates that sign the Android app.
+ANDROID_CERT_FINGERPRINTS: list[str] = []
 
 MAX_BODY_BYTES = 256 * 1024
 # Two files of 10 MiB, plus the multipart overhead.

@@ -1,6 +1,7 @@
 """Production settings. A missing secret or address raises ImproperlyConfigured at start-up."""
 
 import os
+import re
 
 import environ
 from django.conf import global_settings
@@ -41,6 +42,16 @@ REST_FRAMEWORK = {**REST_FRAMEWORK, "NUM_PROXIES": env.int("PROXY_COUNT", defaul
 SUPPORT_EMAIL = require_variable("SUPPORT_EMAIL")
 SUPPORT_PHONE = require_variable("SUPPORT_PHONE")
 APP_DOWNLOAD_URL = env.str("APP_DOWNLOAD_URL", default="")
+
+MINIMUM_APP_VERSION = env.str("MINIMUM_APP_VERSION", default="")
+if not re.fullmatch(r"([0-9]{1,4}(\.[0-9]{1,4}){2})?", MINIMUM_APP_VERSION):
+    raise ImproperlyConfigured("MINIMUM_APP_VERSION must have three numbers, such as 1.4.0.")
+ANDROID_CERT_FINGERPRINTS = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
+if not all(
+    re.fullmatch(r"[0-9A-F]{2}(:[0-9A-F]{2}){31}", fingerprint)
+    for fingerprint in ANDROID_CERT_FINGERPRINTS
+):
+    raise ImproperlyConfigured("Each of ANDROID_CERT_FINGERPRINTS must be 32 bytes, as AB:CD:...")
 
 database = env.db_url_config(require_variable("DATABASE_URL"))
 database["OPTIONS"] = {**DATABASE_OPTIONS, **database.get("OPTIONS", {})}

@@ -66,6 +66,14 @@ def test_empty_secret_stops_start_up(monkeypatch):
         load_production_settings()
 
 
+@pytest.mark.parametrize("name", ["ANDROID_CERT_FINGERPRINTS", "MINIMUM_APP_VERSION"])
+def test_invalid_app_setting_stops_start_up(monkeypatch, name):
+    monkeypatch.setenv(name, "1.4")
+
+    with pytest.raises(ImproperlyConfigured, match=name):
+        load_production_settings()
+
+
 def test_deployment_check_is_clean(monkeypatch):
     monkeypatch.setenv("DJANGO_SETTINGS_MODULE", "config.settings.production")
     command = [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"]

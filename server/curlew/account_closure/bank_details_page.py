@@ -11,7 +11,7 @@ from curlew.account_closure.bank_details_requests import get_linked_closure, sub
 from curlew.account_closure.errors import DocumentNumberMismatchError
 from curlew.account_closure.forms import SubmitBankAccountForm
 from curlew.core.errors import NotFoundError, ThrottledError
-from curlew.core.public_pages import protect_url_token, render_public_page
+from curlew.core.public_pages import protect_url, render_public_page
 from curlew.gateways.bank_payouts import BankDetails
 
 FORM_TEMPLATE_NAME = "account_closure/bank_details_form.html"
@@ -38,7 +38,7 @@ def _submit_form(request: HttpRequest, token: str) -> HttpResponse:
 @require_http_methods(["GET", "HEAD", "POST"])
 @sensitive_post_parameters()
 @sensitive_variables()
-@protect_url_token
+@protect_url
 def serve_bank_details_page(request: HttpRequest, token: str) -> HttpResponse:
     try:
         get_linked_closure(token=token)

@@ -48,6 +48,12 @@ class RequestTooLargeError(ApiError):
     status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
 
 
+class AppUpdateRequiredError(ApiError):
+    code = "app_update_required"
+    message = "Update Curlew to carry on."
+    status_code = HTTPStatus.UPGRADE_REQUIRED
+
+
 class ThrottledError(ApiError):
     code = "throttled"
     message = "Too many attempts. Try again later."

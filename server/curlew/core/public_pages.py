@@ -20,12 +20,12 @@ def render_public_page(
     return response
 
 
-def protect_url_token(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
-    """Keep the URL of `view`, which is a credential, out of search indexes and Referer headers."""
+def protect_url(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
+    """Keep the URL of `view`, which is private, out of search indexes and Referer headers."""
 
     @wraps(view)
-    def serve_page(request: HttpRequest, token: str) -> HttpResponse:
-        response = view(request, token)
+    def serve_page(request: HttpRequest, **path_parameters: str) -> HttpResponse:
+        response = view(request, **path_parameters)
         response["Referrer-Policy"] = "no-referrer"
         response["X-Robots-Tag"] = "noindex"
         return response

@@ -19,6 +19,8 @@ class PushMessage:
     expires_at: datetime
     # Passed to the app when the user opens the alert.
     app_data: dict[str, Any]
+    # A time-sensitive alert shows at once, also in a Focus mode.
+    is_time_sensitive: bool = False
 
 
 class InvalidPushTokenError(Exception):

@@ -70,6 +70,8 @@ def _post_message(push_token: str, message: PushMessage) -> httpx.Response:
         "sound": "default",
         "thread-id": message.thread_name,
     }
+    if message.is_time_sensitive:
+        aps["interruption-level"] = "time-sensitive"
     url = f"{settings.APNS_URL}/3/device/{push_token}"
     return _get_client().post(url, headers=headers, json={"aps": aps, **message.app_data})
 

@@ -9,7 +9,13 @@ from django.utils import timezone
 
 from curlew.core.channel_groups import send_to_group
 from curlew.gateways.push import InvalidPushTokenError, PushMessage, get_push_gateway
-from curlew.notifications.models import MutedCategory, Notification, PushToken, Resource
+from curlew.notifications.models import (
+    MutedCategory,
+    Notification,
+    PushToken,
+    Resource,
+    SubjectType,
+)
 from curlew.notifications.serializers import NotificationSerializer
 from curlew.notifications.versions import set_version
 from curlew.outbox.services import enqueue_call
@@ -74,6 +80,7 @@ def deliver_push(*, notification_id: str, token_id: str) -> None:
             "notification": NotificationSerializer(notification).data,
             "isOwnChange": push_token.login_id == notification.origin_login_id,
         },
+        is_time_sensitive=notification.subject_type == SubjectType.PAYMENT_APPROVAL,
     )
     try:
         get_push_gateway().send_message(push_token=push_token.token, message=message)

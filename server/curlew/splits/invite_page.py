@@ -7,12 +7,12 @@ from django.http import HttpRequest, HttpResponse
 from django.views.decorators.http import require_safe
 
 from curlew.core.money import format_money
-from curlew.core.public_pages import protect_url_token, render_public_page
+from curlew.core.public_pages import protect_url, render_public_page
 from curlew.splits.selectors import find_invited_share
 
 
 @require_safe
-@protect_url_token
+@protect_url
 def serve_invite_page(request: HttpRequest, token: str) -> HttpResponse:
     share = find_invited_share(token=token)
     if share is None:

@@ -37,8 +37,10 @@ test('an offline sign-out reaches the server after a restart', async () => {
 });
 
 test('an offline sign-out stops push on the phone', async () => {
-  const { createPushService, hasToken } = createScriptedPush();
-  const { api } = await renderApp({ services: { createPushService } });
+  const { createPushService, unregisterPush, hasToken } = createScriptedPush();
+  const { api } = await renderApp({
+    services: { createPushService, unregisterPush },
+  });
 
   await signOutOffline(api);
 

@@ -3,7 +3,14 @@ import {
   SCRIPTED_PUSH_TOKEN,
   createScriptedPush,
 } from '../../../dev/stand-ins/scriptedPushService';
-import { advanceTime, pressButton, renderApp } from '../../../dev/testing';
+import {
+  advanceTime,
+  createInMemoryApi,
+  defineRoute,
+  pressButton,
+  renderApp,
+  throwNotAuthenticated,
+} from '../../../dev/testing';
 
 async function openLoadReceipt(pushOptions) {
   const { createPushService } = createScriptedPush({
@@ -66,4 +73,26 @@ test('a push that launches the app opens its subject', async () => {
   await renderApp({ services: { createPushService } });
 
   expect(screen.getByText('Freeze card')).toBeOnTheScreen();
+});
+
+test('push stays registered when the app unmounts', async () => {
+  const { createPushService, unregisterPush, hasToken } = createScriptedPush();
+  await renderApp({ services: { createPushService, unregisterPush } });
+
+  screen.unmount();
+
+  expect(hasToken()).toBe(true);
+});
+
+test('push is unregistered when the server ends the login', async () => {
+  const unregisterPush = jest.fn();
+  const api = createInMemoryApi();
+  api.addRoutes(
+    defineRoute('get', '/home', throwNotAuthenticated),
+    defineRoute('post', '/auth/refresh', throwNotAuthenticated)
+  );
+
+  await renderApp({ api, services: { unregisterPush } });
+
+  expect(unregisterPush).toHaveBeenCalledTimes(1);
 });

@@ -2,7 +2,11 @@
 // A pattern reads it, because React Native's URL misparses custom schemes.
 import type { StackRoutes } from '../../navigation/routes';
 import { isWalletCurrency } from '../../utils/currencies';
-import { DEEP_LINK_PREFIX } from '../../utils/deepLinks';
+import {
+  DEEP_LINK_PREFIX,
+  buildPublicUrl,
+  getLinkPath,
+} from '../../utils/deepLinks';
 import { normalizeMobile } from '../../utils/mobileNumbers';
 import { parseAmount } from '../../utils/parseAmount';
 
@@ -10,13 +14,26 @@ export type PaymentRequest = StackRoutes['SendByCode'];
 
 const PAYMENT_PATH = /^pay\/(\d+)(?:\?amount=([\d.]+)&currency=([A-Z]{3}))?$/;
 
-export function buildPaymentCode({
+function buildPaymentPath({
   mobile,
   amount,
   currency,
 }: PaymentRequest): string {
   const query = amount ? `?amount=${amount}&currency=${currency}` : '';
-  return `${DEEP_LINK_PREFIX}pay/${mobile.replace('+', '')}${query}`;
+  return `pay/${mobile.replace('+', '')}${query}`;
+}
+
+/** The QR code's text. It is not an https link, which version 0.1.0 of the app cannot scan. */
+export function buildPaymentCode(request: PaymentRequest): string {
+  return DEEP_LINK_PREFIX + buildPaymentPath(request);
+}
+
+/** The link to share. Without the app, it opens a page that explains how to pay. */
+export function buildPaymentLink(
+  request: PaymentRequest,
+  apiUrl: string
+): string {
+  return buildPublicUrl(apiUrl, buildPaymentPath(request));
 }
 
 /** Returns null unless every part of `path` is valid. */
@@ -36,9 +53,11 @@ export function parsePaymentPath(path: string): PaymentRequest | null {
     : null;
 }
 
-/** Returns null if `text` is not a valid payment code. */
-export function parsePaymentCode(text: string): PaymentRequest | null {
-  return text.startsWith(DEEP_LINK_PREFIX)
-    ? parsePaymentPath(text.slice(DEEP_LINK_PREFIX.length))
-    : null;
+/** Returns null if `text` is not a valid payment code or link. */
+export function parsePaymentCode(
+  text: string,
+  apiUrl: string
+): PaymentRequest | null {
+  const path = getLinkPath(text, apiUrl);
+  return path === null ? null : parsePaymentPath(path);
 }

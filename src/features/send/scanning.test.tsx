@@ -55,6 +55,6 @@ test('Copy link copies the code with its amount', async () => {
   await pressButton('Copy link');
 
   expect(copyText).toHaveBeenCalledWith(
-    'curlew://pay/61491570006?amount=12.50&currency=AUD'
+    'https://curlew.test/pay/61491570006?amount=12.50&currency=AUD'
   );
 });

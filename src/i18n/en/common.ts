@@ -46,6 +46,7 @@ export const common = {
     readFailedTitle: "We couldn't load this",
     timeout: 'That took too long. Check your connection and try again.',
     unreachable: "We can't reach Curlew. Check your connection and try again.",
+    updateRequired: 'Update Curlew to carry on.',
     unconfirmedWrite:
       "We didn't hear back, so we can't tell if that went through. It's safe to try again.",
     unexpected: 'Something went wrong. Try again.',
@@ -55,6 +56,15 @@ export const common = {
     message:
       'Your money is safe. If you were paying someone, check whether it went through before you pay again.',
     restart: 'Restart Curlew',
+  },
+  update: {
+    title: 'Time to update Curlew',
+    message:
+      'This version no longer works. Your money is safe and your cards work as usual. If you were paying someone, update and check Home before you pay again.',
+    action: 'Update Curlew',
+    freeze: 'Freeze my cards',
+    openFailed: "We couldn't open that. Go to {{url}} in your browser.",
+    version: 'You have version {{version}}',
   },
   sessionEnd: {
     revoked: {

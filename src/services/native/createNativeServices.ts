@@ -18,7 +18,7 @@ import { Gradient } from './Gradient';
 import { linkReceiver } from './linkReceiver';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissionRequester } from './permissionRequester';
-import { createPushService } from './pushService';
+import { createPushService, unregisterPush } from './pushService';
 import { tokenStore } from './tokenStore';
 import { WebPage } from './WebPage';
 
@@ -32,10 +32,11 @@ export function createNativeServices(): AppServices {
 
   const server: ServerConnection = {
     apiUrl,
+    appVersion: getVersion(),
     fetch,
     openWebSocket: (url) => new WebSocket(url),
   };
-  const errorReporter = createErrorReporter(server, getVersion());
+  const errorReporter = createErrorReporter(server);
 
   return {
     server,
@@ -46,10 +47,10 @@ export function createNativeServices(): AppServices {
     linkReceiver,
     deviceInfoReader: {
       getIdentity: async () => ({ id: await getUniqueId(), name: getModel() }),
-      getAppVersion: getVersion,
     },
     biometricSigner,
     createPushService,
+    unregisterPush,
     permissionRequester,
     contactReader,
     geolocator: createGeolocator(),

@@ -18,7 +18,7 @@ const REPORT = { operation: 'render', stack: 'formatMoney@1:845120' };
 
 function createTestReporter() {
   const api = createInMemoryApi();
-  const reporter = createErrorReporter(api.connection, '1.2.3');
+  const reporter = createErrorReporter(api.connection);
   async function sendReport(fields) {
     reporter.sendReport({ ...REPORT, ...fields });
     await reporter.flushReports();
@@ -96,7 +96,7 @@ test.each([
     api.setNetwork(handleReport, PATH);
     const services = {
       deviceInfoReader: { getIdentity: () => Promise.reject(new Error()) },
-      errorReporter: createErrorReporter(api.connection, '1.2.3'),
+      errorReporter: createErrorReporter(api.connection),
     };
     await renderApp({ api, services, isSignedIn: false });
 

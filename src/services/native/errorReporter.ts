@@ -7,13 +7,11 @@ const RATE_LIMIT_WINDOW_MS = 60 * 60 * 1000;
 const MAX_REPORTS_PER_WINDOW = 10;
 
 /** Posts each distinct report once per rate limit window, with no token and no retry. */
-export function createErrorReporter(
-  server: ServerConnection,
-  appVersion: string
-): ErrorReporter {
+export function createErrorReporter(server: ServerConnection): ErrorReporter {
   // With its own transport, a failed report does not mark the app as offline.
   const transport = createTransport(server);
   const api = createApiClient(server.apiUrl, transport);
+  const { appVersion } = server;
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   const sentReports = new Set<string>();
   let windowEndMs = 0;

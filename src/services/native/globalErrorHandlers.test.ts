@@ -12,7 +12,7 @@ function installHandlers({ isDebugBuild = false } = {}) {
   global.__DEV__ = isDebugBuild;
   global.HermesInternal = { enablePromiseRejectionTracker };
   global.ErrorUtils.setGlobalHandler(defaultHandler);
-  installGlobalErrorHandlers(createErrorReporter(api.connection, '1.2.3'));
+  installGlobalErrorHandlers(createErrorReporter(api.connection));
   return { api, defaultHandler, enablePromiseRejectionTracker };
 }
 

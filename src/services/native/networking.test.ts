@@ -16,7 +16,7 @@ const PHOTO = {
 };
 
 function createApi() {
-  const server = { apiUrl: API_URL, fetch };
+  const server = { apiUrl: API_URL, appVersion: '1.2.3', fetch };
   return createSession({
     services: {
       server,
@@ -57,7 +57,7 @@ test('a JSON response is decoded as UTF-8', async () => {
   });
 });
 
-test('a write carries its JSON body, token and idempotency key', async () => {
+test('a write carries its JSON body, token, app version and idempotency key', async () => {
   mockServer.respondWithJson({});
 
   await readResult(createApi().POST('/trips', { body: { name: '東京' } }));
@@ -67,6 +67,7 @@ test('a write carries its JSON body, token and idempotency key', async () => {
     url: `${API_URL}/trips`,
     headers: {
       'authorization': 'Bearer access-1',
+      'app-version': '1.2.3',
       'content-type': 'application/json',
       'idempotency-key': expect.any(String),
     },

@@ -91,7 +91,6 @@ export function createPushService(
       requestPermission,
       getToken,
       register,
-      unregister: () => PushNotificationIOS.abandonPermissions(),
       onMessage,
     };
   }
@@ -100,7 +99,12 @@ export function createPushService(
     requestPermission: async () => false,
     getToken: () => Promise.reject(new Error('Android has no push channel.')),
     register,
-    unregister() {},
     onMessage: () => () => {},
   };
+}
+
+export function unregisterPush(): void {
+  if (Platform.OS === 'ios') {
+    PushNotificationIOS.abandonPermissions();
+  }
 }

@@ -1,4 +1,5 @@
 import uuid
+from dataclasses import replace
 from datetime import UTC, datetime
 from unittest.mock import ANY
 
@@ -70,6 +71,14 @@ def test_payload_contains_the_alert_and_the_app_data(apns_server):
         },
         "notification": {"subjectType": "transaction"},
     }
+
+
+def test_time_sensitive_message_sets_its_interruption_level(apns_server):
+    message = replace(MESSAGE, is_time_sensitive=True)
+
+    ApnsPushGateway().send_message(push_token="ab12", message=message)
+
+    assert apns_server.requests[0].body["aps"]["interruption-level"] == "time-sensitive"
 
 
 def test_provider_token_is_signed_with_the_team_key(apns_server, settings):

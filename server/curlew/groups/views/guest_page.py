@@ -6,12 +6,12 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.views.decorators.http import require_safe
 
-from curlew.core.public_pages import protect_url_token, render_public_page
+from curlew.core.public_pages import protect_url, render_public_page
 from curlew.groups.guest_statements import find_guest_statement
 
 
 @require_safe
-@protect_url_token
+@protect_url
 def serve_guest_page(request: HttpRequest, token: str) -> HttpResponse:
     statement = find_guest_statement(link_token=token, page_number=request.GET.get("page"))
     if statement is None:

@@ -6,7 +6,8 @@ import pytest
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.gateways.push import PushConfigurationError
 from curlew.notifications.delivery import PUSH_LIFETIME
-from curlew.notifications.models import PushToken
+from curlew.notifications.models import NotificationCategory, PushToken, SubjectType
+from curlew.notifications.services import notify_user
 from curlew.notifications.tests.helpers import notify_of_purchase, update_preference
 from curlew.outbox.tasks import RETRY_DELAYS, deliver_overdue_messages
 from dev.fakes.push import INVALID_PUSH_TOKEN, FakePushGateway
@@ -55,6 +56,26 @@ def test_push_to_the_origin_login_is_an_own_change(api, user):
         deliver_overdue_messages()
 
     assert send_message.call_args.kwargs["message"].app_data["isOwnChange"]
+
+
+@pytest.mark.parametrize(
+    ("subject_type", "expected"),
+    [(SubjectType.PAYMENT_APPROVAL, True), (SubjectType.SECURITY, False)],
+)
+def test_only_a_payment_approval_is_time_sensitive(api, user, subject_type, expected):
+    register_token(api)
+    notify_user(
+        user_id=user.id,
+        category=NotificationCategory.SECURITY,
+        title="Title",
+        body="Body",
+        subject_type=subject_type,
+    )
+
+    with patch.object(FakePushGateway, "send_message") as send_message:
+        deliver_overdue_messages()
+
+    assert send_message.call_args.kwargs["message"].is_time_sensitive is expected
 
 
 def test_muted_category_is_not_pushed(api, user):

@@ -20,7 +20,4 @@ export function usePushRegistration(): void {
         .catch((error) => logError(errorReporter, 'registerPushToken', error));
     }
   }, [errorReporter, isGranted, isOffline, pushService]);
-
-  // After an offline sign-out, the server sends pushes until the queued sign-out reaches it.
-  useEffect(() => () => pushService.unregister(), [pushService]);
 }

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../../../services';
 import { parsePaymentCode } from '../paymentCode';
 import type { PaymentRequest } from '../paymentCode';
 
@@ -14,6 +15,7 @@ interface CodeScan {
 export function useCodeScan(
   onPaymentCode: (request: PaymentRequest) => void
 ): CodeScan {
+  const { server } = useServices();
   const hasFoundPaymentCode = useRef(false);
   const [isCodeUnknown, setIsCodeUnknown] = useState(false);
 
@@ -26,7 +28,7 @@ export function useCodeScan(
   }, [isCodeUnknown]);
 
   function handleScan(text: string): void {
-    const request = parsePaymentCode(text);
+    const request = parsePaymentCode(text, server.apiUrl);
     if (request === null) {
       setIsCodeUnknown(true);
     } else if (!hasFoundPaymentCode.current) {

@@ -10,17 +10,19 @@ import {
   useCopyText,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { useServices } from '../../../services';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import { getTypingError, parseAmount } from '../../../utils/parseAmount';
 import { useCurrentUser } from '../../account';
 import { WalletAmountPanel } from '../../wallets';
 import { PaymentCodePanel } from '../components/PaymentCodePanel';
-import { buildPaymentCode } from '../paymentCode';
+import { buildPaymentLink } from '../paymentCode';
 
 export function MyCodeScreen({ navigation }: StackScreenProps<'MyCode'>) {
   const { t } = useTranslation('paymentCodes');
   const { legalName, mobile, isMobileConfirmed } = useCurrentUser();
+  const { server } = useServices();
   const copyText = useCopyText();
   const [currency, setCurrency] = useState<WalletCurrency>(HOME_CURRENCY);
   const [amountText, setAmountText] = useState('');
@@ -57,7 +59,7 @@ export function MyCodeScreen({ navigation }: StackScreenProps<'MyCode'>) {
           label={t('myCode.copy')}
           icon={Copy}
           isDisabled={typingError !== undefined}
-          onPress={() => copyText(buildPaymentCode(request))}
+          onPress={() => copyText(buildPaymentLink(request, server.apiUrl))}
         />
       }
     >

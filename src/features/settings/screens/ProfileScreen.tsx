@@ -21,7 +21,7 @@ import { PROFILE_SECTIONS } from '../profileSections';
 export function ProfileScreen() {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
-  const { deviceInfoReader } = useServices();
+  const { server } = useServices();
   const userQuery = useCurrentUserQuery();
 
   return (
@@ -55,7 +55,7 @@ export function ProfileScreen() {
       <View style={tw`items-center gap-1 pt-3`}>
         <Logo size={28} color="text-muted" />
         <AppText variant="caption" color="text-muted">
-          {t('version', { version: deviceInfoReader.getAppVersion() })}
+          {t('version', { version: server.appVersion })}
         </AppText>
       </View>
     </Screen>

@@ -127,6 +127,28 @@ button:active {
   filter: brightness(0.88);
 }
 
+.link-button {
+  display: grid;
+  place-items: center;
+  min-height: 54px;
+  margin-top: 20px;
+  border-radius: 12px;
+  background: var(--accent);
+  color: var(--on-accent);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.link-button:active {
+  filter: brightness(0.88);
+}
+
+.link-button-secondary {
+  border: 1px solid var(--border);
+  background: var(--surface);
+  color: var(--text);
+}
+
 .list {
   display: grid;
   gap: 16px;

@@ -13,22 +13,6 @@
   letter-spacing: -0.02em;
 }
 
-.download {
-  display: grid;
-  place-items: center;
-  min-height: 54px;
-  margin-top: 20px;
-  border-radius: 12px;
-  background: var(--accent);
-  color: var(--on-accent);
-  font-weight: 600;
-  text-decoration: none;
-}
-
-.download:active {
-  filter: brightness(0.88);
-}
-
 .alternative {
   margin-top: 12px;
   text-align: center;

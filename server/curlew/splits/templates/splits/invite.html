@@ -30,7 +30,7 @@
   </ol>
 
   {% if app_download_url %}
-    <a class="download" href="{{ app_download_url }}">Get Curlew</a>
+    <a class="link-button" href="{{ app_download_url }}">Get Curlew</a>
   {% endif %}
   <p class="caption alternative">Or pay {{ share.split.owner.public_name }} in cash, and they can mark it as paid.</p>
 {% endblock %}
