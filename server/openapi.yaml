@@ -1052,6 +1052,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /expenses/{id}/annotation:
+    get:
+      operationId: getExpenseAnnotation
+      description: For the owner of a shared purchase, this is the purchase's annotation.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Annotation'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateExpenseAnnotation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateExpenseAnnotationRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Annotation'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /expenses/{id}/receipt-files:
+    post:
+      operationId: addExpenseReceipt
+      description: A file that the expense already has is not added again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - expenses
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AddReceiptFileRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Annotation'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /funding-cards:
     get:
       operationId: listFundingCards
@@ -3050,6 +3143,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /receipt-files/{id}:
+    get:
+      operationId: getReceiptFile
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - receipt-files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteReceiptFile
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - receipt-files
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /recipient-lookups:
     post:
       operationId: lookUpRecipient
@@ -4258,6 +4405,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /transactions/{id}/annotation:
+    patch:
+      operationId: updateTransactionAnnotation
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateTransactionAnnotationRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Annotation'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /transactions/{id}/dispute:
     post:
       operationId: createDispute
@@ -4287,6 +4466,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DisputeDetail'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/{id}/receipt-files:
+    post:
+      operationId: addTransactionReceipt
+      description: A file that the transaction already has is not added again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transactions
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AddReceiptFileRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Annotation'
           description: ''
         default:
           description: The request was rejected.
@@ -4774,6 +4987,15 @@ components:
           pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
       required:
       - mobile
+    AddReceiptFileRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: PDF, JPEG, PNG or HEIC.
+      required:
+      - file
     Address:
       type: object
       properties:
@@ -4833,6 +5055,47 @@ components:
       - state
       - street
       - suburb
+    Annotation:
+      type: object
+      description: What the reader has added to a transaction or an expense. Nobody
+        else can read it.
+      properties:
+        note:
+          type: string
+        isWork:
+          type: boolean
+        isSpending:
+          type: boolean
+          description: Whether it takes a Work tag and receipts.
+          readOnly: true
+        receiptFiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptFile'
+          readOnly: true
+        limits:
+          allOf:
+          - $ref: '#/components/schemas/AnnotationLimits'
+          readOnly: true
+      required:
+      - isSpending
+      - isWork
+      - limits
+      - note
+      - receiptFiles
+    AnnotationLimits:
+      type: object
+      properties:
+        maxNoteLength:
+          type: integer
+        maxReceiptCount:
+          type: integer
+        maxFileBytes:
+          type: integer
+      required:
+      - maxFileBytes
+      - maxNoteLength
+      - maxReceiptCount
     ApprovePaymentRequest:
       type: object
       properties:
@@ -7742,6 +8005,16 @@ components:
           type: boolean
         usesOtherWallets:
           type: boolean
+    PatchedUpdateExpenseAnnotationRequest:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        note:
+          type: string
+          description: Stored as one line. An empty one removes the note.
+          maxLength: 500
+        isWork:
+          type: boolean
     PatchedUpdateExpenseRequest:
       type: object
       description: '`version` is required. Any other field that is omitted keeps its
@@ -7806,6 +8079,25 @@ components:
           nullable: true
           minLength: 1
           description: Null ends the invitation.
+    PatchedUpdateTransactionAnnotationRequest:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        note:
+          type: string
+          description: Stored as one line. An empty one removes the note.
+          maxLength: 500
+        isWork:
+          type: boolean
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          type: string
+          description: It never changes cash back.
     PayShareRequest:
       type: object
       properties:
@@ -8134,6 +8426,21 @@ components:
           type: string
           description: The largest amount of a new dispute, in the local currency.
           readOnly: true
+        noCashbackReason:
+          enum:
+          - declined
+          - not_charged
+          - cash_withdrawal
+          - in_australia
+          - unknown_country
+          - category
+          - too_small
+          - refunded
+          - pending
+          - null
+          type: string
+          nullable: true
+          readOnly: true
       required:
       - canDispute
       - capturedAmount
@@ -8145,6 +8452,7 @@ components:
       - heldAmount
       - holdReleaseAt
       - isPartiallyApproved
+      - noCashbackReason
       - operatorFee
       - paidFrom
       - paymentChannel
@@ -8467,6 +8775,33 @@ components:
       - maxActiveCount
       - maxPercentAboveRate
       - recentlyEnded
+    ReceiptFile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        contentType:
+          type: string
+        byteCount:
+          type: integer
+        thumbnailDataUri:
+          type: string
+          nullable: true
+          description: Null for a PDF.
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - byteCount
+      - contentType
+      - createdAt
+      - fileName
+      - id
+      - thumbnailDataUri
     RecentParticipant:
       type: object
       properties:
@@ -10215,6 +10550,13 @@ components:
           - $ref: '#/components/schemas/TransactionCard'
           nullable: true
           readOnly: true
+        annotation:
+          allOf:
+          - $ref: '#/components/schemas/Annotation'
+          readOnly: true
+        isCategoryEditable:
+          type: boolean
+          readOnly: true
         purchase:
           allOf:
           - $ref: '#/components/schemas/Purchase'
@@ -10266,6 +10608,7 @@ components:
             returned it.
       required:
       - amount
+      - annotation
       - bankDetails
       - card
       - cardId
@@ -10280,6 +10623,7 @@ components:
       - expenseId
       - id
       - isCash
+      - isCategoryEditable
       - isChargeReversed
       - isDcc
       - isDisputeCredit

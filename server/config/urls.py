@@ -11,6 +11,7 @@ API_APPS = [
     "purchases",
     "account_closure",
     "account_security",
+    "annotations",
     "cards",
     "cashback",
     "core",

@@ -31,6 +31,7 @@ export const queryKeys = {
   recentTransactions: ['recentTransactions'],
   transactions: (filters: object) => ['transactions', filters],
   transaction: (transactionId: string) => ['transaction', transactionId],
+  receiptPhoto: (receiptFileId: string) => ['receiptPhoto', receiptFileId],
   holds: ['holds'],
   dispute: (disputeId: string) => ['dispute', disputeId],
   caseDisputes: (caseId: string) => ['caseDisputes', caseId],
@@ -65,6 +66,7 @@ export const queryKeys = {
   groupTrip: (groupId: string) => ['groupTrip', groupId],
   expenses: (groupId: string | null) => ['expenses', groupId],
   expense: (expenseId: string) => ['expense', expenseId],
+  expenseAnnotation: (expenseId: string) => ['expenseAnnotation', expenseId],
   storedValue: (storageKey: string) => ['storedValue', storageKey],
 
   // Notifications

@@ -41,6 +41,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   transactions: ['ledger', 'trips'],
   transaction: ['cards', 'groups', 'ledger', 'splits'],
   holds: ['ledger'],
+  receiptPhoto: [],
   dispute: ['ledger', 'support'],
   caseDisputes: ['ledger'],
 
@@ -75,6 +76,8 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   // A group's first page includes the purchases that are not yet shared.
   expenses: ['groups', 'ledger', 'splits'],
   expense: ['groups'],
+  // That of a shared purchase is the purchase's.
+  expenseAnnotation: ['groups', 'ledger'],
   storedValue: [],
 
   // Notifications

@@ -1,6 +1,7 @@
 import type { Schemas } from '../../../src/api';
 import { buildPage } from '../buildPage';
 import { defineRoute } from '../defineRoute';
+import { buildAnnotation } from './annotations';
 
 /** Returns a settled EUR 40 dinner in Paris, with `overrides` applied. */
 export function buildTransaction(
@@ -62,6 +63,7 @@ export function buildPurchase(
     disputeCreditAmount: '0.00',
     canDispute: true,
     reportableAmount: '40.00',
+    noCashbackReason: null,
     ...overrides,
   };
 }
@@ -72,6 +74,8 @@ export function buildTransactionDetail(
   return {
     ...buildTransaction(),
     receiptNumber: 'CP-7K2M-Q3AX',
+    annotation: buildAnnotation(),
+    isCategoryEditable: true,
     card: { id: 'card-1', type: 'virtual', last4: '4821' },
     purchase: buildPurchase(),
     purchaseTransactionId: null,

@@ -12,6 +12,7 @@ OUTBOX_TASKS_BY_QUEUE = {
         "sync_payout": "curlew.sends.payouts.try_sync_payout",
     },
     TaskQueue.BATCH: {
+        "delete_receipt_files": "curlew.annotations.receipt_files.delete_unreferenced_files",
         "import_offers": "curlew.offers.imports.run_import",
     },
     TaskQueue.IDENTITY: {

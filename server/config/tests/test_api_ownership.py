@@ -12,6 +12,7 @@ from curlew.groups.tests.helpers import DINNER
 from curlew.trips.tests.helpers import JAPAN_TRIP
 from dev.testing.biometrics import BiometricKey
 from dev.testing.request_bodies import ADDRESS
+from dev.testing.uploads import create_upload
 
 CODE = "123456"
 # An offer belongs to the catalogue, and not to a user.
@@ -24,7 +25,9 @@ EXPENSE_MEMBERS = {"payerMemberId": "debtor_member", "shares": "expense_shares"}
 ID_SOURCES = {
     "acceptGroupInvitation": {"id": "group_invitation"},
     "activateCard": {"id": "delivered_card"},
+    "addExpenseReceipt": {"id": "expense"},
     "addGroupMember": {"id": "group"},
+    "addTransactionReceipt": {"id": "purchase"},
     "allowDccOnce": {"id": "virtual_card"},
     "approvePayment": {"id": "payment_approval", **PROOF},
     "assignGroupTrip": {"id": "group", "tripId": "trip"},
@@ -55,16 +58,19 @@ ID_SOURCES = {
     "declineShare": {"id": "payable_share"},
     "deleteExpense": {"id": "expense"},
     "deletePayee": {"id": "payee"},
+    "deleteReceiptFile": {"id": "receipt_file"},
     "deleteTrip": {"id": "trip"},
     "downloadStatement": {"tripId": "trip"},
     "exportGroup": {"id": "group"},
     "freezeCard": {"id": "virtual_card"},
     "getDispute": {"id": "dispute"},
     "getExpense": {"id": "expense"},
+    "getExpenseAnnotation": {"id": "expense"},
     "getGroup": {"id": "group"},
     "getGroupTrip": {"id": "group"},
     "getMoneyActionOutcome": {"key": "idempotency_key"},
     "getPaymentApproval": {"id": "payment_approval"},
+    "getReceiptFile": {"id": "receipt_file"},
     "getSplit": {"id": "split"},
     "getStatementFile": {"tripId": "trip"},
     "getStudentIdDocument": {"id": "student_id"},
@@ -121,7 +127,9 @@ ID_SOURCES = {
     "unfreezeCard": {"id": "virtual_card"},
     "updateCardControls": {"id": "virtual_card"},
     "updateExpense": {"id": "expense", **EXPENSE_MEMBERS},
+    "updateExpenseAnnotation": {"id": "expense"},
     "updateGroupMember": {"id": "guest"},
+    "updateTransactionAnnotation": {"id": "purchase"},
     "updateTrip": {"id": "trip"},
 }
 OTHER_FIELDS = {
@@ -159,6 +167,7 @@ OTHER_FIELDS = {
     "updateExpense": {"version": 1},
     "updateTrip": JAPAN_TRIP,
 }
+UPLOAD_OPERATION_IDS = {"addExpenseReceipt", "addTransactionReceipt"}
 # Every other id is rejected with 404 and `not_found`.
 ERRORS_BY_ID_NAME = {
     "codeId": (422, "code_request_ended"),
@@ -194,7 +203,10 @@ def call_operation(records, operation_id, omitted_name=None, **id_overrides):
     fields.pop(omitted_name, None)
     send_request = getattr(records.api, operation.method)
     headers = {"Idempotency-Key": str(uuid.uuid4())}
-    return send_request(operation.path.format_map(fields), fields, headers=headers)
+    path = operation.path.format_map(fields)
+    if operation_id in UPLOAD_OPERATION_IDS:
+        return send_request(path, {"file": create_upload("JPEG")}, "multipart", headers=headers)
+    return send_request(path, fields, headers=headers)
 
 
 def test_every_id_of_a_protected_operation_has_a_source():

@@ -2,6 +2,7 @@ import uuid
 from functools import cached_property
 
 from curlew.account_security.tests.helpers import enrol_key
+from curlew.annotations.tests.helpers import create_receipt_file
 from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import PHYSICAL_LAST4
 from curlew.disputes.tests.helpers import post_dispute
@@ -164,6 +165,10 @@ class UserRecords:
     @cached_property
     def rate_target(self):
         return create_target(self.api).json()["id"]
+
+    @cached_property
+    def receipt_file(self):
+        return create_receipt_file(self.api, f"/transactions/{self.purchase}")["id"]
 
     @cached_property
     def split(self):

@@ -14,6 +14,7 @@ from curlew.account_closure.emails import (
 from curlew.account_closure.errors import ClosureBlockedError
 from curlew.account_closure.models import AccountClosure, ClosureState
 from curlew.account_closure.selectors import is_approval_required, preview_closure
+from curlew.annotations.services import erase_annotations
 from curlew.cards.services import cancel_all_cards
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError, InvalidStateError
@@ -75,6 +76,7 @@ def close_account(
         remove_funding_card(user=user, funding_card_id=funding_card.id)
     withdraw_from_open_splits(user=user)
     withdraw_from_groups(user=user)
+    erase_annotations(user=user)
     publish_payee_closure(recipient=user)
     revoke_devices(user.devices.all())
 

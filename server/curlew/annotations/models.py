@@ -1,4 +1,5 @@
 from pathlib import PurePath
+from uuid import UUID
 
 from django.db import models
 from django.db.models import Q
@@ -25,8 +26,12 @@ class ExpenseAnnotation(AnnotatedModel):
         ]
 
 
+def build_receipt_directory(user_id: UUID) -> str:
+    return f"receipts/{user_id}"
+
+
 def build_receipt_path(receipt: "ReceiptFile", file_name: str) -> str:
-    return f"receipts/{receipt.user_id}/{receipt.id}{PurePath(file_name).suffix}"
+    return f"{build_receipt_directory(receipt.user_id)}/{receipt.id}{PurePath(file_name).suffix}"
 
 
 class ReceiptFile(BaseModel):
@@ -57,3 +62,12 @@ class ReceiptFile(BaseModel):
     @property
     def is_pdf(self) -> bool:
         return str(self.file.name).endswith(".pdf")
+
+    @property
+    def content_type(self) -> str:
+        return "application/pdf" if self.is_pdf else "image/jpeg"
+
+    @property
+    def file_name(self) -> str:
+        """The name of a download, such as "receipt-6f1c1c1e.pdf"."""
+        return f"receipt-{self.id.hex[:8]}{PurePath(str(self.file.name)).suffix}"

@@ -6,7 +6,8 @@ from django.db.models import Q, QuerySet, Sum
 from django.utils import timezone
 
 from curlew.cashback.models import CashbackEntry, MonthlyCashbackTotal
-from curlew.cashback.services import CASHBACK_CATEGORIES, CASHBACK_PENDING_DAYS, CASHBACK_RATE
+from curlew.cashback.rules import CASHBACK_CATEGORIES, CASHBACK_RATE
+from curlew.cashback.services import CASHBACK_PENDING_DAYS
 from curlew.core.money import ZERO
 from curlew.users.models import User
 

@@ -6,9 +6,10 @@ from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.cashback.models import CashbackEntry, CashbackState, MonthlyCashbackTotal
-from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
-from curlew.core.money import ZERO, format_money, round_down
-from curlew.ledger.models import Account, MerchantCategory, Transaction, TransactionKind
+from curlew.cashback.rules import compute_cashback, find_merchant_exclusion
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import ZERO, format_money
+from curlew.ledger.models import Account, Transaction, TransactionKind
 from curlew.ledger.notifications import append_overdraft_advice
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
@@ -16,23 +17,7 @@ from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.users.guards import lock_user
 
-CASHBACK_RATE = Decimal("0.02")
 CASHBACK_PENDING_DAYS = 30
-CASHBACK_CATEGORIES = (
-    MerchantCategory.FOOD,
-    MerchantCategory.DRINKS,
-    MerchantCategory.TRANSPORT,
-    MerchantCategory.ACCOMMODATION,
-)
-
-
-def _is_cashback_eligible(merchant_country: str, merchant_category: str) -> bool:
-    is_abroad = merchant_country not in ("", HOME_COUNTRY)
-    return is_abroad and merchant_category in CASHBACK_CATEGORIES
-
-
-def _compute_cashback(billing_amount_aud: Decimal) -> Decimal:
-    return round_down(billing_amount_aud * CASHBACK_RATE, HOME_CURRENCY)
 
 
 def _add_to_monthly_total(
@@ -113,10 +98,10 @@ def set_purchase_cashback(*, transaction: Transaction, eligible_amount_aud: Deci
     repeated call, or an ineligible merchant, changes nothing. The caller locks the
     user and the AUD wallet.
     """
-    if not _is_cashback_eligible(transaction.merchant_country, transaction.merchant_category):
+    if find_merchant_exclusion(transaction):
         return
     entry = _get_or_build_entry(transaction)
-    difference_aud = _compute_cashback(max(eligible_amount_aud, ZERO)) - entry.amount_aud
+    difference_aud = compute_cashback(max(eligible_amount_aud, ZERO)) - entry.amount_aud
     if difference_aud == 0:
         return
 

@@ -202,6 +202,12 @@ class Transaction(AnnotatedModel):
         return self.receipt_number
 
     @property
+    def annotation_fields(self) -> dict[str, object]:
+        """The values that a child row copies from its parent."""
+        names = ("note", "is_work", "receipt_count", "custom_category")
+        return {name: getattr(self, name) for name in names}
+
+    @property
     def receipt_number(self) -> str:
         """The first 40 bits of `id` in base 32, such as "LD-7K2M-Q3AX"."""
         code = base64.b32encode(self.id.bytes[:5]).decode()

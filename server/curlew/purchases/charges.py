@@ -58,6 +58,7 @@ def _build_fallback_transaction(parent: Transaction) -> Transaction:
         kind=TransactionKind.CARD_PURCHASE,
         parent=parent,
         **get_merchant_details(parent),
+        **parent.annotation_fields,
     )
 
 

@@ -93,6 +93,7 @@ def _get_credit_details(records: PurchaseRecords, cause: IssuerEvent | None) -> 
         details = get_merchant_details(max(records.events, key=attrgetter("created_at")))
     else:
         details = get_merchant_details(records.purchase.transaction)
+        details["custom_category"] = records.purchase.transaction.custom_category
     if cause is not None and cause.type in MATCHED_TYPES:
         details["created_at"] = cause.listed_at
     return details

@@ -4,8 +4,11 @@ from uuid import UUID
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from curlew.annotations.selectors import get_transaction_record, is_category_editable
+from curlew.annotations.serializers import AnnotationSerializer
 from curlew.cards.models import Card, CardType
 from curlew.cashback.models import CashbackState
+from curlew.cashback.rules import NoCashbackReason
 from curlew.core.money import serialize_amount
 from curlew.core.pagination import PageSerializer
 from curlew.core.serializer_fields import MoneyField, RateField, TimestampField, WalletCurrencyField
@@ -14,6 +17,7 @@ from curlew.disputes.amounts import compute_reportable_amount, is_disputable
 from curlew.disputes.models import DisputeState
 from curlew.disputes.serializers import DisputeSerializer
 from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind, TransactionState
+from curlew.purchases.cashback_reasons import find_no_cashback_reason
 from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.declines import predict_retry
 from curlew.purchases.models import CreditKind, PaymentChannel, Purchase
@@ -192,6 +196,7 @@ class PurchaseSerializer(CamelCaseSerializer):
     dispute_credit_amount = serializers.SerializerMethodField()
     can_dispute = serializers.SerializerMethodField()
     reportable_amount = serializers.SerializerMethodField()
+    no_cashback_reason = serializers.SerializerMethodField()
 
     @extend_schema_field(WalletPaymentSerializer(many=True))
     def get_paid_from(self, purchase: Purchase) -> Any:
@@ -228,6 +233,10 @@ class PurchaseSerializer(CamelCaseSerializer):
         amount = compute_dispute_credit(purchase=purchase)
         return serialize_amount(amount, purchase.transaction.local_currency)
 
+    @extend_schema_field(serializers.ChoiceField(NoCashbackReason.choices, allow_null=True))
+    def get_no_cashback_reason(self, purchase: Purchase) -> str | None:
+        return find_no_cashback_reason(purchase)
+
     def get_can_dispute(self, purchase: Purchase) -> bool:
         return is_disputable(purchase)
 
@@ -240,6 +249,8 @@ class PurchaseSerializer(CamelCaseSerializer):
 class TransactionDetailSerializer(TransactionSerializer):
     receipt_number = serializers.CharField()
     card = serializers.SerializerMethodField()
+    annotation = serializers.SerializerMethodField()
+    is_category_editable = serializers.SerializerMethodField()
     purchase = PurchaseSerializer(allow_null=True)
     purchase_transaction_id = serializers.SerializerMethodField()
     credit_kind = serializers.ChoiceField(
@@ -269,6 +280,13 @@ class TransactionDetailSerializer(TransactionSerializer):
         if transaction.card_id is None:
             return None
         return TransactionCardSerializer(Card.objects.get(id=transaction.card_id)).data
+
+    @extend_schema_field(AnnotationSerializer)
+    def get_annotation(self, transaction: Transaction) -> Any:
+        return AnnotationSerializer(get_transaction_record(transaction)).data
+
+    def get_is_category_editable(self, transaction: Transaction) -> bool:
+        return is_category_editable(get_transaction_record(transaction))
 
     def get_purchase_transaction_id(self, transaction: Transaction) -> UUID | None:
         """The purchase that this refund, funding swap or AUD fallback belongs to."""

@@ -1,10 +1,13 @@
-"""Builds files to upload with a student ID."""
+"""Builds files to upload in tests."""
 
 from io import BytesIO
 from typing import Any
 
 from django.core.files.base import ContentFile
 from PIL import Image
+
+# The app scales a photo down to this.
+RECEIPT_PHOTO_SIZE = (1800, 2400)
 
 
 def encode_image(image: Image.Image, image_format: str, **options: Any) -> ContentFile:

@@ -39,6 +39,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
         ("devices", "/devices"),
         ("emergencyCodeStatus", "/me/emergency-code"),
         ("expense", f"/expenses/{group.expenses.earliest('sort_key').id}"),
+        ("expenseAnnotation", f"/expenses/{group.expenses.earliest('sort_key').id}/annotation"),
         ("expenses", f"/expenses?groupId={group.id}"),
         ("flightBanner", "/offers/flight-banner"),
         ("fundingCards", "/funding-cards"),

@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 
 from django.utils import timezone
 
+from curlew.annotations.tests.helpers import create_receipt_file
 from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import HOTEL_ADDRESS
 from curlew.idempotency.models import IdempotencyRecord
@@ -122,6 +123,9 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "split-shares": lambda account: account.owed_share.id,
     "splits": lambda account: account.requested_share.split_id,
     "student-id": lambda account: create_pending_id(account.api).id,
+    "receipt-files": lambda account: create_receipt_file(
+        account.api, f"/transactions/{account.purchase.transaction_id}"
+    )["id"],
     "support-attachments": lambda account: _create_support_message(account).attachments.get().id,
     "support-cases": lambda account: _create_support_message(account).case_id,
     "support-messages": lambda account: _create_support_message(account).id,
@@ -169,11 +173,15 @@ FIXED_FIELDS: dict[str, dict] = {
     "signUp": SIGN_UP,
     "submitIdentityDocument": LICENCE,
     "updateCardControls": {"dailyLimitAUD": "100"},
+    "updateExpenseAnnotation": {"note": "Client dinner", "isWork": True},
     "updateGroupMember": {"name": "Lan", "mobile": NEW_MOBILE},
     "updateNotificationPreference": {"category": "rates", "isMuted": True},
+    "updateTransactionAnnotation": {"note": "Client dinner", "isWork": True, "category": "other"},
 }
 
 FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
+    "addExpenseReceipt": lambda _: {"file": create_upload("JPEG").read()},
+    "addTransactionReceipt": lambda _: {"file": create_upload("JPEG").read()},
     "assignGroupTrip": lambda account: {"tripId": str(account.trip.id)},
     "assignTransactionTrip": lambda account: {"tripId": str(account.trip.id)},
     "confirmEmailChange": lambda account: account.request_email_code(
