@@ -3,6 +3,7 @@ import { CountryPickerStandIn } from './CountryPickerStandIn';
 import { CodeScannerStandIn } from './CodeScannerStandIn';
 import { DatePickerStandIn } from './DatePickerStandIn';
 import { GradientStandIn } from './GradientStandIn';
+import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStore } from './memoryStore';
 import { createScriptedPush } from './scriptedPushService';
 import { WebPageStandIn } from './WebPageStandIn';
@@ -54,6 +55,7 @@ export function createStandInServices(
       pickPhoto: async () => ({ status: 'cancelled' }),
       pickDocument: async () => ({ status: 'cancelled' }),
     },
+    fileStore: createMemoryFileStore(),
     fileExporter: { exportFile: async () => {} },
     textSharer: { shareText: async () => {} },
     clipboardWriter: { copyText: () => {} },

@@ -38,6 +38,13 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Returns whether the server rejected a request, so that repeating it would not help. */
+export function isRejection(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && error.status < 500 && error.status !== 429
+  );
+}
+
 /** Returns whether `error`, from a token refresh, means that the server has ended the login. */
 export function isLoginEnded(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;

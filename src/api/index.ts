@@ -17,6 +17,7 @@ export {
   UnconfirmedWriteError,
   describeError,
   hasErrorCode,
+  isRejection,
 } from './errors';
 export { buildMultipartBody } from './multipart';
 export {

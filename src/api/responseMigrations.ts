@@ -22,13 +22,35 @@ export function migratePages<Item>(
 }
 
 function migrateTransaction<Row extends Schemas['Transaction']>(row: Row): Row {
-  return { ...row };
+  return {
+    ...row,
+    category: row.merchantCategory,
+    note: null,
+    isWork: false,
+    receiptCount: 0,
+  };
 }
 
 function migrateTransactionDetail(
   transaction: Schemas['TransactionDetail']
 ): Schemas['TransactionDetail'] {
-  return migrateTransaction(transaction);
+  const { purchase } = transaction;
+  return {
+    ...migrateTransaction(transaction),
+    annotation: {
+      note: '',
+      isWork: false,
+      isSpending: false,
+      receiptFiles: [],
+      limits: {
+        maxNoteLength: 500,
+        maxReceiptCount: 5,
+        maxFileBytes: 10_485_760,
+      },
+    },
+    isCategoryEditable: false,
+    purchase: purchase && { ...purchase, noCashbackReason: null },
+  };
 }
 
 // Each function declares the type of its query's data, so the table accepts any parameter type.

@@ -18,7 +18,12 @@ export { TextField } from './fields/TextField';
 export { TilePicker } from './fields/TilePicker';
 export { CameraDeniedNotice } from './files/CameraDeniedNotice';
 export { FileField } from './files/FileField';
-export { FileSourceButtons } from './files/FileSourceButtons';
+export {
+  FILE_SOURCES,
+  FILE_SOURCE_ICONS,
+  FileSourceButtons,
+} from './files/FileSourceButtons';
+export { PhotoViewer } from './files/PhotoViewer';
 export { PickedFileList } from './files/PickedFileList';
 export { usePickFile } from './files/usePickFile';
 export type { FileSource } from './files/usePickFile';
@@ -77,6 +82,7 @@ export { Footnote } from './lists/Footnote';
 export { ListRow } from './lists/ListRow';
 export { PagedList } from './lists/PagedList';
 export type { ItemNeighbours, PagedQuery } from './lists/PagedList';
+export { PickerRow } from './lists/PickerRow';
 export { RowAction } from './lists/RowAction';
 export { RowGroup } from './lists/RowGroup';
 export { SwitchRow } from './lists/SwitchRow';

@@ -68,6 +68,9 @@ import { SwapReceiptScreen, SwapScreen } from '../features/swap';
 import {
   CreateDisputeScreen,
   DisputeScreen,
+  EditNoteScreen,
+  ReceiptFilesScreen,
+  ReceiptPhotoScreen,
   ReleaseHoldScreen,
   ReportPaymentsScreen,
   TransactionDetailScreen,
@@ -123,6 +126,8 @@ const pushedScreens = (
         <TransactionDetailScreen {...props} TripRow={TransactionTripRow} />
       )}
     </Stack.Screen>
+    <Stack.Screen name="ReceiptFiles" component={ReceiptFilesScreen} />
+    <Stack.Screen name="ReceiptPhoto" component={ReceiptPhotoScreen} />
     <Stack.Screen name="CreateDispute" component={CreateDisputeScreen} />
     <Stack.Screen name="ReleaseHold" component={ReleaseHoldScreen} />
     <Stack.Screen
@@ -175,6 +180,7 @@ const slideUpScreens = (
     <Stack.Screen name="PaymentApproval" component={PaymentApprovalScreen} />
     <Stack.Screen name="SecureCard" component={SecureCardScreen} />
     <Stack.Screen name="CardSecured" component={CardSecuredScreen} />
+    <Stack.Screen name="EditNote" component={EditNoteScreen} />
     <Stack.Screen name="TripForm" component={TripFormScreen} />
     <Stack.Screen name="PriceCurrency" component={PriceCurrencyScreen} />
     <Stack.Screen name="CreateRateTarget" component={CreateRateTargetScreen} />

@@ -2,6 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Schemas, WalletCurrency } from '../api';
 
+/** What a note or a receipt belongs to. */
+export interface AnnotationSubject {
+  type: 'expense' | 'transaction';
+  id: string;
+}
+
 export type TabRoutes = {
   Home: undefined;
   Wallets: undefined;
@@ -46,6 +52,9 @@ export type StackRoutes = {
   // Transactions
   Transactions: { cardId?: string } | undefined;
   TransactionDetail: { transactionId: string };
+  EditNote: { subject: AnnotationSubject };
+  ReceiptFiles: { subject: AnnotationSubject };
+  ReceiptPhoto: { receiptFile: Schemas['ReceiptFile'] };
   CreateDispute: { transaction: Schemas['Transaction']; maxAmount: string };
   ReleaseHold: { transaction: Schemas['Transaction'] };
   Dispute: { disputeId: string };

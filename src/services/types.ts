@@ -133,6 +133,13 @@ export interface FilePicker {
   pickDocument(): Promise<FilePickResult>;
 }
 
+/** Private files that survive a restart. A key is a valid file name. */
+export interface FileStore {
+  storeFile(key: string, file: PickedFile): Promise<void>;
+  findFile(key: string): Promise<PickedFile | null>;
+  deleteFile(key: string): Promise<void>;
+}
+
 export interface FileExporter {
   /** Opens the system's sheet for saving or sharing the file. */
   exportFile(file: {
@@ -202,6 +209,7 @@ export interface AppServices {
   contactReader: ContactReader;
   geolocator: Geolocator;
   filePicker: FilePicker;
+  fileStore: FileStore;
   fileExporter: FileExporter;
   textSharer: TextSharer;
   clipboardWriter: ClipboardWriter;

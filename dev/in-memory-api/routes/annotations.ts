@@ -9,7 +9,11 @@ export function buildAnnotation(
     isWork: false,
     isSpending: true,
     receiptFiles: [],
-    limits: { maxNoteLength: 500, maxReceiptCount: 5, maxFileBytes: 10_485_760 },
+    limits: {
+      maxNoteLength: 500,
+      maxReceiptCount: 5,
+      maxFileBytes: 10_485_760,
+    },
     ...overrides,
   };
 }

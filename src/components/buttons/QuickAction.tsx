@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 interface QuickActionProps {
   icon: LucideIcon;
   label: string;
+  /** What a screen reader says, if `label` is too short to stand alone. */
+  accessibleName?: string;
   onPress: () => void;
   isPrimary?: boolean;
   isDisabled?: boolean;
@@ -19,6 +21,7 @@ interface QuickActionProps {
 export function QuickAction({
   icon: Icon,
   label,
+  accessibleName,
   onPress,
   isPrimary = false,
   isDisabled = false,
@@ -27,6 +30,7 @@ export function QuickAction({
   const isOffline = useIsOffline();
   return (
     <Touchable
+      aria-label={accessibleName}
       isDisabled={isDisabled || (requiresConnection && isOffline)}
       onPress={onPress}
       style={tw`max-w-24 flex-1 items-center gap-1.5`}

@@ -1,6 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tw } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
@@ -10,13 +11,17 @@ import { FieldLayout } from './FieldLayout';
 import type { FieldProps } from './FieldLayout';
 
 export interface TextFieldProps
-  extends FieldProps, Omit<AppTextInputProps, 'onBlur' | 'onFocus'> {}
+  extends FieldProps, Omit<AppTextInputProps, 'onBlur' | 'onFocus'> {
+  /** A button at the end of the field. */
+  trailing?: ReactNode;
+}
 
 export function TextField({
   label,
   hint,
   error,
   secureTextEntry = false,
+  trailing,
   style,
   ...inputProps
 }: TextFieldProps) {
@@ -43,6 +48,7 @@ export function TextField({
           onPress={() => setIsRevealed(!isRevealed)}
         />
       )}
+      {trailing}
     </FieldLayout>
   );
 }

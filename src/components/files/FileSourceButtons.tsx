@@ -8,7 +8,12 @@ import { AppText } from '../AppText';
 import { Touchable } from '../buttons/Touchable';
 import type { FileSource } from './usePickFile';
 
-const SOURCE_ICONS = { camera: Camera, library: Images, documents: FileUp };
+export const FILE_SOURCES = ['camera', 'library', 'documents'] as const;
+export const FILE_SOURCE_ICONS = {
+  camera: Camera,
+  library: Images,
+  documents: FileUp,
+};
 
 interface FileSourceButtonsProps {
   sources?: readonly FileSource[];
@@ -18,7 +23,7 @@ interface FileSourceButtonsProps {
 }
 
 export function FileSourceButtons({
-  sources = ['camera', 'library', 'documents'],
+  sources = FILE_SOURCES,
   fieldLabel,
   isDisabled,
   onPress,
@@ -26,7 +31,7 @@ export function FileSourceButtons({
   const { t } = useTranslation();
 
   function renderButton(source: FileSource) {
-    const Icon = SOURCE_ICONS[source];
+    const Icon = FILE_SOURCE_ICONS[source];
     const sourceName = t(`files.sources.${source}`);
     return (
       <Touchable

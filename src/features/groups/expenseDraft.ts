@@ -1,5 +1,6 @@
 // The values of the expense form, and what they parse to.
 import Big from 'big.js';
+import type { PickedFile } from '../../services';
 import { parseDecimalAmount } from '../../utils/parseAmount';
 import type { ParsedAmount } from '../../utils/parseAmount';
 import type { Expense, Group, ShareMode } from './types';
@@ -23,12 +24,21 @@ export interface DraftShare {
   text: string;
 }
 
+/** The receipt of a queued expense. Its file is in the `fileStore`. */
+export interface StoredReceipt {
+  fileKey: string;
+  name: string;
+}
+
+export type DraftReceipt = PickedFile | StoredReceipt | null;
+
 export interface ExpenseDraft {
   amount: string;
   currency: DraftCurrency;
   category: Expense['category'];
   /** Empty to use the category's name. */
   title: string;
+  receipt: DraftReceipt;
   groupId: string | null;
   payerMemberId: string | null;
   paymentMethod: Expense['paymentMethod'];

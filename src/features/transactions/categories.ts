@@ -15,6 +15,14 @@ export interface Badge {
   color: ColorName;
 }
 
+export const MERCHANT_CATEGORIES: MerchantCategory[] = [
+  'food',
+  'drinks',
+  'transport',
+  'accommodation',
+  'other',
+];
+
 export const CATEGORY_BADGES: Record<MerchantCategory | 'cash', Badge> = {
   food: { icon: Utensils, color: 'food' },
   drinks: { icon: Wine, color: 'drinks' },

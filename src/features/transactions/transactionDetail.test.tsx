@@ -62,7 +62,7 @@ test('a purchase that has a split opens it instead of starting another', async (
   await pressButton(/Chez Margot/);
 
   expect(screen.getByText('See the split')).toBeVisible();
-  expect(screen.queryByText('Split this')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Split this' })).toBeNull();
 });
 
 test('a hold in two wallets says which part AUD covers', async () => {

@@ -1,5 +1,7 @@
 import type { Schemas } from '../../api';
 
+export type { AnnotationSubject } from '../../navigation/routes';
+
 export type Transaction = Schemas['Transaction'];
 
 export type MerchantCategory = NonNullable<Transaction['merchantCategory']>;
@@ -13,3 +15,6 @@ export type Purchase = Schemas['Purchase'];
 export type StepType = Schemas['TimelineStep']['type'];
 export type Dispute = Schemas['Dispute'];
 export type DisputeReason = Dispute['reason'];
+
+export type Annotation = Schemas['Annotation'];
+export type ReceiptFile = Schemas['ReceiptFile'];

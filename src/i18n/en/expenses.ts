@@ -75,9 +75,12 @@ export const expenses = {
   queue: {
     title: 'Not sent yet',
     waiting: 'Waiting to send',
+    waitingWithReceipt: 'Waiting to send, with its receipt',
     sending: 'Sending…',
     saved: 'Expense saved',
     savedOffline: "Saved. We'll send it when you're back online.",
+    savedOfflineWithReceipt:
+      "Saved. We'll send it and its receipt when you're back online.",
     rejected: 'Not added. {{reason}}',
     rejectedTitle: "This wasn't added",
     notMember: "You're no longer in that group.",
@@ -90,6 +93,18 @@ export const expenses = {
     notice_one: "An expense wasn't added",
     notice_other: "{{count}} expenses weren't added",
     noticeAction: 'Fix or discard',
+  },
+  receipt: {
+    add: 'Add a receipt',
+    remove: 'Remove the receipt',
+    privateHint: 'Only you see this receipt',
+    waiting:
+      "Its receipt is on this phone. We'll upload it when you're back online.",
+    sending: 'Uploading its receipt…',
+    rejected: "“{{title}}” was saved, but its receipt wasn't",
+    missing:
+      'The file is no longer on this phone. Open the expense to add it again.',
+    dismiss: 'Dismiss',
   },
   conflict: {
     title: 'This expense has just changed',

@@ -1,4 +1,5 @@
 export { accountClosure } from './accountClosure';
+export { annotations } from './annotations';
 export { appLock } from './appLock';
 export { biometrics } from './biometrics';
 export { cardProgram } from './cardProgram';

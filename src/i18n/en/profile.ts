@@ -30,6 +30,10 @@ export const profile = {
     confirmTitle: 'Sign out of this phone?',
     confirmMessage:
       "Your cards keep working. You'll need a connection to sign in again.",
+    unsentReceipts_one:
+      "A receipt on this phone hasn't been uploaded. Signing out deletes it.",
+    unsentReceipts_other:
+      "{{count}} receipts on this phone haven't been uploaded. Signing out deletes them.",
     unsentExpenses_one:
       "An expense on this phone hasn't been sent. Signing out deletes it.",
     unsentExpenses_other:

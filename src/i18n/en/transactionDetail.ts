@@ -1,5 +1,12 @@
 export const transactionDetail = {
+  actions: {
+    split: 'Split',
+    splitName: 'Split this',
+    report: 'Report',
+    messages: 'Messages',
+  },
   rows: {
+    status: 'Status',
     kind: 'Type',
     category: 'Category',
     location: 'Where',
@@ -19,7 +26,7 @@ export const transactionDetail = {
     bought: 'You got',
     sender: 'From',
     recipient: 'To',
-    merchant: 'Merchant',
+    descriptor: 'On your statement',
     reference: 'Reference',
     card: 'Card',
   },
@@ -33,6 +40,23 @@ export const transactionDetail = {
     paid: 'Paid to your AUD wallet',
     reversedTitle: 'Cash back reversed',
     reversed: 'You got this payment back',
+  },
+  noCashback: {
+    title: 'No cash back',
+    pendingTitle: 'No cash back yet',
+    reasons: {
+      declined: 'This payment was declined',
+      not_charged: "In the end, you didn't pay anything",
+      cash_withdrawal: "Cash withdrawals don't earn it",
+      in_australia: 'This merchant is based in Australia',
+      unknown_country: "The merchant didn't say which country it's in",
+      category:
+        "The card network doesn't list this merchant under food, drinks, transport or stays",
+      too_small: 'It would come to less than a cent',
+      refunded: 'You got this payment back',
+      pending: "You'll earn it when the merchant charges you",
+    },
+    unknownReason: 'See which payments earn it',
   },
   hold: {
     title_one: '{{amounts}} is on hold',
@@ -157,8 +181,6 @@ export const transactionDetail = {
     swap: '{{sellAmount}} to {{buyAmount}}',
   },
   links: {
-    createSplit: 'Split this',
-    createSplitHint: 'Ask friends for their share',
     expense: 'See the shared expense',
     expenseHint: "Who's in, and each person's share",
     split: 'See the split',

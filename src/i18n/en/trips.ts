@@ -63,10 +63,8 @@ export const trips = {
   },
   membership: {
     title: 'Which trip is this for?',
-    add: 'Add to a trip',
-    addHint: "Count it in a trip's spending",
-    includedHint: 'Counts towards this trip',
-    splitHint: 'The whole bill counts, not just your share',
+    label: 'Trip',
+    noTrip: 'None',
     none: 'Not part of a trip',
     added: 'Added to {{name}}',
     removed: 'Removed from the trip',

@@ -13,6 +13,7 @@ import { DatePicker } from './DatePicker';
 import { createErrorReporter } from './errorReporter';
 import { createFileExporter } from './fileExporter';
 import { filePicker } from './filePicker';
+import { fileStore } from './fileStore';
 import { createGeolocator } from './geolocator';
 import { Gradient } from './Gradient';
 import { linkReceiver } from './linkReceiver';
@@ -55,6 +56,7 @@ export function createNativeServices(): AppServices {
     contactReader,
     geolocator: createGeolocator(),
     filePicker,
+    fileStore,
     fileExporter: createFileExporter(errorReporter),
     textSharer: { shareText: (message) => Share.share({ message }) },
     clipboardWriter: { copyText: (text) => Clipboard.setString(text) },

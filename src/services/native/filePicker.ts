@@ -7,7 +7,7 @@ import {
 } from '@react-native-documents/picker';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { ImagePickerResponse } from 'react-native-image-picker';
-import type { FilePickResult, FilePicker } from '../types';
+import type { FilePickResult, FilePicker, PickedFile } from '../types';
 
 // Sharp enough to read a photographed letter, and small enough to upload while roaming.
 const PHOTO_OPTIONS = {
@@ -24,27 +24,28 @@ interface NativeFile {
   size?: number | null;
 }
 
-function buildPickResult({
+export function buildPickedFile({
   uri,
   name,
   type,
   size,
-}: NativeFile): FilePickResult {
+}: NativeFile): PickedFile {
   const part = {
     uri,
     name: name ?? 'file',
     type: type ?? 'application/octet-stream',
   };
   return {
-    status: 'picked',
+    uri,
+    name: part.name,
+    byteCount: size ?? null,
     // React Native's FormData takes `{uri, name, type}` where a browser's takes a Blob.
-    file: {
-      uri,
-      name: part.name,
-      byteCount: size ?? null,
-      formDataPart: part as unknown as Blob,
-    },
+    formDataPart: part as unknown as Blob,
   };
+}
+
+function buildPickResult(file: NativeFile): FilePickResult {
+  return { status: 'picked', file: buildPickedFile(file) };
 }
 
 function readPhotoResponse({

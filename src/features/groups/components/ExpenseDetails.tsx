@@ -17,6 +17,7 @@ import { PaymentHeadline } from '../../send';
 import { CATEGORY_BADGES, getCategoryName } from '../../transactions';
 import { getShortLabel } from '../memberLabels';
 import type { Expense, Group } from '../types';
+import { ExpenseAnnotation } from './ExpenseAnnotation';
 import { ExpenseHistory } from './ExpenseHistory';
 import { ExpenseShares } from './ExpenseShares';
 
@@ -40,6 +41,7 @@ export function ExpenseDetails({ expense, group }: ExpenseDetailsProps) {
         amount={amount}
         currency={currency}
       />
+      <ExpenseAnnotation expense={expense} />
       {expense.isDeleted && (
         <Notice color="warning" message={t('detail.deleted')} />
       )}

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, FormTextField, RowGroup } from '../../../components';
+import { FormScreen, RowGroup } from '../../../components';
 import type { SchemaForm } from '../../../hooks';
-import { getCategoryName } from '../../transactions';
 import type { ExpenseDraft } from '../expenseDraft';
-import { useGroup, useGroupLimits } from '../hooks/useGroupQueries';
+import { useGroup } from '../hooks/useGroupQueries';
 import type { MemberReference } from '../types';
 import { AmountField } from './expense-fields/AmountField';
 import { CategoryField } from './expense-fields/CategoryField';
@@ -14,6 +13,7 @@ import { GroupField } from './expense-fields/GroupField';
 import { PayerField } from './expense-fields/PayerField';
 import { RateField } from './expense-fields/RateField';
 import { SharesField } from './expense-fields/SharesField';
+import { TitleField } from './expense-fields/TitleField';
 
 interface ExpenseFormProps {
   title: string;
@@ -38,11 +38,10 @@ export function ExpenseForm({
   notice,
   ...screenProps
 }: ExpenseFormProps) {
-  const { t } = useTranslation(['expenses', 'common']);
-  const { data: limits } = useGroupLimits();
-  const [groupId, category] = useWatch({
+  const { t } = useTranslation();
+  const groupId = useWatch({
     control: screenProps.schemaForm.form.control,
-    name: ['groupId', 'category'],
+    name: 'groupId',
   });
   const group = useGroup(groupId);
   const directory = group && { ...group, removedMembers };
@@ -51,18 +50,13 @@ export function ExpenseForm({
     <FormScreen
       {...screenProps}
       headerVariant="close"
-      submitLabel={t('common:actions.save')}
+      submitLabel={t('actions.save')}
       requiresConnection={isSaved}
     >
       {notice}
       <AmountField isReadOnly={isPurchase} />
       <CategoryField />
-      <FormTextField
-        name="title"
-        label={t('form.title')}
-        placeholder={getCategoryName(category)}
-        maxLength={limits?.maxTitleLength}
-      />
+      <TitleField acceptsReceipt={!isSaved} />
       <RowGroup>
         <GroupField isReadOnly={isSaved || isPurchase} />
         <PayerField group={directory} isReadOnly={isPurchase} />

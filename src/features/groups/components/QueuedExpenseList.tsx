@@ -12,10 +12,15 @@ interface QueuedExpenseListProps {
   expenses: QueuedExpense[];
 }
 
-function QueuedExpenseRow({ request, rejectionReason }: QueuedExpense) {
+function QueuedExpenseRow({
+  request,
+  receipt,
+  rejectionReason,
+}: QueuedExpense) {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const waitingKey = receipt ? 'queue.waitingWithReceipt' : 'queue.waiting';
   const rowProps = {
     title: request.title,
     maxTitleLines: 2,
@@ -26,7 +31,7 @@ function QueuedExpenseRow({ request, rejectionReason }: QueuedExpense) {
   return rejectionReason === undefined ? (
     <ListRow
       {...rowProps}
-      subtitle={t(isOffline ? 'queue.waiting' : 'queue.sending')}
+      subtitle={t(isOffline ? waitingKey : 'queue.sending')}
       leading={<IconBadge icon={CloudUpload} color="text-muted" />}
     />
   ) : (

@@ -1,5 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
+import uuid from 'react-native-uuid';
+import { logError, useServices } from '../../../services';
 import { useCurrentUser } from '../../account';
+import type { DraftReceipt, StoredReceipt } from '../expenseDraft';
 import type { ExpenseRequest } from '../types';
 import { useStoredValue } from './useStoredValue';
 
@@ -8,22 +11,59 @@ const STORAGE_KEY = 'queuedExpenses';
 export interface QueuedExpense {
   userId: string;
   request: ExpenseRequest;
-  /** An `unconfirmed` request may have reached the server, which ignores the body of a repeat. */
-  state: 'waiting' | 'unconfirmed' | 'rejected';
+  /**
+   * An `unconfirmed` request may have reached the server, which ignores the body of a repeat.
+   * A `saved` expense stays in the queue only for its receipt.
+   */
+  state: 'waiting' | 'unconfirmed' | 'rejected' | 'saved';
+  /** Of the receipt if `state` is `saved`, and otherwise of the expense. */
   rejectionReason?: string;
+  receipt?: StoredReceipt;
 }
 
-export function isEditable(expense: QueuedExpense): boolean {
-  return expense.state !== 'unconfirmed';
+export function isEditable({ state }: QueuedExpense): boolean {
+  return state === 'waiting' || state === 'rejected';
 }
 
-/** Every new expense is stored here, online or not, until `useExpenseSender` has sent it. */
-export function useExpenseQueue() {
-  const { id: userId } = useCurrentUser();
+function listFileKeys(queue: QueuedExpense[]): string[] {
+  return queue.flatMap(({ receipt }) => receipt?.fileKey ?? []);
+}
+
+/** The stored queue of every user. A receipt's file is deleted when it leaves the queue. */
+function useStoredQueue() {
+  const { errorReporter, fileStore } = useServices();
   // The server can end a session at any time, which must not lose the unsent expenses.
-  const { value: storedExpenses, updateValue: updateQueue } = useStoredValue<
+  const { value: storedExpenses, updateValue } = useStoredValue<
     QueuedExpense[]
   >(STORAGE_KEY, [], { outlivesSession: true });
+
+  async function updateQueue(
+    getNewQueue: (queue: QueuedExpense[]) => QueuedExpense[]
+  ): Promise<QueuedExpense[]> {
+    let oldKeys: string[] = [];
+    const newQueue = await updateValue((queue) => {
+      oldKeys = listFileKeys(queue);
+      return getNewQueue(queue);
+    });
+    const newKeys = listFileKeys(newQueue);
+    const unusedKeys = oldKeys.filter((key) => !newKeys.includes(key));
+    await Promise.all(unusedKeys.map(fileStore.deleteFile)).catch((error) =>
+      logError(errorReporter, 'deleteQueuedReceipt', error)
+    );
+    return newQueue;
+  }
+
+  return { storedExpenses, updateQueue };
+}
+
+/** Every new expense is stored here, online or not, until it and its receipt have been sent. */
+export function useExpenseQueue() {
+  const { id: userId } = useCurrentUser();
+  const { fileStore } = useServices();
+  const { storedExpenses, updateQueue } = useStoredQueue();
+  const ownExpenses = storedExpenses.filter(
+    (expense) => expense.userId === userId
+  );
 
   /** Replaces the expense `id`, or deletes it if `getReplacement` returns null. */
   async function updateExpense(
@@ -40,22 +80,44 @@ export function useExpenseQueue() {
     return newQueue.find(({ request }) => request.id === id);
   }
 
+  /** A picked file does not survive a restart, so the queue keeps a copy of it. */
+  async function storeReceipt(
+    receipt: DraftReceipt
+  ): Promise<StoredReceipt | undefined> {
+    if (receipt === null || 'fileKey' in receipt) {
+      return receipt ?? undefined;
+    }
+    const fileKey = uuid.v4();
+    await fileStore.storeFile(fileKey, receipt);
+    return { fileKey, name: receipt.name };
+  }
+
   return {
-    queuedExpenses: storedExpenses.filter(
-      (expense) => expense.userId === userId
-    ),
-    hasOtherUsersExpenses: storedExpenses.some(
-      (expense) => expense.userId !== userId
-    ),
+    queuedExpenses: ownExpenses.filter(({ state }) => state !== 'saved'),
+    queuedReceipts: ownExpenses.filter(({ state }) => state === 'saved'),
+    hasOtherUsersExpenses: ownExpenses.length < storedExpenses.length,
     updateExpense,
-    enqueueExpense: (request: ExpenseRequest) =>
-      updateQueue((queue) => [...queue, { userId, request, state: 'waiting' }]),
-    requeueExpense: (request: ExpenseRequest) =>
-      updateExpense(request.id, (expense) =>
-        isEditable(expense) ? { userId, request, state: 'waiting' } : expense
-      ),
+    async enqueueExpense(
+      request: ExpenseRequest,
+      draftReceipt: DraftReceipt = null
+    ) {
+      const receipt = await storeReceipt(draftReceipt);
+      await updateQueue((queue) => [
+        ...queue,
+        { userId, request, receipt, state: 'waiting' },
+      ]);
+    },
+    async requeueExpense(request: ExpenseRequest, draftReceipt: DraftReceipt) {
+      const receipt = await storeReceipt(draftReceipt);
+      await updateExpense(request.id, (expense) =>
+        isEditable(expense)
+          ? { userId, request, receipt, state: 'waiting' }
+          : expense
+      );
+    },
     discardExpense: (id: string) =>
       updateExpense(id, (expense) => (isEditable(expense) ? null : expense)),
+    discardReceipt: (expenseId: string) => updateExpense(expenseId, () => null),
     discardAllExpenses: () => updateQueue(() => []),
   };
 }

@@ -1,44 +1,20 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 import uuid from 'react-native-uuid';
-import {
-  ApiError,
-  CancelledError,
-  invalidateResources,
-  unwrapResponse,
-  useApi,
-  useIsOffline,
-} from '../../../api';
-import { i18n } from '../../../i18n';
+import { invalidateResources, unwrapResponse, useApi } from '../../../api';
 import { insertCachedExpense } from './useExpenseQueries';
 import {
   useDiscardOtherUsersExpenses,
   useExpenseQueue,
 } from './useExpenseQueue';
-
-/** Returns why the server rejected an expense, or undefined if a retry can still succeed. */
-function getRejectionReason(error: unknown): string | undefined {
-  if (
-    !(error instanceof ApiError) ||
-    error.status >= 500 ||
-    error.status === 429
-  ) {
-    return undefined;
-  }
-  return error.status === 404
-    ? i18n.t('expenses:queue.notMember')
-    : error.message;
-}
+import { getRejectionReason, useQueueWorker } from './useQueueWorker';
+import { useReceiptSender } from './useReceiptSender';
 
 /** Sends the queued expenses in order, and retries each until the server saves or rejects it. */
 export function useExpenseSender(): void {
   const api = useApi();
   const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
   const { queuedExpenses, updateExpense } = useExpenseQueue();
   const nextExpense = queuedExpenses.find(({ state }) => state !== 'rejected');
-  const nextId = nextExpense?.request.id;
-  useDiscardOtherUsersExpenses();
 
   async function sendExpense(id: string): Promise<void> {
     const expense = await updateExpense(id, (queuedExpense) => ({
@@ -57,9 +33,6 @@ export function useExpenseSender(): void {
       insertCachedExpense(queryClient, savedExpense);
     } catch (error) {
       const rejectionReason = getRejectionReason(error);
-      if (rejectionReason === undefined) {
-        throw error;
-      }
       await updateExpense(id, () => ({
         ...expense,
         state: 'rejected',
@@ -69,19 +42,12 @@ export function useExpenseSender(): void {
     }
     // Settle up warns of a queued expense, so it stays queued while the balances are refetched.
     await invalidateResources(queryClient, ['groups']);
-    await updateExpense(id, () => null);
+    await updateExpense(id, () =>
+      expense.receipt ? { ...expense, state: 'saved' } : null
+    );
   }
 
-  const { mutate: startSending, isPending } = useMutation({
-    mutationFn: sendExpense,
-    // Retries back off, and pause while the app is offline.
-    networkMode: 'online',
-    retry: (_failureCount, error) => !(error instanceof CancelledError),
-  });
-
-  useEffect(() => {
-    if (nextId !== undefined && !isOffline && !isPending) {
-      startSending(nextId);
-    }
-  }, [isOffline, isPending, nextId, startSending]);
+  useDiscardOtherUsersExpenses();
+  useQueueWorker(nextExpense?.request.id, sendExpense);
+  useReceiptSender();
 }

@@ -32,11 +32,17 @@ function NewExpenseForm({
       groupId: draft.groupId ?? groupId,
       currency: draft.currency.code,
     }));
-    await enqueueExpense({
-      ...buildExpenseRequest(uuid.v4(), draft),
-      sourceTransactionId,
-    });
-    showToast(t(isOffline ? 'queue.savedOffline' : 'queue.saved'));
+    await enqueueExpense(
+      {
+        ...buildExpenseRequest(uuid.v4(), draft),
+        sourceTransactionId,
+      },
+      draft.receipt
+    );
+    const offlineMessage = t(
+      draft.receipt ? 'queue.savedOfflineWithReceipt' : 'queue.savedOffline'
+    );
+    showToast(isOffline ? offlineMessage : t('queue.saved'));
     navigation.goBack();
   });
 

@@ -28,12 +28,18 @@ export function QueuedExpenseScreen({
 
   const currency = lookUpCurrency(request.currency, request.amount);
   const schemaForm = useExpenseForm(
-    buildRequestDraft(request, group, currency),
+    {
+      ...buildRequestDraft(request, group, currency),
+      receipt: expense?.receipt ?? null,
+    },
     async (draft) => {
-      await requeueExpense({
-        ...buildExpenseRequest(id, draft),
-        sourceTransactionId,
-      });
+      await requeueExpense(
+        {
+          ...buildExpenseRequest(id, draft),
+          sourceTransactionId,
+        },
+        draft.receipt
+      );
       navigation.goBack();
     }
   );

@@ -10,8 +10,15 @@ import { useExpenseQueue } from '../../groups';
 export function SignOutRow() {
   const { t } = useTranslation('profile');
   const signOut = useSignOut();
-  const { queuedExpenses, discardAllExpenses } = useExpenseQueue();
+  const { queuedExpenses, queuedReceipts, discardAllExpenses } =
+    useExpenseQueue();
   const confirmation = useDisclosure();
+  const warnings = [
+    queuedExpenses.length > 0 &&
+      t('signOut.unsentExpenses', { count: queuedExpenses.length }),
+    queuedReceipts.length > 0 &&
+      t('signOut.unsentReceipts', { count: queuedReceipts.length }),
+  ].filter(Boolean);
 
   async function handleConfirm(): Promise<void> {
     // A failed write is logged by its mutation, and must not prevent the sign-out.
@@ -34,11 +41,7 @@ export function SignOutRow() {
       <ConfirmSheet
         isVisible={confirmation.isOpen}
         title={t('signOut.confirmTitle')}
-        message={
-          queuedExpenses.length > 0
-            ? t('signOut.unsentExpenses', { count: queuedExpenses.length })
-            : t('signOut.confirmMessage')
-        }
+        message={warnings.join(' ') || t('signOut.confirmMessage')}
         confirmLabel={t('signOut.title')}
         isDestructive
         requiresConnection={false}

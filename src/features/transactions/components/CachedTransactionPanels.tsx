@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { DetailRow, RetryRow, RowGroup } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
 import type { Transaction } from '../types';
-import { CashbackPanel } from './CashbackPanel';
-import { MerchantRows } from './MerchantRows';
+import { AnnotationRow, hasAnnotation } from './annotations/AnnotationRow';
+import { CashbackRow } from './CashbackRow';
+import { CategoryRow } from './CategoryRow';
+import { DescriptorRow, LocationRow } from './MerchantRows';
+import { StatusRow } from './StatusRow';
 
 interface CachedTransactionPanelsProps {
   transaction: Transaction;
@@ -20,15 +23,26 @@ export function CachedTransactionPanels({
 
   return (
     <>
-      {cashback && <CashbackPanel cashback={cashback} />}
+      {(hasAnnotation(transaction) || cashback) && (
+        <RowGroup>
+          {hasAnnotation(transaction) && <AnnotationRow {...transaction} />}
+          {cashback && <CashbackRow cashback={cashback} />}
+        </RowGroup>
+      )}
       <RowGroup>
+        <StatusRow transaction={transaction} />
         {declineReason !== null && (
           <DetailRow
             label={t('rows.declineReason')}
             value={t(`declines.${declineReason}.title`)}
           />
         )}
-        {kind === 'card_purchase' && <MerchantRows transaction={transaction} />}
+        {kind === 'card_purchase' && (
+          <>
+            <CategoryRow transaction={transaction} isEditable={false} />
+            <LocationRow transaction={transaction} />
+          </>
+        )}
         {reference !== null && (
           <DetailRow label={t('rows.reference')} value={reference} />
         )}
@@ -36,6 +50,7 @@ export function CachedTransactionPanels({
           label={t('common:receipt.date')}
           value={formatDateTime(createdAt)}
         />
+        <DescriptorRow transaction={transaction} />
       </RowGroup>
       <RowGroup>
         <RetryRow title={t('detailUnavailable')} onRetry={onRetry} />

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../../components';
 import { getCountryName } from '../../../utils/countries';
-import { getCategoryName } from '../categories';
 import type { Transaction } from '../types';
 
-interface MerchantRowsProps {
+interface MerchantRowProps {
   transaction: Transaction;
+}
+
+interface LocationRowProps extends MerchantRowProps {
   isOnline?: boolean;
 }
 
@@ -18,28 +20,25 @@ function formatLocation({
     .join(', ');
 }
 
-export function MerchantRows({
+export function LocationRow({
   transaction,
   isOnline = false,
-}: MerchantRowsProps) {
-  const { t } = useTranslation(['transactionDetail', 'transactions']);
-  const { isCash, merchantCategory } = transaction;
+}: LocationRowProps) {
+  const { t } = useTranslation('transactionDetail');
   const location = formatLocation(transaction);
-
   return (
-    <>
-      <DetailRow
-        label={t('rows.category')}
-        value={
-          isCash
-            ? t('transactions:cashWithdrawal')
-            : getCategoryName(merchantCategory ?? 'other')
-        }
-      />
-      <DetailRow
-        label={t('rows.location')}
-        value={isOnline ? t('onlineLocation', { location }) : location}
-      />
-    </>
+    <DetailRow
+      label={t('rows.location')}
+      value={isOnline ? t('onlineLocation', { location }) : location}
+    />
+  );
+}
+
+/** The merchant's name as the card network sent it. */
+export function DescriptorRow({ transaction }: MerchantRowProps) {
+  const { t } = useTranslation('transactionDetail');
+  const { merchantName } = transaction;
+  return merchantName === null ? null : (
+    <DetailRow label={t('rows.descriptor')} value={merchantName} />
   );
 }

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow, MoneyRow, RowGroup } from '../../../components';
 import { HOME_CURRENCY } from '../../../utils/currencies';
@@ -9,12 +10,15 @@ import {
 } from '../../../utils/money';
 import { isVoided } from '../transactionAmounts';
 import type { Purchase, TransactionDetail } from '../types';
-import { MerchantRows } from './MerchantRows';
+import { CategoryRow } from './CategoryRow';
+import { DescriptorRow, LocationRow } from './MerchantRows';
+import { StatusRow } from './StatusRow';
 import { WalletAmountRow } from './WalletAmountRow';
 
 interface PurchaseRowsProps {
   transaction: TransactionDetail;
   purchase: Purchase;
+  tripRow: ReactNode;
 }
 
 /** Quotes the larger unit first: "1 AUD = 12,645 IDR" instead of "1 IDR = 0.000079 AUD". */
@@ -25,7 +29,11 @@ function formatPurchaseRate(audPerUnit: string, currency: string): string {
     : formatRate(rate, currency, HOME_CURRENCY);
 }
 
-export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
+export function PurchaseRows({
+  transaction,
+  purchase,
+  tripRow,
+}: PurchaseRowsProps) {
   const { t } = useTranslation(['transactionDetail', 'common']);
   const { rate } = transaction;
   const localCurrency = transaction.localCurrency ?? transaction.currency;
@@ -40,7 +48,13 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
 
   return (
     <RowGroup>
-      <MerchantRows
+      <StatusRow transaction={transaction} />
+      <CategoryRow
+        transaction={transaction}
+        isEditable={transaction.isCategoryEditable}
+      />
+      {tripRow}
+      <LocationRow
         transaction={transaction}
         isOnline={purchase.paymentChannel === 'online'}
       />
@@ -98,6 +112,7 @@ export function PurchaseRows({ transaction, purchase }: PurchaseRowsProps) {
           color="success"
         />
       )}
+      <DescriptorRow transaction={transaction} />
     </RowGroup>
   );
 }

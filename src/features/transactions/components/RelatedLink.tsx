@@ -3,24 +3,21 @@ import type { LucideIcon } from 'lucide-react-native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../../api';
 import { IconBadge, ListRow, RowGroup } from '../../../components';
 import { usePushTransactionDetail } from '../hooks/usePushTransactionDetail';
-import { buildSplitDraft } from '../splitDraft';
 import type { TransactionDetail } from '../types';
 
 interface LinkRowProps {
-  name: 'createSplit' | 'expense' | 'purchase' | 'split';
+  name: 'expense' | 'purchase' | 'split';
   icon: LucideIcon;
   onPress: () => void;
-  isDisabled?: boolean;
 }
 
 interface RelatedLinkProps {
   transaction: TransactionDetail;
 }
 
-function LinkRow({ name, icon, ...rowProps }: LinkRowProps) {
+function LinkRow({ name, icon, onPress }: LinkRowProps) {
   const { t } = useTranslation('transactionDetail');
   return (
     <RowGroup>
@@ -28,19 +25,17 @@ function LinkRow({ name, icon, ...rowProps }: LinkRowProps) {
         title={t(`links.${name}`)}
         subtitle={t(`links.${name}Hint`)}
         leading={<IconBadge icon={icon} />}
-        {...rowProps}
+        onPress={onPress}
       />
     </RowGroup>
   );
 }
 
-/** Opens the transaction's expense, split or original purchase, or else starts a split of it. */
+/** Opens the transaction's expense, split or original purchase. */
 export function RelatedLink({ transaction }: RelatedLinkProps) {
   const navigation = useNavigation();
   const pushTransactionDetail = usePushTransactionDetail();
-  const isOffline = useIsOffline();
   const { expenseId, purchaseTransactionId, splitId } = transaction;
-  const splitDraft = buildSplitDraft(transaction);
 
   if (expenseId !== null) {
     return (
@@ -69,14 +64,5 @@ export function RelatedLink({ transaction }: RelatedLinkProps) {
       />
     );
   }
-  return (
-    splitDraft && (
-      <LinkRow
-        name="createSplit"
-        icon={Users}
-        isDisabled={isOffline}
-        onPress={() => navigation.navigate('CreateSplit', splitDraft)}
-      />
-    )
-  );
+  return null;
 }

@@ -4,6 +4,7 @@ import { DetailRow, MoneyRow, RowGroup } from '../../../components';
 import { formatRate } from '../../../utils/money';
 import { getDisplayAmounts, isCredit } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
+import { StatusRow } from './StatusRow';
 
 interface SwapRowsProps {
   transaction: TransactionDetail;
@@ -18,6 +19,7 @@ export function SwapRows({ transaction }: SwapRowsProps) {
 
   return (
     <RowGroup>
+      <StatusRow transaction={transaction} />
       <MoneyRow
         label={t('rows.sold')}
         amount={Big(sold.amount).abs()}

@@ -39,7 +39,7 @@ function getBadge(transaction: Transaction): Badge {
   }
   return transaction.isCash
     ? CATEGORY_BADGES.cash
-    : CATEGORY_BADGES[transaction.merchantCategory ?? 'other'];
+    : CATEGORY_BADGES[transaction.category ?? 'other'];
 }
 
 export function TransactionBadge({ transaction, size }: TransactionBadgeProps) {

@@ -5,7 +5,8 @@ import { Notice } from '../../../components';
 import { hasNotableTimeline } from '../purchaseTimeline';
 import { isVoided } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
-import { CashbackPanel } from './CashbackPanel';
+import { AnnotationPanel } from './annotations/AnnotationPanel';
+import { CashbackRow, NoCashbackRow } from './CashbackRow';
 import { DccNotice } from './DccNotice';
 import { DeclinePanel } from './DeclinePanel';
 import { DisputeNotice } from './DisputeNotice';
@@ -47,6 +48,7 @@ export function TransactionPanels({
   const navigation = useNavigation();
   const { card, cashback, declineReason, isDcc, purchase } = transaction;
   const dispute = purchase?.dispute;
+  const noCashbackReason = purchase?.noCashbackReason;
   const isSwap = transaction.kind === 'swap';
   const StateNotice = STATE_NOTICES[transaction.kind];
 
@@ -84,16 +86,29 @@ export function TransactionPanels({
           localCurrency={transaction.localCurrency ?? transaction.currency}
         />
       )}
-      {cashback && <CashbackPanel cashback={cashback} />}
+      <AnnotationPanel
+        subject={{ type: 'transaction', id: transaction.id }}
+        annotation={transaction.annotation}
+        footerRow={
+          cashback ? (
+            <CashbackRow cashback={cashback} />
+          ) : (
+            noCashbackReason && <NoCashbackRow reason={noCashbackReason} />
+          )
+        }
+      />
 
       {purchase && (
-        <PurchaseRows transaction={transaction} purchase={purchase} />
+        <PurchaseRows
+          transaction={transaction}
+          purchase={purchase}
+          tripRow={tripRow}
+        />
       )}
       {isSwap && <SwapRows transaction={transaction} />}
       {!purchase && !isSwap && <TransferRows transaction={transaction} />}
 
       {purchase && <FundingSwaps swaps={purchase.fundingSwaps} />}
-      {purchase && tripRow}
       <RelatedLink transaction={transaction} />
       <ReceiptRows transaction={transaction} />
     </>

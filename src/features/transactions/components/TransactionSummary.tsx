@@ -1,12 +1,14 @@
 import { View } from 'react-native';
-import { AppText, LargeAmount, Pill } from '../../../components';
+import { AppText, LargeAmount } from '../../../components';
 import { tw } from '../../../theme';
+import { formatRecentTime } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
 import {
   affectsBalance,
   getAmountColor,
   getDisplayAmounts,
 } from '../transactionAmounts';
-import { getStateLabel, getTransactionTitle } from '../transactionLabels';
+import { getTransactionTitle } from '../transactionLabels';
 import type { Transaction } from '../types';
 import { TransactionBadge } from './TransactionBadge';
 
@@ -14,10 +16,23 @@ interface TransactionSummaryProps {
   transaction: Transaction;
 }
 
+/** Such as "$184.00 · Tokyo · 7 Feb, 8:12 pm". */
+function formatCaption(transaction: Transaction): string {
+  const { secondary } = getDisplayAmounts(transaction);
+  return [
+    secondary &&
+      formatMoney(secondary.amount.replace('-', ''), secondary.currency),
+    transaction.merchantCity,
+    formatRecentTime(transaction.createdAt),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function TransactionSummary({ transaction }: TransactionSummaryProps) {
   return (
-    <View style={tw`items-center pb-3`}>
-      <TransactionBadge transaction={transaction} size={72} />
+    <View style={tw`items-center pb-1`}>
+      <TransactionBadge transaction={transaction} size={64} />
       <AppText role="heading" variant="section" style={tw`mt-3 text-center`}>
         {getTransactionTitle(transaction)}
       </AppText>
@@ -26,9 +41,9 @@ export function TransactionSummary({ transaction }: TransactionSummaryProps) {
         isSigned={affectsBalance(transaction)}
         color={getAmountColor(transaction)}
       />
-      <View style={tw`mt-1`}>
-        <Pill {...getStateLabel(transaction)} />
-      </View>
+      <AppText variant="caption" color="text-muted" style={tw`text-center`}>
+        {formatCaption(transaction)}
+      </AppText>
     </View>
   );
 }

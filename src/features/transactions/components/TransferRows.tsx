@@ -8,6 +8,9 @@ import {
 import { affectsBalance, isCredit } from '../transactionAmounts';
 import { getDisplayKind } from '../transactionKinds';
 import type { TransactionDetail } from '../types';
+import { CategoryRow } from './CategoryRow';
+import { DescriptorRow } from './MerchantRows';
+import { StatusRow } from './StatusRow';
 import { WalletAmountRow } from './WalletAmountRow';
 
 interface TransferRowsProps {
@@ -30,15 +33,19 @@ function getWalletRowName(transaction: TransactionDetail) {
 /** The details of any transaction except a swap and a purchase's main row. */
 export function TransferRows({ transaction }: TransferRowsProps) {
   const { t } = useTranslation(['transactionDetail', 'transactions', 'common']);
-  const { counterpartyName, merchantName, reference } = transaction;
+  const { counterpartyName, isCategoryEditable, reference } = transaction;
   const isIncoming = isCredit(transaction);
 
   return (
     <RowGroup>
+      <StatusRow transaction={transaction} />
       <DetailRow
         label={t('rows.kind')}
         value={t(`transactions:kinds.${getDisplayKind(transaction)}`)}
       />
+      {isCategoryEditable && (
+        <CategoryRow transaction={transaction} isEditable />
+      )}
       {counterpartyName !== null && (
         <DetailRow
           label={t(isIncoming ? 'rows.sender' : 'rows.recipient')}
@@ -47,9 +54,6 @@ export function TransferRows({ transaction }: TransferRowsProps) {
       )}
       {transaction.bankDetails && (
         <BankAccountRows {...transaction.bankDetails} />
-      )}
-      {merchantName !== null && (
-        <DetailRow label={t('rows.merchant')} value={merchantName} />
       )}
       {reference !== null && (
         <DetailRow label={t('rows.reference')} value={reference} />
@@ -64,6 +68,7 @@ export function TransferRows({ transaction }: TransferRowsProps) {
           <MoneyRow label={t('common:receipt.fee')} amount="0" />
         </>
       )}
+      <DescriptorRow transaction={transaction} />
     </RowGroup>
   );
 }

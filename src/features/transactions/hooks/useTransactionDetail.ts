@@ -17,7 +17,7 @@ export type RetryPrediction =
   | { status: 'unavailable' }
   | ({ status: 'current' } & Schemas['RetryPrediction']);
 
-function useDetailQueryOptions(transactionId: string) {
+export function useDetailQueryOptions(transactionId: string) {
   const api = useApi();
   return queryOptions({
     queryKey: queryKeys.transaction(transactionId),

@@ -9,7 +9,7 @@ import {
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { CachedTransactionPanels } from '../components/CachedTransactionPanels';
-import { DisputeButton } from '../components/DisputeButton';
+import { TransactionActions } from '../components/TransactionActions';
 import { TransactionPanels } from '../components/TransactionPanels';
 import { TransactionSummary } from '../components/TransactionSummary';
 import { useCachedTransaction } from '../hooks/useCachedTransaction';
@@ -17,7 +17,7 @@ import { useTransactionDetail } from '../hooks/useTransactionDetail';
 
 interface TransactionDetailScreenProps extends StackScreenProps<'TransactionDetail'> {
   /** Passed by the navigator, because `trips` imports `transactions`. */
-  TripRow: ComponentType<{ transactionId: string; isSplit: boolean }>;
+  TripRow: ComponentType<{ transactionId: string }>;
 }
 
 export function TransactionDetailScreen({
@@ -50,7 +50,7 @@ export function TransactionDetailScreen({
           <>
             {!summary && (
               <View style={tw`items-center gap-4 pb-10`}>
-                <Skeleton style={tw`size-18 rounded-full`} />
+                <Skeleton style={tw`size-16 rounded-full`} />
                 <Skeleton style={tw`h-4 w-28`} />
                 <Skeleton style={tw`h-12 w-44`} />
               </View>
@@ -61,18 +61,11 @@ export function TransactionDetailScreen({
       >
         {(transaction) => (
           <>
+            <TransactionActions transaction={transaction} />
             <TransactionPanels
               transaction={transaction}
-              tripRow={
-                <TripRow
-                  transactionId={transaction.id}
-                  isSplit={transaction.splitId !== null}
-                />
-              }
+              tripRow={<TripRow transactionId={transaction.id} />}
             />
-            <View style={tw`mt-auto`}>
-              <DisputeButton transaction={transaction} />
-            </View>
           </>
         )}
       </QueryContent>

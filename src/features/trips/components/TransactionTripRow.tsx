@@ -1,24 +1,18 @@
-import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
 import { listPageResults, useIsOffline } from '../../../api';
-import { IconBadge, ListRow, RowGroup, useToast } from '../../../components';
+import { PickerRow, useToast } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { useAssignTrip, useTransactionTrip } from '../hooks/useTransactionTrip';
 import { useTrips } from '../hooks/useTrips';
 import type { Trip } from '../types';
-import { TripFlags } from './TripFlags';
 import { TripPickerSheet } from './TripPickerSheet';
 
 interface TransactionTripRowProps {
   transactionId: string;
-  isSplit: boolean;
 }
 
 /** Shows and changes the trip of a purchase. Renders nothing if the user has no trips. */
-export function TransactionTripRow({
-  transactionId,
-  isSplit,
-}: TransactionTripRowProps) {
+export function TransactionTripRow({ transactionId }: TransactionTripRowProps) {
   const { t } = useTranslation('trips');
   const isOffline = useIsOffline();
   const sheet = useDisclosure();
@@ -31,9 +25,6 @@ export function TransactionTripRow({
     return null;
   }
   const { trip } = membership;
-  const includedHint = t(
-    isSplit ? 'membership.splitHint' : 'membership.includedHint'
-  );
 
   function handleSelect(selectedTrip: Trip | null): void {
     assignment.mutate(selectedTrip?.id ?? null, {
@@ -48,20 +39,11 @@ export function TransactionTripRow({
   }
 
   return (
-    <RowGroup>
-      <ListRow
-        title={trip?.name ?? t('membership.add')}
-        subtitle={trip ? includedHint : t('membership.addHint')}
-        leading={
-          trip ? (
-            <TripFlags
-              destinations={trip.countries.map((country) => ({ country }))}
-            />
-          ) : (
-            <IconBadge icon={Luggage} />
-          )
-        }
-        isDisabled={isOffline || assignment.isPending}
+    <>
+      <PickerRow
+        label={t('membership.label')}
+        value={trip?.name ?? t('membership.noTrip')}
+        isReadOnly={isOffline || assignment.isPending}
         onPress={sheet.open}
       />
       <TripPickerSheet
@@ -70,6 +52,6 @@ export function TransactionTripRow({
         onSelect={handleSelect}
         onClose={sheet.close}
       />
-    </RowGroup>
+    </>
   );
 }

@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PickerRow } from '../../../../components';
 import { useDisclosure } from '../../../../hooks';
 import { useServices } from '../../../../services';
 import { formatRelativeDay } from '../../../../utils/dates';
 import type { ExpenseDraft } from '../../expenseDraft';
-import { PickerRow } from './PickerRow';
 
 export function DateField() {
   const { t } = useTranslation('expenses');

@@ -1,13 +1,17 @@
 import User from 'lucide-react-native/icons/user';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Avatar, IconBadge, OptionSheet } from '../../../../components';
+import {
+  Avatar,
+  IconBadge,
+  OptionSheet,
+  PickerRow,
+} from '../../../../components';
 import { useDisclosure } from '../../../../hooks';
 import { buildDefaultSharing } from '../../expenseDraft';
 import type { ExpenseDraft } from '../../expenseDraft';
 import { useDraft } from '../../hooks/useExpenseForm';
 import { useGroups } from '../../hooks/useGroupQueries';
-import { PickerRow } from './PickerRow';
 
 const NO_GROUP_VALUE = 'none';
 

@@ -8,6 +8,7 @@ import {
   Chip,
   ChipRow,
   ListRow,
+  PickerRow,
   RowGroup,
   SelectionMark,
 } from '../../../../components';
@@ -16,7 +17,6 @@ import type { ExpenseDraft } from '../../expenseDraft';
 import { getMemberLabel, getShortLabel } from '../../memberLabels';
 import type { MemberDirectory } from '../../types';
 import { MemberAvatar } from '../MemberAvatar';
-import { PickerRow } from './PickerRow';
 
 const PAYMENT_METHODS = [
   { value: 'cash', icon: Banknote },

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormTextField, inputPresets } from '../../../../components';
+import { FormTextField, PickerRow, inputPresets } from '../../../../components';
 import { tw } from '../../../../theme';
 import { HOME_CURRENCY } from '../../../../utils/currencies';
 import { formatIsoDate } from '../../../../utils/dates';
 import { formatRate, formatRateValue } from '../../../../utils/money';
 import { parseCustomRate } from '../../expenseDraft';
 import { useDraft } from '../../hooks/useExpenseForm';
-import { PickerRow } from './PickerRow';
 
 const MAX_RATE_LENGTH = 10;
 

@@ -1,12 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Keyboard, View } from 'react-native';
-import {
-  AppText,
-  DetailRow,
-  Touchable,
-  useFieldError,
-} from '../../../../components';
-import { colors, tw } from '../../../../theme';
+import { colors, tw } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../buttons/Touchable';
+import { useFieldError } from '../layout/FormScrollView';
+import { DetailRow } from './DetailRow';
 
 interface PickerRowProps {
   label: string;

@@ -1,0 +1,22 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { Image } from 'react-native';
+import { IconBadge } from '../../../../components';
+import { tw } from '../../../../theme';
+import type { ReceiptFile } from '../../types';
+
+interface ReceiptThumbnailProps {
+  receiptFile: ReceiptFile;
+}
+
+export function ReceiptThumbnail({ receiptFile }: ReceiptThumbnailProps) {
+  const uri = receiptFile.thumbnailDataUri;
+  return uri === null ? (
+    <IconBadge icon={FileText} />
+  ) : (
+    <Image
+      aria-hidden
+      source={{ uri }}
+      style={tw`size-10 rounded-lg bg-surface-raised`}
+    />
+  );
+}

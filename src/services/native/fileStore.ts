@@ -1,0 +1,37 @@
+import {
+  DocumentDirectoryPath,
+  copyFile,
+  exists,
+  mkdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import type { FileStore } from '../types';
+import { buildPickedFile } from './filePicker';
+
+// The system can empty the caches directory at any time.
+const STORE_DIRECTORY = `${DocumentDirectoryPath}/stored-files`;
+
+function getFilePath(key: string): string {
+  return `${STORE_DIRECTORY}/${key}`;
+}
+
+export const fileStore: FileStore = {
+  async storeFile(key, { uri }) {
+    await mkdir(STORE_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+    // The library strips "file://" from a path, and does not decode the rest.
+    await copyFile(decodeURIComponent(uri), getFilePath(key));
+  },
+
+  async findFile(key) {
+    const filePath = getFilePath(key);
+    return (await exists(filePath))
+      ? buildPickedFile({ uri: encodeURI(`file://${filePath}`) })
+      : null;
+  },
+
+  async deleteFile(key) {
+    if (await exists(getFilePath(key))) {
+      await unlink(getFilePath(key));
+    }
+  },
+};
