@@ -1,4 +1,5 @@
 import type { Schemas } from '../../src/api';
+import type { AppServices } from '../../src/services';
 import { buildPage } from '../in-memory-api/buildPage';
 import { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
 import { defineRoute } from '../in-memory-api/defineRoute';
@@ -7,7 +8,8 @@ import { renderApp } from './renderApp';
 
 /** Renders Home with one transaction: the sample dinner, with `fields` applied. */
 export function renderAppWithTransaction(
-  fields: Partial<Schemas['TransactionDetail']> = {}
+  fields: Partial<Schemas['TransactionDetail']> = {},
+  services: Partial<AppServices> = {}
 ) {
   const api = createInMemoryApi();
   const transaction = buildTransactionDetail({
@@ -18,5 +20,5 @@ export function renderAppWithTransaction(
     defineRoute('get', '/transactions', () => buildPage([transaction])),
     defineRoute('get', '/transactions/{id}', () => transaction)
   );
-  return renderApp({ api });
+  return renderApp({ api, services });
 }

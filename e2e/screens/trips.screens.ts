@@ -41,7 +41,7 @@ test('a trip under way', async ({ page, context }) => {
   await getButton(page, /^Chez Margot/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'trips-detail-purchases');
   await getButton(page, /^Chez Margot/).click();
-  await getButton(page, /Counts towards/).click();
+  await getButton(page, /^Trip:/).click();
   await captureScreen(page, 'trips-move-purchase');
   await page.reload();
   await getText(page, 'Your trip').waitFor();

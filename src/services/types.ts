@@ -165,6 +165,7 @@ export interface ErrorReport extends Omit<
   operation:
     | 'checkBiometricKey'
     | 'deleteExportedFiles'
+    | 'deleteQueuedReceipt'
     | 'mutation'
     | 'persistQueries'
     | 'pickFile'

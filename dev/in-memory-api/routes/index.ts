@@ -1,4 +1,5 @@
 export { accountRoutes } from './account';
+export { annotationRoutes } from './annotations';
 export { cardRoutes } from './cards';
 export { cashbackRoutes } from './cashback';
 export { disputeRoutes } from './disputes';

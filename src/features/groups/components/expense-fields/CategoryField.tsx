@@ -1,22 +1,15 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../../components';
+import { MERCHANT_CATEGORIES } from '../../../transactions';
 import type { ExpenseDraft } from '../../expenseDraft';
-
-const CATEGORIES: ExpenseDraft['category'][] = [
-  'food',
-  'drinks',
-  'transport',
-  'accommodation',
-  'other',
-];
 
 export function CategoryField() {
   const { t } = useTranslation('expenses');
   const { field } = useController<ExpenseDraft>({ name: 'category' });
   return (
     <ChipRow>
-      {CATEGORIES.map((category) => (
+      {MERCHANT_CATEGORIES.map((category) => (
         <Chip
           key={category}
           label={t(`form.categories.${category}`)}
