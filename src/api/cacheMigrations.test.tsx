@@ -81,3 +81,24 @@ describe('offline, a cache in format 1', () => {
     expect(screen.getByText('Virtual card · $50 a day')).toBeVisible();
   });
 });
+
+test.each([
+  ['holds', (item) => [item]],
+  ['caseDisputes', (item) => [item]],
+  ['dispute', (item) => item],
+  ['transaction', (item) => item],
+  ['recentTransactions', (item) => ({ results: [item] })],
+  ['transactions', (item) => ({ pages: [{ results: [item] }] })],
+  ['cashbackEntries', (item) => ({ pages: [{ results: [item] }] })],
+])('in format 3, %s names a merchant by its raw text', (name, buildData) => {
+  const data = buildData({ merchantName: 'SQ *SALTIE' });
+  const queries = [{ queryKey: [name], state: { data } }];
+
+  const { clientState } = deserializeCache(
+    JSON.stringify({ buster: '3', clientState: { queries } })
+  );
+
+  expect(clientState.queries[0]?.state.data).toMatchObject(
+    buildData({ merchantDisplayName: 'SQ *SALTIE' })
+  );
+});

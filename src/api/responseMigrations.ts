@@ -21,13 +21,21 @@ export function migratePages<Item>(
   };
 }
 
+function addDisplayName<Item extends { merchantName: string | null }>(
+  item: Item
+): Item {
+  return { ...item, merchantDisplayName: item.merchantName };
+}
+
 function migrateTransaction<Row extends Schemas['Transaction']>(row: Row): Row {
   return {
-    ...row,
+    ...addDisplayName(row),
     category: row.merchantCategory,
-    note: null,
+    isDeposit: false,
     isWork: false,
+    note: null,
     receiptCount: 0,
+    valueAUD: null,
   };
 }
 
@@ -49,7 +57,11 @@ function migrateTransactionDetail(
       },
     },
     isCategoryEditable: false,
-    purchase: purchase && { ...purchase, noCashbackReason: null },
+    purchase: purchase && {
+      ...purchase,
+      noCashbackReason: null,
+      dispute: purchase.dispute && addDisplayName(purchase.dispute),
+    },
   };
 }
 
@@ -64,6 +76,12 @@ const RESPONSE_MIGRATIONS: Partial<
   transactions: (pages) =>
     migratePages<Schemas['Transaction']>(pages, migrateTransaction),
   transaction: migrateTransactionDetail,
+  holds: (holds: Schemas['Hold'][]) => holds.map(addDisplayName),
+  dispute: addDisplayName,
+  caseDisputes: (disputes: Schemas['Dispute'][]) =>
+    disputes.map(addDisplayName),
+  cashbackEntries: (pages) =>
+    migratePages<Schemas['CashbackEntry']>(pages, addDisplayName),
 };
 
 export function migrateResponse(queryName: unknown, data: unknown): unknown {

@@ -13,6 +13,7 @@ export function buildDispute(
     nextUpdateOn: '2049-01-29',
     transactionId: 'transaction-1',
     merchantName: 'Chez Margot',
+    merchantDisplayName: 'Chez Margot',
     reason: 'wrong_amount',
     note: '',
     amount: '10.00',

@@ -7,6 +7,7 @@ import { buildAnnotation } from './annotations';
 export function buildTransaction(
   overrides: Partial<Schemas['Transaction']> = {}
 ): Schemas['Transaction'] {
+  const { merchantName = 'Chez Margot' } = overrides;
   return {
     id: 'transaction-1',
     parentId: null,
@@ -19,7 +20,9 @@ export function buildTransaction(
     localAmount: '40.00',
     localCurrency: 'EUR',
     rate: '1.65',
-    merchantName: 'Chez Margot',
+    valueAUD: '66.00',
+    merchantName,
+    merchantDisplayName: merchantName,
     merchantCategory: 'food',
     merchantCity: 'Paris',
     merchantCountry: 'FR',
@@ -28,6 +31,7 @@ export function buildTransaction(
     declineReason: null,
     isCash: false,
     isDcc: false,
+    isDeposit: false,
     isChargeReversed: false,
     isDisputeCredit: false,
     category: 'food',
@@ -72,7 +76,7 @@ export function buildTransactionDetail(
   overrides: Partial<Schemas['TransactionDetail']> = {}
 ): Schemas['TransactionDetail'] {
   return {
-    ...buildTransaction(),
+    ...buildTransaction(overrides),
     receiptNumber: 'CP-7K2M-Q3AX',
     annotation: buildAnnotation(),
     isCategoryEditable: true,

@@ -14,6 +14,7 @@ class ListCashbackSerializer(PageQuerySerializer):
 class CashbackEntrySerializer(OutputSerializer):
     txn_id = serializers.UUIDField(source="transaction_id")
     merchant_name = serializers.CharField(source="transaction.merchant_name")
+    merchant_display_name = serializers.CharField(source="transaction.merchant_display_name")
     merchant_category = serializers.ChoiceField(
         MerchantCategory.choices, source="transaction.merchant_category"
     )
@@ -25,6 +26,7 @@ class CashbackEntrySerializer(OutputSerializer):
             "id",
             "txn_id",
             "merchant_name",
+            "merchant_display_name",
             "merchant_category",
             "amount_aud",
             "state",

@@ -38,6 +38,7 @@ def _post_cashback(entry: CashbackEntry, amount_aud: Decimal) -> None:
         kind=TransactionKind.CASHBACK,
         amount=amount_aud,
         merchant_name=entry.transaction.merchant_name,
+        merchant_display_name=entry.transaction.merchant_display_name,
     )
     post_transaction(transaction, counter_account=Account.CASHBACK, allow_overdraft=True)
     _add_to_monthly_total(entry, paid_aud=amount_aud)
@@ -63,7 +64,7 @@ def _notify_adjustment(entry: CashbackEntry, difference_aud: Decimal) -> None:
         _notify_payment(entry.user_id, difference_aud)
         return
     body = (
-        f"You got money back from {entry.transaction.merchant_name}, so we've taken "
+        f"You got money back from {entry.transaction.merchant_display_name}, so we've taken "
         f"{format_money(-difference_aud, HOME_CURRENCY)} of cash back from your AUD wallet."
     )
     _notify_about_cashback(

@@ -10,6 +10,12 @@ CHARACTER_REPLACEMENTS = str.maketrans(
     {"æ": "ae", "đ": "d", "ð": "d", "\u0131": "i", "ł": "l", "ø": "o", "œ": "oe", "\u2019": "'"}
 )
 TRIGRAM_LENGTH = 3
+# Punctuation, currency signs and other symbols, except a point between two digits.
+PUNCTUATION_PATTERN = re.compile(
+    r"[!-\-/:-@\[-`{-~\u00a1-\u00bf\u0e3f\u2010-\u22ff\u3001-\u3003\u3008-\u301f\u30fb]"
+    r"|(?<![0-9])\.|\.(?![0-9])"
+)
+DIGIT_COMMA_PATTERN = re.compile(r"(?<=[0-9]),(?=[0-9])")
 
 
 def normalize_search_text(text: str) -> str:
@@ -17,6 +23,12 @@ def normalize_search_text(text: str) -> str:
     unaccented_text = ACCENT_PATTERN.sub("", unicodedata.normalize("NFKD", text).casefold())
     composed_text = unicodedata.normalize("NFC", unaccented_text)
     return " ".join(composed_text.translate(CHARACTER_REPLACEMENTS).split())
+
+
+def split_at_punctuation(word: str) -> list[str]:
+    """Convert "7-eleven" to ["7", "eleven"], "joe's" to ["joes"], and "€49,90" to ["49.90"]."""
+    parts = PUNCTUATION_PATTERN.split(DIGIT_COMMA_PATTERN.sub(".", word.replace("'", "")))
+    return [part for part in parts if part]
 
 
 def list_non_ascii_fragments(text: str) -> list[str]:

@@ -41,7 +41,7 @@ def _lock_open_dispute(dispute: Dispute) -> Dispute:
 
 def send_update(dispute: Dispute, text: str) -> None:
     """Add `text` to the case of `dispute`, and notify its user."""
-    merchant_name = dispute.purchase.transaction.merchant_name
+    merchant_name = dispute.purchase.transaction.merchant_display_name
     add_system_message(case=dispute.case, text=f"{merchant_name}: {text}")
     notify_about_case(dispute.case, title=f"Your report about {merchant_name}", body=text)
     publish_account_change(user_id=dispute.user_id, resources=[Resource.LEDGER])

@@ -58,6 +58,9 @@ class DisputeSerializer(CamelCaseSerializer):
     next_update_on = serializers.DateField(source="case.next_update_on", allow_null=True)
     transaction_id = serializers.UUIDField(source="purchase.transaction_id")
     merchant_name = serializers.CharField(source="purchase.transaction.merchant_name")
+    merchant_display_name = serializers.CharField(
+        source="purchase.transaction.merchant_display_name"
+    )
     reason = serializers.ChoiceField(DisputeReason.choices)
     note = serializers.CharField()
     amount = MoneyField("currency", help_text="What the user reported.")

@@ -39,7 +39,7 @@ def _describe_purchase(transaction: Transaction) -> ShareablePurchase:
     price = get_purchase_price(transaction)
     return ShareablePurchase(
         transaction_id=transaction.id,
-        title=transaction.merchant_name[:MAX_TITLE_LENGTH] or "Card purchase",
+        title=transaction.merchant_display_name[:MAX_TITLE_LENGTH] or "Card purchase",
         category=transaction.category or MerchantCategory.OTHER,
         amount=price.local_amount,
         currency=price.local_currency,

@@ -1,5 +1,9 @@
 import base64
+from collections.abc import Iterable
+from decimal import Decimal
+from typing import Any
 
+from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q, Value
@@ -9,8 +13,9 @@ from django.utils import timezone
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.model_fields import EXCHANGE_RATE, LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
-from curlew.core.money import ZERO
-from curlew.core.search import list_non_ascii_fragments, normalize_search_text
+from curlew.core.money import ZERO, round_half_up
+from curlew.ledger.merchant_names import MAX_MERCHANT_NAME_LENGTH, build_display_name
+from curlew.ledger.search_index import build_search_keys, build_search_text
 from curlew.users.models import User
 
 
@@ -81,18 +86,8 @@ RECEIPT_PREFIXES: dict[str, str] = {
 }
 
 
-SEARCHABLE_FIELD_NAMES = ("merchant_name", "merchant_city", "counterparty_name", "reference")
-
-
 class SearchTextField(models.TextField):
-    """The words and fragments of SEARCHABLE_FIELD_NAMES, each after a space. Set on save."""
-
-    def pre_save(self, model_instance: models.Model, add: bool) -> str:
-        text = " ".join(getattr(model_instance, name) for name in SEARCHABLE_FIELD_NAMES)
-        words = normalize_search_text(text)
-        search_text = " ".join(["", words, *list_non_ascii_fragments(words)])
-        setattr(model_instance, self.attname, search_text)
-        return search_text
+    """Only migration 0003 uses this class."""
 
 
 MAX_NOTE_LENGTH = 500
@@ -110,8 +105,21 @@ class AnnotatedModel(BaseModel):
         abstract = True
 
 
+class TransactionManager(models.Manager["Transaction"]):
+    def bulk_create(
+        self, objs: Iterable["Transaction"], *args: Any, **kwargs: Any
+    ) -> list["Transaction"]:
+        transactions = list(objs)
+        for transaction in transactions:
+            transaction.update_derived_fields()
+        return super().bulk_create(transactions, *args, **kwargs)
+
+
 class Transaction(AnnotatedModel):
-    """A row of the user's history. It describes money that its postings move."""
+    """A row of the user's history. It describes money that its postings move.
+
+    `save` keeps the derived fields current. `QuerySet.update` of their sources does not.
+    """
 
     user = models.ForeignKey(
         User, on_delete=models.PROTECT, related_name="transactions", db_index=False
@@ -130,14 +138,22 @@ class Transaction(AnnotatedModel):
     local_currency = models.CharField(max_length=3, blank=True)
     # For a purchase, AUD per local unit. For a swap, units bought per unit sold.
     rate = models.DecimalField(**EXCHANGE_RATE, null=True)
+    # What the amount, or a purchase's whole price, was worth then. Never negative; null if unknown.
+    value_aud = models.DecimalField(**WALLET_AMOUNT, null=True)
 
     # Not a foreign key, because the cards app is in a higher layer.
     card_id = models.UUIDField(null=True)
-    merchant_name = models.CharField(max_length=200, blank=True)
+    # The card network's text, such as "SQ *SALTIE". Users see `merchant_display_name`.
+    merchant_name = models.CharField(max_length=MAX_MERCHANT_NAME_LENGTH, blank=True)
+    merchant_display_name = models.CharField(
+        max_length=MAX_MERCHANT_NAME_LENGTH, blank=True, default="", db_default=""
+    )
     # The card network's, which alone decides cash back.
     merchant_category = models.CharField(max_length=16, choices=MerchantCategory, blank=True)
     merchant_city = models.CharField(max_length=100, blank=True)
     merchant_country = models.CharField(max_length=2, blank=True)
+    # A copy of `Purchase.is_cash`, for `search_keys`.
+    is_cash_withdrawal = models.BooleanField(default=False, db_default=False)
 
     # The user's choice, if any.
     custom_category = models.CharField(
@@ -159,7 +175,10 @@ class Transaction(AnnotatedModel):
     parent = models.ForeignKey(
         "self", on_delete=models.PROTECT, null=True, related_name="children", db_index=False
     )
-    search_text = SearchTextField(default="", editable=False)
+    search_text = models.TextField(default="", editable=False)
+    search_keys = ArrayField(models.TextField(), default=list, db_default=[], editable=False)
+
+    objects = TransactionManager()
 
     class Meta:
         indexes = [
@@ -196,10 +215,59 @@ class Transaction(AnnotatedModel):
                 gin_pending_list_limit=256,
                 name="transaction_search",
             ),
+            GinIndex(
+                fields=["user", "search_keys"],
+                opclasses=["uuid_ops", "array_ops"],
+                gin_pending_list_limit=256,
+                name="transaction_search_keys",
+            ),
         ]
 
     def __str__(self) -> str:
         return self.receipt_number
+
+    def save(self, *, update_fields: Iterable[str] | None = None, **kwargs: Any) -> None:
+        changed_names = self.update_derived_fields()
+        if update_fields is not None:
+            update_fields = {*update_fields, *changed_names}
+        super().save(update_fields=update_fields, **kwargs)
+
+    def update_derived_fields(self) -> list[str]:
+        """Set the fields that follow from the others, and return the names of those changed."""
+        display_name = self.merchant_display_name or build_display_name(
+            self.merchant_name, self.merchant_city
+        )
+        value_aud = self._compute_value_aud()
+        texts = [self.merchant_name, self.merchant_city, self.counterparty_name, self.reference]
+        values = {
+            "merchant_display_name": display_name,
+            "value_aud": value_aud,
+            "search_text": build_search_text(display_name, [*texts, self.note]),
+            "search_keys": build_search_keys(
+                amounts=[self.amount, self.local_amount, value_aud],
+                currencies=[self.currency, self.local_currency],
+                kind=self.kind,
+                state=self.state,
+                category=self.custom_category or self.merchant_category,
+                country=self.merchant_country,
+                is_cash=self.is_cash_withdrawal,
+                is_work=self.is_work,
+            ),
+        }
+        changed_names = [name for name, value in values.items() if getattr(self, name) != value]
+        for name in changed_names:
+            setattr(self, name, values[name])
+        return changed_names
+
+    def _compute_value_aud(self) -> Decimal | None:
+        if self.currency == HOME_CURRENCY:
+            return abs(self.amount)
+        if self.local_currency == HOME_CURRENCY:
+            return self.local_amount
+        if self.kind != TransactionKind.SWAP and self.rate and self.local_amount:
+            return round_half_up(self.local_amount * self.rate, HOME_CURRENCY)
+        # A payment between users converts nothing, so its creator supplies the value.
+        return self.value_aud
 
     @property
     def annotation_fields(self) -> dict[str, object]:

@@ -5,6 +5,7 @@ from django.utils import timezone
 from curlew.cards.models import Card
 from curlew.core.model_fields import LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
+from curlew.ledger.merchant_names import build_display_name
 
 
 class Decision(models.TextChoices):
@@ -46,6 +47,10 @@ class PaymentApproval(BaseModel):
                 fields=["card", "expires_at"], condition=Q(decision=""), name="approval_undecided"
             )
         ]
+
+    @property
+    def merchant_display_name(self) -> str:
+        return build_display_name(self.merchant_name)
 
     @property
     def has_expired(self) -> bool:

@@ -36,6 +36,7 @@ class PaymentApprovalSerializer(OutputSerializer):
             "card_id",
             "card_last4",
             "merchant_name",
+            "merchant_display_name",
             "local_amount",
             "local_currency",
             "billing_amount_aud",

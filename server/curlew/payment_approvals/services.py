@@ -29,7 +29,7 @@ def _notify_cardholder(approval: PaymentApproval, *, title: str, advice: str) ->
         user_id=approval.card.user_id,
         category=NotificationCategory.SECURITY,
         title=title,
-        body=f"{amount_text} at {approval.merchant_name}. {advice}",
+        body=f"{amount_text} at {approval.merchant_display_name}. {advice}",
         subject_type=SubjectType.PAYMENT_APPROVAL,
         subject_id=approval.id,
     )

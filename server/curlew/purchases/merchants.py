@@ -43,9 +43,12 @@ def is_cash_mcc(mcc: str) -> bool:
     return CATEGORY_NAMES_BY_MCC.get(mcc) == "cash"
 
 
+def is_deposit_mcc(mcc: str) -> bool:
+    """Return whether the merchant holds a deposit, and charges at the end of a stay or a rental."""
+    is_accommodation = get_merchant_category(mcc) == MerchantCategory.ACCOMMODATION
+    return is_accommodation or mcc == CRUISE_MCC or mcc in VEHICLE_RENTAL_MCCS
+
+
 def get_hold_lifetime(mcc: str) -> timedelta:
     """Return how long a hold lasts if the issuer neither captures nor expires it."""
-    is_accommodation = get_merchant_category(mcc) == MerchantCategory.ACCOMMODATION
-    if is_accommodation or mcc == CRUISE_MCC or mcc in VEHICLE_RENTAL_MCCS:
-        return EXTENDED_HOLD_LIFETIME
-    return STANDARD_HOLD_LIFETIME
+    return EXTENDED_HOLD_LIFETIME if is_deposit_mcc(mcc) else STANDARD_HOLD_LIFETIME

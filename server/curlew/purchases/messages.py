@@ -56,7 +56,7 @@ def describe_purchase(purchase: Purchase) -> str:
     """Return text such as "EUR 40.00 at Chez Margot"."""
     transaction = purchase.transaction
     price = format_money(transaction.local_amount or ZERO, transaction.local_currency)
-    return f"{price} at {transaction.merchant_name}"
+    return f"{price} at {transaction.merchant_display_name}"
 
 
 def _describe_wallet_amounts(amounts: dict[str, Decimal], preposition: str) -> str:
@@ -117,12 +117,17 @@ def describe_charge_change(purchase: Purchase, before: Allocation) -> list[Messa
 
     if _list_increases(before.charged_by_currency, after.charged_by_currency):
         hold = _describe_wallet_amounts(after.held_by_currency, "is on hold in")
-        title = f"Hold raised: {transaction.merchant_name}" if before.held_by_currency else summary
+        title = (
+            f"Hold raised: {transaction.merchant_display_name}"
+            if before.held_by_currency
+            else summary
+        )
         return [_describe_debit(purchase, before, title, f"{hold}.")]
 
     returned = _list_increases(after.charged_by_currency, before.charged_by_currency)
     is_reversal = after.debited_by_currency != before.debited_by_currency
-    title = f"{'Charge reversed' if is_reversal else 'Hold released'}: {transaction.merchant_name}"
+    change = "Charge reversed" if is_reversal else "Hold released"
+    title = f"{change}: {transaction.merchant_display_name}"
     return [Message(transaction, title, f"{_describe_wallet_amounts(returned, 'is back in')}.")]
 
 
@@ -135,7 +140,7 @@ def _describe_unsettled_credit(credit: PurchaseCredit) -> Message:
         title, body = "Refund on its way", f"You can spend the {amount} once it arrives."
     else:
         title, body = "Checking a refund", f"We need to check {amount} before we can add it."
-    return Message(row, f"{title}: {row.merchant_name}", body)
+    return Message(row, f"{title}: {row.merchant_display_name}", body)
 
 
 def _list_rows(credits: Sequence[PurchaseCredit], kind: CreditKind) -> list[Transaction]:
@@ -150,14 +155,14 @@ def describe_credit_changes(credits: Sequence[PurchaseCredit]) -> list[Message]:
     rows = _list_rows(credits, CreditKind.REFUND)
     messages = []
     if debits := [row for row in rows if row.amount < 0]:
-        title = f"Refund reversed: {debits[0].merchant_name}"
+        title = f"Refund reversed: {debits[0].merchant_display_name}"
         body = f"We've taken {_describe_rows(debits, 'back from')}."
         messages.append(Message(debits[0], title, body, is_aud_debit=_has_aud_row(debits)))
     if refunds := [row for row in rows if row.amount > 0]:
-        title = f"Refund from {refunds[0].merchant_name}"
+        title = f"Refund from {refunds[0].merchant_display_name}"
         messages.append(Message(refunds[0], title, describe_credits(refunds)))
     if recoveries := _list_rows(credits, CreditKind.RECOVERY):
-        title = f"Dispute credit reversed: {recoveries[0].merchant_name}"
+        title = f"Dispute credit reversed: {recoveries[0].merchant_display_name}"
         body = (
             f"They reversed the charge, so we've taken {_describe_rows(recoveries, 'back from')}."
         )

@@ -74,6 +74,7 @@ def build_purchase(event: IssuerEvent, records: PurchaseRecords) -> Purchase:
         local_amount=event.local_amount,
         local_currency=event.local_currency,
         rate=event.amount.compute_rate(event.local_currency),
+        is_cash_withdrawal=event.is_cash,
         **get_merchant_details(event),
     )
     return Purchase(

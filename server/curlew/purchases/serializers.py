@@ -136,6 +136,9 @@ class HoldSerializer(CamelCaseSerializer):
     transaction_id = serializers.UUIDField(source="purchase.transaction_id")
     wallet_id = serializers.UUIDField(source="wallet.id")
     merchant_name = serializers.CharField(source="purchase.transaction.merchant_name")
+    merchant_display_name = serializers.CharField(
+        source="purchase.transaction.merchant_display_name"
+    )
     merchant_category = serializers.ChoiceField(
         MerchantCategory.choices, source="purchase.transaction.merchant_category"
     )

@@ -166,6 +166,7 @@ def pay_user(
         wallet=from_wallet,
         kind=debit_kind,
         amount=-order.amount,
+        value_aud=amount_aud,
         counterparty_name=recipient.public_name,
         reference=order.reference,
     )
@@ -173,6 +174,7 @@ def pay_user(
         wallet=to_wallet,
         kind=credit_kind,
         amount=order.amount,
+        value_aud=amount_aud,
         counterparty_name=sender.public_name,
         reference=order.reference,
     )

@@ -16,6 +16,7 @@ from curlew.core.serializers import CamelCaseSerializer
 from curlew.disputes.amounts import compute_reportable_amount, is_disputable
 from curlew.disputes.models import DisputeState
 from curlew.disputes.serializers import DisputeSerializer
+from curlew.ledger.merchant_names import build_display_city
 from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind, TransactionState
 from curlew.purchases.cashback_reasons import find_no_cashback_reason
 from curlew.purchases.decline_reasons import DeclineReason
@@ -44,6 +45,11 @@ class ListTransactionsSerializer(CamelCaseSerializer):
     created_from = TimestampField(required=False, help_text="Inclusive.")
     created_before = TimestampField(required=False, help_text="Exclusive.")
     search = serializers.CharField(required=False, allow_blank=True, max_length=MAX_SEARCH_LENGTH)
+    time_zone = serializers.CharField(
+        required=False,
+        max_length=100,
+        help_text="Adds `dayTotals` for this IANA time zone. An unknown zone gets none.",
+    )
 
 
 class TransactionCashbackSerializer(CamelCaseSerializer):
@@ -73,14 +79,19 @@ class TransactionSerializer(CamelCaseSerializer):
         allow_null=True,
         help_text="For a purchase, AUD per local unit. For a swap, units bought per unit sold.",
     )
-    merchant_name = serializers.CharField(allow_null=True)
+    value_aud = MoneyField(
+        allow_null=True,
+        help_text="What `amount`, or a purchase's whole price, was worth then. Never negative.",
+    )
+    merchant_name = serializers.CharField(allow_null=True, help_text="As the network sent it.")
+    merchant_display_name = serializers.CharField(allow_null=True)
     merchant_category = serializers.ChoiceField(MerchantCategory.choices, allow_null=True)
     category = serializers.ChoiceField(
         MerchantCategory.choices,
         allow_null=True,
         help_text="The user's own category, or else `merchantCategory`.",
     )
-    merchant_city = serializers.CharField(allow_null=True)
+    merchant_city = serializers.SerializerMethodField()
     merchant_country = serializers.CharField(allow_null=True)
     counterparty_name = serializers.CharField(allow_null=True)
     reference = serializers.CharField(allow_null=True)
@@ -90,6 +101,7 @@ class TransactionSerializer(CamelCaseSerializer):
     decline_reason = serializers.ChoiceField(DeclineReason.choices, allow_null=True)
     is_cash = serializers.SerializerMethodField()
     is_dcc = serializers.SerializerMethodField()
+    is_deposit = serializers.SerializerMethodField()
     is_charge_reversed = serializers.SerializerMethodField()
     is_dispute_credit = serializers.SerializerMethodField()
     cashback = TransactionCashbackSerializer(source="cashback_entry", allow_null=True)
@@ -107,12 +119,19 @@ class TransactionSerializer(CamelCaseSerializer):
         """Whether this `refund` row is Curlew's credit for a dispute, or its reversal."""
         return transaction.kind == TransactionKind.DISPUTE_CREDIT
 
+    def get_merchant_city(self, transaction: Transaction) -> str | None:
+        return build_display_city(transaction.merchant_city)
+
     def get_is_cash(self, transaction: Transaction) -> bool:
         return hasattr(transaction, "purchase") and transaction.purchase.is_cash
 
     def get_is_dcc(self, transaction: Transaction) -> bool:
         """Whether a terminal or ATM abroad charged in AUD, at its own rate."""
         return hasattr(transaction, "purchase") and transaction.purchase.is_dcc
+
+    def get_is_deposit(self, transaction: Transaction) -> bool:
+        """Whether this is an open hold for a stay or a vehicle."""
+        return hasattr(transaction, "purchase") and transaction.purchase.is_deposit
 
     def get_is_charge_reversed(self, transaction: Transaction) -> bool:
         """Whether the merchant has reversed some or all of a captured amount."""
@@ -125,6 +144,19 @@ class TransactionSerializer(CamelCaseSerializer):
 
 class TransactionPageSerializer(PageSerializer):
     results = TransactionSerializer(many=True)
+
+
+class HistoryDayTotalSerializer(CamelCaseSerializer):
+    starts_at = serializers.DateTimeField()
+    spent_aud = MoneyField(help_text="Card payments and cash, without deposits on hold.")
+
+
+class HistoryPageSerializer(TransactionPageSerializer):
+    day_totals = HistoryDayTotalSerializer(
+        many=True,
+        required=False,
+        help_text="For each day of `results` with spending: its matches on all pages.",
+    )
 
 
 class TransactionCardSerializer(CamelCaseSerializer):

@@ -6,15 +6,16 @@ from rest_framework.views import APIView
 
 from curlew.core.pagination import PageQuerySerializer, paginate_queryset
 from curlew.core.serializers import parse_input
+from curlew.transaction_history.day_totals import list_day_totals
 from curlew.transaction_history.selectors import (
     TransactionFilters,
     get_transaction,
     list_transactions,
 )
 from curlew.transaction_history.serializers import (
+    HistoryPageSerializer,
     ListTransactionsSerializer,
     TransactionDetailSerializer,
-    TransactionPageSerializer,
 )
 from curlew.users.authentication import AuthenticatedRequest
 
@@ -23,13 +24,17 @@ class TransactionsView(APIView):
     @extend_schema(
         operation_id="listTransactions",
         parameters=[ListTransactionsSerializer, PageQuerySerializer],
-        responses=TransactionPageSerializer,
+        responses=HistoryPageSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         query = parse_input(ListTransactionsSerializer, request.query_params)
+        time_zone_name = query.pop("time_zone", "")
         transactions = list_transactions(user=request.user, filters=TransactionFilters(**query))
         page = paginate_queryset(request, transactions)
-        return Response(TransactionPageSerializer(page).data)
+        history_page = dict(vars(page))
+        if time_zone_name:
+            history_page["day_totals"] = list_day_totals(transactions, page.results, time_zone_name)
+        return Response(HistoryPageSerializer(history_page).data)
 
 
 class TransactionView(APIView):

@@ -50,7 +50,7 @@ class CardEventForm(ActionForm):
         """Send the submitted fields, replaced by `overrides`, and describe the response."""
         fields = {name: self.cleaned_data[name] for name in CardEventForm.base_fields} | overrides
         outcome = _describe_response(payment.send_event(event_type, **fields))
-        return f"{EventType(event_type).label} at {payment.merchant.name}: {outcome}."
+        return f"{EventType(event_type).label} at {payment.merchant.display_name}: {outcome}."
 
 
 class PaymentForm(CardEventForm):
@@ -66,7 +66,7 @@ class PaymentForm(CardEventForm):
         if mode != PAY_MODE:
             return self.send_event(CardPayment(card, merchant, authorization_ref=""), mode)
         CardPayment(card, merchant).authorize_and_capture(amount)
-        return f"Paid {format_money(amount, merchant.currency)} at {merchant.name}."
+        return f"Paid {format_money(amount, merchant.currency)} at {merchant.display_name}."
 
 
 class PurchaseEventForm(CardEventForm):

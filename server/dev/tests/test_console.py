@@ -45,7 +45,7 @@ def submit_payment(submit_action, account):
 
 @pytest.mark.parametrize("sample", SAMPLE_PURCHASES, ids=lambda sample: sample.description)
 def test_each_sample_purchase_settles(submit_payment, account, sample):
-    submit_payment(sample.merchant.name, sample.amount)
+    submit_payment(sample.merchant.display_name, sample.amount)
 
     assert account.user.purchases.get().transaction.state == "settled"
 

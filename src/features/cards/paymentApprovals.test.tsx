@@ -26,6 +26,7 @@ function buildApproval(merchantName: string): Schemas['PaymentApproval'] {
     cardId: 'card-1',
     cardLast4: '4821',
     merchantName,
+    merchantDisplayName: merchantName,
     localAmount: '89.00',
     localCurrency: 'EUR',
     billingAmountAUD: '146.85',

@@ -12,6 +12,7 @@ const PENDING_ENTRY: Schemas['CashbackEntry'] = {
   id: 'entry-1',
   txnId: 'transaction-1',
   merchantName: 'Chez Margot',
+  merchantDisplayName: 'Chez Margot',
   merchantCategory: 'food',
   amountAUD: '1.32',
   state: 'pending',
@@ -23,6 +24,7 @@ const PAID_ENTRY: Schemas['CashbackEntry'] = {
   ...PENDING_ENTRY,
   id: 'entry-2',
   merchantName: 'Ramen Kotori',
+  merchantDisplayName: 'Ramen Kotori',
   state: 'paid',
   paidAt: '2027-01-02T09:00:00Z',
 };

@@ -19,7 +19,8 @@ const STATE_COLORS: Record<Transaction['state'], ColorName> = {
 const t = i18n.getFixedT(null, 'transactions');
 
 export function getTransactionTitle(transaction: Transaction): string {
-  const { kind, localCurrency, merchantName, counterpartyName } = transaction;
+  const { kind, localCurrency, merchantDisplayName, counterpartyName } =
+    transaction;
   switch (kind) {
     case 'load':
       return t('kinds.load');
@@ -34,7 +35,7 @@ export function getTransactionTitle(transaction: Transaction): string {
     case 'send':
     case 'receive':
     case 'split_payment':
-      return merchantName ?? counterpartyName ?? t(`kinds.${kind}`);
+      return merchantDisplayName ?? counterpartyName ?? t(`kinds.${kind}`);
   }
 }
 
@@ -90,7 +91,7 @@ function describeTransaction(transaction: Transaction): string | null {
     case 'load':
       return transaction.counterpartyName;
     case 'cashback':
-      return transaction.merchantName;
+      return transaction.merchantDisplayName;
     case 'swap':
       return transaction.reference;
     case 'send':

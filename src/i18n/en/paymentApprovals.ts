@@ -1,6 +1,7 @@
 export const paymentApprovals = {
   title: 'Is this you?',
   merchant: 'Merchant',
+  descriptor: 'Billed as',
   amount: 'Amount',
   worth: 'Worth',
   card: 'Card',

@@ -2,7 +2,7 @@
 <section class="panel" aria-labelledby="challenge">
   <div>
     <h2 id="challenge">3-D Secure</h2>
-    <p class="caption">{{ challenge_merchant.name }} asks for approval in the app. No money moves.</p>
+    <p class="caption">{{ challenge_merchant.display_name }} asks for approval in the app. No money moves.</p>
   </div>
   <form class="row" method="post" action="{% url 'console:challenges' %}{{ selection }}#challenge">
     {% csrf_token %}

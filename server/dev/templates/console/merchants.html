@@ -6,14 +6,15 @@
 
   <div class="merchant-grid">
     {% for sample in sample_purchases %}
-      <form class="tile" method="post" action="{% url 'console:payments' %}{{ selection }}" aria-label="{{ sample.merchant.name }}">
+      <form class="tile" method="post" action="{% url 'console:payments' %}{{ selection }}" aria-label="{{ sample.merchant.display_name }}">
         {% csrf_token %}
         <input type="hidden" name="card" value="{{ selected_card.id }}">
-        <input type="hidden" name="merchant" value="{{ sample.merchant.name }}">
+        <input type="hidden" name="merchant" value="{{ sample.merchant.display_name }}">
         <div class="row">
           <span class="country">{{ sample.merchant.country }}</span>
           <div>
-            <h3>{{ sample.merchant.name }}</h3>
+            <h3>{{ sample.merchant.display_name }}</h3>
+            <p class="caption">{{ sample.merchant.name }}</p>
             <p class="caption">{{ sample.merchant.city }} · {{ sample.description }}</p>
           </div>
         </div>
@@ -37,7 +38,7 @@
     </select>
     <select name="merchant" aria-label="Merchant">
       {% for sample in sample_purchases %}
-        <option value="{{ sample.merchant.name }}">{{ sample.merchant.name }} ({{ sample.merchant.currency }})</option>
+        <option value="{{ sample.merchant.display_name }}">{{ sample.merchant.display_name }} ({{ sample.merchant.currency }})</option>
       {% endfor %}
     </select>
     <input name="amount" value="20" size="6" inputmode="decimal" aria-label="Amount" required>

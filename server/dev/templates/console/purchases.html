@@ -7,7 +7,7 @@
         <li>
           <form class="row purchase" method="post" action="{% url 'console:purchase-events' %}{{ selection }}#purchases" aria-label="Issuer event">
             <div class="grow">
-              <h3>{{ transaction.merchant_name }} <span class="badge {{ transaction.state }}">{{ transaction.get_state_display }}</span></h3>
+              <h3>{{ transaction.merchant_display_name }} <span class="badge {{ transaction.state }}">{{ transaction.get_state_display }}</span></h3>
               <p class="caption">
                 {{ transaction.local_amount|format_money:transaction.local_currency }}
                 {% if purchase.credited_local_amount %}· {{ purchase.credited_local_amount|serialize_amount:transaction.local_currency }} credited{% endif %}

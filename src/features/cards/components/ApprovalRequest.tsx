@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   AppText,
+  DetailRow,
   IconBadge,
   LargeAmount,
   MoneyRow,
@@ -32,7 +33,7 @@ export function ApprovalRequest({ approval }: ApprovalRequestProps) {
       <View style={tw`grow items-center justify-center pb-1`}>
         <IconBadge icon={ShoppingBag} size={72} />
         <AppText variant="section" style={tw`mt-3 text-center`}>
-          {approval.merchantName}
+          {approval.merchantDisplayName}
         </AppText>
         <LargeAmount
           amount={approval.localAmount}
@@ -45,6 +46,10 @@ export function ApprovalRequest({ approval }: ApprovalRequestProps) {
         <ApprovalCountdown approval={approval} />
         {isForeignCurrency && !isCardCheck && (
           <MoneyRow label={t('worth')} amount={approval.billingAmountAUD} />
+        )}
+        {/* A scammer's descriptor can start with a brand, which the display name would hide. */}
+        {approval.merchantName !== approval.merchantDisplayName && (
+          <DetailRow label={t('descriptor')} value={approval.merchantName} />
         )}
         <ApprovalCardRow last4={approval.cardLast4} />
       </RowGroup>

@@ -62,7 +62,7 @@ export function ApprovalResult({
         <SecureCardNotice cardId={approval.cardId} />
       )}
       <RowGroup>
-        <DetailRow label={t('merchant')} value={approval.merchantName} />
+        <DetailRow label={t('merchant')} value={approval.merchantDisplayName} />
         <MoneyRow
           label={t('amount')}
           amount={approval.localAmount}

@@ -19,7 +19,7 @@ function OpenApprovalNotice({ approval }: { approval: TimedApproval }) {
       title={t('title')}
       message={t('message', {
         amount: formatMoney(approval.localAmount, approval.localCurrency),
-        merchant: approval.merchantName,
+        merchant: approval.merchantDisplayName,
       })}
       action={{
         label: t('action'),

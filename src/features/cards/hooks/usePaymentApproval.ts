@@ -82,7 +82,7 @@ export function useDecideApproval(approvalId: string) {
         ),
       t('stepUpTitle', {
         amount: formatMoney(approval.localAmount, approval.localCurrency),
-        merchant: approval.merchantName,
+        merchant: approval.merchantDisplayName,
       })
     );
   const rejectPayment = () =>

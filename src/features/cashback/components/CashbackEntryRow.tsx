@@ -23,7 +23,7 @@ export function CashbackEntryRow({ entry }: CashbackEntryRowProps) {
 
   return (
     <ListRow
-      title={entry.merchantName}
+      title={entry.merchantDisplayName}
       maxTitleLines={2}
       subtitle={t(`states.${state}`, {
         date: formatShortDate(entry.paidAt ?? entry.payableOn),

@@ -34,20 +34,22 @@ export function CaseDisputes({ caseId }: CaseDisputesProps) {
   return (
     disputes.length > 0 && (
       <RowGroup>
-        {disputes.map(({ amount, currency, id, merchantName, state }) => (
-          <ListRow
-            key={id}
-            title={merchantName}
-            maxTitleLines={2}
-            subtitle={t(`transactions:disputeStates.${state}`)}
-            subtitleColor="accent"
-            leading={<IconBadge icon={Flag} />}
-            trailing={<MoneyText amount={amount} currency={currency} />}
-            onPress={() =>
-              navigation.navigate('Dispute', { disputeId: id }, { pop: true })
-            }
-          />
-        ))}
+        {disputes.map(
+          ({ amount, currency, id, merchantDisplayName, state }) => (
+            <ListRow
+              key={id}
+              title={merchantDisplayName}
+              maxTitleLines={2}
+              subtitle={t(`transactions:disputeStates.${state}`)}
+              subtitleColor="accent"
+              leading={<IconBadge icon={Flag} />}
+              trailing={<MoneyText amount={amount} currency={currency} />}
+              onPress={() =>
+                navigation.navigate('Dispute', { disputeId: id }, { pop: true })
+              }
+            />
+          )
+        )}
       </RowGroup>
     )
   );

@@ -13,7 +13,7 @@ export function HoldRow({ hold, otherWalletHold }: PurchaseHold) {
 
   return (
     <ListRow
-      title={hold.merchantName}
+      title={hold.merchantDisplayName}
       maxTitleLines={2}
       subtitle={t('holdReleaseDate', { date: formatShortDate(hold.releaseAt) })}
       leading={<IconBadge {...CATEGORY_BADGES[hold.merchantCategory]} />}

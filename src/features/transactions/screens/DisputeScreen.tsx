@@ -57,7 +57,7 @@ export function DisputeScreen({
           <>
             <View style={tw`items-center py-2`}>
               <AppText variant="section" style={tw`text-center`}>
-                {dispute.merchantName}
+                {dispute.merchantDisplayName}
               </AppText>
               <LargeAmount
                 amount={dispute.amount}

@@ -1,0 +1,62 @@
+"""What was spent on each day that a page of the history shows."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, time, timedelta
+from decimal import Decimal
+from functools import cache
+from zoneinfo import ZoneInfo, available_timezones
+
+from django.db.models import QuerySet
+
+from curlew.core.money import ZERO
+from curlew.ledger.models import Transaction, TransactionKind, TransactionState
+from curlew.purchases.merchants import is_deposit_mcc
+
+
+@dataclass(frozen=True)
+class DayTotal:
+    starts_at: datetime
+    spent_aud: Decimal
+
+
+@cache
+def _list_time_zone_names() -> set[str]:
+    return available_timezones()
+
+
+def _get_day_start(instant: datetime, time_zone: ZoneInfo) -> datetime:
+    return datetime.combine(instant.astimezone(time_zone).date(), time.min, time_zone)
+
+
+def list_day_totals(
+    transactions: QuerySet[Transaction], page_rows: Sequence[Transaction], time_zone_name: str
+) -> list[DayTotal]:
+    """Sum the card payments and cash withdrawals among `transactions`, less deposits on hold.
+
+    The result covers each whole day of `page_rows`, which are newest first, except the days with
+    no spending. A refund is a row of its own, so that each total equals the rows below it.
+    """
+    # A phone can report a zone that the server's database lacks, and must still get its rows.
+    if not page_rows or time_zone_name not in _list_time_zone_names():
+        return []
+    time_zone = ZoneInfo(time_zone_name)
+    purchases = transactions.filter(
+        kind=TransactionKind.CARD_PURCHASE,
+        state__in=[TransactionState.PENDING, TransactionState.SETTLED],
+        created_at__gte=_get_day_start(page_rows[-1].created_at, time_zone),
+        created_at__lt=_get_day_start(page_rows[0].created_at, time_zone) + timedelta(days=1),
+    ).values_list("created_at", "value_aud", "purchase__mcc", "purchase__held_amount_aud")
+
+    spent_by_day_start: dict[datetime, Decimal] = defaultdict(Decimal)
+    for created_at, value_aud, mcc, held_amount_aud in purchases:
+        deposit_aud = held_amount_aud if is_deposit_mcc(mcc or "") else ZERO
+        spent_by_day_start[_get_day_start(created_at, time_zone)] += (
+            value_aud or ZERO
+        ) - deposit_aud
+    return [
+        DayTotal(starts_at, spent_aud)
+        for starts_at, spent_aud in sorted(spent_by_day_start.items(), reverse=True)
+        if spent_aud > 0
+    ]
