@@ -4357,6 +4357,14 @@ paths:
           type: string
           minLength: 1
       - in: query
+        name: timeZone
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        description: Adds `dayTotals` for this IANA time zone. An unknown zone gets
+          none.
+      - in: query
         name: walletId
         schema:
           type: string
@@ -4370,7 +4378,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/TransactionPage'
+                $ref: '#/components/schemas/HistoryPage'
           description: ''
         default:
           description: The request was rejected.
@@ -5376,6 +5384,9 @@ components:
         merchantName:
           type: string
           readOnly: true
+        merchantDisplayName:
+          type: string
+          readOnly: true
         merchantCategory:
           enum:
           - food
@@ -5413,6 +5424,7 @@ components:
       - createdAt
       - id
       - merchantCategory
+      - merchantDisplayName
       - merchantName
       - paidAt
       - payableOn
@@ -6325,6 +6337,8 @@ components:
           format: uuid
         merchantName:
           type: string
+        merchantDisplayName:
+          type: string
         reason:
           enum:
           - unrecognized
@@ -6384,6 +6398,7 @@ components:
       - heldAmount
       - id
       - localCurrency
+      - merchantDisplayName
       - merchantName
       - nextUpdateOn
       - note
@@ -6412,6 +6427,8 @@ components:
           type: string
           format: uuid
         merchantName:
+          type: string
+        merchantDisplayName:
           type: string
         reason:
           enum:
@@ -6481,6 +6498,7 @@ components:
       - heldAmount
       - id
       - localCurrency
+      - merchantDisplayName
       - merchantName
       - nextUpdateOn
       - note
@@ -7328,6 +7346,39 @@ components:
           nullable: true
       required:
       - trip
+    HistoryDayTotal:
+      type: object
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        spentAUD:
+          type: string
+          readOnly: true
+          description: Card payments and cash, without deposits on hold.
+      required:
+      - spentAUD
+      - startsAt
+    HistoryPage:
+      type: object
+      description: One page of a paginated list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        dayTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryDayTotal'
+          description: 'For each day of `results` with spending: its matches on all
+            pages.'
+      required:
+      - nextCursor
+      - results
     Hold:
       type: object
       description: What a purchase holds in one wallet. An increment can add a hold
@@ -7340,6 +7391,8 @@ components:
           type: string
           format: uuid
         merchantName:
+          type: string
+        merchantDisplayName:
           type: string
         merchantCategory:
           enum:
@@ -7388,6 +7441,7 @@ components:
       - createdAt
       - currency
       - merchantCategory
+      - merchantDisplayName
       - merchantName
       - releaseAt
       - transactionId
@@ -8301,6 +8355,9 @@ components:
           type: string
           readOnly: true
           maxLength: 200
+        merchantDisplayName:
+          type: string
+          readOnly: true
         localAmount:
           type: string
           readOnly: true
@@ -8334,6 +8391,7 @@ components:
       - id
       - localAmount
       - localCurrency
+      - merchantDisplayName
       - merchantName
       - secondsRemaining
       - state
@@ -10196,7 +10254,17 @@ components:
           nullable: true
           description: For a purchase, AUD per local unit. For a swap, units bought
             per unit sold.
+        valueAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: What `amount`, or a purchase's whole price, was worth then.
+            Never negative.
         merchantName:
+          type: string
+          nullable: true
+          description: As the network sent it.
+        merchantDisplayName:
           type: string
           nullable: true
         merchantCategory:
@@ -10223,6 +10291,7 @@ components:
         merchantCity:
           type: string
           nullable: true
+          readOnly: true
         merchantCountry:
           type: string
           nullable: true
@@ -10271,6 +10340,10 @@ components:
           description: Whether a terminal or ATM abroad charged in AUD, at its own
             rate.
           readOnly: true
+        isDeposit:
+          type: boolean
+          description: Whether this is an open hold for a stay or a vehicle.
+          readOnly: true
         isChargeReversed:
           type: boolean
           description: Whether the merchant has reversed some or all of a captured
@@ -10310,6 +10383,7 @@ components:
       - isCash
       - isChargeReversed
       - isDcc
+      - isDeposit
       - isDisputeCredit
       - isWork
       - kind
@@ -10318,6 +10392,7 @@ components:
       - merchantCategory
       - merchantCity
       - merchantCountry
+      - merchantDisplayName
       - merchantName
       - note
       - parentId
@@ -10325,6 +10400,7 @@ components:
       - receiptCount
       - reference
       - state
+      - valueAUD
       - walletId
     TransactionCard:
       type: object
@@ -10443,7 +10519,17 @@ components:
           nullable: true
           description: For a purchase, AUD per local unit. For a swap, units bought
             per unit sold.
+        valueAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: What `amount`, or a purchase's whole price, was worth then.
+            Never negative.
         merchantName:
+          type: string
+          nullable: true
+          description: As the network sent it.
+        merchantDisplayName:
           type: string
           nullable: true
         merchantCategory:
@@ -10470,6 +10556,7 @@ components:
         merchantCity:
           type: string
           nullable: true
+          readOnly: true
         merchantCountry:
           type: string
           nullable: true
@@ -10517,6 +10604,10 @@ components:
           type: boolean
           description: Whether a terminal or ATM abroad charged in AUD, at its own
             rate.
+          readOnly: true
+        isDeposit:
+          type: boolean
+          description: Whether this is an open hold for a stay or a vehicle.
           readOnly: true
         isChargeReversed:
           type: boolean
@@ -10626,6 +10717,7 @@ components:
       - isCategoryEditable
       - isChargeReversed
       - isDcc
+      - isDeposit
       - isDisputeCredit
       - isWork
       - kind
@@ -10634,6 +10726,7 @@ components:
       - merchantCategory
       - merchantCity
       - merchantCountry
+      - merchantDisplayName
       - merchantName
       - note
       - parentId
@@ -10647,6 +10740,7 @@ components:
       - reference
       - splitId
       - state
+      - valueAUD
       - walletId
     TransactionPage:
       type: object
