@@ -45,6 +45,7 @@ export const queryKeys = {
 
   // Sends
   payees: ['payees'],
+  ownAccount: ['ownAccount'],
   sendLimits: ['sendLimits'],
   recipient: (mobile: string) => ['recipient', mobile],
   contacts: ['contacts'],

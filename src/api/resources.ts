@@ -54,6 +54,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
 
   // Sends
   payees: ['payees'],
+  ownAccount: ['account', 'payees'],
   sendLimits: ['account', 'ledger'],
   recipient: [],
   contacts: [],

@@ -57,12 +57,18 @@ function migrateTransactionDetail(
       },
     },
     isCategoryEditable: false,
+    isWithdrawal: null,
+    payoutArrivesOn: null,
     purchase: purchase && {
       ...purchase,
       noCashbackReason: null,
       dispute: purchase.dispute && addDisplayName(purchase.dispute),
     },
   };
+}
+
+function migratePayee(payee: Schemas['Payee']): Schemas['Payee'] {
+  return { ...payee, isOwnAccount: false };
 }
 
 // Each function declares the type of its query's data, so the table accepts any parameter type.
@@ -76,6 +82,13 @@ const RESPONSE_MIGRATIONS: Partial<
   transactions: (pages) =>
     migratePages<Schemas['Transaction']>(pages, migrateTransaction),
   transaction: migrateTransactionDetail,
+  payees: ({
+    saved,
+    recent,
+  }: Record<'saved' | 'recent', Schemas['Payee'][]>) => ({
+    saved: saved.map(migratePayee),
+    recent: recent.map(migratePayee),
+  }),
   holds: (holds: Schemas['Hold'][]) => holds.map(addDisplayName),
   dispute: addDisplayName,
   caseDisputes: (disputes: Schemas['Dispute'][]) =>

@@ -34,6 +34,7 @@ import { CreateRateTargetScreen, RateTargetsScreen } from '../features/rates';
 import {
   AddPayeeScreen,
   MyCodeScreen,
+  OwnAccountScreen,
   PayeesScreen,
   ScanCodeScreen,
   SendAmountScreen,
@@ -41,6 +42,9 @@ import {
   SendReceiptScreen,
   SendReviewScreen,
   SendScreen,
+  WithdrawReceiptScreen,
+  WithdrawReviewScreen,
+  WithdrawScreen,
 } from '../features/send';
 import {
   ChangeAddressScreen,
@@ -105,6 +109,8 @@ const pushedScreens = (
     <Stack.Screen name="Payees" component={PayeesScreen} />
     <Stack.Screen name="AddPayee" component={AddPayeeScreen} />
     <Stack.Screen name="MyCode" component={MyCodeScreen} />
+    <Stack.Screen name="OwnAccount" component={OwnAccountScreen} />
+    <Stack.Screen name="WithdrawReview" component={WithdrawReviewScreen} />
     <Stack.Screen name="Splits" component={SplitOverviewScreen} />
     <Stack.Screen name="SplitReview" component={SplitReviewScreen} />
     <Stack.Screen name="SplitDetail" component={SplitDetailScreen} />
@@ -171,6 +177,8 @@ const slideUpScreens = (
     <Stack.Screen name="LoadReceipt" component={LoadReceiptScreen} />
     <Stack.Screen name="Send" component={SendScreen} />
     <Stack.Screen name="SendReceipt" component={SendReceiptScreen} />
+    <Stack.Screen name="Withdraw" component={WithdrawScreen} />
+    <Stack.Screen name="WithdrawReceipt" component={WithdrawReceiptScreen} />
     <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
     <Stack.Screen name="CreateSplit" component={CreateSplitScreen} />
     <Stack.Screen name="PayShare" component={PayShareScreen} />

@@ -99,6 +99,18 @@ export type StackRoutes = {
   ScanCode: undefined;
   MyCode: undefined;
 
+  // Withdrawals
+  /** `currencies` start selected. Without them, every wallet that has money does. */
+  Withdraw: { currencies?: WalletCurrency[] } | undefined;
+  /** With a `selection`, saving the account continues to its review. */
+  OwnAccount:
+    { selection: Schemas['CreateWithdrawalQuoteRequest'] } | undefined;
+  WithdrawReview: {
+    selection: Schemas['CreateWithdrawalQuoteRequest'];
+    payee: Schemas['Payee'];
+  };
+  WithdrawReceipt: { withdrawal: Schemas['Withdrawal'] };
+
   // Splits
   Splits: undefined;
   CreateSplit:

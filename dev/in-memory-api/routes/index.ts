@@ -20,3 +20,4 @@ export { supportRoutes } from './support';
 export { transactionRoutes } from './transactions';
 export { tripRoutes } from './trips';
 export { walletRoutes } from './wallets';
+export { withdrawalRoutes } from './withdrawals';

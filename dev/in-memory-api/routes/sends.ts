@@ -12,6 +12,7 @@ export const PAYEE: Schemas['Payee'] = {
   bsb: null,
   accountNumber: null,
   isSaved: false,
+  isOwnAccount: false,
   isNew: false,
   isClosed: false,
   lastPaidAt: null,

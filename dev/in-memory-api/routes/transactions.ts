@@ -89,6 +89,8 @@ export function buildTransactionDetail(
     bankDetails: null,
     payoutReturnReason: null,
     payoutReviewReason: null,
+    payoutArrivesOn: null,
+    isWithdrawal: null,
     ...overrides,
   };
 }

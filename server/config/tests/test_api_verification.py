@@ -7,7 +7,12 @@ from curlew.cards.tests.helpers import order_card
 from curlew.groups.tests.helpers import post_expense, post_group
 from curlew.loads.tests.helpers import post_funding_card
 from curlew.rate_targets.tests.helpers import create_target
-from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, look_up_recipient
+from curlew.sends.tests.helpers import (
+    UNREGISTERED_MOBILE,
+    look_up_recipient,
+    put_own_account,
+    request_withdrawal_quote,
+)
 from curlew.splits.tests.helpers import create_equal_split
 from curlew.students.tests.helpers import post_student_id
 from curlew.swaps.tests.helpers import request_quote
@@ -23,9 +28,11 @@ REQUESTS_BY_OPERATION_ID = {
     "createQuote": lambda api: request_quote(api, sellAmount="10"),
     "createRateTarget": create_target,
     "createSplit": lambda api: create_equal_split(api, "90", [UNREGISTERED_MOBILE]),
+    "createWithdrawalQuote": lambda api: request_withdrawal_quote(api, ["AUD"]),
     "lookUpRecipient": lambda api: look_up_recipient(api, create_user().mobile),
     "orderPhysicalCard": order_card,
     "requestMobileConfirmation": lambda api: api.post("/api/v1/me/mobile/code"),
+    "setOwnAccount": put_own_account,
     "submitStudentId": post_student_id,
 }
 

@@ -11,7 +11,7 @@ from curlew.loads.tests.helpers import create_funding_card
 from curlew.notifications.tests.helpers import list_notifications, notify_of_purchase
 from curlew.payment_approvals.tests.helpers import list_approvals, send_challenge
 from curlew.rate_targets.tests.helpers import create_target
-from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, add_bank_payee
+from curlew.sends.tests.helpers import UNREGISTERED_MOBILE, add_bank_payee, put_own_account
 from curlew.splits.tests.helpers import create_equal_split, create_overpaid_share
 from curlew.students.tests.helpers import create_pending_id
 from curlew.support.models import Attachment, SupportMessage
@@ -137,6 +137,14 @@ class UserRecords:
     @cached_property
     def payee(self):
         return add_bank_payee(self.api).json()["id"]
+
+    @cached_property
+    def own_account(self):
+        return put_own_account(self.api).json()["payee"]["id"]
+
+    @cached_property
+    def withdrawal_quotes(self):
+        return [self.quote]
 
     @cached_property
     def payment_approval(self):

@@ -59,7 +59,7 @@ class AccountClosureAdmin(PayoutReviewAdmin):
         "bank_details_requested_at",
         "bank_details_changed_at",
         "describe_latest_payout",
-        "render_new_card_loads",
+        "render_new_card_credits",
         "closing_balance_aud",
         "created_at",
     )

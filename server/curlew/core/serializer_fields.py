@@ -166,8 +166,8 @@ class SeparatedDigitsField(serializers.CharField):
 class OptionalTextField(serializers.CharField):
     """Response text that is null when blank."""
 
-    def __init__(self) -> None:
-        super().__init__(allow_null=True)
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(allow_null=True, **kwargs)
 
     def get_attribute(self, instance: Any) -> str | None:
         return super().get_attribute(instance) or None

@@ -21,7 +21,7 @@ from curlew.sends.payouts import (
     settle_payout,
     sync_payout,
 )
-from curlew.sends.review_rules import list_new_card_loads
+from curlew.sends.review_rules import list_new_card_credits
 
 # The minimum age of a payout before an operator can resolve it.
 MANUAL_RESOLUTION_DELAY = timedelta(hours=1)
@@ -43,15 +43,15 @@ def _is_overdue(payout: BankPayout) -> bool:
 class PayoutReviewAdmin(UserRecordAdmin):
     """The admin of a record that pays a user's money to a bank account."""
 
-    @admin.display(description="Loads from new cards")
-    def render_new_card_loads(self, record: Any) -> str:
+    @admin.display(description="Money from new cards")
+    def render_new_card_credits(self, record: Any) -> str:
         rows = [
             (
-                format_timestamp(load.created_at),
-                format_money(load.amount, HOME_CURRENCY),
-                load.funding_card,
+                format_timestamp(credit.created_at),
+                format_money(credit.amount_aud, HOME_CURRENCY),
+                credit.source,
             )
-            for load in list_new_card_loads(user=record.user, as_of=record.created_at)
+            for credit in list_new_card_credits(user=record.user, as_of=record.created_at)
         ]
         return format_html_join("", "<div>{}: {} from {}</div>", rows) or "None"
 
@@ -81,7 +81,8 @@ class BankPayoutAdmin(PayoutReviewAdmin):
         "bsb",
         "account_number",
         "reference",
-        "render_new_card_loads",
+        "is_withdrawal",
+        "render_new_card_credits",
         "transaction",
         "id",
         "created_at",

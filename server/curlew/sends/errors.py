@@ -52,3 +52,8 @@ class NegativeAudBalanceError(ApiError):
             "Your AUD wallet is below zero. "
             f"Load or swap {format_money(shortfall, HOME_CURRENCY)} into it, then try again."
         )
+
+
+class BalanceChangedError(ApiError):
+    code = "balance_changed"
+    message = "Your balance has changed, so nothing was sent. Refresh the total to continue."

@@ -1,7 +1,9 @@
 import string
+from datetime import date
 
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.model_fields import WALLET_AMOUNT
@@ -9,6 +11,7 @@ from curlew.core.models import BaseModel
 from curlew.core.money import format_money
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.ledger.models import Transaction
+from curlew.sends.arrival_dates import compute_arrival_date
 from curlew.users.models import User
 
 MAX_ACCOUNT_NAME_LENGTH = 120
@@ -38,6 +41,8 @@ class Payee(BaseModel):
 
     bsb = models.CharField("BSB", max_length=6, blank=True)
     account_number = models.CharField(max_length=9, blank=True)
+    # Declared by `user` and not verified, so it changes labels and relaxes no rule.
+    is_own_account = models.BooleanField(default=False)
 
     class Meta:
         indexes = [
@@ -53,6 +58,9 @@ class Payee(BaseModel):
                 fields=["user", "bsb", "account_number"],
                 condition=Q(kind=PayeeKind.BANK),
                 name="payee_unique_bank_account",
+            ),
+            models.UniqueConstraint(
+                fields=["user"], condition=Q(is_own_account=True), name="payee_unique_own_account"
             ),
             models.CheckConstraint(
                 condition=Q(kind=PayeeKind.APP_USER, recipient__isnull=False)
@@ -70,8 +78,12 @@ class Payee(BaseModel):
         return self.recipient is not None and not self.recipient.is_active
 
     @property
+    def account_name(self) -> str:
+        return self.user.legal_name if self.is_own_account else self.name
+
+    @property
     def bank_details(self) -> BankDetails:
-        return BankDetails(self.name, self.bsb, self.account_number)
+        return BankDetails(self.account_name, self.bsb, self.account_number)
 
 
 class SendCapEntry(BaseModel):
@@ -83,6 +95,20 @@ class SendCapEntry(BaseModel):
 
     class Meta:
         indexes = [models.Index(fields=["user", "created_at"], name="send_cap_entry_by_user")]
+
+
+class NewCardPayment(BaseModel):
+    """The part of a payment to `user` that a new funding card can have paid for."""
+
+    user = models.ForeignKey(
+        User, on_delete=models.PROTECT, related_name="new_card_payments", db_index=False
+    )
+    # The recipient's row.
+    transaction = models.OneToOneField(Transaction, on_delete=models.PROTECT, related_name="+")
+    amount_aud = models.DecimalField(**WALLET_AMOUNT)
+
+    class Meta:
+        indexes = [models.Index(fields=["user", "created_at"], name="new_card_payment_by_user")]
 
 
 class PayoutState(models.TextChoices):
@@ -105,6 +131,8 @@ class BankPayout(BaseModel):
     bsb = models.CharField("BSB", max_length=6)
     account_number = models.CharField(max_length=9)
     reference = models.CharField(max_length=MAX_BANK_REFERENCE_LENGTH, blank=True)
+    # Whether the payee was the user's own account.
+    is_withdrawal = models.BooleanField(default=False)
 
     state = models.CharField(max_length=10, choices=PayoutState, default=PayoutState.PENDING)
     # Text for the user. Blank if the payout needed no review, or has been released.
@@ -135,3 +163,10 @@ class BankPayout(BaseModel):
     @property
     def bank_details(self) -> BankDetails:
         return BankDetails(self.account_name, self.bsb, self.account_number)
+
+    @property
+    def arrives_on(self) -> date | None:
+        """The expected date in Sydney. None unless the payout is pending."""
+        if self.state != PayoutState.PENDING:
+            return None
+        return compute_arrival_date(timezone.localdate(self.released_at or self.created_at))

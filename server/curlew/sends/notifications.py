@@ -14,12 +14,24 @@ def notify_money_received(credit: Transaction) -> None:
     )
 
 
+def _describe_payee(payout: BankPayout) -> str:
+    return "your bank account" if payout.is_withdrawal else payout.account_name
+
+
+def _explain_return(payout: BankPayout) -> str:
+    if payout.review_reason:
+        return "We checked this transfer and couldn't send it. Message us if you need help."
+    advice = "Check the BSB and account number before you try again."
+    reason = payout.return_reason.rstrip(".")
+    return f"Reason: {reason}. {advice}" if reason else advice
+
+
 def notify_payout_released(payout: BankPayout) -> None:
     amount_text = format_money(payout.amount, HOME_CURRENCY)
     notify_about_transaction(
         payout.transaction,
         title="Bank transfer on its way",
-        body=f"We've finished our check and sent {amount_text} to {payout.account_name}.",
+        body=f"We've finished our check and sent {amount_text} to {_describe_payee(payout)}.",
     )
 
 
@@ -28,21 +40,17 @@ def notify_payout_settled(payout: BankPayout) -> None:
     notify_about_transaction(
         payout.transaction,
         title="Bank transfer complete",
-        body=f"{amount_text} was paid to {payout.account_name}.",
+        body=f"{amount_text} was paid to {_describe_payee(payout)}.",
     )
 
 
 def notify_payout_returned(payout: BankPayout) -> None:
     amount_text = format_money(payout.amount, HOME_CURRENCY)
-    advice = (
-        "We checked this transfer and couldn't send it. Message us if you need help."
-        if payout.review_reason
-        else "Check the BSB and account number before you try again."
-    )
     notify_about_transaction(
         payout.transaction,
         title="Bank transfer returned",
         body=(
-            f"The {amount_text} you sent to {payout.account_name} is back in your wallet. {advice}"
+            f"The {amount_text} you sent to {_describe_payee(payout)} is back in your wallet. "
+            f"{_explain_return(payout)}"
         ),
     )

@@ -100,6 +100,27 @@ def add_bank_payee(*, user: User, bank_details: BankDetails, allows_rename: bool
 
 
 @atomic
+def set_own_account(*, user: User, bsb: str, account_number: str) -> Payee:
+    """Make a bank account the payee of withdrawals. The previous one is deleted unless saved."""
+    user = lock_verified_user(user.id)
+    payee, _ = user.payees.get_or_create(
+        kind=PayeeKind.BANK,
+        bsb=bsb,
+        account_number=account_number,
+        defaults={"name": user.legal_name},
+    )
+    if payee.is_new:
+        require_no_recent_password_reset(user)
+    previous_payees = user.payees.filter(is_own_account=True).exclude(id=payee.id)
+    previous_payees.filter(is_saved=False).delete()
+    previous_payees.update(is_own_account=False)
+    payee.is_own_account = True
+    payee.save(update_fields=["is_own_account"])
+    publish_account_change(user_id=user.id, resources=[Resource.PAYEES])
+    return payee
+
+
+@atomic
 def remove_payee(*, user: User, payee_id: UUID) -> None:
     """Delete a saved or recent payee. The next payment to them counts as a first payment."""
     lock_user(user.id)

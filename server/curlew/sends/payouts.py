@@ -33,6 +33,8 @@ logger = logging.getLogger(__name__)
 
 # Each poll fetches the returns of this period, so an outage shorter than it misses none.
 RETURN_LOOKBACK_PERIOD = timedelta(days=14)
+# Lists, search and statements show a row's counterparty as its title, in every app version.
+WITHDRAWAL_TITLE = "Withdrawal to my bank"
 
 
 @atomic(savepoint=False)
@@ -43,6 +45,7 @@ def create_bank_payout(
     bank_details: BankDetails,
     reference: str = "",
     review_reason: str = "",
+    is_withdrawal: bool = False,
 ) -> BankPayout:
     """Debit `amount` from the AUD wallet, and submit the payout to the partner after commit.
 
@@ -55,7 +58,7 @@ def create_bank_payout(
         kind=TransactionKind.SEND,
         amount=-amount,
         state=TransactionState.PENDING,
-        counterparty_name=bank_details.account_name,
+        counterparty_name=WITHDRAWAL_TITLE if is_withdrawal else bank_details.account_name,
         reference=reference,
     )
     post_transaction(transaction, counter_account=Account.BANK_PAYOUTS)
@@ -67,6 +70,7 @@ def create_bank_payout(
         bsb=bank_details.bsb,
         account_number=bank_details.account_number,
         reference=reference,
+        is_withdrawal=is_withdrawal,
         state=PayoutState.IN_REVIEW if review_reason else PayoutState.PENDING,
         review_reason=review_reason,
     )

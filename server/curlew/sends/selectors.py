@@ -14,6 +14,10 @@ def get_payee(*, user: User, payee_id: UUID) -> Payee:
     return get_object_or_404(user.payees.select_related("recipient"), id=payee_id)
 
 
+def find_own_account(*, user: User) -> Payee | None:
+    return user.payees.filter(is_own_account=True).first()
+
+
 def list_saved_payees(*, user: User) -> QuerySet[Payee]:
     return user.payees.filter(is_saved=True).select_related("recipient").order_by(Lower("name"))
 

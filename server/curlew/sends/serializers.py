@@ -65,11 +65,12 @@ class PayeeSerializer(CamelCaseSerializer):
 
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(PayeeKind.choices)
-    name = serializers.CharField()
+    name = serializers.CharField(source="account_name")
     mobile = serializers.SerializerMethodField()
     bsb = OptionalTextField()
     account_number = OptionalTextField()
     is_saved = serializers.BooleanField()
+    is_own_account = serializers.BooleanField(help_text="Whether withdrawals go to it.")
     is_new = serializers.BooleanField()
     is_closed = serializers.BooleanField(help_text="Whether their Curlew account has closed.")
     last_paid_at = serializers.DateTimeField(allow_null=True)
@@ -80,6 +81,17 @@ class PayeeSerializer(CamelCaseSerializer):
         if recipient is None or not recipient.is_mobile_confirmed:
             return None
         return payee.mobile if payee.mobile == recipient.mobile else None
+
+
+class SetOwnAccountSerializer(CamelCaseSerializer):
+    """An Australian bank account, which is paid in the user's legal name."""
+
+    bsb = BsbField()
+    account_number = AccountNumberField()
+
+
+class OwnAccountSerializer(CamelCaseSerializer):
+    payee = PayeeSerializer(allow_null=True, help_text="Null until the user has set one.")
 
 
 class SendLimitsSerializer(CamelCaseSerializer):

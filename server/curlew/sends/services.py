@@ -38,7 +38,7 @@ from curlew.sends.models import (
 from curlew.sends.notifications import notify_money_received
 from curlew.sends.payees import get_or_create_app_payee
 from curlew.sends.payouts import create_bank_payout
-from curlew.sends.review_rules import get_review_reason
+from curlew.sends.review_rules import get_review_reason, record_new_card_payment
 from curlew.sends.selectors import get_payee
 from curlew.swaps.services import Swap, post_capped_swap, redeem_quote
 from curlew.users.errors import StepUpRequiredError
@@ -184,6 +184,7 @@ def pay_user(
             build_wallet_posting(to_wallet, order.amount, credit),
         ]
     )
+    record_new_card_payment(sender=sender, credit=credit, amount_aud=amount_aud)
     return _record_payment(payee, amount_aud, swap, debit, credit)
 
 
@@ -219,6 +220,7 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
         bank_details=payee.bank_details,
         reference=order.reference,
         review_reason=review_reason,
+        is_withdrawal=payee.is_own_account,
     )
     return _record_payment(payee, amount_aud, swap, payout.transaction)
 

@@ -17,17 +17,38 @@ from curlew.idempotency.money_actions import (
 )
 from curlew.sends.limits import get_send_limits
 from curlew.sends.models import PayeeKind
-from curlew.sends.payees import add_app_payee, add_bank_payee, look_up_recipient, remove_payee
-from curlew.sends.selectors import get_payee, list_recent_payees, list_saved_payees
+from curlew.sends.payees import (
+    add_app_payee,
+    add_bank_payee,
+    look_up_recipient,
+    remove_payee,
+    set_own_account,
+)
+from curlew.sends.selectors import (
+    find_own_account,
+    get_payee,
+    list_recent_payees,
+    list_saved_payees,
+)
 from curlew.sends.serializers import (
     CreatePayeeSerializer,
     CreateSendSerializer,
     LookUpRecipientSerializer,
+    OwnAccountSerializer,
     PayeeSerializer,
     PaymentSerializer,
     SendLimitsSerializer,
+    SetOwnAccountSerializer,
 )
 from curlew.sends.services import PaymentOrder, send_money
+from curlew.sends.withdrawal_quotes import quote_withdrawal
+from curlew.sends.withdrawal_serializers import (
+    CreateWithdrawalQuoteSerializer,
+    CreateWithdrawalSerializer,
+    WithdrawalQuoteSerializer,
+    WithdrawalSerializer,
+)
+from curlew.sends.withdrawals import withdraw_money
 from curlew.users.authentication import AuthenticatedRequest
 
 
@@ -69,6 +90,22 @@ class RecentPayeesView(APIView):
     @extend_schema(operation_id="listRecentPayees", responses=PayeeSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
         return Response(PayeeSerializer(list_recent_payees(user=request.user), many=True).data)
+
+
+class OwnAccountView(APIView):
+    @extend_schema(operation_id="getOwnAccount", responses=OwnAccountSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        return Response(OwnAccountSerializer({"payee": find_own_account(user=request.user)}).data)
+
+    @extend_schema(
+        operation_id="setOwnAccount",
+        request=SetOwnAccountSerializer,
+        responses=OwnAccountSerializer,
+    )
+    def put(self, request: AuthenticatedRequest) -> Response:
+        body = parse_input(SetOwnAccountSerializer, request.data)
+        payee = set_own_account(user=request.user, **body)
+        return Response(OwnAccountSerializer({"payee": payee}).data)
 
 
 class PayeeView(APIView):
@@ -113,3 +150,40 @@ class SendsView(MoneyActionView):
             return PaymentSerializer(send_money(payee=payee, order=order)).data
 
         return respond_idempotently(request, body, perform_send)
+
+
+class WithdrawalQuotesView(APIView):
+    skips_replay_middleware = True
+
+    @extend_schema(
+        operation_id="createWithdrawalQuote",
+        request=CreateWithdrawalQuoteSerializer,
+        responses={201: WithdrawalQuoteSerializer},
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        body = parse_input(CreateWithdrawalQuoteSerializer, request.data)
+        quote = quote_withdrawal(user=request.user, **body)
+        return Response(WithdrawalQuoteSerializer(quote).data, status=HTTPStatus.CREATED)
+
+
+class WithdrawalsView(MoneyActionView):
+    @extend_schema(
+        operation_id="createWithdrawal",
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
+        request=CreateWithdrawalSerializer,
+        responses={201: WithdrawalSerializer},
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        body = parse_input(CreateWithdrawalSerializer, request.data)
+
+        def perform_withdrawal(action: MoneyAction) -> dict[str, Any]:
+            withdrawal = withdraw_money(
+                user=request.user,
+                payee_id=body["payee_id"],
+                amount=body["amount"],
+                quote_ids=body["quote_ids"],
+                is_stepped_up=action.is_stepped_up,
+            )
+            return WithdrawalSerializer(withdrawal).data
+
+        return respond_idempotently(request, body, perform_withdrawal)

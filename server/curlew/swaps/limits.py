@@ -27,11 +27,15 @@ def compute_cap_amount(terms: SwapTerms) -> Decimal:
     return rates.compute_sell_amount(terms.sell_amount, HOME_CURRENCY, terms.from_currency)
 
 
+def compute_remaining_swap_cap(user_id: UUID) -> Decimal:
+    entries = SwapCapEntry.objects.filter(user_id=user_id, created_at__gte=get_start_of_today())
+    swapped_aud: Decimal = entries.aggregate(total=Sum("amount_aud", default=ZERO))["total"]
+    return DAILY_SWAP_CAP_AUD - swapped_aud
+
+
 def require_remaining_cap(*, user_id: UUID, amount_aud: Decimal) -> None:
     """Raise unless `amount_aud` fits in today's cap. The caller has locked the user."""
-    entries = SwapCapEntry.objects.filter(user_id=user_id, created_at__gte=get_start_of_today())
-    swapped_aud = entries.aggregate(total=Sum("amount_aud", default=ZERO))["total"]
-    remaining_aud = DAILY_SWAP_CAP_AUD - swapped_aud
+    remaining_aud = compute_remaining_swap_cap(user_id)
     if amount_aud > remaining_aud:
         remaining_text = format_money(remaining_aud, HOME_CURRENCY)
         raise CapExceededError(

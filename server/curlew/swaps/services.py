@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from datetime import timedelta
 from decimal import Decimal
@@ -41,6 +42,20 @@ class Swap:
     transaction: Transaction
 
 
+def record_quote_request(user: User) -> None:
+    """Count a request toward QUOTE_LIMIT, or raise if `user` may not be quoted."""
+    require_verified_account(user)
+    try:
+        QUOTE_LIMIT.record_attempt(user.id)
+    except ThrottledError as error:
+        raise QuotesThrottledError from error
+
+
+def store_quote(user: User, terms: SwapTerms) -> Quote:
+    expires_at = timezone.now() + QUOTE_LIFETIME
+    return Quote.objects.create(user=user, expires_at=expires_at, **asdict(terms))
+
+
 def create_quote(
     *,
     user: User,
@@ -50,12 +65,7 @@ def create_quote(
     buy_amount: Decimal | None = None,
 ) -> Quote:
     """Fix a rate for QUOTE_LIFETIME. Pass either `sell_amount` or `buy_amount`."""
-    require_verified_account(user)
-    try:
-        QUOTE_LIMIT.record_attempt(user.id)
-    except ThrottledError as error:
-        raise QuotesThrottledError from error
-
+    record_quote_request(user)
     rates = get_tradable_rates([from_currency, to_currency])
     pair = {"from_currency": from_currency, "to_currency": to_currency}
     if sell_amount is not None:
@@ -69,8 +79,7 @@ def create_quote(
         raise InvalidFieldError(field_name, f"That's too small to buy any {to_currency}.")
     if max(terms.sell_amount, terms.buy_amount) >= MAX_QUOTE_AMOUNT:
         raise InvalidFieldError(field_name, "That's too large to swap.")
-    expires_at = timezone.now() + QUOTE_LIFETIME
-    return Quote.objects.create(user=user, expires_at=expires_at, **asdict(terms))
+    return store_quote(user, terms)
 
 
 @atomic(savepoint=False)
@@ -121,11 +130,7 @@ def post_capped_swap(*, user_id: UUID, terms: SwapTerms, reference: str = "") ->
     return swap
 
 
-def redeem_quote(*, user: User, quote_id: UUID) -> SwapTerms:
-    """Mark the locked user's unexpired quote as used, in the caller's transaction.
-
-    Their other quotes expire, so that one rate movement cannot be traded more than once.
-    """
+def _mark_quote_used(user: User, quote_id: UUID) -> SwapTerms:
     quote = get_object_or_404(Quote.objects.select_for_update(), id=quote_id, user=user)
     if quote.used_at is not None:
         raise QuoteUsedError
@@ -136,12 +141,26 @@ def redeem_quote(*, user: User, quote_id: UUID) -> SwapTerms:
         raise QuoteExpiredError
     quote.used_at = now
     quote.save(update_fields=["used_at"])
-    Quote.objects.filter(user=user, expires_at__gt=now, used_at=None, superseded_at=None).update(
-        superseded_at=now
-    )
     return SwapTerms(
         quote.from_currency, quote.to_currency, quote.rate, quote.sell_amount, quote.buy_amount
     )
+
+
+def redeem_quotes(*, user: User, quote_ids: Sequence[UUID]) -> list[SwapTerms]:
+    """Mark the locked user's unexpired quotes as used, in the caller's transaction.
+
+    Their other quotes then expire, so that one rate movement cannot be traded more than once.
+    """
+    swap_terms = [_mark_quote_used(user, quote_id) for quote_id in quote_ids]
+    if swap_terms:
+        now = timezone.now()
+        unused_quotes = Quote.objects.filter(user=user, used_at=None, superseded_at=None)
+        unused_quotes.filter(expires_at__gt=now).update(superseded_at=now)
+    return swap_terms
+
+
+def redeem_quote(*, user: User, quote_id: UUID) -> SwapTerms:
+    return redeem_quotes(user=user, quote_ids=[quote_id])[0]
 
 
 @atomic

@@ -306,6 +306,14 @@ class TransactionDetailSerializer(TransactionSerializer):
         allow_null=True,
         help_text="Set if this send waits for an operator, or an operator has returned it.",
     )
+    payout_arrives_on = serializers.DateField(
+        source="bank_payout.arrives_on", allow_null=True, help_text="Set while the bank has it."
+    )
+    is_withdrawal = serializers.BooleanField(
+        source="bank_payout.is_withdrawal",
+        allow_null=True,
+        help_text="Whether this bank payout is to the user's own account.",
+    )
 
     @extend_schema_field(TransactionCardSerializer(allow_null=True))
     def get_card(self, transaction: Transaction) -> Any:

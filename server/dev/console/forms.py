@@ -13,8 +13,11 @@ from curlew.disputes.models import Chargeback, ChargebackState
 from curlew.gateways.identity_verifier import IdentityOutcome
 from curlew.onboarding.models import IdentityCheck
 from curlew.onboarding.services import approve_identity_check, reject_identity_check
+from curlew.sends.models import BankPayout
+from curlew.sends.payouts import sync_payout, sync_returned_payouts
 from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH, DISPUTES_PATH
 from dev.card_payments import call_issuer_webhook, compute_billing_amount
+from dev.fakes.bank_payouts import set_payout_outcome
 from dev.fakes.identity_verifier import set_identity_outcome
 from dev.merchants import CONTINENTAL_RAIL
 
@@ -68,6 +71,21 @@ class ChargebackEventForm(ActionForm):
         }
         call_issuer_webhook(DISPUTES_PATH, body)
         return f"Dispute reported as {state.label.lower()}."
+
+
+class PayoutOutcomeForm(ActionForm):
+    payout = forms.ModelChoiceField(BankPayout.objects.exclude(acknowledged_at=None))
+    is_returned = forms.BooleanField(required=False)
+    return_reason = forms.CharField()
+
+    def perform_action(self) -> str:
+        payout = self.cleaned_data["payout"]
+        reason = self.cleaned_data["return_reason"] if self.cleaned_data["is_returned"] else ""
+        set_payout_outcome(str(payout.id), return_reason=reason)
+        sync_payout(payout_id=payout.id)
+        sync_returned_payouts()
+        payout.refresh_from_db()
+        return f"Payout of {payout} is {payout.state}."
 
 
 class ChallengeForm(ActionForm):

@@ -36,6 +36,7 @@ SAMPLE_VALUES: dict[str, Any] = {
         "Credit card, rejected": SampleCard.CREDIT,
         "Incorrect CVV": INCORRECT_CVV,
     },
+    "payout_return_reasons": bank_payouts.RETURN_REASONS,
     "bank_accounts": {
         "Returned": bank_payouts.RETURNED_ACCOUNT_NUMBER,
         "Settles, then returned": bank_payouts.RETURNED_AFTER_SETTLEMENT_ACCOUNT_NUMBER,

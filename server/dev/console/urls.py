@@ -6,6 +6,7 @@ ACTION_FORMS = {
     "payments": card_event_forms.PaymentForm,
     "purchase-events": card_event_forms.PurchaseEventForm,
     "chargeback-events": forms.ChargebackEventForm,
+    "payout-outcomes": forms.PayoutOutcomeForm,
     "deliveries": forms.DeliveryForm,
     "challenges": forms.ChallengeForm,
     "identity-outcomes": forms.IdentityOutcomeForm,

@@ -14,17 +14,26 @@ RETURNED_AFTER_SETTLEMENT_ACCOUNT_NUMBER = "99990002"
 # The first submission is accepted, but its response is lost.
 TIMEOUT_ACCOUNT_NUMBER = "99990003"
 ALWAYS_PENDING_ACCOUNT_NUMBER = "99990004"
+RETURN_REASONS = ["Account closed", "No such account", "Invalid BSB"]
 
 
 def _build_status(record: PartnerRecord) -> PayoutStatus:
     state = record.fields["state"]
-    return_reason = "Account closed" if state == "returned" else ""
+    return_reason = record.fields.get("reason", RETURN_REASONS[0]) if state == "returned" else ""
     return PayoutStatus(payout_id=record.key, state=state, return_reason=return_reason)
 
 
 def _set_state(record: PartnerRecord, state: str) -> None:
     record.fields |= {"state": state, "changed_at": timezone.now().timestamp()}
     record.save()
+
+
+def set_payout_outcome(payout_id: str, *, return_reason: str) -> None:
+    """Return a submitted payout, or settle it if `return_reason` is blank."""
+    record = PartnerRecord.objects.get(collection=COLLECTION, key=payout_id)
+    if record.fields["state"] != "returned":
+        record.fields["reason"] = return_reason or RETURN_REASONS[0]
+        _set_state(record, "returned" if return_reason else "settled")
 
 
 class FakeBankPayouts:

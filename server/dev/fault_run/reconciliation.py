@@ -65,9 +65,7 @@ def _check_loads(partners: MockPartners, workloads: list[Workload]) -> Iterator[
 def _check_payouts(partners: MockPartners, workloads: list[Workload]) -> Iterator[Check]:
     payouts = partners.payouts_by_key.values()
     received = Counter((payout.reference, payout.amount) for payout in payouts)
-    requested = Counter(
-        item for workload in workloads for item in workload.record.payouts_by_reference.items()
-    )
+    requested = Counter(item for workload in workloads for item in workload.record.payouts)
     unmatched_items = _list_unmatched_items(requested, received)
     yield Check("Payouts that differ between clients and bank", unmatched_items, [])
     paid_aud = sum(payout.amount for payout in payouts if payout.state == "settled")

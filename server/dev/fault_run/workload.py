@@ -2,11 +2,14 @@
 
 import uuid
 from collections import Counter, defaultdict
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from decimal import ROUND_DOWN, Decimal
 from random import Random
 from threading import Event
 
+from curlew.sends.withdrawals import PAYOUT_REFERENCE
 from curlew.swaps.errors import QuoteExpiredError
 from dev.card_events import build_card_event
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
@@ -46,7 +49,8 @@ class ClientRecord:
     balance_changes: dict[tuple[str, str], Decimal] = field(default_factory=_create_totals)
     # By the key that the funding processor gets.
     loads_by_key: dict[str, Decimal] = field(default_factory=dict)
-    payouts_by_reference: dict[str, Decimal] = field(default_factory=dict)
+    # The reference and the amount of each.
+    payouts: list[tuple[str, Decimal]] = field(default_factory=list)
     held_eur: Decimal = Decimal(0)
     spent_eur: Decimal = Decimal(0)
     cashback_aud: Decimal = Decimal(0)
@@ -74,6 +78,7 @@ class Workload:
             self._swap_random_pair,
             self._send_money,
             self._pay_bank_account,
+            self._withdraw_money,
             self._pay_merchant,
         ]
         for _ in range(MAX_ACTION_COUNT):
@@ -98,14 +103,19 @@ class Workload:
         self._record_change(to_currency, Decimal(swap["buyAmount"]))
         self.record.action_counts["swaps"] += 1
 
-    def _swap_random_pair(self, amount: Decimal) -> None:
+    @contextmanager
+    def _count_expired_quote(self) -> Iterator[None]:
         try:
-            self._swap_money(amount, *self._random.sample(CURRENCIES, 2))
+            yield
         except RejectedRequestError as error:
             # An outage can outlast a quote.
             if error.code != QuoteExpiredError.code:
                 raise
             self.record.action_counts["expired quotes"] += 1
+
+    def _swap_random_pair(self, amount: Decimal) -> None:
+        with self._count_expired_quote():
+            self._swap_money(amount, *self._random.sample(CURRENCIES, 2))
 
     def _send_money(self, amount: Decimal) -> None:
         recipient, currency = self._random.choice(self._recipients), self._random.choice(CURRENCIES)
@@ -125,10 +135,36 @@ class Workload:
             "reference": reference,
         }
         self.user.client.post_money_action("/sends", body)
+        self._record_payout(account_number, reference, amount)
+        self.record.action_counts["bank payouts"] += 1
+
+    def _withdraw_money(self, amount: Decimal) -> None:
+        """Withdraw a tenth of `amount` from AUD, and the JPY that as much again buys."""
+        # Larger amounts would take the day's payouts above the threshold of payout review.
+        amount = (amount / 10).quantize(CENT)
+        client = self.user.client
+        account_number = self._random.choice(list(self._payee_ids_by_account_number))
+        bank_account = {"bsb": "062000", "accountNumber": account_number}
+        payee = client.send_request("PUT", "/payees/own", bank_account)["payee"]
+        with self._count_expired_quote():
+            self._swap_money(amount, "AUD", "JPY")
+            selection = {"currencies": ["AUD", "JPY"], "audAmount": str(amount)}
+            quote = client.send_request("POST", "/withdrawal-quotes", selection)
+            body = {
+                "payeeId": payee["id"],
+                "amount": quote["amount"],
+                "quoteIds": quote["quoteIds"],
+            }
+            for swap in client.post_money_action("/withdrawals", body)["swaps"]:
+                self._record_change("JPY", -Decimal(swap["sellAmount"]))
+                self._record_change("AUD", Decimal(swap["buyAmount"]))
+            self._record_payout(account_number, PAYOUT_REFERENCE, Decimal(quote["amount"]))
+            self.record.action_counts["withdrawals"] += 1
+
+    def _record_payout(self, account_number: str, reference: str, amount: Decimal) -> None:
         if account_number != RETURNED_ACCOUNT_NUMBER:
             self._record_change("AUD", -amount)
-        self.record.payouts_by_reference[reference] = amount
-        self.record.action_counts["bank payouts"] += 1
+        self.record.payouts.append((reference, amount))
 
     def _pay_merchant(self, amount: Decimal) -> None:
         event_types = self._random.choice(PURCHASE_EVENT_SEQUENCES)

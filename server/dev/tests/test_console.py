@@ -1,12 +1,16 @@
 from datetime import datetime
+from decimal import Decimal
 
 import pytest
 
 from curlew.cards.models import Card
+from curlew.gateways.bank_payouts import BankDetails
 from curlew.onboarding.services import start_identity_check
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.purchases.models import EventType, IssuerEvent
+from curlew.sends.payouts import create_bank_payout
 from dev.card_events import build_card_event
+from dev.fakes.bank_payouts import ALWAYS_PENDING_ACCOUNT_NUMBER
 from dev.fakes.identity_verifier import get_identity_outcome, set_identity_outcome
 from dev.merchants import SAMPLE_PURCHASES
 from dev.models import SentMessage
@@ -208,3 +212,27 @@ def test_filed_dispute_can_be_won(submit_action, account):
     submit_action("chargeback-events", chargeback=chargeback.id, type="won", amount="66")
 
     assert get_balance(account.user, "EUR") == 200
+
+
+@pytest.fixture
+def payout(account):
+    bank_details = BankDetails("Mia Tran", "062000", ALWAYS_PENDING_ACCOUNT_NUMBER)
+    payout = create_bank_payout(user=account.user, amount=Decimal(45), bank_details=bank_details)
+    deliver_overdue_messages()
+    return payout
+
+
+def test_pending_payout_can_be_settled(submit_action, payout):
+    message = submit_action("payout-outcomes", payout=payout.id, return_reason="Invalid BSB")
+
+    assert message == "Payout of AUD 45.00 to Mia Tran is settled."
+
+
+def test_settled_payout_can_be_returned_with_a_reason(submit_action, payout):
+    fields = {"payout": payout.id, "return_reason": "Invalid BSB"}
+    submit_action("payout-outcomes", **fields)
+
+    submit_action("payout-outcomes", **fields, is_returned=True)
+
+    payout.refresh_from_db()
+    assert (payout.state, payout.return_reason) == ("returned", "Invalid BSB")

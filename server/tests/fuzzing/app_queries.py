@@ -52,6 +52,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
         ("notifications", "/notifications"),
         ("offer", f"/offers/{account.offer.id}"),
         ("offers", "/offers"),
+        ("ownAccount", "/payees/own"),
         ("ownedSplits", "/splits"),
         ("payees", "/payees"),
         ("payees", "/payees/recent"),

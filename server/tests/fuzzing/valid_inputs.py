@@ -10,6 +10,7 @@ from curlew.annotations.tests.helpers import create_receipt_file
 from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import HOTEL_ADDRESS
 from curlew.idempotency.models import IdempotencyRecord
+from curlew.sends.tests.helpers import OWN_ACCOUNT, build_withdrawal
 from curlew.splits.tests.helpers import create_overpaid_share
 from curlew.students.tests.helpers import create_pending_id, get_date_after
 from curlew.support.tests.helpers import create_case_with_attachment
@@ -43,6 +44,7 @@ LICENCE = {
 }
 PAIR = {"fromCurrency": "AUD", "toCurrency": "EUR"}
 RATE_TARGET = PAIR | {"targetRate": "0.62", "sellAmount": "10"}
+WITHDRAWAL_SELECTION = {"currencies": ["AUD", "EUR"], "audAmount": "10"}
 SPLIT_PERSON = {"mobile": "+61491570737", "name": "Priya"}
 GROUP = {"name": "Flat", "members": [{"name": "Lan", "mobile": NEW_MOBILE}]}
 SPLIT = {
@@ -154,6 +156,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "createSplit": SPLIT,
     "createSupportCase": {"topic": "card", "text": "An ATM kept my card."},
     "createSupportMessage": {"text": "Any news?"},
+    "createWithdrawalQuote": WITHDRAWAL_SELECTION,
     "addParticipant": SPLIT_PERSON,
     "renameGroup": {"name": "Flat"},
     "repayShare": PROOF,
@@ -169,6 +172,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "requestPasswordReset": {"email": MAIN_USER_EMAIL},
     "revealCard": PROOF,
     "savePersonalDetails": {"legalName": "Mia Tran", "dob": "2004-03-14", "address": ADDRESS},
+    "setOwnAccount": OWN_ACCOUNT,
     "signIn": {"email": MAIN_USER_EMAIL, "password": PASSWORD, "hardwareId": HARDWARE_ID},
     "signUp": SIGN_UP,
     "submitIdentityDocument": LICENCE,
@@ -202,6 +206,7 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
         "quoteId": account.post_request("/quotes", FIXED_FIELDS["createQuote"])["id"]
     },
     "createTrip": lambda _: _build_trip(),
+    "createWithdrawal": lambda account: build_withdrawal(account.api, **WITHDRAWAL_SELECTION),
     "downloadStatement": lambda _: _build_statement_query(),
     "enrolBiometricKey": lambda _: {"publicKey": BiometricKey().public_key, "password": PASSWORD},
     "getClosureOutcome": lambda account: {"outcomeToken": account.close_account()},

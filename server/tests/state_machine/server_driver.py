@@ -32,10 +32,13 @@ from curlew.rate_targets.tasks import check_rate_targets
 from curlew.rates.ingestion import ingest_snapshot
 from curlew.rates.jumps import accept_jump
 from curlew.rates.models import RateJump
-from curlew.sends.payees import add_bank_payee, get_or_create_app_payee
+from curlew.sends.models import BankPayout
+from curlew.sends.payees import add_bank_payee, get_or_create_app_payee, set_own_account
 from curlew.sends.payouts import sync_payout
 from curlew.sends.services import PaymentOrder, send_money
 from curlew.sends.tasks import resolve_pending_payouts
+from curlew.sends.withdrawal_quotes import WithdrawalQuote, quote_withdrawal
+from curlew.sends.withdrawals import withdraw_money
 from curlew.splits.creation import create_split
 from curlew.splits.models import SplitMode, SplitShare
 from curlew.splits.payments import pay_share
@@ -184,6 +187,24 @@ class UserDriver:
         payee = self._returning_bank_payee if is_returned else self._bank_payee
         payment = send_money(payee=payee, order=PaymentOrder(amount, "AUD", "", is_stepped_up=True))
         sync_payout(payout_id=payment.debit.bank_payout.id)
+
+    def quote_withdrawal(
+        self, currencies: list[str], aud_amount: Decimal | None
+    ) -> WithdrawalQuote:
+        return quote_withdrawal(user=self.user, currencies=currencies, aud_amount=aud_amount)
+
+    def withdraw_money(self, amount: Decimal, quote_ids: list, is_returned: bool) -> BankPayout:
+        payee = self._returning_bank_payee if is_returned else self._bank_payee
+        set_own_account(user=self.user, bsb=payee.bsb, account_number=payee.account_number)
+        withdrawal = withdraw_money(
+            user=self.user,
+            payee_id=payee.id,
+            amount=amount,
+            quote_ids=quote_ids,
+            is_stepped_up=True,
+        )
+        sync_payout(payout_id=withdrawal.payout.id)
+        return withdrawal.payout
 
     def split_bill(self, payer: "UserDriver", currency: str, total: Decimal) -> SplitShare:
         """Split `total` equally with `payer`, and return the payer's share."""

@@ -14,6 +14,7 @@ from tests.state_machine.operator_rules import OperatorRules
 from tests.state_machine.rate_rules import RateRules
 from tests.state_machine.server_driver import UserDriver
 from tests.state_machine.transfer_rules import TransferRules
+from tests.state_machine.withdrawal_rules import WithdrawalRules
 
 # The first user often lacks funds, and the second can reach the daily caps.
 OPENING_BALANCES_BY_NAME = {
@@ -42,6 +43,7 @@ RULE_WEIGHTS = {
     TransferRules.send_money: 1,
     TransferRules.pay_bank_account: 1,
     TransferRules.pay_share_twice: 1,
+    WithdrawalRules.withdraw_money: 1.5,
     GroupRules.add_expense_twice: 1.5,
     GroupRules.share_purchase: 1.5,
     GroupRules.edit_expense_on_two_phones: 0.5,
@@ -51,7 +53,7 @@ RULE_WEIGHTS = {
 }
 
 
-class MoneyStateMachine(DisputeRules, GroupRules):
+class MoneyStateMachine(DisputeRules, GroupRules, WithdrawalRules):
     pass
 
 

@@ -9,13 +9,16 @@ function buildDigitsSchema(pattern: RegExp, message: string) {
     .check(z.overwrite(extractDigits), z.regex(pattern, message));
 }
 
-export const bankAccountSchema = z.object({
-  name: buildRequiredTextSchema(i18n.t('payees:fields.nameRequired')),
+export const accountNumbersSchema = z.object({
   bsb: buildDigitsSchema(/^\d{6}$/, i18n.t('payees:fields.bsbInvalid')),
   accountNumber: buildDigitsSchema(
     /^\d{4,9}$/,
     i18n.t('payees:fields.accountNumberInvalid')
   ),
+});
+
+export const bankAccountSchema = z.extend(accountNumbersSchema, {
+  name: buildRequiredTextSchema(i18n.t('payees:fields.nameRequired')),
 });
 
 export const payeeSchema = z.discriminatedUnion('kind', [

@@ -1,6 +1,7 @@
 export { NegativeBalanceNotice } from './components/NegativeBalanceNotice';
 export { RateAgeCaption } from './components/RateAgeCaption';
 export type { RateQueryState } from './components/RateAgeCaption';
+export { SendHomeButton } from './components/SendHomeButton';
 export { TopUpButton } from './components/TopUpButton';
 export { WalletAmountPanel } from './components/WalletAmountPanel';
 export { WalletPickerSheet } from './components/WalletPickerSheet';
@@ -18,5 +19,6 @@ export {
   isOverdrawn,
   partitionWallets,
   sortByValue,
+  sumBalancesAUD,
 } from './walletSelectors';
 export type { Wallet } from './walletSelectors';

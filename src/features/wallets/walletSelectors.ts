@@ -33,6 +33,10 @@ export function getBalanceColor(wallet: Wallet): ColorName {
   return hasMoney(wallet) ? 'text' : 'text-muted';
 }
 
+export function sumBalancesAUD(wallets: readonly Wallet[]): Big {
+  return wallets.reduce((sum, wallet) => sum.plus(wallet.balanceAUD), Big(0));
+}
+
 /** Returns `wallets` with the largest AUD value first. */
 export function sortByValue(wallets: readonly Wallet[]): Wallet[] {
   return [...wallets].sort((first, second) =>

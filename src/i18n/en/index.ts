@@ -44,3 +44,4 @@ export { transactions } from './transactions';
 export { trips } from './trips';
 export { walletDetail } from './walletDetail';
 export { wallets } from './wallets';
+export { withdraw } from './withdraw';

@@ -159,7 +159,10 @@ export const transactionDetail = {
   },
   payoutPending: {
     title: 'On its way to their bank',
+    withdrawalTitle: 'On its way to your bank',
     message: "We'll tell you when it arrives.",
+    messageWithDate:
+      "It's expected by {{date}}. We'll tell you when it arrives.",
   },
   payoutInReview: {
     title: 'Our team is checking this transfer',
@@ -174,7 +177,7 @@ export const transactionDetail = {
     title: 'The bank sent this back',
     titleWithReason: 'The bank sent this back: {{reason}}',
     message:
-      "The money is in your AUD wallet again. Check the payee's details before you resend it.",
+      'The money is in your AUD wallet again. Check the account details before you resend it.',
   },
   fundingSwaps: {
     title: 'Swapped to cover it',

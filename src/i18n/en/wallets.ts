@@ -9,6 +9,8 @@ export const wallets = {
   currencyChanged:
     'Check the amount: {{amountText}} is now in {{currency}}, not {{previousCurrency}}.',
   swap: 'Swap',
+  withdraw: 'Withdraw',
+  withdrawHint: 'To your Australian bank account',
   topUp: { load: 'Load money', swap: 'Swap to {{currency}}' },
   rateAge: {
     open: 'Rate from {{age}}',

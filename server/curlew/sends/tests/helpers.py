@@ -8,6 +8,7 @@ from dev.testing.rate_limits import consume_attempts
 from dev.testing.request_bodies import STEP_UP_PROOF
 
 UNREGISTERED_MOBILE = "+61491570158"
+OWN_ACCOUNT = {"bsb": "062000", "accountNumber": "87654321"}
 
 
 def post_send(api, amount, *, key=None, proof=STEP_UP_PROOF, **fields):
@@ -32,6 +33,30 @@ def add_bank_payee(api, **overrides):
 
 def post_bank_send(api, amount, **options):
     return post_send(api, amount, payeeId=add_bank_payee(api).json()["id"], **options)
+
+
+def put_own_account(api, **overrides):
+    return api.put("/api/v1/payees/own", OWN_ACCOUNT | overrides)
+
+
+def request_withdrawal_quote(api, currencies, **fields):
+    return api.post("/api/v1/withdrawal-quotes", {"currencies": currencies, **fields})
+
+
+def build_withdrawal(api, currencies, **fields):
+    """Set the own account and get a quote, and return the body that confirms both."""
+    payee = put_own_account(api).json()["payee"]
+    quote = request_withdrawal_quote(api, currencies, **fields).json()
+    terms = {"amount": quote["amount"], "quoteIds": quote["quoteIds"]}
+    return terms | {"payeeId": payee["id"], "stepUpProof": STEP_UP_PROOF}
+
+
+def post_withdrawal(api, body, key=None):
+    return api.post_money_action("/api/v1/withdrawals", body, key)
+
+
+def withdraw_wallets(api, *currencies, **fields):
+    return post_withdrawal(api, build_withdrawal(api, currencies, **fields))
 
 
 def get_remaining_cap(api):

@@ -10,10 +10,10 @@ from curlew.sends.models import BankPayout
 from curlew.sends.payouts import reject_payout, release_payout
 from curlew.sends.review_rules import NEW_CARD_PERIOD, REVIEW_REASON
 from curlew.sends.tasks import resolve_pending_payouts
-from curlew.sends.tests.helpers import post_bank_send
+from curlew.sends.tests.helpers import post_bank_send, post_send
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
-from dev.testing.factories import fund_wallet, get_balance
+from dev.testing.factories import create_user, fund_wallet, get_balance
 from dev.testing.operators import fetch_listed_records, fetch_record_page, run_operator_action
 from dev.testing.records import list_notification_titles
 
@@ -89,6 +89,66 @@ def test_payout_is_reviewed_only_if_it_needs_a_small_load(api, user, amount, is_
     create_load(api, create_funding_card(api), "900")
 
     assert is_payout_reviewed(api, amount) == is_reviewed
+
+
+def test_money_sent_to_a_second_account_is_reviewed_there(api, new_card, other_api, other_user):
+    post_send(api, "3000", mobile=other_user.mobile)
+
+    assert is_payout_reviewed(other_api, "3000")
+
+
+def test_money_is_followed_to_a_third_account(api, new_card, other_api, other_user):
+    third_user = create_user()
+    post_send(api, "3000", mobile=other_user.mobile)
+    post_send(other_api, "3000", mobile=third_user.mobile)
+
+    assert is_payout_reviewed(create_api_client(third_user), "3000")
+
+
+def test_smaller_payments_to_one_account_are_added_together(api, new_card, other_api, other_user):
+    for _ in range(2):
+        post_send(api, "600", mobile=other_user.mobile)
+
+    assert is_payout_reviewed(other_api, "1200")
+
+
+def test_payment_in_another_currency_counts_at_its_aud_value(
+    api, user, new_card, other_api, other_user
+):
+    fund_wallet(user, "1200", "EUR")
+    fund_wallet(other_user, "2000")
+    post_send(api, "1200", currency="EUR", mobile=other_user.mobile)
+
+    assert is_payout_reviewed(other_api, "2000")
+
+
+def test_small_payment_causes_no_review_of_its_recipient(api, new_card, other_api, other_user):
+    fund_wallet(other_user, "3000")
+    post_send(api, "20", mobile=other_user.mobile)
+
+    assert not is_payout_reviewed(other_api, "3020")
+
+
+def test_payment_counts_for_at_most_what_new_cards_loaded(api, user, other_api, other_user):
+    fund_wallet(user, "3000")
+    create_load(api, create_funding_card(api), "50")
+    post_send(api, "3000", mobile=other_user.mobile)
+
+    assert not is_payout_reviewed(other_api, "3000")
+
+
+def test_payment_causes_no_review_after_a_day(api, new_card, other_api, other_user, clock):
+    post_send(api, "3000", mobile=other_user.mobile)
+    clock.shift(NEW_CARD_PERIOD)
+
+    assert not is_payout_reviewed(other_api, "3000")
+
+
+def test_operator_sees_who_sent_the_money(api, new_card, other_api, other_user):
+    post_send(api, "3000", mobile=other_user.mobile)
+    post_bank_send(other_api, "3000")
+
+    assert "AUD 3,000.00 from Mia T." in fetch_record_page(BankPayout.objects.get())
 
 
 def test_limits_give_the_threshold_and_the_reason(api, new_card):

@@ -28,6 +28,7 @@
         {% include "console/merchants.html" %}
         {% include "console/purchases.html" %}
         {% include "console/chargebacks.html" %}
+        {% include "console/payouts.html" %}
         <div class="columns">
           {% include "console/challenge.html" %}
           {% include "console/delivery.html" %}

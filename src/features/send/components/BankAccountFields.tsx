@@ -17,6 +17,16 @@ export function BankAccountFields({ onSubmit }: BankAccountFieldsProps) {
         label={t('fields.name')}
         autoCapitalize="words"
       />
+      <AccountNumberFields onSubmit={onSubmit} />
+    </>
+  );
+}
+
+/** Edits the form values that `accountNumbersSchema` validates. */
+export function AccountNumberFields({ onSubmit }: BankAccountFieldsProps) {
+  const { t } = useTranslation('payees');
+  return (
+    <>
       <FormTextField
         name="bsb"
         nextFieldName="accountNumber"

@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
 
-export function FirstPaymentNotice() {
-  const { t } = useTranslation('send');
-  return <Notice message={t('review.firstPayment')} />;
+interface FirstPaymentNoticeProps {
+  isOwnAccount?: boolean;
+}
+
+export function FirstPaymentNotice({ isOwnAccount }: FirstPaymentNoticeProps) {
+  const { t } = useTranslation(['send', 'withdraw']);
+  return (
+    <Notice
+      message={t(
+        isOwnAccount ? 'withdraw:review.firstWithdrawal' : 'review.firstPayment'
+      )}
+    />
+  );
 }

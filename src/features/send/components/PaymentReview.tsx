@@ -28,6 +28,7 @@ interface PaymentReviewProps extends PropsWithChildren {
   /** Shown below the amount. */
   notice?: ReactNode;
   isFirstPayment?: boolean;
+  isOwnAccount?: boolean;
   action: MoneyAction;
   /** Defaults to "Confirm and pay", with the amount that leaves the user's wallet. */
   submitLabel?: string;
@@ -40,6 +41,7 @@ export function PaymentReview({
   headerVariant,
   notice,
   isFirstPayment = false,
+  isOwnAccount,
   action,
   submitLabel,
   onSubmit,
@@ -89,7 +91,7 @@ export function PaymentReview({
           <MoneyRow label={t('common:receipt.fee')} amount="0" />
         )}
       </RowGroup>
-      {isFirstPayment && <FirstPaymentNotice />}
+      {isFirstPayment && <FirstPaymentNotice isOwnAccount={isOwnAccount} />}
     </Screen>
   );
 }

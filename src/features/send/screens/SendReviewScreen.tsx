@@ -41,6 +41,7 @@ export function SendReviewScreen({
         </>
       }
       isFirstPayment={payee.isNew}
+      isOwnAccount={payee.isOwnAccount}
       action={sendAction}
       submitLabel={t('review.submit', {
         amount: formatMoney(amount, currency),

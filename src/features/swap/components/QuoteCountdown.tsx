@@ -3,15 +3,18 @@ import { View } from 'react-native';
 import { DetailRow, ProgressBar } from '../../../components';
 import { useSecondsUntil } from '../../../hooks';
 import { tw } from '../../../theme';
-import type { TimedQuote } from '../hooks/useQuote';
+import type { ExpiringQuote, TimedQuote } from '../hooks/useTimedQuote';
 
 interface QuoteCountdownProps {
-  quote: TimedQuote;
+  quote: TimedQuote<ExpiringQuote>;
 }
 
 export function QuoteCountdown({ quote }: QuoteCountdownProps) {
   const { t } = useTranslation('swap');
   const seconds = useSecondsUntil(quote.deadlineMs);
+  if (quote.lifetimeSeconds === null) {
+    return null;
+  }
   return (
     <View style={tw`pb-3`}>
       <DetailRow

@@ -6,7 +6,7 @@ import {
   RowGroup,
 } from '../../../components';
 import { formatRate } from '../../../utils/money';
-import type { QuoteState } from '../hooks/useQuote';
+import type { QuoteState } from '../hooks/useTimedQuote';
 import { QuoteCountdown } from './QuoteCountdown';
 
 interface QuoteSummaryProps {

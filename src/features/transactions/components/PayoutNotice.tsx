@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
+import { formatShortDate } from '../../../utils/dates';
 import type { TransactionDetail } from '../types';
 
 interface PayoutNoticeProps {
@@ -9,6 +10,7 @@ interface PayoutNoticeProps {
 export function PayoutNotice({ transaction }: PayoutNoticeProps) {
   const { t } = useTranslation('transactionDetail');
   const { payoutReturnReason: reason, payoutReviewReason, state } = transaction;
+  const { isWithdrawal, payoutArrivesOn } = transaction;
 
   if (payoutReviewReason) {
     const key = state === 'pending' ? 'payoutInReview' : 'payoutRejected';
@@ -23,8 +25,16 @@ export function PayoutNotice({ transaction }: PayoutNoticeProps) {
   if (state === 'pending') {
     return (
       <Notice
-        title={t('payoutPending.title')}
-        message={t('payoutPending.message')}
+        title={t(
+          isWithdrawal ? 'payoutPending.withdrawalTitle' : 'payoutPending.title'
+        )}
+        message={
+          payoutArrivesOn
+            ? t('payoutPending.messageWithDate', {
+                date: formatShortDate(payoutArrivesOn),
+              })
+            : t('payoutPending.message')
+        }
       />
     );
   }

@@ -33,7 +33,9 @@ function getWalletRowName(transaction: TransactionDetail) {
 /** The details of any transaction except a swap and a purchase's main row. */
 export function TransferRows({ transaction }: TransferRowsProps) {
   const { t } = useTranslation(['transactionDetail', 'transactions', 'common']);
-  const { counterpartyName, isCategoryEditable, reference } = transaction;
+  const { bankDetails, isCategoryEditable, reference } = transaction;
+  const counterpartyName =
+    bankDetails?.accountName ?? transaction.counterpartyName;
   const isIncoming = isCredit(transaction);
 
   return (
@@ -52,9 +54,7 @@ export function TransferRows({ transaction }: TransferRowsProps) {
           value={counterpartyName}
         />
       )}
-      {transaction.bankDetails && (
-        <BankAccountRows {...transaction.bankDetails} />
-      )}
+      {bankDetails && <BankAccountRows {...bankDetails} />}
       {reference !== null && (
         <DetailRow label={t('rows.reference')} value={reference} />
       )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { QueryContent, Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { SendHomeButton } from '../../wallets';
 import { WrapUpChecklist } from '../components/WrapUpChecklist';
 import { WrapUpSummary } from '../components/WrapUpSummary';
 import { useTrip, useTripWrapUp } from '../hooks/useTrip';
@@ -12,7 +13,13 @@ export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
   const wrapUpQuery = useTripWrapUp(tripId);
 
   return (
-    <Screen title={t('wrapUp.title')} query={wrapUpQuery}>
+    <Screen
+      title={t('wrapUp.title')}
+      query={wrapUpQuery}
+      footer={
+        <SendHomeButton wallets={wrapUpQuery.data?.leftoverWallets ?? []} />
+      }
+    >
       {trip && <WrapUpSummary trip={trip} />}
       <QueryContent query={wrapUpQuery}>
         {(wrapUp) => <WrapUpChecklist wrapUp={wrapUp} query={wrapUpQuery} />}

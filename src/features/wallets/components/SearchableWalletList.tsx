@@ -1,5 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WalletCurrency } from '../../../api';
 import {
@@ -19,9 +20,14 @@ import { WalletRow } from './WalletRow';
 
 interface SearchableWalletListProps {
   onSelect: (currency: WalletCurrency) => void;
+  /** Shown below the wallets that have money, except during a search. */
+  fundedWalletsAction?: ReactNode;
 }
 
-export function SearchableWalletList({ onSelect }: SearchableWalletListProps) {
+export function SearchableWalletList({
+  onSelect,
+  fundedWalletsAction,
+}: SearchableWalletListProps) {
   const { t } = useTranslation('wallets');
   const walletsQuery = useWallets();
   const [searchText, setSearchText] = useState('');
@@ -60,6 +66,7 @@ export function SearchableWalletList({ onSelect }: SearchableWalletListProps) {
           query={walletsQuery}
           style={tw`px-4`}
         />
+        {fundedWallets.length > 0 && searchText === '' && fundedWalletsAction}
         {emptyWallets.length > 0 && (
           <Section title={t('emptyWalletsTitle')}>
             {renderRows(emptyWallets)}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import { IconButton, Screen } from '../../../components';
 import { SearchableWalletList } from '../components/SearchableWalletList';
+import { WithdrawRow } from '../components/WithdrawRow';
 import { useWallets } from '../hooks/useWallets';
 
 export function WalletsScreen() {
@@ -35,6 +36,7 @@ export function WalletsScreen() {
       query={walletsQuery}
     >
       <SearchableWalletList
+        fundedWalletsAction={<WithdrawRow />}
         onSelect={(currency) =>
           navigation.navigate('WalletDetail', { currency })
         }
