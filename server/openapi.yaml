@@ -2759,6 +2759,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /payees/own:
+    get:
+      operationId: getOwnAccount
+      tags:
+      - payees
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnAccount'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: setOwnAccount
+      tags:
+      - payees
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetOwnAccountRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnAccount'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /payees/recent:
     get:
       operationId: listRecentPayees
@@ -4890,6 +4935,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /withdrawal-quotes:
+    post:
+      operationId: createWithdrawalQuote
+      tags:
+      - withdrawal-quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateWithdrawalQuoteRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WithdrawalQuote'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /withdrawals:
+    post:
+      operationId: createWithdrawal
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.:-]{1,255}$
+        required: true
+      tags:
+      - withdrawals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateWithdrawalRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Withdrawal'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccountClosure:
@@ -6111,6 +6215,66 @@ components:
           format: uuid
       required:
       - quoteId
+    CreateWithdrawalQuoteRequest:
+      type: object
+      properties:
+        currencies:
+          type: array
+          items:
+            enum:
+            - AUD
+            - USD
+            - EUR
+            - GBP
+            - NZD
+            - JPY
+            - SGD
+            - THB
+            - IDR
+            - CAD
+            - HKD
+            - CHF
+            - CNY
+            - KRW
+            - MYR
+            - PHP
+            - INR
+            - VND
+            - FJD
+            - AED
+            - ZAR
+            type: string
+          maxItems: 21
+          minItems: 1
+        audAmount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+          description: What to take from the AUD wallet, instead of its balance.
+      required:
+      - currencies
+    CreateWithdrawalRequest:
+      type: object
+      description: '`amount` and `quoteIds` are those of a withdrawal quote.'
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        payeeId:
+          type: string
+          format: uuid
+          description: The own bank account that the user reviewed.
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        quoteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 21
+      required:
+      - amount
+      - payeeId
+      - quoteIds
     CurrencyRate:
       type: object
       properties:
@@ -8040,6 +8204,16 @@ components:
       required:
       - amount
       - currency
+    OwnAccount:
+      type: object
+      properties:
+        payee:
+          allOf:
+          - $ref: '#/components/schemas/Payee'
+          nullable: true
+          description: Null until the user has set one.
+      required:
+      - payee
     PatchedUpdateCardControlsRequest:
       type: object
       description: An omitted control keeps its value. A null `dailyLimitAUD` removes
@@ -8195,6 +8369,9 @@ components:
           nullable: true
         isSaved:
           type: boolean
+        isOwnAccount:
+          type: boolean
+          description: Whether withdrawals go to it.
         isNew:
           type: boolean
         isClosed:
@@ -8210,6 +8387,7 @@ components:
       - id
       - isClosed
       - isNew
+      - isOwnAccount
       - isSaved
       - kind
       - lastPaidAt
@@ -9223,6 +9401,19 @@ components:
       - reviewReason
       - reviewThresholdAUD
       - shortfallAUD
+    SetOwnAccountRequest:
+      type: object
+      description: An Australian bank account, which is paid in the user's legal name.
+      properties:
+        bsb:
+          type: string
+          minLength: 1
+        accountNumber:
+          type: string
+          minLength: 1
+      required:
+      - accountNumber
+      - bsb
     ShareInputRequest:
       type: object
       description: A member whose `weight` or `amount` is zero has no share.
@@ -10697,6 +10888,15 @@ components:
           nullable: true
           description: Set if this send waits for an operator, or an operator has
             returned it.
+        payoutArrivesOn:
+          type: string
+          format: date
+          nullable: true
+          description: Set while the bank has it.
+        isWithdrawal:
+          type: boolean
+          nullable: true
+          description: Whether this bank payout is to the user's own account.
       required:
       - amount
       - annotation
@@ -10719,6 +10919,7 @@ components:
       - isDcc
       - isDeposit
       - isDisputeCredit
+      - isWithdrawal
       - isWork
       - kind
       - localAmount
@@ -10730,6 +10931,7 @@ components:
       - merchantName
       - note
       - parentId
+      - payoutArrivesOn
       - payoutReturnReason
       - payoutReviewReason
       - purchase
@@ -11299,6 +11501,153 @@ components:
       - amount
       - currency
       - walletId
+    Withdrawal:
+      type: object
+      properties:
+        transactionId:
+          type: string
+          format: uuid
+        receiptNumber:
+          type: string
+        amount:
+          type: string
+          readOnly: true
+        bankDetails:
+          $ref: '#/components/schemas/BankDetails'
+        swaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/Swap'
+        reviewReason:
+          type: string
+          nullable: true
+        arrivesOn:
+          type: string
+          format: date
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - arrivesOn
+      - bankDetails
+      - createdAt
+      - receiptNumber
+      - reviewReason
+      - swaps
+      - transactionId
+    WithdrawalLine:
+      type: object
+      properties:
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        amount:
+          type: string
+          readOnly: true
+          description: What leaves the wallet. It can be zero.
+        amountAUD:
+          type: string
+          readOnly: true
+        rate:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if nothing is swapped.
+        remainder:
+          type: string
+          readOnly: true
+          description: What was chosen, and cannot go today.
+        remainderReason:
+          enum:
+          - send_cap
+          - swap_cap
+          - rate_unavailable
+          - below_one_cent
+          - null
+          type: string
+          nullable: true
+        heldAmount:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - amountAUD
+      - currency
+      - heldAmount
+      - rate
+      - remainder
+      - remainderReason
+    WithdrawalQuote:
+      type: object
+      properties:
+        amount:
+          type: string
+          readOnly: true
+          description: The payout in AUD. Zero if nothing can go today.
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/WithdrawalLine'
+        debtAUD:
+          type: string
+          readOnly: true
+          description: The negative AUD balance, which the lines repay first.
+        quoteIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        lifetimeSeconds:
+          type: integer
+          nullable: true
+          description: Null with no swap.
+        reviewReason:
+          type: string
+          nullable: true
+        arrivesOn:
+          type: string
+          format: date
+          nullable: true
+          description: Null if it needs a review.
+        dailyCapAUD:
+          type: string
+          readOnly: true
+        capResetsAt:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - arrivesOn
+      - capResetsAt
+      - dailyCapAUD
+      - debtAUD
+      - lifetimeSeconds
+      - lines
+      - quoteIds
+      - reviewReason
   securitySchemes:
     bearerToken:
       type: http
