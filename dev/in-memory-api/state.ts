@@ -53,7 +53,14 @@ export function createApiState(): ApiState {
       createdAt: '2027-01-01T00:00:00Z',
     },
     cards: [buildCard()],
-    fundingCards: [{ id: 'funding-card-0193', brand: 'visa', last4: '0193' }],
+    fundingCards: [
+      {
+        id: 'funding-card-0193',
+        brand: 'visa',
+        last4: '0193',
+        isDeclined: false,
+      },
+    ],
     balances: { AUD: '100' },
     resourceVersions: {},
     rateFreshness: {

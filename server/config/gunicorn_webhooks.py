@@ -1,4 +1,4 @@
-"""Serves the issuer's webhooks: `gunicorn --config python:config.gunicorn_webhooks`.
+"""Serves the partners' webhooks: `gunicorn --config python:config.gunicorn_webhooks`.
 
 No webhook calls a partner, so these workers stay free while the API's wait for one.
 """

@@ -4,6 +4,7 @@ from django.urls import URLPattern, URLResolver, include, path, re_path
 from curlew.account_closure.bank_details_page import serve_bank_details_page
 from curlew.account_security.views.freeze_page import serve_freeze_page
 from curlew.groups.views.guest_page import serve_guest_page
+from curlew.loads.return_page import serve_return_page
 from curlew.splits.invite_page import serve_invite_page
 
 API_APPS = [
@@ -48,6 +49,7 @@ urlpatterns: list[URLPattern | URLResolver] = [
     re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),
     path("guest/<slug:token>", serve_guest_page, name="guest_page"),
     path("invites/<slug:token>", serve_invite_page, name="share_invite"),
+    path("loads/return", serve_return_page, name="load_return"),
 ]
 
 handler404 = "curlew.core.error_responses.respond_not_found"

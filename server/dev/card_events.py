@@ -62,10 +62,11 @@ def build_card_event(
     return {name: value for name, value in event.items() if value is not None}
 
 
-def build_signature_headers(payload: str | bytes) -> dict[str, str]:
+def build_signature_headers(payload: str | bytes, secret: str | None = None) -> dict[str, str]:
+    """`secret` defaults to the card issuer's."""
     message_id = f"msg_{uuid.uuid4().hex}"
     signed_at = timezone.now()
-    webhook = Webhook(settings.ISSUER_WEBHOOK_SECRET)
+    webhook = Webhook(secret or settings.ISSUER_WEBHOOK_SECRET)
     return {
         "webhook-id": message_id,
         "webhook-timestamp": str(int(signed_at.timestamp())),
@@ -73,16 +74,19 @@ def build_signature_headers(payload: str | bytes) -> dict[str, str]:
     }
 
 
-def deliver_issuer_webhook(path: str, body: dict[str, Any]) -> Response:
+def deliver_webhook(path: str, body: dict[str, Any], secret: str) -> Response:
     """Sign `body` and call the view at `path`. The response's body is in `response.data`.
 
     The view is called directly, so this also works inside another request.
     """
     payload = json.dumps(body)
-    request = RequestFactory().post(
-        path, payload, content_type="application/json", headers=build_signature_headers(payload)
-    )
+    headers = build_signature_headers(payload, secret)
+    request = RequestFactory().post(path, payload, content_type="application/json", headers=headers)
     match = resolve(path)
     response: Response = match.func(request, *match.args, **match.kwargs)
     response.render()
     return response
+
+
+def deliver_issuer_webhook(path: str, body: dict[str, Any]) -> Response:
+    return deliver_webhook(path, body, settings.ISSUER_WEBHOOK_SECRET)

@@ -22,6 +22,7 @@ ROOT_URLCONF = "dev.urls"
 SECRET_KEY = "development-only-secret-key-0123456789abcdef"
 FIELD_ENCRYPTION_KEYS = ["ZGV2ZWxvcG1lbnQtb25seS1lbmNyeXB0aW9uLWtleSE="]
 ISSUER_WEBHOOK_SECRET = "whsec_ZGV2ZWxvcG1lbnQtb25seS13ZWJob29rLWtleQ=="
+FUNDING_PROCESSOR_WEBHOOK_SECRET = "whsec_ZGV2ZWxvcG1lbnQtb25seS1wcm9jZXNzb3Ita2V5"
 
 PUBLIC_URL = f"http://localhost:{env.int('API_PORT', default=8000)}"
 ALLOWED_HOSTS = ["localhost", "127.0.0.1", "[::1]"]

@@ -5,6 +5,7 @@ from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH
 from dev.views.cards import CardEventsView, IssuedCardView
 from dev.views.identity_outcomes import IdentityOutcomesView
 from dev.views.inbox import InboxView
+from dev.views.loads import LoadEventsView, serve_bank_page
 from dev.views.offers import serve_offer_image
 from dev.views.operators import OperatorsView
 from dev.views.payouts import SyncPayoutsView
@@ -15,6 +16,7 @@ from dev.views.users import LoginsView, UsersView
 urlpatterns = [
     *production_urls.urlpatterns,
     path("dev/", include("dev.console.urls")),
+    path("dev/bank/<slug:charge_ref>", serve_bank_page, name="bank_page"),
     path("dev/card-challenges", CardEventsView.as_view(webhook_path=CHALLENGES_PATH)),
     path("dev/card-deliveries", CardEventsView.as_view(webhook_path=DELIVERIES_PATH)),
     path("dev/card-events", CardEventsView.as_view()),
@@ -26,6 +28,7 @@ urlpatterns = [
     path("dev/operators", OperatorsView.as_view()),
     path("dev/rates", RatesView.as_view()),
     path("dev/users", UsersView.as_view()),
+    path("dev/users/<uuid:user_id>/load-events", LoadEventsView.as_view()),
     path("dev/users/<uuid:user_id>/payouts/sync", SyncPayoutsView.as_view()),
     path("dev/users/<uuid:user_id>/rate-targets/reach", ReachRateTargetsView.as_view()),
     path("dev/users/<uuid:user_id>/student-id", StudentIdView.as_view()),

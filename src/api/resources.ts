@@ -33,6 +33,8 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   // Loads and cash back
   fundingCards: ['funding_cards'],
   loadLimits: ['account', 'ledger'],
+  load: ['ledger'],
+  challengedLoads: ['ledger'],
   cashbackSummary: ['ledger'],
   cashbackEntries: ['ledger'],
 

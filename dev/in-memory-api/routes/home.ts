@@ -20,6 +20,7 @@ const SECTION_READERS: Record<SectionName, (read: RouteReader) => unknown> = {
   cashbackSummary: (read) => read('/cashback'),
   cards: (read) => read('/cards'),
   openPaymentApprovals: (read) => read('/payment-approvals'),
+  challengedLoads: () => [],
   splitSummary: (read) => read('/splits/summary'),
   currentTrip: (read) => read('/trips/current'),
   nextTrip(read) {

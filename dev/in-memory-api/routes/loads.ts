@@ -18,7 +18,12 @@ export const loadRoutes = [
 
   defineRoute('post', '/funding-cards', ({ body, state }) => {
     const last4 = body.number.slice(-4);
-    const card = { id: `funding-card-${last4}`, brand: 'visa', last4 } as const;
+    const card = {
+      id: `funding-card-${last4}`,
+      brand: 'visa',
+      last4,
+      isDeclined: false,
+    } as const;
     state.fundingCards.unshift(card);
     return card;
   }),

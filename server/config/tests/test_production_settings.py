@@ -21,6 +21,7 @@ REQUIRED_VARIABLES = {
     "SECRET_KEY": secrets.token_urlsafe(50),
     "TOKEN_SIGNING_KEY": secrets.token_urlsafe(50),
     "FIELD_ENCRYPTION_KEYS": Fernet.generate_key().decode(),
+    "FUNDING_PROCESSOR_WEBHOOK_SECRET": f"whsec_{secrets.token_hex(16)}",
     "ISSUER_WEBHOOK_SECRET": f"whsec_{secrets.token_hex(16)}",
     "PUBLIC_URL": "https://api.curlew.example",
     "ALLOWED_HOSTS": "api.curlew.example",

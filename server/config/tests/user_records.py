@@ -7,7 +7,7 @@ from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import PHYSICAL_LAST4
 from curlew.disputes.tests.helpers import post_dispute
 from curlew.groups.tests.helpers import create_joined_group, post_expense, post_group
-from curlew.loads.tests.helpers import create_funding_card
+from curlew.loads.tests.helpers import create_challenged_load, create_funding_card
 from curlew.notifications.tests.helpers import list_notifications, notify_of_purchase
 from curlew.payment_approvals.tests.helpers import list_approvals, send_challenge
 from curlew.rate_targets.tests.helpers import create_target
@@ -72,6 +72,10 @@ class UserRecords:
     @cached_property
     def funding_card(self):
         return create_funding_card(self.api)["id"]
+
+    @cached_property
+    def load(self):
+        return create_challenged_load(self.api).id
 
     @cached_property
     def _group_response(self):

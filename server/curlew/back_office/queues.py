@@ -12,7 +12,7 @@ from curlew.back_office.models import OverdrawnWallet
 from curlew.core.models import ApprovalRequest, ApprovalRequestState
 from curlew.core.operator_admin import build_list_url
 from curlew.disputes.models import Dispute, DisputeState
-from curlew.loads.models import Load, LoadState
+from curlew.loads.models import Load, LoadChargeback, LoadChargebackState, LoadState, ProcessorEvent
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.outbox.models import OutboxMessage
 from curlew.purchases.models import ExcessRefund, ExcessRefundState
@@ -113,6 +113,12 @@ REVIEW_QUEUES = [
         {"state__exact": ExcessRefundState.OPEN},
     ),
     Queue(
+        "Load chargebacks",
+        "Loads that the card's bank has taken back",
+        LoadChargeback,
+        {"state__exact": LoadChargebackState.OPEN},
+    ),
+    Queue(
         "Accounts in debt",
         "Open accounts whose AUD wallet is below zero",
         OverdrawnWallet,
@@ -148,6 +154,12 @@ PARTNER_QUEUES = [
         "Card charges with no known outcome",
         Load,
         {"state__exact": LoadState.PENDING},
+    ),
+    Queue(
+        "Unmatched charges",
+        "Card charges with no load of that reference and amount",
+        ProcessorEvent,
+        {"requires_review__exact": "1"},
     ),
     Queue(
         "Pending payouts",

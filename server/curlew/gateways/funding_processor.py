@@ -1,6 +1,9 @@
 from dataclasses import dataclass, field
+from datetime import datetime
 from decimal import Decimal
-from typing import Protocol
+from typing import Any, Protocol
+from urllib.parse import quote
+from uuid import UUID
 
 from django.views.decorators.debug import sensitive_variables
 
@@ -46,6 +49,26 @@ class Decline:
     reason: str
 
 
+@dataclass(frozen=True)
+class Challenge:
+    """A charge that waits for the cardholder to pass 3-D Secure."""
+
+    charge_ref: str
+    # Blank if the processor gave no https page.
+    redirect_url: str = field(repr=False)
+
+
+ChargeOutcome = Charge | Decline | Challenge
+
+
+@dataclass(frozen=True)
+class Consent:
+    """The user's stored agreement to charges that Curlew initiates."""
+
+    id: UUID
+    accepted_at: datetime
+
+
 class FundingProcessor(Protocol):
     def tokenize_card(
         self, *, credentials: CardCredentials, cardholder_name: str
@@ -54,9 +77,34 @@ class FundingProcessor(Protocol):
     def delete_card(self, *, processor_ref: str) -> None: ...
 
     def charge_card(
-        self, *, idempotency_key: str, processor_ref: str, amount: Decimal
-    ) -> Charge | Decline:
-        """Charge `amount` in AUD. A repeated `idempotency_key` returns its first outcome."""
+        self,
+        *,
+        idempotency_key: str,
+        processor_ref: str,
+        amount: Decimal,
+        return_url: str | None = None,
+        consent: Consent | None = None,
+    ) -> ChargeOutcome:
+        """Charge `amount` in AUD. A repeated `idempotency_key` returns its first outcome.
+
+        A challenge's page ends at `return_url`. With `consent`, the charge is merchant-initiated.
+        """
+
+    def fetch_charge(self, *, charge_ref: str) -> ChargeOutcome: ...
+
+
+def _parse_charge_outcome(response: Any) -> ChargeOutcome:
+    match response:
+        case {"status": "approved", "chargeRef": str(charge_ref)} if charge_ref:
+            return Charge(charge_ref=charge_ref)
+        case {"status": "declined", "declineReason": str(reason)}:
+            return Decline(reason=reason)
+        case {"status": "action_required", "chargeRef": str(charge_ref)} if charge_ref:
+            url = str(response.get("redirectUrl"))
+            return Challenge(charge_ref, redirect_url=url if url.startswith("https://") else "")
+        case _:
+            # Any other response leaves the outcome unknown, which is not a decline.
+            raise PartnerUnavailableError
 
 
 class HttpFundingProcessor:
@@ -86,24 +134,33 @@ class HttpFundingProcessor:
         call_partner(PARTNER_NAME, "DELETE", f"/cards/{processor_ref}")
 
     def charge_card(
-        self, *, idempotency_key: str, processor_ref: str, amount: Decimal
-    ) -> Charge | Decline:
-        body = {
+        self,
+        *,
+        idempotency_key: str,
+        processor_ref: str,
+        amount: Decimal,
+        return_url: str | None = None,
+        consent: Consent | None = None,
+    ) -> ChargeOutcome:
+        body: dict[str, Any] = {
             "cardRef": processor_ref,
             "amount": serialize_amount(amount, HOME_CURRENCY),
             "currency": HOME_CURRENCY,
         }
+        if return_url is not None:
+            body["returnUrl"] = return_url
+        if consent is not None:
+            body["initiator"] = "merchant"
+            body["consent"] = {"id": str(consent.id), "acceptedAt": consent.accepted_at.isoformat()}
         response = call_partner(
             PARTNER_NAME, "POST", "/charges", body=body, idempotency_key=idempotency_key
         )
-        match response:
-            case {"status": "approved", "chargeRef": str(charge_ref)}:
-                return Charge(charge_ref=charge_ref)
-            case {"status": "declined", "declineReason": str(reason)}:
-                return Decline(reason=reason)
-            case _:
-                # Any other response leaves the outcome unknown, which is not a decline.
-                raise PartnerUnavailableError
+        return _parse_charge_outcome(response)
+
+    @reject_malformed_response()
+    def fetch_charge(self, *, charge_ref: str) -> ChargeOutcome:
+        response = call_partner(PARTNER_NAME, "GET", f"/charges/{quote(charge_ref, safe='')}")
+        return _parse_charge_outcome(response | {"chargeRef": charge_ref})
 
 
 def get_funding_processor() -> FundingProcessor:

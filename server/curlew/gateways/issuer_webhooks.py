@@ -1,30 +1,5 @@
-from http import HTTPStatus
-from typing import Any
-
-from django.conf import settings
-from rest_framework.request import Request
-from standardwebhooks.webhooks import Webhook, WebhookVerificationError
-
-from curlew.core.errors import ApiError
-from curlew.core.views import PublicView
+from curlew.gateways.webhooks import SignedWebhookView
 
 
-class InvalidSignatureError(ApiError):
-    code = "invalid_signature"
-    message = "webhook-signature does not match webhook-id, webhook-timestamp and the body."
-    status_code = HTTPStatus.UNAUTHORIZED
-
-
-class IssuerWebhookView(PublicView):
-    # An endpoint that the card issuer calls with a Standard Webhooks signature.
-
-    # A replay would skip the signature check. Each event has its own id instead.
-    skips_replay_middleware = True
-
-    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
-        super().initial(request, *args, **kwargs)
-        webhook = Webhook(settings.ISSUER_WEBHOOK_SECRET)
-        try:
-            webhook.verify(request.body, dict(request.headers), json_parse=False)
-        except WebhookVerificationError as error:
-            raise InvalidSignatureError from error
+class IssuerWebhookView(SignedWebhookView):
+    secret_setting_name = "ISSUER_WEBHOOK_SECRET"

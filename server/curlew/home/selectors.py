@@ -4,6 +4,7 @@ from typing import Any
 from curlew.cards.selectors import list_uncancelled_cards
 from curlew.cashback.selectors import get_cashback_summary
 from curlew.ledger.selectors import compute_total_balance, list_valued_wallets
+from curlew.loads.selectors import list_challenged_loads
 from curlew.notifications.selectors import count_unread_notifications
 from curlew.notifications.versions import get_resource_versions
 from curlew.payment_approvals.selectors import list_open_approvals
@@ -55,6 +56,7 @@ SECTION_SELECTORS: dict[str, Callable[..., object]] = {
     "cashback_summary": get_cashback_summary,
     "cards": list_uncancelled_cards,
     "open_payment_approvals": list_open_approvals,
+    "challenged_loads": list_challenged_loads,
     "split_summary": get_split_summary,
     "current_trip": _get_current_trip,
     "next_trip": _get_next_trip,

@@ -5,6 +5,7 @@ from curlew.cashback.serializers import CashbackSummarySerializer
 from curlew.core.serializers import CamelCaseSerializer, convert_to_camel_case
 from curlew.home.selectors import SECTION_SELECTORS
 from curlew.ledger.serializers import TotalBalanceSerializer, WalletSerializer
+from curlew.loads.serializers import ChallengedLoadSerializer
 from curlew.notifications.serializers import UnreadCountSerializer
 from curlew.payment_approvals.serializers import PaymentApprovalSerializer
 from curlew.purchases.serializers import HoldSerializer
@@ -53,6 +54,7 @@ class HomeSerializer(CamelCaseSerializer):
     cashback_summary = CashbackSummarySerializer(required=False)
     cards = CardSerializer(many=True, required=False)
     open_payment_approvals = PaymentApprovalSerializer(many=True, required=False)
+    challenged_loads = ChallengedLoadSerializer(many=True, required=False)
     split_summary = SplitSummarySerializer(required=False)
     current_trip = CurrentTripSerializer(required=False)
     next_trip = NextTripSerializer(required=False)

@@ -1,14 +1,20 @@
 from curlew.core.errors import ApiError
+from curlew.loads.models import AbandonReason
 
-# The `decline_reason` that is stored when an operator finds no charge in the processor's records.
-NOT_CHARGED_REASON = "not_charged"
-
+LATE_CHARGE_TEXT = "If your bank still charges your card, we'll add the money."
 DECLINE_MESSAGES = {
     "insufficient_funds": "Your bank declined this card because there isn't enough in the account.",
     "expired_card": "Your bank declined this card because it has expired. Try another card.",
     "incorrect_details": "Your bank didn't recognise those card details. Check them and try again.",
     "limit_exceeded": "Your bank declined this because it's over your card's limit.",
-    NOT_CHARGED_REASON: "We couldn't reach your bank, so your card wasn't charged.",
+    "authentication_failed": "Your bank couldn't confirm it was you, so your card wasn't charged.",
+    AbandonReason.NOT_CHARGED: "We couldn't reach your bank, so your card wasn't charged.",
+    AbandonReason.CHALLENGE_CANCELLED: f"You cancelled this load. {LATE_CHARGE_TEXT}",
+    AbandonReason.CHALLENGE_EXPIRED: f"Your bank's check ran out of time. {LATE_CHARGE_TEXT}",
+    AbandonReason.CHALLENGE_UNSUPPORTED: (
+        "Your bank wants to check that it's you. "
+        "Try again in the latest version of Curlew, or use another card."
+    ),
 }
 
 

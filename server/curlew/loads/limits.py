@@ -59,7 +59,8 @@ def require_remaining_cap(user: User, amount: Decimal) -> None:
 
 
 def get_load_limits(*, user: User) -> LoadLimits:
-    pending_totals = list_pending_loads(user=user).aggregate(
+    unchallenged_loads = list_pending_loads(user=user).filter(challenge_url="")
+    pending_totals = unchallenged_loads.aggregate(
         pending_count=Count("id"), pending_amount=Sum("amount", default=ZERO)
     )
     remainder, _ = _find_lowest_remainder(user)

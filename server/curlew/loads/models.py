@@ -1,4 +1,5 @@
 from datetime import timedelta
+from decimal import Decimal
 
 from django.db import models
 from django.db.models import Q
@@ -6,6 +7,8 @@ from django.utils import timezone
 
 from curlew.core.model_fields import WALLET_AMOUNT
 from curlew.core.models import BaseModel
+from curlew.core.money import ZERO
+from curlew.gateways.funding_processor import Consent
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.ledger.models import Transaction
 from curlew.users.models import User
@@ -30,6 +33,8 @@ class FundingCard(BaseModel):
     brand = models.CharField(max_length=16, choices=CardBrand)
     last4 = models.CharField(max_length=4)
     last_used_at = models.DateTimeField(default=timezone.now)
+    # Whether the bank declined the card's latest load.
+    is_declined = models.BooleanField(default=False)
     removed_at = models.DateTimeField(null=True)
 
     class Meta:
@@ -51,6 +56,26 @@ class LoadState(models.TextChoices):
     DECLINED = "declined"
 
 
+class LoadStatus(models.TextChoices):
+    """A load's state, in which a pending load with an open challenge has its own value."""
+
+    PENDING = "pending"
+    ACTION_REQUIRED = "action_required"
+    SETTLED = "settled"
+    DECLINED = "declined"
+
+
+class AbandonReason(models.TextChoices):
+    """The values of `decline_reason` that are Curlew's decision and not the bank's."""
+
+    # An operator found no charge in the processor's records.
+    NOT_CHARGED = "not_charged"
+    CHALLENGE_CANCELLED = "challenge_cancelled"
+    CHALLENGE_EXPIRED = "challenge_expired"
+    # The user is absent, their app cannot show the bank's page, or there is no page.
+    CHALLENGE_UNSUPPORTED = "challenge_unsupported"
+
+
 class Load(BaseModel):
     """An attempt to charge a funding card. It is pending until the charge's outcome is known."""
 
@@ -62,7 +87,22 @@ class Load(BaseModel):
     amount = models.DecimalField(**WALLET_AMOUNT)
     state = models.CharField(max_length=10, choices=LoadState, default=LoadState.PENDING)
     charge_ref = models.TextField(blank=True)
+    # Stays set on a load that was charged after it was declined.
     decline_reason = models.TextField(blank=True)
+    settled_at = models.DateTimeField(null=True)
+
+    # Whether the requesting app can show a 3-D Secure page.
+    supports_challenge = models.BooleanField(default=False)
+    # Blank unless the load is pending and waits for the user.
+    challenge_url = models.TextField(blank=True, default="")
+    challenge_expires_at = models.DateTimeField(null=True)
+    # Set from a challenge until the processor has a final outcome, even if the load is abandoned.
+    next_poll_at = models.DateTimeField(null=True)
+
+    # Set if the charge is merchant-initiated.
+    consent_id = models.UUIDField(null=True)
+    consented_at = models.DateTimeField(null=True)
+
     # Null unless `state` is SETTLED, so pending and declined loads are not in the user's history.
     transaction = models.OneToOneField(
         Transaction, on_delete=models.PROTECT, null=True, related_name="+"
@@ -73,6 +113,12 @@ class Load(BaseModel):
             models.Index(fields=["user", "created_at"], name="load_by_user"),
             models.Index(
                 fields=["created_at"], condition=Q(state=LoadState.PENDING), name="load_pending"
+            ),
+            models.Index(fields=["charge_ref"], name="load_by_charge"),
+            models.Index(fields=["settled_at"], name="load_by_settlement"),
+            models.Index(fields=["user"], condition=~Q(challenge_url=""), name="load_challenged"),
+            models.Index(
+                fields=["next_poll_at"], condition=Q(next_poll_at__isnull=False), name="load_polled"
             ),
         ]
         constraints = [
@@ -85,6 +131,94 @@ class Load(BaseModel):
         return f"{self.user_id}:{self.idempotency_record.key}"
 
     @property
+    def consent(self) -> Consent | None:
+        if self.consent_id is None or self.consented_at is None:
+            return None
+        return Consent(id=self.consent_id, accepted_at=self.consented_at)
+
+    @property
+    def has_open_challenge(self) -> bool:
+        return self.challenge_url != ""
+
+    @property
+    def has_unfinished_charge(self) -> bool:
+        return self.next_poll_at is not None
+
+    @property
+    def is_abandoned(self) -> bool:
+        return self.state == LoadState.DECLINED and self.decline_reason in AbandonReason.values
+
+    @property
+    def status(self) -> LoadStatus:
+        return LoadStatus.ACTION_REQUIRED if self.has_open_challenge else LoadStatus(self.state)
+
+    @property
     def needs_operator(self) -> bool:
         is_overdue = timezone.now() >= self.created_at + OPERATOR_DECISION_DELAY
         return self.state == LoadState.PENDING and is_overdue
+
+
+class ProcessorEventType(models.TextChoices):
+    CHARGE_SUCCEEDED = "charge_succeeded", "Charge succeeded"
+    CHARGE_FAILED = "charge_failed", "Charge failed"
+    CHARGEBACK_DEBITED = "chargeback_debited", "Chargeback debited"
+    CHARGEBACK_REVERSED = "chargeback_reversed", "Chargeback reversed"
+
+
+CHARGEBACK_EVENT_TYPES = [
+    ProcessorEventType.CHARGEBACK_DEBITED,
+    ProcessorEventType.CHARGEBACK_REVERSED,
+]
+
+
+class ProcessorEvent(BaseModel):
+    """A webhook of the funding processor. It can arrive before any load has its `charge_ref`."""
+
+    event_ref = models.CharField(max_length=200, unique=True)
+    type = models.CharField(max_length=20, choices=ProcessorEventType)
+    charge_ref = models.CharField(max_length=200, db_index=True)
+    # In AUD. Negative for CHARGEBACK_DEBITED, in which the processor takes money from Curlew.
+    amount = models.DecimalField(**WALLET_AMOUNT)
+    occurred_at = models.DateTimeField(db_index=True)
+    # Set on a CHARGE_SUCCEEDED while no load has its `charge_ref` and `amount`.
+    requires_review = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["created_at"],
+                condition=Q(requires_review=True),
+                name="processor_event_in_review",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.get_type_display()}: {self.charge_ref}"
+
+
+class LoadChargebackState(models.TextChoices):
+    OPEN = "open"
+    CLOSED = "closed"
+
+
+class LoadChargeback(BaseModel):
+    """The totals of one charge's chargebacks and reversals, and their review by an operator."""
+
+    charge_ref = models.CharField(max_length=200, unique=True)
+    # Both are null until a settled load has `charge_ref`.
+    load = models.ForeignKey(Load, on_delete=models.PROTECT, null=True, related_name="+")
+    user = models.ForeignKey(User, on_delete=models.PROTECT, null=True, related_name="+")
+    # Debits less reversals, in AUD. Negative while a reversal precedes its debit.
+    amount = models.DecimalField("charged back (AUD)", **WALLET_AMOUNT, default=ZERO)
+    debited_amount = models.DecimalField("taken from wallet (AUD)", **WALLET_AMOUNT, default=ZERO)
+    written_off_amount = models.DecimalField("written off (AUD)", **WALLET_AMOUNT, default=ZERO)
+    state = models.CharField(
+        max_length=10, choices=LoadChargebackState, default=LoadChargebackState.OPEN, db_index=True
+    )
+
+    def __str__(self) -> str:
+        return f"Chargeback of {self.charge_ref}"
+
+    @property
+    def unallocated_amount(self) -> Decimal:
+        return self.amount - self.debited_amount - self.written_off_amount

@@ -1,6 +1,7 @@
 """A load takes two transactions, so that the processor's charge runs outside every lock."""
 
 import logging
+from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -8,120 +9,128 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import format_money
-from curlew.gateways.funding_processor import Charge, Decline, get_funding_processor
+from curlew.core.errors import InvalidStateError
+from curlew.core.public_urls import build_public_url
+from curlew.core.rate_limits import RateLimit
+from curlew.gateways.funding_processor import (
+    Challenge,
+    Charge,
+    ChargeOutcome,
+    Consent,
+    Decline,
+    get_funding_processor,
+)
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.idempotency.models import IdempotencyRecord
-from curlew.ledger.models import Account, TransactionKind
-from curlew.ledger.notifications import notify_about_transaction
-from curlew.ledger.selectors import get_wallet
-from curlew.ledger.services import create_transaction, post_transaction
-from curlew.loads.errors import CardDeclinedError
 from curlew.loads.limits import require_remaining_cap
-from curlew.loads.models import FundingCard, Load, LoadState
-from curlew.loads.responses import store_load_response
+from curlew.loads.models import AbandonReason, Load
+from curlew.loads.outcomes import lock_charge, record_outcome, resolve_load
 from curlew.loads.selectors import list_funding_cards
-from curlew.notifications.models import NotificationCategory, Resource, SubjectType
-from curlew.notifications.services import notify_user, publish_account_change
-from curlew.users.guards import lock_user, lock_verified_user
+from curlew.notifications.models import Resource
+from curlew.notifications.services import publish_account_change
+from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
 
 logger = logging.getLogger(__name__)
 
+# Keeps one user from taking every slot for calls to the processor.
+REFRESH_LIMIT = RateLimit("refresh_load", 60, timedelta(minutes=1))
+# An unfinished charge is polled at intervals of a quarter of its age, for this long.
+POLLING_PERIOD = timedelta(days=7)
+
 
 @atomic
 def create_pending_load(
-    *, user: User, idempotency_record: IdempotencyRecord, amount: Decimal, funding_card_id: UUID
+    *,
+    user: User,
+    idempotency_record: IdempotencyRecord,
+    amount: Decimal,
+    funding_card_id: UUID,
+    supports_challenge: bool = False,
+    consent: Consent | None = None,
 ) -> Load:
+    """With `consent`, the charge is merchant-initiated: the user is not present."""
     user = lock_verified_user(user.id)
     funding_card = get_object_or_404(list_funding_cards(user=user), id=funding_card_id)
     require_remaining_cap(user, amount)
     return Load.objects.create(
-        user=user, funding_card=funding_card, idempotency_record=idempotency_record, amount=amount
+        user=user,
+        funding_card=funding_card,
+        idempotency_record=idempotency_record,
+        amount=amount,
+        supports_challenge=supports_challenge,
+        consent_id=consent.id if consent else None,
+        consented_at=consent.accepted_at if consent else None,
     )
 
 
-def _request_charge(load: Load) -> Charge | Decline | None:
+def _call_processor(load: Load) -> ChargeOutcome:
+    processor = get_funding_processor()
+    if load.charge_ref:
+        return processor.fetch_charge(charge_ref=load.charge_ref)
+    return processor.charge_card(
+        idempotency_key=load.processor_key,
+        processor_ref=load.funding_card.processor_ref,
+        amount=load.amount,
+        return_url=build_public_url("load_return") if load.supports_challenge else None,
+        consent=load.consent,
+    )
+
+
+def _request_outcome(load: Load) -> ChargeOutcome | None:
     """Return the outcome of the load's charge, or None if it is unknown."""
     try:
-        return get_funding_processor().charge_card(
-            idempotency_key=load.processor_key,
-            processor_ref=load.funding_card.processor_ref,
-            amount=load.amount,
-        )
+        return _call_processor(load)
     except PartnerUnavailableError:
-        logger.warning("Load %s stays pending: the funding processor is unavailable", load.id)
+        logger.warning("Load %s is unchanged: the funding processor is unavailable", load.id)
         return None
-
-
-def _settle_load(load: Load, charge: Charge) -> None:
-    FundingCard.objects.filter(id=load.funding_card_id).update(last_used_at=timezone.now())
-    wallet = get_wallet(user_id=load.user_id, currency=HOME_CURRENCY)
-    load.state = LoadState.SETTLED
-    load.charge_ref = charge.charge_ref
-    load.transaction = create_transaction(
-        wallet=wallet,
-        kind=TransactionKind.LOAD,
-        amount=load.amount,
-        counterparty_name=str(load.funding_card),
-    )
-    post_transaction(load.transaction, counter_account=Account.FUNDING)
-
-
-@atomic
-def _record_outcome(load: Load, outcome: Charge | Decline) -> bool:
-    """Settle or decline `load` by `outcome`. Return False if `load` is no longer pending."""
-    lock_user(load.user_id)
-    load.refresh_from_db(fields=["state"])
-    if load.state != LoadState.PENDING:
-        return False
-    if isinstance(outcome, Charge):
-        _settle_load(load, outcome)
-    else:
-        load.state = LoadState.DECLINED
-        load.decline_reason = outcome.reason
-    load.save(update_fields=["state", "charge_ref", "decline_reason", "transaction"])
-    store_load_response(load=load)
-    # Funding cards are listed in the order of `last_used_at`.
-    publish_account_change(
-        user_id=load.user_id, resources=[Resource.FUNDING_CARDS, Resource.LEDGER]
-    )
-    return True
 
 
 def charge_load(*, load: Load) -> None:
     """Send the first charge request of a pending `load`, during the user's API request."""
-    if outcome := _request_charge(load):
-        _record_outcome(load, outcome)
+    if outcome := _request_outcome(load):
+        record_outcome(load=load, outcome=outcome)
     else:
         # The user's other devices refetch `pendingCount` and warn against a second load.
         publish_account_change(user_id=load.user_id, resources=[Resource.LEDGER])
 
 
-def retry_load(*, load: Load) -> None:
-    """Repeat the charge request of a pending `load`. `processor_key` prevents a second charge."""
-    if outcome := _request_charge(load):
+def _schedule_next_poll(load: Load) -> None:
+    now = timezone.now()
+    age = now - load.created_at
+    next_poll_at = now + age / 4 if age < POLLING_PERIOD else None
+    Load.objects.filter(id=load.id, next_poll_at__isnull=False).update(next_poll_at=next_poll_at)
+
+
+def poll_load(*, load: Load) -> None:
+    """Request the outcome in the background. `processor_key` prevents a second charge."""
+    _schedule_next_poll(load)
+    if outcome := _request_outcome(load):
         resolve_load(load=load, outcome=outcome)
 
 
-@atomic
-def resolve_load(*, load: Load, outcome: Charge | Decline) -> None:
-    """Record an `outcome` that arrived after the user's API request ended, and notify the user."""
-    if not _record_outcome(load, outcome):
+def refresh_load(*, load: Load) -> None:
+    """Read the outcome of a challenged `load` from the processor, during the user's API request."""
+    is_due = load.has_unfinished_charge and REFRESH_LIMIT.try_attempt(load.user_id)
+    if is_due and (outcome := _request_outcome(load)):
+        record_outcome(load=load, outcome=outcome)
+
+
+def cancel_load(*, load: Load) -> None:
+    """Abandon the challenge of `load`, unless the processor already has its outcome."""
+    if not load.has_open_challenge:
         return
-    amount_text = format_money(load.amount, HOME_CURRENCY)
-    if isinstance(outcome, Decline):
-        notify_user(
-            user_id=load.user_id,
-            category=NotificationCategory.PAYMENTS,
-            title=f"Your {amount_text} load didn't go through",
-            body=CardDeclinedError(outcome.reason).message,
-            subject_type=SubjectType.LOAD,
-        )
-    elif load.transaction is not None:
-        notify_about_transaction(
-            load.transaction,
-            title=f"{amount_text} added",
-            body=f"Your load from {load.funding_card} is in your AUD wallet.",
-        )
+    REFRESH_LIMIT.record_attempt(load.user_id)
+    outcome = _call_processor(load)
+    if isinstance(outcome, Challenge):
+        outcome = Decline(reason=AbandonReason.CHALLENGE_CANCELLED)
+    record_outcome(load=load, outcome=outcome)
+
+
+@atomic
+def record_confirmed_charge(*, load: Load, charge_ref: str) -> None:
+    """Settle `load` with a charge that an operator found in the processor's records."""
+    lock_charge(charge_ref)
+    if Load.objects.filter(charge_ref=charge_ref).exclude(id=load.id).exists():
+        raise InvalidStateError("That reference belongs to another load.")
+    resolve_load(load=load, outcome=Charge(charge_ref=charge_ref))

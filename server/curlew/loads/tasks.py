@@ -1,13 +1,14 @@
 from datetime import timedelta
 
 from celery import shared_task
+from django.db.models import Q
 from django.utils import timezone
 
 from curlew.core.batches import isolate_failure
 from curlew.core.concurrency_limits import MAX_WAIT_SECONDS
 from curlew.gateways.http_client import TIMEOUT_SECONDS
 from curlew.loads.models import RETRY_PERIOD, Load, LoadState
-from curlew.loads.services import retry_load
+from curlew.loads.services import poll_load
 
 # The first charge request of a load can wait for a slot and then time out.
 FIRST_RETRY_DELAY = timedelta(seconds=MAX_WAIT_SECONDS + TIMEOUT_SECONDS)
@@ -17,13 +18,18 @@ MAX_RUN_DURATION = timedelta(seconds=20)
 
 @shared_task
 def resolve_pending_loads() -> None:
+    """Repeat the charge requests that got no response, and poll the challenged charges."""
     now = timezone.now()
-    pending_loads = Load.objects.filter(
-        state=LoadState.PENDING, created_at__range=(now - RETRY_PERIOD, now - FIRST_RETRY_DELAY)
+    lacks_response = Q(
+        state=LoadState.PENDING,
+        charge_ref="",
+        created_at__range=(now - RETRY_PERIOD, now - FIRST_RETRY_DELAY),
     )
-    # In random order, so that loads that always time out cannot starve the others.
-    for load in pending_loads.select_related("funding_card", "idempotency_record").order_by("?"):
+    loads = Load.objects.filter(lacks_response | Q(next_poll_at__lte=now))
+    # Pending loads precede declined ones. The rest of the order is random, so that loads that
+    # always time out cannot starve the others.
+    for load in loads.select_related("funding_card", "idempotency_record").order_by("-state", "?"):
         if timezone.now() >= now + MAX_RUN_DURATION:
             break
         with isolate_failure(load.id):
-            retry_load(load=load)
+            poll_load(load=load)

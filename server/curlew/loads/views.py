@@ -3,11 +3,13 @@ from uuid import UUID
 
 from django.views.decorators.debug import sensitive_variables
 from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from curlew.core.serializers import parse_input
 from curlew.gateways.funding_processor import CardCredentials
+from curlew.gateways.webhooks import SignedWebhookView
 from curlew.idempotency.money_actions import (
     IDEMPOTENCY_KEY_PARAMETER,
     MoneyAction,
@@ -18,15 +20,18 @@ from curlew.idempotency.responses import build_stored_response
 from curlew.loads.funding_cards import add_funding_card, remove_funding_card
 from curlew.loads.limits import get_load_limits
 from curlew.loads.models import Load
-from curlew.loads.selectors import list_funding_cards
+from curlew.loads.processor_events import process_processor_event
+from curlew.loads.selectors import get_load, list_funding_cards
 from curlew.loads.serializers import (
     AddFundingCardSerializer,
     CreateLoadSerializer,
     FundingCardSerializer,
     LoadLimitsSerializer,
     LoadSerializer,
+    LoadStatusSerializer,
+    ProcessProcessorEventSerializer,
 )
-from curlew.loads.services import charge_load, create_pending_load
+from curlew.loads.services import cancel_load, charge_load, create_pending_load, refresh_load
 from curlew.users.authentication import AuthenticatedRequest
 
 
@@ -66,10 +71,13 @@ class LoadsView(MoneyActionView):
         operation_id="createLoad",
         parameters=[IDEMPOTENCY_KEY_PARAMETER],
         request=CreateLoadSerializer,
-        responses={201: LoadSerializer},
+        responses={201: LoadSerializer, 202: LoadStatusSerializer},
     )
     def post(self, request: AuthenticatedRequest) -> Response:
-        """Rejected with `action_in_progress` for as long as the charge's outcome is unknown."""
+        """Rejected with `action_in_progress` for as long as the charge's outcome is unknown.
+
+        202 means that the bank requires 3-D Secure. Its outcome replaces the key's stored response.
+        """
         body = parse_input(CreateLoadSerializer, request.data)
 
         def record_load(action: MoneyAction) -> None:
@@ -80,3 +88,33 @@ class LoadsView(MoneyActionView):
             charge_load(load=Load.objects.get(idempotency_record=record))
             record.refresh_from_db()
         return build_stored_response(record)
+
+
+class LoadView(APIView):
+    @extend_schema(operation_id="getLoad", responses=LoadStatusSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Asks the processor for the outcome of a challenged load, unless it is already known."""
+        load = get_load(user=request.user, load_id=id)
+        refresh_load(load=load)
+        return Response(LoadStatusSerializer(load).data)
+
+
+class CancelLoadView(APIView):
+    # A replay could report a load as declined after its late charge.
+    skips_replay_middleware = True
+
+    @extend_schema(operation_id="cancelLoad", request=None, responses=LoadStatusSerializer)
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Abandons an open challenge. The load is `settled` if the bank has already approved it."""
+        load = get_load(user=request.user, load_id=id)
+        cancel_load(load=load)
+        return Response(LoadStatusSerializer(load).data)
+
+
+class ProcessorWebhookView(SignedWebhookView):
+    secret_setting_name = "FUNDING_PROCESSOR_WEBHOOK_SECRET"
+
+    @extend_schema(exclude=True)
+    def post(self, request: Request) -> Response:
+        process_processor_event(**parse_input(ProcessProcessorEventSerializer, request.data))
+        return Response(status=HTTPStatus.NO_CONTENT)

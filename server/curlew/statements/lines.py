@@ -16,6 +16,7 @@ CREDIT_LABELS: dict[str, str] = {
     TransactionKind.SPLIT_PAYMENT: "Split payment",
 }
 DEBIT_LABELS = CREDIT_LABELS | {
+    TransactionKind.LOAD: "Chargeback",
     TransactionKind.SEND: "Money sent",
     TransactionKind.CARD_PURCHASE: "Card purchase",
     TransactionKind.REFUND: "Refund reversed",

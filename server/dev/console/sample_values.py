@@ -33,6 +33,7 @@ SAMPLE_VALUES: dict[str, Any] = {
         "Declines": SampleCard.DECLINED,
         "Insufficient funds": SampleCard.INSUFFICIENT_FUNDS,
         "Charges, times out": SampleCard.TIMEOUT_AFTER_CHARGE,
+        "Needs 3-D Secure": SampleCard.CHALLENGED,
         "Credit card, rejected": SampleCard.CREDIT,
         "Incorrect CVV": INCORRECT_CVV,
     },

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from dev.console import card_event_forms, forms, reconciliation_forms, views
+from dev.console import card_event_forms, forms, load_forms, reconciliation_forms, views
 
 ACTION_FORMS = {
     "payments": card_event_forms.PaymentForm,
@@ -9,6 +9,8 @@ ACTION_FORMS = {
     "payout-outcomes": forms.PayoutOutcomeForm,
     "deliveries": forms.DeliveryForm,
     "challenges": forms.ChallengeForm,
+    "load-challenges": load_forms.LoadChallengeForm,
+    "load-chargebacks": load_forms.LoadChargebackForm,
     "identity-outcomes": forms.IdentityOutcomeForm,
     "identity-decisions": forms.IdentityDecisionForm,
     "reconciliations": reconciliation_forms.ReconciliationForm,

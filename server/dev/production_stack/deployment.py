@@ -69,10 +69,11 @@ def deploy_server(directory: Path, *, ports: Ports, partners_url: str, apns_url:
         "WEBHOOK_BIND_ADDRESS": f"{host}:{ports.webhooks}",
         "WEBHOOK_CONCURRENCY": "2",
         "SECRET_KEY": secrets.token_urlsafe(50),
-        # These three match this process, so that its tokens, rows and webhooks are valid there.
+        # These four match this process, so that its tokens, rows and webhooks are valid there.
         "TOKEN_SIGNING_KEY": settings.SECRET_KEY,
         "FIELD_ENCRYPTION_KEYS": ",".join(settings.FIELD_ENCRYPTION_KEYS),
         "ISSUER_WEBHOOK_SECRET": settings.ISSUER_WEBHOOK_SECRET,
+        "FUNDING_PROCESSOR_WEBHOOK_SECRET": settings.FUNDING_PROCESSOR_WEBHOOK_SECRET,
         "PUBLIC_URL": f"https://{host}:{ports.api}",
         "ALLOWED_HOSTS": host,
         "SUPPORT_EMAIL": settings.SUPPORT_EMAIL,

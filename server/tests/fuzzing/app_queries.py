@@ -71,6 +71,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
         ("trips", "/trips"),
         ("transactions", f"/trips/{account.trip.id}/transactions"),
         ("tripWrapUp", f"/trips/{account.trip.id}/wrap-up"),
+        *[("load", f"/loads/{load.id}") for load in account.user.loads.all()],
         *[("split", f"/splits/{split.id}") for split in splits],
         *[("transaction", f"/transactions/{purchase.transaction_id}") for purchase in purchases],
         *[("supportMessages", f"/support-cases/{case.id}/messages") for case in cases],

@@ -13,6 +13,7 @@ from curlew.cards.models import CardState
 from curlew.cashback.models import CashbackEntry
 from curlew.cashback.tasks import pay_due_cashback
 from curlew.disputes.models import Dispute
+from curlew.loads.tests.helpers import create_challenged_load, send_processor_event
 from curlew.rate_targets.models import RateTarget
 from curlew.rate_targets.tasks import check_rate_targets
 from curlew.students.services import approve_student_id
@@ -102,6 +103,16 @@ def prepare_late_chargeback_event(account):
     return lambda: send_chargeback_event(chargeback, "evidence_required")
 
 
+def prepare_failed_charge(account):
+    charge_ref = create_challenged_load(account.api).charge_ref
+    return lambda: send_processor_event("charge_failed", charge_ref)
+
+
+def prepare_load_chargeback(account):
+    charge_ref = account.user.loads.latest("created_at").charge_ref
+    return lambda: send_processor_event("chargeback_debited", charge_ref)
+
+
 def prepare_student_id_approval(account):
     student_id = create_pending_id(account.api)
     return lambda: approve_student_id(student_id=student_id)
@@ -133,6 +144,8 @@ def test_write_leaves_the_other_user_no_stale_query(account, operation):
         prepare_rate_target_swap,
         prepare_upheld_dispute,
         prepare_late_chargeback_event,
+        prepare_failed_charge,
+        prepare_load_chargeback,
         prepare_student_id_approval,
         prepare_suspension,
     ],

@@ -1,9 +1,10 @@
-"""The issuer's webhooks, which are outside openapi.yaml, never return a 500."""
+"""The partners' webhooks, which are outside openapi.yaml, never return a 500."""
 
 import json
 from decimal import Decimal
 
 import pytest
+from django.conf import settings
 from django.utils import timezone
 from hypothesis import strategies as st
 
@@ -18,6 +19,7 @@ from dev.card_events import (
     build_card_event,
     build_signature_headers,
 )
+from dev.processor_events import PROCESSOR_EVENTS_PATH, build_processor_event
 from dev.testing.disputes import create_chargeback
 from dev.testing.purchases import PARIS_RESTAURANT, start_paris_purchase
 from tests.fuzzing.invalid_values import (
@@ -28,7 +30,13 @@ from tests.fuzzing.invalid_values import (
 )
 from tests.fuzzing.isolation import roll_back_on_exit
 
-WEBHOOK_PATHS = [CARD_EVENTS_PATH, CHALLENGES_PATH, DELIVERIES_PATH, DISPUTES_PATH]
+WEBHOOK_PATHS = [
+    PROCESSOR_EVENTS_PATH,
+    CARD_EVENTS_PATH,
+    CHALLENGES_PATH,
+    DELIVERIES_PATH,
+    DISPUTES_PATH,
+]
 
 amounts = st.one_of(
     st.sampled_from(["0", "0.001", "0.01", "40", "66", "999999999999.99"]),
@@ -46,7 +54,8 @@ event_fields = st.fixed_dictionaries(
 
 
 def post_payload(client, path, payload, header_overrides=None):
-    headers = build_signature_headers(payload) | (header_overrides or {})
+    secret = settings.FUNDING_PROCESSOR_WEBHOOK_SECRET if path == PROCESSOR_EVENTS_PATH else None
+    headers = build_signature_headers(payload, secret) | (header_overrides or {})
     return client.post(path, payload, content_type="application/json", headers=headers)
 
 
@@ -108,6 +117,13 @@ def test_invalid_value_in_a_dispute_event_is_handled(check_invalid_values, accou
     }
 
     check_invalid_values(DISPUTES_PATH, event, f"/api/v1/disputes/{dispute.id}")
+
+
+@pytest.mark.parametrize("event_type", ["charge_succeeded", "chargeback_debited"])
+def test_invalid_value_in_a_processor_event_is_handled(check_invalid_values, account, event_type):
+    event = build_processor_event(event_type, account.user.loads.first().charge_ref, "10")
+
+    check_invalid_values(PROCESSOR_EVENTS_PATH, event, "/api/v1/transactions?limit=1")
 
 
 @pytest.mark.parametrize("path", WEBHOOK_PATHS)

@@ -11,6 +11,7 @@ from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import HOTEL_ADDRESS
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.sends.tests.helpers import OWN_ACCOUNT, build_withdrawal
+from curlew.loads.tests.helpers import create_challenged_load
 from curlew.splits.tests.helpers import create_overpaid_share
 from curlew.students.tests.helpers import create_pending_id, get_date_after
 from curlew.support.tests.helpers import create_case_with_attachment
@@ -112,6 +113,7 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     )["id"],
     "groups": lambda account: account.group.id,
     "idempotency-keys": lambda account: IdempotencyRecord.objects.filter(user=account.user)[0].key,
+    "loads": lambda account: create_challenged_load(account.api).id,
     "notifications": lambda account: account.user.notifications.first().id,
     "offers": lambda account: account.offer.id,
     "payees": lambda account: account.user.payees.get().id,

@@ -1,5 +1,7 @@
+from curlew.loads.models import Load
 from dev.fakes.funding_processor import CHARGE_COLLECTION, SampleCard
 from dev.models import PartnerRecord
+from dev.processor_events import build_processor_event, deliver_processor_webhook
 
 
 def post_funding_card(api, number=SampleCard.APPROVED, expiry="12/49", cvv="737"):
@@ -10,9 +12,29 @@ def create_funding_card(api, number=SampleCard.APPROVED):
     return post_funding_card(api, number).json()
 
 
-def create_load(api, card, amount="100", key=None):
-    body = {"amount": amount, "fundingCardId": card["id"]}
+def create_load(api, card, amount="100", key=None, **fields):
+    body = {"amount": amount, "fundingCardId": card["id"], **fields}
     return api.post_money_action("/api/v1/loads", body, key)
+
+
+def create_challenged_load(api):
+    response = create_load(
+        api, create_funding_card(api, SampleCard.CHALLENGED), supportsChallenge=True
+    )
+    return Load.objects.get(id=response.json()["id"])
+
+
+def get_load(api, load):
+    return api.get(f"/api/v1/loads/{load.id}").json()
+
+
+def cancel_load(api, load):
+    return api.post(f"/api/v1/loads/{load.id}/cancel")
+
+
+def send_processor_event(event_type, charge_ref, amount="100", **overrides):
+    event = build_processor_event(event_type, charge_ref, amount) | overrides
+    assert deliver_processor_webhook(event).status_code == 204
 
 
 def get_remaining_amount(api):

@@ -95,6 +95,20 @@ def test_decline_does_not_count_toward_the_cap(api, declined_card):
     assert get_remaining_amount(api) == "10000.00"
 
 
+def test_declined_card_is_marked_and_listed_last(api, card, declined_card):
+    create_load(api, declined_card)
+
+    assert api.get("/api/v1/funding-cards").json() == [card, declined_card | {"isDeclined": True}]
+
+
+def test_successful_load_clears_the_decline_of_its_card(api, user, card):
+    user.funding_cards.update(is_declined=True)
+
+    create_load(api, card)
+
+    assert api.get("/api/v1/funding-cards").json()[0]["isDeclined"] is False
+
+
 def test_decline_is_stored_as_the_outcome_of_its_key(api, declined_card):
     response = create_load(api, declined_card, key="key-1")
 

@@ -134,7 +134,7 @@ def test_load_that_fails_to_settle_does_not_block_the_others(api, card, clock):
     create_load(api, card)
     clock.shift(FIRST_RETRY_DELAY)
 
-    with patch("curlew.loads.services.notify_about_transaction", side_effect=[RuntimeError, None]):
+    with patch("curlew.loads.outcomes.notify_about_load", side_effect=[RuntimeError, None]):
         resolve_pending_loads()
 
     assert sorted(Load.objects.values_list("state", flat=True)) == ["pending", "settled"]

@@ -29,6 +29,7 @@
         {% include "console/purchases.html" %}
         {% include "console/chargebacks.html" %}
         {% include "console/payouts.html" %}
+        {% include "console/loads.html" %}
         <div class="columns">
           {% include "console/challenge.html" %}
           {% include "console/delivery.html" %}

@@ -13,6 +13,6 @@ export function useLoadAction(onSuccess: (load: Schemas['Load']) => void) {
       unwrapResponse(api.POST('/loads', { params: { header }, body })),
     describeAction: ({ amount }) =>
       t('description', { amount: formatMoney(amount, HOME_CURRENCY) }),
-    onSuccess,
+    onSuccess: (result) => 'receiptNumber' in result && onSuccess(result),
   });
 }

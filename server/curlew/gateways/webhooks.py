@@ -1,0 +1,32 @@
+from http import HTTPStatus
+from typing import Any
+
+from django.conf import settings
+from rest_framework.request import Request
+from standardwebhooks.webhooks import Webhook, WebhookVerificationError
+
+from curlew.core.errors import ApiError
+from curlew.core.views import PublicView
+
+
+class InvalidSignatureError(ApiError):
+    code = "invalid_signature"
+    message = "webhook-signature does not match webhook-id, webhook-timestamp and the body."
+    status_code = HTTPStatus.UNAUTHORIZED
+
+
+class SignedWebhookView(PublicView):
+    # An endpoint that a partner calls with a Standard Webhooks signature.
+
+    # Each partner has its own secret, so that it cannot sign another partner's events.
+    secret_setting_name: str
+    # A replay would skip the signature check. Each event has its own id instead.
+    skips_replay_middleware = True
+
+    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
+        super().initial(request, *args, **kwargs)
+        webhook = Webhook(getattr(settings, self.secret_setting_name))
+        try:
+            webhook.verify(request.body, dict(request.headers), json_parse=False)
+        except WebhookVerificationError as error:
+            raise InvalidSignatureError from error

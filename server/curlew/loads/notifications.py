@@ -1,0 +1,72 @@
+from django.utils.text import capfirst
+
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import format_money
+from curlew.ledger.models import Transaction
+from curlew.ledger.notifications import append_overdraft_advice, notify_about_transaction
+from curlew.loads.errors import CardDeclinedError
+from curlew.loads.models import Load
+from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.services import notify_user
+from curlew.users.security_alerts import send_security_alert
+
+
+def _notify_about_unsettled_load(load: Load, *, title: str, body: str) -> None:
+    notify_user(
+        user_id=load.user_id,
+        category=NotificationCategory.PAYMENTS,
+        title=title,
+        body=body,
+        subject_type=SubjectType.LOAD,
+        subject_id=load.id,
+    )
+
+
+def _report_transaction(transaction: Transaction, *, title: str, body: str) -> None:
+    """Notify the user. A closed account has no device, so its user gets an e-mail."""
+    user = transaction.user
+    if user.closed_at is None:
+        body = append_overdraft_advice(body, user_id=user.id)
+        notify_about_transaction(transaction, title=title, body=body)
+    else:
+        description = f"{body} Your Curlew account is closed, so we'll be in touch if money is due."
+        send_security_alert(email=user.email, subject=title, description=description)
+
+
+def notify_about_load(load: Load) -> None:
+    """Tell the user that `load` has settled, has failed or waits for its challenge."""
+    amount_text = format_money(load.amount, HOME_CURRENCY)
+    if load.transaction is not None:
+        _report_transaction(
+            load.transaction,
+            title=f"{amount_text} added",
+            body=f"Your load from {load.funding_card} is in your AUD wallet.",
+        )
+    elif load.has_open_challenge:
+        _notify_about_unsettled_load(
+            load,
+            title=f"Confirm your {amount_text} load",
+            body="Your bank wants to check that it's you.",
+        )
+    else:
+        _notify_about_unsettled_load(
+            load,
+            title=f"Your {amount_text} load didn't go through",
+            body=CardDeclinedError(load.decline_reason).message,
+        )
+
+
+def notify_about_chargeback(load: Load, transaction: Transaction) -> None:
+    """Tell the user about `transaction`, which debits a chargeback of `load` or reverses one."""
+    amount_text = format_money(abs(transaction.amount), HOME_CURRENCY)
+    load_text = f"your {format_money(load.amount, HOME_CURRENCY)} load from {load.funding_card}"
+    if transaction.amount < 0:
+        title = f"Your bank took back {amount_text}"
+        body = (
+            f"{load_text} was disputed with the card's bank, so we've taken {amount_text} from "
+            "your AUD wallet. If that's a mistake, ask the bank to withdraw the dispute."
+        )
+    else:
+        title = f"{amount_text} is back in your AUD wallet"
+        body = f"The bank has reversed its chargeback of {load_text}."
+    _report_transaction(transaction, title=title, body=capfirst(body))
