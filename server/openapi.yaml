@@ -1870,6 +1870,7 @@ paths:
             - cashbackSummary
             - cards
             - openPaymentApprovals
+            - challengedLoads
             - splitSummary
             - currentTrip
             - nextTrip
@@ -1953,8 +1954,10 @@ paths:
   /loads:
     post:
       operationId: createLoad
-      description: Rejected with `action_in_progress` for as long as the charge's
-        outcome is unknown.
+      description: |-
+        Rejected with `action_in_progress` for as long as the charge's outcome is unknown.
+
+        202 means that the bank requires 3-D Secure. Its outcome replaces the key's stored response.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -1978,6 +1981,70 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Load'
+          description: ''
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoadStatus'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loads/{id}:
+    get:
+      operationId: getLoad
+      description: Asks the processor for the outcome of a challenged load, unless
+        it is already known.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoadStatus'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /loads/{id}/cancel:
+    post:
+      operationId: cancelLoad
+      description: Abandons an open challenge. The load is `settled` if the bank has
+        already approved it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - loads
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LoadStatus'
           description: ''
         default:
           description: The request was rejected.
@@ -5647,6 +5714,19 @@ components:
       - percent
       - purchaseCount
       - spentAUD
+    ChallengedLoad:
+      type: object
+      description: A load that waits for the user to pass 3-D Secure.
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - id
     ChangeAddressRequest:
       type: object
       properties:
@@ -5887,6 +5967,9 @@ components:
         fundingCardId:
           type: string
           format: uuid
+        supportsChallenge:
+          type: boolean
+          description: Unless true, a load that needs 3-D Secure is declined.
       required:
       - amount
       - fundingCardId
@@ -7043,9 +7126,13 @@ components:
           type: string
           readOnly: true
           maxLength: 4
+        isDeclined:
+          type: boolean
+          readOnly: true
       required:
       - brand
       - id
+      - isDeclined
       - last4
     FundingSwap:
       type: object
@@ -7643,6 +7730,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PaymentApproval'
+        challengedLoads:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChallengedLoad'
         splitSummary:
           $ref: '#/components/schemas/SplitSummary'
         currentTrip:
@@ -7692,10 +7783,24 @@ components:
       - newBalance
       - receiptNumber
       - transactionId
+    LoadChallenge:
+      type: object
+      properties:
+        url:
+          type: string
+          description: The bank's page.
+        returnUrl:
+          type: string
+          description: Where that page ends. Then call `getLoad`.
+      required:
+      - returnUrl
+      - url
     LoadLimits:
       type: object
-      description: Every amount is in AUD. A pending load, from any day or device,
-        may still be charged.
+      description: |-
+        Every amount is in AUD. A pending load, from any day or device, may still be charged.
+
+        The pending totals omit the loads that wait for 3-D Secure, which Home lists.
       properties:
         minAmount:
           type: string
@@ -7725,6 +7830,48 @@ components:
       - pendingAmount
       - pendingCount
       - remainingToday
+    LoadStatus:
+      type: object
+      description: '`challenge`, `receipt` and `declineMessage` are each set in one
+        `status`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - action_required
+          - settled
+          - declined
+          type: string
+        amount:
+          type: string
+          readOnly: true
+        fundingCard:
+          $ref: '#/components/schemas/FundingCard'
+        challenge:
+          allOf:
+          - $ref: '#/components/schemas/LoadChallenge'
+          nullable: true
+          readOnly: true
+        receipt:
+          allOf:
+          - $ref: '#/components/schemas/Load'
+          nullable: true
+          readOnly: true
+        declineMessage:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - amount
+      - challenge
+      - declineMessage
+      - fundingCard
+      - id
+      - receipt
+      - status
     Login:
       type: object
       description: '`deviceSecret` is null when the device keeps the secret that it

@@ -75,6 +75,8 @@ function migratePayee(payee: Schemas['Payee']): Schemas['Payee'] {
 const RESPONSE_MIGRATIONS: Partial<
   Record<QueryName, (data: never) => unknown>
 > = {
+  fundingCards: (cards: Schemas['FundingCard'][]) =>
+    cards.map((card) => ({ ...card, isDeclined: false })),
   recentTransactions: (recent: Schemas['RecentTransactions']) => ({
     ...recent,
     results: recent.results.map(migrateTransaction),

@@ -10,8 +10,8 @@ from curlew.annotations.tests.helpers import create_receipt_file
 from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import HOTEL_ADDRESS
 from curlew.idempotency.models import IdempotencyRecord
-from curlew.sends.tests.helpers import OWN_ACCOUNT, build_withdrawal
 from curlew.loads.tests.helpers import create_challenged_load
+from curlew.sends.tests.helpers import OWN_ACCOUNT, build_withdrawal
 from curlew.splits.tests.helpers import create_overpaid_share
 from curlew.students.tests.helpers import create_pending_id, get_date_after
 from curlew.support.tests.helpers import create_case_with_attachment

@@ -109,7 +109,9 @@ def test_reversal_before_its_debit_credits_nothing(user, charge_ref):
     assert get_balance(user) == 100
 
 
-@pytest.mark.parametrize("events", permutations([(DEBIT, "100"), (REVERSAL, "100"), (DEBIT, "25")]))
+@pytest.mark.parametrize(
+    "events", list(permutations([(DEBIT, "100"), (REVERSAL, "100"), (DEBIT, "25")]))
+)
 def test_every_order_ends_with_the_same_amounts(user, charge_ref, events):
     for event_type, amount in events:
         send_processor_event(event_type, charge_ref, amount)

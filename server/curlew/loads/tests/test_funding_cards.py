@@ -27,7 +27,9 @@ def list_funding_cards(api):
 def test_added_card_is_listed_by_brand_and_last_4_digits(api):
     card = create_funding_card(api)
 
-    assert list_funding_cards(api) == [{"id": card["id"], "brand": "visa", "last4": "0193"}]
+    assert list_funding_cards(api) == [
+        {"id": card["id"], "brand": "visa", "last4": "0193", "isDeclined": False}
+    ]
 
 
 @pytest.mark.parametrize(

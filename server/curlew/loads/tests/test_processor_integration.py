@@ -2,6 +2,7 @@
 
 import json
 import uuid
+from decimal import Decimal
 from functools import partial
 
 import httpx
@@ -233,7 +234,7 @@ def merchant_initiated_load(user, card):
     return create_pending_load(
         user=user,
         idempotency_record=IdempotencyRecord.objects.create(user=user, key="key-1"),
-        amount=200,
+        amount=Decimal(200),
         funding_card_id=card["id"],
         consent=Consent(id=uuid.uuid4(), accepted_at=timezone.now()),
     )
