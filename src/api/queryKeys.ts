@@ -98,6 +98,9 @@ export const queryKeys = {
   trip: (tripId: string) => ['trip', tripId],
   tripWrapUp: (tripId: string) => ['tripWrapUp', tripId],
   tripGroups: (tripId: string) => ['tripGroups', tripId],
+  tripCosts: (tripId: string) => ['tripCosts', tripId],
+  tripBookings: (tripId: string) => ['tripBookings', tripId],
+  costTrip: (recordId: string) => ['costTrip', recordId],
   tripFormOptions: ['tripFormOptions'],
   transactionTrip: (transactionId: string) => [
     'transactionTrip',

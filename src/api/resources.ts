@@ -103,14 +103,17 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   supportPhoto: [],
 
   // Trips
-  trips: ['ledger', 'trips'],
-  currentTrip: ['ledger', 'trips'],
-  nextTrip: ['ledger', 'trips'],
-  trip: ['ledger', 'trips'],
+  trips: ['groups', 'ledger', 'splits', 'trips'],
+  currentTrip: ['groups', 'ledger', 'splits', 'trips'],
+  nextTrip: ['groups', 'ledger', 'splits', 'trips'],
+  trip: ['groups', 'ledger', 'splits', 'trips'],
+  tripCosts: ['groups', 'ledger', 'splits', 'trips'],
+  tripBookings: ['groups', 'ledger', 'splits', 'trips'],
   tripWrapUp: ['groups', 'ledger', 'splits', 'trips'],
   tripGroups: ['groups', 'trips'],
   tripFormOptions: [],
-  transactionTrip: ['trips'],
+  transactionTrip: ['groups', 'trips'],
+  costTrip: ['groups', 'splits', 'trips'],
   statementMonths: ['ledger'],
   statementFile: [],
 

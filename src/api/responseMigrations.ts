@@ -71,6 +71,14 @@ function migratePayee(payee: Schemas['Payee']): Schemas['Payee'] {
   return { ...payee, isOwnAccount: false };
 }
 
+function migrateTrip<Trip extends Schemas['Trip']>(trip: Trip): Trip {
+  return { ...trip, phoneTimeZone: null };
+}
+
+function migrateTripDetail(trip: Schemas['TripDetail']): Schemas['TripDetail'] {
+  return { ...migrateTrip(trip), cashBalances: [], depositAUD: '0' };
+}
+
 // Each function declares the type of its query's data, so the table accepts any parameter type.
 const RESPONSE_MIGRATIONS: Partial<
   Record<QueryName, (data: never) => unknown>
@@ -97,6 +105,14 @@ const RESPONSE_MIGRATIONS: Partial<
     disputes.map(addDisplayName),
   cashbackEntries: (pages) =>
     migratePages<Schemas['CashbackEntry']>(pages, addDisplayName),
+  currentTrip: (trip: Schemas['TripDetail'] | null) =>
+    trip && migrateTripDetail(trip),
+  nextTrip: (next: Schemas['NextTrip']) => ({
+    ...next,
+    trip: next.trip && migrateTrip(next.trip),
+  }),
+  trip: migrateTripDetail,
+  trips: (pages) => migratePages<Schemas['Trip']>(pages, migrateTrip),
 };
 
 export function migrateResponse(queryName: unknown, data: unknown): unknown {

@@ -30,6 +30,7 @@ ID_SOURCES = {
     "addTransactionReceipt": {"id": "purchase"},
     "allowDccOnce": {"id": "virtual_card"},
     "approvePayment": {"id": "payment_approval", **PROOF},
+    "assignCostTrip": {"id": "purchase", "tripId": "trip"},
     "assignGroupTrip": {"id": "group", "tripId": "trip"},
     "assignTransactionTrip": {"id": "purchase", "tripId": "trip"},
     "addParticipant": {"id": "split"},
@@ -62,9 +63,11 @@ ID_SOURCES = {
     "deletePayee": {"id": "payee"},
     "deleteReceiptFile": {"id": "receipt_file"},
     "deleteTrip": {"id": "trip"},
+    "dismissBooking": {"id": "trip", "costId": "purchase"},
     "downloadStatement": {"tripId": "trip"},
     "exportGroup": {"id": "group"},
     "freezeCard": {"id": "virtual_card"},
+    "getCostTrip": {"id": "purchase"},
     "getDispute": {"id": "dispute"},
     "getExpense": {"id": "expense"},
     "getExpenseAnnotation": {"id": "expense"},
@@ -91,6 +94,8 @@ ID_SOURCES = {
     "listHolds": {"walletId": "wallet"},
     "listSupportMessages": {"id": "support_case"},
     "listTransactions": {"cardId": "virtual_card", "walletId": "wallet"},
+    "listSuggestedBookings": {"id": "trip"},
+    "listTripCosts": {"id": "trip"},
     "listTripGroups": {"id": "trip"},
     "listTripTransactions": {"id": "trip"},
     "markNotificationRead": {"id": "notification"},
@@ -134,6 +139,8 @@ ID_SOURCES = {
     "updateGroupMember": {"id": "guest"},
     "updateTransactionAnnotation": {"id": "purchase"},
     "updateTrip": {"id": "trip"},
+    "countCash": {"id": "trip"},
+    "setPhoneTimeZone": {"id": "trip"},
 }
 OTHER_FIELDS = {
     "activateCard": {"last4": PHYSICAL_LAST4, "pin": PIN},
@@ -170,6 +177,8 @@ OTHER_FIELDS = {
     "sendGroupPayment": {"amountAUD": "30"},
     "updateExpense": {"version": 1},
     "updateTrip": JAPAN_TRIP,
+    "countCash": {"currency": "JPY", "amount": "3100"},
+    "setPhoneTimeZone": {"timeZone": "Asia/Tokyo"},
 }
 UPLOAD_OPERATION_IDS = {"addExpenseReceipt", "addTransactionReceipt"}
 # Every other id is rejected with 404 and `not_found`.

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 from urllib.parse import parse_qs, urlsplit
@@ -17,11 +17,12 @@ DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
 
 ModelT = TypeVar("ModelT", bound=Model)
+ItemT = TypeVar("ItemT")
 
 
 @dataclass(frozen=True)
-class Page(Generic[ModelT]):
-    results: list[ModelT]
+class Page(Generic[ItemT]):
+    results: list[ItemT]
     next_cursor: str | None
 
 
@@ -53,4 +54,16 @@ def paginate_queryset(
 
     next_url = paginator.get_next_link()
     next_cursor = parse_qs(urlsplit(next_url).query)["cursor"][0] if next_url else None
+    return Page(results=results, next_cursor=next_cursor)
+
+
+def paginate_list(
+    request: Request, items: Sequence[ItemT], get_sort_key: Callable[[ItemT], str]
+) -> Page[ItemT]:
+    """Return the page that `request` asks for. `items` is in descending order of a unique key."""
+    query = parse_input(PageQuerySerializer, request.query_params)
+    if "cursor" in query:
+        items = [item for item in items if get_sort_key(item) < query["cursor"]]
+    results = list(items[: query.get("limit", DEFAULT_PAGE_SIZE)])
+    next_cursor = get_sort_key(results[-1]) if len(results) < len(items) else None
     return Page(results=results, next_cursor=next_cursor)

@@ -10,7 +10,15 @@ from django.utils import timezone
 
 from curlew.core.errors import InvalidFieldError
 from curlew.groups.access import lock_group
-from curlew.groups.models import MAX_TITLE_LENGTH, ChangeKind, Expense, PaymentMethod, RateSource
+from curlew.groups.models import (
+    MAX_TITLE_LENGTH,
+    ChangeKind,
+    Expense,
+    Group,
+    PaymentMethod,
+    RateSource,
+)
+from curlew.groups.notifications import publish_to_group
 from curlew.groups.revisions import record_revision, take_snapshot
 from curlew.groups.shares import get_stored_weights, save_shares
 from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind
@@ -99,3 +107,11 @@ def reprice_expense(price: PurchasePrice) -> None:
     expense.save()
     save_shares(expense, group, get_stored_weights(expense))
     record_revision(expense, before, ChangeKind.EXPENSE_REPRICED, actor=None)
+
+
+def publish_shared_purchase(transaction_id: UUID) -> None:
+    groups = Group.objects.filter(
+        expenses__source_transaction=transaction_id, expenses__deleted_at=None
+    )
+    for group in groups:
+        publish_to_group(group)

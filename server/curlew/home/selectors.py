@@ -11,8 +11,9 @@ from curlew.payment_approvals.selectors import list_open_approvals
 from curlew.purchases.selectors import list_open_holds
 from curlew.splits.selectors import get_split_summary
 from curlew.transaction_history.selectors import join_row_details
+from curlew.trips.costs.selectors import get_trip_costs
 from curlew.trips.selectors import find_next_trip
-from curlew.trips.spending import compute_current_trip_spending, compute_trip_totals
+from curlew.trips.spending import compute_current_trip_spending
 from curlew.users.models import User
 
 RECENT_TRANSACTION_COUNT = 30
@@ -38,7 +39,7 @@ def _get_current_trip(*, user: User) -> dict[str, Any]:
 def _get_next_trip(*, user: User) -> dict[str, Any]:
     trip = find_next_trip(user=user)
     return {
-        "trip": compute_trip_totals([trip])[0] if trip else None,
+        "trip": get_trip_costs(trip) if trip else None,
         "has_trips": user.trips.exists(),
     }
 

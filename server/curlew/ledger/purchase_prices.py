@@ -33,12 +33,16 @@ class PurchasePrice:
         return {HOME_CURRENCY: self.amount_aud, self.currency: self.amount}.get(currency)
 
 
+def round_local_price(amount: Decimal, currency: str) -> Decimal:
+    # A price can have more decimals than its currency, as fuel does.
+    return amount.quantize(get_iso_minor_unit(currency), ROUND_HALF_UP)
+
+
 def get_purchase_price(transaction: Transaction) -> PurchasePrice:
     """Return the price of `transaction`, which must have a `purchase`."""
     purchase, currency = transaction.purchase, transaction.local_currency
     if transaction.state in (TransactionState.DECLINED, TransactionState.REVERSED):
         return PurchasePrice(transaction.id, currency, ZERO, ZERO)
     amount = (transaction.local_amount or ZERO) - purchase.credited_local_amount
-    # A price can have more decimals than its currency, as fuel does.
-    amount = amount.quantize(get_iso_minor_unit(currency), ROUND_HALF_UP)
-    return PurchasePrice(transaction.id, currency, amount, purchase.net_spent_aud)
+    local_amount = round_local_price(amount, currency)
+    return PurchasePrice(transaction.id, currency, local_amount, purchase.net_spent_aud)

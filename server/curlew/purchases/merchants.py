@@ -13,6 +13,10 @@ STANDARD_HOLD_LIFETIME = timedelta(days=10)
 EXTENDED_HOLD_LIFETIME = timedelta(days=31)
 CRUISE_MCC = "4411"
 VEHICLE_RENTAL_MCCS = {str(mcc) for mcc in (*range(3351, 3501), 7512, 7513, 7519)}
+# Streaming, digital goods, software, hosting, memberships and recurring direct marketing.
+SUBSCRIPTION_MCCS = {
+    "4816", "4899", "5734", "5815", "5816", "5817", "5818", "5968", "7372", "7997",
+}  # fmt: skip
 
 
 def _read_category_names() -> dict[str, str]:

@@ -23,6 +23,10 @@ from curlew.users.models import User
 
 # Starts the `issuer_ref` of an expiry that Curlew records itself.
 HOLD_TIMEOUT_PREFIX = "hold-timeout:"
+# Airlines, vehicle rental, stays, rail, coaches, cruises and travel agencies.
+BOOKING_FILTER = Q(mcc__range=("3000", "3999")) | Q(
+    mcc__in=["4112", "4131", "4411", "4511", "4722", "7011", "7033", "7512", "7519"]
+)
 
 
 class EventType(models.TextChoices):
@@ -228,6 +232,9 @@ class Purchase(BaseModel):
         indexes = [
             models.Index(fields=["user", "created_at"], name="purchase_by_user"),
             models.Index(fields=["card", "created_at"], name="purchase_by_card"),
+            models.Index(
+                fields=["user", "created_at"], condition=BOOKING_FILTER, name="purchase_bookings"
+            ),
             models.Index(
                 fields=["user", "hold_release_at"],
                 condition=Q(hold_release_at__isnull=False),

@@ -23,11 +23,11 @@ from curlew.purchases.events import (
     list_charges,
     list_effective_events,
 )
-from curlew.purchases.merchants import get_hold_lifetime
+from curlew.purchases.merchants import get_hold_lifetime, is_deposit_mcc
 from curlew.purchases.messages import describe_charge_change, describe_credit_changes
 from curlew.purchases.models import IssuerEvent, Purchase
 from curlew.purchases.notifications import send_messages
-from curlew.purchases.price_changes import report_price_change
+from curlew.purchases.price_changes import report_deposit_change, report_price_change
 from curlew.purchases.records import (
     PurchaseRecords,
     build_purchase,
@@ -122,6 +122,7 @@ def update_purchase(
 
     previous = get_allocation(purchase)
     previous_price = None if purchase._state.adding else get_purchase_price(purchase.transaction)
+    previous_held_aud = purchase.held_amount_aud
     _update_dates(purchase, totals, cause)
     source = _choose_source(records, purchase, totals, cause, approved_currency)
     update_charges(purchase, totals, source)
@@ -131,6 +132,12 @@ def update_purchase(
     purchase.save()
     if previous_price and (price := get_purchase_price(purchase.transaction)) != previous_price:
         report_price_change(price)
+    if (
+        previous_price
+        and is_deposit_mcc(purchase.mcc)
+        and purchase.held_amount_aud != previous_held_aud
+    ):
+        report_deposit_change(purchase.transaction_id)
     if totals.captured or previous.debited_by_currency:
         set_purchase_cashback(
             transaction=purchase.transaction,

@@ -12,7 +12,7 @@ from curlew.ledger.models import Transaction
 from curlew.ledger.purchase_prices import PurchasePrice, get_purchase_price
 from curlew.splits.errors import PurchaseAlreadySplitError
 from curlew.splits.models import BillSplit, SplitState
-from curlew.splits.notifications import notify_total_changed
+from curlew.splits.notifications import notify_total_changed, publish_split_change
 from curlew.splits.recalculation import get_current_amounts, recalculate_shares
 from curlew.splits.selectors import find_active_split_id
 from curlew.splits.services import select_splits_for_update
@@ -91,3 +91,11 @@ def reprice_splits(price: PurchasePrice) -> None:
         total = _compute_total(split, price)
         if total != split.total:
             _set_total(split, total)
+        else:
+            # The AUD value of the paid shares follows the purchase's rate.
+            publish_split_change(split)
+
+
+def publish_purchase_splits(transaction_id: UUID) -> None:
+    for split in BillSplit.objects.filter(source_transaction_id=transaction_id):
+        publish_split_change(split)

@@ -4,8 +4,10 @@ from collections.abc import Iterator
 from decimal import Decimal
 
 from curlew.core.csv_cells import CSV_ENCODING, build_amount_cell, escape_formula
+from curlew.core.currencies import HOME_CURRENCY
 from curlew.statements.lines import StatementLine
 from curlew.statements.selectors import Statement, WalletStatement
+from curlew.trips.spending import TripSpending
 
 COLUMNS = [
     "Date", "Time", "Time zone", "Wallet", "Type", "Description", "Reference", "Receipt number",
@@ -52,10 +54,26 @@ def _generate_wallet_rows(statement: Statement, wallet: WalletStatement) -> Iter
     }
 
 
+def _generate_cost_rows(spending: TripSpending) -> Iterator[Row]:
+    """Yield the trip's costs in AUD. They move no money, so they have no wallet or balance."""
+    for cost in reversed(spending.costs):
+        if cost.cost_aud:
+            yield {
+                "Date": cost.local_date.isoformat(),
+                "Type": "Trip cost",
+                "Description": escape_formula(cost.title),
+                "Foreign amount": build_amount_cell(cost.local_amount, cost.currency),
+                "Foreign currency": cost.currency,
+                "Amount": build_amount_cell(-cost.cost_aud, HOME_CURRENCY),
+            }
+
+
 def render_csv(statement: Statement) -> bytes:
     output = io.StringIO()
     writer = csv.DictWriter(output, COLUMNS, quoting=csv.QUOTE_NONNUMERIC)
     writer.writeheader()
     for wallet in statement.wallets:
         writer.writerows(_generate_wallet_rows(statement, wallet))
+    if statement.trip_spending:
+        writer.writerows(_generate_cost_rows(statement.trip_spending))
     return output.getvalue().encode(CSV_ENCODING)

@@ -18,8 +18,8 @@ from curlew.rates.currency_locales import get_currency_name
 from curlew.statements.errors import StatementTooLongError
 from curlew.statements.lines import StatementLine
 from curlew.statements.selectors import Statement, WalletStatement
-from curlew.trips.models import Trip
-from curlew.trips.spending import compute_trip_spending
+from curlew.trips.costs.items import Cost
+from curlew.trips.spending import TripSpending
 
 TYPESETTER_TIMEOUT_SECONDS = 25
 TYPESETTER_LIMIT = ConcurrencyLimit("typesetter", slot_count=2)
@@ -66,11 +66,20 @@ def _format_wallet(wallet: WalletStatement) -> dict[str, Any]:
     }
 
 
-def _format_trip_totals(trip: Trip) -> dict[str, str]:
-    spending = compute_trip_spending(trip)
+def _format_cost(cost: Cost) -> dict[str, str]:
+    price_text = format_money(cost.local_amount, cost.currency)
+    return {
+        "date": _format_date(cost.local_date),
+        "description": cost.title,
+        "details": f"{cost.category.capitalize()} · {price_text}",
+        "amount": _format_amount(cost.cost_aud, HOME_CURRENCY),
+    }
+
+
+def _format_trip_totals(spending: TripSpending) -> dict[str, str]:
     amounts = {
         "Spent on this trip": spending.spent_aud,
-        "Budget": trip.budget_aud,
+        "Budget": spending.trip.budget_aud,
         "Cash back earned": spending.cashback_aud,
     }
     return {
@@ -81,7 +90,8 @@ def _format_trip_totals(trip: Trip) -> dict[str, str]:
 
 
 def _format_statement(statement: Statement) -> dict[str, Any]:
-    period = statement.period
+    period, spending = statement.period, statement.trip_spending
+    costs = reversed(spending.costs) if spending else []
     return {
         "title": period.title,
         "opening_date": _format_date(period.dates.start_date),
@@ -92,13 +102,15 @@ def _format_statement(statement: Statement) -> dict[str, Any]:
         "holder_name": statement.user.legal_name,
         "address_lines": statement.user.address_lines,
         "support_email": settings.SUPPORT_EMAIL,
-        "trip_totals": _format_trip_totals(period.trip) if period.trip else None,
+        "trip_totals": _format_trip_totals(spending) if spending else None,
+        "trip_costs": [_format_cost(cost) for cost in costs if cost.cost_aud],
         "wallets": [_format_wallet(wallet) for wallet in statement.wallets],
     }
 
 
 def _count_characters(formatted_statement: dict[str, Any]) -> int:
-    lines = (line for wallet in formatted_statement["wallets"] for line in wallet["lines"])
+    lines = [line for wallet in formatted_statement["wallets"] for line in wallet["lines"]]
+    lines += formatted_statement["trip_costs"]
     return sum(len(line["description"]) + len(line["details"]) for line in lines)
 
 

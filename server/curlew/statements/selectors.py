@@ -21,6 +21,7 @@ from curlew.ledger.models import Account, Posting, Transaction
 from curlew.statements.lines import StatementLine
 from curlew.statements.periods import StatementPeriod
 from curlew.trips.date_range import DateRange
+from curlew.trips.spending import TripSpending, compute_trip_spending
 from curlew.users.models import User
 
 
@@ -55,6 +56,8 @@ class Statement:
     period: StatementPeriod
     issued_at: datetime
     wallets: list[WalletStatement]
+    # None for a month.
+    trip_spending: TripSpending | None
 
     @property
     def is_interim(self) -> bool:
@@ -127,7 +130,8 @@ def _group_lines_by_currency(
 
 
 def count_statement_lines(*, user: User, period: StatementPeriod) -> int:
-    return _list_balance_changes(user, period.dates).count()
+    cost_count = len(compute_trip_spending(period.trip).costs) if period.trip else 0
+    return _list_balance_changes(user, period.dates).count() + cost_count
 
 
 def build_statement(*, user: User, period: StatementPeriod) -> Statement:
@@ -143,4 +147,5 @@ def build_statement(*, user: User, period: StatementPeriod) -> Statement:
         wallets=[
             wallet for wallet in wallets if wallet.is_used or wallet.currency == HOME_CURRENCY
         ],
+        trip_spending=compute_trip_spending(period.trip) if period.trip else None,
     )

@@ -1,6 +1,8 @@
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
-from zoneinfo import ZoneInfo
+from datetime import date, datetime, time, timedelta, tzinfo
+
+# Calendar dates in two time zones differ by at most this much.
+MAX_DATE_DIFFERENCE = timedelta(days=2)
 
 
 @dataclass(frozen=True)
@@ -9,7 +11,7 @@ class DateRange:
 
     start_date: date
     end_date: date
-    time_zone: ZoneInfo
+    time_zone: tzinfo
 
     @property
     def starts_at(self) -> datetime:

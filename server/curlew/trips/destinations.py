@@ -5,13 +5,26 @@ from collections import defaultdict
 from dataclasses import dataclass
 from importlib.resources import files
 
-from django.conf import settings
 from django.utils import timezone
 
-from curlew.core.currencies import HOME_COUNTRY
 from curlew.rates.currency_locales import COUNTRY_NAMES, list_country_currencies
 
 TIME_ZONE_NAMES = frozenset((files("tzdata") / "zones").read_text("utf-8").split())
+
+# The zone that most visitors from Australia are in, where zone.tab lists another first or none.
+DEFAULT_TIME_ZONES = {
+    "AU": "Australia/Sydney",
+    "BR": "America/Sao_Paulo",
+    "CA": "America/Vancouver",
+    "FM": "Pacific/Pohnpei",
+    "ID": "Asia/Makassar",
+    "PS": "Asia/Hebron",
+    "RU": "Europe/Moscow",
+    "UA": "Europe/Kyiv",
+    "US": "America/Los_Angeles",
+    "UZ": "Asia/Tashkent",
+    "XK": "Europe/Belgrade",
+}
 
 
 def _read_time_zones_by_country() -> dict[str, list[str]]:
@@ -20,10 +33,24 @@ def _read_time_zones_by_country() -> dict[str, list[str]]:
     time_zones_by_country = defaultdict(list)
     for country, _coordinates, time_zone, *_comments in rows:
         time_zones_by_country[country].append(time_zone)
+    for country, default in DEFAULT_TIME_ZONES.items():
+        time_zones = [default, *time_zones_by_country[country]]
+        time_zones_by_country[country] = list(dict.fromkeys(time_zones))
     return dict(time_zones_by_country)
 
 
 TIME_ZONES_BY_COUNTRY = _read_time_zones_by_country()
+
+
+def list_time_zones(*countries: str) -> list[str]:
+    """Return the zones of `countries` in order, each country's default first."""
+    return [zone for country in countries for zone in TIME_ZONES_BY_COUNTRY.get(country, ["UTC"])]
+
+
+def find_city_time_zone(country: str, city: str) -> str | None:
+    """Return the zone of `country` that is named after `city`, such as "Pacific/Honolulu"."""
+    suffix = f"/{city.lower().replace(' ', '_')}"
+    return next((zone for zone in list_time_zones(country) if zone.lower().endswith(suffix)), None)
 
 
 @dataclass(frozen=True)
@@ -35,16 +62,19 @@ class Destination:
 
     @property
     def default_time_zone(self) -> str:
-        return settings.TIME_ZONE if self.country == HOME_COUNTRY else self.time_zones[0]
+        return self.time_zones[0]
+
+
+def find_country_currency(country: str) -> str | None:
+    return next(iter(list_country_currencies(country, timezone.localdate())), None)
 
 
 def get_destination(country: str) -> Destination:
-    currencies = list_country_currencies(country, timezone.localdate())
     return Destination(
         country=country,
         name=COUNTRY_NAMES[country],
-        currency=currencies[0] if currencies else None,
-        time_zones=TIME_ZONES_BY_COUNTRY.get(country, ["UTC"]),
+        currency=find_country_currency(country),
+        time_zones=list_time_zones(country),
     )
 
 

@@ -16,4 +16,9 @@ class TripOverlapError(ApiError):
 
 class NotAPurchaseError(ApiError):
     code = "not_a_purchase"
-    message = "Only approved card purchases can be part of a trip."
+    message = "Only approved card purchases and shares that you paid can be part of a trip."
+
+
+class NoCostError(ApiError):
+    code = "no_cost"
+    message = "This hasn't cost you anything, so it can't be part of a trip."

@@ -1,28 +1,28 @@
-"""Finds trips, and the purchases that belong to them.
-
-A purchase belongs to the trip of its TripAssignment if it has one, else to the trip that covers
-its time and country. No two trips of a user cover the same time and country.
-"""
+"""Finds trips, and the records that belong to them."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from curlew.core.errors import NotFoundError
 from curlew.groups.access import get_membership, list_memberships
 from curlew.groups.models import GroupMember
+from curlew.groups.selectors import list_visible_expenses
 from curlew.ledger.models import Transaction
 from curlew.purchases.models import Purchase, PurchaseCredit
+from curlew.splits.models import ShareState, SplitShare
 from curlew.transaction_history.selectors import join_row_details
-from curlew.trips.models import Trip, TripAssignment, TripState
+from curlew.trips.costs.items import Cost, CostSource
+from curlew.trips.costs.selectors import get_trip_costs, list_costs_by_id
+from curlew.trips.date_range import MAX_DATE_DIFFERENCE
+from curlew.trips.models import Trip, TripState
 from curlew.users.models import User
 
 # After a trip ends, Home offers its wrap-up and new splits count toward it for this long.
 WRAP_UP_PERIOD = timedelta(days=7)
-# Calendar dates in two time zones differ by at most this much.
-MAX_DATE_DIFFERENCE = timedelta(days=2)
 
 
 def get_trip(*, user: User, trip_id: UUID) -> Trip:
@@ -44,8 +44,16 @@ def list_trips_during(*, user: User, first_instant: datetime, last_instant: date
 
 def find_current_trip(*, user: User) -> Trip | None:
     """Return the active trip that started last, else the last to end within WRAP_UP_PERIOD."""
-    now = timezone.now()
-    trips = list_trips_during(user=user, first_instant=now - WRAP_UP_PERIOD, last_instant=now)
+    utc_date = timezone.now().date()
+    candidate_trips = user.trips.filter(
+        start_date__lte=utc_date + MAX_DATE_DIFFERENCE,
+        end_date__gte=utc_date - WRAP_UP_PERIOD - MAX_DATE_DIFFERENCE,
+    )
+    trips = [
+        trip
+        for trip in candidate_trips.order_by("-start_date", "-created_at")
+        if trip.start_date <= trip.today <= trip.end_date + WRAP_UP_PERIOD
+    ]
     for trip in trips:
         if trip.state == TripState.ACTIVE:
             return trip
@@ -61,17 +69,9 @@ def find_next_trip(*, user: User) -> Trip | None:
 
 
 def list_trip_purchases(trip: Trip) -> QuerySet[Purchase]:
-    matching_purchases = Purchase.objects.filter(
-        user_id=trip.user_id,
-        created_at__gte=trip.dates.starts_at,
-        created_at__lt=trip.dates.ends_at,
-        is_declined=False,
-        transaction__merchant_country__in=trip.countries,
-        trip_assignment__isnull=True,
-    )
-    # Each side of a UNION uses its own index, where an OR would scan the user's whole history.
-    purchase_ids = matching_purchases.values("id").union(trip.assignments.values("purchase_id"))
-    return Purchase.objects.filter(id__in=purchase_ids)
+    costs = get_trip_costs(trip).costs
+    transaction_ids = [cost.id for cost in costs if cost.source == CostSource.PURCHASE]
+    return Purchase.objects.filter(transaction__in=transaction_ids)
 
 
 def list_trip_transactions(trip: Trip) -> QuerySet[Transaction]:
@@ -82,30 +82,34 @@ def list_trip_transactions(trip: Trip) -> QuerySet[Transaction]:
     return join_row_details(Transaction.objects.filter(id__in=transaction_ids, parent=None))
 
 
-def find_approved_purchase(*, user: User, transaction_id: UUID) -> Purchase | None:
-    """Return the approved purchase that the user's transaction pays for or refunds."""
+def find_cost(*, user: User, record_id: UUID) -> Cost | None:
+    """Return the user's cost of a purchase's transaction, a split or an expense.
+
+    Returns None if it costs them nothing, and raises NotFoundError unless they can read it.
+    """
+    if costs := list_costs_by_id(user=user, ids=[record_id]):
+        return costs[0]
+    readable_records = [
+        list_visible_expenses(user=user).filter(id=record_id),
+        user.splits.filter(id=record_id),
+        user.split_shares.filter(~Q(state=ShareState.CANCELLED), split=record_id),
+    ]
+    if not any(records.exists() for records in readable_records):
+        raise NotFoundError
+    return None
+
+
+def find_transaction_cost(*, user: User, transaction_id: UUID) -> Cost | None:
+    """Return the cost that the user's transaction pays for or refunds."""
     transaction = get_object_or_404(user.transactions, id=transaction_id)
-    root_transaction_id = transaction.parent_id or transaction.id
-    purchases = Purchase.objects.filter(is_declined=False).select_related("transaction", "user")
-    return (
-        purchases.filter(transaction_id=root_transaction_id).first()
-        or purchases.filter(credits__transaction_id=root_transaction_id).first()
-    )
-
-
-def find_matching_trip(purchase: Purchase) -> Trip | None:
-    """Return the trip that covers the purchase's time and country."""
-    purchased_at = purchase.created_at
-    trips = list_trips_during(
-        user=purchase.user, first_instant=purchased_at, last_instant=purchased_at
-    )
-    country = purchase.transaction.merchant_country
-    return next((trip for trip in trips if country in trip.countries), None)
-
-
-def find_purchase_trip(purchase: Purchase) -> Trip | None:
-    assignment = TripAssignment.objects.filter(purchase=purchase).select_related("trip").first()
-    return assignment.trip if assignment else find_matching_trip(purchase)
+    root_id = transaction.parent_id or transaction.id
+    credits = PurchaseCredit.objects.filter(transaction=root_id, purchase__isnull=False)
+    record_ids = [
+        root_id,
+        *credits.values_list("purchase__transaction_id", flat=True),
+        *SplitShare.objects.filter(paid_transaction=root_id).values_list("split_id", flat=True),
+    ]
+    return next(iter(list_costs_by_id(user=user, ids=record_ids)), None)
 
 
 def find_group_trip(*, user: User, group_id: UUID) -> Trip | None:

@@ -4,7 +4,7 @@ from typing import Any
 from django.utils import timezone
 from rest_framework import serializers
 
-from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES
 from curlew.core.errors import InvalidFieldError
 from curlew.core.pagination import PageSerializer
 from curlew.core.serializer_fields import (
@@ -12,17 +12,19 @@ from curlew.core.serializer_fields import (
     MoneyField,
     SingleLineField,
     WalletCurrencyField,
+    validate_price_precision,
     validate_wallet_precision,
 )
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.groups.serializers.groups import GroupBalanceSerializer
+from curlew.ledger.models import MerchantCategory
 from curlew.ledger.serializers import WalletSerializer
 from curlew.purchases.serializers import HoldSerializer
 from curlew.rates.currency_locales import COUNTRY_NAMES
 from curlew.rates.serializers import RateFreshnessSerializer
+from curlew.trips.costs.items import SPENDING_CATEGORIES, CostSource
 from curlew.trips.destinations import TIME_ZONE_NAMES
 from curlew.trips.models import MAX_NAME_LENGTH, TripState
-from curlew.trips.spending import SPENDING_CATEGORIES
 
 MAX_COUNTRY_COUNT = 30
 MAX_DAY_COUNT = 366
@@ -96,11 +98,16 @@ class TripSerializer(CamelCaseSerializer):
     start_date = serializers.DateField(source="trip.start_date")
     end_date = serializers.DateField(source="trip.end_date")
     time_zone = serializers.CharField(source="trip.time_zone")
+    phone_time_zone = serializers.CharField(
+        source="trip.phone_time_zone",
+        allow_null=True,
+        help_text="The last zone of `setPhoneTimeZone`. It takes the place of `timeZone`.",
+    )
     state = serializers.ChoiceField(TripState.choices, source="trip.state")
     day_number = serializers.IntegerField(source="trip.day_number", allow_null=True)
     day_count = serializers.IntegerField(source="trip.day_count")
     budget_aud = MoneyField(source="trip.budget_aud", allow_null=True)
-    spent_aud = MoneyField(help_text="Includes holds, and is net of refunds.")
+    spent_aud = MoneyField(help_text="The sum of `costAUD` in `listTripCosts`.")
     remaining_aud = MoneyField(allow_null=True, help_text="Negative when over budget.")
 
 
@@ -129,14 +136,24 @@ class CategorySpendingSerializer(CamelCaseSerializer):
     percent = serializers.IntegerField()
 
 
+class CashBalanceSerializer(CamelCaseSerializer):
+    currency = serializers.CharField()
+    amount = MoneyField("currency", help_text="What the user should have left.")
+    decimal_places = serializers.IntegerField(help_text="The most that a count can have.")
+
+
 class TripDetailSerializer(TripSerializer):
+    deposit_aud = MoneyField(help_text="On hold for stays and vehicles. `spentAUD` omits it.")
+    cash_balances = CashBalanceSerializer(
+        many=True, help_text="One for each currency that was withdrawn or counted."
+    )
     daily_allowance = DailyAllowanceSerializer(
         allow_null=True, help_text="Null with no budget, and after the trip."
     )
     cashback_aud = MoneyField()
     days = DaySpendingSerializer(many=True)
     spent_outside_dates_aud = MoneyField(
-        help_text="Purchases that were moved in from other dates. `days` omits them."
+        help_text="Costs of other dates, such as bookings. `days` omits them."
     )
     categories = CategorySpendingSerializer(many=True)
 
@@ -145,6 +162,54 @@ class CurrentTripSerializer(CamelCaseSerializer):
     """The active trip, else one that has just ended and is due its wrap-up."""
 
     trip = TripDetailSerializer(allow_null=True)
+
+
+class CostSerializer(CamelCaseSerializer):
+    """What a purchase, split, expense or cash count cost the user."""
+
+    id = serializers.UUIDField(help_text="That of the transaction, split, expense or count.")
+    source = serializers.ChoiceField(CostSource.choices)  # type: ignore[assignment]
+    expense_id = serializers.UUIDField(allow_null=True, help_text="Null unless it can be read.")
+    date = serializers.DateField(source="local_date")
+    title = serializers.CharField()
+    category = serializers.ChoiceField(SPENDING_CATEGORIES)
+    local_amount = MoneyField("currency", help_text="The whole bill, net of refunds.")
+    currency = serializers.CharField()
+    price_aud = MoneyField(help_text="The value of `localAmount`.")
+    cost_aud = MoneyField(help_text="The user's part. For a withdrawal, what is not yet spent.")
+    deposit_aud = MoneyField(help_text="The user's part that is only a deposit on hold.")
+    is_shared = serializers.BooleanField()
+
+
+class CostPageSerializer(PageSerializer):
+    results = CostSerializer(many=True)
+
+
+class DismissBookingSerializer(CamelCaseSerializer):
+    cost_id = serializers.UUIDField()
+
+
+class CountCashSerializer(CamelCaseSerializer):
+    currency = serializers.CharField()
+    amount = AmountField(allow_zero=True, help_text="The cash that the user has now.")
+    category = serializers.ChoiceField(
+        MerchantCategory.choices,
+        allow_null=True,
+        default=MerchantCategory.OTHER.value,
+        help_text="Of any missing cash. Null takes it out of the total, as for a repaid debt.",
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs["currency"] not in ISO_DECIMAL_PLACES:
+            raise InvalidFieldError("currency", "Choose a currency from the list.")
+        validate_price_precision("amount", attrs["amount"], attrs["currency"])
+        return attrs
+
+
+class PhoneTimeZoneSerializer(CamelCaseSerializer):
+    time_zone = serializers.CharField(
+        max_length=64, help_text="An IANA name. One outside the trip's countries has no effect."
+    )
 
 
 class AssignTripSerializer(CamelCaseSerializer):
@@ -160,7 +225,7 @@ class TripReferenceSerializer(CamelCaseSerializer):
 class TransactionTripSerializer(CamelCaseSerializer):
     trip = TripReferenceSerializer(allow_null=True)
     is_assignable = serializers.BooleanField(
-        help_text="True for an approved purchase or its refund, which move together."
+        help_text="True if it is a cost of the user's. A refund moves with its purchase."
     )
 
 

@@ -1,52 +1,20 @@
-"""A trip's totals and series. Amounts are AUD billing amounts, with holds and net of refunds."""
+"""A trip's totals and series, from its costs."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from decimal import ROUND_DOWN, Decimal
-
-from django.db.models import F, Sum, Value
-from django.db.models.functions import Coalesce
 
 from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_DECIMAL_PLACES
 from curlew.core.money import ZERO, round_down
-from curlew.ledger.models import MerchantCategory
-from curlew.purchases.models import PaymentChannel
 from curlew.rates.freshness import RateFreshness
 from curlew.rates.rate_table import list_accepted_rates
+from curlew.trips.costs.items import Cost
+from curlew.trips.costs.selectors import TripCosts, get_trip_costs
 from curlew.trips.destinations import get_destination
 from curlew.trips.models import Trip
-from curlew.trips.selectors import find_current_trip, list_trip_purchases
+from curlew.trips.selectors import find_current_trip
 from curlew.users.models import User
-
-CASH_CATEGORY = "cash"
-SPENDING_CATEGORIES = [*MerchantCategory.values, CASH_CATEGORY]
-
-
-@dataclass(frozen=True)
-class PurchaseRow:
-    created_at: datetime
-    net_spent_aud: Decimal
-    cashback_aud: Decimal
-    payment_channel: str
-    is_cash: bool
-    merchant_category: str
-    merchant_country: str
-
-    @property
-    def category(self) -> str:
-        return CASH_CATEGORY if self.is_cash else self.merchant_category
-
-
-@dataclass(frozen=True)
-class TripTotal:
-    trip: Trip
-    spent_aud: Decimal
-
-    @property
-    def remaining_aud(self) -> Decimal | None:
-        return None if self.trip.budget_aud is None else self.trip.budget_aud - self.spent_aud
 
 
 @dataclass(frozen=True)
@@ -73,7 +41,7 @@ class CategorySpending:
 
 
 @dataclass(frozen=True)
-class TripSpending(TripTotal):
+class TripSpending(TripCosts):
     daily_allowance: DailyAllowance | None
     cashback_aud: Decimal
     days: list[DaySpending]
@@ -84,50 +52,17 @@ class TripSpending(TripTotal):
         return self.spent_aud - sum(day.spent_aud for day in self.days)
 
 
-def compute_trip_totals(trips: Sequence[Trip]) -> list[TripTotal]:
-    """Total all of `trips` in one query."""
-    if not trips:
-        return []
-    first_query, *other_queries = [
-        list_trip_purchases(trip)
-        .values(trip_id=Value(trip.id))
-        .annotate(spent_aud=Sum("net_spent_aud", default=ZERO))
-        for trip in trips
-    ]
-    spent_by_trip_id = {
-        row["trip_id"]: row["spent_aud"] for row in first_query.union(*other_queries)
-    }
-    return [TripTotal(trip, spent_by_trip_id.get(trip.id, ZERO)) for trip in trips]
+def _sum_spending(costs: list[Cost]) -> Decimal:
+    return sum((cost.cost_aud for cost in costs), ZERO)
 
 
-def _list_purchase_rows(trip: Trip) -> list[PurchaseRow]:
-    """Read the trip's purchases, newest first, in one query, so that all figures agree."""
-    rows = list_trip_purchases(trip).values(
-        "created_at",
-        "net_spent_aud",
-        "payment_channel",
-        "is_cash",
-        cashback_aud=Coalesce("transaction__cashback_entry__amount_aud", ZERO),
-        merchant_category=F("transaction__merchant_category"),
-        merchant_country=F("transaction__merchant_country"),
-    )
-    return [PurchaseRow(**row) for row in rows.order_by("-created_at")]
-
-
-def _sum_spending(purchases: list[PurchaseRow]) -> Decimal:
-    return sum((purchase.net_spent_aud for purchase in purchases), ZERO)
-
-
-def _infer_current_country(trip: Trip, purchases: list[PurchaseRow]) -> str:
+def _infer_current_country(trip: Trip, costs: list[Cost]) -> str:
     """Return the destination of the latest in-person purchase, else the first destination."""
-    for purchase in purchases:
-        is_in_person = purchase.payment_channel != PaymentChannel.ONLINE
-        if is_in_person and purchase.merchant_country in trip.countries:
-            return purchase.merchant_country
-    return trip.countries[0]
+    countries = (cost.country for cost in costs if cost.country in trip.countries)
+    return next(countries, trip.countries[0])
 
 
-def _compute_daily_allowance(total: TripTotal, country: str) -> DailyAllowance | None:
+def _compute_daily_allowance(total: TripCosts, country: str) -> DailyAllowance | None:
     """Divide the rest of the budget among the remaining days, rounding down."""
     remaining_day_count = total.trip.remaining_day_count
     if total.remaining_aud is None or remaining_day_count == 0:
@@ -145,41 +80,41 @@ def _compute_daily_allowance(total: TripTotal, country: str) -> DailyAllowance |
     return DailyAllowance(amount_aud, local_amount, currency, rate.freshness)
 
 
-def _group_by_day(trip: Trip, purchases: list[PurchaseRow]) -> list[DaySpending]:
+def _group_by_day(trip: Trip, costs: list[Cost]) -> list[DaySpending]:
     spent_by_date: dict[date, Decimal] = defaultdict(Decimal)
-    for purchase in purchases:
-        local_date = purchase.created_at.astimezone(trip.dates.time_zone).date()
-        spent_by_date[local_date] += purchase.net_spent_aud
+    for cost in costs:
+        spent_by_date[cost.local_date] += cost.cost_aud
     trip_dates = [trip.start_date + timedelta(days=index) for index in range(trip.day_count)]
     return [DaySpending(trip_date, spent_by_date[trip_date]) for trip_date in trip_dates]
 
 
-def _group_by_category(purchases: list[PurchaseRow]) -> list[CategorySpending]:
+def _group_by_category(costs: list[Cost]) -> list[CategorySpending]:
     """Return the categories that have any net spending, largest first."""
-    purchases_by_category = defaultdict(list)
-    for purchase in purchases:
-        if purchase.net_spent_aud > 0:
-            purchases_by_category[purchase.category].append(purchase)
+    costs_by_category = defaultdict(list)
+    for cost in costs:
+        if cost.cost_aud > 0:
+            costs_by_category[cost.category].append(cost)
 
-    total_aud = _sum_spending(purchases)
+    total_aud = _sum_spending(costs)
     categories = []
-    for category, category_purchases in purchases_by_category.items():
-        spent_aud = _sum_spending(category_purchases)
+    for category, category_costs in costs_by_category.items():
+        spent_aud = _sum_spending(category_costs)
         percent = round(spent_aud * 100 / total_aud)
-        categories.append(CategorySpending(category, spent_aud, len(category_purchases), percent))
+        categories.append(CategorySpending(category, spent_aud, len(category_costs), percent))
     return sorted(categories, key=lambda spending: spending.spent_aud, reverse=True)
 
 
 def compute_trip_spending(trip: Trip) -> TripSpending:
-    purchases = _list_purchase_rows(trip)
-    total = TripTotal(trip, _sum_spending(purchases))
+    trip_costs = get_trip_costs(trip)
+    costs = trip_costs.costs
     return TripSpending(
         trip=trip,
-        spent_aud=total.spent_aud,
-        daily_allowance=_compute_daily_allowance(total, _infer_current_country(trip, purchases)),
-        cashback_aud=sum((purchase.cashback_aud for purchase in purchases), ZERO),
-        days=_group_by_day(trip, purchases),
-        categories=_group_by_category(purchases),
+        costs=costs,
+        cash_balances=trip_costs.cash_balances,
+        daily_allowance=_compute_daily_allowance(trip_costs, _infer_current_country(trip, costs)),
+        cashback_aud=sum((cost.cashback_aud for cost in costs), ZERO),
+        days=_group_by_day(trip, costs),
+        categories=_group_by_category(costs),
     )
 
 

@@ -1,20 +1,24 @@
 from http import HTTPStatus
+from operator import attrgetter
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from curlew.core.pagination import PageQuerySerializer, paginate_queryset
+from curlew.core.pagination import PageQuerySerializer, paginate_list, paginate_queryset
 from curlew.core.serializers import parse_input
 from curlew.groups.serializers.groups import GroupBalanceSerializer
 from curlew.transaction_history.serializers import TransactionPageSerializer
+from curlew.trips.bookings import list_suggested_bookings
+from curlew.trips.costs.items import Cost
+from curlew.trips.costs.selectors import get_trip_costs, list_costs_by_trip
 from curlew.trips.destinations import list_destinations
 from curlew.trips.models import MAX_NAME_LENGTH
 from curlew.trips.selectors import (
-    find_approved_purchase,
+    find_cost,
     find_group_trip,
-    find_purchase_trip,
+    find_transaction_cost,
     get_trip,
     list_trip_memberships,
     list_trip_transactions,
@@ -23,8 +27,13 @@ from curlew.trips.serializers import (
     MAX_COUNTRY_COUNT,
     MAX_DAY_COUNT,
     AssignTripSerializer,
+    CostPageSerializer,
+    CostSerializer,
+    CountCashSerializer,
     CurrentTripSerializer,
+    DismissBookingSerializer,
     GroupTripSerializer,
+    PhoneTimeZoneSerializer,
     SaveTripSerializer,
     TransactionTripSerializer,
     TripDetailSerializer,
@@ -34,17 +43,17 @@ from curlew.trips.serializers import (
 )
 from curlew.trips.services import (
     TripDetails,
+    assign_cost,
     assign_group,
-    assign_purchase,
+    assign_transaction,
+    count_cash,
     create_trip,
     delete_trip,
+    dismiss_booking,
+    record_phone_time_zone,
     update_trip,
 )
-from curlew.trips.spending import (
-    compute_current_trip_spending,
-    compute_trip_spending,
-    compute_trip_totals,
-)
+from curlew.trips.spending import compute_current_trip_spending, compute_trip_spending
 from curlew.trips.wrap_up import build_trip_wrap_up
 from curlew.users.authentication import AuthenticatedRequest
 
@@ -55,7 +64,7 @@ class TripsView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         page = paginate_queryset(request, request.user.trips.all(), ordering=["-end_date", "-id"])
-        totals = compute_trip_totals(page.results)
+        totals = list_costs_by_trip(user=request.user, trips=page.results)
         return Response(
             TripPageSerializer({"results": totals, "next_cursor": page.next_cursor}).data
         )
@@ -108,6 +117,54 @@ class TripView(APIView):
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
+class PhoneTimeZoneView(APIView):
+    @extend_schema(
+        operation_id="setPhoneTimeZone", request=PhoneTimeZoneSerializer, responses={204: None}
+    )
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        body = parse_input(PhoneTimeZoneSerializer, request.data)
+        record_phone_time_zone(user=request.user, trip_id=id, **body)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class TripCostsView(APIView):
+    @extend_schema(
+        operation_id="listTripCosts", parameters=[PageQuerySerializer], responses=CostPageSerializer
+    )
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        costs = get_trip_costs(get_trip(user=request.user, trip_id=id)).costs
+        return Response(
+            CostPageSerializer(paginate_list(request, costs, attrgetter("sort_key"))).data
+        )
+
+
+class TripBookingsView(APIView):
+    @extend_schema(operation_id="listSuggestedBookings", responses=CostSerializer(many=True))
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        bookings = list_suggested_bookings(get_trip(user=request.user, trip_id=id))
+        return Response(CostSerializer(bookings, many=True).data)
+
+
+class DismissBookingView(APIView):
+    @extend_schema(
+        operation_id="dismissBooking", request=DismissBookingSerializer, responses={204: None}
+    )
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        body = parse_input(DismissBookingSerializer, request.data)
+        dismiss_booking(user=request.user, trip_id=id, **body)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class CashCountsView(APIView):
+    @extend_schema(
+        operation_id="countCash", request=CountCashSerializer, responses={201: TripDetailSerializer}
+    )
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        body = parse_input(CountCashSerializer, request.data)
+        spending = compute_trip_spending(count_cash(user=request.user, trip_id=id, **body))
+        return Response(TripDetailSerializer(spending).data, status=HTTPStatus.CREATED)
+
+
 class TripTransactionsView(APIView):
     @extend_schema(
         operation_id="listTripTransactions",
@@ -133,13 +190,34 @@ class TripWrapUpView(APIView):
         return Response(TripWrapUpSerializer(wrap_up).data)
 
 
+def _build_membership_response(cost: Cost | None) -> Response:
+    membership = {"trip": cost.trip if cost else None, "is_assignable": cost is not None}
+    return Response(TransactionTripSerializer(membership).data)
+
+
+class CostTripView(APIView):
+    """`id` is that of a purchase's transaction, a split or an expense."""
+
+    @extend_schema(operation_id="getCostTrip", responses=TransactionTripSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        return _build_membership_response(find_cost(user=request.user, record_id=id))
+
+    @extend_schema(
+        operation_id="assignCostTrip",
+        request=AssignTripSerializer,
+        responses=TransactionTripSerializer,
+    )
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        body = parse_input(AssignTripSerializer, request.data)
+        trip = assign_cost(user=request.user, record_id=id, **body)
+        return Response(TransactionTripSerializer({"trip": trip, "is_assignable": True}).data)
+
+
 class TransactionTripView(APIView):
     @extend_schema(operation_id="getTransactionTrip", responses=TransactionTripSerializer)
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
-        purchase = find_approved_purchase(user=request.user, transaction_id=id)
-        trip = find_purchase_trip(purchase) if purchase else None
-        membership = {"trip": trip, "is_assignable": purchase is not None}
-        return Response(TransactionTripSerializer(membership).data)
+        cost = find_transaction_cost(user=request.user, transaction_id=id)
+        return _build_membership_response(cost)
 
     @extend_schema(
         operation_id="assignTransactionTrip",
@@ -148,7 +226,7 @@ class TransactionTripView(APIView):
     )
     def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
         body = parse_input(AssignTripSerializer, request.data)
-        trip = assign_purchase(user=request.user, transaction_id=id, **body)
+        trip = assign_transaction(user=request.user, transaction_id=id, **body)
         return Response(TransactionTripSerializer({"trip": trip, "is_assignable": True}).data)
 
 

@@ -4,13 +4,14 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO
 from curlew.groups.models import GroupMember
 from curlew.groups.selectors import list_unsettled_memberships
 from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
+from curlew.purchases.models import Purchase
 from curlew.purchases.selectors import Hold, list_holds
 from curlew.splits.models import ShareState, SplitState
 from curlew.trips.models import Trip
@@ -44,8 +45,8 @@ def _build_split_period_filter(trip: Trip) -> Q:
     )
 
 
-def _list_splits_to_collect(trip: Trip) -> list[UnsettledSplit]:
-    trip_transaction_ids = list_trip_purchases(trip).values("transaction_id")
+def _list_splits_to_collect(trip: Trip, purchases: QuerySet[Purchase]) -> list[UnsettledSplit]:
+    trip_transaction_ids = purchases.values("transaction_id")
     splits = trip.user.splits.filter(
         _build_split_period_filter(trip) | Q(source_transaction__in=trip_transaction_ids),
         state=SplitState.OPEN,
@@ -66,11 +67,11 @@ def _list_splits_to_pay(trip: Trip) -> list[UnsettledSplit]:
     ]
 
 
-def _list_leftover_wallets(trip: Trip) -> list[ValuedWallet]:
+def _list_leftover_wallets(trip: Trip, purchases: QuerySet[Purchase]) -> list[ValuedWallet]:
     """Return the foreign wallets with money that match a destination or paid for a purchase."""
     trip_currencies = {
         *(destination.currency for destination in trip.destinations),
-        *list_trip_purchases(trip).values_list("transaction__currency", flat=True).distinct(),
+        *purchases.values_list("transaction__currency", flat=True).distinct(),
     }
     foreign_currencies = trip_currencies - {HOME_CURRENCY}
     return [
@@ -81,11 +82,12 @@ def _list_leftover_wallets(trip: Trip) -> list[ValuedWallet]:
 
 
 def build_trip_wrap_up(trip: Trip) -> TripWrapUp:
+    purchases = list_trip_purchases(trip)
     memberships = list_unsettled_memberships(user=trip.user)
     return TripWrapUp(
-        open_holds=list_holds(user=trip.user, purchases=list_trip_purchases(trip)),
-        splits_to_collect=_list_splits_to_collect(trip),
+        open_holds=list_holds(user=trip.user, purchases=purchases),
+        splits_to_collect=_list_splits_to_collect(trip, purchases),
         splits_to_pay=_list_splits_to_pay(trip),
         group_balances=list(memberships.filter(trip_assignment__trip=trip)),
-        leftover_wallets=_list_leftover_wallets(trip),
+        leftover_wallets=_list_leftover_wallets(trip, purchases),
     )

@@ -106,6 +106,7 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "devices": lambda account: create_login(account.user).device_id,
     "disputes": lambda account: account.create_dispute().id,
     "expenses": lambda account: account.group.expenses.earliest("sort_key").id,
+    "costs": lambda account: account.purchase.transaction_id,
     "funding-cards": lambda account: account.funding_card.id,
     "group-members": lambda account: account.guest.id,
     "group-payments": lambda account: account.post_request(
@@ -138,6 +139,8 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
 }
 
 FIXED_FIELDS: dict[str, dict] = {
+    "countCash": {"currency": "EUR", "amount": "40"},
+    "setPhoneTimeZone": {"timeZone": "Europe/Paris"},
     "activateCard": {"last4": "4821", "pin": "7392"},
     "addFundingCard": {"number": SampleCard.APPROVED.value, "expiry": "12/49", "cvv": "737"},
     "addGroupMember": {"name": "Lan", "mobile": NEW_MOBILE},
@@ -188,6 +191,7 @@ FIXED_FIELDS: dict[str, dict] = {
 FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
     "addExpenseReceipt": lambda _: {"file": create_upload("JPEG").read()},
     "addTransactionReceipt": lambda _: {"file": create_upload("JPEG").read()},
+    "assignCostTrip": lambda account: {"tripId": str(account.trip.id)},
     "assignGroupTrip": lambda account: {"tripId": str(account.trip.id)},
     "assignTransactionTrip": lambda account: {"tripId": str(account.trip.id)},
     "confirmEmailChange": lambda account: account.request_email_code(
@@ -209,6 +213,7 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
     },
     "createTrip": lambda _: _build_trip(),
     "createWithdrawal": lambda account: build_withdrawal(account.api, **WITHDRAWAL_SELECTION),
+    "dismissBooking": lambda account: {"costId": str(account.purchase.transaction_id)},
     "downloadStatement": lambda _: _build_statement_query(),
     "enrolBiometricKey": lambda _: {"publicKey": BiometricKey().public_key, "password": PASSWORD},
     "getClosureOutcome": lambda account: {"outcomeToken": account.close_account()},

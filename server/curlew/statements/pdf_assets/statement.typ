@@ -137,9 +137,22 @@
   ),
 )
 
+#let cost-table(costs) = table(
+  columns: (72pt, 1fr, 100pt),
+  align: (left, left, right).map(side => side + horizon),
+  table.header(caption[Date], caption[Description], caption[Your cost (AUD)]),
+  ..for cost in costs {
+    (cost.date, [#cost.description \ #caption(cost.details)], amount(cost.amount))
+  },
+)
+
 #banner
 #account-details
 #if statement.trip_totals != none { trip-totals(statement.trip_totals) }
+#if statement.trip_costs.len() > 0 [
+  = What this trip cost
+  #cost-table(statement.trip_costs)
+]
 
 = Your wallets
 #balance-table
@@ -147,8 +160,8 @@
   A balance is what you could spend. A card purchase comes out when the merchant places its hold,
   and any later difference has its own line. Dates are in #statement.time_zone time.
   #if statement.trip_totals != none [
-    Your wallets show everything between the trip's dates. The trip's totals count only its
-    purchases, less refunds.
+    Your wallets show everything between the trip's dates. The trip's totals count your part of its
+    bookings, purchases and expenses, less refunds and deposits on hold.
   ]
 ])
 

@@ -1,6 +1,8 @@
 import csv
 import io
 
+from pypdf import PdfReader
+
 from dev.card_events import DEFAULT_MERCHANT
 from dev.testing.purchases import PurchaseSimulator
 
@@ -25,6 +27,11 @@ def download_statement(api, file_format, **period):
 def read_csv_rows(api, **period):
     text = download_statement(api, "csv", **period).content.decode("utf-8-sig")
     return list(csv.DictReader(io.StringIO(text)))
+
+
+def read_pdf_text(api, **period):
+    reader = PdfReader(io.BytesIO(download_statement(api, "pdf", **period).content))
+    return " ".join(" ".join(page.extract_text() for page in reader.pages).split())
 
 
 def pay_merchant(card, merchant_name):

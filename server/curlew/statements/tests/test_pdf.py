@@ -1,17 +1,14 @@
-import io
-
 import pytest
 import typst
-from pypdf import PdfReader
 
-from curlew.statements.tests.helpers import MERCHANT_NAMES, download_statement, pay_merchant
+from curlew.statements.tests.helpers import (
+    MERCHANT_NAMES,
+    download_statement,
+    pay_merchant,
+    read_pdf_text,
+)
 from curlew.statements.typesetter import load_fonts
 from curlew.trips.tests.helpers import create_trip, settle_tokyo_purchase
-
-
-def read_pdf_text(api, **period):
-    reader = PdfReader(io.BytesIO(download_statement(api, "pdf", **period).content))
-    return " ".join(" ".join(page.extract_text() for page in reader.pages).split())
 
 
 def test_summary_has_the_opening_balance_totals_and_closing_balance(api, card):

@@ -5,11 +5,6 @@ from curlew.trips.tests.helpers import create_trip
 
 
 @pytest.fixture
-def group(api, other_api):
-    return create_joined_group(api, other_api)
-
-
-@pytest.fixture
 def linked_trip(api, group):
     trip = create_trip(api)
     api.put(f"/api/v1/groups/{group['id']}/trip", {"tripId": trip["id"]})

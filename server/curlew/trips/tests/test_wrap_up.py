@@ -100,5 +100,5 @@ def test_wrap_up_runs_a_fixed_number_of_queries(
         split_dinner(api, other_user)
         split_dinner(other_api, user)
 
-    with django_assert_num_queries(10):
+    with django_assert_num_queries(22):
         get_wrap_up(api, trip)

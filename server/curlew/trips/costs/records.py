@@ -1,0 +1,140 @@
+"""Loads the purchases, splits and expenses behind a user's costs, in a fixed number of queries."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import UTC, date
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef, Prefetch, Q
+from django.db.models.functions import Coalesce
+
+from curlew.groups.expenses import TIMESTAMP_BIT_COUNT
+from curlew.groups.models import Expense, ExpenseShare, GroupMember, MemberState
+from curlew.splits.models import BillSplit, ShareState, SplitShare
+from curlew.trips.costs.purchase_rows import PurchaseRow, load_purchase_rows
+from curlew.trips.date_range import MAX_DATE_DIFFERENCE, DateRange
+from curlew.users.models import User
+
+
+@dataclass(frozen=True)
+class CostScope:
+    """Selects records. It can select more than the caller needs, since it ignores time zones."""
+
+    # Inclusive pairs of local dates.
+    periods: Sequence[tuple[date, date]] = ()
+    # Of purchases' transactions, splits and expenses.
+    ids: Collection[UUID] = ()
+    # Selects all expenses of the groups that are linked to these trips.
+    trip_ids: Collection[UUID] = ()
+
+    def build_time_filter(self, field_name: str) -> Q:
+        """Match an instant that is in one of `periods` in any time zone."""
+        condition = Q(pk__in=[])
+        for first_date, last_date in self.periods:
+            dates = DateRange(
+                first_date - MAX_DATE_DIFFERENCE, last_date + MAX_DATE_DIFFERENCE, UTC
+            )
+            condition |= Q(**{f"{field_name}__range": (dates.starts_at, dates.ends_at)})
+        return condition
+
+    def build_expense_date_filter(self) -> Q:
+        # Expenses are indexed by `sort_key`, whose high bits are their date.
+        condition = Q(pk__in=[])
+        for first_date, last_date in self.periods:
+            condition |= Q(
+                sort_key__gte=first_date.toordinal() << TIMESTAMP_BIT_COUNT,
+                sort_key__lt=(last_date.toordinal() + 1) << TIMESTAMP_BIT_COUNT,
+            )
+        return condition
+
+
+@dataclass(frozen=True)
+class CostRecords:
+    user: User
+    # By transaction id. Includes the purchases of other users that `splits` and `expenses` share.
+    purchases: dict[UUID, PurchaseRow]
+    splits: list[BillSplit]
+    expenses: list[Expense]
+    # The user's member of each group, by group id.
+    members: dict[UUID, GroupMember]
+
+    def get_linked_trip_id(self, expense: Expense) -> UUID | None:
+        member = self.members.get(expense.group_id) if expense.group_id else None
+        return _get_linked_trip_id(member) if member else None
+
+
+def _get_linked_trip_id(member: GroupMember) -> UUID | None:
+    return member.trip_assignment.trip_id if hasattr(member, "trip_assignment") else None
+
+
+def _load_members(user: User) -> dict[UUID, GroupMember]:
+    # A removed member that has a user was active before, and their costs outlast the membership.
+    members = user.group_members.filter(state__in=[MemberState.ACTIVE, MemberState.REMOVED])
+    return {member.group_id: member for member in members.select_related("trip_assignment")}
+
+
+def _load_expenses(
+    user: User, scope: CostScope, members: Collection[GroupMember], purchase_ids: list[UUID]
+) -> list[Expense]:
+    expenses = Expense.objects.filter(deleted_at=None)
+    own_shares = ExpenseShare.objects.filter(expense=OuterRef("id"), member__in=members)
+    group_expenses = expenses.filter(
+        Q(payer_member__in=members) | Exists(own_shares),
+        group__in=[member.group_id for member in members],
+    )
+    linked_group_ids = [
+        member.group_id for member in members if _get_linked_trip_id(member) in scope.trip_ids
+    ]
+    is_in_scope = scope.build_expense_date_filter() | Q(id__in=scope.ids)
+    # Each side of a UNION uses its own index.
+    expense_ids = (
+        expenses.filter(is_in_scope, author=user, group=None)
+        .values("id")
+        .union(
+            group_expenses.filter(is_in_scope | Q(group__in=linked_group_ids)).values("id"),
+            expenses.filter(source_transaction__in=purchase_ids).values("id"),
+        )
+    )
+    return list(Expense.objects.filter(id__in=expense_ids).prefetch_related("shares"))
+
+
+def _load_splits(user: User, scope: CostScope, purchase_ids: list[UUID]) -> list[BillSplit]:
+    own_splits = user.splits.filter(
+        (scope.build_time_filter("created_at") & Q(source_transaction=None)) | Q(id__in=scope.ids)
+    )
+    paid_shares = user.split_shares.filter(state=ShareState.PAID, is_owner=False).alias(
+        billed_at=Coalesce("split__source_transaction__created_at", "split__created_at")
+    )
+    split_ids = own_splits.values("id").union(
+        paid_shares.filter(scope.build_time_filter("billed_at")).values("split_id"),
+        paid_shares.filter(split__in=scope.ids).values("split_id"),
+        BillSplit.objects.filter(source_transaction__in=purchase_ids).values("id"),
+    )
+    shares = SplitShare.objects.filter(state=ShareState.PAID, is_owner=False).select_related(
+        "paid_transaction"
+    )
+    return list(
+        BillSplit.objects.filter(id__in=split_ids).prefetch_related(Prefetch("shares", shares))
+    )
+
+
+def load_cost_records(user: User, scope: CostScope) -> CostRecords:
+    """Load `scope`. Each split has only the shares that participants other than its owner paid."""
+    members = _load_members(user)
+    purchases = load_purchase_rows(
+        (scope.build_time_filter("created_at") | Q(transaction__in=scope.ids)) & Q(user=user)
+    )
+    expenses = _load_expenses(user, scope, members.values(), list(purchases))
+    # A linked group's expense, or one that is selected by id, can share a purchase of any date.
+    purchases |= _load_missing_purchases(expenses, purchases)
+    own_purchase_ids = [row.transaction_id for row in purchases.values() if row.user_id == user.id]
+    splits = _load_splits(user, scope, own_purchase_ids)
+    purchases |= _load_missing_purchases(splits, purchases)
+    return CostRecords(user, purchases, splits, expenses, members)
+
+
+def _load_missing_purchases(
+    bills: Sequence[Expense | BillSplit], purchases: dict[UUID, PurchaseRow]
+) -> dict[UUID, PurchaseRow]:
+    source_ids = {bill.source_transaction_id for bill in bills if bill.source_transaction_id}
+    return load_purchase_rows(Q(transaction__in=source_ids - purchases.keys()))

@@ -1,0 +1,150 @@
+import pytest
+
+from curlew.groups.tests.helpers import (
+    JACK,
+    MIA,
+    SAM,
+    build_equal_shares,
+    delete_expense,
+    get_member_path,
+    post_expense,
+    post_group,
+    send_payment,
+    share_latest_purchase,
+)
+from curlew.trips.tests.helpers import (
+    add_yen_expense,
+    assign_cost,
+    create_trip,
+    get_nonzero_days,
+    get_total,
+    list_costs,
+    settle_tokyo_purchase,
+)
+
+
+@pytest.fixture
+def get_totals(api, other_api, trip, other_trip):
+    return lambda: (get_total(api, trip), get_total(other_api, other_trip))
+
+
+def link_group(api, group, trip):
+    api.put(f"/api/v1/groups/{group['id']}/trip", {"tripId": trip["id"]})
+
+
+def test_personal_expense_counts_on_its_date(api, trip):
+    add_yen_expense(api, "2400", date="2027-01-06", paymentMethod="card")
+
+    assert get_nonzero_days(api, trip) == {"2027-01-06": "24.00"}
+
+
+def test_expense_of_another_date_does_not_count(api, trip):
+    add_yen_expense(api, "2400", date="2027-01-01")
+
+    assert get_total(api, trip) == "0.00"
+
+
+def test_expense_of_another_date_can_be_moved_in(api, trip):
+    assign_cost(api, add_yen_expense(api, "2400", date="2026-10-01")["id"], trip)
+
+    assert get_total(api, trip) == "24.00"
+
+
+def test_deleted_expense_does_not_count(api, trip):
+    delete_expense(api, add_yen_expense(api, "2400"))
+
+    assert get_total(api, trip) == "0.00"
+
+
+def test_expense_joins_the_overlapping_trip_with_its_currency(api, trip):
+    korea_trip = create_trip(api, countries=["KR"], startDate="2027-01-07")
+
+    add_yen_expense(api, "2400")
+
+    assert (get_total(api, trip), get_total(api, korea_trip)) == ("24.00", "0.00")
+
+
+def test_group_expense_counts_by_share_at_once(api, group, get_totals):
+    post_expense(api, group)
+
+    assert get_totals() == ("30.00", "30.00")
+
+
+def test_payer_who_does_not_share_an_expense_spends_nothing(api, group, get_totals):
+    post_expense(api, group, shares=build_equal_shares(group, JACK, SAM))
+
+    assert get_totals() == ("0.00", "45.00")
+
+
+def test_settling_up_is_not_spending(api, other_api, group, get_totals):
+    post_expense(api, group)
+
+    assert send_payment(other_api, group, MIA, "30").status_code == 201
+    assert get_totals() == ("30.00", "30.00")
+
+
+def test_shared_card_purchase_counts_once(api, card, group, get_totals):
+    settle_tokyo_purchase(card, "12000")
+
+    share_latest_purchase(api, group)
+
+    assert get_totals() == ("40.00", "40.00")
+
+
+def test_refund_of_a_shared_purchase_lowers_each_share(api, card, group, get_totals):
+    purchase = settle_tokyo_purchase(card, "12000")
+    share_latest_purchase(api, group)
+
+    purchase.send_event("refund", "3000")
+
+    assert get_totals() == ("30.00", "30.00")
+
+
+def test_purchase_counts_in_full_after_its_expense_is_deleted(api, card, group, get_totals):
+    settle_tokyo_purchase(card, "12000")
+
+    delete_expense(api, share_latest_purchase(api, group).json())
+
+    assert get_totals() == ("120.00", "0.00")
+
+
+def test_linked_group_counts_its_expenses_of_any_date(api, group, trip, get_totals):
+    link_group(api, group, trip)
+
+    post_expense(api, group, date="2026-11-01")
+
+    assert get_totals() == ("30.00", "0.00")
+
+
+def test_linked_group_counts_a_purchase_shared_before_the_trip(api, card, clock, group, trip):
+    link_group(api, group, trip)
+    clock.move_to("2026-11-01T12:00+11:00")
+    settle_tokyo_purchase(card, "12000")
+
+    share_latest_purchase(api, group, date="2026-11-01")
+
+    assert get_total(api, trip) == "40.00"
+
+
+def test_member_moves_only_their_own_share_out(api, other_api, group, get_totals):
+    assign_cost(other_api, post_expense(api, group).json()["id"], None)
+
+    assert get_totals() == ("30.00", "0.00")
+
+
+def test_invitee_has_no_cost_until_they_join(api, other_user, get_totals):
+    group = post_group(api, [{"name": "Jack", "mobile": other_user.mobile}]).json()
+
+    post_expense(api, group)
+
+    assert get_totals() == ("45.00", "0.00")
+
+
+def test_former_member_keeps_the_cost_but_not_the_title(api, other_api, group, other_trip):
+    post_expense(api, group)
+    send_payment(other_api, group, MIA, "30")
+
+    other_api.delete(get_member_path(group, JACK))
+
+    [cost] = list_costs(other_api, other_trip)
+    assert (cost["costAUD"], cost["title"], cost["expenseId"]) == ("30.00", "Group expense", None)
