@@ -783,6 +783,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /costs/{id}/trip:
+    get:
+      operationId: getCostTrip
+      description: '`id` is that of a purchase''s transaction, a split or an expense.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - costs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionTrip'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: assignCostTrip
+      description: '`id` is that of a purchase''s transaction, a split or an expense.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - costs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignTripRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionTrip'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /devices:
     get:
       operationId: listDevices
@@ -4825,6 +4886,136 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /trips/{id}/bookings:
+    get:
+      operationId: listSuggestedBookings
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Cost'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/bookings/dismiss:
+    post:
+      operationId: dismissBooking
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DismissBookingRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/cash-counts:
+    post:
+      operationId: countCash
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CountCashRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripDetail'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/costs:
+    get:
+      operationId: listTripCosts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 500
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CostPage'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /trips/{id}/groups:
     get:
       operationId: listTripGroups
@@ -4848,6 +5039,35 @@ paths:
                 items:
                   $ref: '#/components/schemas/GroupBalance'
           description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trips/{id}/phone-time-zone:
+    put:
+      operationId: setPhoneTimeZone
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneTimeZoneRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was rejected.
           content:
@@ -5541,6 +5761,22 @@ components:
           description: That of a case opened now.
       required:
       - nextUpdateOn
+    CashBalance:
+      type: object
+      properties:
+        currency:
+          type: string
+        amount:
+          type: string
+          readOnly: true
+          description: What the user should have left.
+        decimalPlaces:
+          type: integer
+          description: The most that a count can have.
+      required:
+      - amount
+      - currency
+      - decimalPlaces
     CashbackEntry:
       type: object
       properties:
@@ -5837,6 +6073,113 @@ components:
           maxLength: 40
       required:
       - code
+    Cost:
+      type: object
+      description: What a purchase, split, expense or cash count cost the user.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: That of the transaction, split, expense or count.
+        source:
+          enum:
+          - purchase
+          - split
+          - expense
+          - cash_count
+          type: string
+        expenseId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null unless it can be read.
+        date:
+          type: string
+          format: date
+        title:
+          type: string
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          - cash
+          type: string
+        localAmount:
+          type: string
+          readOnly: true
+          description: The whole bill, net of refunds.
+        currency:
+          type: string
+        priceAUD:
+          type: string
+          readOnly: true
+          description: The value of `localAmount`.
+        costAUD:
+          type: string
+          readOnly: true
+          description: The user's part. For a withdrawal, what is not yet spent.
+        depositAUD:
+          type: string
+          readOnly: true
+          description: The user's part that is only a deposit on hold.
+        isShared:
+          type: boolean
+      required:
+      - category
+      - costAUD
+      - currency
+      - date
+      - depositAUD
+      - expenseId
+      - id
+      - isShared
+      - localAmount
+      - priceAUD
+      - source
+      - title
+    CostPage:
+      type: object
+      description: One page of a paginated list.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Cost'
+      required:
+      - nextCursor
+      - results
+    CountCashRequest:
+      type: object
+      properties:
+        currency:
+          type: string
+          minLength: 1
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+          description: The cash that the user has now.
+        category:
+          enum:
+          - food
+          - drinks
+          - transport
+          - accommodation
+          - other
+          - null
+          type: string
+          nullable: true
+          default: other
+          description: Of any missing cash. Null takes it out of the total, as for
+            a repaid debt.
+      required:
+      - amount
+      - currency
     CreateDisputeRequest:
       type: object
       description: The reason `other` requires `note`, and `hold_not_released` requires
@@ -6564,6 +6907,14 @@ components:
       - isCurrent
       - lastActiveAt
       - name
+    DismissBookingRequest:
+      type: object
+      properties:
+        costId:
+          type: string
+          format: uuid
+      required:
+      - costId
     Dispute:
       type: object
       properties:
@@ -8720,6 +9071,16 @@ components:
       - merchantName
       - secondsRemaining
       - state
+    PhoneTimeZoneRequest:
+      type: object
+      properties:
+        timeZone:
+          type: string
+          minLength: 1
+          description: An IANA name. One outside the trip's countries has no effect.
+          maxLength: 64
+      required:
+      - timeZone
     Pricing:
       type: object
       properties:
@@ -11114,7 +11475,8 @@ components:
           nullable: true
         isAssignable:
           type: boolean
-          description: True for an approved purchase or its refund, which move together.
+          description: True if it is a cost of the user's. A refund moves with its
+            purchase.
       required:
       - isAssignable
       - trip
@@ -11141,6 +11503,11 @@ components:
           format: date
         timeZone:
           type: string
+        phoneTimeZone:
+          type: string
+          nullable: true
+          description: The last zone of `setPhoneTimeZone`. It takes the place of
+            `timeZone`.
         state:
           enum:
           - upcoming
@@ -11159,7 +11526,7 @@ components:
         spentAUD:
           type: string
           readOnly: true
-          description: Includes holds, and is net of refunds.
+          description: The sum of `costAUD` in `listTripCosts`.
         remainingAUD:
           type: string
           readOnly: true
@@ -11174,6 +11541,7 @@ components:
       - endDate
       - id
       - name
+      - phoneTimeZone
       - remainingAUD
       - spentAUD
       - startDate
@@ -11202,6 +11570,11 @@ components:
           format: date
         timeZone:
           type: string
+        phoneTimeZone:
+          type: string
+          nullable: true
+          description: The last zone of `setPhoneTimeZone`. It takes the place of
+            `timeZone`.
         state:
           enum:
           - upcoming
@@ -11220,12 +11593,21 @@ components:
         spentAUD:
           type: string
           readOnly: true
-          description: Includes holds, and is net of refunds.
+          description: The sum of `costAUD` in `listTripCosts`.
         remainingAUD:
           type: string
           readOnly: true
           nullable: true
           description: Negative when over budget.
+        depositAUD:
+          type: string
+          readOnly: true
+          description: On hold for stays and vehicles. `spentAUD` omits it.
+        cashBalances:
+          type: array
+          items:
+            $ref: '#/components/schemas/CashBalance'
+          description: One for each currency that was withdrawn or counted.
         dailyAllowance:
           allOf:
           - $ref: '#/components/schemas/DailyAllowance'
@@ -11241,14 +11623,14 @@ components:
         spentOutsideDatesAUD:
           type: string
           readOnly: true
-          description: Purchases that were moved in from other dates. `days` omits
-            them.
+          description: Costs of other dates, such as bookings. `days` omits them.
         categories:
           type: array
           items:
             $ref: '#/components/schemas/CategorySpending'
       required:
       - budgetAUD
+      - cashBalances
       - cashbackAUD
       - categories
       - customName
@@ -11256,10 +11638,12 @@ components:
       - dayCount
       - dayNumber
       - days
+      - depositAUD
       - destinations
       - endDate
       - id
       - name
+      - phoneTimeZone
       - remainingAUD
       - spentAUD
       - spentOutsideDatesAUD
