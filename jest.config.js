@@ -1,4 +1,5 @@
 const ADAPTER_DIRECTORY = '<rootDir>/src/services/native/';
+const SOURCE_PATTERN = '\\.(js|mjs|ts|tsx)$';
 
 const untranspiledPackages = [
   'react-native[^/]*',
@@ -8,6 +9,7 @@ const untranspiledPackages = [
   '@react-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
+  'react-freeze',
   'standard-navigation',
 ];
 
@@ -15,7 +17,7 @@ const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['<rootDir>/dev/testing/ignoreModalWarning.ts'],
-  transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transform: { [SOURCE_PATTERN]: 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],
@@ -33,6 +35,14 @@ function buildAdapterProject(platform, otherPlatform) {
     ...sharedConfig,
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: '<rootDir>/dev/testing/native/resolver.js',
+    // Metro bundles a library's `import()`, which Jest cannot run.
+    transform: {
+      [SOURCE_PATTERN]: [
+        'babel-jest',
+        { plugins: ['@babel/plugin-transform-dynamic-import'] },
+      ],
+    },
     testMatch: [`${ADAPTER_DIRECTORY}**/*.test.{ts,tsx}`],
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/native/setup.ts'],

@@ -8,7 +8,10 @@ export function CodeScanner({ onScan }: CodeScannerProps) {
       scanBarcode
       allowedBarcodeTypes={['qr']}
       resizeMode="cover"
-      onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
+      // Android reports null for a code that is not UTF-8 text.
+      onReadCode={({ nativeEvent }) =>
+        onScan(nativeEvent.codeStringValue ?? '')
+      }
       style={StyleSheet.absoluteFill}
     />
   );

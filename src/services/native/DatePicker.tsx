@@ -27,6 +27,7 @@ function AndroidDatePicker(props: DatePickerProps) {
       ...buildDateProps(props),
       onValueChange: (_, date) => props.onPick(formatIsoDate(date)),
       onDismiss: props.onClose,
+      onError: props.onClose,
     })
   );
   useEffect(() => {

@@ -15,6 +15,9 @@ export function WebPage({ url, onLoad, onError }: WebPageProps) {
       incognito
       onLoad={() => onLoad()}
       onError={() => onError()}
+      // The system can end the page's process, which leaves a blank view and reports no error.
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
     />
   );
 }

@@ -5,10 +5,21 @@ export const contactReader: ContactReader = {
   async listContacts() {
     const contacts = await Contacts.getAllWithoutPhotos();
     return contacts.map(
-      ({ recordID, displayName, givenName, familyName, phoneNumbers }) => ({
+      ({
+        recordID,
+        displayName,
+        givenName,
+        familyName,
+        company,
+        phoneNumbers,
+      }) => ({
         id: recordID,
         // Only Android supplies `displayName`.
-        name: displayName || [givenName, familyName].filter(Boolean).join(' '),
+        name:
+          displayName ||
+          [givenName, familyName].filter(Boolean).join(' ') ||
+          company ||
+          '',
         phoneNumbers: phoneNumbers.map(({ number }) => number),
       })
     );

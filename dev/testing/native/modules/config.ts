@@ -1,0 +1,5 @@
+import { stubNativeModule } from '../stubs';
+
+stubNativeModule('RNCConfigModule', () => ({
+  getConfig: () => ({ config: { API_URL: 'https://curlew.test/api/v1' } }),
+}));

@@ -1,0 +1,5 @@
+import { stubNativeModule } from '../stubs';
+
+export const contactsModule = stubNativeModule('RCTContacts', () => ({
+  getAllWithoutPhotos: async (): Promise<object[]> => [],
+}));

@@ -1,0 +1,20 @@
+import { render, screen } from '@testing-library/react-native';
+import { colors } from '../../theme';
+import { Gradient } from './Gradient';
+
+const COLORS = [colors.accent, colors.background];
+
+test.each([
+  ['vertical', { x: 0, y: 1 }],
+  ['diagonal', { x: 1, y: 1 }],
+])(
+  'a %s gradient passes its colours and end point to the native view',
+  (direction, endPoint) => {
+    render(<Gradient colors={COLORS} direction={direction} />);
+
+    expect(screen.UNSAFE_getByType('RNLinearGradient').props).toMatchObject({
+      colors: COLORS,
+      endPoint,
+    });
+  }
+);
