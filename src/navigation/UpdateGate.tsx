@@ -46,7 +46,7 @@ function UpdateScreen() {
         icon={Snowflake}
         onPress={() => openPage('freeze')}
       />
-      <AppText variant="caption" style={tw`text-center`}>
+      <AppText variant="caption" color="text-muted" style={tw`text-center`}>
         {t('update.version', { version: server.appVersion })}
       </AppText>
     </StandaloneScreen>

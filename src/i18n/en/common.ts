@@ -60,7 +60,7 @@ export const common = {
   update: {
     title: 'Time to update Curlew',
     message:
-      'This version no longer works. Your money is safe and your cards work as usual. If you were paying someone, update and check Home before you pay again.',
+      'This version no longer works, but your money is safe. If you were paying someone, update and check Home before you pay again.',
     action: 'Update Curlew',
     freeze: 'Freeze my cards',
     openFailed: "We couldn't open that. Go to {{url}} in your browser.",
