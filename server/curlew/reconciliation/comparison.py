@@ -18,6 +18,7 @@ from curlew.reconciliation.models import (
     FEE_LINE_TYPE,
     MismatchKind,
     MismatchState,
+    SettledEvent,
     SettlementLine,
     SettlementMismatch,
     SettlementReport,
@@ -27,18 +28,10 @@ from curlew.reconciliation.models import (
 MAX_SETTLEMENT_DELAY = timedelta(days=5)
 
 
-def _list_event_lines(partner: str) -> QuerySet[SettlementLine]:
-    return SettlementLine.objects.filter(report__partner=partner).exclude(type=FEE_LINE_TYPE)
-
-
 def _find_first_line_ids(partner: str, event_ids: list[str]) -> dict[str, int]:
     """Return, by event id, the id of the first line that lists the event."""
-    lines = _list_event_lines(partner).filter(event_ids__overlap=event_ids)
-    return {
-        event_id: line_id
-        for line_id, line_event_ids in sorted(lines.values_list("id", "event_ids"), reverse=True)
-        for event_id in line_event_ids
-    }
+    settled_events = SettledEvent.objects.filter(partner=partner, event_id__in=event_ids)
+    return dict(settled_events.values_list("event_id", "line_id"))
 
 
 def _build_mismatch(
@@ -61,22 +54,28 @@ def _build_mismatch(
 
 
 def _compare_lines(partner: str, lines: list[SettlementLine]) -> Iterator[SettlementMismatch]:
-    """An event counts for the first line that lists it, so a second settlement of it is extra."""
     event_ids = [event_id for line in lines for event_id in line.event_ids]
     events_by_id = find_ledger_events(partner, event_ids)
     first_line_ids = _find_first_line_ids(partner, event_ids)
     for line in lines:
         events = [
-            events_by_id[event_id]
+            event
             for event_id in dict.fromkeys(line.event_ids)
-            if event_id in events_by_id and first_line_ids[event_id] == line.id
+            if first_line_ids[event_id] == line.id
+            for event in events_by_id.get(event_id, [])
         ]
         if line.amount != sum(event.amount for event in events):
             yield _build_mismatch(line.report_id, line, events)
 
 
 def _record_line_mismatches(report: SettlementReport) -> None:
-    for lines in iterate_batches(report.lines.exclude(type=FEE_LINE_TYPE)):
+    for lines in iterate_batches(report.lines.exclude(type=FEE_LINE_TYPE).order_by("id")):
+        settled_events = [
+            SettledEvent(partner=report.partner, event_id=event_id, line=line)
+            for line in lines
+            for event_id in line.event_ids
+        ]
+        SettledEvent.objects.bulk_create(settled_events, ignore_conflicts=True)
         SettlementMismatch.objects.bulk_create(_compare_lines(report.partner, lines))
 
 

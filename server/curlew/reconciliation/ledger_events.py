@@ -15,7 +15,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet
 from curlew.core.batches import iterate_batches
 from curlew.core.money import ZERO
 from curlew.disputes.models import OUTCOME_STATES, ChargebackEvent
-from curlew.loads.models import Load, LoadState
+from curlew.loads.models import CHARGEBACK_EVENT_TYPES, Load, LoadChargeback, ProcessorEvent
 from curlew.purchases.events import list_effective_events
 from curlew.purchases.models import IssuerEvent
 from curlew.purchases.replay import replay_events
@@ -31,7 +31,8 @@ class LedgerEvent:
     id: str
     # In AUD; positive if the partner pays Curlew.
     amount: Decimal
-    user_id: UUID
+    # None for a chargeback of an unknown charge.
+    user_id: UUID | None
     description: str
 
 
@@ -87,6 +88,14 @@ def _build_load_events(loads: list[Load]) -> Iterator[LedgerEvent]:
         yield LedgerEvent(load.charge_ref, load.amount, load.user_id, f"Load {load.transaction}")
 
 
+def _build_chargeback_events(records: list[ProcessorEvent]) -> Iterator[LedgerEvent]:
+    charge_refs = [record.charge_ref for record in records]
+    chargebacks = LoadChargeback.objects.filter(charge_ref__in=charge_refs)
+    user_ids = dict(chargebacks.values_list("charge_ref", "user_id"))
+    for record in records:
+        yield LedgerEvent(record.event_ref, record.amount, user_ids[record.charge_ref], str(record))
+
+
 def _build_payout_events(payouts: list[BankPayout]) -> Iterator[LedgerEvent]:
     for payout in payouts:
         description = f"Payout {payout.transaction}"
@@ -132,10 +141,16 @@ def _list_sources(partner: str) -> list[EventSource]:
         ],
         Partner.FUNDING_PROCESSOR: [
             EventSource(
-                Load.objects.filter(state=LoadState.SETTLED).select_related("transaction"),
-                "transaction__created_at",
+                Load.objects.exclude(settled_at=None).select_related("transaction"),
+                "settled_at",
                 lambda event_ids: Q(charge_ref__in=event_ids),
                 _build_load_events,
+            ),
+            EventSource(
+                ProcessorEvent.objects.filter(type__in=CHARGEBACK_EVENT_TYPES),
+                "created_at",
+                lambda event_ids: Q(event_ref__in=event_ids),
+                _build_chargeback_events,
             ),
         ],
         Partner.BANK_PAYOUTS: [
@@ -151,15 +166,14 @@ def _list_sources(partner: str) -> list[EventSource]:
     return sources_by_partner[partner]
 
 
-def find_ledger_events(partner: str, event_ids: list[str]) -> dict[str, LedgerEvent]:
-    """Return, by id, the events of the records that `event_ids` name."""
-    return {
-        event.id: event
-        for source in _list_sources(partner)
-        for event in source.list_events(
-            list(source.records.filter(source.build_id_filter(event_ids)))
-        )
-    }
+def find_ledger_events(partner: str, event_ids: list[str]) -> dict[str, list[LedgerEvent]]:
+    """Return the events of `event_ids` by id. A charge that was credited twice has two."""
+    events_by_id = defaultdict(list)
+    for source in _list_sources(partner):
+        records = source.records.filter(source.build_id_filter(event_ids))
+        for event in source.list_events(list(records)):
+            events_by_id[event.id].append(event)
+    return dict(events_by_id)
 
 
 def iterate_ledger_events(

@@ -1,7 +1,6 @@
 """Amounts are in AUD, and positive if the partner pays Curlew."""
 
 from django.contrib.postgres.fields import ArrayField
-from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
 
@@ -47,8 +46,6 @@ class SettlementReport(BaseModel):
 
 
 class SettlementLine(models.Model):
-    """A line of a report. A partner's lines have ascending ids, in the order of its reports."""
-
     report = models.ForeignKey(
         SettlementReport, on_delete=models.CASCADE, related_name="lines", db_index=False
     )
@@ -58,13 +55,28 @@ class SettlementLine(models.Model):
     amount = models.DecimalField(**WALLET_AMOUNT)
 
     class Meta:
-        indexes = [GinIndex(fields=["event_ids"], fastupdate=False, name="line_by_event")]
         constraints = [
             models.UniqueConstraint(fields=["report", "partner_ref"], name="line_unique_ref")
         ]
 
     def __str__(self) -> str:
         return f"{self.type} line {self.partner_ref}"
+
+
+class SettledEvent(models.Model):
+    """The first line that lists an event. A later line that lists it settles nothing."""
+
+    partner = models.CharField(max_length=20, choices=Partner)
+    event_id = models.TextField()
+    line = models.ForeignKey(SettlementLine, on_delete=models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["event_id", "partner"], name="event_settles_once")
+        ]
+
+    def __str__(self) -> str:
+        return self.event_id
 
 
 class MismatchKind(models.TextChoices):
