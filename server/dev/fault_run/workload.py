@@ -2,18 +2,22 @@
 
 import uuid
 from collections import Counter, defaultdict
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from decimal import ROUND_DOWN, Decimal
 from random import Random
 from threading import Event
 
+from curlew.reconciliation.models import Partner
 from curlew.sends.withdrawals import PAYOUT_REFERENCE
 from curlew.swaps.errors import QuoteExpiredError
 from dev.card_events import build_card_event
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
+from dev.processor_events import build_processor_event
 from dev.production_stack.client import RejectedRequestError
+from dev.production_stack.partners import derive_charge_ref
+from dev.production_stack.settlements import MockSettlements
 from dev.production_stack.users import StackUser
 from dev.testing.purchases import PARIS_RESTAURANT
 
@@ -36,6 +40,11 @@ PURCHASE_EVENT_SEQUENCES = [
     ["authorization", "capture", "refund"],
     ["capture", "authorization"],
 ]
+CHARGEBACK_EVENT_SEQUENCES = [
+    ["chargeback_debited"],
+    ["chargeback_debited", "chargeback_reversed"],
+    ["chargeback_reversed", "chargeback_debited"],
+]
 
 
 def _create_totals() -> defaultdict:
@@ -57,10 +66,17 @@ class ClientRecord:
 
 
 class Workload:
-    def __init__(self, user: StackUser, recipients: list[StackUser], random: Random) -> None:
+    def __init__(
+        self,
+        user: StackUser,
+        recipients: list[StackUser],
+        settlements: MockSettlements,
+        random: Random,
+    ) -> None:
         self.user = user
         self.record = ClientRecord()
         self._recipients = recipients
+        self._settlements = settlements
         self._random = random
         self._payee_ids_by_account_number: dict[str, str] = {}
 
@@ -73,8 +89,9 @@ class Workload:
             self._payee_ids_by_account_number[account_number] = payee["id"]
 
     def run_actions(self, stop_event: Event) -> None:
-        actions = [
+        actions: list[Callable[[Decimal], object]] = [
             self._load_money,
+            self._charge_back_load,
             self._swap_random_pair,
             self._send_money,
             self._pay_bank_account,
@@ -90,12 +107,27 @@ class Workload:
     def _record_change(self, currency: str, amount: Decimal) -> None:
         self.record.balance_changes[self.user.id, currency] += amount
 
-    def _load_money(self, amount: Decimal) -> None:
+    def _load_money(self, amount: Decimal) -> str:
+        """Return the processor's reference of the charge."""
         key = str(uuid.uuid4())
         self.user.load_money(amount, key)
         self._record_change("AUD", amount)
-        self.record.loads_by_key[f"{self.user.id}:{key}"] = amount
+        processor_key = f"{self.user.id}:{key}"
+        self.record.loads_by_key[processor_key] = amount
         self.record.action_counts["loads"] += 1
+        return derive_charge_ref(processor_key)
+
+    def _charge_back_load(self, amount: Decimal) -> None:
+        charge_ref = self._load_money(amount)
+        for event_type in self._random.choice(CHARGEBACK_EVENT_SEQUENCES):
+            event = build_processor_event(event_type, charge_ref, amount)
+            self.user.client.send_processor_event(event)
+            change = amount if event_type == "chargeback_reversed" else -amount
+            self._record_change("AUD", change)
+            self._settlements.record_event(
+                Partner.FUNDING_PROCESSOR, event["id"], "dispute", change
+            )
+            self.record.action_counts["chargeback events"] += 1
 
     def _swap_money(self, amount: Decimal, from_currency: str, to_currency: str) -> None:
         swap = self.user.swap_money(amount, from_currency, to_currency)
@@ -183,6 +215,9 @@ class Workload:
             if decline_reason := self.user.client.send_card_event(event)["declineReason"]:
                 raise RuntimeError(f"Event {event['id']} was declined: {decline_reason}")
             self.record.action_counts["card events"] += 1
+            if event_type in ("capture", "refund"):
+                change = billing_amount if event_type == "refund" else -billing_amount
+                self._settlements.record_event(Partner.CARD_ISSUER, event["id"], event_type, change)
 
         if event_types[-1] in ("reversal", "refund"):
             return

@@ -9,6 +9,7 @@ from http import HTTPStatus
 from typing import Any
 
 import httpx
+from django.conf import settings
 from websockets.sync.client import ClientConnection, connect
 
 from curlew.idempotency.errors import ActionInProgressError
@@ -80,11 +81,10 @@ class StackClient:
         return self.send_request("POST", path, body_with_proof, headers=headers)
 
     def send_card_event(self, event: dict[str, Any], path: str = "/webhooks/issuer") -> Any:
-        payload = json.dumps(event)
-        headers = {"Content-Type": "application/json", **build_signature_headers(payload)}
-        return self.send_request(
-            "POST", self._webhooks_url + path, content=payload, headers=headers
-        )
+        return self._send_webhook(path, event, settings.ISSUER_WEBHOOK_SECRET)
+
+    def send_processor_event(self, event: dict[str, Any]) -> None:
+        self._send_webhook("/webhooks/processor", event, settings.FUNDING_PROCESSOR_WEBHOOK_SECRET)
 
     @contextmanager
     def open_live_socket(self) -> Iterator[ClientConnection]:
@@ -93,6 +93,13 @@ class StackClient:
             socket.send(json.dumps({"type": "authenticate", "accessToken": self.access_token}))
             receive_live_event(socket, "ready")
             yield socket
+
+    def _send_webhook(self, path: str, event: dict[str, Any], secret: str) -> Any:
+        payload = json.dumps(event)
+        headers = {"Content-Type": "application/json", **build_signature_headers(payload, secret)}
+        return self.send_request(
+            "POST", self._webhooks_url + path, content=payload, headers=headers
+        )
 
     def _attempt_request(self, request: httpx.Request) -> httpx.Response | None:
         """Return the response, or None if the request's outcome is still unknown."""

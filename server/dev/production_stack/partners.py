@@ -45,6 +45,10 @@ def _derive_reference(prefix: str, key: str) -> str:
     return f"{prefix}_{uuid.uuid5(uuid.NAMESPACE_OID, key).hex}"
 
 
+def derive_charge_ref(idempotency_key: str) -> str:
+    return _derive_reference("charge", idempotency_key)
+
+
 class MockPartners(ThreadingHTTPServer):
     """Serves each partner under `url`/PARTNER_NAME."""
 
@@ -142,8 +146,10 @@ class MockPartners(ThreadingHTTPServer):
             case ["DELETE", "cards", _]:
                 return {}
             case ["POST", "charges"]:
-                self.charges_by_key.setdefault(key, Decimal(body["amount"]))
-                return {"status": "approved", "chargeRef": _derive_reference("charge", key)}
+                amount = self.charges_by_key.setdefault(key, Decimal(body["amount"]))
+                charge_ref = derive_charge_ref(key)
+                self.settlements.record_event("funding_processor", charge_ref, "capture", amount)
+                return {"status": "approved", "chargeRef": charge_ref}
         return None
 
     def _handle_other_route(self, route: list[str], body: Any, key: str) -> Any:

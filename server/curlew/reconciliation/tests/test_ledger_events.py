@@ -27,7 +27,9 @@ def list_due_amounts(partner):
 
 
 def sum_account(account):
-    return Posting.objects.filter(account=account).aggregate(total=Sum("amount", default=0))["total"]
+    return Posting.objects.filter(account=account).aggregate(total=Sum("amount", default=0))[
+        "total"
+    ]
 
 
 @pytest.fixture

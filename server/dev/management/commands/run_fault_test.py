@@ -14,7 +14,8 @@ from websockets.sync.client import ClientConnection
 from dev.fault_run.apns_hang import check_apns_hang
 from dev.fault_run.faults import FAULTS
 from dev.fault_run.processor_hang import check_processor_hang
-from dev.fault_run.reconciliation import count_pending_work, reconcile_records
+from dev.fault_run.records import compare_records, count_pending_work
+from dev.fault_run.settlement_checks import check_settlements
 from dev.fault_run.workload import Workload
 from dev.production_stack.checks import Check, report_checks
 from dev.production_stack.client import receive_live_event
@@ -33,7 +34,7 @@ def _prepare_workloads(stack: ProductionStack, random: Random) -> list[Workload]
     workloads = []
     for user in users:
         recipients = [other for other in users if other is not user]
-        workload = Workload(user, recipients, Random(random.random()))
+        workload = Workload(user, recipients, stack.partners.settlements, Random(random.random()))
         workload.prepare_account()
         workloads.append(workload)
     return workloads
@@ -95,7 +96,8 @@ class Command(BaseCommand):
             self._inject_faults_under_load(stack, workloads, random, round_count)
             self._report_traffic(workloads)
             self._wait_for_recovery()
-            yield from reconcile_records(stack, workloads)
+            yield from compare_records(stack, workloads)
+            yield from check_settlements(stack)
             yield _check_live_socket(observer, socket)
 
     def _inject_faults_under_load(

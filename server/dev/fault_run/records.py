@@ -12,6 +12,7 @@ from curlew.ledger.models import Account, Posting
 from curlew.loads.models import Load, LoadState
 from curlew.notifications.models import Notification
 from curlew.outbox.models import OutboxMessage
+from curlew.reconciliation.models import Partner
 from curlew.sends.models import BankPayout, PayoutState
 from dev.fault_run.workload import Workload
 from dev.production_stack.checks import Check
@@ -59,7 +60,9 @@ def _check_loads(partners: MockPartners, workloads: list[Workload]) -> Iterator[
     unmatched_items = _list_unmatched_items(loads, Counter(charges.items()))
     yield Check("Loads that differ between clients and processor", unmatched_items, [])
     funded_aud = -_sum_account(Account.FUNDING, "AUD")
-    yield Check("AUD loaded, in ledger and processor", funded_aud, sum(charges.values()))
+    events = partners.settlements.events_by_partner[Partner.FUNDING_PROCESSOR].values()
+    received_aud = sum(event.amount for event in events)
+    yield Check("AUD loaded less chargebacks, in ledger and processor", funded_aud, received_aud)
 
 
 def _check_payouts(partners: MockPartners, workloads: list[Workload]) -> Iterator[Check]:
@@ -112,7 +115,7 @@ def _check_logs(stack: ProductionStack) -> Iterator[Check]:
     yield Check("Unexpected task exceptions", sorted(task_types - EXPECTED_TASK_EXCEPTIONS), [])
 
 
-def reconcile_records(stack: ProductionStack, workloads: list[Workload]) -> Iterator[Check]:
+def compare_records(stack: ProductionStack, workloads: list[Workload]) -> Iterator[Check]:
     for description, row_count in count_pending_work().items():
         yield Check(description, row_count, 0)
     yield Check("Ledger violations", find_ledger_violations(), [])
