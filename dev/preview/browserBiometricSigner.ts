@@ -17,13 +17,15 @@ function getSensorState(): string {
   return localStorage.getItem('biometrics') ?? 'working';
 }
 
-/** Signs with a real RSA key, as a phone does, but shows no prompt. */
+/**
+ * Signs with a real RSA key, as a phone does, but shows no prompt. Remove `localStorage.biometricKey`
+ * to invalidate the key, or raise `localStorage.biometricKeyVersion` to outdate it.
+ */
 export const browserBiometricSigner: BiometricSigner = {
+  keyVersion: Number(localStorage.getItem('biometricKeyVersion') ?? 1),
   getBiometryType: async () =>
     getSensorState() === 'unavailable' ? null : 'faceId',
-  hasKey: async () => localStorage.getItem(STORAGE_KEY) !== null,
   deleteKey: async () => localStorage.removeItem(STORAGE_KEY),
-  verifyPresence: async () => getSensorState() === 'working',
 
   async createKey() {
     const { privateKey, publicKey } = await crypto.subtle.generateKey(
@@ -40,8 +42,11 @@ export const browserBiometricSigner: BiometricSigner = {
 
   async signPayload(payload) {
     const storedKey = localStorage.getItem(STORAGE_KEY);
-    if (storedKey === null || getSensorState() !== 'working') {
-      return null;
+    if (storedKey === null) {
+      return { status: 'keyInvalidated' };
+    }
+    if (getSensorState() !== 'working') {
+      return { status: 'notVerified' };
     }
     const privateKey = await crypto.subtle.importKey(
       'jwk',
@@ -50,12 +55,11 @@ export const browserBiometricSigner: BiometricSigner = {
       false,
       ['sign']
     );
-    return encodeBase64(
-      await crypto.subtle.sign(
-        ALGORITHM,
-        privateKey,
-        new TextEncoder().encode(payload)
-      )
+    const signature = await crypto.subtle.sign(
+      ALGORITHM,
+      privateKey,
+      new TextEncoder().encode(payload)
     );
+    return { status: 'signed', signature: encodeBase64(signature) };
   },
 };

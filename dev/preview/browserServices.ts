@@ -99,6 +99,7 @@ export function createBrowserServices(): AppServices {
     textSharer: { shareText: (text) => navigator.clipboard.writeText(text) },
     clipboardWriter: {
       copyText: (text) => navigator.clipboard.writeText(text),
+      copySecret: (text) => navigator.clipboard.writeText(text),
     },
     errorReporter: {
       ...standIns.errorReporter,

@@ -34,13 +34,12 @@ export function createStandInServices(
       getIdentity: async () => device,
     },
     biometricSigner: {
+      keyVersion: 1,
       getBiometryType: async () => null,
-      hasKey: async () => false,
       createKey: () =>
         Promise.reject(new Error('The stand-in has no biometric sensor.')),
       deleteKey: async () => {},
-      signPayload: async () => null,
-      verifyPresence: async () => false,
+      signPayload: async () => ({ status: 'notVerified' }),
     },
     createPushService: createScriptedPush().createPushService,
     unregisterPush: () => {},
@@ -57,8 +56,11 @@ export function createStandInServices(
     },
     fileStore: createMemoryFileStore(),
     fileExporter: { exportFile: async () => {} },
+    fileCleaner: { deletePickedFiles: () => {}, deleteAllFiles: () => {} },
     textSharer: { shareText: async () => {} },
-    clipboardWriter: { copyText: () => {} },
+    clipboardWriter: { copyText: () => {}, copySecret: () => {} },
+    captureBlocker: { blockCapture: () => () => {} },
+    hapticPlayer: { playHaptic: () => {} },
     errorReporter: { sendReport: () => {}, flushReports: async () => {} },
     views: {
       CodeScanner: CodeScannerStandIn,

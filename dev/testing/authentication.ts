@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { AppServices } from '../../src/services';
+import { createInMemoryApi } from '../in-memory-api/createInMemoryApi';
 import { HttpError, defineRoute } from '../in-memory-api/defineRoute';
 import { VALID_CODE } from '../in-memory-api/routes/signIn';
 import {
@@ -54,4 +56,22 @@ export async function enableBiometrics(): Promise<void> {
   await pressButton(/^Use Face ID/, 'switch');
   await typeText('Your password', PASSWORD);
   await pressButton('Continue');
+}
+
+/** Stores a key and its enrolment, as if biometrics had been turned on in an earlier run. */
+export async function storeEnrolment(
+  {
+    biometricSigner,
+    tokenStore,
+  }: Pick<AppServices, 'biometricSigner' | 'tokenStore'>,
+  overrides: { isAppLockOn?: boolean; keyVersion?: number } = {}
+): Promise<void> {
+  await biometricSigner.createKey();
+  const enrolment = {
+    userId: createInMemoryApi().state.user.id,
+    isAppLockOn: false,
+    keyVersion: biometricSigner.keyVersion,
+    ...overrides,
+  };
+  await tokenStore.setItem('biometricEnrolment', JSON.stringify(enrolment));
 }

@@ -1,5 +1,5 @@
 import { getButton, getField, openTab } from './app';
-import { receiveCode } from './server';
+import { receiveCode, createUser } from './server';
 
 const DEV_USER_PASSPORT_NUMBER = 'PA1234567';
 export const NEW_PASSWORD = 'another long password';
@@ -43,6 +43,26 @@ export async function enableBiometrics(page, { password }) {
   await page
     .getByRole('switch', { name: 'Use Face ID', checked: true })
     .waitFor();
+}
+
+export const INVALIDATED_KEY_TITLE = "Your phone's security settings changed";
+
+/** Signs a new user in, turns Face ID on, and ends on Profile. */
+export async function openAppWithBiometrics(page, { hasAppLock }) {
+  const user = await createUser();
+  await page.goto('/');
+  await signIn(page, user);
+  await enableBiometrics(page, user);
+  if (hasAppLock) {
+    await page.getByRole('switch', { name: 'App lock' }).click();
+  }
+  await getButton(page, 'Back').click();
+  return user;
+}
+
+/** Removes the preview's key, as a phone does when a face is added. */
+export function enrolNewFace(page) {
+  return page.evaluate(() => localStorage.removeItem('biometricKey'));
 }
 
 /** Resets the password to NEW_PASSWORD, starting from Welcome and ending on Sign in. */

@@ -67,6 +67,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
           onEnd(reason) {
             // After an offline sign-out, the server pushes until the queued sign-out reaches it.
             services.unregisterPush();
+            services.fileCleaner.deleteAllFiles();
             setSessionEndReason(reason);
             setSession(null);
           },
@@ -85,6 +86,9 @@ export function SessionProvider({ children }: PropsWithChildren) {
       })
       .finally(() => setIsRestoring(false));
   }, [openSession, services]);
+
+  // An abandoned form or a killed process leaves files behind.
+  useEffect(() => services.fileCleaner.deleteAllFiles(), [services]);
 
   // A failed sign-out stays queued for the next launch, reconnection or change of `session`.
   useEffect(() => {

@@ -108,6 +108,7 @@ export {
   useToastMargin,
 } from './overlays/ToastProvider';
 export { SheetQueueProvider } from './overlays/SheetQueueProvider';
+export { useCopySecret } from './overlays/useCopySecret';
 export { useCopyText } from './overlays/useCopyText';
 export type { RefreshableQuery } from './states/ConnectionBanner';
 export { EmptyState } from './states/EmptyState';

@@ -1,9 +1,11 @@
 export { useAnnouncement } from './useAnnouncement';
 export { useAppState } from './useAppState';
+export { useCaptureBlock } from './useCaptureBlock';
 export { useHasPassed, useMinutesSince, useSecondsUntil } from './useCountdown';
 export { LockOverlayContext, useHasLockOverlay } from './useLockOverlay';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure } from './useDisclosure';
+export { useHaptic } from './useHaptic';
 export { useIsLargeText } from './useIsLargeText';
 export { useReducedMotion } from './useReducedMotion';
 export { useSchemaForm } from './useSchemaForm';

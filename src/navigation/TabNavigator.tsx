@@ -6,6 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastMargin } from '../components';
 import { CardScreen, usePresentOpenApprovals } from '../features/cards';
@@ -42,6 +43,8 @@ function buildTabOptions(
     tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
     // Five scaled labels would not fit. iOS shows an enlarged label on a long press.
     tabBarAllowFontScaling: false,
+    // Before Android 15 the window shrinks for the keyboard, which would lift the bar above it.
+    tabBarHideOnKeyboard: Platform.OS === 'android',
     tabBarInactiveTintColor: colors['text-muted'],
     tabBarLabelStyle: {
       fontFamily: fonts.medium,

@@ -46,16 +46,23 @@ export interface DeviceInfoReader {
 
 export type BiometryType = 'faceId' | 'touchId' | 'biometrics';
 
+export type SignatureResult =
+  | { status: 'signed'; signature: string }
+  /** The prompt failed or was cancelled. */
+  | { status: 'notVerified' }
+  /** The key is permanently unusable, as after a face or fingerprint was enrolled. */
+  | { status: 'keyInvalidated' };
+
 export interface BiometricSigner {
+  /** Increases when `createKey` gains a protection that earlier keys lack. */
+  keyVersion: number;
   /** Resolves to null if the phone has no enrolled biometrics. */
   getBiometryType(): Promise<BiometryType | null>;
-  hasKey(): Promise<boolean>;
   /** Replaces the RSA key pair, and resolves to its base64 public key. */
   createKey(): Promise<string>;
   deleteKey(): Promise<void>;
-  /** Resolves to a base64 signature, or to null if the prompt fails or is cancelled. */
-  signPayload(payload: string, promptMessage: string): Promise<string | null>;
-  verifyPresence(promptMessage: string): Promise<boolean>;
+  /** Shows the biometric prompt. A signature is in base64. */
+  signPayload(payload: string, promptMessage: string): Promise<SignatureResult>;
 }
 
 export interface NotificationMessage {
@@ -149,6 +156,14 @@ export interface FileExporter {
   }): Promise<void>;
 }
 
+/** Deletes in the background, and reports its own errors. */
+export interface FileCleaner {
+  /** Deletes the app's copies of `files`. Call it once they are uploaded. */
+  deletePickedFiles(files: readonly PickedFile[]): void;
+  /** Deletes every picked or exported file. */
+  deleteAllFiles(): void;
+}
+
 export interface TextSharer {
   /** Opens the system's share sheet. It also resolves if the user cancels. */
   shareText(text: string): Promise<unknown>;
@@ -156,6 +171,19 @@ export interface TextSharer {
 
 export interface ClipboardWriter {
   copyText(text: string): void;
+  /** Marks `text` as sensitive and local to this phone, and clears it after `expirySeconds`. */
+  copySecret(text: string, expirySeconds: number): void;
+}
+
+export interface CaptureBlocker {
+  /** Blocks screenshots and recordings until every returned function has been called. */
+  blockCapture(): Unsubscribe;
+}
+
+export type Haptic = 'keyPress' | 'success' | 'decline';
+
+export interface HapticPlayer {
+  playHaptic(haptic: Haptic): void;
 }
 
 export interface ErrorReport extends Omit<
@@ -163,9 +191,10 @@ export interface ErrorReport extends Omit<
   'appVersion' | 'platform'
 > {
   operation:
+    | 'blockCapture'
     | 'checkBiometricKey'
-    | 'deleteExportedFiles'
     | 'deleteQueuedReceipt'
+    | 'deleteFiles'
     | 'mutation'
     | 'persistQueries'
     | 'pickFile'
@@ -212,8 +241,11 @@ export interface AppServices {
   filePicker: FilePicker;
   fileStore: FileStore;
   fileExporter: FileExporter;
+  fileCleaner: FileCleaner;
   textSharer: TextSharer;
   clipboardWriter: ClipboardWriter;
+  captureBlocker: CaptureBlocker;
+  hapticPlayer: HapticPlayer;
   errorReporter: ErrorReporter;
   views: NativeViews;
   initialSafeAreaMetrics: Metrics | null;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { Ref } from 'react';
 import { Platform, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
@@ -8,7 +9,19 @@ export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
+/**
+ * React Native's `readOnly` disables the native view, which closes its keyboard. So a focused
+ * input ignores changes instead, and React Native restores its `value`.
+ */
+export function AppTextInput({
+  readOnly = false,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: AppTextInputProps) {
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       autoCorrect={false}
@@ -19,6 +32,19 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
       selectionColor={Platform.select({ ios: colors.accent })}
       style={[textStyles.input, tw`min-w-0 p-0 text-text`, style]}
       {...inputProps}
+      readOnly={readOnly && !isFocused}
+      onChangeText={readOnly ? ignoreEvent : onChangeText}
+      onSubmitEditing={readOnly ? ignoreEvent : inputProps.onSubmitEditing}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
     />
   );
 }
+
+function ignoreEvent(): void {}

@@ -14,7 +14,8 @@ export function usePickFile(
   maxFileBytes = Infinity
 ) {
   const { t } = useTranslation();
-  const { errorReporter, filePicker, permissionRequester } = useServices();
+  const { errorReporter, fileCleaner, filePicker, permissionRequester } =
+    useServices();
   const [failure, setFailure] = useState<PickFailure | null>(null);
   const pickersBySource = {
     camera: filePicker.takePhoto,
@@ -36,6 +37,7 @@ export function usePickFile(
     }
     // The server checks a file whose size the picker does not report.
     if ((result.file.byteCount ?? 0) > maxFileBytes) {
+      fileCleaner.deletePickedFiles([result.file]);
       setFailure('tooLarge');
       return;
     }

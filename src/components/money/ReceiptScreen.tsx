@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnnouncement, useIsLargeText } from '../../hooks';
+import { useAnnouncement, useHaptic, useIsLargeText } from '../../hooks';
 import { tw } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { formatSpokenMoney } from '../../utils/money';
@@ -45,6 +45,7 @@ export function ReceiptScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  useHaptic('success');
   useAnnouncement(`${headline}: ${formatSpokenMoney(amount, currency)}`);
 
   return (

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { InMemoryApi } from '../../../dev/in-memory-api/createInMemoryApi';
+import { createMemoryStore } from '../../../dev/stand-ins/memoryStore';
 import { createScriptedBiometricSigner } from '../../../dev/stand-ins/scriptedBiometricSigner';
 import {
   HttpError,
@@ -10,6 +11,7 @@ import {
   publishAccountChange,
   renderApp,
 } from '../../../dev/testing';
+import { storeEnrolment } from '../../../dev/testing/authentication';
 import { changeAppState } from '../../../dev/testing/appState';
 import type { Schemas } from '../../api';
 
@@ -184,8 +186,9 @@ test('a double tap on Done does not approve the next challenge', async () => {
 test('the biometric prompt names the merchant and the amount', async () => {
   const biometricSigner = createScriptedBiometricSigner();
   const signPayload = jest.spyOn(biometricSigner, 'signPayload');
-  await openChallenge({}, { biometricSigner });
-  await biometricSigner.createKey();
+  const services = { biometricSigner, tokenStore: createMemoryStore() };
+  await openChallenge({}, services);
+  await storeEnrolment(services);
 
   await pressButton('Approve');
 

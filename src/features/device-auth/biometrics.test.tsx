@@ -57,7 +57,7 @@ test('a wrong password leaves no key on the phone', async () => {
 
   await enableBiometrics();
 
-  expect(await biometricSigner.hasKey()).toBe(false);
+  expect(biometricSigner.hasKey()).toBe(false);
 });
 
 test('turning biometrics off deletes the key', async () => {
@@ -66,7 +66,7 @@ test('turning biometrics off deletes the key', async () => {
 
   await pressButton(/^Use Face ID/, 'switch');
 
-  expect(await biometricSigner.hasKey()).toBe(false);
+  expect(biometricSigner.hasKey()).toBe(false);
 });
 
 test('biometrics stay on after their owner signs in with the password', async () => {
@@ -106,7 +106,7 @@ describe('a key that the server has revoked', () => {
 
     await submitCredentials('mia@example.com');
 
-    expect(await biometricSigner.hasKey()).toBe(false);
+    expect(biometricSigner.hasKey()).toBe(false);
   });
 });
 
@@ -129,7 +129,7 @@ describe('another account that signs in on its known device', () => {
   test('cannot use the key', async () => {
     const { biometricSigner } = await signInAfterOtherUserEnrols();
 
-    expect(await biometricSigner.hasKey()).toBe(false);
+    expect(biometricSigner.hasKey()).toBe(false);
   });
 
   test('sees biometrics as off', async () => {

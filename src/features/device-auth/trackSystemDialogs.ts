@@ -1,8 +1,11 @@
 import type { AppServices } from '../../services';
 
-interface SystemDialogTracker {
+export interface SystemDialogTracker {
   trackedServices: AppServices;
+  /** Whether a prompt or a picker is open. */
   isSystemDialogOpen: () => boolean;
+  /** Whether a biometric or permission prompt is open. */
+  isSystemPromptOpen: () => boolean;
 }
 
 /**
@@ -12,39 +15,54 @@ interface SystemDialogTracker {
 export function trackSystemDialogs(services: AppServices): SystemDialogTracker {
   const { biometricSigner, fileExporter, filePicker, permissionRequester } =
     services;
-  let openDialogCount = 0;
+  const openCounts = { prompt: 0, picker: 0 };
 
   function trackCalls<Args extends unknown[], Result>(
+    dialogType: keyof typeof openCounts,
     openDialog: (...args: Args) => Promise<Result>
   ) {
     return (...args: Args) => {
-      openDialogCount += 1;
+      openCounts[dialogType] += 1;
       return openDialog(...args).finally(() => {
-        openDialogCount -= 1;
+        openCounts[dialogType] -= 1;
       });
     };
   }
 
   return {
-    isSystemDialogOpen: () => openDialogCount > 0,
+    isSystemDialogOpen: () => openCounts.prompt + openCounts.picker > 0,
+    isSystemPromptOpen: () => openCounts.prompt > 0,
     trackedServices: {
       ...services,
       biometricSigner: {
         ...biometricSigner,
-        signPayload: trackCalls(biometricSigner.signPayload),
+        signPayload: trackCalls('prompt', biometricSigner.signPayload),
+      },
+      createPushService(sendToken) {
+        const pushService = services.createPushService(sendToken);
+        return {
+          ...pushService,
+          requestPermission: trackCalls(
+            'prompt',
+            pushService.requestPermission
+          ),
+        };
       },
       fileExporter: {
         ...fileExporter,
-        exportFile: trackCalls(fileExporter.exportFile),
+        exportFile: trackCalls('picker', fileExporter.exportFile),
       },
       filePicker: {
-        takePhoto: trackCalls(filePicker.takePhoto),
-        pickPhoto: trackCalls(filePicker.pickPhoto),
-        pickDocument: trackCalls(filePicker.pickDocument),
+        takePhoto: trackCalls('picker', filePicker.takePhoto),
+        pickPhoto: trackCalls('picker', filePicker.pickPhoto),
+        pickDocument: trackCalls('picker', filePicker.pickDocument),
       },
       permissionRequester: {
         ...permissionRequester,
-        requestPermission: trackCalls(permissionRequester.requestPermission),
+        requestPermission: trackCalls(
+          'prompt',
+          permissionRequester.requestPermission
+        ),
       },
     },
   };

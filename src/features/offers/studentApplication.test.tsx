@@ -154,3 +154,33 @@ test('an application that arrives while another is in review is reported as reje
 
   expect(screen.getByText('Already in review.')).toBeVisible();
 });
+
+describe('the picked files', () => {
+  async function fillApplicationWithCleaner() {
+    const fileCleaner = {
+      deletePickedFiles: jest.fn(),
+      deleteAllFiles: jest.fn(),
+    };
+    const { api } = await openApplication({ fileCleaner });
+    api.addRoutes(defineRoute('post', '/student-id', () => buildStudentId()));
+    await fillApplication();
+    return { api, fileCleaner };
+  }
+
+  test('are deleted once the application is accepted', async () => {
+    const { fileCleaner } = await fillApplicationWithCleaner();
+
+    await pressButton('Send application');
+
+    expect(fileCleaner.deletePickedFiles.mock.lastCall[0]).toHaveLength(2);
+  });
+
+  test('are kept for a retry after a lost response', async () => {
+    const { api, fileCleaner } = await fillApplicationWithCleaner();
+    api.setNetwork(dropResponse);
+
+    await pressButton('Send application');
+
+    expect(fileCleaner.deletePickedFiles).not.toHaveBeenCalled();
+  });
+});

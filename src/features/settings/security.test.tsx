@@ -35,15 +35,24 @@ test.each(['cacheStore', 'tokenStore'] as const)(
 );
 
 test("the emergency code is copied with its page's address", async () => {
-  const copyText = jest.fn();
-  await renderApp({ services: { clipboardWriter: { copyText } } });
+  const copySecret = jest.fn();
+  await renderApp({ services: { clipboardWriter: { copySecret } } });
   await issueEmergencyCode();
 
   await pressButton('Copy');
 
-  const [copiedText] = copyText.mock.lastCall;
+  const [copiedText] = copySecret.mock.lastCall;
   expect(copiedText).toContain(EMERGENCY_CODE);
   expect(copiedText).toContain('https://curlew.test/freeze');
+});
+
+test('screen capture is blocked while the emergency code shows', async () => {
+  const blockCapture = jest.fn();
+  await renderApp({ services: { captureBlocker: { blockCapture } } });
+
+  await issueEmergencyCode();
+
+  expect(blockCapture).toHaveBeenCalled();
 });
 
 test('a replacement whose response is lost does not leave the old code shown as ready', async () => {

@@ -14,6 +14,17 @@ export const biometrics = {
     usesPassword: 'Asks for your password until you turn on {{name}}',
     needsEnrolment: 'Turn on {{name}} first',
   },
+  invalidated: {
+    title: "Your phone's security settings changed",
+    message:
+      "This happens when a face or fingerprint is added or removed, so we've turned off {{name}}. If that wasn't you, check your phone's settings before you turn it back on.",
+  },
+  outdated: {
+    title: 'Set up {{name}} again',
+    message:
+      'Curlew can now tell if someone adds a face or fingerprint to your phone. You need your password until {{name}} is back on.',
+  },
+  renew: 'Turn {{name}} back on',
   unavailable: {
     title: 'Face or fingerprint',
     subtitle:

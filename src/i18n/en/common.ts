@@ -30,6 +30,7 @@ export const common = {
   },
   loading: 'Loading',
   copied: 'Copied',
+  copiedSecret: 'Copied for {{seconds}} seconds',
   choose: 'Choose',
   currencyButton: '{{label}} currency: {{currency}}',
   list: '{{leadingItems}} and {{lastItem}}',

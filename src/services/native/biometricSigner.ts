@@ -1,5 +1,6 @@
+import { Platform } from 'react-native';
 import ReactNativeBiometrics from 'react-native-biometrics';
-import type { BiometricSigner } from '../types';
+import type { BiometricSigner, SignatureResult } from '../types';
 
 const BIOMETRY_TYPES = {
   FaceID: 'faceId',
@@ -10,14 +11,21 @@ const BIOMETRY_TYPES = {
 // The phone's passcode is not accepted, because a thief may have watched it being typed.
 const biometrics = new ReactNativeBiometrics({ allowDeviceCredentials: false });
 
-// The library rejects after a lockout, and on Android after a new fingerprint invalidates the key.
+/** The library also rejects after failed attempts and a lockout. Its patch adds `key_invalidated`. */
+function readSignatureError(error: { code?: string }): SignatureResult {
+  return {
+    status: error.code === 'key_invalidated' ? 'keyInvalidated' : 'notVerified',
+  };
+}
+
 export const biometricSigner: BiometricSigner = {
+  // On iOS, version 1 had the access control `BiometryAny`, which accepts a newly enrolled face.
+  keyVersion: Platform.OS === 'ios' ? 2 : 1,
+
   async getBiometryType() {
     const { available, biometryType } = await biometrics.isSensorAvailable();
     return available && biometryType ? BIOMETRY_TYPES[biometryType] : null;
   },
-
-  hasKey: async () => (await biometrics.biometricKeysExist()).keysExist,
 
   createKey: async () => (await biometrics.createKeys()).publicKey,
 
@@ -26,14 +34,13 @@ export const biometricSigner: BiometricSigner = {
   },
 
   signPayload: (payload, promptMessage) =>
-    biometrics.createSignature({ payload, promptMessage }).then(
-      ({ signature }) => signature ?? null,
-      () => null
-    ),
-
-  verifyPresence: (promptMessage) =>
-    biometrics.simplePrompt({ promptMessage }).then(
-      ({ success }) => success,
-      () => false
-    ),
+    biometrics
+      .createSignature({ payload, promptMessage })
+      .then(
+        ({ signature }): SignatureResult =>
+          signature
+            ? { status: 'signed', signature }
+            : { status: 'notVerified' },
+        readSignatureError
+      ),
 };

@@ -1,21 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Clipboard from '@react-native-clipboard/clipboard';
 import { Share } from 'react-native';
 import Config from 'react-native-config';
 import { getModel, getUniqueId, getVersion } from 'react-native-device-info';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import type { AppServices, ServerConnection } from '../types';
 import { biometricSigner } from './biometricSigner';
+import { createCaptureBlocker } from './captureBlocker';
+import { clipboardWriter } from './clipboardWriter';
 import { CodeScanner } from './CodeScanner';
 import { contactReader } from './contactReader';
 import { CountryPicker } from './CountryPicker';
 import { DatePicker } from './DatePicker';
 import { createErrorReporter } from './errorReporter';
+import { createFileCleaner } from './fileCleaner';
 import { createFileExporter } from './fileExporter';
 import { filePicker } from './filePicker';
 import { fileStore } from './fileStore';
 import { createGeolocator } from './geolocator';
 import { Gradient } from './Gradient';
+import { hapticPlayer } from './hapticPlayer';
 import { linkReceiver } from './linkReceiver';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissionRequester } from './permissionRequester';
@@ -58,8 +61,11 @@ export function createNativeServices(): AppServices {
     filePicker,
     fileStore,
     fileExporter: createFileExporter(errorReporter),
+    fileCleaner: createFileCleaner(errorReporter),
     textSharer: { shareText: (message) => Share.share({ message }) },
-    clipboardWriter: { copyText: (text) => Clipboard.setString(text) },
+    clipboardWriter,
+    captureBlocker: createCaptureBlocker(errorReporter),
+    hapticPlayer,
     errorReporter,
     views: { CodeScanner, CountryPicker, DatePicker, Gradient, WebPage },
     initialSafeAreaMetrics: initialWindowMetrics,

@@ -1,42 +1,43 @@
-import {
-  CachesDirectoryPath,
-  exists,
-  mkdir,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { mkdir, writeFile } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+import uuid from 'react-native-uuid';
 import { readAsDataUri } from '../../utils/files';
 import { logError } from '../logger';
 import type { ErrorReporter, FileExporter } from '../types';
+import { EXPORT_DIRECTORY, deletePath } from './fileCleaner';
 
-const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+// The receiving app can still be reading the file after the share sheet has closed.
+const FILE_LIFETIME_MS = 10 * 60_000;
 
 async function encodeBase64(content: Blob): Promise<string> {
   return (await readAsDataUri(content)).replace(/^data:.*?base64,/, '');
 }
 
-async function deleteExportedFiles(): Promise<void> {
-  if (await exists(EXPORT_DIRECTORY)) {
-    await unlink(EXPORT_DIRECTORY);
-  }
-}
-
 export function createFileExporter(errorReporter: ErrorReporter): FileExporter {
-  // The receiving app reads a file after the share sheet closes, so it stays until the next launch.
-  deleteExportedFiles().catch((error) =>
-    logError(errorReporter, 'deleteExportedFiles', error)
-  );
+  function scheduleDeletion(directory: string): void {
+    setTimeout(() => {
+      deletePath(directory).catch((error) =>
+        logError(errorReporter, 'deleteFiles', error)
+      );
+    }, FILE_LIFETIME_MS);
+  }
+
   return {
     async exportFile({ fileName, mimeType, content }) {
-      const filePath = `${EXPORT_DIRECTORY}/${fileName}`;
-      await mkdir(EXPORT_DIRECTORY);
-      await writeFile(filePath, await encodeBase64(content), 'base64');
-      await Share.open({
-        url: encodeURI(`file://${filePath}`),
-        type: mimeType,
-        failOnCancel: false,
-      });
+      // A later export can have the same `fileName`.
+      const directory = `${EXPORT_DIRECTORY}/${uuid.v4()}`;
+      const filePath = `${directory}/${fileName}`;
+      try {
+        await mkdir(directory);
+        await writeFile(filePath, await encodeBase64(content), 'base64');
+        await Share.open({
+          url: encodeURI(`file://${filePath}`),
+          type: mimeType,
+          failOnCancel: false,
+        });
+      } finally {
+        scheduleDeletion(directory);
+      }
     },
   };
 }

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { CancelledError } from '../../../api';
 import { Button, ErrorNotice, Notice } from '../../../components';
-import { useBiometry, useEnrolment } from '../../device-auth';
+import {
+  KeyStatusNotice,
+  useBiometry,
+  useEnrolment,
+  useKeyStatus,
+} from '../../device-auth';
 import { useBiometricSignIn } from '../hooks/useBiometricSignIn';
 
 /** Shows only on a phone where an account has turned biometrics on. */
@@ -9,11 +14,12 @@ export function BiometricSignInButton() {
   const { t } = useTranslation('signIn');
   const { isUnavailable, name, icon } = useBiometry();
   const { data: enrolment } = useEnrolment();
+  const isKeyUsable = useKeyStatus() === 'usable';
   const signIn = useBiometricSignIn();
 
   return (
     <>
-      {enrolment && !enrolment.isKeyDeleted && !isUnavailable && (
+      {enrolment && isKeyUsable && !isUnavailable && (
         <Button
           label={t('biometrics.submit', { name })}
           variant="secondary"
@@ -23,7 +29,8 @@ export function BiometricSignInButton() {
           onPress={() => signIn.mutate(enrolment.userId)}
         />
       )}
-      {signIn.error instanceof CancelledError && (
+      <KeyStatusNotice />
+      {isKeyUsable && signIn.error instanceof CancelledError && (
         <Notice color="warning" message={t('biometrics.notVerified')} />
       )}
       <ErrorNotice error={signIn.error} />

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { CancelledError, unwrapResponse, useApi } from '../../../api';
 import { useServices } from '../../../services';
+import { useKeySigner } from '../../device-auth';
 import { listDeviceCredentials } from '../deviceCredentials';
 import { useCompleteSignIn } from './useCompleteSignIn';
 import { useSignInChallenge } from './useSignInChallenge';
@@ -11,7 +12,8 @@ export function useBiometricSignIn() {
   const { t } = useTranslation('signIn');
   const api = useApi();
   const services = useServices();
-  const { biometricSigner, deviceInfoReader } = services;
+  const { deviceInfoReader } = services;
+  const signPayload = useKeySigner();
   const requestChallenge = useSignInChallenge();
   const completeSignIn = useCompleteSignIn();
 
@@ -27,18 +29,18 @@ export function useBiometricSignIn() {
         );
       }
       const challenge = await requestChallenge({ hardwareId, deviceSecret });
-      const signature = await biometricSigner.signPayload(
+      const result = await signPayload(
         challenge.payload,
         t('biometrics.prompt')
       );
-      if (signature === null) {
-        throw new CancelledError('signPayload returned no signature.');
+      if (result.status !== 'signed') {
+        throw new CancelledError(`signPayload returned ${result.status}.`);
       }
       const body = {
         hardwareId,
         deviceSecret,
         challengeId: challenge.id,
-        signature,
+        signature: result.signature,
       };
       await completeSignIn(
         await unwrapResponse(api.POST('/auth/biometric/signin', { body }))

@@ -11,7 +11,8 @@ import {
   RowGroup,
   StatusMessage,
 } from '../../../components';
-import { useAnnouncement } from '../../../hooks';
+import { useAnnouncement, useHaptic } from '../../../hooks';
+import type { Haptic } from '../../../services';
 import type { TimedApproval } from '../hooks/usePaymentApproval';
 import { ApprovalCardRow } from './ApprovalCardRow';
 import { SecureCardNotice } from './SecureCardNotice';
@@ -24,6 +25,12 @@ const RESULT_BADGES = {
   rejected: { icon: X, color: 'danger' },
   expired: { icon: TimerOff, color: 'warning' },
 } as const;
+
+const RESULT_HAPTICS: Partial<Record<keyof typeof RESULT_BADGES, Haptic>> = {
+  delivered: 'success',
+  failed: 'decline',
+  rejected: 'decline',
+};
 
 interface ApprovalResultProps {
   approval: TimedApproval;
@@ -50,6 +57,7 @@ export function ApprovalResult({
   const result = isUnconfirmed ? 'unconfirmed' : getResult(approval);
   const title = t(`results.${result}.title`);
   useAnnouncement(title);
+  useHaptic(RESULT_HAPTICS[result]);
 
   return (
     <>

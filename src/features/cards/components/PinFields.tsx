@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components';
+import { useCaptureBlock } from '../../../hooks';
 import { extractDigits } from '../../../utils/text';
 
 /** Autofill is off, so that the phone does not offer to store a PIN as the app's password. */
@@ -18,6 +19,7 @@ interface PinFieldsProps {
 /** Edits the form's `pin` and `pinConfirmation` values. */
 export function PinFields({ onSubmit }: PinFieldsProps) {
   const { t } = useTranslation('cards', { keyPrefix: 'pin' });
+  useCaptureBlock();
   return (
     <>
       <FormTextField

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import {
   AppText,
   Touchable,
-  useCopyText,
+  useCopySecret,
   useFittedFontSize,
 } from '../../../components';
 import { colors, tw } from '../../../theme';
@@ -25,7 +25,7 @@ export function SecretField({
   displayText = value,
 }: SecretFieldProps) {
   const { t } = useTranslation('cards');
-  const copyText = useCopyText();
+  const copySecret = useCopySecret();
   const { fontSize, onLayout } = useFittedFontSize(
     displayText.length,
     MAX_FONT_SIZE
@@ -35,7 +35,7 @@ export function SecretField({
     <Touchable
       // The spaces make a screen reader speak one digit at a time.
       aria-label={t('reveal.copy', { label, value: [...value].join(' ') })}
-      onPress={() => copyText(value)}
+      onPress={() => copySecret(value)}
       style={tw`min-h-12 flex-1 flex-row items-center gap-1 rounded-control bg-black/45 px-3`}
     >
       <View onLayout={onLayout} style={tw`flex-1`}>

@@ -4,10 +4,22 @@ import { useEffect, useState } from 'react';
 import { unwrapResponse, useApi, useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
-import { useAppState, useHasPassed } from '../../../hooks';
+import {
+  useAppState,
+  useCaptureBlock,
+  useHasLockOverlay,
+  useHasPassed,
+} from '../../../hooks';
 import { useStepUp } from '../../device-auth';
 
-type CardSecrets = Schemas['RevealedCard'] & { deadlineMs: number };
+// Long enough to paste one field into another app and return for the next.
+const MAX_PAUSE_MS = 2 * 60_000;
+
+type CardSecrets = Schemas['RevealedCard'] & {
+  deadlineMs: number;
+  /** Set while the app is out of view, when the secrets are hidden and their countdown stops. */
+  pausedAtMs?: number;
+};
 
 export interface CardReveal {
   /** Null while the card is masked. */
@@ -15,6 +27,21 @@ export interface CardReveal {
   isPending: boolean;
   showSecrets: () => void;
   hideSecrets: () => void;
+}
+
+function pauseCountdown(secrets: CardSecrets): CardSecrets {
+  return { ...secrets, pausedAtMs: secrets.pausedAtMs ?? Date.now() };
+}
+
+/** Returns null after too long a pause, or if the clock was set back during it. */
+function resumeCountdown({
+  pausedAtMs = Date.now(),
+  ...secrets
+}: CardSecrets): CardSecrets | null {
+  const pauseMs = Date.now() - pausedAtMs;
+  return pauseMs < 0 || pauseMs >= MAX_PAUSE_MS
+    ? null
+    : { ...secrets, deadlineMs: secrets.deadlineMs + pauseMs };
 }
 
 /** Keeps a card's number, expiry and CVV in component state, for as long as they may be shown. */
@@ -41,27 +68,33 @@ export function useCardReveal(cardId: string): CardReveal {
     onError: showErrorToast,
   });
 
+  // The block starts with the request, so that it is in force before the secrets render.
+  useCaptureBlock(isPending || secrets !== null);
+
+  // iOS is inactive in the app switcher, and until the Face ID prompt has closed.
   const appState = useAppState();
+  const isOutOfView =
+    useHasLockOverlay() || appState === 'inactive' || appState === 'background';
+  const pausedAtMs = secrets?.pausedAtMs;
+  const isPaused = pausedAtMs !== undefined;
+  useEffect(() => {
+    if (secrets !== null && isOutOfView !== isPaused) {
+      const updateCountdown = isOutOfView ? pauseCountdown : resumeCountdown;
+      setSecrets((current) => current && updateCountdown(current));
+    }
+  }, [isOutOfView, isPaused, secrets]);
+
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const hasExpired = useHasPassed(secrets?.deadlineMs);
-  const mustDiscard =
-    appState === 'background' || !isFocused || isOffline || hasExpired;
-  if (secrets !== null && mustDiscard) {
+  const hasExpired = useHasPassed(
+    isPaused ? pausedAtMs + MAX_PAUSE_MS : secrets?.deadlineMs
+  );
+  if (secrets !== null && (!isFocused || isOffline || hasExpired)) {
     setSecrets(null);
   }
 
-  // iOS is inactive in the app switcher, so becoming inactive discards the secrets. It is also
-  // inactive until the Face ID prompt has closed, so a response that arrives then is only hidden.
-  const isInactive = appState === 'inactive';
-  useEffect(() => {
-    if (isInactive) {
-      setSecrets(null);
-    }
-  }, [isInactive]);
-
   return {
-    secrets: isInactive ? null : secrets,
+    secrets: isOutOfView || isPaused ? null : secrets,
     isPending,
     showSecrets: () => mutate(),
     hideSecrets: () => setSecrets(null),

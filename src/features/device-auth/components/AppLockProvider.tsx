@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useIsOffline } from '../../../api';
 import { LockOverlayHost } from '../../../components';
-import { LockOverlayContext, useAppState } from '../../../hooks';
+import { LockOverlayContext } from '../../../hooks';
 import { ServicesContext, useServices } from '../../../services';
 import { useAppLock } from '../hooks/useAppLock';
-import { useEnrolment } from '../hooks/useEnrolment';
+import { useKeyStatus } from '../hooks/useEnrolment';
 import { useLockedInput } from '../hooks/useLockedInput';
+import { usePrivacyCover } from '../hooks/usePrivacyCover';
 import { useUnlockPrompt } from '../hooks/useUnlockPrompt';
 import { LockScreen } from '../screens/LockScreen';
 import { PasswordLockScreen } from '../screens/PasswordLockScreen';
@@ -15,14 +17,17 @@ import { PrivacyOverlay } from './PrivacyOverlay';
 /** Covers `children` and their sheets while the app is locked or out of the foreground. */
 export function AppLockProvider({ children }: PropsWithChildren) {
   const services = useServices();
-  const { trackedServices, isSystemDialogOpen } = useMemo(
-    () => trackSystemDialogs(services),
-    [services]
-  );
-  const appState = useAppState();
-  const { status, unlock } = useAppLock(isSystemDialogOpen);
+  const tracker = useMemo(() => trackSystemDialogs(services), [services]);
+  const isOutOfForeground = usePrivacyCover(tracker);
+  const { status, unlock } = useAppLock(tracker.isSystemDialogOpen);
   const isLocked = status === 'locked';
-  const needsPassword = useEnrolment().data?.isKeyDeleted ?? false;
+  const keyStatus = useKeyStatus();
+  const isOffline = useIsOffline();
+  // The password needs a connection, so an outdated key still unlocks offline.
+  const needsPassword =
+    keyStatus === 'absent' ||
+    keyStatus === 'invalidated' ||
+    (keyStatus === 'outdated' && !isOffline);
   const showUnlockPrompt = useUnlockPrompt(isLocked && !needsPassword, unlock);
   useLockedInput(isLocked);
 
@@ -34,15 +39,13 @@ export function AppLockProvider({ children }: PropsWithChildren) {
         <LockScreen onUnlock={showUnlockPrompt} />
       );
     }
-    const isOutOfForeground =
-      appState === 'inactive' || appState === 'background';
     return status === 'unknown' || isOutOfForeground ? (
       <PrivacyOverlay />
     ) : null;
   }
 
   return (
-    <ServicesContext value={trackedServices}>
+    <ServicesContext value={tracker.trackedServices}>
       <LockOverlayContext value={renderOverlay()}>
         <LockOverlayHost>{children}</LockOverlayHost>
       </LockOverlayContext>

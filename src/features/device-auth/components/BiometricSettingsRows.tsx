@@ -3,12 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import { IconBadge, ListRow, SwitchRow, useToast } from '../../../components';
 import { useDisclosure } from '../../../hooks';
+import { useCurrentUser } from '../../account';
 import { useBiometry } from '../hooks/useBiometry';
 import {
   useDisableBiometrics,
   useEnableBiometrics,
 } from '../hooks/useBiometricKey';
-import { useEnrolment, useEnrolmentStore } from '../hooks/useEnrolment';
+import {
+  useEnrolment,
+  useEnrolmentStore,
+  useKeyStatus,
+} from '../hooks/useEnrolment';
 import { PasswordSheet } from './PasswordSheet';
 
 /** The biometrics and app lock switches, for a RowGroup. */
@@ -17,12 +22,14 @@ export function BiometricSettingsRows() {
   const { showErrorToast } = useToast();
   const isOffline = useIsOffline();
   const { isUnavailable, name, icon } = useBiometry();
+  const { id: userId } = useCurrentUser();
+  const keyStatus = useKeyStatus();
   const { data: enrolment } = useEnrolment();
   const { saveEnrolment } = useEnrolmentStore();
   const enableBiometrics = useEnableBiometrics();
   const disableBiometrics = useDisableBiometrics();
   const passwordSheet = useDisclosure();
-  const isEnrolled = Boolean(enrolment && !enrolment.isKeyDeleted);
+  const isEnrolled = keyStatus === 'usable';
   const isAppLockOn = enrolment?.isAppLockOn ?? false;
   const subtitleWithoutKey = isAppLockOn
     ? 'appLock.usesPassword'
@@ -79,7 +86,10 @@ export function BiometricSettingsRows() {
       />
       {passwordSheet.isOpen && (
         <PasswordSheet
-          sendRequest={enableBiometrics.mutateAsync}
+          offersKeyRenewal={false}
+          sendRequest={(password) =>
+            enableBiometrics.mutateAsync({ userId, password })
+          }
           onFinish={handlePasswordFinish}
         />
       )}

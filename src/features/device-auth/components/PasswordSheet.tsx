@@ -12,6 +12,9 @@ import {
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
+import { useKeyRenewal } from '../hooks/useKeyRenewal';
+import { KeyRenewalSwitch } from './KeyRenewalSwitch';
+import { KeyStatusNotice } from './KeyStatusNotice';
 
 const passwordSchema = z.object({
   password: currentPasswordSchema,
@@ -19,6 +22,8 @@ const passwordSchema = z.object({
 
 export interface PasswordSheetProps {
   title?: string;
+  /** False if `sendRequest` itself replaces the biometric key. */
+  offersKeyRenewal?: boolean;
   sendRequest: (password: string) => Promise<unknown>;
   /** Receives the settled request, once the sheet has closed. */
   onFinish: (outcome: Promise<unknown>) => void;
@@ -27,12 +32,14 @@ export interface PasswordSheetProps {
 /** Asks for the password until the server accepts it or the user closes the sheet. */
 export function PasswordSheet({
   title,
+  offersKeyRenewal = true,
   sendRequest,
   onFinish,
 }: PasswordSheetProps) {
   const { t } = useTranslation(['stepUp', 'common']);
   const [isVisible, setIsVisible] = useState(true);
   const settledRequest = useRef<Promise<unknown> | null>(null);
+  const renewal = useKeyRenewal();
 
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
     schema: passwordSchema,
@@ -40,11 +47,17 @@ export function PasswordSheet({
     async onSubmit({ password }) {
       const request = sendRequest(password);
       // A wrong password keeps the sheet open. The caller handles every other outcome.
-      await request.catch((error: unknown) => {
+      try {
+        await request;
+        if (offersKeyRenewal) {
+          // Not awaited, so that it cannot delay the outcome of a payment.
+          renewal.applySelection(password);
+        }
+      } catch (error) {
         if (hasErrorCode(error, 'step_up_failed')) {
           throw error;
         }
-      });
+      }
       settledRequest.current = request;
       setIsVisible(false);
     },
@@ -77,6 +90,7 @@ export function PasswordSheet({
         />
       }
     >
+      <KeyStatusNotice />
       <FormProvider {...form}>
         <FormTextField
           {...inputPresets.currentPassword}
@@ -87,6 +101,9 @@ export function PasswordSheet({
         />
       </FormProvider>
       <ErrorNotice error={submitError} />
+      {offersKeyRenewal && (
+        <KeyRenewalSwitch renewal={renewal} isDisabled={isSubmitting} />
+      )}
     </BottomSheet>
   );
 }

@@ -1,6 +1,8 @@
 import { unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useServices } from '../../../services';
+import { logError, useServices } from '../../../services';
+import { useEnrolmentStore } from './useEnrolment';
+import { useKeySigner } from './useKeySigner';
 
 export type StepUpProof = Schemas['StepUpProofRequest'];
 
@@ -9,17 +11,21 @@ export function useBiometricProof(): (
   title: string
 ) => Promise<StepUpProof | null> {
   const api = useApi();
-  const { biometricSigner } = useServices();
+  const { errorReporter } = useServices();
+  const { readKeyStatus } = useEnrolmentStore();
+  const signPayload = useKeySigner();
 
   return async (title) => {
-    if (!(await biometricSigner.hasKey())) {
+    const keyStatus = await readKeyStatus().catch((error) =>
+      logError(errorReporter, 'checkBiometricKey', error)
+    );
+    if (keyStatus !== 'usable') {
       return null;
     }
     const challenge = await unwrapResponse(api.POST('/step-up-challenges'));
-    const signature = await biometricSigner.signPayload(
-      challenge.payload,
-      title
-    );
-    return signature === null ? null : { challengeId: challenge.id, signature };
+    const result = await signPayload(challenge.payload, title);
+    return result.status === 'signed'
+      ? { challengeId: challenge.id, signature: result.signature }
+      : null;
   };
 }

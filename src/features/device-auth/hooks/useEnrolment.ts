@@ -13,6 +13,28 @@ interface Enrolment {
   isAppLockOn: boolean;
   /** The app lock outlives the key, and then takes the password. */
   isKeyDeleted?: boolean;
+  /** Set with `isKeyDeleted`, until the user has chosen whether to replace the key. */
+  isKeyInvalidated?: boolean;
+  /** The signer's `keyVersion` when the key was created. Version 0.1.0 of the app stored none. */
+  keyVersion?: number;
+}
+
+/** An `outdated` key still signs, but a newly enrolled face could use it. */
+type KeyStatus = 'absent' | 'usable' | 'outdated' | 'invalidated';
+
+function getKeyStatus(
+  enrolment: Enrolment | null,
+  currentKeyVersion: number
+): KeyStatus {
+  if (enrolment?.isKeyInvalidated) {
+    return 'invalidated';
+  }
+  if (enrolment === null || enrolment.isKeyDeleted) {
+    return 'absent';
+  }
+  return (enrolment.keyVersion ?? 1) < currentKeyVersion
+    ? 'outdated'
+    : 'usable';
 }
 
 export function useEnrolmentStore() {
@@ -28,12 +50,20 @@ export function useEnrolmentStore() {
     queryClient.setQueryData(queryKeys.biometricEnrolment, enrolment);
   }
 
-  /** Deletes the key, and keeps the app lock setting. */
-  async function deleteKey(): Promise<void> {
+  async function readKeyStatus(): Promise<KeyStatus> {
+    return getKeyStatus(await readEnrolment(), biometricSigner.keyVersion);
+  }
+
+  /** Keeps the app lock setting. */
+  async function removeKey({ isKeyInvalidated = false } = {}): Promise<void> {
     await biometricSigner.deleteKey();
     const enrolment = await readEnrolment();
     if (enrolment !== null) {
-      await saveEnrolment({ ...enrolment, isKeyDeleted: true });
+      await saveEnrolment({
+        ...enrolment,
+        isKeyDeleted: true,
+        isKeyInvalidated,
+      });
     }
   }
 
@@ -44,7 +74,14 @@ export function useEnrolmentStore() {
     queryClient.setQueryData(queryKeys.biometricEnrolment, null);
   }
 
-  return { readEnrolment, saveEnrolment, deleteKey, deleteEnrolment };
+  return {
+    readEnrolment,
+    readKeyStatus,
+    saveEnrolment,
+    deleteKey: () => removeKey(),
+    invalidateKey: () => removeKey({ isKeyInvalidated: true }),
+    deleteEnrolment,
+  };
 }
 
 export function useEnrolment() {
@@ -54,4 +91,13 @@ export function useEnrolment() {
     queryFn: readEnrolment,
     staleTime: Infinity,
   });
+}
+
+/** Returns undefined until the enrolment has been read, and if it is unreadable. */
+export function useKeyStatus(): KeyStatus | undefined {
+  const { biometricSigner } = useServices();
+  const { data: enrolment } = useEnrolment();
+  return enrolment === undefined
+    ? undefined
+    : getKeyStatus(enrolment, biometricSigner.keyVersion);
 }

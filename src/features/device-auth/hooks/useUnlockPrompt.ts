@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../../services';
+import { useKeySigner } from './useKeySigner';
+
+// A plain prompt accepts any enrolled face. Signing needs the key, which a new face invalidates.
+const UNLOCK_PAYLOAD = 'unlock';
 
 /** Shows the biometric prompt when `isLocked` turns true. Returns a function that shows it again. */
 export function useUnlockPrompt(
@@ -9,11 +12,11 @@ export function useUnlockPrompt(
   onVerified: () => void
 ): () => void {
   const { t } = useTranslation('appLock');
-  const { biometricSigner } = useServices();
+  const signPayload = useKeySigner();
   const { mutate: showPrompt } = useMutation({
-    mutationFn: () => biometricSigner.verifyPresence(t('prompt')),
-    onSuccess(isVerified) {
-      if (isVerified) {
+    mutationFn: () => signPayload(UNLOCK_PAYLOAD, t('prompt')),
+    onSuccess({ status }) {
+      if (status === 'signed') {
         onVerified();
       }
     },

@@ -8,13 +8,17 @@ import {
   ErrorNotice,
   FormTextField,
   Screen,
+  ScreenIntro,
   StatusMessage,
   currentPasswordSchema,
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import { useSignOut } from '../../account';
+import { KeyRenewalSwitch } from '../components/KeyRenewalSwitch';
+import { KeyStatusNotice } from '../components/KeyStatusNotice';
 import { useBiometry } from '../hooks/useBiometry';
+import { useKeyRenewal } from '../hooks/useKeyRenewal';
 import { useVerifyPassword } from '../hooks/useVerifyPassword';
 
 const unlockSchema = z.object({ password: currentPasswordSchema });
@@ -23,18 +27,20 @@ interface PasswordLockScreenProps {
   onVerified: () => void;
 }
 
-/** The app lock on a phone whose biometric key has been deleted. */
+/** The app lock on a phone with no usable biometric key. */
 export function PasswordLockScreen({ onVerified }: PasswordLockScreenProps) {
   const { t } = useTranslation('appLock');
   const { name } = useBiometry();
   const signOut = useSignOut();
   const verifyPassword = useVerifyPassword();
+  const renewal = useKeyRenewal();
   const { form, submit, isSubmitting, submitError } = useSchemaForm({
     schema: unlockSchema,
     defaultValues: { password: '' },
     async onSubmit({ password }) {
       await verifyPassword.mutateAsync(password);
       onVerified();
+      renewal.applySelection(password);
     },
   });
 
@@ -67,11 +73,14 @@ export function PasswordLockScreen({ onVerified }: PasswordLockScreenProps) {
         </FormProvider>
       }
     >
-      <StatusMessage
-        icon={LockKeyhole}
-        title={t('title')}
-        message={t('password.message', { name })}
-      />
+      {/* The icon would push the switch off a small screen. */}
+      {renewal.isOffered ? (
+        <ScreenIntro title={t('title')} />
+      ) : (
+        <StatusMessage icon={LockKeyhole} title={t('title')} message={t('password.message', { name })} />
+      )}
+      <KeyStatusNotice />
+      <KeyRenewalSwitch renewal={renewal} isDisabled={isSubmitting} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import {
   useApi,
   useSession,
 } from '../../../api';
+import { useServices } from '../../../services';
 import type { MessageContent, MessageTopic } from '../types';
 
 export function useSupportCases() {
@@ -44,9 +45,18 @@ export function useSupportMessages(caseId: string) {
   });
 }
 
+function useSentMessageHandler() {
+  const { fileCleaner } = useServices();
+  const queryClient = useQueryClient();
+  return ({ attachments }: MessageContent) => {
+    fileCleaner.deletePickedFiles(attachments);
+    return invalidateResources(queryClient, ['support']);
+  };
+}
+
 export function useCreateCase(topic: MessageTopic) {
   const { fileTransferApi } = useSession();
-  const queryClient = useQueryClient();
+  const handleSent = useSentMessageHandler();
   return useMutation({
     mutationFn: (content: MessageContent) =>
       unwrapResponse(
@@ -55,13 +65,13 @@ export function useCreateCase(topic: MessageTopic) {
           buildMultipartBody({ topic, ...content })
         )
       ),
-    onSuccess: () => invalidateResources(queryClient, ['support']),
+    onSuccess: (_, content) => handleSent(content),
   });
 }
 
 export function useSendMessage(caseId: string) {
   const { fileTransferApi } = useSession();
-  const queryClient = useQueryClient();
+  const handleSent = useSentMessageHandler();
   return useMutation({
     mutationFn: (content: MessageContent) =>
       unwrapResponse(
@@ -70,6 +80,6 @@ export function useSendMessage(caseId: string) {
           ...buildMultipartBody(content),
         })
       ),
-    onSuccess: () => invalidateResources(queryClient, ['support']),
+    onSuccess: (_, content) => handleSent(content),
   });
 }

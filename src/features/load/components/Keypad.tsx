@@ -2,6 +2,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Touchable } from '../../../components';
+import { useServices } from '../../../services';
 import { colors, fonts, tw } from '../../../theme';
 import { KEYPAD_ROWS } from '../keypadInput';
 import type { KeypadKey } from '../keypadInput';
@@ -14,10 +15,16 @@ interface KeypadProps {
 /** A numeric keypad whose rows stretch to fill the screen's remaining height. */
 export function Keypad({ isDisabled, onKeyPress }: KeypadProps) {
   const { t } = useTranslation('load');
+  const { hapticPlayer } = useServices();
   const spokenLabels: Partial<Record<KeypadKey, string>> = {
     '.': t('keypad.decimalPoint'),
     'delete': t('keypad.delete'),
   };
+
+  function handlePress(key: KeypadKey): void {
+    hapticPlayer.playHaptic('keyPress');
+    onKeyPress(key);
+  }
 
   function renderKey(key: KeypadKey) {
     return (
@@ -25,7 +32,7 @@ export function Keypad({ isDisabled, onKeyPress }: KeypadProps) {
         key={key}
         aria-label={spokenLabels[key]}
         isDisabled={isDisabled}
-        onPress={() => onKeyPress(key)}
+        onPress={() => handlePress(key)}
         style={tw`min-h-11 flex-1 items-center justify-center`}
       >
         {key === 'delete' ? (

@@ -62,7 +62,7 @@ export function useMoneyAction<Input, Result>({
   const queryClient = useQueryClient();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { errorReporter } = useServices();
+  const { errorReporter, hapticPlayer } = useServices();
   const sendWithStepUp = useStepUp();
   const { addAction, resolveAction } = useUnresolvedActionStore();
   const [state, dispatch] = useReducer(reduceActionState<Input>, IDLE);
@@ -136,6 +136,8 @@ export function useMoneyAction<Input, Result>({
     resolveAction(key);
     if (outcome.status === 'succeeded') {
       onSuccess(outcome.result as Result);
+    } else if (outcome.status === 'rejected' && isRejection(outcome.error)) {
+      hapticPlayer.playHaptic('decline');
     }
   });
   useEffect(() => {

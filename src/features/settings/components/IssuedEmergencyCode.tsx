@@ -10,9 +10,9 @@ import {
   Screen,
   ScreenIntro,
   Wordmark,
-  useCopyText,
+  useCopySecret,
 } from '../../../components';
-import { useAnnouncement } from '../../../hooks';
+import { useAnnouncement, useCaptureBlock } from '../../../hooks';
 import { tw } from '../../../theme';
 import { useCurrentUser } from '../../account';
 
@@ -27,13 +27,14 @@ export function IssuedEmergencyCode({
 }: IssuedEmergencyCodeProps) {
   const { t } = useTranslation(['security', 'common']);
   const { legalName } = useCurrentUser();
-  const copyText = useCopyText();
+  const copySecret = useCopySecret();
   // `message` includes the freeze page's URL, because the code is entered there.
   const message = t('emergencyCode.issued.sharedText', {
     name: legalName,
     code,
     pageUrl,
   });
+  useCaptureBlock();
   useAnnouncement(t('emergencyCode.issued.title'));
 
   return (
@@ -70,7 +71,7 @@ export function IssuedEmergencyCode({
             label={t('common:actions.copy')}
             variant="secondary"
             icon={Copy}
-            onPress={() => copyText(message)}
+            onPress={() => copySecret(message)}
           />
         </View>
         <View style={tw`grow`}>
@@ -79,7 +80,7 @@ export function IssuedEmergencyCode({
             variant="secondary"
             icon={Share2}
             onPress={() =>
-              Share.share({ message }).catch(() => copyText(message))
+              Share.share({ message }).catch(() => copySecret(message))
             }
           />
         </View>

@@ -8,6 +8,7 @@ import {
   useApi,
   useSession,
 } from '../../../api';
+import { useServices } from '../../../services';
 import type { PickedFile } from '../../../services';
 import type { DisputeReason } from '../types';
 
@@ -42,6 +43,7 @@ export function useCaseDisputes(caseId: string) {
 
 export function useCreateDispute(transactionId: string) {
   const { fileTransferApi } = useSession();
+  const { fileCleaner } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (fields: DisputeFields) =>
@@ -51,6 +53,8 @@ export function useCreateDispute(transactionId: string) {
           ...buildMultipartBody(fields),
         })
       ),
+    onSuccess: (_, { attachments }) =>
+      fileCleaner.deletePickedFiles(attachments),
     // A rejection also means that the purchase has changed since it was read.
     onSettled(dispute) {
       invalidateResources(queryClient, ['ledger', 'support']);

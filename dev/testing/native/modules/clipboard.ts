@@ -1,0 +1,7 @@
+import { EVENT_EMITTER_METHODS, stubNativeModule } from '../stubs';
+
+export const clipboardModule = stubNativeModule('RNCClipboard', () => ({
+  ...EVENT_EMITTER_METHODS,
+  setString() {},
+  setSensitiveString() {},
+}));

@@ -1,0 +1,5 @@
+import { stubNativeModule } from '../stubs';
+
+export const hapticsModule = stubNativeModule('RNHapticFeedback', () => ({
+  trigger() {},
+}));
