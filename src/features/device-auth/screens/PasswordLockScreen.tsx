@@ -3,17 +3,18 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import {
+  AppText,
   BrandHeader,
   Button,
   ErrorNotice,
   FormTextField,
   Screen,
-  ScreenIntro,
   StatusMessage,
   currentPasswordSchema,
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
+import { tw } from '../../../theme';
 import { useSignOut } from '../../account';
 import { KeyRenewalSwitch } from '../components/KeyRenewalSwitch';
 import { KeyStatusNotice } from '../components/KeyStatusNotice';
@@ -75,9 +76,15 @@ export function PasswordLockScreen({ onVerified }: PasswordLockScreenProps) {
     >
       {/* The icon would push the switch off a small screen. */}
       {renewal.isOffered ? (
-        <ScreenIntro title={t('title')} />
+        <AppText role="heading" variant="title" style={tw`pt-2`}>
+          {t('title')}
+        </AppText>
       ) : (
-        <StatusMessage icon={LockKeyhole} title={t('title')} message={t('password.message', { name })} />
+        <StatusMessage
+          icon={LockKeyhole}
+          title={t('title')}
+          message={t('password.message', { name })}
+        />
       )}
       <KeyStatusNotice />
       <KeyRenewalSwitch renewal={renewal} isDisabled={isSubmitting} />

@@ -59,7 +59,7 @@ function useStoredQueue() {
 /** Every new expense is stored here, online or not, until it and its receipt have been sent. */
 export function useExpenseQueue() {
   const { id: userId } = useCurrentUser();
-  const { fileStore } = useServices();
+  const { fileCleaner, fileStore } = useServices();
   const { storedExpenses, updateQueue } = useStoredQueue();
   const ownExpenses = storedExpenses.filter(
     (expense) => expense.userId === userId
@@ -92,6 +92,13 @@ export function useExpenseQueue() {
     return { fileKey, name: receipt.name };
   }
 
+  /** Call it once the queue is written. Until then, a retry needs the picked file. */
+  function deletePickedReceipt(receipt: DraftReceipt): void {
+    if (receipt !== null && !('fileKey' in receipt)) {
+      fileCleaner.deletePickedFiles([receipt]);
+    }
+  }
+
   return {
     queuedExpenses: ownExpenses.filter(({ state }) => state !== 'saved'),
     queuedReceipts: ownExpenses.filter(({ state }) => state === 'saved'),
@@ -106,6 +113,7 @@ export function useExpenseQueue() {
         ...queue,
         { userId, request, receipt, state: 'waiting' },
       ]);
+      deletePickedReceipt(draftReceipt);
     },
     async requeueExpense(request: ExpenseRequest, draftReceipt: DraftReceipt) {
       const receipt = await storeReceipt(draftReceipt);
@@ -114,6 +122,7 @@ export function useExpenseQueue() {
           ? { userId, request, receipt, state: 'waiting' }
           : expense
       );
+      deletePickedReceipt(draftReceipt);
     },
     discardExpense: (id: string) =>
       updateExpense(id, (expense) => (isEditable(expense) ? null : expense)),

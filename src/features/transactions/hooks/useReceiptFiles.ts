@@ -45,9 +45,11 @@ export function useReceiptUploader() {
 }
 
 export function useAddReceipt(subject: AnnotationSubject) {
+  const { fileCleaner } = useServices();
   const uploadReceipt = useReceiptUploader();
   return useMutation({
     mutationFn: (file: PickedFile) => uploadReceipt(subject, file),
+    onSuccess: (_, file) => fileCleaner.deletePickedFiles([file]),
   });
 }
 
