@@ -109,7 +109,7 @@ test.describe('with AUD 200', () => {
       operatorFee: '220',
     });
 
-    await openTransaction(page, user, /Cash withdrawal/);
+    await openTransaction(page, user, /Ueno Station ATM/);
 
     await expect(getText(page, '¥220 included')).toBeVisible();
   });
@@ -175,7 +175,7 @@ test.describe('a EUR 300 hold with an increment that only AUD covers', () => {
   });
 
   test('shows both parts in its detail', async ({ page }) => {
-    await openTransaction(page, user, /Pending hold/);
+    await openTransaction(page, user, /Deposit on hold/);
 
     await expect(getText(page, '€300.00 and $82.50 are on hold')).toBeVisible();
   });

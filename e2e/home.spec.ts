@@ -28,7 +28,7 @@ test('a purchase abroad appears on Home with its cash back', async ({
   await payWithCard(user);
 
   await expect(getButton(page, /^Chez Margot/)).toContainText(
-    '−€40.00+$1.32 back'
+    'Paris · +$1.32 back−€40.00$66.00'
   );
 });
 

@@ -38,7 +38,7 @@ test('a swap shows on Home when the network is lost on its receipt', async ({
   await failedRefetch;
 
   await expect(getButton(page, /^AUD/).first()).toContainText('$60.00');
-  await expect(getButton(page, /^Swap to EUR/)).toBeVisible();
+  await expect(getButton(page, /^AUD to EUR/)).toBeVisible();
   await getButton(page, /^EUR/).first().click();
-  await expect(getButton(page, /^Swap from AUD/).last()).toBeVisible();
+  await expect(getButton(page, /^AUD to EUR/).last()).toBeVisible();
 });

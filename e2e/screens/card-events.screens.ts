@@ -45,7 +45,7 @@ test('a hold in two wallets', async ({ page }) => {
   await sendEvent('capture', '120.00', { isFinal: false });
   await openApp(page, user);
 
-  await captureDetail(page, /Pending hold/, 'split-hold');
+  await captureDetail(page, /Deposit on hold/, 'split-hold');
   await getButton(page, /^AUD/).click();
   await captureScreen(page, 'wallet-detail-split-hold', holdRow);
   await captureDetail(page, /Pending hold/, 'split-hold-aud-part');
@@ -92,7 +92,7 @@ test('reversed charges', async ({ page }) => {
 
   await captureDetail(page, /Partly reversed/, 'partly-reversed');
   await captureDetail(page, /Charge reversed/, 'charge-reversed');
-  await captureDetail(page, /Cash withdrawal/, 'atm-fee');
+  await captureDetail(page, /Ueno Station ATM/, 'atm-fee');
   await captureScreen(page, 'transactions-reversals');
 });
 
@@ -135,8 +135,8 @@ test('refunds that have not reached the wallet or have left it', async ({
   await captureDetail(page, /Refund taken back/, 'refund-taken-back');
   await captureDetail(page, /^Chez Margot Refund pending/, 'refund-excess');
   await captureDetail(page, /^Harbour Grill/, 'refund-unmatched');
-  await captureDetail(page, /^Hôtel du Canal \d/, 'refund-timeline');
-  await captureDetail(page, /^Chez Margot \d/, 'refund-excess-timeline');
+  await captureDetail(page, /^Hôtel du Canal Paris/, 'refund-timeline');
+  await captureDetail(page, /^Chez Margot Paris/, 'refund-excess-timeline');
 });
 
 test("the issuer's declines", async ({ page }) => {

@@ -62,13 +62,13 @@ test('transaction detail of purchases', async ({ page }) => {
   await sendDinnerEvent('reversal');
   await openHistory(page, user);
 
-  await captureDetail(page, /^Chez Margot \d/, 'settled');
-  await captureDetail(page, /Pending hold/, 'hold');
+  await captureDetail(page, /^Chez Margot Paris/, 'settled');
+  await captureDetail(page, /Deposit on hold/, 'hold');
   await captureDetail(page, /Hold released/, 'hold-released');
   await captureDetail(page, /^Sky Bar/, 'dcc');
-  await captureDetail(page, /^Ueno Station ATM/, 'atm');
+  await captureDetail(page, /Ueno Station ATM/, 'atm');
   await captureDetail(page, /^Narita Express Refund/, 'refund');
-  await captureDetail(page, /^Narita Express \d/, 'refunded');
+  await captureDetail(page, /^Narita Express Tokyo/, 'refunded');
 });
 
 test('transaction detail of purchases that used several wallets', async ({
@@ -126,7 +126,7 @@ test('transaction detail of transfers', async ({ page }) => {
 
   await captureScreen(page, 'transactions-transfers');
   await captureDetail(page, /^Load/, 'load');
-  await captureDetail(page, /^Swap to EUR/, 'swap');
+  await captureDetail(page, /^AUD to EUR/, 'swap');
   await captureDetail(page, /^Jack O. Sent/, 'send');
   await captureDetail(page, /^Jack O. Received/, 'received');
   await captureDetail(page, /^Harbour Hostel/, 'payout');

@@ -1,8 +1,12 @@
 import { expect, test } from '@playwright/test';
+import { addReceipt, addWorkNote } from '../support/annotations';
 import { getButton, getText } from '../support/app';
+import { pickDate } from '../support/datePicker';
+import { DAY_MS, getDateAfter } from '../support/dates';
 import {
   BANGKOK_BAR_IN_AUD,
   PARIS_HOTEL,
+  TOKYO_ATM,
   TOKYO_TRAIN,
 } from '../support/purchases';
 import {
@@ -16,6 +20,11 @@ import { createUser, payWithCard, sendCardEvent } from '../support/server';
 import { openHistory } from '../support/transactions';
 
 const HOME_ROW_COUNT = 30;
+
+function buildTokyoPurchase(name, localAmount, billingAmount) {
+  const merchant = { name, city: 'TOKYO', country: 'JP', mcc: '5812' };
+  return { localAmount, localCurrency: 'JPY', billingAmount, merchant };
+}
 
 test('transactions', async ({ page }) => {
   const user = await createUser(TYPICAL_USER);
@@ -37,6 +46,41 @@ test('transactions', async ({ page }) => {
   await searchField.fill('Reykjavik');
   await expect(getText(page, 'Nothing matches')).toBeVisible();
   await captureScreen(page, 'transactions-no-match');
+});
+
+test('transactions of a trip', async ({ page }) => {
+  const user = await createUser({ balances: { AUD: '900', JPY: '90000' } });
+  const occurredAt = new Date(Date.now() - DAY_MS).toISOString();
+  await sendCardEvent(user, { ...PARIS_HOTEL, occurredAt });
+  await payWithCard(user, { ...TOKYO_ATM, occurredAt });
+  await payWithCard(user, {
+    ...buildTokyoPurchase('SEVEN-ELEVEN TOKYO', '860', '8.60'),
+    occurredAt,
+  });
+  await payWithCard(
+    user,
+    buildTokyoPurchase('TORIKIZOKU 3CHOME', '18400', '184.00')
+  );
+  await payWithCard(user, buildTokyoPurchase('SQ *FUGLEN', '720', '7.20'));
+  await openHistory(page, user);
+  await getButton(page, /^Torikizoku/).click();
+  await addWorkNote(page, 'Client dinner');
+  await getButton(page, 'Receipt').click();
+  await addReceipt(page);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByLabel('Has a receipt').last()).toBeVisible();
+  await captureScreen(page, 'transactions-days');
+
+  await getButton(page, 'Date').click();
+  await pickDate(page, 'From', getDateAfter(-1));
+  await pickDate(page, 'To:', getDateAfter(-3));
+  await captureScreen(page, 'transactions-date-range-invalid');
+  await pickDate(page, 'To:', getDateAfter(-1));
+  await captureScreen(page, 'transactions-date-range');
+  await getButton(page, 'Use these dates').click();
+  await expect(getButton(page, /^Fuglen/)).toBeHidden();
+  await captureScreen(page, 'transactions-dates-filtered');
 });
 
 test('transactions with no response', async ({ page, context }) => {
@@ -66,7 +110,7 @@ test('transactions with no response', async ({ page, context }) => {
 
 test('transactions empty', async ({ page }) => {
   // No link opens an empty history, so its response is replaced.
-  await page.route('**/api/v1/transactions', (route) =>
+  await page.route('**/api/v1/transactions?*', (route) =>
     route.fulfill({ json: { results: [], nextCursor: null } })
   );
   await openHistory(page, await createUser(TYPICAL_USER));

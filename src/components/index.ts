@@ -100,6 +100,8 @@ export type { SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { LockOverlayHost } from './overlays/LockOverlayHost';
+export { DateRangeSheet } from './overlays/DateRangeSheet';
+export type { DateRangePreset } from './overlays/DateRangeSheet';
 export { OptionSheet } from './overlays/OptionSheet';
 export type { Option } from './overlays/OptionSheet';
 export {

@@ -1,4 +1,6 @@
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
@@ -7,6 +9,12 @@ import { i18n } from '../i18n';
 
 /** An ISO timestamp, an ISO calendar date, or a Date. */
 type DateInput = string | Date;
+
+/** ISO calendar dates, both inclusive. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
 
 const SYDNEY_DATE_FORMAT = new Intl.DateTimeFormat('en-US', {
   timeZone: 'Australia/Sydney',
@@ -31,6 +39,17 @@ export function getSydneyDate(): string {
   return `${year}-${month}-${day}`;
 }
 
+/** The IANA name of the phone's time zone, such as "Asia/Tokyo". */
+export function getTimeZoneName(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function isSameDateRange(first: DateRange, second?: DateRange): boolean {
+  return (
+    first.startDate === second?.startDate && first.endDate === second.endDate
+  );
+}
+
 /** "14 March 2004" */
 export function formatLongDate(input: DateInput): string {
   return format(convertToDate(input), 'd MMMM yyyy');
@@ -40,6 +59,23 @@ export function formatLongDate(input: DateInput): string {
 export function formatShortDate(input: DateInput): string {
   const date = convertToDate(input);
   return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** "2–15 Jan" or "28 Jan – 3 Feb", with each year that is not this year. */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  const endText = formatShortDate(endDate);
+  if (startDate === endDate) {
+    return endText;
+  }
+  const start = parseISO(startDate);
+  const end = parseISO(endDate);
+  if (isSameMonth(start, end)) {
+    return `${format(start, 'd')}–${endText}`;
+  }
+  const startText = isSameYear(start, end)
+    ? format(start, 'd MMM')
+    : formatShortDate(start);
+  return `${startText} – ${endText}`;
 }
 
 /** "8:12 pm", which never wraps. */

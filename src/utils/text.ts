@@ -9,13 +9,16 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   'ł': 'l',
   'ø': 'o',
   'œ': 'oe',
+  'ß': 'ss',
+  'ς': 'σ',
   '’': "'",
 };
 
 export function normalizeSearchText(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
     .toLowerCase()
     .replace(/[^ -~]/g, (letter) => CHARACTER_REPLACEMENTS[letter] ?? letter)
     .trim();

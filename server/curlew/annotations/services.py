@@ -68,7 +68,7 @@ def _save_transaction_fields(transaction: Transaction, fields: dict[str, object]
     for name, value in fields.items():
         setattr(transaction, name, value)
     # A payout's state changes without the user's lock, so no other column is written.
-    transaction.save(update_fields=[*fields, "search_text"])
+    transaction.save(update_fields=list(fields))
 
 
 def _save_transaction(transaction: Transaction) -> None:

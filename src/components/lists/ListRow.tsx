@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '../../hooks';
 import { colors, tw } from '../../theme';
@@ -9,7 +9,10 @@ import { Touchable } from '../buttons/Touchable';
 
 export interface ListRowProps {
   title: string;
-  subtitle?: string;
+  /** Follows the title. */
+  titleAccessory?: ReactNode;
+  /** An element replaces the caption, and ignores `subtitleColor`. */
+  subtitle?: string | ReactElement;
   /** Truncates a title that is shown in full elsewhere, such as a merchant's name. */
   maxTitleLines?: number;
   titleColor?: ColorName;
@@ -24,6 +27,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  titleAccessory,
   subtitle,
   maxTitleLines,
   titleColor,
@@ -51,10 +55,18 @@ export function ListRow({
             isLargeText ? 'basis-[78%]' : 'basis-20'
           )}
         >
-          <AppText color={titleColor} numberOfLines={maxTitleLines}>
-            {title}
-          </AppText>
-          {subtitle ? (
+          <View style={tw`flex-row items-center gap-1.5`}>
+            <AppText
+              color={titleColor}
+              numberOfLines={maxTitleLines}
+              style={tw`shrink`}
+            >
+              {title}
+            </AppText>
+            {titleAccessory}
+          </View>
+          {typeof subtitle === 'object' && subtitle}
+          {typeof subtitle === 'string' && subtitle !== '' ? (
             <AppText variant="caption" color={subtitleColor}>
               {subtitle}
             </AppText>

@@ -1,5 +1,6 @@
 import { getCountryName } from '../../utils/countries';
 import { isWalletCurrency } from '../../utils/currencies';
+import { buildCurrencyMatcher } from '../../utils/searchKeywords';
 import { matchesSearchText } from '../../utils/text';
 import type { CurrencyRate } from './types';
 
@@ -22,16 +23,20 @@ export function sortByRelevance(
   return [...new Set([...selectedOptions, ...walletOptions, ...options])];
 }
 
-/** Returns the matches by code or name, followed by those that match only by country. */
+/** Returns the matches by keyword, then by part of the code or name, then by part of a country. */
 export function searchCurrencies(
   options: readonly CurrencyOption[],
   searchText: string
 ): CurrencyOption[] {
+  const matchesKeywords = buildCurrencyMatcher(searchText);
+  const keywordMatches = options.filter(({ currency, countries }) =>
+    matchesKeywords(currency, countries)
+  );
   const nameMatches = options.filter(({ currency, name }) =>
     matchesSearchText(searchText, [currency, name])
   );
   const countryMatches = options.filter(({ countries }) =>
     matchesSearchText(searchText, countries.map(getCountryName))
   );
-  return [...new Set([...nameMatches, ...countryMatches])];
+  return [...new Set([...keywordMatches, ...nameMatches, ...countryMatches])];
 }

@@ -111,7 +111,7 @@ describe('offline', () => {
       const { restartOffline } = await renderWithRows([DINNER, MUSEUM]);
       await restartOffline();
       await pressButton(/^See all: Recent/);
-      await typeText('Name or city', 'musee');
+      await typeText('Name, place, note or amount', 'musee');
     });
 
     test('finds only the matching stored rows', () => {
@@ -132,7 +132,7 @@ describe('offline', () => {
     await app.restartOffline();
     await pressButton(/^See all: Recent/);
 
-    await typeText('Name or city', 'margot');
+    await typeText('Name, place, note or amount', 'margot');
 
     expect(screen.getByText('Chez Margot')).toBeVisible();
   });

@@ -1,5 +1,9 @@
 import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
-import { getAmountColor, getDisplayAmounts } from './transactionAmounts';
+import {
+  getAmountColor,
+  getDisplayAmounts,
+  getRowAmounts,
+} from './transactionAmounts';
 
 const PAID_FROM_AUD = { amount: '-66.00', currency: 'AUD' } as const;
 
@@ -54,4 +58,35 @@ test('a pending refund is muted, unlike a credit that can be spent', () => {
 
   expect(getAmountColor(refund)).toBe('success');
   expect(getAmountColor({ ...refund, state: 'pending' })).toBe('text-muted');
+});
+
+test('a row of a foreign wallet has its AUD value below the price', () => {
+  expect(getRowAmounts(buildTransaction()).secondary).toEqual({
+    amount: '66.00',
+    currency: 'AUD',
+    isSigned: false,
+  });
+});
+
+test('a row with no known AUD value has one amount', () => {
+  const row = buildTransaction({ valueAUD: null });
+
+  expect(getRowAmounts(row).secondary).toBeUndefined();
+});
+
+test("a wallet's part of a price does not get the whole price's value", () => {
+  const row = buildTransaction({ amount: '-25.00' });
+
+  expect(
+    getRowAmounts(row, { prefersWalletAmount: true }).secondary
+  ).toBeUndefined();
+});
+
+test('a swap row leads with what was bought', () => {
+  const swap = buildTransaction({ ...PAID_FROM_AUD, kind: 'swap' });
+
+  expect(getRowAmounts(swap)).toMatchObject({
+    primary: { amount: '40.00', currency: 'EUR', color: 'success' },
+    secondary: { amount: '-66.00', currency: 'AUD' },
+  });
 });

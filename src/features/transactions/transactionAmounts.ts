@@ -1,10 +1,17 @@
 import Big from 'big.js';
 import type { ColorName } from '../../theme';
+import { HOME_CURRENCY } from '../../utils/currencies';
 import type { Transaction } from './types';
 
 interface Money {
   amount: string;
   currency: string;
+}
+
+/** The props of a MoneyText. */
+interface RowAmount extends Money {
+  isSigned: boolean;
+  color?: ColorName;
 }
 
 export function isCredit(transaction: Transaction): boolean {
@@ -66,4 +73,56 @@ export function getDisplayAmounts(
   return primary.currency === secondary.currency
     ? { primary }
     : { primary, secondary };
+}
+
+/** Returns what `money` was worth in AUD, if it is foreign and is what `valueAUD` describes. */
+function findAudValue(
+  transaction: Transaction,
+  money: Money
+): Money | undefined {
+  const { localAmount, valueAUD } = transaction;
+  // A wallet can have paid only a part of the price.
+  const isWholePrice =
+    localAmount === null ||
+    Big(money.amount).abs().round().eq(Big(localAmount).round());
+  return valueAUD !== null &&
+    money.currency !== HOME_CURRENCY &&
+    isWholePrice &&
+    !isVoided(transaction)
+    ? { amount: valueAUD, currency: HOME_CURRENCY }
+    : undefined;
+}
+
+/** Returns a list row's amounts. A swap shows both sides; another row, its AUD value below. */
+export function getRowAmounts(
+  transaction: Transaction,
+  { prefersWalletAmount = false } = {}
+): { primary: RowAmount; secondary?: RowAmount } {
+  const { primary, secondary } = getDisplayAmounts(transaction, {
+    prefersWalletAmount,
+  });
+  if (transaction.kind === 'swap' && secondary) {
+    const [first, second] =
+      prefersWalletAmount || isCredit(transaction)
+        ? [primary, secondary]
+        : [secondary, primary];
+    const color = Big(first.amount).gt(0) ? 'success' : 'text';
+    return {
+      primary: { ...first, isSigned: true, color },
+      secondary: { ...second, isSigned: true },
+    };
+  }
+  const value = findAudValue(transaction, primary) ?? secondary;
+  return {
+    primary: {
+      ...primary,
+      isSigned: affectsBalance(transaction),
+      color: transaction.isDeposit ? 'text-muted' : getAmountColor(transaction),
+    },
+    secondary: value && {
+      ...value,
+      amount: value.amount.replace('-', ''),
+      isSigned: false,
+    },
+  };
 }

@@ -1,17 +1,17 @@
-import { isBefore } from 'date-fns/isBefore';
-import { startOfDay } from 'date-fns/startOfDay';
+import { addDays } from 'date-fns/addDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 import { subMonths } from 'date-fns/subMonths';
-import { normalizeSearchText } from '../../utils/text';
+import type { DateRangePreset } from '../../components';
+import { i18n } from '../../i18n';
+import { formatIsoDate } from '../../utils/dates';
+import type { DateRange } from '../../utils/dates';
 import { getDisplayKind } from './transactionKinds';
 import type { DisplayKind } from './transactionKinds';
+import { matchesSearch } from './transactionSearch';
 import type { MerchantCategory, Transaction } from './types';
-
-// A word of one or two ASCII characters matches only the start of a word.
-const PREFIX_PATTERN = /^[!-~]{1,2}$/;
-
-type Period = 'last7Days' | 'last30Days' | 'thisMonth' | 'lastMonth';
 
 export interface TransactionFilters {
   walletId?: string;
@@ -19,7 +19,7 @@ export interface TransactionFilters {
   kind?: DisplayKind;
   state?: Transaction['state'];
   category?: MerchantCategory;
-  period?: Period;
+  dateRange?: DateRange;
   search?: string;
 }
 
@@ -27,49 +27,32 @@ export function hasActiveFilter(filters: TransactionFilters): boolean {
   return Object.values(filters).some((value) => value !== undefined);
 }
 
-/** Returns the bounds of `period` in the phone's time zone, which the list's day headings use. */
-export function getPeriodBounds(period: Period): {
-  createdFrom: string;
-  createdBefore?: string;
-} {
-  const today = startOfDay(new Date());
-  const monthStart = startOfMonth(today);
-  switch (period) {
-    case 'last7Days':
-      return { createdFrom: subDays(today, 6).toISOString() };
-    case 'last30Days':
-      return { createdFrom: subDays(today, 29).toISOString() };
-    case 'thisMonth':
-      return { createdFrom: monthStart.toISOString() };
-    case 'lastMonth':
-      return {
-        createdFrom: subMonths(monthStart, 1).toISOString(),
-        createdBefore: monthStart.toISOString(),
-      };
-  }
+export function listDatePresets(): DateRangePreset[] {
+  const today = new Date();
+  const lastMonth = subMonths(today, 1);
+  const periods = [
+    ['last7Days', subDays(today, 6), today],
+    ['last30Days', subDays(today, 29), today],
+    ['thisMonth', startOfMonth(today), today],
+    ['lastMonth', startOfMonth(lastMonth), endOfMonth(lastMonth)],
+  ] as const;
+  return periods.map(([name, start, end]) => ({
+    label: i18n.t(`periods.${name}`, { ns: 'transactions' }),
+    range: { startDate: formatIsoDate(start), endDate: formatIsoDate(end) },
+  }));
 }
 
-function isInPeriod({ createdAt }: Transaction, period: Period): boolean {
-  const { createdFrom, createdBefore } = getPeriodBounds(period);
-  return (
-    !isBefore(createdAt, createdFrom) &&
-    (!createdBefore || isBefore(createdAt, createdBefore))
-  );
+/** Returns the range's bounds in the phone's time zone, which the list's day headings use. */
+export function getDateBounds({ startDate, endDate }: DateRange) {
+  return {
+    createdFrom: parseISO(startDate).toISOString(),
+    createdBefore: addDays(parseISO(endDate), 1).toISOString(),
+  };
 }
 
-function matchesSearch(row: Transaction, search: string): boolean {
-  const text = [
-    row.merchantName,
-    row.merchantCity,
-    row.counterpartyName,
-    row.reference,
-  ].join(' ');
-  const words = ` ${normalizeSearchText(text)}`;
-  return normalizeSearchText(search)
-    .split(/\s+/)
-    .every((word) =>
-      words.includes(PREFIX_PATTERN.test(word) ? ` ${word}` : word)
-    );
+function isInDateRange(row: Transaction, range: DateRange): boolean {
+  const date = formatIsoDate(row.createdAt);
+  return range.startDate <= date && date <= range.endDate;
 }
 
 /** Filters a stored row as `GET /transactions` does. */
@@ -81,7 +64,7 @@ export function matchesFilters(
     kind,
     state,
     category,
-    period,
+    dateRange,
     search,
   }: TransactionFilters
 ): boolean {
@@ -90,8 +73,8 @@ export function matchesFilters(
     (!cardId || row.cardId === cardId) &&
     (!kind || getDisplayKind(row) === kind) &&
     (!state || row.state === state) &&
-    (!category || row.merchantCategory === category) &&
-    (!period || isInPeriod(row, period)) &&
+    (!category || row.category === category) &&
+    (!dateRange || isInDateRange(row, dateRange)) &&
     (!search || matchesSearch(row, search))
   );
 }

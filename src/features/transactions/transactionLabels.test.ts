@@ -6,8 +6,8 @@ import {
 import type { Transaction } from './types';
 
 test.each<[string, Partial<Transaction>]>([
-  ['Swap to EUR', { kind: 'swap' }],
-  ['Swap from EUR', { kind: 'swap', amount: '66.00' }],
+  ['EUR to AUD', { kind: 'swap', localCurrency: 'AUD' }],
+  ['AUD to EUR', { kind: 'swap', amount: '40.00', localCurrency: 'AUD' }],
   ['Cash back', { kind: 'cashback', amount: '1.32' }],
   ['Cash back reversed', { kind: 'cashback', amount: '-1.32' }],
   [
@@ -26,7 +26,7 @@ test.each<[string, Partial<Transaction>]>([
   ['Refund pending', { kind: 'refund', amount: '40.00', state: 'pending' }],
   ['Refund cancelled', { kind: 'refund', amount: '40.00', state: 'reversed' }],
   ['Refund taken back', { kind: 'refund', amount: '-40.00' }],
-  ['Cash withdrawal', { isCash: true }],
+  ['Deposit on hold', { state: 'pending', isDeposit: true }],
   ['Charged in AUD', { isCash: true, isDcc: true }],
   ['Under review', { disputeState: 'open', isDcc: true }],
   ['Transfer pending', { kind: 'send', state: 'pending' }],

@@ -4,7 +4,7 @@ import { isCredit, isPendingRefund } from './transactionAmounts';
 import { getDisplayKind } from './transactionKinds';
 import type { Transaction } from './types';
 
-interface ColoredLabel {
+export interface ColoredLabel {
   label: string;
   color: ColorName;
 }
@@ -18,16 +18,21 @@ const STATE_COLORS: Record<Transaction['state'], ColorName> = {
 
 const t = i18n.getFixedT(null, 'transactions');
 
+function formatSwapTitle(transaction: Transaction): string {
+  const { currency, localCurrency } = transaction;
+  const [fromCurrency, toCurrency] = isCredit(transaction)
+    ? [localCurrency ?? '', currency]
+    : [currency, localCurrency ?? ''];
+  return t('swapTitle', { fromCurrency, toCurrency });
+}
+
 export function getTransactionTitle(transaction: Transaction): string {
-  const { kind, localCurrency, merchantDisplayName, counterpartyName } =
-    transaction;
+  const { kind, merchantDisplayName, counterpartyName } = transaction;
   switch (kind) {
     case 'load':
       return t('kinds.load');
     case 'swap':
-      return t(isCredit(transaction) ? 'swapFrom' : 'swapTo', {
-        currency: localCurrency ?? '',
-      });
+      return formatSwapTitle(transaction);
     case 'cashback':
       return t(isCredit(transaction) ? 'kinds.cashback' : 'cashbackReversal');
     case 'card_purchase':
@@ -39,14 +44,24 @@ export function getTransactionTitle(transaction: Transaction): string {
   }
 }
 
-function getStateName({ isChargeReversed, kind, state }: Transaction): string {
+/** In a list, a cash withdrawal is named by its kind, and its subtitle names the ATM. */
+export function getRowTitle(transaction: Transaction): string {
+  return transaction.isCash ? t('cashTitle') : getTransactionTitle(transaction);
+}
+
+function getStateName({
+  isChargeReversed,
+  isDeposit,
+  kind,
+  state,
+}: Transaction): string {
   if (state === 'settled' || state === 'declined') {
     return t(`states.${state}`);
   }
   switch (kind) {
     case 'card_purchase':
       if (state === 'pending') {
-        return t('pendingHold');
+        return t(isDeposit ? 'depositHold' : 'pendingHold');
       }
       return t(isChargeReversed ? 'chargeReversed' : 'holdReleased');
     case 'refund':
@@ -76,10 +91,7 @@ function describeTransaction(transaction: Transaction): string | null {
   }
   switch (kind) {
     case 'card_purchase':
-      if (transaction.isChargeReversed) {
-        return t('partlyReversed');
-      }
-      return transaction.isCash ? t('cashWithdrawal') : null;
+      return transaction.isChargeReversed ? t('partlyReversed') : null;
     case 'refund':
       return isCredit(transaction)
         ? (transaction.reference ?? t('kinds.refund'))
@@ -93,7 +105,6 @@ function describeTransaction(transaction: Transaction): string | null {
     case 'cashback':
       return transaction.merchantDisplayName;
     case 'swap':
-      return transaction.reference;
     case 'send':
     case 'receive':
     case 'split_payment':

@@ -1,8 +1,15 @@
-import type { Schemas } from '../../api';
+import type { CursorPage, Schemas } from '../../api';
 
 export type { AnnotationSubject } from '../../navigation/routes';
 
 export type Transaction = Schemas['Transaction'];
+
+export type DayTotal = Schemas['HistoryDayTotal'];
+
+/** Home's stored rows can be part of a day, so their page has no totals. */
+export type TransactionPage = CursorPage<Transaction> & {
+  dayTotals?: DayTotal[];
+};
 
 export type MerchantCategory = NonNullable<Transaction['merchantCategory']>;
 

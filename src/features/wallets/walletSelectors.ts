@@ -7,6 +7,7 @@ import {
   getCurrencyName,
   listCurrencyCountryCodes,
 } from '../../utils/currencies';
+import { buildCurrencyMatcher } from '../../utils/searchKeywords';
 import { matchesSearchText } from '../../utils/text';
 
 export type Wallet = Schemas['Wallet'];
@@ -66,11 +67,14 @@ export function searchWallets(
   wallets: readonly Wallet[],
   searchText: string
 ): Wallet[] {
-  return wallets.filter(({ currency }) =>
-    matchesSearchText(searchText, [
-      currency,
-      getCurrencyName(currency),
-      ...listCurrencyCountryCodes(currency).map(getCountryName),
-    ])
+  const matchesKeywords = buildCurrencyMatcher(searchText);
+  return wallets.filter(
+    ({ currency }) =>
+      matchesKeywords(currency, listCurrencyCountryCodes(currency)) ||
+      matchesSearchText(searchText, [
+        currency,
+        getCurrencyName(currency),
+        ...listCurrencyCountryCodes(currency).map(getCountryName),
+      ])
   );
 }

@@ -36,6 +36,12 @@ export const common = {
   list: '{{leadingItems}} and {{lastItem}}',
   chooseCountry: 'Choose a country',
   searchCountries: 'Search countries',
+  dateRange: {
+    startDate: 'From',
+    endDate: 'To',
+    apply: 'Use these dates',
+    reversed: 'Choose a day on or after the From date.',
+  },
   today: 'Today',
   yesterday: 'Yesterday',
   connection: {

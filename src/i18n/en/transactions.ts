@@ -4,8 +4,10 @@ export const transactions = {
   partialList:
     "These are the transactions saved on this phone. There may be more once you're back online.",
   recentTitle: 'Recent',
-  search: 'Name or city',
-  cashbackEarned: '{{amount}} back',
+  search: 'Name, place, note or amount',
+  cashbackEarned: '{{amount}}\u00a0back',
+  daySpent: '{{amount}} spent',
+  hasReceipt: 'Has a receipt',
   categories: {
     food: 'Food',
     drinks: 'Drinks',
@@ -30,8 +32,9 @@ export const transactions = {
     declined: 'Declined',
     reversed: 'Reversed',
   },
-  swapTo: 'Swap to {{currency}}',
-  swapFrom: 'Swap from {{currency}}',
+  swapTitle: '{{fromCurrency}} to {{toCurrency}}',
+  cashTitle: 'Cash',
+  depositHold: 'Deposit on hold',
   cashbackReversal: 'Cash back reversed',
   disputeCreditReversal: 'Dispute credit reversed',
   cashWithdrawal: 'Cash withdrawal',
@@ -77,8 +80,7 @@ export const transactions = {
     clear: 'Clear filters',
     kind: { title: 'Type', any: 'All types' },
     category: { title: 'Category', any: 'All categories' },
-    period: { title: 'Date', any: 'Any time' },
-    state: { title: 'Status', any: 'Any status' },
+    dateRange: { title: 'Date', any: 'Any time' },
     walletId: { title: 'Wallet', any: 'All wallets' },
   },
   periods: {
@@ -94,7 +96,7 @@ export const transactions = {
   },
   noMatch: {
     title: 'Nothing matches',
-    message: 'Try another word or fewer filters.',
+    message: 'Try a name, a place, a note, an amount, or fewer filters.',
     action: 'Show everything',
   },
 } as const;

@@ -9,7 +9,6 @@ from typing import Any
 from django.apps.registry import Apps
 from django.db import migrations
 from django.db.models import OuterRef, Subquery
-from django.db.transaction import atomic
 
 from curlew.ledger.merchant_names import build_display_name
 from curlew.ledger.search_index import build_search_keys, build_search_text
@@ -63,19 +62,15 @@ def fill_transactions(apps: Apps, schema_editor: Any) -> None:
         sent_amount_aud=Subquery(send.values("amount_aud")),
     )
     remaining_rows = all_rows
-    while True:
-        with atomic():
-            rows = list(remaining_rows.select_for_update(no_key=True)[:BATCH_SIZE])
-            if not rows:
-                return
-            for row in rows:
-                fill_row(row)
-            transactions.bulk_update(rows, FIELD_NAMES)
+    while rows := list(remaining_rows[:BATCH_SIZE]):
+        for row in rows:
+            fill_row(row)
+        transactions.bulk_update(rows, FIELD_NAMES)
         remaining_rows = all_rows.filter(id__gt=rows[-1].id)
 
 
 class Migration(migrations.Migration):
-    # Each batch commits alone, so that card events do not wait for the whole table.
+    # Each batch commits alone, so that a large table needs no long transaction.
     atomic = False
 
     dependencies = [

@@ -7,7 +7,8 @@ import { useDisclosure } from '../../../hooks';
 const ANY_VALUE = 'any';
 
 interface FilterChipProps<Value> {
-  name: 'category' | 'kind' | 'period' | 'state' | 'walletId';
+  name: 'category' | 'kind' | 'walletId';
+  /** For the first option, if the others have a `leading` element. */
   icon: LucideIcon;
   options: Option<Value>[];
   value: Value | undefined;
@@ -38,7 +39,6 @@ export function FilterChip<Value extends string>({
     <>
       <Chip
         label={selectedOption?.label ?? title}
-        icon={icon}
         isSelected={selectedOption !== undefined}
         onPress={sheet.open}
       />

@@ -1,5 +1,3 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -10,11 +8,20 @@ import { getCurrencyName } from '../../../utils/currencies';
 import { sortByValue, useWallets } from '../../wallets';
 import { CATEGORY_BADGES } from '../categories';
 import type { TransactionFilters } from '../transactionFilters';
+import type { Transaction } from '../types';
+import { DateFilterChip } from './DateFilterChip';
 import { FilterChip } from './FilterChip';
+
+// The Type filter lists these states after the kinds.
+const STATE_TYPES = ['pending', 'declined', 'reversed'] as const;
 
 interface TransactionFilterChipsProps {
   filters: TransactionFilters;
   onChange: (filters: TransactionFilters) => void;
+}
+
+function isStateType(type: string | undefined): type is Transaction['state'] {
+  return STATE_TYPES.some((state) => state === type);
 }
 
 function buildOptions<Value extends string>(
@@ -38,6 +45,13 @@ export function TransactionFilterChips({
     description: getCurrencyName(currency),
     leading: <CurrencyFlag currency={currency} />,
   }));
+  const typeOptions = [
+    ...buildOptions(t('kinds', { returnObjects: true })),
+    ...STATE_TYPES.map((state) => ({
+      value: state,
+      label: t(`states.${state}`),
+    })),
+  ];
   const categoryOptions = buildOptions(
     t('categories', { returnObjects: true })
   ).map((option) => ({
@@ -50,9 +64,15 @@ export function TransactionFilterChips({
       <FilterChip
         name="kind"
         icon={ListFilter}
-        options={buildOptions(t('kinds', { returnObjects: true }))}
-        value={filters.kind}
-        onChange={(kind) => onChange({ ...filters, kind })}
+        options={typeOptions}
+        value={filters.kind ?? filters.state}
+        onChange={(type) =>
+          onChange(
+            isStateType(type)
+              ? { ...filters, kind: undefined, state: type }
+              : { ...filters, kind: type, state: undefined }
+          )
+        }
       />
       <FilterChip
         name="category"
@@ -61,19 +81,9 @@ export function TransactionFilterChips({
         value={filters.category}
         onChange={(category) => onChange({ ...filters, category })}
       />
-      <FilterChip
-        name="period"
-        icon={Calendar}
-        options={buildOptions(t('periods', { returnObjects: true }))}
-        value={filters.period}
-        onChange={(period) => onChange({ ...filters, period })}
-      />
-      <FilterChip
-        name="state"
-        icon={CircleCheck}
-        options={buildOptions(t('states', { returnObjects: true }))}
-        value={filters.state}
-        onChange={(state) => onChange({ ...filters, state })}
+      <DateFilterChip
+        value={filters.dateRange}
+        onChange={(dateRange) => onChange({ ...filters, dateRange })}
       />
       <FilterChip
         name="walletId"

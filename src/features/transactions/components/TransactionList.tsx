@@ -2,11 +2,10 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Footnote, PagedList, RowGroup } from '../../../components';
+import { Footnote, PagedList, RowGroup } from '../../../components';
 import type { ItemNeighbours, PagedQuery } from '../../../components';
-import { tw } from '../../../theme';
-import { formatRelativeDay } from '../../../utils/dates';
-import type { Transaction } from '../types';
+import type { Transaction, TransactionPage } from '../types';
+import { DayHeading } from './DayHeading';
 import { NoTransactions } from './NoTransactions';
 import { TransactionRow } from './TransactionRow';
 
@@ -30,6 +29,8 @@ export function TransactionList({
   prefersWalletAmount,
 }: TransactionListProps) {
   const { t } = useTranslation('transactions');
+  const pages: TransactionPage[] = query.data?.pages ?? [];
+  const dayTotals = pages.flatMap((page) => page.dayTotals ?? []);
 
   function renderTransaction(
     transaction: Transaction,
@@ -39,14 +40,11 @@ export function TransactionList({
     return (
       <View>
         {isFirstOfDay && (
-          <AppText
-            role="heading"
-            variant="label"
-            color="text-muted"
-            style={tw.style('pb-2', previousItem && 'pt-5')}
-          >
-            {formatRelativeDay(transaction.createdAt)}
-          </AppText>
+          <DayHeading
+            timestamp={transaction.createdAt}
+            dayTotals={dayTotals}
+            isFirst={previousItem === undefined}
+          />
         )}
         <RowGroup
           isFirst={isFirstOfDay}

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { isToday } from 'date-fns/isToday';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ListRow } from '../../../components';
-import { formatRelativeDay, formatTime } from '../../../utils/dates';
-import {
-  getTransactionSubtitle,
-  getTransactionTitle,
-} from '../transactionLabels';
+import { colors } from '../../../theme';
+import { getRowTitle } from '../transactionLabels';
 import type { Transaction } from '../types';
 import { TransactionBadge } from './TransactionBadge';
 import { TransactionRowAmounts } from './TransactionRowAmounts';
+import { TransactionRowSubtitle } from './TransactionRowSubtitle';
 
 interface TransactionRowProps {
   transaction: Transaction;
@@ -18,27 +18,29 @@ interface TransactionRowProps {
   prefersWalletAmount?: boolean;
 }
 
-function formatDay(timestamp: string): string {
-  const day = formatRelativeDay(timestamp);
-  return isToday(timestamp) ? `${day}, ${formatTime(timestamp)}` : day;
-}
-
 export function TransactionRow({
   transaction,
   showsDay = true,
   prefersWalletAmount,
 }: TransactionRowProps) {
   const navigation = useNavigation();
-  const { id: transactionId, createdAt } = transaction;
-  const subtitle = getTransactionSubtitle(transaction);
-  const timeText = showsDay ? formatDay(createdAt) : formatTime(createdAt);
+  const { t } = useTranslation('transactions');
+  const { id: transactionId, receiptCount } = transaction;
 
   return (
     <ListRow
-      title={getTransactionTitle(transaction)}
+      title={getRowTitle(transaction)}
+      titleAccessory={
+        receiptCount > 0 && (
+          <View accessible role="img" aria-label={t('hasReceipt')}>
+            <Paperclip size={14} color={colors['text-muted']} />
+          </View>
+        )
+      }
       maxTitleLines={2}
-      subtitle={subtitle?.label ?? timeText}
-      subtitleColor={subtitle?.color}
+      subtitle={
+        <TransactionRowSubtitle transaction={transaction} showsDay={showsDay} />
+      }
       leading={<TransactionBadge transaction={transaction} />}
       trailing={
         <TransactionRowAmounts

@@ -1,14 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { AppText, MoneyText } from '../../../components';
+import { MoneyText } from '../../../components';
 import { tw } from '../../../theme';
-import { HOME_CURRENCY } from '../../../utils/currencies';
-import { formatSignedMoney } from '../../../utils/money';
-import {
-  affectsBalance,
-  getAmountColor,
-  getDisplayAmounts,
-  isVoided,
-} from '../transactionAmounts';
+import { getRowAmounts, isVoided } from '../transactionAmounts';
 import type { Transaction } from '../types';
 
 interface TransactionRowAmountsProps {
@@ -20,35 +12,18 @@ export function TransactionRowAmounts({
   transaction,
   prefersWalletAmount,
 }: TransactionRowAmountsProps) {
-  const { t } = useTranslation('transactions');
-  const { cashback } = transaction;
-  const { primary, secondary } = getDisplayAmounts(transaction, {
+  const { primary, secondary } = getRowAmounts(transaction, {
     prefersWalletAmount,
   });
-  const hasCashback = cashback !== null && cashback.state !== 'reversed';
 
   return (
     <>
       <MoneyText
         {...primary}
-        isSigned={affectsBalance(transaction)}
-        color={getAmountColor(transaction)}
         style={isVoided(transaction) && tw`line-through`}
       />
-      {hasCashback && (
-        <AppText variant="caption" color="success" style={tw`tabular-nums`}>
-          {t('cashbackEarned', {
-            amount: formatSignedMoney(cashback.amountAUD, HOME_CURRENCY),
-          })}
-        </AppText>
-      )}
-      {secondary && !hasCashback && (
-        <MoneyText
-          {...secondary}
-          isSigned
-          variant="caption"
-          color="text-muted"
-        />
+      {secondary && (
+        <MoneyText {...secondary} variant="caption" color="text-muted" />
       )}
     </>
   );

@@ -10,26 +10,33 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
-import type { CursorPage } from '../../../api';
-import { getPeriodBounds, hasActiveFilter } from '../transactionFilters';
+import { getTimeZoneName } from '../../../utils/dates';
+import { getDateBounds, hasActiveFilter } from '../transactionFilters';
 import type { TransactionFilters } from '../transactionFilters';
-import type { Transaction } from '../types';
+import type { TransactionPage } from '../types';
 
-export type TransactionPages = InfiniteData<CursorPage<Transaction>>;
+export type TransactionPages = InfiniteData<TransactionPage>;
 
 /** The whole history of the account, a wallet or a card is persisted. Searches are not. */
 export function useTransactionPages(filters: TransactionFilters) {
   const api = useApi();
   const isFocused = useIsFocused();
-  const { walletId, cardId, period, ...searchFilters } = filters;
-  const isSearch = hasActiveFilter({ period, ...searchFilters });
+  const { walletId, cardId, dateRange, ...searchFilters } = filters;
+  const isSearch = hasActiveFilter({ dateRange, ...searchFilters });
 
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
     queryKey: queryKeys.transactions(filters),
     queryFn: ({ pageParam: cursor }) => {
-      const bounds = period && getPeriodBounds(period);
-      const query = { walletId, cardId, ...searchFilters, ...bounds, cursor };
+      const bounds = dateRange && getDateBounds(dateRange);
+      const query = {
+        walletId,
+        cardId,
+        ...searchFilters,
+        ...bounds,
+        timeZone: getTimeZoneName(),
+        cursor,
+      };
       return unwrapResponse(api.GET('/transactions', { params: { query } }));
     },
     // The list of an unfocused screen is not refetched until that screen regains focus.

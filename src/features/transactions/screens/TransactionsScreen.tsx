@@ -59,6 +59,8 @@ export function TransactionsScreen({
       />
       <TransactionFilterChips filters={filters} onChange={setFilters} />
       <TransactionList
+        // A new list starts at the top.
+        key={JSON.stringify({ ...filters, search })}
         query={transactionsQuery}
         emptyState={
           isFiltered ? (

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { AppText, ChartFrame, Surface } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatDateRange } from '../../../utils/dates';
 import { formatMoney, formatSpokenMoney } from '../../../utils/money';
 import { buildSpendingSeries } from '../spendingSeries';
-import { formatDateRange } from '../tripLabels';
 import type { TripDetail } from '../types';
 import { SpendingBars } from './SpendingBars';
 

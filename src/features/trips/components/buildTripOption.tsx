@@ -1,5 +1,5 @@
 import type { Option } from '../../../components';
-import { formatDateRange } from '../tripLabels';
+import { formatDateRange } from '../../../utils/dates';
 import type { Trip } from '../types';
 import { TripFlags } from './TripFlags';
 

@@ -1,0 +1,51 @@
+import keywords from '../../assets/search-keywords.json';
+import { normalizeSearchText } from './text';
+
+const MIN_PREFIX_LENGTH = 4;
+// Punctuation, currency signs and other symbols, except a point between two digits.
+const PUNCTUATION_PATTERN =
+  /[!-\-/:-@[-`{-~\u00a1-\u00bf\u0e3f\u2010-\u22ff\u3001-\u3003\u3008-\u301f\u30fb]|(?<!\d)\.|\.(?!\d)/;
+
+const KEYS_BY_KEYWORD = new Map<string, string[]>(Object.entries(keywords));
+
+/** Converts "Joe's 7-Eleven €49,90" to [["joes"], ["7", "eleven"], ["49.90"]]. */
+export function splitIntoWordParts(text: string): string[][] {
+  return normalizeSearchText(text)
+    .replace(/'/g, '')
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .split(/\s+/)
+    .map((word) => word.split(PUNCTUATION_PATTERN).filter(Boolean))
+    .filter((parts) => parts.length > 0);
+}
+
+/** Returns keys such as "country:GB" for the keyword `word`, or else for those that it starts. */
+export function listKeywordKeys(word: string): string[] {
+  const keys = KEYS_BY_KEYWORD.get(word);
+  if (keys || word.length < MIN_PREFIX_LENGTH) {
+    return keys ?? [];
+  }
+  return [...KEYS_BY_KEYWORD].flatMap(([keyword, keywordKeys]) =>
+    keyword.startsWith(word) ? keywordKeys : []
+  );
+}
+
+/** Returns a test of whether `searchText` names a currency or a place that uses it, like "Bali". */
+export function buildCurrencyMatcher(
+  searchText: string
+): (currency: string, countries: readonly string[]) => boolean {
+  const keysOfEachWord = splitIntoWordParts(searchText).map((parts) =>
+    listKeywordKeys(parts.join(''))
+  );
+  return (currency, countries) => {
+    const currencyKeys = [
+      `currency:${currency}`,
+      ...countries.map((country) => `country:${country}`),
+    ];
+    return (
+      keysOfEachWord.length > 0 &&
+      keysOfEachWord.every((keys) =>
+        keys.some((key) => currencyKeys.includes(key))
+      )
+    );
+  };
+}
