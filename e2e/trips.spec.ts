@@ -41,7 +41,7 @@ test('editing the budget keeps the name and the time zone', async ({
 }) => {
   const keptFields = {
     customName: 'Road trip',
-    timeZone: 'America/Los_Angeles',
+    timeZone: 'America/Chicago',
   };
   const { user, trip } = await openTrip(page, {
     countries: ['US'],

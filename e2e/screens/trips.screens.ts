@@ -66,7 +66,7 @@ test('planning a trip', async ({ page }) => {
   await getField(page, 'Budget in AUD (optional)').fill('3000');
   await captureScreen(page, 'trips-form');
   await getButton(page, 'Save trip').click();
-  await captureWhenVisible(page, 'No purchases yet', 'trips-detail-upcoming');
+  await captureWhenVisible(page, 'No costs yet', 'trips-detail-upcoming');
   await getButton(page, 'Edit trip').click();
   await getButton(page, 'Delete trip').click();
   await captureScreen(page, 'trips-delete');
@@ -99,7 +99,7 @@ test('trips with long names and amounts', async ({ page }) => {
   await captureWhenVisible(page, 'Over budget by', 'trips-detail-over-budget');
   await getButton(page, 'Back').click();
   await getButton(page, /^Japan/).click();
-  await captureWhenVisible(page, 'No purchases yet', 'trips-detail-no-budget');
+  await captureWhenVisible(page, 'No costs yet', 'trips-detail-no-budget');
 });
 
 test('a trip that has ended', async ({ page }) => {

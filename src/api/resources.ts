@@ -40,7 +40,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
 
   // Transactions
   recentTransactions: ['ledger'],
-  transactions: ['ledger', 'trips'],
+  transactions: ['ledger'],
   transaction: ['cards', 'groups', 'ledger', 'splits'],
   holds: ['ledger'],
   receiptPhoto: [],

@@ -81,6 +81,7 @@ import {
   TransactionsScreen,
 } from '../features/transactions';
 import {
+  CountCashScreen,
   StatementsScreen,
   TransactionTripRow,
   TripDetailScreen,
@@ -189,6 +190,7 @@ const slideUpScreens = (
     <Stack.Screen name="SecureCard" component={SecureCardScreen} />
     <Stack.Screen name="CardSecured" component={CardSecuredScreen} />
     <Stack.Screen name="EditNote" component={EditNoteScreen} />
+    <Stack.Screen name="CountCash" component={CountCashScreen} />
     <Stack.Screen name="TripForm" component={TripFormScreen} />
     <Stack.Screen name="PriceCurrency" component={PriceCurrencyScreen} />
     <Stack.Screen name="CreateRateTarget" component={CreateRateTargetScreen} />

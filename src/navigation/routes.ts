@@ -206,6 +206,7 @@ export type StackRoutes = {
   Trips: undefined;
   TripDetail: { tripId: string };
   TripForm: { trip: Schemas['Trip'] } | undefined;
+  CountCash: { tripId: string; currency: string };
   TripWrapUp: { tripId: string };
   Statements: { tripId?: string } | undefined;
 

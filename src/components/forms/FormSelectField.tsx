@@ -7,12 +7,14 @@ import type { Option } from '../overlays/OptionSheet';
 interface FormSelectFieldProps {
   name: string;
   label: string;
+  hint?: string;
   options: readonly Option<string>[];
 }
 
 export function FormSelectField({
   name,
   label,
+  hint,
   options,
 }: FormSelectFieldProps) {
   const { field, fieldState, formState } = useController({ name });
@@ -21,6 +23,7 @@ export function FormSelectField({
     <>
       <PickerField
         label={label}
+        hint={hint}
         valueText={
           options.find((option) => option.value === field.value)?.label
         }

@@ -1,7 +1,10 @@
+export { CostTripPanel } from './components/CostTripPanel';
 export { CurrentTripPanel } from './components/CurrentTripPanel';
 export { TransactionTripRow } from './components/TransactionTripRow';
 export { TripPickerSheet } from './components/TripPickerSheet';
+export { usePhoneTimeZoneReport } from './hooks/usePhoneTimeZoneReport';
 export { useCurrentTrip, useTripCurrency } from './hooks/useTrips';
+export { CountCashScreen } from './screens/CountCashScreen';
 export { StatementsScreen } from './screens/StatementsScreen';
 export { TripDetailScreen } from './screens/TripDetailScreen';
 export { TripFormScreen } from './screens/TripFormScreen';

@@ -1,5 +1,8 @@
 import type { Option } from '../../components';
-import type { Destination } from './types';
+import { i18n } from '../../i18n';
+import type { Destination, Trip } from './types';
+
+const BALI_TIME_ZONE = 'Asia/Makassar';
 
 function selectDestinations(
   destinations: readonly Destination[],
@@ -12,6 +15,9 @@ function selectDestinations(
 
 /** Formats "America/New_York" as "New York". */
 function formatTimeZone(timeZone: string): string {
+  if (timeZone === BALI_TIME_ZONE) {
+    return i18n.t('form.bali', { ns: 'trips' });
+  }
   return timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
 }
 
@@ -19,7 +25,7 @@ export function listTimeZoneOptions(
   destinations: readonly Destination[],
   countries: readonly string[]
 ): Option<string>[] {
-  return selectDestinations(destinations, countries).flatMap(
+  const options = selectDestinations(destinations, countries).flatMap(
     ({ name, timeZones }) =>
       timeZones.map((timeZone) => ({
         value: timeZone,
@@ -27,6 +33,8 @@ export function listTimeZoneOptions(
         description: name,
       }))
   );
+  // Two countries can share a zone, as Kosovo and Serbia do.
+  return [...new Map(options.map((option) => [option.value, option])).values()];
 }
 
 /** Keeps `timeZone` while one of `countries` uses it, else returns the first country's default. */
@@ -41,4 +49,14 @@ export function resolveTimeZone(
   )
     ? timeZone
     : (selectedDestinations[0]?.defaultTimeZone ?? '');
+}
+
+/** Returns whether `trip` spans several zones, and does not yet follow `timeZone` among them. */
+export function isUnreportedTimeZone(trip: Trip, timeZone: string): boolean {
+  const tripTimeZones = trip.destinations.flatMap(({ timeZones }) => timeZones);
+  return (
+    tripTimeZones.length > 1 &&
+    tripTimeZones.includes(timeZone) &&
+    timeZone !== trip.phoneTimeZone
+  );
 }

@@ -6,50 +6,7 @@ import {
   pressButton,
   renderApp,
 } from '../../../dev/testing';
-
-const JAPAN = {
-  country: 'JP',
-  name: 'Japan',
-  currency: 'JPY',
-  timeZones: ['Asia/Tokyo'],
-  defaultTimeZone: 'Asia/Tokyo',
-};
-const THAILAND = {
-  country: 'TH',
-  name: 'Thailand',
-  currency: 'THB',
-  timeZones: ['Asia/Bangkok'],
-  defaultTimeZone: 'Asia/Bangkok',
-};
-const JAPAN_TRIP = {
-  id: 'trip-1',
-  name: 'Japan',
-  customName: '',
-  destinations: [JAPAN],
-  startDate: '2027-01-08',
-  endDate: '2027-01-08',
-  timeZone: 'Asia/Tokyo',
-  state: 'active',
-  dayNumber: 1,
-  dayCount: 1,
-  budgetAUD: '120.00',
-  spentAUD: '0.00',
-  remainingAUD: '120.00',
-  dailyAllowance: {
-    amountAUD: '120.00',
-    localAmount: '12000',
-    localCurrency: 'JPY',
-    rateFreshness: {
-      ageSeconds: 3600,
-      secondsUntilStale: 0,
-      isMarketClosed: false,
-    },
-  },
-  cashbackAUD: '0.00',
-  days: [{ date: '2027-01-08', spentAUD: '0.00' }],
-  spentOutsideDatesAUD: '0.00',
-  categories: [],
-};
+import { JAPAN, JAPAN_TRIP, THAILAND } from '../../../dev/testing/trips';
 
 function renderAppWithTrip(trip) {
   const api = createInMemoryApi();

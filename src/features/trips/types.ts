@@ -16,3 +16,7 @@ export type StatementFormat = StatementRequest['format'];
 
 /** The query parameter that names the statement's period. */
 export type PeriodKind = 'month' | 'tripId';
+
+export type Cost = Schemas['Cost'];
+
+export type CashBalance = Schemas['CashBalance'];

@@ -41,6 +41,7 @@ export { suspension } from './suspension';
 export { swap } from './swap';
 export { transactionDetail } from './transactionDetail';
 export { transactions } from './transactions';
+export { tripCosts } from './tripCosts';
 export { trips } from './trips';
 export { walletDetail } from './walletDetail';
 export { wallets } from './wallets';

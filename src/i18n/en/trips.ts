@@ -55,12 +55,6 @@ export const trips = {
     statement: 'Trip statement',
     statementHint: 'PDF or CSV',
   },
-  purchases: {
-    title: 'Purchases',
-    emptyTitle: 'No purchases yet',
-    emptyMessage:
-      'Card payments on this trip show up here. To add a booking, open its transaction.',
-  },
   membership: {
     title: 'Which trip is this for?',
     label: 'Trip',
@@ -77,6 +71,8 @@ export const trips = {
     startDate: 'First day',
     endDate: 'Last day',
     timeZone: 'Time zone',
+    timeZoneHint: "Once you're there, the trip follows your phone's time zone.",
+    bali: 'Bali',
     budget: 'Budget in AUD (optional)',
     budgetHint: "We'll show what's left each day in the local currency.",
     name: 'Trip name (optional)',

@@ -15,6 +15,7 @@ import { formatLongDate } from '../../../utils/dates';
 import { formatRate } from '../../../utils/money';
 import { PaymentHeadline } from '../../send';
 import { CATEGORY_BADGES, getCategoryName } from '../../transactions';
+import { CostTripPanel } from '../../trips';
 import { getShortLabel } from '../memberLabels';
 import type { Expense, Group } from '../types';
 import { ExpenseAnnotation } from './ExpenseAnnotation';
@@ -78,6 +79,7 @@ export function ExpenseDetails({ expense, group }: ExpenseDetailsProps) {
           </>
         )}
       </RowGroup>
+      {!expense.isDeleted && <CostTripPanel recordId={expense.id} />}
       {sourceTransactionId !== null && (
         <RowGroup>
           <ListRow

@@ -3,7 +3,11 @@ import { ResetRestrictionNotice } from '../../account';
 import { OpenApprovalNotices } from '../../cards';
 import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
-import { CurrentTripPanel, useCurrentTrip } from '../../trips';
+import {
+  CurrentTripPanel,
+  useCurrentTrip,
+  usePhoneTimeZoneReport,
+} from '../../trips';
 import { NegativeBalanceNotice, findWallet, hasMoney } from '../../wallets';
 import type { Wallet } from '../../wallets';
 import { FrozenCardNotice } from './FrozenCardNotice';
@@ -19,6 +23,7 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
   const isFunded = wallets.some(hasMoney);
   // CurrentTripPanel renders above the transactions if there is a current trip, else below them.
   const hasCurrentTrip = Boolean(useCurrentTrip().data);
+  usePhoneTimeZoneReport();
 
   return (
     <>

@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
+import { CostTripPanel } from '../../trips';
 import { OwnerActionRows } from '../components/OwnerActionRows';
 import { RemindAllButton } from '../components/RemindAllButton';
 import { RepayButton } from '../components/RepayButton';
@@ -72,6 +73,7 @@ export function SplitDetailScreen({ route }: StackScreenProps<'SplitDetail'>) {
           <>
             <SplitProgressPanel split={split} />
             <ShareList split={split} />
+            <CostTripPanel recordId={split.id} />
             {split.isMine && <OwnerActionRows split={split} />}
           </>
         )}

@@ -41,6 +41,7 @@ export function TripDateFields({ options }: TripDateFieldsProps) {
         <FormSelectField
           name="timeZone"
           label={t('form.timeZone')}
+          hint={t('form.timeZoneHint')}
           options={timeZoneOptions}
         />
       )}

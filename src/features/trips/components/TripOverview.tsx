@@ -1,14 +1,16 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, Section } from '../../../components';
+import { RowGroup, Section } from '../../../components';
 import { tw } from '../../../theme';
-import { TransactionList } from '../../transactions';
 import type { RateQueryState } from '../../wallets';
-import { useTripTransactions } from '../hooks/useTrip';
 import type { TripDetail } from '../types';
+import { CashRows } from './CashRows';
 import { CategoryBreakdown } from './CategoryBreakdown';
+import { DepositsRow } from './DepositsRow';
 import { SpendingChartPanel } from './SpendingChartPanel';
+import { SuggestedBookings } from './SuggestedBookings';
+import { TripCostList } from './TripCostList';
 import { TripGroups } from './TripGroups';
 import { TripLinks } from './TripLinks';
 import { TripSummaryPanel } from './TripSummaryPanel';
@@ -19,30 +21,31 @@ interface TripOverviewProps {
 }
 
 export function TripOverview({ trip, tripQuery }: TripOverviewProps) {
-  const { t } = useTranslation('trips');
-  const transactionsQuery = useTripTransactions(trip.id);
+  const { t } = useTranslation('tripCosts');
   const hasStarted = trip.state !== 'upcoming';
   const hasSpending = trip.categories.length > 0;
+  const hasDepositsOrCash =
+    Big(trip.depositAUD).gt(0) || trip.cashBalances.length > 0;
 
   return (
-    <TransactionList
-      query={transactionsQuery}
+    <TripCostList
+      tripId={trip.id}
       header={
         <View style={tw`gap-3`}>
           <TripSummaryPanel trip={trip} query={tripQuery} />
+          {hasDepositsOrCash && (
+            <RowGroup>
+              <DepositsRow trip={trip} />
+              <CashRows trip={trip} />
+            </RowGroup>
+          )}
           <TripGroups tripId={trip.id} />
+          <SuggestedBookings tripId={trip.id} />
           {hasStarted && hasSpending && <SpendingChartPanel trip={trip} />}
           {hasSpending && <CategoryBreakdown categories={trip.categories} />}
           {hasStarted && <TripLinks trip={trip} />}
-          <Section title={t('purchases.title')} />
+          <Section title={t('title')} />
         </View>
-      }
-      emptyState={
-        <EmptyState
-          icon={ReceiptText}
-          title={t('purchases.emptyTitle')}
-          message={t('purchases.emptyMessage')}
-        />
       }
     />
   );

@@ -1,15 +1,5 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import {
-  CURSOR_PAGINATION,
-  PERSISTED,
-  queryKeys,
-  unwrapResponse,
-  useApi,
-} from '../../../api';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { TripDetail } from '../types';
 
 export function useTrip(id: string) {
@@ -25,21 +15,6 @@ export function useTrip(id: string) {
     // Home has already stored the current trip, so it opens offline too.
     initialData: currentTrip?.id === id ? currentTrip : undefined,
     initialDataUpdatedAt: currentTripState?.dataUpdatedAt,
-    meta: PERSISTED,
-  });
-}
-
-export function useTripTransactions(id: string) {
-  const api = useApi();
-  return useInfiniteQuery({
-    ...CURSOR_PAGINATION,
-    queryKey: queryKeys.transactions({ tripId: id }),
-    queryFn: ({ pageParam: cursor }) =>
-      unwrapResponse(
-        api.GET('/trips/{id}/transactions', {
-          params: { path: { id }, query: { cursor } },
-        })
-      ),
     meta: PERSISTED,
   });
 }

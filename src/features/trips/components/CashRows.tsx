@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import { useTranslation } from 'react-i18next';
+import { IconBadge, ListRow } from '../../../components';
+import { formatMoney } from '../../../utils/money';
+import type { TripDetail } from '../types';
+
+interface CashRowsProps {
+  trip: TripDetail;
+}
+
+/** One row for each currency in which the user has withdrawn cash. */
+export function CashRows({ trip }: CashRowsProps) {
+  const { t } = useTranslation('tripCosts');
+  const navigation = useNavigation();
+  return trip.cashBalances.map(({ currency, amount }) => (
+    <ListRow
+      key={currency}
+      title={t('cash.title')}
+      subtitle={t('cash.balance', { amount: formatMoney(amount, currency) })}
+      leading={<IconBadge icon={Banknote} color="success" />}
+      onPress={() =>
+        navigation.navigate('CountCash', { tripId: trip.id, currency })
+      }
+    />
+  ));
+}

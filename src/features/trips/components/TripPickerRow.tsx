@@ -1,0 +1,52 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
+import type { Schemas } from '../../../api';
+import { PickerRow, useToast } from '../../../components';
+import { useDisclosure } from '../../../hooks';
+import type { Trip } from '../types';
+import { TripPickerSheet } from './TripPickerSheet';
+
+type Membership = Schemas['TransactionTrip'];
+
+interface TripPickerRowProps {
+  trip: Membership['trip'];
+  /** Takes the id of the selected trip, or null for none. */
+  assignment: UseMutationResult<Membership, Error, string | null>;
+}
+
+export function TripPickerRow({ trip, assignment }: TripPickerRowProps) {
+  const { t } = useTranslation('trips');
+  const isOffline = useIsOffline();
+  const sheet = useDisclosure();
+  const { showToast, showErrorToast } = useToast();
+
+  function handleSelect(selectedTrip: Trip | null): void {
+    assignment.mutate(selectedTrip?.id ?? null, {
+      onSuccess: ({ trip: newTrip }) =>
+        showToast(
+          newTrip
+            ? t('membership.added', { name: newTrip.name })
+            : t('membership.removed')
+        ),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <>
+      <PickerRow
+        label={t('membership.label')}
+        value={trip?.name ?? t('membership.noTrip')}
+        isReadOnly={isOffline || assignment.isPending}
+        onPress={sheet.open}
+      />
+      <TripPickerSheet
+        isVisible={sheet.isOpen}
+        selectedTripId={trip?.id}
+        onSelect={handleSelect}
+        onClose={sheet.close}
+      />
+    </>
+  );
+}
