@@ -26,6 +26,7 @@ test('acceptance 1: sign-up ends on Home with a virtual card and 21 empty wallet
 
   await expect(getText(page, 'Card ready')).toBeVisible();
   await expect(getButton(page, /^Virtual card/)).toContainText(/•••• \d{4}/);
+  await expect(getButton(page, 'Add to Apple Wallet')).toBeInViewport();
   await openTab(page, 'Wallets');
   await expect(getButton(page, /^[A-Z]{3}\b/)).toHaveText(
     Array(WALLET_COUNT).fill(ZERO_BALANCE)

@@ -9,6 +9,7 @@ export interface ApiState {
   tokenGeneration: number;
   user: Schemas['User'];
   cards: Schemas['Card'][];
+  cardTokens: Schemas['CardToken'][];
   fundingCards: Schemas['FundingCard'][];
   balances: Partial<Record<WalletCurrency, string>>;
   rateFreshness: Schemas['RateFreshness'];
@@ -61,6 +62,7 @@ export function createApiState(): ApiState {
         isDeclined: false,
       },
     ],
+    cardTokens: [],
     balances: { AUD: '100' },
     resourceVersions: {},
     rateFreshness: {

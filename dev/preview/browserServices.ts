@@ -9,6 +9,7 @@ import { createStandInServices } from '../stand-ins/createStandInServices';
 import { createScriptedPush } from '../stand-ins/scriptedPushService';
 import { browserBiometricSigner } from './browserBiometricSigner';
 import { browserFileExporter, browserFilePicker } from './browserFiles';
+import { createBrowserWalletProvisioner } from './browserWallet';
 
 function createLocalStorageStore(prefix: string): KeyValueStore {
   return {
@@ -101,6 +102,7 @@ export function createBrowserServices(): AppServices {
       copyText: (text) => navigator.clipboard.writeText(text),
       copySecret: (text) => navigator.clipboard.writeText(text),
     },
+    walletProvisioner: createBrowserWalletProvisioner(),
     errorReporter: {
       ...standIns.errorReporter,
       sendReport: (report) => console.warn('Error report:', report),

@@ -38,7 +38,11 @@ const compileFlowLibraries = {
 const server = {
   port: Number(PREVIEW_PORT),
   strictPort: true,
-  proxy: { '/api/v1': { target: `http://127.0.0.1:${API_PORT}`, ws: true } },
+  proxy: {
+    '/api/v1': { target: `http://127.0.0.1:${API_PORT}`, ws: true },
+    // For the stand-in wallet, which sends the issuer's webhooks.
+    '/dev/card-token': `http://127.0.0.1:${API_PORT}`,
+  },
 };
 
 export default defineConfig(({ mode }) => ({

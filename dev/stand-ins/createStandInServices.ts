@@ -6,6 +6,8 @@ import { GradientStandIn } from './GradientStandIn';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStore } from './memoryStore';
 import { createScriptedPush } from './scriptedPushService';
+import { createScriptedWalletProvisioner } from './scriptedWalletProvisioner';
+import { WalletBadgeStandIn } from './WalletBadgeStandIn';
 import { WebPageStandIn } from './WebPageStandIn';
 
 // Fictional people, with numbers from the range reserved for fiction.
@@ -61,12 +63,14 @@ export function createStandInServices(
     clipboardWriter: { copyText: () => {}, copySecret: () => {} },
     captureBlocker: { blockCapture: () => () => {} },
     hapticPlayer: { playHaptic: () => {} },
+    walletProvisioner: createScriptedWalletProvisioner(),
     errorReporter: { sendReport: () => {}, flushReports: async () => {} },
     views: {
       CodeScanner: CodeScannerStandIn,
       CountryPicker: CountryPickerStandIn,
       DatePicker: DatePickerStandIn,
       Gradient: GradientStandIn,
+      WalletBadge: WalletBadgeStandIn,
       WebPage: WebPageStandIn,
     },
     initialSafeAreaMetrics: {

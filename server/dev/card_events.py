@@ -16,6 +16,9 @@ CARD_EVENTS_PATH = "/api/v1/webhooks/issuer"
 DELIVERIES_PATH = "/api/v1/webhooks/issuer/deliveries"
 CHALLENGES_PATH = "/api/v1/webhooks/issuer/challenges"
 DISPUTES_PATH = "/api/v1/webhooks/issuer/disputes"
+TOKENS_PATH = "/api/v1/webhooks/issuer/tokens"
+TOKEN_REQUESTS_PATH = "/api/v1/webhooks/issuer/token-requests"
+TOKEN_CODES_PATH = "/api/v1/webhooks/issuer/token-codes"
 DEFAULT_MERCHANT = {"name": "Brunswick Books", "city": "Melbourne", "country": "AU", "mcc": "5942"}
 
 

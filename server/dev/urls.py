@@ -1,8 +1,14 @@
 from django.urls import include, path
 
 from config import urls as production_urls
-from dev.card_events import CHALLENGES_PATH, DELIVERIES_PATH
-from dev.views.cards import CardEventsView, IssuedCardView
+from dev.card_events import (
+    CHALLENGES_PATH,
+    DELIVERIES_PATH,
+    TOKEN_CODES_PATH,
+    TOKEN_REQUESTS_PATH,
+    TOKENS_PATH,
+)
+from dev.views.cards import CardEventsView, IssuedCardView, TokenStatusView
 from dev.views.identity_outcomes import IdentityOutcomesView
 from dev.views.inbox import InboxView
 from dev.views.loads import LoadEventsView, serve_bank_page
@@ -20,6 +26,10 @@ urlpatterns = [
     path("dev/card-challenges", CardEventsView.as_view(webhook_path=CHALLENGES_PATH)),
     path("dev/card-deliveries", CardEventsView.as_view(webhook_path=DELIVERIES_PATH)),
     path("dev/card-events", CardEventsView.as_view()),
+    path("dev/card-token-codes", CardEventsView.as_view(webhook_path=TOKEN_CODES_PATH)),
+    path("dev/card-token-requests", CardEventsView.as_view(webhook_path=TOKEN_REQUESTS_PATH)),
+    path("dev/card-tokens", CardEventsView.as_view(webhook_path=TOKENS_PATH)),
+    path("dev/card-tokens/<str:token_ref>", TokenStatusView.as_view()),
     path("dev/cards/<uuid:card_id>", IssuedCardView.as_view()),
     path("dev/identity-outcomes", IdentityOutcomesView.as_view()),
     path("dev/inbox", InboxView.as_view()),

@@ -34,6 +34,13 @@ export class UnconfirmedWriteError extends NetworkError {}
 /** The user cancelled the request, or its session ended. No message is shown. */
 export class CancelledError extends Error {}
 
+/** Returns whether `error` is a request's rejection, failure or cancellation. */
+export function isRequestError(error: unknown): boolean {
+  return [ApiError, CancelledError, NetworkError].some(
+    (errorClass) => error instanceof errorClass
+  );
+}
+
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }

@@ -18,6 +18,7 @@ export {
   describeError,
   hasErrorCode,
   isRejection,
+  isRequestError,
 } from './errors';
 export { buildMultipartBody } from './multipart';
 export {

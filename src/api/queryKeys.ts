@@ -40,6 +40,8 @@ export const queryKeys = {
 
   // Cards
   cards: ['cards'],
+  cardTokens: (cardId: string) => ['cardTokens', cardId],
+  walletCardStatus: (cardId: string) => ['walletCardStatus', cardId],
   cardOrderOptions: ['cardOrderOptions'],
   cardReportPreview: (cardId: string) => ['cardReportPreview', cardId],
   openPaymentApprovals: ['openPaymentApprovals'],

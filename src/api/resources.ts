@@ -50,6 +50,8 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   // Cards
   cards: ['cards', 'ledger'],
   openPaymentApprovals: ['payment_approvals'],
+  cardTokens: ['cards'],
+  walletCardStatus: ['cards'],
   cardOrderOptions: ['cards'],
   cardReportPreview: [],
   paymentApproval: ['account', 'cards', 'ledger', 'payment_approvals'],

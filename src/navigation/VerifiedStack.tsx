@@ -6,8 +6,10 @@ import {
   DailyLimitScreen,
   OrderCardScreen,
   PaymentApprovalScreen,
+  PhoneWalletsScreen,
   ReplaceCardScreen,
   SecureCardScreen,
+  WalletGuideScreen,
 } from '../features/cards';
 import { CashbackScreen } from '../features/cashback';
 import { SplitOverviewScreen } from '../features/groups';
@@ -122,6 +124,8 @@ const pushedScreens = (
     />
     <Stack.Screen name="CardControls" component={CardControlsScreen} />
     <Stack.Screen name="DailyLimit" component={DailyLimitScreen} />
+    <Stack.Screen name="PhoneWallets" component={PhoneWalletsScreen} />
+    <Stack.Screen name="WalletGuide" component={WalletGuideScreen} />
     <Stack.Screen name="OrderCard" component={OrderCardScreen} />
     <Stack.Screen name="ActivateCard" component={ActivateCardScreen} />
     <Stack.Screen name="ChangePin" component={ChangePinScreen} />

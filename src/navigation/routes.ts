@@ -62,6 +62,9 @@ export type StackRoutes = {
   // Cards
   CardControls: { cardId: string };
   DailyLimit: { cardId: string };
+  /** The default is the virtual card. */
+  PhoneWallets: { cardId: string } | undefined;
+  WalletGuide: { cardId: string };
   OrderCard: undefined;
   ActivateCard: { cardId: string };
   ChangePin: { cardId: string };

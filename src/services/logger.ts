@@ -1,8 +1,6 @@
-import { ApiError, CancelledError, NetworkError } from '../api/errors';
+import { isRequestError } from '../api/errors';
 import type { ErrorReport, ErrorReporter } from './types';
 
-// The server logs each ApiError itself. A cancellation or a network failure is not a defect.
-const EXPECTED_ERROR_CLASSES = [ApiError, CancelledError, NetworkError];
 const IDENTIFIER_PATTERN = /^[A-Za-z_]{1,60}$/;
 // Hermes writes "    at formatMoney (address at main.jsbundle:1:845120)".
 const FRAME_PATTERN = /^ {4}at (\w{0,60}).* \(.*:(\d{1,9}:\d{1,9})\)$/gm;
@@ -33,9 +31,8 @@ export function logError(
   operation: ErrorReport['operation'],
   error: unknown
 ): void {
-  if (
-    EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass)
-  ) {
+  // The server logs each ApiError itself. A cancellation or a network failure is not a defect.
+  if (isRequestError(error)) {
     return;
   }
   // Any value can be thrown, and some native modules reject with a plain object.

@@ -1,6 +1,7 @@
 import type { Metrics } from 'react-native-safe-area-context';
 import type { Schemas } from '../api/types';
 import type { NativeViews } from './viewTypes';
+import type { WalletProvisioner } from './walletTypes';
 
 export type Unsubscribe = () => void;
 
@@ -246,6 +247,7 @@ export interface AppServices {
   clipboardWriter: ClipboardWriter;
   captureBlocker: CaptureBlocker;
   hapticPlayer: HapticPlayer;
+  walletProvisioner: WalletProvisioner;
   errorReporter: ErrorReporter;
   views: NativeViews;
   initialSafeAreaMetrics: Metrics | null;

@@ -42,4 +42,6 @@ export interface NativeViews {
   WebPage: ComponentType<WebPageProps>;
   /** Needs the `camera` permission. */
   CodeScanner: ComponentType<CodeScannerProps>;
+  /** Apple's or Google's own artwork for the button that adds a card. It fills its parent's width. */
+  WalletBadge: ComponentType;
 }

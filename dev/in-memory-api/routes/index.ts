@@ -9,6 +9,7 @@ export { loadRoutes } from './loads';
 export { notificationRoutes } from './notifications';
 export { offerRoutes } from './offers';
 export { onboardingRoutes } from './onboarding';
+export { phoneWalletRoutes } from './phoneWallets';
 export { securityRoutes } from './security';
 export { sendRoutes } from './sends';
 export { rateRoutes } from './rates';

@@ -23,6 +23,7 @@ OUTBOX_TASKS_BY_QUEUE = {
         "cancel_card": "curlew.cards.issuer_requests.send_cancellation",
         "order_card": "curlew.cards.issuer_requests.send_order",
         "send_payment_decision": "curlew.payment_approvals.services.send_decision",
+        "send_token_state": "curlew.cards.issuer_requests.send_token_state",
         "submit_chargeback": "curlew.disputes.chargebacks.submit_chargeback",
     },
     TaskQueue.LIVE: {

@@ -8,6 +8,7 @@ from config.tests.api_operations import OPERATIONS
 from config.tests.user_records import UserRecords
 from curlew.account_closure.tests.helpers import BANK_DETAILS
 from curlew.cards.tests.helpers import PHYSICAL_LAST4, PIN
+from curlew.cards.tests.token_helpers import APPLE_INPUT, GOOGLE_INPUT
 from curlew.groups.tests.helpers import DINNER
 from curlew.trips.tests.helpers import JAPAN_TRIP
 from dev.testing.biometrics import BiometricKey
@@ -59,6 +60,7 @@ ID_SOURCES = {
     "createWithdrawal": {"payeeId": "own_account", "quoteIds": "withdrawal_quotes", **PROOF},
     "declineGroupInvitation": {"id": "group_invitation"},
     "declineShare": {"id": "payable_share"},
+    "deleteCardToken": {"id": "suspended_token"},
     "deleteExpense": {"id": "expense"},
     "deletePayee": {"id": "payee"},
     "deleteReceiptFile": {"id": "receipt_file"},
@@ -66,6 +68,8 @@ ID_SOURCES = {
     "dismissBooking": {"id": "trip", "costId": "purchase"},
     "downloadStatement": {"tripId": "trip"},
     "exportGroup": {"id": "group"},
+    "fetchApplePayload": {"id": "provisioning_session"},
+    "fetchGooglePayload": {"id": "provisioning_session"},
     "freezeCard": {"id": "virtual_card"},
     "getCostTrip": {"id": "purchase"},
     "getDispute": {"id": "dispute"},
@@ -87,6 +91,7 @@ ID_SOURCES = {
     "getTrip": {"id": "trip"},
     "getTripWrapUp": {"id": "trip"},
     "issueEmergencyCode": PROOF,
+    "listCardTokens": {"id": "virtual_card"},
     "listDisputes": {"caseId": "dispute_case"},
     "listExpenses": {"groupId": "group"},
     "listGroupChanges": {"id": "group", "expenseId": "expense"},
@@ -102,6 +107,7 @@ ID_SOURCES = {
     "markSupportMessageRead": {"id": "support_message"},
     "markSharePaid": {"id": "receivable_share"},
     "markShareRepaid": {"id": "overpaid_share"},
+    "openProvisioningSession": {"id": "virtual_card", **PROOF},
     "orderPhysicalCard": PROOF,
     "payShare": {"id": "payable_share", "quoteId": "quote", **PROOF},
     "previewCardReport": {"id": "virtual_card"},
@@ -124,6 +130,7 @@ ID_SOURCES = {
     "reportCard": {"id": "physical_card", "transactionIds": "physical_card_purchases", **PROOF},
     "requestEmailChange": PROOF,
     "requestMobileChange": PROOF,
+    "resumeCardToken": {"id": "suspended_token", **PROOF},
     "revealCard": {"id": "virtual_card", **PROOF},
     "revokeGuestLink": {"id": "guest"},
     "sendGroupPayment": {
@@ -132,6 +139,7 @@ ID_SOURCES = {
         "quoteId": "quote",
         **PROOF,
     },
+    "suspendCardToken": {"id": "suspended_token"},
     "unfreezeCard": {"id": "virtual_card"},
     "updateCardControls": {"id": "virtual_card"},
     "updateExpense": {"id": "expense", **EXPENSE_MEMBERS},
@@ -166,6 +174,8 @@ OTHER_FIELDS = {
     "createSupportMessage": {"text": "Any news?"},
     "createWithdrawal": {"amount": "30"},
     "downloadStatement": {"format": "csv"},
+    "fetchApplePayload": APPLE_INPUT,
+    "fetchGooglePayload": GOOGLE_INPUT,
     "getStatementFile": {"format": "csv"},
     "orderPhysicalCard": {"address": ADDRESS},
     "recordGroupPayment": {"amountAUD": "30"},

@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from curlew.cards.tests.helpers import order_card
+from curlew.cards.tests.token_helpers import open_session
 from curlew.groups.tests.helpers import post_expense, post_group
 from curlew.loads.tests.helpers import post_funding_card
 from curlew.rate_targets.tests.helpers import create_target
@@ -17,6 +18,7 @@ from curlew.splits.tests.helpers import create_equal_split
 from curlew.students.tests.helpers import post_student_id
 from curlew.swaps.tests.helpers import request_quote
 from dev.testing.factories import create_user
+from dev.testing.purchases import create_card
 from dev.testing.records import update_record
 
 YOUTH_DOB = "2005-01-01"
@@ -30,6 +32,7 @@ REQUESTS_BY_OPERATION_ID = {
     "createSplit": lambda api: create_equal_split(api, "90", [UNREGISTERED_MOBILE]),
     "createWithdrawalQuote": lambda api: request_withdrawal_quote(api, ["AUD"]),
     "lookUpRecipient": lambda api: look_up_recipient(api, create_user().mobile),
+    "openProvisioningSession": lambda api: open_session(api, create_card(api.device_login.user)),
     "orderPhysicalCard": order_card,
     "requestMobileConfirmation": lambda api: api.post("/api/v1/me/mobile/code"),
     "setOwnAccount": put_own_account,

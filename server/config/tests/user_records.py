@@ -5,6 +5,7 @@ from curlew.account_security.tests.helpers import enrol_key
 from curlew.annotations.tests.helpers import create_receipt_file
 from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import PHYSICAL_LAST4
+from curlew.cards.tests.token_helpers import create_token, open_session
 from curlew.disputes.tests.helpers import post_dispute
 from curlew.groups.tests.helpers import create_joined_group, post_expense, post_group
 from curlew.loads.tests.helpers import create_challenged_load, create_funding_card
@@ -39,6 +40,14 @@ class UserRecords:
     @cached_property
     def virtual_card(self):
         return self.card.id
+
+    @cached_property
+    def suspended_token(self):
+        return create_token(self.card, requested_state="suspended").id
+
+    @cached_property
+    def provisioning_session(self):
+        return open_session(self.api, self.card).json()["id"]
 
     @cached_property
     def physical_card(self):

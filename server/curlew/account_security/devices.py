@@ -6,6 +6,7 @@ from django.db.transaction import atomic
 from django.views.decorators.debug import sensitive_variables
 
 from curlew.account_security.errors import BiometricSignInUnavailableError
+from curlew.cards.tokens import suspend_device_tokens
 from curlew.core.errors import NotFoundError
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
@@ -26,8 +27,10 @@ from curlew.users.step_up import create_challenge, verify_challenge_signature, v
 def remove_device(*, login: DeviceLogin, device_id: UUID) -> None:
     user = lock_signed_in_user(login)
     devices = user.devices.filter(id=device_id)
-    if not devices.exists():
+    device = devices.first()
+    if device is None:
         raise NotFoundError
+    suspend_device_tokens(device=device)
     revoke_devices(devices)
     publish_account_change(user_id=user.id, resources=[Resource.SECURITY])
 

@@ -101,9 +101,9 @@ def _send_freeze_alerts(user: User) -> None:
         email=user.email,
         subject="Your cards are frozen",
         description=(
-            "Your emergency code was used. Every Curlew card is frozen and every device is "
-            "signed out. Sign in on a phone you trust to unfreeze or replace your cards, and to "
-            "create a new emergency code."
+            "Your emergency code was used. Every Curlew card is frozen, every phone wallet is "
+            "suspended and every device is signed out. Sign in on a phone you trust to unfreeze or "
+            "replace your cards, and to create a new emergency code."
         ),
     )
     notify_user(

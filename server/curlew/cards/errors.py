@@ -30,3 +30,21 @@ class PhysicalCardExistsError(ApiError):
 class PhysicalCardRequiredError(ApiError):
     code = "physical_card_required"
     message = "Only a physical card has a PIN."
+
+
+class CardFrozenError(ApiError):
+    code = "card_frozen"
+    message = "Unfreeze your card before you add it to a wallet."
+    status_code = HTTPStatus.CONFLICT
+
+
+class ProvisioningExpiredError(ApiError):
+    code = "provisioning_expired"
+    message = "That took too long. Start adding your card again."
+    status_code = HTTPStatus.CONFLICT
+
+
+class TokenDeletedError(ApiError):
+    code = "token_deleted"
+    message = "Your card has been removed from that device."
+    status_code = HTTPStatus.CONFLICT

@@ -132,3 +132,98 @@ class Card(BaseModel):
         if self.type == CardType.PHYSICAL and self.activated_at is None:
             return None
         return self.last4 or None
+
+
+MAX_DEVICE_NAME_LENGTH = 60
+
+
+class PhoneWallet(models.TextChoices):
+    APPLE = "apple", "Apple Wallet"
+    GOOGLE = "google", "Google Wallet"
+    OTHER = "other", "a phone wallet"
+
+
+class TokenDeviceType(models.TextChoices):
+    PHONE = "phone"
+    WATCH = "watch"
+    OTHER = "other"
+
+
+class TokenState(models.TextChoices):
+    ACTIVE = "active"
+    SUSPENDED = "suspended"
+    DELETED = "deleted"
+
+
+class TokenStatus(models.TextChoices):
+    """What the user sees of a token's requested state and its state at the issuer."""
+
+    ACTIVE = "active"
+    SUSPENDED = "suspended"
+    RESUMING = "resuming"
+    # Suspended by the wallet or the issuer, as for a phone in lost mode.
+    BLOCKED = "blocked"
+    DELETED = "deleted"
+
+
+class CardToken(BaseModel):
+    """The network token that stands for a card in one device's wallet."""
+
+    card = models.ForeignKey(Card, on_delete=models.PROTECT, related_name="tokens")
+    issuer_ref = models.CharField(max_length=200, unique=True)
+    wallet = models.CharField(max_length=10, choices=PhoneWallet)
+    device_name = models.CharField(max_length=MAX_DEVICE_NAME_LENGTH, blank=True)
+    device_type = models.CharField(max_length=10, choices=TokenDeviceType)
+    # That of the Device whose app added the token. Blank if the card was typed into the wallet.
+    hardware_id = models.CharField(max_length=100, blank=True)
+
+    # Authorization enforces this state. `deleted` is final, whichever side deleted the token.
+    requested_state = models.CharField(max_length=10, choices=TokenState, default=TokenState.ACTIVE)
+    # Whether the issuer has yet to accept `requested_state`.
+    is_sync_pending = models.BooleanField(default=False)
+    issuer_state = models.CharField(max_length=10, choices=TokenState, default=TokenState.ACTIVE)
+    issuer_state_at = models.DateTimeField(default=timezone.now)
+
+    @property
+    def status(self) -> TokenStatus:
+        if self.requested_state != TokenState.ACTIVE:
+            return TokenStatus(self.requested_state)
+        if self.issuer_state == TokenState.ACTIVE:
+            return TokenStatus.ACTIVE
+        return TokenStatus.RESUMING if self.is_sync_pending else TokenStatus.BLOCKED
+
+
+class ProvisioningSession(BaseModel):
+    """A login's step-up for adding a card to its phone's wallet."""
+
+    card = models.ForeignKey(Card, on_delete=models.PROTECT, related_name="provisioning_sessions")
+    # Not a foreign key, so that ending a login never waits for a session.
+    login_id = models.UUIDField()
+    hardware_id = models.CharField(max_length=100)
+    # Blank until the login has requested a payload.
+    wallet = models.CharField(max_length=10, choices=PhoneWallet, blank=True)
+
+
+class TokenDecision(models.TextChoices):
+    APPROVE = "approve"
+    DECLINE = "decline"
+    REQUIRE_CODE = "require_code"
+
+
+class TokenRequest(BaseModel):
+    """The issuer's request to add a card to a wallet, and its decision."""
+
+    card = models.ForeignKey(Card, on_delete=models.PROTECT, related_name="token_requests")
+    issuer_ref = models.CharField(max_length=200)
+    token_ref = models.CharField(max_length=200)
+    wallet = models.CharField(max_length=10, choices=PhoneWallet)
+    decision = models.CharField(max_length=20, choices=TokenDecision)
+    # That of the ProvisioningSession that got the request approved.
+    hardware_id = models.CharField(max_length=100, blank=True)
+    # The ids of the webhooks whose codes were delivered.
+    code_refs = models.JSONField(default=list)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["card", "issuer_ref"], name="token_request_unique_ref")
+        ]

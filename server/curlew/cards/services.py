@@ -8,11 +8,21 @@ from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.cards.guards import lock_card, require_activated_card, require_uncancelled_card
-from curlew.cards.issuer_requests import issue_ordered_card, send_cancellation
-from curlew.cards.models import CancellationReason, Card, CardState, CardType
+from curlew.cards.issuer_requests import build_cardholder, issue_ordered_card, send_cancellation
+from curlew.cards.models import (
+    CancellationReason,
+    Card,
+    CardState,
+    CardToken,
+    CardType,
+    ProvisioningSession,
+    TokenRequest,
+    TokenState,
+)
 from curlew.cards.notifications import notify_card_cancelled
 from curlew.cards.orders import create_ordered_card
 from curlew.cards.selectors import list_uncancelled_cards
+from curlew.cards.tokens import suspend_user_tokens
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.card_issuer import get_card_issuer
 from curlew.gateways.http_client import PartnerUnavailableError
@@ -30,7 +40,7 @@ VIRTUAL_REPLACEMENT_LIMIT = RateLimit("virtual_card_replacement", 10, timedelta(
 def issue_first_virtual_card(*, user: User) -> Card:
     """Create the card of a newly approved `user`. Calls the issuer, and is idempotent."""
     issued_card = get_card_issuer().create_virtual_card(
-        idempotency_key=f"first-card:{user.id}", cardholder_name=user.legal_name
+        idempotency_key=f"first-card:{user.id}", cardholder=build_cardholder(user)
     )
     card, _ = Card.objects.get_or_create(
         issuer_ref=issued_card.issuer_ref,
@@ -69,7 +79,9 @@ def unfreeze_card(*, login: DeviceLogin, card: Card) -> None:
 
 @atomic
 def freeze_all_cards(*, user: User) -> None:
+    """Also suspend every token, so that unfreezing a card does not let a stolen phone pay."""
     lock_user(user.id)
+    suspend_user_tokens(user=user)
     user.cards.filter(state=CardState.ACTIVE).update(state=CardState.FROZEN)
     user.cards.filter(state=CardState.ORDERED, type=CardType.VIRTUAL).update(starts_frozen=True)
     publish_account_change(user_id=user.id, resources=[Resource.CARDS])
@@ -92,7 +104,8 @@ def allow_dcc_once(*, card: Card) -> None:
 
 
 def mark_card_cancelled(*, card: Card, reason: str) -> None:
-    """Cancel `card` now and at the issuer after commit. The caller locks the user."""
+    """Cancel `card` and its tokens, now and later at the issuer. The caller locks the user."""
+    card.tokens.update(requested_state=TokenState.DELETED)
     _update_card(
         card, state=CardState.CANCELLED, cancelled_at=timezone.now(), cancellation_reason=reason
     )
@@ -112,6 +125,9 @@ def record_cancellation(*, login: DeviceLogin, card: Card, reason: str) -> Card 
     notify_card_cancelled(card, login)
     if card.type == CardType.PHYSICAL:
         return None
+    if reason == CancellationReason.LOST:
+        # A virtual card is lost with a phone, whose wallet can also have the physical card.
+        suspend_user_tokens(user=card.user)
     VIRTUAL_REPLACEMENT_LIMIT.record_attempt(card.user_id)
     return create_ordered_card(user=card.user, card_type=CardType.VIRTUAL)
 
@@ -129,7 +145,10 @@ def cancel_card(*, login: DeviceLogin, card: Card, reason: str) -> None:
 
 @atomic
 def cancel_all_cards(*, user: User) -> None:
-    """Cancel every card of a closing account, with no replacement."""
+    """Cancel every card of a closing account, with no replacement, and erase its devices."""
     lock_user(user.id)
     for card in list_uncancelled_cards(user=user):
         mark_card_cancelled(card=card, reason=CancellationReason.ACCOUNT_CLOSED)
+    CardToken.objects.filter(card__user=user).update(device_name="", hardware_id="")
+    TokenRequest.objects.filter(card__user=user).update(hardware_id="")
+    ProvisioningSession.objects.filter(card__user=user).delete()

@@ -2,10 +2,11 @@ from base64 import b64encode
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any, Protocol
+from urllib.parse import quote
 
 from django.views.decorators.debug import sensitive_variables
 
-from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
 from curlew.core.money import serialize_amount
 from curlew.gateways.backends import load_partner_backend
 from curlew.gateways.http_client import (
@@ -15,6 +16,13 @@ from curlew.gateways.http_client import (
 )
 
 PARTNER_NAME = "card_issuer"
+
+
+@dataclass(frozen=True)
+class Cardholder:
+    ref: str
+    name: str
+    billing_address: dict[str, str]
 
 
 @dataclass(frozen=True)
@@ -30,13 +38,32 @@ class CardSecrets:
     cvv: str = field(repr=False)
 
 
+@dataclass(frozen=True, repr=False)
+class ApplePayload:
+    activation_data: str
+    encrypted_pass_data: str
+    ephemeral_public_key: str
+
+
+@dataclass(frozen=True, repr=False)
+class GooglePayload:
+    opaque_payment_card: str
+
+
 class CardIssuer(Protocol):
     """Every method is idempotent."""
 
-    def create_virtual_card(self, *, idempotency_key: str, cardholder_name: str) -> IssuedCard: ...
+    def create_virtual_card(
+        self, *, idempotency_key: str, cardholder: Cardholder, replaced_ref: str | None = None
+    ) -> IssuedCard: ...
 
     def create_physical_card(
-        self, *, idempotency_key: str, cardholder_name: str, address: dict[str, str]
+        self,
+        *,
+        idempotency_key: str,
+        cardholder: Cardholder,
+        address: dict[str, str],
+        replaced_ref: str | None = None,
     ) -> IssuedCard: ...
 
     def fetch_card_secrets(self, *, issuer_ref: str) -> CardSecrets: ...
@@ -46,6 +73,19 @@ class CardIssuer(Protocol):
     def set_pin(self, *, issuer_ref: str, pin: str) -> None: ...
 
     def cancel_card(self, *, issuer_ref: str, reason: str) -> None: ...
+
+    def fetch_apple_payload(
+        self, *, issuer_ref: str, certificates: list[str], nonce: str, nonce_signature: str
+    ) -> ApplePayload: ...
+
+    def fetch_google_payload(
+        self, *, issuer_ref: str, device_id: str, wallet_account_id: str
+    ) -> GooglePayload: ...
+
+    def set_token_state(self, *, token_ref: str, state: str) -> None: ...
+
+    def delete_card_tokens(self, *, issuer_ref: str) -> None:
+        """Delete every token of the card, including any that no webhook has reported yet."""
 
     def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         """Report the cardholder's decision on a 3-D Secure challenge."""
@@ -64,7 +104,16 @@ class CardIssuer(Protocol):
 
 
 @reject_malformed_response()
-def _create_card(body: dict[str, Any], idempotency_key: str) -> IssuedCard:
+def _create_card(
+    fields: dict[str, Any], idempotency_key: str, cardholder: Cardholder, replaced_ref: str | None
+) -> IssuedCard:
+    body = fields | {
+        "cardholderRef": cardholder.ref,
+        "cardholderName": cardholder.name,
+        "billingAddress": cardholder.billing_address | {"country": HOME_COUNTRY},
+    }
+    if replaced_ref is not None:
+        body["replacesCardRef"] = replaced_ref
     response = call_partner(
         PARTNER_NAME, "POST", "/cards", body=body, idempotency_key=idempotency_key
     )
@@ -73,15 +122,32 @@ def _create_card(body: dict[str, Any], idempotency_key: str) -> IssuedCard:
     )
 
 
+@sensitive_variables()
+@reject_malformed_response()
+def _fetch_payload_values(issuer_ref: str, body: dict[str, Any], names: list[str]) -> list[str]:
+    response = call_partner(PARTNER_NAME, "POST", f"/cards/{issuer_ref}/provisioning", body=body)
+    values = [response[name] for name in names]
+    if not all(isinstance(value, str) and value for value in values):
+        raise PartnerUnavailableError
+    return values
+
+
 class HttpCardIssuer:
-    def create_virtual_card(self, *, idempotency_key: str, cardholder_name: str) -> IssuedCard:
-        return _create_card({"type": "virtual", "cardholderName": cardholder_name}, idempotency_key)
+    def create_virtual_card(
+        self, *, idempotency_key: str, cardholder: Cardholder, replaced_ref: str | None = None
+    ) -> IssuedCard:
+        return _create_card({"type": "virtual"}, idempotency_key, cardholder, replaced_ref)
 
     def create_physical_card(
-        self, *, idempotency_key: str, cardholder_name: str, address: dict[str, str]
+        self,
+        *,
+        idempotency_key: str,
+        cardholder: Cardholder,
+        address: dict[str, str],
+        replaced_ref: str | None = None,
     ) -> IssuedCard:
-        body = {"type": "physical", "cardholderName": cardholder_name, "address": address}
-        return _create_card(body, idempotency_key)
+        fields = {"type": "physical", "address": address}
+        return _create_card(fields, idempotency_key, cardholder, replaced_ref)
 
     @sensitive_variables()
     @reject_malformed_response()
@@ -100,6 +166,33 @@ class HttpCardIssuer:
     def cancel_card(self, *, issuer_ref: str, reason: str) -> None:
         path = f"/cards/{issuer_ref}/cancellation"
         call_partner(PARTNER_NAME, "PUT", path, body={"reason": reason})
+
+    @sensitive_variables()
+    def fetch_apple_payload(
+        self, *, issuer_ref: str, certificates: list[str], nonce: str, nonce_signature: str
+    ) -> ApplePayload:
+        body = {
+            "wallet": "apple",
+            "certificates": certificates,
+            "nonce": nonce,
+            "nonceSignature": nonce_signature,
+        }
+        names = ["activationData", "encryptedPassData", "ephemeralPublicKey"]
+        return ApplePayload(*_fetch_payload_values(issuer_ref, body, names))
+
+    @sensitive_variables()
+    def fetch_google_payload(
+        self, *, issuer_ref: str, device_id: str, wallet_account_id: str
+    ) -> GooglePayload:
+        body = {"wallet": "google", "deviceId": device_id, "walletAccountId": wallet_account_id}
+        return GooglePayload(*_fetch_payload_values(issuer_ref, body, ["opaquePaymentCard"]))
+
+    def set_token_state(self, *, token_ref: str, state: str) -> None:
+        path = f"/tokens/{quote(token_ref, safe='')}/state"
+        call_partner(PARTNER_NAME, "PUT", path, body={"state": state})
+
+    def delete_card_tokens(self, *, issuer_ref: str) -> None:
+        call_partner(PARTNER_NAME, "DELETE", f"/cards/{issuer_ref}/tokens")
 
     def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         path = f"/challenges/{challenge_ref}/decision"

@@ -6,7 +6,7 @@ from django.contrib.postgres.aggregates import BoolOr
 from django.db.models import Q, Sum
 from django.utils import timezone
 
-from curlew.cards.models import Card, CardState
+from curlew.cards.models import Card, CardState, CardToken, TokenState
 from curlew.core.dates import get_start_of_today
 from curlew.core.money import ZERO
 from curlew.purchases.decline_reasons import DeclineReason
@@ -52,6 +52,14 @@ def _exceeds_restriction_cap(
     return spent_aud + requested_aud > RESTRICTION_CAP_AUD
 
 
+def _is_inactive_token(event: IssuerEvent) -> bool:
+    """Return whether the token of `event` was suspended or deleted. An unknown token was not."""
+    if not event.token_ref:
+        return False
+    tokens = CardToken.objects.filter(issuer_ref=event.token_ref)
+    return tokens.exclude(requested_state=TokenState.ACTIVE).exists()
+
+
 def _is_restricted_token(event: IssuerEvent) -> bool:
     """Return whether `event` is from a phone wallet that had not paid before the restriction."""
     start_time = get_reset_restriction_start(event.card.user)
@@ -71,6 +79,8 @@ def find_control_violation(
         return DeclineReason.ACCOUNT_SUSPENDED
     if card.state != CardState.ACTIVE:
         return DECLINE_REASONS_BY_CARD_STATE.get(card.state, DeclineReason.CARD_INACTIVE)
+    if _is_inactive_token(event):
+        return DeclineReason.TOKEN_INACTIVE
     if event.payment_channel == PaymentChannel.ONLINE and not card.is_online_enabled:
         return DeclineReason.ONLINE_DISABLED
     if event.payment_channel == PaymentChannel.IN_STORE and not card.is_in_store_enabled:

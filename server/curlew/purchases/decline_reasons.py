@@ -7,6 +7,7 @@ class DeclineReason(models.TextChoices):
     CARD_FROZEN = "card_frozen"
     CARD_INACTIVE = "card_inactive"
     CARD_CANCELLED = "card_cancelled"
+    TOKEN_INACTIVE = "token_inactive", "Phone wallet suspended or removed"
     ONLINE_DISABLED = "online_disabled"
     IN_STORE_DISABLED = "in_store_disabled"
     ATM_DISABLED = "atm_disabled", "ATM disabled"

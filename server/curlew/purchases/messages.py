@@ -18,6 +18,9 @@ DECLINE_MESSAGES: dict[str, str] = {
     DeclineReason.CARD_FROZEN: "Your card is frozen. Unfreeze it and try again.",
     DeclineReason.CARD_INACTIVE: "This card isn't activated yet. Activate it and try again.",
     DeclineReason.CARD_CANCELLED: "This card was cancelled. Use your current card instead.",
+    DeclineReason.TOKEN_INACTIVE: (
+        "Your card is suspended or removed on that device. Check it in Phone wallets."
+    ),
     DeclineReason.ONLINE_DISABLED: "Online payments are off. Turn them on in Card controls.",
     DeclineReason.IN_STORE_DISABLED: "In-store payments are off. Turn them on in Card controls.",
     DeclineReason.ATM_DISABLED: "Cash withdrawals are off. Turn them on in Card controls.",

@@ -69,5 +69,6 @@ def get_cardholder_context(*, user: User, card_id: str | None) -> dict[str, Any]
         "chargebacks": chargebacks.order_by("-created_at")[:RECENT_ROW_COUNT],
         "payouts": user.bank_payouts.order_by("-created_at")[:RECENT_ROW_COUNT],
         "loads": user.loads.exclude(charge_ref="").order_by("-created_at")[:RECENT_ROW_COUNT],
+        "tokens": selected_card.tokens.order_by("-created_at")[:RECENT_ROW_COUNT],
         "latest_approval": approvals.first(),
     }

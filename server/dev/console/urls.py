@@ -1,6 +1,13 @@
 from django.urls import path
 
-from dev.console import card_event_forms, forms, load_forms, reconciliation_forms, views
+from dev.console import (
+    card_event_forms,
+    forms,
+    load_forms,
+    reconciliation_forms,
+    token_forms,
+    views,
+)
 
 ACTION_FORMS = {
     "payments": card_event_forms.PaymentForm,
@@ -11,6 +18,8 @@ ACTION_FORMS = {
     "challenges": forms.ChallengeForm,
     "load-challenges": load_forms.LoadChallengeForm,
     "load-chargebacks": load_forms.LoadChargebackForm,
+    "token-requests": token_forms.TokenRequestForm,
+    "token-states": token_forms.TokenStateForm,
     "identity-outcomes": forms.IdentityOutcomeForm,
     "identity-decisions": forms.IdentityDecisionForm,
     "reconciliations": reconciliation_forms.ReconciliationForm,

@@ -6,6 +6,7 @@ from django.shortcuts import redirect, render
 from django.urls import reverse
 from django.views.decorators.http import require_GET, require_POST
 
+from curlew.cards.models import PhoneWallet, TokenDeviceType
 from curlew.core.errors import ApiError
 from curlew.purchases.decline_reasons import ISSUER_DECLINE_REASONS
 from curlew.purchases.models import EventType
@@ -42,6 +43,8 @@ def show_console(request: HttpRequest) -> HttpResponse:
         "purchase_events": PURCHASE_EVENT_CHOICES,
         "issuer_decline_reasons": ISSUER_DECLINE_REASONS,
         "challenge_merchant": CHALLENGE_MERCHANT,
+        "phone_wallets": PhoneWallet.choices,
+        "device_types": TokenDeviceType.choices,
         "identity_outcomes": IDENTITY_OUTCOME_LABELS.items(),
         "identity_checks": list_unapproved_identity_checks(),
         "partners": Partner.choices,

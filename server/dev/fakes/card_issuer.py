@@ -1,10 +1,17 @@
 import hashlib
 import uuid
+from base64 import b64encode
 from decimal import Decimal
 
 from django.utils import timezone
 
-from curlew.gateways.card_issuer import CardSecrets, IssuedCard
+from curlew.gateways.card_issuer import (
+    ApplePayload,
+    Cardholder,
+    CardSecrets,
+    GooglePayload,
+    IssuedCard,
+)
 from dev.models import PartnerRecord
 
 CARD_VALIDITY_YEARS = 4
@@ -13,6 +20,8 @@ CARD_NUMBER_PREFIX = "400000"
 ISSUED_CARDS = "issued_cards"
 # Keyed by card reference.
 CANCELLED_CARDS = "cancelled_cards"
+# Keyed by token reference.
+TOKEN_STATES = "token_states"
 # Keyed by challenge reference.
 CHALLENGE_DECISIONS = "challenge_decisions"
 
@@ -53,12 +62,24 @@ def _create_card(idempotency_key: str) -> IssuedCard:
     return IssuedCard(**record.fields)
 
 
+def encode_card_ref(issuer_ref: str) -> str:
+    """Return the content of a provisioning payload, which the preview's wallet decodes."""
+    return b64encode(issuer_ref.encode()).decode()
+
+
 class FakeCardIssuer:
-    def create_virtual_card(self, *, idempotency_key: str, cardholder_name: str) -> IssuedCard:
+    def create_virtual_card(
+        self, *, idempotency_key: str, cardholder: Cardholder, replaced_ref: str | None = None
+    ) -> IssuedCard:
         return _create_card(idempotency_key)
 
     def create_physical_card(
-        self, *, idempotency_key: str, cardholder_name: str, address: dict[str, str]
+        self,
+        *,
+        idempotency_key: str,
+        cardholder: Cardholder,
+        address: dict[str, str],
+        replaced_ref: str | None = None,
     ) -> IssuedCard:
         return _create_card(idempotency_key)
 
@@ -75,6 +96,25 @@ class FakeCardIssuer:
         PartnerRecord.objects.get_or_create(
             collection=CANCELLED_CARDS, key=issuer_ref, defaults={"fields": {"reason": reason}}
         )
+
+    def fetch_apple_payload(
+        self, *, issuer_ref: str, certificates: list[str], nonce: str, nonce_signature: str
+    ) -> ApplePayload:
+        content = encode_card_ref(issuer_ref)
+        return ApplePayload(content, content, content)
+
+    def fetch_google_payload(
+        self, *, issuer_ref: str, device_id: str, wallet_account_id: str
+    ) -> GooglePayload:
+        return GooglePayload(encode_card_ref(issuer_ref))
+
+    def set_token_state(self, *, token_ref: str, state: str) -> None:
+        PartnerRecord.objects.update_or_create(
+            collection=TOKEN_STATES, key=token_ref, defaults={"fields": {"state": state}}
+        )
+
+    def delete_card_tokens(self, *, issuer_ref: str) -> None:
+        """Accept the deletion. The fake does not record which card a token belongs to."""
 
     def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         PartnerRecord.objects.get_or_create(

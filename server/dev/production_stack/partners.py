@@ -17,7 +17,7 @@ from django.utils import timezone
 
 from curlew.gateways.http_client import TIMEOUT_SECONDS
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
-from dev.fakes.card_issuer import derive_card_secrets
+from dev.fakes.card_issuer import derive_card_secrets, encode_card_ref
 from dev.fakes.rate_feed import FakeRateFeed, read_sample_rates
 from dev.production_stack.processes import LOOPBACK_ADDRESS
 from dev.production_stack.settlements import MockSettlements
@@ -27,6 +27,10 @@ from dev.testing.request_gate import RequestGate
 PARTNER_SECRET = "partner-secret"
 CHARGES_PATH = "/funding_processor/charges"
 PAYOUTS_PATH = "/bank_payouts/payouts"
+PAYLOAD_FIELD_NAMES = {
+    "apple": ["activationData", "encryptedPassData", "ephemeralPublicKey"],
+    "google": ["opaquePaymentCard"],
+}
 
 
 @dataclass
@@ -128,7 +132,10 @@ class MockPartners(ThreadingHTTPServer):
             case ["PUT", "challenges", challenge_ref, "decision"]:
                 self.decided_challenge_refs.add(challenge_ref)
                 return {}
-            case ["PUT", "cards", _, _]:
+            case ["POST", "cards", card_ref, "provisioning"]:
+                field_names = PAYLOAD_FIELD_NAMES[body["wallet"]]
+                return dict.fromkeys(field_names, encode_card_ref(card_ref))
+            case ["PUT", "cards" | "tokens", _, _] | ["DELETE", "cards", _, "tokens"]:
                 return {}
         return None
 

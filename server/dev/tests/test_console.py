@@ -4,6 +4,7 @@ from decimal import Decimal
 import pytest
 
 from curlew.cards.models import Card
+from curlew.cards.tests.token_helpers import create_token
 from curlew.gateways.bank_payouts import BankDetails
 from curlew.onboarding.services import start_identity_check
 from curlew.outbox.tasks import deliver_overdue_messages
@@ -236,3 +237,19 @@ def test_settled_payout_can_be_returned_with_a_reason(submit_action, payout):
 
     payout.refresh_from_db()
     assert (payout.state, payout.return_reason) == ("returned", "Invalid BSB")
+
+
+def test_card_is_typed_into_a_wallet(submit_action, account):
+    fields = {"wallet": "google", "device_type": "watch", "is_code_entered": "true"}
+
+    submit_action("token-requests", card=account.card.id, **fields)
+
+    assert account.card.tokens.get().status == "active"
+
+
+def test_token_is_reported_as_suspended(submit_action, account):
+    token = create_token(account.card)
+
+    submit_action("token-states", token=token.id, state="suspended")
+
+    assert account.card.tokens.get().status == "blocked"

@@ -34,6 +34,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
     return [
         ("cardOrderOptions", "/cards/physical/options"),
         ("cardProgram", "/card-program"),
+        ("cardTokens", f"/cards/{account.card.id}/tokens"),
         ("cashbackEntries", "/cashback"),
         ("closurePreview", "/account-closure/preview"),
         ("devices", "/devices"),

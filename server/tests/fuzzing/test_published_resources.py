@@ -19,6 +19,7 @@ from curlew.rate_targets.tasks import check_rate_targets
 from curlew.students.services import approve_student_id
 from curlew.students.tests.helpers import create_pending_id
 from dev.card_events import DELIVERIES_PATH, deliver_issuer_webhook
+from dev.card_tokens import TokenSimulator
 from dev.testing.disputes import create_chargeback, send_chargeback_event, uphold_amount
 from dev.testing.purchases import start_paris_purchase
 from tests.fuzzing.app_queries import RESOURCES_BY_QUERY, find_stale_queries, list_query_paths
@@ -77,6 +78,12 @@ def prepare_tracking_number(account):
         "trackingNumber": "AP123",
     }
     return lambda: deliver_issuer_webhook(DELIVERIES_PATH, delivery)
+
+
+def prepare_token_report(account):
+    token = TokenSimulator(account.card.issuer_ref)
+    token.report_state("active")
+    return lambda: token.report_state("suspended")
 
 
 def prepare_cashback_payment(account):
@@ -140,6 +147,7 @@ def test_write_leaves_the_other_user_no_stale_query(account, operation):
         prepare_hold_expiry,
         prepare_payment_challenge,
         prepare_tracking_number,
+        prepare_token_report,
         prepare_cashback_payment,
         prepare_rate_target_swap,
         prepare_upheld_dispute,
@@ -161,4 +169,5 @@ def test_every_query_with_a_resource_is_checked(account):
 
     checked_names = section_names | {name for name, _ in list_query_paths(account)}
 
-    assert checked_names == RESOURCES_BY_QUERY.keys()
+    # `walletCardStatus` reads the phone's wallet, and has no path.
+    assert checked_names == RESOURCES_BY_QUERY.keys() - {"walletCardStatus"}

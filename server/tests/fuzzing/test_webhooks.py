@@ -16,9 +16,13 @@ from dev.card_events import (
     CHALLENGES_PATH,
     DELIVERIES_PATH,
     DISPUTES_PATH,
+    TOKEN_CODES_PATH,
+    TOKEN_REQUESTS_PATH,
+    TOKENS_PATH,
     build_card_event,
     build_signature_headers,
 )
+from dev.card_tokens import TokenSimulator
 from dev.processor_events import PROCESSOR_EVENTS_PATH, build_processor_event
 from dev.testing.disputes import create_chargeback
 from dev.testing.purchases import PARIS_RESTAURANT, start_paris_purchase
@@ -30,12 +34,14 @@ from tests.fuzzing.invalid_values import (
 )
 from tests.fuzzing.isolation import roll_back_on_exit
 
+TOKEN_PATHS = [TOKENS_PATH, TOKEN_REQUESTS_PATH, TOKEN_CODES_PATH]
 WEBHOOK_PATHS = [
     PROCESSOR_EVENTS_PATH,
     CARD_EVENTS_PATH,
     CHALLENGES_PATH,
     DELIVERIES_PATH,
     DISPUTES_PATH,
+    *TOKEN_PATHS,
 ]
 
 amounts = st.one_of(
@@ -124,6 +130,15 @@ def test_invalid_value_in_a_processor_event_is_handled(check_invalid_values, acc
     event = build_processor_event(event_type, account.user.loads.first().charge_ref, "10")
 
     check_invalid_values(PROCESSOR_EVENTS_PATH, event, "/api/v1/transactions?limit=1")
+
+
+@pytest.mark.parametrize("path", TOKEN_PATHS)
+def test_invalid_value_in_a_token_webhook_is_handled(check_invalid_values, account, path):
+    token = TokenSimulator(account.card.issuer_ref)
+    token.send_request("manual")
+    body = token.build_body(state="active", origin="manual", code="482913", channel="sms")
+
+    check_invalid_values(path, body, f"/api/v1/cards/{account.card.id}/tokens")
 
 
 @pytest.mark.parametrize("path", WEBHOOK_PATHS)

@@ -9,6 +9,7 @@ from django.utils import timezone
 from curlew.annotations.tests.helpers import create_receipt_file
 from curlew.cards.models import CardState
 from curlew.cards.tests.helpers import HOTEL_ADDRESS
+from curlew.cards.tests.token_helpers import APPLE_INPUT, GOOGLE_INPUT, create_token, open_session
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.tests.helpers import create_challenged_load
 from curlew.sends.tests.helpers import OWN_ACCOUNT, build_withdrawal
@@ -102,6 +103,8 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "declineGroupInvitation": lambda account: account.create_group_invitation(),
     "remindGroupMember": lambda account: account.own_member.id,
     "removeGroupMember": lambda account: account.post_request("/groups", GROUP)["myMemberId"],
+    "resumeCardToken": lambda account: create_token(account.card, requested_state="suspended").id,
+    "card-tokens": lambda account: create_token(account.card).id,
     "cards": lambda account: account.card.id,
     "devices": lambda account: create_login(account.user).device_id,
     "disputes": lambda account: account.create_dispute().id,
@@ -119,6 +122,7 @@ PATH_PARAMETERS: dict[str, Callable[[SampleAccount], object]] = {
     "offers": lambda account: account.offer.id,
     "payees": lambda account: account.user.payees.get().id,
     "payment-approvals": lambda account: account.create_payment_approval().id,
+    "provisioning-sessions": lambda account: open_session(account.api, account.card).json()["id"],
     "rate-targets": lambda account: account.post_request("/rate-targets", RATE_TARGET)["id"],
     "markSharePaid": lambda account: account.requested_share.id,
     "markShareRepaid": lambda account: create_overpaid_share(account.api, OTHER_USER_MOBILE)["id"],
@@ -166,15 +170,19 @@ FIXED_FIELDS: dict[str, dict] = {
     "renameGroup": {"name": "Flat"},
     "repayShare": PROOF,
     "replaceParticipant": SPLIT_PERSON,
+    "fetchApplePayload": APPLE_INPUT,
+    "fetchGooglePayload": GOOGLE_INPUT,
     "getRateHistory": PAIR | {"days": 30},
     "issueEmergencyCode": PROOF,
     "lookUpRecipient": {"mobile": OTHER_USER_MOBILE},
+    "openProvisioningSession": PROOF,
     "orderPhysicalCard": PROOF | {"address": ADDRESS},
     "registerPushToken": {"token": "ab" * 32},
     "reportCard": PROOF | {"reason": "skimmed", "transactionIds": [], "address": HOTEL_ADDRESS},
     "requestEmailChange": PROOF | {"email": NEW_EMAIL},
     "requestMobileChange": PROOF | {"mobile": NEW_MOBILE},
     "requestPasswordReset": {"email": MAIN_USER_EMAIL},
+    "resumeCardToken": PROOF,
     "revealCard": PROOF,
     "savePersonalDetails": {"legalName": "Mia Tran", "dob": "2004-03-14", "address": ADDRESS},
     "setOwnAccount": OWN_ACCOUNT,

@@ -14,6 +14,7 @@ const NETWORK_MARK_STYLE = { transform: [{ skewX: '-10deg' }] };
 interface PaymentCardProps extends PropsWithChildren {
   type: 'virtual' | 'physical';
   last4: string | null;
+  cardholderName?: string;
   isFrozen?: boolean;
 }
 
@@ -21,6 +22,7 @@ interface PaymentCardProps extends PropsWithChildren {
 export function PaymentCard({
   type,
   last4,
+  cardholderName,
   isFrozen = false,
   children,
 }: PaymentCardProps) {
@@ -47,14 +49,25 @@ export function PaymentCard({
         </View>
       )}
       {children || (
-        <View style={tw`flex-row items-center justify-between`}>
-          <AppText
-            aria-label={last4 ? t('card.endingIn', { last4 }) : undefined}
-            allowFontScaling={false}
-            style={tw`text-lg tracking-widest`}
-          >
-            {t('card.maskedNumber', { last4: last4 ?? '••••' })}
-          </AppText>
+        <View style={tw`flex-row items-end justify-between gap-3`}>
+          <View style={tw`shrink`}>
+            <AppText
+              aria-label={last4 ? t('card.endingIn', { last4 }) : undefined}
+              allowFontScaling={false}
+              style={tw`text-lg tracking-widest`}
+            >
+              {t('card.maskedNumber', { last4: last4 ?? '••••' })}
+            </AppText>
+            {cardholderName !== undefined && (
+              <AppText
+                variant="label"
+                allowFontScaling={false}
+                numberOfLines={1}
+              >
+                {cardholderName}
+              </AppText>
+            )}
+          </View>
           <AppText
             variant="title"
             allowFontScaling={false}

@@ -63,7 +63,7 @@ export function SheetPanel({
         )}
       >
         <View style={tw`flex-row items-center gap-3 px-5 pb-2 pt-4`}>
-          <AppText role="heading" variant="section" style={tw`flex-1`}>
+          <AppText role="heading" variant="section" style={tw`min-w-0 flex-1`}>
             {title}
           </AppText>
           <IconButton icon={X} label={t('actions.close')} onPress={onClose} />

@@ -19,5 +19,7 @@ export { ChangePinScreen } from './screens/ChangePinScreen';
 export { DailyLimitScreen } from './screens/DailyLimitScreen';
 export { OrderCardScreen } from './screens/OrderCardScreen';
 export { PaymentApprovalScreen } from './screens/PaymentApprovalScreen';
+export { PhoneWalletsScreen } from './screens/PhoneWalletsScreen';
 export { ReplaceCardScreen } from './screens/ReplaceCardScreen';
 export { SecureCardScreen } from './screens/SecureCardScreen';
+export { WalletGuideScreen } from './screens/WalletGuideScreen';

@@ -64,6 +64,10 @@ export function trackSystemDialogs(services: AppServices): SystemDialogTracker {
           permissionRequester.requestPermission
         ),
       },
+      walletProvisioner: {
+        ...services.walletProvisioner,
+        addCard: trackCalls('picker', services.walletProvisioner.addCard),
+      },
     },
   };
 }

@@ -31,6 +31,7 @@ const FIXES_BY_BLOCKER: Record<DeclineReason, DeclineFix | null> = {
   card_frozen: 'unfreeze',
   card_inactive: 'openCards',
   card_cancelled: 'openCards',
+  token_inactive: 'openCards',
   online_disabled: 'openControls',
   in_store_disabled: 'openControls',
   atm_disabled: 'openControls',

@@ -29,6 +29,7 @@ export const cards = {
     number: 'Card number',
     expiry: 'Expiry',
     cvv: 'CVV',
+    name: 'Name on card',
     copy: '{{label}} {{value}}. Copy',
   },
   freeze: {
@@ -40,12 +41,18 @@ export const cards = {
   },
   controls: {
     title: 'Card controls',
-    subtitle: 'Online, ATM and daily limit',
+    subtitles: {
+      virtual: 'Online, in store and daily limit',
+      physical: 'Online, ATM and daily limit',
+    },
     spendingTitle: 'Spending',
     online: 'Online',
     onlineSubtitle: 'Websites and apps',
     inStore: 'In store',
-    inStoreSubtitle: 'Tap, chip and PIN',
+    inStoreSubtitles: {
+      virtual: 'Tap with a phone or watch',
+      physical: 'Tap, chip and PIN',
+    },
     atm: 'ATM',
     atmSubtitle: 'Cash withdrawals',
     travelTitle: 'Overseas',

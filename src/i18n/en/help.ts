@@ -32,7 +32,7 @@ export const help = {
       keywords:
         'lost stolen robbed mobile device sim emergency code freeze password reset',
       explanation:
-        "Enter your emergency code in any browser to freeze every card and sign out every device.\n\nNo code? Reset your password on another phone, then freeze your cards. You'll need your email and ID number, but not your SIM.",
+        "Enter your emergency code in any browser to freeze every card, suspend every phone wallet and sign out every device.\n\nNo code? Reset your password on another phone, then freeze your cards. You'll need your email and ID number, but not your SIM.",
       action: 'Emergency code',
     },
     fraud: {

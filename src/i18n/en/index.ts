@@ -25,6 +25,7 @@ export { payees } from './payees';
 export { paymentApprovals } from './paymentApprovals';
 export { paymentCodes } from './paymentCodes';
 export { personalDetails } from './personalDetails';
+export { phoneWallets } from './phoneWallets';
 export { priceCheck } from './priceCheck';
 export { profile } from './profile';
 export { rates } from './rates';

@@ -9,6 +9,8 @@ export const security = {
     spending:
       "After a password reset, you can load {{cap}} and spend {{cap}} online. Shops and ATMs have no extra limit, but a new phone wallet can't pay yet.",
     load: 'You can load {{cap}} after a password reset.',
+    phoneWallet:
+      "For your safety, you can't add your card to a wallet or resume a device for 24 hours after a password reset.",
     pinChange:
       "For your safety, your PIN can't be changed for 24 hours after a password reset.",
     delivery:
@@ -37,9 +39,9 @@ export const security = {
     remove: 'Remove {{name}}',
     confirmTitle: 'Remove {{name}}?',
     confirmMessage:
-      "It's signed out straight away. Signing in on it again takes your password and a code.",
+      "It's signed out straight away, and we suspend any phone wallet that could be on it. Signing in on it again takes your password and a code.",
     confirmCurrentMessage:
-      "This is the phone you're using, so you'll be signed out. Signing in again takes your password and a code.",
+      "This is the phone you're using, so you'll be signed out, and we suspend any phone wallet that could be on it. Signing in again takes your password and a code.",
     confirm: 'Remove device',
     removed: 'Device removed',
   },

@@ -213,6 +213,11 @@ export const transactionDetail = {
       message:
         'Pay with your current card, and update it wherever you saved it.',
     },
+    token_inactive: {
+      title: 'That phone wallet was turned off',
+      message:
+        "Your card was suspended or removed on that device, so you weren't charged.",
+    },
     online_disabled: {
       title: 'Online payments were off',
       message: "Your card controls stopped this, so you weren't charged.",
@@ -290,6 +295,8 @@ export const transactionDetail = {
       card_frozen: 'This card is frozen right now.',
       card_inactive: 'Activate this card when it arrives, then pay again.',
       card_cancelled: "This card is cancelled, so it can't pay again.",
+      token_inactive:
+        "That device can't pay right now. Resume it, or add your card again, in Phone wallets.",
       online_disabled: 'Online payments are off right now.',
       in_store_disabled: 'In-store payments are off right now.',
       atm_disabled: 'Cash withdrawals are off right now.',

@@ -56,6 +56,7 @@ export const transactions = {
     card_frozen: 'Declined · card frozen',
     card_inactive: 'Declined · not activated',
     card_cancelled: 'Declined · card cancelled',
+    token_inactive: 'Declined · phone wallet is off',
     online_disabled: 'Declined · online is off',
     in_store_disabled: 'Declined · in store is off',
     atm_disabled: 'Declined · ATMs are off',

@@ -24,6 +24,8 @@ import { createNetworkMonitor } from './networkMonitor';
 import { permissionRequester } from './permissionRequester';
 import { createPushService, unregisterPush } from './pushService';
 import { tokenStore } from './tokenStore';
+import { WalletBadge } from './WalletBadge';
+import { createWalletProvisioner } from './walletProvisioner';
 import { WebPage } from './WebPage';
 
 export function createNativeServices(): AppServices {
@@ -66,8 +68,18 @@ export function createNativeServices(): AppServices {
     clipboardWriter,
     captureBlocker: createCaptureBlocker(errorReporter),
     hapticPlayer,
+    walletProvisioner: createWalletProvisioner(
+      Config.HAS_APPLE_PAY_ENTITLEMENT === 'true'
+    ),
     errorReporter,
-    views: { CodeScanner, CountryPicker, DatePicker, Gradient, WebPage },
+    views: {
+      CodeScanner,
+      CountryPicker,
+      DatePicker,
+      Gradient,
+      WalletBadge,
+      WebPage,
+    },
     initialSafeAreaMetrics: initialWindowMetrics,
   };
 }

@@ -8,8 +8,11 @@ from django.apps import apps
 
 from curlew.cards.tests.helpers import PIN, activate_card, change_pin, reveal_card
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
+from curlew.cards.tests.token_helpers import APPLE_INPUT, fetch_apple_payload, open_session
 from curlew.gateways.sms import send_sms
 from curlew.outbox.services import enqueue_call
+from curlew.outbox.tasks import deliver_overdue_messages
+from dev.card_tokens import TokenSimulator
 
 
 @pytest.fixture(autouse=True)
@@ -80,3 +83,21 @@ def test_adding_a_funding_card_leaks_no_number_or_cvv(api, caplog):
 
     assert response.status_code == 201
     assert find_leaks(caplog, details["number"], details["cvv"]) == []
+
+
+def test_provisioning_leaks_no_input_or_payload(api, card, caplog):
+    session_id = open_session(api, card).json()["id"]
+
+    payload = fetch_apple_payload(api, session_id, headers={"Idempotency-Key": "key-1"}).json()
+
+    assert find_leaks(caplog, APPLE_INPUT["nonce"], payload["encryptedPassData"]) == []
+
+
+def test_delivered_token_code_is_not_kept(card, caplog):
+    token = TokenSimulator(card.issuer_ref)
+    token.send_request("manual")
+
+    token.send_code("482913", channel="email")
+    deliver_overdue_messages()
+
+    assert find_leaks(caplog, "482913") == []

@@ -1,15 +1,24 @@
 import pytest
 
-from curlew.gateways.card_issuer import CardSecrets, HttpCardIssuer, IssuedCard
+from curlew.gateways.card_issuer import (
+    ApplePayload,
+    Cardholder,
+    CardSecrets,
+    GooglePayload,
+    HttpCardIssuer,
+    IssuedCard,
+)
+from curlew.gateways.http_client import PartnerUnavailableError
 from dev.testing.request_bodies import ADDRESS
 
 CARD_RESPONSE = {"cardRef": "card_1", "last4": "4821", "expiry": "01/31"}
+CARDHOLDER = Cardholder(ref="user_1", name="Mia Tran", billing_address=ADDRESS)
 
 
 def test_created_card_is_parsed(partner_server):
     partner_server.queue_response(CARD_RESPONSE)
 
-    card = HttpCardIssuer().create_virtual_card(idempotency_key="key", cardholder_name="Mia Tran")
+    card = HttpCardIssuer().create_virtual_card(idempotency_key="key", cardholder=CARDHOLDER)
 
     assert card == IssuedCard(issuer_ref="card_1", last4="4821", expiry="01/31")
 
@@ -18,11 +27,17 @@ def test_physical_card_request_carries_the_address_and_key(partner_server):
     partner_server.queue_response(CARD_RESPONSE)
 
     HttpCardIssuer().create_physical_card(
-        idempotency_key="key", cardholder_name="Mia Tran", address=ADDRESS
+        idempotency_key="key", cardholder=CARDHOLDER, address=ADDRESS
     )
 
     [request] = partner_server.requests
-    assert request.body == {"type": "physical", "cardholderName": "Mia Tran", "address": ADDRESS}
+    assert request.body == {
+        "type": "physical",
+        "cardholderRef": "user_1",
+        "cardholderName": "Mia Tran",
+        "billingAddress": ADDRESS | {"country": "AU"},
+        "address": ADDRESS,
+    }
     assert request.headers["Idempotency-Key"] == "key"
 
 
@@ -62,3 +77,40 @@ def test_challenge_decision_is_sent(partner_server):
 
     [request] = partner_server.requests
     assert (request.path, request.body) == ("/challenges/3ds_1/decision", {"approved": False})
+
+
+def fetch_google_payload():
+    return HttpCardIssuer().fetch_google_payload(
+        issuer_ref="card_1", device_id="device_1", wallet_account_id="account_1"
+    )
+
+
+def test_google_payload_request_carries_the_ids_of_the_wallet(partner_server):
+    partner_server.queue_response({"opaquePaymentCard": "opaque"})
+
+    assert fetch_google_payload() == GooglePayload("opaque")
+    assert partner_server.requests[0].body == {
+        "wallet": "google",
+        "deviceId": "device_1",
+        "walletAccountId": "account_1",
+    }
+
+
+@pytest.mark.parametrize("response", [b"", {}, {"opaquePaymentCard": ""}, {"opaquePaymentCard": 7}])
+def test_malformed_payload_is_an_outage(partner_server, response):
+    partner_server.queue_response(response)
+
+    with pytest.raises(PartnerUnavailableError):
+        fetch_google_payload()
+
+
+def test_payload_is_omitted_from_its_repr():
+    assert "secret" not in repr(ApplePayload("secret", "secret", "secret"))
+
+
+def test_token_reference_stays_one_path_segment(partner_server):
+    partner_server.queue_response({})
+
+    HttpCardIssuer().set_token_state(token_ref="DNITHE/1?", state="suspended")
+
+    assert partner_server.requests[0].path == "/tokens/DNITHE%2F1%3F/state"

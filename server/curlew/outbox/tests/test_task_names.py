@@ -26,6 +26,7 @@ KEYWORDS_BY_TASK_NAME = {
     "send_email": {"email", "subject", "text"},
     "send_payment_decision": {"approval_id"},
     "send_sms": {"mobile", "text"},
+    "send_token_state": {"token_id"},
     "submit_chargeback": {"chargeback_id", "submission_id", "explanation", "attachment_ids"},
     "sync_payout": {"payout_id"},
 }

@@ -11,6 +11,7 @@ const TITLE_KEYS = {
   delivery: 'deliveryTitle',
   emergencyCode: 'pausedTitle',
   load: 'cappedTitle',
+  phoneWallet: 'pausedTitle',
   pinChange: 'pausedTitle',
   spending: 'cappedTitle',
 } as const;

@@ -4,8 +4,10 @@ import { useIsOffline } from '../../../api';
 import { PaymentCard, Touchable } from '../../../components';
 import { tw } from '../../../theme';
 import { groupCardDigits } from '../../../utils/text';
+import { useCurrentUser } from '../../account';
 import { useCardReveal } from '../hooks/useCardReveal';
 import type { Card } from '../hooks/useCards';
+import { CardholderNameRow } from './CardholderNameRow';
 import { RevealStatus } from './RevealStatus';
 import { SecretField } from './SecretField';
 
@@ -19,9 +21,11 @@ export function RevealableCard({ card }: RevealableCardProps) {
   const isOffline = useIsOffline();
   const reveal = useCardReveal(card.id);
   const { secrets } = reveal;
+  const { legalName } = useCurrentUser();
   const imageProps = {
     type: card.type,
     last4: card.last4,
+    cardholderName: legalName,
     isFrozen: card.state === 'frozen',
   };
 
@@ -55,6 +59,7 @@ export function RevealableCard({ card }: RevealableCardProps) {
         </Touchable>
       )}
       <RevealStatus reveal={reveal} />
+      {secrets && <CardholderNameRow name={secrets.cardholderName} />}
     </View>
   );
 }

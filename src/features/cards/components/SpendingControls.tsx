@@ -13,6 +13,9 @@ interface SpendingControlsProps {
 
 export function SpendingControls({ card }: SpendingControlsProps) {
   const { t } = useTranslation('cards');
+  // A virtual card has no PIN for an ATM. If an earlier release turned the switch off, it stays
+  // until it is on again, because it also declines cash over a counter.
+  const hasAtmSwitch = card.type === 'physical' || !card.controls.isAtmEnabled;
   return (
     <Section title={t('controls.spendingTitle')}>
       <RowGroup>
@@ -27,16 +30,18 @@ export function SpendingControls({ card }: SpendingControlsProps) {
           card={card}
           controlName="isInStoreEnabled"
           title={t('controls.inStore')}
-          subtitle={t('controls.inStoreSubtitle')}
+          subtitle={t(`controls.inStoreSubtitles.${card.type}`)}
           leading={<IconBadge icon={Store} color="food" />}
         />
-        <ControlSwitchRow
-          card={card}
-          controlName="isAtmEnabled"
-          title={t('controls.atm')}
-          subtitle={t('controls.atmSubtitle')}
-          leading={<IconBadge icon={Banknote} color="success" />}
-        />
+        {hasAtmSwitch && (
+          <ControlSwitchRow
+            card={card}
+            controlName="isAtmEnabled"
+            title={t('controls.atm')}
+            subtitle={t('controls.atmSubtitle')}
+            leading={<IconBadge icon={Banknote} color="success" />}
+          />
+        )}
         <DailyLimitRow card={card} />
       </RowGroup>
     </Section>

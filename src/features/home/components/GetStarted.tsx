@@ -24,6 +24,7 @@ export function GetStarted({ walletCount }: GetStartedProps) {
 
   return (
     <>
+      <VirtualCardRow />
       <EmptyState
         icon={PlaneTakeoff}
         title={t('empty.title')}
@@ -34,7 +35,6 @@ export function GetStarted({ walletCount }: GetStartedProps) {
           onPress: () => navigation.navigate('Load'),
         }}
       />
-      <VirtualCardRow />
       <RowGroup>
         <ListRow
           title={t('empty.walletsTitle', { walletCount })}

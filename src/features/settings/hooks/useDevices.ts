@@ -39,7 +39,7 @@ export function useRemoveDevice({ id, isCurrent }: Schemas['Device']) {
       showToast(t('devices.removed'));
       return isCurrent
         ? deleteDeviceSecrets(user.id).finally(session.end)
-        : invalidateResources(queryClient, ['security']);
+        : invalidateResources(queryClient, ['cards', 'security']);
     },
     onError: showErrorToast,
   });
