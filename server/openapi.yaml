@@ -363,6 +363,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /card-tokens/{id}:
+    delete:
+      operationId: deleteCardToken
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - card-tokens
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /card-tokens/{id}/resume:
+    post:
+      operationId: resumeCardToken
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - card-tokens
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResumeCardTokenRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardToken'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /card-tokens/{id}/suspend:
+    post:
+      operationId: suspendCardToken
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - card-tokens
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardToken'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /cards:
     get:
       operationId: listCards
@@ -572,6 +654,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /cards/{id}/provisioning-sessions:
+    post:
+      operationId: openProvisioningSession
+      description: Lets this login fetch the card's payloads for a phone wallet, for
+        10 minutes.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenProvisioningSessionRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProvisioningSession'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /cards/{id}/report:
     get:
       operationId: previewCardReport
@@ -658,6 +774,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RevealedCard'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{id}/tokens:
+    get:
+      operationId: listCardTokens
+      description: Lists the devices whose wallets have the card, newest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CardToken'
           description: ''
         default:
           description: The request was rejected.
@@ -3083,6 +3229,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /provisioning-sessions/{id}/apple-payload:
+    post:
+      operationId: fetchApplePayload
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - provisioning-sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FetchApplePayloadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApplePayload'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /provisioning-sessions/{id}/google-payload:
+    post:
+      operationId: fetchGooglePayload
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - provisioning-sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FetchGooglePayloadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GooglePayload'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /push-token:
     put:
       operationId: registerPushToken
@@ -5495,6 +5707,19 @@ components:
       - maxFileBytes
       - maxNoteLength
       - maxReceiptCount
+    ApplePayload:
+      type: object
+      properties:
+        activationData:
+          type: string
+        encryptedPassData:
+          type: string
+        ephemeralPublicKey:
+          type: string
+      required:
+      - activationData
+      - encryptedPassData
+      - ephemeralPublicKey
     ApprovePaymentRequest:
       type: object
       properties:
@@ -5761,6 +5986,53 @@ components:
           description: That of a case opened now.
       required:
       - nextUpdateOn
+    CardToken:
+      type: object
+      description: '`blocked` is a suspension by the wallet or the issuer, which `resumeCardToken`
+        cannot end.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        wallet:
+          enum:
+          - apple
+          - google
+          - other
+          type: string
+          readOnly: true
+        deviceName:
+          type: string
+          readOnly: true
+          maxLength: 60
+        deviceType:
+          enum:
+          - phone
+          - watch
+          - other
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - active
+          - suspended
+          - resuming
+          - blocked
+          - deleted
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - deviceName
+      - deviceType
+      - id
+      - status
+      - wallet
     CashBalance:
       type: object
       properties:
@@ -7424,6 +7696,44 @@ components:
       - physicalCardAUD
       - sendAUD
       - swapAUD
+    FetchApplePayloadRequest:
+      type: object
+      description: Each value is base64, and the leaf certificate is first.
+      properties:
+        certificates:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 4096
+          maxItems: 5
+          minItems: 1
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        nonceSignature:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - certificates
+      - nonce
+      - nonceSignature
+    FetchGooglePayloadRequest:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 1024
+        walletAccountId:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - deviceId
+      - walletAccountId
     FieldChange:
       type: object
       description: '`before` and `after` are display texts. A mobile number is its
@@ -7568,6 +7878,13 @@ components:
           pattern: ^[A-Za-z0-9_.:-]{1,255}$
       required:
       - outcomeToken
+    GooglePayload:
+      type: object
+      properties:
+        opaquePaymentCard:
+          type: string
+      required:
+      - opaquePaymentCard
     Group:
       type: object
       properties:
@@ -8642,6 +8959,11 @@ components:
       - isSentToMobile
       - lifetimeSeconds
       - resendDelaySeconds
+    OpenProvisioningSessionRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
     OrderOptions:
       type: object
       properties:
@@ -9001,6 +9323,7 @@ components:
           - card_frozen
           - card_inactive
           - card_cancelled
+          - token_inactive
           - online_disabled
           - in_store_disabled
           - atm_disabled
@@ -9091,6 +9414,27 @@ components:
       required:
       - fees
       - limits
+    ProvisioningSession:
+      type: object
+      description: The fields besides `id` fill in the wallet's sheet.
+      properties:
+        id:
+          type: string
+          format: uuid
+        last4:
+          type: string
+        cardholderName:
+          type: string
+        billingAddress:
+          $ref: '#/components/schemas/Address'
+        mobile:
+          type: string
+      required:
+      - billingAddress
+      - cardholderName
+      - id
+      - last4
+      - mobile
     Purchase:
       type: object
       properties:
@@ -9726,6 +10070,11 @@ components:
       - code
       - codeId
       - newPassword
+    ResumeCardTokenRequest:
+      type: object
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
     RetryPrediction:
       type: object
       properties:
@@ -9736,6 +10085,7 @@ components:
           - card_frozen
           - card_inactive
           - card_cancelled
+          - token_inactive
           - online_disabled
           - in_store_disabled
           - atm_disabled
@@ -11014,6 +11364,7 @@ components:
           - card_frozen
           - card_inactive
           - card_cancelled
+          - token_inactive
           - online_disabled
           - in_store_disabled
           - atm_disabled
@@ -11279,6 +11630,7 @@ components:
           - card_frozen
           - card_inactive
           - card_cancelled
+          - token_inactive
           - online_disabled
           - in_store_disabled
           - atm_disabled

@@ -5,7 +5,7 @@ from django.db import migrations, models
 
 class Migration(migrations.Migration):
     dependencies = [
-        ("purchases", "0007_reset_restriction_decline"),
+        ("purchases", "0008_booking_index"),
     ]
 
     operations = [
