@@ -40,6 +40,14 @@ def is_category_editable(transaction: Transaction) -> bool:
     return is_spending(transaction) and not is_cash
 
 
+def get_spending_category(transaction: Transaction) -> str:
+    """A paid share has the category of the purchase that was split, until the user chooses one."""
+    if transaction.category or not hasattr(transaction, "paid_share"):
+        return transaction.category
+    purchase = transaction.paid_share.split.source_transaction
+    return purchase.merchant_category if purchase else ""
+
+
 def get_receipt_lookups(record: AnnotatedRecord) -> dict[str, UUID]:
     """Return the field values that every ReceiptFile of `record` has."""
     if isinstance(record, ExpenseAnnotation):

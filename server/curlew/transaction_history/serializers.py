@@ -4,7 +4,7 @@ from uuid import UUID
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from curlew.annotations.selectors import get_transaction_record, is_category_editable
+from curlew.annotations.selectors import get_spending_category, get_transaction_record, is_category_editable
 from curlew.annotations.serializers import AnnotationSerializer
 from curlew.cards.models import Card, CardType
 from curlew.cashback.models import CashbackState
@@ -282,6 +282,7 @@ class TransactionDetailSerializer(TransactionSerializer):
     receipt_number = serializers.CharField()
     card = serializers.SerializerMethodField()
     annotation = serializers.SerializerMethodField()
+    category = serializers.SerializerMethodField()  # type: ignore[assignment]
     is_category_editable = serializers.SerializerMethodField()
     purchase = PurchaseSerializer(allow_null=True)
     purchase_transaction_id = serializers.SerializerMethodField()
@@ -324,6 +325,10 @@ class TransactionDetailSerializer(TransactionSerializer):
     @extend_schema_field(AnnotationSerializer)
     def get_annotation(self, transaction: Transaction) -> Any:
         return AnnotationSerializer(get_transaction_record(transaction)).data
+
+    @extend_schema_field(serializers.ChoiceField(MerchantCategory.choices, allow_null=True))
+    def get_category(self, transaction: Transaction) -> str:
+        return get_spending_category(transaction)
 
     def get_is_category_editable(self, transaction: Transaction) -> bool:
         return is_category_editable(get_transaction_record(transaction))

@@ -11,8 +11,9 @@ from curlew.annotations.tests.helpers import (
     post_receipt,
 )
 from curlew.ledger.models import MAX_NOTE_LENGTH
-from curlew.splits.tests.helpers import create_equal_split, pay_share
+from curlew.splits.tests.helpers import create_equal_split, pay_share, split_purchase
 from curlew.transaction_history.tests.helpers import list_rows, list_values
+from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PARIS_RESTAURANT, start_paris_purchase
 from dev.testing.records import count_queries
 
@@ -151,6 +152,16 @@ def test_paid_share_takes_a_work_tag_and_a_category(api, user, other_api, purcha
 
     [row] = list_rows(api, kind="split_payment")
     assert (row["isWork"], row["category"]) == (True, "food")
+
+
+def test_paid_share_starts_with_the_category_of_the_purchase(api, other_user, other_api, purchase):
+    fund_wallet(other_user, "20", "EUR")
+    split = split_purchase(api, purchase, "40", [other_user.mobile], currency="EUR").json()
+    pay_share(other_api, split["shares"][1])
+
+    detail = get_subject(other_api, get_latest_path(other_api, kind="split_payment"))
+
+    assert detail["category"] == "food"
 
 
 def test_new_refund_has_only_the_category_of_its_purchase(api, purchase, purchase_path):
