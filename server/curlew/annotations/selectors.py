@@ -43,7 +43,7 @@ def is_category_editable(transaction: Transaction) -> bool:
 def get_spending_category(transaction: Transaction) -> str:
     """A paid share has the category of the purchase that was split, until the user chooses one."""
     if transaction.category or not hasattr(transaction, "paid_share"):
-        return transaction.category
+        return str(transaction.category)
     purchase = transaction.paid_share.split.source_transaction
     return purchase.merchant_category if purchase else ""
 

@@ -23,7 +23,7 @@ export const annotations = {
   receipts: {
     title: 'Receipts',
     emptyTitle: 'No receipts yet',
-    emptyMessage: 'Take a photo or add a PDF. Only you see them.',
+    emptyMessage: 'Only you see the photos and PDFs that you add here.',
     add: 'Add a receipt',
     photo: 'Photo',
     pdf: 'PDF',

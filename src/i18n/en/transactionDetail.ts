@@ -15,7 +15,6 @@ export const transactionDetail = {
     takenFrom: 'Taken from',
     alsoPaidFrom: 'And from',
     addedTo: 'Added to',
-    worth: 'Worth',
     rate: 'Rate',
     operatorFee: "ATM owner's fee",
     ownFee: 'Curlew fee',

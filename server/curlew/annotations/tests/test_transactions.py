@@ -62,6 +62,12 @@ def test_receipts_add_no_query_to_a_list(api, purchase_path):
     assert count_queries(list_rows, api=api) == expected_count
 
 
+def test_search_finds_a_saved_note(api, purchase_path):
+    patch_annotation(api, purchase_path, note="Client dinner")
+
+    assert list_values(api, "note", search="client") == ["Client dinner"]
+
+
 def test_omitted_field_keeps_its_value(api, purchase_path):
     patch_annotation(api, purchase_path, note="Client dinner")
 

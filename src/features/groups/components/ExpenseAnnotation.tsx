@@ -27,7 +27,7 @@ export function ExpenseAnnotation({ expense }: ExpenseAnnotationProps) {
   return (
     <>
       {!expense.isDeleted && (
-        <View style={tw`flex-row justify-center pb-1`}>
+        <View style={tw`flex-row justify-center gap-2 pb-1`}>
           <AnnotationActions subject={subject} acceptsReceipts />
         </View>
       )}

@@ -67,18 +67,10 @@ export function PurchaseRows({
         />
       ))}
       {isCharged && rate !== null && localCurrency !== HOME_CURRENCY && (
-        <>
-          {transaction.currency !== HOME_CURRENCY && (
-            <DetailRow
-              label={t('rows.worth')}
-              value={`${formatMoney(purchase.worthAUD, HOME_CURRENCY)} ${HOME_CURRENCY}`}
-            />
-          )}
-          <DetailRow
-            label={t('rows.rate')}
-            value={formatPurchaseRate(rate, localCurrency)}
-          />
-        </>
+        <DetailRow
+          label={t('rows.rate')}
+          value={formatPurchaseRate(rate, localCurrency)}
+        />
       )}
       {isCharged && hasOperatorFee && (
         <DetailRow

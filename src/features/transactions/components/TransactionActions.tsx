@@ -53,7 +53,7 @@ export function TransactionActions({ transaction }: TransactionActionsProps) {
   const splitDraft = isShared ? undefined : buildSplitDraft(transaction);
 
   return (
-    <View style={tw`flex-row justify-center pb-1`}>
+    <View style={tw`flex-row justify-center gap-2 pb-1`}>
       {splitDraft && (
         <QuickAction
           icon={Users}

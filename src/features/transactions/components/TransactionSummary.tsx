@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText, LargeAmount } from '../../../components';
 import { tw } from '../../../theme';
+import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatRecentTime } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import {
@@ -18,10 +19,14 @@ interface TransactionSummaryProps {
 
 /** Such as "$184.00 · Tokyo · 7 Feb, 8:12 pm". */
 function formatCaption(transaction: Transaction): string {
-  const { secondary } = getDisplayAmounts(transaction);
+  const { valueAUD } = transaction;
+  const isForeign =
+    getDisplayAmounts(transaction).primary.currency !== HOME_CURRENCY;
   return [
-    secondary &&
-      formatMoney(secondary.amount.replace('-', ''), secondary.currency),
+    isForeign &&
+      affectsBalance(transaction) &&
+      valueAUD !== null &&
+      formatMoney(valueAUD, HOME_CURRENCY),
     transaction.merchantCity,
     formatRecentTime(transaction.createdAt),
   ]
