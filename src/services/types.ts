@@ -194,7 +194,6 @@ export interface ErrorReport extends Omit<
   operation:
     | 'blockCapture'
     | 'checkBiometricKey'
-    | 'deleteQueuedReceipt'
     | 'deleteFiles'
     | 'mutation'
     | 'persistQueries'

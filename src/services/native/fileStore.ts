@@ -3,9 +3,9 @@ import {
   copyFile,
   exists,
   mkdir,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../types';
+import { deletePath } from './fileCleaner';
 import { buildPickedFile } from './filePicker';
 
 // The system can empty the caches directory at any time.
@@ -29,9 +29,5 @@ export const fileStore: FileStore = {
       : null;
   },
 
-  async deleteFile(key) {
-    if (await exists(getFilePath(key))) {
-      await unlink(getFilePath(key));
-    }
-  },
+  deleteFile: (key) => deletePath(getFilePath(key)),
 };

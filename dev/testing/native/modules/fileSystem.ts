@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { buildNativeError, stubNativeModule } from '../stubs';
 
 export const CACHE_DIRECTORY = '/app/cache';
+export const DOCUMENT_DIRECTORY = '/app/documents';
 export const TEMPORARY_DIRECTORY =
   Platform.OS === 'ios' ? '/app/tmp' : CACHE_DIRECTORY;
 
@@ -19,10 +20,18 @@ export const fileSystemModule = stubNativeModule('ReactNativeFs', () => {
   return {
     getConstants: () => ({
       CachesDirectoryPath: CACHE_DIRECTORY,
+      DocumentDirectoryPath: DOCUMENT_DIRECTORY,
       TemporaryDirectoryPath: TEMPORARY_DIRECTORY,
     }),
     exists: async (path: string) => listPathsUnder(path).length > 0,
     async mkdir() {},
+    async copyFile(sourcePath: string, targetPath: string) {
+      const content = storedFiles.get(sourcePath);
+      if (content === undefined) {
+        throw buildNativeError('ENOENT');
+      }
+      storedFiles.set(targetPath, content);
+    },
     async writeFile(path: string, content: string) {
       storedFiles.set(path, content);
     },

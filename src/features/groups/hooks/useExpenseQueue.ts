@@ -48,7 +48,7 @@ function useStoredQueue() {
     const newKeys = listFileKeys(newQueue);
     const unusedKeys = oldKeys.filter((key) => !newKeys.includes(key));
     await Promise.all(unusedKeys.map(fileStore.deleteFile)).catch((error) =>
-      logError(errorReporter, 'deleteQueuedReceipt', error)
+      logError(errorReporter, 'deleteFiles', error)
     );
     return newQueue;
   }
