@@ -11602,7 +11602,7 @@ components:
           - null
           type: string
           nullable: true
-          description: The user's own category, or else `merchantCategory`.
+          readOnly: true
         merchantCity:
           type: string
           nullable: true
