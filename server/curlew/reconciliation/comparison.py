@@ -6,7 +6,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet, Sum
 
-from curlew.core.batches import iterate_batches
+from curlew.core.batches import BATCH_SIZE, iterate_batches
 from curlew.core.dates import get_start_of_day
 from curlew.core.money import ZERO
 from curlew.reconciliation.ledger_events import (
@@ -75,7 +75,7 @@ def _record_line_mismatches(report: SettlementReport) -> None:
             for line in lines
             for event_id in line.event_ids
         ]
-        SettledEvent.objects.bulk_create(settled_events, ignore_conflicts=True)
+        SettledEvent.objects.bulk_create(settled_events, BATCH_SIZE, ignore_conflicts=True)
         SettlementMismatch.objects.bulk_create(_compare_lines(report.partner, lines))
 
 

@@ -8,7 +8,7 @@ from django.db.models import Sum
 from django.db.transaction import atomic
 
 from curlew.core.advisory_locks import release_session_lock, try_acquire_session_lock
-from curlew.core.batches import iterate_batches
+from curlew.core.batches import BATCH_SIZE, iterate_batches
 from curlew.core.errors import InvalidStateError
 from curlew.core.money import ZERO
 from curlew.gateways.http_client import PartnerUnavailableError
@@ -67,6 +67,7 @@ def _import_lines(report: SettlementReport) -> None:
                 )
                 for line in page.lines
             ),
+            batch_size=BATCH_SIZE,
             ignore_conflicts=True,
         )
 

@@ -117,6 +117,15 @@ def test_second_run_adds_no_mismatch(reports, capture_id):
     assert SettlementMismatch.objects.count() == 2
 
 
+def test_page_can_exceed_the_parameter_limit_of_one_statement(reports):
+    for _ in range(14_000):
+        reports.add_line("-0.01", line_type="fee")
+
+    reports.reconcile(first_day=0, last_day=0)
+
+    assert SettlementReport.objects.get().fee_amount == -140
+
+
 def test_mismatches_are_found_across_batches(reports, purchase, monkeypatch):
     monkeypatch.setattr("curlew.core.batches.BATCH_SIZE", 2)
     for amount in ["-33", "-33", "-33", "-33", "-30"]:
