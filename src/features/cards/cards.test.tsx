@@ -102,10 +102,10 @@ test('a control switches back when its save fails', async () => {
   const { api } = await openControls();
   api.addRoutes(defineRoute('patch', '/cards/{id}/controls', throwServerError));
 
-  await pressButton(/^ATM/, 'switch');
+  await pressButton(/^Online/, 'switch');
 
   expect(screen.getByText('Try again shortly.')).toBeOnTheScreen();
-  expect(getSwitch(/^ATM/)).toBeChecked();
+  expect(getSwitch(/^Online/)).toBeChecked();
 });
 
 test('an ambiguous daily limit is rejected with its cause', async () => {
