@@ -70,6 +70,7 @@ test('transactions of a trip', async ({ page }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await expect(page.getByLabel('Has a receipt').last()).toBeVisible();
+  await expect(getText(page, 'Receipt added')).toBeHidden();
   await captureScreen(page, 'transactions-days');
 
   await getButton(page, 'Date').click();

@@ -72,7 +72,7 @@ export function DateRangeSheet({
         />
       }
     >
-      <View style={tw`flex-row flex-wrap gap-x-2`}>
+      <View style={tw`flex-row flex-wrap gap-x-2 gap-y-1`}>
         {clearLabel !== undefined && (
           <Chip
             label={clearLabel}

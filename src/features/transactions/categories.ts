@@ -29,7 +29,7 @@ export const CATEGORY_BADGES: Record<MerchantCategory | 'cash', Badge> = {
   transport: { icon: TrainFront, color: 'transport' },
   accommodation: { icon: BedDouble, color: 'accommodation' },
   other: { icon: ShoppingBag, color: 'accent' },
-  cash: { icon: Banknote, color: 'text' },
+  cash: { icon: Banknote, color: 'success' },
 };
 
 export function getCategoryName(category: MerchantCategory): string {
