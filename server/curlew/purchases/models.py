@@ -13,12 +13,7 @@ from curlew.core.money import ZERO, get_wallet_currency
 from curlew.ledger.models import MerchantCategory, Transaction
 from curlew.purchases.amounts import CardAmount
 from curlew.purchases.decline_reasons import DeclineReason
-from curlew.purchases.merchants import (
-    MAX_MERCHANT_KEY_LENGTH,
-    get_merchant_category,
-    is_cash_mcc,
-    is_deposit_mcc,
-)
+from curlew.purchases.merchants import MAX_MERCHANT_KEY_LENGTH, get_merchant_category, is_cash_mcc
 from curlew.users.models import User
 
 # Starts the `issuer_ref` of an expiry that Curlew records itself.
@@ -241,11 +236,6 @@ class Purchase(BaseModel):
                 name="purchase_open_holds",
             ),
         ]
-
-    @property
-    def is_deposit(self) -> bool:
-        """Whether this is an open hold for a stay or a vehicle."""
-        return self.hold_release_at is not None and is_deposit_mcc(self.mcc)
 
     @property
     def charged_amount_aud(self) -> Decimal:

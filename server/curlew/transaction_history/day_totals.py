@@ -30,6 +30,16 @@ def _get_day_start(instant: datetime, time_zone: ZoneInfo) -> datetime:
     return datetime.combine(instant.astimezone(time_zone).date(), time.min, time_zone)
 
 
+def get_deposit_aud(transaction: Transaction) -> Decimal:
+    """Return the part of `transaction` that is on hold for a stay or a vehicle."""
+    if not hasattr(transaction, "purchase"):
+        return ZERO
+    purchase = transaction.purchase
+    # An ATM in a hotel can carry the hotel's code.
+    is_deposit = is_deposit_mcc(purchase.mcc) and not purchase.is_cash
+    return purchase.held_amount_aud if is_deposit else ZERO
+
+
 def list_day_totals(
     transactions: QuerySet[Transaction], page_rows: Sequence[Transaction], time_zone_name: str
 ) -> list[DayTotal]:
@@ -47,14 +57,12 @@ def list_day_totals(
         state__in=[TransactionState.PENDING, TransactionState.SETTLED],
         created_at__gte=_get_day_start(page_rows[-1].created_at, time_zone),
         created_at__lt=_get_day_start(page_rows[0].created_at, time_zone) + timedelta(days=1),
-    ).values_list("created_at", "value_aud", "purchase__mcc", "purchase__held_amount_aud")
+    )
 
     spent_by_day_start: dict[datetime, Decimal] = defaultdict(Decimal)
-    for created_at, value_aud, mcc, held_amount_aud in purchases:
-        deposit_aud = held_amount_aud if is_deposit_mcc(mcc or "") else ZERO
-        spent_by_day_start[_get_day_start(created_at, time_zone)] += (
-            value_aud or ZERO
-        ) - deposit_aud
+    for row in purchases.select_related(None).select_related("purchase"):
+        spent_aud = (row.value_aud or ZERO) - get_deposit_aud(row)
+        spent_by_day_start[_get_day_start(row.created_at, time_zone)] += spent_aud
     return [
         DayTotal(starts_at, spent_aud)
         for starts_at, spent_aud in sorted(spent_by_day_start.items(), reverse=True)

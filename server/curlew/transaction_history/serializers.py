@@ -21,6 +21,7 @@ from curlew.ledger.models import MerchantCategory, Transaction, TransactionKind,
 from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.models import CreditKind
 from curlew.sends.serializers import BankDetailsSerializer
+from curlew.transaction_history.day_totals import get_deposit_aud
 from curlew.transaction_history.purchase_serializers import PurchaseSerializer
 from curlew.transaction_history.selectors import find_split_id
 
@@ -128,7 +129,7 @@ class TransactionSerializer(CamelCaseSerializer):
 
     def get_is_deposit(self, transaction: Transaction) -> bool:
         """Whether this is an open hold for a stay or a vehicle."""
-        return hasattr(transaction, "purchase") and transaction.purchase.is_deposit
+        return get_deposit_aud(transaction) > 0
 
     def get_is_charge_reversed(self, transaction: Transaction) -> bool:
         """Whether the merchant has reversed some or all of a captured amount."""

@@ -79,6 +79,14 @@ def test_deposit_counts_only_once_it_is_charged(api, card):
     assert list_spent_amounts(api) == ["165.00"]
 
 
+def test_cash_from_a_hotel_is_no_deposit(api, card):
+    start_paris_purchase(card, merchant=PARIS_HOTEL, payment_channel="atm").send_event(
+        "authorization", "100"
+    )
+
+    assert list_spent_amounts(api) == ["165.00"]
+
+
 def test_unknown_time_zone_gets_rows_and_no_totals(api, purchase):
     purchase.settle_amount("40")
 
