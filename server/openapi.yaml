@@ -6399,6 +6399,8 @@ components:
           description: The user's part that is only a deposit on hold.
         isShared:
           type: boolean
+        isFlight:
+          type: boolean
       required:
       - category
       - costAUD
@@ -6407,6 +6409,7 @@ components:
       - depositAUD
       - expenseId
       - id
+      - isFlight
       - isShared
       - localAmount
       - priceAUD

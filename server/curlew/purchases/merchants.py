@@ -4,6 +4,8 @@ import csv
 from datetime import timedelta
 from pathlib import Path
 
+from django.db.models import Q
+
 from curlew.core.search import normalize_search_text
 from curlew.ledger.models import MerchantCategory
 
@@ -13,6 +15,11 @@ STANDARD_HOLD_LIFETIME = timedelta(days=10)
 EXTENDED_HOLD_LIFETIME = timedelta(days=31)
 CRUISE_MCC = "4411"
 VEHICLE_RENTAL_MCCS = {str(mcc) for mcc in (*range(3351, 3501), 7512, 7513, 7519)}
+AIRLINE_MCCS = {str(mcc) for mcc in (*range(3000, 3351), 4511)}
+# Airlines, vehicle rental, stays, rail, coaches, cruises and travel agencies.
+BOOKING_FILTER = Q(mcc__range=("3000", "3999")) | Q(
+    mcc__in=["4112", "4131", "4411", "4511", "4722", "7011", "7033", "7512", "7519"]
+)
 # Streaming, digital goods, software, hosting, memberships and recurring direct marketing.
 SUBSCRIPTION_MCCS = {
     "4816", "4899", "5734", "5815", "5816", "5817", "5818", "5968", "7372", "7997",

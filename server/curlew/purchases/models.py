@@ -13,15 +13,16 @@ from curlew.core.money import ZERO, get_wallet_currency
 from curlew.ledger.models import MerchantCategory, Transaction
 from curlew.purchases.amounts import CardAmount
 from curlew.purchases.decline_reasons import DeclineReason
-from curlew.purchases.merchants import MAX_MERCHANT_KEY_LENGTH, get_merchant_category, is_cash_mcc
+from curlew.purchases.merchants import (
+    BOOKING_FILTER,
+    MAX_MERCHANT_KEY_LENGTH,
+    get_merchant_category,
+    is_cash_mcc,
+)
 from curlew.users.models import User
 
 # Starts the `issuer_ref` of an expiry that Curlew records itself.
 HOLD_TIMEOUT_PREFIX = "hold-timeout:"
-# Airlines, vehicle rental, stays, rail, coaches, cruises and travel agencies.
-BOOKING_FILTER = Q(mcc__range=("3000", "3999")) | Q(
-    mcc__in=["4112", "4131", "4411", "4511", "4722", "7011", "7033", "7512", "7519"]
-)
 
 
 class EventType(models.TextChoices):

@@ -10,7 +10,8 @@ from django.db.models import Q
 from curlew.groups.access import list_memberships
 from curlew.groups.models import Expense
 from curlew.ledger.models import MerchantCategory
-from curlew.purchases.models import BOOKING_FILTER, PaymentChannel, Purchase
+from curlew.purchases.merchants import BOOKING_FILTER
+from curlew.purchases.models import PaymentChannel, Purchase
 from curlew.splits.models import ShareState
 from curlew.trips.costs.items import Cost
 from curlew.trips.costs.records import CostScope

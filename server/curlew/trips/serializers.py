@@ -179,6 +179,7 @@ class CostSerializer(CamelCaseSerializer):
     cost_aud = MoneyField(help_text="The user's part. For a withdrawal, what is not yet spent.")
     deposit_aud = MoneyField(help_text="The user's part that is only a deposit on hold.")
     is_shared = serializers.BooleanField()
+    is_flight = serializers.BooleanField()
 
 
 class CostPageSerializer(PageSerializer):

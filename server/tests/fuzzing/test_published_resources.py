@@ -57,7 +57,7 @@ def prepare_authorization(account):
 
 
 def prepare_split_purchase_refund(account):
-    purchase = account.user.purchases.get(transaction__merchant_name="Bouchon Lucie")
+    purchase = account.user.purchases.get(transaction__merchant_display_name="Bouchon Lucie")
     simulator = start_paris_purchase(account.card, authorization_ref=purchase.authorization_ref)
     return lambda: simulator.send_event("refund", "10")
 

@@ -23,6 +23,7 @@ const DINNER = {
   costAUD: '120.00',
   depositAUD: '0.00',
   isShared: false,
+  isFlight: false,
 } as const;
 const CASH_TRIP = {
   ...JAPAN_TRIP,

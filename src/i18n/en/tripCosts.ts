@@ -33,7 +33,7 @@ export const tripCosts = {
     title: 'Count your cash',
     balance: '{{amount}} should be left',
     expected: 'You should have',
-    expectedHint: 'What you withdrew, less the cash expenses you added',
+    expectedHint: 'Your withdrawals, less cash expenses',
     amount: 'Cash you have now, in {{currency}}',
     exact: 'It all adds up.',
     surplus: "That's {{amount}} more than we expected. It isn't spending.",

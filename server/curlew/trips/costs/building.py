@@ -15,6 +15,7 @@ from curlew.core.money import ZERO, round_down
 from curlew.groups.models import Expense, PaymentMethod
 from curlew.ledger.models import MerchantCategory
 from curlew.ledger.purchase_prices import round_local_price
+from curlew.purchases.merchants import AIRLINE_MCCS
 from curlew.rates.errors import RatesUnavailableError
 from curlew.rates.selectors import get_daily_units_per_aud
 from curlew.splits.models import BillSplit, SplitShare, SplitState
@@ -143,6 +144,7 @@ class CostBuilder:
             deposit_aud=deposit_aud,
             cashback_aud=purchase.cashback_aud,
             is_shared=others_aud > 0,
+            is_flight=purchase.mcc in AIRLINE_MCCS,
             transaction_id=purchase.transaction_id,
             country="" if purchase.is_online else purchase.country,
             cash_flow=self._build_withdrawal(purchase, own_aud),
@@ -169,6 +171,7 @@ class CostBuilder:
             cost_aud=own_aud - deposit_aud,
             deposit_aud=deposit_aud,
             is_shared=bool(split.shares.all()),
+            is_flight=purchase is not None and purchase.mcc in AIRLINE_MCCS,
         )
 
     def _build_own_split_cost(self, split: BillSplit) -> Cost:

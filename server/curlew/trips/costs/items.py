@@ -61,6 +61,7 @@ class Cost:
     deposit_aud: Decimal = ZERO
     cashback_aud: Decimal = ZERO
     is_shared: bool = False
+    is_flight: bool = False
 
     # The user's own history row: the purchase, or the payment of their share from a wallet.
     transaction_id: UUID | None = None

@@ -49,6 +49,12 @@ def test_everyday_purchase_is_not_suggested(api, card, trip, mcc, amount):
     assert list_bookings(api, trip) == []
 
 
+def test_airline_booking_is_marked_as_a_flight(api, card, trip):
+    settle_booking(card)
+
+    assert list_bookings(api, trip)[0]["isFlight"] is True
+
+
 def test_refunded_booking_is_not_suggested(api, card, trip):
     settle_booking(card).send_event("refund", "1240")
 

@@ -34,6 +34,7 @@ def test_cost_has_the_local_price_and_the_own_part(api, group, trip):
             "costAUD": "30.00",
             "depositAUD": "0.00",
             "isShared": True,
+            "isFlight": False,
         }
     ]
 

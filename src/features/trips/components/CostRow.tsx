@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconBadge, ListRow, MoneyText } from '../../../components';
+import { ListRow, MoneyText } from '../../../components';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { CATEGORY_BADGES } from '../../transactions';
 import { getCostSubtitle, getOwnAmountAUD, isDeposit } from '../costLabels';
 import type { Cost } from '../types';
+import { CostBadge } from './CostBadge';
 
 interface CostRowProps {
   cost: Cost;
@@ -36,7 +36,7 @@ export function CostRow({ cost }: CostRowProps) {
       title={cost.title}
       maxTitleLines={2}
       subtitle={getCostSubtitle(cost)}
-      leading={<IconBadge {...CATEGORY_BADGES[cost.category]} />}
+      leading={<CostBadge cost={cost} />}
       trailing={
         <>
           <MoneyText

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import {
-  IconBadge,
   IconButton,
   ListRow,
   RowGroup,
@@ -15,10 +14,10 @@ import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatShortDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
-import { CATEGORY_BADGES } from '../../transactions';
 import { getOwnAmountAUD } from '../costLabels';
 import { useResolveBooking, useSuggestedBookings } from '../hooks/useTripCosts';
 import type { Cost } from '../types';
+import { CostBadge } from './CostBadge';
 
 interface SuggestedBookingsProps {
   tripId: string;
@@ -50,7 +49,7 @@ function BookingRow({ tripId, booking }: BookingRowProps) {
         date: formatShortDate(booking.date),
         amount: formatMoney(getOwnAmountAUD(booking), HOME_CURRENCY),
       })}
-      leading={<IconBadge {...CATEGORY_BADGES[booking.category]} />}
+      leading={<CostBadge cost={booking} />}
       trailing={
         <View style={tw`-mr-3 flex-row items-center`}>
           <TextButton
