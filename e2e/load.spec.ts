@@ -1,14 +1,22 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
+import {
+  getButton,
+  getField,
+  getText,
+  openAppAsNewUser,
+  openTab,
+} from './support/app';
 import { avoidSydneyMidnight } from './support/dates';
 import { openConnectedApp } from './support/liveUpdates';
 import {
   CARD_NUMBERS,
   addFundingCard,
   createPendingLoad,
+  sendLoadEvent,
   submitDelayedLoad,
   submitLoad,
 } from './support/loads';
+import { callApi } from './support/server';
 
 test('acceptance 2: a load of AUD 100 is free, credited and settled', async ({
   page,
@@ -98,4 +106,38 @@ test('Load warns about a load that another device left pending', async ({
   await expect(
     getText(page, 'Your $100.00 load is still pending')
   ).toBeVisible();
+});
+
+test('a swap that needs a load first keeps its amount and ends on Home', async ({
+  page,
+}) => {
+  await openAppAsNewUser(page, { balances: { AUD: '100' } });
+  await getButton(page, 'Swap').click();
+  await getField(page, 'You swap').fill('150');
+  await getButton(page, 'Load $50.00 first').click();
+  await getButton(page, 'Load $50.00').click();
+
+  await getButton(page, 'Continue').click();
+  await expect(getField(page, 'You swap')).toHaveValue('150');
+  await getButton(page, 'Confirm').click();
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, /^Swap to EUR/)).toContainText('150.00');
+});
+
+test('a chargeback debits the wallet, and its reversal credits it', async ({
+  page,
+}) => {
+  const user = await openConnectedApp(page);
+  await callApi(user, 'POST', '/loads', {
+    amount: '100',
+    fundingCardId: user.fundingCardId,
+  });
+
+  await sendLoadEvent(user, 'chargeback_debited', '60');
+  await expect(getButton(page, /^AUD/)).toContainText('$40.00');
+  await sendLoadEvent(user, 'chargeback_reversed', '60');
+
+  await expect(getButton(page, /^Chargeback reversed/)).toBeVisible();
+  await expect(getButton(page, /^AUD/)).toContainText('$100.00');
 });

@@ -16,7 +16,7 @@ async function loadShortfall(page, amountText) {
   await getButton(page, `Load ${amountText}`).click();
   await page.getByRole('heading', { name: 'Load', exact: true }).waitFor();
   await getButton(page, `Load ${amountText}`).click();
-  await getButton(page, 'Done').click();
+  await getButton(page, 'Continue').click();
 }
 
 test.describe('a EUR 40 dinner', () => {

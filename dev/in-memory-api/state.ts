@@ -11,6 +11,7 @@ export interface ApiState {
   cards: Schemas['Card'][];
   cardTokens: Schemas['CardToken'][];
   fundingCards: Schemas['FundingCard'][];
+  load: Schemas['LoadStatus'] | null;
   balances: Partial<Record<WalletCurrency, string>>;
   rateFreshness: Schemas['RateFreshness'];
   resourceVersions: Schemas['Home']['resourceVersions'];
@@ -63,6 +64,7 @@ export function createApiState(): ApiState {
       },
     ],
     cardTokens: [],
+    load: null,
     balances: { AUD: '100' },
     resourceVersions: {},
     rateFreshness: {

@@ -7,6 +7,7 @@ import type {
 } from '../../src/services';
 import { createStandInServices } from '../stand-ins/createStandInServices';
 import { createScriptedPush } from '../stand-ins/scriptedPushService';
+import { BrowserWebPage } from './BrowserWebPage';
 import { browserBiometricSigner } from './browserBiometricSigner';
 import { browserFileExporter, browserFilePicker } from './browserFiles';
 import { createBrowserWalletProvisioner } from './browserWallet';
@@ -72,6 +73,7 @@ export function createBrowserServices(): AppServices {
 
   return {
     ...standIns,
+    views: { ...standIns.views, WebPage: BrowserWebPage },
     server: {
       apiUrl: `${window.location.origin}/api/v1`,
       appVersion: version,

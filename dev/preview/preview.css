@@ -53,3 +53,9 @@ textarea {
   border: 1px solid dimgray;
   border-radius: 28px;
 }
+
+.web-page {
+  flex: 1;
+  width: 100%;
+  border: 0;
+}

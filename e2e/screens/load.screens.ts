@@ -5,6 +5,9 @@ import {
   CARD_NUMBERS,
   addFundingCard,
   createPendingLoad,
+  getBankButton,
+  sendLoadEvent,
+  submitChallengedLoad,
   submitDelayedLoad,
   submitLoad,
   submitPaymentSheet,
@@ -105,4 +108,45 @@ test('load loading and error', async ({ page }) => {
   await stallRequests(page, '/funding-cards');
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'load-loading');
+});
+
+test('load with 3-D Secure', async ({ page, context }) => {
+  const user = await openAppAsNewUser(page, TYPICAL_USER);
+  await callApi(user, 'DELETE', `/funding-cards/${user.fundingCardId}`);
+  await submitChallengedLoad(page, user, '250');
+  await captureScreen(page, 'load-challenge');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'load-challenge-cancel');
+  await page.reload();
+  await expect(getButton(page, 'Finish load')).toBeVisible();
+  await captureScreen(page, 'load-challenge-on-home');
+  await getButton(page, 'Finish load').click();
+  await expect(getBankButton(page, 'Fail the check')).toBeVisible();
+  await context.setOffline(true);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'load-challenge-offline');
+  await context.setOffline(false);
+  await getButton(page, 'Retry').click();
+  await expect(getBankButton(page, 'Fail the check')).toBeVisible();
+  await page.route('**/api/v1/loads/*-*', () => {});
+  await getBankButton(page, 'Fail the check').click();
+  await expect(getText(page, 'Checking with your bank')).toBeVisible();
+  await captureScreen(page, 'load-challenge-checking');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await getButton(page, 'Finish load').click();
+  await expect(getText(page, 'Choose a card')).toBeVisible();
+  await captureScreen(page, 'load-challenge-failed');
+});
+
+test('load chargeback', async ({ page }) => {
+  const user = await openConnectedApp(page);
+  await callApi(user, 'POST', '/loads', {
+    amount: '250',
+    fundingCardId: user.fundingCardId,
+  });
+  await sendLoadEvent(user, 'chargeback_debited', '100');
+  await getButton(page, /^Chargeback/).click();
+  await expect(getText(page, /bank took this back/)).toBeVisible();
+  await captureScreen(page, 'load-chargeback');
 });

@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test';
 import { getButton, getField } from './app';
-import { callApi } from './server';
+import { callApi, callServer } from './server';
 
 /** Card numbers by their outcome at the server's fake funding processor. */
 export const CARD_NUMBERS = {
   approved: '5200828282828210',
   insufficientFunds: '4000000000009995',
   timeoutAfterCharge: '4000000000000119',
+  challenged: '4000000000003220',
   credit: '5555555555554444',
 };
 const EXPIRY = `12/${String(new Date().getFullYear() + 3).slice(-2)}`;
@@ -28,6 +29,27 @@ export async function createPendingLoad(user, amount) {
     fundingCardId: card.id,
   });
   await expect(request).rejects.toThrow('action_in_progress');
+}
+
+/** Delivers the processor's event of `type` for the user's latest charge. */
+export function sendLoadEvent(user, type, amount?) {
+  return callServer('POST', `/dev/users/${user.id}/load-events`, {
+    type,
+    amount,
+  });
+}
+
+export function getBankButton(page, name) {
+  return page.frameLocator('iframe').getByRole('button', { name });
+}
+
+/** Submits a load from a card that needs 3-D Secure, and waits for the bank's page. */
+export async function submitChallengedLoad(page, user, dollars) {
+  await addFundingCard(user, CARD_NUMBERS.challenged);
+  await getButton(page, 'Load').click();
+  await expect(getButton(page, /3220/)).toBeVisible();
+  await submitLoad(page, dollars);
+  await expect(getBankButton(page, 'Approve payment')).toBeVisible();
 }
 
 export async function submitPaymentSheet(page, number = CARD_NUMBERS.approved) {

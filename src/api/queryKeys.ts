@@ -24,7 +24,7 @@ export const queryKeys = {
   // Loads and cash back
   fundingCards: ['fundingCards'],
   loadLimits: ['loadLimits'],
-  load: (loadId?: string) => ['load', loadId],
+  load: (loadId: string) => ['load', loadId],
   challengedLoads: ['challengedLoads'],
   cashbackSummary: ['cashbackSummary'],
   cashbackEntries: (state?: string) => ['cashbackEntries', state],

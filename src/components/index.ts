@@ -76,6 +76,7 @@ export { Section } from './layout/Section';
 export { StandaloneScreen } from './layout/StandaloneScreen';
 export { StatusMessage } from './layout/StatusMessage';
 export { Surface } from './layout/Surface';
+export { WebPageScreen } from './layout/WebPageScreen';
 export { BankAccountRows } from './lists/BankAccountRows';
 export { DetailRow } from './lists/DetailRow';
 export { Footnote } from './lists/Footnote';

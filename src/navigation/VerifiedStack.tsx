@@ -19,6 +19,7 @@ import {
   FundingCardsScreen,
   LoadReceiptScreen,
   LoadScreen,
+  LoadStatusScreen,
 } from '../features/load';
 import {
   InboxScreen,
@@ -179,6 +180,7 @@ const slideUpScreens = (
     <Stack.Screen name="Swap" component={SwapScreen} />
     <Stack.Screen name="SwapReceipt" component={SwapReceiptScreen} />
     <Stack.Screen name="Load" component={LoadScreen} />
+    <Stack.Screen name="LoadStatus" component={LoadStatusScreen} />
     <Stack.Screen name="LoadReceipt" component={LoadReceiptScreen} />
     <Stack.Screen name="Send" component={SendScreen} />
     <Stack.Screen name="SendReceipt" component={SendReceiptScreen} />

@@ -45,7 +45,9 @@ export type StackRoutes = {
   SwapReceipt: { swap: Schemas['Swap'] };
 
   // Loads and cash back
-  Load: { amount?: string } | undefined;
+  /** `declineMessage` is why the previous attempt at `amount` failed. */
+  Load: { amount?: string; declineMessage?: string | null } | undefined;
+  LoadStatus: { loadId: string };
   LoadReceipt: { load: Schemas['Load'] };
   Cashback: undefined;
 

@@ -27,6 +27,8 @@ export interface WebPageProps {
   url: string;
   onLoad: () => void;
   onError: () => void;
+  /** Receives the address of each page that the top frame opens. */
+  onNavigate?: (url: string) => void;
 }
 
 export interface CodeScannerProps {

@@ -1,12 +1,16 @@
 import type { CursorPage, Schemas } from '../../../src/api';
 import { defineRoute } from '../defineRoute';
 import type { RouteRequest } from '../defineRoute';
+import type { ApiState } from '../state';
 
 type SectionName = Exclude<keyof Schemas['Home'], 'resourceVersions'>;
 type RouteReader = RouteRequest['readRoute'];
 
 /** Each section reads another route, so a test that replaces that route also changes Home. */
-const SECTION_READERS: Record<SectionName, (read: RouteReader) => unknown> = {
+const SECTION_READERS: Record<
+  SectionName,
+  (read: RouteReader, state: ApiState) => unknown
+> = {
   currentUser: (read) => read('/me'),
   wallets: (read) => read('/wallets'),
   totalBalance: (read) => read('/wallets/total'),
@@ -20,7 +24,7 @@ const SECTION_READERS: Record<SectionName, (read: RouteReader) => unknown> = {
   cashbackSummary: (read) => read('/cashback'),
   cards: (read) => read('/cards'),
   openPaymentApprovals: (read) => read('/payment-approvals'),
-  challengedLoads: () => [],
+  challengedLoads: (_, { load }) => (load?.challenge ? [load] : []),
   splitSummary: (read) => read('/splits/summary'),
   currentTrip: (read) => read('/trips/current'),
   nextTrip(read) {
@@ -40,7 +44,7 @@ export const homeRoutes = [
     ) as SectionName[];
     const sections = names.map((name) => [
       name,
-      SECTION_READERS[name](readRoute),
+      SECTION_READERS[name](readRoute, state),
     ]);
     return {
       resourceVersions: state.resourceVersions,

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../../src/api';
-import { defineRoute } from '../defineRoute';
-import { getServerTime } from '../state';
+import { defineRoute, throwNotFound } from '../defineRoute';
+import { createApiState, getServerTime } from '../state';
 import { addToBalance } from './wallets';
 
 export const LOAD_LIMITS: Schemas['LoadLimits'] = {
@@ -12,6 +12,37 @@ export const LOAD_LIMITS: Schemas['LoadLimits'] = {
   pendingCount: 0,
   pendingAmount: '0.00',
 };
+
+/** Returns a load of $50 from the default card. */
+export function buildLoadStatus(
+  status: Schemas['LoadStatus']['status'] = 'action_required'
+): Schemas['LoadStatus'] {
+  const amount = '50.00';
+  const fundingCard = createApiState().fundingCards[0]!;
+  const challenge = {
+    url: 'https://bank.example/3ds',
+    returnUrl: 'https://curlew.test/loads/return',
+  };
+  const receipt = {
+    transactionId: 'transaction-1',
+    receiptNumber: 'LD-7K2M-93QX',
+    amount,
+    fee: LOAD_LIMITS.fee,
+    newBalance: '150.00',
+    fundingCard,
+    createdAt: '2027-01-08T00:00:00Z',
+  };
+  return {
+    id: 'load-1',
+    status,
+    amount,
+    fundingCard,
+    challenge: status === 'action_required' ? challenge : null,
+    receipt: status === 'settled' ? receipt : null,
+    declineMessage:
+      status === 'declined' ? 'Your bank declined this card.' : null,
+  };
+}
 
 export const loadRoutes = [
   defineRoute('get', '/funding-cards', ({ state }) => state.fundingCards),
@@ -29,6 +60,17 @@ export const loadRoutes = [
   }),
 
   defineRoute('get', '/loads/limits', () => LOAD_LIMITS),
+
+  defineRoute(
+    'get',
+    '/loads/{id}',
+    ({ state }) => state.load ?? throwNotFound()
+  ),
+
+  defineRoute('post', '/loads/{id}/cancel', ({ state }) => {
+    state.load = buildLoadStatus('declined');
+    return state.load;
+  }),
 
   defineRoute('post', '/loads', ({ body, state }) => {
     addToBalance(state, 'AUD', body.amount);

@@ -28,6 +28,8 @@ interface ReceiptScreenProps extends PropsWithChildren {
   isPending?: boolean;
   /** Shown below the details. */
   suggestion?: ReactNode;
+  /** Replaces "Done" on the button that closes the receipt. */
+  doneLabel?: string;
   secondaryAction?: ButtonProps;
 }
 
@@ -39,6 +41,7 @@ export function ReceiptScreen({
   receipt,
   isPending = false,
   suggestion,
+  doneLabel,
   secondaryAction,
   children,
 }: ReceiptScreenProps) {
@@ -54,7 +57,10 @@ export function ReceiptScreen({
         header={<View style={tw`h-3`} />}
         footer={
           <>
-            <Button label={t('actions.done')} onPress={navigation.goBack} />
+            <Button
+              label={doneLabel ?? t('actions.done')}
+              onPress={navigation.goBack}
+            />
             {secondaryAction && (
               <Button variant="secondary" {...secondaryAction} />
             )}

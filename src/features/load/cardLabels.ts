@@ -7,8 +7,15 @@ export function getBrandName({ brand }: FundingCard): string {
 }
 
 /** Returns a masked number such as "•••• 0193". */
-export function formatMaskedNumber({ last4 }: FundingCard): string {
+function formatMaskedNumber({ last4 }: FundingCard): string {
   return i18n.t('card.maskedNumber', { last4 });
+}
+
+export function getCardSubtitle(card: FundingCard): string {
+  const maskedNumber = formatMaskedNumber(card);
+  return card.isDeclined
+    ? i18n.t('declinedCard', { ns: 'fundingCards', maskedNumber })
+    : maskedNumber;
 }
 
 export function describeFundingCard(card: FundingCard): string {

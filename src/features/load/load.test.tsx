@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { LOAD_LIMITS } from '../../../dev/in-memory-api/routes/loads';
 import {
+  advanceTime,
   createInMemoryApi,
   deferNextRequest,
   defineRoute,
@@ -10,6 +11,7 @@ import {
   renderApp,
   stallRequest,
   throwServerError,
+  typeText,
 } from '../../../dev/testing';
 
 async function openLoad(api = createInMemoryApi()) {
@@ -146,4 +148,27 @@ test('a cached pending load is not reported as still pending', async () => {
   await pressButton('Load');
 
   expect(screen.queryByText(/still pending/)).toBeNull();
+});
+
+test('a declined card is not the default, even if it is the only one', async () => {
+  const api = createInMemoryApi();
+  api.state.fundingCards[0]!.isDeclined = true;
+  await openLoad(api);
+
+  await pressButtons('$50', 'Continue');
+
+  expect(screen.getByText('•••• 0193 · Declined last time')).toBeVisible();
+  expect(api.listRequests('/loads')).toEqual([]);
+});
+
+test('the swap that a load interrupted has a fresh rate on return', async () => {
+  await renderApp();
+  await pressButton('Swap');
+  await typeText('You swap', '150');
+  await pressButtons('Load $50.00 first', 'Load $50.00');
+  await advanceTime(31_000);
+
+  await pressButton('Continue');
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
 });

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   HttpError,
+  advanceTime,
   defineRoute,
   pressButton,
   readStoredText,
@@ -60,6 +61,20 @@ test('the sheet reopens empty after a card is saved', async () => {
 
   expect(screen.getByLabelText('Card number')).toHaveDisplayValue('');
 });
+
+test.each(['Card number', 'Expiry', 'Security code'])(
+  'the sheet reopens with no %s after it is closed',
+  async (label) => {
+    await submitRejectedCard();
+    fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1)!);
+    await advanceTime(1_000);
+
+    await pressButton('Add a debit card');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('');
+    expect(screen.queryByText('Use a debit card.')).toBeNull();
+  }
+);
 
 test("only a saved card's last digits reach the phone's storage", async () => {
   const { cacheStore } = (await fillPaymentSheet()).services;

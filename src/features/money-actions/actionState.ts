@@ -4,7 +4,8 @@ export interface Attempt<Input> {
 }
 
 export type ActionOutcome =
-  | { status: 'succeeded'; result: unknown }
+  // With `requiresUserAction`, the server accepted the request, and no money has moved yet.
+  | { status: 'succeeded'; result: unknown; requiresUserAction?: boolean }
   | { status: 'rejected'; error: unknown }
   | { status: 'cancelled' };
 

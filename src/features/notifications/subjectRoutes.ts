@@ -35,7 +35,9 @@ export function getSubjectRoute({
         params: { screen: 'Card', params: { cardId: subjectId ?? undefined } },
       };
     case 'load':
-      return { name: 'Load' };
+      return subjectId
+        ? { name: 'LoadStatus', params: { loadId: subjectId } }
+        : { name: 'Load' };
     case 'cashback':
       return { name: 'Cashback' };
     case 'student_id':

@@ -50,7 +50,7 @@ test('loading what the AUD wallet lacks enables Confirm', async () => {
 
   await pressButton('Load $46.00 first');
   await pressButton('Load $46.00');
-  await pressButton('Done');
+  await pressButton('Continue');
 
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
 });

@@ -30,7 +30,8 @@ export function getTransactionTitle(transaction: Transaction): string {
   const { kind, merchantDisplayName, counterpartyName } = transaction;
   switch (kind) {
     case 'load':
-      return t('kinds.load');
+      // The server names a load that is not the user's own action, such as a chargeback.
+      return transaction.reference ?? t('kinds.load');
     case 'swap':
       return formatSwapTitle(transaction);
     case 'cashback':

@@ -104,6 +104,11 @@ export const transactionDetail = {
     excessRefund:
       "We check any refund above the price first. It's listed separately.",
   },
+  chargeback: {
+    title: "The card's bank took this back",
+    message:
+      "A load from this card was disputed. If that's a mistake, ask the bank to withdraw the dispute, and we'll return the money when it does.",
+  },
   refunds: {
     announced: {
       title: "You can't spend this yet",

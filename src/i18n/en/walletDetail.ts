@@ -11,7 +11,7 @@ export const walletDetail = {
   negativeBalance: {
     title: 'Your AUD wallet is {{amount}} below zero',
     message:
-      'This can happen after a tip or a late charge. Load or swap into AUD to send money and pay splits again.',
+      'This can happen after a tip, a late charge or a chargeback. Load or swap into AUD to send money and pay splits again.',
     action: 'Load money',
   },
   exchangeRate: 'Exchange rate',

@@ -1,6 +1,7 @@
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { ResetRestrictionNotice } from '../../account';
 import { OpenApprovalNotices } from '../../cards';
+import { ChallengedLoadNotices } from '../../load';
 import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
 import {
@@ -28,6 +29,7 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
   return (
     <>
       <OpenApprovalNotices />
+      <ChallengedLoadNotices />
       <FrozenCardNotice />
       <ResetRestrictionNotice restrictedAction="spending" />
       <NegativeBalanceNotice wallet={findWallet(wallets, HOME_CURRENCY)} />

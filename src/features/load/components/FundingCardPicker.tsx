@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, OptionSheet } from '../../../components';
-import { useDisclosure } from '../../../hooks';
-import { formatMaskedNumber, getBrandName } from '../cardLabels';
+import type { useDisclosure } from '../../../hooks';
+import { getBrandName, getCardSubtitle } from '../cardLabels';
 import type { FundingCard } from '../hooks/useFundingCards';
 import { FundingCardBadge } from './FundingCardBadge';
 import { SelectedCardRow } from './SelectedCardRow';
@@ -11,9 +10,9 @@ import { SelectedCardRow } from './SelectedCardRow';
 interface FundingCardPickerProps {
   cards: readonly FundingCard[];
   selectedCard: FundingCard | undefined;
+  sheet: ReturnType<typeof useDisclosure>;
   isDisabled: boolean;
   onSelect: (cardId: string) => void;
-  /** Called after the picker's sheet has closed, because iOS presents one modal at a time. */
   onAddCard: () => void;
 }
 
@@ -21,24 +20,16 @@ interface FundingCardPickerProps {
 export function FundingCardPicker({
   cards,
   selectedCard,
+  sheet,
   isDisabled,
   onSelect,
   onAddCard,
 }: FundingCardPickerProps) {
   const { t } = useTranslation(['fundingCards', 'common']);
-  const sheet = useDisclosure();
-  const isAddRequested = useRef(false);
 
   function handleAddPress(): void {
-    isAddRequested.current = true;
     sheet.close();
-  }
-
-  function handleHidden(): void {
-    if (isAddRequested.current) {
-      isAddRequested.current = false;
-      onAddCard();
-    }
+    onAddCard();
   }
 
   return (
@@ -55,7 +46,7 @@ export function FundingCardPicker({
         options={cards.map((card) => ({
           value: card.id,
           label: getBrandName(card),
-          description: formatMaskedNumber(card),
+          description: getCardSubtitle(card),
           leading: <FundingCardBadge card={card} />,
         }))}
         selectedValue={selectedCard?.id}
@@ -70,7 +61,6 @@ export function FundingCardPicker({
         }
         onSelect={onSelect}
         onClose={sheet.close}
-        onHidden={handleHidden}
       />
     </>
   );

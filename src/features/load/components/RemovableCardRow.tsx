@@ -5,8 +5,8 @@ import { ConfirmSheet, IconButton, ListRow } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import {
   describeFundingCard,
-  formatMaskedNumber,
   getBrandName,
+  getCardSubtitle,
 } from '../cardLabels';
 import type { FundingCard } from '../hooks/useFundingCards';
 import { useRemoveFundingCard } from '../hooks/useFundingCards';
@@ -27,7 +27,7 @@ export function RemovableCardRow({ card }: RemovableCardRowProps) {
     <>
       <ListRow
         title={brandName}
-        subtitle={formatMaskedNumber(card)}
+        subtitle={getCardSubtitle(card)}
         leading={<FundingCardBadge card={card} />}
         trailing={
           <IconButton

@@ -1,3 +1,4 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,7 +9,7 @@ import {
   RowGroup,
   SkeletonRows,
 } from '../../../components';
-import { formatMaskedNumber, getBrandName } from '../cardLabels';
+import { getBrandName, getCardSubtitle } from '../cardLabels';
 import { useFundingCards } from '../hooks/useFundingCards';
 import type { FundingCard } from '../hooks/useFundingCards';
 import { FundingCardBadge } from './FundingCardBadge';
@@ -34,6 +35,17 @@ export function SelectedCardRow({
     if (cardsQuery.isLoadingError) {
       return <RetryRow title={t('unavailable')} onRetry={cardsQuery.refetch} />;
     }
+    if (card === undefined && cardsQuery.data?.length) {
+      return (
+        <ListRow
+          title={t('choose')}
+          subtitle={t('allDeclined', { count: cardsQuery.data.length })}
+          leading={<IconBadge icon={CreditCard} color="warning" />}
+          isDisabled={isDisabled}
+          onPress={onChangePress}
+        />
+      );
+    }
     if (card === undefined) {
       return (
         <ListRow
@@ -48,7 +60,8 @@ export function SelectedCardRow({
     return (
       <ListRow
         title={getBrandName(card)}
-        subtitle={formatMaskedNumber(card)}
+        subtitle={getCardSubtitle(card)}
+        subtitleColor={card.isDeclined ? 'warning' : undefined}
         leading={<FundingCardBadge card={card} />}
         trailing={<RowAction label={t('common:actions.change')} />}
         isDisabled={isDisabled}

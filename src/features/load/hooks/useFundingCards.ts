@@ -12,7 +12,7 @@ import { useToast } from '../../../components';
 
 export type FundingCard = Schemas['FundingCard'];
 
-/** The brand and last digits of each saved debit card, most recently used first. */
+/** The brand and last digits of each saved debit card, declined ones last, then by recent use. */
 export function useFundingCards() {
   const api = useApi();
   return useQuery({

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Screen } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { Notice, Screen } from '../../../components';
+import { useAnnouncement, useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
@@ -10,6 +10,7 @@ import { formatMoney } from '../../../utils/money';
 import { ResetRestrictionNotice } from '../../account';
 import { MoneyActionButton } from '../../money-actions';
 import { AmountChips } from '../components/AmountChips';
+import { ChallengedLoadNotices } from '../components/ChallengedLoadNotices';
 import { FundingCardPicker } from '../components/FundingCardPicker';
 import { Keypad } from '../components/Keypad';
 import { LoadAmountSummary } from '../components/LoadAmountSummary';
@@ -24,31 +25,47 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
   const { t } = useTranslation(['load', 'common']);
   const { data: limits, isFetchedAfterMount, isSuccess } = useLoadLimits();
   const cards = useFundingCards().data;
+  const cardSheet = useDisclosure();
   const paymentSheet = useDisclosure();
   const [selectedCardId, setSelectedCardId] = useState<string>();
-  const loadAction = useLoadAction((load) =>
-    navigation.replace('LoadReceipt', { load })
+  const loadAction = useLoadAction((result) =>
+    'receiptNumber' in result
+      ? navigation.replace('LoadReceipt', { load: result })
+      : navigation.navigate('LoadStatus', { loadId: result.id })
   );
+  const declineMessage = route.params?.declineMessage ?? undefined;
+  useAnnouncement(declineMessage);
   const { amountText, amount, violatedLimit, pressKey, selectAmount } =
     useLoadAmount({
       shortfall: route.params?.amount,
       limits,
-      onChange: loadAction.clearError,
+      onChange: clearErrors,
     });
-  const card = cards?.find(({ id }) => id === selectedCardId) ?? cards?.[0];
+  const card =
+    cards?.find(({ id }) => id === selectedCardId) ??
+    cards?.find(({ isDeclined }) => !isDeclined);
   // A cached `pendingCount` can include a load that has finished since.
   const hasPendingLoads =
     isFetchedAfterMount && isSuccess && limits.pendingCount > 0;
 
+  function clearErrors(): void {
+    loadAction.clearError();
+    if (declineMessage !== undefined) {
+      navigation.setParams({ declineMessage: null });
+    }
+  }
+
   function handleCardSelect(cardId: string): void {
     setSelectedCardId(cardId);
-    loadAction.clearError();
+    clearErrors();
   }
 
   function handleSubmit(): void {
     if (card === undefined) {
-      paymentSheet.open();
+      (cards?.length ? cardSheet : paymentSheet).open();
     } else if (amount !== undefined) {
+      // A decline changes the default card, and its message must stay beside the declined one.
+      handleCardSelect(card.id);
       loadAction.submit({ amount, fundingCardId: card.id });
     }
   }
@@ -67,19 +84,25 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
       title={t('title')}
       headerVariant="close"
       footer={
-        <MoneyActionButton
-          action={loadAction}
-          label={getSubmitLabel()}
-          isDisabled={
-            amount === undefined ||
-            violatedLimit !== undefined ||
-            cards === undefined
-          }
-          onPress={handleSubmit}
-        />
+        <>
+          {declineMessage !== undefined && (
+            <Notice color="danger" message={declineMessage} />
+          )}
+          <MoneyActionButton
+            action={loadAction}
+            label={getSubmitLabel()}
+            isDisabled={
+              amount === undefined ||
+              violatedLimit !== undefined ||
+              cards === undefined
+            }
+            onPress={handleSubmit}
+          />
+        </>
       }
     >
       <ResetRestrictionNotice restrictedAction="load" />
+      {!loadAction.isLocked && <ChallengedLoadNotices />}
       {hasPendingLoads && !loadAction.isLocked && (
         <PendingLoadNotice limits={limits} />
       )}
@@ -99,6 +122,7 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
         <FundingCardPicker
           cards={cards ?? []}
           selectedCard={card}
+          sheet={cardSheet}
           isDisabled={loadAction.isLocked}
           onSelect={handleCardSelect}
           onAddCard={paymentSheet.open}

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api';
 import { Notice } from '../../../components';
@@ -28,9 +29,24 @@ function UnresolvedActionNotice({
   const status = outcome?.status ?? 'checking';
   const reason =
     outcome?.status === 'rejected' ? describeError(outcome.error) : undefined;
+  const dismissNotice = () => resolveAction(idempotencyKey);
+
+  // The server lists an action that waits for the user, and its feature shows that on Home.
+  const requiresUserAction =
+    outcome?.status === 'succeeded' && outcome.requiresUserAction;
+  const handOverAction = useEffectEvent(dismissNotice);
+  useEffect(() => {
+    if (requiresUserAction) {
+      handOverAction();
+    }
+  }, [requiresUserAction]);
+  if (requiresUserAction) {
+    return null;
+  }
+
   const dismissAction = {
     label: t('common:actions.dismiss'),
-    onPress: () => resolveAction(idempotencyKey),
+    onPress: dismissNotice,
   };
 
   return (

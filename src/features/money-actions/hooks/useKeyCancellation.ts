@@ -17,7 +17,11 @@ async function cancelKey(
     return null;
   }
   if (statusCode < 400) {
-    return { status: 'succeeded', result: body };
+    return {
+      status: 'succeeded',
+      result: body,
+      requiresUserAction: statusCode === 202,
+    };
   }
   const error = new ApiError(statusCode, body as Schemas['Error']);
   return error.code === 'idempotency_key_cancelled'

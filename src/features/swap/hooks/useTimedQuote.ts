@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { hasErrorCode, queryKeys } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useDebouncedValue, useHasPassed } from '../../../hooks';
@@ -22,6 +24,7 @@ export interface QuoteState<Quote extends ExpiringQuote = Schemas['Quote']> {
 
 /** The money action that redeems a quote. */
 export interface QuoteRedemption {
+  isLocked: boolean;
   error: unknown;
   clearError: () => void;
 }
@@ -36,7 +39,7 @@ interface TimedQuoteOptions<Request, Quote> {
 
 const UNUSABLE_QUOTE_CODES = ['quote_expired', 'quote_used'];
 
-/** Quotes `request` once it stops changing. The rate changes only when the user refreshes it. */
+/** Quotes `request` once it stops changing. The rate never changes while the user looks at it. */
 export function useTimedQuote<
   Request extends object,
   Quote extends ExpiringQuote,
@@ -54,6 +57,7 @@ export function useTimedQuote<
     return { ...quote, deadlineMs: requestedAtMs + lifetimeMs };
   }
 
+  const navigation = useNavigation();
   const serializedRequest = JSON.stringify(request);
   const isTyping = useDebouncedValue(serializedRequest) !== serializedRequest;
   const query = useQuery({
@@ -78,10 +82,22 @@ export function useTimedQuote<
     }
   }
 
+  // A step on another screen, such as loading the shortfall, usually outlasts the quote.
+  const isExpired = useHasPassed(quote?.deadlineMs);
+  const handleFocus = useEffectEvent(() => {
+    if (isExpired && !redemption.isLocked) {
+      refreshQuote();
+    }
+  });
+  useEffect(
+    () => navigation.addListener('focus', () => handleFocus()),
+    [navigation]
+  );
+
   return {
     quote,
     isLoading: request !== null && (query.isPending || query.isFetching),
-    isExpired: useHasPassed(quote?.deadlineMs),
+    isExpired,
     error: query.error,
     refresh: refreshQuote,
   };

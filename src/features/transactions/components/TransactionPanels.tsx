@@ -5,6 +5,7 @@ import { Notice } from '../../../components';
 import { hasNotableTimeline } from '../purchaseTimeline';
 import { isVoided } from '../transactionAmounts';
 import type { TransactionDetail } from '../types';
+import { ChargebackNotice } from './ChargebackNotice';
 import { AnnotationPanel } from './annotations/AnnotationPanel';
 import { CashbackRow, NoCashbackRow } from './CashbackRow';
 import { DccNotice } from './DccNotice';
@@ -28,7 +29,7 @@ const STATE_NOTICES: Record<TransactionDetail['kind'], Panel | null> = {
   card_purchase: PurchaseNotice,
   refund: RefundNotice,
   send: PayoutNotice,
-  load: null,
+  load: ChargebackNotice,
   swap: null,
   receive: null,
   split_payment: null,

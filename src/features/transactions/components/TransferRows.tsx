@@ -22,7 +22,7 @@ function getWalletRowName(transaction: TransactionDetail) {
   if (isCredit(transaction)) {
     return 'addedTo';
   }
-  if (kind === 'refund') {
+  if (kind === 'refund' || kind === 'load') {
     return 'takenFrom';
   }
   return kind === 'card_purchase' && state === 'pending'
