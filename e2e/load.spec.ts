@@ -118,7 +118,7 @@ test('a swap that needs a load first keeps its amount and ends on Home', async (
   await getButton(page, 'Load $50.00').click();
 
   await getButton(page, 'Continue').click();
-  await expect(getField(page, 'You swap')).toHaveValue('150');
+  await expect(getField(page, 'You swap')).toHaveValue('150.00');
   await getButton(page, 'Confirm').click();
   await getButton(page, 'Done').click();
 
