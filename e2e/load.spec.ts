@@ -122,7 +122,7 @@ test('a swap that needs a load first keeps its amount and ends on Home', async (
   await getButton(page, 'Confirm').click();
   await getButton(page, 'Done').click();
 
-  await expect(getButton(page, /^Swap to EUR/)).toContainText('150.00');
+  await expect(getButton(page, /^AUD to EUR/)).toContainText('150.00');
 });
 
 test('a chargeback debits the wallet, and its reversal credits it', async ({

@@ -157,7 +157,7 @@ test('a declined card is not the default, even if it is the only one', async () 
 
   await pressButtons('$50', 'Continue');
 
-  expect(screen.getByText('•••• 0193 · Declined last time')).toBeVisible();
+  expect(screen.getByText('•••• 0193 · Declined')).toBeVisible();
   expect(api.listRequests('/loads')).toEqual([]);
 });
 

@@ -31,6 +31,9 @@ interface TransactionBadgeProps {
 
 function getBadge(transaction: Transaction): Badge {
   const kind = getDisplayKind(transaction);
+  if (kind === 'load' && !isCredit(transaction)) {
+    return { icon: Undo2, color: 'warning' };
+  }
   if (kind !== 'card_purchase') {
     return {
       icon: KIND_ICONS[kind],
