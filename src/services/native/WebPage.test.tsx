@@ -7,7 +7,11 @@ import { WebPage } from './WebPage';
 const PAGE_URL = 'https://shop.example/offer';
 
 function renderPage() {
-  const handlers = { onLoad: jest.fn(), onError: jest.fn() };
+  const handlers = {
+    onLoad: jest.fn(),
+    onError: jest.fn(),
+    onNavigate: jest.fn(),
+  };
   render(<WebPage url={PAGE_URL} {...handlers} />);
   return handlers;
 }
@@ -41,6 +45,16 @@ test.each([
     1
   );
   expect(linkingModule.openURL).not.toHaveBeenCalled();
+});
+
+test('a navigation is reported before its page has loaded', async () => {
+  const { onNavigate } = renderPage();
+
+  await emitViewEvent('onLoadingStart', {
+    url: 'https://curlew.test/loads/return',
+  });
+
+  expect(onNavigate).toHaveBeenCalledWith('https://curlew.test/loads/return');
 });
 
 test('a finished load is reported', async () => {
