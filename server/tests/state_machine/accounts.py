@@ -30,6 +30,16 @@ class CardControls:
     daily_limit_aud: Decimal | None = None
 
 
+@dataclass
+class ChargeLog:
+    """A settled load, and the signed totals of its chargebacks and reversals."""
+
+    charge_ref: str
+    amount: Decimal
+    processor_change: Decimal = ZERO
+    wallet_change: Decimal = ZERO
+
+
 @dataclass(eq=False, repr=False)
 class Account:
     driver: UserDriver
@@ -38,6 +48,7 @@ class Account:
     after: Snapshot
     controls: CardControls = field(default_factory=CardControls)
     purchase_logs: list[PurchaseLog] = field(default_factory=list)
+    charge_logs: list[ChargeLog] = field(default_factory=list)
     # The AUD that certainly counts toward the card's limit, and toward that of unmatched refunds.
     approved_totals: DailyTotals = field(default_factory=lambda: defaultdict(Counter))
     unmatched_totals: DailyTotals = field(default_factory=lambda: defaultdict(Counter))

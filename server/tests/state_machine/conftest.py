@@ -3,6 +3,7 @@ import pytest
 pytest.register_assert_rewrite(
     "tests.state_machine.card_rules",
     "tests.state_machine.event_properties",
+    "tests.state_machine.load_rules",
     "tests.state_machine.machine",
     "tests.state_machine.operator_rules",
     "tests.state_machine.purchase_properties",

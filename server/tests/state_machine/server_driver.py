@@ -22,7 +22,14 @@ from curlew.gateways.funding_processor import CardCredentials
 from curlew.gateways.rate_feed import RateSnapshot
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.funding_cards import add_funding_card
-from curlew.loads.services import charge_load, create_pending_load
+from curlew.loads.models import Load
+from curlew.loads.services import (
+    cancel_load,
+    charge_load,
+    create_pending_load,
+    poll_load,
+    refresh_load,
+)
 from curlew.loads.tasks import resolve_pending_loads
 from curlew.purchases.models import ExcessRefund, IssuerEvent
 from curlew.purchases.services import decide_excess_refund
@@ -47,6 +54,7 @@ from curlew.swaps.services import create_quote, execute_quote
 from dev.card_events import CARD_EVENTS_PATH, deliver_issuer_webhook
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
 from dev.fakes.funding_processor import SampleCard
+from dev.processor_events import deliver_processor_webhook
 from dev.testing.factories import create_login
 from dev.users import create_dev_user
 from tests.state_machine.amounts import Amounts, Rates
@@ -58,6 +66,7 @@ CARD_NUMBERS_BY_CHARGE_OUTCOME = {
     "approved": SampleCard.APPROVED,
     "declined": SampleCard.DECLINED,
     "timeout": SampleCard.TIMEOUT_AFTER_CHARGE,
+    "challenged": SampleCard.CHALLENGED,
 }
 
 
@@ -82,6 +91,23 @@ def accept_rate_jump(currency: str) -> None:
 def poll_partners() -> None:
     resolve_pending_loads()
     resolve_pending_payouts()
+
+
+def read_challenge(load: Load) -> None:
+    refresh_load(load=Load.objects.get(id=load.id))
+
+
+def cancel_challenge(load: Load) -> None:
+    cancel_load(load=Load.objects.get(id=load.id))
+
+
+def poll_challenge(load: Load) -> None:
+    poll_load(load=Load.objects.get(id=load.id))
+
+
+def deliver_processor_event(event: dict[str, Any]) -> None:
+    response = deliver_processor_webhook(event)
+    assert response.status_code == 204, response.data
 
 
 def run_hourly_tasks() -> None:
@@ -168,7 +194,9 @@ class UserDriver:
             user=self.user, transaction_id=row.id, reason="not_received", amount=amount
         )
 
-    def load_money(self, amount: Decimal, charge_outcome: str) -> None:
+    def load_money(
+        self, amount: Decimal, charge_outcome: str, supports_challenge: bool = False
+    ) -> Load:
         with atomic():
             record = IdempotencyRecord.objects.create(user=self.user, key=uuid.uuid4().hex)
             load = create_pending_load(
@@ -176,8 +204,13 @@ class UserDriver:
                 idempotency_record=record,
                 amount=amount,
                 funding_card_id=self._funding_cards_by_outcome[charge_outcome].id,
+                supports_challenge=supports_challenge,
             )
         charge_load(load=load)
+        return load
+
+    def start_challenged_load(self, amount: Decimal) -> Load:
+        return self.load_money(amount, "challenged", supports_challenge=True)
 
     def send_money(self, recipient: "UserDriver", currency: str, amount: Decimal) -> None:
         payee = get_or_create_app_payee(user=self.user, recipient=recipient.user)

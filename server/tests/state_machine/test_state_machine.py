@@ -9,6 +9,7 @@ from tests.state_machine.card_rules import CardRules
 from tests.state_machine.dispute_rules import DisputeRules
 from tests.state_machine.generator import InputGenerator
 from tests.state_machine.group_rules import GroupRules
+from tests.state_machine.load_rules import LoadRules
 from tests.state_machine.machine import START_TIME, check_ledger, roll_back_changes
 from tests.state_machine.operator_rules import OperatorRules
 from tests.state_machine.rate_rules import RateRules
@@ -40,6 +41,8 @@ RULE_WEIGHTS = {
     RateRules.create_rate_target: 1,
     TransferRules.redeem_quotes: 2,
     TransferRules.load_money: 1,
+    LoadRules.load_with_challenge: 1,
+    LoadRules.charge_back_load: 1.5,
     TransferRules.send_money: 1,
     TransferRules.pay_bank_account: 1,
     TransferRules.pay_share_twice: 1,
@@ -53,7 +56,7 @@ RULE_WEIGHTS = {
 }
 
 
-class MoneyStateMachine(DisputeRules, GroupRules, WithdrawalRules):
+class MoneyStateMachine(DisputeRules, GroupRules, LoadRules, WithdrawalRules):
     pass
 
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from tests.state_machine.accounts import Account, get_sydney_date
+from tests.state_machine.accounts import Account, ChargeLog, get_sydney_date
 from tests.state_machine.amounts import WALLET_UNITS, subtract_amounts
 from tests.state_machine.rate_rules import RateRules
 from tests.state_machine.server_driver import ACCEPTED, CARD_NUMBERS_BY_CHARGE_OUTCOME
@@ -21,19 +21,24 @@ class TransferRules(RateRules):
         remaining_aud = cap_aud - account.cap_totals["load", get_sydney_date()]
         amount = min(max(self.choose_amount(remaining_aud, "AUD"), MIN_LOAD_AMOUNT), cap_aud)
         charge_outcome = self.generator.choice(list(CARD_NUMBERS_BY_CHARGE_OUTCOME))
-        outcome, _ = self.run_step(account.driver.load_money, amount, charge_outcome)
+        outcome, load = self.run_step(account.driver.load_money, amount, charge_outcome)
         self._check_cap(account, "load", outcome, amount)
         if outcome != ACCEPTED:
             return
         expected_change = {"AUD": amount} if charge_outcome == "approved" else {}
         assert account.compute_balance_change() == expected_change
-        if charge_outcome == "timeout":
+        if charge_outcome == "approved":
+            account.charge_logs.append(ChargeLog(load.charge_ref, amount))
+        elif charge_outcome == "timeout":
             account.unreported_credit_aud += amount
-        elif charge_outcome == "declined":
+        else:
+            # A challenge is a decline for an app that cannot show it.
             account.cap_totals["load", self.step_date] -= amount
 
     def send_money(self):
-        sender, currency = self.choose_account(), self.generator.choice(list(WALLET_UNITS))
+        self._send_from_wallet(self.choose_account(), self.generator.choice(list(WALLET_UNITS)))
+
+    def _send_from_wallet(self, sender: Account, currency: str) -> None:
         recipient = self.get_other_account(sender)
         amount = self.choose_amount(sender.after.get_balance(currency), currency)
         outcome, _ = self.run_step(sender.driver.send_money, recipient.driver, currency, amount)

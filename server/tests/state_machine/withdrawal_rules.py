@@ -37,7 +37,7 @@ class WithdrawalRules(TransferRules):
         if change == "rates":
             self.run_step(self.publish_plausible_rates)
         elif change == "balance":
-            self.send_money()
+            self._send_from_wallet(account, self.generator.choice(currencies))
         else:
             self.clock.shift(QUOTE_LIFETIME)
         is_expired = change == "clock" and bool(quote.quote_ids)
