@@ -28,7 +28,12 @@ from curlew.purchases.models import (
     PurchaseCredit,
 )
 from curlew.purchases.records import PurchaseRecords, get_merchant_details
-from curlew.purchases.recoveries import post_recoveries, sum_recoveries, sum_unrecovered_credits
+from curlew.purchases.recoveries import (
+    post_recoveries,
+    sum_credits_until_dispute,
+    sum_recoveries,
+    sum_unrecovered_credits,
+)
 from curlew.purchases.totals import PurchaseTotals
 
 
@@ -39,6 +44,8 @@ class RefundPlan:
     wallet_currency: str
     # What each wallet has paid or, with no purchase, may get within the day's allowance.
     limits: WalletAmounts
+    # The part of `limits` that refunds cover first.
+    prior_credits: WalletAmounts
     # The net refunds that have not been sent back, and their three parts.
     total: CardAmount
     automatic: WalletAmounts
@@ -47,7 +54,10 @@ class RefundPlan:
 
 
 def _plan_refunds(
-    records: PurchaseRecords, totals: PurchaseTotals, excess_refunds: list[ExcessRefund]
+    records: PurchaseRecords,
+    totals: PurchaseTotals,
+    rows: CreditRows,
+    excess_refunds: list[ExcessRefund],
 ) -> RefundPlan:
     if records.purchase is None or not totals.is_purchase:
         currency = get_wallet_currency(totals.local_currency)
@@ -62,8 +72,9 @@ def _plan_refunds(
     returned = sum_unreported_returns(excess_refunds, records.events)
     total = totals.refunded - returned.limit_amount(totals.refunded)
     approved = sum_excess_refunds(excess_refunds, ExcessRefundState.CREDITED).limit_amount(total)
-    automatic, excess = allocate_refund(total - approved, currency, limits)
-    return RefundPlan(currency, limits, total, automatic, approved, excess)
+    prior_credits = sum_credits_until_dispute(rows.credits, currency)
+    automatic, excess = allocate_refund(total - approved, currency, limits, prior_credits)
+    return RefundPlan(currency, limits, prior_credits, total, automatic, approved, excess)
 
 
 def _compute_changes(
@@ -115,7 +126,7 @@ def update_credits(
         return []
     rows = CreditRows(records, totals, details)
     excess_refunds = list(ExcessRefund.objects.filter(**records.lookups))
-    plan = _plan_refunds(records, totals, excess_refunds)
+    plan = _plan_refunds(records, totals, rows, excess_refunds)
 
     set_open_excess(records, excess_refunds, plan.excess)
     rows.set_pending_amount(CreditKind.ANNOUNCED, plan.wallet_currency, totals.announced)
@@ -137,9 +148,11 @@ def post_dispute_credits(
     """Credit up to `local_amount` of the uncredited captures, AUD first; return the new rows."""
     allocation = get_allocation(purchase)
     debits = split_by_wallet(totals.captured, allocation.currency, allocation.fallback_debited)
-    plan = _plan_refunds(records, totals, list(ExcessRefund.objects.filter(**records.lookups)))
-    refunds, _ = allocate_refund(plan.total, allocation.currency, debits)
     rows = CreditRows(records, totals, get_merchant_details(purchase.transaction))
+    plan = _plan_refunds(
+        records, totals, rows, list(ExcessRefund.objects.filter(**records.lookups))
+    )
+    refunds, _ = allocate_refund(plan.total, allocation.currency, debits, plan.prior_credits)
     unrecovered, recoveries = sum_unrecovered_credits(rows.credits), sum_recoveries(rows.credits)
     uncredited = {
         currency: debit.subtract_or_zero(refunds[currency] + unrecovered[currency])
@@ -150,7 +163,9 @@ def post_dispute_credits(
     rows.post_credits(CreditKind.DISPUTE, amounts)
 
     # `post_recoveries` compares automatic refunds, so an operator's credits are left out here too.
-    automatic, _ = allocate_refund(plan.total - plan.operator_approved, allocation.currency, debits)
+    automatic, _ = allocate_refund(
+        plan.total - plan.operator_approved, allocation.currency, debits, plan.prior_credits
+    )
     for credit in rows.changed_credits:
         currency = credit.transaction.currency
         credit.recovered_amount = recoveries.get(currency, ZERO_AMOUNT).get_wallet_amount(currency)

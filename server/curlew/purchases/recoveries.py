@@ -20,6 +20,26 @@ def find_latest_dispute_credits(credits: list[PurchaseCredit]) -> dict[str, Purc
     }
 
 
+def sum_credits_until_dispute(credits: list[PurchaseCredit], currency: str) -> WalletAmounts:
+    """Return what each wallet had been credited once `currency` got its last dispute credit.
+
+    A refund must cover these first. Otherwise a later AUD fallback would take the refund that
+    repays that dispute credit, and the user would keep both.
+    """
+    dispute_credit = find_latest_dispute_credits(credits).get(currency)
+    if dispute_credit is None:
+        return {}
+    earlier_credits = [
+        credit
+        for credit in credits
+        if credit.created_at <= dispute_credit.created_at
+        or credit.transaction.parent_id == dispute_credit.transaction_id
+    ]
+    return sum_by_wallet(
+        earlier_credits, CreditKind.REFUND, CreditKind.RECOVERY, CreditKind.DISPUTE
+    )
+
+
 def sum_recoveries(credits: list[PurchaseCredit]) -> WalletAmounts:
     """Return, by wallet, the part of the dispute credits that has been repaid."""
     credited = sum_by_wallet(credits, CreditKind.DISPUTE)

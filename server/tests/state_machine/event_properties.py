@@ -12,7 +12,7 @@ from tests.state_machine.amounts import (
     subtract_amounts,
 )
 from tests.state_machine.deliveries import Delivery
-from tests.state_machine.issuer import CREDIT_TYPES, DECLINABLE_TYPES, HOLD_TYPES, sum_local_amounts
+from tests.state_machine.issuer import DECLINABLE_TYPES, HOLD_TYPES, sum_local_amounts
 from tests.state_machine.purchase_properties import compute_uncovered_credits
 from tests.state_machine.server_driver import get_no_effect_reason
 from tests.state_machine.snapshots import CREDIT_ROW_KINDS
@@ -104,7 +104,7 @@ def check_unmatched_refunds_within_daily_limit(delivery: Delivery) -> None:
     increase_aud = convert_to_aud(subtract_amounts(after, before), delivery.rates)
     if increase_aud < 0:
         account.unmatched_totals[log.id].clear()
-    elif increase_aud > 0 and delivery.event.type in CREDIT_TYPES:
+    elif increase_aud > 0 and delivery.event in log.list_unmatched_credits():
         total_aud = _add_to_daily_total(delivery, account.unmatched_totals, increase_aud)
         assert total_aud <= DAILY_UNMATCHED_REFUND_LIMIT_AUD
 

@@ -5,7 +5,7 @@ from curlew.disputes.decisions import close_repaid_dispute, reject_dispute
 from curlew.disputes.errors import AlreadyDisputedError
 from dev.testing.disputes import create_dispute, uphold_amount
 from dev.testing.factories import fund_wallet
-from dev.testing.purchases import start_paris_purchase
+from dev.testing.purchases import create_card, start_paris_purchase
 from dev.testing.records import get_nonzero_balances
 
 
@@ -152,3 +152,27 @@ def test_timeline_lists_what_followed_the_report(api, partial_capture):
         ("refunded", "5.00"),
         ("upheld", "35.00"),
     ]
+
+
+@pytest.mark.parametrize(
+    ("events", "expected_balances"),
+    [
+        ([("refund", "15"), ("capture", "20")], {"AUD": "91.75"}),
+        ([("capture", "20"), ("refund", "15")], {"AUD": "91.75"}),
+        ([("capture", "20"), ("refund", "25")], {"AUD": "100", "EUR": "5"}),
+        ([("capture", "20"), ("refund", "60")], {"AUD": "100", "EUR": "40"}),
+    ],
+)
+def test_refund_repays_a_dispute_credit_before_a_later_aud_fallback(
+    other_user, events, expected_balances
+):
+    fund_wallet(other_user, "100")
+    fund_wallet(other_user, "40", "EUR")
+    purchase = start_paris_purchase(create_card(other_user))
+    purchase.send_event("capture", "40")
+    uphold_amount(create_dispute(purchase, "15"))
+
+    for event_type, amount in events:
+        purchase.send_event(event_type, amount)
+
+    assert get_nonzero_balances(other_user) == expected_balances
