@@ -8,10 +8,7 @@ export function CodeScanner({ onScan }: CodeScannerProps) {
       scanBarcode
       allowedBarcodeTypes={['qr']}
       resizeMode="cover"
-      // Android reports null for a code that is not UTF-8 text.
-      onReadCode={({ nativeEvent }) =>
-        onScan(nativeEvent.codeStringValue ?? '')
-      }
+      onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
       style={StyleSheet.absoluteFill}
     />
   );
