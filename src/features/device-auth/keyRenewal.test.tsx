@@ -150,14 +150,15 @@ describe("the released app's key", () => {
     expect(screen.queryByText(HOME_TITLE)).toBeNull();
   });
 
-  test('opens the app lock offline, where the password cannot be checked', async () => {
+  test('does not open the app lock offline', async () => {
     const { restartOffline } = await renderEnrolledApp(RELEASED_ENROLMENT);
 
     await restartOffline();
     await advanceTime(10_000);
     await waitUntilSettled();
 
-    expect(screen.getByText(HOME_TITLE)).toBeVisible();
+    expect(screen.getByText(OUTDATED_TITLE)).toBeVisible();
+    expect(screen.queryByText(HOME_TITLE)).toBeNull();
   });
 
   test('is replaced when the password unlocks, and the lock stays on', async () => {

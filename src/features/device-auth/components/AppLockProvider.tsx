@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useIsOffline } from '../../../api';
 import { LockOverlayHost } from '../../../components';
 import { LockOverlayContext } from '../../../hooks';
 import { ServicesContext, useServices } from '../../../services';
@@ -21,13 +20,8 @@ export function AppLockProvider({ children }: PropsWithChildren) {
   const isOutOfForeground = usePrivacyCover(tracker);
   const { status, unlock } = useAppLock(tracker.isSystemDialogOpen);
   const isLocked = status === 'locked';
-  const keyStatus = useKeyStatus();
-  const isOffline = useIsOffline();
-  // The password needs a connection, so an outdated key still unlocks offline.
-  const needsPassword =
-    keyStatus === 'absent' ||
-    keyStatus === 'invalidated' ||
-    (keyStatus === 'outdated' && !isOffline);
+  // Also offline: an outdated key accepts a new face, and a thief can turn on flight mode.
+  const needsPassword = useKeyStatus() !== 'usable';
   const showUnlockPrompt = useUnlockPrompt(isLocked && !needsPassword, unlock);
   useLockedInput(isLocked);
 
