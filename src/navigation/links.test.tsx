@@ -33,6 +33,16 @@ test.each([
   expect(parseLink(url, API_URL)).toBeNull();
 });
 
+test.each([
+  ['pay/61491570156', '?fbclid=abc'],
+  ['pay/61491570156?amount=5.00&currency=AUD', '&utm_source=chat'],
+  [`groups/${UUID}`, '#top'],
+])('%s ignores an appended %s', (path, suffix) => {
+  const url = `https://curlew.test/${path}`;
+
+  expect(parseLink(url + suffix, API_URL)).toEqual(parseLink(url, API_URL));
+});
+
 test('an https payment link opens Send with its amount', async () => {
   const { openLink } = await renderApp();
 

@@ -24,7 +24,7 @@ cache_for_an_hour = cache_control(public=True, max_age=60 * 60)
 @protect_url
 def serve_link_page(request: HttpRequest, kind: str, identifier: str) -> HttpResponse:
     """Reads no record, so the page cannot reveal whether `identifier` exists or whose it is."""
-    # Messaging apps append tracking parameters, which the app would reject.
+    # Messaging apps append tracking parameters, which version 0.1.0 of the app rejects.
     query = urlencode(
         {name: request.GET[name] for name in PAYMENT_PARAMETERS if name in request.GET}
     )

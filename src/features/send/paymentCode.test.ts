@@ -38,7 +38,7 @@ test.each([
   'curlew://pay/61491570006?amount=-5.00&currency=AUD',
   'curlew://pay/61491570006?amount=1.250&currency=JPY',
   'curlew://pay/61491570006?amount=5.00&currency=MXN',
-  'curlew://pay/61491570006?amount=5.00&currency=AUD&confirm=true',
+  'curlew://pay/61491570006?amount=5.00&currency=AUD&amount=9.00',
 ])('"%s" is not a payment code', (text) => {
   expect(parsePaymentCode(text, API_URL)).toBeNull();
 });
