@@ -13,17 +13,15 @@ import {
 
 const PHYSICAL_CARD = { id: 'card-2', type: 'physical' } as const;
 
-async function openCardTab(cards = [buildCard()]) {
-  const app = await renderApp({ state: { cards } });
+async function openCardTab(cards = [buildCard()], services = {}) {
+  const app = await renderApp({ state: { cards }, services });
   await openTab('Card');
   return app;
 }
 
-async function openUnactivatedCard(overrides) {
-  await openCardTab([
-    buildCard(),
-    buildCard({ ...PHYSICAL_CARD, last4: null, ...overrides }),
-  ]);
+async function openUnactivatedCard(overrides, services = {}) {
+  const card = buildCard({ ...PHYSICAL_CARD, last4: null, ...overrides });
+  await openCardTab([buildCard(), card], services);
   await pressButton('Physical');
 }
 
@@ -84,6 +82,16 @@ test('a delivered card has a complete timeline when its shipping callback was lo
 
   expect(screen.getByText('Shipped')).toBeVisible();
   expect(screen.queryByText('Not yet')).toBeNull();
+});
+
+test('screen capture is blocked while the PIN fields show', async () => {
+  const blockCapture = jest.fn();
+  const services = { captureBlocker: { blockCapture } };
+  await openUnactivatedCard({ state: 'ordered' }, services);
+
+  await pressButton('Activate card');
+
+  expect(blockCapture).toHaveBeenCalledTimes(1);
 });
 
 test('activation rejects two different PINs', async () => {

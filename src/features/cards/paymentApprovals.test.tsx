@@ -219,6 +219,22 @@ test('a control that would decline the payment is named before approval', async 
   expect(screen.getByText('Online payments are off')).toBeVisible();
 });
 
+test.each([
+  [SENDING, []],
+  [{ ...SENDING, deliveryState: 'delivered' }, ['success']],
+  [{ ...SENDING, deliveryState: 'failed' }, ['decline']],
+  [{ state: 'rejected' }, ['decline']],
+])('the result %j plays the haptics %j', async (changes, expectedHaptics) => {
+  const playHaptic = jest.fn();
+  const services = { hapticPlayer: { playHaptic } };
+  const { api, approvals } = await openChallenge({}, services);
+
+  Object.assign(approvals[0]!, changes);
+  await publishAccountChange(api, 'payment_approvals');
+
+  expect(playHaptic.mock.calls.flat()).toEqual(expectedHaptics);
+});
+
 describe('an approval that the issuer does not have yet', () => {
   let api: InMemoryApi;
   let approval: Schemas['PaymentApproval'];

@@ -9,7 +9,10 @@ import {
   throwServerError,
   typeText,
 } from '../../../dev/testing';
-import { createFilePicker } from '../../../dev/testing/files';
+import {
+  PICKED_FILE_URI,
+  createFileServices,
+} from '../../../dev/testing/files';
 import {
   addExpense,
   openGroup,
@@ -19,6 +22,7 @@ import {
 let app;
 let handleUpload;
 let fileKey;
+let fileServices;
 
 async function restartOnline() {
   app.api.setNetwork();
@@ -31,9 +35,10 @@ function findStoredFile() {
 }
 
 beforeEach(async () => {
+  fileServices = createFileServices();
   app = await renderAppWithGroup({
     state: { expenses: [] },
-    services: { filePicker: createFilePicker() },
+    services: fileServices.services,
   });
   handleUpload = jest.fn(() => buildAnnotation());
   app.api.addRoutes(
@@ -61,6 +66,10 @@ test('the receipt is uploaded to its expense after a restart', async () => {
   expect(handleUpload.mock.calls).toMatchObject([
     [{ pathParameter: app.api.state.expenses[0].id }],
   ]);
+});
+
+test('the picked file is deleted once the queue has its copy', () => {
+  expect(fileServices.deletedUris).toEqual([PICKED_FILE_URI]);
 });
 
 test('the stored file is deleted after its upload', async () => {

@@ -18,6 +18,10 @@ import {
   throwServerError,
   typeText,
 } from '../../../dev/testing';
+import {
+  PICKED_FILE_URI,
+  createFileServices,
+} from '../../../dev/testing/files';
 import type { AppServices } from '../../services';
 import type { SupportMessage } from './types';
 
@@ -222,4 +226,20 @@ test('a user whose identity check failed gets responses live', async () => {
   await publishAccountChange(api, 'support');
 
   expect(screen.getByText(RESPONSE.text)).toBeVisible();
+});
+
+test('an attachment is deleted from the phone once it is sent', async () => {
+  const { deletedUris, services } = createFileServices();
+  const { api } = await renderThread(undefined, services);
+  api.addRoutes(
+    defineRoute('post', '/support-cases/{id}/messages', () =>
+      buildSupportMessage()
+    )
+  );
+  await pressButton('Attach a file');
+  await pressButton('Attach a file: Photos');
+
+  await sendMessage('Here it is.');
+
+  expect(deletedUris).toEqual([PICKED_FILE_URI]);
 });

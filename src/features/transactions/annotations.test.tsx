@@ -12,7 +12,10 @@ import {
   throwServerError,
   typeText,
 } from '../../../dev/testing';
-import { createFilePicker } from '../../../dev/testing/files';
+import {
+  PICKED_FILE_URI,
+  createFileServices,
+} from '../../../dev/testing/files';
 import { renderAppWithTransaction } from '../../../dev/testing/transactions';
 
 const RECEIPTS_PATH = '/transactions/transaction-1/receipt-files';
@@ -88,20 +91,30 @@ test('a note that fails to save stays in its form', async () => {
 
 describe('a receipt', () => {
   async function uploadReceipt(handleUpload, byteCount?) {
-    const { api } = await openDetail(
-      {},
-      { filePicker: createFilePicker(byteCount) }
-    );
+    const { deletedUris, services } = createFileServices(byteCount);
+    const { api } = await openDetail({}, services);
     api.addRoutes(
       defineRoute('post', '/transactions/{id}/receipt-files', handleUpload)
     );
     await pressButton('Receipt');
     await pressButton('Add a receipt: Photos');
-    return api;
+    return { api, deletedUris };
   }
 
+  test('is deleted from the phone once it is uploaded', async () => {
+    const { deletedUris } = await uploadReceipt(() => buildAnnotation());
+
+    expect(deletedUris).toEqual([PICKED_FILE_URI]);
+  });
+
+  test('that failed to upload stays on the phone', async () => {
+    const { deletedUris } = await uploadReceipt(throwServerError);
+
+    expect(deletedUris).toEqual([]);
+  });
+
   test('that failed to upload is retried without picking it again', async () => {
-    const api = await uploadReceipt(throwServerError);
+    const { api } = await uploadReceipt(throwServerError);
 
     await pressButton('Retry');
 
@@ -126,7 +139,7 @@ describe('a receipt', () => {
   });
 
   test('over the size limit is not sent', async () => {
-    const api = await uploadReceipt(throwServerError, 11_000_000);
+    const { api } = await uploadReceipt(throwServerError, 11_000_000);
 
     expect(screen.getByText(/^That file's too large/)).toBeVisible();
     expect(api.listRequests(RECEIPTS_PATH)).toEqual([]);

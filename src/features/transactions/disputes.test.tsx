@@ -9,6 +9,10 @@ import {
   publishAccountChange,
   typeText,
 } from '../../../dev/testing';
+import {
+  PICKED_FILE_URI,
+  createFileServices,
+} from '../../../dev/testing/files';
 import { renderAppWithTransaction } from '../../../dev/testing/transactions';
 import type { Schemas } from '../../api';
 import type { TransactionDetail } from './types';
@@ -53,6 +57,19 @@ test('a sent report shows its number and the date of the next update', async () 
 
   expect(screen.getByText('100231')).toBeVisible();
   expect(screen.getByText(/^By 29\sJan\s2049/)).toBeVisible();
+});
+
+test("a sent report's evidence is deleted from the phone", async () => {
+  const { deletedUris, services } = createFileServices();
+  await renderAppWithTransaction({}, services);
+  await pressButton(/Chez Margot/);
+  await chooseReason('The amount is wrong');
+  await typeText('Amount to get back (EUR)', '10');
+  await pressButton(/: Photos$/);
+
+  await pressButton('Send report');
+
+  expect(deletedUris).toEqual([PICKED_FILE_URI]);
 });
 
 test('a report that fails keeps its input', async () => {
