@@ -1111,6 +1111,139 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /expense-exports/download:
+    get:
+      operationId: downloadExpenseExport
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+      - in: query
+        name: format
+        schema:
+          enum:
+          - pdf
+          - csv
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: includesReceipts
+        schema:
+          type: boolean
+          default: true
+        description: A CSV has none.
+      - in: query
+        name: isWorkOnly
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
+        description: Pass this, or `tripId`, or both dates.
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - expense-exports
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /expense-exports/file:
+    get:
+      operationId: getExpenseExportFile
+      description: Describes the download with the same query, or fails with the error
+        that it would.
+      parameters:
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+      - in: query
+        name: format
+        schema:
+          enum:
+          - pdf
+          - csv
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: includesReceipts
+        schema:
+          type: boolean
+          default: true
+        description: A CSV has none.
+      - in: query
+        name: isWorkOnly
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
+        description: Pass this, or `tripId`, or both dates.
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: tripId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - expense-exports
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExpenseExportFile'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /expenses:
     get:
       operationId: listExpenses
@@ -4188,6 +4321,12 @@ paths:
       operationId: downloadStatement
       parameters:
       - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+      - in: query
         name: format
         schema:
           enum:
@@ -4201,7 +4340,12 @@ paths:
         schema:
           type: string
           pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
-        description: Pass either this or `tripId`.
+        description: Pass this, or `tripId`, or both dates.
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
       - in: query
         name: tripId
         schema:
@@ -4236,6 +4380,12 @@ paths:
         error as the file.'
       parameters:
       - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+        description: Inclusive.
+      - in: query
         name: format
         schema:
           enum:
@@ -4249,7 +4399,12 @@ paths:
         schema:
           type: string
           pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
-        description: Pass either this or `tripId`.
+        description: Pass this, or `tripId`, or both dates.
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
       - in: query
         name: tripId
         schema:
@@ -7621,6 +7776,42 @@ components:
       - title
       - unitsPerAUD
       - version
+    ExpenseExportFile:
+      type: object
+      properties:
+        fileName:
+          type: string
+        mediaType:
+          type: string
+        rowCount:
+          type: integer
+        totalAUD:
+          type: string
+          readOnly: true
+          description: The user's own cost.
+        pendingAUD:
+          type: string
+          readOnly: true
+          description: Part of `totalAUD`.
+        depositAUD:
+          type: string
+          readOnly: true
+          description: Not in `totalAUD`.
+        receiptCount:
+          type: integer
+          description: The receipts inside the file.
+        receiptByteCount:
+          type: integer
+          description: About what they add to its size.
+      required:
+      - depositAUD
+      - fileName
+      - mediaType
+      - pendingAUD
+      - receiptByteCount
+      - receiptCount
+      - rowCount
+      - totalAUD
     ExpensePage:
       type: object
       description: One page of a paginated list.

@@ -6,7 +6,8 @@ import {
   captureScreen,
   failRequests,
 } from '../support/screenshots';
-import { createEndedTrip } from '../support/trips';
+import { payWithCard, sendCardEvent } from '../support/server';
+import { createEndedTrip, holdDeposit } from '../support/trips';
 
 test('statements', async ({ page, context }) => {
   const user = await openAppAsNewUser(page, TYPICAL_USER);
@@ -28,4 +29,29 @@ test('statements', async ({ page, context }) => {
   await context.setOffline(true);
   await page.getByRole('radio', { name: 'CSV' }).click();
   await captureScreen(page, 'statements-offline');
+});
+
+test('expense export', async ({ page, context }) => {
+  const user = await openAppAsNewUser(page, TYPICAL_USER);
+  await payWithCard(user);
+  await sendCardEvent(user, { type: 'authorization' });
+  await holdDeposit(user);
+  await captureReadStates(
+    page,
+    'Export expenses',
+    '/expense-exports',
+    'expense-export'
+  );
+  await getText(page, /^The total is/).waitFor();
+  await captureScreen(page, 'expense-export');
+  await getButton(page, /Change$/).click();
+  await captureScreen(page, 'expense-export-dates');
+  await getButton(page, 'Close').click();
+  await page.getByRole('switch', { name: 'Work expenses only' }).click();
+  await page.getByRole('radio', { name: 'CSV' }).click();
+  await getText(page, /^Nothing here is tagged/).waitFor();
+  await captureScreen(page, 'expense-export-no-work');
+  await context.setOffline(true);
+  await page.getByRole('radio', { name: 'PDF' }).click();
+  await captureScreen(page, 'expense-export-offline');
 });

@@ -109,7 +109,8 @@ export const queryKeys = {
     transactionId,
   ],
   statementMonths: ['statementMonths'],
-  statementFile: (request: object) => ['statementFile', request],
+  statementFile: (request?: object) => ['statementFile', request],
+  expenseExportFile: (request?: object) => ['expenseExportFile', request],
 
   // Rates
   rates: ['rates'],

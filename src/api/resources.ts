@@ -118,6 +118,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   costTrip: ['groups', 'splits', 'trips'],
   statementMonths: ['ledger'],
   statementFile: [],
+  expenseExportFile: ['groups', 'ledger', 'splits', 'trips'],
 
   // Rates
   rates: [],

@@ -12,6 +12,7 @@ import {
   WalletGuideScreen,
 } from '../features/cards';
 import { CashbackScreen } from '../features/cashback';
+import { ExpenseExportScreen, StatementsScreen } from '../features/exports';
 import { SplitOverviewScreen } from '../features/groups';
 import { HelpScreen, PricingScreen } from '../features/help';
 import { WalletDetailScreen } from '../features/home';
@@ -85,7 +86,6 @@ import {
 } from '../features/transactions';
 import {
   CountCashScreen,
-  StatementsScreen,
   TransactionTripRow,
   TripDetailScreen,
   TripFormScreen,
@@ -151,6 +151,7 @@ const pushedScreens = (
     <Stack.Screen name="TripDetail" component={TripDetailScreen} />
     <Stack.Screen name="TripWrapUp" component={TripWrapUpScreen} />
     <Stack.Screen name="Statements" component={StatementsScreen} />
+    <Stack.Screen name="ExpenseExport" component={ExpenseExportScreen} />
     <Stack.Screen name="PriceCheck" component={PriceCheckScreen} />
     <Stack.Screen name="RateTargets" component={RateTargetsScreen} />
     <Stack.Screen name="CardProgram" component={CardProgramScreen} />

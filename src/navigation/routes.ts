@@ -213,7 +213,10 @@ export type StackRoutes = {
   TripForm: { trip: Schemas['Trip'] } | undefined;
   CountCash: { tripId: string; currency: string };
   TripWrapUp: { tripId: string };
+
+  // Exports
   Statements: { tripId?: string } | undefined;
+  ExpenseExport: { tripId?: string } | undefined;
 
   // Rates
   PriceCheck: undefined;

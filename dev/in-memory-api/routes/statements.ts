@@ -8,4 +8,14 @@ export const statementRoutes = [
     mediaType: 'application/pdf',
     lineCount: 1,
   })),
+  defineRoute('get', '/expense-exports/file', () => ({
+    fileName: 'curlew-expenses-2027-01.pdf',
+    mediaType: 'application/pdf',
+    rowCount: 0,
+    totalAUD: '0.00',
+    pendingAUD: '0.00',
+    depositAUD: '0.00',
+    receiptCount: 0,
+    receiptByteCount: 0,
+  })),
 ];

@@ -1,25 +1,23 @@
-import csv
-import io
 from collections.abc import Iterator
-from decimal import Decimal
 
-from curlew.core.csv_cells import CSV_ENCODING, build_amount_cell, escape_formula
+from curlew.core.csv_cells import build_amount_cell, escape_formula
 from curlew.core.currencies import HOME_CURRENCY
+from curlew.statements.files import CsvRow, encode_csv
+from curlew.statements.formatting import build_rate_cell
 from curlew.statements.lines import StatementLine
 from curlew.statements.selectors import Statement, WalletStatement
 from curlew.trips.spending import TripSpending
 
 COLUMNS = [
     "Date", "Time", "Time zone", "Wallet", "Type", "Description", "Reference", "Receipt number",
-    "Foreign amount", "Foreign currency", "Amount", "Balance", "On hold",
+    "Foreign amount", "Foreign currency", "Amount", "Balance", "On hold", "Rate", "Whole amount",
+    "Card descriptor", "Trip cost (AUD)",
 ]  # fmt: skip
 
-Row = dict[str, str | Decimal]
 
-
-def _build_line_row(line: StatementLine) -> Row:
+def _build_line_row(line: StatementLine) -> CsvRow:
     transaction = line.transaction
-    row: Row = {
+    row: CsvRow = {
         "Date": f"{line.posted_at:%Y-%m-%d}",
         "Time": f"{line.posted_at:%H:%M:%S}",
         "Time zone": str(line.posted_at.tzinfo),
@@ -30,14 +28,18 @@ def _build_line_row(line: StatementLine) -> Row:
         "Receipt number": transaction.receipt_number,
         "Amount": build_amount_cell(line.amount, line.currency),
         "Balance": build_amount_cell(line.balance, line.currency),
+        "Card descriptor": escape_formula(transaction.merchant_name),
     }
-    if line.foreign_amount is not None:
-        row["Foreign amount"] = build_amount_cell(line.foreign_amount, transaction.local_currency)
-        row["Foreign currency"] = transaction.local_currency
+    if conversion := line.conversion:
+        currency = conversion.foreign_currency
+        row["Foreign amount"] = build_amount_cell(conversion.foreign_amount, currency)
+        row["Foreign currency"] = currency
+        row["Rate"] = build_rate_cell(conversion.rate)
+        row["Whole amount"] = build_amount_cell(conversion.wallet_amount, line.currency)
     return row
 
 
-def _generate_wallet_rows(statement: Statement, wallet: WalletStatement) -> Iterator[Row]:
+def _generate_wallet_rows(statement: Statement, wallet: WalletStatement) -> Iterator[CsvRow]:
     yield {
         "Date": statement.period.dates.start_date.isoformat(),
         "Wallet": wallet.currency,
@@ -54,26 +56,24 @@ def _generate_wallet_rows(statement: Statement, wallet: WalletStatement) -> Iter
     }
 
 
-def _generate_cost_rows(spending: TripSpending) -> Iterator[Row]:
-    """Yield the trip's costs in AUD. They move no money, so they have no wallet or balance."""
+def _generate_cost_rows(spending: TripSpending) -> Iterator[CsvRow]:
+    """Yield the trip's costs. They move no money, so they stay out of the wallets' columns."""
     for cost in reversed(spending.costs):
         if cost.cost_aud:
             yield {
                 "Date": cost.local_date.isoformat(),
                 "Type": "Trip cost",
                 "Description": escape_formula(cost.title),
-                "Foreign amount": build_amount_cell(cost.local_amount, cost.currency),
-                "Foreign currency": cost.currency,
-                "Amount": build_amount_cell(-cost.cost_aud, HOME_CURRENCY),
+                "Trip cost (AUD)": build_amount_cell(cost.cost_aud, HOME_CURRENCY),
             }
 
 
-def render_csv(statement: Statement) -> bytes:
-    output = io.StringIO()
-    writer = csv.DictWriter(output, COLUMNS, quoting=csv.QUOTE_NONNUMERIC)
-    writer.writeheader()
+def _generate_rows(statement: Statement) -> Iterator[CsvRow]:
     for wallet in statement.wallets:
-        writer.writerows(_generate_wallet_rows(statement, wallet))
+        yield from _generate_wallet_rows(statement, wallet)
     if statement.trip_spending:
-        writer.writerows(_generate_cost_rows(statement.trip_spending))
-    return output.getvalue().encode(CSV_ENCODING)
+        yield from _generate_cost_rows(statement.trip_spending)
+
+
+def render_csv(statement: Statement) -> bytes:
+    return encode_csv(COLUMNS, _generate_rows(statement))

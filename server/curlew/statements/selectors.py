@@ -19,9 +19,9 @@ from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES
 from curlew.core.money import ZERO
 from curlew.ledger.models import Account, Posting, Transaction
 from curlew.statements.lines import StatementLine
-from curlew.statements.periods import StatementPeriod
+from curlew.statements.periods import Period
 from curlew.trips.date_range import DateRange
-from curlew.trips.spending import TripSpending, compute_trip_spending
+from curlew.trips.spending import TripSpending
 from curlew.users.models import User
 
 
@@ -53,10 +53,10 @@ class WalletStatement:
 @dataclass(frozen=True)
 class Statement:
     user: User
-    period: StatementPeriod
+    period: Period
     issued_at: datetime
     wallets: list[WalletStatement]
-    # None for a month.
+    # None unless `period` is a trip.
     trip_spending: TripSpending | None
 
     @property
@@ -107,34 +107,38 @@ def _group_lines_by_currency(
     user: User, dates: DateRange, opening_balances: dict[str, Decimal]
 ) -> dict[str, list[StatementLine]]:
     changes = list(_list_balance_changes(user, dates))
-    transactions = Transaction.objects.annotate(is_cash=Coalesce("purchase__is_cash", False))
+    transactions = Transaction.objects.annotate(
+        is_bank_withdrawal=Coalesce("bank_payout__is_withdrawal", False)
+    ).defer("search_text", "search_keys")
     transactions_by_id = transactions.in_bulk({change["transaction_id"] for change in changes})
 
     balances = dict(opening_balances)
     lines_by_currency = defaultdict(list)
+    listed_keys = set()
     for change in changes:
         currency, transaction = change["currency"], transactions_by_id[change["transaction_id"]]
         balances[currency] += change["net_amount"]
         lines_by_currency[currency].append(
             StatementLine(
                 transaction=transaction,
-                is_cash=transaction.is_cash,
-                is_hold_change=change["held_change"] != 0,
+                is_bank_withdrawal=transaction.is_bank_withdrawal,
+                is_first=(transaction.id, currency) not in listed_keys,
+                held_change=change["held_change"],
                 posted_at=change["created_at"].astimezone(dates.time_zone),
                 currency=currency,
                 amount=change["net_amount"],
                 balance=balances[currency],
             )
         )
+        listed_keys.add((transaction.id, currency))
     return lines_by_currency
 
 
-def count_statement_lines(*, user: User, period: StatementPeriod) -> int:
-    cost_count = len(compute_trip_spending(period.trip).costs) if period.trip else 0
-    return _list_balance_changes(user, period.dates).count() + cost_count
+def count_balance_changes(*, user: User, period: Period) -> int:
+    return _list_balance_changes(user, period.dates).count()
 
 
-def build_statement(*, user: User, period: StatementPeriod) -> Statement:
+def build_statement(*, user: User, period: Period, trip_spending: TripSpending | None) -> Statement:
     """Include the AUD wallet, and each other wallet with a balance or a posting in `period`."""
     rows = _list_opening_balances(user, period.dates)
     opening_balances = {row["currency"]: row["opening_balance"] for row in rows}
@@ -147,5 +151,5 @@ def build_statement(*, user: User, period: StatementPeriod) -> Statement:
         wallets=[
             wallet for wallet in wallets if wallet.is_used or wallet.currency == HOME_CURRENCY
         ],
-        trip_spending=compute_trip_spending(period.trip) if period.trip else None,
+        trip_spending=trip_spending,
     )

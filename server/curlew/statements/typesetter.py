@@ -1,7 +1,13 @@
-"""A script that reads a formatted statement as JSON on stdin and writes its PDF to stdout."""
+"""A script that reads a document's content as JSON on stdin and writes its PDF to stdout.
 
+Its arguments are a template's name and an empty directory, which is all that Typst can read.
+"""
+
+import json
+import shutil
 import sys
 from pathlib import Path
+from typing import Any, Literal
 
 import typst
 
@@ -18,15 +24,27 @@ def load_fonts() -> typst.Fonts:
     )
 
 
-def typeset_statement(statement_json: str) -> bytes:
-    # The template reads its input as data, so it never evaluates a merchant's name as markup.
+def typeset_document(template_name: str, work_directory: Path, content: dict[str, Any]) -> bytes:
+    for path in ASSETS_DIRECTORY.glob("*.typ"):
+        shutil.copy(path, work_directory)
+    pdf_version: Literal["1.7", "2.0"] = "1.7"
+    if content.get("receipts"):
+        # Importing its libraries takes longer than typesetting a short statement.
+        from curlew.statements.receipt_pages import PDF_VERSION, prepare_receipt
+
+        pdf_version = PDF_VERSION
+        content["receipts"] = [
+            prepare_receipt(file, work_directory) for file in content["receipts"]
+        ]
+    # The template reads its input as data, so it never evaluates a user's text as markup.
     return typst.compile(
-        ASSETS_DIRECTORY / "statement.typ",
+        work_directory / template_name,
         format="pdf",
         font_paths=load_fonts(),
-        sys_inputs={"statement": statement_json, "logo": LOGO_PATH.read_text()},
+        sys_inputs={"content": json.dumps(content), "logo": LOGO_PATH.read_text()},
+        pdf_standards=pdf_version,
     )
 
 
 if __name__ == "__main__":
-    sys.stdout.buffer.write(typeset_statement(sys.stdin.read()))
+    sys.stdout.buffer.write(typeset_document(sys.argv[1], Path(sys.argv[2]), json.load(sys.stdin)))

@@ -6,4 +6,6 @@ urlpatterns = [
     path("statements/months", views.StatementMonthsView.as_view()),
     path("statements/file", views.StatementFileView.as_view()),
     path("statements/download", views.StatementDownloadView.as_view()),
+    path("expense-exports/file", views.ExpenseExportFileView.as_view()),
+    path("expense-exports/download", views.ExpenseExportDownloadView.as_view()),
 ]

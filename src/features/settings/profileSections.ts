@@ -6,6 +6,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plane from 'lucide-react-native/icons/plane';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
@@ -31,6 +32,7 @@ export const PROFILE_SECTIONS = [
       { routeName: 'Trips', icon: Plane },
       { routeName: 'RateTargets', icon: Target },
       { routeName: 'Statements', icon: FileText },
+      { routeName: 'ExpenseExport', icon: ReceiptText },
     ],
   },
   {

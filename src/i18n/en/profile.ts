@@ -21,6 +21,7 @@ export const profile = {
     Trips: 'Trips',
     RateTargets: 'Target rates',
     Statements: 'Statements',
+    ExpenseExport: 'Export expenses',
     Pricing: 'Fees and limits',
     Help: 'Help',
     SupportCases: 'Messages',

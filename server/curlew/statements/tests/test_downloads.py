@@ -2,10 +2,10 @@ from dataclasses import replace
 
 import pytest
 
-from curlew.statements import pdf_rendering
-from curlew.statements.pdf_rendering import TYPESETTER_LIMIT
-from curlew.statements.services import DOWNLOAD_LIMIT, FILE_FORMATS
+from curlew.statements import typesetting
+from curlew.statements.files import DOWNLOAD_LIMIT, FILE_FORMATS
 from curlew.statements.tests.helpers import download_statement, pay_merchant
+from curlew.statements.typesetting import TYPESETTER_LIMIT
 from curlew.trips.tests.helpers import create_trip
 from dev.testing.concurrency import occupy_slots
 from dev.testing.rate_limits import consume_attempts
@@ -64,12 +64,14 @@ def test_statement_over_the_line_limit_is_rejected(api, card, monkeypatch, endpo
 
     assert response.json() == {
         "code": "statement_too_long",
-        "message": "This statement has 2 lines, and a PDF holds up to 1. Choose CSV instead.",
+        "message": (
+            "This statement has 2 lines, and a PDF holds up to 1. Choose CSV or a shorter period."
+        ),
     }
 
 
 def test_pdf_over_the_character_limit_is_rejected(api, card, monkeypatch):
-    monkeypatch.setattr(pdf_rendering, "MAX_CHARACTER_COUNT", 100)
+    monkeypatch.setattr(typesetting, "MAX_CHARACTER_COUNT", 100)
     pay_merchant(card, "X" * 101)
 
     assert download_statement(api, "pdf").json()["code"] == "statement_too_long"
@@ -83,7 +85,7 @@ def test_pdf_is_rejected_while_every_typesetter_slot_is_occupied(api):
 
 
 def test_typesetter_timeout_is_reported_as_busy(api, monkeypatch):
-    monkeypatch.setattr(pdf_rendering, "TYPESETTER_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr(typesetting, "TYPESETTER_TIMEOUT_SECONDS", 0)
 
     assert download_statement(api, "pdf").json()["code"] == "server_busy"
 

@@ -16,7 +16,7 @@ def trip(api, card, clock):
 def test_csv_lists_an_earlier_booking(api, trip):
     rows = [row for row in read_csv_rows(api, tripId=trip["id"]) if row["Type"] == "Trip cost"]
 
-    assert [(row["Date"], row["Amount"]) for row in rows] == [("2027-01-08", "-420.00")]
+    assert [(row["Date"], row["Trip cost (AUD)"]) for row in rows] == [("2027-01-08", "420.00")]
 
 
 def test_pdf_lists_an_earlier_booking(api, trip):

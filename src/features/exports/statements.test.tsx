@@ -60,3 +60,14 @@ describe('a rejected download', () => {
     expect(exportFile).not.toHaveBeenCalled();
   });
 });
+
+test('the screen says that months follow Sydney time', async () => {
+  await renderApp();
+  await openTab('Profile');
+
+  await pressButton('Statements');
+
+  expect(
+    screen.getByText('Statement months follow Sydney time.')
+  ).toBeVisible();
+});

@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { Section, TilePicker } from '../../../components';
-import type { StatementFormat } from '../types';
+import type { FileFormat } from '../types';
 
 const FORMATS = [
   { format: 'pdf', icon: FileText },
@@ -10,9 +10,9 @@ const FORMATS = [
 ] as const;
 
 interface FormatPickerProps {
-  selectedFormat: StatementFormat;
+  selectedFormat: FileFormat;
   isDisabled: boolean;
-  onSelect: (format: StatementFormat) => void;
+  onSelect: (format: FileFormat) => void;
 }
 
 export function FormatPicker({
@@ -20,7 +20,7 @@ export function FormatPicker({
   isDisabled,
   onSelect,
 }: FormatPickerProps) {
-  const { t } = useTranslation('statements');
+  const { t } = useTranslation('fileExports');
   return (
     <Section title={t('formatTitle')}>
       <TilePicker

@@ -15,18 +15,24 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { tw } from '../../../theme';
-import type { StatementPeriod } from '../hooks/useStatementPeriod';
-import { OlderTripsButton } from './OlderTripsButton';
+import { OlderTripsButton } from '../../trips';
+import type { Period } from '../hooks/usePeriod';
+import { DatesRow } from './DatesRow';
 
-const PERIOD_KINDS = ['month', 'tripId'] as const;
+const PERIOD_KINDS = ['month', 'tripId', 'dates'] as const;
 
 interface PeriodPickerProps {
-  period: StatementPeriod;
+  period: Period;
+  noTripsMessage: string;
   isDisabled: boolean;
 }
 
-export function PeriodPicker({ period, isDisabled }: PeriodPickerProps) {
-  const { t } = useTranslation(['statements', 'common']);
+export function PeriodPicker({
+  period,
+  noTripsMessage,
+  isDisabled,
+}: PeriodPickerProps) {
+  const { t } = useTranslation(['fileExports', 'common']);
   const navigation = useNavigation();
   const sheet = useDisclosure();
   const { selectedOption } = period;
@@ -38,7 +44,7 @@ export function PeriodPicker({ period, isDisabled }: PeriodPickerProps) {
         <EmptyState
           icon={Luggage}
           title={t('noTrips.title')}
-          message={t('noTrips.message')}
+          message={noTripsMessage}
           action={{
             label: t('noTrips.action'),
             variant: 'secondary',
@@ -74,18 +80,26 @@ export function PeriodPicker({ period, isDisabled }: PeriodPickerProps) {
           />
         ))}
       </ChipRow>
-      <QueryContent<unknown>
-        query={period.query}
-        skeleton={
-          <>
-            <SkeletonRows rowCount={1} />
-            <Skeleton style={tw`mt-3 h-5 w-20`} />
-            <Skeleton style={tw`h-30`} />
-          </>
-        }
-      >
-        {renderSelection}
-      </QueryContent>
+      {period.kind === 'dates' ? (
+        <DatesRow
+          dates={period.dates}
+          isDisabled={isDisabled}
+          onChange={period.setDates}
+        />
+      ) : (
+        <QueryContent<unknown>
+          query={period.optionsQuery}
+          skeleton={
+            <>
+              <SkeletonRows rowCount={1} />
+              <Skeleton style={tw`mt-3 h-5 w-20`} />
+              <Skeleton style={tw`h-30`} />
+            </>
+          }
+        >
+          {renderSelection}
+        </QueryContent>
+      )}
       <OptionSheet
         isVisible={sheet.isOpen}
         title={t(`periods.${period.kind}.pickerTitle`)}

@@ -1,0 +1,2 @@
+export { ExpenseExportScreen } from './screens/ExpenseExportScreen';
+export { StatementsScreen } from './screens/StatementsScreen';

@@ -1,0 +1,52 @@
+export const fileExports = {
+  periods: {
+    month: { label: 'By month', pickerTitle: 'Choose a month' },
+    tripId: { label: 'By trip', pickerTitle: 'Choose a trip' },
+    dates: { label: 'By dates', pickerTitle: 'Choose dates' },
+  },
+  thisFinancialYear: 'This financial year',
+  lastFinancialYear: 'Last financial year',
+  noTrips: { title: 'No trips to show yet', action: 'Go to trips' },
+  formatTitle: 'Format',
+  formats: {
+    pdf: { label: 'PDF', hint: 'To print or send' },
+    csv: { label: 'CSV', hint: 'To sort and sum' },
+  },
+  contentsTitle: "What's in it",
+  offline: "You can save this once you're back online.",
+  export: 'Save or share',
+  statement: {
+    title: 'Statements',
+    noTrips: 'Each trip has its own statement from the day it starts.',
+    timeZone: {
+      month: 'Statement months follow Sydney time.',
+      tripId: "Dates follow the trip's time zone.",
+      dates: 'Statement dates follow Sydney time.',
+    },
+    balances: 'Opening and closing balances',
+    lines_one: '1 line of money in or out',
+    lines_other: '{{count}} lines of money in and out',
+    details: 'Local prices, rates and receipt numbers',
+    noLines: 'Only your balances. No money went in or out on these dates.',
+  },
+  expenses: {
+    title: 'Export expenses',
+    noTrips: 'Add a trip to export what it cost you.',
+    workOnly: 'Work expenses only',
+    includeReceipts: 'Include receipts',
+    pdfOnly: 'Only in a PDF',
+    rows_one: '1 expense',
+    rows_other: '{{count}} expenses',
+    receipts_one: '1 receipt',
+    receipts_other: '{{count}} receipts',
+    size: 'About {{size}}',
+    totalHint: 'The total is your own part, after refunds.',
+    pendingAUD: "It includes {{amount}} that's still pending.",
+    depositAUD: 'It leaves out {{amount}} of deposits on hold.',
+    largeDownload:
+      "This is a large download. If you're roaming, use Wi-Fi or leave the receipts out.",
+    none: 'There are no purchases or expenses here. Try another period.',
+    noWork:
+      'Nothing here is tagged Work. Open a purchase or an expense, tap Note and turn on Work expense.',
+  },
+} as const;
