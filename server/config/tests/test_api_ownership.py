@@ -91,6 +91,7 @@ ID_SOURCES = {
     "getTransaction": {"id": "purchase"},
     "getTransactionTrip": {"id": "purchase"},
     "getTrip": {"id": "trip"},
+    "getTripChecklist": {"id": "trip"},
     "getTripWrapUp": {"id": "trip"},
     "issueEmergencyCode": PROOF,
     "listCardTokens": {"id": "virtual_card"},

@@ -108,12 +108,17 @@ class Card(BaseModel):
         return self.state in ACTIVATED_STATES
 
     @property
+    def is_overseas(self) -> bool:
+        """Whether the card was sent to an address outside Australia."""
+        return self.delivery_address is not None and "country" in self.delivery_address
+
+    @property
     def expected_on(self) -> date | None:
         if self.delivery_address is None:
             return None
         return compute_expected_date(
             ordered_on=timezone.localdate(self.created_at),
-            is_overseas="country" in self.delivery_address,
+            is_overseas=self.is_overseas
         )
 
     @property

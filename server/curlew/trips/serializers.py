@@ -25,6 +25,7 @@ from curlew.rates.serializers import RateFreshnessSerializer
 from curlew.trips.costs.items import SPENDING_CATEGORIES, CostSource
 from curlew.trips.destinations import TIME_ZONE_NAMES
 from curlew.trips.models import MAX_NAME_LENGTH, TripState
+from curlew.trips.progress_serializers import ConvertedAmountSerializer, TripPaceSerializer
 
 MAX_COUNTRY_COUNT = 30
 MAX_DAY_COUNT = 366
@@ -115,15 +116,6 @@ class TripPageSerializer(PageSerializer):
     results = TripSerializer(many=True)
 
 
-class DailyAllowanceSerializer(CamelCaseSerializer):
-    """What is left to spend on each remaining day, today included."""
-
-    amount_aud = MoneyField()
-    local_amount = MoneyField("local_currency")
-    local_currency = serializers.CharField()
-    rate_freshness = RateFreshnessSerializer(allow_null=True)
-
-
 class DaySpendingSerializer(CamelCaseSerializer):
     date = serializers.DateField()
     spent_aud = MoneyField()
@@ -147,9 +139,16 @@ class TripDetailSerializer(TripSerializer):
     cash_balances = CashBalanceSerializer(
         many=True, help_text="One for each currency that was withdrawn or counted."
     )
-    daily_allowance = DailyAllowanceSerializer(
-        allow_null=True, help_text="Null with no budget, and after the trip."
+    daily_allowance = ConvertedAmountSerializer(
+        allow_null=True,
+        help_text="For each remaining day, today included, and at most `affordableDailyAUD`. "
+        "Null with no budget, and after the trip.",
     )
+    pace = TripPaceSerializer(allow_null=True, help_text="Null unless the trip is active.")
+    daily_budget_aud = MoneyField(
+        allow_null=True, help_text="The budget less `spentOutsideDatesAUD`, for each of `days`."
+    )
+    cost_per_day_aud = MoneyField(allow_null=True, help_text="Null until the trip has ended.")
     cashback_aud = MoneyField()
     days = DaySpendingSerializer(many=True)
     spent_outside_dates_aud = MoneyField(
@@ -232,19 +231,3 @@ class TransactionTripSerializer(CamelCaseSerializer):
 
 class GroupTripSerializer(CamelCaseSerializer):
     trip = TripReferenceSerializer(allow_null=True)
-
-
-class UnsettledSplitSerializer(CamelCaseSerializer):
-    split_id = serializers.UUIDField()
-    title = serializers.CharField()
-    currency = WalletCurrencyField()
-    amount = MoneyField("currency")
-
-
-class TripWrapUpSerializer(CamelCaseSerializer):
-    open_holds = HoldSerializer(many=True)
-    splits_to_collect = UnsettledSplitSerializer(many=True)
-    splits_to_pay = UnsettledSplitSerializer(many=True)
-    group_balances = GroupBalanceSerializer(many=True)
-    leftover_wallets = WalletSerializer(many=True)
-    leftover_aud = MoneyField()

@@ -3,27 +3,17 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, timedelta
-from decimal import ROUND_DOWN, Decimal
+from decimal import Decimal
 
-from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES, WALLET_DECIMAL_PLACES
-from curlew.core.money import ZERO, round_down
-from curlew.rates.freshness import RateFreshness
-from curlew.rates.rate_table import list_accepted_rates
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.money import ZERO, round_down, round_half_up
 from curlew.trips.costs.items import Cost
 from curlew.trips.costs.selectors import TripCosts, get_trip_costs
-from curlew.trips.destinations import get_destination
-from curlew.trips.models import Trip
+from curlew.trips.local_rates import ConvertedAmount, LocalRate, get_local_rate
+from curlew.trips.models import Trip, TripState
+from curlew.trips.pace import TripPace, compute_trip_pace
 from curlew.trips.selectors import find_current_trip
 from curlew.users.models import User
-
-
-@dataclass(frozen=True)
-class DailyAllowance:
-    amount_aud: Decimal
-    local_amount: Decimal
-    local_currency: str
-    # None if `local_currency` is AUD.
-    rate_freshness: RateFreshness | None = None
 
 
 @dataclass(frozen=True)
@@ -42,7 +32,8 @@ class CategorySpending:
 
 @dataclass(frozen=True)
 class TripSpending(TripCosts):
-    daily_allowance: DailyAllowance | None
+    daily_allowance: ConvertedAmount | None
+    pace: TripPace | None
     cashback_aud: Decimal
     days: list[DaySpending]
     categories: list[CategorySpending]
@@ -51,33 +42,34 @@ class TripSpending(TripCosts):
     def spent_outside_dates_aud(self) -> Decimal:
         return self.spent_aud - sum(day.spent_aud for day in self.days)
 
+    @property
+    def daily_budget_aud(self) -> Decimal | None:
+        """An equal part, for each day, of what bookings leave of the budget."""
+        budget_aud, booked_aud = self.trip.budget_aud, self.spent_outside_dates_aud
+        if budget_aud is None or budget_aud <= booked_aud:
+            return None
+        return round_down((budget_aud - booked_aud) / self.trip.day_count, HOME_CURRENCY)
+
+    @property
+    def cost_per_day_aud(self) -> Decimal | None:
+        if self.trip.state != TripState.ENDED:
+            return None
+        return round_half_up(self.spent_aud / self.trip.day_count, HOME_CURRENCY)
+
 
 def _sum_spending(costs: list[Cost]) -> Decimal:
     return sum((cost.cost_aud for cost in costs), ZERO)
 
 
-def _infer_current_country(trip: Trip, costs: list[Cost]) -> str:
-    """Return the destination of the latest in-person purchase, else the first destination."""
-    countries = (cost.country for cost in costs if cost.country in trip.countries)
-    return next(countries, trip.countries[0])
-
-
-def _compute_daily_allowance(total: TripCosts, country: str) -> DailyAllowance | None:
-    """Divide the rest of the budget among the remaining days, rounding down."""
-    remaining_day_count = total.trip.remaining_day_count
-    if total.remaining_aud is None or remaining_day_count == 0:
+def _compute_daily_allowance(
+    trip_costs: TripCosts, pace: TripPace | None, rate: LocalRate
+) -> ConvertedAmount | None:
+    """Divide the rest of the budget among the remaining days, up to what `pace` can afford."""
+    remaining_aud, day_count = trip_costs.remaining_aud, trip_costs.trip.remaining_day_count
+    if remaining_aud is None or day_count == 0:
         return None
-    amount_aud = round_down(max(total.remaining_aud, ZERO) / remaining_day_count, HOME_CURRENCY)
-
-    currency = get_destination(country).currency or HOME_CURRENCY
-    rates = list_accepted_rates([currency])
-    if not rates:
-        return DailyAllowance(amount_aud, amount_aud, HOME_CURRENCY)
-    [rate] = rates
-    decimal_places = WALLET_DECIMAL_PLACES.get(currency, ISO_DECIMAL_PLACES[currency])
-    minor_unit = Decimal(1).scaleb(-decimal_places)
-    local_amount = (amount_aud * rate.units_per_aud).quantize(minor_unit, ROUND_DOWN)
-    return DailyAllowance(amount_aud, local_amount, currency, rate.freshness)
+    amount_aud = round_down(max(remaining_aud, ZERO) / day_count, HOME_CURRENCY)
+    return rate.convert_amount(min(amount_aud, pace.affordable_daily_aud) if pace else amount_aud)
 
 
 def _group_by_day(trip: Trip, costs: list[Cost]) -> list[DaySpending]:
@@ -106,12 +98,14 @@ def _group_by_category(costs: list[Cost]) -> list[CategorySpending]:
 
 def compute_trip_spending(trip: Trip) -> TripSpending:
     trip_costs = get_trip_costs(trip)
-    costs = trip_costs.costs
+    costs, rate = trip_costs.costs, get_local_rate(trip_costs)
+    pace = compute_trip_pace(trip_costs, rate) if trip.state == TripState.ACTIVE else None
     return TripSpending(
         trip=trip,
         costs=costs,
         cash_balances=trip_costs.cash_balances,
-        daily_allowance=_compute_daily_allowance(trip_costs, _infer_current_country(trip, costs)),
+        daily_allowance=_compute_daily_allowance(trip_costs, pace, rate),
+        pace=pace,
         cashback_aud=sum((cost.cashback_aud for cost in costs), ZERO),
         days=_group_by_day(trip, costs),
         categories=_group_by_category(costs),

@@ -10,6 +10,7 @@ urlpatterns = [
     path("trips/<uuid:id>/bookings", views.TripBookingsView.as_view()),
     path("trips/<uuid:id>/bookings/dismiss", views.DismissBookingView.as_view()),
     path("trips/<uuid:id>/cash-counts", views.CashCountsView.as_view()),
+    path("trips/<uuid:id>/checklist", views.TripChecklistView.as_view()),
     path("trips/<uuid:id>/costs", views.TripCostsView.as_view()),
     path("trips/<uuid:id>/phone-time-zone", views.PhoneTimeZoneView.as_view()),
     path("trips/<uuid:id>/groups", views.TripGroupsView.as_view()),

@@ -15,6 +15,8 @@ from curlew.trips.costs.items import Cost
 from curlew.trips.costs.selectors import get_trip_costs, list_costs_by_trip
 from curlew.trips.destinations import list_destinations
 from curlew.trips.models import MAX_NAME_LENGTH
+from curlew.trips.checklist import build_trip_checklist
+from curlew.trips.progress_serializers import TripChecklistSerializer, TripWrapUpSerializer
 from curlew.trips.selectors import (
     find_cost,
     find_group_trip,
@@ -39,7 +41,6 @@ from curlew.trips.serializers import (
     TripDetailSerializer,
     TripOptionsSerializer,
     TripPageSerializer,
-    TripWrapUpSerializer,
 )
 from curlew.trips.services import (
     TripDetails,
@@ -181,6 +182,13 @@ class TripGroupsView(APIView):
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         memberships = list_trip_memberships(get_trip(user=request.user, trip_id=id))
         return Response(GroupBalanceSerializer(memberships, many=True).data)
+
+
+class TripChecklistView(APIView):
+    @extend_schema(operation_id="getTripChecklist", responses=TripChecklistSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        checklist = build_trip_checklist(get_trip(user=request.user, trip_id=id))
+        return Response(TripChecklistSerializer(checklist).data)
 
 
 class TripWrapUpView(APIView):

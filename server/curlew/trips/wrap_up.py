@@ -7,13 +7,20 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO
+from curlew.core.mobile_numbers import get_last_digits
+from curlew.core.money import ZERO, get_wallet_currency
 from curlew.groups.models import GroupMember
 from curlew.groups.selectors import list_unsettled_memberships
+from curlew.groups.suggestions import suggest_payments
 from curlew.ledger.selectors import ValuedWallet, list_valued_wallets
 from curlew.purchases.models import Purchase
 from curlew.purchases.selectors import Hold, list_holds
-from curlew.splits.models import ShareState, SplitState
+from curlew.splits.models import BillSplit, ShareState, SplitShare, SplitState
+from curlew.splits.selectors import list_owned_splits, list_share_requests
+from curlew.trips.costs.matching import TripMatcher
+from curlew.trips.costs.purchase_rows import PurchaseRow, load_purchase_rows
+from curlew.trips.costs.records import CostRecords
+from curlew.trips.costs.selectors import build_matcher
 from curlew.trips.models import Trip
 from curlew.trips.selectors import WRAP_UP_PERIOD, list_trip_purchases
 
@@ -24,6 +31,23 @@ class UnsettledSplit:
     title: str
     currency: str
     amount: Decimal
+    # Who owes `amount`, or whom it is owed to.
+    names: list[str]
+
+
+@dataclass(frozen=True)
+class UnsettledGroup:
+    member: GroupMember
+
+    @property
+    def names(self) -> list[str]:
+        """The other party of each suggested payment of `member`."""
+        member = self.member
+        return [
+            (payment.to_member if payment.from_member == member else payment.from_member).name
+            for payment in suggest_payments(member.group.current_members)
+            if member in (payment.from_member, payment.to_member)
+        ]
 
 
 @dataclass(frozen=True)
@@ -31,7 +55,7 @@ class TripWrapUp:
     open_holds: list[Hold]
     splits_to_collect: list[UnsettledSplit]
     splits_to_pay: list[UnsettledSplit]
-    group_balances: list[GroupMember]
+    group_balances: list[UnsettledGroup]
     leftover_wallets: list[ValuedWallet]
 
     @property
@@ -39,32 +63,52 @@ class TripWrapUp:
         return sum((wallet.balance_aud for wallet in self.leftover_wallets), ZERO)
 
 
-def _build_split_period_filter(trip: Trip) -> Q:
-    return Q(
-        created_at__gte=trip.dates.starts_at, created_at__lt=trip.dates.ends_at + WRAP_UP_PERIOD
-    )
+def _is_trip_split(
+    trip: Trip, matcher: TripMatcher, split: BillSplit, purchase: PurchaseRow | None
+) -> bool:
+    if purchase is not None:
+        cost_id = purchase.transaction_id if split.owner_id == trip.user_id else split.id
+        return matcher.place_purchase(cost_id, purchase).trip == trip
+    if split.id in matcher.chosen_trip_ids:
+        return matcher.chosen_trip_ids[split.id] == trip.id
+    # Bills from home keep arriving during a trip, so a matching date is not enough.
+    currencies = {
+        get_wallet_currency(destination.currency or HOME_CURRENCY)
+        for destination in trip.destinations
+    }
+    if split.currency not in currencies:
+        return False
+    placement = matcher.place_split(split.id, split.created_at, split.currency)
+    if placement.trip is not None:
+        return placement.trip == trip
+    is_just_after = trip.end_date < placement.local_date <= trip.end_date + WRAP_UP_PERIOD
+    return is_just_after and split.currency != HOME_CURRENCY
 
 
-def _list_splits_to_collect(trip: Trip, purchases: QuerySet[Purchase]) -> list[UnsettledSplit]:
-    trip_transaction_ids = purchases.values("transaction_id")
-    splits = trip.user.splits.filter(
-        _build_split_period_filter(trip) | Q(source_transaction__in=trip_transaction_ids),
-        state=SplitState.OPEN,
-    )
-    return [
-        UnsettledSplit(split.id, split.title, split.currency, split.outstanding_amount)
-        for split in splits.prefetch_related("shares").order_by("created_at")
+def _filter_trip_splits(trip: Trip, splits: list[BillSplit]) -> set[BillSplit]:
+    source_ids = [split.source_transaction_id for split in splits if split.source_transaction_id]
+    purchases = load_purchase_rows(Q(transaction__in=source_ids))
+    matcher = build_matcher(CostRecords(trip.user, purchases, splits, expenses=[], members={}))
+
+    def find_purchase(split: BillSplit) -> PurchaseRow | None:
+        return purchases.get(split.source_transaction_id) if split.source_transaction_id else None
+
+    return {split for split in splits if _is_trip_split(trip, matcher, split, find_purchase(split))}
+
+
+def _describe_split_to_collect(split: BillSplit) -> UnsettledSplit:
+    names = [
+        share.participant_name or f"Mobile ending {get_last_digits(share.participant_mobile)}"
+        for share in split.shares.all()
+        if share.state == ShareState.REQUESTED
     ]
+    return UnsettledSplit(split.id, split.title, split.currency, split.outstanding_amount, names)
 
 
-def _list_splits_to_pay(trip: Trip) -> list[UnsettledSplit]:
-    shares = trip.user.split_shares.filter(
-        _build_split_period_filter(trip), state=ShareState.REQUESTED
-    )
-    return [
-        UnsettledSplit(share.split_id, share.split.title, share.split.currency, share.amount)
-        for share in shares.select_related("split").order_by("created_at")
-    ]
+def _describe_split_to_pay(share: SplitShare) -> UnsettledSplit:
+    split = share.split
+    names = [split.owner.public_name]
+    return UnsettledSplit(split.id, split.title, split.currency, share.amount, names)
 
 
 def _list_leftover_wallets(trip: Trip, purchases: QuerySet[Purchase]) -> list[ValuedWallet]:
@@ -82,12 +126,21 @@ def _list_leftover_wallets(trip: Trip, purchases: QuerySet[Purchase]) -> list[Va
 
 
 def build_trip_wrap_up(trip: Trip) -> TripWrapUp:
-    purchases = list_trip_purchases(trip)
-    memberships = list_unsettled_memberships(user=trip.user)
+    user, purchases = trip.user, list_trip_purchases(trip)
+    own_splits = list_owned_splits(user=user, state=SplitState.OPEN).order_by("created_at")
+    shares = list_share_requests(user=user, state=ShareState.REQUESTED).order_by("created_at")
+    trip_splits = _filter_trip_splits(trip, [*own_splits, *(share.split for share in shares)])
+    memberships = list_unsettled_memberships(user=user).filter(trip_assignment__trip=trip)
     return TripWrapUp(
-        open_holds=list_holds(user=trip.user, purchases=purchases),
-        splits_to_collect=_list_splits_to_collect(trip, purchases),
-        splits_to_pay=_list_splits_to_pay(trip),
-        group_balances=list(memberships.filter(trip_assignment__trip=trip)),
+        open_holds=list_holds(user=user, purchases=purchases),
+        splits_to_collect=[
+            _describe_split_to_collect(split) for split in own_splits if split in trip_splits
+        ],
+        splits_to_pay=[
+            _describe_split_to_pay(share) for share in shares if share.split in trip_splits
+        ],
+        group_balances=[
+            UnsettledGroup(member) for member in memberships.prefetch_related("group__members")
+        ],
         leftover_wallets=_list_leftover_wallets(trip, purchases),
     )

@@ -70,6 +70,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
         ("transactionTrip", f"/transactions/{account.purchase.transaction_id}/trip"),
         ("trip", f"/trips/{account.trip.id}"),
         ("tripBookings", f"/trips/{account.trip.id}/bookings"),
+        ("tripChecklist", f"/trips/{account.trip.id}/checklist"),
         ("tripCosts", f"/trips/{account.trip.id}/costs"),
         ("tripGroups", f"/trips/{account.trip.id}/groups"),
         ("trips", "/trips"),

@@ -45,7 +45,7 @@ class TripCosts:
         return None if self.trip.budget_aud is None else self.trip.budget_aud - self.spent_aud
 
 
-def _build_matcher(records: CostRecords) -> TripMatcher:
+def build_matcher(records: CostRecords) -> TripMatcher:
     dates_by_id = {
         **{row.transaction_id: row.created_at.date() for row in records.purchases.values()},
         **{split.id: split.created_at.date() for split in records.splits},
@@ -68,7 +68,7 @@ def _load_costs(user: User, scope: CostScope) -> list[Cost]:
     """Return the costs of `scope` in no order, before `apply_cash_flows`."""
     with read_one_snapshot():
         records = load_cost_records(user, scope)
-        return list(CostBuilder(records, _build_matcher(records)).build_costs())
+        return list(CostBuilder(records, build_matcher(records)).build_costs())
 
 
 def list_costs_by_id(*, user: User, ids: Collection[UUID]) -> list[Cost]:

@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 
 from curlew.groups.tests.helpers import create_joined_group, get_group, post_expense
@@ -51,5 +53,13 @@ def test_wrap_up_lists_the_balance_of_linked_groups_only(api, group, linked_trip
     wrap_up = api.get(f"/api/v1/trips/{linked_trip['id']}/wrap-up").json()
 
     assert wrap_up["groupBalances"] == [
-        {"groupId": group["id"], "groupName": "Japan crew", "balanceAUD": "60.00"}
+        {"groupId": group["id"], "groupName": "Japan crew", "balanceAUD": "60.00", "names": ANY}
     ]
+
+
+def test_wrap_up_names_whom_the_user_should_pay(api, other_api, group, linked_trip):
+    post_expense(other_api, group)
+
+    [balance] = api.get(f"/api/v1/trips/{linked_trip['id']}/wrap-up").json()["groupBalances"]
+
+    assert balance["names"] == [group["members"][1]["name"]]

@@ -1,12 +1,14 @@
-from curlew.splits.tests.helpers import create_equal_split
+from curlew.splits.tests.helpers import create_equal_split, split_purchase
 from curlew.trips.tests.helpers import (
     TOKYO_HOTEL,
     TOKYO_RESTAURANT,
+    assign_cost,
+    create_trip,
     settle_tokyo_purchase,
     start_tokyo_purchase,
 )
 from dev.testing.factories import fund_wallet
-from dev.testing.purchases import PurchaseSimulator, start_paris_purchase
+from dev.testing.purchases import PurchaseSimulator, create_card, start_paris_purchase
 
 
 def get_wrap_up(api, trip):
@@ -40,11 +42,11 @@ def test_only_holds_of_the_trip_are_listed(api, card, trip):
     assert (hold["merchantName"], hold["amount"]) == ("Hotel Niwa", "200.00")
 
 
-def test_own_split_is_listed_with_its_outstanding_amount(api, other_user, trip):
+def test_own_split_is_listed_with_its_amount_and_debtors(api, other_user, trip):
     split = split_dinner(api, other_user)
 
     assert get_wrap_up(api, trip)["splitsToCollect"] == [
-        {"splitId": split["id"], "title": "Dinner", "currency": "JPY", "amount": "4500"}
+        {"splitId": split["id"], "title": "Dinner", "currency": "JPY", "amount": "4500", "names": ["Jack O."]}
     ]
 
 
@@ -52,8 +54,47 @@ def test_requested_share_is_listed_to_pay(api, user, other_api, trip):
     split = split_dinner(other_api, user)
 
     assert get_wrap_up(api, trip)["splitsToPay"] == [
-        {"splitId": split["id"], "title": "Dinner", "currency": "JPY", "amount": "4500"}
+        {"splitId": split["id"], "title": "Dinner", "currency": "JPY", "amount": "4500", "names": ["Jack O."]}
     ]
+
+
+def test_bill_from_home_during_the_trip_is_omitted(api, user, other_api, trip):
+    create_equal_split(other_api, "300", [user.mobile], title="Electricity")
+
+    assert get_wrap_up(api, trip)["splitsToPay"] == []
+
+
+def test_bill_in_aud_is_listed_once_the_user_moves_it_to_the_trip(api, other_user, trip):
+    split = create_equal_split(api, "300", [other_user.mobile], title="Rail pass").json()
+
+    assign_cost(api, split["id"], trip)
+
+    assert [row["title"] for row in get_wrap_up(api, trip)["splitsToCollect"]] == ["Rail pass"]
+
+
+def test_share_of_a_purchase_in_another_country_is_omitted(api, user, other_api, other_user, trip):
+    fund_wallet(other_user, "100")
+    purchase = start_paris_purchase(create_card(other_user))
+    purchase.settle_amount("40")
+    response = split_purchase(other_api, purchase, "40", [user.mobile], currency="EUR")
+
+    assert response.status_code == 201
+    assert get_wrap_up(api, trip)["splitsToPay"] == []
+
+
+def test_split_in_the_local_currency_just_after_the_trip_is_listed(api, other_user, clock, trip):
+    clock.move_to("2027-01-17T12:00+11:00")
+    split_dinner(api, other_user)
+
+    assert len(get_wrap_up(api, trip)["splitsToCollect"]) == 1
+
+
+def test_split_of_the_next_trip_is_omitted(api, other_user, clock, trip):
+    create_trip(api, startDate="2027-01-16", endDate="2027-01-20")
+    clock.move_to("2027-01-17T12:00+11:00")
+    split_dinner(api, other_user)
+
+    assert get_wrap_up(api, trip)["splitsToCollect"] == []
 
 
 def test_cancelled_split_is_omitted(api, other_user, trip):
