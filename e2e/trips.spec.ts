@@ -78,6 +78,7 @@ test('a purchase from another country moves into a trip', async ({ page }) => {
   await getButton(page, 'Trip: None').click();
   await getButton(page, /^Japan/).click();
   await getButton(page, 'Back').click();
+  await getButton(page, /^Japan/).click();
 
   await expect(getText(page, '$66.00 spent')).toBeVisible();
 });
@@ -105,5 +106,6 @@ test('the wrap-up swaps leftover currency back to AUD', async ({ page }) => {
   await getButton(page, 'Confirm').click();
   await getButton(page, 'Done').click();
 
-  await expect(getText(page, 'Nothing to swap back')).toBeVisible();
+  await expect(getText(page, 'All settled')).toBeVisible();
+  await expect(getButton(page, /left over/)).toBeHidden();
 });

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 export const JAPAN = {
   country: 'JP',
   name: 'Japan',
@@ -14,6 +16,20 @@ export const THAILAND = {
   defaultTimeZone: 'Asia/Bangkok',
 };
 
+/** Converts at 100 per AUD, with a rate that is an hour old. */
+export function buildYenAmount(amountAUD: string) {
+  return {
+    amountAUD,
+    localAmount: Big(amountAUD).times(100).toFixed(),
+    localCurrency: 'JPY',
+    rateFreshness: {
+      ageSeconds: 3600,
+      secondsUntilStale: 0,
+      isMarketClosed: false,
+    },
+  };
+}
+
 export const JAPAN_TRIP = {
   id: 'trip-1',
   name: 'Japan',
@@ -28,16 +44,24 @@ export const JAPAN_TRIP = {
   budgetAUD: '120.00',
   spentAUD: '0.00',
   remainingAUD: '120.00',
-  dailyAllowance: {
-    amountAUD: '120.00',
-    localAmount: '12000',
-    localCurrency: 'JPY',
-    rateFreshness: {
-      ageSeconds: 3600,
-      secondsUntilStale: 0,
-      isMarketClosed: false,
+  dailyAllowance: buildYenAmount('120.00'),
+  pace: {
+    spentToday: buildYenAmount('0.00'),
+    todayBudget: {
+      allowanceAUD: '120.00',
+      usedAUD: '0.00',
+      remaining: buildYenAmount('120.00'),
+      laterAllowanceAUD: null,
+      isAffordable: true,
     },
+    dailyAverageAUD: '0.00',
+    availableAUD: '1000.00',
+    cashAUD: '0.00',
+    affordableDailyAUD: '1000.00',
+    runsOutOn: null,
   },
+  dailyBudgetAUD: '120.00',
+  costPerDayAUD: null,
   cashbackAUD: '0.00',
   days: [{ date: '2027-01-08', spentAUD: '0.00' }],
   spentOutsideDatesAUD: '0.00',

@@ -216,7 +216,11 @@ test('groups: the trip and account closure', async ({ page }) => {
   await getButton(page, /^Japan/).click();
   await captureScreen(page, 'groups-trip', getButton(page, /^Japan crew/));
   await getButton(page, /^Wrap up your trip/).click();
-  await captureScreen(page, 'groups-wrap-up', getButton(page, /^Japan crew/));
+  await captureScreen(
+    page,
+    'groups-wrap-up',
+    getButton(page, /^Settle up with/)
+  );
   await page.goto('/');
   await openTab(page, 'Profile');
   await getButton(page, 'Close account').click();

@@ -104,9 +104,9 @@ test('splits: as a participant', async ({ page }) => {
   await createSplit(owner, [participant], VILLA);
   await createSplit(owner, [participant, INVITEE]);
   await openApp(page, participant);
-  await expect(getButton(page, /^Dinner in Shibuya/)).toBeVisible();
+  await expect(getButton(page, /^2 requests to pay/)).toBeVisible();
   await captureScreen(page, 'splits-on-home');
-  await getButton(page, 'See all: Requests').click();
+  await getButton(page, /^2 requests to pay/).click();
   await expect(getButton(page, /^Two weeks/)).toBeVisible();
   await captureScreen(page, 'splits-list-owed-by-me');
   await getButton(page, /^Two weeks/).click();

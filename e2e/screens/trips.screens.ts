@@ -30,13 +30,13 @@ async function captureWhenVisible(page, text, name) {
 test('a trip under way', async ({ page, context }) => {
   // Only the seeded main user has purchases on earlier days.
   await openAppAsSeededMainUser(page);
-  await captureWhenVisible(page, 'Your trip', 'trips-home-active');
-  await getButton(page, 'See all: Your trip').click();
+  await captureWhenVisible(page, /^France · day/, 'trips-home-active');
+  await openProfileLink(page, 'Trips');
   await captureWhenVisible(page, 'Past trips', 'trips-list');
   await getButton(page, /^France/).click();
   await captureWhenVisible(page, 'Daily spend', 'trips-detail');
   await getButton(page, /^Wrap up/).click();
-  await captureWhenVisible(page, 'Holds', 'trips-wrap-up');
+  await captureWhenVisible(page, 'Finish up', 'trips-wrap-up');
   await getButton(page, 'Back').click();
   await getButton(page, /^Chez Margot/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'trips-detail-purchases');
@@ -44,7 +44,7 @@ test('a trip under way', async ({ page, context }) => {
   await getButton(page, /^Trip:/).click();
   await captureScreen(page, 'trips-move-purchase');
   await page.reload();
-  await getText(page, 'Your trip').waitFor();
+  await getButton(page, /^France/).waitFor();
   await context.setOffline(true);
   await getButton(page, /^France/).click();
   await captureScreen(page, 'trips-detail-offline');
@@ -92,7 +92,7 @@ test('trips with long names and amounts', async ({ page }) => {
   await getButton(page, /^The long way/).click();
   await captureWhenVisible(page, 'Weekly spend', 'trips-detail-long');
   await getButton(page, /^Wrap up/).click();
-  await captureWhenVisible(page, 'Holds', 'trips-wrap-up-long');
+  await captureWhenVisible(page, 'Finish up', 'trips-wrap-up-long');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await getButton(page, /^France/).click();
@@ -124,7 +124,7 @@ test('trips loading and failing', async ({ page }) => {
 
 test('a trip loading and failing', async ({ page }) => {
   await openAppAsSeededMainUser(page);
-  await getButton(page, 'See all: Your trip').click();
+  await openProfileLink(page, 'Trips');
   await failRequests(page, '/trips/');
   await getButton(page, /^France/).click();
   await getButton(page, /^Wrap up/).click();

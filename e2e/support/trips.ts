@@ -14,6 +14,15 @@ export function createTrip(user, fields = {}) {
   });
 }
 
+export function createUpcomingTrip(user, fields = {}) {
+  return createTrip(user, {
+    countries: ['JP'],
+    startDate: getDateAfter(14),
+    endDate: getDateAfter(27),
+    ...fields,
+  });
+}
+
 export function createEndedTrip(user) {
   return createTrip(user, {
     startDate: getDateAfter(-9),

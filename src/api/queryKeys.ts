@@ -98,6 +98,7 @@ export const queryKeys = {
   currentTrip: ['currentTrip'],
   nextTrip: ['nextTrip'],
   trip: (tripId: string) => ['trip', tripId],
+  tripChecklist: (tripId: string) => ['tripChecklist', tripId],
   tripWrapUp: (tripId: string) => ['tripWrapUp', tripId],
   tripGroups: (tripId: string) => ['tripGroups', tripId],
   tripCosts: (tripId: string) => ['tripCosts', tripId],

@@ -1,5 +1,6 @@
 // Gives a default to each field that a response of cache format 3 lacks.
 import type { InfiniteData } from '@tanstack/react-query';
+import { i18n } from '../i18n';
 import type { CursorPage } from './pagination';
 import type { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
@@ -76,7 +77,30 @@ function migrateTrip<Trip extends Schemas['Trip']>(trip: Trip): Trip {
 }
 
 function migrateTripDetail(trip: Schemas['TripDetail']): Schemas['TripDetail'] {
-  return { ...migrateTrip(trip), cashBalances: [], depositAUD: '0' };
+  return {
+    ...migrateTrip(trip),
+    cashBalances: [],
+    costPerDayAUD: null,
+    dailyBudgetAUD: null,
+    depositAUD: '0',
+    pace: null,
+  };
+}
+
+function addUnknownName<Debt>(debt: Debt): Debt {
+  return { ...debt, names: [i18n.t('tripProgress:wrapUp.unknownName')] };
+}
+
+function migrateTripWrapUp(
+  wrapUp: Schemas['TripWrapUp']
+): Schemas['TripWrapUp'] {
+  return {
+    ...wrapUp,
+    groupBalances: wrapUp.groupBalances.map(addUnknownName),
+    openHolds: wrapUp.openHolds.map(addDisplayName),
+    splitsToCollect: wrapUp.splitsToCollect.map(addUnknownName),
+    splitsToPay: wrapUp.splitsToPay.map(addUnknownName),
+  };
 }
 
 // Each function declares the type of its query's data, so the table accepts any parameter type.
@@ -112,6 +136,7 @@ const RESPONSE_MIGRATIONS: Partial<
     trip: next.trip && migrateTrip(next.trip),
   }),
   trip: migrateTripDetail,
+  tripWrapUp: migrateTripWrapUp,
   trips: (pages) => migratePages<Schemas['Trip']>(pages, migrateTrip),
 };
 

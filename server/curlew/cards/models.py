@@ -117,8 +117,7 @@ class Card(BaseModel):
         if self.delivery_address is None:
             return None
         return compute_expected_date(
-            ordered_on=timezone.localdate(self.created_at),
-            is_overseas=self.is_overseas
+            ordered_on=timezone.localdate(self.created_at), is_overseas=self.is_overseas
         )
 
     @property

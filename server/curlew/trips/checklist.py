@@ -19,7 +19,8 @@ from curlew.trips.models import Trip
 
 class CardReadiness(models.TextChoices):
     NOT_ORDERED = "not_ordered"
-    # An order to an Australian address today would not arrive before the trip.
+    # An order placed today would arrive in time only at an address on the trip.
+    ORDER_ABROAD = "order_abroad"
     TOO_LATE_TO_ORDER = "too_late_to_order"
     ON_TIME = "on_time"
     # Expected at home on or after the first day, or abroad after the last day.
@@ -53,6 +54,10 @@ class TripChecklist:
     currencies_without_wallet: list[str]
 
 
+def _is_too_late(trip: Trip, expected_on: date, *, is_overseas: bool) -> bool:
+    return expected_on > trip.end_date if is_overseas else expected_on >= trip.start_date
+
+
 def _get_card_readiness(trip: Trip, card: Card) -> CardReadiness:
     if card.state in READINESS_BY_CARD_STATE:
         return READINESS_BY_CARD_STATE[card.state]
@@ -60,17 +65,28 @@ def _get_card_readiness(trip: Trip, card: Card) -> CardReadiness:
     assert expected_on is not None
     if expected_on < timezone.localdate():
         return CardReadiness.OVERDUE
-    is_late = expected_on > trip.end_date if card.is_overseas else expected_on >= trip.start_date
+    is_late = _is_too_late(trip, expected_on, is_overseas=card.is_overseas)
     return CardReadiness.LATE if is_late else CardReadiness.ON_TIME
 
 
+def _check_new_order(trip: Trip) -> PhysicalCardCheck:
+    today = timezone.localdate()
+    home_date = compute_expected_date(ordered_on=today, is_overseas=False)
+    overseas_date = compute_expected_date(ordered_on=today, is_overseas=True)
+    if not _is_too_late(trip, home_date, is_overseas=False):
+        readiness = CardReadiness.NOT_ORDERED
+    elif not _is_too_late(trip, overseas_date, is_overseas=True):
+        readiness = CardReadiness.ORDER_ABROAD
+    else:
+        readiness = CardReadiness.TOO_LATE_TO_ORDER
+    return PhysicalCardCheck(readiness, expected_on=home_date)
+
+
 def _check_physical_card(trip: Trip) -> PhysicalCardCheck:
-    if card := list_uncancelled_cards(user=trip.user).filter(type=CardType.PHYSICAL).first():
-        return PhysicalCardCheck(_get_card_readiness(trip, card), card.id, card.expected_on)
-    expected_on = compute_expected_date(ordered_on=timezone.localdate(), is_overseas=False)
-    if expected_on >= trip.start_date:
-        return PhysicalCardCheck(CardReadiness.TOO_LATE_TO_ORDER, expected_on=expected_on)
-    return PhysicalCardCheck(CardReadiness.NOT_ORDERED, expected_on=expected_on)
+    card = list_uncancelled_cards(user=trip.user).filter(type=CardType.PHYSICAL).first()
+    if card is None:
+        return _check_new_order(trip)
+    return PhysicalCardCheck(_get_card_readiness(trip, card), card.id, card.expected_on)
 
 
 def build_trip_checklist(trip: Trip) -> TripChecklist:

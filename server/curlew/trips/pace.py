@@ -19,6 +19,7 @@ from curlew.trips.models import Trip
 @dataclass(frozen=True)
 class TodayBudget:
     allowance_aud: Decimal
+    used_aud: Decimal
     # Negative if the allowance is overspent.
     remaining: ConvertedAmount
     # The allowance of each later day if nothing more is spent today. None on the last day.
@@ -136,6 +137,7 @@ def _compute_today_budget(
     allowance_aud = _divide_by_days(remaining_aud + spent_today_aud, day_count)
     return TodayBudget(
         allowance_aud=allowance_aud,
+        used_aud=spent_today_aud,
         remaining=rate.convert_amount(min(allowance_aud - spent_today_aud, available_aud)),
         later_allowance_aud=(
             _divide_by_days(remaining_aud, day_count - 1) if day_count > 1 else None

@@ -46,6 +46,7 @@ class ConvertedAmountSerializer(CamelCaseSerializer):
 
 class TodayBudgetSerializer(CamelCaseSerializer):
     allowance_aud = MoneyField(help_text="Today's part of the budget.")
+    used_aud = MoneyField(help_text="Today's spending, less stays and withdrawals.")
     remaining = ConvertedAmountSerializer(
         help_text="Negative if overspent, and never above `availableAUD`."
     )

@@ -11,17 +11,12 @@ from curlew.core.serializer_fields import (
     AmountField,
     MoneyField,
     SingleLineField,
-    WalletCurrencyField,
     validate_price_precision,
     validate_wallet_precision,
 )
 from curlew.core.serializers import CamelCaseSerializer
-from curlew.groups.serializers.groups import GroupBalanceSerializer
 from curlew.ledger.models import MerchantCategory
-from curlew.ledger.serializers import WalletSerializer
-from curlew.purchases.serializers import HoldSerializer
 from curlew.rates.currency_locales import COUNTRY_NAMES
-from curlew.rates.serializers import RateFreshnessSerializer
 from curlew.trips.costs.items import SPENDING_CATEGORIES, CostSource
 from curlew.trips.destinations import TIME_ZONE_NAMES
 from curlew.trips.models import MAX_NAME_LENGTH, TripState

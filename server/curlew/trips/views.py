@@ -11,11 +11,11 @@ from curlew.core.serializers import parse_input
 from curlew.groups.serializers.groups import GroupBalanceSerializer
 from curlew.transaction_history.serializers import TransactionPageSerializer
 from curlew.trips.bookings import list_suggested_bookings
+from curlew.trips.checklist import build_trip_checklist
 from curlew.trips.costs.items import Cost
 from curlew.trips.costs.selectors import get_trip_costs, list_costs_by_trip
 from curlew.trips.destinations import list_destinations
 from curlew.trips.models import MAX_NAME_LENGTH
-from curlew.trips.checklist import build_trip_checklist
 from curlew.trips.progress_serializers import TripChecklistSerializer, TripWrapUpSerializer
 from curlew.trips.selectors import (
     find_cost,

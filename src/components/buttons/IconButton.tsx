@@ -7,7 +7,8 @@ interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
-  variant?: 'filled' | 'plain';
+  /** `raised` is for a button on a Surface. */
+  variant?: 'filled' | 'plain' | 'raised';
   hasBadge?: boolean;
   isDisabled?: boolean;
 }
@@ -20,7 +21,6 @@ export function IconButton({
   hasBadge = false,
   isDisabled,
 }: IconButtonProps) {
-  const isFilled = variant === 'filled';
   return (
     <Touchable
       aria-label={label}
@@ -28,10 +28,14 @@ export function IconButton({
       isDisabled={isDisabled}
       style={tw.style(
         'size-11 items-center justify-center rounded-full',
-        isFilled && 'bg-surface'
+        variant === 'filled' && 'bg-surface',
+        variant === 'raised' && 'bg-surface-raised'
       )}
     >
-      <Icon size={20} color={isFilled ? colors.text : colors['text-muted']} />
+      <Icon
+        size={20}
+        color={variant === 'plain' ? colors['text-muted'] : colors.text}
+      />
       {hasBadge && (
         <View
           style={tw`absolute right-0 top-0 size-3.5 rounded-full border-2 border-background bg-accent`}

@@ -19,6 +19,8 @@ interface LargeAmountProps {
   /** Small text after the amount, such as the currency code. */
   suffix?: string;
   color?: ColorName;
+  /** Of the decimals and `suffix`. */
+  minorColor?: ColorName;
   align?: 'center' | 'left';
 }
 
@@ -29,6 +31,7 @@ export function LargeAmount({
   isSigned = false,
   suffix,
   color,
+  minorColor = 'text-muted',
   align = 'center',
 }: LargeAmountProps) {
   const [wholeText = '', decimals] = (
@@ -60,7 +63,7 @@ export function LargeAmount({
         {wholeText}
         <AppText
           variant="amount"
-          color="text-muted"
+          color={minorColor}
           allowFontScaling={false}
           style={minorStyle}
         >

@@ -27,3 +27,35 @@ test('a long trip is summed by week', () => {
     '0.10',
   ]);
 });
+
+test.each([
+  ['0', null, '10'],
+  ['66', null, '80'],
+  ['950.01', null, '1000'],
+  ['66', '142.85', '200'],
+])(
+  'the axis for a bar of %s and a budget of %s ends at %s',
+  (spentAUD, dailyBudgetAUD, expectedMax) => {
+    const days = buildDays([spentAUD]);
+
+    const series = buildSpendingSeries({
+      days,
+      state: 'active',
+      dailyBudgetAUD,
+    });
+
+    expect(series.axisMaxAUD.toFixed()).toBe(expectedMax);
+  }
+);
+
+test('the budget line of a weekly chart is that of seven days', () => {
+  const days = buildDays(Array(50).fill('1'));
+
+  const series = buildSpendingSeries({
+    days,
+    state: 'active',
+    dailyBudgetAUD: '100.00',
+  });
+
+  expect(series.budgetAUD.toFixed()).toBe('700');
+});

@@ -4,7 +4,6 @@ export const home = {
   openProfile: 'Open profile',
   scanCode: 'Scan to pay',
   actions: { load: 'Load', swap: 'Swap', send: 'Send', split: 'Split' },
-  wallets: 'Wallets',
   frozenCards: {
     titles: {
       all: 'Your cards are frozen',

@@ -43,6 +43,7 @@ export { swap } from './swap';
 export { transactionDetail } from './transactionDetail';
 export { transactions } from './transactions';
 export { tripCosts } from './tripCosts';
+export { tripProgress } from './tripProgress';
 export { trips } from './trips';
 export { walletDetail } from './walletDetail';
 export { wallets } from './wallets';

@@ -4,7 +4,7 @@ export const splits = {
   newSplit: 'New split',
   you: 'You',
   maskedMobile: 'Mobile ending {{digits}}',
-  requests: 'Requests',
+  openRequests: '{{requestCount}} requests to pay',
   requestedBy: '{{name}} · {{date}}',
   people_one: '{{count}} person',
   people_other: '{{count}} people',

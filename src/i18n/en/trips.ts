@@ -8,6 +8,11 @@ export const trips = {
   schedule_other: '{{dates}} · {{count}}\u00a0days',
   activeSchedule:
     '{{dates}} · day\u00a0{{dayNumber}}\u00a0of\u00a0{{dayCount}}',
+  upcomingSchedule_one: '{{dates}} · tomorrow',
+  upcomingSchedule_other: '{{dates}} · in\u00a0{{count}}\u00a0days',
+  heading_one: '{{name}} · 1\u00a0day',
+  heading_other: '{{name}} · {{count}}\u00a0days',
+  activeHeading: '{{name}} · day\u00a0{{dayNumber}}\u00a0of\u00a0{{dayCount}}',
   cashback: '{{amount}} cash back',
   states: { upcoming: 'Coming up', active: 'Now', ended: 'Past trips' },
   empty: {
@@ -16,22 +21,29 @@ export const trips = {
   },
   home: {
     upcoming: 'Next trip',
-    active: 'Your trip',
     ended: 'Welcome back',
     hint: 'Know what you can spend each day',
   },
   headlines: {
-    dailyAllowance: 'Left to spend each day',
+    dailyAllowance: 'Your budget for each day',
+    leftToday: 'Left to spend today',
+    overToday: "Over today's budget by",
+    spentToday: 'Spent today',
     overBudget: 'Over budget by',
     spent: 'Total spent',
   },
   budget: {
     spent: '{{amount}} spent',
+    spentInAll: '{{amount}} spent in all',
     total: '{{amount}} budget',
     add: 'Set a budget',
   },
   chart: {
     titles: { day: 'Daily spend', week: 'Weekly spend' },
+    budgets: {
+      day: 'Budget of {{amount}} a day',
+      week: 'Budget of {{amount}} a week',
+    },
     selection: '{{dates}} · {{amount}}',
     summaries: {
       day: 'You spent {{total}} in all. Your biggest day was {{dates}}, at {{amount}}.',
@@ -51,7 +63,7 @@ export const trips = {
   links: {
     cashbackHint: 'Earned on this trip',
     wrapUp: 'Wrap up your trip',
-    wrapUpHint: 'Leftovers, splits and holds',
+    wrapUpHint: 'Summary, bills and leftover money',
     statement: 'Trip statement',
     statementHint: 'PDF or CSV',
   },
@@ -91,28 +103,5 @@ export const trips = {
     message: 'Your purchases and cash back stay in your history.',
     confirm: 'Delete',
     done: 'Trip deleted',
-  },
-  wrapUp: {
-    title: 'Trip wrap-up',
-    total: '{{name}} · total\u00a0spent',
-    underBudget: '{{amount}} under budget',
-    overBudget: '{{amount}} over budget',
-    leftovers: {
-      title: 'Leftover money',
-      action: 'Swap',
-      hint: 'Swap it back for free, or keep it for next time.',
-      empty: 'Nothing to swap back',
-    },
-    splits: {
-      title: 'Split bills',
-      toPay: 'You owe',
-      toCollect: "You're owed",
-      empty: 'All settled',
-    },
-    holds: {
-      title: 'Holds',
-      hint: "What isn't charged comes back by itself.",
-      empty: 'No money on hold',
-    },
   },
 } as const;

@@ -46,8 +46,14 @@ def test_card_in_a_phone_wallet_counts(api, card):
     assert fetch_checklist(api)["hasPhoneWallet"]
 
 
-def test_order_that_would_arrive_on_the_first_day_is_too_late(api):
-    assert fetch_card_readiness(api, startDate="2027-01-15") == "too_late_to_order"
+def test_order_that_would_arrive_on_the_first_day_should_go_abroad(api):
+    assert fetch_card_readiness(api, startDate="2027-01-15") == "order_abroad"
+
+
+def test_order_that_would_miss_the_whole_trip_is_too_late(api):
+    readiness = fetch_card_readiness(api, startDate="2027-01-10", endDate="2027-01-17")
+
+    assert readiness == "too_late_to_order"
 
 
 @pytest.mark.parametrize(

@@ -22,7 +22,7 @@ interface HomeSectionsProps {
 
 export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
   const isFunded = wallets.some(hasMoney);
-  // CurrentTripPanel renders above the transactions if there is a current trip, else below them.
+  // CurrentTripPanel renders above the wallets if there is a current trip, else last.
   const hasCurrentTrip = Boolean(useCurrentTrip().data);
   usePhoneTimeZoneReport();
 
@@ -34,12 +34,12 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
       <ResetRestrictionNotice restrictedAction="spending" />
       <NegativeBalanceNotice wallet={findWallet(wallets, HOME_CURRENCY)} />
       <OpenShareRequests />
+      {hasCurrentTrip && <CurrentTripPanel />}
       {isFunded ? (
         <TopWallets wallets={wallets} />
       ) : (
         <GetStarted walletCount={wallets.length} />
       )}
-      {hasCurrentTrip && <CurrentTripPanel />}
       {(isFunded || hasTransactions) && <RecentTransactions />}
       {!hasCurrentTrip && <CurrentTripPanel />}
     </>

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { ChipRow, Section } from '../../../components';
+import { ChipRow } from '../../../components';
 import { partitionWallets } from '../../wallets';
 import type { Wallet } from '../../wallets';
 import { WalletTile } from './WalletTile';
@@ -16,8 +14,6 @@ interface TopWalletsProps {
 
 /** Tiles of equal width. A long balance or large text widens its tile, and the row then scrolls. */
 export function TopWallets({ wallets }: TopWalletsProps) {
-  const { t } = useTranslation(['home', 'common']);
-  const navigation = useNavigation();
   const { fundedWallets, emptyWallets } = partitionWallets(wallets);
   const topWallets = [...fundedWallets, ...emptyWallets].slice(
     0,
@@ -27,18 +23,10 @@ export function TopWallets({ wallets }: TopWalletsProps) {
     (useWindowDimensions().width - ROW_SPACING) / TOP_WALLET_COUNT;
 
   return (
-    <Section
-      title={t('wallets')}
-      action={{
-        label: t('common:actions.seeAll'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Wallets' }),
-      }}
-    >
-      <ChipRow>
-        {topWallets.map((wallet) => (
-          <WalletTile key={wallet.id} wallet={wallet} minWidth={tileWidth} />
-        ))}
-      </ChipRow>
-    </Section>
+    <ChipRow>
+      {topWallets.map((wallet) => (
+        <WalletTile key={wallet.id} wallet={wallet} minWidth={tileWidth} />
+      ))}
+    </ChipRow>
   );
 }

@@ -1,31 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { RowGroup, Section } from '../../../components';
+import { IconBadge, ListRow, RowGroup } from '../../../components';
+import { formatMoney } from '../../../utils/money';
+import { formatList } from '../../../utils/text';
 import { useSplitSummary } from '../hooks/useSplitQueries';
 import { ShareRequestRow } from './ShareRequestRow';
 
-/** The newest shares that the user is asked to pay. Renders nothing if there are none. */
+/** One row for all the shares that the user is asked to pay. Renders nothing if there are none. */
 export function OpenShareRequests() {
-  const { t } = useTranslation(['splits', 'common']);
+  const { t } = useTranslation('splits');
   const navigation = useNavigation();
-  const requests = useSplitSummary().data?.openRequests ?? [];
-  if (requests.length === 0) {
+  const summary = useSplitSummary().data;
+  const newestRequest = summary?.openRequests[0];
+  if (summary === undefined || newestRequest === undefined) {
     return null;
   }
 
+  const totals = summary.owedByMe.map(({ amount, currency }) =>
+    formatMoney(amount, currency)
+  );
   return (
-    <Section
-      title={t('requests')}
-      action={{
-        label: t('common:actions.seeAll'),
-        onPress: () => navigation.navigate('Splits'),
-      }}
-    >
-      <RowGroup>
-        {requests.map((request) => (
-          <ShareRequestRow key={request.id} request={request} />
-        ))}
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      {summary.openRequestCount === 1 ? (
+        <ShareRequestRow request={newestRequest} />
+      ) : (
+        <ListRow
+          title={t('openRequests', { requestCount: summary.openRequestCount })}
+          subtitle={formatList(totals)}
+          leading={<IconBadge icon={Users} color="warning" />}
+          onPress={() => navigation.navigate('Splits')}
+        />
+      )}
+    </RowGroup>
   );
 }

@@ -5,7 +5,7 @@ import { AppText, ProgressBar } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDollars, formatMoney } from '../../../utils/money';
-import { getOverspend } from '../tripBudget';
+import { isOverBudget } from '../tripBudget';
 import type { Trip } from '../types';
 
 interface BudgetProgressProps {
@@ -23,7 +23,7 @@ export function BudgetProgress({ trip }: BudgetProgressProps) {
     <View style={tw`gap-2 pb-2.5 pt-1`}>
       <ProgressBar
         fraction={Big(spentAUD).div(budgetAUD).toNumber()}
-        color={getOverspend(trip) ? 'warning' : 'accent'}
+        color={isOverBudget(trip) ? 'warning' : 'accent'}
       />
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <AppText variant="caption" color="text-muted">

@@ -4,7 +4,8 @@ import type { Schemas } from '../../../api';
 import { AppText, IconBadge, MoneyText } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
-import { CATEGORY_BADGES, getCategoryName } from '../../transactions';
+import { CATEGORY_BADGES } from '../../transactions';
+import { getSpendingCategoryName } from '../tripLabels';
 
 interface CategoryRowProps {
   spending: Schemas['CategorySpending'];
@@ -22,7 +23,7 @@ export function CategoryRow({
       <View style={tw`flex-1`}>
         <View style={tw`flex-row flex-wrap justify-end gap-x-1`}>
           <AppText style={tw`grow`}>
-            {isCash ? t('categories.cash') : getCategoryName(category)}
+            {getSpendingCategoryName(category)}
           </AppText>
           <MoneyText amount={spentAUD} currency={HOME_CURRENCY} />
         </View>

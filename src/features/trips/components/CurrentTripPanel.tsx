@@ -1,17 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
-import {
-  IconBadge,
-  ListRow,
-  MoneyRow,
-  RowGroup,
-  Section,
-} from '../../../components';
-import { tw } from '../../../theme';
-import { RateAgeCaption } from '../../wallets';
+import { IconBadge, ListRow, RowGroup, Section } from '../../../components';
 import { useCurrentTrip, useNextTrip } from '../hooks/useTrips';
-import { getTripHeadline } from '../tripBudget';
+import { TodayPanel } from './TodayPanel';
 import { TripTile } from './TripTile';
 import { WrapUpRow } from './WrapUpRow';
 
@@ -29,31 +21,16 @@ export function CurrentTripPanel() {
     onPress: () => navigation.navigate('Trips'),
   };
 
+  if (currentTrip?.state === 'active') {
+    return <TodayPanel trip={currentTrip} query={currentTripQuery} />;
+  }
   if (currentTrip) {
-    const headline = getTripHeadline(currentTrip);
-    const { kind, amount, currency, color } = headline;
     return (
-      <Section title={t(`home.${currentTrip.state}`)} action={seeAllAction}>
-        <TripTile trip={currentTrip}>
-          {kind !== 'spent' && (
-            <MoneyRow
-              label={t(`headlines.${kind}`)}
-              amount={amount}
-              currency={currency}
-              color={color}
-            />
-          )}
-          <RateAgeCaption
-            values={[headline]}
-            query={currentTripQuery}
-            style={tw`pb-2`}
-          />
-        </TripTile>
-        {currentTrip.state === 'ended' && (
-          <RowGroup>
-            <WrapUpRow tripId={currentTrip.id} />
-          </RowGroup>
-        )}
+      <Section title={t('home.ended')} action={seeAllAction}>
+        <TripTile trip={currentTrip} />
+        <RowGroup>
+          <WrapUpRow tripId={currentTrip.id} />
+        </RowGroup>
       </Section>
     );
   }

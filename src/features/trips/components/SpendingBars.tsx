@@ -1,24 +1,22 @@
 import type Big from 'big.js';
-import { Rect } from 'react-native-svg';
+import { Line, Rect } from 'react-native-svg';
 import { addOpacity, colors } from '../../../theme';
-import type { SpendingBar } from '../spendingSeries';
+import type { SpendingBar, SpendingSeries } from '../spendingSeries';
 
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_BAR_WIDTH = 40;
-const MIN_BAR_HEIGHT = 4;
+const MIN_BAR_HEIGHT = 3;
 const MAX_CORNER_RADIUS = 5;
 
 interface SpendingBarsProps {
-  bars: readonly SpendingBar[];
-  maxSpentAUD: Big;
+  series: SpendingSeries;
   selectedBar: SpendingBar;
   width: number;
   height: number;
 }
 
 export function SpendingBars({
-  bars,
-  maxSpentAUD,
+  series: { bars, axisMaxAUD, budgetAUD },
   selectedBar,
   width,
   height,
@@ -26,11 +24,13 @@ export function SpendingBars({
   const columnWidth = width / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
 
-  return bars.map((bar, index) => {
-    const hasSpending = bar.spentAUD.gt(0);
-    const fraction = hasSpending ? bar.spentAUD.div(maxSpentAUD).toNumber() : 0;
-    const barHeight = MIN_BAR_HEIGHT + fraction * (height - MIN_BAR_HEIGHT);
-    const unselectedColor = hasSpending
+  function scaleAmount(amountAUD: Big): number {
+    return amountAUD.div(axisMaxAUD).toNumber() * height;
+  }
+
+  function renderBar(bar: SpendingBar, index: number) {
+    const barHeight = Math.max(MIN_BAR_HEIGHT, scaleAmount(bar.spentAUD));
+    const unselectedColor = bar.spentAUD.gt(0)
       ? addOpacity('accent', 0.45)
       : colors.border;
     return (
@@ -44,5 +44,31 @@ export function SpendingBars({
         fill={bar === selectedBar ? colors.accent : unselectedColor}
       />
     );
-  });
+  }
+
+  const budgetY = budgetAUD && Math.max(1, height - scaleAmount(budgetAUD));
+  return (
+    <>
+      {[0.5, height / 2].map((y) => (
+        <Line
+          key={y}
+          x2={width}
+          y1={y}
+          y2={y}
+          stroke={colors['surface-raised']}
+        />
+      ))}
+      {bars.map(renderBar)}
+      {budgetY !== null && (
+        <Line
+          x2={width}
+          y1={budgetY}
+          y2={budgetY}
+          stroke={colors.success}
+          strokeWidth={1.5}
+          strokeDasharray="5 4"
+        />
+      )}
+    </>
+  );
 }

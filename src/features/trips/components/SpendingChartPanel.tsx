@@ -2,16 +2,14 @@ import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, ChartFrame, Surface } from '../../../components';
+import { AppText, Surface } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDateRange } from '../../../utils/dates';
-import { formatMoney, formatSpokenMoney } from '../../../utils/money';
+import { formatDollars, formatMoney } from '../../../utils/money';
 import { buildSpendingSeries } from '../spendingSeries';
 import type { TripDetail } from '../types';
-import { SpendingBars } from './SpendingBars';
-
-const CHART_HEIGHT = 80;
+import { SpendingChart } from './SpendingChart';
 
 interface SpendingChartPanelProps {
   trip: TripDetail;
@@ -20,18 +18,13 @@ interface SpendingChartPanelProps {
 export function SpendingChartPanel({ trip }: SpendingChartPanelProps) {
   const { t } = useTranslation('trips');
   const [touchedIndex, setTouchedIndex] = useState<number>();
-  const { interval, bars, highestBar, defaultBar } = buildSpendingSeries(trip);
+  const series = buildSpendingSeries(trip);
+  const { interval, bars, defaultBar, budgetAUD } = series;
   const selectedBar =
     bars.find((_, index) => index === touchedIndex) ?? defaultBar;
 
-  function handleScrub(fraction: number): void {
-    setTouchedIndex(
-      Math.min(bars.length - 1, Math.floor(fraction * bars.length))
-    );
-  }
-
   return (
-    <Surface style={tw`gap-3`}>
+    <Surface style={tw`gap-2`}>
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <AppText variant="caption" color="text-muted">
           {t(`chart.titles.${interval}`)}
@@ -43,25 +36,23 @@ export function SpendingChartPanel({ trip }: SpendingChartPanelProps) {
           })}
         </AppText>
       </View>
-      <ChartFrame
-        summary={t(`chart.summaries.${interval}`, {
-          total: formatSpokenMoney(trip.spentAUD, HOME_CURRENCY),
-          dates: formatDateRange(highestBar),
-          amount: formatSpokenMoney(highestBar.spentAUD, HOME_CURRENCY),
-        })}
-        height={CHART_HEIGHT}
-        onScrub={handleScrub}
-      >
-        {(width) => (
-          <SpendingBars
-            bars={bars}
-            maxSpentAUD={highestBar.spentAUD}
-            selectedBar={selectedBar}
-            width={width}
-            height={CHART_HEIGHT}
-          />
-        )}
-      </ChartFrame>
+      <SpendingChart
+        trip={trip}
+        series={series}
+        selectedBar={selectedBar}
+        onSelectBar={setTouchedIndex}
+      />
+      {budgetAUD && (
+        <View style={tw`flex-row items-center gap-1`}>
+          <View style={tw`h-0.5 w-1.5 bg-success`} />
+          <View style={tw`mr-1 h-0.5 w-1.5 bg-success`} />
+          <AppText variant="caption" color="text-muted" style={tw`shrink`}>
+            {t(`chart.budgets.${interval}`, {
+              amount: formatDollars(budgetAUD),
+            })}
+          </AppText>
+        </View>
+      )}
       {Big(trip.spentOutsideDatesAUD).gt(0) && (
         <AppText variant="caption" color="text-muted">
           {t('chart.outsideDates', {

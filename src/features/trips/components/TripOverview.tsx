@@ -8,12 +8,15 @@ import type { TripDetail } from '../types';
 import { CashRows } from './CashRows';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { DepositsRow } from './DepositsRow';
+import { PaceNotice } from './PaceNotice';
 import { SpendingChartPanel } from './SpendingChartPanel';
 import { SuggestedBookings } from './SuggestedBookings';
+import { TripBudgetSummary } from './TripBudgetSummary';
+import { TripChecklist } from './TripChecklist';
 import { TripCostList } from './TripCostList';
 import { TripGroups } from './TripGroups';
 import { TripLinks } from './TripLinks';
-import { TripSummaryPanel } from './TripSummaryPanel';
+import { TripTitleRow } from './TripTitleRow';
 
 interface TripOverviewProps {
   trip: TripDetail;
@@ -32,7 +35,25 @@ export function TripOverview({ trip, tripQuery }: TripOverviewProps) {
       tripId={trip.id}
       header={
         <View style={tw`gap-3`}>
-          <TripSummaryPanel trip={trip} query={tripQuery} />
+          {hasStarted ? (
+            <>
+              <RowGroup>
+                <TripTitleRow trip={trip} />
+                <TripBudgetSummary trip={trip} query={tripQuery} />
+              </RowGroup>
+              <PaceNotice trip={trip} />
+              {hasSpending && <SpendingChartPanel trip={trip} />}
+              <SuggestedBookings tripId={trip.id} />
+            </>
+          ) : (
+            <>
+              <TripChecklist trip={trip} />
+              <SuggestedBookings tripId={trip.id} />
+              <RowGroup>
+                <TripBudgetSummary trip={trip} query={tripQuery} />
+              </RowGroup>
+            </>
+          )}
           {hasDepositsOrCash && (
             <RowGroup>
               <DepositsRow trip={trip} />
@@ -40,8 +61,6 @@ export function TripOverview({ trip, tripQuery }: TripOverviewProps) {
             </RowGroup>
           )}
           <TripGroups tripId={trip.id} />
-          <SuggestedBookings tripId={trip.id} />
-          {hasStarted && hasSpending && <SpendingChartPanel trip={trip} />}
           {hasSpending && <CategoryBreakdown categories={trip.categories} />}
           {hasStarted && <TripLinks trip={trip} />}
           <Section title={t('title')} />

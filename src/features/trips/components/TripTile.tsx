@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, MoneyRow, RowGroup, Touchable } from '../../../components';
 import { colors } from '../../../theme';
@@ -9,12 +8,12 @@ import type { Trip } from '../types';
 import { BudgetProgress } from './BudgetProgress';
 import { TripFlags } from './TripFlags';
 
-interface TripTileProps extends PropsWithChildren {
+interface TripTileProps {
   trip: Trip;
 }
 
-/** A panel that opens the trip. `children` are rows shown above its budget. */
-export function TripTile({ trip, children }: TripTileProps) {
+/** A panel that opens the trip. */
+export function TripTile({ trip }: TripTileProps) {
   const { t } = useTranslation('trips');
   const navigation = useNavigation();
   return (
@@ -28,7 +27,6 @@ export function TripTile({ trip, children }: TripTileProps) {
           leading={<TripFlags destinations={trip.destinations} />}
           trailing={<ChevronRight size={18} color={colors['text-muted']} />}
         />
-        {children}
         {trip.budgetAUD === null && (
           <MoneyRow label={t('headlines.spent')} amount={trip.spentAUD} />
         )}

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import Users from 'lucide-react-native/icons/users';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
 import {
   CurrencyFlag,
+  Footnote,
   IconBadge,
   ListRow,
-  MoneyText,
   RowAction,
+  RowGroup,
+  Section,
 } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
@@ -16,18 +18,18 @@ import { formatMoney } from '../../../utils/money';
 import { HoldRow, groupHoldsByPurchase } from '../../transactions';
 import { RateAgeCaption } from '../../wallets';
 import type { RateQueryState } from '../../wallets';
-import { GroupBalanceRow } from './GroupBalanceRow';
-import { WrapUpSection } from './WrapUpSection';
-
-const SPLIT_COLORS = { toPay: 'warning', toCollect: 'accent' } as const;
+import type { TripDetail } from '../types';
+import { CashRows } from './CashRows';
+import { DebtRows } from './DebtRows';
 
 interface WrapUpChecklistProps {
+  trip: TripDetail;
   wrapUp: Schemas['TripWrapUp'];
   query: RateQueryState;
 }
 
-export function WrapUpChecklist({ wrapUp, query }: WrapUpChecklistProps) {
-  const { t } = useTranslation(['trips', 'wallets']);
+export function WrapUpChecklist({ trip, wrapUp, query }: WrapUpChecklistProps) {
+  const { t } = useTranslation(['tripProgress', 'wallets']);
   const navigation = useNavigation();
   const isOffline = useIsOffline();
 
@@ -35,12 +37,12 @@ export function WrapUpChecklist({ wrapUp, query }: WrapUpChecklistProps) {
     return (
       <ListRow
         key={currency}
-        title={formatMoney(balance, currency)}
+        title={t('wrapUp.leftover', { amount: formatMoney(balance, currency) })}
         subtitle={t('wallets:approximately', {
           amount: formatMoney(balanceAUD, HOME_CURRENCY),
         })}
         leading={<CurrencyFlag currency={currency} />}
-        trailing={<RowAction label={t('wrapUp.leftovers.action')} />}
+        trailing={<RowAction label={t('wrapUp.swap')} />}
         isDisabled={isOffline}
         onPress={() =>
           navigation.navigate('Swap', {
@@ -53,56 +55,38 @@ export function WrapUpChecklist({ wrapUp, query }: WrapUpChecklistProps) {
     );
   }
 
-  function renderSplit(
-    { splitId, title, amount, currency }: Schemas['UnsettledSplit'],
-    direction: keyof typeof SPLIT_COLORS
-  ) {
-    return (
-      <ListRow
-        key={splitId}
-        title={title}
-        subtitle={t(`wrapUp.splits.${direction}`)}
-        leading={<IconBadge icon={Users} color={SPLIT_COLORS[direction]} />}
-        trailing={<MoneyText amount={amount} currency={currency} />}
-        onPress={() => navigation.navigate('SplitDetail', { splitId })}
-      />
-    );
-  }
-
   return (
     <>
-      <WrapUpSection
-        title={t('wrapUp.leftovers.title')}
-        rows={wrapUp.leftoverWallets.map(renderWallet)}
-        emptyMessage={t('wrapUp.leftovers.empty')}
-        hint={t('wrapUp.leftovers.hint')}
-      />
-      <RateAgeCaption
-        values={wrapUp.leftoverWallets}
-        query={query}
-        style={tw`px-4`}
-      />
-      <WrapUpSection
-        title={t('wrapUp.splits.title')}
-        rows={[
-          ...wrapUp.groupBalances.map((balance) => (
-            <GroupBalanceRow key={balance.groupId} balance={balance} />
-          )),
-          ...wrapUp.splitsToPay.map((split) => renderSplit(split, 'toPay')),
-          ...wrapUp.splitsToCollect.map((split) =>
-            renderSplit(split, 'toCollect')
-          ),
-        ]}
-        emptyMessage={t('wrapUp.splits.empty')}
-      />
-      <WrapUpSection
-        title={t('wrapUp.holds.title')}
-        rows={groupHoldsByPurchase(wrapUp.openHolds).map((item) => (
-          <HoldRow key={item.hold.transactionId} {...item} />
-        ))}
-        emptyMessage={t('wrapUp.holds.empty')}
-        hint={t('wrapUp.holds.hint')}
-      />
+      <Section title={t('wrapUp.title')}>
+        <RowGroup>
+          <DebtRows wrapUp={wrapUp} />
+          <CashRows trip={trip} />
+          {wrapUp.leftoverWallets.map(renderWallet)}
+          <ListRow
+            title={t('wrapUp.export')}
+            subtitle={t('wrapUp.exportHint')}
+            leading={<IconBadge icon={FileText} />}
+            onPress={() =>
+              navigation.navigate('Statements', { tripId: trip.id })
+            }
+          />
+        </RowGroup>
+        <RateAgeCaption
+          values={wrapUp.leftoverWallets}
+          query={query}
+          style={tw`px-4`}
+        />
+      </Section>
+      {wrapUp.openHolds.length > 0 && (
+        <Section title={t('wrapUp.holds')}>
+          <RowGroup>
+            {groupHoldsByPurchase(wrapUp.openHolds).map((item) => (
+              <HoldRow key={item.hold.transactionId} {...item} />
+            ))}
+          </RowGroup>
+          <Footnote text={t('wrapUp.holdsHint')} />
+        </Section>
+      )}
     </>
   );
 }

@@ -15,6 +15,20 @@ export function useTrip(id: string) {
     // Home has already stored the current trip, so it opens offline too.
     initialData: currentTrip?.id === id ? currentTrip : undefined,
     initialDataUpdatedAt: currentTripState?.dataUpdatedAt,
+    // `initialData` would pass for fresh although Home's copy is awaiting its own refetch.
+    refetchOnMount: currentTripState?.isInvalidated ? 'always' : true,
+    meta: PERSISTED,
+  });
+}
+
+export function useTripChecklist(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.tripChecklist(id),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/trips/{id}/checklist', { params: { path: { id } } })
+      ),
     meta: PERSISTED,
   });
 }

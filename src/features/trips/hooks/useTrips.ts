@@ -51,9 +51,9 @@ export function useTripCurrency(): string | undefined {
   if (trip?.state !== 'active') {
     return undefined;
   }
-  // On a trip to several countries, the allowance is in the latest purchase's currency.
+  // On a trip to several countries, the pace is in the latest purchase's currency.
   const currency =
-    trip.dailyAllowance?.localCurrency ?? trip.destinations[0]?.currency;
+    trip.pace?.spentToday.localCurrency ?? trip.destinations[0]?.currency;
   return currency && currency !== HOME_CURRENCY ? currency : undefined;
 }
 

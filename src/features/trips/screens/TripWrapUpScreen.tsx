@@ -1,28 +1,60 @@
 import { useTranslation } from 'react-i18next';
-import { QueryContent, Screen } from '../../../components';
+import {
+  QueryContent,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+} from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { tw } from '../../../theme';
 import { SendHomeButton } from '../../wallets';
+import { CategoryBreakdown } from '../components/CategoryBreakdown';
 import { WrapUpChecklist } from '../components/WrapUpChecklist';
 import { WrapUpSummary } from '../components/WrapUpSummary';
 import { useTrip, useTripWrapUp } from '../hooks/useTrip';
+import { getSummaryPhase } from '../tripSummary';
 
 export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation('tripProgress');
   const { tripId } = route.params;
-  const trip = useTrip(tripId).data;
+  const tripQuery = useTrip(tripId);
   const wrapUpQuery = useTripWrapUp(tripId);
+  const phase = tripQuery.data ? getSummaryPhase(tripQuery.data) : 'ended';
 
   return (
     <Screen
-      title={t('wrapUp.title')}
+      title={t(`summary.titles.${phase}`)}
       query={wrapUpQuery}
       footer={
         <SendHomeButton wallets={wrapUpQuery.data?.leftoverWallets ?? []} />
       }
     >
-      {trip && <WrapUpSummary trip={trip} />}
-      <QueryContent query={wrapUpQuery}>
-        {(wrapUp) => <WrapUpChecklist wrapUp={wrapUp} query={wrapUpQuery} />}
+      <QueryContent
+        query={tripQuery}
+        skeleton={
+          <>
+            <Skeleton style={tw`h-60`} />
+            <SkeletonRows />
+          </>
+        }
+      >
+        {(trip) => (
+          <>
+            <WrapUpSummary trip={trip} />
+            <QueryContent query={wrapUpQuery}>
+              {(wrapUp) => (
+                <WrapUpChecklist
+                  trip={trip}
+                  wrapUp={wrapUp}
+                  query={wrapUpQuery}
+                />
+              )}
+            </QueryContent>
+            {trip.categories.length > 0 && (
+              <CategoryBreakdown categories={trip.categories} />
+            )}
+          </>
+        )}
       </QueryContent>
     </Screen>
   );

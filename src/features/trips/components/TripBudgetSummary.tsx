@@ -2,43 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
-import {
-  AppText,
-  LargeAmount,
-  ListRow,
-  Surface,
-  TextButton,
-} from '../../../components';
+import { AppText, LargeAmount, TextButton } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { RateAgeCaption } from '../../wallets';
 import type { RateQueryState } from '../../wallets';
 import { getTripHeadline } from '../tripBudget';
-import { formatTripSchedule } from '../tripLabels';
 import type { TripDetail } from '../types';
 import { BudgetProgress } from './BudgetProgress';
-import { TripFlags } from './TripFlags';
 
-interface TripSummaryPanelProps {
+interface TripBudgetSummaryProps {
   trip: TripDetail;
   query: RateQueryState;
 }
 
-export function TripSummaryPanel({ trip, query }: TripSummaryPanelProps) {
-  const { t } = useTranslation(['trips', 'wallets']);
+/** The trip's main amount and its budget, for a RowGroup. */
+export function TripBudgetSummary({ trip, query }: TripBudgetSummaryProps) {
+  const { t } = useTranslation(['trips', 'tripProgress', 'wallets']);
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { kind, amountAUD, rateFreshness, ...amountProps } =
     getTripHeadline(trip);
+  const laterAllowanceAUD = trip.pace?.todayBudget?.laterAllowanceAUD;
 
   return (
-    <Surface style={tw`py-1.5`}>
-      <ListRow
-        title={trip.name}
-        subtitle={formatTripSchedule(trip)}
-        leading={<TripFlags destinations={trip.destinations} size={44} />}
-      />
+    <>
       <View style={tw`mt-2 flex-row flex-wrap justify-between gap-x-3`}>
         <AppText variant="caption" color="text-muted">
           {t(`headlines.${kind}`)}
@@ -52,6 +41,13 @@ export function TripSummaryPanel({ trip, query }: TripSummaryPanelProps) {
         )}
       </View>
       <LargeAmount {...amountProps} align="left" />
+      {kind === 'overToday' && laterAllowanceAUD && (
+        <AppText variant="caption" style={tw`pb-2`}>
+          {t('tripProgress:today.laterAllowance', {
+            amount: formatMoney(laterAllowanceAUD, HOME_CURRENCY),
+          })}
+        </AppText>
+      )}
       <RateAgeCaption
         values={[{ rateFreshness }]}
         query={query}
@@ -59,7 +55,16 @@ export function TripSummaryPanel({ trip, query }: TripSummaryPanelProps) {
       />
       <BudgetProgress trip={trip} />
       {trip.budgetAUD === null && trip.state !== 'ended' && (
-        <View style={tw`self-start`}>
+        <View
+          style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}
+        >
+          {kind === 'spentToday' && (
+            <AppText variant="caption" color="text-muted">
+              {t('budget.spentInAll', {
+                amount: formatMoney(trip.spentAUD, HOME_CURRENCY),
+              })}
+            </AppText>
+          )}
           <TextButton
             label={t('budget.add')}
             isDisabled={isOffline}
@@ -67,6 +72,6 @@ export function TripSummaryPanel({ trip, query }: TripSummaryPanelProps) {
           />
         </View>
       )}
-    </Surface>
+    </>
   );
 }
