@@ -70,7 +70,7 @@ test('an overspent day with little money left', async ({ page }) => {
   await captureScreen(
     page,
     'trip-during-home-warnings',
-    getText(page, /^At this pace/)
+    getText(page, /At this pace/)
   );
   await getButton(page, /^France/).click();
   await getText(page, 'Daily spend').waitFor();

@@ -82,6 +82,11 @@ export function getTripHeadline(trip: TripDetail): TripHeadline {
     : buildLocalHeadline('dailyAllowance', trip.dailyAllowance);
 }
 
-export function getUsedFraction({ allowanceAUD, usedAUD }: Schemas['TodayBudget']): number {
-  return Big(allowanceAUD).eq(0) ? 1 : Big(usedAUD).div(allowanceAUD).toNumber();
+export function getUsedFraction({
+  allowanceAUD,
+  usedAUD,
+}: Schemas['TodayBudget']): number {
+  return Big(allowanceAUD).eq(0)
+    ? 1
+    : Big(usedAUD).div(allowanceAUD).toNumber();
 }

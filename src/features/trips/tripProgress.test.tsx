@@ -3,7 +3,9 @@ import {
   createInMemoryApi,
   defineRoute,
   pressButton,
+  publishAccountChange,
   renderApp,
+  stallRequest,
 } from '../../../dev/testing';
 import { JAPAN_TRIP, buildYenAmount } from '../../../dev/testing/trips';
 
@@ -96,6 +98,23 @@ test('Home warns if the money runs out today', async () => {
   expect(
     screen.getByText('At this pace, your money runs out today')
   ).toBeVisible();
+});
+
+test("a trip that opens while Home's copy is outdated is fetched again", async () => {
+  const { api } = await renderAppWithTrip({});
+  api.addRoutes(
+    defineRoute('get', '/trips/{id}', () => ({
+      ...JAPAN_TRIP,
+      spentAUD: '66.00',
+    }))
+  );
+  api.setNetwork(stallRequest);
+  await publishAccountChange(api, 'trips');
+  api.setNetwork();
+
+  await pressButton(/^Japan/);
+
+  expect(screen.getByText('$66.00 spent')).toBeVisible();
 });
 
 test('a wrap-up on day 3 shows what is left instead of "under budget"', async () => {

@@ -16,7 +16,8 @@ export const tripProgress = {
       activate: 'Activate',
       readiness: {
         not_ordered: 'Order today, expect it by {{date}}',
-        too_late_to_order: 'It may not arrive until {{date}}, too late for this trip',
+        too_late_to_order:
+          'It may not arrive until {{date}}, too late for this trip',
         order_abroad:
           'It may not reach home until {{date}}. Send it to where you stay instead.',
         on_time: 'Expected by {{date}}',
