@@ -67,7 +67,7 @@ export function WrapUpChecklist({ trip, wrapUp, query }: WrapUpChecklistProps) {
             subtitle={t('wrapUp.exportHint')}
             leading={<IconBadge icon={FileText} />}
             onPress={() =>
-              navigation.navigate('Statements', { tripId: trip.id })
+              navigation.navigate('ExpenseExport', { tripId: trip.id })
             }
           />
         </RowGroup>
