@@ -5344,6 +5344,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /trips/{id}/checklist:
+    get:
+      operationId: getTripChecklist
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TripChecklist'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /trips/{id}/costs:
     get:
       operationId: listTripCosts
@@ -6500,6 +6527,28 @@ components:
           maxLength: 40
       required:
       - code
+    ConvertedAmount:
+      type: object
+      description: An amount in AUD, and in the currency of the country that the user
+        is in.
+      properties:
+        amountAUD:
+          type: string
+          readOnly: true
+        localAmount:
+          type: string
+          readOnly: true
+        localCurrency:
+          type: string
+        rateFreshness:
+          allOf:
+          - $ref: '#/components/schemas/RateFreshness'
+          nullable: true
+      required:
+      - amountAUD
+      - localAmount
+      - localCurrency
+      - rateFreshness
     Cost:
       type: object
       description: What a purchase, split, expense or cash count cost the user.
@@ -7181,27 +7230,6 @@ components:
           nullable: true
       required:
       - trip
-    DailyAllowance:
-      type: object
-      description: What is left to spend on each remaining day, today included.
-      properties:
-        amountAUD:
-          type: string
-          readOnly: true
-        localAmount:
-          type: string
-          readOnly: true
-        localCurrency:
-          type: string
-        rateFreshness:
-          allOf:
-          - $ref: '#/components/schemas/RateFreshness'
-          nullable: true
-      required:
-      - amountAUD
-      - localAmount
-      - localCurrency
-      - rateFreshness
     DaySpending:
       type: object
       properties:
@@ -9598,6 +9626,34 @@ components:
           maxLength: 64
       required:
       - timeZone
+    PhysicalCardCheck:
+      type: object
+      properties:
+        readiness:
+          enum:
+          - not_ordered
+          - order_abroad
+          - too_late_to_order
+          - on_time
+          - late
+          - overdue
+          - delivered
+          - frozen
+          - active
+          type: string
+        cardId:
+          type: string
+          format: uuid
+          nullable: true
+        expectedOn:
+          type: string
+          format: date
+          nullable: true
+          description: With no card, that of an order to an Australian address today.
+      required:
+      - cardId
+      - expectedOn
+      - readiness
     Pricing:
       type: object
       properties:
@@ -11393,6 +11449,35 @@ components:
       - amount
       - occurredAt
       - type
+    TodayBudget:
+      type: object
+      properties:
+        allowanceAUD:
+          type: string
+          readOnly: true
+          description: Today's part of the budget.
+        usedAUD:
+          type: string
+          readOnly: true
+          description: Today's spending, less stays and withdrawals.
+        remaining:
+          allOf:
+          - $ref: '#/components/schemas/ConvertedAmount'
+          description: Negative if overspent, and never above `availableAUD`.
+        laterAllowanceAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: For each later day, if nothing more is spent today.
+        isAffordable:
+          type: boolean
+          description: Whether `availableAUD` covers the rest of the budget.
+      required:
+      - allowanceAUD
+      - isAffordable
+      - laterAllowanceAUD
+      - remaining
+      - usedAUD
     TokenPair:
       type: object
       properties:
@@ -12093,6 +12178,32 @@ components:
       - startDate
       - state
       - timeZone
+    TripChecklist:
+      type: object
+      properties:
+        hasEmergencyCode:
+          type: boolean
+          description: False once the code is used.
+        physicalCard:
+          $ref: '#/components/schemas/PhysicalCardCheck'
+        hasPhoneWallet:
+          type: boolean
+        wallets:
+          type: array
+          items:
+            $ref: '#/components/schemas/WalletCheck'
+          description: The wallets that pay at the destinations, in the order of travel.
+        currenciesWithoutWallet:
+          type: array
+          items:
+            type: string
+          description: The AUD wallet pays in these.
+      required:
+      - currenciesWithoutWallet
+      - hasEmergencyCode
+      - hasPhoneWallet
+      - physicalCard
+      - wallets
     TripDetail:
       type: object
       properties:
@@ -12156,9 +12267,25 @@ components:
           description: One for each currency that was withdrawn or counted.
         dailyAllowance:
           allOf:
-          - $ref: '#/components/schemas/DailyAllowance'
+          - $ref: '#/components/schemas/ConvertedAmount'
           nullable: true
-          description: Null with no budget, and after the trip.
+          description: For each remaining day, today included, and at most `affordableDailyAUD`.
+            Null with no budget, and after the trip.
+        pace:
+          allOf:
+          - $ref: '#/components/schemas/TripPace'
+          nullable: true
+          description: Null unless the trip is active.
+        dailyBudgetAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: The budget less `spentOutsideDatesAUD`, for each of `days`.
+        costPerDayAUD:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null until the trip has ended.
         cashbackAUD:
           type: string
           readOnly: true
@@ -12179,8 +12306,10 @@ components:
       - cashBalances
       - cashbackAUD
       - categories
+      - costPerDayAUD
       - customName
       - dailyAllowance
+      - dailyBudgetAUD
       - dayCount
       - dayNumber
       - days
@@ -12189,6 +12318,7 @@ components:
       - endDate
       - id
       - name
+      - pace
       - phoneTimeZone
       - remainingAUD
       - spentAUD
@@ -12215,6 +12345,45 @@ components:
       - maxCountryCount
       - maxDayCount
       - maxNameLength
+    TripPace:
+      type: object
+      properties:
+        spentToday:
+          $ref: '#/components/schemas/ConvertedAmount'
+        todayBudget:
+          allOf:
+          - $ref: '#/components/schemas/TodayBudget'
+          nullable: true
+          description: Null with no budget.
+        dailyAverageAUD:
+          type: string
+          readOnly: true
+          description: Omits bookings and deposits.
+        availableAUD:
+          type: string
+          readOnly: true
+          description: The total balance, plus `cashAUD`.
+        cashAUD:
+          type: string
+          readOnly: true
+          description: Cash that the user has counted, or adds cash expenses for.
+        affordableDailyAUD:
+          type: string
+          readOnly: true
+          description: '`availableAUD` for each remaining day.'
+        runsOutOn:
+          type: string
+          format: date
+          nullable: true
+          description: Null if `availableAUD` lasts the trip at `dailyAverageAUD`.
+      required:
+      - affordableDailyAUD
+      - availableAUD
+      - cashAUD
+      - dailyAverageAUD
+      - runsOutOn
+      - spentToday
+      - todayBudget
     TripPage:
       type: object
       description: One page of a paginated list.
@@ -12263,7 +12432,7 @@ components:
         groupBalances:
           type: array
           items:
-            $ref: '#/components/schemas/GroupBalance'
+            $ref: '#/components/schemas/UnsettledGroup'
         leftoverWallets:
           type: array
           items:
@@ -12287,6 +12456,28 @@ components:
           description: The maximum stands for that many or more.
       required:
       - unreadCount
+    UnsettledGroup:
+      type: object
+      properties:
+        groupId:
+          type: string
+          format: uuid
+        groupName:
+          type: string
+        balanceAUD:
+          type: string
+          readOnly: true
+          description: Positive if the reader is owed money.
+        names:
+          type: array
+          items:
+            type: string
+          description: Who should pay the reader, or be paid by them.
+      required:
+      - balanceAUD
+      - groupId
+      - groupName
+      - names
     UnsettledSplit:
       type: object
       properties:
@@ -12322,9 +12513,15 @@ components:
         amount:
           type: string
           readOnly: true
+        names:
+          type: array
+          items:
+            type: string
+          description: Who owes `amount`, or whom it is owed to.
       required:
       - amount
       - currency
+      - names
       - splitId
       - title
     UpdateNotificationPreferenceRequest:
@@ -12540,6 +12737,39 @@ components:
       - id
       - rateFreshness
       - updatedAt
+    WalletCheck:
+      type: object
+      properties:
+        currency:
+          enum:
+          - AUD
+          - USD
+          - EUR
+          - GBP
+          - NZD
+          - JPY
+          - SGD
+          - THB
+          - IDR
+          - CAD
+          - HKD
+          - CHF
+          - CNY
+          - KRW
+          - MYR
+          - PHP
+          - INR
+          - VND
+          - FJD
+          - AED
+          - ZAR
+          type: string
+        balance:
+          type: string
+          readOnly: true
+      required:
+      - balance
+      - currency
     WalletPayment:
       type: object
       properties:
