@@ -1,4 +1,5 @@
 from base64 import b64encode
+from contextlib import suppress
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any, Protocol
@@ -11,6 +12,7 @@ from curlew.core.money import serialize_amount
 from curlew.gateways.backends import load_partner_backend
 from curlew.gateways.http_client import (
     PartnerUnavailableError,
+    UnsupportedRequestError,
     call_partner,
     reject_malformed_response,
 )
@@ -192,7 +194,9 @@ class HttpCardIssuer:
         call_partner(PARTNER_NAME, "PUT", path, body={"state": state})
 
     def delete_card_tokens(self, *, issuer_ref: str) -> None:
-        call_partner(PARTNER_NAME, "DELETE", f"/cards/{issuer_ref}/tokens")
+        # An issuer with no phone wallets lacks the route, and must still cancel and replace cards.
+        with suppress(UnsupportedRequestError):
+            call_partner(PARTNER_NAME, "DELETE", f"/cards/{issuer_ref}/tokens")
 
     def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
         path = f"/challenges/{challenge_ref}/decision"

@@ -17,6 +17,11 @@ from curlew.core.errors import ApiError, ServerBusyError
 TIMEOUT_SECONDS = 10
 # What reading a JSON value of an unexpected shape raises.
 PARSE_ERRORS = (AttributeError, KeyError, TypeError, ValueError)
+UNSUPPORTED_STATUSES = (
+    HTTPStatus.NOT_FOUND,
+    HTTPStatus.METHOD_NOT_ALLOWED,
+    HTTPStatus.NOT_IMPLEMENTED,
+)
 
 
 class PartnerUnavailableError(ApiError):
@@ -25,6 +30,10 @@ class PartnerUnavailableError(ApiError):
     code = "partner_unavailable"
     message = "We couldn't reach our partner. Try again shortly."
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+class UnsupportedRequestError(PartnerUnavailableError):
+    """The partner's status code says that it has no such route or record."""
 
 
 @contextmanager
@@ -70,6 +79,8 @@ def call_partner(
     try:
         with _limit_concurrency(partner_name):
             response = _get_client().request(method, url, json=body, headers=headers)
+        if response.status_code in UNSUPPORTED_STATUSES:
+            raise UnsupportedRequestError
         response.raise_for_status()
         return response.json() if response.content.strip() else None
     except (httpx.HTTPError, ServerBusyError, ValueError) as error:

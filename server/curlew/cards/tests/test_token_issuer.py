@@ -83,7 +83,22 @@ def test_tokens_are_deleted_before_the_replacement_and_the_cancellation(api, car
     ]
 
 
+@pytest.mark.parametrize("status_code", [404, 405, 501])
+def test_issuer_with_no_token_route_replaces_and_cancels_the_card(api, card, issuer, status_code):
+    for response in [CARD_RESPONSE, {}]:
+        issuer.queue_response({}, status_code=status_code)
+        issuer.queue_response(response)
+
+    cancel_card(api, card)
+    deliver_overdue_messages()
+
+    assert {"POST /cards", f"PUT /cards/{card.issuer_ref}/cancellation"} < set(list_calls(issuer))
+
+
 def test_card_is_neither_replaced_nor_cancelled_while_the_deletion_fails(api, card, issuer):
+    for _ in range(3):
+        issuer.queue_response({}, status_code=503)
+
     cancel_card(api, card)
     deliver_overdue_messages()
 
