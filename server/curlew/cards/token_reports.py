@@ -15,11 +15,12 @@ from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 
 
-def _admit_token(token: CardToken) -> None:
+def _admit_token(token: CardToken, reported_state: str) -> None:
     """Apply to the new `token` what has happened to its card since the wallet requested it."""
     card = token.card
     request = card.token_requests.filter(token_ref=token.issuer_ref).order_by("created_at").last()
-    if card.state == CardState.CANCELLED or (request and request.decision == TokenDecision.DECLINE):
+    is_declined = request is not None and request.decision == TokenDecision.DECLINE
+    if is_declined or card.state == CardState.CANCELLED or reported_state == TokenState.DELETED:
         token.requested_state = TokenState.DELETED
         token.device_name = ""
         return
@@ -58,7 +59,7 @@ def record_token_state(
     if token.card.user_id != card.user_id:
         raise NotFoundError
     if is_created:
-        _admit_token(token)
+        _admit_token(token, state)
 
     if state == TokenState.DELETED:
         token.requested_state = TokenState.DELETED

@@ -53,6 +53,14 @@ def test_repeated_report_alerts_the_user_once(user, token):
     assert list_email_subjects(user.email) == ["Card added to Apple Wallet"]
 
 
+def test_token_that_is_deleted_before_its_activation_is_not_announced(token):
+    token.send_request("manual")
+
+    token.report_state("deleted")
+
+    assert count_notifications("Card added to Apple Wallet") == 0
+
+
 @pytest.mark.parametrize("order", DELIVERY_ORDERS)
 def test_latest_state_stands_in_any_order(api, card, token, order):
     report_states(token, ["active", "active", "suspended"], order)
