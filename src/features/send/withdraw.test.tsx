@@ -9,6 +9,7 @@ import {
   advanceTime,
   createInMemoryApi,
   defineRoute,
+  dropResponse,
   openTab,
   pressButton,
   renderApp,
@@ -23,6 +24,7 @@ async function openWithdraw(...routes) {
   await renderApp({ api, state: { balances: { AUD: '100', JPY: '5000' } } });
   await openTab('Wallets');
   await pressButton(/^Withdraw/);
+  return api;
 }
 
 async function openReview(...routes) {
@@ -91,6 +93,17 @@ test('a quote with no swap does not expire', async () => {
   await advanceTime(31_000);
 
   expect(screen.getByRole('button', { name: SUBMIT_LABEL })).toBeEnabled();
+});
+
+test('a quote with no response is not reported as a write that may have succeeded', async () => {
+  const api = await openWithdraw();
+  api.setNetwork(dropResponse, '/withdrawal-quotes');
+
+  await pressButton('Review');
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+  expect(screen.queryByText(/if that went through/)).toBeNull();
 });
 
 test('a changed balance needs a refreshed total', async () => {
