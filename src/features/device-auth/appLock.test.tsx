@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { ONE_TIME_CODE } from '../../../dev/in-memory-api/routes/signIn';
 import { createScriptedBiometricSigner } from '../../../dev/stand-ins/scriptedBiometricSigner';
 import { SCRIPTED_NOTIFICATIONS } from '../../../dev/stand-ins/scriptedPushService';
+import { createScriptedWalletProvisioner } from '../../../dev/stand-ins/scriptedWalletProvisioner';
 import {
   HttpError,
   defineRoute,
@@ -120,6 +121,21 @@ describe('during a permission dialog', () => {
 
     expect(screen.getByText(LOCK_TITLE)).toBeVisible();
   });
+});
+
+test("5 minutes on Google Wallet's screen do not lock the app", async () => {
+  await renderWithAppLock({
+    walletProvisioner: {
+      ...createScriptedWalletProvisioner({ wallet: 'google' }),
+      addCard: () => new Promise(() => {}),
+    },
+  });
+  await openTab('Card');
+  await pressButton('Add to Google Wallet');
+
+  await returnFromBackground(5 * MINUTE_MS);
+
+  expect(screen.queryByText(LOCK_TITLE)).toBeNull();
 });
 
 test('typed input survives the lock', async () => {
