@@ -102,7 +102,6 @@ def _compare_due_reports(partner: str, first_date: date, last_date: date) -> Non
             logger.warning("Report of %s for %s stays pending: %s", partner, report_date, error)
             return
         _compare_report(report)
-    recheck_open_mismatches(partner)
 
 
 def reconcile_partner(partner: str, *, first_date: date, last_date: date) -> None:
@@ -115,6 +114,7 @@ def reconcile_partner(partner: str, *, first_date: date, last_date: date) -> Non
         return
     try:
         _compare_due_reports(partner, first_date, last_date)
+        recheck_open_mismatches(partner)
     finally:
         release_session_lock(lock_name)
 

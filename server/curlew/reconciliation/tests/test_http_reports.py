@@ -9,6 +9,7 @@ from django.core.management import call_command
 from curlew.reconciliation.models import Partner, SettlementMismatch, SettlementReport
 from curlew.reconciliation.services import reconcile_partner
 from curlew.reconciliation.tasks import reconcile_settlements
+from dev.card_events import CARD_EVENTS_PATH, deliver_issuer_webhook
 
 REPORT_DATE = date(2027, 1, 5)
 FEE = {"id": "line_fee", "type": "fee", "amount": "-2.00"}
@@ -79,6 +80,19 @@ def test_pending_report_delays_later_ones(partner_server):
     partner_server.queue_response(build_page(FEE))
 
     assert reconcile_issuer(date(2027, 1, 6)) == [("pending", 0)]
+
+
+def test_late_event_clears_a_mismatch_while_a_report_is_pending(partner_server, purchase):
+    event = purchase.build_event("capture", "40")
+    line = {"id": "line_1", "type": "capture", "eventIds": [event["id"]], "amount": "-66.00"}
+    partner_server.queue_response(build_page(line, net_amount="-66.00"))
+    reconcile_issuer()
+    deliver_issuer_webhook(CARD_EVENTS_PATH, event)
+    partner_server.queue_response(build_page(isComplete=False))
+
+    reconcile_issuer(date(2027, 1, 6))
+
+    assert SettlementMismatch.objects.get().state == "matched"
 
 
 def test_retry_replaces_the_lines_of_a_failed_attempt(partner_server):
