@@ -1,4 +1,4 @@
-{% load console_money %}
+{% load money %}
 <section class="panel" aria-label="Cardholder">
   <div class="row">
     <div class="grow">

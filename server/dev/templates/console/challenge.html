@@ -1,4 +1,4 @@
-{% load console_money %}
+{% load money %}
 <section class="panel" aria-labelledby="challenge">
   <div>
     <h2 id="challenge">3-D Secure</h2>

@@ -1,4 +1,4 @@
-{% load console_money %}
+{% load money %}
 <section class="panel" aria-labelledby="chargebacks">
   <h2 id="chargebacks">Filed disputes</h2>
   <ul class="divided">

@@ -1,4 +1,4 @@
-{% load console_money %}
+{% load money %}
 <section class="panel" aria-labelledby="loads">
   <h2 id="loads">Loads</h2>
   <ul class="divided">

@@ -1,4 +1,4 @@
-{% load console_money %}
+{% load money %}
 <section class="panel" aria-labelledby="purchases">
   <h2 id="purchases">Recent purchases</h2>
   <ul class="divided">

@@ -1,5 +1,5 @@
 {% extends "core/public_page.html" %}
-{% load static group_money %}
+{% load group_money money static %}
 
 {% block head %}<link rel="stylesheet" href="{% static 'groups/guest_page.css' %}">{% endblock %}
 
