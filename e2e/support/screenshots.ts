@@ -59,6 +59,8 @@ export async function captureScreen(page, name, scrollTarget?) {
 /** Saves the whole of a page that the server renders. */
 export async function captureWebPage(page, name, width = 390) {
   await page.setViewportSize({ width, height: 844 });
+  await page.waitForLoadState();
+  await page.evaluate(() => document.fonts.ready);
   await page.screenshot({
     path: `${OUTPUT_DIRECTORY}/web/${name}.png`,
     fullPage: true,

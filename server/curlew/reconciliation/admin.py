@@ -21,27 +21,39 @@ from curlew.reconciliation.models import (
     LedgerBalance,
     MismatchKind,
     MismatchState,
+    ReportState,
     SettlementMismatch,
     SettlementReport,
 )
 from curlew.reconciliation.services import close_mismatch
 
 
-def _describe_amount(amount: Decimal) -> str:
-    direction = "to" if amount > 0 else "from"
-    return f"{format_money(abs(amount), HOME_CURRENCY)} {direction} Curlew"
+def _describe_amount(amount: Decimal | None) -> str:
+    if amount is None:
+        return "No record"
+    amount_text = format_money(abs(amount), HOME_CURRENCY)
+    if amount == 0:
+        return amount_text
+    return f"{amount_text} {'to' if amount > 0 else 'from'} Curlew"
 
 
 def _render_side(amount: Decimal | None, details: Iterable[str]) -> str:
     if amount is None:
-        return "No record"
+        return _describe_amount(amount)
     detail_lines = format_html_join("", "<div>{}</div>", ([detail] for detail in details))
     return format_html("<strong>{}</strong>{}", _describe_amount(amount), detail_lines)
 
 
 @admin.register(SettlementReport)
 class SettlementReportAdmin(OperatorAdmin):
-    list_display = ["date", "partner", "state", "line_count", "net_amount", "fee_amount"]
+    list_display = [
+        "date",
+        "partner",
+        "state",
+        "line_count",
+        "describe_net_amount",
+        "describe_fee_amount",
+    ]
     list_filter = ["partner", "state"]
     ordering = ["-date", "partner"]
     fields = readonly_fields = (
@@ -49,10 +61,20 @@ class SettlementReportAdmin(OperatorAdmin):
         "date",
         "state",
         "line_count",
-        "net_amount",
-        "fee_amount",
+        "describe_net_amount",
+        "describe_fee_amount",
         "render_mismatch_link",
     )
+
+    @admin.display(description="Net amount", ordering="net_amount")
+    def describe_net_amount(self, report: SettlementReport) -> str:
+        is_pending = report.state == ReportState.PENDING
+        return "Not known yet" if is_pending else _describe_amount(report.net_amount)
+
+    @admin.display(description="Of which fees", ordering="fee_amount")
+    def describe_fee_amount(self, report: SettlementReport) -> str:
+        is_pending = report.state == ReportState.PENDING
+        return "Not known yet" if is_pending else _describe_amount(report.fee_amount)
 
     @admin.display(description="Mismatches")
     def render_mismatch_link(self, report: SettlementReport) -> str:
@@ -62,9 +84,16 @@ class SettlementReportAdmin(OperatorAdmin):
 
 @admin.register(SettlementMismatch)
 class SettlementMismatchAdmin(OperatorAdmin):
-    list_display = ["report", "kind", "render_reported_side", "render_expected_side", "state"]
+    list_display = [
+        "report",
+        "kind",
+        "describe_reported_amount",
+        "describe_expected_amount",
+        "user",
+        "state",
+    ]
     list_filter = ["state", "kind", "report__partner"]
-    list_select_related = ["report", "line"]
+    list_select_related = ["report", "user"]
     ordering = build_queue_ordering(MismatchState.OPEN)
     search_fields = ["line__partner_ref__exact", "user__email__iexact"]
     search_help_text = "A line's id or the customer's email."
@@ -81,7 +110,7 @@ class SettlementMismatchAdmin(OperatorAdmin):
     operator_actions = [
         OperatorAction(
             name="close",
-            label="Close",
+            label="Close mismatch",
             perform=lambda mismatch, reason: close_mismatch(mismatch=mismatch),
             is_available=lambda mismatch: mismatch.state == MismatchState.OPEN,
             reason_help_text=(
@@ -90,6 +119,14 @@ class SettlementMismatchAdmin(OperatorAdmin):
             ),
         )
     ]
+
+    @admin.display(description="The partner reports", ordering="reported_amount")
+    def describe_reported_amount(self, mismatch: SettlementMismatch) -> str:
+        return _describe_amount(mismatch.reported_amount)
+
+    @admin.display(description="Curlew expects", ordering="expected_amount")
+    def describe_expected_amount(self, mismatch: SettlementMismatch) -> str:
+        return _describe_amount(mismatch.expected_amount)
 
     @admin.display(description="The partner reports")
     def render_reported_side(self, mismatch: SettlementMismatch) -> str:
@@ -109,6 +146,8 @@ class SettlementMismatchAdmin(OperatorAdmin):
 
     @admin.display(description="Difference")
     def describe_difference(self, mismatch: SettlementMismatch) -> str:
+        if mismatch.state == MismatchState.MATCHED:
+            return "Resolved by a later line or event. The sides above are from before it."
         difference = (mismatch.reported_amount or ZERO) - (mismatch.expected_amount or ZERO)
         comparison = "more" if difference > 0 else "less"
         return (

@@ -20,6 +20,20 @@ def test_mismatch_page_shows_both_sides(mismatch):
     assert "Curlew has AUD 1.00 less than expected" in page
 
 
+def test_matched_mismatch_claims_no_difference(reports, capture_id):
+    reports.reconcile()
+    reports.add_line("-66", capture_id, day=6)
+    reports.reconcile(last_day=6)
+
+    assert "than expected" not in fetch_record_page(SettlementMismatch.objects.get())
+
+
+def test_pending_report_claims_no_amount(db):
+    report = SettlementReport.objects.create(partner="card_issuer", date="2027-01-04")
+
+    assert "0.00" not in fetch_record_page(report)
+
+
 def test_partner_text_is_escaped(mismatch):
     assert "<b>evt" not in fetch_record_page(mismatch)
 

@@ -69,6 +69,13 @@
   font-size: 12px;
 }
 
+.operator-menu span {
+  max-width: 220px;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .operator-menu button {
   min-height: 44px;
   padding: 0 16px;

@@ -11,7 +11,7 @@
 }
 
 .balances table {
-  min-width: 520px;
+  width: 100%;
 }
 
 .balances :is(td, th):not(:first-child) {
