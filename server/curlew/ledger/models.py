@@ -91,6 +91,7 @@ class SearchTextField(models.TextField):
 
 
 MAX_NOTE_LENGTH = 500
+ANNOTATION_FIELD_NAMES = ("note", "is_work", "receipt_count", "custom_category")
 
 
 class AnnotatedModel(BaseModel):
@@ -148,11 +149,11 @@ class Transaction(AnnotatedModel):
     merchant_display_name = models.CharField(
         max_length=MAX_MERCHANT_NAME_LENGTH, blank=True, default="", db_default=""
     )
-    # The card network's, which alone decides cash back.
+    # The card network's, which alone decides cash back. A paid share has that of its purchase.
     merchant_category = models.CharField(max_length=16, choices=MerchantCategory, blank=True)
     merchant_city = models.CharField(max_length=100, blank=True)
     merchant_country = models.CharField(max_length=2, blank=True)
-    # A copy of `Purchase.is_cash`, for `search_keys`.
+    # A copy of `Purchase.is_cash`, also on the child rows, which have no Purchase.
     is_cash_withdrawal = models.BooleanField(default=False, db_default=False)
 
     # The user's choice, if any.
@@ -272,8 +273,7 @@ class Transaction(AnnotatedModel):
     @property
     def annotation_fields(self) -> dict[str, object]:
         """The values that a child row copies from its parent."""
-        names = ("note", "is_work", "receipt_count", "custom_category")
-        return {name: getattr(self, name) for name in names}
+        return {name: getattr(self, name) for name in ANNOTATION_FIELD_NAMES}
 
     @property
     def receipt_number(self) -> str:

@@ -9,7 +9,7 @@ from django.utils.html import format_html
 
 from curlew.core.money import format_money
 from curlew.core.operator_admin import OperatorAdmin, build_list_url
-from curlew.ledger.models import Posting, Transaction
+from curlew.ledger.models import ANNOTATION_FIELD_NAMES, Posting, Transaction
 
 RECEIPT_NUMBER_PATTERN = re.compile(r"[A-Z]{2}-([A-Z2-7]{4})-([A-Z2-7]{4})")
 UUID_BYTE_COUNT = 16
@@ -43,6 +43,8 @@ class TransactionAdmin(OperatorAdmin):
         format_amount,
         "state",
     ]
+    # Only the user reads an annotation. `category` would show their own.
+    exclude = [*ANNOTATION_FIELD_NAMES, "category"]
     list_filter = ["kind", "state"]
     list_select_related = ["user"]
     ordering = ["-created_at", "-id"]

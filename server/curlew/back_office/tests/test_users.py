@@ -96,6 +96,18 @@ def test_markup_in_a_reference_stays_text(operator_client, user):
     assert "&lt;b&gt;x&lt;/b&gt;" in response.text
 
 
+def test_transaction_page_omits_the_note(operator_client, user):
+    fund_wallet(user, "10")
+    transaction = user.transactions.get()
+    transaction.note = "pregnancy"
+    transaction.save()
+
+    response = operator_client.get(f"/admin/ledger/transaction/{transaction.id}/change/")
+
+    assert transaction.receipt_number in response.text
+    assert "pregnancy" not in response.text
+
+
 @pytest.mark.parametrize(("card_type", "is_shown"), [("virtual", True), ("physical", False)])
 def test_user_page_omits_only_the_digits_that_activate_a_card(
     operator_client, user, card_type, is_shown
