@@ -13,7 +13,7 @@ BRAND_NAMES_BY_PATTERN = {
     r"airbnb": "Airbnb",
     rf"amzn|amazon{BRAND_END}": "Amazon",
     rf"apple{BRAND_END}": "Apple",
-    r"bkg(?= ?\*)|booking\.com": "Booking.com",
+    r"bkg(?= ?\*)|(hotel (at|on) )?booking\.com": "Booking.com",
     r"easyjet": "easyJet",
     r"family ?mart|ファミリーマート": "FamilyMart",
     r"flixbus": "FlixBus",

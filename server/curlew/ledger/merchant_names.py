@@ -23,26 +23,30 @@ DOMAIN_SUFFIX_PATTERN = re.compile(
     r"(?<=\w)\.(?:asia|com?|eu|io|net|org)(?:\.[a-z]{2})?\b\S*", re.IGNORECASE
 )
 LEGAL_PREFIX_PATTERN = re.compile(
-    r"^(?:(?:pt\.?|sarl|sas|cong ty(?: tnhh)?) |株式会社|有限会社|\((?:株|주)\))", re.IGNORECASE
+    r"^(?:(?:pt\.?|sarl|sas|(?:cong ty|cty)(?: tnhh)?) |株式会社|有限会社|\((?:株|주)\))",
+    re.IGNORECASE,
 )
 # Networks cut a descriptor at 22 or 25 characters, so "PTY LTD" can arrive as "PTY L".
 LEGAL_SUFFIX_PATTERN = re.compile(
     r"(?:,? (?:pt[ye]\.?(?: l[a-z]*)?|co[., ]+ltd|ltd|limited|p/l|inc|llc|plc|gmbh|b\.?v|k\.?k"
-    r"|s\.a|s\.l|s\.p\.a|s\.?r\.?l|sarl|sdn\.? bhd)\.?|株式会社|有限公司)$",
+    r"|s\.a|s\.l|s\.p\.a|s\.?r\.?l|sarl|snc|lda|sdn\.? bhd)\.?|株式会社|有限公司)$",
     re.IGNORECASE,
 )
 # A store number, a phone number, a Japanese block, or an order code that mixes letters and digits.
 IDENTIFIER_PATTERN = re.compile(
-    r"#\d*|0\d+|\d[\d-]{3,}|\d+-?chome|(?=.{5})[a-z-]*(?:\d{3}|\d+[a-z-]+\d)[a-z\d-]*",
+    r"#\d*|0\d+|(?:\d-?){4,}|\d+-?chome|(?=.{5})[a-z-]*(?:\d{3}|\d+[a-z-]+\d)[a-z\d-]*",
     re.IGNORECASE,
 )
+# Starts a street address, as in "BWS/511 BRIDGE RD". "24/7" and "S/MKTS" have none.
+ADDRESS_PATTERN = re.compile(r"(?<=[a-z])/(?:\d|cnr ).*", re.IGNORECASE)
 STORE_LABEL_PATTERN = re.compile(r" (?:-|no\.?|stores?|str)$", re.IGNORECASE)
 WORD_PATTERN = re.compile(r"[^\s/&()+.,-]+")
 
 # A number after one of these is part of the name, as in "Bar 1806".
 VENUE_WORDS = {"bar", "bistro", "cafe", "café", "club", "hotel", "pub", "restaurant", "studio"}
 LOWER_CASE_WORDS = {
-    "a", "and", "at", "da", "de", "del", "des", "di", "du", "et", "for", "in", "of", "on", "the",
+    "a", "and", "at", "da", "de", "dei", "del", "della", "des", "di", "du", "et", "for", "in",
+    "of", "on", "the",
 }  # fmt: skip
 # Other acronyms are recognized by having no vowel.
 ACRONYMS = {"anz", "atm", "cba", "iga", "ikea", "mta", "nab", "nyc", "ratp", "uk", "usa", "yha"}
@@ -104,7 +108,8 @@ def build_display_name(descriptor: str, city: str = "") -> str:
     if IDENTIFIER_PATTERN.fullmatch(name):
         # The prefix was the merchant, and the rest is its order code.
         name = text
-    name = _remove_identifiers(_remove_asterisks(DOMAIN_SUFFIX_PATTERN.sub("", name)))
+    name = ADDRESS_PATTERN.sub("", DOMAIN_SUFFIX_PATTERN.sub("", name))
+    name = _remove_identifiers(_remove_asterisks(name))
     name = LEGAL_SUFFIX_PATTERN.sub("", LEGAL_PREFIX_PATTERN.sub("", _remove_city(name, city)))
     return _restore_case(name.strip(" ,-_"))[:MAX_MERCHANT_NAME_LENGTH] or descriptor
 
