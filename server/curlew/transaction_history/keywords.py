@@ -21,7 +21,7 @@ WORDS_BY_KEY = {
     "kind:card_purchase": "card payment payments purchase purchases",
     "kind:cashback": "cash back cashback",
     "kind:dispute_credit": "dispute disputes credit",
-    "kind:load": "load loads loaded topup",
+    "kind:load": "load loads loaded top-up",
     "kind:receive": "receive received",
     "kind:refund": "refund refunds refunded",
     "kind:send": "send sent transfer transfers",

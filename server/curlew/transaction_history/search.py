@@ -16,6 +16,7 @@ MIN_INNER_MATCH_LENGTH = 4
 # The letters are what remains of a symbol or a code, as in "US$12" and "Rp150,000".
 AMOUNT_PATTERN = re.compile(r"[a-z]{0,3}([0-9]+(?:\.[0-9]+)*)")
 SAMPLE_ROW_COUNT = 1000
+MAX_RARE_MATCH_COUNT = 200
 
 
 def _list_amount_keys(word: str) -> list[str]:
@@ -76,4 +77,7 @@ def filter_by_search(transactions: QuerySet[Transaction], search: str) -> QueryS
     )
     if summary["row_count"] == 0:
         return matches.none()
+    if summary["row_count"] <= MAX_RARE_MATCH_COUNT:
+        # PostgreSQL overestimates a rare key's rows, and would scan everything within the bounds.
+        return transactions.filter(id__in=list(matches.values_list("id", flat=True)))
     return matches.filter(created_at__range=(summary["oldest_at"], summary["newest_at"]))
