@@ -36,16 +36,7 @@ def is_spending(record: AnnotatedRecord) -> bool:
 
 def is_category_editable(transaction: Transaction) -> bool:
     """Withdrawn cash takes the categories of the expenses that it pays."""
-    is_cash = hasattr(transaction, "purchase") and transaction.purchase.is_cash
-    return is_spending(transaction) and not is_cash
-
-
-def get_spending_category(transaction: Transaction) -> str:
-    """A paid share has the category of the purchase that was split, until the user chooses one."""
-    if transaction.category or not hasattr(transaction, "paid_share"):
-        return str(transaction.category)
-    purchase = transaction.paid_share.split.source_transaction
-    return purchase.merchant_category if purchase else ""
+    return is_spending(transaction) and not transaction.is_cash_withdrawal
 
 
 def get_receipt_lookups(record: AnnotatedRecord) -> dict[str, UUID]:

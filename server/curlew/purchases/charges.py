@@ -57,6 +57,7 @@ def _build_fallback_transaction(parent: Transaction) -> Transaction:
         currency=HOME_CURRENCY,
         kind=TransactionKind.CARD_PURCHASE,
         parent=parent,
+        is_cash_withdrawal=parent.is_cash_withdrawal,
         **get_merchant_details(parent),
         **parent.annotation_fields,
     )

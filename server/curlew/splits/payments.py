@@ -71,6 +71,9 @@ def pay_share(
         credit_kind=TransactionKind.SPLIT_PAYMENT,
     )
 
+    if (purchase := share.split.source_transaction) is not None:
+        payment.debit.merchant_category = purchase.merchant_category
+        payment.debit.save(update_fields=["merchant_category"])
     share.paid_transaction = payment.debit
     share.received_transaction = payment.credit
     resolve_share(share, ShareState.PAID)

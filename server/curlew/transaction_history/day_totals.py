@@ -13,6 +13,7 @@ from django.db.models import QuerySet
 from curlew.core.money import ZERO
 from curlew.ledger.models import Transaction, TransactionKind, TransactionState
 from curlew.purchases.merchants import is_deposit_mcc
+from curlew.purchases.models import Purchase
 
 
 @dataclass(frozen=True)
@@ -32,12 +33,13 @@ def _get_day_start(instant: datetime, time_zone: ZoneInfo) -> datetime:
 
 def get_deposit_aud(transaction: Transaction) -> Decimal:
     """Return the part of `transaction` that is on hold for a stay or a vehicle."""
-    if not hasattr(transaction, "purchase"):
+    if transaction.state != TransactionState.PENDING:
         return ZERO
-    purchase = transaction.purchase
+    purchase: Purchase | None = getattr(transaction.parent or transaction, "purchase", None)
     # An ATM in a hotel can carry the hotel's code.
-    is_deposit = is_deposit_mcc(purchase.mcc) and not purchase.is_cash
-    return purchase.held_amount_aud if is_deposit else ZERO
+    if purchase is None or purchase.is_cash or not is_deposit_mcc(purchase.mcc):
+        return ZERO
+    return purchase.fallback_held_amount_aud if transaction.parent else purchase.held_amount_aud
 
 
 def list_day_totals(
@@ -60,7 +62,7 @@ def list_day_totals(
     )
 
     spent_by_day_start: dict[datetime, Decimal] = defaultdict(Decimal)
-    for row in purchases.select_related(None).select_related("purchase"):
+    for row in purchases:
         spent_aud = (row.value_aud or ZERO) - get_deposit_aud(row)
         spent_by_day_start[_get_day_start(row.created_at, time_zone)] += spent_aud
     return [

@@ -38,7 +38,8 @@ def list_transactions(*, user: User, filters: TransactionFilters) -> QuerySet[Tr
         transactions = transactions.filter(parent__isnull=True)
     else:
         wallet = get_object_or_404(user.wallets, id=filters.wallet_id)
-        transactions = transactions.filter(wallet=wallet)
+        # Only this list has child rows, whose deposit is on the parent's purchase.
+        transactions = transactions.filter(wallet=wallet).select_related("parent__purchase")
     if filters.card_id is not None:
         card = get_object_or_404(user.cards, id=filters.card_id)
         transactions = transactions.filter(card_id__in=list_history_card_ids(card=card))

@@ -4,11 +4,7 @@ from uuid import UUID
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from curlew.annotations.selectors import (
-    get_spending_category,
-    get_transaction_record,
-    is_category_editable,
-)
+from curlew.annotations.selectors import get_transaction_record, is_category_editable
 from curlew.annotations.serializers import AnnotationSerializer
 from curlew.cards.models import Card, CardType
 from curlew.cashback.models import CashbackState
@@ -97,7 +93,7 @@ class TransactionSerializer(CamelCaseSerializer):
     is_work = serializers.BooleanField()
     receipt_count = serializers.IntegerField()
     decline_reason = serializers.ChoiceField(DeclineReason.choices, allow_null=True)
-    is_cash = serializers.SerializerMethodField()
+    is_cash = serializers.BooleanField(source="is_cash_withdrawal")
     is_dcc = serializers.SerializerMethodField()
     is_deposit = serializers.SerializerMethodField()
     is_charge_reversed = serializers.SerializerMethodField()
@@ -119,9 +115,6 @@ class TransactionSerializer(CamelCaseSerializer):
 
     def get_merchant_city(self, transaction: Transaction) -> str | None:
         return build_display_city(transaction.merchant_city)
-
-    def get_is_cash(self, transaction: Transaction) -> bool:
-        return hasattr(transaction, "purchase") and transaction.purchase.is_cash
 
     def get_is_dcc(self, transaction: Transaction) -> bool:
         """Whether a terminal or ATM abroad charged in AUD, at its own rate."""
@@ -167,7 +160,6 @@ class TransactionDetailSerializer(TransactionSerializer):
     receipt_number = serializers.CharField()
     card = serializers.SerializerMethodField()
     annotation = serializers.SerializerMethodField()
-    category = serializers.SerializerMethodField()  # type: ignore[assignment]
     is_category_editable = serializers.SerializerMethodField()
     purchase = PurchaseSerializer(allow_null=True)
     purchase_transaction_id = serializers.SerializerMethodField()
@@ -210,10 +202,6 @@ class TransactionDetailSerializer(TransactionSerializer):
     @extend_schema_field(AnnotationSerializer)
     def get_annotation(self, transaction: Transaction) -> Any:
         return AnnotationSerializer(get_transaction_record(transaction)).data
-
-    @extend_schema_field(serializers.ChoiceField(MerchantCategory.choices, allow_null=True))
-    def get_category(self, transaction: Transaction) -> str:
-        return get_spending_category(transaction)
 
     def get_is_category_editable(self, transaction: Transaction) -> bool:
         return is_category_editable(get_transaction_record(transaction))

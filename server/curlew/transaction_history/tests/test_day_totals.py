@@ -2,6 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 
 from curlew.ledger.services import create_transaction
+from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PARIS_HOTEL, PurchaseSimulator, start_paris_purchase
 
 
@@ -77,6 +78,19 @@ def test_deposit_counts_only_once_it_is_charged(api, card):
     stay.send_event("capture", "100")
 
     assert list_spent_amounts(api) == ["165.00"]
+
+
+def test_aud_part_of_a_deposit_counts_only_once_it_is_charged(api, user, card):
+    fund_wallet(user, "100", "EUR")
+    wallet_id = user.wallets.get(currency="AUD").id
+    stay = start_paris_purchase(card, merchant=PARIS_HOTEL)
+    stay.send_event("authorization", "100")
+    stay.send_event("increment", "20")
+    assert list_spent_amounts(api, walletId=wallet_id) == []
+
+    stay.send_event("capture", "120")
+
+    assert list_spent_amounts(api, walletId=wallet_id) == ["33.00"]
 
 
 def test_cash_from_a_hotel_is_no_deposit(api, card):

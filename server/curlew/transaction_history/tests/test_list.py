@@ -119,3 +119,13 @@ def test_list_runs_a_fixed_number_of_queries(api, card, django_assert_num_querie
 
 def test_date_that_precedes_year_1_in_utc_is_rejected(api):
     assert api.get("/api/v1/transactions", {"createdFrom": "0001-01-01"}).status_code == 400
+
+
+def test_aud_part_of_a_withdrawal_is_cash(api, user, card):
+    fund_wallet(user, "100", "EUR")
+    withdrawal = start_paris_purchase(card, payment_channel="atm")
+    withdrawal.send_event("authorization", "100")
+    withdrawal.send_event("capture", "103")
+    wallet_id = user.wallets.get(currency="AUD").id
+
+    assert list_values(api, "isCash", walletId=wallet_id, search="atm") == [True]
