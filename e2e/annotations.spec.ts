@@ -8,10 +8,12 @@ import {
 import { getButton, getText } from './support/app';
 import { createExpense, createGroup, openGroup } from './support/groups';
 import { dropNextResponse } from './support/offline';
+import { payDinnerShare } from './support/payments';
 import { SYDNEY_DINNER } from './support/purchases';
 import { createUser, payWithCard } from './support/server';
 import { DOCUMENT_FILE, attachFile } from './support/students';
 import { openTransaction } from './support/transactions';
+import { createTrip } from './support/trips';
 
 test.describe('a dinner in Paris', () => {
   test.beforeEach(async ({ page }) => {
@@ -86,6 +88,19 @@ test('a dinner in Sydney says why it has no cash back', async ({ page }) => {
   await expect(
     getButton(page, /^No cash back.*based in Australia/)
   ).toBeVisible();
+});
+
+test('a paid share moves out of its trip', async ({ page }) => {
+  const balances = { EUR: '100' };
+  const payer = await createUser({ balances });
+  await createTrip(payer);
+  await payDinnerShare(await createUser({ balances }), payer);
+  await openTransaction(page, payer, /Dinner.*euros/);
+
+  await getButton(page, 'Trip: France').click();
+  await getButton(page, 'Not part of a trip').click();
+
+  await expect(getButton(page, /^Trip: (?!France)/)).toBeVisible();
 });
 
 test('a receipt that is added offline reaches its expense', async ({

@@ -7,6 +7,7 @@ import {
 } from '../support/annotations';
 import { getButton, getField, getText } from '../support/app';
 import { createGroup, openGroup } from '../support/groups';
+import { payDinnerShare } from '../support/payments';
 import {
   EXTREME_PURCHASE,
   EXTREME_USER,
@@ -89,6 +90,46 @@ test('a long note on a purchase with no cash back', async ({ page }) => {
     'transaction-detail-long-note',
     getText(page, 'No cash back')
   );
+});
+
+test('a paid share', async ({ page }) => {
+  const balances = { EUR: '100' };
+  const payer = await createUser({ balances });
+  await createTrip(payer);
+  await payDinnerShare(await createUser({ balances }), payer);
+  await openTransaction(page, payer, /Dinner.*euros/);
+  await getButton(page, /^Trip/).waitFor();
+  await captureScreen(page, 'transaction-detail-paid-share');
+});
+
+test('a queued receipt', async ({ page, context }) => {
+  const user = await createUser();
+  await openGroup(page, user, await createGroup(user, [await createUser()]));
+  await page.route('**/receipt-files', (route) =>
+    route.fulfill({ status: 500 })
+  );
+  await fillExpenseWithReceipt(page);
+  await getButton(page, 'Save').click();
+  await getText(page, 'Expense saved').waitFor();
+  await getText(page, 'Expense saved').waitFor({ state: 'hidden' });
+  await getButton(page, /^Taxi/).click();
+  await getText(page, 'Uploading its receipt…').waitFor();
+  await captureScreen(page, 'expense-detail-receipt-uploading');
+
+  await context.setOffline(true);
+  await getText(page, /^Its receipt is on this phone/).waitFor();
+  await captureScreen(page, 'expense-detail-receipt-waiting');
+
+  const json = { code: 'invalid_file', message: "We couldn't read that file." };
+  await page.route('**/receipt-files', (route) =>
+    route.fulfill({ status: 400, json })
+  );
+  await context.setOffline(false);
+  await getText(page, json.message).waitFor({ timeout: 40_000 });
+  await captureScreen(page, 'expense-detail-receipt-rejected');
+  await page.reload();
+  await getText(page, json.message).waitFor();
+  await captureScreen(page, 'home-receipt-rejected');
 });
 
 test('an expense with a receipt', async ({ page }) => {

@@ -48,7 +48,7 @@ test('a hold in two wallets', async ({ page }) => {
   await captureDetail(page, /Deposit on hold/, 'split-hold');
   await getButton(page, /^AUD/).click();
   await captureScreen(page, 'wallet-detail-split-hold', holdRow);
-  await captureDetail(page, /Pending hold/, 'split-hold-aud-part');
+  await captureDetail(page, /Deposit on hold/, 'split-hold-aud-part');
   await sendEvent('capture', '140.00');
   await captureDetail(page, /Hold released/, 'split-hold-aud-returned');
   await getButton(page, 'Back').click();
@@ -92,7 +92,7 @@ test('reversed charges', async ({ page }) => {
 
   await captureDetail(page, /Partly reversed/, 'partly-reversed');
   await captureDetail(page, /Charge reversed/, 'charge-reversed');
-  await captureDetail(page, /Ueno Station ATM/, 'atm-fee');
+  await captureDetail(page, /^Cash Ueno Station ATM/, 'atm-fee');
   await captureScreen(page, 'transactions-reversals');
 });
 

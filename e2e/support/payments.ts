@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { getButton, getField } from './app';
-import { callApi, callServer, createUser, readInbox } from './server';
+import {
+  callApi,
+  callServer,
+  createUser,
+  payWithCard,
+  readInbox,
+} from './server';
 
 export const BANK_PAYEE = {
   kind: 'bank',
@@ -101,4 +107,19 @@ export function createSplit(owner, participants, fields = {}) {
 export async function sendRequests(page) {
   await getButton(page, 'Review').click();
   await getButton(page, 'Send requests').click();
+}
+
+/** Has `payer` pay half of a dinner of EUR 40 that `owner` bought by card. */
+export async function payDinnerShare(owner, payer) {
+  await payWithCard(owner);
+  const { results } = await callApi(owner, 'GET', '/transactions');
+  const { shares } = await createSplit(owner, [payer], {
+    title: 'Dinner',
+    total: '40.00',
+    currency: 'EUR',
+    sourceTransactionId: results[0].id,
+  });
+  await callApi(payer, 'POST', `/split-shares/${shares[1].id}/pay`, {
+    stepUpProof: { password: payer.password },
+  });
 }

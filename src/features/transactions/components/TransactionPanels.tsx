@@ -107,7 +107,9 @@ export function TransactionPanels({
         />
       )}
       {isSwap && <SwapRows transaction={transaction} />}
-      {!purchase && !isSwap && <TransferRows transaction={transaction} />}
+      {!purchase && !isSwap && (
+        <TransferRows transaction={transaction} tripRow={tripRow} />
+      )}
 
       {purchase && <FundingSwaps swaps={purchase.fundingSwaps} />}
       <RelatedLink transaction={transaction} />

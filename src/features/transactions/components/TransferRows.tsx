@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BankAccountRows,
@@ -15,6 +16,7 @@ import { WalletAmountRow } from './WalletAmountRow';
 
 interface TransferRowsProps {
   transaction: TransactionDetail;
+  tripRow: ReactNode;
 }
 
 function getWalletRowName(transaction: TransactionDetail) {
@@ -31,7 +33,7 @@ function getWalletRowName(transaction: TransactionDetail) {
 }
 
 /** The details of any transaction except a swap and a purchase's main row. */
-export function TransferRows({ transaction }: TransferRowsProps) {
+export function TransferRows({ transaction, tripRow }: TransferRowsProps) {
   const { t } = useTranslation(['transactionDetail', 'transactions', 'common']);
   const { bankDetails, isCategoryEditable, reference } = transaction;
   const counterpartyName =
@@ -48,6 +50,7 @@ export function TransferRows({ transaction }: TransferRowsProps) {
       {isCategoryEditable && (
         <CategoryRow transaction={transaction} isEditable />
       )}
+      {transaction.annotation.isSpending && tripRow}
       {counterpartyName !== null && (
         <DetailRow
           label={t(isIncoming ? 'rows.sender' : 'rows.recipient')}
