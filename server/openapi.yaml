@@ -11663,7 +11663,6 @@ components:
           nullable: true
         isCash:
           type: boolean
-          readOnly: true
         isDcc:
           type: boolean
           description: Whether a terminal or ATM abroad charged in AUD, at its own
@@ -11881,7 +11880,7 @@ components:
           - null
           type: string
           nullable: true
-          readOnly: true
+          description: The user's own category, or else `merchantCategory`.
         merchantCity:
           type: string
           nullable: true
@@ -11929,7 +11928,6 @@ components:
           nullable: true
         isCash:
           type: boolean
-          readOnly: true
         isDcc:
           type: boolean
           description: Whether a terminal or ATM abroad charged in AUD, at its own
