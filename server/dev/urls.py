@@ -11,7 +11,7 @@ from dev.card_events import (
 from dev.views.cards import CardEventsView, IssuedCardView, TokenStatusView
 from dev.views.identity_outcomes import IdentityOutcomesView
 from dev.views.inbox import InboxView
-from dev.views.loads import LoadEventsView, serve_bank_page
+from dev.views.loads import LoadEventsView, ProcessLowBalanceView, serve_bank_page
 from dev.views.offers import serve_offer_image
 from dev.views.operators import OperatorsView
 from dev.views.payouts import SyncPayoutsView
@@ -39,6 +39,7 @@ urlpatterns = [
     path("dev/rates", RatesView.as_view()),
     path("dev/users", UsersView.as_view()),
     path("dev/users/<uuid:user_id>/load-events", LoadEventsView.as_view()),
+    path("dev/users/<uuid:user_id>/low-balance/process", ProcessLowBalanceView.as_view()),
     path("dev/users/<uuid:user_id>/payouts/sync", SyncPayoutsView.as_view()),
     path("dev/users/<uuid:user_id>/rate-targets/reach", ReachRateTargetsView.as_view()),
     path("dev/users/<uuid:user_id>/student-id", StudentIdView.as_view()),

@@ -23,6 +23,7 @@ export const queryKeys = {
 
   // Loads and cash back
   fundingCards: ['fundingCards'],
+  lowBalanceRule: ['lowBalanceRule'],
   loadLimits: ['loadLimits'],
   load: (loadId: string) => ['load', loadId],
   challengedLoads: ['challengedLoads'],

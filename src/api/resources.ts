@@ -32,6 +32,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
 
   // Loads and cash back
   fundingCards: ['funding_cards'],
+  lowBalanceRule: ['account', 'funding_cards', 'ledger'],
   loadLimits: ['account', 'ledger'],
   load: ['ledger'],
   challengedLoads: ['ledger'],

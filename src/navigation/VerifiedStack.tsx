@@ -17,6 +17,9 @@ import { SplitOverviewScreen } from '../features/groups';
 import { HelpScreen, PricingScreen } from '../features/help';
 import { WalletDetailScreen } from '../features/home';
 import {
+  AutoTopUpScreen,
+  EditAutoTopUpScreen,
+  EditLowBalanceAlertScreen,
   FundingCardsScreen,
   LoadReceiptScreen,
   LoadScreen,
@@ -100,6 +103,7 @@ import { TabNavigator } from './TabNavigator';
 const pushedScreens = (
   <Stack.Group>
     <Stack.Screen name="WalletDetail" component={WalletDetailScreen} />
+    <Stack.Screen name="AutoTopUp" component={AutoTopUpScreen} />
     <Stack.Screen name="FundingCards" component={FundingCardsScreen} />
     <Stack.Screen name="Cashback" component={CashbackScreen} />
     <Stack.Screen name="SendAmount" component={SendAmountScreen} />
@@ -200,6 +204,11 @@ const slideUpScreens = (
     <Stack.Screen name="CountCash" component={CountCashScreen} />
     <Stack.Screen name="TripForm" component={TripFormScreen} />
     <Stack.Screen name="PriceCurrency" component={PriceCurrencyScreen} />
+    <Stack.Screen name="EditAutoTopUp" component={EditAutoTopUpScreen} />
+    <Stack.Screen
+      name="EditLowBalanceAlert"
+      component={EditLowBalanceAlertScreen}
+    />
     <Stack.Screen name="CreateRateTarget" component={CreateRateTargetScreen} />
     <Stack.Screen
       name="StudentApplication"

@@ -49,6 +49,9 @@ export type StackRoutes = {
   Load: { amount?: string; declineMessage?: string | null } | undefined;
   LoadStatus: { loadId: string };
   LoadReceipt: { load: Schemas['Load'] };
+  AutoTopUp: undefined;
+  EditAutoTopUp: { rule: Schemas['LowBalanceRule'] };
+  EditLowBalanceAlert: { rule: Schemas['LowBalanceRule'] };
   Cashback: undefined;
 
   // Transactions

@@ -45,6 +45,11 @@ export function buildLoadStatus(
 }
 
 export const loadRoutes = [
+  defineRoute('get', '/low-balance-rule', () => ({
+    threshold: null,
+    topUp: null,
+  })),
+
   defineRoute('get', '/funding-cards', ({ state }) => state.fundingCards),
 
   defineRoute('post', '/funding-cards', ({ body, state }) => {

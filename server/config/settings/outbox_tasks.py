@@ -36,6 +36,7 @@ OUTBOX_TASKS_BY_QUEUE = {
         "send_email": "curlew.gateways.mail.send_email",
     },
     TaskQueue.PROCESSOR: {
+        "charge_top_up": "curlew.loads.low_balance.processing.charge_top_up",
         "delete_funding_card": "curlew.loads.funding_cards.delete_processor_card",
     },
     TaskQueue.PUSH: {

@@ -11,6 +11,7 @@ from config.settings.task_queues import TaskQueue, build_task_options
 OUTBOX_SWEEP_INTERVAL = timedelta(seconds=15)
 # Any other periodic task runs in TaskQueue.BATCH, and so must not keep calling a failed partner.
 PERIODIC_TASK_QUEUES = {
+    "curlew.loads.tasks.process_low_balances": TaskQueue.LIVE,
     "curlew.loads.tasks.resolve_pending_loads": TaskQueue.PROCESSOR,
     "curlew.sends.tasks.resolve_pending_payouts": TaskQueue.BANK,
     "curlew.rates.tasks.refresh_rates": TaskQueue.RATES,
@@ -18,6 +19,7 @@ PERIODIC_TASK_QUEUES = {
 }
 
 PERIODIC_TASKS: dict[str, timedelta | crontab] = {
+    "curlew.loads.tasks.process_low_balances": timedelta(seconds=3),
     "curlew.loads.tasks.resolve_pending_loads": timedelta(seconds=30),
     "curlew.sends.tasks.resolve_pending_payouts": timedelta(seconds=30),
     "curlew.rates.tasks.refresh_rates": timedelta(minutes=1),

@@ -1,5 +1,7 @@
 """These operations are rejected for an unverified or suspended user."""
 
+import uuid
+
 import pytest
 from django.utils import timezone
 
@@ -7,6 +9,7 @@ from curlew.cards.tests.helpers import order_card
 from curlew.cards.tests.token_helpers import open_session
 from curlew.groups.tests.helpers import post_expense, post_group
 from curlew.loads.tests.helpers import post_funding_card
+from curlew.loads.tests.low_balance.helpers import put_alert, put_top_up
 from curlew.rate_targets.tests.helpers import create_target
 from curlew.sends.tests.helpers import (
     UNREGISTERED_MOBILE,
@@ -35,6 +38,8 @@ REQUESTS_BY_OPERATION_ID = {
     "openProvisioningSession": lambda api: open_session(api, create_card(api.device_login.user)),
     "orderPhysicalCard": order_card,
     "requestMobileConfirmation": lambda api: api.post("/api/v1/me/mobile/code"),
+    "setAutoTopUp": lambda api: put_top_up(api, {"id": str(uuid.uuid4())}),
+    "setLowBalanceAlert": put_alert,
     "setOwnAccount": put_own_account,
     "submitStudentId": post_student_id,
 }

@@ -24,6 +24,7 @@ from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.funding_cards import remove_funding_card
+from curlew.loads.low_balance.services import delete_low_balance_rule
 from curlew.loads.selectors import list_funding_cards
 from curlew.sends.models import BankPayout
 from curlew.sends.payees import publish_payee_closure
@@ -72,6 +73,7 @@ def close_account(
         raise StepUpRequiredError
 
     cancel_all_cards(user=user)
+    delete_low_balance_rule(user=user)
     for funding_card in list_funding_cards(user=user):
         remove_funding_card(user=user, funding_card_id=funding_card.id)
     withdraw_from_open_splits(user=user)

@@ -13,6 +13,8 @@ from curlew.account_security.errors import UnknownEmergencyCodeError
 from curlew.account_security.models import EmergencyCode
 from curlew.cards.services import freeze_all_cards
 from curlew.core.errors import InvalidStateError
+from curlew.loads.low_balance.pauses import pause_top_ups
+from curlew.loads.models import PauseReason
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.users.devices import end_all_logins, hash_random_secret
@@ -127,6 +129,7 @@ def freeze_account(*, code: str) -> bool:
     emergency_code.used_at = timezone.now()
     emergency_code.save(update_fields=["used_at"])
     freeze_all_cards(user=user)
+    pause_top_ups(user_id=user.id, reason=PauseReason.EMERGENCY_FREEZE)
     end_all_logins(user=user)
     _send_freeze_alerts(user)
     return True

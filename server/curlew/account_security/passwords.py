@@ -13,6 +13,8 @@ from curlew.account_security.models import DocumentCheckWaiver
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError, ThrottledError
 from curlew.core.money import format_money
+from curlew.loads.low_balance.pauses import pause_top_ups
+from curlew.loads.models import PauseReason
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.users.devices import end_all_logins
@@ -142,6 +144,7 @@ def reset_password(
         user.password_reset_at = timezone.now()
         user.save(update_fields=["password", "restriction_started_at", "password_reset_at"])
         DocumentCheckWaiver.objects.filter(user=user).delete()
+        pause_top_ups(user_id=user.id, reason=PauseReason.PASSWORD_RESET)
         end_all_logins(user=user)
         send_security_alert(
             email=user.email,

@@ -17,6 +17,8 @@ from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.notifications import append_overdraft_advice, notify_about_transaction
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
+from curlew.loads.low_balance.pauses import pause_top_ups
+from curlew.loads.models import PauseReason
 from curlew.notifications.alerts import alert_user
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
@@ -81,6 +83,7 @@ def suspend_account(*, user: User) -> None:
     if user.is_suspended:
         raise InvalidStateError("Another operator has already suspended this account.")
     _update_user(user, suspended_at=timezone.now())
+    pause_top_ups(user_id=user.id, reason=PauseReason.SUSPENSION)
     alert_user(
         user,
         "Your account is suspended",

@@ -26,6 +26,8 @@ from curlew.cards.tokens import suspend_user_tokens
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.card_issuer import get_card_issuer
 from curlew.gateways.http_client import PartnerUnavailableError
+from curlew.loads.low_balance.pauses import pause_top_ups
+from curlew.loads.models import PauseReason
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.outbox.services import enqueue_call
@@ -35,6 +37,7 @@ from curlew.users.models import DeviceLogin, User
 DCC_ALLOWANCE_PERIOD = timedelta(minutes=10)
 # Each replacement is a new card at the issuer. Freezing has no limit.
 VIRTUAL_REPLACEMENT_LIMIT = RateLimit("virtual_card_replacement", 10, timedelta(days=1))
+FRAUD_REASONS = [CancellationReason.STOLEN, CancellationReason.FRAUD, CancellationReason.SKIMMED]
 
 
 def issue_first_virtual_card(*, user: User) -> Card:
@@ -123,6 +126,8 @@ def record_cancellation(*, login: DeviceLogin, card: Card, reason: str) -> Card 
         return None
     mark_card_cancelled(card=card, reason=reason)
     notify_card_cancelled(card, login)
+    if reason in FRAUD_REASONS:
+        pause_top_ups(user_id=card.user_id, reason=PauseReason.FRAUD_REPORT)
     if card.type == CardType.PHYSICAL:
         return None
     if reason == CancellationReason.LOST:

@@ -16,6 +16,8 @@ from curlew.disputes.amounts import (
 )
 from curlew.disputes.errors import AlreadyDisputedError, NoHoldError, NotDisputableError
 from curlew.disputes.models import Dispute, DisputeReason, DisputeState
+from curlew.loads.low_balance.pauses import pause_top_ups
+from curlew.loads.models import PauseReason
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.purchases.messages import describe_purchase
@@ -65,6 +67,8 @@ def _save_disputes(case: SupportCase, disputes: list[Dispute]) -> None:
     case.disputes.add(*disputes, bulk=False)
     for dispute in disputes:
         record_dispute_state(purchase=dispute.purchase, state=DisputeState.OPEN)
+    if any(dispute.reason == DisputeReason.UNRECOGNIZED for dispute in disputes):
+        pause_top_ups(user_id=case.user_id, reason=PauseReason.FRAUD_REPORT)
     publish_account_change(user_id=case.user_id, resources=[Resource.LEDGER])
 
 

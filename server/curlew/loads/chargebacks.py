@@ -15,7 +15,14 @@ from curlew.ledger.journal import build_system_posting, post_entry
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
-from curlew.loads.models import Load, LoadChargeback, LoadChargebackState, ProcessorEvent
+from curlew.loads.low_balance.pauses import pause_top_ups
+from curlew.loads.models import (
+    Load,
+    LoadChargeback,
+    LoadChargebackState,
+    PauseReason,
+    ProcessorEvent,
+)
 from curlew.loads.notifications import notify_about_chargeback
 
 DEBIT_REFERENCE = "Chargeback"
@@ -68,6 +75,8 @@ def apply_chargeback(*, load: Load) -> None:
     )
     post_transaction(transaction, counter_account=Account.SUSPENSE, allow_overdraft=True)
     notify_about_chargeback(load, transaction)
+    if balance_change < 0:
+        pause_top_ups(user_id=load.user_id, reason=PauseReason.CHARGEBACK)
 
 
 @atomic

@@ -16,12 +16,13 @@ from curlew.gateways.funding_processor import (
     get_funding_processor,
 )
 from curlew.loads.errors import CardDeclinedError, CardNotSupportedError
+from curlew.loads.low_balance.pauses import pause_after_renewal, stop_after_removal
 from curlew.loads.models import CardBrand, FundingCard
 from curlew.loads.selectors import list_funding_cards
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.outbox.services import enqueue_call
-from curlew.users.guards import lock_verified_user, require_verified_account
+from curlew.users.guards import lock_user, lock_verified_user, require_verified_account
 from curlew.users.models import User
 
 # Keeps an account from being used to test stolen card numbers.
@@ -44,6 +45,7 @@ def _save_card(user: User, card: TokenizedCard) -> FundingCard:
     # A renewed card has the same `fingerprint` and a new expiry, so it replaces the saved card.
     for replaced_card in list_funding_cards(user=user).filter(fingerprint=card.fingerprint):
         _mark_removed(replaced_card)
+        pause_after_renewal(replaced_card=replaced_card)
     publish_account_change(user_id=user.id, resources=[Resource.FUNDING_CARDS])
     return FundingCard.objects.create(
         user=user,
@@ -71,5 +73,8 @@ def add_funding_card(*, user: User, credentials: CardCredentials) -> FundingCard
 
 @atomic
 def remove_funding_card(*, user: User, funding_card_id: UUID) -> None:
-    _mark_removed(get_object_or_404(list_funding_cards(user=user), id=funding_card_id))
+    lock_user(user.id)
+    funding_card = get_object_or_404(list_funding_cards(user=user), id=funding_card_id)
+    _mark_removed(funding_card)
+    stop_after_removal(funding_card=funding_card)
     publish_account_change(user_id=user.id, resources=[Resource.FUNDING_CARDS])

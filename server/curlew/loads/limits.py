@@ -17,11 +17,17 @@ MIN_LOAD_AMOUNT = Decimal(10)
 MAX_LOAD_AMOUNT = Decimal(10_000)
 DAILY_LOAD_CAP = Decimal(10_000)
 LOAD_FEE = ZERO
+# The highest daily maximum that a user can choose for automatic top-ups.
+MAX_TOP_UP_TOTAL = Decimal(5_000)
 
 DAILY_MESSAGE = "That's over your daily limit. You have {remainder} left today."
 RESTRICTION_MESSAGE = (
     "Loads are limited for 24 hours after a password reset. You have {remainder} left until then."
 )
+CAP_NAMES_BY_MESSAGE = {
+    DAILY_MESSAGE: "your daily load limit",
+    RESTRICTION_MESSAGE: "the load limit for the 24 hours after a password reset",
+}
 
 
 @dataclass(frozen=True)
@@ -56,6 +62,12 @@ def require_remaining_cap(user: User, amount: Decimal) -> None:
     remainder, message = _find_lowest_remainder(user)
     if amount > remainder:
         raise CapExceededError(message.format(remainder=format_money(remainder, HOME_CURRENCY)))
+
+
+def find_exceeded_cap_name(user: User, amount: Decimal) -> str | None:
+    """Return the load cap that `amount` would exceed, as messages name it."""
+    remainder, message = _find_lowest_remainder(user)
+    return CAP_NAMES_BY_MESSAGE[message] if amount > remainder else None
 
 
 def get_load_limits(*, user: User) -> LoadLimits:

@@ -99,7 +99,7 @@ class Load(BaseModel):
     # Set from a challenge until the processor has a final outcome, even if the load is abandoned.
     next_poll_at = models.DateTimeField(null=True)
 
-    # Set if the charge is merchant-initiated.
+    # Set for an automatic top-up, whose charge is merchant-initiated.
     consent_id = models.UUIDField(null=True)
     consented_at = models.DateTimeField(null=True)
 
@@ -135,6 +135,10 @@ class Load(BaseModel):
         if self.consent_id is None or self.consented_at is None:
             return None
         return Consent(id=self.consent_id, accepted_at=self.consented_at)
+
+    @property
+    def is_top_up(self) -> bool:
+        return self.consent_id is not None
 
     @property
     def has_open_challenge(self) -> bool:
@@ -222,3 +226,65 @@ class LoadChargeback(BaseModel):
     @property
     def unallocated_amount(self) -> Decimal:
         return self.amount - self.debited_amount - self.written_off_amount
+
+
+class TopUpConsent(BaseModel):
+    """The terms on which a user let Curlew charge a card. A change of terms adds a row."""
+
+    user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="top_up_consents")
+    funding_card = models.ForeignKey(FundingCard, on_delete=models.PROTECT, related_name="+")
+    threshold = models.DecimalField(**WALLET_AMOUNT)
+    amount = models.DecimalField(**WALLET_AMOUNT)
+    daily_max = models.DecimalField(**WALLET_AMOUNT)
+    device_name = models.TextField()
+    # False if these terms only lowered the previous ones.
+    is_stepped_up = models.BooleanField()
+
+
+class PauseReason(models.TextChoices):
+    DECLINED = "declined"
+    CHALLENGED = "challenged"
+    CARD_RENEWED = "card_renewed"
+    CHARGEBACK = "chargeback"
+    EMERGENCY_FREEZE = "emergency_freeze"
+    FRAUD_REPORT = "fraud_report"
+    PASSWORD_RESET = "password_reset"
+    SUSPENSION = "suspension"
+
+
+class LowBalanceRule(BaseModel):
+    """What happens when AUD falls below `threshold`: an automatic top-up, or else an alert.
+
+    Every write to it takes the user's lock.
+    """
+
+    user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="low_balance_rule")
+    threshold = models.DecimalField(**WALLET_AMOUNT)
+    # Null for a rule that only alerts.
+    consent = models.OneToOneField(
+        TopUpConsent, on_delete=models.PROTECT, null=True, related_name="+"
+    )
+    pause_reason = models.CharField(max_length=20, choices=PauseReason, blank=True)
+
+    # Set by a debit that leaves the balance below `threshold`, until a worker processes it.
+    due_at = models.DateTimeField(null=True)
+    # Whether the latest such debit can start a top-up, and whether any crossed `threshold`.
+    allows_top_up = models.BooleanField(default=False)
+    has_crossed = models.BooleanField(default=False)
+    # The last day on which the user was told that a cap stopped a top-up.
+    capped_on = models.DateField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["due_at"], condition=Q(due_at__isnull=False), name="low_balance_rule_due"
+            )
+        ]
+
+    @property
+    def is_paused(self) -> bool:
+        return self.pause_reason != ""
+
+    @property
+    def active_consent(self) -> TopUpConsent | None:
+        return None if self.is_paused else self.consent

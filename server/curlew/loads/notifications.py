@@ -5,6 +5,7 @@ from curlew.core.money import format_money
 from curlew.ledger.models import Transaction
 from curlew.ledger.notifications import append_overdraft_advice, notify_about_transaction
 from curlew.loads.errors import CardDeclinedError
+from curlew.loads.low_balance.notifications import notify_about_declined_top_up
 from curlew.loads.models import Load
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
@@ -37,11 +38,14 @@ def notify_about_load(load: Load) -> None:
     """Tell the user that `load` has settled, has failed or waits for its challenge."""
     amount_text = format_money(load.amount, HOME_CURRENCY)
     if load.transaction is not None:
+        load_name = "auto top-up" if load.is_top_up else "load"
         _report_transaction(
             load.transaction,
             title=f"{amount_text} added",
-            body=f"Your load from {load.funding_card} is in your AUD wallet.",
+            body=f"Your {load_name} from {load.funding_card} is in your AUD wallet.",
         )
+    elif load.is_top_up:
+        notify_about_declined_top_up(load)
     elif load.has_open_challenge:
         _notify_about_unsettled_load(
             load,

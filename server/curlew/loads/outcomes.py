@@ -15,6 +15,7 @@ from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.chargebacks import apply_chargeback
+from curlew.loads.low_balance.pauses import pause_after_decline
 from curlew.loads.models import (
     AbandonReason,
     FundingCard,
@@ -32,6 +33,7 @@ from curlew.users.guards import lock_user
 CHALLENGE_LIFETIME = timedelta(minutes=15)
 # The webhook gives no reason for a failed charge.
 WEBHOOK_DECLINE_REASON = "charge_failed"
+TOP_UP_REFERENCE = "Auto top-up"
 
 
 def lock_charge(charge_ref: str) -> None:
@@ -58,6 +60,7 @@ def _settle_load(load: Load, charge: Charge) -> None:
         kind=TransactionKind.LOAD,
         amount=load.amount,
         counterparty_name=str(load.funding_card),
+        reference=TOP_UP_REFERENCE if load.is_top_up else "",
     )
     post_transaction(load.transaction, counter_account=Account.FUNDING)
     load.state, load.settled_at = LoadState.SETTLED, load.transaction.created_at
@@ -82,6 +85,8 @@ def _decline_load(load: Load, decline: Decline) -> None:
     load.state, load.decline_reason, load.challenge_url = LoadState.DECLINED, decline.reason, ""
     if is_bank_decline:
         FundingCard.objects.filter(id=load.funding_card_id).update(is_declined=True)
+    if load.is_top_up:
+        pause_after_decline(load=load)
 
 
 def _open_challenge(load: Load, challenge: Challenge) -> None:

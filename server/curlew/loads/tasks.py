@@ -7,7 +7,8 @@ from django.utils import timezone
 from curlew.core.batches import isolate_failure
 from curlew.core.concurrency_limits import MAX_WAIT_SECONDS
 from curlew.gateways.http_client import TIMEOUT_SECONDS
-from curlew.loads.models import RETRY_PERIOD, Load, LoadState
+from curlew.loads.low_balance.processing import process_due_rule
+from curlew.loads.models import RETRY_PERIOD, Load, LoadState, LowBalanceRule
 from curlew.loads.services import poll_load
 
 # The first charge request of a load can wait for a slot and then time out.
@@ -33,3 +34,15 @@ def resolve_pending_loads() -> None:
             break
         with isolate_failure(load.id):
             poll_load(load=load)
+
+
+@shared_task
+def process_low_balances() -> None:
+    """Start the top-ups and send the alerts that are due. This calls no partner."""
+    now = timezone.now()
+    due_rules = LowBalanceRule.objects.filter(due_at__lte=now).order_by("due_at")
+    for user_id in due_rules.values_list("user_id", flat=True):
+        if timezone.now() >= now + MAX_RUN_DURATION:
+            break
+        with isolate_failure(user_id):
+            process_due_rule(user_id=user_id)

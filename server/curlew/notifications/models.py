@@ -23,6 +23,7 @@ class SubjectType(models.TextChoices):
 
     TRANSACTION = "transaction"
     LOAD = "load"
+    LOW_BALANCE_RULE = "low_balance_rule"
     CARD = "card"
     SPLIT = "split"
     GROUP = "group"
@@ -43,6 +44,7 @@ class Resource(models.TextChoices):
     SECURITY = "security"
     # Wallets, holds, transactions, and what derives from them: limits, cash back and spending.
     LEDGER = "ledger"
+    # Saved debit cards, and the low-balance rule.
     FUNDING_CARDS = "funding_cards"
     CARDS = "cards"
     PAYMENT_APPROVALS = "payment_approvals"
@@ -62,6 +64,7 @@ class Resource(models.TextChoices):
 SUBJECT_RESOURCES: dict[str, list[Resource]] = {
     SubjectType.TRANSACTION: [Resource.LEDGER],
     SubjectType.LOAD: [Resource.LEDGER],
+    SubjectType.LOW_BALANCE_RULE: [Resource.FUNDING_CARDS],
     SubjectType.CARD: [Resource.CARDS],
     SubjectType.SPLIT: [Resource.SPLITS],
     SubjectType.GROUP: [Resource.GROUPS],

@@ -7,10 +7,13 @@ from django.db.models import Q
 from django.db.transaction import atomic
 
 from curlew.cards.models import Card
+from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO
 from curlew.ledger.models import Transaction
+from curlew.loads.low_balance.triggers import flag_low_balance
 from curlew.purchases.authorizations import Decline, compute_available_amount, decide_request
 from curlew.purchases.controls import add_daily_spend, consume_dcc_allowance
+from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.declines import record_decline, record_issuer_decline
 from curlew.purchases.errors import UnknownCardError
 from curlew.purchases.events import MATCHED_TYPES, REQUEST_TYPES, infer_occurred_at
@@ -26,9 +29,9 @@ from curlew.swaps.services import post_swap
 
 def _lock_card(card_ref: str) -> Card:
     """Lock the card's user and then the card, in one statement."""
-    cards = Card.objects.select_related("user").select_for_update(of=("user", "self"), no_key=True)
+    cards = Card.objects.select_related("user__low_balance_rule")
     try:
-        return cards.get(issuer_ref=card_ref)
+        return cards.select_for_update(of=("user", "self"), no_key=True).get(issuer_ref=card_ref)
     except Card.DoesNotExist as error:
         raise UnknownCardError from error
 
@@ -116,6 +119,7 @@ def process_card_event(
     event.authorization_ref = _find_voided_ref(event) or event.sent_ref
     records = lock_records(card.user_id, event.authorization_ref)
     event.occurred_at = occurred_at or infer_occurred_at(event.type, records.events)
+    previous_balance_aud = records.wallets[HOME_CURRENCY].balance
 
     if event.type in REQUEST_TYPES:
         _handle_request(event, records)
@@ -124,4 +128,11 @@ def process_card_event(
     if event.type == EventType.DECLINE:
         record_issuer_decline(event)
     event.save()
+    # `_lock_card` has loaded the rule, so a user with none costs no statement.
+    if hasattr(card.user, "low_balance_rule"):
+        flag_low_balance(
+            user_id=card.user_id,
+            previous_balance=previous_balance_aud,
+            lacks_funds=event.decline_reason == DeclineReason.INSUFFICIENT_FUNDS,
+        )
     return event

@@ -18,6 +18,7 @@ from curlew.ledger.journal import (
 from curlew.ledger.models import Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
+from curlew.loads.low_balance.triggers import flag_low_balance
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.rates.rate_table import get_indicative_rates
@@ -157,6 +158,7 @@ def pay_user(
 ) -> Payment:
     """Move money between the two users that `lock_sender_and_recipient` returned."""
     payee = get_or_create_app_payee(user=sender, recipient=recipient)
+    previous_balance_aud = get_aud_balance(sender)
     swap = _post_funding_swap(sender, payee, order)
     amount_aud = _authorize_payment(sender, payee, order)
 
@@ -184,6 +186,7 @@ def pay_user(
             build_wallet_posting(to_wallet, order.amount, credit),
         ]
     )
+    flag_low_balance(user_id=sender.id, previous_balance=previous_balance_aud)
     record_new_card_payment(sender=sender, credit=credit, amount_aud=amount_aud)
     return _record_payment(payee, amount_aud, swap, debit, credit)
 
@@ -211,9 +214,8 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
     payee = get_payee(user=sender, payee_id=payee_id)
     swap = _post_funding_swap(sender, payee, order)
     amount_aud = _authorize_payment(sender, payee, order)
-    review_reason = get_review_reason(
-        user=sender, amount=order.amount, balance_aud=get_aud_balance(sender)
-    )
+    balance_aud = get_aud_balance(sender)
+    review_reason = get_review_reason(user=sender, amount=order.amount, balance_aud=balance_aud)
     payout = create_bank_payout(
         user=sender,
         amount=order.amount,
@@ -222,6 +224,8 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
         review_reason=review_reason,
         is_withdrawal=payee.is_own_account,
     )
+    # Any payee can be the sender's own account, from which a top-up would take the money back.
+    flag_low_balance(user_id=sender.id, previous_balance=balance_aud, allows_top_up=False)
     return _record_payment(payee, amount_aud, swap, payout.transaction)
 
 

@@ -8,12 +8,14 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
+from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError, ThrottledError
 from curlew.core.rate_limits import RateLimit
 from curlew.ledger.journal import build_system_posting, build_wallet_posting, post_entry
 from curlew.ledger.models import Account, Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
+from curlew.loads.low_balance.triggers import flag_low_balance
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.rates.rate_table import get_tradable_rates
@@ -127,6 +129,9 @@ def post_capped_swap(*, user_id: UUID, terms: SwapTerms, reference: str = "") ->
     SwapCapEntry.objects.create(
         user_id=user_id, transaction=swap.transaction, amount_aud=amount_aud
     )
+    if terms.from_currency == HOME_CURRENCY:
+        # `post_swap` read this wallet before it posted.
+        flag_low_balance(user_id=user_id, previous_balance=swap.transaction.wallet.balance)
     return swap
 
 

@@ -5,13 +5,20 @@ from decimal import Decimal
 from django import forms
 from rest_framework.status import is_success
 
+from curlew.cards.models import Card
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import ApiError
-from curlew.core.money import format_money
+from curlew.core.money import format_money, round_down
+from curlew.ledger.selectors import get_wallet
 from curlew.loads.models import CHARGEBACK_EVENT_TYPES, Load, ProcessorEventType
+from curlew.loads.tasks import process_low_balances
+from dev.card_payments import CardPayment
 from dev.console.forms import ActionForm, build_amount_field
 from dev.fakes.funding_processor import decide_challenge
+from dev.merchants import Merchant
 from dev.processor_events import build_processor_event, deliver_processor_webhook
+
+AUD_MERCHANT = Merchant("HARBOUR GROCER", "Sydney", "AU", "5411", HOME_CURRENCY)
 
 
 def _send_event(event_type: str, load: Load, amount: Decimal) -> str:
@@ -41,3 +48,17 @@ class LoadChargebackForm(ActionForm):
     def perform_action(self) -> str:
         fields = self.cleaned_data
         return _send_event(fields["type"], fields["load"], fields["amount"])
+
+
+class LowBalanceForm(ActionForm):
+    """Pays an amount that leaves the AUD balance below the user's threshold, and runs the rule."""
+
+    card = forms.ModelChoiceField(Card.objects.filter(user__low_balance_rule__isnull=False))
+
+    def perform_action(self) -> str:
+        card = self.cleaned_data["card"]
+        balance = get_wallet(user_id=card.user_id, currency=HOME_CURRENCY).balance
+        amount = max(balance - card.user.low_balance_rule.threshold, Decimal(0)) + 1
+        CardPayment(card, AUD_MERCHANT).authorize_and_capture(round_down(amount, HOME_CURRENCY))
+        process_low_balances()
+        return f"Paid {format_money(amount, HOME_CURRENCY)} at {AUD_MERCHANT.display_name}."

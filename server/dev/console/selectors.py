@@ -8,6 +8,7 @@ from django.db.models import F, Max, QuerySet
 
 from curlew.cards.models import Card, CardState
 from curlew.disputes.models import Chargeback
+from curlew.loads.low_balance.selectors import find_rule
 from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.payment_approvals.models import PaymentApproval
 from curlew.users.models import User
@@ -70,5 +71,6 @@ def get_cardholder_context(*, user: User, card_id: str | None) -> dict[str, Any]
         "payouts": user.bank_payouts.order_by("-created_at")[:RECENT_ROW_COUNT],
         "loads": user.loads.exclude(charge_ref="").order_by("-created_at")[:RECENT_ROW_COUNT],
         "tokens": selected_card.tokens.order_by("-created_at")[:RECENT_ROW_COUNT],
+        "low_balance_rule": find_rule(user_id=user.id),
         "latest_approval": approvals.first(),
     }

@@ -20,6 +20,7 @@ ACTION_FORMS = {
     "load-chargebacks": load_forms.LoadChargebackForm,
     "token-requests": token_forms.TokenRequestForm,
     "token-states": token_forms.TokenStateForm,
+    "low-balances": load_forms.LowBalanceForm,
     "identity-outcomes": forms.IdentityOutcomeForm,
     "identity-decisions": forms.IdentityDecisionForm,
     "reconciliations": reconciliation_forms.ReconciliationForm,

@@ -7,7 +7,7 @@ from django.db import connection
 
 from curlew.gateways.http_client import TIMEOUT_SECONDS
 from curlew.ledger.models import Posting
-from dev.production_stack.partners import CHARGES_PATH, PAYOUTS_PATH
+from dev.production_stack.partners import CHARGES_PATH, PAYOUTS_PATH, TOP_UPS_PATH
 from dev.production_stack.processes import wait_until
 from dev.production_stack.stack import WORKER_COMMANDS, ProductionStack, wait_until_serving
 
@@ -56,6 +56,11 @@ def kill_workers_during_payout(stack: ProductionStack) -> None:
     _crash_processes(stack, *WORKER_COMMANDS)
 
 
+def kill_workers_during_top_up(stack: ProductionStack) -> None:
+    _stall_partner(stack, TOP_UPS_PATH)
+    _crash_processes(stack, *WORKER_COMMANDS)
+
+
 def crash_redis(stack: ProductionStack) -> None:
     """Keep Redis down until the clients have moved money without it."""
     _start_outage(stack, "redis")
@@ -80,6 +85,7 @@ FAULTS: list[Callable[[ProductionStack], None]] = [
     kill_api_workers,
     kill_api_during_charge,
     kill_workers_during_payout,
+    kill_workers_during_top_up,
     crash_redis,
     crash_postgres,
     time_out_partners,

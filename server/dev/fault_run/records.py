@@ -8,12 +8,14 @@ from decimal import Decimal
 from django.db.models import Sum
 
 from curlew.back_office.ledger_verification import find_ledger_violations
-from curlew.ledger.models import Account, Posting
-from curlew.loads.models import Load, LoadState
+from curlew.ledger.models import Account, Posting, Transaction
+from curlew.loads.models import Load, LoadState, LowBalanceRule
+from curlew.loads.outcomes import TOP_UP_REFERENCE
 from curlew.notifications.models import Notification
 from curlew.outbox.models import OutboxMessage
 from curlew.reconciliation.models import Partner
 from curlew.sends.models import BankPayout, PayoutState
+from dev.fault_run.top_up_workload import TOP_UP_AMOUNT
 from dev.fault_run.workload import Workload
 from dev.production_stack.checks import Check
 from dev.production_stack.partners import MockPartners
@@ -26,6 +28,7 @@ EXPECTED_TASK_EXCEPTIONS = {"ConnectionError", "OperationalError", "PartnerUnava
 def count_pending_work() -> dict[str, int]:
     # Counted in this order, because resolving a row of one kind creates rows of a later kind.
     return {
+        "Due low-balance rules": LowBalanceRule.objects.exclude(due_at=None).count(),
         "Pending loads": Load.objects.filter(state=LoadState.PENDING).count(),
         "Pending payouts": BankPayout.objects.filter(state=PayoutState.PENDING).count(),
         "Undelivered outbox messages": OutboxMessage.objects.count(),
@@ -55,7 +58,11 @@ def _find_wallet_mismatches(workloads: list[Workload]) -> Iterator[str]:
 
 
 def _check_loads(partners: MockPartners, workloads: list[Workload]) -> Iterator[Check]:
-    charges = partners.charges_by_key
+    charges = {
+        key: amount
+        for key, amount in partners.charges_by_key.items()
+        if key not in partners.top_up_keys
+    }
     loads = Counter(item for workload in workloads for item in workload.record.loads_by_key.items())
     unmatched_items = _list_unmatched_items(loads, Counter(charges.items()))
     yield Check("Loads that differ between clients and processor", unmatched_items, [])
@@ -63,6 +70,26 @@ def _check_loads(partners: MockPartners, workloads: list[Workload]) -> Iterator[
     events = partners.settlements.events_by_partner[Partner.FUNDING_PROCESSOR].values()
     received_aud = sum(event.amount for event in events)
     yield Check("AUD loaded less chargebacks, in ledger and processor", funded_aud, received_aud)
+
+
+def _check_top_ups(partners: MockPartners, workloads: list[Workload]) -> Iterator[Check]:
+    """Each Counter has the number of top-ups by user id and amount."""
+    triggered = Counter(
+        {
+            (workload.user.id, TOP_UP_AMOUNT): workload.record.action_counts["top-ups"]
+            for workload in workloads
+        }
+    )
+    # A charge's key starts with its user's id.
+    charged = Counter(
+        (key.split(":")[0], partners.charges_by_key[key]) for key in partners.top_up_keys
+    )
+    rows = Transaction.objects.filter(reference=TOP_UP_REFERENCE)
+    credited = Counter((str(row.user_id), row.amount) for row in rows)
+    yield Check("Top-ups not charged exactly once", _list_unmatched_items(triggered, charged), [])
+    yield Check("Top-ups not credited exactly once", _list_unmatched_items(triggered, credited), [])
+    notifications = Notification.objects.filter(body__startswith="Your auto top-up from ")
+    yield Check("Top-ups, in inboxes and clients", notifications.count(), triggered.total())
 
 
 def _check_payouts(partners: MockPartners, workloads: list[Workload]) -> Iterator[Check]:
@@ -121,6 +148,7 @@ def compare_records(stack: ProductionStack, workloads: list[Workload]) -> Iterat
     yield Check("Ledger violations", find_ledger_violations(), [])
     yield Check("Wallets that differ from clients", list(_find_wallet_mismatches(workloads)), [])
     yield from _check_loads(stack.partners, workloads)
+    yield from _check_top_ups(stack.partners, workloads)
     yield from _check_payouts(stack.partners, workloads)
     yield from _check_purchases(workloads)
     yield from _check_notifications(stack, workloads)

@@ -198,8 +198,8 @@ class Workload:
             self._record_change("AUD", -amount)
         self.record.payouts.append((reference, amount))
 
-    def _pay_merchant(self, amount: Decimal) -> None:
-        event_types = self._random.choice(PURCHASE_EVENT_SEQUENCES)
+    def _send_purchase_events(self, event_types: list[str], amount: Decimal) -> Decimal:
+        """Send the events of one purchase of `amount` in EUR, and return its billing amount."""
         authorization_ref = f"auth_{uuid.uuid4().hex}"
         billing_amount = (amount * AUD_PER_EUR).quantize(CENT)
         for event_type in event_types:
@@ -218,12 +218,19 @@ class Workload:
             if event_type in ("capture", "refund"):
                 change = billing_amount if event_type == "refund" else -billing_amount
                 self._settlements.record_event(Partner.CARD_ISSUER, event["id"], event_type, change)
+        return billing_amount
 
+    def _record_cashback(self, billing_amount: Decimal) -> None:
+        self.record.cashback_aud += (billing_amount * CASHBACK_RATE).quantize(CENT, ROUND_DOWN)
+
+    def _pay_merchant(self, amount: Decimal) -> None:
+        event_types = self._random.choice(PURCHASE_EVENT_SEQUENCES)
+        billing_amount = self._send_purchase_events(event_types, amount)
         if event_types[-1] in ("reversal", "refund"):
             return
         self._record_change("EUR", -amount)
         if "capture" in event_types:
             self.record.spent_eur += amount
-            self.record.cashback_aud += (billing_amount * CASHBACK_RATE).quantize(CENT, ROUND_DOWN)
+            self._record_cashback(billing_amount)
         else:
             self.record.held_eur += amount

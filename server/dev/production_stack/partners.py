@@ -27,6 +27,8 @@ from dev.testing.request_gate import RequestGate
 PARTNER_SECRET = "partner-secret"
 CHARGES_PATH = "/funding_processor/charges"
 PAYOUTS_PATH = "/bank_payouts/payouts"
+# Stands for the merchant-initiated requests to CHARGES_PATH, which stall separately.
+TOP_UPS_PATH = f"{CHARGES_PATH}#merchant"
 PAYLOAD_FIELD_NAMES = {
     "apple": ["activationData", "encryptedPassData", "ephemeralPublicKey"],
     "google": ["opaquePaymentCard"],
@@ -60,6 +62,8 @@ class MockPartners(ThreadingHTTPServer):
         super().__init__((LOOPBACK_ADDRESS, 0), _RequestHandler)
         self.url = f"http://{LOOPBACK_ADDRESS}:{self.server_port}"
         self.charges_by_key: dict[str, Decimal] = {}
+        # The merchant-initiated ones among `charges_by_key`.
+        self.top_up_keys: set[str] = set()
         self.payouts_by_key: dict[str, Payout] = {}
         self.decided_challenge_refs: set[str] = set()
         self.settlements = MockSettlements()
@@ -92,7 +96,8 @@ class MockPartners(ThreadingHTTPServer):
             self.processor_gate.wait_until_open()
         with self._lock:
             response = handle_route([method, *segments], body, idempotency_key)
-        if stall_event := self._stall_events_by_path.pop(path, None):
+        stall_path = TOP_UPS_PATH if idempotency_key in self.top_up_keys else path
+        if stall_event := self._stall_events_by_path.pop(stall_path, None):
             stall_event.set()
             time.sleep(TIMEOUT_SECONDS + 1)
         return response
@@ -154,6 +159,8 @@ class MockPartners(ThreadingHTTPServer):
                 return {}
             case ["POST", "charges"]:
                 amount = self.charges_by_key.setdefault(key, Decimal(body["amount"]))
+                if body.get("initiator") == "merchant":
+                    self.top_up_keys.add(key)
                 charge_ref = derive_charge_ref(key)
                 self.settlements.record_event("funding_processor", charge_ref, "capture", amount)
                 return {"status": "approved", "chargeRef": charge_ref}

@@ -6,6 +6,7 @@ from curlew.loads.tests.helpers import (
     create_load,
     get_load,
 )
+from curlew.loads.tests.low_balance.helpers import put_top_up, run_workers
 from dev.testing.factories import get_balance
 
 pytestmark = pytest.mark.usefixtures("card")
@@ -35,3 +36,15 @@ def test_bank_page_approves_a_charge(client, api):
     client.post(load.challenge_url, {"decision": "approve"})
 
     assert get_load(api, load)["status"] == "settled"
+
+
+def test_console_triggers_a_top_up(client, api, user, card, funded_aud_wallet):
+    put_top_up(api, create_funding_card(api))
+
+    page = client.post(
+        f"/dev/console/low-balances?email={user.email}", {"card": card.id}, follow=True
+    )
+    run_workers()
+
+    assert "Adds AUD 200.00 from Visa" in page.text
+    assert get_balance(user) == 249

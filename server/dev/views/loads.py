@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from django.http import HttpRequest, HttpResponse
@@ -8,6 +9,7 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from curlew.loads.low_balance.processing import process_due_rule
 from curlew.loads.models import Load
 from dev.fakes.funding_processor import decide_challenge, get_charge_record
 from dev.processor_events import build_processor_event, deliver_processor_webhook
@@ -32,3 +34,11 @@ class LoadEventsView(DevView):
         event = build_processor_event(body["type"], load.charge_ref, amount)
         response = deliver_processor_webhook(event)
         return Response(response.data, status=response.status_code)
+
+
+class ProcessLowBalanceView(DevView):
+    """Stands in for the periodic task in end-to-end tests."""
+
+    def post(self, request: Request, user_id: UUID) -> Response:
+        process_due_rule(user_id=user_id)
+        return Response(status=HTTPStatus.NO_CONTENT)

@@ -50,6 +50,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
         ("groupPayments", f"/groups/{group.id}/payments"),
         ("groupTrip", f"/groups/{group.id}/trip"),
         ("loadLimits", "/loads/limits"),
+        ("lowBalanceRule", "/low-balance-rule"),
         ("notificationPreferences", "/notification-preferences"),
         ("notifications", "/notifications"),
         ("offer", f"/offers/{account.offer.id}"),

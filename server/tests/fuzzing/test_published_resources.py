@@ -13,7 +13,9 @@ from curlew.cards.models import CardState
 from curlew.cashback.models import CashbackEntry
 from curlew.cashback.tasks import pay_due_cashback
 from curlew.disputes.models import Dispute
+from curlew.loads.tasks import process_low_balances
 from curlew.loads.tests.helpers import create_challenged_load, send_processor_event
+from curlew.loads.tests.low_balance.helpers import put_top_up
 from curlew.rate_targets.models import RateTarget
 from curlew.rate_targets.tasks import check_rate_targets
 from curlew.students.services import approve_student_id
@@ -120,6 +122,12 @@ def prepare_load_chargeback(account):
     return lambda: send_processor_event("chargeback_debited", charge_ref)
 
 
+def prepare_top_up(account):
+    card = {"id": str(account.funding_card.id)}
+    put_top_up(account.api, card, threshold="5000", amount="5000", dailyMax="5000")
+    return process_low_balances
+
+
 def prepare_student_id_approval(account):
     student_id = create_pending_id(account.api)
     return lambda: approve_student_id(student_id=student_id)
@@ -154,6 +162,7 @@ def test_write_leaves_the_other_user_no_stale_query(account, operation):
         prepare_late_chargeback_event,
         prepare_failed_charge,
         prepare_load_chargeback,
+        prepare_top_up,
         prepare_student_id_approval,
         prepare_suspension,
     ],

@@ -12,6 +12,7 @@ from curlew.cards.tests.helpers import HOTEL_ADDRESS
 from curlew.cards.tests.token_helpers import APPLE_INPUT, GOOGLE_INPUT, create_token, open_session
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.tests.helpers import create_challenged_load
+from curlew.loads.tests.low_balance.helpers import TERMS
 from curlew.sends.tests.helpers import OWN_ACCOUNT, build_withdrawal
 from curlew.splits.tests.helpers import create_overpaid_share
 from curlew.students.tests.helpers import create_pending_id, get_date_after
@@ -185,6 +186,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "resumeCardToken": PROOF,
     "revealCard": PROOF,
     "savePersonalDetails": {"legalName": "Mia Tran", "dob": "2004-03-14", "address": ADDRESS},
+    "setLowBalanceAlert": {"threshold": "50"},
     "setOwnAccount": OWN_ACCOUNT,
     "signIn": {"email": MAIN_USER_EMAIL, "password": PASSWORD, "hardwareId": HARDWARE_ID},
     "signUp": SIGN_UP,
@@ -223,6 +225,7 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
     "createWithdrawal": lambda account: build_withdrawal(account.api, **WITHDRAWAL_SELECTION),
     "dismissBooking": lambda account: {"costId": str(account.purchase.transaction_id)},
     "downloadExpenseExport": lambda _: _build_statement_query(),
+    "setAutoTopUp": lambda account: PROOF | TERMS | {"fundingCardId": str(account.funding_card.id)},
     "downloadStatement": lambda _: _build_statement_query(),
     "enrolBiometricKey": lambda _: {"publicKey": BiometricKey().public_key, "password": PASSWORD},
     "getClosureOutcome": lambda account: {"outcomeToken": account.close_account()},

@@ -8,5 +8,6 @@ pytest.register_assert_rewrite(
     "tests.state_machine.operator_rules",
     "tests.state_machine.purchase_properties",
     "tests.state_machine.rate_rules",
+    "tests.state_machine.top_up_rules",
     "tests.state_machine.transfer_rules",
 )

@@ -22,6 +22,8 @@ from curlew.gateways.funding_processor import CardCredentials
 from curlew.gateways.rate_feed import RateSnapshot
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.funding_cards import add_funding_card
+from curlew.loads.low_balance.selectors import has_pending_top_up
+from curlew.loads.low_balance.services import set_auto_top_up
 from curlew.loads.models import Load
 from curlew.loads.services import (
     cancel_load,
@@ -30,7 +32,8 @@ from curlew.loads.services import (
     poll_load,
     refresh_load,
 )
-from curlew.loads.tasks import resolve_pending_loads
+from curlew.loads.tasks import process_low_balances, resolve_pending_loads
+from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.purchases.models import ExcessRefund, IssuerEvent
 from curlew.purchases.services import decide_excess_refund
 from curlew.purchases.tasks import release_expired_holds
@@ -55,7 +58,7 @@ from dev.card_events import CARD_EVENTS_PATH, deliver_issuer_webhook
 from dev.fakes.bank_payouts import RETURNED_ACCOUNT_NUMBER
 from dev.fakes.funding_processor import SampleCard
 from dev.processor_events import deliver_processor_webhook
-from dev.testing.factories import create_login
+from dev.testing.factories import PASSWORD, create_login
 from dev.users import create_dev_user
 from tests.state_machine.amounts import Amounts, Rates
 from tests.state_machine.issuer import CardEvent, Merchant
@@ -108,6 +111,14 @@ def poll_challenge(load: Load) -> None:
 def deliver_processor_event(event: dict[str, Any]) -> None:
     response = deliver_processor_webhook(event)
     assert response.status_code == 204, response.data
+
+
+def run_top_up_workers() -> list[Load]:
+    """Return the loads that the run created."""
+    old_ids = list(Load.objects.values_list("id", flat=True))
+    process_low_balances()
+    deliver_overdue_messages("processor")
+    return list(Load.objects.exclude(id__in=old_ids))
 
 
 def run_hourly_tasks() -> None:
@@ -211,6 +222,18 @@ class UserDriver:
 
     def start_challenged_load(self, amount: Decimal) -> Load:
         return self.load_money(amount, "challenged", supports_challenge=True)
+
+    def set_auto_top_up(self, terms: Any) -> None:
+        fields = asdict(terms)
+        set_auto_top_up(
+            login=self._login,
+            funding_card_id=self._funding_cards_by_outcome[fields.pop("charge_outcome")].id,
+            step_up_proof={"password": PASSWORD},
+            **fields,
+        )
+
+    def has_pending_top_up(self) -> bool:
+        return has_pending_top_up(user=self.user)
 
     def send_money(self, recipient: "UserDriver", currency: str, amount: Decimal) -> None:
         payee = get_or_create_app_payee(user=self.user, recipient=recipient.user)

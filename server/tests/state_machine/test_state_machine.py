@@ -14,6 +14,7 @@ from tests.state_machine.machine import START_TIME, check_ledger, roll_back_chan
 from tests.state_machine.operator_rules import OperatorRules
 from tests.state_machine.rate_rules import RateRules
 from tests.state_machine.server_driver import UserDriver
+from tests.state_machine.top_up_rules import TopUpRules
 from tests.state_machine.transfer_rules import TransferRules
 from tests.state_machine.withdrawal_rules import WithdrawalRules
 
@@ -43,6 +44,8 @@ RULE_WEIGHTS = {
     TransferRules.load_money: 1,
     LoadRules.load_with_challenge: 1,
     LoadRules.charge_back_load: 1.5,
+    TopUpRules.spend_with_top_up: 2,
+    TopUpRules.process_top_ups: 1.5,
     TransferRules.send_money: 1,
     TransferRules.pay_bank_account: 1,
     TransferRules.pay_share_twice: 1,
@@ -56,7 +59,7 @@ RULE_WEIGHTS = {
 }
 
 
-class MoneyStateMachine(DisputeRules, GroupRules, LoadRules, WithdrawalRules):
+class MoneyStateMachine(DisputeRules, GroupRules, TopUpRules):
     pass
 
 

@@ -1,4 +1,9 @@
+export { AutoTopUpRow } from './components/AutoTopUpRow';
 export { ChallengedLoadNotices } from './components/ChallengedLoadNotices';
+export { useAutoTopUpSummary } from './hooks/useAutoTopUpSummary';
+export { AutoTopUpScreen } from './screens/AutoTopUpScreen';
+export { EditAutoTopUpScreen } from './screens/EditAutoTopUpScreen';
+export { EditLowBalanceAlertScreen } from './screens/EditLowBalanceAlertScreen';
 export { FundingCardsScreen } from './screens/FundingCardsScreen';
 export { LoadReceiptScreen } from './screens/LoadReceiptScreen';
 export { LoadScreen } from './screens/LoadScreen';

@@ -38,6 +38,8 @@ export function getSubjectRoute({
       return subjectId
         ? { name: 'LoadStatus', params: { loadId: subjectId } }
         : { name: 'Load' };
+    case 'low_balance_rule':
+      return { name: 'AutoTopUp' };
     case 'cashback':
       return { name: 'Cashback' };
     case 'student_id':

@@ -7,6 +7,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plane from 'lucide-react-native/icons/plane';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
@@ -28,6 +29,7 @@ export const PROFILE_SECTIONS = [
     color: 'transport',
     links: [
       { routeName: 'FundingCards', icon: CreditCard },
+      { routeName: 'AutoTopUp', icon: RefreshCw },
       { routeName: 'Splits', icon: Users },
       { routeName: 'Trips', icon: Plane },
       { routeName: 'RateTargets', icon: Target },

@@ -1,6 +1,7 @@
 export const fundingCards = {
   title: 'Saved debit cards',
-  usage: 'We only charge a card when you load money. Loads are always free.',
+  usage:
+    'We only charge a card when you load money or use auto top-up. Loads are always free.',
   unavailable: "Can't show your cards",
   pickerTitle: 'Load from',
   choose: 'Choose a card',
@@ -31,7 +32,7 @@ export const fundingCards = {
     button: 'Remove {{brandName}} ending in {{last4}}',
     title: 'Remove this card?',
     message:
-      '{{card}} will no longer be saved for loads. You can add it again at any time.',
+      '{{card}} will no longer be saved for loads, and any auto top-up from it will stop. You can add it again at any time.',
     confirm: 'Remove card',
     done: 'Card removed',
   },

@@ -1,6 +1,7 @@
 export { accountClosure } from './accountClosure';
 export { annotations } from './annotations';
 export { appLock } from './appLock';
+export { autoTopUp } from './autoTopUp';
 export { biometrics } from './biometrics';
 export { cardProgram } from './cardProgram';
 export { cards } from './cards';

@@ -16,6 +16,7 @@ export const profile = {
     Security: 'Security',
     NotificationPreferences: 'Notifications',
     CardProgram: 'Card type',
+    AutoTopUp: 'Auto top-up',
     FundingCards: 'Saved debit cards',
     Splits: 'Splits',
     Trips: 'Trips',

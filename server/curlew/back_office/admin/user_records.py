@@ -6,7 +6,7 @@ from django.http import HttpRequest
 
 from curlew.cashback.models import CashbackEntry
 from curlew.core.operator_admin import OperatorAdmin
-from curlew.loads.models import FundingCard
+from curlew.loads.models import FundingCard, LowBalanceRule, TopUpConsent
 from curlew.notifications.models import Notification
 from curlew.payment_approvals.models import PaymentApproval
 from curlew.rate_targets.models import RateTarget
@@ -20,11 +20,13 @@ FIELD_NAMES_BY_MODEL: dict[type[Model], list[str]] = {
     CashbackEntry: ["user", "transaction", "amount_aud", "state", "payable_on"],
     Device: ["user", "name"],
     FundingCard: ["user", "brand", "last4", "last_used_at", "removed_at"],
+    LowBalanceRule: ["user", "threshold", "consent", "pause_reason"],
     Notification: ["user", "title", "body", "read_at"],
     Payee: ["user", "name", "mobile", "bsb", "account_number", "last_paid_at"],
     PaymentApproval: ["card", "merchant_name", "local_amount", "local_currency", "decision"],
     RateTarget: ["user", "from_currency", "to_currency", "sell_amount", "state"],
     SplitShare: ["participant", "split", "amount", "state"],
+    TopUpConsent: ["user", "funding_card", "threshold", "amount", "daily_max", "device_name"],
     Trip: ["user", "custom_name", "start_date", "end_date"],
 }
 

@@ -5,7 +5,6 @@ import uuid
 from decimal import Decimal
 from functools import partial
 
-import httpx
 import pytest
 from django.utils import timezone
 
@@ -35,7 +34,6 @@ CHALLENGED = {
     "chargeRef": "ch_1",
     "redirectUrl": "https://bank.example/3ds",
 }
-CLIENT_TIMEOUT_SECONDS = 1
 
 
 @pytest.fixture
@@ -65,13 +63,6 @@ def unacknowledged_load(user, submit_load, clock):
     submit_load()
     clock.shift(FIRST_RETRY_DELAY)
     return user.loads.get()
-
-
-@pytest.fixture
-def queue_late_response(partner_server, monkeypatch):
-    with httpx.Client(timeout=CLIENT_TIMEOUT_SECONDS) as client:
-        monkeypatch.setattr("curlew.gateways.http_client._get_client", lambda: client)
-        yield partial(partner_server.queue_response, delay_seconds=CLIENT_TIMEOUT_SECONDS + 0.5)
 
 
 @pytest.mark.parametrize(

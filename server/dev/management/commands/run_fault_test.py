@@ -16,6 +16,7 @@ from dev.fault_run.faults import FAULTS
 from dev.fault_run.processor_hang import check_processor_hang
 from dev.fault_run.records import compare_records, count_pending_work
 from dev.fault_run.settlement_checks import check_settlements
+from dev.fault_run.top_up_workload import TopUpWorkload
 from dev.fault_run.workload import Workload
 from dev.production_stack.checks import Check, report_checks
 from dev.production_stack.client import receive_live_event
@@ -25,18 +26,25 @@ from dev.production_stack.users import StackUser, insert_user
 
 SCENARIO_NAMES = ["crashes", "processor-hang", "apns-hang"]
 CLIENT_COUNT = 8
+# Several, so that top-ups continue while one waits for a retry.
+TOP_UP_CLIENT_COUNT = 3
 FAULT_INTERVAL_SECONDS = 4
 RECOVERY_TIMEOUT_SECONDS = 300
 
 
 def _prepare_workloads(stack: ProductionStack, random: Random) -> list[Workload]:
     users = [insert_user(stack) for _ in range(CLIENT_COUNT)]
+    settlements = stack.partners.settlements
     workloads = []
     for user in users:
         recipients = [other for other in users if other is not user]
-        workload = Workload(user, recipients, stack.partners.settlements, Random(random.random()))
+        workloads.append(Workload(user, recipients, settlements, Random(random.random())))
+    for _ in range(TOP_UP_CLIENT_COUNT):
+        workloads.append(
+            TopUpWorkload(insert_user(stack), [], settlements, Random(random.random()))
+        )
+    for workload in workloads:
         workload.prepare_account()
-        workloads.append(workload)
     return workloads
 
 

@@ -30,6 +30,7 @@
         {% include "console/chargebacks.html" %}
         {% include "console/payouts.html" %}
         {% include "console/loads.html" %}
+        {% include "console/top_up.html" %}
         {% include "console/tokens.html" %}
         <div class="columns">
           {% include "console/challenge.html" %}

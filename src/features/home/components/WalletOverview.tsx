@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EmptyState, Screen, Section } from '../../../components';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY, getCurrencyName } from '../../../utils/currencies';
+import { AutoTopUpRow } from '../../load';
 import { RateChartPanel } from '../../rates';
 import { TransactionList, useTransactions } from '../../transactions';
 import { NegativeBalanceNotice, useWallets } from '../../wallets';
@@ -43,6 +44,7 @@ export function WalletOverview({ wallet }: WalletOverviewProps) {
           <View style={tw`gap-3`}>
             <WalletBalancePanel wallet={wallet} />
             <NegativeBalanceNotice wallet={wallet} />
+            {wallet.currency === HOME_CURRENCY && <AutoTopUpRow />}
             {hasHolds && <WalletHolds wallet={wallet} />}
             {wallet.currency !== HOME_CURRENCY && (
               <Section title={t('exchangeRate')}>

@@ -5,6 +5,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { PushPermissionPrompt } from '../../notifications';
 import { describeFundingCard } from '../cardLabels';
+import { AutoTopUpRow } from '../components/AutoTopUpRow';
 
 // Any other screen opened Load as a step of its own task, to which the receipt must return.
 const OVERVIEW_ROUTE_NAMES = ['Tabs', 'WalletDetail', 'Inbox'];
@@ -36,7 +37,12 @@ export function LoadReceiptScreen({
       currency={HOME_CURRENCY}
       receipt={load}
       // Push permission is requested here because purchase notifications start after a load.
-      suggestion={<PushPermissionPrompt />}
+      suggestion={
+        <>
+          <PushPermissionPrompt />
+          {!isStepOfTask && <AutoTopUpRow />}
+        </>
+      }
       doneLabel={isStepOfTask ? t('common:actions.continue') : undefined}
       secondaryAction={isStepOfTask ? undefined : swapAction}
     >

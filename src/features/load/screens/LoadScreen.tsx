@@ -1,7 +1,8 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice, Screen } from '../../../components';
+import { IconButton, Notice, Screen } from '../../../components';
 import { useAnnouncement, useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
@@ -22,7 +23,7 @@ import { useLoadAmount } from '../hooks/useLoadAmount';
 import { useLoadLimits } from '../hooks/useLoadLimits';
 
 export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
-  const { t } = useTranslation(['load', 'common']);
+  const { t } = useTranslation(['load', 'autoTopUp', 'common']);
   const { data: limits, isFetchedAfterMount, isSuccess } = useLoadLimits();
   const cards = useFundingCards().data;
   const cardSheet = useDisclosure();
@@ -83,6 +84,14 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
     <Screen
       title={t('title')}
       headerVariant="close"
+      headerAction={
+        <IconButton
+          icon={RefreshCw}
+          label={t('autoTopUp:title')}
+          isDisabled={loadAction.isLocked}
+          onPress={() => navigation.navigate('AutoTopUp')}
+        />
+      }
       footer={
         <>
           {declineMessage !== undefined && (

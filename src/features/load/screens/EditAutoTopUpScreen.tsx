@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CancelledError } from '../../../api';
+import {
+  FormScreen,
+  FormTextField,
+  inputPresets,
+  useToast,
+} from '../../../components';
+import { useDisclosure, useSchemaForm } from '../../../hooks';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { FundingCardPicker } from '../components/FundingCardPicker';
+import { PaymentSheet } from '../components/PaymentSheet';
+import { TopUpConsent } from '../components/TopUpConsent';
+import { useFundingCards } from '../hooks/useFundingCards';
+import { useSetAutoTopUp } from '../hooks/useLowBalanceRule';
+import { buildTopUpInput, topUpSchema } from '../topUpInput';
+
+export function EditAutoTopUpScreen({
+  navigation,
+  route,
+}: StackScreenProps<'EditAutoTopUp'>) {
+  const { t } = useTranslation(['autoTopUp', 'common']);
+  const { rule } = route.params;
+  const { showToast } = useToast();
+  const setAutoTopUp = useSetAutoTopUp();
+  const cards = useFundingCards().data ?? [];
+  const cardSheet = useDisclosure();
+  const paymentSheet = useDisclosure();
+  const [selectedCardId, setSelectedCardId] = useState(
+    rule.topUp?.fundingCard.id
+  );
+  const card =
+    cards.find(({ id }) => id === selectedCardId) ??
+    cards.find(({ isDeclined }) => !isDeclined);
+  const schemaForm = useSchemaForm({
+    schema: topUpSchema,
+    defaultValues: buildTopUpInput(rule),
+    async onSubmit(terms) {
+      if (card === undefined) {
+        (cards.length > 0 ? cardSheet : paymentSheet).open();
+        throw new CancelledError('No funding card is selected.');
+      }
+      await setAutoTopUp({ ...terms, fundingCardId: card.id });
+      showToast(t('form.done'));
+      navigation.goBack();
+    },
+  });
+
+  function getSubmitLabel(): string {
+    if (card === undefined) {
+      return t('common:actions.continue');
+    }
+    if (rule.topUp === null) {
+      return t('form.turnOn');
+    }
+    return t(rule.topUp.pauseMessage === null ? 'form.save' : 'form.resume');
+  }
+
+  return (
+    <>
+      <FormScreen
+        title={t('title')}
+        headerVariant="close"
+        schemaForm={schemaForm}
+        submitLabel={getSubmitLabel()}
+      >
+        <FormTextField
+          name="threshold"
+          nextFieldName="amount"
+          label={t('form.threshold')}
+          {...inputPresets.amount}
+        />
+        <FormTextField
+          name="amount"
+          nextFieldName="dailyMax"
+          label={t('form.amount')}
+          {...inputPresets.amount}
+        />
+        <FormTextField
+          name="dailyMax"
+          label={t('form.dailyMax')}
+          hint={t('form.dailyMaxHint')}
+          {...inputPresets.amount}
+        />
+        <FundingCardPicker
+          cards={cards}
+          selectedCard={card}
+          sheet={cardSheet}
+          isDisabled={schemaForm.isSubmitting}
+          onSelect={setSelectedCardId}
+          onAddCard={paymentSheet.open}
+        />
+        {card && <TopUpConsent card={card} />}
+      </FormScreen>
+      <PaymentSheet
+        isVisible={paymentSheet.isOpen}
+        onAdd={setSelectedCardId}
+        onClose={paymentSheet.close}
+      />
+    </>
+  );
+}
