@@ -65,7 +65,9 @@ def check_approval_has_funds(delivery: Delivery) -> None:
 def check_approval_does_not_overdraw(delivery: Delivery) -> None:
     """An approval neither creates nor deepens a debt, and leaves an existing debt covered."""
     account = delivery.account
-    if not delivery.is_spending_approval or delivery.debit_aud <= 0:
+    # A request that its purchase's hold already covers can still change a refund's value.
+    is_debit = delivery.debit_aud > 0 and account.compute_row_change("card_purchase")
+    if not (delivery.is_spending_approval and is_debit):
         return
     # A request can reveal that an earlier refund was too large. Taking that back may overdraw.
     credit_change = account.compute_row_change(*CREDIT_ROW_KINDS, "cashback")
