@@ -112,7 +112,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   trip: ['groups', 'ledger', 'splits', 'trips'],
   tripCosts: ['groups', 'ledger', 'splits', 'trips'],
   tripBookings: ['groups', 'ledger', 'splits', 'trips'],
-  tripChecklist: ['cards', 'ledger', 'security', 'trips'],
+  tripChecklist: ['cards', 'funding_cards', 'ledger', 'security', 'trips'],
   tripWrapUp: ['groups', 'ledger', 'splits', 'trips'],
   tripGroups: ['groups', 'trips'],
   tripFormOptions: [],

@@ -7,6 +7,8 @@ from uuid import UUID
 from django.db import models
 from django.utils import timezone
 
+from curlew.loads.low_balance.selectors import find_rule
+from curlew.loads.models import LowBalanceRule
 from curlew.account_security.selectors import EmergencyCodeState, get_emergency_code_status
 from curlew.cards.delivery_dates import compute_expected_date
 from curlew.cards.models import Card, CardState, CardType
@@ -52,6 +54,7 @@ class TripChecklist:
     has_phone_wallet: bool
     wallets: list[Wallet]
     currencies_without_wallet: list[str]
+    auto_top_up: LowBalanceRule | None
 
 
 def _is_too_late(trip: Trip, expected_on: date, *, is_overseas: bool) -> bool:
@@ -96,6 +99,7 @@ def build_trip_checklist(trip: Trip) -> TripChecklist:
     )
     wallet_currencies = dict.fromkeys(map(get_wallet_currency, currencies))
     wallets_by_currency = {wallet.currency: wallet for wallet in user.wallets.all()}
+    rule = find_rule(user_id=user.id)
     return TripChecklist(
         has_emergency_code=get_emergency_code_status(user=user).state == EmergencyCodeState.ACTIVE,
         physical_card=_check_physical_card(trip),
@@ -104,4 +108,5 @@ def build_trip_checklist(trip: Trip) -> TripChecklist:
         currencies_without_wallet=[
             currency for currency in currencies if currency not in WALLET_CURRENCIES
         ],
+        auto_top_up=rule if rule and rule.consent else None,
     )

@@ -23,6 +23,12 @@ class WalletCheckSerializer(CamelCaseSerializer):
     balance = MoneyField("currency")
 
 
+class AutoTopUpCheckSerializer(CamelCaseSerializer):
+    threshold = MoneyField()
+    amount = MoneyField(source="consent.amount")
+    is_paused = serializers.BooleanField()
+
+
 class TripChecklistSerializer(CamelCaseSerializer):
     has_emergency_code = serializers.BooleanField(help_text="False once the code is used.")
     physical_card = PhysicalCardCheckSerializer()
@@ -33,6 +39,7 @@ class TripChecklistSerializer(CamelCaseSerializer):
     currencies_without_wallet = serializers.ListField(
         child=serializers.CharField(), help_text="The AUD wallet pays in these."
     )
+    auto_top_up = AutoTopUpCheckSerializer(allow_null=True)
 
 
 class ConvertedAmountSerializer(CamelCaseSerializer):

@@ -1,6 +1,5 @@
 export { AutoTopUpRow } from './components/AutoTopUpRow';
 export { ChallengedLoadNotices } from './components/ChallengedLoadNotices';
-export { useAutoTopUpSummary } from './hooks/useAutoTopUpSummary';
 export { AutoTopUpScreen } from './screens/AutoTopUpScreen';
 export { EditAutoTopUpScreen } from './screens/EditAutoTopUpScreen';
 export { EditLowBalanceAlertScreen } from './screens/EditLowBalanceAlertScreen';

@@ -6,6 +6,7 @@ const EMPTY_CHECKLIST = {
   hasPhoneWallet: false,
   wallets: [{ currency: 'JPY', balance: '0' }],
   currenciesWithoutWallet: [],
+  autoTopUp: null,
 };
 
 function findItem(name, fields) {
@@ -60,3 +61,12 @@ test.each([
     });
   }
 );
+
+test.each([
+  [false, { status: '$200 when below $50', isDone: true }],
+  [true, { status: 'Paused', isDone: false, isWarning: true }],
+])('an auto top-up with isPaused %s is shown as %o', (isPaused, expected) => {
+  const autoTopUp = { threshold: '50.00', amount: '200.00', isPaused };
+
+  expect(findItem('autoTopUp', { autoTopUp })).toMatchObject(expected);
+});

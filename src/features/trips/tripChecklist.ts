@@ -4,13 +4,13 @@ import { i18n } from '../../i18n';
 import type { StackRoute } from '../../navigation/routes';
 import { HOME_CURRENCY } from '../../utils/currencies';
 import { formatShortDate } from '../../utils/dates';
-import { formatMoney } from '../../utils/money';
+import { formatDollars, formatMoney } from '../../utils/money';
 import { formatList } from '../../utils/text';
 
 type Checklist = Schemas['TripChecklist'];
 
 export interface ChecklistItem {
-  name: 'emergencyCode' | 'physicalCard' | 'phoneWallet' | 'localMoney';
+  name: 'emergencyCode' | 'physicalCard' | 'phoneWallet' | 'localMoney' | 'autoTopUp';
   status: string;
   isDone: boolean;
   isWarning?: boolean;
@@ -118,11 +118,27 @@ function buildLocalMoneyItem({
   };
 }
 
+function buildAutoTopUpItem({ autoTopUp }: Checklist): ChecklistItem {
+  const item = { name: 'autoTopUp', route: { name: 'AutoTopUp' } } as const;
+  if (autoTopUp === null) {
+    return { ...item, status: t('autoTopUp.hint'), isDone: false, actionLabel: t('autoTopUp.setUp') };
+  }
+  if (autoTopUp.isPaused) {
+    return { ...item, status: t('autoTopUp.paused'), isDone: false, isWarning: true, actionLabel: t('autoTopUp.resume') };
+  }
+  const status = t('autoTopUp.done', {
+    amount: formatDollars(autoTopUp.amount),
+    threshold: formatDollars(autoTopUp.threshold),
+  });
+  return { ...item, status, isDone: true };
+}
+
 export function listChecklistItems(checklist: Checklist): ChecklistItem[] {
   return [
     buildEmergencyCodeItem(checklist),
     buildPhysicalCardItem(checklist),
     buildPhoneWalletItem(checklist),
     buildLocalMoneyItem(checklist),
+    buildAutoTopUpItem(checklist),
   ];
 }

@@ -42,6 +42,14 @@ export const tripProgress = {
       swap: 'Swap',
       load: 'Load',
     },
+    autoTopUp: {
+      title: 'Auto top-up',
+      hint: 'Add money when AUD runs low',
+      done: '{{amount}} when below {{threshold}}',
+      paused: 'Paused',
+      setUp: 'Set up',
+      resume: 'Resume',
+    },
   },
   today: {
     leftToday: '{{amount}} left today',

@@ -1,6 +1,8 @@
 import pytest
 from django.utils import timezone
 
+from curlew.loads.tests.helpers import create_funding_card
+from curlew.loads.tests.low_balance.helpers import put_alert, put_top_up
 from curlew.account_security.models import EmergencyCode
 from curlew.cards.models import Card, CardState
 from curlew.cards.tests.helpers import HOTEL_ADDRESS, create_physical_card, order_card
@@ -25,6 +27,7 @@ def test_new_user_has_nothing_ready(api):
         "hasPhoneWallet": False,
         "wallets": [{"currency": "JPY", "balance": "0"}],
         "currenciesWithoutWallet": [],
+        "autoTopUp": None,
     }
 
 
@@ -38,6 +41,19 @@ def test_used_emergency_code_does_not_count(api, user):
     EmergencyCode.objects.create(user=user, code_hash="hash", used_at=timezone.now())
 
     assert not fetch_checklist(api)["hasEmergencyCode"]
+
+
+def test_auto_top_up_is_listed_with_its_terms(api):
+    put_top_up(api, create_funding_card(api))
+
+    expected = {"threshold": "50.00", "amount": "200.00", "isPaused": False}
+    assert fetch_checklist(api)["autoTopUp"] == expected
+
+
+def test_low_balance_alert_is_no_auto_top_up(api):
+    put_alert(api)
+
+    assert fetch_checklist(api)["autoTopUp"] is None
 
 
 def test_card_in_a_phone_wallet_counts(api, card):

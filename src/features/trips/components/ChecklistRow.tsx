@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ const BADGES = {
   physicalCard: { icon: Truck, color: 'warning' },
   phoneWallet: { icon: SmartphoneNfc, color: 'accent' },
   localMoney: { icon: ArrowLeftRight, color: 'accommodation' },
+  autoTopUp: { icon: RefreshCw, color: 'transport' },
 } as const;
 
 interface ChecklistRowProps {
