@@ -7,8 +7,6 @@ from uuid import UUID
 from django.db import models
 from django.utils import timezone
 
-from curlew.loads.low_balance.selectors import find_rule
-from curlew.loads.models import LowBalanceRule
 from curlew.account_security.selectors import EmergencyCodeState, get_emergency_code_status
 from curlew.cards.delivery_dates import compute_expected_date
 from curlew.cards.models import Card, CardState, CardType
@@ -16,6 +14,8 @@ from curlew.cards.selectors import has_usable_token, list_uncancelled_cards
 from curlew.core.currencies import HOME_CURRENCY, WALLET_CURRENCIES
 from curlew.core.money import get_wallet_currency
 from curlew.ledger.models import Wallet
+from curlew.loads.low_balance.selectors import find_rule
+from curlew.loads.models import LowBalanceRule
 from curlew.trips.models import Trip
 
 

@@ -10,7 +10,12 @@ import { formatList } from '../../utils/text';
 type Checklist = Schemas['TripChecklist'];
 
 export interface ChecklistItem {
-  name: 'emergencyCode' | 'physicalCard' | 'phoneWallet' | 'localMoney' | 'autoTopUp';
+  name:
+    | 'emergencyCode'
+    | 'physicalCard'
+    | 'phoneWallet'
+    | 'localMoney'
+    | 'autoTopUp';
   status: string;
   isDone: boolean;
   isWarning?: boolean;
@@ -121,10 +126,21 @@ function buildLocalMoneyItem({
 function buildAutoTopUpItem({ autoTopUp }: Checklist): ChecklistItem {
   const item = { name: 'autoTopUp', route: { name: 'AutoTopUp' } } as const;
   if (autoTopUp === null) {
-    return { ...item, status: t('autoTopUp.hint'), isDone: false, actionLabel: t('autoTopUp.setUp') };
+    return {
+      ...item,
+      status: t('autoTopUp.hint'),
+      isDone: false,
+      actionLabel: t('autoTopUp.setUp'),
+    };
   }
   if (autoTopUp.isPaused) {
-    return { ...item, status: t('autoTopUp.paused'), isDone: false, isWarning: true, actionLabel: t('autoTopUp.resume') };
+    return {
+      ...item,
+      status: t('autoTopUp.paused'),
+      isDone: false,
+      isWarning: true,
+      actionLabel: t('autoTopUp.resume'),
+    };
   }
   const status = t('autoTopUp.done', {
     amount: formatDollars(autoTopUp.amount),

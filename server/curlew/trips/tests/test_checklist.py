@@ -1,12 +1,12 @@
 import pytest
 from django.utils import timezone
 
-from curlew.loads.tests.helpers import create_funding_card
-from curlew.loads.tests.low_balance.helpers import put_alert, put_top_up
 from curlew.account_security.models import EmergencyCode
 from curlew.cards.models import Card, CardState
 from curlew.cards.tests.helpers import HOTEL_ADDRESS, create_physical_card, order_card
 from curlew.cards.tests.token_helpers import create_token
+from curlew.loads.tests.helpers import create_funding_card
+from curlew.loads.tests.low_balance.helpers import put_alert, put_top_up
 from curlew.trips.tests.helpers import create_trip
 from dev.testing.factories import fund_wallet
 
