@@ -2412,6 +2412,100 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /low-balance-rule:
+    get:
+      operationId: getLowBalanceRule
+      tags:
+      - low-balance-rule
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LowBalanceRule'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteLowBalanceRule
+      tags:
+      - low-balance-rule
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LowBalanceRule'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /low-balance-rule/alert:
+    put:
+      operationId: setLowBalanceAlert
+      description: Replaces any automatic top-up.
+      tags:
+      - low-balance-rule
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetLowBalanceAlertRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LowBalanceRule'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /low-balance-rule/top-up:
+    put:
+      operationId: setAutoTopUp
+      description: Needs step-up proof, unless top-ups are running, the card stays
+        and no amount rises.
+      tags:
+      - low-balance-rule
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetAutoTopUpRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LowBalanceRule'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: getCurrentUser
@@ -5940,6 +6034,61 @@ components:
       - fileName
       - id
       - thumbnailDataUri
+    AutoTopUp:
+      type: object
+      properties:
+        amount:
+          type: string
+          readOnly: true
+        dailyMax:
+          type: string
+          readOnly: true
+        fundingCard:
+          $ref: '#/components/schemas/FundingCard'
+        consentedAt:
+          type: string
+          format: date-time
+        totalToday:
+          type: string
+          readOnly: true
+          description: The settled and pending top-ups of this Sydney day.
+        isPending:
+          type: boolean
+          description: Whether a top-up's outcome is unknown.
+        pauseMessage:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Set while top-ups are paused.
+        capMessage:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Set while a cap allows no top-up.
+      required:
+      - amount
+      - capMessage
+      - consentedAt
+      - dailyMax
+      - fundingCard
+      - isPending
+      - pauseMessage
+      - totalToday
+    AutoTopUpCheck:
+      type: object
+      properties:
+        threshold:
+          type: string
+          readOnly: true
+        amount:
+          type: string
+          readOnly: true
+        isPaused:
+          type: boolean
+      required:
+      - amount
+      - isPaused
+      - threshold
     BankDetails:
       type: object
       description: An Australian bank account. Spaces and hyphens in a request's numbers
@@ -8789,6 +8938,22 @@ components:
           minLength: 1
       required:
       - mobile
+    LowBalanceRule:
+      type: object
+      description: With `topUp` the rule loads money, with only `threshold` it alerts,
+        and else it is off.
+      properties:
+        threshold:
+          type: string
+          readOnly: true
+          nullable: true
+        topUp:
+          allOf:
+          - $ref: '#/components/schemas/AutoTopUp'
+          nullable: true
+      required:
+      - threshold
+      - topUp
     MemberInputRequest:
       type: object
       description: The account that owns `mobile` is invited. Anyone else is a guest.
@@ -8887,6 +9052,7 @@ components:
           enum:
           - transaction
           - load
+          - low_balance_rule
           - card
           - split
           - group
@@ -10509,6 +10675,37 @@ components:
       - reviewReason
       - reviewThresholdAUD
       - shortfallAUD
+    SetAutoTopUpRequest:
+      type: object
+      description: Amounts are in AUD, and `threshold` <= `amount` <= `dailyMax`.
+      properties:
+        stepUpProof:
+          $ref: '#/components/schemas/StepUpProofRequest'
+        threshold:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        amount:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        dailyMax:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+        fundingCardId:
+          type: string
+          format: uuid
+      required:
+      - amount
+      - dailyMax
+      - fundingCardId
+      - threshold
+    SetLowBalanceAlertRequest:
+      type: object
+      properties:
+        threshold:
+          type: string
+          pattern: ^[0-9]{1,12}(\.[0-9]{1,6})?$
+      required:
+      - threshold
     SetOwnAccountRequest:
       type: object
       description: An Australian bank account, which is paid in the user's legal name.
@@ -12196,7 +12393,12 @@ components:
           items:
             type: string
           description: The AUD wallet pays in these.
+        autoTopUp:
+          allOf:
+          - $ref: '#/components/schemas/AutoTopUpCheck'
+          nullable: true
       required:
+      - autoTopUp
       - currenciesWithoutWallet
       - hasEmergencyCode
       - hasPhoneWallet
