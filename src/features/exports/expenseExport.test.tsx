@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   HttpError,
   defineRoute,
@@ -57,7 +57,7 @@ test('an export with too many receipts works without them', async () => {
   });
   expect(screen.getByText('Leave them out.')).toBeVisible();
 
-  await fireEvent.press(screen.getByRole('switch', { name: /^Include/ }));
+  await pressButton(/^Include/, 'switch');
 
-  expect(await screen.findByText('2 expenses')).toBeVisible();
+  expect(screen.getByText('2 expenses')).toBeVisible();
 });

@@ -6,6 +6,7 @@ export const fileExports = {
   },
   thisFinancialYear: 'This financial year',
   lastFinancialYear: 'Last financial year',
+  financialYearDates: 'July {{startYear}} to June {{endYear}}',
   noTrips: { title: 'No trips to show yet', action: 'Go to trips' },
   formatTitle: 'Format',
   formats: {

@@ -33,7 +33,13 @@ export function DatesRow({ dates, isDisabled, onChange }: DatesRowProps) {
       <RowGroup>
         <ListRow
           title={preset?.label ?? formatDateRange(dates)}
-          subtitle={preset && formatDateRange(dates)}
+          subtitle={
+            preset &&
+            t('financialYearDates', {
+              startYear: dates.startDate.slice(0, 4),
+              endYear: dates.endDate.slice(0, 4),
+            })
+          }
           leading={<IconBadge icon={CalendarRange} />}
           trailing={<RowAction label={t('common:actions.change')} />}
           isDisabled={isDisabled}
