@@ -33,7 +33,8 @@ SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
 SIMPLE_JWT = {**SIMPLE_JWT, "SIGNING_KEY": require_variable("TOKEN_SIGNING_KEY")}
 FIELD_ENCRYPTION_KEYS = require_variable("FIELD_ENCRYPTION_KEYS").split(",")
 ISSUER_WEBHOOK_SECRET = require_variable("ISSUER_WEBHOOK_SECRET")
-FUNDING_PROCESSOR_WEBHOOK_SECRET = require_variable("FUNDING_PROCESSOR_WEBHOOK_SECRET")
+# While this is empty, every webhook of the processor is rejected.
+FUNDING_PROCESSOR_WEBHOOK_SECRET = env.str("FUNDING_PROCESSOR_WEBHOOK_SECRET", default="")
 
 PUBLIC_URL = require_variable("PUBLIC_URL")
 ALLOWED_HOSTS = require_variable("ALLOWED_HOSTS").split(",")

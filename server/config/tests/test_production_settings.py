@@ -21,7 +21,6 @@ REQUIRED_VARIABLES = {
     "SECRET_KEY": secrets.token_urlsafe(50),
     "TOKEN_SIGNING_KEY": secrets.token_urlsafe(50),
     "FIELD_ENCRYPTION_KEYS": Fernet.generate_key().decode(),
-    "FUNDING_PROCESSOR_WEBHOOK_SECRET": f"whsec_{secrets.token_hex(16)}",
     "ISSUER_WEBHOOK_SECRET": f"whsec_{secrets.token_hex(16)}",
     "PUBLIC_URL": "https://api.curlew.example",
     "ALLOWED_HOSTS": "api.curlew.example",
@@ -65,6 +64,12 @@ def test_empty_secret_stops_start_up(monkeypatch):
 
     with pytest.raises(ImproperlyConfigured, match="ISSUER_WEBHOOK_SECRET"):
         load_production_settings()
+
+
+def test_processor_webhook_secret_is_optional(monkeypatch):
+    monkeypatch.delenv("FUNDING_PROCESSOR_WEBHOOK_SECRET", raising=False)
+
+    assert load_production_settings()["FUNDING_PROCESSOR_WEBHOOK_SECRET"] == ""
 
 
 @pytest.mark.parametrize("name", ["ANDROID_CERT_FINGERPRINTS", "MINIMUM_APP_VERSION"])

@@ -1,3 +1,4 @@
+import logging
 from http import HTTPStatus
 from typing import Any
 
@@ -7,6 +8,8 @@ from standardwebhooks.webhooks import Webhook, WebhookVerificationError
 
 from curlew.core.errors import ApiError
 from curlew.core.views import PublicView
+
+logger = logging.getLogger(__name__)
 
 
 class InvalidSignatureError(ApiError):
@@ -25,8 +28,11 @@ class SignedWebhookView(PublicView):
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
-        webhook = Webhook(getattr(settings, self.secret_setting_name))
+        secret = getattr(settings, self.secret_setting_name)
+        if not secret:
+            logger.error("Rejected a webhook: %s is not set", self.secret_setting_name)
+            raise InvalidSignatureError
         try:
-            webhook.verify(request.body, dict(request.headers), json_parse=False)
+            Webhook(secret).verify(request.body, dict(request.headers), json_parse=False)
         except WebhookVerificationError as error:
             raise InvalidSignatureError from error

@@ -22,7 +22,11 @@ from curlew.loads.tests.helpers import (
     send_processor_event,
 )
 from dev.card_events import build_signature_headers
-from dev.processor_events import PROCESSOR_EVENTS_PATH, build_processor_event
+from dev.processor_events import (
+    PROCESSOR_EVENTS_PATH,
+    build_processor_event,
+    deliver_processor_webhook,
+)
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import get_balance
 from dev.testing.operators import run_operator_action
@@ -266,3 +270,11 @@ def test_webhook_accepts_only_the_secret_of_the_processor(
     )
 
     assert response.status_code == expected_status_code
+
+
+def test_webhook_is_rejected_while_its_secret_is_unset(db, settings):
+    settings.FUNDING_PROCESSOR_WEBHOOK_SECRET = ""
+
+    response = deliver_processor_webhook(build_processor_event("chargeback_debited", "ch_1", "100"))
+
+    assert response.status_code == 401
