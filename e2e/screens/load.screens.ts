@@ -137,6 +137,20 @@ test('load with 3-D Secure', async ({ page, context }) => {
   await captureScreen(page, 'load-challenge-failed');
 });
 
+test('load in review', async ({ page }) => {
+  await page.route('**/api/v1/loads/*-*', (route) =>
+    route.fulfill({
+      json: { status: 'in_review', amount: '50.00', challenge: null },
+    })
+  );
+  const user = await openAppAsNewUser(page);
+  await addFundingCard(user, CARD_NUMBERS.challenged);
+  await getButton(page, 'Load').click();
+  await submitLoad(page, '50');
+  await expect(getText(page, /over your load limit/)).toBeVisible();
+  await captureScreen(page, 'load-in-review');
+});
+
 test('load chargeback', async ({ page }) => {
   const user = await openConnectedApp(page);
   await callApi(user, 'POST', '/loads', {

@@ -113,6 +113,12 @@ REVIEW_QUEUES = [
         {"state__exact": ExcessRefundState.OPEN},
     ),
     Queue(
+        "Loads in review",
+        "Late card charges above a load limit",
+        Load,
+        {"state__exact": LoadState.IN_REVIEW},
+    ),
+    Queue(
         "Load chargebacks",
         "Loads that the card's bank has taken back",
         LoadChargeback,

@@ -14,6 +14,7 @@ from curlew.gateways.funding_processor import Decline
 from curlew.ledger.selectors import get_wallet
 from curlew.loads.chargebacks import close_chargeback
 from curlew.loads.models import (
+    OPEN_LOAD_STATES,
     AbandonReason,
     Load,
     LoadChargeback,
@@ -30,15 +31,19 @@ def _record_charge(load: Load, charge_ref: str) -> None:
     record_confirmed_charge(load=load, charge_ref=charge_ref)
 
 
+def _release_load(load: Load, reason: str) -> None:
+    record_confirmed_charge(load=load, charge_ref=load.charge_ref)
+
+
 def _record_no_charge(load: Load, reason: str) -> None:
     resolve_load(load=load, outcome=Decline(reason=AbandonReason.NOT_CHARGED))
 
 
 @admin.register(Load)
 class LoadAdmin(OperatorAdmin):
-    """An operator decides a pending load once its retries have ended."""
+    """An operator decides a pending load once its retries have ended, and credits one in review."""
 
-    ordering = build_queue_ordering(LoadState.PENDING)
+    ordering = build_queue_ordering(*OPEN_LOAD_STATES)
     list_display = ["created_at", "user", "amount", "funding_card", "state", "describe_next_step"]
     list_filter = ["state"]
     list_select_related = ["user", "funding_card"]
@@ -71,12 +76,22 @@ class LoadAdmin(OperatorAdmin):
             perform=_record_no_charge,
             is_available=lambda load: load.needs_operator,
         ),
+        OperatorAction(
+            name="release",
+            label="Credit wallet",
+            perform=_release_load,
+            is_available=lambda load: load.state == LoadState.IN_REVIEW,
+            reason_help_text="If this looks deliberate, suspend the account first.",
+            get_credit_aud=lambda load: load.amount,
+        ),
     ]
 
     @admin.display(description="Next step")
     def describe_next_step(self, load: Load) -> str | None:
         if load.needs_operator:
             return "Look up the processor key in the processor's records"
+        if load.state == LoadState.IN_REVIEW:
+            return "Check the customer's other loads, then credit the wallet"
         if load.has_open_challenge:
             return "Wait for the customer to pass 3-D Secure"
         return "Wait for automatic retries" if load.state == LoadState.PENDING else None

@@ -1,14 +1,15 @@
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 
 from django.db.models import Count, Sum
+from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.dates import get_start_of_today
+from curlew.core.dates import get_start_of_day
 from curlew.core.errors import CapExceededError
 from curlew.core.money import ZERO, format_money
-from curlew.loads.models import LoadState
+from curlew.loads.models import Load, LoadState
 from curlew.loads.selectors import list_pending_loads
 from curlew.users.guards import RESTRICTION_CAP_AUD, get_reset_restriction_start
 from curlew.users.models import User
@@ -48,9 +49,13 @@ def _compute_remainder(user: User, cap: Decimal, start_time: datetime) -> Decima
     return max(cap - loaded_amount, ZERO)
 
 
-def _find_lowest_remainder(user: User) -> tuple[Decimal, str]:
-    """Return what `user` can still load, and the message of the cap that sets that amount."""
-    remainders = [(_compute_remainder(user, DAILY_LOAD_CAP, get_start_of_today()), DAILY_MESSAGE)]
+def _find_lowest_remainder(user: User, first_day: date | None = None) -> tuple[Decimal, str]:
+    """Return what `user` can still load, and the message of the cap that sets that amount.
+
+    The daily cap counts the loads since `first_day`, which defaults to today.
+    """
+    day_start = get_start_of_day(first_day or timezone.localdate())
+    remainders = [(_compute_remainder(user, DAILY_LOAD_CAP, day_start), DAILY_MESSAGE)]
     if start_time := get_reset_restriction_start(user):
         remainder = _compute_remainder(user, RESTRICTION_CAP_AUD, start_time)
         remainders.append((remainder, RESTRICTION_MESSAGE))
@@ -68,6 +73,12 @@ def find_exceeded_cap_name(user: User, amount: Decimal) -> str | None:
     """Return the load cap that `amount` would exceed, as messages name it."""
     remainder, message = _find_lowest_remainder(user)
     return CAP_NAMES_BY_MESSAGE[message] if amount > remainder else None
+
+
+def is_late_charge_within_caps(user: User, declined_load: Load) -> bool:
+    """A load counts toward the day of its creation, so today's cap alone would not limit these."""
+    remainder, _ = _find_lowest_remainder(user, timezone.localdate(declined_load.created_at))
+    return declined_load.amount <= remainder
 
 
 def get_load_limits(*, user: User) -> LoadLimits:

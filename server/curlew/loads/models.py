@@ -52,8 +52,13 @@ class FundingCard(BaseModel):
 
 class LoadState(models.TextChoices):
     PENDING = "pending"
+    # Charged after it was declined, and above a load cap. An operator credits it.
+    IN_REVIEW = "in_review"
     SETTLED = "settled"
     DECLINED = "declined"
+
+
+OPEN_LOAD_STATES = [LoadState.PENDING, LoadState.IN_REVIEW]
 
 
 class LoadStatus(models.TextChoices):
@@ -61,6 +66,7 @@ class LoadStatus(models.TextChoices):
 
     PENDING = "pending"
     ACTION_REQUIRED = "action_required"
+    IN_REVIEW = "in_review"
     SETTLED = "settled"
     DECLINED = "declined"
 
@@ -112,7 +118,7 @@ class Load(BaseModel):
         indexes = [
             models.Index(fields=["user", "created_at"], name="load_by_user"),
             models.Index(
-                fields=["created_at"], condition=Q(state=LoadState.PENDING), name="load_pending"
+                fields=["created_at"], condition=Q(state__in=OPEN_LOAD_STATES), name="load_open"
             ),
             models.Index(fields=["charge_ref"], name="load_by_charge"),
             models.Index(fields=["settled_at"], name="load_by_settlement"),

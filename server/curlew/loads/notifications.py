@@ -6,7 +6,7 @@ from curlew.ledger.models import Transaction
 from curlew.ledger.notifications import append_overdraft_advice, notify_about_transaction
 from curlew.loads.errors import CardDeclinedError
 from curlew.loads.low_balance.notifications import notify_about_declined_top_up
-from curlew.loads.models import Load
+from curlew.loads.models import Load, LoadState
 from curlew.notifications.models import NotificationCategory, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.users.security_alerts import send_security_alert
@@ -35,7 +35,7 @@ def _report_transaction(transaction: Transaction, *, title: str, body: str) -> N
 
 
 def notify_about_load(load: Load) -> None:
-    """Tell the user that `load` has settled, has failed or waits for its challenge."""
+    """Tell the user that `load` has settled, has failed or waits for a challenge or a review."""
     amount_text = format_money(load.amount, HOME_CURRENCY)
     if load.transaction is not None:
         load_name = "auto top-up" if load.is_top_up else "load"
@@ -43,6 +43,15 @@ def notify_about_load(load: Load) -> None:
             load.transaction,
             title=f"{amount_text} added",
             body=f"Your {load_name} from {load.funding_card} is in your AUD wallet.",
+        )
+    elif load.state == LoadState.IN_REVIEW:
+        _notify_about_unsettled_load(
+            load,
+            title=f"We're checking your {amount_text} load",
+            body=(
+                f"Your bank charged {load.funding_card} late, which takes you over your load "
+                "limit. We'll add the money once we've checked it."
+            ),
         )
     elif load.is_top_up:
         notify_about_declined_top_up(load)

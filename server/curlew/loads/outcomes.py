@@ -1,6 +1,6 @@
 """Applies a charge's outcome to its load, whether it came by response, poll, webhook or operator.
 
-Outcomes repeat and arrive in any order. A charge settles a load in any state, and is final.
+Outcomes repeat and arrive in any order. A charge is final, and overrides an earlier decline.
 """
 
 from datetime import timedelta
@@ -15,6 +15,7 @@ from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.chargebacks import apply_chargeback
+from curlew.loads.limits import is_late_charge_within_caps
 from curlew.loads.low_balance.pauses import pause_after_decline
 from curlew.loads.models import (
     AbandonReason,
@@ -75,6 +76,15 @@ def _settle_load(load: Load, charge: Charge) -> None:
     apply_chargeback(load=load)
 
 
+def _apply_charge(load: Load, charge: Charge) -> None:
+    """A declined load has freed its part of the caps, which other loads can have used since."""
+    if load.state == LoadState.PENDING or is_late_charge_within_caps(load.user, load):
+        _settle_load(load, charge)
+    else:
+        load.state, load.charge_ref = LoadState.IN_REVIEW, charge.charge_ref
+        load.next_poll_at = None
+
+
 def _decline_load(load: Load, decline: Decline) -> None:
     is_bank_decline = decline.reason not in AbandonReason.values
     if is_bank_decline:
@@ -103,7 +113,7 @@ def _open_challenge(load: Load, challenge: Challenge) -> None:
 
 def _apply_outcome(load: Load, outcome: ChargeOutcome) -> None:
     if isinstance(outcome, Charge):
-        _settle_load(load, outcome)
+        _apply_charge(load, outcome)
     elif isinstance(outcome, Decline):
         _decline_load(load, outcome)
     elif not load.charge_ref:
@@ -117,9 +127,10 @@ def record_outcome(*, load: Load, outcome: ChargeOutcome) -> bool:
     """Update `load` in place, and return whether its status changed."""
     if not isinstance(outcome, Decline):
         lock_charge(outcome.charge_ref)
-    lock_user(load.user_id)
+    user = lock_user(load.user_id)
     load.refresh_from_db()
-    if load.state == LoadState.SETTLED:
+    load.user = user
+    if load.state in (LoadState.IN_REVIEW, LoadState.SETTLED):
         return False
 
     previous_status = load.status

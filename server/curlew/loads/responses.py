@@ -8,7 +8,7 @@ from curlew.loads.serializers import LoadStatusSerializer, serialize_receipt
 
 
 def store_load_response(*, load: Load) -> None:
-    """Store the decline, receipt or challenge of `load` as the response to its Idempotency-Key."""
+    """Store the decline, receipt or status of `load` as the response to its Idempotency-Key."""
     if load.state == LoadState.DECLINED:
         error = CardDeclinedError(load.decline_reason)
         status_code, body = error.status_code, serialize_error(error)

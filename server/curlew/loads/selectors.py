@@ -3,7 +3,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
-from curlew.loads.models import FundingCard, Load, LoadState
+from curlew.loads.models import OPEN_LOAD_STATES, FundingCard, Load
 from curlew.users.models import User
 
 
@@ -13,7 +13,8 @@ def list_funding_cards(*, user: User) -> QuerySet[FundingCard]:
 
 
 def list_pending_loads(*, user: User) -> QuerySet[Load]:
-    return user.loads.filter(state=LoadState.PENDING)
+    """Return the loads that can still be credited, including those in review."""
+    return user.loads.filter(state__in=OPEN_LOAD_STATES)
 
 
 def list_challenged_loads(*, user: User) -> QuerySet[Load]:

@@ -23,12 +23,12 @@ from curlew.gateways.funding_processor import (
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.limits import require_remaining_cap
-from curlew.loads.models import AbandonReason, Load
+from curlew.loads.models import AbandonReason, Load, LoadState
 from curlew.loads.outcomes import lock_charge, record_outcome, resolve_load
 from curlew.loads.selectors import list_funding_cards
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
-from curlew.users.guards import lock_verified_user
+from curlew.users.guards import lock_user, lock_verified_user
 from curlew.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -129,8 +129,11 @@ def cancel_load(*, load: Load) -> None:
 
 @atomic
 def record_confirmed_charge(*, load: Load, charge_ref: str) -> None:
-    """Settle `load` with a charge that an operator found in the processor's records."""
+    """Settle `load` with a charge that an operator has confirmed, even above the caps."""
     lock_charge(charge_ref)
     if Load.objects.filter(charge_ref=charge_ref).exclude(id=load.id).exists():
         raise InvalidStateError("That reference belongs to another load.")
+    lock_user(load.user_id)
+    # `resolve_load` credits a pending load without a check of the caps.
+    Load.objects.filter(id=load.id).exclude(state=LoadState.SETTLED).update(state=LoadState.PENDING)
     resolve_load(load=load, outcome=Charge(charge_ref=charge_ref))

@@ -75,6 +75,15 @@ test('an outcome that follows the return is polled', async () => {
   expect(await screen.findByText('Added to your AUD wallet')).toBeVisible();
 });
 
+test('a load in review says why it is not in the wallet', async () => {
+  const { api } = await submitChallengedLoad();
+  api.state.load = buildLoadStatus('in_review');
+
+  await navigatePage(challenge!.returnUrl);
+
+  expect(screen.getByText(/over your load limit/)).toBeVisible();
+});
+
 test('another page of the bank keeps the web view open', async () => {
   await submitChallengedLoad();
 

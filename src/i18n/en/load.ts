@@ -25,6 +25,11 @@ export const load = {
         "We'll add your {{amount}} as soon as your bank approves it. You can leave, and we'll let you know.",
       reopen: "Back to your bank's page",
     },
+    review: {
+      title: "We're checking this load",
+      message:
+        "Your bank charged your card late, which takes you over your load limit. We'll add your {{amount}} once we've checked it, and let you know.",
+    },
     cancellation: {
       title: 'Cancel this load?',
       message:

@@ -78,6 +78,7 @@ export function LoadStatusScreen({
     );
   }
 
+  const waitName = load?.status === 'in_review' ? 'review' : 'checking';
   const reopenAction = {
     label: t('challenge.checking.reopen'),
     variant: 'secondary',
@@ -90,11 +91,11 @@ export function LoadStatusScreen({
         {({ amount }) => (
           <EmptyState
             icon={Landmark}
-            title={t('challenge.checking.title')}
-            message={t('challenge.checking.message', {
+            title={t(`challenge.${waitName}.title`)}
+            message={t(`challenge.${waitName}.message`, {
               amount: formatMoney(amount, HOME_CURRENCY),
             })}
-            action={hasReturned ? reopenAction : undefined}
+            action={hasReturned && load?.challenge ? reopenAction : undefined}
           />
         )}
       </QueryContent>
