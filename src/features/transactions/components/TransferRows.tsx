@@ -58,7 +58,8 @@ export function TransferRows({ transaction, tripRow }: TransferRowsProps) {
         />
       )}
       {bankDetails && <BankAccountRows {...bankDetails} />}
-      {reference !== null && (
+      {/* A load's reference is already its title. */}
+      {reference !== null && transaction.kind !== 'load' && (
         <DetailRow label={t('rows.reference')} value={reference} />
       )}
       {affectsBalance(transaction) && (
