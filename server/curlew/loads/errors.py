@@ -11,6 +11,7 @@ DECLINE_MESSAGES = {
     AbandonReason.NOT_CHARGED: "We couldn't reach your bank, so your card wasn't charged.",
     AbandonReason.CHALLENGE_CANCELLED: f"You cancelled this load. {LATE_CHARGE_TEXT}",
     AbandonReason.CHALLENGE_EXPIRED: f"Your bank's check ran out of time. {LATE_CHARGE_TEXT}",
+    AbandonReason.TOP_UP_STOPPED: "Auto top-up had stopped, so your card wasn't charged.",
     AbandonReason.CHALLENGE_UNSUPPORTED: (
         "Your bank wants to check that it's you. "
         "Try again in the latest version of Curlew, or use another card."

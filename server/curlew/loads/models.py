@@ -80,6 +80,8 @@ class AbandonReason(models.TextChoices):
     CHALLENGE_EXPIRED = "challenge_expired"
     # The user is absent, their app cannot show the bank's page, or there is no page.
     CHALLENGE_UNSUPPORTED = "challenge_unsupported"
+    # Top-ups were paused or turned off before the first charge request.
+    TOP_UP_STOPPED = "top_up_stopped"
 
 
 class Load(BaseModel):
@@ -108,6 +110,8 @@ class Load(BaseModel):
     # Set for an automatic top-up, whose charge is merchant-initiated.
     consent_id = models.UUIDField(null=True)
     consented_at = models.DateTimeField(null=True)
+    # Whether this is a top-up whose first charge request has yet to be sent.
+    is_queued = models.BooleanField(default=False)
 
     # Null unless `state` is SETTLED, so pending and declined loads are not in the user's history.
     transaction = models.OneToOneField(
@@ -256,6 +260,7 @@ class PauseReason(models.TextChoices):
     FRAUD_REPORT = "fraud_report"
     PASSWORD_RESET = "password_reset"
     SUSPENSION = "suspension"
+    WITHDRAWAL = "withdrawal"
 
 
 class LowBalanceRule(BaseModel):

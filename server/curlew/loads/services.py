@@ -23,6 +23,7 @@ from curlew.gateways.funding_processor import (
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.limits import require_remaining_cap
+from curlew.loads.low_balance.selectors import find_rule
 from curlew.loads.models import AbandonReason, Load, LoadState
 from curlew.loads.outcomes import lock_charge, record_outcome, resolve_load
 from curlew.loads.selectors import list_funding_cards
@@ -61,6 +62,7 @@ def create_pending_load(
         supports_challenge=supports_challenge,
         consent_id=consent.id if consent else None,
         consented_at=consent.accepted_at if consent else None,
+        is_queued=consent is not None,
     )
 
 
@@ -102,8 +104,26 @@ def _schedule_next_poll(load: Load) -> None:
     Load.objects.filter(id=load.id, next_poll_at__isnull=False).update(next_poll_at=next_poll_at)
 
 
+@atomic
+def _dequeue_top_up(load: Load) -> None:
+    """Decline `load` if top-ups have stopped since it was queued. After this, it may be charged."""
+    lock_user(load.user_id)
+    load.refresh_from_db()
+    if not load.is_queued:
+        return
+    load.is_queued = False
+    load.save(update_fields=["is_queued"])
+    rule = find_rule(user_id=load.user_id)
+    if rule is None or rule.active_consent is None:
+        record_outcome(load=load, outcome=Decline(reason=AbandonReason.TOP_UP_STOPPED))
+
+
 def poll_load(*, load: Load) -> None:
     """Request the outcome in the background. `processor_key` prevents a second charge."""
+    if load.is_queued:
+        _dequeue_top_up(load)
+        if load.state != LoadState.PENDING:
+            return
     _schedule_next_poll(load)
     if outcome := _request_outcome(load):
         resolve_load(load=load, outcome=outcome)

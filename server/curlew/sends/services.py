@@ -18,6 +18,7 @@ from curlew.ledger.journal import (
 from curlew.ledger.models import Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction
+from curlew.loads.low_balance.pauses import pause_after_withdrawal
 from curlew.loads.low_balance.triggers import flag_low_balance
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
@@ -226,6 +227,8 @@ def _send_to_bank(sender_id: UUID, payee_id: UUID, order: PaymentOrder) -> Payme
     )
     # Any payee can be the sender's own account, from which a top-up would take the money back.
     flag_low_balance(user_id=sender.id, previous_balance=balance_aud, allows_top_up=False)
+    if payout.is_withdrawal:
+        pause_after_withdrawal(user_id=sender.id)
     return _record_payment(payee, amount_aud, swap, payout.transaction)
 
 

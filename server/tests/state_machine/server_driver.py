@@ -22,7 +22,7 @@ from curlew.gateways.funding_processor import CardCredentials
 from curlew.gateways.rate_feed import RateSnapshot
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.funding_cards import add_funding_card
-from curlew.loads.low_balance.selectors import has_pending_top_up
+from curlew.loads.low_balance.selectors import find_rule, has_pending_top_up
 from curlew.loads.low_balance.services import set_auto_top_up
 from curlew.loads.models import Load
 from curlew.loads.services import (
@@ -231,6 +231,9 @@ class UserDriver:
             step_up_proof={"password": PASSWORD},
             **fields,
         )
+
+    def is_top_up_paused(self) -> bool:
+        return find_rule(user_id=self.user.id).is_paused
 
     def has_pending_top_up(self) -> bool:
         return has_pending_top_up(user=self.user)

@@ -63,6 +63,7 @@ class TopUpRules(CardRules, LoadRules, WithdrawalRules):
         if name in BANK_TRANSFER_STEPS:
             if has_aud_debit:
                 self.is_top_up_allowed = self.is_top_up_required = False
+                self._check_pause_after_transfer(name)
         elif has_fallen or has_aud_debit or outcome == "insufficient_funds":
             self.is_top_up_allowed = True
             self.is_top_up_required |= has_fallen and name in SPENDING_STEPS
@@ -109,6 +110,13 @@ class TopUpRules(CardRules, LoadRules, WithdrawalRules):
 
         if not is_capped:
             assert self.run_step(run_top_up_workers) == (ACCEPTED, [])
+
+    def _check_pause_after_transfer(self, step_name: str) -> None:
+        """A bank send pauses too, if an earlier withdrawal made its payee the user's own."""
+        is_paused = self.top_up_account.driver.is_top_up_paused()
+        assert is_paused or step_name != "withdraw_money"
+        if is_paused:
+            self.terms = None
 
     def _set_up_top_up(self) -> None:
         """Choose a threshold near the balance, so that the next debit is likely to cross it."""

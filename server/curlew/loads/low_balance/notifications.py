@@ -33,6 +33,9 @@ PAUSE_MESSAGES: dict[str, str] = {
     ),
     PauseReason.PASSWORD_RESET: "Your password was reset. If that was you, you can resume now.",
     PauseReason.SUSPENSION: "Your account was suspended. Resume once it's active again.",
+    PauseReason.WITHDRAWAL: (
+        "You withdrew your money, so we won't add it back. Resume when you want to spend again."
+    ),
 }
 
 _format_aud = partial(format_money, currency=HOME_CURRENCY)

@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from curlew.core.currencies import HOME_CURRENCY
+from curlew.ledger.selectors import get_wallet
 from curlew.loads.low_balance.notifications import notify_about_card_removal, notify_about_pause
 from curlew.loads.low_balance.selectors import find_rule
 from curlew.loads.models import AbandonReason, FundingCard, Load, LowBalanceRule, PauseReason
@@ -33,6 +35,17 @@ def pause_after_decline(*, load: Load) -> None:
         return
     is_challenged = load.decline_reason == AbandonReason.CHALLENGE_UNSUPPORTED
     _pause_rule(rule, PauseReason.CHALLENGED if is_challenged else PauseReason.DECLINED)
+
+
+def pause_after_withdrawal(*, user_id: UUID) -> None:
+    """Pause if AUD is now low, or any late card event or declined purchase would start a top-up."""
+    rule = find_rule(user_id=user_id)
+    balance = get_wallet(user_id=user_id, currency=HOME_CURRENCY).balance
+    if rule is not None and balance < rule.threshold and _pause_rule(rule, PauseReason.WITHDRAWAL):
+        # The pause's notification replaces the low balance alert.
+        rule.has_crossed = False
+        rule.save(update_fields=["has_crossed"])
+        notify_about_pause(rule)
 
 
 def pause_after_renewal(*, replaced_card: FundingCard) -> None:

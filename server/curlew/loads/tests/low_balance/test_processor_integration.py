@@ -5,6 +5,7 @@ from functools import partial
 
 import pytest
 
+from curlew.back_office.user_services import suspend_account
 from curlew.loads.low_balance.processing import charge_top_up
 from curlew.loads.models import LowBalanceRule
 from curlew.loads.tasks import FIRST_RETRY_DELAY, process_low_balances, resolve_pending_loads
@@ -148,6 +149,28 @@ def test_top_up_in_flight_is_credited_after_turning_off(api, user, card, retry_c
     retry_charge()
 
     assert get_balance(user) == 240
+
+
+def test_queued_top_up_is_not_charged_after_turning_off(api, user, card, partner_server):
+    authorize_purchase(card, "60")
+    process_low_balances()
+    api.delete(RULE_PATH)
+
+    run_workers()
+
+    assert (partner_server.requests, user.loads.get().state) == ([], "declined")
+
+
+def test_retry_does_not_charge_a_queued_top_up_after_a_pause(
+    user, card, partner_server, retry_charge
+):
+    authorize_purchase(card, "60")
+    process_low_balances()
+    suspend_account(user=user)
+
+    retry_charge()
+
+    assert partner_server.requests == []
 
 
 def test_top_up_survives_the_loss_of_its_outbox_message(user, card, retry_charge):
