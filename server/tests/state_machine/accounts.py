@@ -56,6 +56,8 @@ class Account:
     cap_totals: Counter = field(default_factory=Counter)
     # Charged loads and returned payouts of which the server learns at its next poll.
     unreported_credit_aud: Decimal = ZERO
+    # The part of `cap_totals` that those payouts free.
+    returned_totals: Counter = field(default_factory=Counter)
 
     def __str__(self) -> str:
         return self.driver.user.legal_name

@@ -66,6 +66,8 @@ class RateRules(BaseMachine):
             expected_change = sum_amounts([("AUD", account.unreported_credit_aud)])
             assert account.compute_row_change("load", "send") == expected_change
             account.unreported_credit_aud = ZERO
+            account.cap_totals.subtract(account.returned_totals)
+            account.returned_totals.clear()
 
     def publish_invalid_rate(self):
         """The snapshot's other rates stay as they were, and are valid."""

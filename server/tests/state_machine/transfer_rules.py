@@ -55,6 +55,7 @@ class TransferRules(RateRules):
         self._check_payment(sender, outcome, "AUD", amount)
         if outcome == ACCEPTED and is_returned:
             sender.unreported_credit_aud += amount
+            sender.returned_totals["send", self.step_date] += amount
 
     def pay_share_twice(self):
         payer = self.choose_account()

@@ -59,6 +59,7 @@ class WithdrawalRules(TransferRules):
         _check_debits(account, currencies, quote.amount, quoted_rates)
         if is_returned:
             account.unreported_credit_aud += quote.amount
+            account.returned_totals["send", self.step_date] += quote.amount
         if quote.quote_ids:
             assert self.run_step(*request)[0] == "quote_used"
 
