@@ -29,6 +29,7 @@ OUTBOX_TASKS_BY_QUEUE = {
     TaskQueue.LIVE: {
         "close_login_sockets": "curlew.users.logins.close_login_sockets",
         "deliver_account_change": "curlew.notifications.delivery.deliver_account_change",
+        "deliver_fallback": "curlew.notifications.fallback.deliver_fallback",
         "deliver_notification": "curlew.notifications.delivery.deliver_notification",
     },
     TaskQueue.MAIL: {

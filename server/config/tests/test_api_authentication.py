@@ -5,6 +5,7 @@ import uuid
 import pytest
 
 from config.tests.api_operations import OPERATIONS
+from curlew.users.tokens import issue_poll_token
 
 PUBLIC_OPERATION_IDS = {
     "createErrorReport",
@@ -46,3 +47,15 @@ def test_revoked_token_is_rejected(api, operation_id):
     api.post("/api/v1/auth/signout")
 
     assert call_operation(api, operation_id).status_code == 401
+
+
+def test_poll_token_is_accepted_only_by_the_poll(api, anonymous_api):
+    anonymous_api.credentials(HTTP_AUTHORIZATION=f"Bearer {issue_poll_token(api.device_login)}")
+
+    accepting_ids = [
+        operation_id
+        for operation_id in PROTECTED_OPERATION_IDS
+        if call_operation(anonymous_api, operation_id).status_code != 401
+    ]
+
+    assert accepting_ids == ["pollNotifications"]

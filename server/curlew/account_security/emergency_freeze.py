@@ -114,6 +114,7 @@ def _send_freeze_alerts(user: User) -> None:
         title="Your cards were frozen",
         body="Your emergency code froze every card and signed out every device. Create a new code.",
         subject_type=SubjectType.SECURITY,
+        is_mailed=True,
     )
 
 

@@ -20,6 +20,8 @@ def _notify_cardholder(
     title: str,
     body: str,
     login: DeviceLogin | None = None,
+    *,
+    is_mailed: bool = False,
 ) -> None:
     notify_user(
         user_id=card.user_id,
@@ -29,6 +31,7 @@ def _notify_cardholder(
         subject_type=SubjectType.CARD,
         subject_id=card.id,
         origin_login=login,
+        is_mailed=is_mailed,
     )
 
 
@@ -89,7 +92,7 @@ def notify_token_added(token: CardToken) -> None:
     if token.requested_state == TokenState.SUSPENDED:
         body += " It's suspended there, because the card was frozen."
     body += " If this wasn't you, secure your card now."
-    _notify_cardholder(token.card, NotificationCategory.SECURITY, title, body)
+    _notify_cardholder(token.card, NotificationCategory.SECURITY, title, body, is_mailed=True)
     send_security_alert(email=token.card.user.email, subject=title, description=body)
 
 

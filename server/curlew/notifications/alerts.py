@@ -13,4 +13,5 @@ def alert_user(user: User, title: str, body: str) -> None:
         title=title,
         body=body,
         subject_type=SubjectType.SECURITY,
+        is_mailed=True,
     )

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from curlew.core.channel_groups import send_to_group
 from curlew.gateways.push import InvalidPushTokenError, PushMessage, get_push_gateway
+from curlew.notifications.fallback import cancel_fallback
 from curlew.notifications.models import (
     MutedCategory,
     Notification,
@@ -86,3 +87,6 @@ def deliver_push(*, notification_id: str, token_id: str) -> None:
         get_push_gateway().send_message(push_token=push_token.token, message=message)
     except InvalidPushTokenError:
         push_token.delete()
+        return
+    if notification.needs_fallback:
+        cancel_fallback(notification_id=notification.id)

@@ -57,3 +57,19 @@ class RegisterPushTokenSerializer(CamelCaseSerializer):
 
     def validate_token(self, token: str) -> str:
         return token.lower()
+
+
+class PollTokenSerializer(CamelCaseSerializer):
+    token = serializers.CharField(help_text="Valid only for `pollNotifications`.")
+    cursor = serializers.DateTimeField(help_text="For the first poll.")
+
+
+class PollQuerySerializer(CamelCaseSerializer):
+    cursor = serializers.DateTimeField(help_text="From the previous response.")
+
+
+class NotificationPollSerializer(CamelCaseSerializer):
+    notifications = NotificationSerializer(
+        many=True, help_text="Newest first. An item can repeat in the next poll."
+    )
+    cursor = serializers.DateTimeField()

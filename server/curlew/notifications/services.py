@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from django.db.transaction import atomic
@@ -6,6 +7,7 @@ from django.utils import timezone
 
 from curlew.core.errors import InvalidFieldError
 from curlew.notifications.delivery import deliver_account_change, deliver_notification
+from curlew.notifications.fallback import FALLBACK_DELAY, deliver_fallback
 from curlew.notifications.models import (
     MANDATORY_CATEGORIES,
     Notification,
@@ -14,7 +16,7 @@ from curlew.notifications.models import (
     Resource,
     SubjectType,
 )
-from curlew.outbox.services import enqueue_call
+from curlew.outbox.services import enqueue_call, enqueue_delayed_call
 from curlew.users.errors import LoginEndedError
 from curlew.users.models import DeviceLogin, User
 
@@ -28,8 +30,15 @@ def notify_user(
     subject_type: SubjectType,
     subject_id: UUID | None = None,
     origin_login: DeviceLogin | None = None,
+    expires_at: datetime | None = None,
+    is_mailed: bool = False,
 ) -> None:
-    """Create a Notification, and after commit send it as a live event and a push message."""
+    """Create a Notification, and after commit send it as a live event and a push message.
+
+    A security notification that no device receives is also sent by SMS, and by mail unless the
+    caller sends its own and passes `is_mailed`. The SMS quotes `title`, so that must contain no
+    user's or merchant's text.
+    """
     notification = Notification.objects.create(
         user_id=user_id,
         category=category,
@@ -38,8 +47,15 @@ def notify_user(
         subject_type=subject_type,
         subject_id=subject_id,
         origin_login_id=origin_login.id if origin_login else None,
+        expires_at=expires_at,
+        needs_fallback=category == NotificationCategory.SECURITY,
     )
-    enqueue_call(deliver_notification, notification_id=str(notification.id))
+    notification_id = str(notification.id)
+    enqueue_call(deliver_notification, notification_id=notification_id)
+    if notification.needs_fallback:
+        enqueue_delayed_call(
+            FALLBACK_DELAY, deliver_fallback, notification_id=notification_id, is_mailed=is_mailed
+        )
 
 
 def publish_account_change(*, user_id: UUID, resources: list[Resource]) -> None:

@@ -1,16 +1,21 @@
 from http import HTTPStatus
 from uuid import UUID
 
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from curlew.core.pagination import PageQuerySerializer, paginate_queryset
 from curlew.core.serializers import parse_input
+from curlew.notifications.polling import poll_notifications
 from curlew.notifications.selectors import count_unread_notifications, list_preferences
 from curlew.notifications.serializers import (
     NotificationPageSerializer,
+    NotificationPollSerializer,
     NotificationPreferenceSerializer,
+    PollQuerySerializer,
+    PollTokenSerializer,
     RegisterPushTokenSerializer,
     UnreadCountSerializer,
     UpdateNotificationPreferenceSerializer,
@@ -21,7 +26,8 @@ from curlew.notifications.services import (
     register_push_token,
     set_category_muted,
 )
-from curlew.users.authentication import AuthenticatedRequest
+from curlew.users.authentication import AuthenticatedRequest, PollTokenAuthentication
+from curlew.users.tokens import issue_poll_token
 
 
 class NotificationsView(APIView):
@@ -88,3 +94,26 @@ class PushTokenView(APIView):
         body = parse_input(RegisterPushTokenSerializer, request.data)
         register_push_token(login=request.auth, **body)
         return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class PollTokenView(APIView):
+    skips_replay_middleware = True
+
+    @extend_schema(operation_id="issuePollToken", request=None, responses=PollTokenSerializer)
+    def post(self, request: AuthenticatedRequest) -> Response:
+        token = issue_poll_token(request.auth)
+        return Response(PollTokenSerializer({"token": token, "cursor": timezone.now()}).data)
+
+
+class PollView(APIView):
+    authentication_classes = [PollTokenAuthentication]
+
+    @extend_schema(
+        operation_id="pollNotifications",
+        parameters=[PollQuerySerializer],
+        responses=NotificationPollSerializer,
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        query = parse_input(PollQuerySerializer, request.query_params)
+        poll = poll_notifications(login=request.auth, **query)
+        return Response(NotificationPollSerializer(poll).data)

@@ -46,13 +46,14 @@ def _get_task_name(function: Callable[..., object]) -> str:
 
 
 def _create_message(
-    function: Callable[..., object], arguments: dict[str, object], expires_at: datetime | None
-) -> None:
-    message = OutboxMessage.objects.create(
-        task_name=_get_task_name(function),
-        arguments_json=json.dumps(arguments),
-        expires_at=expires_at,
+    function: Callable[..., object], arguments: dict[str, object], **time_fields: datetime
+) -> OutboxMessage:
+    return OutboxMessage.objects.create(
+        task_name=_get_task_name(function), arguments_json=json.dumps(arguments), **time_fields
     )
+
+
+def _publish_on_commit(message: OutboxMessage) -> None:
     transaction.on_commit(lambda: _publish_message(message))
 
 
@@ -63,7 +64,7 @@ def enqueue_call(
 
     `function` is listed in OUTBOX_TASKS and is idempotent, and its arguments are JSON values.
     """
-    _create_message(function, {"args": args, "kwargs": kwargs}, expires_at=None)
+    _publish_on_commit(_create_message(function, {"args": args, "kwargs": kwargs}))
 
 
 def enqueue_expiring_call(
@@ -73,10 +74,22 @@ def enqueue_expiring_call(
     **kwargs: Parameters.kwargs,
 ) -> None:
     """Like `enqueue_call`, but drop the call if it has not succeeded within `lifetime`."""
-    _create_message(function, {"args": args, "kwargs": kwargs}, timezone.now() + lifetime)
+    arguments: dict[str, object] = {"args": args, "kwargs": kwargs}
+    _publish_on_commit(_create_message(function, arguments, expires_at=timezone.now() + lifetime))
+
+
+def enqueue_delayed_call(
+    delay: timedelta,
+    function: Callable[Parameters, object],
+    *args: Parameters.args,
+    **kwargs: Parameters.kwargs,
+) -> None:
+    """Like `enqueue_call`, but leave the call to the first sweep after `delay`."""
+    arguments: dict[str, object] = {"args": args, "kwargs": kwargs}
+    _create_message(function, arguments, next_attempt_at=timezone.now() + delay)
 
 
 def retry_message(*, message: OutboxMessage) -> None:
     """Deliver a failed message now, ahead of its scheduled retry."""
     OutboxMessage.objects.filter(id=message.id).update(next_attempt_at=timezone.now())
-    transaction.on_commit(lambda: _publish_message(message))
+    _publish_on_commit(message)

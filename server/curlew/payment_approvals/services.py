@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 
 from django.db.transaction import atomic
@@ -10,6 +10,7 @@ from curlew.cards.guards import require_activated_card
 from curlew.cards.models import Card
 from curlew.core.money import format_money
 from curlew.gateways.card_issuer import get_card_issuer
+from curlew.notifications.fallback import cancel_subject_fallbacks
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.outbox.services import enqueue_call
@@ -23,7 +24,9 @@ from curlew.users.step_up import StepUpProof, require_step_up
 APPROVAL_LIFETIME = timedelta(minutes=5)
 
 
-def _notify_cardholder(approval: PaymentApproval, *, title: str, advice: str) -> None:
+def _notify_cardholder(
+    approval: PaymentApproval, *, title: str, advice: str, expires_at: datetime | None = None
+) -> None:
     amount_text = format_money(approval.local_amount, approval.local_currency)
     notify_user(
         user_id=approval.card.user_id,
@@ -32,6 +35,7 @@ def _notify_cardholder(approval: PaymentApproval, *, title: str, advice: str) ->
         body=f"{amount_text} at {approval.merchant_display_name}. {advice}",
         subject_type=SubjectType.PAYMENT_APPROVAL,
         subject_id=approval.id,
+        expires_at=expires_at,
     )
 
 
@@ -98,7 +102,10 @@ def record_challenge(
     # A frozen card still gets the prompt: its authorization is then declined with a reason.
     if card.is_activated:
         _notify_cardholder(
-            approval, title="Approve your online payment", advice="If this isn't you, reject it."
+            approval,
+            title="Approve your online payment",
+            advice="If this isn't you, reject it.",
+            expires_at=approval.expires_at,
         )
     else:
         _record_decision(approval, Decision.REJECTED)
@@ -122,6 +129,7 @@ def decide_approval(*, approval: PaymentApproval, decision: Decision) -> None:
         return
     _validate_decision(approval, decision)
     _record_decision(approval, decision)
+    cancel_subject_fallbacks(user_id=approval.card.user_id, subject_id=approval.id)
     _publish_change(approval)
 
 

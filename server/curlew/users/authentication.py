@@ -5,7 +5,7 @@ from rest_framework.authentication import BaseAuthentication
 from rest_framework.request import Request
 
 from curlew.users.models import DeviceLogin, User
-from curlew.users.tokens import authenticate_access_token
+from curlew.users.tokens import authenticate_access_token, authenticate_poll_token
 
 
 class AuthenticatedRequest(Request):
@@ -17,14 +17,22 @@ class AuthenticatedRequest(Request):
 
 class DeviceLoginAuthentication(BaseAuthentication):
     def authenticate(self, request: Request) -> tuple[User, DeviceLogin] | None:
-        scheme, _, access_token = request.headers.get("Authorization", "").partition(" ")
+        scheme, _, token = request.headers.get("Authorization", "").partition(" ")
         if scheme.lower() != "bearer":
             return None
-        login = authenticate_access_token(access_token)
+        login = self.authenticate_token(token)
         return login.user, login
+
+    def authenticate_token(self, token: str) -> DeviceLogin:
+        return authenticate_access_token(token)
 
     def authenticate_header(self, request: Request) -> str:
         return "Bearer"
+
+
+class PollTokenAuthentication(DeviceLoginAuthentication):
+    def authenticate_token(self, token: str) -> DeviceLogin:
+        return authenticate_poll_token(token)
 
 
 class BearerTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
@@ -33,3 +41,11 @@ class BearerTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-unty
 
     def get_security_definition(self, auto_schema: Any) -> dict[str, str]:
         return {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
+
+
+class PollTokenScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
+    target_class = PollTokenAuthentication
+    name = "pollToken"
+
+    def get_security_definition(self, auto_schema: Any) -> dict[str, str]:
+        return {"type": "http", "scheme": "bearer", "description": "From `issuePollToken`."}

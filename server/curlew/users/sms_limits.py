@@ -1,4 +1,4 @@
-"""Rate limits on the SMS that a number's owner may not have requested: codes and invites."""
+"""Rate limits on the SMS that a number's owner may not have requested: codes, invites, alerts."""
 
 from datetime import timedelta
 
@@ -9,6 +9,9 @@ from curlew.users.selectors import find_mobile_owner
 SMS_PER_MOBILE_LIMIT = RateLimit("texts_per_mobile", 5, timedelta(days=1))
 # Separate, so that invites and unverified accounts' sign-ins cannot keep a number unconfirmed.
 CONFIRMATIONS_PER_MOBILE_LIMIT = RateLimit("confirmations_per_mobile", 5, timedelta(days=1))
+# Separate, so that neither another account's requests nor a merchant's can suppress an alert.
+ALERTS_PER_MOBILE_LIMIT = RateLimit("alerts_per_mobile", 5, timedelta(days=1))
+APPROVALS_PER_MOBILE_LIMIT = RateLimit("approvals_per_mobile", 5, timedelta(days=1))
 
 
 def try_record_code_sms(one_time_code: OneTimeCode) -> bool:

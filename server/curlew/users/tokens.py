@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from django.core.signing import BadSignature, Signer
 from django.db.transaction import atomic
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
@@ -13,6 +14,7 @@ from curlew.users.models import DeviceLogin
 
 LOGIN_ID_CLAIM = "login_id"
 GENERATION_CLAIM = "generation"
+POLL_TOKEN_SALT = "poll_token"
 
 
 @dataclass(frozen=True)
@@ -35,14 +37,33 @@ def _decode_token(token_class: type[Token], encoded_token: str) -> Token:
         raise LoginEndedError from error
 
 
-def authenticate_access_token(access_token: str) -> DeviceLogin:
-    login_id = _decode_token(AccessToken, access_token)[LOGIN_ID_CLAIM]
+def _get_login(login_id: str) -> DeviceLogin:
     # The device is read now, because a concurrent request can delete it during this one.
     logins = DeviceLogin.objects.select_related("user", "device")
     try:
         return logins.get(id=login_id, user__closed_at=None)
     except DeviceLogin.DoesNotExist as error:
         raise LoginEndedError from error
+
+
+def authenticate_access_token(access_token: str) -> DeviceLogin:
+    return _get_login(_decode_token(AccessToken, access_token)[LOGIN_ID_CLAIM])
+
+
+def issue_poll_token(login: DeviceLogin) -> str:
+    """Return a token that reads only new notifications, and is valid until `login` ends.
+
+    A background task cannot use the refresh token: a second holder would trigger the reuse check.
+    """
+    return Signer(salt=POLL_TOKEN_SALT).sign(str(login.id))
+
+
+def authenticate_poll_token(poll_token: str) -> DeviceLogin:
+    try:
+        login_id = Signer(salt=POLL_TOKEN_SALT).unsign(poll_token)
+    except BadSignature as error:
+        raise LoginEndedError from error
+    return _get_login(login_id)
 
 
 def is_current_refresh_token(refresh_token: str) -> bool:

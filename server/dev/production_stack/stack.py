@@ -124,7 +124,8 @@ def _wait_for_workers(celery: Celery) -> None:
 
 
 def _is_outbox_empty() -> bool:
-    return not OutboxMessage.objects.exists()
+    # A fallback waits for FALLBACK_DELAY and a sweep, which would slow every caller.
+    return not OutboxMessage.objects.exclude(task_name="deliver_fallback").exists()
 
 
 def wait_for_deliveries() -> None:

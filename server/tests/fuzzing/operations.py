@@ -6,7 +6,7 @@ from django.conf import settings
 from django.core.wsgi import get_wsgi_application
 from schemathesis import checks
 
-from curlew.users.tokens import issue_tokens
+from curlew.users.tokens import issue_poll_token, issue_tokens
 from tests.fuzzing.isolation import keep_connection_open, roll_back_on_exit
 from tests.fuzzing.valid_inputs import prepare_valid_input
 
@@ -31,6 +31,12 @@ def get_media_type(operation):
     return next((body.media_type for body in operation.body), None)
 
 
+def issue_bearer_token(operation, login):
+    if operation.definition.raw.get("security") == [{"pollToken": []}]:
+        return issue_poll_token(login)
+    return issue_tokens(login).access_token
+
+
 def parametrize_operations(predicate=None):
     return pytest.mark.parametrize(
         "operation", list(filter(predicate, OPERATIONS)), ids=get_operation_id
@@ -48,7 +54,7 @@ class OperationClient:
         self.headers = {
             # The WSGI transport does not decompress a response.
             "Accept-Encoding": "identity",
-            "Authorization": f"Bearer {issue_tokens(account.api.device_login).access_token}",
+            "Authorization": f"Bearer {issue_bearer_token(operation, account.api.device_login)}",
             "Idempotency-Key": "key-1",
         }
 

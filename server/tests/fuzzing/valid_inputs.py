@@ -178,6 +178,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "lookUpRecipient": {"mobile": OTHER_USER_MOBILE},
     "openProvisioningSession": PROOF,
     "orderPhysicalCard": PROOF | {"address": ADDRESS},
+    "pollNotifications": {"cursor": "2027-01-01T00:00:00Z"},
     "registerPushToken": {"token": "ab" * 32},
     "reportCard": PROOF | {"reason": "skimmed", "transactionIds": [], "address": HOTEL_ADDRESS},
     "requestEmailChange": PROOF | {"email": NEW_EMAIL},

@@ -10,7 +10,10 @@ from curlew.notifications import consumers
 from curlew.notifications.services import publish_account_change
 from curlew.notifications.tests.helpers import (
     list_notifications,
+    list_sms_texts,
+    notify_of_pin_change,
     notify_of_purchase,
+    run_fallbacks,
     update_preference,
 )
 from curlew.outbox.tasks import deliver_overdue_messages
@@ -34,6 +37,12 @@ class LiveSocket(ApplicationCommunicator):
 
     async def send_token(self, token):
         await self.send_text(json.dumps({"type": "authenticate", "accessToken": token}))
+
+    async def send_acknowledgement(self, notification_id):
+        await self.send_text(json.dumps({"type": "acknowledge", "notificationId": notification_id}))
+        # The consumer handles messages in order, so it has then handled the acknowledgement.
+        await self.send_input({"type": "login.ended"})
+        await self.receive_close_code()
 
     async def receive_event(self):
         return json.loads((await self.receive_output(RECEIVE_TIMEOUT_SECONDS))["text"])
@@ -200,3 +209,47 @@ async def test_ended_login_gets_no_event_while_its_socket_is_open(open_socket, a
     await run_and_deliver(notify_of_purchase, user)
 
     assert await socket.receive_nothing()
+
+
+@database_sync_to_async
+def count_fallback_sms(clock):
+    run_fallbacks(clock)
+    return len(list_sms_texts())
+
+
+async def test_acknowledgement_cancels_the_fallback(open_socket, api, user, clock):
+    socket = await open_socket(api)
+    await run_and_deliver(notify_of_pin_change, user)
+
+    await socket.send_acknowledgement((await socket.receive_event())["notification"]["id"])
+
+    assert await count_fallback_sms(clock) == 0
+
+
+async def test_open_socket_with_no_acknowledgement_gets_the_fallback(open_socket, api, user, clock):
+    await open_socket(api)
+
+    await run_and_deliver(notify_of_pin_change, user)
+
+    assert await count_fallback_sms(clock) == 1
+
+
+async def test_another_users_acknowledgement_is_ignored(open_socket, api, user, other_api, clock):
+    other_socket = await open_socket(other_api)
+    await run_and_deliver(notify_of_pin_change, user)
+    [notification] = await run_and_deliver(list_notifications, api)
+
+    await other_socket.send_acknowledgement(notification["id"])
+
+    assert await count_fallback_sms(clock) == 1
+
+
+@pytest.mark.parametrize("notification_id", ["not a UUID", None, []])
+async def test_malformed_acknowledgement_is_ignored(open_socket, api, user, clock, notification_id):
+    socket = await open_socket(api)
+    await run_and_deliver(notify_of_pin_change, user)
+    await socket.receive_event()
+
+    await socket.send_acknowledgement(notification_id)
+
+    assert await count_fallback_sms(clock) == 1

@@ -11,7 +11,7 @@ from django.db import connection, transaction
 from curlew.gateways.mail import send_email
 from curlew.gateways.sms import send_sms
 from curlew.outbox.models import OutboxMessage
-from curlew.outbox.services import enqueue_call, enqueue_expiring_call
+from curlew.outbox.services import enqueue_call, enqueue_delayed_call, enqueue_expiring_call
 from curlew.outbox.tasks import (
     MAX_SWEEP_DURATION,
     RETRY_DELAYS,
@@ -153,3 +153,14 @@ def test_failing_message_is_deleted_after_its_lifetime(monkeypatch, clock):
     deliver_overdue_messages()
 
     assert not OutboxMessage.objects.exists()
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_count"), [(0, 0), (60, 1)])
+def test_delayed_call_waits_for_its_delay(mailoutbox, clock, elapsed_seconds, expected_count):
+    delay = timedelta(seconds=60)
+    enqueue_delayed_call(delay, send_email, email="mia@example.com", subject="Alert", text="Text")
+    clock.shift(elapsed_seconds)
+
+    deliver_overdue_messages()
+
+    assert len(mailoutbox) == expected_count
