@@ -5,7 +5,12 @@ const path = require('node:path');
 const hasTapAndPaySdk = existsSync(path.join(__dirname, 'android/libs'));
 
 module.exports = {
-  dependencies: hasTapAndPaySdk
-    ? {}
-    : { '@expensify/react-native-wallet': { platforms: { android: null } } },
+  dependencies: {
+    // iOS uses APNs, and notify-kit would replace its notification center's delegate.
+    'react-native-background-fetch': { platforms: { ios: null } },
+    'react-native-notify-kit': { platforms: { ios: null } },
+    ...(!hasTapAndPaySdk && {
+      '@expensify/react-native-wallet': { platforms: { android: null } },
+    }),
+  },
 };

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../src/api';
 import type {
-  AppServices,
+  PushAdapter,
   PushMessage,
   PushPermission,
 } from '../../src/services';
@@ -38,12 +38,10 @@ interface ScriptedPushOptions {
   promptResult?: 'granted' | 'denied';
 }
 
-interface ScriptedPush extends Pick<
-  AppServices,
-  'createPushService' | 'unregisterPush'
-> {
+interface ScriptedPush extends PushAdapter {
   /** Returns whether the system would deliver messages to this phone. */
   hasToken(): boolean;
+  listSeenIds(): string[];
   /** Delivers a scripted message in the foreground, or with `isOpened` as a tapped one. */
   emitMessage(
     name: keyof typeof SCRIPTED_NOTIFICATIONS,
@@ -57,12 +55,13 @@ export function createScriptedPush({
   promptResult = 'granted',
 }: ScriptedPushOptions = {}): ScriptedPush {
   const handlers = new Set<(message: PushMessage) => void>();
+  const seenIds = new Set<string>();
   let permission = initialPermission;
   let hasToken = false;
   let launchMessage: PushMessage | undefined;
 
   return {
-    createPushService: (sendToken) => ({
+    createPushService: (requests) => ({
       getPermission: async () => permission,
       async requestPermission() {
         if (permission === 'undetermined') {
@@ -74,7 +73,10 @@ export function createScriptedPush({
         hasToken = true;
         return SCRIPTED_PUSH_TOKEN;
       },
-      register: sendToken,
+      register: requests.registerPushToken,
+      async markSeen(notificationIds) {
+        notificationIds.forEach((id) => seenIds.add(id));
+      },
       onMessage(handler) {
         handlers.add(handler);
         if (launchMessage) {
@@ -88,6 +90,7 @@ export function createScriptedPush({
       hasToken = false;
     },
     hasToken: () => hasToken,
+    listSeenIds: () => [...seenIds],
     emitMessage(name, { isOpened = false, isOwnChange } = {}) {
       const notification = SCRIPTED_NOTIFICATIONS[name];
       const message = { notification, isOpened, isOwnChange };

@@ -6,7 +6,7 @@ const KEY_HEADER = 'Idempotency-Key';
 
 /** POST requests that only fetch a value or a token, and so have no outcome to confirm. */
 const READ_ONLY_PATH =
-  /\/(\w+-payload|challenge|outcome|password\/verify|provisioning-sessions|(\w+-)?quotes|recipient-lookups|refresh|reveal|signin|step-up-challenges)$/;
+  /\/(\w+-payload|challenge|outcome|password\/verify|poll-token|provisioning-sessions|(\w+-)?quotes|recipient-lookups|refresh|reveal|signin|step-up-challenges)$/;
 
 /** Errors that tell the user about the earlier attempt, and so finish its key. */
 const FINAL_ERROR_CODES = ['idempotency_key_reused', 'outcome_unknown'];

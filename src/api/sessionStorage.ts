@@ -7,6 +7,9 @@ type Stores = Pick<AppServices, 'cacheStore' | 'tokenStore'>;
 const TOKENS_KEY = 'tokens';
 const INSTALLATION_KEY = 'isInstalled';
 
+/** The keychain item with the token and progress of Android's background poll. */
+export const POLL_STATE_KEY = 'pollState';
+
 /** Cache keys with this prefix store the signed-in user's data. */
 export const SESSION_KEY_PREFIX = 'session/';
 
@@ -48,5 +51,6 @@ export async function clearSessionStorage({
   tokenStore,
 }: Stores): Promise<void> {
   await tokenStore.removeItem(TOKENS_KEY);
+  await tokenStore.removeItem(POLL_STATE_KEY);
   await removeItems(cacheStore, SESSION_KEY_PREFIX);
 }

@@ -143,8 +143,8 @@ describe('the app reports', () => {
     const { services, restartApp } = await renderApp({
       services: { errorReporter },
     });
-    services.createPushService = (sendToken) => ({
-      ...createScriptedPush().createPushService(sendToken),
+    services.createPushService = (requests) => ({
+      ...createScriptedPush().createPushService(requests),
       getPermission: rejectNativeCall,
     });
 

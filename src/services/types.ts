@@ -77,21 +77,35 @@ export interface PushMessage extends NotificationMessage {
   isOpened: boolean;
 }
 
-/** `unsupported` means that the phone has no push channel, as on Android. */
-export type PushPermission =
-  'undetermined' | 'granted' | 'denied' | 'unsupported';
+export type PushPermission = 'undetermined' | 'granted' | 'denied';
 
+/** The requests of the session that a PushService belongs to. */
+export interface PushRequests {
+  registerPushToken(token: string): Promise<void>;
+  issuePollToken(): Promise<Schemas['PollToken']>;
+}
+
+/** iOS receives messages from APNs. Android polls the inbox and displays local notifications. */
 export interface PushService {
   /** Never prompts. */
   getPermission(): Promise<PushPermission>;
   /** Prompts if the user has not yet decided, and resolves to whether alerts are allowed. */
   requestPermission(): Promise<boolean>;
-  /** Resolves to the device token from the system's push channel. Needs the permission. */
+  /** Resolves to the APNs device token or the poll token. Needs the permission. */
   getToken(): Promise<string>;
-  /** Registers `token` with the server for the signed-in user's messages. */
+  /** Starts delivery of the signed-in user's messages through `token`. */
   register(token: string): Promise<void>;
   /** The first handler also receives the tapped message that launched the app. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
+  /** Records that the app has shown these notifications, so that no later poll displays them. */
+  markSeen(notificationIds: string[]): Promise<void>;
+}
+
+export interface PushAdapter {
+  /** Called once per session. */
+  createPushService(requests: PushRequests): PushService;
+  /** Stops push delivery to this phone until the next `getToken`. It needs no connection. */
+  unregisterPush(): void;
 }
 
 export type PermissionName = 'camera' | 'contacts' | 'location';
@@ -195,9 +209,11 @@ export interface ErrorReport extends Omit<
     | 'blockCapture'
     | 'checkBiometricKey'
     | 'deleteFiles'
+    | 'markSeen'
     | 'mutation'
     | 'persistQueries'
     | 'pickFile'
+    | 'pollInbox'
     | 'query'
     | 'readDeviceCredentials'
     | 'refreshTokens'
@@ -223,7 +239,7 @@ export interface ErrorReporter {
 }
 
 /** Everything that the app needs from the device. The entry point supplies it. */
-export interface AppServices {
+export interface AppServices extends PushAdapter {
   server: ServerConnection;
   tokenStore: TokenStore;
   cacheStore: CacheStore;
@@ -231,10 +247,6 @@ export interface AppServices {
   linkReceiver: LinkReceiver;
   deviceInfoReader: DeviceInfoReader;
   biometricSigner: BiometricSigner;
-  /** Called once per session. `sendToken` is that session's request behind `register`. */
-  createPushService(sendToken: PushService['register']): PushService;
-  /** Stops push delivery to this phone until the next `getToken`. It needs no connection. */
-  unregisterPush(): void;
   permissionRequester: PermissionRequester;
   contactReader: ContactReader;
   geolocator: Geolocator;

@@ -9,5 +9,9 @@ export const notificationRoutes = [
     { category: 'purchases' as const, isMuted: false, canMute: true },
     { category: 'security' as const, isMuted: false, canMute: false },
   ]),
+  defineRoute('post', '/poll-token', () => ({
+    token: 'poll-token',
+    cursor: new Date().toISOString(),
+  })),
   defineRoute('put', '/push-token', () => {}),
 ];

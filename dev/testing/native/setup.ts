@@ -6,6 +6,8 @@ import path from 'node:path';
 // React Native's preset replaces this JavaScript too, not only the native module below it.
 jest.unmock('react-native/Libraries/Linking/Linking');
 
+// `Platform` keeps the module that it finds at import, and other stubs import it.
+require('./modules/platformConstants');
 // Libraries look up their native module at import, so every stub is registered first.
 for (const fileName of readdirSync(path.join(__dirname, 'modules'))) {
   require(`./modules/${fileName}`);

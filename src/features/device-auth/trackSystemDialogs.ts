@@ -38,8 +38,8 @@ export function trackSystemDialogs(services: AppServices): SystemDialogTracker {
         ...biometricSigner,
         signPayload: trackCalls('prompt', biometricSigner.signPayload),
       },
-      createPushService(sendToken) {
-        const pushService = services.createPushService(sendToken);
+      createPushService(requests) {
+        const pushService = services.createPushService(requests);
         return {
           ...pushService,
           requestPermission: trackCalls(

@@ -21,11 +21,17 @@ export type LiveEvent =
       isMuted: boolean;
     } & NotificationMessage);
 
+/** `acknowledge` tells the server that a notification has reached the user. */
+export type LiveEventHandler = (
+  event: LiveEvent,
+  acknowledge: (notificationId: string) => void
+) => void;
+
 interface LiveConnectionOptions {
   errorReporter: ErrorReporter;
   server: ServerConnection;
   session: Session;
-  onEvent: (event: LiveEvent) => void;
+  onEvent: LiveEventHandler;
 }
 
 /** Exponential backoff. The jitter spreads out the reconnections after a server restart. */
@@ -57,11 +63,15 @@ export function openLiveConnection({
     socket.send(JSON.stringify({ type: 'authenticate', accessToken }));
   }
 
+  function sendAcknowledgement(notificationId: string): void {
+    socket.send(JSON.stringify({ type: 'acknowledge', notificationId }));
+  }
+
   function handleMessage(message: LiveEvent | { type: 'heartbeat' }): void {
     retryCount = 0;
     restartIdleTimer();
     if (message.type !== 'heartbeat') {
-      onEvent(message);
+      onEvent(message, sendAcknowledgement);
     }
   }
 

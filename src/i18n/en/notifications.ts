@@ -14,18 +14,20 @@ export const notifications = {
   },
   prompt: {
     title: 'Turn on notifications',
-    message: 'Know the moment your card is used',
+    message: 'Know when your card is used',
   },
   preferences: {
     title: 'Notifications',
     alwaysOn: 'Always on',
     mutedNote: 'What you turn off still goes to your inbox.',
+    fallbackNote:
+      "If we can't reach the app, we text and email you about approvals and security alerts.",
     denied: {
       title: 'Notifications are turned off',
       message: "You'll still see them in your inbox, and while Curlew is open.",
     },
-    unsupported:
-      'On this phone, notifications show while Curlew is open. The rest wait in your inbox.',
+    androidDelay:
+      'While Curlew is closed, notifications can take 15 minutes or more to reach this phone.',
   },
   categories: {
     purchases: {

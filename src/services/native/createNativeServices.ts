@@ -22,7 +22,7 @@ import { hapticPlayer } from './hapticPlayer';
 import { linkReceiver } from './linkReceiver';
 import { createNetworkMonitor } from './networkMonitor';
 import { permissionRequester } from './permissionRequester';
-import { createPushService, unregisterPush } from './pushService';
+import { createPushAdapter } from './pushService';
 import { tokenStore } from './tokenStore';
 import { WalletBadge } from './WalletBadge';
 import { createWalletProvisioner } from './walletProvisioner';
@@ -55,8 +55,7 @@ export function createNativeServices(): AppServices {
       getIdentity: async () => ({ id: await getUniqueId(), name: getModel() }),
     },
     biometricSigner,
-    createPushService,
-    unregisterPush,
+    ...createPushAdapter({ errorReporter, server }),
     permissionRequester,
     contactReader,
     geolocator: createGeolocator(),

@@ -4,12 +4,14 @@ import {
   settlePromise,
 } from '../../../dev/testing/native';
 import { pushModule } from '../../../dev/testing/native/modules/pushNotifications';
-import { createPushService, unregisterPush } from './pushService';
+import { createPushAdapter } from './pushService';
 
 const APP_DATA = { notification: { id: 'notification-1' }, isOwnChange: false };
 const PAYLOAD = { aps: { alert: 'Card ready' }, remote: true, ...APP_DATA };
 
-const pushService = createPushService(async () => {});
+const requests = { registerPushToken: jest.fn(), issuePollToken: jest.fn() };
+const { createPushService, unregisterPush } = createPushAdapter({});
+const pushService = createPushService(requests);
 
 async function receiveMessages(emitEvents = () => {}) {
   const handler = jest.fn();
@@ -102,4 +104,11 @@ test('unregistering tells iOS to stop delivery', () => {
   unregisterPush();
 
   expect(pushModule.abandonPermissions).toHaveBeenCalledTimes(1);
+});
+
+test('registering sends the device token, and requests no poll token', async () => {
+  await pushService.register('c0ffee');
+
+  expect(requests.registerPushToken).toHaveBeenCalledWith('c0ffee');
+  expect(requests.issuePollToken).not.toHaveBeenCalled();
 });

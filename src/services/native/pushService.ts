@@ -1,10 +1,11 @@
+// The iOS adapter. Android's bundle has pushService.android.ts, with the same export.
 import PushNotificationIOS from '@react-native-community/push-notification-ios';
 import type { PushNotification } from '@react-native-community/push-notification-ios';
-import { Platform } from 'react-native';
 import type {
+  AppServices,
+  PushAdapter,
   PushMessage,
   PushPermission,
-  PushService,
   Unsubscribe,
 } from '../types';
 
@@ -82,29 +83,19 @@ function onMessage(handler: (message: PushMessage) => void): Unsubscribe {
   };
 }
 
-export function createPushService(
-  register: PushService['register']
-): PushService {
-  if (Platform.OS === 'ios') {
-    return {
+export function createPushAdapter(
+  _services: Pick<AppServices, 'errorReporter' | 'server'>
+): PushAdapter {
+  return {
+    createPushService: (requests) => ({
       getPermission,
       requestPermission,
       getToken,
-      register,
+      register: requests.registerPushToken,
       onMessage,
-    };
-  }
-  return {
-    getPermission: async () => 'unsupported',
-    requestPermission: async () => false,
-    getToken: () => Promise.reject(new Error('Android has no push channel.')),
-    register,
-    onMessage: () => () => {},
+      // APNs delivers a message at once, so none arrives after the app has shown it.
+      markSeen: async () => {},
+    }),
+    unregisterPush: () => PushNotificationIOS.abandonPermissions(),
   };
-}
-
-export function unregisterPush(): void {
-  if (Platform.OS === 'ios') {
-    PushNotificationIOS.abandonPermissions();
-  }
 }

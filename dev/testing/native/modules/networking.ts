@@ -58,7 +58,11 @@ export const mockServer = {
   },
 };
 
-async function runRequest(id: number, request: NativeRequest): Promise<void> {
+async function runRequest(
+  id: number,
+  request: NativeRequest,
+  responseType = 'blob'
+): Promise<void> {
   mockServer.requests.push(request);
   const response = await handleRequest(request).catch(() => null);
   if (response === null) {
@@ -66,9 +70,12 @@ async function runRequest(id: number, request: NativeRequest): Promise<void> {
     return;
   }
   const { status, headers = {}, body = '' } = response;
-  const blob = storeBlob(Buffer.from(body), headers['Content-Type']);
+  const data =
+    responseType === 'text'
+      ? body.toString()
+      : storeBlob(Buffer.from(body), headers['Content-Type']);
   emitNativeEvent('didReceiveNetworkResponse', [id, status, headers]);
-  emitNativeEvent('didReceiveNetworkData', [id, blob]);
+  emitNativeEvent('didReceiveNetworkData', [id, data]);
   emitNativeEvent('didCompleteNetworkResponse', [id, null]);
 }
 
@@ -86,9 +93,21 @@ function sendAndroidRequest(
   url: string,
   id: number,
   headers: [string, string][],
-  data: NativeRequest['data']
+  data: NativeRequest['data'],
+  responseType: string,
+  _isIncremental: boolean,
+  timeoutMs: number
 ): void {
-  runRequest(id, { method, url, headers: Object.fromEntries(headers), data });
+  const request = { method, url, headers: Object.fromEntries(headers), data };
+  runRequest(id, request, responseType);
+  if (timeoutMs > 0) {
+    // XMLHttpRequest ignores this event once its request is complete.
+    const timeoutEvent = [id, 'Timeout', true];
+    setTimeout(
+      () => emitNativeEvent('didCompleteNetworkResponse', timeoutEvent),
+      timeoutMs
+    );
+  }
 }
 
 export const networkingModule = stubNativeModule('Networking', () => {

@@ -7,7 +7,7 @@ import {
   useRequestPushPermission,
 } from '../hooks/usePushPermission';
 
-/** Opens the system prompt, which iOS shows only once. Hidden once the user has decided. */
+/** Opens the system prompt, which is shown only once. Hidden once the user has decided. */
 export function PushPermissionPrompt() {
   const { t } = useTranslation('notifications');
   const permission = usePushPermission();

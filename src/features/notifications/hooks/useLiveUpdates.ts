@@ -1,12 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 import { useIsOffline, useSession } from '../../../api';
 import { useAppState } from '../../../hooks';
 import { useServices } from '../../../services';
 import type { NotificationMessage } from '../../../services';
 import { applyLiveEvent } from '../applyLiveEvent';
 import { openLiveConnection } from '../liveConnection';
-import type { LiveEvent } from '../liveConnection';
+import type { LiveEventHandler } from '../liveConnection';
+import { useMarkSeen } from './useMarkSeen';
 
 /** Refetches what each live event outdates, and passes on each notification that is not muted. */
 export function useLiveUpdates(
@@ -17,10 +19,24 @@ export function useLiveUpdates(
   const isOffline = useIsOffline();
   const isInBackground = useAppState() === 'background';
   const queryClient = useQueryClient();
+  const markSeen = useMarkSeen();
 
-  const handleEvent = useEffectEvent((event: LiveEvent) => {
+  const handleEvent = useEffectEvent<LiveEventHandler>((event, acknowledge) => {
     applyLiveEvent(queryClient, event);
-    if (event.type === 'notification' && !event.isMuted) {
+    // In the background, the socket stays open until React runs the cleanup below.
+    if (
+      event.type !== 'notification' ||
+      AppState.currentState === 'background'
+    ) {
+      return;
+    }
+    const { notification } = event;
+    markSeen([notification]);
+    // The server sends an unacknowledged security notification by SMS and mail.
+    if (notification.category === 'security') {
+      acknowledge(notification.id);
+    }
+    if (!event.isMuted) {
       onNotification(event);
     }
   });
@@ -35,7 +51,7 @@ export function useLiveUpdates(
       errorReporter,
       server,
       session,
-      onEvent: (event) => handleEvent(event),
+      onEvent: (event, acknowledge) => handleEvent(event, acknowledge),
     });
   }, [errorReporter, isInBackground, isOffline, server, session]);
 }

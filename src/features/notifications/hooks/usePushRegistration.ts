@@ -4,7 +4,7 @@ import { logError, useServices } from '../../../services';
 import { usePushPermission } from './usePushPermission';
 import { usePushService } from './usePushService';
 
-/** Sends the device token to the server at each launch and reconnection, because it can change. */
+/** Registers at each launch and reconnection, because a device token can change. */
 export function usePushRegistration(): void {
   const { errorReporter } = useServices();
   const pushService = usePushService();

@@ -7,14 +7,17 @@ import { createRequiredContext } from '../../../utils/createRequiredContext';
 export const [PushServiceContext, usePushService] =
   createRequiredContext<PushService>('PushServiceContext');
 
-/** Creates the session's PushService. The server ties a registered token to that login. */
+/** Creates the session's PushService. The server ties each token to that login. */
 export function useCreatePushService(): PushService {
   const api = useApi();
   const services = useServices();
   return useMemo(
     () =>
-      services.createPushService(async (token) => {
-        await unwrapResponse(api.PUT('/push-token', { body: { token } }));
+      services.createPushService({
+        async registerPushToken(token) {
+          await unwrapResponse(api.PUT('/push-token', { body: { token } }));
+        },
+        issuePollToken: () => unwrapResponse(api.POST('/poll-token')),
       }),
     [api, services]
   );

@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listPageResults } from '../../../api';
@@ -15,6 +16,7 @@ import { tw } from '../../../theme';
 import { InboxRow } from '../components/InboxRow';
 import { InboxToolbar } from '../components/InboxToolbar';
 import { PushPermissionPrompt } from '../components/PushPermissionPrompt';
+import { useMarkSeen } from '../hooks/useMarkSeen';
 import { useNotifications } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 
@@ -23,6 +25,12 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
   const notificationsQuery = useNotifications();
   const openNotification = useOpenNotification();
   const hasItems = listPageResults(notificationsQuery.data).length > 0;
+  const markSeen = useMarkSeen();
+
+  useEffect(
+    () => markSeen(listPageResults(notificationsQuery.data)),
+    [markSeen, notificationsQuery.data]
+  );
 
   const header = (
     <View style={tw`gap-2`}>

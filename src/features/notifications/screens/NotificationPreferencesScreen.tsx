@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import {
   AppText,
   Notice,
@@ -28,8 +29,8 @@ export function NotificationPreferencesScreen() {
           message={t('preferences.denied.message')}
         />
       )}
-      {permission === 'unsupported' && (
-        <Notice message={t('preferences.unsupported')} />
+      {permission === 'granted' && Platform.OS === 'android' && (
+        <Notice message={t('preferences.androidDelay')} />
       )}
       <QueryContent
         query={preferencesQuery}
@@ -46,7 +47,7 @@ export function NotificationPreferencesScreen() {
               ))}
             </RowGroup>
             <AppText variant="caption" color="text-muted" style={tw`px-4`}>
-              {t('preferences.mutedNote')}
+              {t('preferences.mutedNote')} {t('preferences.fallbackNote')}
             </AppText>
           </>
         )}
