@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from curlew.core.pagination import PageSerializer
+from curlew.core.serializer_fields import TimestampField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.notifications.models import Notification, NotificationCategory, Resource
 from curlew.notifications.selectors import MAX_UNREAD_COUNT
@@ -65,7 +66,7 @@ class PollTokenSerializer(CamelCaseSerializer):
 
 
 class PollQuerySerializer(CamelCaseSerializer):
-    cursor = serializers.DateTimeField(help_text="From the previous response.")
+    cursor = TimestampField(help_text="From the previous response.")
 
 
 class NotificationPollSerializer(CamelCaseSerializer):
