@@ -5,7 +5,7 @@ from django.db import migrations, models
 
 class Migration(migrations.Migration):
     dependencies = [
-        ("notifications", "0007_subjects_and_resource_versions"),
+        ("notifications", "0008_low_balance_rules"),
     ]
 
     operations = [
