@@ -2991,6 +2991,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /notifications/poll:
+    get:
+      operationId: pollNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: date-time
+        description: From the previous response.
+        required: true
+      tags:
+      - notifications
+      security:
+      - pollToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPoll'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /notifications/read:
     post:
       operationId: markAllNotificationsRead
@@ -3429,6 +3457,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaymentApproval'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /poll-token:
+    post:
+      operationId: issuePollToken
+      tags:
+      - poll-token
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PollToken'
           description: ''
         default:
           description: The request was rejected.
@@ -8881,6 +8929,7 @@ components:
           enum:
           - pending
           - action_required
+          - in_review
           - settled
           - declined
           type: string
@@ -9126,6 +9175,20 @@ components:
       required:
       - nextCursor
       - results
+    NotificationPoll:
+      type: object
+      properties:
+        notifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+          description: Newest first. An item can repeat in the next poll.
+        cursor:
+          type: string
+          format: date-time
+      required:
+      - cursor
+      - notifications
     NotificationPreference:
       type: object
       description: A muted category's notifications reach the inbox, with no push
@@ -9820,6 +9883,19 @@ components:
       - cardId
       - expectedOn
       - readiness
+    PollToken:
+      type: object
+      properties:
+        token:
+          type: string
+          description: Valid only for `pollNotifications`.
+        cursor:
+          type: string
+          format: date-time
+          description: For the first poll.
+      required:
+      - cursor
+      - token
     Pricing:
       type: object
       properties:
@@ -13160,5 +13236,9 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    pollToken:
+      type: http
+      scheme: bearer
+      description: From `issuePollToken`.
 servers:
 - url: /api/v1
