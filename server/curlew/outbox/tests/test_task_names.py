@@ -13,6 +13,7 @@ from dev.testing.migrations import migrate_from
 KEYWORDS_BY_TASK_NAME = {
     "activate_account": {"user_id"},
     "cancel_card": {"issuer_ref", "reason"},
+    "charge_top_up": {"load_id"},
     "close_login_sockets": {"login_id"},
     "delete_funding_card": {"processor_ref"},
     "delete_receipt_files": {"user_id"},
