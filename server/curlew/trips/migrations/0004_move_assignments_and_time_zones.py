@@ -13,19 +13,15 @@ RESTORE_ASSIGNMENTS = """
     JOIN purchases_purchase purchase
         ON purchase.transaction_id = new.cost_id AND purchase.user_id = new.user_id
 """
-# The app sent the default like a choice, so a trip that chose the old default changes too.
+# The app sent the default like a choice, so this omits each old default that travellers also
+# choose, such as New York and Jakarta.
 REPLACE_DEFAULT_TIME_ZONES = """
     UPDATE trips_trip SET time_zone = defaults.new_zone
     FROM (VALUES
         ('BR', 'America/Noronha', 'America/Sao_Paulo'),
         ('CA', 'America/St_Johns', 'America/Vancouver'),
-        ('FM', 'Pacific/Chuuk', 'Pacific/Pohnpei'),
-        ('ID', 'Asia/Jakarta', 'Asia/Makassar'),
-        ('PS', 'Asia/Gaza', 'Asia/Hebron'),
         ('RU', 'Europe/Kaliningrad', 'Europe/Moscow'),
         ('UA', 'Europe/Simferopol', 'Europe/Kyiv'),
-        ('US', 'America/New_York', 'America/Los_Angeles'),
-        ('UZ', 'Asia/Samarkand', 'Asia/Tashkent'),
         ('XK', 'UTC', 'Europe/Belgrade')
     ) AS defaults (country, old_zone, new_zone)
     WHERE countries[1] = defaults.country AND time_zone = defaults.old_zone

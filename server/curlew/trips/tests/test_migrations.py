@@ -22,17 +22,22 @@ def test_purchase_keeps_the_trip_that_it_was_moved_to(api, card, trip):
     assert (get_total(api, trip), get_total(api, korea_trip)) == ("0.00", "10.00")
 
 
-def test_only_the_old_default_time_zone_is_replaced(api):
+def migrate_time_zones(api, time_zones_by_country):
     trips = [
-        create_trip(api, countries=["CA"], timeZone="America/St_Johns"),
-        create_trip(api, countries=["XK"], timeZone="UTC"),
-        create_trip(api, countries=["US"], timeZone="America/Chicago"),
+        create_trip(api, countries=[country], timeZone=time_zone)
+        for country, time_zone in time_zones_by_country.items()
     ]
-
     reapply_migrations("trips", "0002_group_assignment")
+    return [get_trip(api, trip)["timeZone"] for trip in trips]
 
-    assert [get_trip(api, trip)["timeZone"] for trip in trips] == [
-        "America/Vancouver",
-        "Europe/Belgrade",
-        "America/Chicago",
-    ]
+
+def test_old_default_time_zone_that_travellers_do_not_mean_is_replaced(api):
+    time_zones = migrate_time_zones(api, {"CA": "America/St_Johns", "XK": "UTC"})
+
+    assert time_zones == ["America/Vancouver", "Europe/Belgrade"]
+
+
+def test_time_zone_that_a_traveller_may_have_chosen_is_kept(api):
+    time_zones = {"US": "America/New_York", "ID": "Asia/Jakarta", "CA": "America/Toronto"}
+
+    assert migrate_time_zones(api, time_zones) == list(time_zones.values())
