@@ -46,6 +46,7 @@ export const JAPAN_TRIP = {
   remainingAUD: '120.00',
   dailyAllowance: buildYenAmount('120.00'),
   pace: {
+    secondsUntilDayEnds: 12 * 3600,
     spentToday: buildYenAmount('0.00'),
     todayBudget: {
       allowanceAUD: '120.00',

@@ -40,7 +40,7 @@ def _get_next_trip(*, user: User) -> dict[str, Any]:
     trip = find_next_trip(user=user)
     return {
         "trip": get_trip_costs(trip) if trip else None,
-        "has_trips": user.trips.exists(),
+        "has_trips": trip is not None or user.trips.exists(),
     }
 
 

@@ -43,7 +43,7 @@ def _list_candidate_ids(trip: Trip) -> list[UUID]:
         created_at__gte=period[0],
         split__source_transaction__purchase__in=bookings,
     )
-    expense_scope = CostScope(periods=[(trip.start_date - BOOKING_PERIOD, trip.start_date)])
+    expense_scope = CostScope(periods=[(trip.start_date - BOOKING_PERIOD, trip.end_date)])
     group_ids = list(list_memberships(user=user).values_list("group_id", flat=True))
     expenses = Expense.objects.filter(
         Q(author=user, group=None) | Q(group__in=group_ids),

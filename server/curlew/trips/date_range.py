@@ -3,6 +3,8 @@ from datetime import date, datetime, time, timedelta, tzinfo
 
 # Calendar dates in two time zones differ by at most this much.
 MAX_DATE_DIFFERENCE = timedelta(days=2)
+# After a trip ends, Home offers its wrap-up and new splits count toward it for this long.
+WRAP_UP_PERIOD = timedelta(days=7)
 
 
 @dataclass(frozen=True)

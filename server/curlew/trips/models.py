@@ -104,6 +104,16 @@ class Trip(BaseModel):
         return self.get_local_date(now, self.list_possible_time_zones(now, self.countries))
 
     @property
+    def today_ends_at(self) -> datetime:
+        today, time_zones = (
+            self.today,
+            self.list_possible_time_zones(timezone.now(), self.countries),
+        )
+        if today != self.end_date:
+            time_zones = time_zones[:1]
+        return max(DateRange(today, today, ZoneInfo(zone)).ends_at for zone in time_zones)
+
+    @property
     def state(self) -> TripState:
         if self.today < self.start_date:
             return TripState.UPCOMING

@@ -4,6 +4,9 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
+from math import ceil
+
+from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_down, round_half_up
@@ -29,6 +32,7 @@ class TodayBudget:
 
 @dataclass(frozen=True)
 class TripPace:
+    seconds_until_day_ends: int
     spent_today: ConvertedAmount
     today_budget: TodayBudget | None
     daily_average_aud: Decimal
@@ -40,10 +44,7 @@ class TripPace:
 
 @dataclass(frozen=True)
 class TrackedCash:
-    """The cash in each currency that the user has counted or has added a cash expense in.
-
-    Any other balance is only a sum of withdrawals, and is probably spent.
-    """
+    """The balances whose `is_tracked` is true, and the withdrawals that filled them."""
 
     value_aud: Decimal
     withdrawals: list[Cost]
@@ -76,23 +77,25 @@ def _is_booking(trip: Trip, cost: Cost) -> bool:
     return is_entered_ahead or not trip.includes_date(cost.local_date)
 
 
-def _get_tracked_cash(trip_costs: TripCosts) -> TrackedCash:
-    if not trip_costs.cash_balances:
-        return TrackedCash(ZERO, [])
-    flows = [(cost, cost.cash_flow) for cost in trip_costs.costs if cost.cash_flow]
-    currencies = {
-        *trip_costs.trip.cash_counts.values_list("currency", flat=True),
-        *(flow.currency for _, flow in flows if not flow.is_withdrawal),
-    }
-    units_per_aud = {rate.currency: rate.units_per_aud for rate in list_accepted_rates(currencies)}
-    units_per_aud[HOME_CURRENCY] = Decimal(1)
-    values_aud = (
-        round_down(balance.amount / units_per_aud[balance.currency], HOME_CURRENCY)
+def _get_tracked_cash(trip_costs: TripCosts, local_rate: LocalRate) -> TrackedCash:
+    amounts = {
+        balance.currency: balance.amount
         for balance in trip_costs.cash_balances
-        if balance.currency in currencies and balance.currency in units_per_aud
+        if balance.is_tracked
+    }
+    units_per_aud = {HOME_CURRENCY: Decimal(1), local_rate.currency: local_rate.units_per_aud}
+    if other_currencies := amounts.keys() - units_per_aud.keys():
+        other_rates = list_accepted_rates(other_currencies)
+        units_per_aud |= {rate.currency: rate.units_per_aud for rate in other_rates}
+    values_aud = (
+        round_down(amount / units_per_aud[currency], HOME_CURRENCY)
+        for currency, amount in amounts.items()
+        if currency in units_per_aud
     )
     withdrawals = [
-        cost for cost, flow in flows if flow.is_withdrawal and flow.currency in currencies
+        cost
+        for cost in trip_costs.costs
+        if (flow := cost.cash_flow) and flow.is_withdrawal and flow.currency in amounts
     ]
     return TrackedCash(sum(values_aud, ZERO), withdrawals)
 
@@ -149,7 +152,7 @@ def _compute_today_budget(
 def compute_trip_pace(trip_costs: TripCosts, rate: LocalRate) -> TripPace:
     """The trip of `trip_costs` must be active."""
     trip, today = trip_costs.trip, trip_costs.trip.today
-    cash = _get_tracked_cash(trip_costs)
+    cash = _get_tracked_cash(trip_costs, rate)
     available_aud = max(compute_total_balance(user=trip.user).total_aud + cash.value_aud, ZERO)
     withdrawal_ids = {cost.id for cost in cash.withdrawals}
     costs = [
@@ -174,6 +177,7 @@ def compute_trip_pace(trip_costs: TripCosts, rate: LocalRate) -> TripPace:
             available_aud=available_aud,
         )
     return TripPace(
+        seconds_until_day_ends=ceil((trip.today_ends_at - timezone.now()).total_seconds()),
         spent_today=rate.convert_amount(_sum_costs(today_costs)),
         today_budget=today_budget,
         daily_average_aud=daily_average_aud,

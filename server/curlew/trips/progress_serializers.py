@@ -66,6 +66,9 @@ class TodayBudgetSerializer(CamelCaseSerializer):
 
 
 class TripPaceSerializer(CamelCaseSerializer):
+    seconds_until_day_ends = serializers.IntegerField(
+        help_text="After this time, these figures and the trip's `dayNumber` are outdated."
+    )
     spent_today = ConvertedAmountSerializer()
     today_budget = TodayBudgetSerializer(allow_null=True, help_text="Null with no budget.")
     daily_average_aud = MoneyField(help_text="Omits bookings and deposits.")

@@ -1,6 +1,6 @@
 """Finds trips, and the records that belong to them."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -16,13 +16,10 @@ from curlew.purchases.models import Purchase, PurchaseCredit
 from curlew.splits.models import ShareState, SplitShare
 from curlew.transaction_history.selectors import join_row_details
 from curlew.trips.costs.items import Cost, CostSource
-from curlew.trips.costs.selectors import get_trip_costs, list_costs_by_id
-from curlew.trips.date_range import MAX_DATE_DIFFERENCE
+from curlew.trips.costs.selectors import TripCosts, get_trip_costs, list_costs_by_id
+from curlew.trips.date_range import MAX_DATE_DIFFERENCE, WRAP_UP_PERIOD
 from curlew.trips.models import Trip, TripState
 from curlew.users.models import User
-
-# After a trip ends, Home offers its wrap-up and new splits count toward it for this long.
-WRAP_UP_PERIOD = timedelta(days=7)
 
 
 def get_trip(*, user: User, trip_id: UUID) -> Trip:
@@ -68,15 +65,14 @@ def find_next_trip(*, user: User) -> Trip | None:
     return next(upcoming_trips, None)
 
 
-def list_trip_purchases(trip: Trip) -> QuerySet[Purchase]:
-    costs = get_trip_costs(trip).costs
-    transaction_ids = [cost.id for cost in costs if cost.source == CostSource.PURCHASE]
+def list_trip_purchases(trip_costs: TripCosts) -> QuerySet[Purchase]:
+    transaction_ids = [cost.id for cost in trip_costs.costs if cost.source == CostSource.PURCHASE]
     return Purchase.objects.filter(transaction__in=transaction_ids)
 
 
 def list_trip_transactions(trip: Trip) -> QuerySet[Transaction]:
     """Return the history rows of the trip's purchases, refunds and dispute credits."""
-    purchases = list_trip_purchases(trip)
+    purchases = list_trip_purchases(get_trip_costs(trip))
     credits = PurchaseCredit.objects.filter(purchase__in=purchases)
     transaction_ids = purchases.values("transaction_id").union(credits.values("transaction_id"))
     return join_row_details(Transaction.objects.filter(id__in=transaction_ids, parent=None))

@@ -132,7 +132,9 @@ class CashBalanceSerializer(CamelCaseSerializer):
 class TripDetailSerializer(TripSerializer):
     deposit_aud = MoneyField(help_text="On hold for stays and vehicles. `spentAUD` omits it.")
     cash_balances = CashBalanceSerializer(
-        many=True, help_text="One for each currency that was withdrawn or counted."
+        many=True,
+        help_text="One for each currency that was withdrawn or counted, "
+        "and for the local one during the trip.",
     )
     daily_allowance = ConvertedAmountSerializer(
         allow_null=True,

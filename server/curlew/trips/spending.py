@@ -7,6 +7,7 @@ from decimal import Decimal
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_down, round_half_up
+from curlew.trips.costs.cash import CashBalance
 from curlew.trips.costs.items import Cost
 from curlew.trips.costs.selectors import TripCosts, get_trip_costs
 from curlew.trips.local_rates import ConvertedAmount, LocalRate, get_local_rate
@@ -96,6 +97,15 @@ def _group_by_category(costs: list[Cost]) -> list[CategorySpending]:
     return sorted(categories, key=lambda spending: spending.spent_aud, reverse=True)
 
 
+def _list_cash_balances(trip_costs: TripCosts, local_currency: str) -> list[CashBalance]:
+    """An active trip always has one in `local_currency`, for cash that the user brought."""
+    balances = trip_costs.cash_balances
+    is_listed = any(balance.currency == local_currency for balance in balances)
+    if is_listed or trip_costs.trip.state != TripState.ACTIVE:
+        return balances
+    return [*balances, CashBalance(local_currency, ZERO)]
+
+
 def compute_trip_spending(trip: Trip) -> TripSpending:
     trip_costs = get_trip_costs(trip)
     costs, rate = trip_costs.costs, get_local_rate(trip_costs)
@@ -103,7 +113,7 @@ def compute_trip_spending(trip: Trip) -> TripSpending:
     return TripSpending(
         trip=trip,
         costs=costs,
-        cash_balances=trip_costs.cash_balances,
+        cash_balances=_list_cash_balances(trip_costs, rate.currency),
         daily_allowance=_compute_daily_allowance(trip_costs, pace, rate),
         pace=pace,
         cashback_aud=sum((cost.cashback_aud for cost in costs), ZERO),

@@ -8,7 +8,7 @@ from django.db.models import Q, QuerySet
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.mobile_numbers import get_last_digits
-from curlew.core.money import ZERO, get_wallet_currency
+from curlew.core.money import ZERO
 from curlew.groups.models import GroupMember
 from curlew.groups.selectors import list_unsettled_memberships
 from curlew.groups.suggestions import suggest_payments
@@ -17,12 +17,12 @@ from curlew.purchases.models import Purchase
 from curlew.purchases.selectors import Hold, list_holds
 from curlew.splits.models import BillSplit, ShareState, SplitShare, SplitState
 from curlew.splits.selectors import list_owned_splits, list_share_requests
-from curlew.trips.costs.matching import TripMatcher
-from curlew.trips.costs.purchase_rows import PurchaseRow, load_purchase_rows
+from curlew.trips.costs.matching import Placement
+from curlew.trips.costs.purchase_rows import load_purchase_rows
 from curlew.trips.costs.records import CostRecords
-from curlew.trips.costs.selectors import build_matcher
+from curlew.trips.costs.selectors import build_matcher, get_trip_costs
 from curlew.trips.models import Trip
-from curlew.trips.selectors import WRAP_UP_PERIOD, list_trip_purchases
+from curlew.trips.selectors import list_trip_purchases
 
 
 @dataclass(frozen=True)
@@ -63,37 +63,20 @@ class TripWrapUp:
         return sum((wallet.balance_aud for wallet in self.leftover_wallets), ZERO)
 
 
-def _is_trip_split(
-    trip: Trip, matcher: TripMatcher, split: BillSplit, purchase: PurchaseRow | None
-) -> bool:
-    if purchase is not None:
-        cost_id = purchase.transaction_id if split.owner_id == trip.user_id else split.id
-        return matcher.place_purchase(cost_id, purchase).trip == trip
-    if split.id in matcher.chosen_trip_ids:
-        return matcher.chosen_trip_ids[split.id] == trip.id
-    # Bills from home keep arriving during a trip, so a matching date is not enough.
-    currencies = {
-        get_wallet_currency(destination.currency or HOME_CURRENCY)
-        for destination in trip.destinations
-    }
-    if split.currency not in currencies:
-        return False
-    placement = matcher.place_split(split.id, split.created_at, split.currency)
-    if placement.trip is not None:
-        return placement.trip == trip
-    is_just_after = trip.end_date < placement.local_date <= trip.end_date + WRAP_UP_PERIOD
-    return is_just_after and split.currency != HOME_CURRENCY
-
-
 def _filter_trip_splits(trip: Trip, splits: list[BillSplit]) -> set[BillSplit]:
+    """Return the splits whose cost to the user is in `trip`, or will be once they pay."""
     source_ids = [split.source_transaction_id for split in splits if split.source_transaction_id]
     purchases = load_purchase_rows(Q(transaction__in=source_ids))
     matcher = build_matcher(CostRecords(trip.user, purchases, splits, expenses=[], members={}))
 
-    def find_purchase(split: BillSplit) -> PurchaseRow | None:
-        return purchases.get(split.source_transaction_id) if split.source_transaction_id else None
+    def place_split(split: BillSplit) -> Placement:
+        source_id = split.source_transaction_id
+        if source_id is None:
+            return matcher.place_split(split.id, split.created_at, split.currency)
+        cost_id = source_id if split.owner_id == trip.user_id else split.id
+        return matcher.place_purchase(cost_id, purchases[source_id])
 
-    return {split for split in splits if _is_trip_split(trip, matcher, split, find_purchase(split))}
+    return {split for split in splits if place_split(split).trip == trip}
 
 
 def _describe_split_to_collect(split: BillSplit) -> UnsettledSplit:
@@ -126,11 +109,15 @@ def _list_leftover_wallets(trip: Trip, purchases: QuerySet[Purchase]) -> list[Va
 
 
 def build_trip_wrap_up(trip: Trip) -> TripWrapUp:
-    user, purchases = trip.user, list_trip_purchases(trip)
+    user, trip_costs = trip.user, get_trip_costs(trip)
+    purchases = list_trip_purchases(trip_costs)
     own_splits = list_owned_splits(user=user, state=SplitState.OPEN).order_by("created_at")
     shares = list_share_requests(user=user, state=ShareState.REQUESTED).order_by("created_at")
     trip_splits = _filter_trip_splits(trip, [*own_splits, *(share.split for share in shares)])
-    memberships = list_unsettled_memberships(user=user).filter(trip_assignment__trip=trip)
+    group_ids = {cost.group_id for cost in trip_costs.costs if cost.group_id}
+    memberships = list_unsettled_memberships(user=user).filter(
+        Q(trip_assignment__trip=trip) | Q(group__in=group_ids)
+    )
     return TripWrapUp(
         open_holds=list_holds(user=user, purchases=purchases),
         splits_to_collect=[

@@ -146,6 +146,7 @@ class CostBuilder:
             is_shared=others_aud > 0,
             is_flight=purchase.mcc in AIRLINE_MCCS,
             transaction_id=purchase.transaction_id,
+            group_id=expense.group_id if expense else None,
             country="" if purchase.is_online else purchase.country,
             cash_flow=self._build_withdrawal(purchase, own_aud),
         )
@@ -195,12 +196,13 @@ class CostBuilder:
     def _build_expense_cost(self, expense: Expense) -> Cost:
         member = self.records.members[expense.group_id] if expense.group_id else None
         own_aud = _get_member_share_aud(expense, member.id) if member else expense.amount_aud
-        deposit_aud = _compute_deposit_aud(own_aud, self._find_source(expense))
+        purchase = self._find_source(expense)
+        deposit_aud = _compute_deposit_aud(own_aud, purchase)
         is_readable = member is None or member.is_active
         is_payer = member is None or member.id == expense.payer_member_id
         is_cash_payment = is_payer and expense.payment_method == PaymentMethod.CASH
         placement = self.matcher.place_expense(
-            expense.id, expense.date, expense.currency, self.records.get_linked_trip_id(expense)
+            expense, purchase, self.records.get_linked_trip_id(expense)
         )
         return Cost(
             id=expense.id,
@@ -217,6 +219,7 @@ class CostBuilder:
             deposit_aud=deposit_aud,
             is_shared=own_aud != expense.amount_aud,
             expense_id=expense.id if is_readable else None,
+            group_id=expense.group_id,
             cash_flow=(
                 CashFlow(expense.currency, expense.amount, expense.amount_aud)
                 if is_cash_payment

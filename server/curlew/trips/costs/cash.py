@@ -1,12 +1,11 @@
-"""Follows a trip's cash in each currency, so that none of it counts twice.
+"""Follows cash in each currency, so that none of it counts twice.
 
-A withdrawal counts as spent, under Cash. A later cash payment takes its value from the oldest
+A withdrawal counts as spent, under Cash. A later cash payment takes its value from the latest
 withdrawals, at their rate. What no withdrawal covers counts at the payment's own rate.
 """
 
-from collections import deque
 from dataclasses import dataclass, replace
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -17,6 +16,9 @@ from curlew.trips.models import CashCount, Trip
 
 SPENT_CASH_TITLE = "Other cash spending"
 UNSPENT_CASH_TITLE = "Cash repaid or changed"
+# Outside a trip, a withdrawal covers payments for this long. Since the latest withdrawal is used
+# first, no cost then depends on a record that is more than this period away from it.
+CASH_LIFETIME = timedelta(days=31)
 
 
 @dataclass(frozen=True)
@@ -24,6 +26,8 @@ class CashBalance:
     currency: str
     # What the user should have left.
     amount: Decimal
+    # False if it is only a sum of withdrawals, with no count or cash payment, so probably spent.
+    is_tracked: bool = False
 
     @property
     def decimal_places(self) -> int:
@@ -39,6 +43,7 @@ class CashEntry:
 @dataclass
 class UnspentCash:
     withdrawal_id: UUID
+    withdrawn_on: date
     amount: Decimal
     value_aud: Decimal
 
@@ -112,18 +117,22 @@ def _revalue_payment(entry: CashEntry, covered_amount: Decimal, covered_aud: Dec
     return replace(cost, price_aud=cost.price_aud + difference_aud, cost_aud=cost_aud)
 
 
-def _move_value(entries: list[CashEntry]) -> list[Cost]:
+def _move_value(entries: list[CashEntry], lifetime: timedelta = timedelta.max) -> list[Cost]:
     """Return the costs of `entries` after each payment has taken its value from withdrawals."""
     costs = {entry.cost.id: entry.cost for entry in entries}
-    unspent_queue: deque[UnspentCash] = deque()
+    unspent_stack: list[UnspentCash] = []
     for entry in entries:
-        flow = entry.flow
+        flow, local_date = entry.flow, entry.cost.local_date
         if flow.is_withdrawal:
-            unspent_queue.append(UnspentCash(entry.cost.id, flow.amount, flow.value_aud))
+            unspent_stack.append(
+                UnspentCash(entry.cost.id, local_date, flow.amount, flow.value_aud)
+            )
             continue
         covered_amount = covered_aud = ZERO
-        while unspent_queue and covered_amount < flow.amount:
-            unspent = unspent_queue[0]
+        while unspent_stack and covered_amount < flow.amount:
+            unspent = unspent_stack[-1]
+            if local_date - unspent.withdrawn_on > lifetime:
+                break
             amount = min(unspent.amount, flow.amount - covered_amount)
             value_aud = prorate_aud(unspent.value_aud, amount, unspent.amount)
             unspent.amount, unspent.value_aud = (
@@ -134,7 +143,7 @@ def _move_value(entries: list[CashEntry]) -> list[Cost]:
             withdrawal = costs[unspent.withdrawal_id]
             costs[withdrawal.id] = replace(withdrawal, cost_aud=withdrawal.cost_aud - value_aud)
             if unspent.amount == 0:
-                unspent_queue.popleft()
+                unspent_stack.pop()
         costs[entry.cost.id] = _revalue_payment(entry, covered_amount, covered_aud)
     return list(costs.values())
 
@@ -164,5 +173,29 @@ def apply_cash_flows(
             if isinstance(event, CashEntry) or shortfalls[event.id]
         ]
         costs_by_id |= {cost.id: cost for cost in _move_value(ordered_entries)}
-        balances.append(CashBalance(currency, balance))
+        is_tracked = any(
+            isinstance(event, CashCount) or not event.flow.is_withdrawal for event in events
+        )
+        balances.append(CashBalance(currency, balance, is_tracked))
     return list(costs_by_id.values()), balances
+
+
+def apply_cash_flows_without_trip(costs: list[Cost]) -> list[Cost]:
+    """Return those of `costs` that have a cash flow and no trip, with their cash counted once."""
+    entries = [
+        CashEntry(cost, cost.cash_flow) for cost in costs if cost.cash_flow and not cost.trip
+    ]
+    entries.sort(
+        key=lambda entry: (
+            entry.cost.local_date,
+            entry.cost.created_at,
+            not entry.flow.is_withdrawal,
+        )
+    )
+    return [
+        cost
+        for currency in {entry.flow.currency for entry in entries}
+        for cost in _move_value(
+            [entry for entry in entries if entry.flow.currency == currency], CASH_LIFETIME
+        )
+    ]

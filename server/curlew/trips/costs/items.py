@@ -56,7 +56,7 @@ class Cost:
     currency: str
     price_aud: Decimal
     # The user's own part of `price_aud`: what they have spent, and what is only a deposit on hold.
-    # A withdrawal's `cost_aud` excludes the cash that other costs of its trip account for.
+    # A withdrawal's `cost_aud` excludes the cash that other costs account for.
     cost_aud: Decimal
     deposit_aud: Decimal = ZERO
     cashback_aud: Decimal = ZERO
@@ -67,6 +67,7 @@ class Cost:
     transaction_id: UUID | None = None
     # Null for an expense of a group that the user has left.
     expense_id: UUID | None = None
+    group_id: UUID | None = None
     # Set if the user's card paid in person.
     country: str = ""
     cash_flow: CashFlow | None = None

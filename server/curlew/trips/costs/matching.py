@@ -12,10 +12,11 @@ from zoneinfo import ZoneInfo
 from django.utils import timezone
 
 from curlew.core.currencies import HOME_COUNTRY, HOME_CURRENCY
+from curlew.groups.models import Expense
 from curlew.ledger.models import MerchantCategory
 from curlew.purchases.merchants import SUBSCRIPTION_MCCS
 from curlew.trips.costs.purchase_rows import PurchaseRow
-from curlew.trips.date_range import MAX_DATE_DIFFERENCE
+from curlew.trips.date_range import MAX_DATE_DIFFERENCE, WRAP_UP_PERIOD
 from curlew.trips.destinations import TIME_ZONES_BY_COUNTRY, find_city_time_zone
 from curlew.trips.models import Trip
 
@@ -75,25 +76,49 @@ class TripMatcher:
         return Placement(trip, _get_date_without_trip(purchase))
 
     def place_split(self, cost_id: UUID, created_at: datetime, currency: str) -> Placement:
-        """Match a split with no purchase like an expense of the day on which it was made."""
+        """Match a split with no purchase by the day on which it was made."""
         dates = {
             trip: self._get_remote_date(trip, created_at, self._list_countries(trip, currency))
             for trip in self._list_trips_near(created_at.date())
+            if not self._is_bill_from_home(trip, currency)
         }
         dates = {
             trip: local_date for trip, local_date in dates.items() if trip.includes_date(local_date)
         }
-        trip = self._choose_trip(cost_id, None, self._sort_by_currency(list(dates), currency))
-        if trip is not None and trip in dates:
-            return Placement(trip, dates[trip])
-        return Placement(trip, timezone.localdate(created_at))
+        home_date = timezone.localdate(created_at)
+        matches = [
+            *self._sort_by_currency(list(dates), currency),
+            *self._list_trips_in_wrap_up(home_date, currency),
+        ]
+        trip = self._choose_trip(cost_id, None, matches)
+        return Placement(trip, dates.get(trip, home_date) if trip else home_date)
 
     def place_expense(
-        self, cost_id: UUID, local_date: date, currency: str, linked_trip_id: UUID | None
+        self, expense: Expense, purchase: PurchaseRow | None, linked_trip_id: UUID | None
     ) -> Placement:
-        trips = [trip for trip in self.trips if trip.includes_date(local_date)]
-        matches = self._sort_by_currency(trips, currency)
-        return Placement(self._choose_trip(cost_id, linked_trip_id, matches), local_date)
+        """`purchase` is the one that `expense` shares, which must be of the trip too."""
+        trips = [trip for trip in self.trips if trip.includes_date(expense.date)]
+        if purchase is not None:
+            purchase_trip = self.place_purchase(expense.id, purchase).trip
+            trips = [trip for trip in trips if trip == purchase_trip]
+        elif expense.group_id:
+            trips = [trip for trip in trips if not self._is_bill_from_home(trip, expense.currency)]
+        matches = self._sort_by_currency(trips, expense.currency)
+        return Placement(self._choose_trip(expense.id, linked_trip_id, matches), expense.date)
+
+    def _is_bill_from_home(self, trip: Trip, currency: str) -> bool:
+        """Shared bills such as rent keep arriving during a trip, so its date is not enough."""
+        return currency == HOME_CURRENCY and not self._list_countries(trip, currency)
+
+    def _list_trips_in_wrap_up(self, local_date: date, currency: str) -> list[Trip]:
+        """Return the trips that have just ended, and whose foreign currency is `currency`."""
+        return [
+            trip
+            for trip in self.trips
+            if trip.end_date < local_date <= trip.end_date + WRAP_UP_PERIOD
+            and currency != HOME_CURRENCY
+            and self._list_countries(trip, currency)
+        ]
 
     def _choose_trip(
         self, cost_id: UUID, linked_trip_id: UUID | None, matches: list[Trip]

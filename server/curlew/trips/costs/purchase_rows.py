@@ -5,9 +5,10 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import F, Q
+from django.db.models import F, OuterRef, Q, Subquery
 from django.db.models.functions import Coalesce
 
+from curlew.cashback.models import CashbackEntry
 from curlew.core.money import ZERO
 from curlew.ledger.purchase_prices import PurchasePrice, round_local_price
 from curlew.purchases.merchants import is_deposit_mcc
@@ -48,13 +49,15 @@ class PurchaseRow:
 
     @property
     def deposit_aud(self) -> Decimal:
-        if self.is_cash or not is_deposit_mcc(self.mcc):
+        if self.is_cash or not self.held_amount_aud or not is_deposit_mcc(self.mcc):
             return ZERO
         return min(self.held_amount_aud, self.net_spent_aud)
 
 
 def load_purchase_rows(condition: Q) -> dict[UUID, PurchaseRow]:
     """Return the approved purchases that meet `condition`, by transaction id."""
+    # A subquery always uses the index, whereas a join can hash the whole table.
+    cashback = CashbackEntry.objects.filter(transaction=OuterRef("transaction_id"))
     rows = Purchase.objects.filter(condition, is_declined=False).values(
         "transaction_id",
         "user_id",
@@ -66,7 +69,7 @@ def load_purchase_rows(condition: Q) -> dict[UUID, PurchaseRow]:
         "operator_fee",
         "net_spent_aud",
         "held_amount_aud",
-        cashback_aud=Coalesce("transaction__cashback_entry__amount_aud", ZERO),
+        cashback_aud=Coalesce(Subquery(cashback.values("amount_aud")), ZERO),
         uncredited_local_amount=F("transaction__local_amount") - F("credited_local_amount"),
         currency=F("transaction__local_currency"),
         title=F("transaction__merchant_display_name"),

@@ -2,17 +2,17 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import UTC, date
+from datetime import UTC, date, timedelta
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Prefetch, Q
+from django.db.models import Exists, OuterRef, Prefetch, Q, prefetch_related_objects
 from django.db.models.functions import Coalesce
 
 from curlew.groups.expenses import TIMESTAMP_BIT_COUNT
 from curlew.groups.models import Expense, ExpenseShare, GroupMember, MemberState
 from curlew.splits.models import BillSplit, ShareState, SplitShare
 from curlew.trips.costs.purchase_rows import PurchaseRow, load_purchase_rows
-from curlew.trips.date_range import MAX_DATE_DIFFERENCE, DateRange
+from curlew.trips.date_range import MAX_DATE_DIFFERENCE, WRAP_UP_PERIOD, DateRange
 from curlew.users.models import User
 
 
@@ -26,13 +26,15 @@ class CostScope:
     ids: Collection[UUID] = ()
     # Selects all expenses of the groups that are linked to these trips.
     trip_ids: Collection[UUID] = ()
+    # Omits the purchases of `periods` that are not withdrawals.
+    is_cash_only: bool = False
 
-    def build_time_filter(self, field_name: str) -> Q:
-        """Match an instant that is in one of `periods` in any time zone."""
+    def build_time_filter(self, field_name: str, extension: timedelta = timedelta()) -> Q:
+        """Match an instant in any time zone's `periods`, or within `extension` after one."""
         condition = Q(pk__in=[])
         for first_date, last_date in self.periods:
             dates = DateRange(
-                first_date - MAX_DATE_DIFFERENCE, last_date + MAX_DATE_DIFFERENCE, UTC
+                first_date - MAX_DATE_DIFFERENCE, last_date + extension + MAX_DATE_DIFFERENCE, UTC
             )
             condition |= Q(**{f"{field_name}__range": (dates.starts_at, dates.ends_at)})
         return condition
@@ -73,6 +75,18 @@ def _load_members(user: User) -> dict[UUID, GroupMember]:
     return {member.group_id: member for member in members.select_related("trip_assignment")}
 
 
+def _load_own_purchases(user: User, scope: CostScope) -> dict[UUID, PurchaseRow]:
+    # A purchase has its transaction's user and `created_at`. Unless both tables have a condition,
+    # the planner can join them by scanning all transactions.
+    has_id = Q(transaction__in=scope.ids)
+    condition = (
+        Q(user=user, transaction__user=user)
+        & (scope.build_time_filter("created_at") | has_id)
+        & (scope.build_time_filter("transaction__created_at") | Q(transaction__pk__in=scope.ids))
+    )
+    return load_purchase_rows(condition & Q(is_cash=True) if scope.is_cash_only else condition)
+
+
 def _load_expenses(
     user: User, scope: CostScope, members: Collection[GroupMember], purchase_ids: list[UUID]
 ) -> list[Expense]:
@@ -95,18 +109,21 @@ def _load_expenses(
             expenses.filter(source_transaction__in=purchase_ids).values("id"),
         )
     )
-    return list(Expense.objects.filter(id__in=expense_ids).prefetch_related("shares"))
+    rows = list(Expense.objects.filter(id__in=expense_ids))
+    prefetch_related_objects([expense for expense in rows if expense.group_id], "shares")
+    return rows
 
 
 def _load_splits(user: User, scope: CostScope, purchase_ids: list[UUID]) -> list[BillSplit]:
+    is_in_periods = scope.build_time_filter("created_at", WRAP_UP_PERIOD)
     own_splits = user.splits.filter(
-        (scope.build_time_filter("created_at") & Q(source_transaction=None)) | Q(id__in=scope.ids)
+        (is_in_periods & Q(source_transaction=None)) | Q(id__in=scope.ids)
     )
     paid_shares = user.split_shares.filter(state=ShareState.PAID, is_owner=False).alias(
         billed_at=Coalesce("split__source_transaction__created_at", "split__created_at")
     )
     split_ids = own_splits.values("id").union(
-        paid_shares.filter(scope.build_time_filter("billed_at")).values("split_id"),
+        paid_shares.filter(scope.build_time_filter("billed_at", WRAP_UP_PERIOD)).values("split_id"),
         paid_shares.filter(split__in=scope.ids).values("split_id"),
         BillSplit.objects.filter(source_transaction__in=purchase_ids).values("id"),
     )
@@ -121,9 +138,7 @@ def _load_splits(user: User, scope: CostScope, purchase_ids: list[UUID]) -> list
 def load_cost_records(user: User, scope: CostScope) -> CostRecords:
     """Load `scope`. Each split has only the shares that participants other than its owner paid."""
     members = _load_members(user)
-    purchases = load_purchase_rows(
-        (scope.build_time_filter("created_at") | Q(transaction__in=scope.ids)) & Q(user=user)
-    )
+    purchases = _load_own_purchases(user, scope)
     expenses = _load_expenses(user, scope, members.values(), list(purchases))
     # A linked group's expense, or one that is selected by id, can share a purchase of any date.
     purchases |= _load_missing_purchases(expenses, purchases)
@@ -137,4 +152,5 @@ def _load_missing_purchases(
     bills: Sequence[Expense | BillSplit], purchases: dict[UUID, PurchaseRow]
 ) -> dict[UUID, PurchaseRow]:
     source_ids = {bill.source_transaction_id for bill in bills if bill.source_transaction_id}
-    return load_purchase_rows(Q(transaction__in=source_ids - purchases.keys()))
+    missing_ids = source_ids - purchases.keys()
+    return load_purchase_rows(Q(transaction__in=missing_ids)) if missing_ids else {}

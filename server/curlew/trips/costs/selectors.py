@@ -13,11 +13,16 @@ from django.db.models import Q
 from curlew.core.money import ZERO
 from curlew.core.snapshots import read_one_snapshot
 from curlew.trips.costs.building import CostBuilder
-from curlew.trips.costs.cash import CashBalance, apply_cash_flows
+from curlew.trips.costs.cash import (
+    CASH_LIFETIME,
+    CashBalance,
+    apply_cash_flows,
+    apply_cash_flows_without_trip,
+)
 from curlew.trips.costs.items import Cost
 from curlew.trips.costs.matching import TripMatcher
 from curlew.trips.costs.records import CostRecords, CostScope, load_cost_records
-from curlew.trips.date_range import MAX_DATE_DIFFERENCE
+from curlew.trips.date_range import MAX_DATE_DIFFERENCE, WRAP_UP_PERIOD
 from curlew.trips.models import CashCount, CostAssignment, Trip
 from curlew.users.models import User
 
@@ -58,7 +63,7 @@ def build_matcher(records: CostRecords) -> TripMatcher:
     named_trip_ids = {*chosen_trip_ids.values(), *map(records.get_linked_trip_id, records.expenses)}
     is_near = Q(
         start_date__lte=max(dates_by_id.values()) + MAX_DATE_DIFFERENCE,
-        end_date__gte=min(dates_by_id.values()) - MAX_DATE_DIFFERENCE,
+        end_date__gte=min(dates_by_id.values()) - MAX_DATE_DIFFERENCE - WRAP_UP_PERIOD,
     )
     trips = records.user.trips.filter(is_near | Q(id__in=named_trip_ids - {None}))
     return TripMatcher(list(trips), chosen_trip_ids)
@@ -107,8 +112,17 @@ def get_trip_costs(trip: Trip) -> TripCosts:
     return list_costs_by_trip(user=trip.user, trips=[trip])[0]
 
 
+def _list_cash_costs_without_trip(user: User, first_date: date, last_date: date) -> list[Cost]:
+    period = (first_date - CASH_LIFETIME, last_date + CASH_LIFETIME)
+    costs = _load_costs(user, CostScope(periods=[period], is_cash_only=True))
+    return apply_cash_flows_without_trip(costs)
+
+
 def _list_period_costs(user: User, first_date: date, last_date: date) -> list[Cost]:
     costs = _load_costs(user, CostScope(periods=[(first_date, last_date)]))
+    if any(cost.cash_flow and not cost.trip for cost in costs):
+        cash_costs = _list_cash_costs_without_trip(user, first_date, last_date)
+        costs = list({cost.id: cost for cost in [*costs, *cash_costs]}.values())
     # What a trip's cash cost depends on all of that trip, including its days outside the period.
     cash_trips = {
         *(cost.trip for cost in costs if cost.trip and cost.cash_flow),

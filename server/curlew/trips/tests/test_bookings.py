@@ -1,5 +1,6 @@
 import pytest
 
+from curlew.groups.tests.helpers import post_expense
 from curlew.splits.tests.helpers import pay_share, split_purchase
 from curlew.trips.tests.helpers import (
     add_yen_expense,
@@ -81,6 +82,12 @@ def test_earlier_stay_on_another_card_is_suggested(api, trip):
     add_yen_expense(api, "42000", date="2026-11-01", category="accommodation")
 
     assert list_booking_costs(api, trip) == ["420.00"]
+
+
+def test_stay_in_aud_of_an_unlinked_group_during_the_trip_is_suggested(api, group, trip):
+    post_expense(api, group, category="accommodation")
+
+    assert list_booking_costs(api, trip) == ["30.00"]
 
 
 def test_paid_share_of_a_booking_is_suggested(api, other_api, other_user, card, other_trip):

@@ -28,6 +28,16 @@ def test_withdrawal_fills_the_balance(api, trip, withdrawal):
     assert get_balances(api, trip) == {"JPY": "10000"}
 
 
+def test_active_trip_has_a_local_balance_to_count_before_any_withdrawal(api, trip):
+    assert get_balances(api, trip) == {"JPY": "0"}
+
+
+def test_ended_trip_with_no_cash_has_no_balance(api, clock, trip):
+    clock.move_to("2027-01-18T12:00+11:00")
+
+    assert get_balances(api, trip) == {}
+
+
 def test_cash_expense_lowers_the_balance(api, trip, withdrawal):
     add_yen_expense(api, "6900")
 

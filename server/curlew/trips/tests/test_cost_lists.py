@@ -1,6 +1,8 @@
 from datetime import date
 from decimal import Decimal
 
+import pytest
+
 from curlew.trips.costs.selectors import get_trip_costs, iterate_costs
 from curlew.trips.tests.helpers import (
     add_yen_expense,
@@ -90,3 +92,35 @@ def test_ranges_that_divide_a_trip_agree_with_it(api, user, card, clock, trip):
     ]
 
     assert costs[::-1] == get_trip_costs(user.trips.get()).costs
+
+
+def list_amounts_aud(user, first_date, last_date):
+    return [cost.cost_aud for cost in list_range_costs(user, first_date, last_date)]
+
+
+@pytest.mark.parametrize(
+    ("expense_date", "expected_amounts"), [("2027-02-08", [70, 30]), ("2027-02-09", [100, 30])]
+)
+def test_withdrawal_without_a_trip_covers_cash_expenses_for_31_days(
+    api, user, card, expense_date, expected_amounts
+):
+    withdraw_yen(card, "10000")
+    add_yen_expense(api, "3000", date=expense_date)
+
+    assert list_amounts_aud(user, "2026-07-01", "2027-06-30") == expected_amounts
+
+
+def test_withdrawal_without_a_trip_is_lowered_by_an_expense_after_the_range(api, user, card):
+    withdraw_yen(card, "10000")
+    add_yen_expense(api, "3000", date="2027-02-01")
+
+    assert list_amounts_aud(user, "2027-01-01", "2027-01-31") == [70]
+
+
+def test_cash_expense_uses_the_latest_withdrawal(api, user, card, clock):
+    withdraw_yen(card, "10000")
+    clock.move_to("2027-01-09T12:00+09:00")
+    withdraw_yen(card, "5000")
+    add_yen_expense(api, "3000", date="2027-01-10")
+
+    assert list_amounts_aud(user, "2027-01-01", "2027-01-31") == [100, 20, 30]

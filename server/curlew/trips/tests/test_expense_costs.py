@@ -13,6 +13,7 @@ from curlew.groups.tests.helpers import (
     share_latest_purchase,
 )
 from curlew.trips.tests.helpers import (
+    TOKYO_RESTAURANT,
     add_yen_expense,
     assign_cost,
     create_trip,
@@ -21,6 +22,7 @@ from curlew.trips.tests.helpers import (
     list_costs,
     settle_tokyo_purchase,
 )
+from dev.testing.purchases import PurchaseSimulator, start_paris_purchase
 
 
 @pytest.fixture
@@ -65,19 +67,19 @@ def test_expense_joins_the_overlapping_trip_with_its_currency(api, trip):
 
 
 def test_group_expense_counts_by_share_at_once(api, group, get_totals):
-    post_expense(api, group)
+    add_yen_expense(api, "9000", group)
 
     assert get_totals() == ("30.00", "30.00")
 
 
 def test_payer_who_does_not_share_an_expense_spends_nothing(api, group, get_totals):
-    post_expense(api, group, shares=build_equal_shares(group, JACK, SAM))
+    add_yen_expense(api, "9000", group, shares=build_equal_shares(group, JACK, SAM))
 
     assert get_totals() == ("0.00", "45.00")
 
 
 def test_settling_up_is_not_spending(api, other_api, group, get_totals):
-    post_expense(api, group)
+    add_yen_expense(api, "9000", group)
 
     assert send_payment(other_api, group, MIA, "30").status_code == 201
     assert get_totals() == ("30.00", "30.00")
@@ -127,7 +129,7 @@ def test_linked_group_counts_a_purchase_shared_before_the_trip(api, card, clock,
 
 
 def test_member_moves_only_their_own_share_out(api, other_api, group, get_totals):
-    assign_cost(other_api, post_expense(api, group).json()["id"], None)
+    assign_cost(other_api, add_yen_expense(api, "9000", group)["id"], None)
 
     assert get_totals() == ("30.00", "0.00")
 
@@ -135,16 +137,53 @@ def test_member_moves_only_their_own_share_out(api, other_api, group, get_totals
 def test_invitee_has_no_cost_until_they_join(api, other_user, get_totals):
     group = post_group(api, [{"name": "Jack", "mobile": other_user.mobile}]).json()
 
-    post_expense(api, group)
+    add_yen_expense(api, "9000", group)
 
     assert get_totals() == ("45.00", "0.00")
 
 
 def test_former_member_keeps_the_cost_but_not_the_title(api, other_api, group, other_trip):
-    post_expense(api, group)
+    add_yen_expense(api, "9000", group)
     send_payment(other_api, group, MIA, "30")
 
     other_api.delete(get_member_path(group, JACK))
 
     [cost] = list_costs(other_api, other_trip)
     assert (cost["costAUD"], cost["title"], cost["expenseId"]) == ("30.00", "Group expense", None)
+
+
+def test_bill_in_aud_of_an_unlinked_group_does_not_count_abroad(api, group, get_totals):
+    post_expense(api, group, title="Rent")
+
+    assert get_totals() == ("0.00", "0.00")
+
+
+def test_bill_in_aud_of_an_unlinked_group_counts_on_a_domestic_trip(api, group):
+    trip = create_trip(api, countries=["AU"])
+
+    post_expense(api, group)
+
+    assert get_total(api, trip) == "30.00"
+
+
+def test_personal_expense_in_aud_counts_abroad(api, trip):
+    post_expense(api)
+
+    assert get_total(api, trip) == "90.00"
+
+
+def test_shared_purchase_that_was_billed_in_aud_abroad_counts_for_each(
+    api, card, group, get_totals
+):
+    PurchaseSimulator(card, merchant=TOKYO_RESTAURANT).settle_amount("120")
+
+    share_latest_purchase(api, group)
+
+    assert get_totals() == ("40.00", "40.00")
+
+
+def test_shared_purchase_in_another_country_counts_for_nobody(api, card, group, get_totals):
+    start_paris_purchase(card).settle_amount("60")
+
+    assert share_latest_purchase(api, group).status_code == 201
+    assert get_totals() == ("0.00", "0.00")

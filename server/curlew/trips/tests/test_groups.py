@@ -3,7 +3,7 @@ from unittest.mock import ANY
 import pytest
 
 from curlew.groups.tests.helpers import create_joined_group, get_group, post_expense
-from curlew.trips.tests.helpers import create_trip
+from curlew.trips.tests.helpers import add_yen_expense, create_trip
 
 
 @pytest.fixture
@@ -46,7 +46,7 @@ def test_trip_lists_only_its_linked_groups_even_if_settled(api, group, linked_tr
     ]
 
 
-def test_wrap_up_lists_the_balance_of_linked_groups_only(api, group, linked_trip):
+def test_wrap_up_lists_a_linked_group_and_not_one_with_bills_from_home(api, group, linked_trip):
     post_expense(api, group)
     post_expense(api, create_joined_group(api))
 
@@ -55,6 +55,14 @@ def test_wrap_up_lists_the_balance_of_linked_groups_only(api, group, linked_trip
     assert wrap_up["groupBalances"] == [
         {"groupId": group["id"], "groupName": "Japan crew", "balanceAUD": "60.00", "names": ANY}
     ]
+
+
+def test_wrap_up_lists_an_unlinked_group_whose_expense_counts_in_the_trip(api, group, trip):
+    add_yen_expense(api, "9000", group)
+
+    [balance] = api.get(f"/api/v1/trips/{trip['id']}/wrap-up").json()["groupBalances"]
+
+    assert balance["groupId"] == group["id"]
 
 
 def test_wrap_up_names_whom_the_user_should_pay(api, other_api, group, linked_trip):

@@ -100,6 +100,18 @@ def test_today_follows_the_phone(api, clock):
     assert get_trip(api, trip)["dayNumber"] == 9
 
 
+@pytest.mark.parametrize(
+    ("timestamp", "expected_hours"), [("2027-01-14T23:00+13:00", 1), ("2027-01-15T23:00+13:00", 7)]
+)
+def test_pace_lasts_until_the_local_day_ends(api, clock, timestamp, expected_hours):
+    trip = create_trip(api, countries=["NZ", "TH"])
+    clock.move_to(timestamp)
+
+    seconds = get_trip(api, trip)["pace"]["secondsUntilDayEnds"]
+
+    assert seconds == pytest.approx(expected_hours * 3600, abs=60)
+
+
 def test_trip_ends_at_midnight_in_the_phone_zone(api, clock):
     trip = create_trip(api, countries=["US"])
     report_time_zone(api, trip, "America/New_York")

@@ -150,8 +150,29 @@ def test_split_with_no_purchase_counts_like_an_expense(api, other_api, other_use
     assert get_totals() == ("60.00", "60.00")
 
 
+def test_split_in_aud_with_no_purchase_does_not_count_abroad(
+    api, other_api, other_user, get_totals
+):
+    split = create_equal_split(api, "300", [other_user.mobile], title="Electricity").json()
+
+    assert pay_share(other_api, split["shares"][1]).status_code == 201
+    assert get_totals() == ("0.00", "0.00")
+
+
+@pytest.mark.parametrize(("day", "expected_total"), [("22", "60.00"), ("23", "0.00")])
+def test_split_in_the_local_currency_counts_for_a_week_after_the_trip(
+    api, other_user, clock, get_totals, day, expected_total
+):
+    clock.move_to(f"2027-01-{day}T12:00+11:00")
+    split = create_equal_split(api, "12000", [other_user.mobile], currency="JPY").json()
+
+    mark_share_paid(api, split["shares"][1])
+
+    assert get_totals() == (expected_total, expected_total)
+
+
 def test_cancelled_split_with_no_purchase_costs_nothing(api, other_user, get_totals):
-    cancel_split(api, create_equal_split(api, "120", [other_user.mobile]).json())
+    cancel_split(api, create_equal_split(api, "12000", [other_user.mobile], currency="JPY").json())
 
     assert get_totals() == ("0.00", "0.00")
 
