@@ -130,3 +130,17 @@ test("a trip's expenses download as a PDF with their receipt", async ({
   expect(fileName).toMatch(/^curlew-expenses-france-.*\.pdf$/);
   expect(content).toContain('/DCTDecode');
 });
+
+test("a trip's wrap-up exports that trip's expenses", async ({ page }) => {
+  const user = await createUser();
+  await createTrip(user);
+  await addPersonalExpense(user);
+  await openApp(page, user);
+  await getButton(page, /^France/).click();
+  await getButton(page, /^Wrap up/).click();
+  await getButton(page, /^Export expenses/).click();
+
+  const { fileName } = await downloadFile(page);
+
+  expect(fileName).toMatch(/^curlew-expenses-france-/);
+});

@@ -56,6 +56,16 @@ test('the checklist warns that a card would arrive after departure', async ({
   await expect(getField(page, 'Street address')).toBeVisible();
 });
 
+test('the checklist opens auto top-up', async ({ page }) => {
+  await openUpcomingTrip(page);
+
+  await getButton(page, /^Auto top-up/).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Auto top-up' })
+  ).toBeVisible();
+});
+
 test('Home offers no more than the account holds, and says so', async ({
   page,
 }) => {
@@ -116,4 +126,17 @@ test('the wrap-up names whom the user owes', async ({ page }) => {
   await getButton(page, /^Wrap up/).click();
 
   await expect(getText(page, /^You owe Priya S\. ¥/)).toBeVisible();
+});
+
+test('cash that the user brought can be counted with no withdrawal', async ({
+  page,
+}) => {
+  await openHomeOnTrip(page);
+  await getButton(page, /^France/).click();
+  await getButton(page, /^Count your cash/).click();
+
+  await getField(page, 'Cash you have now, in EUR').fill('200');
+  await getButton(page, 'Save count').click();
+
+  await expect(getText(page, '€200.00 should be left')).toBeVisible();
 });

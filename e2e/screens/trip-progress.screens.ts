@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { getButton, getText, openApp } from '../support/app';
-import { getDateAfter } from '../support/dates';
+import { DAY_MS, getDateAfter } from '../support/dates';
 import { createSplit } from '../support/payments';
 import { reportToken } from '../support/phoneWallets';
 import {
@@ -79,6 +79,21 @@ test('an overspent day with little money left', async ({ page }) => {
     'trip-during-warnings',
     getText(page, 'Daily spend')
   );
+});
+
+test('a trip that is offline on a later day', async ({ page, context }) => {
+  const user = await createUser(TYPICAL_USER);
+  await createTrip(user);
+  await payWithCard(user);
+  await openApp(page, user);
+  await getText(page, /left today$/).waitFor();
+  await context.setOffline(true);
+  await page.clock.setFixedTime(Date.now() + DAY_MS);
+  await getText(page, /^Today's figures/).waitFor();
+  await captureScreen(page, 'trip-during-home-outdated');
+  await getButton(page, /^France/).click();
+  await getText(page, 'Total spent').waitFor();
+  await captureScreen(page, 'trip-during-outdated');
 });
 
 test('a wrap-up with costs', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   createInMemoryApi,
   defineRoute,
   pressButton,
@@ -98,6 +99,46 @@ test('Home warns if the money runs out today', async () => {
   expect(
     screen.getByText('At this pace, your money runs out today')
   ).toBeVisible();
+});
+
+describe('after the day of the last response ends', () => {
+  async function renderAppAtMidnight() {
+    const { api } = await renderAppWithPace({ secondsUntilDayEnds: 5 });
+    api.setNetwork(stallRequest);
+    await advanceTime(5_000);
+  }
+
+  test('Home shows the total instead of what was left on that day', async () => {
+    await renderAppAtMidnight();
+
+    expect(screen.getByText('$0.00 spent')).toBeVisible();
+    expect(screen.queryByText(/left today/)).toBeNull();
+  });
+
+  test("the trip says that it lacks today's figures", async () => {
+    await renderAppAtMidnight();
+
+    await pressButton(/^Japan/);
+
+    expect(
+      screen.getByText("Today's figures haven't loaded yet")
+    ).toBeVisible();
+  });
+
+  test("an open Home fetches the new day's figures", async () => {
+    const { api } = await renderAppWithPace({
+      secondsUntilDayEnds: 5,
+      todayBudget: buildTodayBudget({ remaining: buildYenAmount('1.00') }),
+    });
+    api.addRoutes(
+      defineRoute('get', '/trips/current', () => ({ trip: JAPAN_TRIP }))
+    );
+
+    await advanceTime(5_000);
+    await advanceTime(1_000);
+
+    expect(screen.getByText('¥12,000 left today')).toBeVisible();
+  });
 });
 
 test("a trip that opens while Home's copy is outdated is fetched again", async () => {

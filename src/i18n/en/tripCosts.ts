@@ -32,8 +32,9 @@ export const tripCosts = {
   cash: {
     title: 'Count your cash',
     balance: '{{amount}} should be left',
+    noBalance: 'Add any {{currency}} that you carry',
     expected: 'You should have',
-    expectedHint: 'Your withdrawals, less cash expenses',
+    expectedHint: 'From your withdrawals, cash expenses and counts',
     amount: 'Cash you have now, in {{currency}}',
     exact: 'It all adds up.',
     surplus: "That's {{amount}} more than we expected. It isn't spending.",

@@ -59,6 +59,7 @@ export const tripProgress = {
     dailyAllowance: '{{amount}} a day',
     spent: '{{amount}} spent',
     laterAllowance: 'That leaves {{amount}} a day from tomorrow.',
+    outdated: "Today's figures haven't loaded yet",
     priceCheck: 'Price check',
     addExpense: 'Add expense',
   },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow } from '../../../components';
@@ -9,7 +10,7 @@ interface CashRowsProps {
   trip: TripDetail;
 }
 
-/** One row for each currency in which the user has withdrawn cash. */
+/** One row for each currency of `trip.cashBalances`. */
 export function CashRows({ trip }: CashRowsProps) {
   const { t } = useTranslation('tripCosts');
   const navigation = useNavigation();
@@ -17,7 +18,11 @@ export function CashRows({ trip }: CashRowsProps) {
     <ListRow
       key={currency}
       title={t('cash.title')}
-      subtitle={t('cash.balance', { amount: formatMoney(amount, currency) })}
+      subtitle={
+        Big(amount).gt(0)
+          ? t('cash.balance', { amount: formatMoney(amount, currency) })
+          : t('cash.noBalance', { currency })
+      }
       leading={<IconBadge icon={Banknote} color="success" />}
       onPress={() =>
         navigation.navigate('CountCash', { tripId: trip.id, currency })

@@ -22,7 +22,7 @@ export function CurrentTripPanel() {
   };
 
   if (currentTrip?.state === 'active') {
-    return <TodayPanel trip={currentTrip} query={currentTripQuery} />;
+    return <TodayPanel fetchedTrip={currentTrip} query={currentTripQuery} />;
   }
   if (currentTrip) {
     return (

@@ -12,13 +12,15 @@ interface PaceNoticeProps {
 
 /** Says how long the user's money lasts. Renders nothing with no warning and no spending. */
 export function PaceNotice({ trip }: PaceNoticeProps) {
-  const { t } = useTranslation('tripProgress', { keyPrefix: 'pace' });
+  const { t } = useTranslation('tripProgress');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { pace } = trip;
   const warnings = listPaceWarnings(trip);
   if (pace === null) {
-    return null;
+    return trip.state === 'active' ? (
+      <Notice message={t('today.outdated')} />
+    ) : null;
   }
   if (warnings.length > 0) {
     return (
@@ -27,7 +29,7 @@ export function PaceNotice({ trip }: PaceNoticeProps) {
         title={warnings.join('\n')}
         message={describePace(pace)}
         action={{
-          label: t('load'),
+          label: t('pace.load'),
           isDisabled: isOffline,
           onPress: () => navigation.navigate('Load'),
         }}
@@ -35,6 +37,10 @@ export function PaceNotice({ trip }: PaceNoticeProps) {
     );
   }
   return Big(pace.dailyAverageAUD).gt(0) ? (
-    <Notice color="success" title={t('lasts')} message={describePace(pace)} />
+    <Notice
+      color="success"
+      title={t('pace.lasts')}
+      message={describePace(pace)}
+    />
   ) : null;
 }

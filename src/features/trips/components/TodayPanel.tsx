@@ -14,7 +14,8 @@ import { useIsLargeText } from '../../../hooks';
 import { fonts, tw } from '../../../theme';
 import { formatMoney, formatSpokenMoney } from '../../../utils/money';
 import { RateAgeCaption } from '../../wallets';
-import type { RateQueryState } from '../../wallets';
+import { useUnexpiredTrip } from '../hooks/useUnexpiredTrip';
+import type { TripQueryState } from '../hooks/useUnexpiredTrip';
 import { listPaceWarnings } from '../paceLabels';
 import { getTripHeadline, getUsedFraction } from '../tripBudget';
 import { formatTripHeading } from '../tripLabels';
@@ -25,16 +26,17 @@ import { TripFlags } from './TripFlags';
 const MIN_WIDTH_WITH_FLAGS = 360;
 
 interface TodayPanelProps {
-  trip: TripDetail;
-  query: RateQueryState;
+  fetchedTrip: TripDetail;
+  query: TripQueryState;
 }
 
 /** An active trip on Home. */
-export function TodayPanel({ trip, query }: TodayPanelProps) {
+export function TodayPanel({ fetchedTrip, query }: TodayPanelProps) {
   const { t } = useTranslation('tripProgress', { keyPrefix: 'today' });
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const hasFlags = useWindowDimensions().width >= MIN_WIDTH_WITH_FLAGS;
+  const trip = useUnexpiredTrip(fetchedTrip, query);
   const headline = getTripHeadline(trip);
   const { kind, amount, currency, color } = headline;
   const warnings = listPaceWarnings(trip);
@@ -83,6 +85,11 @@ export function TodayPanel({ trip, query }: TodayPanelProps) {
       {warnings.length > 0 && (
         <AppText variant="caption" color="warning">
           {warnings.join('\n')}
+        </AppText>
+      )}
+      {trip.pace === null && (
+        <AppText variant="caption" color="text-muted">
+          {t('outdated')}
         </AppText>
       )}
       <RateAgeCaption values={[headline]} query={query} />

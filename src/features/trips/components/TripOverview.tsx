@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup, Section } from '../../../components';
 import { tw } from '../../../theme';
-import type { RateQueryState } from '../../wallets';
+import { useUnexpiredTrip } from '../hooks/useUnexpiredTrip';
+import type { TripQueryState } from '../hooks/useUnexpiredTrip';
 import type { TripDetail } from '../types';
 import { CashRows } from './CashRows';
 import { CategoryBreakdown } from './CategoryBreakdown';
@@ -19,12 +20,13 @@ import { TripLinks } from './TripLinks';
 import { TripTitleRow } from './TripTitleRow';
 
 interface TripOverviewProps {
-  trip: TripDetail;
-  tripQuery: RateQueryState;
+  fetchedTrip: TripDetail;
+  tripQuery: TripQueryState;
 }
 
-export function TripOverview({ trip, tripQuery }: TripOverviewProps) {
+export function TripOverview({ fetchedTrip, tripQuery }: TripOverviewProps) {
   const { t } = useTranslation('tripCosts');
+  const trip = useUnexpiredTrip(fetchedTrip, tripQuery);
   const hasStarted = trip.state !== 'upcoming';
   const hasSpending = trip.categories.length > 0;
   const hasDepositsOrCash =

@@ -49,7 +49,7 @@ export function TripDetailScreen({
           </>
         }
       >
-        {(trip) => <TripOverview trip={trip} tripQuery={tripQuery} />}
+        {(trip) => <TripOverview fetchedTrip={trip} tripQuery={tripQuery} />}
       </QueryContent>
     </Screen>
   );
