@@ -85,7 +85,7 @@ test('a purchase makes Home predict when the money runs out', async ({
   await payWithCard(user);
 
   await expect(
-    getText(page, /^At this pace, your money runs out on/)
+    getText(page, /At this pace, your money runs out on/)
   ).toBeVisible();
 });
 

@@ -47,7 +47,7 @@ test('a trip under way', async ({ page, context }) => {
   await getButton(page, /^France/).waitFor();
   await context.setOffline(true);
   await getButton(page, /^France/).click();
-  await captureScreen(page, 'trips-detail-offline');
+  await captureWhenVisible(page, /^You're offline/, 'trips-detail-offline');
 });
 
 test('planning a trip', async ({ page }) => {
