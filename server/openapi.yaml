@@ -12540,7 +12540,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CashBalance'
-          description: One for each currency that was withdrawn or counted.
+          description: One for each currency that was withdrawn or counted, and for
+            the local one during the trip.
         dailyAllowance:
           allOf:
           - $ref: '#/components/schemas/ConvertedAmount'
@@ -12624,6 +12625,10 @@ components:
     TripPace:
       type: object
       properties:
+        secondsUntilDayEnds:
+          type: integer
+          description: After this time, these figures and the trip's `dayNumber` are
+            outdated.
         spentToday:
           $ref: '#/components/schemas/ConvertedAmount'
         todayBudget:
@@ -12658,6 +12663,7 @@ components:
       - cashAUD
       - dailyAverageAUD
       - runsOutOn
+      - secondsUntilDayEnds
       - spentToday
       - todayBudget
     TripPage:
