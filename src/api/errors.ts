@@ -45,11 +45,18 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-/** Returns whether the server rejected a request, so that repeating it would not help. */
+/** Returns whether `error` proves that the server did not perform the request. */
 export function isRejection(error: unknown): error is ApiError {
   return (
-    error instanceof ApiError && error.status < 500 && error.status !== 429
+    error instanceof ApiError &&
+    error.status < 500 &&
+    error.code !== 'action_in_progress'
   );
+}
+
+/** Returns whether `error` is a rejection that repeating the request would not change. */
+export function isPermanentRejection(error: unknown): error is ApiError {
+  return isRejection(error) && error.status !== 429;
 }
 
 /** Returns whether `error`, from a token refresh, means that the server has ended the login. */

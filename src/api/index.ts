@@ -17,6 +17,7 @@ export {
   UnconfirmedWriteError,
   describeError,
   hasErrorCode,
+  isPermanentRejection,
   isRejection,
   isRequestError,
 } from './errors';

@@ -1,11 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { CancelledError, isRejection, useIsOffline } from '../../../api';
+import {
+  CancelledError,
+  isPermanentRejection,
+  useIsOffline,
+} from '../../../api';
 import { i18n } from '../../../i18n';
 
 /** Returns why the server rejected a queued request. It rethrows an error that a retry can fix. */
 export function getRejectionReason(error: unknown): string {
-  if (!isRejection(error)) {
+  if (!isPermanentRejection(error)) {
     throw error;
   }
   return error.status === 404

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useReducer } from 'react';
 import uuid from 'react-native-uuid';
-import { ApiError, CancelledError, storeBalances } from '../../../api';
+import { CancelledError, isRejection, storeBalances } from '../../../api';
 import type { Schemas } from '../../../api';
 import { logError, useServices } from '../../../services';
 import { useStepUp } from '../../device-auth';
@@ -33,15 +33,6 @@ interface MoneyActionOptions<Input, Result> {
 }
 
 export type MoneyAction = ReturnType<typeof useMoneyAction<never, unknown>>;
-
-/** Returns whether `error` proves that the server did not perform the action. */
-export function isRejection(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    error.status < 500 &&
-    error.code !== 'action_in_progress'
-  );
-}
 
 /** Returns whether a screen is sending `idempotencyKey`, or is asking for its step-up proof. */
 export function useIsSubmitting(idempotencyKey: string): boolean {

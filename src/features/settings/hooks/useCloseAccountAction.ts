@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { unwrapResponse, useSession } from '../../../api';
+import { isRejection, unwrapResponse, useSession } from '../../../api';
 import type { Schemas } from '../../../api';
 import { useCurrentUser } from '../../account';
 import { useDeleteDeviceSecrets } from '../../auth';
-import { isRejection, useMoneyAction } from '../../money-actions';
+import { useMoneyAction } from '../../money-actions';
 import { useClosureAttemptStore } from './useClosureAttempt';
 
 interface ClosureVariables {

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { describeError, isRejection, useIsOffline } from '../../../../api';
+import {
+  describeError,
+  isPermanentRejection,
+  useIsOffline,
+} from '../../../../api';
 import {
   AppText,
   DiscardGuard,
@@ -28,7 +32,7 @@ export function AddReceiptField({
   const isOffline = useIsOffline();
   const { showToast } = useToast();
   const upload = useAddReceipt(subject);
-  const canRetry = upload.isError && !isRejection(upload.error);
+  const canRetry = upload.isError && !isPermanentRejection(upload.error);
   const isFull = receiptFiles.length >= limits.maxReceiptCount;
 
   function startUpload(file: PickedFile): void {
