@@ -1,35 +1,28 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Button, OptionSheet } from '../../../components';
-import type { useDisclosure } from '../../../hooks';
 import { getBrandName, getCardSubtitle } from '../cardLabels';
-import type { FundingCard } from '../hooks/useFundingCards';
+import type { CardSelection } from '../hooks/useCardSelection';
 import { FundingCardBadge } from './FundingCardBadge';
 import { SelectedCardRow } from './SelectedCardRow';
 
 interface FundingCardPickerProps {
-  cards: readonly FundingCard[];
-  selectedCard: FundingCard | undefined;
-  sheet: ReturnType<typeof useDisclosure>;
+  selection: CardSelection;
   isDisabled: boolean;
   onSelect: (cardId: string) => void;
-  onAddCard: () => void;
 }
 
-/** Shows `selectedCard` and a sheet to change it, or an add button if `cards` is empty. */
+/** Shows the selected card and a sheet to change it, or an add button if there is no card. */
 export function FundingCardPicker({
-  cards,
-  selectedCard,
-  sheet,
+  selection: { cards = [], card: selectedCard, cardSheet, paymentSheet },
   isDisabled,
   onSelect,
-  onAddCard,
 }: FundingCardPickerProps) {
   const { t } = useTranslation(['fundingCards', 'common']);
 
   function handleAddPress(): void {
-    sheet.close();
-    onAddCard();
+    cardSheet.close();
+    paymentSheet.open();
   }
 
   return (
@@ -37,11 +30,11 @@ export function FundingCardPicker({
       <SelectedCardRow
         card={selectedCard}
         isDisabled={isDisabled}
-        onChangePress={sheet.open}
-        onAddPress={onAddCard}
+        onChangePress={cardSheet.open}
+        onAddPress={paymentSheet.open}
       />
       <OptionSheet
-        isVisible={sheet.isOpen}
+        isVisible={cardSheet.isOpen}
         title={t('pickerTitle')}
         options={cards.map((card) => ({
           value: card.id,
@@ -60,7 +53,7 @@ export function FundingCardPicker({
           />
         }
         onSelect={onSelect}
-        onClose={sheet.close}
+        onClose={cardSheet.close}
       />
     </>
   );

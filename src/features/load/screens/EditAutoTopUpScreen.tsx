@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CancelledError } from '../../../api';
 import {
@@ -7,12 +6,12 @@ import {
   inputPresets,
   useToast,
 } from '../../../components';
-import { useDisclosure, useSchemaForm } from '../../../hooks';
+import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { FundingCardPicker } from '../components/FundingCardPicker';
 import { PaymentSheet } from '../components/PaymentSheet';
 import { TopUpConsent } from '../components/TopUpConsent';
-import { useFundingCards } from '../hooks/useFundingCards';
+import { useCardSelection } from '../hooks/useCardSelection';
 import { useSetAutoTopUp } from '../hooks/useLowBalanceRule';
 import { buildTopUpInput, topUpSchema } from '../topUpInput';
 
@@ -24,21 +23,14 @@ export function EditAutoTopUpScreen({
   const { rule } = route.params;
   const { showToast } = useToast();
   const setAutoTopUp = useSetAutoTopUp();
-  const cards = useFundingCards().data ?? [];
-  const cardSheet = useDisclosure();
-  const paymentSheet = useDisclosure();
-  const [selectedCardId, setSelectedCardId] = useState(
-    rule.topUp?.fundingCard.id
-  );
-  const card =
-    cards.find(({ id }) => id === selectedCardId) ??
-    cards.find(({ isDeclined }) => !isDeclined);
+  const cardSelection = useCardSelection(rule.topUp?.fundingCard.id);
+  const { card, paymentSheet, selectCard } = cardSelection;
   const schemaForm = useSchemaForm({
     schema: topUpSchema,
     defaultValues: buildTopUpInput(rule),
     async onSubmit(terms) {
       if (card === undefined) {
-        (cards.length > 0 ? cardSheet : paymentSheet).open();
+        cardSelection.promptForCard();
         throw new CancelledError('No funding card is selected.');
       }
       await setAutoTopUp({ ...terms, fundingCardId: card.id });
@@ -84,18 +76,15 @@ export function EditAutoTopUpScreen({
           {...inputPresets.amount}
         />
         <FundingCardPicker
-          cards={cards}
-          selectedCard={card}
-          sheet={cardSheet}
+          selection={cardSelection}
           isDisabled={schemaForm.isSubmitting}
-          onSelect={setSelectedCardId}
-          onAddCard={paymentSheet.open}
+          onSelect={selectCard}
         />
         {card && <TopUpConsent card={card} />}
       </FormScreen>
       <PaymentSheet
         isVisible={paymentSheet.isOpen}
-        onAdd={setSelectedCardId}
+        onAdd={selectCard}
         onClose={paymentSheet.close}
       />
     </>

@@ -1,9 +1,8 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Notice, Screen } from '../../../components';
-import { useAnnouncement, useDisclosure } from '../../../hooks';
+import { useAnnouncement } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
@@ -17,7 +16,7 @@ import { Keypad } from '../components/Keypad';
 import { LoadAmountSummary } from '../components/LoadAmountSummary';
 import { PaymentSheet } from '../components/PaymentSheet';
 import { PendingLoadNotice } from '../components/PendingLoadNotice';
-import { useFundingCards } from '../hooks/useFundingCards';
+import { useCardSelection } from '../hooks/useCardSelection';
 import { useLoadAction } from '../hooks/useLoadAction';
 import { useLoadAmount } from '../hooks/useLoadAmount';
 import { useLoadLimits } from '../hooks/useLoadLimits';
@@ -25,10 +24,8 @@ import { useLoadLimits } from '../hooks/useLoadLimits';
 export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
   const { t } = useTranslation(['load', 'autoTopUp', 'common']);
   const { data: limits, isFetchedAfterMount, isSuccess } = useLoadLimits();
-  const cards = useFundingCards().data;
-  const cardSheet = useDisclosure();
-  const paymentSheet = useDisclosure();
-  const [selectedCardId, setSelectedCardId] = useState<string>();
+  const cardSelection = useCardSelection();
+  const { cards, card, paymentSheet } = cardSelection;
   const loadAction = useLoadAction((result) =>
     'receiptNumber' in result
       ? navigation.replace('LoadReceipt', { load: result })
@@ -42,9 +39,6 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
       limits,
       onChange: clearErrors,
     });
-  const card =
-    cards?.find(({ id }) => id === selectedCardId) ??
-    cards?.find(({ isDeclined }) => !isDeclined);
   // A cached `pendingCount` can include a load that has finished since.
   const hasPendingLoads =
     isFetchedAfterMount && isSuccess && limits.pendingCount > 0;
@@ -57,13 +51,13 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
   }
 
   function handleCardSelect(cardId: string): void {
-    setSelectedCardId(cardId);
+    cardSelection.selectCard(cardId);
     clearErrors();
   }
 
   function handleSubmit(): void {
     if (card === undefined) {
-      (cards?.length ? cardSheet : paymentSheet).open();
+      cardSelection.promptForCard();
     } else if (amount !== undefined) {
       // A decline changes the default card, and its message must stay beside the declined one.
       handleCardSelect(card.id);
@@ -129,12 +123,9 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
           />
         </View>
         <FundingCardPicker
-          cards={cards ?? []}
-          selectedCard={card}
-          sheet={cardSheet}
+          selection={cardSelection}
           isDisabled={loadAction.isLocked}
           onSelect={handleCardSelect}
-          onAddCard={paymentSheet.open}
         />
         <Keypad isDisabled={loadAction.isLocked} onKeyPress={pressKey} />
       </View>
