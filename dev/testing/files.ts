@@ -7,7 +7,7 @@ import type {
 export const PICKED_FILE_URI = 'file:///cache/bill.jpg';
 
 /** Every source returns one photo of `byteCount` bytes. */
-export function createFilePicker(byteCount = 5): FilePicker {
+function createFilePicker(byteCount = 5): FilePicker {
   const pickFile = async (): Promise<FilePickResult> => ({
     status: 'picked',
     file: {

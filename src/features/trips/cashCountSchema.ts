@@ -1,14 +1,8 @@
 import * as z from 'zod/mini';
 import { parseDecimalAmount } from '../../utils/parseAmount';
+import { MERCHANT_CATEGORIES } from '../transactions';
 import type { CashBalance } from './types';
 
-export const MISSING_CASH_CATEGORIES = [
-  'food',
-  'drinks',
-  'transport',
-  'accommodation',
-  'other',
-] as const;
 export const NOT_SPENT_VALUE = 'none';
 
 /** Reads a counted amount, which unlike a payment can be zero. */
@@ -37,7 +31,7 @@ export function buildCashCountSchema(balance: CashBalance) {
       })
     ),
     category: z.pipe(
-      z.enum([...MISSING_CASH_CATEGORIES, NOT_SPENT_VALUE]),
+      z.enum([...MERCHANT_CATEGORIES, NOT_SPENT_VALUE]),
       z.transform((value) => (value === NOT_SPENT_VALUE ? null : value))
     ),
   });

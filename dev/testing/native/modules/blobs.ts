@@ -35,7 +35,7 @@ stubNativeModule('BlobModule', () => ({
   release() {},
 }));
 
-export const fileReaderModule = stubNativeModule('FileReaderModule', () => ({
+stubNativeModule('FileReaderModule', () => ({
   readAsText: async (blob: BlobData) => readBlob(blob).toString(),
   readAsDataURL: async (blob: BlobData) =>
     `data:${blob.type || 'application/octet-stream'};base64,${readBlob(blob).toString('base64')}`,

@@ -34,10 +34,10 @@ function UnresolvedActionNotice({
   // The server lists an action that waits for the user, and its feature shows that on Home.
   const requiresUserAction =
     outcome?.status === 'succeeded' && outcome.requiresUserAction;
-  const handOverAction = useEffectEvent(dismissNotice);
+  const dismissFromEffect = useEffectEvent(dismissNotice);
   useEffect(() => {
     if (requiresUserAction) {
-      handOverAction();
+      dismissFromEffect();
     }
   }, [requiresUserAction]);
   if (requiresUserAction) {

@@ -19,7 +19,7 @@ function formatDay(timestamp: string): string {
   return isToday(timestamp) ? `${day}, ${formatTime(timestamp)}` : day;
 }
 
-/** A note replaces the place and the cash back. A row with nothing else to say has its time. */
+/** A note replaces the location and the cash back. A row with nothing else to say has its time. */
 export function TransactionRowSubtitle({
   transaction,
   showsDay,
@@ -27,14 +27,14 @@ export function TransactionRowSubtitle({
   const { t } = useTranslation('transactions');
   const { cashback, createdAt, isCash, note } = transaction;
   const subtitle = getTransactionSubtitle(transaction);
-  const place = isCash
+  const location = isCash
     ? transaction.merchantDisplayName
     : transaction.merchantCity;
   const timeText = showsDay ? formatDay(createdAt) : formatTime(createdAt);
 
   const segments: ColoredLabel[] = subtitle ? [subtitle] : [];
   if (note !== null || isCash || !subtitle) {
-    const label = note?.replace(/\s+/g, ' ') ?? place ?? timeText;
+    const label = note?.replace(/\s+/g, ' ') ?? location ?? timeText;
     segments.push({ label, color: 'text-muted' });
   }
   if (note === null && cashback !== null && cashback.state !== 'reversed') {

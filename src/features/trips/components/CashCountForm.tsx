@@ -16,9 +16,12 @@ import {
 import { useSchemaForm } from '../../../hooks';
 import { tw } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
-import { CATEGORY_BADGES, getCategoryName } from '../../transactions';
 import {
-  MISSING_CASH_CATEGORIES,
+  CATEGORY_BADGES,
+  MERCHANT_CATEGORIES,
+  getCategoryName,
+} from '../../transactions';
+import {
   NOT_SPENT_VALUE,
   buildCashCountSchema,
   parseCashAmount,
@@ -52,7 +55,7 @@ function CashDifference({ difference, currency }: CashDifferenceProps) {
       name="category"
       label={t('cash.category', { amount })}
       options={[
-        ...MISSING_CASH_CATEGORIES.map((category) => ({
+        ...MERCHANT_CATEGORIES.map((category) => ({
           value: category,
           label: getCategoryName(category),
           leading: <IconBadge {...CATEGORY_BADGES[category]} />,
