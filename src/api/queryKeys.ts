@@ -34,7 +34,6 @@ export const queryKeys = {
   recentTransactions: ['recentTransactions'],
   transactions: (filters: object) => ['transactions', filters],
   transaction: (transactionId: string) => ['transaction', transactionId],
-  receiptPhoto: (receiptFileId: string) => ['receiptPhoto', receiptFileId],
   holds: ['holds'],
   dispute: (disputeId: string) => ['dispute', disputeId],
   caseDisputes: (caseId: string) => ['caseDisputes', caseId],
@@ -92,7 +91,9 @@ export const queryKeys = {
   // Messages
   supportCases: ['supportCases'],
   supportMessages: (caseId: string) => ['supportMessages', caseId],
-  supportPhoto: (attachmentId: string) => ['supportPhoto', attachmentId],
+
+  // Files
+  uploadedPhoto: (fileId: string) => ['uploadedPhoto', fileId],
 
   // Trips
   trips: ['trips'],

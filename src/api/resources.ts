@@ -44,7 +44,6 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   transactions: ['ledger'],
   transaction: ['cards', 'groups', 'ledger', 'splits'],
   holds: ['ledger'],
-  receiptPhoto: [],
   dispute: ['ledger', 'support'],
   caseDisputes: ['ledger'],
 
@@ -103,7 +102,9 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   // Messages
   supportCases: ['support'],
   supportMessages: ['support'],
-  supportPhoto: [],
+
+  // Files
+  uploadedPhoto: [],
 
   // Trips
   trips: ['groups', 'ledger', 'splits', 'trips'],

@@ -23,9 +23,10 @@ export {
   FILE_SOURCE_ICONS,
   FileSourceButtons,
 } from './files/FileSourceButtons';
-export { PhotoViewer } from './files/PhotoViewer';
+export { PhotoScreen } from './files/PhotoScreen';
 export { PickedFileList } from './files/PickedFileList';
 export { usePickFile } from './files/usePickFile';
+export { useExportUploadedFile } from './files/useUploadedFile';
 export type { FileSource } from './files/usePickFile';
 export {
   EMPTY_ADDRESS,

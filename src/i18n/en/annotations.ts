@@ -29,7 +29,6 @@ export const annotations = {
     pdf: 'PDF',
     details: '{{size}} · {{date}}',
     photoTitle: 'Receipt',
-    share: 'Save or share',
     uploading: 'Uploading…',
     uploadFailed: "We couldn't finish that upload",
     retryHint: "Try again. It won't be added twice.",

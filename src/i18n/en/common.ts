@@ -110,6 +110,7 @@ export const common = {
     tooLarge: "That's too large",
   },
   files: {
+    share: 'Save or share',
     sources: { camera: 'Camera', library: 'Photos', documents: 'Files' },
     sourceButton: '{{label}}: {{source}}',
     limits: 'Up to {{maxCount}} photos or PDFs, {{maxSize}} each',

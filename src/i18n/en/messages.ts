@@ -52,6 +52,5 @@ export const messages = {
   attachments: {
     open: 'Open {{fileName}}',
     pdf: 'PDF · {{size}}',
-    share: 'Save or share',
   },
 } as const;

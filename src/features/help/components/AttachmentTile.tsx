@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, View } from 'react-native';
-import { AppText, IconBadge, Touchable } from '../../../components';
+import {
+  AppText,
+  IconBadge,
+  Touchable,
+  useExportUploadedFile,
+} from '../../../components';
 import { colors, tw } from '../../../theme';
 import { formatFileSize } from '../../../utils/files';
-import { useExportAttachment } from '../hooks/useAttachment';
 import type { Attachment } from '../types';
 
 interface AttachmentTileProps {
@@ -16,7 +20,10 @@ interface AttachmentTileProps {
 export function AttachmentTile({ attachment }: AttachmentTileProps) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
-  const exportAttachment = useExportAttachment(attachment);
+  const fileExport = useExportUploadedFile(
+    '/support-attachments/{id}',
+    attachment
+  );
   const { byteCount, fileName, thumbnailDataUri } = attachment;
   const label = t('attachments.open', { fileName });
 
@@ -37,11 +44,11 @@ export function AttachmentTile({ attachment }: AttachmentTileProps) {
   return (
     <Touchable
       aria-label={label}
-      isDisabled={exportAttachment.isPending}
-      onPress={exportAttachment.mutate}
+      isDisabled={fileExport.isPending}
+      onPress={fileExport.mutate}
       style={tw`max-w-full flex-row items-center gap-3 rounded-2xl bg-surface p-3 pr-4`}
     >
-      {exportAttachment.isPending ? (
+      {fileExport.isPending ? (
         <ActivityIndicator color={colors.accent} style={tw`size-10`} />
       ) : (
         <IconBadge icon={FileText} />

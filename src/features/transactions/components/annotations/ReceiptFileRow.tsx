@@ -7,16 +7,14 @@ import {
   ConfirmSheet,
   IconButton,
   ListRow,
+  useExportUploadedFile,
   useToast,
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks';
 import { colors, tw } from '../../../../theme';
 import { formatShortDate } from '../../../../utils/dates';
 import { formatFileSize } from '../../../../utils/files';
-import {
-  useDeleteReceipt,
-  useExportReceipt,
-} from '../../hooks/useReceiptFiles';
+import { useDeleteReceipt } from '../../hooks/useReceiptFiles';
 import type { AnnotationSubject, ReceiptFile } from '../../types';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
 
@@ -38,7 +36,7 @@ export function ReceiptFileRow({
   const { showToast, showErrorToast } = useToast();
   const confirmation = useDisclosure();
   const deletion = useDeleteReceipt(subject);
-  const fileExport = useExportReceipt(receiptFile);
+  const fileExport = useExportUploadedFile('/receipt-files/{id}', receiptFile);
   const isPdf = receiptFile.thumbnailDataUri === null;
   const isBusy = deletion.isPending || fileExport.isPending;
 
