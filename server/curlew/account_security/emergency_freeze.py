@@ -112,7 +112,10 @@ def _send_freeze_alerts(user: User) -> None:
         user_id=user.id,
         category=NotificationCategory.SECURITY,
         title="Your cards were frozen",
-        body="Your emergency code froze every card and signed out every device. Create a new code.",
+        body=(
+            "Your emergency code froze every card, suspended every phone wallet and signed out "
+            "every device. Create a new code."
+        ),
         subject_type=SubjectType.SECURITY,
         is_mailed=True,
     )

@@ -63,7 +63,8 @@ def freeze_cards(*, user: User) -> None:
     alert_user(
         user,
         "We've frozen your cards",
-        "Our team froze your Curlew cards. You can unfreeze or replace them in the app.",
+        "Our team froze your Curlew cards and suspended any phone wallets. You can undo that or "
+        "replace the cards in the app.",
     )
 
 

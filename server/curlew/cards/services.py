@@ -19,7 +19,7 @@ from curlew.cards.models import (
     TokenRequest,
     TokenState,
 )
-from curlew.cards.notifications import notify_card_cancelled
+from curlew.cards.notifications import notify_card_cancelled, notify_token_suspended
 from curlew.cards.orders import create_ordered_card
 from curlew.cards.selectors import list_uncancelled_cards
 from curlew.cards.tokens import suspend_user_tokens
@@ -132,7 +132,8 @@ def record_cancellation(*, login: DeviceLogin, card: Card, reason: str) -> Card 
         return None
     if reason == CancellationReason.LOST:
         # A virtual card is lost with a phone, whose wallet can also have the physical card.
-        suspend_user_tokens(user=card.user)
+        for token in suspend_user_tokens(user=card.user):
+            notify_token_suspended(token)
     VIRTUAL_REPLACEMENT_LIMIT.record_attempt(card.user_id)
     return create_ordered_card(user=card.user, card_type=CardType.VIRTUAL)
 
@@ -150,7 +151,7 @@ def cancel_card(*, login: DeviceLogin, card: Card, reason: str) -> None:
 
 @atomic
 def cancel_all_cards(*, user: User) -> None:
-    """Cancel every card of a closing account, with no replacement, and erase its devices."""
+    """Cancel every card of a closing account, with no replacement, and anonymize its tokens."""
     lock_user(user.id)
     for card in list_uncancelled_cards(user=user):
         mark_card_cancelled(card=card, reason=CancellationReason.ACCOUNT_CLOSED)

@@ -68,18 +68,21 @@ def delete_token(*, token: CardToken) -> None:
         request_token_state(token, TokenState.DELETED)
 
 
-def _suspend_tokens(tokens: QuerySet[CardToken]) -> None:
-    for token in tokens.filter(requested_state=TokenState.ACTIVE).select_related("card"):
+def _suspend_tokens(tokens: QuerySet[CardToken]) -> list[CardToken]:
+    active_tokens = list(tokens.filter(requested_state=TokenState.ACTIVE).select_related("card"))
+    for token in active_tokens:
         request_token_state(token, TokenState.SUSPENDED)
-        notify_token_suspended(token)
+    return active_tokens
 
 
-def suspend_user_tokens(*, user: User) -> None:
-    """The caller locks `user`."""
-    _suspend_tokens(CardToken.objects.filter(card__user=user))
+def suspend_user_tokens(*, user: User) -> list[CardToken]:
+    """Return the tokens that were active. The caller locks and notifies `user`."""
+    return _suspend_tokens(CardToken.objects.filter(card__user=user))
 
 
 def suspend_device_tokens(*, device: Device) -> None:
     """Suspend each token that is not known to be on another phone. The caller locks the user."""
     hardware_ids = [device.hardware_id, ""]
-    _suspend_tokens(CardToken.objects.filter(card__user=device.user, hardware_id__in=hardware_ids))
+    tokens = CardToken.objects.filter(card__user=device.user, hardware_id__in=hardware_ids)
+    for token in _suspend_tokens(tokens):
+        notify_token_suspended(token)

@@ -10,11 +10,14 @@ from curlew.account_security.tests.helpers import EMERGENCY_CODE_PATH, post_sign
 from curlew.cards.services import issue_first_virtual_card
 from curlew.cards.tests.helpers import cancel_card, post_card_action
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
+from curlew.cards.tests.token_helpers import create_token
+from curlew.notifications.tests.helpers import run_fallbacks
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.users.models import User
+from curlew.users.sms_limits import ALERTS_PER_MOBILE_LIMIT
 from dev.testing.api import create_api_client
 from dev.testing.concurrency import run_concurrently
-from dev.testing.one_time_codes import list_email_subjects
+from dev.testing.one_time_codes import list_email_subjects, list_sms_texts
 from dev.testing.request_bodies import STEP_UP
 from dev.testing.sign_in import (
     create_token_client,
@@ -237,3 +240,16 @@ def test_sign_in_that_races_the_freeze_leaves_no_login(user, enrolled_login, cod
     run_concurrently([sign_in, sign_in, sign_in, lambda: submit_code(code)])
 
     assert not user.logins.exists()
+
+
+def test_freeze_with_many_phone_wallets_sends_one_sms(user, card, code, clock):
+    for _ in range(ALERTS_PER_MOBILE_LIMIT.max_attempts):
+        create_token(card)
+    run_fallbacks(clock)
+    previous_count = len(list_sms_texts(user.mobile))
+
+    submit_code(code)
+    run_fallbacks(clock)
+
+    [text] = list_sms_texts(user.mobile)[previous_count:]
+    assert "Your cards were frozen" in text

@@ -158,6 +158,14 @@ def test_lost_phone_suspends_the_tokens_of_the_physical_card(api, user, card):
     assert read_issuer_state(physical_token.issuer_ref) == "suspended"
 
 
+def test_lost_phone_reports_each_suspended_token(api, user, card):
+    create_token(create_card(user, type="physical"))
+
+    cancel_card(api, card, reason="lost")
+
+    assert count_notifications("Phone wallet suspended") == 1
+
+
 def test_lost_physical_card_leaves_the_tokens_of_the_virtual_card(api, user, card, token):
     cancel_card(api, create_card(user, type="physical"), reason="lost")
 
