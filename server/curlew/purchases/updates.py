@@ -132,7 +132,7 @@ def update_purchase(
     purchase.save()
     if previous_price and (price := get_purchase_price(purchase.transaction)) != previous_price:
         report_price_change(price)
-    if (
+    elif (
         previous_price
         and is_deposit_mcc(purchase.mcc)
         and purchase.held_amount_aud != previous_held_aud

@@ -51,3 +51,25 @@ def test_charged_deposit_reaches_the_group(api, other_user, card, group):
     )
 
     assert resources == ["groups"]
+
+
+def test_raised_deposit_reaches_the_payer_of_a_share(api, other_api, other_user, card):
+    purchase = hold_yen(card, merchant=TOKYO_HOTEL)
+    pay_share(other_api, split_yen_purchase(api, purchase, "12000", other_user.mobile)["shares"][1])
+
+    resources = list_published_resources(
+        other_user, lambda: purchase.send_event("increment", "3000")
+    )
+
+    assert "splits" in resources
+
+
+def test_raised_deposit_reaches_the_group(api, other_user, card, group):
+    purchase = hold_yen(card, merchant=TOKYO_HOTEL)
+    share_latest_purchase(api, group)
+
+    resources = list_published_resources(
+        other_user, lambda: purchase.send_event("increment", "3000")
+    )
+
+    assert "groups" in resources
