@@ -1,5 +1,5 @@
 import logging
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from itertools import islice
 from typing import TypeVar
@@ -9,6 +9,7 @@ from django.db.models import Model, QuerySet
 
 BATCH_SIZE = 500
 
+Item = TypeVar("Item")
 Record = TypeVar("Record", bound=Model)
 
 logger = logging.getLogger(__name__)
@@ -26,8 +27,13 @@ def isolate_failure(record_id: UUID | str) -> Iterator[None]:
         logger.exception("Periodic task failed for record %s", record_id)
 
 
-def iterate_batches(records: QuerySet[Record]) -> Iterator[list[Record]]:
-    """Yield `records` in lists of BATCH_SIZE, with one list in memory at a time."""
-    iterator = records.iterator(chunk_size=BATCH_SIZE)
-    while batch := list(islice(iterator, BATCH_SIZE)):
+def split_into_batches(items: Iterable[Item], batch_size: int) -> Iterator[list[Item]]:
+    """Yield `items` in lists of `batch_size`, with one list in memory at a time."""
+    iterator = iter(items)
+    while batch := list(islice(iterator, batch_size)):
         yield batch
+
+
+def iterate_batches(records: QuerySet[Record]) -> Iterator[list[Record]]:
+    """Yield `records` in lists of BATCH_SIZE, without filling the QuerySet's cache."""
+    return split_into_batches(records.iterator(chunk_size=BATCH_SIZE), BATCH_SIZE)

@@ -1,9 +1,12 @@
-"""Countdowns, and calendar boundaries in Australia/Sydney, the server's TIME_ZONE."""
+"""Countdowns, time zone names, and calendar boundaries in TIME_ZONE (Australia/Sydney)."""
 
 import math
 from datetime import date, datetime, time, timedelta
+from importlib.resources import files
 
 from django.utils import timezone
+
+TIME_ZONE_NAMES = frozenset((files("tzdata") / "zones").read_text("utf-8").split())
 
 
 def get_start_of_day(day: date) -> datetime:

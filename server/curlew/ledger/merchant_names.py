@@ -116,5 +116,5 @@ def build_display_name(descriptor: str, city: str = "") -> str:
 
 def build_display_city(city: str) -> str:
     """Return "" if `city` is a phone number or a web address, as online merchants send."""
-    is_place = any(map(str.isalpha, city)) and not DOMAIN_SUFFIX_PATTERN.search(city)
-    return _restore_case(city) if is_place else ""
+    is_city_name = any(map(str.isalpha, city)) and not DOMAIN_SUFFIX_PATTERN.search(city)
+    return _restore_case(city) if is_city_name else ""

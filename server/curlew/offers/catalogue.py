@@ -4,13 +4,13 @@ import uuid
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from itertools import islice
 from operator import attrgetter
 from typing import Any
 
 from django.db import connection
 from django.db.backends.utils import CursorWrapper
 
+from curlew.core.batches import split_into_batches
 from curlew.core.search import normalize_search_text
 from curlew.offers.errors import InvalidCatalogueError
 from curlew.offers.models import Offer
@@ -82,7 +82,7 @@ def _open_staging_table() -> Iterator[CursorWrapper]:
 def _stage_offers(cursor: CursorWrapper, offers: Iterator[NumberedOffer]) -> None:
     get_column_values = attrgetter(*COLUMNS)
     # One COPY per batch, because iterating `offers` saves progress on the same connection.
-    while batch := list(islice(offers, BATCH_SIZE)):
+    for batch in split_into_batches(offers, BATCH_SIZE):
         with cursor.copy(f"COPY staged_offer (line_number, {COLUMN_LIST}) FROM STDIN") as copy:
             for line_number, offer in batch:
                 copy.write_row([line_number, *get_column_values(offer)])

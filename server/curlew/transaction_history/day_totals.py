@@ -5,11 +5,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, time, timedelta
 from decimal import Decimal
-from functools import cache
-from zoneinfo import ZoneInfo, available_timezones
+from zoneinfo import ZoneInfo
 
 from django.db.models import QuerySet
 
+from curlew.core.dates import TIME_ZONE_NAMES
 from curlew.core.money import ZERO
 from curlew.ledger.models import Transaction, TransactionKind, TransactionState
 from curlew.purchases.merchants import is_deposit_mcc
@@ -20,11 +20,6 @@ from curlew.purchases.models import Purchase
 class DayTotal:
     starts_at: datetime
     spent_aud: Decimal
-
-
-@cache
-def _list_time_zone_names() -> set[str]:
-    return available_timezones()
 
 
 def _get_day_start(instant: datetime, time_zone: ZoneInfo) -> datetime:
@@ -51,7 +46,7 @@ def list_day_totals(
     no spending. A refund is a row of its own, so that each total equals the rows below it.
     """
     # A phone can report a zone that the server's database lacks, and must still get its rows.
-    if not page_rows or time_zone_name not in _list_time_zone_names():
+    if not page_rows or time_zone_name not in TIME_ZONE_NAMES:
         return []
     time_zone = ZoneInfo(time_zone_name)
     purchases = transactions.filter(

@@ -9,8 +9,6 @@ from django.utils import timezone
 
 from curlew.rates.currency_locales import COUNTRY_NAMES, list_country_currencies
 
-TIME_ZONE_NAMES = frozenset((files("tzdata") / "zones").read_text("utf-8").split())
-
 # The zone that most visitors from Australia are in, where zone.tab lists another first or none.
 DEFAULT_TIME_ZONES = {
     "AU": "Australia/Sydney",

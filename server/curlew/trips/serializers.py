@@ -5,6 +5,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from curlew.core.currencies import HOME_CURRENCY, ISO_DECIMAL_PLACES
+from curlew.core.dates import TIME_ZONE_NAMES
 from curlew.core.errors import InvalidFieldError
 from curlew.core.pagination import PageSerializer
 from curlew.core.serializer_fields import (
@@ -18,7 +19,6 @@ from curlew.core.serializers import CamelCaseSerializer
 from curlew.ledger.models import MerchantCategory
 from curlew.rates.currency_locales import COUNTRY_NAMES
 from curlew.trips.costs.items import SPENDING_CATEGORIES, CostSource
-from curlew.trips.destinations import TIME_ZONE_NAMES
 from curlew.trips.models import MAX_NAME_LENGTH, TripState
 from curlew.trips.progress_serializers import ConvertedAmountSerializer, TripPaceSerializer
 

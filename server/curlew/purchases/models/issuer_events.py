@@ -14,11 +14,7 @@ from curlew.core.money import ZERO, get_wallet_currency
 from curlew.ledger.models import MerchantCategory
 from curlew.purchases.amounts import CardAmount
 from curlew.purchases.decline_reasons import DeclineReason
-from curlew.purchases.merchants import (
-    MAX_MERCHANT_KEY_LENGTH,
-    get_merchant_category,
-    is_cash_mcc,
-)
+from curlew.purchases.merchants import MAX_MERCHANT_KEY_LENGTH, get_merchant_category, is_cash_mcc
 from curlew.users.models import User
 
 # Starts the `issuer_ref` of an expiry that Curlew records itself.

@@ -11,9 +11,7 @@ from curlew.core.models import BaseModel
 from curlew.core.money import ZERO
 from curlew.ledger.models import Transaction
 from curlew.purchases.amounts import CardAmount
-from curlew.purchases.merchants import (
-    BOOKING_FILTER,
-)
+from curlew.purchases.merchants import BOOKING_FILTER
 from curlew.purchases.models.issuer_events import PaymentChannel
 from curlew.users.models import User
 

@@ -3,12 +3,12 @@
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from decimal import Decimal
-from itertools import islice
 from typing import Any
 from uuid import UUID
 
 from django.db.models.functions import Coalesce
 
+from curlew.core.batches import split_into_batches
 from curlew.core.money import ZERO
 from curlew.ledger.models import Transaction, TransactionState
 from curlew.statements.periods import Period
@@ -94,8 +94,7 @@ def _list_costs(user: User, period: Period) -> Iterable[Cost]:
 
 def iterate_expense_rows(*, user: User, period: Period, is_work_only: bool) -> Iterator[ExpenseRow]:
     """Yield the rows oldest first, without the purchases that were released or reversed."""
-    costs = iter(_list_costs(user, period))
-    while batch := list(islice(costs, BATCH_SIZE)):
+    for batch in split_into_batches(_list_costs(user, period), BATCH_SIZE):
         transaction_fields = _load_transaction_fields(batch)
         expense_fields = _load_expense_fields(user, batch)
         for cost in batch:
