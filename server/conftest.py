@@ -86,3 +86,14 @@ def partner_server(settings):
         endpoint = {"url": server.url, "secret": "partner-secret"}
         settings.PARTNER_ENDPOINTS = dict.fromkeys(settings.PARTNER_BACKENDS, endpoint)
         yield server
+
+
+@pytest.fixture
+def use_http_adapter(settings, partner_server):
+    """Return a function that replaces one partner's fake with its adapter for `partner_server`."""
+
+    def replace_backend(partner_name, class_name):
+        backend = {partner_name: f"curlew.gateways.{partner_name}.{class_name}"}
+        settings.PARTNER_BACKENDS = settings.PARTNER_BACKENDS | backend
+
+    return replace_backend

@@ -14,7 +14,7 @@ PLANTED_KIND_CHOICES = [("", "No mismatch"), *MismatchKind.choices]
 
 
 class ReconciliationForm(ActionForm):
-    """Starts afresh, and compares every report that can list today's events."""
+    """Deletes the stored reports, and compares every report that can list today's events."""
 
     partner = forms.TypedChoiceField(choices=Partner.choices, coerce=Partner)
     kind = forms.ChoiceField(choices=PLANTED_KIND_CHOICES, required=False)

@@ -32,7 +32,7 @@ def set_payout_outcome(payout_id: str, *, return_reason: str) -> None:
     """Return a submitted payout, or settle it if `return_reason` is blank."""
     record = PartnerRecord.objects.get(collection=COLLECTION, key=payout_id)
     if record.fields["state"] != "returned":
-        record.fields["reason"] = return_reason or RETURN_REASONS[0]
+        record.fields["reason"] = return_reason
         _set_state(record, "returned" if return_reason else "settled")
 
 

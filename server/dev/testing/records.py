@@ -1,12 +1,14 @@
 """Reads and writes rows directly, to arrange a state or to check a result."""
 
 from collections.abc import Callable
+from decimal import Decimal
 from typing import Any
 
 from django.db import connection
-from django.db.models import Model
+from django.db.models import Model, Sum
 from django.test.utils import CaptureQueriesContext
 
+from curlew.ledger.models import Posting
 from curlew.users.models import User
 
 
@@ -19,6 +21,13 @@ def get_nonzero_balances(user: User) -> dict[str, str]:
     """Return balances by currency, as strings with no trailing zeros."""
     wallets = user.wallets.exclude(balance=0)
     return {wallet.currency: f"{wallet.balance.normalize():f}" for wallet in wallets}
+
+
+def sum_account(account: str) -> Decimal:
+    """Return the total of the postings to `account`, in all currencies."""
+    postings = Posting.objects.filter(account=account)
+    total: Decimal = postings.aggregate(total=Sum("amount", default=0))["total"]
+    return total
 
 
 def list_notification_titles(user: User) -> list[str]:

@@ -26,9 +26,8 @@ HANG_SECONDS = 1.5
 
 
 @pytest.fixture
-def issuer(partner_server, settings, monkeypatch):
-    backend = {"card_issuer": "curlew.gateways.card_issuer.HttpCardIssuer"}
-    settings.PARTNER_BACKENDS = settings.PARTNER_BACKENDS | backend
+def issuer(partner_server, use_http_adapter, monkeypatch):
+    use_http_adapter("card_issuer", "HttpCardIssuer")
     with httpx.Client(timeout=TIMEOUT_SECONDS) as client:
         monkeypatch.setattr(http_client, "_get_client", lambda: client)
         yield partner_server

@@ -20,9 +20,8 @@ FILING_RESPONSES = [{"disputeRef": "dp_1"}, {}, {}]
 
 
 @pytest.fixture
-def issuer(partner_server, settings):
-    backend = {"card_issuer": "curlew.gateways.card_issuer.HttpCardIssuer"}
-    settings.PARTNER_BACKENDS = settings.PARTNER_BACKENDS | backend
+def issuer(partner_server, use_http_adapter):
+    use_http_adapter("card_issuer", "HttpCardIssuer")
     return partner_server
 
 

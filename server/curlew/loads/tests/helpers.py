@@ -3,6 +3,15 @@ from dev.fakes.funding_processor import CHARGE_COLLECTION, SampleCard
 from dev.models import PartnerRecord
 from dev.processor_events import build_processor_event, deliver_processor_webhook
 
+# The processor's responses to a charge request.
+APPROVED = {"status": "approved", "chargeRef": "ch_1"}
+DECLINED = {"status": "declined", "declineReason": "insufficient_funds"}
+CHALLENGED = {
+    "status": "action_required",
+    "chargeRef": "ch_1",
+    "redirectUrl": "https://bank.example/3ds",
+}
+
 
 def post_funding_card(api, number=SampleCard.APPROVED, expiry="12/49", cvv="737"):
     return api.post("/api/v1/funding-cards", {"number": number, "expiry": expiry, "cvv": cvv})

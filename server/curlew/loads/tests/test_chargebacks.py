@@ -3,12 +3,11 @@ from itertools import permutations
 
 import pytest
 from django.core import mail
-from django.db.models import Sum
 
 from curlew.account_closure.models import ClosedAccountBalance
 from curlew.account_closure.tests.helpers import close_account
 from curlew.back_office.models import OverdrawnWallet
-from curlew.ledger.models import Account, Posting
+from curlew.ledger.models import Account
 from curlew.loads.models import LoadChargeback
 from curlew.loads.tests.helpers import (
     create_challenged_load,
@@ -21,6 +20,7 @@ from curlew.swaps.tests.helpers import request_quote
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import get_balance
 from dev.testing.operators import fetch_listed_records, fetch_record_page, run_operator_action
+from dev.testing.records import sum_account
 
 DEBIT, REVERSAL = "chargeback_debited", "chargeback_reversed"
 
@@ -38,11 +38,6 @@ def spent_charge_ref(api, charge_ref):
     quote_id = request_quote(api, sellAmount="70").json()["id"]
     api.post_money_action("/api/v1/swaps", {"quoteId": quote_id})
     return charge_ref
-
-
-def sum_account(account):
-    postings = Posting.objects.filter(account=account)
-    return postings.aggregate(total=Sum("amount", default=0))["total"]
 
 
 def list_open_chargebacks():

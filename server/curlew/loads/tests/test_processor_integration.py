@@ -10,6 +10,9 @@ from curlew.loads.models import OPERATOR_DECISION_DELAY, Load, ProcessorEvent
 from curlew.loads.outcomes import CHALLENGE_LIFETIME, record_outcome
 from curlew.loads.tasks import FIRST_RETRY_DELAY, resolve_pending_loads
 from curlew.loads.tests.helpers import (
+    APPROVED,
+    CHALLENGED,
+    DECLINED,
     cancel_load,
     create_funding_card,
     create_load,
@@ -26,21 +29,12 @@ from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import get_balance
 from dev.testing.operators import run_operator_action
 
-APPROVED = {"status": "approved", "chargeRef": "ch_1"}
-DECLINED = {"status": "declined", "declineReason": "insufficient_funds"}
-CHALLENGED = {
-    "status": "action_required",
-    "chargeRef": "ch_1",
-    "redirectUrl": "https://bank.example/3ds",
-}
-
 
 @pytest.fixture
-def card(api, settings, partner_server):
+def card(api, use_http_adapter):
     """A saved card. Every later call to the processor goes to `partner_server`."""
     card = create_funding_card(api)
-    adapter_path = "curlew.gateways.funding_processor.HttpFundingProcessor"
-    settings.PARTNER_BACKENDS = settings.PARTNER_BACKENDS | {"funding_processor": adapter_path}
+    use_http_adapter("funding_processor", "HttpFundingProcessor")
     return card
 
 

@@ -16,9 +16,8 @@ FEE = {"id": "line_fee", "type": "fee", "amount": "-2.00"}
 
 
 @pytest.fixture(autouse=True)
-def _use_http_adapter(db, settings, partner_server):
-    adapter_path = "curlew.gateways.settlement_reports.HttpSettlementReports"
-    settings.PARTNER_BACKENDS = settings.PARTNER_BACKENDS | {"settlement_reports": adapter_path}
+def _use_http_reports(db, use_http_adapter):
+    use_http_adapter("settlement_reports", "HttpSettlementReports")
 
 
 def build_page(*lines, net_amount="-2.00", **fields):

@@ -2,11 +2,10 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
-from django.db.models import Sum
 from django.utils import timezone
 
 from curlew.gateways.bank_payouts import BankDetails
-from curlew.ledger.models import Account, Posting
+from curlew.ledger.models import Account
 from curlew.loads.models import Load
 from curlew.loads.tests.helpers import create_funding_card, create_load, send_processor_event
 from curlew.reconciliation.ledger_events import find_ledger_events, iterate_ledger_events
@@ -15,6 +14,7 @@ from curlew.sends.payouts import create_bank_payout, return_payout, settle_payou
 from dev.testing.disputes import create_chargeback, create_dispute, send_chargeback_event
 from dev.testing.factories import fund_wallet
 from dev.testing.purchases import PurchaseSimulator
+from dev.testing.records import sum_account
 
 
 def list_due_events(partner):
@@ -24,12 +24,6 @@ def list_due_events(partner):
 
 def list_due_amounts(partner):
     return sorted(event.amount for event in list_due_events(partner))
-
-
-def sum_account(account):
-    return Posting.objects.filter(account=account).aggregate(total=Sum("amount", default=0))[
-        "total"
-    ]
 
 
 @pytest.fixture

@@ -14,9 +14,8 @@ TIMEOUT_SECONDS = 0.5
 
 
 @pytest.fixture(autouse=True)
-def _use_http_adapter(settings, partner_server):
-    backend = {"bank_payouts": "curlew.gateways.bank_payouts.HttpBankPayouts"}
-    settings.PARTNER_BACKENDS = settings.PARTNER_BACKENDS | backend
+def _use_http_bank(use_http_adapter):
+    use_http_adapter("bank_payouts", "HttpBankPayouts")
 
 
 @pytest.fixture

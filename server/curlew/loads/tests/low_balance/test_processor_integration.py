@@ -9,7 +9,7 @@ from curlew.back_office.user_services import suspend_account
 from curlew.loads.low_balance.processing import charge_top_up
 from curlew.loads.models import LowBalanceRule
 from curlew.loads.tasks import FIRST_RETRY_DELAY, process_low_balances, resolve_pending_loads
-from curlew.loads.tests.helpers import send_processor_event
+from curlew.loads.tests.helpers import APPROVED, CHALLENGED, DECLINED, send_processor_event
 from curlew.loads.tests.low_balance.helpers import (
     RULE_PATH,
     authorize_purchase,
@@ -23,19 +23,10 @@ from curlew.outbox.models import OutboxMessage
 from dev.testing.concurrency import run_concurrently
 from dev.testing.factories import get_balance
 
-APPROVED = {"status": "approved", "chargeRef": "ch_1"}
-DECLINED = {"status": "declined", "declineReason": "insufficient_funds"}
-CHALLENGED = {
-    "status": "action_required",
-    "chargeRef": "ch_1",
-    "redirectUrl": "https://bank.example/3ds",
-}
-
 
 @pytest.fixture(autouse=True)
-def _use_http_adapter(auto_top_up, settings, partner_server):
-    adapter_path = "curlew.gateways.funding_processor.HttpFundingProcessor"
-    settings.PARTNER_BACKENDS = settings.PARTNER_BACKENDS | {"funding_processor": adapter_path}
+def _use_http_processor(auto_top_up, use_http_adapter):
+    use_http_adapter("funding_processor", "HttpFundingProcessor")
 
 
 @pytest.fixture
