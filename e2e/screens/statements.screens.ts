@@ -20,7 +20,8 @@ test('statements', async ({ page, context }) => {
   await getButton(page, 'By trip').click();
   await captureScreen(page, 'statements-no-trips');
   await createEndedTrip(user);
-  await getText(page, /^Only your balances/).waitFor();
+  await getText(page, /^Your balances/).waitFor();
+  await getText(page, /^What the trip cost you/).waitFor();
   await captureScreen(page, 'statements-trip-no-lines');
   await failRequests(page, '/statements/download');
   await getButton(page, 'Save or share').click();

@@ -18,6 +18,7 @@ class StatementFile:
     period: Period
     file_format: FileFormat
     trip_spending: TripSpending | None
+    # Lines of money in or out, without the costs of a trip.
     line_count: int
 
     @property
@@ -32,10 +33,10 @@ def prepare_statement_file(*, user: User, period: Period, file_format: FileForma
         raise InvalidFieldError("tripId", "That trip hasn't started yet.")
     spending = compute_trip_spending(period.trip) if period.trip else None
     line_count = count_balance_changes(user=user, period=period)
-    line_count += len(spending.costs) if spending else 0
-    if line_count > file_format.max_line_count:
+    total_line_count = line_count + (len(spending.costs) if spending else 0)
+    if total_line_count > file_format.max_line_count:
         raise StatementTooLongError(
-            f"This statement has {line_count:,} lines, and a {file_format.extension.upper()} "
+            f"This statement has {total_line_count:,} lines, and a {file_format.extension.upper()} "
             f"holds up to {file_format.max_line_count:,}. {file_format.too_long_advice}"
         )
     return StatementFile(user, period, file_format, spending, line_count)

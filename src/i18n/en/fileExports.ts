@@ -24,11 +24,12 @@ export const fileExports = {
       tripId: "Dates follow the trip's time zone.",
       dates: 'Statement dates follow Sydney time.',
     },
+    tripCosts: 'What the trip cost you, with its bookings',
     balances: 'Opening and closing balances',
     lines_one: '1 line of money in or out',
     lines_other: '{{count}} lines of money in and out',
     details: 'Local prices, rates and receipt numbers',
-    noLines: 'Only your balances. No money went in or out on these dates.',
+    noLines: 'Your balances. No money went in or out on these dates.',
   },
   expenses: {
     title: 'Export expenses',

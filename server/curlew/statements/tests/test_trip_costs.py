@@ -21,3 +21,9 @@ def test_csv_lists_an_earlier_booking(api, trip):
 
 def test_pdf_lists_an_earlier_booking(api, trip):
     assert "Food · JPY 42,000 420.00" in read_pdf_text(api, tripId=trip["id"])
+
+
+def test_line_count_omits_the_costs(api, trip):
+    file = api.get("/api/v1/statements/file", {"format": "pdf", "tripId": trip["id"]}).json()
+
+    assert file["lineCount"] == 0

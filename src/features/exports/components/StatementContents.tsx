@@ -6,11 +6,15 @@ import { colors, tw } from '../../../theme';
 
 interface StatementContentsProps {
   lineCount: number;
+  isTrip: boolean;
 }
 
-export function StatementContents({ lineCount }: StatementContentsProps) {
+export function StatementContents({
+  lineCount,
+  isTrip,
+}: StatementContentsProps) {
   const { t } = useTranslation('fileExports');
-  const descriptions =
+  const walletDescriptions =
     lineCount === 0
       ? [t('statement.noLines')]
       : [
@@ -18,6 +22,9 @@ export function StatementContents({ lineCount }: StatementContentsProps) {
           t('statement.lines', { count: lineCount }),
           t('statement.details'),
         ];
+  const descriptions = isTrip
+    ? [t('statement.tripCosts'), ...walletDescriptions]
+    : walletDescriptions;
   return (
     <Surface style={tw`gap-3`}>
       {descriptions.map((description) => (

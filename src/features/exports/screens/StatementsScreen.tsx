@@ -51,7 +51,12 @@ export function StatementsScreen({ route }: StackScreenProps<'Statements'>) {
             onSelect={setFormat}
           />
           <FileContents fileQuery={fileQuery}>
-            {({ lineCount }) => <StatementContents lineCount={lineCount} />}
+            {({ lineCount }) => (
+              <StatementContents
+                lineCount={lineCount}
+                isTrip={period.kind === 'tripId'}
+              />
+            )}
           </FileContents>
         </>
       )}
