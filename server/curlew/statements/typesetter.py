@@ -30,12 +30,10 @@ def typeset_document(template_name: str, work_directory: Path, content: dict[str
     pdf_version: Literal["1.7", "2.0"] = "1.7"
     if content.get("receipts"):
         # Importing its libraries takes longer than typesetting a short statement.
-        from curlew.statements.receipt_pages import PDF_VERSION, prepare_receipt
+        from curlew.statements.receipt_pages import PDF_VERSION, prepare_receipts
 
         pdf_version = PDF_VERSION
-        content["receipts"] = [
-            prepare_receipt(file, work_directory) for file in content["receipts"]
-        ]
+        prepare_receipts(content["receipts"], work_directory)
     # The template reads its input as data, so it never evaluates a user's text as markup.
     return typst.compile(
         work_directory / template_name,

@@ -14,6 +14,7 @@ from curlew.statements.errors import StatementTooLongError
 from curlew.statements.files import PDF
 from curlew.users.models import User
 
+# Below gunicorn's 30 seconds. The app waits 120 for a download.
 TYPESETTER_TIMEOUT_SECONDS = 25
 TYPESETTER_LIMIT = ConcurrencyLimit("typesetter", slot_count=2)
 # The total for all lines. At this and MAX_PDF_LINES, the typesetter takes up to 350 MB.

@@ -10,7 +10,7 @@ from curlew.statements.expenses.reports import ExpenseReport, RowReceipt, list_r
 from curlew.statements.expenses.rows import iterate_expense_rows
 from curlew.statements.files import CSV, DOWNLOAD_LIMIT, PDF, FileFormat
 from curlew.statements.periods import Period
-from curlew.statements.receipt_pages import MAX_PHOTO_BYTES
+from curlew.statements.receipt_limits import MAX_PHOTO_BYTES
 from curlew.statements.typesetting import check_character_count
 from curlew.users.models import User
 

@@ -31,8 +31,8 @@
 #let receipt-notice(receipt) = if receipt.page_count > 0 [
   These pages may not show all of this PDF. The original is attached as #receipt.file_name.
 ] else if receipt.is_attached [
-  This PDF can't be shown here, because it needs a password or is damaged. The original is attached
-  as #receipt.file_name, and is also in Curlew.
+  This PDF can't be shown here. It needs a password, is damaged or took too long to open. The
+  original is attached as #receipt.file_name, and is also in Curlew.
 ] else [
   This receipt couldn't be opened. Add it again in Curlew.
 ]
