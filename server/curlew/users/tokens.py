@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from django.conf import settings
 from django.core.signing import BadSignature, Signer
 from django.db.transaction import atomic
 from django.utils import timezone
@@ -50,17 +51,23 @@ def authenticate_access_token(access_token: str) -> DeviceLogin:
     return _get_login(_decode_token(AccessToken, access_token)[LOGIN_ID_CLAIM])
 
 
+def _build_poll_token_signer() -> Signer:
+    # The key of the other tokens: a rotation of SECRET_KEY must not end a background poll.
+    key = settings.SIMPLE_JWT.get("SIGNING_KEY", settings.SECRET_KEY)
+    return Signer(key=key, salt=POLL_TOKEN_SALT, fallback_keys=[])
+
+
 def issue_poll_token(login: DeviceLogin) -> str:
     """Return a token that reads only new notifications, and is valid until `login` ends.
 
     A background task cannot use the refresh token: a second holder would trigger the reuse check.
     """
-    return Signer(salt=POLL_TOKEN_SALT).sign(str(login.id))
+    return _build_poll_token_signer().sign(str(login.id))
 
 
 def authenticate_poll_token(poll_token: str) -> DeviceLogin:
     try:
-        login_id = Signer(salt=POLL_TOKEN_SALT).unsign(poll_token)
+        login_id = _build_poll_token_signer().unsign(poll_token)
     except BadSignature as error:
         raise LoginEndedError from error
     return _get_login(login_id)

@@ -155,3 +155,18 @@ def test_token_with_another_logins_id_is_rejected(api, other_api, poller):
     poller.token = poller.token.replace(str(api.device_login.id), str(other_api.device_login.id))
 
     assert poller.send_poll().status_code == 401
+
+
+def test_token_outlasts_a_rotation_of_the_secret_key(api, settings):
+    settings.SIMPLE_JWT = settings.SIMPLE_JWT | {"SIGNING_KEY": settings.SECRET_KEY}
+    poller = Poller(api)
+
+    settings.SECRET_KEY = "rotated-secret-key-0123456789abcdef"
+
+    assert poller.send_poll().status_code == 200
+
+
+def test_token_ends_with_a_rotation_of_the_signing_key(poller, settings):
+    settings.SIMPLE_JWT = settings.SIMPLE_JWT | {"SIGNING_KEY": "rotated-key-0123456789abcdef"}
+
+    assert poller.send_poll().status_code == 401
