@@ -15,6 +15,7 @@ from curlew.core.errors import InvalidFieldError, ThrottledError
 from curlew.core.money import format_money
 from curlew.loads.low_balance.pauses import pause_top_ups
 from curlew.loads.models import PauseReason
+from curlew.notifications.alerts import alert_user
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.users.devices import end_all_logins
@@ -146,10 +147,11 @@ def reset_password(
         DocumentCheckWaiver.objects.filter(user=user).delete()
         pause_top_ups(user_id=user.id, reason=PauseReason.PASSWORD_RESET)
         end_all_logins(user=user)
-        send_security_alert(
-            email=user.email,
-            subject="Your password was reset",
-            description=(
+        # Whoever reset the password can read the mailbox, so this alert needs the SMS fallback.
+        alert_user(
+            user,
+            "Your password was reset",
+            (
                 "Your Curlew password was reset, and every device was signed out. For 24 hours "
                 "loads and online spending are each limited to "
                 f"{format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)}, and you can't pay someone "

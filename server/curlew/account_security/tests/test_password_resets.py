@@ -12,6 +12,7 @@ from curlew.account_security.tests.helpers import (
     request_reset_code,
     reset_password,
 )
+from curlew.notifications.tests.helpers import run_fallbacks
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_user
 from dev.testing.one_time_codes import build_incorrect_code, list_email_subjects, list_sms_texts
@@ -156,6 +157,14 @@ def test_reset_sends_an_alert(user):
     reset_password(user)
 
     assert list_email_subjects(user.email)[-1] == "Your password was reset"
+
+
+def test_reset_is_reported_by_sms(user, clock):
+    reset_password(user)
+
+    run_fallbacks(clock)
+
+    assert list_sms_texts(user.mobile)[-1].startswith("Curlew: Your password was reset.")
 
 
 @pytest.mark.parametrize(("elapsed_hours", "is_restricted"), [(23, True), (24, False)])
