@@ -105,10 +105,8 @@ class Trip(BaseModel):
 
     @property
     def today_ends_at(self) -> datetime:
-        today, time_zones = (
-            self.today,
-            self.list_possible_time_zones(timezone.now(), self.countries),
-        )
+        today = self.today
+        time_zones = self.list_possible_time_zones(timezone.now(), self.countries)
         if today != self.end_date:
             time_zones = time_zones[:1]
         return max(DateRange(today, today, ZoneInfo(zone)).ends_at for zone in time_zones)

@@ -1,19 +1,16 @@
 """What is left to spend today on an active trip, and how long the user's money lasts."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
-from math import ceil
-
-from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
+from curlew.core.dates import compute_seconds_until
 from curlew.core.money import ZERO, round_down, round_half_up
 from curlew.ledger.models import MerchantCategory
 from curlew.ledger.selectors import compute_total_balance
 from curlew.rates.rate_table import list_accepted_rates
-from curlew.trips.costs.items import Cost, CostSource
+from curlew.trips.costs.items import Cost, CostSource, sum_costs
 from curlew.trips.costs.selectors import TripCosts
 from curlew.trips.local_rates import ConvertedAmount, LocalRate
 from curlew.trips.models import Trip
@@ -52,11 +49,7 @@ class TrackedCash:
     @property
     def unspent_aud(self) -> Decimal:
         """The part of the trip's total that the user still has."""
-        return min(self.value_aud, _sum_costs(self.withdrawals))
-
-
-def _sum_costs(costs: Iterable[Cost]) -> Decimal:
-    return sum((cost.cost_aud for cost in costs), ZERO)
+        return min(self.value_aud, sum_costs(self.withdrawals))
 
 
 def _divide_by_days(amount_aud: Decimal, day_count: int) -> Decimal:
@@ -105,12 +98,12 @@ def _compute_daily_average(trip: Trip, costs: list[Cost]) -> Decimal:
     today = trip.today
     past_day_count = (today - trip.start_date).days
     daily_costs = [cost for cost in costs if cost.local_date <= today and not _is_stay(cost)]
-    mean_aud = _sum_costs(daily_costs) / (past_day_count + 1)
+    mean_aud = sum_costs(daily_costs) / (past_day_count + 1)
     if past_day_count:
         # Today is incomplete, so it can only raise the mean.
-        past_aud = _sum_costs(cost for cost in daily_costs if cost.local_date < today)
+        past_aud = sum_costs(cost for cost in daily_costs if cost.local_date < today)
         mean_aud = max(mean_aud, past_aud / past_day_count)
-    stays_aud = _sum_costs(filter(_is_stay, costs))
+    stays_aud = sum_costs(filter(_is_stay, costs))
     return round_half_up(mean_aud + stays_aud / trip.day_count, HOME_CURRENCY)
 
 
@@ -162,7 +155,7 @@ def compute_trip_pace(trip_costs: TripCosts, rate: LocalRate) -> TripPace:
     ]
     today_costs = [cost for cost in costs if cost.local_date == today]
     # A stay or a withdrawal pays for several days, so it lowers the allowance of them all.
-    spent_today_aud = _sum_costs(
+    spent_today_aud = sum_costs(
         cost for cost in today_costs if not (_is_stay(cost) or _is_withdrawal(cost))
     )
     daily_average_aud = _compute_daily_average(trip, costs)
@@ -177,8 +170,8 @@ def compute_trip_pace(trip_costs: TripCosts, rate: LocalRate) -> TripPace:
             available_aud=available_aud,
         )
     return TripPace(
-        seconds_until_day_ends=ceil((trip.today_ends_at - timezone.now()).total_seconds()),
-        spent_today=rate.convert_amount(_sum_costs(today_costs)),
+        seconds_until_day_ends=compute_seconds_until(trip.today_ends_at),
+        spent_today=rate.convert_amount(sum_costs(today_costs)),
         today_budget=today_budget,
         daily_average_aud=daily_average_aud,
         available_aud=available_aud,

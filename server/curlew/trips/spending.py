@@ -8,7 +8,7 @@ from decimal import Decimal
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_down, round_half_up
 from curlew.trips.costs.cash import CashBalance
-from curlew.trips.costs.items import Cost
+from curlew.trips.costs.items import Cost, sum_costs
 from curlew.trips.costs.selectors import TripCosts, get_trip_costs
 from curlew.trips.local_rates import ConvertedAmount, LocalRate, get_local_rate
 from curlew.trips.models import Trip, TripState
@@ -58,10 +58,6 @@ class TripSpending(TripCosts):
         return round_half_up(self.spent_aud / self.trip.day_count, HOME_CURRENCY)
 
 
-def _sum_spending(costs: list[Cost]) -> Decimal:
-    return sum((cost.cost_aud for cost in costs), ZERO)
-
-
 def _compute_daily_allowance(
     trip_costs: TripCosts, pace: TripPace | None, rate: LocalRate
 ) -> ConvertedAmount | None:
@@ -88,10 +84,10 @@ def _group_by_category(costs: list[Cost]) -> list[CategorySpending]:
         if cost.cost_aud > 0:
             costs_by_category[cost.category].append(cost)
 
-    total_aud = _sum_spending(costs)
+    total_aud = sum_costs(costs)
     categories = []
     for category, category_costs in costs_by_category.items():
-        spent_aud = _sum_spending(category_costs)
+        spent_aud = sum_costs(category_costs)
         percent = round(spent_aud * 100 / total_aud)
         categories.append(CategorySpending(category, spent_aud, len(category_costs), percent))
     return sorted(categories, key=lambda spending: spending.spent_aud, reverse=True)

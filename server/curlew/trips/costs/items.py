@@ -1,5 +1,6 @@
 """What one purchase, split or expense cost a user."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
@@ -87,6 +88,10 @@ class Cost:
     def sort_key(self) -> str:
         """Unique, and in the order of `local_date` and then `created_at`."""
         return f"{self.local_date}_{self.created_at.timestamp():017.6f}_{self.id}"
+
+
+def sum_costs(costs: Iterable[Cost]) -> Decimal:
+    return sum((cost.cost_aud for cost in costs), ZERO)
 
 
 def prorate_aud(amount_aud: Decimal, part: Decimal, whole: Decimal) -> Decimal:

@@ -19,7 +19,7 @@ from curlew.trips.costs.cash import (
     apply_cash_flows,
     apply_cash_flows_without_trip,
 )
-from curlew.trips.costs.items import Cost
+from curlew.trips.costs.items import Cost, sum_costs
 from curlew.trips.costs.matching import TripMatcher
 from curlew.trips.costs.records import CostRecords, CostScope, load_cost_records
 from curlew.trips.date_range import MAX_DATE_DIFFERENCE, WRAP_UP_PERIOD
@@ -39,7 +39,7 @@ class TripCosts:
 
     @property
     def spent_aud(self) -> Decimal:
-        return sum((cost.cost_aud for cost in self.costs), ZERO)
+        return sum_costs(self.costs)
 
     @property
     def deposit_aud(self) -> Decimal:
