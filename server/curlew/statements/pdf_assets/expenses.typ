@@ -79,10 +79,7 @@
 #pad(x: 6pt, caption[
   Your cost is your own part of each bill, after refunds and without deposits on hold. A pending
   amount can still change. Dates are local, and a rate is the local amount per AUD.
-  #if report.has_cash [
-    In a trip, a cash withdrawal counts only what no cash expense explains. Outside a trip, a
-    withdrawal and a cash expense each count in full.
-  ]
+  #if report.has_cash [A cash withdrawal counts only what no cash expense explains.]
 ])
 
 #for receipt in report.receipts {

@@ -20,7 +20,7 @@ from curlew.statements.tests.helpers import (
     get_expense_file,
     pay_merchant,
 )
-from curlew.trips.tests.helpers import add_yen_expense
+from curlew.trips.tests.helpers import add_yen_expense, withdraw_yen
 from dev.testing.rate_limits import consume_attempts
 from dev.testing.uploads import create_upload, encode_image
 
@@ -72,6 +72,16 @@ def test_note_that_looks_like_markup_stays_text(api, purchase_path):
 
 def test_period_with_no_expense_has_a_total_of_zero(api):
     assert "Total (AUD) 0.00" in extract_pdf_text(read_export(api))
+
+
+def test_cash_outside_a_trip_counts_once_as_the_footnote_says(api, card):
+    withdraw_yen(card, "10000")
+    add_yen_expense(api, "3000")
+
+    text = extract_pdf_text(read_export(api))
+
+    assert "Total (AUD) 100.00" in text
+    assert "A cash withdrawal counts only what no cash expense explains." in text
 
 
 def test_photo_is_on_a_page_with_its_row(api, purchase_path, clock):
