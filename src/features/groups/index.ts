@@ -1,6 +1,9 @@
 export { GroupDebtNotice } from './components/GroupDebtNotice';
 export { RejectedExpensesNotice } from './components/RejectedExpensesNotice';
-export { useExpenseQueue } from './hooks/useExpenseQueue';
+export {
+  useDiscardUserExpenses,
+  useExpenseQueue,
+} from './hooks/useExpenseQueue';
 export { useExpenseSender } from './hooks/useExpenseSender';
 export { usePrefetchGroups } from './hooks/useGroupQueries';
 export { AddExpenseScreen } from './screens/AddExpenseScreen';

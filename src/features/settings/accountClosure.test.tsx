@@ -204,6 +204,25 @@ describe("the account's keychain record", () => {
   });
 });
 
+test("a closed account's queued receipt is deleted from the phone", async () => {
+  const { api, services } = await openClosure();
+  const queuedExpense = {
+    userId: api.state.user.id,
+    request: { id: 'expense-1', title: 'Taxi' },
+    state: 'rejected',
+    receipt: { fileKey: 'file-1', name: 'bill.jpg' },
+  };
+  await services.fileStore.storeFile('file-1', { name: 'bill.jpg' });
+  await services.cacheStore.setItem(
+    'queuedExpenses',
+    JSON.stringify([queuedExpense])
+  );
+
+  await confirmClosure();
+
+  expect(await services.fileStore.findFile('file-1')).toBeNull();
+});
+
 test('a dismissed result does not show again', async () => {
   const { restartApp } = await openClosure();
   await confirmClosure();

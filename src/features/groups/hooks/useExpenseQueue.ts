@@ -31,11 +31,11 @@ function listFileKeys(queue: QueuedExpense[]): string[] {
 
 /** The stored queue of every user. A receipt's file is deleted when it leaves the queue. */
 function useStoredQueue() {
-  const { errorReporter, fileStore } = useServices();
+  const { cacheStore, errorReporter, fileStore } = useServices();
   // The server can end a session at any time, which must not lose the unsent expenses.
   const { value: storedExpenses, updateValue } = useStoredValue<
     QueuedExpense[]
-  >(STORAGE_KEY, [], { outlivesSession: true });
+  >(cacheStore, STORAGE_KEY, []);
 
   async function updateQueue(
     getNewQueue: (queue: QueuedExpense[]) => QueuedExpense[]
@@ -137,6 +137,16 @@ export function useQueuedExpenses(groupId: string | null): QueuedExpense[] {
   return queuedExpenses.filter(
     ({ request }) => (request.groupId ?? null) === groupId
   );
+}
+
+/** Returns a function that erases a user's queued expenses and receipts. It needs no session. */
+export function useDiscardUserExpenses(): (userId: string) => Promise<void> {
+  const { updateQueue } = useStoredQueue();
+  return async (userId) => {
+    await updateQueue((queue) =>
+      queue.filter((expense) => expense.userId !== userId)
+    );
+  };
 }
 
 /** The queue outlives its session, so it is erased when a different user signs in. */

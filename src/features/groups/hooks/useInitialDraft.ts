@@ -1,3 +1,4 @@
+import { useSession } from '../../../api';
 import type { StackRoutes } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { useTripCurrency } from '../../trips';
@@ -13,7 +14,8 @@ interface LastSelection {
 }
 
 export function useLastSelection() {
-  return useStoredValue<LastSelection>('lastExpenseSelection', {
+  const { storage } = useSession();
+  return useStoredValue<LastSelection>(storage, 'lastExpenseSelection', {
     groupId: null,
     currency: HOME_CURRENCY,
   });

@@ -1,3 +1,4 @@
+import { useSession } from '../../../api';
 import { useExpenses } from './useExpenseQueries';
 import { useExpenseQueue } from './useExpenseQueue';
 import { useStoredValue } from './useStoredValue';
@@ -6,7 +7,9 @@ import { useStoredValue } from './useStoredValue';
 export function useShareablePurchases(groupId: string) {
   const { groupDetail } = useExpenses(groupId);
   const { queuedExpenses } = useExpenseQueue();
+  const { storage } = useSession();
   const dismissedIds = useStoredValue<string[]>(
+    storage,
     `dismissedPurchases/${groupId}`,
     []
   );

@@ -1,16 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { queryKeys, useSession } from '../../../api';
-import { useServices } from '../../../services';
+import { queryKeys } from '../../../api';
+import type { KeyValueStore } from '../../../services';
 
-/** A JSON value that survives a restart. It is erased with the session, unless `outlivesSession`. */
+/** A JSON value in `storage`, which survives a restart. */
 export function useStoredValue<Value>(
+  storage: Pick<KeyValueStore, 'getItem' | 'setItem'>,
   storageKey: string,
-  defaultValue: Value,
-  { outlivesSession = false } = {}
+  defaultValue: Value
 ) {
-  const { cacheStore } = useServices();
-  const session = useSession();
-  const storage = outlivesSession ? cacheStore : session.storage;
   const queryClient = useQueryClient();
   const queryKey = queryKeys.storedValue(storageKey);
 

@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import { useDeleteDeviceSecrets } from '../../auth';
+import { useDiscardUserExpenses } from '../../groups';
 import { PayoutReviewNotice } from '../../send';
 import { PayoutPanel } from '../components/PayoutPanel';
 
@@ -36,8 +37,10 @@ export function AccountClosedScreen({
 
   // If the closure's response was lost, the keychain still contains the account's secrets.
   const deleteDeviceSecrets = useEffectEvent(useDeleteDeviceSecrets());
+  const discardExpenses = useEffectEvent(useDiscardUserExpenses());
   useEffect(() => {
     deleteDeviceSecrets(userId);
+    discardExpenses(userId);
   }, [userId]);
 
   function handleDone(): void {
