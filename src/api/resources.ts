@@ -120,7 +120,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   transactionTrip: ['groups', 'trips'],
   costTrip: ['groups', 'splits', 'trips'],
   statementMonths: ['ledger'],
-  statementFile: [],
+  statementFile: ['groups', 'ledger', 'splits', 'trips'],
   expenseExportFile: ['groups', 'ledger', 'splits', 'trips'],
 
   // Rates

@@ -31,6 +31,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
     purchases = [account.purchase, account.settled_purchase]
     splits = [account.owed_share.split, account.requested_share.split]
     cases, approvals = SupportCase.objects.all(), PaymentApproval.objects.all()
+    export_query = f"format=csv&tripId={account.trip.id}"
     return [
         ("cardOrderOptions", "/cards/physical/options"),
         ("cardProgram", "/card-program"),
@@ -41,6 +42,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
         ("emergencyCodeStatus", "/me/emergency-code"),
         ("expense", f"/expenses/{group.expenses.earliest('sort_key').id}"),
         ("expenseAnnotation", f"/expenses/{group.expenses.earliest('sort_key').id}/annotation"),
+        ("expenseExportFile", f"/expense-exports/file?{export_query}"),
         ("expenses", f"/expenses?groupId={group.id}"),
         ("flightBanner", "/offers/flight-banner"),
         ("fundingCards", "/funding-cards"),
@@ -64,6 +66,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
         ("sendLimits", "/sends/limits"),
         ("shareRequests", "/split-shares"),
         ("splitLimits", "/splits/limits"),
+        ("statementFile", f"/statements/file?{export_query}"),
         ("statementMonths", "/statements/months"),
         ("studentId", "/student-id"),
         ("supportCases", "/support-cases"),
