@@ -1,5 +1,6 @@
 export const autoTopUp = {
   title: 'Auto top-up',
+  shortTitle: 'Auto',
   intro: {
     title: "Don't get caught short",
     message:

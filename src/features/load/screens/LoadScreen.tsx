@@ -1,7 +1,6 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Notice, Screen } from '../../../components';
+import { Notice, Screen, TextButton } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { tw } from '../../../theme';
@@ -79,9 +78,9 @@ export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
       title={t('title')}
       headerVariant="close"
       headerAction={
-        <IconButton
-          icon={RefreshCw}
-          label={t('autoTopUp:title')}
+        <TextButton
+          label={t('autoTopUp:shortTitle')}
+          spokenLabel={t('autoTopUp:title')}
           isDisabled={loadAction.isLocked}
           onPress={() => navigation.navigate('AutoTopUp')}
         />
