@@ -59,7 +59,7 @@ export function ListRow({
             <AppText
               color={titleColor}
               numberOfLines={maxTitleLines}
-              style={tw`shrink`}
+              style={tw`min-w-0 shrink`}
             >
               {title}
             </AppText>
