@@ -75,10 +75,11 @@ class HttpSettlementReports:
     def fetch_page(self, *, partner_name: str, report_date: date, cursor: str | None) -> ReportPage:
         query = f"?{urlencode({'cursor': cursor})}" if cursor else ""
         response = call_partner(partner_name, "GET", f"/settlements/{report_date}{query}")
-        serializer = _PageSerializer(data=response)
-        if not serializer.is_valid():
-            raise PartnerUnavailableError
-        fields = serializer.validated_data
+        try:
+            # `is_valid` would keep each page in a reference cycle, until a full garbage collection.
+            fields = _PageSerializer().run_validation(response)
+        except serializers.ValidationError as error:
+            raise PartnerUnavailableError from error
         return ReportPage(**fields | {"lines": _parse_lines(fields["lines"])})
 
 
