@@ -11,7 +11,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import F, Min, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import F, FilteredRelation, Min, Q, QuerySet, Sum
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
@@ -87,18 +87,22 @@ def _list_balance_changes(user: User, dates: DateRange) -> QuerySet[Posting, Any
     )
 
 
-def _sum_postings_since(account: Account, since: datetime) -> Coalesce:
-    postings = Posting.objects.filter(wallet=OuterRef("id"), account=account, created_at__gte=since)
-    total = postings.values("wallet").annotate(total=Sum("amount")).values("total")
-    return Coalesce(Subquery(total), ZERO)
-
-
 def _list_opening_balances(user: User, dates: DateRange) -> list[Any]:
     # Subtracting from the stored amounts avoids reading the postings before the period.
-    rows = user.wallets.values(
-        "currency",
-        opening_balance=F("balance") - _sum_postings_since(Account.AVAILABLE, dates.starts_at),
-        closing_held_amount=F("held_amount") - _sum_postings_since(Account.HELD, dates.ends_at),
+    later_postings = FilteredRelation(
+        "postings", condition=Q(postings__created_at__gte=dates.starts_at)
+    )
+    is_available = Q(later__account=Account.AVAILABLE)
+    is_held_later = Q(later__account=Account.HELD, later__created_at__gte=dates.ends_at)
+    rows = (
+        user.wallets.annotate(later=later_postings)
+        .values("currency")
+        .annotate(
+            opening_balance=F("balance") - Sum("later__amount", filter=is_available, default=ZERO),
+            closing_held_amount=(
+                F("held_amount") - Sum("later__amount", filter=is_held_later, default=ZERO)
+            ),
+        )
     )
     return sorted(rows, key=lambda row: WALLET_CURRENCIES.index(row["currency"]))
 
