@@ -26,6 +26,7 @@ from curlew.reconciliation.models import (
 
 # How long after the day of an event a report can still list it. It covers Easter.
 MAX_SETTLEMENT_DELAY = timedelta(days=5)
+LEDGER_SIDE_FIELDS = ["kind", "expected_amount", "event_ids", "event_descriptions", "user_id"]
 
 
 def _find_first_line_ids(partner: str, event_ids: list[str]) -> dict[str, int]:
@@ -134,13 +135,11 @@ def _recheck_lines(partner: str) -> None:
     lines = SettlementLine.objects.filter(mismatch__in=_list_open_mismatches(partner))
     for batch in iterate_batches(lines.select_related("mismatch")):
         stored_mismatches = {line.mismatch.line_id: line.mismatch for line in batch}
-        current_mismatches = list(_compare_lines(partner, batch))
-        for mismatch in current_mismatches:
-            mismatch.id = stored_mismatches.pop(mismatch.line_id).id
-        SettlementMismatch.objects.bulk_update(
-            current_mismatches,
-            ["kind", "expected_amount", "event_ids", "event_descriptions", "user"],
-        )
+        for mismatch in _compare_lines(partner, batch):
+            stored_mismatch = stored_mismatches.pop(mismatch.line_id)
+            if mismatch.expected_amount != stored_mismatch.expected_amount:
+                fields = {name: getattr(mismatch, name) for name in LEDGER_SIDE_FIELDS}
+                SettlementMismatch.objects.filter(id=stored_mismatch.id).update(**fields)
         _mark_matched(partner, list(stored_mismatches.values()))
 
 
