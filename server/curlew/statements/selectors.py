@@ -92,15 +92,18 @@ def _list_opening_balances(user: User, dates: DateRange) -> list[Any]:
     later_postings = FilteredRelation(
         "postings", condition=Q(postings__created_at__gte=dates.starts_at)
     )
-    is_available = Q(later__account=Account.AVAILABLE)
-    is_held_later = Q(later__account=Account.HELD, later__created_at__gte=dates.ends_at)
+    is_available = Q(later_postings__account=Account.AVAILABLE)
+    is_held_later = Q(
+        later_postings__account=Account.HELD, later_postings__created_at__gte=dates.ends_at
+    )
     rows = (
-        user.wallets.annotate(later=later_postings)
+        user.wallets.annotate(later_postings=later_postings)
         .values("currency")
         .annotate(
-            opening_balance=F("balance") - Sum("later__amount", filter=is_available, default=ZERO),
+            opening_balance=F("balance")
+            - Sum("later_postings__amount", filter=is_available, default=ZERO),
             closing_held_amount=(
-                F("held_amount") - Sum("later__amount", filter=is_held_later, default=ZERO)
+                F("held_amount") - Sum("later_postings__amount", filter=is_held_later, default=ZERO)
             ),
         )
     )

@@ -88,7 +88,7 @@ class TripMatcher:
         home_date = timezone.localdate(created_at)
         matches = [
             *self._sort_by_currency(list(dates), currency),
-            *self._list_trips_in_wrap_up(home_date, currency),
+            *self._list_trips_in_wrap_up(created_at, currency),
         ]
         trip = self._choose_trip(cost_id, None, matches)
         return Placement(trip, dates.get(trip, home_date) if trip else home_date)
@@ -99,8 +99,9 @@ class TripMatcher:
         """`purchase` is the one that `expense` shares, which must be of the trip too."""
         trips = [trip for trip in self.trips if trip.includes_date(expense.date)]
         if purchase is not None:
+            # The phone that shared it can have dated it in another time zone.
             purchase_trip = self.place_purchase(expense.id, purchase).trip
-            trips = [trip for trip in trips if trip == purchase_trip]
+            trips = [trip for trip in self._list_trips_near(expense.date) if trip == purchase_trip]
         elif expense.group_id:
             trips = [trip for trip in trips if not self._is_bill_from_home(trip, expense.currency)]
         matches = self._sort_by_currency(trips, expense.currency)
@@ -110,14 +111,17 @@ class TripMatcher:
         """Shared bills such as rent keep arriving during a trip, so its date is not enough."""
         return currency == HOME_CURRENCY and not self._list_countries(trip, currency)
 
-    def _list_trips_in_wrap_up(self, local_date: date, currency: str) -> list[Trip]:
+    def _list_trips_in_wrap_up(self, instant: datetime, currency: str) -> list[Trip]:
         """Return the trips that have just ended, and whose foreign currency is `currency`."""
+        dates = {
+            trip: self._get_remote_date(trip, instant, countries)
+            for trip in self.trips
+            if currency != HOME_CURRENCY and (countries := self._list_countries(trip, currency))
+        }
         return [
             trip
-            for trip in self.trips
+            for trip, local_date in dates.items()
             if trip.end_date < local_date <= trip.end_date + WRAP_UP_PERIOD
-            and currency != HOME_CURRENCY
-            and self._list_countries(trip, currency)
         ]
 
     def _choose_trip(

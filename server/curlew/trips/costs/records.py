@@ -39,13 +39,13 @@ class CostScope:
             condition |= Q(**{f"{field_name}__range": (dates.starts_at, dates.ends_at)})
         return condition
 
-    def build_expense_date_filter(self) -> Q:
+    def build_expense_date_filter(self, margin: timedelta = timedelta()) -> Q:
         # Expenses are indexed by `sort_key`, whose high bits are their date.
         condition = Q(pk__in=[])
         for first_date, last_date in self.periods:
             condition |= Q(
-                sort_key__gte=first_date.toordinal() << TIMESTAMP_BIT_COUNT,
-                sort_key__lt=(last_date.toordinal() + 1) << TIMESTAMP_BIT_COUNT,
+                sort_key__gte=(first_date - margin).toordinal() << TIMESTAMP_BIT_COUNT,
+                sort_key__lt=((last_date + margin).toordinal() + 1) << TIMESTAMP_BIT_COUNT,
             )
         return condition
 
@@ -99,7 +99,7 @@ def _load_expenses(
     linked_group_ids = [
         member.group_id for member in members if _get_linked_trip_id(member) in scope.trip_ids
     ]
-    is_in_scope = scope.build_expense_date_filter() | Q(id__in=scope.ids)
+    is_in_scope = scope.build_expense_date_filter(MAX_DATE_DIFFERENCE) | Q(id__in=scope.ids)
     # Each side of a UNION uses its own index.
     expense_ids = (
         expenses.filter(is_in_scope, author=user, group=None)

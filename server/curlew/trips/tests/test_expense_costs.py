@@ -182,6 +182,17 @@ def test_shared_purchase_that_was_billed_in_aud_abroad_counts_for_each(
     assert get_totals() == ("40.00", "40.00")
 
 
+def test_last_day_purchase_that_is_shared_with_the_next_date_counts_for_each(
+    api, card, group, clock, get_totals
+):
+    clock.move_to("2027-01-15T23:30+09:00")
+    PurchaseSimulator(card, merchant=TOKYO_RESTAURANT).settle_amount("120")
+
+    share_latest_purchase(api, group, date="2027-01-16")
+
+    assert get_totals() == ("40.00", "40.00")
+
+
 def test_shared_purchase_in_another_country_counts_for_nobody(api, card, group, get_totals):
     start_paris_purchase(card).settle_amount("60")
 

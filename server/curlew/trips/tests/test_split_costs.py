@@ -11,6 +11,7 @@ from curlew.splits.tests.helpers import (
 )
 from curlew.trips.tests.helpers import (
     assign_cost,
+    create_trip,
     get_category_totals,
     get_nonzero_days,
     get_total,
@@ -169,6 +170,15 @@ def test_split_in_the_local_currency_counts_for_a_week_after_the_trip(
     mark_share_paid(api, split["shares"][1])
 
     assert get_totals() == (expected_total, expected_total)
+
+
+def test_split_between_the_local_midnight_and_sydneys_counts(api, other_user, clock):
+    trip = create_trip(api, countries=["NZ"])
+    clock.move_to("2027-01-16T01:00+13:00")
+
+    create_equal_split(api, "120", [other_user.mobile], currency="NZD")
+
+    assert [cost["source"] for cost in list_costs(api, trip)] == ["split"]
 
 
 def test_cancelled_split_with_no_purchase_costs_nothing(api, other_user, get_totals):

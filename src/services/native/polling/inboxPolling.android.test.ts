@@ -189,9 +189,9 @@ describe.each([
         headers: { 'Content-Type': 'text/html' },
       })),
   ],
-])('%s', (_, breakServer) => {
+])('%s', (_, stubServerFailure) => {
   beforeEach(async () => {
-    breakServer();
+    stubServerFailure();
     await settlePromise(app.runHeadlessTask(), REQUEST_TIMEOUT_MS);
   });
 
