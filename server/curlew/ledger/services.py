@@ -44,3 +44,15 @@ def post_transaction(
         ],
         allow_overdraft=allow_overdraft,
     )
+
+
+def post_system_transfer(
+    amount: Decimal, currency: str, *, source: Account, destination: Account
+) -> None:
+    """Move the signed `amount` between two system accounts."""
+    post_entry(
+        [
+            build_system_posting(source, -amount, currency),
+            build_system_posting(destination, amount, currency),
+        ]
+    )

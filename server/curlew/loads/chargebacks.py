@@ -11,10 +11,9 @@ from django.db.transaction import atomic
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidStateError
 from curlew.core.money import ZERO
-from curlew.ledger.journal import build_system_posting, post_entry
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.selectors import get_wallet
-from curlew.ledger.services import create_transaction, post_transaction
+from curlew.ledger.services import create_transaction, post_system_transfer, post_transaction
 from curlew.loads.low_balance.pauses import pause_top_ups
 from curlew.loads.models import (
     Load,
@@ -30,11 +29,8 @@ REVERSAL_REFERENCE = "Chargeback reversed"
 
 
 def _post_to_suspense(amount: Decimal, counter_account: Account) -> None:
-    post_entry(
-        [
-            build_system_posting(Account.SUSPENSE, amount, HOME_CURRENCY),
-            build_system_posting(counter_account, -amount, HOME_CURRENCY),
-        ]
+    post_system_transfer(
+        amount, HOME_CURRENCY, source=counter_account, destination=Account.SUSPENSE
     )
 
 

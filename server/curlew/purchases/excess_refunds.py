@@ -6,20 +6,15 @@ from decimal import Decimal
 from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.ledger.journal import build_system_posting, post_entry
 from curlew.ledger.models import Account
+from curlew.ledger.services import post_system_transfer
 from curlew.purchases.amounts import ZERO_AMOUNT, CardAmount, sum_amounts
 from curlew.purchases.models import EventType, ExcessRefund, ExcessRefundState, IssuerEvent
 from curlew.purchases.records import PurchaseRecords
 
 
 def post_from_settlement(account: Account, amount: Decimal, currency: str) -> None:
-    post_entry(
-        [
-            build_system_posting(Account.CARD_SETTLEMENT, -amount, currency),
-            build_system_posting(account, amount, currency),
-        ]
-    )
+    post_system_transfer(amount, currency, source=Account.CARD_SETTLEMENT, destination=account)
 
 
 def sum_excess_refunds(refunds: Sequence[ExcessRefund], state: ExcessRefundState) -> CardAmount:
