@@ -10,7 +10,8 @@ from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet, TextField, Value
+from django.db.models.functions import Concat
 
 from curlew.core.batches import iterate_batches
 from curlew.core.money import ZERO
@@ -19,7 +20,7 @@ from curlew.loads.models import CHARGEBACK_EVENT_TYPES, Load, LoadChargeback, Pr
 from curlew.purchases.events import list_effective_events
 from curlew.purchases.models import IssuerEvent
 from curlew.purchases.replay import replay_events
-from curlew.reconciliation.models import Partner
+from curlew.reconciliation.models import Partner, SettledEvent
 from curlew.sends.models import BankPayout, PayoutState
 
 # The event id of a payout's return is the payout's id and this suffix.
@@ -117,11 +118,25 @@ def _build_payout_filter(event_ids: list[str]) -> Q:
     return Q(id__in=payout_ids)
 
 
+def _build_listed_filter(id_suffix: str = "") -> Q:
+    """Match a payout if a line lists its id followed by `id_suffix`."""
+    event_id = Concat(OuterRef("id"), Value(id_suffix), output_field=TextField())
+    return Q(Exists(SettledEvent.objects.filter(partner=Partner.BANK_PAYOUTS, event_id=event_id)))
+
+
 def _list_sources(partner: str) -> list[EventSource]:
-    # A payout that was returned before it settled moved no money at the bank.
-    paid_payouts = BankPayout.objects.select_related("transaction").filter(
-        Q(state=PayoutState.PENDING) | Q(settled_at__isnull=False)
+    # A payout that was returned with no `settled_at` either moved no money at the bank, or was paid
+    # and returned between two polls. So its payment and its return each count once the other is
+    # listed, and a line for only one of them remains a mismatch.
+    payouts = BankPayout.objects.select_related("transaction")
+    has_settled = Q(settled_at__isnull=False)
+    is_returned = Q(state=PayoutState.RETURNED)
+    paid_payouts = payouts.filter(
+        Q(state=PayoutState.PENDING)
+        | has_settled
+        | (is_returned & _build_listed_filter(RETURN_ID_SUFFIX))
     )
+    returned_payouts = payouts.filter(is_returned, has_settled | _build_listed_filter())
     sources_by_partner: dict[str, list[EventSource]] = {
         Partner.CARD_ISSUER: [
             EventSource(
@@ -156,10 +171,7 @@ def _list_sources(partner: str) -> list[EventSource]:
         Partner.BANK_PAYOUTS: [
             EventSource(paid_payouts, "settled_at", _build_payout_filter, _build_payout_events),
             EventSource(
-                paid_payouts.filter(state=PayoutState.RETURNED),
-                "returned_at",
-                _build_payout_filter,
-                _build_return_events,
+                returned_payouts, "returned_at", _build_payout_filter, _build_return_events
             ),
         ],
     }

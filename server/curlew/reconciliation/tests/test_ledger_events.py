@@ -124,7 +124,40 @@ def test_payment_of_a_payout_that_was_credited_back_is_extra(reports, payout):
     reports.partner = Partner.BANK_PAYOUTS
     reports.add_line("-30", payout.id)
 
-    assert reports.reconcile() == [("extra", -30, None)]
+    assert reports.reconcile() == [("extra", -30, None), ("missing", None, 30)]
+
+
+@pytest.mark.parametrize("return_day", [0, 2])
+def test_payout_paid_and_returned_between_polls_matches_both_lines(reports, payout, return_day):
+    return_payout(payout_id=payout.id, reason="Account closed")
+    reports.partner = Partner.BANK_PAYOUTS
+    reports.add_line("-30", payout.id)
+    reports.add_line("30", f"{payout.id}:return", day=return_day)
+
+    assert reports.reconcile() == []
+
+
+def test_return_is_due_for_a_payment_that_matched_while_pending(reports, payout):
+    reports.partner = Partner.BANK_PAYOUTS
+    reports.add_line("-30", payout.id)
+    reports.reconcile(last_day=0)
+    return_payout(payout_id=payout.id, reason="Account closed")
+
+    assert reports.reconcile() == [("missing", None, 30)]
+
+
+def test_return_of_a_payout_that_was_never_paid_is_extra(reports, payout):
+    return_payout(payout_id=payout.id, reason="Not paid")
+    reports.partner = Partner.BANK_PAYOUTS
+    reports.add_line("30", f"{payout.id}:return")
+
+    assert reports.reconcile() == [("extra", 30, None)]
+
+
+def test_payout_that_was_never_paid_has_no_event(payout):
+    return_payout(payout_id=payout.id, reason="Not paid")
+
+    assert list_due_amounts(Partner.BANK_PAYOUTS) == []
 
 
 def test_payout_id_that_is_no_uuid_names_no_event(payout):
