@@ -94,7 +94,7 @@ class LoadAdmin(OperatorAdmin):
             return "Check the customer's other loads, then credit the wallet"
         if load.has_open_challenge:
             return "Wait for the customer to pass 3-D Secure"
-        return "Wait for automatic retries" if load.state == LoadState.PENDING else None
+        return "Wait for the retry period to end" if load.state == LoadState.PENDING else None
 
 
 @admin.register(LoadChargeback)

@@ -23,7 +23,7 @@ from curlew.gateways.funding_processor import (
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.idempotency.models import IdempotencyRecord
 from curlew.loads.limits import require_remaining_cap
-from curlew.loads.low_balance.selectors import find_rule
+from curlew.loads.low_balance.selectors import has_active_consent
 from curlew.loads.models import AbandonReason, Load, LoadState
 from curlew.loads.outcomes import lock_charge, record_outcome, resolve_load
 from curlew.loads.selectors import list_funding_cards
@@ -38,6 +38,9 @@ logger = logging.getLogger(__name__)
 REFRESH_LIMIT = RateLimit("refresh_load", 60, timedelta(minutes=1))
 # An unfinished charge is polled at intervals of a quarter of its age, for this long.
 POLLING_PERIOD = timedelta(days=7)
+# Recovers a lost response after a short outage. A later retry can be the first request that the
+# processor receives, and so charge the card long after the user stopped top-ups.
+STOPPED_TOP_UP_RETRY_PERIOD = timedelta(hours=1)
 
 
 @atomic
@@ -113,9 +116,18 @@ def _dequeue_top_up(load: Load) -> None:
         return
     load.is_queued = False
     load.save(update_fields=["is_queued"])
-    rule = find_rule(user_id=load.user_id)
-    if rule is None or rule.active_consent is None:
+    if not has_active_consent(user_id=load.user_id):
         record_outcome(load=load, outcome=Decline(reason=AbandonReason.TOP_UP_STOPPED))
+
+
+def _is_retry_suspended(load: Load) -> bool:
+    """A suspended `load` stays pending until top-ups resume or an operator decides it."""
+    return (
+        load.is_top_up
+        and not load.charge_ref
+        and timezone.now() >= load.created_at + STOPPED_TOP_UP_RETRY_PERIOD
+        and not has_active_consent(user_id=load.user_id)
+    )
 
 
 def poll_load(*, load: Load) -> None:
@@ -124,6 +136,8 @@ def poll_load(*, load: Load) -> None:
         _dequeue_top_up(load)
         if load.state != LoadState.PENDING:
             return
+    if _is_retry_suspended(load):
+        return
     _schedule_next_poll(load)
     if outcome := _request_outcome(load):
         resolve_load(load=load, outcome=outcome)

@@ -33,6 +33,11 @@ def find_rule(*, user_id: UUID) -> LowBalanceRule | None:
     return rules.filter(user_id=user_id).first()
 
 
+def has_active_consent(*, user_id: UUID) -> bool:
+    rule = find_rule(user_id=user_id)
+    return rule is not None and rule.active_consent is not None
+
+
 def _list_top_ups(user: User) -> QuerySet[Load]:
     return user.loads.filter(consent_id__isnull=False)
 

@@ -8,6 +8,7 @@ import pytest
 from curlew.back_office.user_services import suspend_account
 from curlew.loads.low_balance.processing import charge_top_up
 from curlew.loads.models import LowBalanceRule
+from curlew.loads.services import STOPPED_TOP_UP_RETRY_PERIOD
 from curlew.loads.tasks import FIRST_RETRY_DELAY, process_low_balances, resolve_pending_loads
 from curlew.loads.tests.helpers import APPROVED, CHALLENGED, DECLINED, send_processor_event
 from curlew.loads.tests.low_balance.helpers import (
@@ -136,6 +137,27 @@ def test_unknown_outcome_starts_no_second_top_up(api, user, card):
 def test_top_up_in_flight_is_credited_after_turning_off(api, user, card, retry_charge):
     spend_and_run_workers(card, "60")
     api.delete(RULE_PATH)
+
+    retry_charge()
+
+    assert get_balance(user) == 240
+
+
+def test_retry_after_a_long_outage_does_not_charge_a_paused_top_up(
+    user, card, partner_server, retry_charge, clock
+):
+    spend_and_run_workers(card, "60")
+    suspend_account(user=user)
+    clock.shift(STOPPED_TOP_UP_RETRY_PERIOD)
+
+    retry_charge()
+
+    assert (len(partner_server.requests), user.loads.get().state) == (1, "pending")
+
+
+def test_retry_after_a_long_outage_charges_an_active_top_up(user, card, retry_charge, clock):
+    spend_and_run_workers(card, "60")
+    clock.shift(STOPPED_TOP_UP_RETRY_PERIOD)
 
     retry_charge()
 
