@@ -28,7 +28,18 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screens', testMatch: '*.screens.ts' },
+    {
+      name: 'screens',
+      testMatch: '*.screens.ts',
+      // The app matches the phone, so that `captureScreen` can switch its colour scheme.
+      use: {
+        colorScheme: 'dark',
+        storageState: {
+          cookies: [],
+          origins: [{ origin: previewUrl, localStorage: [{ name: 'cache:appearance', value: 'system' }] }],
+        },
+      },
+    },
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 1_200_000 },
   ],
   webServer: [

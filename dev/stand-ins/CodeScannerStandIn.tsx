@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, TextField } from '../../src/components';
 import type { CodeScannerProps } from '../../src/services';
-import { tw } from '../../src/theme';
+import { useTheme } from '../../src/theme';
 
 export function CodeScannerStandIn({ onScan }: CodeScannerProps) {
+  const { tw } = useTheme();
   const [text, setText] = useState('');
   return (
     <View style={tw`w-48 flex-1 justify-center gap-3 self-center`}>

@@ -2,11 +2,12 @@ import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { View } from 'react-native';
 import { AppText } from '../../src/components';
 import { useServices } from '../../src/services';
-import { colors, tw } from '../../src/theme';
+import { useTheme } from '../../src/theme';
 
 const LABELS = { apple: 'Add to Apple Wallet', google: 'Add to Google Wallet' };
 
 export function WalletBadgeStandIn() {
+  const { colors, tw } = useTheme();
   const { wallet } = useServices().walletProvisioner;
   return (
     <View

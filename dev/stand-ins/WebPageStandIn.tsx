@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../src/api';
 import { EmptyState } from '../../src/components';
 import type { WebPageProps } from '../../src/services';
-import { tw } from '../../src/theme';
+import { useTheme } from '../../src/theme';
 
 /** Fails to load while the app is offline. */
 export function WebPageStandIn({ url, onLoad, onError }: WebPageProps) {
+  const { tw } = useTheme();
   const onSettled = useIsOffline() ? onError : onLoad;
   useEffect(() => onSettled(), [onSettled]);
   return (

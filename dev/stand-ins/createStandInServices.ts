@@ -63,6 +63,7 @@ export function createStandInServices(
     clipboardWriter: { copyText: () => {}, copySecret: () => {} },
     captureBlocker: { blockCapture: () => () => {} },
     hapticPlayer: { playHaptic: () => {} },
+    appearanceController: { applyAppearance: () => {} },
     walletProvisioner: createScriptedWalletProvisioner(),
     errorReporter: { sendReport: () => {}, flushReports: async () => {} },
     views: {

@@ -12,6 +12,13 @@ test('profile', async ({ page }) => {
   await captureScreen(page, 'profile-sign-out');
 });
 
+test('appearance', async ({ page }) => {
+  await openAppAsNewUser(page);
+  await openTab(page, 'Profile');
+  await getButton(page, 'Appearance').click();
+  await captureScreen(page, 'profile-appearance');
+});
+
 test('profile offline, with a long name', async ({ page, context }) => {
   await openAppAsNewUser(page, EXTREME_USER);
   await openTab(page, 'Profile');

@@ -4,11 +4,13 @@ import { findLayoutDefects, findWcagViolations } from './screenChecks';
 const OUTPUT_DIRECTORY = '.local/screenshots';
 const LAYOUT_DELAY_MS = 300;
 const DESKTOP_WIDTH = 1280;
+const DEFAULT_DISPLAY = { width: 390, height: 844, fontScale: 1, colorScheme: 'dark' };
 // The last display is the default one, so a test continues on it.
 const DISPLAYS = [
-  { directory: '320', width: 320, height: 568, fontScale: 1 },
-  { directory: 'large-text', width: 390, height: 844, fontScale: 2 },
-  { directory: '390', width: 390, height: 844, fontScale: 1 },
+  { ...DEFAULT_DISPLAY, directory: '320', width: 320, height: 568 },
+  { ...DEFAULT_DISPLAY, directory: 'large-text', fontScale: 2 },
+  { ...DEFAULT_DISPLAY, directory: 'light', colorScheme: 'light', isWcagChecked: true },
+  { ...DEFAULT_DISPLAY, directory: '390', isWcagChecked: true },
 ];
 
 /** The longest name and amount that every screen must fit. */
@@ -39,8 +41,9 @@ export const TYPICAL_USER = {
  */
 export async function captureScreen(page, name, scrollTarget?) {
   const defects: string[] = [];
-  for (const { directory, width, height, fontScale } of DISPLAYS) {
+  for (const { directory, width, height, fontScale, colorScheme, isWcagChecked } of DISPLAYS) {
     await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
     await page.evaluate((scale) => window.setFontScale(scale), fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.evaluate(() => window.scaleText());
@@ -48,11 +51,13 @@ export async function captureScreen(page, name, scrollTarget?) {
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${directory}/${name}.png`,
     });
-    const layoutDefects = await findLayoutDefects(page);
-    defects.push(...layoutDefects.map((defect) => `${directory}: ${defect}`));
+    const displayDefects = [
+      ...(await findLayoutDefects(page)),
+      ...(isWcagChecked ? await findWcagViolations(page) : []),
+    ];
+    defects.push(...displayDefects.map((defect) => `${directory}: ${defect}`));
     await page.evaluate(() => window.unscaleText());
   }
-  defects.push(...(await findWcagViolations(page)));
   expect.soft(defects, `Defects on ${name}`).toEqual([]);
 }
 

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import type { TextProps } from 'react-native';
-import { colors, textStyles } from '../theme';
+import { textStyles, useTheme } from '../theme';
 import type { ColorName, TextVariant } from '../theme';
 
 export const MAX_FONT_SCALE = 2;
@@ -20,6 +20,8 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
+  const { colors } = useTheme();
+
   return (
     <Text
       maxFontSizeMultiplier={

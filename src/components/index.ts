@@ -77,6 +77,7 @@ export { Section } from './layout/Section';
 export { StandaloneScreen } from './layout/StandaloneScreen';
 export { StatusMessage } from './layout/StatusMessage';
 export { Surface } from './layout/Surface';
+export { ThemedStatusBar } from './layout/ThemedStatusBar';
 export { WebPageScreen } from './layout/WebPageScreen';
 export { BankAccountRows } from './lists/BankAccountRows';
 export { DetailRow } from './lists/DetailRow';

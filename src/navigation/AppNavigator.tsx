@@ -1,33 +1,39 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { Theme } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAuthentication, useIsOffline } from '../api';
 import { SheetQueueProvider, ToastProvider } from '../components';
 import { AppLockProvider } from '../features/device-auth';
 import { ClosureOutcomeGate } from '../features/settings';
 import { useAnnouncement } from '../hooks';
-import { colors } from '../theme';
+import { useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
-const NAVIGATION_THEME = {
-  ...DarkTheme,
-  colors: {
-    ...DarkTheme.colors,
-    background: colors.background,
-    border: colors.border,
-    card: colors.surface,
-    primary: colors.accent,
-  },
-};
+function useNavigationTheme(): Theme {
+  const { colors, colorScheme } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      background: colors.background,
+      border: colors.border,
+      card: colors.surface,
+      primary: colors.accent,
+    },
+  };
+}
 
 export function AppNavigator() {
   const { t } = useTranslation();
   const { session } = useAuthentication();
+  const navigationTheme = useNavigationTheme();
   const isOffline = useIsOffline();
   useAnnouncement(isOffline ? t('connection.offline') : undefined);
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationContainer theme={navigationTheme}>
       <AppLockProvider>
         <ToastProvider>
           <SheetQueueProvider>

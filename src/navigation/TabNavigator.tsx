@@ -16,7 +16,7 @@ import { ProfileScreen } from '../features/settings';
 import { CardTransactions } from '../features/transactions';
 import { WalletsScreen } from '../features/wallets';
 import { i18n } from '../i18n';
-import { colors, fonts } from '../theme';
+import { fonts, useTheme } from '../theme';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -45,7 +45,6 @@ function buildTabOptions(
     tabBarAllowFontScaling: false,
     // Before Android 15 the window shrinks for the keyboard, which would lift the bar above it.
     tabBarHideOnKeyboard: Platform.OS === 'android',
-    tabBarInactiveTintColor: colors['text-muted'],
     tabBarLabelStyle: {
       fontFamily: fonts.medium,
       fontSize: 11,
@@ -56,12 +55,13 @@ function buildTabOptions(
 }
 
 export function TabNavigator() {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   usePresentOpenApprovals();
   useToastMargin(useIsFocused() ? TOAST_MARGIN : undefined);
   return (
     <Tab.Navigator
-      screenOptions={({ route }) => buildTabOptions(route.name, insets.bottom)}
+      screenOptions={({ route }) => ({ ...buildTabOptions(route.name, insets.bottom), tabBarInactiveTintColor: colors['text-muted'] })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Wallets" component={WalletsScreen} />

@@ -12,11 +12,12 @@ import {
   StatusMessage,
 } from '../components';
 import { useServices } from '../services';
-import { tw } from '../theme';
+import { useTheme } from '../theme';
 import { buildPublicUrl } from '../utils/deepLinks';
 
 function UpdateScreen() {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const { server } = useServices();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
 

@@ -54,6 +54,7 @@ import {
   WithdrawScreen,
 } from '../features/send';
 import {
+  AppearanceScreen,
   ChangeAddressScreen,
   ChangeContactScreen,
   ChangePasswordScreen,
@@ -169,6 +170,7 @@ const pushedScreens = (
     <Stack.Screen name="ConfirmMobile" component={ConfirmMobileScreen} />
     <Stack.Screen name="ContactCode" component={ContactCodeScreen} />
     <Stack.Screen name="Security" component={SecurityScreen} />
+    <Stack.Screen name="Appearance" component={AppearanceScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="EmergencyCode" component={EmergencyCodeScreen} />
     <Stack.Screen name="CloseAccount" component={CloseAccountScreen} />

@@ -187,6 +187,7 @@ export type StackRoutes = {
   ConfirmMobile: undefined;
   FundingCards: undefined;
   Security: undefined;
+  Appearance: undefined;
   ChangePassword: undefined;
   EmergencyCode: undefined;
   PersonalDetails: undefined;

@@ -201,6 +201,14 @@ export interface HapticPlayer {
   playHaptic(haptic: Haptic): void;
 }
 
+/** `system` follows the phone's setting. */
+export type Appearance = 'dark' | 'light' | 'system';
+
+export interface AppearanceController {
+  /** Sets the colour scheme of the system's own views, such as dialogs and pickers. */
+  applyAppearance(appearance: Appearance): void;
+}
+
 export interface ErrorReport extends Omit<
   Schemas['ErrorReportRequest'],
   'appVersion' | 'platform'
@@ -220,6 +228,7 @@ export interface ErrorReport extends Omit<
     | 'registerPushToken'
     | 'render'
     | 'resolveAction'
+    | 'restoreAppearance'
     | 'restoreDraft'
     | 'restoreSession'
     | 'sendQueuedSignOuts'
@@ -258,6 +267,7 @@ export interface AppServices extends PushAdapter {
   clipboardWriter: ClipboardWriter;
   captureBlocker: CaptureBlocker;
   hapticPlayer: HapticPlayer;
+  appearanceController: AppearanceController;
   walletProvisioner: WalletProvisioner;
   errorReporter: ErrorReporter;
   views: NativeViews;

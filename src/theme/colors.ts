@@ -1,4 +1,4 @@
-export const colors = {
+export const darkColors = {
   'background': '#1a1a1a',
   'surface': '#2a2a2a',
   'surface-raised': '#3a3a3a',
@@ -8,6 +8,7 @@ export const colors = {
   'accent': '#81b0ff',
   'on-accent': '#10203d',
   'accent-tint': '#1a2332',
+  'accent-glow': '#1b2b4d',
   'success': '#66d98a',
   'warning': '#ffa733',
   'danger': '#ff8080',
@@ -15,25 +16,51 @@ export const colors = {
   'drinks': '#ff9ccf',
   'transport': '#5fd4d0',
   'accommodation': '#c0a3ff',
-  'success-on-white': '#15803d',
-  'danger-on-white': '#c62828',
+  // For a background of the `text` colour, such as a toast's.
+  'success-inverse': '#15803d',
+  'danger-inverse': '#c62828',
   'black': '#000000',
   'white': '#ffffff',
-} as const;
+};
 
-export type ColorName = keyof typeof colors;
+export type ColorName = keyof typeof darkColors;
+export type Colors = Record<ColorName, string>;
 
+export const lightColors: Colors = {
+  'background': '#f3f5f8',
+  'surface': '#ffffff',
+  'surface-raised': '#e8ebf0',
+  'border': '#dde1e8',
+  'text': '#14171c',
+  'text-muted': '#565d68',
+  'accent': '#1d56c4',
+  'on-accent': '#ffffff',
+  'accent-tint': '#e1eafb',
+  'accent-glow': '#d3e1fb',
+  'success': '#146c35',
+  'warning': '#9a4a00',
+  'danger': '#b3211a',
+  'food': '#9a4a00',
+  'drinks': '#a3216a',
+  'transport': '#0b6b68',
+  'accommodation': '#6539c0',
+  'success-inverse': darkColors.success,
+  'danger-inverse': darkColors.danger,
+  'black': darkColors.black,
+  'white': darkColors.white,
+};
+
+/** The same in both colour schemes. */
 export const gradients = {
   virtualCard: ['#12306e', '#2458c4', '#4f8cf5'],
   physicalCard: ['#b8480a', '#ff9500'],
   frozenCard: ['#2f3238', '#4a4f59', '#6b727f'],
-  welcome: ['#1b2b4d', colors.background],
 } as const;
 
-/** Returns the colour as 8-digit hex. The default opacity is that of icon badges and pills. */
-export function addOpacity(colorName: ColorName, opacity = 0.14): string {
+/** Returns 6-digit hex `color` as 8-digit hex. The default opacity is that of badges and pills. */
+export function addOpacity(color: string, opacity = 0.14): string {
   const alpha = Math.round(opacity * 255)
     .toString(16)
     .padStart(2, '0');
-  return colors[colorName] + alpha;
+  return color + alpha;
 }

@@ -1,5 +1,6 @@
-export { addOpacity, colors, gradients } from './colors';
+export { APPEARANCES, AppearanceProvider, useAppearance } from './AppearanceProvider';
+export { addOpacity, gradients } from './colors';
 export type { ColorName } from './colors';
-export { tw } from './tw';
+export { ThemeContext, themes, useTheme } from './themes';
 export { fonts, textStyles } from './typography';
 export type { TextVariant } from './typography';

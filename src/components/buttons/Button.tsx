@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 import { useIsOffline } from '../../api';
-import { addOpacity, colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  primary: { backgroundColor: colors.accent, textColor: 'on-accent' },
-  secondary: { backgroundColor: addOpacity('white', 0.08), textColor: 'text' },
-  danger: { backgroundColor: addOpacity('danger', 0.12), textColor: 'danger' },
+  primary: { background: 'bg-accent', textColor: 'on-accent' },
+  secondary: { background: 'bg-text/8', textColor: 'text' },
+  danger: { background: 'bg-danger/12', textColor: 'danger' },
 } as const;
 
 export interface ButtonProps {
@@ -31,19 +31,16 @@ export function Button({
   isLoading = false,
   requiresConnection = false,
 }: ButtonProps) {
+  const { colors, tw } = useTheme();
   const isOffline = useIsOffline();
-  const { backgroundColor, textColor } = VARIANTS[variant];
+  const { background, textColor } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       onPress={onPress}
       isDisabled={isDisabled || isLoading || (requiresConnection && isOffline)}
-      style={[
-        tw`min-h-[54px] flex-row items-center justify-center gap-2 rounded-control px-4 py-2`,
-        { backgroundColor },
-        isLoading && tw`opacity-100`,
-      ]}
+      style={tw.style('min-h-[54px] flex-row items-center justify-center gap-2 rounded-control px-4 py-2', background, isLoading && 'opacity-100')}
     >
       {isLoading && <ActivityIndicator color={colors[textColor]} />}
       {Icon && !isLoading && <Icon size={20} color={colors[textColor]} />}

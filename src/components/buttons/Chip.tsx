@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
 
@@ -19,6 +19,7 @@ export function Chip({
   icon: Icon,
   isDisabled,
 }: ChipProps) {
+  const { colors, tw } = useTheme();
   const color = isSelected ? 'accent' : 'text';
   return (
     <Touchable

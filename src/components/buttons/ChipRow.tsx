@@ -1,9 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 /** A row of chips that scrolls to the screen's edges. */
 export function ChipRow({ children }: PropsWithChildren) {
+  const { tw } = useTheme();
+
   return (
     <ScrollView
       horizontal

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -21,6 +21,8 @@ export function IconButton({
   hasBadge = false,
   isDisabled,
 }: IconButtonProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <Touchable
       aria-label={label}

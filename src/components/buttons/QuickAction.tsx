@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
 
@@ -27,6 +27,7 @@ export function QuickAction({
   isDisabled = false,
   requiresConnection = true,
 }: QuickActionProps) {
+  const { colors, tw } = useTheme();
   const isOffline = useIsOffline();
   return (
     <Touchable

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useIsLargeText } from '../../hooks';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { Touchable } from './Touchable';
 
 interface SelectableTileProps extends PropsWithChildren {
@@ -16,6 +16,7 @@ export function SelectableTile({
   isSelected,
   ...touchableProps
 }: SelectableTileProps) {
+  const { tw } = useTheme();
   const isLargeText = useIsLargeText();
   return (
     <Touchable

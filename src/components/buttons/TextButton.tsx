@@ -1,4 +1,4 @@
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from './Touchable';
@@ -19,6 +19,8 @@ export function TextButton({
   color = 'accent',
   isDisabled,
 }: TextButtonProps) {
+  const { tw } = useTheme();
+
   return (
     <Touchable
       aria-label={spokenLabel}

@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 interface TouchableProps extends Omit<
   PressableProps,
@@ -18,6 +18,8 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
+  const { tw } = useTheme();
+
   return (
     <Pressable
       role="button"

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Ref } from 'react';
 import { Platform, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
-import { colors, textStyles, tw } from '../../theme';
+import { textStyles, useTheme } from '../../theme';
 import { MAX_FONT_SCALE } from '../AppText';
 
 export interface AppTextInputProps extends TextInputProps {
@@ -21,11 +21,12 @@ export function AppTextInput({
   style,
   ...inputProps
 }: AppTextInputProps) {
+  const { colors, colorScheme, tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       autoCorrect={false}
-      keyboardAppearance="dark"
+      keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors['text-muted']}
       // Android would paint the highlight opaque. Its theme already has the accent colour.

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { extractDigits } from '../../utils/text';
 import { AppText } from '../AppText';
 import { useFieldError } from '../layout/FormScrollView';
@@ -21,6 +21,7 @@ export function CodeField({
   onChangeText,
   error,
 }: CodeFieldProps) {
+  const { tw } = useTheme();
   const fieldRef = useFieldError(error);
   return (
     <View ref={fieldRef} style={tw`gap-2`}>

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { useFieldError } from '../layout/FormScrollView';
 
@@ -22,6 +22,7 @@ export function FieldLayout({
   isFocused = false,
   children,
 }: FieldLayoutProps) {
+  const { tw } = useTheme();
   const fieldRef = useFieldError(error);
   const message = error ?? hint;
   return (

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../buttons/Touchable';
 import { FieldLayout } from './FieldLayout';
@@ -24,6 +24,7 @@ export function PickerField({
   ...fieldProps
 }: PickerFieldProps) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
   const displayText = valueText ?? t('choose');
 
   function handlePress(): void {

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { AppTextInput } from './AppTextInput';
 
@@ -20,6 +20,7 @@ export function SearchField({
   onChangeText,
 }: SearchFieldProps) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
   return (
     <View
       style={tw`min-h-11 flex-row items-center gap-2.5 rounded-control bg-surface pl-3.5`}

@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { AppTextInput } from './AppTextInput';
 import type { AppTextInputProps } from './AppTextInput';
@@ -26,6 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 

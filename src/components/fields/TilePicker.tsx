@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { SelectableTile } from '../buttons/SelectableTile';
 import { IconBadge } from '../graphics/IconBadge';
@@ -28,6 +28,8 @@ export function TilePicker<Value extends string>({
   isDisabled,
   onSelect,
 }: TilePickerProps<Value>) {
+  const { tw } = useTheme();
+
   return (
     <View
       role="radiogroup"

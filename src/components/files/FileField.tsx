@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { PickedFile } from '../../services';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { FieldLayout } from '../fields/FieldLayout';
 import type { FieldProps } from '../fields/FieldLayout';
 import { CameraDeniedNotice } from './CameraDeniedNotice';
@@ -27,6 +27,7 @@ export function FileField({
   onPick,
   children,
 }: FileFieldProps) {
+  const { tw } = useTheme();
   const picker = usePickFile(onPick, maxFileBytes);
   return (
     <>

@@ -3,7 +3,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../buttons/Touchable';
 import type { FileSource } from './usePickFile';
@@ -29,6 +29,7 @@ export function FileSourceButtons({
   onPress,
 }: FileSourceButtonsProps) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
 
   function renderButton(source: FileSource) {
     const Icon = FILE_SOURCE_ICONS[source];

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Screen } from '../layout/Screen';
 import { QueryContent } from '../states/QueryContent';
@@ -21,6 +21,7 @@ interface PhotoScreenProps {
 /** Shows an uploaded photo, with a button that saves or shares it. */
 export function PhotoScreen({ title, path, file }: PhotoScreenProps) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const photoQuery = usePhotoDataUri(path, file);
   const fileExport = useExportUploadedFile(path, file);
 

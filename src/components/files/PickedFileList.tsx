@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
 import type { PickedFile } from '../../services';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
 import { IconBadge } from '../graphics/IconBadge';
@@ -23,6 +23,7 @@ export function PickedFileList({
   onChange,
 }: PickedFileListProps) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   if (files.length === 0) {
     return null;
   }

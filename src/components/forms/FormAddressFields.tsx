@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { STATE_OPTIONS } from './addressSchema';
 import { FormSelectField } from './FormSelectField';
 import { FormTextField } from './FormTextField';
@@ -8,6 +8,7 @@ import { FormTextField } from './FormTextField';
 /** Edits the form's `address` value, which `addressSchema` validates. */
 export function FormAddressFields() {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   return (
     <>
       <FormTextField

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { addOpacity, tw } from '../../theme';
+import { addOpacity, useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { getInitials } from '../../utils/text';
 import { AppText } from '../AppText';
@@ -28,12 +28,14 @@ export function Avatar({
   color = deriveColor(name),
   size = 40,
 }: AvatarProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <View
       aria-hidden
       style={[
         tw`items-center justify-center rounded-full`,
-        { width: size, height: size, backgroundColor: addOpacity(color) },
+        { width: size, height: size, backgroundColor: addOpacity(colors[color]) },
       ]}
     >
       <AppText

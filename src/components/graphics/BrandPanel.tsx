@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ViewProps } from 'react-native';
 import Svg, { Ellipse } from 'react-native-svg';
 import { useServices } from '../../services';
-import { colors, gradients, tw } from '../../theme';
+import { ThemeContext, gradients, themes, useTheme } from '../../theme';
 
 const ARC_SCALES = [1, 0.91, 0.82, 0.73, 0.64, 0.55];
 
@@ -17,6 +17,7 @@ export function BrandPanel({
   children,
   ...viewProps
 }: BrandPanelProps) {
+  const { colors, tw } = useTheme();
   const { Gradient } = useServices().views;
   return (
     <View style={[tw`overflow-hidden rounded-card p-5`, style]} {...viewProps}>
@@ -43,7 +44,7 @@ export function BrandPanel({
           ))}
         </Svg>
       </View>
-      {children}
+      <ThemeContext value={themes.dark}>{children}</ThemeContext>
     </View>
   );
 }

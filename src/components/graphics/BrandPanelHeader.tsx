@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Wordmark } from './Wordmark';
 
@@ -8,6 +8,8 @@ interface BrandPanelHeaderProps {
 }
 
 export function BrandPanelHeader({ label }: BrandPanelHeaderProps) {
+  const { tw } = useTheme();
+
   return (
     <View style={tw`flex-row flex-wrap items-center justify-between`}>
       <Wordmark />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 interface ChartFrameProps {
   /** What a screen reader says in place of the chart. */
@@ -23,6 +23,7 @@ export function ChartFrame({
   onScrubEnd,
   children,
 }: ChartFrameProps) {
+  const { tw } = useTheme();
   const [width, setWidth] = useState(0);
 
   function handleTouch({ nativeEvent }: GestureResponderEvent): void {

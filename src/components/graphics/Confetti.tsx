@@ -1,17 +1,12 @@
 import { View, useWindowDimensions } from 'react-native';
 import ConfettiCannon from 'react-native-confetti-cannon';
 import { useReducedMotion } from '../../hooks';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 
-const CONFETTI_COLORS = [
-  colors.accent,
-  colors.success,
-  colors.food,
-  colors.drinks,
-  colors.transport,
-];
+const COLOR_NAMES = ['accent', 'success', 'food', 'drinks', 'transport'] as const;
 
 export function Confetti() {
+  const { colors, tw } = useTheme();
   const { width } = useWindowDimensions();
   if (useReducedMotion()) {
     return null;
@@ -24,7 +19,7 @@ export function Confetti() {
       <ConfettiCannon
         count={50}
         origin={{ x: width / 2, y: 0 }}
-        colors={CONFETTI_COLORS}
+        colors={COLOR_NAMES.map((name) => colors[name])}
         fallSpeed={1800}
         fadeOut
       />

@@ -1,7 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { getFlagSvg } from '../../utils/countries';
 import { IconBadge } from './IconBadge';
 
@@ -11,6 +11,7 @@ interface CountryFlagProps {
 }
 
 export function CountryFlag({ countryCode, size = 40 }: CountryFlagProps) {
+  const { tw } = useTheme();
   const flagSvg = getFlagSvg(countryCode);
   if (flagSvg === undefined) {
     return <IconBadge icon={Globe} size={size} />;

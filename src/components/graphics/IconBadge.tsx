@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { addOpacity, colors, tw } from '../../theme';
+import { addOpacity, useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 
 interface IconBadgeProps {
@@ -14,12 +14,14 @@ export function IconBadge({
   color = 'accent',
   size = 40,
 }: IconBadgeProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <View
       aria-hidden
       style={[
         tw`items-center justify-center rounded-full`,
-        { width: size, height: size, backgroundColor: addOpacity(color) },
+        { width: size, height: size, backgroundColor: addOpacity(colors[color]) },
       ]}
     >
       <Icon size={size / 2} color={colors[color]} />

@@ -1,5 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
-import { colors } from '../../theme';
+import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 
 interface LogoProps {
@@ -8,6 +8,8 @@ interface LogoProps {
 }
 
 export function Logo({ size, color = 'accent' }: LogoProps) {
+  const { colors } = useTheme();
+
   return (
     <Svg
       aria-hidden

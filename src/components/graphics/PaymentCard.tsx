@@ -2,7 +2,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { BrandPanel } from './BrandPanel';
 import { Wordmark } from './Wordmark';
@@ -27,6 +27,7 @@ export function PaymentCard({
   children,
 }: PaymentCardProps) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
   return (
     <BrandPanel
       gradient={isFrozen ? 'frozenCard' : `${type}Card`}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { addOpacity, tw } from '../../theme';
+import { addOpacity, useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -9,11 +9,13 @@ interface PillProps {
 }
 
 export function Pill({ label, color }: PillProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <View
       style={[
         tw`rounded-2xl px-3 py-1`,
-        { backgroundColor: addOpacity(color) },
+        { backgroundColor: addOpacity(colors[color]) },
       ]}
     >
       <AppText variant="badge" color={color} style={tw`text-center`}>

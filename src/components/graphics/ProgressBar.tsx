@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 
 interface ProgressBarProps {
@@ -10,6 +10,7 @@ interface ProgressBarProps {
 
 /** Hidden from screen readers: text beside it states the same value. */
 export function ProgressBar({ fraction, color = 'accent' }: ProgressBarProps) {
+  const { colors, tw } = useTheme();
   const percentage = Math.min(100, Math.max(0, fraction * 100));
   return (
     <View

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 interface QrCodeProps {
   value: string;
@@ -9,6 +9,8 @@ interface QrCodeProps {
 }
 
 export function QrCode({ value, label, size = 176 }: QrCodeProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <View
       accessible

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 interface SelectionMarkProps {
   isSelected: boolean;
@@ -8,6 +8,8 @@ interface SelectionMarkProps {
 
 /** The ring or tick at the end of a checkbox or radio row. */
 export function SelectionMark({ isSelected }: SelectionMarkProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <View
       style={tw.style(

@@ -10,7 +10,7 @@ import type { RefObject } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import { useAnnouncement, useReducedMotion } from '../../hooks';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 const FIELD_TOP_MARGIN = 12;
 
@@ -53,6 +53,7 @@ export function FormScrollView({
   children,
   ...scrollViewProps
 }: ScrollViewProps & FormScrollProps) {
+  const { tw } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [invalidFields] = useState(() => new Set<FieldRef>());

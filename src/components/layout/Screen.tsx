@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { ConnectionBanner } from '../states/ConnectionBanner';
 import type { RefreshableQuery } from '../states/ConnectionBanner';
 import { FormScrollView } from './FormScrollView';
@@ -34,6 +34,7 @@ export function Screen({
   children,
   ...headerProps
 }: ScreenProps) {
+  const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
 import { HeaderTitleSlot } from './HeaderTitleSlot';
@@ -25,6 +25,7 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const handleBack = onBack ?? navigation.goBack;
   const isTab = headerVariant === 'tab';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 
 interface ScreenIntroProps {
@@ -8,6 +8,8 @@ interface ScreenIntroProps {
 }
 
 export function ScreenIntro({ title, message }: ScreenIntroProps) {
+  const { tw } = useTheme();
+
   return (
     <View style={tw`gap-1.5 pb-1 pt-2`}>
       <AppText role="heading" variant="title">

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../buttons/TextButton';
 import type { TextButtonProps } from '../buttons/TextButton';
@@ -11,6 +11,8 @@ interface SectionProps extends PropsWithChildren {
 }
 
 export function Section({ title, action, children }: SectionProps) {
+  const { tw } = useTheme();
+
   return (
     <View>
       <View style={tw`min-h-11 flex-row items-center justify-between gap-3`}>

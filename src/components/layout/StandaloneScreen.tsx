@@ -1,11 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { BrandHeader } from './BrandHeader';
 
 /** A screen that replaces the whole app. Unlike `Screen`, it needs no query cache or navigator. */
 export function StandaloneScreen({ children }: PropsWithChildren) {
+  const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const safeAreaPadding = {
     paddingTop: insets.top,

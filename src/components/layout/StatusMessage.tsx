@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { addOpacity, tw } from '../../theme';
+import { addOpacity, useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { IconBadge } from '../graphics/IconBadge';
@@ -19,12 +19,14 @@ export function StatusMessage({
   title,
   message,
 }: StatusMessageProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <View style={tw`grow justify-center gap-2 pb-3`}>
       <View
         style={[
           tw`mb-2 self-center rounded-full p-3`,
-          { backgroundColor: addOpacity(color, 0.06) },
+          { backgroundColor: addOpacity(colors[color], 0.06) },
         ]}
       >
         <IconBadge icon={icon} color={color} size={76} />

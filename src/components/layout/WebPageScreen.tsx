@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useServices } from '../../services';
 import type { WebPageProps } from '../../services';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { EmptyState } from '../states/EmptyState';
 import { Screen } from './Screen';
 
@@ -24,6 +24,7 @@ export function WebPageScreen({
   ...pageProps
 }: WebPageScreenProps) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
   const { WebPage } = useServices().views;
   const [isLoading, setIsLoading] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import type { RefreshControlProps } from 'react-native';
 import { isHomeSection } from '../../api';
-import { colors } from '../../theme';
+import { useTheme } from '../../theme';
 
 /** Returns a pull-to-refresh control that refetches Home, `mainQuery` and stale queries in use. */
 export function useRefreshControl(mainQuery?: {
   refetch: () => unknown;
 }): ReactElement<RefreshControlProps> {
+  const { colors } = useTheme();
   const queryClient = useQueryClient();
   const [isRefreshing, setIsRefreshing] = useState(false);
 

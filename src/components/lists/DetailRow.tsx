@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '../../hooks';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -12,6 +12,7 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, valueColor }: DetailRowProps) {
+  const { tw } = useTheme();
   const isRow = !useIsLargeText();
   return (
     <View

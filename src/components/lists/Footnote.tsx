@@ -1,4 +1,4 @@
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 
 interface FootnoteProps {
@@ -7,6 +7,8 @@ interface FootnoteProps {
 
 /** Explains the RowGroup above it, and lines up with its rows. */
 export function Footnote({ text }: FootnoteProps) {
+  const { tw } = useTheme();
+
   return (
     <AppText variant="caption" color="text-muted" style={tw`px-4`}>
       {text}

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsLargeText } from '../../hooks';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../buttons/Touchable';
@@ -38,6 +38,7 @@ export function ListRow({
   isDisabled,
   isSelected,
 }: ListRowProps) {
+  const { colors, tw } = useTheme();
   const isLargeText = useIsLargeText();
   const content = (
     <View style={tw`min-h-15 flex-row items-center gap-3 py-2.5`}>

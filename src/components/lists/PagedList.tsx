@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { listPageResults } from '../../api';
 import type { CursorPage } from '../../api';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { TextButton } from '../buttons/TextButton';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { QueryContent } from '../states/QueryContent';
@@ -53,6 +53,7 @@ export function PagedList<Item extends { id: string | number }>({
   skeleton,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
   const refreshControl = useRefreshControl(query);
   // Read during render, so that React Query renders again when it changes.
   const { isRefetching } = query;

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Keyboard, View } from 'react-native';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../buttons/Touchable';
 import { useFieldError } from '../layout/FormScrollView';
@@ -22,6 +22,7 @@ export function PickerRow({
   isReadOnly = false,
   onPress,
 }: PickerRowProps) {
+  const { colors, tw } = useTheme();
   const fieldRef = useFieldError(error);
 
   function handlePress(): void {

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { Surface } from '../layout/Surface';
 
 interface RowGroupProps extends PropsWithChildren {
@@ -14,6 +14,8 @@ export function RowGroup({
   isLast = true,
   children,
 }: RowGroupProps) {
+  const { tw } = useTheme();
+
   return (
     <Surface
       style={[

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { ListRow } from './ListRow';
 import type { ListRowProps } from './ListRow';
@@ -19,6 +19,8 @@ export function SwitchRow({
   isDisabled,
   ...rowProps
 }: SwitchRowProps) {
+  const { tw } = useTheme();
+
   return (
     <Touchable
       role="switch"
@@ -32,7 +34,7 @@ export function SwitchRow({
           <View
             style={tw.style(
               'w-[50px] rounded-full p-0.5',
-              isOn ? 'items-end bg-accent' : 'bg-white/25'
+              isOn ? 'items-end bg-accent' : 'bg-text/25'
             )}
           >
             <View

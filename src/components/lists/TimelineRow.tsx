@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { IconBadge } from '../graphics/IconBadge';
 import { ListRow } from './ListRow';
@@ -27,6 +27,8 @@ export function TimelineRow({
   isLast = false,
   ...rowProps
 }: TimelineRowProps) {
+  const { tw } = useTheme();
+
   return (
     <View accessible>
       <ListRow
@@ -35,9 +37,9 @@ export function TimelineRow({
         leading={
           // The negative margin extends the lines through the row's padding.
           <View style={tw`-my-2.5 items-center gap-1 self-stretch`}>
-            <View style={tw.style('w-0.5 grow', !isFirst && 'bg-white/25')} />
+            <View style={tw.style('w-0.5 grow', !isFirst && 'bg-text/25')} />
             <IconBadge icon={icon} color={isComplete ? color : 'text-muted'} />
-            <View style={tw.style('w-0.5 grow', !isLast && 'bg-white/25')} />
+            <View style={tw.style('w-0.5 grow', !isLast && 'bg-text/25')} />
           </View>
         }
       />

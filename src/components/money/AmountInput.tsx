@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { colors, fonts, tw } from '../../theme';
+import { fonts, useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppTextInput } from '../fields/AppTextInput';
 import type { AppTextInputProps } from '../fields/AppTextInput';
@@ -21,6 +21,7 @@ export function AmountInput({
   color = 'text',
   ...inputProps
 }: AmountInputProps) {
+  const { colors, tw } = useTheme();
   const { fontSize, onLayout } = useFittedFontSize(
     value.length + 1,
     MAX_FONT_SIZE

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../buttons/Touchable';
@@ -46,6 +46,7 @@ export function AmountPanel({
   onCurrencyPress,
 }: AmountPanelProps) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useFieldError(error);
   useAnnouncement(warning);

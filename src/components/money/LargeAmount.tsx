@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { fonts, textStyles, tw } from '../../theme';
+import { fonts, textStyles, useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import {
   formatMoney,
@@ -34,6 +34,7 @@ export function LargeAmount({
   minorColor = 'text-muted',
   align = 'center',
 }: LargeAmountProps) {
+  const { tw } = useTheme();
   const [wholeText = '', decimals] = (
     isSigned ? formatSignedMoney : formatMoney
   )(amount, currency).split('.');

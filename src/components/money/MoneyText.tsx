@@ -1,4 +1,4 @@
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import {
   formatMoney,
   formatSignedMoney,
@@ -21,6 +21,8 @@ export function MoneyText({
   style,
   ...textProps
 }: MoneyTextProps) {
+  const { tw } = useTheme();
+
   return (
     <AppText
       aria-label={formatSpokenMoney(amount, currency)}

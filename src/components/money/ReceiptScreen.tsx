@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement, useHaptic, useIsLargeText } from '../../hooks';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { formatSpokenMoney } from '../../utils/money';
 import { AppText } from '../AppText';
@@ -46,6 +46,7 @@ export function ReceiptScreen({
   children,
 }: ReceiptScreenProps) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   useHaptic('success');

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from '../../hooks';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { LockOverlayHost } from './LockOverlayHost';
 import { SheetPanel } from './SheetPanel';
 import type { SheetPanelProps } from './SheetPanel';
@@ -43,6 +43,7 @@ function showKeyboardForFocusedInput(): void {
 
 /** A sheet that opens while another is open waits until that one has closed. */
 export function BottomSheet(props: BottomSheetProps) {
+  const { tw } = useTheme();
   const { isVisible, onHidden, canInterrupt = false } = props;
   const isInsideSheet = useContext(IsInsideSheetContext);
   const { isPresented, interruptions, releaseModal } = useQueuedSheet({

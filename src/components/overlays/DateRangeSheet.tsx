@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { isSameDateRange } from '../../utils/dates';
 import type { DateRange } from '../../utils/dates';
 import { Button } from '../buttons/Button';
@@ -43,6 +43,7 @@ export function DateRangeSheet({
   onClose,
 }: DateRangeSheetProps) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const [editedDates, setEditedDates] = useState<Partial<DateRange>>({});
   const draft = { ...EMPTY_RANGE, ...value, ...editedDates };
   const isComplete = draft.startDate !== '' && draft.endDate !== '';

@@ -2,13 +2,14 @@ import { useContext } from 'react';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { LockOverlayContext } from '../../hooks';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 /**
  * Draws the lock overlay over `children`, which stay mounted. A native modal is drawn above the
  * app's root view, so each modal needs a host of its own.
  */
 export function LockOverlayHost({ children }: PropsWithChildren) {
+  const { tw } = useTheme();
   const overlay = useContext(LockOverlayContext);
   return (
     <>

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { colors } from '../../theme';
+import { useTheme } from '../../theme';
 import { ListRow } from '../lists/ListRow';
 import { RowGroup } from '../lists/RowGroup';
 import { BottomSheet } from './BottomSheet';
@@ -26,6 +26,7 @@ export function OptionSheet<Value extends string>({
   onSelect,
   ...sheetProps
 }: OptionSheetProps<Value>) {
+  const { colors } = useTheme();
   function handleSelect(value: Value): void {
     onSelect(value);
     sheetProps.onClose();

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
 import { FormScrollView } from '../layout/FormScrollView';
@@ -43,6 +43,7 @@ export function SheetPanel({
   children,
 }: SheetPanelProps & { isCovered: boolean }) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { createRequiredContext } from '../../utils/createRequiredContext';
 import { AppText } from '../AppText';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
@@ -36,6 +36,7 @@ interface ToastHostProps {
 export function ToastHost({
   bottomMargin = DEFAULT_BOTTOM_MARGIN,
 }: ToastHostProps) {
+  const { colors, tw } = useTheme();
   const hostId = useId();
   const insets = useSafeAreaInsets();
   const { toast, topHostId, registerHost } = useToastDisplay();
@@ -45,7 +46,7 @@ export function ToastHost({
     return null;
   }
   const Icon = toast.isError ? CircleAlert : CircleCheck;
-  const iconColor = toast.isError ? 'danger-on-white' : 'success-on-white';
+  const iconColor = toast.isError ? 'danger-inverse' : 'success-inverse';
   return (
     <KeyboardAvoider
       style={[
@@ -56,7 +57,7 @@ export function ToastHost({
       <View
         role="status"
         style={[
-          tw`max-w-full flex-row items-center gap-2 rounded-3xl bg-white px-4 py-2.5 shadow-lg`,
+          tw`max-w-full flex-row items-center gap-2 rounded-3xl bg-text px-4 py-2.5 shadow-lg`,
           { marginBottom: bottomMargin },
         ]}
       >

@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../api';
-import { addOpacity, colors, tw } from '../../theme';
+import { addOpacity, useTheme } from '../../theme';
 import { formatRecentTime } from '../../utils/dates';
 import { AppText } from '../AppText';
 import { TextButton } from '../buttons/TextButton';
@@ -23,6 +23,7 @@ interface ConnectionBannerProps {
 /** Says that the screen shows cached data, because the app is offline or a refresh failed. */
 export function ConnectionBanner({ query }: ConnectionBannerProps) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
   const isOffline = useIsOffline();
   if (!isOffline && !query?.isRefetchError) {
     return null;
@@ -33,7 +34,7 @@ export function ConnectionBanner({ query }: ConnectionBannerProps) {
       aria-live="polite"
       style={[
         tw`mx-5 mb-3 min-h-10 flex-row items-center gap-2.5 rounded-control px-3.5`,
-        { backgroundColor: addOpacity('warning') },
+        { backgroundColor: addOpacity(colors.warning) },
       ]}
     >
       <WifiOff size={18} color={colors.warning} />

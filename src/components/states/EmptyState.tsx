@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../buttons/Button';
@@ -23,6 +23,8 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps) {
+  const { tw } = useTheme();
+
   return (
     <Surface style={tw`gap-4 p-5`}>
       <View style={tw`items-center gap-1`}>

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
-import { addOpacity, colors, tw } from '../../theme';
+import { addOpacity, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../buttons/TextButton';
 import type { TextButtonProps } from '../buttons/TextButton';
@@ -28,6 +28,7 @@ export function Notice({
   message,
   action,
 }: NoticeProps) {
+  const { colors, tw } = useTheme();
   const Icon = ICONS[color];
   return (
     <View
@@ -36,7 +37,7 @@ export function Notice({
           'flex-row gap-2.5 rounded-control px-3.5 pt-3',
           !action && 'pb-3'
         ),
-        { backgroundColor: addOpacity(color, 0.12) },
+        { backgroundColor: addOpacity(colors[color], 0.12) },
       ]}
     >
       <Icon size={18} color={colors[color]} style={tw`mt-px`} />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '../../api';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { EmptyState } from './EmptyState';
 import { SkeletonRows } from './SkeletonRows';
 
@@ -21,6 +21,7 @@ export function QueryContent<Data>({
   children,
 }: QueryContentProps<Data>) {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   if (query.data !== undefined) {
     return children(query.data);
   }

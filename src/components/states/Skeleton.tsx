@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useReducedMotion } from '../../hooks';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 const PULSE_DURATION_MS = 700;
 
@@ -11,6 +11,7 @@ interface SkeletonProps {
 }
 
 export function Skeleton({ style }: SkeletonProps) {
+  const { tw } = useTheme();
   const [opacity] = useState(() => new Animated.Value(1));
   const isReducedMotion = useReducedMotion();
 
@@ -32,6 +33,6 @@ export function Skeleton({ style }: SkeletonProps) {
   }, [isReducedMotion, opacity]);
 
   return (
-    <Animated.View style={[tw`rounded-card bg-white/8`, style, { opacity }]} />
+    <Animated.View style={[tw`rounded-card bg-text/8`, style, { opacity }]} />
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { RowGroup } from '../lists/RowGroup';
 import { Skeleton } from './Skeleton';
 
@@ -8,6 +8,8 @@ interface SkeletonRowsProps {
 }
 
 export function SkeletonRows({ rowCount = 4 }: SkeletonRowsProps) {
+  const { tw } = useTheme();
+
   return (
     <RowGroup>
       {Array.from({ length: rowCount }, (_, index) => (

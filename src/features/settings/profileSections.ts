@@ -9,6 +9,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
@@ -21,6 +22,7 @@ export const PROFILE_SECTIONS = [
       { routeName: 'PersonalDetails', icon: User },
       { routeName: 'Security', icon: ShieldCheck },
       { routeName: 'NotificationPreferences', icon: Bell },
+      { routeName: 'Appearance', icon: SunMoon },
       { routeName: 'CardProgram', icon: GraduationCap },
     ],
   },

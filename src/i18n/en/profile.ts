@@ -14,6 +14,7 @@ export const profile = {
   links: {
     PersonalDetails: 'Personal details',
     Security: 'Security',
+    Appearance: 'Appearance',
     NotificationPreferences: 'Notifications',
     CardProgram: 'Card type',
     AutoTopUp: 'Auto top-up',
@@ -40,6 +41,11 @@ export const profile = {
       "An expense on this phone hasn't been sent. Signing out deletes it.",
     unsentExpenses_other:
       "{{count}} expenses on this phone haven't been sent. Signing out deletes them.",
+  },
+  appearances: {
+    dark: { title: 'Dark', description: 'Easy on the eyes at night and on the plane.' },
+    light: { title: 'Light', description: 'Easier to read in bright sunlight.' },
+    system: { title: 'Match phone', description: 'Changes whenever your phone switches between dark and light.' },
   },
   closeAccount: 'Close account',
   version: 'Curlew {{version}}',

@@ -9,11 +9,9 @@ import {
   ListRow,
   SearchField,
 } from '../../components';
-import { colors, tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { getCountryName } from '../../utils/countries';
 import type { CountryPickerProps } from '../viewTypes';
-
-const THEME = { backgroundColor: colors.background };
 
 /** The library supplies the countries and their search. Its own modal would cover the app lock. */
 export function CountryPicker({
@@ -22,6 +20,7 @@ export function CountryPicker({
   onClose,
 }: CountryPickerProps) {
   const { t } = useTranslation();
+  const { colors, tw } = useTheme();
 
   function handlePick(countryCode: string): void {
     onPick(countryCode);
@@ -58,7 +57,7 @@ export function CountryPicker({
         withModal={false}
         countryCode="AU"
         excludeCountries={['AU']}
-        theme={THEME}
+        theme={{ backgroundColor: colors.background }}
         flatListProps={listProps as FlatListProps<Country>}
         renderCountryFilter={({ value = '', onChangeText }) => (
           <View style={tw`flex-1 pb-2`}>

@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { BottomSheet, Button } from '../../components';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 import { formatIsoDate } from '../../utils/dates';
 import type { DatePickerProps } from '../viewTypes';
 
@@ -40,6 +40,7 @@ function AndroidDatePicker(props: DatePickerProps) {
 
 function IosDatePicker(props: DatePickerProps) {
   const { t } = useTranslation();
+  const { colorScheme, tw } = useTheme();
   const [selectedDate, setSelectedDate] = useState<Date | null>(null);
   const dateProps = buildDateProps(props);
   const value = selectedDate ?? dateProps.value;
@@ -61,7 +62,7 @@ function IosDatePicker(props: DatePickerProps) {
         {...dateProps}
         value={value}
         display="spinner"
-        themeVariant="dark"
+        themeVariant={colorScheme}
         onValueChange={(_, date) => setSelectedDate(date)}
         style={tw`self-center`}
       />

@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
-import { colors } from '../../theme';
+import { gradients } from '../../theme';
 import { Gradient } from './Gradient';
 
-const COLORS = [colors.accent, colors.background];
+const COLORS = gradients.virtualCard;
 
 test.each([
   ['vertical', { x: 0, y: 1 }],

@@ -1,10 +1,12 @@
 import { AddToWalletButton } from '@expensify/react-native-wallet';
 import { View } from 'react-native';
-import { tw } from '../../theme';
+import { useTheme } from '../../theme';
 
 const BORDER_RADIUS = 12;
 
 export function WalletBadge() {
+  const { tw } = useTheme();
+
   return (
     // The negative margin cancels one that the library does not let a style override.
     <View style={tw`-m-2.5`}>

@@ -4,6 +4,7 @@ import Config from 'react-native-config';
 import { getModel, getUniqueId, getVersion } from 'react-native-device-info';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import type { AppServices, ServerConnection } from '../types';
+import { appearanceController } from './appearanceController';
 import { biometricSigner } from './biometricSigner';
 import { createCaptureBlocker } from './captureBlocker';
 import { clipboardWriter } from './clipboardWriter';
@@ -67,6 +68,7 @@ export function createNativeServices(): AppServices {
     clipboardWriter,
     captureBlocker: createCaptureBlocker(errorReporter),
     hapticPlayer,
+    appearanceController,
     walletProvisioner: createWalletProvisioner(
       Config.HAS_APPLE_PAY_ENTITLEMENT === 'true'
     ),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { AppText, BottomSheet, TextButton } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { SupportContactRows } from '../../help';
 
 interface RecoveryHelpProps {
@@ -12,6 +12,7 @@ interface RecoveryHelpProps {
 /** A link to a sheet with support's contact details, for a user who cannot finish a reset. */
 export function RecoveryHelp({ topic }: RecoveryHelpProps) {
   const { t } = useTranslation('signIn');
+  const { tw } = useTheme();
   const sheet = useDisclosure();
   const title = t(`help.${topic}.title`);
 

@@ -10,7 +10,7 @@ import {
   useToast,
 } from '../../../components';
 import { useSecondsUntil } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useResendCode } from '../hooks/useResendCode';
 
 interface ResendCodeButtonProps {
@@ -31,6 +31,7 @@ export function ResendCodeButton({
   onResent,
 }: ResendCodeButtonProps) {
   const { t } = useTranslation('oneTimeCodes');
+  const { tw } = useTheme();
   const { showToast } = useToast();
   const isOffline = useIsOffline();
   const resendCode = useResendCode();

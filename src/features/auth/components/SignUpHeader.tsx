@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar, ScreenHeader } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 const STEPS = ['credentials', 'code', 'details', 'document'] as const;
 
@@ -12,6 +12,7 @@ interface SignUpHeaderProps {
 
 export function SignUpHeader({ step, onBack }: SignUpHeaderProps) {
   const { t } = useTranslation('onboarding');
+  const { tw } = useTheme();
   const stepNumber = STEPS.indexOf(step) + 1;
   return (
     <View>

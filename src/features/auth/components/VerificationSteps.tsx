@@ -4,10 +4,11 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { IconBadge, ListRow, RowGroup } from '../../../components';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 export function VerificationSteps() {
   const { t } = useTranslation('onboarding');
+  const { colors } = useTheme();
   return (
     <RowGroup>
       <ListRow

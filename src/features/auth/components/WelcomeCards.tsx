@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 import { PaymentCard } from '../../../components';
-import { addOpacity, tw } from '../../../theme';
+import { addOpacity, themes, useTheme } from '../../../theme';
 
 const ILLUSTRATION_SIZE = { width: 350, height: 310 };
 const ILLUSTRATION_LAST4 = '4821';
@@ -17,11 +17,12 @@ const FRONT_CARD_STYLE = {
   top: 86,
   width: 306,
   transform: [{ rotate: '5deg' }],
-  boxShadow: `0 14px 28px ${addOpacity('black', 0.45)}`,
+  boxShadow: `0 14px 28px ${addOpacity(themes.dark.colors.black, 0.45)}`,
 };
 
 /** The two cards on Welcome, scaled to the height that the text leaves free. */
 export function WelcomeCards() {
+  const { tw } = useTheme();
   const [scale, setScale] = useState<number | null>(null);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

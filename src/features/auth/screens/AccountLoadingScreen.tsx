@@ -8,7 +8,7 @@ import {
   Screen,
   StatusMessage,
 } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { SignOutButton } from '../../account';
 
 interface AccountLoadingScreenProps {
@@ -22,6 +22,7 @@ export function AccountLoadingScreen({
   onRetry,
 }: AccountLoadingScreenProps) {
   const { t } = useTranslation(['signIn', 'common']);
+  const { colors, tw } = useTheme();
   const errorMessage = describeError(error);
 
   if (errorMessage === undefined) {

@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { BiometricSignInButton } from '../components/BiometricSignInButton';
 import { usePasswordSignIn } from '../hooks/usePasswordSignIn';
 
@@ -26,6 +26,7 @@ export function SignInScreen({
   route,
 }: StackScreenProps<'SignIn'>) {
   const { t } = useTranslation('signIn');
+  const { tw } = useTheme();
   const signIn = usePasswordSignIn();
   const schemaForm = useSchemaForm({
     schema: signInSchema,

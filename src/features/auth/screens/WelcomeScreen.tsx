@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, IconBadge } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services';
-import { gradients, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { SessionEndNotice } from '../../account';
 import { WelcomeCards } from '../components/WelcomeCards';
 import { useResumeSignUp } from '../hooks/useResumeSignUp';
@@ -21,6 +21,7 @@ const BENEFITS = [
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { t } = useTranslation('onboarding');
+  const { colors, tw } = useTheme();
   const { Gradient } = useServices().views;
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const insets = useSafeAreaInsets();
@@ -33,7 +34,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   return (
     <View style={[tw`flex-1 bg-background`, safeAreaPadding]}>
       <View style={tw`absolute inset-x-0 top-0 h-3/5`}>
-        <Gradient colors={gradients.welcome} direction="vertical" />
+        <Gradient colors={[colors['accent-glow'], colors.background]} direction="vertical" />
       </View>
       <ScrollView
         alwaysBounceVertical={false}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, DetailRow, ProgressBar } from '../../../components';
 import { useSecondsUntil } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatCountdown } from '../../../utils/dates';
 import type { TimedApproval } from '../hooks/usePaymentApproval';
 
@@ -14,6 +14,7 @@ interface ApprovalCountdownProps {
 
 export function ApprovalCountdown({ approval }: ApprovalCountdownProps) {
   const { t } = useTranslation('paymentApprovals');
+  const { tw } = useTheme();
   const seconds = useSecondsUntil(approval.deadlineMs);
   const lifetimeSeconds =
     (Date.parse(approval.expiresAt) - Date.parse(approval.createdAt)) / 1000;

@@ -12,7 +12,7 @@ import {
   Pill,
   RowGroup,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import type { TimedApproval } from '../hooks/usePaymentApproval';
 import { ApprovalCardRow } from './ApprovalCardRow';
@@ -25,6 +25,7 @@ interface ApprovalRequestProps {
 
 export function ApprovalRequest({ approval }: ApprovalRequestProps) {
   const { t } = useTranslation('paymentApprovals');
+  const { tw } = useTheme();
   const isCardCheck = Big(approval.localAmount).eq(0);
   const isForeignCurrency = approval.localCurrency !== HOME_CURRENCY;
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Logo } from '../../../components';
 import { useServices } from '../../../services';
-import { gradients, tw } from '../../../theme';
+import { gradients, useTheme } from '../../../theme';
 import type { Card } from '../hooks/useCards';
 
 interface CardThumbnailProps {
@@ -10,6 +10,7 @@ interface CardThumbnailProps {
 }
 
 export function CardThumbnail({ type, isFrozen = false }: CardThumbnailProps) {
+  const { tw } = useTheme();
   const { Gradient } = useServices().views;
   return (
     <View aria-hidden style={tw`h-8 w-12 overflow-hidden rounded-md`}>

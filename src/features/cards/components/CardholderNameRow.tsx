@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow, RowGroup, useCopyText } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 interface CardholderNameRowProps {
   name: string;
@@ -11,6 +11,7 @@ interface CardholderNameRowProps {
 /** The name for a checkout or a wallet, for which the revealed card image has no space. */
 export function CardholderNameRow({ name }: CardholderNameRowProps) {
   const { t } = useTranslation('cards');
+  const { colors, tw } = useTheme();
   const copyText = useCopyText();
   return (
     <View style={tw`mt-3`}>

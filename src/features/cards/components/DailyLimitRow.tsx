@@ -11,7 +11,7 @@ import {
   ProgressBar,
   RowAction,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { getDailyLimitRemainder } from '../cardSelectors';
@@ -23,6 +23,7 @@ interface DailyLimitRowProps {
 
 export function DailyLimitRow({ card }: DailyLimitRowProps) {
   const { t } = useTranslation('cards', { keyPrefix: 'dailyLimit' });
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { dailyLimitAUD } = card.controls;
   const remainderAUD = getDailyLimitRemainder(card);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice } from '../../../components';
 import { useSecondsUntil } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatCountdown } from '../../../utils/dates';
 import { useAllowDccOnce } from '../hooks/useCardControls';
 import type { Card } from '../hooks/useCards';
@@ -14,6 +14,7 @@ interface DccAllowanceProps {
 /** The "Allow once" button, or the time left while the allowance is in effect. */
 export function DccAllowance({ card }: DccAllowanceProps) {
   const { t } = useTranslation('cards', { keyPrefix: 'dcc' });
+  const { tw } = useTheme();
   const allowDccOnce = useAllowDccOnce();
   const seconds = useSecondsUntil(card.dccAllowanceDeadlineMs);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorNotice } from '../../../components';
 import { useHasPassed, useIsLargeText } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type {
   DecisionMutation,
   TimedApproval,
@@ -24,6 +24,7 @@ interface DecisionButtonsProps {
 
 export function DecisionButtons({ approval, mutation }: DecisionButtonsProps) {
   const { t } = useTranslation('paymentApprovals');
+  const { tw } = useTheme();
   const isSideBySide = !useIsLargeText();
   const [enableTimeMs] = useState(() => Date.now() + INPUT_DELAY_MS);
   const isEnabled = useHasPassed(enableTimeMs) && !mutation.isPending;

@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from 'react-i18next';
 import { AppText, IconBadge, RowGroup } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { Card } from '../hooks/useCards';
 import { ControlSwitchRow } from './ControlSwitchRow';
 
@@ -15,6 +15,7 @@ export function OtherWalletsControl({
   explanation,
 }: OtherWalletsControlProps) {
   const { t } = useTranslation('cards');
+  const { tw } = useTheme();
   return (
     <RowGroup>
       <ControlSwitchRow

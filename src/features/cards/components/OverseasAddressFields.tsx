@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { FormTextField, PickerField } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { useServices } from '../../../services';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { getCountryName } from '../../../utils/countries';
 
 export function OverseasAddressFields() {
   const { t } = useTranslation(['cards', 'common']);
+  const { tw } = useTheme();
   const { CountryPicker } = useServices().views;
   const picker = useDisclosure();
   const { field, fieldState, formState } = useController({

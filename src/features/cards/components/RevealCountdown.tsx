@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, ProgressBar } from '../../../components';
 import { useSecondsUntil } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 interface RevealCountdownProps {
   deadlineMs: number;
@@ -14,6 +14,7 @@ export function RevealCountdown({
   totalSeconds,
 }: RevealCountdownProps) {
   const { t } = useTranslation('cards');
+  const { tw } = useTheme();
   const seconds = useSecondsUntil(deadlineMs);
   return (
     <>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { AppText, TextButton } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { CardReveal } from '../hooks/useCardReveal';
 import { RevealCountdown } from './RevealCountdown';
 
@@ -15,6 +15,7 @@ export function RevealStatus({
   reveal: { secrets, isPending, hideSecrets },
 }: RevealStatusProps) {
   const { t } = useTranslation('cards', { keyPrefix: 'reveal' });
+  const { colors, tw } = useTheme();
   const idleHint = t(useIsOffline() ? 'offlineHint' : 'hint');
 
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { PaymentCard, Touchable } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { groupCardDigits } from '../../../utils/text';
 import { useCurrentUser } from '../../account';
 import { useCardReveal } from '../hooks/useCardReveal';
@@ -18,6 +18,7 @@ interface RevealableCardProps {
 /** The card image, which shows its number, expiry and CVV after a tap and step-up. */
 export function RevealableCard({ card }: RevealableCardProps) {
   const { t } = useTranslation('cards', { keyPrefix: 'reveal' });
+  const { tw } = useTheme();
   const isOffline = useIsOffline();
   const reveal = useCardReveal(card.id);
   const { secrets } = reveal;

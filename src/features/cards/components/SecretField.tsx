@@ -7,7 +7,7 @@ import {
   useCopySecret,
   useFittedFontSize,
 } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 const MAX_FONT_SIZE = 19;
 
@@ -25,6 +25,7 @@ export function SecretField({
   displayText = value,
 }: SecretFieldProps) {
   const { t } = useTranslation('cards');
+  const { colors, tw } = useTheme();
   const copySecret = useCopySecret();
   const { fontSize, onLayout } = useFittedFontSize(
     displayText.length,

@@ -16,7 +16,7 @@ import {
   Pill,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 import { useChangeToken } from '../hooks/useCardTokens';
 import type { CardToken } from '../hooks/useCardTokens';
@@ -42,6 +42,7 @@ interface TokenRowProps {
 /** A device that has the card, with a sheet that suspends, resumes or removes it. */
 export function TokenRow({ token }: TokenRowProps) {
   const { t } = useTranslation('phoneWallets', { keyPrefix: 'devices' });
+  const { colors } = useTheme();
   const isOffline = useIsOffline();
   const actionSheet = useDisclosure();
   const removalSheet = useDisclosure();

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { AppText, IconBadge, RowGroup, Section } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { Card } from '../hooks/useCards';
 import { ControlSwitchRow } from './ControlSwitchRow';
 import { DccAllowance } from './DccAllowance';
@@ -14,6 +14,7 @@ interface TravelControlsProps {
 /** The opt-in controls, each with an explanation. */
 export function TravelControls({ card }: TravelControlsProps) {
   const { t } = useTranslation('cards');
+  const { tw } = useTheme();
   return (
     <Section title={t('controls.travelTitle')}>
       <RowGroup>

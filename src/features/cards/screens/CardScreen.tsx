@@ -14,7 +14,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import type { TabRoutes } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { SuspensionNotice } from '../../account';
 import { findCardByType } from '../cardSelectors';
 import { CardOverview } from '../components/CardOverview';
@@ -31,6 +31,7 @@ export function CardScreen({
   Transactions,
 }: CardScreenProps) {
   const { t } = useTranslation(['cards', 'common']);
+  const { tw } = useTheme();
   const rootNavigation = useNavigation();
   const cardsQuery = useCards();
   const cards = cardsQuery.data ?? [];

@@ -4,7 +4,7 @@ import { UnconfirmedWriteError } from '../../../api';
 import { Button, QueryContent, Screen, Skeleton } from '../../../components';
 import { useHasPassed } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { ApprovalRequest } from '../components/ApprovalRequest';
 import { ApprovalResult } from '../components/ApprovalResult';
 import { DecisionButtons } from '../components/DecisionButtons';
@@ -18,6 +18,7 @@ export function PaymentApprovalScreen({
   route,
 }: StackScreenProps<'PaymentApproval'>) {
   const { t } = useTranslation(['paymentApprovals', 'common']);
+  const { tw } = useTheme();
   const { approvalId } = route.params;
   const approvalQuery = usePaymentApproval(approvalId);
   const decideApproval = useDecideApproval(approvalId);

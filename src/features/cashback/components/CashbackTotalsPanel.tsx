@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, LargeAmount, MoneyText, Surface } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import type { CashbackSummary } from '../hooks/useCashback';
 
@@ -15,6 +15,7 @@ interface CashbackTotalsPanelProps {
 
 export function CashbackTotalsPanel({ summary }: CashbackTotalsPanelProps) {
   const { t } = useTranslation('cashback');
+  const { colors, tw } = useTheme();
   const isRow = !useIsLargeText();
 
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, IconBadge, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { CATEGORY_BADGES, getCategoryName } from '../../transactions';
 import { formatCashbackRate } from '../formatCashbackRate';
 import type { CashbackSummary } from '../hooks/useCashback';
@@ -14,6 +14,7 @@ export function EligibleCategoriesPanel({
   summary: { rate, pendingDays, eligibleCategories },
 }: EligibleCategoriesPanelProps) {
   const { t } = useTranslation('cashback');
+  const { tw } = useTheme();
   return (
     <Surface style={tw`gap-3`}>
       <View>

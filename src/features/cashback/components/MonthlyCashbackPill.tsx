@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { Pill, Touchable } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { formatCashbackRate } from '../formatCashbackRate';
@@ -11,6 +11,7 @@ import { useCashbackSummary } from '../hooks/useCashback';
 /** Opens Cash back. Until the user has earned any, it shows the rate instead of a zero. */
 export function MonthlyCashbackPill() {
   const { t } = useTranslation('cashback');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const summary = useCashbackSummary().data;
   if (summary === undefined) {

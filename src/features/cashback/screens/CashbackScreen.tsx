@@ -13,7 +13,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { CashbackEntryRow } from '../components/CashbackEntryRow';
 import { CashbackTotalsPanel } from '../components/CashbackTotalsPanel';
 import { EligibleCategoriesPanel } from '../components/EligibleCategoriesPanel';
@@ -26,6 +26,7 @@ import type { CashbackFilter, CashbackSummary } from '../hooks/useCashback';
 
 export function CashbackScreen() {
   const { t } = useTranslation('cashback');
+  const { tw } = useTheme();
   const [selectedFilter, setSelectedFilter] = useState<CashbackFilter>('all');
   const summaryQuery = useCashbackSummary();
   const entriesQuery = useCashbackEntries(selectedFilter);

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Logo } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 /** What the app switcher's snapshot shows in place of the screen. */
 export function PrivacyOverlay() {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   return (
     <View
       accessible

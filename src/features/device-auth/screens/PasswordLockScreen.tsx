@@ -14,7 +14,7 @@ import {
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useSignOut } from '../../account';
 import { KeyRenewalSwitch } from '../components/KeyRenewalSwitch';
 import { KeyStatusNotice } from '../components/KeyStatusNotice';
@@ -31,6 +31,7 @@ interface PasswordLockScreenProps {
 /** The app lock on a phone with no usable biometric key. */
 export function PasswordLockScreen({ onVerified }: PasswordLockScreenProps) {
   const { t } = useTranslation('appLock');
+  const { tw } = useTheme();
   const { name } = useBiometry();
   const signOut = useSignOut();
   const verifyPassword = useVerifyPassword();

@@ -9,7 +9,7 @@ import {
   Section,
   Skeleton,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { isRejectedFileError } from '../hooks/useExports';
 
 interface FileContentsProps<File> {
@@ -23,6 +23,7 @@ export function FileContents<File>({
   children,
 }: FileContentsProps<File>) {
   const { t } = useTranslation('fileExports');
+  const { tw } = useTheme();
   const isOffline = useIsOffline();
   if (isOffline) {
     return <Notice message={t('offline')} />;

@@ -14,7 +14,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { OlderTripsButton } from '../../trips';
 import type { Period } from '../hooks/usePeriod';
 import { DatesRow } from './DatesRow';
@@ -33,6 +33,7 @@ export function PeriodPicker({
   isDisabled,
 }: PeriodPickerProps) {
   const { t } = useTranslation(['fileExports', 'common']);
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const sheet = useDisclosure();
   const { selectedOption } = period;

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Surface } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 interface StatementContentsProps {
   lineCount: number;
@@ -14,6 +14,7 @@ export function StatementContents({
   isTrip,
 }: StatementContentsProps) {
   const { t } = useTranslation('fileExports');
+  const { colors, tw } = useTheme();
   const walletDescriptions =
     lineCount === 0
       ? [t('statement.noLines')]

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, MoneyText, RowGroup } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { DEBT_COLORS, getDebtStatus } from '../../../utils/debts';
 import { getMemberLabel } from '../memberLabels';
@@ -19,6 +19,8 @@ interface BalanceChartProps {
 }
 
 function BalanceBar({ ratio }: BalanceBarProps) {
+  const { tw } = useTheme();
+
   return (
     <View aria-hidden style={tw`mt-1.5 h-1.5 rounded-full bg-surface-raised`}>
       {ratio !== 0 && (
@@ -36,6 +38,7 @@ function BalanceBar({ ratio }: BalanceBarProps) {
 
 export function BalanceChart({ group }: BalanceChartProps) {
   const { t } = useTranslation('groups');
+  const { tw } = useTheme();
   const isRow = !useIsLargeText();
   const maxBalance = Math.max(
     1,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import { AppText, IconBadge, ListRow, MoneyText } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatRecentTime } from '../../../utils/dates';
 import { getShortLabel } from '../memberLabels';
@@ -18,6 +18,7 @@ interface ChangeRowProps {
 
 export function ChangeRow({ group, change, onPress }: ChangeRowProps) {
   const { t } = useTranslation('groups');
+  const { tw } = useTheme();
   const { actor, amountAUD, payment } = change;
   // The actor may have been removed since.
   const directory = { ...group, removedMembers: actor ? [actor] : [] };

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { AppText, LargeAmount, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 
 interface DebtPanelProps extends PropsWithChildren {
@@ -18,6 +18,8 @@ export function DebtPanel({
   caption,
   children,
 }: DebtPanelProps) {
+  const { tw } = useTheme();
+
   return (
     <Surface style={tw`pt-5`}>
       <AppText variant="paragraph" color="text-muted" style={tw`text-center`}>

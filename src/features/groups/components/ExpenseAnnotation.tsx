@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RetryRow, RowGroup } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import {
   AnnotationActions,
   AnnotationPanel,
@@ -18,6 +18,7 @@ interface ExpenseAnnotationProps {
 /** The user's own note, Work tag and receipts, which no other member sees. */
 export function ExpenseAnnotation({ expense }: ExpenseAnnotationProps) {
   const { t } = useTranslation('annotations');
+  const { tw } = useTheme();
   const subject = { type: 'expense', id: expense.id } as const;
   const { data: annotation, isLoadingError, refetch } = useAnnotation(subject);
   const queuedExpense = useExpenseQueue().queuedReceipts.find(

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { listPageResults } from '../../../api';
 import { PagedList, RowGroup } from '../../../components';
 import type { ItemNeighbours } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
 import { useExpenses } from '../hooks/useExpenseQueries';
 import { useQueuedExpenses } from '../hooks/useExpenseQueue';
@@ -24,6 +24,7 @@ export function ExpenseList({
   emptyState,
   children,
 }: ExpenseListProps) {
+  const { tw } = useTheme();
   const { expensesQuery, groupDetail } = useExpenses(groupId);
   const days = expensesQuery.data?.pages.flatMap((page) => page.days) ?? [];
   const savedIds = new Set(

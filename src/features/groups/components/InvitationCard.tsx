@@ -14,7 +14,7 @@ import {
   useToast,
 } from '../../../components';
 import { useDisclosure, useIsLargeText } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { getDebtStatus } from '../../../utils/debts';
 import { useCurrentTrip } from '../../trips';
 import { describeMyBalance } from '../balances';
@@ -30,6 +30,7 @@ interface InvitationCardProps {
 
 export function InvitationCard({ invitation }: InvitationCardProps) {
   const { t } = useTranslation(['groups', 'splits']);
+  const { tw } = useTheme();
   const { groupId, groupName, inviterName, memberCount } = invitation;
   const navigation = useNavigation();
   const { showErrorToast } = useToast();

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AppText, MoneyText } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 
 interface ListCaptionProps {
@@ -10,6 +10,8 @@ interface ListCaptionProps {
 
 /** The heading of a day's expenses, or of the queued ones. */
 export function ListCaption({ title, totalAUD }: ListCaptionProps) {
+  const { tw } = useTheme();
+
   return (
     <View style={tw`flex-row flex-wrap justify-between gap-x-3 px-1 pb-2 pt-1`}>
       <AppText role="heading" variant="label" color="text-muted">

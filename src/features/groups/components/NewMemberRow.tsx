@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppTextInput, IconButton } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { PersonAvatar, getPersonLabel } from '../../send';
 import { ReviewedPersonRow } from '../../splits';
 import type { NewMember } from '../groupSchemas';
@@ -22,6 +22,7 @@ export function NewMemberRow({
   onRemove,
 }: NewMemberRowProps) {
   const { t } = useTranslation('groups');
+  const { tw } = useTheme();
   const { data: limits } = useGroupLimits();
   const name = person ? getPersonLabel(person) : typedName || t('guestTag');
   const removeButton = (

@@ -13,7 +13,7 @@ import {
   useFieldError,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useCurrentUser } from '../../account';
 import type { Person } from '../../send';
 import { ParticipantPickerSheet } from '../../splits';
@@ -28,6 +28,7 @@ interface NewMembersFieldProps {
 /** The `members` field of a form: the people to invite, and the guests to add. */
 export function NewMembersField({ existingMemberCount }: NewMembersFieldProps) {
   const { t } = useTranslation('groups');
+  const { tw } = useTheme();
   const user = useCurrentUser();
   const picker = useDisclosure();
   const { maxMemberCount = Infinity } = useGroupLimits().data ?? {};

@@ -12,7 +12,7 @@ import {
   useToast,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatAbsoluteAUD } from '../balances';
 import { useRejectPayment } from '../hooks/useGroupMutations';
 import { useGroupPayments } from '../hooks/useGroupQueries';
@@ -26,6 +26,7 @@ interface PaymentListProps extends PropsWithChildren {
 /** The payments made so far, below `children`. Its Screen sets `isScrollable={false}`. */
 export function PaymentList({ group, children }: PaymentListProps) {
   const { t } = useTranslation('groups');
+  const { tw } = useTheme();
   const { showErrorToast } = useToast();
   const paymentsQuery = useGroupPayments(group.id);
   const { mutate: rejectPayment } = useRejectPayment();

@@ -10,7 +10,7 @@ import {
   MoneyText,
   RowAction,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatRelativeDay } from '../../../utils/dates';
 import { getPaymentRole } from '../balances';
@@ -25,6 +25,7 @@ interface PaymentRowProps {
 
 export function PaymentRow({ group, payment, onReject }: PaymentRowProps) {
   const { t } = useTranslation('groups');
+  const { tw } = useTheme();
   const isOffline = useIsOffline();
   const { fromMember, toMember, isFromWallet } = payment;
   // Either member may have been removed since.

@@ -3,7 +3,7 @@ import { isToday } from 'date-fns/isToday';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 import { useShareablePurchases } from '../hooks/useShareablePurchases';
 
@@ -13,6 +13,7 @@ interface PurchasePromptProps {
 
 export function PurchasePrompt({ groupId }: PurchasePromptProps) {
   const { t } = useTranslation('expenses');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { suggestedPurchases } = useShareablePurchases(groupId);
   const oldestPurchase = suggestedPurchases.at(-1);

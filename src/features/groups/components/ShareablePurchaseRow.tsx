@@ -10,7 +10,7 @@ import {
   Touchable,
   useToast,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { CATEGORY_BADGES } from '../../transactions';
@@ -49,6 +49,7 @@ export function ShareablePurchaseRow({
   onShare,
 }: ShareablePurchaseRowProps) {
   const { t } = useTranslation('expenses');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { showErrorToast } = useToast();
   const lookUpCurrency = useCurrencyLookup();

@@ -11,7 +11,7 @@ import {
   useToast,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { ExpenseDetails } from '../components/ExpenseDetails';
 import { useExpense, useExpenses } from '../hooks/useExpenseQueries';
@@ -25,6 +25,7 @@ interface LoadedExpenseScreenProps {
 
 function LoadedExpenseScreen({ expense, query }: LoadedExpenseScreenProps) {
   const { t } = useTranslation('expenses');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { showToast, showErrorToast } = useToast();

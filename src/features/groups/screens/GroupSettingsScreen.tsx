@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { closeSteps } from '../../money-actions';
 import { GroupFallbackScreen } from '../components/GroupFallbackScreen';
 import { RemoveMemberRow } from '../components/RemoveMemberRow';
@@ -35,6 +35,7 @@ export function GroupSettingsScreen({
   route,
 }: StackScreenProps<'GroupSettings'>) {
   const { t } = useTranslation(['groups', 'expenses']);
+  const { colors } = useTheme();
   const { groupId } = route.params;
   const isOffline = useIsOffline();
   const { showErrorToast: onError } = useToast();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, EmptyState, Pill, Screen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { DEBT_COLORS, getDebtStatus } from '../../../utils/debts';
 import { formatAbsoluteAUD } from '../balances';
 import { GroupFallbackScreen } from '../components/GroupFallbackScreen';
@@ -19,6 +19,7 @@ export function MemberScreen({
   route,
 }: StackScreenProps<'Member'>) {
   const { t } = useTranslation('groups');
+  const { tw } = useTheme();
   const { groupId, memberId } = route.params;
   const group = useGroup(groupId);
   if (group === undefined) {

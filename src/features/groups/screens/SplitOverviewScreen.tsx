@@ -5,17 +5,20 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { DebtOverview, useSplitSummary } from '../../splits';
 import { OverviewHeader } from '../components/OverviewHeader';
 import { useGroupOverview } from '../hooks/useGroupQueries';
 
-const skeleton = (
+function OverviewSkeleton() {
+  const { tw } = useTheme();
+  return (
   <>
     <Skeleton style={tw`h-56`} />
     <SkeletonRows rowCount={2} />
   </>
 );
+}
 
 /** Groups and one-off splits, headed by their net amount. */
 export function SplitOverviewScreen() {
@@ -24,10 +27,10 @@ export function SplitOverviewScreen() {
   const summaryQuery = useSplitSummary();
   return (
     <Screen title={t('title')} query={overviewQuery} isScrollable={false}>
-      <QueryContent query={summaryQuery} skeleton={skeleton}>
+      <QueryContent query={summaryQuery} skeleton={<OverviewSkeleton />}>
         {(summary) => (
           <DebtOverview summary={summary}>
-            <QueryContent query={overviewQuery} skeleton={skeleton}>
+            <QueryContent query={overviewQuery} skeleton={<OverviewSkeleton />}>
               {(overview) => <OverviewHeader overview={overview} />}
             </QueryContent>
           </DebtOverview>

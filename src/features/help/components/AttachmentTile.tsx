@@ -8,7 +8,7 @@ import {
   Touchable,
   useExportUploadedFile,
 } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatFileSize } from '../../../utils/files';
 import type { Attachment } from '../types';
 
@@ -19,6 +19,7 @@ interface AttachmentTileProps {
 /** A photo opens on its own screen, and a PDF in the system's sheet. */
 export function AttachmentTile({ attachment }: AttachmentTileProps) {
   const { t } = useTranslation('messages');
+  const { colors, tw } = useTheme();
   const navigation = useNavigation();
   const fileExport = useExportUploadedFile(
     '/support-attachments/{id}',

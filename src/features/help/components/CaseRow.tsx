@@ -2,7 +2,7 @@ import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, IconBadge, Touchable } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRelativeDay, formatTime } from '../../../utils/dates';
 import { TOPIC_BADGES } from '../caseTopics';
 import type { SupportCase } from '../types';
@@ -16,6 +16,7 @@ interface CaseRowProps {
 
 export function CaseRow({ supportCase, onPress }: CaseRowProps) {
   const { t } = useTranslation('messages');
+  const { tw } = useTheme();
   const { lastMessageAt, preview, subject, topic, unreadCount } = supportCase;
   const formatLastMessageTime = isToday(lastMessageAt)
     ? formatTime

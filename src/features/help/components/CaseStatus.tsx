@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 import type { SupportCase } from '../types';
 
@@ -19,6 +19,7 @@ export function CaseStatus({
   supportCase: { nextUpdateOn, number, state },
 }: CaseStatusProps) {
   const { t } = useTranslation('messages');
+  const { tw } = useTheme();
   return (
     <AppText variant="caption" color="text-muted" style={tw`shrink`}>
       {t('caseNumber', { number })}

@@ -11,7 +11,7 @@ import {
   TextButton,
   Touchable,
 } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HELP_TOPICS } from '../helpTopics';
 import type { HelpTopicName } from '../helpTopics';
 
@@ -22,6 +22,7 @@ interface HelpTopicRowProps {
 /** A question that expands to its explanation and one action. */
 export function HelpTopicRow({ topic }: HelpTopicRowProps) {
   const { t } = useTranslation('help');
+  const { colors, tw } = useTheme();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatTime } from '../../../utils/dates';
 import type { SupportMessage } from '../types';
 import { AttachmentTile } from './AttachmentTile';
 
-const BUBBLE_STYLES = {
-  user: tw`rounded-br-md bg-accent`,
-  operator: tw`rounded-bl-md bg-surface`,
-  system: tw`rounded-bl-md border border-border`,
+const BUBBLE_CLASSES = {
+  user: 'rounded-br-md bg-accent',
+  operator: 'rounded-bl-md bg-surface',
+  system: 'rounded-bl-md border border-border',
 };
 
 interface MessageBubbleProps {
@@ -20,6 +20,7 @@ export function MessageBubble({
   message: { attachments, author, createdAt, text },
 }: MessageBubbleProps) {
   const { t } = useTranslation('messages');
+  const { tw } = useTheme();
   const isOwn = author === 'user';
 
   return (
@@ -43,10 +44,7 @@ export function MessageBubble({
       )}
       {text !== '' && (
         <View
-          style={[
-            tw`max-w-full rounded-card px-4 py-2.5`,
-            BUBBLE_STYLES[author],
-          ]}
+          style={tw.style('max-w-full rounded-card px-4 py-2.5', BUBBLE_CLASSES[author])}
         >
           <AppText
             selectable

@@ -17,7 +17,7 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import type { PickedFile } from '../../../services';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useMessageDraft } from '../hooks/useMessageDraft';
 import { useMessageLimits } from '../hooks/useSupportContact';
 import type { MessageContent } from '../types';
@@ -37,6 +37,7 @@ export function MessageComposer<Result>({
   onSent,
 }: MessageComposerProps<Result>) {
   const { t } = useTranslation('messages', { keyPrefix: 'composer' });
+  const { tw } = useTheme();
   const limits = useMessageLimits();
   const draft = useMessageDraft(draftId);
   const sources = useDisclosure();

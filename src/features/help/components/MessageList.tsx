@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { listPageResults } from '../../../api';
 import { AppText, TextButton } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
 import type { useSupportMessages } from '../hooks/useSupportCases';
 import type { SupportMessage } from '../types';
@@ -19,6 +19,7 @@ interface MessageListProps {
 /** A thread that opens at its newest message, and loads earlier pages as it scrolls up. */
 export function MessageList({ query, header }: MessageListProps) {
   const { t } = useTranslation('messages');
+  const { colors, tw } = useTheme();
   const messages = listPageResults(query.data);
 
   function loadEarlierMessages(): void {

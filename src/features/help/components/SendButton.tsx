@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { Touchable } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 interface SendButtonProps {
   isDisabled: boolean;
@@ -17,6 +17,7 @@ export function SendButton({
   onPress,
 }: SendButtonProps) {
   const { t } = useTranslation('messages');
+  const { colors, tw } = useTheme();
   const isOffline = useIsOffline();
   return (
     <Touchable

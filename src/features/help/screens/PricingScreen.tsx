@@ -6,13 +6,14 @@ import {
   Screen,
   SkeletonRows,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { usePricing } from '../../account';
 import { FeesSection } from '../components/FeesSection';
 import { LimitsSection } from '../components/LimitsSection';
 
 export function PricingScreen() {
   const { t } = useTranslation('help');
+  const { tw } = useTheme();
   const pricingQuery = usePricing();
 
   return (

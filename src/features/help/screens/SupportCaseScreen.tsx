@@ -3,20 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, QueryContent, Screen, Skeleton } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { CaseStatus } from '../components/CaseStatus';
 import { MessageComposer } from '../components/MessageComposer';
 import { MessageList } from '../components/MessageList';
 import { useMarkMessageRead } from '../hooks/useMarkMessageRead';
 import { useSendMessage, useSupportMessages } from '../hooks/useSupportCases';
 
-const THREAD_SKELETON = (
+function ThreadSkeleton() {
+  const { tw } = useTheme();
+  return (
   <>
     <Skeleton style={tw`h-16 w-3/4 self-end`} />
     <Skeleton style={tw`h-24 w-4/5`} />
     <Skeleton style={tw`h-11 w-1/2 self-end`} />
   </>
 );
+}
 
 interface SupportCaseScreenProps extends StackScreenProps<'SupportCase'> {
   /** Passed by the navigator, because `transactions` imports `help`. */
@@ -28,6 +31,7 @@ export function SupportCaseScreen({
   CaseDisputes,
 }: SupportCaseScreenProps) {
   const { t } = useTranslation('messages');
+  const { tw } = useTheme();
   const { caseId } = route.params;
   const messagesQuery = useSupportMessages(caseId);
   const sendMessage = useSendMessage(caseId);
@@ -67,7 +71,7 @@ export function SupportCaseScreen({
           <CaseStatus supportCase={supportCase} />
         </View>
       )}
-      <QueryContent query={messagesQuery} skeleton={THREAD_SKELETON}>
+      <QueryContent query={messagesQuery} skeleton={<ThreadSkeleton />}>
         {() => <MessageList query={messagesQuery} header={listHeader} />}
       </QueryContent>
     </Screen>

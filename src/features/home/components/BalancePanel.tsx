@@ -7,7 +7,7 @@ import {
   Skeleton,
   Surface,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { MonthlyCashbackPill } from '../../cashback';
 import { RateAgeCaption } from '../../wallets';
@@ -20,6 +20,7 @@ interface BalancePanelProps {
 
 export function BalancePanel({ query }: BalancePanelProps) {
   const { t } = useTranslation('home');
+  const { tw } = useTheme();
 
   return (
     <Surface style={tw`gap-4 py-5`}>

@@ -8,7 +8,7 @@ import {
   ListRow,
   RowGroup,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { VirtualCardRow } from '../../cards';
 
 const SAMPLE_CURRENCIES = ['JPY', 'USD', 'EUR'];
@@ -20,6 +20,7 @@ interface GetStartedProps {
 /** Home's content while no wallet has money. */
 export function GetStarted({ walletCount }: GetStartedProps) {
   const { t } = useTranslation('home');
+  const { tw } = useTheme();
   const navigation = useNavigation();
 
   return (

@@ -9,12 +9,13 @@ import {
   IconButton,
   Touchable,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useCurrentUser } from '../../account';
 import { InboxButton } from '../../notifications';
 
 export function HomeHeader() {
   const { t } = useTranslation('home');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { legalName } = useCurrentUser();
   const [firstName = legalName] = legalName.split(' ');

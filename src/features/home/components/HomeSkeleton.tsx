@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import { Skeleton, SkeletonRows } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 /** The shape of the sections below the balance. */
 export function HomeSkeleton() {
+  const { tw } = useTheme();
+
   return (
     <>
       <Skeleton style={tw`mt-3 h-5 w-20`} />

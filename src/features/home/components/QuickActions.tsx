@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuickAction } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useCurrentUser } from '../../account';
 
 const ACTIONS = [
@@ -18,6 +18,7 @@ const ACTIONS = [
 
 export function QuickActions() {
   const { t } = useTranslation('home');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { isSuspended } = useCurrentUser();
 

@@ -7,7 +7,7 @@ import {
   LargeAmount,
   Surface,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { RateAgeCaption, isOverdrawn, useWallets } from '../../wallets';
@@ -20,6 +20,7 @@ interface WalletBalancePanelProps {
 
 export function WalletBalancePanel({ wallet }: WalletBalancePanelProps) {
   const { t } = useTranslation('walletDetail');
+  const { tw } = useTheme();
   const walletsQuery = useWallets();
   const { balance, balanceAUD, currency } = wallet;
 

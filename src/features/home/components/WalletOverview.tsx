@@ -3,7 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, Screen, Section } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY, getCurrencyName } from '../../../utils/currencies';
 import { AutoTopUpRow } from '../../load';
 import { RateChartPanel } from '../../rates';
@@ -21,6 +21,7 @@ interface WalletOverviewProps {
 
 export function WalletOverview({ wallet }: WalletOverviewProps) {
   const { t } = useTranslation('walletDetail');
+  const { tw } = useTheme();
   const transactionsQuery = useTransactions({ walletId: wallet.id });
   const walletsQuery = useWallets();
   const holdsQuery = useHolds();

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuickAction } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { useCurrentUser } from '../../account';
 import {
@@ -23,6 +23,7 @@ interface WalletQuickActionsProps {
 
 export function WalletQuickActions({ wallet }: WalletQuickActionsProps) {
   const { t } = useTranslation('walletDetail');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { isSuspended } = useCurrentUser();
   const wallets = useWallets().data;

@@ -6,7 +6,7 @@ import {
   MoneyText,
   Touchable,
 } from '../../../components';
-import { fonts, tw } from '../../../theme';
+import { fonts, useTheme } from '../../../theme';
 import { getBalanceColor } from '../../wallets';
 import type { Wallet } from '../../wallets';
 
@@ -19,6 +19,7 @@ interface WalletTileProps {
 }
 
 export function WalletTile({ wallet, minWidth }: WalletTileProps) {
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { balance, currency } = wallet;
   const isNarrow = minWidth < NARROW_TILE_WIDTH;

@@ -5,7 +5,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { getCurrencyName } from '../../../utils/currencies';
 import { findWallet, useWallets } from '../../wallets';
 import { WalletOverview } from '../components/WalletOverview';
@@ -13,6 +13,7 @@ import { WalletOverview } from '../components/WalletOverview';
 export function WalletDetailScreen({
   route,
 }: StackScreenProps<'WalletDetail'>) {
+  const { tw } = useTheme();
   const { currency } = route.params;
   const walletsQuery = useWallets();
   const wallet = findWallet(walletsQuery.data, currency);

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatDollars } from '../../../utils/money';
 
 const SUGGESTED_AMOUNTS = ['50', '100', '250', '500'];
@@ -18,6 +18,7 @@ export function AmountChips({
   isDisabled,
   onSelect,
 }: AmountChipsProps) {
+  const { tw } = useTheme();
   const isLargeText = useIsLargeText();
   const chips = SUGGESTED_AMOUNTS.map((amount) => (
     <Chip

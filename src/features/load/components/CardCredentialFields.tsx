@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormTextField } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatCardNumber, formatCvv, formatExpiry } from '../cardInput';
 
 // The largest text size at which 16 digits fit the field.
@@ -14,6 +14,7 @@ interface CardCredentialFieldsProps {
 
 export function CardCredentialFields({ onSubmit }: CardCredentialFieldsProps) {
   const { t } = useTranslation('fundingCards');
+  const { tw } = useTheme();
   const isRow = !useIsLargeText();
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Touchable } from '../../../components';
 import { useServices } from '../../../services';
-import { colors, fonts, tw } from '../../../theme';
+import { fonts, useTheme } from '../../../theme';
 import { KEYPAD_ROWS } from '../keypadInput';
 import type { KeypadKey } from '../keypadInput';
 
@@ -15,6 +15,7 @@ interface KeypadProps {
 /** A numeric keypad whose rows stretch to fill the screen's remaining height. */
 export function Keypad({ isDisabled, onKeyPress }: KeypadProps) {
   const { t } = useTranslation('load');
+  const { colors, tw } = useTheme();
   const { hapticPlayer } = useServices();
   const spokenLabels: Partial<Record<KeypadKey, string>> = {
     '.': t('keypad.decimalPoint'),

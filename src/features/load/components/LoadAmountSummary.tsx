@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDollars, formatMoney } from '../../../utils/money';
 import type { LimitName } from '../hooks/useLoadAmount';
@@ -22,6 +22,7 @@ export function LoadAmountSummary({
   violatedLimit,
 }: LoadAmountSummaryProps) {
   const { t } = useTranslation('load');
+  const { tw } = useTheme();
   const feeText =
     limits &&
     t('feeAndRemaining', {

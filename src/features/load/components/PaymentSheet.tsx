@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, BottomSheet, Button, ErrorNotice } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { cardCredentialsSchema } from '../cardInput';
 import { useAddFundingCard } from '../hooks/useFundingCards';
 import { CardCredentialFields } from './CardCredentialFields';
@@ -19,6 +19,7 @@ interface PaymentSheetProps {
 /** Adds a debit card. Its credentials exist only in this form, until the sheet closes. */
 export function PaymentSheet({ isVisible, onAdd, onClose }: PaymentSheetProps) {
   const { t } = useTranslation('fundingCards');
+  const { colors, tw } = useTheme();
   const addFundingCard = useAddFundingCard();
   const { form, submit, isSubmitting, submitError, clearSubmitError } =
     useSchemaForm({

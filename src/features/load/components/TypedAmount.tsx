@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText, useFittedFontSize } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
-import { fonts, tw } from '../../../theme';
+import { fonts, useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDollars, formatSpokenMoney } from '../../../utils/money';
 
@@ -16,6 +16,7 @@ interface TypedAmountProps {
 
 /** Shows a partial amount such as "$1,250.5", which LargeAmount would pad to two decimals. */
 export function TypedAmount({ amountText, isInvalid }: TypedAmountProps) {
+  const { tw } = useTheme();
   const displayText = amountText.replace(/^\d+/, formatDollars);
   const spokenText = formatSpokenMoney(amountText, HOME_CURRENCY);
   const { fontSize, onLayout } = useFittedFontSize(

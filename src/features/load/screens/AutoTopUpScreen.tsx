@@ -8,7 +8,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { AutoTopUpActions } from '../components/AutoTopUpActions';
 import { AutoTopUpDetails } from '../components/AutoTopUpDetails';
 import { LowBalanceAlertRows } from '../components/LowBalanceAlertRows';
@@ -17,6 +17,7 @@ import type { LowBalanceRule } from '../hooks/useLowBalanceRule';
 
 export function AutoTopUpScreen() {
   const { t } = useTranslation('autoTopUp');
+  const { tw } = useTheme();
   const ruleQuery = useLowBalanceRule();
 
   function renderRule(rule: LowBalanceRule) {

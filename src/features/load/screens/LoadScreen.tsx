@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Notice, Screen, TextButton } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { ResetRestrictionNotice } from '../../account';
@@ -22,6 +22,7 @@ import { useLoadLimits } from '../hooks/useLoadLimits';
 
 export function LoadScreen({ navigation, route }: StackScreenProps<'Load'>) {
   const { t } = useTranslation(['load', 'autoTopUp', 'common']);
+  const { tw } = useTheme();
   const { data: limits, isFetchedAfterMount, isSuccess } = useLoadLimits();
   const cardSelection = useCardSelection();
   const { cards, card, paymentSheet } = cardSelection;

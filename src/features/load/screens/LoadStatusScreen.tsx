@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { useAnnouncement, useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { closeSteps, usePreventBack } from '../../money-actions';
@@ -25,6 +25,7 @@ export function LoadStatusScreen({
   route,
 }: StackScreenProps<'LoadStatus'>) {
   const { t } = useTranslation('load');
+  const { tw } = useTheme();
   const { showToast } = useToast();
   // The bank's page ends at `returnUrl` whatever its outcome, which only the server can tell.
   const [hasReturned, setHasReturned] = useState(false);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, IconBadge, Touchable } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRecentTime } from '../../../utils/dates';
 import { NOTIFICATION_BADGES } from '../notificationBadges';
 import type { Notification } from '../types';
@@ -16,6 +16,7 @@ export function InboxRow({
   onPress,
 }: InboxRowProps) {
   const { t } = useTranslation('notifications');
+  const { tw } = useTheme();
   const isUnread = readAt === null;
   const time = formatRecentTime(createdAt);
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Animated, View, useWindowDimensions } from 'react-native';
 import { AppText, IconBadge, Touchable } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { NOTIFICATION_BADGES } from '../notificationBadges';
 import type { Notification } from '../types';
@@ -22,6 +22,7 @@ export function NotificationBanner({
   notification,
   onOpen,
 }: NotificationBannerProps) {
+  const { tw } = useTheme();
   const isFocused = useIsFocused();
   const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
   const openNotification = useOpenNotification();
@@ -49,7 +50,7 @@ export function NotificationBanner({
         role="link"
         accessibilityHint={notification.body}
         onPress={handlePress}
-        style={tw`min-h-11 flex-row items-center gap-2 rounded-3xl bg-white px-3.5 py-1`}
+        style={tw`min-h-11 flex-row items-center gap-2 rounded-3xl bg-text px-3.5 py-1`}
       >
         {hasIcon && (
           <View style={tw`-ml-2 rounded-full bg-background`}>

@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import {
   usePushPermission,
   useRequestPushPermission,
@@ -10,6 +10,7 @@ import {
 /** Opens the system prompt, which is shown only once. Hidden once the user has decided. */
 export function PushPermissionPrompt() {
   const { t } = useTranslation('notifications');
+  const { tw } = useTheme();
   const permission = usePushPermission();
   const request = useRequestPushPermission();
   if (permission !== 'undetermined') {

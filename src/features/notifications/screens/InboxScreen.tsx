@@ -12,7 +12,7 @@ import {
   Screen,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { InboxRow } from '../components/InboxRow';
 import { InboxToolbar } from '../components/InboxToolbar';
 import { PushPermissionPrompt } from '../components/PushPermissionPrompt';
@@ -22,6 +22,7 @@ import { useOpenNotification } from '../hooks/useOpenNotification';
 
 export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
   const { t } = useTranslation('notifications');
+  const { tw } = useTheme();
   const notificationsQuery = useNotifications();
   const openNotification = useOpenNotification();
   const hasItems = listPageResults(notificationsQuery.data).length > 0;

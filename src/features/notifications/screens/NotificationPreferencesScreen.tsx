@@ -9,7 +9,7 @@ import {
   Screen,
   SkeletonRows,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { PreferenceRow } from '../components/PreferenceRow';
 import { PushPermissionPrompt } from '../components/PushPermissionPrompt';
 import { useNotificationPreferences } from '../hooks/useNotificationPreferences';
@@ -17,6 +17,7 @@ import { usePushPermission } from '../hooks/usePushPermission';
 
 export function NotificationPreferencesScreen() {
   const { t } = useTranslation('notifications');
+  const { tw } = useTheme();
   const preferencesQuery = useNotificationPreferences();
   const permission = usePushPermission();
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, FileField } from '../../../components';
 import type { FileSource } from '../../../components';
 import type { PickedFile } from '../../../services';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatFileSize } from '../../../utils/files';
 import { FilePreview } from './FilePreview';
 
@@ -20,6 +20,7 @@ export function ApplicationFileField({
   maxFileBytes,
 }: ApplicationFileFieldProps) {
   const { t } = useTranslation('studentId');
+  const { tw } = useTheme();
   const { field, fieldState, formState } = useController({ name });
   const file: PickedFile | null = field.value;
   const isReady = file !== null && !fieldState.invalid;

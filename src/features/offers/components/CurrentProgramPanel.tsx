@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import { AppText, BrandPanel, BrandPanelHeader } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatLongDate } from '../../../utils/dates';
 
 interface CurrentProgramPanelProps {
@@ -13,6 +13,7 @@ export function CurrentProgramPanel({
   status: { program, studentUntil, youthUntil },
 }: CurrentProgramPanelProps) {
   const { t } = useTranslation('cardProgram');
+  const { tw } = useTheme();
   const endDate = program === 'youth' ? youthUntil : studentUntil;
   return (
     <BrandPanel style={tw`gap-4`}>

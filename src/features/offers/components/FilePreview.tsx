@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { IconBadge } from '../../../components';
 import type { PickedFile } from '../../../services';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 const PREVIEW_SIZE = 56;
 
@@ -16,6 +16,7 @@ interface FilePreviewProps {
 
 export function FilePreview({ file, isPortrait }: FilePreviewProps) {
   const { t } = useTranslation('studentId');
+  const { tw } = useTheme();
   if (file === null) {
     return (
       <IconBadge icon={isPortrait ? UserRound : FileText} size={PREVIEW_SIZE} />

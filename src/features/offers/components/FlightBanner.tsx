@@ -3,7 +3,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, BrandPanel, Skeleton, Touchable } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useFlightBanner } from '../hooks/useOffers';
 import { hasExpired } from '../offerExpiry';
 
@@ -13,6 +13,7 @@ interface FlightBannerProps {
 
 export function FlightBanner({ today }: FlightBannerProps) {
   const { t } = useTranslation('offers');
+  const { colors, tw } = useTheme();
   const navigation = useNavigation();
   const bannerQuery = useFlightBanner();
   const offer = bannerQuery.data?.offer;

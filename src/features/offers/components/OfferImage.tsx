@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { addOpacity, colors, tw } from '../../../theme';
+import { addOpacity, useTheme } from '../../../theme';
 import { CATEGORY_BADGES } from '../offerCategories';
 import type { Offer } from '../types';
 
@@ -17,6 +17,7 @@ export function OfferImage({
   iconSize,
   style,
 }: OfferImageProps) {
+  const { colors, tw } = useTheme();
   // The list recycles rows, so a boolean would carry over to another offer.
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const { icon: Icon, color } = CATEGORY_BADGES[category];
@@ -26,7 +27,7 @@ export function OfferImage({
       aria-hidden
       style={[
         tw`items-center justify-center overflow-hidden`,
-        { backgroundColor: addOpacity(color) },
+        { backgroundColor: addOpacity(colors[color]) },
         style,
       ]}
     >

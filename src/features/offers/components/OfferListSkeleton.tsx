@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { Skeleton, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 const ROW_COUNT = 4;
 
 export function OfferListSkeleton() {
+  const { tw } = useTheme();
+
   return (
     <View style={tw`gap-2.5`}>
       {Array.from({ length: ROW_COUNT }, (_, index) => (

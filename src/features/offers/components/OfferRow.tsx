@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Touchable } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { describeExpiry } from '../offerExpiry';
 import { roundToKilometres } from '../proximity';
 import type { Offer } from '../types';
@@ -16,6 +16,7 @@ interface OfferRowProps {
 
 export function OfferRow({ offer, today }: OfferRowProps) {
   const { t } = useTranslation('offers');
+  const { colors, tw } = useTheme();
   const navigation = useNavigation();
   const expiry = describeExpiry(offer, today);
 

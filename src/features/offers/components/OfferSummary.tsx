@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Pill } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { describeExpiry } from '../offerExpiry';
 import type { Offer } from '../types';
 import { OfferImage } from './OfferImage';
@@ -15,6 +15,7 @@ interface OfferSummaryProps {
 
 export function OfferSummary({ offer, today }: OfferSummaryProps) {
   const { t } = useTranslation('offers');
+  const { tw } = useTheme();
   return (
     <>
       <OfferImage

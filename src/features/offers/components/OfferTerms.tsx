@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, DetailRow, RowGroup } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 import type { OfferDetail } from '../types';
 
@@ -10,6 +10,7 @@ interface OfferTermsProps {
 
 export function OfferTerms({ offer }: OfferTermsProps) {
   const { t } = useTranslation('offers');
+  const { tw } = useTheme();
   return (
     <RowGroup>
       {offer.description !== null && (

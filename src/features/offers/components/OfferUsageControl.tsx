@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { AppText, Button, TextButton, useToast } from '../../../components';
-import { addOpacity, colors, tw } from '../../../theme';
+import { addOpacity, useTheme } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 import { useSetOfferUsed } from '../hooks/useOffer';
 import type { Offer } from '../types';
@@ -15,6 +15,7 @@ interface OfferUsageControlProps {
 
 export function OfferUsageControl({ offer }: OfferUsageControlProps) {
   const { t } = useTranslation('offers');
+  const { colors, tw } = useTheme();
   const { showToast, showErrorToast } = useToast();
   const isOffline = useIsOffline();
   const setOfferUsed = useSetOfferUsed(offer.id);
@@ -43,7 +44,7 @@ export function OfferUsageControl({ offer }: OfferUsageControlProps) {
     <View
       style={[
         tw`min-h-[54px] flex-row items-center gap-2.5 rounded-control px-4`,
-        { backgroundColor: addOpacity('success') },
+        { backgroundColor: addOpacity(colors.success) },
       ]}
     >
       <CircleCheck size={20} color={colors.success} />

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, IconBadge, ListRow, Surface } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { ColorName } from '../../../theme';
 
 interface ProgramOptionProps extends PropsWithChildren {
@@ -25,6 +25,8 @@ export function ProgramOption({
   statusPill,
   children,
 }: ProgramOptionProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <Surface style={tw`gap-3.5 pt-1.5`}>
       <View style={tw`gap-1.5`}>

@@ -10,7 +10,7 @@ import {
   Touchable,
   useCopyText,
 } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { OfferDetail } from '../types';
 
 interface RedemptionPanelProps {
@@ -21,6 +21,7 @@ export function RedemptionPanel({
   offer: { code, partner, url },
 }: RedemptionPanelProps) {
   const { t } = useTranslation(['offers', 'common']);
+  const { colors, tw } = useTheme();
   const navigation = useNavigation();
   const copyText = useCopyText();
 

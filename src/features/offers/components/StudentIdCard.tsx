@@ -7,7 +7,7 @@ import {
   DetailRow,
   QrCode,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatLongDate } from '../../../utils/dates';
 import type { StudentId } from '../types';
 import { StudentIdStatePill } from './StudentIdStatePill';
@@ -22,6 +22,7 @@ interface StudentIdCardProps {
 
 export function StudentIdCard({ studentId }: StudentIdCardProps) {
   const { t } = useTranslation('studentId');
+  const { tw } = useTheme();
   const { legalName, qrCodeValue, state } = studentId;
   const { fontScale } = useWindowDimensions();
   const nameWidth =

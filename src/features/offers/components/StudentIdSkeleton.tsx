@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 import { Skeleton, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 export function StudentIdSkeleton() {
+  const { tw } = useTheme();
+
   return (
     <Surface style={tw`gap-6 p-5`}>
       <Skeleton style={tw`h-6 w-24`} />

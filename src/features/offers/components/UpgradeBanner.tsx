@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, BrandPanel } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { themes } from '../../../theme';
 import { CATEGORY_BADGES } from '../offerCategories';
 
 // The tiles form an arc.
@@ -15,6 +15,7 @@ const TILES = [
 
 export function UpgradeBanner() {
   const { t } = useTranslation('offers');
+  const { colors, tw } = themes.dark;
   return (
     <BrandPanel style={tw`grow justify-center gap-1 py-7`}>
       <View aria-hidden style={tw`mb-9 flex-row justify-center gap-2`}>

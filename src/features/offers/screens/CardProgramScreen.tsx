@@ -7,7 +7,7 @@ import {
   Skeleton,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { CurrentProgramPanel } from '../components/CurrentProgramPanel';
 import { StudentOption } from '../components/StudentOption';
 import { YouthOption } from '../components/YouthOption';
@@ -17,6 +17,7 @@ export function CardProgramScreen({
   navigation,
 }: StackScreenProps<'CardProgram'>) {
   const { t } = useTranslation('cardProgram');
+  const { tw } = useTheme();
   const programQuery = useCardProgram();
   const program = programQuery.data?.program;
 

@@ -9,7 +9,7 @@ import {
   StatusMessage,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { OfferSummary } from '../components/OfferSummary';
 import { OfferTerms } from '../components/OfferTerms';
 import { OfferUsageControl } from '../components/OfferUsageControl';
@@ -23,6 +23,7 @@ export function OfferDetailScreen({
   route,
 }: StackScreenProps<'OfferDetail'>) {
   const { t } = useTranslation('offers');
+  const { tw } = useTheme();
   const today = useSydneyDate();
   const offerQuery = useOffer(route.params.offer.id);
   const offer = offerQuery.data ?? route.params.offer;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedList, Screen, SearchField, Section } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { FlightBanner } from '../components/FlightBanner';
 import { LocationNotice } from '../components/LocationNotice';
 import { NoOffers } from '../components/NoOffers';
@@ -33,6 +33,7 @@ function getHeadingKey({ search, category, isExclusive, near }: OfferFilters) {
 
 export function OfferListScreen({ isStudent }: OfferListScreenProps) {
   const { t } = useTranslation('offers');
+  const { tw } = useTheme();
   const today = useSydneyDate();
   const filterState = useOfferFilters();
   const { filters, isFiltered } = filterState;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, LargeAmount, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney, formatRate } from '../../../utils/money';
 import type { CurrencyRate } from '../../rates';
@@ -14,6 +14,7 @@ interface AudValuePanelProps {
 
 export function AudValuePanel({ price, rate }: AudValuePanelProps) {
   const { t } = useTranslation('priceCheck');
+  const { tw } = useTheme();
   return (
     <Surface style={tw`items-center`}>
       <AppText variant="paragraph" color="text-muted" style={tw`text-center`}>

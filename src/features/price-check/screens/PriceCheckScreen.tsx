@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { QueryContent, Screen, Skeleton } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useRates } from '../../rates';
 import { PriceCalculator } from '../components/PriceCalculator';
 
 export function PriceCheckScreen() {
   const { t } = useTranslation('priceCheck');
+  const { tw } = useTheme();
   const ratesQuery = useRates();
   return (
     <Screen title={t('title')} query={ratesQuery}>

@@ -12,7 +12,7 @@ import {
   TextButton,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMoney, formatRate, formatRateValue } from '../../../utils/money';
 import { findWallet, useWallets } from '../../wallets';
 import { useCancelRateTarget } from '../hooks/useRateTargets';
@@ -27,6 +27,7 @@ interface ActiveTargetPanelProps {
 
 export function ActiveTargetPanel({ target }: ActiveTargetPanelProps) {
   const { t } = useTranslation(['rateTargets', 'common']);
+  const { tw } = useTheme();
   const isOffline = useIsOffline();
   const confirmation = useDisclosure();
   const cancellation = useCancelRateTarget(target.id);

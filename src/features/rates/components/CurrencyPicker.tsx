@@ -12,7 +12,7 @@ import {
   RowGroup,
   SearchField,
 } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { searchCurrencies, sortByRelevance } from '../searchCurrencies';
 import type { CurrencyOption } from '../searchCurrencies';
 
@@ -29,6 +29,7 @@ export function CurrencyPicker({
   onSelect,
 }: CurrencyPickerProps) {
   const { t } = useTranslation('rates');
+  const { colors, tw } = useTheme();
   const [searchText, setSearchText] = useState('');
   const matches = searchCurrencies(
     sortByRelevance(options, selectedCurrency),

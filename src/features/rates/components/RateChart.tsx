@@ -1,7 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RetryRow, Skeleton } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { RateAgeCaption } from '../../wallets';
 import { useRateHistory } from '../hooks/useRateHistory';
 import type { CurrencyPair } from '../types';
@@ -17,6 +17,7 @@ interface RateChartProps extends CurrencyPair {
 /** The pair's recent rates. Its states are compact, because it is never a screen's main content. */
 export function RateChart({ targetRate, ...pair }: RateChartProps) {
   const { t } = useTranslation('rates');
+  const { tw } = useTheme();
   const historyQuery = useRateHistory(pair);
   const { data: history, isLoadingError, refetch } = historyQuery;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { AppText, Surface, TextButton } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRate } from '../../../utils/money';
 import { useRateHistory } from '../hooks/useRateHistory';
 import type { CurrencyPair } from '../types';
@@ -19,6 +19,7 @@ export function RateChartPanel({
   ...pair
 }: RateChartPanelProps) {
   const { t } = useTranslation('rates');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { data: history, isLoadingError } = useRateHistory(pair);

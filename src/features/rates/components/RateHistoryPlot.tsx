@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, ChartFrame } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
 import { formatRateValue } from '../../../utils/money';
 import { HISTORY_DAY_COUNT } from '../hooks/useRateHistory';
@@ -21,6 +21,7 @@ interface RateHistoryPlotProps {
 
 export function RateHistoryPlot({ history, targetRate }: RateHistoryPlotProps) {
   const { t } = useTranslation('rates');
+  const { tw } = useTheme();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
 
   const rates = history.points.map(({ rate }) => rate);

@@ -7,7 +7,7 @@ import {
   Path,
   Stop,
 } from 'react-native-svg';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { getRateRange, normalizeRate } from '../rateScale';
 
 const DOT_RADIUS = 4;
@@ -30,6 +30,7 @@ export function RateLine({
   width,
   height,
 }: RateLineProps) {
+  const { colors } = useTheme();
   const gradientId = useId();
   const range = getRateRange(targetRate ? [...rates, targetRate] : rates);
   const plotHeight = height - DOT_RADIUS - BOTTOM_PADDING;

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, RowGroup, Section } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useContacts } from '../hooks/useContacts';
 import { searchPeople } from '../people';
 import type { Person } from '../people';
@@ -28,6 +28,7 @@ export function ContactList({
   renderContact,
 }: ContactListProps) {
   const { t } = useTranslation('contacts');
+  const { tw } = useTheme();
   const contactsState = useContacts();
   const { contacts } = contactsState;
   const matches = useMemo(

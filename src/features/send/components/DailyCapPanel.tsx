@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas, WalletCurrency } from '../../../api';
 import { AppText, MoneyRow, ProgressBar, RowGroup } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatTime } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
@@ -20,6 +20,7 @@ export function DailyCapPanel({
   currency,
 }: DailyCapPanelProps) {
   const { t } = useTranslation('send');
+  const { tw } = useTheme();
   const unitsPerAUD = useUnitsPerAUD(currency);
   return (
     <RowGroup>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, BrandPanel, QrCode } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import { formatMoney } from '../../../utils/money';
 import { buildPaymentCode } from '../paymentCode';
@@ -14,6 +14,7 @@ interface PaymentCodePanelProps {
 
 export function PaymentCodePanel({ name, request }: PaymentCodePanelProps) {
   const { t } = useTranslation('paymentCodes');
+  const { tw } = useTheme();
   const { mobile, amount, currency } = request;
   return (
     <BrandPanel style={tw`gap-4`}>

@@ -8,7 +8,7 @@ import {
   RowGroup,
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { PairRateAgeCaption } from '../../rates';
 import { QuoteSummary } from '../../swap';
@@ -26,6 +26,7 @@ export function PaymentFundingRows({
   isDisabled,
 }: PaymentFundingRowsProps) {
   const { t } = useTranslation(['send', 'wallets', 'common']);
+  const { tw } = useTheme();
   const picker = useDisclosure();
   const { currency, partialAmount, sourceCurrency, sourceBalance } = funding;
   const { quote } = funding.quoteState;

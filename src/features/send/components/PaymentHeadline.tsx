@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, LargeAmount } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 interface PaymentHeadlineProps {
   avatar: ReactNode;
@@ -17,6 +17,8 @@ export function PaymentHeadline({
   amount,
   currency,
 }: PaymentHeadlineProps) {
+  const { tw } = useTheme();
+
   return (
     <View style={tw`items-center pb-2`}>
       {avatar}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, ChipRow, Section, Touchable } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { Payee } from '../payeeSelectors';
 import { PayeeAvatar } from './PayeeAvatar';
 
@@ -11,6 +11,7 @@ interface RecentPayeesProps {
 
 export function RecentPayees({ payees, onSelect }: RecentPayeesProps) {
   const { t } = useTranslation('payees');
+  const { tw } = useTheme();
   if (payees.length === 0) {
     return null;
   }

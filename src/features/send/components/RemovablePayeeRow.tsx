@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { ConfirmSheet, IconButton } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useRemovePayee } from '../hooks/usePayees';
 import type { Payee } from '../payeeSelectors';
 import { PayeeRow } from './PayeeRow';
@@ -15,6 +15,7 @@ interface RemovablePayeeRowProps {
 
 export function RemovablePayeeRow({ payee }: RemovablePayeeRowProps) {
   const { t } = useTranslation(['payees', 'common']);
+  const { tw } = useTheme();
   const isOffline = useIsOffline();
   const confirmation = useDisclosure();
   const removePayee = useRemovePayee();

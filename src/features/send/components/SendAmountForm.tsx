@@ -11,7 +11,7 @@ import {
   Skeleton,
   TextField,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import {
@@ -41,6 +41,7 @@ export function SendAmountForm({
   initialAmount = '',
 }: SendAmountFormProps) {
   const { t } = useTranslation('send');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const walletsQuery = useWallets();
   const limitsQuery = useSendLimits();

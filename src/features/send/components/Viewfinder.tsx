@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { ColorName } from '../../../theme';
 
 interface ViewfinderProps extends PropsWithChildren {
@@ -9,6 +9,8 @@ interface ViewfinderProps extends PropsWithChildren {
 }
 
 export function Viewfinder({ color, children }: ViewfinderProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <View
       aria-hidden

@@ -3,11 +3,11 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Button, ScreenHeader } from '../../../components';
+import { AppText, Button, ScreenHeader, ThemedStatusBar } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services';
-import { tw } from '../../../theme';
+import { ThemeContext, themes, useTheme } from '../../../theme';
 import { Viewfinder } from '../components/Viewfinder';
 import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useCodeScan } from '../hooks/useCodeScan';
@@ -15,6 +15,7 @@ import { CameraDeniedScreen } from './CameraDeniedScreen';
 
 export function ScanCodeScreen({ navigation }: StackScreenProps<'ScanCode'>) {
   const { t } = useTranslation('paymentCodes');
+  const { tw } = useTheme();
   const { CodeScanner } = useServices().views;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -37,10 +38,13 @@ export function ScanCodeScreen({ navigation }: StackScreenProps<'ScanCode'>) {
       <View style={StyleSheet.absoluteFill}>
         {isGranted && isFocused && <CodeScanner onScan={handleScan} />}
       </View>
-      <View style={[tw`bg-black/60`, { paddingTop: insets.top }]}>
+      <ThemeContext value={themes.dark}>
+{isFocused && <ThemedStatusBar />}
+<View style={[tw`bg-black/60`, { paddingTop: insets.top }]}>
         <ScreenHeader title={t('scan.title')} headerVariant="close" />
       </View>
       <Viewfinder color={isCodeUnknown ? 'warning' : 'white'} />
+</ThemeContext>
       <View
         style={[
           tw`rounded-t-3xl bg-background`,

@@ -10,7 +10,7 @@ import {
   StatusMessage,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { SendAmountForm } from '../components/SendAmountForm';
 import { useRecipient } from '../hooks/useRecipientLookup';
 
@@ -20,6 +20,7 @@ export function SendByCodeScreen({
   route,
 }: StackScreenProps<'SendByCode'>) {
   const { t } = useTranslation('send');
+  const { tw } = useTheme();
   const { mobile, currency, amount } = route.params;
   const recipientQuery = useRecipient(mobile);
   const { data: payee, error } = recipientQuery;

@@ -12,7 +12,7 @@ import {
   SearchField,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMobile, normalizeMobile } from '../../../utils/mobileNumbers';
 import { ContactList } from '../components/ContactList';
 import { MyCodeButton } from '../components/MyCodeButton';
@@ -27,6 +27,7 @@ import { searchPeople } from '../people';
 
 export function SendScreen({ navigation, route }: StackScreenProps<'Send'>) {
   const { t } = useTranslation(['send', 'contacts']);
+  const { colors } = useTheme();
   const isOffline = useIsOffline();
   const payeesQuery = usePayees();
   const lookup = useRecipientLookup();

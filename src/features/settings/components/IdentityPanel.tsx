@@ -7,12 +7,13 @@ import {
   BrandPanelHeader,
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import { useCurrentUser } from '../../account';
 
 export function IdentityPanel() {
   const { t } = useTranslation('profile');
+  const { tw } = useTheme();
   const { cardProgram, legalName, mobile } = useCurrentUser();
   const isLargeText = useIsLargeText();
   return (

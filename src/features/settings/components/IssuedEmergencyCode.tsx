@@ -13,7 +13,7 @@ import {
   useCopySecret,
 } from '../../../components';
 import { useAnnouncement, useCaptureBlock } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useCurrentUser } from '../../account';
 
 interface IssuedEmergencyCodeProps {
@@ -26,6 +26,7 @@ export function IssuedEmergencyCode({
   onDone,
 }: IssuedEmergencyCodeProps) {
   const { t } = useTranslation(['security', 'common']);
+  const { tw } = useTheme();
   const { legalName } = useCurrentUser();
   const copySecret = useCopySecret();
   // `message` includes the freeze page's URL, because the code is entered there.

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { AppText, LargeAmount, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 
 interface PayoutPanelProps extends PropsWithChildren {
@@ -9,6 +9,8 @@ interface PayoutPanelProps extends PropsWithChildren {
 }
 
 export function PayoutPanel({ label, amount, children }: PayoutPanelProps) {
+  const { tw } = useTheme();
+
   return (
     <Surface>
       <AppText variant="paragraph" color="text-muted" style={tw`text-center`}>

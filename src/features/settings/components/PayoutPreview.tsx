@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { AppText, Notice } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { PayoutReviewNotice } from '../../send';
@@ -17,6 +17,7 @@ interface PayoutPreviewProps {
 
 export function PayoutPreview({ preview, query }: PayoutPreviewProps) {
   const { t } = useTranslation('accountClosure');
+  const { tw } = useTheme();
   const {
     payoutAUD,
     pendingCashbackAUD,

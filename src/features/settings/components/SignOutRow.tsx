@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ConfirmSheet, IconBadge, ListRow } from '../../../components';
 import { useDisclosure } from '../../../hooks';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useSignOut } from '../../account';
 import { useExpenseQueue } from '../../groups';
 
 export function SignOutRow() {
   const { t } = useTranslation('profile');
+  const { colors } = useTheme();
   const signOut = useSignOut();
   const { queuedExpenses, queuedReceipts, discardAllExpenses } =
     useExpenseQueue();

@@ -9,7 +9,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { GroupDebtNotice } from '../../groups';
 import { WalletRow } from '../../wallets';
 import { BlockerNotice } from '../components/BlockerNotice';
@@ -21,6 +21,7 @@ export function CloseAccountScreen({
   navigation,
 }: StackScreenProps<'CloseAccount'>) {
   const { t } = useTranslation(['accountClosure', 'common']);
+  const { tw } = useTheme();
   const previewQuery = useClosurePreview();
   const canClose = previewQuery.data?.blockers.length === 0;
 

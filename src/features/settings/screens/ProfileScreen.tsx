@@ -12,7 +12,7 @@ import {
   Section,
 } from '../../../components';
 import { useServices } from '../../../services';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useCurrentUserQuery } from '../../account';
 import { IdentityPanel } from '../components/IdentityPanel';
 import { SignOutRow } from '../components/SignOutRow';
@@ -20,6 +20,7 @@ import { PROFILE_SECTIONS } from '../profileSections';
 
 export function ProfileScreen() {
   const { t } = useTranslation('profile');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { server } = useServices();
   const userQuery = useCurrentUserQuery();

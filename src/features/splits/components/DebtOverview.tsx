@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import { Chip, ChipRow, Section } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { DebtDirection } from '../types';
 import { DebtList } from './DebtList';
 import { DebtTab } from './DebtTab';
@@ -18,6 +18,7 @@ interface DebtOverviewProps extends PropsWithChildren {
 /** The list of one-off splits, below `children`. Its Screen sets `isScrollable={false}`. */
 export function DebtOverview({ summary, children }: DebtOverviewProps) {
   const { t } = useTranslation('splits');
+  const { tw } = useTheme();
   const [selectedDirection, setSelectedDirection] = useState<DebtDirection>(
     summary.openRequestCount > 0 ? 'owedByMe' : 'owedToMe'
   );

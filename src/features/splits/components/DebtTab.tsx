@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import { AppText, MoneyText, SelectableTile } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import type { DebtDirection } from '../types';
 
@@ -26,6 +26,7 @@ export function DebtTab({
   onPress,
 }: DebtTabProps) {
   const { t } = useTranslation('splits');
+  const { colors, tw } = useTheme();
   const hasDebts = totals.length > 0;
   const Icon = ICONS[direction];
   const labelColor = isSelected ? 'accent' : 'text-muted';

@@ -8,7 +8,7 @@ import {
   useFieldError,
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { PersonAvatar, getPersonLabel } from '../../send';
 import type { Participant } from '../splitDraft';
 import { ShareInput, useFitsAvatar } from './ShareInput';
@@ -35,6 +35,7 @@ export function ParticipantRow({
   onRemove,
 }: ParticipantRowProps) {
   const { t } = useTranslation('splits');
+  const { tw } = useTheme();
   const name = isOwner ? t('you') : getPersonLabel(participant);
   const fieldRef = useFieldError(error);
   const isLargeText = useIsLargeText();

@@ -2,7 +2,7 @@ import type Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pill } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 
 interface RemainderPillProps {
@@ -21,6 +21,7 @@ export function RemainderPill({
   hasInvalidShare,
 }: RemainderPillProps) {
   const { t } = useTranslation('splits');
+  const { tw } = useTheme();
   if (remainder === undefined) {
     return null;
   }

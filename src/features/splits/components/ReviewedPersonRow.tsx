@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasErrorCode } from '../../../api';
 import { ListRow, TextField } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import { PersonAvatar, PersonRow, useRecipient } from '../../send';
 import type { Person } from '../../send';
@@ -27,6 +27,7 @@ export function ReviewedPersonRow({
   onNameChange,
 }: ReviewedPersonRowProps) {
   const { t } = useTranslation('splits');
+  const { tw } = useTheme();
   const { data: limits } = useSplitLimits();
   const { data: recipient, error } = useRecipient(
     person.mobile,

@@ -5,7 +5,7 @@ import {
   useFittedFontSize,
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { textStyles, tw } from '../../../theme';
+import { textStyles, useTheme } from '../../../theme';
 
 // The input's horizontal padding, in characters.
 const PADDING_CHARACTER_COUNT = 2;
@@ -40,6 +40,7 @@ export function ShareInput({
   error,
   onChangeText,
 }: ShareInputProps) {
+  const { tw } = useTheme();
   const isLargeText = useIsLargeText();
   const { fontSize, onLayout } = useFittedFontSize(
     value.length + PADDING_CHARACTER_COUNT,

@@ -7,7 +7,7 @@ import {
   ProgressBar,
   Surface,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { getSplitStatus } from '../splitStatus';
 import type { Split } from '../types';
@@ -18,6 +18,7 @@ interface SplitProgressPanelProps {
 
 export function SplitProgressPanel({ split }: SplitProgressPanelProps) {
   const { t } = useTranslation('splits');
+  const { tw } = useTheme();
   const { title, total, paidAmount, currency } = split;
   const status = getSplitStatus(split);
 

@@ -9,7 +9,7 @@ import {
   StatusMessage,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { CostTripPanel } from '../../trips';
 import { OwnerActionRows } from '../components/OwnerActionRows';
 import { RemindAllButton } from '../components/RemindAllButton';
@@ -39,6 +39,7 @@ function renderFooter(split: Split) {
 
 export function SplitDetailScreen({ route }: StackScreenProps<'SplitDetail'>) {
   const { t } = useTranslation('splits');
+  const { tw } = useTheme();
   const splitQuery = useSplit(route.params.splitId);
 
   // Access ends with the user's request, so a stored copy of the split is not shown.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailRow, ProgressBar } from '../../../components';
 import { useSecondsUntil } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { ExpiringQuote, TimedQuote } from '../hooks/useTimedQuote';
 
 interface QuoteCountdownProps {
@@ -11,6 +11,7 @@ interface QuoteCountdownProps {
 
 export function QuoteCountdown({ quote }: QuoteCountdownProps) {
   const { t } = useTranslation('swap');
+  const { tw } = useTheme();
   const seconds = useSecondsUntil(quote.deadlineMs);
   if (quote.lifetimeSeconds === null) {
     return null;

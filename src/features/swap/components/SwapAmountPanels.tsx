@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import { Touchable } from '../../../components';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatAmount } from '../../../utils/money';
 import { WalletAmountPanel } from '../../wallets';
 import type { SwapInput, SwapSide } from '../hooks/useSwapInput';
@@ -22,6 +22,7 @@ export function SwapAmountPanels({
   isDisabled,
 }: SwapAmountPanelsProps) {
   const { t } = useTranslation('swap');
+  const { colors, tw } = useTheme();
 
   function renderPanel(side: SwapSide, balanceError?: string) {
     const currency = input.currencies[side];

@@ -9,7 +9,7 @@ import {
   RowGroup,
   Skeleton,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useCaseDisputes } from '../hooks/useDisputes';
 
 interface CaseDisputesProps {
@@ -19,6 +19,7 @@ interface CaseDisputesProps {
 /** The reported payments of a support case. Each opens its dispute. */
 export function CaseDisputes({ caseId }: CaseDisputesProps) {
   const { t } = useTranslation(['disputes', 'transactions']);
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { data: disputes, isError, refetch } = useCaseDisputes(caseId);
 

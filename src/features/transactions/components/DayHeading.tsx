@@ -3,7 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatRelativeDay } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
@@ -18,6 +18,7 @@ interface DayHeadingProps {
 
 export function DayHeading({ timestamp, dayTotals, isFirst }: DayHeadingProps) {
   const { t } = useTranslation('transactions');
+  const { tw } = useTheme();
   // A total that was stored in another time zone covers other rows, and matches no day here.
   const total = dayTotals.find(({ startsAt }) =>
     isEqual(startsAt, startOfDay(timestamp))

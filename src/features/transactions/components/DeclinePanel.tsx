@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import { AppText, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { OtherWalletsControl, useCard } from '../../cards';
@@ -21,6 +21,7 @@ interface DeclinePanelProps {
 /** Shows why the purchase was declined, what blocks a retry now, and the fix for that. */
 export function DeclinePanel({ transaction, reason, card }: DeclinePanelProps) {
   const { t } = useTranslation('transactionDetail');
+  const { tw } = useTheme();
   const cardWithControls = useCard(card.id);
   const prediction = useRetryPrediction(transaction.id);
   const retry = prediction.status === 'current' ? prediction : undefined;

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 export function DisputeNoteField() {
   const { t } = useTranslation('disputes');
+  const { tw } = useTheme();
   return (
     <FormTextField
       name="note"

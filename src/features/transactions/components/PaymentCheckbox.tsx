@@ -6,7 +6,7 @@ import {
   SelectionMark,
   Touchable,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
 import { getDisplayAmounts } from '../transactionAmounts';
 import { getTransactionTitle } from '../transactionLabels';
@@ -26,6 +26,7 @@ export function PaymentCheckbox({
   ...touchableProps
 }: PaymentCheckboxProps) {
   const { t } = useTranslation('transactions');
+  const { tw } = useTheme();
   const { amount, currency } = getDisplayAmounts(transaction).primary;
   const details = [
     transaction.merchantCity,

@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuickAction } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { buildSplitDraft } from '../splitDraft';
 import type { TransactionDetail } from '../types';
 import { AnnotationActions } from './annotations/AnnotationActions';
@@ -47,6 +47,7 @@ function ReportAction({ transaction }: TransactionActionsProps) {
 
 export function TransactionActions({ transaction }: TransactionActionsProps) {
   const { t } = useTranslation('transactionDetail');
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { annotation, expenseId, id, splitId } = transaction;
   const isShared = expenseId !== null || splitId !== null;

@@ -3,7 +3,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '../../../components';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { getRowTitle } from '../transactionLabels';
 import type { Transaction } from '../types';
 import { TransactionBadge } from './TransactionBadge';
@@ -23,6 +23,7 @@ export function TransactionRow({
   showsDay = true,
   prefersWalletAmount,
 }: TransactionRowProps) {
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { t } = useTranslation('transactions');
   const { id: transactionId, receiptCount } = transaction;

@@ -1,5 +1,5 @@
 import { MoneyText } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { getRowAmounts, isVoided } from '../transactionAmounts';
 import type { Transaction } from '../types';
 
@@ -12,6 +12,7 @@ export function TransactionRowAmounts({
   transaction,
   prefersWalletAmount,
 }: TransactionRowAmountsProps) {
+  const { tw } = useTheme();
   const { primary, secondary } = getRowAmounts(transaction, {
     prefersWalletAmount,
   });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AppText, LargeAmount } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatRecentTime } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
@@ -35,6 +35,8 @@ function formatCaption(transaction: Transaction): string {
 }
 
 export function TransactionSummary({ transaction }: TransactionSummaryProps) {
+  const { tw } = useTheme();
+
   return (
     <View style={tw`items-center pb-1`}>
       <TransactionBadge transaction={transaction} size={64} />

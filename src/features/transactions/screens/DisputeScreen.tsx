@@ -12,13 +12,15 @@ import {
   SkeletonRows,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { DisputeNotice } from '../components/DisputeNotice';
 import { DisputeRows } from '../components/DisputeRows';
 import { DisputeTimeline } from '../components/DisputeTimeline';
 import { useDispute } from '../hooks/useDisputes';
 
-const DISPUTE_SKELETON = (
+function DisputeSkeleton() {
+  const { tw } = useTheme();
+  return (
   <>
     <View style={tw`items-center gap-3 pb-5 pt-3`}>
       <Skeleton style={tw`h-5 w-32`} />
@@ -27,12 +29,14 @@ const DISPUTE_SKELETON = (
     <SkeletonRows />
   </>
 );
+}
 
 export function DisputeScreen({
   navigation,
   route,
 }: StackScreenProps<'Dispute'>) {
   const { t } = useTranslation('disputes');
+  const { tw } = useTheme();
   const disputeQuery = useDispute(route.params.disputeId);
   const caseId = disputeQuery.data?.caseId;
 
@@ -52,7 +56,7 @@ export function DisputeScreen({
         )
       }
     >
-      <QueryContent query={disputeQuery} skeleton={DISPUTE_SKELETON}>
+      <QueryContent query={disputeQuery} skeleton={<DisputeSkeleton />}>
         {(dispute) => (
           <>
             <View style={tw`items-center py-2`}>

@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useAnnotation, useUpdateAnnotation } from '../hooks/useAnnotation';
 import type { Annotation, AnnotationSubject } from '../types';
 
@@ -45,6 +45,7 @@ function WorkField() {
 
 function NoteForm({ subject, annotation }: NoteFormProps) {
   const { t } = useTranslation(['annotations', 'common']);
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const { showToast } = useToast();
   const update = useUpdateAnnotation(subject);

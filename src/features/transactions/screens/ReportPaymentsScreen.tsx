@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import {
   CancellationSheet,
   FrozenBanner,
@@ -29,6 +29,7 @@ export function ReportPaymentsScreen({
   route,
 }: StackScreenProps<'ReportPayments'>) {
   const { t } = useTranslation(['secureCard', 'common']);
+  const { tw } = useTheme();
   const { card, reason, transactionId } = route.params;
   const paymentsQuery = useDisputablePayments(card.id);
   const reportCard = useReportCard(card);

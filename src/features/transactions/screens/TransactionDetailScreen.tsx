@@ -7,7 +7,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { CachedTransactionPanels } from '../components/CachedTransactionPanels';
 import { TransactionActions } from '../components/TransactionActions';
 import { TransactionPanels } from '../components/TransactionPanels';
@@ -24,6 +24,7 @@ export function TransactionDetailScreen({
   route,
   TripRow,
 }: TransactionDetailScreenProps) {
+  const { tw } = useTheme();
   const { transactionId } = route.params;
   const detailQuery = useTransactionDetail(transactionId);
   const cachedTransaction = useCachedTransaction(transactionId);

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, ProgressBar } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDollars, formatMoney } from '../../../utils/money';
 import { isOverBudget } from '../tripBudget';
@@ -15,6 +15,7 @@ interface BudgetProgressProps {
 /** Renders nothing for a trip with no budget. */
 export function BudgetProgress({ trip }: BudgetProgressProps) {
   const { t } = useTranslation('trips');
+  const { tw } = useTheme();
   const { spentAUD, budgetAUD } = trip;
   if (budgetAUD === null) {
     return null;

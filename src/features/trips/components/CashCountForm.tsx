@@ -14,7 +14,7 @@ import {
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import {
   CATEGORY_BADGES,
@@ -77,6 +77,7 @@ export function CashCountForm({
   onSaved,
 }: CashCountFormProps) {
   const { t } = useTranslation('tripCosts');
+  const { tw } = useTheme();
   const { currency } = balance;
   const { mutateAsync: countCash } = useCountCash(tripId);
   const schemaForm = useSchemaForm({

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { CATEGORY_BADGES } from '../../transactions';
 import type { TripDetail } from '../types';
 
@@ -9,6 +9,8 @@ interface CategoryBarProps {
 
 /** Hidden from screen readers: CategoryBreakdown's rows state the same percentages. */
 export function CategoryBar({ categories }: CategoryBarProps) {
+  const { colors, tw } = useTheme();
+
   return (
     <View aria-hidden style={tw`mb-1.5 mt-3 h-2.5 flex-row gap-0.5`}>
       {categories.map(({ category, percent }) => (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import { AppText, IconBadge, MoneyText } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { CATEGORY_BADGES } from '../../transactions';
 import { getSpendingCategoryName } from '../tripLabels';
@@ -16,6 +16,7 @@ export function CategoryRow({
   spending: { category, purchaseCount, spentAUD, percent },
 }: CategoryRowProps) {
   const { t } = useTranslation('trips');
+  const { tw } = useTheme();
   const isCash = category === 'cash';
   return (
     <View accessible style={tw`flex-row items-center gap-3 py-2.5`}>

@@ -8,7 +8,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconBadge, ListRow, RowAction } from '../../../components';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import type { ChecklistItem } from '../tripChecklist';
 
 const BADGES = {
@@ -25,6 +25,7 @@ interface ChecklistRowProps {
 
 export function ChecklistRow({ item }: ChecklistRowProps) {
   const { t } = useTranslation('tripProgress', { keyPrefix: 'checklist' });
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { name, route, actionLabel } = item;
 

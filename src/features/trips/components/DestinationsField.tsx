@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { useServices } from '../../../services';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { getCountryName } from '../../../utils/countries';
 import { resolveTimeZone } from '../timeZones';
 import type { TripFormValues } from '../tripSchema';
@@ -27,6 +27,7 @@ interface DestinationsFieldProps {
 /** Edits the form's `countries`, and keeps its `timeZone` among their time zones. */
 export function DestinationsField({ options }: DestinationsFieldProps) {
   const { t } = useTranslation('trips');
+  const { tw } = useTheme();
   const { CountryPicker } = useServices().views;
   const picker = useDisclosure();
   const { control, getValues, setValue } = useFormContext<TripFormValues>();

@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import { Line, Rect } from 'react-native-svg';
-import { addOpacity, colors } from '../../../theme';
+import { addOpacity, useTheme } from '../../../theme';
 import type { SpendingBar, SpendingSeries } from '../spendingSeries';
 
 const BAR_WIDTH_RATIO = 0.72;
@@ -21,6 +21,7 @@ export function SpendingBars({
   width,
   height,
 }: SpendingBarsProps) {
+  const { colors } = useTheme();
   const columnWidth = width / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
 
@@ -31,7 +32,7 @@ export function SpendingBars({
   function renderBar(bar: SpendingBar, index: number) {
     const barHeight = Math.max(MIN_BAR_HEIGHT, scaleAmount(bar.spentAUD));
     const unselectedColor = bar.spentAUD.gt(0)
-      ? addOpacity('accent', 0.45)
+      ? addOpacity(colors.accent, 0.45)
       : colors.border;
     return (
       <Rect

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { AppText, ChartFrame } from '../../../components';
-import { textStyles, tw } from '../../../theme';
+import { textStyles, useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDateRange, formatShortDate } from '../../../utils/dates';
 import { formatDollars, formatSpokenMoney } from '../../../utils/money';
@@ -27,6 +27,7 @@ export function SpendingChart({
   onSelectBar,
 }: SpendingChartProps) {
   const { t } = useTranslation('trips');
+  const { tw } = useTheme();
   const { interval, bars, highestBar, axisMaxAUD } = series;
   const { fontScale } = useWindowDimensions();
   const labelHeight = textStyles.caption.lineHeight * fontScale;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Surface } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDateRange } from '../../../utils/dates';
 import { formatDollars, formatMoney } from '../../../utils/money';
@@ -17,6 +17,7 @@ interface SpendingChartPanelProps {
 
 export function SpendingChartPanel({ trip }: SpendingChartPanelProps) {
   const { t } = useTranslation('trips');
+  const { tw } = useTheme();
   const [touchedIndex, setTouchedIndex] = useState<number>();
   const series = buildSpendingSeries(trip);
   const { interval, bars, defaultBar, budgetAUD } = series;

@@ -10,7 +10,7 @@ import {
   TextButton,
   useToast,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatShortDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
@@ -29,6 +29,7 @@ interface BookingRowProps extends SuggestedBookingsProps {
 
 function BookingRow({ tripId, booking }: BookingRowProps) {
   const { t } = useTranslation('tripCosts');
+  const { tw } = useTheme();
   const { showToast, showErrorToast } = useToast();
   const resolution = useResolveBooking(tripId, booking.id);
   const isDisabled = useIsOffline() || resolution.isPending;

@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
-import { fonts, tw } from '../../../theme';
+import { fonts, useTheme } from '../../../theme';
 import { formatMoney, formatSpokenMoney } from '../../../utils/money';
 import { RateAgeCaption } from '../../wallets';
 import { useUnexpiredTrip } from '../hooks/useUnexpiredTrip';
@@ -33,6 +33,7 @@ interface TodayPanelProps {
 /** An active trip on Home. */
 export function TodayPanel({ fetchedTrip, query }: TodayPanelProps) {
   const { t } = useTranslation('tripProgress', { keyPrefix: 'today' });
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const hasFlags = useWindowDimensions().width >= MIN_WIDTH_WITH_FLAGS;

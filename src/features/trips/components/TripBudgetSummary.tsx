@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { AppText, LargeAmount, TextButton } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { RateAgeCaption } from '../../wallets';
@@ -20,6 +20,7 @@ interface TripBudgetSummaryProps {
 /** The trip's main amount and its budget, for a RowGroup. */
 export function TripBudgetSummary({ trip, query }: TripBudgetSummaryProps) {
   const { t } = useTranslation(['trips', 'tripProgress', 'wallets']);
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { kind, amountAUD, rateFreshness, ...amountProps } =

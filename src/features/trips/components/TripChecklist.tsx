@@ -6,7 +6,7 @@ import {
   QueryContent,
   RowGroup,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useTripChecklist } from '../hooks/useTrip';
 import { listChecklistItems } from '../tripChecklist';
 import type { ChecklistItem } from '../tripChecklist';
@@ -20,6 +20,7 @@ interface ChecklistProgressProps {
 
 function ChecklistProgress({ items }: ChecklistProgressProps) {
   const { t } = useTranslation('tripProgress', { keyPrefix: 'checklist' });
+  const { tw } = useTheme();
   const itemCount = items.length;
   const doneCount = items.filter(({ isDone }) => isDone).length;
   return (

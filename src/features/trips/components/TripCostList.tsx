@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, EmptyState, PagedList, RowGroup } from '../../../components';
 import type { ItemNeighbours } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
 import { useTripCosts } from '../hooks/useTripCosts';
 import type { Cost } from '../types';
@@ -15,6 +15,11 @@ interface TripCostListProps {
   /** Scrolls with the list. */
   header: ReactElement;
 }
+
+/** A trip's costs by local day. Its Screen sets `isScrollable={false}`. */
+export function TripCostList({ tripId, header }: TripCostListProps) {
+  const { t } = useTranslation('tripCosts');
+  const { tw } = useTheme();
 
 function renderCost(
   cost: Cost,
@@ -40,9 +45,6 @@ function renderCost(
   );
 }
 
-/** A trip's costs by local day. Its Screen sets `isScrollable={false}`. */
-export function TripCostList({ tripId, header }: TripCostListProps) {
-  const { t } = useTranslation('tripCosts');
   return (
     <PagedList
       query={useTripCosts(tripId)}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { CountryFlag } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 
 const OVERLAPPING_FLAG_SCALE = 0.7;
 
@@ -14,6 +14,7 @@ export function TripFlags({
   destinations: [first, second],
   size = 40,
 }: TripFlagsProps) {
+  const { tw } = useTheme();
   if (first === undefined) {
     return null;
   }

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowGroup, Section } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useUnexpiredTrip } from '../hooks/useUnexpiredTrip';
 import type { TripQueryState } from '../hooks/useUnexpiredTrip';
 import type { TripDetail } from '../types';
@@ -26,6 +26,7 @@ interface TripOverviewProps {
 
 export function TripOverview({ fetchedTrip, tripQuery }: TripOverviewProps) {
   const { t } = useTranslation('tripCosts');
+  const { tw } = useTheme();
   const trip = useUnexpiredTrip(fetchedTrip, tripQuery);
   const hasStarted = trip.state !== 'upcoming';
   const hasSpending = trip.categories.length > 0;

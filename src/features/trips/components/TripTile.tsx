@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { ListRow, MoneyRow, RowGroup, Touchable } from '../../../components';
-import { colors } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { formatTripSchedule } from '../tripLabels';
 import type { Trip } from '../types';
 import { BudgetProgress } from './BudgetProgress';
@@ -15,6 +15,7 @@ interface TripTileProps {
 /** A panel that opens the trip. */
 export function TripTile({ trip }: TripTileProps) {
   const { t } = useTranslation('trips');
+  const { colors } = useTheme();
   const navigation = useNavigation();
   return (
     <Touchable

@@ -12,7 +12,7 @@ import {
   RowGroup,
   Section,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { HoldRow, groupHoldsByPurchase } from '../../transactions';
@@ -30,6 +30,7 @@ interface WrapUpChecklistProps {
 
 export function WrapUpChecklist({ trip, wrapUp, query }: WrapUpChecklistProps) {
   const { t } = useTranslation(['tripProgress', 'wallets']);
+  const { tw } = useTheme();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
 

@@ -9,7 +9,7 @@ import {
   useToast,
 } from '../../../components';
 import { useServices } from '../../../services';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDollars } from '../../../utils/money';
 import { formatTripHeading } from '../tripLabels';
@@ -28,6 +28,7 @@ interface WrapUpSummaryProps {
 
 export function WrapUpSummary({ trip }: WrapUpSummaryProps) {
   const { t } = useTranslation('tripProgress', { keyPrefix: 'summary' });
+  const { colors, tw } = useTheme();
   const { textSharer } = useServices();
   const { showErrorToast } = useToast();
 

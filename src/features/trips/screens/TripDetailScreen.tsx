@@ -9,7 +9,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { TripOverview } from '../components/TripOverview';
 import { useTrip } from '../hooks/useTrip';
 
@@ -18,6 +18,7 @@ export function TripDetailScreen({
   route,
 }: StackScreenProps<'TripDetail'>) {
   const { t } = useTranslation('trips');
+  const { tw } = useTheme();
   const isOffline = useIsOffline();
   const tripQuery = useTrip(route.params.tripId);
 

@@ -6,7 +6,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { SendHomeButton } from '../../wallets';
 import { CategoryBreakdown } from '../components/CategoryBreakdown';
 import { WrapUpChecklist } from '../components/WrapUpChecklist';
@@ -16,6 +16,7 @@ import { getSummaryPhase } from '../tripSummary';
 
 export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
   const { t } = useTranslation('tripProgress');
+  const { tw } = useTheme();
   const { tripId } = route.params;
   const tripQuery = useTrip(tripId);
   const wrapUpQuery = useTripWrapUp(tripId);

@@ -13,13 +13,14 @@ import {
 } from '../../../components';
 import type { ItemNeighbours } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { TripTile } from '../components/TripTile';
 import { useTrips } from '../hooks/useTrips';
 import type { Trip } from '../types';
 
 export function TripsScreen({ navigation }: StackScreenProps<'Trips'>) {
   const { t } = useTranslation('trips');
+  const { tw } = useTheme();
   const isOffline = useIsOffline();
   const tripsQuery = useTrips();
 

@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsOffline } from '../../../api';
 import { AppText } from '../../../components';
 import { useHasPassed } from '../../../hooks';
-import { colors, tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useRateAge } from '../hooks/useRateAge';
 import type { RateFreshness } from '../hooks/useRateAge';
 
@@ -27,6 +27,7 @@ interface RateAgeCaptionProps {
 
 /** Appears if a rate behind `values` is stale, the market is closed or the phone is offline. */
 export function RateAgeCaption({ values, query, style }: RateAgeCaptionProps) {
+  const { colors, tw } = useTheme();
   const freshnessList = values.flatMap((value) => value.rateFreshness ?? []);
   const age = useRateAge(freshnessList, query.dataUpdatedAt);
   const isOffline = useIsOffline();

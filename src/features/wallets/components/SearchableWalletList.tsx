@@ -11,7 +11,7 @@ import {
   Section,
   SkeletonRows,
 } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { useWallets } from '../hooks/useWallets';
 import { partitionWallets, searchWallets } from '../walletSelectors';
 import type { Wallet } from '../walletSelectors';
@@ -29,6 +29,7 @@ export function SearchableWalletList({
   fundedWalletsAction,
 }: SearchableWalletListProps) {
   const { t } = useTranslation('wallets');
+  const { tw } = useTheme();
   const walletsQuery = useWallets();
   const [searchText, setSearchText] = useState('');
 

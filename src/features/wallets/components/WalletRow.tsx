@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CurrencyFlag, ListRow, MoneyText } from '../../../components';
-import { tw } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { HOME_CURRENCY, getCurrencyName } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { getBalanceColor, hasMoney } from '../walletSelectors';
@@ -14,6 +14,7 @@ interface WalletRowProps {
 
 export function WalletRow({ wallet, onPress }: WalletRowProps) {
   const { t } = useTranslation('wallets');
+  const { tw } = useTheme();
   const isEmpty = !hasMoney(wallet);
 
   return (

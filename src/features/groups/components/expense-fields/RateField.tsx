@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormTextField, PickerRow, inputPresets } from '../../../../components';
-import { tw } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import { HOME_CURRENCY } from '../../../../utils/currencies';
 import { formatIsoDate } from '../../../../utils/dates';
 import { formatRate, formatRateValue } from '../../../../utils/money';
@@ -18,6 +18,7 @@ interface RateFieldProps {
 /** The rate of a foreign expense. Pressing it shows the input that overrides it. */
 export function RateField({ isReadOnly }: RateFieldProps) {
   const { t } = useTranslation('expenses');
+  const { tw } = useTheme();
   const draft = useDraft();
   const [isExpanded, setIsExpanded] = useState(false);
   const { code, isRateFixed, unitsPerAUD } = draft.currency;

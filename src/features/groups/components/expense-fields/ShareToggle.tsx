@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText, Touchable } from '../../../../components';
 import { useIsLargeText } from '../../../../hooks';
-import { tw } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import { DEFAULT_WEIGHT_TEXT } from '../../expenseDraft';
 import type { DraftShare } from '../../expenseDraft';
 import { useDraft } from '../../hooks/useExpenseForm';
@@ -18,6 +18,7 @@ interface ShareToggleProps {
 
 /** Includes a member in an equal split, or leaves them out. */
 export function ShareToggle({ group, share, onChange }: ShareToggleProps) {
+  const { tw } = useTheme();
   const draft = useDraft();
   const isLargeText = useIsLargeText();
   const { memberId } = share;

@@ -10,7 +10,7 @@ import {
   useFieldError,
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks';
-import { tw } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import { RemainderPill } from '../../../splits';
 import {
   computeRemainder,
@@ -31,6 +31,7 @@ interface SharesFieldProps {
 
 export function SharesField({ group }: SharesFieldProps) {
   const { t } = useTranslation(['expenses', 'common']);
+  const { tw } = useTheme();
   const { setValue } = useFormContext<ExpenseDraft>();
   const { field, fieldState } = useController<ExpenseDraft>({ name: 'shares' });
   const error = fieldState.error?.message;

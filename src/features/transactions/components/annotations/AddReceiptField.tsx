@@ -13,7 +13,7 @@ import {
   useToast,
 } from '../../../../components';
 import type { PickedFile } from '../../../../services';
-import { colors, tw } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import { formatFileSize } from '../../../../utils/files';
 import { useAddReceipt } from '../../hooks/useReceiptFiles';
 import type { Annotation, AnnotationSubject } from '../../types';
@@ -29,6 +29,7 @@ export function AddReceiptField({
   annotation: { limits, receiptFiles },
 }: AddReceiptFieldProps) {
   const { t } = useTranslation(['annotations', 'common']);
+  const { colors, tw } = useTheme();
   const isOffline = useIsOffline();
   const { showToast } = useToast();
   const upload = useAddReceipt(subject);

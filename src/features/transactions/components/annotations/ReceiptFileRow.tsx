@@ -11,7 +11,7 @@ import {
   useToast,
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks';
-import { colors, tw } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import { formatShortDate } from '../../../../utils/dates';
 import { formatFileSize } from '../../../../utils/files';
 import { useDeleteReceipt } from '../../hooks/useReceiptFiles';
@@ -31,6 +31,7 @@ export function ReceiptFileRow({
   index,
 }: ReceiptFileRowProps) {
   const { t } = useTranslation('annotations');
+  const { colors, tw } = useTheme();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { showToast, showErrorToast } = useToast();

@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { Image } from 'react-native';
 import { IconBadge } from '../../../../components';
-import { tw } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import type { ReceiptFile } from '../../types';
 
 interface ReceiptThumbnailProps {
@@ -9,6 +9,7 @@ interface ReceiptThumbnailProps {
 }
 
 export function ReceiptThumbnail({ receiptFile }: ReceiptThumbnailProps) {
+  const { tw } = useTheme();
   const uri = receiptFile.thumbnailDataUri;
   return uri === null ? (
     <IconBadge icon={FileText} />

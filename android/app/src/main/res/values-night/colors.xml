@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#81b0ff</color>
+</resources>
