@@ -36,7 +36,12 @@ export default defineConfig({
         colorScheme: 'dark',
         storageState: {
           cookies: [],
-          origins: [{ origin: previewUrl, localStorage: [{ name: 'cache:appearance', value: 'system' }] }],
+          origins: [
+            {
+              origin: previewUrl,
+              localStorage: [{ name: 'cache:appearance', value: 'system' }],
+            },
+          ],
         },
       },
     },

@@ -4,12 +4,22 @@ import { findLayoutDefects, findWcagViolations } from './screenChecks';
 const OUTPUT_DIRECTORY = '.local/screenshots';
 const LAYOUT_DELAY_MS = 300;
 const DESKTOP_WIDTH = 1280;
-const DEFAULT_DISPLAY = { width: 390, height: 844, fontScale: 1, colorScheme: 'dark' };
+const DEFAULT_DISPLAY = {
+  width: 390,
+  height: 844,
+  fontScale: 1,
+  colorScheme: 'dark',
+};
 // The last display is the default one, so a test continues on it.
 const DISPLAYS = [
   { ...DEFAULT_DISPLAY, directory: '320', width: 320, height: 568 },
   { ...DEFAULT_DISPLAY, directory: 'large-text', fontScale: 2 },
-  { ...DEFAULT_DISPLAY, directory: 'light', colorScheme: 'light', isWcagChecked: true },
+  {
+    ...DEFAULT_DISPLAY,
+    directory: 'light',
+    colorScheme: 'light',
+    isWcagChecked: true,
+  },
   { ...DEFAULT_DISPLAY, directory: '390', isWcagChecked: true },
 ];
 
@@ -41,7 +51,14 @@ export const TYPICAL_USER = {
  */
 export async function captureScreen(page, name, scrollTarget?) {
   const defects: string[] = [];
-  for (const { directory, width, height, fontScale, colorScheme, isWcagChecked } of DISPLAYS) {
+  for (const {
+    directory,
+    width,
+    height,
+    fontScale,
+    colorScheme,
+    isWcagChecked,
+  } of DISPLAYS) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await page.evaluate((scale) => window.setFontScale(scale), fontScale);

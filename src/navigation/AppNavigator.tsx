@@ -1,4 +1,8 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import type { Theme } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAuthentication, useIsOffline } from '../api';

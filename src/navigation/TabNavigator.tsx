@@ -61,7 +61,10 @@ export function TabNavigator() {
   useToastMargin(useIsFocused() ? TOAST_MARGIN : undefined);
   return (
     <Tab.Navigator
-      screenOptions={({ route }) => ({ ...buildTabOptions(route.name, insets.bottom), tabBarInactiveTintColor: colors['text-muted'] })}
+      screenOptions={({ route }) => ({
+        ...buildTabOptions(route.name, insets.bottom),
+        tabBarInactiveTintColor: colors['text-muted'],
+      })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Wallets" component={WalletsScreen} />

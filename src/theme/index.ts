@@ -1,4 +1,8 @@
-export { APPEARANCES, AppearanceProvider, useAppearance } from './AppearanceProvider';
+export {
+  APPEARANCES,
+  AppearanceProvider,
+  useAppearance,
+} from './AppearanceProvider';
 export { addOpacity, gradients } from './colors';
 export type { ColorName } from './colors';
 export { ThemeContext, themes, useTheme } from './themes';

@@ -40,7 +40,11 @@ export function Button({
       aria-busy={isLoading}
       onPress={onPress}
       isDisabled={isDisabled || isLoading || (requiresConnection && isOffline)}
-      style={tw.style('min-h-[54px] flex-row items-center justify-center gap-2 rounded-control px-4 py-2', background, isLoading && 'opacity-100')}
+      style={tw.style(
+        'min-h-[54px] flex-row items-center justify-center gap-2 rounded-control px-4 py-2',
+        background,
+        isLoading && 'opacity-100'
+      )}
     >
       {isLoading && <ActivityIndicator color={colors[textColor]} />}
       {Icon && !isLoading && <Icon size={20} color={colors[textColor]} />}

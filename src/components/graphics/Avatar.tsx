@@ -35,7 +35,11 @@ export function Avatar({
       aria-hidden
       style={[
         tw`items-center justify-center rounded-full`,
-        { width: size, height: size, backgroundColor: addOpacity(colors[color]) },
+        {
+          width: size,
+          height: size,
+          backgroundColor: addOpacity(colors[color]),
+        },
       ]}
     >
       <AppText

@@ -3,7 +3,13 @@ import ConfettiCannon from 'react-native-confetti-cannon';
 import { useReducedMotion } from '../../hooks';
 import { useTheme } from '../../theme';
 
-const COLOR_NAMES = ['accent', 'success', 'food', 'drinks', 'transport'] as const;
+const COLOR_NAMES = [
+  'accent',
+  'success',
+  'food',
+  'drinks',
+  'transport',
+] as const;
 
 export function Confetti() {
   const { colors, tw } = useTheme();

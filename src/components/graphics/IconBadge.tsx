@@ -21,7 +21,11 @@ export function IconBadge({
       aria-hidden
       style={[
         tw`items-center justify-center rounded-full`,
-        { width: size, height: size, backgroundColor: addOpacity(colors[color]) },
+        {
+          width: size,
+          height: size,
+          backgroundColor: addOpacity(colors[color]),
+        },
       ]}
     >
       <Icon size={size / 2} color={colors[color]} />

@@ -43,9 +43,19 @@ export const profile = {
       "{{count}} expenses on this phone haven't been sent. Signing out deletes them.",
   },
   appearances: {
-    dark: { title: 'Dark', description: 'Easy on the eyes at night and on the plane.' },
-    light: { title: 'Light', description: 'Easier to read in bright sunlight.' },
-    system: { title: 'Match phone', description: 'Changes whenever your phone switches between dark and light.' },
+    dark: {
+      title: 'Dark',
+      description: 'Easy on the eyes at night and on the plane.',
+    },
+    light: {
+      title: 'Light',
+      description: 'Easier to read in bright sunlight.',
+    },
+    system: {
+      title: 'Match phone',
+      description:
+        'Changes whenever your phone switches between dark and light.',
+    },
   },
   closeAccount: 'Close account',
   version: 'Curlew {{version}}',

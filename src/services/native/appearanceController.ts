@@ -3,6 +3,8 @@ import type { AppearanceController } from '../types';
 
 export const appearanceController: AppearanceController = {
   applyAppearance(appearance) {
-    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance
+    );
   },
 };

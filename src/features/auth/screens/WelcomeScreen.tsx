@@ -34,7 +34,10 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   return (
     <View style={[tw`flex-1 bg-background`, safeAreaPadding]}>
       <View style={tw`absolute inset-x-0 top-0 h-3/5`}>
-        <Gradient colors={[colors['accent-glow'], colors.background]} direction="vertical" />
+        <Gradient
+          colors={[colors['accent-glow'], colors.background]}
+          direction="vertical"
+        />
       </View>
       <ScrollView
         alwaysBounceVertical={false}

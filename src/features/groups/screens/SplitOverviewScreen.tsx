@@ -13,11 +13,11 @@ import { useGroupOverview } from '../hooks/useGroupQueries';
 function OverviewSkeleton() {
   const { tw } = useTheme();
   return (
-  <>
-    <Skeleton style={tw`h-56`} />
-    <SkeletonRows rowCount={2} />
-  </>
-);
+    <>
+      <Skeleton style={tw`h-56`} />
+      <SkeletonRows rowCount={2} />
+    </>
+  );
 }
 
 /** Groups and one-off splits, headed by their net amount. */

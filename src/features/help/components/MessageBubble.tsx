@@ -44,7 +44,10 @@ export function MessageBubble({
       )}
       {text !== '' && (
         <View
-          style={tw.style('max-w-full rounded-card px-4 py-2.5', BUBBLE_CLASSES[author])}
+          style={tw.style(
+            'max-w-full rounded-card px-4 py-2.5',
+            BUBBLE_CLASSES[author]
+          )}
         >
           <AppText
             selectable

@@ -13,12 +13,12 @@ import { useSendMessage, useSupportMessages } from '../hooks/useSupportCases';
 function ThreadSkeleton() {
   const { tw } = useTheme();
   return (
-  <>
-    <Skeleton style={tw`h-16 w-3/4 self-end`} />
-    <Skeleton style={tw`h-24 w-4/5`} />
-    <Skeleton style={tw`h-11 w-1/2 self-end`} />
-  </>
-);
+    <>
+      <Skeleton style={tw`h-16 w-3/4 self-end`} />
+      <Skeleton style={tw`h-24 w-4/5`} />
+      <Skeleton style={tw`h-11 w-1/2 self-end`} />
+    </>
+  );
 }
 
 interface SupportCaseScreenProps extends StackScreenProps<'SupportCase'> {

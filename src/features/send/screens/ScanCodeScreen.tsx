@@ -3,7 +3,12 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Button, ScreenHeader, ThemedStatusBar } from '../../../components';
+import {
+  AppText,
+  Button,
+  ScreenHeader,
+  ThemedStatusBar,
+} from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services';
@@ -39,12 +44,12 @@ export function ScanCodeScreen({ navigation }: StackScreenProps<'ScanCode'>) {
         {isGranted && isFocused && <CodeScanner onScan={handleScan} />}
       </View>
       <ThemeContext value={themes.dark}>
-{isFocused && <ThemedStatusBar />}
-<View style={[tw`bg-black/60`, { paddingTop: insets.top }]}>
-        <ScreenHeader title={t('scan.title')} headerVariant="close" />
-      </View>
-      <Viewfinder color={isCodeUnknown ? 'warning' : 'white'} />
-</ThemeContext>
+        {isFocused && <ThemedStatusBar />}
+        <View style={[tw`bg-black/60`, { paddingTop: insets.top }]}>
+          <ScreenHeader title={t('scan.title')} headerVariant="close" />
+        </View>
+        <Viewfinder color={isCodeUnknown ? 'warning' : 'white'} />
+      </ThemeContext>
       <View
         style={[
           tw`rounded-t-3xl bg-background`,

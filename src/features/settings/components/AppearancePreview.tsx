@@ -21,7 +21,10 @@ export function AppearancePreview({ appearance }: AppearancePreviewProps) {
       style={tw`flex-row overflow-hidden rounded-control border border-border`}
     >
       {COLOR_SCHEMES[appearance].map((colorScheme, index) => (
-        <View key={index} style={tw.style('w-10 overflow-hidden', index > 0 && 'items-end')}>
+        <View
+          key={index}
+          style={tw.style('w-10 overflow-hidden', index > 0 && 'items-end')}
+        >
           <HomeMiniature colorScheme={colorScheme} />
         </View>
       ))}
@@ -43,7 +46,10 @@ function HomeMiniature({ colorScheme }: { colorScheme: keyof typeof themes }) {
         </View>
       </View>
       {['bg-food', 'bg-transport', 'bg-accommodation'].map((iconClass) => (
-        <View key={iconClass} style={tw`flex-row items-center gap-1.5 rounded-md bg-surface p-1.5`}>
+        <View
+          key={iconClass}
+          style={tw`flex-row items-center gap-1.5 rounded-md bg-surface p-1.5`}
+        >
           <View style={tw.style('size-2 rounded-full', iconClass)} />
           <View style={tw`h-1 flex-1 rounded-full bg-border`} />
         </View>

@@ -1,7 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, ErrorNotice, Screen, SelectableTile, SelectionMark } from '../../../components';
+import {
+  AppText,
+  ErrorNotice,
+  Screen,
+  SelectableTile,
+  SelectionMark,
+} from '../../../components';
 import { APPEARANCES, useAppearance, useTheme } from '../../../theme';
 import { AppearancePreview } from '../components/AppearancePreview';
 
@@ -9,7 +15,9 @@ export function AppearanceScreen() {
   const { t } = useTranslation('profile');
   const { tw } = useTheme();
   const { appearance, saveAppearance } = useAppearance();
-  const { mutate: selectAppearance, error } = useMutation({ mutationFn: saveAppearance });
+  const { mutate: selectAppearance, error } = useMutation({
+    mutationFn: saveAppearance,
+  });
 
   return (
     <Screen title={t('links.Appearance')}>

@@ -21,14 +21,14 @@ import { useDispute } from '../hooks/useDisputes';
 function DisputeSkeleton() {
   const { tw } = useTheme();
   return (
-  <>
-    <View style={tw`items-center gap-3 pb-5 pt-3`}>
-      <Skeleton style={tw`h-5 w-32`} />
-      <Skeleton style={tw`h-12 w-44`} />
-    </View>
-    <SkeletonRows />
-  </>
-);
+    <>
+      <View style={tw`items-center gap-3 pb-5 pt-3`}>
+        <Skeleton style={tw`h-5 w-32`} />
+        <Skeleton style={tw`h-12 w-44`} />
+      </View>
+      <SkeletonRows />
+    </>
+  );
 }
 
 export function DisputeScreen({

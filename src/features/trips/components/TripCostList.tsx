@@ -21,29 +21,29 @@ export function TripCostList({ tripId, header }: TripCostListProps) {
   const { t } = useTranslation('tripCosts');
   const { tw } = useTheme();
 
-function renderCost(
-  cost: Cost,
-  { previousItem, nextItem }: ItemNeighbours<Cost>
-) {
-  const isFirstOfDay = cost.date !== previousItem?.date;
-  return (
-    <View>
-      {isFirstOfDay && (
-        <AppText
-          role="heading"
-          variant="label"
-          color="text-muted"
-          style={tw.style('pb-2', previousItem && 'pt-5')}
-        >
-          {formatRelativeDay(cost.date)}
-        </AppText>
-      )}
-      <RowGroup isFirst={isFirstOfDay} isLast={cost.date !== nextItem?.date}>
-        <CostRow cost={cost} />
-      </RowGroup>
-    </View>
-  );
-}
+  function renderCost(
+    cost: Cost,
+    { previousItem, nextItem }: ItemNeighbours<Cost>
+  ) {
+    const isFirstOfDay = cost.date !== previousItem?.date;
+    return (
+      <View>
+        {isFirstOfDay && (
+          <AppText
+            role="heading"
+            variant="label"
+            color="text-muted"
+            style={tw.style('pb-2', previousItem && 'pt-5')}
+          >
+            {formatRelativeDay(cost.date)}
+          </AppText>
+        )}
+        <RowGroup isFirst={isFirstOfDay} isLast={cost.date !== nextItem?.date}>
+          <CostRow cost={cost} />
+        </RowGroup>
+      </View>
+    );
+  }
 
   return (
     <PagedList
