@@ -1,8 +1,9 @@
 """Reads and writes the history rows of one purchase's refunds and dispute credits."""
 
 from collections import defaultdict
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
+from operator import attrgetter
 from typing import Any
 
 from django.utils import timezone
@@ -90,9 +91,16 @@ class CreditRows:
         """Prefer a pending row that was just reversed, so that one refund stays one row."""
         for credit in self.changed_credits:
             if credit.transaction.state == TransactionState.REVERSED:
-                credit.kind = kind
+                # It must follow the dispute credits that were posted while it was pending.
+                credit.kind, credit.created_at = kind, self._compute_next_time()
+                self.credits.sort(key=attrgetter("created_at"))
                 return credit
         return self._build_credit(kind)
+
+    def _compute_next_time(self) -> datetime:
+        """`created_at` orders the credits, so it must rise even if the clock does not."""
+        next_times = [credit.created_at + timedelta.resolution for credit in self.credits]
+        return max([timezone.now(), *next_times])
 
     def _build_credit(self, kind: CreditKind) -> PurchaseCredit:
         records = self._records
@@ -103,11 +111,9 @@ class CreditRows:
             amount=ZERO,
             **self._details,
         )
-        # `created_at` orders the credits, so it must rise even if the clock does not.
-        next_times = [credit.created_at + timedelta.resolution for credit in self.credits]
         return PurchaseCredit(
             **records.lookups,
-            created_at=max([timezone.now(), *next_times]),
+            created_at=self._compute_next_time(),
             purchase=records.purchase,
             transaction=transaction,
             kind=kind,

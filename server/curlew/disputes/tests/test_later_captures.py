@@ -176,3 +176,20 @@ def test_refund_repays_a_dispute_credit_before_a_later_aud_fallback(
         purchase.send_event(event_type, amount)
 
     assert get_nonzero_balances(other_user) == expected_balances
+
+
+@pytest.mark.parametrize("announced_amount", ["0", "40"])
+def test_announcement_before_a_dispute_credit_does_not_change_which_wallet_is_refunded(
+    other_user, announced_amount
+):
+    fund_wallet(other_user, "100")
+    fund_wallet(other_user, "40", "EUR")
+    purchase = start_paris_purchase(create_card(other_user))
+    purchase.send_event("capture", "40")
+    purchase.send_event("refund_authorization", announced_amount)
+    uphold_amount(create_dispute(purchase, "15"))
+
+    for event_type, amount in [("capture", "20"), ("refund", "60"), ("refund_reversal", "35")]:
+        purchase.send_event(event_type, amount)
+
+    assert get_nonzero_balances(other_user) == {"AUD": "100", "EUR": "5"}
