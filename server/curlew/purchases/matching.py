@@ -10,8 +10,8 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from django.db.models import Q, QuerySet, Sum
+from django.utils import timezone
 
-from curlew.core.dates import get_start_of_today
 from curlew.core.money import ZERO
 from curlew.purchases.events import MATCHED_TYPES, get_sort_key, list_charges, list_effective_events
 from curlew.purchases.models import (
@@ -117,8 +117,10 @@ def _choose_authorization_ref(event: IssuerEvent) -> str:
 
 
 def _fits_daily_allowance(refund: IssuerEvent) -> bool:
+    """Use the day on which `refund` arrived, also if it has lost its match on a later day."""
+    arrival_date = timezone.localdate(refund.created_at)
     refunds = IssuerEvent.objects.filter(
-        user_id=refund.user_id, is_within_allowance=True, created_at__gte=get_start_of_today()
+        user_id=refund.user_id, is_within_allowance=True, created_at__date=arrival_date
     )
     credited_aud: Decimal = refunds.aggregate(total=Sum("billing_amount", default=ZERO))["total"]
     return credited_aud + refund.billing_amount <= DAILY_UNMATCHED_REFUND_ALLOWANCE_AUD

@@ -199,3 +199,17 @@ def test_allowance_for_unmatched_refunds_resets_the_next_day(purchase, user, clo
     purchase.send_unlinked_event("refund", "500")
 
     assert get_nonzero_balances(user) == {"AUD": "1200"}
+
+
+def test_refunds_that_lose_their_match_share_the_allowance_of_their_arrival_day(card, user, clock):
+    fund_wallet(user, "600", "EUR")
+    occurred_at = timezone.now() - timedelta(hours=1)
+    bookings = [book_hotel(card, "300", occurred_at=occurred_at) for _ in range(2)]
+    for booking in bookings:
+        booking.send_unlinked_event("refund", "300", occurred_at=timezone.now())
+    clock.shift(timedelta(days=1))
+
+    for booking in bookings:
+        booking.send_event("refund", "300", occurred_at=occurred_at + timedelta(minutes=1))
+
+    assert list_open_excess_refunds(user) == [495]
