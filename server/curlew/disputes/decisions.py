@@ -14,6 +14,7 @@ from curlew.disputes.models import Dispute, DisputeReason, DisputeState
 from curlew.notifications.models import Resource
 from curlew.notifications.services import publish_account_change
 from curlew.purchases.messages import describe_credits
+from curlew.purchases.models import Purchase
 from curlew.purchases.services import (
     add_rejected_amount,
     credit_disputed_purchase,
@@ -144,13 +145,21 @@ def postpone_decision(*, dispute: Dispute, note: str, next_update_on: date) -> N
     send_update(dispute, f"We'll update you again by {next_update_on:%-d %B}. {note}")
 
 
+def _overturn_rejection(purchase: Purchase, amount: Decimal) -> None:
+    add_rejected_amount(purchase=purchase, local_amount=-amount)
+    # A later dispute counts `amount` as undisputed, so crediting it must not lower that claim.
+    if later_dispute := purchase.disputes.filter(state=DisputeState.OPEN).first():
+        later_dispute.lower_undisputed_amount(amount)
+        later_dispute.save(update_fields=["undisputed_amount", "undisputed_amount_aud"])
+
+
 def credit_recovery(dispute: Dispute, recovered_amount: Decimal) -> None:
     """Raise the locked dispute's credits to the local amount that the issuer has recovered."""
     amount = max(min(recovered_amount - dispute.credited_amount, dispute.charged_amount), ZERO)
     if amount == 0:
         return
     if not dispute.is_open:
-        add_rejected_amount(purchase=dispute.purchase, local_amount=-amount)
+        _overturn_rejection(dispute.purchase, amount)
     outcome = f"The card network found in your favour. {_credit_dispute(dispute, amount)}"
     if dispute.is_open and dispute.claimed_amount > 0:
         send_update(dispute, f"{outcome} We're still looking into the rest.")

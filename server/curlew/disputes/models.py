@@ -6,6 +6,7 @@ from django.db.models import Q
 from curlew.core.model_fields import LOCAL_AMOUNT, WALLET_AMOUNT
 from curlew.core.models import BaseModel
 from curlew.core.money import ZERO, get_iso_minor_unit
+from curlew.purchases.amounts import CardAmount
 from curlew.purchases.models import IssuerEvent, Purchase
 from curlew.support.models import Attachment, SupportCase
 from curlew.users.models import User
@@ -90,6 +91,14 @@ class Dispute(BaseModel):
     @property
     def held_amount(self) -> Decimal:
         return self.claimed_amount - self.charged_amount
+
+    def lower_undisputed_amount(self, local_amount: Decimal) -> None:
+        """Subtract `local_amount`, which is in `local_currency`."""
+        if previous_amount := self._convert_undisputed_amount():
+            undisputed = CardAmount(self.undisputed_amount, self.undisputed_amount_aud)
+            decrease = undisputed.local * local_amount / previous_amount
+            remainder = undisputed.prorate_amount(undisputed.local - decrease)
+            self.undisputed_amount, self.undisputed_amount_aud = remainder.local, remainder.aud
 
     def _convert_undisputed_amount(self) -> Decimal:
         price = self.purchase.charged_amount

@@ -93,6 +93,18 @@ def test_win_after_a_rejection_leaves_a_later_capture_reportable(send_event, dis
     assert create_dispute(purchase).amount == 25
 
 
+def test_win_after_a_rejection_leaves_the_claim_of_a_later_dispute(
+    send_event, dispute, purchase, user
+):
+    reject_dispute(dispute=dispute, resolution_note="The receipt matches.")
+    purchase.send_event("capture", "25")
+    create_dispute(purchase)
+
+    send_event("won", recoveredAmount="66")
+
+    assert user.disputes.get(state="open").charged_amount == 25
+
+
 def test_win_after_a_refund_credits_only_the_rest(send_event, purchase, user):
     purchase.send_event("refund", "30")
 
