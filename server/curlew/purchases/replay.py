@@ -3,10 +3,11 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from copy import copy
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import get_iso_minor_unit, get_minor_unit
+from curlew.core.money import get_minor_unit
+from curlew.ledger.purchase_prices import round_local_price
 from curlew.purchases.amounts import CardAmount, sum_amounts
 from curlew.purchases.events import HOLD_TYPES, MATCHED_TYPES, list_charges, list_effective_events
 from curlew.purchases.models import EventType, IssuerEvent
@@ -65,8 +66,7 @@ def convert_event_amount(
     )
     charges_aud = max(charges.aud, get_minor_unit(HOME_CURRENCY))
     local = min(event.billing_amount * charges.local / charges_aud, MAX_LOCAL_AMOUNT)
-    rounded_local = local.quantize(get_iso_minor_unit(local_currency), ROUND_HALF_UP)
-    return CardAmount(rounded_local, event.billing_amount)
+    return CardAmount(round_local_price(local, local_currency), event.billing_amount)
 
 
 def replay_events(events: Sequence[IssuerEvent]) -> list[PurchaseTotals]:

@@ -18,12 +18,12 @@ from curlew.core.serializer_fields import (
 )
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.core.text import convert_to_single_line
+from curlew.ledger.merchant_names import MAX_MERCHANT_NAME_LENGTH
 from curlew.ledger.models import MerchantCategory
 from curlew.purchases.decline_reasons import ISSUER_DECLINE_REASONS, DeclineReason
 from curlew.purchases.events import REQUEST_TYPES
 from curlew.purchases.models import EventType, PaymentChannel
 
-MAX_MERCHANT_NAME_LENGTH = 200
 MAX_MERCHANT_CITY_LENGTH = 100
 UNKNOWN_MERCHANT_NAME = "Unknown merchant"
 LOCAL_AMOUNT_PRECISION = Decimal(1).scaleb(-LOCAL_AMOUNT["decimal_places"])
