@@ -13,6 +13,7 @@ OUTBOX_TASKS_BY_QUEUE = {
     },
     TaskQueue.BATCH: {
         "delete_receipt_files": "curlew.annotations.receipt_files.delete_unreferenced_files",
+        "delete_student_files": "curlew.students.files.delete_files",
         "import_offers": "curlew.offers.imports.run_import",
     },
     TaskQueue.IDENTITY: {

@@ -30,7 +30,7 @@ PERIODIC_TASKS: dict[str, timedelta | crontab] = {
     "curlew.cashback.tasks.pay_due_cashback": crontab(minute="20"),
     "curlew.users.tasks.delete_expired_credentials": crontab(minute="30"),
     "curlew.core.tasks.delete_expired_rate_limit_counters": crontab(minute="40"),
-    "curlew.students.tasks.expire_eligibility": crontab(hour="0", minute="5"),
+    "curlew.students.tasks.expire_eligibility": crontab(minute="5"),
     "curlew.annotations.tasks.delete_expired_annotations": crontab(hour="3", minute="15"),
     "curlew.swaps.tasks.delete_expired_quotes": crontab(hour="3", minute="30"),
     "curlew.offers.tasks.delete_expired_offers": crontab(hour="3", minute="45"),

@@ -18,7 +18,7 @@ from curlew.sends.tests.helpers import (
     request_withdrawal_quote,
 )
 from curlew.splits.tests.helpers import create_equal_split
-from curlew.students.tests.helpers import post_student_id
+from curlew.students.tests.helpers import post_correction, post_student_id
 from curlew.swaps.tests.helpers import request_quote
 from dev.testing.factories import create_user
 from dev.testing.purchases import create_card
@@ -28,6 +28,7 @@ YOUTH_DOB = "2005-01-01"
 REQUESTS_BY_OPERATION_ID = {
     "addFundingCard": post_funding_card,
     "chooseYouthCard": lambda api: api.post("/api/v1/card-program/youth"),
+    "correctStudentId": post_correction,
     "createExpense": post_expense,
     "createGroup": lambda api: post_group(api, [{"name": "Sam"}]),
     "createQuote": lambda api: request_quote(api, sellAmount="10"),

@@ -70,3 +70,7 @@ class ServerBusyError(ApiError):
     code = "server_busy"
     message = "We're busy right now. Try again in a few seconds."
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
+
+
+class RecordRevisedError(InvalidStateError):
+    message = "The customer has changed this since you opened it. Review it again."

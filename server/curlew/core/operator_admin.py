@@ -23,7 +23,7 @@ from curlew.core.approvals import (
     create_approval_request,
     list_pending_requests,
 )
-from curlew.core.errors import ApiError
+from curlew.core.errors import ApiError, RecordRevisedError
 from curlew.core.money import ZERO
 
 
@@ -121,6 +121,10 @@ class OperatorAdmin(admin.ModelAdmin):
         # The model's change permission grants its actions, not editing.
         return super().has_change_permission(request)
 
+    def get_revision(self, record: Any) -> int:
+        """Count the user's edits of `record`. An action runs only on the revision in its URL."""
+        return 0
+
     def find_operator_action(self, action_name: str) -> OperatorAction | None:
         return next((item for item in self.operator_actions if item.name == action_name), None)
 
@@ -144,6 +148,7 @@ class OperatorAdmin(admin.ModelAdmin):
             subtitle=None,
             list_title=self.get_list_title(),
             operator_actions=self.list_available_actions(request, record),
+            revision=self.get_revision(record),
             pending_requests=list_pending_requests(record=record),
         )
         return super().render_change_form(request, context, *args, **kwargs)
@@ -199,6 +204,9 @@ class OperatorAdmin(admin.ModelAdmin):
         if record is None or not action.is_available(record):
             messages.warning(request, describe_unavailable_action(action.label, object_id))
             return redirect(self.get_success_url(record) if record else build_list_url(self.model))
+        if request.GET.get("revision", "0") != str(self.get_revision(record)):
+            messages.warning(request, RecordRevisedError.message)
+            return redirect(build_record_url(self.model, record.pk))
 
         submitted_data = (request.POST, request.FILES) if request.method == "POST" else ()
         form = action.form_class(*submitted_data, record=record)

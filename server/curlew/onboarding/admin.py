@@ -74,6 +74,9 @@ class IdentityCheckAdmin(UserRecordAdmin):
         ),
     ]
 
+    def get_revision(self, record: IdentityCheck) -> int:
+        return record.user.kyc_resubmission_count
+
     @admin.display(description="Review reason")
     def get_review_reason(self, check: IdentityCheck) -> str:
         return check.user.get_kyc_review_reason_display() or self.get_empty_value_display()

@@ -4,7 +4,7 @@ from django.db.transaction import atomic
 from django.utils import timezone
 
 from curlew.cards.services import cancel_all_cards, issue_first_virtual_card
-from curlew.core.errors import InvalidStateError
+from curlew.core.errors import InvalidStateError, RecordRevisedError
 from curlew.gateways.identity_verifier import Applicant, IdentityOutcome, get_identity_verifier
 from curlew.ledger.services import create_wallets
 from curlew.notifications.models import Resource
@@ -62,8 +62,11 @@ def _build_applicant(user: User) -> Applicant:
 
 
 def _lock_check(check: IdentityCheck) -> IdentityCheck:
-    """Lock the open account of `check`, and return the check's current row."""
-    return lock_open_user(check.user_id).identity_check
+    """Lock the open account of `check`, and return the current row of the same submission."""
+    user = lock_open_user(check.user_id)
+    if user.kyc_resubmission_count != check.user.kyc_resubmission_count:
+        raise RecordRevisedError
+    return user.identity_check
 
 
 def _save_decision(check: IdentityCheck, state: IdentityCheckState) -> None:

@@ -44,6 +44,7 @@ class StudentIdAdmin(UserRecordAdmin):
         "render_document",
         "rejection_reason",
         "created_at",
+        "correction_count",
         "reviewed_at",
     ]
     readonly_fields = ["get_legal_name", "render_photo", "render_document", "created_at"]
@@ -73,6 +74,9 @@ class StudentIdAdmin(UserRecordAdmin):
             reason_help_text="The customer sees this. Their QR code and student offers end now.",
         ),
     ]
+
+    def get_revision(self, record: StudentId) -> int:
+        return record.correction_count
 
     @admin.display(description="Photo")
     def render_photo(self, student_id: StudentId) -> str:

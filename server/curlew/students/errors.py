@@ -17,5 +17,11 @@ class StudentCardActiveError(ApiError):
 
 class StudentIdPendingError(ApiError):
     code = "student_id_pending"
-    message = "We're already reviewing your student ID. You can send changes once that's done."
+    message = "We're already reviewing an application from you. You'll find it under Student ID."
+    status_code = HTTPStatus.CONFLICT
+
+
+class NoPendingStudentIdError(ApiError):
+    code = "student_id_not_pending"
+    message = "This application is no longer in review, so it can't be changed."
     status_code = HTTPStatus.CONFLICT

@@ -1,10 +1,9 @@
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
-from curlew.core.dates import get_start_of_day
 from curlew.core.models import BaseModel
 from curlew.users.models import User
 
@@ -22,7 +21,8 @@ OPEN_STATES = [StudentIdState.PENDING, StudentIdState.APPROVED]
 
 
 def build_upload_path(student_id: "StudentId", filename: str) -> str:
-    return f"student_ids/{student_id.id}/{filename}"
+    # A path is never reused, so a repeated deletion cannot remove a later correction's file.
+    return f"student_ids/{student_id.id}/{student_id.correction_count}-{filename}"
 
 
 class StudentId(BaseModel):
@@ -39,6 +39,7 @@ class StudentId(BaseModel):
     state = models.CharField(max_length=10, choices=StudentIdState, default=StudentIdState.PENDING)
     rejection_reason = models.TextField(blank=True)
     reviewed_at = models.DateTimeField(null=True)
+    correction_count = models.PositiveIntegerField("corrections", db_default=0, default=0)
 
     class Meta:
         verbose_name = "student ID"
@@ -55,8 +56,13 @@ class StudentId(BaseModel):
         return f"{self.institution} {self.id_number}"
 
     @property
+    def file_paths(self) -> set[str]:
+        return {str(self.photo), str(self.document)}
+
+    @property
     def expires_at(self) -> datetime:
-        return get_start_of_day(self.valid_until + timedelta(days=1))
+        next_day = self.valid_until + timedelta(days=1)
+        return datetime.combine(next_day, time.min, self.user.student_time_zone)
 
     @property
     def current_state(self) -> StudentIdState:

@@ -9,6 +9,7 @@ from curlew.users.card_programs import (
     MAX_YOUTH_AGE,
     MIN_YOUTH_AGE,
     get_current_program,
+    get_student_date,
     get_youth_end_date,
 )
 from curlew.users.models import CardProgram, User
@@ -52,7 +53,7 @@ def get_card_program_status(*, user: User) -> CardProgramStatus:
 def get_student_id_status(*, user: User) -> StudentIdStatus:
     latest_application = user.student_ids.order_by("created_at").last()
     valid_application = user.student_ids.filter(
-        state=StudentIdState.APPROVED, valid_until__gte=timezone.localdate()
+        state=StudentIdState.APPROVED, valid_until__gte=get_student_date(user)
     ).first()
     current = valid_application or latest_application
     return StudentIdStatus(

@@ -3,6 +3,7 @@ from datetime import date
 from django.utils import timezone
 from rest_framework import serializers
 
+from curlew.core.dates import TIME_ZONE_NAMES
 from curlew.core.public_urls import build_public_url
 from curlew.core.serializer_fields import OptionalTextField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer
@@ -37,6 +38,24 @@ class SubmitStudentIdSerializer(CamelCaseSerializer):
     document = serializers.FileField(help_text="PDF, JPEG, PNG or HEIC.")
 
 
+class CorrectStudentIdSerializer(SubmitStudentIdSerializer):
+    """An omitted file stays as it is."""
+
+    photo = serializers.FileField(required=False, help_text="JPEG, PNG or HEIC.")
+    document = serializers.FileField(required=False, help_text="PDF, JPEG, PNG or HEIC.")
+
+
+def validate_time_zone(time_zone: str) -> None:
+    if time_zone not in TIME_ZONE_NAMES:
+        raise serializers.ValidationError("We don't recognise your phone's time zone.")
+
+
+class StudentTimeZoneSerializer(CamelCaseSerializer):
+    time_zone = serializers.CharField(
+        max_length=64, validators=[validate_time_zone], help_text="An IANA name."
+    )
+
+
 class StudentIdSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     state = serializers.ChoiceField(StudentIdState.choices, source="current_state")
@@ -44,7 +63,7 @@ class StudentIdSerializer(CamelCaseSerializer):
     institution = serializers.CharField()
     id_number = serializers.CharField()
     valid_until = serializers.DateField()
-    expires_at = serializers.DateTimeField(help_text="The end of `validUntil` in Sydney.")
+    expires_at = serializers.DateTimeField(help_text="The end of `validUntil` in the zone of `setStudentTimeZone`, else in Sydney.")
     qr_code_value = serializers.SerializerMethodField()
     rejection_reason = OptionalTextField()
     portrait_data_uri = serializers.SerializerMethodField()

@@ -5,23 +5,24 @@ from django.core.files import File
 from django.db.transaction import atomic
 from django.utils import timezone
 
-from curlew.core.errors import InvalidStateError
+from curlew.core.errors import InvalidStateError, RecordRevisedError
 from curlew.core.rate_limits import RateLimit
-from curlew.core.uploads import create_thumbnail, sanitize_document, sanitize_photo
 from curlew.notifications.models import NotificationCategory, Resource, SubjectType
 from curlew.notifications.services import notify_user, publish_account_change
+from curlew.outbox.services import enqueue_call
 from curlew.students.errors import (
+    NoPendingStudentIdError,
     StudentCardActiveError,
     StudentIdPendingError,
     YouthIneligibleError,
 )
+from curlew.students.files import build_file_fields, delete_files
 from curlew.students.models import OPEN_STATES, StudentId, StudentIdState
-from curlew.users.card_programs import get_current_program, is_youth_eligible
+from curlew.users.card_programs import get_current_program, get_student_date, is_youth_eligible
 from curlew.users.guards import lock_user, lock_verified_user, require_verified_account
 from curlew.users.models import CardProgram, User
 
 UPLOAD_LIMIT = RateLimit("student_id_upload", 20, timedelta(hours=1))
-PORTRAIT_SIZE = (288, 288)
 
 PROGRAM_CHANGE_MESSAGES = {
     CardProgram.YOUTH: "You still get youth offers, and your cards work as before.",
@@ -59,10 +60,7 @@ def submit_student_id(
     """Queue an application for review. An approved ID stays valid in the meantime."""
     require_verified_account(user)
     UPLOAD_LIMIT.record_attempt(user.id)
-    # Decoding is slow, so it precedes the lock that the user's payments also take.
-    sanitized_photo = sanitize_photo(photo, field_name="photo")
-    sanitized_document = sanitize_document(document, field_name="document")
-    portrait = create_thumbnail(sanitized_photo, PORTRAIT_SIZE)
+    file_fields = build_file_fields(photo=photo, document=document)
 
     with atomic():
         lock_verified_user(user.id)
@@ -75,15 +73,40 @@ def submit_student_id(
             institution=institution,
             id_number=id_number,
             valid_until=valid_until,
-            photo=sanitized_photo,
-            portrait=portrait,
-            document=sanitized_document,
+            **file_fields,
         )
 
 
+def correct_student_id(
+    *, user: User, photo: File | None = None, document: File | None = None, **details: str | date
+) -> StudentId:
+    """Change the pending application's `details` and given files. It keeps its queue position."""
+    require_verified_account(user)
+    UPLOAD_LIMIT.record_attempt(user.id)
+    file_fields = build_file_fields(photo=photo, document=document)
+
+    with atomic():
+        user = lock_verified_user(user.id)
+        student_id = user.student_ids.filter(state=StudentIdState.PENDING).first()
+        if student_id is None:
+            raise NoPendingStudentIdError
+        previous_paths = student_id.file_paths
+        for field_name, value in (details | file_fields).items():
+            setattr(student_id, field_name, value)
+        student_id.correction_count += 1
+        student_id.save()
+        if replaced_paths := previous_paths - student_id.file_paths:
+            enqueue_call(delete_files, paths=sorted(replaced_paths))
+        publish_account_change(user_id=user.id, resources=[Resource.CARD_PROGRAM])
+        return student_id
+
+
 def _require_state(student_id: StudentId, state: StudentIdState) -> None:
-    """Reload `student_id`, which another operator may have reviewed before the user's lock."""
+    """Reload `student_id`, which can have been reviewed or corrected before the user's lock."""
+    reviewed_correction_count = student_id.correction_count
     student_id.refresh_from_db()
+    if student_id.correction_count != reviewed_correction_count:
+        raise RecordRevisedError
     if student_id.current_state != state:
         raise InvalidStateError(f"This student ID is already {student_id.current_state}.")
 
@@ -136,7 +159,7 @@ def revoke_student_id(*, student_id: StudentId, reason: str) -> None:
 def expire_user_eligibility(*, user_id: UUID) -> None:
     """Store the expiry of the user's student ID or card program, and notify the user."""
     user = lock_user(user_id)
-    today = timezone.localdate()
+    today = get_student_date(user)
     for student_id in user.student_ids.filter(state__in=OPEN_STATES, valid_until__lt=today):
         student_id.state = StudentIdState.EXPIRED
         student_id.save(update_fields=["state"])
@@ -157,3 +180,26 @@ def expire_user_eligibility(*, user_id: UUID) -> None:
             body=PROGRAM_CHANGE_MESSAGES[program],
             subject_type=SubjectType.CARD_PROGRAM,
         )
+
+
+def _restore_student_id(user: User) -> None:
+    """Undo the stored expiry of the last approved ID of the locked `user`."""
+    approved_ids = user.student_ids.filter(state=StudentIdState.EXPIRED, reviewed_at__isnull=False)
+    student_id = approved_ids.latest("reviewed_at")
+    student_id.state = StudentIdState.APPROVED
+    student_id.save(update_fields=["state"])
+    user.card_program = CardProgram.STUDENT
+    user.save(update_fields=["card_program"])
+
+
+@atomic
+def record_student_time_zone(*, user: User, time_zone: str) -> None:
+    """Make the user's ID end at midnight in `time_zone`, even if it has expired further east."""
+    user = lock_user(user.id)
+    if time_zone == user.student_time_zone_name:
+        return
+    user.student_time_zone_name = time_zone
+    user.save(update_fields=["student_time_zone_name"])
+    if get_current_program(user) == CardProgram.STUDENT and user.card_program != CardProgram.STUDENT:
+        _restore_student_id(user)
+    publish_account_change(user_id=user.id, resources=[Resource.CARD_PROGRAM])

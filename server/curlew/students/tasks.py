@@ -1,3 +1,5 @@
+from zoneinfo import ZoneInfo
+
 from celery import shared_task
 from django.db.models import Q
 from django.utils import timezone
@@ -8,13 +10,19 @@ from curlew.students.services import expire_user_eligibility
 from curlew.users.card_programs import MAX_YOUTH_AGE, add_years
 from curlew.users.models import CardProgram, User
 
+# Each day ends first in this zone, UTC+14.
+EASTERNMOST_TIME_ZONE = ZoneInfo("Pacific/Kiritimati")
+
 
 @shared_task
 def expire_eligibility() -> None:
     today = timezone.localdate()
-    expired_student_ids = StudentId.objects.filter(state__in=OPEN_STATES, valid_until__lt=today)
+    # `expire_user_eligibility` checks each of these in its holder's time zone.
+    ending_student_ids = StudentId.objects.filter(
+        state__in=OPEN_STATES, valid_until__lt=timezone.localdate(timezone=EASTERNMOST_TIME_ZONE)
+    )
     users = User.objects.filter(
-        Q(id__in=expired_student_ids.values("user_id"))
+        Q(id__in=ending_student_ids.values("user_id"))
         | Q(card_program=CardProgram.YOUTH, dob__lte=add_years(today, -(MAX_YOUTH_AGE + 1))),
         closed_at=None,
     )

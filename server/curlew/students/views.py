@@ -10,15 +10,18 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from curlew.core.serializers import parse_input
+from curlew.core.uploads import build_upload_response
 from curlew.core.views import FileView
 from curlew.students.selectors import get_card_program_status, get_student_id_status
 from curlew.students.serializers import (
     CardProgramStatusSerializer,
+    CorrectStudentIdSerializer,
     StudentIdSerializer,
+    StudentTimeZoneSerializer,
     StudentIdStatusSerializer,
     SubmitStudentIdSerializer,
 )
-from curlew.students.services import choose_youth_card, submit_student_id
+from curlew.students.services import choose_youth_card, correct_student_id, record_student_time_zone, submit_student_id
 from curlew.users.authentication import AuthenticatedRequest
 
 
@@ -56,13 +59,38 @@ class StudentIdView(APIView):
         return Response(StudentIdSerializer(student_id).data, status=HTTPStatus.CREATED)
 
 
+class StudentIdCorrectionView(APIView):
+    parser_classes = [MultiPartParser]
+
+    @extend_schema(
+        operation_id="correctStudentId",
+        request=CorrectStudentIdSerializer,
+        responses=StudentIdSerializer,
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Changes the pending application."""
+        body = parse_input(CorrectStudentIdSerializer, request.data)
+        return Response(StudentIdSerializer(correct_student_id(user=request.user, **body)).data)
+
+
+class StudentTimeZoneView(APIView):
+    @extend_schema(
+        operation_id="setStudentTimeZone", request=StudentTimeZoneSerializer, responses={204: None}
+    )
+    def put(self, request: AuthenticatedRequest) -> Response:
+        """A student ID is valid through its last day in this time zone."""
+        body = parse_input(StudentTimeZoneSerializer, request.data)
+        record_student_time_zone(user=request.user, **body)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
 class StudentIdPhotoView(FileView):
     @extend_schema(
         operation_id="getStudentIdPhoto", responses={(200, "image/jpeg"): OpenApiTypes.BINARY}
     )
     def get(self, request: AuthenticatedRequest, id: UUID) -> FileResponse:
         student_id = get_object_or_404(request.user.student_ids, id=id)
-        return FileResponse(student_id.photo.open("rb"))
+        return build_upload_response(student_id.photo)
 
 
 class StudentIdDocumentView(FileView):
@@ -75,4 +103,4 @@ class StudentIdDocumentView(FileView):
     )
     def get(self, request: AuthenticatedRequest, id: UUID) -> FileResponse:
         student_id = get_object_or_404(request.user.student_ids, id=id)
-        return FileResponse(student_id.document.open("rb"))
+        return build_upload_response(student_id.document)

@@ -28,8 +28,13 @@ def is_youth_eligible(user: User) -> bool:
     return get_youth_end_date(user) is not None
 
 
+def get_student_date(user: User) -> date:
+    """Return today's date where `user` is, which decides whether their student ID is valid."""
+    return timezone.localdate(timezone=user.student_time_zone)
+
+
 def get_current_program(user: User) -> CardProgram:
-    if user.student_until is not None and timezone.localdate() <= user.student_until:
+    if user.student_until is not None and get_student_date(user) <= user.student_until:
         return CardProgram.STUDENT
     if user.card_program != CardProgram.STANDARD and is_youth_eligible(user):
         return CardProgram.YOUTH

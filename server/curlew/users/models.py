@@ -1,3 +1,5 @@
+from zoneinfo import ZoneInfo
+
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models
@@ -90,8 +92,10 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     card_program = models.CharField(
         max_length=10, choices=CardProgram, default=CardProgram.STANDARD
     )
-    # The last valid day of the approved student ID.
+    # The last valid day of the approved student ID, in `student_time_zone`.
     student_until = models.DateField(null=True)
+    # The IANA name that the phone of a student or an applicant last reported.
+    student_time_zone_name = models.CharField(max_length=64, blank=True, db_default="", default="")
     password_reset_at = models.DateTimeField(null=True)
     # Set if the latest reset extended a restriction: the start of that restriction.
     restriction_started_at = models.DateTimeField(null=True)
@@ -137,6 +141,10 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
         if self.kyc_state != KycState.REJECTED:
             return 0
         return max(MAX_KYC_RESUBMISSIONS - self.kyc_resubmission_count, 0)
+
+    @property
+    def student_time_zone(self) -> ZoneInfo:
+        return ZoneInfo(self.student_time_zone_name or timezone.get_default_timezone_name())
 
     @property
     def address_lines(self) -> list[str]:

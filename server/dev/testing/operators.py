@@ -1,6 +1,7 @@
 import uuid
 from typing import Any
 
+from django.contrib import admin
 from django.contrib.messages import get_messages
 from django.db.models import Model
 from django.test import Client
@@ -26,7 +27,9 @@ def create_operator_client() -> Client:
 
 
 def build_action_url(record: Model, action_name: str) -> str:
-    return f"{build_list_url(type(record))}{record.pk}/actions/{action_name}/"
+    model_admin: Any = admin.site.get_model_admin(type(record))
+    revision = model_admin.get_revision(record)
+    return f"{build_list_url(type(record))}{record.pk}/actions/{action_name}/?revision={revision}"
 
 
 def run_operator_action(

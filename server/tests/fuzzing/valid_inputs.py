@@ -15,7 +15,7 @@ from curlew.loads.tests.helpers import create_challenged_load
 from curlew.loads.tests.low_balance.helpers import TERMS
 from curlew.sends.tests.helpers import OWN_ACCOUNT, build_withdrawal
 from curlew.splits.tests.helpers import create_overpaid_share
-from curlew.students.tests.helpers import create_pending_id, get_date_after
+from curlew.students.tests.helpers import build_details, create_pending_id, get_date_after
 from curlew.support.tests.helpers import create_case_with_attachment
 from curlew.users.models import SignUpStep
 from dev.fakes.funding_processor import SampleCard
@@ -68,10 +68,7 @@ def _build_trip() -> dict:
 
 
 def _build_student_id() -> dict:
-    return {
-        "institution": "Southern Coast University",
-        "idNumber": "S20418837",
-        "validUntil": str(get_date_after(100)),
+    return build_details() | {
         "photo": create_upload("JPEG").read(),
         "document": create_upload("PDF").read(),
     }
@@ -85,8 +82,9 @@ def _build_statement_query() -> dict:
     return {"format": "csv", "month": f"{timezone.localdate():%Y-%m}"}
 
 
-PREPARATIONS: dict[str, Callable[[SampleAccount], None]] = {
+PREPARATIONS: dict[str, Callable[[SampleAccount], object]] = {
     "closeAccount": lambda account: account.release_holds(),
+    "correctStudentId": lambda account: create_pending_id(account.api),
     "requestMobileConfirmation": lambda account: account.update_user(mobile_confirmed_at=None),
     **dict.fromkeys(
         ["savePersonalDetails", "submitIdentityDocument"],
@@ -189,6 +187,7 @@ FIXED_FIELDS: dict[str, dict] = {
     "savePersonalDetails": {"legalName": "Mia Tran", "dob": "2004-03-14", "address": ADDRESS},
     "setLowBalanceAlert": {"threshold": "50"},
     "setOwnAccount": OWN_ACCOUNT,
+    "setStudentTimeZone": {"timeZone": "America/Los_Angeles"},
     "signIn": {"email": MAIN_USER_EMAIL, "password": PASSWORD, "hardwareId": HARDWARE_ID},
     "signUp": SIGN_UP,
     "submitIdentityDocument": LICENCE,
@@ -212,6 +211,7 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
         "code": account.post_request("/me/emergency-code", PROOF)["code"]
     },
     "confirmMobile": lambda account: account.request_mobile_code(),
+    "correctStudentId": lambda _: _build_student_id(),
     "createExpense": lambda account: {
         **account.build_expense(),
         "id": str(uuid.uuid4()),

@@ -59,6 +59,11 @@ class TransactionAdmin(OperatorAdmin):
             return queryset.filter(id__range=id_range), False
         return super().get_search_results(request, queryset, search_term.lower())
 
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest) -> bool:
+        # A filter in the query string would reveal an annotation one character at a time.
+        is_private = lookup.startswith((*self.exclude, "search_"))
+        return not is_private and super().lookup_allowed(lookup, value, request)
+
     @admin.display(description="Other party")
     def get_other_party(self, transaction: Transaction) -> str:
         return transaction.merchant_name or transaction.counterparty_name

@@ -155,3 +155,7 @@ def test_each_link_lists_the_records_that_it_counts(operator_client, record_link
 
 def test_devices_cannot_be_filtered_by_secret_hash(operator_client):
     assert operator_client.get("/admin/users/device/?secret_hash__startswith=a").status_code == 400
+
+
+def test_transactions_cannot_be_filtered_by_note(operator_client):
+    assert operator_client.get("/admin/ledger/transaction/?note__contains=a").status_code == 400

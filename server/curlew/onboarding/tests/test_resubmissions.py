@@ -19,7 +19,7 @@ from curlew.users.models import MAX_KYC_RESUBMISSIONS, User
 from dev.fakes.identity_verifier import FakeIdentityVerifier
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_user
-from dev.testing.operators import run_operator_action
+from dev.testing.operators import build_action_url, run_operator_action
 from dev.testing.request_bodies import STEP_UP
 
 pytestmark = pytest.mark.usefixtures("rates")
@@ -99,6 +99,15 @@ def test_approved_details_cannot_change_before_the_activation(rejected_api):
     run_operator_action(IdentityCheck.objects.get(), "approve")
 
     assert put_personal_details(rejected_api, legalName="Jack Wilson").status_code == 409
+
+
+def test_approval_from_the_page_of_an_earlier_submission_is_rejected(rejected_api, operator_client):
+    approval_url = build_action_url(IdentityCheck.objects.get(), "approve")
+    submit_details(rejected_api, "manual_review", documentNumber="PA7654321")
+
+    operator_client.post(approval_url, {"reason": "Sighted the passport"})
+
+    assert IdentityCheck.objects.get().state == "manual_review"
 
 
 def test_outcome_of_a_superseded_submission_is_ignored():

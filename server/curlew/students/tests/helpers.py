@@ -18,15 +18,22 @@ def set_age(user, age):
     user.save(update_fields=["dob"])
 
 
-def post_student_id(api, **overrides):
-    body = {
+def build_details():
+    return {
         "institution": "Southern Coast University",
         "idNumber": "S20418837",
-        "validUntil": get_date_after(100),
-        "photo": create_upload("JPEG"),
-        "document": create_upload("PDF"),
+        "validUntil": str(get_date_after(100)),
     }
+
+
+def post_student_id(api, **overrides):
+    body = build_details() | {"photo": create_upload("JPEG"), "document": create_upload("PDF")}
     return api.post("/api/v1/student-id", body | overrides, format="multipart")
+
+
+def post_correction(api, **overrides):
+    body = build_details() | overrides
+    return api.post("/api/v1/student-id/correction", body, format="multipart")
 
 
 def create_pending_id(api, **overrides):

@@ -6,7 +6,8 @@ from django.core.files.base import ContentFile
 from PIL import ExifTags, Image
 
 from curlew.core.uploads import MAX_FILE_BYTES, PIXEL_COUNT_MESSAGE
-from curlew.students.services import PORTRAIT_SIZE, UPLOAD_LIMIT
+from curlew.students.files import PORTRAIT_SIZE
+from curlew.students.services import UPLOAD_LIMIT
 from curlew.students.tests.helpers import create_pending_id, post_student_id
 from dev.testing.uploads import create_upload, encode_image
 

@@ -3,7 +3,7 @@
 
 {% block object-tools-items %}
   {% for action in operator_actions %}
-    <li><a href="{% url opts|admin_urlname:'action' original.pk action.name %}">{{ action.label }}</a></li>
+    <li><a href="{% url opts|admin_urlname:'action' original.pk action.name %}{% if revision %}?revision={{ revision }}{% endif %}">{{ action.label }}</a></li>
   {% endfor %}
   {{ block.super }}
 {% endblock %}
