@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText, openAppAsNewUser } from './support/app';
+import { getButton, getText, openAppAsNewUser, openTab } from './support/app';
 import { openProfileLink } from './support/profile';
 import { YOUTH_DOB } from './support/students';
 
@@ -23,6 +23,17 @@ test('the youth card opens the offers list, without the student fares', async ({
 test('a user over 30 is not offered the youth card', async ({ page }) => {
   await openCardType(page, '1980-03-14');
 
-  await expect(getText(page, /outside this age range/)).toBeVisible();
-  await expect(getButton(page, 'Get the youth card')).toBeHidden();
+  await expect(getButton(page, 'Apply as a student')).toBeVisible();
+  await expect(getText(page, /youth/i)).toBeHidden();
+});
+
+test('the upgrade prompt of a user over 30 names only the student card', async ({
+  page,
+}) => {
+  await openAppAsNewUser(page, { dob: '1980-03-14' });
+
+  await openTab(page, 'Offers');
+
+  await expect(getButton(page, 'Apply as a student')).toBeVisible();
+  await expect(getText(page, /youth|16 to 30/i)).toBeHidden();
 });

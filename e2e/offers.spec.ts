@@ -17,7 +17,7 @@ test('acceptance 9: a standard card gets the upgrade prompt and no offer list', 
 
   await openTab(page, 'Offers');
 
-  await expect(getButton(page, 'Upgrade for free')).toBeVisible();
+  await expect(getButton(page, 'Apply as a student')).toBeVisible();
   await expect(page.getByRole('searchbox')).toBeHidden();
   await expect(getOfferRows(page)).toHaveCount(0);
 });

@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
+import { format, parseISO } from 'date-fns';
 import {
   getButton,
+  getField,
   getText,
   openApp,
   openAppAsNewUser,
@@ -18,12 +20,12 @@ import {
   getStudentQrCode,
   openOffersAsStudent,
   rejectStudentId,
+  setStudentIdLastDay,
 } from './support/students';
 
 async function openApplication(page) {
   const user = await openAppAsNewUser(page);
   await openTab(page, 'Offers');
-  await getButton(page, 'Upgrade for free').click();
   await getButton(page, 'Apply as a student').click();
   return user;
 }
@@ -63,7 +65,6 @@ test('an application that an operator approves opens the offers list', async ({
   await approveStudentId(await openBackOffice(context), user);
   await expect(getStudentQrCode(page)).toBeVisible();
   await getButton(page, 'Back').click();
-  await getButton(page, 'Browse offers').click();
 
   await expect(getButton(page, /^Student fares/)).toBeVisible();
   await expect(getButton(page, /Ends /).first()).toBeVisible();
@@ -96,3 +97,39 @@ test("a rejected application shows the operator's reason", async ({ page }) => {
   await expect(getText(page, 'The letter is from last year.')).toBeVisible();
   await expect(getButton(page, 'Apply again')).toBeVisible();
 });
+
+test('an operator approves the corrected details of an application', async ({
+  page,
+  context,
+}) => {
+  const user = await openAppAsNewUser(page);
+  await createStudentId(user, { isApproved: false });
+  await openTab(page, 'Offers');
+  await getButton(page, 'View application').click();
+  await getButton(page, 'Edit application').click();
+  await getField(page, 'ID number').fill('S99');
+  await attachFile(page, 'Enrolment document: Files', DOCUMENT_FILE);
+  await getButton(page, 'Send changes').click();
+  await expect(getText(page, 'S99')).toBeVisible();
+
+  await approveStudentId(await openBackOffice(context), user);
+
+  expect(await decodeQrCode(getStudentQrCode(page))).toBe('S99');
+});
+
+for (const timeZone of ['America/Los_Angeles', 'Pacific/Auckland']) {
+  test.describe(`in ${timeZone}`, () => {
+    test.use({ timezoneId: timeZone });
+
+    test('an ID shows its QR code on its last day', async ({ page }) => {
+      const user = await openOffersAsStudent(page);
+      await getButton(page, 'Student ID').click();
+      const today = new Date().toLocaleDateString('en-CA', { timeZone });
+
+      await setStudentIdLastDay(user, today);
+
+      await expect(getText(page, format(parseISO(today), 'd MMMM yyyy'))).toBeVisible();
+      await expect(getStudentQrCode(page)).toBeVisible();
+    });
+  });
+}

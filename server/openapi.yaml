@@ -4714,6 +4714,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /student-id/correction:
+    post:
+      operationId: correctStudentId
+      description: Changes the pending application.
+      tags:
+      - student-id
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CorrectStudentIdRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentId'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /student-id/time-zone:
+    put:
+      operationId: setStudentTimeZone
+      description: A student ID is valid through its last day in this time zone.
+      tags:
+      - student-id
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentTimeZoneRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /support:
     get:
       operationId: getSupportContact
@@ -6746,6 +6796,33 @@ components:
       - localAmount
       - localCurrency
       - rateFreshness
+    CorrectStudentIdRequest:
+      type: object
+      description: An omitted file stays as it is.
+      properties:
+        institution:
+          type: string
+          minLength: 1
+          maxLength: 120
+        idNumber:
+          type: string
+          minLength: 1
+          maxLength: 40
+        validUntil:
+          type: string
+          format: date
+        photo:
+          type: string
+          format: binary
+          description: JPEG, PNG or HEIC.
+        document:
+          type: string
+          format: binary
+          description: PDF, JPEG, PNG or HEIC.
+      required:
+      - idNumber
+      - institution
+      - validUntil
     Cost:
       type: object
       description: What a purchase, split, expense or cash count cost the user.
@@ -11356,7 +11433,8 @@ components:
         expiresAt:
           type: string
           format: date-time
-          description: The end of `validUntil` in Sydney.
+          description: The end of `validUntil` in the zone of `setStudentTimeZone`,
+            else in Sydney.
         qrCodeValue:
           type: string
           nullable: true
@@ -11411,6 +11489,16 @@ components:
       - maxFileBytes
       - maxValidUntil
       - renewal
+    StudentTimeZoneRequest:
+      type: object
+      properties:
+        timeZone:
+          type: string
+          minLength: 1
+          description: An IANA name.
+          maxLength: 64
+      required:
+      - timeZone
     SubmitCodeRequest:
       type: object
       properties:

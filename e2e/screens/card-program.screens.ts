@@ -1,11 +1,14 @@
 import { expect, test } from '@playwright/test';
-import { getButton, openAppAsNewUser } from '../support/app';
+import { getButton, openAppAsNewUser, openTab } from '../support/app';
 import { captureReadStates, openProfileLink } from '../support/profile';
 import { captureScreen } from '../support/screenshots';
 import { YOUTH_DOB, createStudentId } from '../support/students';
 
 test('card type', async ({ page }) => {
   const user = await openAppAsNewUser(page, { dob: YOUTH_DOB });
+  await openTab(page, 'Offers');
+  await expect(getButton(page, 'Upgrade for free')).toBeVisible();
+  await captureScreen(page, 'offers-upgrade-youth');
   await openProfileLink(page, 'Card type');
   await expect(getButton(page, 'Get the youth card')).toBeVisible();
   await captureScreen(page, 'card-program-standard');

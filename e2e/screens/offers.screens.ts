@@ -32,7 +32,7 @@ const EXTREME_OFFER = {
 test('offers upgrade prompt', async ({ page }) => {
   await openAppAsNewUser(page);
   await openTab(page, 'Offers');
-  await expect(getButton(page, 'Upgrade for free')).toBeVisible();
+  await expect(getButton(page, 'Apply as a student')).toBeVisible();
   await captureScreen(page, 'offers-upgrade');
 });
 

@@ -40,7 +40,12 @@ test('student application', async ({ page }) => {
   await getButton(page, 'Send application').click();
   await expect(getText(page, 'Pending')).toBeVisible();
   await captureScreen(page, 'student-id-pending');
+  await getButton(page, 'Edit application').click();
+  await captureScreen(page, 'student-id-correction');
   await rejectStudentId(user, REJECTION_REASON);
+  await expect(getText(page, /no longer in review/)).toBeVisible();
+  await captureScreen(page, 'student-id-correction-reviewed');
+  await getButton(page, 'Close').click();
   await expect(getButton(page, 'Apply again')).toBeVisible();
   await captureScreen(page, 'student-id-rejected');
 });

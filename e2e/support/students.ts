@@ -42,13 +42,15 @@ export function rejectStudentId(user, reason) {
   });
 }
 
+export function setStudentIdLastDay(user, validUntil) {
+  return callServer('PATCH', `/dev/users/${user.id}/student-id`, { validUntil });
+}
+
 /** Sets the approved ID's `validUntil` to yesterday in Sydney. */
 export function expireStudentId(user) {
   const date = new Date(formatSydneyDate(Date.now()));
   date.setUTCDate(date.getUTCDate() - 1);
-  return callServer('PATCH', `/dev/users/${user.id}/student-id`, {
-    validUntil: date.toISOString().slice(0, 10),
-  });
+  return setStudentIdLastDay(user, date.toISOString().slice(0, 10));
 }
 
 export async function openOffersAsStudent(page) {

@@ -1,12 +1,12 @@
 import type { PickedFile } from '../services';
 
-type FieldValue = string | PickedFile | PickedFile[] | undefined;
+type FieldValue = string | PickedFile | PickedFile[] | null | undefined;
 
 /** The generated types describe a file as a string. */
 type MultipartBody<Fields> = {
   [Name in keyof Fields]: Fields[Name] extends PickedFile[]
     ? string[]
-    : Fields[Name] extends PickedFile
+    : NonNullable<Fields[Name]> extends PickedFile
       ? string
       : Fields[Name];
 };

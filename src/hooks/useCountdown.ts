@@ -1,6 +1,7 @@
 // A deadline is a `Date.now()` value plus a duration from the server. Both ends are then on the
 // phone's clock, so a wrong clock cancels out and time spent in the background counts.
 import { useSyncExternalStore } from 'react';
+import { formatIsoDate } from '../utils/dates';
 
 const TICK_INTERVAL_MS = 250;
 
@@ -28,5 +29,12 @@ export function useHasPassed(deadlineMs: number | undefined): boolean {
 export function useMinutesSince(timestampMs: number): number {
   return useSyncExternalStore(subscribeToTicks, () =>
     Math.max(0, Math.floor((Date.now() - timestampMs) / 60_000))
+  );
+}
+
+/** Today's ISO calendar date in the phone's time zone. Re-renders its component when it changes. */
+export function useLocalDate(): string {
+  return useSyncExternalStore(subscribeToTicks, () =>
+    formatIsoDate(new Date())
   );
 }

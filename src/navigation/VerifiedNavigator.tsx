@@ -1,7 +1,7 @@
 import { useExpenseSender, usePrefetchGroups } from '../features/groups';
 import { usePrefetchSupportContact } from '../features/help';
 import { NotificationsProvider } from '../features/notifications';
-import { usePrefetchStudentId } from '../features/offers';
+import { usePrefetchStudentId, useStudentTimeZoneReport } from '../features/offers';
 import { usePrefetchPriceCheck } from '../features/price-check';
 import { usePrefetchSplits } from '../features/splits';
 import { PendingLinkOpener } from './PendingLinkProvider';
@@ -14,6 +14,7 @@ export function VerifiedNavigator() {
   usePrefetchSplits();
   usePrefetchStudentId();
   usePrefetchSupportContact();
+  useStudentTimeZoneReport();
   return (
     <NotificationsProvider>
       <VerifiedStack />

@@ -12,7 +12,7 @@ export function buildStudentId(
     institution: 'Southern Coast University',
     idNumber,
     validUntil: '2099-03-31',
-    expiresAt: '2099-03-31T13:00:00Z',
+    expiresAt: new Date('2099-04-01T00:00').toISOString(),
     qrCodeValue: state === 'approved' ? idNumber : null,
     rejectionReason: null,
     portraitDataUri: 'data:image/jpeg;base64,',
@@ -34,14 +34,24 @@ export function buildStudentIdStatus(
   };
 }
 
-export const studentRoutes = [
-  defineRoute('get', '/card-program', ({ state }) => ({
-    program: state.user.cardProgram,
-    studentUntil: state.user.cardProgram === 'student' ? '2099-03-31' : null,
+export function buildCardProgramStatus(
+  overrides: Partial<Schemas['CardProgramStatus']> = {}
+): Schemas['CardProgramStatus'] {
+  return {
+    program: 'standard',
+    studentUntil: overrides.program === 'student' ? '2099-03-31' : null,
     isYouthEligible: true,
     youthUntil: '2035-03-13',
     minYouthAge: 16,
     maxYouthAge: 30,
-  })),
+    ...overrides,
+  };
+}
+
+export const studentRoutes = [
+  defineRoute('get', '/card-program', ({ state }) =>
+    buildCardProgramStatus({ program: state.user.cardProgram })
+  ),
   defineRoute('get', '/student-id', () => buildStudentIdStatus()),
+  defineRoute('put', '/student-id/time-zone', () => {}),
 ];

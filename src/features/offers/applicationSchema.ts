@@ -3,27 +3,30 @@ import { buildRequiredTextSchema } from '../../components';
 import { i18n } from '../../i18n';
 import type { PickedFile } from '../../services';
 
-function buildRequiredFileSchema(message: string) {
-  return z.pipe(
-    z.custom<PickedFile | null>(),
-    z.custom<PickedFile>((file) => file !== null, message)
-  );
+/** A correction needs no files, because the server keeps those that it omits. */
+export function buildApplicationSchema(isCorrection: boolean) {
+  function buildFileSchema(name: 'photo' | 'document') {
+    return z.custom<PickedFile | null>(
+      (file) => isCorrection || file !== null,
+      i18n.t(`studentId:files.${name}.required`)
+    );
+  }
+
+  return z.object({
+    institution: buildRequiredTextSchema(
+      i18n.t('studentId:application.institutionRequired')
+    ),
+    idNumber: buildRequiredTextSchema(
+      i18n.t('studentId:application.idNumberRequired')
+    ),
+    validUntil: buildRequiredTextSchema(
+      i18n.t('studentId:application.validUntilRequired')
+    ),
+    photo: buildFileSchema('photo'),
+    document: buildFileSchema('document'),
+  });
 }
 
-export const applicationSchema = z.object({
-  institution: buildRequiredTextSchema(
-    i18n.t('studentId:application.institutionRequired')
-  ),
-  idNumber: buildRequiredTextSchema(
-    i18n.t('studentId:application.idNumberRequired')
-  ),
-  validUntil: buildRequiredTextSchema(
-    i18n.t('studentId:application.validUntilRequired')
-  ),
-  photo: buildRequiredFileSchema(i18n.t('studentId:files.photo.required')),
-  document: buildRequiredFileSchema(
-    i18n.t('studentId:files.document.required')
-  ),
-});
-
-export type StudentApplication = z.output<typeof applicationSchema>;
+export type StudentApplication = z.output<
+  ReturnType<typeof buildApplicationSchema>
+>;

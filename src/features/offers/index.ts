@@ -1,4 +1,5 @@
 export { usePrefetchStudentId } from './hooks/useStudentIdStatus';
+export { useStudentTimeZoneReport } from './hooks/useStudentTimeZoneReport';
 export { CardProgramScreen } from './screens/CardProgramScreen';
 export { OfferDetailScreen } from './screens/OfferDetailScreen';
 export { OffersScreen } from './screens/OffersScreen';

@@ -6,10 +6,12 @@ import {
 import {
   HttpError,
   advanceTime,
+  createInMemoryApi,
   defineRoute,
   dropResponse,
   openTab,
   pressButton,
+  publishAccountChange,
   renderApp,
   stallRequest,
   typeText,
@@ -182,5 +184,59 @@ describe('the picked files', () => {
     await pressButton('Send application');
 
     expect(fileCleaner.deletePickedFiles).not.toHaveBeenCalled();
+  });
+});
+
+describe('a pending application', () => {
+  const application = buildStudentId({ state: 'pending' });
+
+  function defineStatusRoute(current: typeof application) {
+    return defineRoute('get', '/student-id', () =>
+      buildStudentIdStatus({ current })
+    );
+  }
+
+  async function openCorrection() {
+    const api = createInMemoryApi();
+    const correctApplication = jest.fn(() => application);
+    api.addRoutes(
+      defineStatusRoute(application),
+      defineRoute('post', '/student-id/correction', correctApplication)
+    );
+    await renderApp({ api });
+    await openTab('Offers');
+    await pressButton('Student ID');
+    await pressButton('Edit application');
+    return { api, correctApplication };
+  }
+
+  test('is corrected without its files', async () => {
+    const { correctApplication } = await openCorrection();
+    await typeText('ID number', 'S99');
+
+    await pressButton('Send changes');
+
+    expect(correctApplication).toHaveBeenCalledTimes(1);
+  });
+
+  test('that is reviewed during the correction keeps the typed details', async () => {
+    const { api } = await openCorrection();
+    await typeText('ID number', 'S99');
+
+    api.addRoutes(defineStatusRoute({ ...application, state: 'rejected' }));
+    await publishAccountChange(api, 'card_program');
+
+    expect(screen.getByText(/no longer in review/)).toBeVisible();
+    expect(screen.getByLabelText('ID number')).toHaveDisplayValue('S99');
+  });
+
+  test('that is reviewed during the correction needs its files again', async () => {
+    const { api } = await openCorrection();
+    api.addRoutes(defineStatusRoute({ ...application, state: 'rejected' }));
+    await publishAccountChange(api, 'card_program');
+
+    await pressButton('Send application');
+
+    expect(screen.getByText('Add your enrolment document')).toBeVisible();
   });
 });

@@ -28,7 +28,6 @@ export const cardProgram = {
     instant: 'Nothing to upload',
     choose: 'Get the youth card',
     chosen: "You're on the youth card",
-    ineligible: 'Your date of birth is outside this age range.',
     fallback:
       "If you still qualify when your student ID ends, we'll move you to this card.",
   },

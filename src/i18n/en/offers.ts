@@ -93,5 +93,10 @@ export const offers = {
     idTitle: 'A student ID on your phone',
     idMessage: 'Ready to show, even offline',
     action: 'Upgrade for free',
+    studentOnly: {
+      message: 'Studying? The student card is free at any age',
+      offersMessage: 'Stays, food, tours and more',
+      footnote: 'Not a student? Your standard card still earns cash back.',
+    },
   },
 } as const;

@@ -35,6 +35,7 @@ export const studentId = {
     title: "We're reviewing your student ID",
     message:
       "We'll let you know once it's approved, and your QR code will appear here.",
+    action: 'Edit application',
   },
   rejected: {
     title: "Your student ID wasn't approved",
@@ -56,6 +57,7 @@ export const studentId = {
     pending: {
       title: "We're reviewing your renewal",
       message: 'Keep using this ID in the meantime.',
+      action: 'Edit renewal',
     },
     rejected: {
       title: "We couldn't approve your renewal",
@@ -74,15 +76,27 @@ export const studentId = {
     validUntilRequired: 'Choose when your enrolment ends',
     submit: 'Send application',
   },
+  correction: {
+    title: 'Edit application',
+    intro: "Change only what's wrong. You keep your place in the queue.",
+    submit: 'Send changes',
+    reviewedTitle: 'Your application is no longer in review',
+    reviewedMessage:
+      'Close this to see the result, or add both files to apply again.',
+  },
   files: {
     photo: {
       emptyTitle: 'Add a clear photo of your face',
-      hint: 'It goes on your student ID',
+      emptyHint: 'It goes on your student ID',
+      sentTitle: 'The photo you sent',
+      sentHint: 'Keep it, or add another',
       required: 'Add a photo of yourself',
     },
     document: {
       emptyTitle: 'Add proof of enrolment',
-      hint: 'A PDF or picture, up to {{maxSize}}',
+      emptyHint: 'A PDF or picture, up to {{maxSize}}',
+      sentTitle: 'The document you sent',
+      sentHint: 'Keep it, or add another up to {{maxSize}}',
       required: 'Add your enrolment document',
     },
     preview: 'Preview of your photo',

@@ -6,16 +6,20 @@ import type { FileSource } from '../../../components';
 import type { PickedFile } from '../../../services';
 import { useTheme } from '../../../theme';
 import { formatFileSize } from '../../../utils/files';
+import type { StudentId } from '../types';
 import { FilePreview } from './FilePreview';
 
 interface ApplicationFileFieldProps {
   name: 'photo' | 'document';
+  /** The application under correction, whose file stays unless another is picked. */
+  sentApplication: StudentId | undefined;
   sources: readonly FileSource[];
   maxFileBytes: number;
 }
 
 export function ApplicationFileField({
   name,
+  sentApplication,
   sources,
   maxFileBytes,
 }: ApplicationFileFieldProps) {
@@ -25,6 +29,7 @@ export function ApplicationFileField({
   const file: PickedFile | null = field.value;
   const isReady = file !== null && !fieldState.invalid;
   const maxSize = formatFileSize(maxFileBytes);
+  const unpickedState = sentApplication ? 'sent' : 'empty';
 
   return (
     <FileField
@@ -36,13 +41,17 @@ export function ApplicationFileField({
       onPick={field.onChange}
     >
       <View style={tw`flex-row items-center gap-3`}>
-        <FilePreview file={file} isPortrait={name === 'photo'} />
+        <FilePreview
+          hasFile={file !== null || sentApplication !== undefined}
+          isPortrait={name === 'photo'}
+          portraitUri={file?.uri ?? sentApplication?.portraitDataUri}
+        />
         <View style={tw`flex-1`}>
           <AppText variant="label" numberOfLines={file ? 1 : undefined}>
-            {file?.name ?? t(`files.${name}.emptyTitle`)}
+            {file?.name ?? t(`files.${name}.${unpickedState}Title`)}
           </AppText>
           <AppText variant="caption" color={isReady ? 'success' : 'text-muted'}>
-            {isReady ? t('files.ready') : t(`files.${name}.hint`, { maxSize })}
+            {isReady ? t('files.ready') : t(`files.${name}.${unpickedState}Hint`, { maxSize })}
           </AppText>
         </View>
       </View>

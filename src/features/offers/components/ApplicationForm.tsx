@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import {
@@ -5,11 +6,12 @@ import {
   FormDateField,
   FormScreen,
   FormTextField,
+  Notice,
   inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import { getSydneyDate } from '../../../utils/dates';
-import { applicationSchema } from '../applicationSchema';
+import { buildApplicationSchema } from '../applicationSchema';
 import { useSubmitApplication } from '../hooks/useSubmitApplication';
 import { ApplicationFileField } from './ApplicationFileField';
 
@@ -20,14 +22,20 @@ interface ApplicationFormProps {
 
 export function ApplicationForm({ status, onSubmitted }: ApplicationFormProps) {
   const { t } = useTranslation('studentId');
-  const submitApplication = useSubmitApplication();
   const latestApplication = status.renewal ?? status.current;
+  const isPending = latestApplication?.state === 'pending';
+  // After a lost response the status turns pending, but the retry is still a submission.
+  const [wasPendingOnOpen] = useState(isPending);
+  const isCorrection = wasPendingOnOpen && isPending;
+  const sentApplication = isCorrection ? latestApplication : undefined;
+  const keyPrefix = isCorrection ? 'correction' : 'application';
+  const submitApplication = useSubmitApplication(isCorrection);
   const schemaForm = useSchemaForm({
-    schema: applicationSchema,
+    schema: buildApplicationSchema(isCorrection),
     defaultValues: {
       institution: latestApplication?.institution ?? '',
       idNumber: latestApplication?.idNumber ?? '',
-      validUntil: '',
+      validUntil: sentApplication?.validUntil ?? '',
       photo: null,
       document: null,
     },
@@ -41,13 +49,20 @@ export function ApplicationForm({ status, onSubmitted }: ApplicationFormProps) {
 
   return (
     <FormScreen
-      title={t('application.title')}
+      title={t(`${keyPrefix}.title`)}
       headerVariant="close"
       schemaForm={schemaForm}
-      submitLabel={t('application.submit')}
+      submitLabel={t(`${keyPrefix}.submit`)}
     >
+      {wasPendingOnOpen && !isPending && (
+        <Notice
+          color="warning"
+          title={t('correction.reviewedTitle')}
+          message={t('correction.reviewedMessage')}
+        />
+      )}
       <AppText variant="paragraph" color="text-muted">
-        {t('application.intro')}
+        {t(`${keyPrefix}.intro`)}
       </AppText>
       <FormTextField
         name="institution"
@@ -69,11 +84,13 @@ export function ApplicationForm({ status, onSubmitted }: ApplicationFormProps) {
       />
       <ApplicationFileField
         name="photo"
+        sentApplication={sentApplication}
         sources={['camera', 'library']}
         maxFileBytes={status.maxFileBytes}
       />
       <ApplicationFileField
         name="document"
+        sentApplication={sentApplication}
         sources={['camera', 'library', 'documents']}
         maxFileBytes={status.maxFileBytes}
       />

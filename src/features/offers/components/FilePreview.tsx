@@ -4,20 +4,20 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { IconBadge } from '../../../components';
-import type { PickedFile } from '../../../services';
 import { useTheme } from '../../../theme';
 
 const PREVIEW_SIZE = 56;
 
 interface FilePreviewProps {
-  file: PickedFile | null;
+  hasFile: boolean;
   isPortrait: boolean;
+  portraitUri: string | undefined;
 }
 
-export function FilePreview({ file, isPortrait }: FilePreviewProps) {
+export function FilePreview({ hasFile, isPortrait, portraitUri }: FilePreviewProps) {
   const { t } = useTranslation('studentId');
   const { tw } = useTheme();
-  if (file === null) {
+  if (!hasFile) {
     return (
       <IconBadge icon={isPortrait ? UserRound : FileText} size={PREVIEW_SIZE} />
     );
@@ -29,7 +29,7 @@ export function FilePreview({ file, isPortrait }: FilePreviewProps) {
     <Image
       accessible
       aria-label={t('files.preview')}
-      source={{ uri: file.uri }}
+      source={{ uri: portraitUri }}
       style={[
         tw`rounded-full bg-surface-raised`,
         { width: PREVIEW_SIZE, height: PREVIEW_SIZE },

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components';
 import { useCurrentStudentId } from '../hooks/useStudentIdStatus';
 import { ProgramOption } from './ProgramOption';
+import { StudentCardButton } from './StudentCardButton';
 import { StudentIdStatePill } from './StudentIdStatePill';
 
 interface StudentOptionProps {
@@ -13,9 +12,7 @@ interface StudentOptionProps {
 
 export function StudentOption({ isPrimary }: StudentOptionProps) {
   const { t } = useTranslation('cardProgram');
-  const navigation = useNavigation();
   const state = useCurrentStudentId()?.state;
-  const isIssued = state === 'approved' || state === 'expired';
 
   return (
     <ProgramOption
@@ -26,20 +23,7 @@ export function StudentOption({ isPrimary }: StudentOptionProps) {
       benefits={[t('student.flights'), t('student.offers'), t('student.id')]}
       statusPill={state && <StudentIdStatePill state={state} />}
     >
-      {state === undefined ? (
-        <Button
-          label={t('student.apply')}
-          variant={isPrimary ? 'primary' : 'secondary'}
-          requiresConnection
-          onPress={() => navigation.navigate('StudentApplication')}
-        />
-      ) : (
-        <Button
-          label={t(isIssued ? 'student.viewId' : 'student.viewApplication')}
-          variant="secondary"
-          onPress={() => navigation.navigate('StudentId')}
-        />
-      )}
+      <StudentCardButton isPrimary={isPrimary} />
     </ProgramOption>
   );
 }

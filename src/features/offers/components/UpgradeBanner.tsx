@@ -13,7 +13,11 @@ const TILES = [
   { category: 'entertainment', color: 'drinks', rotate: '16deg', offset: 18 },
 ] as const;
 
-export function UpgradeBanner() {
+interface UpgradeBannerProps {
+  message: string;
+}
+
+export function UpgradeBanner({ message }: UpgradeBannerProps) {
   const { t } = useTranslation('offers');
   const { colors, tw } = themes.dark;
   return (
@@ -41,7 +45,7 @@ export function UpgradeBanner() {
         {t('upgrade.title')}
       </AppText>
       <AppText variant="paragraph" style={tw`text-center`}>
-        {t('upgrade.message')}
+        {message}
       </AppText>
     </BrandPanel>
   );

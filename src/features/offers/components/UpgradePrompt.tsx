@@ -3,7 +3,7 @@ import Plane from 'lucide-react-native/icons/plane';
 import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
-import { IconBadge, ListRow, RowGroup } from '../../../components';
+import { Footnote, IconBadge, ListRow, RowGroup } from '../../../components';
 import { useCurrentStudentId } from '../hooks/useStudentIdStatus';
 import { StudentIdNotice } from './StudentIdNotice';
 import { UpgradeBanner } from './UpgradeBanner';
@@ -13,18 +13,19 @@ interface UpgradePromptProps {
 }
 
 export function UpgradePrompt({
-  status: { minYouthAge, maxYouthAge },
+  status: { isYouthEligible, minYouthAge, maxYouthAge },
 }: UpgradePromptProps) {
   const { t } = useTranslation('offers');
   const studentId = useCurrentStudentId();
+  const keyPrefix = isYouthEligible ? 'upgrade' : 'upgrade.studentOnly';
   return (
     <>
       {studentId && <StudentIdNotice studentId={studentId} />}
-      <UpgradeBanner />
+      <UpgradeBanner message={t(`${keyPrefix}.message`)} />
       <RowGroup>
         <ListRow
           title={t('upgrade.offersTitle')}
-          subtitle={t('upgrade.offersMessage', { minYouthAge, maxYouthAge })}
+          subtitle={t(`${keyPrefix}.offersMessage`, { minYouthAge, maxYouthAge })}
           leading={<IconBadge icon={Tags} color="food" />}
         />
         <ListRow
@@ -38,6 +39,7 @@ export function UpgradePrompt({
           leading={<IconBadge icon={IdCard} color="accommodation" />}
         />
       </RowGroup>
+      {!isYouthEligible && <Footnote text={t('upgrade.studentOnly.footnote')} />}
     </>
   );
 }

@@ -16,7 +16,7 @@ interface YouthOptionProps {
 }
 
 export function YouthOption({
-  status: { program, isYouthEligible, minYouthAge, maxYouthAge },
+  status: { program, minYouthAge, maxYouthAge },
 }: YouthOptionProps) {
   const { t } = useTranslation('cardProgram');
   const { showToast } = useToast();
@@ -40,7 +40,7 @@ export function YouthOption({
       }
     >
       <ErrorNotice error={chooseYouthCard.error} />
-      {isYouthEligible && program === 'standard' && (
+      {program === 'standard' && (
         <Button
           label={t('youth.choose')}
           variant="secondary"
@@ -49,14 +49,9 @@ export function YouthOption({
           onPress={handleChoose}
         />
       )}
-      {isYouthEligible && program === 'student' && (
+      {program === 'student' && (
         <AppText variant="caption" color="text-muted">
           {t('youth.fallback')}
-        </AppText>
-      )}
-      {!isYouthEligible && (
-        <AppText variant="caption" color="text-muted">
-          {t('youth.ineligible')}
         </AppText>
       )}
     </ProgramOption>

@@ -6,12 +6,28 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useLocalDate } from '../../../hooks';
+
+/** Ends a cached student card with its ID, as the server does. */
+function applyStudentExpiry(
+  status: Schemas['CardProgramStatus'],
+  today: string
+): Schemas['CardProgramStatus'] {
+  if (status.studentUntil === null || today <= status.studentUntil) {
+    return status;
+  }
+  const program = status.isYouthEligible ? 'youth' : 'standard';
+  return { ...status, program, studentUntil: null };
+}
 
 export function useCardProgram() {
   const api = useApi();
+  const today = useLocalDate();
   return useQuery({
     queryKey: queryKeys.cardProgram,
     queryFn: () => unwrapResponse(api.GET('/card-program')),
+    select: (status) => applyStudentExpiry(status, today),
     meta: PERSISTED,
   });
 }

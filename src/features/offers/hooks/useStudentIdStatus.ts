@@ -6,7 +6,7 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
-import { useHasPassed } from '../../../hooks';
+import { useLocalDate } from '../../../hooks';
 import type { StudentId } from '../types';
 
 export function useStudentIdStatus(staleTime = STALE_TIMES_MS.short) {
@@ -24,14 +24,14 @@ export function usePrefetchStudentId(): void {
   useStudentIdStatus(Infinity);
 }
 
-/** Returns the valid ID, else the latest application. A cached one also expires while offline. */
+/** Returns the valid ID, else the latest application. It expires at the phone's midnight, also offline. */
 export function useCurrentStudentId(): StudentId | undefined {
   const studentId = useStudentIdStatus().data?.current ?? undefined;
-  const hasExpired = useHasPassed(studentId && Date.parse(studentId.expiresAt));
+  const today = useLocalDate();
   const canExpire =
     studentId?.state === 'pending' || studentId?.state === 'approved';
 
-  if (canExpire && hasExpired) {
+  if (canExpire && studentId.validUntil < today) {
     return { ...studentId, state: 'expired', qrCodeValue: null };
   }
   return studentId;

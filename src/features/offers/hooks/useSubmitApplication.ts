@@ -8,17 +8,17 @@ import {
 import { useServices } from '../../../services';
 import type { StudentApplication } from '../applicationSchema';
 
-export function useSubmitApplication() {
+export function useSubmitApplication(isCorrection: boolean) {
   const { fileTransferApi } = useSession();
   const { fileCleaner } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (application: StudentApplication) =>
       unwrapResponse(
-        fileTransferApi.POST('/student-id', buildMultipartBody(application))
+        fileTransferApi.POST(isCorrection ? '/student-id/correction' : '/student-id', buildMultipartBody(application))
       ),
     onSuccess(_, { photo, document }) {
-      fileCleaner.deletePickedFiles([photo, document]);
+      fileCleaner.deletePickedFiles([photo, document].filter((file) => file !== null));
       return invalidateResources(queryClient, ['card_program']);
     },
   });

@@ -48,7 +48,7 @@ export function CardProgramScreen({
           <>
             <CurrentProgramPanel status={status} />
             <StudentOption isPrimary={program === 'standard'} />
-            <YouthOption status={status} />
+            {status.isYouthEligible && <YouthOption status={status} />}
             <Footnote text={t('footnote')} />
           </>
         )}

@@ -1,16 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Button, QueryContent, Screen } from '../../../components';
+import { QueryContent, Screen } from '../../../components';
 import { OfferListSkeleton } from '../components/OfferListSkeleton';
 import { OffersHeader } from '../components/OffersHeader';
+import { UpgradeButton } from '../components/UpgradeButton';
 import { UpgradePrompt } from '../components/UpgradePrompt';
 import { useCardProgram } from '../hooks/useCardProgram';
 import { OfferListScreen } from './OfferListScreen';
 
 /** The Offers tab: the list for student and youth cards, else the upgrade prompt. */
 export function OffersScreen() {
-  const { t } = useTranslation('offers');
-  const navigation = useNavigation();
   const programQuery = useCardProgram();
   const program = programQuery.data?.program;
 
@@ -22,11 +19,8 @@ export function OffersScreen() {
       header={<OffersHeader />}
       query={programQuery}
       footer={
-        program === 'standard' && (
-          <Button
-            label={t('upgrade.action')}
-            onPress={() => navigation.navigate('CardProgram')}
-          />
+        programQuery.data && (
+          <UpgradeButton isYouthEligible={programQuery.data.isYouthEligible} />
         )
       }
     >

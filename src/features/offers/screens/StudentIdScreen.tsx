@@ -15,10 +15,6 @@ export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
   const statusQuery = useStudentIdStatus();
   const studentId = useCurrentStudentId();
   const state = studentId?.state;
-  const needsApplication =
-    statusQuery.data !== undefined &&
-    state !== 'approved' &&
-    state !== 'pending';
 
   function handleApply(): void {
     navigation.navigate('StudentApplication');
@@ -29,9 +25,10 @@ export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
       title={t('title')}
       query={statusQuery}
       footer={
-        needsApplication && (
+        statusQuery.data !== undefined && state !== 'approved' && (
           <Button
             label={t(state ? `${state}.action` : 'intro.action')}
+            variant={state === 'pending' ? 'secondary' : 'primary'}
             requiresConnection
             onPress={handleApply}
           />
@@ -47,9 +44,9 @@ export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
                 <StudentIdNotice studentId={renewal} isRenewal />
               )}
               <StudentIdCard studentId={studentId} />
-              {state === 'approved' && renewal?.state !== 'pending' && (
+              {state === 'approved' && (
                 <Button
-                  label={t('renewal.action')}
+                  label={t(renewal?.state === 'pending' ? 'renewal.pending.action' : 'renewal.action')}
                   variant="secondary"
                   requiresConnection
                   onPress={handleApply}
