@@ -128,7 +128,9 @@ for (const timeZone of ['America/Los_Angeles', 'Pacific/Auckland']) {
 
       await setStudentIdLastDay(user, today);
 
-      await expect(getText(page, format(parseISO(today), 'd MMMM yyyy'))).toBeVisible();
+      await expect(
+        getText(page, format(parseISO(today), 'd MMMM yyyy'))
+      ).toBeVisible();
       await expect(getStudentQrCode(page)).toBeVisible();
     });
   });

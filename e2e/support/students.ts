@@ -43,7 +43,9 @@ export function rejectStudentId(user, reason) {
 }
 
 export function setStudentIdLastDay(user, validUntil) {
-  return callServer('PATCH', `/dev/users/${user.id}/student-id`, { validUntil });
+  return callServer('PATCH', `/dev/users/${user.id}/student-id`, {
+    validUntil,
+  });
 }
 
 /** Sets the approved ID's `validUntil` to yesterday in Sydney. */

@@ -1,7 +1,12 @@
 export { useAnnouncement } from './useAnnouncement';
 export { useAppState } from './useAppState';
 export { useCaptureBlock } from './useCaptureBlock';
-export { useHasPassed, useLocalDate, useMinutesSince, useSecondsUntil } from './useCountdown';
+export {
+  useHasPassed,
+  useLocalDate,
+  useMinutesSince,
+  useSecondsUntil,
+} from './useCountdown';
 export { LockOverlayContext, useHasLockOverlay } from './useLockOverlay';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure } from './useDisclosure';

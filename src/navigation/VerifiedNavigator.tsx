@@ -1,7 +1,10 @@
 import { useExpenseSender, usePrefetchGroups } from '../features/groups';
 import { usePrefetchSupportContact } from '../features/help';
 import { NotificationsProvider } from '../features/notifications';
-import { usePrefetchStudentId, useStudentTimeZoneReport } from '../features/offers';
+import {
+  usePrefetchStudentId,
+  useStudentTimeZoneReport,
+} from '../features/offers';
 import { usePrefetchPriceCheck } from '../features/price-check';
 import { usePrefetchSplits } from '../features/splits';
 import { PendingLinkOpener } from './PendingLinkProvider';

@@ -63,7 +63,9 @@ class StudentIdSerializer(CamelCaseSerializer):
     institution = serializers.CharField()
     id_number = serializers.CharField()
     valid_until = serializers.DateField()
-    expires_at = serializers.DateTimeField(help_text="The end of `validUntil` in the zone of `setStudentTimeZone`, else in Sydney.")
+    expires_at = serializers.DateTimeField(
+        help_text="The end of `validUntil` in the zone of `setStudentTimeZone`, else in Sydney."
+    )
     qr_code_value = serializers.SerializerMethodField()
     rejection_reason = OptionalTextField()
     portrait_data_uri = serializers.SerializerMethodField()

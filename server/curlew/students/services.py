@@ -200,6 +200,9 @@ def record_student_time_zone(*, user: User, time_zone: str) -> None:
         return
     user.student_time_zone_name = time_zone
     user.save(update_fields=["student_time_zone_name"])
-    if get_current_program(user) == CardProgram.STUDENT and user.card_program != CardProgram.STUDENT:
+    if (
+        get_current_program(user) == CardProgram.STUDENT
+        and user.card_program != CardProgram.STUDENT
+    ):
         _restore_student_id(user)
     publish_account_change(user_id=user.id, resources=[Resource.CARD_PROGRAM])

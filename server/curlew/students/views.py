@@ -17,11 +17,16 @@ from curlew.students.serializers import (
     CardProgramStatusSerializer,
     CorrectStudentIdSerializer,
     StudentIdSerializer,
-    StudentTimeZoneSerializer,
     StudentIdStatusSerializer,
+    StudentTimeZoneSerializer,
     SubmitStudentIdSerializer,
 )
-from curlew.students.services import choose_youth_card, correct_student_id, record_student_time_zone, submit_student_id
+from curlew.students.services import (
+    choose_youth_card,
+    correct_student_id,
+    record_student_time_zone,
+    submit_student_id,
+)
 from curlew.users.authentication import AuthenticatedRequest
 
 

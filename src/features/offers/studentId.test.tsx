@@ -46,6 +46,8 @@ async function openStudentId(): Promise<void> {
   await pressButton('Student ID');
 }
 
+beforeEach(() => jest.setSystemTime(addHours(LOCAL_MIDNIGHT, -20)));
+
 test('an ID opens offline although it was never opened since its approval', async () => {
   const { api, restartOffline } = await renderWithStatus({
     current: buildStudentId({ state: 'pending' }),

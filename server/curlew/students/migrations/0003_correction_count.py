@@ -4,15 +4,14 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('students', '0002_revoked_state'),
+        ("students", "0002_revoked_state"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='studentid',
-            name='correction_count',
-            field=models.PositiveIntegerField(db_default=0, default=0, verbose_name='corrections'),
+            model_name="studentid",
+            name="correction_count",
+            field=models.PositiveIntegerField(db_default=0, default=0, verbose_name="corrections"),
         ),
     ]

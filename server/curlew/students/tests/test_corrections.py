@@ -23,7 +23,9 @@ def list_stored_paths(settings):
 
 
 def fetch_action_url(student_id, action_name):
-    return re.search(f'href="([^"]*/actions/{action_name}/[^"]*)"', fetch_record_page(student_id))[1]
+    return re.search(f'href="([^"]*/actions/{action_name}/[^"]*)"', fetch_record_page(student_id))[
+        1
+    ]
 
 
 def test_correction_changes_the_details_of_the_pending_application(api):

@@ -4,15 +4,14 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('users', '0008_restriction_start'),
+        ("users", "0008_restriction_start"),
     ]
 
     operations = [
         migrations.AddField(
-            model_name='user',
-            name='student_time_zone_name',
-            field=models.CharField(blank=True, db_default='', default='', max_length=64),
+            model_name="user",
+            name="student_time_zone_name",
+            field=models.CharField(blank=True, db_default="", default="", max_length=64),
         ),
     ]

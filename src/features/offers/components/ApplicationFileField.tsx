@@ -51,7 +51,9 @@ export function ApplicationFileField({
             {file?.name ?? t(`files.${name}.${unpickedState}Title`)}
           </AppText>
           <AppText variant="caption" color={isReady ? 'success' : 'text-muted'}>
-            {isReady ? t('files.ready') : t(`files.${name}.${unpickedState}Hint`, { maxSize })}
+            {isReady
+              ? t('files.ready')
+              : t(`files.${name}.${unpickedState}Hint`, { maxSize })}
           </AppText>
         </View>
       </View>

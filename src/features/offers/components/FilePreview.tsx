@@ -14,7 +14,11 @@ interface FilePreviewProps {
   portraitUri: string | undefined;
 }
 
-export function FilePreview({ hasFile, isPortrait, portraitUri }: FilePreviewProps) {
+export function FilePreview({
+  hasFile,
+  isPortrait,
+  portraitUri,
+}: FilePreviewProps) {
   const { t } = useTranslation('studentId');
   const { tw } = useTheme();
   if (!hasFile) {

@@ -25,7 +25,10 @@ export function UpgradePrompt({
       <RowGroup>
         <ListRow
           title={t('upgrade.offersTitle')}
-          subtitle={t(`${keyPrefix}.offersMessage`, { minYouthAge, maxYouthAge })}
+          subtitle={t(`${keyPrefix}.offersMessage`, {
+            minYouthAge,
+            maxYouthAge,
+          })}
           leading={<IconBadge icon={Tags} color="food" />}
         />
         <ListRow
@@ -39,7 +42,9 @@ export function UpgradePrompt({
           leading={<IconBadge icon={IdCard} color="accommodation" />}
         />
       </RowGroup>
-      {!isYouthEligible && <Footnote text={t('upgrade.studentOnly.footnote')} />}
+      {!isYouthEligible && (
+        <Footnote text={t('upgrade.studentOnly.footnote')} />
+      )}
     </>
   );
 }

@@ -15,10 +15,15 @@ export function useSubmitApplication(isCorrection: boolean) {
   return useMutation({
     mutationFn: (application: StudentApplication) =>
       unwrapResponse(
-        fileTransferApi.POST(isCorrection ? '/student-id/correction' : '/student-id', buildMultipartBody(application))
+        fileTransferApi.POST(
+          isCorrection ? '/student-id/correction' : '/student-id',
+          buildMultipartBody(application)
+        )
       ),
     onSuccess(_, { photo, document }) {
-      fileCleaner.deletePickedFiles([photo, document].filter((file) => file !== null));
+      fileCleaner.deletePickedFiles(
+        [photo, document].filter((file) => file !== null)
+      );
       return invalidateResources(queryClient, ['card_program']);
     },
   });

@@ -25,7 +25,8 @@ export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
       title={t('title')}
       query={statusQuery}
       footer={
-        statusQuery.data !== undefined && state !== 'approved' && (
+        statusQuery.data !== undefined &&
+        state !== 'approved' && (
           <Button
             label={t(state ? `${state}.action` : 'intro.action')}
             variant={state === 'pending' ? 'secondary' : 'primary'}
@@ -46,7 +47,11 @@ export function StudentIdScreen({ navigation }: StackScreenProps<'StudentId'>) {
               <StudentIdCard studentId={studentId} />
               {state === 'approved' && (
                 <Button
-                  label={t(renewal?.state === 'pending' ? 'renewal.pending.action' : 'renewal.action')}
+                  label={t(
+                    renewal?.state === 'pending'
+                      ? 'renewal.pending.action'
+                      : 'renewal.action'
+                  )}
                   variant="secondary"
                   requiresConnection
                   onPress={handleApply}
