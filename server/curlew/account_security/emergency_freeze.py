@@ -44,6 +44,17 @@ def _hash_code(code: str) -> str:
     return hash_random_secret(characters.translate(HOMOGLYPH_TRANSLATION))
 
 
+def _require_replaceable_code(user: User) -> None:
+    """Keep an attacker who has reset the password from replacing the code of `user`."""
+    reset_at = user.password_reset_at
+    if reset_at is None:
+        return
+    # An unconfirmed code that was issued after the reset may not have reached the phone.
+    codes = EmergencyCode.objects.exclude(is_confirmed=False, created_at__gt=reset_at)
+    if codes.filter(user=user, used_at=None).exists():
+        require_no_recent_password_reset(user)
+
+
 @sensitive_variables()
 def issue_emergency_code(
     *,
@@ -53,9 +64,7 @@ def issue_emergency_code(
 ) -> str:
     """Return a new code, which replaces the user's earlier one. Only its hash is stored."""
     require_verified_account(login.user)
-    if EmergencyCode.objects.filter(user=login.user, used_at=None).exists():
-        # An attacker who reset the password must not be able to replace the existing code.
-        require_no_recent_password_reset(login.user)
+    _require_replaceable_code(login.user)
     require_step_up(login=login, proof=step_up_proof)
 
     characters = get_random_string(CODE_LENGTH, CODE_ALPHABET)

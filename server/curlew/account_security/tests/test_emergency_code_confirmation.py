@@ -1,4 +1,7 @@
+from django.utils import timezone
+
 from curlew.account_security.tests.helpers import EMERGENCY_CODE_PATH
+from dev.testing.records import update_record
 from dev.testing.request_bodies import STEP_UP
 from dev.testing.sign_in import is_signed_in
 
@@ -44,3 +47,17 @@ def test_code_of_another_user_cannot_be_confirmed(api, other_api):
     confirm_code(other_api, issue_code(api))
 
     assert get_state(api) == "unconfirmed"
+
+
+def test_unconfirmed_code_from_after_a_reset_can_be_replaced(api, user):
+    update_record(user, password_reset_at=timezone.now())
+    issue_code(api)
+
+    assert api.post(EMERGENCY_CODE_PATH, STEP_UP).status_code == 201
+
+
+def test_unconfirmed_code_from_before_a_reset_cannot_be_replaced(api, user):
+    issue_code(api)
+    update_record(user, password_reset_at=timezone.now())
+
+    assert api.post(EMERGENCY_CODE_PATH, STEP_UP).json()["code"] == "recent_password_reset"
