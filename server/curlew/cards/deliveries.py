@@ -46,7 +46,7 @@ def _record_return(card: Card) -> None:
 
 @atomic
 def record_delivery_status(
-    *, card_ref: str, status: str, occurred_at: datetime, tracking_number: str = ""
+    *, card_ref: str, status: str, occurred_at: datetime, tracking_number: str | None = None
 ) -> None:
     # A callback can precede the commit of `issuer_ref`; the 404 makes the issuer repeat it.
     card = get_object_or_404(Card, issuer_ref=card_ref, type=CardType.PHYSICAL)

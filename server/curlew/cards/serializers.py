@@ -167,4 +167,6 @@ class RecordCardDeliverySerializer(CamelCaseSerializer):
     card_ref = serializers.CharField(max_length=100)
     status = serializers.ChoiceField(DeliveryStatus.choices)
     occurred_at = TimestampField()
-    tracking_number = serializers.CharField(max_length=100, required=False, allow_blank=True)
+    tracking_number = serializers.CharField(
+        max_length=100, required=False, allow_blank=True, allow_null=True
+    )

@@ -112,6 +112,8 @@ def mark_card_cancelled(*, card: Card, reason: str) -> None:
     _update_card(
         card, state=CardState.CANCELLED, cancelled_at=timezone.now(), cancellation_reason=reason
     )
+    # A cancelled card's approvals are no longer listed.
+    publish_account_change(user_id=card.user_id, resources=[Resource.PAYMENT_APPROVALS])
     # With no `issuer_ref` the order is pending, and `issue_ordered_card` enqueues the cancellation.
     if card.issuer_ref:
         enqueue_call(send_cancellation, issuer_ref=card.issuer_ref, reason=reason)

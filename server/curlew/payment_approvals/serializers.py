@@ -3,11 +3,12 @@ from rest_framework import serializers
 
 from curlew.core.currencies import ISO_DECIMAL_PLACES
 from curlew.core.dates import compute_seconds_until
-from curlew.core.serializer_fields import AmountField, MoneyField, SingleLineField
+from curlew.core.serializer_fields import AmountField, MoneyField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.payment_approvals.models import ApprovalState, DeliveryState, PaymentApproval
 from curlew.payment_approvals.selectors import predict_decline_reason
 from curlew.purchases.decline_reasons import DeclineReason
+from curlew.purchases.serializers import MerchantField
 from curlew.users.serializers import StepUpSerializer
 
 
@@ -58,15 +59,14 @@ class ApprovePaymentSerializer(StepUpSerializer):
     pass
 
 
-class ChallengeMerchantSerializer(CamelCaseSerializer):
-    name = SingleLineField(source="merchant_name", max_length=200)
-
-
 class RecordPaymentChallengeSerializer(CamelCaseSerializer):
     challenge_ref = serializers.CharField(max_length=100)
     card_ref = serializers.CharField(max_length=100)
-    merchant = ChallengeMerchantSerializer(source="*")
+    merchant = MerchantField(source="merchant_name")
     # A merchant that only saves the card sends zero amounts.
     local_amount = AmountField(allow_zero=True)
     local_currency = serializers.ChoiceField(sorted(ISO_DECIMAL_PLACES))
     billing_amount = AmountField(allow_zero=True)
+
+    def validate_merchant(self, merchant_fields: dict[str, str]) -> str:
+        return merchant_fields["merchant_name"]

@@ -39,6 +39,12 @@ def test_late_shipment_callback_still_records_its_time(api, ordered_card):
     assert fetch_card(api, ordered_card)["shippedAt"] == OCCURRED_AT
 
 
+def test_null_tracking_number_is_accepted(api, ordered_card):
+    report_status(ordered_card, "shipped", trackingNumber=None)
+
+    assert fetch_card(api, ordered_card)["state"] == "shipped"
+
+
 def test_tracking_number_is_kept_by_a_callback_without_one(api, ordered_card):
     report_status(ordered_card, "shipped", trackingNumber="AP123456789")
 

@@ -6,6 +6,7 @@ import pytest
 from curlew.cards.services import freeze_card
 from curlew.cards.tests.helpers import cancel_card, update_controls
 from curlew.cards.tests.issuer_outage import simulate_issuer_outage
+from curlew.notifications.versions import get_resource_versions
 from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.payment_approvals.tests.helpers import (
     approve_payment,
@@ -41,6 +42,21 @@ def test_local_amount_has_the_decimals_of_its_currency(api, card, currency, amou
     send_challenge(card, localCurrency=currency, localAmount=amount)
 
     assert list_approvals(api)[0]["localAmount"] == amount
+
+
+@pytest.mark.parametrize(
+    ("merchant", "expected_name"),
+    [
+        ({"name": "x" * 300}, "x" * 200),
+        ({"name": " "}, "Unknown merchant"),
+        (None, "Unknown merchant"),
+    ],
+    ids=["long", "blank", "null"],
+)
+def test_challenge_with_an_invalid_merchant_name_is_listed(api, card, merchant, expected_name):
+    send_challenge(card, merchant=merchant)
+
+    assert [approval["merchantName"] for approval in list_approvals(api)] == [expected_name]
 
 
 def test_seconds_remaining_count_down_from_5_minutes(api, card, clock):
@@ -108,6 +124,16 @@ def test_approval_after_the_card_is_cancelled_is_rejected(api, card, approval):
     cancel_card(api, card)
 
     assert approve_payment(api, approval).json()["code"] == "card_cancelled"
+
+
+def test_card_cancellation_publishes_the_approvals(api, user, card, approval):
+    deliver_overdue_messages()
+    previous_version = get_resource_versions(user_id=user.id)["payment_approvals"]
+
+    cancel_card(api, card)
+    deliver_overdue_messages()
+
+    assert get_resource_versions(user_id=user.id)["payment_approvals"] != previous_version
 
 
 def test_approval_reaches_the_issuer(api, approval):
