@@ -5,6 +5,7 @@ from itertools import islice
 from typing import TypeVar
 from uuid import UUID
 
+from celery.exceptions import SoftTimeLimitExceeded
 from django.db.models import Model, QuerySet
 
 BATCH_SIZE = 500
@@ -23,6 +24,9 @@ def isolate_failure(record_id: UUID | str) -> Iterator[None]:
     """
     try:
         yield
+    except SoftTimeLimitExceeded:
+        # Celery kills the process of a task that continues past its soft time limit.
+        raise
     except Exception:
         logger.exception("Periodic task failed for record %s", record_id)
 
