@@ -8,7 +8,7 @@ from rest_framework import serializers
 
 from curlew.core.currencies import HOME_COUNTRY
 from curlew.core.dates import compute_seconds_until
-from curlew.core.serializer_fields import MoneyField, SingleLineField
+from curlew.core.serializer_fields import SEPARATOR_PATTERN, MoneyField, SingleLineField
 from curlew.core.serializers import CamelCaseSerializer, OutputSerializer
 from curlew.users.card_programs import get_current_program
 from curlew.users.guards import RESTRICTION_CAP_AUD, get_reset_restriction_end
@@ -55,7 +55,7 @@ class DocumentNumberField(serializers.CharField):
     default_error_messages = {"invalid": "Enter the number as it's shown on your ID."}
 
     def to_internal_value(self, data: Any) -> str:
-        number = re.sub(r"[\s-]", "", super().to_internal_value(data)).upper()
+        number = re.sub(SEPARATOR_PATTERN, "", super().to_internal_value(data)).upper()
         if not re.fullmatch(r"[A-Z0-9]{4,20}", number):
             self.fail("invalid")
         return number

@@ -4,9 +4,9 @@ from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from django.db import connection
 from django.db.transaction import atomic
 
+from curlew.core.advisory_locks import acquire_transaction_lock
 from curlew.core.errors import ThrottledError
 from curlew.core.rate_limits import RateLimit
 from curlew.gateways.sms import send_sms
@@ -23,9 +23,8 @@ def lock_mobiles(mobiles: Iterable[str]) -> None:
     Without it, an invite created while its number is being confirmed would not reach the account.
     A number with no account has no row to lock, so the lock is advisory.
     """
-    with connection.cursor() as cursor:
-        for mobile in sorted(mobiles):
-            cursor.execute("SELECT pg_advisory_xact_lock(%s)", [int(mobile)])
+    for mobile in sorted(mobiles):
+        acquire_transaction_lock(f"mobile:{mobile}")
 
 
 def enqueue_invite_sms(mobile: str, text: str) -> None:

@@ -44,8 +44,9 @@ def test_reset_code_is_not_sent_by_sms(user):
     assert list_sms_texts(user.mobile) == []
 
 
-def test_document_number_ignores_case_and_spaces(user):
-    assert reset_password(user, documentNumber="pa 123 4567").status_code == 204
+@pytest.mark.parametrize("document_number", ["pa 123 4567", "PA-1234567", "PA\u20131234567"])
+def test_document_number_ignores_case_and_separators(user, document_number):
+    assert reset_password(user, documentNumber=document_number).status_code == 204
 
 
 @pytest.mark.parametrize("document_number", ["", "PA7654321"])

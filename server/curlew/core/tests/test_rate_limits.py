@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from curlew.core.errors import ThrottledError
 from curlew.core.models import RateLimitCounter
 from curlew.core.rate_limits import RateLimit
 from curlew.core.tasks import delete_expired_rate_limit_counters
@@ -14,11 +13,7 @@ LIMIT = RateLimit("example", max_attempts=2, window=timedelta(minutes=10))
 
 
 def is_attempt_allowed(subject="mia"):
-    try:
-        LIMIT.record_attempt(subject)
-    except ThrottledError:
-        return False
-    return True
+    return LIMIT.try_attempt(subject)
 
 
 def test_attempt_past_the_limit_is_rejected():
@@ -54,6 +49,8 @@ def test_reset_does_not_fail_a_concurrent_first_attempt():
         limit.reset_attempts("mia")
 
     run_concurrently([record_and_reset_attempt] * 10)
+
+    assert RateLimitCounter.objects.get().attempt_count == 0
 
 
 def test_task_deletes_only_expired_counters(clock):
