@@ -14,7 +14,7 @@ export function WalletBadgeStandIn() {
       style={tw`h-[54px] flex-row items-center justify-center gap-2.5 rounded-control border border-text-muted bg-black`}
     >
       <WalletCards size={22} color={colors.white} />
-      <AppText variant="button" allowFontScaling={false}>
+      <AppText variant="button" color="white" allowFontScaling={false}>
         {LABELS[wallet]}
       </AppText>
     </View>

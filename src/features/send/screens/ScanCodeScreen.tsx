@@ -40,11 +40,11 @@ export function ScanCodeScreen({ navigation }: StackScreenProps<'ScanCode'>) {
   }
   return (
     <View style={tw`flex-1 bg-black`}>
-      <View style={StyleSheet.absoluteFill}>
-        {isGranted && isFocused && <CodeScanner onScan={handleScan} />}
-      </View>
       <ThemeContext value={themes.dark}>
         {isFocused && <ThemedStatusBar />}
+        <View style={StyleSheet.absoluteFill}>
+          {isGranted && isFocused && <CodeScanner onScan={handleScan} />}
+        </View>
         <View style={[tw`bg-black/60`, { paddingTop: insets.top }]}>
           <ScreenHeader title={t('scan.title')} headerVariant="close" />
         </View>

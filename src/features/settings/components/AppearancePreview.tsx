@@ -23,7 +23,7 @@ export function AppearancePreview({ appearance }: AppearancePreviewProps) {
       {COLOR_SCHEMES[appearance].map((colorScheme, index) => (
         <View
           key={index}
-          style={tw.style('w-10 overflow-hidden', index > 0 && 'items-end')}
+          style={tw.style('w-8 overflow-hidden', index > 0 && 'items-end')}
         >
           <HomeMiniature colorScheme={colorScheme} />
         </View>
@@ -35,14 +35,14 @@ export function AppearancePreview({ appearance }: AppearancePreviewProps) {
 function HomeMiniature({ colorScheme }: { colorScheme: keyof typeof themes }) {
   const { tw } = themes[colorScheme];
   return (
-    <View style={tw`w-20 gap-1.5 bg-background p-2 pt-3`}>
+    <View style={tw`w-16 gap-1 bg-background p-1.5 pt-2.5`}>
       <View style={tw`items-center gap-2 rounded-lg bg-surface py-2.5`}>
-        <View style={tw`h-2 w-9 rounded-full bg-text`} />
+        <View style={tw`h-2 w-8 rounded-full bg-text`} />
         <View style={tw`flex-row gap-1`}>
-          <View style={tw`size-2.5 rounded-full bg-accent`} />
-          <View style={tw`size-2.5 rounded-full bg-surface-raised`} />
-          <View style={tw`size-2.5 rounded-full bg-surface-raised`} />
-          <View style={tw`size-2.5 rounded-full bg-surface-raised`} />
+          <View style={tw`size-2 rounded-full bg-accent`} />
+          <View style={tw`size-2 rounded-full bg-surface-raised`} />
+          <View style={tw`size-2 rounded-full bg-surface-raised`} />
+          <View style={tw`size-2 rounded-full bg-surface-raised`} />
         </View>
       </View>
       {['bg-food', 'bg-transport', 'bg-accommodation'].map((iconClass) => (
