@@ -95,7 +95,7 @@ test('the screen says when the daily maximum is used', async ({ page }) => {
 
   await spendAud(user, '60.00');
 
-  await expect(getText(page, /over your AUD 200.00 daily/)).toBeVisible();
+  await expect(getText(page, /over your \$200.00 daily/)).toBeVisible();
 });
 
 test('turning off needs no password', async ({ page }) => {
@@ -118,9 +118,7 @@ test('the low balance alert arrives when the balance crosses it', async ({
 
   await spendAud(user, '30.00');
 
-  await expect(
-    getText(page, 'Your AUD balance is below AUD 75.00')
-  ).toBeVisible();
+  await expect(getText(page, 'Your AUD balance is below $75.00')).toBeVisible();
 });
 
 test('the AUD wallet and Load lead to auto top-up', async ({ page }) => {

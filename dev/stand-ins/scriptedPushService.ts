@@ -11,6 +11,7 @@ export const SCRIPTED_NOTIFICATIONS = {
   cardReady: {
     id: 'notification-1',
     category: 'account',
+    kind: 'card_ready',
     title: 'Card ready',
     body: 'Your virtual card is ready to use.',
     subjectType: 'card',
@@ -22,6 +23,7 @@ export const SCRIPTED_NOTIFICATIONS = {
   sharePaid: {
     id: 'notification-2',
     category: 'splits',
+    kind: 'money_received',
     title: 'Jack O. paid their share',
     body: '¥4,500 for Dinner in Shibuya.',
     subjectType: 'split',

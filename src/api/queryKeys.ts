@@ -40,6 +40,7 @@ export const queryKeys = {
 
   // Cards
   cards: ['cards'],
+  cardSummary: (cardId: string) => ['cardSummary', cardId],
   cardTokens: (cardId: string) => ['cardTokens', cardId],
   walletCardStatus: (cardId: string) => ['walletCardStatus', cardId],
   cardOrderOptions: ['cardOrderOptions'],

@@ -50,6 +50,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   // Cards
   cards: ['cards', 'ledger'],
   openPaymentApprovals: ['payment_approvals'],
+  cardSummary: ['cards'],
   cardTokens: ['cards'],
   walletCardStatus: ['cards'],
   cardOrderOptions: ['cards'],

@@ -3,6 +3,14 @@ import { buildCard } from '../buildCard';
 import { defineRoute, throwNotFound } from '../defineRoute';
 import type { RouteRequest } from '../defineRoute';
 
+const CANCELLED_CARD = {
+  type: 'physical',
+  state: 'cancelled',
+  last4: '5512',
+  cancelledAt: '2027-01-08T00:00:00Z',
+  cancellationReason: 'lost',
+} as const;
+
 function updateCard(
   { pathParameter: cardId, state }: RouteRequest,
   changes: Partial<Schemas['Card']>
@@ -27,6 +35,13 @@ export const cardRoutes = [
     overseasExpectedOn: '2099-01-15',
     nextOrderAt: null,
   })),
+  // `state.cards` lists the cards that are not cancelled.
+  defineRoute('get', '/cards/{id}', ({ pathParameter: cardId, state }) => {
+    const card = state.cards.find(({ id }) => id === cardId);
+    return card
+      ? { ...card, cancelledAt: null, cancellationReason: '' as const }
+      : { ...CANCELLED_CARD, id: cardId };
+  }),
   defineRoute('get', '/cards/{id}/report', () => ({
     nextUpdateOn: '2099-01-26',
   })),

@@ -29,6 +29,7 @@ export function buildLoadStatus(
     amount,
     fee: LOAD_LIMITS.fee,
     newBalance: '150.00',
+    isFirstLoad: false,
     fundingCard,
     createdAt: '2027-01-08T00:00:00Z',
   };
@@ -85,6 +86,7 @@ export const loadRoutes = [
       amount: body.amount,
       fee: LOAD_LIMITS.fee,
       newBalance: state.balances.AUD!,
+      isFirstLoad: false,
       fundingCard: state.fundingCards.find(
         ({ id }) => id === body.fundingCardId
       )!,

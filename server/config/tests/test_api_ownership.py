@@ -94,6 +94,7 @@ ID_SOURCES = {
     "getTripChecklist": {"id": "trip"},
     "getTripWrapUp": {"id": "trip"},
     "issueEmergencyCode": PROOF,
+    "getCard": {"id": "virtual_card"},
     "listCardTokens": {"id": "virtual_card"},
     "listDisputes": {"caseId": "dispute_case"},
     "listExpenses": {"groupId": "group"},

@@ -15,7 +15,12 @@ from curlew.cards.services import freeze_all_cards
 from curlew.core.errors import InvalidStateError
 from curlew.loads.low_balance.pauses import pause_top_ups
 from curlew.loads.models import PauseReason
-from curlew.notifications.models import NotificationCategory, Resource, SubjectType
+from curlew.notifications.models import (
+    NotificationCategory,
+    NotificationKind,
+    Resource,
+    SubjectType,
+)
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.users.devices import end_all_logins, hash_random_secret
 from curlew.users.guards import (
@@ -120,12 +125,13 @@ def _send_freeze_alerts(user: User) -> None:
     notify_user(
         user_id=user.id,
         category=NotificationCategory.SECURITY,
+        kind=NotificationKind.CARD_FROZEN,
         title="Your cards were frozen",
         body=(
             "Your emergency code froze every card, suspended every phone wallet and signed out "
             "every device. Create a new code."
         ),
-        subject_type=SubjectType.SECURITY,
+        subject_type=SubjectType.CARD,
         is_mailed=True,
     )
 

@@ -12,7 +12,7 @@ from django.views.decorators.debug import sensitive_variables
 from curlew.account_security.models import DocumentCheckWaiver
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError, ThrottledError
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money, format_money
 from curlew.loads.low_balance.pauses import pause_top_ups
 from curlew.loads.models import PauseReason
 from curlew.notifications.alerts import alert_user
@@ -123,6 +123,21 @@ def _verify_document_number(user: User, document_number: str) -> None:
         )
 
 
+def _send_reset_alert(user: User) -> None:
+    template = (
+        "Your Curlew password was reset, and every device was signed out. For 24 hours loads and "
+        "online spending are each limited to {cap}, and you can't pay someone new, use a new phone "
+        "wallet, change your PIN or contact details, post a card to a new address or close your "
+        "account."
+    )
+    alert_user(
+        user,
+        "Your password was reset",
+        template.format(cap=format_app_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)),
+        mail_body=template.format(cap=format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)),
+    )
+
+
 @sensitive_variables()
 def reset_password(
     *, code_id: UUID, code: str, new_password: str, document_number: str = ""
@@ -148,17 +163,7 @@ def reset_password(
         pause_top_ups(user_id=user.id, reason=PauseReason.PASSWORD_RESET)
         end_all_logins(user=user)
         # Whoever reset the password can read the mailbox, so this alert needs the SMS fallback.
-        alert_user(
-            user,
-            "Your password was reset",
-            (
-                "Your Curlew password was reset, and every device was signed out. For 24 hours "
-                "loads and online spending are each limited to "
-                f"{format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)}, and you can't pay someone "
-                "new, use a new phone wallet, change your PIN or contact details, post a card to a "
-                "new address or close your account."
-            ),
-        )
+        _send_reset_alert(user)
     # Outside the transaction, because `issue_code` locks these counters before a code's row.
     clear_lockout(user=user)
 

@@ -12,7 +12,7 @@ from curlew.account_security.passwords import lift_reset_restriction
 from curlew.cards.services import freeze_all_cards
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidStateError
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money, format_money
 from curlew.ledger.models import Account, TransactionKind
 from curlew.ledger.notifications import append_overdraft_advice, notify_about_transaction
 from curlew.ledger.selectors import get_wallet
@@ -20,7 +20,7 @@ from curlew.ledger.services import create_transaction, post_transaction
 from curlew.loads.low_balance.pauses import pause_top_ups
 from curlew.loads.models import PauseReason
 from curlew.notifications.alerts import alert_user
-from curlew.notifications.models import Resource
+from curlew.notifications.models import NotificationKind, Resource, SubjectType
 from curlew.notifications.services import publish_account_change
 from curlew.onboarding.identities import list_duplicate_accounts, lock_identity
 from curlew.students.services import expire_user_eligibility
@@ -65,6 +65,8 @@ def freeze_cards(*, user: User) -> None:
         "We've frozen your cards",
         "Our team froze your Curlew cards and suspended any phone wallets. You can undo that or "
         "replace the cards in the app.",
+        kind=NotificationKind.CARD_FROZEN,
+        subject_type=SubjectType.CARD,
     )
 
 
@@ -75,6 +77,7 @@ def sign_out_user(*, user: User) -> None:
         user,
         "We've signed you out everywhere",
         "Our team signed out every device. To sign in again, use your password and a new code.",
+        kind=NotificationKind.SIGN_IN,
     )
 
 
@@ -90,6 +93,7 @@ def suspend_account(*, user: User) -> None:
         "Your account is suspended",
         "For now you can't use your cards or move money, and your balances stay in your wallets. "
         "Message us in the app and we'll sort it out with you.",
+        subject_type=SubjectType.ACCOUNT,
     )
 
 
@@ -103,6 +107,7 @@ def restore_account(*, user: User) -> None:
         user,
         "Your account is active again",
         "We've lifted the suspension, so you can pay and move money as before.",
+        subject_type=SubjectType.ACCOUNT,
     )
 
 
@@ -113,6 +118,7 @@ def unlock_sign_in(*, user: User) -> None:
         user,
         "You can try signing in again",
         "There had been too many attempts on your Curlew account, and our team has cleared them.",
+        kind=NotificationKind.SIGN_IN,
     )
 
 
@@ -123,6 +129,16 @@ def lift_restriction(*, user: User) -> None:
         user,
         "Your usual limits are back",
         "Our team lifted the limits that followed your password reset.",
+    )
+
+
+def _alert_about_details(user: User, title: str, body: str) -> None:
+    alert_user(
+        user,
+        title,
+        body,
+        kind=NotificationKind.PERSONAL_DETAILS,
+        subject_type=SubjectType.PERSONAL_DETAILS,
     )
 
 
@@ -142,14 +158,14 @@ def correct_email(*, user: User, email: str) -> None:
         subject=title,
         description="Your Curlew account no longer uses this address.",
     )
-    alert_user(user, title, f"Sign in to Curlew with {email} from now on.")
+    _alert_about_details(user, title, f"Sign in to Curlew with {email} from now on.")
 
 
 @atomic
 def correct_name(*, user: User, legal_name: str) -> None:
     user = lock_open_user(user.id)
     _update_user(user, legal_name=legal_name)
-    alert_user(
+    _alert_about_details(
         user,
         "We've corrected your name",
         f"The name on your Curlew account is now {legal_name}.",
@@ -160,7 +176,7 @@ def correct_name(*, user: User, legal_name: str) -> None:
 def correct_dob(*, user: User, dob: date) -> None:
     user = lock_open_user(user.id)
     _update_identity(user, dob=dob)
-    alert_user(
+    _alert_about_details(
         user,
         "We've corrected your date of birth",
         "You can check it in the app, under Personal details.",
@@ -173,7 +189,7 @@ def correct_dob(*, user: User, dob: date) -> None:
 def correct_document(*, user: User, **document_fields: str) -> None:
     user = lock_open_user(user.id)
     _update_identity(user, **document_fields)
-    alert_user(
+    _alert_about_details(
         user,
         "We've corrected your ID details",
         "If you ever reset your password, use the corrected ID number.",
@@ -196,10 +212,16 @@ def correct_balance(*, user: User, currency: str, amount: Decimal, reference: st
     )
 
     title = "We've corrected your balance"
-    amount_text = format_money(abs(amount), currency)
-    change_text = f"added {amount_text} to" if amount > 0 else f"taken {amount_text} from"
-    body = f"We've {change_text} your {currency} wallet ({reference})."
-    send_security_alert(email=user.email, subject=title, description=body)
+    verb, preposition = ("added", "to") if amount > 0 else ("taken", "from")
+    body, mail_body = (
+        f"We've {verb} {format_amount(abs(amount), currency)} {preposition} your {currency} wallet "
+        f"({reference})."
+        for format_amount in (format_app_money, format_money)
+    )
+    send_security_alert(email=user.email, subject=title, description=mail_body)
     notify_about_transaction(
-        transaction, title=title, body=append_overdraft_advice(body, user_id=user.id)
+        transaction,
+        kind=NotificationKind.BALANCE_CORRECTION,
+        title=title,
+        body=append_overdraft_advice(body, user_id=user.id),
     )

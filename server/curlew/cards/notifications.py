@@ -5,7 +5,7 @@ from django.views.decorators.debug import sensitive_variables
 from curlew.cards.models import Card, CardToken, TokenRequest, TokenState
 from curlew.gateways.mail import send_email
 from curlew.gateways.sms import send_sms
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, NotificationKind, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.outbox.services import enqueue_expiring_call
 from curlew.users.models import DeviceLogin
@@ -16,19 +16,22 @@ TOKEN_CODE_DELIVERY_TIMEOUT = timedelta(minutes=10)
 
 def _notify_cardholder(
     card: Card,
+    kind: NotificationKind,
     category: NotificationCategory,
     title: str,
     body: str,
     login: DeviceLogin | None = None,
     *,
+    subject_type: SubjectType = SubjectType.CARD,
     is_mailed: bool = False,
 ) -> None:
     notify_user(
         user_id=card.user_id,
         category=category,
+        kind=kind,
         title=title,
         body=body,
-        subject_type=SubjectType.CARD,
+        subject_type=subject_type,
         subject_id=card.id,
         origin_login=login,
         is_mailed=is_mailed,
@@ -38,43 +41,93 @@ def _notify_cardholder(
 def notify_card_ordered(card: Card, address: dict[str, str], login: DeviceLogin) -> None:
     destination = f"{address['street']}, {address['suburb']}"
     body = f"We'll post it to {destination}. Expect it by {card.expected_on:%-d %B}."
-    _notify_cardholder(card, NotificationCategory.SECURITY, "Physical card ordered", body, login)
+    _notify_cardholder(
+        card,
+        NotificationKind.CARD_DELIVERY,
+        NotificationCategory.SECURITY,
+        "Physical card ordered",
+        body,
+        login,
+    )
 
 
 def notify_card_shipped(card: Card) -> None:
     body = "Activate it in the app when it arrives."
-    _notify_cardholder(card, NotificationCategory.ACCOUNT, "Your card is on its way", body)
+    _notify_cardholder(
+        card,
+        NotificationKind.CARD_DELIVERY,
+        NotificationCategory.ACCOUNT,
+        "Your card is on its way",
+        body,
+    )
 
 
 def notify_card_delivered(card: Card) -> None:
     body = "Activate it and choose a PIN to start using it."
-    _notify_cardholder(card, NotificationCategory.ACCOUNT, "Your card has arrived", body)
+    _notify_cardholder(
+        card,
+        NotificationKind.CARD_DELIVERY,
+        NotificationCategory.ACCOUNT,
+        "Your card has arrived",
+        body,
+    )
 
 
 def notify_card_returned(card: Card) -> None:
     body = "It came back to us, so we've cancelled it. Check your address and order another."
-    _notify_cardholder(card, NotificationCategory.ACCOUNT, "We couldn't deliver your card", body)
+    _notify_cardholder(
+        card,
+        NotificationKind.CARD_CANCELLED,
+        NotificationCategory.ACCOUNT,
+        "We couldn't deliver your card",
+        body,
+        subject_type=SubjectType.CANCELLED_CARD,
+    )
 
 
 def notify_card_activated(card: Card, login: DeviceLogin) -> None:
     body = f"Your physical card ending in {card.last4} is ready to use."
-    _notify_cardholder(card, NotificationCategory.SECURITY, "Card activated", body, login)
+    _notify_cardholder(
+        card,
+        NotificationKind.CARD_READY,
+        NotificationCategory.SECURITY,
+        "Card activated",
+        body,
+        login,
+    )
 
 
 def notify_pin_changed(card: Card, login: DeviceLogin) -> None:
     body = f"Your card ending in {card.last4} has a new PIN. If this wasn't you, freeze it now."
-    _notify_cardholder(card, NotificationCategory.SECURITY, "PIN changed", body, login)
+    _notify_cardholder(
+        card,
+        NotificationKind.PIN_CHANGED,
+        NotificationCategory.SECURITY,
+        "PIN changed",
+        body,
+        login,
+    )
 
 
 def notify_card_cancelled(card: Card, login: DeviceLogin) -> None:
     body = f"Your old {card.type} card can't be used any more. Your money stays in your wallets."
-    _notify_cardholder(card, NotificationCategory.SECURITY, "Card cancelled", body, login)
+    _notify_cardholder(
+        card,
+        NotificationKind.CARD_CANCELLED,
+        NotificationCategory.SECURITY,
+        "Card cancelled",
+        body,
+        login,
+        subject_type=SubjectType.CANCELLED_CARD,
+    )
 
 
 def notify_replacement_ready(card: Card, login: DeviceLogin | None) -> None:
     state_text = "frozen until you unfreeze it" if card.starts_frozen else "ready to use"
     body = f"Your new virtual card ending in {card.last4} is {state_text}."
-    _notify_cardholder(card, NotificationCategory.ACCOUNT, "Card ready", body, login)
+    _notify_cardholder(
+        card, NotificationKind.CARD_READY, NotificationCategory.ACCOUNT, "Card ready", body, login
+    )
 
 
 def _describe_card(card: Card) -> str:
@@ -92,7 +145,15 @@ def notify_token_added(token: CardToken) -> None:
     if token.requested_state == TokenState.SUSPENDED:
         body += " It's suspended there, because the card was frozen."
     body += " If this wasn't you, secure your card now."
-    _notify_cardholder(token.card, NotificationCategory.SECURITY, title, body, is_mailed=True)
+    _notify_cardholder(
+        token.card,
+        NotificationKind.PHONE_WALLET,
+        NotificationCategory.SECURITY,
+        title,
+        body,
+        is_mailed=True,
+        subject_type=SubjectType.PHONE_WALLETS,
+    )
     send_security_alert(email=token.card.user.email, subject=title, description=body)
 
 
@@ -101,7 +162,14 @@ def notify_token_suspended(token: CardToken) -> None:
         f"Your {_describe_card(token.card)} can't pay from {_describe_wallet(token)}. "
         "If you still have that device, resume it in Phone wallets."
     )
-    _notify_cardholder(token.card, NotificationCategory.SECURITY, "Phone wallet suspended", body)
+    _notify_cardholder(
+        token.card,
+        NotificationKind.PHONE_WALLET,
+        NotificationCategory.SECURITY,
+        "Phone wallet suspended",
+        body,
+        subject_type=SubjectType.PHONE_WALLETS,
+    )
 
 
 def notify_token_declined(request: TokenRequest, blocker_text: str) -> None:
@@ -109,7 +177,13 @@ def notify_token_declined(request: TokenRequest, blocker_text: str) -> None:
         f"Your {_describe_card(request.card)} wasn't added to {request.get_wallet_display()}, "
         f"because {blocker_text}. If you didn't try to add it, secure your card now."
     )
-    _notify_cardholder(request.card, NotificationCategory.SECURITY, "Card not added", body)
+    _notify_cardholder(
+        request.card,
+        NotificationKind.PHONE_WALLET,
+        NotificationCategory.SECURITY,
+        "Card not added",
+        body,
+    )
 
 
 @sensitive_variables()

@@ -118,6 +118,19 @@ class CardSerializer(OutputSerializer):
         return compute_seconds_until(card.dcc_allowed_until) if card.dcc_allowed_until else 0
 
 
+class CardSummarySerializer(OutputSerializer):
+    """Identifies a card in any state. Unlike Card, it describes a cancellation."""
+
+    last4 = serializers.CharField(
+        source="visible_last4", allow_null=True, help_text="Null if it was never activated."
+    )
+    cancellation_reason = serializers.ChoiceField(CancellationReason.choices, allow_blank=True)
+
+    class Meta:
+        model = Card
+        fields = ["id", "type", "state", "last4", "cancelled_at", "cancellation_reason"]
+
+
 class UpdateCardControlsSerializer(CamelCaseSerializer):
     """An omitted control keeps its value. A null `dailyLimitAUD` removes the limit."""
 

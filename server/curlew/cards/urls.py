@@ -9,6 +9,7 @@ urlpatterns = [
     path("cards", views.CardsView.as_view()),
     path("cards/physical", views.PhysicalCardView.as_view()),
     path("cards/physical/options", views.OrderOptionsView.as_view()),
+    path("cards/<uuid:id>", views.CardView.as_view()),
     path("cards/<uuid:id>/activate", views.ActivateCardView.as_view()),
     path("cards/<uuid:id>/allow-dcc-once", views.AllowDccOnceView.as_view()),
     path("cards/<uuid:id>/cancel", views.CancelCardView.as_view()),

@@ -16,6 +16,7 @@ from curlew.cards.serializers import (
     ActivateCardSerializer,
     CancelCardSerializer,
     CardSerializer,
+    CardSummarySerializer,
     ChangePinSerializer,
     OrderOptionsSerializer,
     OrderPhysicalCardSerializer,
@@ -41,6 +42,12 @@ class CardsView(APIView):
     def get(self, request: AuthenticatedRequest) -> Response:
         """Lists the cards that are not cancelled: at most one of each type, virtual first."""
         return Response(CardSerializer(list_uncancelled_cards(user=request.user), many=True).data)
+
+
+class CardView(APIView):
+    @extend_schema(operation_id="getCard", responses=CardSummarySerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        return Response(CardSummarySerializer(get_card(user=request.user, card_id=id)).data)
 
 
 class FreezeCardView(APIView):

@@ -8,12 +8,12 @@ from django.utils import timezone
 from curlew.cashback.models import CashbackEntry, CashbackState, MonthlyCashbackTotal
 from curlew.cashback.rules import compute_cashback, find_merchant_exclusion
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.ledger.models import Account, Transaction, TransactionKind
 from curlew.ledger.notifications import append_overdraft_advice
 from curlew.ledger.selectors import get_wallet
 from curlew.ledger.services import create_transaction, post_transaction
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, NotificationKind, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.users.guards import lock_user
 
@@ -44,10 +44,11 @@ def _post_cashback(entry: CashbackEntry, amount_aud: Decimal) -> None:
     _add_to_monthly_total(entry, paid_aud=amount_aud)
 
 
-def _notify_about_cashback(user_id: UUID, *, title: str, body: str) -> None:
+def _notify_about_cashback(user_id: UUID, *, kind: NotificationKind, title: str, body: str) -> None:
     notify_user(
         user_id=user_id,
         category=NotificationCategory.CASHBACK,
+        kind=kind,
         title=title,
         body=body,
         subject_type=SubjectType.CASHBACK,
@@ -55,8 +56,10 @@ def _notify_about_cashback(user_id: UUID, *, title: str, body: str) -> None:
 
 
 def _notify_payment(user_id: UUID, amount_aud: Decimal) -> None:
-    body = f"We've added {format_money(amount_aud, HOME_CURRENCY)} to your AUD wallet."
-    _notify_about_cashback(user_id, title="Cash back paid", body=body)
+    body = f"We've added {format_app_money(amount_aud, HOME_CURRENCY)} to your AUD wallet."
+    _notify_about_cashback(
+        user_id, kind=NotificationKind.CASHBACK, title="Cash back paid", body=body
+    )
 
 
 def _notify_adjustment(entry: CashbackEntry, difference_aud: Decimal) -> None:
@@ -65,10 +68,11 @@ def _notify_adjustment(entry: CashbackEntry, difference_aud: Decimal) -> None:
         return
     body = (
         f"You got money back from {entry.transaction.merchant_display_name}, so we've taken "
-        f"{format_money(-difference_aud, HOME_CURRENCY)} of cash back from your AUD wallet."
+        f"{format_app_money(-difference_aud, HOME_CURRENCY)} of cash back from your AUD wallet."
     )
     _notify_about_cashback(
         entry.user_id,
+        kind=NotificationKind.MONEY_TAKEN,
         title="Cash back reversed",
         body=append_overdraft_advice(body, user_id=entry.user_id),
     )

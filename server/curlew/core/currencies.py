@@ -20,3 +20,10 @@ ISO_DECIMAL_PLACES = _read_iso_decimal_places()
 
 # ISO 4217 gives IDR two decimals, but no coin below one rupiah circulates.
 WALLET_DECIMAL_PLACES = {code: ISO_DECIMAL_PLACES[code] for code in WALLET_CURRENCIES} | {"IDR": 0}
+
+# What the app writes before an amount. Any other currency has its code and a no-break space.
+CURRENCY_SYMBOLS = {
+    "AUD": "$", "USD": "US$", "EUR": "€", "GBP": "£", "NZD": "NZ$", "JPY": "¥", "SGD": "S$",
+    "THB": "฿", "IDR": "Rp", "CAD": "C$", "HKD": "HK$", "CNY": "CN¥", "KRW": "₩", "MYR": "RM",
+    "PHP": "₱", "INR": "₹", "VND": "₫", "FJD": "FJ$", "ZAR": "R",
+}  # fmt: skip

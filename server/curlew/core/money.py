@@ -3,6 +3,7 @@
 from decimal import ROUND_DOWN, ROUND_HALF_UP, ROUND_UP, Decimal
 
 from curlew.core.currencies import (
+    CURRENCY_SYMBOLS,
     HOME_CURRENCY,
     ISO_DECIMAL_PLACES,
     WALLET_CURRENCIES,
@@ -56,5 +57,12 @@ def serialize_amount(amount: Decimal, currency: str) -> str:
 
 
 def format_money(amount: Decimal, currency: str) -> str:
-    """Return `amount` as messages show it, such as "AUD 1,250.00"."""
+    """Return "AUD 1,250.00", for text that is read outside the app: mail, SMS, pages and PDFs."""
     return f"{currency} {amount:z,.{get_display_decimal_places(amount, currency)}f}"
+
+
+def format_app_money(amount: Decimal, currency: str) -> str:
+    """Return "$1,250.00" or "€40.00", as the app's `formatMoney` does, for text that it shows."""
+    sign = "\N{MINUS SIGN}" if amount < 0 else ""
+    symbol = CURRENCY_SYMBOLS.get(currency, f"{currency}\N{NO-BREAK SPACE}")
+    return f"{sign}{symbol}{abs(amount):,.{get_display_decimal_places(amount, currency)}f}"

@@ -4,7 +4,7 @@ from decimal import Decimal
 
 from curlew.core.currencies import WALLET_CURRENCIES
 from curlew.core.errors import InvalidFieldError
-from curlew.core.money import format_money, get_iso_minor_unit, get_minor_unit
+from curlew.core.money import format_app_money, get_iso_minor_unit, get_minor_unit
 from curlew.disputes.models import DisputeState
 from curlew.purchases.models import Purchase
 
@@ -26,6 +26,8 @@ def get_credit_unit(currency: str) -> Decimal:
 
 def validate_partial_amount(amount: Decimal, max_amount: Decimal, currency: str) -> None:
     if amount > max_amount:
-        raise InvalidFieldError("amount", f"Enter {format_money(max_amount, currency)} or less.")
+        raise InvalidFieldError(
+            "amount", f"Enter {format_app_money(max_amount, currency)} or less."
+        )
     if amount != max_amount and amount % get_credit_unit(currency):
         raise InvalidFieldError("amount", f"That has too many decimal places for {currency}.")

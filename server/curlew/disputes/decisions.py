@@ -11,7 +11,7 @@ from curlew.core.money import ZERO
 from curlew.disputes.amounts import validate_partial_amount
 from curlew.disputes.errors import NoHoldError
 from curlew.disputes.models import Dispute, DisputeReason, DisputeState
-from curlew.notifications.models import Resource
+from curlew.notifications.models import NotificationKind, Resource
 from curlew.notifications.services import publish_account_change
 from curlew.purchases.messages import describe_credits
 from curlew.purchases.models import Purchase
@@ -44,7 +44,12 @@ def send_update(dispute: Dispute, text: str) -> None:
     """Add `text` to the case of `dispute`, and notify its user."""
     merchant_name = dispute.purchase.transaction.merchant_display_name
     add_system_message(case=dispute.case, text=f"{merchant_name}: {text}")
-    notify_about_case(dispute.case, title=f"Your report about {merchant_name}", body=text)
+    notify_about_case(
+        dispute.case,
+        kind=NotificationKind.DISPUTE,
+        title=f"Your report about {merchant_name}",
+        body=text,
+    )
     publish_account_change(user_id=dispute.user_id, resources=[Resource.LEDGER])
 
 

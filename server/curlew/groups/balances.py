@@ -8,6 +8,7 @@ from uuid import UUID
 from curlew.groups.changes import build_member_change
 from curlew.groups.models import ChangeKind, Expense, ExpenseShare, Group, GroupMember, MemberState
 from curlew.groups.notifications import describe_balance, notify_member
+from curlew.notifications.models import NotificationKind
 
 
 def compute_balance_changes(
@@ -26,7 +27,12 @@ def _restore_member(member: GroupMember) -> None:
     member.state = MemberState.INVITED if member.user_id else MemberState.GUEST
     member.inviter_name = ""
     build_member_change(ChangeKind.MEMBER_RESTORED, member, actor=None).save()
-    notify_member(member, title="A group you left has changed", body=describe_balance(member))
+    notify_member(
+        member,
+        kind=NotificationKind.GROUP,
+        title="A group you left has changed",
+        body=describe_balance(member),
+    )
 
 
 def apply_balance_changes(group: Group, changes: Mapping[UUID, Decimal]) -> list[GroupMember]:

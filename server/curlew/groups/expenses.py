@@ -11,7 +11,7 @@ from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError
-from curlew.core.money import format_money, round_half_up
+from curlew.core.money import format_app_money, round_half_up
 from curlew.core.rate_limits import RateLimit
 from curlew.core.serializer_fields import validate_price_precision
 from curlew.core.serializers import convert_to_camel_case
@@ -75,7 +75,7 @@ def _require_editable_fields(expense: Expense, fields: ExpenseFields) -> None:
             raise InvalidFieldError(wire_name, "Choose a group to share this expense.")
         is_fixed = expense.source_transaction_id is not None and name in PURCHASE_FIELD_NAMES
         if is_fixed and value != getattr(expense, name):
-            price_text = format_money(expense.amount, expense.currency)
+            price_text = format_app_money(expense.amount, expense.currency)
             message = f"This is a card purchase of {price_text}. Its price and payer can't change."
             raise InvalidFieldError(wire_name, message)
 

@@ -18,6 +18,7 @@ from curlew.groups.notifications import (
     publish_to_member,
     redact_invitation,
 )
+from curlew.notifications.models import NotificationKind
 from curlew.sends.payees import resolve_mobile
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
@@ -63,6 +64,7 @@ def _invite_user(member: GroupMember, user_id: UUID) -> None:
 def _notify_of_invitation(member: GroupMember) -> None:
     notify_member(
         member,
+        kind=NotificationKind.GROUP,
         title=f"{member.inviter_name} invited you to {member.group.name}",
         body="Join to see the group's expenses and add your own.",
     )

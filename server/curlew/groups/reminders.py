@@ -9,6 +9,7 @@ from curlew.groups.errors import MemberNotActiveError
 from curlew.groups.invitations import INVITEE_NOTIFICATION_LIMIT
 from curlew.groups.models import GroupMember
 from curlew.groups.notifications import describe_balance, notify_member, publish_to_group
+from curlew.notifications.models import NotificationKind
 from curlew.splits.errors import ReminderTooSoonError
 from curlew.users.guards import lock_verified_user
 from curlew.users.models import User
@@ -29,6 +30,11 @@ def remind_member(*, user: User, member_id: UUID) -> GroupMember:
         INVITEE_NOTIFICATION_LIMIT.record_attempt((user.id, member.user_id))
     member.reminded_at = timezone.now()
     member.save(update_fields=["reminded_at"])
-    notify_member(member, title=f"Reminder from {actor.name}", body=describe_balance(member))
+    notify_member(
+        member,
+        kind=NotificationKind.REMINDER,
+        title=f"Reminder from {actor.name}",
+        body=describe_balance(member),
+    )
     publish_to_group(actor.group)
     return actor

@@ -22,6 +22,7 @@ from curlew.groups.notifications import (
     notify_member,
     publish_to_member,
 )
+from curlew.notifications.models import NotificationKind
 from curlew.users.models import User
 
 PAYMENT_REVIEW_PERIOD = timedelta(days=7)
@@ -79,7 +80,9 @@ def remove_member(*, user: User, member_id: UUID) -> None:
         record_change(build_member_change(ChangeKind.MEMBER_LEFT, member, actor))
     else:
         title = f"{actor.name} removed you from {member.group.name}"
-        notify_member(member, title=title, body="You had nothing left to settle.")
+        notify_member(
+            member, kind=NotificationKind.GROUP, title=title, body="You had nothing left to settle."
+        )
         record_change(build_member_change(ChangeKind.MEMBER_REMOVED, member, actor))
     _end_access_if_abandoned(actor.group)
 

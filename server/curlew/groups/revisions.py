@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from uuid import UUID
 
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.groups.balances import apply_balance_changes, compute_balance_changes
 from curlew.groups.changes import FieldTexts, list_field_changes, record_change
 from curlew.groups.models import ChangedField, ChangeKind, Expense, GroupChange, GroupMember
@@ -29,7 +29,7 @@ def take_snapshot(expense: Expense) -> ExpenseSnapshot:
     shares = expense.shares.select_related("member")
     texts = {
         ChangedField.TITLE: expense.title,
-        ChangedField.AMOUNT: format_money(expense.amount, expense.currency),
+        ChangedField.AMOUNT: format_app_money(expense.amount, expense.currency),
         ChangedField.RATE: f"{round(expense.units_per_aud, 6).normalize():f}",
         ChangedField.CATEGORY: expense.get_category_display(),
         ChangedField.DATE: f"{expense.date:%-d %b %Y}",
@@ -37,7 +37,7 @@ def take_snapshot(expense: Expense) -> ExpenseSnapshot:
         ChangedField.PAYMENT_METHOD: expense.get_payment_method_display(),
         ChangedField.MODE: expense.get_mode_display(),
         ChangedField.SHARES: "; ".join(
-            f"{share.member.name} {format_money(share.amount, expense.currency)}"
+            f"{share.member.name} {format_app_money(share.amount, expense.currency)}"
             for share in shares
         ),
     }

@@ -1,10 +1,10 @@
 from uuid import UUID
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money
 from curlew.ledger.models import Transaction, TransactionKind
 from curlew.ledger.selectors import get_wallet
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, NotificationKind, SubjectType
 from curlew.notifications.services import notify_user
 
 NOTIFICATION_CATEGORIES: dict[str, NotificationCategory] = {
@@ -20,11 +20,14 @@ NOTIFICATION_CATEGORIES: dict[str, NotificationCategory] = {
 }
 
 
-def notify_about_transaction(transaction: Transaction, *, title: str, body: str) -> None:
+def notify_about_transaction(
+    transaction: Transaction, *, kind: NotificationKind, title: str, body: str
+) -> None:
     """Send the user of `transaction` a notification that opens it."""
     notify_user(
         user_id=transaction.user_id,
         category=NOTIFICATION_CATEGORIES[transaction.kind],
+        kind=kind,
         title=title,
         body=body,
         subject_type=SubjectType.TRANSACTION,
@@ -37,5 +40,5 @@ def append_overdraft_advice(body: str, *, user_id: UUID) -> str:
     balance_aud = get_wallet(user_id=user_id, currency=HOME_CURRENCY).balance
     if balance_aud >= 0:
         return body
-    overdraft = format_money(-balance_aud, HOME_CURRENCY)
+    overdraft = format_app_money(-balance_aud, HOME_CURRENCY)
     return f"{body} Your AUD wallet is now below zero. Load {overdraft} to fix it."

@@ -8,7 +8,7 @@ from django.utils import timezone
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.dates import get_start_of_day
 from curlew.core.errors import CapExceededError
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.loads.models import Load, LoadState
 from curlew.loads.selectors import list_pending_loads
 from curlew.users.guards import RESTRICTION_CAP_AUD, get_reset_restriction_start
@@ -66,7 +66,7 @@ def require_remaining_cap(user: User, amount: Decimal) -> None:
     """Raise unless `amount` fits in every load cap. The caller locks `user`."""
     remainder, message = _find_lowest_remainder(user)
     if amount > remainder:
-        raise CapExceededError(message.format(remainder=format_money(remainder, HOME_CURRENCY)))
+        raise CapExceededError(message.format(remainder=format_app_money(remainder, HOME_CURRENCY)))
 
 
 def find_exceeded_cap_name(user: User, amount: Decimal) -> str | None:

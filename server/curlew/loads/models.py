@@ -147,6 +147,14 @@ class Load(BaseModel):
         return Consent(id=self.consent_id, accepted_at=self.consented_at)
 
     @property
+    def is_first(self) -> bool:
+        """Whether this is the earliest of the user's loads that were credited."""
+        credited_loads = Load.objects.filter(user_id=self.user_id).exclude(transaction=None)
+        return self.transaction_id is not None and not (
+            credited_loads.filter(created_at__lt=self.created_at).exists()
+        )
+
+    @property
     def is_top_up(self) -> bool:
         return self.consent_id is not None
 

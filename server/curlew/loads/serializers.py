@@ -5,7 +5,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money
 from curlew.core.public_urls import build_public_url
 from curlew.core.serializer_fields import (
     AmountField,
@@ -60,10 +60,10 @@ class CreateLoadSerializer(CamelCaseSerializer):
     def validate_amount(self, amount: Decimal) -> Decimal:
         validate_wallet_precision("amount", amount, HOME_CURRENCY)
         if amount < MIN_LOAD_AMOUNT:
-            limit_text = format_money(MIN_LOAD_AMOUNT, HOME_CURRENCY)
+            limit_text = format_app_money(MIN_LOAD_AMOUNT, HOME_CURRENCY)
             raise serializers.ValidationError(f"Load at least {limit_text}.")
         if amount > MAX_LOAD_AMOUNT:
-            limit_text = format_money(MAX_LOAD_AMOUNT, HOME_CURRENCY)
+            limit_text = format_app_money(MAX_LOAD_AMOUNT, HOME_CURRENCY)
             raise serializers.ValidationError(f"You can load up to {limit_text} at a time.")
         return amount
 
@@ -76,6 +76,7 @@ class LoadSerializer(CamelCaseSerializer):
     amount = MoneyField(source="load.transaction.amount")
     fee = MoneyField()
     new_balance = MoneyField()
+    is_first_load = serializers.BooleanField(source="load.is_first")
     funding_card = FundingCardSerializer(source="load.funding_card")
     created_at = serializers.DateTimeField(source="load.transaction.created_at")
 

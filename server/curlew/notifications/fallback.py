@@ -53,8 +53,8 @@ def _enqueue_sms(notification: Notification, lifetime: timedelta) -> None:
         enqueue_expiring_call(lifetime, send_sms, mobile=user.mobile, text=text)
 
 
-def _enqueue_email(notification: Notification, lifetime: timedelta) -> None:
-    description = f"{notification.body} Open the Curlew app to check it."
+def _enqueue_email(notification: Notification, body: str, lifetime: timedelta) -> None:
+    description = f"{body} Open the Curlew app to check it."
     enqueue_expiring_call(
         lifetime,
         send_email,
@@ -65,7 +65,9 @@ def _enqueue_email(notification: Notification, lifetime: timedelta) -> None:
 
 
 @atomic
-def deliver_fallback(*, notification_id: str, is_mailed: bool) -> None:
+def deliver_fallback(
+    *, notification_id: str, is_mailed: bool, mail_body: str | None = None
+) -> None:
     """Runs from the outbox. `is_mailed` means that the same alert has its own mail."""
     pending_notifications = Notification.objects.filter(id=notification_id, needs_fallback=True)
     if not pending_notifications.update(needs_fallback=False):
@@ -77,4 +79,4 @@ def deliver_fallback(*, notification_id: str, is_mailed: bool) -> None:
         return
     _enqueue_sms(notification, lifetime)
     if not is_mailed:
-        _enqueue_email(notification, lifetime)
+        _enqueue_email(notification, mail_body or notification.body, lifetime)

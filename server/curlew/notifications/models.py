@@ -18,6 +18,45 @@ class NotificationCategory(models.TextChoices):
 MANDATORY_CATEGORIES = [NotificationCategory.SECURITY]
 
 
+class NotificationKind(models.TextChoices):
+    """What happened, which selects the icon. The app accepts a kind that it does not know."""
+
+    PURCHASE = "purchase"
+    PURCHASE_DECLINED = "purchase_declined"
+    REFUND = "refund"
+    PAYMENT_APPROVAL = "payment_approval"
+    LOAD = "load"
+    PENDING = "pending"
+    PAYMENT_FAILED = "payment_failed"
+    MONEY_RECEIVED = "money_received"
+    MONEY_TAKEN = "money_taken"
+    BANK_TRANSFER = "bank_transfer"
+    BALANCE_CORRECTION = "balance_correction"
+    LOW_BALANCE = "low_balance"
+    AUTO_TOP_UP = "auto_top_up"
+    CASHBACK = "cashback"
+    SWAP = "swap"
+    RATE_TARGET = "rate_target"
+    SPLIT = "split"
+    REMINDER = "reminder"
+    SETTLED = "settled"
+    REQUEST_CANCELLED = "request_cancelled"
+    GROUP = "group"
+    EXPENSE = "expense"
+    CARD_READY = "card_ready"
+    CARD_DELIVERY = "card_delivery"
+    CARD_FROZEN = "card_frozen"
+    CARD_CANCELLED = "card_cancelled"
+    PIN_CHANGED = "pin_changed"
+    PHONE_WALLET = "phone_wallet"
+    SIGN_IN = "sign_in"
+    SECURITY = "security"
+    PERSONAL_DETAILS = "personal_details"
+    STUDENT = "student"
+    SUPPORT = "support"
+    DISPUTE = "dispute"
+
+
 class SubjectType(models.TextChoices):
     """What a notification opens in the app."""
 
@@ -25,15 +64,20 @@ class SubjectType(models.TextChoices):
     LOAD = "load"
     LOW_BALANCE_RULE = "low_balance_rule"
     CARD = "card"
+    CANCELLED_CARD = "cancelled_card"
+    PHONE_WALLETS = "phone_wallets"
     SPLIT = "split"
     GROUP = "group"
     GROUP_INVITATION = "group_invitation"
+    EXPENSE = "expense"
     CASHBACK = "cashback"
     STUDENT_ID = "student_id"
     CARD_PROGRAM = "card_program"
     RATE_TARGET = "rate_target"
     PAYMENT_APPROVAL = "payment_approval"
     SUPPORT_CASE = "support_case"
+    ACCOUNT = "account"
+    PERSONAL_DETAILS = "personal_details"
     SECURITY = "security"
 
 
@@ -66,15 +110,20 @@ SUBJECT_RESOURCES: dict[str, list[Resource]] = {
     SubjectType.LOAD: [Resource.LEDGER],
     SubjectType.LOW_BALANCE_RULE: [Resource.FUNDING_CARDS],
     SubjectType.CARD: [Resource.CARDS],
+    SubjectType.CANCELLED_CARD: [Resource.CARDS],
+    SubjectType.PHONE_WALLETS: [Resource.CARDS],
     SubjectType.SPLIT: [Resource.SPLITS],
     SubjectType.GROUP: [Resource.GROUPS],
     SubjectType.GROUP_INVITATION: [Resource.GROUPS],
+    SubjectType.EXPENSE: [Resource.GROUPS],
     SubjectType.CASHBACK: [Resource.LEDGER],
     SubjectType.STUDENT_ID: [Resource.CARD_PROGRAM],
     SubjectType.CARD_PROGRAM: [Resource.CARD_PROGRAM],
     SubjectType.RATE_TARGET: [Resource.RATE_TARGETS],
     SubjectType.PAYMENT_APPROVAL: [Resource.PAYMENT_APPROVALS],
     SubjectType.SUPPORT_CASE: [Resource.SUPPORT],
+    SubjectType.ACCOUNT: [Resource.ACCOUNT],
+    SubjectType.PERSONAL_DETAILS: [Resource.ACCOUNT],
     SubjectType.SECURITY: [Resource.ACCOUNT, Resource.SECURITY],
 }
 
@@ -84,6 +133,8 @@ class Notification(BaseModel):
         User, on_delete=models.CASCADE, related_name="notifications", db_index=False
     )
     category = models.CharField(max_length=16, choices=NotificationCategory)
+    # Null for a notification that an earlier release created.
+    kind = models.CharField(max_length=24, choices=NotificationKind, null=True)  # noqa: DJ001
     title = models.TextField()
     body = models.TextField()
     subject_type = models.CharField(max_length=20, choices=SubjectType)

@@ -18,6 +18,7 @@ class NotificationSerializer(OutputSerializer):
         fields = [
             "id",
             "category",
+            "kind",
             "title",
             "body",
             "subject_type",

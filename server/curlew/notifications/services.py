@@ -12,6 +12,7 @@ from curlew.notifications.models import (
     MANDATORY_CATEGORIES,
     Notification,
     NotificationCategory,
+    NotificationKind,
     PushToken,
     Resource,
     SubjectType,
@@ -25,6 +26,7 @@ def notify_user(
     *,
     user_id: UUID,
     category: NotificationCategory,
+    kind: NotificationKind,
     title: str,
     body: str,
     subject_type: SubjectType,
@@ -32,16 +34,19 @@ def notify_user(
     origin_login: DeviceLogin | None = None,
     expires_at: datetime | None = None,
     is_mailed: bool = False,
+    mail_body: str | None = None,
 ) -> None:
     """Create a Notification, and after commit send it as a live event and a push message.
 
     A security notification that no device receives is also sent by SMS, and by mail unless the
     caller sends its own and passes `is_mailed`. The SMS quotes `title`, so that must contain no
-    user's or merchant's text.
+    user's or merchant's text. `mail_body` replaces `body` in the mail, where an amount needs its
+    currency code.
     """
     notification = Notification.objects.create(
         user_id=user_id,
         category=category,
+        kind=kind,
         title=title,
         body=body,
         subject_type=subject_type,
@@ -54,7 +59,11 @@ def notify_user(
     enqueue_call(deliver_notification, notification_id=notification_id)
     if notification.needs_fallback:
         enqueue_delayed_call(
-            FALLBACK_DELAY, deliver_fallback, notification_id=notification_id, is_mailed=is_mailed
+            FALLBACK_DELAY,
+            deliver_fallback,
+            notification_id=notification_id,
+            is_mailed=is_mailed,
+            mail_body=mail_body,
         )
 
 

@@ -4,7 +4,12 @@ from django.conf import settings
 
 from curlew.cards.models import Card
 from curlew.gateways.mail import send_email
-from curlew.notifications.models import NotificationCategory, Resource, SubjectType
+from curlew.notifications.models import (
+    NotificationCategory,
+    NotificationKind,
+    Resource,
+    SubjectType,
+)
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.outbox.services import enqueue_call
 from curlew.users.models import KycReviewReason, User
@@ -27,9 +32,10 @@ def _notify_unverified_user(user: User, title: str, body: str) -> None:
     notify_user(
         user_id=user.id,
         category=NotificationCategory.ACCOUNT,
+        kind=NotificationKind.PERSONAL_DETAILS,
         title=title,
         body=body,
-        subject_type=SubjectType.SECURITY,
+        subject_type=SubjectType.PERSONAL_DETAILS,
     )
 
 
@@ -55,6 +61,7 @@ def notify_of_approval(user: User, card: Card) -> None:
     notify_user(
         user_id=user.id,
         category=NotificationCategory.ACCOUNT,
+        kind=NotificationKind.CARD_READY,
         title="Card ready",
         body=body,
         subject_type=SubjectType.CARD,

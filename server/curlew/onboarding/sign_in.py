@@ -7,6 +7,7 @@ from django.views.decorators.debug import sensitive_variables
 
 from curlew.core.errors import ThrottledError
 from curlew.notifications.alerts import alert_user
+from curlew.notifications.models import NotificationKind
 from curlew.onboarding.sign_up import create_account
 from curlew.users.devices import (
     IssuedLogin,
@@ -82,5 +83,5 @@ def sign_in_with_code(
         user = lock_open_user(verified_code.user_id)
         consume_code(verified_code)
         body = f'A device named "{device_name}" signed in to your Curlew account.'
-        alert_user(user, "New device signed in", body)
+        alert_user(user, "New device signed in", body, kind=NotificationKind.SIGN_IN)
         return start_new_device_login(user=user, hardware_id=hardware_id, device_name=device_name)

@@ -8,10 +8,15 @@ from django.views.decorators.debug import sensitive_variables
 
 from curlew.cards.guards import require_activated_card
 from curlew.cards.models import Card
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money, format_money
 from curlew.gateways.card_issuer import get_card_issuer
 from curlew.notifications.fallback import cancel_subject_fallbacks
-from curlew.notifications.models import NotificationCategory, Resource, SubjectType
+from curlew.notifications.models import (
+    NotificationCategory,
+    NotificationKind,
+    Resource,
+    SubjectType,
+)
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.outbox.services import enqueue_call
 from curlew.payment_approvals.errors import ApprovalAlreadyDecidedError, ApprovalExpiredError
@@ -27,12 +32,15 @@ APPROVAL_LIFETIME = timedelta(minutes=5)
 def _notify_cardholder(
     approval: PaymentApproval, *, title: str, advice: str, expires_at: datetime | None = None
 ) -> None:
-    amount_text = format_money(approval.local_amount, approval.local_currency)
+    price = (approval.local_amount, approval.local_currency)
+    details = f"at {approval.merchant_display_name}. {advice}"
     notify_user(
         user_id=approval.card.user_id,
         category=NotificationCategory.SECURITY,
+        kind=NotificationKind.PAYMENT_APPROVAL,
         title=title,
-        body=f"{amount_text} at {approval.merchant_display_name}. {advice}",
+        body=f"{format_app_money(*price)} {details}",
+        mail_body=f"{format_money(*price)} {details}",
         subject_type=SubjectType.PAYMENT_APPROVAL,
         subject_id=approval.id,
         expires_at=expires_at,

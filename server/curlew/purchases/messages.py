@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.ledger.models import Transaction, TransactionState
+from curlew.notifications.models import NotificationKind
 from curlew.purchases.allocation import Allocation, get_allocation
 from curlew.purchases.decline_reasons import DeclineReason
 from curlew.purchases.models import CreditKind, Purchase, PurchaseCredit
@@ -27,7 +28,7 @@ DECLINE_MESSAGES: dict[str, str] = {
     DeclineReason.DAILY_LIMIT_EXCEEDED: "That's over your daily limit. Change it in Card controls.",
     DeclineReason.RECENT_PASSWORD_RESET: (
         "For 24 hours after a password reset, a new phone wallet can't pay and online spending is "
-        f"limited to {format_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)}. "
+        f"limited to {format_app_money(RESTRICTION_CAP_AUD, HOME_CURRENCY)}. "
         "Contact us if it can't wait."
     ),
     DeclineReason.DCC_BLOCKED: (
@@ -49,6 +50,7 @@ DCC_ADVICE = "They charged you in AUD at their own rate. Choose the local curren
 @dataclass(frozen=True)
 class Message:
     transaction: Transaction
+    kind: NotificationKind
     title: str
     body: str
     # Whether it reports a debit of the AUD wallet, which can have overdrawn it.
@@ -56,16 +58,16 @@ class Message:
 
 
 def describe_purchase(purchase: Purchase) -> str:
-    """Return text such as "EUR 40.00 at Chez Margot"."""
+    """Return text such as "€40.00 at Chez Margot"."""
     transaction = purchase.transaction
-    price = format_money(transaction.local_amount or ZERO, transaction.local_currency)
+    price = format_app_money(transaction.local_amount or ZERO, transaction.local_currency)
     return f"{price} at {transaction.merchant_display_name}"
 
 
 def _describe_wallet_amounts(amounts: dict[str, Decimal], preposition: str) -> str:
-    """Return text such as "EUR 40.00 from your EUR wallet and AUD 5.00 from your AUD wallet"."""
+    """Return text such as "€40.00 from your EUR wallet and $5.00 from your AUD wallet"."""
     return " and ".join(
-        f"{format_money(abs(amount), currency)} {preposition} your {currency} wallet"
+        f"{format_app_money(abs(amount), currency)} {preposition} your {currency} wallet"
         for currency, amount in amounts.items()
     )
 
@@ -79,23 +81,30 @@ def describe_credits(transactions: Sequence[Transaction]) -> str:
 
 
 def describe_decline(purchase: Purchase) -> Message:
-    shortfall = format_money(purchase.decline_shortfall_aud or ZERO, HOME_CURRENCY)
+    shortfall = format_app_money(purchase.decline_shortfall_aud or ZERO, HOME_CURRENCY)
     body = DECLINE_MESSAGES[purchase.transaction.decline_reason].format(shortfall=shortfall)
-    return Message(purchase.transaction, f"Declined: {describe_purchase(purchase)}", body)
+    return Message(
+        purchase.transaction,
+        NotificationKind.PURCHASE_DECLINED,
+        f"Declined: {describe_purchase(purchase)}",
+        body,
+    )
 
 
 def _describe_debit(purchase: Purchase, before: Allocation, title: str, sentence: str) -> Message:
     sentences = [sentence]
     swaps = purchase.funding_swaps.order_by("created_at")
     swap_debits = swaps.values_list("transaction__amount", "transaction__currency")
-    if sales := [format_money(-amount, currency) for amount, currency in swap_debits]:
+    if sales := [format_app_money(-amount, currency) for amount, currency in swap_debits]:
         sentences.append(f"We swapped {' and '.join(sales)} to cover it.")
     if purchase.is_partially_approved and not before.charged_by_currency:
         sentences.append(PARTIAL_APPROVAL_ADVICE)
     if purchase.is_dcc:
         sentences.append(DCC_ADVICE)
     is_aud_debit = HOME_CURRENCY in get_allocation(purchase).charged_by_currency
-    return Message(purchase.transaction, title, " ".join(sentences), is_aud_debit)
+    return Message(
+        purchase.transaction, NotificationKind.PURCHASE, title, " ".join(sentences), is_aud_debit
+    )
 
 
 def _list_increases(before: dict[str, Decimal], after: dict[str, Decimal]) -> dict[str, Decimal]:
@@ -131,19 +140,28 @@ def describe_charge_change(purchase: Purchase, before: Allocation) -> list[Messa
     is_reversal = after.debited_by_currency != before.debited_by_currency
     change = "Charge reversed" if is_reversal else "Hold released"
     title = f"{change}: {transaction.merchant_display_name}"
-    return [Message(transaction, title, f"{_describe_wallet_amounts(returned, 'is back in')}.")]
+    return [
+        Message(
+            transaction,
+            NotificationKind.REFUND,
+            title,
+            f"{_describe_wallet_amounts(returned, 'is back in')}.",
+        )
+    ]
 
 
 def _describe_unsettled_credit(credit: PurchaseCredit) -> Message:
     row = credit.transaction
-    amount = format_money(row.amount, row.currency)
-    if row.state == TransactionState.REVERSED:
+    amount = format_app_money(row.amount, row.currency)
+    is_cancelled = row.state == TransactionState.REVERSED
+    kind = NotificationKind.PAYMENT_FAILED if is_cancelled else NotificationKind.PENDING
+    if is_cancelled:
         title, body = "Refund cancelled", f"The pending refund of {amount} won't arrive."
     elif credit.kind == CreditKind.ANNOUNCED:
         title, body = "Refund on its way", f"You can spend the {amount} once it arrives."
     else:
         title, body = "Checking a refund", f"We need to check {amount} before we can add it."
-    return Message(row, f"{title}: {row.merchant_display_name}", body)
+    return Message(row, kind, f"{title}: {row.merchant_display_name}", body)
 
 
 def _list_rows(credits: Sequence[PurchaseCredit], kind: CreditKind) -> list[Transaction]:
@@ -160,16 +178,34 @@ def describe_credit_changes(credits: Sequence[PurchaseCredit]) -> list[Message]:
     if debits := [row for row in rows if row.amount < 0]:
         title = f"Refund reversed: {debits[0].merchant_display_name}"
         body = f"We've taken {_describe_rows(debits, 'back from')}."
-        messages.append(Message(debits[0], title, body, is_aud_debit=_has_aud_row(debits)))
+        messages.append(
+            Message(
+                debits[0],
+                NotificationKind.MONEY_TAKEN,
+                title,
+                body,
+                is_aud_debit=_has_aud_row(debits),
+            )
+        )
     if refunds := [row for row in rows if row.amount > 0]:
         title = f"Refund from {refunds[0].merchant_display_name}"
-        messages.append(Message(refunds[0], title, describe_credits(refunds)))
+        messages.append(
+            Message(refunds[0], NotificationKind.REFUND, title, describe_credits(refunds))
+        )
     if recoveries := _list_rows(credits, CreditKind.RECOVERY):
         title = f"Dispute credit reversed: {recoveries[0].merchant_display_name}"
         body = (
             f"They reversed the charge, so we've taken {_describe_rows(recoveries, 'back from')}."
         )
-        messages.append(Message(recoveries[0], title, body, is_aud_debit=_has_aud_row(recoveries)))
+        messages.append(
+            Message(
+                recoveries[0],
+                NotificationKind.MONEY_TAKEN,
+                title,
+                body,
+                is_aud_debit=_has_aud_row(recoveries),
+            )
+        )
     return messages + [
         _describe_unsettled_credit(credit)
         for credit in credits

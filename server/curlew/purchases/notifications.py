@@ -13,6 +13,8 @@ def send_messages(user_id: UUID, messages: Sequence[Message]) -> None:
         body = message.body
         if message.is_aud_debit:
             body = append_overdraft_advice(body, user_id=user_id)
-        notify_about_transaction(message.transaction, title=message.title, body=body)
+        notify_about_transaction(
+            message.transaction, kind=message.kind, title=message.title, body=body
+        )
     if not messages:
         publish_account_change(user_id=user_id, resources=[Resource.LEDGER])

@@ -6,9 +6,14 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from curlew.core.errors import CapExceededError, InvalidFieldError, InvalidStateError
-from curlew.core.money import format_money, round_down
+from curlew.core.money import format_app_money, round_down
 from curlew.ledger.journal import InsufficientFundsError
-from curlew.notifications.models import NotificationCategory, Resource, SubjectType
+from curlew.notifications.models import (
+    NotificationCategory,
+    NotificationKind,
+    Resource,
+    SubjectType,
+)
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.rate_targets.errors import TargetAlreadyMetError, TooManyTargetsError
 from curlew.rate_targets.models import RateTarget, RateTargetState
@@ -105,7 +110,7 @@ def _attempt_swap(
     """Swap `sell_amount` if the wallet and the cap allow. Return the final state and its text."""
     pair = {"from_currency": target.from_currency, "to_currency": target.to_currency}
     terms = price_sell_amount(rates, **pair, sell_amount=sell_amount)
-    sell_text = format_money(sell_amount, target.from_currency)
+    sell_text = format_app_money(sell_amount, target.from_currency)
     try:
         swap = post_capped_swap(user_id=target.user_id, terms=terms, reference="Rate target")
     except InsufficientFundsError:
@@ -117,7 +122,7 @@ def _attempt_swap(
 
     publish_account_change(user_id=target.user_id, resources=[Resource.LEDGER])
     target.transaction = swap.transaction
-    buy_text = format_money(terms.buy_amount, target.to_currency)
+    buy_text = format_app_money(terms.buy_amount, target.to_currency)
     return RateTargetState.SWAPPED, f"We swapped {sell_text} for {buy_text}."
 
 
@@ -144,6 +149,9 @@ def trigger_rate_target(*, user_id: UUID, target_id: UUID) -> None:
     notify_user(
         user_id=user_id,
         category=NotificationCategory.RATES,
+        kind=NotificationKind.SWAP
+        if state == RateTargetState.SWAPPED
+        else NotificationKind.RATE_TARGET,
         title=f"{target.from_currency} to {target.to_currency} reached your target",
         body=f"{_format_rate(target, rate)}. {outcome_text}",
         subject_type=SubjectType.RATE_TARGET,

@@ -3,7 +3,7 @@ from http import HTTPStatus
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import ApiError
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money
 
 
 class RecipientNotFoundError(ApiError):
@@ -50,7 +50,7 @@ class NegativeAudBalanceError(ApiError):
     def __init__(self, shortfall: Decimal) -> None:
         super().__init__(
             "Your AUD wallet is below zero. "
-            f"Load or swap {format_money(shortfall, HOME_CURRENCY)} into it, then try again."
+            f"Load or swap {format_app_money(shortfall, HOME_CURRENCY)} into it, then try again."
         )
 
 

@@ -9,7 +9,7 @@ from django.db.models import Sum
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.dates import get_start_of_today, get_start_of_tomorrow
 from curlew.core.errors import CapExceededError, ThrottledError
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.core.rate_limits import RateLimit
 from curlew.ledger.models import TransactionState
 from curlew.ledger.selectors import get_wallet
@@ -82,9 +82,10 @@ def require_remaining_cap(user: User, amount_aud: Decimal) -> None:
     """Raise unless `amount_aud` fits in today's cap. The caller locks `user`."""
     remaining_aud = compute_remaining_cap(user)
     if amount_aud > remaining_aud:
+        cap_text = format_app_money(DAILY_SEND_CAP_AUD, HOME_CURRENCY)
         raise CapExceededError(
-            f"That's over your daily limit of {format_money(DAILY_SEND_CAP_AUD, HOME_CURRENCY)}. "
-            f"You have {format_money(remaining_aud, HOME_CURRENCY)} left to send today."
+            f"That's over your daily limit of {cap_text}. "
+            f"You have {format_app_money(remaining_aud, HOME_CURRENCY)} left to send today."
         )
 
 
@@ -94,5 +95,5 @@ def record_send_to_user(sender: User, recipient: User, amount_aud: Decimal) -> N
     if is_small and not SMALL_SEND_LIMIT.try_attempt((sender.id, recipient.id)):
         raise ThrottledError(
             "You've sent this person a lot of small amounts. Send at least "
-            f"{format_money(SMALL_SEND_THRESHOLD_AUD, HOME_CURRENCY)}, or try again tomorrow."
+            f"{format_app_money(SMALL_SEND_THRESHOLD_AUD, HOME_CURRENCY)}, or try again tomorrow."
         )

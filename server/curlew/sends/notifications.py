@@ -1,14 +1,16 @@
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money
 from curlew.ledger.models import Transaction
 from curlew.ledger.notifications import notify_about_transaction
+from curlew.notifications.models import NotificationKind
 from curlew.sends.models import BankPayout
 
 
 def notify_money_received(credit: Transaction) -> None:
-    amount_text = format_money(credit.amount, credit.currency)
+    amount_text = format_app_money(credit.amount, credit.currency)
     notify_about_transaction(
         credit,
+        kind=NotificationKind.MONEY_RECEIVED,
         title=f"{credit.counterparty_name} sent you {amount_text}",
         body=credit.reference or f"It's in your {credit.currency} wallet.",
     )
@@ -27,27 +29,30 @@ def _explain_return(payout: BankPayout) -> str:
 
 
 def notify_payout_released(payout: BankPayout) -> None:
-    amount_text = format_money(payout.amount, HOME_CURRENCY)
+    amount_text = format_app_money(payout.amount, HOME_CURRENCY)
     notify_about_transaction(
         payout.transaction,
+        kind=NotificationKind.BANK_TRANSFER,
         title="Bank transfer on its way",
         body=f"We've finished our check and sent {amount_text} to {_describe_payee(payout)}.",
     )
 
 
 def notify_payout_settled(payout: BankPayout) -> None:
-    amount_text = format_money(payout.amount, HOME_CURRENCY)
+    amount_text = format_app_money(payout.amount, HOME_CURRENCY)
     notify_about_transaction(
         payout.transaction,
+        kind=NotificationKind.BANK_TRANSFER,
         title="Bank transfer complete",
         body=f"{amount_text} was paid to {_describe_payee(payout)}.",
     )
 
 
 def notify_payout_returned(payout: BankPayout) -> None:
-    amount_text = format_money(payout.amount, HOME_CURRENCY)
+    amount_text = format_app_money(payout.amount, HOME_CURRENCY)
     notify_about_transaction(
         payout.transaction,
+        kind=NotificationKind.PAYMENT_FAILED,
         title="Bank transfer returned",
         body=(
             f"The {amount_text} you sent to {_describe_payee(payout)} is back in your wallet. "

@@ -7,7 +7,7 @@ from django.db.transaction import atomic
 from django.shortcuts import get_object_or_404
 
 from curlew.core.errors import InvalidFieldError
-from curlew.core.money import ZERO, format_money, round_up
+from curlew.core.money import ZERO, format_app_money, round_up
 from curlew.core.serializer_fields import validate_wallet_precision
 from curlew.splits.allocation import PARTICIPANT_COUNT_MESSAGE, divide_equally
 from curlew.splits.creation import SPLIT_CREATION_LIMIT, build_share, request_shares
@@ -85,7 +85,7 @@ def _free_custom_amount(split: BillSplit, amount: Decimal) -> Decimal:
     )
     max_amount = split.prorate_amount(available_base)
     if amount > max_amount:
-        amount_text = format_money(max_amount, split.currency)
+        amount_text = format_app_money(max_amount, split.currency)
         raise InvalidFieldError("amount", f"Only {amount_text} of this bill is left to share.")
 
     base_amount = round_up(amount * split.base_total / split.total, split.currency)

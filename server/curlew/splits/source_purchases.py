@@ -7,7 +7,7 @@ from django.db.models import Q
 from django.shortcuts import get_object_or_404
 
 from curlew.core.errors import InvalidFieldError
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.ledger.models import Transaction
 from curlew.ledger.purchase_prices import PurchasePrice, get_purchase_price
 from curlew.splits.errors import PurchaseAlreadySplitError
@@ -55,7 +55,7 @@ def validate_source_purchase(
     if total > max_total:
         raise InvalidFieldError(
             "total",
-            f"That's more than the purchase, which cost {format_money(max_total, currency)}.",
+            f"That's more than the purchase, which cost {format_app_money(max_total, currency)}.",
         )
 
 

@@ -7,7 +7,12 @@ from django.utils import timezone
 
 from curlew.core.errors import InvalidStateError, RecordRevisedError
 from curlew.core.rate_limits import RateLimit
-from curlew.notifications.models import NotificationCategory, Resource, SubjectType
+from curlew.notifications.models import (
+    NotificationCategory,
+    NotificationKind,
+    Resource,
+    SubjectType,
+)
 from curlew.notifications.services import notify_user, publish_account_change
 from curlew.outbox.services import enqueue_call
 from curlew.students.errors import (
@@ -34,6 +39,7 @@ def _notify_applicant(student_id: StudentId, *, title: str, body: str) -> None:
     notify_user(
         user_id=student_id.user_id,
         category=NotificationCategory.ACCOUNT,
+        kind=NotificationKind.STUDENT,
         title=title,
         body=body,
         subject_type=SubjectType.STUDENT_ID,
@@ -176,6 +182,7 @@ def expire_user_eligibility(*, user_id: UUID) -> None:
         notify_user(
             user_id=user.id,
             category=NotificationCategory.ACCOUNT,
+            kind=NotificationKind.STUDENT,
             title=f"You're now on the {program} card",
             body=PROGRAM_CHANGE_MESSAGES[program],
             subject_type=SubjectType.CARD_PROGRAM,

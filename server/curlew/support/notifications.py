@@ -2,7 +2,7 @@ from django.utils.text import Truncator
 
 from curlew.core.text import convert_to_single_line
 from curlew.gateways.mail import send_email
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, NotificationKind, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.outbox.services import enqueue_call
 from curlew.support.models import SupportCase
@@ -14,11 +14,12 @@ def build_preview(text: str) -> str:
     return Truncator(convert_to_single_line(text)).chars(PREVIEW_LENGTH)
 
 
-def notify_about_case(case: SupportCase, *, title: str, body: str) -> None:
+def notify_about_case(case: SupportCase, *, kind: NotificationKind, title: str, body: str) -> None:
     """Send a notification that opens the thread of `case`."""
     notify_user(
         user_id=case.user_id,
         category=NotificationCategory.ACCOUNT,
+        kind=kind,
         title=title,
         body=build_preview(body),
         subject_type=SubjectType.SUPPORT_CASE,

@@ -5,6 +5,7 @@ from datetime import datetime
 from django.core.files import File
 from django.db.transaction import atomic
 
+from curlew.notifications.models import NotificationKind
 from curlew.support.attachments import build_attachments
 from curlew.support.models import CaseState, MessageAuthor, SupportCase
 from curlew.support.notifications import notify_about_case
@@ -36,4 +37,9 @@ def respond_to_case(
 def close_case_with_notice(*, case: SupportCase) -> None:
     close_case(case=case)
     add_system_message(case=case, text=CLOSING_TEXT)
-    notify_about_case(case, title=f"Case {case.number} is closed", body=CLOSING_TEXT)
+    notify_about_case(
+        case,
+        kind=NotificationKind.SUPPORT,
+        title=f"Case {case.number} is closed",
+        body=CLOSING_TEXT,
+    )

@@ -6,7 +6,7 @@ from typing import Any
 
 from django.db.transaction import atomic
 
-from curlew.notifications.models import Resource
+from curlew.notifications.models import NotificationKind, Resource
 from curlew.notifications.services import publish_account_change
 from curlew.support.models import (
     Attachment,
@@ -78,7 +78,9 @@ def add_operator_message(
         case, attachments, author=MessageAuthor.OPERATOR, operator=operator, text=text
     )
     _update_case(case, state=CaseState.OPEN, last_message_at=message.created_at)
-    notify_about_case(case, title="Curlew support replied", body=text)
+    notify_about_case(
+        case, kind=NotificationKind.SUPPORT, title="Curlew support replied", body=text
+    )
     mail_operator_message(case, text)
     return message
 

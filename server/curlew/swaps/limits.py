@@ -8,14 +8,14 @@ from django.db.models import Sum
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.dates import get_start_of_today
 from curlew.core.errors import CapExceededError
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.rates.rate_table import get_indicative_rates
 from curlew.swaps.models import SwapCapEntry
 from curlew.swaps.pricing import SwapTerms
 
 DAILY_SWAP_CAP_AUD = Decimal(50_000)
 OVER_CAP_MESSAGE = (
-    f"That's over your daily swap limit of {format_money(DAILY_SWAP_CAP_AUD, HOME_CURRENCY)}."
+    f"That's over your daily swap limit of {format_app_money(DAILY_SWAP_CAP_AUD, HOME_CURRENCY)}."
 )
 
 
@@ -37,7 +37,7 @@ def require_remaining_cap(*, user_id: UUID, amount_aud: Decimal) -> None:
     """Raise unless `amount_aud` fits in today's cap. The caller has locked the user."""
     remaining_aud = compute_remaining_swap_cap(user_id)
     if amount_aud > remaining_aud:
-        remaining_text = format_money(remaining_aud, HOME_CURRENCY)
+        remaining_text = format_app_money(remaining_aud, HOME_CURRENCY)
         raise CapExceededError(
             f"{OVER_CAP_MESSAGE} You have {remaining_text} left until midnight in Sydney."
         )

@@ -35,6 +35,7 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
     return [
         ("cardOrderOptions", "/cards/physical/options"),
         ("cardProgram", "/card-program"),
+        ("cardSummary", f"/cards/{account.card.id}"),
         ("cardTokens", f"/cards/{account.card.id}/tokens"),
         ("cashbackEntries", "/cashback"),
         ("closurePreview", "/account-closure/preview"),

@@ -62,7 +62,7 @@ def test_loads_up_to_the_cap_are_accepted(restriction, load_amount):
 def test_load_past_the_cap_is_rejected_with_the_remainder(restriction, load_amount):
     load_amount("300")
 
-    assert "password reset. You have AUD 200.00 left" in load_amount("200.01").json()["message"]
+    assert "password reset. You have $200.00 left" in load_amount("200.01").json()["message"]
 
 
 def test_load_cap_does_not_reset_at_midnight(api, restriction, load_amount, clock):
@@ -174,7 +174,7 @@ def test_concurrent_online_purchases_stay_within_the_cap(card, restriction):
 def test_decline_notification_names_the_cap(user, card, restriction):
     is_approved_online(card, "501")
 
-    assert "limited to AUD 500.00" in user.notifications.get().body
+    assert "limited to $500.00" in user.notifications.get().body
 
 
 def test_decline_reports_that_the_restriction_still_applies(user, card, restriction):

@@ -125,7 +125,7 @@ def test_balance_is_corrected_by_a_journal_entry(user, amount):
 def test_user_is_told_of_a_balance_correction(user):
     run_approved_action(user, "correct-balance", **CREDIT)
 
-    expected_body = "We've added AUD 20.00 to your AUD wallet (ATM fee charged twice)."
+    expected_body = "We've added $20.00 to your AUD wallet (ATM fee charged twice)."
     assert user.notifications.get().body == expected_body
 
 

@@ -135,3 +135,19 @@ def test_replacement_above_the_daily_limit_keeps_the_card(api, user, virtual_car
     response = cancel_card(api, Card.objects.get(id=replacement["id"]))
 
     assert (response.json()["code"], list_cards(api)) == ("throttled", [replacement])
+
+
+def test_notification_opens_the_cancelled_card(api, user, virtual_card):
+    cancel_card(api, virtual_card)
+
+    notification = user.notifications.get(kind="card_cancelled")
+    assert notification.subject_type == "cancelled_card"
+    assert notification.subject_id == virtual_card.id
+
+
+def test_cancelled_card_can_still_be_read(api, virtual_card):
+    cancel_card(api, virtual_card)
+
+    card = api.get(f"/api/v1/cards/{virtual_card.id}").json()
+
+    assert (card["state"], card["last4"]) == ("cancelled", virtual_card.last4)

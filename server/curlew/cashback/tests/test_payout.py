@@ -98,7 +98,7 @@ def test_one_notification_covers_all_due_entries(user, clock):
 
     pay_due_cashback()
 
-    assert user.notifications.get().body == "We've added AUD 3.32 to your AUD wallet."
+    assert user.notifications.get().body == "We've added $3.32 to your AUD wallet."
 
 
 def test_closed_account_is_still_paid(user, due_purchase):

@@ -73,7 +73,7 @@ def test_decision_is_added_to_the_thread(purchase):
     uphold_amount(dispute, "10")
 
     assert dispute.case.messages.get().text == (
-        "Chez Margot: We upheld part of it. We've added AUD 16.50 to your AUD wallet. Checked."
+        "Chez Margot: We upheld part of it. We've added $16.50 to your AUD wallet. Checked."
     )
 
 

@@ -40,7 +40,7 @@ def test_part_of_the_reported_amount_can_be_upheld(purchase, user):
 
 
 def test_more_than_the_reported_amount_cannot_be_upheld(purchase):
-    with pytest.raises(ApiError, match=r"EUR 10\.00 or less"):
+    with pytest.raises(ApiError, match=r"€10\.00 or less"):
         uphold_amount(create_dispute(purchase, "10"), "10.01")
 
 

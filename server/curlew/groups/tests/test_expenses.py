@@ -72,9 +72,15 @@ def test_error_of_an_unknown_value_lists_the_valid_ones(api, group, fields, expe
 
 def test_member_with_a_share_is_notified(other_user, expense):
     assert get_latest_notification(other_user) == (
-        "Mia T. added Dinner (AUD 90.00)",
-        "You owe AUD 30.00 in Japan crew.",
+        "Mia T. added Dinner ($90.00)",
+        "You owe $30.00 in Japan crew.",
     )
+
+
+def test_notification_opens_the_expense(other_user, expense):
+    notification = other_user.notifications.latest("created_at")
+
+    assert (notification.subject_type, str(notification.subject_id)) == ("expense", expense["id"])
 
 
 def test_member_with_no_share_is_not_notified(api, other_user, group):

@@ -52,13 +52,13 @@ def test_21st_member_is_rejected(api):
 def test_removing_a_member_who_owes_is_rejected_with_the_amount(api, group, expense):
     response = api.delete(get_member_path(group, SAM))
 
-    assert response.json()["message"] == "Sam owes AUD 30.00. Settle up before you remove them."
+    assert response.json()["message"] == "Sam owes $30.00. Settle up before you remove them."
 
 
 def test_leaving_with_a_balance_is_rejected_with_the_amount(api, group, expense):
     response = api.delete(get_member_path(group, MIA))
 
-    assert response.json()["message"].startswith("You're owed AUD 60.00 in Japan crew.")
+    assert response.json()["message"].startswith("You're owed $60.00 in Japan crew.")
 
 
 def test_removed_member_cannot_read_the_group(api, other_api, group):
@@ -161,7 +161,7 @@ def test_reminder_names_the_debt(api, other_user, group, expense):
 
     assert get_latest_notification(other_user) == (
         "Reminder from Mia T.",
-        "You owe AUD 30.00 in Japan crew.",
+        "You owe $30.00 in Japan crew.",
     )
 
 

@@ -62,7 +62,7 @@ def test_partial_send_lowers_both_balances(debtor_api, group):
 def test_recipient_is_notified_as_for_any_send(debtor_api, user, group):
     send_payment(debtor_api, group, MIA, "30")
 
-    assert get_latest_notification(user) == ("Jack O. sent you AUD 30.00", "Japan crew")
+    assert get_latest_notification(user) == ("Jack O. sent you $30.00", "Japan crew")
 
 
 def test_another_wallet_pays_the_shortfall(other_api, other_user, group):
@@ -109,7 +109,7 @@ def test_second_send_from_a_stale_screen_is_rejected(debtor_api, group):
 def test_send_above_the_debt_names_what_is_left(debtor_api, group):
     response = send_payment(debtor_api, group, MIA, "30.01")
 
-    assert response.json()["message"] == "Only AUD 30.00 is left to pay."
+    assert response.json()["message"] == "Only $30.00 is left to pay."
 
 
 def test_guest_cannot_be_sent_money(debtor_api, group):
@@ -141,7 +141,7 @@ def test_recorded_payment_settles_without_moving_money(api, user, group, recorde
 def test_recipient_is_notified_of_a_recorded_payment(user, recorded_payment):
     title, _ = get_latest_notification(user)
 
-    assert title == "Jack O. recorded a payment of AUD 30.00"
+    assert title == "Jack O. recorded a payment of $30.00"
 
 
 def test_payment_that_both_sides_record_counts_once(api, group, recorded_payment):

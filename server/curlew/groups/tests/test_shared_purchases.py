@@ -174,7 +174,7 @@ def test_refund_lowers_the_balances(api, group, purchase, shared_expense):
 def test_refund_is_notified(other_user, purchase, shared_expense):
     purchase.send_event("refund", "20")
 
-    assert get_latest_notification(other_user)[0] == "Chez Margot now costs AUD 66.00"
+    assert get_latest_notification(other_user)[0] == "Chez Margot now costs $66.00"
 
 
 def test_refund_keeps_the_proportions_of_entered_amounts(api, group, purchase):

@@ -3,11 +3,11 @@ from functools import partial
 from uuid import UUID
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money, format_money
 from curlew.loads.errors import CardDeclinedError
 from curlew.loads.low_balance.selectors import find_rule
 from curlew.loads.models import AbandonReason, Load, LowBalanceRule, PauseReason, TopUpConsent
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, NotificationKind, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.users.security_alerts import send_security_alert
 
@@ -38,13 +38,14 @@ PAUSE_MESSAGES: dict[str, str] = {
     ),
 }
 
-_format_aud = partial(format_money, currency=HOME_CURRENCY)
+_format_aud = partial(format_app_money, currency=HOME_CURRENCY)
 
 
-def _notify_about_rule(user_id: UUID, *, title: str, body: str) -> None:
+def _notify_about_rule(user_id: UUID, *, kind: NotificationKind, title: str, body: str) -> None:
     notify_user(
         user_id=user_id,
         category=NotificationCategory.PAYMENTS,
+        kind=kind,
         title=title,
         body=body,
         subject_type=SubjectType.LOW_BALANCE_RULE,
@@ -52,13 +53,14 @@ def _notify_about_rule(user_id: UUID, *, title: str, body: str) -> None:
 
 
 def send_consent_email(consent: TopUpConsent) -> None:
+    format_amount = partial(format_money, currency=HOME_CURRENCY)
     send_security_alert(
         email=consent.user.email,
         subject="Auto top-up is on",
         description=(
-            f"When your AUD balance falls below {_format_aud(consent.threshold)}, we'll add "
-            f"{_format_aud(consent.amount)} from {consent.funding_card}, up to "
-            f"{_format_aud(consent.daily_max)} a day. There's no fee. You can turn it off at any "
+            f"When your AUD balance falls below {format_amount(consent.threshold)}, we'll add "
+            f"{format_amount(consent.amount)} from {consent.funding_card}, up to "
+            f"{format_amount(consent.daily_max)} a day. There's no fee. You can turn it off at any "
             "time in Profile, under Auto top-up."
         ),
     )
@@ -66,7 +68,9 @@ def send_consent_email(consent: TopUpConsent) -> None:
 
 def notify_about_pause(rule: LowBalanceRule) -> None:
     body = PAUSE_MESSAGES[rule.pause_reason]
-    _notify_about_rule(rule.user_id, title="Auto top-up is paused", body=body)
+    _notify_about_rule(
+        rule.user_id, kind=NotificationKind.AUTO_TOP_UP, title="Auto top-up is paused", body=body
+    )
 
 
 def notify_about_card_removal(rule: LowBalanceRule) -> None:
@@ -74,7 +78,9 @@ def notify_about_card_removal(rule: LowBalanceRule) -> None:
         "You removed the card that it used. We'll alert you instead when your AUD balance falls "
         f"below {_format_aud(rule.threshold)}."
     )
-    _notify_about_rule(rule.user_id, title="Auto top-up is off", body=body)
+    _notify_about_rule(
+        rule.user_id, kind=NotificationKind.AUTO_TOP_UP, title="Auto top-up is off", body=body
+    )
 
 
 def notify_about_cap(consent: TopUpConsent, cap_name: str) -> None:
@@ -82,7 +88,12 @@ def notify_about_cap(consent: TopUpConsent, cap_name: str) -> None:
         f"Your AUD balance is low, but {_format_aud(consent.amount)} more would be over "
         f"{cap_name}. We'll try again after midnight, Sydney time."
     )
-    _notify_about_rule(consent.user_id, title="Auto top-up reached a limit", body=body)
+    _notify_about_rule(
+        consent.user_id,
+        kind=NotificationKind.AUTO_TOP_UP,
+        title="Auto top-up reached a limit",
+        body=body,
+    )
 
 
 def notify_about_declined_top_up(load: Load) -> None:
@@ -93,7 +104,12 @@ def notify_about_declined_top_up(load: Load) -> None:
     rule = find_rule(user_id=load.user_id)
     if rule is not None and rule.is_paused:
         body += " Auto top-up is paused until you resume it."
-    _notify_about_rule(load.user_id, title="Your auto top-up didn't go through", body=body)
+    _notify_about_rule(
+        load.user_id,
+        kind=NotificationKind.PAYMENT_FAILED,
+        title="Your auto top-up didn't go through",
+        body=body,
+    )
 
 
 def notify_about_low_balance(rule: LowBalanceRule, balance: Decimal) -> None:
@@ -103,16 +119,17 @@ def notify_about_low_balance(rule: LowBalanceRule, balance: Decimal) -> None:
         notify_user(
             user_id=rule.user_id,
             category=NotificationCategory.PAYMENTS,
+            kind=NotificationKind.LOW_BALANCE,
             title=title,
             body=f"{balance_text} Load money before your next payment.",
             subject_type=SubjectType.LOAD,
         )
     elif rule.is_paused:
         body = f"{balance_text} Auto top-up is paused, so resume it or load money yourself."
-        _notify_about_rule(rule.user_id, title=title, body=body)
+        _notify_about_rule(rule.user_id, kind=NotificationKind.LOW_BALANCE, title=title, body=body)
     else:
         body = (
             f"{balance_text} We don't top up after a transfer to a bank. Auto top-up is still on "
             "for your next payment, so turn it off if you've finished spending."
         )
-        _notify_about_rule(rule.user_id, title=title, body=body)
+        _notify_about_rule(rule.user_id, kind=NotificationKind.LOW_BALANCE, title=title, body=body)

@@ -6,7 +6,7 @@ from django.db.models import QuerySet, Sum
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.dates import get_start_of_today
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.loads.limits import find_exceeded_cap_name
 from curlew.loads.models import Load, LoadState, LowBalanceRule, TopUpConsent
 from curlew.users.models import User
@@ -56,7 +56,7 @@ def _sum_top_ups_today(user: User) -> Decimal:
 def find_blocking_cap_name(*, user: User, consent: TopUpConsent) -> str | None:
     """Return the cap that another top-up would exceed today, as messages name it."""
     if _sum_top_ups_today(user) + consent.amount > consent.daily_max:
-        return f"your {format_money(consent.daily_max, HOME_CURRENCY)} daily maximum"
+        return f"your {format_app_money(consent.daily_max, HOME_CURRENCY)} daily maximum"
     return find_exceeded_cap_name(user, consent.amount)
 
 

@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError
-from curlew.core.money import format_money
+from curlew.core.money import format_app_money
 from curlew.core.serializer_fields import AmountField, MoneyField, validate_wallet_precision
 from curlew.core.serializers import CamelCaseSerializer
 from curlew.loads.limits import MAX_LOAD_AMOUNT, MAX_TOP_UP_TOTAL, MIN_LOAD_AMOUNT
@@ -18,13 +18,13 @@ from curlew.users.serializers import StepUpSerializer
 def _validate_amount(field_name: str, amount: Decimal, max_amount: Decimal) -> None:
     validate_wallet_precision(field_name, amount, HOME_CURRENCY)
     if amount > max_amount:
-        limit_text = format_money(max_amount, HOME_CURRENCY)
+        limit_text = format_app_money(max_amount, HOME_CURRENCY)
         raise InvalidFieldError(field_name, f"Enter {limit_text} or less.")
 
 
 def _validate_minimum(field_name: str, amount: Decimal, min_amount: Decimal, reason: str) -> None:
     if amount < min_amount:
-        limit_text = format_money(min_amount, HOME_CURRENCY)
+        limit_text = format_app_money(min_amount, HOME_CURRENCY)
         raise InvalidFieldError(field_name, f"Enter at least {limit_text}, {reason}.")
 
 

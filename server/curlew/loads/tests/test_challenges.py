@@ -127,7 +127,7 @@ def test_cancellation_leaves_a_load_with_an_unknown_outcome_pending(api, user):
 def test_poll_settles_an_approval_without_the_app(user, approved_load):
     resolve_pending_loads()
 
-    assert (get_balance(user), user.notifications.get().title) == (100, "AUD 100.00 added")
+    assert (get_balance(user), user.notifications.get().title) == (100, "$100.00 added")
 
 
 def test_poll_leaves_a_recent_challenge_open(api, load, clock):

@@ -67,8 +67,8 @@ def test_debt_goes_to_the_queue_of_debts(spent_charge_ref):
 def test_notification_says_what_to_load(user, spent_charge_ref):
     send_processor_event(DEBIT, spent_charge_ref)
 
-    notification = user.notifications.get(title="Your bank took back AUD 100.00")
-    assert notification.body.endswith("Load AUD 70.00 to fix it.")
+    notification = user.notifications.get(title="Your bank took back $100.00")
+    assert notification.body.endswith("Load $70.00 to fix it.")
 
 
 def test_chargeback_goes_to_its_queue_with_its_user(user, charge_ref):

@@ -75,7 +75,7 @@ def test_late_charge_above_the_cap_goes_to_an_operator(load_in_review):
 
 
 def test_user_is_told_about_the_review(user, load_in_review):
-    assert user.notifications.get().title == "We're checking your AUD 100.00 load"
+    assert user.notifications.get().title == "We're checking your $100.00 load"
 
 
 def test_load_in_review_has_its_own_status(api, load_in_review):

@@ -53,6 +53,7 @@ def test_response_is_the_receipt(api, user, card):
         "amount": "250.00",
         "fee": "0.00",
         "newBalance": "1490.50",
+        "isFirstLoad": True,
         "fundingCard": card,
         "createdAt": ANY,
     }
@@ -186,3 +187,11 @@ def test_cap_is_enforced_under_concurrent_loads(api, user, card):
 
     assert Counter(response.status_code for response in responses) == {201: 3, 422: 7}
     assert (count_charges(), get_balance(user)) == (3, 9000)
+
+
+def test_only_the_first_credited_load_is_reported_as_first(api, card, declined_card):
+    create_load(api, declined_card, "100")
+
+    receipts = [create_load(api, card, "100").json() for _ in range(2)]
+
+    assert [receipt["isFirstLoad"] for receipt in receipts] == [True, False]

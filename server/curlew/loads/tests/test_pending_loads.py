@@ -102,7 +102,7 @@ def test_retry_stores_the_receipt_under_the_key(api, card, pending_load):
 def test_late_settlement_notifies_the_user(user, pending_load):
     resolve_pending_loads()
 
-    assert user.notifications.get().title == "AUD 100.00 added"
+    assert user.notifications.get().title == "$100.00 added"
 
 
 def test_late_decline_notifies_the_user(user, pending_load, monkeypatch):
@@ -110,7 +110,7 @@ def test_late_decline_notifies_the_user(user, pending_load, monkeypatch):
 
     resolve_pending_loads()
 
-    assert user.notifications.get().title == "Your AUD 100.00 load didn't go through"
+    assert user.notifications.get().title == "Your $100.00 load didn't go through"
 
 
 def test_load_settles_after_its_card_is_removed(api, user, card, pending_load):

@@ -137,7 +137,7 @@ def test_challenge_from_a_retry_notifies_the_user(user, unacknowledged_load, par
 
     resolve_pending_loads()
 
-    assert user.notifications.get().title == "Confirm your AUD 100.00 load"
+    assert user.notifications.get().title == "Confirm your $100.00 load"
 
 
 def test_load_that_an_earlier_release_left_challenged_is_declined(api, card, partner_server, clock):

@@ -1,14 +1,15 @@
 from curlew.notifications.fallback import FALLBACK_DELAY
-from curlew.notifications.models import NotificationCategory, SubjectType
+from curlew.notifications.models import NotificationCategory, NotificationKind, SubjectType
 from curlew.notifications.services import notify_user
 from curlew.outbox.tasks import deliver_overdue_messages
 from dev.models import SentMessage
 
 
-def notify_of_purchase(user, title="EUR 40.00 at Chez Margot", origin_login=None):
+def notify_of_purchase(user, title="€40.00 at Chez Margot", origin_login=None):
     notify_user(
         user_id=user.id,
         category=NotificationCategory.PURCHASES,
+        kind=NotificationKind.PURCHASE,
         title=title,
         body="Paid from your EUR wallet.",
         subject_type=SubjectType.TRANSACTION,
@@ -20,6 +21,7 @@ def notify_of_pin_change(user):
     notify_user(
         user_id=user.id,
         category=NotificationCategory.SECURITY,
+        kind=NotificationKind.SECURITY,
         title="PIN changed",
         body="Your card has a new PIN.",
         subject_type=SubjectType.CARD,

@@ -6,7 +6,12 @@ import pytest
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.gateways.push import PushConfigurationError
 from curlew.notifications.delivery import PUSH_LIFETIME
-from curlew.notifications.models import NotificationCategory, PushToken, SubjectType
+from curlew.notifications.models import (
+    NotificationCategory,
+    NotificationKind,
+    PushToken,
+    SubjectType,
+)
 from curlew.notifications.services import notify_user
 from curlew.notifications.tests.helpers import notify_of_purchase, update_preference
 from curlew.outbox.tasks import RETRY_DELAYS, deliver_overdue_messages
@@ -67,6 +72,7 @@ def test_only_a_payment_approval_is_time_sensitive(api, user, subject_type, expe
     notify_user(
         user_id=user.id,
         category=NotificationCategory.SECURITY,
+        kind=NotificationKind.SECURITY,
         title="Title",
         body="Body",
         subject_type=subject_type,

@@ -20,11 +20,15 @@ def test_sms_omits_the_merchants_text(card, clock, settings):
     ]
 
 
-def test_mail_names_the_payment(approval, clock, mailoutbox):
+def test_mail_names_the_payment_with_its_currency_code(approval, clock, mailoutbox):
     run_fallbacks(clock)
 
     [mail] = mailoutbox
-    assert "89.00 at Continental Rail" in mail.body
+    assert "EUR 89.00 at Continental Rail" in mail.body
+
+
+def test_inbox_has_the_amount_as_the_app_writes_it(user, approval):
+    assert user.notifications.get().body.startswith("€89.00 at Continental Rail")
 
 
 def test_decided_approval_has_no_fallback(api, approval, clock, mailoutbox):

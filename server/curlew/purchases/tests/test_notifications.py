@@ -14,28 +14,26 @@ def test_authorized_and_captured_purchase_notifies_once(paris_purchase, user):
     paris_purchase.settle_amount("40")
 
     assert list_messages(user) == [
-        ("EUR 40.00 at Chez Margot", "AUD 66.00 is on hold in your AUD wallet.")
+        ("€40.00 at Chez Margot", "$66.00 is on hold in your AUD wallet.")
     ]
 
 
 def test_capture_with_no_authorization_notifies(paris_purchase, user):
     paris_purchase.send_event("capture", "40")
 
-    assert list_messages(user) == [
-        ("EUR 40.00 at Chez Margot", "Paid AUD 66.00 from your AUD wallet.")
-    ]
+    assert list_messages(user) == [("€40.00 at Chez Margot", "Paid $66.00 from your AUD wallet.")]
 
 
 def test_capture_that_overdraws_says_what_to_load(purchase, user):
     purchase.send_event("capture", "220")
 
-    assert user.notifications.get().body.endswith("below zero. Load AUD 20.00 to fix it.")
+    assert user.notifications.get().body.endswith("below zero. Load $20.00 to fix it.")
 
 
 def test_decline_says_what_to_load(paris_purchase, user):
     paris_purchase.send_event("authorization", "130")
 
-    assert user.notifications.get().body == "You don't have enough. Load AUD 14.50 and try again."
+    assert user.notifications.get().body == "You don't have enough. Load $14.50 and try again."
 
 
 def test_released_hold_notifies(purchase, user):
@@ -43,13 +41,13 @@ def test_released_hold_notifies(purchase, user):
 
     purchase.send_event("reversal", "20")
 
-    assert list_messages(user)[-1][1] == "AUD 20.00 is back in your AUD wallet."
+    assert list_messages(user)[-1][1] == "$20.00 is back in your AUD wallet."
 
 
 def test_refund_names_the_credited_wallet(paris_purchase, user):
     paris_purchase.send_event("refund", "40")
 
-    assert user.notifications.get().body == "We've added EUR 40.00 to your EUR wallet."
+    assert user.notifications.get().body == "We've added €40.00 to your EUR wallet."
 
 
 def test_raised_hold_names_both_wallets(paris_purchase, user):
@@ -60,7 +58,7 @@ def test_raised_hold_names_both_wallets(paris_purchase, user):
 
     assert list_messages(user)[-1] == (
         "Hold raised: Chez Margot",
-        "EUR 300.00 is on hold in your EUR wallet and AUD 82.50 is on hold in your AUD wallet.",
+        "€300.00 is on hold in your EUR wallet and $82.50 is on hold in your AUD wallet.",
     )
 
 
@@ -76,8 +74,8 @@ def test_final_charge_that_differs_from_the_hold_notifies(
     paris_purchase.send_event("capture", amount, rate=rate)
 
     assert list_messages(user)[-1] == (
-        f"Final charge: EUR {amount} at Chez Margot",
-        f"Paid AUD {expected_aud} from your AUD wallet. The hold was AUD 66.00 in your AUD wallet.",
+        f"Final charge: €{amount} at Chez Margot",
+        f"Paid ${expected_aud} from your AUD wallet. The hold was $66.00 in your AUD wallet.",
     )
 
 
@@ -107,7 +105,7 @@ def test_cashback_debit_notifies(paris_purchase, user, clock):
 
     paris_purchase.send_event("refund", "40")
 
-    assert "AUD 1.32 of cash back" in dict(list_messages(user))["Cash back reversed"]
+    assert "$1.32 of cash back" in dict(list_messages(user))["Cash back reversed"]
 
 
 def test_partial_approval_says_that_only_a_part_was_covered(purchase, user):

@@ -50,7 +50,7 @@ def test_swap_notification_names_both_amounts(api, user):
 
     check_targets_at("0.62")
 
-    assert "We swapped AUD 100.00 for EUR 62.00." in user.notifications.get().body
+    assert "We swapped $100.00 for €62.00." in user.notifications.get().body
 
 
 def test_swapped_target_links_to_its_transaction(api, user):
@@ -106,7 +106,7 @@ def test_notification_names_the_amount_that_the_wallet_did_not_cover(api, user):
 
     check_targets_at("0.62")
 
-    assert "You had less than AUD 100.01" in user.notifications.get().body
+    assert "You had less than $100.01" in user.notifications.get().body
 
 
 def test_closed_account_ends_the_target_with_no_swap(api, user):

@@ -46,7 +46,7 @@ def test_send_above_the_cap_says_what_is_left(api, other_user):
     error = post_send(api, "1000.01", mobile=other_user.mobile).json()
 
     assert error["code"] == "cap_exceeded"
-    assert "You have AUD 1,000.00 left" in error["message"]
+    assert "You have $1,000.00 left" in error["message"]
 
 
 def test_foreign_send_counts_at_its_aud_value(api, other_user):
@@ -105,7 +105,7 @@ def test_negative_aud_wallet_blocks_a_send_from_another_wallet(api, user, other_
     error = post_send(api, "10", currency="EUR", mobile=other_user.mobile).json()
 
     assert error["code"] == "negative_aud_balance"
-    assert "Load or swap AUD 20.00" in error["message"]
+    assert "Load or swap $20.00" in error["message"]
 
 
 def test_limits_report_a_negative_aud_wallet(api, user):

@@ -54,7 +54,7 @@ def test_notification_opens_the_transaction_of_the_recipient(api, other_user):
     post_send(api, "10", mobile=other_user.mobile)
 
     notification = other_user.notifications.get()
-    assert notification.title == "Mia T. sent you AUD 10.00"
+    assert notification.title == "Mia T. sent you $10.00"
     assert notification.subject_id == other_user.transactions.get().id
 
 

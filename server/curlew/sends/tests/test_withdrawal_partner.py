@@ -71,7 +71,7 @@ def test_user_is_told_when_it_settles(partner_server, user, payout):
 
     poll_bank(partner_server, build_status(payout, "settled"))
 
-    assert user.notifications.get().body == "AUD 140.00 was paid to your bank account."
+    assert user.notifications.get().body == "$140.00 was paid to your bank account."
 
 
 def test_declined_payout_comes_back_in_aud(partner_server, user, payout):

@@ -125,7 +125,7 @@ def test_repeated_number_in_a_custom_split_is_rejected(api):
 def test_participant_is_notified(split, other_user):
     notification = other_user.notifications.get()
 
-    assert notification.body == "Your share of Dinner is AUD 30.00."
+    assert notification.body == "Your share of Dinner is $30.00."
     assert str(notification.subject_id) == split["id"]
 
 
@@ -153,7 +153,7 @@ def test_number_with_an_open_invite_is_exempt_from_the_lookup_limit(api, user):
 def test_title_cannot_reorder_or_break_the_request(api, other_user, title):
     create_equal_split(api, "90", [other_user.mobile], title=title)
 
-    assert other_user.notifications.get().body == "Your share of Dinner is AUD 45.00."
+    assert other_user.notifications.get().body == "Your share of Dinner is $45.00."
 
 
 def test_title_of_only_unprintable_characters_is_rejected(api):

@@ -42,7 +42,7 @@ def test_added_person_is_invited(api, split):
 def test_participant_is_told_that_their_share_fell(api, other_user, split):
     add_participant(api, split, NEW_MOBILE)
 
-    assert other_user.notifications.latest("created_at").body == "Your share is now AUD 22.50."
+    assert other_user.notifications.latest("created_at").body == "Your share is now $22.50."
 
 
 def test_participant_who_paid_before_an_addition_is_owed_the_difference(api, split, paid_share):

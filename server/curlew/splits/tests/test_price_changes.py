@@ -112,7 +112,7 @@ def test_owner_is_told_when_a_whole_refund_is_reversed(user, purchase, split):
 
     purchase.send_event("refund_reversal", "90")
 
-    assert get_latest_split_message(user).endswith("No one is being asked for AUD 60.00.")
+    assert get_latest_split_message(user).endswith("No one is being asked for $60.00.")
 
 
 def test_person_added_after_a_refund_shares_the_lower_total(api, purchase, split):
@@ -132,7 +132,7 @@ def test_no_one_can_be_added_after_a_whole_refund(api, purchase, split):
 def test_participant_is_told_their_new_share(other_user, purchase, split):
     refund_purchase(purchase, "30")
 
-    assert get_latest_split_message(other_user) == "Your share is now AUD 20.00."
+    assert get_latest_split_message(other_user) == "Your share is now $20.00."
 
 
 def test_invitee_is_told_their_new_share(purchase, split):
@@ -151,7 +151,7 @@ def test_payment_of_an_outdated_amount_is_rejected(other_api, other_user, purcha
 def test_owner_is_prompted_to_repay(user, purchase, paid_share):
     refund_purchase(purchase, "30")
 
-    assert get_latest_split_message(user).endswith("Pay back AUD 10.00 to those who already paid.")
+    assert get_latest_split_message(user).endswith("Pay back $10.00 to those who already paid.")
 
 
 @pytest.mark.parametrize(("refunded_amount", "expected_balance"), [("30", 10), ("90", 30)])
@@ -190,11 +190,11 @@ def test_reversed_refund_leaves_no_repayment_due(api, purchase, split, paid_shar
 
 
 def test_participant_is_told_what_a_reversed_refund_leaves_unpaid(other_user, underpaid_share):
-    assert "send Mia T. the AUD 10.00 that's left" in get_latest_split_message(other_user)
+    assert "send Mia T. the $10.00 that's left" in get_latest_split_message(other_user)
 
 
 def test_owner_is_told_what_a_reversed_refund_leaves_unpaid(user, underpaid_share):
-    assert "already paid that AUD 10.00 is left" in get_latest_split_message(user)
+    assert "already paid that $10.00 is left" in get_latest_split_message(user)
 
 
 def test_invitee_who_paid_in_cash_cannot_be_sent_a_repayment(api, purchase, invited_share):

@@ -41,8 +41,8 @@ def test_swap_above_the_cap_is_rejected_with_what_is_left(api):
     assert swap_amount(api, "1000.01").json() == {
         "code": "cap_exceeded",
         "message": (
-            "That's over your daily swap limit of AUD 50,000.00. "
-            "You have AUD 1,000.00 left until midnight in Sydney."
+            "That's over your daily swap limit of $50,000.00. "
+            "You have $1,000.00 left until midnight in Sydney."
         ),
     }
 
@@ -62,7 +62,7 @@ def test_foreign_amount_counts_at_its_aud_value(api, to_currency):
     swap_amount(api, "30000")
     swap_amount(api, "6000", "EUR", to_currency)
 
-    assert "AUD 10,000.00 left" in swap_amount(api, "10000.01").json()["message"]
+    assert "$10,000.00 left" in swap_amount(api, "10000.01").json()["message"]
 
 
 def test_replayed_swap_counts_once(api):
@@ -120,12 +120,12 @@ def test_notification_says_that_the_cap_stopped_a_rate_target(api, user):
 
     publish_rates(EUR="0.62")
 
-    assert "AUD 10.00 would pass your daily swap limit" in user.notifications.get().body
+    assert "$10.00 would pass your daily swap limit" in user.notifications.get().body
 
 
 def test_rate_target_above_the_whole_cap_is_rejected(api):
     assert create_target(api, sellAmount="50000.01").json()["fieldErrors"] == {
-        "sellAmount": ["That's over your daily swap limit of AUD 50,000.00."]
+        "sellAmount": ["That's over your daily swap limit of $50,000.00."]
     }
 
 

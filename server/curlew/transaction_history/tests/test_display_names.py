@@ -40,4 +40,4 @@ def test_cashback_entry_has_the_display_name(api, purchase):
 def test_notification_has_the_display_name(purchase):
     purchase.send_event("authorization", "40")
 
-    assert Notification.objects.get(category="purchases").title == "EUR 40.00 at Saltie"
+    assert Notification.objects.get(category="purchases").title == "€40.00 at Saltie"

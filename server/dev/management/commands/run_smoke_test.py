@@ -33,7 +33,7 @@ def _check_purchase(stack: ProductionStack, user: StackUser) -> Iterator[Check]:
         response = _send_dinner_event(user, "authorization")
         yield Check("Authorization approved", response["approved"], True)
         title = receive_live_event(socket, "notification")["notification"]["title"]
-        yield Check("Live event", title, "EUR 40.00 at Chez Margot")
+        yield Check("Live event", title, "€40.00 at Chez Margot")
 
     _send_dinner_event(user, "capture")
     wait_for_deliveries()

@@ -27,7 +27,7 @@ def list_alerts(user):
 def test_alert_gives_the_balance(user, card):
     spend_and_run_workers(card, "60")
 
-    assert list_alerts(user) == ["It's now AUD 40.00. Load money before your next payment."]
+    assert list_alerts(user) == ["It's now $40.00. Load money before your next payment."]
 
 
 def test_balance_at_the_threshold_sends_no_alert(user, card):

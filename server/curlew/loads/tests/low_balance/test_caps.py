@@ -33,14 +33,14 @@ def test_user_is_told_about_a_cap_once_a_day(user, card, capped_top_up):
     spend_and_run_workers(card, "10")
 
     [body] = list_notification_bodies(user, CAP_TITLE)
-    assert "over your AUD 400.00 daily maximum" in body
+    assert "over your $400.00 daily maximum" in body
 
 
 def test_rule_names_the_cap(api, capped_top_up):
     top_up = get_rule(api)["topUp"]
 
     assert top_up["totalToday"] == "400.00"
-    assert top_up["capMessage"] == "A top-up now would be over your AUD 400.00 daily maximum."
+    assert top_up["capMessage"] == "A top-up now would be over your $400.00 daily maximum."
 
 
 def test_stopped_top_up_runs_after_midnight(user, capped_top_up, clock):

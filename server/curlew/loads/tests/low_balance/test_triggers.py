@@ -131,7 +131,7 @@ def test_user_is_told_about_each_top_up(user, card):
     spend_and_run_workers(card, "200")
 
     expected_body = "Your auto top-up from Visa •••• 0193 is in your AUD wallet."
-    assert list_notification_bodies(user, "AUD 200.00 added") == [expected_body] * 2
+    assert list_notification_bodies(user, "$200.00 added") == [expected_body] * 2
 
 
 def test_rule_adds_one_statement_to_an_authorization(api, card):
