@@ -469,6 +469,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /cards/{id}:
+    get:
+      operationId: getCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cards
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardSummary'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /cards/{id}/activate:
     post:
       operationId: activateCard
@@ -6415,6 +6442,61 @@ components:
           description: That of a case opened now.
       required:
       - nextUpdateOn
+    CardSummary:
+      type: object
+      description: Identifies a card in any state. Unlike Card, it describes a cancellation.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - virtual
+          - physical
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - active
+          - frozen
+          - ordered
+          - shipped
+          - inactive
+          - cancelled
+          type: string
+          readOnly: true
+        last4:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Null if it was never activated.
+        cancelledAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        cancellationReason:
+          enum:
+          - lost
+          - stolen
+          - fraud
+          - skimmed
+          - kept_by_atm
+          - damaged
+          - not_received
+          - returned_to_sender
+          - account_closed
+          - ''
+          type: string
+          readOnly: true
+      required:
+      - cancellationReason
+      - cancelledAt
+      - id
+      - last4
+      - state
+      - type
     CardToken:
       type: object
       description: '`blocked` is a suspension by the wallet or the issuer, which `resumeCardToken`
@@ -8934,6 +9016,8 @@ components:
         newBalance:
           type: string
           readOnly: true
+        isFirstLoad:
+          type: boolean
         fundingCard:
           $ref: '#/components/schemas/FundingCard'
         createdAt:
@@ -8944,6 +9028,7 @@ components:
       - createdAt
       - fee
       - fundingCard
+      - isFirstLoad
       - newBalance
       - receiptNumber
       - transactionId
@@ -9168,6 +9253,46 @@ components:
           - security
           type: string
           readOnly: true
+        kind:
+          enum:
+          - purchase
+          - purchase_declined
+          - refund
+          - payment_approval
+          - load
+          - pending
+          - payment_failed
+          - money_received
+          - money_taken
+          - bank_transfer
+          - balance_correction
+          - low_balance
+          - auto_top_up
+          - cashback
+          - swap
+          - rate_target
+          - split
+          - reminder
+          - settled
+          - request_cancelled
+          - group
+          - expense
+          - card_ready
+          - card_delivery
+          - card_frozen
+          - card_cancelled
+          - pin_changed
+          - phone_wallet
+          - sign_in
+          - security
+          - personal_details
+          - student
+          - support
+          - dispute
+          - null
+          type: string
+          readOnly: true
+          nullable: true
         title:
           type: string
           readOnly: true
@@ -9180,15 +9305,20 @@ components:
           - load
           - low_balance_rule
           - card
+          - cancelled_card
+          - phone_wallets
           - split
           - group
           - group_invitation
+          - expense
           - cashback
           - student_id
           - card_program
           - rate_target
           - payment_approval
           - support_case
+          - account
+          - personal_details
           - security
           type: string
           readOnly: true
@@ -9233,6 +9363,7 @@ components:
       - category
       - createdAt
       - id
+      - kind
       - readAt
       - resources
       - subjectId
