@@ -87,6 +87,9 @@ export const queryKeys = {
   studentId: ['studentId'],
   offers: (filters: object) => ['offers', filters],
   offer: (offerId: string) => ['offer', offerId],
+  myOffers: ['myOffers'],
+  offerCounts: ['offerCounts'],
+  offerCities: (search: string) => ['offerCities', search],
   flightBanner: ['flightBanner'],
 
   // Messages

@@ -98,6 +98,9 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   studentId: ['card_program'],
   offers: ['card_program', 'offers'],
   offer: ['card_program', 'offers'],
+  myOffers: ['card_program', 'offers'],
+  offerCounts: ['account', 'card_program'],
+  offerCities: [],
   flightBanner: ['card_program'],
 
   // Messages

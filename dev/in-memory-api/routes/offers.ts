@@ -34,4 +34,10 @@ export function buildOfferPage(
 export const offerRoutes = [
   defineRoute('get', '/offers', () => buildOfferPage([])),
   defineRoute('get', '/offers/flight-banner', () => ({ offer: null })),
+  defineRoute('get', '/offers/mine', () => ({ saved: [], used: [] })),
+  defineRoute('get', '/offers/counts', () => ({
+    studentCount: 1240,
+    youthCount: 980,
+  })),
+  defineRoute('get', '/offers/cities', () => []),
 ];

@@ -17,7 +17,13 @@ from dev.testing.uploads import create_upload
 
 CODE = "123456"
 # An offer belongs to the catalogue, and not to a user.
-CATALOGUE_OPERATION_IDS = {"getOffer", "markOfferUnused", "markOfferUsed"}
+CATALOGUE_OPERATION_IDS = {
+    "getOffer",
+    "markOfferUnused",
+    "markOfferUsed",
+    "saveOffer",
+    "unsaveOffer",
+}
 # Keys are unique per user, so the key of another user is an unused key of the caller.
 CLIENT_KEY_OPERATION_IDS = {"cancelIdempotencyKey"}
 PROOF = {"stepUpProof": "step_up_proof"}

@@ -15,6 +15,7 @@ from curlew.core.serializers import CamelCaseSerializer, parse_input
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
+INVALID_CURSOR_MESSAGE = "This list has changed. Refresh it."
 
 ModelT = TypeVar("ModelT", bound=Model)
 ItemT = TypeVar("ItemT")
@@ -50,7 +51,7 @@ def paginate_queryset(
     try:
         results = paginator.paginate_queryset(queryset, request) or []
     except (NotFound, ValidationError, ValueError) as error:
-        raise InvalidFieldError("cursor", "This list has changed. Refresh it.") from error
+        raise InvalidFieldError("cursor", INVALID_CURSOR_MESSAGE) from error
 
     next_url = paginator.get_next_link()
     next_cursor = parse_qs(urlsplit(next_url).query)["cursor"][0] if next_url else None

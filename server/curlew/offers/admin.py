@@ -31,7 +31,7 @@ class OfferAdmin(OperatorAdmin):
     list_filter = ["category", "audience", "is_exclusive", "is_flight"]
     search_fields = ["search_text"]
     search_help_text = "Title, partner, city or the partner's offer ID."
-    exclude = ["position", "search_text"]
+    exclude = ["position", "search_text", "city_key", "sort_key", "search_vector"]
 
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Offer], search_term: str

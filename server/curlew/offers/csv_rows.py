@@ -8,6 +8,7 @@ from django.core.validators import RegexValidator, URLValidator
 from rest_framework import serializers
 
 from curlew.core.serializer_fields import SingleLineField
+from curlew.offers.countries import find_country
 from curlew.offers.models import Audience, OfferCategory
 
 DATE_FORMATS = ["%Y-%m-%d", "%d-%m-%Y", "%d-%m-%y", "%d-%b-%Y", "%d-%b-%y", "%d-%B-%Y"]
@@ -50,6 +51,14 @@ class BooleanCell(serializers.BooleanField):
     default_error_messages = {"invalid": "Must be yes or no."}
 
 
+class CountryCell(serializers.CharField):
+    def to_internal_value(self, data: Any) -> str:
+        country = find_country(data)
+        if country is None:
+            raise serializers.ValidationError("Must be a country's name or code, like Japan or JP.")
+        return country
+
+
 class OfferRowSerializer(serializers.Serializer):
     """Takes the non-empty cells of one row, and gives the arguments of `build_offer`."""
 
@@ -72,7 +81,9 @@ class OfferRowSerializer(serializers.Serializer):
     discount_pct = NumberCell(required=False, min_value=1, max_value=100)
     is_flight = BooleanCell(required=False)
     is_exclusive = BooleanCell(required=False)
+    is_featured = BooleanCell(required=False)
     city = SingleLineField(required=False, max_length=80)
+    country = CountryCell(required=False)
     latitude = NumberCell(required=False, min_value=-90, max_value=90)
     longitude = NumberCell(required=False, min_value=-180, max_value=180)
 

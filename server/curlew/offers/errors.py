@@ -9,6 +9,14 @@ class UpgradeRequiredError(ApiError):
     status_code = HTTPStatus.FORBIDDEN
 
 
+class SavedOfferLimitError(ApiError):
+    code = "saved_offer_limit"
+    status_code = HTTPStatus.CONFLICT
+
+    def __init__(self, max_count: int) -> None:
+        super().__init__(f"You can save up to {max_count} offers. Remove one to save this one.")
+
+
 class InvalidCatalogueError(Exception):
     """A CSV file that cannot be imported. The message lists each error for the operator."""
 

@@ -4,7 +4,7 @@ import math
 from typing import NamedTuple
 
 from django.contrib.postgres.fields import ArrayField
-from django.db.models import BooleanField, F, Field, FloatField, Func, QuerySet, Value
+from django.db.models import BooleanField, Field, FloatField, Func, QuerySet, Value
 
 from curlew.offers.models import POSITION_CUBE, Offer
 
@@ -27,7 +27,7 @@ def convert_to_position(coordinates: Coordinates) -> list[float]:
 
 
 def filter_by_proximity(offers: QuerySet[Offer], coordinates: Coordinates) -> QuerySet[Offer]:
-    """Keep the `offers` within NEAR_RADIUS_METRES, with the distance as their `sort_key`."""
+    """Keep the `offers` within NEAR_RADIUS_METRES, and annotate their `distance_metres`."""
     position = Value(convert_to_position(coordinates), ArrayField(FloatField()))
     origin = Func(position, function="cube", output_field=Field())
     bounding_box = Func(
@@ -40,6 +40,6 @@ def filter_by_proximity(offers: QuerySet[Offer], coordinates: Coordinates) -> Qu
         POSITION_CUBE, origin, function="", arg_joiner=" <-> ", output_field=FloatField()
     )
     # The index selects by `bounding_box`, and `distance_metres` then applies the exact radius.
-    return offers.annotate(distance_metres=distance, sort_key=F("distance_metres")).filter(
+    return offers.annotate(distance_metres=distance).filter(
         is_in_bounding_box, distance_metres__lte=NEAR_RADIUS_METRES
     )

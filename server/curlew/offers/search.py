@@ -1,55 +1,144 @@
-"""Word-prefix search of offers."""
+"""Converts a search to tsquery expressions over `Offer.search_vector`."""
 
-import re
+from collections.abc import Iterable, Mapping
+from typing import NamedTuple
 
-from django.contrib.postgres.search import SearchQuery
-from django.db.models import Count, Q, QuerySet
-from django.db.models.functions import Coalesce
+from django.db import connection
+from django.db.models import BooleanField, F, Func, Q, Value
 
-from curlew.core.search import normalize_search_text
-from curlew.offers.models import SEARCH_VECTOR, Offer
+from curlew.offers.countries import get_countries_by_word
+from curlew.offers.models import Audience, OfferCategory
+from curlew.offers.words import split_words
 
-WORD_PATTERN = re.compile(r"[^\W_]+")
+# A shorter word would be the start of too many keywords.
+MIN_KEYWORD_PREFIX_LENGTH = 3
+# These describe every offer, so they are ignored like PostgreSQL's English stop words.
+STOP_STEMS = {"cheap", "code", "coupon", "deal", "discount", "near", "offer", "voucher"}
 
-# Near this fraction of matches, both strategies read as many rows in a catalogue of 150,000.
-SAMPLE_SIZE = 1000
-MIN_COMMON_MATCH_COUNT = 8
+KEYWORDS_BY_CATEGORY: dict[str, str] = {
+    OfferCategory.STAYS: "accommodation hotel hostel motel lodging resort room",
+    OfferCategory.FOOD: "restaurant cafe dining eat meal breakfast lunch dinner takeaway drink",
+    OfferCategory.TOURS: "activity activities attraction excursion experience sightseeing things",
+    OfferCategory.TRANSPORT: "transportation train rail bus buses ferry ferries taxi car rental",
+    OfferCategory.FLIGHTS: "airfare airline airport fly flying plane",
+    OfferCategory.ENTERTAINMENT: "cinema movie concert event museum nightlife show theatre",
+    OfferCategory.SHOPPING: "store retail clothes clothing fashion",
+    OfferCategory.TECH: "technology electronics gadget phone sim software",
+    OfferCategory.WELLBEING: "wellness health fitness gym spa massage",
+}
+KEYWORDS_BY_AUDIENCE: dict[str, str] = {
+    Audience.STUDENT: "student uni university college",
+    Audience.YOUTH: "youth young",
+}
 
 
-def _split_words(text: str) -> list[str]:
-    return WORD_PATTERN.findall(normalize_search_text(text).replace("'", ""))
+class Word(NamedTuple):
+    text: str
+    # None for one of PostgreSQL's stop words.
+    stem: str | None
 
 
-def build_search_text(text: str) -> str:
-    """Convert "L'Été Café" to " lete cafe l ete": distinct words, each after a space."""
-    words = [*_split_words(text), *WORD_PATTERN.findall(normalize_search_text(text))]
-    return "".join(f" {word}" for word in dict.fromkeys(words))
+class SearchQueries(NamedTuple):
+    # Each word is a whole word of the offer, in any form, or names its country.
+    exact: str
+    # A word can also start a word of the offer, or name its category or audience.
+    broad: str
+
+
+def quote_lexeme(lexeme: str) -> str:
+    """`lexeme` has no quote or backslash: it is a choice, or comes from `split_words`."""
+    return f"'{lexeme}'"
+
+
+def build_tag(name: str, value: str) -> str:
+    """No word starts with "#", so no prefix matches a tag."""
+    return quote_lexeme(f"#{name}:{value}")
+
+
+def join_all(tsqueries: Iterable[str]) -> str:
+    return f"({' & '.join(tsqueries)})"
+
+
+def join_any(tsqueries: Iterable[str]) -> str:
+    return f"({' | '.join(tsqueries)})"
+
+
+def _list_significant_words(search: str) -> list[Word]:
+    """Omit stop words, unless `search` has no others: "the" can be the start of "theatre"."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT word, (ts_lexize('english_stem', word))[1] FROM unnest(%s::text[]) AS word",
+            [list(dict.fromkeys(split_words(search)))],
+        )
+        words = [Word(*row) for row in cursor.fetchall()]
+    return [word for word in words if word.stem and word.stem not in STOP_STEMS] or words
+
+
+def _is_keyword_match(word: Word, keyword: str) -> bool:
+    return keyword in (word.text, word.stem, word.text.removesuffix("s")) or (
+        len(word.text) >= MIN_KEYWORD_PREFIX_LENGTH and keyword.startswith(word.text)
+    )
+
+
+def _list_keyword_tags(word: Word, name: str, keywords_by_value: Mapping[str, str]) -> list[str]:
+    return [
+        build_tag(name, value)
+        for value, keywords in keywords_by_value.items()
+        if any(_is_keyword_match(word, keyword) for keyword in keywords.split())
+    ]
+
+
+def _build_exact_query(word: Word) -> str:
+    countries = get_countries_by_word().get(word.text, ())
+    return join_any(
+        [quote_lexeme(word.stem or word.text), *(build_tag("country", code) for code in countries)]
+    )
+
+
+def _build_broad_query(word: Word) -> str:
+    country_tags = [
+        build_tag("country", country)
+        for keyword, countries in get_countries_by_word().items()
+        if _is_keyword_match(word, keyword)
+        for country in countries
+    ]
+    return join_any(
+        [
+            f"{quote_lexeme(word.text)}:*",
+            _build_exact_query(word),
+            *country_tags,
+            *_list_keyword_tags(word, "category", KEYWORDS_BY_CATEGORY),
+            *_list_keyword_tags(word, "audience", KEYWORDS_BY_AUDIENCE),
+        ]
+    )
+
+
+def parse_search(search: str) -> SearchQueries | None:
+    """Return None if `search` has no word, and so matches nothing."""
+    words = _list_significant_words(search)
+    if not words:
+        return None
+    return SearchQueries(
+        exact=join_all(map(_build_exact_query, words)),
+        broad=join_all(map(_build_broad_query, words)),
+    )
+
+
+def build_row_condition(tsquery: str) -> Q:
+    """Test each row for `tsquery`. Unlike the operator `@@`, its function uses no index."""
+    query = Func(Value(tsquery), template="%(expressions)s::tsquery")
+    return Q(Func(F("search_vector"), query, function="ts_match_vq", output_field=BooleanField()))
+
+
+def build_index_condition(tsquery: str) -> Q:
+    """Look `tsquery` up in the GIN index. The planner takes any subquery's matches to be few."""
+    query = Func(Value(tsquery), template="(SELECT %(expressions)s::tsquery)")
+    return Q(
+        Func(F("search_vector"), query, function="", arg_joiner=" @@ ", output_field=BooleanField())
+    )
 
 
 def build_search_condition(search: str) -> Q:
-    """Match, with no index, offers in which each word of `search` starts a word."""
-    prefixes = _split_words(search)
-    if not prefixes:
-        return Q(id__in=[])
-    return Q(*(Q(search_text__contains=f" {prefix}") for prefix in prefixes))
-
-
-def filter_by_search(offers: QuerySet[Offer], search: str) -> QuerySet[Offer]:
-    """Scan in id order if `search` is common in a sample, and otherwise use the GIN index.
-
-    Neither strategy scales alone: the index sorts every match, and the scan reads every row if
-    nothing matches. PostgreSQL cannot choose, because it assumes that two common words co-occur.
-    """
-    prefixes = _split_words(search)
-    condition = build_search_condition(search)
-    # Ids are hashes, so the first rows by id are a random sample.
-    sample = offers.order_by("id")[:SAMPLE_SIZE].aggregate(count=Count("id", filter=condition))
-    if not prefixes or sample["count"] >= MIN_COMMON_MATCH_COUNT:
-        return offers.filter(condition)
-
-    tsquery = " & ".join(f"{prefix}:*" for prefix in prefixes)
-    matches = offers.alias(search_vector=SEARCH_VECTOR).filter(
-        search_vector=SearchQuery(tsquery, config="simple", search_type="raw")
-    )
-    # COALESCE keeps the id order, but stops the planner from scanning the primary key for it.
-    return matches.annotate(sort_key=Coalesce("id", "id"))
+    """Match the offers that `search` finds, with no index and no ranking."""
+    queries = parse_search(search)
+    return build_row_condition(queries.broad) if queries else Q(id__in=[])

@@ -1,14 +1,20 @@
+import re
 from typing import Any
 
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from curlew.core.pagination import PageQuerySerializer, PageSerializer
+from curlew.core.errors import InvalidFieldError
+from curlew.core.pagination import INVALID_CURSOR_MESSAGE, PageQuerySerializer, PageSerializer
 from curlew.core.serializer_fields import OptionalTextField
 from curlew.core.serializers import CamelCaseSerializer
-from curlew.offers.models import Audience, OfferCategory
+from curlew.offers.listing import Cursor
+from curlew.offers.models import Audience, OfferCategory, OfferCity
 from curlew.offers.proximity import NEAR_RADIUS_METRES, Coordinates
+from curlew.rates.currency_locales import COUNTRY_NAMES
+
+CURSOR_PATTERN = re.compile(r"([0-9])\.([0-9a-f-]+)")
 
 
 @extend_schema_field(OpenApiTypes.STR)
@@ -30,6 +36,30 @@ class ListOffersSerializer(PageQuerySerializer):
     category = serializers.ChoiceField(OfferCategory.choices, required=False)
     is_exclusive = serializers.BooleanField(required=False, allow_null=True)
     near = CoordinatesField(required=False, help_text="`latitude,longitude`. Sorts nearest first.")
+    countries = serializers.RegexField(
+        r"^[A-Z]{2}(,[A-Z]{2})*$",
+        required=False,
+        max_length=200,
+        help_text="ISO 3166 codes with commas between. Lists their offers first.",
+    )
+    city = serializers.CharField(
+        required=False,
+        max_length=80,
+        help_text="Lists its offers first. With `countries`, it must be in one of them.",
+    )
+
+
+def parse_cursor(text: str | None) -> Cursor:
+    if text is None:
+        return Cursor()
+    match = CURSOR_PATTERN.fullmatch(text)
+    if match is None:
+        raise InvalidFieldError("cursor", INVALID_CURSOR_MESSAGE)
+    return Cursor(int(match[1]), match[2])
+
+
+class ListOfferCitiesSerializer(CamelCaseSerializer):
+    search = serializers.CharField(required=False, allow_blank=True, max_length=100)
 
 
 class OfferSerializer(CamelCaseSerializer):
@@ -66,3 +96,26 @@ class OfferPageSerializer(PageSerializer):
 
 class FlightBannerSerializer(CamelCaseSerializer):
     offer = OfferSerializer(allow_null=True)
+
+
+class MyOffersSerializer(CamelCaseSerializer):
+    """Each list is latest first, and omits offers that are no longer available."""
+
+    saved = OfferDetailSerializer(many=True)
+    used = OfferDetailSerializer(many=True)
+
+
+class OfferCountsSerializer(CamelCaseSerializer):
+    """The number of offers that the user would see today with each card."""
+
+    student_count = serializers.IntegerField()
+    youth_count = serializers.IntegerField()
+
+
+class OfferCitySerializer(CamelCaseSerializer):
+    name = serializers.CharField()
+    country = OptionalTextField()
+    country_name = serializers.SerializerMethodField()
+
+    def get_country_name(self, city: OfferCity) -> str | None:
+        return COUNTRY_NAMES.get(city.country)

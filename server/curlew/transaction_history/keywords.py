@@ -7,16 +7,15 @@ from collections import defaultdict
 from collections.abc import Iterator
 from functools import cache
 
-from babel import Locale
 from babel.numbers import get_currency_name
 
+from curlew.core.country_names import LOCALE, iterate_country_names
 from curlew.core.currencies import ISO_DECIMAL_PLACES
 from curlew.core.search import normalize_search_text, split_at_punctuation
 
-LOCALE = Locale("en", "AU")
 MIN_PREFIX_LENGTH = 4
 
-# For currencies and countries, these add to their names in the Unicode CLDR.
+# For currencies, these add to their names in the Unicode CLDR.
 WORDS_BY_KEY = {
     "kind:card_purchase": "card payment payments purchase purchases",
     "kind:cashback": "cash back cashback",
@@ -37,14 +36,6 @@ WORDS_BY_KEY = {
     "category:transport": "transport",
     "tag:cash": "cash atm withdrawal withdrawals",
     "tag:work": "work",
-    "country:AE": "uae dubai",
-    "country:CZ": "czech republic",
-    "country:GB": "uk britain england scotland wales",
-    "country:ID": "bali",
-    "country:NL": "holland",
-    "country:NZ": "nz",
-    "country:TR": "turkey",
-    "country:US": "us usa america",
     "currency:CNY": "renminbi rmb",
     "currency:GBP": "sterling",
 }
@@ -53,10 +44,8 @@ WORDS_BY_KEY = {
 def _iterate_names() -> Iterator[tuple[str, str]]:
     """Yield each key with a text that names it."""
     yield from WORDS_BY_KEY.items()
-    for country, name in LOCALE.territories.items():
-        # The other codes are those of continents and regions.
-        if country.isalpha():
-            yield f"country:{country}", name
+    for country, name in iterate_country_names():
+        yield f"country:{country}", name
     for currency in ISO_DECIMAL_PLACES:
         names = [get_currency_name(currency, count, LOCALE) for count in (1, 2)]
         yield f"currency:{currency}", " ".join([currency, *names])

@@ -52,3 +52,14 @@ def test_generating_again_adds_only_the_missing_offers():
     call_command("generate_offers", count=100)
 
     assert call_command("generate_offers", count=150) == "Added 50 offers."
+
+
+@pytest.mark.parametrize(
+    "search", ["hotels", "japan", "restaurant", "student", "ramen in tokyo", "bali", "uk"]
+)
+def test_seed_has_results_for_common_searches(api, search):
+    create_approved_id(api)
+
+    seed_offers()
+
+    assert api.get("/api/v1/offers", {"search": search}).json()["results"] != []

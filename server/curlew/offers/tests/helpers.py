@@ -1,20 +1,21 @@
 import uuid
 from datetime import date
 
-from curlew.offers.catalogue import build_offer
+from curlew.offers.catalogue import build_offer, set_derived_fields
+
+OFFER_FIELDS = {
+    "partner": "Harbour Hostels",
+    "title": "20% off dorm beds",
+    "category": "stays",
+    "audience": "all",
+    "expires_at": date(2099, 1, 1),
+    "code": "DORM20",
+}
 
 
 def create_offer(**overrides):
-    fields = {
-        "partner": "Harbour Hostels",
-        "partner_offer_id": uuid.uuid4().hex,
-        "title": "20% off dorm beds",
-        "category": "stays",
-        "audience": "all",
-        "expires_at": date(2099, 1, 1),
-        "code": "DORM20",
-    }
-    offer = build_offer(**fields | overrides)
+    offer = build_offer(**OFFER_FIELDS | {"partner_offer_id": uuid.uuid4().hex} | overrides)
+    set_derived_fields(offer)
     offer.save(force_insert=True)
     return offer
 

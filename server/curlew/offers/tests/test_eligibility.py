@@ -6,8 +6,14 @@ from curlew.offers.tests.helpers import create_offer, list_titles
 from dev.testing.api import create_api_client
 from dev.testing.factories import create_user
 
-OFFER_CALLS = [("get", "/{id}"), ("post", "/{id}/use"), ("delete", "/{id}/use")]
-ALL_CALLS = [("get", ""), ("get", "/flight-banner"), *OFFER_CALLS]
+OFFER_CALLS = [
+    ("get", "/{id}"),
+    ("post", "/{id}/use"),
+    ("delete", "/{id}/use"),
+    ("post", "/{id}/save"),
+    ("delete", "/{id}/save"),
+]
+ALL_CALLS = [("get", ""), ("get", "/flight-banner"), ("get", "/mine"), *OFFER_CALLS]
 
 
 def send_request(api, method, path, offer):
@@ -41,6 +47,24 @@ def test_each_program_lists_its_own_and_common_offers(student_api, youth_api):
 
     assert sorted(list_titles(student_api)) == ["all", "student"]
     assert sorted(list_titles(youth_api)) == ["all", "youth"]
+
+
+@pytest.mark.parametrize("query", [{}, {"search": "harbour"}, {"countries": "JP"}])
+@pytest.mark.parametrize(
+    ("now", "expected"),
+    [
+        ("2027-02-28T12:59:00Z", ["all", "student", "youth"]),
+        ("2027-02-28T13:00:00Z", ["all", "student"]),
+    ],
+)
+def test_student_has_youth_offers_until_turning_31(db, clock, query, now, expected):
+    user = create_user(card_program="student", student_until=date.max, dob=date(1996, 3, 1))
+    api = create_api_client(user)
+    for audience in ("student", "youth", "all"):
+        create_offer(title=audience, audience=audience)
+    clock.move_to(now)
+
+    assert sorted(list_titles(api, **query)) == expected
 
 
 def test_expired_student_id_ends_access_before_the_nightly_task(student_api, clock):

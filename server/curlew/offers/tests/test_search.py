@@ -1,6 +1,6 @@
 import pytest
 
-from curlew.offers.search import MIN_COMMON_MATCH_COUNT
+from curlew.offers.listing import MIN_COMMON_MATCH_COUNT
 from curlew.offers.tests.helpers import create_offer, list_ids_of_all_pages, list_titles
 
 CAFE_OFFER = {
@@ -48,8 +48,102 @@ def test_blank_search_lists_every_offer(student_api):
     assert list_titles(student_api, search=" ") == ["Dorm"]
 
 
-def test_search_runs_two_queries_after_authentication(
+def test_search_runs_four_queries_after_authentication(
     student_api, cafe_offer_ids, django_assert_num_queries
 ):
-    with django_assert_num_queries(3):
+    """One stems the words, one samples the catalogue, and one reads each tier."""
+    with django_assert_num_queries(5):
         list_titles(student_api, search="cafe")
+
+
+@pytest.mark.parametrize(
+    ("title", "search"),
+    [
+        ("Boutique hotel", "hotels"),
+        ("Reef diving", "dives"),
+        ("Two cities pass", "city"),
+        ("Running shoes", "runni"),
+        ("Theatre seats", "the"),
+        ("Ramen bowl", "a discount on the ramen"),
+    ],
+)
+def test_search_matches_other_forms_and_skips_stop_words(student_api, title, search):
+    create_offer(title=title, category="tech")
+    create_offer(title="Other", partner="Other", category="tech")
+
+    assert list_titles(student_api, search=search) == [title]
+
+
+@pytest.mark.parametrize(
+    ("search", "category"),
+    [("hotels", "stays"), ("restaurant", "food"), ("restau", "food"), ("trains", "transport")],
+)
+def test_synonym_finds_its_category(student_api, search, category):
+    for value in ("stays", "food", "transport"):
+        create_offer(title=value, partner="Kumo", category=value)
+
+    assert list_titles(student_api, search=search) == [category]
+
+
+@pytest.mark.parametrize(
+    ("search", "country"),
+    [("japan", "JP"), ("jap", "JP"), ("Bali", "ID"), ("the UK", "GB"), ("new zealand", "NZ")],
+)
+def test_country_name_finds_its_offers(student_api, search, country):
+    for code in ("JP", "ID", "GB", "NZ", "NC"):
+        create_offer(title=f"x{code}", country=code)
+
+    assert list_titles(student_api, search=search) == [f"x{country}"]
+
+
+def test_student_finds_the_offers_for_students(student_api):
+    create_offer(title="Capsule", audience="student")
+    create_offer(title="Dorm", audience="all")
+
+    assert list_titles(student_api, search="student") == ["Capsule"]
+
+
+def test_word_and_city_must_both_match(student_api):
+    create_offer(title="Ramen bowl", city="Tokyo")
+    create_offer(title="Ramen night", city="Sydney")
+    create_offer(title="Sushi", city="Tokyo")
+
+    assert list_titles(student_api, search="ramen in tokyo") == ["Ramen bowl"]
+
+
+def test_city_is_found_without_its_space(student_api):
+    create_offer(title="Pho", city="Hà Nội")
+
+    assert list_titles(student_api, search="hanoi") == ["Pho"]
+
+
+@pytest.mark.parametrize("search", ["category", "#category:stays", "audience", "is:online"])
+def test_search_does_not_match_tags(student_api, search):
+    create_offer()
+
+    assert list_titles(student_api, search=search) == []
+
+
+@pytest.mark.parametrize("match_count", [1, 2, 3, MIN_COMMON_MATCH_COUNT])
+def test_pages_list_whole_word_matches_before_category_matches(student_api, match_count):
+    word_match_ids = [create_offer(title="Hotel night").id for _ in range(match_count)]
+    category_match_ids = [create_offer().id for _ in range(match_count)]
+
+    offer_ids = list_ids_of_all_pages(student_api, search="hotels")
+
+    assert offer_ids == sorted(word_match_ids) + sorted(category_match_ids)
+
+
+def test_whole_word_ranks_above_a_prefix(student_api):
+    create_offer(title="Tapas", city="Barcelona", is_featured=True)
+    create_offer(title="Rooftop bar")
+
+    assert list_titles(student_api, search="bar") == ["Rooftop bar", "Tapas"]
+
+
+@pytest.mark.parametrize(("is_exclusive", "expected"), [("true", "Lounge"), ("false", "Dorm")])
+def test_search_keeps_the_exclusive_filter(student_api, is_exclusive, expected):
+    create_offer(title="Dorm")
+    create_offer(title="Lounge", is_exclusive=True)
+
+    assert list_titles(student_api, search="harbour", isExclusive=is_exclusive) == [expected]
