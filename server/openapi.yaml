@@ -3102,6 +3102,22 @@ paths:
           type: string
           minLength: 1
       - in: query
+        name: city
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 80
+        description: Lists its offers first. With `countries`, it must be in one of
+          them.
+      - in: query
+        name: countries
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+          pattern: ^[A-Z]{2}(,[A-Z]{2})*$
+        description: ISO 3166 codes with commas between. Lists their offers first.
+      - in: query
         name: cursor
         schema:
           type: string
@@ -3148,6 +3164,59 @@ paths:
   /offers/{id}:
     get:
       operationId: getOffer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /offers/{id}/save:
+    post:
+      operationId: saveOffer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferDetail'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unsaveOffer
       parameters:
       - in: path
         name: id
@@ -3225,6 +3294,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /offers/cities:
+    get:
+      operationId: listOfferCities
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/OfferCity'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /offers/counts:
+    get:
+      operationId: getOfferCounts
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferCounts'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /offers/flight-banner:
     get:
       operationId: getFlightBanner
@@ -3238,6 +3355,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/FlightBanner'
+          description: ''
+        default:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /offers/mine:
+    get:
+      operationId: getMyOffers
+      tags:
+      - offers
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MyOffers'
           description: ''
         default:
           description: The request was rejected.
@@ -9222,6 +9359,22 @@ components:
       - body
       - key
       - statusCode
+    MyOffers:
+      type: object
+      description: Each list is latest first, and omits offers that are no longer
+        available.
+      properties:
+        saved:
+          type: array
+          items:
+            $ref: '#/components/schemas/OfferDetail'
+        used:
+          type: array
+          items:
+            $ref: '#/components/schemas/OfferDetail'
+      required:
+      - saved
+      - used
     NextTrip:
       type: object
       properties:
@@ -9489,6 +9642,33 @@ components:
       - partner
       - title
       - usedAt
+    OfferCity:
+      type: object
+      properties:
+        name:
+          type: string
+        country:
+          type: string
+          nullable: true
+        countryName:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - country
+      - countryName
+      - name
+    OfferCounts:
+      type: object
+      description: The number of offers that the user would see today with each card.
+      properties:
+        studentCount:
+          type: integer
+        youthCount:
+          type: integer
+      required:
+      - studentCount
+      - youthCount
     OfferDetail:
       type: object
       description: Has a `code`, an https `url`, or both.
