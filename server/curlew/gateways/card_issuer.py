@@ -3,7 +3,6 @@ from contextlib import suppress
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any, Protocol
-from urllib.parse import quote
 
 from django.views.decorators.debug import sensitive_variables
 
@@ -13,6 +12,7 @@ from curlew.gateways.backends import load_partner_backend
 from curlew.gateways.http_client import (
     PartnerUnavailableError,
     UnsupportedRequestError,
+    build_path,
     call_partner,
     reject_malformed_response,
 )
@@ -127,7 +127,9 @@ def _create_card(
 @sensitive_variables()
 @reject_malformed_response()
 def _fetch_payload_values(issuer_ref: str, body: dict[str, Any], names: list[str]) -> list[str]:
-    response = call_partner(PARTNER_NAME, "POST", f"/cards/{issuer_ref}/provisioning", body=body)
+    response = call_partner(
+        PARTNER_NAME, "POST", build_path("cards", issuer_ref, "provisioning"), body=body
+    )
     values = [response[name] for name in names]
     if not all(isinstance(value, str) and value for value in values):
         raise PartnerUnavailableError
@@ -154,19 +156,21 @@ class HttpCardIssuer:
     @sensitive_variables()
     @reject_malformed_response()
     def fetch_card_secrets(self, *, issuer_ref: str) -> CardSecrets:
-        response = call_partner(PARTNER_NAME, "GET", f"/cards/{issuer_ref}/secrets")
+        response = call_partner(PARTNER_NAME, "GET", build_path("cards", issuer_ref, "secrets"))
         return CardSecrets(number=response["number"], cvv=response["cvv"])
 
     @sensitive_variables()
     def activate_card(self, *, issuer_ref: str, pin: str) -> None:
-        call_partner(PARTNER_NAME, "PUT", f"/cards/{issuer_ref}/activation", body={"pin": pin})
+        call_partner(
+            PARTNER_NAME, "PUT", build_path("cards", issuer_ref, "activation"), body={"pin": pin}
+        )
 
     @sensitive_variables()
     def set_pin(self, *, issuer_ref: str, pin: str) -> None:
-        call_partner(PARTNER_NAME, "PUT", f"/cards/{issuer_ref}/pin", body={"pin": pin})
+        call_partner(PARTNER_NAME, "PUT", build_path("cards", issuer_ref, "pin"), body={"pin": pin})
 
     def cancel_card(self, *, issuer_ref: str, reason: str) -> None:
-        path = f"/cards/{issuer_ref}/cancellation"
+        path = build_path("cards", issuer_ref, "cancellation")
         call_partner(PARTNER_NAME, "PUT", path, body={"reason": reason})
 
     @sensitive_variables()
@@ -190,16 +194,16 @@ class HttpCardIssuer:
         return GooglePayload(*_fetch_payload_values(issuer_ref, body, ["opaquePaymentCard"]))
 
     def set_token_state(self, *, token_ref: str, state: str) -> None:
-        path = f"/tokens/{quote(token_ref, safe='')}/state"
+        path = build_path("tokens", token_ref, "state")
         call_partner(PARTNER_NAME, "PUT", path, body={"state": state})
 
     def delete_card_tokens(self, *, issuer_ref: str) -> None:
         # An issuer with no phone wallets lacks the route, and must still cancel and replace cards.
         with suppress(UnsupportedRequestError):
-            call_partner(PARTNER_NAME, "DELETE", f"/cards/{issuer_ref}/tokens")
+            call_partner(PARTNER_NAME, "DELETE", build_path("cards", issuer_ref, "tokens"))
 
     def respond_to_challenge(self, *, challenge_ref: str, is_approved: bool) -> None:
-        path = f"/challenges/{challenge_ref}/decision"
+        path = build_path("challenges", challenge_ref, "decision")
         call_partner(PARTNER_NAME, "PUT", path, body={"approved": is_approved})
 
     def create_dispute(
@@ -219,12 +223,15 @@ class HttpCardIssuer:
     def upload_dispute_evidence(
         self, *, dispute_ref: str, evidence_id: str, content_type: str, content: bytes
     ) -> None:
-        path = f"/disputes/{dispute_ref}/evidence/{evidence_id}"
+        path = build_path("disputes", dispute_ref, "evidence", evidence_id)
         body = {"contentType": content_type, "content": b64encode(content).decode()}
         call_partner(PARTNER_NAME, "PUT", path, body=body)
 
     def submit_dispute(self, *, idempotency_key: str, dispute_ref: str, explanation: str) -> None:
-        path, body = f"/disputes/{dispute_ref}/submissions", {"explanation": explanation}
+        path, body = (
+            build_path("disputes", dispute_ref, "submissions"),
+            {"explanation": explanation},
+        )
         call_partner(PARTNER_NAME, "POST", path, body=body, idempotency_key=idempotency_key)
 
 

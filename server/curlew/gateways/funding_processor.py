@@ -2,7 +2,6 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
 from typing import Any, Protocol
-from urllib.parse import quote
 from uuid import UUID
 
 from django.views.decorators.debug import sensitive_variables
@@ -12,6 +11,7 @@ from curlew.core.money import serialize_amount
 from curlew.gateways.backends import load_partner_backend
 from curlew.gateways.http_client import (
     PartnerUnavailableError,
+    build_path,
     call_partner,
     reject_malformed_response,
 )
@@ -131,7 +131,7 @@ class HttpFundingProcessor:
         )
 
     def delete_card(self, *, processor_ref: str) -> None:
-        call_partner(PARTNER_NAME, "DELETE", f"/cards/{processor_ref}")
+        call_partner(PARTNER_NAME, "DELETE", build_path("cards", processor_ref))
 
     def charge_card(
         self,
@@ -159,7 +159,7 @@ class HttpFundingProcessor:
 
     @reject_malformed_response()
     def fetch_charge(self, *, charge_ref: str) -> ChargeOutcome:
-        response = call_partner(PARTNER_NAME, "GET", f"/charges/{quote(charge_ref, safe='')}")
+        response = call_partner(PARTNER_NAME, "GET", build_path("charges", charge_ref))
         return _parse_charge_outcome(response | {"chargeRef": charge_ref})
 
 

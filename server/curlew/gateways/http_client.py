@@ -5,6 +5,7 @@ from contextlib import AbstractContextManager, contextmanager, nullcontext
 from functools import cache
 from http import HTTPStatus
 from typing import Any
+from urllib.parse import quote
 
 import httpx
 from django.conf import settings
@@ -43,6 +44,11 @@ def reject_malformed_response() -> Iterator[None]:
         yield
     except PARSE_ERRORS as error:
         raise PartnerUnavailableError from error
+
+
+def build_path(*segments: str) -> str:
+    """Percent-encode each of `segments`, because a partner's reference can have any character."""
+    return "".join(f"/{quote(segment, safe='')}" for segment in segments)
 
 
 @cache

@@ -114,3 +114,11 @@ def test_token_reference_stays_one_path_segment(partner_server):
     HttpCardIssuer().set_token_state(token_ref="DNITHE/1?", state="suspended")
 
     assert partner_server.requests[0].path == "/tokens/DNITHE%2F1%3F/state"
+
+
+def test_challenge_reference_stays_one_path_segment(partner_server):
+    partner_server.queue_response({})
+
+    HttpCardIssuer().respond_to_challenge(challenge_ref="a/b?c", is_approved=True)
+
+    assert partner_server.requests[0].path == "/challenges/a%2Fb%3Fc/decision"
