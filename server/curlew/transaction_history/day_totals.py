@@ -37,8 +37,22 @@ def get_deposit_aud(transaction: Transaction) -> Decimal:
     return purchase.fallback_held_amount_aud if transaction.parent else purchase.held_amount_aud
 
 
+def _compute_spent_aud(transaction: Transaction, *, is_one_wallet: bool) -> Decimal:
+    deposit_aud = get_deposit_aud(transaction)
+    spent_aud = (transaction.value_aud or ZERO) - deposit_aud
+    if is_one_wallet and (purchase := getattr(transaction, "purchase", None)):
+        # The part that AUD paid has a row in that wallet. `deposit_aud` includes its hold.
+        spent_aud -= purchase.fallback_debited_amount_aud
+        spent_aud -= ZERO if deposit_aud else purchase.fallback_held_amount_aud
+    return spent_aud
+
+
 def list_day_totals(
-    transactions: QuerySet[Transaction], page_rows: Sequence[Transaction], time_zone_name: str
+    transactions: QuerySet[Transaction],
+    page_rows: Sequence[Transaction],
+    time_zone_name: str,
+    *,
+    is_one_wallet: bool,
 ) -> list[DayTotal]:
     """Sum the card payments and cash withdrawals among `transactions`, less deposits on hold.
 
@@ -58,7 +72,7 @@ def list_day_totals(
 
     spent_by_day_start: dict[datetime, Decimal] = defaultdict(Decimal)
     for row in purchases:
-        spent_aud = (row.value_aud or ZERO) - get_deposit_aud(row)
+        spent_aud = _compute_spent_aud(row, is_one_wallet=is_one_wallet)
         spent_by_day_start[_get_day_start(row.created_at, time_zone)] += spent_aud
     return [
         DayTotal(starts_at, spent_aud)

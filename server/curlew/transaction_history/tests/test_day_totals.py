@@ -93,6 +93,34 @@ def test_aud_part_of_a_deposit_counts_only_once_it_is_charged(api, user, card):
     assert list_spent_amounts(api, walletId=wallet_id) == ["33.00"]
 
 
+def test_each_wallet_counts_only_its_own_part_of_a_purchase(api, user, purchase):
+    fund_wallet(user, "40", "EUR")
+    purchase.send_event("authorization", "40")
+    purchase.send_event("capture", "50")
+
+    wallet_ids = dict(user.wallets.values_list("currency", "id"))
+    assert list_spent_amounts(api, walletId=wallet_ids["EUR"]) == ["66.00"]
+    assert list_spent_amounts(api, walletId=wallet_ids["AUD"]) == ["16.50"]
+
+
+def test_all_wallets_count_the_whole_price_of_a_purchase_that_two_paid(api, user, purchase):
+    fund_wallet(user, "40", "EUR")
+    purchase.send_event("authorization", "40")
+    purchase.send_event("capture", "50")
+
+    assert list_spent_amounts(api) == ["82.50"]
+
+
+def test_deposit_in_two_wallets_does_not_lower_the_total_of_the_foreign_one(api, user, card):
+    fund_wallet(user, "110", "EUR")
+    start_paris_purchase(card).settle_amount("10")
+    stay = start_paris_purchase(card, merchant=PARIS_HOTEL)
+    stay.send_event("authorization", "100")
+    stay.send_event("increment", "20")
+
+    assert list_spent_amounts(api, walletId=user.wallets.get(currency="EUR").id) == ["16.50"]
+
+
 def test_cash_from_a_hotel_is_no_deposit(api, card):
     start_paris_purchase(card, merchant=PARIS_HOTEL, payment_channel="atm").send_event(
         "authorization", "100"
