@@ -15,7 +15,7 @@ import {
   failRequests,
   stallRequests,
 } from '../support/screenshots';
-import { callApi, createUser } from '../support/server';
+import { callApi, createUser, payWithCard } from '../support/server';
 import { confirmWithPassword } from '../support/stepUp';
 
 const INVITEE = { mobile: '0491 571 491' };
@@ -202,4 +202,22 @@ test('splits: a detail that does not load', async ({ page }) => {
   await page.goto(`/splits/${id}`);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'splits-detail-error');
+});
+
+test('splits: linking a card purchase', async ({ page }) => {
+  const user = await createUser(TYPICAL_USER);
+  await payWithCard(user);
+  await openApp(page, user);
+  await getButton(page, 'Split').click();
+  await getButton(page, 'New split').click();
+  await getButton(page, 'Bill total currency: AUD').click();
+  await getButton(page, /^EUR/).click();
+  await getField(page, 'Bill total').fill('40');
+  await getField(page, "What's it for?").fill('Dinner');
+  await getButton(page, 'Add people').click();
+  await page.getByRole('searchbox').fill(INVITEE.mobile);
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Review').click();
+  await page.getByRole('switch').click();
+  await captureScreen(page, 'splits-review-purchase');
 });

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { buildPage } from '../../../dev/in-memory-api/buildPage';
 import { PAYEE } from '../../../dev/in-memory-api/routes/sends';
+import { buildTransaction } from '../../../dev/in-memory-api/routes/transactions';
 import {
   HttpError,
   createInMemoryApi,
@@ -138,4 +140,50 @@ test('Back from a new split skips its form', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('button', { name: 'New split' })).toBeVisible();
+});
+
+describe('a recent card purchase', () => {
+  async function openReviewAfterPurchase(fields = {}) {
+    const api = createInMemoryApi();
+    const purchase = buildTransaction({
+      localAmount: '90.00',
+      localCurrency: 'AUD',
+      ...fields,
+    });
+    api.addRoutes(
+      defineRoute('get', '/transactions', () => buildPage([purchase]))
+    );
+    await openReview(api);
+    return api;
+  }
+
+  async function sendRequests(api) {
+    await pressButton('Send requests');
+    return api.listRequests('/splits').find((request) => request.body).body;
+  }
+
+  test('of the same price is linked once the user selects it', async () => {
+    const api = await openReviewAfterPurchase();
+    await pressButton(/Chez Margot/, 'switch');
+
+    const body = await sendRequests(api);
+
+    expect(body.sourceTransactionId).toBe('transaction-1');
+  });
+
+  test('is not linked by default', async () => {
+    const body = await sendRequests(await openReviewAfterPurchase());
+
+    expect(body).not.toHaveProperty('sourceTransactionId');
+  });
+
+  test.each([
+    { localAmount: '90.01' },
+    { localCurrency: 'EUR' },
+    { state: 'declined' },
+  ])('with %j is not offered', async (fields) => {
+    await openReviewAfterPurchase(fields);
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
 });

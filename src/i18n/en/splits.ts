@@ -58,6 +58,10 @@ export const splits = {
   review: {
     title: 'Review',
     shares: 'Shares in {{currency}}',
+    purchase: {
+      title: 'Is it this card payment?',
+      subtitle: "{{time}}. Link it so the bill isn't counted twice.",
+    },
     lookup: {
       pending: 'Looking up this number',
       failed: "We couldn't check whose number this is",

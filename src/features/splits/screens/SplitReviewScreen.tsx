@@ -8,8 +8,10 @@ import {
   RowGroup,
   Screen,
   Section,
+  SwitchRow,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { formatRecentTime } from '../../../utils/dates';
 import { useCurrentUser } from '../../account';
 import {
   MoneyActionButton,
@@ -19,6 +21,7 @@ import {
 import { PaymentHeadline, PersonAvatar } from '../../send';
 import { ReviewedPersonRow } from '../components/ReviewedPersonRow';
 import { useCreateSplitAction } from '../hooks/useCreateSplitAction';
+import { useMatchingPurchase } from '../hooks/useMatchingPurchase';
 import { divideEqually } from '../splitDraft';
 
 const EARLIER_STEPS = ['CreateSplit'] as const;
@@ -30,6 +33,7 @@ export function SplitReviewScreen({
   const { t } = useTranslation('splits');
   const user = useCurrentUser();
   const [typedNames, setTypedNames] = useState<Record<string, string>>({});
+  const [linkedId, setLinkedId] = useState<string>();
   const createAction = useCreateSplitAction((split) => {
     navigation.dispatch(closeSteps(EARLIER_STEPS));
     navigation.replace('SplitDetail', { splitId: split.id });
@@ -39,10 +43,13 @@ export function SplitReviewScreen({
   const { request } = route.params;
   const { title, total, currency, participants } = request;
   const equalShares = divideEqually(total, currency, participants.length);
+  const purchase = useMatchingPurchase(request);
+  const isLinked = purchase !== undefined && purchase.id === linkedId;
 
   function handleSubmit(): void {
     createAction.submit({
       ...request,
+      ...(isLinked && { sourceTransactionId: purchase.id }),
       participants: participants.map((participant) => ({
         ...participant,
         name: participant.name ?? typedNames[participant.mobile],
@@ -67,6 +74,21 @@ export function SplitReviewScreen({
         amount={total}
         currency={currency}
       />
+      {purchase && (
+        <Section title={t('review.purchase.title')}>
+          <RowGroup>
+            <SwitchRow
+              title={purchase.merchantDisplayName ?? title}
+              subtitle={t('review.purchase.subtitle', {
+                time: formatRecentTime(purchase.createdAt),
+              })}
+              isOn={isLinked}
+              isDisabled={createAction.isLocked}
+              onChange={(isOn) => setLinkedId(isOn ? purchase.id : undefined)}
+            />
+          </RowGroup>
+        </Section>
+      )}
       <Section title={t('review.shares', { currency })}>
         <RowGroup>
           {participants.map(({ mobile, name = null, amount }, index) => {
