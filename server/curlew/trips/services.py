@@ -18,7 +18,7 @@ from curlew.trips.costs.items import Cost
 from curlew.trips.destinations import get_destination, list_time_zones
 from curlew.trips.errors import NoCostError, NotAPurchaseError, TripOverlapError
 from curlew.trips.models import CashCount, CostAssignment, GroupAssignment, Trip
-from curlew.trips.selectors import find_cost, find_transaction_cost, get_trip, list_trips_during
+from curlew.trips.selectors import find_cost, find_transaction_cost, get_trip
 from curlew.users.guards import lock_user
 from curlew.users.models import User
 
@@ -39,13 +39,13 @@ class TripDetails:
 
 
 def _require_no_overlap(trip: Trip) -> None:
-    last_instant = trip.dates.ends_at - timedelta.resolution
-    concurrent_trips = list_trips_during(
-        user=trip.user, first_instant=trip.dates.starts_at, last_instant=last_instant
+    overlapping_trips = trip.user.trips.exclude(id=trip.id).filter(
+        start_date__lte=trip.end_date,
+        end_date__gte=trip.start_date,
+        countries__overlap=trip.countries,
     )
-    for other_trip in concurrent_trips:
-        if other_trip != trip and set(other_trip.countries) & set(trip.countries):
-            raise TripOverlapError(other_trip.name)
+    if other_trip := overlapping_trips.order_by("start_date").first():
+        raise TripOverlapError(other_trip.name)
 
 
 def _save_trip(trip: Trip, details: TripDetails) -> Trip:

@@ -70,6 +70,12 @@ def test_trip_in_the_same_country_can_start_the_next_day(api, trip):
     assert "id" in create_trip(api, startDate="2027-01-16", endDate="2027-01-20")
 
 
+def test_trip_that_starts_the_next_day_in_an_earlier_time_zone_is_accepted(api, trip):
+    dates = {"startDate": "2027-01-16", "endDate": "2027-01-20"}
+
+    assert "id" in create_trip(api, countries=["NZ", "JP"], **dates)
+
+
 def test_trip_in_another_country_can_overlap(api, trip):
     assert "id" in create_trip(api, countries=["KR"])
 
