@@ -112,9 +112,9 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
 
   // Trips
   trips: ['groups', 'ledger', 'splits', 'trips'],
-  currentTrip: ['groups', 'ledger', 'splits', 'trips'],
+  currentTrip: ['funding_cards', 'groups', 'ledger', 'splits', 'trips'],
   nextTrip: ['groups', 'ledger', 'splits', 'trips'],
-  trip: ['groups', 'ledger', 'splits', 'trips'],
+  trip: ['funding_cards', 'groups', 'ledger', 'splits', 'trips'],
   tripCosts: ['groups', 'ledger', 'splits', 'trips'],
   tripBookings: ['groups', 'ledger', 'splits', 'trips'],
   tripChecklist: ['cards', 'funding_cards', 'ledger', 'security', 'trips'],

@@ -1,9 +1,11 @@
 from collections.abc import Callable, Iterable
+from dataclasses import dataclass
+from functools import cached_property
 from typing import Any
 
 from curlew.cards.selectors import list_uncancelled_cards
 from curlew.cashback.selectors import get_cashback_summary
-from curlew.ledger.selectors import compute_total_balance, list_valued_wallets
+from curlew.ledger.selectors import TotalBalance, ValuedWallet, list_valued_wallets, sum_wallets
 from curlew.loads.selectors import list_challenged_loads
 from curlew.notifications.selectors import count_unread_notifications
 from curlew.notifications.versions import get_resource_versions
@@ -12,18 +14,29 @@ from curlew.purchases.selectors import list_open_holds
 from curlew.splits.selectors import get_split_summary
 from curlew.transaction_history.selectors import join_row_details
 from curlew.trips.costs.selectors import get_trip_costs
-from curlew.trips.selectors import find_next_trip
-from curlew.trips.spending import compute_current_trip_spending
+from curlew.trips.selectors import find_current_trip, find_next_trip
+from curlew.trips.spending import compute_trip_spending
 from curlew.users.models import User
 
 RECENT_TRANSACTION_COUNT = 30
 
 
-def _get_current_user(*, user: User) -> User:
-    return user
+@dataclass
+class HomeContext:
+    """What the sections of one response share."""
+
+    user: User
+
+    @cached_property
+    def wallets(self) -> list[ValuedWallet]:
+        return list_valued_wallets(user=self.user)
+
+    @property
+    def total_balance(self) -> TotalBalance:
+        return sum_wallets(self.wallets)
 
 
-def _get_recent_transactions(*, user: User) -> dict[str, Any]:
+def _get_recent_transactions(user: User) -> dict[str, Any]:
     transactions = join_row_details(user.transactions.order_by("-created_at", "-id"))
     rows = list(transactions[: RECENT_TRANSACTION_COUNT + 1])
     return {
@@ -32,11 +45,12 @@ def _get_recent_transactions(*, user: User) -> dict[str, Any]:
     }
 
 
-def _get_current_trip(*, user: User) -> dict[str, Any]:
-    return {"trip": compute_current_trip_spending(user=user)}
+def _get_current_trip(context: HomeContext) -> dict[str, Any]:
+    trip = find_current_trip(user=context.user)
+    return {"trip": compute_trip_spending(trip, context.total_balance) if trip else None}
 
 
-def _get_next_trip(*, user: User) -> dict[str, Any]:
+def _get_next_trip(user: User) -> dict[str, Any]:
     trip = find_next_trip(user=user)
     return {
         "trip": get_trip_costs(trip) if trip else None,
@@ -44,30 +58,27 @@ def _get_next_trip(*, user: User) -> dict[str, Any]:
     }
 
 
-def _get_unread_count(*, user: User) -> dict[str, int]:
-    return {"unread_count": count_unread_notifications(user=user)}
-
-
-SECTION_SELECTORS: dict[str, Callable[..., object]] = {
-    "current_user": _get_current_user,
-    "wallets": list_valued_wallets,
-    "total_balance": compute_total_balance,
-    "holds": list_open_holds,
-    "recent_transactions": _get_recent_transactions,
-    "cashback_summary": get_cashback_summary,
-    "cards": list_uncancelled_cards,
-    "open_payment_approvals": list_open_approvals,
-    "challenged_loads": list_challenged_loads,
-    "split_summary": get_split_summary,
+SECTION_SELECTORS: dict[str, Callable[[HomeContext], object]] = {
+    "current_user": lambda context: context.user,
+    "wallets": lambda context: context.wallets,
+    "total_balance": lambda context: context.total_balance,
+    "holds": lambda context: list_open_holds(user=context.user),
+    "recent_transactions": lambda context: _get_recent_transactions(context.user),
+    "cashback_summary": lambda context: get_cashback_summary(user=context.user),
+    "cards": lambda context: list_uncancelled_cards(user=context.user),
+    "open_payment_approvals": lambda context: list_open_approvals(user=context.user),
+    "challenged_loads": lambda context: list_challenged_loads(user=context.user),
+    "split_summary": lambda context: get_split_summary(user=context.user),
     "current_trip": _get_current_trip,
-    "next_trip": _get_next_trip,
-    "unread_count": _get_unread_count,
+    "next_trip": lambda context: _get_next_trip(context.user),
+    "unread_count": lambda context: {"unread_count": count_unread_notifications(user=context.user)},
 }
 
 
 def get_home(*, user: User, sections: Iterable[str] = SECTION_SELECTORS) -> dict[str, object]:
+    context = HomeContext(user)
     # The versions are read first, so `sections` include every change that they identify.
     return {
         "resource_versions": get_resource_versions(user_id=user.id),
-        **{section: SECTION_SELECTORS[section](user=user) for section in sections},
+        **{section: SECTION_SELECTORS[section](context) for section in sections},
     }

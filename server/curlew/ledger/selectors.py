@@ -57,11 +57,14 @@ def list_valued_wallets(*, user: User) -> list[ValuedWallet]:
     ]
 
 
-def compute_total_balance(*, user: User) -> TotalBalance:
-    wallets = list_valued_wallets(user=user)
+def sum_wallets(wallets: list[ValuedWallet]) -> TotalBalance:
     return TotalBalance(
         total_aud=sum((wallet.balance_aud for wallet in wallets), ZERO),
         rate_freshness=combine_freshness(
             [wallet.rate_freshness for wallet in wallets if wallet.rate_freshness]
         ),
     )
+
+
+def compute_total_balance(*, user: User) -> TotalBalance:
+    return sum_wallets(list_valued_wallets(user=user))

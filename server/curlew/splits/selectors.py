@@ -105,8 +105,11 @@ def get_split_summary(*, user: User) -> SplitSummary:
     receivable_shares = SplitShare.objects.filter(
         split__owner=user, split__state=SplitState.OPEN, state=ShareState.REQUESTED
     )
+    request_count = payable_shares.count()
+    if request_count == 0:
+        payable_shares = payable_shares.none()
     return SplitSummary(
-        open_request_count=payable_shares.count(),
+        open_request_count=request_count,
         open_requests=list(payable_shares.order_by("-created_at", "-id")[:SUMMARY_REQUEST_COUNT]),
         owed_by_me=_sum_by_currency(payable_shares),
         owed_to_me=_sum_by_currency(receivable_shares),

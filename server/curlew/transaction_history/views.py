@@ -33,7 +33,9 @@ class TransactionsView(APIView):
         page = paginate_queryset(request, transactions)
         history_page = dict(vars(page))
         if time_zone_name:
-            history_page["day_totals"] = list_day_totals(transactions, page.results, time_zone_name, is_one_wallet="wallet_id" in query)
+            history_page["day_totals"] = list_day_totals(
+                transactions, page.results, time_zone_name, is_one_wallet="wallet_id" in query
+            )
         return Response(HistoryPageSerializer(history_page).data)
 
 

@@ -38,6 +38,12 @@ def _read_time_zones_by_country() -> dict[str, list[str]]:
 
 
 TIME_ZONES_BY_COUNTRY = _read_time_zones_by_country()
+# By a country and a lowercase city, such as ("US", "new_york").
+TIME_ZONES_BY_CITY = {
+    (country, zone.rpartition("/")[2].lower()): zone
+    for country, zones in TIME_ZONES_BY_COUNTRY.items()
+    for zone in zones
+}
 
 
 def list_time_zones(*countries: str) -> list[str]:
@@ -47,8 +53,7 @@ def list_time_zones(*countries: str) -> list[str]:
 
 def find_city_time_zone(country: str, city: str) -> str | None:
     """Return the zone of `country` that is named after `city`, such as "Pacific/Honolulu"."""
-    suffix = f"/{city.lower().replace(' ', '_')}"
-    return next((zone for zone in list_time_zones(country) if zone.lower().endswith(suffix)), None)
+    return TIME_ZONES_BY_CITY.get((country, city.lower().replace(" ", "_")))
 
 
 @dataclass(frozen=True)

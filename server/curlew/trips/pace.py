@@ -8,7 +8,8 @@ from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.dates import compute_seconds_until
 from curlew.core.money import ZERO, round_down, round_half_up
 from curlew.ledger.models import MerchantCategory
-from curlew.ledger.selectors import compute_total_balance
+from curlew.ledger.selectors import TotalBalance
+from curlew.loads.low_balance.selectors import find_rule
 from curlew.rates.rate_table import list_accepted_rates
 from curlew.trips.costs.items import Cost, CostSource, sum_costs
 from curlew.trips.costs.selectors import TripCosts
@@ -50,6 +51,23 @@ class TrackedCash:
     def unspent_aud(self) -> Decimal:
         """The part of the trip's total that the user still has."""
         return min(self.value_aud, sum_costs(self.withdrawals))
+
+
+@dataclass(frozen=True)
+class Funds:
+    available_aud: Decimal
+    # The most that auto top-up adds in a day.
+    daily_top_up_aud: Decimal
+
+    def sum_for_days(self, day_count: int) -> Decimal:
+        return self.available_aud + self.daily_top_up_aud * day_count
+
+
+def _get_daily_top_up_aud(trip: Trip) -> Decimal:
+    rule = find_rule(user_id=trip.user_id)
+    consent = rule.active_consent if rule else None
+    # A top-up is never partial.
+    return consent.daily_max // consent.amount * consent.amount if consent else ZERO
 
 
 def _divide_by_days(amount_aud: Decimal, day_count: int) -> Decimal:
@@ -108,25 +126,21 @@ def _compute_daily_average(trip: Trip, costs: list[Cost]) -> Decimal:
 
 
 def _predict_run_out_date(
-    trip: Trip, *, available_aud: Decimal, daily_aud: Decimal, spent_today_aud: Decimal
+    trip: Trip, funds: Funds, *, daily_aud: Decimal, spent_today_aud: Decimal
 ) -> date | None:
-    """Return the first day that `available_aud` cannot pay for in full, if the trip has one."""
-    if daily_aud == 0:
+    """Return the first day that `funds` cannot pay for in full, if the trip has one."""
+    net_daily_aud = daily_aud - funds.daily_top_up_aud
+    if net_daily_aud <= 0:
         return None
-    after_today_aud = available_aud - max(daily_aud - spent_today_aud, ZERO)
-    day_offset = 0 if after_today_aud < 0 else int(after_today_aud // daily_aud) + 1
+    after_today_aud = funds.sum_for_days(1) - max(daily_aud - spent_today_aud, ZERO)
+    day_offset = 0 if after_today_aud < 0 else int(after_today_aud // net_daily_aud) + 1
     if day_offset >= trip.remaining_day_count:
         return None
     return trip.today + timedelta(days=day_offset)
 
 
 def _compute_today_budget(
-    trip: Trip,
-    rate: LocalRate,
-    *,
-    remaining_aud: Decimal,
-    spent_today_aud: Decimal,
-    available_aud: Decimal,
+    trip: Trip, rate: LocalRate, funds: Funds, *, remaining_aud: Decimal, spent_today_aud: Decimal
 ) -> TodayBudget:
     """Today's allowance is fixed at the start of the day, so its spending does not lower it."""
     day_count = trip.remaining_day_count
@@ -134,19 +148,20 @@ def _compute_today_budget(
     return TodayBudget(
         allowance_aud=allowance_aud,
         used_aud=spent_today_aud,
-        remaining=rate.convert_amount(min(allowance_aud - spent_today_aud, available_aud)),
+        remaining=rate.convert_amount(min(allowance_aud - spent_today_aud, funds.sum_for_days(1))),
         later_allowance_aud=(
             _divide_by_days(remaining_aud, day_count - 1) if day_count > 1 else None
         ),
-        is_affordable=remaining_aud <= available_aud,
+        is_affordable=remaining_aud <= funds.sum_for_days(day_count),
     )
 
 
-def compute_trip_pace(trip_costs: TripCosts, rate: LocalRate) -> TripPace:
+def compute_trip_pace(trip_costs: TripCosts, rate: LocalRate, balance: TotalBalance) -> TripPace:
     """The trip of `trip_costs` must be active."""
     trip, today = trip_costs.trip, trip_costs.trip.today
     cash = _get_tracked_cash(trip_costs, rate)
-    available_aud = max(compute_total_balance(user=trip.user).total_aud + cash.value_aud, ZERO)
+    funds = Funds(max(balance.total_aud + cash.value_aud, ZERO), _get_daily_top_up_aud(trip))
+    day_count = trip.remaining_day_count
     withdrawal_ids = {cost.id for cost in cash.withdrawals}
     costs = [
         cost
@@ -165,22 +180,19 @@ def compute_trip_pace(trip_costs: TripCosts, rate: LocalRate) -> TripPace:
         today_budget = _compute_today_budget(
             trip,
             rate,
+            funds,
             remaining_aud=remaining_aud + cash.unspent_aud,
             spent_today_aud=spent_today_aud,
-            available_aud=available_aud,
         )
     return TripPace(
         seconds_until_day_ends=compute_seconds_until(trip.today_ends_at),
         spent_today=rate.convert_amount(sum_costs(today_costs)),
         today_budget=today_budget,
         daily_average_aud=daily_average_aud,
-        available_aud=available_aud,
+        available_aud=funds.available_aud,
         cash_aud=cash.value_aud,
-        affordable_daily_aud=_divide_by_days(available_aud, trip.remaining_day_count),
+        affordable_daily_aud=_divide_by_days(funds.sum_for_days(day_count), day_count),
         runs_out_on=_predict_run_out_date(
-            trip,
-            available_aud=available_aud,
-            daily_aud=daily_average_aud,
-            spent_today_aud=spent_today_aud,
+            trip, funds, daily_aud=daily_average_aud, spent_today_aud=spent_today_aud
         ),
     )

@@ -55,13 +55,13 @@ class TodayBudgetSerializer(CamelCaseSerializer):
     allowance_aud = MoneyField(help_text="Today's part of the budget.")
     used_aud = MoneyField(help_text="Today's spending, less stays and withdrawals.")
     remaining = ConvertedAmountSerializer(
-        help_text="Negative if overspent, and never above `availableAUD`."
+        help_text="Negative if overspent, and never above `availableAUD` and a day's top-ups."
     )
     later_allowance_aud = MoneyField(
         allow_null=True, help_text="For each later day, if nothing more is spent today."
     )
     is_affordable = serializers.BooleanField(
-        help_text="Whether `availableAUD` covers the rest of the budget."
+        help_text="Whether `availableAUD` and auto top-up cover the rest of the budget."
     )
 
 
@@ -74,9 +74,12 @@ class TripPaceSerializer(CamelCaseSerializer):
     daily_average_aud = MoneyField(help_text="Omits bookings and deposits.")
     available_aud = MoneyField(help_text="The total balance, plus `cashAUD`.")
     cash_aud = MoneyField(help_text="Cash that the user has counted, or adds cash expenses for.")
-    affordable_daily_aud = MoneyField(help_text="`availableAUD` for each remaining day.")
+    affordable_daily_aud = MoneyField(
+        help_text="`availableAUD` for each remaining day, plus a day's top-ups."
+    )
     runs_out_on = serializers.DateField(
-        allow_null=True, help_text="Null if `availableAUD` lasts the trip at `dailyAverageAUD`."
+        allow_null=True,
+        help_text="Null if `availableAUD` and auto top-up last the trip at `dailyAverageAUD`.",
     )
 
 

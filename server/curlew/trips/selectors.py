@@ -1,13 +1,13 @@
 """Finds trips, and the records that belong to them."""
 
-from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from curlew.core.errors import NotFoundError
+from curlew.core.lookups import InUuidArray
 from curlew.groups.access import get_membership, list_memberships
 from curlew.groups.models import GroupMember
 from curlew.groups.selectors import list_visible_expenses
@@ -24,19 +24,6 @@ from curlew.users.models import User
 
 def get_trip(*, user: User, trip_id: UUID) -> Trip:
     return get_object_or_404(user.trips, id=trip_id)
-
-
-def list_trips_during(*, user: User, first_instant: datetime, last_instant: datetime) -> list[Trip]:
-    """Return the trips that overlap the inclusive interval, latest start first."""
-    candidate_trips = user.trips.filter(
-        start_date__lte=last_instant.date() + MAX_DATE_DIFFERENCE,
-        end_date__gte=first_instant.date() - MAX_DATE_DIFFERENCE,
-    )
-    return [
-        trip
-        for trip in candidate_trips.order_by("-start_date", "-created_at")
-        if trip.dates.starts_at <= last_instant and first_instant < trip.dates.ends_at
-    ]
 
 
 def find_current_trip(*, user: User) -> Trip | None:
@@ -67,7 +54,7 @@ def find_next_trip(*, user: User) -> Trip | None:
 
 def list_trip_purchases(trip_costs: TripCosts) -> QuerySet[Purchase]:
     transaction_ids = [cost.id for cost in trip_costs.costs if cost.source == CostSource.PURCHASE]
-    return Purchase.objects.filter(transaction__in=transaction_ids)
+    return Purchase.objects.filter(InUuidArray(F("transaction"), transaction_ids))
 
 
 def list_trip_transactions(trip: Trip) -> QuerySet[Transaction]:

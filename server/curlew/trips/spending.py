@@ -7,14 +7,13 @@ from decimal import Decimal
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.money import ZERO, round_down, round_half_up
+from curlew.ledger.selectors import TotalBalance, compute_total_balance
 from curlew.trips.costs.cash import CashBalance
 from curlew.trips.costs.items import Cost, sum_costs
 from curlew.trips.costs.selectors import TripCosts, get_trip_costs
 from curlew.trips.local_rates import ConvertedAmount, LocalRate, get_local_rate
 from curlew.trips.models import Trip, TripState
 from curlew.trips.pace import TripPace, compute_trip_pace
-from curlew.trips.selectors import find_current_trip
-from curlew.users.models import User
 
 
 @dataclass(frozen=True)
@@ -102,10 +101,13 @@ def _list_cash_balances(trip_costs: TripCosts, local_currency: str) -> list[Cash
     return [*balances, CashBalance(local_currency, ZERO)]
 
 
-def compute_trip_spending(trip: Trip) -> TripSpending:
+def compute_trip_spending(trip: Trip, balance: TotalBalance | None = None) -> TripSpending:
+    """Pass the user's `balance` if it is already read."""
     trip_costs = get_trip_costs(trip)
     costs, rate = trip_costs.costs, get_local_rate(trip_costs)
-    pace = compute_trip_pace(trip_costs, rate) if trip.state == TripState.ACTIVE else None
+    pace = None
+    if trip.state == TripState.ACTIVE:
+        pace = compute_trip_pace(trip_costs, rate, balance or compute_total_balance(user=trip.user))
     return TripSpending(
         trip=trip,
         costs=costs,
@@ -116,8 +118,3 @@ def compute_trip_spending(trip: Trip) -> TripSpending:
         days=_group_by_day(trip, costs),
         categories=_group_by_category(costs),
     )
-
-
-def compute_current_trip_spending(*, user: User) -> TripSpending | None:
-    trip = find_current_trip(user=user)
-    return compute_trip_spending(trip) if trip else None

@@ -19,6 +19,7 @@ from curlew.trips.models import MAX_NAME_LENGTH
 from curlew.trips.progress_serializers import TripChecklistSerializer, TripWrapUpSerializer
 from curlew.trips.selectors import (
     find_cost,
+    find_current_trip,
     find_group_trip,
     find_transaction_cost,
     get_trip,
@@ -54,7 +55,7 @@ from curlew.trips.services import (
     record_phone_time_zone,
     update_trip,
 )
-from curlew.trips.spending import compute_current_trip_spending, compute_trip_spending
+from curlew.trips.spending import compute_trip_spending
 from curlew.trips.wrap_up import build_trip_wrap_up
 from curlew.users.authentication import AuthenticatedRequest
 
@@ -94,7 +95,8 @@ class TripOptionsView(APIView):
 class CurrentTripView(APIView):
     @extend_schema(operation_id="getCurrentTrip", responses=CurrentTripSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        spending = compute_current_trip_spending(user=request.user)
+        trip = find_current_trip(user=request.user)
+        spending = compute_trip_spending(trip) if trip else None
         return Response(CurrentTripSerializer({"trip": spending}).data)
 
 
@@ -198,9 +200,9 @@ class TripWrapUpView(APIView):
         return Response(TripWrapUpSerializer(wrap_up).data)
 
 
-def _build_membership_response(cost: Cost | None) -> Response:
-    membership = {"trip": cost.trip if cost else None, "is_assignable": cost is not None}
-    return Response(TransactionTripSerializer(membership).data)
+def _build_cost_trip_response(cost: Cost | None) -> Response:
+    body = {"trip": cost.trip if cost else None, "is_assignable": cost is not None}
+    return Response(TransactionTripSerializer(body).data)
 
 
 class CostTripView(APIView):
@@ -208,7 +210,7 @@ class CostTripView(APIView):
 
     @extend_schema(operation_id="getCostTrip", responses=TransactionTripSerializer)
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
-        return _build_membership_response(find_cost(user=request.user, record_id=id))
+        return _build_cost_trip_response(find_cost(user=request.user, record_id=id))
 
     @extend_schema(
         operation_id="assignCostTrip",
@@ -225,7 +227,7 @@ class TransactionTripView(APIView):
     @extend_schema(operation_id="getTransactionTrip", responses=TransactionTripSerializer)
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         cost = find_transaction_cost(user=request.user, transaction_id=id)
-        return _build_membership_response(cost)
+        return _build_cost_trip_response(cost)
 
     @extend_schema(
         operation_id="assignTransactionTrip",

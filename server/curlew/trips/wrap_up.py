@@ -17,7 +17,7 @@ from curlew.purchases.models import Purchase
 from curlew.purchases.selectors import Hold, list_holds
 from curlew.splits.models import BillSplit, ShareState, SplitShare, SplitState
 from curlew.splits.selectors import list_owned_splits, list_share_requests
-from curlew.trips.costs.matching import Placement
+from curlew.trips.costs.matching import TripMatch
 from curlew.trips.costs.purchase_rows import load_purchase_rows
 from curlew.trips.costs.records import CostRecords
 from curlew.trips.costs.selectors import build_matcher, get_trip_costs
@@ -69,14 +69,14 @@ def _filter_trip_splits(trip: Trip, splits: list[BillSplit]) -> set[BillSplit]:
     purchases = load_purchase_rows(Q(transaction__in=source_ids))
     matcher = build_matcher(CostRecords(trip.user, purchases, splits, expenses=[], members={}))
 
-    def place_split(split: BillSplit) -> Placement:
+    def match_split(split: BillSplit) -> TripMatch:
         source_id = split.source_transaction_id
         if source_id is None:
-            return matcher.place_split(split.id, split.created_at, split.currency)
+            return matcher.match_split(split.id, split.created_at, split.currency)
         cost_id = source_id if split.owner_id == trip.user_id else split.id
-        return matcher.place_purchase(cost_id, purchases[source_id])
+        return matcher.match_purchase(cost_id, purchases[source_id])
 
-    return {split for split in splits if place_split(split).trip == trip}
+    return {split for split in splits if match_split(split).trip == trip}
 
 
 def _describe_split_to_collect(split: BillSplit) -> UnsettledSplit:

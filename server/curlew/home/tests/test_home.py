@@ -3,6 +3,8 @@ import json
 from datetime import timedelta
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from curlew.notifications.tests.helpers import notify_of_purchase
@@ -89,6 +91,15 @@ def test_query_count_does_not_grow_with_history(api, user):
         fund_wallet(user, "1")
 
     assert count_queries(get_home, api=api) == expected_count
+
+
+def test_sections_share_one_read_of_the_wallets(api):
+    create_trip(api, "AU", days_until_start=0)
+
+    with CaptureQueriesContext(connection) as queries:
+        get_home(api, "wallets", "totalBalance", "currentTrip")
+
+    assert sum('FROM "ledger_wallet"' in query["sql"] for query in queries) == 1
 
 
 def test_only_a_changed_resource_gets_a_new_version(api, user):

@@ -128,12 +128,12 @@ class CostBuilder:
             others_aud += price.amount_aud - _get_member_share_aud(expense, expense.payer_member_id)
         own_aud = max(price.amount_aud - others_aud, ZERO)
         deposit_aud = _compute_deposit_aud(own_aud, purchase)
-        placement = self.matcher.place_purchase(purchase.transaction_id, purchase, linked_trip_id)
+        match = self.matcher.match_purchase(purchase.transaction_id, purchase, linked_trip_id)
         return Cost(
             id=purchase.transaction_id,
             source=CostSource.PURCHASE,
-            trip=placement.trip,
-            local_date=placement.local_date,
+            trip=match.trip,
+            local_date=match.local_date,
             created_at=purchase.created_at,
             title=purchase.title,
             category=purchase.custom_category or category or MerchantCategory.OTHER,
@@ -154,15 +154,15 @@ class CostBuilder:
     def _build_split_cost(self, split: BillSplit, own_aud: Decimal) -> Cost:
         purchase = self._find_source(split)
         if purchase is None:
-            placement = self.matcher.place_split(split.id, split.created_at, split.currency)
+            match = self.matcher.match_split(split.id, split.created_at, split.currency)
         else:
-            placement = self.matcher.place_purchase(split.id, purchase)
+            match = self.matcher.match_purchase(split.id, purchase)
         deposit_aud = _compute_deposit_aud(own_aud, purchase)
         return Cost(
             id=split.id,
             source=CostSource.SPLIT,
-            trip=placement.trip,
-            local_date=placement.local_date,
+            trip=match.trip,
+            local_date=match.local_date,
             created_at=(purchase or split).created_at,
             title=split.title,
             category=(purchase and purchase.merchant_category) or MerchantCategory.OTHER,
@@ -201,14 +201,14 @@ class CostBuilder:
         is_readable = member is None or member.is_active
         is_payer = member is None or member.id == expense.payer_member_id
         is_cash_payment = is_payer and expense.payment_method == PaymentMethod.CASH
-        placement = self.matcher.place_expense(
+        match = self.matcher.match_expense(
             expense, purchase, self.records.get_linked_trip_id(expense)
         )
         return Cost(
             id=expense.id,
             source=CostSource.EXPENSE,
-            trip=placement.trip,
-            local_date=placement.local_date,
+            trip=match.trip,
+            local_date=match.local_date,
             created_at=expense.created_at,
             title=expense.title if is_readable else FORMER_GROUP_TITLE,
             category=expense.category,

@@ -22,7 +22,7 @@ from curlew.trips.models import Trip
 
 
 @dataclass(frozen=True)
-class Placement:
+class TripMatch:
     trip: Trip | None
     local_date: date
 
@@ -56,9 +56,9 @@ class TripMatcher:
         self.destinations_by_trip = {trip: trip.destinations for trip in trips}
         self.chosen_trip_ids = chosen_trip_ids
 
-    def place_purchase(
+    def match_purchase(
         self, cost_id: UUID, purchase: PurchaseRow, linked_trip_id: UUID | None = None
-    ) -> Placement:
+    ) -> TripMatch:
         """Match by the merchant's country, and then an online purchase by its currency."""
         dates = {
             trip: self._get_purchase_date(trip, purchase)
@@ -72,10 +72,10 @@ class TripMatcher:
             matches += [trip for trip in trips if self._list_countries(trip, purchase.currency)]
         trip = self._choose_trip(cost_id, linked_trip_id, matches)
         if trip is not None and trip in dates and trip.includes_date(dates[trip]):
-            return Placement(trip, dates[trip])
-        return Placement(trip, _get_date_without_trip(purchase))
+            return TripMatch(trip, dates[trip])
+        return TripMatch(trip, _get_date_without_trip(purchase))
 
-    def place_split(self, cost_id: UUID, created_at: datetime, currency: str) -> Placement:
+    def match_split(self, cost_id: UUID, created_at: datetime, currency: str) -> TripMatch:
         """Match a split with no purchase by the day on which it was made."""
         dates = {
             trip: self._get_remote_date(trip, created_at, self._list_countries(trip, currency))
@@ -91,21 +91,21 @@ class TripMatcher:
             *self._list_trips_in_wrap_up(created_at, currency),
         ]
         trip = self._choose_trip(cost_id, None, matches)
-        return Placement(trip, dates.get(trip, home_date) if trip else home_date)
+        return TripMatch(trip, dates.get(trip, home_date) if trip else home_date)
 
-    def place_expense(
+    def match_expense(
         self, expense: Expense, purchase: PurchaseRow | None, linked_trip_id: UUID | None
-    ) -> Placement:
+    ) -> TripMatch:
         """`purchase` is the one that `expense` shares, which must be of the trip too."""
         trips = [trip for trip in self.trips if trip.includes_date(expense.date)]
         if purchase is not None:
             # The phone that shared it can have dated it in another time zone.
-            purchase_trip = self.place_purchase(expense.id, purchase).trip
+            purchase_trip = self.match_purchase(expense.id, purchase).trip
             trips = [trip for trip in self._list_trips_near(expense.date) if trip == purchase_trip]
         elif expense.group_id:
             trips = [trip for trip in trips if not self._is_bill_from_home(trip, expense.currency)]
         matches = self._sort_by_currency(trips, expense.currency)
-        return Placement(self._choose_trip(expense.id, linked_trip_id, matches), expense.date)
+        return TripMatch(self._choose_trip(expense.id, linked_trip_id, matches), expense.date)
 
     def _is_bill_from_home(self, trip: Trip, currency: str) -> bool:
         """Shared bills such as rent keep arriving during a trip, so its date is not enough."""

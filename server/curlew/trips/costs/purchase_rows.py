@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
+from functools import cached_property
 from uuid import UUID
 
 from django.db.models import F, OuterRef, Q, Subquery
@@ -40,7 +41,7 @@ class PurchaseRow:
     def is_online(self) -> bool:
         return self.payment_channel == PaymentChannel.ONLINE
 
-    @property
+    @cached_property
     def price(self) -> PurchasePrice:
         # A reversed purchase keeps its last local amount.
         local_amount = self.uncredited_local_amount if self.net_spent_aud else ZERO

@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from datetime import UTC, date, timedelta
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Prefetch, Q, prefetch_related_objects
+from django.db.models import Exists, F, OuterRef, Prefetch, Q, prefetch_related_objects
 from django.db.models.functions import Coalesce
 
+from curlew.core.lookups import InUuidArray
 from curlew.groups.expenses import TIMESTAMP_BIT_COUNT
 from curlew.groups.models import Expense, ExpenseShare, GroupMember, MemberState
 from curlew.splits.models import BillSplit, ShareState, SplitShare
@@ -66,13 +67,15 @@ class CostRecords:
 
 
 def _get_linked_trip_id(member: GroupMember) -> UUID | None:
-    return member.trip_assignment.trip_id if hasattr(member, "trip_assignment") else None
+    trip = member.trip_assignment.trip if hasattr(member, "trip_assignment") else None
+    # A member who became a guest can be taken over by another user.
+    return trip.id if trip and trip.user_id == member.user_id else None
 
 
 def _load_members(user: User) -> dict[UUID, GroupMember]:
     # A removed member that has a user was active before, and their costs outlast the membership.
     members = user.group_members.filter(state__in=[MemberState.ACTIVE, MemberState.REMOVED])
-    return {member.group_id: member for member in members.select_related("trip_assignment")}
+    return {member.group_id: member for member in members.select_related("trip_assignment__trip")}
 
 
 def _load_own_purchases(user: User, scope: CostScope) -> dict[UUID, PurchaseRow]:
@@ -106,7 +109,7 @@ def _load_expenses(
         .values("id")
         .union(
             group_expenses.filter(is_in_scope | Q(group__in=linked_group_ids)).values("id"),
-            expenses.filter(source_transaction__in=purchase_ids).values("id"),
+            expenses.filter(InUuidArray(F("source_transaction"), purchase_ids)).values("id"),
         )
     )
     rows = list(Expense.objects.filter(id__in=expense_ids))
@@ -125,7 +128,7 @@ def _load_splits(user: User, scope: CostScope, purchase_ids: list[UUID]) -> list
     split_ids = own_splits.values("id").union(
         paid_shares.filter(scope.build_time_filter("billed_at", WRAP_UP_PERIOD)).values("split_id"),
         paid_shares.filter(split__in=scope.ids).values("split_id"),
-        BillSplit.objects.filter(source_transaction__in=purchase_ids).values("id"),
+        BillSplit.objects.filter(InUuidArray(F("source_transaction"), purchase_ids)).values("id"),
     )
     shares = SplitShare.objects.filter(state=ShareState.PAID, is_owner=False).select_related(
         "paid_transaction"

@@ -8,8 +8,9 @@ from decimal import Decimal
 from operator import attrgetter
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import F, Q
 
+from curlew.core.lookups import InUuidArray
 from curlew.core.money import ZERO
 from curlew.core.snapshots import read_one_snapshot
 from curlew.trips.costs.building import CostBuilder
@@ -58,7 +59,9 @@ def build_matcher(records: CostRecords) -> TripMatcher:
     }
     if not dates_by_id:
         return TripMatcher([], {})
-    assignments = CostAssignment.objects.filter(user=records.user, cost_id__in=dates_by_id)
+    assignments = CostAssignment.objects.filter(
+        InUuidArray(F("cost_id"), dates_by_id), user=records.user
+    )
     chosen_trip_ids = dict(assignments.values_list("cost_id", "trip_id"))
     named_trip_ids = {*chosen_trip_ids.values(), *map(records.get_linked_trip_id, records.expenses)}
     is_near = Q(

@@ -1,9 +1,11 @@
 import pytest
 
+from curlew.groups.removals import withdraw_from_groups
 from curlew.groups.tests.helpers import (
     JACK,
     MIA,
     SAM,
+    accept_invitation,
     build_equal_shares,
     delete_expense,
     get_member_path,
@@ -22,6 +24,8 @@ from curlew.trips.tests.helpers import (
     list_costs,
     settle_tokyo_purchase,
 )
+from dev.testing.api import create_api_client
+from dev.testing.factories import create_user
 from dev.testing.purchases import PurchaseSimulator, start_paris_purchase
 
 
@@ -150,6 +154,21 @@ def test_former_member_keeps_the_cost_but_not_the_title(api, other_api, group, o
 
     [cost] = list_costs(other_api, other_trip)
     assert (cost["costAUD"], cost["title"], cost["expenseId"]) == ("30.00", "Group expense", None)
+
+
+def test_user_who_takes_over_a_guest_does_not_inherit_a_trip_link(
+    api, other_api, group, other_trip
+):
+    link_group(other_api, group, other_trip)
+    withdraw_from_groups(user=other_api.device_login.user)
+    successor = create_user(legal_name="Priya Shah")
+    successor_api = create_api_client(successor)
+    api.patch(get_member_path(group, JACK), {"mobile": successor.mobile})
+    accept_invitation(successor_api, group)
+
+    add_yen_expense(api, "9000", group)
+
+    assert create_trip(successor_api)["spentAUD"] == "30.00"
 
 
 def test_bill_in_aud_of_an_unlinked_group_does_not_count_abroad(api, group, get_totals):

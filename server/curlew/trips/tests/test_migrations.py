@@ -31,13 +31,13 @@ def migrate_time_zones(api, time_zones_by_country):
     return [get_trip(api, trip)["timeZone"] for trip in trips]
 
 
-def test_old_default_time_zone_that_travellers_do_not_mean_is_replaced(api):
+def test_old_default_time_zone_that_users_do_not_choose_is_replaced(api):
     time_zones = migrate_time_zones(api, {"CA": "America/St_Johns", "XK": "UTC"})
 
     assert time_zones == ["America/Vancouver", "Europe/Belgrade"]
 
 
-def test_time_zone_that_a_traveller_may_have_chosen_is_kept(api):
+def test_time_zone_that_a_user_may_have_chosen_is_kept(api):
     time_zones = {"US": "America/New_York", "ID": "Asia/Jakarta", "CA": "America/Toronto"}
 
     assert migrate_time_zones(api, time_zones) == list(time_zones.values())

@@ -1,5 +1,8 @@
 import pytest
 
+from curlew.loads.models import LowBalanceRule, PauseReason
+from curlew.loads.tests.helpers import create_funding_card
+from curlew.loads.tests.low_balance.helpers import put_top_up
 from curlew.trips.tests.helpers import (
     TOKYO_HOTEL,
     add_yen_expense,
@@ -115,6 +118,38 @@ def test_money_runs_out_on_the_first_day_that_it_cannot_pay(
     add_yen_expense(api, "60000", date="2027-01-07")
 
     assert get_pace(api, trip)["runsOutOn"] == expected_date
+
+
+class TestAutoTopUp:
+    """The budget allows AUD 175 a day, a day costs AUD 100, and the account holds AUD 150."""
+
+    @pytest.fixture(autouse=True)
+    def _spend_and_fund(self, api, user):
+        fund_wallet(user, "150")
+        add_yen_expense(api, "60000", date="2027-01-07")
+
+    def test_money_lasts_if_the_top_ups_cover_a_day(self, api, trip):
+        put_top_up(api, create_funding_card(api))
+
+        assert get_pace(api, trip)["runsOutOn"] is None
+
+    def test_budget_is_affordable_if_the_top_ups_cover_it(self, api, trip):
+        put_top_up(api, create_funding_card(api))
+
+        budget = get_today_budget(api, trip)
+        assert (budget["isAffordable"], budget["remaining"]["amountAUD"]) == (True, "175.00")
+
+    def test_only_whole_top_ups_within_the_daily_maximum_count(self, api, trip):
+        put_top_up(api, create_funding_card(api), amount="50", dailyMax="99")
+
+        pace = get_pace(api, trip)
+        assert (pace["runsOutOn"], pace["affordableDailyAUD"]) == ("2027-01-11", "68.75")
+
+    def test_paused_top_up_does_not_count(self, api, trip):
+        put_top_up(api, create_funding_card(api))
+        LowBalanceRule.objects.update(pause_reason=PauseReason.DECLINED)
+
+        assert get_pace(api, trip)["runsOutOn"] == "2027-01-09"
 
 
 def test_trip_with_no_spending_predicts_nothing(api, trip):
