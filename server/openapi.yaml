@@ -12135,7 +12135,8 @@ components:
         remaining:
           allOf:
           - $ref: '#/components/schemas/ConvertedAmount'
-          description: Negative if overspent, and never above `availableAUD`.
+          description: Negative if overspent, and never above `availableAUD` and a
+            day's top-ups.
         laterAllowanceAUD:
           type: string
           readOnly: true
@@ -12143,7 +12144,8 @@ components:
           description: For each later day, if nothing more is spent today.
         isAffordable:
           type: boolean
-          description: Whether `availableAUD` covers the rest of the budget.
+          description: Whether `availableAUD` and auto top-up cover the rest of the
+            budget.
       required:
       - allowanceAUD
       - isAffordable
@@ -13050,12 +13052,12 @@ components:
         affordableDailyAUD:
           type: string
           readOnly: true
-          description: '`availableAUD` for each remaining day.'
+          description: '`availableAUD` for each remaining day, plus a day''s top-ups.'
         runsOutOn:
           type: string
           format: date
           nullable: true
-          description: Null if `availableAUD` lasts the trip at `dailyAverageAUD`.
+          description: Null if `availableAUD` and auto top-up last the trip at `dailyAverageAUD`.
       required:
       - affordableDailyAUD
       - availableAUD
