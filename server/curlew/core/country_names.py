@@ -12,8 +12,11 @@ OTHER_NAMES_BY_COUNTRY = {
     "CZ": ["czech republic"],
     "GB": ["uk", "britain", "england", "scotland", "wales"],
     "ID": ["bali"],
+    "MO": ["macau"],
     "NL": ["holland"],
     "NZ": ["nz"],
+    "PG": ["png"],
+    "SZ": ["swaziland"],
     "TR": ["turkey"],
     "US": ["us", "usa", "america"],
 }

@@ -41,3 +41,15 @@ def group_countries_by_currency(on_date: date) -> dict[str, list[str]]:
         for currency in list_country_currencies(country, on_date):
             countries_by_currency[currency].append(country)
     return dict(countries_by_currency)
+
+
+def describe_currencies(on_date: date) -> dict[str, dict[str, object]]:
+    """Return each spendable currency's name and countries, as assets/currencies.json has them."""
+    countries_by_currency = group_countries_by_currency(on_date)
+    return {
+        currency: {
+            "name": get_currency_name(currency),
+            "countries": countries_by_currency.get(currency, []),
+        }
+        for currency in sorted(ISO_DECIMAL_PLACES)
+    }

@@ -1,4 +1,4 @@
-"""The words with which users name a kind, state, category, currency or country.
+"""The words with which users name a kind, state, category, currency, country or destination.
 
 The app's copy is assets/search-keywords.json, which `npm run generate:keywords` writes.
 """
@@ -11,6 +11,7 @@ from babel.numbers import get_currency_name
 
 from curlew.core.country_names import LOCALE, iterate_country_names
 from curlew.core.currencies import ISO_DECIMAL_PLACES
+from curlew.core.destination_names import DESTINATION_NAMES_BY_COUNTRY
 from curlew.core.search import normalize_search_text, split_at_punctuation
 
 MIN_PREFIX_LENGTH = 4
@@ -37,13 +38,17 @@ WORDS_BY_KEY = {
     "tag:cash": "cash atm withdrawal withdrawals",
     "tag:work": "work",
     "currency:CNY": "renminbi rmb",
-    "currency:GBP": "sterling",
+    "currency:EUR": "europe",
+    "currency:GBP": "sterling quid",
 }
 
 
 def _iterate_names() -> Iterator[tuple[str, str]]:
     """Yield each key with a text that names it."""
     yield from WORDS_BY_KEY.items()
+    # Only the pickers match these keys: a search for "tokyo" must not find a purchase in Osaka.
+    for country, names_text in DESTINATION_NAMES_BY_COUNTRY.items():
+        yield f"destination:{country}", names_text
     for country, name in iterate_country_names():
         yield f"country:{country}", name
     for currency in ISO_DECIMAL_PLACES:
