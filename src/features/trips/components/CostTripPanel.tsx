@@ -1,6 +1,5 @@
 import { RowGroup } from '../../../components';
-import { useAssignCostTrip, useCostTrip } from '../hooks/useCostTrip';
-import { useNextTrip } from '../hooks/useTrips';
+import { useTripMembership } from '../hooks/useTripMembership';
 import { TripPickerRow } from './TripPickerRow';
 
 interface CostTripPanelProps {
@@ -8,21 +7,15 @@ interface CostTripPanelProps {
   recordId: string;
 }
 
-function AssignablePanel({ recordId }: CostTripPanelProps) {
-  const membership = useCostTrip(recordId).data;
-  const assignment = useAssignCostTrip(recordId);
-  if (!membership?.isAssignable) {
-    return null;
-  }
-  return (
-    <RowGroup>
-      <TripPickerRow trip={membership.trip} assignment={assignment} />
-    </RowGroup>
-  );
-}
-
-/** Shows and changes the trip of the user's part in a bill. With no trips, it makes no request. */
+/** Shows and changes the trip of the user's part in a bill. Renders nothing if they have no trips. */
 export function CostTripPanel({ recordId }: CostTripPanelProps) {
-  const hasTrips = useNextTrip().data?.hasTrips;
-  return hasTrips ? <AssignablePanel recordId={recordId} /> : null;
+  const record = { type: 'cost', id: recordId } as const;
+  const membership = useTripMembership(record);
+  return (
+    membership && (
+      <RowGroup>
+        <TripPickerRow record={record} trip={membership.trip} />
+      </RowGroup>
+    )
+  );
 }

@@ -1,6 +1,4 @@
-import { listPageResults } from '../../../api';
-import { useAssignTrip, useTransactionTrip } from '../hooks/useTransactionTrip';
-import { useTrips } from '../hooks/useTrips';
+import { useTripMembership } from '../hooks/useTripMembership';
 import { TripPickerRow } from './TripPickerRow';
 
 interface TransactionTripRowProps {
@@ -9,12 +7,7 @@ interface TransactionTripRowProps {
 
 /** Shows and changes the trip of a purchase. Renders nothing if the user has no trips. */
 export function TransactionTripRow({ transactionId }: TransactionTripRowProps) {
-  const membership = useTransactionTrip(transactionId).data;
-  const trips = listPageResults(useTrips().data);
-  const assignment = useAssignTrip(transactionId);
-
-  if (!membership?.isAssignable || trips.length === 0) {
-    return null;
-  }
-  return <TripPickerRow trip={membership.trip} assignment={assignment} />;
+  const record = { type: 'transaction', id: transactionId } as const;
+  const membership = useTripMembership(record);
+  return membership && <TripPickerRow record={record} trip={membership.trip} />;
 }

@@ -1,23 +1,22 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
 import { PickerRow, useToast } from '../../../components';
 import { useDisclosure } from '../../../hooks';
+import { useAssignTrip } from '../hooks/useTripMembership';
+import type { TripRecord } from '../hooks/useTripMembership';
 import type { Trip } from '../types';
 import { TripPickerSheet } from './TripPickerSheet';
 
-type Membership = Schemas['TransactionTrip'];
-
 interface TripPickerRowProps {
-  trip: Membership['trip'];
-  /** Takes the id of the selected trip, or null for none. */
-  assignment: UseMutationResult<Membership, Error, string | null>;
+  record: TripRecord;
+  trip: Schemas['TransactionTrip']['trip'];
 }
 
-export function TripPickerRow({ trip, assignment }: TripPickerRowProps) {
+export function TripPickerRow({ record, trip }: TripPickerRowProps) {
   const { t } = useTranslation('trips');
   const isOffline = useIsOffline();
+  const assignment = useAssignTrip(record);
   const sheet = useDisclosure();
   const { showToast, showErrorToast } = useToast();
 
