@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  buildPage,
   createInMemoryApi,
   defineRoute,
+  openTab,
   pressButton,
   publishAccountChange,
   renderApp,
@@ -44,6 +46,7 @@ function renderAppWithTrip(fields, { wrapUp = {}, services = {} } = {}) {
   const api = createInMemoryApi();
   api.addRoutes(
     defineRoute('get', '/trips/current', () => ({ trip })),
+    defineRoute('get', '/trips', () => buildPage([trip])),
     defineRoute('get', '/trips/{id}', () => trip),
     defineRoute('get', '/trips/{id}/wrap-up', () => ({
       ...EMPTY_WRAP_UP,
@@ -123,6 +126,26 @@ describe('after the day of the last response ends', () => {
     expect(
       screen.getByText("Today's figures haven't loaded yet")
     ).toBeVisible();
+  });
+
+  test('the wrap-up omits the day number', async () => {
+    await renderAppAtMidnight();
+    await pressButton(/^Japan/);
+
+    await pressButton(/^Wrap up/);
+
+    expect(screen.getByText('Japan · 1 day')).toBeVisible();
+  });
+
+  test('the list of trips omits the day number', async () => {
+    const { api } = await renderAppWithPace({ secondsUntilDayEnds: 60 });
+    await openTab('Profile');
+    await pressButton(/^Trips/);
+    api.setNetwork(stallRequest);
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText(/Jan.* · 1 day$/)).toBeVisible();
   });
 
   test("an open Home fetches the new day's figures", async () => {

@@ -12,6 +12,7 @@ import { CategoryBreakdown } from '../components/CategoryBreakdown';
 import { WrapUpChecklist } from '../components/WrapUpChecklist';
 import { WrapUpSummary } from '../components/WrapUpSummary';
 import { useTrip, useTripWrapUp } from '../hooks/useTrip';
+import { useUnexpiredTrip } from '../hooks/useUnexpiredTrip';
 import { getSummaryPhase } from '../tripSummary';
 
 export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
@@ -19,6 +20,7 @@ export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
   const { tw } = useTheme();
   const { tripId } = route.params;
   const tripQuery = useTrip(tripId);
+  const unexpiredTrip = useUnexpiredTrip(tripQuery.data, tripQuery);
   const wrapUpQuery = useTripWrapUp(tripId);
   const phase = tripQuery.data ? getSummaryPhase(tripQuery.data) : 'ended';
 
@@ -31,7 +33,7 @@ export function TripWrapUpScreen({ route }: StackScreenProps<'TripWrapUp'>) {
       }
     >
       <QueryContent
-        query={tripQuery}
+        query={{ ...tripQuery, data: unexpiredTrip }}
         skeleton={
           <>
             <Skeleton style={tw`h-60`} />

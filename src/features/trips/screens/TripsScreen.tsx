@@ -16,6 +16,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { TripTile } from '../components/TripTile';
 import { useTrips } from '../hooks/useTrips';
+import { useDayNumberLookup } from '../hooks/useUnexpiredTrip';
 import type { Trip } from '../types';
 
 export function TripsScreen({ navigation }: StackScreenProps<'Trips'>) {
@@ -23,6 +24,7 @@ export function TripsScreen({ navigation }: StackScreenProps<'Trips'>) {
   const { tw } = useTheme();
   const isOffline = useIsOffline();
   const tripsQuery = useTrips();
+  const lookUpDayNumber = useDayNumberLookup();
 
   function handleCreate(): void {
     navigation.navigate('TripForm');
@@ -34,7 +36,7 @@ export function TripsScreen({ navigation }: StackScreenProps<'Trips'>) {
         {trip.state !== previousItem?.state && (
           <Section title={t(`states.${trip.state}`)} />
         )}
-        <TripTile trip={trip} />
+        <TripTile trip={{ ...trip, dayNumber: lookUpDayNumber(trip) }} />
       </View>
     );
   }
