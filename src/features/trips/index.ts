@@ -5,7 +5,12 @@ export { OlderTripsButton } from './components/OlderTripsButton';
 export { TransactionTripRow } from './components/TransactionTripRow';
 export { TripPickerSheet } from './components/TripPickerSheet';
 export { usePhoneTimeZoneReport } from './hooks/usePhoneTimeZoneReport';
-export { useCurrentTrip, useTripCurrency, useTrips } from './hooks/useTrips';
+export {
+  useCurrentTrip,
+  useNextTrip,
+  useTripCurrency,
+  useTrips,
+} from './hooks/useTrips';
 export { CountCashScreen } from './screens/CountCashScreen';
 export { TripDetailScreen } from './screens/TripDetailScreen';
 export { TripFormScreen } from './screens/TripFormScreen';
