@@ -1,39 +1,14 @@
-import { CountryFlag, OptionSheet } from '../../src/components';
+import { CountrySheet } from '../../src/components';
 import type { CountryPickerProps } from '../../src/services';
-import { getCountryName } from '../../src/utils/countries';
+import {
+  CURRENCY_CODES,
+  listCurrencyCountryCodes,
+} from '../../src/utils/currencies';
 
-const SAMPLE_COUNTRY_CODES = [
-  'FJ',
-  'FR',
-  'ID',
-  'IT',
-  'JP',
-  'JO',
-  'MX',
-  'NZ',
-  'TH',
-  'GB',
-  'US',
-  'VN',
+const COUNTRY_CODES = [
+  ...new Set(CURRENCY_CODES.flatMap(listCurrencyCountryCodes)),
 ];
 
-export function CountryPickerStandIn({
-  isVisible,
-  onPick,
-  onClose,
-}: CountryPickerProps) {
-  const options = SAMPLE_COUNTRY_CODES.map((countryCode) => ({
-    value: countryCode,
-    label: getCountryName(countryCode),
-    leading: <CountryFlag countryCode={countryCode} />,
-  }));
-  return (
-    <OptionSheet
-      isVisible={isVisible}
-      title="Country"
-      options={options}
-      onSelect={onPick}
-      onClose={onClose}
-    />
-  );
+export function CountryPickerStandIn(props: CountryPickerProps) {
+  return <CountrySheet {...props} countryCodes={COUNTRY_CODES} />;
 }

@@ -36,6 +36,9 @@ test('transactions', async ({ page }) => {
   await openHistory(page, user);
   await captureScreen(page, 'transactions-full');
 
+  await getButton(page, 'Wallet').click();
+  await captureScreen(page, 'transactions-wallet-sheet');
+  await getButton(page, 'All wallets').click();
   await getButton(page, 'Category').click();
   await captureScreen(page, 'transactions-filter-sheet');
   await getButton(page, 'Accommodation').click();

@@ -59,7 +59,12 @@ test('planning a trip', async ({ page }) => {
   await getField(page, 'Budget in AUD (optional)').fill('12.345');
   await getButton(page, 'Save trip').click();
   await captureScreen(page, 'trips-form-errors');
-  await addCountry(page, 'Thailand');
+  await getButton(page, 'Add a country').click();
+  await captureWhenVisible(page, 'Albania', 'trips-countries');
+  await page.getByRole('searchbox').fill('Phuket');
+  await captureScreen(page, 'trips-countries-search');
+  await getButton(page, 'Thailand').click();
+  await page.getByRole('searchbox').waitFor({ state: 'hidden' });
   await addCountry(page, 'Vietnam');
   await pickDate(page, 'First day', getDateAfter(20));
   await pickDate(page, 'Last day', getDateAfter(40));

@@ -13,9 +13,11 @@ test('wallets', async ({ page, context }) => {
   await openTab(page, 'Wallets');
   await expect(getButton(page, /^USD/)).toBeVisible();
   await captureScreen(page, 'wallets-full');
+  await page.getByRole('searchbox').fill('dollars');
+  await captureScreen(page, 'wallets-search');
   await context.setOffline(true);
   await page.getByRole('searchbox').fill('Mexico');
-  await captureScreen(page, 'wallets-offline-no-match');
+  await captureScreen(page, 'wallets-offline-no-wallet');
 });
 
 test('wallets with long values', async ({ page }) => {

@@ -93,6 +93,7 @@ export function checkPayment(page, name) {
 export async function fillHotelAddress(page) {
   await getButton(page, 'Overseas').click();
   await getButton(page, /^Country/).click();
+  await page.getByRole('searchbox').fill('Japan');
   await getButton(page, 'Japan').click();
   await getButton(page, 'Japan').waitFor({ state: 'hidden' });
   await getField(page, 'Hotel or host').fill('Sakura Ryokan');

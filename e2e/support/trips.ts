@@ -32,7 +32,9 @@ export function createEndedTrip(user) {
 
 export async function addCountry(page, name) {
   await getButton(page, 'Add a country').click();
+  await page.getByRole('searchbox').fill(name);
   await getButton(page, name).click();
+  await page.getByRole('searchbox').waitFor({ state: 'hidden' });
 }
 
 /** Withdraws EUR 100 for AUD 165 in Paris. */

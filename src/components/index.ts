@@ -83,11 +83,13 @@ export { BankAccountRows } from './lists/BankAccountRows';
 export { DetailRow } from './lists/DetailRow';
 export { Footnote } from './lists/Footnote';
 export { ListRow } from './lists/ListRow';
+export type { Option } from './lists/OptionRow';
 export { PagedList } from './lists/PagedList';
 export type { ItemNeighbours, PagedQuery } from './lists/PagedList';
 export { PickerRow } from './lists/PickerRow';
 export { RowAction } from './lists/RowAction';
 export { RowGroup } from './lists/RowGroup';
+export { SearchableOptionList } from './lists/SearchableOptionList';
 export { SwitchRow } from './lists/SwitchRow';
 export { TimelineRow } from './lists/TimelineRow';
 export { AmountPanel } from './money/AmountPanel';
@@ -103,10 +105,10 @@ export type { SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
 export { LockOverlayHost } from './overlays/LockOverlayHost';
+export { CountrySheet } from './overlays/CountrySheet';
 export { DateRangeSheet } from './overlays/DateRangeSheet';
 export type { DateRangePreset } from './overlays/DateRangeSheet';
 export { OptionSheet } from './overlays/OptionSheet';
-export type { Option } from './overlays/OptionSheet';
 export {
   ToastProvider,
   useToast,
@@ -119,6 +121,7 @@ export type { RefreshableQuery } from './states/ConnectionBanner';
 export { EmptyState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
 export { ErrorNotice } from './states/ErrorNotice';
+export { NoCodeMatch } from './states/NoCodeMatch';
 export { Notice } from './states/Notice';
 export { PermissionNotice } from './states/PermissionNotice';
 export { QueryContent } from './states/QueryContent';

@@ -1,3 +1,4 @@
+import currenciesByCode from '../../assets/currencies.json';
 import type { WalletCurrency } from '../api/types';
 import { i18n } from '../i18n';
 
@@ -32,15 +33,20 @@ export const WALLET_CURRENCY_FORMATS: Record<WalletCurrency, CurrencyFormat> = {
   ZAR: { symbol: 'R', decimalPlaces: 2 },
 };
 
-const EURO_AREA_COUNTRY_CODES =
-  'AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK'.split(' ');
+const currencies: Record<string, { name: string; countries: string[] }> =
+  currenciesByCode;
+
+/** Every currency that a card can pay in. */
+export const CURRENCY_CODES = Object.keys(currencies);
 
 export function isWalletCurrency(currency: string): currency is WalletCurrency {
   return Object.hasOwn(WALLET_CURRENCY_FORMATS, currency);
 }
 
-export function getCurrencyName(currency: WalletCurrency): string {
-  return i18n.t(`${currency}.name`, { ns: 'currencies' });
+export function getCurrencyName(currency: string): string {
+  return isWalletCurrency(currency)
+    ? i18n.t(`${currency}.name`, { ns: 'currencies' })
+    : (currencies[currency]?.name ?? currency);
 }
 
 /** An ISO 4217 code starts with the code of its issuing country, or with "EU". */
@@ -49,8 +55,14 @@ export function getCurrencyCountryCode(currency: string): string {
 }
 
 export function listCurrencyCountryCodes(currency: string): string[] {
-  return [
-    getCurrencyCountryCode(currency),
-    ...(currency === 'EUR' ? EURO_AREA_COUNTRY_CODES : []),
-  ];
+  return currencies[currency]?.countries ?? [];
+}
+
+/** Returns the national currencies of `countryCode`, or the euro if it uses that. */
+export function listIssuedCurrencies(countryCode: string): string[] {
+  return CURRENCY_CODES.filter((currency) =>
+    currency === 'EUR'
+      ? listCurrencyCountryCodes(currency).includes(countryCode)
+      : currency.startsWith(countryCode)
+  );
 }

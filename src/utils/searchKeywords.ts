@@ -7,6 +7,12 @@ const PUNCTUATION_PATTERN =
   /[!-\-/:-@[-`{-~\u00a1-\u00bf\u0e3f\u2010-\u22ff\u3001-\u3003\u3008-\u301f\u30fb]|(?<!\d)\.|\.(?!\d)/;
 
 const KEYS_BY_KEYWORD = new Map<string, string[]>(Object.entries(keywords));
+const KEYWORDS_BY_KEY = new Map<string, string[]>();
+for (const [keyword, keys] of KEYS_BY_KEYWORD) {
+  for (const key of keys) {
+    KEYWORDS_BY_KEY.set(key, [...(KEYWORDS_BY_KEY.get(key) ?? []), keyword]);
+  }
+}
 
 /** Converts "Joe's 7-Eleven €49,90" to [["joes"], ["7", "eleven"], ["49.90"]]. */
 export function splitIntoWordParts(text: string): string[][] {
@@ -29,23 +35,7 @@ export function listKeywordKeys(word: string): string[] {
   );
 }
 
-/** Returns a test of whether `searchText` names a currency or a place that uses it, like "Bali". */
-export function buildCurrencyMatcher(
-  searchText: string
-): (currency: string, countries: readonly string[]) => boolean {
-  const keysOfEachWord = splitIntoWordParts(searchText).map((parts) =>
-    listKeywordKeys(parts.join(''))
-  );
-  return (currency, countries) => {
-    const currencyKeys = [
-      `currency:${currency}`,
-      ...countries.map((country) => `country:${country}`),
-    ];
-    return (
-      keysOfEachWord.length > 0 &&
-      keysOfEachWord.every((keys) =>
-        keys.some((key) => currencyKeys.includes(key))
-      )
-    );
-  };
+/** Returns the keywords of `keys`, such as "uk" and "britain" for "country:GB". */
+export function listKeywords(keys: readonly string[]): string[] {
+  return keys.flatMap((key) => KEYWORDS_BY_KEY.get(key) ?? []);
 }

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useDisclosure } from '../../hooks';
 import { PickerField } from '../fields/PickerField';
+import type { Option } from '../lists/OptionRow';
 import { OptionSheet } from '../overlays/OptionSheet';
-import type { Option } from '../overlays/OptionSheet';
 
 interface FormSelectFieldProps {
   name: string;

@@ -1,20 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { useTheme } from '../../theme';
-import { ListRow } from '../lists/ListRow';
+import type { CodeType } from '../../utils/pickerSearch';
+import { OptionRow } from '../lists/OptionRow';
+import type { Option } from '../lists/OptionRow';
 import { RowGroup } from '../lists/RowGroup';
+import { SearchableOptionList } from '../lists/SearchableOptionList';
 import { BottomSheet } from './BottomSheet';
 import type { BottomSheetProps } from './BottomSheet';
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  description?: string;
-  leading?: ReactNode;
-}
-
 interface OptionSheetProps<Value> extends Omit<BottomSheetProps, 'children'> {
   options: readonly Option<Value>[];
+  /** Adds a search field, for options whose values are codes of this type. */
+  codeType?: CodeType;
   selectedValue?: Value;
   /** The sheet closes by itself after a selection. */
   onSelect: (value: Value) => void;
@@ -22,32 +17,37 @@ interface OptionSheetProps<Value> extends Omit<BottomSheetProps, 'children'> {
 
 export function OptionSheet<Value extends string>({
   options,
+  codeType,
   selectedValue,
   onSelect,
   ...sheetProps
 }: OptionSheetProps<Value>) {
-  const { colors } = useTheme();
   function handleSelect(value: Value): void {
     onSelect(value);
     sheetProps.onClose();
   }
 
+  if (codeType) {
+    return (
+      <BottomSheet {...sheetProps} isFullHeight isScrollable={false}>
+        <SearchableOptionList
+          codeType={codeType}
+          options={options}
+          selectedValue={selectedValue}
+          onSelect={handleSelect}
+        />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet {...sheetProps}>
       <RowGroup>
-        {options.map(({ value, label, description, leading }) => (
-          <ListRow
-            key={value}
-            title={label}
-            subtitle={description}
-            leading={leading}
-            isSelected={value === selectedValue}
-            trailing={
-              value === selectedValue ? (
-                <Check size={20} color={colors.accent} />
-              ) : null
-            }
-            onPress={() => handleSelect(value)}
+        {options.map((option) => (
+          <OptionRow
+            key={option.value}
+            option={option}
+            isSelected={option.value === selectedValue}
+            onPress={() => handleSelect(option.value)}
           />
         ))}
       </RowGroup>

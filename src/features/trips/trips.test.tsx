@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   renderApp,
+  typeText,
 } from '../../../dev/testing';
 import { JAPAN, JAPAN_TRIP, THAILAND } from '../../../dev/testing/trips';
 
@@ -12,6 +13,12 @@ function renderAppWithTrip(trip) {
   const api = createInMemoryApi();
   api.addRoutes(defineRoute('get', '/trips/current', () => ({ trip })));
   return renderApp({ api });
+}
+
+async function addCountry(countryName) {
+  await pressButton('Add a country');
+  await typeText('Country or city', countryName);
+  await pressButton(countryName);
 }
 
 async function startTripTo(...countryNames) {
@@ -26,8 +33,7 @@ async function startTripTo(...countryNames) {
   );
   await pressButton(/^Plan a trip/);
   for (const countryName of countryNames) {
-    await pressButton('Add a country');
-    await pressButton(countryName);
+    await addCountry(countryName);
   }
 }
 
@@ -97,8 +103,7 @@ test('removing a destination drops its time zone', async () => {
   await startTripTo('Thailand', 'Japan');
 
   await pressButton('Remove Thailand');
-  await pressButton('Add a country');
-  await pressButton('Thailand');
+  await addCountry('Thailand');
 
   expect(screen.getByLabelText('Time zone: Tokyo')).toBeVisible();
 });

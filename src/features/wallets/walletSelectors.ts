@@ -1,14 +1,12 @@
 import Big from 'big.js';
 import type { Schemas, WalletCurrency } from '../../api';
 import type { ColorName } from '../../theme';
-import { getCountryName } from '../../utils/countries';
 import {
+  CURRENCY_CODES,
   HOME_CURRENCY,
-  getCurrencyName,
-  listCurrencyCountryCodes,
+  isWalletCurrency,
 } from '../../utils/currencies';
-import { buildCurrencyMatcher } from '../../utils/searchKeywords';
-import { matchesSearchText } from '../../utils/text';
+import { findBestCurrency, searchByCode } from '../../utils/pickerSearch';
 
 export type Wallet = Schemas['Wallet'];
 
@@ -63,18 +61,23 @@ export function chooseForeignCurrency(
   return foreignWallet?.currency ?? 'USD';
 }
 
+/** Returns the matching wallets, best first, or else the currency that matches and has none. */
 export function searchWallets(
   wallets: readonly Wallet[],
   searchText: string
-): Wallet[] {
-  const matchesKeywords = buildCurrencyMatcher(searchText);
-  return wallets.filter(
-    ({ currency }) =>
-      matchesKeywords(currency, listCurrencyCountryCodes(currency)) ||
-      matchesSearchText(searchText, [
-        currency,
-        getCurrencyName(currency),
-        ...listCurrencyCountryCodes(currency).map(getCountryName),
-      ])
+): { matchingWallets: readonly Wallet[]; currencyWithoutWallet?: string } {
+  const matchingWallets = searchByCode(
+    'currency',
+    wallets,
+    ({ currency }) => currency,
+    searchText
   );
+  const bestMatch = findBestCurrency(CURRENCY_CODES, searchText);
+  if (!bestMatch || isWalletCurrency(bestMatch.currency)) {
+    return { matchingWallets };
+  }
+  // "Samoa" means WST, so the USD of American Samoa would mislead.
+  return bestMatch.isPrefix && matchingWallets.length > 0
+    ? { matchingWallets }
+    : { matchingWallets: [], currencyWithoutWallet: bestMatch.currency };
 }

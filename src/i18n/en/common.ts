@@ -35,7 +35,18 @@ export const common = {
   currencyButton: '{{label}} currency: {{currency}}',
   list: '{{leadingItems}} and {{lastItem}}',
   chooseCountry: 'Choose a country',
-  searchCountries: 'Search countries',
+  codeSearch: {
+    country: {
+      placeholder: 'Country or city',
+      noMatch: 'No country matches',
+      hint: "Check the spelling, or try the country's name.",
+    },
+    currency: {
+      placeholder: 'Currency, country or city',
+      noMatch: 'No currency matches',
+      hint: 'Try a country, or a code like EUR.',
+    },
+  },
   dateRange: {
     startDate: 'From',
     endDate: 'To',

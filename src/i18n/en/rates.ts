@@ -11,12 +11,5 @@ export const rates = {
     message: 'It needs a few days of rates.',
   },
   setTarget: 'Set a target',
-  picker: {
-    title: 'Currency',
-    search: 'Currency or country',
-    noMatch: {
-      title: 'No currency matches',
-      message: 'Try a country, or a code like MXN.',
-    },
-  },
+  picker: { title: 'Currency' },
 } as const;

@@ -1,6 +1,5 @@
 export const wallets = {
   title: 'Wallets',
-  search: 'Currency or country',
   priceCheck: 'Price check',
   emptyWalletsTitle: 'Ready when you are',
   approximately: '≈ {{amount}}',
@@ -23,8 +22,9 @@ export const wallets = {
     days_one: 'a day ago',
     days_other: '{{count}} days ago',
   },
-  noMatch: {
-    title: 'No wallet for that',
-    message: 'Your card still works there. It pays from AUD, with no fee.',
+  noWallet: {
+    title: 'Spend {{currency}} from your AUD',
+    message:
+      "There's no {{name}} wallet, but your card still works wherever it's accepted. It pays from your AUD wallet, with no fee.",
   },
 } as const;

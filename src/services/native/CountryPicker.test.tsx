@@ -12,9 +12,9 @@ async function openPicker() {
   return onPick;
 }
 
-test('a search result reports its country code', async () => {
+test("a city's search result reports its country code", async () => {
   const onPick = await openPicker();
-  await typeText('Search countries', 'japan');
+  await typeText('Country or city', 'tokyo');
 
   await pressButton('Japan');
 
@@ -24,7 +24,7 @@ test('a search result reports its country code', async () => {
 test('Australia is not a destination', async () => {
   await openPicker();
 
-  await typeText('Search countries', 'australia');
+  await typeText('Country or city', 'australia');
 
   expect(screen.queryByText('Australia')).toBeNull();
 });

@@ -27,7 +27,7 @@ export function PriceCurrencyScreen({
       isScrollable={false}
     >
       <CurrencyPicker
-        options={rates}
+        currencies={rates.map(({ currency }) => currency)}
         selectedCurrency={selectedCurrency}
         onSelect={handleSelect}
       />

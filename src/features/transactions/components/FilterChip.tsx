@@ -11,6 +11,8 @@ interface FilterChipProps<Value> {
   /** For the first option, if the others have a `leading` element. */
   icon: LucideIcon;
   options: Option<Value>[];
+  /** Makes the options searchable. */
+  codeType?: 'currency';
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
@@ -20,6 +22,7 @@ export function FilterChip<Value extends string>({
   name,
   icon,
   options,
+  codeType,
   value,
   onChange,
 }: FilterChipProps<Value>) {
@@ -45,6 +48,7 @@ export function FilterChip<Value extends string>({
       <OptionSheet<Value | typeof ANY_VALUE>
         isVisible={sheet.isOpen}
         title={title}
+        codeType={codeType}
         options={[anyOption, ...options]}
         selectedValue={value ?? ANY_VALUE}
         onSelect={(selectedValue) =>

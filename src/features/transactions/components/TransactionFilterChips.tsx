@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, CurrencyFlag, IconBadge } from '../../../components';
 import type { Option } from '../../../components';
 import { getCurrencyName } from '../../../utils/currencies';
-import { sortByValue, useWallets } from '../../wallets';
+import { findWallet, sortByValue, useWallets } from '../../wallets';
 import { CATEGORY_BADGES } from '../categories';
 import type { TransactionFilters } from '../transactionFilters';
 import type { Transaction } from '../types';
@@ -39,8 +39,8 @@ export function TransactionFilterChips({
 }: TransactionFilterChipsProps) {
   const { t } = useTranslation('transactions');
   const { data: wallets = [] } = useWallets();
-  const walletOptions = sortByValue(wallets).map(({ id, currency }) => ({
-    value: id,
+  const walletOptions = sortByValue(wallets).map(({ currency }) => ({
+    value: currency,
     label: currency,
     description: getCurrencyName(currency),
     leading: <CurrencyFlag currency={currency} />,
@@ -89,8 +89,14 @@ export function TransactionFilterChips({
         name="walletId"
         icon={Wallet}
         options={walletOptions}
-        value={filters.walletId}
-        onChange={(walletId) => onChange({ ...filters, walletId })}
+        codeType="currency"
+        value={wallets.find(({ id }) => id === filters.walletId)?.currency}
+        onChange={(currency) =>
+          onChange({
+            ...filters,
+            walletId: currency && findWallet(wallets, currency)?.id,
+          })
+        }
       />
     </ChipRow>
   );

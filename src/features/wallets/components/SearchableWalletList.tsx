@@ -1,10 +1,11 @@
-import Globe from 'lucide-react-native/icons/globe';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WalletCurrency } from '../../../api';
 import {
   EmptyState,
+  NoCodeMatch,
   QueryContent,
   RowGroup,
   SearchField,
@@ -12,8 +13,10 @@ import {
   SkeletonRows,
 } from '../../../components';
 import { useTheme } from '../../../theme';
+import { getCurrencyName } from '../../../utils/currencies';
+import { isBlankSearch } from '../../../utils/pickerSearch';
 import { useWallets } from '../hooks/useWallets';
-import { partitionWallets, searchWallets } from '../walletSelectors';
+import { hasMoney, partitionWallets, searchWallets } from '../walletSelectors';
 import type { Wallet } from '../walletSelectors';
 import { RateAgeCaption } from './RateAgeCaption';
 import { WalletRow } from './WalletRow';
@@ -28,12 +31,12 @@ export function SearchableWalletList({
   onSelect,
   fundedWalletsAction,
 }: SearchableWalletListProps) {
-  const { t } = useTranslation('wallets');
+  const { t } = useTranslation(['wallets', 'common']);
   const { tw } = useTheme();
   const walletsQuery = useWallets();
   const [searchText, setSearchText] = useState('');
 
-  function renderRows(wallets: Wallet[]) {
+  function renderRows(wallets: readonly Wallet[]) {
     return (
       <RowGroup>
         {wallets.map((wallet) => (
@@ -47,27 +50,50 @@ export function SearchableWalletList({
     );
   }
 
-  function renderWallets(wallets: Wallet[]) {
-    const matchingWallets = searchWallets(wallets, searchText);
-    if (matchingWallets.length === 0) {
+  function renderRateAge(wallets: readonly Wallet[]) {
+    return (
+      <RateAgeCaption
+        values={wallets.filter(hasMoney)}
+        query={walletsQuery}
+        style={tw`px-4`}
+      />
+    );
+  }
+
+  function renderMatches(wallets: Wallet[]) {
+    const { matchingWallets, currencyWithoutWallet } = searchWallets(
+      wallets,
+      searchText
+    );
+    if (currencyWithoutWallet) {
       return (
         <EmptyState
-          icon={Globe}
-          title={t('noMatch.title')}
-          message={t('noMatch.message')}
+          icon={CreditCard}
+          title={t('noWallet.title', { currency: currencyWithoutWallet })}
+          message={t('noWallet.message', {
+            name: getCurrencyName(currencyWithoutWallet),
+          })}
         />
       );
     }
-    const { fundedWallets, emptyWallets } = partitionWallets(matchingWallets);
+    if (matchingWallets.length === 0) {
+      return <NoCodeMatch codeType="currency" />;
+    }
+    return (
+      <>
+        {renderRows(matchingWallets)}
+        {renderRateAge(matchingWallets)}
+      </>
+    );
+  }
+
+  function renderAllWallets(wallets: Wallet[]) {
+    const { fundedWallets, emptyWallets } = partitionWallets(wallets);
     return (
       <>
         {fundedWallets.length > 0 && renderRows(fundedWallets)}
-        <RateAgeCaption
-          values={fundedWallets}
-          query={walletsQuery}
-          style={tw`px-4`}
-        />
-        {fundedWallets.length > 0 && searchText === '' && fundedWalletsAction}
+        {renderRateAge(fundedWallets)}
+        {fundedWallets.length > 0 && fundedWalletsAction}
         {emptyWallets.length > 0 && (
           <Section title={t('emptyWalletsTitle')}>
             {renderRows(emptyWallets)}
@@ -80,7 +106,7 @@ export function SearchableWalletList({
   return (
     <>
       <SearchField
-        placeholder={t('search')}
+        placeholder={t('common:codeSearch.currency.placeholder')}
         value={searchText}
         onChangeText={setSearchText}
       />
@@ -88,7 +114,7 @@ export function SearchableWalletList({
         query={walletsQuery}
         skeleton={<SkeletonRows rowCount={9} />}
       >
-        {renderWallets}
+        {isBlankSearch(searchText) ? renderAllWallets : renderMatches}
       </QueryContent>
     </>
   );

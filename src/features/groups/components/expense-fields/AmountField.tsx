@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { STALE_TIMES_MS } from '../../../../api';
 import { AmountPanel, BottomSheet } from '../../../../components';
 import { useDisclosure } from '../../../../hooks';
-import {
-  HOME_CURRENCY,
-  getCurrencyName,
-  listCurrencyCountryCodes,
-} from '../../../../utils/currencies';
+import { HOME_CURRENCY } from '../../../../utils/currencies';
 import { formatAmount, formatMoney } from '../../../../utils/money';
 import { getTypingError } from '../../../../utils/parseAmount';
 import { CurrencyPicker, useRates } from '../../../rates';
@@ -17,12 +13,6 @@ import { estimateAmountAUD, parseDraftAmount } from '../../expenseDraft';
 import type { ExpenseDraft } from '../../expenseDraft';
 import { useCurrencyLookup } from '../../hooks/useCurrencyLookup';
 import { useDraft } from '../../hooks/useExpenseForm';
-
-const HOME_CURRENCY_OPTION = {
-  currency: HOME_CURRENCY,
-  name: getCurrencyName(HOME_CURRENCY),
-  countries: listCurrencyCountryCodes(HOME_CURRENCY),
-};
 
 interface AmountFieldProps {
   isReadOnly: boolean;
@@ -95,7 +85,7 @@ export function AmountField({ isReadOnly }: AmountFieldProps) {
         onClose={picker.close}
       >
         <CurrencyPicker
-          options={[HOME_CURRENCY_OPTION, ...rates]}
+          currencies={[HOME_CURRENCY, ...rates.map((rate) => rate.currency)]}
           selectedCurrency={code}
           onSelect={handleSelect}
         />
