@@ -14,8 +14,18 @@ from curlew.core.errors import (
     NotFoundError,
     RequestTooLargeError,
     ServerError,
+    ThrottledError,
 )
+from curlew.core.framework_messages import replace_framework_message
 from curlew.core.serializers import convert_to_camel_case
+
+UNREADABLE_REQUEST_MESSAGE = "Something went wrong with that request. Update Curlew and try again."
+MESSAGES_BY_EXCEPTION_CODE = {
+    "not_authenticated": "You've been signed out. Sign in again.",
+    "not_found": NotFoundError.message,
+    "permission_denied": "You don't have access to that.",
+    "throttled": ThrottledError.message,
+}
 
 
 def serialize_error(error: ApiError) -> dict[str, Any]:
@@ -30,7 +40,7 @@ def _flatten_field_errors(detail: Any, path: tuple[str, ...] = ()) -> dict[str, 
     if isinstance(detail, str):
         detail = [detail]
     if detail and isinstance(detail, list) and isinstance(detail[0], str):
-        return {".".join(path): [str(message) for message in detail]}
+        return {".".join(path): [replace_framework_message(message) for message in detail]}
 
     field_errors: dict[str, list[str]] = {}
     for key, child in detail.items() if isinstance(detail, dict) else enumerate(detail):
@@ -59,8 +69,9 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
 
     response = exception_handler(exception, context)
     if response is not None:
-        detail = response.data["detail"]
-        response.data = {"code": detail.code, "message": str(detail)}
+        code = response.data["detail"].code
+        message = MESSAGES_BY_EXCEPTION_CODE.get(code, UNREADABLE_REQUEST_MESSAGE)
+        response.data = {"code": code, "message": message}
     return response
 
 

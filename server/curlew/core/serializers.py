@@ -5,6 +5,8 @@ from typing import Any
 
 from rest_framework import serializers
 
+from curlew.core.framework_messages import EMPTY_MESSAGE
+
 
 @cache
 def convert_to_camel_case(name: str) -> str:
@@ -54,7 +56,7 @@ def require_fields(attrs: dict[str, Any], messages_by_field_name: dict[str, str]
 def parse_input(serializer_class: type[CamelCaseSerializer], data: Any) -> dict[str, Any]:
     """Validate a request body or query string, and return it with snake_case keys."""
     if data is None:
-        raise serializers.ValidationError({"non_field_errors": "The body must not be null."})
+        raise serializers.ValidationError({"non_field_errors": EMPTY_MESSAGE})
     serializer = serializer_class(data=data)
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)

@@ -23,7 +23,7 @@ class CoordinatesField(serializers.Field):
 
     def to_internal_value(self, data: Any) -> Coordinates:
         try:
-            latitude, longitude = map(float, data.split(","))
+            latitude, longitude = map(float, str(data).split(","))
         except ValueError:
             self.fail("invalid")
         if not (abs(latitude) <= 90 and abs(longitude) <= 180):

@@ -7,7 +7,6 @@ from curlew.core.errors import ApiError
 
 class LoginEndedError(AuthenticationFailed):
     default_code = "not_authenticated"
-    default_detail = "You've been signed out. Sign in again."
 
 
 class KycPendingError(ApiError):

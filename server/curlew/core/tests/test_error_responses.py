@@ -32,7 +32,7 @@ def test_body_that_is_not_an_object_is_rejected(api):
 def test_null_body_is_rejected(api):
     response = api.post("/api/v1/quotes", "null", content_type="application/json")
 
-    assert response.json()["fieldErrors"] == {"nonFieldErrors": ["The body must not be null."]}
+    assert response.json()["fieldErrors"] == {"nonFieldErrors": ["This can't be left empty."]}
 
 
 def test_field_errors_use_camel_case_names(api):
