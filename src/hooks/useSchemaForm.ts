@@ -7,8 +7,9 @@ import type {
   Path,
   UseFormReturn,
 } from 'react-hook-form';
-import type { $ZodType } from 'zod/v4/core';
+import type { $ZodRawIssue, $ZodType } from 'zod/v4/core';
 import { ApiError } from '../api';
+import { i18n } from '../i18n';
 import { logError, useServices } from '../services';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
@@ -26,6 +27,16 @@ export interface SchemaForm<Input extends FieldValues, Output> {
   clearSubmitError: () => void;
 }
 
+/** Replaces zod's own message for a check that has none. */
+function describeIssue(issue: $ZodRawIssue): string {
+  if (issue.code === 'too_big' && issue.origin === 'string') {
+    return i18n.t('fieldErrors.tooLong', { maxLength: Number(issue.maximum) });
+  }
+  return i18n.t(
+    (issue.input ?? '') === '' ? 'fieldErrors.required' : 'fieldErrors.invalid'
+  );
+}
+
 /** A form that validates with `schema`, and shows the server's field errors beside its fields. */
 export function useSchemaForm<
   Input extends FieldValues,
@@ -37,7 +48,7 @@ export function useSchemaForm<
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
   const { errorReporter } = useServices();
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(schema, { error: describeIssue }),
     defaultValues,
     // FormScrollView shows the first error. Focus would scroll to the first text input instead.
     shouldFocusError: false,

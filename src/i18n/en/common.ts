@@ -106,6 +106,9 @@ export const common = {
     newPassword: 'At least 10 characters',
   },
   fieldErrors: {
+    required: "This can't be left empty",
+    invalid: "That doesn't look right. Check it and try again",
+    tooLong: 'Keep it to {{maxLength}} characters',
     email: 'Enter an email like name@example.com',
     mobile: 'Enter a mobile number like 0491 570 006',
     currentPassword: 'Enter your password',
