@@ -52,6 +52,16 @@ test('a reinstall shows Welcome although the keychain kept the tokens', async ()
   expect(screen.getByText('Create account')).toBeVisible();
 });
 
+test('a known device signs in although its biometric enrolment is unreadable', async () => {
+  const { services } = await signInFirstUser();
+  await signOut();
+  await services.tokenStore.setItem('biometricEnrolment', '{');
+
+  await submitCredentials('mia@example.com');
+
+  expect(screen.getByText('Hi, Mia')).toBeVisible();
+});
+
 describe('the phone stays a known device', () => {
   test('after a sign-in that returns no device secret', async () => {
     await signInFirstUser();

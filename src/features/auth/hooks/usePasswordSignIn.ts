@@ -17,6 +17,15 @@ export function usePasswordSignIn() {
   const requestChallenge = useSignInChallenge();
   const completeSignIn = useCompleteSignIn();
 
+  /** Deletes the biometric key if a password change on another device has revoked it. */
+  async function checkBiometricKey(
+    device: Schemas['CreateSignInChallengeRequest']
+  ): Promise<void> {
+    if ((await readEnrolment()) !== null) {
+      await requestChallenge(device);
+    }
+  }
+
   return useMutation({
     async mutationFn({ email, password }: Credentials) {
       const { id: hardwareId } = await services.deviceInfoReader.getIdentity();
@@ -31,9 +40,8 @@ export function usePasswordSignIn() {
       if ('codeId' in response) {
         return response;
       }
-      if (deviceSecret !== undefined && (await readEnrolment()) !== null) {
-        // Deletes the biometric key if a password change on another device has revoked it.
-        await requestChallenge({ hardwareId, deviceSecret }).catch((error) =>
+      if (deviceSecret !== undefined) {
+        await checkBiometricKey({ hardwareId, deviceSecret }).catch((error) =>
           logError(services.errorReporter, 'checkBiometricKey', error)
         );
       }
