@@ -120,6 +120,26 @@ describe('identity document', () => {
     });
   });
 
+  test('switching to a licence clears the passport number', async () => {
+    await renderUnverifiedUser({ signUpStep: 'identity_document' });
+    await typeText('Passport number', 'PA1234567');
+
+    await pressButton('Driver licence', 'radio');
+
+    expect(screen.getByLabelText('Licence number')).toHaveDisplayValue('');
+  });
+
+  test('selecting the same type again keeps its number', async () => {
+    await renderUnverifiedUser({ signUpStep: 'identity_document' });
+    await typeText('Passport number', 'PA1234567');
+
+    await pressButton('Passport', 'radio');
+
+    expect(screen.getByLabelText('Passport number')).toHaveDisplayValue(
+      'PA1234567'
+    );
+  });
+
   test('a licence needs its card number', async () => {
     await renderUnverifiedUser({ signUpStep: 'identity_document' });
     await pressButton('Driver licence', 'radio');

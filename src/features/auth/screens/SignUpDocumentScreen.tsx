@@ -45,6 +45,14 @@ export function SignUpDocumentScreen({
     name: 'documentType',
   });
 
+  // Both types use `documentNumber`, and one document's number is never the other's.
+  function handleTypeSelect(newType: typeof documentType.value): void {
+    if (newType !== documentType.value) {
+      schemaForm.form.reset({ ...EMPTY_DOCUMENT, documentType: newType });
+      schemaForm.clearSubmitError();
+    }
+  }
+
   // Does not use `goBack`, because a resumed sign-up has no previous screen.
   function handleEditDetails(): void {
     navigation.popTo('SignUpDetails');
@@ -72,7 +80,7 @@ export function SignUpDocumentScreen({
         ]}
         selectedValue={documentType.value}
         isDisabled={schemaForm.isSubmitting}
-        onSelect={documentType.onChange}
+        onSelect={handleTypeSelect}
       />
       {documentType.value === 'passport' ? (
         <FormTextField
