@@ -26,6 +26,21 @@ test('acceptance 3: a swap of AUD 50 leaves 50 and credits the quoted euros', as
   await expect(getButton(page, /^EUR/)).toContainText(`€${quotedAmount}`);
 });
 
+test('digits are grouped around the caret while an amount is edited', async ({
+  page,
+}) => {
+  const field = getField(page, 'You swap');
+  await field.fill('');
+  await field.pressSequentially('1250,5');
+
+  for (let pressCount = 0; pressCount < 4; pressCount += 1) {
+    await field.press('ArrowLeft');
+  }
+  await page.keyboard.type('789');
+
+  await expect(field).toHaveValue('1,278,950.5');
+});
+
 test('acceptance 4: after 31 seconds a quote must be refreshed', async ({
   page,
 }) => {

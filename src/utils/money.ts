@@ -17,8 +17,8 @@ export function countDecimalPlaces(decimalText: string): number {
   return decimalText.split('.')[1]?.length ?? 0;
 }
 
-function groupThousands(decimalText: string): string {
-  return decimalText.replace(/^\d+/, (digits) =>
+export function groupThousands(decimalText: string): string {
+  return decimalText.replace(/^[1-9]\d*/, (digits) =>
     digits.replace(/\B(?=(\d{3})+$)/g, ',')
   );
 }

@@ -3,6 +3,13 @@ import type { WalletCurrency } from '../api/types';
 import { i18n } from '../i18n';
 import type { common } from '../i18n/en';
 import { WALLET_CURRENCY_FORMATS } from './currencies';
+import {
+  convertToBig,
+  isThousandsOrDecimals,
+  removeCurrencyMarks,
+  splitNumber,
+} from './numberText';
+import type { AmountFormat } from './numberText';
 
 type AmountErrorCode = keyof typeof common.amountErrors;
 
@@ -12,31 +19,16 @@ export type ParsedAmount =
   | { amount?: undefined; errorCode: AmountErrorCode; errorMessage: string };
 
 const MAX_AMOUNT = Big(10).pow(12);
-const CURRENCY_MARK = '(?:[A-Z]{0,2}[$€£¥฿₩₱₹₫円]|[A-Z]{3}|Rp|RM|R)';
-const LEADING_CURRENCY_MARKS = new RegExp(`^(?:${CURRENCY_MARK}\\s*){1,2}`);
-const TRAILING_CURRENCY_MARK = new RegExp(`\\s*${CURRENCY_MARK}$`);
-
-// "1,250,000.50", "1.250,50", "1 250" and the Indian "1,25,000".
-const GROUPED_NUMBER =
-  /^([1-9]\d{0,2}([,. '’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
-const UNGROUPED_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
-const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
-
-function readNumber(text: string): Big | null {
-  const [, groupedDigits, , groupedFraction] = GROUPED_NUMBER.exec(text) ?? [];
-  if (groupedDigits !== undefined) {
-    return Big(`${groupedDigits.replace(/\D/g, '')}.${groupedFraction || 0}`);
-  }
-  const [, digits, fraction] = UNGROUPED_NUMBER.exec(text) ?? [];
-  return digits === undefined ? null : Big(`${digits || 0}.${fraction || 0}`);
-}
+// Trailing zeros up to this length are accepted in any currency, as in "45000.00" rupiah.
+const CENT_DIGIT_COUNT = 2;
 
 /** Reads an amount in any `currency` as people type or paste it. */
 export function parseDecimalAmount(
   text: string,
   currency: string,
-  decimalPlaces: number
+  format: AmountFormat
 ): ParsedAmount {
+  const { decimalPlaces } = format;
   const buildError = (errorCode: AmountErrorCode): ParsedAmount => ({
     errorCode,
     errorMessage: i18n.t(`amountErrors.${errorCode}`, {
@@ -45,36 +37,28 @@ export function parseDecimalAmount(
     }),
   });
 
-  const numberText = text
-    .normalize('NFKC')
-    .trim()
-    .replace(LEADING_CURRENCY_MARKS, '')
-    .replace(TRAILING_CURRENCY_MARK, '');
+  const numberText = removeCurrencyMarks(text);
   if (numberText === '') {
     return buildError('empty');
   }
-
-  // In "1.250" the separator marks thousands for yen and decimals for dinars. For a currency
-  // with two decimals, either is as likely as a typing slip. "1,250" is how the app prints it.
-  const hasThreeDigitSuffix = THOUSANDS_OR_DECIMALS.test(numberText);
-  if (hasThreeDigitSuffix && decimalPlaces === 2 && numberText.includes('.')) {
-    return buildError('ambiguous');
-  }
-  const value =
-    hasThreeDigitSuffix && decimalPlaces === 3
-      ? Big(numberText.replace(',', '.'))
-      : readNumber(numberText);
-
-  if (value === null) {
+  const parts = splitNumber(numberText, format);
+  if (parts === null) {
     return buildError('invalid');
   }
+  const hasExtraDigits =
+    (parts.fraction?.length ?? 0) > Math.max(decimalPlaces, CENT_DIGIT_COUNT);
+  if (hasExtraDigits && isThousandsOrDecimals(numberText)) {
+    return buildError('ambiguous');
+  }
+
+  const value = convertToBig(parts);
   if (value.eq(0)) {
     return buildError('zero');
   }
   if (value.gte(MAX_AMOUNT)) {
     return buildError('tooLarge');
   }
-  if (!value.round(decimalPlaces).eq(value)) {
+  if (hasExtraDigits || !value.round(decimalPlaces).eq(value)) {
     return buildError(decimalPlaces === 0 ? 'noDecimals' : 'tooManyDecimals');
   }
   return { amount: value.toFixed(decimalPlaces) };
@@ -84,11 +68,17 @@ export function parseAmount(
   text: string,
   currency: WalletCurrency
 ): ParsedAmount {
-  return parseDecimalAmount(
-    text,
-    currency,
-    WALLET_CURRENCY_FORMATS[currency].decimalPlaces
-  );
+  return parseDecimalAmount(text, currency, WALLET_CURRENCY_FORMATS[currency]);
+}
+
+/** Reads an exchange rate as a decimal string. Returns undefined unless it is above zero. */
+export function parseRate(
+  text: string,
+  referenceRate: string | null
+): string | undefined {
+  const parts = splitNumber(text, { referenceRate });
+  const rate = parts && convertToBig(parts);
+  return rate?.gt(0) ? rate.toFixed() : undefined;
 }
 
 /** Returns the error to show while the user types, or undefined for an empty or zero amount. */

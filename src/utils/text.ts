@@ -44,8 +44,22 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
+/** Converts full-width, Arabic and Persian digits and their separators to ASCII. */
+export function normalizeDigits(text: string): string {
+  return (
+    text
+      .normalize('NFKC')
+      // Both ranges start at a multiple of 16.
+      .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) =>
+        String(digit.charCodeAt(0) % 16)
+      )
+      .replace(/\u066b/g, '.')
+      .replace(/\u066c/g, ',')
+  );
+}
+
 export function extractDigits(text: string): string {
-  return text.normalize('NFKC').replace(/\D/g, '');
+  return normalizeDigits(text).replace(/\D/g, '');
 }
 
 /** Joins `items` as "a, b and c". Hermes has no list formatter. */

@@ -4,16 +4,20 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../theme';
+import type { NumberFormat } from '../../utils/numberText';
 import { IconButton } from '../buttons/IconButton';
 import { AppTextInput } from './AppTextInput';
 import type { AppTextInputProps } from './AppTextInput';
 import { FieldLayout } from './FieldLayout';
 import type { FieldProps } from './FieldLayout';
+import { NumberInput } from './NumberInput';
 
 export interface TextFieldProps
   extends FieldProps, Omit<AppTextInputProps, 'onBlur' | 'onFocus'> {
   /** A button at the end of the field. */
   trailing?: ReactNode;
+  /** Makes the field a NumberInput. */
+  numberFormat?: NumberFormat;
 }
 
 export function TextField({
@@ -22,6 +26,7 @@ export function TextField({
   error,
   secureTextEntry = false,
   trailing,
+  numberFormat,
   style,
   ...inputProps
 }: TextFieldProps) {
@@ -30,17 +35,23 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
+  const textInputProps: AppTextInputProps = {
+    'aria-label': label,
+    'accessibilityHint': error ?? hint,
+    'secureTextEntry': secureTextEntry && !isRevealed,
+    'onFocus': () => setIsFocused(true),
+    'onBlur': () => setIsFocused(false),
+    'style': [tw`flex-1 self-stretch px-3.5 py-2`, style],
+    ...inputProps,
+  };
+
   return (
     <FieldLayout label={label} hint={hint} error={error} isFocused={isFocused}>
-      <AppTextInput
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        secureTextEntry={secureTextEntry && !isRevealed}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[tw`flex-1 self-stretch px-3.5 py-2`, style]}
-        {...inputProps}
-      />
+      {numberFormat ? (
+        <NumberInput numberFormat={numberFormat} {...textInputProps} />
+      ) : (
+        <AppTextInput {...textInputProps} />
+      )}
       {secureTextEntry && (
         <IconButton
           variant="plain"

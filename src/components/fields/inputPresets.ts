@@ -1,8 +1,8 @@
-import type { TextInputProps } from 'react-native';
+import { HOME_CURRENCY, WALLET_CURRENCY_FORMATS } from '../../utils/currencies';
+import type { TextFieldProps } from './TextField';
 
 /** The keyboard and autofill settings of each common kind of input. */
 export const inputPresets = {
-  amount: { keyboardType: 'decimal-pad', maxLength: 30 },
   currentPassword: {
     autoCapitalize: 'none',
     autoComplete: 'current-password',
@@ -14,6 +14,7 @@ export const inputPresets = {
     autoComplete: 'email',
     keyboardType: 'email-address',
   },
+  homeAmount: { numberFormat: WALLET_CURRENCY_FORMATS[HOME_CURRENCY] },
   mobile: { autoComplete: 'tel', keyboardType: 'phone-pad' },
   name: { autoCapitalize: 'words', autoComplete: 'name' },
   newPassword: {
@@ -21,4 +22,4 @@ export const inputPresets = {
     autoComplete: 'new-password',
     secureTextEntry: true,
   },
-} satisfies Record<string, TextInputProps>;
+} satisfies Record<string, Partial<TextFieldProps>>;

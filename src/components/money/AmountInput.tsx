@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { fonts, useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
-import { AppTextInput } from '../fields/AppTextInput';
-import type { AppTextInputProps } from '../fields/AppTextInput';
-import { inputPresets } from '../fields/inputPresets';
+import { NumberInput } from '../fields/NumberInput';
+import type { NumberInputProps } from '../fields/NumberInput';
+import { formatTypedNumber } from '../fields/numberEditing';
 import { useFittedFontSize } from './useFittedFontSize';
 
 const MAX_FONT_SIZE = 32;
 
-interface AmountInputProps extends AppTextInputProps {
+interface AmountInputProps extends NumberInputProps {
   label: string;
   value: string;
   color?: ColorName;
@@ -23,13 +23,12 @@ export function AmountInput({
 }: AmountInputProps) {
   const { colors, tw } = useTheme();
   const { fontSize, onLayout } = useFittedFontSize(
-    value.length + 1,
+    formatTypedNumber(value, inputProps.numberFormat).length + 1,
     MAX_FONT_SIZE
   );
   return (
     <View onLayout={onLayout} style={tw`flex-1`}>
-      <AppTextInput
-        {...inputPresets.amount}
+      <NumberInput
         aria-label={label}
         value={value}
         placeholder="0"

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks';
 import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
+import type { NumberFormat } from '../../utils/numberText';
 import { AppText } from '../AppText';
 import { Touchable } from '../buttons/Touchable';
 import { CurrencyFlag } from '../graphics/CurrencyFlag';
@@ -17,6 +18,7 @@ export interface AmountPanelProps {
   label: string;
   caption?: string;
   currency: string;
+  numberFormat: NumberFormat;
   amountText: string;
   /** Shown instead of `amountText` until the input has the focus. */
   formattedText?: string;
@@ -35,6 +37,7 @@ export function AmountPanel({
   label,
   caption,
   currency,
+  numberFormat,
   amountText,
   formattedText = amountText,
   amountColor,
@@ -83,6 +86,7 @@ export function AmountPanel({
         )}
         <AmountInput
           label={label}
+          numberFormat={numberFormat}
           value={isFocused ? amountText : formattedText}
           color={error ? 'danger' : amountColor}
           readOnly={isDisabled}

@@ -1,14 +1,14 @@
 // The values of the expense form, and what they parse to.
 import Big from 'big.js';
 import type { PickedFile } from '../../services';
-import { parseDecimalAmount } from '../../utils/parseAmount';
+import type { AmountFormat } from '../../utils/numberText';
+import { parseDecimalAmount, parseRate } from '../../utils/parseAmount';
 import type { ParsedAmount } from '../../utils/parseAmount';
 import type { Expense, Group, ShareMode } from './types';
 
 export const DEFAULT_WEIGHT_TEXT = '1';
 
-const WEIGHT_PATTERN = /^\d*[.,]?\d{0,2}$/;
-const RATE_PATTERN = /^\d*\.?\d+$/;
+const WEIGHT_FORMAT = { decimalPlaces: 2 };
 
 export interface DraftCurrency {
   code: string;
@@ -66,20 +66,22 @@ export function buildDefaultSharing(
 
 export function parseDraftAmount(
   text: string,
-  { code, decimalPlaces }: DraftCurrency
+  currency: DraftCurrency
 ): ParsedAmount {
-  return parseDecimalAmount(text, code, decimalPlaces);
+  return parseDecimalAmount(text, currency.code, currency);
+}
+
+export function getShareFormat({ mode, currency }: ExpenseDraft): AmountFormat {
+  return mode === 'amounts' ? currency : WEIGHT_FORMAT;
 }
 
 /** Returns the amount or weight in `text`: zero if it is empty, and null if it is invalid. */
-export function parseShare(
-  text: string,
-  { mode, currency }: ExpenseDraft
-): Big | null {
-  if (mode !== 'amounts') {
-    return WEIGHT_PATTERN.test(text) ? Big(`0${text.replace(',', '.')}`) : null;
-  }
-  const { amount, errorCode } = parseDraftAmount(text, currency);
+export function parseShare(text: string, draft: ExpenseDraft): Big | null {
+  const { amount, errorCode } = parseDecimalAmount(
+    text,
+    draft.currency.code,
+    getShareFormat(draft)
+  );
   if (errorCode === 'empty' || errorCode === 'zero') {
     return Big(0);
   }
@@ -127,19 +129,8 @@ export function convertShares(
   });
 }
 
-/** A comma marks decimals or thousands, so it returns the reading that is nearest the known rate. */
-export function parseCustomRate({
-  unitsPerAUD,
-  currency,
-}: ExpenseDraft): string | undefined {
-  const text = unitsPerAUD.trim();
-  const getDistance = (rate: Big) =>
-    rate.minus(currency.unitsPerAUD ?? 0).abs();
-  const [nearestRate] = [text.replace(',', '.'), text.replace(/,/g, '')]
-    .filter((candidate) => RATE_PATTERN.test(candidate))
-    .map((candidate) => Big(candidate))
-    .sort((first, second) => getDistance(first).cmp(getDistance(second)));
-  return nearestRate?.gt(0) ? nearestRate.toFixed() : undefined;
+export function parseCustomRate(draft: ExpenseDraft): string | undefined {
+  return parseRate(draft.unitsPerAUD, draft.currency.unitsPerAUD);
 }
 
 /** Returns undefined if the amount is invalid or no rate is known. */

@@ -36,6 +36,16 @@ test('a stored rate shows its age', async () => {
   expect(screen.getByText('Rate from 5 hours ago')).toBeVisible();
 });
 
+test('a price of 1.250 is shown back as 1,250', async () => {
+  await renderApp();
+  await openPriceCheck();
+
+  await typeText('Local price', '1.250');
+
+  expect(screen.getByLabelText('Local price')).toHaveDisplayValue('1,250');
+  expect(screen.getByText(/US\$1,250\.00/)).toBeVisible();
+});
+
 test('the cash back on AUD 14.50 is 29 cents', async () => {
   await renderApp();
   await openPriceCheck();

@@ -34,11 +34,9 @@ function buildAmountSchema(maxAmount: string, currency: string) {
   return z.pipe(
     z.string().check(z.trim()),
     z.transform((input: string, context) => {
-      const { amount, errorMessage } = parseDecimalAmount(
-        input,
-        currency,
-        decimalPlaces
-      );
+      const { amount, errorMessage } = parseDecimalAmount(input, currency, {
+        decimalPlaces,
+      });
       if (input !== '' && (amount === undefined || Big(amount).gt(maxAmount))) {
         const message =
           errorMessage ??

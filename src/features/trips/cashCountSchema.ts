@@ -7,11 +7,7 @@ export const NOT_SPENT_VALUE = 'none';
 
 /** Reads a counted amount, which unlike a payment can be zero. */
 export function parseCashAmount(text: string, balance: CashBalance) {
-  const parsed = parseDecimalAmount(
-    text,
-    balance.currency,
-    balance.decimalPlaces
-  );
+  const parsed = parseDecimalAmount(text, balance.currency, balance);
   return parsed.errorCode === 'zero'
     ? { amount: '0', errorMessage: undefined }
     : parsed;

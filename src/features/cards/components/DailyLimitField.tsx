@@ -1,7 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountPanel, Chip, ChipRow, Footnote } from '../../../components';
-import { HOME_CURRENCY } from '../../../utils/currencies';
+import {
+  HOME_CURRENCY,
+  WALLET_CURRENCY_FORMATS,
+} from '../../../utils/currencies';
 import { formatDollars } from '../../../utils/money';
 
 const SUGGESTED_LIMITS = ['100', '250', '500'];
@@ -18,6 +21,7 @@ export function DailyLimitField() {
       <AmountPanel
         label={t('field')}
         currency={HOME_CURRENCY}
+        numberFormat={WALLET_CURRENCY_FORMATS[HOME_CURRENCY]}
         amountText={field.value}
         error={fieldState.error?.message}
         isDisabled={formState.isSubmitting}

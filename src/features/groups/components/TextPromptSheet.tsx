@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 import * as z from 'zod/mini';
 import {
   BottomSheet,
@@ -9,11 +8,12 @@ import {
   ErrorNotice,
   FormTextField,
 } from '../../../components';
+import type { TextFieldProps } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 
 interface TextPromptSheetProps extends Pick<
-  TextInputProps,
-  'keyboardType' | 'maxLength'
+  TextFieldProps,
+  'maxLength' | 'numberFormat'
 > {
   isVisible: boolean;
   title: string;

@@ -54,7 +54,7 @@ export function PayMemberScreen({
     >
       <DetailRow label={t('splits:pay.purpose')} value={group.name} />
       <TextPromptSheet
-        {...inputPresets.amount}
+        {...inputPresets.homeAmount}
         isVisible={amountSheet.isOpen}
         title={t('settleUp.payPart')}
         label={t('payments.amountAUD')}

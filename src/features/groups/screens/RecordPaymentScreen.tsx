@@ -9,7 +9,10 @@ import {
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { HOME_CURRENCY } from '../../../utils/currencies';
+import {
+  HOME_CURRENCY,
+  WALLET_CURRENCY_FORMATS,
+} from '../../../utils/currencies';
 import { getDebtStatus } from '../../../utils/debts';
 import { MemberAvatar } from '../components/MemberAvatar';
 import { recordPaymentSchema } from '../groupSchemas';
@@ -60,6 +63,7 @@ export function RecordPaymentScreen({
       <AmountPanel
         label={t('payments.amount')}
         currency={HOME_CURRENCY}
+        numberFormat={WALLET_CURRENCY_FORMATS[HOME_CURRENCY]}
         amountText={field.value}
         error={fieldState.error?.message}
         isDisabled={schemaForm.isSubmitting}

@@ -61,19 +61,19 @@ export function EditAutoTopUpScreen({
           name="threshold"
           nextFieldName="amount"
           label={t('form.threshold')}
-          {...inputPresets.amount}
+          {...inputPresets.homeAmount}
         />
         <FormTextField
           name="amount"
           nextFieldName="dailyMax"
           label={t('form.amount')}
-          {...inputPresets.amount}
+          {...inputPresets.homeAmount}
         />
         <FormTextField
           name="dailyMax"
           label={t('form.dailyMax')}
           hint={t('form.dailyMaxHint')}
-          {...inputPresets.amount}
+          {...inputPresets.homeAmount}
         />
         <FundingCardPicker
           selection={cardSelection}

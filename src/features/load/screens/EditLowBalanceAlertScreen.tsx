@@ -33,7 +33,7 @@ export function EditLowBalanceAlertScreen({
         label={t('field')}
         hint={t('hint')}
         onSubmitEditing={schemaForm.submit}
-        {...inputPresets.amount}
+        {...inputPresets.homeAmount}
       />
       <PushPermissionPrompt />
     </FormScreen>

@@ -7,8 +7,8 @@ import {
   QueryContent,
   SkeletonRows,
 } from '../../../components';
+import type { AmountFormat } from '../../../utils/numberText';
 import { getTypingError, parseDecimalAmount } from '../../../utils/parseAmount';
-import type { ParsedAmount } from '../../../utils/parseAmount';
 import { useCards } from '../../cards';
 import type { CurrencyRate } from '../../rates';
 import { useWallets } from '../../wallets';
@@ -18,17 +18,17 @@ import { AudValuePanel } from './AudValuePanel';
 import { PaymentPreview } from './PaymentPreview';
 import { ReferencePrices } from './ReferencePrices';
 
+const DEFAULT_DECIMAL_PLACES = 2;
+
 interface PriceCalculatorProps {
   rates: readonly CurrencyRate[];
 }
 
-/** Prefers the wallet's decimals: ISO 4217 gives IDR two, which would make "45.000" ambiguous. */
-function parsePrice(text: string, rate: CurrencyRate): ParsedAmount {
-  return parseDecimalAmount(
-    text,
-    rate.currency,
-    rate.walletDecimalPlaces ?? rate.decimalPlaces
-  );
+/** Prefers the wallet's decimals, because ISO 4217 gives IDR two that no price uses. */
+function getPriceFormat(rate: CurrencyRate | undefined): AmountFormat {
+  const decimalPlaces =
+    rate?.walletDecimalPlaces ?? rate?.decimalPlaces ?? DEFAULT_DECIMAL_PLACES;
+  return { decimalPlaces, isPrice: true };
 }
 
 export function PriceCalculator({ rates }: PriceCalculatorProps) {
@@ -40,7 +40,9 @@ export function PriceCalculator({ rates }: PriceCalculatorProps) {
   const [priceText, setPriceText] = useState('');
 
   const rate = rates.find((candidate) => candidate.currency === currency);
-  const parsedPrice = rate && parsePrice(priceText, rate);
+  const priceFormat = getPriceFormat(rate);
+  const parsedPrice =
+    rate && parseDecimalAmount(priceText, currency, priceFormat);
   const price = parsedPrice?.amount;
   const skeleton = <SkeletonRows rowCount={2} />;
 
@@ -50,6 +52,7 @@ export function PriceCalculator({ rates }: PriceCalculatorProps) {
         label={t('price')}
         caption={rate?.name}
         currency={currency}
+        numberFormat={priceFormat}
         amountText={priceText}
         error={parsedPrice && getTypingError(parsedPrice)}
         autoFocus

@@ -58,6 +58,7 @@ export function TargetRateFields({ input, isDisabled }: TargetRateFieldsProps) {
         label={t('form.rate', { fromCurrency })}
         caption={currentRateText && t('currentRate', { rate: currentRateText })}
         currency={toCurrency}
+        numberFormat={{ referenceRate: currentRate ?? null }}
         amountText={rateText}
         amountColor="success"
         error={

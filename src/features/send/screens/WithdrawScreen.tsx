@@ -13,6 +13,7 @@ import {
   Section,
   SkeletonRows,
   TextField,
+  inputPresets,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
@@ -95,7 +96,7 @@ export function WithdrawScreen({
             hint={t('wallets.audAmountHint')}
             error={audError}
             value={audAmountText ?? selectedAudWallet.balance}
-            keyboardType="decimal-pad"
+            {...inputPresets.homeAmount}
             selectTextOnFocus
             onChangeText={setAudAmountText}
           />

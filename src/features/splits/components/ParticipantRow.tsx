@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { WalletCurrency } from '../../../api';
 import {
   AppText,
   IconButton,
@@ -9,6 +10,7 @@ import {
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
 import { useTheme } from '../../../theme';
+import { WALLET_CURRENCY_FORMATS } from '../../../utils/currencies';
 import { PersonAvatar, getPersonLabel } from '../../send';
 import type { Participant } from '../splitDraft';
 import { ShareInput, useFitsAvatar } from './ShareInput';
@@ -19,6 +21,7 @@ interface ParticipantRowProps {
   /** The formatted share of an equal split. */
   shareText?: string;
   error?: string;
+  currency: WalletCurrency;
   totalText: string;
   /** Makes the share editable, for a custom split. */
   onAmountTextChange?: (text: string) => void;
@@ -30,6 +33,7 @@ export function ParticipantRow({
   isOwner,
   shareText,
   error,
+  currency,
   totalText,
   onAmountTextChange,
   onRemove,
@@ -56,6 +60,7 @@ export function ParticipantRow({
             {onAmountTextChange && (
               <ShareInput
                 label={t('create.shareOf', { name })}
+                numberFormat={WALLET_CURRENCY_FORMATS[currency]}
                 value={participant.amountText}
                 totalText={totalText}
                 error={error}

@@ -72,6 +72,7 @@ export function ParticipantSection({
           <ParticipantRow
             key={participant.mobile}
             participant={participant}
+            currency={draft.currency}
             totalText={draft.totalText}
             isOwner={participant.mobile === owner.mobile}
             onRemove={() => editor.toggleParticipant(participant)}

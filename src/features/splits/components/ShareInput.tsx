@@ -1,11 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 import {
-  AppTextInput,
-  inputPresets,
+  NumberInput,
+  formatTypedNumber,
   useFittedFontSize,
 } from '../../../components';
 import { useIsLargeText } from '../../../hooks';
 import { textStyles, useTheme } from '../../../theme';
+import type { NumberFormat } from '../../../utils/numberText';
 
 // The input's horizontal padding, in characters.
 const PADDING_CHARACTER_COUNT = 2;
@@ -14,6 +15,7 @@ const MIN_WIDTH_FOR_AVATAR_AND_INPUT = 360;
 
 interface ShareInputProps {
   label: string;
+  numberFormat: NumberFormat;
   value: string;
   /** The whole bill as typed. A long one widens the input. */
   totalText: string;
@@ -35,6 +37,7 @@ export function useFitsAvatar(totalText: string): boolean {
 /** One person's part of a bill, as the `trailing` of a ListRow. Its text shrinks to fit. */
 export function ShareInput({
   label,
+  numberFormat,
   value,
   totalText,
   error,
@@ -43,12 +46,12 @@ export function ShareInput({
   const { tw } = useTheme();
   const isLargeText = useIsLargeText();
   const { fontSize, onLayout } = useFittedFontSize(
-    value.length + PADDING_CHARACTER_COUNT,
+    formatTypedNumber(value, numberFormat).length + PADDING_CHARACTER_COUNT,
     textStyles[isLargeText ? 'title' : 'input'].fontSize
   );
   return (
-    <AppTextInput
-      {...inputPresets.amount}
+    <NumberInput
+      numberFormat={numberFormat}
       aria-label={label}
       accessibilityHint={error}
       value={value}

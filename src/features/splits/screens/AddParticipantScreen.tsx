@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { i18n } from '../../../i18n';
 import type { StackRoutes, StackScreenProps } from '../../../navigation/routes';
+import { WALLET_CURRENCY_FORMATS } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { getTypingError, parseAmount } from '../../../utils/parseAmount';
 import type { Person } from '../../send';
@@ -96,6 +97,7 @@ export function AddParticipantScreen({
         <AmountPanel
           label={t('add.amount')}
           currency={split.currency}
+          numberFormat={WALLET_CURRENCY_FORMATS[split.currency]}
           amountText={amountText}
           error={getTypingError(parsedAmount)}
           isDisabled={isPending}

@@ -6,11 +6,10 @@ import {
   FormSelectField,
   FormTextField,
   Notice,
-  inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { formatMoney } from '../../../utils/money';
+import { countDecimalPlaces, formatMoney } from '../../../utils/money';
 import { useCard } from '../../cards';
 import { useMessageLimits } from '../../help';
 import { DisputedTransactionRow } from '../components/DisputedTransactionRow';
@@ -76,7 +75,7 @@ export function CreateDisputeScreen({
         />
       )}
       <FormTextField
-        {...inputPresets.amount}
+        numberFormat={{ decimalPlaces: countDecimalPlaces(maxAmount) }}
         name="amount"
         label={t('amount.label', { currency })}
         hint={t(isOvercharge ? 'amount.overchargeHint' : 'amount.hint')}

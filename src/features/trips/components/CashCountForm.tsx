@@ -11,7 +11,6 @@ import {
   LargeAmount,
   Notice,
   Surface,
-  inputPresets,
 } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import { useTheme } from '../../../theme';
@@ -109,7 +108,7 @@ export function CashCountForm({
         </AppText>
       </Surface>
       <FormTextField
-        {...inputPresets.amount}
+        numberFormat={balance}
         name="amount"
         label={t('cash.amount', { currency })}
       />

@@ -66,7 +66,7 @@ export function TripForm({
       <DestinationsField options={options} />
       <TripDateFields options={options} />
       <FormTextField
-        {...inputPresets.amount}
+        {...inputPresets.homeAmount}
         name="budgetAUD"
         nextFieldName="customName"
         label={t('form.budget')}

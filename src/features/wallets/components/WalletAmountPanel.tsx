@@ -3,6 +3,7 @@ import type { WalletCurrency } from '../../../api';
 import { AmountPanel } from '../../../components';
 import type { AmountPanelProps } from '../../../components';
 import { useDisclosure } from '../../../hooks';
+import { WALLET_CURRENCY_FORMATS } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
 import { useCurrencyChangeWarning } from '../hooks/useCurrencyChangeWarning';
 import { useWallets } from '../hooks/useWallets';
@@ -11,7 +12,7 @@ import { WalletPickerSheet } from './WalletPickerSheet';
 
 interface WalletAmountPanelProps extends Omit<
   AmountPanelProps,
-  'caption' | 'warning' | 'onCurrencyPress'
+  'caption' | 'numberFormat' | 'warning' | 'onCurrencyPress'
 > {
   currency: WalletCurrency;
   showsBalance?: boolean;
@@ -50,6 +51,7 @@ export function WalletAmountPanel({
               })
             : undefined
         }
+        numberFormat={WALLET_CURRENCY_FORMATS[currency]}
         warning={warning}
         onCurrencyPress={onCurrencyChange && picker.open}
       />

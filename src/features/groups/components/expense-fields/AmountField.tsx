@@ -66,6 +66,7 @@ export function AmountField({ isReadOnly }: AmountFieldProps) {
         label={t('form.amount')}
         caption={isReadOnly ? t('form.purchaseCaption') : estimate}
         currency={code}
+        numberFormat={draft.currency}
         amountText={draft.amount}
         formattedText={
           parsedAmount.amount && formatAmount(parsedAmount.amount, code)

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormTextField, PickerRow, inputPresets } from '../../../../components';
+import { FormTextField, PickerRow } from '../../../../components';
 import { useTheme } from '../../../../theme';
 import { HOME_CURRENCY } from '../../../../utils/currencies';
 import { formatIsoDate } from '../../../../utils/dates';
@@ -42,7 +42,7 @@ export function RateField({ isReadOnly }: RateFieldProps) {
       {(isExpanded || draft.unitsPerAUD !== '') && (
         <View style={tw`pb-2.5`}>
           <FormTextField
-            {...inputPresets.amount}
+            numberFormat={{ referenceRate: unitsPerAUD }}
             name="unitsPerAUD"
             label={t('form.customRate', { currency: code })}
             hint={t('form.customRateHint')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components';
 import { ShareInput, useFitsAvatar } from '../../../splits';
-import { parseShare } from '../../expenseDraft';
+import { getShareFormat, parseShare } from '../../expenseDraft';
 import type { DraftShare } from '../../expenseDraft';
 import { useDraft } from '../../hooks/useExpenseForm';
 import { getMemberLabel } from '../../memberLabels';
@@ -37,6 +37,7 @@ export function ShareInputRow({
       trailing={
         <ShareInput
           label={t(`shares.inputs.${mode}`, { name })}
+          numberFormat={getShareFormat(draft)}
           value={share.text}
           totalText={draft.amount}
           error={isInvalid ? t('form.errors.shareInvalid') : undefined}
