@@ -13,7 +13,19 @@ from curlew.offers.models import Audience, OfferCategory
 
 DATE_FORMATS = ["%Y-%m-%d", "%d-%m-%Y", "%d-%m-%y", "%d-%b-%Y", "%d-%b-%y", "%d-%B-%Y"]
 DATE_SEPARATOR_PATTERN = re.compile(r"[/. ]")
-MIDNIGHT_PATTERN = re.compile(r"[ T]0?0:00(:00)?$")
+# The date is taken as written, whatever the time and its offset.
+TIME_PATTERN = re.compile(
+    r"(T|,?\s+)([01]?\d|2[0-4]):[0-5]\d(:[0-5]\d(\.\d+)?)?(\s*[AP]M)?"
+    r"\s*([A-Z]{3,4}|Z)?([+-]\d\d?:?(\d\d)?)?$",
+    re.IGNORECASE,
+)
+# What Excel, Google Sheets and LibreOffice export for a failed formula or too narrow a column.
+SPREADSHEET_ERROR_PATTERN = re.compile(
+    r"#(N/A|N/D|NV|GETTING_DATA|#{2,})|Err:\d{3}|#¿?(NAME|NOM|NOMBRE|NOME)\?"
+    r"|#¡?(BEZUG|BLOCKED|BUSY|CALC|CONNECT|DIV/0|ERROR|FIELD|NULL|NUM|PYTHON|REF|SPILL|UNKNOWN"
+    r"|VALEUR|VALOR|VALUE|WERT|ZAHL)!",
+    re.IGNORECASE,
+)
 
 validate_https_url = URLValidator(["https"], message="Must be a URL that starts with https://.")
 validate_not_scientific_notation = RegexValidator(
@@ -28,7 +40,7 @@ class DateCell(serializers.DateField):
     input_formats = DATE_FORMATS
 
     def to_internal_value(self, value: Any) -> date:
-        date_text = MIDNIGHT_PATTERN.sub("", value)
+        date_text = TIME_PATTERN.sub("", value)
         return super().to_internal_value(DATE_SEPARATOR_PATTERN.sub("-", date_text))
 
 
@@ -60,7 +72,7 @@ class CountryCell(serializers.CharField):
 
 
 class OfferRowSerializer(serializers.Serializer):
-    """Takes the non-empty cells of one row, and gives the arguments of `build_offer`."""
+    """Takes the non-empty cells of one row. `csv_merging` has the rules across columns."""
 
     offer_id = SingleLineField(
         source="partner_offer_id", max_length=80, validators=[validate_not_scientific_notation]
@@ -86,15 +98,6 @@ class OfferRowSerializer(serializers.Serializer):
     country = CountryCell(required=False)
     latitude = NumberCell(required=False, min_value=-90, max_value=90)
     longitude = NumberCell(required=False, min_value=-180, max_value=180)
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if "code" not in attrs and "url" not in attrs:
-            raise serializers.ValidationError({"code": "Required when url is empty."})
-        if "latitude" in attrs and "longitude" not in attrs:
-            raise serializers.ValidationError({"longitude": "Required with latitude."})
-        if "longitude" in attrs and "latitude" not in attrs:
-            raise serializers.ValidationError({"latitude": "Required with longitude."})
-        return attrs
 
 
 _CELLS_BY_COLUMN = OfferRowSerializer().get_fields()

@@ -17,6 +17,10 @@ class SavedOfferLimitError(ApiError):
         super().__init__(f"You can save up to {max_count} offers. Remove one to save this one.")
 
 
+def describe_row(row_number: int, offer_id: str) -> str:
+    return f"Row {row_number} (offer_id {offer_id[:80]!r})" if offer_id else f"Row {row_number}"
+
+
 class InvalidCatalogueError(Exception):
     """A CSV file that cannot be imported. The message lists each error for the operator."""
 

@@ -7,11 +7,19 @@ from typing import IO
 
 from django.core.files import File
 from django.db.transaction import atomic
+from django.utils import timezone
 
 from curlew.core.advisory_locks import release_session_lock, try_acquire_session_lock
-from curlew.offers.catalogue import upsert_offers
+from curlew.offers.catalogue import (
+    ExpiredRow,
+    UpsertResult,
+    list_duplicate_errors,
+    publish_staged_offers,
+    stage_offers,
+)
+from curlew.offers.csv_merging import list_kept_fields
 from curlew.offers.csv_reader import CatalogueReader
-from curlew.offers.errors import InvalidCatalogueError
+from curlew.offers.errors import InvalidCatalogueError, describe_row
 from curlew.offers.models import ImportState, OfferImport
 from curlew.outbox.services import enqueue_call
 from curlew.users.models import User
@@ -36,17 +44,37 @@ def _read_lines(file: IO[bytes], report_progress: ProgressCallback) -> Iterator[
         ) from error
 
 
+def _describe_expired_row(row: ExpiredRow) -> str:
+    effect = "the offer is withdrawn" if row.is_stored else "it was not added"
+    return f"{describe_row(row.row_number, row.offer_id)}: ended on {row.expires_at}, so {effect}."
+
+
+def _format_summary(result: UpsertResult, ignored_columns: list[str]) -> str:
+    expired_text = f", {result.expired_count:,} already expired" if result.expired_count else ""
+    lines = [
+        f"Offers: {result.added_count:,} added, {result.updated_count:,} updated, "
+        f"{result.unchanged_count:,} unchanged{expired_text}.",
+        *map(_describe_expired_row, result.expired_rows),
+    ]
+    if unlisted_count := result.expired_count - len(result.expired_rows):
+        lines.append(f"Expired rows that are not listed: {unlisted_count:,}.")
+    if ignored_columns:
+        lines.append(f"Ignored columns: {', '.join(ignored_columns)}.")
+    return "\n".join(lines)
+
+
 def import_catalogue(*, file: IO[bytes], report_progress: ProgressCallback) -> str:
     """Upsert the offers in `file` and return a summary, or raise InvalidCatalogueError."""
     reader = CatalogueReader(_read_lines(file, report_progress))
-    result = upsert_offers(offers=reader.read_offers())
-    summary = (
-        f"Offers: {result.added_count:,} added, {result.updated_count:,} updated, "
-        f"{result.unchanged_count:,} unchanged."
-    )
-    if reader.header.ignored_columns:
-        summary += f"\nIgnored columns: {', '.join(reader.header.ignored_columns)}."
-    return summary
+    with stage_offers(reader.read_offers()) as cursor:
+        if errors := [*reader.errors, *list_duplicate_errors(cursor)]:
+            raise InvalidCatalogueError(*errors)
+        result = publish_staged_offers(
+            cursor,
+            today=timezone.localdate(),
+            kept_fields=list_kept_fields(reader.header.missing_columns),
+        )
+    return _format_summary(result, reader.header.ignored_columns)
 
 
 @atomic

@@ -94,9 +94,9 @@ export const offers = {
     idMessage: 'Ready to show, even offline',
     action: 'Upgrade for free',
     studentOnly: {
-      message: 'Studying? The student card is free at any age',
+      message: 'With a free student card, at any age',
       offersMessage: 'Stays, food, tours and more',
-      footnote: 'Not a student? Your standard card still earns cash back.',
+      footnote: 'Not a student? You still earn cash back.',
     },
   },
 } as const;

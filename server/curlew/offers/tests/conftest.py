@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from django.core.management import call_command
 from django.utils import timezone
 
 from curlew.users.card_programs import add_years
@@ -19,3 +20,13 @@ def student_api(db):
 def youth_api(db):
     dob = add_years(timezone.localdate(), -22)
     return create_api_client(create_user(card_program="youth", dob=dob))
+
+
+@pytest.fixture
+def import_csv(tmp_path):
+    def run_command(text, encoding="utf-8"):
+        path = tmp_path / "offers.csv"
+        path.write_bytes(text.encode(encoding))
+        return call_command("import_offers", path)
+
+    return run_command

@@ -45,12 +45,12 @@ def test_import_page_shows_the_summary(operator_client):
     assert "Offers: 1 added" in operator_client.get(page_url).text
 
 
-def test_import_page_shows_the_invalid_line_as_text(operator_client):
+def test_import_page_shows_the_invalid_row_as_text(operator_client):
     page_url = upload_catalogue(operator_client, CATALOGUE.replace(b"food", b"<b>x</b>")).url
 
     deliver_overdue_messages()
 
-    assert "Line 2: category &#x27;&lt;b&gt;x" in operator_client.get(page_url).text
+    assert "category &#x27;&lt;b&gt;x" in operator_client.get(page_url).text
 
 
 def test_uploaded_file_is_deleted_after_the_import(operator_client, settings):

@@ -11,7 +11,7 @@ from curlew.offers.imports import import_catalogue
 class Command(BaseCommand):
     help = (
         f"Add or update offers from a CSV file. Required columns: {', '.join(REQUIRED_COLUMNS)}. "
-        f"Optional columns: {', '.join(OPTIONAL_COLUMNS)}. Each row needs a code or a url."
+        f"Optional columns: {', '.join(OPTIONAL_COLUMNS)}. Each offer needs a code or a url."
     )
 
     def add_arguments(self, parser: CommandParser) -> None:

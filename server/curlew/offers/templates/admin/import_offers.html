@@ -2,10 +2,11 @@
 
 {% block content %}
   <p>
-    A row replaces the offer with the same partner and offer_id, or adds a new one. If any row is
-    wrong, nothing changes. To withdraw an offer, import it with a past expiry date.
+    A row updates the offer with the same partner and offer_id, or adds a new one. A column that you
+    leave out keeps its values, and an empty cell clears its value. If any row is wrong, nothing
+    changes. To withdraw an offer, import it with a past expiry date.
   </p>
-  <p><strong>Required columns:</strong> {{ required_columns|join:", " }}. Each row also needs a code or a url.</p>
+  <p><strong>Required columns:</strong> {{ required_columns|join:", " }}. Each offer also needs a code or a url.</p>
   <p><strong>Optional columns:</strong> {{ optional_columns|join:", " }}.</p>
   <form method="post" enctype="multipart/form-data">
     {% csrf_token %}
