@@ -7,11 +7,11 @@ import {
   SignUpScreen,
   WelcomeScreen,
 } from '../features/auth';
-import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
+import { NAVIGATOR_PROPS, Stack } from './Stack';
 
 export function SignedOutNavigator() {
   return (
-    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
+    <Stack.Navigator {...NAVIGATOR_PROPS}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="SignUpCode" component={SignUpCodeScreen} />

@@ -6,7 +6,7 @@ import {
 } from '../features/auth';
 import { CloseUnverifiedAccountScreen } from '../features/settings';
 import { messageScreens } from './messageScreens';
-import { DEFAULT_SCREEN_OPTIONS, Stack } from './Stack';
+import { NAVIGATOR_PROPS, Stack } from './Stack';
 
 const ROUTE_NAMES_BY_STEP = {
   personal_details: 'SignUpDetails',
@@ -21,7 +21,7 @@ export function UnverifiedNavigator() {
   return (
     <Stack.Navigator
       initialRouteName={ROUTE_NAMES_BY_STEP[step]}
-      screenOptions={DEFAULT_SCREEN_OPTIONS}
+      {...NAVIGATOR_PROPS}
     >
       {step === 'complete' && (
         <>

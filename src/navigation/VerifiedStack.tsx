@@ -98,7 +98,7 @@ import {
 } from '../features/trips';
 import { groupScreens } from './groupScreens';
 import { messageScreens } from './messageScreens';
-import { DEFAULT_SCREEN_OPTIONS, SLIDE_UP_OPTIONS, Stack } from './Stack';
+import { NAVIGATOR_PROPS, SLIDE_UP_OPTIONS, Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 const pushedScreens = (
@@ -222,7 +222,7 @@ const slideUpScreens = (
 
 export function VerifiedStack() {
   return (
-    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
+    <Stack.Navigator {...NAVIGATOR_PROPS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {pushedScreens}
       {groupScreens}

@@ -22,14 +22,16 @@ export function ChangeContactScreen({
   const schemaForm = useSchemaForm({
     schema: contactDetailSchema,
     defaultValues: { contactKind, email: '', mobile: '' },
-    async onSubmit(contact) {
-      const oneTimeCode = await requestChange.mutateAsync(contact);
-      navigation.navigate('ContactCode', {
-        contactKind,
-        recipient: formatContact(contact),
-        oneTimeCode,
-      });
-    },
+    onSubmit: (contact) =>
+      requestChange.mutateAsync(contact, {
+        // Not called if the screen has closed.
+        onSuccess: (oneTimeCode) =>
+          navigation.navigate('ContactCode', {
+            contactKind,
+            recipient: formatContact(contact),
+            oneTimeCode,
+          }),
+      }),
   });
 
   return (
