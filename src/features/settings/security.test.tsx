@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { EMERGENCY_CODE } from '../../../dev/in-memory-api/routes/security';
 import {
   HttpError,
+  advanceTime,
   defineRoute,
+  delayResponse,
   dropRequest,
   dropResponse,
   pressButton,
@@ -44,6 +46,29 @@ test("the emergency code is copied with its page's address", async () => {
   const [copiedText] = copySecret.mock.lastCall;
   expect(copiedText).toContain(EMERGENCY_CODE);
   expect(copiedText).toContain('https://curlew.test/freeze');
+});
+
+test('the emergency code is shared through the share sheet', async () => {
+  const shareText = jest.fn(async () => {});
+  await renderApp({ services: { textSharer: { shareText } } });
+  await issueEmergencyCode();
+
+  await pressButton('Share');
+
+  expect(shareText).toHaveBeenCalledWith(
+    expect.stringContaining(EMERGENCY_CODE)
+  );
+});
+
+test('Back during a slow request does not lose the new emergency code', async () => {
+  const { api } = await renderApp();
+  api.setNetwork(delayResponse(5_000), '/me/emergency-code/confirm');
+  await issueEmergencyCode();
+
+  await pressButton('Back');
+  await advanceTime(5_000);
+
+  expect(await screen.findByText('Save this code now')).toBeVisible();
 });
 
 test('screen capture is blocked while the emergency code shows', async () => {

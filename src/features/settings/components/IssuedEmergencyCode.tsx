@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { Share, View } from 'react-native';
+import { View } from 'react-native';
 import type { Schemas } from '../../../api';
 import {
   AppText,
@@ -13,6 +13,7 @@ import {
   useCopySecret,
 } from '../../../components';
 import { useAnnouncement, useCaptureBlock } from '../../../hooks';
+import { useServices } from '../../../services';
 import { useTheme } from '../../../theme';
 import { useCurrentUser } from '../../account';
 
@@ -28,6 +29,7 @@ export function IssuedEmergencyCode({
   const { t } = useTranslation(['security', 'common']);
   const { tw } = useTheme();
   const { legalName } = useCurrentUser();
+  const { textSharer } = useServices();
   const copySecret = useCopySecret();
   // `message` includes the freeze page's URL, because the code is entered there.
   const message = t('emergencyCode.issued.sharedText', {
@@ -81,7 +83,7 @@ export function IssuedEmergencyCode({
             variant="secondary"
             icon={Share2}
             onPress={() =>
-              Share.share({ message }).catch(() => copySecret(message))
+              textSharer.shareText(message).catch(() => copySecret(message))
             }
           />
         </View>

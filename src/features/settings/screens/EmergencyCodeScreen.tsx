@@ -12,6 +12,7 @@ import {
 import { useDisclosure } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useRestrictionEnd } from '../../account';
+import { usePreventBack } from '../../money-actions';
 import { EmergencyCodeNotice } from '../components/EmergencyCodeNotice';
 import { EmergencyCodeSteps } from '../components/EmergencyCodeSteps';
 import { IssuedEmergencyCode } from '../components/IssuedEmergencyCode';
@@ -28,6 +29,8 @@ export function EmergencyCodeScreen({
   const statusQuery = useEmergencyCodeStatus();
   const issueCode = useIssueEmergencyCode();
   const confirmation = useDisclosure();
+  // The request replaces the old code, and only this screen can show the new one.
+  usePreventBack(issueCode.isPending);
 
   if (issueCode.data) {
     return (
