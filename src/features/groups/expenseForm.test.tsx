@@ -4,7 +4,11 @@ import {
   buildExpense,
   buildGroup,
 } from '../../../dev/in-memory-api/buildGroup';
-import { pressButton, typeText } from '../../../dev/testing';
+import {
+  pressButton,
+  publishAccountChange,
+  typeText,
+} from '../../../dev/testing';
 import { openGroup, renderAppWithGroup } from '../../../dev/testing/groups';
 
 let api;
@@ -212,6 +216,24 @@ describe('an edit from a stale copy', () => {
       amount: '21000',
     });
   });
+});
+
+test('a merge keeps the share of a member who joined during the edit', async () => {
+  ({ api } = await renderAppWithGroup());
+  await openGroup();
+  await pressButton(/Izakaya/);
+  await pressButton('Edit expense');
+  await typeText("What's it for?", 'Sushi');
+  const { members } = api.state.groups[0];
+  const { shares } = api.state.expenses[0];
+  members.push({ ...members[2], id: 'priya', name: 'Priya' });
+  shares.push({ ...shares[0], memberId: 'priya' });
+  api.state.expenses[0].version += 1;
+  await publishAccountChange(api, 'groups');
+
+  await pressButton('Load the latest version');
+
+  expect(screen.getByRole('checkbox', { name: /Priya/ })).toBeChecked();
 });
 
 test("another member's expense has a read-only rate", async () => {

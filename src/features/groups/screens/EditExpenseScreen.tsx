@@ -35,7 +35,8 @@ export function EditExpenseScreen({
     );
   }
 
-  const baseDraft = buildDraft(baseExpense);
+  // Rebuilding it after a member joins would make the unchanged shares differ from it.
+  const [baseDraft, setBaseDraft] = useState(() => buildDraft(baseExpense));
   const schemaForm = useExpenseForm(baseDraft, async (draft) => {
     await update.mutateAsync(buildExpenseUpdate(baseExpense, baseDraft, draft));
     navigation.goBack();
@@ -48,14 +49,12 @@ export function EditExpenseScreen({
     !update.isSuccess;
 
   function handleMerge(): void {
-    const draft = mergeDrafts(
-      baseDraft,
-      form.getValues(),
-      buildDraft(latestExpense)
-    );
+    const latestDraft = buildDraft(latestExpense);
+    const draft = mergeDrafts(baseDraft, form.getValues(), latestDraft);
     form.reset(draft, { keepDefaultValues: true });
     clearSubmitError();
     setBaseExpense(latestExpense);
+    setBaseDraft(latestDraft);
   }
 
   return (
