@@ -84,6 +84,18 @@ test('a load in review says why it is not in the wallet', async () => {
   expect(screen.getByText(/over your load limit/)).toBeVisible();
 });
 
+test('a load in review is not polled', async () => {
+  const { api } = await submitChallengedLoad();
+  api.state.load = buildLoadStatus('in_review');
+  await navigatePage(challenge!.returnUrl);
+  const statusPath = `/loads/${api.state.load.id}`;
+  const requestCount = api.listRequests(statusPath).length;
+
+  await advanceTime(10_000);
+
+  expect(api.listRequests(statusPath)).toHaveLength(requestCount);
+});
+
 test('another page of the bank keeps the web view open', async () => {
   await submitChallengedLoad();
 

@@ -19,7 +19,9 @@ export function useLoadStatus(id: string, isPolling: boolean) {
     queryKey: queryKeys.load(id),
     queryFn: () =>
       unwrapResponse(api.GET('/loads/{id}', { params: { path: { id } } })),
-    refetchInterval: isPolling && POLL_INTERVAL_MS,
+    // A review can take days, and a live event reports its outcome.
+    refetchInterval: ({ state }) =>
+      isPolling && state.data?.status !== 'in_review' && POLL_INTERVAL_MS,
     // The user can approve in the bank's own app, so each return to Curlew refetches.
     staleTime: 0,
     gcTime: 0,
