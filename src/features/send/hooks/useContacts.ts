@@ -43,7 +43,7 @@ export function useContacts(): ContactsState {
   const query = useQuery({
     queryKey: queryKeys.contacts,
     queryFn: readAddressBook,
-    // Server events invalidate every query, and none of them changes the address book.
+    // A refetch on each return to the foreground would index every contact again.
     staleTime: 'static',
     gcTime: UNUSED_INDEX_LIFETIME_MS,
   });

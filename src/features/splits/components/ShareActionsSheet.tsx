@@ -11,10 +11,8 @@ import { ActionSheet, ConfirmSheet, RowGroup } from '../../../components';
 import type { SheetAction } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import {
-  useCancelShare,
-  useMarkSharePaid,
-  useMarkShareRepaid,
   useRemindParticipants,
+  useShareMutation,
 } from '../hooks/useSplitMutations';
 import { listShareActions } from '../shareActions';
 import type { ShareAction } from '../shareActions';
@@ -55,9 +53,9 @@ export function ShareActionsSheet({
   const isOffline = useIsOffline();
   const confirmation = useDisclosure();
   const remindParticipants = useRemindParticipants(split.id);
-  const cancelShare = useCancelShare();
-  const markPaid = useMarkSharePaid();
-  const markRepaid = useMarkShareRepaid();
+  const cancelShare = useShareMutation('cancel');
+  const markPaid = useShareMutation('mark-paid');
+  const markRepaid = useShareMutation('mark-repaid');
   const [cashAction, setCashAction] = useState<'markPaid' | 'markRepaid'>(
     'markPaid'
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '../../../components';
 import { useDisclosure } from '../../../hooks';
 import { formatMoney } from '../../../utils/money';
-import { useDeclineShare } from '../hooks/useSplitMutations';
+import { useShareMutation } from '../hooks/useSplitMutations';
 import type { Share, Split } from '../types';
 
 interface ShareResponseButtonsProps {
@@ -18,7 +18,7 @@ export function ShareResponseButtons({
   const { t } = useTranslation('splits');
   const navigation = useNavigation();
   const confirmation = useDisclosure();
-  const declineShare = useDeclineShare();
+  const declineShare = useShareMutation('decline');
 
   return (
     <>

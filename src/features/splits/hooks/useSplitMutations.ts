@@ -10,6 +10,13 @@ import type { Schemas } from '../../../api';
 import { useToast } from '../../../components';
 import type { Split } from '../types';
 
+const SHARE_TOAST_KEYS = {
+  'cancel': 'cancelShare.done',
+  'decline': 'decline.done',
+  'mark-paid': 'markPaid.done',
+  'mark-repaid': 'markRepaid.done',
+} as const;
+
 interface SplitChange {
   split: Split;
   toastMessage: string;
@@ -67,47 +74,14 @@ export function useCancelSplit() {
   }));
 }
 
-export function useCancelShare() {
+export function useShareMutation(operation: keyof typeof SHARE_TOAST_KEYS) {
   const { t } = useTranslation('splits');
   const api = useApi();
   return useSplitMutation(async (id: string) => ({
     split: await unwrapResponse(
-      api.POST('/split-shares/{id}/cancel', { params: { path: { id } } })
+      api.POST(`/split-shares/{id}/${operation}`, { params: { path: { id } } })
     ),
-    toastMessage: t('cancelShare.done'),
-  }));
-}
-
-export function useDeclineShare() {
-  const { t } = useTranslation('splits');
-  const api = useApi();
-  return useSplitMutation(async (id: string) => ({
-    split: await unwrapResponse(
-      api.POST('/split-shares/{id}/decline', { params: { path: { id } } })
-    ),
-    toastMessage: t('decline.done'),
-  }));
-}
-
-export function useMarkSharePaid() {
-  const { t } = useTranslation('splits');
-  const api = useApi();
-  return useSplitMutation(async (id: string) => ({
-    split: await unwrapResponse(
-      api.POST('/split-shares/{id}/mark-paid', { params: { path: { id } } })
-    ),
-    toastMessage: t('markPaid.done'),
-  }));
-}
-
-export function useMarkShareRepaid() {
-  const { t } = useTranslation('splits');
-  const api = useApi();
-  return useSplitMutation(async (id: string) => ({
-    split: await unwrapResponse(
-      api.POST('/split-shares/{id}/mark-repaid', { params: { path: { id } } })
-    ),
-    toastMessage: t('markRepaid.done'),
+    toastMessage: t(SHARE_TOAST_KEYS[operation]),
   }));
 }
 
