@@ -26,13 +26,14 @@ export { useAppearance };
 /** Supplies the theme. A change renders `children` again without remounting them. */
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const { appearanceController, cacheStore, errorReporter } = useServices();
-  const [appearance, setAppearance] = useState<Appearance>(DEFAULT_APPEARANCE);
+  const [storedAppearance, setStoredAppearance] = useState<Appearance>();
+  const appearance = storedAppearance ?? DEFAULT_APPEARANCE;
   const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
 
   useEffect(() => {
     cacheStore.getItem(STORAGE_KEY).then(
       (storedValue) =>
-        setAppearance(
+        setStoredAppearance(
           APPEARANCES.find((value) => value === storedValue) ??
             DEFAULT_APPEARANCE
         ),
@@ -40,13 +41,16 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
     );
   }, [cacheStore, errorReporter]);
 
+  // The native code starts dark. Android can recreate its activity in the stored appearance.
   useEffect(() => {
-    appearanceController.applyAppearance(appearance);
-  }, [appearance, appearanceController]);
+    if (storedAppearance) {
+      appearanceController.applyAppearance(storedAppearance);
+    }
+  }, [storedAppearance, appearanceController]);
 
   async function saveAppearance(newAppearance: Appearance): Promise<void> {
     await cacheStore.setItem(STORAGE_KEY, newAppearance);
-    setAppearance(newAppearance);
+    setStoredAppearance(newAppearance);
   }
 
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;

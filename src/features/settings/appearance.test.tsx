@@ -63,6 +63,18 @@ test("the appearance is applied to the system's views", async () => {
   expect(applyAppearance).toHaveBeenLastCalledWith('system');
 });
 
+test("a restart applies only the stored appearance to the system's views", async () => {
+  const applyAppearance = jest.fn();
+  const cacheStore = createMemoryStore();
+  await cacheStore.setItem('appearance', 'light');
+
+  await renderApp({
+    services: { appearanceController: { applyAppearance }, cacheStore },
+  });
+
+  expect(applyAppearance.mock.calls).toEqual([['light']]);
+});
+
 test('the appearance is restored after a restart', async () => {
   const { restartOffline } = await renderApp();
   await selectAppearance('Light');

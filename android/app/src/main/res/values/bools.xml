@@ -1,0 +1,3 @@
+<resources>
+    <bool name="is_window_light">false</bool>
+</resources>
