@@ -43,6 +43,12 @@ test('a retry after a lost response has the same key', async () => {
   expect(await getNextKey('POST /me/password')).toBe(key);
 });
 
+test('a retry after a first response of action_in_progress has the same key', async () => {
+  const { key } = await sendRequest('POST /trips', 'action_in_progress');
+
+  expect(await getNextKey('POST /trips')).toBe(key);
+});
+
 test.each(['step_up_required', 'action_in_progress', 'throttled'])(
   'the key outlasts a retry that gets %s',
   async (code) => {

@@ -1,5 +1,6 @@
 import uuid from 'react-native-uuid';
 import { NetworkError, UnconfirmedWriteError } from './errors';
+import { readErrorCode } from './transport';
 import type { Transport } from './transport';
 
 const KEY_HEADER = 'Idempotency-Key';
@@ -16,13 +17,8 @@ function getResourcePath(path: string): string {
   return `${path.split('/').slice(0, 3).join('/')}/`;
 }
 
-async function isFinalError(response: Response): Promise<boolean> {
-  const { code } = await response.clone().json();
-  return FINAL_ERROR_CODES.includes(code);
-}
-
 /**
- * Gives every write an Idempotency-Key, unless it has one. If no response arrives, the next attempt
+ * Gives every write an Idempotency-Key, unless it has one. If its outcome is unknown, the next attempt
  * takes the same key, whatever its body: the server then replays the first response, or reports
  * that the first attempt succeeded with other input, or runs the write if it never arrived.
  */
@@ -55,24 +51,32 @@ export function addIdempotencyKeys(
     const operation = `${method} ${path}`;
     const key = unconfirmedWrites.get(operation)?.key ?? uuid.v4();
     headers.set(KEY_HEADER, key);
-    const response = await transport(request, timeoutMs).catch((error) => {
-      if (!(error instanceof NetworkError)) {
-        throw error;
-      }
+
+    function retainKey(): void {
       // Another PUT or PATCH overwrites this one, so it must run under a new key.
       if (method === 'POST' || method === 'DELETE') {
         unconfirmedWrites.set(operation, { path, key });
       }
+    }
+
+    const response = await transport(request, timeoutMs).catch((error) => {
+      if (!(error instanceof NetworkError)) {
+        throw error;
+      }
+      retainKey();
       throw new UnconfirmedWriteError(error.reason);
     });
-
     if (response.ok) {
       deleteResourceKeys(path);
-    } else if (
-      unconfirmedWrites.has(operation) &&
-      (await isFinalError(response))
-    ) {
+      return response;
+    }
+
+    const code = (await readErrorCode(response)) ?? '';
+    if (FINAL_ERROR_CODES.includes(code)) {
       unconfirmedWrites.delete(operation);
+    } else if (code === 'action_in_progress') {
+      // The phone repeated the request by itself, and its first attempt is still running.
+      retainKey();
     }
     return response;
   };

@@ -12,12 +12,30 @@ export type Transport = (
   timeoutMs: number
 ) => Promise<Response>;
 
-/** The API never sends HTML, so an HTML response comes from a captive portal or a proxy. */
-function isFromApi(response: Response): boolean {
+/** Returns the `code` in the body of `response`, which stays readable. */
+export async function readErrorCode(
+  response: Response
+): Promise<string | undefined> {
+  const body = await response
+    .clone()
+    .json()
+    .catch(() => null);
+  return typeof body?.code === 'string' ? body.code : undefined;
+}
+
+/** The API never sends HTML, and its errors have a code. A captive portal or a proxy sent the rest. */
+async function isFromApi(
+  request: Request,
+  response: Response
+): Promise<boolean> {
   const contentType = response.headers.get('Content-Type') ?? '';
-  return response.ok
-    ? !contentType.includes('html')
-    : contentType.includes('json');
+  if (response.ok) {
+    return !contentType.includes('html');
+  }
+  // A response to HEAD has no body.
+  return request.method === 'HEAD'
+    ? contentType.includes('json')
+    : (await readErrorCode(response)) !== undefined;
 }
 
 export function createTransport(server: ServerConnection): Transport {
@@ -33,7 +51,7 @@ export function createTransport(server: ServerConnection): Transport {
     if (abortController.signal.aborted) {
       throw new NetworkError('timeout');
     }
-    if (response === null || !isFromApi(response)) {
+    if (response === null || !(await isFromApi(request, response))) {
       throw new NetworkError('unreachable');
     }
     if (response.status === UPGRADE_REQUIRED_STATUS) {

@@ -42,11 +42,16 @@ function uploadPhoto() {
 
 /** Rejects the first access token, and responds to every other request with new tokens. */
 function expireAccessToken() {
-  mockServer.setHandler(async ({ headers }) => ({
-    status: headers.authorization === 'Bearer access-1' ? 401 : 200,
-    headers: { 'Content-Type': 'application/json' },
-    body: '{"accessToken": "access-2", "refreshToken": "refresh-2"}',
-  }));
+  mockServer.setHandler(async ({ headers }) => {
+    const isExpired = headers.authorization === 'Bearer access-1';
+    return {
+      status: isExpired ? 401 : 200,
+      headers: { 'Content-Type': 'application/json' },
+      body: isExpired
+        ? '{"code": "not_authenticated"}'
+        : '{"accessToken": "access-2", "refreshToken": "refresh-2"}',
+    };
+  });
 }
 
 test('a JSON response is decoded as UTF-8', async () => {
