@@ -40,5 +40,6 @@ export { PERSISTED, STALE_TIMES_MS } from './queryCache';
 export { queryKeys } from './queryKeys';
 export type { Resource } from './resources';
 export type { Session } from './session';
+export { deleteStoredQueries } from './sessionStorage';
 export type { Schemas, WalletCurrency } from './types';
 export { useHomeSection } from './useHomeSection';

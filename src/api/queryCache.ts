@@ -12,6 +12,7 @@ import { keepFirstPage } from './pagination';
 import { queryKeys } from './queryKeys';
 import { listQueryResources } from './resources';
 import type { Session } from './session';
+import { QUERY_CACHE_KEY } from './sessionStorage';
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -97,7 +98,7 @@ export function createPersistOptions(
   return {
     persister: createAsyncStoragePersister({
       storage,
-      key: 'queries',
+      key: QUERY_CACHE_KEY,
       serialize: serializeCache,
       // Called when a write fails. Returning undefined skips the retry.
       retry({ error }) {

@@ -78,6 +78,17 @@ test.each([200, 401])(
   }
 );
 
+test.each([
+  ['no body', ''],
+  ['no code', '{"message": "Bad Gateway"}'],
+])("a proxy's JSON error with %s counts as unreachable", async (_, body) => {
+  const { api, fetchUser } = createTestSession();
+  const headers = { 'Content-Type': 'application/json' };
+  api.setNetwork(() => new Response(body, { status: 502, headers }));
+
+  expect(await fetchUser()).toMatchObject({ reason: 'unreachable' });
+});
+
 test('a request times out after 15 seconds', async () => {
   const { api, fetchUser } = createTestSession();
   api.setNetwork(stallRequest);
@@ -101,6 +112,17 @@ test('an ended session leaves nothing in storage, even after a late write', asyn
 
   await session.end();
   await session.storage.setItem('queries', 'late');
+
+  expect(await services.cacheStore.getAllKeys()).toEqual([]);
+});
+
+test("an ended session's storage is erased although the keychain fails", async () => {
+  const { services, session } = createTestSession();
+  await session.storage.setItem('queries', 'balances');
+  services.tokenStore.removeItem = () =>
+    Promise.reject(new Error('Keychain failure'));
+
+  await session.end().catch(() => {});
 
   expect(await services.cacheStore.getAllKeys()).toEqual([]);
 });

@@ -12,6 +12,8 @@ export const POLL_STATE_KEY = 'pollState';
 
 /** Cache keys with this prefix store the signed-in user's data. */
 export const SESSION_KEY_PREFIX = 'session/';
+/** The key of the persisted queries in the session's storage. */
+export const QUERY_CACHE_KEY = 'queries';
 
 async function removeItems(
   store: KeyValueStore,
@@ -50,7 +52,15 @@ export async function clearSessionStorage({
   cacheStore,
   tokenStore,
 }: Stores): Promise<void> {
-  await tokenStore.removeItem(TOKENS_KEY);
-  await tokenStore.removeItem(POLL_STATE_KEY);
-  await removeItems(cacheStore, SESSION_KEY_PREFIX);
+  try {
+    await tokenStore.removeItem(TOKENS_KEY);
+    await tokenStore.removeItem(POLL_STATE_KEY);
+  } finally {
+    await removeItems(cacheStore, SESSION_KEY_PREFIX);
+  }
+}
+
+/** Deletes the stored server responses. Unsent expenses and unresolved actions have other keys. */
+export function deleteStoredQueries(cacheStore: KeyValueStore): Promise<void> {
+  return cacheStore.removeItem(SESSION_KEY_PREFIX + QUERY_CACHE_KEY);
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createStandInServices } from '../../../dev/stand-ins/createStandInServices';
-import { pressButton, renderApp } from '../../../dev/testing';
+import { advanceTime, pressButton, renderApp } from '../../../dev/testing';
+import { changeAppState } from '../../../dev/testing/appState';
 
 async function renderFailingApp() {
   // React logs each error that a boundary catches.
@@ -29,4 +30,41 @@ test('a render error is reported', async () => {
   expect(errorReporter.sendReport).toHaveBeenCalledWith(
     expect.objectContaining({ operation: 'render', errorName: 'RangeError' })
   );
+});
+
+describe('after a stored response fails to render', () => {
+  let app;
+
+  beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    app = await renderApp();
+    await advanceTime(3_000);
+    const { cacheStore } = app.services;
+    const cache = JSON.parse(await cacheStore.getItem('session/queries'));
+    const walletsQuery = cache.clientState.queries.find(
+      ({ queryKey }) => queryKey[0] === 'wallets'
+    );
+    walletsQuery.state.data = [null];
+    await cacheStore.setItem('session/queries', JSON.stringify(cache));
+  });
+
+  test('a restart replaces it', async () => {
+    await app.restartApp();
+
+    await pressButton('Restart Curlew');
+
+    expect(screen.getByText('$100.00 AUD')).toBeVisible();
+  });
+
+  test('an offline restart keeps the stored responses', async () => {
+    await app.restartOffline();
+    await changeAppState('background');
+    await changeAppState('active');
+
+    await pressButton('Restart Curlew');
+
+    expect(await app.services.cacheStore.getItem('session/queries')).toContain(
+      'totalBalance'
+    );
+  });
 });

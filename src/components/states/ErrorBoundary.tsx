@@ -2,7 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { logError } from '../../services';
+import { deleteStoredQueries, useIsOffline } from '../../api';
+import { logError, useServices } from '../../services';
 import type { ErrorReporter } from '../../services';
 import { Button } from '../buttons/Button';
 import { StandaloneScreen } from '../layout/StandaloneScreen';
@@ -22,6 +23,20 @@ interface ErrorBoundaryState {
 
 function CrashScreen({ onRestart }: CrashScreenProps) {
   const { t } = useTranslation();
+  const { cacheStore, errorReporter } = useServices();
+  const isOffline = useIsOffline();
+
+  async function handleRestart(): Promise<void> {
+    // A stored response that fails to render would fail again before its refetch. Offline, the
+    // stored responses cannot be replaced, so they are kept.
+    if (!isOffline) {
+      await deleteStoredQueries(cacheStore).catch((error) =>
+        logError(errorReporter, 'persistQueries', error)
+      );
+    }
+    onRestart();
+  }
+
   return (
     <StandaloneScreen>
       <StatusMessage
@@ -30,7 +45,7 @@ function CrashScreen({ onRestart }: CrashScreenProps) {
         title={t('crash.title')}
         message={t('crash.message')}
       />
-      <Button label={t('crash.restart')} onPress={onRestart} />
+      <Button label={t('crash.restart')} onPress={handleRestart} />
     </StandaloneScreen>
   );
 }
