@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useHasLockOverlay } from '../hooks';
@@ -42,7 +42,8 @@ export function PendingLinkOpener() {
   useEffect(() => {
     if (route !== null && !hasLockOverlay) {
       setRoute(null);
-      navigation.dispatch(CommonActions.navigate(route.name, route.params));
+      // `navigate` would replace the record of an open screen with the same name.
+      navigation.dispatch(StackActions.push(route.name, route.params));
     }
   }, [hasLockOverlay, navigation, route, setRoute]);
 

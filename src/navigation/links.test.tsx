@@ -63,6 +63,16 @@ test('a link opens above the current screen', async () => {
   expect(screen.getByLabelText('You swap')).toBeVisible();
 });
 
+test('a link to another split leaves the open split below it', async () => {
+  const { openLink } = await renderApp();
+  await openLink(`curlew://splits/${UUID}`);
+  await openLink(`curlew://splits/${UUID.replace('3f', '4f')}`);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Split bill')).toBeVisible();
+});
+
 test("a second payment link shows its own amount, not the first link's", async () => {
   const { openLink } = await renderApp();
   await openLink('curlew://pay/61491570156?amount=5.00&currency=AUD');
