@@ -104,7 +104,7 @@ export interface PushService {
 export interface PushAdapter {
   /** Called once per session. */
   createPushService(requests: PushRequests): PushService;
-  /** Stops push delivery to this phone until the next `getToken`. It needs no connection. */
+  /** Removes delivered notifications, and stops delivery until the next `getToken`, even offline. */
   unregisterPush(): void;
 }
 

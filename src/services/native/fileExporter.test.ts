@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import {
   buildNativeError,
   hangForever,
@@ -16,7 +17,7 @@ function exportStatement() {
   const errorReporter = { sendReport: jest.fn(), flushReports: jest.fn() };
   return settlePromise(
     createFileExporter(errorReporter).exportFile({
-      fileName: 'Japan trip.csv',
+      fileName: 'Japan trip #2.csv',
       mimeType: 'text/csv',
       content: new Blob(['Date,Amount']),
     })
@@ -27,7 +28,7 @@ test('the shared URL names a file with the content', async () => {
   await exportStatement();
 
   const [{ url, urls = [url] }] = shareModule.open.mock.lastCall!;
-  const path = decodeURI(urls[0]!).replace('file://', '');
+  const path = fileURLToPath(urls[0]!);
   expect(atob(storedFiles.get(path)!)).toBe('Date,Amount');
 });
 

@@ -31,7 +31,8 @@ export function createFileExporter(errorReporter: ErrorReporter): FileExporter {
         await mkdir(directory);
         await writeFile(filePath, await encodeBase64(content), 'base64');
         await Share.open({
-          url: encodeURI(`file://${filePath}`),
+          // `encodeURI` keeps "#" and "?", which would end the path.
+          url: `file://${encodeURI(directory)}/${encodeURIComponent(fileName)}`,
           type: mimeType,
           failOnCancel: false,
         });

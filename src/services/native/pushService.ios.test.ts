@@ -106,6 +106,12 @@ test('unregistering tells iOS to stop delivery', () => {
   expect(pushModule.abandonPermissions).toHaveBeenCalledTimes(1);
 });
 
+test('unregistering removes the delivered notifications', () => {
+  unregisterPush();
+
+  expect(pushModule.removeAllDeliveredNotifications).toHaveBeenCalledTimes(1);
+});
+
 test('registering sends the device token, and requests no poll token', async () => {
   await pushService.register('c0ffee');
 

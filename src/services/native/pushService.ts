@@ -96,6 +96,10 @@ export function createPushAdapter(
       // APNs delivers a message at once, so none arrives after the app has shown it.
       markSeen: async () => {},
     }),
-    unregisterPush: () => PushNotificationIOS.abandonPermissions(),
+    unregisterPush() {
+      PushNotificationIOS.abandonPermissions();
+      // They name the user's payments, and the next user could open them.
+      PushNotificationIOS.removeAllDeliveredNotifications();
+    },
   };
 }

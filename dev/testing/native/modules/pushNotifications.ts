@@ -10,6 +10,7 @@ function createPushModule() {
       callback({ authorizationStatus: AUTHORIZED_STATUS }),
     requestPermissions: async () => ({}),
     abandonPermissions() {},
+    removeAllDeliveredNotifications() {},
     getInitialNotification: async (): Promise<object | null> => null,
   };
 }
