@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { getButton, getField, getText, openApp, openTab } from './support/app';
+import { CLOSED_ACCOUNT_NUMBER } from './support/payments';
 import { callApi, callServer, createUser } from './support/server';
 import { confirmWithPassword } from './support/stepUp';
 import { createEndedTrip } from './support/trips';
@@ -86,7 +87,7 @@ test('above the daily cap, the review says what stays', async ({ page }) => {
 
 test('a returned withdrawal says why', async ({ page }) => {
   const user = await createUser({ balances: { AUD: '100' } });
-  await setOwnAccount(user, '99990001');
+  await setOwnAccount(user, CLOSED_ACCOUNT_NUMBER);
   await openWithdraw(page, user);
   await getButton(page, 'Review').click();
   await confirmWithdrawal(page, user);

@@ -1,6 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { getButton } from '../support/app';
-import { BANK_PAYEE, sendMoney } from '../support/payments';
+import {
+  BANK_PAYEE,
+  CLOSED_ACCOUNT_NUMBER,
+  sendMoney,
+} from '../support/payments';
 import {
   BANGKOK_BAR_IN_AUD,
   PARIS_HOTEL,
@@ -27,9 +31,6 @@ import {
 } from '../support/server';
 import { swapOnOtherDevice } from '../support/swaps';
 import { captureDetail, openHistory } from '../support/transactions';
-
-// The server's fake bank returns every payout to this account.
-const CLOSED_ACCOUNT_NUMBER = '99990001';
 
 async function sendToBank(user, payeeFields = {}) {
   const payee = await callApi(user, 'POST', '/payees', {

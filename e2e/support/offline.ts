@@ -1,9 +1,9 @@
-/** Restarts the app with no connection, once it has stored the queries of `resourceNames`. */
-export async function restartOffline(page, resourceNames) {
+/** Restarts the app with no connection, once it has stored the queries named in `queryNames`. */
+export async function restartOffline(page, queryNames) {
   await page.waitForFunction((names) => {
     const storedText = Object.values(localStorage).join();
     return names.every((name) => storedText.includes(`["${name}"]`));
-  }, resourceNames);
+  }, queryNames);
   // Only the API is cut off, because the preview loads its bundle over the network too.
   await page.route('**/api/v1/**', (route) =>
     route.abort('internetdisconnected')

@@ -8,6 +8,8 @@ import {
   readInbox,
 } from './server';
 
+/** The server's fake bank returns every payout to this account. */
+export const CLOSED_ACCOUNT_NUMBER = '99990001';
 export const BANK_PAYEE = {
   kind: 'bank',
   name: 'Harbour Hostel',
@@ -78,7 +80,7 @@ export async function closeWithReturnedPayout(user) {
     bankDetails: {
       accountName: 'Mia Tran',
       bsb: '062000',
-      accountNumber: '99990001',
+      accountNumber: CLOSED_ACCOUNT_NUMBER,
     },
     stepUpProof: { password: user.password },
   });
