@@ -30,6 +30,32 @@ test('search ignores case and accents', async ({ page }) => {
   await expect(getOfferRows(page)).toHaveText([/^Café Lumière/]);
 });
 
+test('a search finds offers by their kind and country', async ({ page }) => {
+  await openOffersAsStudent(page);
+
+  await searchOffers(page, 'hotels in japan');
+
+  await expect(getOfferRows(page)).toHaveText([/^Tsuki Capsules/]);
+});
+
+test('Flights starts with the student fare', async ({ page }) => {
+  await openOffersAsStudent(page);
+
+  await getButton(page, 'Flights').click();
+
+  await expect(getOfferRows(page).first()).toContainText('15% off flights');
+});
+
+test('For you starts with the offers of a chosen city', async ({ page }) => {
+  await openOffersAsStudent(page);
+
+  await getButton(page, /^Destination/).click();
+  await page.getByRole('searchbox', { name: 'Search cities' }).fill('portugal');
+  await getButton(page, /^Lisbon/).click();
+
+  await expect(getOfferRows(page).first()).toContainText('Casa Azulejo');
+});
+
 test('a category combines with Exclusives', async ({ page }) => {
   await openOffersAsStudent(page);
 

@@ -11,6 +11,7 @@ import {
   openOffersAsStudent,
   searchOffers,
 } from '../support/students';
+import { createTrip } from '../support/trips';
 
 const EXTREME_OFFER = {
   id: 'extreme-offer',
@@ -61,6 +62,60 @@ test('offers list', async ({ page, context }) => {
   await context.setOffline(true);
   await getButton(page, 'All').click();
   await captureScreen(page, 'offers-list-offline');
+});
+
+test('offers for a destination', async ({ page, context }) => {
+  const user = await openOffersAsStudent(page);
+  await createTrip(user, { countries: ['JP'] });
+  await page.reload();
+  await openTab(page, 'Offers');
+  await expect(getButton(page, 'Destination: Japan')).toBeVisible();
+  await expect(getButton(page, /Ends /).first()).toBeVisible();
+  await captureScreen(page, 'offers-list-trip');
+  await getButton(page, /^Destination/).click();
+  await expect(getButton(page, /^Sydney/)).toBeVisible();
+  await captureScreen(page, 'offers-destination');
+  const citySearch = page.getByRole('searchbox', { name: 'Search cities' });
+  await citySearch.fill('Atlantis');
+  await expect(getText(page, 'No offers there yet')).toBeVisible();
+  await captureScreen(page, 'offers-destination-no-match');
+  await context.setOffline(true);
+  await citySearch.fill('Paris');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'offers-destination-offline');
+});
+
+test('my offers', async ({ page, context }) => {
+  await openOffersAsStudent(page);
+  await getButton(page, 'My offers').click();
+  await expect(getText(page, 'No offers saved yet')).toBeVisible();
+  await captureScreen(page, 'offers-mine-empty');
+  await getButton(page, 'Browse offers').click();
+  await context.setOffline(true);
+  await searchOffers(page, 'ramen');
+  await expect(getText(page, 'Connect to find offers')).toBeVisible();
+  await captureScreen(page, 'offers-search-offline-empty');
+  await context.setOffline(false);
+  await openOffer(page, 'Kumo Ramen');
+  await getButton(page, 'Save offer').click();
+  await expect(getButton(page, 'Remove from saved')).toBeEnabled();
+  await captureScreen(page, 'offers-detail-saved');
+  await getButton(page, 'Back').click();
+  await openOffer(page, 'Harbour Hostels');
+  await getButton(page, 'Mark used').click();
+  await expect(getText(page, /^Used on/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openOffer(page, 'Yuzu Onsen');
+  await expect(getButton(page, 'Mark used')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'My offers').click();
+  await expect(getText(page, 'Recently opened')).toBeVisible();
+  await captureScreen(page, 'offers-mine');
+  await getButton(page, 'Back').click();
+  await context.setOffline(true);
+  await searchOffers(page, 'ramen in tokyo');
+  await expect(getText(page, 'Available offline')).toBeVisible();
+  await captureScreen(page, 'offers-search-offline');
 });
 
 test('offers list without data', async ({ page }) => {

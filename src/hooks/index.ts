@@ -15,3 +15,4 @@ export { useIsLargeText } from './useIsLargeText';
 export { useReducedMotion } from './useReducedMotion';
 export { useSchemaForm } from './useSchemaForm';
 export type { SchemaForm } from './useSchemaForm';
+export { useStoredValue } from './useStoredValue';

@@ -14,6 +14,7 @@ import { HomeScreen } from '../features/home';
 import { OffersScreen } from '../features/offers';
 import { ProfileScreen } from '../features/settings';
 import { CardTransactions } from '../features/transactions';
+import { useActiveOrNextTrip } from '../features/trips';
 import { WalletsScreen } from '../features/wallets';
 import { i18n } from '../i18n';
 import { fonts, useTheme } from '../theme';
@@ -54,6 +55,10 @@ function buildTabOptions(
   };
 }
 
+function OffersTab() {
+  return <OffersScreen trip={useActiveOrNextTrip()} />;
+}
+
 export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -71,7 +76,7 @@ export function TabNavigator() {
       <Tab.Screen name="Card">
         {(props) => <CardScreen {...props} Transactions={CardTransactions} />}
       </Tab.Screen>
-      <Tab.Screen name="Offers" component={OffersScreen} />
+      <Tab.Screen name="Offers" component={OffersTab} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

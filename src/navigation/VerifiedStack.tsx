@@ -31,6 +31,7 @@ import {
 } from '../features/notifications';
 import {
   CardProgramScreen,
+  MyOffersScreen,
   OfferDetailScreen,
   OfferWebsiteScreen,
   StudentApplicationScreen,
@@ -161,6 +162,7 @@ const pushedScreens = (
     <Stack.Screen name="RateTargets" component={RateTargetsScreen} />
     <Stack.Screen name="CardProgram" component={CardProgramScreen} />
     <Stack.Screen name="StudentId" component={StudentIdScreen} />
+    <Stack.Screen name="MyOffers" component={MyOffersScreen} />
     <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
     <Stack.Screen name="Help" component={HelpScreen} />
     <Stack.Screen name="Pricing" component={PricingScreen} />

@@ -180,6 +180,7 @@ export type StackRoutes = {
   CardProgram: undefined;
   StudentId: undefined;
   StudentApplication: undefined;
+  MyOffers: undefined;
   OfferDetail: { offer: Schemas['Offer'] };
   OfferWebsite: { partner: string; url: string };
 

@@ -4,13 +4,12 @@ A list is a sequence of tiers, each a tsquery, and a tier is in `sort_key` order
 a tier can be paged without reading all of its matches.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
-from itertools import product
+from operator import attrgetter
 from typing import NamedTuple
 
-from django.db.models import Count, Q, QuerySet
-from django.db.models.functions import Coalesce
+from django.db.models import Case, Count, Q, QuerySet, Value, When
 from django.utils import timezone
 
 from curlew.core.pagination import Page
@@ -78,66 +77,98 @@ def _build_filter_query(audiences: Sequence[str], filters: OfferFilters) -> str:
     return join_all(conditions)
 
 
-def _select_matches(offers: QuerySet[Offer], tsqueries: list[str]) -> list[QuerySet[Offer]]:
-    """Scan in order for each tsquery that is common in a sample, and use the GIN index otherwise.
+def _count_in_sample(tsqueries: list[str]) -> dict[str, int]:
+    is_unexpired = Q(expires_at__gte=timezone.localdate())
+    # Ids are hashes, so the first rows by id are a random sample.
+    counts = Offer.objects.order_by("id")[:SAMPLE_SIZE].aggregate(
+        **{
+            f"count_{index}": Count("id", filter=is_unexpired & build_row_condition(tsquery))
+            for index, tsquery in enumerate(tsqueries)
+        }
+    )
+    return dict(zip(tsqueries, counts.values(), strict=True))
+
+
+def _select_by_scan(offers: QuerySet[Offer], tier_index: int) -> QuerySet[Offer]:
+    return offers.annotate(tier_index=Value(tier_index)).order_by("sort_key")
+
+
+def _select_by_index(
+    offers: QuerySet[Offer], tsquery: str, tiers_by_index: dict[int, str]
+) -> QuerySet[Offer]:
+    """Select the matches of `tsquery`, each of which is in one of the tiers."""
+    tier_index = Case(
+        *(When(build_row_condition(tier), then=index) for index, tier in tiers_by_index.items())
+    )
+    # Ordering by an expression also stops the planner from scanning the index of `sort_key`.
+    return (
+        offers.filter(build_index_condition(tsquery))
+        .annotate(tier_index=tier_index)
+        .order_by(tier_index, "sort_key")
+    )
+
+
+def _select_groups(
+    offers: QuerySet[Offer], tiers_by_group: dict[str, list[str]]
+) -> Iterator[QuerySet[Offer]]:
+    """Scan in order for each tier that is common in a sample, and use the GIN index otherwise.
 
     Neither strategy scales alone: the index sorts every match, and the scan reads every row if
     nothing matches. PostgreSQL cannot choose, because it assumes that two common words co-occur.
+    A group is the union of its tiers, so one lookup serves all the tiers of a rare group.
     """
-    conditions = [build_row_condition(tsquery) for tsquery in tsqueries]
-    is_unexpired = Q(expires_at__gte=timezone.localdate())
-    # Ids are hashes, so the first rows by id are a random sample.
-    match_counts = Offer.objects.order_by("id")[:SAMPLE_SIZE].aggregate(
-        **{
-            f"count_{index}": Count("id", filter=is_unexpired & condition)
-            for index, condition in enumerate(conditions)
-        }
-    )
-    return [
-        offers.filter(condition).order_by("sort_key")
-        if match_count >= MIN_COMMON_MATCH_COUNT
-        # COALESCE keeps the order, but stops the planner from scanning the index of `sort_key`.
-        else offers.filter(build_index_condition(tsquery)).order_by(
-            Coalesce("sort_key", "sort_key")
-        )
-        for tsquery, condition, match_count in zip(
-            tsqueries, conditions, match_counts.values(), strict=True
-        )
-    ]
+    all_tiers = [tier for tiers in tiers_by_group.values() for tier in tiers]
+    match_counts = _count_in_sample(all_tiers)
+    for group, tiers in tiers_by_group.items():
+        tiers_by_index = {all_tiers.index(tier): tier for tier in tiers}
+        if sum(match_counts[tier] for tier in tiers) < MIN_COMMON_MATCH_COUNT:
+            yield _select_by_index(offers, group, tiers_by_index)
+            continue
+        for index, tier in tiers_by_index.items():
+            if match_counts[tier] < MIN_COMMON_MATCH_COUNT:
+                yield _select_by_index(offers, tier, {index: tier})
+            else:
+                yield _select_by_scan(offers.filter(build_row_condition(tier)), index)
 
 
-def split_into_tiers(
+def rank_offers(
     offers: QuerySet[Offer],
     *,
     audiences: Sequence[str],
     filters: OfferFilters,
     destination: Destination,
-) -> list[QuerySet[Offer]]:
-    """Split `offers` by how well they match the search, and then by where they are."""
-    dimensions = []
-    if filters.search:
-        dimensions.append(_list_search_tiers(filters.search))
-    if destination.countries or destination.city:
-        dimensions.append(_list_destination_tiers(destination))
-    if not dimensions:
-        return [offers.order_by("sort_key")]
+) -> Iterable[QuerySet[Offer]]:
+    """Order `offers` by how well they match the search, and then by where they are.
+
+    Return consecutive segments of the list. Each offer has its `tier_index`.
+    """
+    has_destination = bool(destination.countries or destination.city)
+    if not filters.search and not has_destination:
+        return [_select_by_scan(offers, 0)]
+
     filter_query = _build_filter_query(audiences, filters)
-    return _select_matches(
-        offers, [join_all([filter_query, *tier]) for tier in product(*dimensions)]
+    groups = [filter_query]
+    if filters.search:
+        groups = [join_all([filter_query, tier]) for tier in _list_search_tiers(filters.search)]
+    if not has_destination:
+        return _select_groups(offers, {group: [group] for group in groups})
+    location_tiers = _list_destination_tiers(destination)
+    return _select_groups(
+        offers, {group: [join_all([group, tier]) for tier in location_tiers] for group in groups}
     )
 
 
-def paginate_tiers(tiers: list[QuerySet[Offer]], cursor: Cursor, page_size: int) -> Page[Offer]:
-    # One extra row shows whether there is another page.
-    rows: list[tuple[int, Offer]] = []
-    for tier_index, tier in enumerate(tiers[cursor.tier_index :], start=cursor.tier_index):
-        if tier_index == cursor.tier_index and cursor.sort_key:
-            tier = tier.filter(sort_key__gt=cursor.sort_key)
-        rows += [(tier_index, offer) for offer in tier[: page_size + 1 - len(rows)]]
-        if len(rows) > page_size:
-            last_index, last_offer = rows[page_size - 1]
-            return Page(
-                results=[offer for _, offer in rows[:page_size]],
-                next_cursor=str(Cursor(last_index, last_offer.sort_key)),
-            )
-    return Page(results=[offer for _, offer in rows], next_cursor=None)
+def paginate_segments(
+    segments: Iterable[QuerySet[Offer]], cursor: Cursor, page_size: int
+) -> Page[Offer]:
+    is_after_cursor = Q(tier_index__gt=cursor.tier_index) | Q(
+        tier_index=cursor.tier_index, sort_key__gt=cursor.sort_key
+    )
+    offers: list[Offer] = []
+    for segment in segments:
+        # One extra row shows whether there is another page.
+        offers += segment.filter(is_after_cursor)[: page_size + 1 - len(offers)]
+        if len(offers) > page_size:
+            next_cursor = Cursor(*attrgetter("tier_index", "sort_key")(offers[page_size - 1]))
+            return Page(results=offers[:page_size], next_cursor=str(next_cursor))
+    return Page(results=offers, next_cursor=None)

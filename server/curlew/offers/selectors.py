@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -7,7 +8,7 @@ from django.utils import timezone
 
 from curlew.offers.countries import list_countries_by_prefix
 from curlew.offers.errors import UpgradeRequiredError
-from curlew.offers.listing import Destination, OfferFilters, split_into_tiers
+from curlew.offers.listing import Destination, OfferFilters, rank_offers
 from curlew.offers.models import (
     IS_STUDENT_FARE,
     Audience,
@@ -80,11 +81,11 @@ def _apply_column_filters(offers: QuerySet[Offer], filters: OfferFilters) -> Que
     return offers
 
 
-def list_offer_tiers(
+def list_offer_segments(
     *, user: User, filters: OfferFilters, destination: Destination
-) -> list[QuerySet[Offer]]:
-    """Return the offers that match `filters`, best first, for `listing.paginate_tiers`."""
-    return split_into_tiers(
+) -> Iterable[QuerySet[Offer]]:
+    """Return the offers that match `filters`, best first, for `listing.paginate_segments`."""
+    return rank_offers(
         _apply_column_filters(_list_available_offers(user), filters),
         audiences=_list_audiences(user),
         filters=filters,

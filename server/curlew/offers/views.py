@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 
 from curlew.core.pagination import DEFAULT_PAGE_SIZE, paginate_queryset
 from curlew.core.serializers import parse_input
-from curlew.offers.listing import Destination, OfferFilters, paginate_tiers
+from curlew.offers.listing import Destination, OfferFilters, paginate_segments
 from curlew.offers.selectors import (
     count_offers,
     find_flight_offer,
@@ -14,7 +14,7 @@ from curlew.offers.selectors import (
     get_offer,
     list_cities,
     list_nearby_offers,
-    list_offer_tiers,
+    list_offer_segments,
 )
 from curlew.offers.serializers import (
     FlightBannerSerializer,
@@ -50,8 +50,8 @@ class OffersView(APIView):
                 countries=query["countries"].split(",") if "countries" in query else [],
                 city=query.get("city", ""),
             )
-            page = paginate_tiers(
-                list_offer_tiers(user=request.user, filters=filters, destination=destination),
+            page = paginate_segments(
+                list_offer_segments(user=request.user, filters=filters, destination=destination),
                 parse_cursor(query.get("cursor")),
                 query.get("limit", DEFAULT_PAGE_SIZE),
             )

@@ -1,6 +1,7 @@
 export { usePrefetchStudentId } from './hooks/useStudentIdStatus';
 export { useStudentTimeZoneReport } from './hooks/useStudentTimeZoneReport';
 export { CardProgramScreen } from './screens/CardProgramScreen';
+export { MyOffersScreen } from './screens/MyOffersScreen';
 export { OfferDetailScreen } from './screens/OfferDetailScreen';
 export { OffersScreen } from './screens/OffersScreen';
 export { OfferWebsiteScreen } from './screens/OfferWebsiteScreen';

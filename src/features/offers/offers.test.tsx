@@ -153,3 +153,40 @@ test("Retry reloads a partner's page that failed", async () => {
 
   expect(screen.getByText(/^https:\/\/harbour-hostels/)).toBeVisible();
 });
+
+test.each([
+  [151_204, '151,204 offers'],
+  [0, 'Offers from our partners'],
+])('with %d offers, the upgrade prompt says "%s"', async (count, expected) => {
+  const api = createInMemoryApi();
+  api.addRoutes(
+    defineRoute('get', '/offers/counts', () => ({
+      studentCount: count,
+      youthCount: count,
+    }))
+  );
+  await renderApp({ api });
+
+  await openTab('Offers');
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
+
+test("For you does not repeat the banner's offer", async () => {
+  const api = createInMemoryApi();
+  api.state.user.cardProgram = 'student';
+  const fare = buildOffer({
+    id: 'fare',
+    title: '15% off flights',
+    discountPct: 15,
+  });
+  api.addRoutes(
+    defineRoute('get', '/offers', () => buildOfferPage([fare, OFFER])),
+    defineRoute('get', '/offers/flight-banner', () => ({ offer: fare }))
+  );
+  await renderApp({ api });
+
+  await openTab('Offers');
+
+  expect(screen.getAllByText('15% off flights')).toHaveLength(1);
+});

@@ -15,4 +15,19 @@ export interface OfferFilters {
   near?: string;
 }
 
+export type MyOffers = Schemas['MyOffers'];
+export type StoredOffers = MyOffers & { opened: OfferDetail[] };
+
+export type Trip = Pick<Schemas['Trip'], 'id' | 'name' | 'destinations'>;
+
+export type Destination =
+  | { kind: 'trip' | 'everywhere' }
+  | { kind: 'city'; city: Schemas['OfferCity'] };
+
+/** The parameters that list a destination's offers first. */
+export interface DestinationQuery {
+  countries?: string;
+  city?: string;
+}
+
 export type StudentId = Schemas['StudentId'];

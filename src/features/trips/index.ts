@@ -6,6 +6,7 @@ export { TransactionTripRow } from './components/TransactionTripRow';
 export { TripPickerSheet } from './components/TripPickerSheet';
 export { usePhoneTimeZoneReport } from './hooks/usePhoneTimeZoneReport';
 export {
+  useActiveOrNextTrip,
   useCurrentTrip,
   useNextTrip,
   useTripCurrency,

@@ -14,7 +14,6 @@ export const cardProgram = {
     name: 'Student card',
     eligibility: 'For students of any age',
     flights: '15% off flights',
-    offers: 'Over 150,000 offers',
     id: 'A student ID on your phone',
     apply: 'Apply as a student',
     viewApplication: 'View application',
@@ -23,7 +22,6 @@ export const cardProgram = {
   youth: {
     name: 'Youth card',
     eligibility: 'For ages {{minYouthAge}} to {{maxYouthAge}}',
-    offers: 'Deals on stays and food',
     exclusives: 'Visa partner exclusives',
     instant: 'Nothing to upload',
     choose: 'Get the youth card',

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import uuid from 'react-native-uuid';
+import { useStoredValue } from '../../../hooks';
 import { logError, useServices } from '../../../services';
 import { useCurrentUser } from '../../account';
 import type { DraftReceipt, StoredReceipt } from '../expenseDraft';
 import type { ExpenseRequest } from '../types';
-import { useStoredValue } from './useStoredValue';
 
 const STORAGE_KEY = 'queuedExpenses';
 

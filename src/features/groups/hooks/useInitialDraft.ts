@@ -1,4 +1,5 @@
 import { useSession } from '../../../api';
+import { useStoredValue } from '../../../hooks';
 import type { StackRoutes } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { useTripCurrency } from '../../trips';
@@ -6,7 +7,6 @@ import type { ExpenseDraft } from '../expenseDraft';
 import { buildEmptyDraft, buildPurchaseDraft } from '../expenseRequests';
 import { useCurrencyLookup } from './useCurrencyLookup';
 import { useGroups } from './useGroupQueries';
-import { useStoredValue } from './useStoredValue';
 
 interface LastSelection {
   groupId: string | null;

@@ -1,7 +1,7 @@
 import { useSession } from '../../../api';
+import { useStoredValue } from '../../../hooks';
 import { useExpenses } from './useExpenseQueries';
 import { useExpenseQueue } from './useExpenseQueue';
-import { useStoredValue } from './useStoredValue';
 
 /** The user's unshared purchases, newest first. Dismissed ones are listed, but not suggested. */
 export function useShareablePurchases(groupId: string) {

@@ -1,6 +1,8 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
+import { useOfferCounts } from '../hooks/useOffers';
 import { useCurrentStudentId } from '../hooks/useStudentIdStatus';
+import { describeOfferCount } from '../offerCount';
 import { ProgramOption } from './ProgramOption';
 import { StudentCardButton } from './StudentCardButton';
 import { StudentIdStatePill } from './StudentIdStatePill';
@@ -12,6 +14,7 @@ interface StudentOptionProps {
 
 export function StudentOption({ isPrimary }: StudentOptionProps) {
   const { t } = useTranslation('cardProgram');
+  const offerCount = useOfferCounts()?.studentCount;
   const state = useCurrentStudentId()?.state;
 
   return (
@@ -20,7 +23,11 @@ export function StudentOption({ isPrimary }: StudentOptionProps) {
       color="accommodation"
       name={t('student.name')}
       eligibility={t('student.eligibility')}
-      benefits={[t('student.flights'), t('student.offers'), t('student.id')]}
+      benefits={[
+        t('student.flights'),
+        describeOfferCount(offerCount),
+        t('student.id'),
+      ]}
       statusPill={state && <StudentIdStatePill state={state} />}
     >
       <StudentCardButton isPrimary={isPrimary} />

@@ -4,7 +4,9 @@ import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { Footnote, IconBadge, ListRow, RowGroup } from '../../../components';
+import { useOfferCounts } from '../hooks/useOffers';
 import { useCurrentStudentId } from '../hooks/useStudentIdStatus';
+import { describeOfferCount } from '../offerCount';
 import { StudentIdNotice } from './StudentIdNotice';
 import { UpgradeBanner } from './UpgradeBanner';
 
@@ -17,6 +19,11 @@ export function UpgradePrompt({
 }: UpgradePromptProps) {
   const { t } = useTranslation('offers');
   const studentId = useCurrentStudentId();
+  const counts = useOfferCounts();
+  // The prompt names the number that the user gets with either card.
+  const offerCount = isYouthEligible
+    ? counts?.youthCount
+    : counts?.studentCount;
   const keyPrefix = isYouthEligible ? 'upgrade' : 'upgrade.studentOnly';
   return (
     <>
@@ -24,7 +31,7 @@ export function UpgradePrompt({
       <UpgradeBanner message={t(`${keyPrefix}.message`)} />
       <RowGroup>
         <ListRow
-          title={t('upgrade.offersTitle')}
+          title={describeOfferCount(offerCount)}
           subtitle={t(`${keyPrefix}.offersMessage`, {
             minYouthAge,
             maxYouthAge,

@@ -9,6 +9,8 @@ import {
   useToast,
 } from '../../../components';
 import { useChooseYouthCard } from '../hooks/useCardProgram';
+import { useOfferCounts } from '../hooks/useOffers';
+import { describeOfferCount } from '../offerCount';
 import { ProgramOption } from './ProgramOption';
 
 interface YouthOptionProps {
@@ -20,6 +22,7 @@ export function YouthOption({
 }: YouthOptionProps) {
   const { t } = useTranslation('cardProgram');
   const { showToast } = useToast();
+  const offerCount = useOfferCounts()?.youthCount;
   const chooseYouthCard = useChooseYouthCard();
 
   function handleChoose(): void {
@@ -34,7 +37,11 @@ export function YouthOption({
       color="transport"
       name={t('youth.name')}
       eligibility={t('youth.eligibility', { minYouthAge, maxYouthAge })}
-      benefits={[t('youth.offers'), t('youth.exclusives'), t('youth.instant')]}
+      benefits={[
+        describeOfferCount(offerCount),
+        t('youth.exclusives'),
+        t('youth.instant'),
+      ]}
       statusPill={
         program === 'youth' && <Pill label={t('current')} color="success" />
       }

@@ -1,18 +1,66 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import { mapPageResults } from '../offerPages';
-import type { Offer, OfferPages } from '../types';
+import type { MyOffers, Offer, OfferDetail, OfferPages } from '../types';
 
 /** Persisted, so that the code of an offer that was opened earlier is available offline. */
 export function useOffer(offerId: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
+  const myOffersState = queryClient.getQueryState<MyOffers>(queryKeys.myOffers);
+  const { saved = [], used = [] } = myOffersState?.data ?? {};
+
   return useQuery({
     queryKey: queryKeys.offer(offerId),
     queryFn: () =>
       unwrapResponse(
         api.GET('/offers/{id}', { params: { path: { id: offerId } } })
       ),
+    initialData: [...saved, ...used].find(({ id }) => id === offerId),
+    initialDataUpdatedAt: myOffersState?.dataUpdatedAt,
     meta: PERSISTED,
+  });
+}
+
+/** Updates the stored lists at once, because the connection can drop before they are refetched. */
+function updateMyOffers(
+  queryClient: QueryClient,
+  listName: keyof MyOffers,
+  offer: OfferDetail,
+  isListed: boolean
+): void {
+  const replaceOffer = (offers: OfferDetail[]) =>
+    offers.map((item) => (item.id === offer.id ? offer : item));
+
+  queryClient.setQueryData(queryKeys.offer(offer.id), offer);
+  queryClient.setQueryData<MyOffers>(queryKeys.myOffers, (myOffers) => {
+    if (myOffers === undefined) {
+      return undefined;
+    }
+    const otherOffers = myOffers[listName].filter(({ id }) => id !== offer.id);
+    return {
+      saved: replaceOffer(myOffers.saved),
+      used: replaceOffer(myOffers.used),
+      [listName]: isListed ? [offer, ...otherOffers] : otherOffers,
+    };
+  });
+}
+
+export function useSetOfferSaved(offerId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const params = { path: { id: offerId } };
+
+  return useMutation({
+    mutationFn: (isSaved: boolean) =>
+      unwrapResponse(
+        isSaved
+          ? api.POST('/offers/{id}/save', { params })
+          : api.DELETE('/offers/{id}/save', { params })
+      ),
+    onSuccess: (detail, isSaved) =>
+      updateMyOffers(queryClient, 'saved', detail, isSaved),
   });
 }
 
@@ -28,12 +76,12 @@ export function useSetOfferUsed(offerId: string) {
           ? api.POST('/offers/{id}/use', { params })
           : api.DELETE('/offers/{id}/use', { params })
       ),
-    onSuccess(detail) {
+    onSuccess(detail, isUsed) {
       const updateUsedAt = (offers: Offer[]) =>
         offers.map((offer) =>
           offer.id === offerId ? { ...offer, usedAt: detail.usedAt } : offer
         );
-      queryClient.setQueryData(queryKeys.offer(offerId), detail);
+      updateMyOffers(queryClient, 'used', detail, isUsed);
       // A refetch would request every page that the user has scrolled through.
       queryClient.setQueriesData<OfferPages>(
         { queryKey: queryKeys.offers({}) },

@@ -14,6 +14,7 @@ import { OfferSummary } from '../components/OfferSummary';
 import { OfferTerms } from '../components/OfferTerms';
 import { OfferUsageControl } from '../components/OfferUsageControl';
 import { RedemptionPanel } from '../components/RedemptionPanel';
+import { SaveOfferButton } from '../components/SaveOfferButton';
 import { useOffer } from '../hooks/useOffer';
 import { useSydneyDate } from '../hooks/useSydneyDate';
 import { hasExpired } from '../offerExpiry';
@@ -51,6 +52,7 @@ export function OfferDetailScreen({
   return (
     <Screen
       title={t(`categories.${offer.category}`)}
+      headerAction={<SaveOfferButton offerId={offer.id} />}
       query={offerQuery}
       footer={offerQuery.data && <OfferUsageControl offer={offerQuery.data} />}
     >

@@ -4,15 +4,21 @@ import { OffersHeader } from '../components/OffersHeader';
 import { UpgradeButton } from '../components/UpgradeButton';
 import { UpgradePrompt } from '../components/UpgradePrompt';
 import { useCardProgram } from '../hooks/useCardProgram';
+import type { Trip } from '../types';
 import { OfferListScreen } from './OfferListScreen';
 
+interface OffersScreenProps {
+  /** The trip whose offers are listed first. */
+  trip: Trip | undefined;
+}
+
 /** The Offers tab: the list for student and youth cards, else the upgrade prompt. */
-export function OffersScreen() {
+export function OffersScreen({ trip }: OffersScreenProps) {
   const programQuery = useCardProgram();
   const program = programQuery.data?.program;
 
   if (program === 'student' || program === 'youth') {
-    return <OfferListScreen isStudent={program === 'student'} />;
+    return <OfferListScreen isStudent={program === 'student'} trip={trip} />;
   }
   return (
     <Screen

@@ -45,6 +45,12 @@ export function useNextTrip() {
   return useHomeSection('nextTrip');
 }
 
+export function useActiveOrNextTrip(): Schemas['Trip'] | undefined {
+  const currentTrip = useCurrentTrip().data;
+  const nextTrip = useNextTrip().data?.trip ?? undefined;
+  return currentTrip?.state === 'active' ? currentTrip : nextTrip;
+}
+
 /** Returns the foreign currency of the trip under way, or undefined if there is none. */
 export function useTripCurrency(): string | undefined {
   const trip = useCurrentTrip().data;

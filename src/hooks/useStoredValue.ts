@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { queryKeys } from '../../../api';
-import type { KeyValueStore } from '../../../services';
+import { queryKeys } from '../api';
+import type { KeyValueStore } from '../services';
 
 /** A JSON value in `storage`, which survives a restart. */
 export function useStoredValue<Value>(

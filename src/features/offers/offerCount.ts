@@ -1,0 +1,8 @@
+import { i18n } from '../../i18n';
+
+/** Names no number while `count` is unknown or zero. */
+export function describeOfferCount(count: number | undefined): string {
+  return count
+    ? i18n.t('offers:count.exact', { count })
+    : i18n.t('offers:count.unknown');
+}
