@@ -99,7 +99,7 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   offers: ['card_program', 'offers'],
   offer: ['card_program', 'offers'],
   myOffers: ['card_program', 'offers'],
-  offerCounts: ['account', 'card_program'],
+  offerCounts: ['account'],
   offerCities: [],
   flightBanner: ['card_program'],
 

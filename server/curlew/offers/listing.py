@@ -52,13 +52,22 @@ class Cursor(NamedTuple):
         return f"{self.tier_index}.{self.sort_key}"
 
 
-def _list_search_tiers(search: str) -> list[str]:
-    queries = parse_search(search)
-    return [queries.exact, f"{queries.broad} & !{queries.exact}"] if queries else []
+@dataclass(frozen=True)
+class TierNode:
+    """A tier, or a group whose `children` partition its matches, best first."""
+
+    tsquery: str
+    children: Sequence["TierNode"] = ()
+
+    @property
+    def tiers(self) -> list[str]:
+        return [tier for child in self.children for tier in child.tiers] or [self.tsquery]
 
 
 def _list_destination_tiers(destination: Destination) -> list[str]:
     """Return the tiers of featured or local offers, offers without a location, and the rest."""
+    if not destination.countries and not destination.city:
+        return []
     conditions = [build_tag("city", build_city_key(destination.city))] if destination.city else []
     if destination.countries:
         conditions.append(join_any(build_tag("country", code) for code in destination.countries))
@@ -108,27 +117,25 @@ def _select_by_index(
     )
 
 
-def _select_groups(
-    offers: QuerySet[Offer], tiers_by_group: dict[str, list[str]]
+def _select_segments(
+    offers: QuerySet[Offer], node: TierNode, match_counts: dict[str, int]
 ) -> Iterator[QuerySet[Offer]]:
     """Scan in order for each tier that is common in a sample, and use the GIN index otherwise.
 
     Neither strategy scales alone: the index sorts every match, and the scan reads every row if
     nothing matches. PostgreSQL cannot choose, because it assumes that two common words co-occur.
-    A group is the union of its tiers, so one lookup serves all the tiers of a rare group.
+    `match_counts` has every tier of the list, in order.
     """
-    all_tiers = [tier for tiers in tiers_by_group.values() for tier in tiers]
-    match_counts = _count_in_sample(all_tiers)
-    for group, tiers in tiers_by_group.items():
-        tiers_by_index = {all_tiers.index(tier): tier for tier in tiers}
-        if sum(match_counts[tier] for tier in tiers) < MIN_COMMON_MATCH_COUNT:
-            yield _select_by_index(offers, group, tiers_by_index)
-            continue
-        for index, tier in tiers_by_index.items():
-            if match_counts[tier] < MIN_COMMON_MATCH_COUNT:
-                yield _select_by_index(offers, tier, {index: tier})
-            else:
-                yield _select_by_scan(offers.filter(build_row_condition(tier)), index)
+    all_tiers = list(match_counts)
+    if sum(match_counts[tier] for tier in node.tiers) < MIN_COMMON_MATCH_COUNT:
+        tiers_by_index = {all_tiers.index(tier): tier for tier in node.tiers}
+        yield _select_by_index(offers, node.tsquery, tiers_by_index)
+    elif node.children:
+        for child in node.children:
+            yield from _select_segments(offers, child, match_counts)
+    else:
+        matches = offers.filter(build_row_condition(node.tsquery))
+        yield _select_by_scan(matches, all_tiers.index(node.tsquery))
 
 
 def rank_offers(
@@ -142,20 +149,26 @@ def rank_offers(
 
     Return consecutive segments of the list. Each offer has its `tier_index`.
     """
-    has_destination = bool(destination.countries or destination.city)
-    if not filters.search and not has_destination:
+    destination_tiers = _list_destination_tiers(destination)
+    # Each column filter has an ordered index, but the pair has none.
+    has_both_filters = filters.category is not None and filters.is_exclusive is not None
+    if not (filters.search or destination_tiers or has_both_filters):
         return [_select_by_scan(offers, 0)]
 
+    def build_node(*tsqueries: str) -> TierNode:
+        children = [TierNode(join_all([*tsqueries, tier])) for tier in destination_tiers]
+        return TierNode(join_all(tsqueries), children)
+
     filter_query = _build_filter_query(audiences, filters)
-    groups = [filter_query]
-    if filters.search:
-        groups = [join_all([filter_query, tier]) for tier in _list_search_tiers(filters.search)]
-    if not has_destination:
-        return _select_groups(offers, {group: [group] for group in groups})
-    location_tiers = _list_destination_tiers(destination)
-    return _select_groups(
-        offers, {group: [join_all([group, tier]) for tier in location_tiers] for group in groups}
-    )
+    if not filters.search:
+        root = build_node(filter_query)
+    elif queries := parse_search(filters.search):
+        exact_node = build_node(filter_query, queries.exact)
+        broad_node = build_node(filter_query, queries.broad, f"!{queries.exact}")
+        root = TierNode(join_all([filter_query, queries.broad]), [exact_node, broad_node])
+    else:
+        return []
+    return _select_segments(offers, root, _count_in_sample(root.tiers))
 
 
 def paginate_segments(

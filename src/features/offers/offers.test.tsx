@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import {
   buildOffer,
   buildOfferPage,
+  offerRoutes,
 } from '../../../dev/in-memory-api/routes/offers';
 import { createStandInServices } from '../../../dev/stand-ins/createStandInServices';
 import {
@@ -31,6 +32,8 @@ async function openOffers(services: Partial<AppServices> = {}) {
   api.state.user.cardProgram = 'youth';
   api.addRoutes(
     defineRoute('get', '/offers', () => buildOfferPage([OFFER])),
+    // `/offers/{id}` would also match the default routes' paths.
+    ...offerRoutes,
     defineRoute('get', '/offers/{id}', () => OFFER)
   );
   const app = await renderApp({ api, services });

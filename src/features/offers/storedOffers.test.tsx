@@ -33,12 +33,12 @@ async function openOffers(myOffers: Partial<MyOffers> = {}) {
     defineRoute('get', '/offers', ({ query }) =>
       buildOfferPage(query.has('search') ? [RAMEN_OFFER] : [])
     ),
-    defineRoute('get', '/offers/{id}', () => RAMEN_OFFER),
     defineRoute('get', '/offers/mine', () => ({
       saved: [],
       used: [],
       ...myOffers,
     })),
+    defineRoute('get', '/offers/{id}', () => RAMEN_OFFER),
     defineRoute('post', '/offers/{id}/save', () => RAMEN_OFFER),
     defineRoute('delete', '/offers/{id}/save', () => RAMEN_OFFER),
     defineRoute('post', '/offers/{id}/use', () => USED_RAMEN_OFFER)

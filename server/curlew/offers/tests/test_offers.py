@@ -49,6 +49,14 @@ def test_exclusives_can_be_listed_alone(student_api):
     assert list_titles(student_api, isExclusive="true") == ["Lounge"]
 
 
+def test_category_combines_with_exclusives(student_api):
+    create_offer(title="Dorm")
+    create_offer(title="Tapas", category="food", is_exclusive=True)
+    create_offer(title="Suite", is_exclusive=True)
+
+    assert list_titles(student_api, category="stays", isExclusive="true") == ["Suite"]
+
+
 def test_pages_contain_each_offer_once(student_api):
     offer_ids = [create_offer().id for _ in range(5)]
 

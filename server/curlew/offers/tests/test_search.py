@@ -48,11 +48,11 @@ def test_blank_search_lists_every_offer(student_api):
     assert list_titles(student_api, search=" ") == ["Dorm"]
 
 
-def test_search_runs_four_queries_after_authentication(
-    student_api, cafe_offer_ids, django_assert_num_queries
+def test_search_runs_at_most_four_queries_after_authentication(
+    student_api, cafe_offer_ids, django_assert_max_num_queries
 ):
     """One stems the words, one samples the catalogue, and one reads each tier."""
-    with django_assert_num_queries(5):
+    with django_assert_max_num_queries(5):
         list_titles(student_api, search="cafe")
 
 
