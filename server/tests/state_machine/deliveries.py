@@ -6,7 +6,7 @@ from typing import Any
 
 from tests.state_machine.accounts import Account
 from tests.state_machine.amounts import ZERO, Rates, convert_to_aud
-from tests.state_machine.issuer import CREDIT_TYPES, SPENDING_REQUEST_TYPES, CardEvent, PurchaseLog
+from tests.state_machine.issuer import CAPTURE_TYPES, CREDIT_TYPES, HOLD_TYPES, SPENDING_REQUEST_TYPES, CardEvent, PurchaseLog, sum_billing_amounts
 from tests.state_machine.snapshots import CREDIT_ROW_KINDS
 
 
@@ -43,6 +43,19 @@ class Delivery:
             return ZERO
         snapshot = self.account.before.filter_by_merchant(self.log.merchant.name)
         return -convert_to_aud(snapshot.sum_rows("card_purchase"), self.rates)
+
+    @property
+    def rematched_credit_aud(self) -> Decimal:
+        """The credits that stop repaying another purchase's dispute with this event, at most.
+
+        A credit is matched to another purchase until its own reference gets a first charge.
+        """
+        linked_events = self.log.list_linked_events(self.event.reference)
+        others = [event for event in linked_events if event != self.event]
+        if sum_billing_amounts(others, *HOLD_TYPES, *CAPTURE_TYPES):
+            return ZERO
+        dispute_credit_aud = convert_to_aud(self.log.dispute_credits, self.rates)
+        return min(sum_billing_amounts(others, *CREDIT_TYPES), dispute_credit_aud)
 
     @property
     def tolerance_aud(self) -> Decimal:

@@ -50,7 +50,8 @@ def check_approval_lowers_balance(delivery: Delivery) -> None:
     event = delivery.event
     if delivery.is_spending_approval and not delivery.log.is_overtaken(event):
         prior_debit_aud = ZERO if event.type == "increment" else delivery.prior_debit_aud
-        assert delivery.debit_aud >= event.billing_amount - prior_debit_aud - delivery.tolerance_aud
+        min_debit_aud = event.billing_amount - prior_debit_aud - delivery.rematched_credit_aud
+        assert delivery.debit_aud >= min_debit_aud - delivery.tolerance_aud
         assert delivery.debit_aud <= event.billing_amount + delivery.tolerance_aud
 
 

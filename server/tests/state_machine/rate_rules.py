@@ -53,7 +53,7 @@ class RateRules(BaseMachine):
         duration = self.generator.choice(DURATIONS)
         feed_state = self.generator.choose_weighted({"open": 4, "closed": 1, "down": 1})
         self.clock.shift(PARTNER_POLLING_INTERVAL)
-        poll_partners()
+        self.poll_partners()
         self.clock.shift(duration)
         run_hourly_tasks()
         if feed_state == "open":
@@ -114,6 +114,9 @@ class RateRules(BaseMachine):
         }
         self.run_step(account.driver.create_rate_target, terms)
         check_unchanged(*self.accounts)
+
+    def poll_partners(self) -> None:
+        poll_partners()
 
     def publish_plausible_rates(self) -> None:
         self.rates = self._choose_plausible_rates()

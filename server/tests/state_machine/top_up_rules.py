@@ -2,6 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
 from tests.state_machine.accounts import Account, ChargeLog
@@ -23,6 +24,8 @@ SPENDING_STEPS = {
 }
 BANK_TRANSFER_STEPS = {"pay_bank_account", "withdraw_money"}
 CHARGE_OUTCOME_WEIGHTS = {"approved": 5, "declined": 1, "challenged": 1, "timeout": 1}
+RETRY_PERIOD = timedelta(hours=20)
+PAUSED_RETRY_PERIOD = timedelta(hours=1)
 
 
 @dataclass(frozen=True)
@@ -43,6 +46,8 @@ class TopUpRules(CardRules, LoadRules, WithdrawalRules):
         # What the steps since the last run of the workers imply for the next one.
         self.is_top_up_allowed = self.is_top_up_required = False
         self.top_up_totals_by_date = Counter()
+        # The top-up whose charge request timed out, until a retry gets its response.
+        self.timed_out_load = None
 
     @property
     def top_up_account(self) -> Account:
@@ -67,6 +72,14 @@ class TopUpRules(CardRules, LoadRules, WithdrawalRules):
         elif has_fallen or has_aud_debit or outcome == "insufficient_funds":
             self.is_top_up_allowed = True
             self.is_top_up_required |= has_fallen and name in SPENDING_STEPS
+
+    def poll_partners(self) -> None:
+        if load := self.timed_out_load:
+            retry_period = RETRY_PERIOD if self.terms else PAUSED_RETRY_PERIOD
+            if datetime.now(UTC) - load.created_at < retry_period:
+                self.top_up_account.unreported_credit_aud += load.amount
+                self.timed_out_load = None
+        super().poll_partners()
 
     def spend_with_top_up(self):
         if self.terms is None or self.generator.choose_flag(0.2):
@@ -153,4 +166,4 @@ class TopUpRules(CardRules, LoadRules, WithdrawalRules):
         if terms.charge_outcome == "approved":
             account.charge_logs.append(ChargeLog(load.charge_ref, terms.amount))
         else:
-            account.unreported_credit_aud += terms.amount
+            self.timed_out_load = load
