@@ -23,9 +23,9 @@ from dev.testing.biometrics import BiometricKey
 from dev.testing.factories import PASSWORD, fund_wallet, set_rates
 from dev.testing.one_time_codes import read_email_code, read_sms_code
 from dev.testing.purchases import create_card
+from dev.testing.request_bodies import STEP_UP
 from dev.testing.sign_in import HARDWARE_ID, create_token_client, sign_in_on_new_device
 
-PROOF = {"stepUpProof": {"password": PASSWORD}}
 NEW_EMAIL = "new@example.com"
 NEW_MOBILE = "+61491570159"
 BANK_DETAILS = {"accountName": "Mia Tran", "bsb": "062000", "accountNumber": "12345678"}
@@ -71,7 +71,7 @@ class SampleAccount:
         return {"codeId": code_id, "code": read_email_code(body["email"])}
 
     def request_mobile_code(self) -> dict:
-        code_id = self.post_request("/me/mobile/change", PROOF | {"mobile": NEW_MOBILE})["codeId"]
+        code_id = self.post_request("/me/mobile/change", STEP_UP | {"mobile": NEW_MOBILE})["codeId"]
         return {"codeId": code_id, "code": read_sms_code(NEW_MOBILE)}
 
     def sign_biometric_challenge(self) -> dict:
@@ -128,5 +128,5 @@ class SampleAccount:
     def close_account(self) -> str:
         """Return the token that reads the closure's outcome."""
         self.release_holds()
-        self.post_request("/account-closure", PROOF | {"bankDetails": BANK_DETAILS})
+        self.post_request("/account-closure", STEP_UP | {"bankDetails": BANK_DETAILS})
         return create_outcome_token(user=self.user)

@@ -171,6 +171,16 @@ def test_webhook_task_or_operator_leaves_no_stale_query(account, prepare_change)
     assert find_stale_queries(account, account.api, prepare_change(account)) == []
 
 
+def test_every_query_path_is_readable(account):
+    # An error response is the same before and after any change, so it would never look stale.
+    account.create_dispute()
+    account.create_payment_approval()
+
+    paths = [f"/api/v1{path}" for _, path in list_query_paths(account)]
+
+    assert [path for path in paths if account.api.get(path).status_code != 200] == []
+
+
 def test_every_query_with_a_resource_is_checked(account):
     account.create_dispute()
     account.create_payment_approval()

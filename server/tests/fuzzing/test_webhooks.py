@@ -70,6 +70,9 @@ def check_invalid_values(client, account, sample_variants):
     """A function that checks that each variant gets no 500, and leaves `list_path` readable."""
 
     def check_variants(path, valid_body, list_path):
+        # Otherwise every variant could be rejected for the same unrelated reason.
+        with roll_back_on_exit():
+            assert post_payload(client, path, json.dumps(valid_body)).status_code in (200, 204)
         for body in sample_variants(list_variants(valid_body, INVALID_JSON_VALUES)):
             with roll_back_on_exit():
                 response = post_payload(client, path, json.dumps(body))
