@@ -43,8 +43,8 @@ export const groupRoutes = [
     maxMemberCount: 20,
     maxExpenseCount: 5000,
     maxExpenseAUD: '1000000.00',
-    maxNameLength: 40,
-    maxTitleLength: 60,
+    maxNameLength: 60,
+    maxTitleLength: 80,
     maxWeight: 1000,
   })),
 

@@ -1,6 +1,5 @@
 """Reads the template context of the console's sections."""
 
-import re
 from dataclasses import dataclass
 from typing import Any
 
@@ -13,9 +12,9 @@ from curlew.onboarding.models import IdentityCheck, IdentityCheckState
 from curlew.payment_approvals.models import PaymentApproval
 from curlew.users.models import User
 from dev.models import SentMessage
+from dev.testing.one_time_codes import find_code
 
 RECENT_ROW_COUNT = 8
-CODE_PATTERN = re.compile(r"\b[0-9]{6}\b")
 IN_DELIVERY_STATES = (CardState.ORDERED, CardState.SHIPPED, CardState.INACTIVE)
 
 
@@ -26,8 +25,7 @@ class InboxItem:
 
 
 def _find_code(message: SentMessage) -> str | None:
-    match = CODE_PATTERN.search(message.body)
-    return match[0] if match and "code" in message.body else None
+    return find_code(message.body) if "code" in message.body else None
 
 
 def list_inbox_items() -> list[InboxItem]:

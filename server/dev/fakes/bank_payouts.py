@@ -57,7 +57,7 @@ class FakeBankPayouts:
 
     def fetch_payout_status(self, *, payout_id: str) -> PayoutStatus:
         record = PartnerRecord.objects.get(collection=COLLECTION, key=payout_id)
-        account_number = record.fields["account_number"]
+        account_number = record.fields.get("account_number")
         if record.fields["state"] == "pending" and account_number != ALWAYS_PENDING_ACCOUNT_NUMBER:
             is_returned = account_number == RETURNED_ACCOUNT_NUMBER
             _set_state(record, "returned" if is_returned else "settled")
