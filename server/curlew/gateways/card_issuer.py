@@ -228,10 +228,8 @@ class HttpCardIssuer:
         call_partner(PARTNER_NAME, "PUT", path, body=body)
 
     def submit_dispute(self, *, idempotency_key: str, dispute_ref: str, explanation: str) -> None:
-        path, body = (
-            build_path("disputes", dispute_ref, "submissions"),
-            {"explanation": explanation},
-        )
+        path = build_path("disputes", dispute_ref, "submissions")
+        body = {"explanation": explanation}
         call_partner(PARTNER_NAME, "POST", path, body=body, idempotency_key=idempotency_key)
 
 

@@ -105,6 +105,19 @@ def test_win_after_a_rejection_leaves_the_claim_of_a_later_dispute(
     assert user.disputes.get(state="open").charged_amount == 25
 
 
+def test_win_after_a_rejection_and_a_refund_leaves_no_claim_above_the_price(
+    send_event, dispute, purchase, user
+):
+    reject_dispute(dispute=dispute, resolution_note="The receipt matches.")
+    purchase.send_event("refund", "30")
+    purchase.send_event("capture", "25")
+    later_dispute = create_dispute(purchase, "20")
+
+    send_event("won", recoveredAmount="66")
+
+    assert Dispute.objects.get(id=later_dispute.id).charged_amount == 0
+
+
 def test_win_after_a_refund_credits_only_the_rest(send_event, purchase, user):
     purchase.send_event("refund", "30")
 
