@@ -25,7 +25,7 @@ def compute_balance_changes(
 
 def _restore_member(member: GroupMember) -> None:
     member.state = MemberState.INVITED if member.user_id else MemberState.GUEST
-    member.inviter_name = ""
+    member.inviter_name, member.is_rejoining = "", member.user_id is not None
     build_member_change(ChangeKind.MEMBER_RESTORED, member, actor=None).save()
     notify_member(
         member,
@@ -47,5 +47,7 @@ def apply_balance_changes(group: Group, changes: Mapping[UUID, Decimal]) -> list
         member.balance_aud += changes[member.id]
         if member.state == MemberState.REMOVED:
             _restore_member(member)
-    GroupMember.objects.bulk_update(members, ["balance_aud", "state", "inviter_name"])
+    GroupMember.objects.bulk_update(
+        members, ["balance_aud", "state", "inviter_name", "is_rejoining"]
+    )
     return members

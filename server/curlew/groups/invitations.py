@@ -44,7 +44,7 @@ def convert_to_guest(member: GroupMember) -> None:
     """End all access through the member's account, number and link. Their history stays."""
     redact_invitation(member)
     publish_to_member(member)
-    member.state, member.user = MemberState.GUEST, None
+    member.state, member.user, member.is_rejoining = MemberState.GUEST, None, False
     member.mobile = member.link_token = ""
     member.save()
 

@@ -70,6 +70,8 @@ class GroupMember(BaseModel):
     # The invited number. The account that confirms a guest's number is invited in their place.
     mobile = models.CharField(max_length=16, blank=True)
     inviter_name = models.TextField(blank=True)
+    # Whether the invited user was this member before, and so keeps its costs in their trips.
+    is_rejoining = models.BooleanField(default=False)
     # Blank if the member has no web link.
     link_token = models.CharField(max_length=32, blank=True)
     # Positive if the member is owed money. A group's balances sum to zero.

@@ -80,6 +80,7 @@ def _save_added_member(
     member: GroupMember, inviter: User, name: str, mobile: str | None = None
 ) -> None:
     MEMBER_CHANGE_LIMIT.record_attempt(inviter.id)
+    member.is_rejoining = member.user_id is not None
     member.name, member.state, member.user = name, MemberState.GUEST, None
     if mobile:
         invite_mobile(member, inviter=inviter, mobile=mobile)

@@ -226,7 +226,9 @@ FIELD_BUILDERS: dict[str, Callable[[SampleAccount], dict]] = {
     "createWithdrawal": lambda account: build_withdrawal(account.api, **WITHDRAWAL_SELECTION),
     "dismissBooking": lambda account: {"costId": str(account.purchase.transaction_id)},
     "downloadExpenseExport": lambda _: _build_statement_query(),
-    "setAutoTopUp": lambda account: STEP_UP | TERMS | {"fundingCardId": str(account.funding_card.id)},
+    "setAutoTopUp": lambda account: (
+        STEP_UP | TERMS | {"fundingCardId": str(account.funding_card.id)}
+    ),
     "downloadStatement": lambda _: _build_statement_query(),
     "enrolBiometricKey": lambda _: {"publicKey": BiometricKey().public_key, "password": PASSWORD},
     "getClosureOutcome": lambda account: {"outcomeToken": account.close_account()},

@@ -6,7 +6,15 @@ from typing import Any
 
 from tests.state_machine.accounts import Account
 from tests.state_machine.amounts import ZERO, Rates, convert_to_aud
-from tests.state_machine.issuer import CAPTURE_TYPES, CREDIT_TYPES, HOLD_TYPES, SPENDING_REQUEST_TYPES, CardEvent, PurchaseLog, sum_billing_amounts
+from tests.state_machine.issuer import (
+    CAPTURE_TYPES,
+    CREDIT_TYPES,
+    HOLD_TYPES,
+    SPENDING_REQUEST_TYPES,
+    CardEvent,
+    PurchaseLog,
+    sum_billing_amounts,
+)
 from tests.state_machine.snapshots import CREDIT_ROW_KINDS
 
 

@@ -73,8 +73,8 @@ def _get_linked_trip_id(member: GroupMember) -> UUID | None:
 
 
 def _load_members(user: User) -> dict[UUID, GroupMember]:
-    # A removed member that has a user was active before, and their costs outlast the membership.
-    members = user.group_members.filter(state__in=[MemberState.ACTIVE, MemberState.REMOVED])
+    # Costs start when the user first joins, and outlast the membership.
+    members = user.group_members.exclude(state=MemberState.INVITED, is_rejoining=False)
     return {member.group_id: member for member in members.select_related("trip_assignment__trip")}
 
 

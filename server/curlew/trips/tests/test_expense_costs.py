@@ -6,8 +6,10 @@ from curlew.groups.tests.helpers import (
     MIA,
     SAM,
     accept_invitation,
+    add_member,
     build_equal_shares,
     delete_expense,
+    edit_expense,
     get_member_path,
     post_expense,
     post_group,
@@ -146,14 +148,44 @@ def test_invitee_has_no_cost_until_they_join(api, other_user, get_totals):
     assert get_totals() == ("45.00", "0.00")
 
 
-def test_former_member_keeps_the_cost_but_not_the_title(api, other_api, group, other_trip):
-    add_yen_expense(api, "9000", group)
-    send_payment(other_api, group, MIA, "30")
+class TestFormerMember:
+    @pytest.fixture(autouse=True)
+    def expense(self, api, other_api, group, other_trip):
+        """Jack pays his share of AUD 30, and leaves."""
+        expense = add_yen_expense(api, "9000", group)
+        send_payment(other_api, group, MIA, "30")
+        other_api.delete(get_member_path(group, JACK))
+        return expense
 
-    other_api.delete(get_member_path(group, JACK))
+    def test_keeps_the_cost(self, other_api, other_trip):
+        assert get_total(other_api, other_trip) == "30.00"
 
-    [cost] = list_costs(other_api, other_trip)
-    assert (cost["costAUD"], cost["title"], cost["expenseId"]) == ("30.00", "Group expense", None)
+    def test_cannot_read_the_expense(self, other_api, other_trip):
+        [cost] = list_costs(other_api, other_trip)
+
+        assert (cost["title"], cost["expenseId"]) == ("Group expense", None)
+
+    def test_keeps_the_cost_while_invited_again(
+        self, api, other_api, other_user, group, other_trip
+    ):
+        add_member(api, group, name="Jack", mobile=other_user.mobile)
+
+        assert get_total(other_api, other_trip) == "30.00"
+
+    def test_has_the_new_cost_after_an_edit_restores_them(
+        self, api, other_api, other_trip, expense
+    ):
+        edit_expense(api, expense, amount="12000")
+
+        assert get_total(other_api, other_trip) == "40.00"
+
+    def test_user_who_is_invited_as_that_member_has_no_cost(self, api, group, expense):
+        edit_expense(api, expense, amount="12000")
+        invitee = create_user(legal_name="Priya Shah")
+
+        api.patch(get_member_path(group, JACK), {"mobile": invitee.mobile})
+
+        assert create_trip(create_api_client(invitee))["spentAUD"] == "0.00"
 
 
 def test_user_who_takes_over_a_guest_does_not_inherit_a_trip_link(
