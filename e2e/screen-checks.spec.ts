@@ -1,5 +1,9 @@
 import { expect, test } from '@playwright/test';
-import { findLayoutDefects, findWcagViolations } from './support/screenChecks';
+import {
+  findCoveredControls,
+  findLayoutDefects,
+  findWcagViolations,
+} from './support/screenChecks';
 
 const DEFECTS = [
   ['touch target', findLayoutDefects, '<p role="button">Pay</p>'],
@@ -7,6 +11,11 @@ const DEFECTS = [
     'overflow',
     findLayoutDefects,
     '<p data-scaled-text style="width: 500px">Pay</p>',
+  ],
+  [
+    'covered control',
+    findCoveredControls,
+    '<p role="button">Pay</p><p role="status" style="position: absolute; inset: 0">Saved</p>',
   ],
   ['color-contrast', findWcagViolations, '<p style="color: silver">Pay</p>'],
   ['label', findWcagViolations, '<input />'],

@@ -31,9 +31,9 @@ export async function renderComponent(
           <SafeAreaProvider initialMetrics={services.initialSafeAreaMetrics}>
             <ConnectivityProvider>
               <NavigationContainer>
-                <ToastProvider>
-                  <SheetQueueProvider>{children}</SheetQueueProvider>
-                </ToastProvider>
+                <SheetQueueProvider>
+                  <ToastProvider>{children}</ToastProvider>
+                </SheetQueueProvider>
               </NavigationContainer>
             </ConnectivityProvider>
           </SafeAreaProvider>

@@ -1,15 +1,23 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getText, openAppAsNewUser } from '../support/app';
+import { subDays } from 'date-fns/subDays';
+import { getButton, getText, openApp, openAppAsNewUser } from '../support/app';
 import { openConnectedApp } from '../support/liveUpdates';
+import { sendMoney } from '../support/payments';
 import { BANGKOK_BAR_IN_AUD, TOKYO_TRAIN } from '../support/purchases';
 import {
   EXTREME_PURCHASE,
   EXTREME_USER,
+  TYPICAL_USER,
   captureScreen,
   failRequests,
   stallRequests,
 } from '../support/screenshots';
-import { callApi, payWithCard } from '../support/server';
+import {
+  callApi,
+  createUser,
+  payWithCard,
+  sendCardEvent,
+} from '../support/server';
 
 test('banner and inbox', async ({ page, context }) => {
   const user = await openConnectedApp(page, EXTREME_USER);
@@ -33,6 +41,34 @@ test('banner and inbox', async ({ page, context }) => {
   await captureScreen(page, 'notifications-inbox');
   await context.setOffline(true);
   await captureScreen(page, 'notifications-inbox-offline');
+});
+
+test('inbox of several days, and a cancelled card', async ({ page }) => {
+  const user = await createUser(TYPICAL_USER);
+  const authorizationRef = await payWithCard(user);
+  await sendCardEvent(user, { type: 'refund', authorizationRef });
+  await payWithCard(user, EXTREME_PURCHASE);
+  await sendMoney(await createUser(TYPICAL_USER), user);
+  await callApi(user, 'POST', `/cards/${user.cardId}/cancel`, {
+    reason: 'lost',
+  });
+  const inbox = await callApi(user, 'GET', '/notifications');
+  inbox.results.forEach((item, index) => {
+    item.createdAt = subDays(
+      item.createdAt,
+      Math.floor(index / 2)
+    ).toISOString();
+  });
+  await page.route('**/api/v1/notifications', (route) =>
+    route.fulfill({ json: inbox })
+  );
+  await openApp(page, user);
+  await getButton(page, /^Inbox/).click();
+  await expect(getText(page, 'Yesterday')).toBeVisible();
+  await captureScreen(page, 'notifications-inbox-days');
+  await getButton(page, /Card cancelled/).click();
+  await expect(getText(page, 'Your card now')).toBeVisible();
+  await captureScreen(page, 'notifications-cancelled-card');
 });
 
 test('empty inbox and preferences', async ({ page, context }) => {

@@ -5,6 +5,7 @@ import {
   EXTREME_USER,
   captureBackOffice,
   captureScreen,
+  extendToasts,
   failRequests,
   replaceHomeSection,
   stallRequests,
@@ -112,6 +113,7 @@ test('duplicate identity', async ({ page, context }) => {
 });
 
 test('approved sign-up', async ({ page }) => {
+  await extendToasts(page);
   await signUp(page);
   await getText(page, 'Card ready').waitFor();
   await captureScreen(page, 'onboarding-card-ready');

@@ -1,6 +1,8 @@
 import axe from 'axe-core';
 
 const MIN_TOUCH_TARGET_SIZE = 44;
+const CONTROL_SELECTOR =
+  'input, textarea, [role=button], [role=link], [role=tab], [role=switch], [role=radio], [role=checkbox]';
 // The rules that apply to a phone app too. The others concern HTML documents.
 const AXE_RULES = [
   'color-contrast',
@@ -41,45 +43,95 @@ export async function findWcagViolations(page) {
 
 /** Returns small touch targets, and text or controls that overflow the screen sideways. */
 export function findLayoutDefects(page) {
-  return page.evaluate((minSize) => {
-    const CONTROLS =
-      'input, textarea, [role=button], [role=link], [role=tab], [role=switch], [role=radio], [role=checkbox]';
+  return page.evaluate(
+    ([minSize, controlSelector]) => {
+      const listVisibleElements = (selector) =>
+        [...document.querySelectorAll(selector)].filter(
+          (element) =>
+            element.checkVisibility() && !element.closest('[aria-hidden=true]')
+        );
 
+      const getLabel = (element) =>
+        (element.ariaLabel ?? element.textContent).slice(0, 60);
+
+      const isInHorizontalScrollView = (element) =>
+        element !== null &&
+        (getComputedStyle(element).overflowX === 'auto' ||
+          isInHorizontalScrollView(element.parentElement));
+
+      const isOverflowing = (element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return (
+          (left < -1 || right > window.innerWidth + 1) &&
+          !isInHorizontalScrollView(element)
+        );
+      };
+
+      const isSmall = (element) =>
+        Math.min(element.offsetWidth, element.offsetHeight) < minSize;
+
+      return [
+        ...listVisibleElements(controlSelector)
+          .filter(isSmall)
+          .map(
+            (element) =>
+              `touch target ${element.offsetWidth}x${element.offsetHeight}: ${getLabel(element)}`
+          ),
+        ...listVisibleElements(`${controlSelector}, [data-scaled-text]`)
+          .filter(isOverflowing)
+          .map((element) => `overflow: ${getLabel(element)}`),
+      ];
+    },
+    [MIN_TOUCH_TARGET_SIZE, CONTROL_SELECTOR]
+  );
+}
+
+/** Returns the controls that a toast or a notification banner overlaps. */
+export function findCoveredControls(page) {
+  return page.evaluate((controlSelector) => {
     const listVisibleElements = (selector) =>
       [...document.querySelectorAll(selector)].filter(
         (element) =>
           element.checkVisibility() && !element.closest('[aria-hidden=true]')
       );
 
-    const getLabel = (element) =>
-      (element.ariaLabel ?? element.textContent).slice(0, 60);
+    // A scroll view draws no part of a control outside its own bounds.
+    const listClippingAncestors = ({ parentElement: parent }) =>
+      parent === null
+        ? []
+        : [
+            ...(getComputedStyle(parent).overflowY === 'visible'
+              ? []
+              : [parent]),
+            ...listClippingAncestors(parent),
+          ];
 
-    const isInHorizontalScrollView = (element) =>
-      element !== null &&
-      (getComputedStyle(element).overflowX === 'auto' ||
-        isInHorizontalScrollView(element.parentElement));
-
-    const isOverflowing = (element) => {
-      const { left, right } = element.getBoundingClientRect();
+    const haveCommonArea = (elements) => {
+      const boxes = elements.map((element) => element.getBoundingClientRect());
+      const measureOverlap = (start, end) =>
+        Math.min(...boxes.map((box) => box[end])) -
+        Math.max(...boxes.map((box) => box[start]));
       return (
-        (left < -1 || right > window.innerWidth + 1) &&
-        !isInHorizontalScrollView(element)
+        measureOverlap('left', 'right') > 1 &&
+        measureOverlap('top', 'bottom') > 1
       );
     };
 
-    const isSmall = (element) =>
-      Math.min(element.offsetWidth, element.offsetHeight) < minSize;
+    // An open sheet makes the screen below it inert.
+    const getLayer = (element) => element.closest('[aria-modal=true]');
 
-    return [
-      ...listVisibleElements(CONTROLS)
-        .filter(isSmall)
+    return listVisibleElements('[role=status]').flatMap((toast) =>
+      listVisibleElements(controlSelector)
+        .filter(
+          (control) =>
+            !toast.contains(control) &&
+            getLayer(control) === getLayer(toast) &&
+            haveCommonArea([toast, control, ...listClippingAncestors(control)])
+        )
         .map(
-          (element) =>
-            `touch target ${element.offsetWidth}x${element.offsetHeight}: ${getLabel(element)}`
-        ),
-      ...listVisibleElements(`${CONTROLS}, [data-scaled-text]`)
-        .filter(isOverflowing)
-        .map((element) => `overflow: ${getLabel(element)}`),
-    ];
-  }, MIN_TOUCH_TARGET_SIZE);
+          (control) =>
+            `covered control: ${control.ariaLabel ?? control.textContent}`
+        )
+    );
+  }, CONTROL_SELECTOR);
 }

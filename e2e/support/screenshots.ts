@@ -1,8 +1,13 @@
 import { expect } from '@playwright/test';
-import { findLayoutDefects, findWcagViolations } from './screenChecks';
+import {
+  findCoveredControls,
+  findLayoutDefects,
+  findWcagViolations,
+} from './screenChecks';
 
 const OUTPUT_DIRECTORY = '.local/screenshots';
 const LAYOUT_DELAY_MS = 300;
+const TOAST_DURATION_MS = 4_000;
 const DESKTOP_WIDTH = 1280;
 const DEFAULT_DISPLAY = {
   width: 390,
@@ -70,6 +75,7 @@ export async function captureScreen(page, name, scrollTarget?) {
     });
     const displayDefects = [
       ...(await findLayoutDefects(page)),
+      ...(await findCoveredControls(page)),
       ...(isWcagChecked ? await findWcagViolations(page) : []),
     ];
     defects.push(...displayDefects.map((defect) => `${directory}: ${defect}`));
@@ -120,4 +126,17 @@ export function failRequests(page, target) {
   return page.route(matchRequests(target), (route) =>
     route.fulfill({ status: 500, json })
   );
+}
+
+/** Keeps each toast for the length of a capture. Call it before the app opens. */
+export function extendToasts(page) {
+  return page.addInitScript((toastDurationMs) => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs, ...parameters) =>
+      setTimeout(
+        callback,
+        delayMs === toastDurationMs ? 60_000 : delayMs,
+        ...parameters
+      );
+  }, TOAST_DURATION_MS);
 }

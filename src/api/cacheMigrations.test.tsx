@@ -102,3 +102,16 @@ test.each([
     buildData({ merchantDisplayName: 'SQ *SALTIE' })
   );
 });
+
+test('in format 4, a notification has no kind', () => {
+  const data = { pages: [{ results: [{ title: 'Card ready' }] }] };
+  const queries = [{ queryKey: ['notifications'], state: { data } }];
+
+  const { clientState } = deserializeCache(
+    JSON.stringify({ buster: '4', clientState: { queries } })
+  );
+
+  expect(clientState.queries[0]?.state.data).toMatchObject({
+    pages: [{ results: [{ title: 'Card ready', kind: null }] }],
+  });
+});

@@ -5,12 +5,12 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { migrateFormat1Response } from './format1Responses';
 import { listPageResults } from './pagination';
 import { queryKeys } from './queryKeys';
-import { migrateResponse } from './responseMigrations';
+import { migrateFormat4Response, migrateResponse } from './responseMigrations';
 import type { Pages } from './responseMigrations';
 import type { Schemas } from './types';
 
 /** Raise it, and add a migration, when a persisted response changes shape. */
-export const CACHE_FORMAT_VERSION = '4';
+export const CACHE_FORMAT_VERSION = '5';
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
@@ -79,7 +79,7 @@ function migrateFormat1Queries(storedQueries: StoredQuery[]): StoredQuery[] {
   ];
 }
 
-/** Parses a stored cache and upgrades formats 1 and 3. The persister discards other old ones. */
+/** Parses a stored cache and upgrades formats 1, 3 and 4. The persister discards other old ones. */
 export function deserializeCache(json: string): PersistedClient {
   const client: PersistedClient = JSON.parse(json);
   const { clientState } = client;
@@ -90,6 +90,12 @@ export function deserializeCache(json: string): PersistedClient {
   if (client.buster === '3') {
     clientState.queries = clientState.queries.map((query) =>
       migrateQuery(query, migrateResponse)
+    );
+    client.buster = '4';
+  }
+  if (client.buster === '4') {
+    clientState.queries = clientState.queries.map((query) =>
+      migrateQuery(query, migrateFormat4Response)
     );
     client.buster = CACHE_FORMAT_VERSION;
   }

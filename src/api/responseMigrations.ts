@@ -1,4 +1,4 @@
-// Gives a default to each field that a response of cache format 3 lacks.
+// Gives a default to each field that a response of cache format 3 or 4 lacks.
 import type { InfiniteData } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import type { CursorPage } from './pagination';
@@ -142,5 +142,18 @@ const RESPONSE_MIGRATIONS: Partial<
 
 export function migrateResponse(queryName: unknown, data: unknown): unknown {
   const migrateData = RESPONSE_MIGRATIONS[queryName as QueryName];
+  return migrateData ? migrateData(data as never) : data;
+}
+
+const FORMAT_4_MIGRATIONS: typeof RESPONSE_MIGRATIONS = {
+  notifications: (pages) =>
+    migratePages<Schemas['Notification']>(pages, (notification) => ({
+      ...notification,
+      kind: null,
+    })),
+};
+
+export function migrateFormat4Response(queryName: unknown, data: unknown): unknown {
+  const migrateData = FORMAT_4_MIGRATIONS[queryName as QueryName];
   return migrateData ? migrateData(data as never) : data;
 }

@@ -59,6 +59,7 @@ export { BrandPanelHeader } from './graphics/BrandPanelHeader';
 export { ChartFrame } from './graphics/ChartFrame';
 export { CountryFlag } from './graphics/CountryFlag';
 export { CurrencyFlag } from './graphics/CurrencyFlag';
+export { Confetti } from './graphics/Confetti';
 export { IconBadge } from './graphics/IconBadge';
 export { Logo } from './graphics/Logo';
 export { PaymentCard } from './graphics/PaymentCard';
@@ -83,6 +84,7 @@ export { Surface } from './layout/Surface';
 export { ThemedStatusBar } from './layout/ThemedStatusBar';
 export { WebPageScreen } from './layout/WebPageScreen';
 export { BankAccountRows } from './lists/BankAccountRows';
+export { DayGroupItem } from './lists/DayGroupItem';
 export { DetailRow } from './lists/DetailRow';
 export { Footnote } from './lists/Footnote';
 export { ListRow } from './lists/ListRow';
@@ -112,11 +114,7 @@ export { CountrySheet } from './overlays/CountrySheet';
 export { DateRangeSheet } from './overlays/DateRangeSheet';
 export type { DateRangePreset } from './overlays/DateRangeSheet';
 export { OptionSheet } from './overlays/OptionSheet';
-export {
-  ToastProvider,
-  useToast,
-  useToastMargin,
-} from './overlays/ToastProvider';
+export { ToastProvider, useToast } from './overlays/ToastProvider';
 export { SheetQueueProvider } from './overlays/SheetQueueProvider';
 export { useCopySecret } from './overlays/useCopySecret';
 export { useCopyText } from './overlays/useCopyText';

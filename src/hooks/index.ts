@@ -16,3 +16,4 @@ export { useReducedMotion } from './useReducedMotion';
 export { useSchemaForm } from './useSchemaForm';
 export type { SchemaForm } from './useSchemaForm';
 export { useStoredValue } from './useStoredValue';
+export { useScreenMessage } from './useScreenMessage';

@@ -39,8 +39,8 @@ export function AppNavigator() {
   return (
     <NavigationContainer theme={navigationTheme}>
       <AppLockProvider>
-        <ToastProvider>
-          <SheetQueueProvider>
+        <SheetQueueProvider>
+          <ToastProvider>
             {session ? (
               <SignedInNavigator />
             ) : (
@@ -48,8 +48,8 @@ export function AppNavigator() {
                 <SignedOutNavigator />
               </ClosureOutcomeGate>
             )}
-          </SheetQueueProvider>
-        </ToastProvider>
+          </ToastProvider>
+        </SheetQueueProvider>
       </AppLockProvider>
     </NavigationContainer>
   );

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import House from 'lucide-react-native/icons/house';
 import Tag from 'lucide-react-native/icons/tag';
@@ -8,7 +7,6 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastMargin } from '../components';
 import { CardScreen, usePresentOpenApprovals } from '../features/cards';
 import { HomeScreen } from '../features/home';
 import { OffersScreen } from '../features/offers';
@@ -30,8 +28,6 @@ const TAB_ICONS = {
   Profile: User,
 };
 const TAB_BAR_HEIGHT = 58;
-// The tabs that show toasts have no footer, so a toast sits just above the tab bar.
-const TOAST_MARGIN = TAB_BAR_HEIGHT + 12;
 
 function buildTabOptions(
   routeName: keyof TabRoutes,
@@ -63,7 +59,6 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   usePresentOpenApprovals();
-  useToastMargin(useIsFocused() ? TOAST_MARGIN : undefined);
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

@@ -2,6 +2,7 @@ import {
   ActivateCardScreen,
   CardControlsScreen,
   CardSecuredScreen,
+  CardStatusScreen,
   ChangePinScreen,
   DailyLimitScreen,
   OrderCardScreen,
@@ -129,6 +130,7 @@ const pushedScreens = (
       name="NotificationPreferences"
       component={NotificationPreferencesScreen}
     />
+    <Stack.Screen name="CardStatus" component={CardStatusScreen} />
     <Stack.Screen name="CardControls" component={CardControlsScreen} />
     <Stack.Screen name="DailyLimit" component={DailyLimitScreen} />
     <Stack.Screen name="PhoneWallets" component={PhoneWalletsScreen} />

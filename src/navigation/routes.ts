@@ -65,6 +65,7 @@ export type StackRoutes = {
   Dispute: { disputeId: string };
 
   // Cards
+  CardStatus: { cardId: string };
   CardControls: { cardId: string };
   DailyLimit: { cardId: string };
   /** The default is the virtual card. */

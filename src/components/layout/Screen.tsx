@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme';
+import { ToastRow } from '../overlays/ToastRow';
 import { ConnectionBanner } from '../states/ConnectionBanner';
 import type { RefreshableQuery } from '../states/ConnectionBanner';
 import { FormScrollView } from './FormScrollView';
@@ -59,6 +60,7 @@ export function Screen({
         ) : (
           <View style={tw`flex-1 gap-3 px-5`}>{children}</View>
         )}
+        <ToastRow />
         {footer && <View style={tw`gap-2.5 px-5 pb-4 pt-2`}>{footer}</View>}
       </KeyboardAvoider>
     </View>

@@ -26,6 +26,7 @@ interface ReceiptScreenProps extends PropsWithChildren {
   receipt: { receiptNumber: string; createdAt: string };
   /** True if the wallet is debited and the recipient is not yet credited. */
   isPending?: boolean;
+  hasConfetti?: boolean;
   /** Shown below the details. */
   suggestion?: ReactNode;
   /** Replaces "Done" on the button that closes the receipt. */
@@ -40,6 +41,7 @@ export function ReceiptScreen({
   currency,
   receipt,
   isPending = false,
+  hasConfetti = false,
   suggestion,
   doneLabel,
   secondaryAction,
@@ -103,7 +105,7 @@ export function ReceiptScreen({
         </RowGroup>
         {suggestion}
       </Screen>
-      {!isPending && <Confetti />}
+      {hasConfetti && <Confetti />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
 import {
   Keyboard,
   Platform,
@@ -11,12 +11,10 @@ import { useTheme } from '../../theme';
 import { LockOverlayHost } from './LockOverlayHost';
 import { SheetPanel } from './SheetPanel';
 import type { SheetPanelProps } from './SheetPanel';
-import { ToastHost } from './ToastHost';
+import { SheetStateContext } from './toastDisplay';
 import { useQueuedSheet } from './useQueuedSheet';
 
 const ANIMATION_DURATION_MS = 220;
-
-const IsInsideSheetContext = createContext(false);
 
 export interface BottomSheetProps extends SheetPanelProps {
   isVisible: boolean;
@@ -45,7 +43,7 @@ function showKeyboardForFocusedInput(): void {
 export function BottomSheet(props: BottomSheetProps) {
   const { tw } = useTheme();
   const { isVisible, onHidden, canInterrupt = false } = props;
-  const isInsideSheet = useContext(IsInsideSheetContext);
+  const isInsideSheet = useContext(SheetStateContext) !== null;
   const { isPresented, interruptions, releaseModal } = useQueuedSheet({
     isVisible,
     interruptingPanel: canInterrupt || isInsideSheet ? props : null,
@@ -82,17 +80,14 @@ export function BottomSheet(props: BottomSheetProps) {
       style={tw`m-0`}
     >
       <LockOverlayHost>
-        <IsInsideSheetContext value>
-          <SheetPanel {...props} isCovered={interruptions.length > 0} />
-          {interruptions.map(({ id, panel }, index) => (
-            <SheetPanel
-              key={id}
-              {...panel}
-              isCovered={index < interruptions.length - 1}
-            />
-          ))}
-        </IsInsideSheetContext>
-        <ToastHost />
+        <SheetPanel {...props} isCovered={interruptions.length > 0} />
+        {interruptions.map(({ id, panel }, index) => (
+          <SheetPanel
+            key={id}
+            {...panel}
+            isCovered={index < interruptions.length - 1}
+          />
+        ))}
       </LockOverlayHost>
     </Modal>
   );

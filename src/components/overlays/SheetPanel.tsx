@@ -9,7 +9,10 @@ import { AppText } from '../AppText';
 import { IconButton } from '../buttons/IconButton';
 import { FormScrollView } from '../layout/FormScrollView';
 import type { FormScrollProps } from '../layout/FormScrollView';
+import { HeaderTitleSlot } from '../layout/HeaderTitleSlot';
 import { KeyboardAvoider } from '../layout/KeyboardAvoider';
+import { SheetStateContext } from './toastDisplay';
+import { ToastRow } from './ToastRow';
 
 const TOP_MARGIN = 24;
 
@@ -63,23 +66,30 @@ export function SheetPanel({
           isFullHeight && 'flex-1'
         )}
       >
-        <View style={tw`flex-row items-center gap-3 px-5 pb-2 pt-4`}>
-          <AppText role="heading" variant="section" style={tw`min-w-0 flex-1`}>
-            {title}
-          </AppText>
-          <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-        </View>
-        {isScrollable ? (
-          <FormScrollView
-            submitCount={submitCount}
-            contentContainerStyle={tw`gap-3 px-5 pb-4 pt-1`}
-          >
-            {children}
-          </FormScrollView>
-        ) : (
-          <View style={tw`flex-1 gap-3 px-5 pb-2 pt-1`}>{children}</View>
-        )}
-        {footer && <View style={tw`gap-2.5 px-5 pb-4`}>{footer}</View>}
+        <SheetStateContext value={isCovered ? 'covered' : 'top'}>
+          {/* The sheet grows upwards, so a row at its top moves no control. */}
+          {!isFullHeight && <ToastRow />}
+          <View style={tw`flex-row items-center gap-3 px-5 pb-2 pt-4`}>
+            <HeaderTitleSlot>
+              <AppText role="heading" variant="section">
+                {title}
+              </AppText>
+            </HeaderTitleSlot>
+            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          </View>
+          {isScrollable ? (
+            <FormScrollView
+              submitCount={submitCount}
+              contentContainerStyle={tw`gap-3 px-5 pb-4 pt-1`}
+            >
+              {children}
+            </FormScrollView>
+          ) : (
+            <View style={tw`flex-1 gap-3 px-5 pb-2 pt-1`}>{children}</View>
+          )}
+          {isFullHeight && <ToastRow />}
+          {footer && <View style={tw`gap-2.5 px-5 pb-4`}>{footer}</View>}
+        </SheetStateContext>
         <View style={{ height: insets.bottom }} />
       </KeyboardAvoider>
     </View>

@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { describeError } from '../../api';
-import { useAnnouncement } from '../../hooks';
+import { useAnnouncement, useScreenMessage } from '../../hooks';
 import { createRequiredContext } from '../../utils/createRequiredContext';
-import { ToastDisplayContext, ToastHost } from './ToastHost';
-import type { Toast } from './ToastHost';
+import { useSheetQueue } from './SheetQueueProvider';
+import { ToastDisplayContext } from './toastDisplay';
+import type { Toast } from './toastDisplay';
 
 const DISPLAY_DURATION_MS = 4_000;
 
@@ -16,31 +17,21 @@ interface ToastActions {
 const [ToastContext, useToast] =
   createRequiredContext<ToastActions>('ToastContext');
 
-const [SetToastMarginContext, useSetToastMargin] = createRequiredContext<
-  (bottomMargin?: number) => void
->('SetToastMarginContext');
-
 export { useToast };
 
-/** Sets the toast's bottom margin while the caller is mounted. Undefined keeps the default. */
-export function useToastMargin(bottomMargin: number | undefined): void {
-  const setToastMargin = useSetToastMargin();
-  useEffect(() => {
-    setToastMargin(bottomMargin);
-    return () => setToastMargin(undefined);
-  }, [bottomMargin, setToastMargin]);
-}
-
+/** Stores the toast, which HeaderTitleSlot or ToastRow draws. It needs a SheetQueueProvider. */
 export function ToastProvider({ children }: PropsWithChildren) {
-  const [toast, setToast] = useState<Toast | null>(null);
-  const [hostIds, setHostIds] = useState<string[]>([]);
-  const [bottomMargin, setBottomMargin] = useState<number>();
+  const [toast, setToast] = useScreenMessage<Toast>(DISPLAY_DURATION_MS);
+  const [isInHeader, setIsInHeader] = useState(false);
+  const hasOpenSheet = useSheetQueue().sheets.length > 0;
   useAnnouncement(toast?.message);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setToast(null), DISPLAY_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  // A screen's toast would replace the title of a sheet that opens over it.
+  useLayoutEffect(() => {
+    if (hasOpenSheet) {
+      setToast(null);
+    }
+  }, [hasOpenSheet, setToast]);
 
   const actions = useMemo<ToastActions>(
     () => ({
@@ -52,24 +43,16 @@ export function ToastProvider({ children }: PropsWithChildren) {
         }
       },
     }),
-    []
+    [setToast]
   );
-
-  const registerHost = useCallback((hostId: string) => {
-    setHostIds((ids) => [...ids, hostId]);
-    return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
-  }, []);
+  const display = useMemo(
+    () => ({ toast, hasOpenSheet, isInHeader, setIsInHeader }),
+    [hasOpenSheet, isInHeader, toast]
+  );
 
   return (
     <ToastContext value={actions}>
-      <ToastDisplayContext
-        value={{ toast, topHostId: hostIds.at(-1), registerHost }}
-      >
-        <SetToastMarginContext value={setBottomMargin}>
-          {children}
-        </SetToastMarginContext>
-        <ToastHost bottomMargin={bottomMargin} />
-      </ToastDisplayContext>
+      <ToastDisplayContext value={display}>{children}</ToastDisplayContext>
     </ToastContext>
   );
 }

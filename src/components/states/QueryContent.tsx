@@ -1,8 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeError } from '../../api';
+import { describeError, hasErrorCode } from '../../api';
 import { useTheme } from '../../theme';
 import { EmptyState } from './EmptyState';
 import { SkeletonRows } from './SkeletonRows';
@@ -24,6 +25,15 @@ export function QueryContent<Data>({
   const { tw } = useTheme();
   if (query.data !== undefined) {
     return children(query.data);
+  }
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('errors.notFoundTitle')}
+        message={t('errors.notFoundMessage')}
+      />
+    );
   }
   if (query.error) {
     return (

@@ -158,3 +158,30 @@ test('"Allow once" is offered again when the allowance ends', async () => {
 
   expect(screen.getByRole('button', { name: 'Allow once' })).toBeEnabled();
 });
+
+describe('the PIN field', () => {
+  beforeEach(async () => {
+    await openCardTab([buildCard(PHYSICAL_CARD)]);
+    await pressButton(/^Change PIN/);
+  });
+
+  test('draws no digit', async () => {
+    await typeText('New PIN', '7391');
+
+    expect(screen.queryByText('7', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('keeps the first four digits of pasted text', async () => {
+    await typeText('New PIN', '73 91 55');
+
+    expect(screen.getByLabelText('New PIN')).toHaveDisplayValue('7391');
+  });
+
+  test('is a masked number pad with no autofill', () => {
+    expect(screen.getByLabelText('New PIN').props).toMatchObject({
+      autoComplete: 'off',
+      keyboardType: 'number-pad',
+      secureTextEntry: true,
+    });
+  });
+});

@@ -15,6 +15,7 @@ export { ActivateCardScreen } from './screens/ActivateCardScreen';
 export { CardControlsScreen } from './screens/CardControlsScreen';
 export { CardScreen } from './screens/CardScreen';
 export { CardSecuredScreen } from './screens/CardSecuredScreen';
+export { CardStatusScreen } from './screens/CardStatusScreen';
 export { ChangePinScreen } from './screens/ChangePinScreen';
 export { DailyLimitScreen } from './screens/DailyLimitScreen';
 export { OrderCardScreen } from './screens/OrderCardScreen';

@@ -5,6 +5,7 @@ import {
 } from '../../../dev/stand-ins/scriptedPushService';
 import {
   advanceTime,
+  openTab,
   pressButton,
   renderApp,
   sendLiveEvent,
@@ -81,4 +82,13 @@ test('pressing the banner opens its subject', async () => {
   await pressButton('Card ready', 'link');
 
   expect(screen.getByText('Freeze card')).toBeOnTheScreen();
+});
+
+test('the banner does not follow the user to another screen', async () => {
+  const { api } = await renderApp();
+  await sendLiveEvent(api, CARD_READY_EVENT);
+
+  await openTab('Wallets');
+
+  expect(queryBanner()).toBeNull();
 });

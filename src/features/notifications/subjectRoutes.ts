@@ -1,11 +1,15 @@
+import type { Schemas } from '../../api';
 import type { StackRoute } from '../../navigation/routes';
 import type { Notification } from './types';
 
-/** Returns the screen that shows a notification's subject, or its list if it has no id. */
-export function getSubjectRoute({
-  subjectType,
-  subjectId,
-}: Notification): StackRoute {
+/**
+ * Returns the screen that shows a notification's subject, or its list if it has no id.
+ * `currentCards` are those that the Card tab lists.
+ */
+export function getSubjectRoute(
+  { subjectType, subjectId }: Notification,
+  currentCards: readonly Schemas['Card'][]
+): StackRoute {
   switch (subjectType) {
     case 'transaction':
       return subjectId
@@ -16,11 +20,14 @@ export function getSubjectRoute({
         ? { name: 'SplitDetail', params: { splitId: subjectId } }
         : { name: 'Splits' };
     case 'group':
+    case 'group_invitation':
       return subjectId
         ? { name: 'Group', params: { groupId: subjectId } }
         : { name: 'Splits' };
-    case 'group_invitation':
-      return { name: 'Splits' };
+    case 'expense':
+      return subjectId
+        ? { name: 'ExpenseDetail', params: { expenseId: subjectId } }
+        : { name: 'Splits' };
     case 'payment_approval':
       return subjectId
         ? { name: 'PaymentApproval', params: { approvalId: subjectId } }
@@ -30,9 +37,22 @@ export function getSubjectRoute({
         ? { name: 'SupportCase', params: { caseId: subjectId } }
         : { name: 'SupportCases' };
     case 'card':
+    case 'cancelled_card': {
+      const isCurrent =
+        subjectType === 'card' &&
+        currentCards.some(({ id }) => id === subjectId);
+      if (subjectId && !isCurrent) {
+        return { name: 'CardStatus', params: { cardId: subjectId } };
+      }
       return {
         name: 'Tabs',
         params: { screen: 'Card', params: { cardId: subjectId ?? undefined } },
+      };
+    }
+    case 'phone_wallets':
+      return {
+        name: 'PhoneWallets',
+        params: subjectId ? { cardId: subjectId } : undefined,
       };
     case 'load':
       return subjectId
@@ -48,6 +68,10 @@ export function getSubjectRoute({
       return { name: 'CardProgram' };
     case 'rate_target':
       return { name: 'RateTargets' };
+    case 'account':
+      return { name: 'Tabs', params: { screen: 'Home' } };
+    case 'personal_details':
+      return { name: 'PersonalDetails' };
     case 'security':
       return { name: 'Security' };
     default:

@@ -13,6 +13,23 @@ export const cards = {
     message: 'Your money is still in your wallets.',
     action: 'See my cards',
   },
+  cancellation: {
+    date: 'Cancelled',
+    reason: 'Reason',
+    reasons: {
+      lost: 'Lost',
+      stolen: 'Stolen',
+      fraud: "A payment wasn't you",
+      skimmed: 'Skimmed',
+      kept_by_atm: 'Kept by an ATM',
+      damaged: 'Damaged',
+      not_received: 'Never arrived',
+      returned_to_sender: "We couldn't deliver it",
+      account_closed: 'Account closed',
+    },
+    payments: 'See payments',
+    replacement: 'Your card now',
+  },
   issuing: {
     title: "We're making your new card",
     message:

@@ -61,6 +61,8 @@ export const common = {
     lastUpdated: 'Last updated {{time}}',
   },
   errors: {
+    notFoundTitle: 'This is no longer available',
+    notFoundMessage: "It was removed, or it's no longer shared with you.",
     readFailedTitle: "We couldn't load this",
     timeout: 'That took too long. Check your connection and try again.',
     unreachable: "We can't reach Curlew. Check your connection and try again.",

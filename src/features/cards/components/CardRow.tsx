@@ -4,7 +4,7 @@ import type { Card } from '../hooks/useCards';
 import { CardThumbnail } from './CardThumbnail';
 
 interface CardRowProps {
-  card: Card;
+  card: Pick<Card, 'last4' | 'state' | 'type'>;
   onPress?: () => void;
 }
 
@@ -22,7 +22,12 @@ export function CardRow({ card, onPress }: CardRowProps) {
       <ListRow
         title={t(`names.${type}`)}
         subtitle={details.filter(Boolean).join(' · ')}
-        leading={<CardThumbnail type={type} isFrozen={state === 'frozen'} />}
+        leading={
+          <CardThumbnail
+            type={type}
+            isFrozen={state === 'frozen' || state === 'cancelled'}
+          />
+        }
         onPress={onPress}
       />
     </RowGroup>

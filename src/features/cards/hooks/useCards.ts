@@ -4,6 +4,7 @@ import {
   fetchHomeSection,
   invalidateResources,
   queryKeys,
+  unwrapResponse,
   useApi,
 } from '../../../api';
 import type { Schemas } from '../../../api';
@@ -41,6 +42,18 @@ export function useCards() {
 /** Returns undefined until the cards have loaded, and for a cancelled card. */
 export function useCard(cardId: string): Card | undefined {
   return useCards().data?.find(({ id }) => id === cardId);
+}
+
+/** Unlike `useCard`, it also finds a cancelled card. */
+export function useCardSummary(cardId: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.cardSummary(cardId),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/cards/{id}', { params: { path: { id: cardId } } })
+      ),
+  });
 }
 
 /** Writes the responses of mutations to the `useCards` query, so they show at once. */

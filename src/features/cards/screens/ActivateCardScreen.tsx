@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import {
-  FormScreen,
-  FormTextField,
-  ScreenIntro,
-  useToast,
-} from '../../../components';
+import { FormScreen, ScreenIntro, useToast } from '../../../components';
 import { useSchemaForm } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { FOUR_DIGIT_INPUT_PROPS, PinFields } from '../components/PinFields';
+import { FourDigitField } from '../components/FourDigitField';
+import { PinFields } from '../components/PinFields';
 import { useActivateCard } from '../hooks/usePhysicalCard';
 import { useReturnToCardTab } from '../hooks/useReturnToCardTab';
 import { activationSchema } from '../pinSchemas';
@@ -35,8 +31,7 @@ export function ActivateCardScreen({
   return (
     <FormScreen schemaForm={schemaForm} submitLabel={t('action')}>
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
-      <FormTextField
-        {...FOUR_DIGIT_INPUT_PROPS}
+      <FourDigitField
         name="last4"
         nextFieldName="pin"
         label={t('last4')}

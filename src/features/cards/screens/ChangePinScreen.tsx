@@ -59,7 +59,7 @@ export function ChangePinScreen({
     <FormScreen schemaForm={schemaForm} submitLabel={t('submit')}>
       <ScreenIntro title={t('introTitle')} message={t('introMessage')} />
       {card && <CardRow card={card} />}
-      <PinFields onSubmit={schemaForm.submit} />
+      <PinFields autoFocus onSubmit={schemaForm.submit} />
     </FormScreen>
   );
 }

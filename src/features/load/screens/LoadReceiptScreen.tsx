@@ -1,4 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { DetailRow, MoneyRow, ReceiptScreen } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -24,6 +25,7 @@ export function LoadReceiptScreen({
       !OVERVIEW_ROUTE_NAMES.includes(previousRoute.name)
     );
   });
+  const repaysDebt = Big(load.newBalance).lt(load.amount);
   const swapAction = {
     label: t('receipt.swap'),
     requiresConnection: true,
@@ -36,6 +38,7 @@ export function LoadReceiptScreen({
       amount={load.amount}
       currency={HOME_CURRENCY}
       receipt={load}
+      hasConfetti={load.isFirstLoad && !repaysDebt}
       // Push permission is requested here because purchase notifications start after a load.
       suggestion={
         <>

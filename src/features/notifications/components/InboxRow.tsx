@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, IconBadge, Touchable } from '../../../components';
 import { useTheme } from '../../../theme';
-import { formatRecentTime } from '../../../utils/dates';
-import { NOTIFICATION_BADGES } from '../notificationBadges';
+import { formatRecentTime, formatTime } from '../../../utils/dates';
+import { getNotificationBadge } from '../notificationBadges';
 import type { Notification } from '../types';
 
 interface InboxRowProps {
@@ -11,33 +11,30 @@ interface InboxRowProps {
   onPress: () => void;
 }
 
-export function InboxRow({
-  notification: { category, title, body, readAt, createdAt },
-  onPress,
-}: InboxRowProps) {
+export function InboxRow({ notification, onPress }: InboxRowProps) {
   const { t } = useTranslation('notifications');
   const { tw } = useTheme();
+  const { title, body, readAt, createdAt } = notification;
   const isUnread = readAt === null;
-  const time = formatRecentTime(createdAt);
 
   return (
     <Touchable
       aria-label={t(isUnread ? 'inbox.unreadItem' : 'inbox.readItem', {
         title,
         body,
-        time,
+        time: formatRecentTime(createdAt),
       })}
       onPress={onPress}
       style={tw`flex-row items-start gap-3 py-3`}
     >
-      <IconBadge {...NOTIFICATION_BADGES[category]} />
+      <IconBadge {...getNotificationBadge(notification)} />
       <View style={tw`flex-1 gap-0.5`}>
         <AppText>{title}</AppText>
         <AppText variant="caption" color="text-muted">
           {body}
         </AppText>
         <AppText variant="caption" color={isUnread ? 'accent' : 'text-muted'}>
-          {time}
+          {formatTime(createdAt)}
         </AppText>
       </View>
       <View

@@ -4,7 +4,7 @@ import { Animated, View, useWindowDimensions } from 'react-native';
 import { AppText, IconBadge, Touchable } from '../../../components';
 import { useTheme } from '../../../theme';
 import { useOpenNotification } from '../hooks/useOpenNotification';
-import { NOTIFICATION_BADGES } from '../notificationBadges';
+import { getNotificationBadge } from '../notificationBadges';
 import type { Notification } from '../types';
 
 const FADE_DURATION_MS = 180;
@@ -45,7 +45,10 @@ export function NotificationBanner({
     return null;
   }
   return (
-    <Animated.View style={[tw`bg-background`, { opacity }]}>
+    <Animated.View
+      role="status"
+      style={[tw`flex-1 justify-center bg-background`, { opacity }]}
+    >
       <Touchable
         role="link"
         accessibilityHint={notification.body}
@@ -54,10 +57,7 @@ export function NotificationBanner({
       >
         {hasIcon && (
           <View style={tw`-ml-2 rounded-full bg-background`}>
-            <IconBadge
-              {...NOTIFICATION_BADGES[notification.category]}
-              size={32}
-            />
+            <IconBadge {...getNotificationBadge(notification)} size={32} />
           </View>
         )}
         <AppText

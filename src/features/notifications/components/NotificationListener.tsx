@@ -9,6 +9,7 @@ import { useOpenNotification } from '../hooks/useOpenNotification';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { usePushService } from '../hooks/usePushService';
 import type { Notification } from '../types';
+import { useCelebrateReceivedMoney } from './CelebrationProvider';
 
 interface NotificationListenerProps {
   /** Called once for each channel that delivers a notification in the foreground. */
@@ -19,6 +20,7 @@ interface NotificationListenerProps {
 export function NotificationListener({ onAlert }: NotificationListenerProps) {
   const pushService = usePushService();
   const openNotification = useOpenNotification();
+  const celebrateReceivedMoney = useCelebrateReceivedMoney();
   const queryClient = useQueryClient();
   const navigationContainer = useContext(NavigationContainerRefContext);
 
@@ -39,6 +41,7 @@ export function NotificationListener({ onAlert }: NotificationListenerProps) {
       !isThreadOpen(notification)
     ) {
       onAlert(notification);
+      celebrateReceivedMoney(notification);
     }
   }
 

@@ -5,6 +5,7 @@ import {
   PushServiceContext,
   useCreatePushService,
 } from '../hooks/usePushService';
+import { CelebrationProvider } from './CelebrationProvider';
 import { NotificationBanner } from './NotificationBanner';
 import { NotificationListener } from './NotificationListener';
 
@@ -22,9 +23,11 @@ export function NotificationsProvider({ children }: PropsWithChildren) {
 
   return (
     <PushServiceContext value={pushService}>
-      <HeaderOverlayContext value={banner}>{children}</HeaderOverlayContext>
-      {/* After the navigator, which must be mounted before a launching push opens its subject. */}
-      <NotificationListener onAlert={showBanner} />
+      <CelebrationProvider>
+        <HeaderOverlayContext value={banner}>{children}</HeaderOverlayContext>
+        {/* After the navigator, which must be mounted before a launching push opens its subject. */}
+        <NotificationListener onAlert={showBanner} />
+      </CelebrationProvider>
     </PushServiceContext>
   );
 }

@@ -3,7 +3,7 @@ import { useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
 import { AppText, IconBadge, ListRow, SwitchRow } from '../../../components';
 import { useUpdateNotificationPreference } from '../hooks/useNotificationPreferences';
-import { NOTIFICATION_BADGES } from '../notificationBadges';
+import { CATEGORY_BADGES } from '../notificationBadges';
 
 interface PreferenceRowProps {
   preference: Schemas['NotificationPreference'];
@@ -18,7 +18,7 @@ export function PreferenceRow({ preference }: PreferenceRowProps) {
   const rowProps = {
     title: t(`categories.${category}.title`),
     subtitle: t(`categories.${category}.description`),
-    leading: <IconBadge {...NOTIFICATION_BADGES[category]} />,
+    leading: <IconBadge {...CATEGORY_BADGES[category]} />,
   };
 
   if (!canMute) {

@@ -1,30 +1,23 @@
-import { useEffect, useRef, useState } from 'react';
-import { useAnnouncement } from '../../../hooks';
+import { useRef } from 'react';
+import { useAnnouncement, useScreenMessage } from '../../../hooks';
 import type { Notification } from '../types';
 
 const DISPLAY_DURATION_MS = 6_000;
 
 interface BannerState {
-  notification: Notification | undefined;
+  notification: Notification | null;
   /** Ignores a repeated `notification.id`, because push and the WebSocket both deliver it. */
   showBanner: (notification: Notification) => void;
   hideBanner: () => void;
 }
 
 export function useBannerState(): BannerState {
-  const [notification, setNotification] = useState<Notification>();
+  const [notification, setNotification] =
+    useScreenMessage<Notification>(DISPLAY_DURATION_MS);
   const shownIds = useRef(new Set<string>());
   useAnnouncement(
-    notification && `${notification.title}. ${notification.body}`
+    notification ? `${notification.title}. ${notification.body}` : undefined
   );
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setNotification(undefined),
-      DISPLAY_DURATION_MS
-    );
-    return () => clearTimeout(timer);
-  }, [notification]);
 
   return {
     notification,
@@ -34,6 +27,6 @@ export function useBannerState(): BannerState {
         setNotification(nextNotification);
       }
     },
-    hideBanner: () => setNotification(undefined),
+    hideBanner: () => setNotification(null),
   };
 }

@@ -1,6 +1,13 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { unwrapResponse, useApi } from '../../../api';
+import {
+  CommonActions,
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useContext } from 'react';
+import { queryKeys, unwrapResponse, useApi } from '../../../api';
+import type { Schemas } from '../../../api';
+import { useCelebrateReceivedMoney } from '../components/CelebrationProvider';
 import { getSubjectRoute } from '../subjectRoutes';
 import type { Notification } from '../types';
 import { useRefetchInbox } from './useNotifications';
@@ -9,6 +16,9 @@ import { useRefetchInbox } from './useNotifications';
 export function useOpenNotification(): (notification: Notification) => void {
   const api = useApi();
   const navigation = useNavigation();
+  const navigationContainer = useContext(NavigationContainerRefContext);
+  const queryClient = useQueryClient();
+  const celebrateReceivedMoney = useCelebrateReceivedMoney();
   const refetchInbox = useRefetchInbox();
   // A failure shows no message: the subject still opens, and the item stays unread.
   const { mutate: markRead } = useMutation({
@@ -23,7 +33,14 @@ export function useOpenNotification(): (notification: Notification) => void {
     if (!notification.readAt) {
       markRead(notification.id);
     }
-    const { name, params } = getSubjectRoute(notification);
+    celebrateReceivedMoney(notification);
+    const cards = queryClient.getQueryData<Schemas['Card'][]>(queryKeys.cards);
+    const { name, params } = getSubjectRoute(notification, cards ?? []);
+    const routeNames = navigationContainer?.getRootState()?.routeNames;
+    // Sign-up has few screens, and shows the outcome of the identity check by itself.
+    if (routeNames && !routeNames.includes(name)) {
+      return;
+    }
     // Without `pop`, a second set of tabs would be pushed.
     navigation.dispatch(
       CommonActions.navigate(name, params, { pop: name === 'Tabs' })

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listPageResults } from '../../../api';
 import {
+  DayGroupItem,
   EmptyState,
   IconButton,
   PagedList,
-  RowGroup,
   Screen,
 } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -67,13 +67,13 @@ export function InboxScreen({ navigation }: StackScreenProps<'Inbox'>) {
         query={notificationsQuery}
         header={hasItems ? header : undefined}
         emptyState={emptyState}
-        renderItem={(notification, { previousItem, nextItem }) => (
-          <RowGroup isFirst={!previousItem} isLast={!nextItem}>
+        renderItem={(notification, neighbours) => (
+          <DayGroupItem {...neighbours} item={notification}>
             <InboxRow
               notification={notification}
               onPress={() => openNotification(notification)}
             />
-          </RowGroup>
+          </DayGroupItem>
         )}
       />
     </Screen>

@@ -1,11 +1,12 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { isEqual } from 'date-fns/isEqual';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Footnote, PagedList, RowGroup } from '../../../components';
+import { DayGroupItem, Footnote, PagedList } from '../../../components';
 import type { ItemNeighbours, PagedQuery } from '../../../components';
+import { HOME_CURRENCY } from '../../../utils/currencies';
+import { formatMoney } from '../../../utils/money';
 import type { Transaction, TransactionPage } from '../types';
-import { DayHeading } from './DayHeading';
 import { NoTransactions } from './NoTransactions';
 import { TransactionRow } from './TransactionRow';
 
@@ -15,10 +16,6 @@ interface TransactionListProps {
   /** Scrolls with the list. */
   header?: ReactElement;
   prefersWalletAmount?: boolean;
-}
-
-function isOnSameDay(first: Transaction, second?: Transaction): boolean {
-  return second !== undefined && isSameDay(first.createdAt, second.createdAt);
 }
 
 /** Transactions grouped by day. Its Screen sets `isScrollable={false}`. */
@@ -32,31 +29,32 @@ export function TransactionList({
   const pages: TransactionPage[] = query.data?.pages ?? [];
   const dayTotals = pages.flatMap((page) => page.dayTotals ?? []);
 
+  function describeDayTotal({ createdAt }: Transaction): string | undefined {
+    const dayStart = startOfDay(createdAt);
+    // A total that was stored in another time zone covers other rows, and matches no day here.
+    const total = dayTotals.find(({ startsAt }) => isEqual(startsAt, dayStart));
+    return (
+      total &&
+      t('daySpent', { amount: formatMoney(total.spentAUD, HOME_CURRENCY) })
+    );
+  }
+
   function renderTransaction(
     transaction: Transaction,
-    { previousItem, nextItem }: ItemNeighbours<Transaction>
+    neighbours: ItemNeighbours<Transaction>
   ) {
-    const isFirstOfDay = !isOnSameDay(transaction, previousItem);
     return (
-      <View>
-        {isFirstOfDay && (
-          <DayHeading
-            timestamp={transaction.createdAt}
-            dayTotals={dayTotals}
-            isFirst={previousItem === undefined}
-          />
-        )}
-        <RowGroup
-          isFirst={isFirstOfDay}
-          isLast={!isOnSameDay(transaction, nextItem)}
-        >
-          <TransactionRow
-            transaction={transaction}
-            showsDay={false}
-            prefersWalletAmount={prefersWalletAmount}
-          />
-        </RowGroup>
-      </View>
+      <DayGroupItem
+        {...neighbours}
+        item={transaction}
+        daySummary={describeDayTotal(transaction)}
+      >
+        <TransactionRow
+          transaction={transaction}
+          showsDay={false}
+          prefersWalletAmount={prefersWalletAmount}
+        />
+      </DayGroupItem>
     );
   }
 
