@@ -153,7 +153,10 @@ const FORMAT_4_MIGRATIONS: typeof RESPONSE_MIGRATIONS = {
     })),
 };
 
-export function migrateFormat4Response(queryName: unknown, data: unknown): unknown {
+export function migrateFormat4Response(
+  queryName: unknown,
+  data: unknown
+): unknown {
   const migrateData = FORMAT_4_MIGRATIONS[queryName as QueryName];
   return migrateData ? migrateData(data as never) : data;
 }

@@ -67,7 +67,7 @@ def deliver_push(*, notification_id: str, token_id: str) -> None:
     notification = Notification.objects.get(id=notification_id)
     # The user filter skips a token that has since passed to another user of the same phone.
     push_token = PushToken.objects.filter(id=token_id, login__user_id=notification.user_id).first()
-    expires_at = notification.created_at + PUSH_LIFETIME
+    expires_at = notification.expires_at or notification.created_at + PUSH_LIFETIME
     if push_token is None or expires_at <= timezone.now():
         return
 

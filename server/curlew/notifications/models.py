@@ -142,7 +142,7 @@ class Notification(BaseModel):
     read_at = models.DateTimeField(null=True)
     # The login that requested the reported change. Its app shows no banner for this notification.
     origin_login_id = models.UUIDField(null=True)
-    # The user's deadline to act. After it, no poll, SMS or mail reports this notification.
+    # The user's deadline to act. After it, no push, poll, SMS or mail reports this notification.
     expires_at = models.DateTimeField(null=True)
     # True for a security notification until a device receives it or `deliver_fallback` runs.
     needs_fallback = models.BooleanField(db_default=False, default=False)

@@ -2,6 +2,7 @@ from functools import partial
 from unittest.mock import patch
 
 import pytest
+from django.utils import timezone
 
 from curlew.gateways.http_client import PartnerUnavailableError
 from curlew.gateways.push import PushConfigurationError
@@ -158,6 +159,13 @@ def test_retry_does_not_reach_the_phones_next_user(other_api):
 @pytest.mark.usefixtures("_failed_push")
 def test_expired_push_is_not_retried(clock):
     clock.shift(PUSH_LIFETIME)
+
+    assert deliver_pushes() == []
+
+
+@pytest.mark.usefixtures("_failed_push")
+def test_push_is_not_retried_after_the_users_deadline_to_act(user):
+    user.notifications.update(expires_at=timezone.now())
 
     assert deliver_pushes() == []
 
