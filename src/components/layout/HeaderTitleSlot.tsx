@@ -33,13 +33,16 @@ export function HeaderTitleSlot({ children }: PropsWithChildren) {
     <View style={tw`min-w-0 flex-1 justify-center self-stretch`}>
       {children}
       {hasToast ? (
-        <View style={tw`absolute inset-0 justify-center bg-background`}>
-          <ToastMessage
-            toast={toast}
-            onLayout={({ nativeEvent: { layout } }) =>
-              layout.height > MAX_TOAST_HEIGHT && setOversizedKey(layoutKey)
-            }
-          />
+        <View style={tw`pointer-events-none absolute inset-0 bg-background`}>
+          {/* Yoga limits text to its container's height, so this one exceeds MAX_TOAST_HEIGHT. */}
+          <View style={tw`absolute -inset-y-6 inset-x-0 justify-center`}>
+            <ToastMessage
+              toast={toast}
+              onLayout={({ nativeEvent: { layout } }) =>
+                layout.height > MAX_TOAST_HEIGHT && setOversizedKey(layoutKey)
+              }
+            />
+          </View>
         </View>
       ) : (
         overlay &&
