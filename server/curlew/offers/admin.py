@@ -28,9 +28,9 @@ class UploadCatalogueForm(ReasonForm):
 @admin.register(Offer)
 class OfferAdmin(OperatorAdmin):
     list_display = ["title", "partner", "partner_offer_id", "category", "audience", "expires_at"]
-    list_filter = ["category", "audience", "is_exclusive", "is_flight"]
+    list_filter = ["category", "audience", "is_exclusive", "is_flight", "is_featured"]
     search_fields = ["search_text"]
-    search_help_text = "Title, partner, city or the partner's offer ID."
+    search_help_text = "Title, partner, city, country or the partner's offer ID."
     exclude = ["position", "search_text", "city_key", "sort_key", "search_vector"]
 
     def get_search_results(

@@ -72,7 +72,7 @@ export const offers = {
     unknown: 'Offers from our partners',
   },
   destination: {
-    title: 'Show offers first for',
+    title: 'Choose a destination',
     button: 'Destination: {{name}}',
     search: 'Search cities',
     trip: 'Your trip',
