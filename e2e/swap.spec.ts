@@ -41,6 +41,19 @@ test('digits are grouped around the caret while an amount is edited', async ({
   await expect(field).toHaveValue('1,278,950.5');
 });
 
+test('replacing the first zero of 1,000 with 5 gives 1,500', async ({
+  page,
+}) => {
+  const field = getField(page, 'You swap');
+  await field.fill('1000');
+
+  for (const key of ['ArrowLeft', 'ArrowLeft', 'Backspace', '5']) {
+    await field.press(key);
+  }
+
+  await expect(field).toHaveValue('1,500');
+});
+
 test('acceptance 4: after 31 seconds a quote must be refreshed', async ({
   page,
 }) => {

@@ -84,6 +84,16 @@ export function splitNumber(
   return match ? { whole, fraction } : null;
 }
 
+/** Returns `text` with no group separators and a decimal point, or as is if it is no number. */
+export function normalizeNumber(text: string, format: NumberFormat): string {
+  const parts = splitNumber(text, format);
+  if (parts === null) {
+    return text;
+  }
+  const { whole, fraction } = parts;
+  return fraction === undefined ? whole : `${whole}.${fraction}`;
+}
+
 export function convertToBig({ whole, fraction }: NumberParts): Big {
   return Big(`${whole || 0}.${fraction || 0}`);
 }

@@ -44,6 +44,12 @@ function pressKeys(keys: string): void {
   }
 }
 
+function selectRange(start: number, end = start): void {
+  fireEvent(getInput(), 'selectionChange', {
+    nativeEvent: { selection: { start, end } },
+  });
+}
+
 function parseValue(format) {
   return parseDecimalAmount(currentValue, 'XXX', format);
 }
@@ -157,13 +163,30 @@ test.each([
 
 test('12,50 pasted over a selected 12,500 is not a backspace', () => {
   renderInput(AUD, '12500');
-  fireEvent(getInput(), 'selectionChange', {
-    nativeEvent: { selection: { start: 0, end: 6 } },
-  });
+  selectRange(0, 6);
 
   fireEvent.changeText(getInput(), '12,50');
 
   expect(parseValue(AUD).amount).toBe('12.50');
+});
+
+test('99 pasted over the 250 of 1,250 is not read as cents', () => {
+  renderInput(AUD, '1250');
+  selectRange(2, 5);
+
+  fireEvent.changeText(getInput(), '1,99');
+
+  expect(parseValue(AUD).amount).toBe('199.00');
+});
+
+test('two fast inner backspaces leave no decimal comma', () => {
+  renderInput(AUD, '12345');
+  selectRange(5);
+
+  fireEvent.changeText(getInput(), '12,35');
+  fireEvent.changeText(getInput(), '12,5');
+
+  expect(parseValue(AUD).amount).toBe('125.00');
 });
 
 test('backspace after a pasted 1,250 leaves 125', () => {

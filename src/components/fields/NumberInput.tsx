@@ -2,12 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import type { NumberFormat } from '../../utils/numberText';
 import { AppTextInput } from './AppTextInput';
 import type { AppTextInputProps } from './AppTextInput';
-import {
-  applyKeyAtEnd,
-  applyRangeEdit,
-  formatTypedNumber,
-} from './numberEditing';
-import type { NumberEdit } from './numberEditing';
+import { applyTextChange, formatTypedNumber } from './numberEditing';
+import type { NumberInputState } from './numberEditing';
+import type { Selection } from './textChange';
 
 const MAX_TEXT_LENGTH = 30;
 
@@ -23,37 +20,39 @@ export function NumberInput({
   onChangeText,
   ...inputProps
 }: NumberInputProps) {
-  const shownText = formatTypedNumber(value, numberFormat);
-  const lastChange = useRef({ nativeText: '', value: '' });
-  const selectedLength = useRef(0);
-  const [selection, setSelection] = useState<{ start: number; end: number }>();
+  const lastState = useRef<NumberInputState>({ value });
+  const awaitsNativeCaret = useRef(false);
+  const [selection, setSelection] = useState<Selection>();
 
   // The caret is set for one render, because a controlled `selection` overrides the user's taps.
-  useEffect(() => setSelection(undefined), [selection]);
+  // The effect can run after the next key, whose caret it must leave.
+  useEffect(() => {
+    setSelection((current) => (current === selection ? undefined : current));
+  }, [selection]);
 
-  function readEdit(nativeText: string): NumberEdit {
-    // Without the selection, "12,50" pasted over "12,500" would look like a backspace.
-    if (selectedLength.current === shownText.length) {
-      return applyRangeEdit('', nativeText, numberFormat);
-    }
-    // A phone drops the regrouped text if another key arrives first, and edits its own instead.
-    const unformattedText =
-      lastChange.current.value === value ? lastChange.current.nativeText : '';
-    return (
-      applyKeyAtEnd(value, shownText, nativeText, numberFormat) ??
-      applyKeyAtEnd(value, unformattedText, nativeText, numberFormat) ??
-      applyRangeEdit(value, nativeText, numberFormat)
-    );
+  // The caller can replace `value`, which outdates the selection and the native text.
+  function getState(): NumberInputState {
+    return lastState.current.value === value ? lastState.current : { value };
   }
 
   function handleChangeText(nativeText: string): void {
-    const edit = readEdit(nativeText);
-    selectedLength.current = 0;
-    lastChange.current = { nativeText, value: edit.value };
-    if (edit.caretIndex !== undefined) {
-      setSelection({ start: edit.caretIndex, end: edit.caretIndex });
+    const state = applyTextChange(getState(), nativeText, numberFormat);
+    lastState.current = state;
+    awaitsNativeCaret.current = true;
+    setSelection(state.selection);
+    onChangeText?.(state.value);
+  }
+
+  function handleSelectionChange(newSelection: Selection): void {
+    // After an edit, a phone first reports the caret's index in the text before regrouping.
+    const isNativeCaret =
+      awaitsNativeCaret.current &&
+      newSelection.start === newSelection.end &&
+      newSelection.start === lastState.current.nativeCaretIndex;
+    awaitsNativeCaret.current = false;
+    if (!isNativeCaret) {
+      lastState.current = { ...getState(), selection: newSelection };
     }
-    onChangeText?.(edit.value);
   }
 
   return (
@@ -61,13 +60,12 @@ export function NumberInput({
       keyboardType="decimal-pad"
       maxLength={MAX_TEXT_LENGTH}
       {...inputProps}
-      value={shownText}
+      value={formatTypedNumber(value, numberFormat)}
       selection={selection}
       onChangeText={handleChangeText}
-      onSelectionChange={({ nativeEvent }) => {
-        selectedLength.current =
-          nativeEvent.selection.end - nativeEvent.selection.start;
-      }}
+      onSelectionChange={({ nativeEvent }) =>
+        handleSelectionChange(nativeEvent.selection)
+      }
     />
   );
 }

@@ -2,23 +2,22 @@
 // become 12.50 or 12,500. Its shown text is what the value means now, in the app's notation.
 // A comma in the shown text is therefore never passed to the parser as a typed one.
 import { groupThousands } from '../../utils/money';
-import { splitNumber } from '../../utils/numberText';
+import { normalizeNumber, splitNumber } from '../../utils/numberText';
 import type { NumberFormat } from '../../utils/numberText';
+import {
+  buildCaret,
+  findChangeAtSelection,
+  findSmallestChange,
+} from './textChange';
+import type { Selection, TextChange } from './textChange';
 
-export interface NumberEdit {
+export interface NumberInputState {
   value: string;
-  /** The caret's index in the new shown text, or undefined if it is at the end. */
-  caretIndex?: number;
-}
-
-/** Returns `value` with no group separators and a decimal point, or as is if it is no number. */
-function normalizeNumber(value: string, format: NumberFormat): string {
-  const parts = splitNumber(value, format);
-  if (parts === null) {
-    return value;
-  }
-  const { whole, fraction } = parts;
-  return fraction === undefined ? whole : `${whole}.${fraction}`;
+  /** In the shown text. Defaults to a caret at its end. */
+  selection?: Selection;
+  /** The last edit's text before regrouping. A phone keeps it if another key arrives first. */
+  nativeText?: string;
+  nativeCaretIndex?: number;
 }
 
 /** Returns the shown text of `value`, such as "1,250.5" for "1250,5". */
@@ -32,54 +31,6 @@ function removeCommas(text: string): string {
   return text.replace(/,/g, '');
 }
 
-/** Splits `newText` around the one range in which it differs from `oldText`. */
-function findChange(oldText: string, newText: string) {
-  const maxSharedLength = Math.min(oldText.length, newText.length);
-  let prefixLength = 0;
-  while (
-    prefixLength < maxSharedLength &&
-    oldText[prefixLength] === newText[prefixLength]
-  ) {
-    prefixLength += 1;
-  }
-  let suffix = newText.slice(newText.length - maxSharedLength + prefixLength);
-  while (!oldText.endsWith(suffix)) {
-    suffix = suffix.slice(1);
-  }
-  return {
-    prefix: newText.slice(0, prefixLength),
-    insertedText: newText.slice(prefixLength, newText.length - suffix.length),
-    suffix,
-    hasDeletion: prefixLength + suffix.length < oldText.length,
-  };
-}
-
-/** Returns `value` after one key press at the end of `oldText`, or null for any other change. */
-export function applyKeyAtEnd(
-  value: string,
-  oldText: string,
-  newText: string,
-  format: NumberFormat
-): NumberEdit | null {
-  if (oldText === '' || newText === '') {
-    return null;
-  }
-  if (newText === oldText.slice(0, -1)) {
-    return { value: value.slice(0, -1) };
-  }
-  if (newText.slice(0, -1) !== oldText) {
-    return null;
-  }
-  const key = newText.slice(-1);
-  // A digit after a complete group, as in "1,250" then "0", extends the whole number.
-  const extendsWholeNumber =
-    splitNumber(key, format)?.whole &&
-    splitNumber(value, format)?.fraction === undefined;
-  return {
-    value: (extendsWholeNumber ? normalizeNumber(value, format) : value) + key,
-  };
-}
-
 /** Returns the first index of `shownText` that has at most `count` non-commas after it. */
 function findCaretIndex(shownText: string, count: number): number {
   let index = 0;
@@ -89,31 +40,84 @@ function findCaretIndex(shownText: string, count: number): number {
   return index;
 }
 
-/** Returns `value` after a paste or an inner edit changed its shown text to `newText`. */
-export function applyRangeEdit(
-  value: string,
+function appendKey(value: string, key: string, format: NumberFormat): string {
+  // A digit after a complete group, as in "1,250" then "0", extends the whole number.
+  const extendsWholeNumber =
+    splitNumber(key, format)?.whole &&
+    splitNumber(value, format)?.fraction === undefined;
+  return (extendsWholeNumber ? normalizeNumber(value, format) : value) + key;
+}
+
+/** Returns the change of one key in `nativeText`, unless one of its commas can be a typed one. */
+function findNativeChange(
+  { value, nativeText = '', nativeCaretIndex = 0 }: NumberInputState,
+  newText: string
+): TextChange | null {
+  const caret = buildCaret(nativeCaretIndex);
+  const change = findChangeAtSelection(nativeText, newText, caret);
+  return nativeText && !(change?.suffix && value.includes(',')) ? change : null;
+}
+
+/** Returns the new value, and the part of `newText` that follows the caret. */
+function computeValue(
+  state: NumberInputState,
   newText: string,
   format: NumberFormat
-): NumberEdit {
+): { value: string; suffix: string } {
+  const { value, selection } = state;
   const shownText = formatTypedNumber(value, format);
-  const { prefix, insertedText, suffix, hasDeletion } = findChange(
-    shownText,
-    newText
-  );
+  const locatedChange =
+    findChangeAtSelection(shownText, newText, selection) ??
+    findNativeChange(state, newText) ??
+    findChangeAtSelection(shownText, newText);
+  const { prefix, insertedText, suffix } =
+    locatedChange ?? findSmallestChange(shownText, newText);
+
+  // With no known selection, replaced text can be a whole number that shares a prefix by chance.
+  const hasUnlocatedDeletion =
+    !locatedChange && prefix.length + suffix.length < shownText.length;
   const isPastedNumber =
-    insertedText.length > 1 && (hasDeletion || /\D/.test(insertedText));
+    insertedText.length > 1 &&
+    (hasUnlocatedDeletion || /\D/.test(insertedText));
   if (isPastedNumber) {
-    return { value: normalizeNumber(newText, format) };
+    return {
+      value: normalizeNumber(newText, format),
+      suffix: hasUnlocatedDeletion ? '' : suffix,
+    };
   }
-  if (splitNumber(value, format) === null) {
-    return { value: newText };
+  const hasSelectedText = selection && selection.start < selection.end;
+  if (locatedChange && !hasSelectedText && prefix && !suffix) {
+    return {
+      value: insertedText
+        ? appendKey(value, insertedText, format)
+        : value.slice(0, -1),
+      suffix,
+    };
   }
-  const trailingText = removeCommas(suffix);
-  const newValue = removeCommas(prefix) + insertedText + trailingText;
   return {
-    value: newValue,
-    caretIndex: suffix
-      ? findCaretIndex(formatTypedNumber(newValue, format), trailingText.length)
-      : undefined,
+    value:
+      splitNumber(value, format) === null
+        ? newText
+        : removeCommas(prefix) + insertedText + removeCommas(suffix),
+    suffix,
+  };
+}
+
+/** Returns the state after the text input reports `newText`. */
+export function applyTextChange(
+  state: NumberInputState,
+  newText: string,
+  format: NumberFormat
+): NumberInputState {
+  const { value, suffix } = computeValue(state, newText, format);
+  const caretIndex = findCaretIndex(
+    formatTypedNumber(value, format),
+    removeCommas(suffix).length
+  );
+  return {
+    value,
+    selection: suffix ? buildCaret(caretIndex) : undefined,
+    nativeText: newText,
+    nativeCaretIndex: newText.length - suffix.length,
   };
 }
