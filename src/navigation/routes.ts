@@ -221,8 +221,8 @@ export type StackRoutes = {
   TripWrapUp: { tripId: string };
 
   // Exports
-  Statements: { tripId?: string } | undefined;
-  ExpenseExport: { tripId?: string } | undefined;
+  Statements: { trip: Schemas['Trip'] } | undefined;
+  ExpenseExport: { trip: Schemas['Trip'] } | undefined;
 
   // Rates
   PriceCheck: undefined;

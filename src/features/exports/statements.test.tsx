@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
   HttpError,
+  buildPage,
+  createInMemoryApi,
   defineRoute,
   openTab,
   pressButton,
   renderApp,
 } from '../../../dev/testing';
+import { JAPAN_TRIP } from '../../../dev/testing/trips';
 
 function defineErrorRoute(path, code, message) {
   return defineRoute('get', path, () => {
@@ -70,4 +73,30 @@ test('the screen says that months follow Sydney time', async () => {
   expect(
     screen.getByText('Statement months follow Sydney time.')
   ).toBeVisible();
+});
+
+describe("a trip's statement", () => {
+  const NEWER_TRIP = { ...JAPAN_TRIP, id: 'newer-trip', name: 'Newer trip' };
+
+  async function openTripStatement(listedTrips) {
+    const api = createInMemoryApi();
+    api.addRoutes(
+      defineRoute('get', '/trips/current', () => ({ trip: JAPAN_TRIP })),
+      defineRoute('get', '/trips', () => buildPage(listedTrips))
+    );
+    await renderApp({ api });
+    await pressButton(new RegExp(`^${JAPAN_TRIP.name}`));
+    await pressButton(/^Trip statement/);
+    return api;
+  }
+
+  function getRequestedTripId(api) {
+    return api.listRequests('/statements/file').at(-1).query.get('tripId');
+  }
+
+  test('is of that trip although the loaded pages lack it', async () => {
+    const api = await openTripStatement([NEWER_TRIP]);
+
+    expect(getRequestedTripId(api)).toBe(JAPAN_TRIP.id);
+  });
 });

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { listPageResults } from '../../../api';
+import type { Schemas } from '../../../api';
 import { IconBadge } from '../../../components';
 import type { Option } from '../../../components';
 import { getSydneyDate } from '../../../utils/dates';
@@ -14,8 +15,8 @@ import { useStatementMonths } from './useExports';
 export type Period = ReturnType<typeof usePeriod>;
 
 interface PeriodOptions {
-  initialTripId: string | undefined;
-  /** The first choice if there is no `initialTripId`. */
+  initialTrip: Schemas['Trip'] | undefined;
+  /** The first choice if there is no `initialTrip`. */
   defaultKind: PeriodKind;
   includesUpcomingTrips?: boolean;
 }
@@ -30,24 +31,31 @@ function buildMonthOption(month: string): Option<string> {
 
 /** The choice of a month, a trip or dates. They default to the latest, and this financial year. */
 export function usePeriod({
-  initialTripId,
+  initialTrip,
   defaultKind,
   includesUpcomingTrips = false,
 }: PeriodOptions) {
-  const [kind, setKind] = useState(initialTripId ? 'tripId' : defaultKind);
-  const [selectedValue, setSelectedValue] = useState(initialTripId);
+  const [kind, setKind] = useState(initialTrip ? 'tripId' : defaultKind);
+  const [selectedValues, setSelectedValues] = useState<
+    Partial<Record<PeriodKind, string>>
+  >({ tripId: initialTrip?.id });
   const [dates, setDates] = useState(() => getFinancialYear(getSydneyDate()));
   const monthsQuery = useStatementMonths();
   const tripsQuery = useTrips();
 
+  const trips = listPageResults(tripsQuery.data).filter(
+    ({ state }) => includesUpcomingTrips || state !== 'upcoming'
+  );
+  // An older trip can be on a page that has not loaded.
+  if (initialTrip && !trips.some(({ id }) => id === initialTrip.id)) {
+    trips.push(initialTrip);
+  }
   const options =
     kind === 'month'
       ? (monthsQuery.data ?? []).map(buildMonthOption)
-      : listPageResults(tripsQuery.data)
-          .filter(({ state }) => includesUpcomingTrips || state !== 'upcoming')
-          .map(buildTripOption);
+      : trips.map(buildTripOption);
   const selectedOption =
-    options.find(({ value }) => value === selectedValue) ?? options[0];
+    options.find(({ value }) => value === selectedValues[kind]) ?? options[0];
   const parameters: PeriodQuery | undefined =
     kind === 'dates'
       ? dates
@@ -61,7 +69,8 @@ export function usePeriod({
     dates,
     parameters,
     setKind,
-    setSelectedValue,
+    setSelectedValue: (value: string) =>
+      setSelectedValues({ ...selectedValues, [kind]: value }),
     setDates,
   };
 }

@@ -18,7 +18,7 @@ export function ExpenseExportScreen({
 }: StackScreenProps<'ExpenseExport'>) {
   const { t } = useTranslation('fileExports');
   const period = usePeriod({
-    initialTripId: route.params?.tripId,
+    initialTrip: route.params?.trip,
     defaultKind: 'dates',
     includesUpcomingTrips: true,
   });

@@ -14,7 +14,7 @@ import type { FileFormat } from '../types';
 export function StatementsScreen({ route }: StackScreenProps<'Statements'>) {
   const { t } = useTranslation('fileExports');
   const period = usePeriod({
-    initialTripId: route.params?.tripId,
+    initialTrip: route.params?.trip,
     defaultKind: 'month',
   });
   const [format, setFormat] = useState<FileFormat>('pdf');

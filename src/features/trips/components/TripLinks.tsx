@@ -30,7 +30,7 @@ export function TripLinks({ trip }: TripLinksProps) {
         title={t('links.statement')}
         subtitle={t('links.statementHint')}
         leading={<IconBadge icon={FileText} />}
-        onPress={() => navigation.navigate('Statements', { tripId: trip.id })}
+        onPress={() => navigation.navigate('Statements', { trip })}
       />
     </RowGroup>
   );

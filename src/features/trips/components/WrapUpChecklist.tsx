@@ -67,9 +67,7 @@ export function WrapUpChecklist({ trip, wrapUp, query }: WrapUpChecklistProps) {
             title={t('wrapUp.export')}
             subtitle={t('wrapUp.exportHint')}
             leading={<IconBadge icon={FileText} />}
-            onPress={() =>
-              navigation.navigate('ExpenseExport', { tripId: trip.id })
-            }
+            onPress={() => navigation.navigate('ExpenseExport', { trip })}
           />
         </RowGroup>
         <RateAgeCaption
