@@ -97,3 +97,9 @@ def test_unsigned_callback_is_rejected(anonymous_api, ordered_card):
     callback = build_callback(ordered_card.issuer_ref, "shipped")
 
     assert anonymous_api.post(DELIVERIES_PATH, callback).json()["code"] == "invalid_signature"
+
+
+def test_invalid_callback_is_told_the_expected_format(ordered_card):
+    response = report_status(ordered_card, "shipped", occurredAt="yesterday")
+
+    assert "YYYY-MM-DDThh:mm" in response.data["fieldErrors"]["occurredAt"][0]
