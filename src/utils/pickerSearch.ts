@@ -39,11 +39,20 @@ interface Match {
   priority: number;
 }
 
-const STOP_WORDS = ['and', 'of', 'the'];
+const STOP_WORDS = ['and', 'mount', 'mt', 'of', 'port', 'the'];
 const WALLET_CURRENCIES = Object.keys(WALLET_CURRENCY_FORMATS);
+
+function listCodesOfSymbol(text: string): string[] {
+  return Object.entries(WALLET_CURRENCY_FORMATS)
+    .filter(([, { symbol }]) => symbol === text.trim())
+    .map(([currency]) => currency.toLowerCase());
+}
 
 function splitIntoWords(text: string): string[] {
   const words = splitIntoWordParts(text).map((parts) => parts.join(''));
+  if (words.length === 0) {
+    return listCodesOfSymbol(text);
+  }
   const significantWords = words.filter((word) => !STOP_WORDS.includes(word));
   return significantWords.length > 0 ? significantWords : words;
 }

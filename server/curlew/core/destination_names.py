@@ -7,12 +7,12 @@ DESTINATION_NAMES_BY_COUNTRY = {
     "AU": "Adelaide, Brisbane, Melbourne, Perth, Sydney, Tasmania",
     "BE": "Bruges, Brussels",
     "BR": "Rio de Janeiro, São Paulo",
-    "CA": "Banff, Montreal, Quebec, Toronto, Vancouver, Whistler",
+    "CA": "Banff, Calgary, Montreal, Quebec, Toronto, Vancouver, Whistler",
     "CH": "Geneva, Interlaken, Lucerne, Zermatt, Zurich",
     "CI": "Ivory Coast",
-    "CK": "Aitutaki, Rarotonga",
+    "CK": "Aitutaki, Cooks, Rarotonga",
     "CL": "Patagonia, Santiago",
-    "CN": "Beijing, Chengdu, Guangzhou, Shanghai, Shenzhen, Tibet",
+    "CN": "Beijing, Chengdu, Guangzhou, Shanghai, Shenzhen, Tibet, Xian",
     "CO": "Bogotá, Cartagena, Medellín",
     "CU": "Havana",
     "CV": "Cabo Verde",
@@ -23,20 +23,34 @@ DESTINATION_NAMES_BY_COUNTRY = {
     "EG": "Cairo, Luxor",
     "ES": "Barcelona, Canary Islands, Ibiza, Madrid, Majorca, Mallorca, Seville, Tenerife",
     "FI": "Helsinki, Lapland",
-    "FJ": "Denarau, Nadi, Suva",
+    "FJ": "Coral Coast, Denarau, Mamanuca, Nadi, Suva, Yasawa",
     "FR": "Bordeaux, Chamonix, Lyon, Marseille, Nice, Paris, Provence",
-    "GB": "Belfast, Edinburgh, Glasgow, Great Britain, London, Manchester, Northern Ireland",
+    "GB": (
+        "Belfast, Edinburgh, Glasgow, Great Britain, Liverpool, London, Manchester, "
+        "Northern Ireland"
+    ),
     "GR": "Athens, Corfu, Crete, Greek Islands, Mykonos, Santorini",
+    "HK": "Honkers, Kowloon",
     "HR": "Dubrovnik, Hvar, Split, Zagreb",
     "HU": "Budapest",
-    "ID": "Canggu, Denpasar, Gili, Jakarta, Java, Komodo, Kuta, Lombok, Seminyak, Sumatra, Ubud",
+    "ID": (
+        "Canggu, Denpasar, Gili Islands, Gili Trawangan, Jakarta, Java, Komodo, Kuta, Legian, "
+        "Lombok, Nusa Dua, Nusa Lembongan, Nusa Penida, Sanur, Seminyak, Sumatra, Ubud, Uluwatu, "
+        "Yogyakarta"
+    ),
     "IE": "Dublin",
     "IL": "Tel Aviv",
-    "IN": "Bengaluru, Goa, Jaipur, Kerala, Mumbai, New Delhi",
+    "IN": "Bangalore, Bengaluru, Goa, Jaipur, Kerala, Mumbai, New Delhi",
     "IS": "Reykjavik",
-    "IT": "Amalfi, Florence, Milan, Naples, Rome, Sardinia, Sicily, Tuscany, Venice",
+    "IT": (
+        "Amalfi Coast, Cinque Terre, Florence, Lake Como, Milan, Naples, Rome, Sardinia, Sicily, "
+        "Tuscany, Venice"
+    ),
     "JO": "Amman, Petra",
-    "JP": "Hakuba, Hiroshima, Hokkaido, Kyoto, Niseko, Okinawa, Osaka, Sapporo, Tokyo",
+    "JP": (
+        "Fuji, Fukuoka, Hakuba, Hiroshima, Hokkaido, Kyoto, Nagano, Nara, Niseko, Nozawa, Okinawa, "
+        "Osaka, Sapporo, Tokyo"
+    ),
     "KE": "Nairobi",
     "KH": "Angkor Wat, Phnom Penh, Siem Reap",
     "KR": "Busan, Jeju, Seoul",
@@ -44,30 +58,43 @@ DESTINATION_NAMES_BY_COUNTRY = {
     "LK": "Colombo",
     "MA": "Casablanca, Marrakech, Marrakesh",
     "MX": "Cancún, Mexico City, Oaxaca, Tulum",
-    "MY": "Borneo, Kuala Lumpur, Langkawi, Penang",
+    "MY": "Borneo, KL, Kota Kinabalu, Kuala Lumpur, Langkawi, Penang",
     "NC": "Nouméa",
     "NL": "Amsterdam, Rotterdam",
     "NO": "Bergen, Oslo, Tromsø",
     "NP": "Everest, Kathmandu",
-    "NZ": "Aotearoa, Auckland, Christchurch, Queenstown, Rotorua, Wanaka, Wellington",
+    "NZ": (
+        "Aotearoa, Auckland, Christchurch, Dunedin, Milford Sound, North Island, Queenstown, "
+        "Rotorua, South Island, Wanaka, Wellington"
+    ),
     "PE": "Cusco, Lima, Machu Picchu",
     "PF": "Bora Bora, Moorea, Tahiti",
-    "PG": "Kokoda",
-    "PH": "Boracay, Cebu, Manila, Palawan, Siargao",
+    "PG": "Kokoda, Moresby",
+    "PH": "Boracay, Cebu, El Nido, Manila, Palawan, Siargao",
     "PL": "Kraków, Warsaw",
     "PT": "Algarve, Lisbon, Madeira, Porto",
     "QA": "Doha",
+    "SB": "Honiara, Solomons",
     "SE": "Stockholm",
-    "TH": "Bangkok, Chiang Mai, Koh Samui, Krabi, Pattaya, Phuket",
+    "SG": "Sentosa, Singas",
+    "TH": (
+        "Bangkok, Chiang Mai, Khao Lak, Koh Lanta, Koh Phangan, Koh Phi Phi, Koh Samui, Koh Tao, "
+        "Krabi, Pattaya, Phuket"
+    ),
     "TL": "Dili, East Timor",
-    "TR": "Antalya, Cappadocia, Istanbul",
+    "TR": "Antalya, Cappadocia, Gallipoli, Istanbul",
     "TW": "Taipei",
     "TZ": "Kilimanjaro, Serengeti, Zanzibar",
     "US": (
         "Alaska, Boston, California, Chicago, Florida, Hawaii, Honolulu, LA, Las Vegas, "
-        "Los Angeles, Maui, Miami, New York City, NYC, Orlando, San Francisco, Seattle, Texas"
+        "Los Angeles, Maui, Miami, New York City, NYC, Oahu, Orlando, San Francisco, Seattle, "
+        "Texas, Waikiki"
     ),
-    "VN": "Da Nang, Hanoi, Ho Chi Minh City, Hoi An, Phu Quoc, Saigon",
+    "VN": (
+        "Da Nang, Danang, Ha Long, Halong Bay, Hanoi, HCMC, Ho Chi Minh City, Hoi An, Nha Trang, "
+        "Phu Quoc, Saigon, Sapa"
+    ),
+    "VU": "Vila",
     "WS": "Apia",
     "ZA": "Cape Town, Johannesburg, Kruger",
 }

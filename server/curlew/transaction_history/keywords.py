@@ -37,9 +37,11 @@ WORDS_BY_KEY = {
     "category:transport": "transport",
     "tag:cash": "cash atm withdrawal withdrawals",
     "tag:work": "work",
+    "currency:AUD": "aussie",
     "currency:CNY": "renminbi rmb",
     "currency:EUR": "europe",
     "currency:GBP": "sterling quid",
+    "currency:NZD": "kiwi",
 }
 
 
