@@ -1,3 +1,5 @@
+import { isThousandsOrDecimals } from '../../utils/numberText';
+
 export const KEYPAD_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -16,5 +18,8 @@ export function applyKeyPress(amountText: string, key: KeypadKey): string {
     return amountText.slice(0, -1) || '0';
   }
   const nextText = amountText === '0' && key !== '.' ? key : amountText + key;
-  return PARTIAL_AMOUNT.test(nextText) ? nextText : amountText;
+  // Ignoring the last key of "1.250" would load 1.25, so the parser gets to reject it.
+  return PARTIAL_AMOUNT.test(nextText) || isThousandsOrDecimals(nextText)
+    ? nextText
+    : amountText;
 }

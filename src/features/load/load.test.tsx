@@ -39,6 +39,16 @@ function getSubmitButton(amountText) {
   return screen.getByRole('button', { name: `Load ${amountText}` });
 }
 
+test('12.500 is rejected as ambiguous instead of loading 12.50', async () => {
+  await openLoad();
+
+  await pressButtons('1', '2', 'Decimal point', '5', '0', '0');
+
+  expect(
+    screen.getByText(/^That could be thousands or decimals/)
+  ).toBeVisible();
+});
+
 test('an amount below the minimum cannot be loaded', async () => {
   await openLoad();
 

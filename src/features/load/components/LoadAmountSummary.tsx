@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatDollars, formatMoney } from '../../../utils/money';
+import { getTypingError, parseAmount } from '../../../utils/parseAmount';
 import type { LimitName } from '../hooks/useLoadAmount';
 import type { LoadLimits } from '../hooks/useLoadLimits';
 import { TypedAmount } from './TypedAmount';
@@ -15,7 +16,7 @@ interface LoadAmountSummaryProps {
   violatedLimit: LimitName | undefined;
 }
 
-/** Shows `amountText` with a caption: `violatedLimit` if set, else the fee and `remainingToday`. */
+/** Shows `amountText` with a caption: its error or `violatedLimit`, else the fee and `remainingToday`. */
 export function LoadAmountSummary({
   amountText,
   limits,
@@ -35,10 +36,12 @@ export function LoadAmountSummary({
     t(`limits.${violatedLimit}`, {
       limit: formatDollars(limits[violatedLimit]),
     });
+  const typingError = getTypingError(parseAmount(amountText, HOME_CURRENCY));
   // A partly typed amount is below `minAmount`, so that violation is not styled as an error.
   const isInvalid =
-    violatedLimit !== undefined && violatedLimit !== 'minAmount';
-  useAnnouncement(limitText);
+    typingError !== undefined ||
+    (violatedLimit !== undefined && violatedLimit !== 'minAmount');
+  useAnnouncement(typingError ?? limitText);
 
   return (
     <View>
@@ -48,7 +51,7 @@ export function LoadAmountSummary({
         color={isInvalid ? 'danger' : 'text-muted'}
         style={tw`min-h-4.5 text-center`}
       >
-        {limitText ?? feeText}
+        {typingError ?? limitText ?? feeText}
       </AppText>
     </View>
   );
