@@ -10,6 +10,7 @@ export {
 export { LockOverlayContext, useHasLockOverlay } from './useLockOverlay';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure } from './useDisclosure';
+export { useErrorAfterTyping } from './useErrorAfterTyping';
 export { useHaptic } from './useHaptic';
 export { useIsLargeText } from './useIsLargeText';
 export { useReducedMotion } from './useReducedMotion';

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks';
+import { useAnnouncement, useErrorAfterTyping } from '../../hooks';
 import { useTheme } from '../../theme';
 import type { ColorName } from '../../theme';
 import type { NumberFormat } from '../../utils/numberText';
@@ -51,7 +51,8 @@ export function AmountPanel({
   const { t } = useTranslation();
   const { colors, tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const fieldRef = useFieldError(error);
+  const shownError = useErrorAfterTyping(error, amountText);
+  const fieldRef = useFieldError(shownError);
   useAnnouncement(warning);
   const currencyLabel = (
     <>
@@ -88,7 +89,7 @@ export function AmountPanel({
           label={label}
           numberFormat={numberFormat}
           value={isFocused ? amountText : formattedText}
-          color={error ? 'danger' : amountColor}
+          color={shownError ? 'danger' : amountColor}
           readOnly={isDisabled}
           autoFocus={autoFocus}
           onChangeText={onAmountTextChange}
@@ -96,9 +97,9 @@ export function AmountPanel({
           onBlur={() => setIsFocused(false)}
         />
       </View>
-      {error !== undefined && (
+      {shownError !== undefined && (
         <AppText variant="caption" color="danger" style={tw`pb-1 text-right`}>
-          {error}
+          {shownError}
         </AppText>
       )}
       {warning !== undefined && <Notice color="warning" message={warning} />}

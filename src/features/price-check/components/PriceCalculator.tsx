@@ -7,6 +7,7 @@ import {
   QueryContent,
   SkeletonRows,
 } from '../../../components';
+import { normalizeNumber } from '../../../utils/numberText';
 import type { AmountFormat } from '../../../utils/numberText';
 import { getTypingError, parseDecimalAmount } from '../../../utils/parseAmount';
 import { useCards } from '../../cards';
@@ -46,6 +47,12 @@ export function PriceCalculator({ rates }: PriceCalculatorProps) {
   const price = parsedPrice?.amount;
   const skeleton = <SkeletonRows rowCount={2} />;
 
+  function handleCurrencyPress(): void {
+    // With three decimals, a typed "1,250" would become 1.25.
+    setPriceText(normalizeNumber(priceText, priceFormat));
+    navigation.navigate('PriceCurrency');
+  }
+
   return (
     <>
       <AmountPanel
@@ -57,7 +64,7 @@ export function PriceCalculator({ rates }: PriceCalculatorProps) {
         error={parsedPrice && getTypingError(parsedPrice)}
         autoFocus
         onAmountTextChange={setPriceText}
-        onCurrencyPress={() => navigation.navigate('PriceCurrency')}
+        onCurrencyPress={handleCurrencyPress}
       />
       {rate ? (
         <AudValuePanel price={price} rate={rate} />

@@ -15,6 +15,7 @@ import {
   TextField,
   inputPresets,
 } from '../../../components';
+import { useErrorAfterTyping } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatMoney } from '../../../utils/money';
@@ -49,6 +50,7 @@ export function WithdrawScreen({
     selectedWallets,
     audAmountText
   );
+  const shownAudError = useErrorAfterTyping(audError, audAmountText ?? '');
   const payee = accountQuery.data?.payee;
 
   function toggleWallet(currency: WalletCurrency): void {
@@ -94,7 +96,7 @@ export function WithdrawScreen({
           <TextField
             label={t('wallets.audAmount')}
             hint={t('wallets.audAmountHint')}
-            error={audError}
+            error={shownAudError}
             value={audAmountText ?? selectedAudWallet.balance}
             {...inputPresets.homeAmount}
             selectTextOnFocus

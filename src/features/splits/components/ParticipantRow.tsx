@@ -8,7 +8,7 @@ import {
   ListRow,
   useFieldError,
 } from '../../../components';
-import { useIsLargeText } from '../../../hooks';
+import { useErrorAfterTyping, useIsLargeText } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { WALLET_CURRENCY_FORMATS } from '../../../utils/currencies';
 import { PersonAvatar, getPersonLabel } from '../../send';
@@ -41,7 +41,8 @@ export function ParticipantRow({
   const { t } = useTranslation('splits');
   const { tw } = useTheme();
   const name = isOwner ? t('you') : getPersonLabel(participant);
-  const fieldRef = useFieldError(error);
+  const shownError = useErrorAfterTyping(error, participant.amountText);
+  const fieldRef = useFieldError(shownError);
   const isLargeText = useIsLargeText();
   const showsAvatar = useFitsAvatar(totalText) || !onAmountTextChange;
 
@@ -63,7 +64,7 @@ export function ParticipantRow({
                 numberFormat={WALLET_CURRENCY_FORMATS[currency]}
                 value={participant.amountText}
                 totalText={totalText}
-                error={error}
+                error={shownError}
                 onChangeText={onAmountTextChange}
               />
             )}
@@ -78,13 +79,13 @@ export function ParticipantRow({
           </View>
         }
       />
-      {error !== undefined && (
+      {shownError !== undefined && (
         <AppText
           variant="caption"
           color="danger"
           style={tw.style('pb-1', !isLargeText && 'pr-8 text-right')}
         >
-          {error}
+          {shownError}
         </AppText>
       )}
     </View>

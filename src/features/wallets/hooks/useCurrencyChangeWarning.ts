@@ -14,12 +14,15 @@ export function useCurrencyChangeWarning(currency: string, amountText: string) {
   const hasUneditedAmount =
     change?.currency === currency && change.amountText === amountText;
 
-  function recordCurrencyChange(newCurrency: string): void {
+  function recordCurrencyChange(
+    newCurrency: string,
+    newAmountText = amountText
+  ): void {
     if (newCurrency !== currency && amountText !== '') {
       setChange({
         previousCurrency: currency,
         currency: newCurrency,
-        amountText,
+        amountText: newAmountText,
       });
     }
   }

@@ -6,10 +6,15 @@ import { AmountPanel, BottomSheet } from '../../../../components';
 import { useDisclosure } from '../../../../hooks';
 import { HOME_CURRENCY } from '../../../../utils/currencies';
 import { formatAmount, formatMoney } from '../../../../utils/money';
+import { normalizeNumber } from '../../../../utils/numberText';
 import { getTypingError } from '../../../../utils/parseAmount';
 import { CurrencyPicker, useRates } from '../../../rates';
 import { useCurrencyChangeWarning } from '../../../wallets';
-import { estimateAmountAUD, parseDraftAmount } from '../../expenseDraft';
+import {
+  estimateAmountAUD,
+  getShareFormat,
+  parseDraftAmount,
+} from '../../expenseDraft';
 import type { ExpenseDraft } from '../../expenseDraft';
 import { useCurrencyLookup } from '../../hooks/useCurrencyLookup';
 import { useDraft } from '../../hooks/useExpenseForm';
@@ -47,7 +52,17 @@ export function AmountField({ isReadOnly }: AmountFieldProps) {
   function handleSelect(newCode: string): void {
     picker.close();
     if (newCode !== code) {
-      recordCurrencyChange(newCode);
+      // With three decimals, a typed "1,250" would become 1.25.
+      const amount = normalizeNumber(draft.amount, draft.currency);
+      setValue('amount', amount);
+      setValue(
+        'shares',
+        draft.shares.map((share) => ({
+          ...share,
+          text: normalizeNumber(share.text, getShareFormat(draft)),
+        }))
+      );
+      recordCurrencyChange(newCode, amount);
       // A saved expense that returns to its own currency keeps its fixed rate.
       setValue(
         'currency',

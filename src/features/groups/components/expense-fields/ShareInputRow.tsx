@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components';
+import { useErrorAfterTyping } from '../../../../hooks';
 import { ShareInput, useFitsAvatar } from '../../../splits';
 import { getShareFormat, parseShare } from '../../expenseDraft';
 import type { DraftShare } from '../../expenseDraft';
@@ -28,6 +29,10 @@ export function ShareInputRow({
   const { memberId } = share;
   const name = getMemberLabel(group, memberId);
   const isInvalid = parseShare(share.text, draft) === null;
+  const error = useErrorAfterTyping(
+    isInvalid ? t('form.errors.shareInvalid') : undefined,
+    share.text
+  );
   return (
     <ListRow
       title={name}
@@ -40,7 +45,7 @@ export function ShareInputRow({
           numberFormat={getShareFormat(draft)}
           value={share.text}
           totalText={draft.amount}
-          error={isInvalid ? t('form.errors.shareInvalid') : undefined}
+          error={error}
           onChangeText={(text) => onChange({ memberId, text })}
         />
       }
