@@ -17,15 +17,13 @@ from curlew.core.search import normalize_search_text
 from curlew.offers.errors import describe_row
 from curlew.offers.geocoding import infer_country
 from curlew.offers.models import Offer
-from curlew.offers.proximity import Coordinates, convert_to_coordinates, convert_to_position
+from curlew.offers.proximity import Coordinates, convert_to_position
 from curlew.offers.summaries import rebuild_summaries
 from curlew.offers.words import build_city_key, build_search_text
 
 OFFER_ID_NAMESPACE = uuid.UUID("6f1d5c0e-4b7a-4f43-9a55-0c2f8f6b7d21")
 BATCH_SIZE = 1000
 MAX_LISTED_ROW_COUNT = 100
-# About a centimetre.
-COORDINATE_DECIMAL_PLACES = 7
 
 COLUMNS = [field.name for field in Offer._meta.fields if not field.generated]
 COLUMN_LIST = ", ".join(COLUMNS)
@@ -94,18 +92,6 @@ def build_offer_id(partner: str, partner_offer_id: str) -> uuid.UUID:
     return uuid.uuid5(OFFER_ID_NAMESPACE, f"{normalize_search_text(partner)}\n{partner_offer_id}")
 
 
-def _compute_position_offset(offer_id: uuid.UUID) -> float:
-    # An offset below one metre makes each distance unique, as cursor pagination requires.
-    return offer_id.int / 2**128
-
-
-def compute_coordinates(offer_id: uuid.UUID, position: list[float]) -> Coordinates:
-    """Return the coordinates from which `build_offer` computed `position`."""
-    x, y, z = position
-    coordinates = convert_to_coordinates([x - _compute_position_offset(offer_id), y, z])
-    return Coordinates(*(round(degrees, COORDINATE_DECIMAL_PLACES) for degrees in coordinates))
-
-
 def build_offer(
     *, latitude: float | None = None, longitude: float | None = None, **fields: Any
 ) -> Offer:
@@ -114,7 +100,8 @@ def build_offer(
     offer.id = build_offer_id(offer.partner, offer.partner_offer_id)
     if latitude is not None and longitude is not None:
         offer.position = convert_to_position(Coordinates(latitude, longitude))
-        offer.position[0] += _compute_position_offset(offer.id)
+        # An offset below one metre makes each distance unique, as cursor pagination requires.
+        offer.position[0] += offer.id.int / 2**128
     return offer
 
 

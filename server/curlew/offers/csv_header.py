@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 
-from curlew.offers.csv_rows import OPTIONAL_COLUMNS, REQUIRED_COLUMNS
+from curlew.offers.csv_rows import COORDINATE_COLUMNS, OPTIONAL_COLUMNS, REQUIRED_COLUMNS
 from curlew.offers.errors import InvalidCatalogueError
 
 DELIMITERS = ",;\t"
@@ -60,8 +60,10 @@ def _list_candidates(lines: list[str], delimiter: str) -> Iterator[Header]:
 
 def _validate_header(header: Header) -> None:
     columns = header.known_columns
+    has_coordinate = any(name in columns for name in COORDINATE_COLUMNS)
+    expected_columns = REQUIRED_COLUMNS + (COORDINATE_COLUMNS if has_coordinate else [])
     errors = [
-        *(f"column {name} is missing." for name in REQUIRED_COLUMNS if name not in columns),
+        *(f"column {name} is missing." for name in expected_columns if name not in columns),
         *(
             f"column {name} is repeated."
             for name in sorted(set(columns))

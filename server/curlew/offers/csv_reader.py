@@ -18,6 +18,8 @@ from curlew.offers.errors import describe_row
 
 MAX_HEADER_LINE_COUNT = 20
 NUMERIC_DAY_MONTH_PATTERN = re.compile(r"\d{1,2}\W\d")
+# A column of checkboxes is exported as FALSE down to the last row of its sheet.
+EMPTY_ROW_CELLS = frozenset(["", "FALSE"])
 SPREADSHEET_ERROR_MESSAGE = "A spreadsheet wrote this error. Fix the cell's formula or width."
 
 
@@ -36,10 +38,11 @@ class CatalogueReader:
 
     def read_offers(self) -> Iterator[NumberedOffer]:
         """Yield the offer of each row whose cells are valid, with its stored values merged in."""
+        missing_columns = self.header.missing_columns
         for batch in split_into_batches(self._parse_rows(), BATCH_SIZE):
-            merge_stored_values([fields for _, fields in batch], self.header.missing_columns)
+            merge_stored_values([fields for _, fields in batch], missing_columns)
             for row_number, fields in batch:
-                for error in list_merged_row_errors(fields):
+                for error in list_merged_row_errors(fields, missing_columns):
                     row_label = describe_row(row_number, fields["partner_offer_id"])
                     self.errors.append(f"{row_label}: {error}")
                 yield row_number, build_offer(**fields)
@@ -68,7 +71,7 @@ class CatalogueReader:
             for row in reader:
                 row_number += 1
                 cells = [cell.strip() for cell in row]
-                if any(cells):
+                if not EMPTY_ROW_CELLS.issuperset(cells):
                     yield row_number, cells
         except csv.Error as error:
             self.errors.append(f"Row {row_number + 1}: check the quotation marks ({error}).")
@@ -96,7 +99,7 @@ class CatalogueReader:
         messages = {
             column: SPREADSHEET_ERROR_MESSAGE
             for column, cell in row.items()
-            if SPREADSHEET_ERROR_PATTERN.fullmatch(cell)
+            if SPREADSHEET_ERROR_PATTERN.fullmatch(cell) and column in self.header.known_columns
         }
         try:
             return self._row_serializer.run_validation(row), messages

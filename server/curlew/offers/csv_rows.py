@@ -11,11 +11,21 @@ from curlew.core.serializer_fields import SingleLineField
 from curlew.offers.countries import find_country
 from curlew.offers.models import Audience, OfferCategory
 
-DATE_FORMATS = ["%Y-%m-%d", "%d-%m-%Y", "%d-%m-%y", "%d-%b-%Y", "%d-%b-%y", "%d-%B-%Y"]
-DATE_SEPARATOR_PATTERN = re.compile(r"[/. ]")
+DATE_FORMATS = [
+    "%Y-%m-%d",
+    "%d-%m-%Y",
+    "%d-%b-%Y",
+    "%d-%B-%Y",
+    "%b-%d-%Y",
+    "%B-%d-%Y",
+    "%A-%d-%B-%Y",
+]
+DATE_SEPARATOR_PATTERN = re.compile(r"[/.,\s]+")
+# strptime's %y would read 31-12-99 as 1999, which withdraws the offer.
+TWO_DIGIT_YEAR_PATTERN = re.compile(r"^(\d\d?-\w+-)(\d\d)$")
 # The date is taken as written, whatever the time and its offset.
 TIME_PATTERN = re.compile(
-    r"(T|,?\s+)([01]?\d|2[0-4]):[0-5]\d(:[0-5]\d(\.\d+)?)?(\s*[AP]M)?"
+    r"(T|,?\s+(at\s+)?)([01]?\d|2[0-4]):[0-5]\d(:[0-5]\d(\.\d+)?)?(\s*[AP]M)?"
     r"\s*([A-Z]{3,4}|Z)?([+-]\d\d?:?(\d\d)?)?$",
     re.IGNORECASE,
 )
@@ -40,8 +50,10 @@ class DateCell(serializers.DateField):
     input_formats = DATE_FORMATS
 
     def to_internal_value(self, value: Any) -> date:
-        date_text = TIME_PATTERN.sub("", value)
-        return super().to_internal_value(DATE_SEPARATOR_PATTERN.sub("-", date_text))
+        date_text = DATE_SEPARATOR_PATTERN.sub("-", TIME_PATTERN.sub("", value))
+        # Australian locales abbreviate September to four letters.
+        date_text = date_text.replace("Sept-", "Sep-")
+        return super().to_internal_value(TWO_DIGIT_YEAR_PATTERN.sub(r"\g<1>20\2", date_text))
 
 
 class NumberCell(serializers.FloatField):
@@ -103,3 +115,4 @@ class OfferRowSerializer(serializers.Serializer):
 _CELLS_BY_COLUMN = OfferRowSerializer().get_fields()
 REQUIRED_COLUMNS = [column for column, cell in _CELLS_BY_COLUMN.items() if cell.required]
 OPTIONAL_COLUMNS = [column for column, cell in _CELLS_BY_COLUMN.items() if not cell.required]
+COORDINATE_COLUMNS = ["latitude", "longitude"]

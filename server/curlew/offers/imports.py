@@ -17,7 +17,7 @@ from curlew.offers.catalogue import (
     publish_staged_offers,
     stage_offers,
 )
-from curlew.offers.csv_merging import list_kept_fields
+from curlew.offers.csv_merging import get_kept_fields
 from curlew.offers.csv_reader import CatalogueReader
 from curlew.offers.errors import InvalidCatalogueError, describe_row
 from curlew.offers.models import ImportState, OfferImport
@@ -72,7 +72,7 @@ def import_catalogue(*, file: IO[bytes], report_progress: ProgressCallback) -> s
         result = publish_staged_offers(
             cursor,
             today=timezone.localdate(),
-            kept_fields=list_kept_fields(reader.header.missing_columns),
+            kept_fields=get_kept_fields(reader.header.missing_columns),
         )
     return _format_summary(result, reader.header.ignored_columns)
 

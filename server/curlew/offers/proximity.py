@@ -26,13 +26,6 @@ def convert_to_position(coordinates: Coordinates) -> list[float]:
     ]
 
 
-def convert_to_coordinates(position: list[float]) -> Coordinates:
-    x, y, z = position
-    return Coordinates(
-        math.degrees(math.atan2(z, math.hypot(x, y))), math.degrees(math.atan2(y, x))
-    )
-
-
 def filter_by_proximity(offers: QuerySet[Offer], coordinates: Coordinates) -> QuerySet[Offer]:
     """Keep the `offers` within NEAR_RADIUS_METRES, and annotate their `distance_metres`."""
     position = Value(convert_to_position(coordinates), ArrayField(FloatField()))
