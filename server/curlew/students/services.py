@@ -190,8 +190,10 @@ def expire_user_eligibility(*, user_id: UUID) -> None:
 
 
 def _restore_student_id(user: User) -> None:
-    """Undo the stored expiry of the last approved ID of the locked `user`."""
-    approved_ids = user.student_ids.filter(state=StudentIdState.EXPIRED, reviewed_at__isnull=False)
+    """Return the locked `user` to their last approved ID, whether or not its expiry is stored."""
+    approved_ids = user.student_ids.filter(
+        state__in=[StudentIdState.APPROVED, StudentIdState.EXPIRED], reviewed_at__isnull=False
+    )
     student_id = approved_ids.latest("reviewed_at")
     student_id.state = StudentIdState.APPROVED
     student_id.save(update_fields=["state"])

@@ -1,4 +1,5 @@
 import re
+import uuid
 
 import pytest
 from PIL import Image
@@ -8,6 +9,7 @@ from curlew.outbox.tasks import deliver_overdue_messages
 from curlew.students.models import StudentId
 from curlew.students.services import approve_student_id, reject_student_id
 from curlew.students.tests.helpers import (
+    build_details,
     create_approved_id,
     create_pending_id,
     get_status,
@@ -73,6 +75,19 @@ def test_unreadable_file_rejects_the_whole_correction(api):
     post_correction(api, idNumber="S99", photo=create_upload("GIF"))
 
     assert get_status(api)["current"]["idNumber"] == "S1"
+
+
+def test_retry_after_a_lost_response_makes_no_second_correction(api):
+    create_pending_id(api)
+    headers = {"Idempotency-Key": str(uuid.uuid4())}
+
+    for _ in range(2):
+        body = build_details() | {"photo": create_upload("PNG")}
+        response = api.post(
+            "/api/v1/student-id/correction", body, format="multipart", headers=headers
+        )
+
+    assert (response.status_code, StudentId.objects.get().correction_count) == (200, 1)
 
 
 def test_correction_of_a_renewal_leaves_the_valid_id(api):

@@ -4,11 +4,12 @@ import pytest
 
 from curlew.students.services import revoke_student_id
 from curlew.students.tasks import expire_eligibility
-from curlew.students.tests.helpers import create_approved_id, create_pending_id, get_status
+from curlew.students.tests.helpers import create_approved_id, create_pending_id, get_status, set_age
 from dev.testing.records import list_notification_titles
 
 VALID_UNTIL = "2027-03-31"
 LOS_ANGELES = "America/Los_Angeles"
+WESTERNMOST_TIME_ZONE = "Etc/GMT+12"
 # The midnight that ends VALID_UNTIL.
 EXPIRY_INSTANTS = {
     "Pacific/Kiritimati": datetime.fromisoformat("2027-03-31T10:00:00Z"),
@@ -91,6 +92,29 @@ def test_id_that_expired_in_sydney_is_valid_again_on_its_last_day_further_west(a
 
     assert get_access(api) == (True, True)
     assert get_status(api)["current"]["qrCodeValue"] == "NEW"
+
+
+def test_id_is_valid_further_west_after_its_holder_chose_the_youth_card(api, user, clock):
+    set_age(user, 22)
+    create_approved_id(api, validUntil=VALID_UNTIL)
+    clock.move_to(EXPIRY_INSTANTS["Australia/Sydney"])
+    api.post("/api/v1/card-program/youth")
+
+    response = put_time_zone(api, LOS_ANGELES)
+
+    assert (response.status_code, get_access(api)) == (204, (True, True))
+
+
+def test_no_time_zone_extends_an_id_once_its_last_day_has_ended_everywhere(api, clock):
+    create_approved_id(api, validUntil=VALID_UNTIL)
+    expire_in_sydney(clock)
+    put_time_zone(api, LOS_ANGELES)
+    clock.move_to("2027-04-01T12:00:00Z")
+    expire_eligibility()
+
+    put_time_zone(api, WESTERNMOST_TIME_ZONE)
+
+    assert get_access(api) == (False, False)
 
 
 def test_time_zone_does_not_restore_a_revoked_id(api):
