@@ -35,8 +35,8 @@ def list_merged_row_errors(row: RowFields, missing_columns: Collection[str]) -> 
     errors = []
     if not row.get("code") and not row.get("url"):
         # With neither column the offer is not stored, and an expired row does not add it.
-        is_unknown = "code" in missing_columns and "url" in missing_columns
-        if not is_unknown or row["expires_at"] >= timezone.localdate():
+        lacks_both_columns = "code" in missing_columns and "url" in missing_columns
+        if not lacks_both_columns or row["expires_at"] >= timezone.localdate():
             errors.append("code is required when the offer has no url.")
     if "latitude" in row and "longitude" not in row:
         errors.append("longitude is required when the offer has a latitude.")

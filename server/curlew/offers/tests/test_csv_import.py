@@ -148,7 +148,6 @@ def test_ambiguous_date_follows_the_order_of_the_other_dates(import_csv):
         ("image_url", "coffee.jpg"),
         ("discount_pct", "0.15"),
         ("discount_pct", "NaN"),
-        ("latitude", "151.21"),
         ("is_exclusive", "maybe"),
     ],
 )
@@ -178,6 +177,7 @@ def test_row_numbers_count_title_rows_but_not_line_breaks_in_cells(import_csv):
         (build_csv({"title": '"Unclosed'}), "Row 2: check the quotation marks"),
         (build_csv({"latitude": "-33.87"}), "Row 1: column longitude is missing"),
         (build_csv({"latitude": "-33.87", "longitude": ""}), "longitude is required"),
+        (build_csv({"latitude": "151.21", "longitude": "-33.87"}), "latitude '151.21'"),
         (build_csv({"latitude": "", "longitude": "151.21"}), "latitude is required"),
     ],
 )
