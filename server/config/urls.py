@@ -47,8 +47,9 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("bank-details/<str:token>", serve_bank_details_page, name="closure_bank_details"),
     # Users type this URL, so it also accepts a trailing slash.
     re_path(r"^freeze/?$", serve_freeze_page, name="emergency_freeze"),
-    path("guest/<slug:token>", serve_guest_page, name="guest_page"),
-    path("invites/<slug:token>", serve_invite_page, name="share_invite"),
+    # These have no end anchor, because a link copied from a message can keep its punctuation.
+    re_path(r"^guest/(?P<token>[-\w]+)", serve_guest_page, name="guest_page"),
+    re_path(r"^invites/(?P<token>[-\w]+)", serve_invite_page, name="share_invite"),
     path("loads/return", serve_return_page, name="load_return"),
 ]
 

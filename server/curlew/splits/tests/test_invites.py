@@ -51,6 +51,11 @@ def test_invite_link_survives_a_reminder(api, client, split):
     assert client.get(get_invite_url()).status_code == 200
 
 
+@pytest.mark.parametrize("suffix", [".", ")", "/", "%00"])
+def test_invite_link_ignores_trailing_punctuation(client, split, suffix):
+    assert "AUD 30.00" in client.get(get_invite_url() + suffix).text
+
+
 def test_invite_link_ends_with_the_request(api, client, invited_share):
     cancel_share(api, invited_share)
 
