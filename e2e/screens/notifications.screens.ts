@@ -71,6 +71,23 @@ test('inbox of several days, and a cancelled card', async ({ page }) => {
   await captureScreen(page, 'notifications-cancelled-card');
 });
 
+test('received money, and an item whose subject is gone', async ({ page }) => {
+  const user = await openConnectedApp(page);
+  await sendMoney(await createUser(TYPICAL_USER), user);
+  await expect(getText(page, /sent you/)).toBeVisible();
+  await captureScreen(page, 'notifications-money-received');
+  const inbox = await callApi(user, 'GET', '/notifications');
+  // No expense has the id of the transaction.
+  inbox.results[0].subjectType = 'expense';
+  await page.route('**/api/v1/notifications', (route) =>
+    route.fulfill({ json: inbox })
+  );
+  await getButton(page, /^Inbox/).click();
+  await getButton(page, /sent you/).click();
+  await expect(getText(page, 'This is no longer available')).toBeVisible();
+  await captureScreen(page, 'notifications-subject-gone');
+});
+
 test('empty inbox and preferences', async ({ page, context }) => {
   await openAppAsNewUser(page);
   await getButton(page, /^Inbox/).click();

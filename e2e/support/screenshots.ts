@@ -69,6 +69,14 @@ export async function captureScreen(page, name, scrollTarget?) {
     await page.evaluate((scale) => window.setFontScale(scale), fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.evaluate(() => window.scaleText());
+    if (fontScale > 1 && (await page.getByRole('status').count()) > 0) {
+      // A scaled toast can move from the header to a row, whose text is then new and unscaled.
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.evaluate(() => {
+        window.unscaleText();
+        window.scaleText();
+      });
+    }
     await scrollTarget?.scrollIntoViewIfNeeded();
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${directory}/${name}.png`,

@@ -12,8 +12,8 @@ import { FILE_TRANSFER_TIMEOUT_MS } from './transport';
 import type { Transport } from './transport';
 import type { Schemas } from './types';
 
-/** Why the app is signed out although the user did not ask for it. */
-export type SessionEndReason = 'revoked' | 'restoreFailed';
+/** Why the app is signed out although the user did not choose Sign out. */
+export type SessionEndReason = 'deviceRemoved' | 'revoked' | 'restoreFailed';
 
 /** One user's sign-in. Once it ends, its responses are discarded and its writes are ignored. */
 export interface Session {
@@ -26,7 +26,7 @@ export interface Session {
   /** Renews the tokens, and ends the session if the server has revoked them. */
   refreshTokens(): Promise<void>;
   /** Erases the session's tokens and storage, and sends no request. */
-  end(): Promise<void>;
+  end(reason?: SessionEndReason): Promise<void>;
   /** Calls `end`, and queues a request that revokes the login once the server is reachable. */
   signOut(): Promise<void>;
 }
@@ -135,7 +135,7 @@ export function createSession({
     },
     getAccessToken: () => tokens.accessToken,
     refreshTokens,
-    end: () => end(),
+    end,
     signOut: () =>
       queueSignOut(services.tokenStore, tokens.refreshToken).finally(end),
   };

@@ -16,5 +16,7 @@ export { useIsLargeText } from './useIsLargeText';
 export { useReducedMotion } from './useReducedMotion';
 export { useSchemaForm } from './useSchemaForm';
 export type { SchemaForm } from './useSchemaForm';
-export { useStoredValue } from './useStoredValue';
 export { useScreenMessage } from './useScreenMessage';
+export { useStoredValue } from './useStoredValue';
+export { SetToastContext, useToast } from './useToast';
+export type { Toast } from './useToast';

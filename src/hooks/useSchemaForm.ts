@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { get, useForm } from 'react-hook-form';
 import type {
   DefaultValues,
@@ -11,6 +11,7 @@ import type { $ZodRawIssue, $ZodType } from 'zod/v4/core';
 import { ApiError } from '../api';
 import { i18n } from '../i18n';
 import { logError, useServices } from '../services';
+import { useToast } from './useToast';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
   schema: $ZodType<Output, Input>;
@@ -55,9 +56,22 @@ export function useSchemaForm<
   });
   const [submitError, setSubmitError] = useState<unknown>(null);
   const isInFlight = useRef(false);
+  const isMounted = useRef(false);
+  const { showErrorToast } = useToast();
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function handleError(error: unknown): void {
     logError(errorReporter, 'submitForm', error);
+    if (!isMounted.current) {
+      showErrorToast(error);
+      return;
+    }
     const fieldErrors = Object.entries(
       error instanceof ApiError ? error.fieldErrors : {}
     ).filter(([fieldName]) => get(form.getValues(), fieldName) !== undefined);

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryKeys, unwrapResponse, useSession } from '../../api';
 import type { ApiClient } from '../../api';
+import { useToast } from '../../hooks';
 import { useServices } from '../../services';
 import { readAsDataUri } from '../../utils/files';
-import { useToast } from '../overlays/ToastProvider';
 
 // A photo takes megabytes of memory.
 const UNUSED_PHOTO_LIFETIME_MS = 60_000;

@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import type { ViewProps } from 'react-native';
+import type { Toast } from '../../hooks';
 import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
-import type { Toast } from './toastDisplay';
 
 interface ToastMessageProps extends Pick<ViewProps, 'onLayout'> {
   toast: Toast;

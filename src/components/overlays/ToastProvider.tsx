@@ -1,23 +1,15 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
 import type { PropsWithChildren } from 'react';
-import { describeError } from '../../api';
-import { useAnnouncement, useScreenMessage } from '../../hooks';
-import { createRequiredContext } from '../../utils/createRequiredContext';
+import {
+  SetToastContext,
+  useAnnouncement,
+  useScreenMessage,
+} from '../../hooks';
+import type { Toast } from '../../hooks';
 import { useSheetQueue } from './SheetQueueProvider';
 import { ToastDisplayContext } from './toastDisplay';
-import type { Toast } from './toastDisplay';
 
 const DISPLAY_DURATION_MS = 4_000;
-
-interface ToastActions {
-  showToast: (message: string) => void;
-  showErrorToast: (error: unknown) => void;
-}
-
-const [ToastContext, useToast] =
-  createRequiredContext<ToastActions>('ToastContext');
-
-export { useToast };
 
 /** Stores the toast, which HeaderTitleSlot or ToastRow draws. It needs a SheetQueueProvider. */
 export function ToastProvider({ children }: PropsWithChildren) {
@@ -33,26 +25,14 @@ export function ToastProvider({ children }: PropsWithChildren) {
     }
   }, [hasOpenSheet, setToast]);
 
-  const actions = useMemo<ToastActions>(
-    () => ({
-      showToast: (message) => setToast({ message, isError: false }),
-      showErrorToast(error) {
-        const message = describeError(error);
-        if (message !== undefined) {
-          setToast({ message, isError: true });
-        }
-      },
-    }),
-    [setToast]
-  );
   const display = useMemo(
     () => ({ toast, hasOpenSheet, isInHeader, setIsInHeader }),
     [hasOpenSheet, isInHeader, toast]
   );
 
   return (
-    <ToastContext value={actions}>
+    <SetToastContext value={setToast}>
       <ToastDisplayContext value={display}>{children}</ToastDisplayContext>
-    </ToastContext>
+    </SetToastContext>
   );
 }

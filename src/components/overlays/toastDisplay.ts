@@ -1,10 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
-
-export interface Toast {
-  message: string;
-  isError: boolean;
-}
+import type { Toast } from '../../hooks';
 
 export interface ToastDisplay {
   toast: Toast | null;

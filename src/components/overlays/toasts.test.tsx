@@ -1,7 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking, Modal } from 'react-native';
 import {
+  HttpError,
+  advanceTime,
   defineRoute,
+  delayResponse,
   openTab,
   pressButton,
   renderApp,
@@ -92,5 +95,56 @@ describe('the toast of an action that goes back', () => {
     await pressButton('Back');
 
     expect(queryToast(message)).toBeNull();
+  });
+});
+
+describe('a response that arrives after the user has left its screen', () => {
+  const RESPONSE_DELAY_MS = 5_000;
+  const ERROR_MESSAGE = 'From the screen you left: Try again shortly.';
+
+  async function openFailingControls(): Promise<void> {
+    const { api } = await renderApp();
+    api.addRoutes(
+      defineRoute('patch', '/cards/{id}/controls', () => {
+        throw new HttpError(422, 'invalid_state', 'Try again shortly.');
+      })
+    );
+    await openTab('Card');
+    await pressButton(/^Card controls/);
+    api.setNetwork(delayResponse(RESPONSE_DELAY_MS), '/cards/card-1/controls');
+  }
+
+  test('shows no toast for a success', async () => {
+    const { api } = await renderApp();
+    await openTab('Card');
+    api.setNetwork(delayResponse(RESPONSE_DELAY_MS), '/cards/card-1/freeze');
+    await pressButton(/^Freeze card/, 'switch');
+    await openTab('Home');
+
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(queryToast(FROZEN_MESSAGE)).toBeNull();
+  });
+
+  test('reports the failure of a switch', async () => {
+    await openFailingControls();
+    await pressButton(/^Online/, 'switch');
+    await pressButton('Back');
+
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(screen.getByText(ERROR_MESSAGE)).toBeVisible();
+  });
+
+  test('reports the failure of a form', async () => {
+    await openFailingControls();
+    await pressButton(/^Daily limit/);
+    await typeText('Limit in AUD', '250');
+    await pressButton('Save limit');
+    await pressButton('Back');
+
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(screen.getByText(ERROR_MESSAGE)).toBeVisible();
   });
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useToast } from '../../hooks';
 import { useServices } from '../../services';
-import { useToast } from './ToastProvider';
 
 const EXPIRY_SECONDS = 60;
 

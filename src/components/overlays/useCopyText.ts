@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useToast } from '../../hooks';
 import { useServices } from '../../services';
-import { useToast } from './ToastProvider';
 
 /** Returns a function that copies text to the clipboard and confirms it with a toast. */
 export function useCopyText(): (text: string) => void {

@@ -10,6 +10,8 @@ import {
   renderApp,
   sendLiveEvent,
 } from '../../../dev/testing';
+import { openGroup, renderAppWithGroup } from '../../../dev/testing/groups';
+import { ExpenseDetailScreen } from '../groups';
 
 const BANNER_DURATION_MS = 6_000;
 const CARD_READY_EVENT = {
@@ -91,4 +93,27 @@ test('the banner does not follow the user to another screen', async () => {
   await openTab('Wallets');
 
   expect(queryBanner()).toBeNull();
+});
+
+test.each([
+  ['another expense opens above the open one', 'expense-2', 2],
+  ['the open expense adds no screen', 'expense-1', 1],
+])('a banner about %s', async (_, subjectId, expectedScreenCount) => {
+  const { api } = await renderAppWithGroup();
+  await openGroup();
+  await pressButton(/Izakaya/);
+  await sendLiveEvent(api, {
+    ...CARD_READY_EVENT,
+    notification: {
+      ...CARD_READY_EVENT.notification,
+      subjectType: 'expense',
+      subjectId,
+    },
+  });
+
+  await pressButton('Card ready', 'link');
+
+  expect(screen.UNSAFE_queryAllByType(ExpenseDetailScreen)).toHaveLength(
+    expectedScreenCount
+  );
 });

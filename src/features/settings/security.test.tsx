@@ -138,6 +138,12 @@ describe('removing this phone', () => {
     expect(await screen.findByText('Create account')).toBeVisible();
   });
 
+  test('is confirmed on the Welcome screen', async () => {
+    await removeThisPhone();
+
+    expect(screen.getByText('Device removed')).toBeVisible();
+  });
+
   test('deletes its device secret', async () => {
     const { services } = await removeThisPhone();
 

@@ -61,6 +61,7 @@ export const common = {
     lastUpdated: 'Last updated {{time}}',
   },
   errors: {
+    fromEarlierScreen: 'From the screen you left: {{description}}',
     notFoundTitle: 'This is no longer available',
     notFoundMessage: "It was removed, or it's no longer shared with you.",
     readFailedTitle: "We couldn't load this",
@@ -87,6 +88,11 @@ export const common = {
     version: 'You have version {{version}}',
   },
   sessionEnd: {
+    deviceRemoved: {
+      title: 'Device removed',
+      message:
+        "To use Curlew here again, you'll need your password and a new code.",
+    },
     revoked: {
       title: "You've been signed out",
       message:

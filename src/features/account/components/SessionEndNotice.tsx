@@ -3,7 +3,7 @@ import { useAuthentication } from '../../../api';
 import { Notice } from '../../../components';
 import { useAnnouncement } from '../../../hooks';
 
-/** Explains a sign-out that the user did not ask for. Otherwise it renders nothing. */
+/** Explains a sign-out that has a SessionEndReason. Otherwise it renders nothing. */
 export function SessionEndNotice() {
   const { t } = useTranslation();
   const { sessionEndReason: reason } = useAuthentication();

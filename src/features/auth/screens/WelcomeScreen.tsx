@@ -4,7 +4,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Button, IconBadge } from '../../../components';
+import { AppText, Button, IconBadge, ToastRow } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services';
 import { useTheme } from '../../../theme';
@@ -64,6 +64,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
           </View>
         ))}
       </ScrollView>
+      <ToastRow />
       <View style={tw`gap-2.5 px-5 pb-4 pt-2`}>
         <Button
           label={t('welcome.createAccount')}

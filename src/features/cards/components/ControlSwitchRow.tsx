@@ -20,7 +20,7 @@ export function ControlSwitchRow({
 }: ControlSwitchRowProps) {
   const isOffline = useIsOffline();
   const { showErrorToast } = useToast();
-  const { mutate, isPending, variables } = useUpdateCardControls(card.id);
+  const { mutateAsync, isPending, variables } = useUpdateCardControls(card.id);
   const pendingValue = isPending ? variables[controlName] : undefined;
 
   return (
@@ -29,7 +29,7 @@ export function ControlSwitchRow({
       isOn={pendingValue ?? card.controls[controlName]}
       isDisabled={isOffline}
       onChange={(isOn) =>
-        mutate({ [controlName]: isOn }, { onError: showErrorToast })
+        mutateAsync({ [controlName]: isOn }).catch(showErrorToast)
       }
     />
   );

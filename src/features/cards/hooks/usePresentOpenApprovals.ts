@@ -7,7 +7,8 @@ import type { StackRoutes } from '../../../navigation/routes';
 import { useOpenApprovals } from './usePaymentApproval';
 
 function getShownApprovalId({ routes }: NavigationState): string | undefined {
-  const route = routes.find(({ name }) => name === 'PaymentApproval');
+  // A tapped notification can open one approval above another.
+  const route = routes.filter(({ name }) => name === 'PaymentApproval').at(-1);
   return (route?.params as StackRoutes['PaymentApproval'] | undefined)
     ?.approvalId;
 }

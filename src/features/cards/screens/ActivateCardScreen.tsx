@@ -22,9 +22,13 @@ export function ActivateCardScreen({
     async onSubmit({ last4, pin }) {
       await activateCard.mutateAsync(
         { last4, pin },
-        { onSuccess: (card) => returnToCardTab(card.id) }
+        {
+          onSuccess(card) {
+            showToast(t('activated'));
+            returnToCardTab(card.id);
+          },
+        }
       );
-      showToast(t('activated'));
     },
   });
 

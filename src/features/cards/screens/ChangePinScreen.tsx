@@ -29,10 +29,9 @@ export function ChangePinScreen({
     schema: pinChangeSchema,
     defaultValues: { pin: '', pinConfirmation: '' },
     async onSubmit({ pin }) {
-      await changePin.mutateAsync(pin, {
-        onSuccess: () => navigation.goBack(),
-      });
+      await changePin.mutateAsync(pin);
       showToast(t('changed'));
+      navigation.goBack();
     },
   });
 

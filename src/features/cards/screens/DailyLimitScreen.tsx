@@ -26,11 +26,9 @@ export function DailyLimitScreen({
   const updateControls = useUpdateCardControls(cardId);
 
   async function saveLimit(dailyLimitAUD: string | null): Promise<void> {
-    await updateControls.mutateAsync(
-      { dailyLimitAUD },
-      { onSuccess: () => navigation.goBack() }
-    );
+    await updateControls.mutateAsync({ dailyLimitAUD });
     showToast(t(dailyLimitAUD === null ? 'removed' : 'saved'));
+    navigation.goBack();
   }
 
   const schemaForm = useSchemaForm({

@@ -13,9 +13,11 @@ export function OrderCardScreen() {
 
   async function handleSubmit(address: Schemas['DeliveryAddressRequest']) {
     await orderCard.mutateAsync(address, {
-      onSuccess: (card) => returnToCardTab(card.id),
+      onSuccess(card) {
+        showToast(t('ordered'));
+        returnToCardTab(card.id);
+      },
     });
-    showToast(t('ordered'));
   }
 
   return (

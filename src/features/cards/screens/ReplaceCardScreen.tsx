@@ -18,10 +18,7 @@ export function ReplaceCardScreen({ route }: StackScreenProps<'ReplaceCard'>) {
   const { showErrorToast } = useToast();
 
   function cancelWithoutReplacement(): void {
-    reportCard.mutate(
-      { ...report, address: null },
-      { onError: showErrorToast }
-    );
+    reportCard.mutateAsync({ ...report, address: null }).catch(showErrorToast);
   }
 
   return (

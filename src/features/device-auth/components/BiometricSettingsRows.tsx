@@ -39,7 +39,7 @@ export function BiometricSettingsRows() {
     if (isOn) {
       passwordSheet.open();
     } else {
-      disableBiometrics.mutate(undefined, { onError: showErrorToast });
+      disableBiometrics.mutateAsync().catch(showErrorToast);
     }
   }
 

@@ -29,7 +29,7 @@ export function PaymentList({ group, children }: PaymentListProps) {
   const { tw } = useTheme();
   const { showErrorToast } = useToast();
   const paymentsQuery = useGroupPayments(group.id);
-  const { mutate: rejectPayment } = useRejectPayment();
+  const { mutateAsync: rejectPayment } = useRejectPayment();
   const confirmation = useDisclosure();
   const [selectedPayment, setSelectedPayment] =
     useState<Schemas['GroupPayment']>();
@@ -69,7 +69,7 @@ export function PaymentList({ group, children }: PaymentListProps) {
           confirmLabel={t('payments.rejectConfirm')}
           isDestructive
           onConfirm={() =>
-            rejectPayment(selectedPayment.id, { onError: showErrorToast })
+            rejectPayment(selectedPayment.id).catch(showErrorToast)
           }
           onClose={confirmation.close}
         />

@@ -69,10 +69,11 @@ function LoadedExpenseScreen({ expense, query }: LoadedExpenseScreenProps) {
             isLoading={deletion.isPending}
             requiresConnection
             onConfirm={() =>
-              deletion.mutate(expense, {
-                onSuccess: handleDeleted,
-                onError: showErrorToast,
-              })
+              deletion
+                .mutateAsync(expense, {
+                  onSuccess: handleDeleted,
+                })
+                .catch(showErrorToast)
             }
           />
         </View>

@@ -38,7 +38,7 @@ export function GroupSettingsScreen({
   const { colors } = useTheme();
   const { groupId } = route.params;
   const isOffline = useIsOffline();
-  const { showErrorToast: onError } = useToast();
+  const { showErrorToast } = useToast();
   const nameSheet = useDisclosure();
   const group = useGroup(groupId);
   const fileName = useExpenses(groupId).groupDetail?.exportFileName;
@@ -66,10 +66,9 @@ export function GroupSettingsScreen({
           trip={tripQuery.data?.trip}
           isDisabled={isOffline || tripAssignment.isPending}
           onSelect={(trip) =>
-            tripAssignment.mutate(
-              { groupId, tripId: trip?.id ?? null },
-              { onError }
-            )
+            tripAssignment
+              .mutateAsync({ groupId, tripId: trip?.id ?? null })
+              .catch(showErrorToast)
           }
         />
       </RowGroup>
@@ -96,7 +95,9 @@ export function GroupSettingsScreen({
             ) : undefined
           }
           isDisabled={isOffline || !fileName || groupExport.isPending}
-          onPress={() => fileName && groupExport.mutate(fileName, { onError })}
+          onPress={() =>
+            fileName && groupExport.mutateAsync(fileName).catch(showErrorToast)
+          }
         />
       </RowGroup>
       <RemoveMemberRow

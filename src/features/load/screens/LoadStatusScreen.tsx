@@ -26,7 +26,7 @@ export function LoadStatusScreen({
 }: StackScreenProps<'LoadStatus'>) {
   const { t } = useTranslation('load');
   const { tw } = useTheme();
-  const { showToast } = useToast();
+  const { showErrorToast } = useToast();
   // The bank's page ends at `returnUrl` whatever its outcome, which only the server can tell.
   const [hasReturned, setHasReturned] = useState(false);
   const loadQuery = useLoadStatus(route.params.loadId, hasReturned);
@@ -47,7 +47,7 @@ export function LoadStatusScreen({
   }
 
   function handleCancelError(): void {
-    showToast(t('challenge.cancellation.failed'));
+    showErrorToast(t('challenge.cancellation.failed'));
     navigation.dispatch(closeSteps(['LoadStatus']));
   }
 

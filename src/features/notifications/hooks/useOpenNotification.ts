@@ -1,16 +1,30 @@
 import {
   CommonActions,
   NavigationContainerRefContext,
+  StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
+import type { StackRoute } from '../../../navigation/routes';
 import { useCelebrateReceivedMoney } from '../components/CelebrationProvider';
 import { getSubjectRoute } from '../subjectRoutes';
 import type { Notification } from '../types';
 import { useRefetchInbox } from './useNotifications';
+
+/** Returns whether `currentRoute` is the screen of `route`, open for a different record. */
+function showsOtherRecord(
+  currentRoute: { name: string; params?: object } | undefined,
+  { name, params }: StackRoute
+): boolean {
+  const currentValues = Object.values(currentRoute?.params ?? {});
+  return (
+    currentRoute?.name === name &&
+    Object.values(params ?? {}).some((id) => !currentValues.includes(id))
+  );
+}
 
 /** Returns a function that opens a notification's subject and marks it as read. */
 export function useOpenNotification(): (notification: Notification) => void {
@@ -35,15 +49,18 @@ export function useOpenNotification(): (notification: Notification) => void {
     }
     celebrateReceivedMoney(notification);
     const cards = queryClient.getQueryData<Schemas['Card'][]>(queryKeys.cards);
-    const { name, params } = getSubjectRoute(notification, cards ?? []);
+    const route = getSubjectRoute(notification, cards ?? []);
+    const { name, params } = route;
     const routeNames = navigationContainer?.getRootState()?.routeNames;
     // Sign-up has few screens, and shows the outcome of the identity check by itself.
     if (routeNames && !routeNames.includes(name)) {
       return;
     }
-    // Without `pop`, a second set of tabs would be pushed.
+    // `navigate` would replace the open record. Without `pop`, it would push a second set of tabs.
     navigation.dispatch(
-      CommonActions.navigate(name, params, { pop: name === 'Tabs' })
+      showsOtherRecord(navigationContainer?.getCurrentRoute(), route)
+        ? StackActions.push(name, params)
+        : CommonActions.navigate(name, params, { pop: name === 'Tabs' })
     );
   };
 }

@@ -21,11 +21,12 @@ export function OfferUsageControl({ offer }: OfferUsageControlProps) {
   const setOfferUsed = useSetOfferUsed(offer.id);
 
   function handleChange(isUsed: boolean): void {
-    setOfferUsed.mutate(isUsed, {
-      onSuccess: () =>
-        showToast(t(isUsed ? 'usage.markedUsed' : 'usage.markedUnused')),
-      onError: showErrorToast,
-    });
+    setOfferUsed
+      .mutateAsync(isUsed, {
+        onSuccess: () =>
+          showToast(t(isUsed ? 'usage.markedUsed' : 'usage.markedUnused')),
+      })
+      .catch(showErrorToast);
   }
 
   if (offer.usedAt === null) {

@@ -19,10 +19,11 @@ export function SaveOfferButton({ offerId }: SaveOfferButtonProps) {
   const isSaved = savedOffers?.some(({ id }) => id === offerId);
 
   function handlePress(): void {
-    setOfferSaved.mutate(!isSaved, {
-      onSuccess: () => showToast(t(isSaved ? 'removed' : 'saved')),
-      onError: showErrorToast,
-    });
+    setOfferSaved
+      .mutateAsync(!isSaved, {
+        onSuccess: () => showToast(t(isSaved ? 'removed' : 'saved')),
+      })
+      .catch(showErrorToast);
   }
 
   return (

@@ -24,7 +24,7 @@ export function SendReceiptScreen({ route }: StackScreenProps<'SendReceipt'>) {
       isLoading: addPayee.isPending,
       requiresConnection: true,
       onPress: () =>
-        addPayee.mutate({ kind, mobile }, { onError: showErrorToast }),
+        addPayee.mutateAsync({ kind, mobile }).catch(showErrorToast),
     };
   }
 

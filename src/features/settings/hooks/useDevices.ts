@@ -36,10 +36,13 @@ export function useRemoveDevice({ id, isCurrent }: Schemas['Device']) {
         session.api.DELETE('/devices/{id}', { params: { path: { id } } })
       ),
     onSuccess() {
+      if (isCurrent) {
+        return deleteDeviceSecrets(user.id).finally(() =>
+          session.end('deviceRemoved')
+        );
+      }
       showToast(t('devices.removed'));
-      return isCurrent
-        ? deleteDeviceSecrets(user.id).finally(session.end)
-        : invalidateResources(queryClient, ['cards', 'security']);
+      return invalidateResources(queryClient, ['cards', 'security']);
     },
     onError: showErrorToast,
   });

@@ -37,13 +37,14 @@ export function CategoryRow({ transaction, isEditable }: CategoryRowProps) {
 
   function handleSelect(selectedCategory: MerchantCategory): void {
     const name = getCategoryName(selectedCategory);
-    update.mutate(
-      { category: selectedCategory },
-      {
-        onSuccess: () => showToast(t('category.saved', { name })),
-        onError: showErrorToast,
-      }
-    );
+    update
+      .mutateAsync(
+        { category: selectedCategory },
+        {
+          onSuccess: () => showToast(t('category.saved', { name })),
+        }
+      )
+      .catch(showErrorToast);
   }
 
   return (

@@ -87,10 +87,11 @@ export function TripForm({
           confirmLabel={t('delete.confirm')}
           isDestructive
           onConfirm={() =>
-            deletion.mutate(trip.id, {
-              onSuccess: onDeleted,
-              onError: showErrorToast,
-            })
+            deletion
+              .mutateAsync(trip.id, {
+                onSuccess: onDeleted,
+              })
+              .catch(showErrorToast)
           }
           onClose={deleteSheet.close}
         />

@@ -21,15 +21,16 @@ export function TripPickerRow({ record, trip }: TripPickerRowProps) {
   const { showToast, showErrorToast } = useToast();
 
   function handleSelect(selectedTrip: Trip | null): void {
-    assignment.mutate(selectedTrip?.id ?? null, {
-      onSuccess: ({ trip: newTrip }) =>
-        showToast(
-          newTrip
-            ? t('membership.added', { name: newTrip.name })
-            : t('membership.removed')
-        ),
-      onError: showErrorToast,
-    });
+    assignment
+      .mutateAsync(selectedTrip?.id ?? null, {
+        onSuccess: ({ trip: newTrip }) =>
+          showToast(
+            newTrip
+              ? t('membership.added', { name: newTrip.name })
+              : t('membership.removed')
+          ),
+      })
+      .catch(showErrorToast);
   }
 
   return (
