@@ -72,6 +72,8 @@ test('inbox of several days, and a cancelled card', async ({ page }) => {
 });
 
 test('received money, and an item whose subject is gone', async ({ page }) => {
+  // Reduce Motion hides the confetti.
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   const user = await openConnectedApp(page);
   await sendMoney(await createUser(TYPICAL_USER), user);
   await expect(getText(page, /sent you/)).toBeVisible();
