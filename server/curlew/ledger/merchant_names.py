@@ -13,9 +13,15 @@ MAX_MERCHANT_NAME_LENGTH = 200
 # Visa and Mastercard require a payment facilitator's prefix to end in an asterisk. Most prefixes
 # have two or three characters. MERCHANT_INITIALS have the same form, and are the merchant.
 MERCHANT_INITIALS = "bws|cvs|dhl|kfc|klm|mta|ups"
-LONG_PREFIXES = "2c2p|alipay|clip mx|dojo|google|i?zettle_?|merpago|paypal|stripe|sumup|viva|yoco"
+LONG_PREFIXES = (
+    "2c2p|airpay|alipay|clip mx|dojo|doku|google|gopay|i?zettle_?|merpago|midtrans|paypal|stripe"
+    "|sumup|viva|xendit|yoco"
+)
+# Korean payment gateways end their prefix in an underscore.
+KOREAN_PREFIXES = "kcp|kicc|nice"
 PROCESSOR_PATTERN = re.compile(
-    rf"^(?!{MERCHANT_INITIALS})(?:(?:\w{{2,3}}|{LONG_PREFIXES}) ?\* ?|(?:sp|ls) )",
+    rf"^(?!{MERCHANT_INITIALS})"
+    rf"(?:(?:\w{{2,3}}|{LONG_PREFIXES}) ?\* ?|(?:{KOREAN_PREFIXES})_|(?:sp|ls) )",
     re.IGNORECASE,
 )
 URL_PREFIX_PATTERN = re.compile(r"^(?:https?://)?(?:www\.)?", re.IGNORECASE)
@@ -23,7 +29,7 @@ DOMAIN_SUFFIX_PATTERN = re.compile(
     r"(?<=\w)\.(?:asia|com?|eu|io|net|org)(?:\.[a-z]{2})?\b\S*", re.IGNORECASE
 )
 LEGAL_PREFIX_PATTERN = re.compile(
-    r"^(?:(?:pt\.?|sarl|sas|(?:cong ty|cty)(?: tnhh)?) |株式会社|有限会社|\((?:株|주)\))",
+    r"^(?:(?:pt\.?|sarl|sas|(?:cong ty|cty)(?: tnhh)?) |株式会社|有限会社|\((?:株|주|ju)\))",
     re.IGNORECASE,
 )
 # Networks cut a descriptor at 22 or 25 characters, so "PTY LTD" can arrive as "PTY L".
@@ -49,7 +55,9 @@ LOWER_CASE_WORDS = {
     "of", "on", "the",
 }  # fmt: skip
 # Other acronyms are recognized by having no vowel.
-ACRONYMS = {"anz", "atm", "cba", "iga", "ikea", "mta", "nab", "nyc", "ratp", "uk", "usa", "yha"}
+ACRONYMS = {
+    "anz", "apa", "atm", "cba", "iga", "ikea", "mta", "nab", "nyc", "ratp", "uk", "usa", "yha",
+}  # fmt: skip
 ABBREVIATIONS = {"dr", "ltd", "mr", "mrs", "mt", "rd", "st"}
 CONSONANTS_PATTERN = re.compile(r"[b-df-hj-np-tv-xz]{1,4}")
 # Has a digit and is no ordinal, such as "B2", or has Chinese, Japanese or Korean characters.

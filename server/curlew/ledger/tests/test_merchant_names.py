@@ -17,6 +17,24 @@ def test_descriptor_becomes_a_display_name(row):
     assert build_display_name(row["descriptor"], row["city"]) == expected_name
 
 
+@pytest.mark.parametrize(
+    ("descriptor", "expected_name"),
+    [
+        ("NICE_STARBUCKS COFFEE", "Starbucks"),
+        ("(JU)OLIVEYOUNG MYEONGDONG", "Oliveyoung Myeongdong"),
+        ("CU(SEOULYEOKJUM)", "CU"),
+        ("KAKAO T*TAXI_0", "Kakao T"),
+        ("XENDIT*FINNS BEACH CLUB", "Finns Beach Club"),
+        ("GOPAY*GOJEK 8827361", "Gojek"),
+        ("AIRPAY*KISSA YOU", "Kissa You"),
+        ("APA HOTEL SHINJUKU", "APA Hotel Shinjuku"),
+        ("NICE CAFE", "Nice Cafe"),
+    ],
+)
+def test_descriptor_of_an_asian_acquirer_becomes_a_display_name(descriptor, expected_name):
+    assert build_display_name(descriptor) == expected_name
+
+
 @pytest.mark.parametrize("descriptor", ["SQ *", "*", "www.", "-"])
 def test_descriptor_with_no_name_is_kept(descriptor):
     assert build_display_name(descriptor) == descriptor
