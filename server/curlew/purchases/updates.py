@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from curlew.cashback.services import set_purchase_cashback
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO, get_wallet_currency, round_down
+from curlew.core.money import ZERO, get_wallet_currency
 from curlew.ledger.purchase_prices import get_purchase_price
 from curlew.purchases.allocation import IncreaseSource, find_paying_currency, get_allocation
 from curlew.purchases.amounts import CardAmount
@@ -72,8 +72,7 @@ def _compute_uncredited_aud(purchase: Purchase, price: CardAmount) -> Decimal:
     uncredited = price.subtract_or_zero(purchase.credited_amount)
     if not uncredited:
         return ZERO
-    prorated_aud = round_down(price.aud * uncredited.local / price.local, HOME_CURRENCY)
-    return min(prorated_aud, uncredited.aud)
+    return min(price.prorate_amount(uncredited.local).aud, uncredited.aud)
 
 
 def _update_dates(purchase: Purchase, totals: PurchaseTotals, cause: IssuerEvent | None) -> None:

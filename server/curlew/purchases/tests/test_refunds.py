@@ -105,6 +105,15 @@ def test_refund_lowers_the_net_spend(paris_purchase):
     assert paris_purchase.get_record().net_spent_aud == Decimal("49.50")
 
 
+def test_net_spend_is_the_price_less_a_refund_at_the_same_rate(paris_purchase):
+    paris_purchase.settle_amount("40")
+
+    # AUD 16.533 is billed as 16.53, and the other EUR 29.98 are worth AUD 49.467.
+    paris_purchase.send_event("refund", "10.02")
+
+    assert paris_purchase.get_record().net_spent_aud == Decimal("49.47")
+
+
 def test_capture_reversal_repays_the_aud_fallback_first(two_wallet_purchase, user):
     two_wallet_purchase.send_event("capture_reversal", "12")
 
