@@ -10,17 +10,17 @@ export const security = {
       "After a password reset, you can load {{cap}} and spend {{cap}} online. Shops and ATMs have no extra limit, but a new phone wallet can't pay yet.",
     load: 'You can load {{cap}} after a password reset.',
     phoneWallet:
-      "For your safety, you can't add your card to a wallet or resume a device for 24 hours after a password reset.",
+      "For your safety, you can't add your card to a wallet or resume a device this soon after a password reset.",
     pinChange:
-      "For your safety, your PIN can't be changed for 24 hours after a password reset.",
+      "For your safety, your PIN can't be changed this soon after a password reset.",
     delivery:
-      'For your safety, we only post cards to your home address for 24 hours after a password reset.',
+      'For your safety, we only post cards to your home address this soon after a password reset.',
     contactChange:
-      "For your safety, contact details can't be changed for 24 hours after a password reset.",
+      "For your safety, contact details can't be changed this soon after a password reset.",
     emergencyCode:
-      "For your safety, your code can't be replaced for 24 hours after a password reset. It still works.",
+      "For your safety, your code can't be replaced this soon after a password reset. It still works.",
     closure:
-      "For your safety, your account can't be closed for 24 hours after a password reset.",
+      "For your safety, your account can't be closed this soon after a password reset.",
   },
   password: {
     title: 'Change password',

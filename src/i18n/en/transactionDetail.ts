@@ -241,7 +241,7 @@ export const transactionDetail = {
     recent_password_reset: {
       title: 'Over your safety limit',
       message:
-        "For 24 hours after a password reset, online spending is limited and a new phone wallet can't pay. You weren't charged.",
+        "Soon after a password reset, online spending is limited and a new phone wallet can't pay. You weren't charged.",
     },
     dcc_blocked: {
       title: 'They tried to charge you in AUD',
