@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   createInMemoryApi,
   defineRoute,
   openTab,
   pressButton,
+  publishAccountChange,
   renderApp,
   typeText,
 } from '../../../dev/testing';
@@ -44,6 +46,21 @@ test('the current trip opens offline although it was never opened online', async
   await pressButton(/^Japan/);
 
   expect(screen.getByText('≈ $120.00')).toBeVisible();
+});
+
+test("offline, a trip that was opened earlier shows Home's newer total", async () => {
+  const trip = { ...JAPAN_TRIP };
+  const { api, restartOffline } = await renderAppWithTrip(trip);
+  await pressButton(/^Japan/);
+  await pressButton('Back');
+  await advanceTime(1_000);
+  trip.spentAUD = '1234.56';
+  await publishAccountChange(api, 'trips');
+  await restartOffline();
+
+  await pressButton(/^Japan/);
+
+  expect(screen.getByText('$1,234.56 spent')).toBeVisible();
 });
 
 test('the allowance on Home shows the age of a stale rate', async () => {

@@ -7,18 +7,23 @@ export function useTrip(id: string) {
   const currentTripState = useQueryClient().getQueryState<TripDetail | null>(
     queryKeys.currentTrip
   );
-  const currentTrip = currentTripState?.data;
-  return useQuery({
+  const currentTrip =
+    currentTripState?.data?.id === id ? currentTripState.data : undefined;
+  const currentTripUpdatedAt = currentTripState?.dataUpdatedAt ?? 0;
+  const query = useQuery({
     queryKey: queryKeys.trip(id),
     queryFn: () =>
       unwrapResponse(api.GET('/trips/{id}', { params: { path: { id } } })),
     // Home has already stored the current trip, so it opens offline too.
-    initialData: currentTrip?.id === id ? currentTrip : undefined,
-    initialDataUpdatedAt: currentTripState?.dataUpdatedAt,
+    initialData: currentTrip,
+    initialDataUpdatedAt: currentTripUpdatedAt,
     // `initialData` would pass for fresh although Home's copy is awaiting its own refetch.
     refetchOnMount: currentTripState?.isInvalidated ? 'always' : true,
     meta: PERSISTED,
   });
+  // Home is refetched while this query is inactive, so offline the two would show different totals.
+  const isOutdated = currentTripUpdatedAt > query.dataUpdatedAt;
+  return currentTrip && isOutdated ? { ...query, data: currentTrip } : query;
 }
 
 export function useTripChecklist(id: string) {
