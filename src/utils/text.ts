@@ -44,6 +44,20 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
+/** Capitalizes the first name if `legalName` is in one case, as on a passport. */
+export function getFirstName(legalName: string): string {
+  const [firstName = legalName] = legalName.split(' ');
+  const isSingleCase = [
+    legalName.toUpperCase(),
+    legalName.toLowerCase(),
+  ].includes(legalName);
+  return isSingleCase
+    ? firstName
+        .toLowerCase()
+        .replace(/(?:^|['’-])./g, (start) => start.toUpperCase())
+    : firstName;
+}
+
 /** Converts full-width, Arabic and Persian digits and their separators to ASCII. */
 export function normalizeDigits(text: string): string {
   return (

@@ -159,7 +159,10 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     @property
     def public_name(self) -> str:
         """The name that other users see: first name and last initial, such as "Mia T."."""
-        first_name, *other_names = self.legal_name.split() or [""]
+        # A name in one case, as on a passport, is not the user's own spelling.
+        is_single_case = self.legal_name.isupper() or self.legal_name.islower()
+        name = self.legal_name.title() if is_single_case else self.legal_name
+        first_name, *other_names = name.split() or [""]
         return f"{first_name} {other_names[-1][0]}." if other_names else first_name
 
 

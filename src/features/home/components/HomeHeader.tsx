@@ -10,6 +10,7 @@ import {
   Touchable,
 } from '../../../components';
 import { useTheme } from '../../../theme';
+import { getFirstName } from '../../../utils/text';
 import { useCurrentUser } from '../../account';
 import { InboxButton } from '../../notifications';
 
@@ -18,7 +19,6 @@ export function HomeHeader() {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const { legalName } = useCurrentUser();
-  const [firstName = legalName] = legalName.split(' ');
 
   return (
     <View style={tw`flex-row items-center gap-2 px-5 py-3`}>
@@ -35,7 +35,7 @@ export function HomeHeader() {
           numberOfLines={2}
           style={tw`ml-1`}
         >
-          {t('greeting', { name: firstName })}
+          {t('greeting', { name: getFirstName(legalName) })}
         </AppText>
       </HeaderTitleSlot>
       <IconButton
