@@ -1,4 +1,4 @@
-import { useExpenseSender, usePrefetchGroups } from '../features/groups';
+import { ExpenseSenderProvider, usePrefetchGroups } from '../features/groups';
 import { usePrefetchSupportContact } from '../features/help';
 import { NotificationsProvider } from '../features/notifications';
 import {
@@ -11,7 +11,6 @@ import { PendingLinkOpener } from './PendingLinkProvider';
 import { VerifiedStack } from './VerifiedStack';
 
 export function VerifiedNavigator() {
-  useExpenseSender();
   usePrefetchGroups();
   usePrefetchPriceCheck();
   usePrefetchSplits();
@@ -20,7 +19,9 @@ export function VerifiedNavigator() {
   useStudentTimeZoneReport();
   return (
     <NotificationsProvider>
-      <VerifiedStack />
+      <ExpenseSenderProvider>
+        <VerifiedStack />
+      </ExpenseSenderProvider>
       <PendingLinkOpener />
     </NotificationsProvider>
   );

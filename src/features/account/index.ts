@@ -1,3 +1,4 @@
+export { ConfirmMobilePrompt } from './components/ConfirmMobilePrompt';
 export { ResetRestrictionNotice } from './components/ResetRestrictionNotice';
 export { SessionEndNotice } from './components/SessionEndNotice';
 export { SignOutButton } from './components/SignOutButton';

@@ -27,6 +27,16 @@ async function selectShareMode(label) {
   await pressButton(new RegExp(label));
 }
 
+test('opening the form does not refetch the upload limits', async () => {
+  ({ api } = await renderAppWithGroup());
+  await openGroup();
+  const requestCount = api.listRequests('/support').length;
+
+  await pressButton('Add');
+
+  expect(api.listRequests('/support')).toHaveLength(requestCount);
+});
+
 describe('a new expense', () => {
   beforeEach(async () => {
     const groups = [buildGroup(), buildGroup({ id: 'group-2', name: 'Flat' })];

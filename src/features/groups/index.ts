@@ -1,10 +1,11 @@
+export { ExpenseQueueNotices } from './components/ExpenseQueueNotices';
+export { ExpenseSenderProvider } from './components/ExpenseSenderProvider';
 export { GroupDebtNotice } from './components/GroupDebtNotice';
-export { RejectedExpensesNotice } from './components/RejectedExpensesNotice';
+export { OpenInvitations } from './components/OpenInvitations';
 export {
   useDiscardUserExpenses,
   useExpenseQueue,
 } from './hooks/useExpenseQueue';
-export { useExpenseSender } from './hooks/useExpenseSender';
 export { usePrefetchGroups } from './hooks/useGroupQueries';
 export { AddExpenseScreen } from './screens/AddExpenseScreen';
 export { AddMembersScreen } from './screens/AddMembersScreen';

@@ -1,3 +1,4 @@
+import type { Schemas } from '../../api';
 import { i18n } from '../../i18n';
 import type { Member, MemberDirectory } from './types';
 
@@ -51,4 +52,14 @@ export function describeMemberState({
   return state === 'guest' && mobileLastDigits
     ? t('members.guestWithMobile', { digits: mobileLastDigits })
     : t(`members.states.${state}`);
+}
+
+export function describeInvitation({
+  inviterName,
+  memberCount,
+}: Schemas['GroupInvitation']): string {
+  const people = i18n.t('splits:people', { count: memberCount });
+  return inviterName
+    ? t('invitation.invitedBy', { name: inviterName, people })
+    : t('invitation.restored');
 }

@@ -91,8 +91,33 @@ describe('an expense added offline, to a group that was never opened', () => {
     expect(listSentBodies()).toMatchObject([{ amount: '42.00' }]);
   });
 
+  test('keeps an edit that is open when the connection returns', async () => {
+    await pressButton(/Taxi/);
+    await typeText('Amount', '42');
+    await restoreNetwork();
+
+    await pressButton('Save');
+
+    expect(listSentBodies()).toMatchObject([{ amount: '42.00' }]);
+  });
+
+  test('is sent once its form is closed with no edit', async () => {
+    await pressButton(/Taxi/);
+    await restoreNetwork();
+
+    await pressButton('Close');
+
+    expect(listSavedTitles()).toContain('Taxi');
+  });
+
   test('is reported as uncounted below the balance', () => {
     expect(screen.getByText('Not counting 1 unsent expense')).toBeVisible();
+  });
+
+  test('is reported as uncounted on Home', async () => {
+    await app.restartOffline();
+
+    expect(screen.getByText(/^1 expense is saved on this phone/)).toBeVisible();
   });
 
   test('is reported as uncounted on Settle up', async () => {

@@ -1,5 +1,4 @@
 export { ClosureOutcomeGate } from './components/ClosureOutcomeGate';
-export { ConfirmMobilePrompt } from './components/ConfirmMobilePrompt';
 export { AppearanceScreen } from './screens/AppearanceScreen';
 export { ChangeAddressScreen } from './screens/ChangeAddressScreen';
 export { ChangeContactScreen } from './screens/ChangeContactScreen';

@@ -93,6 +93,12 @@ export const expenses = {
     notice_one: "An expense wasn't added",
     notice_other: "{{count}} expenses weren't added",
     noticeAction: 'Fix or discard',
+    unsentNotice_one:
+      "1 expense is saved on this phone, and isn't counted yet.",
+    unsentNotice_other:
+      "{{count}} expenses are saved on this phone, and aren't counted yet.",
+    unsentNoticeAction_one: 'See it',
+    unsentNoticeAction_other: 'See them',
   },
   receipt: {
     add: 'Add a receipt',

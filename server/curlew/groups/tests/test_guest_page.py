@@ -26,6 +26,10 @@ def test_page_shows_the_balance_and_whom_to_pay(guest, expense):
     assert "You pay Mia T." in page_text
 
 
+def test_page_names_its_guest(guest):
+    assert "Sam · This page updates" in open_guest_link(guest).text
+
+
 def test_page_lists_only_the_expenses_of_the_guest(api, group, guest, expense):
     shares = build_equal_shares(group, MIA, JACK)
     post_expense(api, group, title="Paid by the guest", payer=SAM, shares=shares)

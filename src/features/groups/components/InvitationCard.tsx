@@ -23,15 +23,16 @@ import {
   useAssignGroupTrip,
   useDeclineInvitation,
 } from '../hooks/useGroupMutations';
+import { describeInvitation } from '../memberLabels';
 
 interface InvitationCardProps {
   invitation: Schemas['GroupInvitation'];
 }
 
 export function InvitationCard({ invitation }: InvitationCardProps) {
-  const { t } = useTranslation(['groups', 'splits']);
+  const { t } = useTranslation('groups');
   const { tw } = useTheme();
-  const { groupId, groupName, inviterName, memberCount } = invitation;
+  const { groupId, groupName } = invitation;
   const navigation = useNavigation();
   const { showErrorToast } = useToast();
   const confirmation = useDisclosure();
@@ -41,7 +42,6 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
   const rejection = useDeclineInvitation(groupId);
   const { mutateAsync: assignTrip } = useAssignGroupTrip();
   const buttonStyle = useIsLargeText() ? tw`w-full` : tw`flex-1`;
-  const people = t('splits:people', { count: memberCount });
 
   function handleAccepted(): void {
     navigation.navigate('Group', { groupId });
@@ -54,11 +54,7 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
     <RowGroup>
       <ListRow
         title={groupName}
-        subtitle={
-          inviterName
-            ? t('invitation.invitedBy', { name: inviterName, people })
-            : t('invitation.restored')
-        }
+        subtitle={describeInvitation(invitation)}
         leading={<Avatar name={groupName} />}
       />
       {getDebtStatus(invitation.balanceAUD) !== 'settled' && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
 import { QuickAction } from '../../../components';
 import { getDebtStatus } from '../../../utils/debts';
+import { ConfirmMobilePrompt } from '../../account';
 import { formatAbsoluteAUD } from '../balances';
 import { useExpenseQueue } from '../hooks/useExpenseQueue';
 import { DebtPanel } from './DebtPanel';
@@ -49,6 +50,7 @@ export function OverviewHeader({ overview }: OverviewHeaderProps) {
           onPress={() => navigation.navigate('CreateSplit')}
         />
       </DebtPanel>
+      <ConfirmMobilePrompt />
       {overview.invitations.map((invitation) => (
         <InvitationCard key={invitation.groupId} invitation={invitation} />
       ))}

@@ -9,12 +9,16 @@ import {
 import { getRejectionReason, useQueueWorker } from './useQueueWorker';
 import { useReceiptSender } from './useReceiptSender';
 
-/** Sends the queued expenses in order, and retries each until the server saves or rejects it. */
-export function useExpenseSender(): void {
+/**
+ * Sends the queued expenses in order, and retries each until the server saves or rejects it.
+ * The queue stops before the expense `pausedId`.
+ */
+export function useExpenseSender(pausedId: string | null): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const { queuedExpenses, updateExpense } = useExpenseQueue();
-  const nextExpense = queuedExpenses.find(({ state }) => state !== 'rejected');
+  const nextId = queuedExpenses.find(({ state }) => state !== 'rejected')
+    ?.request.id;
 
   async function sendExpense(id: string): Promise<void> {
     const expense = await updateExpense(id, (queuedExpense) => ({
@@ -48,6 +52,6 @@ export function useExpenseSender(): void {
   }
 
   useDiscardOtherUsersExpenses();
-  useQueueWorker(nextExpense?.request.id, sendExpense);
+  useQueueWorker(nextId === pausedId ? undefined : nextId, sendExpense);
   useReceiptSender();
 }

@@ -4,6 +4,7 @@ import { EmptyState, Notice, Screen, useToast } from '../../../components';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { ExpenseForm } from '../components/ExpenseForm';
+import { usePauseExpense } from '../components/ExpenseSenderProvider';
 import { buildExpenseRequest, buildRequestDraft } from '../expenseRequests';
 import { useCurrencyLookup } from '../hooks/useCurrencyLookup';
 import { useExpenseForm } from '../hooks/useExpenseForm';
@@ -25,6 +26,9 @@ export function QueuedExpenseScreen({
   const expense = queuedExpenses.find(
     (candidate) => candidate.request.id === id
   );
+  const isLocked = expense === undefined || !isEditable(expense);
+  // A reconnection would otherwise send the stored request, without the typed changes.
+  usePauseExpense(id, !isLocked);
 
   const currency = lookUpCurrency(request.currency, request.amount);
   const schemaForm = useExpenseForm(
@@ -50,7 +54,6 @@ export function QueuedExpenseScreen({
     discardExpense(id).then(() => navigation.goBack(), showErrorToast);
   }
 
-  const isLocked = expense === undefined || !isEditable(expense);
   // A closing screen keeps its form while it slides away.
   if (isLocked && navigation.isFocused()) {
     return (

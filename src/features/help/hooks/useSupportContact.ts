@@ -3,7 +3,13 @@ import {
   usePrefetchQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  STALE_TIMES_MS,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import type { ApiClient } from '../../../api';
 
 function buildQueryOptions(api: ApiClient) {
@@ -19,7 +25,11 @@ export function useSupportContact() {
 }
 
 export function useMessageLimits() {
-  return useSupportContact().data?.messageLimits;
+  const { data } = useQuery({
+    ...buildQueryOptions(useApi()),
+    staleTime: STALE_TIMES_MS.day,
+  });
+  return data?.messageLimits;
 }
 
 /** Stores the contact details in advance, so that a user with no mobile data can still call. */

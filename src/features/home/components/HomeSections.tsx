@@ -1,6 +1,7 @@
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { ResetRestrictionNotice } from '../../account';
 import { OpenApprovalNotices } from '../../cards';
+import { OpenInvitations } from '../../groups';
 import { ChallengedLoadNotices } from '../../load';
 import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
@@ -34,6 +35,7 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
       <ResetRestrictionNotice restrictedAction="spending" />
       <NegativeBalanceNotice wallet={findWallet(wallets, HOME_CURRENCY)} />
       <OpenShareRequests />
+      <OpenInvitations />
       {hasCurrentTrip && <CurrentTripPanel />}
       {isFunded ? (
         <TopWallets wallets={wallets} />

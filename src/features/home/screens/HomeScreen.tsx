@@ -1,8 +1,7 @@
 import { Screen } from '../../../components';
-import { SuspensionNotice } from '../../account';
-import { RejectedExpensesNotice } from '../../groups';
+import { ConfirmMobilePrompt, SuspensionNotice } from '../../account';
+import { ExpenseQueueNotices } from '../../groups';
 import { UnresolvedActionNotices } from '../../money-actions';
-import { ConfirmMobilePrompt } from '../../settings';
 import { useRecentTransactions } from '../../transactions';
 import { BalancePanel } from '../components/BalancePanel';
 import { HomeHeader } from '../components/HomeHeader';
@@ -23,7 +22,7 @@ export function HomeScreen() {
       <SuspensionNotice />
       <UnresolvedActionNotices />
       <BalancePanel query={balancesQuery} />
-      <RejectedExpensesNotice />
+      <ExpenseQueueNotices />
       <ConfirmMobilePrompt />
       {balances && (
         <HomeSections

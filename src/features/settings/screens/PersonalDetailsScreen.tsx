@@ -16,11 +16,11 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { formatLongDate } from '../../../utils/dates';
 import { formatMobile } from '../../../utils/mobileNumbers';
 import {
+  ConfirmMobilePrompt,
   ResetRestrictionNotice,
   useCurrentUser,
   useCurrentUserQuery,
 } from '../../account';
-import { ConfirmMobilePrompt } from '../components/ConfirmMobilePrompt';
 import { ContactRow } from '../components/ContactRow';
 
 export function PersonalDetailsScreen({

@@ -7,7 +7,7 @@
 
 {% block content %}{% with guest=statement.guest page=statement.expense_page %}
   <h1>{{ guest.group.name }}</h1>
-  <p class="summary">Hi {{ guest.name }}. This page updates as your group adds expenses.</p>
+  <p class="summary">{{ guest.name }} · This page updates as your group adds expenses.</p>
 
   <section class="balance">
     {% if guest.balance_aud %}

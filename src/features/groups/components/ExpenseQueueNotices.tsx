@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api';
 import { Notice } from '../../../components';
 import { useExpenseQueue } from '../hooks/useExpenseQueue';
 import { QueuedReceiptNotice } from './QueuedReceiptNotice';
 
-/** Reports rejections on Home, because a queued expense can be sent from any screen. */
-export function RejectedExpensesNotice() {
+/** Reports rejected and unsent expenses on Home, whose figures exclude them. */
+export function ExpenseQueueNotices() {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const { queuedExpenses, queuedReceipts } = useExpenseQueue();
   const reasons = queuedExpenses.flatMap(
     ({ rejectionReason }) => rejectionReason ?? []
   );
+  const unsentCount = queuedExpenses.length - reasons.length;
   const rejectedReceipt = queuedReceipts.find(
     ({ rejectionReason }) => rejectionReason !== undefined
   );
@@ -24,6 +27,15 @@ export function RejectedExpensesNotice() {
           message={reasons[0]}
           action={{
             label: t('queue.noticeAction'),
+            onPress: () => navigation.navigate('Splits'),
+          }}
+        />
+      )}
+      {isOffline && unsentCount > 0 && (
+        <Notice
+          message={t('queue.unsentNotice', { count: unsentCount })}
+          action={{
+            label: t('queue.unsentNoticeAction', { count: unsentCount }),
             onPress: () => navigation.navigate('Splits'),
           }}
         />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RowGroup } from '../../../components';
-import { useCurrentUser } from '../../account';
+import { useCurrentUser } from '../hooks/useCurrentUser';
 
 /** Renders nothing once the user's number is confirmed. */
 export function ConfirmMobilePrompt() {
