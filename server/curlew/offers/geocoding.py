@@ -20,7 +20,7 @@ def _read_rows(file_name: str) -> list[dict[str, str]]:
 
 
 @cache
-def _get_countries_by_city_key() -> dict[str, str]:
+def get_countries_by_city_key() -> dict[str, str]:
     return {row["city_key"]: row["country"] for row in _read_rows("city_countries.csv")}
 
 
@@ -54,4 +54,4 @@ def _find_nearest_country(position: Sequence[float]) -> str:
 def infer_country(*, position: Sequence[float] | None, city_key: str) -> str:
     """Return the country at `position`, else that of the large city `city_key`, else ""."""
     nearest_country = _find_nearest_country(position) if position else ""
-    return nearest_country or _get_countries_by_city_key().get(city_key, "")
+    return nearest_country or get_countries_by_city_key().get(city_key, "")

@@ -13,7 +13,7 @@ from django.db.models import Case, Count, Q, QuerySet, Value, When
 from django.utils import timezone
 
 from curlew.core.pagination import Page
-from curlew.offers.models import Offer
+from curlew.offers.models import Offer, OfferCategory
 from curlew.offers.search import (
     build_index_condition,
     build_row_condition,
@@ -74,6 +74,16 @@ def _list_destination_tiers(destination: Destination) -> list[str]:
     first_tier = join_any([build_tag("is", "featured"), join_all(conditions)])
     is_online = build_tag("is", "online")
     return [first_tier, f"{is_online} & !{first_tier}", f"!{is_online} & !{first_tier}"]
+
+
+def _list_order_tiers(category: str | None, destination: Destination) -> list[str]:
+    """Return the tiers of equally good matches. In Flights, airfares precede bags and lounges."""
+    destination_tiers = _list_destination_tiers(destination)
+    if category != OfferCategory.FLIGHTS:
+        return destination_tiers
+    first_tier = join_any([build_tag("is", "featured"), build_tag("is", "airfare")])
+    other_tiers = [f"{tier} & !{first_tier}" for tier in destination_tiers] or [f"!{first_tier}"]
+    return [first_tier, *other_tiers]
 
 
 def _build_filter_query(audiences: Sequence[str], filters: OfferFilters) -> str:
@@ -149,14 +159,14 @@ def rank_offers(
 
     Return consecutive segments of the list. Each offer has its `tier_index`.
     """
-    destination_tiers = _list_destination_tiers(destination)
+    order_tiers = _list_order_tiers(filters.category, destination)
     # Each column filter has an ordered index, but the pair has none.
     has_both_filters = filters.category is not None and filters.is_exclusive is not None
-    if not (filters.search or destination_tiers or has_both_filters):
+    if not (filters.search or order_tiers or has_both_filters):
         return [_select_by_scan(offers, 0)]
 
     def build_node(*tsqueries: str) -> TierNode:
-        children = [TierNode(join_all([*tsqueries, tier])) for tier in destination_tiers]
+        children = [TierNode(join_all([*tsqueries, tier])) for tier in order_tiers]
         return TierNode(join_all(tsqueries), children)
 
     filter_query = _build_filter_query(audiences, filters)

@@ -49,6 +49,7 @@ SEARCH_VECTOR = Func(
     "category",
     "audience",
     "is_exclusive",
+    "is_flight",
     PRIORITY,
     "city_key",
     "country",

@@ -7,13 +7,34 @@ from django.db import connection
 from django.db.models import BooleanField, F, Func, Q, Value
 
 from curlew.offers.countries import get_countries_by_word
+from curlew.offers.geocoding import get_countries_by_city_key
 from curlew.offers.models import Audience, OfferCategory
+from curlew.offers.regions import CITIES_BY_REGION, list_region_city_keys
 from curlew.offers.words import split_words
 
 # A shorter word would be the start of too many keywords.
 MIN_KEYWORD_PREFIX_LENGTH = 3
 # These describe every offer, so they are ignored like PostgreSQL's English stop words.
-STOP_STEMS = {"cheap", "code", "coupon", "deal", "discount", "near", "offer", "voucher"}
+STOP_STEMS = {
+    "best",
+    "card",
+    "cheap",
+    "cheapest",
+    "code",
+    "coupon",
+    "deal",
+    "discount",
+    "good",
+    "near",
+    "nearbi",
+    "offer",
+    "place",
+    "promo",
+    "voucher",
+}
+
+# An online offer in these categories, such as an airfare or an eSIM, suits any destination.
+WORLDWIDE_CATEGORIES = [OfferCategory.FLIGHTS, OfferCategory.TECH]
 
 KEYWORDS_BY_CATEGORY: dict[str, str] = {
     OfferCategory.STAYS: "accommodation hotel hostel motel lodging resort room",
@@ -23,7 +44,7 @@ KEYWORDS_BY_CATEGORY: dict[str, str] = {
     OfferCategory.FLIGHTS: "airfare airline airport fly flying plane",
     OfferCategory.ENTERTAINMENT: "cinema movie concert event museum nightlife show theatre",
     OfferCategory.SHOPPING: "store retail clothes clothing fashion",
-    OfferCategory.TECH: "technology electronics gadget phone sim software",
+    OfferCategory.TECH: "technology electronics gadget laptop phone sim software",
     OfferCategory.WELLBEING: "wellness health fitness gym spa massage",
 }
 KEYWORDS_BY_AUDIENCE: dict[str, str] = {
@@ -39,7 +60,7 @@ class Word(NamedTuple):
 
 
 class SearchQueries(NamedTuple):
-    # Each word is a whole word of the offer, in any form, or names its country.
+    # Each word is a whole word of the offer, in any form, or names its region or country.
     exact: str
     # A word can also start a word of the offer, or name its category or audience.
     broad: str
@@ -89,13 +110,29 @@ def _list_keyword_tags(word: Word, name: str, keywords_by_value: Mapping[str, st
 
 
 def _build_exact_query(word: Word) -> str:
-    countries = get_countries_by_word().get(word.text, ())
-    return join_any(
-        [quote_lexeme(word.stem or word.text), *(build_tag("country", code) for code in countries)]
+    city_tags = [build_tag("city", key) for key in list_region_city_keys(word.text)]
+    country_tags = [
+        build_tag("country", code) for code in get_countries_by_word().get(word.text, ())
+    ]
+    # The rest of a region's country is only a broad match.
+    return join_any([quote_lexeme(word.stem or word.text), *(city_tags or country_tags)])
+
+
+def _is_location(word: Word) -> bool:
+    return (
+        word.text in get_countries_by_word()
+        or word.text in get_countries_by_city_key()
+        or word.text in CITIES_BY_REGION
     )
 
 
+def _build_worldwide_query() -> str:
+    categories = join_any(build_tag("category", category) for category in WORLDWIDE_CATEGORIES)
+    return join_all([build_tag("is", "online"), categories])
+
+
 def _build_broad_query(word: Word) -> str:
+    category_tags = _list_keyword_tags(word, "category", KEYWORDS_BY_CATEGORY)
     country_tags = [
         build_tag("country", country)
         for keyword, countries in get_countries_by_word().items()
@@ -106,8 +143,8 @@ def _build_broad_query(word: Word) -> str:
         [
             f"{quote_lexeme(word.text)}:*",
             _build_exact_query(word),
-            *country_tags,
-            *_list_keyword_tags(word, "category", KEYWORDS_BY_CATEGORY),
+            # "spa" names a category, and not the start of "Spain".
+            *(category_tags or country_tags),
             *_list_keyword_tags(word, "audience", KEYWORDS_BY_AUDIENCE),
         ]
     )
@@ -118,10 +155,12 @@ def parse_search(search: str) -> SearchQueries | None:
     words = _list_significant_words(search)
     if not words:
         return None
-    return SearchQueries(
-        exact=join_all(map(_build_exact_query, words)),
-        broad=join_all(map(_build_broad_query, words)),
-    )
+    broad = join_all(map(_build_broad_query, words))
+    subject_words = [word for word in words if not _is_location(word)]
+    if 0 < len(subject_words) < len(words):
+        worldwide = join_all([_build_worldwide_query(), *map(_build_broad_query, subject_words)])
+        broad = join_any([broad, worldwide])
+    return SearchQueries(exact=join_all(map(_build_exact_query, words)), broad=broad)
 
 
 def build_row_condition(tsquery: str) -> Q:

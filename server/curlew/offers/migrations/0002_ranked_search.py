@@ -21,8 +21,8 @@ BATCH_SIZE = 5000
 
 CREATE_FUNCTION_SQL = """
     CREATE FUNCTION build_offer_search_vector(
-        search_text text, category text, audience text, is_exclusive boolean, priority text,
-        city_key text, country text, inferred_country text
+        search_text text, category text, audience text, is_exclusive boolean, is_flight boolean,
+        priority text, city_key text, country text, inferred_country text
     ) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN strip(to_tsvector('english', search_text)) || array_to_tsvector(array_remove(
         array_remove(string_to_array(search_text, ' '), '') || ARRAY[
@@ -32,6 +32,7 @@ CREATE_FUNCTION_SQL = """
             '#city:' || nullif(city_key, ''),
             '#country:' || coalesce(nullif(country, ''), nullif(inferred_country, '')),
             CASE WHEN is_exclusive THEN '#is:exclusive' END,
+            CASE WHEN is_flight THEN '#is:airfare' END,
             CASE WHEN priority < '2' THEN '#is:featured' END,
             CASE WHEN city_key || country || inferred_country = '' THEN '#is:online' END
         ],
@@ -218,6 +219,7 @@ class Migration(migrations.Migration):
                     "category",
                     "audience",
                     "is_exclusive",
+                    "is_flight",
                     models.Case(
                         models.When(
                             models.Q(

@@ -18,6 +18,18 @@ def test_stored_offers_are_found_by_country(student_api):
     assert sorted(list_titles(student_api, search="hotels in japan")) == ["Capsule", "Ski pass"]
 
 
+def test_stored_student_fare_is_first(student_api):
+    for _ in range(10):
+        create_offer(category="flights")
+    create_offer(
+        title="Fare", category="flights", is_flight=True, audience="student", discount_pct=15
+    )
+
+    reapply_migrations("offers", "0001_initial")
+
+    assert list_titles(student_api, category="flights")[0] == "Fare"
+
+
 def test_stored_offers_are_summarized(student_api):
     create_offer(city="Tokyo")
 

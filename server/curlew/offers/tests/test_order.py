@@ -24,6 +24,16 @@ def test_student_fare_leads_featured_offers_and_then_the_rest(student_api, query
     assert list_titles(student_api, **query)[:3] == ["Fare", "Lounge", "Bag"]
 
 
+@pytest.mark.parametrize("query", [{}, {"countries": "JP"}, {"countries": "JP", "city": "Tokyo"}])
+def test_flights_start_with_the_airfare_of_a_youth_card(youth_api, query):
+    bag_ids = [create_offer(category="flights", city="Tokyo").id for _ in range(10)]
+    fare = create_offer(category="flights", is_flight=True, audience="youth", discount_pct=8)
+
+    offer_ids = list_ids_of_all_pages(youth_api, category="flights", **query)
+
+    assert offer_ids == [fare.id, *sorted(bag_ids)]
+
+
 @pytest.mark.parametrize("offer_count", [1, 2, 3, MIN_COMMON_MATCH_COUNT])
 def test_pages_list_the_destination_then_online_offers_then_the_rest(student_api, offer_count):
     expected_ids = []

@@ -48,11 +48,15 @@ def test_blank_search_lists_every_offer(student_api):
     assert list_titles(student_api, search=" ") == ["Dorm"]
 
 
-def test_search_runs_at_most_four_queries_after_authentication(
-    student_api, cafe_offer_ids, django_assert_max_num_queries
+@pytest.mark.parametrize(("match_count", "read_count"), [(3, 1), (MIN_COMMON_MATCH_COUNT, 2)])
+def test_search_runs_a_fixed_number_of_queries(
+    student_api, django_assert_num_queries, match_count, read_count
 ):
-    """One stems the words, one samples the catalogue, and one reads each tier."""
-    with django_assert_max_num_queries(5):
+    """Three queries authenticate, stem and sample. Rare tiers then share one read."""
+    for _ in range(match_count):
+        create_offer(**CAFE_OFFER)
+
+    with django_assert_num_queries(3 + read_count):
         list_titles(student_api, search="cafe")
 
 
@@ -65,6 +69,7 @@ def test_search_runs_at_most_four_queries_after_authentication(
         ("Running shoes", "runni"),
         ("Theatre seats", "the"),
         ("Ramen bowl", "a discount on the ramen"),
+        ("Ramen bowl", "best ramen places nearby"),
     ],
 )
 def test_search_matches_other_forms_and_skips_stop_words(student_api, title, search):
@@ -94,6 +99,38 @@ def test_country_name_finds_its_offers(student_api, search, country):
         create_offer(title=f"x{code}", country=code)
 
     assert list_titles(student_api, search=search) == [f"x{country}"]
+
+
+def test_region_ranks_above_the_rest_of_its_country(student_api):
+    create_offer(title="Hostel", city="Jakarta", is_featured=True)
+    create_offer(title="Villa", city="Nusa Dua", country="ID")
+
+    assert list_titles(student_api, search="bali") == ["Villa", "Hostel"]
+
+
+def test_region_finds_its_cities(student_api):
+    create_offer(title="Campsite", city="Hobart")
+    create_offer(title="Hostel", city="Sydney")
+
+    assert list_titles(student_api, search="tasmania") == ["Campsite"]
+
+
+@pytest.mark.parametrize(
+    ("search", "expected"),
+    [("flights to tokyo", ["Fare"]), ("japan sim card", ["Data"]), ("japan", [])],
+)
+def test_online_airfares_and_tech_suit_any_destination(student_api, search, expected):
+    create_offer(title="Fare", category="flights")
+    create_offer(title="Data", category="tech")
+
+    assert list_titles(student_api, search=search) == expected
+
+
+def test_category_word_is_not_the_start_of_a_country(student_api):
+    create_offer(title="Sauna", category="wellbeing")
+    create_offer(title="Tapas", category="food", country="ES")
+
+    assert list_titles(student_api, search="spa") == ["Sauna"]
 
 
 def test_student_finds_the_offers_for_students(student_api):
