@@ -90,7 +90,6 @@ export const queryKeys = {
   myOffers: ['myOffers'],
   offerCounts: ['offerCounts'],
   offerCities: (search: string) => ['offerCities', search],
-  flightBanner: ['flightBanner'],
 
   // Messages
   supportCases: ['supportCases'],

@@ -101,7 +101,6 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   myOffers: ['card_program', 'offers'],
   offerCounts: ['account'],
   offerCities: [],
-  flightBanner: ['card_program'],
 
   // Messages
   supportCases: ['support'],

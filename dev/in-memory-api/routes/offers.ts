@@ -33,7 +33,6 @@ export function buildOfferPage(
 
 export const offerRoutes = [
   defineRoute('get', '/offers', () => buildOfferPage([])),
-  defineRoute('get', '/offers/flight-banner', () => ({ offer: null })),
   defineRoute('get', '/offers/mine', () => ({ saved: [], used: [] })),
   defineRoute('get', '/offers/counts', () => ({
     studentCount: 1240,

@@ -59,6 +59,7 @@ class OffersView(APIView):
 
 
 class FlightBannerView(APIView):
+    # Only version 0.1.0 of the app calls this. Later versions use the first offer of the list.
     @extend_schema(operation_id="getFlightBanner", responses=FlightBannerSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
         offer = find_flight_offer(user=request.user)

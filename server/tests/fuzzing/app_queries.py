@@ -45,7 +45,6 @@ def list_query_paths(account: SampleAccount) -> list[QueryPath]:
         ("expenseAnnotation", f"/expenses/{group.expenses.earliest('sort_key').id}/annotation"),
         ("expenseExportFile", f"/expense-exports/file?{export_query}"),
         ("expenses", f"/expenses?groupId={group.id}"),
-        ("flightBanner", "/offers/flight-banner"),
         ("fundingCards", "/funding-cards"),
         ("groupChanges", f"/groups/{group.id}/changes"),
         ("groupOverview", "/groups"),

@@ -90,6 +90,17 @@ test('a chosen city outlasts a restart', async () => {
   expect(screen.getByLabelText('Destination: Paris')).toBeOnTheScreen();
 });
 
+test('a destination with no stored list can be changed back offline', async () => {
+  const { restartOffline } = await openOffers({ hasTrip: true });
+  await restartOffline();
+  await openTab('Offers');
+  await chooseDestination(/^Everywhere/);
+
+  await chooseDestination(/^Japan/);
+
+  expect(screen.getByText('For you')).toBeOnTheScreen();
+});
+
 test('a new trip replaces a city that was chosen before it', async () => {
   const { api } = await openOffers({ hasTrip: false });
   await chooseDestination(/^Paris/);

@@ -10,12 +10,13 @@ import {
   defineRoute,
   openTab,
   pressButton,
+  publishAccountChange,
   readStoredText,
   renderApp,
   typeText,
 } from '../../../dev/testing';
 import { signOut } from '../../../dev/testing/authentication';
-import type { MyOffers } from './types';
+import type { MyOffers, OfferDetail } from './types';
 
 const RAMEN_OFFER = buildOffer({
   id: 'ramen',
@@ -128,6 +129,66 @@ test('a rejected save shows its reason', async () => {
 
 test('My offers omits a stored offer that has expired', async () => {
   await openOffers({ saved: [{ ...RAMEN_OFFER, expiresAt: '2020-01-01' }] });
+
+  await openMyOffers();
+
+  expect(screen.getByText('No offers saved yet')).toBeVisible();
+});
+
+test.each([
+  ['opened', {}],
+  ['saved', { saved: [RAMEN_OFFER] }],
+])(
+  'a withdrawn offer that was %s stays unlisted after a restart',
+  async (_, myOffers) => {
+    const { api, restartOffline } = await openOffers(myOffers);
+    await findAndOpenRamenOffer();
+    api.addRoutes(
+      defineRoute('get', '/offers/{id}', () => {
+        throw new HttpError(404, 'not_found', 'Not found.');
+      })
+    );
+    await publishAccountChange(api, 'offers');
+    await restartOffline();
+
+    await openMyOffers();
+
+    expect(screen.getByText('No offers saved yet')).toBeVisible();
+  }
+);
+
+async function openAndThenRefetchSavedOffer(saved: OfferDetail[]) {
+  const app = await openOffers({ saved: [RAMEN_OFFER] });
+  await openMyOffers();
+  await pressButton(/Kumo Ramen/);
+  await pressButton('Back');
+  app.api.addRoutes(
+    defineRoute('get', '/offers/mine', () => ({ saved, used: [] }))
+  );
+  await publishAccountChange(app.api, 'offers');
+  return app;
+}
+
+test('a saved offer that the server omits does not move to Recently opened', async () => {
+  await openAndThenRefetchSavedOffer([]);
+
+  expect(screen.getByText('No offers saved yet')).toBeVisible();
+});
+
+test("a saved offer's new code shows offline", async () => {
+  const { restartOffline } = await openAndThenRefetchSavedOffer([
+    { ...RAMEN_OFFER, code: 'GYOZA2' },
+  ]);
+  await restartOffline();
+
+  await openMyOffers();
+  await pressButton(/Kumo Ramen/);
+
+  expect(screen.getByText('GYOZA2')).toBeVisible();
+});
+
+test('a youth card omits a student offer that was stored earlier', async () => {
+  await openOffers({ saved: [{ ...RAMEN_OFFER, audience: 'student' }] });
 
   await openMyOffers();
 

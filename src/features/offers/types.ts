@@ -3,6 +3,7 @@ import type { Schemas } from '../../api';
 
 export type Offer = Schemas['Offer'];
 export type OfferDetail = Schemas['OfferDetail'];
+export type StudentFare = Offer & { discountPct: number };
 export type OfferCategory = Offer['category'];
 export type OfferPages = InfiniteData<Schemas['OfferPage']>;
 

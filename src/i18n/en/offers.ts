@@ -67,8 +67,8 @@ export const offers = {
     all: 'Students and young travellers',
   },
   count: {
-    exact_one: '{{count, number}} offer',
-    exact_other: '{{count, number}} offers',
+    exact_one: '{{countText}} offer',
+    exact_other: '{{countText}} offers',
     unknown: 'Offers from our partners',
   },
   destination: {

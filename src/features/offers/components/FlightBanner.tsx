@@ -2,28 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, BrandPanel, Skeleton, Touchable } from '../../../components';
+import { AppText, BrandPanel, Touchable } from '../../../components';
 import { useTheme } from '../../../theme';
-import { useFlightBanner } from '../hooks/useOffers';
-import { hasExpired } from '../offerExpiry';
+import type { StudentFare } from '../types';
 
 interface FlightBannerProps {
-  today: string;
+  offer: StudentFare;
 }
 
-export function FlightBanner({ today }: FlightBannerProps) {
+export function FlightBanner({ offer }: FlightBannerProps) {
   const { t } = useTranslation('offers');
   const { colors, tw } = useTheme();
   const navigation = useNavigation();
-  const bannerQuery = useFlightBanner();
-  const offer = bannerQuery.data?.offer;
 
-  if (bannerQuery.isPending) {
-    return <Skeleton style={tw`h-35`} />;
-  }
-  if (!offer?.discountPct || hasExpired(offer, today)) {
-    return null;
-  }
   return (
     <Touchable onPress={() => navigation.navigate('OfferDetail', { offer })}>
       <BrandPanel style={tw`flex-row items-center gap-2`}>

@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState, Footnote } from '../../../components';
@@ -8,6 +9,7 @@ import type { OfferFilters, StoredOffers } from '../types';
 import { OfferSection } from './OfferSection';
 
 interface OfflineResultsProps {
+  header: ReactNode;
   storedOffers: StoredOffers;
   filters: OfferFilters;
   today: string;
@@ -15,6 +17,7 @@ interface OfflineResultsProps {
 
 /** Replaces a list that cannot be fetched. The offers that do not match follow those that do. */
 export function OfflineResults({
+  header,
   storedOffers: { saved, used, opened },
   filters,
   today,
@@ -31,6 +34,7 @@ export function OfflineResults({
       style={tw`-mx-5`}
       contentContainerStyle={tw`px-5 pb-5`}
     >
+      {header}
       <OfferSection title={t('matches')} offers={matches} today={today} />
       <OfferSection
         title={t('others')}

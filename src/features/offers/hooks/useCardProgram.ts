@@ -21,13 +21,14 @@ function applyStudentExpiry(
   return { ...status, program, studentUntil: null };
 }
 
-export function useCardProgram() {
+export function useCardProgram({ refetchOnMount = true } = {}) {
   const api = useApi();
   const today = useLocalDate();
   return useQuery({
     queryKey: queryKeys.cardProgram,
     queryFn: () => unwrapResponse(api.GET('/card-program')),
     select: (status) => applyStudentExpiry(status, today),
+    refetchOnMount,
     meta: PERSISTED,
   });
 }

@@ -1,10 +1,31 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { QueryClient } from '@tanstack/react-query';
-import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
+import {
+  PERSISTED,
+  hasErrorCode,
+  queryKeys,
+  unwrapResponse,
+  useApi,
+} from '../../../api';
 import { mapPageResults } from '../offerPages';
 import type { MyOffers, Offer, OfferDetail, OfferPages } from '../types';
 
-/** Persisted, so that the code of an offer that was opened earlier is available offline. */
+function removeFromMyOffers(queryClient: QueryClient, offerId: string): void {
+  const isOtherOffer = ({ id }: Offer) => id !== offerId;
+  queryClient.setQueryData<MyOffers>(
+    queryKeys.myOffers,
+    (myOffers) =>
+      myOffers && {
+        saved: myOffers.saved.filter(isOtherOffer),
+        used: myOffers.used.filter(isOtherOffer),
+      }
+  );
+}
+
+/**
+ * Persisted, so that the code of an offer that was opened earlier is available offline.
+ * The data of a withdrawn offer is null, because an error would leave its code stored.
+ */
 export function useOffer(offerId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -13,10 +34,19 @@ export function useOffer(offerId: string) {
 
   return useQuery({
     queryKey: queryKeys.offer(offerId),
-    queryFn: () =>
-      unwrapResponse(
-        api.GET('/offers/{id}', { params: { path: { id: offerId } } })
-      ),
+    async queryFn() {
+      try {
+        return await unwrapResponse(
+          api.GET('/offers/{id}', { params: { path: { id: offerId } } })
+        );
+      } catch (error) {
+        if (!hasErrorCode(error, 'not_found')) {
+          throw error;
+        }
+        removeFromMyOffers(queryClient, offerId);
+        return null;
+      }
+    },
     initialData: [...saved, ...used].find(({ id }) => id === offerId),
     initialDataUpdatedAt: myOffersState?.dataUpdatedAt,
     meta: PERSISTED,

@@ -13,28 +13,38 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
-import { hasExpired } from '../offerExpiry';
 import { mapPageResults } from '../offerPages';
-import type { DestinationQuery, OfferFilters } from '../types';
+import type {
+  DestinationQuery,
+  Offer,
+  OfferFilters,
+  StudentFare,
+} from '../types';
+import { useOfferAvailability } from './useOfferAvailability';
 
 interface OfferListOptions {
   filters: OfferFilters;
   /** The list is not fetched while this is undefined. */
   destinationQuery: DestinationQuery | undefined;
-  today: string;
-  /** An offer that the screen shows outside the list. */
-  omittedOfferId: string | undefined;
+  /** Whether a student fare that leads the list is returned as `bannerOffer` instead. */
+  hasBanner: boolean;
 }
 
-/** Omits cached offers that ended before `today`. A search or a position is never stored. */
+function isStudentFare(offer: Offer): offer is StudentFare {
+  return (
+    offer.isFlight && offer.audience === 'student' && offer.discountPct !== null
+  );
+}
+
+/** Omits cached offers that are no longer available. A search or a position is never stored. */
 export function useOffers({
   filters,
   destinationQuery,
-  today,
-  omittedOfferId,
+  hasBanner,
 }: OfferListOptions) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const isAvailable = useOfferAvailability();
   const isPrivate = filters.search !== undefined || filters.near !== undefined;
   const query = { ...filters, ...destinationQuery };
 
@@ -47,12 +57,17 @@ export function useOffers({
       unwrapResponse(
         api.GET('/offers', { params: { query: { ...query, cursor } } })
       ),
-    select: (data) =>
-      mapPageResults(data, (offers) =>
-        offers.filter(
-          (offer) => offer.id !== omittedOfferId && !hasExpired(offer, today)
-        )
-      ),
+    select(data) {
+      const firstOffer = data.pages[0]?.results.find(isAvailable);
+      const bannerOffer =
+        hasBanner && firstOffer && isStudentFare(firstOffer)
+          ? firstOffer
+          : undefined;
+      const listData = mapPageResults(data, (offers) =>
+        offers.filter((offer) => offer !== bannerOffer && isAvailable(offer))
+      );
+      return { ...listData, bannerOffer };
+    },
   });
 
   // This error means that the cached card program is out of date.
@@ -65,16 +80,6 @@ export function useOffers({
   }, [isUpgradeRequired, queryClient]);
 
   return offersQuery;
-}
-
-export function useFlightBanner(isEnabled = true) {
-  const api = useApi();
-  return useQuery({
-    queryKey: queryKeys.flightBanner,
-    queryFn: () => unwrapResponse(api.GET('/offers/flight-banner')),
-    enabled: isEnabled,
-    meta: PERSISTED,
-  });
 }
 
 /** The number of offers that the user would see with each card. */

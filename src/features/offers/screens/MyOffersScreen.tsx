@@ -19,7 +19,7 @@ export function MyOffersScreen({ navigation }: StackScreenProps<'MyOffers'>) {
   const { t } = useTranslation('offers', { keyPrefix: 'mine' });
   const today = useSydneyDate();
   const myOffersQuery = useMyOffers();
-  const storedOffers = useStoredOffers(today);
+  const storedOffers = useStoredOffers();
   const hasOffers = LIST_NAMES.some((name) => storedOffers[name].length > 0);
 
   return (

@@ -16,8 +16,8 @@ import { OfferUsageControl } from '../components/OfferUsageControl';
 import { RedemptionPanel } from '../components/RedemptionPanel';
 import { SaveOfferButton } from '../components/SaveOfferButton';
 import { useOffer } from '../hooks/useOffer';
+import { useOfferAvailability } from '../hooks/useOfferAvailability';
 import { useSydneyDate } from '../hooks/useSydneyDate';
-import { hasExpired } from '../offerExpiry';
 
 export function OfferDetailScreen({
   navigation,
@@ -26,11 +26,12 @@ export function OfferDetailScreen({
   const { t } = useTranslation('offers');
   const { tw } = useTheme();
   const today = useSydneyDate();
+  const isAvailable = useOfferAvailability();
   const offerQuery = useOffer(route.params.offer.id);
   const offer = offerQuery.data ?? route.params.offer;
   const isUnavailable =
-    hasExpired(offer, today) ||
-    hasErrorCode(offerQuery.error, 'not_found') ||
+    offerQuery.data === null ||
+    !isAvailable(offer) ||
     hasErrorCode(offerQuery.error, 'upgrade_required');
 
   if (isUnavailable) {
@@ -66,12 +67,14 @@ export function OfferDetailScreen({
           </>
         }
       >
-        {(detail) => (
-          <>
-            <RedemptionPanel offer={detail} />
-            <OfferTerms offer={detail} />
-          </>
-        )}
+        {(detail) =>
+          detail && (
+            <>
+              <RedemptionPanel offer={detail} />
+              <OfferTerms offer={detail} />
+            </>
+          )
+        }
       </QueryContent>
     </Screen>
   );

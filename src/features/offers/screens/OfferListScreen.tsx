@@ -16,13 +16,12 @@ import { OffersHeader } from '../components/OffersHeader';
 import { OfflineResults } from '../components/OfflineResults';
 import { useDestination } from '../hooks/useDestination';
 import { useOfferFilters } from '../hooks/useOfferFilters';
-import { useFlightBanner, useOffers } from '../hooks/useOffers';
+import { useOffers } from '../hooks/useOffers';
 import { useStoredOffers } from '../hooks/useStoredOffers';
 import { useSydneyDate } from '../hooks/useSydneyDate';
 import type { OfferFilters, Trip } from '../types';
 
 interface OfferListScreenProps {
-  isStudent: boolean;
   trip: Trip | undefined;
 }
 
@@ -39,7 +38,7 @@ function getHeadingKey({ search, category, isExclusive, near }: OfferFilters) {
   return search ? 'headings.search' : 'headings.all';
 }
 
-export function OfferListScreen({ isStudent, trip }: OfferListScreenProps) {
+export function OfferListScreen({ trip }: OfferListScreenProps) {
   const { t } = useTranslation('offers');
   const { tw } = useTheme();
   const today = useSydneyDate();
@@ -48,28 +47,27 @@ export function OfferListScreen({ isStudent, trip }: OfferListScreenProps) {
   const { filters, isFiltered } = filterState;
   const destinationState = useDestination(trip);
   const destinationSheet = useDisclosure();
-  const storedOffers = useStoredOffers(today);
-  const hasBanner = isStudent && !isFiltered;
-  const bannerOffer = useFlightBanner(hasBanner).data?.offer;
+  const storedOffers = useStoredOffers();
   const offersQuery = useOffers({
     filters,
     destinationQuery: destinationState.query,
-    today,
-    omittedOfferId: hasBanner ? bannerOffer?.id : undefined,
+    hasBanner: !isFiltered,
   });
+  const bannerOffer = offersQuery.data?.bannerOffer;
+  const destinationButton = (
+    <DestinationButton
+      destinationState={destinationState}
+      onPress={destinationSheet.open}
+    />
+  );
 
   const listHeader = (
     <View style={tw`gap-2`}>
       <LocationNotice location={filterState.location} />
-      {hasBanner && <FlightBanner today={today} />}
+      {bannerOffer && <FlightBanner offer={bannerOffer} />}
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
         <Section title={t(getHeadingKey(filters))} />
-        {!filters.near && (
-          <DestinationButton
-            destinationState={destinationState}
-            onPress={destinationSheet.open}
-          />
-        )}
+        {!filters.near && destinationButton}
       </View>
     </View>
   );
@@ -90,6 +88,7 @@ export function OfferListScreen({ isStudent, trip }: OfferListScreenProps) {
       </View>
       {isOffline && offersQuery.data === undefined ? (
         <OfflineResults
+          header={isFiltered ? null : destinationButton}
           storedOffers={storedOffers}
           filters={filters}
           today={today}

@@ -18,7 +18,7 @@ export function OffersScreen({ trip }: OffersScreenProps) {
   const program = programQuery.data?.program;
 
   if (program === 'student' || program === 'youth') {
-    return <OfferListScreen isStudent={program === 'student'} trip={trip} />;
+    return <OfferListScreen trip={trip} />;
   }
   return (
     <Screen
