@@ -37,6 +37,17 @@ test('opening the form does not refetch the upload limits', async () => {
   expect(api.listRequests('/support')).toHaveLength(requestCount);
 });
 
+test("a member's first expense starts in the currency of the group's latest", async () => {
+  await renderAppWithGroup();
+  await openGroup();
+
+  await pressButton('Add');
+
+  expect(
+    screen.getByRole('button', { name: 'Amount currency: JPY' })
+  ).toBeVisible();
+});
+
 describe('a new expense', () => {
   beforeEach(async () => {
     const groups = [buildGroup(), buildGroup({ id: 'group-2', name: 'Flat' })];

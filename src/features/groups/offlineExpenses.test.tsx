@@ -234,7 +234,7 @@ test('a saved expense stays listed if the connection fails before the refetch', 
   await addExpense('Taxi');
 
   expect(screen.getByRole('button', { name: /Taxi/ })).toHaveTextContent(
-    /You paid \$24\.00/
+    /You paid ¥24/
   );
 });
 

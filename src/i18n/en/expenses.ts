@@ -97,8 +97,8 @@ export const expenses = {
       "1 expense is saved on this phone, and isn't counted yet.",
     unsentNotice_other:
       "{{count}} expenses are saved on this phone, and aren't counted yet.",
-    unsentNoticeAction_one: 'See it',
-    unsentNoticeAction_other: 'See them',
+    unsentNoticeAction_one: 'See the expense',
+    unsentNoticeAction_other: 'See the expenses',
   },
   receipt: {
     add: 'Add a receipt',

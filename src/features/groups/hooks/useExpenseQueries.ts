@@ -46,6 +46,17 @@ export function useExpenses(groupId: string | null) {
   };
 }
 
+/** Returns the newest expense of a group, if the group's list is cached. */
+export function findLatestCachedExpense(
+  queryClient: QueryClient,
+  groupId: string
+): Expense | undefined {
+  const queryKey = queryKeys.expenses(groupId);
+  return listPageResults(
+    queryClient.getQueryData<InfiniteData<ExpensePage>>(queryKey)
+  )[0];
+}
+
 /** Inserts a new `expense` into its cached list, which then shows it even if no refetch succeeds. */
 export function insertCachedExpense(
   queryClient: QueryClient,

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useSession } from '../../../api';
 import { useStoredValue } from '../../../hooks';
 import type { StackRoutes } from '../../../navigation/routes';
@@ -6,6 +7,7 @@ import { useTripCurrency } from '../../trips';
 import type { ExpenseDraft } from '../expenseDraft';
 import { buildEmptyDraft, buildPurchaseDraft } from '../expenseRequests';
 import { useCurrencyLookup } from './useCurrencyLookup';
+import { findLatestCachedExpense } from './useExpenseQueries';
 import { useGroups } from './useGroupQueries';
 
 interface LastSelection {
@@ -25,6 +27,7 @@ export function useLastSelection() {
 export function useInitialDraft(
   params: StackRoutes['AddExpense']
 ): ExpenseDraft | undefined {
+  const queryClient = useQueryClient();
   const groups = useGroups();
   const tripCurrency = useTripCurrency();
   const lookUpCurrency = useCurrencyLookup();
@@ -41,8 +44,13 @@ export function useInitialDraft(
     const currency = lookUpCurrency(purchase.currency, purchase.amount);
     return buildPurchaseDraft(purchase, group, currency);
   }
+  // A member who has no trip of their own starts in the currency that the others use.
+  const groupCurrency =
+    group && group.id !== lastSelection.groupId
+      ? findLatestCachedExpense(queryClient, group.id)?.currency
+      : undefined;
   return buildEmptyDraft(
     group,
-    lookUpCurrency(tripCurrency ?? lastSelection.currency)
+    lookUpCurrency(tripCurrency ?? groupCurrency ?? lastSelection.currency)
   );
 }
