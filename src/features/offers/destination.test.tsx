@@ -6,8 +6,10 @@ import {
   openTab,
   pressButton,
   publishAccountChange,
+  readStoredText,
   renderApp,
 } from '../../../dev/testing';
+import { signOut } from '../../../dev/testing/authentication';
 import type { Schemas } from '../../api';
 
 type Api = ReturnType<typeof createInMemoryApi>;
@@ -99,6 +101,15 @@ test('a destination with no stored list can be changed back offline', async () =
   await chooseDestination(/^Japan/);
 
   expect(screen.getByText('For you')).toBeOnTheScreen();
+});
+
+test('signing out erases a chosen city', async () => {
+  const { services } = await openOffers({ hasTrip: false });
+  await chooseDestination(/^Paris/);
+
+  await signOut();
+
+  expect(await readStoredText(services.cacheStore)).not.toContain('Paris');
 });
 
 test('a new trip replaces a city that was chosen before it', async () => {

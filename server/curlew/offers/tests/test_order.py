@@ -10,6 +10,7 @@ STUDENT_FARE = {"category": "flights", "is_flight": True, "audience": "student",
     "query",
     [
         {},
+        {"countries": "JP"},
         {"category": "flights"},
         {"search": "flights"},
         {"category": "flights", "countries": "JP"},

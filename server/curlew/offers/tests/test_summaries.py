@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from curlew.offers.summaries import rebuild_summaries
+from curlew.offers.tests.csv_files import build_csv
 from curlew.offers.tests.helpers import create_offer, list_offers
 
 
@@ -47,6 +48,16 @@ def test_count_falls_at_expiry_without_an_import(api, clock):
     clock.shift(timedelta(days=1))
 
     assert get_counts(api)["studentCount"] == 1
+
+
+def test_count_follows_an_import_and_a_withdrawal(student_api, import_csv):
+    counts = []
+
+    for last_day in ("2099-01-01", "2020-01-01"):
+        import_csv(build_csv({"expires_at": last_day}))
+        counts.append(get_counts(student_api)["studentCount"])
+
+    assert counts == [1, 0]
 
 
 def test_cities_with_the_most_offers_are_first(student_api, cities):
