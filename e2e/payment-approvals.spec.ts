@@ -27,3 +27,15 @@ test('a challenge that is open when the app starts can be rejected', async ({
 
   await expect(getText(page, 'Payment rejected')).toBeVisible();
 });
+
+test('a challenge that is open when the app starts stays closed', async ({
+  page,
+}) => {
+  const user = await createUser({ balances: { AUD: '500' } });
+  await sendChallenge(user);
+
+  await openApp(page, user);
+  await getButton(page, 'Close').click();
+
+  await expect(getButton(page, 'Review payment')).toBeVisible();
+});

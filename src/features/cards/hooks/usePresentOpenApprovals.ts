@@ -1,16 +1,33 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { NavigationState } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useAppState } from '../../../hooks';
 import type { StackRoutes } from '../../../navigation/routes';
 import { useOpenApprovals } from './usePaymentApproval';
 
-function getShownApprovalId({ routes }: NavigationState): string | undefined {
+function getShownApprovalId(state?: NavigationState): string | undefined {
   // A tapped notification can open one approval above another.
-  const route = routes.filter(({ name }) => name === 'PaymentApproval').at(-1);
+  const route = state?.routes
+    .filter(({ name }) => name === 'PaymentApproval')
+    .at(-1);
   return (route?.params as StackRoutes['PaymentApproval'] | undefined)
     ?.approvalId;
+}
+
+/**
+ * `useNavigationState` can return a new value in a render that React discards, after which an
+ * effect that depends on the value does not run.
+ */
+function useShownApprovalId(): string | undefined {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (listener: () => void) => navigation.addListener('state', listener),
+    [navigation]
+  );
+  return useSyncExternalStore(subscribe, () =>
+    getShownApprovalId(navigation.getState())
+  );
 }
 
 /**
@@ -19,7 +36,7 @@ function getShownApprovalId({ routes }: NavigationState): string | undefined {
  */
 export function usePresentOpenApprovals(): void {
   const navigation = useNavigation();
-  const shownApprovalId = useNavigationState(getShownApprovalId);
+  const shownApprovalId = useShownApprovalId();
   const appState = useAppState();
   const {
     data: approvals,
