@@ -116,7 +116,6 @@ export type { DateRangePreset } from './overlays/DateRangeSheet';
 export { OptionSheet } from './overlays/OptionSheet';
 export { ToastProvider } from './overlays/ToastProvider';
 export { ToastRow } from './overlays/ToastRow';
-export { useToast } from '../hooks';
 export { SheetQueueProvider } from './overlays/SheetQueueProvider';
 export { useCopySecret } from './overlays/useCopySecret';
 export { useCopyText } from './overlays/useCopyText';

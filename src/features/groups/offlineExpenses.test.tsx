@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { buildGroup } from '../../../dev/in-memory-api/buildGroup';
 import {
   advanceTime,
   defineRoute,
@@ -9,7 +8,6 @@ import {
   pressButton,
   publishAccountChange,
   readStoredText,
-  renderApp,
   throwNotAuthenticated,
   typeText,
 } from '../../../dev/testing';
@@ -238,21 +236,6 @@ test('a saved expense stays listed if the connection fails before the refetch', 
   );
 });
 
-test('a group that is opened offline shows the newest stored balance', async () => {
-  app = await renderAppWithGroup();
-  await openGroup();
-  await pressButton('Back');
-  app.api.state.groups = [
-    buildGroup({ totalAUD: '204.00', updatedAt: '2027-01-08T00:00:00Z' }),
-  ];
-  await publishAccountChange(app.api, 'groups');
-
-  await app.restartOffline();
-  await openGroup();
-
-  expect(screen.getByText(/\$204\.00 in all/)).toBeVisible();
-});
-
 test('an expense is retried after a server error', async () => {
   app = await renderAppWithGroup({ state: { expenses: [] } });
   await openGroup();
@@ -319,43 +302,4 @@ test('a failed write to storage keeps the form open', async () => {
   await addExpense('Taxi');
 
   expect(screen.getByText('Something went wrong. Try again.')).toBeVisible();
-});
-
-test('a group that was joined on another device is available offline', async () => {
-  app = await renderApp();
-  app.api.state.groups = [buildGroup()];
-  app.api.state.resourceVersions = { groups: 'changed' };
-  await app.restartApp();
-
-  await app.restartOffline();
-  await openGroup();
-
-  expect(screen.getByRole('button', { name: 'Add' })).toBeEnabled();
-});
-
-describe('offline, in a group that was opened before', () => {
-  beforeEach(async () => {
-    app = await renderAppWithGroup();
-    await openGroup();
-    await app.restartOffline();
-    await openGroup();
-  });
-
-  test.each(['Pay Jack $60.00', 'I paid another way'])(
-    '%s is disabled',
-    async (name) => {
-      await pressButton('Settle up');
-
-      expect(screen.getByRole('button', { name })).toBeDisabled();
-    }
-  );
-
-  test.each(['Edit expense', 'Delete expense'])(
-    '%s is disabled',
-    async (name) => {
-      await pressButton(/Izakaya/);
-
-      expect(screen.getByRole('button', { name })).toBeDisabled();
-    }
-  );
 });

@@ -3,13 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
-import {
-  AppText,
-  ErrorNotice,
-  TextButton,
-  useToast,
-} from '../../../components';
-import { useSecondsUntil } from '../../../hooks';
+import { AppText, ErrorNotice, TextButton } from '../../../components';
+import { useSecondsUntil, useToast } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { useResendCode } from '../hooks/useResendCode';
 

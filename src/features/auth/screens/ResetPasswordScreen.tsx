@@ -11,9 +11,8 @@ import {
   ScreenIntro,
   inputPresets,
   newPasswordSchema,
-  useToast,
 } from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { useSchemaForm, useToast } from '../../../hooks';
 import { i18n } from '../../../i18n';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { RecoveryHelp } from '../components/RecoveryHelp';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useIsOffline } from '../../../api';
-import { SwitchRow, useToast } from '../../../components';
+import { SwitchRow } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { Card } from '../hooks/useCards';
 import { useUpdateCardControls } from '../hooks/useCardControls';
 

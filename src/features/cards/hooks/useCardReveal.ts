@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { unwrapResponse, useApi, useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useToast } from '../../../components';
 import {
   useAppState,
   useCaptureBlock,
   useHasLockOverlay,
   useHasPassed,
+  useToast,
 } from '../../../hooks';
 import { useStepUp } from '../../device-auth';
 

@@ -9,7 +9,7 @@ import {
   useApi,
 } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useStepUp } from '../../device-auth';
 import { getDeviceName } from '../tokenLabels';
 

@@ -6,7 +6,7 @@ import {
   unwrapResponse,
   useApi,
 } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useServices } from '../../../services';
 import { useStepUp } from '../../device-auth';
 import { getWalletName } from '../tokenLabels';

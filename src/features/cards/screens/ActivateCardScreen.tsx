@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { FormScreen, ScreenIntro, useToast } from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { FormScreen, ScreenIntro } from '../../../components';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { FourDigitField } from '../components/FourDigitField';
 import { PinFields } from '../components/PinFields';

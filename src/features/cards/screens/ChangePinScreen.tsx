@@ -1,12 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  FormScreen,
-  Screen,
-  ScreenIntro,
-  useToast,
-} from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { Button, FormScreen, Screen, ScreenIntro } from '../../../components';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ResetRestrictionNotice, useRestrictionEnd } from '../../account';
 import { CardRow } from '../components/CardRow';

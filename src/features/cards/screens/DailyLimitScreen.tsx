@@ -5,9 +5,8 @@ import {
   FormScreen,
   ScreenIntro,
   homeAmountSchema,
-  useToast,
 } from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { DailyLimitField } from '../components/DailyLimitField';
 import { useCard } from '../hooks/useCards';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
-import { ScreenIntro, useToast } from '../../../components';
+import { ScreenIntro } from '../../../components';
+import { useToast } from '../../../hooks';
 import { DeliveryForm } from '../components/DeliveryForm';
 import { useOrderPhysicalCard } from '../hooks/usePhysicalCard';
 import { useReturnToCardTab } from '../hooks/useReturnToCardTab';

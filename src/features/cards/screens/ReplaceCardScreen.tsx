@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
-import { ScreenIntro, TextButton, useToast } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { ScreenIntro, TextButton } from '../../../components';
+import { useDisclosure, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { CancellationSheet } from '../components/CancellationSheet';
 import { DeliveryForm } from '../components/DeliveryForm';

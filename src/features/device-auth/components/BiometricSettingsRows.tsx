@@ -1,8 +1,8 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
-import { IconBadge, ListRow, SwitchRow, useToast } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { IconBadge, ListRow, SwitchRow } from '../../../components';
+import { useDisclosure, useToast } from '../../../hooks';
 import { useCurrentUser } from '../../account';
 import { useBiometry } from '../hooks/useBiometry';
 import {

@@ -9,9 +9,8 @@ import {
   ListRow,
   RowGroup,
   Section,
-  useToast,
 } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { useDisclosure, useToast } from '../../../hooks';
 import { useRevokeGuestLink } from '../hooks/useGroupMutations';
 import { useShareGuestLink } from '../hooks/useShareGuestLink';
 import type { Group, Member } from '../types';

@@ -11,9 +11,8 @@ import {
   Notice,
   RowGroup,
   SwitchRow,
-  useToast,
 } from '../../../components';
-import { useDisclosure, useIsLargeText } from '../../../hooks';
+import { useDisclosure, useIsLargeText, useToast } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { getDebtStatus } from '../../../utils/debts';
 import { useCurrentTrip } from '../../trips';

@@ -9,9 +9,8 @@ import {
   RowGroup,
   Section,
   SkeletonRows,
-  useToast,
 } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { useDisclosure, useToast } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { formatAbsoluteAUD } from '../balances';
 import { useRejectPayment } from '../hooks/useGroupMutations';

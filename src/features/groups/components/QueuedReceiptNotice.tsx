@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
-import { Notice, useToast } from '../../../components';
+import { Notice } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useExpenseQueue } from '../hooks/useExpenseQueue';
 import type { QueuedExpense } from '../hooks/useExpenseQueue';
 

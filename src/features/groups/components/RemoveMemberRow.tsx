@@ -7,9 +7,8 @@ import {
   IconBadge,
   ListRow,
   RowGroup,
-  useToast,
 } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { useDisclosure, useToast } from '../../../hooks';
 import { getDebtStatus } from '../../../utils/debts';
 import { formatAbsoluteAUD } from '../balances';
 import { useRemoveMember } from '../hooks/useGroupMutations';

@@ -3,13 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import uuid from 'react-native-uuid';
-import {
-  IconBadge,
-  ListRow,
-  Pill,
-  Touchable,
-  useToast,
-} from '../../../components';
+import { IconBadge, ListRow, Pill, Touchable } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { formatRelativeDay } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';

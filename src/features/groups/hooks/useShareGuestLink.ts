@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useServices } from '../../../services';
 import { getMemberName } from '../memberLabels';
 import type { Group } from '../types';

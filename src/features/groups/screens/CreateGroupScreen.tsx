@@ -5,9 +5,8 @@ import {
   FormTextField,
   RowGroup,
   Section,
-  useToast,
 } from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useCurrentTrip } from '../../trips';
 import { NewMembersField } from '../components/NewMembersField';

@@ -4,12 +4,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOffline } from '../../../api';
-import {
-  IconButton,
-  QueryContent,
-  Screen,
-  useToast,
-} from '../../../components';
+import { IconButton, QueryContent, Screen } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { ConfirmButton } from '../components/ConfirmButton';

@@ -5,14 +5,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useIsOffline } from '../../../api';
-import {
-  IconBadge,
-  ListRow,
-  RowGroup,
-  Screen,
-  useToast,
-} from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { IconBadge, ListRow, RowGroup, Screen } from '../../../components';
+import { useDisclosure, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { closeSteps } from '../../money-actions';

@@ -1,6 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Notice, Screen, useToast } from '../../../components';
+import { EmptyState, Notice, Screen } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { ExpenseForm } from '../components/ExpenseForm';

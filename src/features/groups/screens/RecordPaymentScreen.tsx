@@ -5,9 +5,8 @@ import {
   FormScreen,
   FormSelectField,
   Notice,
-  useToast,
 } from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import {
   HOME_CURRENCY,

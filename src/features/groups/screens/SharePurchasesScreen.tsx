@@ -8,8 +8,8 @@ import {
   QueryContent,
   RowGroup,
   Screen,
-  useToast,
 } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { GroupFallbackScreen } from '../components/GroupFallbackScreen';
 import { ShareablePurchaseRow } from '../components/ShareablePurchaseRow';

@@ -8,7 +8,7 @@ import {
   useApi,
 } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 
 export type FundingCard = Schemas['FundingCard'];
 

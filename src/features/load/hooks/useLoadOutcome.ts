@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { invalidateResources } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { closeSteps } from '../../money-actions';
 import type { LoadStatus } from './useLoadStatus';

@@ -8,7 +8,7 @@ import {
   useApi,
 } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useStepUp } from '../../device-auth';
 
 export type LowBalanceRule = Schemas['LowBalanceRule'];

@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CancelledError } from '../../../api';
-import {
-  FormScreen,
-  FormTextField,
-  inputPresets,
-  useToast,
-} from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { FormScreen, FormTextField, inputPresets } from '../../../components';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { FundingCardPicker } from '../components/FundingCardPicker';
 import { PaymentSheet } from '../components/PaymentSheet';

@@ -9,9 +9,8 @@ import {
   RowGroup,
   Screen,
   SkeletonRows,
-  useToast,
 } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { useDisclosure, useToast } from '../../../hooks';
 import { PaymentSheet } from '../components/PaymentSheet';
 import { RemovableCardRow } from '../components/RemovableCardRow';
 import { useFundingCards } from '../hooks/useFundingCards';

@@ -8,9 +8,8 @@ import {
   Screen,
   Skeleton,
   WebPageScreen,
-  useToast,
 } from '../../../components';
-import { useAnnouncement, useDisclosure } from '../../../hooks';
+import { useAnnouncement, useDisclosure, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';

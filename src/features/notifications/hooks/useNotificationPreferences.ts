@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { PERSISTED, queryKeys, unwrapResponse, useApi } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 
 export function useNotificationPreferences() {
   const api = useApi();

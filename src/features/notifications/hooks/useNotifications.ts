@@ -12,7 +12,7 @@ import {
   useApi,
   useHomeSection,
 } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 
 export function useNotifications() {
   const api = useApi();

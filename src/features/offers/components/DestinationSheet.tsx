@@ -13,9 +13,8 @@ import {
   QueryContent,
   RowGroup,
   SearchField,
-  useToast,
 } from '../../../components';
-import { useDebouncedValue } from '../../../hooks';
+import { useDebouncedValue, useToast } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { useOfferCities } from '../hooks/useDestination';
 import type { DestinationState } from '../hooks/useDestination';

@@ -2,7 +2,8 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
-import { IconButton, useToast } from '../../../components';
+import { IconButton } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useSetOfferSaved } from '../hooks/useOffer';
 import { useMyOffers } from '../hooks/useStoredOffers';
 

@@ -1,13 +1,8 @@
 import Backpack from 'lucide-react-native/icons/backpack';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api';
-import {
-  AppText,
-  Button,
-  ErrorNotice,
-  Pill,
-  useToast,
-} from '../../../components';
+import { AppText, Button, ErrorNotice, Pill } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useChooseYouthCard } from '../hooks/useCardProgram';
 import { useOfferCounts } from '../hooks/useOffers';
 import { describeOfferCount } from '../offerCount';

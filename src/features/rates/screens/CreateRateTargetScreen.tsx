@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, Surface, useToast } from '../../../components';
+import { Screen, Surface } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { MoneyActionButton } from '../../money-actions';
 import { AutomaticSwapFields } from '../components/AutomaticSwapFields';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { DetailRow, ReceiptScreen, useToast } from '../../../components';
+import { DetailRow, ReceiptScreen } from '../../../components';
 import type { ButtonProps } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { PayoutReviewNotice } from '../components/PayoutReviewNotice';
 import { PaymentReceiptRows } from '../components/PaymentReceiptRows';

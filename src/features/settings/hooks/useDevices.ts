@@ -9,7 +9,7 @@ import {
   useSession,
 } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useCurrentUser } from '../../account';
 import { useDeleteDeviceSecrets } from '../../auth';
 

@@ -6,9 +6,8 @@ import {
   FormScreen,
   ScreenIntro,
   addressSchema,
-  useToast,
 } from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useCurrentUser } from '../../account';
 import { useChangeAddress } from '../hooks/useContactDetails';

@@ -7,9 +7,8 @@ import {
   currentPasswordSchema,
   inputPresets,
   newPasswordSchema,
-  useToast,
 } from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useChangePassword } from '../hooks/useChangePassword';
 

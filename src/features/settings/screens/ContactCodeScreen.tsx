@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { CodeEntryScreen } from '../../auth';
 import { useConfirmContact } from '../hooks/useContactDetails';

@@ -7,7 +7,7 @@ import {
   useApi,
 } from '../../../api';
 import type { Schemas } from '../../../api';
-import { useToast } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { Split } from '../types';
 
 const SHARE_TOAST_KEYS = {

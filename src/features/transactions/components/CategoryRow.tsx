@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
-import {
-  IconBadge,
-  OptionSheet,
-  PickerRow,
-  useToast,
-} from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { IconBadge, OptionSheet, PickerRow } from '../../../components';
+import { useDisclosure, useToast } from '../../../hooks';
 import {
   CATEGORY_BADGES,
   MERCHANT_CATEGORIES,

@@ -11,9 +11,8 @@ import {
   RowGroup,
   Screen,
   SwitchRow,
-  useToast,
 } from '../../../components';
-import { useSchemaForm } from '../../../hooks';
+import { useSchemaForm, useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useTheme } from '../../../theme';
 import { useAnnotation, useUpdateAnnotation } from '../hooks/useAnnotation';

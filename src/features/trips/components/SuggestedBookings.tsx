@@ -8,8 +8,8 @@ import {
   RowGroup,
   Section,
   TextButton,
-  useToast,
 } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';
 import { formatShortDate } from '../../../utils/dates';

@@ -7,9 +7,8 @@ import {
   FormTextField,
   IconButton,
   inputPresets,
-  useToast,
 } from '../../../components';
-import { useDisclosure, useSchemaForm } from '../../../hooks';
+import { useDisclosure, useSchemaForm, useToast } from '../../../hooks';
 import { useDeleteTrip, useSaveTrip } from '../hooks/useTrips';
 import { buildTripFormValues, tripSchema } from '../tripSchema';
 import type { Trip, TripFormOptions } from '../types';

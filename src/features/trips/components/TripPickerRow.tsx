@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../api';
 import type { Schemas } from '../../../api';
-import { PickerRow, useToast } from '../../../components';
-import { useDisclosure } from '../../../hooks';
+import { PickerRow } from '../../../components';
+import { useDisclosure, useToast } from '../../../hooks';
 import { useAssignTrip } from '../hooks/useTripMembership';
 import type { TripRecord } from '../hooks/useTripMembership';
 import type { Trip } from '../types';

@@ -6,8 +6,8 @@ import {
   BrandPanel,
   LargeAmount,
   Touchable,
-  useToast,
 } from '../../../components';
+import { useToast } from '../../../hooks';
 import { useServices } from '../../../services';
 import { useTheme } from '../../../theme';
 import { HOME_CURRENCY } from '../../../utils/currencies';

@@ -1,11 +1,7 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  QueryContent,
-  Screen,
-  useToast,
-} from '../../../components';
+import { EmptyState, QueryContent, Screen } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { CashCountForm } from '../components/CashCountForm';
 import { useTrip } from '../hooks/useTrip';

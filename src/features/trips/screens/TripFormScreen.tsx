@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { QueryContent, Screen, useToast } from '../../../components';
+import { QueryContent, Screen } from '../../../components';
+import { useToast } from '../../../hooks';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { TripForm } from '../components/TripForm';
 import { useTripFormOptions } from '../hooks/useTrips';

@@ -10,8 +10,8 @@ import {
   DiscardGuard,
   FileField,
   Notice,
-  useToast,
 } from '../../../../components';
+import { useToast } from '../../../../hooks';
 import type { PickedFile } from '../../../../services';
 import { useTheme } from '../../../../theme';
 import { formatFileSize } from '../../../../utils/files';

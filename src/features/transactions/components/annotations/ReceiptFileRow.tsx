@@ -8,9 +8,8 @@ import {
   IconButton,
   ListRow,
   useExportUploadedFile,
-  useToast,
 } from '../../../../components';
-import { useDisclosure } from '../../../../hooks';
+import { useDisclosure, useToast } from '../../../../hooks';
 import { useTheme } from '../../../../theme';
 import { formatShortDate } from '../../../../utils/dates';
 import { formatFileSize } from '../../../../utils/files';
