@@ -9,7 +9,7 @@ from django.db.models import QuerySet, Sum
 from django.utils import timezone
 
 from curlew.core.currencies import HOME_CURRENCY
-from curlew.core.money import ZERO, format_money
+from curlew.core.money import ZERO, format_app_money
 from curlew.ledger.models import Transaction
 from curlew.sends.models import NewCardPayment, PayoutState
 from curlew.users.models import User
@@ -18,7 +18,7 @@ NEW_CARD_PERIOD = timedelta(days=1)
 MAX_UNREVIEWED_TOTAL_AUD = Decimal(1000)
 REVIEW_REASON = (
     "To stop card fraud, we check bank transfers that add up to more than "
-    f"{format_money(MAX_UNREVIEWED_TOTAL_AUD, HOME_CURRENCY)} within a day of money arriving "
+    f"{format_app_money(MAX_UNREVIEWED_TOTAL_AUD, HOME_CURRENCY)} within a day of money arriving "
     "from a newly added card, directly or through someone else."
 )
 

@@ -159,6 +159,10 @@ def test_limits_give_the_threshold_and_the_reason(api, new_card):
     assert (limits["reviewThresholdAUD"], limits["reviewReason"]) == ("600.00", REVIEW_REASON)
 
 
+def test_review_reason_uses_the_app_amount_format(api, payout):
+    assert "more than $1,000.00 within" in fetch_review_reason(api, payout)
+
+
 def test_payout_in_review_is_debited(user, payout):
     assert get_balance(user) == 5000
 
