@@ -84,6 +84,16 @@ test('a load in review says why it is not in the wallet', async () => {
   expect(screen.getByText(/over your load limit/)).toBeVisible();
 });
 
+test('Done on a load in review returns to Home', async () => {
+  const { api } = await submitChallengedLoad();
+  api.state.load = buildLoadStatus('in_review');
+  await navigatePage(challenge!.returnUrl);
+
+  await pressButton('Done');
+
+  expect(screen.getByText(/Total balance/)).toBeVisible();
+});
+
 test('a load in review is not polled', async () => {
   const { api } = await submitChallengedLoad();
   api.state.load = buildLoadStatus('in_review');

@@ -2,6 +2,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   ConfirmSheet,
   EmptyState,
   QueryContent,
@@ -23,7 +24,7 @@ export function LoadStatusScreen({
   navigation,
   route,
 }: StackScreenProps<'LoadStatus'>) {
-  const { t } = useTranslation('load');
+  const { t } = useTranslation(['load', 'common']);
   const { tw } = useTheme();
   const { showErrorToast } = useToast();
   // The bank's page ends at `returnUrl` whatever its outcome, which only the server can tell.
@@ -86,7 +87,20 @@ export function LoadStatusScreen({
     onPress: () => setHasReturned(false),
   } as const;
   return (
-    <Screen title={t('title')} headerVariant="close">
+    <Screen
+      title={t('title')}
+      headerVariant="close"
+      footer={
+        load?.status === 'in_review' && (
+          <Button
+            label={t('common:actions.done')}
+            onPress={() =>
+              navigation.dispatch(closeSteps(['Load', 'LoadStatus']))
+            }
+          />
+        )
+      }
+    >
       <QueryContent query={loadQuery} skeleton={<Skeleton style={tw`h-48`} />}>
         {({ amount }) => (
           <EmptyState
