@@ -89,7 +89,7 @@ test('card controls', async ({ page, context }) => {
     reason: 'lost',
   });
   await context.setOffline(false);
-  await expect(getButton(page, 'See my cards')).toBeVisible();
+  await expect(getButton(page, 'See your cards')).toBeVisible();
   await captureScreen(page, 'cards-controls-cancelled');
 });
 

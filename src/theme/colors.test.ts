@@ -1,4 +1,4 @@
-import { darkColors, lightColors } from './colors';
+import { themes } from './themes';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const BADGE_OPACITY = 0.14;
@@ -32,25 +32,26 @@ function computeContrast(foreground, background) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each([
-  ['dark', darkColors],
-  ['light', lightColors],
-])('in the %s colour scheme', (_, colors) => {
-  describe.each(['background', 'surface'])('on %s', (backgroundName) => {
-    const background = parseColor(colors[backgroundName]);
+describe.each(Object.values(themes))(
+  'in the $colorScheme colour scheme',
+  ({ colors, tints }) => {
+    describe.each(['background', 'surface'])('on %s', (backgroundName) => {
+      const background = parseColor(colors[backgroundName]);
 
-    test.each(TEXT_COLORS)(
-      '%s meets WCAG AA, even on its own badge',
-      (name) => {
-        const foreground = parseColor(colors[name]);
-        const badge = background.map(
-          (value, index) => value + (foreground[index] - value) * BADGE_OPACITY
-        );
+      test.each(TEXT_COLORS)(
+        '%s meets WCAG AA, even on its own badge',
+        (name) => {
+          const foreground = parseColor(colors[name]);
+          const tint = parseColor(tints[name]);
+          const badge = background.map(
+            (value, index) => value + (tint[index] - value) * BADGE_OPACITY
+          );
 
-        expect(computeContrast(foreground, badge)).toBeGreaterThanOrEqual(
-          MIN_TEXT_CONTRAST
-        );
-      }
-    );
-  });
-});
+          expect(computeContrast(foreground, badge)).toBeGreaterThanOrEqual(
+            MIN_TEXT_CONTRAST
+          );
+        }
+      );
+    });
+  }
+);

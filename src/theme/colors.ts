@@ -50,6 +50,21 @@ export const lightColors: Colors = {
   'white': darkColors.white,
 };
 
+/** Translucent fills use saturated hues, because the dark text colours look grey at low opacity. */
+export const lightTints: Colors = {
+  ...lightColors,
+  'text': '#1c3358',
+  'text-muted': '#566c90',
+  'accent': '#0a64ff',
+  'success': '#00b347',
+  'warning': '#ff8c00',
+  'danger': '#ff2d20',
+  'food': '#ff8c00',
+  'drinks': '#f0148c',
+  'transport': '#00b3ad',
+  'accommodation': '#7a33ff',
+};
+
 /** The same in both colour schemes. */
 export const gradients = {
   virtualCard: ['#12306e', '#2458c4', '#4f8cf5'],

@@ -7,8 +7,8 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { background: 'bg-accent', textColor: 'on-accent' },
-  secondary: { background: 'bg-text/8', textColor: 'text' },
-  danger: { background: 'bg-danger/12', textColor: 'danger' },
+  secondary: { background: 'bg-tint-text/8', textColor: 'text' },
+  danger: { background: 'bg-tint-danger/12', textColor: 'danger' },
 } as const;
 
 export interface ButtonProps {

@@ -43,7 +43,7 @@ export function PickedFileList({
             <Image
               aria-hidden
               source={{ uri: file.uri }}
-              style={tw`size-11 rounded-lg bg-surface-raised`}
+              style={tw`size-11 rounded-lg border border-border bg-surface-raised`}
             />
           ) : (
             <IconBadge icon={FileText} size={44} />

@@ -28,7 +28,7 @@ export function Avatar({
   color = deriveColor(name),
   size = 40,
 }: AvatarProps) {
-  const { colors, tw } = useTheme();
+  const { tints, tw } = useTheme();
 
   return (
     <View
@@ -38,7 +38,7 @@ export function Avatar({
         {
           width: size,
           height: size,
-          backgroundColor: addOpacity(colors[color]),
+          backgroundColor: addOpacity(tints[color]),
         },
       ]}
     >

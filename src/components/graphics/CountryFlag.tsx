@@ -22,6 +22,8 @@ export function CountryFlag({ countryCode, size = 40 }: CountryFlagProps) {
       style={[tw`overflow-hidden rounded-full`, { width: size, height: size }]}
     >
       <SvgXml xml={flagSvg} width={size} height={size} />
+      {/* The outline separates a white flag from a light background. */}
+      <View style={tw`absolute inset-0 rounded-full border border-black/10`} />
     </View>
   );
 }

@@ -14,7 +14,7 @@ export function IconBadge({
   color = 'accent',
   size = 40,
 }: IconBadgeProps) {
-  const { colors, tw } = useTheme();
+  const { colors, tints, tw } = useTheme();
 
   return (
     <View
@@ -24,7 +24,7 @@ export function IconBadge({
         {
           width: size,
           height: size,
-          backgroundColor: addOpacity(colors[color]),
+          backgroundColor: addOpacity(tints[color]),
         },
       ]}
     >

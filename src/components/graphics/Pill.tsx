@@ -9,13 +9,13 @@ interface PillProps {
 }
 
 export function Pill({ label, color }: PillProps) {
-  const { colors, tw } = useTheme();
+  const { tints, tw } = useTheme();
 
   return (
     <View
       style={[
         tw`rounded-2xl px-3 py-1`,
-        { backgroundColor: addOpacity(colors[color]) },
+        { backgroundColor: addOpacity(tints[color]) },
       ]}
     >
       <AppText variant="badge" color={color} style={tw`text-center`}>

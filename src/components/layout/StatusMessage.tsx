@@ -19,14 +19,14 @@ export function StatusMessage({
   title,
   message,
 }: StatusMessageProps) {
-  const { colors, tw } = useTheme();
+  const { tints, tw } = useTheme();
 
   return (
     <View style={tw`grow justify-center gap-2 pb-3`}>
       <View
         style={[
           tw`mb-2 self-center rounded-full p-3`,
-          { backgroundColor: addOpacity(colors[color], 0.06) },
+          { backgroundColor: addOpacity(tints[color], 0.06) },
         ]}
       >
         <IconBadge icon={icon} color={color} size={76} />

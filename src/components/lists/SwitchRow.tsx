@@ -34,7 +34,7 @@ export function SwitchRow({
           <View
             style={tw.style(
               'w-[50px] rounded-full p-0.5',
-              isOn ? 'items-end bg-accent' : 'bg-text/25'
+              isOn ? 'items-end bg-accent' : 'bg-tint-text/25'
             )}
           >
             <View

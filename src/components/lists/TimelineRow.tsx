@@ -37,9 +37,13 @@ export function TimelineRow({
         leading={
           // The negative margin extends the lines through the row's padding.
           <View style={tw`-my-2.5 items-center gap-1 self-stretch`}>
-            <View style={tw.style('w-0.5 grow', !isFirst && 'bg-text/25')} />
+            <View
+              style={tw.style('w-0.5 grow', !isFirst && 'bg-tint-text/25')}
+            />
             <IconBadge icon={icon} color={isComplete ? color : 'text-muted'} />
-            <View style={tw.style('w-0.5 grow', !isLast && 'bg-text/25')} />
+            <View
+              style={tw.style('w-0.5 grow', !isLast && 'bg-tint-text/25')}
+            />
           </View>
         }
       />

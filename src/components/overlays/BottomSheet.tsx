@@ -41,7 +41,7 @@ function showKeyboardForFocusedInput(): void {
 
 /** A sheet that opens while another is open waits until that one has closed. */
 export function BottomSheet(props: BottomSheetProps) {
-  const { tw } = useTheme();
+  const { backdropOpacity, tw } = useTheme();
   const { isVisible, onHidden, canInterrupt = false } = props;
   const isInsideSheet = useContext(SheetStateContext) !== null;
   const { isPresented, interruptions, releaseModal } = useQueuedSheet({
@@ -70,6 +70,7 @@ export function BottomSheet(props: BottomSheetProps) {
       accessibilityViewIsModal
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
+      backdropOpacity={backdropOpacity}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       deviceWidth={width}

@@ -23,7 +23,7 @@ interface ConnectionBannerProps {
 /** Says that the screen shows cached data, because the app is offline or a refresh failed. */
 export function ConnectionBanner({ query }: ConnectionBannerProps) {
   const { t } = useTranslation();
-  const { colors, tw } = useTheme();
+  const { colors, tints, tw } = useTheme();
   const isOffline = useIsOffline();
   if (!isOffline && !query?.isRefetchError) {
     return null;
@@ -34,7 +34,7 @@ export function ConnectionBanner({ query }: ConnectionBannerProps) {
       aria-live="polite"
       style={[
         tw`mx-5 mb-3 min-h-10 flex-row items-center gap-2.5 rounded-control px-3.5`,
-        { backgroundColor: addOpacity(colors.warning) },
+        { backgroundColor: addOpacity(tints.warning) },
       ]}
     >
       <WifiOff size={18} color={colors.warning} />

@@ -28,7 +28,7 @@ export function Notice({
   message,
   action,
 }: NoticeProps) {
-  const { colors, tw } = useTheme();
+  const { colors, tints, tw } = useTheme();
   const Icon = ICONS[color];
   return (
     <View
@@ -37,7 +37,7 @@ export function Notice({
           'flex-row gap-2.5 rounded-control px-3.5 pt-3',
           !action && 'pb-3'
         ),
-        { backgroundColor: addOpacity(colors[color], 0.12) },
+        { backgroundColor: addOpacity(tints[color], 0.12) },
       ]}
     >
       <Icon size={18} color={colors[color]} style={tw`mt-px`} />

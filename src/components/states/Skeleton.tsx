@@ -33,6 +33,8 @@ export function Skeleton({ style }: SkeletonProps) {
   }, [isReducedMotion, opacity]);
 
   return (
-    <Animated.View style={[tw`rounded-card bg-text/8`, style, { opacity }]} />
+    <Animated.View
+      style={[tw`rounded-card bg-tint-text/8`, style, { opacity }]}
+    />
   );
 }

@@ -11,7 +11,7 @@ export const cards = {
   notFound: {
     title: 'This card has been cancelled',
     message: 'Your money is still in your wallets.',
-    action: 'See my cards',
+    action: 'See your cards',
   },
   cancellation: {
     date: 'Cancelled',

@@ -103,7 +103,7 @@ export const groups = {
   },
   guestLink: {
     title: 'Their web link',
-    hint: 'Anyone with the link sees the balance and expenses of {{name}}, with no account.',
+    hint: "Anyone with the link can see {{name}}'s balance and expenses, without an account.",
     share: 'Share their link',
     create: 'Create and share a new link',
     message: "{{name}}, here's your balance in {{groupName}}: {{url}}",

@@ -49,7 +49,7 @@ export const notifications = {
     },
     account: {
       title: 'Your account',
-      description: 'Support, card delivery, student ID',
+      description: 'Support, cards, student ID',
     },
     security: { title: 'Security', description: 'Sign-ins and approvals' },
   },

@@ -12,7 +12,7 @@ interface FrozenBannerProps {
 /** Renders nothing unless the server has confirmed that the card is frozen. */
 export function FrozenBanner({ cardId }: FrozenBannerProps) {
   const { t } = useTranslation('secureCard');
-  const { colors, tw } = useTheme();
+  const { colors, tints, tw } = useTheme();
   const card = useCard(cardId);
   if (card?.state !== 'frozen' || card.last4 === null) {
     return null;
@@ -21,7 +21,7 @@ export function FrozenBanner({ cardId }: FrozenBannerProps) {
     <View
       style={[
         tw`flex-row items-center gap-2.5 rounded-control px-3.5 py-3`,
-        { backgroundColor: addOpacity(colors.accent, 0.12) },
+        { backgroundColor: addOpacity(tints.accent, 0.12) },
       ]}
     >
       <Snowflake size={18} color={colors.accent} />

@@ -19,7 +19,7 @@ export function CashbackTotalsPanel({ summary }: CashbackTotalsPanelProps) {
   const isRow = !useIsLargeText();
 
   return (
-    <Surface style={tw`gap-3 bg-success/10 pt-5`}>
+    <Surface style={tw`gap-3 bg-tint-success/10 pt-5`}>
       <View accessible>
         <View style={tw`flex-row items-center justify-center gap-1.5`}>
           <BadgePercent size={18} color={colors.success} />

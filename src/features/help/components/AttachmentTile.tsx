@@ -37,7 +37,7 @@ export function AttachmentTile({ attachment }: AttachmentTileProps) {
         <Image
           aria-hidden
           source={{ uri: thumbnailDataUri }}
-          style={tw`size-28 rounded-2xl bg-surface`}
+          style={tw`size-28 rounded-2xl border border-border bg-surface`}
         />
       </Touchable>
     );

@@ -8,7 +8,6 @@ export function HomeSkeleton() {
 
   return (
     <>
-      <Skeleton style={tw`mt-3 h-5 w-20`} />
       <View style={tw`h-19 flex-row gap-2`}>
         <Skeleton style={tw`flex-1 rounded-2xl`} />
         <Skeleton style={tw`flex-1 rounded-2xl`} />

@@ -35,7 +35,7 @@ export function FilePreview({
       aria-label={t('files.preview')}
       source={{ uri: portraitUri }}
       style={[
-        tw`rounded-full bg-surface-raised`,
+        tw`rounded-full border border-border bg-surface-raised`,
         { width: PREVIEW_SIZE, height: PREVIEW_SIZE },
       ]}
     />

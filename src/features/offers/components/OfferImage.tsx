@@ -17,7 +17,7 @@ export function OfferImage({
   iconSize,
   style,
 }: OfferImageProps) {
-  const { colors, tw } = useTheme();
+  const { colors, tints, tw } = useTheme();
   // The list recycles rows, so a boolean would carry over to another offer.
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const { icon: Icon, color } = CATEGORY_BADGES[category];
@@ -27,7 +27,7 @@ export function OfferImage({
       aria-hidden
       style={[
         tw`items-center justify-center overflow-hidden`,
-        { backgroundColor: addOpacity(colors[color]) },
+        { backgroundColor: addOpacity(tints[color]) },
         style,
       ]}
     >

@@ -16,7 +16,7 @@ interface OfferUsageControlProps {
 
 export function OfferUsageControl({ offer }: OfferUsageControlProps) {
   const { t } = useTranslation('offers');
-  const { colors, tw } = useTheme();
+  const { colors, tints, tw } = useTheme();
   const { showToast, showErrorToast } = useToast();
   const isOffline = useIsOffline();
   const setOfferUsed = useSetOfferUsed(offer.id);
@@ -46,7 +46,7 @@ export function OfferUsageControl({ offer }: OfferUsageControlProps) {
     <View
       style={[
         tw`min-h-[54px] flex-row items-center gap-2.5 rounded-control px-4`,
-        { backgroundColor: addOpacity(colors.success) },
+        { backgroundColor: addOpacity(tints.success) },
       ]}
     >
       <CircleCheck size={20} color={colors.success} />

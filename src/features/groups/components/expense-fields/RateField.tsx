@@ -40,7 +40,7 @@ export function RateField({ isReadOnly }: RateFieldProps) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {(isExpanded || draft.unitsPerAUD !== '') && (
-        <View style={tw`pb-2.5`}>
+        <View style={tw`pb-2.5 pt-2`}>
           <FormTextField
             numberFormat={{ referenceRate: unitsPerAUD }}
             name="unitsPerAUD"

@@ -17,7 +17,7 @@ export function ReceiptThumbnail({ receiptFile }: ReceiptThumbnailProps) {
     <Image
       aria-hidden
       source={{ uri }}
-      style={tw`size-10 rounded-lg bg-surface-raised`}
+      style={tw`size-10 rounded-lg border border-border bg-surface-raised`}
     />
   );
 }
