@@ -43,8 +43,8 @@ test('a trip under way', async ({ page, context }) => {
   await getButton(page, /^Chez Margot/).click();
   await getButton(page, /^Trip:/).click();
   await captureScreen(page, 'trips-move-purchase');
-  await page.reload();
-  await getButton(page, /^France/).waitFor();
+  // A response that arrives after `setOffline` would mean online.
+  await page.reload({ waitUntil: 'networkidle' });
   await context.setOffline(true);
   await getButton(page, /^France/).click();
   await captureWhenVisible(page, /^You're offline/, 'trips-detail-offline');
