@@ -50,7 +50,7 @@ export const lightColors: Colors = {
   'white': darkColors.white,
 };
 
-/** Translucent fills use saturated hues, because the dark text colours look grey at low opacity. */
+/** Fills use saturated hues, because the dark text colours look grey at low opacity. */
 export const lightTints: Colors = {
   ...lightColors,
   'text': '#1c3358',

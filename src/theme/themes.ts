@@ -7,7 +7,7 @@ import type { Colors } from './colors';
 export interface Theme {
   colorScheme: 'dark' | 'light';
   colors: Colors;
-  /** The base of a translucent fill for each colour. In `tw`, it is `bg-tint-danger/12`. */
+  /** The hue of each colour for fills, such as badges. In `tw`, it is `bg-tint-danger/12`. */
   tints: Colors;
   backdropOpacity: number;
   tw: TailwindFn;

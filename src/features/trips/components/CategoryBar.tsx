@@ -9,7 +9,7 @@ interface CategoryBarProps {
 
 /** Hidden from screen readers: CategoryBreakdown's rows state the same percentages. */
 export function CategoryBar({ categories }: CategoryBarProps) {
-  const { colors, tw } = useTheme();
+  const { tints, tw } = useTheme();
 
   return (
     <View aria-hidden style={tw`mb-1.5 mt-3 h-2.5 flex-row gap-0.5`}>
@@ -20,7 +20,7 @@ export function CategoryBar({ categories }: CategoryBarProps) {
             tw`min-w-2.5 rounded-full`,
             {
               flexGrow: percent,
-              backgroundColor: colors[CATEGORY_BADGES[category].color],
+              backgroundColor: tints[CATEGORY_BADGES[category].color],
             },
           ]}
         />
