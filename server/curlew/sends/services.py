@@ -8,7 +8,7 @@ from django.db.transaction import atomic
 
 from curlew.core.currencies import HOME_CURRENCY
 from curlew.core.errors import InvalidFieldError
-from curlew.core.money import ZERO, get_minor_unit
+from curlew.core.money import ZERO, get_minor_unit, round_half_up
 from curlew.ledger.journal import (
     InsufficientFundsError,
     build_wallet_posting,
@@ -120,6 +120,14 @@ def _compute_cap_amount(order: PaymentOrder) -> Decimal:
     return max(amount_aud, get_minor_unit(HOME_CURRENCY))
 
 
+def _compute_debit_value(order: PaymentOrder, swap: Swap | None, amount_aud: Decimal) -> Decimal:
+    """Return the AUD that `swap` sold, plus the unswapped part of the indicative `amount_aud`."""
+    if swap is None or swap.terms.from_currency != HOME_CURRENCY:
+        return amount_aud
+    unswapped_aud = amount_aud * (order.amount - swap.terms.buy_amount) / order.amount
+    return swap.terms.sell_amount + round_half_up(unswapped_aud, HOME_CURRENCY)
+
+
 def _authorize_payment(sender: User, payee: Payee, order: PaymentOrder) -> Decimal:
     """Raise unless the locked `sender` may pay `order`, and return its AUD value for the cap."""
     # `post_entry` enforces the balance. This earlier check precedes the step-up prompt.
@@ -169,7 +177,7 @@ def pay_user(
         wallet=from_wallet,
         kind=debit_kind,
         amount=-order.amount,
-        value_aud=amount_aud,
+        value_aud=_compute_debit_value(order, swap, amount_aud),
         counterparty_name=recipient.public_name,
         reference=order.reference,
     )

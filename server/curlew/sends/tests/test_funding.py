@@ -1,7 +1,12 @@
+from decimal import Decimal
+
 import pytest
 
+from curlew.core.money import round_up
 from curlew.sends.tests.helpers import get_remaining_cap, post_bank_send, post_send
+from curlew.swaps.models import Quote
 from curlew.swaps.tests.helpers import request_quote
+from curlew.transaction_history.tests.helpers import list_values
 from dev.testing.factories import fund_wallet, get_balance
 
 pytestmark = pytest.mark.usefixtures("funded_aud_wallet")
@@ -34,6 +39,22 @@ def test_receipt_includes_the_swap(api, other_user):
     swap = send_4500_yen(api, other_user, create_yen_quote(api, "4500")).json()["swap"]
 
     assert (swap["fromCurrency"], swap["sellAmount"]) == ("AUD", "45.00")
+
+
+@pytest.mark.parametrize(("held_yen", "expected_value"), [(0, "45.46"), (4000, "45.06")])
+def test_row_is_worth_the_swapped_aud_plus_the_held_money(
+    api, user, other_user, held_yen, expected_value
+):
+    if held_yen:
+        fund_wallet(user, str(held_yen), "JPY")
+    quote = create_yen_quote(api, str(4500 - held_yen))
+    # Unlike the indicative rate of 100, this rate leaves a fraction of a cent to round up.
+    sell_amount = round_up(Decimal(4500 - held_yen) / 99, "AUD")
+    Quote.objects.filter(id=quote["id"]).update(rate=99, sell_amount=sell_amount)
+
+    send_4500_yen(api, other_user, quote)
+
+    assert list_values(api, "valueAUD", kind="send") == [expected_value]
 
 
 def test_quote_for_an_outdated_shortfall_is_rejected(api, user, other_user):
