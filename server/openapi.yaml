@@ -2234,6 +2234,7 @@ paths:
             - totalBalance
             - holds
             - recentTransactions
+            - recentExpenses
             - cashbackSummary
             - cards
             - openPaymentApprovals
@@ -9103,6 +9104,12 @@ components:
             $ref: '#/components/schemas/Hold'
         recentTransactions:
           $ref: '#/components/schemas/RecentTransactions'
+        recentExpenses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Expense'
+          description: The caller's cash expenses that can be among the five newest
+            rows.
         cashbackSummary:
           $ref: '#/components/schemas/CashbackSummary'
         cards:

@@ -10,6 +10,7 @@ import {
   stallRequests,
 } from '../support/screenshots';
 import { createUser, payWithCard, sendCardEvent } from '../support/server';
+import { addPersonalExpense } from '../support/trips';
 
 test('home', async ({ page, context }) => {
   const user = await createUser(TYPICAL_USER);
@@ -25,6 +26,20 @@ test('home', async ({ page, context }) => {
   await context.setOffline(false);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'home-refresh-failed');
+});
+
+test('home with a cash expense', async ({ page }) => {
+  const user = await createUser(TYPICAL_USER);
+  await payWithCard(user, TOKYO_TRAIN);
+  await addPersonalExpense(user, {
+    title: 'Shrine entry',
+    amount: '500',
+    currency: 'JPY',
+  });
+  await payWithCard(user);
+  await openApp(page, user);
+  await expect(getButton(page, /^Shrine entry/)).toBeVisible();
+  await captureScreen(page, 'home-cash-expense');
 });
 
 test('home with no money', async ({ page }) => {

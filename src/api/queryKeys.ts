@@ -65,6 +65,7 @@ export const queryKeys = {
   recentParticipants: ['recentParticipants'],
 
   // Groups
+  recentExpenses: ['recentExpenses'],
   groupOverview: ['groupOverview'],
   groupLimits: ['groupLimits'],
   groupChanges: (filters: object) => ['groupChanges', filters],

@@ -81,6 +81,8 @@ const QUERY_RESOURCES: Record<QueryName, Resource[]> = {
   groupTrip: ['trips'],
   // A group's first page includes the purchases that are not yet shared.
   expenses: ['groups', 'ledger', 'splits'],
+  // It omits the expenses that newer transactions displace from Home.
+  recentExpenses: ['groups', 'ledger'],
   expense: ['groups'],
   // That of a shared purchase is the purchase's.
   expenseAnnotation: ['groups', 'ledger'],

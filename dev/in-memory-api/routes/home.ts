@@ -21,6 +21,13 @@ const SECTION_READERS: Record<
     ) as CursorPage<unknown>;
     return { results, hasOlderRows: nextCursor !== null };
   },
+  recentExpenses: (_, { expenses }) =>
+    expenses.filter(
+      ({ groupId, payerMemberId, paymentMethod, isDeleted }) =>
+        (groupId === null || payerMemberId === 'mia') &&
+        paymentMethod === 'cash' &&
+        !isDeleted
+    ),
   cashbackSummary: (read) => read('/cashback'),
   cards: (read) => read('/cards'),
   openPaymentApprovals: (read) => read('/payment-approvals'),

@@ -187,6 +187,16 @@ class Expense(BaseModel):
                 condition=Q(deleted_at=None, group=None),
                 name="expense_personal_by_author",
             ),
+            models.Index(
+                fields=["author", "-sort_key", "-id"],
+                condition=Q(deleted_at=None, group=None, payment_method=PaymentMethod.CASH),
+                name="expense_cash_by_author",
+            ),
+            models.Index(
+                fields=["payer_member", "-sort_key", "-id"],
+                condition=Q(deleted_at=None, payment_method=PaymentMethod.CASH),
+                name="expense_cash_by_payer",
+            ),
         ]
         constraints = [
             models.UniqueConstraint(

@@ -5,6 +5,7 @@ from typing import Any
 
 from curlew.cards.selectors import list_uncancelled_cards
 from curlew.cashback.selectors import get_cashback_summary
+from curlew.home.recent_expenses import list_recent_expenses
 from curlew.ledger.selectors import TotalBalance, ValuedWallet, list_valued_wallets, sum_wallets
 from curlew.loads.selectors import list_challenged_loads
 from curlew.notifications.selectors import count_unread_notifications
@@ -64,6 +65,7 @@ SECTION_SELECTORS: dict[str, Callable[[HomeContext], object]] = {
     "total_balance": lambda context: context.total_balance,
     "holds": lambda context: list_open_holds(user=context.user),
     "recent_transactions": lambda context: _get_recent_transactions(context.user),
+    "recent_expenses": lambda context: list_recent_expenses(user=context.user),
     "cashback_summary": lambda context: get_cashback_summary(user=context.user),
     "cards": lambda context: list_uncancelled_cards(user=context.user),
     "open_payment_approvals": lambda context: list_open_approvals(user=context.user),

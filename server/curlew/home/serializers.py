@@ -3,6 +3,7 @@ from rest_framework import serializers
 from curlew.cards.serializers import CardSerializer
 from curlew.cashback.serializers import CashbackSummarySerializer
 from curlew.core.serializers import CamelCaseSerializer, convert_to_camel_case
+from curlew.groups.serializers.expenses import ExpenseSerializer
 from curlew.home.selectors import SECTION_SELECTORS
 from curlew.ledger.serializers import TotalBalanceSerializer, WalletSerializer
 from curlew.loads.serializers import ChallengedLoadSerializer
@@ -51,6 +52,11 @@ class HomeSerializer(CamelCaseSerializer):
     total_balance = TotalBalanceSerializer(required=False)
     holds = HoldSerializer(many=True, required=False)
     recent_transactions = RecentTransactionsSerializer(required=False)
+    recent_expenses = ExpenseSerializer(
+        many=True,
+        required=False,
+        help_text="The caller's cash expenses that can be among the five newest rows.",
+    )
     cashback_summary = CashbackSummarySerializer(required=False)
     cards = CardSerializer(many=True, required=False)
     open_payment_approvals = PaymentApprovalSerializer(many=True, required=False)

@@ -12,4 +12,5 @@ class HomeView(APIView):
     @extend_schema(operation_id="getHome", parameters=[GetHomeSerializer], responses=HomeSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
         query = parse_input(GetHomeSerializer, request.query_params)
-        return Response(HomeSerializer(get_home(user=request.user, **query)).data)
+        home = get_home(user=request.user, **query)
+        return Response(HomeSerializer(home, context={"viewer": request.user}).data)

@@ -1,3 +1,4 @@
+export { CashExpenseRow } from './components/CashExpenseRow';
 export { ExpenseQueueNotices } from './components/ExpenseQueueNotices';
 export { ExpenseSenderProvider } from './components/ExpenseSenderProvider';
 export { GroupDebtNotice } from './components/GroupDebtNotice';

@@ -10,6 +10,7 @@ export { CaseDisputes } from './components/CaseDisputes';
 export { HoldRow } from './components/HoldRow';
 export { RecentTransactions } from './components/RecentTransactions';
 export { TransactionList } from './components/TransactionList';
+export type { DatedRow } from './components/TransactionSection';
 export { groupHoldsByPurchase } from './holds';
 export { useAnnotation } from './hooks/useAnnotation';
 export { useReceiptUploader } from './hooks/useReceiptFiles';

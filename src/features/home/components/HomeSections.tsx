@@ -5,6 +5,7 @@ import { OpenInvitations } from '../../groups';
 import { ChallengedLoadNotices } from '../../load';
 import { OpenShareRequests } from '../../splits';
 import { RecentTransactions } from '../../transactions';
+import type { DatedRow } from '../../transactions';
 import {
   CurrentTripPanel,
   useCurrentTrip,
@@ -19,9 +20,14 @@ import { TopWallets } from './TopWallets';
 interface HomeSectionsProps {
   wallets: Wallet[];
   hasTransactions: boolean;
+  expenseRows: DatedRow[];
 }
 
-export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
+export function HomeSections({
+  wallets,
+  hasTransactions,
+  expenseRows,
+}: HomeSectionsProps) {
   const isFunded = wallets.some(hasMoney);
   // CurrentTripPanel renders above the wallets if there is a current trip, else last.
   const hasCurrentTrip = Boolean(useCurrentTrip().data);
@@ -42,7 +48,9 @@ export function HomeSections({ wallets, hasTransactions }: HomeSectionsProps) {
       ) : (
         <GetStarted walletCount={wallets.length} />
       )}
-      {(isFunded || hasTransactions) && <RecentTransactions />}
+      {(isFunded || hasTransactions || expenseRows.length > 0) && (
+        <RecentTransactions extraRows={expenseRows} />
+      )}
       {!hasCurrentTrip && <CurrentTripPanel />}
     </>
   );

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { compareDesc } from 'date-fns/compareDesc';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryContent, RowGroup, Section } from '../../../components';
 import type { Transaction } from '../types';
@@ -6,6 +8,12 @@ import { NoTransactions } from './NoTransactions';
 import { TransactionRow } from './TransactionRow';
 
 const ROW_COUNT = 5;
+
+export interface DatedRow {
+  time: Date;
+  /** Has a `key`. */
+  element: ReactElement;
+}
 
 interface TransactionSectionProps {
   query: {
@@ -15,10 +23,30 @@ interface TransactionSectionProps {
   };
   /** The card that the rows belong to, if they are one card's. */
   cardId?: string;
+  /** Rows that are not transactions, to merge by time. */
+  extraRows?: DatedRow[];
+}
+
+function listLatestRows(
+  transactions: Transaction[],
+  extraRows: DatedRow[]
+): ReactElement[] {
+  const transactionRows = transactions.map((transaction) => ({
+    time: new Date(transaction.createdAt),
+    element: <TransactionRow key={transaction.id} transaction={transaction} />,
+  }));
+  return [...transactionRows, ...extraRows]
+    .sort((first, second) => compareDesc(first.time, second.time))
+    .slice(0, ROW_COUNT)
+    .map(({ element }) => element);
 }
 
 /** The first rows of `query`, with a link to the whole list. */
-export function TransactionSection({ query, cardId }: TransactionSectionProps) {
+export function TransactionSection({
+  query,
+  cardId,
+  extraRows = [],
+}: TransactionSectionProps) {
   const { t } = useTranslation(['transactions', 'common']);
   const navigation = useNavigation();
   const isForCard = cardId !== undefined;
@@ -34,17 +62,10 @@ export function TransactionSection({ query, cardId }: TransactionSectionProps) {
     >
       <QueryContent query={query}>
         {(transactions) =>
-          transactions.length === 0 ? (
+          transactions.length + extraRows.length === 0 ? (
             <NoTransactions isForCard={isForCard} />
           ) : (
-            <RowGroup>
-              {transactions.slice(0, ROW_COUNT).map((transaction) => (
-                <TransactionRow
-                  key={transaction.id}
-                  transaction={transaction}
-                />
-              ))}
-            </RowGroup>
+            <RowGroup>{listLatestRows(transactions, extraRows)}</RowGroup>
           )
         }
       </QueryContent>
